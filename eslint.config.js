@@ -1,0 +1,60 @@
+const reactNative = require('@react-native/eslint-config/flat');
+const importPlugin = require('eslint-plugin-import');
+
+const TOOLING = ['./dev', './test', './bench', './server/test'];
+const inApp = (...folders) => folders.map(folder => `./src/${folder}`);
+
+// Which folder may not import which: doc/architecture.md gives the reasons.
+const zones = [
+    {target: './contract', from: ['./server', './src', ...TOOLING]},
+    {target: ['./server/src', './server/migrations'], from: ['./src', ...TOOLING]},
+    {target: ['./src', './index.js'], from: ['./server', ...TOOLING]},
+    {target: './index.js', from: './src', except: ['./launch.tsx', './native']},
+    {target: './dev', from: ['./src/native', './test', './bench', './server/test']},
+    {target: inApp('launch.tsx', 'screens'), from: inApp('native')},
+    {target: inApp('components', 'services'), from: inApp('native', 'screens')},
+    {target: inApp('native'), from: inApp('screens')},
+    {
+        target: inApp('factories', 'entities', 'utils', 'styles', 'definitions'),
+        from: inApp('native', 'screens', 'components', 'services'),
+    },
+];
+
+const forbidPackages = (regex, message) => ({'no-restricted-imports': ['error', {patterns: [{regex, message}]}]});
+const TESTS = ['**/*.test.*', 'server/test/**'];
+
+module.exports = [
+    {ignores: ['android/', 'ios/', '.dev/', 'coverage/', 'test-results/', 'playwright-report/']},
+    ...reactNative,
+    {
+        rules: {
+            'no-void': ['error', {allowAsStatement: true}],
+            'react/react-in-jsx-scope': 'off',
+        },
+    },
+    {
+        files: ['**/*.{js,ts,tsx}'],
+        ignores: TESTS,
+        plugins: {import: importPlugin},
+        settings: {'import/resolver': {node: {extensions: ['.js', '.ts', '.tsx']}}},
+        rules: {'import/no-restricted-paths': ['error', {zones}]},
+    },
+    {
+        files: ['contract/**/*.ts'],
+        ignores: TESTS,
+        rules: forbidPackages('^(?!\\.|yup$|luxon$)', 'The contract runs everywhere, so it uses only yup and luxon.'),
+    },
+    {
+        files: ['src/**/*.{ts,tsx}', 'index.js'],
+        ignores: TESTS,
+        rules: {
+            ...forbidPackages('^(@sevenish/server|react-native-web|react-dom|node:)', 'A phone cannot load this.'),
+            'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'sessionStorage', 'crypto'],
+        },
+    },
+    {
+        files: ['server/**/*.{ts,tsx}'],
+        ignores: TESTS,
+        rules: forbidPackages('^(@?react-native|expo)', 'The server installs without React Native.'),
+    },
+];
