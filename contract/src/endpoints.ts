@@ -1,0 +1,47 @@
+import type {InferType, Schema} from 'yup';
+import {accountsEndpoints} from './features/accounts';
+import {additionsEndpoints} from './features/additions';
+import {areasEndpoints} from './features/areas';
+import {chatEndpoints} from './features/chat';
+import {claimsEndpoints} from './features/claims';
+import {friendsEndpoints} from './features/friends';
+import {happeningEndpoints} from './features/happening';
+import {healthEndpoints} from './features/health';
+import {notificationsEndpoints} from './features/notifications';
+import {photosEndpoints} from './features/photos';
+import {plansEndpoints} from './features/plans';
+import {ratingsEndpoints} from './features/ratings';
+import {reportsEndpoints} from './features/reports';
+import {restaurantsEndpoints} from './features/restaurants';
+import {savesEndpoints} from './features/saves';
+import {surveysEndpoints} from './features/surveys';
+
+export const endpoints = {
+    ...healthEndpoints,
+    ...accountsEndpoints,
+    ...areasEndpoints,
+    ...restaurantsEndpoints,
+    ...photosEndpoints,
+    ...ratingsEndpoints,
+    ...savesEndpoints,
+    ...additionsEndpoints,
+    ...claimsEndpoints,
+    ...surveysEndpoints,
+    ...reportsEndpoints,
+    ...friendsEndpoints,
+    ...chatEndpoints,
+    ...notificationsEndpoints,
+    ...happeningEndpoints,
+    ...plansEndpoints,
+};
+
+export type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;
+
+export type InputOf<N extends EndpointName> = Endpoints[N] extends {input: infer S extends Schema}
+    ? InferType<S>
+    : undefined;
+
+export type OutputOf<N extends EndpointName> = Endpoints[N] extends {output: infer S extends Schema}
+    ? InferType<S>
+    : void;
