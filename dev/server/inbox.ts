@@ -1,0 +1,39 @@
+import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
+import {simpleParser} from 'mailparser';
+import {SMTPServer} from 'smtp-server';
+import type {Mail} from '../../server/src/adapters/mailer';
+
+export interface Inbox {
+    smtpUrl: string;
+    /** Oldest first. */
+    mails: Mail[];
+    latestTo(address: string): Mail | undefined;
+    close(): Promise<void>;
+}
+
+/** A real SMTP server on loopback that keeps what it receives. */
+export async function startInbox(): Promise<Inbox> {
+    const mails: Mail[] = [];
+    const smtp = new SMTPServer({
+        disabledCommands: ['AUTH', 'STARTTLS'],
+        disableReverseLookup: true,
+        closeTimeout: 100,
+        onData(stream, {envelope}, done) {
+            simpleParser(stream).then(({subject = '', text = ''}) => {
+                mails.push(...envelope.rcptTo.map(({address}) => ({to: address, subject, text})));
+                done();
+            }, done);
+        },
+    });
+    // A sender that hangs up halfway is no fault of the inbox.
+    smtp.on('error', () => undefined);
+    const listener = smtp.listen(0, '127.0.0.1');
+    await once(listener, 'listening');
+    return {
+        smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+        mails,
+        latestTo: address => mails.findLast(mail => mail.to === address),
+        close: () => new Promise(resolve => smtp.close(resolve)),
+    };
+}

@@ -1,0 +1,7 @@
+import type {Settings} from '../settings';
+
+export type Geocoder = object;
+
+export function createGeocoder(_settings: Settings): Geocoder | undefined {
+    return undefined;
+}

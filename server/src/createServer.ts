@@ -1,0 +1,46 @@
+import type {IncomingMessage, RequestListener} from 'node:http';
+import type {Duplex} from 'node:stream';
+import {consoleFeature} from './console';
+import type {Context, ServerParts} from './context';
+import {migrate} from './database/migrate';
+import {features} from './features';
+import {createApp} from './http/createApp';
+import {bus} from './runtime/bus';
+import {startJobs} from './runtime/jobs';
+
+export interface Server {
+    context: Context;
+    app: RequestListener;
+    upgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void;
+    /** Ends sockets, jobs and listeners. The database stays open for whoever handed it in. */
+    close(): Promise<void>;
+}
+
+/** Migrates, then builds the whole server. Production, the preview and the tests all start here. */
+export async function createServer(parts: ServerParts): Promise<Server> {
+    const closingTasks: (() => unknown)[] = [];
+    const context: Context = {
+        ...parts,
+        features: [...features, consoleFeature],
+        onClose: task => closingTasks.unshift(task),
+    };
+
+    await migrate(context.settings.DATABASE_URL);
+    await bus(context).connected;
+    for (const feature of context.features) {
+        await feature.start?.(context);
+    }
+    const app = await createApp(context);
+    await startJobs(context);
+
+    return {
+        context,
+        app,
+        upgrade: (...handshake) => context.features.forEach(feature => feature.upgrade?.(context, ...handshake)),
+        async close() {
+            for (const task of closingTasks.splice(0)) {
+                await task();
+            }
+        },
+    };
+}

@@ -1,0 +1,61 @@
+import {camelCase, memoize, noop} from 'es-toolkit';
+import knex, {type Knex} from 'knex';
+import pg from 'pg';
+
+const POOL_SIZE = 10;
+export const CONNECT_TIMEOUT_MS = 5_000;
+
+const {builtins, getTypeParser} = pg.types;
+const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+
+// Rows come back in the contract's own types: instants and dates as ISO text, counts and sums as numbers.
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.DATE, text => text);
+types.setTypeParser(builtins.TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.NUMERIC, Number);
+
+const fieldName = memoize((column: string) => camelCase(column));
+const columnName = memoize((field: string) => field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`));
+
+function withFieldNames(row: unknown): unknown {
+    if (typeof row !== 'object' || row === null || Object.getPrototypeOf(row) !== Object.prototype) {
+        return row;
+    }
+    const renamed: Record<string, unknown> = {};
+    for (const [column, value] of Object.entries(row)) {
+        renamed[fieldName(column)] = value;
+    }
+    return renamed;
+}
+
+/** Columns are snake_case in SQL and camelCase in code: in the query builder, and in the rows of `raw` too. */
+export function connect(databaseUrl: string, options: {poolSize?: number; sessionOptions?: string} = {}): Knex {
+    return knex({
+        client: 'pg',
+        connection: {
+            connectionString: databaseUrl,
+            connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+            options: options.sessionOptions,
+            types: types as Knex.PgCustomTypesConfig,
+        },
+        pool: {min: 0, max: options.poolSize ?? POOL_SIZE},
+        acquireConnectionTimeout: 2 * CONNECT_TIMEOUT_MS,
+        // Otherwise an error's message holds the query's values.
+        compileSqlOnError: false,
+        // Knex would print what it also throws.
+        log: {warn: noop},
+        wrapIdentifier: (name, quote) => quote(columnName(name)),
+        postProcessResponse(result: unknown) {
+            if (result instanceof pg.Result) {
+                result.rows = result.rows.map(withFieldNames);
+                return result;
+            }
+            return Array.isArray(result) ? result.map(withFieldNames) : withFieldNames(result);
+        },
+    });
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+    return error instanceof pg.DatabaseError && error.code === '23505';
+}

@@ -1,0 +1,36 @@
+import {promisify} from 'node:util';
+import {Refusal} from '@sevenish/contract';
+import express from 'express';
+import multer from 'multer';
+import type {Exchange} from './endpoints';
+
+const MAX_BODY_BYTES = 64 * 1024;
+const MAX_UPLOAD_MEGABYTES = 15;
+
+const parseJson = promisify(express.json({limit: MAX_BODY_BYTES, type: () => true}));
+const uploads = multer({limits: {fileSize: MAX_UPLOAD_MEGABYTES * 1_000_000, files: 1, fields: 10, fieldSize: 1024}});
+
+/** Middleware for the web pages' forms. */
+export const formBody = express.urlencoded({extended: false, limit: MAX_BODY_BYTES});
+
+export function readJsonBody({request, response}: Exchange): Promise<void> {
+    return parseJson(request, response);
+}
+
+/** Reads a multipart request: its fields into `request.body`, and the part named `field` into `request.file`. */
+export async function readUpload(field: string, {request, response}: Exchange): Promise<void> {
+    try {
+        await promisify(uploads.single(field))(request, response);
+    } catch (error) {
+        throw error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE'
+            ? new Refusal('TOO_LARGE', `A photo can be at most ${MAX_UPLOAD_MEGABYTES} MB.`)
+            : Refusal.ofField(field, `The upload could not be read. Send one file, in the part named “${field}”.`);
+    }
+}
+
+export function uploadedBytes({request}: Exchange): Buffer {
+    if (!request.file) {
+        throw Refusal.ofField('photo', 'Choose a photo to upload.');
+    }
+    return request.file.buffer;
+}

@@ -1,0 +1,80 @@
+import {
+    endpoints,
+    hasBody,
+    parse,
+    type Endpoint,
+    type EndpointName,
+    type Endpoints,
+    type InputOf,
+    type OutputOf,
+} from '@sevenish/contract';
+import {Router, type Request, type Response} from 'express';
+import type {Actor, Context} from '../context';
+import {authenticate} from '../features/accounts/authenticate';
+import {readJsonBody, readUpload} from './bodies';
+
+/** A reply that is JSON already, for routes whose rows hold it ready-made. */
+export class JsonText {
+    readonly text: string;
+
+    constructor(text: string) {
+        this.text = text;
+    }
+}
+
+/** For the few handlers that need the caller's address, an uploaded file, or to stream a download. */
+export interface Exchange {
+    request: Request;
+    response: Response;
+}
+
+type Reply<N extends EndpointName> = Promise<OutputOf<N> | JsonText>;
+
+export type Handlers = {
+    [N in EndpointName]: Endpoints[N]['access'] extends 'signedIn'
+        ? (context: Context, actor: Actor, input: InputOf<N>, exchange: Exchange) => Reply<N>
+        : (context: Context, input: InputOf<N>, exchange: Exchange) => Reply<N>;
+};
+
+type AnyHandler = (context: Context, ...rest: unknown[]) => Promise<unknown>;
+
+async function readInput(endpoint: Endpoint, exchange: Exchange): Promise<unknown> {
+    const {request} = exchange;
+    if (hasBody(endpoint)) {
+        await (endpoint.upload ? readUpload(endpoint.upload, exchange) : readJsonBody(exchange));
+    }
+    const fields: object | undefined = hasBody(endpoint) ? request.body : request.query;
+    return endpoint.input && parse(endpoint.input, {...fields, ...request.params});
+}
+
+async function answer(context: Context, endpoint: Endpoint, handler: AnyHandler, exchange: Exchange): Promise<void> {
+    const {request, response} = exchange;
+    const token = request.headers.authorization?.replace(/^Bearer /i, '');
+    const actor = endpoint.access === 'signedIn' ? [await authenticate(context, token)] : [];
+    const reply = await handler(context, ...actor, await readInput(endpoint, exchange), exchange);
+    if (endpoint.output) {
+        response.status(endpoint.status ?? 200).setHeader('Content-Type', 'application/json; charset=utf-8');
+        response.end(reply instanceof JsonText ? reply.text : JSON.stringify(reply));
+    } else if (!endpoint.download) {
+        response.status(204).end();
+    }
+}
+
+/** Binds each endpoint of the contract to the handler of the same name. */
+export function endpointRouter(context: Context): Router {
+    const handlers: Record<string, AnyHandler> = Object.assign(
+        {},
+        ...context.features.map(feature => feature.handlers),
+    );
+    const router = Router();
+    for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
+        const handler = handlers[name];
+        if (handler) {
+            const method = endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
+            router[method](endpoint.path, (request, response) =>
+                answer(context, endpoint, handler, {request, response}),
+            );
+        }
+    }
+    return router;
+}

@@ -1,0 +1,48 @@
+import {Refusal, type ErrorBody} from '@sevenish/contract';
+import type {ErrorRequestHandler} from 'express';
+import type {Context} from '../context';
+import {Page, sendPage} from '../pages/Page';
+import {RateLimited} from '../runtime/rateLimit';
+
+/** Express and its body parsers mark the faults of a request with a 4xx status. */
+function refusalFor(error: unknown): Refusal | undefined {
+    const {status = 500} = error as {status?: number};
+    if (error instanceof Refusal) {
+        return error;
+    }
+    if (status === 413) {
+        return new Refusal('TOO_LARGE', 'This request is too large.');
+    }
+    return status < 500 ? new Refusal('INVALID_INPUT', 'This request could not be read.') : undefined;
+}
+
+/** Gives every failure the one error shape, or a page when a browser asked for one. */
+export function answerError({log}: Context): ErrorRequestHandler {
+    return (err, request, response, _next) => {
+        const {requestId} = response.locals;
+        let refusal = refusalFor(err);
+        if (!refusal) {
+            log.error({err, requestId}, 'A request failed');
+            refusal = new Refusal('INTERNAL', 'Something went wrong on our side. Please try again.');
+        }
+        if (response.headersSent) {
+            response.destroy();
+            return;
+        }
+        if (refusal instanceof RateLimited) {
+            response.setHeader('Retry-After', refusal.retryAfterSeconds);
+        }
+        const {status, code, message, fields} = refusal;
+        response.status(status).setHeader('Cache-Control', 'no-store');
+        if (request.accepts('json', 'html') === 'html') {
+            sendPage(
+                response,
+                <Page title={status === 404 ? 'Nothing here' : 'That didn’t work'}>
+                    <p>{message}</p>
+                </Page>,
+            );
+        } else {
+            response.type('json').json({code, message, fields, requestId} satisfies ErrorBody);
+        }
+    };
+}

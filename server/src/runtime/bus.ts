@@ -1,0 +1,69 @@
+import {EventEmitter} from 'node:events';
+import type {Knex} from 'knex';
+import pg from 'pg';
+import {perServer, type Context} from '../context';
+import {CONNECT_TIMEOUT_MS} from '../database/connect';
+
+const CHANNEL = 'sevenish';
+const RECONNECT_DELAY_MS = 500;
+const GAP = Symbol('gap');
+
+/** The one connection on which a server hears every process, itself included. */
+export const bus = perServer(({settings, log, onClose}) => {
+    const events = new EventEmitter();
+    let client: pg.Client;
+    let retry: NodeJS.Timeout | undefined;
+    let listening = false;
+
+    function setListening(value: boolean): void {
+        if (listening !== value) {
+            listening = value;
+            events.emit(GAP);
+        }
+    }
+
+    async function listen(): Promise<void> {
+        client = new pg.Client({
+            connectionString: settings.DATABASE_URL,
+            connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+            keepAlive: true,
+        });
+        client.on('notification', ({payload = ''}) => events.emit(...(JSON.parse(payload) as [string, unknown])));
+        client.on('error', err => log.warn({err}, 'Lost the database listener'));
+        client.once('end', () => {
+            setListening(false);
+            retry = setTimeout(() => listen().catch(() => client.end()), RECONNECT_DELAY_MS);
+        });
+        await client.connect();
+        await client.query(`listen ${CHANNEL}`);
+        setListening(true);
+    }
+
+    onClose(() => {
+        clearTimeout(retry);
+        return client.removeAllListeners('end').end();
+    });
+    return {events, connected: listen(), isListening: () => listening};
+});
+
+export interface Topic<T> {
+    /** Inside a transaction, the news goes out at commit and never after a rollback. At most 7,900 bytes of JSON. */
+    publish(db: Knex, news: T): Promise<void>;
+    subscribe(context: Context, listener: (news: T) => void): void;
+}
+
+export function defineTopic<T>(name: string): Topic<T> {
+    return {
+        async publish(db, news) {
+            await db.raw('select pg_notify(?, ?)', [CHANNEL, JSON.stringify([name, news])]);
+        },
+        subscribe(context, listener) {
+            bus(context).events.on(name, listener);
+        },
+    };
+}
+
+/** Fires as the listener drops and again as it returns. News published in between is lost. */
+export function onBusGap(context: Context, listener: () => void): void {
+    bus(context).events.on(GAP, listener);
+}

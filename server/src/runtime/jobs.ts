@@ -1,0 +1,61 @@
+import {Logger, parseCronItems, run, type TaskList} from 'graphile-worker';
+import type {Knex} from 'knex';
+import type {Context} from '../context';
+
+const CONCURRENT_JOBS = 4;
+const POLL_INTERVAL_MS = 1_000;
+
+/** Work that outlives the process. A job can run twice, so `run` must be safe to repeat; throwing retries it. */
+export interface Job<Payload = void> {
+    name: string;
+    /** Makes it recur, in crontab's notation. */
+    schedule?: string;
+    maxAttempts?: number;
+    run(context: Context, payload: Payload): Promise<unknown>;
+}
+
+/** Inside a transaction, the job exists only if that commits. A job with the same `key` is replaced. */
+export async function enqueue<Payload>(
+    {clock}: Pick<Context, 'clock'>,
+    db: Knex,
+    job: Job<Payload>,
+    payload: Payload,
+    {runAt, key}: {runAt?: Date; key?: string} = {},
+): Promise<void> {
+    // A delay, because the queue keeps the database's time and not the server's.
+    const delayMs = runAt ? runAt.getTime() - clock.now().getTime() : 0;
+    await db.raw(
+        `select graphile_worker.add_job(?, ?::json,
+            run_at => now() + ? * interval '1 millisecond', job_key => ?, max_attempts => ?)`,
+        [job.name, JSON.stringify(payload ?? {}), delayMs, key ?? null, job.maxAttempts ?? null],
+    );
+}
+
+export async function startJobs(context: Context): Promise<void> {
+    const jobs = context.features.flatMap(feature => feature.jobs ?? []);
+    const taskList: TaskList = {};
+    for (const job of jobs) {
+        taskList[job.name] = async payload => {
+            try {
+                await job.run(context, payload as never);
+            } catch (err) {
+                context.log.error({err, job: job.name}, 'A job failed');
+                // The queue stores what is thrown, and the original may quote personal data.
+                throw new Error('See the server’s log');
+            }
+        };
+    }
+    const runner = await run({
+        connectionString: context.settings.DATABASE_URL,
+        concurrency: CONCURRENT_JOBS,
+        maxPoolSize: CONCURRENT_JOBS,
+        pollInterval: POLL_INTERVAL_MS,
+        noHandleSignals: true,
+        logger: new Logger(() => () => undefined),
+        taskList,
+        parsedCronItems: parseCronItems(
+            jobs.flatMap(({name, schedule}) => (schedule ? {task: name, match: schedule} : [])),
+        ),
+    });
+    context.onClose(() => runner.stop());
+}

@@ -1,0 +1,59 @@
+import {pathToFileURL} from 'node:url';
+import {choice, emailAddress, parse, secureAddress, wholeNumber} from '@sevenish/contract';
+import {pickBy} from 'es-toolkit';
+import {object, string, type InferType} from 'yup';
+
+const MISSING = '${path} is not set.';
+
+function address(...schemes: string[]) {
+    return string().test(
+        'scheme',
+        `\${path} must be an address that starts with ${schemes.map(scheme => `${scheme}://`).join(' or ')}.`,
+        value => value === undefined || schemes.some(scheme => value.startsWith(`${scheme}://`)),
+    );
+}
+
+function requiredWith(other: string) {
+    return string().when(other, ([value], schema) =>
+        value ? schema.required(`\${path} is needed with ${other}.`) : schema,
+    );
+}
+
+const settingsSchema = object({
+    DATABASE_URL: address('postgresql', 'postgres').required(MISSING),
+    PUBLIC_URL: secureAddress()
+        .transform((value: string) => value.replace(/\/+$/, ''))
+        .matches(/^\w+:\/\/[^/?#]+$/, 'PUBLIC_URL must be an https address with no path.')
+        .required(MISSING),
+    SECRET_KEY: string().min(32, 'SECRET_KEY must have 32 characters or more.').required(MISSING),
+    SMTP_URL: address('smtp', 'smtps').required(MISSING),
+    MAIL_FROM: string().matches(/\S@\S/, 'MAIL_FROM must hold an e-mail address.').required(MISSING),
+    HOST: string().default('127.0.0.1'),
+    PORT: wholeNumber('PORT', 0, 65535).default(3000),
+    TRUST_PROXY: string().default('loopback'),
+    MEDIA_URL: address('file', 's3').default(() => pathToFileURL('media').href),
+    GEOCODER_URL: address('http', 'https'),
+    PUSH_RELAY_URL: address('http', 'https'),
+    METRICS_PORT: wholeNumber('METRICS_PORT', 1, 65535),
+    LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).default('info'),
+    OPERATOR_NAME: string(),
+    OPERATOR_EMAIL: emailAddress().email('OPERATOR_EMAIL must be an e-mail address.'),
+    GOOGLE_CLIENT_ID: string(),
+    GOOGLE_CLIENT_SECRET: requiredWith('GOOGLE_CLIENT_ID'),
+    APPLE_CLIENT_ID: string(),
+    APPLE_TEAM_ID: requiredWith('APPLE_CLIENT_ID'),
+    APPLE_KEY_ID: requiredWith('APPLE_CLIENT_ID'),
+    APPLE_PRIVATE_KEY: requiredWith('APPLE_CLIENT_ID'),
+});
+
+export type Settings = InferType<typeof settingsSchema>;
+type Environment = Record<string, string | undefined>;
+
+/** Throws a Refusal with a message for each missing or bad setting. An empty value counts as not set. */
+export function readSettings(environment: Environment): Settings {
+    return parse(settingsSchema, pickBy(environment, Boolean));
+}
+
+export function readDatabaseUrl(environment: Environment): string {
+    return parse(settingsSchema.pick(['DATABASE_URL']), pickBy(environment, Boolean)).DATABASE_URL;
+}

@@ -1,0 +1,107 @@
+import {once} from 'node:events';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {createServer as createHttpServer} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {Duration, type DurationLike} from 'luxon';
+import {pino} from 'pino';
+import {startInbox} from '../../dev/server/inbox';
+import {createSettableClock} from '../../dev/server/settableClock';
+import {createMailer} from '../src/adapters/mailer';
+import {createDiskStore} from '../src/adapters/media/disk';
+import type {ServerParts} from '../src/context';
+import {createServer} from '../src/createServer';
+import {readSettings} from '../src/settings';
+import {createClient} from './client';
+import {createTestDatabase, type TestDatabase} from './database';
+import {eventually} from './eventually';
+
+export const TEST_ENVIRONMENT = {
+    SECRET_KEY: 'a key that only the tests ever use',
+    MAIL_FROM: 'Sevenish <hello@sevenish.test>',
+};
+
+interface Options extends Partial<Omit<ServerParts, 'clock'>> {
+    /** Another server's database, to run two on one. */
+    database?: TestDatabase;
+    environment?: Record<string, string>;
+    now?: string;
+}
+
+/** The real server on loopback, with a database, an SMTP inbox and a media folder of its own. */
+export async function startTestServer({database: sharedDatabase, environment, now, ...parts}: Options = {}) {
+    const database = sharedDatabase ?? (await createTestDatabase({empty: true}));
+    const inbox = await startInbox();
+    const mediaFolder = await mkdtemp(join(tmpdir(), 'sevenish-media-'));
+    const clock = createSettableClock();
+    clock.set(now ?? new Date());
+
+    const listener = createHttpServer().listen(0, '127.0.0.1');
+    await once(listener, 'listening');
+    const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+    const settings = readSettings({
+        ...TEST_ENVIRONMENT,
+        DATABASE_URL: database.url,
+        PUBLIC_URL: url,
+        SMTP_URL: inbox.smtpUrl,
+        ...environment,
+    });
+    const {db} = database;
+    const server = await createServer({
+        settings,
+        db,
+        clock,
+        log: pino({level: 'error'}, process.stderr),
+        mailer: createMailer(settings),
+        media: createDiskStore(mediaFolder),
+        ...parts,
+    });
+    listener.on('request', server.app).on('upgrade', server.upgrade);
+
+    /** Waits until no job is due or running. */
+    async function finishJobs() {
+        await eventually(async () => {
+            const due = await db('graphile_worker.jobs').whereRaw(
+                'locked_at is not null or (run_at <= now() and attempts < max_attempts)',
+            );
+            return due.length === 0;
+        });
+    }
+
+    return {
+        url,
+        context: server.context,
+        database,
+        db,
+        inbox,
+        mediaFolder,
+        clock,
+        nobody: createClient(url),
+        finishJobs,
+
+        /** Moves the clock on, and runs the jobs that fall due. */
+        async advance(duration: DurationLike) {
+            const ms = Duration.fromDurationLike(duration).toMillis();
+            clock.set(new Date(clock.now().getTime() + ms));
+            await db.raw(
+                `select graphile_worker.reschedule_jobs(array[id], run_at => run_at - ? * interval '1 millisecond')
+                 from graphile_worker.jobs`,
+                [ms],
+            );
+            await finishJobs();
+        },
+
+        async stop() {
+            listener.close().closeAllConnections();
+            await server.close();
+            await inbox.close();
+            await rm(mediaFolder, {recursive: true});
+            if (!sharedDatabase) {
+                await database.drop();
+            }
+        },
+    };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
