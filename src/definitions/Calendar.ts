@@ -1,0 +1,17 @@
+export interface CalendarEntry {
+    title: string;
+    /** UTC, as `toISOString()` writes it. */
+    startsAt: string;
+    endsAt: string;
+    location: string;
+    notes: string;
+}
+
+export interface Calendar {
+    /** Shows the system's permission prompt the first time. */
+    requestAccess(): Promise<boolean>;
+    /** Gives the new entry's id. Rejects with a message fit to show when no calendar can be written to. */
+    add(entry: CalendarEntry): Promise<string>;
+    /** False once the person has deleted that entry. */
+    has(entryId: string): Promise<boolean>;
+}

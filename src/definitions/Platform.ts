@@ -1,0 +1,30 @@
+import type {Calendar} from './Calendar';
+import type {Locator} from './Locator';
+import type {Navigator} from './Navigator';
+import type {PhotoTools} from './PhotoTools';
+import type {PushGateway} from './PushGateway';
+import type {SignIn} from './SignIn';
+import type {OpenSocket} from './Socket';
+import type {AppSettings, Links, Secrets, Share, Signal} from './System';
+import type {Transport} from './Transport';
+import type {Views} from './Views';
+
+/** Everything that the app needs from the device it runs on. index.js hands in the phone's, and dev/ the browser's. */
+export interface Platform {
+    settings: AppSettings;
+    navigator: Navigator;
+    transport: Transport;
+    openSocket: OpenSocket;
+    online: Signal;
+    foreground: Signal;
+    signIn: SignIn;
+    secrets: Secrets;
+    locator: Locator;
+    photos: PhotoTools;
+    calendar: Calendar;
+    share: Share;
+    links: Links;
+    views: Views;
+    /** Absent until a store build takes a push vendor. */
+    push?: PushGateway;
+}

@@ -1,0 +1,38 @@
+import type {Point} from '@sevenish/contract';
+
+export type Unsubscribe = () => void;
+
+export interface AppSettings {
+    /** The server's PUBLIC_URL, with no slash at the end. */
+    serverUrl: string;
+    version: string;
+    build: string;
+    os: 'ios' | 'android';
+}
+
+/** A yes or no that changes. The listener hears the present value too, as soon as that is known. */
+export interface Signal {
+    watch(listener: (value: boolean) => void): Unsubscribe;
+}
+
+/** The keychain's one entry. */
+export interface Secrets {
+    read(): Promise<string | null>;
+    write(secret: string): Promise<void>;
+    clear(): Promise<void>;
+}
+
+/** The share sheet. Closing it without sharing is no error. */
+export interface Share {
+    link(content: {message: string; url: string}): Promise<void>;
+    /** Downloads a file, offers it, and deletes the copy. */
+    download(file: {url: string; headers: Record<string, string>; name: string; type: string}): Promise<void>;
+}
+
+export interface Links {
+    open(url: string): Promise<void>;
+    openDirections(place: Point & {name: string}): Promise<void>;
+    openPhoneSettings(): Promise<void>;
+    /** Hears each link into the app, the one that launched it included. */
+    watch(listener: (url: string) => void): Unsubscribe;
+}

@@ -1,0 +1,5 @@
+export interface AuthRoutes {
+    'Auth/Restore': undefined;
+    'Auth/Welcome': undefined;
+    'Auth/Onboarding': undefined;
+}

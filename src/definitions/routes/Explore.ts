@@ -1,0 +1,3 @@
+export interface ExploreRoutes {
+    'Explore/Browse': undefined;
+}

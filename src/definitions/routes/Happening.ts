@@ -1,0 +1,3 @@
+export interface HappeningRoutes {
+    'Happening/Feed': undefined;
+}

@@ -1,0 +1,4 @@
+export interface PeopleRoutes {
+    'People/List': undefined;
+    'People/Thread': {conversationId: string};
+}

@@ -1,0 +1,3 @@
+export interface PlacesRoutes {
+    'Places/Show': {placeId: string};
+}

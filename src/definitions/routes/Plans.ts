@@ -1,0 +1,4 @@
+export interface PlansRoutes {
+    'Plans/New': {placeIds?: string[]};
+    'Plans/Show': {planId: string};
+}

@@ -1,0 +1,3 @@
+export interface SettingsRoutes {
+    'Settings/List': undefined;
+}

@@ -1,0 +1,3 @@
+export interface YouRoutes {
+    'You/Profile': undefined;
+}

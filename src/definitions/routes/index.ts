@@ -1,0 +1,28 @@
+import type {AuthRoutes} from './Auth';
+import type {ContributeRoutes} from './Contribute';
+import type {ExploreRoutes} from './Explore';
+import type {HappeningRoutes} from './Happening';
+import type {PeopleRoutes} from './People';
+import type {PlacesRoutes} from './Places';
+import type {PlansRoutes} from './Plans';
+import type {SettingsRoutes} from './Settings';
+import type {YouRoutes} from './You';
+
+/** What each screen is opened with: ids and plain values, never an entity. */
+export type RouteParameters = AuthRoutes &
+    ContributeRoutes &
+    ExploreRoutes &
+    HappeningRoutes &
+    PeopleRoutes &
+    PlacesRoutes &
+    PlansRoutes &
+    SettingsRoutes &
+    YouRoutes;
+
+export type Route = keyof RouteParameters;
+
+export type Destination = {
+    [R in Route]: RouteParameters[R] extends undefined
+        ? {route: R; params?: undefined}
+        : {route: R; params: RouteParameters[R]};
+}[Route];
