@@ -1,3 +1,4 @@
 import type {Feature} from '../../feature';
+import {reportedUser} from './suspension';
 
-export const accounts: Feature = {};
+export const accounts: Feature = {reportTargets: {user: reportedUser}};

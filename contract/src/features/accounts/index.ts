@@ -1,0 +1,4 @@
+export * from './age';
+export * from './endpoints';
+export * from './signIn';
+export * from './user';

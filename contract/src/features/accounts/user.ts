@@ -1,0 +1,42 @@
+import {boolean, object, string, type InferType} from 'yup';
+import {calendarDate, instant, line} from '../../fields';
+import {boundingBox} from '../../geometry';
+import {personSchema} from '../../person';
+
+export const MAX_DISPLAY_NAME_LENGTH = 40;
+/** A deleted account's rows and files are gone within this many days. */
+export const DELETION_DAYS = 30;
+
+/** A person as only they see themselves. */
+export const userSchema = personSchema.shape({
+    email: string().required(),
+    birthDate: calendarDate().required(),
+    homeAreaConsent: boolean().required(),
+    homeAreaName: string().nullable().defined(),
+    homeAreaBBox: boundingBox().nullable().defined(),
+    notificationsOn: boolean().required(),
+    createdAt: instant().required(),
+});
+export type User = InferType<typeof userSchema>;
+
+const NAME_MISSING = 'Enter the name that your friends know you by.';
+const TERMS_NOT_ACCEPTED = 'Accept the terms to continue.';
+// Spaces, control characters, and the marks and fillers that draw nothing.
+const DRAWS_SOMETHING =
+    /[^\s\0-\x20\x7f-\xa0\xad\u115f\u1160\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0]/;
+
+export const displayNameField = () =>
+    line('Your name', MAX_DISPLAY_NAME_LENGTH).test(
+        'visible',
+        NAME_MISSING,
+        value => value === undefined || DRAWS_SOMETHING.test(value),
+    );
+
+export const displayNameSchema = object({displayName: displayNameField().required(NAME_MISSING)});
+
+/** Age is left to the server, which must hear of a refusal in order to forget the sign-in. */
+export const onboardingSchema = displayNameSchema.shape({
+    birthDate: calendarDate().label('Your date of birth').required('Choose your date of birth.'),
+    acceptsTerms: boolean().oneOf([true], TERMS_NOT_ACCEPTED).required(TERMS_NOT_ACCEPTED),
+});
+export type Onboarding = InferType<typeof onboardingSchema>;
