@@ -47,15 +47,16 @@ export const bus = perServer(({settings, log, onClose}) => {
 });
 
 export interface Topic<T> {
-    /** Inside a transaction, the news goes out at commit and never after a rollback. At most 7,900 bytes of JSON. */
-    publish(db: Knex, news: T): Promise<void>;
+    /** Inside a transaction, the news goes out at commit and never after a rollback. Each is under 7,900 bytes. */
+    publish(db: Knex, ...news: T[]): Promise<void>;
     subscribe(context: Context, listener: (news: T) => void): void;
 }
 
 export function defineTopic<T>(name: string): Topic<T> {
     return {
-        async publish(db, news) {
-            await db.raw('select pg_notify(?, ?)', [CHANNEL, JSON.stringify([name, news])]);
+        async publish(db, ...news) {
+            const payloads = news.map(item => JSON.stringify([name, item]));
+            await db.raw('select pg_notify(?, payload) from unnest(?::text[]) payload', [CHANNEL, payloads]);
         },
         subscribe(context, listener) {
             bus(context).events.on(name, listener);

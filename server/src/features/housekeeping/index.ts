@@ -1,4 +1,4 @@
 import type {Feature} from '../../feature';
-import {forgetRateLimits, removeMedia, sendMail} from './jobs';
+import {forgetFailedJobs, forgetRateLimits, removeMedia, sendMail} from './jobs';
 
-export const housekeeping: Feature = {jobs: [forgetRateLimits, removeMedia, sendMail]};
+export const housekeeping: Feature = {jobs: [forgetFailedJobs, forgetRateLimits, removeMedia, sendMail]};

@@ -23,3 +23,12 @@ export const forgetRateLimits: Job = {
     schedule: '*/15 * * * *',
     run: ({db}) => db('rateLimits').where('expire', '<', Date.now()).delete(),
 };
+
+/** The queue keeps a job that used up its attempts, and with it the names and addresses in its payload. */
+export const forgetFailedJobs: Job = {
+    name: 'forget_failed_jobs',
+    schedule: '7 * * * *',
+    run: ({db}) =>
+        db.raw(`select graphile_worker.complete_jobs(
+            array(select id from graphile_worker.jobs where attempts >= max_attempts and locked_at is null))`),
+};
