@@ -65,7 +65,8 @@ function operation(name: string, endpoint: Endpoint): object {
     const fields: Record<string, SchemaFieldDescription> = endpoint.input?.describe().fields ?? {};
     const inPath = pathFields(endpoint);
     const inBody = hasBody(endpoint) ? omit(fields, inPath) : {};
-    const parameters = Object.entries(omit(fields, Object.keys(inBody))).map(([field, description]) => ({
+    const inAddress = Object.entries(fields).filter(([field]) => !(field in inBody));
+    const parameters = inAddress.map(([field, description]) => ({
         name: field,
         in: inPath.includes(field) ? 'path' : 'query',
         required: isRequired(description),
