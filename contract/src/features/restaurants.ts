@@ -1,3 +1,0 @@
-import type {Endpoint} from '../endpoint';
-
-export const restaurantsEndpoints = {} as const satisfies Record<string, Endpoint>;

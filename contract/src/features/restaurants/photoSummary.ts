@@ -1,0 +1,26 @@
+import {number, object, string, type InferType} from 'yup';
+import {id} from '../../fields';
+
+export const PHOTO_SIZES = ['thumbnail', 'medium', 'full'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
+/** Where an approved photo is served. It is a path, so that stored cards don't depend on the server's address. */
+export function photoPath(photoId: string, size: PhotoSize): string {
+    return `/photos/${photoId}/${size}.jpg`;
+}
+
+export const photoSummarySchema = object({
+    id: id().required(),
+    thumbnailUrl: string().required(),
+    /** A ThumbHash in base64, to show while the picture loads. */
+    placeholder: string().defined(),
+});
+export type PhotoSummary = InferType<typeof photoSummarySchema>;
+
+export const placePhotoSchema = photoSummarySchema.shape({
+    url: string().required(),
+    mediumUrl: string().required(),
+    width: number().required(),
+    height: number().required(),
+});
+export type PlacePhoto = InferType<typeof placePhotoSchema>;

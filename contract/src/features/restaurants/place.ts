@@ -1,0 +1,61 @@
+import {array, boolean, number, object, string, type InferType} from 'yup';
+import {choice, id, instant} from '../../fields';
+import {latitude, longitude} from '../../geometry';
+import {AMENITIES} from './amenities';
+import {CUISINES} from './cuisines';
+import {priceLevel} from './details';
+import {weeklyHours} from './hours';
+import {openStateSchema} from './openState';
+import {photoSummarySchema, placePhotoSchema} from './photoSummary';
+import {TIERS} from './tiers';
+
+export const PHOTOS_PER_CARD = 3;
+
+export const PLACE_STATUSES = ['pending', 'live', 'hidden'] as const;
+export type PlaceStatus = (typeof PLACE_STATUSES)[number];
+
+/** A place wherever it is listed. It is the same for every viewer. */
+export const placeCardSchema = object({
+    id: id().required(),
+    name: string().required(),
+    lat: latitude().required(),
+    lng: longitude().required(),
+    address: string().nullable().defined(),
+    priceLevel: priceLevel().nullable().defined(),
+    cuisines: array(choice(CUISINES).required()).required(),
+    /** 0 until the first rating. */
+    ratingAvg: number().required(),
+    ratingCount: number().required(),
+    featured: boolean().required(),
+    /** Whether showing it calls for OpenStreetMap's credit. */
+    fromOsm: boolean().required(),
+    /** The owner's first, then the newest from diners. */
+    photos: array(photoSummarySchema).required(),
+    /** As of the reply. Null when the hours are unknown. */
+    openState: openStateSchema.nullable().defined(),
+    /** As of the time that was asked about, if any. */
+    openStateThen: openStateSchema.nullable().optional().default(undefined),
+});
+export type PlaceCard = InferType<typeof placeCardSchema>;
+
+/** Fields that the place's tier does not allow are left out. */
+export const placeSchema = placeCardSchema.shape({
+    status: choice(PLACE_STATUSES).required(),
+    areaName: string().nullable().defined(),
+    amenities: array(choice(AMENITIES).required()).required(),
+    timeZone: string().required(),
+    hours: weeklyHours().required(),
+    today: object({weekday: number().required(), endsAt: instant().required()}).required(),
+    photos: array(placePhotoSchema).required(),
+    headerPhotos: array(placePhotoSchema).required(),
+    /** How many ratings gave one star, two stars, and so on. */
+    starCounts: array(number().required()).length(5).required(),
+    claimed: boolean().required(),
+    tier: choice(TIERS).required(),
+    takesMessages: boolean().required(),
+    contactPhone: string(),
+    socials: array(string().required()),
+    menuUrl: string(),
+    cameraStreamUrl: string(),
+});
+export type Place = InferType<typeof placeSchema>;
