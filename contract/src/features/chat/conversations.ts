@@ -1,0 +1,78 @@
+import {number, object, string, type InferType} from 'yup';
+import type {Endpoint} from '../../endpoint';
+import {choice, id, instant, pageOf, paging, wholeNumber} from '../../fields';
+import {partySchema} from '../friends';
+import {messageSchema} from './messages';
+
+const MAX_SEQ = 2 ** 31 - 1;
+
+export const conversationSchema = object({
+    id: id().required(),
+    kind: choice(['friend', 'venue']).required(),
+    party: partySchema.required(),
+    /** `blocked`: the caller blocked the other party. `closed`: the venue no longer takes messages. */
+    state: choice(['open', 'blocked', 'closed']).required(),
+    lastMessage: messageSchema.pick(['seq', 'senderId', 'body', 'removed']).nullable().defined(),
+    lastMessageAt: instant().nullable().defined(),
+    unreadCount: number().integer().required(),
+    /** How far the other party has read. */
+    partyReadSeq: number().integer().required(),
+});
+export type Conversation = InferType<typeof conversationSchema>;
+
+export function threadLink(conversationId: string): string {
+    return `sevenish://thread/${conversationId}`;
+}
+
+export const chatEndpoints = {
+    listConversations: {
+        method: 'GET',
+        path: '/conversations',
+        summary: 'Lists open threads that hold a message, the latest first',
+        access: 'signedIn',
+        input: object(paging),
+        output: pageOf(conversationSchema),
+    },
+    startConversation: {
+        method: 'POST',
+        path: '/conversations',
+        summary: 'Gives the thread with a friend or a Premium venue, the same one each time',
+        access: 'signedIn',
+        input: object({userId: id(), restaurantId: id()}).test(
+            'oneParty',
+            'Give either a userId or a restaurantId.',
+            ({userId, restaurantId}) => Boolean(userId) !== Boolean(restaurantId),
+        ),
+        output: conversationSchema,
+    },
+    getConversation: {
+        method: 'GET',
+        path: '/conversations/:id',
+        summary: 'Gives one of the caller’s threads',
+        access: 'signedIn',
+        input: object({id: id().required()}),
+        output: conversationSchema,
+    },
+    listMessages: {
+        method: 'GET',
+        path: '/conversations/:id/messages',
+        summary: 'Lists a thread’s messages, the newest first',
+        access: 'signedIn',
+        input: object({id: id().required(), ...paging}),
+        output: pageOf(messageSchema),
+    },
+    markConversationRead: {
+        method: 'PUT',
+        path: '/conversations/:id/read',
+        summary: 'Marks a thread’s messages as read, up to and including `seq`',
+        access: 'signedIn',
+        input: object({id: id().required(), seq: wholeNumber('seq', 1, MAX_SEQ).required()}),
+    },
+    createSocketTicket: {
+        method: 'POST',
+        path: '/auth/socket-ticket',
+        summary: 'Gives a token for /ws that works once, within 30 seconds',
+        access: 'signedIn',
+        output: object({token: string().required()}),
+    },
+} as const satisfies Record<string, Endpoint>;

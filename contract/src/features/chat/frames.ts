@@ -1,0 +1,43 @@
+import {object, string, type InferType} from 'yup';
+import type {ErrorCode} from '../../errors';
+import {id} from '../../fields';
+import type {LiveSubject, Notice} from '../notifications';
+import {messageBody, type Message} from './messages';
+
+export const SOCKET_PATH = '/ws';
+/** Room for the longest message with every character written as a JSON escape. */
+export const MAX_FRAME_BYTES = 32 * 1024;
+export const MAX_CLIENT_ID_LENGTH = 64;
+
+export const outgoingMessageSchema = object({
+    /** Chosen by the sender. The same one again is answered with the first ack, and stores nothing. */
+    clientId: string().max(MAX_CLIENT_ID_LENGTH).required(),
+    conversationId: id().required(),
+    body: messageBody,
+    /** A place to show as a card. Its name then makes a fitting body. */
+    placeId: id(),
+});
+export type OutgoingMessage = InferType<typeof outgoingMessageSchema>;
+
+export type ClientFrame = ({type: 'message'} & OutgoingMessage) | {type: 'ping'};
+
+export type Ack = Pick<Message, 'clientId' | 'id' | 'seq' | 'sentAt'>;
+
+export type ServerFrame =
+    | ({type: 'ack'} & Ack)
+    /** To the recipient, and to the sender's other phones. */
+    | ({type: 'message'; senderName: string} & Message)
+    /** To the reader's own phones. */
+    | {type: 'read'; conversationId: string; unreadCount: number}
+    /** To the person whose messages were read. */
+    | {type: 'receipt'; conversationId: string; readSeq: number}
+    /** A moderator removed or restored the message. */
+    | ({type: 'revised'} & Message)
+    | ({type: 'notice'} & Notice)
+    | {type: 'changed'; subject: LiveSubject}
+    /** With a `clientId`, that message was refused and is not stored. */
+    | {type: 'error'; code: ErrorCode; message: string; clientId?: string}
+    | {type: 'pong'};
+
+/** Why the server ends a socket. After any of these, a client resends whatever has no ack. */
+export const CLOSE_CODES = {tooFrequent: 1008, restarting: 1012, tryLater: 1013, sessionEnded: 4401} as const;

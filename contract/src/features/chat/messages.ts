@@ -1,0 +1,25 @@
+import {boolean, number, object, string, type InferType} from 'yup';
+import {choice, id, instant, text} from '../../fields';
+import {placeCardSchema} from '../restaurants';
+
+export const MAX_MESSAGE_LENGTH = 2000;
+
+export const messageBody = text('A message', MAX_MESSAGE_LENGTH).required('Write a message first.');
+
+export const messageSchema = object({
+    id: id().required(),
+    conversationId: id().required(),
+    /** Its position in the thread, from 1. A message is committed before any with a higher number. */
+    seq: number().integer().required(),
+    clientId: string().required(),
+    /** A venue writes under its restaurant's id. */
+    senderId: id().required(),
+    senderRole: choice(['user', 'venue']).required(),
+    /** Empty once the message is removed. */
+    body: string().defined(),
+    place: placeCardSchema.nullable().defined(),
+    removed: boolean().required(),
+    sentAt: instant().required(),
+    readAt: instant().nullable().defined(),
+});
+export type Message = InferType<typeof messageSchema>;
