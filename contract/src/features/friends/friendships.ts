@@ -3,6 +3,8 @@ import type {Endpoint} from '../../endpoint';
 import {choice, emailAddress, id, instant, pageOf, paging} from '../../fields';
 import {personSchema} from '../../person';
 
+export const PEOPLE_LINK = 'sevenish://people';
+
 export const friendRequestSchema = object({
     id: id().required(),
     direction: choice(['incoming', 'outgoing']).required(),
