@@ -1,0 +1,31 @@
+import {mapKeys, memoize, snakeCase} from 'es-toolkit';
+import type {Knex} from 'knex';
+
+const columnName = memoize((field: string) => snakeCase(field));
+
+// One JSON parameter carries any number of rows, where a statement can take only 65,535 values.
+function rowsAsTable(trx: Knex, table: string, rows: object[]): Knex.Raw {
+    const records = rows.map(row => mapKeys(row as Record<string, unknown>, (_, field) => columnName(field)));
+    return trx.raw('json_populate_recordset(null::??, ?) as given', [table, JSON.stringify(records)]);
+}
+
+/** Inserts rows that all have the same fields, in one statement. */
+export async function insertRows(trx: Knex, table: string, rows: object[]): Promise<void> {
+    if (rows[0]) {
+        const bindings = {table, fields: Object.keys(rows[0]), given: rowsAsTable(trx, table, rows)};
+        await trx.raw('insert into :table: (:fields:) select :fields: from :given', bindings);
+    }
+}
+
+/** Updates by id, in one statement, rows that all have the same fields. */
+export async function updateRows(trx: Knex, table: string, rows: {id: string}[]): Promise<void> {
+    if (rows[0]) {
+        const fields = Object.keys(rows[0]);
+        await trx.raw('update :table: as stored set (:fields:) = (:values:) from :given where given.id = stored.id', {
+            table,
+            fields,
+            values: fields.map(field => `given.${field}`),
+            given: rowsAsTable(trx, table, rows),
+        });
+    }
+}

@@ -1,0 +1,25 @@
+import anyAscii from 'any-ascii';
+
+const ALPHABETS = /[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}]/gu;
+const NOT_SPELLING = /[^\p{L}\p{N}\p{M}\s]|[\p{Diacritic}\p{Variation_Selector}]/gu;
+
+/**
+ * A name without case, accents or punctuation, with one space between its words. Greek and Cyrillic become Latin
+ * letters. Other scripts stay themselves, since words that they tell apart would be spelled alike.
+ */
+export function foldName(name: string): string {
+    return name
+        .replace(/\p{So}/gu, '')
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(ALPHABETS, letter => anyAscii(letter).toLowerCase())
+        .replace(NOT_SPELLING, '')
+        .replace(/\s+/g, ' ')
+        .trim()
+        .normalize('NFC');
+}
+
+/** What two spellings of one name share. A name that is all symbols is its own key. */
+export function nameKey(name: string): string {
+    return foldName(name).replaceAll(' ', '') || name;
+}

@@ -1,0 +1,25 @@
+import type {Amenity, Cuisine} from '@sevenish/contract';
+import {uniq} from 'es-toolkit';
+import type {Restaurant} from '../restaurants/restaurants';
+import {foldName} from './foldName';
+
+// Tags let one index answer every filter. They are short because each row holds a dozen.
+export const cuisineTag = (cuisine: Cuisine) => `c${cuisine}`;
+export const amenityTag = (amenity: Amenity) => `a${amenity}`;
+export const priceTag = (level: number) => `p${level}`;
+export const ratingTag = (stars: number) => `r${Math.floor(stars * 2)}`;
+
+/** One for each character that trigrams can't be relied on to index: symbols, and scripts other than Latin. */
+export function characterTags(text: string): string[] {
+    return uniq(text.match(/[^\p{Script=Latin}\d\s]/gu) ?? []).map(character => `n${character}`);
+}
+
+export function tagsOf({name, cuisines, amenities, priceLevel, ratingAvg}: Restaurant): string[] {
+    return [
+        ...cuisines.map(cuisineTag),
+        ...amenities.map(amenityTag),
+        ...(priceLevel ? [priceTag(priceLevel)] : []),
+        ...(ratingAvg ? [ratingTag(ratingAvg)] : []),
+        ...characterTags(name + foldName(name)),
+    ];
+}

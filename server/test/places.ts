@@ -1,0 +1,56 @@
+import {randomUUID} from 'node:crypto';
+import {areaHolding, boxAround, EARTH_RADIUS_METERS, type HoursRow, type Point} from '@sevenish/contract';
+import type {Context} from '../src/context';
+import {allAreas} from '../src/features/areas/areas';
+import {createArea, type AreaDetails} from '../src/features/areas/editAreas';
+import {
+    createRestaurants,
+    updateRestaurant,
+    type NewRestaurant,
+    type RestaurantChanges,
+} from '../src/features/restaurants/editRestaurants';
+import type {Restaurant} from '../src/features/restaurants/restaurants';
+
+type Server = {context: Pick<Context, 'db' | 'clock'>};
+
+/** Where places stand unless a test says otherwise. Its zone is America/New_York. */
+export const TOWN_CENTER = {lat: 40.7, lng: -73.95};
+export const TOWN = {name: 'Testville', bbox: boxAround(TOWN_CENTER, 0.2, 0.2)};
+
+export function metersNorth(meters: number, {lat, lng}: Point = TOWN_CENTER) {
+    return {lat: lat + ((meters / EARTH_RADIUS_METERS) * 180) / Math.PI, lng};
+}
+
+export function everyDay(opens: string, closes: string): HoursRow[] {
+    return [0, 1, 2, 3, 4, 5, 6].map(weekday => ({weekday, opens, closes}));
+}
+
+export function addArea({context}: Server, area: AreaDetails = TOWN) {
+    return createArea(context.db, area);
+}
+
+/** Adds live places and gives their ids. One outside every area gets TOWN, or an area of its own. */
+export function addPlaces({context}: Server, given: Partial<NewRestaurant>[]) {
+    const places = given.map(place => ({name: 'Night Owl Noodles', ...TOWN_CENTER, status: 'live' as const, ...place}));
+    return context.db.transaction(async trx => {
+        await trx.raw(`select pg_advisory_xact_lock(hashtext('test areas'))`);
+        const areas = await allAreas(trx);
+        for (const place of places) {
+            if (!place.areaId && !areaHolding(areas, place)) {
+                const area = areaHolding([TOWN], place) ?? {name: randomUUID(), bbox: boxAround(place, 1, 1)};
+                areas.push(await createArea(trx, area));
+            }
+        }
+        return createRestaurants(trx, places, context.clock.now());
+    });
+}
+
+/** Adds one, and gives its row. */
+export async function addPlace(server: Server, place: Partial<NewRestaurant> = {}): Promise<Restaurant> {
+    const [id] = await addPlaces(server, [place]);
+    return server.context.db('restaurants').where({id}).first();
+}
+
+export function changePlace({context}: Server, id: string, changes: RestaurantChanges) {
+    return context.db.transaction(trx => updateRestaurant(trx, id, changes));
+}
