@@ -1,3 +1,97 @@
+import {array, boolean, number, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../endpoint';
+import {choice, id, instant, line, pageOf, paging} from '../fields';
+import {boundingBox, latitude, longitude} from '../geometry';
+import {
+    CUISINES,
+    PLACE_LIMITS,
+    PLACE_STATUSES,
+    placeCardSchema,
+    placeDetailsSchema,
+    placeSchema,
+    priceLevel,
+} from './restaurants';
 
-export const additionsEndpoints = {} as const satisfies Record<string, Endpoint>;
+export const MIN_SUGGESTION_LENGTH = 3;
+
+const NO_CUISINE = 'Choose at least one cuisine.';
+
+export const newPlaceSchema = placeDetailsSchema.pick(['name', 'lat', 'lng', 'amenities', 'hours']).shape({
+    address: line('The address', PLACE_LIMITS.address).required('Enter the place’s address.'),
+    cuisines: array(choice(CUISINES).trim().lowercase().label('A cuisine').required())
+        .min(1, NO_CUISINE)
+        .max(PLACE_LIMITS.cuisines, 'Choose at most ${max} cuisines.')
+        .required(NO_CUISINE),
+    priceLevel: priceLevel().required('Choose a price level.'),
+});
+export type NewPlace = InferType<typeof newPlaceSchema>;
+
+export const addressSuggestionSchema = object({
+    /** An area only says where to start looking on the map. */
+    kind: choice(['address', 'area']).required(),
+    label: string().required(),
+    locality: string().nullable().defined(),
+    lat: latitude().required(),
+    lng: longitude().required(),
+});
+export type AddressSuggestion = InferType<typeof addressSuggestionSchema>;
+
+export const additionSchema = object({
+    id: id().required(),
+    name: string().required(),
+    address: string().nullable().defined(),
+    status: choice(PLACE_STATUSES).required(),
+    createdAt: instant().required(),
+});
+export type Addition = InferType<typeof additionSchema>;
+
+export const additionsEndpoints = {
+    addRestaurant: {
+        method: 'POST',
+        path: '/restaurants',
+        summary: 'Adds a missing place, pending review',
+        access: 'signedIn',
+        input: newPlaceSchema,
+        output: placeSchema.shape({possibleDuplicate: boolean().required()}),
+        status: 201,
+    },
+    suggestAddresses: {
+        method: 'GET',
+        path: '/places/suggest',
+        summary: 'Completes an address or an area’s name, those in the box first',
+        access: 'signedIn',
+        input: object({
+            q: line('The address', PLACE_LIMITS.address).required('Type part of an address.'),
+            bbox: boundingBox(),
+        }),
+        output: pageOf(addressSuggestionSchema),
+    },
+    listNamesakes: {
+        method: 'GET',
+        path: '/places/namesakes',
+        summary: 'The live places that a new one of this name and position would duplicate',
+        access: 'signedIn',
+        input: placeDetailsSchema.pick(['name', 'lat', 'lng']),
+        output: pageOf(placeCardSchema),
+    },
+    listMyAdditions: {
+        method: 'GET',
+        path: '/me/places',
+        summary: 'The places that you added, newest first',
+        access: 'signedIn',
+        input: object(paging),
+        output: pageOf(additionSchema),
+    },
+    getMyStats: {
+        method: 'GET',
+        path: '/me/stats',
+        summary: 'Counts of what you have contributed',
+        access: 'signedIn',
+        output: object({
+            placesRated: number().required(),
+            photosShared: number().required(),
+            placesSaved: number().required(),
+            placesAdded: number().required(),
+        }),
+    },
+} as const satisfies Record<string, Endpoint>;

@@ -1,3 +1,32 @@
+import {object} from 'yup';
 import type {Endpoint} from '../endpoint';
+import {id, PAGE_SIZE, pageOf, paging} from '../fields';
+import {placeCardSchema} from './restaurants';
 
-export const savesEndpoints = {} as const satisfies Record<string, Endpoint>;
+/** One page holds them all, so the app knows of any place whether it is saved, offline too. */
+export const MAX_SAVED_PLACES = PAGE_SIZE.most;
+
+export const savesEndpoints = {
+    savePlace: {
+        method: 'PUT',
+        path: '/me/saved/:restaurantId',
+        summary: 'Adds a place to your shortlist',
+        access: 'signedIn',
+        input: object({restaurantId: id().required()}),
+    },
+    unsavePlace: {
+        method: 'DELETE',
+        path: '/me/saved/:restaurantId',
+        summary: 'Takes a place off your shortlist',
+        access: 'signedIn',
+        input: object({restaurantId: id().required()}),
+    },
+    listSavedPlaces: {
+        method: 'GET',
+        path: '/me/saved',
+        summary: 'Your shortlist, last saved first',
+        access: 'signedIn',
+        input: object(paging),
+        output: pageOf(placeCardSchema),
+    },
+} as const satisfies Record<string, Endpoint>;
