@@ -12,7 +12,14 @@ const light = {
     notice: '#7A4B00',
     noticeGround: '#FFF1D1',
     danger: '#B3261E',
+    dangerGround: '#FCE9E7',
     stars: '#F59E0B',
+    /** Whatever floats over the screen: sheets, dialogs, controls on the map. */
+    floating: '#FFFFFF',
+    /** The chosen part of a segmented control. */
+    thumb: '#FFFFFF',
+    outline: '#8B86A0',
+    scrim: 'rgba(20, 17, 31, 0.5)',
 };
 
 export type Palette = typeof light;
@@ -31,10 +38,26 @@ const dark: Palette = {
     notice: '#FFD27A',
     noticeGround: '#3D2E0B',
     danger: '#FFB4AB',
+    dangerGround: '#44191A',
     stars: '#F59E0B',
+    floating: '#1C182C',
+    thumb: '#38305F',
+    outline: '#7A7494',
+    scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
 export const PALETTES = {light, dark};
+
+/** The same in both themes: the evening sky behind Welcome, and whatever is drawn over it or over a photo. */
+export const FIXED_COLORS = {
+    white: '#FFFFFF',
+    black: '#000000',
+    ink: light.text,
+    amber: '#FFC24B',
+    haze: '#E4DEFF',
+    sky: ['#1D1548', '#3D2C8D', '#7A3E8F'],
+    avatars: ['#7A3E8F', '#147A73', '#A3243B', '#2F5DB3', '#8A5300', '#3F7027', '#5B45C2', '#A8366F'],
+} as const;
 
 /** Each weight is a family of its own, because Android picks a font by its file's name and not by `fontWeight`. */
 export const FONTS = {regular: 'Figtree-Regular', bold: 'Figtree-Bold', heavy: 'Figtree-ExtraBold'} as const;
@@ -42,3 +65,4 @@ export const FONTS = {regular: 'Figtree-Regular', bold: 'Figtree-Bold', heavy: '
 export const GUTTER = 16;
 export const RADIUS = 12;
 export const TOUCH_TARGET = 44;
+export const SHADOW = '0 2px 8px rgba(20, 17, 31, 0.18)';

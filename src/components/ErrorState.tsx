@@ -1,0 +1,19 @@
+import {messageOf, Unreachable} from '../services/api/errors';
+import EmptyState from './EmptyState';
+
+interface Props {
+    error: unknown;
+    onRetry(): void;
+}
+
+export default function ErrorState({error, onRetry}: Props) {
+    const unreachable = error instanceof Unreachable;
+    return (
+        <EmptyState
+            icon={unreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
+            title={unreachable ? 'No connection' : 'This didn’t load'}
+            message={messageOf(error)}
+            action={{title: 'Try again', onPress: onRetry}}
+        />
+    );
+}

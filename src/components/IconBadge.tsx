@@ -1,0 +1,28 @@
+import {View} from 'react-native';
+import {themedStyles} from '../styles/theme';
+import Icon, {type IconName} from './Icon';
+
+interface Props {
+    icon: IconName;
+}
+
+const useStyles = themedStyles(colors => ({
+    badge: {
+        width: 72,
+        height: 72,
+        borderRadius: 36,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: colors.tint,
+    },
+}));
+
+/** The picture at the head of a page that has only words. */
+export default function IconBadge({icon}: Props) {
+    const styles = useStyles();
+    return (
+        <View style={styles.badge}>
+            <Icon name={icon} size={34} />
+        </View>
+    );
+}

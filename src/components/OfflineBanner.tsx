@@ -1,0 +1,11 @@
+import {useOffline} from '../services/connection/useOffline';
+import Notice from './Notice';
+
+interface Props {
+    message?: string;
+}
+
+/** Draws nothing while the server can be reached. */
+export default function OfflineBanner({message = 'Showing what was last loaded.'}: Props) {
+    return useOffline() ? <Notice icon="cloud-off-outline" title="Offline" message={message} /> : null;
+}

@@ -1,0 +1,53 @@
+import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
+import type {ReactElement, ReactNode, Ref} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {messageOf} from '../services/api/errors';
+import type {PagedQuery} from '../services/api/usePagedQuery';
+import Notice from './Notice';
+import QueryState from './QueryState';
+import SkeletonRows from './SkeletonRows';
+import {usePullToRefresh} from './usePullToRefresh';
+
+interface Props<T> extends Omit<FlashListProps<T>, 'data' | 'ListEmptyComponent' | 'ListFooterComponent'> {
+    query: PagedQuery<T>;
+    empty: ReactElement;
+    skeleton?: ReactNode;
+    /** Shown after the last page. */
+    footer?: ReactElement;
+    ref?: Ref<FlashListRef<T>>;
+}
+
+// FlashList otherwise holds its place, which leaves a new first row out of sight.
+const FOLLOW_TOP = {disabled: true};
+
+export default function PagedList<T>({query, empty, skeleton, footer, ...list}: Props<T>) {
+    const {bottom} = useSafeAreaInsets();
+    const refreshControl = usePullToRefresh(query.refetch);
+    const nextPage = query.moreFailed ? (
+        <Notice
+            tone="neutral"
+            message={messageOf(query.error)}
+            action={{title: 'Try again', onPress: query.loadMore}}
+        />
+    ) : (
+        <SkeletonRows count={1} />
+    );
+    return (
+        <QueryState query={query} skeleton={skeleton}>
+            {items => (
+                <FlashList
+                    data={items}
+                    refreshControl={refreshControl}
+                    onEndReached={query.moreFailed ? undefined : query.loadMore}
+                    onEndReachedThreshold={1}
+                    keyboardShouldPersistTaps="handled"
+                    maintainVisibleContentPosition={FOLLOW_TOP}
+                    contentContainerStyle={{paddingBottom: bottom}}
+                    ListEmptyComponent={empty}
+                    ListFooterComponent={query.hasMore ? nextPage : footer}
+                    {...list}
+                />
+            )}
+        </QueryState>
+    );
+}

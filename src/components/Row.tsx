@@ -1,0 +1,47 @@
+import {ListItem} from '@rneui/themed';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {themedStyles} from '../styles/theme';
+import {GUTTER} from '../styles/tokens';
+import Icon, {type IconName} from './Icon';
+import Text from './Text';
+
+export interface RowProps {
+    title: string;
+    subtitle?: string;
+    icon?: IconName;
+    /** An avatar or a thumbnail, in place of the icon. */
+    leading?: ReactNode;
+    trailing?: ReactNode;
+    destructive?: boolean;
+}
+
+const useStyles = themedStyles(colors => ({
+    row: {
+        minHeight: 48,
+        gap: 12,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 0,
+        borderBottomWidth: 1,
+        borderColor: colors.line,
+        backgroundColor: 'transparent',
+    },
+    words: {flex: 1, paddingVertical: 12},
+}));
+
+/** A divided row that is no control itself, so `trailing` may hold one. */
+export default function Row({title, subtitle, icon, leading, trailing, destructive}: RowProps) {
+    const styles = useStyles();
+    return (
+        <ListItem pad={0} containerStyle={styles.row}>
+            <>
+                {icon ? <Icon name={icon} color={destructive ? 'danger' : 'brand'} /> : leading}
+                <View style={styles.words}>
+                    <Text color={destructive ? 'danger' : 'text'}>{title}</Text>
+                    {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+                </View>
+                {trailing}
+            </>
+        </ListItem>
+    );
+}

@@ -1,0 +1,32 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {GUTTER} from '../styles/tokens';
+import {usePullToRefresh} from './usePullToRefresh';
+
+interface Props {
+    children: ReactNode;
+    /** Adds the gutter, and space between the children. Rows bring their own. */
+    padded?: boolean;
+    onRefresh?(): Promise<unknown>;
+}
+
+const styles = StyleSheet.create({
+    content: {flexGrow: 1},
+    padded: {paddingHorizontal: GUTTER, paddingTop: 20, gap: 20},
+});
+
+/** A screen's scrolling body, kept clear of the home bar and the keyboard. */
+export default function ScrollPage({children, padded, onRefresh}: Props) {
+    const {bottom} = useSafeAreaInsets();
+    return (
+        <ScrollView
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
+            refreshControl={usePullToRefresh(onRefresh)}
+            contentContainerStyle={[styles.content, padded && styles.padded, {paddingBottom: bottom + GUTTER}]}>
+            {children}
+        </ScrollView>
+    );
+}

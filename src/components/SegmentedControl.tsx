@@ -1,0 +1,51 @@
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {themedStyles} from '../styles/theme';
+import {RADIUS, SHADOW} from '../styles/tokens';
+import Text from './Text';
+import Touchable from './Touchable';
+
+interface Props<T> {
+    label: string;
+    options: readonly {value: T; title: string}[];
+    value: T | null | undefined;
+    onChange(value: T): void;
+    disabled?: boolean;
+    style?: StyleProp<ViewStyle>;
+}
+
+const useStyles = themedStyles(colors => ({
+    track: {flexDirection: 'row', borderRadius: RADIUS, backgroundColor: colors.raised},
+    segment: {flex: 1, padding: 3},
+    face: {flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: RADIUS - 3},
+    chosen: {backgroundColor: colors.thumb, boxShadow: SHADOW},
+    title: {textAlign: 'center'},
+}));
+
+export default function SegmentedControl<T>({label, options, value, onChange, disabled, style}: Props<T>) {
+    const styles = useStyles();
+    return (
+        <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+            {options.map(option => {
+                const chosen = option.value === value;
+                return (
+                    <Touchable
+                        key={option.title}
+                        role="radio"
+                        aria-checked={chosen}
+                        disabled={disabled}
+                        onPress={() => onChange(option.value)}
+                        style={styles.segment}>
+                        <View style={[styles.face, chosen && styles.chosen]}>
+                            <Text
+                                variant={chosen ? 'bodyBold' : 'body'}
+                                color={chosen ? 'brand' : 'muted'}
+                                style={styles.title}>
+                                {option.title}
+                            </Text>
+                        </View>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}

@@ -1,0 +1,30 @@
+import {StyleSheet, View} from 'react-native';
+import {useColors} from '../styles/theme';
+import {TONES, type Tone} from '../styles/tones';
+import Text from './Text';
+
+interface Props {
+    title: string;
+    tone?: Tone;
+}
+
+const styles = StyleSheet.create({
+    // The outer row keeps the label as wide as its text, in a column as in a row.
+    frame: {flexDirection: 'row'},
+    label: {flexShrink: 1, paddingHorizontal: 8, paddingVertical: 2, borderRadius: 6},
+});
+
+/** A word on a tinted ground, such as Open or Featured. */
+export default function StatusLabel({title, tone = 'neutral'}: Props) {
+    const colors = useColors();
+    const {ink, ground} = TONES[tone];
+    return (
+        <View style={styles.frame}>
+            <View style={[styles.label, {backgroundColor: colors[ground]}]}>
+                <Text variant="captionBold" color={ink}>
+                    {title}
+                </Text>
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,16 @@
+import {Text as NativeText, type TextProps} from 'react-native';
+import {useColors} from '../styles/theme';
+import type {Palette} from '../styles/tokens';
+import {TYPOGRAPHY, type TextVariant} from '../styles/typography';
+
+interface Props extends TextProps {
+    variant?: TextVariant;
+    /** Secondary text and captions are muted unless told otherwise. */
+    color?: keyof Palette;
+}
+
+export default function Text({variant = 'body', color, style, ...rest}: Props) {
+    const colors = useColors();
+    const ink = color ?? (variant === 'secondary' || variant === 'caption' ? 'muted' : 'text');
+    return <NativeText style={[TYPOGRAPHY[variant], {color: colors[ink]}, style]} {...rest} />;
+}

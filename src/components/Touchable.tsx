@@ -1,0 +1,21 @@
+import {Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
+import {TOUCH_TARGET} from '../styles/tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+    style?: StyleProp<ViewStyle>;
+}
+
+const styles = StyleSheet.create({
+    target: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET},
+    pressed: {opacity: 0.6},
+    disabled: {opacity: 0.45},
+});
+
+export function touchStyle({style, disabled}: TouchableProps): PressableProps['style'] {
+    return ({pressed}) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled];
+}
+
+/** The base of every control: a button's role, a thumb's size and a pressed state. */
+export default function Touchable(props: TouchableProps) {
+    return <Pressable role="button" {...props} style={touchStyle(props)} />;
+}

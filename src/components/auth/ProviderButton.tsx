@@ -1,0 +1,46 @@
+import type {SignInProvider} from '@sevenish/contract';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {FIXED_COLORS, GUTTER, RADIUS} from '../../styles/tokens';
+import Icon from '../Icon';
+import Text from '../Text';
+import Touchable from '../Touchable';
+
+const {amber, black, ink, white} = FIXED_COLORS;
+
+const LOOKS = {
+    apple: {title: 'Continue with Apple', icon: 'apple', color: white, backgroundColor: black},
+    google: {title: 'Continue with Google', icon: 'google', color: ink, backgroundColor: white},
+    email: {title: 'Continue with e-mail', icon: 'email-outline', color: ink, backgroundColor: amber},
+} as const;
+
+interface Props {
+    provider: SignInProvider;
+    busy: boolean;
+    onPress(): void;
+}
+
+const styles = StyleSheet.create({
+    button: {
+        minHeight: 52,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 10,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 8,
+        borderRadius: RADIUS,
+    },
+    title: {flexShrink: 1},
+});
+
+export default function ProviderButton({provider, busy, onPress}: Props) {
+    const {title, icon, color, backgroundColor} = LOOKS[provider];
+    return (
+        <Touchable aria-label={title} aria-busy={busy} onPress={onPress} style={[styles.button, {backgroundColor}]}>
+            {busy ? <ActivityIndicator color={color} aria-hidden /> : <Icon name={icon} style={{color}} />}
+            <Text variant="rowTitle" style={[styles.title, {color}]}>
+                {title}
+            </Text>
+        </Touchable>
+    );
+}

@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Submission} from '../../services/forms/useSchemaForm';
+import {useDiscardGuard} from '../../services/navigation/useDiscardGuard';
+import Button from '../Button';
+import Notice from '../Notice';
+import OfflineBanner from '../OfflineBanner';
+import ScrollPage from '../ScrollPage';
+
+interface Props {
+    form: Submission;
+    submitTitle: string;
+    children: ReactNode;
+}
+
+const styles = StyleSheet.create({
+    footer: {gap: 12, marginTop: 4},
+});
+
+/** The fields, then the failure if any, then the one button. Cancel asks first once anything has been changed. */
+export default function FormScreen({form, submitTitle, children}: Props) {
+    useDiscardGuard(form.dirty);
+    return (
+        <>
+            <OfflineBanner message="Reconnect to send this." />
+            <ScrollPage padded>
+                {children}
+                <View style={styles.footer}>
+                    {form.failure ? (
+                        <Notice rounded tone="danger" icon="alert-circle-outline" message={form.failure} />
+                    ) : null}
+                    <Button title={submitTitle} busy={form.submitting} onPress={form.submit} />
+                </View>
+            </ScrollPage>
+        </>
+    );
+}

@@ -1,0 +1,56 @@
+import {textLength} from '@sevenish/contract';
+import {useState} from 'react';
+import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
+import {TextInput, type TextInputProps} from 'react-native';
+import {useColors} from '../../styles/theme';
+import Field from './Field';
+import {useInputStyles} from './useInputStyles';
+
+interface Props<V extends FieldValues> extends Omit<TextInputProps, 'value' | 'maxLength' | 'style'> {
+    control: Control<V>;
+    name: FieldPath<V>;
+    label: string;
+    hint?: string;
+    /** Shows a counter. Longer text is kept and refused, never cut. */
+    limit?: number;
+}
+
+export default function TextField<V extends FieldValues>({control, name, label, hint, limit, ...input}: Props<V>) {
+    const styles = useInputStyles();
+    const colors = useColors();
+    const [focused, setFocused] = useState(false);
+    const {field, fieldState} = useController({control, name});
+    const value: string = field.value ?? '';
+    const counter = limit === undefined ? undefined : {length: textLength(value.trim()), limit};
+    return (
+        <Field label={label} hint={hint} error={fieldState.error?.message} counter={counter}>
+            <TextInput
+                aria-label={label}
+                placeholderTextColor={colors.muted}
+                {...input}
+                ref={field.ref}
+                value={value}
+                onChangeText={text => {
+                    field.onChange(text);
+                    input.onChangeText?.(text);
+                }}
+                onFocus={event => {
+                    setFocused(true);
+                    input.onFocus?.(event);
+                }}
+                onBlur={event => {
+                    setFocused(false);
+                    field.onBlur();
+                    input.onBlur?.(event);
+                }}
+                style={[
+                    styles.box,
+                    styles.text,
+                    input.multiline && styles.multiline,
+                    focused && styles.focused,
+                    fieldState.invalid && styles.invalid,
+                ]}
+            />
+        </Field>
+    );
+}

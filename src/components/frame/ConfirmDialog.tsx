@@ -1,0 +1,52 @@
+import {Dialog} from '@rneui/themed';
+import {ScrollView, View} from 'react-native';
+import type {Confirmation} from '../../services/navigation/dialogs';
+import {themedStyles} from '../../styles/theme';
+import AfterClosing from '../AfterClosing';
+import Button from '../Button';
+import Text from '../Text';
+
+interface Props extends Confirmation {
+    visible: boolean;
+    onAnswer(confirmed: boolean): void;
+    onClosed(): void;
+}
+
+const useStyles = themedStyles(colors => ({
+    backdrop: {backgroundColor: colors.scrim},
+    dialog: {width: '86%', maxWidth: 340, maxHeight: '86%', borderRadius: 20, backgroundColor: colors.floating},
+    content: {gap: 8},
+    buttons: {gap: 8, marginTop: 12},
+}));
+
+export default function ConfirmDialog({visible, onAnswer, onClosed, ...question}: Props) {
+    const styles = useStyles();
+    const {title, message, confirmTitle, cancelTitle = 'Cancel', destructive} = question;
+    return (
+        <Dialog
+            isVisible={visible}
+            aria-label={title}
+            animationType="fade"
+            statusBarTranslucent
+            onBackdropPress={() => onAnswer(false)}
+            pressableProps={{accessible: false, tabIndex: -1}}
+            backdropStyle={styles.backdrop}
+            overlayStyle={styles.dialog}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                <Text role="heading" variant="heading">
+                    {title}
+                </Text>
+                {message ? <Text color="muted">{message}</Text> : null}
+                <View style={styles.buttons}>
+                    <Button
+                        kind={destructive ? 'danger' : 'primary'}
+                        title={confirmTitle}
+                        onPress={() => onAnswer(true)}
+                    />
+                    <Button kind="tinted" title={cancelTitle} onPress={() => onAnswer(false)} />
+                </View>
+            </ScrollView>
+            <AfterClosing run={onClosed} />
+        </Dialog>
+    );
+}

@@ -1,0 +1,98 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {useScreen} from '../../services/navigation/screen';
+import {useScreenVisible} from '../../services/navigation/useScreenVisible';
+import type {Banner} from '../../services/notices';
+import {useServices} from '../../services/useServices';
+import {themedStyles} from '../../styles/theme';
+import {GUTTER, RADIUS, SHADOW} from '../../styles/tokens';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import Text from '../Text';
+import Touchable from '../Touchable';
+
+const useStyles = themedStyles(colors => ({
+    banner: {
+        position: 'absolute',
+        left: 8,
+        right: 8,
+        marginTop: 8,
+        flexDirection: 'row',
+        borderRadius: 16,
+        borderWidth: 1,
+        borderColor: colors.line,
+        backgroundColor: colors.floating,
+        boxShadow: SHADOW,
+    },
+    opener: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 14, paddingVertical: 12},
+    words: {flex: 1},
+    // High enough to clear a composer or a button at the foot of the screen.
+    toastLane: {
+        position: 'absolute',
+        left: GUTTER,
+        right: GUTTER,
+        marginBottom: 76,
+        alignItems: 'center',
+        pointerEvents: 'none',
+    },
+    toast: {
+        paddingHorizontal: GUTTER,
+        paddingVertical: 12,
+        borderRadius: RADIUS,
+        backgroundColor: colors.text,
+        boxShadow: SHADOW,
+    },
+}));
+
+/** Draws the banner and the toast in whichever screen is showing, so a toast outlives the modal that raised it. */
+export default function NoticeHost() {
+    const styles = useStyles();
+    const {top, bottom} = useSafeAreaInsets();
+    const screen = useScreen();
+    const {notices} = useServices();
+    const {banner, toast} = useStore(notices.store);
+
+    async function open({onPress}: Banner) {
+        notices.dismissBanner();
+        if (await screen.mayLeave()) {
+            onPress();
+        }
+    }
+
+    if (!useScreenVisible()) {
+        return null;
+    }
+    return (
+        <>
+            {banner && (
+                <View style={[styles.banner, {top}]}>
+                    <Touchable
+                        aria-label={`${banner.title}: ${banner.body}`}
+                        onPress={() => open(banner)}
+                        style={styles.opener}>
+                        <Icon name="bell-ring-outline" />
+                        <View style={styles.words}>
+                            <Text variant="bodyBold" numberOfLines={1}>
+                                {banner.title}
+                            </Text>
+                            <Text variant="secondary" numberOfLines={2}>
+                                {banner.body}
+                            </Text>
+                        </View>
+                    </Touchable>
+                    <IconButton icon="close" label="Dismiss" size={20} color="muted" onPress={notices.dismissBanner} />
+                </View>
+            )}
+            {toast !== null && (
+                <View style={[styles.toastLane, {bottom}]}>
+                    <View role="status" style={styles.toast}>
+                        <Text variant="secondaryBold" color="background">
+                            {toast}
+                        </Text>
+                    </View>
+                </View>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,38 @@
+import {Settings} from 'luxon';
+import ScreenFrame from './components/frame/ScreenFrame';
+import type {MountedProps, RegisteredScreen} from './definitions/Navigator';
+import type {Platform} from './definitions/Platform';
+import type {Route} from './definitions/routes';
+import {SCREENS} from './screens';
+import type {ScreenModule} from './screens/ScreenTable';
+import {createServices, type Services} from './services/createServices';
+import {followSession} from './services/navigation/roots';
+
+function frame(services: Services, route: Route, {default: Screen, options}: ScreenModule<object>): RegisteredScreen {
+    function Framed({componentId, params}: MountedProps) {
+        return (
+            <ScreenFrame services={services} componentId={componentId} needsUser={!route.startsWith('Auth/')}>
+                <Screen {...params} />
+            </ScreenFrame>
+        );
+    }
+    return {Component: Framed, options};
+}
+
+async function restore({preferences, session}: Services) {
+    await preferences.persist.rehydrate();
+    await session.restore();
+}
+
+/** Starts the app on the platform that is handed in. */
+export function launch(platform: Platform): Services {
+    // The app's words are English, so its dates are too, whatever the phone's language.
+    Settings.defaultLocale = 'en-US';
+    const services = createServices(platform);
+    for (const [route, load] of Object.entries(SCREENS) as [Route, () => ScreenModule<object>][]) {
+        platform.navigator.register(route, () => frame(services, route, load()));
+    }
+    followSession(services);
+    void restore(services);
+    return services;
+}

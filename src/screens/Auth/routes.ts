@@ -1,0 +1,7 @@
+import type {AuthRoutes} from '../../definitions/routes/Auth';
+import type {ScreenTable} from '../ScreenTable';
+
+export const authScreens: Partial<ScreenTable<AuthRoutes>> = {
+    'Auth/Restore': () => require('./Restore') as typeof import('./Restore'),
+    'Auth/Welcome': () => require('./Welcome') as typeof import('./Welcome'),
+};

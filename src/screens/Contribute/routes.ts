@@ -1,0 +1,4 @@
+import type {ContributeRoutes} from '../../definitions/routes/Contribute';
+import type {ScreenTable} from '../ScreenTable';
+
+export const contributeScreens: Partial<ScreenTable<ContributeRoutes>> = {};

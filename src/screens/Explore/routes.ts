@@ -1,0 +1,4 @@
+import type {ExploreRoutes} from '../../definitions/routes/Explore';
+import type {ScreenTable} from '../ScreenTable';
+
+export const exploreScreens: Partial<ScreenTable<ExploreRoutes>> = {};

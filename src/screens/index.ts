@@ -1,0 +1,28 @@
+import type {RouteParameters} from '../definitions/routes';
+import {authScreens} from './Auth/routes';
+import {contributeScreens} from './Contribute/routes';
+import {exploreScreens} from './Explore/routes';
+import {happeningScreens} from './Happening/routes';
+import {peopleScreens} from './People/routes';
+import {placesScreens} from './Places/routes';
+import {plansScreens} from './Plans/routes';
+import {settingsScreens} from './Settings/routes';
+import {youScreens} from './You/routes';
+import type {ScreenTable} from './ScreenTable';
+
+export const SCREENS: Partial<ScreenTable<RouteParameters>> = {
+    // A tab needs a first screen, so one whose area has none yet shows the loading screen.
+    'Explore/Browse': authScreens['Auth/Restore'],
+    'Happening/Feed': authScreens['Auth/Restore'],
+    'People/List': authScreens['Auth/Restore'],
+    'You/Profile': authScreens['Auth/Restore'],
+    ...authScreens,
+    ...contributeScreens,
+    ...exploreScreens,
+    ...happeningScreens,
+    ...peopleScreens,
+    ...placesScreens,
+    ...plansScreens,
+    ...settingsScreens,
+    ...youScreens,
+};

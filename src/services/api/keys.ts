@@ -1,0 +1,17 @@
+import type {EndpointName, InputOf, OutputOf} from '@sevenish/contract';
+import type {DataTag, InfiniteData, QueryClient} from '@tanstack/react-query';
+
+/** Every key starts with its endpoint's name, and carries the type of its data for `setQueryData`. */
+export function queryKey<N extends EndpointName>(name: N, input?: InputOf<N>) {
+    return [name, input ?? {}] as readonly unknown[] as DataTag<readonly unknown[], OutputOf<N>>;
+}
+
+export function pagedKey<N extends EndpointName>(name: N, input?: InputOf<N>) {
+    const key: readonly unknown[] = [...queryKey(name, input), 'pages'];
+    return key as DataTag<readonly unknown[], InfiniteData<OutputOf<N>, string | null>>;
+}
+
+/** Reloads what is on screen of these endpoints, whatever the input, and marks the rest as stale. */
+export async function invalidate(queries: QueryClient, ...names: EndpointName[]): Promise<void> {
+    await Promise.all(names.map(name => queries.invalidateQueries({queryKey: [name]})));
+}

@@ -1,0 +1,38 @@
+import {Image} from 'expo-image';
+import type {Platform} from '../definitions/Platform';
+import {createApi} from './api/createApi';
+import {createSend} from './api/send';
+import {createQueries} from './cache/createQueries';
+import {persistCache} from './cache/persistCache';
+import {createConnection} from './connection/createConnection';
+import {createLinkRouter} from './links/createLinkRouter';
+import {createNotices} from './notices';
+import {createPreferences} from './preferences';
+import {createSession} from './session/createSession';
+
+async function forgetPictures() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
+/** The services that belong to no feature. Each feature's own are built on these. */
+export function createCore(platform: Platform) {
+    const connection = createConnection(platform, createSend(platform));
+    const session = createSession(platform, connection);
+    const queries = createQueries(connection, platform.foreground);
+    const notices = createNotices();
+    session.join(persistCache(queries, platform.settings));
+    session.join(notices);
+    session.join({wipe: forgetPictures});
+    return {
+        platform,
+        connection,
+        session,
+        queries,
+        notices,
+        api: createApi(platform.settings.serverUrl, connection.send, session),
+        preferences: createPreferences(),
+        links: createLinkRouter(platform),
+    };
+}
+
+export type Core = ReturnType<typeof createCore>;

@@ -1,0 +1,19 @@
+import type {Platform} from '../definitions/Platform';
+import {createCalendarService} from './calendar/createCalendarService';
+import {createChatService} from './chat/createChatService';
+import {createCore} from './createCore';
+import {createLocationService} from './location/createLocationService';
+import {createPhotoService} from './photos/createPhotoService';
+
+export function createServices(platform: Platform) {
+    const core = createCore(platform);
+    return {
+        ...core,
+        location: createLocationService(core),
+        photos: createPhotoService(core),
+        chat: createChatService(core),
+        calendar: createCalendarService(core),
+    };
+}
+
+export type Services = ReturnType<typeof createServices>;

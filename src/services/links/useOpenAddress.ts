@@ -1,0 +1,9 @@
+import {useServices} from '../useServices';
+
+/** Opens a web page, a path on the server, or a `mailto:` or `tel:` address outside the app. */
+export function useOpenAddress(): (address: string) => void {
+    const {platform, api, notices} = useServices();
+    return address => {
+        platform.links.open(api.resolve(address)).catch(() => notices.toast('No app on this phone can open that.'));
+    };
+}

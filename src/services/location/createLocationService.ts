@@ -1,0 +1,5 @@
+import type {Core} from '../createCore';
+
+export function createLocationService({platform}: Core) {
+    return {locator: platform.locator};
+}

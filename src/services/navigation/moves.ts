@@ -1,0 +1,30 @@
+import type {Navigator, TabName} from '../../definitions/Navigator';
+import type {Destination, Route, RouteParameters} from '../../definitions/routes';
+
+type Open = <R extends Route>(
+    route: R,
+    ...params: RouteParameters[R] extends undefined ? [] : [params: RouteParameters[R]]
+) => Promise<void>;
+
+/** The ways out of one screen. */
+export function createMoves(navigator: Navigator, componentId: string) {
+    let opening: Promise<void> | undefined;
+
+    /** A second tap, while the first screen is still sliding in, opens nothing. */
+    function opener(show: (destination: Destination) => Promise<void>): Open {
+        return (route, ...[params]) => {
+            opening ??= show({route, params} as Destination).finally(() => (opening = undefined));
+            return opening;
+        };
+    }
+
+    return {
+        push: opener(destination => navigator.push(componentId, destination)),
+        /** For creating something: Cancel is on the left. */
+        openModal: opener(destination => navigator.openModal(destination, 'Cancel')),
+        /** For looking at something: Close is on the left. */
+        openViewer: opener(destination => navigator.openModal(destination, 'Close')),
+        close: () => navigator.close(componentId),
+        showInTab: (tab: TabName, destination?: Destination) => navigator.showInTab(tab, destination),
+    };
+}

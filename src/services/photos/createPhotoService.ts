@@ -1,0 +1,5 @@
+import type {Core} from '../createCore';
+
+export function createPhotoService({platform}: Core) {
+    return {tools: platform.photos};
+}

@@ -1,0 +1,147 @@
+import {Refusal, type Onboarding, type SignInProvider, type User} from '@sevenish/contract';
+import {isEqual, noop} from 'es-toolkit';
+import {createStore} from 'zustand';
+import type {Platform} from '../../definitions/Platform';
+import {isRefusal} from '../api/errors';
+import type {Connection} from '../connection/createConnection';
+import {authorizeWith, isSignedOutError, toCredentials, type Authorized, type Credentials} from './credentials';
+import {createMembers} from './members';
+import {createRevoker} from './revocations';
+import {createVault} from './vault';
+
+const SIGNED_OUT = 'You’ve been signed out. Sign in again to carry on.';
+
+export interface SessionState {
+    stage: 'restoring' | 'signedOut' | 'onboarding' | 'signedIn';
+    /** Set from the moment that the account exists, which is before onboarding ends. */
+    user: User | null;
+    /** Held between signing in for the first time and making the account. */
+    idToken?: string;
+    /** Why the person is back at Welcome, when they would not otherwise know. */
+    farewell?: string;
+}
+
+export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, connection: Connection) {
+    const {send} = connection;
+    const store = createStore<SessionState>(() => ({stage: 'restoring', user: null}));
+    const vault = createVault(platform.secrets);
+    const members = createMembers();
+    const revokeEnded = createRevoker(vault, send);
+    let current: Authorized | undefined;
+
+    async function remember(change: {user: User} | {credentials: Credentials}) {
+        const {signedIn} = vault.read();
+        await vault.update({signedIn: signedIn && {...signedIn, ...change}});
+    }
+
+    async function enter(user: User, credentials: Credentials, stage: SessionState['stage']) {
+        const session = authorizeWith(credentials, send, async refreshed => {
+            if (current === session) {
+                await remember({credentials: refreshed});
+            }
+        });
+        current = session;
+        store.setState({user});
+        await members.start(user.id);
+        if (current === session) {
+            store.setState({stage, idToken: undefined, farewell: undefined});
+        }
+    }
+
+    async function open(idToken: string, onboarding?: Onboarding) {
+        const {user, ...tokens} = await send('startSession', {idToken, ...onboarding});
+        const credentials = toCredentials(tokens);
+        await vault.update({signedIn: {user, credentials}});
+        await enter(user, credentials, onboarding ? 'onboarding' : 'signedIn');
+    }
+
+    /** Forgets the person on this phone, without telling the server. */
+    async function forget(farewell?: string) {
+        current = undefined;
+        store.setState({user: null});
+        await vault.update({signedIn: null});
+        await members.wipe();
+        store.setState({stage: 'signedOut', idToken: undefined, farewell});
+    }
+
+    const authorized: Authorized = async request => {
+        const session = current;
+        const output = await session?.(request).catch(error => {
+            if (current === session && isSignedOutError(error)) {
+                const unsent = members.unsent().join(' and ');
+                void forget(unsent ? `${SIGNED_OUT} ${unsent} could not be sent.` : SIGNED_OUT);
+            }
+            throw error;
+        });
+        // An answer that outlives its session must not reach the next person's screens.
+        if (!session || current !== session) {
+            throw new Refusal('UNAUTHENTICATED', SIGNED_OUT);
+        }
+        return output as Awaited<ReturnType<typeof request>>;
+    };
+
+    return {
+        store,
+        authorized,
+        forget,
+        join: members.join,
+        unsent: members.unsent,
+
+        /** Needs no network, so the app opens on what it has. */
+        async restore() {
+            await vault.open().catch(noop);
+            connection.watch(online => online && revokeEnded());
+            const {signedIn} = vault.read();
+            if (signedIn) {
+                await enter(signedIn.user, signedIn.credentials, 'signedIn');
+            } else {
+                store.setState({stage: 'signedOut'});
+            }
+        },
+
+        async signIn(provider: SignInProvider) {
+            store.setState({farewell: undefined});
+            const idToken = await platform.signIn(provider);
+            if (idToken === null) {
+                return;
+            }
+            try {
+                await open(idToken);
+            } catch (error) {
+                if (!isRefusal(error, 'ONBOARDING_REQUIRED')) {
+                    throw error;
+                }
+                store.setState({stage: 'onboarding', idToken});
+            }
+        },
+
+        signUp: (idToken: string, onboarding: Onboarding) => open(idToken, onboarding),
+
+        finishOnboarding() {
+            if (current) {
+                store.setState({stage: 'signedIn'});
+            }
+        },
+
+        /** Keeps the copy of the account that the app starts from when it is offline. */
+        keepUser(user: User) {
+            const known = store.getState().user;
+            if (known?.id === user.id && !isEqual(known, user)) {
+                store.setState({user});
+                void remember({user});
+            }
+        },
+
+        /** Works offline: the server hears of it as soon as it can be reached. */
+        async signOut() {
+            const {signedIn, unrevoked} = vault.read();
+            if (signedIn) {
+                void vault.update({signedIn: null, unrevoked: [...unrevoked, signedIn.credentials]});
+            }
+            await forget();
+            void revokeEnded();
+        },
+    };
+}
+
+export type Session = ReturnType<typeof createSession>;

@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type {User} from '@sevenish/contract';
+import {noop} from 'es-toolkit';
+import type {Secrets} from '../../definitions/System';
+import type {Credentials} from './credentials';
+import {decodeVersioned, encodeVersioned} from './userStorage';
+
+const VERSION = 1;
+const INSTALLED_KEY = 'installed';
+
+interface Contents {
+    signedIn: {user: User; credentials: Credentials} | null;
+    /** Sessions that have ended on this phone, which the server has yet to hear of. */
+    unrevoked: Credentials[];
+}
+
+/** What the keychain holds. */
+export function createVault(secrets: Secrets) {
+    let contents: Contents = {signedIn: null, unrevoked: []};
+    let lastWrite = Promise.resolve();
+
+    const write = () =>
+        contents.signedIn || contents.unrevoked.length > 0
+            ? secrets.write(encodeVersioned(VERSION, contents))
+            : secrets.clear();
+
+    return {
+        read: () => contents,
+
+        async open() {
+            if (await AsyncStorage.getItem(INSTALLED_KEY)) {
+                contents = decodeVersioned<Contents>(VERSION, await secrets.read()) ?? contents;
+            } else {
+                // iOS keeps the keychain through an uninstall, and ordinary storage it does not.
+                await secrets.clear();
+                await AsyncStorage.setItem(INSTALLED_KEY, 'yes');
+            }
+        },
+
+        /** Writes go one at a time, so a slow one never lands on top of a later one. */
+        update(change: Partial<Contents>): Promise<void> {
+            contents = {...contents, ...change};
+            // Should the keychain refuse, the session still lasts for as long as the app runs.
+            lastWrite = lastWrite.then(write).catch(noop);
+            return lastWrite;
+        },
+    };
+}
+
+export type Vault = ReturnType<typeof createVault>;

@@ -1,0 +1,12 @@
+import type {Palette} from './tokens';
+
+/** Pairs of text and ground that keep their contrast in both themes. */
+export const TONES = {
+    brand: {ink: 'brand', ground: 'tint'},
+    open: {ink: 'open', ground: 'openGround'},
+    notice: {ink: 'notice', ground: 'noticeGround'},
+    danger: {ink: 'danger', ground: 'dangerGround'},
+    neutral: {ink: 'muted', ground: 'raised'},
+} as const satisfies Record<string, {ink: keyof Palette; ground: keyof Palette}>;
+
+export type Tone = keyof typeof TONES;
