@@ -1,25 +1,49 @@
 import {Refusal} from '@sevenish/contract';
 import {jwtVerify, SignJWT} from 'jose';
-import type {Actor, Context} from '../../context';
+import {LRUCache} from 'lru-cache';
+import {perServer, type Actor, type Context} from '../../context';
 import {deriveKey} from '../../runtime/secrets';
+import {fromNow} from './fromNow';
+import {isSessionLive, MAX_REMEMBERED_SESSIONS} from './liveSessions';
 
-const ACCESS_TOKEN_MS = 15 * 60_000;
+const ACCESS_TOKEN_LIFE = {minutes: 15};
+const ALGORITHM = 'HS256';
+
+interface Bearer {
+    actor: Actor;
+    expiresAtMs: number;
+}
+
+const signingKey = perServer(context => deriveKey(context, 'access token'));
+const verifiedTokens = perServer(() => new LRUCache<string, Bearer>({max: MAX_REMEMBERED_SESSIONS}));
+
+export function signedOut(): Refusal {
+    return new Refusal('UNAUTHENTICATED', 'Please sign in again.');
+}
 
 export function signAccessToken(context: Context, {id, sessionId}: Actor): Promise<string> {
     return new SignJWT({sub: id, sid: sessionId})
-        .setProtectedHeader({alg: 'HS256'})
+        .setProtectedHeader({alg: ALGORITHM})
         .setIssuedAt(context.clock.now())
-        .setExpirationTime(new Date(context.clock.now().getTime() + ACCESS_TOKEN_MS))
-        .sign(deriveKey(context, 'access token'));
+        .setExpirationTime(fromNow(context, ACCESS_TOKEN_LIFE))
+        .sign(signingKey(context));
 }
 
-export async function authenticate(context: Context, accessToken = ''): Promise<Actor> {
-    const verified = await jwtVerify<{sid: string}>(accessToken, deriveKey(context, 'access token'), {
+async function verify(context: Context, accessToken: string): Promise<Bearer> {
+    const {payload} = await jwtVerify<{sub: string; sid: string; exp: number}>(accessToken, signingKey(context), {
+        algorithms: [ALGORITHM],
         currentDate: context.clock.now(),
-    }).catch(() => undefined);
-    const session = verified && (await context.db('sessions').where({id: verified.payload.sid}).first());
-    if (!session) {
-        throw new Refusal('UNAUTHENTICATED', 'Please sign in again.');
+    }).catch(() => Promise.reject(signedOut()));
+    const bearer = {actor: {id: payload.sub, sessionId: payload.sid}, expiresAtMs: payload.exp * 1000};
+    verifiedTokens(context).set(accessToken, bearer);
+    return bearer;
+}
+
+/** A token that was seen before costs neither a signature check nor a query. */
+export async function authenticate(context: Context, accessToken = ''): Promise<Actor> {
+    const {actor, expiresAtMs} = verifiedTokens(context).get(accessToken) ?? (await verify(context, accessToken));
+    if (expiresAtMs <= context.clock.now().getTime() || !(await isSessionLive(context, actor.sessionId))) {
+        throw signedOut();
     }
-    return {id: session.userId, sessionId: session.id};
+    return actor;
 }

@@ -1,12 +1,12 @@
 import type {Knex} from 'knex';
 import type {Context} from '../../context';
 import type {ReportTarget} from '../../feature';
-import {endSessions} from './sessionsEnded';
+import {endSessions} from './liveSessions';
 import type {PersonRow} from './users';
 
 /** A suspended person is signed out everywhere and can't sign in. A deleted account stays deleted. */
 export async function setSuspended(
-    _context: Context,
+    context: Context,
     trx: Knex.Transaction,
     userId: string,
     suspended: boolean,
@@ -16,7 +16,7 @@ export async function setSuspended(
         .whereNot({status: 'deleted'})
         .update({status: suspended ? 'suspended' : 'active'});
     if (suspended) {
-        await endSessions(trx, {userId});
+        await endSessions(context, trx, {userId});
     }
 }
 

@@ -1,0 +1,39 @@
+strong {
+    color: var(--text);
+}
+
+input.code {
+    font-size: 1.625rem;
+    font-weight: 700;
+    font-variant-numeric: tabular-nums;
+    letter-spacing: 0.35em;
+    text-align: center;
+}
+
+.actions {
+    display: grid;
+    gap: 0.75rem;
+    margin-top: 1.25rem;
+}
+
+.alternatives {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: space-between;
+    column-gap: 1rem;
+    margin-top: 0.75rem;
+}
+
+:is(button, .button).plain {
+    padding-inline: 0;
+    background: none;
+    color: var(--brand);
+}
+
+main ul {
+    padding-left: 1.25rem;
+}
+
+main li + li {
+    margin-top: 0.5rem;
+}

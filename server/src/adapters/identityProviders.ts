@@ -1,7 +1,0 @@
-import type {Settings} from '../settings';
-
-export type IdentityProviders = object;
-
-export function createIdentityProviders(_settings: Settings): IdentityProviders | undefined {
-    return undefined;
-}

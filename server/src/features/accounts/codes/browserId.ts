@@ -1,0 +1,21 @@
+import {Refusal} from '@sevenish/contract';
+import type {Context} from '../../../context';
+import type {Exchange} from '../../../http/endpoints';
+import {randomToken} from '../../../runtime/secrets';
+
+const COOKIE = 'browser';
+
+/** A secret that a browser gets with the first page. Another site's form can't send it, since the cookie is Lax. */
+export function browserId({settings}: Context, {request, response}: Exchange): string {
+    const held: unknown = request.cookies[COOKIE];
+    if (typeof held === 'string' && held) {
+        return held;
+    }
+    if (request.method === 'POST') {
+        throw new Refusal('FORBIDDEN', 'This page needs cookies. Allow them, then open it again.');
+    }
+    const id = randomToken();
+    const secure = settings.PUBLIC_URL.startsWith('https:');
+    response.cookie(COOKIE, id, {path: request.baseUrl, httpOnly: true, sameSite: 'lax', secure});
+    return id;
+}

@@ -1,0 +1,36 @@
+import {beginSignIn, walkSignIn} from '../../dev/signIn/walkSignIn';
+import {createClient} from './client';
+import {newAddress, ONBOARDING} from './people';
+import type {TestServer} from './server';
+
+/** Starts a session as the app does, signing up if need be, and gives a client that holds its access token. */
+export async function enterWith(server: TestServer, idToken: string, answers = {}) {
+    const session = await server.nobody.call('startSession', {idToken, ...ONBOARDING, ...answers});
+    return {...session, ...createClient(server.url, () => session.accessToken)};
+}
+
+/** The whole way in by mailed code. */
+export async function signInByEmail(server: TestServer, email = newAddress(), answers = {}) {
+    return enterWith(server, await walkSignIn(server, email), answers);
+}
+
+/** Answers a pretend provider's consent page, and leaves the browser on the page of ours that follows. */
+export async function visitProvider(
+    server: TestServer,
+    provider: 'apple' | 'google',
+    fields: Record<string, string>,
+    answer = 'Allow',
+) {
+    const signIn = await beginSignIn(server.url, provider);
+    await signIn.browser.press(answer, fields);
+    if (provider === 'apple') {
+        await signIn.browser.press('Return to Sevenish');
+    }
+    return signIn;
+}
+
+export async function identityTokenFrom(...visit: Parameters<typeof visitProvider>) {
+    const {browser, finish} = await visitProvider(...visit);
+    await browser.press('Continue');
+    return finish();
+}
