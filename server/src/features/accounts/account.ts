@@ -2,6 +2,7 @@ import {Refusal, type InputOf, type User} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
 import {defineLimit} from '../../runtime/rateLimit';
+import {requireArea} from '../areas/areas';
 import {signedOut} from './authenticate';
 import {toUser, type UserRow} from './users';
 
@@ -31,7 +32,7 @@ async function homeAreaNamed(context: Context, name: string | null): Promise<Hom
     if (!name) {
         return NO_HOME_AREA;
     }
-    const area = await context.db('areas').where({name}).first();
+    const area = await requireArea(context.db, {name});
     return {homeAreaName: area.name, homeAreaBbox: area.bbox};
 }
 

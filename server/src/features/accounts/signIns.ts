@@ -40,7 +40,7 @@ export async function recordSignIn(context: Context, {refreshToken, ...identity}
     return id;
 }
 
-export function findSignIn({clock}: Context, db: Knex, id: string): Knex.QueryBuilder<object, SignInRow | undefined> {
+export function findSignIn({db, clock}: Context, id: string): Promise<SignInRow | undefined> {
     return db('signIns').where({id}).where('expiresAt', '>', clock.now()).first();
 }
 

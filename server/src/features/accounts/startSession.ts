@@ -80,7 +80,7 @@ export async function startSession(
     {idToken, ...answers}: InputOf<'startSession'>,
 ): Promise<OutputOf<'startSession'>> {
     const id = await signInIdOf(context, idToken);
-    const signIn = id && (await findSignIn(context, context.db, id));
+    const signIn = id && (await findSignIn(context, id));
     if (!signIn) {
         throw signInExpired();
     }

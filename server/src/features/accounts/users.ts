@@ -1,4 +1,4 @@
-import type {Box, Person, User} from '@sevenish/contract';
+import {photoPath, type Box, type Person, type User} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../context';
 
@@ -21,7 +21,7 @@ export interface UserRow extends PersonRow {
 }
 
 export function toPerson(_context: Context, {id, displayName, photoId}: PersonRow): Person {
-    return {id, displayName, photoUrl: photoId && `/photos/${photoId}/thumb.jpg`};
+    return {id, displayName, photoUrl: photoId && photoPath(photoId, 'thumbnail')};
 }
 
 export function toUser(context: Context, row: UserRow): User {

@@ -54,7 +54,7 @@ export function createIssuer(context: Context): Provider {
         },
         interactions: {url: (_, {uid}) => `/sign-in/${uid}`},
         async findAccount(_, sub) {
-            const signIn = await findSignIn(context, context.db, sub);
+            const signIn = await findSignIn(context, sub);
             const claims = {sub, email: signIn?.email, email_verified: true, name: signIn?.name ?? undefined};
             return signIn && {accountId: sub, claims: () => claims};
         },
