@@ -1,0 +1,79 @@
+import type {PlaceCard} from '@sevenish/contract';
+import {memo} from 'react';
+import {View} from 'react-native';
+import {openStatusOf, spokenPlace, streetOf} from '../../entities/placeWording';
+import {useDistance} from '../../services/location/useDistance';
+import {themedStyles} from '../../styles/theme';
+import {GUTTER, RADIUS} from '../../styles/tokens';
+import {useMinute} from '../../utils/useMinute';
+import {useTap} from '../../utils/useTap';
+import Text from '../Text';
+import Touchable from '../Touchable';
+import OpenStatus from './OpenStatus';
+import PhotoCarousel from './PhotoCarousel';
+import PlaceFacts from './PlaceFacts';
+import PlaceThumbnail from './PlaceThumbnail';
+
+interface Props {
+    place: PlaceCard;
+    onPress(place: PlaceCard): void;
+    /** The chip speaks of the time that the search asked about. */
+    then?: boolean;
+}
+
+const PICTURE_SIDE = 88;
+
+const useStyles = themedStyles(colors => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 10,
+        borderBottomWidth: 1,
+        borderColor: colors.line,
+    },
+    carousel: {borderRadius: RADIUS},
+    words: {flex: 1, gap: 3},
+    heading: {flexDirection: 'row', alignItems: 'baseline', gap: 8},
+    name: {flex: 1},
+}));
+
+/** For FlashList's `getItemType`: a carousel is costly to mount, so such a row is reused only for another. */
+export function placeRowType({photos}: PlaceCard): 'carousel' | 'still' {
+    return photos.length > 1 ? 'carousel' : 'still';
+}
+
+function PlaceRow({place, onPress, then}: Props) {
+    const styles = useStyles();
+    const distance = useDistance(place);
+    const label = spokenPlace(place, openStatusOf(place, useMinute(), then), distance);
+    const tap = useTap(() => onPress(place));
+    return (
+        <Touchable aria-label={label} style={styles.row} {...tap}>
+            {placeRowType(place) === 'carousel' ? (
+                <PhotoCarousel
+                    photos={place.photos}
+                    size="thumbnail"
+                    width={PICTURE_SIDE}
+                    height={PICTURE_SIDE}
+                    style={styles.carousel}
+                />
+            ) : (
+                <PlaceThumbnail place={place} size={PICTURE_SIDE} />
+            )}
+            <View style={styles.words}>
+                <View style={styles.heading}>
+                    <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+                        {place.name}
+                    </Text>
+                    {distance ? <Text variant="secondary">{distance}</Text> : null}
+                </View>
+                <PlaceFacts place={place} note={place.ratingCount === 0 ? streetOf(place) : undefined} />
+                <OpenStatus place={place} then={then} featured={place.featured} />
+            </View>
+        </Touchable>
+    );
+}
+
+export default memo(PlaceRow);

@@ -1,0 +1,36 @@
+import {boxCenter, boxWidth, endsNearCenter, nearbySearchBox, PAGE_SIZE, type PlaceSearch} from '@sevenish/contract';
+import type {Findings} from '../../entities/findings';
+import type {Api} from '../api/createApi';
+
+const WIDER_LOOK_DEGREES = 1;
+
+type Matches = Pick<Findings, 'places' | 'cut' | 'approximate'>;
+
+/** Whether another page is loaded depends on the box alone, so the requests say nothing more of where someone is. */
+async function loadNearest(api: Api, search: PlaceSearch, signal: AbortSignal): Promise<Matches> {
+    const input = {...search, limit: PAGE_SIZE.most};
+    const {items, nextCursor, cut, approximate} = await api.call('searchRestaurants', input, {signal});
+    if (nextCursor && endsNearCenter(search.bbox, items)) {
+        const rest = await loadNearest(api, {...search, cursor: nextCursor}, signal);
+        return {places: [...items, ...rest.places], cut: rest.cut, approximate};
+    }
+    return {places: items, cut: cut || nextCursor !== null, approximate};
+}
+
+/** A true match beats a similar name, which beats nothing. */
+function beats(one: Matches, other: Matches): boolean {
+    return one.places.length > 0 && (other.places.length === 0 || (other.approximate && !one.approximate));
+}
+
+export async function findPlaces(api: Api, search: PlaceSearch, signal: AbortSignal): Promise<Findings> {
+    const inBox = await loadNearest(api, search, signal);
+    const widerBox = nearbySearchBox(boxCenter(search.bbox), WIDER_LOOK_DEGREES);
+    const missed = inBox.places.length === 0 || inBox.approximate;
+    if (search.q && missed && boxWidth(widerBox) > boxWidth(search.bbox)) {
+        const further = await loadNearest(api, {...search, bbox: widerBox}, signal);
+        if (beats(further, inBox)) {
+            return {search, ...further, widened: true};
+        }
+    }
+    return {search, ...inBox, widened: false};
+}

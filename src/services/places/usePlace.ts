@@ -1,0 +1,28 @@
+import type {PlaceCard} from '@sevenish/contract';
+import {useQueryClient} from '@tanstack/react-query';
+import {useCallback} from 'react';
+import {useApiQuery} from '../api/useApiQuery';
+import {useNavigation} from '../navigation/useNavigation';
+
+const cardKey = (placeId: string) => ['placeCard', placeId];
+
+/** Pushes a place's screen, which shows this card while the rest loads. */
+export function useOpenPlace(): (card: PlaceCard) => void {
+    const queries = useQueryClient();
+    const navigation = useNavigation();
+    return useCallback(
+        card => {
+            queries.setQueryData(cardKey(card.id), card);
+            void navigation.push('Places/Show', {placeId: card.id});
+        },
+        [queries, navigation],
+    );
+}
+
+/** `card` is there at once for a place opened with `useOpenPlace`, and is the place itself once that has loaded. */
+export function usePlace(placeId: string) {
+    const {data: place, error, refetch} = useApiQuery('getRestaurant', {id: placeId});
+    const opened = useQueryClient().getQueryData<PlaceCard>(cardKey(placeId));
+    const card: PlaceCard | undefined = place ?? opened;
+    return {place, card, error, refetch};
+}
