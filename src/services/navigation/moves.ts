@@ -6,18 +6,12 @@ type Open = <R extends Route>(
     ...params: RouteParameters[R] extends undefined ? [] : [params: RouteParameters[R]]
 ) => Promise<void>;
 
+function opener(show: (destination: Destination) => Promise<void>): Open {
+    return (route, ...[params]) => show({route, params} as Destination);
+}
+
 /** The ways out of one screen. */
 export function createMoves(navigator: Navigator, componentId: string) {
-    let opening: Promise<void> | undefined;
-
-    /** A second tap, while the first screen is still sliding in, opens nothing. */
-    function opener(show: (destination: Destination) => Promise<void>): Open {
-        return (route, ...[params]) => {
-            opening ??= show({route, params} as Destination).finally(() => (opening = undefined));
-            return opening;
-        };
-    }
-
     return {
         push: opener(destination => navigator.push(componentId, destination)),
         /** For creating something: Cancel is on the left. */
