@@ -1,10 +1,8 @@
 import {number, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../../endpoint';
-import {choice, id, instant, pageOf, paging, wholeNumber} from '../../fields';
+import {choice, id, instant, pageOf, paging} from '../../fields';
 import {partySchema} from '../friends';
-import {messageSchema} from './messages';
-
-const MAX_SEQ = 2 ** 31 - 1;
+import {messageSchema, messageSeq} from './messages';
 
 export const conversationSchema = object({
     id: id().required(),
@@ -66,7 +64,7 @@ export const chatEndpoints = {
         path: '/conversations/:id/read',
         summary: 'Marks a thread’s messages as read, up to and including `seq`',
         access: 'signedIn',
-        input: object({id: id().required(), seq: wholeNumber('seq', 1, MAX_SEQ).required()}),
+        input: object({id: id().required(), seq: messageSeq.required()}),
     },
     createSocketTicket: {
         method: 'POST',

@@ -1,16 +1,18 @@
-import {boolean, number, object, string, type InferType} from 'yup';
-import {choice, id, instant, text} from '../../fields';
+import {boolean, object, string, type InferType} from 'yup';
+import {choice, id, instant, text, wholeNumber} from '../../fields';
 import {placeCardSchema} from '../restaurants';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
 export const messageBody = text('A message', MAX_MESSAGE_LENGTH).required('Write a message first.');
 
+/** A message's position in its thread. It is committed before any message with a higher number. */
+export const messageSeq = wholeNumber('seq', 1, 2 ** 31 - 1);
+
 export const messageSchema = object({
     id: id().required(),
     conversationId: id().required(),
-    /** Its position in the thread, from 1. A message is committed before any with a higher number. */
-    seq: number().integer().required(),
+    seq: messageSeq.required(),
     clientId: string().required(),
     /** A venue writes under its restaurant's id. */
     senderId: id().required(),

@@ -1,0 +1,116 @@
+import {
+    id,
+    instant,
+    Refusal,
+    tiersWith,
+    type Conversation,
+    type InputOf,
+    type Page,
+    type Paging,
+} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import type {Actor, Context} from '../../context';
+import {readPage, type PageOrder} from '../../database/paging';
+import {defineLimit} from '../../runtime/rateLimit';
+import {toParty, type PartyRow} from '../friends/parties';
+import {areFriends} from '../friends/relations';
+import {requireLiveRestaurant, requireTier} from '../restaurants/restaurants';
+import {
+    isClosed,
+    sidesWithLastMessage,
+    threadNotFound,
+    type LastMessageRow,
+    type Side,
+    type VenueStanding,
+} from './sides';
+
+type ConversationRow = Side & LastMessageRow & PartyRow & VenueStanding & {blocked: boolean};
+
+export const LATEST_FIRST: PageOrder = {direction: 'desc', columns: {'own.lastMessageAt': instant(), 'own.id': id()}};
+
+const limitStarts = defineLimit({
+    name: 'start conversation',
+    times: 100,
+    perSeconds: 3600,
+    message: 'You’ve started a lot of conversations. Try again in a while.',
+});
+
+function conversationsOf(db: Knex, userId: string): Knex.QueryBuilder {
+    return sidesWithLastMessage(db)
+        .leftJoin('restaurants as venue', 'venue.id', 'own.restaurantId')
+        .leftJoin('blocks', {blockerId: 'own.userId', blockedId: 'own.otherId'})
+        .leftJoin('venueBlocks', {'venueBlocks.userId': 'own.userId', 'venueBlocks.restaurantId': 'own.restaurantId'})
+        .where('own.userId', userId)
+        .select('users.photoId', 'venue.tier', 'venue.status as venueStatus')
+        .select(
+            db.raw(`
+                case when own.restaurant_id is null then 'person' else 'venue' end as party_kind,
+                coalesce(own.other_id, own.restaurant_id) as party_id,
+                coalesce(users.display_name, venue.name) as party_name,
+                coalesce(blocker_id, venue_blocks.user_id) is not null as blocked`),
+        );
+}
+
+function toConversation(context: Context, actor: Actor, row: ConversationRow): Conversation {
+    const {lastMessageAt, unreadCount, partyReadSeq} = row;
+    const unblockedState = isClosed(row) ? 'closed' : 'open';
+    return {
+        id: row.id,
+        kind: row.restaurantId ? 'venue' : 'friend',
+        party: toParty(context, row),
+        state: row.blocked ? 'blocked' : unblockedState,
+        lastMessage: row.lastSide && {
+            seq: row.lastSeq,
+            senderId: row.lastSide === row.side ? actor.id : row.partyId,
+            body: row.lastBody ?? '',
+            removed: Boolean(row.lastRemoved),
+        },
+        lastMessageAt,
+        unreadCount,
+        partyReadSeq,
+    };
+}
+
+export async function listConversations(context: Context, actor: Actor, paging: Paging): Promise<Page<Conversation>> {
+    const open = conversationsOf(context.db, actor.id)
+        .where('own.lastSeq', '>', 0)
+        .where({blockerId: null, 'venueBlocks.userId': null})
+        .whereRaw(`(own.restaurant_id is null or (venue.status = 'live' and venue.tier = any(?)))`, [
+            tiersWith('messages'),
+        ]);
+    const page = await readPage<ConversationRow>(open, LATEST_FIRST, paging);
+    return {...page, items: page.items.map(row => toConversation(context, actor, row))};
+}
+
+export async function getConversation(context: Context, actor: Actor, input: {id: string}): Promise<Conversation> {
+    const row = await conversationsOf(context.db, actor.id).where('own.id', input.id).first();
+    if (!row) {
+        throw threadNotFound();
+    }
+    return toConversation(context, actor, row);
+}
+
+/** A thread outlives its friendship, so only a new one needs the two to be friends. */
+export async function startConversation(
+    context: Context,
+    actor: Actor,
+    {userId, restaurantId}: InputOf<'startConversation'>,
+): Promise<Conversation> {
+    const {db} = context;
+    if (restaurantId) {
+        requireTier(await requireLiveRestaurant(db, restaurantId), 'messages');
+    }
+    const [memberA, memberB] = [actor.id, userId].sort();
+    const members = userId ? {memberA, memberB} : {memberA, restaurantId};
+    const find = () => db('conversations').where(members).first('id');
+    const existing = await find();
+    if (existing) {
+        return getConversation(context, actor, existing);
+    }
+    if (userId && !(await areFriends(db, actor.id, userId))) {
+        throw new Refusal('NOT_FRIENDS', 'You can only start a conversation with a friend.');
+    }
+    await limitStarts(context, actor.id);
+    await db('conversations').insert(members).onConflict().ignore();
+    return getConversation(context, actor, await find());
+}

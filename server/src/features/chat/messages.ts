@@ -1,0 +1,65 @@
+import {messageSeq, type InputOf, type Message, type Page, type Paging, type PlaceCard} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import type {Knex} from 'knex';
+import type {Actor, Context} from '../../context';
+import {readPage} from '../../database/paging';
+import {cardsByIds} from '../search/cards';
+import {requireSide, type Side} from './sides';
+
+export interface MessageRow extends Omit<Message, 'senderRole' | 'place'> {
+    side: Side['side'];
+    placeId: string | null;
+    withheld: boolean;
+}
+
+export function placeCardsFor(
+    context: Pick<Context, 'db' | 'clock'>,
+    messages: {placeId?: string | null}[],
+): Promise<Map<string, PlaceCard>> {
+    return cardsByIds(context, compact(messages.map(({placeId}) => placeId)));
+}
+
+/** Leaves out whether it was withheld, and who wrote for a venue. */
+export function toMessage(row: MessageRow, restaurantId: string | null, cards: Map<string, PlaceCard>): Message {
+    const venueId = row.side === 'b' ? restaurantId : null;
+    return {
+        id: row.id,
+        conversationId: row.conversationId,
+        seq: row.seq,
+        clientId: row.clientId,
+        senderId: venueId ?? row.senderId,
+        senderRole: venueId ? 'venue' : 'user',
+        body: row.removed ? '' : row.body,
+        place: row.placeId && !row.removed ? (cards.get(row.placeId) ?? null) : null,
+        removed: row.removed,
+        sentAt: row.sentAt,
+        readAt: row.readAt,
+    };
+}
+
+/** Every message that a person can read, with their side of its thread joined as `own`. */
+export function messagesVisibleTo(db: Knex, userId: string): Knex.QueryBuilder {
+    return db('messages')
+        .join('conversationSides as own', 'own.id', 'conversationId')
+        .where('own.userId', userId)
+        .whereRaw('(messages.side = own.side or not withheld)');
+}
+
+export async function readHistory(context: Context, side: Side, paging: Paging): Promise<Page<Message>> {
+    const visible = context
+        .db('messages')
+        .where({conversationId: side.id})
+        .where('seq', '<=', side.lastSeq)
+        .whereRaw('(side = ? or not withheld)', [side.side]);
+    const page = await readPage<MessageRow>(visible, {direction: 'desc', columns: {seq: messageSeq}}, paging);
+    const cards = await placeCardsFor(context, page.items);
+    return {...page, items: page.items.map(row => toMessage(row, side.restaurantId, cards))};
+}
+
+export async function listMessages(
+    context: Context,
+    actor: Actor,
+    {id, ...paging}: InputOf<'listMessages'>,
+): Promise<Page<Message>> {
+    return readHistory(context, await requireSide(context.db, {id, userId: actor.id}), paging);
+}

@@ -1,0 +1,32 @@
+import {compact} from 'es-toolkit';
+import type {PersonalData} from '../../feature';
+import {announceChange} from '../notifications/notify';
+import {messagesVisibleTo} from './messages';
+import {lockThreads} from './sendingQueries';
+import type {Side} from './sides';
+
+export const chatData: PersonalData = {
+    tables: ['conversations', 'messages'],
+
+    async export({db}, userId) {
+        const messages = await messagesVisibleTo(db, userId)
+            .leftJoin('users', 'users.id', 'own.otherId')
+            .leftJoin('restaurants', 'restaurants.id', 'own.restaurantId')
+            .whereRaw('(messages.side = own.side or not removed)')
+            .orderBy(['conversationId', 'seq'])
+            .select(db.raw('coalesce(users.display_name, restaurants.name) as conversation_with'))
+            .select(db.raw(`case messages.side when own.side then 'sent' else 'received' end as direction`))
+            .select('body', 'sentAt');
+        return {sections: {messages}};
+    },
+
+    async hide(_context, trx, userId) {
+        const threads = await trx<Side>('conversationSides').where({userId}).select('id', 'otherId');
+        const ids = threads.map(({id}) => id);
+        await lockThreads(trx, ids);
+        await trx('conversations').whereRaw('id = any(?)', [ids]).delete();
+        // What is left is what they wrote for a venue, in threads that belong to its guests.
+        await trx('messages').where({senderId: userId}).update({body: '', removed: true});
+        await announceChange(trx, compact(threads.map(({otherId}) => otherId)), 'conversations');
+    },
+};

@@ -1,0 +1,51 @@
+import type {InputOf} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import type {Actor, Context} from '../../context';
+import {defineLimit} from '../../runtime/rateLimit';
+import {hasBlocked} from '../friends/relations';
+import {deliver} from '../notifications/deliveries';
+import {lockThreads} from './sendingQueries';
+import {requireSide, type Side} from './sides';
+
+const limitMarks = defineLimit({
+    name: 'mark read',
+    times: 600,
+    perSeconds: 60,
+    message: 'That’s too many conversations at once. Try again in a minute.',
+});
+
+export async function markRead({db, clock}: Context, {id, side}: Side, seq: number): Promise<void> {
+    await db.transaction(async trx => {
+        await lockThreads(trx, [id]);
+        const {userId, otherId, lastSeq, ...before} = await requireSide(trx, {id, side});
+        const readSeq = Math.max(before.readSeq, Math.min(seq, lastSeq));
+        if (readSeq === before.readSeq) {
+            return;
+        }
+        const received = () => trx('messages').where({conversationId: id}).whereNot({side});
+        // Withheld messages are stamped too: a run left unread would show their sender that there had been a block.
+        await received()
+            .whereBetween('seq', [before.readSeq + 1, readSeq])
+            .update({readAt: clock.now()});
+        const unread = await received().where('seq', '>', readSeq).where({withheld: false}).count().first();
+        const unreadCount = Number(unread?.count);
+        await trx('conversations')
+            .where({id})
+            .update({[`${side}ReadSeq`]: readSeq, [`${side}Unread`]: unreadCount});
+
+        const otherListens = !(userId && otherId && (await hasBlocked(trx, otherId, userId)));
+        await deliver(trx, [
+            {userIds: compact([userId]), frame: {type: 'read', conversationId: id, unreadCount}},
+            {userIds: compact([otherListens && otherId]), frame: {type: 'receipt', conversationId: id, readSeq}},
+        ]);
+    });
+}
+
+export async function markConversationRead(
+    context: Context,
+    actor: Actor,
+    {id, seq}: InputOf<'markConversationRead'>,
+): Promise<void> {
+    await limitMarks(context, actor.id);
+    await markRead(context, await requireSide(context.db, {id, userId: actor.id}), seq);
+}

@@ -1,0 +1,25 @@
+import {compact} from 'es-toolkit';
+import type {ReportTarget} from '../../feature';
+import {deliver} from '../notifications/deliveries';
+import {messagesVisibleTo, placeCardsFor, toMessage, type MessageRow} from './messages';
+import {requireSide} from './sides';
+
+export const messageTarget: ReportTarget = {
+    async copy({db}, reporter, id) {
+        return messagesVisibleTo(db, reporter.id)
+            .where({'messages.id': id, removed: false})
+            .first('body as text', 'senderId as authorId', 'own.restaurantId');
+    },
+
+    async setHidden({clock}, trx, id, removed) {
+        const [row]: MessageRow[] = await trx('messages').where({id}).whereNot({body: ''}).update({removed}, '*');
+        if (!row) {
+            return;
+        }
+        const {userId, otherId, restaurantId} = await requireSide(trx, {id: row.conversationId, side: row.side});
+        const message = toMessage(row, restaurantId, await placeCardsFor({db: trx, clock}, [row]));
+        await deliver(trx, [
+            {userIds: compact([userId, !row.withheld && otherId]), frame: {type: 'revised', ...message}},
+        ]);
+    },
+};

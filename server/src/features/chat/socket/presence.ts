@@ -1,0 +1,47 @@
+import {perServer} from '../../../context';
+import type {Job} from '../../../runtime/jobs';
+import {fromNow} from '../../accounts/fromNow';
+import {pushWhatWasMissed} from '../messagePushes';
+import {createBatcher} from './batcher';
+import {HEARTBEAT_MS, type Connection} from './Connection';
+
+/** How long a socket counts as open after its server last said so, in case that server dies. */
+export const PRESENCE_LIFE = {milliseconds: 3 * HEARTBEAT_MS};
+const DEPARTURES_PER_BATCH = 1000;
+
+interface Departure {
+    connection: Connection;
+    /** It ended with no goodbye, so the last frames may never have arrived. */
+    vanished: boolean;
+}
+
+/** Keeps the `sockets` table true, so that every server knows which phones need a push. */
+export const presence = perServer(context => {
+    const sockets = (connections: Connection[]) =>
+        context.db('sockets').whereRaw('id = any(?)', [connections.map(({id}) => id)]);
+    const warn = (err: unknown) => context.log.warn({err}, 'Could not record which sockets are open');
+
+    async function forget(departed: Departure[]): Promise<void> {
+        await sockets(departed.map(({connection}) => connection)).delete();
+        await pushWhatWasMissed(
+            context,
+            departed.flatMap(({connection, vanished}) =>
+                vanished ? {userId: connection.actor.id, since: connection.heardAt} : [],
+            ),
+        );
+    }
+
+    return {
+        renew: (open: Connection[]) =>
+            sockets(open)
+                .update({expiresAt: fromNow(context, PRESENCE_LIFE)})
+                .catch(warn),
+        departures: createBatcher<Departure>(DEPARTURES_PER_BATCH, departed => forget(departed).catch(warn)),
+    };
+});
+
+export const forgetSockets: Job = {
+    name: 'forget_sockets',
+    schedule: '*/15 * * * *',
+    run: ({db, clock}) => db('sockets').where('expiresAt', '<', clock.now()).delete(),
+};

@@ -1,0 +1,94 @@
+import {Refusal, type Message, type OutgoingMessage, type Page, type Paging} from '@sevenish/contract';
+import {omit} from 'es-toolkit';
+import type {Context} from '../../context';
+import {readPage} from '../../database/paging';
+import {defineLimit} from '../../runtime/rateLimit';
+import {requireOwner, requireTier} from '../restaurants/restaurants';
+import {LATEST_FIRST} from './conversations';
+import {readHistory} from './messages';
+import {markRead} from './readState';
+import {sendMessages} from './sending';
+import {requireSide, sidesWithLastMessage, type LastMessageRow, type Side} from './sides';
+
+type Owner = {id: string};
+
+/** A display name is all that a venue learns of a guest. */
+export interface GuestThread {
+    id: string;
+    guestName: string;
+    /** Empty when a moderator removed it. */
+    lastBody: string;
+    lastMessageAt: string;
+    answered: boolean;
+    unreadCount: number;
+}
+
+export type GuestMessage = Omit<Message, 'senderId' | 'clientId'>;
+
+const limitReplies = defineLimit({
+    name: 'venue reply',
+    times: 120,
+    perSeconds: 60,
+    message: 'That’s too many replies at once. Try again in a minute.',
+});
+
+async function requireInbox({db}: Context, owner: Owner, restaurantId: string): Promise<void> {
+    requireTier(await requireOwner(db, owner, restaurantId), 'messages');
+}
+
+export async function listGuestThreads(
+    context: Context,
+    owner: Owner,
+    {restaurantId, ...paging}: {restaurantId: string} & Paging,
+): Promise<Page<GuestThread>> {
+    await requireInbox(context, owner, restaurantId);
+    const threads = sidesWithLastMessage(context.db)
+        .where({'own.restaurantId': restaurantId, 'own.side': 'b'})
+        .where('own.lastSeq', '>', 0)
+        .select('users.displayName as guestName');
+    const page = await readPage<Side & LastMessageRow & Omit<GuestThread, 'answered'>>(threads, LATEST_FIRST, paging);
+    return {
+        ...page,
+        items: page.items.map(({id, guestName, lastBody, lastMessageAt, lastSide, unreadCount}) => ({
+            id,
+            guestName,
+            lastBody,
+            lastMessageAt,
+            answered: lastSide === 'b',
+            unreadCount,
+        })),
+    };
+}
+
+export async function countUnreadGuestThreads(context: Context, owner: Owner, restaurantId: string): Promise<number> {
+    await requireInbox(context, owner, restaurantId);
+    const unread = await context.db('conversations').where({restaurantId}).where('bUnread', '>', 0).count().first();
+    return Number(unread?.count);
+}
+
+/** One page of a thread, the newest message first. Reading it marks it as read. */
+export async function readGuestThread(
+    context: Context,
+    owner: Owner,
+    {restaurantId, conversationId, ...paging}: {restaurantId: string; conversationId: string} & Paging,
+): Promise<Page<GuestMessage> & {guestName: string}> {
+    await requireInbox(context, owner, restaurantId);
+    const side = await requireSide(context.db, {id: conversationId, restaurantId, side: 'b'});
+    const guest = await context.db('users').where({id: side.otherId}).first('displayName');
+    const page = await readHistory(context, side, paging);
+    await markRead(context, side, side.lastSeq);
+    return {
+        ...page,
+        items: page.items.map(message => omit(message, ['senderId', 'clientId'])),
+        guestName: guest.displayName,
+    };
+}
+
+/** A form that is submitted twice with the same `clientId` sends one message. */
+export async function replyAsVenue(context: Context, owner: Owner, message: OutgoingMessage): Promise<void> {
+    await limitReplies(context, owner.id);
+    const [answer] = await sendMessages(context, [{...message, senderId: owner.id, asVenue: true}]);
+    if (answer instanceof Refusal) {
+        throw answer;
+    }
+}

@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {json} from 'node:stream/consumers';
+import {after, it} from 'node:test';
+import {pino} from 'pino';
+import {addPair, connectAs} from '../../../test/chat';
+import {eventually} from '../../../test/eventually';
+import {addPerson} from '../../../test/people';
+import {startTestServer} from '../../../test/server';
+import {createPushRelay} from '../../adapters/push';
+
+const received = [];
+const nextReplies = [];
+const relay = createServer(async (request, response) => {
+    assert.equal(request.url, '/api/push');
+    received.push(...(await json(request)).notifications);
+    const {status = 200, logs = []} = nextReplies.shift() ?? {};
+    response.writeHead(status).end(JSON.stringify({counts: 1, logs, success: 'ok'}));
+}).listen(0, '127.0.0.1');
+await once(relay, 'listening');
+const push = createPushRelay({PUSH_RELAY_URL: `http://127.0.0.1:${relay.address().port}`});
+const server = await startTestServer({push, log: pino({level: 'silent'})});
+after(async () => {
+    await server.stop();
+    relay.close().closeAllConnections();
+});
+
+async function benHasAPhone(platform = 'android') {
+    const {ana, ben, id} = await addPair(server);
+    const token = randomUUID();
+    await ben.call('setPushToken', {token, platform});
+    const anasPhone = await connectAs(server, ana);
+    const pushed = () => received.filter(({tokens}) => tokens.includes(token));
+    async function anaWrites() {
+        await anasPhone.say(id, 'A secret plan');
+        await server.finishJobs();
+        return pushed();
+    }
+    return {ben, id, token, pushed, anaWrites};
+}
+
+it('pushes a name and a link, and no text, in each platform’s form', async () => {
+    for (const [platform, addressing] of [
+        ['android', {platform: 2}],
+        ['ios', {platform: 1, topic: 'app.sevenish', sound: 'default'}],
+    ]) {
+        const {id, token, anaWrites} = await benHasAPhone(platform);
+        assert.deepEqual(await anaWrites(), [
+            {
+                ...addressing,
+                tokens: [token],
+                title: 'Ana Silva',
+                message: 'Sent you a message',
+                data: {link: `sevenish://thread/${id}`},
+            },
+        ]);
+    }
+});
+
+it('holds back while the app is open, and makes up for it if that socket turns out to be dead', async () => {
+    const {ben, pushed, anaWrites} = await benHasAPhone();
+    const bensPhone = await connectAs(server, ben);
+    assert.deepEqual(await anaWrites(), []);
+    bensPhone.socket.terminate();
+    await eventually(() => pushed().length === 1);
+});
+
+it('honours the notifications setting', async () => {
+    const {ben, anaWrites} = await benHasAPhone();
+    await server.db('users').where({id: ben.id}).update({notificationsOn: false});
+    assert.deepEqual(await anaWrites(), []);
+});
+
+it('sends nothing to a phone that someone signed out of offline and another person signed in to', async () => {
+    const {token, anaWrites} = await benHasAPhone();
+    await (await addPerson(server)).call('setPushToken', {token});
+    assert.deepEqual(await anaWrites(), []);
+});
+
+it('tries again when the relay fails', async () => {
+    const {pushed, anaWrites} = await benHasAPhone();
+    nextReplies.push({status: 502});
+    await anaWrites();
+    await server.advance({minutes: 1});
+    assert.equal(pushed().length, 2);
+});
+
+it('forgets a token that is no longer registered', async () => {
+    const {anaWrites} = await benHasAPhone('ios');
+    nextReplies.push({logs: [{type: 'failed-push', error: 'Unregistered'}]});
+    await anaWrites();
+    assert.equal((await anaWrites()).length, 1);
+});
