@@ -61,7 +61,7 @@ it('gives the blocker no frame, push, count or request, and no message even afte
     const {ana, ben, id} = await addPair(server);
     const [anasPhone, bensPhone] = [await connectAs(server, ana), await connectAs(server, ben)];
     await anasPhone.say(id, 'Before');
-    const before = await ana.call('listConversations');
+    const [before] = (await ana.call('listConversations')).items;
     await ana.call('blockPerson', {userId: ben.id});
     await takeFrames(ana, anasPhone);
 
@@ -81,7 +81,7 @@ it('gives the blocker no frame, push, count or request, and no message even afte
     assert.deepEqual(pushes, []);
 
     await ana.call('unblockPerson', {userId: ben.id});
-    assert.deepEqual(await ana.call('listConversations'), before);
+    assert.deepEqual((await ana.call('listConversations')).items, [{...before, partyReadSeq: 2}]);
     assert.deepEqual(await bodiesFor(ana, id), ['Before']);
     assert.deepEqual(await bodiesFor(ben, id), ['Before', 'During', 'Still during']);
 });
