@@ -29,6 +29,13 @@ module.exports = [
     {
         rules: {
             'no-void': ['error', {allowAsStatement: true}],
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: "CallExpression[callee.property.name='pluck'] > Literal[value=/[A-Z][^.]*$/]",
+                    message: 'Knex plucks before rows are camelCased, so give the column as SQL spells it.',
+                },
+            ],
             'react/react-in-jsx-scope': 'off',
         },
     },
