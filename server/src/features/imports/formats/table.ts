@@ -1,0 +1,125 @@
+import {on} from 'node:events';
+import {Readable} from 'node:stream';
+import {minBy} from 'es-toolkit';
+import Papa from 'papaparse';
+import {UnreadableFile, type SourceRecord, type Tags} from '../sourceRecord';
+import {locateColumns, missingColumns, type Column, type ColumnIndexes, type ColumnNames} from './columns';
+import {readPosition} from './coordinates';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_ROWS_ABOVE_HEADER = 50;
+const MISSING_VALUE = /^(|[-–—?.]+|#?n\/?a|n\.a\.|null|nil|none|nan|unknown|not available|tbd|\\N)$/i;
+// "Nan", "Nil" and "Na" are also names of restaurants.
+const MISSING_NAME = /^(|[-–—?.]+|#?[nN]\/[aA]|NA|NaN|null|NULL|None|[uU]nknown|UNKNOWN|\\N)$/;
+
+interface Header {
+    delimiter: string;
+    row: number;
+    cells: string[];
+    indexes: ColumnIndexes;
+}
+
+/** The header is the first row that names the needed columns. That also settles the separator, whatever a title holds. */
+function findHeader(opening: string, named: ColumnNames): Header {
+    const candidates = DELIMITERS.flatMap(delimiter =>
+        Papa.parse<string[]>(opening, {delimiter, preview: MAX_ROWS_ABOVE_HEADER}).data.map((cells, index) => {
+            const indexes = locateColumns(cells, named);
+            return {delimiter, row: index + 1, cells, indexes, missing: missingColumns(indexes, named)};
+        }),
+    );
+    const widestFirst = candidates.sort((a, b) => b.cells.length - a.cells.length);
+    const best = minBy(widestFirst, ({missing}) => missing.length);
+    if (best?.missing.length === 0) {
+        return best;
+    }
+    const [column = 'name'] = best?.missing ?? [];
+    throw new UnreadableFile(
+        `Found no column for ${named[column] ?? column} among: ${best?.cells.join(', ').slice(0, 400)}. ` +
+            `Name it with --column ${column}=HEADING.`,
+    );
+}
+
+async function* rowsOf(text: Iterable<string>, delimiter: string): AsyncGenerator<[row: number, cells: string[]]> {
+    const input = Readable.from(text, {highWaterMark: 1});
+    const chunks = on(input, 'parsed') as AsyncIterable<[Papa.ParseResult<string[]>?]>;
+    // Callbacks, because Papa's own stream drops its errors.
+    Papa.parse<string[]>(input, {
+        delimiter,
+        chunk: result => input.pause().emit('parsed', result),
+        complete: () => input.emit('parsed'),
+    });
+    let row = 0;
+    for await (const [result] of chunks) {
+        if (!result) {
+            return;
+        }
+        // An error past the last row is in a part that the next chunk completes.
+        const fault = result.errors.find(error => (error.row ?? 0) < result.data.length);
+        if (fault) {
+            const at = row + (fault.row ?? 0) + 1;
+            throw new UnreadableFile(`Row ${at} opens a quote and doesn’t close it: the file is broken or truncated.`);
+        }
+        for (const cells of result.data) {
+            yield [++row, cells.map(cell => cell.trim())];
+        }
+        input.resume();
+    }
+}
+
+function toRecord(row: number, cells: string[], keys: string[], indexes: ColumnIndexes): SourceRecord {
+    const known = cells.map((text, index) =>
+        (index === indexes.name ? MISSING_NAME : MISSING_VALUE).test(text) ? undefined : text,
+    );
+    const cell = (column: Column) => known[indexes[column] ?? -1];
+    const tags: Tags = {
+        // Other columns count when they are headed like a tag, as "Outdoor seating" is.
+        ...Object.fromEntries(keys.map((key, index) => [key, known[index]])),
+        name: cell('name'),
+        'addr:full': cell('address'),
+        'addr:housenumber': cell('number'),
+        'addr:street': cell('street'),
+        cuisine: cell('cuisine'),
+        kind: cell('kind'),
+        amenity: cell('amenity'),
+        amenities: cell('amenities'),
+        price: cell('price'),
+        opening_hours: cell('hours'),
+        status: cell('status'),
+        disused: cell('closed'),
+    };
+    return {
+        row,
+        id: cell('id'),
+        position: readPosition({lat: cell('lat'), lng: cell('lng'), position: cell('position')}),
+        tags,
+        overflows: cells.slice(keys.length).some(Boolean),
+    };
+}
+
+export async function* readTable(
+    text: Iterable<string>,
+    opening: string,
+    named: ColumnNames,
+): AsyncGenerator<SourceRecord> {
+    const header = findHeader(opening, named);
+    const keys = header.cells.map(heading =>
+        heading
+            .trim()
+            .toLowerCase()
+            .replace(/[\s-]+/g, '_'),
+    );
+    let shortRows = 0;
+    let unfinishedRow: number | undefined;
+    for await (const [row, cells] of rowsOf(text, header.delimiter)) {
+        const isData = row > header.row && cells.some(Boolean);
+        unfinishedRow = isData && cells.length < keys.length ? row : undefined;
+        shortRows += unfinishedRow ? 1 : 0;
+        if (isData) {
+            yield toRecord(row, cells, keys, header.indexes);
+        }
+    }
+    // Some programs leave out every row's empty last cells. A lone short row with no line end after it is a cut.
+    if (unfinishedRow && shortRows === 1) {
+        throw new UnreadableFile(`The file ends in the middle of row ${unfinishedRow}: it is truncated.`);
+    }
+}

@@ -1,0 +1,168 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+import {readAmenities} from './amenities';
+import {readableCase} from './capitals';
+import {readCuisines} from './cuisines';
+import {isClosedDown, isFoodPlace} from './eligibility';
+import {readHours} from './hours';
+import {readPriceLevel} from './price';
+
+const DAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
+
+function week(text) {
+    const days = {};
+    for (const {weekday, opens, closes} of readHours(text)) {
+        days[`${opens}-${closes}`] = (days[`${opens}-${closes}`] ?? '') + DAYS[weekday];
+    }
+    return days;
+}
+
+test('hours read as their tagger meant them', () => {
+    const expected = {
+        'Mo-Fr 17:00-02:00; Sa-Su 12:00-02:00': {'17:00-02:00': 'MoTuWeThFr', '12:00-02:00': 'SuSa'},
+        'Mo-Su 16:00-26:00': {'16:00-02:00': 'SuMoTuWeThFrSa'},
+        'We-Mo 17:00-22:00': {'17:00-22:00': 'SuMoWeThFrSa'},
+        '24/7': {'00:00-00:00': 'SuMoTuWeThFrSa'},
+        'Mo-Su,PH 10:00-23:00': {'10:00-23:00': 'SuMoTuWeThFrSa'},
+        'Sa 18:00-02:00; Su closed': {'18:00-02:00': 'Sa'},
+        'Mo-We 8:00-14:00; Tu off; PH 10:00-12:00; Dec 25 off; Nov Th[4] off': {'08:00-14:00': 'MoWe'},
+        'Mo 11:00-14:00 open "Lunch", Mo-Tu 17:00-21:00+': {'11:00-14:00': 'Mo', '17:00-21:00': 'MoTu'},
+        'Mo 11:00-16:00 "cafe"||Mo 15:00-23:00 "bar"': {'11:00-23:00': 'Mo'},
+        'We 17:00-20:00; Th 11:30-14:30; 17:00-20:45': {'17:00-20:00': 'We', '11:30-14:30': 'Th', '17:00-20:45': 'Th'},
+        'Monday to Tuesday 9:00 AM – 5:00 PM; sat 10am-2am': {'09:00-17:00': 'MoTu', '10:00-02:00': 'Sa'},
+    };
+    for (const [text, days] of Object.entries(expected)) {
+        assert.deepEqual(week(text), days, text);
+    }
+});
+
+test('hours that would need a guess are unknown', () => {
+    const unclear = [
+        '"by appointment"',
+        'Mo-Fi 07:00-18:00',
+        'Mo-Fr 16:00+',
+        'We; Th',
+        'Mo-Fr 9-5',
+        'Mo-Fr 9:00-5:00',
+        'Mo-Fr 11:00-10:00',
+        'Mon-Fri 5-10pm',
+        'Mo-Su 10:00-sunset',
+        'Apr-Oct 10:00-22:00',
+        'Mo-Su 10:00-22:00; Nov 01-Mar 31 off',
+    ];
+    for (const text of unclear) {
+        assert.deepEqual(readHours(text), [], text);
+    }
+});
+
+test('any week written a day at a time reads back the same', () => {
+    const time = hour => `${String(hour % 24).padStart(2, '0')}:30`;
+    const day = fc.option(fc.record({opens: fc.integer({min: 0, max: 23}), length: fc.integer({min: 1, max: 17})}));
+    fc.assert(
+        fc.property(
+            fc.array(day, {minLength: 7, maxLength: 7}),
+            fc.constantFrom('; ', ';', ', '),
+            (days, separator) => {
+                const rows = days.flatMap((span, weekday) =>
+                    span ? {weekday, opens: time(span.opens), closes: time(span.opens + span.length)} : [],
+                );
+                const text = rows.map(row => `${DAYS[row.weekday]} ${row.opens}-${row.closes}`).join(separator);
+                assert.deepEqual(readHours(text), rows);
+            },
+        ),
+        {seed: 7},
+    );
+});
+
+test('any jumble of words gives valid hours or none', () => {
+    const word = fc.constantFrom(
+        ...DAYS,
+        '-',
+        ',',
+        ';',
+        ' ',
+        '09:00',
+        '24:00',
+        '47:59',
+        '99:00',
+        'off',
+        '"',
+        '+',
+        'PH',
+    );
+    const clock = /^([01]\d|2[0-3]):[0-5]\d$/;
+    fc.assert(
+        fc.property(fc.array(word), words =>
+            readHours(words.join('')).every(row => clock.test(row.opens) && clock.test(row.closes)),
+        ),
+        {seed: 7, numRuns: 500},
+    );
+});
+
+test('cuisines map onto the tidy list, and an unknown one is dropped', () => {
+    assert.deepEqual(readCuisines({cuisine: 'sushi;garlic; Tex-Mex'}), ['sushi', 'japanese', 'mexican']);
+    assert.deepEqual(readCuisines({cuisine: 'FISH & CHIPS/Hamburgers, Thai food'}), [
+        'fish_and_chips',
+        'burger',
+        'thai',
+    ]);
+    assert.deepEqual(readCuisines({amenity: 'cafe', 'diet:vegan': 'only'}), ['vegan', 'coffee']);
+    assert.deepEqual(readCuisines({amenity: 'restaurant'}), []);
+});
+
+test('amenities follow real tag values', () => {
+    assert.deepEqual(readAmenities({outdoor_seating: 'sidewalk;street', wheelchair: 'limited'}), ['outdoor_seating']);
+    assert.deepEqual(readAmenities({outdoor_seating: 'no', wheelchair: 'yes', takeaway: 'only'}), [
+        'step_free',
+        'takeaway',
+    ]);
+    assert.deepEqual(readAmenities({'diet:vegan': 'yes', internet_access: 'terminal'}), ['vegetarian', 'vegan']);
+    assert.deepEqual(readAmenities({amenities: 'Wi-Fi, patio'}), ['outdoor_seating', 'wifi']);
+});
+
+test('a price is a level in digits, signs or words, or else unknown', () => {
+    assert.deepEqual(['1', '2,0', '$$$', '€€€€', 'Moderate', 'VERY_EXPENSIVE'].map(readPriceLevel), [1, 2, 3, 4, 2, 4]);
+    assert.deepEqual(new Set(['0', '-1', '5', '$15', '$-$$', '2.5', ''].map(readPriceLevel)), new Set([null]));
+});
+
+test('capitals become readable, and initials stay', () => {
+    const names = [
+        "McDonald's",
+        "O'Farrell St",
+        'House of BBQ',
+        'Tropisueño',
+        'KFC',
+        'AT&T Park, 3rd Floor',
+        'The A16 Bar',
+    ];
+    assert.deepEqual(
+        names.map(name => readableCase(name.toUpperCase())),
+        names,
+    );
+    assert.equal(readableCase('eatSA'), 'eatSA');
+});
+
+test('closed down means gone for good', () => {
+    const closed = tags => isClosedDown(tags, '2027-01-07');
+    assert.ok(
+        [
+            {name: 'Chez Ami (closed)'},
+            {'disused:amenity': 'cafe'},
+            {status: 'Out of Business'},
+            {end_date: '2025'},
+        ].every(closed),
+    );
+    assert.ok(
+        ![{amenity: 'cafe', 'disused:amenity': 'bank'}, {opening_hours: 'closed'}, {name: 'Never Closed'}].some(closed),
+    );
+});
+
+test('a table’s institutions are not food places, but their namesakes are', () => {
+    assert.ok([{name: 'Old School Cafe'}, {kind: 'Grocery and Restaurant'}].every(tags => isFoodPlace(tags, false)));
+    assert.ok(
+        ![{name: 'Alder Elementary School'}, {kind: 'Daycare'}, {amenity: 'bank'}].some(tags =>
+            isFoodPlace(tags, false),
+        ),
+    );
+});

@@ -1,0 +1,43 @@
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {after, beforeEach} from 'node:test';
+import {pick} from 'es-toolkit';
+import {importFile} from '../src/features/imports/importFile';
+import {restaurantsWithHours} from '../src/features/restaurants/restaurants';
+import {createTestDatabase} from './database';
+
+/** A database that is emptied before each test, and a folder for the files to import into it. */
+export async function importWorkshop() {
+    const {db, url, drop} = await createTestDatabase();
+    const folder = await mkdtemp(join(tmpdir(), 'sevenish-import-'));
+    const empty = () => db.raw('delete from restaurants; delete from areas');
+    beforeEach(empty);
+    after(() => Promise.all([drop(), rm(folder, {recursive: true})]));
+
+    async function save(content, name = 'places.txt') {
+        await writeFile(join(folder, name), content);
+        return join(folder, name);
+    }
+
+    return {
+        db,
+        url,
+        empty,
+        save,
+        load: async (content, {name = undefined, ...options} = {}) =>
+            importFile(db, await save(content, name), {area: 'Alder', now: new Date(), ...options}),
+        async places(...fields) {
+            const rows = await restaurantsWithHours(db).orderBy(['name', 'lat', 'status']);
+            return rows.map(row => pick(row, ['name', ...fields]));
+        },
+    };
+}
+
+export function overpass(...elements) {
+    return JSON.stringify({version: 0.6, elements});
+}
+
+export function osmNode(id, name, tags = {}, lat = 40.7 + id / 100) {
+    return {type: 'node', id, lat, lon: -73.99, tags: {amenity: 'restaurant', name, ...tags}};
+}
