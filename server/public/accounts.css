@@ -37,3 +37,17 @@ main ul {
 main li + li {
     margin-top: 0.5rem;
 }
+
+dl > div {
+    padding: 0.75rem 0;
+    border-top: 1px solid var(--line);
+}
+
+dt {
+    font-weight: 700;
+}
+
+dd {
+    margin: 0;
+    color: var(--muted);
+}

@@ -19,16 +19,17 @@ interface Limit {
     message: string;
 }
 
-/**
- * A limit that all processes share. The function returned counts one use by `key`, and throws past the limit.
- * It takes a connection of its own, so call it before opening a transaction.
- */
-export function defineLimit({
-    name,
-    times,
-    perSeconds,
-    message,
-}: Limit): (context: Context, key: string) => Promise<void> {
+interface Limiter {
+    /** Counts one use by `key`, and throws past the limit. */
+    (context: Context, key: string): Promise<void>;
+    /** Takes back a use that turned out not to count. */
+    refund(context: Context, key: string): Promise<void>;
+}
+
+const storedKey = (context: Context, key: string) => keyedHash(context, 'rate limit', key);
+
+/** A limit that all processes share. It takes a connection of its own, so call it before opening a transaction. */
+export function defineLimit({name, times, perSeconds, message}: Limit): Limiter {
     const limiter = perServer(
         ({db}) =>
             new RateLimiterPostgres({
@@ -44,13 +45,17 @@ export function defineLimit({
                 inMemoryBlockOnConsumed: times + 1,
             }),
     );
-    return async (context, key) => {
+    async function count(context: Context, key: string): Promise<void> {
         try {
-            await limiter(context).consume(keyedHash(context, 'rate limit', key));
+            await limiter(context).consume(storedKey(context, key));
         } catch (error) {
             throw error instanceof RateLimiterRes
                 ? new RateLimited(message, Math.ceil(error.msBeforeNext / 1000))
                 : error;
         }
-    };
+    }
+    async function refund(context: Context, key: string): Promise<void> {
+        await limiter(context).reward(storedKey(context, key));
+    }
+    return Object.assign(count, {refund});
 }

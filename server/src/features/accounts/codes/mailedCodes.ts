@@ -46,6 +46,18 @@ const requestHashOf = (context: Context, {purpose, id}: CodeRequest) =>
 const codeHashOf = (context: Context, {id}: CodeRequest, code: string) =>
     keyedHash(context, 'mailed code', `${id}\n${code}`);
 
+async function countCode(context: Context, {ip}: CodeRequest, email: string): Promise<void> {
+    await limitNetwork(context, ip);
+    await limitAddressFromNetwork(context, `${email} ${ip}`);
+    await limitAddress(context, email);
+}
+
+/** A code that was used, or never left, gave nobody a guess, so it doesn't count against the address. */
+async function refundCode(context: Context, {ip}: CodeRequest, email: string): Promise<void> {
+    await limitAddressFromNetwork.refund(context, `${email} ${ip}`);
+    await limitAddress.refund(context, email);
+}
+
 function deliveryRefusal({log}: Context, err: unknown): Refusal {
     const {command, responseCode = 0} = err as {command?: string; responseCode?: number};
     log.warn({err}, 'A code could not be mailed');
@@ -56,10 +68,7 @@ function deliveryRefusal({log}: Context, err: unknown): Refusal {
 
 /** Replaces the request's earlier code. It is sent at once and not queued, since someone is waiting for it. */
 export async function mailCode(context: Context, request: CodeRequest, email: string): Promise<void> {
-    await limitNetwork(context, request.ip);
-    await limitAddressFromNetwork(context, `${email} ${request.ip}`);
-    await limitAddress(context, email);
-
+    await countCode(context, request, email);
     const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
     try {
         await context.mailer.send({
@@ -73,6 +82,7 @@ export async function mailCode(context: Context, request: CodeRequest, email: st
             ].join('\n\n'),
         });
     } catch (error) {
+        await refundCode(context, request, email);
         throw deliveryRefusal(context, error);
     }
     await context
@@ -111,5 +121,6 @@ export async function redeemCode(context: Context, request: CodeRequest, code: s
         const advice = counted.tries < MAX_TRIES ? 'Check the latest e-mail and try again.' : 'Send a new one.';
         throw Refusal.ofField('code', `That code isn’t right. ${advice}`);
     }
+    await refundCode(context, request, counted.email);
     return counted.email;
 }

@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import {after, before, test} from 'node:test';
+import {decodeJwt, generateKeyPair, SignJWT, UnsecuredJWT} from 'jose';
+import {beginSignIn, walkSignIn} from '../../../../dev/signIn/walkSignIn';
+import {newAddress, ONBOARDING} from '../../../test/people';
+import {startTestServer} from '../../../test/server';
+import {enterWith, signInByEmail} from '../../../test/signIn';
+import {tracesOf} from '../../../test/traces';
+import {forgetExpired} from './forgetExpired';
+import {issuerKeys} from './issuer/identityToken';
+
+let server;
+before(async () => (server = await startTestServer({now: '2027-01-07T12:00:00Z'})));
+after(() => server.stop());
+
+const refusalOf = (idToken, answers = ONBOARDING) => server.nobody.refusal('startSession', {idToken, ...answers});
+
+test('someone new is asked to onboard, and their token outlasts every mistake', async () => {
+    const email = newAddress();
+    const idToken = await walkSignIn(server, email);
+    const asked = await refusalOf(idToken, {});
+    assert.deepEqual([asked.status, asked.code], [409, 'ONBOARDING_REQUIRED']);
+
+    const mistakes = {
+        displayName: [undefined, ' ', '\u200b', 'x'.repeat(41)],
+        birthDate: [undefined, '2027-01-08', '2001-02-29', '07/01/1990', '0001-01-01'],
+        acceptsTerms: [undefined, false],
+    };
+    for (const [field, values] of Object.entries(mistakes)) {
+        for (const value of values) {
+            const {status, fields} = await refusalOf(idToken, {...ONBOARDING, [field]: value});
+            assert.deepEqual([status, Object.keys(fields)], [400, [field]], `${field}: ${value}`);
+        }
+    }
+
+    const {user} = await enterWith(server, idToken, {displayName: ` ${'🍜'.repeat(40)} `});
+    assert.deepEqual([user.email, user.displayName, user.homeAreaConsent], [email, '🍜'.repeat(40), false]);
+    const again = await server.nobody.call('startSession', {idToken: await walkSignIn(server, email)});
+    assert.deepEqual(again.user, user);
+});
+
+test('a thirteenth birthday is old enough, and is stored as picked in every time zone', async t => {
+    const {TZ = 'UTC'} = process.env;
+    t.after(() => (process.env.TZ = TZ));
+    for (const zone of ['Europe/Berlin', 'Pacific/Honolulu']) {
+        process.env.TZ = zone;
+        const person = await signInByEmail(server, newAddress(), {birthDate: '2014-01-07'});
+        assert.equal((await person.call('getAccount')).birthDate, '2014-01-07');
+        const stored = await server.db('users').where({id: person.user.id}).first(server.db.raw('birth_date::text'));
+        assert.equal(stored.birthDate, '2014-01-07');
+    }
+});
+
+test('a child is refused, can’t try another date, and leaves no trace', async () => {
+    const child = {displayName: 'Little Jo', birthDate: '2014-01-08', acceptsTerms: true};
+    const email = newAddress();
+    await (await beginSignIn(server.url, 'email')).browser.press('Send me a code', {email});
+    await walkSignIn(server, email);
+    const idToken = await walkSignIn(server, email);
+    assert.equal((await tracesOf(server, email)).length, 3);
+
+    const {status, code, message} = await refusalOf(idToken, child);
+    assert.deepEqual([status, code, message], [403, 'UNDER_13', 'You must be 13 or older']);
+    assert.deepEqual(await tracesOf(server, email, child.displayName, child.birthDate, decodeJwt(idToken).sub), []);
+    assert.equal((await refusalOf(idToken)).status, 401);
+});
+
+test('an identity token works once, even when sent several times at once', async () => {
+    const idToken = await walkSignIn(server, newAddress());
+    const replies = await Promise.all(
+        [1, 2, 3].map(() => server.nobody.send('startSession', {idToken, ...ONBOARDING})),
+    );
+    assert.deepEqual(replies.map(({status}) => status).sort(), [200, 401, 401]);
+    assert.equal((await refusalOf(idToken)).status, 401);
+});
+
+test('two phones that sign up with one address at once get one account', async () => {
+    const email = newAddress();
+    const tokens = [await walkSignIn(server, email), await walkSignIn(server, email)];
+    const [first, second] = await Promise.all(tokens.map(token => enterWith(server, token)));
+    assert.equal(first.user.id, second.user.id);
+});
+
+test('an expired, wrongly signed or misdirected identity token is refused', async () => {
+    const claims = decodeJwt(await walkSignIn(server, newAddress()));
+    const signed = (changes, key = issuerKeys(server.context).privateKey) =>
+        new SignJWT({...claims, ...changes}).setProtectedHeader({alg: 'ES256'}).sign(key);
+
+    for (const forged of [
+        await signed({exp: claims.iat - 1}),
+        await signed({aud: 'another-app'}),
+        await signed({iss: 'https://elsewhere.test/oidc'}),
+        await signed({}, (await generateKeyPair('ES256')).privateKey),
+        new UnsecuredJWT(claims).encode(),
+        (await signInByEmail(server)).accessToken,
+        'not a token',
+    ]) {
+        assert.equal((await refusalOf(forged)).code, 'UNAUTHENTICATED');
+    }
+    assert.equal((await enterWith(server, await signed({}))).user.email, claims.email);
+});
+
+test('an abandoned sign-up expires and is erased, as is an unused code', async () => {
+    const [abandoned, unanswered, current] = [newAddress(), newAddress(), newAddress()];
+    const idToken = await walkSignIn(server, abandoned);
+    await (await beginSignIn(server.url, 'email')).browser.press('Send me a code', {email: unanswered});
+    await server.advance({minutes: 31});
+    assert.equal((await refusalOf(idToken)).status, 401);
+
+    await forgetExpired.run(server.context);
+    assert.deepEqual(await tracesOf(server, abandoned, unanswered, 'public.issuer_records'), []);
+
+    const currentToken = await walkSignIn(server, current);
+    await forgetExpired.run(server.context);
+    assert.equal((await enterWith(server, currentToken)).user.email, current);
+});

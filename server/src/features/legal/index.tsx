@@ -1,0 +1,16 @@
+import {ACCOUNT_PAGES} from '@sevenish/contract';
+import {Router} from 'express';
+import type {Feature} from '../../feature';
+import {sendPage} from '../../pages/Page';
+import {operatorOf} from './operator';
+import {Privacy} from './Privacy';
+import {Terms} from './Terms';
+
+export const legal: Feature = {
+    pages: context =>
+        Router()
+            .get(ACCOUNT_PAGES.terms, (_, response) => sendPage(response, <Terms operator={operatorOf(context)} />))
+            .get(ACCOUNT_PAGES.privacy, (_, response) =>
+                sendPage(response, <Privacy operator={operatorOf(context)} />),
+            ),
+};
