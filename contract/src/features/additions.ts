@@ -27,8 +27,8 @@ export const newPlaceSchema = placeDetailsSchema.pick(['name', 'lat', 'lng', 'am
 export type NewPlace = InferType<typeof newPlaceSchema>;
 
 export const addressSuggestionSchema = object({
-    /** An area only says where to start looking on the map. */
-    kind: choice(['address', 'area']).required(),
+    /** The position of a street or an area only says where to start looking on the map. */
+    kind: choice(['address', 'street', 'area']).required(),
     label: string().required(),
     locality: string().nullable().defined(),
     lat: latitude().required(),

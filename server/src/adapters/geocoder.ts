@@ -1,7 +1,51 @@
+import {latitude, longitude, parse, type Box, type Point} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import {array, number, object, string} from 'yup';
 import type {Settings} from '../settings';
 
-export type Geocoder = object;
+const TIMEOUT_MS = 1_500;
 
-export function createGeocoder(_settings: Settings): Geocoder | undefined {
-    return undefined;
+export interface FoundAddress extends Point {
+    address: string;
+    /** The town or district, where known. */
+    locality: string | null;
+}
+
+export interface Geocoder {
+    /** Rejects when the service is down, slow or answers nonsense. */
+    suggest(query: {q: string; bbox?: Box; limit: number}): Promise<FoundAddress[]>;
+}
+
+const photonReplySchema = object({
+    features: array(
+        object({
+            geometry: object({coordinates: array(number().required()).required()}),
+            properties: object({name: string(), housenumber: string(), street: string(), city: string()}),
+        }),
+    ).required(),
+});
+const pointSchema = object({lat: latitude().required(), lng: longitude().required()});
+
+/** A self-hosted Photon. There is no default host, because what people type would go to a third party. */
+export function createGeocoder({GEOCODER_URL}: Pick<Settings, 'GEOCODER_URL'>): Geocoder | undefined {
+    if (!GEOCODER_URL) {
+        return undefined;
+    }
+    return {
+        async suggest({q, bbox, limit}) {
+            const url = new URL('api', GEOCODER_URL.replace(/\/*$/, '/'));
+            url.search = new URLSearchParams({q, limit: String(limit)}).toString();
+            // Photon refuses a box that crosses the date line.
+            if (bbox && bbox[0] < bbox[2]) {
+                url.searchParams.set('bbox', bbox.join());
+            }
+            const response = await fetch(url, {signal: AbortSignal.timeout(TIMEOUT_MS), redirect: 'error'});
+            return parse(photonReplySchema, await response.json()).features.flatMap(({geometry, properties}) => {
+                const {name, housenumber, street, city} = properties;
+                const [lng, lat] = geometry.coordinates;
+                const address = street ? compact([housenumber, street]).join(' ') : name;
+                return address ? {address, locality: city ?? null, ...parse(pointSchema, {lat, lng})} : [];
+            });
+        },
+    };
 }

@@ -1,3 +1,16 @@
 import type {Feature} from '../../feature';
+import {claimRestaurant, getClaimStanding} from './claiming';
 
-export const claims: Feature = {};
+export const claims: Feature = {
+    handlers: {claimRestaurant, getClaimStanding},
+    personalData: {
+        tables: ['claims'],
+        async export({db}, userId) {
+            const fields = ['restaurantId', 'name', 'role', 'businessEmail', 'state', 'createdAt'];
+            return {sections: {claims: await db('claims').where({userId}).select(fields).orderBy('createdAt')}};
+        },
+        async hide(_context, trx, userId) {
+            await trx('claims').where({userId}).delete();
+        },
+    },
+};

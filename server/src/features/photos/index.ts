@@ -1,3 +1,24 @@
 import type {Feature} from '../../feature';
+import {uploadedBytes} from '../../http/bodies';
+import {photoFiles} from './files';
+import {listPlacePhotos} from './gallery';
+import {personalData} from './personalData';
+import {getProfilePhoto, removeProfilePhoto, uploadProfilePhoto} from './profilePhotos';
+import {photoReports} from './review';
+import {listMyPhotos, removePhoto, uploadPhoto} from './sharing';
 
-export const photos: Feature = {};
+export const photos: Feature = {
+    handlers: {
+        uploadPhoto: (context, actor, input, exchange) => uploadPhoto(context, actor, input, uploadedBytes(exchange)),
+        uploadProfilePhoto: (context, actor, input, exchange) =>
+            uploadProfilePhoto(context, actor, input, uploadedBytes(exchange)),
+        getProfilePhoto,
+        removeProfilePhoto,
+        listPlacePhotos,
+        listMyPhotos,
+        removePhoto,
+    },
+    pages: photoFiles,
+    personalData,
+    reportTargets: {photo: photoReports},
+};

@@ -1,3 +1,5 @@
 import type {Feature} from '../../feature';
+import {personalData} from './personalData';
+import {sendReport} from './sending';
 
-export const reports: Feature = {};
+export const reports: Feature = {handlers: {sendReport}, personalData};

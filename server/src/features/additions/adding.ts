@@ -1,0 +1,60 @@
+import {
+    id,
+    instant,
+    type Addition,
+    type InputOf,
+    type NewPlace,
+    type OutputOf,
+    type Page,
+    type Paging,
+    type PlaceCard,
+} from '@sevenish/contract';
+import type {Actor, Context} from '../../context';
+import {readPage} from '../../database/paging';
+import {defineLimit} from '../../runtime/rateLimit';
+import {createRestaurant} from '../restaurants/editRestaurants';
+import {getRestaurant} from '../restaurants/getRestaurant';
+import {findNamesakes} from '../restaurants/namesakes';
+import {cardsByIds} from '../search/cards';
+import {nameKey} from '../search/foldName';
+
+const countAddition = defineLimit({
+    name: 'added places',
+    times: 50,
+    perSeconds: 24 * 3600,
+    message: 'You’ve added a lot of places today. Please add the rest tomorrow.',
+});
+
+export async function addRestaurant(
+    context: Context,
+    actor: Actor,
+    place: NewPlace,
+): Promise<OutputOf<'addRestaurant'>> {
+    await countAddition(context, actor.id);
+    const added = await context.db.transaction(async trx => {
+        // Places of one name take turns, so the second of two that arrive together is still flagged.
+        await trx.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [`add place ${nameKey(place.name)}`]);
+        const namesakes = await findNamesakes(trx, place);
+        const twin = namesakes.find(namesake => namesake.status === 'live') ?? namesakes[0];
+        const pending = {...place, status: 'pending', createdBy: actor.id, possibleDuplicateOf: twin?.id} as const;
+        return {id: await createRestaurant(trx, pending, context.clock.now()), possibleDuplicate: twin !== undefined};
+    });
+    return {...(await getRestaurant(context, actor, added)), ...added};
+}
+
+export async function listNamesakes(
+    context: Context,
+    _actor: Actor,
+    place: InputOf<'listNamesakes'>,
+): Promise<Page<PlaceCard>> {
+    const ids = (await findNamesakes(context.db, place)).map(namesake => namesake.id);
+    return {items: [...(await cardsByIds(context, ids)).values()], nextCursor: null};
+}
+
+export function listMyAdditions({db}: Context, actor: Actor, paging: Paging): Promise<Page<Addition>> {
+    return readPage(
+        db('restaurants').where({createdBy: actor.id}).select('id', 'name', 'address', 'status', 'createdAt'),
+        {direction: 'desc', columns: {createdAt: instant(), id: id()}},
+        paging,
+    );
+}

@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {addPerson} from '../../../test/people';
+import {cameraPhoto, decidePhotos} from '../../../test/photos';
+import {addPlace, everyDay, metersNorth} from '../../../test/places';
+import {startTestServer} from '../../../test/server';
+import {decideAddition, listPendingPlaces} from './review';
+
+const server = await startTestServer();
+after(() => server.stop());
+const {context, db} = server;
+const joes = await addPlace(server, {name: 'Joe’s Café'});
+
+const details = (name, meters, rest) => ({
+    name,
+    address: '12 Alder St',
+    cuisines: ['coffee'],
+    priceLevel: 1,
+    ...metersNorth(meters),
+    ...rest,
+});
+const decide = ({id}, ...decision) => db.transaction(trx => decideAddition(context, trx, id, ...decision));
+
+test('“Joes Cafe” is flagged 30 m from “Joe’s Café”, and not at 60 m', async () => {
+    const ana = await addPerson(server);
+    const namesakesAt = async meters =>
+        (await ana.call('listNamesakes', {name: 'Joes Cafe', ...metersNorth(meters)})).items.map(card => card.id);
+    assert.deepEqual([await namesakesAt(30), await namesakesAt(-60)], [[joes.id], []]);
+
+    const near = await ana.call('addRestaurant', details('Joes Cafe', 30));
+    const far = await ana.call('addRestaurant', details('Joes Cafe', -60));
+    assert.deepEqual([near.possibleDuplicate, far.possibleDuplicate], [true, false]);
+    const {items} = await listPendingPlaces(context, {});
+    assert.equal(items.find(place => place.id === near.id).possibleDuplicateOf, joes.id);
+});
+
+test('of two people adding one place at once, the second is flagged', async () => {
+    const add = async () => (await addPerson(server)).call('addRestaurant', details('Twin Peaks', 500));
+    assert.deepEqual((await Promise.all([add(), add()])).map(place => place.possibleDuplicate).sort(), [false, true]);
+});
+
+test('an added place is its author’s alone until one moderator approves it', async () => {
+    const [ana, ben] = [await addPerson(server), await addPerson(server)];
+    const hours = everyDay('18:00', '02:00');
+    const added = await ana.call('addRestaurant', details('luna', 900, {hours, status: 'live', tier: 'premium'}));
+    assert.deepEqual(
+        [added.status, added.tier, added.timeZone, added.hours],
+        ['pending', 'none', 'America/New_York', hours],
+    );
+    assert.equal((await ben.refusal('getRestaurant', {id: added.id})).status, 404);
+
+    await decide(added, 'approved', {name: 'Luna'});
+    await assert.rejects(decide(added, 'rejected'), {code: 'CONFLICT'});
+    assert.equal((await ben.call('getRestaurant', {id: added.id})).name, 'Luna');
+    assert.deepEqual(
+        (await ana.call('listMyAdditions')).items.map(place => place.status),
+        ['live'],
+    );
+});
+
+test('a place outside every area is taken, and stays pending until it has one', async () => {
+    const ana = await addPerson(server);
+    const added = await ana.call('addRestaurant', details('Far Away', 0, {lat: 48.85, lng: 2.35}));
+    await assert.rejects(decide(added, 'approved'), {code: 'UNKNOWN_AREA'});
+    await decide(added, 'rejected');
+    assert.deepEqual(
+        (await ana.call('listMyAdditions')).items.map(place => place.status),
+        ['hidden'],
+    );
+});
+
+test('a refusal names each missing field', async () => {
+    const {fields} = await (await addPerson(server)).refusal('addRestaurant', {name: ' ', cuisines: []});
+    assert.deepEqual(Object.keys(fields).sort(), ['address', 'cuisines', 'lat', 'lng', 'name', 'priceLevel']);
+});
+
+test('stats count a person’s own records, without what was turned down', async () => {
+    const [ana, ben] = [await addPerson(server), await addPerson(server)];
+    const photo = await cameraPhoto();
+    await ana.call('rateRestaurant', {id: joes.id, stars: 4});
+    await ana.call('savePlace', {restaurantId: joes.id});
+    await ana.call('addRestaurant', details('Counted', 1500));
+    await ana.call('uploadProfilePhoto', {photo});
+    await ana.call('uploadPhoto', {restaurantId: joes.id, photo});
+    const {id} = await ana.call('uploadPhoto', {restaurantId: joes.id, photo});
+    await decidePhotos(server, {id, rejection: 'quality'});
+
+    assert.deepEqual(await ana.call('getMyStats'), {placesRated: 1, photosShared: 1, placesSaved: 1, placesAdded: 1});
+    assert.deepEqual(Object.values(await ben.call('getMyStats')), [0, 0, 0, 0]);
+});

@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {after, beforeEach, test} from 'node:test';
+import {addPerson} from '../../../test/people';
+import {addPlaces, metersNorth, TOWN} from '../../../test/places';
+import {startTestServer} from '../../../test/server';
+import {createGeocoder} from '../../adapters/geocoder';
+
+let answerAsPhoton;
+beforeEach(() => {
+    answerAsPhoton = (_request, response) => response.end('{"features": []}');
+});
+const photon = createServer((...exchange) => answerAsPhoton(...exchange)).listen(0, '127.0.0.1');
+await once(photon, 'listening');
+const server = await startTestServer({
+    geocoder: createGeocoder({GEOCODER_URL: `http://127.0.0.1:${photon.address().port}/photon`}),
+});
+after(() => {
+    photon.close().closeAllConnections();
+    return server.stop();
+});
+
+const ana = await addPerson(server);
+await addPlaces(server, [
+    {address: '20 Alder St', ...metersNorth(100)},
+    {address: '220 Alder St', ...metersNorth(900)},
+    {address: '5 Alder Way', lat: 45.5, lng: -122.6},
+    {address: '9 Alder Court', status: 'pending'},
+]);
+
+const suggest = async (q, bbox) => (await ana.call('suggestAddresses', {q, bbox})).items;
+const labels = async (...query) => (await suggest(...query)).map(suggestion => suggestion.label);
+
+test('listed addresses and areas are offered, nearest first, in any letter case', async () => {
+    assert.deepEqual(await labels('ALDER', TOWN.bbox), ['20 Alder St', '220 Alder St', '5 Alder Way']);
+    assert.deepEqual(await labels('alder way'), ['5 Alder Way']);
+    assert.deepEqual(await labels('testv'), ['Testville']);
+    assert.deepEqual([await labels('%%%'), await labels('a_d'), await labels('al')], [[], [], []]);
+});
+
+test('a new house number starts beside its closest neighbour', async () => {
+    for (const typed of ['214 alder st', '214 Alder St., Testville', '214 Alder Street']) {
+        const [first] = await suggest(typed, TOWN.bbox);
+        assert.deepEqual(first, {kind: 'street', label: '214 Alder St', locality: 'Testville', ...metersNorth(900)});
+    }
+});
+
+test('Photon’s answers join ours, whichever address fields they have', async () => {
+    let asked;
+    const found = (properties, ...coordinates) => ({geometry: {type: 'Point', coordinates}, properties});
+    answerAsPhoton = (request, response) => {
+        asked = new URL(request.url, server.url);
+        const features = [
+            found({name: 'Bakery', housenumber: '7', street: 'Rue Cler', city: 'Paris'}, 2.3, 48.8),
+            found({name: 'Rue Clerc'}, 2.4, 48.9),
+            found({}, 0, 0),
+        ];
+        response.end(JSON.stringify({type: 'FeatureCollection', features}));
+    };
+    assert.deepEqual(await suggest('rue cler & co', [2, 48, 3, 49]), [
+        {kind: 'address', label: '7 Rue Cler', locality: 'Paris', lat: 48.8, lng: 2.3},
+        {kind: 'address', label: 'Rue Clerc', locality: null, lat: 48.9, lng: 2.4},
+    ]);
+    assert.equal(asked.pathname, '/photon/api');
+    assert.deepEqual(Object.fromEntries(asked.searchParams), {q: 'rue cler & co', limit: '5', bbox: '2,48,3,49'});
+});
+
+test('our own addresses still come when Photon fails, hangs up or never answers', async () => {
+    const faults = [
+        (_request, response) => response.writeHead(502).end('Bad gateway'),
+        request => request.destroy(),
+        () => {},
+    ];
+    for (answerAsPhoton of faults) {
+        assert.deepEqual(await labels('alder way'), ['5 Alder Way']);
+    }
+});

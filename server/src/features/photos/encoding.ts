@@ -1,0 +1,94 @@
+import {PHOTO_LIMITS, Refusal, type PhotoSize} from '@sevenish/contract';
+import pLimit from 'p-limit';
+import sharp, {type Sharp} from 'sharp';
+import {rgbaToThumbHash} from 'thumbhash';
+
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+const MEDIUM_SIDE = 1080;
+const THUMB_SIDE = 320;
+const THUMB_QUALITIES = [72, 55, 40, 25, 10, 1];
+const PLACEHOLDER_SIDE = 32;
+const MAX_WAITING = 32;
+export const MAX_THUMB_BYTES = 20_000;
+
+// One photo at a time, on one thread, leaves the other cores and Node's thread pool to searches.
+sharp.concurrency(1);
+sharp.cache(false);
+const inTurn = pLimit(1);
+
+export interface EncodedPhoto {
+    width: number;
+    height: number;
+    placeholder: string;
+    files: Record<PhotoSize, Buffer>;
+}
+
+function refuseFile(message: string): never {
+    throw new Refusal('UNSUPPORTED_FILE', message, {photo: message});
+}
+
+function within(image: Sharp, side: number): Sharp {
+    return image.resize(side, side, {fit: 'inside', withoutEnlargement: true});
+}
+
+/** Reads the header alone, so a file that would be costly to decode is refused before it is. */
+async function checkHeader(bytes: Buffer): Promise<void> {
+    const readHeader = async () => sharp(bytes, {limitInputPixels: false}).metadata();
+    const header = await readHeader().catch(() => undefined);
+    if (!header || !ACCEPTED_FORMATS.includes(header.format)) {
+        refuseFile('This file isn’t a JPEG, PNG or WebP photo. If it is HEIC, save it as a JPEG first.');
+    }
+    if (header.width * header.height > PHOTO_LIMITS.megapixels * 1_000_000) {
+        throw new Refusal('TOO_LARGE', `A photo can be at most ${PHOTO_LIMITS.megapixels} megapixels.`);
+    }
+}
+
+async function encodeThumb(image: Sharp): Promise<Buffer> {
+    const square = image.resize(THUMB_SIDE, THUMB_SIDE);
+    for (const quality of THUMB_QUALITIES) {
+        const thumb = await square.jpeg({quality}).toBuffer();
+        if (thumb.length < MAX_THUMB_BYTES) {
+            return thumb;
+        }
+    }
+    throw new Error('No thumbnail was small enough');
+}
+
+async function encode(bytes: Buffer): Promise<EncodedPhoto> {
+    await checkHeader(bytes);
+    // Only bare pixels pass this point, so no metadata can reach a stored file.
+    const {data, info} = await within(sharp(bytes, {autoOrient: true, failOn: 'error'}), PHOTO_LIMITS.side)
+        .flatten({background: 'white'})
+        .toColourspace('srgb')
+        .raw()
+        .toBuffer({resolveWithObject: true})
+        .catch(() => refuseFile('This photo is damaged or incomplete. Try another.'));
+    const {width, height, channels} = info;
+    const pixels = () => sharp(data, {raw: {width, height, channels}});
+    const side = Math.min(width, height);
+    const middle = {
+        left: Math.floor((width - side) / 2),
+        top: Math.floor((height - side) / 2),
+        width: side,
+        height: side,
+    };
+    const tiny = await within(pixels(), PLACEHOLDER_SIDE).ensureAlpha().raw().toBuffer({resolveWithObject: true});
+    return {
+        width,
+        height,
+        placeholder: Buffer.from(rgbaToThumbHash(tiny.info.width, tiny.info.height, tiny.data)).toString('base64'),
+        files: {
+            full: await pixels().jpeg({quality: 82}).toBuffer(),
+            medium: await within(pixels(), MEDIUM_SIDE).jpeg({quality: 78}).toBuffer(),
+            thumbnail: await encodeThumb(pixels().extract(middle)),
+        },
+    };
+}
+
+/** Turns an uploaded file into upright JPEGs without metadata, or refuses it. */
+export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
+    if (inTurn.pendingCount >= MAX_WAITING) {
+        throw new Refusal('RATE_LIMITED', 'A lot of photos are arriving right now. Please try again in a moment.');
+    }
+    return inTurn(encode, bytes);
+}

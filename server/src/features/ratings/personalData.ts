@@ -1,0 +1,24 @@
+import type {PersonalData} from '../../feature';
+import {changeRatings} from './averages';
+
+const deleteAll: PersonalData['hide'] = async (_context, trx, userId) => {
+    const ratings = () => trx('ratings').where({userId});
+    await changeRatings(trx, await ratings().pluck('restaurant_id'), () => ratings().delete());
+};
+
+export const personalData: PersonalData = {
+    tables: ['ratings'],
+
+    async export({db}, userId) {
+        const ratings = await db('ratings as r')
+            .join('restaurants as place', 'place.id', 'r.restaurantId')
+            .where({userId})
+            .select('restaurantId', 'place.name as placeName', 'stars', 'text', 'hidden', 'r.createdAt', 'r.updatedAt')
+            .orderBy('r.createdAt');
+        return {sections: {ratings}};
+    },
+
+    hide: deleteAll,
+    // Again, for a rating that was on its way as the account was deleted.
+    purge: deleteAll,
+};

@@ -1,0 +1,51 @@
+import {Refusal, type InputOf} from '@sevenish/contract';
+import type {Actor, Context} from '../../context';
+import {defineLimit} from '../../runtime/rateLimit';
+import {readPhotoFile} from '../photos/files';
+import {copyColumns, openGroup, reportTarget, targetGone} from './targets';
+
+const countReport = defineLimit({
+    name: 'reports',
+    times: 60,
+    perSeconds: 3600,
+    message: 'You’ve sent a lot of reports. Please try again in an hour.',
+});
+
+/** The uploader can delete a photo, so its reports share a copy of their own. */
+async function keepPhoto(context: Context, photoId: string): Promise<string | null> {
+    const key = `reported/${photoId}.jpg`;
+    const bytes = await readPhotoFile(context, photoId, 'medium');
+    if (!bytes) {
+        return null;
+    }
+    await context.media.put(key, bytes);
+    return key;
+}
+
+export async function sendReport(context: Context, actor: Actor, input: InputOf<'sendReport'>): Promise<{id: string}> {
+    await countReport(context, actor.id);
+    const copy = await reportTarget(context, input.targetType).copy(context, actor, input.targetId);
+    if (!copy) {
+        throw targetGone();
+    }
+    if (copy.authorId === actor.id) {
+        throw new Refusal('INVALID_INPUT', 'You can’t report yourself or what you shared.');
+    }
+    const copyPhotoKey = copy.photoId ? await keepPhoto(context, copy.photoId) : null;
+    return context.db.transaction(async trx => {
+        const row = {
+            groupId: await openGroup(context, trx, 'reported', input),
+            reporterId: actor.id,
+            reason: input.reason,
+            note: input.note || null,
+            ...copyColumns(copy),
+            copyPhotoKey,
+            createdAt: context.clock.now(),
+        };
+        const [report] = await trx('reports')
+            .insert(row, ['id'])
+            .onConflict(['groupId', 'reporterId'])
+            .merge(['reason', 'note']);
+        return report;
+    });
+}

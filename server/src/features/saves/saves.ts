@@ -1,0 +1,65 @@
+import {
+    id,
+    instant,
+    MAX_SAVED_PLACES,
+    Refusal,
+    type InputOf,
+    type Page,
+    type Paging,
+    type PlaceCard,
+} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import type {Actor, Context} from '../../context';
+import {readPage} from '../../database/paging';
+import {defineLimit} from '../../runtime/rateLimit';
+import {requireLiveRestaurant} from '../restaurants/restaurants';
+import {cardsByIds} from '../search/cards';
+
+const countChange = defineLimit({
+    name: 'saves',
+    times: 1000,
+    perSeconds: 3600,
+    message: 'You’ve changed your saved places a lot. Please try again in an hour.',
+});
+
+/** A place that is taken down drops off the list, and returns with it. */
+export function savedBy(db: Knex, userId: string): Knex.QueryBuilder {
+    return db('savedPlaces').join('restaurants', 'restaurants.id', 'restaurantId').where({userId, status: 'live'});
+}
+
+export async function savePlace(context: Context, actor: Actor, {restaurantId}: InputOf<'savePlace'>): Promise<void> {
+    await countChange(context, actor.id);
+    await requireLiveRestaurant(context.db, restaurantId);
+    await context.db.transaction(async trx => {
+        // One person's saves take turns, or two at once could both take the last free spot.
+        await trx('users').where({id: actor.id}).forNoKeyUpdate().select('id');
+        await trx('savedPlaces')
+            .insert({userId: actor.id, restaurantId, savedAt: context.clock.now()})
+            .onConflict()
+            .ignore();
+        const [{count}] = await savedBy(trx, actor.id).count();
+        if (count > MAX_SAVED_PLACES) {
+            throw new Refusal('CONFLICT', `You can save up to ${MAX_SAVED_PLACES} places. Remove one to make room.`);
+        }
+    });
+}
+
+export async function unsavePlace(
+    context: Context,
+    actor: Actor,
+    {restaurantId}: InputOf<'unsavePlace'>,
+): Promise<void> {
+    await countChange(context, actor.id);
+    await context.db('savedPlaces').where({userId: actor.id, restaurantId}).delete();
+}
+
+export async function listSavedPlaces(context: Context, actor: Actor, paging: Paging): Promise<Page<PlaceCard>> {
+    const {items, nextCursor} = await readPage<{restaurantId: string}>(
+        savedBy(context.db, actor.id).select('restaurantId', 'savedAt'),
+        {direction: 'desc', columns: {savedAt: instant(), restaurantId: id()}},
+        paging,
+    );
+    const ids = items.map(saved => saved.restaurantId);
+    const cards = await cardsByIds(context, ids);
+    return {items: ids.flatMap(placeId => cards.get(placeId) ?? []), nextCursor};
+}
