@@ -77,9 +77,15 @@ test('a long table loses no row between chunks, and its one accent, far down, st
     assert.deepEqual((await places()).at(-1), {name: 'Zoé Café'});
 });
 
+test('a file that mixes line ends loses no row', async () => {
+    const {added, skipped} = await load('name,lat,lng\r\nAlba,40.7,"-73.9"\r\nBirch,40.8,-73.9\nCedar,40.9,-73.9\r\n');
+    assert.deepEqual([added, skipped], [3, {}]);
+});
+
 test('positions are read as people write them', () => {
     const spellings = [
         {lat: '37,75', lng: '−122.5'},
+        {lat: '３７.７５', lng: '(122.5)'},
         {lat: '37.75° N', lng: '122.5 W'},
         {lat: `37°45'00"N`, lng: `122°30'W`},
         {position: 'POINT (-122.5 37.75)'},

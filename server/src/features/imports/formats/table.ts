@@ -12,8 +12,10 @@ const MISSING_VALUE = /^(|[-–—?.]+|#?n\/?a|n\.a\.|null|nil|none|nan|unknown|
 // "Nan", "Nil" and "Na" are also names of restaurants.
 const MISSING_NAME = /^(|[-–—?.]+|#?[nN]\/[aA]|NA|NaN|null|NULL|None|[uU]nknown|UNKNOWN|\\N)$/;
 
+type Dialect = Pick<Papa.ParseConfig, 'delimiter' | 'newline'>;
+
 interface Header {
-    delimiter: string;
+    dialect: Dialect;
     row: number;
     cells: string[];
     indexes: ColumnIndexes;
@@ -21,10 +23,18 @@ interface Header {
 
 /** The header is the first row that names the needed columns. That also settles the separator, whatever a title holds. */
 function findHeader(opening: string, named: ColumnNames): Header {
+    // Cells are trimmed, so splitting at LF also serves CRLF and files that mix the two.
+    const newline: Dialect['newline'] = /\r[^\n\r]/.test(opening.split('\n', 1).join()) ? '\r' : '\n';
     const candidates = DELIMITERS.flatMap(delimiter =>
-        Papa.parse<string[]>(opening, {delimiter, preview: MAX_ROWS_ABOVE_HEADER}).data.map((cells, index) => {
+        Papa.parse<string[]>(opening, {delimiter, newline, preview: MAX_ROWS_ABOVE_HEADER}).data.map((cells, index) => {
             const indexes = locateColumns(cells, named);
-            return {delimiter, row: index + 1, cells, indexes, missing: missingColumns(indexes, named)};
+            return {
+                dialect: {delimiter, newline},
+                row: index + 1,
+                cells,
+                indexes,
+                missing: missingColumns(indexes, named),
+            };
         }),
     );
     const widestFirst = candidates.sort((a, b) => b.cells.length - a.cells.length);
@@ -39,12 +49,12 @@ function findHeader(opening: string, named: ColumnNames): Header {
     );
 }
 
-async function* rowsOf(text: Iterable<string>, delimiter: string): AsyncGenerator<[row: number, cells: string[]]> {
+async function* rowsOf(text: Iterable<string>, dialect: Dialect): AsyncGenerator<[row: number, cells: string[]]> {
     const input = Readable.from(text, {highWaterMark: 1});
     const chunks = on(input, 'parsed') as AsyncIterable<[Papa.ParseResult<string[]>?]>;
     // Callbacks, because Papa's own stream drops its errors.
     Papa.parse<string[]>(input, {
-        delimiter,
+        ...dialect,
         chunk: result => input.pause().emit('parsed', result),
         complete: () => input.emit('parsed'),
     });
@@ -110,7 +120,7 @@ export async function* readTable(
     );
     let shortRows = 0;
     let unfinishedRow: number | undefined;
-    for await (const [row, cells] of rowsOf(text, header.delimiter)) {
+    for await (const [row, cells] of rowsOf(text, header.dialect)) {
         const isData = row > header.row && cells.some(Boolean);
         unfinishedRow = isData && cells.length < keys.length ? row : undefined;
         shortRows += unfinishedRow ? 1 : 0;
