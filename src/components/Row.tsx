@@ -26,6 +26,7 @@ const useStyles = themedStyles(colors => ({
         borderColor: colors.line,
         backgroundColor: 'transparent',
     },
+    leading: {paddingVertical: 10},
     words: {flex: 1, paddingVertical: 12},
 }));
 
@@ -35,7 +36,8 @@ export default function Row({title, subtitle, icon, leading, trailing, destructi
     return (
         <ListItem pad={0} containerStyle={styles.row}>
             <>
-                {icon ? <Icon name={icon} color={destructive ? 'danger' : 'brand'} /> : leading}
+                {icon && <Icon name={icon} color={destructive ? 'danger' : 'brand'} />}
+                {leading && <View style={styles.leading}>{leading}</View>}
                 <View style={styles.words}>
                     <Text color={destructive ? 'danger' : 'text'}>{title}</Text>
                     {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}

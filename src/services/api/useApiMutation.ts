@@ -22,6 +22,7 @@ export function useApiMutation<N extends EndpointName, Context = unknown>(
 ) {
     const {api, queries, notices} = useServices();
     const mutation = useMutation({
+        mutationKey: [name],
         ...options,
         async mutationFn(input: Variables<N>) {
             const output = await (api.call as Send)(name, input as InputOf<N>);

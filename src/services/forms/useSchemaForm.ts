@@ -7,7 +7,6 @@ import {messageOf} from '../api/errors';
 
 interface Setup<S extends AnyObjectSchema> {
     schema: S;
-    /** Give every field that is on screen one, if only '': that is how the server's errors find their fields. */
     defaultValues: DefaultValues<InferType<S>>;
     onSubmit(values: InferType<S>): Promise<unknown>;
 }
@@ -30,7 +29,8 @@ export function useSchemaForm<S extends AnyObjectSchema>({schema, defaultValues,
 
     function showFailure(error: unknown) {
         const refused = Object.entries((error instanceof Refusal && error.fields) || {});
-        const onScreen = refused.filter(([path]) => get(form.getValues(), path) !== undefined);
+        const values = form.getValues();
+        const onScreen = refused.filter(([path]) => path in values || get(values, path) !== undefined);
         for (const [path, message] of onScreen) {
             form.setError(path as FieldPath<Values>, {message}, {shouldFocus: true});
         }

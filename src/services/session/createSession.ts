@@ -1,8 +1,9 @@
-import {Refusal, type Onboarding, type SignInProvider, type User} from '@sevenish/contract';
+import {Refusal, type IdentityClaims, type Onboarding, type SignInProvider, type User} from '@sevenish/contract';
 import {isEqual, noop} from 'es-toolkit';
+import {jwtDecode} from 'jwt-decode';
 import {createStore} from 'zustand';
 import type {Platform} from '../../definitions/Platform';
-import {isRefusal} from '../api/errors';
+import {isRefusal, messageOf} from '../api/errors';
 import type {Connection} from '../connection/createConnection';
 import {authorizeWith, isSignedOutError, toCredentials, type Authorized, type Credentials} from './credentials';
 import {createMembers} from './members';
@@ -68,7 +69,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
         const session = current;
         const output = await session?.(request).catch(error => {
             if (current === session && isSignedOutError(error)) {
-                const unsent = members.unsent().join(' and ');
+                const unsent = members.unsent();
                 void forget(unsent ? `${SIGNED_OUT} ${unsent} could not be sent.` : SIGNED_OUT);
             }
             throw error;
@@ -115,7 +116,22 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
             }
         },
 
-        signUp: (idToken: string, onboarding: Onboarding) => open(idToken, onboarding),
+        /** The name that Apple or Google gave for someone new. */
+        suggestedName() {
+            const {idToken} = store.getState();
+            return (idToken && jwtDecode<IdentityClaims>(idToken).name) ?? '';
+        },
+
+        async signUp(onboarding: Onboarding) {
+            try {
+                await open(store.getState().idToken ?? '', onboarding);
+            } catch (error) {
+                if (isSignedOutError(error)) {
+                    await forget(messageOf(error));
+                }
+                throw error;
+            }
+        },
 
         finishOnboarding() {
             if (current) {

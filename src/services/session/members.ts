@@ -27,7 +27,8 @@ export function createMembers() {
             await Promise.allSettled([wipeUserStorage(userId), ...members.map(async each => each.start?.(person))]);
         },
 
-        unsent: () => compact(members.map(member => member.unsent?.())),
+        /** Such as "2 messages and 1 photo", or empty. */
+        unsent: () => compact(members.map(member => member.unsent?.())).join(' and '),
 
         async wipe() {
             storage?.close();

@@ -1,0 +1,63 @@
+import {MAX_AREA_NAME_LENGTH, type Area} from '@sevenish/contract';
+import {keepPreviousData} from '@tanstack/react-query';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {usePagedQuery} from '../../services/api/usePagedQuery';
+import {useCurrentArea} from '../../services/areas/useCurrentArea';
+import {GUTTER} from '../../styles/tokens';
+import {useSettled} from '../../utils/useSettled';
+import ChoiceRow from '../ChoiceRow';
+import EmptyState from '../EmptyState';
+import PagedList from '../PagedList';
+import SearchField from '../SearchField';
+
+interface Props {
+    selectedName?: string | null;
+    onPick(area: Area): void;
+}
+
+const styles = StyleSheet.create({
+    search: {marginHorizontal: GUTTER, marginVertical: 12},
+});
+
+/** Fills a screen with the server's areas, the one that the person is in first. */
+export default function AreaPicker({selectedName, onPick}: Props) {
+    const [typed, setTyped] = useState('');
+    const q = useSettled(typed.trim());
+    const areas = usePagedQuery('listAreas', {q}, {placeholderData: keepPreviousData, meta: {persist: q === ''}});
+    const nearby = useCurrentArea().area;
+    const data = areas.data && nearby && !q ? [nearby, ...areas.data.filter(({id}) => id !== nearby.id)] : areas.data;
+    return (
+        <>
+            <SearchField
+                label="Search cities"
+                value={typed}
+                onChangeText={setTyped}
+                maxLength={MAX_AREA_NAME_LENGTH}
+                style={styles.search}
+            />
+            <PagedList
+                query={{...areas, data}}
+                automaticallyAdjustKeyboardInsets
+                keyExtractor={area => area.id}
+                renderItem={({item: area}) => (
+                    <ChoiceRow
+                        role="radio"
+                        title={area.name}
+                        subtitle={area.id === nearby?.id ? 'Where you are now' : undefined}
+                        icon={area.id === nearby?.id ? 'crosshairs-gps' : 'city-variant-outline'}
+                        selected={area.name === selectedName}
+                        onPress={() => onPick(area)}
+                    />
+                )}
+                empty={
+                    <EmptyState
+                        icon="city-variant-outline"
+                        title={q ? 'No area by that name' : 'No areas yet'}
+                        message={q ? 'Check the spelling, or try the nearest large city.' : 'Look again in a few days.'}
+                    />
+                }
+            />
+        </>
+    );
+}

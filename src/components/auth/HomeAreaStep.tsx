@@ -1,0 +1,53 @@
+import {View} from 'react-native';
+import {useCurrentArea} from '../../services/areas/useCurrentArea';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useUpdateAccount} from '../../services/session/useAccount';
+import {useAccountSettings} from '../../services/session/useAccountSettings';
+import {themedStyles} from '../../styles/theme';
+import {GUTTER} from '../../styles/tokens';
+import Button from '../Button';
+import OfflineBanner from '../OfflineBanner';
+import PageIntro from '../PageIntro';
+import ScrollPage from '../ScrollPage';
+import HomeAreaRows from '../settings/HomeAreaRows';
+
+interface Props {
+    onDone(): void;
+}
+
+const useStyles = themedStyles(colors => ({
+    rows: {flexGrow: 1, marginHorizontal: -GUTTER, borderTopWidth: 1, borderColor: colors.line},
+}));
+
+export default function HomeAreaStep({onDone}: Props) {
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const {account, change} = useAccountSettings();
+    const save = useUpdateAccount();
+    const {area} = useCurrentArea();
+    const offeredName = account.homeAreaConsent && !account.homeAreaName ? area?.name : undefined;
+
+    const finish = () => (offeredName ? save.mutate({homeAreaName: offeredName}, {onSettled: onDone}) : onDone());
+
+    return (
+        <>
+            <OfflineBanner message="You can set this later, in Settings." />
+            <ScrollPage padded>
+                <PageIntro
+                    icon="home-city-outline"
+                    title="Keep up with home"
+                    message="With a home area, Happening can show what’s on there even while you’re away."
+                />
+                <View style={styles.rows}>
+                    <HomeAreaRows
+                        consent={account.homeAreaConsent}
+                        areaName={account.homeAreaName ?? offeredName}
+                        onConsent={homeAreaConsent => change({homeAreaConsent})}
+                        onChoose={() => navigation.push('Settings/HomeArea')}
+                    />
+                </View>
+                <Button title="Start exploring" busy={save.isPending} onPress={finish} />
+            </ScrollPage>
+        </>
+    );
+}

@@ -1,0 +1,27 @@
+import {useStore} from 'zustand';
+import {usePreference} from '../../services/preferences';
+import {useServices} from '../../services/useServices';
+import Notice from '../Notice';
+import SwitchRow from '../SwitchRow';
+
+export default function LocationRows() {
+    const {location, preferences} = useServices();
+    const denied = useStore(location.store, ({status}) => status === 'denied');
+    return (
+        <>
+            <SwitchRow
+                icon="map-marker-outline"
+                title="Use my location"
+                subtitle="Your exact position never leaves this phone."
+                value={usePreference('usesLocation')}
+                onChange={usesLocation => preferences.setState({usesLocation})}
+            />
+            {denied && (
+                <Notice
+                    message="Your phone isn’t letting Sevenish see its location."
+                    action={{title: 'Phone settings', onPress: location.openPhoneSettings}}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,71 @@
+import {TOO_YOUNG_MESSAGE, type Onboarding as Answers} from '@sevenish/contract';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import AboutYouStep from '../../components/auth/AboutYouStep';
+import HomeAreaStep from '../../components/auth/HomeAreaStep';
+import LocationStep from '../../components/auth/LocationStep';
+import StepBar from '../../components/auth/StepBar';
+import EmptyState from '../../components/EmptyState';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import {isRefusal} from '../../services/api/errors';
+import {useScreen} from '../../services/navigation/screen';
+import {useServices} from '../../services/useServices';
+
+export const options: ScreenOptions = {topBar: {hidden: true}};
+
+const STEPS = ['aboutYou', 'location', 'homeArea'] as const;
+
+const styles = StyleSheet.create({
+    page: {flex: 1},
+});
+
+export default function Onboarding() {
+    const {session} = useServices();
+    const {mayLeave} = useScreen();
+    const [step, setStep] = useState<(typeof STEPS)[number] | 'refused'>(
+        // Android can rebuild this screen after the account has been made.
+        session.store.getState().user ? 'location' : 'aboutYou',
+    );
+
+    async function signUp(answers: Answers) {
+        try {
+            await session.signUp(answers);
+            setStep('location');
+        } catch (error) {
+            if (!isRefusal(error, 'UNDER_13')) {
+                throw error;
+            }
+            setStep('refused');
+        }
+    }
+
+    async function cancel() {
+        if (await mayLeave()) {
+            await session.signOut();
+        }
+    }
+
+    if (step === 'refused') {
+        return (
+            <EmptyState
+                icon="cake-variant-outline"
+                title={TOO_YOUNG_MESSAGE}
+                message="No account was made, and nothing that you entered has been kept."
+                action={{title: 'Back to the start', onPress: session.signOut}}
+            />
+        );
+    }
+    return (
+        <SafeAreaView edges={['top']} style={styles.page}>
+            <StepBar
+                step={STEPS.indexOf(step) + 1}
+                steps={STEPS.length}
+                onCancel={step === 'aboutYou' ? cancel : undefined}
+            />
+            {step === 'aboutYou' && <AboutYouStep suggestedName={session.suggestedName()} onSubmit={signUp} />}
+            {step === 'location' && <LocationStep onDone={() => setStep('homeArea')} />}
+            {step === 'homeArea' && <HomeAreaStep onDone={session.finishOnboarding} />}
+        </SafeAreaView>
+    );
+}

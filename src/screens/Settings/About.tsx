@@ -1,0 +1,67 @@
+import {ACCOUNT_PAGES} from '@sevenish/contract';
+import {StyleSheet, View} from 'react-native';
+import Logo from '../../components/auth/Logo';
+import OfflineBanner from '../../components/OfflineBanner';
+import ScrollPage from '../../components/ScrollPage';
+import SectionHeader from '../../components/SectionHeader';
+import ContactRow from '../../components/settings/ContactRow';
+import LinkRow from '../../components/LinkRow';
+import Text from '../../components/Text';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import {useServices} from '../../services/useServices';
+
+export const options: ScreenOptions = {topBar: {title: 'About'}};
+
+const CREDITS = [
+    {
+        icon: 'map-outline',
+        title: 'Place data',
+        subtitle: '© OpenStreetMap contributors, ODbL',
+        address: 'https://www.openstreetmap.org/copyright',
+    },
+    {
+        icon: 'format-font',
+        title: 'Figtree',
+        subtitle: 'The Figtree Project Authors, OFL',
+        address: 'https://github.com/erikdkennedy/figtree',
+    },
+    {
+        icon: 'shape-outline',
+        title: 'Material Design Icons',
+        subtitle: 'Pictogrammers, Apache 2.0',
+        address: 'https://pictogrammers.com/library/mdi/',
+    },
+] as const;
+
+const styles = StyleSheet.create({
+    brand: {alignItems: 'center', gap: 2, padding: 24},
+    name: {marginTop: 10},
+    line: {textAlign: 'center'},
+});
+
+export default function About() {
+    const {version, build} = useServices().platform.settings;
+    return (
+        <>
+            <OfflineBanner />
+            <ScrollPage>
+                <View style={styles.brand}>
+                    <Logo size={76} tiled />
+                    <Text role="heading" variant="title" style={styles.name}>
+                        Sevenish
+                    </Text>
+                    <Text style={styles.line}>Find a place. Agree on it. Go.</Text>
+                    <Text variant="secondary" selectable>{`Version ${version} (${build})`}</Text>
+                </View>
+                <SectionHeader title="Help and legal" />
+                <ContactRow />
+                <LinkRow icon="file-document-outline" title="Terms of use" address={ACCOUNT_PAGES.terms} />
+                <LinkRow icon="shield-lock-outline" title="Privacy policy" address={ACCOUNT_PAGES.privacy} />
+                <SectionHeader title="Credits" />
+                {CREDITS.map(credit => (
+                    <LinkRow key={credit.title} {...credit} />
+                ))}
+            </ScrollPage>
+        </>
+    );
+}

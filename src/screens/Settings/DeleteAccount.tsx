@@ -1,0 +1,79 @@
+import {DELETION_DAYS} from '@sevenish/contract';
+import {StyleSheet, View} from 'react-native';
+import Button from '../../components/Button';
+import FactList, {type Fact} from '../../components/FactList';
+import OfflineBanner from '../../components/OfflineBanner';
+import PageIntro from '../../components/PageIntro';
+import ScrollPage from '../../components/ScrollPage';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import {useApiMutation} from '../../services/api/useApiMutation';
+import {useDialogs} from '../../services/navigation/useDialogs';
+import {useExportData} from '../../services/session/useExportData';
+import {useServices} from '../../services/useServices';
+
+export const options: ScreenOptions = {topBar: {title: 'Delete account'}, hidesTabs: true};
+
+const FACTS: Fact[] = [
+    {
+        icon: 'eye-off-outline',
+        title: 'At once',
+        detail: 'You’re signed out on every phone, and your ratings, photos and messages are hidden.',
+    },
+    {
+        icon: 'trash-can-outline',
+        title: `Within ${DELETION_DAYS} days`,
+        detail: 'Your account and everything in it is erased for good.',
+    },
+    {
+        icon: 'storefront-outline',
+        title: 'What stays',
+        detail: 'Places that you added stay, without your name. Places that you own become unclaimed.',
+    },
+];
+
+const styles = StyleSheet.create({
+    buttons: {gap: 8},
+});
+
+export default function DeleteAccount() {
+    const {session} = useServices();
+    const {confirm} = useDialogs();
+    const exportData = useExportData();
+    const deletion = useApiMutation('deleteAccount', {
+        onSuccess: () => session.forget('Your account has been deleted.'),
+    });
+
+    async function askThenDelete() {
+        const confirmed = await confirm({
+            title: 'Delete your account?',
+            message: 'This can’t be undone.',
+            confirmTitle: 'Delete for good',
+            destructive: true,
+        });
+        if (confirmed) {
+            deletion.mutate();
+        }
+    }
+
+    return (
+        <>
+            <OfflineBanner message="Reconnect to delete your account." />
+            <ScrollPage padded>
+                <PageIntro
+                    title="Before you go"
+                    message="A deleted account can’t be brought back. Here is what happens."
+                />
+                <FactList facts={FACTS} />
+                <View style={styles.buttons}>
+                    <Button
+                        kind="tinted"
+                        title="Export my data first"
+                        busy={exportData.isPending}
+                        onPress={exportData.mutate}
+                    />
+                    <Button kind="danger" title="Delete my account" busy={deletion.isPending} onPress={askThenDelete} />
+                </View>
+            </ScrollPage>
+        </>
+    );
+}

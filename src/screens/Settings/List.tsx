@@ -1,0 +1,64 @@
+import MenuRow from '../../components/MenuRow';
+import OfflineBanner from '../../components/OfflineBanner';
+import Row from '../../components/Row';
+import ScrollPage from '../../components/ScrollPage';
+import SectionHeader from '../../components/SectionHeader';
+import HomeAreaRows from '../../components/settings/HomeAreaRows';
+import LocationRows from '../../components/settings/LocationRows';
+import SwitchRow from '../../components/SwitchRow';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useAccountSettings} from '../../services/session/useAccountSettings';
+import {useExportData} from '../../services/session/useExportData';
+import {useSignOut} from '../../services/session/useSignOut';
+
+export const options: ScreenOptions = {topBar: {title: 'Settings'}};
+
+export default function List() {
+    const {push} = useNavigation();
+    const {account, change} = useAccountSettings();
+    const exportData = useExportData();
+    const signOut = useSignOut();
+    return (
+        <>
+            <OfflineBanner message="Reconnect to change your account." />
+            <ScrollPage>
+                <SectionHeader title="Location" />
+                <LocationRows />
+                <HomeAreaRows
+                    consent={account.homeAreaConsent}
+                    areaName={account.homeAreaName}
+                    onConsent={homeAreaConsent => change({homeAreaConsent})}
+                    onChoose={() => push('Settings/HomeArea')}
+                />
+                <SectionHeader title="Friends and messages" />
+                <SwitchRow
+                    icon="bell-outline"
+                    title="Notifications"
+                    subtitle="For messages, friend requests and plans."
+                    value={account.notificationsOn}
+                    onChange={notificationsOn => change({notificationsOn})}
+                />
+                <MenuRow icon="cancel" title="Blocked people and venues" onPress={() => push('Settings/Blocked')} />
+                <SectionHeader title="Your data" />
+                <MenuRow
+                    icon="tray-arrow-down"
+                    title="Export my data"
+                    subtitle="Everything held about you, in one file."
+                    accessory={null}
+                    busy={exportData.isPending}
+                    onPress={exportData.mutate}
+                />
+                <MenuRow
+                    icon="trash-can-outline"
+                    title="Delete account"
+                    onPress={() => push('Settings/DeleteAccount')}
+                />
+                <SectionHeader title="Account" />
+                <Row icon="account-circle-outline" title={account.displayName} subtitle={account.email} />
+                <MenuRow icon="information-outline" title="About Sevenish" onPress={() => push('Settings/About')} />
+                <MenuRow icon="logout" title="Sign out" destructive accessory={null} onPress={signOut} />
+            </ScrollPage>
+        </>
+    );
+}
