@@ -1,0 +1,4 @@
+import {createNativePlatform} from './src/native';
+import {launch} from './src/launch';
+
+launch(createNativePlatform());

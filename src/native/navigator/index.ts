@@ -1,0 +1,114 @@
+import {noop, once} from 'es-toolkit';
+import {Navigation, type Layout, type LayoutComponent} from 'react-native-navigation';
+import type {Navigator, RegisteredScreen, TabName, TopBar} from '../../definitions/Navigator';
+import type {Destination, Route} from '../../definitions/routes';
+import {firstScreenOfModal, isFirstScreenOfModal, stackOfTab, TABS_ID} from './ids';
+import {
+    MODAL_OPTIONS,
+    SHARED_OPTIONS,
+    TABS_OPTIONS,
+    toBadgeOptions,
+    toOptions,
+    toTabOptions,
+    toTopBarOptions,
+} from './options';
+import {CLOSE_BUTTON, listenToScreens} from './screenEvents';
+
+export function createNavigator(): Navigator {
+    const screens = new Map<Route, () => RegisteredScreen>();
+    const badges = new Map<TabName, number>();
+    let hasTabs = false;
+    let modalsOpened = 0;
+    let lastRoot = Promise.resolve();
+
+    function toComponent({route, params}: Destination, topBar?: TopBar): LayoutComponent {
+        const options = screens.get(route)?.().options;
+        if (!options) {
+            throw new Error(`No screen is registered as ${route}.`);
+        }
+        return {
+            name: route,
+            passProps: {params},
+            options: toOptions({...options, topBar: {...options.topBar, ...topBar}}),
+        };
+    }
+
+    function drawBadge(count: number, tab: TabName): void {
+        if (hasTabs) {
+            Navigation.mergeOptions(stackOfTab(tab), {bottomTab: toBadgeOptions(count)});
+        }
+    }
+
+    async function replaceRoot(root: Layout): Promise<void> {
+        hasTabs = false;
+        // On iOS a new root empties the modals but leaves them standing.
+        await Navigation.dismissAllModals();
+        hasTabs = Boolean(root.bottomTabs);
+        await Navigation.setRoot({root});
+        badges.forEach(drawBadge);
+    }
+
+    /** One at a time: on iOS the root that finishes drawing last stays, even if it was asked for first. */
+    function showRoot(root: Layout): Promise<void> {
+        lastRoot = lastRoot.catch(noop).then(() => replaceRoot(root));
+        return lastRoot;
+    }
+
+    return {
+        register(route, load) {
+            const loadOnce = once(load);
+            screens.set(route, loadOnce);
+            Navigation.registerComponent(route, () => loadOnce().Component);
+        },
+        onLaunch(listener) {
+            Navigation.events().registerAppLaunchedListener(() => {
+                // On Android, the shared options and any unanswered command end with the activity.
+                lastRoot = Promise.resolve();
+                Navigation.setDefaultOptions(SHARED_OPTIONS);
+                listener();
+            });
+        },
+        showAlone: destination => showRoot({stack: {children: [{component: toComponent(destination)}]}}),
+        showTabs(tabs) {
+            const children = tabs.map(tab => ({
+                stack: {
+                    id: stackOfTab(tab.name),
+                    children: [{component: toComponent(tab.root)}],
+                    options: toTabOptions(tab),
+                },
+            }));
+            return showRoot({bottomTabs: {id: TABS_ID, children, options: TABS_OPTIONS}});
+        },
+        async showInTab(tab, destination) {
+            await Navigation.dismissAllModals();
+            // First, because Android never answers a command to a stack that it has not yet shown.
+            Navigation.mergeOptions(TABS_ID, {bottomTabs: {currentTabId: stackOfTab(tab)}});
+            await Navigation.popToRoot(stackOfTab(tab));
+            if (destination) {
+                await Navigation.push(stackOfTab(tab), {component: toComponent(destination)});
+            }
+        },
+        async push(fromId, destination) {
+            await Navigation.push(fromId, {component: toComponent(destination)});
+        },
+        async openModal(destination, closeLabel) {
+            const id = `modal${++modalsOpened}`;
+            const component = {
+                ...toComponent(destination, {left: {id: CLOSE_BUTTON, label: closeLabel}}),
+                id: firstScreenOfModal(id),
+            };
+            await Navigation.showModal({stack: {id, children: [{component}], options: MODAL_OPTIONS}});
+        },
+        async close(componentId) {
+            await (isFirstScreenOfModal(componentId)
+                ? Navigation.dismissModal(componentId)
+                : Navigation.pop(componentId));
+        },
+        updateTopBar: (componentId, topBar) => Navigation.mergeOptions(componentId, {topBar: toTopBarOptions(topBar)}),
+        setBadge(tab, count) {
+            badges.set(tab, count);
+            drawBadge(count, tab);
+        },
+        watch: listenToScreens(),
+    };
+}

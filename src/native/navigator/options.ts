@@ -1,0 +1,102 @@
+import type {Options, OptionsBottomTab, OptionsTopBar, OptionsTopBarButton} from 'react-native-navigation';
+import type {BarButton, ScreenOptions, Tab, TopBar} from '../../definitions/Navigator';
+import {FONTS, PALETTES, type Palette} from '../../styles/tokens';
+import {BAR_ICONS} from './barIcons';
+
+const LARGEST_BADGE = 99;
+const CLEAR = '00';
+
+const themed = (token: keyof Palette, alpha = '') => ({
+    light: PALETTES.light[token] + alpha,
+    dark: PALETTES.dark[token] + alpha,
+});
+
+export const SHARED_OPTIONS: Options = {
+    layout: {
+        orientation: ['portrait'],
+        backgroundColor: themed('background'),
+        componentBackgroundColor: themed('background'),
+    },
+    window: {backgroundColor: themed('background')},
+    // With no style given, iOS follows the theme, and Android picks the icons that suit this colour.
+    statusBar: {backgroundColor: themed('background')},
+    navigationBar: {backgroundColor: themed('background')},
+    topBar: {
+        background: {color: themed('background')},
+        title: {color: themed('text'), fontFamily: FONTS.bold, fontSize: 17},
+        backButton: {color: themed('brand'), displayMode: 'minimal'},
+        borderColor: themed('line'),
+        borderHeight: 1,
+        elevation: 0,
+    },
+    bottomTabs: {
+        backgroundColor: themed('background'),
+        titleDisplayMode: 'alwaysShow',
+        tabsAttachMode: 'onSwitchToTab',
+    },
+    bottomTab: {
+        iconColor: themed('muted'),
+        textColor: themed('muted'),
+        selectedIconColor: themed('brand'),
+        selectedTextColor: themed('brand'),
+        fontFamily: FONTS.bold,
+    },
+};
+
+/** Android's back button leads to the first tab before it leaves the app. */
+export const TABS_OPTIONS: Options = {hardwareBackButton: {bottomTabsOnPress: 'first'}};
+
+/** The screen is asked first, since it may hold typed text. */
+export const MODAL_OPTIONS: Options = {
+    modal: {swipeToDismiss: false},
+    hardwareBackButton: {dismissModalOnPress: false},
+};
+
+function toButtonOptions({id, label, icon, disabled}: BarButton): OptionsTopBarButton {
+    return {
+        id,
+        ...(icon ? {icon: BAR_ICONS[icon]} : {text: label}),
+        accessibilityLabel: label,
+        enabled: !disabled,
+        color: themed('brand'),
+        disabledColor: themed('muted'),
+        fontFamily: FONTS.bold,
+        fontSize: 16,
+        allCaps: false,
+        showAsAction: 'always',
+    };
+}
+
+/** Names only what the bar names, so that the rest stays as it is when merged. */
+export function toTopBarOptions({title, hidden, left, right}: TopBar): OptionsTopBar {
+    return {
+        ...(title !== undefined && {title: {text: title}}),
+        ...(hidden !== undefined && {visible: !hidden, drawBehind: hidden}),
+        ...(left && {leftButtons: [toButtonOptions(left)]}),
+        // The library lays these out from the edge inwards.
+        ...(right && {rightButtons: right.map(toButtonOptions).reverse()}),
+    };
+}
+
+export function toOptions({topBar, hidesTabs, lightStatusBar}: ScreenOptions): Options {
+    return {
+        topBar: toTopBarOptions(topBar),
+        statusBar: {
+            ...(topBar.hidden && {drawBehind: true, backgroundColor: themed('background', CLEAR)}),
+            ...(lightStatusBar && {style: 'light'}),
+        },
+        ...(hidesTabs && {bottomTabs: {visible: false}}),
+    };
+}
+
+export function toBadgeOptions(count: number): OptionsBottomTab {
+    return {
+        badge: count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : String(count || ''),
+        // The digits are always white, which the dark theme's pale red would not carry.
+        badgeColor: PALETTES.light.danger,
+    };
+}
+
+export function toTabOptions({name, icon}: Tab): Options {
+    return {bottomTab: {text: name, icon: BAR_ICONS[icon], popToRoot: true}};
+}

@@ -1,0 +1,44 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {
+    ACCESSIBLE,
+    getGenericPassword,
+    resetGenericPassword,
+    setGenericPassword,
+    STORAGE_TYPE,
+} from 'react-native-keychain';
+import type {Secrets} from '../definitions/System';
+
+const service = 'app.sevenish.session';
+
+// iOS keeps the keychain when the app is removed, but not this storage: an entry without its mark is a former owner's.
+const installation = createAsyncStorage('installation');
+const WROTE_ENTRY = 'wroteKeychainEntry';
+
+async function clear(): Promise<void> {
+    await resetGenericPassword({service});
+}
+
+export const secrets: Secrets = {
+    async read() {
+        if (!(await installation.getItem(WROTE_ENTRY))) {
+            await clear();
+            return null;
+        }
+        // Android's keystore can lose its key, and signing in again is then the only way on.
+        const entry = await getGenericPassword({service}).catch(() => null);
+        return entry ? entry.password : null;
+    },
+    async write(secret) {
+        const saved = await setGenericPassword('session', secret, {
+            service,
+            // A token that is renewed just as the screen locks must still be saved.
+            accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+            storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+        });
+        if (!saved) {
+            throw new Error('This phone could not save your sign-in.');
+        }
+        await installation.setItem(WROTE_ENTRY, 'yes');
+    },
+    clear,
+};
