@@ -44,9 +44,7 @@ export async function up(db: Knex): Promise<void> {
             possible_duplicate_of uuid references restaurants on delete set null,
             edited_fields text[] not null default '{}',
             source text,
-            source_id text,
             created_at timestamptz(3) not null,
-            unique (source, source_id),
             constraint live_places_have_an_area check (status <> 'live' or area_id is not null)
         );
         create index on restaurants (area_id);

@@ -14,7 +14,7 @@ export async function up(db: Knex): Promise<void> {
             featured boolean not null,
             point cube not null,
             folded_name text collate "C" not null,
-            joined_name text collate "C" not null,
+            indexed_name text collate "C" not null,
             time_zone text not null,
             open_minutes int4multirange not null,
             tags text[] collate "C" not null,
@@ -23,7 +23,7 @@ export async function up(db: Knex): Promise<void> {
             card text not null
         ) with (fillfactor = 90);
         create index search_rows_nearest on search_rows using gist (point);
-        create index search_rows_matching on search_rows using gin (cells, tags, joined_name gin_trgm_ops)
+        create index search_rows_matching on search_rows using gin (cells, tags, indexed_name gin_trgm_ops)
             with (fastupdate = off);
     `);
 }

@@ -36,7 +36,6 @@ const BLANK = {
     possibleDuplicateOf: null,
     editedFields: [],
     source: null,
-    sourceId: null,
 } satisfies Partial<Stored>;
 
 const FIELDS = new Set(['name', 'lat', 'lng', 'status', ...Object.keys(BLANK)]);

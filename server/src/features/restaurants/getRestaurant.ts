@@ -39,7 +39,7 @@ export async function getRestaurant(
     {id}: {id: string},
 ): Promise<Place> {
     const row: PlaceRow | undefined = await restaurantsWithHours(db)
-        .select('areas.name as areaName', leadingPhotos(db, PHOTOS_PER_PLACE))
+        .select('areas.name as areaName', leadingPhotos(db, PHOTOS_PER_PLACE, actor.id))
         .leftJoin('areas', 'areas.id', 'restaurants.areaId')
         .where('restaurants.id', id)
         .first();

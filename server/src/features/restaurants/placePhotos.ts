@@ -1,4 +1,4 @@
-import {photoPath, type PhotoSummary, type PlacePhoto} from '@sevenish/contract';
+import {photoPath, tiersWith, type PhotoSummary, type PlacePhoto} from '@sevenish/contract';
 import type {Knex} from 'knex';
 
 export interface StoredPhoto {
@@ -9,9 +9,27 @@ export interface StoredPhoto {
     height: number;
 }
 
-/** A `photos` column for a query on `restaurants`: the owner's, if the tier allows them, and then the newest. */
-export function leadingPhotos(db: Knex, _count: number): Knex.Raw {
-    return db.raw(`'[]'::json as photos`);
+const newest = (condition: string) => `
+    select id, source, placeholder, width, height from photos
+    where restaurant_id = restaurants.id and state = 'approved' and ${condition}
+    order by approved_at desc, id desc limit :count`;
+
+const UPLOADER_BLOCKED = 'exists (select from blocks where blocker_id = :viewerId and blocked_id = uploader_id)';
+
+const LEADING_PHOTOS = `(
+    select coalesce(json_agg(photo), '[]') from (
+        (${newest(`source = 'owner' and restaurants.tier = any(:tiers)`)})
+        union all (${newest(`source = 'community' and not ${UPLOADER_BLOCKED}`)})
+        limit :count
+    ) as photo
+) as photos`;
+
+/**
+ * A `photos` column for a query on `restaurants`: the owner's, if the tier allows them, and then the newest from
+ * diners whom the viewer has not blocked.
+ */
+export function leadingPhotos(db: Knex, count: number, viewerId: string | null = null): Knex.Raw {
+    return db.raw(LEADING_PHOTOS, {count, viewerId, tiers: tiersWith('headerPhotos')});
 }
 
 export function toPhotoSummary({id, placeholder}: StoredPhoto): PhotoSummary {

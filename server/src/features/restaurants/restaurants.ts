@@ -44,7 +44,6 @@ export interface Restaurant {
     /** What a person has changed, which imports then leave alone. */
     editedFields: string[];
     source: string | null;
-    sourceId: string | null;
     createdAt: string;
 }
 

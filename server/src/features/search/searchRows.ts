@@ -1,5 +1,5 @@
 import {PHOTOS_PER_CARD, weekSpans} from '@sevenish/contract';
-import {chunk, partition, sortBy} from 'es-toolkit';
+import {chunk, partition, shuffle, sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {insertRows, updateRows} from '../restaurants/bulkRows';
 import {cardFacts} from '../restaurants/cardFacts';
@@ -7,11 +7,13 @@ import {leadingPhotos, toPhotoSummary, type StoredPhoto} from '../restaurants/pl
 import {lockRestaurants, restaurantsWithHours, type RestaurantWithHours} from '../restaurants/restaurants';
 import {writeSchedule} from './cards';
 import {cellsAt} from './cells';
-import {foldName, nameKey} from './foldName';
+import {foldName} from './foldName';
+import {indexedName} from './nameFilter';
 import {spherePoint} from './sphere';
 import {tagsOf} from './tags';
 
 const PLACES_PER_BATCH = 10_000;
+const NEIGHBOURS_PER_GROUP = 16;
 
 type Source = RestaurantWithHours & {photos: StoredPhoto[]; hasSearchRow: boolean};
 
@@ -26,7 +28,7 @@ function toSearchRow(place: Source) {
         featured,
         point: spherePoint(place),
         foldedName: foldName(name),
-        joinedName: nameKey(name),
+        indexedName: indexedName(name),
         timeZone,
         openMinutes: `{${spans.map(([start, end]) => `[${start},${end})`)}}`,
         tags: tagsOf(place),
@@ -34,6 +36,12 @@ function toSearchRow(place: Source) {
         schedule: writeSchedule({timeZone, spans}),
         card: JSON.stringify({...cardFacts(place), photos: place.photos.map(toPhotoSummary)}),
     };
+}
+
+// Neighbours go in together, so that they share disk pages. Their groups go in at random, because points that arrive
+// along a line make the cube index split a page for each one.
+function inStorageOrder<Row extends {cells: number[]; lat: number}>(rows: Row[]): Row[] {
+    return shuffle(chunk(sortBy(rows, [row => row.cells[0], 'lat']), NEIGHBOURS_PER_GROUP)).flat();
 }
 
 async function refreshBatch(trx: Knex.Transaction, ids: string[]): Promise<void> {
@@ -44,8 +52,7 @@ async function refreshBatch(trx: Knex.Transaction, ids: string[]): Promise<void>
     const [live, unlisted] = partition(places, place => place.status === 'live');
     const [known, added] = partition(live, place => place.hasSearchRow);
     await updateRows(trx, 'searchRows', known.map(toSearchRow));
-    // Neighbours that are written together share disk pages, and a search reads neighbours.
-    await insertRows(trx, 'searchRows', sortBy(added.map(toSearchRow), [row => row.cells[0]]));
+    await insertRows(trx, 'searchRows', inStorageOrder(added.map(toSearchRow)));
     if (unlisted.length > 0) {
         await trx('searchRows')
             .whereRaw('id = any(?)', [unlisted.map(place => place.id)])

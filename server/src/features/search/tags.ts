@@ -1,5 +1,5 @@
 import type {Amenity, Cuisine} from '@sevenish/contract';
-import {uniq} from 'es-toolkit';
+import {range, uniq} from 'es-toolkit';
 import type {Restaurant} from '../restaurants/restaurants';
 import {foldName} from './foldName';
 
@@ -7,7 +7,11 @@ import {foldName} from './foldName';
 export const cuisineTag = (cuisine: Cuisine) => `c${cuisine}`;
 export const amenityTag = (amenity: Amenity) => `a${amenity}`;
 export const priceTag = (level: number) => `p${level}`;
-export const ratingTag = (stars: number) => `r${Math.floor(stars * 2)}`;
+
+const halfStars = (stars: number) => Math.floor(stars * 2);
+const ratingTag = (halves: number) => `r${halves}`;
+
+export const ratingTagsFrom = (stars: number) => range(halfStars(stars), halfStars(5) + 1).map(ratingTag);
 
 /** One for each character that trigrams can't be relied on to index: symbols, and scripts other than Latin. */
 export function characterTags(text: string): string[] {
@@ -19,7 +23,7 @@ export function tagsOf({name, cuisines, amenities, priceLevel, ratingAvg}: Resta
         ...cuisines.map(cuisineTag),
         ...amenities.map(amenityTag),
         ...(priceLevel ? [priceTag(priceLevel)] : []),
-        ...(ratingAvg ? [ratingTag(ratingAvg)] : []),
+        ...(ratingAvg ? [ratingTag(halfStars(ratingAvg))] : []),
         ...characterTags(name + foldName(name)),
     ];
 }

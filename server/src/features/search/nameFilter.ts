@@ -1,0 +1,59 @@
+import {CUISINE_LABELS, CUISINES, type Cuisine} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import type {Filter} from './filters';
+import {foldName, nameKey} from './foldName';
+import {characterTags, cuisineTag} from './tags';
+
+const MIN_CUISINE_PREFIX = 4;
+const TRIGRAM = /[a-z\d]{3}/;
+
+const CUISINE_NAMES = CUISINES.map(cuisine => {
+    const label = CUISINE_LABELS[cuisine];
+    return {cuisine, names: [cuisine, label, ...label.split('&')].map(nameKey)};
+});
+
+/** The text under the trigram index: the name's words between spaces, and then the same run together. */
+export function indexedName(name: string): string {
+    const folded = foldName(name);
+    return ` ${folded}  ${folded.replaceAll(' ', '')} `;
+}
+
+function cuisinesNamed(key: string): Cuisine[] {
+    const isMeant = (name: string) =>
+        key.length < MIN_CUISINE_PREFIX ? name === key : name.startsWith(key) || key === `${name}s`;
+    return CUISINE_NAMES.filter(({names}) => names.some(isMeant)).map(({cuisine}) => cuisine);
+}
+
+// The name's spaces may be left out only from the start of a word: "innout" finds In N Out, "pho" not Chop House.
+function spacingPattern(folded: string, key: string): string {
+    return `(?:^| )${[...key].join(' ?')}|${folded.replaceAll(' ', ' ?')}`;
+}
+
+/** Places with the text in their name, or of the cuisine that it names. Folding leaves no wildcard to escape. */
+export function nameFilter(text: string): Filter {
+    const folded = foldName(text);
+    const key = folded.replaceAll(' ', '');
+    const characters = characterTags(folded || text);
+    const namedCuisines = cuisinesNamed(key).map(cuisineTag);
+    const lookups = compact([
+        TRIGRAM.test(key) && 'indexed_name like $keyPattern',
+        characters.length > 0 && 'tags @> $characters',
+    ]);
+    const exactTest = folded
+        ? `strpos(indexed_name, $key) > 0 and (strpos(folded_name, $folded) > 0 or folded_name ~ $spacing)`
+        : `strpos(card::json ->> 'name', $text) > 0`;
+    const inName = [...lookups, exactTest].join(' and ');
+    return {
+        sql: namedCuisines.length > 0 ? `(tags && $namedCuisines or ${inName})` : inName,
+        values: {
+            text,
+            folded,
+            key,
+            keyPattern: `%${key}%`,
+            spacing: spacingPattern(folded, key),
+            characters,
+            namedCuisines,
+        },
+        indexed: lookups.length > 0 ? 'rare' : undefined,
+    };
+}
