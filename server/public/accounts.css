@@ -2,6 +2,15 @@ strong {
     color: var(--text);
 }
 
+input:focus-visible {
+    outline-width: 2px;
+    outline-offset: -1px;
+}
+
+input[aria-invalid='true'] {
+    outline-color: var(--danger);
+}
+
 input.code {
     font-size: 1.625rem;
     font-weight: 700;

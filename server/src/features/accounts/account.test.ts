@@ -25,7 +25,7 @@ test('only the fields that are sent change', async () => {
 
     await person.call('updateAccount', {displayName: ' Sam \n Lee '});
     await person.call('updateAccount', {notificationsOn: false});
-    for (const displayName of ['', null, 'x'.repeat(41)]) {
+    for (const displayName of ['', null, 'x'.repeat(41), 'Fuck Off']) {
         assert.ok((await person.refusal('updateAccount', {displayName})).fields.displayName);
     }
     assert.deepEqual(await person.call('getAccount'), {...original, displayName: 'Sam Lee', notificationsOn: false});

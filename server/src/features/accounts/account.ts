@@ -4,6 +4,7 @@ import type {Actor, Context} from '../../context';
 import {defineLimit} from '../../runtime/rateLimit';
 import {requireArea} from '../areas/areas';
 import {signedOut} from './authenticate';
+import {requireShowableName} from './displayName';
 import {toUser, type UserRow} from './users';
 
 type HomeArea = Pick<UserRow, 'homeAreaName' | 'homeAreaBbox'>;
@@ -42,6 +43,7 @@ export async function updateAccount(
     {homeAreaName, ...changes}: InputOf<'updateAccount'>,
 ): Promise<User> {
     await limitChanges(context, actor.id);
+    requireShowableName(changes.displayName);
     const homeArea = homeAreaName === undefined ? {} : await homeAreaNamed(context, homeAreaName);
 
     return context.db.transaction(async trx => {

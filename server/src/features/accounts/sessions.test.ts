@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {decodeJwt} from 'jose';
 import {walkSignIn} from '../../../../dev/signIn/walkSignIn';
+import {connectAs} from '../../../test/chat';
 import {createClient} from '../../../test/client';
 import {eventually} from '../../../test/eventually';
 import {newAddress} from '../../../test/people';
@@ -95,14 +96,16 @@ for (const [ending, end] of Object.entries({
     suspension: person => suspend(person, true),
     deletion: person => person.call('deleteAccount'),
 })) {
-    test(`${ending} ends access on every server`, async () => {
+    test(`${ending} ends requests and sockets on every server`, async () => {
         const phone = await signInByEmail(server);
         const otherPhone = await signInByEmail(server, phone.user.email);
         assert.ok((await isLetIn(phone)) && (await isLetIn(phone, twin)) && (await isLetIn(otherPhone)));
+        const {closed} = await connectAs(twin, phone);
 
         await end(phone);
         assert.deepEqual([await isLetIn(phone), await refreshStatus(phone)], [false, 401]);
-        await eventually(async () => !(await isLetIn(phone, twin)));
+        await closed;
+        assert.ok(!(await isLetIn(phone, twin)));
         assert.equal(await isLetIn(otherPhone), ending === 'signing out');
     });
 }

@@ -22,7 +22,7 @@ test('someone new is asked to onboard, and their token outlasts every mistake', 
     assert.deepEqual([asked.status, asked.code], [409, 'ONBOARDING_REQUIRED']);
 
     const mistakes = {
-        displayName: [undefined, ' ', '\u200b', 'x'.repeat(41)],
+        displayName: [undefined, ' ', '\u200b', 'x'.repeat(41), 'Fuck Off'],
         birthDate: [undefined, '2027-01-08', '2001-02-29', '07/01/1990', '0001-01-01'],
         acceptsTerms: [undefined, false],
     };

@@ -12,6 +12,7 @@ import {
 import type {Knex} from 'knex';
 import type {Context} from '../../context';
 import {defineLimit} from '../../runtime/rateLimit';
+import {requireShowableName} from './displayName';
 import {signInIdOf} from './issuer/identityToken';
 import {openSession} from './sessions';
 import {findSignIn, findUserByIdentity, forgetAttempts, lockAddress, type SignInRow} from './signIns';
@@ -46,6 +47,7 @@ function signUp(context: Context, trx: Knex, email: string, answers: Partial<Onb
         requireAge(context, answers.birthDate);
     }
     const {displayName, birthDate} = parse(onboardingSchema, answers);
+    requireShowableName(displayName);
     return createUser(context, trx, {email, displayName, birthDate});
 }
 
