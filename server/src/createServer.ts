@@ -7,6 +7,7 @@ import {features} from './features';
 import {createApp} from './http/createApp';
 import {bus} from './runtime/bus';
 import {startJobs} from './runtime/jobs';
+import {serveMetrics} from './runtime/metrics';
 
 export interface Server {
     context: Context;
@@ -32,6 +33,9 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     }
     const app = await createApp(context);
     await startJobs(context);
+    if (context.settings.METRICS_PORT) {
+        await serveMetrics(context, context.settings.METRICS_PORT);
+    }
 
     return {
         context,

@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {createServer as createHttpServer} from 'node:http';
+import {delay} from 'es-toolkit';
 import {createGeocoder} from './adapters/geocoder';
 import {createIdentityProviders} from './adapters/identityProviders';
 import {createMailer} from './adapters/mailer';
@@ -7,9 +7,13 @@ import {createMediaStore} from './adapters/media';
 import {createPushRelay} from './adapters/push';
 import {createServer} from './createServer';
 import {connect} from './database/connect';
+import {listen} from './http/listen';
 import {runCommand} from './runCommand';
 import {createLog} from './runtime/log';
 import {readSettings} from './settings';
+
+// Under the 30 seconds after which supervisors usually kill a process.
+const DRAIN_LIMIT_MS = 25_000;
 
 await runCommand(async environment => {
     const settings = readSettings(environment);
@@ -27,12 +31,11 @@ await runCommand(async environment => {
         identityProviders: createIdentityProviders(settings),
     });
 
-    const listener = createHttpServer(server.app).on('upgrade', server.upgrade).listen(settings.PORT, settings.HOST);
-    await once(listener, 'listening');
+    const drain = await listen(server);
     log.info({port: settings.PORT}, 'Listening');
 
     await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-    listener.close();
-    await server.close();
-    await db.destroy();
+    log.info('Draining');
+    await Promise.race([drain().then(server.close), delay(DRAIN_LIMIT_MS)]);
+    process.exit(0);
 });

@@ -36,6 +36,7 @@ export function connect(databaseUrl: string, options: {poolSize?: number; sessio
         connection: {
             connectionString: databaseUrl,
             connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+            keepAlive: true,
             options: options.sessionOptions,
             types: types as Knex.PgCustomTypesConfig,
         },

@@ -2,13 +2,16 @@ import {promisify} from 'node:util';
 import {Refusal} from '@sevenish/contract';
 import express from 'express';
 import multer from 'multer';
+import type {Context} from '../context';
+import {reserveUntilAnswered} from './capacity';
 import type {Exchange} from './endpoints';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const MAX_UPLOAD_MEGABYTES = 15;
+const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1_000_000;
 
 const parseJson = promisify(express.json({limit: MAX_BODY_BYTES, type: () => true}));
-const uploads = multer({limits: {fileSize: MAX_UPLOAD_MEGABYTES * 1_000_000, files: 1, fields: 10, fieldSize: 1024}});
+const uploads = multer({limits: {fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024}});
 
 /** Middleware for the web pages' forms. */
 export const formBody = express.urlencoded({extended: false, limit: MAX_BODY_BYTES});
@@ -18,7 +21,9 @@ export function readJsonBody({request, response}: Exchange): Promise<void> {
 }
 
 /** Reads a multipart request: its fields into `request.body`, and the part named `field` into `request.file`. */
-export async function readUpload(field: string, {request, response}: Exchange): Promise<void> {
+export async function readUpload(context: Context, field: string, {request, response}: Exchange): Promise<void> {
+    const declaredBytes = Number(request.headers['content-length'] ?? Infinity);
+    reserveUntilAnswered(context, response, 'uploadBytes', Math.min(declaredBytes, MAX_UPLOAD_BYTES));
     try {
         await promisify(uploads.single(field))(request, response);
     } catch (error) {

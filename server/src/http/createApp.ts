@@ -4,6 +4,7 @@ import compression from 'compression';
 import express, {type Express} from 'express';
 import type {Context} from '../context';
 import {pageHeaders} from '../pages/headers';
+import {admitPages} from './capacity';
 import {endpointRouter} from './endpoints';
 import {answerError} from './errors';
 import {logRequests} from './requestLog';
@@ -30,7 +31,7 @@ export async function createApp(context: Context): Promise<Express> {
     });
     app.use(endpointRouter(context));
 
-    app.use(pageHeaders());
+    app.use(pageHeaders(), admitPages(context));
     app.use('/static/fonts', staticFiles('../../../assets/fonts'));
     app.use('/static', staticFiles('../../public'), staticFiles('../../../assets/brand'));
     for (const feature of context.features) {

@@ -12,6 +12,7 @@ import {Router, type Request, type Response} from 'express';
 import type {Actor, Context} from '../context';
 import {authenticate} from '../features/accounts/authenticate';
 import {readJsonBody, readUpload} from './bodies';
+import {withinCapacity} from './capacity';
 
 /** A reply that is JSON already, for routes whose rows hold it ready-made. */
 export class JsonText {
@@ -38,10 +39,10 @@ export type Handlers = {
 
 type AnyHandler = (context: Context, ...rest: unknown[]) => Promise<unknown>;
 
-async function readInput(endpoint: Endpoint, exchange: Exchange): Promise<unknown> {
+async function readInput(context: Context, endpoint: Endpoint, exchange: Exchange): Promise<unknown> {
     const {request} = exchange;
     if (hasBody(endpoint)) {
-        await (endpoint.upload ? readUpload(endpoint.upload, exchange) : readJsonBody(exchange));
+        await (endpoint.upload ? readUpload(context, endpoint.upload, exchange) : readJsonBody(exchange));
     }
     const fields: object | undefined = hasBody(endpoint) ? request.body : request.query;
     return endpoint.input && parse(endpoint.input, {...fields, ...request.params});
@@ -51,7 +52,9 @@ async function answer(context: Context, endpoint: Endpoint, handler: AnyHandler,
     const {request, response} = exchange;
     const token = request.headers.authorization?.replace(/^Bearer /i, '');
     const actor = endpoint.access === 'signedIn' ? [await authenticate(context, token)] : [];
-    const reply = await handler(context, ...actor, await readInput(endpoint, exchange), exchange);
+    const input = await readInput(context, endpoint, exchange);
+    // Counted only once the body is in, so that slow connections can't use up the capacity.
+    const reply = await withinCapacity(context, () => handler(context, ...actor, input, exchange));
     if (endpoint.output) {
         response.status(endpoint.status ?? 200).setHeader('Content-Type', 'application/json; charset=utf-8');
         response.end(reply instanceof JsonText ? reply.text : JSON.stringify(reply));

@@ -3,6 +3,7 @@ import type {ErrorRequestHandler} from 'express';
 import type {Context} from '../context';
 import {Page, sendPage} from '../pages/Page';
 import {RateLimited} from '../runtime/rateLimit';
+import {isOutage} from './outage';
 
 /** Express and its body parsers mark the faults of a request with a 4xx status. */
 function refusalFor(error: unknown): Refusal | undefined {
@@ -23,7 +24,9 @@ export function answerError({log}: Context): ErrorRequestHandler {
         let refusal = refusalFor(err);
         if (!refusal) {
             log.error({err, requestId}, 'A request failed');
-            refusal = new Refusal('INTERNAL', 'Something went wrong on our side. Please try again.');
+            refusal = isOutage(err)
+                ? new Refusal('UNAVAILABLE', 'Sevenish can’t answer just now. Please try again in a moment.')
+                : new Refusal('INTERNAL', 'Something went wrong on our side. Please try again.');
         }
         if (response.headersSent) {
             response.destroy();

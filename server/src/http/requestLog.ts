@@ -1,16 +1,20 @@
 import {randomUUID} from 'node:crypto';
 import type {RequestHandler} from 'express';
 import type {Context} from '../context';
+import {requestSeconds} from '../runtime/metrics';
 
 /** Logs the route's pattern and never the address, whose path and query can hold a token or a place. */
-export function logRequests({log}: Context): RequestHandler {
+export function logRequests(context: Context): RequestHandler {
+    const timings = context.settings.METRICS_PORT ? requestSeconds(context) : undefined;
     return (request, response, next) => {
         const requestId = randomUUID();
         const startedAt = performance.now();
         response.locals.requestId = requestId;
         response.once('close', () => {
-            const ms = Math.round(performance.now() - startedAt);
-            log.info({requestId, method: request.method, route: request.route?.path, status: response.statusCode, ms});
+            const ms = performance.now() - startedAt;
+            const labels = {method: request.method, route: request.route?.path ?? '', status: response.statusCode};
+            context.log.info({requestId, ...labels, ms: Math.round(ms)});
+            timings?.observe(labels, ms / 1000);
         });
         next();
     };
