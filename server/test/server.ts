@@ -1,6 +1,6 @@
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
-import {createServer as createHttpServer} from 'node:http';
+import {createServer as createHttpServer, type RequestListener} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -27,10 +27,12 @@ interface Options extends Partial<Omit<ServerParts, 'clock'>> {
     database?: TestDatabase;
     environment?: Record<string, string>;
     now?: string;
+    /** Serves more on the server's origin. */
+    front?(app: RequestListener): RequestListener;
 }
 
 /** The real server on loopback, with a database, an SMTP inbox and a media folder of its own. */
-export async function startTestServer({database: sharedDatabase, environment, now, ...parts}: Options = {}) {
+export async function startTestServer({database: sharedDatabase, environment, now, front, ...parts}: Options = {}) {
     const database = sharedDatabase ?? (await createTestDatabase({empty: true}));
     const inbox = await startInbox();
     const mediaFolder = await mkdtemp(join(tmpdir(), 'sevenish-media-'));
@@ -57,7 +59,7 @@ export async function startTestServer({database: sharedDatabase, environment, no
         media: createDiskStore(mediaFolder),
         ...parts,
     });
-    listener.on('request', server.app).on('upgrade', server.upgrade);
+    listener.on('request', front?.(server.app) ?? server.app).on('upgrade', server.upgrade);
 
     /** Waits until no job is due or running. */
     async function finishJobs() {
