@@ -1,0 +1,28 @@
+import {keyBy, mapValues} from 'es-toolkit';
+import type {Context} from '../../server/src/context';
+import {createArea} from '../../server/src/features/areas/editAreas';
+import {seedCast} from './cast';
+import {seedConsole} from './console';
+import {seedContributions} from './contributions';
+import {ALDERPORT, boxOf, FERNHILL, type Town} from './geography';
+import {seedHappening} from './happening';
+import {seedHeaderPhotos} from './headerPhotos';
+import {seedPeople} from './people';
+import {seedPlaces} from './places';
+import {seedPlans} from './plans';
+import {KNOWN_PLACES} from './sketches';
+
+const SEEDS = [seedHeaderPhotos, seedContributions, seedPeople, seedHappening, seedPlans, seedConsole];
+
+/** Fills an empty database with two invented towns, through the server's own services. */
+export async function seedDemo(context: Context): Promise<void> {
+    const addArea = (town: Town) => createArea(context.db, {name: town.name, bbox: boxOf(town)});
+    const areas = {alderport: await addArea(ALDERPORT), fernhill: await addArea(FERNHILL)};
+    const cast = await seedCast(context);
+    const places = await seedPlaces(context, cast);
+    const byName = keyBy(places, place => place.name);
+    const known = mapValues(KNOWN_PLACES, ({name}) => byName[name]!);
+    for (const seed of SEEDS) {
+        await seed({context, cast, areas, places, known});
+    }
+}

@@ -1,0 +1,12 @@
+import type {TestLogin} from '../preview/api';
+
+export const TEST_LOGINS = {
+    alex: {displayName: 'Alex Rivera', email: 'alex@sevenish.test', role: 'Diner'},
+    mara: {displayName: 'Mara Okafor', email: 'mara@sevenish.test', role: 'Diner'},
+    jonah: {displayName: 'Jonah Tran', email: 'jonah@sevenish.test', role: 'Diner'},
+    priya: {displayName: 'Priya Shah', email: 'priya@sevenish.test', role: 'New diner'},
+    owner: {displayName: 'Kenji Mori', email: 'owner@sevenish.test', role: 'Owner'},
+    moderator: {displayName: 'Dana Whitfield', email: 'moderator@sevenish.test', role: 'Moderator'},
+} satisfies Record<string, TestLogin>;
+
+export type LoginName = keyof typeof TEST_LOGINS;

@@ -1,0 +1,59 @@
+import {randomUUID} from 'node:crypto';
+import {tierAllows, type Perk, type Point} from '@sevenish/contract';
+import {deburr, kebabCase} from 'es-toolkit';
+import type {Context} from '../../server/src/context';
+import {createRestaurants, type NewRestaurant} from '../../server/src/features/restaurants/editRestaurants';
+import {DEMO_CAMERA_PATH} from '../preview/api';
+import type {Cast, DemoPerson} from './cast';
+import {createDice} from './dice';
+import {pointAt, type Spot} from './geography';
+import {HOURS} from './kitchens';
+import {KNOWN_PLACES, sketchPlaces, type Sketch} from './sketches';
+
+const STREETS =
+    `Alder Birch Cedar Dogwood Elm Fir Garnet Hawthorn Ivy Juniper Kiln Laurel Maple Nutmeg Orchard Wharf Vine
+    Union Tanner Spruce Rowan Quarry Poplar Mill Foundry Depot Chapel Market`.split(/\s+/);
+const OF_THE_TEST_OWNER: Sketch[] = [KNOWN_PLACES.nightOwl, KNOWN_PLACES.greenhouse, KNOWN_PLACES.cedarHouse];
+
+export interface DemoPlace extends Sketch, Point {
+    id: string;
+    /** Absent on the tier `none`. */
+    owner?: DemoPerson;
+}
+
+function addressAt([east, north]: Spot): string {
+    const number = 2 * Math.round(Math.abs(east) * 50) + (north > Math.round(north) ? 134 : 135);
+    return `${number} ${east < 0 ? 'W ' : ''}${STREETS.at(Math.round(north))} St`;
+}
+
+function toRestaurant(place: DemoPlace, index: number): NewRestaurant {
+    const {id, name, lat, lng, tier, featured, priceLevel, kitchen, hours} = place;
+    const site = `https://${kebabCase(deburr(name))}.example`;
+    const under = <T>(perk: Perk, value: T) => (tierAllows(tier, perk) ? value : undefined);
+    return {
+        ...{id, name, lat, lng, tier, featured, priceLevel},
+        status: 'live',
+        address: addressAt(place.spot),
+        cuisines: kitchen.cuisines,
+        amenities: hours && [...kitchen.amenities, ...place.amenities],
+        hours: hours && HOURS[hours],
+        ownerUserId: place.owner?.id,
+        contactPhone: under('contactDetails', `+1 541 555 0${100 + (index % 100)}`),
+        socials: under('contactDetails', [site]),
+        menuUrl: under('menu', `${site}/menu`),
+        cameraStreamUrl: under('camera', site + DEMO_CAMERA_PATH),
+    };
+}
+
+export async function seedPlaces({db, clock}: Context, cast: Cast): Promise<DemoPlace[]> {
+    const dice = createDice(7);
+    const ownerOf = (sketch: Sketch) => (OF_THE_TEST_OWNER.includes(sketch) ? cast.owner : dice.pick(cast.proprietors));
+    const places = sketchPlaces(dice).map(sketch => ({
+        ...sketch,
+        ...pointAt(sketch.town, sketch.spot),
+        id: randomUUID(),
+        owner: sketch.tier === 'none' ? undefined : ownerOf(sketch),
+    }));
+    await db.transaction(trx => createRestaurants(trx, places.map(toRestaurant), clock.now()));
+    return places;
+}

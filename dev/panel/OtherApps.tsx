@@ -1,0 +1,62 @@
+import {DateTime, Interval} from 'luxon';
+import {useStore} from 'zustand';
+import type {PhoneControls} from '../phone/controls';
+import type {Handoff} from '../phone/device';
+import Tray from './Tray';
+
+const HANDOFF_TITLES: Record<Handoff['kind'], string> = {
+    share: 'Shared',
+    download: 'Shared a file',
+    link: 'Opened a link',
+    directions: 'Directions',
+    settings: 'Opened the phone’s settings',
+};
+
+export default function OtherApps({phone}: {phone: PhoneControls}) {
+    const {pushes, calendar, handoffs} = useStore(phone.device);
+    const deleteEntry = (entryId: string) =>
+        phone.device.setState({calendar: calendar.filter(({id}) => id !== entryId)});
+    return (
+        <>
+            <Tray title="Notifications" empty="Pushes arrive while the app is in the background." items={pushes}>
+                {push => (
+                    <button className="row" onClick={() => phone.tapPush(push)}>
+                        <span>
+                            <b>{push.title}</b>
+                            <small>{push.body}</small>
+                        </span>
+                    </button>
+                )}
+            </Tray>
+            <Tray title="Calendar" empty="Add an event or a plan to see its entry." items={calendar}>
+                {({id, title, startsAt, endsAt, location}) => (
+                    <>
+                        <span>
+                            <b>{title}</b>
+                            <small>
+                                {Interval.fromISO(`${startsAt}/${endsAt}`).toLocaleString(DateTime.DATETIME_FULL)}
+                            </small>
+                            <small>{location}</small>
+                        </span>
+                        <button className="danger" onClick={() => deleteEntry(id)}>
+                            Delete
+                        </button>
+                    </>
+                )}
+            </Tray>
+            <Tray title="Shares and links" empty="What the app hands to other apps shows here." items={handoffs}>
+                {({kind, text, url}) => (
+                    <span>
+                        <b>{HANDOFF_TITLES[kind]}</b>
+                        {text !== url && <small>{text}</small>}
+                        {url && (
+                            <a href={url} target="_blank" rel="noreferrer" download={kind === 'download' && text}>
+                                {kind === 'download' ? 'Save' : url}
+                            </a>
+                        )}
+                    </span>
+                )}
+            </Tray>
+        </>
+    );
+}

@@ -1,0 +1,36 @@
+import {useMutation} from '@tanstack/react-query';
+import type {PhoneControls} from '../phone/controls';
+import {signInTestLogin} from '../preview/api';
+import {useFeed} from './useFeed';
+
+export default function TestLogins({phone}: {phone: PhoneControls}) {
+    const logins = useFeed('logins');
+    const signIn = useMutation({
+        async mutationFn(email: string) {
+            phone.device.setState({online: true, foreground: true});
+            await phone.signInWith(await signInTestLogin(location.origin, email));
+        },
+    });
+    return (
+        <section aria-label="Test logins">
+            <h2>Test logins</h2>
+            {logins?.length === 0 && <p className="muted">This database isn’t the demo town’s. Sign in by e-mail.</p>}
+            {logins?.map(({email, displayName, role}) => (
+                <button key={email} className="row" disabled={signIn.isPending} onClick={() => signIn.mutate(email)}>
+                    <span>
+                        <b>{displayName}</b>
+                        <small>{email}</small>
+                    </span>
+                    <span className="chip">
+                        {signIn.isPending && signIn.variables === email ? 'Signing in…' : role}
+                    </span>
+                </button>
+            ))}
+            {signIn.error && (
+                <p className="error" role="alert">
+                    {signIn.error.message}
+                </p>
+            )}
+        </section>
+    );
+}
