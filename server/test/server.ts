@@ -27,12 +27,21 @@ interface Options extends Partial<Omit<ServerParts, 'clock'>> {
     database?: TestDatabase;
     environment?: Record<string, string>;
     now?: string;
+    /** Where on its own origin sign-in may return to. */
+    redirectPaths?: string[];
     /** Serves more on the server's origin. */
     front?(app: RequestListener): RequestListener;
 }
 
 /** The real server on loopback, with a database, an SMTP inbox and a media folder of its own. */
-export async function startTestServer({database: sharedDatabase, environment, now, front, ...parts}: Options = {}) {
+export async function startTestServer({
+    database: sharedDatabase,
+    environment,
+    now,
+    redirectPaths,
+    front,
+    ...parts
+}: Options = {}) {
     const database = sharedDatabase ?? (await createTestDatabase({empty: true}));
     const inbox = await startInbox();
     const mediaFolder = await mkdtemp(join(tmpdir(), 'sevenish-media-'));
@@ -57,6 +66,7 @@ export async function startTestServer({database: sharedDatabase, environment, no
         log: pino({level: 'error'}, process.stderr),
         mailer: createMailer(settings),
         media: createDiskStore(mediaFolder),
+        extraRedirectUris: redirectPaths?.map(path => url + path),
         ...parts,
     });
     listener.on('request', front?.(server.app) ?? server.app).on('upgrade', server.upgrade);

@@ -1,0 +1,13 @@
+import {defineConfig} from '@playwright/test';
+
+export default defineConfig({
+    testDir: 'test/acceptance',
+    globalSetup: './test/support/bundleOnce.ts',
+    fullyParallel: true,
+    forbidOnly: Boolean(process.env.CI),
+    reporter: 'list',
+    // These only stop a hang: they measure nothing.
+    timeout: 120_000,
+    expect: {timeout: 20_000},
+    use: {actionTimeout: 20_000, screenshot: 'only-on-failure'},
+});
