@@ -1,6 +1,6 @@
 import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
 import type {Cuisine} from '@sevenish/contract';
-import type {TileTint} from '../styles/tileTints';
+import type {TileTint} from '../styles/placeColors';
 
 type Look = [icon: MaterialDesignIconsIconName, tint: TileTint];
 

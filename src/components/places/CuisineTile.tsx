@@ -2,7 +2,7 @@ import {useTheme} from '@rneui/themed';
 import type {Cuisine} from '@sevenish/contract';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {cuisineLook} from '../../entities/cuisineLook';
-import {TILE_TINTS} from '../../styles/tileTints';
+import {TILE_TINTS} from '../../styles/placeColors';
 import Icon from '../Icon';
 
 interface Props {

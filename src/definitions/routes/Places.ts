@@ -1,3 +1,4 @@
 export interface PlacesRoutes {
+    'Places/Camera': {placeId: string};
     'Places/Show': {placeId: string};
 }

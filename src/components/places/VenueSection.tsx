@@ -1,0 +1,30 @@
+import type {Place} from '@sevenish/contract';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import LinkRow from '../LinkRow';
+import MenuRow from '../MenuRow';
+import SectionHeader from '../SectionHeader';
+
+interface Props {
+    place: Place;
+}
+
+/** What a Premium restaurant offers. The server leaves out whatever its tier does not allow. */
+export default function VenueSection({place}: Props) {
+    const navigation = useNavigation();
+    const {id: placeId, menuUrl, cameraStreamUrl} = place;
+    return (
+        place.tier === 'premium' && (
+            <>
+                <SectionHeader title="From the restaurant" />
+                {menuUrl ? <LinkRow icon="book-open-outline" title="Menu" address={menuUrl} /> : null}
+                {cameraStreamUrl ? (
+                    <MenuRow
+                        icon="cctv"
+                        title="Live camera"
+                        onPress={() => navigation.push('Places/Camera', {placeId})}
+                    />
+                ) : null}
+            </>
+        )
+    );
+}

@@ -1,0 +1,21 @@
+import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
+
+interface Site {
+    title: string;
+    icon: MaterialDesignIconsIconName;
+}
+
+const SITES = new Map<string, Site>([
+    ['facebook.com', {title: 'Facebook', icon: 'facebook'}],
+    ['instagram.com', {title: 'Instagram', icon: 'instagram'}],
+    ['tiktok.com', {title: 'TikTok', icon: 'music-note'}],
+    ['x.com', {title: 'X', icon: 'at'}],
+    ['youtube.com', {title: 'YouTube', icon: 'youtube'}],
+]);
+
+/** The address is always shown too, so nobody is sent somewhere unawares. */
+export function describeLink(url: string): Site & {subtitle: string} {
+    const subtitle = url.replace(/^https?:\/\/(www\.)?|\/$/gi, '');
+    const [host = ''] = subtitle.toLowerCase().split(/[/?#]/);
+    return {title: 'Website', icon: 'web', ...SITES.get(host), subtitle};
+}
