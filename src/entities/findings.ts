@@ -1,4 +1,7 @@
-import type {PlaceCard, PlaceSearch} from '@sevenish/contract';
+import {CUISINES, type Cuisine, type PlaceCard, type PlaceSearch} from '@sevenish/contract';
+import {countBy, orderBy} from 'es-toolkit';
+import {formatOpenAt} from './filters';
+import type {SearchScope} from './searchScope';
 
 /** One search and its answer. */
 export interface Findings {
@@ -11,4 +14,45 @@ export interface Findings {
     approximate: boolean;
     /** The name had no match in the box, so these come from further off. */
     widened: boolean;
+}
+
+function qualifier({search, widened}: Findings, scope: SearchScope | undefined): string {
+    if (search.openAtLocal) {
+        return `open ${formatOpenAt(search.openAtLocal)}`;
+    }
+    if (search.openNow) {
+        return 'open now';
+    }
+    if (widened) {
+        return 'farther away';
+    }
+    if (scope?.kind === 'area') {
+        return `in ${scope.name}`;
+    }
+    return scope?.kind === 'nearby' ? 'nearby' : 'in this area';
+}
+
+/** Such as "42 places open now". */
+export function headline(findings: Findings, scope: SearchScope | undefined): string {
+    const {length} = findings.places;
+    const count = length === 0 ? 'No' : `${length}${findings.cut ? '+' : ''}`;
+    return `${count} ${count === '1' ? 'place' : 'places'} ${qualifier(findings, scope)}`;
+}
+
+/** Says why the places are not quite what was typed, when they aren't. */
+export function caveat({search, places, approximate, widened}: Findings): string | undefined {
+    if (approximate && places.length > 0) {
+        return `Nothing matches “${search.q}”. Showing similar names.`;
+    }
+    return widened ? `No “${search.q}” here, so we looked farther.` : undefined;
+}
+
+/** Every cuisine, those that most of these places serve first. */
+export function cuisinesByPopularity(places: readonly PlaceCard[]): Cuisine[] {
+    const counts = countBy(
+        places.flatMap(({cuisines}) => cuisines),
+        cuisine => cuisine,
+    );
+    const counted = CUISINES.map(cuisine => ({cuisine, count: counts[cuisine] ?? 0}));
+    return orderBy(counted, ['count'], ['desc']).map(({cuisine}) => cuisine);
 }

@@ -1,8 +1,8 @@
 import {useRef} from 'react';
 import type {GestureResponderEvent} from 'react-native';
 
-/** How far a finger or a pointer may slip before it is dragging. */
-export const SLOP = 8;
+/** How far a finger may slip before it is dragging. It is under the 8 points at which Android starts to scroll. */
+export const SLOP = 6;
 
 /** Press handlers for a control that can be dragged along, and so may still be under the pointer when a drag ends. */
 export function useTap(onTap: () => void) {

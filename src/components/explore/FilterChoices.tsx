@@ -1,0 +1,66 @@
+import {AMENITIES, AMENITY_LABELS, formatPriceLevel, PRICE_LEVELS, type PlaceCard} from '@sevenish/contract';
+import {
+    FILTER_TITLES,
+    formatMinRating,
+    RATING_STEPS,
+    toggled,
+    type Filters,
+    type FilterTopic,
+} from '../../entities/filters';
+import ChipGroup from '../ChipGroup';
+import CuisineFilter from './CuisineFilter';
+import HoursFilter from './HoursFilter';
+
+interface Props {
+    topic: FilterTopic;
+    filters: Filters;
+    onChange(change: Filters): void;
+    places: readonly PlaceCard[];
+}
+
+const RATINGS = [{value: 0, title: 'Any'}, ...RATING_STEPS.map(value => ({value, title: formatMinRating(value)}))];
+const PRICES = PRICE_LEVELS.map(value => ({value, title: formatPriceLevel(value)}));
+const FEATURES = AMENITIES.map(value => ({value, title: AMENITY_LABELS[value]}));
+
+export default function FilterChoices({topic, filters, onChange, places}: Props) {
+    const {minRating = 0, price = [], cuisine, amenities = []} = filters;
+    const label = FILTER_TITLES[topic];
+    switch (topic) {
+        case 'hours':
+            return <HoursFilter filters={filters} onChange={onChange} />;
+        case 'minRating':
+            return (
+                <ChipGroup
+                    label={label}
+                    role="radio"
+                    options={RATINGS}
+                    selected={[minRating]}
+                    onPress={stars => onChange({minRating: stars})}
+                />
+            );
+        case 'price':
+            return (
+                <ChipGroup
+                    label={label}
+                    role="checkbox"
+                    options={PRICES}
+                    selected={price}
+                    onPress={level => onChange({price: toggled(price, level)})}
+                />
+            );
+        case 'cuisine':
+            return (
+                <CuisineFilter selected={cuisine} places={places} onChange={chosen => onChange({cuisine: chosen})} />
+            );
+        case 'amenities':
+            return (
+                <ChipGroup
+                    label={label}
+                    role="checkbox"
+                    options={FEATURES}
+                    selected={amenities}
+                    onPress={amenity => onChange({amenities: toggled(amenities, amenity)})}
+                />
+            );
+    }
+}

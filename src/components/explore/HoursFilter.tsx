@@ -1,0 +1,58 @@
+import {DateTime} from 'luxon';
+import {StyleSheet, View} from 'react-native';
+import {comingDays, FILTER_TITLES, nextDinnerTime, type Filters} from '../../entities/filters';
+import ChipGroup from '../ChipGroup';
+import DateTimeInput from '../form/DateTimeInput';
+import SegmentedControl from '../SegmentedControl';
+
+interface Props {
+    filters: Filters;
+    onChange(change: Filters): void;
+}
+
+const CHOICES = [
+    {value: 'any', title: 'Any time'},
+    {value: 'now', title: 'Open now'},
+    {value: 'later', title: 'Open at'},
+] as const;
+
+const styles = StyleSheet.create({
+    filter: {gap: 8, paddingVertical: 4},
+});
+
+export default function HoursFilter({filters: {openNow, openAtLocal}, onChange}: Props) {
+    const now = DateTime.now();
+    const [day, time] = openAtLocal?.split('T') ?? [];
+    return (
+        <View style={styles.filter}>
+            <SegmentedControl
+                label={FILTER_TITLES.hours}
+                options={CHOICES}
+                value={openAtLocal ? 'later' : openNow ? 'now' : 'any'}
+                onChange={choice =>
+                    onChange({
+                        openNow: choice === 'now',
+                        openAtLocal: choice === 'later' ? (openAtLocal ?? nextDinnerTime(now)) : undefined,
+                    })
+                }
+            />
+            {openAtLocal ? (
+                <>
+                    <ChipGroup
+                        label="Day"
+                        role="radio"
+                        options={comingDays(now)}
+                        selected={[day]}
+                        onPress={chosen => onChange({openAtLocal: `${chosen}T${time}`})}
+                    />
+                    <DateTimeInput
+                        mode="time"
+                        label="Time"
+                        value={time}
+                        onChange={chosen => onChange({openAtLocal: `${day}T${chosen}`})}
+                    />
+                </>
+            ) : null}
+        </View>
+    );
+}

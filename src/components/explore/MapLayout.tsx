@@ -1,0 +1,87 @@
+import {useMemo, useState, type ComponentType, type ReactNode} from 'react';
+import {useWindowDimensions, View, type LayoutChangeEvent} from 'react-native';
+import type {MapProps} from '../../definitions/Views';
+import {frameFor} from '../../entities/mapFrames';
+import {panelTops, type PanelStop} from '../../entities/panelStops';
+import type {Explore} from '../../services/explore/useExplore';
+import {themedStyles} from '../../styles/theme';
+import {GUTTER} from '../../styles/tokens';
+import Chip from '../Chip';
+import Panel from './Panel';
+import ResultsMap from './ResultsMap';
+
+interface Props {
+    Map: ComponentType<MapProps>;
+    explore: Explore;
+    stop: PanelStop;
+    onStop(stop: PanelStop): void;
+    controls: ReactNode;
+    locateButton: ReactNode;
+    header: ReactNode;
+    children: ReactNode;
+}
+
+const useStyles = themedStyles(colors => ({
+    screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.raised},
+    overMap: {pointerEvents: 'box-none'},
+    searchHere: {alignSelf: 'center'},
+    locate: {marginBottom: GUTTER},
+}));
+
+function useMeasuredHeight(guess: number) {
+    const [height, setHeight] = useState(guess);
+    // A hidden screen can measure as nothing.
+    const measure = ({nativeEvent: {layout}}: LayoutChangeEvent) => setHeight(last => layout.height || last);
+    return [height, measure] as const;
+}
+
+/** The map, with the controls floating over its top and the panel over its bottom. */
+export default function MapLayout({Map, explore, stop, onStop, controls, locateButton, header, children}: Props) {
+    const styles = useStyles();
+    const [screenHeight, measureScreen] = useMeasuredHeight(useWindowDimensions().height - 80);
+    const [controlsHeight, measureControls] = useMeasuredHeight(156);
+    const [headerHeight, measureHeader] = useMeasuredHeight(54);
+    const tops = useMemo(
+        () => panelTops(screenHeight, controlsHeight, headerHeight),
+        [screenHeight, controlsHeight, headerHeight],
+    );
+    const covered = screenHeight - tops[stop === 'low' ? 'low' : 'middle'];
+    const padding = useMemo(() => ({top: controlsHeight, bottom: covered}), [controlsHeight, covered]);
+
+    const {scope, answer, findings, places, pannedTo, refine} = explore;
+    const initialBox = scope
+        ? frameFor(scope, answer)
+        : findings && frameFor({kind: 'nearby', box: findings.search.bbox}, findings);
+
+    return (
+        <View style={styles.screen} onLayout={measureScreen}>
+            {initialBox && (
+                <ResultsMap
+                    Map={Map}
+                    search={explore}
+                    places={findings?.places ?? places}
+                    initialBox={initialBox}
+                    padding={padding}
+                />
+            )}
+            <View style={styles.overMap} onLayout={measureControls}>
+                {controls}
+            </View>
+            {pannedTo && stop !== 'high' && (
+                <View style={styles.searchHere}>
+                    <Chip floating icon="refresh" title="Search this area" onPress={() => refine({})} />
+                </View>
+            )}
+            <Panel
+                screenHeight={screenHeight}
+                tops={tops}
+                stop={stop}
+                onStop={onStop}
+                rider={<View style={styles.locate}>{locateButton}</View>}
+                header={header}
+                onHeaderLayout={measureHeader}>
+                {children}
+            </Panel>
+        </View>
+    );
+}

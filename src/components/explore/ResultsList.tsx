@@ -1,0 +1,67 @@
+import type {Area, PlaceCard} from '@sevenish/contract';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useCallback, useEffect, useRef} from 'react';
+import {useAreasNamed} from '../../services/explore/useAreasNamed';
+import type {Explore} from '../../services/explore/useExplore';
+import {useOpenPlace} from '../../services/places/usePlace';
+import PlaceRow, {placeRowType} from '../places/PlaceRow';
+import QueryState from '../QueryState';
+import SkeletonRows from '../SkeletonRows';
+import NoResults from './NoResults';
+import PanelScrollView from './PanelScrollView';
+import ResultsFooter from './ResultsFooter';
+import ResultsNotes from './ResultsNotes';
+
+interface Props {
+    explore: Explore;
+    onArea(area: Area): void;
+    onLocate(): void;
+    onAddPlace(): void;
+}
+
+const FOLLOW_TOP = {disabled: true};
+
+const idOf = ({id}: PlaceCard) => id;
+
+export default function ResultsList({explore, onArea, onLocate, onAddPlace}: Props) {
+    const {name, findings, places, showsLast, error, refetch} = explore;
+    const areas = useAreasNamed(name);
+    const openPlace = useOpenPlace();
+    const list = useRef<FlashListRef<PlaceCard>>(null);
+    const search = findings?.search;
+    useEffect(() => list.current?.scrollToTop({animated: false}), [search]);
+
+    const then = !showsLast && search?.openAtLocal !== undefined;
+    const renderRow = useCallback(
+        ({item}: {item: PlaceCard}) => <PlaceRow place={item} then={then} onPress={openPlace} />,
+        [then, openPlace],
+    );
+
+    return (
+        <FlashList
+            ref={list}
+            data={places}
+            renderItem={renderRow}
+            keyExtractor={idOf}
+            getItemType={placeRowType}
+            renderScrollComponent={PanelScrollView}
+            maintainVisibleContentPosition={FOLLOW_TOP}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            ListHeaderComponent={
+                <ResultsNotes
+                    findings={showsLast ? undefined : findings}
+                    areas={areas}
+                    onArea={onArea}
+                    onLocate={onLocate}
+                />
+            }
+            ListEmptyComponent={
+                <QueryState query={{data: findings, error, refetch}} skeleton={<SkeletonRows leading="thumbnail" />}>
+                    {() => areas.length === 0 && <NoResults explore={explore} onAddPlace={onAddPlace} />}
+                </QueryState>
+            }
+            ListFooterComponent={findings && <ResultsFooter findings={findings} />}
+        />
+    );
+}

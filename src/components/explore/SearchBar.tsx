@@ -1,0 +1,93 @@
+import {PLACE_LIMITS} from '@sevenish/contract';
+import {debounce} from 'es-toolkit';
+import {useEffect, useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {themedStyles} from '../../styles/theme';
+import {GUTTER, SHADOW} from '../../styles/tokens';
+import {TYPING_PAUSE_MS} from '../../utils/useSettled';
+import IconButton from '../IconButton';
+import SearchField from '../SearchField';
+import Text from '../Text';
+
+interface Props {
+    name: string;
+    /** Keep it the same between renders. It is called when the typing pauses, so a keystroke renders only this bar. */
+    onSearch(change: {name: string}): void;
+    onFocus(): void;
+    onSubmit(): void;
+    filterCount: number;
+    onRefine(): void;
+}
+
+const useStyles = themedStyles(colors => ({
+    bar: {
+        minHeight: 48,
+        flexDirection: 'row',
+        alignItems: 'center',
+        marginHorizontal: GUTTER,
+        paddingRight: 4,
+        borderRadius: 24,
+        backgroundColor: colors.floating,
+        boxShadow: SHADOW,
+    },
+    field: {flex: 1, backgroundColor: 'transparent'},
+    badge: {
+        position: 'absolute',
+        top: 4,
+        right: 6,
+        minWidth: 16,
+        borderRadius: 8,
+        alignItems: 'center',
+        backgroundColor: colors.brand,
+        pointerEvents: 'none',
+    },
+}));
+
+export default function SearchBar({name, onSearch, onFocus, onSubmit, filterCount, onRefine}: Props) {
+    const styles = useStyles();
+    const [typed, setTyped] = useState(name);
+    const searchSoon = useMemo(
+        () => debounce((text: string) => onSearch({name: text.trim()}), TYPING_PAUSE_MS),
+        [onSearch],
+    );
+    useEffect(() => searchSoon.cancel, [searchSoon]);
+    // Going to an area, or clearing the filters, also clears the name.
+    useEffect(() => setTyped(text => name && text), [name]);
+
+    function type(text: string) {
+        setTyped(text);
+        searchSoon(text);
+        if (text === '') {
+            searchSoon.flush();
+        }
+    }
+
+    return (
+        <View style={styles.bar}>
+            <SearchField
+                label="Search restaurants"
+                value={typed}
+                maxLength={PLACE_LIMITS.name}
+                onChangeText={type}
+                onFocus={() => onFocus()}
+                onSubmitEditing={() => {
+                    searchSoon.flush();
+                    onSubmit();
+                }}
+                style={styles.field}
+            />
+            <IconButton
+                icon="tune-variant"
+                label={filterCount > 0 ? `Refine, ${filterCount} set` : 'Refine'}
+                onPress={() => onRefine()}
+            />
+            {filterCount > 0 && (
+                <View aria-hidden style={styles.badge}>
+                    <Text variant="captionBold" color="onBrand" allowFontScaling={false}>
+                        {filterCount}
+                    </Text>
+                </View>
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,51 @@
+import {useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {countFilters, type FilterTopic} from '../../entities/filters';
+import type {Explore} from '../../services/explore/useExplore';
+import FilterChips from './FilterChips';
+import RefineSheet from './RefineSheet';
+import SearchBar from './SearchBar';
+
+interface Props {
+    explore: Pick<Explore, 'name' | 'filters' | 'places' | 'refine'>;
+    onFocus(): void;
+    onSubmit(): void;
+}
+
+const styles = StyleSheet.create({
+    controls: {paddingTop: 6, pointerEvents: 'box-none'},
+});
+
+export default function SearchControls({explore: {name, filters, places, refine}, onFocus, onSubmit}: Props) {
+    const {top} = useSafeAreaInsets();
+    const [sheet, setSheet] = useState<{topic?: FilterTopic}>();
+
+    function openSheet(topic?: FilterTopic) {
+        Keyboard.dismiss();
+        setSheet({topic});
+    }
+
+    return (
+        <View style={[styles.controls, {marginTop: top}]}>
+            <SearchBar
+                name={name}
+                onSearch={refine}
+                onFocus={onFocus}
+                onSubmit={onSubmit}
+                filterCount={countFilters(filters)}
+                onRefine={openSheet}
+            />
+            <FilterChips filters={filters} onChange={next => refine({filters: next})} onRefine={openSheet} />
+            {sheet && (
+                <RefineSheet
+                    topic={sheet.topic}
+                    filters={filters}
+                    places={places}
+                    onApply={next => refine({filters: next})}
+                    onClosed={() => setSheet(undefined)}
+                />
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,84 @@
+import {
+    AMENITY_LABELS,
+    CUISINE_LABELS,
+    formatClockTime,
+    formatPriceLevel,
+    MAX_STARS,
+    type PlaceSearch,
+} from '@sevenish/contract';
+import {omit, pickBy, range, xor} from 'es-toolkit';
+import {DateTime} from 'luxon';
+
+/** Only what is set has a key, so that equal choices make equal requests. */
+export type Filters = Pick<PlaceSearch, 'openNow' | 'openAtLocal' | 'minRating' | 'price' | 'cuisine' | 'amenities'>;
+
+export const FILTER_TITLES = {
+    hours: 'Hours',
+    minRating: 'Rating',
+    price: 'Price',
+    cuisine: 'Cuisine',
+    amenities: 'Amenities',
+} as const;
+export type FilterTopic = keyof typeof FILTER_TITLES;
+
+export const FILTER_TOPICS = Object.keys(FILTER_TITLES) as FilterTopic[];
+
+export const RATING_STEPS = [1, 2, 3, 4, 4.5, 5];
+
+const DAYS_AHEAD = 7;
+const DINNER_HOUR = 19;
+
+export function withFilters(filters: Filters, change: Filters): Filters {
+    return pickBy({...filters, ...change}, value => (Array.isArray(value) ? value.length > 0 : Boolean(value)));
+}
+
+export function withoutTopic(filters: Filters, topic: FilterTopic): Filters {
+    return topic === 'hours' ? omit(filters, ['openNow', 'openAtLocal']) : omit(filters, [topic]);
+}
+
+export function toggled<T>(values: readonly T[], value: T): T[] {
+    return xor(values, [value]).sort();
+}
+
+export function countFilters(filters: Filters): number {
+    return Object.keys(filters).length;
+}
+
+export function formatMinRating(stars: number): string {
+    return stars === MAX_STARS ? `${stars} stars` : `${stars}+ stars`;
+}
+
+/** Seven this evening, or tomorrow once that has passed. */
+export function nextDinnerTime(now: DateTime): string {
+    const day = now.hour < DINNER_HOUR ? now : now.plus({days: 1});
+    return `${day.toISODate()}T${DINNER_HOUR}:00`;
+}
+
+export function comingDays(now: DateTime): {value: string; title: string}[] {
+    return range(DAYS_AHEAD).map(days => {
+        const day = now.plus({days});
+        return {value: day.toFormat('yyyy-MM-dd'), title: ['Today', 'Tomorrow'][days] ?? day.toFormat('ccc')};
+    });
+}
+
+/** Such as "Fri 7 PM". */
+export function formatOpenAt(openAtLocal: string): string {
+    const wallClock = DateTime.fromISO(openAtLocal, {zone: 'utc'});
+    return `${wallClock.toFormat('ccc')} ${formatClockTime(wallClock.toFormat('HH:mm'))}`;
+}
+
+function firstAndCount([first, ...others]: string[]): string | undefined {
+    return others.length > 0 ? `${first} +${others.length}` : first;
+}
+
+/** What each topic is set to, in few enough words for a chip. */
+export function summarizeFilters(filters: Filters): Record<FilterTopic, string | undefined> {
+    const {openAtLocal, minRating, price, cuisine, amenities} = filters;
+    return {
+        hours: openAtLocal && `Open ${formatOpenAt(openAtLocal)}`,
+        minRating: minRating ? formatMinRating(minRating) : undefined,
+        price: price?.map(formatPriceLevel).join(', '),
+        cuisine: cuisine && firstAndCount(cuisine.map(each => CUISINE_LABELS[each])),
+        amenities: amenities && firstAndCount(amenities.map(each => AMENITY_LABELS[each])),
+    };
+}

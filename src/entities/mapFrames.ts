@@ -1,0 +1,54 @@
+import {boxAround, boxCenter, boxWidth, toRadians, wrapLongitude, type Box, type Point} from '@sevenish/contract';
+import type {Findings} from './findings';
+import type {SearchScope} from './searchScope';
+
+const FEW_BLOCKS_DEGREES = 0.005;
+const NEAREST_FRAMED = {nearby: 8, widened: 3};
+// Keeps whole pins inside the edges.
+const MARGIN = 1.25;
+const NUDGE_SHARE = 0.08;
+
+const widthOfSquare = (height: number, lat: number) => height / Math.cos(toRadians(lat));
+
+/** The box with that centre that holds every point, and is no smaller than a square of `leastHeight` degrees. */
+function frameAround(center: Point, points: readonly Point[], leastHeight: number): Box {
+    const span = (offsets: number[]) => 2 * MARGIN * Math.max(0, ...offsets.map(Math.abs));
+    return boxAround(
+        center,
+        Math.max(leastHeight, span(points.map(({lat}) => lat - center.lat))),
+        Math.max(widthOfSquare(leastHeight, center.lat), span(points.map(({lng}) => wrapLongitude(lng - center.lng)))),
+    );
+}
+
+export function frameHolding(points: readonly Point[], leastHeight: number): Box {
+    const middle = (values: number[]) => (Math.min(...values) + Math.max(...values)) / 2;
+    // Measured from one of the points, longitudes don't jump at the date line.
+    const origin = points[0]?.lng ?? 0;
+    const center = {
+        lat: middle(points.map(({lat}) => lat)),
+        lng: wrapLongitude(origin + middle(points.map(({lng}) => wrapLongitude(lng - origin)))),
+    };
+    return frameAround(center, points, leastHeight);
+}
+
+/** What the map shows for a search. The exact position plays no part, since a later search sends the map's view. */
+export function frameFor({kind, box}: SearchScope, findings?: Findings): Box {
+    if (findings?.widened) {
+        return frameHolding(findings.places.slice(0, NEAREST_FRAMED.widened), FEW_BLOCKS_DEGREES);
+    }
+    if (kind !== 'nearby' || findings?.places.length === 0) {
+        return box;
+    }
+    return frameAround(boxCenter(box), findings?.places.slice(0, NEAREST_FRAMED.nearby) ?? [], FEW_BLOCKS_DEGREES);
+}
+
+export function sharesCenter(view: Box, other: Box): boolean {
+    const [one, two] = [boxCenter(view), boxCenter(other)];
+    const shift = Math.hypot(wrapLongitude(one.lng - two.lng), widthOfSquare(one.lat - two.lat, one.lat));
+    return shift <= NUDGE_SHARE * boxWidth(view);
+}
+
+/** Heights are left out: they change whenever the panel moves. */
+export function isSameView(view: Box, other: Box): boolean {
+    return sharesCenter(view, other) && Math.abs(boxWidth(other) / boxWidth(view) - 1) <= NUDGE_SHARE;
+}

@@ -1,0 +1,33 @@
+import {boxAround, boxCenter, boxWidth, type Box, type Point} from '@sevenish/contract';
+import Supercluster from 'supercluster';
+
+/** One pin: a place, or several that are too close together to draw apart. */
+export interface PinGroup<T> extends Point {
+    places: T[];
+}
+
+const TILE_POINTS = 256;
+const GROUPING = {extent: TILE_POINTS, radius: 48, maxZoom: 22};
+/** Pins just beyond the edges are there already when a pan brings them in. */
+const VIEWS_DRAWN = 3;
+
+/** Gives the pins for a view that is drawn `width` points wide. */
+export function groupPins<T extends Point>(places: readonly T[]): (view: Box, width: number) => PinGroup<T>[] {
+    const index = new Supercluster<{place: T}, object>(GROUPING).load(
+        places.map(place => ({
+            type: 'Feature',
+            properties: {place},
+            geometry: {type: 'Point', coordinates: [place.lng, place.lat]},
+        })),
+    );
+    const members = (clusterId: number) => index.getLeaves(clusterId, Infinity).map(leaf => leaf.properties.place);
+
+    return (view, width) => {
+        const zoom = Math.round(Math.log2((360 * width) / (TILE_POINTS * boxWidth(view))));
+        const drawn = boxAround(boxCenter(view), VIEWS_DRAWN * (view[3] - view[1]), VIEWS_DRAWN * boxWidth(view));
+        return index.getClusters(drawn, zoom).map(({geometry, properties}) => {
+            const [lng, lat] = geometry.coordinates as [number, number];
+            return {lat, lng, places: 'cluster' in properties ? members(properties.cluster_id) : [properties.place]};
+        });
+    };
+}

@@ -1,0 +1,66 @@
+import type {Area} from '@sevenish/contract';
+import {useCallback, useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import LocateButton from '../../components/explore/LocateButton';
+import MapLayout from '../../components/explore/MapLayout';
+import ResultsHeader from '../../components/explore/ResultsHeader';
+import ResultsList from '../../components/explore/ResultsList';
+import SearchControls from '../../components/explore/SearchControls';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import type {PanelStop} from '../../entities/panelStops';
+import {useExplore} from '../../services/explore/useExplore';
+import {useLocateMe} from '../../services/explore/useLocateMe';
+import {usePosition} from '../../services/location/useDistance';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useServices} from '../../services/useServices';
+import {GUTTER} from '../../styles/tokens';
+
+export const options: ScreenOptions = {topBar: {title: 'Explore', hidden: true}};
+
+const styles = StyleSheet.create({
+    corner: {position: 'absolute', right: GUTTER, bottom: GUTTER},
+});
+
+export default function Browse() {
+    const {Map} = useServices().platform.views;
+    const navigation = useNavigation();
+    const explore = useExplore();
+    const locateMe = useLocateMe(() => explore.goTo(undefined));
+    const [stop, setStop] = useState<PanelStop>('middle');
+
+    // The keyboard would hide a panel at any stop but the highest.
+    const movePanel = useCallback((next: PanelStop) => {
+        setStop(next);
+        if (next !== 'high') {
+            Keyboard.dismiss();
+        }
+    }, []);
+
+    function goToArea({name, bbox}: Area) {
+        explore.goTo({kind: 'area', name, box: bbox}, {name: ''});
+        movePanel('middle');
+    }
+
+    const addPlace = () => navigation.openModal('Contribute/AddPlace');
+    const parts = {
+        controls: (
+            <SearchControls explore={explore} onFocus={() => movePanel('high')} onSubmit={() => movePanel('middle')} />
+        ),
+        locateButton: <LocateButton located={usePosition() !== undefined} onPress={locateMe} />,
+        header: <ResultsHeader explore={explore} onAddPlace={addPlace} />,
+    };
+    const list = <ResultsList explore={explore} onArea={goToArea} onLocate={locateMe} onAddPlace={addPlace} />;
+
+    return Map ? (
+        <MapLayout Map={Map} explore={explore} stop={stop} onStop={movePanel} {...parts}>
+            {list}
+        </MapLayout>
+    ) : (
+        <>
+            {parts.controls}
+            {parts.header}
+            {list}
+            <View style={styles.corner}>{parts.locateButton}</View>
+        </>
+    );
+}
