@@ -4,7 +4,7 @@ import {useCallback} from 'react';
 import {useApiQuery} from '../api/useApiQuery';
 import {useNavigation} from '../navigation/useNavigation';
 
-const cardKey = (placeId: string) => ['placeCard', placeId];
+export const cardKey = (placeId: string) => ['placeCard', placeId];
 
 /** Pushes a place's screen, which shows this card while the rest loads. */
 export function useOpenPlace(): (card: PlaceCard) => void {
