@@ -2,6 +2,7 @@ import {noop, once} from 'es-toolkit';
 import {Navigation, type Layout, type LayoutComponent} from 'react-native-navigation';
 import type {Navigator, RegisteredScreen, TabName, TopBar} from '../../definitions/Navigator';
 import type {Destination, Route} from '../../definitions/routes';
+import {createRepeatFilter} from '../../utils/repeats';
 import {firstScreenOfModal, isFirstScreenOfModal, stackOfTab, TABS_ID} from './ids';
 import {
     MODAL_OPTIONS,
@@ -14,9 +15,13 @@ import {
 } from './options';
 import {CLOSE_BUTTON, listenToScreens} from './screenEvents';
 
+// A screen takes taps until the next has slid over it, so a double tap would open that one twice.
+const DOUBLE_TAP_MS = 500;
+
 export function createNavigator(): Navigator {
     const screens = new Map<Route, () => RegisteredScreen>();
     const badges = new Map<TabName, number>();
+    const isDoubleTap = createRepeatFilter(DOUBLE_TAP_MS);
     let hasTabs = false;
     let modalsOpened = 0;
     let lastRoot = Promise.resolve();
@@ -89,9 +94,14 @@ export function createNavigator(): Navigator {
             }
         },
         async push(fromId, destination) {
-            await Navigation.push(fromId, {component: toComponent(destination)});
+            if (!isDoubleTap(destination)) {
+                await Navigation.push(fromId, {component: toComponent(destination)});
+            }
         },
         async openModal(destination, closeLabel) {
+            if (isDoubleTap(destination)) {
+                return;
+            }
             const id = `modal${++modalsOpened}`;
             const component = {
                 ...toComponent(destination, {left: {id: CLOSE_BUTTON, label: closeLabel}}),

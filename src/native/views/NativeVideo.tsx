@@ -1,11 +1,21 @@
-import {useMemo} from 'react';
-import Video from 'react-native-video';
+import {useMemo, useRef} from 'react';
+import Video, {type OnProgressData} from 'react-native-video';
 import type {VideoProps} from '../../definitions/Views';
 
 const PROGRESS_INTERVAL_MS = 1000;
 
 export default function NativeVideo({url, paused, onProgress, onError, style}: VideoProps) {
     const source = useMemo(() => ({uri: url}), [url]);
+    const lastTime = useRef(0);
+
+    // Android also reports while only the buffer grows.
+    function reportMovement({currentTime}: OnProgressData) {
+        if (currentTime !== lastTime.current) {
+            lastTime.current = currentTime;
+            onProgress();
+        }
+    }
+
     return (
         <Video
             source={source}
@@ -17,7 +27,7 @@ export default function NativeVideo({url, paused, onProgress, onError, style}: V
             disableFocus
             mixWithOthers="mix"
             progressUpdateInterval={PROGRESS_INTERVAL_MS}
-            onProgress={() => onProgress()}
+            onProgress={reportMovement}
             onError={() => onError()}
         />
     );

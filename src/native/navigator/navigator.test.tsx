@@ -1,0 +1,118 @@
+import {act, fireEvent, render, screen, within} from '@testing-library/react-native';
+import {Text} from 'react-native';
+import {Navigation} from 'react-native-navigation';
+import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
+import {createNavigator} from '.';
+
+const TABS = [
+    {name: 'Explore', icon: 'map-search-outline', root: {route: 'map'}},
+    {name: 'People', icon: 'account-multiple-outline', root: {route: 'friends'}},
+];
+
+const visible = () => within(screen.getByTestId(VISIBLE_SCREEN_TEST_ID));
+const shown = () => visible().getByTestId('content').props;
+async function settle(command) {
+    await act(async () => {
+        await command();
+    });
+    // The mock announces a new screen a turn after it has mounted.
+    await act(() => new Promise(setImmediate));
+}
+
+mockNativeComponents();
+// The mock raises neither of the events that these hear.
+const swipes = jest.spyOn(Navigation.events(), 'registerModalAttemptedToDismissListener');
+const presses = jest.spyOn(Navigation.events(), 'registerNavigationButtonPressedListener');
+const navigator = createNavigator();
+const [[swipeDown], [pressButton]] = [swipes.mock.lastCall, presses.mock.lastCall];
+
+const loaded = [];
+for (const route of ['map', 'friends', 'place', 'form']) {
+    navigator.register(route, () => {
+        loaded.push(route);
+        const Component = props => <Text testID="content" route={route} {...props} />;
+        return {Component, options: {topBar: {title: `The ${route}`}}};
+    });
+}
+
+beforeEach(async () => {
+    render(<ApplicationMock entryPoint={() => navigator.onLaunch(() => {})} />);
+    await settle(() => navigator.showTabs(TABS));
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('loads a screen when it is pushed, and tells the one under it that it is covered', async () => {
+    const seen = [];
+    navigator.watch(shown().componentId, {onVisible: value => seen.push(value)});
+    expect(loaded).toEqual(['map', 'friends']);
+
+    await settle(() => navigator.push(shown().componentId, {route: 'place', params: {placeId: '7'}}));
+    expect(shown()).toMatchObject({route: 'place', params: {placeId: '7'}});
+    await settle(() => navigator.close(shown().componentId));
+    expect(shown().route).toBe('map');
+    expect(seen).toEqual([true, false, true]);
+});
+
+test('a double tap opens one screen', async () => {
+    const {componentId} = shown();
+    await settle(() => Promise.all([1, 2].map(() => navigator.push(componentId, {route: 'place'}))));
+    await settle(() => navigator.close(shown().componentId));
+    expect(shown().route).toBe('map');
+});
+
+test('Cancel, the back button and a swipe down all leave it to a modal to close', async () => {
+    const opening = jest.spyOn(Navigation, 'showModal');
+    await settle(() => navigator.openModal({route: 'form'}, 'Cancel'));
+    const {componentId} = shown();
+    const onButton = jest.fn();
+    navigator.watch(componentId, {onButton});
+
+    fireEvent.press(visible().getByText('Cancel'));
+    pressButton({componentId, buttonId: 'RNN.hardwareBackButton'});
+    swipeDown({componentId: opening.mock.lastCall[0].stack.id});
+    expect(onButton.mock.calls.flat()).toEqual(['close', 'close', 'close']);
+
+    await settle(() => navigator.push(componentId, {route: 'place'}));
+    await settle(() => navigator.close(shown().componentId));
+    expect(shown().route).toBe('form');
+    await settle(() => navigator.close(componentId));
+    expect(shown().route).toBe('map');
+});
+
+test('a link closes the modals and opens its screen over the first of its tab', async () => {
+    await settle(() => navigator.showInTab('People', {route: 'form'}));
+    await settle(() => navigator.openModal({route: 'form'}, 'Cancel'));
+    expect(visible().getByText('Cancel')).toBeVisible();
+    await settle(() => navigator.showInTab('People', {route: 'place'}));
+    expect(shown().route).toBe('place');
+    await settle(() => navigator.close(shown().componentId));
+    expect(shown().route).toBe('friends');
+});
+
+test('a change to the top bar keeps what it does not name', async () => {
+    await settle(() =>
+        navigator.updateTopBar(shown().componentId, {right: [{id: 'a', label: 'Save', disabled: true}]}),
+    );
+    expect(visible().getByText('The map')).toBeVisible();
+    expect(visible().getByRole('button', {name: 'Save'})).toBeDisabled();
+});
+
+test('a badge waits for the tabs, stops at 99 and goes at zero', async () => {
+    await settle(() => navigator.showAlone({route: 'form'}));
+    navigator.setBadge('People', 140);
+    await settle(() => navigator.showTabs(TABS));
+    expect(visible().getByText('99+')).toBeVisible();
+    await settle(() => navigator.setBadge('People', 0));
+    expect(visible().queryByText(/^\d/)).toBeNull();
+});
+
+test('a root is not asked for until the one before it has been drawn', async () => {
+    let finishDrawing;
+    const setRoot = jest.spyOn(Navigation, 'setRoot');
+    setRoot.mockReturnValueOnce(new Promise(resolve => (finishDrawing = resolve)));
+    await settle(() => [navigator.showAlone({route: 'form'}), navigator.showAlone({route: 'place'})]);
+    expect(setRoot).toHaveBeenCalledTimes(1);
+    await settle(finishDrawing);
+    expect(shown().route).toBe('place');
+});

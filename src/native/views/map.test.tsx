@@ -1,0 +1,38 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {createRef} from 'react';
+import {Text} from 'react-native';
+import {animateToRegion} from '../../../test/app/maps';
+import NativeMap from './NativeMap';
+
+jest.mock('react-native-maps', () => require('../../../test/app/maps'));
+
+const TOWN = [-74, 40, -73, 42];
+const ACROSS_THE_DATE_LINE = [178, -18, -176, -16];
+const ISLANDS = {latitude: -17, longitude: -179, latitudeDelta: 2, longitudeDelta: 6};
+
+test('a move asked for before the map is ready happens once it is', () => {
+    const ref = createRef();
+    render(<NativeMap ref={ref} initialBox={TOWN} />);
+    ref.current.show(ACROSS_THE_DATE_LINE);
+    expect(animateToRegion).not.toHaveBeenCalled();
+    fireEvent(screen.getByTestId('map'), 'mapReady');
+    ref.current.show(TOWN);
+    expect(animateToRegion.mock.calls.map(([region]) => region)).toEqual([
+        ISLANDS,
+        {latitude: 41, longitude: -73.5, latitudeDelta: 2, longitudeDelta: 1},
+    ]);
+});
+
+test.each([6, -354])('settles on a box across the date line when its width is given as %d', longitudeDelta => {
+    const onSettle = jest.fn();
+    render(<NativeMap initialBox={TOWN} onSettle={onSettle} />);
+    fireEvent(screen.getByTestId('map'), 'regionChangeComplete', {...ISLANDS, longitudeDelta});
+    expect(onSettle).toHaveBeenCalledWith(ACROSS_THE_DATE_LINE);
+});
+
+test('a marker is named and can be pressed', () => {
+    const marker = {key: 'a', lat: 41, lng: -73.5, label: 'Osteria', element: <Text>Pin</Text>, onPress: jest.fn()};
+    render(<NativeMap initialBox={TOWN} markers={[marker]} />);
+    fireEvent.press(screen.getByLabelText('Osteria'));
+    expect(marker.onPress).toHaveBeenCalledTimes(1);
+});
