@@ -1,5 +1,8 @@
 export interface PeopleRoutes {
     'People/List': undefined;
-    'People/Thread': {conversationId: string};
+    'People/AddFriend': undefined;
     'People/Invite': {code: string};
+    'People/Thread': {conversationId: string};
+    'People/PickPlace': {conversationId: string};
+    'People/SendPlace': {placeId: string};
 }

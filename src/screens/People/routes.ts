@@ -1,4 +1,11 @@
 import type {PeopleRoutes} from '../../definitions/routes/People';
 import type {ScreenTable} from '../ScreenTable';
 
-export const peopleScreens: Partial<ScreenTable<PeopleRoutes>> = {};
+export const peopleScreens: Partial<ScreenTable<PeopleRoutes>> = {
+    'People/List': () => require('./List') as typeof import('./List'),
+    'People/AddFriend': () => require('./AddFriend') as typeof import('./AddFriend'),
+    'People/Invite': () => require('./Invite') as typeof import('./Invite'),
+    'People/Thread': () => require('./Thread') as typeof import('./Thread'),
+    'People/PickPlace': () => require('./PickPlace') as typeof import('./PickPlace'),
+    'People/SendPlace': () => require('./SendPlace') as typeof import('./SendPlace'),
+};

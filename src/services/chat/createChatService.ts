@@ -1,5 +1,145 @@
+import {SOCKET_PATH, threadLink, type Ack, type Message, type PlaceCard, type ServerFrame} from '@sevenish/contract';
+import {createStore} from 'zustand';
+import type {UnsentMessage} from '../../entities/thread';
+import {newId} from '../../utils/newId';
 import type {Core} from '../createCore';
+import {createNotifications} from '../notifications/createNotifications';
+import {createPeopleBadge} from '../notifications/peopleBadge';
+import {createConversationCache} from './conversationCache';
+import {createCourier} from './courier';
+import {createDrafts} from './drafts';
+import {reloadPeople, reloadSubjects} from './liveQueries';
+import {createOutbox} from './outbox';
+import {createThreadCache} from './threadCache';
 
-export function createChatService({platform}: Core) {
-    return {openSocket: platform.openSocket};
+const NOT_SAVED = 'This phone couldn’t save your message. Keep Sevenish open until it’s sent.';
+
+interface Presence {
+    userId: string | null;
+    online: boolean;
+    foreground: boolean;
+}
+
+/** The socket is open only then. Its absence is what tells the server to push. */
+export function isPresent({userId, online, foreground}: Presence): boolean {
+    return userId !== null && online && foreground;
+}
+
+export function createChatService(core: Core) {
+    const {platform, api, queries, session} = core;
+    const presence = createStore<Presence>(() => ({userId: null, online: false, foreground: false}));
+    const outbox = createOutbox(() => core.notices.toast(NOT_SAVED));
+    const drafts = createDrafts();
+    const notifications = createNotifications(core);
+    const conversations = createConversationCache(core);
+    const isMine = ({senderId}: Message) => senderId === presence.getState().userId;
+    // A message whose acks were all lost turns up in its thread, and was sent after all.
+    const settle = (message: Message) => isMine(message) && outbox.remove(message.clientId);
+    const threads = createThreadCache(core, settle);
+
+    function addMessage(message: Message) {
+        threads.addMessage(message);
+        conversations.addMessage(message);
+    }
+
+    function onSent({conversationId, body, place}: UnsentMessage, {clientId, id, seq, sentAt}: Ack) {
+        const senderId = String(presence.getState().userId);
+        addMessage({
+            id,
+            conversationId,
+            seq,
+            clientId,
+            senderId,
+            senderRole: 'user',
+            body,
+            place,
+            removed: false,
+            sentAt,
+            readAt: null,
+        });
+    }
+
+    function onNews(frame: ServerFrame) {
+        switch (frame.type) {
+            case 'message':
+                addMessage(frame);
+                settle(frame);
+                if (!isMine(frame)) {
+                    notifications.show({
+                        title: frame.senderName,
+                        body: frame.body,
+                        link: threadLink(frame.conversationId),
+                    });
+                }
+                break;
+            case 'revised':
+                threads.revise(frame);
+                void reloadSubjects(queries, 'conversations');
+                break;
+            case 'read':
+                conversations.update(frame.conversationId, {unreadCount: frame.unreadCount});
+                break;
+            case 'receipt':
+                conversations.update(frame.conversationId, {partyReadSeq: frame.readSeq});
+                break;
+            case 'notice':
+                notifications.show(frame);
+                break;
+            case 'changed':
+                void reloadSubjects(queries, frame.subject);
+        }
+    }
+
+    function onConnected() {
+        void threads.catchUp();
+        void reloadPeople(queries);
+    }
+
+    async function fetchAddress() {
+        const {token} = await api.call('createSocketTicket');
+        return `${api.resolve(SOCKET_PATH).replace(/^http/, 'ws')}?token=${token}`;
+    }
+
+    const courier = createCourier(
+        outbox,
+        {openSocket: platform.openSocket, fetchAddress},
+        {onConnected, onSent, onNews},
+    );
+    presence.subscribe(state => courier.setActive(isPresent(state)));
+    core.connection.watch(online => presence.setState({online}));
+    platform.foreground.watch(foreground => presence.setState({foreground}));
+
+    session.join(drafts);
+    session.join(notifications);
+    session.join(createPeopleBadge(core));
+    session.join({
+        start({userId, storage}) {
+            presence.setState({userId});
+            return outbox.open(storage.value('outbox', 1));
+        },
+        unsent() {
+            const count = outbox.all().length;
+            return count > 0 ? `${count} ${count === 1 ? 'message' : 'messages'}` : null;
+        },
+        wipe() {
+            presence.setState({userId: null});
+            outbox.close();
+        },
+    });
+
+    function send(conversationId: string, content: Pick<UnsentMessage, 'body' | 'placeId' | 'place'>) {
+        outbox.add({...content, conversationId, clientId: newId(), sentAt: new Date().toISOString(), state: 'waiting'});
+    }
+
+    return {
+        presence,
+        outbox,
+        drafts,
+        notifications,
+        conversations,
+        threads,
+        sendText: (conversationId: string, body: string) => send(conversationId, {body, place: null}),
+        sendPlace: (conversationId: string, place: PlaceCard) =>
+            send(conversationId, {body: place.name, placeId: place.id, place}),
+    };
 }

@@ -56,7 +56,7 @@ export const chatEndpoints = {
         path: '/conversations/:id/messages',
         summary: 'Lists a thread’s messages, the newest first',
         access: 'signedIn',
-        input: object({id: id().required(), ...paging}),
+        input: object({id: id().required(), beforeSeq: messageSeq, ...paging}),
         output: pageOf(messageSchema),
     },
     markConversationRead: {

@@ -45,11 +45,15 @@ export function messagesVisibleTo(db: Knex, userId: string): Knex.QueryBuilder {
         .whereRaw('(messages.side = own.side or not withheld)');
 }
 
-export async function readHistory(context: Context, side: Side, paging: Paging): Promise<Page<Message>> {
+export async function readHistory(
+    context: Context,
+    side: Side,
+    {beforeSeq = Infinity, ...paging}: Paging & {beforeSeq?: number},
+): Promise<Page<Message>> {
     const visible = context
         .db('messages')
         .where({conversationId: side.id})
-        .where('seq', '<=', side.lastSeq)
+        .where('seq', '<=', Math.min(side.lastSeq, beforeSeq - 1))
         .whereRaw('(side = ? or not withheld)', [side.side]);
     const page = await readPage<MessageRow>(visible, {direction: 'desc', columns: {seq: messageSeq}}, paging);
     const cards = await placeCardsFor(context, page.items);

@@ -1,0 +1,94 @@
+import {MAX_MESSAGE_LENGTH, textLength} from '@sevenish/contract';
+import {useState} from 'react';
+import {TextInput, View} from 'react-native';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useServices} from '../../services/useServices';
+import {themedStyles, useColors} from '../../styles/theme';
+import {FONTS, GUTTER, TOUCH_TARGET} from '../../styles/tokens';
+import IconButton from '../IconButton';
+import Text from '../Text';
+
+interface Props {
+    conversationId: string;
+}
+
+const COUNT_FROM_LEFT = 200;
+
+const useStyles = themedStyles(colors => ({
+    composer: {paddingVertical: 8, gap: 6, borderTopWidth: 1, borderColor: colors.line},
+    controls: {flexDirection: 'row', alignItems: 'flex-end', paddingLeft: 6, paddingRight: GUTTER},
+    count: {textAlign: 'right', paddingHorizontal: GUTTER},
+    input: {
+        flex: 1,
+        minHeight: TOUCH_TARGET,
+        maxHeight: 132,
+        marginRight: 8,
+        paddingHorizontal: 16,
+        paddingTop: 12,
+        paddingBottom: 12,
+        borderRadius: TOUCH_TARGET / 2,
+        backgroundColor: colors.raised,
+        fontFamily: FONTS.regular,
+        fontSize: 16,
+        color: colors.text,
+        outlineWidth: 0,
+        outlineStyle: 'solid',
+    },
+    send: {borderRadius: TOUCH_TARGET / 2, backgroundColor: colors.brand},
+}));
+
+/** Holds the text itself, so that typing renders nothing else. Text past the limit is kept and refused, never cut. */
+export default function Composer({conversationId}: Props) {
+    const styles = useStyles();
+    const colors = useColors();
+    const navigation = useNavigation();
+    const {drafts, sendText} = useServices().chat;
+    const [text, setText] = useState(() => drafts.read(conversationId));
+    const body = text.trim();
+    const left = MAX_MESSAGE_LENGTH - textLength(body);
+
+    function change(value: string) {
+        setText(value);
+        drafts.write(conversationId, value);
+    }
+
+    function send() {
+        sendText(conversationId, body);
+        change('');
+    }
+
+    return (
+        <View style={styles.composer}>
+            {left <= COUNT_FROM_LEFT && (
+                <Text variant="caption" color={left < 0 ? 'danger' : 'muted'} style={styles.count}>
+                    {left < 0 ? `${-left} over the limit` : `${left} left`}
+                </Text>
+            )}
+            <View style={styles.controls}>
+                <IconButton
+                    icon="map-marker-plus-outline"
+                    size={26}
+                    label="Send a place"
+                    onPress={() => navigation.openModal('People/PickPlace', {conversationId})}
+                />
+                <TextInput
+                    multiline
+                    aria-label="Message"
+                    placeholder="Message"
+                    placeholderTextColor={colors.muted}
+                    value={text}
+                    onChangeText={change}
+                    style={styles.input}
+                />
+                <IconButton
+                    icon="arrow-up"
+                    color="onBrand"
+                    label="Send"
+                    disabled={body === '' || left < 0}
+                    onPress={send}
+                    style={styles.send}
+                />
+            </View>
+        </View>
+    );
+}

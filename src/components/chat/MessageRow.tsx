@@ -1,0 +1,86 @@
+import {compact} from 'es-toolkit';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {REMOVED_MESSAGE} from '../../entities/chatWording';
+import {isUnsent, type Delivery, type ThreadItem} from '../../entities/thread';
+import type {MessageActions} from '../../services/chat/useMessageActions';
+import {GUTTER} from '../../styles/tokens';
+import PlacePreview from '../places/PlacePreview';
+import Text from '../Text';
+import Touchable from '../Touchable';
+import Bubble from './Bubble';
+import DeliveryNote, {DELIVERY_NOTES} from './DeliveryNote';
+
+interface Props {
+    item: ThreadItem;
+    /** Undefined for one's own message. */
+    senderName: string | undefined;
+    separator: string | undefined;
+    delivery: Delivery | undefined;
+    actions: MessageActions;
+}
+
+const styles = StyleSheet.create({
+    row: {paddingHorizontal: GUTTER},
+    separator: {textAlign: 'center', paddingTop: 14, paddingBottom: 6},
+    part: {maxWidth: '78%', paddingVertical: 3, gap: 4},
+    card: {marginVertical: 3},
+    mine: {alignSelf: 'flex-end'},
+    theirs: {alignSelf: 'flex-start'},
+    bubble: {maxWidth: '100%'},
+});
+
+function MessageRow({item, senderName, separator, delivery, actions}: Props) {
+    const side = senderName === undefined ? 'mine' : 'theirs';
+    const unsent = isUnsent(item) ? item : undefined;
+    const removed = !isUnsent(item) && item.removed;
+    const text = removed ? REMOVED_MESSAGE : item.body;
+    const showsText = text !== item.place?.name;
+    const hasOptions = side === 'theirs' ? !removed : delivery === 'notSent';
+    const showOptions = hasOptions ? () => actions.showOptions(item) : undefined;
+
+    const part = {
+        'aria-label': compact([
+            showsText && `${senderName ?? 'You'}: ${text}`,
+            delivery && DELIVERY_NOTES[delivery].words,
+            unsent?.reason,
+        ]).join(', '),
+        style: [styles.part, styles[side]],
+        children: (
+            <>
+                {showsText && (
+                    <View style={[styles.bubble, styles[side]]}>
+                        <Bubble kind={removed ? 'removed' : side} text={text} />
+                    </View>
+                )}
+                {delivery && <DeliveryNote delivery={delivery} reason={unsent?.reason} />}
+            </>
+        ),
+    };
+    const words = showOptions ? (
+        <Touchable {...part} onPress={unsent ? () => actions.retry(unsent) : showOptions} onLongPress={showOptions} />
+    ) : (
+        <View accessible role="group" {...part} />
+    );
+
+    return (
+        <View style={styles.row}>
+            {separator ? (
+                <Text variant="caption" style={styles.separator}>
+                    {separator}
+                </Text>
+            ) : null}
+            {item.place && (
+                <PlacePreview
+                    place={item.place}
+                    onPress={actions.openPlace}
+                    onLongPress={showOptions}
+                    style={[styles.card, styles[side]]}
+                />
+            )}
+            {(showsText || delivery) && words}
+        </View>
+    );
+}
+
+export default memo(MessageRow);

@@ -1,0 +1,19 @@
+import type {Place} from '@sevenish/contract';
+import {useOpenThread} from '../../services/chat/useOpenThread';
+import MenuRow from '../MenuRow';
+
+interface Props {
+    place: Pick<Place, 'id' | 'takesMessages'>;
+}
+
+export default function MessageVenueRow({place: {id, takesMessages}}: Props) {
+    const {openThread, opening} = useOpenThread();
+    return takesMessages ? (
+        <MenuRow
+            icon="message-outline"
+            title="Message venue"
+            busy={opening}
+            onPress={() => openThread({kind: 'venue', id})}
+        />
+    ) : null;
+}

@@ -1,0 +1,51 @@
+import type {Recipient} from '../../services/chat/useRecipients';
+import {useOffline} from '../../services/connection/useOffline';
+import Avatar from '../Avatar';
+import Button from '../Button';
+import Row from '../Row';
+import StatusLabel from '../StatusLabel';
+import {StyleSheet, View} from 'react-native';
+
+interface Props {
+    recipient: Recipient;
+    onSend(): void;
+}
+
+const styles = StyleSheet.create({
+    avatar: {paddingVertical: 10},
+});
+
+export default function RecipientRow({recipient, onSend}: Props) {
+    const {displayName, progress} = recipient;
+    const outcome = useOffline() ? (
+        <StatusLabel tone="notice" title="Waiting to send" />
+    ) : (
+        <StatusLabel tone="open" title="Sent" />
+    );
+    return (
+        <Row
+            leading={
+                <View style={styles.avatar}>
+                    <Avatar person={recipient} />
+                </View>
+            }
+            title={displayName}
+            trailing={
+                <View aria-live="polite">
+                    {progress === 'sent' ? (
+                        outcome
+                    ) : (
+                        <Button
+                            compact
+                            kind="tinted"
+                            title="Send"
+                            label={`Send to ${displayName}`}
+                            busy={progress === 'sending'}
+                            onPress={onSend}
+                        />
+                    )}
+                </View>
+            }
+        />
+    );
+}

@@ -1,0 +1,29 @@
+import {useInviteLink} from '../../services/friends/useInviteLink';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import MenuRow from '../MenuRow';
+import SectionHeader from '../SectionHeader';
+import IconAvatar from './IconAvatar';
+
+/** The two ways to a new friend. */
+export default function FindFriends() {
+    const navigation = useNavigation();
+    const invite = useInviteLink();
+    return (
+        <>
+            <SectionHeader title="Find friends" />
+            <MenuRow
+                leading={<IconAvatar icon="account-plus-outline" />}
+                title="Add by e-mail"
+                subtitle="For friends who have Sevenish"
+                onPress={() => navigation.openModal('People/AddFriend')}
+            />
+            <MenuRow
+                leading={<IconAvatar icon="link-variant" />}
+                title="Share your invite link"
+                subtitle="For everyone else"
+                accessory="export-variant"
+                onPress={invite.share}
+            />
+        </>
+    );
+}

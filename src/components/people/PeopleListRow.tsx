@@ -1,0 +1,25 @@
+import type {PeopleRow} from '../../factories/peopleRows';
+import SectionHeader from '../SectionHeader';
+import ConversationRow from './ConversationRow';
+import FriendRow from './FriendRow';
+import IncomingRequestRow from './IncomingRequestRow';
+import OutgoingRequestRow from './OutgoingRequestRow';
+
+interface Props {
+    row: PeopleRow;
+}
+
+export default function PeopleListRow({row}: Props) {
+    switch (row.kind) {
+        case 'header':
+            return <SectionHeader title={row.key} />;
+        case 'incoming':
+            return <IncomingRequestRow requestId={row.key} person={row.person} />;
+        case 'conversation':
+            return <ConversationRow conversation={row.conversation} />;
+        case 'friend':
+            return <FriendRow friend={row.friend} />;
+        case 'outgoing':
+            return <OutgoingRequestRow request={row.request} />;
+    }
+}

@@ -1,0 +1,60 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {themedStyles} from '../../styles/theme';
+import {GUTTER} from '../../styles/tokens';
+import Text from '../Text';
+import Touchable from '../Touchable';
+
+interface Props {
+    avatar: ReactNode;
+    title: string;
+    subtitle?: string;
+    /** Makes the subtitle stand out, as for something unread. */
+    emphasized?: boolean;
+    label?: string;
+    onPress(): void;
+    /** Shown at the end of the part that is pressed. */
+    aside?: ReactNode;
+    /** Controls of their own, beside that part. */
+    children?: ReactNode;
+}
+
+const useStyles = themedStyles(colors => ({
+    row: {flexDirection: 'row', alignItems: 'center', paddingRight: 6, borderBottomWidth: 1, borderColor: colors.line},
+    main: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        paddingLeft: GUTTER,
+        paddingRight: 10,
+        paddingVertical: 10,
+    },
+    words: {flex: 1, gap: 1},
+}));
+
+export default function PersonRow({avatar, title, subtitle, emphasized, label, onPress, aside, children}: Props) {
+    const styles = useStyles();
+    return (
+        <View style={styles.row}>
+            <Touchable
+                aria-label={label ?? (subtitle ? `${title}, ${subtitle}` : title)}
+                onPress={() => onPress()}
+                style={styles.main}>
+                {avatar}
+                <View style={styles.words}>
+                    <Text variant="rowTitle" numberOfLines={1}>
+                        {title}
+                    </Text>
+                    {subtitle ? (
+                        <Text variant={emphasized ? 'secondaryBold' : 'secondary'} numberOfLines={1}>
+                            {subtitle}
+                        </Text>
+                    ) : null}
+                </View>
+                {aside}
+            </Touchable>
+            {children}
+        </View>
+    );
+}

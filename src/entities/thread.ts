@@ -1,0 +1,73 @@
+import type {Message, OutgoingMessage, Page} from '@sevenish/contract';
+import {sortBy, uniqBy} from 'es-toolkit';
+
+/** A message in the outbox. */
+export interface UnsentMessage extends OutgoingMessage {
+    place: Message['place'];
+    /** By the phone's clock, which never decides the order. */
+    sentAt: string;
+    state: 'waiting' | 'failed' | 'refused';
+    /** The server's reason for refusing it. */
+    reason?: string;
+}
+
+export type ThreadItem = Message | UnsentMessage;
+
+export function isUnsent(item: ThreadItem): item is UnsentMessage {
+    return 'state' in item;
+}
+
+/** The newest part of a thread. */
+export interface ThreadTail {
+    /** The oldest first. */
+    messages: Message[];
+    /** Nothing is missing up to here. Later messages came live, and may have gaps between them. */
+    completeSeq: number;
+    hasOlder: boolean;
+}
+
+function inOrder(newer: Message[], known: Message[]): Message[] {
+    return sortBy(
+        uniqBy([...newer, ...known], ({seq}) => seq),
+        ['seq'],
+    );
+}
+
+export function withMessage(tail: ThreadTail, message: Message): ThreadTail {
+    if (message.seq <= tail.completeSeq) {
+        return tail;
+    }
+    const completeSeq = message.seq === tail.completeSeq + 1 ? message.seq : tail.completeSeq;
+    return {...tail, completeSeq, messages: inOrder([message], tail.messages)};
+}
+
+/** Adds the server's newest page. Messages that it doesn't reach back to are dropped, so no gap is ever kept. */
+export function withNewestPage(tail: ThreadTail | undefined, {items, nextCursor}: Page<Message>): ThreadTail {
+    const oldestSeq = items.at(-1)?.seq ?? 0;
+    const completeSeq = items[0]?.seq ?? 0;
+    if (tail && nextCursor && oldestSeq <= tail.completeSeq + 1) {
+        return {...tail, completeSeq: Math.max(completeSeq, tail.completeSeq), messages: inOrder(items, tail.messages)};
+    }
+    const cameLive = tail?.messages.filter(({seq}) => seq > completeSeq) ?? [];
+    return cameLive.reduce(withMessage, {completeSeq, hasOlder: nextCursor !== null, messages: inOrder(items, [])});
+}
+
+export function shortened(tail: ThreadTail, length: number): ThreadTail {
+    return tail.messages.length > length ? {...tail, hasOlder: true, messages: tail.messages.slice(-length)} : tail;
+}
+
+export type Delivery = 'waiting' | 'sending' | 'notSent' | 'sent' | 'read';
+
+/** What to say under one's own message. One that has been sent gets a note only while it ends the thread. */
+export function deliveryOf(
+    item: ThreadItem,
+    {isLast, partyReadSeq, offline}: {isLast: boolean; partyReadSeq: number; offline: boolean},
+): Delivery | undefined {
+    if (isUnsent(item)) {
+        const underWay = offline ? 'waiting' : 'sending';
+        return item.state === 'waiting' ? underWay : 'notSent';
+    }
+    if (isLast) {
+        return item.seq <= partyReadSeq ? 'read' : 'sent';
+    }
+}

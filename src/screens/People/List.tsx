@@ -1,0 +1,72 @@
+import {noop} from 'es-toolkit';
+import {useMemo} from 'react';
+import OfflineBanner from '../../components/OfflineBanner';
+import PagedList from '../../components/PagedList';
+import FindFriends from '../../components/people/FindFriends';
+import PeopleListRow from '../../components/people/PeopleListRow';
+import SkeletonRows from '../../components/SkeletonRows';
+import EmptyState from '../../components/EmptyState';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import {toPeopleRows} from '../../factories/peopleRows';
+import {reloadPeople} from '../../services/chat/liveQueries';
+import {useWholeList} from '../../services/chat/wholeList';
+import {useFriends} from '../../services/friends/useFriends';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useTopBar} from '../../services/navigation/useTopBar';
+import {useServices} from '../../services/useServices';
+
+export const options: ScreenOptions = {topBar: {title: 'People'}};
+
+export default function List() {
+    const {queries} = useServices();
+    const navigation = useNavigation();
+    const requests = useWholeList('listFriendRequests');
+    const conversations = useWholeList('listConversations');
+    const friends = useFriends();
+    const rows = useMemo(
+        () =>
+            requests.data &&
+            conversations.data &&
+            friends.data &&
+            toPeopleRows(requests.data, conversations.data, friends.data),
+        [requests.data, conversations.data, friends.data],
+    );
+    useTopBar({
+        right: [
+            {
+                id: 'add',
+                label: 'Add a friend',
+                icon: 'account-plus-outline',
+                onPress: () => navigation.openModal('People/AddFriend'),
+            },
+        ],
+    });
+
+    return (
+        <>
+            <OfflineBanner />
+            <PagedList
+                query={{
+                    data: rows,
+                    error: requests.error ?? conversations.error ?? friends.error,
+                    refetch: () => reloadPeople(queries),
+                    hasMore: false,
+                    moreFailed: false,
+                    loadMore: noop,
+                }}
+                keyExtractor={({key}) => key}
+                getItemType={({kind}) => kind}
+                renderItem={({item}) => <PeopleListRow row={item} />}
+                skeleton={<SkeletonRows leading="avatar" />}
+                empty={
+                    <EmptyState
+                        icon="account-multiple-outline"
+                        title="Dinner’s better with company"
+                        message="Add a friend to send each other places and agree on where to go."
+                    />
+                }
+                footer={<FindFriends />}
+            />
+        </>
+    );
+}

@@ -1,0 +1,73 @@
+import {threadLink} from '@sevenish/contract';
+import AboveKeyboard from '../../components/chat/AboveKeyboard';
+import Composer from '../../components/chat/Composer';
+import ThreadMessages from '../../components/chat/ThreadMessages';
+import ThreadSkeleton from '../../components/chat/ThreadSkeleton';
+import Notice from '../../components/Notice';
+import OfflineBanner from '../../components/OfflineBanner';
+import QueryState from '../../components/QueryState';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import type {PeopleRoutes} from '../../definitions/routes/People';
+import {useConversation} from '../../services/chat/useConversation';
+import {useBlocking} from '../../services/friends/useBlocking';
+import {usePartyMenu, type MenuAction} from '../../services/friends/usePartyMenu';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useTopBar} from '../../services/navigation/useTopBar';
+import {useQuietBanners} from '../../services/notifications/useQuietBanners';
+
+export const options: ScreenOptions = {topBar: {}, hidesTabs: true};
+
+export default function Thread({conversationId}: PeopleRoutes['People/Thread']) {
+    const navigation = useNavigation();
+    const query = useConversation(conversationId);
+    const showMenu = usePartyMenu();
+    const {unblock} = useBlocking();
+    const party = query.data && {...query.data.party, blocked: query.data.state === 'blocked'};
+
+    const venueActions: MenuAction[] =
+        party?.kind === 'venue'
+            ? [
+                  {
+                      title: 'View place',
+                      icon: 'storefront-outline',
+                      value: () => navigation.push('Places/Show', {placeId: party.id}),
+                  },
+              ]
+            : [];
+    useTopBar({
+        title: party?.name,
+        right: party && [
+            {id: 'options', label: 'Options', icon: 'dots-horizontal', onPress: () => showMenu(party, ...venueActions)},
+        ],
+    });
+    useQuietBanners(threadLink(conversationId));
+
+    return (
+        <AboveKeyboard>
+            <OfflineBanner message="Messages send when you reconnect." />
+            <QueryState query={query} skeleton={<ThreadSkeleton />}>
+                {conversation => (
+                    <>
+                        <ThreadMessages conversation={conversation} />
+                        {conversation.state === 'open' && <Composer conversationId={conversationId} />}
+                        {conversation.state === 'closed' && (
+                            <Notice
+                                tone="neutral"
+                                icon="message-off-outline"
+                                message="This place no longer takes messages."
+                            />
+                        )}
+                        {conversation.state === 'blocked' && (
+                            <Notice
+                                tone="neutral"
+                                icon="cancel"
+                                message={`You blocked ${conversation.party.name}`}
+                                action={{title: 'Unblock', onPress: () => unblock(conversation.party)}}
+                            />
+                        )}
+                    </>
+                )}
+            </QueryState>
+        </AboveKeyboard>
+    );
+}

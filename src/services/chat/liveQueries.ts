@@ -1,0 +1,39 @@
+import type {EndpointName, LiveSubject} from '@sevenish/contract';
+import type {QueryClient, QueryKey} from '@tanstack/react-query';
+
+/** The queries that a `changed` frame puts out of date, by how their keys start. */
+const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
+    friends: [['listFriends'], ['listFriendRequests'], ['getInvitation'], ['getMyInvite']],
+    conversations: [['listConversations'], ['getConversation']],
+    plans: [],
+    // Every query, since a person can appear almost anywhere.
+    blocks: [[]],
+};
+
+/** An answer that is already on its way may be older than the news, so that request starts again. */
+export async function reload(queries: QueryClient, queryKey: QueryKey): Promise<void> {
+    await queries.cancelQueries({queryKey});
+    await queries.invalidateQueries({queryKey});
+}
+
+export async function reloadSubjects(queries: QueryClient, ...subjects: LiveSubject[]): Promise<void> {
+    // A newer server may name a subject that this build doesn't know.
+    const keys = subjects.flatMap(subject => KEYS_BY_SUBJECT[subject] ?? []);
+    await Promise.all(keys.map(key => reload(queries, key)));
+}
+
+/** All that other people can change. */
+export function reloadPeople(queries: QueryClient): Promise<void> {
+    return reloadSubjects(queries, 'friends', 'conversations', 'plans');
+}
+
+/** Applies news to a cached answer, without making one that was out of date pass for fresh. */
+export function patch<T>(queries: QueryClient, queryKey: QueryKey, change: (data: T) => T): void {
+    const state = queries.getQueryState<T>(queryKey);
+    if (state?.data !== undefined) {
+        queries.setQueryData(queryKey, change(state.data), {updatedAt: state.dataUpdatedAt});
+    }
+    if (state && (state.isInvalidated || state.fetchStatus !== 'idle')) {
+        void reload(queries, queryKey);
+    }
+}

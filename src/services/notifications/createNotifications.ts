@@ -1,0 +1,46 @@
+import type {Notice} from '@sevenish/contract';
+import {noop} from 'es-toolkit';
+import type {PushGateway} from '../../definitions/PushGateway';
+import type {Core} from '../createCore';
+
+/** Banners while the app is open, and the phone's side of pushes. */
+export function createNotifications({platform, api, connection, session, notices, links}: Core) {
+    const linksOnScreen = new Set<string>();
+    let needsRegistering = false;
+
+    function show({title, body, link}: Notice) {
+        if (session.store.getState().user?.notificationsOn && !linksOnScreen.has(link)) {
+            notices.banner({title, body, onPress: () => links.follow(link)});
+        }
+    }
+
+    async function sendToken(push: PushGateway) {
+        await api.call('setPushToken', {token: await push.register(), platform: platform.settings.os});
+        needsRegistering = false;
+    }
+
+    // Whatever the notifications setting: this is what takes the phone from whoever used it before.
+    function register() {
+        if (platform.push && needsRegistering) {
+            sendToken(platform.push).catch(noop);
+        }
+    }
+
+    connection.watch(online => online && register());
+    platform.foreground.watch(foreground => foreground && register());
+    platform.push?.onMessage(({opened, link}) => opened && links.follow(link));
+
+    return {
+        show,
+        linksOnScreen,
+
+        start() {
+            needsRegistering = true;
+            register();
+        },
+
+        wipe() {
+            needsRegistering = false;
+        },
+    };
+}
