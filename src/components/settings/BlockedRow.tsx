@@ -29,7 +29,7 @@ export default function BlockedRow({party: {kind, id, name, photoUrl}}: Props) {
     const venue = useApiMutation('unblockVenue', {onSuccess});
 
     async function unblock() {
-        if (await confirm({title: `Unblock ${name}?`, message: CONSEQUENCES[kind], confirmTitle: 'Unblock'})) {
+        if (await confirm({title: `Unblock ${name}?`, message: CONSEQUENCES[kind], confirmTitle: 'Yes, unblock'})) {
             return kind === 'person' ? person.mutate({userId: id}) : venue.mutate({restaurantId: id});
         }
     }

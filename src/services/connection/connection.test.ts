@@ -1,0 +1,44 @@
+import {Refusal} from '@sevenish/contract';
+import {noop} from 'es-toolkit';
+import {createTestDevice} from '../../../test/app/platform';
+import {Unreachable} from '../api/errors';
+import {createConnection} from './createConnection';
+
+jest.useFakeTimers();
+
+async function afterFailure(error) {
+    const device = createTestDevice();
+    const send = jest.fn().mockRejectedValue(error);
+    const connection = createConnection(device, send);
+    await connection.send('getAccount').catch(noop);
+    return {device, send, connection};
+}
+
+test('a refusal is an answer, so only the loss of the network makes that offline', async () => {
+    const {device, connection} = await afterFailure(new Refusal('NOT_FOUND', 'Gone.'));
+    expect(connection.isOnline()).toBe(true);
+    device.online.set(false);
+    expect(connection.isOnline()).toBe(false);
+});
+
+test('a silent server is asked ever less often, until it answers', async () => {
+    const {send, connection} = await afterFailure(new Unreachable());
+    const heard = [];
+    connection.watch(online => heard.push(online));
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(send).toHaveBeenCalledTimes(6);
+    send.mockResolvedValue({status: 'ok'});
+    await jest.advanceTimersByTimeAsync(120_000);
+    expect(send).toHaveBeenCalledTimes(7);
+    expect(heard).toEqual([false, true]);
+});
+
+test.each(['foreground', 'online'])('nothing is asked while not %s, and at once afterwards', async signal => {
+    const {device, send} = await afterFailure(new Unreachable());
+    device[signal].set(false);
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(send).toHaveBeenCalledTimes(1);
+    device[signal].set(true);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(send).toHaveBeenCalledTimes(2);
+});
