@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {configure} from '@testing-library/react-native';
+import {notifyManager} from '@tanstack/react-query';
+import {act, configure} from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -12,5 +13,7 @@ jest.mock('expo-image', () => {
 });
 
 configure({asyncUtilTimeout: 10_000});
+// react-query tells its hooks from a timer, where React can't see that the test is waiting for it.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 beforeEach(() => AsyncStorage.clear());
