@@ -10,12 +10,14 @@ import {settingsScreens} from './Settings/routes';
 import {youScreens} from './You/routes';
 import type {ScreenTable} from './ScreenTable';
 
-export const SCREENS: Partial<ScreenTable<RouteParameters>> = {
-    // A tab needs a first screen, so one whose area has none yet shows the loading screen.
-    'Explore/Browse': authScreens['Auth/Restore'],
+// A tab needs a first screen, so one whose area has none yet shows the loading screen.
+const unbuiltTabs: Partial<ScreenTable<RouteParameters>> = {
     'Happening/Feed': authScreens['Auth/Restore'],
-    'People/List': authScreens['Auth/Restore'],
     'You/Profile': authScreens['Auth/Restore'],
+};
+
+export const SCREENS: Partial<ScreenTable<RouteParameters>> = {
+    ...unbuiltTabs,
     ...authScreens,
     ...contributeScreens,
     ...exploreScreens,

@@ -96,7 +96,7 @@ test('people and venues are unblocked, after a failed load is retried', async ()
     for (const name of ['Rex', 'Spam Shack']) {
         await press(`Unblock ${name}`);
         await press('Yes, unblock');
-        await screen.findByText(`${name} is unblocked`);
+        await screen.findByText(`${name} is unblocked.`);
     }
     expect(await screen.findByText('You haven’t blocked anyone')).toBeVisible();
 });

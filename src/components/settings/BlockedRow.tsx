@@ -1,9 +1,8 @@
 import type {Party} from '@sevenish/contract';
-import {useApiMutation} from '../../services/api/useApiMutation';
+import {useBlocking} from '../../services/friends/useBlocking';
 import {useDialogs} from '../../services/navigation/useDialogs';
-import {useServices} from '../../services/useServices';
-import Avatar from '../Avatar';
 import Button from '../Button';
+import PartyAvatar from '../people/PartyAvatar';
 import Row from '../Row';
 
 const CONSEQUENCES = {
@@ -15,31 +14,22 @@ interface Props {
     party: Party;
 }
 
-export default function BlockedRow({party: {kind, id, name, photoUrl}}: Props) {
-    const {queries, notices} = useServices();
+export default function BlockedRow({party}: Props) {
     const {confirm} = useDialogs();
+    const {unblock} = useBlocking();
+    const label = `Unblock ${party.name}`;
 
-    function onSuccess() {
-        notices.toast(`${name} is unblocked`);
-        // A block hides someone everywhere: in threads, ratings, photos and plans.
-        void queries.invalidateQueries();
-    }
-
-    const person = useApiMutation('unblockPerson', {onSuccess});
-    const venue = useApiMutation('unblockVenue', {onSuccess});
-
-    async function unblock() {
-        if (await confirm({title: `Unblock ${name}?`, message: CONSEQUENCES[kind], confirmTitle: 'Yes, unblock'})) {
-            return kind === 'person' ? person.mutate({userId: id}) : venue.mutate({restaurantId: id});
+    async function askThenUnblock() {
+        if (await confirm({title: `${label}?`, message: CONSEQUENCES[party.kind], confirmTitle: 'Yes, unblock'})) {
+            await unblock(party);
         }
     }
 
     return (
         <Row
-            title={name}
-            subtitle={kind === 'venue' ? 'Venue' : undefined}
-            leading={<Avatar person={{displayName: name, photoUrl}} size={40} />}
-            trailing={<Button compact kind="tinted" title="Unblock" label={`Unblock ${name}`} onPress={unblock} />}
+            title={party.name}
+            leading={<PartyAvatar party={party} />}
+            trailing={<Button compact kind="tinted" title="Unblock" label={label} onPress={askThenUnblock} />}
         />
     );
 }
