@@ -1,4 +1,10 @@
 import type {YouRoutes} from '../../definitions/routes/You';
 import type {ScreenTable} from '../ScreenTable';
 
-export const youScreens: Partial<ScreenTable<YouRoutes>> = {};
+export const youScreens: ScreenTable<YouRoutes> = {
+    'You/AddedPlaces': () => require('./AddedPlaces') as typeof import('./AddedPlaces'),
+    'You/EditName': () => require('./EditName') as typeof import('./EditName'),
+    'You/Photos': () => require('./Photos') as typeof import('./Photos'),
+    'You/Profile': () => require('./Profile') as typeof import('./Profile'),
+    'You/Saved': () => require('./Saved') as typeof import('./Saved'),
+};

@@ -1,5 +1,144 @@
+import {PHOTO_LIMITS, Refusal, type Photo} from '@sevenish/contract';
+import {noop} from 'es-toolkit';
+import {createStore} from 'zustand';
+import {countOf} from '../../entities/contributionWording';
+import bareJpeg from '../../utils/bareJpeg';
+import {newId} from '../../utils/newId';
+import {messageOf, Unreachable} from '../api/errors';
+import {invalidate} from '../api/keys';
+import type {CallOptions} from '../api/send';
 import type {Core} from '../createCore';
+import type {StoredValue} from '../session/userStorage';
 
-export function createPhotoService({platform}: Core) {
-    return {tools: platform.photos};
+// A link too weak for photos still looks like a reconnection each time, and must not use up someone's data.
+const AUTOMATIC_TRIES = 3;
+
+interface QueuedPhoto {
+    clientId: string;
+    /** Null for a profile photo. */
+    place: Photo['place'];
+}
+
+export interface Upload extends QueuedPhoto {
+    uri: string;
+    /** From 0 to 1. */
+    progress: number;
+    failure?: string;
+    automaticTriesLeft: number;
+}
+
+const fileOf = ({clientId}: QueuedPhoto) => `${clientId}.jpg`;
+
+/** The upload queue. Photos go one at a time, and stay on the phone until the server has them. */
+export function createPhotoService({platform, api, queries, connection, session}: Core) {
+    const {files} = platform.photos;
+    const store = createStore<{uploads: Upload[]}>(() => ({uploads: []}));
+    const queued = () => store.getState().uploads;
+    let stored: StoredValue<QueuedPhoto[]> | undefined;
+    let inFlight: {clientId: string; request: AbortController} | undefined;
+
+    async function toUpload(photo: QueuedPhoto): Promise<Upload> {
+        return {...photo, uri: await files.uri(fileOf(photo)), progress: 0, automaticTriesLeft: AUTOMATIC_TRIES};
+    }
+
+    async function keep(uploads: Upload[]) {
+        store.setState({uploads});
+        await stored?.write(uploads.map(({clientId, place}) => ({clientId, place})));
+    }
+
+    function change({clientId}: Upload, changes: Partial<Upload>) {
+        store.setState({uploads: queued().map(each => (each.clientId === clientId ? {...each, ...changes} : each))});
+    }
+
+    async function discard(upload: Upload) {
+        if (inFlight?.clientId === upload.clientId) {
+            inFlight.request.abort();
+        }
+        await keep(queued().filter(({clientId}) => clientId !== upload.clientId));
+        await files.remove(fileOf(upload));
+    }
+
+    async function send(upload: Upload, signal: AbortSignal) {
+        const {clientId, place} = upload;
+        const wasOnline = connection.isOnline();
+        const options: CallOptions = {
+            signal,
+            attach: (form, field) => files.attach(form, field, fileOf(upload)),
+            onProgress: progress => change(upload, {progress}),
+        };
+        try {
+            await (place
+                ? api.call('uploadPhoto', {clientId, restaurantId: place.id}, options)
+                : api.call('uploadProfilePhoto', {clientId}, options));
+            await invalidate(queries, 'listPlacePhotos', 'listMyPhotos', 'getProfilePhoto', 'getMyStats');
+            await discard(upload);
+        } catch (error) {
+            const automaticTriesLeft = error instanceof Unreachable ? upload.automaticTriesLeft - Number(wasOnline) : 0;
+            change(upload, {failure: messageOf(error), progress: 0, automaticTriesLeft});
+        }
+    }
+
+    function sendNext() {
+        const next = queued().find(upload => !upload.failure);
+        if (next && !inFlight) {
+            inFlight = {clientId: next.clientId, request: new AbortController()};
+            void send(next, inFlight.request.signal).then(() => {
+                inFlight = undefined;
+                sendNext();
+            });
+        }
+    }
+
+    function retry(upload: Upload) {
+        change(upload, {failure: undefined});
+        sendNext();
+    }
+
+    connection.watch(
+        online =>
+            online &&
+            queued()
+                .filter(upload => upload.automaticTriesLeft > 0)
+                .forEach(retry),
+    );
+    session.join({
+        async start({storage}) {
+            stored = storage.value('uploads', 1);
+            store.setState({uploads: await Promise.all(((await stored.read()) ?? []).map(toUpload))});
+            sendNext();
+        },
+        unsent: () => (queued().length > 0 ? countOf(queued().length, 'photo') : null),
+        async wipe() {
+            stored = undefined;
+            await Promise.all(queued().map(discard));
+        },
+    });
+
+    return {
+        store,
+        retry,
+        discard,
+
+        /** Only the re-encoded, bare copy of the picked photo is ever kept or sent. */
+        async add(pickedUri: string, place: QueuedPhoto['place']) {
+            const owner = stored;
+            const jpeg = await platform.photos.compress(pickedUri, PHOTO_LIMITS.side).then(bareJpeg, noop);
+            if (!jpeg) {
+                throw new Refusal('UNSUPPORTED_FILE', 'This file can’t be read as a photo. Try another.');
+            }
+            const photo = {clientId: newId(), place: place && {id: place.id, name: place.name}};
+            await files.write(fileOf(photo), jpeg);
+            const upload = await toUpload(photo);
+            if (stored !== owner) {
+                // Its owner signed out meanwhile, and it must not go out as the next person's.
+                return files.remove(fileOf(photo));
+            }
+            await Promise.all(
+                queued()
+                    .filter(earlier => !place && !earlier.place)
+                    .map(discard),
+            );
+            await keep([...queued(), upload]).finally(sendNext);
+        },
+    };
 }

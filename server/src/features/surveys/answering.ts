@@ -42,7 +42,7 @@ export async function answerSurvey(
     await countResponse(context, actor.id);
     const survey = await surveyOnOffer(context.db, id);
     if (survey?.id !== surveyId) {
-        throw new Refusal('CONFLICT', 'The restaurant has just changed its survey. Close this one and open it again.');
+        throw new Refusal('CONFLICT', 'The restaurant has just changed its survey. Please answer the new one.');
     }
     const {questions} = survey;
     if (answers.length !== questions.length || answers.some((answer, at) => !questions[at]?.choices[answer])) {

@@ -1,0 +1,25 @@
+import {View} from 'react-native';
+import {themedStyles, useColors} from '../styles/theme';
+import type {Palette} from '../styles/tokens';
+
+interface Props {
+    /** From 0 to 1. */
+    share: number;
+    color: keyof Palette;
+}
+
+const useStyles = themedStyles(colors => ({
+    track: {height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.line},
+    fill: {height: '100%', borderRadius: 3},
+}));
+
+/** A thin bar that is filled in part. Words beside it must say the same. */
+export default function Meter({share, color}: Props) {
+    const styles = useStyles();
+    const colors = useColors();
+    return (
+        <View style={styles.track}>
+            <View style={[styles.fill, {width: `${share * 100}%`, backgroundColor: colors[color]}]} />
+        </View>
+    );
+}

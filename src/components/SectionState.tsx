@@ -1,0 +1,19 @@
+import type {ReactNode} from 'react';
+import {messageOf} from '../services/api/errors';
+import Button from './Button';
+import Row from './Row';
+
+interface Props<T> {
+    query: {data: T | undefined; error: unknown; refetch(): unknown};
+    skeleton: ReactNode;
+    children(data: T): ReactNode;
+}
+
+/** `QueryState` for one part of a screen, where a failure takes a row and not the page. */
+export default function SectionState<T>({query, skeleton, children}: Props<T>) {
+    if (query.data !== undefined) {
+        return children(query.data);
+    }
+    const retry = <Button compact kind="tinted" title="Try again" onPress={() => query.refetch()} />;
+    return query.error ? <Row title="This didn’t load" subtitle={messageOf(query.error)} trailing={retry} /> : skeleton;
+}

@@ -1,0 +1,109 @@
+import type {AddressSuggestion, NewPlace, Point} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import {useState} from 'react';
+import {useController, type Control} from 'react-hook-form';
+import {Keyboard, View} from 'react-native';
+import {pinStartAt, type PinStart} from '../../entities/pinPlacing';
+import {useAddressSuggestions} from '../../services/contribute/useNewPlaceHints';
+import {useSurroundings} from '../../services/location/useSurroundings';
+import {useServices} from '../../services/useServices';
+import {themedStyles} from '../../styles/theme';
+import {RADIUS} from '../../styles/tokens';
+import Field from '../form/Field';
+import TextField from '../form/TextField';
+import MenuRow from '../MenuRow';
+import PinMap from './PinMap';
+
+interface Props {
+    control: Control<NewPlace>;
+}
+
+const KINDS = {
+    address: {icon: 'map-marker-outline', note: null},
+    street: {icon: 'map-marker-radius-outline', note: 'Approximate'},
+    area: {icon: 'city-variant-outline', note: 'Find the spot on the map'},
+} as const;
+
+const useStyles = themedStyles(colors => ({
+    fields: {gap: 8},
+    suggestions: {overflow: 'hidden', borderRadius: RADIUS, backgroundColor: colors.raised},
+}));
+
+/** The address and its pin. The pin starts at the chosen address, and never at the person. */
+export default function AddressFields({control}: Props) {
+    const styles = useStyles();
+    const hasMap = useServices().platform.views.Map !== undefined;
+    const surroundings = useSurroundings();
+    const [typed, setTyped] = useState('');
+    const [start, setStart] = useState<PinStart>();
+    const suggestions = useAddressSuggestions(typed, surroundings?.box).filter(({kind}) => hasMap || kind !== 'area');
+    const address = useController({control, name: 'address'});
+    const lat = useController({control, name: 'lat'});
+    const lng = useController({control, name: 'lng'});
+    const remedy = start
+        ? 'Move the map until the pin is on the place.'
+        : 'Choose a suggested address, or set the pin.';
+
+    function movePin(position: Point | undefined) {
+        // The form takes undefined to mean no change.
+        lat.field.onChange(position?.lat ?? null);
+        lng.field.onChange(position?.lng ?? null);
+    }
+
+    function showMap(from: PinStart) {
+        Keyboard.dismiss();
+        setTyped('');
+        setStart(from);
+        movePin(from.position);
+    }
+
+    function choose(suggestion: AddressSuggestion) {
+        if (suggestion.kind !== 'area') {
+            address.field.onChange(suggestion.label);
+        }
+        showMap(pinStartAt(suggestion));
+    }
+
+    return (
+        <View style={styles.fields}>
+            <TextField
+                control={control}
+                name="address"
+                label="Address"
+                placeholder="Number and street"
+                autoCapitalize="words"
+                autoCorrect={false}
+                onChangeText={setTyped}
+            />
+            {typed ? (
+                <View style={styles.suggestions}>
+                    {suggestions.map((suggestion, at) => (
+                        <MenuRow
+                            key={at}
+                            icon={KINDS[suggestion.kind].icon}
+                            title={suggestion.label}
+                            subtitle={compact([suggestion.locality, KINDS[suggestion.kind].note]).join(' · ')}
+                            accessory={null}
+                            onPress={() => choose(suggestion)}
+                        />
+                    ))}
+                    {hasMap && !start && surroundings && (
+                        <MenuRow
+                            icon="map-marker-plus-outline"
+                            title="Set the pin myself"
+                            accessory={null}
+                            onPress={() => showMap({box: surroundings.box})}
+                        />
+                    )}
+                </View>
+            ) : null}
+            {(start || (lat.fieldState.invalid && !address.fieldState.invalid)) && (
+                <Field
+                    hint={hasMap ? 'Move the map to put the pin on the entrance.' : undefined}
+                    error={lat.fieldState.invalid ? remedy : undefined}>
+                    {start && <PinMap start={start} onMove={movePin} />}
+                </Field>
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,33 @@
+import {noop} from 'es-toolkit';
+import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useTopBar} from '../../services/navigation/useTopBar';
+import EmptyState from '../EmptyState';
+import ScrollPage from '../ScrollPage';
+
+interface Props {
+    title: string;
+    /** What happens next. */
+    message: string;
+}
+
+/** Takes the place of a modal's form once that is sent. */
+export default function Receipt({title, message}: Props) {
+    const navigation = useNavigation();
+    // There is nothing left to cancel. The screen's frame still answers the button.
+    useTopBar({left: {id: 'close', label: 'Close', onPress: noop}});
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(title);
+    }, [title]);
+    return (
+        <ScrollPage>
+            <EmptyState
+                icon="check"
+                title={title}
+                message={message}
+                action={{title: 'Done', onPress: navigation.close}}
+            />
+        </ScrollPage>
+    );
+}

@@ -1,0 +1,19 @@
+import type {PlaceCard} from '@sevenish/contract';
+import {useSaveToggle} from '../../services/saves/useSaved';
+import PlaceAction from '../places/PlaceAction';
+
+interface Props {
+    place: PlaceCard;
+}
+
+export default function SaveAction({place}: Props) {
+    const {saved, setSaved} = useSaveToggle(place);
+    return (
+        <PlaceAction
+            icon={saved ? 'bookmark' : 'bookmark-outline'}
+            label={saved ? 'Saved' : 'Save'}
+            selected={saved}
+            onPress={() => setSaved(!saved)}
+        />
+    );
+}

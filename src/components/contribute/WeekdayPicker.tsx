@@ -1,0 +1,54 @@
+import {WEEKDAY_NAMES} from '@sevenish/contract';
+import {xor} from 'es-toolkit';
+import {View} from 'react-native';
+import {themedStyles} from '../../styles/theme';
+import {RADIUS} from '../../styles/tokens';
+import Text from '../Text';
+import Touchable from '../Touchable';
+
+interface Props {
+    weekdays: number[];
+    onChange(weekdays: number[]): void;
+}
+
+const useStyles = themedStyles(colors => ({
+    week: {flexDirection: 'row', flexWrap: 'wrap', gap: 4},
+    day: {
+        flexGrow: 1,
+        maxWidth: '25%',
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: 4,
+        borderRadius: RADIUS,
+        backgroundColor: colors.raised,
+    },
+    chosen: {backgroundColor: colors.brand},
+    closed: {textDecorationLine: 'line-through'},
+}));
+
+export default function WeekdayPicker({weekdays, onChange}: Props) {
+    const styles = useStyles();
+    return (
+        <View role="group" aria-label="Days" style={styles.week}>
+            {WEEKDAY_NAMES.map((name, weekday) => {
+                const chosen = weekdays.includes(weekday);
+                return (
+                    <Touchable
+                        key={name}
+                        role="checkbox"
+                        aria-label={name}
+                        aria-checked={chosen}
+                        onPress={() => onChange(xor(weekdays, [weekday]))}
+                        style={[styles.day, chosen && styles.chosen]}>
+                        <Text
+                            variant="secondaryBold"
+                            color={chosen ? 'onBrand' : 'muted'}
+                            style={!chosen && styles.closed}>
+                            {name.slice(0, 3)}
+                        </Text>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}

@@ -1,0 +1,24 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {themedStyles} from '../../styles/theme';
+import {RADIUS} from '../../styles/tokens';
+
+interface Props {
+    /** As wide as its parent, unless told. */
+    side?: number;
+    children?: ReactNode;
+}
+
+const useStyles = themedStyles(colors => ({
+    frame: {
+        aspectRatio: 1,
+        justifyContent: 'flex-end',
+        overflow: 'hidden',
+        borderRadius: RADIUS,
+        backgroundColor: colors.raised,
+    },
+}));
+
+export default function PhotoFrame({side, children}: Props) {
+    return <View style={[useStyles().frame, {width: side, height: side}]}>{children}</View>;
+}

@@ -1,0 +1,76 @@
+import {StyleSheet, View} from 'react-native';
+import type {Upload} from '../../services/photos/createPhotoService';
+import {themedStyles} from '../../styles/theme';
+import {GUTTER} from '../../styles/tokens';
+import Button from '../Button';
+import IconButton from '../IconButton';
+import Meter from '../Meter';
+import Picture from '../Picture';
+import Text from '../Text';
+import PhotoFrame from './PhotoFrame';
+
+interface Props {
+    upload: Upload;
+    namesPlace?: boolean;
+    onRetry(): void;
+    onDiscard(): void;
+}
+
+const useStyles = themedStyles(colors => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        paddingLeft: GUTTER,
+        paddingRight: 4,
+        paddingVertical: 12,
+        borderBottomWidth: 1,
+        borderColor: colors.line,
+    },
+    words: {flex: 1, alignSelf: 'center', gap: 4, marginLeft: 12},
+    retry: {alignSelf: 'flex-start'},
+}));
+
+export default function UploadRow({upload: {uri, place, progress, failure}, namesPlace, onRetry, onDiscard}: Props) {
+    const styles = useStyles();
+    const percent = Math.round(progress * 100);
+    const standing = failure ? 'Not uploaded' : `Uploading ${percent}%`;
+    return (
+        <View style={styles.row}>
+            <PhotoFrame side={64}>
+                <Picture url={uri} cachePolicy="none" style={StyleSheet.absoluteFill} />
+            </PhotoFrame>
+            <View style={styles.words}>
+                {namesPlace && <Text variant="rowTitle">{place?.name}</Text>}
+                <Text variant="secondaryBold" color={failure ? 'danger' : 'text'}>
+                    {standing}
+                </Text>
+                {failure ? (
+                    <>
+                        <Text role="alert" variant="secondary">
+                            {failure}
+                        </Text>
+                        <Button
+                            compact
+                            kind="tinted"
+                            icon="refresh"
+                            title="Retry"
+                            onPress={onRetry}
+                            style={styles.retry}
+                        />
+                    </>
+                ) : (
+                    <View
+                        accessible
+                        role="progressbar"
+                        aria-label="Upload"
+                        aria-valuemin={0}
+                        aria-valuemax={100}
+                        aria-valuenow={percent}>
+                        <Meter share={progress} color="brand" />
+                    </View>
+                )}
+            </View>
+            <IconButton icon="close" label="Discard photo" color="muted" size={20} onPress={onDiscard} />
+        </View>
+    );
+}

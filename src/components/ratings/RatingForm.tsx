@@ -1,0 +1,50 @@
+import {MAX_RATING_LENGTH, ratingFormSchema, type Rating} from '@sevenish/contract';
+import {useController} from 'react-hook-form';
+import {useSchemaForm} from '../../services/forms/useSchemaForm';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useRate} from '../../services/ratings/useRatings';
+import {useServices} from '../../services/useServices';
+import FormSubject from '../contribute/FormSubject';
+import FormScreen from '../form/FormScreen';
+import TextField from '../form/TextField';
+import StarPicker from './StarPicker';
+
+interface Props {
+    placeId: string;
+    earlier: Rating | null;
+}
+
+export default function RatingForm({placeId, earlier}: Props) {
+    const {notices} = useServices();
+    const navigation = useNavigation();
+    const rate = useRate();
+    const form = useSchemaForm({
+        schema: ratingFormSchema,
+        defaultValues: {stars: earlier?.stars, text: earlier?.text ?? ''},
+        async onSubmit(values) {
+            const {mine} = await rate.mutateAsync({...values, id: placeId});
+            notices.toast(
+                mine?.state === 'held' ? 'Your rating will show once a moderator has read it.' : 'Thanks for rating.',
+            );
+            await navigation.close();
+        },
+    });
+    const {field, fieldState} = useController({control: form.control, name: 'stars'});
+    return (
+        <FormScreen form={form} submitTitle={earlier ? 'Update rating' : 'Submit rating'}>
+            <FormSubject placeId={placeId} />
+            <StarPicker stars={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+            <TextField
+                control={form.control}
+                name="text"
+                label="In one line (optional)"
+                placeholder="What should others know?"
+                hint="Anyone can see your rating, with your name."
+                limit={MAX_RATING_LENGTH}
+                multiline
+                returnKeyType="done"
+                submitBehavior="blurAndSubmit"
+            />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,63 @@
+import type {Rating} from '@sevenish/contract';
+import {View} from 'react-native';
+import {formatDayShared} from '../../entities/contributionWording';
+import {themedStyles} from '../../styles/theme';
+import {GUTTER} from '../../styles/tokens';
+import Avatar from '../Avatar';
+import IconButton from '../IconButton';
+import StatusLabel from '../StatusLabel';
+import Text from '../Text';
+import Stars from './Stars';
+
+interface Props {
+    rating: Rating;
+    isMine: boolean;
+    onMenu(rating: Rating): void;
+}
+
+const WITHHELD = {
+    held: {title: 'Only you see this until it’s reviewed', tone: 'notice'},
+    hidden: {title: 'Hidden by a moderator', tone: 'danger'},
+} as const;
+
+const useStyles = themedStyles(colors => ({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'flex-start',
+        paddingLeft: GUTTER,
+        paddingRight: 4,
+        paddingVertical: 12,
+        borderBottomWidth: 1,
+        borderColor: colors.line,
+    },
+    words: {flex: 1, gap: 4, marginLeft: 12},
+    verdict: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
+}));
+
+export default function RatingRow({rating, isMine, onMenu}: Props) {
+    const styles = useStyles();
+    const {author, stars, text, state, updatedAt} = rating;
+    return (
+        <View style={styles.row}>
+            <Avatar person={author} size={40} />
+            <View accessible style={styles.words}>
+                <View>
+                    <Text variant="bodyBold">{isMine ? 'Your rating' : author.displayName}</Text>
+                    <View style={styles.verdict}>
+                        <Stars stars={stars} />
+                        <Text variant="secondary">{formatDayShared(updatedAt)}</Text>
+                    </View>
+                </View>
+                {text ? <Text>{text}</Text> : null}
+                {state !== 'shown' && <StatusLabel {...WITHHELD[state]} />}
+            </View>
+            <IconButton
+                icon="dots-horizontal"
+                label={isMine ? 'Options for your rating' : `Options for the rating by ${author.displayName}`}
+                color="muted"
+                size={22}
+                onPress={() => onMenu(rating)}
+            />
+        </View>
+    );
+}

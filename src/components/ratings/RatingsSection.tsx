@@ -1,0 +1,56 @@
+import type {PlaceCard} from '@sevenish/contract';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useRatingMenu, useRatings} from '../../services/ratings/useRatings';
+import MenuRow from '../MenuRow';
+import SectionHeader from '../SectionHeader';
+import SectionState from '../SectionState';
+import SkeletonRows from '../SkeletonRows';
+import RatingBars from './RatingBars';
+import RatingRow from './RatingRow';
+
+interface Props {
+    place: PlaceCard;
+}
+
+const SHOWN = 3;
+
+export default function RatingsSection({place: {id: placeId}}: Props) {
+    const navigation = useNavigation();
+    const query = useRatings(placeId);
+    const showMenu = useRatingMenu(placeId);
+    return (
+        <>
+            <SectionHeader title="Ratings" />
+            <SectionState query={query} skeleton={<SkeletonRows count={2} leading="avatar" />}>
+                {ratings => (
+                    <>
+                        <RatingBars summary={query.summary} />
+                        {ratings.slice(0, SHOWN).map(rating => (
+                            <RatingRow
+                                key={rating.id}
+                                rating={rating}
+                                isMine={rating === query.summary?.mine}
+                                onMenu={showMenu}
+                            />
+                        ))}
+                        {ratings.length === 0 && (
+                            <MenuRow
+                                icon="star-outline"
+                                title="Been here?"
+                                subtitle="Give it stars and a line."
+                                onPress={() => navigation.openModal('Contribute/Rate', {placeId})}
+                            />
+                        )}
+                        {ratings.length > SHOWN && (
+                            <MenuRow
+                                icon="star-outline"
+                                title="See all ratings"
+                                onPress={() => navigation.push('Contribute/Ratings', {placeId})}
+                            />
+                        )}
+                    </>
+                )}
+            </SectionState>
+        </>
+    );
+}

@@ -1,0 +1,50 @@
+import type {PlaceCard} from '@sevenish/contract';
+import {View} from 'react-native';
+import {useSendPlace} from '../../services/chat/useSendPlace';
+import {useMenu} from '../../services/navigation/useMenu';
+import {useOpenPlace} from '../../services/places/usePlace';
+import {useSaveToggle} from '../../services/saves/useSaved';
+import {themedStyles} from '../../styles/theme';
+import IconButton from '../IconButton';
+import PlaceRow from '../places/PlaceRow';
+
+interface Props {
+    place: PlaceCard;
+}
+
+const useStyles = themedStyles(colors => ({
+    row: {flexDirection: 'row'},
+    // The button lies over the row's own gutter.
+    place: {flex: 1, marginRight: -14},
+    more: {borderBottomWidth: 1, borderColor: colors.line},
+}));
+
+export default function SavedRow({place}: Props) {
+    const styles = useStyles();
+    const openPlace = useOpenPlace();
+    const sendPlace = useSendPlace();
+    const showMenu = useMenu();
+    const {setSaved} = useSaveToggle(place);
+
+    const showActions = () =>
+        showMenu(place.name, [
+            {title: 'Send to a friend', icon: 'send-outline', value: () => sendPlace(place)},
+            {title: 'Remove from saved', icon: 'bookmark-remove-outline', value: () => setSaved(false)},
+        ]);
+
+    return (
+        <View style={styles.row}>
+            <View style={styles.place}>
+                <PlaceRow place={place} onPress={openPlace} />
+            </View>
+            <IconButton
+                icon="dots-horizontal"
+                label={`Options for ${place.name}`}
+                color="muted"
+                size={22}
+                onPress={showActions}
+                style={styles.more}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,38 @@
+import type {Photo, PlaceStatus, ReviewState} from '@sevenish/contract';
+import {DateTime} from 'luxon';
+import type {Tone} from '../styles/tones';
+
+interface Mark {
+    title: string;
+    tone: Tone;
+}
+
+export const REVIEW_MARKS: Record<ReviewState, Mark> = {
+    pending: {title: 'Pending review', tone: 'notice'},
+    approved: {title: 'Approved', tone: 'open'},
+    rejected: {title: 'Not approved', tone: 'danger'},
+};
+
+export const ADDITION_MARKS: Record<PlaceStatus, Mark> = {
+    pending: REVIEW_MARKS.pending,
+    live: {title: 'On the map', tone: 'open'},
+    hidden: {title: 'Not listed', tone: 'neutral'},
+};
+
+export function countOf(count: number, noun: string): string {
+    return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "Jan 7", with the year once it is another one. */
+export function formatDayShared(instant: string): string {
+    const day = DateTime.fromISO(instant);
+    return day.toFormat(day.hasSame(DateTime.now(), 'year') ? 'MMM d' : 'MMM d, yyyy');
+}
+
+export function photoCredit({uploader}: Photo): string {
+    return uploader ? `Photo by ${uploader.displayName}` : 'Photo from the restaurant';
+}
+
+export function spokenPhoto(photo: Photo): string {
+    return photoCredit(photo) + (photo.state === 'approved' ? '' : `, ${REVIEW_MARKS[photo.state].title}`);
+}

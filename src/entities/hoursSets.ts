@@ -1,0 +1,24 @@
+import type {HoursRow} from '@sevenish/contract';
+import {difference, range} from 'es-toolkit';
+
+/** One pair of times and the days that keep it, as a sign on a door gives them. */
+export interface HoursSet extends Omit<HoursRow, 'weekday'> {
+    weekdays: number[];
+}
+
+const WEEK = range(7);
+
+/** The first set is dinner on every day. A later one takes the days left over, or else is lunch. */
+export function nextHoursSet(sets: HoursSet[]): HoursSet {
+    const leftOver = difference(
+        WEEK,
+        sets.flatMap(set => set.weekdays),
+    );
+    return leftOver.length > 0
+        ? {weekdays: leftOver, opens: '17:00', closes: '22:00'}
+        : {weekdays: WEEK, opens: '12:00', closes: '14:30'};
+}
+
+export function hoursRowsOf(sets: HoursSet[]): HoursRow[] {
+    return sets.flatMap(({weekdays, opens, closes}) => weekdays.map(weekday => ({weekday, opens, closes})));
+}

@@ -1,0 +1,59 @@
+import {newPlaceSchema} from '@sevenish/contract';
+import AddressFields from '../../components/contribute/AddressFields';
+import CuisineField from '../../components/contribute/CuisineField';
+import HoursEditor from '../../components/contribute/HoursEditor';
+import NamesakeNotice from '../../components/contribute/NamesakeNotice';
+import PriceField from '../../components/contribute/PriceField';
+import Receipt from '../../components/contribute/Receipt';
+import FormScreen from '../../components/form/FormScreen';
+import TextField from '../../components/form/TextField';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import {useApiMutation} from '../../services/api/useApiMutation';
+import {useSchemaForm} from '../../services/forms/useSchemaForm';
+
+export const options: ScreenOptions = {topBar: {title: 'Add a place'}};
+
+export default function AddPlace() {
+    const addition = useApiMutation('addRestaurant', {invalidates: ['listMyAdditions', 'getMyStats']});
+    const form = useSchemaForm({
+        schema: newPlaceSchema,
+        defaultValues: {
+            name: '',
+            address: '',
+            lat: undefined,
+            lng: undefined,
+            cuisines: [],
+            priceLevel: undefined,
+            hours: [],
+        },
+        onSubmit: place => addition.mutateAsync(place),
+    });
+    const {control} = form;
+
+    if (addition.data) {
+        const {name, possibleDuplicate} = addition.data;
+        const next = possibleDuplicate
+            ? `${name} is flagged as a possible duplicate, so a moderator will compare the two.`
+            : `${name} will be on the map once a moderator approves it.`;
+        return <Receipt title="Pending review" message={`${next} You can follow it in the You tab.`} />;
+    }
+    return (
+        <FormScreen form={form} submitTitle="Submit for review">
+            <TextField
+                control={control}
+                name="name"
+                label="Name"
+                placeholder="As it’s written on the door"
+                autoCapitalize="words"
+                autoCorrect={false}
+                returnKeyType="next"
+                onSubmitEditing={() => form.setFocus('address')}
+            />
+            <AddressFields control={control} />
+            <NamesakeNotice control={control} />
+            <CuisineField control={control} />
+            <PriceField control={control} />
+            <HoursEditor control={control} />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,53 @@
+import type {Addition} from '@sevenish/contract';
+import EmptyState from '../../components/EmptyState';
+import MenuRow from '../../components/MenuRow';
+import OfflineBanner from '../../components/OfflineBanner';
+import PagedList from '../../components/PagedList';
+import Row from '../../components/Row';
+import StatusLabel from '../../components/StatusLabel';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import {ADDITION_MARKS} from '../../entities/contributionWording';
+import {usePagedQuery} from '../../services/api/usePagedQuery';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useTopBar} from '../../services/navigation/useTopBar';
+
+export const options: ScreenOptions = {topBar: {title: 'Places I added'}};
+
+export default function AddedPlaces() {
+    const navigation = useNavigation();
+    const query = usePagedQuery('listMyAdditions', {});
+    const add = () => navigation.openModal('Contribute/AddPlace');
+    useTopBar({right: [{id: 'add', label: 'Add', onPress: add}]});
+
+    function rowOf({id, name, address, status}: Addition) {
+        const row = {
+            title: name,
+            subtitle: address ?? undefined,
+            trailing: <StatusLabel {...ADDITION_MARKS[status]} />,
+        };
+        return status === 'live' ? (
+            <MenuRow {...row} onPress={() => navigation.push('Places/Show', {placeId: id})} />
+        ) : (
+            <Row {...row} />
+        );
+    }
+
+    return (
+        <>
+            <OfflineBanner />
+            <PagedList
+                query={query}
+                keyExtractor={place => place.id}
+                renderItem={({item}) => rowOf(item)}
+                empty={
+                    <EmptyState
+                        icon="map-marker-plus-outline"
+                        title="Know a place we’re missing?"
+                        message="Add it, and it goes on the map once a moderator has checked it."
+                        action={{title: 'Add a place', onPress: add}}
+                    />
+                }
+            />
+        </>
+    );
+}

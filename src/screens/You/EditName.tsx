@@ -1,0 +1,44 @@
+import {displayNameSchema, MAX_DISPLAY_NAME_LENGTH} from '@sevenish/contract';
+import FormScreen from '../../components/form/FormScreen';
+import TextField from '../../components/form/TextField';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import {invalidate} from '../../services/api/keys';
+import {useSchemaForm} from '../../services/forms/useSchemaForm';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useAccount, useUpdateAccount} from '../../services/session/useAccount';
+import {useServices} from '../../services/useServices';
+
+export const options: ScreenOptions = {topBar: {title: 'Your name'}};
+
+export default function EditName() {
+    const {queries} = useServices();
+    const navigation = useNavigation();
+    const {displayName} = useAccount();
+    const update = useUpdateAccount();
+    const form = useSchemaForm({
+        schema: displayNameSchema,
+        defaultValues: {displayName},
+        async onSubmit(values) {
+            await update.mutateAsync(values);
+            void invalidate(queries, 'getRatingSummary', 'listPlacePhotos', 'listMyPhotos');
+            await navigation.close();
+        },
+    });
+
+    return (
+        <FormScreen form={form} submitTitle="Save">
+            <TextField
+                control={form.control}
+                name="displayName"
+                label="Display name"
+                hint="Friends see it, and it stands beside your ratings and photos."
+                limit={MAX_DISPLAY_NAME_LENGTH}
+                autoFocus
+                autoComplete="name"
+                autoCapitalize="words"
+                returnKeyType="done"
+                onSubmitEditing={form.submit}
+            />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,56 @@
+import MenuRow from '../../components/MenuRow';
+import OfflineBanner from '../../components/OfflineBanner';
+import UploadList from '../../components/photos/UploadList';
+import ScrollPage from '../../components/ScrollPage';
+import SectionHeader from '../../components/SectionHeader';
+import SectionState from '../../components/SectionState';
+import ProfileHeader from '../../components/you/ProfileHeader';
+import Stats from '../../components/you/Stats';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import {invalidate} from '../../services/api/keys';
+import {useApiQuery} from '../../services/api/useApiQuery';
+import {useInviteLink} from '../../services/friends/useInviteLink';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useSavedPlaces} from '../../services/saves/useSaved';
+import {useServices} from '../../services/useServices';
+
+export const options: ScreenOptions = {topBar: {title: 'You'}};
+
+export default function Profile() {
+    const {queries} = useServices();
+    const {push} = useNavigation();
+    const stats = useApiQuery('getMyStats');
+    const invite = useInviteLink();
+    // Loaded ahead, so that the shortlist can be read offline even if it was never opened.
+    useSavedPlaces();
+
+    return (
+        <>
+            <OfflineBanner />
+            <ScrollPage onRefresh={() => invalidate(queries, 'getMyStats', 'getAccount', 'getProfilePhoto')}>
+                <ProfileHeader />
+                <UploadList only={upload => !upload.place} />
+                <SectionState query={stats} skeleton={<Stats />}>
+                    {counts => <Stats counts={counts} />}
+                </SectionState>
+                <SectionHeader title="Yours" />
+                <MenuRow icon="bookmark-outline" title="Saved places" onPress={() => push('You/Saved')} />
+                <MenuRow icon="image-multiple-outline" title="My photos" onPress={() => push('You/Photos')} />
+                <MenuRow
+                    icon="map-marker-plus-outline"
+                    title="Places I added"
+                    onPress={() => push('You/AddedPlaces')}
+                />
+                <SectionHeader title="More" />
+                <MenuRow
+                    icon="account-plus-outline"
+                    title="Invite link"
+                    subtitle="Bring a friend to Sevenish"
+                    accessory="export-variant"
+                    onPress={invite.share}
+                />
+                <MenuRow icon="cog-outline" title="Settings" onPress={() => push('Settings/List')} />
+            </ScrollPage>
+        </>
+    );
+}

@@ -1,0 +1,44 @@
+import type {Photo} from '@sevenish/contract';
+import {photoCredit} from '../../entities/contributionWording';
+import {useApiMutation} from '../api/useApiMutation';
+import {useDialogs} from '../navigation/useDialogs';
+import {useMenu} from '../navigation/useMenu';
+import {useObjections} from '../reports/useObjections';
+import {useAccount} from '../session/useAccount';
+
+export function usePhotoMenu(): (photo: Photo) => void {
+    const me = useAccount();
+    const {confirm} = useDialogs();
+    const showMenu = useMenu();
+    const objectionsTo = useObjections();
+    const removal = useApiMutation('removePhoto', {
+        invalidates: [
+            'listPlacePhotos',
+            'listMyPhotos',
+            'getMyStats',
+            'getRestaurant',
+            'searchRestaurants',
+            'listSavedPlaces',
+        ],
+    });
+
+    async function remove(id: string) {
+        if (
+            await confirm({
+                title: 'Delete this photo?',
+                message: 'It will be gone from Sevenish for good.',
+                confirmTitle: 'Delete',
+                destructive: true,
+            })
+        ) {
+            removal.mutate({id});
+        }
+    }
+
+    return photo =>
+        photo.uploader?.id === me.id
+            ? showMenu('Your photo', [
+                  {title: 'Delete photo', icon: 'trash-can-outline', destructive: true, value: () => remove(photo.id)},
+              ])
+            : showMenu(photoCredit(photo), objectionsTo('photo', photo.id, photo.uploader));
+}
