@@ -24,7 +24,7 @@ function qualifier({search, widened}: Findings, scope: SearchScope | undefined):
         return 'open now';
     }
     if (widened) {
-        return 'farther away';
+        return 'in the wider area';
     }
     if (scope?.kind === 'area') {
         return `in ${scope.name}`;
@@ -44,7 +44,7 @@ export function caveat({search, places, approximate, widened}: Findings): string
     if (approximate && places.length > 0) {
         return `Nothing matches “${search.q}”. Showing similar names.`;
     }
-    return widened ? `No “${search.q}” here, so we looked farther.` : undefined;
+    return widened ? `No “${search.q}” was in view, so we looked farther.` : undefined;
 }
 
 /** Every cuisine, those that most of these places serve first. */

@@ -3,7 +3,7 @@ export type PanelStop = 'low' | 'middle' | 'high';
 /** How far below the top of the screen the panel's edge rests at each stop. */
 export type PanelTops = Record<PanelStop, number>;
 
-const MIDDLE_SHARE = 0.52;
+const MIDDLE_SHARE = 0.5;
 /** A flick counts as the distance that it would cover in this many seconds. */
 const COAST_SECONDS = 0.2;
 

@@ -7,6 +7,8 @@ import type {Explore} from '../../services/explore/useExplore';
 import {themedStyles} from '../../styles/theme';
 import {GUTTER} from '../../styles/tokens';
 import Chip from '../Chip';
+import Text from '../Text';
+import ControlsBackdrop from './ControlsBackdrop';
 import Panel from './Panel';
 import ResultsMap from './ResultsMap';
 
@@ -25,7 +27,15 @@ const useStyles = themedStyles(colors => ({
     screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.raised},
     overMap: {pointerEvents: 'box-none'},
     searchHere: {alignSelf: 'center'},
-    locate: {marginBottom: GUTTER},
+    locate: {alignSelf: 'flex-end', marginBottom: GUTTER},
+    credit: {
+        marginTop: -10,
+        marginBottom: 4,
+        paddingHorizontal: 5,
+        borderRadius: 4,
+        fontSize: 10,
+        backgroundColor: colors.floating,
+    },
 }));
 
 function useMeasuredHeight(guess: number) {
@@ -65,6 +75,7 @@ export default function MapLayout({Map, explore, stop, onStop, controls, locateB
                 />
             )}
             <View style={styles.overMap} onLayout={measureControls}>
+                <ControlsBackdrop />
                 {controls}
             </View>
             {pannedTo && stop !== 'high' && (
@@ -77,7 +88,16 @@ export default function MapLayout({Map, explore, stop, onStop, controls, locateB
                 tops={tops}
                 stop={stop}
                 onStop={onStop}
-                rider={<View style={styles.locate}>{locateButton}</View>}
+                rider={
+                    <>
+                        <View style={styles.locate}>{locateButton}</View>
+                        {places.some(({fromOsm}) => fromOsm) && (
+                            <Text variant="caption" allowFontScaling={false} style={styles.credit}>
+                                © OpenStreetMap
+                            </Text>
+                        )}
+                    </>
+                }
                 header={header}
                 onHeaderLayout={measureHeader}>
                 {children}

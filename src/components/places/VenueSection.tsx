@@ -1,5 +1,6 @@
 import type {Place} from '@sevenish/contract';
 import {useNavigation} from '../../services/navigation/useNavigation';
+import MessageVenueRow from '../chat/MessageVenueRow';
 import LinkRow from '../LinkRow';
 import MenuRow from '../MenuRow';
 import SectionHeader from '../SectionHeader';
@@ -24,6 +25,7 @@ export default function VenueSection({place}: Props) {
                         onPress={() => navigation.push('Places/Camera', {placeId})}
                     />
                 ) : null}
+                <MessageVenueRow place={place} />
             </>
         )
     );

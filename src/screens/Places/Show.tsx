@@ -1,3 +1,4 @@
+import SendAction from '../../components/chat/SendAction';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import AmenitiesSection from '../../components/places/AmenitiesSection';
@@ -43,6 +44,7 @@ export default function Show({placeId}: RouteParameters['Places/Show']) {
                                 label="Directions"
                                 onPress={() => openDirections(known)}
                             />
+                            <SendAction place={known} />
                         </PlaceHeader>
                         <QueryState query={{data: place, error, refetch}}>
                             {whole => (
