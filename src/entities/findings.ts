@@ -36,7 +36,8 @@ function qualifier({search, widened}: Findings, scope: SearchScope | undefined):
 export function headline(findings: Findings, scope: SearchScope | undefined): string {
     const {length} = findings.places;
     const count = length === 0 ? 'No' : `${length}${findings.cut ? '+' : ''}`;
-    return `${count} ${count === '1' ? 'place' : 'places'} ${qualifier(findings, scope)}`;
+    const [one, many] = findings.search.q ? ['match', 'matches'] : ['place', 'places'];
+    return `${count} ${count === '1' ? one : many} ${qualifier(findings, scope)}`;
 }
 
 /** Says why the places are not quite what was typed, when they aren't. */

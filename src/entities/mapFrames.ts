@@ -3,7 +3,7 @@ import type {Findings} from './findings';
 import type {SearchScope} from './searchScope';
 
 const FEW_BLOCKS_DEGREES = 0.005;
-const NEAREST_FRAMED = {nearby: 8, widened: 3};
+const PLACES_FRAMED = {nearby: 8, area: 30, widened: 3};
 // Keeps whole pins inside the edges.
 const MARGIN = 1.25;
 const NUDGE_SHARE = 0.08;
@@ -33,13 +33,17 @@ export function frameHolding(points: readonly Point[], leastHeight: number): Box
 
 /** What the map shows for a search. The exact position plays no part, since a later search sends the map's view. */
 export function frameFor({kind, box}: SearchScope, findings?: Findings): Box {
+    const first = (count: number) => findings?.places.slice(0, count) ?? [];
     if (findings?.widened) {
-        return frameHolding(findings.places.slice(0, NEAREST_FRAMED.widened), FEW_BLOCKS_DEGREES);
+        return frameHolding(first(PLACES_FRAMED.widened), FEW_BLOCKS_DEGREES);
     }
-    if (kind !== 'nearby' || findings?.places.length === 0) {
+    if (kind === 'view' || findings?.places.length === 0) {
         return box;
     }
-    return frameAround(boxCenter(box), findings?.places.slice(0, NEAREST_FRAMED.nearby) ?? [], FEW_BLOCKS_DEGREES);
+    if (kind === 'nearby') {
+        return frameAround(boxCenter(box), first(PLACES_FRAMED.nearby), FEW_BLOCKS_DEGREES);
+    }
+    return findings ? frameHolding(first(PLACES_FRAMED.area), FEW_BLOCKS_DEGREES) : box;
 }
 
 export function sharesCenter(view: Box, other: Box): boolean {

@@ -13,6 +13,7 @@ interface Props {
     size: Exclude<PhotoSize, 'full'>;
     width: number;
     height: number;
+    onShow?(index: number): void;
     style?: StyleProp<ViewStyle>;
 }
 
@@ -41,7 +42,7 @@ function sidewaysOnly(pan: CarouselPanGesture) {
     pan.config.touchAction = 'pan-y';
 }
 
-export default function PhotoCarousel({photos, size, width, height, style}: Props) {
+export default function PhotoCarousel({photos, size, width, height, onShow, style}: Props) {
     const styles = useStyles();
     const carousel = useRef<CarouselRef>(null);
     const progress = useSharedValue(0);
@@ -64,6 +65,7 @@ export default function PhotoCarousel({photos, size, width, height, style}: Prop
                 scrollEnabled={photos.length > 1}
                 renderWindowSize={3}
                 progress={progress}
+                onSnapToItem={onShow}
                 onConfigurePanGesture={sidewaysOnly}
                 style={{width, height}}
                 renderItem={({item}) => (

@@ -1,38 +1,33 @@
 import type {Place, PlaceCard} from '@sevenish/contract';
-import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {streetOf} from '../../entities/placeWording';
 import {useDistance} from '../../services/location/useDistance';
 import {GUTTER} from '../../styles/tokens';
 import Text from '../Text';
 import CuisineTile from './CuisineTile';
+import HeaderPhotos from './HeaderPhotos';
 import OpenStatus from './OpenStatus';
-import PhotoCarousel from './PhotoCarousel';
 import PlaceFacts from './PlaceFacts';
 
 interface Props {
     place: PlaceCard & Partial<Pick<Place, 'headerPhotos'>>;
-    /** The action tiles. */
-    children: ReactNode;
 }
 
 const MOST_BORROWED_PHOTOS = 5;
 
 const styles = StyleSheet.create({
     summary: {gap: 4, paddingHorizontal: GUTTER, paddingVertical: 14},
-    actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 10},
 });
 
 /** All that a row already knows of a place, so it needs no request. */
-export default function PlaceHeader({place, children}: Props) {
-    const {width} = useWindowDimensions();
+export default function PlaceHeader({place}: Props) {
     const distance = useDistance(place);
     // Diners' photos stand in until the restaurant adds its own.
     const photos = place.headerPhotos?.length ? place.headerPhotos : place.photos.slice(0, MOST_BORROWED_PHOTOS);
     return (
         <>
             {photos.length > 0 ? (
-                <PhotoCarousel photos={photos} size="medium" width={width} height={Math.round(width / 2)} />
+                <HeaderPhotos placeId={place.id} photos={photos} />
             ) : (
                 <CuisineTile cuisines={place.cuisines} height={128} />
             )}
@@ -42,7 +37,6 @@ export default function PlaceHeader({place, children}: Props) {
                 </Text>
                 <PlaceFacts place={place} note={distance} complete />
                 <OpenStatus place={place} note={streetOf(place)} featured={place.featured} />
-                <View style={styles.actions}>{children}</View>
             </View>
         </>
     );

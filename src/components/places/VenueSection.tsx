@@ -1,6 +1,7 @@
 import type {Place} from '@sevenish/contract';
 import {useNavigation} from '../../services/navigation/useNavigation';
 import MessageVenueRow from '../chat/MessageVenueRow';
+import SurveyRow from '../contribute/SurveyRow';
 import LinkRow from '../LinkRow';
 import MenuRow from '../MenuRow';
 import SectionHeader from '../SectionHeader';
@@ -25,6 +26,7 @@ export default function VenueSection({place}: Props) {
                         onPress={() => navigation.push('Places/Camera', {placeId})}
                     />
                 ) : null}
+                <SurveyRow place={place} />
                 <MessageVenueRow place={place} />
             </>
         )

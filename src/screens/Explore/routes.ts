@@ -1,6 +1,6 @@
 import type {ExploreRoutes} from '../../definitions/routes/Explore';
 import type {ScreenTable} from '../ScreenTable';
 
-export const exploreScreens: Partial<ScreenTable<ExploreRoutes>> = {
+export const exploreScreens: ScreenTable<ExploreRoutes> = {
     'Explore/Browse': () => require('./Browse') as typeof import('./Browse'),
 };

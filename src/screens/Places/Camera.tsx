@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import OfflineBanner from '../../components/OfflineBanner';
 import LivePlayer from '../../components/places/LivePlayer';
@@ -8,20 +9,25 @@ import QueryState from '../../components/QueryState';
 import ScrollPage from '../../components/ScrollPage';
 import Text from '../../components/Text';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import type {RouteParameters} from '../../definitions/routes';
+import type {PlacesRoutes} from '../../definitions/routes/Places';
 import {useScreenVisible} from '../../services/navigation/useScreenVisible';
+import {useDirections} from '../../services/places/useDirections';
 import {usePlace} from '../../services/places/usePlace';
 import {useServices} from '../../services/useServices';
 import {GUTTER} from '../../styles/tokens';
+
+type Props = PlacesRoutes['Places/Camera'];
 
 export const options: ScreenOptions = {topBar: {title: 'Live camera'}};
 
 const styles = StyleSheet.create({
     caption: {gap: 8, padding: GUTTER},
+    go: {marginHorizontal: GUTTER},
 });
 
-export default function Camera({placeId}: RouteParameters['Places/Camera']) {
+export default function Camera({placeId}: Props) {
     const {place, error, refetch} = usePlace(placeId);
+    const openDirections = useDirections();
     const {foreground} = useServices().platform;
     const [inForeground, setInForeground] = useState(true);
     useEffect(() => foreground.watch(setInForeground), [foreground]);
@@ -56,6 +62,12 @@ export default function Camera({placeId}: RouteParameters['Places/Camera']) {
                                     without sound.
                                 </Text>
                             </View>
+                            <Button
+                                icon="directions"
+                                title="Directions"
+                                onPress={() => openDirections(shown)}
+                                style={styles.go}
+                            />
                         </ScrollPage>
                     ) : (
                         <EmptyState

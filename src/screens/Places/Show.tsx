@@ -1,28 +1,53 @@
-import SendAction from '../../components/chat/SendAction';
+import ClaimRow from '../../components/contribute/ClaimRow';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
+import PhotosSection from '../../components/photos/PhotosSection';
 import AmenitiesSection from '../../components/places/AmenitiesSection';
 import ContactSection from '../../components/places/ContactSection';
 import HoursSection from '../../components/places/HoursSection';
 import MapDataCredit from '../../components/places/MapDataCredit';
-import PlaceAction from '../../components/places/PlaceAction';
+import PlaceActions from '../../components/places/PlaceActions';
 import PlaceHeader from '../../components/places/PlaceHeader';
 import PlaceSkeleton from '../../components/places/PlaceSkeleton';
 import VenueSection from '../../components/places/VenueSection';
 import QueryState from '../../components/QueryState';
+import RatingsSection from '../../components/ratings/RatingsSection';
 import ScrollPage from '../../components/ScrollPage';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import type {RouteParameters} from '../../definitions/routes';
+import type {PlacesRoutes} from '../../definitions/routes/Places';
+import {useMenu} from '../../services/navigation/useMenu';
 import {useTopBar} from '../../services/navigation/useTopBar';
-import {useDirections} from '../../services/places/useDirections';
 import {usePlace} from '../../services/places/usePlace';
+import {useReport} from '../../services/reports/useReport';
 
-export const options: ScreenOptions = {topBar: {title: ''}};
+type Props = PlacesRoutes['Places/Show'];
 
-export default function Show({placeId}: RouteParameters['Places/Show']) {
+export const options: ScreenOptions = {topBar: {title: 'Place'}};
+
+export default function Show({placeId}: Props) {
     const {card, place, error, refetch} = usePlace(placeId);
-    const openDirections = useDirections();
-    useTopBar({title: card?.name});
+    const pending = place?.status === 'pending';
+    const showMenu = useMenu();
+    const report = useReport();
+
+    function showOptions(name: string) {
+        showMenu(name, [
+            {
+                title: 'Report this place',
+                subtitle: 'Wrong details, or closed for good',
+                icon: 'flag-outline',
+                value: () => report('place', placeId),
+            },
+        ]);
+    }
+
+    useTopBar({
+        title: card?.name,
+        right:
+            card && !pending
+                ? [{id: 'more', label: 'More', icon: 'dots-horizontal', onPress: () => showOptions(card.name)}]
+                : [],
+    });
 
     return (
         <>
@@ -30,22 +55,15 @@ export default function Show({placeId}: RouteParameters['Places/Show']) {
             <QueryState query={{data: card, error, refetch}} skeleton={<PlaceSkeleton />}>
                 {known => (
                     <ScrollPage onRefresh={refetch}>
-                        {place?.status === 'pending' && (
+                        {pending && (
                             <Notice
                                 icon="clock-outline"
                                 title="Pending review"
                                 message="Only you can see this place for now."
                             />
                         )}
-                        <PlaceHeader place={known}>
-                            <PlaceAction
-                                primary
-                                icon="directions"
-                                label="Directions"
-                                onPress={() => openDirections(known)}
-                            />
-                            <SendAction place={known} />
-                        </PlaceHeader>
+                        <PlaceHeader place={known} />
+                        <PlaceActions place={known} pending={pending} />
                         <QueryState query={{data: place, error, refetch}}>
                             {whole => (
                                 <>
@@ -56,6 +74,13 @@ export default function Show({placeId}: RouteParameters['Places/Show']) {
                                 </>
                             )}
                         </QueryState>
+                        {(place ? !pending : !error) && (
+                            <>
+                                <PhotosSection place={known} />
+                                <RatingsSection place={known} />
+                                {place && <ClaimRow place={place} />}
+                            </>
+                        )}
                         {known.fromOsm && <MapDataCredit />}
                     </ScrollPage>
                 )}

@@ -1,5 +1,5 @@
 import type {PlaceCard} from '@sevenish/contract';
-import {useQueryClient} from '@tanstack/react-query';
+import {partialMatchKey, useQueryClient} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {useApiQuery} from '../api/useApiQuery';
 import {useNavigation} from '../navigation/useNavigation';
@@ -21,8 +21,11 @@ export function useOpenPlace(): (card: PlaceCard) => void {
 
 /** `card` is there at once for a place opened with `useOpenPlace`, and is the place itself once that has loaded. */
 export function usePlace(placeId: string) {
-    const {data: place, error, refetch} = useApiQuery('getRestaurant', {id: placeId});
-    const opened = useQueryClient().getQueryData<PlaceCard>(cardKey(placeId));
-    const card: PlaceCard | undefined = place ?? opened;
+    const queries = useQueryClient();
+    const {data: place, error} = useApiQuery('getRestaurant', {id: placeId});
+    const card: PlaceCard | undefined = place ?? queries.getQueryData(cardKey(placeId));
+    // Its photos, ratings and the like are all asked for by the same id.
+    const refetch = () =>
+        queries.invalidateQueries({predicate: ({queryKey}) => partialMatchKey(queryKey.slice(1), [{id: placeId}])});
     return {place, card, error, refetch};
 }
