@@ -38,7 +38,7 @@ function joined(parts: Uint8Array[]): Uint8Array {
  * The same picture without EXIF, XMP, comments, previews or anything appended after it. Undefined for whatever is
  * not a whole JPEG, since nothing can be promised about what such a file holds.
  */
-export default function bareJpeg(bytes: Uint8Array): Uint8Array | undefined {
+export function bareJpeg(bytes: Uint8Array): Uint8Array | undefined {
     if (bytes[0] !== MARKER || bytes[1] !== START_OF_IMAGE) {
         return undefined;
     }

@@ -1,0 +1,96 @@
+import type {NewPlace} from '@sevenish/contract';
+import {addRestaurant} from '../../../server/src/features/additions/adding';
+import {claimRestaurant} from '../../../server/src/features/claims/claiming';
+import {uploadProfilePhoto} from '../../../server/src/features/photos/profilePhotos';
+import {uploadPhoto} from '../../../server/src/features/photos/sharing';
+import {rateRestaurant} from '../../../server/src/features/ratings/writing';
+import {sendReport} from '../../../server/src/features/reports/sending';
+import type {Demo} from '../Demo';
+import {drawPicture} from '../pictures';
+import {sharePhoto} from './photos';
+
+const neighbour = ({cast}: Demo, index: number) => cast.neighbours.at(-1 - index)!;
+
+async function seedPendingPhotos(demo: Demo): Promise<void> {
+    const {context, known} = demo;
+    for (const [index, place] of Object.values(known).entries()) {
+        await sharePhoto(context, neighbour(demo, index), place, index + 1);
+    }
+    await uploadPhoto(
+        context,
+        neighbour(demo, 0),
+        {restaurantId: known.corner.id},
+        await drawPicture('watch', 'navy', 'money-bag'),
+    );
+    await uploadProfilePhoto(context, neighbour(demo, 1), {}, await drawPicture('cat-face', 'rose'));
+}
+
+async function seedAddedPlaces(demo: Demo): Promise<void> {
+    const {context, cast, known} = demo;
+    const {lat, lng} = known.casaColibri;
+    const cart: NewPlace = {
+        name: 'Dumpling Cart',
+        address: '88 Wharf St',
+        lat: lat + 0.004,
+        lng,
+        cuisines: ['dim_sum'],
+        priceLevel: 1,
+    };
+    const twin: NewPlace = {
+        name: 'Casa Colibri',
+        address: '264 Market St',
+        lat: lat + 0.0002,
+        lng,
+        cuisines: ['mexican'],
+        priceLevel: 1,
+    };
+    await addRestaurant(context, cast.alex, cart);
+    await addRestaurant(context, neighbour(demo, 2), twin);
+}
+
+async function seedClaim(demo: Demo): Promise<void> {
+    const {id} = demo.places.find(place => place.tier === 'none' && place !== demo.known.corner)!;
+    const claimant = neighbour(demo, 3);
+    await claimRestaurant(demo.context, claimant, {
+        id,
+        name: claimant.displayName,
+        role: 'General manager',
+        businessEmail: 'office@restaurant.example',
+    });
+}
+
+async function seedReports(demo: Demo): Promise<void> {
+    const {context, known} = demo;
+    const {id} = known.cedarHouse;
+    const advert = await rateRestaurant(context, neighbour(demo, 0), {
+        id,
+        stars: 1,
+        text: 'Designer watches 90% off at watches.example',
+    });
+    for (const index of [4, 5, 6]) {
+        await sendReport(context, neighbour(demo, index), {
+            targetType: 'rating',
+            targetId: advert.mine!.id,
+            reason: 'spam',
+        });
+    }
+    const note = 'The sign on the door says they now close at 9.';
+    await sendReport(context, neighbour(demo, 7), {
+        targetType: 'place',
+        targetId: known.corner.id,
+        reason: 'wrong',
+        note,
+    });
+    await rateRestaurant(context, neighbour(demo, 8), {
+        id: known.nightOwl.id,
+        stars: 5,
+        text: 'Holy shit, that broth.',
+    });
+}
+
+/** Something in each of the console's queues. */
+export async function seedModeratorsWork(demo: Demo): Promise<void> {
+    for (const seed of [seedPendingPhotos, seedAddedPlaces, seedClaim, seedReports]) {
+        await seed(demo);
+    }
+}
