@@ -18,7 +18,7 @@ export function indexedName(name: string): string {
     return ` ${folded}  ${folded.replaceAll(' ', '')} `;
 }
 
-function cuisinesNamed(key: string): Cuisine[] {
+export function cuisinesNamed(key: string): Cuisine[] {
     const isMeant = (name: string) =>
         key.length < MIN_CUISINE_PREFIX ? name === key : name.startsWith(key) || key === `${name}s`;
     return CUISINE_NAMES.filter(({names}) => names.some(isMeant)).map(({cuisine}) => cuisine);
