@@ -1,4 +1,4 @@
-import {array, boolean, number, object, type InferType} from 'yup';
+import {array, boolean, number, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../../endpoint';
 import {choice, id, instant, line, pageOf, paging} from '../../fields';
 import {boundingBox} from '../../geometry';
@@ -17,6 +17,12 @@ export const placeSearchSchema = object({
     openNow: boolean(),
     /** Takes the place of `openNow`. */
     openAt: instant(),
+    /** The same, as the clocks show it at the box's centre, for a caller that can't work with time zones. */
+    openAtLocal: string().test(
+        'local time',
+        '${path} must be a local time such as 2027-01-15T19:00.',
+        time => time === undefined || instant().isValidSync(`${time}Z`),
+    ),
     minRating: number().typeError(RATING_RANGE).min(1, RATING_RANGE).max(5, RATING_RANGE),
     /** Any of these. */
     price: array(priceLevel().required()),

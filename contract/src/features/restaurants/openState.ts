@@ -20,6 +20,7 @@ export interface Schedule {
 }
 
 const minuteOf = (at: Date) => Math.floor(at.getTime() / MS_PER_MINUTE);
+const isoText = (minute: number) => new Date(minute * MS_PER_MINUTE).toISOString();
 
 function isOpenIn({timeZone, spans}: Schedule, minute: number): boolean {
     const local = minuteOfWeekAt(timeZone, minute);
@@ -43,11 +44,13 @@ function nextChange(schedule: Schedule, from: number): number {
     return minute;
 }
 
-function describeChange(timeZone: string, minute: number): OpenState['changes'][number] {
-    const local = minuteOfWeekAt(timeZone, minute);
+function describeChange(schedule: Schedule, minute: number): OpenState['changes'][number] {
+    const local = minuteOfWeekAt(schedule.timeZone, minute);
+    // "Until Friday midnight" is the end of Friday.
+    const endsTheDay = local % MINUTES_PER_DAY === 0 && !isOpenIn(schedule, minute);
     return {
-        at: new Date(minute * MS_PER_MINUTE).toISOString(),
-        day: WEEKDAY_NAMES[Math.floor(local / MINUTES_PER_DAY)]!.slice(0, 3),
+        at: isoText(minute),
+        day: WEEKDAY_NAMES[(Math.floor(local / MINUTES_PER_DAY) + (endsTheDay ? 6 : 0)) % 7]!.slice(0, 3),
         time: formatMinuteOfDay(local % MINUTES_PER_DAY),
     };
 }
@@ -60,7 +63,7 @@ export function openStateAt(schedule: Schedule, at: Date): OpenState | null {
     const state: OpenState = {isOpen: isOpenIn(schedule, minuteOf(at)), changes: []};
     let minute = minuteOf(at);
     while (state.changes.length < CHANGES_SENT && (minute = nextChange(schedule, minute)) < Infinity) {
-        state.changes.push(describeChange(schedule.timeZone, minute));
+        state.changes.push(describeChange(schedule, minute));
     }
     return state;
 }
@@ -75,5 +78,5 @@ export function isOpenFor(schedule: Schedule, from: Date, minutes: number): bool
 export function venueToday(timeZone: string, at: Date): {weekday: number; endsAt: string} {
     const weekday = Math.floor(minuteOfWeekAt(timeZone, minuteOf(at)) / MINUTES_PER_DAY);
     const wholeDay: WeekSpan = [weekday * MINUTES_PER_DAY, (weekday + 1) * MINUTES_PER_DAY];
-    return {weekday, endsAt: describeChange(timeZone, nextChange({timeZone, spans: [wholeDay]}, minuteOf(at))).at};
+    return {weekday, endsAt: isoText(nextChange({timeZone, spans: [wholeDay]}, minuteOf(at)))};
 }

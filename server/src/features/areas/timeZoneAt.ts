@@ -1,6 +1,10 @@
 import type {Point} from '@sevenish/contract';
-import {find} from 'geo-tz/all';
+import {find, setCache} from 'geo-tz/all';
 import {IANAZone} from 'luxon';
+import {LRUCache} from 'lru-cache';
+
+// Left alone, the library keeps every border that it has read, and callers choose the points.
+setCache({store: new LRUCache({max: 500})});
 
 /** The IANA zone of a point. One that is newer than this Node's zone data gives way to the longitude's own hour. */
 export function timeZoneAt({lat, lng}: Point): string {

@@ -117,6 +117,7 @@ test('open at a later time leaves out a place that will have closed', async () =
     const openAt = '2027-01-08T20:00:00-05:00';
     const [late, ...others] = (await search({openAt})).items;
     assert.deepEqual(others, []);
+    assert.deepEqual((await search({openAtLocal: '2027-01-08T20:00'})).items, [late]);
     assert.equal(describeOpenState(late.openState, new Date(NOW)).detail, 'opens at 7:30 PM');
     assert.equal(describeOpenState(late.openStateThen, new Date(openAt)).detail, 'until 2 AM');
 });
@@ -160,6 +161,7 @@ test('bad input is refused with the field that is wrong', async () => {
         minRating: [0, 6, 'good'],
         openNow: ['maybe'],
         openAt: ['tonight', '2027-02-30T10:00:00Z'],
+        openAtLocal: ['19:00', '2027-01-08T20:00Z'],
         limit: [0, 201],
         cursor: ['nonsense', btoa('{"distance":-1}')],
         q: ['x'.repeat(121), 'a\0b'],

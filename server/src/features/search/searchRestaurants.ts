@@ -1,8 +1,10 @@
-import {id, PAGE_SIZE, promoteFeatured, type PlaceSearch} from '@sevenish/contract';
+import {boxCenter, id, PAGE_SIZE, promoteFeatured, type PlaceSearch} from '@sevenish/contract';
+import {DateTime} from 'luxon';
 import {boolean, number, object} from 'yup';
 import type {Context} from '../../context';
 import {readCursor, writeCursor} from '../../database/paging';
 import {JsonText} from '../../http/endpoints';
+import {timeZoneAt} from '../areas/timeZoneAt';
 import {cardJson} from './cards';
 import {refinements, type Filter} from './filters';
 import {findNearest, type Found} from './findNearest';
@@ -14,6 +16,13 @@ const cursorSchema = object({
     id: id().required(),
     approximate: boolean().required(),
 });
+
+function timeAskedAbout({bbox, openAt, openAtLocal}: PlaceSearch): Date | undefined {
+    if (openAtLocal) {
+        return DateTime.fromISO(openAtLocal, {zone: timeZoneAt(boxCenter(bbox))}).toJSDate();
+    }
+    return openAt ? new Date(openAt) : undefined;
+}
 
 /** Forgives a typo only when nothing at all matches the text as it was typed. Later pages keep to the first's choice. */
 async function findMatches(
@@ -39,9 +48,9 @@ async function findMatches(
 
 /** Pages are cut in pure distance order and promoted afterwards, so paging loses and repeats nothing. */
 export async function searchRestaurants(context: Context, search: PlaceSearch): Promise<JsonText> {
-    const {openNow, openAt, limit = PAGE_SIZE.usual} = search;
+    const {openNow, limit = PAGE_SIZE.usual} = search;
     const now = context.clock.now();
-    const then = openAt ? new Date(openAt) : undefined;
+    const then = timeAskedAbout(search);
     const {hits, stoppedAt, approximate} = await findMatches(
         context,
         search,
