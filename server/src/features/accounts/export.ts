@@ -1,4 +1,4 @@
-import {Readable} from 'node:stream';
+import {PassThrough} from 'node:stream';
 import {finished, pipeline} from 'node:stream/promises';
 import {noop} from 'es-toolkit';
 import {ZipFile} from 'yazl';
@@ -45,7 +45,8 @@ export async function exportAccount(
         }
         const bytes = await context.media.get(key);
         if (bytes) {
-            const file = Readable.from(bytes);
+            // The zip keeps every stream until it ends, and this kind lets go of its bytes once they are read.
+            const file = new PassThrough().end(bytes);
             zip.addReadStream(file, key, {compress: false});
             await Promise.race([finished(file), closed]);
         }
