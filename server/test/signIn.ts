@@ -3,20 +3,22 @@ import {createClient} from './client';
 import {newAddress, ONBOARDING} from './people';
 import type {TestServer} from './server';
 
+type Server = Pick<TestServer, 'url' | 'inbox'>;
+
 /** Starts a session as the app does, signing up if need be, and gives a client that holds its access token. */
-export async function enterWith(server: TestServer, idToken: string, answers = {}) {
-    const session = await server.nobody.call('startSession', {idToken, ...ONBOARDING, ...answers});
+export async function enterWith(server: Server, idToken: string, answers = {}) {
+    const session = await createClient(server.url).call('startSession', {idToken, ...ONBOARDING, ...answers});
     return {...session, ...createClient(server.url, () => session.accessToken)};
 }
 
 /** The whole way in by mailed code. */
-export async function signInByEmail(server: TestServer, email = newAddress(), answers = {}) {
+export async function signInByEmail(server: Server, email = newAddress(), answers = {}) {
     return enterWith(server, await walkSignIn(server, email), answers);
 }
 
 /** Answers a pretend provider's consent page, and leaves the browser on the page of ours that follows. */
 export async function visitProvider(
-    server: TestServer,
+    server: Server,
     provider: 'apple' | 'google',
     fields: Record<string, string>,
     answer = 'Allow',

@@ -101,6 +101,12 @@ test('a person takes their data and leaves', async t => {
         await Promise.all(Object.values(photos).map(assertBare));
     });
 
+    await t.test('an export that loses the media store fails, and never looks complete', async ({mock}) => {
+        mock.method(server.context.log, 'error', () => {});
+        mock.method(server.context.media, 'get').mock.mockImplementationOnce(() => Promise.reject(new Error()), 1);
+        await assert.rejects(async () => (await me.send('exportAccount')).arrayBuffer());
+    });
+
     await t.test('deletion hides their content and corrects the average at once', async () => {
         await Promise.all([me.send('deleteAccount'), me.send('deleteAccount')]);
         const {ratingAvg, ratingCount, photos} = await friend.call('getRestaurant', {id: place.id});
