@@ -40,6 +40,7 @@ export async function up(db: Knex): Promise<void> {
             hash text primary key,
             session_id uuid not null references sessions on delete cascade,
             used_at timestamptz(3),
+            attempt_hash text,
             expires_at timestamptz(3) not null
         );
         create index on refresh_tokens (session_id);

@@ -1,6 +1,6 @@
 import {array, boolean, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../../endpoint';
-import {choice, line} from '../../fields';
+import {choice, id, line} from '../../fields';
 import {SIGN_IN_PROVIDERS} from './signIn';
 import {displayNameField, onboardingSchema, userSchema} from './user';
 
@@ -39,7 +39,11 @@ export const accountsEndpoints = {
         path: '/auth/refresh',
         summary: 'Trades a refresh token, which works once, for new tokens',
         access: 'anyone',
-        input: object({refreshToken: token()}),
+        input: object({
+            refreshToken: token(),
+            /** Random, and kept until a reply arrives. It shows a repeat to be a retry, however late it comes. */
+            attemptId: id(),
+        }),
         output: sessionTokensSchema,
     },
     endSession: {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
 import {decodeJwt} from 'jose';
 import {walkSignIn} from '../../../../dev/signIn/walkSignIn';
@@ -73,6 +74,16 @@ test('ten refreshes at once, on two servers, rotate the token once', async () =>
     const replies = await Promise.all(Array.from({length: 10}, (_, n) => refresh(session, n % 2 ? twin : server)));
     assert.equal(new Set(replies.map(reply => reply.refreshToken)).size, 1);
     assert.equal(await refreshStatus(replies[0]), 200);
+});
+
+test('a reply that was lost days ago is given again to that attempt, and to no other', async () => {
+    const attempt = {refreshToken: (await signInByEmail(server)).refreshToken, attemptId: randomUUID()};
+    const lost = await server.nobody.call('refreshSession', attempt);
+    await advance({days: 3});
+    assert.equal((await twin.nobody.call('refreshSession', attempt)).refreshToken, lost.refreshToken);
+
+    assert.equal((await server.nobody.refusal('refreshSession', {...attempt, attemptId: randomUUID()})).status, 401);
+    assert.equal(await refreshStatus(lost), 401);
 });
 
 for (const [when, letTimePass] of Object.entries({

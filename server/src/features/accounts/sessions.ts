@@ -23,6 +23,7 @@ interface RefreshTokenRow {
     hash: string;
     sessionId: string;
     usedAt: string | null;
+    attemptHash: string | null;
 }
 
 const hashOf = (context: Context, refreshToken: string) => keyedHash(context, 'refresh token', refreshToken);
@@ -53,11 +54,12 @@ async function rotate(
     context: Context,
     trx: Knex.Transaction,
     sessionId: string,
-    refreshToken: string,
+    {refreshToken, attemptId}: InputOf<'refreshSession'>,
 ): Promise<string | undefined> {
     const rowOf = (token: string) => trx<RefreshTokenRow>('refreshTokens').where({hash: hashOf(context, token)});
     // Derived, so that a retry can be given the same answer though only hashes are stored.
     const next = keyedHash(context, 'next refresh token', refreshToken);
+    const attemptHash = attemptId && keyedHash(context, 'refresh attempt', attemptId);
 
     await trx('sessions').where({id: sessionId}).forNoKeyUpdate().first('id');
     const sent = await rowOf(refreshToken).first();
@@ -65,12 +67,12 @@ async function rotate(
         return undefined;
     }
     if (!sent.usedAt) {
-        await rowOf(refreshToken).update({usedAt: context.clock.now().toISOString()});
+        await rowOf(refreshToken).update({usedAt: context.clock.now().toISOString(), attemptHash});
         await storeRefreshToken(context, trx, sessionId, next);
         return next;
     }
     const withinGrace = new Date(sent.usedAt) > fromNow(context, {seconds: -LOST_REPLY_GRACE_SECONDS});
-    if (withinGrace && (await rowOf(next).whereNull('usedAt').first())) {
+    if ((withinGrace || sent.attemptHash === attemptHash) && (await rowOf(next).whereNull('usedAt').first())) {
         return next;
     }
     await endSessions(context, trx, {id: sessionId});
@@ -88,7 +90,7 @@ export async function refreshSession(context: Context, input: InputOf<'refreshSe
         throw signedOut();
     }
     await limitRefreshes(context, actor.sessionId);
-    const refreshToken = await db.transaction(trx => rotate(context, trx, actor.sessionId, input.refreshToken));
+    const refreshToken = await db.transaction(trx => rotate(context, trx, actor.sessionId, input));
     if (!refreshToken) {
         throw signedOut();
     }
