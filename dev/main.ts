@@ -5,6 +5,7 @@ import type {AddressInfo} from 'node:net';
 import {parseArgs} from 'node:util';
 import {pino} from 'pino';
 import {createGeocoder} from '../server/src/adapters/geocoder';
+import type {IdentityProviders} from '../server/src/adapters/identityProviders';
 import {createMailer} from '../server/src/adapters/mailer';
 import {createDiskStore} from '../server/src/adapters/media/disk';
 import {createServer} from '../server/src/createServer';
@@ -20,7 +21,7 @@ import {startBundler, warmBundles} from './preview/bundler';
 import {createFront} from './preview/front';
 import {onlyAt} from './preview/onlyAt';
 import {panelRoutes} from './preview/panelRoutes';
-import {markSeeded, prepareDatabase} from './server/demoDatabase';
+import {ensureDemoDatabase} from './server/demoDatabase';
 import {startInbox} from './server/inbox';
 import {databaseUrl} from './server/localDatabase';
 import {createLocalPushRelay} from './server/localPushRelay';
@@ -36,60 +37,65 @@ async function listen(port: string): Promise<Server> {
     return listener;
 }
 
+/** `postgres` is the server's own database, so an address that ends in it names only the server. */
+function databaseNameIn(url = ''): string {
+    const name = url.match(/^\w+:\/\/[^/?]*\/([^?]+)/)?.[1] ?? 'postgres';
+    if (!/^[a-z0-9_-]{1,50}$/.test(name)) {
+        throw new Error('Name the database in DATABASE_URL with at most 50 small letters, digits, _ or -.');
+    }
+    return name === 'postgres' ? 'sevenish_dev' : name;
+}
+
 await runCommand(async ({DATABASE_URL, PORT, SECRET_KEY, GEOCODER_URL, DEV_BASEMAP, DEV_PUBLIC_URL}) => {
     const {values: flags} = parseArgs({options: {reset: {type: 'boolean', default: false}}});
+    const name = databaseNameIn(DATABASE_URL);
     const basemap = DEV_BASEMAP ? JSON.parse(await readFile(DEV_BASEMAP, 'utf8')) : drawTowns();
     // The port comes first, so that a second run stops before it can touch the first one's database.
     const listener = await listen(PORT || DEFAULT_PORT);
-    const name = DATABASE_URL?.match(/^\w+:\/\/[^/?]*\/([^?]+)/)?.[1] ?? 'sevenish_dev';
-    const state = await prepareDatabase(name, flags);
-    if (state === 'empty') {
-        await rm(mediaFolderOf(name), {recursive: true, force: true});
-    }
-
-    const bundling = startBundler();
+    const localUrl = `http://localhost:${(listener.address() as AddressInfo).port}`;
     const inbox = await startInbox();
     const push = createLocalPushRelay();
     const settings = readSettings({
         DATABASE_URL: databaseUrl(name),
-        PUBLIC_URL: DEV_PUBLIC_URL || `http://localhost:${(listener.address() as AddressInfo).port}`,
+        PUBLIC_URL: DEV_PUBLIC_URL || localUrl,
         SECRET_KEY: SECRET_KEY || 'a key that only the preview ever uses',
         SMTP_URL: inbox.smtpUrl,
         MAIL_FROM: 'Sevenish <hello@sevenish.test>',
         GEOCODER_URL,
     });
-    const {app, upgrade, context} = await createServer({
-        settings,
-        db: connect(settings.DATABASE_URL),
-        log: pino({level: 'warn'}),
-        clock: {now: () => new Date()},
-        mailer: createMailer(settings),
-        media: createDiskStore(mediaFolderOf(name)),
-        push,
-        geocoder: createGeocoder(settings),
-        identityProviders: (await startPretendProviders('localhost')).identityProviders,
-        extraRedirectUris: [settings.PUBLIC_URL + SIGNED_IN_PATH],
-    });
-
-    if (state === 'empty') {
-        console.log(`Seeding the demo town in ${name}.`);
-        await seedDemo(context).catch((error: Error) => {
-            throw new Error(error.stack);
+    const serverOn = (database: string, identityProviders?: IdentityProviders) =>
+        createServer({
+            settings: {...settings, DATABASE_URL: databaseUrl(database)},
+            db: connect(databaseUrl(database)),
+            log: pino({level: 'warn'}),
+            clock: {now: () => new Date()},
+            mailer: createMailer(settings),
+            media: createDiskStore(mediaFolderOf(database)),
+            push,
+            geocoder: createGeocoder(settings),
+            identityProviders,
+            extraRedirectUris: [settings.PUBLIC_URL + SIGNED_IN_PATH],
         });
-        await markSeeded(name);
-    } else if (state === 'foreign') {
+
+    const isDemo = await ensureDemoDatabase(name, flags, async draft => {
+        console.log(`Seeding the demo town in ${name}.`);
+        const {context, close} = await serverOn(draft);
+        await seedDemo(context).catch(({stack}: Error) => Promise.reject(new Error(stack)));
+        await close();
+        await context.db.destroy();
+    });
+    if (!isDemo) {
         console.log(`${name} holds other data, so it gets no demo town and no test logins.`);
     }
 
-    const logins = state === 'foreign' ? [] : Object.values(TEST_LOGINS);
-    const routes = [onlyAt(settings.PUBLIC_URL), await bundling, panelRoutes(context, inbox, logins)];
-    listener
-        .removeAllListeners('request')
-        .on('request', createFront({app, routes, push, basemap}))
-        .on('upgrade', upgrade);
+    const providers = isDemo ? await startPretendProviders('localhost') : undefined;
+    const {app, upgrade, context} = await serverOn(name, providers?.identityProviders);
+    const logins = isDemo ? Object.values(TEST_LOGINS) : [];
+    const routes = [await startBundler(), onlyAt(settings.PUBLIC_URL), panelRoutes(context, inbox, logins)];
+    const front = createFront({app, routes, push, basemap});
+    listener.removeAllListeners('request').on('request', front).on('upgrade', upgrade);
 
-    const previewUrl = `${settings.PUBLIC_URL}${PREVIEW_PATH}/`;
     console.log('Bundling the app. The first time takes a minute or two.');
-    await warmBundles(previewUrl);
-    console.log(`Sevenish is running at ${previewUrl}`);
+    await warmBundles(localUrl + PREVIEW_PATH);
+    console.log(`Sevenish is running at ${settings.PUBLIC_URL}${PREVIEW_PATH}/`);
 });

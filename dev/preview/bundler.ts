@@ -54,7 +54,7 @@ export async function startBundler(): Promise<Router> {
 /** Asks for each bundle, so that the first visitor doesn't wait. A failure is printed, since an edit can mend it. */
 export async function warmBundles(previewUrl: string): Promise<void> {
     for (const page of PAGES) {
-        const response = await fetch(`${previewUrl}${page}.js`);
+        const response = await fetch(`${previewUrl}/${page}.js`);
         const body = await response.text();
         if (!response.ok) {
             console.error(JSON.parse(body).message);

@@ -1,61 +1,73 @@
+import {mkdir, rename, rm} from 'node:fs/promises';
 import type {Knex} from 'knex';
 import {connect} from '../../server/src/database/connect';
-import {administer, databaseExists, databaseUrl} from './localDatabase';
+import {mediaFolderOf} from '../folders';
+import {administer, databaseUrl} from './localDatabase';
 
-// The database's comment says that it is ours to drop, and whether the seed got to its end.
-const SEEDING = 'Sevenish demo town, unfinished';
-const SEEDED = 'Sevenish demo town';
+/** The database's comment, which says that it is ours to replace. */
+const LABEL = 'Sevenish demo town';
 
-/** `foreign` holds someone's own data, and is never seeded or dropped. */
-export type DatabaseState = 'empty' | 'demo' | 'foreign';
+/** A `foreign` database holds someone's own tables, and is never seeded or dropped. */
+type Contents = 'nothing' | 'demo' | 'foreign';
 
-function label(admin: Knex, name: string, comment: typeof SEEDING | typeof SEEDED) {
-    return admin.raw(`comment on database ?? is '${comment}'`, [name]);
-}
-
-async function readLabel(admin: Knex, name: string): Promise<string | null> {
-    const row = await admin('pg_database')
+async function contentsOf(admin: Knex, name: string): Promise<Contents> {
+    const database: {label: string | null} | undefined = await admin('pg_database')
         .where({datname: name})
-        .first<{comment: string | null}>(admin.raw(`shobj_description(oid, 'pg_database') as comment`));
-    return row.comment;
+        .first(admin.raw(`shobj_description(oid, 'pg_database') as label`));
+    if (!database) {
+        return 'nothing';
+    }
+    if (database.label === LABEL) {
+        return 'demo';
+    }
+    const db = connect(databaseUrl(name), {poolSize: 1});
+    const table = await db('pg_stat_user_tables')
+        .first('relid')
+        .finally(() => db.destroy());
+    return table ? 'foreign' : 'nothing';
 }
 
-async function holdsRows(name: string): Promise<boolean> {
-    const db = connect(databaseUrl(name), {poolSize: 1});
-    try {
-        const {rows: tables} = await db.raw<{rows: {quoted: string}[]}>(
-            `select format('%I.%I', schemaname, relname) as quoted from pg_stat_user_tables
-             where schemaname <> 'graphile_worker' and relname not like 'knex_migrations%'`,
-        );
-        const probes = tables.map(({quoted}) => `exists (select from ${quoted})`);
-        const {rows} = await db.raw<{rows: object[]}>(`select where ${['false', ...probes].join(' or ')}`);
-        return rows.length > 0;
-    } finally {
-        await db.destroy();
+async function requireOurs(admin: Knex, name: string): Promise<void> {
+    if ((await contentsOf(admin, name)) === 'foreign') {
+        throw new Error(`${name} holds other data, so it was left alone. Name another database in DATABASE_URL.`);
     }
 }
 
-/** Creates the database if it is missing, and empties it after an interrupted seed or on `reset`. */
-export function prepareDatabase(name: string, {reset}: {reset: boolean}): Promise<DatabaseState> {
-    return administer(async admin => {
-        const comment = (await databaseExists(admin, name)) ? await readLabel(admin, name) : SEEDING;
-        if (comment === SEEDED && !reset) {
-            return 'demo';
-        }
-        if (comment === SEEDED || comment === SEEDING) {
-            await admin.raw('drop database if exists ?? with (force)', [name]);
-            await admin.raw(`create database ?? template template0 encoding 'UTF8'`, [name]);
-        } else if (await holdsRows(name)) {
-            if (reset) {
-                throw new Error(`${name} holds data that isn’t the demo town’s, so it wasn’t reset.`);
-            }
-            return 'foreign';
-        }
-        await label(admin, name, SEEDING);
-        return 'empty';
+/** Drops a demo town's database, and its photos with it. */
+export async function dropDemoDatabase(name: string): Promise<void> {
+    await administer(async admin => {
+        await requireOurs(admin, name);
+        await admin.raw('drop database if exists ?? with (force)', [name]);
     });
+    await rm(mediaFolderOf(name), {recursive: true, force: true});
 }
 
-export async function markSeeded(name: string): Promise<void> {
-    await administer(admin => label(admin, name, SEEDED));
+/**
+ * Gives a missing or empty database the demo town, and says whether it holds one. `seed` fills a draft that takes the
+ * name only when it is complete, so an interrupted run leaves no half town.
+ */
+export function ensureDemoDatabase(
+    name: string,
+    {reset}: {reset: boolean},
+    seed: (draft: string) => Promise<void>,
+): Promise<boolean> {
+    return administer(async admin => {
+        const contents = await contentsOf(admin, name);
+        if (contents !== 'nothing' && !reset) {
+            return contents === 'demo';
+        }
+        await requireOurs(admin, name);
+
+        const draft = `draft_${name}`;
+        await dropDemoDatabase(draft);
+        await admin.raw(`create database ?? template template0 encoding 'UTF8'`, [draft]);
+        await admin.raw(`comment on database ?? is '${LABEL}'`, [draft]);
+        await mkdir(mediaFolderOf(draft), {recursive: true});
+        await seed(draft);
+
+        await dropDemoDatabase(name);
+        await rename(mediaFolderOf(draft), mediaFolderOf(name));
+        await admin.raw('alter database ?? rename to ??', [draft, name]);
+        return true;
+    });
 }

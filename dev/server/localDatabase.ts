@@ -16,22 +16,22 @@ export function databaseUrl(name: string): string {
     return (process.env.DATABASE_URL || localServerUrl()).replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
+function refuse(reason?: string): never {
+    throw new Error(
+        `Can’t use PostgreSQL (${reason}). Start it and run ` +
+            '`sudo -u postgres createuser --createdb "$(id -un)"`, or set DATABASE_URL.',
+    );
+}
+
 /** Runs statements that create or drop databases. */
 export async function administer<T>(work: (db: Knex) => PromiseLike<T>): Promise<T> {
     const db = connect(databaseUrl('postgres'), {poolSize: 1});
     try {
-        await db.raw('select 1').catch((error: NodeJS.ErrnoException) => {
-            throw new Error(
-                `Can’t use PostgreSQL (${error.message || error.code}). Start it and run ` +
-                    '`sudo -u postgres createuser --createdb "$(id -un)"`, or set DATABASE_URL.',
-            );
-        });
-        return await work(db);
+        const {rows: creators} = await db
+            .raw('select from pg_roles where rolname = current_user and (rolcreatedb or rolsuper)')
+            .catch((error: NodeJS.ErrnoException) => refuse(error.message || error.code));
+        return creators.length > 0 ? await work(db) : refuse('this user may not create databases');
     } finally {
         await db.destroy();
     }
-}
-
-export async function databaseExists(db: Knex, name: string): Promise<boolean> {
-    return Boolean(await db('pg_database').where({datname: name}).first('datname'));
 }
