@@ -22,8 +22,8 @@ export const ALDERPORT: Town = {
     name: 'Alderport',
     center: {lat: 44.4503, lng: -123.1504},
     tilt: 14,
-    reach: 14,
-    riverAt: 6,
+    reach: 19,
+    riverAt: 4.6,
     // prettier-ignore
     parks: [[[-3, -3], [-1, -1]], [[1, 4], [3, 5]], [[-9, 3], [-6, 7]], [[9, -6], [12, -4]], [[-2, -10], [1, -8]]],
 };
@@ -32,7 +32,7 @@ export const FERNHILL: Town = {
     name: 'Fernhill',
     center: {lat: 44.5498, lng: -123.0497},
     tilt: -22,
-    reach: 9,
+    reach: 11,
     riverAt: -5,
     // prettier-ignore
     parks: [[[1, 1], [3, 3]], [[-2, -6], [1, -4]]],

@@ -21,26 +21,43 @@ const loadArt = once(async () => {
     return (JSON.parse(await readFile(file, 'utf8')) as {icons: Record<string, {body: string}>}).icons;
 });
 
-async function art(name: string, x: number, y: number, side: number): Promise<string> {
-    const icon = (await loadArt())[name];
-    if (!icon) {
-        throw new Error(`Fluent Emoji has no picture named ${name}.`);
-    }
-    return `<svg x="${x}" y="${y}" width="${side}" height="${side}" viewBox="0 0 32 32">${icon.body}</svg>`;
+function rasterize(attributes: string, body: string): Promise<Buffer> {
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${attributes}>${body}</svg>`;
+    return sharp(Buffer.from(svg)).png({compressionLevel: 0}).toBuffer();
 }
 
-const toJpeg = memoize((svg: string) => sharp(Buffer.from(svg)).jpeg({quality: 92}).toBuffer());
+/** The art is full of blurs, which are slow to draw, so each piece is drawn once. */
+function artOfSize(side: number): (name: string) => Promise<Buffer> {
+    return memoize(async (name: string) => {
+        const icon = (await loadArt())[name];
+        if (!icon) {
+            throw new Error(`Fluent Emoji has no picture named ${name}.`);
+        }
+        return rasterize(`width="${side}" height="${side}" viewBox="0 0 32 32"`, icon.body);
+    });
+}
+
+const drawDish = artOfSize(280);
+const drawDrink = artOfSize(130);
+
+const drawTable = memoize((cloth: Tablecloth) =>
+    rasterize(
+        'width="840" height="560"',
+        `<linearGradient id="cloth" x2="1" y2="1">
+            ${TABLECLOTHS[cloth].map((color, offset) => `<stop offset="${offset}" stop-color="${color}"/>`).join('')}
+        </linearGradient>
+        <rect width="840" height="560" fill="url(#cloth)"/>
+        <circle cx="426" cy="290" r="216" fill-opacity=".12"/>
+        <circle cx="420" cy="280" r="215" fill="#fff"/>
+        <circle cx="420" cy="280" r="174" fill="#F4F1EC"/>`,
+    ),
+);
 
 /** A JPEG of a dish on a plate, with a drink beside it. Both are names from Fluent Emoji, such as `taco`. */
 export async function drawPicture(dish: string, cloth: Tablecloth, drink = 'wine-glass'): Promise<Buffer> {
-    const [from, to] = TABLECLOTHS[cloth];
-    return toJpeg(`<svg xmlns="http://www.w3.org/2000/svg" width="840" height="560">
-        <linearGradient id="cloth" x2="1" y2="1"><stop stop-color="${from}"/><stop offset="1" stop-color="${to}"/></linearGradient>
-        <rect width="840" height="560" fill="url(#cloth)"/>
-        <circle cx="426" cy="290" r="216" opacity=".12"/>
-        <circle cx="420" cy="280" r="215" fill="#fff"/>
-        <circle cx="420" cy="280" r="174" fill="#F4F1EC"/>
-        ${await art(dish, 280, 140, 280)}
-        ${await art(drink, 698, 56, 130)}
-    </svg>`);
+    const [table, plated, poured] = await Promise.all([drawTable(cloth), drawDish(dish), drawDrink(drink)]);
+    return sharp(table)
+        .composite([{input: plated}, {input: poured, left: 698, top: 56}])
+        .jpeg({quality: 92})
+        .toBuffer();
 }

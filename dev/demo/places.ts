@@ -10,9 +10,9 @@ import {pointAt, type Spot} from './geography';
 import {HOURS} from './kitchens';
 import {KNOWN_PLACES, sketchPlaces, type Sketch} from './sketches';
 
-const STREETS =
-    `Alder Birch Cedar Dogwood Elm Fir Garnet Hawthorn Ivy Juniper Kiln Laurel Maple Nutmeg Orchard Wharf Vine
-    Union Tanner Spruce Rowan Quarry Poplar Mill Foundry Depot Chapel Market`.split(/\s+/);
+const STREETS = `Alder Birch Cedar Dogwood Elm Fir Garnet Hawthorn Ivy Juniper Kiln Laurel Maple Nutmeg Orchard Pine
+    Quince Ridge Summit Terrace Yew Willow Lock Barge Ferry Wharf Vine Union Tanner Spruce Rowan Quarry Poplar Mill
+    Foundry Depot Chapel Market`.split(/\s+/);
 const OF_THE_TEST_OWNER: Sketch[] = [KNOWN_PLACES.nightOwl, KNOWN_PLACES.greenhouse, KNOWN_PLACES.cedarHouse];
 
 export interface DemoPlace extends Sketch, Point {

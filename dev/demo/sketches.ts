@@ -5,7 +5,7 @@ import {ALDERPORT, FERNHILL, isBuildable, type Spot, type Town} from './geograph
 import {KITCHENS, type Kitchen} from './kitchens';
 import {TABLECLOTH_COLORS, type Tablecloth} from './pictures';
 
-const PLACES_IN_FERNHILL = 60;
+const PLACES_IN_FERNHILL = 80;
 const CLAIMED_SHARE = 0.18;
 const OFF_THE_KERB = 0.12;
 const EXTRAS: Amenity[] = ['step_free', 'outdoor_seating', 'good_for_groups', 'wifi', 'dog_friendly', 'kid_friendly'];
@@ -101,7 +101,7 @@ export const KNOWN_PLACES = {
 
 /** On a street, and likelier near the centre, whose first two blocks are kept for the known places. */
 function findSpot(dice: Dice, town: Town): Spot {
-    const blocks = 2 + (town.reach - 3) * (dice.between(0, 1000) / 1000) ** 1.3;
+    const blocks = 2 + (town.reach - 3) * (dice.between(0, 1000) / 1000) ** 0.8;
     const bearing = (dice.between(0, 999) / 1000) * 2 * Math.PI;
     const north = Math.round(blocks * Math.cos(bearing)) + dice.pick([-OFF_THE_KERB, OFF_THE_KERB]);
     const spot: Spot = [blocks * Math.sin(bearing), north];
@@ -111,7 +111,7 @@ function findSpot(dice: Dice, town: Town): Spot {
 function sketchTown(dice: Dice, town: Town, signs: Pick<Sketch, 'name' | 'kitchen'>[]): Sketch[] {
     const sited = signs.map(sign => ({...sign, spot: findSpot(dice, town)}));
     return sortBy(sited, [({spot}) => Math.hypot(...spot)]).map((place, rank): Sketch => {
-        const claimed = rank < sited.length * CLAIMED_SHARE && dice.chance(75);
+        const claimed = rank < sited.length * CLAIMED_SHARE && dice.chance(85);
         const sparse = !claimed && dice.chance(12);
         return {
             ...place,

@@ -1,16 +1,8 @@
 import {DateTime, Interval} from 'luxon';
 import {useStore} from 'zustand';
 import type {PhoneControls} from '../phone/controls';
-import type {Handoff} from '../phone/device';
+import HandoffNote from './HandoffNote';
 import Tray from './Tray';
-
-const HANDOFF_TITLES: Record<Handoff['kind'], string> = {
-    share: 'Shared',
-    download: 'Shared a file',
-    link: 'Opened a link',
-    directions: 'Directions',
-    settings: 'Opened the phone’s settings',
-};
 
 export default function OtherApps({phone}: {phone: PhoneControls}) {
     const {pushes, calendar, handoffs} = useStore(phone.device);
@@ -45,17 +37,7 @@ export default function OtherApps({phone}: {phone: PhoneControls}) {
                 )}
             </Tray>
             <Tray title="Shares and links" empty="What the app hands to other apps shows here." items={handoffs}>
-                {({kind, text, url}) => (
-                    <span>
-                        <b>{HANDOFF_TITLES[kind]}</b>
-                        {text !== url && <small>{text}</small>}
-                        {url && (
-                            <a href={url} target="_blank" rel="noreferrer" download={kind === 'download' && text}>
-                                {kind === 'download' ? 'Save' : url}
-                            </a>
-                        )}
-                    </span>
-                )}
+                {handoff => <HandoffNote {...handoff} />}
             </Tray>
         </>
     );

@@ -4,6 +4,7 @@ import {PHONE_PATH} from '../preview/api';
 import Inbox from './Inbox';
 import OtherApps from './OtherApps';
 import Switches from './Switches';
+import SystemLayer from './SystemLayer';
 import TestLogins from './TestLogins';
 
 export default function Preview() {
@@ -25,6 +26,7 @@ export default function Preview() {
                     src={PHONE_PATH}
                     onLoad={({currentTarget}) => setPhone(currentTarget.contentWindow?.phone)}
                 />
+                {phone && <SystemLayer phone={phone} />}
             </main>
             <button className="panel-toggle" aria-expanded={panelOpen} onClick={() => setPanelOpen(!panelOpen)}>
                 {panelOpen ? 'Back to the app' : 'Preview tools'}
@@ -45,7 +47,7 @@ export default function Preview() {
                 {phone && (
                     <>
                         <div>
-                            <TestLogins phone={phone} />
+                            <TestLogins phone={phone} onSignedIn={() => setPanelOpen(false)} />
                             <Switches phone={phone} onRestart={restart} />
                         </div>
                         <div>

@@ -3,13 +3,19 @@ import type {PhoneControls} from '../phone/controls';
 import {signInTestLogin} from '../preview/api';
 import {useFeed} from './useFeed';
 
-export default function TestLogins({phone}: {phone: PhoneControls}) {
+interface Props {
+    phone: PhoneControls;
+    onSignedIn(): void;
+}
+
+export default function TestLogins({phone, onSignedIn}: Props) {
     const logins = useFeed('logins');
     const signIn = useMutation({
         async mutationFn(email: string) {
             phone.device.setState({online: true, foreground: true});
             await phone.signInWith(await signInTestLogin(location.origin, email));
         },
+        onSuccess: onSignedIn,
     });
     return (
         <section aria-label="Test logins">

@@ -13,6 +13,7 @@ body {
 }
 
 .phone {
+    position: relative;
     flex: none;
     align-self: center;
     box-sizing: content-box;
@@ -31,6 +32,43 @@ body {
         width: 100%;
         height: 100%;
         border: 0;
+    }
+}
+
+.home-screen {
+    position: absolute;
+    inset: 0;
+    flex-direction: column;
+    gap: 12px;
+    border-radius: 0;
+    background: #14111fd9;
+    color: white;
+    font-size: 1rem;
+    backdrop-filter: blur(16px);
+}
+
+.handoff {
+    position: absolute;
+    inset: 48px 12px auto;
+    padding: 12px 16px;
+    border-radius: 18px;
+    background: var(--raised);
+    box-shadow: 0 6px 24px #0005;
+    visibility: hidden;
+    animation: shown 4s;
+
+    small {
+        display: block;
+        font-size: inherit;
+    }
+    b {
+        display: block;
+    }
+}
+
+@keyframes shown {
+    from {
+        visibility: visible;
     }
 }
 
@@ -90,6 +128,7 @@ body {
         border-radius: 10px;
     }
     button {
+        font-size: 0.875rem;
         flex: none;
     }
     form {

@@ -63,6 +63,11 @@ body > [style*='safe-area-inset-top'] {
     outline: none;
 }
 
+/* On a phone a multiline field grows with its text. */
+textarea {
+    field-sizing: content;
+}
+
 [data-text]::before {
     content: attr(data-text);
 }

@@ -23,12 +23,24 @@ function uncoveredBox(map: L.Map, {top, bottom}: Padding): Box {
     return [wrapLongitude(northWest.lng), southEast.lat, wrapLongitude(southEast.lng), northWest.lat];
 }
 
+function createMap(): L.Map {
+    const element = document.createElement('div');
+    const renderer = L.canvas({padding: 0.5});
+    const map = L.map(element, {zoomControl: false, zoomSnap: 0, minZoom: 3, maxZoom: 19, renderer});
+
+    // A drag that starts on a pin ends on it too, which a browser takes for a click and a phone doesn't.
+    let dragged = false;
+    map.on('dragstart', () => (dragged = true));
+    element.onpointerdown = element.onkeydown = () => {
+        dragged = false;
+    };
+    element.addEventListener('click', click => dragged && click.stopPropagation(), {capture: true});
+    return map;
+}
+
 export default function LeafletMap({ref, initialBox, markers, padding = NO_PADDING, onSettle, style}: MapProps) {
     const colors = MAP_COLORS[useColorScheme() === 'dark' ? 'dark' : 'light'];
-    const [map] = useState(() => {
-        const options = {zoomControl: false, zoomSnap: 0, minZoom: 3, maxZoom: 19, renderer: L.canvas({padding: 0.5})};
-        return L.map(document.createElement('div'), options);
-    });
+    const [map] = useState(createMap);
     const {top, bottom} = padding;
     const holder = useRef<HTMLDivElement>(null);
     const showInitialBox = useEffectEvent(() => fit(map, initialBox, padding));

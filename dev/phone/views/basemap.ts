@@ -4,14 +4,14 @@ import {readFeed} from '../../preview/api';
 
 export const MAP_COLORS = {
     light: {land: '#EEEBE4', street: '#FFFFFF', water: '#B3D6ED', park: '#C6E4B4'},
-    dark: {land: '#1D1A2B', street: '#332E4A', water: '#172C45', park: '#1B3529'},
+    dark: {land: '#353349', street: '#4A4763', water: '#27436B', park: '#2C5243'},
 };
 
 type MapColors = typeof MAP_COLORS.light;
 
 /** In points, at zoom 16. */
-const STREET_WIDTHS: Record<string, number> = {motorway: 11, trunk: 10, primary: 10, secondary: 8, service: 2};
-const LANE_WIDTH = 4.5;
+const STREET_WIDTHS: Record<string, number> = {motorway: 12, trunk: 12, primary: 12, secondary: 9, service: 2};
+const LANE_WIDTH = 6;
 
 const loadBasemap = once(() => readFeed('basemap'));
 
