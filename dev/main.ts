@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {readFile, rm} from 'node:fs/promises';
+import {readFile} from 'node:fs/promises';
 import {createServer as createHttpServer, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {parseArgs} from 'node:util';
@@ -15,6 +15,7 @@ import {readSettings} from '../server/src/settings';
 import {seedDemo} from './demo';
 import {drawTowns} from './demo/basemap';
 import {TEST_LOGINS} from './demo/logins';
+import {demoMenus} from './demo/menus';
 import {mediaFolderOf} from './folders';
 import {DEFAULT_PORT, PREVIEW_PATH, SIGNED_IN_PATH} from './preview/api';
 import {startBundler, warmBundles} from './preview/bundler';
@@ -91,7 +92,12 @@ await runCommand(async ({DATABASE_URL, PORT, SECRET_KEY, GEOCODER_URL, DEV_BASEM
     const providers = isDemo ? await startPretendProviders('localhost') : undefined;
     const {app, upgrade, context} = await serverOn(name, providers?.identityProviders);
     const logins = isDemo ? Object.values(TEST_LOGINS) : [];
-    const routes = [await startBundler(), onlyAt(settings.PUBLIC_URL), panelRoutes(context, inbox, logins)];
+    const routes = [
+        await startBundler(),
+        onlyAt(settings.PUBLIC_URL),
+        panelRoutes(context, inbox, logins),
+        demoMenus(context),
+    ];
     const front = createFront({app, routes, push, basemap});
     listener.removeAllListeners('request').on('request', front).on('upgrade', upgrade);
 

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {tierAllows, type Perk, type Point} from '@sevenish/contract';
-import {deburr, kebabCase} from 'es-toolkit';
+import {deburr, kebabCase, pick} from 'es-toolkit';
 import type {Context} from '../../server/src/context';
 import {createRestaurants, type NewRestaurant} from '../../server/src/features/restaurants/editRestaurants';
 import {DEMO_CAMERA_PATH} from '../preview/api';
@@ -8,6 +8,7 @@ import type {Cast, DemoPerson} from './cast';
 import {createDice} from './dice';
 import {pointAt, type Spot} from './geography';
 import {HOURS} from './kitchens';
+import {demoMenuUrl} from './menus';
 import {KNOWN_PLACES, sketchPlaces, type Sketch} from './sketches';
 
 const STREETS = `Alder Birch Cedar Dogwood Elm Fir Garnet Hawthorn Ivy Juniper Kiln Laurel Maple Nutmeg Orchard Pine
@@ -26,12 +27,12 @@ function addressAt([east, north]: Spot): string {
     return `${number} ${east < 0 ? 'W ' : ''}${STREETS.at(Math.round(north))} St`;
 }
 
-function toRestaurant(place: DemoPlace, index: number): NewRestaurant {
-    const {id, name, lat, lng, tier, featured, priceLevel, kitchen, hours} = place;
+function toRestaurant(context: Context, place: DemoPlace, index: number): NewRestaurant {
+    const {id, name, tier, kitchen, hours} = place;
     const site = `https://${kebabCase(deburr(name))}.example`;
     const under = <T>(perk: Perk, value: T) => (tierAllows(tier, perk) ? value : undefined);
     return {
-        ...{id, name, lat, lng, tier, featured, priceLevel},
+        ...pick(place, ['id', 'name', 'lat', 'lng', 'tier', 'featured', 'priceLevel']),
         status: 'live',
         address: addressAt(place.spot),
         cuisines: kitchen.cuisines,
@@ -40,12 +41,12 @@ function toRestaurant(place: DemoPlace, index: number): NewRestaurant {
         ownerUserId: place.owner?.id,
         contactPhone: under('contactDetails', `+1 541 555 0${100 + (index % 100)}`),
         socials: under('contactDetails', [site]),
-        menuUrl: under('menu', `${site}/menu`),
+        menuUrl: under('menu', demoMenuUrl(context, id)),
         cameraStreamUrl: under('camera', site + DEMO_CAMERA_PATH),
     };
 }
 
-export async function seedPlaces({db, clock}: Context, cast: Cast): Promise<DemoPlace[]> {
+export async function seedPlaces(context: Context, cast: Cast): Promise<DemoPlace[]> {
     const dice = createDice(7);
     const ownerOf = (sketch: Sketch) => (OF_THE_TEST_OWNER.includes(sketch) ? cast.owner : dice.pick(cast.proprietors));
     const places = sketchPlaces(dice).map(sketch => ({
@@ -54,6 +55,7 @@ export async function seedPlaces({db, clock}: Context, cast: Cast): Promise<Demo
         id: randomUUID(),
         owner: sketch.tier === 'none' ? undefined : ownerOf(sketch),
     }));
-    await db.transaction(trx => createRestaurants(trx, places.map(toRestaurant), clock.now()));
+    const restaurants = places.map((place, index) => toRestaurant(context, place, index));
+    await context.db.transaction(trx => createRestaurants(trx, restaurants, context.clock.now()));
     return places;
 }
