@@ -6,6 +6,7 @@ import PlacePicker from '../../components/places/PlacePicker';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PeopleRoutes} from '../../definitions/routes/People';
 import {useNavigation} from '../../services/navigation/useNavigation';
+import {useSavedPlaces} from '../../services/saves/useSaved';
 import {useServices} from '../../services/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'Send a place'}};
@@ -13,6 +14,7 @@ export const options: ScreenOptions = {topBar: {title: 'Send a place'}};
 export default function PickPlace({conversationId}: PeopleRoutes['People/PickPlace']) {
     const {chat} = useServices();
     const navigation = useNavigation();
+    const saved = useSavedPlaces();
     // Once, because a row can still be tapped while the screen slides away.
     const [send] = useState(() =>
         once((place: PlaceCard) => {
@@ -23,7 +25,7 @@ export default function PickPlace({conversationId}: PeopleRoutes['People/PickPla
     return (
         <>
             <OfflineBanner />
-            <PlacePicker onPick={send} />
+            <PlacePicker suggested={saved.data} onPick={send} />
         </>
     );
 }

@@ -1,4 +1,4 @@
-import {threadLink} from '@sevenish/contract';
+import {threadLink, type Conversation} from '@sevenish/contract';
 import AboveKeyboard from '../../components/chat/AboveKeyboard';
 import Composer from '../../components/chat/Composer';
 import ThreadMessages from '../../components/chat/ThreadMessages';
@@ -10,7 +10,7 @@ import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PeopleRoutes} from '../../definitions/routes/People';
 import {useConversation} from '../../services/chat/useConversation';
 import {useBlocking} from '../../services/friends/useBlocking';
-import {usePartyMenu, type MenuAction} from '../../services/friends/usePartyMenu';
+import {usePartyMenu} from '../../services/friends/usePartyMenu';
 import {useNavigation} from '../../services/navigation/useNavigation';
 import {useTopBar} from '../../services/navigation/useTopBar';
 import {useQuietBanners} from '../../services/notifications/useQuietBanners';
@@ -22,24 +22,23 @@ export default function Thread({conversationId}: PeopleRoutes['People/Thread']) 
     const query = useConversation(conversationId);
     const showMenu = usePartyMenu();
     const {unblock} = useBlocking();
-    const party = query.data && {...query.data.party, blocked: query.data.state === 'blocked'};
 
-    const venueActions: MenuAction[] =
-        party?.kind === 'venue'
-            ? [
-                  {
-                      title: 'View place',
-                      icon: 'storefront-outline',
-                      value: () => navigation.push('Places/Show', {placeId: party.id}),
-                  },
-              ]
-            : [];
-    useTopBar({
-        title: party?.name,
-        right: party && [
-            {id: 'options', label: 'Options', icon: 'dots-horizontal', onPress: () => showMenu(party, ...venueActions)},
-        ],
-    });
+    const menuButton = ({party, state}: Conversation) =>
+        ({
+            id: 'options',
+            label: 'Options',
+            icon: 'dots-horizontal',
+            onPress: () =>
+                showMenu(
+                    {...party, blocked: state === 'blocked'},
+                    party.kind === 'venue' && {
+                        title: 'View place',
+                        icon: 'storefront-outline',
+                        value: () => navigation.push('Places/Show', {placeId: party.id}),
+                    },
+                ),
+        }) as const;
+    useTopBar({title: query.data?.party.name, right: query.data && [menuButton(query.data)]});
     useQuietBanners(threadLink(conversationId));
 
     return (

@@ -1,7 +1,7 @@
 import type {PeopleRoutes} from '../../definitions/routes/People';
 import type {ScreenTable} from '../ScreenTable';
 
-export const peopleScreens: Partial<ScreenTable<PeopleRoutes>> = {
+export const peopleScreens: ScreenTable<PeopleRoutes> = {
     'People/List': () => require('./List') as typeof import('./List'),
     'People/AddFriend': () => require('./AddFriend') as typeof import('./AddFriend'),
     'People/Invite': () => require('./Invite') as typeof import('./Invite'),

@@ -3,12 +3,13 @@ import type {UnsentMessage} from '../../entities/thread';
 import {ANSWER_TIMEOUT_MS, createLiveLink, type LinkParts} from './liveLink';
 import type {Outbox} from './outbox';
 
-export const MAX_FAILURES = 3;
+const MAX_FAILURES = 3;
 
 interface CourierEvents {
     /** Whatever happened while there was no socket has to be fetched now. */
     onConnected(): void;
     onSent(message: UnsentMessage, ack: Ack): void;
+    onNotSent(message: UnsentMessage): void;
     onNews(frame: ServerFrame): void;
 }
 
@@ -34,7 +35,12 @@ export function createCourier(outbox: Outbox, parts: LinkParts, events: CourierE
         underWay = undefined;
     }
 
-    function answered(clientId: string) {
+    /** An answer can come twice, or for a message that has left the outbox meanwhile. */
+    function answered(clientId: string, settle: (message: UnsentMessage) => void) {
+        const message = outbox.find(clientId);
+        if (message) {
+            settle(message);
+        }
         if (clientId === underWay?.clientId) {
             stopWaiting();
             failures = 0;
@@ -44,14 +50,15 @@ export function createCourier(outbox: Outbox, parts: LinkParts, events: CourierE
 
     function onFrame(frame: ServerFrame) {
         if (frame.type === 'ack') {
-            const message = outbox.remove(frame.clientId);
-            if (message) {
+            answered(frame.clientId, message => {
                 events.onSent(message, frame);
-            }
-            answered(frame.clientId);
+                outbox.remove(message.clientId);
+            });
         } else if (frame.type === 'error' && frame.clientId) {
-            outbox.refuse(frame.clientId, frame.message);
-            answered(frame.clientId);
+            answered(frame.clientId, message => {
+                outbox.refuse(message.clientId, frame.message);
+                events.onNotSent(message);
+            });
         } else {
             events.onNews(frame);
         }
@@ -67,8 +74,10 @@ export function createCourier(outbox: Outbox, parts: LinkParts, events: CourierE
         onDown(failed) {
             connected = false;
             stopWaiting();
-            if (failed && outbox.nextToSend() && ++failures >= MAX_FAILURES) {
+            const message = outbox.nextToSend();
+            if (failed && message && ++failures >= MAX_FAILURES) {
                 outbox.failWaiting();
+                events.onNotSent(message);
             }
         },
     });

@@ -1,5 +1,6 @@
 import {SOCKET_PATH, threadLink, type Ack, type Message, type PlaceCard, type ServerFrame} from '@sevenish/contract';
 import {createStore} from 'zustand';
+import {countOf} from '../../entities/contributionWording';
 import type {UnsentMessage} from '../../entities/thread';
 import {newId} from '../../utils/newId';
 import type {Core} from '../createCore';
@@ -59,6 +60,10 @@ export function createChatService(core: Core) {
         });
     }
 
+    function onNotSent({body, conversationId}: UnsentMessage) {
+        notifications.warn({title: 'Message not sent', body, link: threadLink(conversationId)});
+    }
+
     function onNews(frame: ServerFrame) {
         switch (frame.type) {
             case 'message':
@@ -103,7 +108,7 @@ export function createChatService(core: Core) {
     const courier = createCourier(
         outbox,
         {openSocket: platform.openSocket, fetchAddress},
-        {onConnected, onSent, onNews},
+        {onConnected, onSent, onNotSent, onNews},
     );
     presence.subscribe(state => courier.setActive(isPresent(state)));
     core.connection.watch(online => presence.setState({online}));
@@ -119,7 +124,7 @@ export function createChatService(core: Core) {
         },
         unsent() {
             const count = outbox.all().length;
-            return count > 0 ? `${count} ${count === 1 ? 'message' : 'messages'}` : null;
+            return count > 0 ? countOf(count, 'message') : null;
         },
         wipe() {
             presence.setState({userId: null});

@@ -6,6 +6,7 @@ import type {StoredValue} from '../session/userStorage';
 export function createOutbox(onSaveFailure: () => void) {
     const store = createStore<{messages: UnsentMessage[]}>(() => ({messages: []}));
     const all = () => store.getState().messages;
+    const find = (clientId: string) => all().find(message => message.clientId === clientId);
     let stored: StoredValue<UnsentMessage[]> | undefined;
 
     function keep(messages: UnsentMessage[]) {
@@ -20,6 +21,7 @@ export function createOutbox(onSaveFailure: () => void) {
     return {
         store,
         all,
+        find,
         add: (message: UnsentMessage) => keep([...all(), message]),
         nextToSend: () => all().find(({state}) => state === 'waiting'),
         refuse: (clientId: string, reason: string) => mark(message => message.clientId === clientId, 'refused', reason),
@@ -36,12 +38,10 @@ export function createOutbox(onSaveFailure: () => void) {
                 'waiting',
             ),
 
-        remove(clientId: string): UnsentMessage | undefined {
-            const found = all().find(message => message.clientId === clientId);
-            if (found) {
-                keep(all().filter(message => message !== found));
+        remove(clientId: string) {
+            if (find(clientId)) {
+                keep(all().filter(message => message.clientId !== clientId));
             }
-            return found;
         },
 
         async open(storage: StoredValue<UnsentMessage[]>) {

@@ -1,21 +1,21 @@
 import type {Party} from '@sevenish/contract';
-import type {SheetAction} from '../navigation/dialogs';
-import {useDialogs} from '../navigation/useDialogs';
+import {useMenu, type MenuAction} from '../navigation/useMenu';
+import {useReport} from '../reports/useReport';
 import {useBlocking} from './useBlocking';
 
-export type MenuAction = SheetAction & {value(): unknown};
+const REPORT_TARGETS = {person: 'user', venue: 'place'} as const;
 
 /** The action sheet for a person or a venue: the given actions, then Report and Block. */
-export function usePartyMenu(): (party: Party & {blocked?: boolean}, ...actions: MenuAction[]) => Promise<void> {
-    const dialogs = useDialogs();
+export function usePartyMenu(): (party: Party & {blocked?: boolean}, ...actions: (MenuAction | false)[]) => void {
+    const showMenu = useMenu();
+    const report = useReport();
     const {block, unblock} = useBlocking();
-    return async (party, ...actions) => {
-        const chosen = await dialogs.choose<MenuAction['value']>(party.name, [
+    return (party, ...actions) =>
+        showMenu(party.name, [
             ...actions,
+            {title: 'Report', icon: 'flag-outline', value: () => report(REPORT_TARGETS[party.kind], party.id)},
             party.blocked
                 ? {title: 'Unblock', icon: 'account-check-outline', value: () => unblock(party)}
                 : {title: 'Block', icon: 'cancel', destructive: true, value: () => block(party)},
         ]);
-        await chosen?.();
-    };
 }

@@ -8,8 +8,9 @@ export function createNotifications({platform, api, connection, session, notices
     const linksOnScreen = new Set<string>();
     let needsRegistering = false;
 
-    function show({title, body, link}: Notice) {
-        if (session.store.getState().user?.notificationsOn && !linksOnScreen.has(link)) {
+    /** A banner that the notifications setting doesn't silence. */
+    function warn({title, body, link}: Notice) {
+        if (!linksOnScreen.has(link)) {
             notices.banner({title, body, onPress: () => links.follow(link)});
         }
     }
@@ -31,7 +32,8 @@ export function createNotifications({platform, api, connection, session, notices
     platform.push?.onMessage(({opened, link}) => opened && links.follow(link));
 
     return {
-        show,
+        warn,
+        show: (notice: Notice) => session.store.getState().user?.notificationsOn && warn(notice),
         linksOnScreen,
 
         start() {

@@ -1,0 +1,151 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {range} from 'es-toolkit';
+import * as bubble from '../../src/components/chat/Bubble';
+import {fill, press, startApp} from '../app/startApp';
+import {ME} from '../fakeRoutes/accounts';
+import {fakeChat} from '../fakeRoutes/chat';
+import {aCard} from '../fakeRoutes/restaurants';
+
+async function openThread(prepare = _mara => {}) {
+    const chat = fakeChat();
+    const mara = chat.addFriend('Mara Okafor');
+    prepare(mara);
+    const app = await startApp({routes: chat.routes, platform: {openSocket: chat.sockets.openSocket}});
+    await app.push('People/Thread', {conversationId: mara.conversationId});
+    await screen.findByLabelText('Message');
+    return {app, chat, mara};
+}
+
+async function say(text: string) {
+    await fill('Message', text);
+    await press('Send');
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('sends, shows the read state, and marks a live reply as read', async () => {
+    const {app, chat, mara} = await openThread();
+    await screen.findByText('Say hello');
+    await say('  Sevenish?  ');
+    await screen.findByLabelText('You: Sevenish?, Sent');
+    await act(async () => chat.sockets.push({type: 'receipt', conversationId: mara.conversationId, readSeq: 1}));
+    await screen.findByLabelText('You: Sevenish?, Read');
+
+    await act(async () => mara.writes('Yes!'));
+    await screen.findByRole('button', {name: 'Mara Okafor: Yes!'});
+    await waitFor(() =>
+        expect(app.server.inputsOf('markConversationRead')).toEqual([{id: mara.conversationId, seq: 2}]),
+    );
+    expect(app.services.notices.store.getState().banner).toBeNull();
+    expect(screen.getAllByText(/^Today /)).toHaveLength(1);
+});
+
+it('sends three messages that were queued offline before a restart, unprompted, in order and once', async () => {
+    const {app, mara} = await openThread();
+    await app.setOnline(false);
+    for (const text of ['One', 'Two', 'Three']) {
+        await say(text);
+    }
+    expect(screen.getAllByText('Waiting to send')).toHaveLength(3);
+    expect(app.services.session.unsent()).toBe('3 messages');
+
+    const restarted = await app.restart();
+    expect(mara.bodies()).toEqual([]);
+    await restarted.setOnline(true);
+    await waitFor(() => expect(restarted.services.session.unsent()).toBe(''));
+    expect(mara.bodies()).toEqual(['One', 'Two', 'Three']);
+});
+
+it('shows a message that came while offline, and one that came just after', async () => {
+    const {app, mara} = await openThread(friend => friend.writes('Before'));
+    await screen.findByText('Before');
+    await app.setOnline(false);
+    mara.writes('During');
+    await app.setOnline(true);
+    await act(async () => mara.writes('After'));
+    expect(await screen.findByText('During')).toBeOnTheScreen();
+    expect(screen.getByText('After')).toBeOnTheScreen();
+});
+
+it('shows what the person wrote on another phone as their own', async () => {
+    const {app, mara} = await openThread();
+    await act(async () => mara.writes('From my tablet', {senderId: ME.id}));
+    await screen.findByLabelText('You: From my tablet, Sent');
+    expect(app.badges().People).toBe(0);
+});
+
+it('says why a message was refused, and lets it be retried or deleted', async () => {
+    const {chat, mara} = await openThread();
+    chat.refusedBodies.add('Retried').add('Deleted');
+    for (const text of ['Retried', 'Deleted', 'Fine']) {
+        await say(text);
+    }
+    chat.refusedBodies.clear();
+    await press('You: Retried, Not sent — tap to retry, This place is not listed.');
+    fireEvent(screen.getByRole('button', {name: /^You: Deleted/}), 'longPress');
+    await press('Delete');
+    await waitFor(() => expect(screen.queryByText('Deleted')).toBeNull());
+    expect(mara.bodies()).toEqual(['Fine', 'Retried']);
+});
+
+it('keeps text that is too long, and a draft when the thread is left', async () => {
+    const {app, mara} = await openThread();
+    await fill('Message', '🍜'.repeat(2001));
+    expect(screen.getByText('1 over the limit')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+
+    await fill('Message', '🍜'.repeat(2000));
+    await app.back();
+    await app.push('People/Thread', {conversationId: mara.conversationId});
+    await press('Send');
+    expect(mara.bodies()).toEqual(['🍜'.repeat(2000)]);
+});
+
+it('opens 10,000 messages with one page, and renders no row while typing', async () => {
+    const renders = jest.spyOn(bubble, 'default');
+    const {app} = await openThread(friend => range(10_000).forEach(turn => friend.writes(`Message ${turn}`)));
+    await waitFor(() => expect(app.badges().People).toBe(0));
+    await screen.findAllByText(/^Message 99\d\d$/);
+    expect(renders).toHaveBeenCalled();
+
+    renders.mockClear();
+    ['S', 'Se', 'Sev'].forEach(text => fireEvent.changeText(screen.getByLabelText('Message'), text));
+    expect(screen.getByDisplayValue('Sev')).toBeOnTheScreen();
+    expect(renders).not.toHaveBeenCalled();
+});
+
+it('opens a place that was sent, and reports a single message', async () => {
+    const place = aCard();
+    const {app, mara} = await openThread(friend => friend.writes(place.name, {place}));
+    await press(/^Night Owl Noodles/);
+    expect(app.shown()).toEqual({route: 'Places/Show', params: {placeId: place.id}});
+    await app.back();
+
+    const {id} = await act(async () => mara.writes('Rude'));
+    await press('Mara Okafor: Rude');
+    await press('Report this message');
+    await waitFor(() => expect(app.shown().params).toEqual({targetType: 'message', targetId: id}));
+});
+
+it('takes a removed message’s text off the screen', async () => {
+    const {chat, mara} = await openThread();
+    const message = await act(async () => mara.writes('Rude'));
+    await screen.findByText('Rude');
+    await act(async () => chat.sockets.push({type: 'revised', ...Object.assign(message, {body: '', removed: true})}));
+    await screen.findByText('This message was removed');
+    expect(screen.queryByText('Rude')).toBeNull();
+});
+
+it('blocks from the menu after asking, and unblocks where the composer was', async () => {
+    const {app, mara} = await openThread();
+    await press('Options');
+    await press('Block');
+    await screen.findByText('Block Mara Okafor?');
+    await press('Block');
+    await screen.findByText('You blocked Mara Okafor');
+    expect(screen.queryByLabelText('Message')).toBeNull();
+
+    await press('Unblock');
+    await screen.findByLabelText('Message');
+    expect(app.server.inputsOf('unblockPerson')).toEqual([{userId: mara.person.id}]);
+});
