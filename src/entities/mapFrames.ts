@@ -3,7 +3,7 @@ import type {Findings} from './findings';
 import type {SearchScope} from './searchScope';
 
 const FEW_BLOCKS_DEGREES = 0.005;
-const PLACES_FRAMED = {nearby: 8, area: 30, widened: 3};
+const PLACES_FRAMED = {nearby: 8, area: 15, widened: 3};
 // Keeps whole pins inside the edges.
 const MARGIN = 1.25;
 const NUDGE_SHARE = 0.08;
@@ -31,19 +31,22 @@ export function frameHolding(points: readonly Point[], leastHeight: number): Box
     return frameAround(center, points, leastHeight);
 }
 
+export function frameOfPlaces({places, widened}: Findings): Box {
+    return frameHolding(places.slice(0, PLACES_FRAMED[widened ? 'widened' : 'area']), FEW_BLOCKS_DEGREES);
+}
+
 /** What the map shows for a search. The exact position plays no part, since a later search sends the map's view. */
 export function frameFor({kind, box}: SearchScope, findings?: Findings): Box {
-    const first = (count: number) => findings?.places.slice(0, count) ?? [];
     if (findings?.widened) {
-        return frameHolding(first(PLACES_FRAMED.widened), FEW_BLOCKS_DEGREES);
+        return frameOfPlaces(findings);
     }
     if (kind === 'view' || findings?.places.length === 0) {
         return box;
     }
     if (kind === 'nearby') {
-        return frameAround(boxCenter(box), first(PLACES_FRAMED.nearby), FEW_BLOCKS_DEGREES);
+        return frameAround(boxCenter(box), findings?.places.slice(0, PLACES_FRAMED.nearby) ?? [], FEW_BLOCKS_DEGREES);
     }
-    return findings ? frameHolding(first(PLACES_FRAMED.area), FEW_BLOCKS_DEGREES) : box;
+    return findings ? frameOfPlaces(findings) : box;
 }
 
 export function sharesCenter(view: Box, other: Box): boolean {

@@ -1,4 +1,13 @@
-import type {Box} from '@sevenish/contract';
+import {boxCenter, boxWidth, nearbySearchBox, type Box} from '@sevenish/contract';
 
 /** Where a search looks: round the person, in a named area, or in what the map shows. */
 export type SearchScope = {kind: 'nearby' | 'view'; box: Box} | {kind: 'area'; box: Box; name: string};
+
+/** About 55 km each way. */
+const WIDER_DEGREES = 1;
+
+/** Undefined for a box that is that wide already. */
+export function widerBox(box: Box): Box | undefined {
+    const wider = nearbySearchBox(boxCenter(box), WIDER_DEGREES);
+    return boxWidth(wider) > boxWidth(box) ? wider : undefined;
+}

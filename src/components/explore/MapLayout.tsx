@@ -1,7 +1,6 @@
 import {useMemo, useState, type ComponentType, type ReactNode} from 'react';
 import {useWindowDimensions, View, type LayoutChangeEvent} from 'react-native';
 import type {MapProps} from '../../definitions/Views';
-import {frameFor} from '../../entities/mapFrames';
 import {panelTops, type PanelStop} from '../../entities/panelStops';
 import type {Explore} from '../../services/explore/useExplore';
 import {themedStyles} from '../../styles/theme';
@@ -58,19 +57,16 @@ export default function MapLayout({Map, explore, stop, onStop, controls, locateB
     const covered = screenHeight - tops[stop === 'low' ? 'low' : 'middle'];
     const padding = useMemo(() => ({top: controlsHeight, bottom: covered}), [controlsHeight, covered]);
 
-    const {scope, answer, findings, places, pannedTo, refine} = explore;
-    const initialBox = scope
-        ? frameFor(scope, answer)
-        : findings && frameFor({kind: 'nearby', box: findings.search.bbox}, findings);
-
+    const {frame, findings, places, pannedTo, refine} = explore;
     return (
         <View style={styles.screen} onLayout={measureScreen}>
-            {initialBox && (
+            {frame && (
                 <ResultsMap
                     Map={Map}
                     search={explore}
+                    // In the server's order, pins group alike for everyone, and so a tap on one gives nothing away.
                     places={findings?.places ?? places}
-                    initialBox={initialBox}
+                    initialBox={frame}
                     padding={padding}
                 />
             )}

@@ -32,7 +32,7 @@ export default function ResultsNotes({findings, areas, onArea, onLocate}: Props)
                 />
             ))}
             {note ? <Notice tone="neutral" icon="magnify" message={note} /> : null}
-            {trouble && !findings?.search.q && (
+            {trouble && findings && !findings.search.q && (
                 <Notice
                     tone="neutral"
                     icon="map-marker-off-outline"

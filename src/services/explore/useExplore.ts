@@ -1,6 +1,7 @@
 import {snapBoxOutward} from '@sevenish/contract';
 import {useState} from 'react';
 import {useStore} from 'zustand';
+import {frameFor, frameOfPlaces} from '../../entities/mapFrames';
 import {Unreachable} from '../api/errors';
 import {useSurroundings} from '../location/useSurroundings';
 import {usePlaceSearch, useRankedPlaces} from '../places/usePlaceSearch';
@@ -20,7 +21,11 @@ export function useExplore() {
     const showsLast = !data && (error ? error instanceof Unreachable : last.fromEarlierLaunch);
     const findings = showsLast ? last.findings : data;
 
-    return {...state, scope, answer, findings, showsLast, places: useRankedPlaces(findings), error, refetch};
+    // After a launch the map stays with the last results until there are new ones, or the person goes elsewhere.
+    const staysPut = showsLast && last.fromEarlierLaunch && !state.chosenScope && state.trips === 0;
+    const frame = staysPut && findings ? frameOfPlaces(findings) : scope && frameFor(scope, answer);
+
+    return {...state, scope, frame, answer, findings, showsLast, places: useRankedPlaces(findings), error, refetch};
 }
 
 export type Explore = ReturnType<typeof useExplore>;

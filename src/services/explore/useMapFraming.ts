@@ -1,39 +1,36 @@
 import type {Box} from '@sevenish/contract';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {MapHandle} from '../../definitions/Views';
-import {frameFor, isSameView, sharesCenter} from '../../entities/mapFrames';
+import {isSameView, sharesCenter} from '../../entities/mapFrames';
 import type {Explore} from './useExplore';
 
-export type FramedSearch = Pick<Explore, 'scope' | 'answer' | 'trips' | 'notePan'>;
+export type FramedSearch = Pick<Explore, 'scope' | 'frame' | 'answer' | 'trips' | 'notePan'>;
 
 /** Moves the map to each search. A map can't say who moved it, so a pan is any rest away from where ours ended. */
-export function useMapFraming({scope, answer, trips, notePan}: FramedSearch, initialBox: Box) {
+export function useMapFraming({scope, frame, answer, trips, notePan}: FramedSearch, initialBox: Box) {
     const map = useRef<MapHandle>(null);
     const [view, setView] = useState(initialBox);
     const lastMove = useRef<{frame: Box; endedAt?: Box}>({frame: initialBox});
 
-    const showSearch = useEffectEvent(() => {
-        if (!scope) {
-            return;
-        }
-        const frame = frameFor(scope, answer);
+    const showFrame = useEffectEvent(({undoingPan}: {undoingPan: boolean}) => {
         const {frame: previous, endedAt = view} = lastMove.current;
-        notePan(undefined);
-        if (isSameView(frame, previous) && isSameView(view, endedAt)) {
+        const mustReturn = undoingPan && !(isSameView(view, endedAt) && sharesCenter(view, previous));
+        if (!frame || (isSameView(frame, previous) && !mustReturn)) {
             return;
         }
         const isThere = frame === view;
         lastMove.current = {frame, endedAt: isThere ? view : undefined};
+        notePan(undefined);
         if (!isThere) {
             map.current?.show(frame);
         }
     });
 
     const scopeBox = scope?.box.join();
-    useEffect(() => showSearch(), [scopeBox, trips]);
+    useEffect(() => showFrame({undoingPan: true}), [scopeBox, trips]);
     // A reload of the same search keeps this object, and so leaves the map alone.
     const answered = answer?.search;
-    useEffect(() => answered && showSearch(), [answered]);
+    useEffect(() => answered && showFrame({undoingPan: false}), [answered]);
 
     function onSettle(box: Box) {
         const move = lastMove.current;

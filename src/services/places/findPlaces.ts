@@ -1,8 +1,7 @@
-import {boxCenter, boxWidth, endsNearCenter, nearbySearchBox, PAGE_SIZE, type PlaceSearch} from '@sevenish/contract';
+import {endsNearCenter, PAGE_SIZE, type PlaceSearch} from '@sevenish/contract';
 import type {Findings} from '../../entities/findings';
+import {widerBox} from '../../entities/searchScope';
 import type {Api} from '../api/createApi';
-
-const WIDER_LOOK_DEGREES = 1;
 
 type Matches = Pick<Findings, 'places' | 'cut' | 'approximate'>;
 
@@ -24,10 +23,10 @@ function beats(one: Matches, other: Matches): boolean {
 
 export async function findPlaces(api: Api, search: PlaceSearch, signal: AbortSignal): Promise<Findings> {
     const inBox = await loadNearest(api, search, signal);
-    const widerBox = nearbySearchBox(boxCenter(search.bbox), WIDER_LOOK_DEGREES);
+    const wider = widerBox(search.bbox);
     const missed = inBox.places.length === 0 || inBox.approximate;
-    if (search.q && missed && boxWidth(widerBox) > boxWidth(search.bbox)) {
-        const further = await loadNearest(api, {...search, bbox: widerBox}, signal);
+    if (search.q && missed && wider) {
+        const further = await loadNearest(api, {...search, bbox: wider}, signal);
         if (beats(further, inBox)) {
             return {search, ...further, widened: true};
         }
