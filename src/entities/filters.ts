@@ -10,9 +10,7 @@ import {omit, pickBy, range, xor} from 'es-toolkit';
 import {DateTime} from 'luxon';
 
 /** Only what is set has a key, so that equal choices make equal requests. */
-export type Filters = Pick<PlaceSearch, 'openNow' | 'minRating' | 'price' | 'cuisine' | 'amenities'> & {
-    openAtLocal?: string;
-};
+export type Filters = Pick<PlaceSearch, 'openNow' | 'openAtLocal' | 'minRating' | 'price' | 'cuisine' | 'amenities'>;
 
 export const FILTER_TITLES = {
     hours: 'Hours',

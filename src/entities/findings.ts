@@ -1,11 +1,11 @@
 import {CUISINES, type Cuisine, type PlaceCard, type PlaceSearch} from '@sevenish/contract';
 import {countBy, orderBy} from 'es-toolkit';
-import {formatOpenAt, type Filters} from './filters';
+import {formatOpenAt} from './filters';
 import type {SearchScope} from './searchScope';
 
 /** One search and its answer. */
 export interface Findings {
-    search: PlaceSearch & Filters;
+    search: PlaceSearch;
     /** In the server's order, which starts from the centre of the box. */
     places: PlaceCard[];
     /** More places match than these. */

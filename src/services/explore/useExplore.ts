@@ -13,8 +13,7 @@ export function useExplore() {
     const state = useStore(store);
     const surroundings = useSurroundings();
     const scope = state.chosenScope ?? surroundings;
-    const openAt = state.filters.openAtLocal && new Date(state.filters.openAtLocal).toISOString();
-    const search = scope && {bbox: snapBoxOutward(scope.box), q: state.name || undefined, ...state.filters, openAt};
+    const search = scope && {bbox: snapBoxOutward(scope.box), q: state.name || undefined, ...state.filters};
     const {data, answer, error, refetch} = usePlaceSearch(search);
 
     const last = useLastFindings(answer);

@@ -1,6 +1,7 @@
 import type {PlaceCard} from '@sevenish/contract';
 import {partialMatchKey, useQueryClient} from '@tanstack/react-query';
 import {useCallback} from 'react';
+import {isWithdrawn} from '../api/errors';
 import {useApiQuery} from '../api/useApiQuery';
 import {useNavigation} from '../navigation/useNavigation';
 
@@ -23,7 +24,7 @@ export function useOpenPlace(): (card: PlaceCard) => void {
 export function usePlace(placeId: string) {
     const queries = useQueryClient();
     const {data: place, error} = useApiQuery('getRestaurant', {id: placeId});
-    const card: PlaceCard | undefined = place ?? queries.getQueryData(cardKey(placeId));
+    const card = isWithdrawn(error) ? undefined : (place ?? queries.getQueryData<PlaceCard>(cardKey(placeId)));
     // Its photos, ratings and the like are all asked for by the same id.
     const refetch = () =>
         queries.invalidateQueries({predicate: ({queryKey}) => partialMatchKey(queryKey.slice(1), [{id: placeId}])});
