@@ -1,0 +1,39 @@
+// Checks all that can be checked of the phone builds without Xcode or the Android SDK.
+import assert from 'node:assert/strict';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {checkAndroidProject} from './androidProject';
+import {checkBundle} from './bundles';
+import {checkIosProject} from './iosProject';
+import {checkLibraries, checkPatches} from './libraries';
+import {readJson} from './project';
+
+function checkVersion(): string[] {
+    const {version} = readJson('package.json');
+    assert.match(version, /^\d+\.\d+\.\d+\+[1-9]\d*$/, 'Both builds need a version like 1.2.3+45 in package.json');
+    return [version];
+}
+
+const scratch = mkdtempSync(join(tmpdir(), 'sevenish-native-'));
+
+const checks = {
+    Version: checkVersion,
+    Patches: checkPatches,
+    'iOS project': checkIosProject,
+    'Android project': checkAndroidProject,
+    'iOS libraries': () => checkLibraries('ios', scratch),
+    'Android libraries': () => checkLibraries('android', scratch),
+    'iOS bundle': () => checkBundle('ios', scratch),
+    'Android bundle': () => checkBundle('android', scratch),
+};
+
+for (const [name, check] of Object.entries(checks)) {
+    try {
+        console.log([`✔ ${name}`, ...(await check())].join('\n    '));
+    } catch (error) {
+        console.error(`✖ ${name}\n`, error);
+        process.exitCode = 1;
+    }
+}
+rmSync(scratch, {recursive: true});
