@@ -3,34 +3,30 @@ import {MINUTES_PER_DAY, MINUTES_PER_WEEK} from './hours';
 
 // Instants here are whole minutes since the Unix epoch, which fell on a Thursday.
 const EPOCH_MINUTE_OF_WEEK = 4 * MINUTES_PER_DAY;
-const MAX_REMEMBERED_DAYS = 10_000;
+const MAX_REMEMBERED_DAYS = 100;
 
 export const MS_PER_MINUTE = 60_000;
 
-const offsetsAtDayStart = new Map<string, number>();
+// A look-up goes through Intl, which costs more than all the rest of a search result. Null marks a day on which the
+// zone's clocks change.
+const offsetsByZoneAndDay = new Map<string, Map<number, number | null>>();
 
 function lookUpOffset(timeZone: string, minute: number): number {
     return Math.round(IANAZone.create(timeZone).offset(minute * MS_PER_MINUTE));
 }
 
-// A look-up goes through Intl, which costs more than all the rest of a search result.
-function offsetAtDayStart(timeZone: string, day: number): number {
-    const key = `${day}${timeZone}`;
-    let offset = offsetsAtDayStart.get(key);
-    if (offset === undefined) {
-        if (offsetsAtDayStart.size >= MAX_REMEMBERED_DAYS) {
-            offsetsAtDayStart.clear();
-        }
-        offset = lookUpOffset(timeZone, day * MINUTES_PER_DAY);
-        offsetsAtDayStart.set(key, offset);
-    }
-    return offset;
-}
-
 function offsetAt(timeZone: string, minute: number): number {
+    let offsets = offsetsByZoneAndDay.get(timeZone);
+    if (!offsets || offsets.size > MAX_REMEMBERED_DAYS) {
+        offsets = new Map();
+        offsetsByZoneAndDay.set(timeZone, offsets);
+    }
     const day = Math.floor(minute / MINUTES_PER_DAY);
-    const offset = offsetAtDayStart(timeZone, day);
-    return offset === offsetAtDayStart(timeZone, day + 1) ? offset : lookUpOffset(timeZone, minute);
+    if (!offsets.has(day)) {
+        const atStart = lookUpOffset(timeZone, day * MINUTES_PER_DAY);
+        offsets.set(day, atStart === lookUpOffset(timeZone, (day + 1) * MINUTES_PER_DAY) ? atStart : null);
+    }
+    return offsets.get(day) ?? lookUpOffset(timeZone, minute);
 }
 
 /** What the venue's clock shows, in minutes since Sunday 00:00. */

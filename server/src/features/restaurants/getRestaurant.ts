@@ -1,10 +1,19 @@
 import {openStateAt, tierAllows, venueToday, weekSpans, type Perk, type Place} from '@sevenish/contract';
 import type {Actor, Context} from '../../context';
+import {runPrepared} from '../search/searchPool';
 import {cardFacts} from './cardFacts';
-import {leadingPhotos, toPlacePhoto, type StoredPhoto} from './placePhotos';
-import {placeNotFound, restaurantsWithHours, type RestaurantWithHours} from './restaurants';
+import {PHOTOS_COLUMN, photosColumnValues, toPlacePhoto, type StoredPhoto} from './placePhotos';
+import {HOURS_COLUMN, placeNotFound, type RestaurantWithHours} from './restaurants';
 
 const PHOTOS_PER_PLACE = 10;
+
+// Columns are named, since a migration would break a prepared `select *` in the processes that are still running.
+const PLACE = `
+    select id, name, lat, lng, address, price_level, cuisines, amenities, star_counts, rating_avg, rating_count,
+        featured, source, status, time_zone, tier, owner_user_id, contact_phone, socials, menu_url, camera_stream_url,
+        (select name from areas where id = area_id) as area_name, ${HOURS_COLUMN}, ${PHOTOS_COLUMN}
+    from restaurants
+    where id = :id and (status = 'live' or (status = 'pending' and created_by = :viewerId))`;
 
 type PlaceRow = RestaurantWithHours & {areaName: string | null; photos: StoredPhoto[]};
 
@@ -33,18 +42,10 @@ function toPlace(row: PlaceRow, now: Date): Place {
     };
 }
 
-export async function getRestaurant(
-    {db, clock}: Context,
-    actor: Pick<Actor, 'id'>,
-    {id}: {id: string},
-): Promise<Place> {
-    const row: PlaceRow | undefined = await restaurantsWithHours(db)
-        .select('areas.name as areaName', leadingPhotos(db, PHOTOS_PER_PLACE, actor.id))
-        .leftJoin('areas', 'areas.id', 'restaurants.areaId')
-        .where('restaurants.id', id)
-        .first();
-    if (row?.status !== 'live' && !(row?.status === 'pending' && row.createdBy === actor.id)) {
+export async function getRestaurant(context: Context, actor: Pick<Actor, 'id'>, {id}: {id: string}): Promise<Place> {
+    const [row] = await runPrepared<PlaceRow>(context, PLACE, {id, ...photosColumnValues(PHOTOS_PER_PLACE, actor.id)});
+    if (!row) {
         throw placeNotFound();
     }
-    return toPlace(row, clock.now());
+    return toPlace(row, context.clock.now());
 }

@@ -1,5 +1,4 @@
 import {photoPath, tiersWith, type PhotoSummary, type PlacePhoto} from '@sevenish/contract';
-import type {Knex} from 'knex';
 
 export interface StoredPhoto {
     id: string;
@@ -16,7 +15,11 @@ const newest = (condition: string) => `
 
 const UPLOADER_BLOCKED = 'exists (select from blocks where blocker_id = :viewerId and blocked_id = uploader_id)';
 
-const LEADING_PHOTOS = `(
+/**
+ * A `photos` column for a query on `restaurants`: the owner's, if the tier allows them, and then the newest from
+ * diners whom the viewer has not blocked.
+ */
+export const PHOTOS_COLUMN = `(
     select coalesce(json_agg(photo), '[]') from (
         (${newest(`source = 'owner' and restaurants.tier = any(:tiers)`)})
         union all (${newest(`source = 'community' and not ${UPLOADER_BLOCKED}`)})
@@ -24,12 +27,8 @@ const LEADING_PHOTOS = `(
     ) as photo
 ) as photos`;
 
-/**
- * A `photos` column for a query on `restaurants`: the owner's, if the tier allows them, and then the newest from
- * diners whom the viewer has not blocked.
- */
-export function leadingPhotos(db: Knex, count: number, viewerId: string | null = null): Knex.Raw {
-    return db.raw(LEADING_PHOTOS, {count, viewerId, tiers: tiersWith('headerPhotos')});
+export function photosColumnValues(count: number, viewerId: string | null = null) {
+    return {count, viewerId, tiers: tiersWith('headerPhotos')};
 }
 
 export function toPhotoSummary({id, placeholder}: StoredPhoto): PhotoSummary {

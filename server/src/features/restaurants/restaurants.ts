@@ -51,13 +51,14 @@ export interface RestaurantWithHours extends Restaurant {
     hours: HoursRow[];
 }
 
-/** Selects from `restaurants`, with each one's `hours`. */
+/** An `hours` column for a query on `restaurants`. */
+export const HOURS_COLUMN = `(
+    select coalesce(json_agg(day order by weekday, opens, closes), '[]')
+    from (select weekday, opens, closes from opening_hours where restaurant_id = restaurants.id) as day
+) as hours`;
+
 export function restaurantsWithHours(db: Knex): Knex.QueryBuilder {
-    const hours = db.raw(`(
-        select coalesce(json_agg(day order by weekday, opens, closes), '[]')
-        from (select weekday, opens, closes from opening_hours where restaurant_id = restaurants.id) as day
-    ) as hours`);
-    return db('restaurants').select('restaurants.*', hours);
+    return db('restaurants').select('restaurants.*', db.raw(HOURS_COLUMN));
 }
 
 /** Holds off other writers until the commit. Read only afterwards, so as to see what they wrote. */

@@ -3,6 +3,8 @@ import type {Knex} from 'knex';
 import {LRUCache} from 'lru-cache';
 import type {Context} from '../../context';
 
+const MAX_REMEMBERED_STATES = 50_000;
+
 /** A card's JSON without its open state, and the schedule from which that follows. */
 export interface StoredCard {
     card: string;
@@ -18,27 +20,35 @@ function readSchedule(text: string): Schedule {
     return {timeZone, spans};
 }
 
-// Keyed by the schedule itself, so an edit can't leave an entry stale.
-const openStates = new LRUCache<string, {json: string; from: number; until: number}>({max: 50_000});
-
-function openStateJson(schedule: string, at: Date, {remember}: {remember: boolean}): string {
-    const from = at.getTime();
-    const known = openStates.get(schedule);
-    if (known && known.from <= from && from < known.until) {
-        return known.json;
-    }
-    const state = openStateAt(readSchedule(schedule), at);
-    const json = JSON.stringify(state);
-    if (remember) {
-        openStates.set(schedule, {json, from, until: state?.changes[0] ? Date.parse(state.changes[0].at) : Infinity});
-    }
-    return json;
+/** Escaped to ASCII: one wider character would double a whole reply in memory, and slow its encoding. */
+export function writeCard(card: Omit<PlaceCard, 'openState'>): string {
+    const escape = (unit: string) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+    return JSON.stringify(card).replace(/[^ -~]/g, escape);
 }
+
+/** Gives open states as JSON, each kept until it changes. The key is the schedule itself, so no edit leaves one stale. */
+function rememberOpenStates(): (schedule: string, at: Date) => string {
+    const states = new LRUCache<string, {json: string; from: number; until: number}>({max: MAX_REMEMBERED_STATES});
+    return (schedule, at) => {
+        const from = at.getTime();
+        const known = states.get(schedule);
+        if (known && known.from <= from && from < known.until) {
+            return known.json;
+        }
+        const state = openStateAt(readSchedule(schedule), at);
+        const json = JSON.stringify(state);
+        states.set(schedule, {json, from, until: state?.changes[0] ? Date.parse(state.changes[0].at) : Infinity});
+        return json;
+    };
+}
+
+const stateNow = rememberOpenStates();
+const stateThen = rememberOpenStates();
 
 /** The whole card as JSON, made without parsing the stored part. */
 export function cardJson({card, schedule}: StoredCard, now: Date, then?: Date): string {
-    const stateThen = then ? `,"openStateThen":${openStateJson(schedule, then, {remember: false})}` : '';
-    return `${card.slice(0, -1)},"openState":${openStateJson(schedule, now, {remember: true})}${stateThen}}`;
+    const later = then ? `,"openStateThen":${stateThen(schedule, then)}` : '';
+    return `${card.slice(0, -1)},"openState":${stateNow(schedule, now)}${later}}`;
 }
 
 async function storedCards(db: Knex, ids: readonly string[]): Promise<(StoredCard & {id: string})[]> {

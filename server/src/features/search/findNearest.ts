@@ -38,10 +38,10 @@ export interface Found {
 /** The conditions and values that every statement shares: in the box, and past the cursor. */
 function scopeOf({box, filters, after, count}: NearestQuery) {
     const [west, south, east, north] = box;
-    const inBox = `lat between $south and $north and (lng >= $west ${west <= east ? 'and' : 'or'} lng <= $east)`;
+    const inBox = `lat between :south and :north and (lng >= :west ${west <= east ? 'and' : 'or'} lng <= :east)`;
     const values = {west, south, east, north, center: spherePoint(boxCenter(box)), count, ...after};
     return {
-        inScope: after ? `${inBox} and (cube_distance(point, $center), id) > ($distance, $id)` : inBox,
+        inScope: after ? `${inBox} and (cube_distance(point, :center), id) > (:distance, :id)` : inBox,
         matches: filters.map(filter => filter.sql).join(' and '),
         values: Object.assign(values, ...filters.map(filter => filter.values)),
     };
@@ -49,13 +49,13 @@ function scopeOf({box, filters, after, count}: NearestQuery) {
 
 // `offset 0` keeps the tie-break by id out of this scan, which would otherwise sort the whole box.
 function nearestFirst(card: string, inScope: string): string {
-    return `select id, point <-> $center as distance, featured, schedule, ${card} as card from search_rows
-        where point <@ $bounds and ${inScope} order by distance offset 0`;
+    return `select id, point <-> :center as distance, featured, schedule, ${card} as card from search_rows
+        where point <@ :bounds and ${inScope} order by distance offset 0`;
 }
 
 function browse(context: Context, query: NearestQuery): Promise<Hit[]> {
     const {inScope, values} = scopeOf(query);
-    const sql = `select * from (${nearestFirst('card', inScope)}) as nearest order by distance, id limit $count`;
+    const sql = `select * from (${nearestFirst('card', inScope)}) as nearest order by distance, id limit :count`;
     return runPrepared(context, sql, {...values, bounds: sphereBounds(query.box)});
 }
 
@@ -63,9 +63,9 @@ function browse(context: Context, query: NearestQuery): Promise<Hit[]> {
 async function walk(context: Context, query: NearestQuery, steps: number): Promise<Found> {
     const {inScope, matches, values} = scopeOf(query);
     const sql = `select * from (
-            select *, row_number() over (order by distance, id rows current row) = $steps as last
-            from (${nearestFirst(`case when ${matches} then card else '' end`, inScope)}) as nearest limit $steps
-        ) as walked where card <> '' or last limit $count`;
+            select *, row_number() over (order by distance, id rows current row) = :steps as last
+            from (${nearestFirst(`case when ${matches} then card else '' end`, inScope)}) as nearest limit :steps
+        ) as walked where card <> '' or last limit :count`;
     const rows = await runPrepared<Hit & {last: boolean}>(context, sql, {
         ...values,
         steps,
@@ -79,13 +79,13 @@ async function walk(context: Context, query: NearestQuery, steps: number): Promi
 function lookUp(context: Context, query: NearestQuery, firstRing: number): Promise<Hit[]> {
     const {inScope, matches, values} = scopeOf(query);
     const rings = ringsOf(query.box, firstRing);
-    const sql = `select found.* from unnest($inner::float8[], $outer::float8[], $cells::text[]) as ring (nearest, furthest, cover),
+    const sql = `select found.* from unnest(:inner::float8[], :outer::float8[], :cells::text[]) as ring (nearest, furthest, cover),
         lateral (
-            select id, cube_distance(point, $center) as distance, featured, schedule, card from search_rows
+            select id, cube_distance(point, :center) as distance, featured, schedule, card from search_rows
             where cells && (select ring.cover::int[]) and ${inScope} and ${matches}
-                and cube_distance(point, $center) >= ring.nearest and cube_distance(point, $center) < ring.furthest
-            order by distance, id limit $count
-        ) as found limit $count`;
+                and cube_distance(point, :center) >= ring.nearest and cube_distance(point, :center) < ring.furthest
+            order by distance, id limit :count
+        ) as found limit :count`;
     return runPrepared(context, sql, {
         ...values,
         inner: rings.map(ring => ring.from),

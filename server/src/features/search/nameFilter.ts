@@ -36,15 +36,15 @@ export function nameFilter(text: string): Filter {
     const characters = characterTags(folded || text);
     const namedCuisines = cuisinesNamed(key).map(cuisineTag);
     const lookups = compact([
-        TRIGRAM.test(key) && 'indexed_name like $keyPattern',
-        characters.length > 0 && 'tags @> $characters',
+        TRIGRAM.test(key) && 'indexed_name like :keyPattern',
+        characters.length > 0 && 'tags @> :characters',
     ]);
     const exactTest = folded
-        ? `strpos(indexed_name, $key) > 0 and (strpos(folded_name, $folded) > 0 or folded_name ~ $spacing)`
-        : `strpos(card::json ->> 'name', $text) > 0`;
+        ? `strpos(indexed_name, :key) > 0 and (strpos(folded_name, :folded) > 0 or folded_name ~ :spacing)`
+        : `strpos(card::json ->> 'name', :text) > 0`;
     const inName = [...lookups, exactTest].join(' and ');
     return {
-        sql: namedCuisines.length > 0 ? `(tags && $namedCuisines or ${inName})` : inName,
+        sql: namedCuisines.length > 0 ? `(tags && :namedCuisines or ${inName})` : inName,
         values: {
             text,
             folded,

@@ -10,7 +10,7 @@ const PLANNER_SETTINGS = [
     'jit=off',
     'max_parallel_workers_per_gather=0',
 ];
-const PARAMETER = /(?<=\$)[a-z]+/gi;
+const PARAMETER = /(?<!:):([a-z]+)/gi;
 
 const searchPool = perServer(({settings, onClose}) => {
     const db = connect(settings.DATABASE_URL, {sessionOptions: PLANNER_SETTINGS.map(line => `-c ${line}`).join(' ')});
@@ -21,12 +21,12 @@ const searchPool = perServer(({settings, onClose}) => {
 let statementCount = 0;
 
 const prepare = memoize((sql: string) => {
-    const parameters = uniq(sql.match(PARAMETER) ?? []);
-    const text = sql.replace(PARAMETER, name => String(parameters.indexOf(name) + 1)).replace(/\s+/g, ' ');
+    const parameters = uniq(Array.from(sql.matchAll(PARAMETER), ([, name]) => name!));
+    const text = sql.replace(PARAMETER, (_, name) => `$${parameters.indexOf(name) + 1}`).replace(/\s+/g, ' ');
     return {name: `search_${++statementCount}`, text, parameters};
 });
 
-/** Runs SQL with `$name` parameters as a prepared statement. Each distinct text is kept, so values never go in it. */
+/** Runs SQL with `:name` parameters as a prepared statement. Each distinct text is kept, so values never go in it. */
 export async function runPrepared<Row>(context: Context, sql: string, values: Record<string, unknown>): Promise<Row[]> {
     const {name, text, parameters} = prepare(sql);
     const {rows} = await searchPool(context)

@@ -3,9 +3,9 @@ import {chunk, partition, shuffle, sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {insertRows, updateRows} from '../restaurants/bulkRows';
 import {cardFacts} from '../restaurants/cardFacts';
-import {leadingPhotos, toPhotoSummary, type StoredPhoto} from '../restaurants/placePhotos';
+import {PHOTOS_COLUMN, photosColumnValues, toPhotoSummary, type StoredPhoto} from '../restaurants/placePhotos';
 import {lockRestaurants, restaurantsWithHours, type RestaurantWithHours} from '../restaurants/restaurants';
-import {writeSchedule} from './cards';
+import {writeCard, writeSchedule} from './cards';
 import {cellsAt} from './cells';
 import {foldName} from './foldName';
 import {indexedName} from './nameFilter';
@@ -34,7 +34,7 @@ function toSearchRow(place: Source) {
         tags: tagsOf(place),
         cells: cellsAt(place),
         schedule: writeSchedule({timeZone, spans}),
-        card: JSON.stringify({...cardFacts(place), photos: place.photos.map(toPhotoSummary)}),
+        card: writeCard({...cardFacts(place), photos: place.photos.map(toPhotoSummary)}),
     };
 }
 
@@ -46,7 +46,7 @@ function inStorageOrder<Row extends {cells: number[]; lat: number}>(rows: Row[])
 
 async function refreshBatch(trx: Knex.Transaction, ids: string[]): Promise<void> {
     const places: Source[] = await restaurantsWithHours(trx)
-        .select(leadingPhotos(trx, PHOTOS_PER_CARD))
+        .select(trx.raw(PHOTOS_COLUMN, photosColumnValues(PHOTOS_PER_CARD)))
         .select(trx.raw('(select true from search_rows where id = restaurants.id) as has_search_row'))
         .whereRaw('id = any(?)', [ids]);
     const [live, unlisted] = partition(places, place => place.status === 'live');

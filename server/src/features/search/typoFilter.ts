@@ -30,7 +30,7 @@ export function typoFilter(text: string): Filter | undefined {
     const wholeParts = [edge + key.slice(0, middle), key.slice(middle) + edge, swapped(key, middle - 1)];
     return {
         // `is true` keeps the planner from looking up every correction in the index too.
-        sql: 'indexed_name like any ($wholeParts) and (indexed_name like any ($corrections)) is true',
+        sql: 'indexed_name like any (:wholeParts) and (indexed_name like any (:corrections)) is true',
         values: {
             wholeParts: wholeParts.map(part => `%${part}%`),
             corrections: corrections(key).map(correction => `%${edge}${correction}${edge}%`),
