@@ -2,7 +2,7 @@ import type {Box, Point} from '@sevenish/contract';
 
 /** How many cells go round the equator in each grid, from cells of about 1 km to a quarter of the globe. */
 const GRIDS = [32_768, 8_192, 2_048, 512, 128, 32, 4];
-const MAX_COVERING_CELLS = 20;
+const MAX_COVERING_CELLS = 36;
 
 const step = (degrees: number, grid: number) => Math.floor(((degrees + 180) / 360) * grid);
 const cellId = (grid: number, column: number, row: number) => grid * grid + (column % grid) * grid + row;

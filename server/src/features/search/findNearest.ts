@@ -9,8 +9,8 @@ import {sphereBounds, spherePoint} from './sphere';
 /** The most places that one request looks at when no index can answer its filters. */
 export const LONGEST_WALK = 5_000;
 
-const TRIAL_STEPS_PER_RESULT = 8;
-const FIRST_RING = 2_000 / EARTH_RADIUS_METERS;
+const TRIAL_STEPS_PER_RESULT = 16;
+const FIRST_RING = 1_000 / EARTH_RADIUS_METERS;
 
 /** A place in the order of a search. Distances are chords of the unit sphere, from the box's centre. */
 export interface Position {
@@ -100,10 +100,11 @@ export async function findNearest(context: Context, query: NearestQuery): Promis
     if (filters.length === 0) {
         return {hits: await browse(context, query)};
     }
-    if (filters.some(filter => filter.indexed === 'rare')) {
+    const indexed = filters.filter(filter => filter.indexed);
+    if (indexed.length > 1 || indexed[0]?.indexed === 'rare') {
         return {hits: await lookUp(context, query, FIRST_RING + 2 * (after?.distance ?? 0))};
     }
-    if (!filters.some(filter => filter.indexed)) {
+    if (indexed.length === 0) {
         return walk(context, query, LONGEST_WALK);
     }
     const trial = await walk(context, query, count * TRIAL_STEPS_PER_RESULT);
