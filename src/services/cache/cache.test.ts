@@ -34,11 +34,20 @@ test('an answer whose reload failed is kept, and one that opts out is not', asyn
 test('only the newest answers that fit are stored, and only the first pages of a list', async () => {
     const queries = await launchAs('ada');
     const bulk = 'x'.repeat(MOST_STORED_CHARACTERS * 0.4);
-    range(3).forEach(age => queries.setQueryData(['bulk', age], bulk, {updatedAt: Date.now() - age}));
+    range(3).forEach(age => queries.setQueryData([age], bulk, {updatedAt: Date.now() - age}));
     queries.setQueryData(['list'], {pages: range(10), pageParams: range(10)});
     const restored = await launchAs('ada');
-    expect(restored.getQueriesData({queryKey: ['bulk']}).map(([[, age]]) => age)).toEqual([0, 1]);
+    expect(range(3).filter(age => restored.getQueryData([age]))).toEqual([0, 1]);
     expect(restored.getQueryData(['list'])).toEqual({pages: [0, 1, 2], pageParams: [0, 1, 2]});
+});
+
+test('many large searches leave room for an older answer of another kind', async () => {
+    const queries = await launchAs('ada');
+    const bulk = 'x'.repeat(MOST_STORED_CHARACTERS * 0.15);
+    queries.setQueryData(['saved'], bulk, {updatedAt: Date.now() - 1000});
+    range(20).forEach(age => queries.setQueryData(['search', age], bulk, {updatedAt: Date.now() - age}));
+    const keys = (await launchAs('ada')).getQueriesData({}).map(([key]) => key);
+    expect(keys).toEqual([['search', 0], ['search', 1], ['saved']]);
 });
 
 test('memory drops the oldest answers, but never one that is on screen', () => {

@@ -1,5 +1,5 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import type {InfiniteData, QueryClient} from '@tanstack/react-query';
+import type {InfiniteData, QueryClient, QueryKey} from '@tanstack/react-query';
 import {persistQueryClient, type PersistedClient} from '@tanstack/react-query-persist-client';
 import {isPlainObject, noop, orderBy} from 'es-toolkit';
 import type {AppSettings} from '../../definitions/System';
@@ -7,6 +7,7 @@ import type {SessionMember} from '../session/members';
 
 // Android reads at most 2 MB of one stored value, and a character can take three bytes.
 export const MOST_STORED_CHARACTERS = 650_000;
+const ENDPOINT_SHARE = MOST_STORED_CHARACTERS / 4;
 const MOST_STORED_PAGES = 3;
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
@@ -20,21 +21,29 @@ function firstPages(data: unknown): unknown {
         : data;
 }
 
-/** The newest answers that fit. Each is stored as a stale success, so it shows at once and is then reloaded. */
-function serialize(client: PersistedClient): string {
+/** An endpoint gets no more room once it has had its share, so a run of map searches can't push out everything else. */
+function thoseThatFit<T extends {queryKey: QueryKey}>(queries: T[]): T[] {
+    const asked = new Map<unknown, number>();
     let room = MOST_STORED_CHARACTERS;
-    const queries = orderBy(client.clientState.queries, [query => query.state.dataUpdatedAt], ['desc'])
-        .map(({state, ...query}) => ({
-            ...query,
-            state: {...state, data: firstPages(state.data), status: 'success', error: null, isInvalidated: true},
-        }))
-        .filter(query => {
-            const size = JSON.stringify(query).length + 1;
-            const fits = size <= room;
-            room -= fits ? size : 0;
-            return fits;
-        });
-    return JSON.stringify({...client, clientState: {queries, mutations: []}});
+    return queries.filter(query => {
+        const [endpoint] = query.queryKey;
+        const askedSoFar = asked.get(endpoint) ?? 0;
+        const size = askedSoFar < ENDPOINT_SHARE ? JSON.stringify(query).length : Infinity;
+        asked.set(endpoint, askedSoFar + size);
+        const fits = size <= room;
+        room -= fits ? size : 0;
+        return fits;
+    });
+}
+
+/** Each answer is stored as a stale success, so it shows at once and is then reloaded. */
+function serialize(client: PersistedClient): string {
+    const newestFirst = orderBy(client.clientState.queries, [query => query.state.dataUpdatedAt], ['desc']);
+    const answers = newestFirst.map(({state, ...query}) => ({
+        ...query,
+        state: {...state, data: firstPages(state.data), status: 'success', error: null, isInvalidated: true},
+    }));
+    return JSON.stringify({...client, clientState: {queries: thoseThatFit(answers), mutations: []}});
 }
 
 /** Keeps the signed-in person's answers across restarts. A query opts out with `meta: {persist: false}`. */
