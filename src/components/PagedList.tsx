@@ -1,5 +1,6 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import type {ReactElement, ReactNode, Ref} from 'react';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {messageOf} from '../services/api/errors';
 import type {PagedQuery} from '../services/api/usePagedQuery';
@@ -19,6 +20,10 @@ interface Props<T> extends Omit<FlashListProps<T>, 'data' | 'ListEmptyComponent'
 
 // FlashList otherwise holds its place, which leaves a new first row out of sight.
 const FOLLOW_TOP = {disabled: true};
+
+const styles = StyleSheet.create({
+    empty: {flexGrow: 1},
+});
 
 export default function PagedList<T>({query, empty, skeleton, footer, ...list}: Props<T>) {
     const {bottom} = useSafeAreaInsets();
@@ -42,7 +47,7 @@ export default function PagedList<T>({query, empty, skeleton, footer, ...list}: 
                     onEndReachedThreshold={1}
                     keyboardShouldPersistTaps="handled"
                     maintainVisibleContentPosition={FOLLOW_TOP}
-                    contentContainerStyle={{paddingBottom: bottom}}
+                    contentContainerStyle={[items.length === 0 && styles.empty, {paddingBottom: bottom}]}
                     ListEmptyComponent={empty}
                     ListFooterComponent={query.hasMore ? nextPage : footer}
                     {...list}

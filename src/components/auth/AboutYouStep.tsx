@@ -19,7 +19,7 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-    links: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, marginLeft: 36},
+    links: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 20},
 });
 
 export default function AboutYouStep({suggestedName, onSubmit}: Props) {

@@ -6,6 +6,7 @@ import Button from '../Button';
 import Notice from '../Notice';
 import OfflineBanner from '../OfflineBanner';
 import ScrollPage from '../ScrollPage';
+import Text from '../Text';
 
 interface Props {
     form: Submission;
@@ -15,6 +16,7 @@ interface Props {
 
 const styles = StyleSheet.create({
     footer: {gap: 12, marginTop: 4},
+    reminder: {textAlign: 'center'},
 });
 
 /** The fields, then the failure if any, then the one button. Cancel asks first once anything has been changed. */
@@ -30,6 +32,12 @@ export default function FormScreen({form, submitTitle, children}: Props) {
                         <Notice rounded tone="danger" icon="alert-circle-outline" message={form.failure} />
                     ) : null}
                     <Button title={submitTitle} busy={form.submitting} onPress={form.submit} />
+                    {form.invalid && (
+                        // The field itself may have scrolled out of view.
+                        <Text variant="secondary" style={styles.reminder}>
+                            Something above needs another look.
+                        </Text>
+                    )}
                 </View>
             </ScrollPage>
         </>

@@ -6,7 +6,7 @@ import {useScreenVisible} from '../../services/navigation/useScreenVisible';
 import type {Banner} from '../../services/notices';
 import {useServices} from '../../services/useServices';
 import {themedStyles} from '../../styles/theme';
-import {GUTTER, RADIUS, SHADOW} from '../../styles/tokens';
+import {GUTTER, SHADOW} from '../../styles/tokens';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Text from '../Text';
@@ -37,12 +37,14 @@ const useStyles = themedStyles(colors => ({
         pointerEvents: 'none',
     },
     toast: {
-        paddingHorizontal: GUTTER,
-        paddingVertical: 12,
-        borderRadius: RADIUS,
+        maxWidth: 300,
+        paddingHorizontal: 18,
+        paddingVertical: 10,
+        borderRadius: 20,
         backgroundColor: colors.text,
         boxShadow: SHADOW,
     },
+    toastText: {textAlign: 'center'},
 }));
 
 /** Draws the banner and the toast in whichever screen is showing, so a toast outlives the modal that raised it. */
@@ -87,7 +89,7 @@ export default function NoticeHost() {
             {toast !== null && (
                 <View style={[styles.toastLane, {bottom}]}>
                     <View role="status" style={styles.toast}>
-                        <Text variant="secondaryBold" color="background">
+                        <Text variant="secondary" color="background" style={styles.toastText}>
                             {toast}
                         </Text>
                     </View>

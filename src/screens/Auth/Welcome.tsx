@@ -28,9 +28,8 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         marginTop: 6,
-        columnGap: 3,
     },
-    small: {color: FIXED_COLORS.white},
+    small: {paddingHorizontal: 3, color: FIXED_COLORS.white},
 });
 
 export default function Welcome() {

@@ -22,7 +22,7 @@ const FACTS: Fact[] = [
     {
         icon: 'trash-can-outline',
         title: `Within ${DELETION_DAYS} days`,
-        detail: 'Your account and everything in it is erased for good.',
+        detail: 'Everything in your account is erased.',
     },
     {
         icon: 'storefront-outline',
@@ -59,10 +59,7 @@ export default function DeleteAccount() {
         <>
             <OfflineBanner message="Reconnect to delete your account." />
             <ScrollPage padded>
-                <PageIntro
-                    title="Before you go"
-                    message="A deleted account can’t be brought back. Here is what happens."
-                />
+                <PageIntro title="Before you go" message="A deleted account can’t be brought back." />
                 <FactList facts={FACTS} />
                 <View style={styles.buttons}>
                     <Button

@@ -16,6 +16,8 @@ export interface Submission {
     submit(): void;
     submitting: boolean;
     dirty: boolean;
+    /** Some field shows an error. */
+    invalid: boolean;
     /** What went wrong, when it belongs to no one field. */
     failure: string | undefined;
 }
@@ -50,6 +52,7 @@ export function useSchemaForm<S extends AnyObjectSchema>({schema, defaultValues,
         },
         submitting: isSubmitting,
         dirty: isDirty,
+        invalid: Object.keys(errors).some(name => name !== 'root'),
         failure: errors.root?.message,
     };
     return {...form, ...submission};
