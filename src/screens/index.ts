@@ -13,7 +13,6 @@ import type {ScreenTable} from './ScreenTable';
 // A tab needs a first screen, so one whose area has none yet shows the loading screen.
 const unbuiltTabs: Partial<ScreenTable<RouteParameters>> = {
     'Happening/Feed': authScreens['Auth/Restore'],
-    'You/Profile': authScreens['Auth/Restore'],
 };
 
 export const SCREENS: Partial<ScreenTable<RouteParameters>> = {
