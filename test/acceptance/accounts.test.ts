@@ -23,7 +23,10 @@ async function continueWithEmail(phone: Phone, server, email: string) {
 async function answerProvider(phone: Phone, provider: string, answer: string) {
     await button(phone, `Continue with ${provider}`).click();
     await button(phone.signInPages, answer).click();
-    await phone.signInPages.locator('a.button').click();
+    if (provider === 'Apple') {
+        await button(phone.signInPages, 'Return to Sevenish').click();
+    }
+    await phone.signInPages.getByRole('link', {name: /Continue|Back to Sevenish/}).click();
 }
 
 async function createAccount(phone: Phone, birthDate: string) {
@@ -66,7 +69,7 @@ for (const timezoneId of ['Europe/Berlin', 'Pacific/Honolulu']) {
     test(`signing up in ${timezoneId} keeps the birth date as picked`, async ({server, openPhone}) => {
         server.clock.set('2030-06-01T12:00:00Z');
         const place = await addPlace(server);
-        const phone = await openPhone(null, {timezoneId});
+        const phone = await openPhone(null, {timezoneId, now: new Date()});
         await continueWithEmail(phone, server, newAddress());
         await phone.getByLabel('Your name').fill('Noor Haddad');
         await createAccount(phone, '2014-01-07');
