@@ -1,7 +1,6 @@
 import {View} from 'react-native';
 import {useCurrentArea} from '../../services/areas/useCurrentArea';
 import {useNavigation} from '../../services/navigation/useNavigation';
-import {useUpdateAccount} from '../../services/session/useAccount';
 import {useAccountSettings} from '../../services/session/useAccountSettings';
 import {themedStyles} from '../../styles/theme';
 import {GUTTER} from '../../styles/tokens';
@@ -10,6 +9,7 @@ import OfflineBanner from '../OfflineBanner';
 import PageIntro from '../PageIntro';
 import ScrollPage from '../ScrollPage';
 import HomeAreaRows from '../settings/HomeAreaRows';
+import SkeletonRows from '../SkeletonRows';
 
 interface Props {
     onDone(): void;
@@ -23,11 +23,11 @@ export default function HomeAreaStep({onDone}: Props) {
     const styles = useStyles();
     const navigation = useNavigation();
     const {account, change} = useAccountSettings();
-    const save = useUpdateAccount();
-    const {area} = useCurrentArea();
-    const offeredName = account.homeAreaConsent && !account.homeAreaName ? area?.name : undefined;
+    const {status, area} = useCurrentArea();
 
-    const finish = () => (offeredName ? save.mutate({homeAreaName: offeredName}, {onSettled: onDone}) : onDone());
+    function consent(given: boolean) {
+        change({homeAreaConsent: given, homeAreaName: given && area ? area.name : null});
+    }
 
     return (
         <>
@@ -39,14 +39,18 @@ export default function HomeAreaStep({onDone}: Props) {
                     message="With a home area, Happening can show what’s on there even while you’re away."
                 />
                 <View style={styles.rows}>
-                    <HomeAreaRows
-                        consent={account.homeAreaConsent}
-                        areaName={account.homeAreaName ?? offeredName}
-                        onConsent={homeAreaConsent => change({homeAreaConsent})}
-                        onChoose={() => navigation.push('Settings/HomeArea')}
-                    />
+                    {status === 'looking' ? (
+                        <SkeletonRows count={1} />
+                    ) : (
+                        <HomeAreaRows
+                            consent={account.homeAreaConsent}
+                            areaName={account.homeAreaName}
+                            onConsent={consent}
+                            onChoose={() => navigation.push('Settings/HomeArea')}
+                        />
+                    )}
                 </View>
-                <Button title="Start exploring" busy={save.isPending} onPress={finish} />
+                <Button title="Start exploring" onPress={onDone} />
             </ScrollPage>
         </>
     );
