@@ -37,7 +37,8 @@ export function connect(databaseUrl: string, options: {poolSize?: number; sessio
             connectionString: databaseUrl,
             connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
             keepAlive: true,
-            options: options.sessionOptions,
+            // No statement here runs long enough to repay compiling it.
+            options: `-c jit=off ${options.sessionOptions ?? ''}`,
             types: types as Knex.PgCustomTypesConfig,
         },
         pool: {min: 0, max: options.poolSize ?? POOL_SIZE},

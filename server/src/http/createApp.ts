@@ -1,4 +1,5 @@
 import {fileURLToPath} from 'node:url';
+import {constants} from 'node:zlib';
 import {Refusal} from '@sevenish/contract';
 import compression from 'compression';
 import express, {type Express} from 'express';
@@ -8,6 +9,9 @@ import {admitPages} from './capacity';
 import {endpointRouter} from './endpoints';
 import {answerError} from './errors';
 import {logRequests} from './requestLog';
+
+// At their usual levels, gzip and brotli cost more than the search whose reply they shrink.
+const LIGHT_COMPRESSION = {level: 1, chunkSize: 65_536, brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}}};
 
 function staticFiles(folder: string): express.Handler {
     return express.static(fileURLToPath(new URL(folder, import.meta.url)), {
@@ -24,7 +28,7 @@ export async function createApp(context: Context): Promise<Express> {
         throw new Error('TRUST_PROXY must be the number of proxies, or their addresses with commas between them.');
     }
 
-    app.use(logRequests(context), compression(), (_request, response, next) => {
+    app.use(logRequests(context), compression(LIGHT_COMPRESSION), (_request, response, next) => {
         // Android caches replies on disk unless told not to. Public files set a header of their own.
         response.setHeader('Cache-Control', 'no-store').setHeader('X-Content-Type-Options', 'nosniff');
         next();
