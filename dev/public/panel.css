@@ -49,7 +49,7 @@ body {
 
 .handoff {
     position: absolute;
-    inset: 48px 12px auto;
+    inset: 100px 12px auto;
     padding: 12px 16px;
     border-radius: 18px;
     background: var(--raised);
@@ -249,6 +249,10 @@ body {
         inset: 0;
         padding: 52px 12px 0;
         background: var(--tint);
+
+        h1 {
+            width: 100%;
+        }
     }
 
     [aria-expanded='false'] + .panel {

@@ -284,6 +284,7 @@ video {
 }
 
 .map .leaflet-container {
+    font: 10px Figtree-Regular;
     background: none;
     outline: none;
 }

@@ -2,6 +2,7 @@ import exifr from 'exifr';
 import sharp from 'sharp';
 import {withExifOf} from '../../dev/phone/photos/exif';
 import {addPerson} from '../../server/test/people';
+import {addPlace, metersNorth} from '../../server/test/places';
 import {expect, test} from '../support/browser';
 
 test('a phone keeps its person through a restart, on the server’s clock', async ({server, openPhone}) => {
@@ -49,4 +50,20 @@ test('the stand-in compressor keeps a photo’s GPS, so that only the app’s ow
 
     const tags = await exifr.parse(Buffer.from(await jpeg.arrayBuffer()), {translateValues: false});
     expect(tags).toMatchObject({GPSLatitude: [51, 30, 0], Orientation: 1});
+});
+
+test('a drag that starts on a pin moves the map, and only a tap presses the pin', async ({server, openPhone}) => {
+    await addPlace(server, {name: 'Forno Nove', ...metersNorth(-100)});
+    const phone = await openPhone(await addPerson(server));
+    const pin = phone.getByRole('region', {name: 'Map'}).getByRole('button', {name: 'Forno Nove'});
+    await pin.hover();
+    const start = await pin.boundingBox();
+
+    await phone.mouse.down();
+    await phone.mouse.move(start.x - 10, start.y + start.height / 2, {steps: 10});
+    await expect.poll(async () => (await pin.boundingBox()).x).toBeLessThan(start.x - 20);
+    await phone.mouse.up();
+
+    await pin.click();
+    await expect(phone.getByRole('button', {name: 'Directions'})).toBeVisible();
 });
