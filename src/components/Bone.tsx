@@ -1,5 +1,5 @@
-import {Skeleton} from '@rneui/themed';
-import type {DimensionValue} from 'react-native';
+import {View, type DimensionValue} from 'react-native';
+import {useColors} from '../styles/theme';
 
 interface Props {
     width?: DimensionValue;
@@ -7,7 +7,8 @@ interface Props {
     radius?: number;
 }
 
-/** One grey shape of a skeleton. It goes inside `Loading`. */
+/** One grey shape inside `Loading`. React Native Elements' Skeleton won't do: its animation outlives it. */
 export default function Bone({width = '100%', height, radius = 6}: Props) {
-    return <Skeleton aria-hidden animation="none" height={height} style={{width, borderRadius: radius}} />;
+    const shape = {width, height, borderRadius: radius, backgroundColor: useColors().line};
+    return <View style={shape} />;
 }
