@@ -36,9 +36,9 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
     }
 
     async function enter(user: User, credentials: Credentials, stage: SessionState['stage']) {
-        const session = authorizeWith(credentials, send, async refreshed => {
+        const session = authorizeWith(credentials, send, async changed => {
             if (current === session) {
-                await remember({credentials: refreshed});
+                await remember({credentials: changed});
             }
         });
         current = session;

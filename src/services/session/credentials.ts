@@ -1,5 +1,6 @@
 import type {SessionTokens} from '@sevenish/contract';
 import {jwtDecode} from 'jwt-decode';
+import {newId} from '../../utils/newId';
 import {isRefusal} from '../api/errors';
 import type {Send} from '../api/send';
 
@@ -8,6 +9,8 @@ const EARLY_BY_SECONDS = 60;
 export interface Credentials extends SessionTokens {
     /** In milliseconds, by this phone's clock. */
     refreshAt: number;
+    /** Names a refresh that has had no reply yet, so the server can tell its repeat from a stolen token's use. */
+    attemptId?: string;
 }
 
 export type Authorized = <T>(request: (accessToken: string) => Promise<T>) => Promise<T>;
@@ -29,14 +32,20 @@ export function isSignedOutError(error: unknown): boolean {
 export function authorizeWith(
     initial: Credentials,
     send: Send,
-    onRefreshed: (credentials: Credentials) => Promise<void>,
+    save: (credentials: Credentials) => Promise<void>,
 ): Authorized {
     let credentials = initial;
     let refreshing: Promise<void> | undefined;
 
+    function keep(changed: Credentials) {
+        credentials = changed;
+        return save(changed);
+    }
+
     async function rotate() {
-        credentials = toCredentials(await send('refreshSession', {refreshToken: credentials.refreshToken}));
-        await onRefreshed(credentials);
+        const {refreshToken, attemptId = newId()} = credentials;
+        await keep({...credentials, attemptId});
+        await keep(toCredentials(await send('refreshSession', {refreshToken, attemptId})));
     }
 
     function refresh() {
@@ -56,7 +65,7 @@ export function authorizeWith(
             if (!isSignedOutError(error)) {
                 throw error;
             }
-            if (credentials === used) {
+            if (credentials.refreshToken === used.refreshToken) {
                 await refresh();
             }
             return request(credentials.accessToken);

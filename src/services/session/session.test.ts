@@ -50,6 +50,24 @@ describe('refreshing', () => {
         expect(await ask(app)).toEqual(ME);
     });
 
+    test('a refresh that got no reply is repeated under its id, even after a restart', async () => {
+        const first = await startApp();
+        const {refreshSession} = first.server.routes;
+        first.server.routes.refreshSession = () => new Promise(() => {});
+        first.account.accessTokens.clear();
+        void first.services.api.call('getAccount');
+        await waitFor(() => expect(first.server.inputsOf('refreshSession')).toHaveLength(1));
+
+        first.server.routes.refreshSession = refreshSession;
+        const app = await first.restart();
+        await ask(app);
+        app.account.accessTokens.clear();
+        await ask(app);
+        const [lost, repeated, next] = app.server.inputsOf('refreshSession');
+        expect(repeated).toEqual(lost);
+        expect(next.attemptId).not.toBe(lost.attemptId);
+    });
+
     test('a refused refresh leads to Welcome, which says what was lost', async () => {
         const app = await startApp();
         app.services.session.join({unsent: () => '2 messages'});
