@@ -2,7 +2,7 @@ import {Overlay} from '@rneui/themed';
 import {useEffect, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
-import {initialWindowMetrics} from 'react-native-safe-area-context';
+import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {themedStyles} from '../styles/theme';
 import {GUTTER} from '../styles/tokens';
 import AfterClosing from './AfterClosing';
@@ -22,8 +22,6 @@ interface Props {
 }
 
 const SLIDE = 80;
-// A sheet covers the tab bar too, so the window's inset counts and not the screen's.
-const HOME_BAR = initialWindowMetrics?.insets.bottom ?? 0;
 
 const useStyles = themedStyles(colors => ({
     backdrop: {backgroundColor: colors.scrim},
@@ -35,9 +33,10 @@ const useStyles = themedStyles(colors => ({
         backgroundColor: 'transparent',
         shadowColor: 'transparent',
     },
+    asTallAsContent: {flex: -1},
+    homeBar: {minHeight: GUTTER},
     sheet: {
         flexShrink: 1,
-        paddingBottom: HOME_BAR + GUTTER,
         borderTopLeftRadius: 20,
         borderTopRightRadius: 20,
         backgroundColor: colors.floating,
@@ -64,18 +63,22 @@ export default function Sheet({visible, title, onClose, onClosed, footer, childr
             pressableProps={{accessible: false, tabIndex: -1}}
             backdropStyle={styles.backdrop}
             overlayStyle={styles.overlay}>
-            <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slide]}>
-                <View style={styles.header}>
-                    <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-                        {title}
-                    </Text>
-                    <IconButton icon="close" label="Close" color="muted" onPress={() => onClose()} />
-                </View>
-                <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-                    {children}
-                </ScrollView>
-                {footer && <View style={styles.footer}>{footer}</View>}
-            </Animated.View>
+            {/* A sheet covers the tab bar too, so its insets are not the screen's. */}
+            <SafeAreaProvider style={styles.asTallAsContent}>
+                <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slide]}>
+                    <View style={styles.header}>
+                        <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                            {title}
+                        </Text>
+                        <IconButton icon="close" label="Close" color="muted" onPress={() => onClose()} />
+                    </View>
+                    <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+                        {children}
+                    </ScrollView>
+                    {footer && <View style={styles.footer}>{footer}</View>}
+                    <SafeAreaView edges={['bottom']} style={styles.homeBar} />
+                </Animated.View>
+            </SafeAreaProvider>
             <AfterClosing run={onClosed} />
         </Overlay>
     );

@@ -11,7 +11,6 @@ function elementColors(palette: Palette) {
         black: palette.text,
         divider: palette.line,
         disabled: palette.line,
-        grey4: palette.line,
         error: palette.danger,
     };
 }
