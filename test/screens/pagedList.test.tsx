@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {Refusal} from '@sevenish/contract';
 import {FlashList} from '@shopify/flash-list';
 import {act, screen} from '@testing-library/react-native';
+import {invalidate} from '../../src/services/api/keys';
 import {press, startApp} from '../app/startApp';
 
 const pageWith = (name, nextCursor = null) => ({
@@ -46,6 +47,15 @@ test('a stale list reloads when the person comes back to it', async () => {
     await app.push('Settings/About');
     app.server.routes.listBlocks = () => pageWith('Sam');
     await app.back();
+    expect(await screen.findByText('Sam')).toBeOnTheScreen();
+});
+
+test('a change made during the first load is not lost', async () => {
+    const app = await startApp({routes: {listBlocks: () => new Promise(() => {})}});
+    await app.push('Settings/Blocked');
+    expect(screen.getByRole('progressbar', {name: 'Loading'})).toBeOnTheScreen();
+    app.server.routes.listBlocks = () => pageWith('Sam');
+    await act(() => invalidate(app.services.queries, 'listBlocks'));
     expect(await screen.findByText('Sam')).toBeOnTheScreen();
 });
 

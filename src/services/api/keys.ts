@@ -1,5 +1,5 @@
 import type {EndpointName, InputOf, OutputOf} from '@sevenish/contract';
-import type {DataTag, InfiniteData, QueryClient} from '@tanstack/react-query';
+import type {DataTag, InfiniteData, QueryClient, QueryKey} from '@tanstack/react-query';
 
 /** Every key starts with its endpoint's name, and carries the type of its data for `setQueryData`. */
 export function queryKey<N extends EndpointName>(name: N, input?: InputOf<N>) {
@@ -11,7 +11,14 @@ export function pagedKey<N extends EndpointName>(name: N, input?: InputOf<N>) {
     return key as DataTag<readonly unknown[], InfiniteData<OutputOf<N>, string | null>>;
 }
 
-/** Reloads what is on screen of these endpoints, whatever the input, and marks the rest as stale. */
+/** Reloads what is on screen of the queries whose keys start so, and marks the rest as stale. */
+export async function reload(queries: QueryClient, keyStart: QueryKey): Promise<void> {
+    // A first load that is under way would not start again, and its old answer would pass for fresh.
+    await queries.cancelQueries({queryKey: keyStart, type: 'active', predicate: ({state}) => state.data === undefined});
+    await queries.invalidateQueries({queryKey: keyStart});
+}
+
+/** Reloads these endpoints, whatever their input. */
 export async function invalidate(queries: QueryClient, ...names: EndpointName[]): Promise<void> {
-    await Promise.all(names.map(name => queries.invalidateQueries({queryKey: [name]})));
+    await Promise.all(names.map(name => reload(queries, [name])));
 }
