@@ -1,3 +1,3 @@
-import type {Endpoint} from '../endpoint';
+import type {Endpoint} from '../../endpoint';
 
 export const happeningEndpoints = {} as const satisfies Record<string, Endpoint>;

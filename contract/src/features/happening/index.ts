@@ -1,0 +1,4 @@
+export * from './days';
+export * from './feed';
+export * from './posts';
+export * from './sponsoredCards';

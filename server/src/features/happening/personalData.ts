@@ -1,0 +1,14 @@
+import type {PersonalData} from '../../feature';
+import {postRows} from './ownPosts';
+
+export const personalData: PersonalData = {
+    tables: ['posts'],
+
+    async export({db}, authorId) {
+        return {sections: {posts: await postRows(db).where({authorId}).orderBy('createdAt')}};
+    },
+
+    async hide(_context, trx, authorId) {
+        await trx('posts').where({authorId}).delete();
+    },
+};

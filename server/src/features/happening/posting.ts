@@ -1,0 +1,138 @@
+import {addDays, parse, POST_LIMITS, postFormSchema, Refusal, type PostForm} from '@sevenish/contract';
+import {union, without} from 'es-toolkit';
+import type {Knex} from 'knex';
+import type {Context} from '../../context';
+import {defineLimit} from '../../runtime/rateLimit';
+import {holdForReview, withdrawHold} from '../reports/holds';
+import {isOffensive} from '../reports/textFilter';
+import {lockRestaurants, requireOwner, requireTier, type Restaurant} from '../restaurants/restaurants';
+import {refreshPostEntries} from './entries';
+import {localDay} from './localDay';
+import {datesOf, requirePost, type Owner, type PostRow} from './ownPosts';
+import {copyOfPost} from './reportTargets';
+
+type SavedPost = Pick<PostRow, 'id' | 'restaurantId' | 'state'>;
+
+const countChange = defineLimit({
+    name: 'posts',
+    times: 300,
+    perSeconds: 3600,
+    message: 'You’ve changed a lot of posts. Please try again in an hour.',
+});
+
+/** One change at a time for each place, so that its limit holds and its feed rows match its posts. */
+async function changePlacePosts<T>(
+    context: Context,
+    owner: Owner,
+    restaurantId: string,
+    change: (trx: Knex.Transaction, place: Restaurant) => Promise<T>,
+): Promise<T> {
+    await countChange(context, owner.id);
+    return context.db.transaction(async trx => {
+        await lockRestaurants(trx, [restaurantId]);
+        return change(trx, await requireOwner(trx, owner, restaurantId));
+    });
+}
+
+async function changePost<T>(
+    context: Context,
+    owner: Owner,
+    id: string,
+    change: (trx: Knex.Transaction, place: Restaurant, post: PostRow) => Promise<T>,
+): Promise<T> {
+    const {restaurantId} = await requirePost(context.db, id);
+    return changePlacePosts(context, owner, restaurantId, async (trx, place) =>
+        change(trx, place, await requirePost(trx, id)),
+    );
+}
+
+function checkDates(form: PostForm, today: string, before: PostRow | undefined): void {
+    for (const field of ['date', 'repeatsUntil'] as const) {
+        const date = form[field];
+        if (date && date < today && date !== before?.[field]) {
+            throw Refusal.ofField(field, 'That day has passed. Choose today or a later day.');
+        }
+        if (date && date > addDays(today, POST_LIMITS.daysAhead)) {
+            throw Refusal.ofField(field, 'Choose a day within the next year.');
+        }
+    }
+}
+
+async function checkRoom(trx: Knex.Transaction, restaurantId: string, today: string): Promise<void> {
+    const current = await trx('posts').where({restaurantId}).where('lastDate', '>=', today).pluck('id');
+    if (current.length > POST_LIMITS.currentPerPlace) {
+        throw new Refusal(
+            'CONFLICT',
+            `A place can have ${POST_LIMITS.currentPerPlace} coming posts. Cancel one first.`,
+        );
+    }
+}
+
+async function savePost(
+    context: Context,
+    trx: Knex.Transaction,
+    place: Restaurant,
+    given: PostForm,
+    before?: PostRow,
+): Promise<SavedPost> {
+    requireTier(place, 'posts');
+    const form = parse(postFormSchema, given);
+    const now = context.clock.now();
+    const today = localDay(place.timeZone, now).date;
+    checkDates(form, today, before);
+
+    const {body = '', startTime = null, endTime = null, repeatsUntil = null} = form;
+    const state = isOffensive(form.title) || isOffensive(body) ? 'held' : 'live';
+    const fields = {...form, body, startTime, endTime, repeatsUntil, state, authorId: place.ownerUserId};
+    const [post] = before
+        ? await trx('posts').where({id: before.id}).update(fields, '*')
+        : await trx('posts').insert({...fields, restaurantId: place.id, createdAt: now}, '*');
+    await checkRoom(trx, place.id, today);
+
+    const target = {targetType: 'post', targetId: post.id} as const;
+    await (state === 'held' ? holdForReview(context, trx, target, copyOfPost(post)) : withdrawHold(trx, target));
+    await refreshPostEntries(trx, [post.id]);
+    return {id: post.id, restaurantId: place.id, state};
+}
+
+export function createPost(
+    context: Context,
+    owner: Owner,
+    input: PostForm & {restaurantId: string},
+): Promise<SavedPost> {
+    return changePlacePosts(context, owner, input.restaurantId, (trx, place) => savePost(context, trx, place, input));
+}
+
+/** Replaces the whole form, on every date. Skipped dates stay skipped. */
+export function editPost(context: Context, owner: Owner, input: PostForm & {id: string}): Promise<SavedPost> {
+    return changePost(context, owner, input.id, (trx, place, post) => {
+        if (post.state === 'hidden') {
+            throw new Refusal('CONFLICT', 'A moderator has hidden this post, so it can’t be edited.');
+        }
+        return savePost(context, trx, place, input, post);
+    });
+}
+
+export function setDateSkipped(
+    context: Context,
+    owner: Owner,
+    {id, date, skipped}: {id: string; date: string; skipped: boolean},
+): Promise<void> {
+    return changePost(context, owner, id, async (trx, place, post) => {
+        requireTier(place, 'posts');
+        if (!datesOf(post).includes(date)) {
+            throw Refusal.ofField('date', 'This post doesn’t run on that day.');
+        }
+        const skippedDates = skipped ? union(post.skippedDates, [date]) : without(post.skippedDates, date);
+        await trx('posts').where({id}).update({skippedDates});
+        await refreshPostEntries(trx, [id]);
+    });
+}
+
+/** Removes the post with all its dates, at any tier. */
+export function cancelPost(context: Context, owner: Owner, {id}: {id: string}): Promise<void> {
+    return changePost(context, owner, id, async trx => {
+        await withdrawHold(trx, {targetType: 'post', targetId: id});
+        await trx('posts').where({id}).delete();
+    });
+}

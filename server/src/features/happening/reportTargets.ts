@@ -1,0 +1,33 @@
+import type {ReportedCopy, ReportTarget} from '../../feature';
+import {lockRestaurants} from '../restaurants/restaurants';
+import {refreshPostEntries} from './entries';
+import type {PostRow} from './ownPosts';
+
+export function copyOfPost({title, body, authorId, restaurantId}: PostRow): ReportedCopy {
+    return {text: `${title}\n${body}`.trim(), authorId, restaurantId};
+}
+
+export const postReports: ReportTarget = {
+    async copy({db}, _reporter, id) {
+        const post: PostRow | undefined = await db('posts').where({id, state: 'live'}).first();
+        return post && copyOfPost(post);
+    },
+
+    async setHidden(_context, trx, id, hidden) {
+        const post = () => trx('posts').where({id});
+        await lockRestaurants(trx, await post().pluck('restaurant_id'));
+        await post().update({state: hidden ? 'hidden' : 'live'});
+        await refreshPostEntries(trx, [id]);
+    },
+};
+
+export const adReports: ReportTarget = {
+    async copy({db}, _reporter, id) {
+        const card = await db('sponsoredCards').where({id, hidden: false}).first();
+        return card && {text: card.headline, authorId: null, restaurantId: card.restaurantId};
+    },
+
+    async setHidden(_context, trx, id, hidden) {
+        await trx('sponsoredCards').where({id}).update({hidden});
+    },
+};

@@ -1,0 +1,24 @@
+import type {PlaceCard} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import type {CalendarEntry} from '../definitions/Calendar';
+
+const USUAL_LENGTH_MS = 2 * 3_600_000;
+
+interface Occasion {
+    title: string;
+    startsAt: string;
+    /** Two hours on, when there is none. */
+    endsAt?: string | null;
+    body?: string;
+}
+
+export function toCalendarEntry(occasion: Occasion, place: Pick<PlaceCard, 'name' | 'address'>): CalendarEntry {
+    const {title, startsAt, endsAt, body = ''} = occasion;
+    return {
+        title: `${title} at ${place.name}`,
+        startsAt: new Date(startsAt).toISOString(),
+        endsAt: new Date(endsAt ?? Date.parse(startsAt) + USUAL_LENGTH_MS).toISOString(),
+        location: compact([place.name, place.address]).join(', '),
+        notes: body,
+    };
+}
