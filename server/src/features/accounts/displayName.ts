@@ -1,9 +1,9 @@
 import {Refusal} from '@sevenish/contract';
-import {isOffensive} from '../reports/textFilter';
+import {isOffensiveName} from '../reports/textFilter';
 
 /** A name can't wait for a moderator as other text does. Some real names trip the filter, so the message is gentle. */
 export function requireShowableName(displayName: string | undefined): void {
-    if (displayName && isOffensive(displayName)) {
+    if (displayName && isOffensiveName(displayName)) {
         throw Refusal.ofField('displayName', 'Sorry, our word filter stops this name. Try a nickname or an initial.');
     }
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {isOffensive} from './textFilter';
+import {isOffensive, isOffensiveName} from './textFilter';
 
 test('ordinary dishes, names and prices pass', () => {
     const innocent = [
@@ -44,4 +44,9 @@ test('abuse is caught through endings, stretching and look-alike characters', ()
         rude.filter(text => !isOffensive(text)),
         [],
     );
+});
+
+test('real names are allowed as names, and abuse is not', () => {
+    const names = ['Dick Cummings', 'Jo Hooker', 'Kike García', 'Rapee S.', 'Ngoc Bich', 'Dickhead', 'Shit Reviewer'];
+    assert.deepEqual(names.filter(isOffensiveName), ['Dickhead', 'Shit Reviewer']);
 });

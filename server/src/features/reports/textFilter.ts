@@ -17,6 +17,8 @@ const INNOCENT_PHRASES = new RegExp(
         'food porn',
         'cum laude',
         'bich',
+        'cummings',
+        'rapee',
     ].join('|')})\\b`,
     'giu',
 );
@@ -44,4 +46,11 @@ function isRudeWord(text: string, match: MatchPayload): boolean {
 export function isOffensive(text: string): boolean {
     const rest = text.replace(INNOCENT_PHRASES, ' ');
     return matcher.getAllMatches(rest).some(match => isRudeWord(rest, match));
+}
+
+const REAL_NAMES = /\b(dicky?|dicks|cumming|cocks|hooker|kike|semen|dykes?|negro)\b/gi;
+
+/** A name is refused and not held, so any word that is also someone's real name passes. It can still be reported. */
+export function isOffensiveName(name: string): boolean {
+    return isOffensive(name.replace(REAL_NAMES, ' '));
 }
