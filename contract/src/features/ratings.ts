@@ -5,6 +5,8 @@ import {personSchema} from '../person';
 
 export const MAX_STARS = 5;
 export const MAX_RATING_LENGTH = 140;
+/** What the app asks for. The first page loads with every place, so it is short. */
+export const RATINGS_PER_PAGE = 10;
 
 export const ratingFormSchema = object({
     stars: wholeNumber('Stars', 1, MAX_STARS).required('Choose from one to five stars.'),

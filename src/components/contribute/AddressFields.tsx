@@ -97,7 +97,7 @@ export default function AddressFields({control}: Props) {
                     )}
                 </View>
             ) : null}
-            {(start || (lat.fieldState.invalid && !address.fieldState.invalid)) && (
+            {(start || (lat.fieldState.invalid && address.field.value !== '')) && (
                 <Field
                     hint={hasMap ? 'Move the map to put the pin on the entrance.' : undefined}
                     error={lat.fieldState.invalid ? remedy : undefined}>

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useNavigation} from '../../services/navigation/useNavigation';
 import {useTopBar} from '../../services/navigation/useTopBar';
+import Button from '../Button';
 import EmptyState from '../EmptyState';
 import ScrollPage from '../ScrollPage';
 
@@ -21,13 +22,9 @@ export default function Receipt({title, message}: Props) {
         AccessibilityInfo.announceForAccessibility(title);
     }, [title]);
     return (
-        <ScrollPage>
-            <EmptyState
-                icon="check"
-                title={title}
-                message={message}
-                action={{title: 'Done', onPress: navigation.close}}
-            />
+        <ScrollPage padded>
+            <EmptyState icon="check" title={title} message={message} />
+            <Button title="Done" onPress={navigation.close} />
         </ScrollPage>
     );
 }

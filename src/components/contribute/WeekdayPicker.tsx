@@ -1,6 +1,6 @@
 import {WEEKDAY_NAMES} from '@sevenish/contract';
 import {xor} from 'es-toolkit';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {themedStyles} from '../../styles/theme';
 import {RADIUS} from '../../styles/tokens';
 import Text from '../Text';
@@ -11,23 +11,27 @@ interface Props {
     onChange(weekdays: number[]): void;
 }
 
+const WIDTH_FOR_ONE_ROW = 370;
+
 const useStyles = themedStyles(colors => ({
     week: {flexDirection: 'row', flexWrap: 'wrap', gap: 4},
     day: {
         flexGrow: 1,
-        maxWidth: '25%',
         alignItems: 'center',
         justifyContent: 'center',
         paddingHorizontal: 4,
         borderRadius: RADIUS,
         backgroundColor: colors.raised,
     },
+    inTwoRows: {flexGrow: 0, flexBasis: '23.9%'},
     chosen: {backgroundColor: colors.brand},
     closed: {textDecorationLine: 'line-through'},
 }));
 
 export default function WeekdayPicker({weekdays, onChange}: Props) {
     const styles = useStyles();
+    const {width, fontScale} = useWindowDimensions();
+    const isNarrow = width / fontScale < WIDTH_FOR_ONE_ROW;
     return (
         <View role="group" aria-label="Days" style={styles.week}>
             {WEEKDAY_NAMES.map((name, weekday) => {
@@ -39,7 +43,7 @@ export default function WeekdayPicker({weekdays, onChange}: Props) {
                         aria-label={name}
                         aria-checked={chosen}
                         onPress={() => onChange(xor(weekdays, [weekday]))}
-                        style={[styles.day, chosen && styles.chosen]}>
+                        style={[styles.day, isNarrow && styles.inTwoRows, chosen && styles.chosen]}>
                         <Text
                             variant="secondaryBold"
                             color={chosen ? 'onBrand' : 'muted'}

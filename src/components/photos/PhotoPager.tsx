@@ -13,6 +13,9 @@ interface Props {
     onTurn(index: number): void;
 }
 
+// The carousel's paging mode drops a slow drag, however far it went. This much momentum lets a flick turn one page.
+const FLING_SECONDS = 0.15;
+
 function oneFingerOnly(pan: CarouselPanGesture) {
     pan.maxPointers(1);
 }
@@ -33,6 +36,8 @@ export default function PhotoPager({photos, index, onTurn}: Props) {
             data={photos}
             defaultIndex={index}
             loop={false}
+            snapMode="nearest"
+            snapMomentum={FLING_SECONDS}
             renderWindowSize={3}
             onSnapToItem={onTurn}
             onConfigurePanGesture={oneFingerOnly}

@@ -12,7 +12,7 @@ const AT_REST = {x: 0, y: 0, scale: 1};
 
 const styles = StyleSheet.create({
     frame: {flex: 1},
-    content: {flex: 1, transformOrigin: 'top left'},
+    content: {flex: 1, transformOrigin: 'top left', pointerEvents: 'none'},
 });
 
 /** Keeps the pinched spot under the fingers, and springs back when they lift, so a swipe always turns the page. */

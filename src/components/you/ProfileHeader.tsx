@@ -28,7 +28,7 @@ const useStyles = themedStyles(colors => ({
         borderColor: colors.background,
         backgroundColor: colors.brand,
     },
-    name: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 26},
+    name: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 26, paddingVertical: 6},
     nameText: {flexShrink: 1, textAlign: 'center'},
 }));
 

@@ -30,7 +30,7 @@ export interface Upload extends QueuedPhoto {
 const fileOf = ({clientId}: QueuedPhoto) => `${clientId}.jpg`;
 
 /** The upload queue. Photos go one at a time, and stay on the phone until the server has them. */
-export function createPhotoService({platform, api, queries, connection, session}: Core) {
+export function createPhotoService({platform, api, queries, connection, session, notices}: Core) {
     const {files} = platform.photos;
     const store = createStore<{uploads: Upload[]}>(() => ({uploads: []}));
     const queued = () => store.getState().uploads;
@@ -70,11 +70,15 @@ export function createPhotoService({platform, api, queries, connection, session}
             await (place
                 ? api.call('uploadPhoto', {clientId, restaurantId: place.id}, options)
                 : api.call('uploadProfilePhoto', {clientId}, options));
+            notices.toast('Photo sent. Others will see it once it’s reviewed.');
             await invalidate(queries, 'listPlacePhotos', 'listMyPhotos', 'getProfilePhoto', 'getMyStats');
             await discard(upload);
         } catch (error) {
             const automaticTriesLeft = error instanceof Unreachable ? upload.automaticTriesLeft - Number(wasOnline) : 0;
             change(upload, {failure: messageOf(error), progress: 0, automaticTriesLeft});
+            if (!signal.aborted) {
+                notices.toast('Your photo wasn’t sent. It’s kept in the You tab.');
+            }
         }
     }
 

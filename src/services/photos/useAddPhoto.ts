@@ -14,8 +14,8 @@ export function usePhotoSources(place: Photo['place']): MenuAction[] {
     async function addFrom(source: PhotoSource) {
         const picked = await platform.photos.pick(source, PHOTO_LIMITS.side);
         if (picked.status === 'picked') {
+            notices.toast('Sending your photo…');
             await photos.add(picked.uri, place);
-            notices.toast('Thanks. Others will see your photo once it has been sent and reviewed.');
         } else if (picked.status === 'unavailable') {
             notices.toast(`The ${SOURCE_NAMES[source]} isn’t available on this phone.`);
         } else if (picked.status === 'denied') {

@@ -1,4 +1,4 @@
-import type {EndpointName, Rating} from '@sevenish/contract';
+import {RATINGS_PER_PAGE, type EndpointName, type Rating} from '@sevenish/contract';
 import {queryKey} from '../api/keys';
 import {useApiMutation} from '../api/useApiMutation';
 import {useApiQuery} from '../api/useApiQuery';
@@ -22,7 +22,7 @@ const SHOWING_RATINGS: EndpointName[] = [
 export function useRatings(placeId: string) {
     const me = useAccount();
     const summary = useApiQuery('getRatingSummary', {id: placeId});
-    const pages = usePagedQuery('listRatings', {id: placeId});
+    const pages = usePagedQuery('listRatings', {id: placeId, limit: RATINGS_PER_PAGE});
     const others = pages.data?.filter(({author}) => author.id !== me.id);
     const mine = summary.data?.mine;
     return {
