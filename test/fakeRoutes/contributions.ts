@@ -5,7 +5,7 @@ import {ME} from './accounts';
 import {onePage, type FakeRoutes} from './fakeServer';
 
 export const SAM = {id: randomUUID(), displayName: 'Sam Ortiz', photoUrl: null};
-const MYSELF = {id: ME.id, displayName: ME.displayName, photoUrl: null};
+export const MYSELF = {id: ME.id, displayName: ME.displayName, photoUrl: null};
 
 export function aRating(changes: Partial<Rating> = {}): Rating {
     const now = new Date().toISOString();

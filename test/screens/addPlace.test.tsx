@@ -1,0 +1,77 @@
+import {boxAround, Refusal} from '@sevenish/contract';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {POSITION} from '../app/platform';
+import {fill, pick, press, startApp} from '../app/startApp';
+import {onePage} from '../fakeRoutes/fakeServer';
+import {aCard, aPlace} from '../fakeRoutes/restaurants';
+
+const DOOR = {lat: 40.7, lng: -73.95};
+
+async function openForm(routes) {
+    const app = await startApp({
+        routes: {
+            suggestAddresses: () => onePage([{kind: 'address', label: '214 Alder St', locality: 'Brooklyn', ...DOOR}]),
+            listNamesakes: () => onePage([]),
+            addRestaurant: ({name}) => ({...aPlace({name, status: 'pending'}), possibleDuplicate: false}),
+            ...routes,
+        },
+    });
+    await app.openModal('Contribute/AddPlace');
+    await fill('Name', 'Joes Cafe');
+    await press(/^Cuisine, /);
+    await press('Bagels', 'checkbox');
+    await press('Done');
+    await press('$$', 'radio');
+    await fill('Address', '214 ald');
+    return app;
+}
+
+const restMapOn = point =>
+    act(async () => fireEvent(screen.getByTestId('map'), 'settle', boxAround(point, 0.002, 0.002)));
+
+test('a place is added at the chosen address with its hours, and the exact position stays on the phone', async () => {
+    const app = await openForm();
+    await press(/^214 Alder St/);
+    await restMapOn({lat: DOOR.lat + 0.000005, lng: DOOR.lng});
+    await press('Add hours');
+    for (const day of ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday']) {
+        await press(day, 'checkbox');
+    }
+    await pick('Closes', '02:00');
+    await press('Submit for review');
+
+    expect(await screen.findByRole('heading', {name: 'Pending review'})).toBeVisible();
+    const hours = [5, 6].map(weekday => ({weekday, opens: '17:00', closes: '02:00'}));
+    expect(app.server.inputsOf('addRestaurant')).toEqual([
+        {name: 'Joes Cafe', address: '214 Alder St', ...DOOR, cuisines: ['bagels'], priceLevel: 2, hours},
+    ]);
+    expect(JSON.stringify(app.server.calls)).not.toContain(String(POSITION.lat));
+});
+
+test('a namesake at the pin is shown before sending, and a failure keeps the form', async () => {
+    const app = await openForm({listNamesakes: () => onePage([aCard({name: 'Joe’s Café'})])});
+    await press(/^214 Alder St/);
+    expect(await screen.findByText('Joe’s Café is already listed at this spot.')).toBeVisible();
+
+    await app.setOnline(false);
+    await press('Submit for review');
+    expect(await screen.findByText(/can’t be reached/)).toBeVisible();
+    expect(screen.getByDisplayValue('214 Alder St')).toBeVisible();
+});
+
+test('without suggestions the pin is set by hand, and counts only once the map has been moved', async () => {
+    const app = await openForm({suggestAddresses: () => Promise.reject(new Refusal('RATE_LIMITED', 'Not now.'))});
+    await press('Submit for review');
+    expect(screen.getByText('Choose a suggested address, or set the pin.')).toBeVisible();
+
+    await press('Set the pin myself');
+    await act(async () => fireEvent(screen.getByTestId('map'), 'settle', screen.getByTestId('map').props.initialBox));
+    await press('Submit for review');
+    expect(screen.getByText('Move the map until the pin is on the place.')).toBeVisible();
+
+    await restMapOn(DOOR);
+    await press('Submit for review');
+    expect(app.server.inputsOf('addRestaurant')).toMatchObject([
+        {address: '214 ald', lat: expect.closeTo(DOOR.lat, 6), lng: expect.closeTo(DOOR.lng, 6)},
+    ]);
+});

@@ -1,0 +1,99 @@
+import {Refusal} from '@sevenish/contract';
+import {screen, waitFor} from '@testing-library/react-native';
+import {range} from 'es-toolkit';
+import {fill, press, startApp} from '../app/startApp';
+import {aRating, fakeContributions, MYSELF, SAM} from '../fakeRoutes/contributions';
+import {aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+
+async function openPlace(ratings) {
+    const place = aPlace();
+    const {routes, held} = fakeContributions({place, ratings});
+    const app = await startApp({routes: {...restaurantRoutes([place]), ...routes}});
+    await app.push('Places/Show', {placeId: place.id});
+    return {app, held};
+}
+
+test('a rating needs stars and a line that fits, and a refusal keeps what was typed', async () => {
+    const {app, held} = await openPlace([aRating({stars: 5})]);
+    await press('Rate');
+    await fill(/In one line/, '🍜'.repeat(141));
+    await press('Submit rating');
+    expect(screen.getByText('Choose from one to five stars.')).toBeVisible();
+    expect(screen.getByText('141/140')).toBeVisible();
+
+    const {rateRestaurant} = app.server.routes;
+    app.server.routes.rateRestaurant = () => Promise.reject(new Refusal('RATE_LIMITED', 'Slow down a little.'));
+    await press('4 stars', 'radio');
+    await fill(/In one line/, '🍜'.repeat(140));
+    await press('Submit rating');
+    expect(await screen.findByText('Slow down a little.')).toBeVisible();
+
+    app.server.routes.rateRestaurant = rateRestaurant;
+    await press('Submit rating');
+    expect(await screen.findByLabelText('4 stars: 1 rating')).toBeVisible();
+    expect(screen.getByLabelText('4.5 out of 5 stars')).toBeVisible();
+    expect(held.ratings[0]).toMatchObject({stars: 4, text: '🍜'.repeat(140)});
+});
+
+test('one’s own held rating is marked, opens filled in, and can be removed', async () => {
+    const {held} = await openPlace([aRating({author: MYSELF, stars: 2, text: 'Rude words', state: 'held'})]);
+    expect(await screen.findByText('Only you see this until it’s reviewed')).toBeVisible();
+    await press('Options for your rating');
+    await press('Edit rating');
+    expect(await screen.findByRole('radio', {name: '2 stars'})).toBeChecked();
+    expect(screen.getByDisplayValue('Rude words')).toBeVisible();
+    await press('Cancel');
+
+    await press('Options for your rating');
+    await press('Remove rating');
+    await press('Remove');
+    expect(await screen.findByText('Been here?')).toBeVisible();
+    expect(held.ratings).toEqual([]);
+});
+
+test('any rating can be reported, and its author reported or blocked', async () => {
+    const strangers = range(3).map(() => aRating({author: {...SAM, id: aRating().id, displayName: 'Lena Ito'}}));
+    const advert = aRating({text: 'Cheap watches'});
+    const {app, held} = await openPlace([...strangers, advert]);
+    app.server.routes.blockPerson = () => {
+        held.ratings = strangers;
+    };
+    await press('See all ratings');
+    const choose = async action => {
+        await press('Options for the rating by Sam Ortiz');
+        await press(action);
+    };
+
+    await choose('Report rating');
+    await press('Send report');
+    expect(screen.getByText('Choose a reason.')).toBeVisible();
+    await press('Spam', 'radio');
+    await press('Send report');
+
+    await choose('Report Sam Ortiz');
+    await press('Other', 'radio');
+    await fill(/Note/, 'Posts this everywhere');
+    await press('Send report');
+    expect(app.server.inputsOf('sendReport')).toEqual([
+        {targetType: 'rating', targetId: advert.id, reason: 'spam', note: ''},
+        {targetType: 'user', targetId: SAM.id, reason: 'other', note: 'Posts this everywhere'},
+    ]);
+
+    await choose('Block Sam Ortiz');
+    await press('Block');
+    await waitFor(() => expect(screen.queryByText('Cheap watches')).toBeNull());
+    expect(app.server.inputsOf('blockPerson')).toEqual([{userId: SAM.id}]);
+});
+
+test('ratings that fail to load leave the place readable, and can be tried again', async () => {
+    const place = aPlace();
+    const {routes} = fakeContributions({place, ratings: [aRating({text: 'Lovely'})]});
+    const listRatings = () => Promise.reject(new Refusal('RATE_LIMITED', 'Busy just now.'));
+    const app = await startApp({routes: {...restaurantRoutes([place]), ...routes, listRatings}});
+    await app.push('Places/Show', {placeId: place.id});
+    expect(await screen.findByText('Busy just now.')).toBeVisible();
+
+    app.server.routes.listRatings = routes.listRatings;
+    await press('Try again');
+    expect(await screen.findByText('Lovely')).toBeVisible();
+});

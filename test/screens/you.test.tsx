@@ -1,0 +1,73 @@
+import {PHOTO_REJECTIONS, Refusal} from '@sevenish/contract';
+import {act, screen} from '@testing-library/react-native';
+import {fill, press, startApp} from '../app/startApp';
+import {aPhoto, fakeContributions, MYSELF} from '../fakeRoutes/contributions';
+import {aCard, aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+
+const place = aPlace({openState: {isOpen: true, changes: []}});
+const invite = {code: 'ABCD2345', url: 'https://sevenish.test/invite/ABCD2345', uses: 0};
+
+async function openYou(held) {
+    const {routes} = fakeContributions({place: aCard(place), ...held});
+    const app = await startApp({routes: {...restaurantRoutes([place]), ...routes, getMyInvite: () => invite}});
+    await app.push('You/Profile');
+    return app;
+}
+
+test('Save shows at once and undoes itself when refused', async () => {
+    const app = await openYou();
+    let refuse;
+    app.server.routes.savePlace = () => new Promise((_resolve, reject) => (refuse = reject));
+    await app.push('Places/Show', {placeId: place.id});
+    await press('Save');
+    expect(await screen.findByRole('button', {name: 'Saved'})).toBeVisible();
+
+    await act(async () => refuse(new Refusal('CONFLICT', 'Your list is full.')));
+    expect(await screen.findByRole('button', {name: 'Save'})).toBeVisible();
+    expect(screen.getByText('Your list is full.')).toBeOnTheScreen();
+});
+
+test('a saved place is counted, can be read offline with its distance and open state, and removed', async () => {
+    const app = await openYou();
+    await act(() => app.services.location.locate());
+    await app.push('Places/Show', {placeId: place.id});
+    await press('Save');
+    await app.back();
+    expect(await screen.findByLabelText('Places saved: 1')).toBeVisible();
+
+    await app.setOnline(false);
+    await press('Saved places');
+    expect(await screen.findByRole('button', {name: /^Night Owl Noodles, \d+ ft, Open/})).toBeVisible();
+
+    await app.setOnline(true);
+    await press('Options for Night Owl Noodles');
+    await press('Remove from saved');
+    expect(await screen.findByText('Nothing saved yet')).toBeVisible();
+});
+
+test('My photos gives each photo’s state, and the reason for a rejection', async () => {
+    const mine = {uploader: MYSELF, place: {id: place.id, name: place.name}};
+    const rejected = {state: 'rejected', rejectionReason: PHOTO_REJECTIONS.quality};
+    await openYou({photos: [aPhoto({...mine, state: 'pending'}), aPhoto(mine), aPhoto({...mine, ...rejected})]});
+    await press('My photos');
+    for (const words of ['Pending review', 'Approved', 'Not approved', PHOTO_REJECTIONS.quality]) {
+        expect(await screen.findByText(words)).toBeVisible();
+    }
+});
+
+test('the name and the photo can be changed, and the invite link shared', async () => {
+    const app = await openYou();
+    await press(/^Edit name/);
+    await fill('Display name', ' Ada  King ');
+    await press('Save');
+    expect(await screen.findByText('Ada King')).toBeVisible();
+
+    app.platform.photos.pick.mockResolvedValue({status: 'picked', uri: 'file:///me.jpg'});
+    app.platform.photos.compress.mockResolvedValue(Uint8Array.from([0xff, 0xd8, 0xff, 0xda, 0, 2, 0xff, 0xd9]));
+    await press('Change profile photo');
+    await press('Choose from library');
+    expect(await screen.findByText('Photo pending review')).toBeVisible();
+
+    await press(/^Invite link/);
+    expect(app.platform.share.link).toHaveBeenCalledWith(expect.objectContaining({url: invite.url}));
+});
