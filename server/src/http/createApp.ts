@@ -11,7 +11,7 @@ import {answerError} from './errors';
 import {logRequests} from './requestLog';
 
 // At their usual levels, gzip and brotli cost more than the search whose reply they shrink.
-const LIGHT_COMPRESSION = {level: 1, chunkSize: 65_536, brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}}};
+const LIGHT_COMPRESSION = {level: 3, chunkSize: 65_536, brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}}};
 
 function staticFiles(folder: string): express.Handler {
     return express.static(fileURLToPath(new URL(folder, import.meta.url)), {

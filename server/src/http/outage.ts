@@ -1,5 +1,5 @@
-// SQLSTATE classes for a lost connection, a lack of resources and a shutdown; a deadlock; then the system's own codes.
-const PASSING_CODES = /^(08...|53...|57P0.|40P01|ECONN\w+|ETIMEDOUT|EPIPE|EHOSTUNREACH|EAI_AGAIN)$/;
+// SQLSTATE classes for a lost connection, a lack of resources and a shutdown or timeout; a deadlock; then the system's own codes.
+const PASSING_CODES = /^(08...|53...|57...|40P01|ECONN\w+|ETIMEDOUT|EPIPE|EHOSTUNREACH|EAI_AGAIN)$/;
 // pg, Knex and AbortSignal give these no code.
 const PASSING_FAULTS = /TimeoutError|AbortError|Connection (terminated|ended)|not queryable|timeout expired/;
 
