@@ -12,8 +12,10 @@ import {isClosedDown, isFoodPlace, isOnEarth} from './meaning/eligibility';
 import {readHours} from './meaning/hours';
 import {readPriceLevel} from './meaning/price';
 import {noteRow, type ImportReport, type SkipReason} from './report';
-import type {SourceRecord, Tags} from './sourceRecord';
+import {UnreadableFile, type SourceRecord, type Tags} from './sourceRecord';
 
+// What fits the heap that `npm run admin` allows. That cap also makes Node collect garbage early.
+const MAX_ROWS = 1_200_000;
 // A stray is both this far from the middle of the table, and this many times further than is typical.
 const STRAY_METERS = 150_000;
 const STRAY_FACTOR = 20;
@@ -99,7 +101,11 @@ export async function readListings(file: SourceFile, report: ImportReport, now: 
         // A table of inspections has a row for each visit, and osmium can write a building as both line and polygon.
         const key = fromOsm && id ? id : [id, name, position?.lat, position?.lng].join('\n');
         const reason = skipReason(record, name, fromOsm, today) ?? (listings.has(key) ? 'repeated' : undefined);
-        report.rows++;
+        if (++report.rows > MAX_ROWS) {
+            throw new UnreadableFile(
+                `A file can have at most ${MAX_ROWS.toLocaleString('en-US')} rows. Split it by area.`,
+            );
+        }
         if (reason) {
             noteRow(report.skipped, reason, row);
             if (reason === 'closedDown' && isOnEarth(position)) {

@@ -9,7 +9,7 @@ import {NamesakeIndex, type Imported} from './matching';
 import type {Listing} from './readListings';
 import {noteRow, type ImportReport} from './report';
 
-const BATCH_SIZE = 2_000;
+const BATCH_SIZE = 250;
 const LATITUDE_REACH = 0.5;
 const CELLS_PER_DEGREE = 100;
 

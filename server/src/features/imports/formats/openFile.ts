@@ -1,5 +1,7 @@
+import {createReadStream, statSync} from 'node:fs';
 import {readFile} from 'node:fs/promises';
 import {basename} from 'node:path';
+import {buffer} from 'node:stream/consumers';
 import iconv from 'iconv-lite';
 import {chardet} from 'jschardet';
 import {OSM_SOURCE} from '../../restaurants/restaurants';
@@ -9,7 +11,9 @@ import type {ColumnNames} from './columns';
 import {readOsmJson} from './osmJson';
 import {readTable} from './table';
 
-const CHUNK_BYTES = 256 * 1024;
+const OPENING_BYTES = 256 * 1024;
+// Small, so that what is parsed from a chunk is collected while it is still young.
+const CHUNK_BYTES = 32 * 1024;
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 
 export interface ReadOptions {
@@ -40,11 +44,24 @@ function tableSource(path: string): string {
         .replace(/\.\w+$|\P{L}/gu, '')}`;
 }
 
-function* decode(bytes: Buffer, encoding: string, onRead?: ReadOptions['onRead']): Generator<string> {
+function detectEncoding(bytes: Buffer): string {
+    const {encoding} = chardet.detect(bytes, {
+        includeEncodings: ENCODINGS,
+        noMatchEncoding: 'utf-8',
+        maxBytes: bytes.length,
+    });
+    if (!encoding) {
+        throw new UnreadableFile('This file is not text. Unpack an archive first, or save a workbook as CSV.');
+    }
+    return encoding;
+}
+
+async function* decode(path: string, encoding: string, onRead: (bytes: number) => void): AsyncGenerator<string> {
     const decoder = iconv.getDecoder(encoding);
-    for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
-        yield decoder.write(bytes.subarray(start, start + CHUNK_BYTES));
-        onRead?.(Math.min(start + CHUNK_BYTES, bytes.length), bytes.length);
+    const file = createReadStream(path, {highWaterMark: CHUNK_BYTES});
+    for await (const bytes of file) {
+        yield decoder.write(bytes);
+        onRead(file.bytesRead);
     }
     yield decoder.end() ?? '';
 }
@@ -54,25 +71,24 @@ export async function openFile(path: string, {columns = {}, encoding, onRead}: R
     if (/\.(pbf|osm\.(gz|bz2))$/i.test(path)) {
         throw new UnreadableFile(osmiumAdvice(path));
     }
-    const bytes = await readFile(path).catch((error: NodeJS.ErrnoException) => {
-        throw new UnreadableFile(error.code === 'ENOENT' ? `There is no file at ${path}.` : `${error.message}.`);
-    });
-    const detection = {includeEncodings: ENCODINGS, noMatchEncoding: 'utf-8', maxBytes: bytes.length + 1};
-    const charset = encoding ?? chardet.detect(bytes, detection).encoding;
-    if (!charset) {
-        throw new UnreadableFile('This file is not text. Unpack an archive first, or save a workbook as CSV.');
+    const stats = statSync(path, {throwIfNoEntry: false});
+    if (!stats?.isFile()) {
+        throw new UnreadableFile(`There is no file at ${path}.`);
     }
-
-    const [opening = ''] = decode(bytes, charset);
-    const text = decode(bytes, charset, onRead);
-    if (!opening.trim()) {
+    if (stats.size === 0) {
         throw new UnreadableFile('The file is empty.');
     }
+
+    const head = await buffer(createReadStream(path, {end: OPENING_BYTES - 1}));
+    const opening = iconv.decode(head, encoding ?? detectEncoding(head));
+    const textJudgedBy = (sample: Buffer) =>
+        decode(path, encoding ?? detectEncoding(sample), bytes => onRead?.(bytes, stats.size));
     if (/^\s*</.test(opening)) {
         const notData = 'This is a web page or XML, which a failed download often leaves. Use JSON, GeoJSON or CSV.';
         throw new UnreadableFile(/<osm\b/.test(opening) ? osmiumAdvice(path) : notData);
     }
+    // A table is judged whole, since its only accent may be in the last row.
     return /^\s*(\{|\[\s*[{\]])/.test(opening)
-        ? {source: OSM_SOURCE, records: readOsmJson(text)}
-        : {source: tableSource(path), records: readTable(text, opening, columns)};
+        ? {source: OSM_SOURCE, records: readOsmJson(textJudgedBy(head))}
+        : {source: tableSource(path), records: readTable(textJudgedBy(await readFile(path)), opening, columns)};
 }

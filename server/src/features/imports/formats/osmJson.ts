@@ -90,16 +90,21 @@ function isWanted([key, index]: (string | number | null)[]): boolean {
     return key === 'remark' || ((key === 'elements' || key === 'features') && typeof index === 'number');
 }
 
-async function* wantedValues(text: Iterable<string>): AsyncGenerator<{value: unknown}> {
+async function* wantedValues(text: AsyncIterable<string>): AsyncGenerator<{value: unknown}> {
     try {
-        yield* chain([Readable.from(text), parser({streamValues: false}), pick({filter: isWanted}), streamValues()]);
+        yield* chain([
+            Readable.from(text, {highWaterMark: 1}),
+            parser({streamValues: false}),
+            pick({filter: isWanted}),
+            streamValues(),
+        ]);
     } catch (error) {
         throw new UnreadableFile(`The JSON is broken or truncated (${(error as Error).message}). Download it again.`);
     }
 }
 
 /** Reads Overpass JSON, or GeoJSON from overpass-turbo or osmium, one element at a time. */
-export async function* readOsmJson(text: Iterable<string>): AsyncGenerator<SourceRecord> {
+export async function* readOsmJson(text: AsyncIterable<string>): AsyncGenerator<SourceRecord> {
     let row = 0;
     for await (const {value} of wantedValues(text)) {
         // Overpass reports running out of time or memory in a remark, after a list that looks whole.

@@ -49,7 +49,7 @@ function findHeader(opening: string, named: ColumnNames): Header {
     );
 }
 
-async function* rowsOf(text: Iterable<string>, dialect: Dialect): AsyncGenerator<[row: number, cells: string[]]> {
+async function* rowsOf(text: AsyncIterable<string>, dialect: Dialect): AsyncGenerator<[row: number, cells: string[]]> {
     const input = Readable.from(text, {highWaterMark: 1});
     const chunks = on(input, 'parsed') as AsyncIterable<[Papa.ParseResult<string[]>?]>;
     // Callbacks, because Papa's own stream drops its errors.
@@ -107,7 +107,7 @@ function toRecord(row: number, cells: string[], keys: string[], indexes: ColumnI
 }
 
 export async function* readTable(
-    text: Iterable<string>,
+    text: AsyncIterable<string>,
     opening: string,
     named: ColumnNames,
 ): AsyncGenerator<SourceRecord> {
