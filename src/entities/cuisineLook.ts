@@ -66,7 +66,7 @@ const LOOKS: Record<Cuisine, Look> = {
     steak: ['food-steak', 'rose'],
     sushi: ['fish', 'rose'],
     tacos: ['taco', 'peach'],
-    thai: ['chili-mild', 'rose'],
+    thai: ['noodles', 'rose'],
     turkish: ['grill', 'teal'],
     vegan: ['sprout', 'teal'],
     vegetarian: ['carrot', 'teal'],

@@ -2,12 +2,13 @@ import {boxAround, boxCenter, boxWidth, toRadians, wrapLongitude, type Box, type
 import type {Findings} from './findings';
 import type {SearchScope} from './searchScope';
 
-const FEW_BLOCKS_DEGREES = 0.005;
+const FEW_BLOCKS_DEGREES = 0.004;
 const PLACES_FRAMED = {nearby: 8, area: 15, widened: 3};
 // Keeps whole pins inside the edges.
 const MARGIN = 1.25;
 const NUDGE_SHARE = 0.08;
 
+const isNearOne = (ratio: number) => Math.abs(ratio - 1) <= NUDGE_SHARE;
 const widthOfSquare = (height: number, lat: number) => height / Math.cos(toRadians(lat));
 
 /** The box with that centre that holds every point, and is no smaller than a square of `leastHeight` degrees. */
@@ -55,7 +56,12 @@ export function sharesCenter(view: Box, other: Box): boolean {
     return shift <= NUDGE_SHARE * boxWidth(view);
 }
 
+/** Whether the view is as close as it can be while it holds the frame. */
+export function fitsFrame(view: Box, frame: Box): boolean {
+    return isNearOne(Math.min(boxWidth(view) / boxWidth(frame), (view[3] - view[1]) / (frame[3] - frame[1])));
+}
+
 /** Heights are left out: they change whenever the panel moves. */
 export function isSameView(view: Box, other: Box): boolean {
-    return sharesCenter(view, other) && Math.abs(boxWidth(other) / boxWidth(view) - 1) <= NUDGE_SHARE;
+    return sharesCenter(view, other) && isNearOne(boxWidth(other) / boxWidth(view));
 }

@@ -1,27 +1,34 @@
 import type {Box} from '@sevenish/contract';
+import {isEqual} from 'es-toolkit';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {MapHandle} from '../../definitions/Views';
-import {isSameView, sharesCenter} from '../../entities/mapFrames';
+import {fitsFrame, isSameView, sharesCenter} from '../../entities/mapFrames';
 import type {Explore} from './useExplore';
 
 export type FramedSearch = Pick<Explore, 'scope' | 'frame' | 'answer' | 'trips' | 'notePan'>;
+
+/** The app's last move of the map. */
+interface Move {
+    frame: Box;
+    /** The view in which it came to rest. */
+    endedAt?: Box;
+    /** Where the person has taken the map since. */
+    pannedTo?: Box;
+}
 
 /** Moves the map to each search. A map can't say who moved it, so a pan is any rest away from where ours ended. */
 export function useMapFraming({scope, frame, answer, trips, notePan}: FramedSearch, initialBox: Box) {
     const map = useRef<MapHandle>(null);
     const [view, setView] = useState(initialBox);
-    const lastMove = useRef<{frame: Box; endedAt?: Box}>({frame: initialBox});
+    const lastMove = useRef<Move>({frame: initialBox});
 
     const showFrame = useEffectEvent(({undoingPan}: {undoingPan: boolean}) => {
-        const {frame: previous, endedAt = view} = lastMove.current;
-        const mustReturn = undoingPan && !(isSameView(view, endedAt) && sharesCenter(view, previous));
-        if (!frame || (isSameView(frame, previous) && !mustReturn)) {
-            return;
-        }
-        const isThere = frame === view;
-        lastMove.current = {frame, endedAt: isThere ? view : undefined};
-        notePan(undefined);
-        if (!isThere) {
+        const {frame: previous, pannedTo} = lastMove.current;
+        if (frame && frame === pannedTo) {
+            lastMove.current = {frame, endedAt: frame};
+        } else if (frame && (!isEqual(frame, previous) || (undoingPan && pannedTo))) {
+            lastMove.current = {frame};
+            notePan(undefined);
             map.current?.show(frame);
         }
     });
@@ -34,9 +41,13 @@ export function useMapFraming({scope, frame, answer, trips, notePan}: FramedSear
 
     function onSettle(box: Box) {
         const move = lastMove.current;
-        move.endedAt ??= sharesCenter(box, move.frame) ? box : undefined;
+        // Android can rest once at a guessed zoom before it shows the frame.
+        if (sharesCenter(box, move.frame) && (!move.endedAt || fitsFrame(box, move.frame))) {
+            move.endedAt = box;
+        }
+        move.pannedTo = move.endedAt && isSameView(box, move.endedAt) ? undefined : box;
         setView(box);
-        notePan(move.endedAt && isSameView(box, move.endedAt) ? undefined : box);
+        notePan(move.pannedTo);
     }
 
     return {map, view, onSettle};

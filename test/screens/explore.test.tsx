@@ -1,0 +1,274 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {boxAround, nearbySearchBox, Refusal, snapBoxOutward} from '@sevenish/contract';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {range} from 'es-toolkit';
+import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+import {createTestDevice, POSITION} from '../app/platform';
+import {fill, pick, press, startApp} from '../app/startApp';
+import {areaRoutes, AREAS} from '../fakeRoutes/areas';
+import {aCard, aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+
+const [AUSTIN, BROOKLYN] = AREAS;
+const north = meters => ({lat: POSITION.lat + meters / 111_195});
+const never = () => new Promise(() => {});
+const locatorGiving = result => ({locate: jest.fn(async () => result)});
+
+const PLACES = [
+    aPlace({
+        name: 'Night Owl',
+        ...north(98),
+        openState: {isOpen: true, changes: []},
+        ratingAvg: 4.6,
+        ratingCount: 128,
+        priceLevel: 2,
+        cuisines: ['ramen'],
+    }),
+    aPlace({name: 'Forno Nove', ...north(400), fromOsm: true}),
+    aPlace({name: 'Greenhouse', ...north(-700)}),
+    aPlace({name: 'Casa Colibrí', ...north(1000), featured: true}),
+    aPlace({name: 'Harbor Shack', ...north(20_000)}),
+    aPlace({name: 'Lone Star', lat: 30.3, lng: -97.75}),
+];
+
+function openExplore({places = PLACES, routes = {}, ...setup} = {}) {
+    return startApp({opensFirstTab: true, routes: {...areaRoutes, ...restaurantRoutes(places), ...routes}, ...setup});
+}
+
+const rows = () =>
+    screen.queryAllByRole('button', {name: /, (Open|Closed|Hours unknown)/}).map(row => row.props.accessibilityLabel);
+const searches = app => app.server.inputsOf('searchRestaurants');
+const stored = async () => JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
+
+describe('searching', () => {
+    test('one request lists the places by true distance, with a featured one two steps up', async () => {
+        const app = await openExplore();
+        await screen.findByText('4 places nearby');
+
+        expect(rows()).toEqual([
+            'Night Owl, 320 ft, rated 4.6 by 128, $$, Ramen, Open, 24 hours',
+            'Casa Colibrí, 0.6 mi, Featured, Hours unknown',
+            'Forno Nove, 0.2 mi, Hours unknown',
+            'Greenhouse, 0.4 mi, Hours unknown',
+        ]);
+        expect(searches(app)).toEqual([{bbox: nearbySearchBox(POSITION), limit: 200}]);
+        expect(screen.getByRole('link', {name: /OpenStreetMap contributors/})).toBeOnTheScreen();
+    });
+
+    test('another page loads only while the last ends near the centre, and the footer tells of the rest', async () => {
+        const crowd = (count, meters) => range(count).map(() => aPlace(north(meters)));
+        const app = await openExplore({places: [...crowd(210, 20), ...crowd(200, 900)]});
+
+        await screen.findByText('400+ places nearby');
+        expect(searches(app)).toHaveLength(2);
+        expect(screen.getByText(/Narrow the search to see the rest/)).toBeOnTheScreen();
+    });
+
+    test('a name with no match in view is found in the wider area, and the map goes there', async () => {
+        await openExplore();
+        await fill('Search restaurants', 'harbor');
+
+        await screen.findByText('1 match in the wider area');
+        await screen.findByRole('button', {name: 'Pin: Harbor Shack'});
+        expect(screen.queryByText('Search this area')).toBeNull();
+    });
+
+    test('a similar name in view gives way to a true match farther off, and is otherwise called similar', async () => {
+        const {searchRestaurants} = restaurantRoutes(PLACES);
+        const similar = {items: [aCard({name: 'Arbor'})], nextCursor: null, approximate: true, cut: false};
+        const forgiving = input => (searchRestaurants(input).items.length > 0 ? searchRestaurants(input) : similar);
+        await openExplore({routes: {searchRestaurants: forgiving}});
+
+        await fill('Search restaurants', 'harbor');
+        await screen.findByText('Harbor Shack');
+        await fill('Search restaurants', 'arbur');
+        await screen.findByText('Nothing matches “arbur”. Showing similar names.');
+        expect(screen.getByText('1 match nearby')).toBeOnTheScreen();
+    });
+
+    test('typing an area’s name offers to go there', async () => {
+        const app = await openExplore();
+        await fill('Search restaurants', 'aus');
+        await press('Go to Austin');
+
+        await screen.findByText('1 place in Austin');
+        expect(screen.getByLabelText('Search restaurants')).toHaveDisplayValue('');
+        expect(searches(app).at(-1)).toEqual({bbox: AUSTIN.bbox, limit: 200});
+    });
+
+    test('the Refine sheet sends all its choices in one request, and none when it is closed', async () => {
+        const app = await openExplore();
+        await press('Price');
+        await press('$', 'checkbox');
+        await press('Close');
+        await waitFor(() => expect(screen.queryByText('Show places')).toBeNull());
+
+        await press('Refine');
+        await press('Open at', 'radio');
+        await pick('Time', '20:30');
+        await press('4+ stars', 'radio');
+        await press('All cuisines');
+        for (const choice of ['$$$', '$$', 'Thai', 'Ramen', 'Wi-Fi']) {
+            await press(choice, 'checkbox');
+        }
+        await press('Show places');
+
+        await screen.findByRole('button', {name: 'Cuisine: Ramen +1'});
+        expect(searches(app).slice(1)).toMatchObject([
+            {
+                openAtLocal: expect.stringMatching(/T20:30$/),
+                minRating: 4,
+                price: [2, 3],
+                cuisine: ['ramen', 'thai'],
+                amenities: ['wifi'],
+            },
+        ]);
+    });
+
+    test('with nothing to show, it offers to clear the filters, then to look wider', async () => {
+        await openExplore({places: PLACES.slice(4)});
+        await press('Open now', 'checkbox');
+        await press('No places match — clear filters');
+        await press('Search a wider area');
+
+        await screen.findByText('1 place in the wider area');
+        expect(screen.getByRole('checkbox', {name: 'Open now'})).not.toBeChecked();
+    });
+
+    test('a slow search shows a skeleton, and a refused one the server’s words and a retry', async () => {
+        const app = await openExplore();
+        await screen.findByText('4 places nearby');
+        const {searchRestaurants} = app.server.routes;
+        let refuse;
+        app.server.routes.searchRestaurants = () => new Promise((_, reject) => (refuse = reject));
+
+        await press('Open now', 'checkbox');
+        await screen.findByRole('progressbar', {name: 'Loading'});
+        expect(rows()).toEqual([]);
+        refuse(new Refusal('RATE_LIMITED', 'Too many searches.'));
+        await screen.findByText('Too many searches.');
+
+        app.server.routes.searchRestaurants = searchRestaurants;
+        await press('Try again');
+        await screen.findByText('1 place open now');
+    });
+});
+
+describe('the map and the panel', () => {
+    test('a pan asks nothing until Search this area, which sends the view snapped outward', async () => {
+        const app = await openExplore();
+        await screen.findByText('4 places nearby');
+        const view = boxAround(PLACES[4], 0.0123, 0.0171);
+
+        fireEvent(screen.getByTestId('map'), 'settle', view);
+        expect(searches(app)).toHaveLength(1);
+        await press('Search this area');
+        await screen.findByText('1 place in this area');
+        expect(searches(app)[1].bbox).toEqual(snapBoxOutward(view));
+        expect(screen.queryByText('Search this area')).toBeNull();
+
+        await press('Search near me');
+        await screen.findByText('4 places nearby');
+    });
+
+    test('places at one spot share a pin that asks which to open', async () => {
+        const stalls = [aPlace({name: 'Stall One'}), aPlace({name: 'Stall Two', cuisines: ['thai']})];
+        const app = await openExplore({places: stalls});
+
+        await press('Pin: 2 places');
+        await press('Stall Two, Thai');
+        await waitFor(() => expect(app.shown()).toEqual({route: 'Places/Show', params: {placeId: stalls[1].id}}));
+    });
+
+    test('moving the panel, panning and typing render no row again', async () => {
+        const rowRenders = jest.spyOn(require('../../src/entities/placeWording'), 'spokenPlace');
+        // Rows do render when the minute turns.
+        const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+        await openExplore();
+        await screen.findByText('4 places nearby');
+        expect(rowRenders).toHaveBeenCalled();
+        rowRenders.mockClear();
+
+        await act(async () =>
+            fireGestureHandler(getByGestureTestId('panel-drag'), [
+                {translationY: 0},
+                {translationY: -90},
+                {translationY: -400, velocityY: -2000},
+            ]),
+        );
+        await press('Show the map');
+        await press('Show the list');
+        fireEvent(screen.getByTestId('map'), 'settle', boxAround(POSITION, 1, 1));
+        ['n', 'ni', 'nig'].forEach(text => fireEvent.changeText(screen.getByLabelText('Search restaurants'), text));
+
+        expect(rowRenders).not.toHaveBeenCalled();
+        [rowRenders, clock].forEach(spy => spy.mockRestore());
+    });
+
+    test('a phone with no map shows the list alone', async () => {
+        await openExplore({platform: {views: {...createTestDevice().views, Map: undefined}}});
+        await press('Open now', 'checkbox');
+
+        await screen.findByText('1 place open now');
+        expect(screen.queryByRole('button', {name: 'Expand the list'})).toBeNull();
+    });
+});
+
+describe('location', () => {
+    test('denied, it shows the home area without distances, until it is allowed in Settings', async () => {
+        const locator = locatorGiving({status: 'denied'});
+        const user = {homeAreaConsent: true, homeAreaName: BROOKLYN.name, homeAreaBBox: BROOKLYN.bbox};
+        const {platform} = await openExplore({platform: {locator}, user});
+        await screen.findByText('4 places in Brooklyn');
+        expect(screen.queryByText(/\d (ft|mi)$/)).toBeNull();
+
+        await act(async () => platform.foreground.set(true));
+        expect(locator.locate).toHaveBeenCalledTimes(1);
+
+        await press('Turn on');
+        await press('Open Settings');
+        await waitFor(() => expect(platform.links.openPhoneSettings).toHaveBeenCalled());
+        locator.locate.mockResolvedValue({status: 'found', position: POSITION});
+        await act(async () => platform.foreground.set(true));
+        await screen.findByText('4 places nearby');
+        expect(screen.getByText('320 ft')).toBeOnTheScreen();
+    });
+
+    test('with no fix and no home area, it shows the first area', async () => {
+        await openExplore({platform: {locator: locatorGiving({status: 'unavailable'})}});
+
+        await screen.findByText('1 place in Austin');
+        expect(screen.getByText('Your position couldn’t be found.')).toBeOnTheScreen();
+    });
+
+    test('with the setting off, a fix under way is dropped and none is asked for, after a restart too', async () => {
+        let answer;
+        const locator = {locate: jest.fn(() => new Promise(resolve => (answer = resolve)))};
+        const app = await openExplore({platform: {locator}});
+        await waitFor(() => expect(locator.locate).toHaveBeenCalled());
+
+        await act(async () => app.services.preferences.setState({usesLocation: false}));
+        await act(async () => answer({status: 'found', position: POSITION}));
+        await screen.findByText('1 place in Austin');
+        await app.restart();
+        await press('Search near me');
+        await press('Cancel');
+
+        await screen.findByText('1 place in Austin');
+        expect(locator.locate).toHaveBeenCalledTimes(1);
+    });
+});
+
+test('the phone keeps the last search alone, and shows it after a restart before anything answers', async () => {
+    const app = await openExplore({places: PLACES.map(place => ({...place, lng: place.lng + 0.001}))});
+    await screen.findByText('4 places nearby');
+    await fill('Search restaurants', 'austin');
+    await press('Go to Austin');
+    await waitFor(async () => expect(await stored()).toContain('Lone Star'));
+    expect(await stored()).not.toMatch(new RegExp(`Night Owl|${POSITION.lng}|${nearbySearchBox(POSITION)}`));
+
+    await app.restart({transport: never, locator: {locate: never}});
+
+    await screen.findByText('Your last results');
+    expect(rows()).toEqual(['Lone Star, Hours unknown']);
+    expect(screen.getByRole('button', {name: 'Pin: Lone Star'})).toBeOnTheScreen();
+});

@@ -1,0 +1,141 @@
+import {openStateAt, venueToday, weekSpans} from '@sevenish/contract';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {press, startApp} from '../app/startApp';
+import {fakeContributions} from '../fakeRoutes/contributions';
+import {aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+
+const PREMIUM = aPlace({
+    address: '214 Alder St',
+    amenities: ['wifi'],
+    tier: 'premium',
+    claimed: true,
+    takesMessages: true,
+    contactPhone: '+1 (718) 555-0100',
+    socials: ['https://www.instagram.com/nightowl/', 'https://instagram.com.example.com/'],
+    menuUrl: 'https://example.com/menu',
+    cameraStreamUrl: 'https://example.com/room.m3u8',
+});
+
+function start(place, setup = {}) {
+    return startApp({routes: {...fakeContributions({place}).routes, ...restaurantRoutes([place])}, ...setup});
+}
+
+async function open(place, route = 'Places/Show') {
+    const app = await start(place);
+    await app.push(route, {placeId: place.id});
+    return app;
+}
+
+const pass = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+afterEach(() => jest.useRealTimers());
+
+test('a place opens from its row’s data, before its own request ends', async () => {
+    const app = await start(PREMIUM, {opensFirstTab: true});
+    app.server.routes.getRestaurant = () => new Promise(() => {});
+
+    await press(/^Night Owl Noodles, /);
+    await press('Directions');
+
+    const {name, lat, lng} = PREMIUM;
+    expect(app.platform.links.openDirections).toHaveBeenCalledWith({name, lat, lng});
+    expect(screen.getByText('214 Alder St')).toBeOnTheScreen();
+});
+
+test('a Premium place leads to its menu, phone and links, each named for where it really goes', async () => {
+    const app = await open(PREMIUM);
+    for (const row of ['Menu', /^Call/, 'Instagram, instagram.com/nightowl', 'Website, instagram.com.example.com']) {
+        await press(row);
+    }
+
+    expect(app.platform.links.open.mock.calls.flat()).toEqual([
+        PREMIUM.menuUrl,
+        'tel:+17185550100',
+        ...PREMIUM.socials,
+    ]);
+    expect(screen.getByText('Message venue')).toBeOnTheScreen();
+    expect(screen.getByText('Wi-Fi')).toBeOnTheScreen();
+});
+
+test('an imported place says what is unknown, invents nothing and carries its credit', async () => {
+    await open(aPlace({fromOsm: true}));
+
+    for (const words of ['Hours unknown', 'No hours listed', 'No street address listed', /OpenStreetMap/]) {
+        await screen.findByText(words);
+    }
+    expect(screen.queryByText(/\$|Amenities|From the restaurant/)).toBeNull();
+});
+
+test('a place that waits for review offers only directions', async () => {
+    await open(aPlace({status: 'pending'}));
+
+    await screen.findByText('Pending review');
+    expect(screen.getByRole('button', {name: 'Directions'})).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: /^(Save|Rate|Send|More)$/})).toBeNull();
+});
+
+test('a place that is gone says so, though its row is still at hand', async () => {
+    const app = await start(PREMIUM, {opensFirstTab: true});
+    app.server.routes.getRestaurant = restaurantRoutes([]).getRestaurant;
+
+    await press(/^Night Owl Noodles, /);
+
+    await screen.findByText('This place is no longer listed.');
+    expect(screen.queryByRole('button', {name: /^(Directions|More)$/})).toBeNull();
+});
+
+test('the chip and today follow the venue’s clock, and offline the chip claims no more than it knows', async () => {
+    const now = new Date('2027-01-08T16:00-05:00');
+    jest.useFakeTimers({now});
+    const timeZone = 'America/New_York';
+    const hours = [
+        {weekday: 5, opens: '12:00', closes: '14:30'},
+        {weekday: 5, opens: '18:00', closes: '22:00'},
+    ];
+    const openState = openStateAt({timeZone, spans: weekSpans(hours)}, now);
+    const app = await open(aPlace({hours, openState, today: venueToday(timeZone, now)}));
+    await screen.findByText('opens at 6 PM');
+    await app.setOnline(false);
+
+    jest.setSystemTime(new Date('2027-01-09T00:59Z'));
+    await pass(60_000);
+    expect(screen.getByText('until 10 PM')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Today, Friday, Noon – 2:30 PM, 6 PM – 10 PM')).toBeOnTheScreen();
+
+    jest.setSystemTime(new Date('2027-01-08T23:59-05:00'));
+    await pass(60_000);
+    expect(screen.getByText('Check hours')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Today, Saturday, Closed')).toBeOnTheScreen();
+});
+
+describe('the live camera', () => {
+    const video = () => screen.getByTestId('video');
+
+    test('is unavailable after an error, and can be tried again', async () => {
+        await open(PREMIUM);
+        await press('Live camera');
+        fireEvent(video(), 'error');
+        expect(screen.getByText('Live view unavailable')).toBeOnTheScreen();
+
+        await press('Try again');
+        fireEvent(video(), 'progress');
+        expect(screen.getByText('Live')).toBeOnTheScreen();
+    });
+
+    test('is unavailable after 15 seconds without a new picture, not counting time in the background', async () => {
+        jest.useFakeTimers();
+        const {platform} = await open(PREMIUM, 'Places/Camera');
+        await screen.findByTestId('video');
+        await act(async () => platform.foreground.set(false));
+        await pass(60_000);
+        expect(video()).toHaveProp('paused', true);
+
+        await act(async () => platform.foreground.set(true));
+        await pass(14_000);
+        fireEvent(video(), 'progress');
+        await pass(14_000);
+        expect(video()).toHaveProp('paused', false);
+        await pass(1000);
+        expect(screen.getByText('Live view unavailable')).toBeOnTheScreen();
+    });
+});
