@@ -1,6 +1,6 @@
 import type {Area, PlaceCard} from '@sevenish/contract';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useCallback, useEffect, useRef} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import {useCallback} from 'react';
 import {useAreasNamed} from '../../services/explore/useAreasNamed';
 import type {Explore} from '../../services/explore/useExplore';
 import {useOpenPlace} from '../../services/places/usePlace';
@@ -27,10 +27,7 @@ export default function ResultsList({explore, onArea, onLocate, onAddPlace}: Pro
     const {name, findings, places, showsLast, error, refetch} = explore;
     const areas = useAreasNamed(name);
     const openPlace = useOpenPlace();
-    const list = useRef<FlashListRef<PlaceCard>>(null);
     const search = findings?.search;
-    useEffect(() => list.current?.scrollToTop({animated: false}), [search]);
-
     const then = !showsLast && search?.openAtLocal !== undefined;
     const renderRow = useCallback(
         ({item}: {item: PlaceCard}) => <PlaceRow place={item} then={then} onPress={openPlace} />,
@@ -39,7 +36,8 @@ export default function ResultsList({explore, onArea, onLocate, onAddPlace}: Pro
 
     return (
         <FlashList
-            ref={list}
+            // Each search starts at the top, with its rows in reading order and not in the order of their reuse.
+            key={JSON.stringify(search)}
             data={places}
             renderItem={renderRow}
             keyExtractor={idOf}
