@@ -21,10 +21,10 @@ export async function up(db: Knex): Promise<void> {
             cells integer[] not null,
             schedule text not null,
             card text not null
-        ) with (fillfactor = 90);
+        ) with (fillfactor = 85);
         create index search_rows_nearest on search_rows using gist (point);
         create index search_rows_matching on search_rows using gin (cells, tags, indexed_name gin_trgm_ops)
-            with (fastupdate = off);
+            with (gin_pending_list_limit = 512);
     `);
 }
 

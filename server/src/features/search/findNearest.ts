@@ -1,4 +1,4 @@
-import {boxCenter, EARTH_RADIUS_METERS, type Box} from '@sevenish/contract';
+import {boxCenter, boxWidth, EARTH_RADIUS_METERS, type Box} from '@sevenish/contract';
 import type {Context} from '../../context';
 import type {StoredCard} from './cards';
 import type {Filter} from './filters';
@@ -10,6 +10,7 @@ import {sphereBounds, spherePoint} from './sphere';
 export const LONGEST_WALK = 5_000;
 
 const TRIAL_STEPS_PER_RESULT = 16;
+const CITY_DEGREES = 1;
 const FIRST_RING = 1_000 / EARTH_RADIUS_METERS;
 
 /** A place in the order of a search. Distances are chords of the unit sphere, from the box's centre. */
@@ -94,14 +95,17 @@ function lookUp(context: Context, query: NearestQuery, firstRing: number): Promi
     });
 }
 
+const isCitySized = (box: Box) => Math.max(box[3] - box[1], boxWidth(box)) <= CITY_DEGREES;
+
 /** The first `count` matches in order of distance and id, by whichever path suits the filters. */
 export async function findNearest(context: Context, query: NearestQuery): Promise<Found> {
-    const {filters, count, after} = query;
+    const {box, filters, count, after} = query;
     if (filters.length === 0) {
         return {hits: await browse(context, query)};
     }
     const indexed = filters.filter(filter => filter.indexed);
-    if (indexed.length > 1 || indexed[0]?.indexed === 'rare') {
+    // The centre of a wider box may be far from any place, and there a short walk shows how wide to make the rings.
+    if ((indexed.length > 1 || indexed[0]?.indexed === 'rare') && isCitySized(box)) {
         return {hits: await lookUp(context, query, FIRST_RING + 2 * (after?.distance ?? 0))};
     }
     if (indexed.length === 0) {

@@ -10,10 +10,12 @@ const PLANNER_SETTINGS = [
     'jit=off',
     'max_parallel_workers_per_gather=0',
 ];
+// A page costs more the further it is from the centre, and callers choose the cursor.
+const SESSION_OPTIONS = [...PLANNER_SETTINGS, 'statement_timeout=5s'].map(setting => `-c ${setting}`).join(' ');
 const PARAMETER = /(?<!:):([a-z]+)/gi;
 
 const searchPool = perServer(({settings, onClose}) => {
-    const db = connect(settings.DATABASE_URL, {sessionOptions: PLANNER_SETTINGS.map(line => `-c ${line}`).join(' ')});
+    const db = connect(settings.DATABASE_URL, {sessionOptions: SESSION_OPTIONS});
     onClose(() => db.destroy());
     return db;
 });

@@ -66,4 +66,6 @@ export async function refreshSearchRows(trx: Knex.Transaction, ids: readonly str
     for (const batch of chunk(ids, PLACES_PER_BATCH)) {
         await refreshBatch(trx, batch);
     }
+    // The index takes new entries into a list, which halves the cost of a large write but which every search must read.
+    await trx.raw(`select gin_clean_pending_list('search_rows_matching')`);
 }
