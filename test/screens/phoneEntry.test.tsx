@@ -31,23 +31,36 @@ jest.mock('react-native-keychain', () => require('../app/keychain').createKeycha
 jest.mock('react-native-maps', () => require('../app/maps'));
 jest.mock('react-native-video', () => 'Video');
 
-/** A value for every parameter that any route requires, so that a new screen needs no line here. */
+/** A value for every parameter that any route requires, by its type, so that only a new type needs a line here. */
 function everyParameter() {
     const folder = join(__dirname, '../../src/definitions/routes');
     const declarations = readdirSync(folder).map(file => readFileSync(join(folder, file), 'utf8'));
-    const samples = {string: randomUUID(), 'string[]': [randomUUID()], number: 0, boolean: false};
-    const fields = declarations.join().matchAll(/(\w+): (string\[\]|string|number|boolean)/g);
+    const samples = {
+        string: randomUUID(),
+        'string[]': [randomUUID()],
+        number: 0,
+        boolean: false,
+        ReportTargetType: 'place',
+    };
+    const fields = declarations.join().matchAll(/(\w+): ([\w[\]]+)/g);
     return Object.fromEntries([...fields].map(([, name, type]) => [name, samples[type]]));
 }
 
 const shown = () => screen.getByTestId(VISIBLE_SCREEN_TEST_ID).find(({props}) => props.componentName).props;
 const settle = () => act(() => new Promise(resolve => setTimeout(resolve, 20)));
 
+const launch = jest.spyOn(launching, 'launch');
+
+afterEach(async () => {
+    await cleanupAsync();
+    // This stops the services' timers.
+    await launch.mock.results[0].value.session.forget();
+});
+
 test('the phone’s entry signs in, follows its launching link and opens every screen', async () => {
     const {routes, authenticate} = fakeAccounts();
     xhrTransport.mockImplementation(createFakeServer(routes, authenticate).transport);
     Linking.getInitialURL.mockResolvedValue('sevenish://people');
-    const launch = jest.spyOn(launching, 'launch');
     const crashes = jest.spyOn(CrashBoundary, 'getDerivedStateFromError');
     mockNativeComponents();
     const registrations = jest.spyOn(Navigation, 'registerComponent');
@@ -73,6 +86,4 @@ test('the phone’s entry signs in, follows its launching link and opens every s
     await act(() => session.signOut());
     await settle();
     expect(shown().componentName).toBe('Auth/Welcome');
-    await cleanupAsync();
-    await session.forget();
 });

@@ -116,8 +116,10 @@ export function createNavigator(): Navigator {
         },
         updateTopBar: (componentId, topBar) => Navigation.mergeOptions(componentId, {topBar: toTopBarOptions(topBar)}),
         setBadge(tab, count) {
-            badges.set(tab, count);
-            drawBadge(count, tab);
+            if (count !== (badges.get(tab) ?? 0)) {
+                badges.set(tab, count);
+                drawBadge(count, tab);
+            }
         },
         watch: listenToScreens(),
     };

@@ -107,6 +107,12 @@ test('a badge waits for the tabs, stops at 99 and goes at zero', async () => {
     expect(visible().queryByText(/^\d/)).toBeNull();
 });
 
+test('a badge is drawn only when it changes', async () => {
+    const merges = jest.spyOn(Navigation, 'mergeOptions');
+    await settle(() => [0, 3, 3, 0].forEach(count => navigator.setBadge('People', count)));
+    expect(merges.mock.calls.map(([, {bottomTab}]) => bottomTab.badge)).toEqual(['3', '']);
+});
+
 test('a root is not asked for until the one before it has been drawn', async () => {
     let finishDrawing;
     const setRoot = jest.spyOn(Navigation, 'setRoot');
