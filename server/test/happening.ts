@@ -1,12 +1,26 @@
-import type {PostForm, SponsoredCardForm} from '@sevenish/contract';
-import type {Context} from '../src/context';
+import {randomUUID} from 'node:crypto';
+import {boxAround, type PostForm, type SponsoredCardForm} from '@sevenish/contract';
 import {localDay} from '../src/features/happening/localDay';
 import {createPost} from '../src/features/happening/posting';
 import {saveSponsoredCard} from '../src/features/happening/sponsoredCards';
+import type {NewRestaurant} from '../src/features/restaurants/editRestaurants';
 import type {Restaurant} from '../src/features/restaurants/restaurants';
+import {addPerson} from './people';
+import {addArea, addPlace, TOWN_CENTER} from './places';
+import type {TestServer} from './server';
 
-interface Server {
-    context: Context;
+type Server = Pick<TestServer, 'context' | 'url'>;
+
+/** A Premium place with an owner of its own. */
+export async function addVenue(server: Server, fields: Partial<NewRestaurant> = {}) {
+    const owner = await addPerson(server, 'Olga Owner');
+    return {...(await addPlace(server, {tier: 'premium', ownerUserId: owner.id, ...fields})), owner};
+}
+
+/** The same, alone in a new area, whose name is `area`. */
+export async function addLoneVenue(server: Server, point = TOWN_CENTER) {
+    const {id, name} = await addArea(server, {name: randomUUID(), bbox: boxAround(point, 1, 1)});
+    return {area: name, venue: await addVenue(server, {...point, areaId: id})};
 }
 
 /** Unless told otherwise, a special for all of the venue's today. The place needs an owner and the Premium tier. */

@@ -1,3 +1,69 @@
+import {array, number, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../../endpoint';
+import {calendarDate, choice, id, instant, pageOf, paging} from '../../fields';
+import {areaNameField} from '../areas';
+import {photoSummarySchema, placeCardSchema} from '../restaurants';
+import {POST_KINDS, postSchema} from './posts';
 
-export const happeningEndpoints = {} as const satisfies Record<string, Endpoint>;
+export const FEED_LIMITS = {days: 62, photosShown: 3, specialsTonight: 12} as const;
+
+/** A post, a place's photos of one day, or a sponsored card. Only a post has a body or times. */
+export const feedItemSchema = postSchema.shape({
+    kind: choice([...POST_KINDS, 'photos', 'sponsored']).required(),
+    areaName: string().required(),
+    place: placeCardSchema.required(),
+    /** A sponsored card's, and the same as its title. */
+    headline: string(),
+    /** The newest few of `photoCount`. The item's id is the first one's. */
+    photos: array(photoSummarySchema),
+    photoCount: number(),
+});
+export type FeedItem = InferType<typeof feedItemSchema>;
+
+export const tonightSpecialSchema = object({
+    id: id().required(),
+    title: string().required(),
+    /** The end of its day, when it names no end. */
+    endsAt: instant().required(),
+    place: placeCardSchema.required(),
+});
+export type TonightSpecial = InferType<typeof tonightSpecialSchema>;
+
+export const happeningOverviewSchema = object({
+    /** On the area's clock. */
+    today: object({date: calendarDate().required(), endsAt: instant().required()}).required(),
+    /** Today and the coming days, where they have something. */
+    markedDays: array(calendarDate().required()).required(),
+    tonight: array(tonightSpecialSchema).required(),
+});
+export type HappeningOverview = InferType<typeof happeningOverviewSchema>;
+
+const area = areaNameField().required('Name an area.');
+
+export const happeningEndpoints = {
+    listHappening: {
+        method: 'GET',
+        path: '/happening',
+        summary:
+            'Lists an area’s posts, new photos and sponsored cards by day: from a date, or else all that is not over',
+        access: 'signedIn',
+        input: object({area, from: calendarDate(), to: calendarDate(), ...paging}),
+        output: pageOf(feedItemSchema),
+    },
+    getHappeningOverview: {
+        method: 'GET',
+        path: '/happening/overview',
+        summary: 'Gives an area’s date, the coming days that have something, and tonight’s specials',
+        access: 'signedIn',
+        input: object({area}),
+        output: happeningOverviewSchema,
+    },
+    listComingPosts: {
+        method: 'GET',
+        path: '/restaurants/:id/posts',
+        summary: 'Lists a place’s coming posts, each on its next date',
+        access: 'signedIn',
+        input: object({id: id().required(), ...paging}),
+        output: pageOf(postSchema),
+    },
+} as const satisfies Record<string, Endpoint>;

@@ -1,5 +1,5 @@
-import {tiersWith} from '@sevenish/contract';
 import type {Knex} from 'knex';
+import {ENTRIES, POST_IS_SHOWN, TIER_VALUES} from './shown';
 
 export interface Special {
     id: string;
@@ -16,17 +16,16 @@ export async function specialsDuring(
 ): Promise<Map<string, Special>> {
     const {rows} = await db.raw<{rows: Special[]}>(
         `select distinct on (place.id) post.id, post.restaurant_id, post.title
-        from restaurants as place
-        join feed_entries as entry on entry.restaurant_id = place.id
+        from ${ENTRIES}
         join posts as post on post.id = entry.post_id
-        where place.id = any(:restaurantIds) and place.status = 'live' and place.tier = any(:tiers)
+        where entry.restaurant_id = any(:restaurantIds) and ${POST_IS_SHOWN}
             and entry.kind = 'special' and entry.date between cast(:day as date) - 2 and cast(:day as date) + 1
             and entry.ends_at > :startsAt and coalesce(entry.starts_at, entry.day_starts_at) < :endsAt
             and entry.day_starts_at <= :startsAt
         order by place.id, entry.date, entry.rank, entry.id`,
         {
             restaurantIds: [...restaurantIds],
-            tiers: tiersWith('posts'),
+            ...TIER_VALUES,
             day: startsAt.toISOString().slice(0, 10),
             startsAt,
             endsAt: new Date(startsAt.getTime() + minutes * 60_000),

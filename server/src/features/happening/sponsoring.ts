@@ -1,0 +1,60 @@
+import type {Context} from '../../context';
+import type {StoredCard} from '../search/cards';
+import {runPrepared} from '../search/searchPool';
+
+const ENTRIES_PER_CARD = 5;
+const ENTRIES_BEFORE_FIRST_CARD = 2;
+
+export interface DueCard extends StoredCard {
+    id: string;
+    restaurantId: string;
+    headline: string;
+}
+
+/** How many of each the earlier pages held. */
+export interface Progress {
+    entries: number;
+    cards: number;
+}
+
+// The order changes daily, so that no card keeps the first place.
+const DUE_CARDS = `
+    select sponsored.id, restaurant_id, headline, card, schedule
+    from sponsored_cards as sponsored,
+        lateral (select card, schedule from search_rows where id = restaurant_id offset 0) as live
+    where area_id = :areaId and end_date >= :date and start_date <= :date and not hidden
+    order by md5(concat(sponsored.id, cast(:date as date))) offset :skipped limit :count`;
+
+/** The cards that a page of that size has room for. Nothing about the viewer is passed in, and none may be. */
+export function dueCards(
+    context: Context,
+    {areaId, date}: {areaId: string; date: string},
+    {skipped, pageSize}: {skipped: number; pageSize: number},
+): Promise<DueCard[]> {
+    return runPrepared(context, DUE_CARDS, {areaId, date, skipped, count: Math.ceil(pageSize / ENTRIES_PER_CARD) + 1});
+}
+
+/**
+ * Puts cards among entries: the first near the top however short the feed, and the nth after entry 5n. So a feed never
+ * has more than one card for five entries, wherever it is cut into pages.
+ */
+export function weave<Entry, Card>(
+    entries: readonly Entry[],
+    cards: readonly Card[],
+    before: Progress,
+    feedEnds: boolean,
+): (Entry | Card)[] {
+    const woven: (Entry | Card)[] = [...entries];
+    const total = before.entries + entries.length;
+    for (const [index, card] of cards.entries()) {
+        const nth = before.cards + index + 1;
+        const follows =
+            nth === 1 ? Math.min(ENTRIES_BEFORE_FIRST_CARD, feedEnds ? total : Infinity) : nth * ENTRIES_PER_CARD;
+        // A card that was booked between two pages may have missed its place.
+        if (follows < before.entries || follows > total) {
+            break;
+        }
+        woven.splice(follows - before.entries + index, 0, card);
+    }
+    return woven;
+}
