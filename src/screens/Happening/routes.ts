@@ -1,4 +1,6 @@
 import type {HappeningRoutes} from '../../definitions/routes/Happening';
 import type {ScreenTable} from '../ScreenTable';
 
-export const happeningScreens: Partial<ScreenTable<HappeningRoutes>> = {};
+export const happeningScreens: ScreenTable<HappeningRoutes> = {
+    'Happening/Feed': () => require('./Feed') as typeof import('./Feed'),
+};

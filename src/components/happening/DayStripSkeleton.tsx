@@ -1,0 +1,21 @@
+import {range} from 'es-toolkit';
+import {StyleSheet, View} from 'react-native';
+import {GUTTER, RADIUS} from '../../styles/tokens';
+import Bone from '../Bone';
+
+const styles = StyleSheet.create({
+    strip: {flexDirection: 'row', gap: 6, paddingHorizontal: GUTTER, paddingVertical: 8},
+    day: {flex: 1},
+});
+
+export default function DayStripSkeleton() {
+    return (
+        <View style={styles.strip}>
+            {range(7).map(day => (
+                <View key={day} style={styles.day}>
+                    <Bone height={56} radius={RADIUS} />
+                </View>
+            ))}
+        </View>
+    );
+}

@@ -1,0 +1,58 @@
+import type {FeedItem, PlaceCard, Post} from '@sevenish/contract';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {toCalendarEntry} from '../../factories/calendarEntry';
+import {useItemMenu} from '../../services/happening/useItemMenu';
+import {themedStyles} from '../../styles/theme';
+import {GUTTER} from '../../styles/tokens';
+import IconButton from '../IconButton';
+import Text from '../Text';
+import AddToCalendar from './AddToCalendar';
+
+interface Props {
+    item: FeedItem | Post;
+    place: PlaceCard;
+    /** How far down the options button sits, to be level with the title. */
+    optionsTop: number;
+    /** Cuts a long description short. */
+    bodyLines?: number;
+    children: ReactNode;
+}
+
+const useStyles = themedStyles(colors => ({
+    frame: {paddingHorizontal: GUTTER, paddingVertical: 12, gap: 4, borderBottomWidth: 1, borderColor: colors.line},
+    options: {position: 'absolute', right: 4},
+    details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12},
+    body: {flexGrow: 1, flexBasis: 150, paddingVertical: 2},
+}));
+
+/** What the feed and Place put round an item: its options, its description, and Add to calendar for an event. */
+export default function ItemFrame({item, place, optionsTop, bodyLines, children}: Props) {
+    const styles = useStyles();
+    const showMenu = useItemMenu();
+    const {id, kind, title, body, startsAt} = item;
+    const entry = kind === 'event' && startsAt ? toCalendarEntry({...item, startsAt}, place) : undefined;
+    return (
+        <View style={styles.frame}>
+            {children}
+            {(entry || body !== '') && (
+                <View style={styles.details}>
+                    {body !== '' && (
+                        <Text variant="secondary" numberOfLines={bodyLines} style={styles.body}>
+                            {body}
+                        </Text>
+                    )}
+                    {entry && <AddToCalendar compact id={id} entry={entry} />}
+                </View>
+            )}
+            <IconButton
+                icon="dots-horizontal"
+                label={`Options for ${title}`}
+                color="muted"
+                size={22}
+                onPress={() => showMenu(item)}
+                style={[styles.options, {top: optionsTop}]}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,38 @@
+import {useEffect, useMemo, useState} from 'react';
+import {presentDate} from '../../entities/happeningDays';
+import {toFeedRows} from '../../factories/feedRows';
+import {useMinute} from '../../utils/useMinute';
+import {invalidate} from '../api/keys';
+import {useApiQuery} from '../api/useApiQuery';
+import {usePagedQuery} from '../api/usePagedQuery';
+import {useServices} from '../useServices';
+
+/** One area's feed and calendar. Unless `persist` is set, nothing about the area is written to the phone. */
+export function useHappening(area: string, persist: boolean) {
+    const {queries} = useServices();
+    const now = useMinute();
+    const [pickedDay, pickDay] = useState<string>();
+    const overview = useApiQuery('getHappeningOverview', {area}, {meta: {persist}});
+    const days = overview.data && {today: presentDate(overview.data.today, now), markedDays: overview.data.markedDays};
+    const today = days?.today;
+    // Today's feed is asked for with no date, so the one stored last is found on any later day.
+    const from = pickedDay && today && pickedDay > today ? pickedDay : undefined;
+    const feed = usePagedQuery('listHappening', {area, from}, {meta: {persist}});
+    const firstDay = from ?? today;
+    const rows = useMemo(() => feed.data && toFeedRows(feed.data, firstDay), [feed.data, firstDay]);
+
+    const dayHasTurned = today !== overview.data?.today.date;
+    useEffect(() => {
+        if (dayHasTurned) {
+            void invalidate(queries, 'getHappeningOverview', 'listHappening');
+        }
+    }, [dayHasTurned, queries]);
+
+    return {
+        firstDay,
+        pickDay,
+        days: {data: days, error: overview.error, refetch: overview.refetch},
+        tonight: overview.data?.tonight.filter(special => Date.parse(special.endsAt) > now.getTime()) ?? [],
+        feed: {...feed, data: rows, refetch: () => Promise.all([feed.refetch(), overview.refetch()])},
+    };
+}
