@@ -1,3 +1,46 @@
+import {addDays, POST_LIMITS, type Area} from '@sevenish/contract';
+import {groupBy} from 'es-toolkit';
+import {localDay} from '../../server/src/features/happening/localDay';
+import {createPost} from '../../server/src/features/happening/posting';
+import {saveSponsoredCard} from '../../server/src/features/happening/sponsoredCards';
 import type {Demo} from './Demo';
+import {FERNHILL} from './geography';
+import type {DemoPlace} from './places';
+import {HOUSE_POSTS, KITCHEN_POSTS, ONE_OFF_POSTS, type DemoPost} from './posts';
 
-export async function seedHappening(_demo: Demo): Promise<void> {}
+/** Nearly every post is weekly for a year, so the town stays busy long after it was seeded. */
+export async function seedHappening({context, areas, places, known}: Demo): Promise<void> {
+    const {db, clock} = context;
+    const today = localDay(areas.alderport.timeZone, clock.now()).date;
+    const inAYear = addDays(today, POST_LIMITS.daysAhead);
+    const next = (weekday: number) => addDays(today, (weekday - new Date(today).getUTCDay() + 7) % 7);
+    const post = ({id, owner}: DemoPlace, fields: DemoPost, date: string, repeatsUntil?: string) =>
+        createPost(context, owner!, {...fields, restaurantId: id, date, repeatsUntil});
+    const sponsor = ({id}: DemoPlace, area: Area, headline: string) =>
+        db.transaction(trx =>
+            saveSponsoredCard(trx, {restaurantId: id, areaId: area.id, headline, startDate: today, endDate: inAYear}),
+        );
+
+    for (const [name, weekdays, fields] of HOUSE_POSTS) {
+        await Promise.all(weekdays.map(weekday => post(known[name], fields, next(weekday), inAYear)));
+    }
+    await Promise.all(ONE_OFF_POSTS.map(([name, days, fields]) => post(known[name], fields, addDays(today, days))));
+
+    const others = places.filter(place => place.tier === 'premium' && !Object.values(known).includes(place));
+    const byTown = groupBy(others, place => place.town.name);
+    for (const venues of Object.values(byTown)) {
+        await Promise.all(
+            venues.map(async (venue, turn) => {
+                const [special, event] = KITCHEN_POSTS.get(venue.kitchen)!;
+                await post(venue, special, next(turn % 7), inAYear);
+                await post(venue, event, next((turn + 3) % 7), inAYear);
+            }),
+        );
+    }
+
+    await sponsor(known.sushiKaze, areas.alderport, 'A counter for eight');
+    await sponsor(known.greenhouse, areas.alderport, 'Long tables under the vines');
+    await sponsor(byTown[FERNHILL.name]![0]!, areas.fernhill, 'Two minutes from the square');
+    // The owners' header photos were all seeded just now, and would otherwise all be today's news.
+    await db.raw(`update photos set approved_at = approved_at - interval '30 days' where source = 'owner'`);
+}
