@@ -10,13 +10,7 @@ import {settingsScreens} from './Settings/routes';
 import {youScreens} from './You/routes';
 import type {ScreenTable} from './ScreenTable';
 
-// A tab needs a first screen, so one whose area has none yet shows the loading screen.
-const unbuiltTabs: Partial<ScreenTable<RouteParameters>> = {
-    'Happening/Feed': authScreens['Auth/Restore'],
-};
-
 export const SCREENS: Partial<ScreenTable<RouteParameters>> = {
-    ...unbuiltTabs,
     ...authScreens,
     ...contributeScreens,
     ...exploreScreens,
