@@ -132,7 +132,7 @@ test('approved photos make one item for a place and day, without those of blocke
     const photo = await cameraPhoto({width: 64, height: 48});
     const upload = () => mara.call('uploadPhoto', {restaurantId: venue.id, photo});
     const uploads = [];
-    for (const _ of range(6)) {
+    while (uploads.length < 6) {
         uploads.push(await upload());
     }
     assert.deepEqual(await feed(area), []);
@@ -175,9 +175,7 @@ test('an unknown area, a bad range and a forged cursor get clear refusals', asyn
 
 test('reading takes the same few statements however much there is', async () => {
     const {area, venue} = await addLoneVenue(server);
-    for (const _ of range(10)) {
-        await addPost(server, venue, {repeatsUntil: '2027-06-01'});
-    }
+    await Promise.all(range(10).map(() => addPost(server, venue, {repeatsUntil: '2027-06-01'})));
     await feed(area);
     const count = async read => (await statementsDuring(read)).length;
     assert.deepEqual(
