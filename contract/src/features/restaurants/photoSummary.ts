@@ -14,6 +14,8 @@ export const photoSummarySchema = object({
     thumbnailUrl: string().required(),
     /** A ThumbHash in base64, to show while the picture loads. */
     placeholder: string().defined(),
+    /** Set on a diner's photo, so that the app can hide it from someone who has blocked them. */
+    uploaderId: id(),
 });
 export type PhotoSummary = InferType<typeof photoSummarySchema>;
 

@@ -3,13 +3,14 @@ import {photoPath, tiersWith, type PhotoSummary, type PlacePhoto} from '@sevenis
 export interface StoredPhoto {
     id: string;
     source: 'owner' | 'community';
+    uploaderId: string | null;
     placeholder: string;
     width: number;
     height: number;
 }
 
 const newest = (condition: string) => `
-    select id, source, placeholder, width, height from photos
+    select id, source, placeholder, width, height, uploader_id as "uploaderId" from photos
     where restaurant_id = restaurants.id and state = 'approved' and ${condition}
     order by approved_at desc, id desc limit :count`;
 
@@ -31,8 +32,9 @@ export function photosColumnValues(count: number, viewerId: string | null = null
     return {count, viewerId, tiers: tiersWith('headerPhotos')};
 }
 
-export function toPhotoSummary({id, placeholder}: StoredPhoto): PhotoSummary {
-    return {id, thumbnailUrl: photoPath(id, 'thumbnail'), placeholder};
+export function toPhotoSummary({id, source, placeholder, uploaderId}: StoredPhoto): PhotoSummary {
+    const dinerId = source === 'community' ? uploaderId : null;
+    return {id, thumbnailUrl: photoPath(id, 'thumbnail'), placeholder, uploaderId: dinerId ?? undefined};
 }
 
 export function toPlacePhoto(photo: StoredPhoto): PlacePhoto {
