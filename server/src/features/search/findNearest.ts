@@ -80,7 +80,8 @@ async function walk(context: Context, query: NearestQuery, steps: number): Promi
 function lookUp(context: Context, query: NearestQuery, firstRing: number): Promise<Hit[]> {
     const {inScope, matches, values} = scopeOf(query);
     const rings = ringsOf(query.box, firstRing);
-    const sql = `select found.* from unnest(:inner::float8[], :outer::float8[], :cells::text[]) as ring (nearest, furthest, cover),
+    const sql = `select found.*
+        from unnest(:inner::float8[], :outer::float8[], :cells::text[]) as ring (nearest, furthest, cover),
         lateral (
             select id, cube_distance(point, :center) as distance, featured, schedule, card from search_rows
             where cells && (select ring.cover::int[]) and ${inScope} and ${matches}

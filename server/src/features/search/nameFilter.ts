@@ -1,5 +1,5 @@
 import {CUISINE_LABELS, CUISINES, type Cuisine} from '@sevenish/contract';
-import {compact} from 'es-toolkit';
+import {compact, uniq} from 'es-toolkit';
 import type {Filter} from './filters';
 import {foldName, nameKey} from './foldName';
 import {characterTags, cuisineTag} from './tags';
@@ -12,10 +12,14 @@ const CUISINE_NAMES = CUISINES.map(cuisine => {
     return {cuisine, names: [cuisine, label, ...label.split('&')].map(nameKey)};
 });
 
-/** The text under the trigram index: the name's words between spaces, and then the same run together. */
-export function indexedName(name: string): string {
-    const folded = foldName(name);
-    return ` ${folded}  ${folded.replaceAll(' ', '')} `;
+/**
+ * A name as search reads it: folded, both with and without its "and", and two spaces between the spellings. The text
+ * under the trigram index also has each spelling run together.
+ */
+export function searchableName(name: string): {foldedName: string; indexedName: string} {
+    const spellings = uniq([name, name.replaceAll('&', ' and '), name.replace(/ and /gi, ' ')].map(foldName));
+    const withJoined = uniq([...spellings, ...spellings.map(spelling => spelling.replaceAll(' ', ''))]);
+    return {foldedName: spellings.join('  '), indexedName: ` ${withJoined.join('  ')} `};
 }
 
 export function cuisinesNamed(key: string): Cuisine[] {

@@ -34,6 +34,8 @@ test('a name is found whatever its case, accents, punctuation and script', async
     const queries = {
         "McDonald's": ['mcdonalds', 'McDonald’s', 'MC DONALD', 'donal'],
         'Café Łódź': ['cafe lodz', 'CAFÉ ŁÓDŹ', 'cafe\u0301'],
+        'Ben & Jerry’s': ['ben and jerrys', 'ben&jerry', 'ben jerry'],
+        'Salt and Straw': ['salt & straw'],
         'In N Out': ['innout', 'in-n-out'],
         'Chick-fil-A': ['chick fil a', 'fil a'],
         'Phở Hòa': ['pho', 'pho hoa'],

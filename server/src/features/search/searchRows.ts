@@ -7,8 +7,7 @@ import {PHOTOS_COLUMN, photosColumnValues, toPhotoSummary, type StoredPhoto} fro
 import {lockRestaurants, restaurantsWithHours, type RestaurantWithHours} from '../restaurants/restaurants';
 import {writeCard, writeSchedule} from './cards';
 import {cellsAt} from './cells';
-import {foldName} from './foldName';
-import {indexedName} from './nameFilter';
+import {searchableName} from './nameFilter';
 import {spherePoint} from './sphere';
 import {tagsOf} from './tags';
 
@@ -27,8 +26,7 @@ function toSearchRow(place: Source) {
         ratingAvg,
         featured,
         point: spherePoint(place),
-        foldedName: foldName(name),
-        indexedName: indexedName(name),
+        ...searchableName(name),
         timeZone,
         openMinutes: `{${spans.map(([start, end]) => `[${start},${end})`)}}`,
         tags: tagsOf(place),
