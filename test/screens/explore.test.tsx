@@ -60,7 +60,7 @@ describe('searching', () => {
 
         await screen.findByText('400+ places nearby');
         expect(searches(app)).toHaveLength(2);
-        expect(screen.getByText(/Narrow the search to see the rest/)).toBeOnTheScreen();
+        expect(screen.getByText(/Only the closest places are listed/)).toBeOnTheScreen();
     });
 
     test('a name with no match in view is found in the wider area, and the map goes there', async () => {

@@ -9,16 +9,16 @@ const styles = StyleSheet.create({
 
 /** Fades the map behind the status bar and the controls, where its pins would fight with their words. */
 export default function ControlsBackdrop() {
-    const {background} = useColors();
+    const {line: haze} = useColors();
     const fade = useId();
     return (
         <View aria-hidden style={styles.backdrop}>
             <Svg width="100%" height="100%">
                 <Defs>
                     <LinearGradient id={fade} x1="0" y1="0" x2="0" y2="1">
-                        <Stop offset={0} stopColor={background} stopOpacity={0.92} />
-                        <Stop offset={0.78} stopColor={background} stopOpacity={0.74} />
-                        <Stop offset={1} stopColor={background} stopOpacity={0} />
+                        <Stop offset={0} stopColor={haze} stopOpacity={0.92} />
+                        <Stop offset={0.78} stopColor={haze} stopOpacity={0.74} />
+                        <Stop offset={1} stopColor={haze} stopOpacity={0} />
                     </LinearGradient>
                 </Defs>
                 <Rect width="100%" height="100%" fill={`url(#${fade})`} />

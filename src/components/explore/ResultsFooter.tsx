@@ -17,7 +17,7 @@ export default function ResultsFooter({findings: {places, cut}}: Props) {
         <>
             {cut && (
                 <Text variant="secondary" style={styles.cut}>
-                    This list covers only the middle of the area. Narrow the search to see the rest.
+                    Only the closest places are listed. Move the map or narrow the search to see others.
                 </Text>
             )}
             {places.some(({fromOsm}) => fromOsm) && <MapDataCredit />}

@@ -17,6 +17,9 @@ interface Props {
     style?: StyleProp<ViewStyle>;
 }
 
+/** The speed, in points a second, that carries a flick one whole photo further. */
+const ONE_PHOTO_FLICK = 1500;
+
 const dot = (side: number) => ({width: side, height: side, backgroundColor: FIXED_COLORS.white, opacity: 0.5});
 const DOTS = {thumbnail: dot(4), medium: dot(7)};
 const ACTIVE_DOT = {backgroundColor: FIXED_COLORS.white, opacity: 1};
@@ -63,6 +66,9 @@ export default function PhotoCarousel({photos, size, width, height, onShow, styl
                 loop={false}
                 overscrollEnabled={false}
                 scrollEnabled={photos.length > 1}
+                // The default, paging, undoes a drag that ends at a standstill, however far it went.
+                snapMode="nearest"
+                snapMomentum={width / ONE_PHOTO_FLICK}
                 renderWindowSize={3}
                 progress={progress}
                 onSnapToItem={onShow}

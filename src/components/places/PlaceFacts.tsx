@@ -12,6 +12,8 @@ interface Props {
     complete?: boolean;
 }
 
+const UNRATED = 'No ratings yet';
+
 const styles = StyleSheet.create({
     line: {flexDirection: 'row', alignItems: 'baseline', gap: 3},
     star: {top: 2},
@@ -22,7 +24,7 @@ const styles = StyleSheet.create({
 export default function PlaceFacts({place, note, complete}: Props) {
     const rated = place.ratingCount > 0;
     const facts = compact([
-        rated && ` (${place.ratingCount})`,
+        rated ? ` (${place.ratingCount})` : complete && UNRATED,
         ...priceAndCuisines(place, complete ? Infinity : 1),
         note,
     ]);
@@ -31,7 +33,7 @@ export default function PlaceFacts({place, note, complete}: Props) {
             {rated && <Icon name="star" size={16} color="stars" style={styles.star} />}
             <Text variant="secondary" numberOfLines={complete ? undefined : 1} style={styles.words}>
                 {rated && <Text variant="secondaryBold">{formatRating(place.ratingAvg)}</Text>}
-                {facts.join(' · ') || 'No ratings yet'}
+                {facts.join(' · ') || UNRATED}
             </Text>
         </View>
     );
