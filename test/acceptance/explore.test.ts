@@ -1,4 +1,5 @@
 import {addPerson} from '../../server/test/people';
+import {cameraPhoto, decidePhotos} from '../../server/test/photos';
 import {addPlaces, everyDay, metersNorth, TOWN_CENTER} from '../../server/test/places';
 import {expect, test} from '../support/browser';
 
@@ -77,14 +78,20 @@ test('two people in one grid cell send the same requests and see their own dista
     expect(second).toEqual(first);
 });
 
-test('pins group and part, the map pans to new places, and the panel drags', async ({server, openPhone}) => {
-    await addPlaces(server, [
+test('pins group and part, the map pans to new places, and the panel and a row’s photos drag', async ({
+    server,
+    openPhone,
+}) => {
+    const ids = await addPlaces(server, [
         {name: 'Twin One', ...metersNorth(600)},
         {name: 'Twin Two', ...metersNorth(650)},
         {name: 'South End', ...metersNorth(-1500)},
         {name: 'Across Town', lng: TOWN_CENTER.lng + 0.05},
     ]);
-    const phone = await openPhone(await addPerson(server));
+    const ana = await addPerson(server);
+    const upload = async () => ana.call('uploadPhoto', {restaurantId: ids[3], photo: await cameraPhoto()});
+    await decidePhotos(server, await upload(), await upload());
+    const phone = await openPhone(ana);
     const panelTop = async () => (await panel(phone).boundingBox()).y;
 
     await expect(rows(phone)).toHaveCount(3);
@@ -100,6 +107,9 @@ test('pins group and part, the map pans to new places, and the panel drags', asy
     await expect(rows(phone)).toHaveText([/Across Town2.6 mi/]);
 
     const row = await rows(phone).boundingBox();
+    const secondPhotoLeft = async () => (await rows(phone).locator('img[src*=thumbnail]').nth(1).boundingBox()).x;
+    await drag(phone, [95, row.y + 50], [25, row.y + 50]);
+    await expect.poll(secondPhotoLeft).toBe(16);
     await drag(phone, [250, row.y + 40], [250, row.y - 180]);
     await expect.poll(panelTop).toBeLessThan(170);
     await expect(button(phone, 'Show the map')).toBeVisible();

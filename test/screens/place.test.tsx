@@ -2,6 +2,7 @@ import {openStateAt, venueToday, weekSpans} from '@sevenish/contract';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {press, startApp} from '../app/startApp';
 import {fakeContributions} from '../fakeRoutes/contributions';
+import {onePage} from '../fakeRoutes/fakeServer';
 import {aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
 
 const PREMIUM = aPlace({
@@ -17,7 +18,12 @@ const PREMIUM = aPlace({
 });
 
 function start(place, setup = {}) {
-    return startApp({routes: {...fakeContributions({place}).routes, ...restaurantRoutes([place])}, ...setup});
+    const routes = {
+        ...fakeContributions({place}).routes,
+        ...restaurantRoutes([place]),
+        listComingPosts: () => onePage([]),
+    };
+    return startApp({routes, ...setup});
 }
 
 async function open(place, route = 'Places/Show') {

@@ -32,7 +32,7 @@ export default function ResultsHeader({explore, onAddPlace}: Props) {
                 </Text>
                 <Button kind="plain" compact title="Add a place" onPress={onAddPlace} />
             </View>
-            {explore.findings && <OfflineBanner message="Results update when you reconnect." />}
+            {explore.findings && <OfflineBanner message="These may be out of date." />}
         </>
     );
 }

@@ -5,7 +5,7 @@ import {useAreasNamed} from '../../services/explore/useAreasNamed';
 import type {Explore} from '../../services/explore/useExplore';
 import {useOpenPlace} from '../../services/places/usePlace';
 import PlaceRow, {placeRowType} from '../places/PlaceRow';
-import QueryState from '../QueryState';
+import SectionState from '../SectionState';
 import SkeletonRows from '../SkeletonRows';
 import NoResults from './NoResults';
 import PanelScrollView from './PanelScrollView';
@@ -55,9 +55,9 @@ export default function ResultsList({explore, onArea, onLocate, onAddPlace}: Pro
                 />
             }
             ListEmptyComponent={
-                <QueryState query={{data: findings, error, refetch}} skeleton={<SkeletonRows leading="thumbnail" />}>
+                <SectionState query={{data: findings, error, refetch}} skeleton={<SkeletonRows leading="thumbnail" />}>
                     {() => areas.length === 0 && <NoResults explore={explore} onAddPlace={onAddPlace} />}
-                </QueryState>
+                </SectionState>
             }
             ListFooterComponent={findings && <ResultsFooter findings={findings} />}
         />

@@ -3,7 +3,7 @@ import {debounce} from 'es-toolkit';
 import {useEffect, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {themedStyles} from '../../styles/theme';
-import {GUTTER, SHADOW} from '../../styles/tokens';
+import {SHADOW} from '../../styles/tokens';
 import {TYPING_PAUSE_MS} from '../../utils/useSettled';
 import IconButton from '../IconButton';
 import SearchField from '../SearchField';
@@ -21,10 +21,10 @@ interface Props {
 
 const useStyles = themedStyles(colors => ({
     bar: {
+        flex: 1,
         minHeight: 48,
         flexDirection: 'row',
         alignItems: 'center',
-        marginHorizontal: GUTTER,
         paddingRight: 4,
         borderRadius: 24,
         backgroundColor: colors.floating,

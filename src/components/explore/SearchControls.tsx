@@ -1,8 +1,9 @@
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {countFilters, type FilterTopic} from '../../entities/filters';
 import type {Explore} from '../../services/explore/useExplore';
+import {GUTTER} from '../../styles/tokens';
 import FilterChips from './FilterChips';
 import RefineSheet from './RefineSheet';
 import SearchBar from './SearchBar';
@@ -11,13 +12,16 @@ interface Props {
     explore: Pick<Explore, 'name' | 'filters' | 'places' | 'refine'>;
     onFocus(): void;
     onSubmit(): void;
+    /** Stands beside the search bar. */
+    children?: ReactNode;
 }
 
 const styles = StyleSheet.create({
     controls: {paddingTop: 6, pointerEvents: 'box-none'},
+    top: {flexDirection: 'row', alignItems: 'center', gap: 8, marginHorizontal: GUTTER},
 });
 
-export default function SearchControls({explore: {name, filters, places, refine}, onFocus, onSubmit}: Props) {
+export default function SearchControls({explore: {name, filters, places, refine}, onFocus, onSubmit, children}: Props) {
     const {top} = useSafeAreaInsets();
     const [sheet, setSheet] = useState<{topic?: FilterTopic}>();
 
@@ -28,14 +32,17 @@ export default function SearchControls({explore: {name, filters, places, refine}
 
     return (
         <View style={[styles.controls, {marginTop: top}]}>
-            <SearchBar
-                name={name}
-                onSearch={refine}
-                onFocus={onFocus}
-                onSubmit={onSubmit}
-                filterCount={countFilters(filters)}
-                onRefine={openSheet}
-            />
+            <View style={styles.top}>
+                <SearchBar
+                    name={name}
+                    onSearch={refine}
+                    onFocus={onFocus}
+                    onSubmit={onSubmit}
+                    filterCount={countFilters(filters)}
+                    onRefine={openSheet}
+                />
+                {children}
+            </View>
             <FilterChips filters={filters} onChange={next => refine({filters: next})} onRefine={openSheet} />
             {sheet && (
                 <RefineSheet

@@ -1,6 +1,6 @@
 import type {Area} from '@sevenish/contract';
 import {useCallback, useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard} from 'react-native';
 import LocateButton from '../../components/explore/LocateButton';
 import MapLayout from '../../components/explore/MapLayout';
 import ResultsHeader from '../../components/explore/ResultsHeader';
@@ -13,13 +13,8 @@ import {useLocateMe} from '../../services/explore/useLocateMe';
 import {usePosition} from '../../services/location/useDistance';
 import {useNavigation} from '../../services/navigation/useNavigation';
 import {useServices} from '../../services/useServices';
-import {GUTTER} from '../../styles/tokens';
 
 export const options: ScreenOptions = {topBar: {title: 'Explore', hidden: true}};
-
-const styles = StyleSheet.create({
-    corner: {position: 'absolute', right: GUTTER, bottom: GUTTER},
-});
 
 export default function Browse() {
     const {Map} = useServices().platform.views;
@@ -42,25 +37,24 @@ export default function Browse() {
     }
 
     const addPlace = () => navigation.openModal('Contribute/AddPlace');
-    const parts = {
-        controls: (
-            <SearchControls explore={explore} onFocus={() => movePanel('high')} onSubmit={() => movePanel('middle')} />
-        ),
-        locateButton: <LocateButton located={usePosition() !== undefined} onPress={locateMe} />,
-        header: <ResultsHeader explore={explore} onAddPlace={addPlace} />,
-    };
+    const locateButton = <LocateButton located={usePosition() !== undefined} onPress={locateMe} />;
+    const controls = (
+        <SearchControls explore={explore} onFocus={() => movePanel('high')} onSubmit={() => movePanel('middle')}>
+            {!Map && locateButton}
+        </SearchControls>
+    );
+    const header = <ResultsHeader explore={explore} onAddPlace={addPlace} />;
     const list = <ResultsList explore={explore} onArea={goToArea} onLocate={locateMe} onAddPlace={addPlace} />;
 
     return Map ? (
-        <MapLayout Map={Map} explore={explore} stop={stop} onStop={movePanel} {...parts}>
+        <MapLayout Map={Map} explore={explore} stop={stop} onStop={movePanel} {...{controls, locateButton, header}}>
             {list}
         </MapLayout>
     ) : (
         <>
-            {parts.controls}
-            {parts.header}
+            {controls}
+            {header}
             {list}
-            <View style={styles.corner}>{parts.locateButton}</View>
         </>
     );
 }

@@ -1,4 +1,5 @@
 import ClaimRow from '../../components/contribute/ClaimRow';
+import ComingPosts from '../../components/happening/ComingPosts';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import PhotosSection from '../../components/photos/PhotosSection';
@@ -13,6 +14,8 @@ import VenueSection from '../../components/places/VenueSection';
 import QueryState from '../../components/QueryState';
 import RatingsSection from '../../components/ratings/RatingsSection';
 import ScrollPage from '../../components/ScrollPage';
+import SectionState from '../../components/SectionState';
+import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlacesRoutes} from '../../definitions/routes/Places';
 import {useMenu} from '../../services/navigation/useMenu';
@@ -64,16 +67,17 @@ export default function Show({placeId}: Props) {
                         )}
                         <PlaceHeader place={known} />
                         <PlaceActions place={known} pending={pending} />
-                        <QueryState query={{data: place, error, refetch}}>
+                        <SectionState query={{data: place, error, refetch}} skeleton={<SkeletonRows />}>
                             {whole => (
                                 <>
                                     <VenueSection place={whole} />
+                                    <ComingPosts place={whole} />
                                     <HoursSection place={whole} />
                                     <ContactSection place={whole} />
                                     <AmenitiesSection amenities={whole.amenities} />
                                 </>
                             )}
-                        </QueryState>
+                        </SectionState>
                         {(place ? !pending : !error) && (
                             <>
                                 <PhotosSection place={known} />

@@ -1,6 +1,7 @@
 import type {PlaceCard} from '@sevenish/contract';
 import {partialMatchKey, useQueryClient} from '@tanstack/react-query';
 import {useCallback} from 'react';
+import {Keyboard} from 'react-native';
 import {isWithdrawn} from '../api/errors';
 import {useApiQuery} from '../api/useApiQuery';
 import {useNavigation} from '../navigation/useNavigation';
@@ -13,6 +14,7 @@ export function useOpenPlace(): (card: PlaceCard) => void {
     const navigation = useNavigation();
     return useCallback(
         card => {
+            Keyboard.dismiss();
             queries.setQueryData(cardKey(card.id), card);
             void navigation.push('Places/Show', {placeId: card.id});
         },
