@@ -1,9 +1,10 @@
 import {compact, uniq} from 'es-toolkit';
 import type {Knex} from 'knex';
+import {refreshPhotoEntries} from '../happening/entries';
 import {refreshSearchRows} from '../search/searchRows';
 import type {PhotoRow} from './rows';
 
-/** Brings result cards and avatars in line with photos that have changed state or gone. */
+/** Brings result cards, the feed and avatars in line with photos that have changed state or gone. */
 export async function refreshAppearances(
     trx: Knex.Transaction,
     changed: Pick<PhotoRow, 'restaurantId' | 'uploaderId'>[],
@@ -11,12 +12,16 @@ export async function refreshAppearances(
     const userIds = compact(changed.filter(photo => !photo.restaurantId).map(photo => photo.uploaderId));
     if (userIds.length > 0) {
         await trx('users').whereIn('id', userIds).orderBy('id').forNoKeyUpdate().select('id');
+        // When a photo is taken down, the one that it replaced must not come back.
         const newestApproved = trx('photos')
-            .where({uploaderId: trx.ref('users.id'), restaurantId: null, state: 'approved'})
+            .where({uploaderId: trx.ref('users.id'), restaurantId: null})
+            .whereNotNull('approvedAt')
             .orderBy('createdAt', 'desc')
             .limit(1)
-            .select('id');
+            .select(trx.raw(`case when state = 'approved' then id end`));
         await trx('users').whereIn('id', userIds).update({photoId: newestApproved});
     }
-    await refreshSearchRows(trx, uniq(compact(changed.map(photo => photo.restaurantId))));
+    const placeIds = uniq(compact(changed.map(photo => photo.restaurantId)));
+    await refreshSearchRows(trx, placeIds);
+    await refreshPhotoEntries(trx, placeIds);
 }

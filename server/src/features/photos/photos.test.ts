@@ -11,7 +11,7 @@ import {cardsByIds} from '../search/cards';
 import {readPhotoFile} from './files';
 import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from './headerPhotos';
 import {listPendingPhotos} from './queue';
-import {undoPhotoReview} from './review';
+import {photoReports, undoPhotoReview} from './review';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -176,6 +176,12 @@ test('a profile photo shows to others once approved, and the old one until then'
     assert.deepEqual((await decidePhotos(server, abandoned, second)).decidedIds, [second.id]);
     assert.equal(await inUse(), second.id);
     assert.deepEqual([(await download(first.url)).status, (await download(second.url)).status], [404, 200]);
+
+    const setHidden = hidden => server.db.transaction(trx => photoReports.setHidden(context, trx, second.id, hidden));
+    await setHidden(true);
+    assert.equal(await inUse(), null, 'The replaced photo stays away');
+    await setHidden(false);
+    assert.equal(await inUse(), second.id);
 
     await ana.call('removeProfilePhoto');
     assert.deepEqual([await inUse(), (await ana.call('getProfilePhoto')).photo], [null, null]);

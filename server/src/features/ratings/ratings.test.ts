@@ -117,8 +117,12 @@ test('a hidden rating leaves the average, and only a moderator brings it back', 
     await db.transaction(trx => restoreReported(context, trx, groupId));
     assert.deepEqual(await onCard(), [3, 2]);
 
-    await takeDown();
+    const secondId = await takeDown();
     assert.equal((await rate(ana, 1, 'Visit my site!')).mine.state, 'held');
+    await assert.rejects(
+        db.transaction(trx => restoreReported(context, trx, secondId)),
+        /changed it since/,
+    );
     assert.equal((await rate(ana, 1, 'Visit my site!!')).mine.state, 'held');
     await ana.call('removeRating', {id});
     assert.equal((await rate(ana, 1, 'Visit my site')).mine.state, 'held');

@@ -1,6 +1,8 @@
+import {Refusal} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../context';
 import {alreadyDecided} from './alreadyDecided';
+import {openHold} from './holds';
 import {reportTarget, type GroupKind, type Target} from './targets';
 
 /**
@@ -58,7 +60,22 @@ export function decideReports(
     );
 }
 
-/** Brings back what a group's decision hid. */
-export function restoreReported(context: Context, trx: Knex.Transaction, groupId: string): Promise<Target> {
-    return changeGroup(context, trx, {id: groupId, targetHidden: true}, {targetHidden: false}, () => false);
+/** Brings back what a group's decision hid, unless that would publish a later wording that nobody has read. */
+export function restoreReported(context: Context, outer: Knex.Transaction, groupId: string): Promise<Target> {
+    return outer.transaction(async trx => {
+        const target = await changeGroup(
+            context,
+            trx,
+            {id: groupId, targetHidden: true},
+            {targetHidden: false},
+            () => false,
+        );
+        if (await openHold(trx, target).first('id')) {
+            throw new Refusal(
+                'CONFLICT',
+                'Its author has changed it since. The new wording waits among the held text.',
+            );
+        }
+        return target;
+    });
 }

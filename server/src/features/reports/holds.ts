@@ -3,9 +3,13 @@ import type {Context} from '../../context';
 import type {ReportedCopy} from '../../feature';
 import {copyColumns, openGroup, type Target} from './targets';
 
+export function openHold(trx: Knex.Transaction, {targetType, targetId}: Target): Knex.QueryBuilder {
+    return trx('reportGroups').where({kind: 'held', state: 'open', targetType, targetId});
+}
+
 /** Takes held text out of the moderators' queue, because its author changed or removed it. */
-export async function withdrawHold(trx: Knex.Transaction, {targetType, targetId}: Target): Promise<void> {
-    await trx('reportGroups').where({kind: 'held', state: 'open', targetType, targetId}).delete();
+export async function withdrawHold(trx: Knex.Transaction, target: Target): Promise<void> {
+    await openHold(trx, target).delete();
 }
 
 /**

@@ -1,19 +1,13 @@
-import {
-    id,
-    instant,
-    MAX_SAVED_PLACES,
-    Refusal,
-    type InputOf,
-    type Page,
-    type Paging,
-    type PlaceCard,
-} from '@sevenish/contract';
+import {id, instant, MAX_SAVED_PLACES, Refusal, type InputOf, type Paging} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
 import {readPage} from '../../database/paging';
+import {JsonText} from '../../http/endpoints';
 import {defineLimit} from '../../runtime/rateLimit';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
-import {cardsByIds} from '../search/cards';
+import {cardJson, type StoredCard} from '../search/cards';
+
+const LAST_SAVED_FIRST = {direction: 'desc', columns: {savedAt: instant(), restaurantId: id()}} as const;
 
 const countChange = defineLimit({
     name: 'saves',
@@ -22,9 +16,9 @@ const countChange = defineLimit({
     message: 'You’ve changed your saved places a lot. Please try again in an hour.',
 });
 
-/** A place that is taken down drops off the list, and returns with it. */
+/** Only live places have a search row, so one that is taken down drops off the list until it returns. */
 export function savedBy(db: Knex, userId: string): Knex.QueryBuilder {
-    return db('savedPlaces').join('restaurants', 'restaurants.id', 'restaurantId').where({userId, status: 'live'});
+    return db('savedPlaces').join('searchRows', 'searchRows.id', 'restaurantId').where({userId});
 }
 
 export async function savePlace(context: Context, actor: Actor, {restaurantId}: InputOf<'savePlace'>): Promise<void> {
@@ -53,13 +47,14 @@ export async function unsavePlace(
     await context.db('savedPlaces').where({userId: actor.id, restaurantId}).delete();
 }
 
-export async function listSavedPlaces(context: Context, actor: Actor, paging: Paging): Promise<Page<PlaceCard>> {
-    const {items, nextCursor} = await readPage<{restaurantId: string}>(
-        savedBy(context.db, actor.id).select('restaurantId', 'savedAt'),
-        {direction: 'desc', columns: {savedAt: instant(), restaurantId: id()}},
+export async function listSavedPlaces({db, clock}: Context, actor: Actor, paging: Paging): Promise<JsonText> {
+    const {items, nextCursor} = await readPage<StoredCard>(
+        savedBy(db, actor.id).select('restaurantId', 'savedAt', 'card', 'schedule'),
+        LAST_SAVED_FIRST,
         paging,
     );
-    const ids = items.map(saved => saved.restaurantId);
-    const cards = await cardsByIds(context, ids);
-    return {items: ids.flatMap(placeId => cards.get(placeId) ?? []), nextCursor};
+    const now = clock.now();
+    return new JsonText(
+        `{"items":[${items.map(card => cardJson(card, now))}],"nextCursor":${JSON.stringify(nextCursor)}}`,
+    );
 }
