@@ -40,9 +40,8 @@ export default function AddressFields({control}: Props) {
     const address = useController({control, name: 'address'});
     const lat = useController({control, name: 'lat'});
     const lng = useController({control, name: 'lng'});
-    const remedy = start
-        ? 'Move the map until the pin is on the place.'
-        : 'Choose a suggested address, or set the pin.';
+    const firstStep = hasMap ? 'Choose a suggested address, or set the pin.' : 'Choose a suggested address.';
+    const remedy = start ? 'Move the map until the pin is on the place.' : firstStep;
 
     function movePin(position: Point | undefined) {
         // The form takes undefined to mean no change.
