@@ -1,0 +1,19 @@
+import {PAGE_SIZE, type PhotoSummary} from '@sevenish/contract';
+import {useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {apiQuery} from '../api/useApiQuery';
+import {useServices} from '../useServices';
+
+/** A place's card is the same for everyone, so photos by people whom the viewer blocked are left out here. */
+export function useShownPhotos<P extends PhotoSummary>(photos: P[]): P[] {
+    const {data: blocked} = useQuery({
+        ...apiQuery(useServices().api, 'listBlocks', {limit: PAGE_SIZE.most}),
+        enabled: photos.some(photo => photo.uploaderId),
+        // Blocking or unblocking reloads it.
+        staleTime: Infinity,
+    });
+    return useMemo(
+        () => photos.filter(photo => !blocked?.items.some(({id}) => id === photo.uploaderId)),
+        [photos, blocked],
+    );
+}
