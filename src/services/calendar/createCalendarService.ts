@@ -1,4 +1,4 @@
-import {noop, pickBy} from 'es-toolkit';
+import {noop, omit, pickBy} from 'es-toolkit';
 import {createStore} from 'zustand';
 import type {CalendarEntry} from '../../definitions/Calendar';
 import type {Core} from '../createCore';
@@ -36,6 +36,7 @@ export function createCalendarService({platform: {calendar}, session}: Core) {
         if (earlier && (await calendar.has(earlier.entryId))) {
             return 'present';
         }
+        additions.setState(known => omit(known, [key]), true);
         additions.setState({[key]: {entryId: await calendar.add(entry), endsAt: entry.endsAt}});
         // The entry exists by now, so a full disk must not read as a failure to add it.
         await stored?.write(additions.getState()).catch(noop);

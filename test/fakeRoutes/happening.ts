@@ -1,0 +1,46 @@
+import {randomUUID} from 'node:crypto';
+import type {FeedItem} from '@sevenish/contract';
+import {omit, uniq} from 'es-toolkit';
+import {onePage, type FakeRoutes} from './fakeServer';
+import {aCard} from './restaurants';
+
+/** A Friday. For the fake areas it lasts until long after any test. */
+export const TODAY = '2027-01-15';
+const DAY_END = '2999-01-01T00:00:00.000Z';
+
+/** A special for all of today, in Brooklyn. */
+export function anItem(changes: Partial<FeedItem> = {}): FeedItem {
+    const {place = aCard()} = changes;
+    return {
+        id: randomUUID(),
+        restaurantId: place.id,
+        kind: 'special',
+        title: '$2 tacos',
+        body: '',
+        date: TODAY,
+        startsAt: null,
+        endsAt: null,
+        startTime: null,
+        endTime: null,
+        weekly: false,
+        areaName: 'Brooklyn',
+        place,
+        ...changes,
+    };
+}
+
+export function happeningRoutes(items: FeedItem[]): FakeRoutes {
+    const inArea = (area: string) => items.filter(item => item.areaName === area);
+    return {
+        listHappening: ({area, from = ''}) => onePage(inArea(area).filter(item => item.date >= from)),
+        getHappeningOverview: ({area}) => ({
+            today: {date: TODAY, endsAt: DAY_END},
+            markedDays: uniq(inArea(area).map(item => item.date)),
+            tonight: inArea(area)
+                .filter(({kind, date}) => kind === 'special' && date === TODAY)
+                .map(({id, title, endsAt, place}) => ({id, title, endsAt: endsAt ?? DAY_END, place})),
+        }),
+        listComingPosts: ({id}) =>
+            onePage(items.filter(item => item.restaurantId === id).map(item => omit(item, ['place', 'areaName']))),
+    };
+}
