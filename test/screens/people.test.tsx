@@ -54,7 +54,7 @@ describe('the People tab', () => {
         await screen.findByText('Dinner’s better with company');
     });
 
-    it('moves a conversation up and counts it as a message comes, with no request', async () => {
+    it('previews and counts a message as it comes, with no request', async () => {
         const chat = fakeChat();
         const mara = chat.addFriend('Mara');
         mara.writes('Hungry?');

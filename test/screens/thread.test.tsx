@@ -101,7 +101,7 @@ it('keeps text that is too long, and a draft when the thread is left', async () 
     expect(mara.bodies()).toEqual(['🍜'.repeat(2000)]);
 });
 
-it('opens 10,000 messages with one page, and renders no row while typing', async () => {
+it('opens a thread of 10,000 messages at its end, and renders no row while typing', async () => {
     const renders = jest.spyOn(bubble, 'default');
     const {app} = await openThread(friend => range(10_000).forEach(turn => friend.writes(`Message ${turn}`)));
     await waitFor(() => expect(app.badges().People).toBe(0));

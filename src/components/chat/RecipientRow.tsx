@@ -1,19 +1,15 @@
+import {View} from 'react-native';
 import type {Recipient} from '../../services/chat/useRecipients';
 import {useOffline} from '../../services/connection/useOffline';
 import Avatar from '../Avatar';
 import Button from '../Button';
 import Row from '../Row';
 import StatusLabel from '../StatusLabel';
-import {StyleSheet, View} from 'react-native';
 
 interface Props {
     recipient: Recipient;
     onSend(): void;
 }
-
-const styles = StyleSheet.create({
-    avatar: {paddingVertical: 10},
-});
 
 export default function RecipientRow({recipient, onSend}: Props) {
     const {displayName, progress} = recipient;
@@ -24,11 +20,7 @@ export default function RecipientRow({recipient, onSend}: Props) {
     );
     return (
         <Row
-            leading={
-                <View style={styles.avatar}>
-                    <Avatar person={recipient} />
-                </View>
-            }
+            leading={<Avatar person={recipient} />}
             title={displayName}
             trailing={
                 <View aria-live="polite">

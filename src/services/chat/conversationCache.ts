@@ -1,8 +1,8 @@
 import type {Conversation, Message} from '@sevenish/contract';
 import {orderBy} from 'es-toolkit';
-import {queryKey} from '../api/keys';
+import {queryKey, reload} from '../api/keys';
 import type {Core} from '../createCore';
-import {patch, reload} from './liveQueries';
+import {patch} from './liveQueries';
 import {wholeList} from './wholeList';
 
 function afterMessage(conversation: Conversation, {seq, senderId, body, removed, sentAt}: Message): Conversation {

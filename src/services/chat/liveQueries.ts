@@ -1,5 +1,6 @@
 import type {EndpointName, LiveSubject} from '@sevenish/contract';
 import type {QueryClient, QueryKey} from '@tanstack/react-query';
+import {reload} from '../api/keys';
 
 /** The queries that a `changed` frame puts out of date, by how their keys start. */
 const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
@@ -9,12 +10,6 @@ const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
     // Every query, since a person can appear almost anywhere.
     blocks: [[]],
 };
-
-/** An answer that is already on its way may be older than the news, so that request starts again. */
-export async function reload(queries: QueryClient, queryKey: QueryKey): Promise<void> {
-    await queries.cancelQueries({queryKey});
-    await queries.invalidateQueries({queryKey});
-}
 
 export async function reloadSubjects(queries: QueryClient, ...subjects: LiveSubject[]): Promise<void> {
     // A newer server may name a subject that this build doesn't know.

@@ -1,10 +1,10 @@
 import type {Message} from '@sevenish/contract';
 import {queryOptions} from '@tanstack/react-query';
 import {shortened, withMessage, withNewestPage, type ThreadTail} from '../../entities/thread';
+import {reload} from '../api/keys';
 import type {Core} from '../createCore';
-import {reload} from './liveQueries';
 
-export const TAIL_LENGTH = 50;
+const TAIL_LENGTH = 50;
 const TAILS = 'threadTail';
 
 /** Holds the newest messages of the threads that were opened. Older ones are read page by page, and not kept. */

@@ -72,6 +72,7 @@ describe('threads', () => {
             ['3', '2', '1'],
         );
         assert.equal(oldest.nextCursor, null);
+        assert.deepEqual(await ana.call('listMessages', {id, beforeSeq: 2}), oldest);
 
         assert.ok((await statementsDuring(() => ana.call('listConversations'))).length <= 2);
         assert.ok((await statementsDuring(() => ana.call('listMessages', {id}))).length <= 3);

@@ -78,7 +78,9 @@ export async function listConversations(context: Context, actor: Actor, paging: 
         .whereRaw(`(own.restaurant_id is null or (venue.status = 'live' and venue.tier = any(?)))`, [
             tiersWith('messages'),
         ]);
-    const page = await readPage<ConversationRow>(open, LATEST_FIRST, paging);
+    // Named, because planning these joins takes ten times as long as running them.
+    const name = paging.cursor ? 'more conversations' : 'first conversations';
+    const page = await readPage<ConversationRow>(open.options({name}), LATEST_FIRST, paging);
     return {...page, items: page.items.map(row => toConversation(context, actor, row))};
 }
 

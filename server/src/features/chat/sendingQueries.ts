@@ -74,13 +74,29 @@ export async function findEarlier(trx: Knex.Transaction, drafts: Draft[]): Promi
     return rows;
 }
 
-/** Stores the messages and moves their threads' counters, in one statement. */
+const STORED_FIELDS = [
+    'id',
+    'conversationId',
+    'seq',
+    'side',
+    'senderId',
+    'clientId',
+    'body',
+    'placeId',
+    'withheld',
+    'sentAt',
+] as const;
+
+/**
+ * Stores the messages and moves their threads' counters, in one statement. They travel as arrays, whose length the
+ * planner can see: given JSON, it would scan every thread to update a few.
+ */
 export async function insertMessages(trx: Knex.Transaction, messages: MessageRow[]): Promise<void> {
     await trx.raw(
         `with stored as (
             insert into messages (id, conversation_id, seq, side, sender_id, client_id, body, place_id, withheld, sent_at)
-            select * from json_to_recordset(?) as message(id uuid, "conversationId" uuid, seq integer, side text,
-                "senderId" uuid, "clientId" text, body text, "placeId" uuid, withheld boolean, "sentAt" timestamptz)
+            select * from unnest(?::uuid[], ?::uuid[], ?::integer[], ?::text[], ?::uuid[], ?::text[], ?::text[],
+                ?::uuid[], ?::boolean[], ?::timestamptz[])
             returning conversation_id, seq, side, withheld, sent_at
         ), added as (
             select conversation_id,
@@ -96,6 +112,6 @@ export async function insertMessages(trx: Knex.Transaction, messages: MessageRow
             a_last_seq = greatest(a_last_seq, a_seq), a_last_at = greatest(a_last_at, a_at), a_unread = a_unread + for_a,
             b_last_seq = greatest(b_last_seq, b_seq), b_last_at = greatest(b_last_at, b_at), b_unread = b_unread + for_b
         from added where id = conversation_id`,
-        [JSON.stringify(messages)],
+        STORED_FIELDS.map(field => messages.map(message => message[field]) as Knex.Value),
     );
 }

@@ -65,5 +65,5 @@ export const hub = perServer(context => {
         await presence(context).departures.drained();
     });
 
-    return {add, remove, isAccepting: () => !stopping && bus(context).isListening(), count: () => all().length};
+    return {add, remove, isAccepting: () => !stopping && bus(context).isListening()};
 });

@@ -84,11 +84,10 @@ it('closes on an oversized frame and on a flood, keeping the order, and serves o
 it('drops a socket that never reads', async () => {
     const ana = await addPerson(server);
     const phone = await connectAs(server, ana);
-    const before = hub(server.context).count();
     phone.socket.pause();
     await eventually(async () => {
         await notify(server.context, server.db, [ana.id], {title: '', body: 'x'.repeat(500_000), link: ''});
-        return hub(server.context).count() < before;
+        return !(await server.db('sockets').where({sessionId: ana.actor.sessionId}).first());
     });
     phone.socket.resume();
     assert.equal(await phone.closed, 1006);

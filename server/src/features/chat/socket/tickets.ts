@@ -30,7 +30,7 @@ export async function createSocketTicket(context: Context, {id, sessionId}: Acto
     return {token};
 }
 
-/** Spends a ticket. From here on, its session counts as present. */
+/** Spends a ticket. Its row replaces any that the phone's last socket left behind, as on a server that died. */
 export async function redeemTicket(
     context: Context,
     token: string,
@@ -38,9 +38,14 @@ export async function redeemTicket(
     const {
         rows: [row],
     } = await context.db.raw(
-        `update sockets set ticket_hash = null, expires_at = ?
-        from sessions where sessions.id = session_id and ticket_hash = ? and sockets.expires_at > ?
-        returning sockets.id, session_id, user_id`,
+        `with spent as (
+            update sockets set ticket_hash = null, expires_at = ?
+            from sessions where sessions.id = session_id and ticket_hash = ? and sockets.expires_at > ?
+            returning sockets.id, session_id, user_id
+        ), superseded as (
+            delete from sockets using spent where sockets.session_id = spent.session_id and ticket_hash is null
+        )
+        select * from spent`,
         [fromNow(context, PRESENCE_LIFE), hashTicket(context, token), context.clock.now()],
     );
     return row && {socketId: row.id, actor: {id: row.userId, sessionId: row.sessionId}};
