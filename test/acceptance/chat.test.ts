@@ -19,6 +19,13 @@ async function openThread(phone: Phone, friendName: string) {
     await phone.getByRole('textbox', {name: 'Message'}).waitFor();
 }
 
+async function twoInAThread(server, openPhone) {
+    const {ana, ben, id} = await addPair(server);
+    const [anas, bens] = await Promise.all([openPhone(ana), openPhone(ben)]);
+    await Promise.all([openThread(anas, 'Ben Okafor'), openThread(bens, 'Ana Silva')]);
+    return {ana, ben, id, anas, bens};
+}
+
 test('check 6: a new friend’s message shows live in the open thread, and as a push in the background', async ({
     server,
     openPhone,
@@ -59,9 +66,7 @@ test('check 7: a blocked friend’s message is not delivered, and they leave the
     server,
     openPhone,
 }) => {
-    const {ana, ben, id} = await addPair(server);
-    const [anas, bens] = await Promise.all([openPhone(ana), openPhone(ben)]);
-    await Promise.all([openThread(anas, 'Ben Okafor'), openThread(bens, 'Ana Silva')]);
+    const {ana, id, anas, bens} = await twoInAThread(server, openPhone);
     await say(bens, 'Before');
     await expect(anas.screen.getByText('Before')).toBeVisible();
 
@@ -84,9 +89,7 @@ test('check 12: a message written offline is queued, outlives a restart and is d
     server,
     openPhone,
 }) => {
-    const {ana, ben, id} = await addPair(server);
-    const [anas, bens] = await Promise.all([openPhone(ana), openPhone(ben)]);
-    await Promise.all([openThread(anas, 'Ben Okafor'), openThread(bens, 'Ana Silva')]);
+    const {ben, id, anas, bens} = await twoInAThread(server, openPhone);
 
     await anas.setDevice({online: false});
     await say(anas, 'On my way');

@@ -43,7 +43,7 @@ export default function PersonRow({avatar, title, subtitle, emphasized, label, o
                 style={styles.main}>
                 {avatar}
                 <View style={styles.words}>
-                    <Text variant="rowTitle" numberOfLines={1}>
+                    <Text variant="rowTitle" numberOfLines={2}>
                         {title}
                     </Text>
                     {subtitle ? (

@@ -1,3 +1,4 @@
+import {PEOPLE_LINK} from '@sevenish/contract';
 import {noop} from 'es-toolkit';
 import {useMemo} from 'react';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -13,6 +14,7 @@ import {useWholeList} from '../../services/chat/wholeList';
 import {useFriends} from '../../services/friends/useFriends';
 import {useNavigation} from '../../services/navigation/useNavigation';
 import {useTopBar} from '../../services/navigation/useTopBar';
+import {useQuietBanners} from '../../services/notifications/useQuietBanners';
 import {useServices} from '../../services/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'People'}};
@@ -31,6 +33,7 @@ export default function List() {
             toPeopleRows(requests.data, conversations.data, friends.data),
         [requests.data, conversations.data, friends.data],
     );
+    useQuietBanners(PEOPLE_LINK);
     useTopBar({
         right: [
             {
