@@ -5,7 +5,10 @@ import {range} from 'es-toolkit';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {createTestDevice, POSITION} from '../app/platform';
 import {fill, pick, press, startApp} from '../app/startApp';
+import {ME} from '../fakeRoutes/accounts';
 import {areaRoutes, AREAS} from '../fakeRoutes/areas';
+import {aPhoto, SAM} from '../fakeRoutes/contributions';
+import {onePage, SERVER_URL} from '../fakeRoutes/fakeServer';
 import {aCard, aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
 
 const [AUSTIN, BROOKLYN] = AREAS;
@@ -151,6 +154,16 @@ describe('searching', () => {
         await press('Try again');
         await screen.findByText('1 place open now');
     });
+});
+
+test('a row leaves out the photo of someone whom the person has blocked', async () => {
+    const {id, placeholder} = aPhoto();
+    const photoBy = uploaderId => ({id, placeholder, uploaderId, thumbnailUrl: `/by/${uploaderId}`});
+    const listBlocks = () => onePage([{kind: 'person', id: SAM.id, name: SAM.displayName, photoUrl: null}]);
+    await openExplore({places: [aPlace({photos: [photoBy(SAM.id), photoBy(ME.id)]})], routes: {listBlocks}});
+
+    const pictures = () => screen.root.findAllByType('Image').map(({props}) => props.source.uri);
+    await waitFor(() => expect(pictures()).toEqual([`${SERVER_URL}/by/${ME.id}`]));
 });
 
 describe('the map and the panel', () => {

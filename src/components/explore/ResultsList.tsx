@@ -4,6 +4,7 @@ import {useCallback} from 'react';
 import {useAreasNamed} from '../../services/explore/useAreasNamed';
 import type {Explore} from '../../services/explore/useExplore';
 import {useOpenPlace} from '../../services/places/usePlace';
+import MenuRow from '../MenuRow';
 import PlaceRow, {placeRowType} from '../places/PlaceRow';
 import SectionState from '../SectionState';
 import SkeletonRows from '../SkeletonRows';
@@ -35,31 +36,36 @@ export default function ResultsList({explore, onArea, onLocate, onAddPlace}: Pro
     );
 
     return (
-        <FlashList
-            // Each search starts at the top, with its rows in reading order and not in the order of their reuse.
-            key={JSON.stringify(search)}
-            data={places}
-            renderItem={renderRow}
-            keyExtractor={idOf}
-            getItemType={placeRowType}
-            renderScrollComponent={PanelScrollView}
-            maintainVisibleContentPosition={FOLLOW_TOP}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            ListHeaderComponent={
-                <ResultsNotes
-                    findings={showsLast ? undefined : findings}
-                    areas={areas}
-                    onArea={onArea}
-                    onLocate={onLocate}
+        <>
+            {areas.map(area => (
+                <MenuRow
+                    key={area.id}
+                    icon="map-marker-radius-outline"
+                    title={`Go to ${area.name}`}
+                    onPress={() => onArea(area)}
                 />
-            }
-            ListEmptyComponent={
-                <SectionState query={{data: findings, error, refetch}} skeleton={<SkeletonRows leading="thumbnail" />}>
-                    {() => areas.length === 0 && <NoResults explore={explore} onAddPlace={onAddPlace} />}
-                </SectionState>
-            }
-            ListFooterComponent={findings && <ResultsFooter findings={findings} />}
-        />
+            ))}
+            <FlashList
+                // Each search starts at the top, with its rows in reading order and not in the order of their reuse.
+                key={places.length > 0 ? JSON.stringify(search) : undefined}
+                data={places}
+                renderItem={renderRow}
+                keyExtractor={idOf}
+                getItemType={placeRowType}
+                renderScrollComponent={PanelScrollView}
+                maintainVisibleContentPosition={FOLLOW_TOP}
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="on-drag"
+                ListHeaderComponent={<ResultsNotes findings={showsLast ? undefined : findings} onLocate={onLocate} />}
+                ListEmptyComponent={
+                    <SectionState
+                        query={{data: findings, error, refetch}}
+                        skeleton={<SkeletonRows leading="thumbnail" />}>
+                        {() => areas.length === 0 && <NoResults explore={explore} onAddPlace={onAddPlace} />}
+                    </SectionState>
+                }
+                ListFooterComponent={findings && <ResultsFooter findings={findings} />}
+            />
+        </>
     );
 }

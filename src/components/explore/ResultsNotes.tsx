@@ -1,13 +1,9 @@
-import type {Area} from '@sevenish/contract';
 import {caveat, type Findings} from '../../entities/findings';
 import {useWhereabouts} from '../../services/location/useWhereabouts';
-import MenuRow from '../MenuRow';
 import Notice from '../Notice';
 
 interface Props {
     findings: Findings | undefined;
-    areas: readonly Area[];
-    onArea(area: Area): void;
     onLocate(): void;
 }
 
@@ -16,21 +12,13 @@ const LOCATION_TROUBLE = {
     unavailable: {message: 'Your position couldn’t be found.', remedy: 'Try again'},
 };
 
-/** What comes before the first place: areas to go to, and anything that explains the list. */
-export default function ResultsNotes({findings, areas, onArea, onLocate}: Props) {
+/** Whatever explains the list, before its first place. */
+export default function ResultsNotes({findings, onLocate}: Props) {
     const {status} = useWhereabouts();
     const trouble = (status === 'denied' || status === 'unavailable') && LOCATION_TROUBLE[status];
     const note = findings && caveat(findings);
     return (
         <>
-            {areas.map(area => (
-                <MenuRow
-                    key={area.id}
-                    icon="map-marker-radius-outline"
-                    title={`Go to ${area.name}`}
-                    onPress={() => onArea(area)}
-                />
-            ))}
             {note ? <Notice tone="neutral" icon="magnify" message={note} /> : null}
             {trouble && findings && !findings.search.q && (
                 <Notice

@@ -2,6 +2,7 @@ import type {Place, PlaceCard} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import {streetOf} from '../../entities/placeWording';
 import {useDistance} from '../../services/location/useDistance';
+import {useShownPhotos} from '../../services/photos/useShownPhotos';
 import {GUTTER} from '../../styles/tokens';
 import Text from '../Text';
 import CuisineTile from './CuisineTile';
@@ -23,7 +24,8 @@ const styles = StyleSheet.create({
 export default function PlaceHeader({place}: Props) {
     const distance = useDistance(place);
     // Diners' photos stand in until the restaurant adds its own.
-    const photos = place.headerPhotos?.length ? place.headerPhotos : place.photos.slice(0, MOST_BORROWED_PHOTOS);
+    const borrowed = useShownPhotos(place.photos).slice(0, MOST_BORROWED_PHOTOS);
+    const photos = place.headerPhotos?.length ? place.headerPhotos : borrowed;
     return (
         <>
             {photos.length > 0 ? (

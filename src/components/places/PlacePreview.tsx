@@ -2,6 +2,7 @@ import {photoPath, type PlaceCard} from '@sevenish/contract';
 import {View} from 'react-native';
 import {openStatusOf, spokenPlace} from '../../entities/placeWording';
 import {useDistance} from '../../services/location/useDistance';
+import {useShownPhotos} from '../../services/photos/useShownPhotos';
 import {themedStyles} from '../../styles/theme';
 import {useMinute} from '../../utils/useMinute';
 import Text from '../Text';
@@ -29,7 +30,7 @@ export default function PlacePreview({place, onPress, style, ...touchable}: Prop
     const styles = useStyles();
     const distance = useDistance(place);
     const label = spokenPlace(place, openStatusOf(place, useMinute()), distance);
-    const [photo] = place.photos;
+    const [photo] = useShownPhotos(place.photos);
     return (
         <Touchable aria-label={label} onPress={() => onPress(place)} style={[styles.card, style]} {...touchable}>
             {photo ? (

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {openStatusOf, spokenPlace, streetOf} from '../../entities/placeWording';
 import {useDistance} from '../../services/location/useDistance';
+import {useShownPhotos} from '../../services/photos/useShownPhotos';
 import {themedStyles} from '../../styles/theme';
 import {GUTTER, RADIUS} from '../../styles/tokens';
 import {useMinute} from '../../utils/useMinute';
@@ -40,7 +41,7 @@ const useStyles = themedStyles(colors => ({
 }));
 
 /** For FlashList's `getItemType`: a carousel is costly to mount, so such a row is reused only for another. */
-export function placeRowType({photos}: PlaceCard): 'carousel' | 'still' {
+export function placeRowType({photos}: Pick<PlaceCard, 'photos'>): 'carousel' | 'still' {
     return photos.length > 1 ? 'carousel' : 'still';
 }
 
@@ -48,12 +49,13 @@ function PlaceRow({place, onPress, then}: Props) {
     const styles = useStyles();
     const distance = useDistance(place);
     const label = spokenPlace(place, openStatusOf(place, useMinute(), then), distance);
+    const photos = useShownPhotos(place.photos);
     const tap = useTap(() => onPress(place));
     return (
         <Touchable aria-label={label} style={styles.row} {...tap}>
-            {placeRowType(place) === 'carousel' ? (
+            {placeRowType({photos}) === 'carousel' ? (
                 <PhotoCarousel
-                    photos={place.photos}
+                    photos={photos}
                     size="thumbnail"
                     width={PICTURE_SIDE}
                     height={PICTURE_SIDE}

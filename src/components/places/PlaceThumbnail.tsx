@@ -1,4 +1,5 @@
 import type {PlaceCard} from '@sevenish/contract';
+import {useShownPhotos} from '../../services/photos/useShownPhotos';
 import {RADIUS} from '../../styles/tokens';
 import CuisineTile from './CuisineTile';
 import PlacePhoto from './PlacePhoto';
@@ -9,9 +10,10 @@ interface Props {
 }
 
 export default function PlaceThumbnail({place: {photos, cuisines}, size}: Props) {
+    const [photo] = useShownPhotos(photos);
     const shape = {width: size, height: size, borderRadius: RADIUS};
-    return photos[0] ? (
-        <PlacePhoto photo={photos[0]} style={shape} />
+    return photo ? (
+        <PlacePhoto photo={photo} style={shape} />
     ) : (
         <CuisineTile cuisines={cuisines} height={size} style={shape} />
     );
