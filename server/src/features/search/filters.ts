@@ -5,8 +5,11 @@ import {amenityTag, cuisineTag, priceTag, ratingTagsFrom} from './tags';
 export interface Filter {
     sql: string;
     values: Record<string, unknown>;
-    /** Set if the matching index can answer it: whether few places pass it as a rule, or many may. */
-    indexed?: 'rare' | 'common';
+    /**
+     * Set if the matching index can help. Few places pass a `rare` filter, and many may pass a `common` one. For a
+     * `rough` one the index gives many that then fail, which is affordable only within a city.
+     */
+    indexed?: 'rare' | 'common' | 'rough';
 }
 
 // Counted from a Sunday before any instant that the contract accepts.

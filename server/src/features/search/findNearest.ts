@@ -10,7 +10,7 @@ import {sphereBounds, spherePoint} from './sphere';
 export const LONGEST_WALK = 5_000;
 
 const TRIAL_STEPS_PER_RESULT = 16;
-const CITY_DEGREES = 1;
+const CITY_DEGREES = 3;
 const FIRST_RING = 1_000 / EARTH_RADIUS_METERS;
 
 /** A place in the order of a search. Distances are chords of the unit sphere, from the box's centre. */
@@ -96,22 +96,21 @@ function lookUp(context: Context, query: NearestQuery, firstRing: number): Promi
     });
 }
 
-const isCitySized = (box: Box) => Math.max(box[3] - box[1], boxWidth(box)) <= CITY_DEGREES;
-
 /** The first `count` matches in order of distance and id, by whichever path suits the filters. */
 export async function findNearest(context: Context, query: NearestQuery): Promise<Found> {
     const {box, filters, count, after} = query;
     if (filters.length === 0) {
         return {hits: await browse(context, query)};
     }
-    const indexed = filters.filter(filter => filter.indexed);
-    // The centre of a wider box may be far from any place, and there a short walk shows how wide to make the rings.
-    if ((indexed.length > 1 || indexed[0]?.indexed === 'rare') && isCitySized(box)) {
-        return {hits: await lookUp(context, query, FIRST_RING + 2 * (after?.distance ?? 0))};
-    }
-    if (indexed.length === 0) {
+    const inCity = Math.max(box[3] - box[1], boxWidth(box)) <= CITY_DEGREES;
+    const lookups = filters.flatMap(({indexed}) => (indexed && (inCity || indexed !== 'rough') ? indexed : []));
+    if (lookups.length === 0) {
         return walk(context, query, LONGEST_WALK);
     }
+    if (inCity && (lookups.length > 1 || lookups[0] !== 'common')) {
+        return {hits: await lookUp(context, query, FIRST_RING + 2 * (after?.distance ?? 0))};
+    }
+    // A short walk often fills the page. If not, it shows how wide to make the rings where places are far apart.
     const trial = await walk(context, query, count * TRIAL_STEPS_PER_RESULT);
     return trial.stoppedAt ? {hits: await lookUp(context, query, FIRST_RING + 2 * trial.stoppedAt.distance)} : trial;
 }

@@ -35,6 +35,6 @@ export function typoFilter(text: string): Filter | undefined {
             wholeParts: wholeParts.map(part => `%${part}%`),
             corrections: corrections(key).map(correction => `%${edge}${correction}${edge}%`),
         },
-        indexed: 'rare',
+        indexed: 'rough',
     };
 }
