@@ -1,3 +1,7 @@
+import {addModerator} from '../../server/src/console/moderators';
 import type {Demo} from './Demo';
+import {TEST_LOGINS} from './logins';
 
-export async function seedConsole(_demo: Demo): Promise<void> {}
+export async function seedConsole({context}: Demo): Promise<void> {
+    await addModerator(context.db, TEST_LOGINS.moderator.email);
+}

@@ -1,0 +1,52 @@
+import {Refusal} from '@sevenish/contract';
+import {doubleCsrf} from 'csrf-csrf';
+import type {CookieOptions, Request} from 'express';
+import {perServer, type Context} from '../context';
+import type {Exchange} from '../http/endpoints';
+import {keyedHash} from '../runtime/secrets';
+import {HOME_PATH} from './paths';
+
+export const SESSION_COOKIE = 'console';
+const NEWS_COOKIE = 'console-news';
+
+export function cookieOptions({settings}: Context): CookieOptions {
+    return {path: HOME_PATH, httpOnly: true, sameSite: 'lax', secure: settings.PUBLIC_URL.startsWith('https:')};
+}
+
+export function readCookie(request: Request, name: string): string {
+    const value: unknown = request.cookies[name];
+    return typeof value === 'string' ? value : '';
+}
+
+const csrf = perServer(context =>
+    doubleCsrf({
+        cookieName: 'console-csrf',
+        cookieOptions: cookieOptions(context),
+        getSecret: () => keyedHash(context, 'console forms', ''),
+        getSessionIdentifier: request => readCookie(request, SESSION_COOKIE),
+        getCsrfTokenFromRequest: request => request.body?.csrf,
+    }),
+);
+
+export function issueCsrfToken(context: Context, {request, response}: Exchange): string {
+    return csrf(context).generateCsrfToken(request, response);
+}
+
+export function requireCsrfToken(context: Context, {request}: Exchange): void {
+    if (!csrf(context).validateRequest(request)) {
+        throw new Refusal('FORBIDDEN', 'This form is out of date, so nothing was changed. Open its page again.');
+    }
+}
+
+/** Carries a form's result across the redirect that follows it. */
+export function leaveNews(context: Context, {response}: Exchange, news: string): void {
+    response.cookie(NEWS_COOKIE, news, cookieOptions(context));
+}
+
+export function takeNews(context: Context, {request, response}: Exchange): string {
+    const news = readCookie(request, NEWS_COOKIE);
+    if (news) {
+        response.clearCookie(NEWS_COOKIE, cookieOptions(context));
+    }
+    return news;
+}

@@ -1,0 +1,51 @@
+import {
+    CUISINE_LABELS,
+    formatDistance,
+    formatPriceLevel,
+    metersBetween,
+    type Area,
+    type PlaceStatus,
+} from '@sevenish/contract';
+import {compact, round} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import type {Restaurant} from '../../features/restaurants/restaurants';
+import {countOf} from '../parts/labels';
+import {Facts} from '../parts/lists';
+import {formatPoint} from '../typed/addresses';
+import {PlaceLink} from './links';
+
+export const STATUS_LABELS: Record<PlaceStatus, string> = {pending: 'Pending', live: 'Live', hidden: 'Hidden'};
+const STATUS_LOOKS: Record<PlaceStatus, string> = {pending: 'chip special', live: 'chip good', hidden: 'chip bad'};
+
+export function StatusChip({status}: {status: PlaceStatus}): ReactElement {
+    return <span className={STATUS_LOOKS[status]}>{STATUS_LABELS[status]}</span>;
+}
+
+interface Props {
+    place: Restaurant;
+    areas: Area[];
+}
+
+export function PlaceFacts({place, areas}: Props): ReactElement {
+    const cuisines = place.cuisines.map(cuisine => CUISINE_LABELS[cuisine]).join(', ');
+    const facts = {
+        Address: place.address,
+        Area: areas.find(({id}) => id === place.areaId)?.name ?? <span className="error">Outside every area</span>,
+        Serves: compact([cuisines, place.priceLevel && formatPriceLevel(place.priceLevel)]).join(' · '),
+        Position: formatPoint({lat: round(place.lat, 5), lng: round(place.lng, 5)}),
+        Rated: place.ratingCount && `${place.ratingAvg.toFixed(1)} from ${countOf(place.ratingCount, 'rating')}`,
+    };
+    return <Facts facts={facts} />;
+}
+
+export function PossibleDuplicate({place, twin, areas}: Props & {twin: Restaurant}): ReactElement {
+    return (
+        <div className="twin">
+            <p>Possible duplicate, {formatDistance(metersBetween(place, twin))} away</p>
+            <h2>
+                <PlaceLink {...twin} /> <StatusChip status={twin.status} />
+            </h2>
+            <PlaceFacts place={twin} areas={areas} />
+        </div>
+    );
+}

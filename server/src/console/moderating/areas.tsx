@@ -1,0 +1,108 @@
+import {mdiMapOutline} from '@mdi/js';
+import {boxWidth, parse, Refusal, type Area, type Box} from '@sevenish/contract';
+import type {ReactElement} from 'react';
+import {listAreas, requireArea} from '../../features/areas/areas';
+import {areaDetailsSchema, createArea, removeArea, updateArea} from '../../features/areas/editAreas';
+import {TextField} from '../parts/fields';
+import {Action, Form} from '../parts/Form';
+import {Empty, PagedList, Row} from '../parts/lists';
+import {Screen} from '../parts/Screen';
+import {formatPoint, readPoint} from '../typed/addresses';
+import {readAll, readField, requireSameVersion, textOf, type Values} from '../typed/values';
+import type {Outcome, Visit} from '../visit';
+import {moderate} from './log';
+
+const LIST = {href: '/console/areas', label: 'Areas'};
+const HALF_THE_GLOBE = 180;
+
+function fill({name, timeZone, bbox: [west, south, east, north]}: Area): Values {
+    return {
+        name,
+        timeZone,
+        southWest: formatPoint({lat: south, lng: west}),
+        northEast: formatPoint({lat: north, lng: east}),
+    };
+}
+
+function readBox(form: Values): Box {
+    const [southWest, northEast] = readAll(
+        () => readField(form, 'southWest', readPoint),
+        () => readField(form, 'northEast', readPoint),
+    );
+    const box: Box = [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
+    if (northEast.lat < southWest.lat || boxWidth(box) > HALF_THE_GLOBE) {
+        throw Refusal.ofField('northEast', 'The north-east corner must be north and east of the other.');
+    }
+    return box;
+}
+
+export async function list({context, paging}: Visit): Promise<ReactElement> {
+    const empty = (
+        <Empty icon={mdiMapOutline} title="No areas yet">
+            Add one here, or import a city’s places.
+        </Empty>
+    );
+    return (
+        <Screen
+            title="Areas"
+            lead="The cities that Sevenish covers. Every live place belongs to one."
+            action={{href: `${LIST.href}/new`, label: 'Add an area'}}>
+            <PagedList page={await listAreas(context.db, paging)} look="rows" empty={empty}>
+                {area => <Row href={`${LIST.href}/${area.id}`} title={area.name} subtitle={area.timeZone} />}
+            </PagedList>
+        </Screen>
+    );
+}
+
+export async function editor({context, id}: Visit): Promise<ReactElement> {
+    const area = id ? await requireArea(context.db, {id}) : undefined;
+    return (
+        <Screen title={area?.name ?? 'New area'} back={LIST}>
+            <Form to={`${LIST.href}/${id || 'new'}`} stored={area && fill(area)} submit="Save area">
+                <TextField name="name" label="Name" />
+                <div className="pair">
+                    <TextField name="southWest" label="South-west corner" hint="Latitude, longitude" />
+                    <TextField name="northEast" label="North-east corner" hint="Latitude, longitude" />
+                </div>
+                <TextField name="timeZone" label="Time zone" hint="Leave it empty for the zone at the area’s centre." />
+            </Form>
+            {area && (
+                <Action
+                    to={`${LIST.href}/${id}/delete`}
+                    label="Delete area"
+                    look="danger"
+                    question={`Delete ${area.name} and its sponsored cards?`}
+                />
+            )}
+        </Screen>
+    );
+}
+
+export function save(visit: Visit): Promise<Outcome> {
+    const {id, form} = visit;
+    const timeZone = textOf(form, 'timeZone').trim().replaceAll(' ', '_');
+    const [named, bbox] = readAll(
+        () => parse(areaDetailsSchema.omit(['bbox']), {name: form.name, timeZone}),
+        () => readBox(form),
+    );
+    return moderate(visit, async trx => {
+        if (id) {
+            await trx('areas').where({id}).forUpdate();
+            requireSameVersion(form, fill(await requireArea(trx, {id})));
+        }
+        const {name} = await (id ? updateArea(trx, id, {...named, bbox}) : createArea(trx, {...named, bbox}));
+        return {
+            next: LIST.href,
+            news: `Saved ${name}.`,
+            log: {action: id ? 'Edited an area' : 'Added an area', detail: name},
+        };
+    });
+}
+
+export function remove(visit: Visit): Promise<Outcome> {
+    return moderate(visit, async trx => {
+        const {id, name} = await requireArea(trx, {id: visit.id});
+        await removeArea(trx, id);
+        return {next: LIST.href, news: `Deleted ${name}.`, log: {action: 'Deleted an area', detail: name}};
+    });
+}

@@ -1,0 +1,39 @@
+import {id, line, parse, PLACE_LIMITS, type Page, type Paging} from '@sevenish/contract';
+import {pickBy} from 'es-toolkit';
+import type {Knex} from 'knex';
+import {object, string} from 'yup';
+import {readPage} from '../../database/paging';
+import type {Restaurant} from '../../features/restaurants/restaurants';
+import {nameKey} from '../../features/search/foldName';
+import type {Values} from '../typed/values';
+
+const TRIGRAM = /[\p{L}\d]{3}/u;
+
+const searchSchema = object({
+    name: line('The name', PLACE_LIMITS.name),
+    street: line('The street', PLACE_LIMITS.address),
+    areaId: id().label('The area'),
+});
+
+/** Places of any status. Three letters or more may be anywhere in the name, and fewer must start it. */
+export function findPlaces(db: Knex, query: Values, paging: Paging): Promise<Page<Restaurant>> {
+    const {name, street, areaId} = parse(searchSchema, pickBy(query, Boolean));
+    const key = nameKey(name ?? '');
+    const places = db('restaurants');
+    if (TRIGRAM.test(key)) {
+        places.whereRaw(
+            `id in (select id from search_rows where indexed_name like ?
+                union all select id from restaurants where status <> 'live' and folded_name like ?)`,
+            [`%${key}%`, `%${key}%`],
+        );
+    } else if (key) {
+        places.whereRaw('starts_with(folded_name, ?)', [key]);
+    }
+    if (street) {
+        places.whereRaw('strpos(lower(address), lower(?)) > 0', [street]);
+    }
+    if (areaId) {
+        places.where({areaId});
+    }
+    return readPage(places, {direction: 'asc', columns: {foldedName: string(), id: id()}}, paging);
+}

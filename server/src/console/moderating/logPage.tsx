@@ -1,0 +1,67 @@
+import {mdiHistory} from '@mdi/js';
+import type {ReactElement} from 'react';
+import {Empty, Pager} from '../parts/lists';
+import {Screen} from '../parts/Screen';
+import type {Visit} from '../visit';
+import {AccountLink, PlaceLink} from './links';
+import {readLog, type LogEntry} from './log';
+
+const WHEN = new Intl.DateTimeFormat('en-US', {dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC'});
+
+function Entry({entry}: {entry: LogEntry}): ReactElement {
+    const {action, detail, reviewId, createdAt} = entry;
+    return (
+        <tr>
+            <td>
+                <strong>{reviewId ? <a href={`/console/photos/reviews/${reviewId}`}>{action}</a> : action}</strong>
+                {detail && <small>{detail}</small>}
+            </td>
+            <td>
+                <PlaceLink id={entry.restaurantId} name={entry.placeName} />
+                <AccountLink id={entry.personId} name={entry.personName} />
+            </td>
+            <td className="muted">{entry.moderatorEmail ?? 'A former moderator'}</td>
+            <td className="muted">
+                <time dateTime={createdAt}>{WHEN.format(new Date(createdAt))}</time>
+            </td>
+        </tr>
+    );
+}
+
+export function LogTable({title, entries}: {title?: string; entries: LogEntry[]}): ReactElement | null {
+    return entries.length === 0 ? null : (
+        <>
+            {title && <h2>{title}</h2>}
+            <table>
+                <thead>
+                    <tr>
+                        <th>Decision</th>
+                        <th>About</th>
+                        <th>Moderator</th>
+                        <th>When (UTC)</th>
+                    </tr>
+                </thead>
+                <tbody>
+                    {entries.map(entry => (
+                        <Entry key={entry.id} entry={entry} />
+                    ))}
+                </tbody>
+            </table>
+        </>
+    );
+}
+
+export async function logPage({context, paging}: Visit): Promise<ReactElement> {
+    const page = await readLog(context.db, {}, paging);
+    return (
+        <Screen title="Log" lead="Who decided what, latest first." wide>
+            {page.items.length === 0 && (
+                <Empty icon={mdiHistory} title="No decisions yet">
+                    Everything that a moderator changes is listed here.
+                </Empty>
+            )}
+            <LogTable entries={page.items} />
+            <Pager page={page} first="Latest" next="Older" />
+        </Screen>
+    );
+}

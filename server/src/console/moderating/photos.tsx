@@ -1,0 +1,139 @@
+import {choice, id, parse, Refusal, type PhotoRejection, type PhotoSize} from '@sevenish/contract';
+import {countBy, uniq} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {array, object} from 'yup';
+import {fromNow} from '../../features/accounts/fromNow';
+import {readPhotoFile} from '../../features/photos/files';
+import {listPendingPhotos} from '../../features/photos/queue';
+import {reviewPhotos, undoPhotoReview} from '../../features/photos/review';
+import {namedPhotos, toPhoto, type NamedPhotoRow} from '../../features/photos/rows';
+import {alreadyDecided} from '../../features/reports/alreadyDecided';
+import {Action, Form} from '../parts/Form';
+import {countOf} from '../parts/labels';
+import {Empty, Pager} from '../parts/lists';
+import {Screen} from '../parts/Screen';
+import {listOf, textOf} from '../typed/values';
+import type {Outcome, Visit} from '../visit';
+import {moderate} from './log';
+import {PhotoGrid, photoTitle, REJECTION_LABELS, WholePhoto} from './PhotoGrid';
+
+const QUEUE = {href: '/console/photos', label: 'Photos'};
+const PHOTOS_PER_PAGE = 60;
+const UNDO_KEY_HOURS = 1;
+
+const decisionsSchema = array(
+    object({id: id().required(), rejection: choice(Object.keys(REJECTION_LABELS) as PhotoRejection[])}),
+).required();
+
+async function latestOwnReview({context, visitor}: Visit): Promise<{reviewId: string} | undefined> {
+    return context
+        .db('moderationLog as entry')
+        .where({moderatorEmail: visitor.email})
+        .where('createdAt', '>', fromNow(context, {hours: -UNDO_KEY_HOURS}))
+        .whereRaw('exists (select from photos where review_id = entry.review_id)')
+        .orderByRaw('created_at desc, id desc')
+        .first('reviewId');
+}
+
+export async function queue(visit: Visit): Promise<ReactElement> {
+    const [page, latest] = await Promise.all([
+        listPendingPhotos(visit.context, {...visit.paging, limit: PHOTOS_PER_PAGE}),
+        latestOwnReview(visit),
+    ]);
+    const lead = (
+        <>
+            Oldest first. Mark the bad ones, whose uploaders will see the reason.{' '}
+            <span className="wide-only">
+                Click or use the arrow keys to pick one. <kbd>Space</kbd> enlarges it and <kbd>U</kbd> undoes.
+            </span>
+        </>
+    );
+    return (
+        <Screen title="Photos" lead={page.items.length > 0 && lead} wide>
+            {latest && (
+                <Form to={`${QUEUE.href}/reviews/${latest.reviewId}`} className="undo">
+                    <button className="plain">Undo my last review</button>
+                </Form>
+            )}
+            {page.items.length > 0 ? (
+                <PhotoGrid photos={page.items} />
+            ) : (
+                <Empty title="No photos are waiting">Photos of places and profile photos arrive here.</Empty>
+            )}
+            <Pager page={page} first="Back to the oldest" next="Leave these to someone else" />
+        </Screen>
+    );
+}
+
+export function decide(visit: Visit): Promise<Outcome> {
+    const {context, form} = visit;
+    const shown = uniq(listOf(form, 'shown'));
+    const decisions = parse(
+        decisionsSchema,
+        shown.map(photoId => ({id: photoId, rejection: textOf(form, photoId) || undefined})),
+    );
+    return moderate(visit, async trx => {
+        const {reviewId, decidedIds} = await reviewPhotos(context, trx, decisions);
+        if (decidedIds.length === 0) {
+            throw alreadyDecided();
+        }
+        const {approved = 0, rejected = 0} = countBy(
+            decisions.filter(decision => decidedIds.includes(decision.id)),
+            ({rejection}) => (rejection ? 'rejected' : 'approved'),
+        );
+        const detail = `${approved} approved, ${rejected} rejected`;
+        const missed = decisions.length - decidedIds.length;
+        const aside = missed > 0 ? ` ${countOf(missed, 'photo')} had been decided or withdrawn in the meantime.` : '';
+        return {
+            news: `${detail}.${aside}`,
+            log: {action: `Reviewed ${countOf(decidedIds.length, 'photo')}`, detail, reviewId},
+        };
+    });
+}
+
+export async function review({context, id: reviewId}: Visit): Promise<ReactElement> {
+    const rows: NamedPhotoRow[] = await namedPhotos(context.db).where({reviewId}).orderBy('p.state', 'desc');
+    const photos = rows.map(row => toPhoto(context, row));
+    return (
+        <Screen title="Photo review" back={QUEUE} wide>
+            <ul className="photos">
+                {photos.map(photo => (
+                    <li key={photo.id}>
+                        <WholePhoto photo={photo} />
+                        <strong>{photoTitle(photo)}</strong>
+                        <p className={photo.rejectionReason ? 'error' : 'muted'}>
+                            {photo.rejectionReason ?? 'Approved'}
+                        </p>
+                    </li>
+                ))}
+            </ul>
+            {photos.length > 0 ? (
+                <Action to={`${QUEUE.href}/reviews/${reviewId}`} label="Put them back in the queue" look="quiet" />
+            ) : (
+                <Empty title="Nothing is left of this review">It was undone, or its photos were removed.</Empty>
+            )}
+        </Screen>
+    );
+}
+
+export function undo(visit: Visit): Promise<Outcome> {
+    return moderate(visit, async trx => {
+        const {length} = await undoPhotoReview(visit.context, trx, visit.id);
+        if (length === 0) {
+            throw alreadyDecided();
+        }
+        const action = `Put ${countOf(length, 'photo')} back in the queue`;
+        return {next: QUEUE.href, news: `${action}.`, log: {action}};
+    });
+}
+
+export function requireJpeg(bytes: Buffer | undefined): Buffer {
+    if (!bytes) {
+        throw new Refusal('NOT_FOUND', 'This photo isn’t available.');
+    }
+    return bytes;
+}
+
+export function file(size: PhotoSize): (visit: Visit) => Promise<Buffer> {
+    return async visit => requireJpeg(await readPhotoFile(visit.context, visit.id, size));
+}

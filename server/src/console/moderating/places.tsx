@@ -1,0 +1,145 @@
+import {mdiMagnify} from '@mdi/js';
+import {Refusal, TIER_LABELS} from '@sevenish/contract';
+import {compact, isEqual, lowerCase, omit} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {allAreas} from '../../features/areas/areas';
+import {updateRestaurant} from '../../features/restaurants/editRestaurants';
+import type {RestaurantWithHours} from '../../features/restaurants/restaurants';
+import {Checkbox, Chips, TextField} from '../parts/fields';
+import {Form, SearchForm} from '../parts/Form';
+import {TierChip} from '../parts/labels';
+import {Empty, PagedList, Row} from '../parts/lists';
+import {Screen} from '../parts/Screen';
+import {beginEdit, readPlace} from '../placeForms/editing';
+import {AreaSelect, BasicsFields, ContactFields, HoursFields, LinksFields, PositionFields} from '../placeForms/fields';
+import {
+    basicsForm,
+    contactForm,
+    hoursForm,
+    joinForms,
+    linksForm,
+    listingForm,
+    positionForm,
+    type PlaceForm,
+} from '../placeForms/forms';
+import type {Outcome, Visit} from '../visit';
+import {findPlaces} from './findPlaces';
+import {AccountLink} from './links';
+import {moderate, readLog, type Decision} from './log';
+import {LogTable} from './logPage';
+import {STATUS_LABELS, StatusChip} from './PlaceSummary';
+
+const FINDER = {href: '/console/places', label: 'Places'};
+const FIELD_NAMES: Record<string, string> = {areaId: 'area', menuUrl: 'menu link', cameraStreamUrl: 'camera link'};
+
+const detailsForm = joinForms(basicsForm, positionForm, hoursForm, contactForm, linksForm);
+
+export async function finder({context: {db}, query, paging}: Visit): Promise<ReactElement> {
+    const [page, areas] = await Promise.all([findPlaces(db, query, paging), allAreas(db)]);
+    const empty = (
+        <Empty icon={mdiMagnify} title="No place matches">
+            Try part of the name, or another area.
+        </Empty>
+    );
+    return (
+        <Screen title="Places" lead="Open a place to edit it, set its tier, feature it or give it a sponsored card.">
+            <SearchForm>
+                <TextField name="name" label="Name" type="search" />
+                <TextField name="street" label="Street" type="search" />
+                <AreaSelect areas={areas} blank="Any" />
+            </SearchForm>
+            <PagedList page={page} look="rows" empty={empty}>
+                {place => (
+                    <Row
+                        href={`${FINDER.href}/${place.id}`}
+                        title={place.name}
+                        subtitle={compact([place.address, areas.find(({id}) => id === place.areaId)?.name]).join(
+                            ' · ',
+                        )}>
+                        {place.featured && <span className="chip special">Featured</span>}
+                        <TierChip tier={place.tier} />
+                        {place.status !== 'live' && <StatusChip status={place.status} />}
+                    </Row>
+                )}
+            </PagedList>
+        </Screen>
+    );
+}
+
+export async function editor({context: {db}, id}: Visit): Promise<ReactElement> {
+    const [place, areas, log] = await Promise.all([
+        readPlace(db, id),
+        allAreas(db),
+        readLog(db, {restaurantId: id}, {}),
+    ]);
+    const owner = await db('users').where({id: place.ownerUserId}).first('id', 'displayName as name');
+    const here = `${FINDER.href}/${id}`;
+    const sponsor = {href: `/console/sponsored/new?place=${id}`, label: 'Add a sponsored card'};
+    const lead = (
+        <>
+            <StatusChip status={place.status} /> {owner ? 'Managed by' : 'Unclaimed'} <AccountLink {...owner} />
+        </>
+    );
+    return (
+        <Screen title={place.name} lead={lead} back={FINDER} action={place.status === 'live' ? sponsor : undefined}>
+            <Form to={`${here}/listing`} stored={listingForm.fill(place)} submit="Save listing" className="panel">
+                <Chips name="tier" label="Tier" type="radio" options={TIER_LABELS} />
+                {place.status === 'pending' ? (
+                    <a href={`/console/additions/${id}`}>Review this added place</a>
+                ) : (
+                    <Chips name="status" label="Status" type="radio" options={omit(STATUS_LABELS, ['pending'])} />
+                )}
+                <Checkbox name="featured" label="Featured" />
+            </Form>
+            <Form to={here} stored={detailsForm.fill(place)} submit="Save details">
+                <h2>Details</h2>
+                <BasicsFields />
+                <PositionFields areas={areas} />
+                <h2>Hours</h2>
+                <HoursFields />
+                <h2>Contact and links</h2>
+                <p className="hint">Diners see these only while the place’s tier includes them.</p>
+                <ContactFields />
+                <LinksFields />
+            </Form>
+            <LogTable title="Latest decisions" entries={log.items} />
+        </Screen>
+    );
+}
+
+function save(
+    visit: Visit,
+    form: PlaceForm,
+    describe: (place: RestaurantWithHours, changedFields: string[]) => Decision,
+): Promise<Outcome> {
+    const {id} = visit;
+    return moderate(visit, async trx => {
+        const {before, changes} = await beginEdit(trx, id, form, visit.form);
+        if (before.status === 'pending' && changes.status) {
+            throw Refusal.ofField('status', 'Approve or reject this place under Added places.');
+        }
+        await updateRestaurant(trx, id, changes);
+        const after = await readPlace(trx, id);
+        const [was, now] = [form.fill(before), form.fill(after)];
+        const changed = Object.keys(now).filter(field => !isEqual(was[field], now[field]));
+        return {
+            next: `${FINDER.href}/${id}`,
+            news: 'Saved.',
+            log: changed.length > 0 ? {...describe(after, changed), restaurantId: id} : [],
+        };
+    });
+}
+
+export function saveDetails(visit: Visit): Promise<Outcome> {
+    return save(visit, detailsForm, (_place, fields) => ({
+        action: 'Edited a place',
+        detail: `Changed ${fields.map(field => FIELD_NAMES[field] ?? field.replace(/^[a-z].*/, lowerCase)).join(', ')}`,
+    }));
+}
+
+export function saveListing(visit: Visit): Promise<Outcome> {
+    return save(visit, listingForm, ({status, tier, featured}) => ({
+        action: 'Changed a listing',
+        detail: `${STATUS_LABELS[status]}, tier ${TIER_LABELS[tier]}, ${featured ? 'featured' : 'not featured'}`,
+    }));
+}

@@ -1,0 +1,58 @@
+import {mdiImageMultipleOutline} from '@mdi/js';
+import {PHOTO_LIMITS, photoPath} from '@sevenish/contract';
+import type {ReactElement} from 'react';
+import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from '../../features/photos/headerPhotos';
+import {uploadedBytes} from '../../http/bodies';
+import {TextField} from '../parts/fields';
+import {Action, Form} from '../parts/Form';
+import {Empty} from '../parts/lists';
+import {Screen} from '../parts/Screen';
+import {ownerPath} from '../paths';
+import type {Outcome, OwnerVisit} from '../visit';
+import {backToPlace} from './menu';
+
+export async function gallery({context, owner, place}: OwnerVisit): Promise<ReactElement> {
+    const photos = await listHeaderPhotos(context, owner, place.id);
+    return (
+        <Screen
+            title="Header photos"
+            lead={`Up to ${PHOTO_LIMITS.headerPhotos}, shown newest first. Wide photos fit best.`}
+            back={backToPlace(place)}>
+            <Form to={ownerPath(place, 'photos')} submit="Upload" className="panel" upload>
+                <TextField name="photo" label="Add a photo" type="file" accept="image/jpeg,image/png,image/webp" />
+            </Form>
+            {photos.length === 0 && (
+                <Empty icon={mdiImageMultipleOutline} title="No header photos yet">
+                    Start with your best dish, or the room on a good night.
+                </Empty>
+            )}
+            <ul className="photos headers">
+                {photos.map(({id, state, rejectionReason}, index) => (
+                    <li key={id}>
+                        {state === 'approved' ? (
+                            <img src={photoPath(id, 'medium')} alt={`Header ${index + 1}`} />
+                        ) : (
+                            <p className="notice">{rejectionReason}</p>
+                        )}
+                        <Action
+                            to={ownerPath(place, 'photos', id, 'delete')}
+                            label="Delete"
+                            look="danger"
+                            question="Delete this photo?"
+                        />
+                    </li>
+                ))}
+            </ul>
+        </Screen>
+    );
+}
+
+export async function add({context, owner, place, exchange}: OwnerVisit): Promise<Outcome> {
+    await addHeaderPhoto(context, owner, place.id, uploadedBytes(exchange));
+    return {news: 'The photo is on your page.'};
+}
+
+export async function remove({context, owner, place, id}: OwnerVisit): Promise<Outcome> {
+    await removeHeaderPhoto(context, owner, place.id, id);
+    return {next: ownerPath(place, 'photos'), news: 'The photo is deleted.'};
+}

@@ -1,0 +1,84 @@
+import {
+    mdiBookOpenOutline,
+    mdiCalendarStar,
+    mdiClockOutline,
+    mdiImageMultipleOutline,
+    mdiMessageOutline,
+    mdiPencilOutline,
+    mdiPhoneOutline,
+    mdiPoll,
+    mdiStorefrontOutline,
+} from '@mdi/js';
+import {tierAllows, type Perk} from '@sevenish/contract';
+import type {Context} from '../../context';
+import {countUnreadGuestThreads} from '../../features/chat/venueInbox';
+import type {Restaurant} from '../../features/restaurants/restaurants';
+import type {Menu, MenuLink} from '../parts/frame';
+import {ownerPath} from '../paths';
+import type {OwnerVisit} from '../visit';
+
+interface Section {
+    path: string;
+    label: string;
+    about: string;
+    icon: string;
+    perk?: Perk;
+}
+
+export const SECTIONS: Section[] = [
+    {path: 'details', label: 'Details', about: 'Name, address, cuisines and amenities', icon: mdiPencilOutline},
+    {path: 'hours', label: 'Hours', about: 'When diners see you as open', icon: mdiClockOutline},
+    {
+        path: 'photos',
+        label: 'Header photos',
+        about: 'The first thing on your page',
+        icon: mdiImageMultipleOutline,
+        perk: 'headerPhotos',
+    },
+    {
+        path: 'contact',
+        label: 'Phone and social',
+        about: 'How diners reach and follow you',
+        icon: mdiPhoneOutline,
+        perk: 'contactDetails',
+    },
+    {
+        path: 'links',
+        label: 'Menu and camera',
+        about: 'Your menu, and a live look inside',
+        icon: mdiBookOpenOutline,
+        perk: 'menu',
+    },
+    {
+        path: 'posts',
+        label: 'Posts',
+        about: 'Specials, events and news for Happening',
+        icon: mdiCalendarStar,
+        perk: 'posts',
+    },
+    {path: 'survey', label: 'Survey', about: 'A few questions for your guests', icon: mdiPoll, perk: 'survey'},
+    {path: 'inbox', label: 'Guest inbox', about: 'Messages from diners', icon: mdiMessageOutline, perk: 'messages'},
+];
+
+export async function countUnread(context: Context, {id, tier, ownerUserId}: Restaurant): Promise<number> {
+    return ownerUserId && tierAllows(tier, 'messages') ? countUnreadGuestThreads(context, {id: ownerUserId}, id) : 0;
+}
+
+export async function sectionLinks({context, place}: OwnerVisit): Promise<(Section & MenuLink)[]> {
+    const unread = await countUnread(context, place);
+    return SECTIONS.map(section => ({
+        ...section,
+        href: ownerPath(place, section.path),
+        locked: section.perk && !tierAllows(place.tier, section.perk),
+        count: section.perk === 'messages' ? unread : 0,
+    }));
+}
+
+export async function ownerMenu(visit: OwnerVisit): Promise<Menu> {
+    const overview = {href: ownerPath(visit.place), label: 'Overview', icon: mdiStorefrontOutline};
+    return [{title: visit.place.name, links: [overview, ...(await sectionLinks(visit))]}];
+}
+
+export function backToPlace(place: Restaurant): {href: string; label: string} {
+    return {href: ownerPath(place), label: place.name};
+}

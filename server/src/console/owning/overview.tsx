@@ -1,0 +1,42 @@
+import {PERK_TIERS, TIER_LABELS, TIERS} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {Count, countOf, TierChip} from '../parts/labels';
+import {Row} from '../parts/lists';
+import {Screen} from '../parts/Screen';
+import {HOME_PATH} from '../paths';
+import type {OwnerVisit} from '../visit';
+import {sectionLinks} from './menu';
+import {WhatTierAdds} from './tiers';
+
+export async function overview(visit: OwnerVisit): Promise<ReactElement> {
+    const {place, visitor} = visit;
+    const nextTier = TIERS[TIERS.indexOf(place.tier) + 1];
+    const rating = place.ratingCount && `${place.ratingAvg.toFixed(1)} from ${countOf(place.ratingCount, 'rating')}`;
+    const lead = (
+        <>
+            <TierChip tier={place.tier} /> {compact([place.address, rating]).join(' · ')}
+        </>
+    );
+    return (
+        <Screen
+            title={place.name}
+            lead={lead}
+            back={visitor.placeCount > 1 ? {href: HOME_PATH, label: 'Your places'} : undefined}>
+            {place.status !== 'live' && <p className="notice">This place is hidden, so diners can’t find it.</p>}
+            <ul className="rows">
+                {(await sectionLinks(visit)).map(({href, label, about, icon, count, locked, perk}) => (
+                    <Row key={href} href={href} title={label} subtitle={about} icon={icon}>
+                        <Count value={count} meaning="unread" />
+                        {locked && perk && <span className="chip">{TIER_LABELS[PERK_TIERS[perk]]}</span>}
+                    </Row>
+                ))}
+            </ul>
+            {nextTier && (
+                <p className="notice tier">
+                    <WhatTierAdds tier={nextTier} />
+                </p>
+            )}
+        </Screen>
+    );
+}

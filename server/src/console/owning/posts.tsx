@@ -1,0 +1,139 @@
+import {mdiCalendarStar} from '@mdi/js';
+import {calendarDate, formatPostTimes, parse, POST_KIND_LABELS, Refusal} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {localDay} from '../../features/happening/localDay';
+import {getOwnPost, listOwnPosts, type OwnPost} from '../../features/happening/ownPosts';
+import {cancelPost, createPost, editPost, setDateSkipped} from '../../features/happening/posting';
+import {Action, Form} from '../parts/Form';
+import {Empty, PagedList, Row} from '../parts/lists';
+import {Screen} from '../parts/Screen';
+import {ownerPath} from '../paths';
+import {formatDate} from '../typed/dates';
+import type {Outcome, OwnerVisit} from '../visit';
+import {backToPlace} from './menu';
+import {fillPost, PostFields, readPost} from './postForm';
+
+const DATES_IN_VIEW = 6;
+const STATE_NOTES = {
+    held: 'A moderator will read this post before diners see it, because a word in it may offend.',
+    hidden: 'A moderator has hidden this post, so it can’t be edited.',
+};
+
+const todayAt = ({context, place}: OwnerVisit) => localDay(place.timeZone, context.clock.now()).date;
+
+async function requirePostHere({context, owner, place, id}: OwnerVisit): Promise<OwnPost> {
+    const post = await getOwnPost(context, owner, {id});
+    if (post.restaurantId !== place.id) {
+        throw new Refusal('NOT_FOUND', 'This post belongs to another of your places.');
+    }
+    return post;
+}
+
+function describe(post: OwnPost): string {
+    const days = post.repeatsUntil
+        ? `${formatDate(post.date, 'cccc')}s until ${formatDate(post.lastDate)}`
+        : formatDate(post.date, 'ccc, LLL d');
+    return compact([POST_KIND_LABELS[post.kind], days, formatPostTimes(post)]).join(' · ');
+}
+
+export async function list({context, owner, place, paging}: OwnerVisit): Promise<ReactElement> {
+    const page = await listOwnPosts(context, owner, {restaurantId: place.id, ...paging});
+    const empty = (
+        <Empty icon={mdiCalendarStar} title="Nothing posted yet">
+            Post a special, an event or news, and diners nearby will see it in Happening.
+        </Empty>
+    );
+    return (
+        <Screen
+            title="Posts"
+            back={backToPlace(place)}
+            action={{href: ownerPath(place, 'posts/new'), label: 'New post'}}>
+            <PagedList page={page} look="rows" empty={empty}>
+                {post => (
+                    <Row href={ownerPath(place, 'posts', post.id)} title={post.title} subtitle={describe(post)}>
+                        {post.state === 'held' && <span className="chip special">In review</span>}
+                        {post.state === 'hidden' && <span className="chip bad">Hidden</span>}
+                        {post.comingDates.length === 0 && <span className="chip">Past</span>}
+                    </Row>
+                )}
+            </PagedList>
+        </Screen>
+    );
+}
+
+function Dates({dates}: {dates: OwnPost['comingDates']}): ReactElement {
+    return (
+        <ul className="rows dates">
+            {dates.map(({date, skipped}) => {
+                const day = formatDate(date, 'cccc, LLL d');
+                return (
+                    <li key={date} className="row">
+                        <span className="words">{skipped ? <s>{day}</s> : day}</span>
+                        <button className="plain" name={skipped ? 'restore' : 'skip'} value={date}>
+                            {skipped ? 'Bring back' : 'Skip'} <span className="unseen">{day}</span>
+                        </button>
+                    </li>
+                );
+            })}
+        </ul>
+    );
+}
+
+export async function editor(visit: OwnerVisit): Promise<ReactElement> {
+    const {place, id} = visit;
+    const post = id ? await requirePostHere(visit) : undefined;
+    const here = ownerPath(place, 'posts', id || 'new');
+    const dates = post?.repeatsUntil || post?.skippedDates.length ? post.comingDates : [];
+    const stored = fillPost(post ?? {kind: 'special', title: '', date: todayAt(visit)});
+    return (
+        <Screen title={post ? 'Edit post' : 'New post'} back={{href: ownerPath(place, 'posts'), label: 'Posts'}}>
+            {post && post.state !== 'live' && <p className="notice">{STATE_NOTES[post.state]}</p>}
+            <Form to={here} stored={stored} submit={post ? 'Save' : 'Publish'}>
+                <PostFields />
+            </Form>
+            {dates.length > 0 && (
+                <Form to={`${here}/dates`}>
+                    <h2>Coming dates</h2>
+                    <Dates dates={dates.slice(0, DATES_IN_VIEW)} />
+                    {dates.length > DATES_IN_VIEW && (
+                        <details>
+                            <summary>Later dates</summary>
+                            <Dates dates={dates.slice(DATES_IN_VIEW)} />
+                        </details>
+                    )}
+                </Form>
+            )}
+            {post && (
+                <Action
+                    to={`${here}/cancel`}
+                    label="Cancel post"
+                    look="danger"
+                    question="Cancel this post, on all its dates?"
+                />
+            )}
+        </Screen>
+    );
+}
+
+export async function save(visit: OwnerVisit): Promise<Outcome> {
+    const {context, owner, place, id, form} = visit;
+    const post = readPost(form, todayAt(visit));
+    const {state} = id
+        ? await editPost(context, owner, {...post, id})
+        : await createPost(context, owner, {...post, restaurantId: place.id});
+    const done = `“${post.title}” is ${id ? 'saved' : 'published'}.`;
+    return {next: ownerPath(place, 'posts'), news: state === 'held' ? STATE_NOTES.held : done};
+}
+
+export async function skip({context, owner, place, id, form}: OwnerVisit): Promise<Outcome> {
+    const skipped = Boolean(form.skip);
+    const date = parse(calendarDate().label('The day').required(), form.skip ?? form.restore);
+    await setDateSkipped(context, owner, {id, date, skipped});
+    return {next: ownerPath(place, 'posts', id), news: `${formatDate(date)} is ${skipped ? 'skipped' : 'back on'}.`};
+}
+
+export async function cancel({context, owner, place, id}: OwnerVisit): Promise<Outcome> {
+    await cancelPost(context, owner, {id});
+    return {next: ownerPath(place, 'posts'), news: 'The post is cancelled.'};
+}

@@ -1,0 +1,82 @@
+import {mdiChevronLeft} from '@mdi/js';
+import type {ReactElement, ReactNode} from 'react';
+import {Document} from '../../pages/Page';
+import {useFrame} from './frame';
+import {Count, Icon} from './labels';
+import {Sidebar} from './Sidebar';
+
+interface Link {
+    href: string;
+    label: string;
+}
+
+interface Props {
+    title: string;
+    lead?: ReactNode;
+    back?: Link;
+    /** The page's main action, beside its title. */
+    action?: Link;
+    wide?: boolean;
+    children: ReactNode;
+}
+
+function Result(): ReactNode {
+    const {refusal, news, visit} = useFrame();
+    if (!refusal) {
+        return (
+            news && (
+                <p className="notice good" role="status">
+                    {news}
+                </p>
+            )
+        );
+    }
+    const {path} = visit.exchange.request;
+    const formPage = visit.id ? path.slice(0, path.lastIndexOf(visit.id)) + visit.id : path;
+    return (
+        <p className="notice refused" role="alert">
+            {refusal.code === 'INVALID_INPUT' && <strong>Nothing was saved. </strong>}
+            {refusal.message} {refusal.fields?.version && <a href={formPage}>Open the current version</a>}
+        </p>
+    );
+}
+
+export function Screen({title, lead, back, action, wide, children}: Props): ReactElement {
+    return (
+        <Document title={title} styles={['console.css']} scripts={['console.js']}>
+            <Sidebar />
+            <main className={wide ? 'broad' : undefined}>
+                {back && (
+                    <a className="back" href={back.href}>
+                        <Icon path={mdiChevronLeft} />
+                        {back.label}
+                    </a>
+                )}
+                <div className="heading">
+                    <h1>{title}</h1>
+                    {action && (
+                        <a className="button" href={action.href}>
+                            {action.label}
+                        </a>
+                    )}
+                    {lead && <p>{lead}</p>}
+                </div>
+                <Result />
+                {children}
+            </main>
+        </Document>
+    );
+}
+
+export function Tabs({tabs}: {tabs: (Link & {count?: number})[]}): ReactElement {
+    const {path} = useFrame().visit.exchange.request;
+    return (
+        <nav className="tabs" aria-label="Lists">
+            {tabs.map(({href, label, count}) => (
+                <a key={href} href={href} aria-current={href === path ? 'page' : undefined}>
+                    {label} <Count value={count} />
+                </a>
+            ))}
+        </nav>
+    );
+}

@@ -1,0 +1,49 @@
+import {mdiLockOutline} from '@mdi/js';
+import {maxBy} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {Brand} from '../../pages/Page';
+import {HOME_PATH} from '../paths';
+import {Action} from './Form';
+import {useFrame} from './frame';
+import {Count, Icon} from './labels';
+
+function Navigation(): ReactElement {
+    const {menu, visit} = useFrame();
+    const leadingHere = menu
+        .flatMap(({links}) => links)
+        .filter(({href}) => visit.exchange.request.path.startsWith(href));
+    const current = maxBy(leadingHere, ({href}) => href.length);
+    return (
+        <nav aria-label="Sections" className={'place' in visit ? 'wide-only' : undefined}>
+            {menu.map(({title, links}, index) => (
+                <div key={index}>
+                    {title && <p>{title}</p>}
+                    {links.map(link => (
+                        <a key={link.href} href={link.href} aria-current={link === current ? 'page' : undefined}>
+                            <Icon path={link.icon} />
+                            <span>{link.label}</span>
+                            <Count value={link.count} />
+                            {link.locked && <Icon path={mdiLockOutline} />}
+                        </a>
+                    ))}
+                </div>
+            ))}
+        </nav>
+    );
+}
+
+export function Sidebar(): ReactElement {
+    const {menu, visit} = useFrame();
+    return (
+        <header className="sidebar">
+            <a href={HOME_PATH}>
+                <Brand />
+            </a>
+            {menu.length > 0 && <Navigation />}
+            <div className="visitor">
+                <span className="wide-only">{visit.visitor.email}</span>
+                <Action to="/console/sign-out" label="Sign out" look="plain" />
+            </div>
+        </header>
+    );
+}

@@ -1,0 +1,42 @@
+import {TIER_LABELS, type Tier} from '@sevenish/contract';
+import {DateTime} from 'luxon';
+import type {ReactElement} from 'react';
+import {useFrame} from './frame';
+
+/** Counting stops here, so that a long queue costs no more than a short one. */
+export const MAX_COUNT = 999;
+
+export function formatCount(count: number): string {
+    return count > MAX_COUNT ? `${MAX_COUNT}+` : String(count);
+}
+
+export function countOf(count: number, noun: string): string {
+    return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function Icon({path}: {path: string}): ReactElement {
+    return (
+        <svg className="icon" viewBox="0 0 24 24" aria-hidden>
+            <path d={path} />
+        </svg>
+    );
+}
+
+export function Count({value, meaning = 'waiting'}: {value?: number; meaning?: string}): ReactElement | null {
+    return value ? (
+        <span className="count">
+            {formatCount(value)}
+            <span className="unseen"> {meaning}</span>
+        </span>
+    ) : null;
+}
+
+export function TierChip({tier}: {tier: Tier}): ReactElement | null {
+    return tier === 'none' ? null : <span className="chip tier">{TIER_LABELS[tier]}</span>;
+}
+
+export function Ago({at}: {at: string}): ReactElement {
+    const base = DateTime.fromJSDate(useFrame().visit.context.clock.now(), {zone: 'utc'});
+    const then = DateTime.fromISO(at, {zone: 'utc', locale: 'en-US'});
+    return <time dateTime={at}>{base < then.plus({minutes: 1}) ? 'just now' : then.toRelative({base})}</time>;
+}

@@ -1,0 +1,102 @@
+import {
+    AMENITY_LABELS,
+    CUISINE_LABELS,
+    formatPriceLevel,
+    PLACE_LIMITS,
+    PRICE_LEVELS,
+    WEEKDAY_NAMES,
+    type Area,
+} from '@sevenish/contract';
+import {clamp, range} from 'es-toolkit';
+import type {ReactElement} from 'react';
+import {Chips, Group, LINK_KEYBOARD, OptionList, Select, TextArea, TextField} from '../parts/fields';
+import {useField} from '../parts/Form';
+
+const PRICES = Object.fromEntries(PRICE_LEVELS.map(level => [level, formatPriceLevel(level)]));
+const FROM_MONDAY = [...WEEKDAY_NAMES.slice(1), WEEKDAY_NAMES[0]];
+const FEWEST_CUISINE_SLOTS = 2;
+
+function Cuisines(): ReactElement {
+    const {chosen} = useField('cuisines');
+    return (
+        <Group name="cuisines" label="Cuisines, the main one first" className="slots">
+            {range(clamp(chosen.length + 1, FEWEST_CUISINE_SLOTS, PLACE_LIMITS.cuisines)).map(slot => (
+                <select key={slot} name="cuisines" aria-label={`Cuisine ${slot + 1}`} defaultValue={chosen[slot]}>
+                    <OptionList options={CUISINE_LABELS} blank="None" />
+                </select>
+            ))}
+        </Group>
+    );
+}
+
+export function BasicsFields(): ReactElement {
+    return (
+        <>
+            <TextField name="name" label="Name" />
+            <TextField name="address" label="Address" />
+            <Cuisines />
+            <Select name="priceLevel" label="Price" options={PRICES} blank="Not known" />
+            <Chips name="amenities" label="Amenities" type="checkbox" options={AMENITY_LABELS} />
+        </>
+    );
+}
+
+export function HoursFields(): ReactElement {
+    return (
+        <div className="hours">
+            <p className="hint">
+                Write them as on the door: 11:30am–2:30pm, 5pm–1am. An empty day is closed. If every day is empty, the
+                hours show as unknown.
+            </p>
+            {FROM_MONDAY.map(day => (
+                <TextField key={day} name={day} label={day} placeholder="Closed" />
+            ))}
+            <button type="button" className="plain" data-copy-hours>
+                Copy Monday to every day
+            </button>
+        </div>
+    );
+}
+
+export function ContactFields(): ReactElement {
+    return (
+        <>
+            <TextField name="contactPhone" label="Phone number" type="tel" />
+            <TextArea
+                name="socials"
+                label="Social links"
+                hint={`Up to ${PLACE_LIMITS.socials}, one on each line, such as instagram.com/yourplace.`}
+                rows={PLACE_LIMITS.socials}
+                {...LINK_KEYBOARD}
+            />
+        </>
+    );
+}
+
+export function LinksFields(): ReactElement {
+    return (
+        <>
+            <TextField name="menuUrl" label="Menu link" hint="A web page or a PDF." {...LINK_KEYBOARD} />
+            <TextField
+                name="cameraStreamUrl"
+                label="Camera link"
+                hint="The address of the video stream itself, which usually ends in .m3u8."
+                {...LINK_KEYBOARD}
+            />
+        </>
+    );
+}
+
+export function AreaSelect({areas, blank}: {areas: Area[]; blank?: string}): ReactElement {
+    const options = Object.fromEntries(areas.map(({id, name}) => [id, name]));
+    return <Select name="areaId" label="Area" options={options} blank={blank} />;
+}
+
+export function PositionFields({areas}: {areas: Area[]}): ReactElement {
+    return (
+        <div className="pair">
+            <TextField name="position" label="Position" hint="Latitude, longitude" />
+            <AreaSelect areas={areas} blank="The one at this position" />
+        </div>
+    );
+}

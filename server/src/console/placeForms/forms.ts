@@ -1,0 +1,90 @@
+import {
+    choice,
+    describeWeek,
+    id,
+    ownerDetailsSchema,
+    parse,
+    placeDetailsSchema,
+    TIERS,
+    WEEKDAY_NAMES,
+} from '@sevenish/contract';
+import {compact, pick, uniq} from 'es-toolkit';
+import {object} from 'yup';
+import type {RestaurantChanges} from '../../features/restaurants/editRestaurants';
+import type {RestaurantWithHours} from '../../features/restaurants/restaurants';
+import {formatPoint, readPoint, tidyLink, tidyPhone} from '../typed/addresses';
+import {readDayHours} from '../typed/times';
+import {listOf, readAll, readField, textOf, type Values} from '../typed/values';
+
+/** Some of a place's fields, there and back. */
+export interface PlaceForm {
+    fill(place: RestaurantWithHours): Values;
+    read(form: Values): RestaurantChanges;
+}
+
+const basicsSchema = placeDetailsSchema.pick(['name', 'address', 'cuisines', 'amenities', 'priceLevel']);
+const hoursSchema = placeDetailsSchema.pick(['hours']);
+const listingSchema = object({
+    tier: choice(TIERS).label('The tier').required(),
+    status: choice(['live', 'hidden']).label('The status'),
+});
+
+export const basicsForm: PlaceForm = {
+    fill: place => ({
+        ...pick(place, ['name', 'address', 'cuisines', 'amenities']),
+        priceLevel: place.priceLevel?.toString(),
+    }),
+    read: form =>
+        parse(basicsSchema, {
+            ...form,
+            cuisines: listOf(form, 'cuisines'),
+            amenities: listOf(form, 'amenities'),
+            priceLevel: form.priceLevel || null,
+        }),
+};
+
+export const hoursForm: PlaceForm = {
+    fill: ({hours}) => Object.fromEntries(describeWeek(hours).map(({name, spans}) => [name, spans.join(', ')])),
+    read(form) {
+        const days = readAll(...WEEKDAY_NAMES.map(name => () => readField(form, name, readDayHours)));
+        return parse(hoursSchema, {hours: days.flatMap((spans, weekday) => spans.map(span => ({weekday, ...span})))});
+    },
+};
+
+export const contactForm: PlaceForm = {
+    fill: ({contactPhone, socials}) => ({contactPhone, socials: socials.join('\n')}),
+    read: form =>
+        parse(ownerDetailsSchema, {
+            contactPhone: tidyPhone(textOf(form, 'contactPhone')),
+            socials: uniq(compact(textOf(form, 'socials').split(/[,;]?(?:\s|$)|[,;](?=https?:|www\.)/)).map(tidyLink)),
+        }),
+};
+
+export const linksForm: PlaceForm = {
+    fill: place => pick(place, ['menuUrl', 'cameraStreamUrl']),
+    read: form =>
+        parse(ownerDetailsSchema, {
+            menuUrl: tidyLink(textOf(form, 'menuUrl')),
+            cameraStreamUrl: tidyLink(textOf(form, 'cameraStreamUrl')),
+        }),
+};
+
+export const positionForm: PlaceForm = {
+    fill: place => ({position: formatPoint(place), areaId: place.areaId}),
+    read: form => ({
+        ...readField(form, 'position', readPoint),
+        areaId: readField(form, 'areaId', typed => parse(id().label('The area').nullable(), typed || null)),
+    }),
+};
+
+export const listingForm: PlaceForm = {
+    fill: ({tier, status, featured}) => ({tier, status, featured: featured ? 'on' : ''}),
+    read: form => ({...parse(listingSchema, form), featured: Boolean(form.featured)}),
+};
+
+export function joinForms(...forms: PlaceForm[]): PlaceForm {
+    return {
+        fill: place => Object.assign({}, ...forms.map(({fill}) => fill(place))),
+        read: typed => Object.assign({}, ...readAll(...forms.map(form => () => form.read(typed)))),
+    };
+}

@@ -1,0 +1,31 @@
+import {casual} from 'chrono-node/en';
+import {DateTime} from 'luxon';
+import {unreadable} from './values';
+
+const MAX_DATE_LENGTH = 60;
+const MONTHS = 12;
+
+/** A day such as "Friday", "Jan 15", "15.1.2027" or "2027-01-15", as YYYY-MM-DD. With no year, the next such day. */
+export function readDate(typed: string, today: string): string {
+    const text = typed.slice(0, MAX_DATE_LENGTH).normalize('NFKC').replace(/\s+/g, ' ').replace(/\.$/, '').trim();
+    const numbers = /^(\d{1,2})[-./](\d{1,2})(?:[-./]\d{2,4})?$/.exec(text);
+    const [first, second] = [Number(numbers?.[1]), Number(numbers?.[2])];
+    if (first <= MONTHS && second <= MONTHS && first !== second) {
+        throw unreadable(`In “${text}”, either number could be the month. Write the month’s name, as in Mar 4.`);
+    }
+    const wording = numbers ? text.replace(/\D/g, '/') : text;
+    const [found] = casual.parse(wording, new Date(`${today}T11:00`), {forwardDate: true});
+    if (found?.text !== wording || found.end || !(found.start.isCertain('day') || found.start.isCertain('weekday'))) {
+        throw unreadable('Enter a day such as Friday, Jan 15 or 2027-01-15.');
+    }
+    const date = DateTime.fromJSDate(found.start.date());
+    if (found.start.isCertain('weekday') && found.start.get('weekday') !== date.weekday % 7) {
+        throw unreadable(`${formatDate(date.toISODate()!)} is a ${formatDate(date.toISODate()!, 'cccc')}.`);
+    }
+    return date.toISODate()!;
+}
+
+/** By default in a form that `readDate` takes back. */
+export function formatDate(date: string, format = 'LLL d, yyyy'): string {
+    return DateTime.fromISO(date, {zone: 'utc', locale: 'en-US'}).toFormat(format);
+}
