@@ -5,8 +5,8 @@ export const TEST_LOGINS = {
     mara: {displayName: 'Mara Okafor', email: 'mara@sevenish.test', role: 'Diner'},
     jonah: {displayName: 'Jonah Tran', email: 'jonah@sevenish.test', role: 'Diner'},
     priya: {displayName: 'Priya Shah', email: 'priya@sevenish.test', role: 'New diner'},
-    owner: {displayName: 'Kenji Mori', email: 'owner@sevenish.test', role: 'Owner'},
-    moderator: {displayName: 'Dana Whitfield', email: 'moderator@sevenish.test', role: 'Moderator'},
+    owner: {displayName: 'Kenji Mori', email: 'owner@sevenish.test', role: 'Owner', usesConsole: true},
+    moderator: {displayName: 'Dana Whitfield', email: 'moderator@sevenish.test', role: 'Moderator', usesConsole: true},
 } satisfies Record<string, TestLogin>;
 
 export type LoginName = keyof typeof TEST_LOGINS;

@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import type {PhoneControls} from '../phone/controls';
-import {signInTestLogin} from '../preview/api';
+import {PREVIEW_PATH, signInTestLogin} from '../preview/api';
 import {useFeed} from './useFeed';
 
 interface Props {
@@ -32,6 +32,18 @@ export default function TestLogins({phone, onSignedIn}: Props) {
                     </span>
                 </button>
             ))}
+            <form method="post" target="_blank" className="console-logins">
+                {logins
+                    ?.filter(({usesConsole}) => usesConsole)
+                    .map(({email, role}) => (
+                        <button
+                            key={email}
+                            className="quiet"
+                            formAction={`${PREVIEW_PATH}/console-logins?${new URLSearchParams({email})}`}>
+                            {role}’s console
+                        </button>
+                    ))}
+            </form>
             {signIn.error && (
                 <p className="error" role="alert">
                     {signIn.error.message}

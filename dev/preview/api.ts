@@ -16,6 +16,7 @@ export interface TestLogin {
     email: string;
     displayName: string;
     role: string;
+    usesConsole?: boolean;
 }
 
 export interface Landmark extends Point {

@@ -1,8 +1,11 @@
 import {uniqBy} from 'es-toolkit';
 import {Router} from 'express';
+import {cookieOptions} from '../../server/src/console/cookies';
+import {HOME_PATH} from '../../server/src/console/paths';
 import type {Context} from '../../server/src/context';
 import {LANDMARKS} from '../demo/geography';
 import type {Inbox} from '../server/inbox';
+import {walkConsoleSignIn} from '../signIn/walkConsoleSignIn';
 import {walkSignIn} from '../signIn/walkSignIn';
 import type {Landmark, TestLogin} from './api';
 
@@ -17,17 +20,27 @@ async function listLandmarks({db}: Context): Promise<Landmark[]> {
 }
 
 export function panelRoutes(context: Context, inbox: Inbox, logins: TestLogin[]): Router {
+    const server = {url: context.settings.PUBLIC_URL, inbox};
     return Router()
         .get('/feeds/logins', (_request, response) => response.json(logins))
         .get('/feeds/mails', (_request, response) => response.json(inbox.mails))
         .get('/feeds/landmarks', async (_request, response) => response.json(await listLandmarks(context)))
-        .post('/logins', async (request, response, next) => {
-            const login = logins.find(({email}) => email === request.query.email);
-            if (!login) {
-                return next();
+        .post(['/logins', '/console-logins'], async (request, _response, next) => {
+            if (!logins.some(({email}) => email === request.query.email)) {
+                return next('router');
             }
             // A developer signs in more often in a day than the limit on codes allows.
             await context.db('rateLimits').whereLike('key', 'codes%').delete();
-            response.json(await walkSignIn({url: context.settings.PUBLIC_URL, inbox}, login.email));
+            next();
+        })
+        .post('/logins', async (request, response) =>
+            response.json(await walkSignIn(server, String(request.query.email))),
+        )
+        .post('/console-logins', async (request, response) => {
+            const {cookies, url} = await walkConsoleSignIn(server, String(request.query.email));
+            for (const {key, value} of cookies.getCookiesSync(url.href)) {
+                response.cookie(key, value, cookieOptions(context));
+            }
+            response.redirect(303, HOME_PATH);
         });
 }

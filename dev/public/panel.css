@@ -139,6 +139,12 @@ body {
     form button {
         width: 64px;
     }
+    .console-logins button {
+        flex: auto;
+        width: auto;
+        margin-top: 8px;
+        padding-inline: 6px;
+    }
     label:not(.switch) {
         display: grid;
         flex: 1;

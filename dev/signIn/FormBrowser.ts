@@ -6,14 +6,14 @@ export class FormBrowser {
     url = new URL('about:blank');
     status = 0;
     page: HTMLElement = parse('');
-    private readonly cookies = new CookieJar();
+    readonly cookies = new CookieJar();
 
     get text(): string {
         return this.page.querySelector('main')?.structuredText ?? '';
     }
 
     /** Stops at a page, or at an address that would open an app. */
-    async open(address: string | URL, form?: Record<string, string>): Promise<void> {
+    async open(address: string | URL, form?: Record<string, string> | URLSearchParams): Promise<void> {
         const url = new URL(address, this.url);
         const postedFromElsewhere = form && url.origin !== this.url.origin;
         this.url = url;

@@ -56,14 +56,19 @@ async function admit(route: ConsoleRoute, visit: Visit): Promise<Visit | OwnerVi
 async function submit({act, show, upload}: Handling<Visit> & {method: 'POST'}, visit: Visit): Promise<void> {
     const {context, exchange, visitor} = visit;
     try {
-        await (upload ? readUpload(context, upload, exchange) : readForm(exchange.request, exchange.response));
-        // Checked before the fields are kept, so that another site can't fill in a form for the visitor to send.
+        await readForm(exchange.request, exchange.response);
+        if (upload) {
+            await readUpload(context, upload, exchange);
+        }
         requireCsrfToken(context, exchange);
         visit.form = valuesOf(exchange.request.body);
         await countChange(context, visitor.email);
         await sendReply(visit, await act(visit));
     } catch (error) {
         const refusal = asRefusal(error);
+        if (refusal.code === 'FORBIDDEN') {
+            throw refusal;
+        }
         await sendReply(visit, await show(visit), refusal);
     }
 }

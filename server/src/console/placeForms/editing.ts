@@ -1,5 +1,6 @@
-import {Refusal} from '@sevenish/contract';
+import {areaHolding, Refusal} from '@sevenish/contract';
 import type {Knex} from 'knex';
+import {allAreas} from '../../features/areas/areas';
 import type {RestaurantChanges} from '../../features/restaurants/editRestaurants';
 import {
     lockRestaurants,
@@ -19,6 +20,15 @@ export async function readPlace(db: Knex, id: string): Promise<RestaurantWithHou
     return place;
 }
 
+async function checkArea(trx: Knex.Transaction, {areaId, lat, lng}: RestaurantChanges): Promise<void> {
+    if (areaId && !(await trx('areas').where({id: areaId}).forKeyShare().first('id'))) {
+        throw Refusal.ofField('areaId', 'That area has been deleted. Choose another.');
+    }
+    if (!areaId && lat !== undefined && lng !== undefined && !areaHolding(await allAreas(trx), {lat, lng})) {
+        throw Refusal.ofField('areaId', 'This position is outside every area. Choose an area for it, or add one.');
+    }
+}
+
 /** Locks the place and reads the posted form, unless someone else has changed that form's fields since it was drawn. */
 export async function beginEdit(
     trx: Knex.Transaction,
@@ -27,9 +37,7 @@ export async function beginEdit(
     posted: Values,
 ): Promise<{before: RestaurantWithHours; changes: RestaurantChanges}> {
     const changes = placeForm.read(posted);
-    if (changes.areaId && !(await trx('areas').where({id: changes.areaId}).forKeyShare().first('id'))) {
-        throw Refusal.ofField('areaId', 'That area has been deleted. Choose another.');
-    }
+    await checkArea(trx, changes);
     await lockRestaurants(trx, [id]);
     const before = await readPlace(trx, id);
     requireSameVersion(posted, placeForm.fill(before));

@@ -8,7 +8,7 @@ import {
     TIERS,
     WEEKDAY_NAMES,
 } from '@sevenish/contract';
-import {compact, pick, uniq} from 'es-toolkit';
+import {compact, uniq} from 'es-toolkit';
 import {object} from 'yup';
 import type {RestaurantChanges} from '../../features/restaurants/editRestaurants';
 import type {RestaurantWithHours} from '../../features/restaurants/restaurants';
@@ -30,9 +30,12 @@ const listingSchema = object({
 });
 
 export const basicsForm: PlaceForm = {
-    fill: place => ({
-        ...pick(place, ['name', 'address', 'cuisines', 'amenities']),
-        priceLevel: place.priceLevel?.toString(),
+    fill: ({name, address, cuisines, amenities, priceLevel}) => ({
+        name,
+        address,
+        cuisines,
+        amenities,
+        priceLevel: priceLevel?.toString(),
     }),
     read: form =>
         parse(basicsSchema, {
@@ -61,7 +64,7 @@ export const contactForm: PlaceForm = {
 };
 
 export const linksForm: PlaceForm = {
-    fill: place => pick(place, ['menuUrl', 'cameraStreamUrl']),
+    fill: ({menuUrl, cameraStreamUrl}) => ({menuUrl, cameraStreamUrl}),
     read: form =>
         parse(ownerDetailsSchema, {
             menuUrl: tidyLink(textOf(form, 'menuUrl')),
