@@ -15,7 +15,7 @@ export function writeSchedule({timeZone, spans}: Schedule): string {
     return JSON.stringify([timeZone, ...spans]);
 }
 
-function readSchedule(text: string): Schedule {
+export function readSchedule(text: string): Schedule {
     const [timeZone, ...spans] = JSON.parse(text);
     return {timeZone, spans};
 }
