@@ -12,6 +12,7 @@ import {befriend, connectAs} from '../../../test/chat';
 import {addPerson, newAddress} from '../../../test/people';
 import {assertBare, cameraPhoto, decidePhotos, storedFiles} from '../../../test/photos';
 import {addPlace, metersNorth} from '../../../test/places';
+import {planOf} from '../../../test/plans';
 import {startTestServer} from '../../../test/server';
 import {signInByEmail} from '../../../test/signIn';
 import {tracesOf} from '../../../test/traces';
@@ -40,6 +41,7 @@ async function addRegular() {
         message: 'Meet me by the fountain',
         businessEmail: 'quillon@bistro.test',
         addedPlace: 'Corner Bistro',
+        plan: 'Quillon’s leaving do',
     };
     const me = await signInByEmail(server, own.email, own);
     const {id} = me.user;
@@ -67,6 +69,10 @@ async function addRegular() {
     const thread = await me.call('startConversation', {userId: friend.id});
     const ack = await (await connectAs(server, me)).say(thread.id, own.message);
     await friend.call('sendReport', {targetType: 'message', targetId: ack.id, reason: 'spam'});
+    const ownPlan = await me.call('createPlan', planOf(server, [place, owned], [friend], {title: own.plan}));
+    await friend.call('sendReport', {targetType: 'plan', targetId: ownPlan.id, reason: 'spam'});
+    const friendsPlan = await friend.call('createPlan', planOf(server, [place, owned], [{id}]));
+    await me.call('voteInPlan', {id: friendsPlan.id, restaurantId: place.id, vote: 'yes'});
     const rating = await server.db('ratings').where({userId: id}).first();
     for (const [targetType, targetId] of Object.entries({user: id, photo: photo.id, rating: rating.id})) {
         await critic.call('sendReport', {targetType, targetId, reason: 'other', note: 'A private complaint'});

@@ -17,7 +17,8 @@ const STORED = {
         Nobody is told that you blocked them.`,
     Messages: `Stored on our server, and not end-to-end encrypted. Moderators are shown only messages that someone
         reported. A restaurant that you write to sees your name.`,
-    Plans: `The places, time, members and votes, which the plan’s members can see. A guest gives a first name and votes,
+    Plans: `The title, places, time, members and votes. Members see who is in the plan, who has voted and the counts.
+        Anyone with its guest link sees the counts and the organiser’s first name. A guest gives a first name and votes,
         and both are erased a day after the meal.`,
     'Surveys, claims and added places': `A restaurant sees its survey’s totals, and not who answered. Moderators see the
         places that you add, and the name, role and business address in a claim.`,

@@ -3,11 +3,19 @@ import type {Context} from '../../../context';
 import type {Exchange} from '../../../http/endpoints';
 import {randomToken} from '../../../runtime/secrets';
 
-const COOKIE = 'browser';
+interface Cookie {
+    name: string;
+    /** In milliseconds. Without it, the cookie ends when the browser closes. */
+    maxAge?: number;
+}
 
 /** A secret that a browser gets with the first page. Another site's form can't send it, since the cookie is Lax. */
-export function browserId({settings}: Context, {request, response}: Exchange): string {
-    const held: unknown = request.cookies[COOKIE];
+export function browserId(
+    {settings}: Context,
+    {request, response}: Exchange,
+    {name, maxAge}: Cookie = {name: 'browser'},
+): string {
+    const held: unknown = request.cookies[name];
     if (typeof held === 'string' && held) {
         return held;
     }
@@ -16,6 +24,6 @@ export function browserId({settings}: Context, {request, response}: Exchange): s
     }
     const id = randomToken();
     const secure = settings.PUBLIC_URL.startsWith('https:');
-    response.cookie(COOKIE, id, {path: request.baseUrl, httpOnly: true, sameSite: 'lax', secure});
+    response.cookie(name, id, {path: request.baseUrl, httpOnly: true, sameSite: 'lax', secure, maxAge});
     return id;
 }

@@ -1,3 +1,0 @@
-import type {Endpoint} from '../endpoint';
-
-export const plansEndpoints = {} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,5 @@
+export * from './endpoints';
+export * from './forms';
+export * from './plan';
+export * from './tally';
+export * from './wording';

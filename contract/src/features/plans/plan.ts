@@ -1,0 +1,101 @@
+import {array, boolean, number, object, string, type InferType} from 'yup';
+import {choice, id, instant} from '../../fields';
+import {personSchema} from '../../person';
+import {isOpenFor, placeCardSchema, type Schedule} from '../restaurants';
+import {MS_PER_MINUTE} from '../restaurants/venueClock';
+import {tallySchema, VOTES} from './tally';
+
+export const PLAN_LIMITS = {
+    title: 60,
+    fewestPlaces: 2,
+    places: 8,
+    friends: 12,
+    guests: 12,
+    guestName: 20,
+    daysAhead: 365,
+} as const;
+
+/** How long a place must stay open from the plan's time. */
+export const MEAL_MINUTES = 90;
+
+/** `undecided`: voting has closed with no winner, and the organiser is asked to pick. */
+export const PLAN_STATES = ['open', 'undecided', 'decided', 'cancelled'] as const;
+export type PlanState = (typeof PLAN_STATES)[number];
+
+const MEAL_HOURS = ['open', 'closed', 'unknown'] as const;
+export type MealHours = (typeof MEAL_HOURS)[number];
+
+export function mealHoursOf(schedule: Schedule, startsAt: string): MealHours {
+    if (schedule.spans.length === 0) {
+        return 'unknown';
+    }
+    return isOpenFor(schedule, new Date(startsAt), MEAL_MINUTES) ? 'open' : 'closed';
+}
+
+export function mealEndsAt({startsAt}: {startsAt: string}): Date {
+    return new Date(Date.parse(startsAt) + MEAL_MINUTES * MS_PER_MINUTE);
+}
+
+/** Still marked as open, though its deadline has come. */
+export function isOverdue({state, closesAt}: {state: PlanState; closesAt: string}, now: Date): boolean {
+    return state === 'open' && Date.parse(closesAt) <= now.getTime();
+}
+
+export function planLink(planId: string): string {
+    return `sevenish://plan/${planId}`;
+}
+
+const mealPlaceSchema = placeCardSchema.shape({mealHours: choice(MEAL_HOURS).required()});
+
+export const planCandidateSchema = mealPlaceSchema.shape({
+    /** The moment at which this place's clock shows the date and time that were asked about. */
+    startsAt: instant().required(),
+});
+export type PlanCandidate = InferType<typeof planCandidateSchema>;
+
+const ballotPlaceSchema = mealPlaceSchema.shape({
+    /** The title of a special that is on during the meal. */
+    special: string().nullable().defined(),
+    tally: tallySchema.required(),
+    myVote: choice(VOTES).nullable().defined(),
+    /** Whether the viewer may take it off the ballot. */
+    removable: boolean().required(),
+});
+export type BallotPlace = InferType<typeof ballotPlaceSchema>;
+
+const planVoterSchema = personSchema.shape({
+    /** Has answered for every place. */
+    hasVoted: boolean().required(),
+});
+export type PlanVoter = InferType<typeof planVoterSchema>;
+
+export const planSummarySchema = object({
+    id: id().required(),
+    title: string().required(),
+    startsAt: instant().required(),
+    closesAt: instant().required(),
+    /** How many minutes the venues' clocks are ahead of UTC at the meal. */
+    utcOffset: number().required(),
+    state: choice(PLAN_STATES).required(),
+    winnerId: id().nullable().defined(),
+    winnerName: string().nullable().defined(),
+    /** Everyone, also guests and the members whom a block keeps out of `members`. */
+    voterCount: number().required(),
+    votedCount: number().required(),
+    /** These two speak of the viewer. */
+    isOrganiser: boolean().required(),
+    hasVoted: boolean().required(),
+});
+export type PlanSummary = InferType<typeof planSummarySchema>;
+
+export const planSchema = planSummarySchema.shape({
+    /** Null when there is a block between the organiser and the viewer. */
+    organiserId: id().nullable().defined(),
+    members: array(planVoterSchema).required(),
+    guests: array(planVoterSchema).required(),
+    hasGuestLink: boolean().required(),
+    /** In the order in which they were added. */
+    places: array(ballotPlaceSchema).required(),
+    runnerUpId: id().nullable().defined(),
+});
+export type Plan = InferType<typeof planSchema>;

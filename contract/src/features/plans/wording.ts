@@ -1,0 +1,58 @@
+import {DateTime, FixedOffsetZone} from 'luxon';
+import {formatMinuteOfDay} from '../restaurants';
+import {MS_PER_MINUTE} from '../restaurants/venueClock';
+import {MEAL_MINUTES, type MealHours, type PlanSummary} from './plan';
+import {VOTES, type Tally, type Vote} from './tally';
+
+const EVENING_HOUR = 17;
+
+export const VOTE_LABELS: Record<Vote, string> = {yes: 'Yes', fine: 'Fine', no: 'No'};
+
+export const MEAL_HOURS_LABELS: Record<MealHours, string> = {
+    open: 'Open for the whole meal',
+    closed: 'Not open for the whole meal',
+    unknown: 'Hours unknown',
+};
+
+export const ALL_OPEN_LABEL = 'All open for the whole meal';
+
+export function closedForMealMessage({name}: {name: string}): string {
+    return `${name} isn’t open for ${MEAL_MINUTES} minutes from the plan’s time.`;
+}
+
+/** "1 yes, 2 fine". */
+export function formatTally(tally: Tally): string {
+    const given = VOTES.filter(vote => tally[vote] > 0);
+    return given.map(vote => `${tally[vote]} ${vote}`).join(', ') || 'No votes';
+}
+
+function nameMealDay(meal: DateTime, now: DateTime): string {
+    const daysAway = meal.startOf('day').diff(now.startOf('day'), 'days').days;
+    if (daysAway === 0) {
+        return meal.hour >= EVENING_HOUR ? 'Tonight' : 'Today';
+    }
+    return daysAway === 1 ? 'Tomorrow' : meal.toFormat('ccc, MMM d');
+}
+
+/** "Tonight, 7:15 PM", by the venues' clock wherever the reader is. */
+export function formatMealTime({startsAt, utcOffset}: Pick<PlanSummary, 'startsAt' | 'utcOffset'>, now: Date): string {
+    const venue = {zone: FixedOffsetZone.instance(utcOffset), locale: 'en-US'};
+    const meal = DateTime.fromISO(startsAt, venue);
+    return `${nameMealDay(meal, DateTime.fromJSDate(now, venue))}, ${formatMinuteOfDay(meal.hour * 60 + meal.minute)}`;
+}
+
+/** Rounded down, so that nobody thinks there is more time than there is. */
+function formatTimeLeft(closesAt: string, now: Date): string {
+    const minutes = Math.max(1, Math.floor((Date.parse(closesAt) - now.getTime()) / MS_PER_MINUTE));
+    const hours = Math.floor(minutes / 60);
+    if (hours < 2) {
+        return `${minutes} min`;
+    }
+    return hours < 48 ? `${hours} hours` : `${Math.floor(hours / 24)} days`;
+}
+
+/** "3 of 4 voted · closes in 12 min". */
+export function formatTurnout({state, votedCount, voterCount, closesAt}: PlanSummary, now: Date): string {
+    const deadline = state === 'open' ? `closes in ${formatTimeLeft(closesAt, now)}` : 'voting closed';
+    return `${votedCount} of ${voterCount} voted · ${deadline}`;
+}

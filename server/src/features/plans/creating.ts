@@ -1,0 +1,80 @@
+import {PLAN_LIMITS, Refusal, type InputOf} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import {DateTime} from 'luxon';
+import type {Actor, Context} from '../../context';
+import {enqueue} from '../../runtime/jobs';
+import {fromNow} from '../accounts/fromNow';
+import {friendsAmong} from '../friends/relations';
+import {announceChange} from '../notifications/notify';
+import {isOffensiveName} from '../reports/textFilter';
+import {requireFitForMeal} from './candidates';
+import {closeAtDeadline, loadPlan} from './closing';
+import {issueGuestLink} from './guestLinks';
+import {limitNewPlans} from './limits';
+import {tellMembers} from './notices';
+import {requireMember, userIdsOf} from './rows';
+
+type NewPlan = InputOf<'createPlan'>;
+
+function requireSensibleTimes(context: Context, startsAt: Date, closesAt: Date): void {
+    const now = context.clock.now();
+    if (startsAt <= now) {
+        throw Refusal.ofField('startsAt', 'That time has passed. Choose a later one.');
+    }
+    if (startsAt > fromNow(context, {days: PLAN_LIMITS.daysAhead})) {
+        throw Refusal.ofField('startsAt', `A plan can be at most ${PLAN_LIMITS.daysAhead} days ahead.`);
+    }
+    if (closesAt > startsAt) {
+        throw Refusal.ofField('closesAt', 'Voting can’t close after the meal starts.');
+    }
+    if (closesAt <= now) {
+        throw Refusal.ofField('closesAt', 'Voting would already be closed. Let it run closer to the meal.');
+    }
+}
+
+/** A stranger, a made-up id and someone who blocked the organiser all get the same answer. */
+async function requireFriends(db: Knex, actor: Actor, friendIds: string[]): Promise<void> {
+    if ((await friendsAmong(db, actor.id, friendIds)).length < friendIds.length) {
+        const message = 'You can invite only your friends.';
+        throw new Refusal('NOT_FRIENDS', message, {friendIds: message});
+    }
+}
+
+export async function createPlan(context: Context, actor: Actor, input: NewPlan): Promise<{id: string}> {
+    const {title, restaurantIds, friendIds = [], clientId = null} = input;
+    const [startsAt, closesAt] = [new Date(input.startsAt), new Date(input.closesAt)];
+    await limitNewPlans(context, actor.id);
+    requireSensibleTimes(context, startsAt, closesAt);
+    // Like a name, a title can't wait for a moderator, and it often holds one.
+    if (isOffensiveName(title)) {
+        throw Refusal.ofField('title', 'Sorry, our word filter stops this title. Try another.');
+    }
+    await requireFriends(context.db, actor, friendIds);
+    const [first] = await requireFitForMeal(context.db, restaurantIds, input.startsAt, 'restaurantIds');
+    const utcOffset = DateTime.fromJSDate(startsAt, {zone: first?.timeZone}).offset;
+
+    return context.db.transaction(async trx => {
+        const attempt = {organiserId: actor.id, clientId};
+        const [created] = await trx('plans')
+            .insert({...attempt, title, startsAt, closesAt, utcOffset, createdAt: context.clock.now()}, ['id'])
+            .onConflict(['organiserId', 'clientId'])
+            .ignore();
+        if (!created) {
+            const earlier: {id: string} = await trx('plans').where(attempt).first('id');
+            return earlier;
+        }
+        const planId: string = created.id;
+        await trx('planVoters').insert([actor.id, ...friendIds].map(userId => ({planId, userId, startsAt})));
+        await trx('planPlaces').insert(restaurantIds.map(restaurantId => ({planId, restaurantId})));
+        await enqueue(context, trx, closeAtDeadline, {planId}, {runAt: closesAt});
+
+        const {plan, me} = requireMember(await loadPlan(trx, planId), actor.id);
+        if (input.withGuestLink) {
+            await issueGuestLink({context, trx, plan});
+        }
+        const invited = plan.voters.filter(voter => voter !== me);
+        await tellMembers({context, trx, plan}, `${me.displayName} asks where you’d like to eat.`, invited);
+        await announceChange(trx, userIdsOf(plan.voters), 'plans');
+        return {id: planId};
+    });
+}

@@ -1,0 +1,82 @@
+import {guestFormSchema, parse, PLAN_LIMITS, Refusal, voteSchema} from '@sevenish/contract';
+import type {Context} from '../../../context';
+import {requireShowableName} from '../../accounts/displayName';
+import {castVote} from '../ballot';
+import {requireOpen} from '../changing';
+import {concludeChange, lockCurrentPlan} from '../closing';
+import {guestLinkHash, guestsKeptUntil} from '../guestLinks';
+import {limitGuestJoins, limitPlanChanges} from '../limits';
+import type {LockedPlan} from '../notices';
+import {readWholePlan} from '../reading';
+import type {PlanRow, Voter} from '../rows';
+import type {PlanWithCards} from '../views';
+
+/** Someone who has opened a guest link. */
+export interface Visit {
+    token: string;
+    plan: PlanWithCards;
+    /** Stands for their browser, in this plan alone. */
+    guestKey: string;
+}
+
+function requireLinked<P extends PlanRow>(context: Context, plan: P | undefined, token: string): P {
+    const linked = plan?.guestLinkHash === guestLinkHash(context, token);
+    if (!linked || plan.hidden || guestsKeptUntil(plan) <= context.clock.now()) {
+        throw new Refusal('NOT_FOUND', 'This link no longer works. If the plan is still on, ask for a new one.');
+    }
+    return plan;
+}
+
+export async function readLinkedPlan(context: Context, token: string): Promise<PlanWithCards> {
+    const plan = await readWholePlan(context, 'guestLinkHash', guestLinkHash(context, token), null);
+    return requireLinked(context, plan, token);
+}
+
+export function guestOf({voters}: PlanRow, guestKey: string): Voter | undefined {
+    return voters.find(voter => voter.guestKey === guestKey);
+}
+
+function requireGuest(plan: PlanRow, guestKey: string): Voter {
+    const guest = guestOf(plan, guestKey);
+    if (!guest) {
+        throw new Refusal('FORBIDDEN', 'You aren’t in this plan, so your vote wasn’t counted.');
+    }
+    return guest;
+}
+
+/** The link is checked again under the lock, since it may have been revoked meanwhile. */
+function changeByLink(context: Context, visit: Visit, change: (locked: LockedPlan) => Promise<void>): Promise<void> {
+    return context.db.transaction(async trx => {
+        const plan = requireLinked(context, await lockCurrentPlan(context, trx, visit.plan.id), visit.token);
+        await change({context, trx, plan});
+        await concludeChange({context, trx, plan});
+    });
+}
+
+export async function joinAsGuest(context: Context, visit: Visit, form: unknown, network: string): Promise<void> {
+    const {guestKey} = visit;
+    await limitGuestJoins(context, network);
+    const {displayName} = parse(guestFormSchema, form);
+    requireShowableName(displayName);
+    await changeByLink(context, visit, async ({trx, plan}) => {
+        requireOpen(plan);
+        if (guestOf(plan, guestKey)) {
+            return;
+        }
+        if (plan.voters.filter(voter => voter.guestKey).length >= PLAN_LIMITS.guests) {
+            throw new Refusal(
+                'CONFLICT',
+                `This plan already has ${PLAN_LIMITS.guests} guests, which is the most. Come back here for the result.`,
+            );
+        }
+        await trx('planVoters').insert({planId: plan.id, startsAt: plan.startsAt, guestName: displayName, guestKey});
+    });
+}
+
+export async function voteAsGuest(context: Context, visit: Visit, form: unknown): Promise<void> {
+    await limitPlanChanges(context, requireGuest(visit.plan, visit.guestKey).id);
+    const vote = parse(voteSchema, form);
+    await changeByLink(context, visit, locked =>
+        castVote({...locked, me: requireGuest(locked.plan, visit.guestKey)}, vote),
+    );
+}

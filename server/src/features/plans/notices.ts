@@ -1,0 +1,23 @@
+import {formatMealTime, planLink} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import type {Context} from '../../context';
+import {notify} from '../notifications/notify';
+import {userIdsOf, type PlanRow, type Voter} from './rows';
+
+/** A plan whose row this transaction has locked. */
+export interface LockedPlan {
+    context: Context;
+    trx: Knex.Transaction;
+    plan: PlanRow;
+}
+
+export async function tellMembers(
+    {context, trx, plan}: LockedPlan,
+    body: string,
+    voters: Voter[] = plan.voters,
+): Promise<void> {
+    if (!plan.hidden) {
+        const title = `${plan.title} · ${formatMealTime(plan, context.clock.now())}`;
+        await notify(context, trx, userIdsOf(voters), {title, body, link: planLink(plan.id)});
+    }
+}

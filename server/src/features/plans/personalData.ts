@@ -1,0 +1,76 @@
+import {formatMealTime, mealEndsAt, PEOPLE_LINK} from '@sevenish/contract';
+import type {PersonalData} from '../../feature';
+import {notify} from '../notifications/notify';
+import {concludeChange, lockCurrentPlan} from './closing';
+import type {LockedPlan} from './notices';
+import {memberOf, placeIn, selectPlans, userIdsOf, type PlanRow} from './rows';
+
+// An organiser who has left a cancelled plan still wrote its title.
+const OWN_PLAN_IDS = `
+    select plan_id from plan_voters where user_id = :viewerId
+    union select id from plans where organiser_id = :viewerId`;
+
+/** The person's own part. Who else came, and how they voted, is the others' data. */
+function toExported(plan: PlanRow, userId: string) {
+    const {title, startsAt, closesAt, state} = plan;
+    const me = memberOf(plan, userId);
+    return {
+        title,
+        startsAt,
+        closesAt,
+        state,
+        role: plan.organiserId === userId ? 'organiser' : 'member',
+        winner: placeIn(plan, plan.winnerId)?.name ?? null,
+        places: plan.places.map(({id, name, suggestedBy}) => ({
+            name,
+            vote: me?.votes[id] ?? null,
+            suggestedByYou: suggestedBy === me?.id,
+        })),
+    };
+}
+
+/** The notice leaves out the title, which goes with its author. */
+async function callOff({context, trx, plan}: LockedPlan): Promise<void> {
+    await trx('plans').where({id: plan.id}).delete();
+    if (!plan.hidden && plan.state !== 'cancelled') {
+        await notify(context, trx, userIdsOf(plan.voters), {
+            title: 'A plan was cancelled',
+            body: formatMealTime(plan, context.clock.now()),
+            link: PEOPLE_LINK,
+        });
+    }
+}
+
+const withdraw: PersonalData['hide'] = async (context, trx, userId) => {
+    const own: Pick<PlanRow, 'id' | 'startsAt'>[] = await trx('plans')
+        .whereRaw(`id in (${OWN_PLAN_IDS})`, {viewerId: userId})
+        .orderBy('id')
+        .forUpdate()
+        .select('id', 'startsAt');
+    for (const {id} of own.filter(plan => mealEndsAt(plan) > context.clock.now())) {
+        const locked = {context, trx, plan: (await lockCurrentPlan(context, trx, id))!};
+        if (locked.plan.organiserId === userId) {
+            await callOff(locked);
+        } else {
+            await trx('planVoters').where({planId: id, userId}).delete();
+        }
+        await concludeChange(locked);
+    }
+    // Nobody needs to hear about the plans that are over.
+    await trx('plans').where({organiserId: userId}).delete();
+    await trx('planVoters').where({userId}).delete();
+};
+
+export const plansData: PersonalData = {
+    tables: ['plans', 'plan_voters'],
+
+    async export({db}, userId) {
+        const theirs = `plan.id in (${OWN_PLAN_IDS}) and (organiser_id = :viewerId or not hidden)`;
+        const {rows} = await db.raw<{rows: PlanRow[]}>(`${selectPlans(theirs)} order by starts_at`, {viewerId: userId});
+        return {sections: {plans: rows.map(plan => toExported(plan, userId))}};
+    },
+
+    hide: withdraw,
+    // Again, for an invitation that was on its way as the account was deleted.
+    purge: withdraw,
+};

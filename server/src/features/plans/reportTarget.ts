@@ -1,0 +1,24 @@
+import type {ReportTarget} from '../../feature';
+import {announceChange} from '../notifications/notify';
+import {loadPlan, lockPlan} from './closing';
+import {memberOf, userIdsOf} from './rows';
+
+export const planReports: ReportTarget = {
+    async copy({db}, reporter, id) {
+        const plan = await loadPlan(db, id);
+        if (!plan || plan.hidden || !memberOf(plan, reporter.id)) {
+            return undefined;
+        }
+        // Guests' names are left out, since they must be gone a day after the meal.
+        const text = `${plan.title}\n${plan.places.map(({name}) => name).join(', ')}`;
+        return {text, authorId: plan.organiserId, restaurantId: null};
+    },
+
+    async setHidden(_context, trx, id, hidden) {
+        const plan = await lockPlan(trx, id);
+        if (plan) {
+            await trx('plans').where({id}).update({hidden});
+            await announceChange(trx, userIdsOf(plan.voters), 'plans');
+        }
+    },
+};

@@ -1,0 +1,75 @@
+import {
+    mealHoursOf,
+    rankByVotes,
+    type BallotPlace,
+    type Plan,
+    type PlanSummary,
+    type PlanVoter,
+} from '@sevenish/contract';
+import {keyBy, partition} from 'es-toolkit';
+import type {Context} from '../../context';
+import {toPerson} from '../accounts/users';
+import {cardJson, readSchedule, type StoredCard} from '../search/cards';
+import {hasPlaceToSpare, mayRemovePlace} from './ballot';
+import {hasVoted, isOrganiser, placeIn, talliedPlaces, type PlanPlace, type PlanRow, type Voter} from './rows';
+
+export interface PlanWithCards extends PlanRow {
+    cards: (StoredCard & {id: string; special: string | null})[];
+}
+
+export function runnerUpOf(plan: PlanRow): PlanPlace | undefined {
+    return plan.winnerId ? rankByVotes(talliedPlaces(plan)).find(({id}) => id !== plan.winnerId) : undefined;
+}
+
+export function toPlanSummary(plan: PlanRow, viewer: Voter | undefined): PlanSummary {
+    const {id, title, startsAt, closesAt, utcOffset, state, winnerId, voters} = plan;
+    return {
+        id,
+        title,
+        startsAt,
+        closesAt,
+        utcOffset,
+        state,
+        winnerId,
+        winnerName: placeIn(plan, winnerId)?.name ?? null,
+        voterCount: voters.length,
+        votedCount: voters.filter(voter => hasVoted(plan, voter)).length,
+        isOrganiser: isOrganiser(plan, viewer),
+        hasVoted: viewer !== undefined && hasVoted(plan, viewer),
+    };
+}
+
+function toBallot(plan: PlanWithCards, viewer: Voter | undefined, now: Date): BallotPlace[] {
+    const cards = keyBy(plan.cards, ({id}) => id);
+    const canShrink = plan.state === 'open' && hasPlaceToSpare(plan);
+    return talliedPlaces(plan).map(place => {
+        const stored = cards[place.id]!;
+        return {
+            ...JSON.parse(cardJson(stored, now)),
+            mealHours: mealHoursOf(readSchedule(stored.schedule), plan.startsAt),
+            special: stored.special,
+            tally: place.tally,
+            myVote: viewer?.votes[place.id] ?? null,
+            removable: canShrink && viewer !== undefined && mayRemovePlace(plan, viewer, place),
+        };
+    });
+}
+
+/** The viewer is undefined for someone who holds the guest link and hasn't joined. */
+export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | undefined): Plan {
+    const toVoter = (voter: Voter): PlanVoter => ({
+        ...toPerson(context, {...voter, id: voter.userId ?? voter.id}),
+        hasVoted: hasVoted(plan, voter),
+    });
+    const visible = plan.voters.filter(({blocked}) => !blocked);
+    const [members, guests] = partition(visible, ({userId}) => userId !== null);
+    return {
+        ...toPlanSummary(plan, viewer),
+        organiserId: members.find(member => isOrganiser(plan, member))?.userId ?? null,
+        members: members.map(toVoter),
+        guests: guests.map(toVoter),
+        hasGuestLink: plan.guestLinkHash !== null,
+        places: toBallot(plan, viewer, context.clock.now()),
+        runnerUpId: runnerUpOf(plan)?.id ?? null,
+    };
+}
