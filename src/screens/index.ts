@@ -10,7 +10,7 @@ import {settingsScreens} from './Settings/routes';
 import {youScreens} from './You/routes';
 import type {ScreenTable} from './ScreenTable';
 
-export const SCREENS: Partial<ScreenTable<RouteParameters>> = {
+export const SCREENS: ScreenTable<RouteParameters> = {
     ...authScreens,
     ...contributeScreens,
     ...exploreScreens,

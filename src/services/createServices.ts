@@ -4,6 +4,7 @@ import {createChatService} from './chat/createChatService';
 import {createCore} from './createCore';
 import {createLocationService} from './location/createLocationService';
 import {createPhotoService} from './photos/createPhotoService';
+import {createPlaceHandoff} from './plans/createPlaceHandoff';
 
 export function createServices(platform: Platform) {
     const core = createCore(platform);
@@ -13,6 +14,7 @@ export function createServices(platform: Platform) {
         photos: createPhotoService(core),
         chat: createChatService(core),
         calendar: createCalendarService(core),
+        foundPlaces: createPlaceHandoff(),
     };
 }
 

@@ -5,6 +5,7 @@ import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
 import FindFriends from '../../components/people/FindFriends';
 import PeopleListRow from '../../components/people/PeopleListRow';
+import PlansSection from '../../components/plans/PlansSection';
 import SkeletonRows from '../../components/SkeletonRows';
 import EmptyState from '../../components/EmptyState';
 import type {ScreenOptions} from '../../definitions/Navigator';
@@ -57,6 +58,7 @@ export default function List() {
                     moreFailed: false,
                     loadMore: noop,
                 }}
+                ListHeaderComponent={PlansSection}
                 keyExtractor={({key}) => key}
                 getItemType={({kind}) => kind}
                 renderItem={({item}) => <PeopleListRow row={item} />}

@@ -6,7 +6,7 @@ import {reload} from '../api/keys';
 const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
     friends: [['listFriends'], ['listFriendRequests'], ['getInvitation'], ['getMyInvite']],
     conversations: [['listConversations'], ['getConversation']],
-    plans: [],
+    plans: [['listPlans'], ['getPlan']],
     // Every query, since a person can appear almost anywhere.
     blocks: [[]],
 };

@@ -1,0 +1,48 @@
+import {PLAN_LIMITS, type Plan} from '@sevenish/contract';
+import {StyleSheet, View} from 'react-native';
+import {closingRule} from '../../entities/planWording';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {usePlanActions} from '../../services/plans/usePlanActions';
+import {GUTTER} from '../../styles/tokens';
+import Button from '../Button';
+import Text from '../Text';
+
+interface Props {
+    plan: Plan;
+}
+
+const styles = StyleSheet.create({
+    suggest: {alignSelf: 'flex-start', marginBottom: -12},
+    ending: {gap: 12, paddingHorizontal: GUTTER, paddingTop: GUTTER},
+});
+
+export default function BallotFooter({plan}: Props) {
+    const navigation = useNavigation();
+    const {closeVoting, closing} = usePlanActions(plan.id);
+    return (
+        <>
+            {plan.places.length < PLAN_LIMITS.places && (
+                <Button
+                    kind="plain"
+                    icon="plus"
+                    title="Suggest another place"
+                    onPress={() => navigation.openModal('Plans/Suggest', {planId: plan.id})}
+                    style={styles.suggest}
+                />
+            )}
+            <View style={styles.ending}>
+                {plan.isOrganiser && (
+                    <Button
+                        kind={plan.votedCount === plan.voterCount ? 'primary' : 'tinted'}
+                        title="Close voting now"
+                        busy={closing}
+                        onPress={() => closeVoting(plan)}
+                    />
+                )}
+                <Text variant="secondary">
+                    {`The place that suits the most people wins, and everyone sees the counts. ${closingRule(plan)}`}
+                </Text>
+            </View>
+        </>
+    );
+}

@@ -1,0 +1,33 @@
+import {MEAL_HOURS_LABELS, type BallotPlace} from '@sevenish/contract';
+import {StyleSheet, View} from 'react-native';
+import StatusLabel from '../StatusLabel';
+
+interface Props {
+    place: BallotPlace;
+    /** For when a heading has spoken for all the places. */
+    withoutHours?: boolean;
+}
+
+const TONES = {open: 'open', closed: 'danger', unknown: 'neutral'} as const;
+
+const styles = StyleSheet.create({
+    labels: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 4, marginTop: 2},
+    special: {maxWidth: '100%'},
+});
+
+/** What holds for a place at the time of the meal. */
+export default function MealLabels({place: {mealHours, special}, withoutHours}: Props) {
+    if (withoutHours && !special) {
+        return null;
+    }
+    return (
+        <View style={styles.labels}>
+            {!withoutHours && <StatusLabel title={MEAL_HOURS_LABELS[mealHours]} tone={TONES[mealHours]} />}
+            {special ? (
+                <View style={styles.special}>
+                    <StatusLabel title={special} tone="notice" />
+                </View>
+            ) : null}
+        </View>
+    );
+}

@@ -1,0 +1,37 @@
+import type {PlaceCard} from '@sevenish/contract';
+import {useRef} from 'react';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useSavedPlaces} from '../../services/saves/useSaved';
+import {useServices} from '../../services/useServices';
+import OfflineBanner from '../OfflineBanner';
+import PlacePicker from '../places/PlacePicker';
+
+interface Props {
+    excludedIds: string[] | undefined;
+    add(place: PlaceCard): Promise<unknown>;
+}
+
+/** Fills a screen, which closes once a place is added. A place that is refused leaves it open for another try. */
+export default function MealPlacePicker({excludedIds, add}: Props) {
+    const {notices} = useServices();
+    const navigation = useNavigation();
+    const saved = useSavedPlaces();
+    const underWay = useRef(false);
+
+    function pick(place: PlaceCard) {
+        if (!underWay.current) {
+            underWay.current = true;
+            add(place).then(navigation.close, error => {
+                underWay.current = false;
+                notices.toastError(error);
+            });
+        }
+    }
+
+    return (
+        <>
+            <OfflineBanner message="Reconnect to add a place." />
+            <PlacePicker suggested={saved.data} excludedIds={excludedIds} onPick={pick} />
+        </>
+    );
+}

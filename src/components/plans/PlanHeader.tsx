@@ -1,0 +1,61 @@
+import {formatMealTime, formatTurnout, type Plan} from '@sevenish/contract';
+import {compact, sortBy} from 'es-toolkit';
+import {View} from 'react-native';
+import {waitingLine} from '../../entities/planWording';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useAccount} from '../../services/session/useAccount';
+import {themedStyles} from '../../styles/theme';
+import {GUTTER} from '../../styles/tokens';
+import {useMinute} from '../../utils/useMinute';
+import Avatar from '../Avatar';
+import Text from '../Text';
+import Touchable from '../Touchable';
+
+interface Props {
+    plan: Plan;
+}
+
+const MOST_FACES = 3;
+
+const useStyles = themedStyles(colors => ({
+    header: {flexDirection: 'row', alignItems: 'center', gap: 14, paddingHorizontal: GUTTER, paddingVertical: 12},
+    words: {flex: 1},
+    faces: {flexDirection: 'row', alignItems: 'center'},
+    face: {marginLeft: -6, borderRadius: 17, borderWidth: 2, borderColor: colors.background},
+    more: {marginLeft: 2},
+}));
+
+/** The time and the turnout. It leads to the list of people. */
+export default function PlanHeader({plan}: Props) {
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const now = useMinute();
+    const me = useAccount();
+    const [when, turnout] = [formatMealTime(plan, now), formatTurnout(plan, now)];
+    const waiting = plan.state === 'open' ? waitingLine(plan, me.id) : undefined;
+    const faces = sortBy([...plan.members, ...plan.guests], [({hasVoted}) => !hasVoted]).slice(0, MOST_FACES);
+    return (
+        <Touchable
+            aria-label={compact([when, turnout, waiting, 'Show people']).join('. ')}
+            onPress={() => navigation.push('Plans/Voters', {planId: plan.id})}
+            style={styles.header}>
+            <View style={styles.words}>
+                <Text variant="heading">{when}</Text>
+                <Text variant="secondary">{turnout}</Text>
+                {waiting ? <Text variant="secondary">{waiting}</Text> : null}
+            </View>
+            <View style={styles.faces}>
+                {faces.map(person => (
+                    <View key={person.id} style={styles.face}>
+                        <Avatar person={person} size={30} />
+                    </View>
+                ))}
+                {plan.voterCount > faces.length && (
+                    <Text variant="captionBold" color="muted" style={styles.more}>
+                        {`+${plan.voterCount - faces.length}`}
+                    </Text>
+                )}
+            </View>
+        </Touchable>
+    );
+}

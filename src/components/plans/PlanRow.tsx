@@ -1,0 +1,34 @@
+import type {PlanState, PlanSummary} from '@sevenish/contract';
+import {describePlan} from '../../entities/planWording';
+import {useNavigation} from '../../services/navigation/useNavigation';
+import {useMinute} from '../../utils/useMinute';
+import type {IconName} from '../Icon';
+import IconAvatar from '../people/IconAvatar';
+import PersonRow from '../people/PersonRow';
+import StatusLabel from '../StatusLabel';
+
+interface Props {
+    plan: PlanSummary;
+}
+
+const ICONS: Record<PlanState, IconName> = {
+    open: 'vote-outline',
+    undecided: 'scale-balance',
+    decided: 'silverware-fork-knife',
+    cancelled: 'calendar-remove-outline',
+};
+
+export default function PlanRow({plan}: Props) {
+    const navigation = useNavigation();
+    const {line, mark} = describePlan(plan, useMinute());
+    return (
+        <PersonRow
+            avatar={<IconAvatar icon={ICONS[plan.state]} />}
+            title={plan.title}
+            subtitle={line}
+            label={`${plan.title}, ${line}, ${mark.title}`}
+            aside={<StatusLabel {...mark} />}
+            onPress={() => navigation.push('Plans/Show', {planId: plan.id})}
+        />
+    );
+}

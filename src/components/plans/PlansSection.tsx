@@ -1,0 +1,28 @@
+import {PAGE_SIZE} from '@sevenish/contract';
+import {useApiQuery} from '../../services/api/useApiQuery';
+import SectionHeader from '../SectionHeader';
+import SectionState from '../SectionState';
+import SkeletonRows from '../SkeletonRows';
+import PlanRow from './PlanRow';
+import ShortList from './ShortList';
+import StartPlanRow from './StartPlanRow';
+
+const SHOWN_AT_FIRST = 4;
+
+/** The top of the People tab. */
+export default function PlansSection() {
+    const plans = useApiQuery('listPlans', {limit: PAGE_SIZE.most});
+    return (
+        <>
+            <SectionHeader title="Plans" />
+            <SectionState query={plans} skeleton={<SkeletonRows count={1} leading="avatar" />}>
+                {({items}) => (
+                    <ShortList items={items} length={SHOWN_AT_FIRST} noun="plans">
+                        {plan => <PlanRow key={plan.id} plan={plan} />}
+                    </ShortList>
+                )}
+            </SectionState>
+            <StartPlanRow subtitle="Pick a few places, and let friends vote" />
+        </>
+    );
+}

@@ -1,0 +1,72 @@
+import type {Plan, PlanVoter} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import {countOf} from '../../entities/contributionWording';
+import {useGuests} from '../../services/plans/useGuests';
+import {useAccount} from '../../services/session/useAccount';
+import Avatar from '../Avatar';
+import Button from '../Button';
+import MenuRow from '../MenuRow';
+import IconAvatar from '../people/IconAvatar';
+import Row from '../Row';
+import SectionHeader from '../SectionHeader';
+import StatusLabel from '../StatusLabel';
+
+interface Props {
+    plan: Plan;
+}
+
+export default function VoterList({plan}: Props) {
+    const me = useAccount();
+    const {shareLink, revokeLink, removeGuest} = useGuests(plan.id);
+    const {members, guests, isOrganiser} = plan;
+    const unnamed = plan.voterCount - members.length - guests.length;
+    const notVoted = plan.state === 'open' ? 'Yet to vote' : 'Didn’t finish voting';
+    const rowOf = (voter: PlanVoter) => ({
+        leading: <Avatar person={voter} />,
+        title: compact([voter.displayName, voter.id === me.id && '(you)']).join(' '),
+        subtitle: voter.hasVoted ? 'Voted' : notVoted,
+    });
+    return (
+        <>
+            <SectionHeader title="Members" />
+            {members.map(member => (
+                <Row
+                    key={member.id}
+                    {...rowOf(member)}
+                    trailing={member.id === plan.organiserId && <StatusLabel title="Organiser" tone="brand" />}
+                />
+            ))}
+            {unnamed > 0 && <Row leading={<IconAvatar icon="account-outline" />} title={countOf(unnamed, 'other')} />}
+            {(isOrganiser || guests.length > 0) && <SectionHeader title="Guests" />}
+            {guests.map(guest => (
+                <Row
+                    key={guest.id}
+                    {...rowOf(guest)}
+                    trailing={
+                        isOrganiser && (
+                            <Button
+                                compact
+                                kind="tinted"
+                                title="Remove"
+                                label={`Remove ${guest.displayName}`}
+                                onPress={() => removeGuest(guest)}
+                            />
+                        )
+                    }
+                />
+            ))}
+            {isOrganiser && (
+                <MenuRow
+                    leading={<IconAvatar icon="link-variant" />}
+                    title="Share the guest link"
+                    subtitle="For friends without the app"
+                    accessory="export-variant"
+                    onPress={() => shareLink(plan)}
+                />
+            )}
+            {isOrganiser && plan.hasGuestLink && (
+                <MenuRow destructive title="Turn off the guest link" accessory={null} onPress={revokeLink} />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,40 @@
+import {minuteOfDay, type MealTime, type PlanForm} from '@sevenish/contract';
+import {DateTime} from 'luxon';
+
+const DINNER_HOUR = 19;
+const LEAST_NOTICE = {hours: 1};
+const USUAL_MINUTES_BEFORE = 30;
+const LUNCH_MINUTES = {from: 11 * 60, until: 16 * 60};
+const BREAKFAST_FROM_MINUTE = 5 * 60;
+
+function mealAt(time: string): string {
+    const minute = minuteOfDay(time);
+    if (minute < BREAKFAST_FROM_MINUTE || minute >= LUNCH_MINUTES.until) {
+        return 'dinner';
+    }
+    return minute < LUNCH_MINUTES.from ? 'breakfast' : 'lunch';
+}
+
+/** "Friday dinner". */
+export function suggestedTitle({date, time}: MealTime): string {
+    return `${DateTime.fromISO(date, {zone: 'utc'}).toFormat('cccc')} ${mealAt(time)}`;
+}
+
+/** The next 7 PM that is at least an hour away. */
+export function nextDinner(now: DateTime): MealTime {
+    const tonight = now.startOf('day').set({hour: DINNER_HOUR});
+    const dinner = tonight >= now.plus(LEAST_NOTICE) ? tonight : tonight.plus({days: 1});
+    return {date: dinner.toFormat('yyyy-MM-dd'), time: dinner.toFormat('HH:mm')};
+}
+
+export function blankPlan(restaurantIds: string[]): PlanForm {
+    const when = nextDinner(DateTime.now());
+    return {
+        ...when,
+        title: suggestedTitle(when),
+        closesMinutesBefore: USUAL_MINUTES_BEFORE,
+        restaurantIds,
+        friendIds: [],
+        withGuestLink: false,
+    };
+}

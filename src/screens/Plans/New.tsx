@@ -1,0 +1,26 @@
+import {PLAN_LIMITS} from '@sevenish/contract';
+import FormScreen from '../../components/form/FormScreen';
+import TextField from '../../components/form/TextField';
+import DeadlineField from '../../components/plans/DeadlineField';
+import FriendChoices from '../../components/plans/FriendChoices';
+import PlaceChoices from '../../components/plans/PlaceChoices';
+import WhenFields from '../../components/plans/WhenFields';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import type {PlansRoutes} from '../../definitions/routes/Plans';
+import {useNewPlanForm} from '../../services/plans/useNewPlanForm';
+
+export const options: ScreenOptions = {topBar: {title: 'New plan'}};
+
+export default function New({placeIds = []}: PlansRoutes['Plans/New']) {
+    const {form, when} = useNewPlanForm(placeIds);
+    const {control} = form;
+    return (
+        <FormScreen form={form} submitTitle="Start the vote">
+            <WhenFields control={control} />
+            <PlaceChoices control={control} when={when} />
+            <FriendChoices control={control} />
+            <TextField control={control} name="title" label="Title" limit={PLAN_LIMITS.title} returnKeyType="done" />
+            <DeadlineField control={control} />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,32 @@
+import {planLink} from '@sevenish/contract';
+import OfflineBanner from '../../components/OfflineBanner';
+import PlanBody from '../../components/plans/PlanBody';
+import QueryState from '../../components/QueryState';
+import ScrollPage from '../../components/ScrollPage';
+import SkeletonRows from '../../components/SkeletonRows';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import type {PlansRoutes} from '../../definitions/routes/Plans';
+import {useQuietBanners} from '../../services/notifications/useQuietBanners';
+import {usePlan} from '../../services/plans/usePlan';
+import {usePlanTopBar} from '../../services/plans/usePlanTopBar';
+
+export const options: ScreenOptions = {topBar: {title: 'Plan'}};
+
+export default function Show({planId}: PlansRoutes['Plans/Show']) {
+    const query = usePlan(planId);
+    usePlanTopBar(planId, query.data);
+    useQuietBanners(planLink(planId));
+    return (
+        <>
+            <OfflineBanner />
+            <QueryState query={query} skeleton={<SkeletonRows count={4} leading="thumbnail" />}>
+                {plan => (
+                    // A new stage starts at its top, wherever the ballot was scrolled to.
+                    <ScrollPage key={plan.winnerId ?? plan.state} onRefresh={query.refetch}>
+                        <PlanBody plan={plan} overdue={query.overdue} onRefresh={query.refetch} />
+                    </ScrollPage>
+                )}
+            </QueryState>
+        </>
+    );
+}

@@ -1,0 +1,47 @@
+import type {Plan, PlanVoter} from '@sevenish/contract';
+import {useApiMutation} from '../api/useApiMutation';
+import {useDialogs} from '../navigation/useDialogs';
+import {useServices} from '../useServices';
+import {RELOADS_PLANS} from './usePlan';
+
+/** The organiser's control of the guest link, and of the guests who came by it. */
+export function useGuests(id: string) {
+    const {platform, notices} = useServices();
+    const {confirm} = useDialogs();
+    const open = useApiMutation('openGuestLink', RELOADS_PLANS);
+    const revoke = useApiMutation('revokeGuestLink', RELOADS_PLANS);
+    const remove = useApiMutation('removePlanGuest', RELOADS_PLANS);
+
+    return {
+        shareLink({title, state}: Plan) {
+            const message = `${title}: ${state === 'open' ? 'vote on where we eat' : 'see where we’re going'}. No app needed.`;
+            open.mutateAsync({id})
+                .then(({url}) => platform.share.link({message, url}))
+                .catch(notices.toastError);
+        },
+
+        async revokeLink() {
+            const agreed = await confirm({
+                title: 'Turn off the guest link?',
+                message: 'It stops working for everyone who has it. The guests’ votes still count.',
+                confirmTitle: 'Turn off',
+                destructive: true,
+            });
+            if (agreed) {
+                revoke.mutate({id});
+            }
+        },
+
+        async removeGuest(guest: PlanVoter) {
+            const agreed = await confirm({
+                title: `Remove ${guest.displayName}?`,
+                message: 'Their votes go too. To keep them from joining again, turn off the guest link.',
+                confirmTitle: 'Remove',
+                destructive: true,
+            });
+            if (agreed) {
+                remove.mutate({id, guestId: guest.id});
+            }
+        },
+    };
+}
