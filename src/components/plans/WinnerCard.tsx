@@ -2,6 +2,7 @@ import {photoPath, type BallotPlace} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import {spokenBallotPlace} from '../../entities/planWording';
 import {useDistance} from '../../services/location/useDistance';
+import {useShownPhotos} from '../../services/photos/useShownPhotos';
 import {useOpenPlace} from '../../services/places/usePlace';
 import CuisineTile from '../places/CuisineTile';
 import PlaceFacts from '../places/PlaceFacts';
@@ -25,7 +26,7 @@ const styles = StyleSheet.create({
 export default function WinnerCard({place}: Props) {
     const distance = useDistance(place);
     const openPlace = useOpenPlace();
-    const [photo] = place.photos;
+    const [photo] = useShownPhotos(place.photos);
     return (
         <Touchable aria-label={spokenBallotPlace(place, distance, 'Winner')} onPress={() => openPlace(place)}>
             {photo ? (
