@@ -1,4 +1,4 @@
-/* global document, DOMParser, location */
+/* global AbortSignal, document, DOMParser, location */
 
 // The guest page works without this. It sends votes with no page load, and keeps the tally and the result current.
 

@@ -11,6 +11,7 @@ import PlaceActions from '../../components/places/PlaceActions';
 import PlaceHeader from '../../components/places/PlaceHeader';
 import PlaceSkeleton from '../../components/places/PlaceSkeleton';
 import VenueSection from '../../components/places/VenueSection';
+import StartPlanButton from '../../components/plans/StartPlanButton';
 import QueryState from '../../components/QueryState';
 import RatingsSection from '../../components/ratings/RatingsSection';
 import ScrollPage from '../../components/ScrollPage';
@@ -67,6 +68,7 @@ export default function Show({placeId}: Props) {
                         )}
                         <PlaceHeader place={known} />
                         <PlaceActions place={known} pending={pending} />
+                        {!pending && <StartPlanButton placeId={placeId} />}
                         <SectionState query={{data: place, error, refetch}} skeleton={<SkeletonRows />}>
                             {whole => (
                                 <>
