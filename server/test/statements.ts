@@ -1,8 +1,8 @@
 import {mock} from 'node:test';
 import pg from 'pg';
 
-// The job queue polls on a timer, whatever the test does.
-const BACKGROUND = /graphile_worker"?\._private/;
+// The job queue and the bus poll on timers, whatever the test does.
+const BACKGROUND = /graphile_worker"?\.(_private|force_unlock)|^(un)?listen /i;
 
 /** The SQL that this process sends while `work` runs, on any connection. Its length is a cost that needs no clock. */
 export async function statementsDuring(work: () => unknown): Promise<string[]> {

@@ -1,9 +1,14 @@
+import {Socket} from 'node:net';
 import {camelCase, memoize, noop} from 'es-toolkit';
 import knex, {type Knex} from 'knex';
 import pg from 'pg';
 
 const POOL_SIZE = 10;
-export const CONNECT_TIMEOUT_MS = 5_000;
+const CONNECT_TIMEOUT_MS = 5_000;
+export const SILENCE_LIMIT_MS = 20_000;
+const IDLE_LIMIT_MS = 15_000;
+// The second frees the rows that a vanished server had locked.
+const SERVING_OPTIONS = '-c statement_timeout=15s -c idle_in_transaction_session_timeout=15s';
 
 const {builtins, getTypeParser} = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
@@ -29,19 +34,36 @@ function withFieldNames(row: unknown): unknown {
     return renamed;
 }
 
+/** After a failover the old connections are dead but look open, and TCP takes a quarter of an hour to say so. */
+function impatientSocket(): Socket {
+    const socket = new Socket();
+    return socket.setTimeout(SILENCE_LIMIT_MS, () => socket.destroy());
+}
+
+interface Options {
+    /** For a running server, which must not wait long. Migrations and imports may. */
+    serving?: boolean;
+    poolSize?: number;
+    sessionOptions?: string;
+}
+
+export function clientConfig(databaseUrl: string, {serving, sessionOptions = ''}: Options): pg.ClientConfig {
+    return {
+        connectionString: databaseUrl,
+        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        keepAlive: true,
+        stream: serving ? impatientSocket : undefined,
+        // No statement here runs long enough to repay compiling it.
+        options: `-c jit=off ${serving ? SERVING_OPTIONS : ''} ${sessionOptions}`,
+    };
+}
+
 /** Columns are snake_case in SQL and camelCase in code: in the query builder, and in the rows of `raw` too. */
-export function connect(databaseUrl: string, options: {poolSize?: number; sessionOptions?: string} = {}): Knex {
+export function connect(databaseUrl: string, options: Options = {}): Knex {
     return knex({
         client: 'pg',
-        connection: {
-            connectionString: databaseUrl,
-            connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-            keepAlive: true,
-            // No statement here runs long enough to repay compiling it.
-            options: `-c jit=off ${options.sessionOptions ?? ''}`,
-            types: types as Knex.PgCustomTypesConfig,
-        },
-        pool: {min: 0, max: options.poolSize ?? POOL_SIZE},
+        connection: {...clientConfig(databaseUrl, options), types} as Knex.PgConnectionConfig,
+        pool: {min: 0, max: options.poolSize ?? POOL_SIZE, idleTimeoutMillis: IDLE_LIMIT_MS},
         acquireConnectionTimeout: 2 * CONNECT_TIMEOUT_MS,
         // Otherwise an error's message holds the query's values.
         compileSqlOnError: false,

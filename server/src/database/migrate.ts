@@ -11,6 +11,10 @@ const migrationSource: Knex.MigrationSource<string> = {
     getMigration: file => import(new URL(file, MIGRATIONS_FOLDER).href),
 };
 
+export async function lockMigrations(trx: Knex.Transaction): Promise<void> {
+    await trx.raw(`select pg_advisory_xact_lock(hashtext('sevenish migrations'))`);
+}
+
 /** Brings the schema up to date. Processes that start together take turns, and a killed one leaves no lock behind. */
 export async function migrate(databaseUrl: string): Promise<void> {
     // A connection of its own, because Knex's migrator switches off the name mapping of the one that it is given.
@@ -21,7 +25,7 @@ export async function migrate(databaseUrl: string): Promise<void> {
             throw new Error(`Can’t use the database (${reason}). Start PostgreSQL or correct DATABASE_URL.`);
         });
         await db.transaction(async trx => {
-            await trx.raw(`select pg_advisory_xact_lock(hashtext('sevenish migrations'))`);
+            await lockMigrations(trx);
             await runMigrations({connectionString: databaseUrl, logger: new Logger(() => () => undefined)});
             await trx.migrate.latest({migrationSource});
         });

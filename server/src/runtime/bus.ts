@@ -2,17 +2,18 @@ import {EventEmitter} from 'node:events';
 import type {Knex} from 'knex';
 import pg from 'pg';
 import {perServer, type Context} from '../context';
-import {CONNECT_TIMEOUT_MS} from '../database/connect';
+import {clientConfig, SILENCE_LIMIT_MS} from '../database/connect';
 
 const CHANNEL = 'sevenish';
 const RECONNECT_DELAY_MS = 500;
+const PULSE_MS = SILENCE_LIMIT_MS / 4;
 const GAP = Symbol('gap');
 
 /** The one connection on which a server hears every process, itself included. */
 export const bus = perServer(({settings, log, onClose}) => {
     const events = new EventEmitter();
     let client: pg.Client;
-    let retry: NodeJS.Timeout | undefined;
+    let next: NodeJS.Timeout | undefined;
     let listening = false;
 
     function setListening(value: boolean): void {
@@ -22,25 +23,28 @@ export const bus = perServer(({settings, log, onClose}) => {
         }
     }
 
+    /** Repeated, so that a live connection is never silent and a dead one is found out. */
+    async function keepListening(connection: pg.Client): Promise<void> {
+        await connection.query(`listen ${CHANNEL}`);
+        setListening(true);
+        next = setTimeout(() => keepListening(connection).catch(() => connection.end()), PULSE_MS).unref();
+    }
+
     async function listen(): Promise<void> {
-        client = new pg.Client({
-            connectionString: settings.DATABASE_URL,
-            connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-            keepAlive: true,
-        });
+        client = new pg.Client(clientConfig(settings.DATABASE_URL, {serving: true}));
         client.on('notification', ({payload = ''}) => events.emit(...(JSON.parse(payload) as [string, unknown])));
         client.on('error', err => log.warn({err}, 'Lost the database listener'));
         client.once('end', () => {
+            clearTimeout(next);
             setListening(false);
-            retry = setTimeout(() => listen().catch(() => client.end()), RECONNECT_DELAY_MS);
+            next = setTimeout(() => listen().catch(() => client.end()), RECONNECT_DELAY_MS);
         });
         await client.connect();
-        await client.query(`listen ${CHANNEL}`);
-        setListening(true);
+        await keepListening(client);
     }
 
     onClose(() => {
-        clearTimeout(retry);
+        clearTimeout(next);
         return client.removeAllListeners('end').end();
     });
     return {events, connected: listen(), isListening: () => listening};

@@ -1,9 +1,16 @@
+import {noop} from 'es-toolkit';
 import {Logger, parseCronItems, run, type TaskList} from 'graphile-worker';
 import type {Knex} from 'knex';
+import pg from 'pg';
 import type {Context} from '../context';
+import {clientConfig} from '../database/connect';
 
 const CONCURRENT_JOBS = 4;
+// The queue listens on one more.
+const CONNECTIONS = CONCURRENT_JOBS + 1;
 const POLL_INTERVAL_MS = 1_000;
+const ABANDONED_AFTER = '1 minute';
+const ABANDONED_CHECK_MS = 10_000;
 
 /** Work that outlives the process. A job can run twice, so `run` must be safe to repeat; throwing retries it. */
 export interface Job<Payload = void> {
@@ -31,6 +38,15 @@ export async function enqueue<Payload>(
     );
 }
 
+/** The queue itself would leave the jobs of a killed process locked for four hours. */
+function releaseAbandonedJobs(pool: pg.Pool): Promise<unknown> {
+    return pool.query(
+        `select graphile_worker.force_unlock_workers(array[locked_by]) from graphile_worker.jobs
+         where locked_by is not null group by locked_by having max(locked_at) < now() - $1::interval`,
+        [ABANDONED_AFTER],
+    );
+}
+
 export async function startJobs(context: Context): Promise<void> {
     const jobs = context.features.flatMap(feature => feature.jobs ?? []);
     const taskList: TaskList = {};
@@ -45,10 +61,12 @@ export async function startJobs(context: Context): Promise<void> {
             }
         };
     }
+    const pool = new pg.Pool({...clientConfig(context.settings.DATABASE_URL, {serving: true}), max: CONNECTIONS});
+    // A lost connection fails its query too, and the queue then takes a new one.
+    pool.on('error', noop).on('connect', client => client.on('error', noop));
     const runner = await run({
-        connectionString: context.settings.DATABASE_URL,
+        pgPool: pool,
         concurrency: CONCURRENT_JOBS,
-        maxPoolSize: CONCURRENT_JOBS,
         pollInterval: POLL_INTERVAL_MS,
         noHandleSignals: true,
         logger: new Logger(() => () => undefined),
@@ -57,5 +75,13 @@ export async function startJobs(context: Context): Promise<void> {
             jobs.flatMap(({name, schedule}) => (schedule ? {task: name, match: schedule} : [])),
         ),
     });
-    context.onClose(() => runner.stop());
+    const check = setInterval(
+        () => releaseAbandonedJobs(pool).catch(err => context.log.warn({err}, 'Could not look for abandoned jobs')),
+        ABANDONED_CHECK_MS,
+    );
+    context.onClose(async () => {
+        clearInterval(check);
+        await runner.stop();
+        await pool.end();
+    });
 }

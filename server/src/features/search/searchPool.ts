@@ -15,7 +15,7 @@ const SESSION_OPTIONS = [...PLANNER_SETTINGS, 'statement_timeout=5s'].map(settin
 const PARAMETER = /(?<!:):([a-z]+)/gi;
 
 const searchPool = perServer(({settings, onClose}) => {
-    const db = connect(settings.DATABASE_URL, {sessionOptions: SESSION_OPTIONS});
+    const db = connect(settings.DATABASE_URL, {serving: true, sessionOptions: SESSION_OPTIONS});
     onClose(() => db.destroy());
     return db;
 });
