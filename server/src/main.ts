@@ -1,4 +1,3 @@
-import {once} from 'node:events';
 import {delay} from 'es-toolkit';
 import {createGeocoder} from './adapters/geocoder';
 import {createIdentityProviders} from './adapters/identityProviders';
@@ -9,7 +8,7 @@ import {createServer} from './createServer';
 import {connect} from './database/connect';
 import {listen} from './http/listen';
 import {runCommand} from './runCommand';
-import {createLog} from './runtime/log';
+import {createLog, logStrayErrors} from './runtime/log';
 import {readSettings} from './settings';
 
 // Under the 30 seconds after which supervisors usually kill a process.
@@ -18,7 +17,8 @@ const DRAIN_LIMIT_MS = 25_000;
 await runCommand(async environment => {
     const settings = readSettings(environment);
     const log = createLog(settings.LOG_LEVEL);
-    const db = connect(settings.DATABASE_URL);
+    logStrayErrors(log);
+    const db = connect(settings.DATABASE_URL, {serving: true});
     const server = await createServer({
         settings,
         db,
@@ -34,7 +34,8 @@ await runCommand(async environment => {
     const drain = await listen(server);
     log.info({port: settings.PORT}, 'Listening');
 
-    await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+    // The listeners stay, because a signal to the whole process group comes a second time from npm.
+    await new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
     log.info('Draining');
     await Promise.race([drain().then(server.close), delay(DRAIN_LIMIT_MS)]);
     process.exit(0);

@@ -5,11 +5,14 @@ import {object, string, type InferType} from 'yup';
 
 const MISSING = '${path} is not set.';
 
-function address(...schemes: string[]) {
+function address(...starts: string[]) {
     return string().test(
-        'scheme',
-        `\${path} must be an address that starts with ${schemes.map(scheme => `${scheme}://`).join(' or ')}.`,
-        value => value === undefined || schemes.some(scheme => value.startsWith(`${scheme}://`)),
+        'start',
+        `\${path} must be an address that starts with ${starts.join(' or ')}, with any / ? # in a password percent-encoded.`,
+        // PostgreSQL's addresses may name a user and no host, which URL doesn't allow.
+        value =>
+            value === undefined ||
+            (starts.some(start => value.startsWith(start)) && URL.canParse(value.replace('@/', '@localhost/'))),
     );
 }
 
@@ -20,20 +23,20 @@ function requiredWith(other: string) {
 }
 
 const settingsSchema = object({
-    DATABASE_URL: address('postgresql', 'postgres').required(MISSING),
+    DATABASE_URL: address('postgresql://', 'postgres://').required(MISSING),
     PUBLIC_URL: secureAddress()
         .transform((value: string) => value.replace(/\/+$/, ''))
         .matches(/^\w+:\/\/[^/?#]+$/, 'PUBLIC_URL must be an https address with no path.')
         .required(MISSING),
     SECRET_KEY: string().min(32, 'SECRET_KEY must have 32 characters or more.').required(MISSING),
-    SMTP_URL: address('smtp', 'smtps').required(MISSING),
+    SMTP_URL: address('smtp://', 'smtps://').required(MISSING),
     MAIL_FROM: string().matches(/\S@\S/, 'MAIL_FROM must hold an e-mail address.').required(MISSING),
     HOST: string().default('127.0.0.1'),
     PORT: wholeNumber('PORT', 0, 65535).default(3000),
     TRUST_PROXY: string().default('loopback'),
-    MEDIA_URL: address('file', 's3').default(() => pathToFileURL('media').href),
-    GEOCODER_URL: address('http', 'https'),
-    PUSH_RELAY_URL: address('http', 'https'),
+    MEDIA_URL: address('file:///', 's3://').default(() => pathToFileURL('media').href),
+    GEOCODER_URL: address('http://', 'https://'),
+    PUSH_RELAY_URL: address('http://', 'https://'),
     METRICS_PORT: wholeNumber('METRICS_PORT', 1, 65535),
     LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).default('info'),
     OPERATOR_NAME: string(),

@@ -4,7 +4,8 @@ import {pino, type DestinationStream, type Logger} from 'pino';
 const BUFFERED = {sync: false, minLength: 4096, periodicFlush: 250};
 
 /** Database and mail errors quote the values that they refuse, so an error's message never reaches the log. */
-function withoutMessage(error: Error & {code?: unknown; constraint?: unknown}): object {
+function withoutMessage(thrown: unknown): object {
+    const error: Error & {code?: unknown; constraint?: unknown} = Object(thrown);
     const frames = error.stack?.replace(error.message, '').match(/^ {4}at .*$/gm);
     return {
         type: error.name,
@@ -16,4 +17,14 @@ function withoutMessage(error: Error & {code?: unknown; constraint?: unknown}): 
 
 export function createLog(level: string, destination: DestinationStream = pino.destination(BUFFERED)): Logger {
     return pino({level, serializers: {err: withoutMessage}}, destination);
+}
+
+/** Node would print these whole, with whatever they quote. */
+export function logStrayErrors(log: Logger): void {
+    // Not fatal: the job queue leaves one behind when its connection drops just as a job ends.
+    process.on('unhandledRejection', err => log.error({err}, 'Background work failed'));
+    process.on('uncaughtException', err => {
+        log.fatal({err}, 'Crashed');
+        process.exit(1);
+    });
 }

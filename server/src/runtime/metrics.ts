@@ -41,6 +41,8 @@ export async function serveMetrics(context: Context, port: number): Promise<void
             response.type(register.contentType).send(await register.metrics());
         })
         .listen(port, '127.0.0.1');
-    await once(listener, 'listening');
+    await once(listener, 'listening').catch((error: NodeJS.ErrnoException) => {
+        throw new Error(`Can’t serve metrics on port ${port} (${error.code}). Give each process its own METRICS_PORT.`);
+    });
     context.onClose(() => listener.close());
 }

@@ -6,7 +6,6 @@ import {deleteAccount, purgeAccount} from './deletion';
 import {deletionPages} from './deletionPages';
 import {exportAccount} from './export';
 import {forgetExpired} from './forgetExpired';
-import {issuerPages} from './issuer/issuerPages';
 import {accountData} from './personalData';
 import {revokeProviderToken} from './providerTokens';
 import {describeService} from './service';
@@ -25,7 +24,11 @@ export const accounts: Feature = {
         deleteAccount,
         exportAccount,
     },
-    pages: context => Router().use(issuerPages(context)).use(ACCOUNT_PAGES.deletion, deletionPages(context)),
+    async pages(context) {
+        // Loaded last: on Node 20, oidc-provider prints a warning that would stand above every start-up error.
+        const {issuerPages} = await import('./issuer/issuerPages');
+        return Router().use(issuerPages(context)).use(ACCOUNT_PAGES.deletion, deletionPages(context));
+    },
     jobs: [forgetExpired, purgeAccount, revokeProviderToken],
     personalData: accountData,
     reportTargets: {user: reportedUser},
