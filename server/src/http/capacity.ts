@@ -1,19 +1,22 @@
 import {Refusal} from '@sevenish/contract';
+import {mapValues} from 'es-toolkit';
 import type {RequestHandler, Response} from 'express';
 import {perServer, type Context} from '../context';
+import {sendRefusal} from './errors';
 
 /** What one process takes on at once. Past it, a quick refusal serves people better than a queue that only grows. */
-const CAPACITY = {calls: 256, pages: 512, uploadBytes: 200_000_000};
+export const CAPACITY = {calls: 256, pages: 512, photos: 512, uploadBytes: 200_000_000};
+const BUSY = new Refusal('UNAVAILABLE', 'Sevenish is very busy. Please try again in a moment.');
 
 type Resource = keyof typeof CAPACITY;
 
-const inUse = perServer((): Record<Resource, number> => ({calls: 0, pages: 0, uploadBytes: 0}));
+const inUse = perServer((): Record<Resource, number> => mapValues(CAPACITY, () => 0));
 
 /** Takes a share or refuses, and gives the function that returns it. */
 function reserve(context: Context, resource: Resource, amount = 1): () => void {
     const used = inUse(context);
     if (used[resource] + amount > CAPACITY[resource]) {
-        throw new Refusal('UNAVAILABLE', 'Sevenish is very busy. Please try again in a moment.');
+        throw BUSY;
     }
     used[resource] += amount;
     return () => {
@@ -38,8 +41,15 @@ export function reserveUntilAnswered(context: Context, response: Response, resou
 }
 
 export function admitPages(context: Context): RequestHandler {
-    return (_request, response, next) => {
-        reserveUntilAnswered(context, response, 'pages');
+    return (request, response, next) => {
+        // Counted apart, so that a stalled media store doesn't stop people from signing in.
+        reserveUntilAnswered(context, response, request.path.endsWith('.jpg') ? 'photos' : 'pages');
         next();
     };
+}
+
+/** Comes before routing, so that turning a flood away costs a fraction of serving it. */
+export function refuseWhenFull(context: Context): RequestHandler {
+    return (request, response, next) =>
+        inUse(context).calls < CAPACITY.calls ? next() : sendRefusal(request, response, BUSY);
 }

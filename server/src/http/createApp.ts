@@ -5,7 +5,7 @@ import compression from 'compression';
 import express, {type Express} from 'express';
 import type {Context} from '../context';
 import {pageHeaders} from '../pages/headers';
-import {admitPages} from './capacity';
+import {admitPages, refuseWhenFull} from './capacity';
 import {endpointRouter} from './endpoints';
 import {answerError} from './errors';
 import {logRequests} from './requestLog';
@@ -28,12 +28,12 @@ export async function createApp(context: Context): Promise<Express> {
         throw new Error('TRUST_PROXY must be the number of proxies, or their addresses with commas between them.');
     }
 
-    app.use(logRequests(context), compression(LIGHT_COMPRESSION), (_request, response, next) => {
+    app.use(logRequests(context), (_request, response, next) => {
         // Android caches replies on disk unless told not to. Public files set a header of their own.
         response.setHeader('Cache-Control', 'no-store').setHeader('X-Content-Type-Options', 'nosniff');
         next();
     });
-    app.use(endpointRouter(context));
+    app.use(refuseWhenFull(context), compression(LIGHT_COMPRESSION), endpointRouter(context));
 
     app.use(pageHeaders(), admitPages(context));
     app.use('/static/fonts', staticFiles('../../../assets/fonts'));

@@ -51,9 +51,10 @@ async function readInput(context: Context, endpoint: Endpoint, exchange: Exchang
 async function answer(context: Context, endpoint: Endpoint, handler: AnyHandler, exchange: Exchange): Promise<void> {
     const {request, response} = exchange;
     const token = request.headers.authorization?.replace(/^Bearer /i, '');
-    const actor = endpoint.access === 'signedIn' ? [await authenticate(context, token)] : [];
+    const actor =
+        endpoint.access === 'signedIn' ? [await withinCapacity(context, () => authenticate(context, token))] : [];
+    // Not counted while the body comes in, so that slow connections can't use up the capacity.
     const input = await readInput(context, endpoint, exchange);
-    // Counted only once the body is in, so that slow connections can't use up the capacity.
     const reply = await withinCapacity(context, () => handler(context, ...actor, input, exchange));
     if (endpoint.output) {
         response.status(endpoint.status ?? 200).setHeader('Content-Type', 'application/json; charset=utf-8');

@@ -1,5 +1,5 @@
 import {Refusal, type ErrorBody} from '@sevenish/contract';
-import type {ErrorRequestHandler} from 'express';
+import type {ErrorRequestHandler, Request, Response} from 'express';
 import type {Context} from '../context';
 import {Page, sendPage} from '../pages/Page';
 import {RateLimited} from '../runtime/rateLimit';
@@ -17,13 +17,33 @@ function refusalFor(error: unknown): Refusal | undefined {
     return status < 500 ? new Refusal('INVALID_INPUT', 'This request could not be read.') : undefined;
 }
 
-/** Gives every failure the one error shape, or a page when a browser asked for one. */
+/** In the one error shape, or as a page when a browser asked for one. */
+export function sendRefusal(request: Request, response: Response, refusal: Refusal): void {
+    if (refusal instanceof RateLimited) {
+        response.setHeader('Retry-After', refusal.retryAfterSeconds);
+    } else if (refusal.code === 'UNAVAILABLE') {
+        response.setHeader('Retry-After', 1);
+    }
+    const {requestId} = response.locals;
+    const {status, code, message, fields} = refusal;
+    response.status(status).setHeader('Cache-Control', 'no-store');
+    if (request.accepts('json', 'html') === 'html') {
+        sendPage(
+            response,
+            <Page title={status === 404 ? 'Nothing here' : 'That didn’t work'}>
+                <p>{message}</p>
+            </Page>,
+        );
+    } else {
+        response.type('json').json({code, message, fields, requestId} satisfies ErrorBody);
+    }
+}
+
 export function answerError({log}: Context): ErrorRequestHandler {
     return (err, request, response, _next) => {
-        const {requestId} = response.locals;
         let refusal = refusalFor(err);
         if (!refusal) {
-            log.error({err, requestId}, 'A request failed');
+            log.error({err, requestId: response.locals.requestId}, 'A request failed');
             refusal = isOutage(err)
                 ? new Refusal('UNAVAILABLE', 'Sevenish can’t answer just now. Please try again in a moment.')
                 : new Refusal('INTERNAL', 'Something went wrong on our side. Please try again.');
@@ -32,20 +52,6 @@ export function answerError({log}: Context): ErrorRequestHandler {
             response.destroy();
             return;
         }
-        if (refusal instanceof RateLimited) {
-            response.setHeader('Retry-After', refusal.retryAfterSeconds);
-        }
-        const {status, code, message, fields} = refusal;
-        response.status(status).setHeader('Cache-Control', 'no-store');
-        if (request.accepts('json', 'html') === 'html') {
-            sendPage(
-                response,
-                <Page title={status === 404 ? 'Nothing here' : 'That didn’t work'}>
-                    <p>{message}</p>
-                </Page>,
-            );
-        } else {
-            response.type('json').json({code, message, fields, requestId} satisfies ErrorBody);
-        }
+        sendRefusal(request, response, refusal);
     };
 }

@@ -1,9 +1,25 @@
-// SQLSTATE classes for a lost connection, a lack of resources and a shutdown or timeout; a deadlock; then the system's own codes.
-const PASSING_CODES = /^(08...|53...|57...|40P01|ECONN\w+|ETIMEDOUT|EPIPE|EHOSTUNREACH|EAI_AGAIN)$/;
+// The classes for a lost connection, a lack of resources and a shutdown or timeout; a deadlock; a standby; a stall.
+const PASSING_SQL_STATES = /^(08...|53...|57...|40P01|25006|25P03)$/;
+const PASSING_SYSTEM_CODES = /^(ECONN\w+|ETIMEDOUT|EPIPE|ENOSPC)$/;
+const NETWORK_CALLS = /^(connect|getaddrinfo)$/;
 // pg, Knex and AbortSignal give these no code.
 const PASSING_FAULTS = /TimeoutError|AbortError|Connection (terminated|ended)|not queryable|timeout expired/;
 
+interface Failure {
+    code?: unknown;
+    syscall?: unknown;
+    /** The S3 client's. */
+    $metadata?: {httpStatusCode?: number};
+}
+
 /** True when the database or another service was out of reach, so that the same request may work in a moment. */
 export function isOutage(error: unknown): boolean {
-    return PASSING_CODES.test(String((error as {code?: unknown}).code)) || PASSING_FAULTS.test(String(error));
+    const {code, syscall, $metadata} = error as Failure;
+    return (
+        PASSING_SQL_STATES.test(String(code)) ||
+        PASSING_SYSTEM_CODES.test(String(code)) ||
+        NETWORK_CALLS.test(String(syscall)) ||
+        PASSING_FAULTS.test(String(error)) ||
+        Number($metadata?.httpStatusCode) >= 500
+    );
 }

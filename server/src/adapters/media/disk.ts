@@ -1,22 +1,39 @@
 import {randomUUID} from 'node:crypto';
-import {mkdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
+import {mkdir, open, readdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import type {MediaStore} from '.';
 
+function unlessMissing<T>(reading: Promise<T>): Promise<T | undefined> {
+    return reading.catch((error: NodeJS.ErrnoException) =>
+        error.code === 'ENOENT' ? undefined : Promise.reject(error),
+    );
+}
+
+/** A rename survives a power cut only once its folder is on the disk. */
+async function flushFolder(path: string): Promise<void> {
+    const folder = await open(path);
+    await folder.sync().finally(() => folder.close());
+}
+
 export function createDiskStore(folder: string): MediaStore {
+    // A file is written here and renamed into place, so that a crash never leaves half of it under its key.
+    const drafts = join(folder, 'drafts');
     return {
         async put(key, bytes) {
-            const path = join(folder, key);
-            // Renamed into place, so that a crash never leaves half a file under the key.
-            const draft = `${path}.${randomUUID()}.part`;
-            await mkdir(dirname(path), {recursive: true});
+            const [path, draft] = [join(folder, key), join(drafts, `${encodeURIComponent(key)}.${randomUUID()}`)];
+            await Promise.all([drafts, dirname(path)].map(parent => mkdir(parent, {recursive: true})));
             await writeFile(draft, bytes, {flush: true});
             await rename(draft, path);
+            await flushFolder(dirname(path));
         },
-        get: key =>
-            readFile(join(folder, key)).catch((error: NodeJS.ErrnoException) =>
-                error.code === 'ENOENT' ? undefined : Promise.reject(error),
-            ),
-        remove: key => rm(join(folder, key), {force: true}),
+        get: key => unlessMissing(readFile(join(folder, key))),
+        async remove(key) {
+            await rm(join(folder, key), {force: true});
+            for (const draft of (await unlessMissing(readdir(drafts))) ?? []) {
+                if (draft.startsWith(`${encodeURIComponent(key)}.`)) {
+                    await rm(join(drafts, draft), {force: true});
+                }
+            }
+        },
     };
 }
