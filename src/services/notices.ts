@@ -38,8 +38,9 @@ export function createNotices() {
         dismissBanner: () => hideBannerLater.flush(),
 
         wipe() {
-            hideToastLater.flush();
-            hideBannerLater.flush();
+            hideToastLater.cancel();
+            hideBannerLater.cancel();
+            store.setState({toast: null, banner: null});
         },
     };
 }
