@@ -87,6 +87,7 @@ export function fakeChat() {
     const routes: FakeRoutes = {
         createSocketTicket: () => ({token: randomUUID()}),
         setPushToken() {},
+        listPlans: () => onePage([]),
         getMyInvite: () => MY_INVITE,
         listFriends: () => onePage(friends.filter(({id}) => !blockedIds.has(id))),
         listFriendRequests: () => onePage(requests.filter(({person}) => !blockedIds.has(person?.id))),

@@ -3,6 +3,7 @@ import {Router} from 'express';
 import type {ReactElement} from 'react';
 import type {Context} from '../../context';
 import {Page, sendPage} from '../../pages/Page';
+import {firstNameOf} from '../accounts/displayName';
 import {requireInviter} from './invites';
 import {limitInviteLookups} from './limits';
 
@@ -30,7 +31,7 @@ export function invitePages(context: Context): Router {
         await limitInviteLookups(context, String(request.ip));
         const {code} = parse(inviteCodeSchema, request.params);
         // Anyone who holds the link can read this page, so it leaves the surname out.
-        const firstName = (await requireInviter(context, code)).displayName.replace(/ .*/, '');
+        const firstName = firstNameOf(await requireInviter(context, code));
         sendPage(response, <InvitePage firstName={firstName} code={code} />);
     });
 }
