@@ -1,9 +1,19 @@
-import {boxCenter, boxContains, wrapLongitude, type Area, type Box, type Point} from '@sevenish/contract';
+import {
+    boxCenter,
+    boxContains,
+    metersBetween,
+    wrapLongitude,
+    type Area,
+    type Box,
+    type Point,
+} from '@sevenish/contract';
 import {countBy, maxBy, round} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {findArea} from '../areas/areas';
 import {createArea, updateArea} from '../areas/editAreas';
 import {timeZoneAt} from '../areas/timeZoneAt';
+import {ELSEWHERE_METERS} from './meaning/positions';
+import {UnreadableFile} from './sourceRecord';
 
 // About a kilometre, so that someone just past the outermost place is still in the area.
 const MARGIN_DEGREES = 0.01;
@@ -35,6 +45,18 @@ function usualZone(points: Point[]): string | undefined {
         timeZoneAt,
     );
     return maxBy(Object.entries(counts), ([, count]) => count)?.[0];
+}
+
+/** One city's file under another's name would stretch that area, and its people's home area, over all between. */
+export async function requireNearArea(trx: Knex.Transaction, name: string, points: Point[]): Promise<void> {
+    const area = await findArea(trx, {name});
+    const isNear = ({bbox}: Area, point: Point) =>
+        boxContains(bbox, point) || outline(bbox).some(mark => metersBetween(mark, point) <= ELSEWHERE_METERS);
+    if (area && !points.some(point => isNear(area, point))) {
+        throw new UnreadableFile(
+            `Every place in this file is far from ${area.name}. Check its positions, or give it an --area of its own.`,
+        );
+    }
 }
 
 /** Makes the area round these new places, or widens it to take them in. It never shrinks. */

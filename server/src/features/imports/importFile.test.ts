@@ -67,9 +67,34 @@ test('a point that was redrawn as a building is the same place', async () => {
 });
 
 test('a table is known under a new file name, and another table’s equal ids overwrite nothing', async () => {
-    await load(table('1,Alba,40.7', '2,Birch,40.8'), {name: 'permits.csv'});
+    await load(table('001,Alba,40.7', '2.0,Birch,40.8'), {name: 'permits.csv'});
     assert.deepEqual(counts(await load(table('1,Alba,40.7', '2,Birch Hall,40.8'), {name: 'march.csv'})), [0, 1, 1, 0]);
     assert.deepEqual(counts(await load(table('1,Cedar,40.7'), {name: 'carts.csv'})), [1, 0, 0, 0]);
+});
+
+test('a table erases a detail with an empty cell, but not by having no column for it', async () => {
+    const full = 'name,lat,lng,address,cuisine,price,hours,wifi\nAlba,40.7,-73.9,1 Pier St,thai,2,Mo 10:00-14:00,yes\n';
+    const details = () => places('address', 'cuisines', 'priceLevel', 'hours', 'amenities');
+    await load(full, {name: 'guide.csv'});
+    const [before] = await details();
+    assert.deepEqual(counts(await load('name,lat,lng\nAlba,40.7,-73.9\n', {name: 'permits.csv'})), [0, 0, 1, 0]);
+    await load('name,lat,lng,price\nAlba,40.7,-73.9,\n');
+    assert.deepEqual(await details(), [{...before, priceLevel: null}]);
+});
+
+test('with no ids, a corrected position moves the place at that address, and a new branch is added', async () => {
+    const list = (...rows) => ['name,address,lat,lng', ...rows.map(row => `Alba,${row},-73.9`)].join('\n');
+    await load(list('1 Pier St,40.7'));
+    const [{id}] = await places('id');
+    assert.deepEqual(counts(await load(list('9 Elm St,40.72', '1 PIER ST.,40.71'))), [1, 1, 0, 0]);
+    assert.deepEqual((await places('id', 'lat'))[0], {name: 'Alba', id, lat: 40.71});
+});
+
+test('another city’s file does not stretch an area across the country', async () => {
+    await load(table('1,Alba,40.7'));
+    const areas = await db('areas');
+    await assert.rejects(load('name,lat,lng\nBirch,37.7,-122.4\n'), /far from Alder.*--area/);
+    assert.deepEqual([await places(), await db('areas')], [[{name: 'Alba'}], areas]);
 });
 
 test('a place that closed down is hidden, unless it also has an open row', async () => {

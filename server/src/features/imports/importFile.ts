@@ -2,11 +2,12 @@ import {partition} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {findArea} from '../areas/areas';
 import {OSM_SOURCE} from '../restaurants/restaurants';
-import {coverArea} from './coverArea';
+import {coverArea, requireNearArea} from './coverArea';
 import {openFile, type ReadOptions} from './formats/openFile';
+import type {Listing} from './listing';
 import {matchEarlier, OSM_SIGNS, TABLE_SIGNS} from './matching';
-import {readListings, type Listing} from './readListings';
-import {describeSkips, emptyReport, type ImportReport} from './report';
+import {readListings} from './readListings';
+import {emptyReport, explainNoPlaces, type ImportReport} from './report';
 import {UnreadableFile} from './sourceRecord';
 import {addNew, earlierImports, fingerprintOf, hideClosedDown, updateChanged, type Run} from './storeListings';
 
@@ -23,6 +24,7 @@ export interface ImportOptions extends Omit<ReadOptions, 'onRead'> {
 
 async function merge(run: Run, listings: Listing[], areaName: string): Promise<void> {
     const {trx, source, report} = run;
+    await requireNearArea(trx, areaName, listings);
     const fromOsm = source === OSM_SOURCE;
     const signs = fromOsm ? OSM_SIGNS : TABLE_SIGNS;
     const earlier = (await earlierImports(trx, listings)).filter(place => (place.source === OSM_SOURCE) === fromOsm);
@@ -66,9 +68,7 @@ export async function importFile(db: Knex, path: string, options: ImportOptions)
     });
     const listings = await readListings(file, report, now);
     if (listings.length === 0) {
-        throw new UnreadableFile(
-            [`None of the file’s ${report.rows} rows is a place to import.`, ...describeSkips(report)].join('\n'),
-        );
+        throw new UnreadableFile(explainNoPlaces(report, file.source === OSM_SOURCE));
     }
 
     let stored = 0;

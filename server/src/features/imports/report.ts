@@ -54,8 +54,23 @@ function listRows<Key extends string>(rowsBy: RowsBy<Key>, wording: Record<Key, 
     });
 }
 
-export function describeSkips({skipped}: ImportReport): string[] {
+function describeSkips({skipped}: ImportReport): string[] {
     return listRows(skipped, SKIP_REASONS).map(line => `  ${line}`);
+}
+
+export function explainNoPlaces(report: ImportReport, fromOsm: boolean): string {
+    const lines = [`None of the file’s ${report.rows} rows is a place to import.`, ...describeSkips(report)];
+    if (fromOsm && report.skipped.notFood) {
+        lines.push('JSON must carry OpenStreetMap’s amenity tag. From a city’s portal, download the CSV instead.');
+    }
+    if (report.skipped.noPosition) {
+        lines.push(
+            fromOsm
+                ? 'End the Overpass query with "out center;".'
+                : 'Positions must be in degrees. Check that latitude and longitude aren’t swapped, or in feet or metres.',
+        );
+    }
+    return lines.join('\n');
 }
 
 /** The first five counts add up to the rows read. */

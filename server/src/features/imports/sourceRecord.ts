@@ -1,6 +1,9 @@
 import type {Point} from '@sevenish/contract';
 
-/** OpenStreetMap's tags. A table's columns are renamed to the same keys, so one set of rules reads both. */
+/**
+ * OpenStreetMap's tags. A table's columns are renamed to the same keys, so one set of rules reads both. An empty cell
+ * has its key and no value.
+ */
 export type Tags = Partial<Record<string, string>>;
 
 /** One element, feature or table row, before it is given any meaning. */

@@ -5,8 +5,8 @@ import type {Knex} from 'knex';
 import {insertRows} from '../restaurants/bulkRows';
 import {createRestaurants, updateRestaurants, type NewRestaurant} from '../restaurants/editRestaurants';
 import {findNamesakesOfEach} from '../restaurants/namesakes';
+import type {Listing} from './listing';
 import {NamesakeIndex, type Imported} from './matching';
-import type {Listing} from './readListings';
 import {noteRow, type ImportReport} from './report';
 
 const BATCH_SIZE = 250;

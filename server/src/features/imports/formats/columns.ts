@@ -4,11 +4,12 @@ import anyAscii from 'any-ascii';
 const HEADINGS = {
     name: `dba dbaname doingbusinessas tradename tradingname restaurantname name businessname establishmentname facilityname
         placename venuename premisesname premisename storename restaurant establishment business venue place title nom nombre`,
+    company: 'businessname restaurantname establishmentname facilityname',
     lat: 'lat latitude latitud breitengrad geolat locationlat locationlatitude businesslatitude geocodelatitude y ycoord ycoordinate',
     lng: `lng lon long longitude longitud langengrad geolng geolon locationlng locationlon locationlongitude
         businesslongitude geocodelongitude x xcoord xcoordinate`,
-    position:
-        'position coordinates latlng latlon latlong geolocation geopoint point thegeom geometry wkt georeference businesslocation location location1',
+    position: `position coordinates latlng latlon latlong geolocation geopoint geopoint2d point thegeom geometry wkt
+        georeference geocodedcolumn businesslocation location location1`,
     id: 'businessid restaurantid facilityid establishmentid placeid camis fhrsid id',
     address:
         'address streetaddress fulladdress businessaddress facilityaddress siteaddress addressline1 address1 addr addrfull adresse direccion',
@@ -20,8 +21,11 @@ const HEADINGS = {
     amenities: 'amenities features',
     price: 'price pricelevel pricerange pricetier pricing cost prix preis precio',
     hours: 'openinghours hours businesshours hoursofoperation openhours openingtimes',
-    status: 'status businessstatus facilitystatus operatingstatus permitstatus licensestatus',
+    status: 'status businessstatus facilitystatus operatingstatus permitstatus licensestatus licstatus',
     closed: 'permanentlyclosed isclosed closed',
+    ended: 'closeddate dateclosed locationenddate businessenddate enddate',
+    inspected: 'inspectiondate dateofinspection activitydate',
+    result: 'inspectionresult results result',
 };
 
 export type Column = keyof typeof HEADINGS;

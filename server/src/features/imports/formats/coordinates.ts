@@ -1,4 +1,5 @@
 import type {Point} from '@sevenish/contract';
+import {isOnEarth} from '../meaning/positions';
 
 const NUMBER = String.raw`(\d+(?:\.\d+)?(?:e[+-]?\d+)?|\.\d+)`;
 const COORDINATE = new RegExp(`^[-+(nsew]?${NUMBER}(?:°(?:${NUMBER}['′](?:${NUMBER}(?:"|′′))?)?)?[-)nsew]?$`);
@@ -11,14 +12,16 @@ function readCoordinate(cell: string): number {
     return /^[-(]|-$|[sw]/.test(text) ? -size : size;
 }
 
-/** Portals write "POINT (lng lat)", or "(lat, lng)", often on a line after the address. */
+/** Portals write "POINT (lng lat)", a GeoJSON point, or "(lat, lng)", often on a line after the address. */
 function splitPosition(cell: string): (string | undefined)[] {
-    const wellKnownText = /point\s*\(\s*(\S+)\s+([^\s)]+)/i.exec(cell);
-    const pair = /(-?\d+\.\d+)\s*[,; ]\s*(-?\d+\.\d+)\)?$/.exec(cell);
-    return wellKnownText ? [wellKnownText[2], wellKnownText[1]] : [pair?.[1], pair?.[2]];
+    const geometry =
+        /point\s*\(\s*(\S+)\s+([^\s)]+)/i.exec(cell) ?? /coordinates\W+?\[\s*([-\d.]+),\s*([-\d.]+)/.exec(cell);
+    const pair = /(-?\d+[.,]\d+)\s*[,; ]\s*(-?\d+[.,]\d+)\)?$/.exec(cell);
+    return geometry ? [geometry[2], geometry[1]] : [pair?.[1], pair?.[2]];
 }
 
+/** X and Y are often a surveyor's feet or metres, with the degrees in another column. */
 export function readPosition(cells: {lat?: string; lng?: string; position?: string}): Point | undefined {
-    const [lat, lng] = cells.lat && cells.lng ? [cells.lat, cells.lng] : splitPosition(cells.position ?? '');
-    return lat && lng ? {lat: readCoordinate(lat), lng: readCoordinate(lng)} : undefined;
+    const read = (lat = '', lng = '') => [{lat: readCoordinate(lat), lng: readCoordinate(lng)}].find(isOnEarth);
+    return read(cells.lat, cells.lng) ?? read(...splitPosition(cells.position ?? ''));
 }

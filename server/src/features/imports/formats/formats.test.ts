@@ -39,7 +39,7 @@ test('one table gives the same places however it was saved', async () => {
             ['DBA', 'Y', 'X', 'ADDRESS', 'price_range', 'CUISINE DESCRIPTION'],
         ),
         price: fc.constantFrom('2', '$$', 'moderate'),
-        missing: fc.constantFrom('', 'N/A', 'NULL', '-'),
+        missing: fc.constantFrom('', 'N/A', 'NULL', '-', '#REF!'),
         extra: fc.constantFrom([], ['Inspector']),
         gap: fc.constantFrom([], [[]], [['', '', '', '', '', '']]),
         quotes: fc.boolean(),
@@ -89,6 +89,9 @@ test('positions are read as people write them', () => {
         {lat: '37.75° N', lng: '122.5 W'},
         {lat: `37°45'00"N`, lng: `122°30'W`},
         {position: 'POINT (-122.5 37.75)'},
+        {position: '{"type": "Point", "coordinates": [-122.5, 37.75]}'},
+        {position: '37,75; -122,5'},
+        {lat: '2104512.3', lng: '6004511.9', position: '(37.75, -122.5)'},
         {position: '1 Pier St\n(37.75, -122.5)'},
     ];
     for (const cells of spellings) {
@@ -102,6 +105,26 @@ test('an unusual column is asked for by name, and then used', async () => {
     await assert.rejects(load(table, {columns: {name: 'Sing'}}), /no column for Sing/);
     await load(table, {columns: {name: 'sign'}});
     assert.deepEqual(await places(), [{name: 'Alba'}]);
+});
+
+test('a licence with no trade name goes by the company’s', async () => {
+    await load('businessname,dbaname,lat,lng\nJOE`S DINER,,40.7,-73.9\nBH Holdings,Birch,40.8,-73.9\n');
+    assert.deepEqual(await places(), [{name: 'Birch'}, {name: "Joe's Diner"}]);
+});
+
+test('in a table of inspections, the latest year says whether a place is still there', async () => {
+    const visits = [
+        'Alba,03/01/2024,Pass',
+        'Alba,09/01/2025,Out of Business',
+        'Alba,02/01/2025,Pass',
+        'Birch,03/01/2021,Out of Business',
+        'Birch,03/01/2026,Fail',
+    ];
+    const report = await load(
+        ['DBA Name,Inspection Date,Results,Y,X', ...visits.map(row => `${row},41.9,-87.6`)].join('\n'),
+    );
+    assert.deepEqual(await places(), [{name: 'Birch'}]);
+    assert.deepEqual(report.skipped, {closedDown: [3, 5, 2], repeated: [4]});
 });
 
 test('each row that is left out has its reason and its number', async () => {
@@ -183,7 +206,10 @@ test('a broken file changes nothing, and the message names the cause', async () 
         [whole.replace(/}$/, ',"remark":"runtime error: Query timed out"}'), /only part of the answer.*timed out/],
         ['name,lat,lng\nAlba,40.7,-73.9\n"Birch,40.7,-73.9\n', /Row 3 opens a quote/],
         ['name,lat,lng\nAlba,40.7,-73.9\nBirch,40.', /middle of row 3/],
-        ['name,lat,lng\nAlba,-122.4,37.7\n', /1 without a believable position/],
+        ['name,lat,lng\nAlba,-122.4,37.7\n', /1 without a believable position.*\n.*swapped/],
+        ['name,lat,lng\nAlba,-73.9,40.7\n', /look swapped/],
+        ['name,lat,lng\nAlba,-0.12,51.5\n', /look swapped/],
+        ['{"features": [{"type": "Feature", "properties": {"dba": "Alba"}}]}', /download the CSV/],
         ['<html><body>429</body></html>', /web page/],
         ['<?xml version="1.0"?><osm version="0.6">', /osmium tags-filter .*\n.*osmium export/],
         ['{"places": []}', /no Overpass "elements"/],

@@ -9,8 +9,27 @@ import {readPosition} from './coordinates';
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS_ABOVE_HEADER = 50;
 const MISSING_VALUE = /^(|[-–—?.]+|#?n\/?a|n\.a\.|null|nil|none|nan|unknown|not available|tbd|\\N)$/i;
+const FORMULA_ERROR = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!)$/;
 // "Nan", "Nil" and "Na" are also names of restaurants.
 const MISSING_NAME = /^(|[-–—?.]+|#?[nN]\/[aA]|NA|NaN|null|NULL|None|[uU]nknown|UNKNOWN|\\N)$/;
+
+const TAG_COLUMNS = Object.entries<Column>({
+    name: 'name',
+    'addr:full': 'address',
+    'addr:housenumber': 'number',
+    'addr:street': 'street',
+    cuisine: 'cuisine',
+    kind: 'kind',
+    amenity: 'amenity',
+    amenities: 'amenities',
+    price: 'price',
+    opening_hours: 'hours',
+    status: 'status',
+    disused: 'closed',
+    end_date: 'ended',
+    inspected: 'inspected',
+    result: 'result',
+});
 
 type Dialect = Pick<Papa.ParseConfig, 'delimiter' | 'newline'>;
 
@@ -78,28 +97,24 @@ async function* rowsOf(text: AsyncIterable<string>, dialect: Dialect): AsyncGene
 
 function toRecord(row: number, cells: string[], keys: string[], indexes: ColumnIndexes): SourceRecord {
     const known = cells.map((text, index) =>
-        (index === indexes.name ? MISSING_NAME : MISSING_VALUE).test(text) ? undefined : text,
+        (index === indexes.name ? MISSING_NAME : MISSING_VALUE).test(text) || FORMULA_ERROR.test(text)
+            ? undefined
+            : text,
     );
     const cell = (column: Column) => known[indexes[column] ?? -1];
-    const tags: Tags = {
-        // Other columns count when they are headed like a tag, as "Outdoor seating" is.
-        ...Object.fromEntries(keys.map((key, index) => [key, known[index]])),
-        name: cell('name'),
-        'addr:full': cell('address'),
-        'addr:housenumber': cell('number'),
-        'addr:street': cell('street'),
-        cuisine: cell('cuisine'),
-        kind: cell('kind'),
-        amenity: cell('amenity'),
-        amenities: cell('amenities'),
-        price: cell('price'),
-        opening_hours: cell('hours'),
-        status: cell('status'),
-        disused: cell('closed'),
-    };
+    // Other columns count when they are headed like a tag, as "Outdoor seating" is.
+    const tags: Tags = Object.fromEntries(keys.map((key, index) => [key, known[index]]));
+    for (const [tag, column] of TAG_COLUMNS) {
+        if (column in indexes) {
+            tags[tag] = cell(column);
+        }
+    }
+    // A licence list gives a trade name only where it differs from the company's.
+    tags.name ??= cell('company');
     return {
         row,
-        id: cell('id'),
+        // A spreadsheet saves 007 as 7, and pandas saves it as 7.0.
+        id: cell('id')?.replace(/^0*(\d+)(?:\.0)?$/, '$1'),
         position: readPosition({lat: cell('lat'), lng: cell('lng'), position: cell('position')}),
         tags,
         overflows: cells.slice(keys.length).some(Boolean),

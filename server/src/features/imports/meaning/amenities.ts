@@ -4,7 +4,7 @@ import {listReader} from './vocabulary';
 
 const YES = /^(yes|y|true|1|x|only|designated)\b/i;
 // For tags whose value says where, when or how: outdoor_seating=sidewalk, drink:beer=draught, delivery=Mo-Fr.
-const ANYTHING_BUT_NO = /^(?!(no|n|false|0|none|unknown)($|[;\s(]))./i;
+const ANYTHING_BUT_NO = /^(?!(no|n|false|f|0|none|not|never|non|nein|unknown|unavailable|prohibited)($|[;,.\s(_]))./i;
 
 const drinks = ['beer', 'wine', 'liquor', 'sake', 'cocktail'].map(drink => `drink:${drink}`);
 
@@ -22,11 +22,13 @@ const EVIDENCE: Record<Amenity, [keys: string[], value: RegExp]> = {
     takeaway: [['takeaway', 'takeout'], ANYTHING_BUT_NO],
     delivery: [['delivery'], ANYTHING_BUT_NO],
     alcohol: [[...drinks, 'cocktails', 'bar', 'alcohol'], ANYTHING_BUT_NO],
-    wifi: [['internet_access', 'wifi', 'wi_fi'], /^(yes|y|true|1|x|free)\b|wlan|wifi/i],
+    wifi: [['internet_access', 'wifi', 'wi_fi'], /^(yes|y|true|1|x|free)\b|^(?!no).*(wlan|wi-?fi)/i],
     kid_friendly: [['highchair', 'kids_area', 'kid_friendly', 'good_for_kids'], ANYTHING_BUT_NO],
     dog_friendly: [['dog', 'dog_friendly'], ANYTHING_BUT_NO],
     live_music: [['live_music'], ANYTHING_BUT_NO],
 };
+
+export const AMENITY_TAGS = ['amenities', ...Object.values(EVIDENCE).flatMap(([keys]) => keys)];
 
 const readList = listReader(AMENITY_LABELS, {
     step_free: 'wheelchair wheelchair_accessible',

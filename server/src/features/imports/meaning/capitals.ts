@@ -1,6 +1,6 @@
 const SMALL_WORDS = new Set('a an and at by de del di du et for in of on or the to y'.split(' '));
 const ABBREVIATIONS = new Set('blvd ct ctr dr fl ft ln ltd mr mrs ms mt pl rd sq st'.split(' '));
-const INITIALISMS = new Set('ii iii iv ihop ny nyc ucla ucsf uk usa ymca'.split(' '));
+const INITIALISMS = new Set('ii iii iv ihop ny nyc tgi ucla ucsf uk usa ymca'.split(' '));
 
 // Up to this length a name in capitals is taken for initials, as KFC is.
 const LONGEST_INITIALS = 3;

@@ -1,4 +1,3 @@
-import type {Point} from '@sevenish/contract';
 import type {Tags} from '../sourceRecord';
 
 export const FOOD_AMENITIES = [
@@ -13,13 +12,20 @@ export const FOOD_AMENITIES = [
 ];
 
 // Health departments also list the kitchens of institutions and shops, where nobody goes out to eat.
-const OTHER_KINDS =
-    /\b(school|day ?care|child(ren)?|hospital|nursing|long term care|grocery|supermarket|pharmacy|gas station|warehouse|wholesale|manufacturer|commissary|bank|retail)s?\b/i;
-const FOOD_KINDS = /restaurant|caf[eé]\b|\b(bar|pub)\b/i;
+const OTHER_KINDS = [
+    /\b(school|day ?care|child(ren|care)?|hospital|nursing|long term care|caring premise|assisted living|church)s?\b/i,
+    /\b(grocery|supermarket|pharmacy|gas station|bank|retail(er)?|(convenience|liquor|hardware|clothing) store)s?\b/i,
+    /\b(warehouse|wholesaler?|manufacturer|distributor|importer|grower|commissary|vending machine|salon|gym)s?\b/i,
+];
+// In California, Colorado and elsewhere, a restaurant's permit is for "retail food".
+const FOOD_KINDS = /restaurant|caf(e\b|é)|\b(bar|pub|retail food (establishment|facility))\b/i;
 const INSTITUTION_NAMES =
     /\b((elementary|middle|high|charter|nursery) school|pre-?school|hospital|(senior|child ?care) center)$/i;
 
-const CLOSED_STATUS = /^(closed|closed[ _](down|permanently)|permanently closed|out of business|inactive|defunct)$/i;
+const OUT_OF_BUSINESS = /^out.of.business$/i;
+const CLOSED_STATUS = /^(closed|closed.(down|permanently|for.good)|permanently.closed|inactive|defunct|revoked)$/i;
+// 1900 and 1970 are how databases write "no date".
+const END_DATE = /\b(?!1900|1970)(19|20)\d\d(-\d\d){0,2}(?!\d)/;
 const CLOSED_NOTE = /[([](now )?closed\b[^)\]]*[)\]]|[-–] closed$|permanently closed|closed permanently/i;
 
 /** OpenStreetMap says what each thing is. A table of restaurants usually doesn't, and is believed unless it objects. */
@@ -28,24 +34,26 @@ export function isFoodPlace({amenity, kind = '', name = ''}: Tags, fromOsm: bool
         const amenities = amenity?.toLowerCase().split(';') ?? [];
         return amenities.some(value => FOOD_AMENITIES.includes(value.trim().replace(' ', '_').replace('é', 'e')));
     }
-    return FOOD_KINDS.test(kind) || !(OTHER_KINDS.test(kind) || INSTITUTION_NAMES.test(name));
+    return FOOD_KINDS.test(kind) || !(OTHER_KINDS.some(other => other.test(kind)) || INSTITUTION_NAMES.test(name));
 }
 
 /** `opening_hours=closed` alone marks a pause, and `disused:amenity` beside `amenity` an earlier tenant. */
 export function isClosedDown(tags: Tags, today: string): boolean {
-    const {amenity, name = '', status = '', opening_hours: hours = '', end_date: endDate = ''} = tags;
+    const {amenity, name = '', status = '', result = '', opening_hours: hours = ''} = tags;
+    // Of a date such as 01/02/2024, only the year is certain.
+    const [ended] = END_DATE.exec(tags.end_date ?? '') ?? [];
     return (
         (!amenity && ['disused', 'abandoned', 'was', 'closed'].some(stage => tags[`${stage}:amenity`])) ||
         [tags.disused, tags.abandoned].some(value => /^(yes|y|true|1)$/i.test(value ?? '')) ||
-        (/^\d{4}(-\d\d){0,2}$/.test(endDate) && endDate < today.slice(0, endDate.length)) ||
+        (ended !== undefined && ended < today.slice(0, ended.length)) ||
+        [status, result].some(value => OUT_OF_BUSINESS.test(value)) ||
         CLOSED_STATUS.test(status) ||
         CLOSED_NOTE.test(name) ||
         /permanently/i.test(hours)
     );
 }
 
-/** A zero is what spreadsheets and geocoders leave when they found nothing. */
-export function isOnEarth(position: Point | undefined): position is Point {
-    const {lat = NaN, lng = NaN} = position ?? {};
-    return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);
+/** In a table with a row for each inspection. */
+export function yearInspected({inspected = ''}: Tags): number | undefined {
+    return Number(/\b(19|20)\d\d/.exec(inspected)?.[0]) || undefined;
 }

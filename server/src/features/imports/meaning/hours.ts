@@ -1,5 +1,5 @@
 import type {HoursRow} from '@sevenish/contract';
-import {range} from 'es-toolkit';
+import {isSubset, range} from 'es-toolkit';
 import {LRUCache} from 'lru-cache';
 import OsmHours from 'opening_hours';
 
@@ -15,7 +15,7 @@ const SPAN = String.raw`\d\d?:[0-5]\d-\d\d?:[0-5]\d\+?`;
 const listOf = (item: string) => `${item}(?:, ?${item})*`;
 const WEEKLY_RULE = new RegExp(`^(${listOf(SELECTOR)})? ?(?:(${listOf(SPAN)})(?: open)?|off|closed)$`);
 const SINGLE_DATE_RULE = new RegExp(
-    String.raw`^(?:easter|(?:\d{4} )?[A-Z][a-z]{2} (?:\d\d(?![:\d]|-[A-Z])|${DAY}\[-?\d\])|Dec \d\d-(?:Dec|Jan) \d\d)`,
+    String.raw`^(?:easter|(?:\d{4} )?[A-Z][a-z]{2} (?:\d\d(?![:\d+]| ?- ?(?:[A-Z]|\d{4}))|${DAY}\[-?\d\])|Dec \d\d-(?:Dec|Jan) \d\d)`,
 );
 // A comma starts a new rule only after a rule's last word; elsewhere it joins days or spans.
 const RULE_SEPARATOR = /(;|\|\||(?<=[\d+]|off|closed|open) ?,(?= ?[A-Z]))/;
@@ -47,6 +47,12 @@ function readSpan(text: string): Span | undefined {
     return opens >= DAY_MINUTES || closes - opens > DAY_MINUTES || mayBeAfternoon ? undefined : [opens, closes];
 }
 
+/** Nobody writes a lunch only to cancel all of it with the next rule, as in "Mo-Fr 11:30-14:30; Mo-Su 17:00-22:00". */
+function isLaterSitting(week: Span[][], daysBefore: number[], days: number[], spans: Span[]): boolean {
+    const isOverFirst = ([, closes]: Span) => spans.every(([opens]) => closes <= opens);
+    return daysBefore.length > 0 && isSubset(days, daysBefore) && days.every(day => week[day]?.every(isOverFirst));
+}
+
 /**
  * The spans that start on each weekday, or undefined when a rule doesn't fit a plain week. A span belongs to the day
  * on which it opens, so Saturday's rule doesn't cut Friday night short, as the library's reading does.
@@ -69,9 +75,13 @@ function readWeek(text: string): Span[][] | undefined {
             return undefined;
         }
         const separator = parts[index - 1];
+        const daysBefore = days;
         // Times with no days, as in "Th 11:30-14:30; 17:00-20:45", go on with the days before them.
-        const adds = !match[1] || separator === '||' || (separator === ',' && spans.length > 0);
         days = match[1] ? readDays(match[1]) : days;
+        const adds =
+            !match[1] ||
+            separator === '||' ||
+            (spans.length > 0 && (separator === ',' || isLaterSitting(week, daysBefore, days, spans)));
         for (const day of days) {
             week[day] = adds ? [...(week[day] ?? []), ...spans] : spans;
         }
@@ -82,7 +92,13 @@ function readWeek(text: string): Span[][] | undefined {
 /** Lets the library respell "Mon–Fri 9am-5pm" in the standard way. Empty when it can't, or would have to guess. */
 function respell(text: string): string {
     try {
-        const hours = new OsmHours(text.replace(/[–—]/g, '-'), ANYWHERE);
+        const hours = new OsmHours(
+            text
+                .replace(/[–—]/g, '-')
+                .replace(/(12 ?)?midnight/gi, '12:00am')
+                .replace(/(12 ?)?\bnoon/gi, '12:00pm'),
+            ANYWHERE,
+        );
         const guessed = hours.getStructuredWarnings().some(({type}) => type.startsWith('ambiguous'));
         return guessed ? '' : hours.prettifyValue();
     } catch {
@@ -117,5 +133,7 @@ const weeks = new LRUCache<string, HoursRow[]>({
 
 /** The ordinary week in an `opening_hours` value. Empty, which means unknown, rather than wrong. */
 export function readHours(text = ''): HoursRow[] {
-    return weeks.memo(text.trim().replace(/\s+/g, ' '));
+    // Spreadsheets put each rule on a line of its own, or bars between them.
+    const rules = text.trim().replace(/(?<![,;:\s-])\s*\n(?=\s*[a-z])|(?<!\|)\|(?!\|)/gi, ';');
+    return weeks.memo(rules.replace(/\s+/g, ' '));
 }

@@ -1,5 +1,7 @@
 import anyAscii from 'any-ascii';
 
+const PREMISES = / (bar|house|joint|place|shop)s?\s*$/i;
+
 /** "Hot Dogs", "hot_dog" and "hotdog" are one term. */
 function term(text: string): string {
     return anyAscii(text)
@@ -20,7 +22,9 @@ export function listReader<T extends string>(labels: Record<T, string>, synonyms
     values.forEach(value => [value, labels[value]].forEach(word => learn(word, value)));
     values.forEach(value => synonyms[value]?.split(' ').forEach(word => learn(word, value)));
 
-    const lookUp = (word: string) => meanings.get(term(word));
+    const lookUp = (word: string) => meanings.get(term(word)) ?? meanings.get(term(word.replace(PREMISES, '')));
     return (list = ''): T[] =>
-        list.split(/[;,|/]/).flatMap(item => lookUp(item) ?? item.split(/&| and /).flatMap(word => lookUp(word) ?? []));
+        list
+            .split(/[;,|/()+\n]/)
+            .flatMap(item => lookUp(item) ?? item.split(/&| and /).flatMap(word => lookUp(word) ?? []));
 }
