@@ -1,16 +1,10 @@
-import {CUISINE_LABELS, CUISINES, type Cuisine} from '@sevenish/contract';
 import {compact, uniq} from 'es-toolkit';
+import {cuisinesNamed} from './cuisinesNamed';
 import type {Filter} from './filters';
-import {foldName, nameKey} from './foldName';
+import {foldName} from './foldName';
 import {characterTags, cuisineTag} from './tags';
 
-const MIN_CUISINE_PREFIX = 4;
 const TRIGRAM = /[a-z\d]{3}/;
-
-const CUISINE_NAMES = CUISINES.map(cuisine => {
-    const label = CUISINE_LABELS[cuisine];
-    return {cuisine, names: [cuisine, label, ...label.split('&')].map(nameKey)};
-});
 
 /**
  * A name as search reads it: folded, both with and without its "and", and two spaces between the spellings. The text
@@ -20,12 +14,6 @@ export function searchableName(name: string): {foldedName: string; indexedName: 
     const spellings = uniq([name, name.replaceAll('&', ' and '), name.replace(/ and /gi, ' ')].map(foldName));
     const withJoined = uniq([...spellings, ...spellings.map(spelling => spelling.replaceAll(' ', ''))]);
     return {foldedName: spellings.join('  '), indexedName: ` ${withJoined.join('  ')} `};
-}
-
-export function cuisinesNamed(key: string): Cuisine[] {
-    const isMeant = (name: string) =>
-        key.length < MIN_CUISINE_PREFIX ? name === key : name.startsWith(key) || key === `${name}s`;
-    return CUISINE_NAMES.filter(({names}) => names.some(isMeant)).map(({cuisine}) => cuisine);
 }
 
 // The name's spaces may be left out only from the start of a word: "innout" finds In N Out, "pho" not Chop House.
@@ -38,7 +26,7 @@ export function nameFilter(text: string): Filter {
     const folded = foldName(text);
     const key = folded.replaceAll(' ', '');
     const characters = characterTags(folded || text);
-    const namedCuisines = cuisinesNamed(key).map(cuisineTag);
+    const namedCuisines = cuisinesNamed(text).map(cuisineTag);
     const lookups = compact([
         TRIGRAM.test(key) && 'indexed_name like :keyPattern',
         characters.length > 0 && 'tags @> :characters',

@@ -65,10 +65,13 @@ test('a cuisine’s name finds its places', async () => {
         {name: 'Cedar House', cuisines: ['lebanese']},
         'Lebanese Corner',
         {name: 'Scoop', cuisines: ['ice_cream']},
+        {name: 'Smoke', cuisines: ['barbecue']},
     ]);
     assert.deepEqual(await names({q: 'lebanese'}), ['Cedar House', 'Lebanese Corner']);
     assert.deepEqual(await names({q: 'Leban'}), ['Cedar House', 'Lebanese Corner']);
-    assert.deepEqual(await names({q: 'ice cream'}), ['Scoop']);
+    assert.deepEqual(await names({q: 'Lebanese food near me'}), ['Cedar House']);
+    assert.deepEqual(await names({q: 'ice cream shop'}), ['Scoop']);
+    assert.deepEqual(await names({q: 'BBQ'}), ['Smoke']);
 });
 
 test('wildcards and patterns are plain text', async () => {
