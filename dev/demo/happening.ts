@@ -1,15 +1,16 @@
 import {addDays, POST_LIMITS, type Area} from '@sevenish/contract';
 import {groupBy} from 'es-toolkit';
+import {updateAccount} from '../../server/src/features/accounts/account';
 import {localDay} from '../../server/src/features/happening/localDay';
 import {createPost} from '../../server/src/features/happening/posting';
 import {saveSponsoredCard} from '../../server/src/features/happening/sponsoredCards';
 import type {Demo} from './Demo';
 import {FERNHILL} from './geography';
 import type {DemoPlace} from './places';
-import {HOUSE_POSTS, KITCHEN_POSTS, ONE_OFF_POSTS, type DemoPost} from './posts';
+import {EVENT_NOTES, HOUSE_POSTS, KITCHEN_POSTS, ONE_OFF_POSTS, type DemoPost} from './posts';
 
 /** Nearly every post is weekly for a year, so the town stays busy long after it was seeded. */
-export async function seedHappening({context, areas, places, known}: Demo): Promise<void> {
+export async function seedHappening({context, areas, cast, places, known}: Demo): Promise<void> {
     const {db, clock} = context;
     const today = localDay(areas.alderport.timeZone, clock.now()).date;
     const inAYear = addDays(today, POST_LIMITS.daysAhead);
@@ -33,7 +34,12 @@ export async function seedHappening({context, areas, places, known}: Demo): Prom
             venues.map(async (venue, turn) => {
                 const [special, event] = KITCHEN_POSTS.get(venue.kitchen)!;
                 await post(venue, special, next(turn % 7), inAYear);
-                await post(venue, event, next((turn + 3) % 7), inAYear);
+                await post(
+                    venue,
+                    {...event, body: EVENT_NOTES[turn % EVENT_NOTES.length]},
+                    next((turn + 3) % 7),
+                    inAYear,
+                );
             }),
         );
     }
@@ -41,6 +47,7 @@ export async function seedHappening({context, areas, places, known}: Demo): Prom
     await sponsor(known.sushiKaze, areas.alderport, 'A counter for eight');
     await sponsor(known.greenhouse, areas.alderport, 'Long tables under the vines');
     await sponsor(byTown[FERNHILL.name]![0]!, areas.fernhill, 'Two minutes from the square');
+    await updateAccount(context, cast.alex, {homeAreaConsent: true, homeAreaName: areas.fernhill.name});
     // The owners' header photos were all seeded just now, and would otherwise all be today's news.
     await db.raw(`update photos set approved_at = approved_at - interval '30 days' where source = 'owner'`);
 }

@@ -60,3 +60,5 @@ export const KITCHEN_POSTS = new Map<Kitchen, [DemoPost, DemoPost]>([
     [KITCHENS.steak, [special('Ribs until they’re gone', '17:00'), event('Bluegrass on the porch', '19:00-22:00')]],
     [KITCHENS.pub, [special('Wings at half price', '18:00-22:00'), event('Pub quiz', '20:00-22:00')]],
 ]);
+
+export const EVENT_NOTES = ['Free. Just turn up.', 'Bring your whole table.', 'Come early for a seat.', 'All welcome.'];

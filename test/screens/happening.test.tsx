@@ -106,7 +106,7 @@ test('offline, the last feed shows after a restart, and a visited area has left 
     await press('Elsewhere', 'radio');
     await press('Austin', 'radio');
     await screen.findByRole('button', {name: 'Options for Brisket'});
-    app.server.routes.listHappening = () => onePage([anItem({kind: 'news', title: 'Latest news'})]);
+    app.server.routes.listHappening = () => onePage([anItem({kind: 'news', title: 'Latest news', date: '2027-01-16'})]);
     await press('Around me', 'radio');
     await act(() => app.services.queries.invalidateQueries());
     await waitFor(async () => expect(await storedText()).toContain('Latest news'));
@@ -118,6 +118,9 @@ test('offline, the last feed shows after a restart, and a visited area has left 
     await app.push('Happening/Feed');
     await screen.findByText('Latest news');
     await screen.findByText('Offline');
+    await press(/^Tomorrow/, 'radio');
+    await screen.findByText('Latest news');
+    expect(screen.queryByText('Nothing more today')).toBeNull();
 });
 
 test('without location, the tab explains itself, and Home leads to its setting', async () => {

@@ -25,7 +25,6 @@ export const MOST_TEXT_SCALE = 1.4;
 
 const useStyles = themedStyles(colors => ({
     day: {alignItems: 'center', justifyContent: 'center', paddingVertical: 6, borderRadius: RADIUS},
-    today: {backgroundColor: colors.tint},
     selected: {backgroundColor: colors.brand},
     dot: {width: 5, height: 5, marginTop: 1, borderRadius: 3},
     marked: {backgroundColor: colors.stars},
@@ -36,7 +35,8 @@ export default function Day({date, today, markedDays, selected, onPick, withWeek
     const styles = useStyles();
     const isSelected = date === selected;
     const marked = !disabled && markedDays.includes(date);
-    const text = {color: isSelected ? 'onBrand' : 'text', maxFontSizeMultiplier: MOST_TEXT_SCALE} as const;
+    const ink = date === today ? 'brand' : 'text';
+    const text = {color: isSelected ? 'onBrand' : ink, maxFontSizeMultiplier: MOST_TEXT_SCALE} as const;
     return (
         <Touchable
             role="radio"
@@ -44,7 +44,7 @@ export default function Day({date, today, markedDays, selected, onPick, withWeek
             aria-label={dayHeading(date, today) + (marked ? ', something on' : '')}
             disabled={disabled}
             onPress={() => onPick(date)}
-            style={[styles.day, date === today && styles.today, isSelected && styles.selected, style]}>
+            style={[styles.day, isSelected && styles.selected, style]}>
             {withWeekday && (
                 <Text variant="caption" {...text}>
                     {formatDate(date, 'ccc')}

@@ -1,7 +1,8 @@
 import {daysBetween} from '@sevenish/contract';
 import {useEffect, useRef} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {FlatList, useWindowDimensions} from 'react-native';
 import {comingDays} from '../../entities/happeningDays';
+import {themedStyles} from '../../styles/theme';
 import {TOUCH_TARGET} from '../../styles/tokens';
 import Day, {type DayChoice} from './Day';
 
@@ -9,12 +10,13 @@ const EDGE = 12;
 // The sliver of an eighth day shows that the strip scrolls.
 const DAYS_IN_VIEW = 7.45;
 
-const styles = StyleSheet.create({
-    strip: {flexGrow: 0, flexShrink: 0},
+const useStyles = themedStyles(colors => ({
+    strip: {flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.line},
     days: {paddingHorizontal: EDGE, paddingVertical: 8},
-});
+}));
 
 export default function DayStrip(choice: DayChoice) {
+    const styles = useStyles();
     const {today, selected = today} = choice;
     const strip = useRef<FlatList<string>>(null);
     const room = useWindowDimensions().width - EDGE;

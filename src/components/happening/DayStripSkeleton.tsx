@@ -2,6 +2,7 @@ import {range} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, RADIUS} from '../../styles/tokens';
 import Bone from '../Bone';
+import Loading from '../Loading';
 
 const styles = StyleSheet.create({
     strip: {flexDirection: 'row', gap: 6, paddingHorizontal: GUTTER, paddingVertical: 8},
@@ -10,12 +11,12 @@ const styles = StyleSheet.create({
 
 export default function DayStripSkeleton() {
     return (
-        <View style={styles.strip}>
+        <Loading style={styles.strip}>
             {range(7).map(day => (
                 <View key={day} style={styles.day}>
                     <Bone height={56} radius={RADIUS} />
                 </View>
             ))}
-        </View>
+        </Loading>
     );
 }

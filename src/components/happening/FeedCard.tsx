@@ -3,6 +3,7 @@ import {compact, range} from 'es-toolkit';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDistance} from '../../services/location/useDistance';
+import {useShownPhotos} from '../../services/photos/useShownPhotos';
 import {useOpenPlace} from '../../services/places/usePlace';
 import {RADIUS} from '../../styles/tokens';
 import PlacePhoto from '../places/PlacePhoto';
@@ -31,7 +32,8 @@ function FeedCard({item}: Props) {
     const {kind, title, place, photos} = item;
     const openPlace = useOpenPlace();
     const where = compact([place.name, useDistance(place)]).join(' · ');
-    const banner = kind === 'event' ? place.photos[0] : undefined;
+    const [placePhoto] = useShownPhotos(place.photos);
+    const banner = kind === 'event' ? placePhoto : undefined;
     return (
         <ItemFrame
             item={item}

@@ -1,19 +1,24 @@
+import {range} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, RADIUS} from '../../styles/tokens';
 import Bone from '../Bone';
-import SkeletonRows from '../SkeletonRows';
+import Loading from '../Loading';
 
 const styles = StyleSheet.create({
-    banner: {paddingHorizontal: GUTTER, paddingTop: 12},
+    cards: {flexShrink: 1, overflow: 'hidden'},
+    card: {gap: 10, paddingHorizontal: GUTTER, paddingVertical: 12},
 });
 
 export default function FeedSkeleton() {
     return (
-        <>
-            <View style={styles.banner}>
-                <Bone height={120} radius={RADIUS} />
-            </View>
-            <SkeletonRows count={4} leading="thumbnail" />
-        </>
+        <Loading style={styles.cards}>
+            {range(3).map(card => (
+                <View key={card} style={styles.card}>
+                    <Bone height={120} radius={RADIUS} />
+                    <Bone width="65%" height={16} />
+                    <Bone width="40%" height={12} />
+                </View>
+            ))}
+        </Loading>
     );
 }

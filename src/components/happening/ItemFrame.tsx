@@ -22,8 +22,8 @@ interface Props {
 const useStyles = themedStyles(colors => ({
     frame: {paddingHorizontal: GUTTER, paddingVertical: 12, gap: 4, borderBottomWidth: 1, borderColor: colors.line},
     options: {position: 'absolute', right: 4},
-    details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12},
-    body: {flexGrow: 1, flexBasis: 150, paddingVertical: 2},
+    details: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center', columnGap: 12},
+    body: {flexGrow: 1, flexShrink: 1, paddingVertical: 2},
 }));
 
 /** What the feed and Place put round an item: its options, its description, and Add to calendar for an event. */

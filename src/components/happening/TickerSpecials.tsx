@@ -35,7 +35,7 @@ export default function TickerSpecials({specials, repeated, onHold}: Props) {
                     <Text variant="secondary" color="text" numberOfLines={1}>
                         <Text variant="secondaryBold">{title}</Text> at {place.name}
                     </Text>
-                    {specials.length > 1 && <Text color="notice">·</Text>}
+                    <Text color="notice">·</Text>
                 </Touchable>
             ))}
         </View>

@@ -1,11 +1,20 @@
+import type {FeedItem} from '@sevenish/contract';
+import type {QueryClient} from '@tanstack/react-query';
 import {useEffect, useMemo, useState} from 'react';
 import {presentDate} from '../../entities/happeningDays';
 import {toFeedRows} from '../../factories/feedRows';
 import {useMinute} from '../../utils/useMinute';
-import {invalidate} from '../api/keys';
+import {invalidate, pagedKey} from '../api/keys';
 import {useApiQuery} from '../api/useApiQuery';
 import {usePagedQuery} from '../api/usePagedQuery';
 import {useServices} from '../useServices';
+
+/** What today's feed already holds of a later day, for when that day's own can't be loaded. */
+function knownItems(queries: QueryClient, area: string, from: string): FeedItem[] | undefined {
+    const pages = queries.getQueryData(pagedKey('listHappening', {area}))?.pages ?? [];
+    const items = pages.flatMap(page => page.items).filter(item => item.date >= from && item.kind !== 'sponsored');
+    return items.length > 0 ? items : undefined;
+}
 
 /** One area's feed and calendar. Unless `persist` is set, nothing about the area is written to the phone. */
 export function useHappening(area: string, persist: boolean) {
@@ -19,7 +28,10 @@ export function useHappening(area: string, persist: boolean) {
     const from = pickedDay && today && pickedDay > today ? pickedDay : undefined;
     const feed = usePagedQuery('listHappening', {area, from}, {meta: {persist}});
     const firstDay = from ?? today;
-    const rows = useMemo(() => feed.data && toFeedRows(feed.data, firstDay), [feed.data, firstDay]);
+    const rows = useMemo(() => {
+        const items = feed.data ?? (from && feed.error ? knownItems(queries, area, from) : undefined);
+        return items && toFeedRows(items, firstDay);
+    }, [feed.data, feed.error, queries, area, from, firstDay]);
 
     const dayHasTurned = today !== overview.data?.today.date;
     useEffect(() => {

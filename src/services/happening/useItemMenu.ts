@@ -16,7 +16,7 @@ export function useItemMenu(): (item: Pick<FeedItem, 'id' | 'kind' | 'title' | '
 
     return ({id, kind, title, photos = []}) => {
         if (kind === 'sponsored') {
-            showMenu(title, [action('Report ad', 'ad', id, 'Ads go by the area on show, never by who you are.')]);
+            showMenu(title, [action('Report ad', 'ad', id, 'Ads are chosen by area, never by who you are.')]);
         } else if (kind === 'photos') {
             const nameOf = (index: number) => (photos.length > 1 ? `the ${ORDINALS[index]} photo` : 'photo');
             showMenu(
