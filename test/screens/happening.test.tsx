@@ -37,7 +37,7 @@ test('the feed is listed by day, and each item opens its place or a report', asy
     await heading('Today · Friday, January 15');
     await heading('Wednesday, February 3');
 
-    for (const name of ['Two pies at Forno Nove', /^Event.*7:30 PM.*Jazz trio/]) {
+    for (const name of ['Two pies at Forno Nove', 'Jazz trio']) {
         await press(name);
         expect(app.shown()).toEqual({route: 'Places/Show', params: {placeId: FORNO.id}});
         await app.back();
