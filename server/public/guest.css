@@ -92,6 +92,11 @@ footer {
     font-weight: 400;
 }
 
+.votes [aria-pressed='false'][aria-busy] {
+    background: var(--line) padding-box;
+    color: var(--text);
+}
+
 .winner {
     display: grid;
     gap: 0.5rem;

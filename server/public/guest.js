@@ -5,18 +5,19 @@
 const REFRESH_MS = 4000;
 const TIMEOUT_MS = 15000;
 
-const main = document.querySelector('main');
-let shown = main.innerHTML;
 let lastRequest = Promise.resolve();
 
-function show(html) {
-    const next = new DOMParser().parseFromString(html, 'text/html').querySelector('main');
-    const stillJoining = main.querySelector('#join') && next.querySelector('#join');
-    if (next.innerHTML !== shown && !stillJoining) {
-        const focusedId = document.activeElement.id;
-        shown = next.innerHTML;
-        main.replaceChildren(...next.childNodes);
-        document.getElementById(focusedId)?.focus({preventScroll: true});
+/** Changes only what differs, so that no button is taken from under a thumb or loses the focus. */
+function patch(node, next) {
+    if (node.name === 'vote' && node.id === next.id) {
+        node.setAttribute('aria-pressed', next.getAttribute('aria-pressed'));
+    } else if (node.cloneNode().isEqualNode(next.cloneNode()) && node.childNodes.length === next.childNodes.length) {
+        [...next.childNodes].forEach((child, index) => patch(node.childNodes[index], child));
+    } else if (node.id === 'problem' && next.id === 'problem') {
+        // It stays up until the next vote.
+        node.textContent ||= next.textContent;
+    } else {
+        node.replaceWith(next);
     }
 }
 
@@ -28,20 +29,26 @@ function load(options) {
         if (response.status >= 500) {
             throw new Error(response.statusText);
         }
-        show(await response.text());
+        const next = new DOMParser().parseFromString(await response.text(), 'text/html');
+        const stillJoining = document.getElementById('join') && next.getElementById('join');
+        if (!stillJoining) {
+            patch(document.querySelector('main'), next.querySelector('main'));
+        }
     });
-    lastRequest = request.catch(() => {});
+    lastRequest = Promise.allSettled([request]);
     return request;
 }
 
-async function sendVote(body) {
-    const problem = () => document.getElementById('problem');
-    problem().textContent = '';
+async function sendVote(button) {
+    const problem = document.getElementById('problem');
+    problem.textContent = '';
+    button.setAttribute('aria-busy', 'true');
     try {
-        await load({method: 'POST', body});
+        await load({method: 'POST', body: new URLSearchParams([...new FormData(button.form), ['vote', button.value]])});
     } catch {
-        problem().textContent = 'That vote wasn’t saved. Check your connection and try again.';
+        problem.textContent = 'That vote wasn’t saved. Check your connection and try again.';
     }
+    button.removeAttribute('aria-busy');
 }
 
 async function keepCurrent() {
@@ -51,10 +58,10 @@ async function keepCurrent() {
     setTimeout(keepCurrent, REFRESH_MS);
 }
 
-main.addEventListener('submit', event => {
+document.addEventListener('submit', event => {
     if (event.submitter?.name === 'vote') {
         event.preventDefault();
-        sendVote(new URLSearchParams([...new FormData(event.target), ['vote', event.submitter.value]]));
+        sendVote(event.submitter);
     }
 });
 setTimeout(keepCurrent, REFRESH_MS);

@@ -20,11 +20,14 @@ export function suggestedTitle({date, time}: MealTime): string {
     return `${DateTime.fromISO(date, {zone: 'utc'}).toFormat('cccc')} ${mealAt(time)}`;
 }
 
+export function toMealTime(local: DateTime): MealTime {
+    return {date: local.toFormat('yyyy-MM-dd'), time: local.toFormat('HH:mm')};
+}
+
 /** The next 7 PM that is at least an hour away. */
 export function nextDinner(now: DateTime): MealTime {
     const tonight = now.startOf('day').set({hour: DINNER_HOUR});
-    const dinner = tonight >= now.plus(LEAST_NOTICE) ? tonight : tonight.plus({days: 1});
-    return {date: dinner.toFormat('yyyy-MM-dd'), time: dinner.toFormat('HH:mm')};
+    return toMealTime(tonight >= now.plus(LEAST_NOTICE) ? tonight : tonight.plus({days: 1}));
 }
 
 export function blankPlan(restaurantIds: string[]): PlanForm {

@@ -3,6 +3,7 @@ import {
     isOverdue,
     MEAL_HOURS_LABELS,
     type BallotPlace,
+    type PlaceCard,
     type Plan,
     type PlanSummary,
 } from '@sevenish/contract';
@@ -11,7 +12,7 @@ import type {Tone} from '../styles/tones';
 import {countOf} from './contributionWording';
 import {spokenPlace} from './placeWording';
 
-const MOST_NAMED = 3;
+const MOST_NAMED = 2;
 
 /** What a plan's row says besides its title. */
 export function describePlan(plan: PlanSummary, now: Date): {line: string; mark: {title: string; tone: Tone}} {
@@ -35,7 +36,7 @@ export function describePlan(plan: PlanSummary, now: Date): {line: string; mark:
 }
 
 /** "Waiting for you, Ana Adler and 2 others". Someone behind a block is only ever among the others. */
-export function waitingLine(plan: Plan, myId: string): string | undefined {
+export function waitingLine(plan: Plan, myId: string): string {
     const others = [...plan.members, ...plan.guests].filter(({id, hasVoted}) => !hasVoted && id !== myId);
     const names = compact([!plan.hasVoted && 'you', ...others.map(({displayName}) => displayName)]).slice(
         0,
@@ -44,7 +45,7 @@ export function waitingLine(plan: Plan, myId: string): string | undefined {
     const unnamed = plan.voterCount - plan.votedCount - names.length;
     const awaited = compact([...names, unnamed > 0 && countOf(unnamed, 'other')]);
     const last = awaited.pop();
-    return last && `Waiting for ${compact([awaited.join(', '), last]).join(' and ')}`;
+    return last ? `Waiting for ${compact([awaited.join(', '), last]).join(' and ')}` : 'Everyone has voted';
 }
 
 /** How the vote will end. */
@@ -54,12 +55,11 @@ export function closingRule({hasGuestLink, isOrganiser}: Plan): string {
         : 'Voting closes as soon as everyone has answered.';
 }
 
-/** All that the ballot shows of a place, for a screen reader. */
-export function spokenBallotPlace(place: BallotPlace, distance: string | undefined, standing?: string): string {
-    const hours = {
-        kind: place.mealHours,
-        label: MEAL_HOURS_LABELS[place.mealHours],
-        detail: place.special ?? undefined,
-    };
-    return compact([spokenPlace({...place, featured: false}, hours, distance), standing]).join(', ');
+export type PlaceAtMeal = PlaceCard & Partial<Pick<BallotPlace, 'mealHours' | 'special'>>;
+
+/** All that a plan shows of a place, for a screen reader. */
+export function spokenMealPlace(place: PlaceAtMeal, distance: string | undefined, standing?: string): string {
+    const {mealHours, special} = place;
+    const hours = {kind: mealHours ?? 'unknown', label: mealHours ? MEAL_HOURS_LABELS[mealHours] : ''};
+    return compact([spokenPlace({...place, featured: false}, hours, distance), special, standing]).join(', ');
 }

@@ -1,7 +1,7 @@
 import {PLACE_LIMITS, type PlaceCard} from '@sevenish/contract';
 import {FlashList} from '@shopify/flash-list';
 import {uniqBy} from 'es-toolkit';
-import {useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSurroundings} from '../../services/location/useSurroundings';
@@ -20,6 +20,8 @@ interface Props {
     /** These come before the nearby places until a name is typed. Saved places suit. */
     suggested?: readonly PlaceCard[];
     excludedIds?: readonly string[];
+    /** In place of the usual row, which speaks of the present moment. */
+    renderRow?(place: PlaceCard, rows: readonly PlaceCard[]): ReactElement;
 }
 
 const styles = StyleSheet.create({
@@ -27,7 +29,7 @@ const styles = StyleSheet.create({
 });
 
 /** A name search over the places round the person. It fills a screen. */
-export default function PlacePicker({onPick, suggested = [], excludedIds = []}: Props) {
+export default function PlacePicker({onPick, suggested = [], excludedIds = [], renderRow}: Props) {
     const {bottom} = useSafeAreaInsets();
     const [typed, setTyped] = useState('');
     const name = useSettled(typed.trim());
@@ -55,7 +57,7 @@ export default function PlacePicker({onPick, suggested = [], excludedIds = []}: 
                         data={rows}
                         keyExtractor={({id}) => id}
                         getItemType={placeRowType}
-                        renderItem={({item}) => <PlaceRow place={item} onPress={onPick} />}
+                        renderItem={({item}) => renderRow?.(item, rows) ?? <PlaceRow place={item} onPress={onPick} />}
                         keyboardShouldPersistTaps="handled"
                         keyboardDismissMode="on-drag"
                         maintainVisibleContentPosition={{disabled: true}}

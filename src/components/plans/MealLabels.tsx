@@ -1,9 +1,10 @@
-import {MEAL_HOURS_LABELS, type BallotPlace} from '@sevenish/contract';
+import {MEAL_HOURS_LABELS} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
+import type {PlaceAtMeal} from '../../entities/planWording';
 import StatusLabel from '../StatusLabel';
 
 interface Props {
-    place: BallotPlace;
+    place: PlaceAtMeal;
     /** For when a heading has spoken for all the places. */
     withoutHours?: boolean;
 }
@@ -22,7 +23,7 @@ export default function MealLabels({place: {mealHours, special}, withoutHours}: 
     }
     return (
         <View style={styles.labels}>
-            {!withoutHours && <StatusLabel title={MEAL_HOURS_LABELS[mealHours]} tone={TONES[mealHours]} />}
+            {mealHours && !withoutHours && <StatusLabel title={MEAL_HOURS_LABELS[mealHours]} tone={TONES[mealHours]} />}
             {special ? (
                 <View style={styles.special}>
                     <StatusLabel title={special} tone="notice" />

@@ -1,18 +1,20 @@
-import type {PlaceCard} from '@sevenish/contract';
+import type {MealTime, PlaceCard} from '@sevenish/contract';
 import {useRef} from 'react';
 import {useNavigation} from '../../services/navigation/useNavigation';
 import {useSavedPlaces} from '../../services/saves/useSaved';
 import {useServices} from '../../services/useServices';
 import OfflineBanner from '../OfflineBanner';
 import PlacePicker from '../places/PlacePicker';
+import FoundPlaceRow from './FoundPlaceRow';
 
 interface Props {
-    excludedIds: string[] | undefined;
+    when: MealTime;
+    excludedIds: string[];
     add(place: PlaceCard): Promise<unknown>;
 }
 
 /** Fills a screen, which closes once a place is added. A place that is refused leaves it open for another try. */
-export default function MealPlacePicker({excludedIds, add}: Props) {
+export default function MealPlacePicker({when, excludedIds, add}: Props) {
     const {notices} = useServices();
     const navigation = useNavigation();
     const saved = useSavedPlaces();
@@ -31,7 +33,14 @@ export default function MealPlacePicker({excludedIds, add}: Props) {
     return (
         <>
             <OfflineBanner message="Reconnect to add a place." />
-            <PlacePicker suggested={saved.data} excludedIds={excludedIds} onPick={pick} />
+            <PlacePicker
+                suggested={saved.data}
+                excludedIds={excludedIds}
+                onPick={pick}
+                renderRow={(place, rows) => (
+                    <FoundPlaceRow place={place} among={rows} when={when} onPress={() => pick(place)} />
+                )}
+            />
         </>
     );
 }

@@ -18,14 +18,15 @@ interface Props {
 const MOST_FACES = 3;
 
 const useStyles = themedStyles(colors => ({
-    header: {flexDirection: 'row', alignItems: 'center', gap: 14, paddingHorizontal: GUTTER, paddingVertical: 12},
-    words: {flex: 1},
+    header: {paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12},
+    top: {flexDirection: 'row', alignItems: 'center', gap: 12},
+    when: {flex: 1},
     faces: {flexDirection: 'row', alignItems: 'center'},
-    face: {marginLeft: -6, borderRadius: 17, borderWidth: 2, borderColor: colors.background},
+    face: {marginLeft: -4, borderRadius: 17, borderWidth: 2, borderColor: colors.background},
     more: {marginLeft: 2},
 }));
 
-/** The time and the turnout. It leads to the list of people. */
+/** The time and the turnout. It keeps its height as votes come in, so the ballot doesn't move under a thumb. */
 export default function PlanHeader({plan}: Props) {
     const styles = useStyles();
     const navigation = useNavigation();
@@ -39,23 +40,29 @@ export default function PlanHeader({plan}: Props) {
             aria-label={compact([when, turnout, waiting, 'Show people']).join('. ')}
             onPress={() => navigation.push('Plans/Voters', {planId: plan.id})}
             style={styles.header}>
-            <View style={styles.words}>
-                <Text variant="heading">{when}</Text>
-                <Text variant="secondary">{turnout}</Text>
-                {waiting ? <Text variant="secondary">{waiting}</Text> : null}
+            <View style={styles.top}>
+                <Text variant="heading" style={styles.when}>
+                    {when}
+                </Text>
+                <View style={styles.faces}>
+                    {faces.map(person => (
+                        <View key={person.id} style={styles.face}>
+                            <Avatar person={person} size={30} />
+                        </View>
+                    ))}
+                    {plan.voterCount > faces.length && (
+                        <Text variant="captionBold" color="muted" style={styles.more}>
+                            {`+${plan.voterCount - faces.length}`}
+                        </Text>
+                    )}
+                </View>
             </View>
-            <View style={styles.faces}>
-                {faces.map(person => (
-                    <View key={person.id} style={styles.face}>
-                        <Avatar person={person} size={30} />
-                    </View>
-                ))}
-                {plan.voterCount > faces.length && (
-                    <Text variant="captionBold" color="muted" style={styles.more}>
-                        {`+${plan.voterCount - faces.length}`}
-                    </Text>
-                )}
-            </View>
+            <Text variant="secondary">{turnout}</Text>
+            {waiting ? (
+                <Text variant="secondary" numberOfLines={1}>
+                    {waiting}
+                </Text>
+            ) : null}
         </Touchable>
     );
 }

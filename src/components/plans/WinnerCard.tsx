@@ -1,6 +1,6 @@
 import {photoPath, type BallotPlace} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
-import {spokenBallotPlace} from '../../entities/planWording';
+import {spokenMealPlace} from '../../entities/planWording';
 import {useDistance} from '../../services/location/useDistance';
 import {useShownPhotos} from '../../services/photos/useShownPhotos';
 import {useOpenPlace} from '../../services/places/usePlace';
@@ -28,7 +28,7 @@ export default function WinnerCard({place}: Props) {
     const openPlace = useOpenPlace();
     const [photo] = useShownPhotos(place.photos);
     return (
-        <Touchable aria-label={spokenBallotPlace(place, distance, 'Winner')} onPress={() => openPlace(place)}>
+        <Touchable aria-label={spokenMealPlace(place, distance, 'Winner')} onPress={() => openPlace(place)}>
             {photo ? (
                 <PlacePhoto photo={photo} url={photoPath(photo.id, 'medium')} style={styles.photo} />
             ) : (

@@ -17,5 +17,5 @@ export default function FindPlace({date, time, chosenIds}: PlansRoutes['Plans/Fi
         foundPlaces.give(place.id);
     }
 
-    return <MealPlacePicker excludedIds={chosenIds} add={add} />;
+    return <MealPlacePicker when={{date, time}} excludedIds={chosenIds} add={add} />;
 }

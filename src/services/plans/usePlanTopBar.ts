@@ -18,7 +18,7 @@ export function usePlanTopBar(planId: string, loaded: Plan | undefined): void {
         if (!plan.isOrganiser) {
             return [more];
         }
-        return plan.state === 'cancelled' ? [] : [link, more];
+        return plan.state === 'cancelled' ? [] : [more, link];
     }
 
     useTopBar({title: loaded?.title, right: loaded ? buttonsFor(loaded) : []});

@@ -1,3 +1,4 @@
+import {DateTime, FixedOffsetZone} from 'luxon';
 import {array, boolean, number, object, string, type InferType} from 'yup';
 import {choice, id, instant} from '../../fields';
 import {personSchema} from '../../person';
@@ -30,6 +31,11 @@ export function mealHoursOf(schedule: Schedule, startsAt: string): MealHours {
         return 'unknown';
     }
     return isOpenFor(schedule, new Date(startsAt), MEAL_MINUTES) ? 'open' : 'closed';
+}
+
+/** The meal's start on the venues' clock. A fixed offset needs no time zone data, so the phone can do this too. */
+export function localStartOf({startsAt, utcOffset}: {startsAt: string; utcOffset: number}): DateTime {
+    return DateTime.fromISO(startsAt, {zone: FixedOffsetZone.instance(utcOffset), locale: 'en-US'});
 }
 
 export function mealEndsAt({startsAt}: {startsAt: string}): Date {

@@ -1,7 +1,7 @@
-import {DateTime, FixedOffsetZone} from 'luxon';
+import {DateTime} from 'luxon';
 import {formatMinuteOfDay} from '../restaurants';
 import {MS_PER_MINUTE} from '../restaurants/venueClock';
-import {MEAL_MINUTES, type MealHours, type PlanSummary} from './plan';
+import {localStartOf, MEAL_MINUTES, type MealHours, type PlanSummary} from './plan';
 import {VOTES, type Tally, type Vote} from './tally';
 
 const EVENING_HOUR = 17;
@@ -35,10 +35,10 @@ function nameMealDay(meal: DateTime, now: DateTime): string {
 }
 
 /** "Tonight, 7:15 PM", by the venues' clock wherever the reader is. */
-export function formatMealTime({startsAt, utcOffset}: Pick<PlanSummary, 'startsAt' | 'utcOffset'>, now: Date): string {
-    const venue = {zone: FixedOffsetZone.instance(utcOffset), locale: 'en-US'};
-    const meal = DateTime.fromISO(startsAt, venue);
-    return `${nameMealDay(meal, DateTime.fromJSDate(now, venue))}, ${formatMinuteOfDay(meal.hour * 60 + meal.minute)}`;
+export function formatMealTime(plan: Pick<PlanSummary, 'startsAt' | 'utcOffset'>, now: Date): string {
+    const meal = localStartOf(plan);
+    const day = nameMealDay(meal, DateTime.fromJSDate(now, {zone: meal.zone}));
+    return `${day}, ${formatMinuteOfDay(meal.hour * 60 + meal.minute)}`;
 }
 
 /** Rounded down, so that nobody thinks there is more time than there is. */

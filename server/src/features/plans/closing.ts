@@ -50,7 +50,7 @@ export async function concludeChange({context, trx, plan: before}: LockedPlan): 
     if (plan && isComplete(plan)) {
         await closeVoting({context, trx, plan});
     }
-    await announceChange(trx, userIdsOf(before.voters), 'plans');
+    await announceChange(trx, userIdsOf((plan ?? before).voters), 'plans');
 }
 
 /** Locks the plan, and closes it first if its deadline has come, so that nothing depends on the job being on time. */
