@@ -16,6 +16,7 @@ import {seedDemo} from './demo';
 import {drawTowns} from './demo/basemap';
 import {TEST_LOGINS} from './demo/logins';
 import {demoMenus} from './demo/menus';
+import {renewPlans} from './demo/plans';
 import {mediaFolderOf} from './folders';
 import {DEFAULT_PORT, PREVIEW_PATH, SIGNED_IN_PATH} from './preview/api';
 import {startBundler, warmBundles} from './preview/bundler';
@@ -91,6 +92,9 @@ await runCommand(async ({DATABASE_URL, PORT, SECRET_KEY, GEOCODER_URL, DEV_BASEM
 
     const providers = isDemo ? await startPretendProviders('localhost') : undefined;
     const {app, upgrade, context} = await serverOn(name, providers?.identityProviders);
+    if (isDemo) {
+        await renewPlans(context);
+    }
     const logins = isDemo ? Object.values(TEST_LOGINS) : [];
     const routes = [
         await startBundler(),
