@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import type {Upload} from '../../services/photos/createPhotoService';
-import {themedStyles} from '../../styles/theme';
-import {GUTTER} from '../../styles/tokens';
 import Button from '../Button';
+import ContributionRow from '../contribute/ContributionRow';
 import IconButton from '../IconButton';
 import Meter from '../Meter';
 import Picture from '../Picture';
@@ -16,26 +15,16 @@ interface Props {
     onDiscard(): void;
 }
 
-const useStyles = themedStyles(colors => ({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'flex-start',
-        paddingLeft: GUTTER,
-        paddingRight: 4,
-        paddingVertical: 12,
-        borderBottomWidth: 1,
-        borderColor: colors.line,
-    },
+const styles = StyleSheet.create({
     words: {flex: 1, alignSelf: 'center', gap: 4, marginLeft: 12},
     retry: {alignSelf: 'flex-start'},
-}));
+});
 
 export default function UploadRow({upload: {uri, place, progress, failure}, namesPlace, onRetry, onDiscard}: Props) {
-    const styles = useStyles();
     const percent = Math.round(progress * 100);
     const standing = failure ? 'Not uploaded' : `Uploading ${percent}%`;
     return (
-        <View style={styles.row}>
+        <ContributionRow>
             <PhotoFrame side={64}>
                 <Picture url={uri} cachePolicy="none" style={StyleSheet.absoluteFill} />
             </PhotoFrame>
@@ -71,6 +60,6 @@ export default function UploadRow({upload: {uri, place, progress, failure}, name
                 )}
             </View>
             <IconButton icon="close" label="Discard photo" color="muted" size={20} onPress={onDiscard} />
-        </View>
+        </ContributionRow>
     );
 }

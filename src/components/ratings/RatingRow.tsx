@@ -1,9 +1,8 @@
 import type {Rating} from '@sevenish/contract';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {formatDayShared} from '../../entities/contributionWording';
-import {themedStyles} from '../../styles/theme';
-import {GUTTER} from '../../styles/tokens';
 import Avatar from '../Avatar';
+import ContributionRow from '../contribute/ContributionRow';
 import IconButton from '../IconButton';
 import StatusLabel from '../StatusLabel';
 import Text from '../Text';
@@ -20,25 +19,15 @@ const WITHHELD = {
     hidden: {title: 'Hidden by a moderator', tone: 'danger'},
 } as const;
 
-const useStyles = themedStyles(colors => ({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'flex-start',
-        paddingLeft: GUTTER,
-        paddingRight: 4,
-        paddingVertical: 12,
-        borderBottomWidth: 1,
-        borderColor: colors.line,
-    },
+const styles = StyleSheet.create({
     words: {flex: 1, gap: 4, marginLeft: 12},
     verdict: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
-}));
+});
 
 export default function RatingRow({rating, isMine, onMenu}: Props) {
-    const styles = useStyles();
     const {author, stars, text, state, updatedAt} = rating;
     return (
-        <View style={styles.row}>
+        <ContributionRow>
             <Avatar person={author} size={40} />
             <View accessible style={styles.words}>
                 <View>
@@ -58,6 +47,6 @@ export default function RatingRow({rating, isMine, onMenu}: Props) {
                 size={22}
                 onPress={() => onMenu(rating)}
             />
-        </View>
+        </ContributionRow>
     );
 }
