@@ -1,5 +1,5 @@
 import {PHOTO_REJECTIONS, Refusal} from '@sevenish/contract';
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {fill, press, startApp} from '../app/startApp';
 import {aPhoto, fakeContributions, MYSELF} from '../fakeRoutes/contributions';
 import {aCard, aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
@@ -43,6 +43,19 @@ test('a saved place is counted, can be read offline with its distance and open s
     await press('Options for Night Owl Noodles');
     await press('Remove from saved');
     expect(await screen.findByText('Nothing saved yet')).toBeVisible();
+});
+
+test('a saved place can be sent to a friend or start a plan', async () => {
+    const app = await openYou({saved: [aCard(place)]});
+    await press('Saved places');
+    await press('Options for Night Owl Noodles');
+    await press('Send to a friend');
+    await waitFor(() => expect(app.shown()).toMatchObject({route: 'People/SendPlace', params: {placeId: place.id}}));
+
+    await press('Close');
+    await press('Options for Night Owl Noodles');
+    await press('Start a plan with it');
+    await waitFor(() => expect(app.shown()).toMatchObject({route: 'Plans/New', params: {placeIds: [place.id]}}));
 });
 
 test('My photos gives each photo’s state, and the reason for a rejection', async () => {

@@ -2,6 +2,7 @@ import type {PlaceCard} from '@sevenish/contract';
 import {View} from 'react-native';
 import {useSendPlace} from '../../services/chat/useSendPlace';
 import {useMenu} from '../../services/navigation/useMenu';
+import {useNavigation} from '../../services/navigation/useNavigation';
 import {useOpenPlace} from '../../services/places/usePlace';
 import {useSaveToggle} from '../../services/saves/useSaved';
 import {themedStyles} from '../../styles/theme';
@@ -21,6 +22,7 @@ const useStyles = themedStyles(colors => ({
 
 export default function SavedRow({place}: Props) {
     const styles = useStyles();
+    const navigation = useNavigation();
     const openPlace = useOpenPlace();
     const sendPlace = useSendPlace();
     const showMenu = useMenu();
@@ -29,6 +31,11 @@ export default function SavedRow({place}: Props) {
     const showActions = () =>
         showMenu(place.name, [
             {title: 'Send to a friend', icon: 'send-outline', value: () => sendPlace(place)},
+            {
+                title: 'Start a plan with it',
+                icon: 'vote-outline',
+                value: () => navigation.openModal('Plans/New', {placeIds: [place.id]}),
+            },
             {title: 'Remove from saved', icon: 'bookmark-remove-outline', value: () => setSaved(false)},
         ]);
 

@@ -4,6 +4,7 @@ import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
 import MapDataCredit from '../../components/places/MapDataCredit';
 import {placeRowType} from '../../components/places/PlaceRow';
+import StartPlanRow from '../../components/plans/StartPlanRow';
 import SkeletonRows from '../../components/SkeletonRows';
 import SavedRow from '../../components/you/SavedRow';
 import type {ScreenOptions} from '../../definitions/Navigator';
@@ -24,6 +25,9 @@ export default function Saved() {
                 keyExtractor={place => place.id}
                 getItemType={placeRowType}
                 renderItem={({item}) => <SavedRow place={item} />}
+                ListHeaderComponent={
+                    data?.length ? <StartPlanRow subtitle="Let friends vote on some of these" /> : null
+                }
                 skeleton={<SkeletonRows leading="thumbnail" />}
                 footer={data?.some(place => place.fromOsm) ? <MapDataCredit /> : undefined}
                 empty={
