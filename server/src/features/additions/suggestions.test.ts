@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {after, beforeEach, test} from 'node:test';
 import {addPerson} from '../../../test/people';
-import {addPlaces, metersNorth, TOWN} from '../../../test/places';
+import {addArea, addPlaces, metersNorth, TOWN} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
 import {createGeocoder} from '../../adapters/geocoder';
 
@@ -22,6 +22,7 @@ after(() => {
 });
 
 const ana = await addPerson(server);
+await addArea(server, {name: 'Portland', bbox: [-123, 45, -122, 46]});
 await addPlaces(server, [
     {address: '20 Alder St', ...metersNorth(100)},
     {address: '220 Alder St', ...metersNorth(900)},
