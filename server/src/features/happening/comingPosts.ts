@@ -1,40 +1,42 @@
-import {
-    calendarDate,
-    id,
-    MINUTES_PER_DAY,
-    tierAllows,
-    wholeNumber,
-    type InputOf,
-    type Page,
-    type Post,
-} from '@sevenish/contract';
+import {PAGE_SIZE, type InputOf, type Page, type Post} from '@sevenish/contract';
+import {pick} from 'es-toolkit';
 import type {Actor, Context} from '../../context';
-import {readPage} from '../../database/paging';
+import {readCursor, writeCursor} from '../../database/paging';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
-import {localDay} from './localDay';
-import {POST_COLUMNS, toPost} from './shown';
+import {runPrepared} from '../search/searchPool';
+import {AFTER_POSITION, ENTRY_ORDER, positionSchema, startOfDay} from './position';
+import {POST_COLUMNS, POST_IS_SHOWN, TIER_VALUES, toPost} from './shown';
 
-const ORDER = {'entry.date': calendarDate(), 'entry.rank': wholeNumber('rank', 0, MINUTES_PER_DAY), 'entry.id': id()};
-
-const NEXT_DATE = `cross join lateral (
-    select * from feed_entries where post_id = post.id and ends_at > ? order by ends_at limit 1
-) as entry`;
+// Three days cover every time zone and a late night, and keep past posts from being read.
+const COMING_POSTS = `
+    select ${POST_COLUMNS}
+    from restaurants as place
+    join posts as post on post.restaurant_id = place.id
+    cross join lateral (
+        select id, restaurant_id, kind, date, rank, starts_at, ends_at from feed_entries
+        where post_id = post.id and ends_at > :now order by ends_at limit 1
+    ) as entry
+    where place.id = :restaurantId and place.status = 'live' and ${POST_IS_SHOWN}
+        and post.last_date >= cast(:now as date) - 3 and ${AFTER_POSITION}
+    order by ${ENTRY_ORDER} limit :count`;
 
 export async function listComingPosts(
-    {db, clock}: Context,
+    context: Context,
     _viewer: Actor,
-    {id: restaurantId, ...paging}: InputOf<'listComingPosts'>,
+    {id: restaurantId, cursor, limit = PAGE_SIZE.usual}: InputOf<'listComingPosts'>,
 ): Promise<Page<Post>> {
-    const {tier, timeZone} = await requireLiveRestaurant(db, restaurantId);
-    if (!tierAllows(tier, 'posts')) {
-        return {items: [], nextCursor: null};
+    const rows = await runPrepared<Post & {rank: number}>(context, COMING_POSTS, {
+        ...(cursor ? readCursor(positionSchema, cursor) : startOfDay('-infinity')),
+        ...TIER_VALUES,
+        restaurantId,
+        now: context.clock.now(),
+        count: limit + 1,
+    });
+    if (rows.length === 0) {
+        await requireLiveRestaurant(context.db, restaurantId);
     }
-    const now = clock.now();
-    const posts = db('posts as post')
-        .joinRaw(NEXT_DATE, [now])
-        .where('post.restaurantId', restaurantId)
-        .whereRaw('post.last_date >= cast(? as date) - 1', [localDay(timeZone, now).date])
-        .select(db.raw(POST_COLUMNS));
-    const {items, nextCursor} = await readPage<Post>(posts, {direction: 'asc', columns: ORDER}, paging);
-    return {items: items.map(toPost), nextCursor};
+    return {
+        items: rows.slice(0, limit).map(toPost),
+        nextCursor: rows.length > limit ? writeCursor(pick(rows[limit - 1]!, ['date', 'rank', 'id'])) : null,
+    };
 }

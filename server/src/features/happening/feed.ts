@@ -1,37 +1,20 @@
-import {
-    addDays,
-    calendarDate,
-    daysBetween,
-    FEED_LIMITS,
-    id,
-    MINUTES_PER_DAY,
-    PAGE_SIZE,
-    Refusal,
-    wholeNumber,
-    type InputOf,
-} from '@sevenish/contract';
-import {object, type InferType} from 'yup';
+import {addDays, daysBetween, FEED_LIMITS, PAGE_SIZE, Refusal, wholeNumber, type InputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../context';
 import {readCursor, writeCursor} from '../../database/paging';
 import {JsonText} from '../../http/endpoints';
 import {runPrepared} from '../search/searchPool';
 import {toEntryItem, toSponsoredItem, type EntryRow} from './feedItems';
 import {localDay} from './localDay';
+import {AFTER_POSITION, ENTRY_ORDER, positionSchema, startOfDay} from './position';
 import {ENTRIES, IS_SHOWN, PHOTOS_OF_THE_DAY, POST_COLUMNS, TIER_VALUES} from './shown';
 import {dueCards, weave} from './sponsoring';
 import {viewedArea} from './viewedArea';
 import {withPlace} from './withPlace';
 
-const DAY_START = {rank: -1, id: '00000000-0000-0000-0000-000000000000', entries: 0, cards: 0};
-
-const cursorSchema = object({
-    date: calendarDate().required(),
-    rank: wholeNumber('rank', 0, MINUTES_PER_DAY + 1).required(),
-    id: id().required(),
+const cursorSchema = positionSchema.shape({
     entries: wholeNumber('entries', 0, Number.MAX_SAFE_INTEGER).required(),
     cards: wholeNumber('cards', 0, Number.MAX_SAFE_INTEGER).required(),
 });
-type Position = InferType<typeof cursorSchema>;
 
 const PAGE = `
     select ${POST_COLUMNS}, listed.card, listed.schedule, case entry.kind when 'photos' then (
@@ -43,9 +26,9 @@ const PAGE = `
     from ${ENTRIES}
     join search_rows as listed on listed.id = entry.restaurant_id
     left join posts as post on post.id = entry.post_id
-    where entry.area_id = :areaId and (entry.date, entry.rank, entry.id) > (:date, :rank, :id) and entry.date <= :last
+    where entry.area_id = :areaId and ${AFTER_POSITION} and entry.date <= :last
         and entry.ends_at > :endingAfter and ${IS_SHOWN}
-    order by entry.date, entry.rank, entry.id limit :count`;
+    order by ${ENTRY_ORDER} limit :count`;
 
 function lastDay(first: string, to = addDays(first, FEED_LIMITS.days - 1)): string {
     if (to < first) {
@@ -67,9 +50,9 @@ export async function listHappening(
     const today = localDay(area.timeZone, now).date;
     const last = lastDay(from ?? today, to);
     // Last night's posts may still be on.
-    const start: Position = cursor
+    const start = cursor
         ? readCursor(cursorSchema, cursor)
-        : {...DAY_START, date: from ?? addDays(today, -1)};
+        : {...startOfDay(from ?? addDays(today, -1)), entries: 0, cards: 0};
     const [entries, cards] = await Promise.all([
         runPrepared<EntryRow>(context, PAGE, {
             ...start,

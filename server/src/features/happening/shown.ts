@@ -18,9 +18,13 @@ export const IS_SHOWN = `case entry.kind
 
 export const TIER_VALUES = {postTiers: tiersWith('posts'), photoTiers: tiersWith('headerPhotos')};
 
+// Spares the driver from parsing each instant only to write it again.
+const isoText = (column: string) => `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24":"MI":00.000Z"')`;
+
 /** For `toPost`, from a feed row as `entry` and its `post`. */
-export const POST_COLUMNS = `entry.id, entry.restaurant_id, entry.kind, entry.date, entry.rank, entry.starts_at,
-    case when post.end_time is not null then entry.ends_at end as ends_at,
+export const POST_COLUMNS = `entry.id, entry.restaurant_id, entry.kind, entry.date, entry.rank,
+    ${isoText('entry.starts_at')} as starts_at,
+    case when post.end_time is not null then ${isoText('entry.ends_at')} end as ends_at,
     post.title, post.body, post.start_time, post.end_time, post.last_date > post.date as weekly`;
 
 export function toPost(row: Post): Post {
