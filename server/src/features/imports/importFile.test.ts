@@ -72,6 +72,11 @@ test('a table is known under a new file name, and another table’s equal ids ov
     assert.deepEqual(counts(await load(table('1,Cedar,40.7'), {name: 'carts.csv'})), [1, 0, 0, 0]);
 });
 
+test('ids that a spreadsheet rounded don’t turn a place into its neighbour', async () => {
+    await load(table('1.23E+11,Alba,40.7'));
+    assert.deepEqual(counts(await load(table('1.23E+11,Birch,40.7001'))), [1, 0, 0, 0]);
+});
+
 test('a table erases a detail with an empty cell, but not by having no column for it', async () => {
     const full = 'name,lat,lng,address,cuisine,price,hours,wifi\nAlba,40.7,-73.9,1 Pier St,thai,2,Mo 10:00-14:00,yes\n';
     const details = () => places('address', 'cuisines', 'priceLevel', 'hours', 'amenities');

@@ -95,6 +95,11 @@ async function* rowsOf(text: AsyncIterable<string>, dialect: Dialect): AsyncGene
     }
 }
 
+/** Programs save 007 as 7 or 7.0, and a spreadsheet rounds all long ids to the same 1.23E+11. */
+function readId(cell: string | undefined): string | undefined {
+    return cell && !/E\+\d+$/.test(cell) ? cell.replace(/^0*(\d+)(?:\.0)?$/, '$1') : undefined;
+}
+
 function toRecord(row: number, cells: string[], keys: string[], indexes: ColumnIndexes): SourceRecord {
     const known = cells.map((text, index) =>
         (index === indexes.name ? MISSING_NAME : MISSING_VALUE).test(text) || FORMULA_ERROR.test(text)
@@ -113,8 +118,7 @@ function toRecord(row: number, cells: string[], keys: string[], indexes: ColumnI
     tags.name ??= cell('company');
     return {
         row,
-        // A spreadsheet saves 007 as 7, and pandas saves it as 7.0.
-        id: cell('id')?.replace(/^0*(\d+)(?:\.0)?$/, '$1'),
+        id: readId(cell('id')),
         position: readPosition({lat: cell('lat'), lng: cell('lng'), position: cell('position')}),
         tags,
         overflows: cells.slice(keys.length).some(Boolean),

@@ -21,6 +21,12 @@ const OTHER_KINDS = [
 const FOOD_KINDS = /restaurant|caf(e\b|é)|\b(bar|pub|retail food (establishment|facility))\b/i;
 const INSTITUTION_NAMES =
     /\b((elementary|middle|high|charter|nursery) school|pre-?school|hospital|(senior|child ?care) center)$/i;
+// Weaker signs, for a row with no cuisine and nothing in its name that speaks of eating out.
+const OTHER_NAMES = [
+    /\b(schools?|church|liquors?|grocery|pharmacy|car ?wash|commissary|chevron|walgreens|safeway)( #? ?\d+)?(, (the|inc\.?))?$/i,
+    /\b(elementary|high school|hospital|medical (center|ctr)|convalescent|senior|supermarket|employees?|banquet kitchen)\b/i,
+];
+const FOOD_NAMES = /restaurant|caf(f?e\b|é)|\b(bar|pub|deli|grill|coffee|pizza|taqueria|bakery|bistro|diner|sushi)\b/i;
 
 const OUT_OF_BUSINESS = /^out.of.business$/i;
 const CLOSED_STATUS = /^(closed|closed.(down|permanently|for.good)|permanently.closed|inactive|defunct|revoked)$/i;
@@ -29,12 +35,15 @@ const END_DATE = /\b(?!1900|1970)(19|20)\d\d(-\d\d){0,2}(?!\d)/;
 const CLOSED_NOTE = /[([](now )?closed\b[^)\]]*[)\]]|[-–] closed$|permanently closed|closed permanently/i;
 
 /** OpenStreetMap says what each thing is. A table of restaurants usually doesn't, and is believed unless it objects. */
-export function isFoodPlace({amenity, kind = '', name = ''}: Tags, fromOsm: boolean): boolean {
+export function isFoodPlace({amenity, cuisine, kind = '', name = ''}: Tags, fromOsm: boolean): boolean {
     if (fromOsm || amenity) {
         const amenities = amenity?.toLowerCase().split(';') ?? [];
         return amenities.some(value => FOOD_AMENITIES.includes(value.trim().replace(' ', '_').replace('é', 'e')));
     }
-    return FOOD_KINDS.test(kind) || !(OTHER_KINDS.some(other => other.test(kind)) || INSTITUTION_NAMES.test(name));
+    const namedOtherwise =
+        INSTITUTION_NAMES.test(name) ||
+        (!cuisine && !FOOD_NAMES.test(name) && OTHER_NAMES.some(other => other.test(name)));
+    return FOOD_KINDS.test(kind) || !(namedOtherwise || OTHER_KINDS.some(other => other.test(kind)));
 }
 
 /** `opening_hours=closed` alone marks a pause, and `disused:amenity` beside `amenity` an earlier tenant. */

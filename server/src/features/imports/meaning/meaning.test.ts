@@ -199,3 +199,13 @@ test('a table’s institutions are not food places, but their namesakes are', ()
         ].some(tags => isFoodPlace(tags, false)),
     );
 });
+
+test('a permit list with no kinds is judged by its names', () => {
+    const eatingOut = ['Church’s Chicken', 'Cinco Taqueria & Grocery', 'Seniore’s', 'Hospitality House', 'Schoolyard'];
+    const others = ['First Baptist Church', 'Alder School, The', 'Chevron #1512', 'Elm Liquors', 'Elm Senior Meals'];
+    assert.deepEqual(
+        [...eatingOut, ...others].filter(name => isFoodPlace({name}, false)),
+        eatingOut,
+    );
+    assert.ok(isFoodPlace({name: 'The Grocery', cuisine: 'American'}, false));
+});
