@@ -46,6 +46,8 @@ export const share: Share = {
         }
         await handOff({kind: 'download', text: name, url: URL.createObjectURL(await response.blob())});
     },
+    // The panel stands for the app that received the file, so no copy stays here.
+    deleteCopies() {},
 };
 
 const linkListeners = new Set<(url: string) => void>();

@@ -27,6 +27,8 @@ export interface Share {
     link(content: {message: string; url: string}): Promise<void>;
     /** Downloads a file, offers it, and deletes the copy. */
     download(file: {url: string; headers: Record<string, string>; name: string; type: string}): Promise<void>;
+    /** Deletes any copy that is still waiting for another app to read it. */
+    deleteCopies(): void;
 }
 
 export interface Links {

@@ -47,3 +47,12 @@ test('on Android the copy stays until the chosen app has had time to read it', a
     expect(disk.has(COPY)).toBe(false);
     jest.useRealTimers();
 });
+
+test('a copy that is still waiting can be deleted at once', async () => {
+    jest.useFakeTimers();
+    runOn('android');
+    await share.download(EXPORT);
+    share.deleteCopies();
+    expect(disk.has(COPY)).toBe(false);
+    jest.useRealTimers();
+});

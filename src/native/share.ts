@@ -31,4 +31,5 @@ export const share: Share = {
             (Platform.OS === 'android' ? deleteCopiesLater : deleteCopies)();
         }
     },
+    deleteCopies,
 };

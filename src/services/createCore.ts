@@ -23,6 +23,7 @@ export function createCore(platform: Platform) {
     session.join(persistCache(queries, platform.settings));
     session.join(notices);
     session.join({wipe: forgetPictures});
+    session.join({wipe: () => platform.share.deleteCopies()});
     return {
         platform,
         connection,

@@ -83,7 +83,7 @@ export function createTestDevice() {
             add: jest.fn(async () => 'entry'),
             has: jest.fn(async () => true),
         },
-        share: {link: jest.fn(async () => {}), download: jest.fn(async () => {})},
+        share: {link: jest.fn(async () => {}), download: jest.fn(async () => {}), deleteCopies: jest.fn()},
         links: {
             ...settable<string>(),
             open: jest.fn(async () => {}),

@@ -147,7 +147,7 @@ describe('deleting the account', () => {
     });
 });
 
-test('signing out warns of what is unsent', async () => {
+test('signing out warns of what is unsent, and deletes an export’s copy', async () => {
     const app = await openSettings();
     app.services.session.join({unsent: () => '2 messages'});
     app.services.session.join({unsent: () => '1 photo'});
@@ -158,6 +158,7 @@ test('signing out warns of what is unsent', async () => {
     await press('Sign out');
     await press('Sign out anyway');
     await screen.findByRole('button', {name: 'Continue with e-mail'});
+    expect(app.platform.share.deleteCopies).toHaveBeenCalledTimes(1);
 });
 
 test('About gives the version, and opens the contact, terms and privacy', async () => {
