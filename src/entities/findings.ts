@@ -1,4 +1,4 @@
-import {CUISINES, type Cuisine, type PlaceCard, type PlaceSearch} from '@sevenish/contract';
+import {CUISINES, describeOpenState, type Cuisine, type PlaceCard, type PlaceSearch} from '@sevenish/contract';
 import {countBy, orderBy} from 'es-toolkit';
 import {formatOpenAt} from './filters';
 import type {SearchScope} from './searchScope';
@@ -14,6 +14,11 @@ export interface Findings {
     approximate: boolean;
     /** The name had no match in the box, so these come from further off. */
     widened: boolean;
+}
+
+export function withoutClosed(findings: Findings, now: Date): Findings {
+    const places = findings.places.filter(({openState}) => describeOpenState(openState, now).kind !== 'closed');
+    return places.length < findings.places.length ? {...findings, places} : findings;
 }
 
 function qualifier({search, widened}: Findings, scope: SearchScope | undefined): string {
@@ -36,7 +41,8 @@ function qualifier({search, widened}: Findings, scope: SearchScope | undefined):
 export function headline(findings: Findings, scope: SearchScope | undefined): string {
     const {length} = findings.places;
     const count = length === 0 ? 'No' : `${length}${findings.cut ? '+' : ''}`;
-    const [one, many] = findings.search.q ? ['match', 'matches'] : ['place', 'places'];
+    const [one, many] =
+        findings.search.q && !(findings.approximate && length > 0) ? ['match', 'matches'] : ['place', 'places'];
     return `${count} ${count === '1' ? one : many} ${qualifier(findings, scope)}`;
 }
 

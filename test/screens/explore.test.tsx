@@ -85,7 +85,24 @@ describe('searching', () => {
         await screen.findByText('Harbor Shack');
         await fill('Search restaurants', 'arbur');
         await screen.findByText('Nothing matches “arbur”. Showing similar names.');
-        expect(screen.getByText('1 match nearby')).toBeOnTheScreen();
+        expect(screen.getByText('1 place nearby')).toBeOnTheScreen();
+    });
+
+    test('a place leaves the Open now list when it closes', async () => {
+        jest.useFakeTimers({now: Date.parse('2027-01-16T02:58:30Z')});
+        const changes = [
+            {at: '2027-01-16T03:00:00.000Z', day: 'Fri', time: '10 PM'},
+            {at: '2027-01-16T22:00:00.000Z', day: 'Sat', time: '5 PM'},
+        ];
+        await openExplore({places: [PLACES[0], aPlace({...north(50), openState: {isOpen: true, changes}})]});
+        await press('Open now', 'checkbox');
+        await screen.findByText('2 places open now');
+
+        await act(() => jest.advanceTimersByTimeAsync(90_000));
+
+        expect(screen.getByText('1 place open now')).toBeOnTheScreen();
+        expect(rows()).toEqual([expect.stringMatching(/^Night Owl/)]);
+        jest.useRealTimers();
     });
 
     test('typing an area’s name offers to go there', async () => {

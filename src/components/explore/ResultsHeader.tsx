@@ -32,7 +32,11 @@ export default function ResultsHeader({explore, onAddPlace}: Props) {
                 </Text>
                 <Button kind="plain" compact title="Add a place" onPress={onAddPlace} />
             </View>
-            {explore.findings && <OfflineBanner message="These may be out of date." />}
+            {explore.findings && (
+                <OfflineBanner
+                    message={explore.showsLast ? 'Reconnect to search or filter.' : 'These may be out of date.'}
+                />
+            )}
         </>
     );
 }

@@ -7,6 +7,7 @@ import {useSurroundings} from '../location/useSurroundings';
 import {usePlaceSearch, useRankedPlaces} from '../places/usePlaceSearch';
 import {createExploreStore} from './createExploreStore';
 import {useLastFindings} from './useLastFindings';
+import {useStillOpen} from './useStillOpen';
 
 export function useExplore() {
     const [store] = useState(createExploreStore);
@@ -18,7 +19,8 @@ export function useExplore() {
 
     const last = useLastFindings(answer);
     const showsLast = !data && (error ? error instanceof Unreachable : last.fromEarlierLaunch);
-    const findings = showsLast ? last.findings : data;
+    const current = useStillOpen(data);
+    const findings = showsLast ? last.findings : current;
 
     // After a launch the map stays with the last results until there are new ones, or the person goes elsewhere.
     const staysPut = showsLast && last.fromEarlierLaunch && !state.chosenScope && state.trips === 0;
