@@ -23,8 +23,10 @@ const INSTITUTION_NAMES =
     /\b((elementary|middle|high|charter|nursery) school|pre-?school|hospital|(senior|child ?care) center)$/i;
 // Weaker signs, for a row with no cuisine and nothing in its name that speaks of eating out.
 const OTHER_NAMES = [
-    /\b(schools?|church|liquors?|grocery|pharmacy|car ?wash|commissary|chevron|walgreens|safeway)( #? ?\d+)?(, (the|inc\.?))?$/i,
-    /\b(elementary|high school|hospital|medical (center|ctr)|convalescent|senior|supermarket|employees?|banquet kitchen)\b/i,
+    /(?<!\b(on|at|old) )\b(schools?|church)(, the)?$/i,
+    /\b(liquors?|grocery|pharmacy|car ?wash|commissary|chevron|walgreens|safeway)( #? ?\d+)?(, (the|inc\.?))?$/i,
+    /\b(elementary|high school|hospital|medical (center|ctr)|convalescent|senior|supermarket)\b/i,
+    /\b(employee.*cafeteria|banquet kitchen)\b/i,
 ];
 const FOOD_NAMES = /restaurant|caf(f?e\b|é)|\b(bar|pub|deli|grill|coffee|pizza|taqueria|bakery|bistro|diner|sushi)\b/i;
 

@@ -201,7 +201,14 @@ test('a table’s institutions are not food places, but their namesakes are', ()
 });
 
 test('a permit list with no kinds is judged by its names', () => {
-    const eatingOut = ['Church’s Chicken', 'Cinco Taqueria & Grocery', 'Seniore’s', 'Hospitality House', 'Schoolyard'];
+    const eatingOut = [
+        'Church’s Chicken',
+        'Cinco Taqueria & Grocery',
+        'Seniore’s',
+        'Hospitality House',
+        'Pomelo on Church',
+        'Employees Only',
+    ];
     const others = ['First Baptist Church', 'Alder School, The', 'Chevron #1512', 'Elm Liquors', 'Elm Senior Meals'];
     assert.deepEqual(
         [...eatingOut, ...others].filter(name => isFoodPlace({name}, false)),
