@@ -159,6 +159,14 @@ small {
     vertical-align: 0.1em;
 }
 
+h2 .chip {
+    margin-left: 0.25rem;
+}
+
+.heading .chip {
+    margin-right: 0.25rem;
+}
+
 :is(.chip, .notice).tier {
     background: var(--tint);
     color: var(--brand);
@@ -387,12 +395,15 @@ summary {
 
 .tiles {
     display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(10.5rem, 1fr));
     gap: 0.75rem;
 }
 
 .tiles a {
-    display: grid;
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: 0.5rem;
     padding: 1rem;
     border-radius: var(--radius);
     background: var(--raised);
@@ -406,7 +417,7 @@ summary {
 }
 
 .tiles strong {
-    margin-top: 0.5rem;
+    width: 100%;
     font-size: 2rem;
     font-weight: 800;
     line-height: 1.2;
@@ -531,6 +542,10 @@ main > .action {
     gap: 0.5rem;
 }
 
+.slots :has([value='']:checked) + :has([value='']:checked) {
+    display: none;
+}
+
 .search {
     display: flex;
     flex-wrap: wrap;
@@ -604,6 +619,10 @@ main > .action {
     cursor: pointer;
 }
 
+.reveals .field {
+    margin-top: 0.25rem;
+}
+
 .reveals:not(:has(:checked)) .field {
     display: none;
 }
@@ -652,6 +671,7 @@ main > .action {
 
 .headers button {
     width: 100%;
+    background: none;
 }
 
 .photo-queue li:focus-within {
@@ -787,6 +807,10 @@ progress::-moz-progress-bar {
     .toolbar button,
     main > .action button {
         width: 100%;
+    }
+
+    .decisions > * {
+        padding-inline: 0.75rem;
     }
 
     thead,

@@ -3,6 +3,7 @@
 // Every page works without this file. It adds keys, questions and small comforts.
 
 const REFRESH_MS = 10_000;
+const RESEND_AFTER_MS = 10_000;
 const DAY = new Intl.DateTimeFormat('en-US', {dateStyle: 'medium', timeZone: 'UTC'});
 
 const find = selector => document.querySelector(selector);
@@ -14,7 +15,7 @@ function guardForms() {
     document.addEventListener('input', ({target}) => target.form?.querySelector('.submit') && edited.add(target.form));
     document.addEventListener('submit', event => {
         const {question} = event.submitter?.dataset ?? {};
-        const isRepeat = sent?.form === event.target && event.timeStamp - sent.at < REFRESH_MS;
+        const isRepeat = sent?.form === event.target && event.timeStamp - sent.at < RESEND_AFTER_MS;
         // eslint-disable-next-line no-alert
         if (isRepeat || (question && !window.confirm(question))) {
             event.preventDefault();

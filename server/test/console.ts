@@ -58,3 +58,13 @@ export function fieldErrors({page}: FormBrowser) {
             .map(control => [control.getAttribute('name'), control.closest('.field')?.querySelector('.error')?.text]),
     );
 }
+
+/** Fills the queue with photos that share an uploaded one's files, each a second newer than the last. */
+export async function queueCopies({context: {db}}: Pick<Server, 'context'>, photo: {id: string}, count: number) {
+    await db.raw(
+        `insert into photos (restaurant_id, uploader_id, source, key, width, height, placeholder, created_at)
+        select restaurant_id, uploader_id, source, key, width, height, placeholder, created_at + n * interval '1 second'
+        from photos, generate_series(1, ?) as n where id = ?`,
+        [count, photo.id],
+    );
+}

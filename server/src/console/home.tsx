@@ -23,7 +23,7 @@ async function moderatorsPart({context: {db}}: Visit) {
                     <li key={href}>
                         <a href={href} className={count ? 'waiting' : undefined}>
                             <Icon path={icon} />
-                            <strong>{formatCount(count)}</strong> {label}
+                            {label} <strong>{formatCount(count)}</strong>
                         </a>
                     </li>
                 ))}

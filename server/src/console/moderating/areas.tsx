@@ -1,5 +1,6 @@
 import {mdiMapOutline} from '@mdi/js';
 import {boxWidth, parse, Refusal, type Area, type Box} from '@sevenish/contract';
+import {round} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {listAreas, requireArea} from '../../features/areas/areas';
 import {areaDetailsSchema, createArea, removeArea, updateArea} from '../../features/areas/editAreas';
@@ -14,8 +15,10 @@ import {moderate} from './log';
 
 const LIST = {href: '/console/areas', label: 'Areas'};
 const HALF_THE_GLOBE = 180;
+const EDGE_DECIMALS = 7;
 
-function fill({name, timeZone, bbox: [west, south, east, north]}: Area): Values {
+function fill({name, timeZone, bbox}: Area): Values {
+    const [west, south, east, north] = bbox.map(edge => round(edge, EDGE_DECIMALS)) as Box;
     return {
         name,
         timeZone,

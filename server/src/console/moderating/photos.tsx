@@ -42,9 +42,9 @@ export async function queue(visit: Visit): Promise<ReactElement> {
     ]);
     const lead = (
         <>
-            Oldest first. Mark the bad ones, whose uploaders will see the reason.{' '}
+            Oldest first. Uploaders see why you reject a photo.{' '}
             <span className="wide-only">
-                Click or use the arrow keys to pick one. <kbd>Space</kbd> enlarges it and <kbd>U</kbd> undoes.
+                A click or the arrows pick one, <kbd>Space</kbd> enlarges it and <kbd>U</kbd> undoes.
             </span>
         </>
     );

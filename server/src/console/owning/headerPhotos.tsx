@@ -16,7 +16,7 @@ export async function gallery({context, owner, place}: OwnerVisit): Promise<Reac
     return (
         <Screen
             title="Header photos"
-            lead={`Up to ${PHOTO_LIMITS.headerPhotos}, shown newest first. Wide photos fit best.`}
+            lead={`Up to ${PHOTO_LIMITS.headerPhotos}, newest first. Wide ones fit best.`}
             back={backToPlace(place)}>
             <Form to={ownerPath(place, 'photos')} submit="Upload" className="panel" upload>
                 <TextField name="photo" label="Add a photo" type="file" accept="image/jpeg,image/png,image/webp" />

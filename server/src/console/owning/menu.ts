@@ -52,7 +52,7 @@ export const SECTIONS: Section[] = [
     {
         path: 'posts',
         label: 'Posts',
-        about: 'Specials, events and news for Happening',
+        about: 'Specials, events and news',
         icon: mdiCalendarStar,
         perk: 'posts',
     },

@@ -68,7 +68,7 @@ test('a weekly special takes one form, and is then edited, skipped and cancelled
         weekly: 'on',
         repeatsUntil: 'Jan 21',
     });
-    assert.match(browser.text, /Special · Thursdays until Jan 21, 2027 · 5 – 11 PM/);
+    assert.match(browser.text, /until Jan 21, 2027.*Special · Thursdays · 5 – 11 PM/s);
     assert.deepEqual(await days(), ['2027-01-07', '2027-01-14', '2027-01-21']);
 
     const editor = browser.page.querySelector('a.row').getAttribute('href');

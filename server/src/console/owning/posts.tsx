@@ -31,9 +31,7 @@ async function requirePostHere({context, owner, place, id}: OwnerVisit): Promise
 }
 
 function describe(post: OwnPost): string {
-    const days = post.repeatsUntil
-        ? `${formatDate(post.date, 'cccc')}s until ${formatDate(post.lastDate)}`
-        : formatDate(post.date, 'ccc, LLL d');
+    const days = post.repeatsUntil ? `${formatDate(post.date, 'cccc')}s` : formatDate(post.date, 'ccc, LLL d, yyyy');
     return compact([POST_KIND_LABELS[post.kind], days, formatPostTimes(post)]).join(' · ');
 }
 
@@ -122,7 +120,8 @@ export async function save(visit: OwnerVisit): Promise<Outcome> {
     const {state} = id
         ? await editPost(context, owner, {...post, id})
         : await createPost(context, owner, {...post, restaurantId: place.id});
-    const done = `“${post.title}” is ${id ? 'saved' : 'published'}.`;
+    const repeats = post.repeatsUntil ? `, and repeats until ${formatDate(post.repeatsUntil)}` : '';
+    const done = `“${post.title}” is ${id ? 'saved' : 'published'}${repeats}.`;
     return {next: ownerPath(place, 'posts'), news: state === 'held' ? STATE_NOTES.held : done};
 }
 

@@ -82,7 +82,11 @@ export async function editor({context, owner, place}: OwnerVisit): Promise<React
                             name={`questions[${slot}].prompt`}
                             label={`Question ${slot + 1}${slot < QUESTIONS.min ? '' : ' (optional)'}`}
                         />
-                        <TextArea name={`questions[${slot}].choices`} label={`Answers to question ${slot + 1}`} />
+                        <TextArea
+                            name={`questions[${slot}].choices`}
+                            label={`Answers to question ${slot + 1}`}
+                            rows={CHOICES.max}
+                        />
                     </div>
                 ))}
             </Form>

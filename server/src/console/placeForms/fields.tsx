@@ -7,20 +7,19 @@ import {
     WEEKDAY_NAMES,
     type Area,
 } from '@sevenish/contract';
-import {clamp, range} from 'es-toolkit';
+import {range} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Chips, Group, LINK_KEYBOARD, OptionList, Select, TextArea, TextField} from '../parts/fields';
 import {useField} from '../parts/Form';
 
 const PRICES = Object.fromEntries(PRICE_LEVELS.map(level => [level, formatPriceLevel(level)]));
 const FROM_MONDAY = [...WEEKDAY_NAMES.slice(1), WEEKDAY_NAMES[0]];
-const FEWEST_CUISINE_SLOTS = 2;
 
 function Cuisines(): ReactElement {
     const {chosen} = useField('cuisines');
     return (
         <Group name="cuisines" label="Cuisines, the main one first" className="slots">
-            {range(clamp(chosen.length + 1, FEWEST_CUISINE_SLOTS, PLACE_LIMITS.cuisines)).map(slot => (
+            {range(PLACE_LIMITS.cuisines).map(slot => (
                 <select key={slot} name="cuisines" aria-label={`Cuisine ${slot + 1}`} defaultValue={chosen[slot]}>
                     <OptionList options={CUISINE_LABELS} blank="None" />
                 </select>

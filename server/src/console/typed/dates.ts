@@ -1,9 +1,13 @@
-import {casual} from 'chrono-node/en';
+import {casual, type ParsedResult} from 'chrono-node/en';
 import {DateTime} from 'luxon';
 import {unreadable} from './values';
 
 const MAX_DATE_LENGTH = 60;
 const MONTHS = 12;
+
+function namesOneDay({start, end}: ParsedResult): boolean {
+    return !end && !start.isCertain('hour') && (start.isCertain('day') || start.isCertain('weekday'));
+}
 
 /** A day such as "Friday", "Jan 15", "15.1.2027" or "2027-01-15", as YYYY-MM-DD. With no year, the next such day. */
 export function readDate(typed: string, today: string): string {
@@ -15,7 +19,7 @@ export function readDate(typed: string, today: string): string {
     }
     const wording = numbers ? text.replace(/\D/g, '/') : text;
     const [found] = casual.parse(wording, new Date(`${today}T11:00`), {forwardDate: true});
-    if (found?.text !== wording || found.end || !(found.start.isCertain('day') || found.start.isCertain('weekday'))) {
+    if (found?.text !== wording || !namesOneDay(found)) {
         throw unreadable('Enter a day such as Friday, Jan 15 or 2027-01-15.');
     }
     const date = DateTime.fromJSDate(found.start.date());

@@ -64,7 +64,7 @@ test('a day is read however it is written, unless its month is in doubt', () => 
     });
     assert.throws(() => readDate('3/4/2027', THURSDAY), /either number could be the month/);
     assert.throws(() => readDate('Mon, Jan 15', THURSDAY), /is a Friday/);
-    for (const typed of ['', 'March', 'Feb 30', '2027-13-45', 'soon', 'Jan 15 - Jan 20', 'not Friday']) {
+    for (const typed of ['', 'March', 'Feb 30', '2027-13-45', 'soon', 'Jan 15 - Jan 20', 'not Friday', 'Friday 7pm']) {
         assert.throws(() => readDate(typed, THURSDAY), /Enter a day/, typed);
     }
 });
