@@ -21,11 +21,7 @@ export function findPlaces(db: Knex, query: Values, paging: Paging): Promise<Pag
     const key = nameKey(name ?? '');
     const places = db('restaurants');
     if (TRIGRAM.test(key)) {
-        places.whereRaw(
-            `id in (select id from search_rows where indexed_name like ?
-                union all select id from restaurants where status <> 'live' and folded_name like ?)`,
-            [`%${key}%`, `%${key}%`],
-        );
+        places.whereLike('foldedName', `%${key}%`);
     } else if (key) {
         places.whereRaw('starts_with(folded_name, ?)', [key]);
     }
