@@ -1,4 +1,5 @@
 import {PHOTO_REJECTIONS} from '@sevenish/contract';
+import {connectAs} from '../../server/test/chat';
 import {queueCopies} from '../../server/test/console';
 import {addPerson} from '../../server/test/people';
 import {cameraPhoto} from '../../server/test/photos';
@@ -127,6 +128,49 @@ test('a reported rating is hidden, and the average changes', async ({server, ope
     await press(phone.screen, /^Night Owl Noodles.*rated 5.0 by 1/);
     await expect(phone.screen.getByText('Superb')).toBeVisible();
     await expect(phone.screen.getByText('Cheap watches')).toHaveCount(0);
+});
+
+test('an owner on a phone copies hours, picks a day, manages photos and sees a message arrive', async ({
+    server,
+    page,
+}) => {
+    const [owner, guest] = [await addPerson(server), await addPerson(server)];
+    const place = await addPlace(server, {ownerUserId: owner.id, tier: 'premium'});
+    const open = section => page.goto(`${server.url}/console/my/${place.id}/${section}`);
+    await page.clock.install();
+    await page.setViewportSize({width: 360, height: 740});
+    await signInToConsole(page, server, owner.email);
+
+    await open('hours');
+    await page.getByLabel('Monday').fill('noon to 10');
+    await press(page, 'Copy Monday to every day');
+    await press(page, 'Save');
+    await expect(page.getByLabel('Sunday')).toHaveValue('noon – 10 PM');
+
+    await open('photos');
+    for (const [buffer, answer] of [
+        [Buffer.alloc(15_000_001), /at most 15 MB/],
+        [await cameraPhoto(), /is on your page/],
+    ]) {
+        await page.getByLabel('Add a photo').setInputFiles({name: 'room.jpg', mimeType: 'image/jpeg', buffer});
+        await press(page, 'Upload');
+        await expect(page.locator('.notice')).toHaveText(answer);
+    }
+    for (const [answer, left] of Object.entries({dismiss: 1, accept: 0})) {
+        page.once('dialog', dialog => dialog[answer]());
+        await press(page, 'Delete');
+        await expect(page.getByAltText('Header 1')).toHaveCount(left);
+    }
+
+    await open('inbox');
+    const thread = await guest.call('startConversation', {restaurantId: place.id});
+    await (await connectAs(server, guest)).say(thread.id, 'Still open?');
+    await page.clock.fastForward(10_000);
+    await expect(page.getByText('Still open?')).toBeVisible();
+
+    await open('posts/new');
+    await page.locator('[type=date]').first().fill('2027-02-03');
+    await expect(page.getByLabel('Day')).toHaveValue('Feb 3, 2027');
 });
 
 async function queuePhotos(server, count) {

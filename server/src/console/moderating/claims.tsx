@@ -8,15 +8,30 @@ import type {Outcome, Visit} from '../visit';
 import {AccountLink, PlaceLink} from './links';
 import {moderate} from './log';
 
+const domainOf = (email: string) => email.split('@').at(-1);
+
+/** The account's address is the only proven one, and stays private, so moderators are told how the two compare. */
+function AddressProof({claim: {accountEmail, businessEmail}}: {claim: PendingClaim}): ReactElement {
+    if (accountEmail === businessEmail) {
+        return <span className="chip good">Verified</span>;
+    }
+    const sameDomain = domainOf(accountEmail) === domainOf(businessEmail);
+    return <span className="chip special">Not verified{sameDomain && ', but on the account’s domain'}</span>;
+}
+
 function ClaimCard({claim}: {claim: PendingClaim}): ReactElement {
     const facts = {
         Address: claim.placeAddress,
-        Claimant: `${claim.name}, ${claim.role}`,
-        'Business e-mail': claim.businessEmail,
-        Account: <AccountLink id={claim.userId} name={claim.accountEmail} />,
+        Claimant: <AccountLink id={claim.userId} name={claim.name} />,
+        Role: claim.role,
+        'E-mail': (
+            <>
+                {claim.businessEmail} <AddressProof claim={claim} />
+            </>
+        ),
     };
     const choices = {
-        approved: {label: 'Approve', question: `Let ${claim.accountEmail} manage ${claim.placeName}?`},
+        approved: {label: 'Approve', question: `Let ${claim.name} manage ${claim.placeName}?`},
         rejected: {label: 'Reject', look: 'danger'},
     } as const;
     return (
@@ -38,7 +53,7 @@ export async function queue({context, paging}: Visit): Promise<ReactElement> {
     return (
         <Screen
             title="Claims"
-            lead="Only the account’s address is verified, so check with the restaurant first. The claimant is mailed your decision.">
+            lead="Check with the restaurant before you approve. The claimant is mailed your decision.">
             <PagedList page={await listPendingClaims(context, paging)} look="cards" empty={empty}>
                 {claim => <ClaimCard claim={claim} />}
             </PagedList>

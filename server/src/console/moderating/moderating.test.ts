@@ -95,6 +95,8 @@ test('a claimant is mailed each decision, and gets in only after an approval', a
         await claimant.call('claimRestaurant', {id, name: 'Kenji', role: 'Owner', businessEmail: 'k@owl.test'});
         assert.equal((await walkConsoleSignIn(server, claimant.email)).status, 403);
         await dana.open('/console/claims');
+        assert.match(dana.text, /k@owl.test Not verified/);
+        assert.ok(!dana.page.toString().includes(claimant.email));
         await submit(dana, button);
         await server.finishJobs();
         assert.match(server.inbox.latestTo(claimant.email).subject, subject);

@@ -1,4 +1,4 @@
-import {latitude, longitude, parse, type Point} from '@sevenish/contract';
+import type {Point} from '@sevenish/contract';
 import {readPosition} from '../../features/imports/formats/coordinates';
 import {unreadable} from './values';
 
@@ -33,7 +33,7 @@ export function readPoint(typed: string): Point {
     if (!point) {
         throw unreadable('Enter the latitude and then the longitude, such as 40.7128, -74.006.');
     }
-    return {lat: parse(latitude().required(), point.lat), lng: parse(longitude().required(), point.lng)};
+    return point;
 }
 
 /** Keeps every digit, so that saving a form doesn't move a place. */

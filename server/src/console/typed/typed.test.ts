@@ -88,7 +88,7 @@ test('links, phone numbers and positions are taken as they are pasted', () => {
             `40°30'0"N 73°15'0"W`,
         ],
     });
-    assert.throws(() => readPoint('140, 20'), /Latitude/);
+    assert.throws(() => readPoint('140, 20'), /latitude and then the longitude/);
 });
 
 test('whatever a form shows is read back unchanged', () => {
