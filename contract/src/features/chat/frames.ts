@@ -20,6 +20,10 @@ export const outgoingMessageSchema = object({
 export type OutgoingMessage = InferType<typeof outgoingMessageSchema>;
 
 export type ClientFrame = ({type: 'message'} & OutgoingMessage) | {type: 'ping'};
+export const clientFrames = {message: outgoingMessageSchema, ping: object()} satisfies Record<
+    ClientFrame['type'],
+    unknown
+>;
 
 export type Ack = Pick<Message, 'clientId' | 'id' | 'seq' | 'sentAt'>;
 

@@ -4,6 +4,7 @@ import {CLOSE_CODES, MAX_FRAME_BYTES, SOCKET_PATH} from '@sevenish/contract';
 import {noop} from 'es-toolkit';
 import {WebSocketServer, type WebSocket} from 'ws';
 import type {Context} from '../../../context';
+import {withinCapacity} from '../../../http/capacity';
 import {Connection} from './Connection';
 import {admitFrame, answerFrame} from './frames';
 import {hub} from './hub';
@@ -52,9 +53,8 @@ export async function upgradeToSocket(
     if (path !== SOCKET_PATH) {
         return refuse(stream, 404);
     }
-    const ticket = await redeemTicket(context, new URLSearchParams(query).get('token') ?? '').catch(
-        () => 'unanswered' as const,
-    );
+    const token = new URLSearchParams(query).get('token') ?? '';
+    const ticket = await withinCapacity(context, () => redeemTicket(context, token)).catch(() => 'unanswered' as const);
     if (ticket === 'unanswered' || !hub(context).isAccepting()) {
         return refuse(stream, 503);
     }
