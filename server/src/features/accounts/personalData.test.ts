@@ -1,11 +1,7 @@
 import assert from 'node:assert/strict';
-import {once} from 'node:events';
-import {buffer} from 'node:stream/consumers';
 import {after, before, test} from 'node:test';
-import {promisify} from 'node:util';
 import {ACCOUNT_PAGES, DELETION_DAYS} from '@sevenish/contract';
 import {difference} from 'es-toolkit';
-import yauzl from 'yauzl';
 import {FormBrowser} from '../../../../dev/signIn/FormBrowser';
 import {latestCode} from '../../../../dev/signIn/walkSignIn';
 import {befriend, connectAs} from '../../../test/chat';
@@ -16,20 +12,12 @@ import {planOf} from '../../../test/plans';
 import {startTestServer} from '../../../test/server';
 import {signInByEmail} from '../../../test/signIn';
 import {tracesOf} from '../../../test/traces';
+import {unzip} from '../../../test/unzip';
 import {setSuspended} from './suspension';
 
 let server;
 before(async () => (server = await startTestServer()));
 after(() => server.stop());
-
-async function unzip(response) {
-    const zip = await promisify(yauzl.fromBuffer)(Buffer.from(await response.arrayBuffer()));
-    const open = promisify(zip.openReadStream.bind(zip));
-    const files = [];
-    zip.on('entry', entry => files.push(open(entry).then(async stream => [entry.fileName, await buffer(stream)])));
-    await once(zip, 'end');
-    return Object.fromEntries(await Promise.all(files));
-}
 
 /** Someone who has used the whole app, with a friend, and a critic who reported and blocked them. */
 async function addRegular() {

@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {after, test} from 'node:test';
+import getPort from 'get-port';
+import {addPerson} from '../../test/people';
+import {addPlace, TOWN} from '../../test/places';
+import {startTestServer} from '../../test/server';
+
+const port = await getPort({host: '127.0.0.1'});
+const server = await startTestServer({environment: {METRICS_PORT: String(port)}});
+after(server.stop);
+
+const scrape = async () => (await fetch(`http://127.0.0.1:${port}/metrics`)).text();
+
+test('requests are counted by their route’s pattern, and nothing of an address becomes a label', async () => {
+    const [person, {id}] = [await addPerson(server), await addPlace(server)];
+    await person.call('getRestaurant', {id});
+    await person.call('searchRestaurants', {bbox: TOWN.bbox, q: 'telltale'});
+    await fetch(`${server.url}/${randomUUID()}`);
+
+    assert.deepEqual((await scrape()).match(/^sevenish_request_seconds_count.*/gm), [
+        'sevenish_request_seconds_count{method="GET",route="/restaurants/:id",status="200"} 1',
+        'sevenish_request_seconds_count{method="GET",route="/restaurants",status="200"} 1',
+        'sevenish_request_seconds_count{method="GET",route="",status="404"} 1',
+    ]);
+});
+
+test('a job that nobody takes shows as behind', async () => {
+    await server.db.raw(`select graphile_worker.add_job('unknown_to_all')`);
+    assert.match(await scrape(), /^sevenish_jobs_behind [1-9]/m);
+});
+
+test('the public port serves no metrics', async () => {
+    assert.equal((await fetch(`${server.url}/metrics`)).status, 404);
+});

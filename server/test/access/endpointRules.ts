@@ -1,0 +1,141 @@
+import {randomUUID} from 'node:crypto';
+import {ONBOARDING} from '../people';
+import {everyDay, TOWN, TOWN_CENTER} from '../places';
+import {planOf} from '../plans';
+import type {Scene} from '../scene';
+import {ROLES, SIGNED_IN} from '../scene/cast';
+import {CLAIM, NEW_PLACE} from '../scene/things';
+
+const ANA = ['ana'];
+const ANA_AND_FRIEND = ['ana', 'friend'];
+const allBut = (...roles: string[]) => SIGNED_IN.filter(role => !roles.includes(role));
+
+/** An input, and who succeeds with it. Everybody else must be refused. */
+export type Rule = [allowed: string[], input?: object];
+
+// prettier-ignore
+export function endpointRules(scene: Scene): Record<string, Rule[]> {
+    const {ana, friend, blocked, stranger} = scene.cast;
+    const {places, addition, jpeg, photos, thread, enquiry, incoming, outgoing, plan} = scene;
+    const [venue, atVenue] = [{id: ana.venue.id}, {restaurantId: ana.venue.id}];
+    const [unlisted, atUnlisted] = [{id: addition.id}, {restaurantId: addition.id}];
+    const onBallot = {id: plan.id, restaurantId: places[0].id};
+    const invite = {code: scene.invite.code};
+    const clientId = randomUUID();
+    const report = (targetType, targetId) => ({targetType, targetId, reason: 'spam', note: 'Telltale note'});
+    const rating = {stars: 3, text: 'Telltale opinion'};
+    const claim = {...CLAIM, businessEmail: 'desk@sevenish.test'};
+    const filters = {openNow: true, openAt: '2027-01-16T01:00:00Z', minRating: 3, price: [2], cuisine: ['pizza'], amenities: ['wifi']};
+    const aboutPlace = (input = {}) => [[SIGNED_IN, {...venue, ...input}], [[], {...unlisted, ...input}]];
+    const inThread = (input = {}) => [[ANA_AND_FRIEND, {id: thread.id, ...input}], [[], {id: enquiry.id, ...input}]];
+
+    return {
+        checkHealth:          [[ROLES]],
+        describeService:      [[ROLES]],
+        startSession:         [[ROLES, {idToken: scene.idToken, ...ONBOARDING}]],
+        refreshSession:       [[ROLES, {refreshToken: scene.refreshToken, attemptId: clientId}]],
+        endSession:           [[SIGNED_IN]],
+        getAccount:           [[SIGNED_IN]],
+        updateAccount:        [[SIGNED_IN, {displayName: 'Sam', homeAreaName: TOWN.name}]],
+        deleteAccount:        [[SIGNED_IN]],
+        exportAccount:        [[SIGNED_IN]],
+        setPushToken:         [[SIGNED_IN, {token: 'Telltale-token', platform: 'ios'}]],
+
+        listAreas:            [[SIGNED_IN], [SIGNED_IN, {bbox: TOWN.bbox}]],
+        searchRestaurants:    [[SIGNED_IN, {bbox: TOWN.bbox}], [SIGNED_IN, {bbox: TOWN.bbox, q: 'Telltale', ...filters}]],
+        getRestaurant:        [[SIGNED_IN, venue], [ANA, unlisted]],
+        addRestaurant:        [[SIGNED_IN, {...NEW_PLACE, name: 'Telltale Grill', hours: everyDay('09:00', '17:00')}]],
+        suggestAddresses:     [[SIGNED_IN, {q: 'Telltale', bbox: TOWN.bbox}]],
+        listNamesakes:        [[SIGNED_IN, {name: 'Zest', ...TOWN_CENTER}], [SIGNED_IN, {...NEW_PLACE, name: addition.name}]],
+        listMyAdditions:      [[SIGNED_IN]],
+        getMyStats:           [[SIGNED_IN]],
+        claimRestaurant:      [[SIGNED_IN, {...places[0], ...claim}], [[], {...venue, ...claim}], [[], {...unlisted, ...claim}]],
+        getClaimStanding:     aboutPlace(),
+        getSurvey:            aboutPlace(),
+        answerSurvey:         aboutPlace({surveyId: scene.survey.id, answers: [0, 1, 0]}),
+        rateRestaurant:       aboutPlace(rating),
+        removeRating:         [[SIGNED_IN, venue]],
+        getRatingSummary:     aboutPlace(),
+        listRatings:          aboutPlace(),
+        savePlace:            [[SIGNED_IN, atVenue], [[], atUnlisted]],
+        unsavePlace:          [[SIGNED_IN, {restaurantId: places[0].id}]],
+        listSavedPlaces:      [[SIGNED_IN]],
+
+        uploadPhoto:          [[SIGNED_IN, {...atVenue, clientId, photo: jpeg}], [[], {...atUnlisted, photo: jpeg}]],
+        uploadProfilePhoto:   [[SIGNED_IN, {clientId, photo: jpeg}]],
+        getProfilePhoto:      [[SIGNED_IN]],
+        removeProfilePhoto:   [[SIGNED_IN]],
+        listPlacePhotos:      aboutPlace(),
+        listMyPhotos:         [[SIGNED_IN]],
+        removePhoto:          [[ANA, {id: photos.approved.id}], [ANA, {id: photos.pending.id}]],
+        sendReport:           [
+            [allBut('ana'), report('photo', photos.approved.id)],
+            [[], report('photo', photos.pending.id)],
+            [['friend'], report('message', thread.messageId)],
+            [['friend'], report('plan', plan.id)],
+            [allBut('ana'), report('user', ana.id)],
+            [allBut('ana'), report('post', scene.post.id)],
+            [SIGNED_IN, report('ad', scene.card.id)],
+            [SIGNED_IN, report('place', places[0].id)],
+        ],
+
+        listFriends:          [[SIGNED_IN]],
+        removeFriend:         [[SIGNED_IN, {userId: friend.id}]],
+        listFriendRequests:   [[SIGNED_IN]],
+        // A refusal would tell the blocked person of the block.
+        sendFriendRequest:    [[allBut('ana', 'friend'), {email: ana.email}]],
+        answerInvitation:     [[allBut('ana', 'friend'), invite]],
+        acceptFriendRequest:  [[ANA, incoming], [[], outgoing]],
+        declineFriendRequest: [[ANA, incoming], [[], outgoing]],
+        cancelFriendRequest:  [[ANA, outgoing], [[], incoming]],
+        getMyInvite:          [[SIGNED_IN]],
+        getInvitation:        [[SIGNED_IN, invite]],
+        listBlocks:           [[SIGNED_IN]],
+        blockPerson:          [[allBut('friend'), {userId: friend.id}]],
+        unblockPerson:        [[SIGNED_IN, {userId: blocked.id}]],
+        blockVenue:           [[SIGNED_IN, atVenue], [[], atUnlisted]],
+        unblockVenue:         [[SIGNED_IN, atVenue]],
+
+        listConversations:    [[SIGNED_IN]],
+        startConversation:    [[ANA, {userId: friend.id}], [[], {userId: stranger.id}], [SIGNED_IN, atVenue]],
+        getConversation:      inThread(),
+        listMessages:         inThread(),
+        markConversationRead: inThread({seq: 2}),
+        createSocketTicket:   [[SIGNED_IN]],
+
+        listHappening:        [[SIGNED_IN, {area: TOWN.name, from: '2027-01-15', to: '2027-01-22'}]],
+        getHappeningOverview: [[SIGNED_IN, {area: TOWN.name}]],
+        listComingPosts:      aboutPlace(),
+
+        getPlanCandidates:    [[SIGNED_IN, {date: '2027-01-15', time: '19:00', restaurantIds: [venue.id, addition.id], withSaved: true}]],
+        createPlan:           [
+            [ANA, planOf(scene.server, places, [friend], {clientId})],
+            [['friend'], planOf(scene.server, places, [ana])],
+            [[], planOf(scene.server, [venue, unlisted], [friend])],
+        ],
+        listPlans:            [[SIGNED_IN]],
+        getPlan:              [[ANA_AND_FRIEND, plan]],
+        voteInPlan:           [[ANA_AND_FRIEND, {...onBallot, vote: 'yes'}]],
+        suggestPlanPlace:     [[ANA_AND_FRIEND, {...plan, ...atVenue}], [[], {...plan, ...atUnlisted}]],
+        removePlanPlace:      [[ANA, onBallot]],
+        closePlan:            [[ANA, plan]],
+        pickPlanWinner:       [[ANA, {...onBallot, ...scene.closedPlan}]],
+        cancelPlan:           [[ANA, plan]],
+        leavePlan:            [[['friend'], plan]],
+        openGuestLink:        [[ANA, plan]],
+        revokeGuestLink:      [[ANA, plan]],
+        removePlanGuest:      [[ANA, {...plan, guestId: scene.guest.id}]],
+    };
+}
+
+export function frameRules({thread, enquiry, addition, places}: Scene): Record<string, Rule[]> {
+    const message = {clientId: 'first', conversationId: thread.id, body: 'Telltale text', placeId: places[0].id};
+    return {
+        ping: [[SIGNED_IN, {}]],
+        message: [
+            [ANA_AND_FRIEND, message],
+            [[], {...message, conversationId: enquiry.id, asVenue: true}],
+            [[], {...message, placeId: addition.id}],
+        ],
+    };
+}

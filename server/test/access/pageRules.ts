@@ -1,0 +1,76 @@
+import {ACCOUNT_PAGES, photoPath} from '@sevenish/contract';
+import type {Scene} from '../scene';
+import {ROLES} from '../scene/cast';
+
+const STAFF = ['moderator', 'ana', 'rival'];
+const MODERATOR = ['moderator'];
+const OWNER = ['ana'];
+
+/** For each path of the console, who may open it and post to it, and what its `:id` is. `:placeId` is Ana's venue. */
+// prettier-ignore
+export function consoleRules({cast: {ana}, photos, post, card, ...scene}: Scene): Record<string, [string[], string?]> {
+    return {
+        '/console':                                 [STAFF],
+        '/console/sign-out':                        [STAFF],
+
+        '/console/photos':                          [MODERATOR],
+        '/console/photos/reviews/:id':              [MODERATOR, scene.reviewId],
+        '/console/photos/:id/medium.jpg':           [MODERATOR, photos.pending.id],
+        '/console/photos/:id/full.jpg':             [MODERATOR, photos.pending.id],
+        '/console/additions':                       [MODERATOR],
+        '/console/additions/duplicates':            [MODERATOR],
+        '/console/additions/:id':                   [MODERATOR, scene.addition.id],
+        '/console/claims':                          [MODERATOR],
+        '/console/reports':                         [MODERATOR],
+        '/console/reports/decided':                 [MODERATOR],
+        '/console/reports/:id/photo.jpg':           [MODERATOR, scene.report.id],
+        '/console/held':                            [MODERATOR],
+        '/console/places':                          [MODERATOR],
+        '/console/places/:id':                      [MODERATOR, ana.venue.id],
+        '/console/places/:id/listing':              [MODERATOR, ana.venue.id],
+        '/console/accounts':                        [MODERATOR],
+        '/console/accounts/:id':                    [MODERATOR, ana.id],
+        '/console/areas':                           [MODERATOR],
+        '/console/areas/new':                       [MODERATOR],
+        '/console/areas/:id':                       [MODERATOR, ana.venue.areaId],
+        '/console/areas/:id/delete':                [MODERATOR, ana.venue.areaId],
+        '/console/sponsored':                       [MODERATOR],
+        '/console/sponsored/new':                   [MODERATOR],
+        '/console/sponsored/:id':                   [MODERATOR, card.id],
+        '/console/sponsored/:id/delete':            [MODERATOR, card.id],
+        '/console/log':                             [MODERATOR],
+
+        '/console/my/:placeId':                     [OWNER],
+        '/console/my/:placeId/details':             [OWNER],
+        '/console/my/:placeId/hours':               [OWNER],
+        '/console/my/:placeId/photos':              [OWNER],
+        '/console/my/:placeId/photos/:id/delete':   [OWNER, photos.header.id],
+        '/console/my/:placeId/contact':             [OWNER],
+        '/console/my/:placeId/links':               [OWNER],
+        '/console/my/:placeId/posts':               [OWNER],
+        '/console/my/:placeId/posts/new':           [OWNER],
+        '/console/my/:placeId/posts/:id':           [OWNER, post.id],
+        '/console/my/:placeId/posts/:id/dates':     [OWNER, post.id],
+        '/console/my/:placeId/posts/:id/cancel':    [OWNER, post.id],
+        '/console/my/:placeId/survey':              [OWNER],
+        '/console/my/:placeId/survey/end':          [OWNER],
+        '/console/my/:placeId/survey/questions':    [OWNER],
+        '/console/my/:placeId/inbox':               [OWNER],
+        '/console/my/:placeId/inbox/:id':           [OWNER, scene.enquiry.id],
+    };
+}
+
+/** The pages and files outside the console, and who gets each. */
+export function pageRules({photos, invite, guest}: Scene): Record<string, string[]> {
+    return {
+        ...Object.fromEntries(Object.values(ACCOUNT_PAGES).map(path => [path, ROLES])),
+        '/console/sign-in': ROLES,
+        [`/invite/${invite.code}`]: ROLES,
+        [guest.path]: ROLES,
+        [`${guest.path}x`]: [],
+        [photoPath(photos.approved.id, 'full')]: ROLES,
+        [photoPath(photos.pending.id, 'full')]: ['ana'],
+        [photoPath(photos.pending.id, 'thumbnail')]: ['ana'],
+        [photoPath(photos.profile.id, 'medium')]: ['ana'],
+    };
+}
