@@ -1,0 +1,15 @@
+import assert from 'node:assert/strict';
+import {execFile} from 'node:child_process';
+import {readFile} from 'node:fs/promises';
+import {promisify} from 'node:util';
+
+export const run = promisify(execFile);
+
+/** Carries out the first block of commands under a heading of the operators' manual, just as it stands there. */
+export async function followManual(heading: string, folder: string, variables: Record<string, string> = {}) {
+    const manual = await readFile(new URL('../../../doc/operations.md', import.meta.url), 'utf8');
+    const section = manual.split(/^##+ /m).find(text => text.startsWith(`${heading}\n`));
+    const commands = section?.match(/```sh\n(.*?)```/s)?.[1];
+    assert.ok(commands, `doc/operations.md has no commands under “${heading}”`);
+    await run('bash', ['-euo', 'pipefail', '-c', commands], {cwd: folder, env: {...process.env, ...variables}});
+}

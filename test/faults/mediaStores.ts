@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import {randomBytes} from 'node:crypto';
+import {readdir, writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import {pathToFileURL} from 'node:url';
+import {range} from 'es-toolkit';
+import type {Bench} from '../../bench/frame/bench';
+import {scratchFolder} from '../../bench/frame/processes';
+import {createMediaStore, type MediaStore} from '../../server/src/adapters/media';
+import {isOutage} from '../../server/src/http/outage';
+import {bucketUrl, startSeaweed} from './frame/seaweed';
+import {startStandIn} from './frame/standIn';
+
+async function checkStore(store: MediaStore) {
+    assert.equal(await store.get('never/stored.jpg'), undefined);
+    await assert.doesNotReject(store.remove('never/stored.jpg'));
+
+    const files = [1, 15_000_000, ...range(20_000, 20_020)].map(size => ({
+        key: `photos/${size % 7}/${size}.jpg`,
+        bytes: randomBytes(size),
+    }));
+    // Two reports of one photo write one key at the same moment.
+    await Promise.all([...files, ...files].map(({key, bytes}) => store.put(key, bytes)));
+    for (const {key, bytes} of files) {
+        assert.ok((await store.get(key))?.equals(bytes), `${key} came back changed`);
+        await store.remove(key);
+        assert.equal(await store.get(key), undefined);
+    }
+}
+
+export async function diskStore(bench: Bench) {
+    const folder = await scratchFolder(bench);
+    const store = await createMediaStore(pathToFileURL(folder).href);
+    await checkStore(store);
+
+    await writeFile(join(folder, 'drafts/crashed.jpg.1'), 'the first half');
+    assert.equal(await store.get('crashed.jpg'), undefined);
+    await store.remove('crashed.jpg');
+    assert.deepEqual(await readdir(join(folder, 'drafts')), []);
+}
+
+export async function s3Store(bench: Bench) {
+    const failing = await startStandIn(bench, (_request, response) => response.sendStatus(503));
+    await assert.rejects((await createMediaStore(bucketUrl(failing))).get('a.jpg'), isOutage);
+    const halting = await startStandIn(bench, (_request, response) =>
+        response.set('Content-Length', '99').write('half'),
+    );
+    await assert.rejects((await createMediaStore(bucketUrl(halting))).get('a.jpg'), isOutage);
+
+    const endpoint = await startSeaweed(bench);
+    if (endpoint) {
+        await checkStore(await createMediaStore(bucketUrl(endpoint)));
+        // A wrong key must not pass for a missing photo.
+        const lockedOut = await createMediaStore(bucketUrl(endpoint, 'wrong'));
+        await assert.rejects(lockedOut.get('a.jpg'), {name: 'SignatureDoesNotMatch'});
+    }
+}

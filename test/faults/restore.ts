@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import type {Bench} from '../../bench/frame/bench';
+import {scratchFolder} from '../../bench/frame/processes';
+import {prepareSite, type Site} from '../../bench/frame/server';
+import {addPair, connectAs} from '../../server/test/chat';
+import {createClient} from '../../server/test/client';
+import {cameraPhoto, decidePhotos} from '../../server/test/photos';
+import {addPlace, TOWN} from '../../server/test/places';
+import {signInByEmail} from '../../server/test/signIn';
+import {dumpEverything} from '../../server/test/traces';
+import {followManual} from './frame/manual';
+import {startServer} from './frame/servers';
+
+const variablesOf = (site: Site) => ({DATABASE_URL: site.database.url, MEDIA_DIR: site.mediaFolder});
+
+async function download(address: URL) {
+    const response = await fetch(address);
+    assert.equal(response.status, 200);
+    return Buffer.from(await response.arrayBuffer());
+}
+
+/** The job queue moves on by itself while a server runs. */
+async function contentsOf(site: Site) {
+    return (await dumpEverything(site)).filter(line => !line.startsWith('graphile_worker.')).sort();
+}
+
+export async function backupAndRestore(bench: Bench) {
+    const old = await startServer(bench, await prepareSite(bench));
+    const {ana, id: thread} = await addPair(old);
+    const {refreshToken} = await signInByEmail(old, ana.email);
+    const place = await addPlace(old, {name: 'Café Łódź'});
+    await ana.call('rateRestaurant', {id: place.id, stars: 4, text: 'Good for groups'});
+    await (await connectAs(old, ana)).say(thread, 'Sevenish? 🍜');
+    const photo = await ana.call('uploadPhoto', {restaurantId: place.id, photo: await cameraPhoto()});
+    await decidePhotos(old, {id: photo.id});
+    const photoPath = new URL(photo.url, old.url).pathname;
+    const picture = await download(new URL(photoPath, old.url));
+
+    const backups = await scratchFolder(bench);
+    const contents = await contentsOf(old);
+    await followManual('Backing up', backups, variablesOf(old));
+    old.child.kill('SIGKILL');
+
+    const site = await prepareSite(bench, {empty: true});
+    await followManual('Restoring', backups, variablesOf(site));
+    assert.deepEqual(await contentsOf(site), contents);
+
+    const server = await startServer(bench, site);
+    const {accessToken} = await createClient(server.url).call('refreshSession', {refreshToken});
+    const phone = createClient(server.url, () => accessToken);
+    const {items} = await phone.call('searchRestaurants', {bbox: TOWN.bbox, q: 'cafe lodz'});
+    assert.deepEqual(
+        items.map(({name, ratingAvg}) => [name, ratingAvg]),
+        [['Café Łódź', 4]],
+    );
+    assert.deepEqual(await download(new URL(photoPath, server.url)), picture);
+    assert.equal((await (await connectAs(server, phone)).say(thread, 'Back again')).seq, 2);
+    return [`${contents.length} rows and files came back the same, and a phone stayed signed in`];
+}

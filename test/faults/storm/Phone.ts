@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {PAGE_SIZE, type EndpointName, type OutgoingMessage, type ServerFrame} from '@sevenish/contract';
+import {delay, noop} from 'es-toolkit';
+import {WebSocket} from 'ws';
+import {socketAddress} from '../../../server/test/chat';
+import {createClient} from '../../../server/test/client';
+import type {TestPerson} from '../../../server/test/people';
+import type {Cluster} from './cluster';
+
+const RETRY_MS = 500;
+
+/** Keeps to the protocol as the app does: it repeats what had no answer, and fetches what it missed as it reconnects. */
+export class Phone {
+    /** In the order written. */
+    readonly written: OutgoingMessage[] = [];
+    readonly outbox = new Map<string, OutgoingMessage>();
+    /** The thread as this phone would show it, by `seq`. */
+    readonly thread = new Map<number, {id: string; body: string}>();
+    readonly retries = {connections: -1, requests: 0};
+    private socket?: WebSocket;
+    private switchedOff = false;
+
+    constructor(
+        private readonly cluster: Cluster,
+        readonly person: TestPerson,
+        readonly conversationId: string,
+    ) {}
+
+    get isConnected() {
+        return this.socket?.readyState === WebSocket.OPEN;
+    }
+
+    /** Repeats a request until some server accepts it. Only "try later" and no reply at all are excused. */
+    async insist(name: EndpointName, input?: object) {
+        while (!this.switchedOff) {
+            const reply = await createClient(this.cluster.url, this.person.accessToken)
+                .send(name, input)
+                .then(async response => ({status: response.status, text: await response.text()}))
+                .catch(noop);
+            if (reply && reply.status !== 503 && reply.status !== 429) {
+                assert.ok(reply.status < 300, `${name} answered ${reply.status}: ${reply.text}`);
+                return reply.text && JSON.parse(reply.text);
+            }
+            this.retries.requests++;
+            await delay(RETRY_MS);
+        }
+        throw new Error('The phone was switched off');
+    }
+
+    write(body: string) {
+        const message = {clientId: randomUUID(), conversationId: this.conversationId, body};
+        this.written.push(message);
+        this.outbox.set(message.clientId, message);
+        this.transmit(message);
+    }
+
+    /** Runs until the phone is switched off, and rejects if a server breaks the protocol. */
+    async stayConnected() {
+        while (!this.switchedOff) {
+            const {token} = await this.insist('createSocketTicket');
+            await this.converse(new WebSocket(socketAddress(this.cluster.url, token)));
+            await delay(RETRY_MS);
+        }
+    }
+
+    switchOff() {
+        this.switchedOff = true;
+        this.socket?.terminate();
+    }
+
+    private transmit(message: OutgoingMessage) {
+        if (this.isConnected) {
+            this.socket.send(JSON.stringify({type: 'message', ...message}));
+        }
+    }
+
+    private converse(socket: WebSocket) {
+        this.socket = socket;
+        let lastSeq = 0;
+        const receive = async (frame: ServerFrame) => {
+            assert.notEqual(frame.type, 'error', JSON.stringify(frame));
+            if (frame.type === 'message') {
+                assert.ok(frame.seq > lastSeq, `Message ${frame.seq} arrived after ${lastSeq}`);
+                lastSeq = frame.seq;
+                this.show(frame);
+            } else if (frame.type === 'ack') {
+                this.show({...this.outbox.get(frame.clientId), ...frame});
+                this.outbox.delete(frame.clientId);
+            }
+        };
+        return new Promise((resolve, reject) => {
+            socket.on('error', noop).on('close', resolve);
+            socket.on('message', data => receive(JSON.parse(String(data))).catch(reject));
+            socket.on('open', () => {
+                this.retries.connections++;
+                this.outbox.forEach(message => this.transmit(message));
+                this.catchUp().catch(reject);
+            });
+        });
+    }
+
+    private async catchUp(cursor?: string) {
+        const {items, nextCursor} = await this.insist('listMessages', {
+            id: this.conversationId,
+            cursor,
+            limit: PAGE_SIZE.most,
+        });
+        items.forEach(message => this.show(message));
+        const hasGap = this.thread.size < Math.max(...this.thread.keys());
+        if (hasGap && nextCursor) {
+            await this.catchUp(nextCursor);
+        }
+    }
+
+    private show({seq, id, body}) {
+        assert.deepEqual(this.thread.get(seq) ?? {id, body}, {id, body}, `Two messages were given as number ${seq}`);
+        this.thread.set(seq, {id, body});
+    }
+}

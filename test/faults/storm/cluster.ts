@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import {pull} from 'es-toolkit';
+import type {Bench} from '../../../bench/frame/bench';
+import {prepareSite} from '../../../bench/frame/server';
+import {TOWN_CENTER} from '../../../server/test/places';
+import {proxyTo, proxyToDatabase} from '../frame/proxy';
+import {bucketUrl, startSeaweed} from '../frame/seaweed';
+import {startServer, type ServerProcess} from '../frame/servers';
+import {startStandIn} from '../frame/standIn';
+
+export const GEOCODED_STREET = 'Telltale Lane';
+
+/** Two servers on one site, which reach every service through a proxy. */
+export async function startCluster(bench: Bench) {
+    const site = await prepareSite(bench);
+    const pushedTokens: string[] = [];
+    const relay = await startStandIn(bench, ({body}, response) => {
+        pushedTokens.push(...body.notifications[0].tokens);
+        response.json({});
+    });
+    const photon = await startStandIn(bench, (_request, response) => {
+        const geometry = {coordinates: [TOWN_CENTER.lng, TOWN_CENTER.lat]};
+        response.json({features: [{geometry, properties: {street: GEOCODED_STREET}}]});
+    });
+    const s3 = await startSeaweed(bench);
+    if (s3) {
+        site.environment.MEDIA_URL = bucketUrl(s3);
+    }
+
+    const lines = {
+        database: await proxyToDatabase(bench, site.database.url),
+        smtp: await proxyTo(bench, site.inbox.smtpUrl),
+        push: await proxyTo(bench, relay),
+        geocoder: await proxyTo(bench, photon),
+        media: s3 ? await proxyTo(bench, s3) : undefined,
+    };
+    const environment = {
+        DATABASE_URL: lines.database.url,
+        SMTP_URL: lines.smtp.url,
+        PUSH_RELAY_URL: lines.push.url,
+        GEOCODER_URL: lines.geocoder.url,
+        LOG_LEVEL: 'info',
+        ...(lines.media && {MEDIA_URL: bucketUrl(lines.media.url)}),
+    };
+
+    const servers: ServerProcess[] = [];
+    const logs: string[] = [];
+
+    async function addServer() {
+        const log = logs.push('') - 1;
+        servers.push(await startServer(bench, site, {environment, onOutput: text => (logs[log] += text)}));
+    }
+
+    async function replace(server: ServerProcess, signal: NodeJS.Signals) {
+        server.child.kill(signal);
+        await addServer();
+        pull(servers, [server]);
+        return server.exited;
+    }
+
+    await Promise.all([addServer(), addServer()]);
+    return {
+        ...site,
+        context: servers[0].context,
+        lines,
+        pushedTokens,
+        /** All that each process, past or present, has printed. */
+        logs,
+
+        /** Any running server's, as a load balancer would choose. */
+        get url() {
+            const running = servers.filter(({child}) => child.exitCode === null && child.signalCode === null);
+            return (bench.random.pick(running) ?? servers[0]).url;
+        },
+
+        /** Ends the older server and starts another. Gives the exit code. */
+        replaceServer: (signal: NodeJS.Signals) => replace(servers[0], signal),
+        killAll: () => Promise.all(servers.map(server => replace(server, 'SIGKILL'))),
+
+        assertNoneCrashed() {
+            assert.ok(
+                servers.every(({child}) => child.killed || child.exitCode === null),
+                `A server crashed:\n${logs.join('').match(/.*Crashed.*/)}`,
+            );
+        },
+    };
+}
+
+export type Cluster = Awaited<ReturnType<typeof startCluster>>;

@@ -1,0 +1,116 @@
+import {randomUUID} from 'node:crypto';
+import {MAX_STARS, PLAN_LIMITS, VOTES} from '@sevenish/contract';
+import {delay, range, sumBy} from 'es-toolkit';
+import type {Bench} from '../../../bench/frame/bench';
+import {addPair} from '../../../server/test/chat';
+import {eventually} from '../../../server/test/eventually';
+import {cameraPhoto} from '../../../server/test/photos';
+import {TOWN} from '../../../server/test/places';
+import {addOpenPlaces, planOf} from '../../../server/test/plans';
+import type {Cluster} from './cluster';
+import {Phone} from './Phone';
+
+const RECOVERY_LIMIT_MS = 180_000;
+const LONGEST_PAUSE_MS = 100;
+const UPLOADS_PER_ROUND = 4;
+
+/** Pairs of friends who chat, rate, vote and upload, and who remember all that a server acknowledged. */
+export async function gatherCrowd(bench: Bench, cluster: Cluster, pairs: number) {
+    const {random} = bench;
+    const photo = await cameraPhoto();
+    // Few, so that ratings of one place collide.
+    const places = await addOpenPlaces(
+        cluster,
+        range(PLAN_LIMITS.places).map(index => `Diner ${index}`),
+    );
+    const placeIds = places.map(({id}) => id);
+    const acknowledged = {
+        ratings: new Map<string, number>(),
+        votes: new Map<string, string>(),
+        photoIds: [] as string[],
+    };
+    const planIds = new Map<Phone, string>();
+    let failure: unknown;
+    const fail = (error: unknown) => (failure ??= error);
+
+    for (const _pair of range(pairs)) {
+        const {ana, ben, id} = await addPair(cluster);
+        // With a guest link, the voting stays open when both have answered.
+        const plan = await ana.call('createPlan', planOf(cluster, places, [ben], {withGuestLink: true}));
+        for (const person of [ana, ben]) {
+            const phone = new Phone(cluster, person, id);
+            planIds.set(phone, plan.id);
+            phone.stayConnected().catch(fail);
+            bench.defer(() => phone.switchOff());
+        }
+    }
+    const phones = [...planIds.keys()];
+
+    async function chat(phone: Phone, messages: number) {
+        for (const _message of range(messages)) {
+            await delay(random.below(LONGEST_PAUSE_MS));
+            phone.write(`Telltale message ${phone.written.length}`);
+        }
+    }
+
+    async function rate(phone: Phone) {
+        const [id, stars] = [random.pick(placeIds), 1 + random.below(MAX_STARS)];
+        await phone.insist('rateRestaurant', {id, stars, text: 'Telltale rating'});
+        acknowledged.ratings.set(`${phone.person.id} ${id}`, stars);
+    }
+
+    async function vote(phone: Phone) {
+        const answer = {restaurantId: random.pick(placeIds), vote: random.pick(VOTES)};
+        await phone.insist('voteInPlan', {id: planIds.get(phone), ...answer});
+        acknowledged.votes.set(`${phone.person.id} ${answer.restaurantId}`, answer.vote);
+    }
+
+    async function upload(phone: Phone) {
+        const {id} = await phone.insist('uploadPhoto', {
+            restaurantId: random.pick(placeIds),
+            clientId: randomUUID(),
+            photo,
+        });
+        acknowledged.photoIds.push(id);
+    }
+
+    /** Waits, but not past the first fault that a phone has met. */
+    function until(probe: () => unknown) {
+        const watched = () => {
+            cluster.assertNoneCrashed();
+            return failure ? Promise.reject(failure) : probe();
+        };
+        return eventually(Object.assign(watched, {toString: () => String(probe)}), RECOVERY_LIMIT_MS);
+    }
+
+    const written = () => sumBy(phones, phone => phone.written.length);
+    const unsent = () => sumBy(phones, phone => phone.outbox.size);
+    const shown = () => sumBy(phones, phone => phone.thread.size);
+
+    return {
+        phones,
+        placeIds,
+        acknowledged,
+        until,
+        upload,
+        written,
+
+        /** Strikes while everybody is busy, and then waits until every write is acknowledged and every message seen. */
+        async liveThrough(fault: () => unknown, messagesEach: number) {
+            await until(() => phones.every(phone => phone.isConnected));
+            const strikeAt = written() + random.between(0.05, 0.6) * messagesEach * phones.length;
+            let done = false;
+            Promise.all([
+                ...range(UPLOADS_PER_ROUND).map(() => upload(random.pick(phones))),
+                ...phones.flatMap(phone => [chat(phone, messagesEach), rate(phone), vote(phone)]),
+                random.pick(phones).insist('searchRestaurants', {bbox: TOWN.bbox}),
+                until(() => written() >= strikeAt).then(fault),
+            ]).then(() => (done = true), fail);
+            await until(() => done);
+            await until(() => unsent() === 0);
+            await until(() => shown() >= 2 * written());
+        },
+    };
+}
+
+export type Crowd = Awaited<ReturnType<typeof gatherCrowd>>;
