@@ -1,5 +1,5 @@
 import {pathToFileURL} from 'node:url';
-import {choice, emailAddress, parse, secureAddress, wholeNumber} from '@sevenish/contract';
+import {choice, parse, secureAddress, wholeNumber} from '@sevenish/contract';
 import {pickBy} from 'es-toolkit';
 import {object, string, type InferType} from 'yup';
 
@@ -40,7 +40,7 @@ const settingsSchema = object({
     METRICS_PORT: wholeNumber('METRICS_PORT', 1, 65535),
     LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).default('info'),
     OPERATOR_NAME: string(),
-    OPERATOR_EMAIL: emailAddress().email('OPERATOR_EMAIL must be an e-mail address.'),
+    OPERATOR_EMAIL: string().trim().email('OPERATOR_EMAIL must be an e-mail address.'),
     GOOGLE_CLIENT_ID: string(),
     GOOGLE_CLIENT_SECRET: requiredWith('GOOGLE_CLIENT_ID'),
     APPLE_CLIENT_ID: string(),
