@@ -33,7 +33,7 @@ export async function gatherCrowd(bench: Bench, cluster: Cluster, pairs: number)
     let failure: unknown;
     const fail = (error: unknown) => (failure ??= error);
 
-    for (const _pair of range(pairs)) {
+    for (let pair = 0; pair < pairs; pair++) {
         const {ana, ben, id} = await addPair(cluster);
         // With a guest link, the voting stays open when both have answered.
         const plan = await ana.call('createPlan', planOf(cluster, places, [ben], {withGuestLink: true}));
@@ -47,7 +47,7 @@ export async function gatherCrowd(bench: Bench, cluster: Cluster, pairs: number)
     const phones = [...planIds.keys()];
 
     async function chat(phone: Phone, messages: number) {
-        for (const _message of range(messages)) {
+        for (let left = messages; left > 0; left--) {
             await delay(random.below(LONGEST_PAUSE_MS));
             phone.write(`Telltale message ${phone.written.length}`);
         }
