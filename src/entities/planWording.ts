@@ -1,5 +1,4 @@
 import {
-    formatMealTime,
     isOverdue,
     MEAL_HOURS_LABELS,
     type BallotPlace,
@@ -14,25 +13,26 @@ import {spokenPlace} from './placeWording';
 
 const MOST_NAMED = 2;
 
-/** What a plan's row says besides its title. */
-export function describePlan(plan: PlanSummary, now: Date): {line: string; mark: {title: string; tone: Tone}} {
-    const line = compact([formatMealTime(plan, now), plan.winnerName]).join(' · ');
-    const marked = (title: string, tone: Tone = 'neutral') => ({line, mark: {title, tone}});
+/** The plan can't finish until the viewer votes, or picks as its organiser. */
+export function awaitsViewer({state, hasVoted, isOrganiser}: PlanSummary): boolean {
+    return state === 'open' ? !hasVoted : state === 'undecided' && isOrganiser;
+}
+
+/** The label on a plan's row. */
+export function markOf(plan: PlanSummary, now: Date): {title: string; tone: Tone} {
     if (isOverdue(plan, now)) {
-        return marked('Voting closed');
+        return {title: 'Voting closed', tone: 'neutral'};
     }
-    switch (plan.state) {
-        case 'open':
-            return plan.hasVoted
-                ? marked(`${plan.votedCount} of ${plan.voterCount} voted`)
-                : marked('Vote now', 'brand');
-        case 'undecided':
-            return plan.isOrganiser ? marked('Your pick', 'brand') : marked('Voting closed');
-        case 'decided':
-            return marked('Decided', 'open');
-        case 'cancelled':
-            return marked('Cancelled');
+    if (awaitsViewer(plan)) {
+        return {title: plan.state === 'open' ? 'Vote now' : 'Your pick', tone: 'brand'};
     }
+    const titles = {
+        open: `${plan.votedCount} of ${plan.voterCount} voted`,
+        undecided: 'Voting closed',
+        decided: 'Decided',
+        cancelled: 'Cancelled',
+    };
+    return {title: titles[plan.state], tone: plan.state === 'decided' ? 'open' : 'neutral'};
 }
 
 /** "Waiting for you, Ana Adler and 2 others". Someone behind a block is only ever among the others. */

@@ -1,5 +1,6 @@
-import type {PlanState, PlanSummary} from '@sevenish/contract';
-import {describePlan} from '../../entities/planWording';
+import {formatMealTime, type PlanState, type PlanSummary} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import {markOf} from '../../entities/planWording';
 import {useNavigation} from '../../services/navigation/useNavigation';
 import {useMinute} from '../../utils/useMinute';
 import type {IconName} from '../Icon';
@@ -20,7 +21,9 @@ const ICONS: Record<PlanState, IconName> = {
 
 export default function PlanRow({plan}: Props) {
     const navigation = useNavigation();
-    const {line, mark} = describePlan(plan, useMinute());
+    const now = useMinute();
+    const line = compact([formatMealTime(plan, now), plan.winnerName]).join(' · ');
+    const mark = markOf(plan, now);
     return (
         <PersonRow
             avatar={<IconAvatar icon={ICONS[plan.state]} />}

@@ -1,5 +1,4 @@
-import {PAGE_SIZE} from '@sevenish/contract';
-import {useApiQuery} from '../../services/api/useApiQuery';
+import {useComingPlans} from '../../services/plans/useComingPlans';
 import SectionHeader from '../SectionHeader';
 import SectionState from '../SectionState';
 import SkeletonRows from '../SkeletonRows';
@@ -11,12 +10,12 @@ const SHOWN_AT_FIRST = 4;
 
 /** The top of the People tab. */
 export default function PlansSection() {
-    const plans = useApiQuery('listPlans', {limit: PAGE_SIZE.most});
+    const plans = useComingPlans();
     return (
         <>
             <SectionHeader title="Plans" />
             <SectionState query={plans} skeleton={<SkeletonRows count={1} leading="avatar" />}>
-                {({items}) => (
+                {items => (
                     <ShortList items={items} length={SHOWN_AT_FIRST} noun="plans">
                         {plan => <PlanRow key={plan.id} plan={plan} />}
                     </ShortList>

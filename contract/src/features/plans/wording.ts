@@ -41,7 +41,6 @@ export function formatMealTime(plan: Pick<PlanSummary, 'startsAt' | 'utcOffset'>
     return `${day}, ${formatMinuteOfDay(meal.hour * 60 + meal.minute)}`;
 }
 
-/** Rounded down, so that nobody thinks there is more time than there is. */
 function formatTimeLeft(closesAt: string, now: Date): string {
     const minutes = Math.max(1, Math.floor((Date.parse(closesAt) - now.getTime()) / MS_PER_MINUTE));
     const hours = Math.floor(minutes / 60);
