@@ -24,6 +24,8 @@ const STORED = {
         places that you add, and the name, role and business address in a claim.`,
     Reports: `Your reason and note, with a copy of what you reported, and which moderator decided it. The person
         reported isn’t told who you are.`,
+    'Moderators’ decisions': `A log of what was decided about your account and what you sent in. It holds none of your
+        words, and no longer points to you once your account is erased.`,
 };
 
 export function Privacy({operator}: {operator: Operator}): ReactElement {
