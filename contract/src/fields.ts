@@ -6,6 +6,7 @@ const DATE = /^(19|2\d)\d\d-\d\d-\d\d$/;
 const INSTANT = /^(19|2\d)\d\d-\d\d-\d\dT([01]\d|2[0-3]):\d\d(:\d\d(\.\d{1,6})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 const SECURE_ADDRESS =
     /^(https:\/\/[^\s/\\?#@:]+|http:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\]))(:\d{1,5})?([/?#]\S*)?$/i;
+const DOTTED_DOMAIN = /\.[a-z][a-z\d-]+$/;
 const MAX_ADDRESS_LENGTH = 500;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_CURSOR_LENGTH = 400;
@@ -41,7 +42,13 @@ export function id() {
 
 export function emailAddress() {
     const message = 'Enter an e-mail address such as name@example.com.';
-    return string().trim().lowercase().max(MAX_EMAIL_LENGTH, message).email(message).meta({format: 'email'});
+    return string()
+        .trim()
+        .lowercase()
+        .max(MAX_EMAIL_LENGTH, message)
+        .email(message)
+        .matches(DOTTED_DOMAIN, {message, name: 'domain', excludeEmptyString: true})
+        .meta({format: 'email'});
 }
 
 /** A web address that is https, or http on loopback. */

@@ -1,3 +1,5 @@
+import './messages';
+
 export * from './endpoint';
 export * from './endpoints';
 export * from './errors';

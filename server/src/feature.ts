@@ -1,5 +1,6 @@
 import type {IncomingMessage} from 'node:http';
 import type {Duplex} from 'node:stream';
+import type {ReportTargetType} from '@sevenish/contract';
 import type {Router} from 'express';
 import type {Knex} from 'knex';
 import type {Actor, Context} from './context';
@@ -31,8 +32,6 @@ export interface ReportTarget {
     copy(context: Context, reporter: Actor, id: string): Promise<ReportedCopy | undefined>;
     setHidden(context: Context, trx: Knex.Transaction, id: string, hidden: boolean): Promise<void>;
 }
-
-export type ReportTargetType = 'photo' | 'rating' | 'message' | 'post' | 'user' | 'ad' | 'place' | 'plan';
 
 /** Everything that a folder under features/ adds to the server. */
 export interface Feature {
