@@ -64,6 +64,7 @@ export function consoleRules({cast: {ana}, photos, post, card, ...scene}: Scene)
 export function pageRules({photos, invite, guest}: Scene): Record<string, string[]> {
     return {
         ...Object.fromEntries(Object.values(ACCOUNT_PAGES).map(path => [path, ROLES])),
+        '/': ROLES,
         '/console/sign-in': ROLES,
         [`/invite/${invite.code}`]: ROLES,
         [guest.path]: ROLES,
