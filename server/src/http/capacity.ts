@@ -5,7 +5,7 @@ import {perServer, type Context} from '../context';
 import {sendRefusal} from './errors';
 
 /** What one process takes on at once. Past it, a quick refusal serves people better than a queue that only grows. */
-export const CAPACITY = {calls: 256, pages: 512, photos: 512, uploadBytes: 200_000_000};
+export const CAPACITY = {calls: 256, downloads: 32, pages: 512, photos: 512, uploadBytes: 200_000_000};
 const BUSY = new Refusal('UNAVAILABLE', 'Sevenish is very busy. Please try again in a moment.');
 
 type Resource = keyof typeof CAPACITY;
@@ -24,8 +24,12 @@ function reserve(context: Context, resource: Resource, amount = 1): () => void {
     };
 }
 
-export async function withinCapacity<T>(context: Context, call: () => Promise<T>): Promise<T> {
-    const release = reserve(context, 'calls');
+export async function withinCapacity<T>(
+    context: Context,
+    call: () => Promise<T>,
+    resource: Resource = 'calls',
+): Promise<T> {
+    const release = reserve(context, resource);
     try {
         return await call();
     } finally {

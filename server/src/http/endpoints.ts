@@ -8,6 +8,7 @@ import {
     type InputOf,
     type OutputOf,
 } from '@sevenish/contract';
+import {omitBy} from 'es-toolkit';
 import {Router, type Request, type Response} from 'express';
 import type {Actor, Context} from '../context';
 import {authenticate} from '../features/accounts/authenticate';
@@ -44,7 +45,7 @@ async function readInput(context: Context, endpoint: Endpoint, exchange: Exchang
     if (hasBody(endpoint)) {
         await (endpoint.upload ? readUpload(context, endpoint.upload, exchange) : readJsonBody(exchange));
     }
-    const fields: object | undefined = hasBody(endpoint) ? request.body : request.query;
+    const fields: object | undefined = hasBody(endpoint) ? request.body : omitBy(request.query, value => value === '');
     return endpoint.input && parse(endpoint.input, {...fields, ...request.params});
 }
 
@@ -55,7 +56,8 @@ async function answer(context: Context, endpoint: Endpoint, handler: AnyHandler,
         endpoint.access === 'signedIn' ? [await withinCapacity(context, () => authenticate(context, token))] : [];
     // Not counted while the body comes in, so that slow connections can't use up the capacity.
     const input = await readInput(context, endpoint, exchange);
-    const reply = await withinCapacity(context, () => handler(context, ...actor, input, exchange));
+    const resource = endpoint.download ? 'downloads' : 'calls';
+    const reply = await withinCapacity(context, () => handler(context, ...actor, input, exchange), resource);
     if (endpoint.output) {
         response.status(endpoint.status ?? 200).setHeader('Content-Type', 'application/json; charset=utf-8');
         response.end(reply instanceof JsonText ? reply.text : JSON.stringify(reply));

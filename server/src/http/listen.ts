@@ -13,6 +13,8 @@ export async function listen({context, app, upgrade}: Server): Promise<() => Pro
     let unanswered = 0;
     const answered = () => unanswered--;
     const listener = createHttpServer({keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_TIMEOUT_MS});
+    // Ends a download that its caller has stopped reading.
+    listener.setTimeout(REQUEST_TIMEOUT_MS);
     listener.on('upgrade', upgrade).on('request', (request, response) => {
         unanswered++;
         response.once('close', answered);

@@ -2,6 +2,7 @@ import {inviteCodeSchema, parse} from '@sevenish/contract';
 import {Router} from 'express';
 import type {ReactElement} from 'react';
 import type {Context} from '../../context';
+import {networkOf} from '../../http/network';
 import {Page, sendPage} from '../../pages/Page';
 import {firstNameOf} from '../accounts/displayName';
 import {requireInviter} from './invites';
@@ -28,7 +29,7 @@ function InvitePage({firstName, code}: {firstName: string; code: string}): React
 
 export function invitePages(context: Context): Router {
     return Router().get('/invite/:code', async (request, response) => {
-        await limitInviteLookups(context, String(request.ip));
+        await limitInviteLookups(context, networkOf(request));
         const {code} = parse(inviteCodeSchema, request.params);
         // Anyone who holds the link can read this page, so it leaves the surname out.
         const firstName = firstNameOf(await requireInviter(context, code));

@@ -18,7 +18,7 @@ export const limitPlanChanges = defineLimit({
 
 export const limitGuestJoins = defineLimit({
     name: 'guest join',
-    times: 120,
+    times: 1000,
     perSeconds: HOUR,
     message: 'Too many guests have joined from this network. Try again in a while.',
 });

@@ -6,6 +6,7 @@ import {object, string} from 'yup';
 import type {Context} from '../../../context';
 import {formBody} from '../../../http/bodies';
 import type {Exchange} from '../../../http/endpoints';
+import {networkOf} from '../../../http/network';
 import {sendPage} from '../../../pages/Page';
 import {browserId} from './browserId';
 import {AddressForm, CodeForm} from './forms';
@@ -86,7 +87,7 @@ export function mailedCodePages(context: Context, flow: CodeFlow): Router {
     function handle(step: Step, showRefusal?: Step): RequestHandler {
         return async (request, response) => {
             const exchange = {request, response};
-            const codeRequest = {id: requestId(context, exchange), purpose, ip: String(request.ip)};
+            const codeRequest = {id: requestId(context, exchange), purpose, ip: networkOf(request)};
             try {
                 await step(codeRequest, exchange);
             } catch (error) {

@@ -3,6 +3,7 @@ import {isString, pickBy} from 'es-toolkit';
 import {Router, type RequestHandler} from 'express';
 import type {Context} from '../../../context';
 import {formBody} from '../../../http/bodies';
+import {networkOf} from '../../../http/network';
 import {pageHeaders} from '../../../pages/headers';
 import {sendPage} from '../../../pages/Page';
 import {defineLimit} from '../../../runtime/rateLimit';
@@ -30,7 +31,7 @@ export function issuerPages(context: Context): Router {
     const redirectUris = [SIGN_IN.redirectUri, ...(context.extraRedirectUris ?? [])];
 
     const prepare: RequestHandler = async (request, _response, next) => {
-        await limitSteps(context, String(request.ip));
+        await limitSteps(context, networkOf(request));
         // The issuer builds its addresses and secures its cookies by these, whatever a proxy or a caller sent.
         request.headers['x-forwarded-proto'] = publicUrl.protocol.replace(':', '');
         request.headers['x-forwarded-host'] = publicUrl.host;

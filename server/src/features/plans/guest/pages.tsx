@@ -3,6 +3,7 @@ import cookieParser from 'cookie-parser';
 import {Router, type Request, type Response} from 'express';
 import type {Context} from '../../../context';
 import {formBody} from '../../../http/bodies';
+import {networkOf} from '../../../http/network';
 import {sendPage} from '../../../pages/Page';
 import {keyedHash} from '../../../runtime/secrets';
 import {browserId} from '../../accounts/codes/browserId';
@@ -52,7 +53,7 @@ export function guestPages(context: Context): Router {
                 await voteAsGuest(context, visit, typed);
                 response.redirect(303, `${pathOf(visit)}#${typed.restaurantId}`);
             } else {
-                await joinAsGuest(context, visit, typed, String(request.ip));
+                await joinAsGuest(context, visit, typed, networkOf(request));
                 response.redirect(303, pathOf(visit));
             }
         } catch (refusal) {
