@@ -3,6 +3,7 @@ import {Argument, program} from 'commander';
 import {withTimeout} from 'es-toolkit';
 import {runBenchmark} from '../../bench/frame/bench';
 import {SEEDED} from '../../server/test/arbitraries';
+import {campus} from './campus';
 import {draining} from './draining';
 import {serverOnlyInstall} from './install';
 import {diskStore, s3Store} from './mediaStores';
@@ -19,6 +20,7 @@ const trials = {
     migration: simultaneousMigration,
     draining,
     overload,
+    campus,
     restore: backupAndRestore,
     install: serverOnlyInstall,
     storm,

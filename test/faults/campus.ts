@@ -1,0 +1,18 @@
+import assert from 'node:assert/strict';
+import {limitAsync, range} from 'es-toolkit';
+import type {Bench} from '../../bench/frame/bench';
+import {prepareSite} from '../../bench/frame/server';
+import {formatNumber} from '../../bench/frame/table';
+import {signInByEmail} from '../../server/test/signIn';
+import {startServer} from './frame/servers';
+
+const AT_ONCE = 20;
+
+/** The limits for one network must sit above a whole campus signing up together. */
+export async function campus(bench: Bench) {
+    const server = await startServer(bench, await prepareSite(bench));
+    const students = bench.quick ? 40 : 1_000;
+    const sessions = await Promise.all(range(students).map(limitAsync(() => signInByEmail(server), AT_ONCE)));
+    assert.equal(new Set(sessions.map(({user}) => user.id)).size, students);
+    return [`${formatNumber(students)} people signed up by e-mail from one address, and none was refused`];
+}
