@@ -17,6 +17,8 @@ interface Props {
 
 const MOST_FACES = 3;
 
+const keepTimeWhole = (when: string) => when.replace(/ (?=[AP]M$)/, '\u00a0');
+
 const useStyles = themedStyles(colors => ({
     header: {paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12},
     top: {flexDirection: 'row', alignItems: 'center', gap: 12},
@@ -42,7 +44,7 @@ export default function PlanHeader({plan}: Props) {
             style={styles.header}>
             <View style={styles.top}>
                 <Text variant="heading" style={styles.when}>
-                    {when}
+                    {keepTimeWhole(when)}
                 </Text>
                 <View style={styles.faces}>
                     {faces.map(person => (

@@ -18,7 +18,9 @@ export default function Show({planId}: PlansRoutes['Plans/Show']) {
     useQuietBanners(planLink(planId));
     return (
         <>
-            <OfflineBanner />
+            <OfflineBanner
+                message={query.data?.state === 'open' && !query.overdue ? 'Reconnect to vote.' : undefined}
+            />
             <QueryState query={query} skeleton={<SkeletonRows count={4} leading="thumbnail" />}>
                 {plan => (
                     // A new stage starts at its top, wherever the ballot was scrolled to.
