@@ -66,13 +66,16 @@ describe('a new plan', () => {
         await press('Mara', 'checkbox');
         await press('Start the vote');
         await screen.findByText('Voting would already be closed.');
+        await press('Start the vote');
+        await waitFor(() => expect(app.server.inputsOf('createPlan')).toHaveLength(2));
+        await screen.findByText('Voting would already be closed.');
 
         app.server.routes.createPlan = () => ({id: plan.id});
         await press('At the meal', 'radio');
         await gone('Voting would already be closed.');
         await press('Start the vote');
         await waitFor(() => expect(app.shown()).toEqual({route: 'Plans/Show', params: {planId: plan.id}}));
-        const [refused, accepted] = app.server.inputsOf('createPlan');
+        const [refused, repeated, accepted] = app.server.inputsOf('createPlan');
         expect(refused).toMatchObject({
             title: 'Mara’s birthday',
             startsAt: '2027-01-16T20:00:00.000Z',
@@ -80,7 +83,12 @@ describe('a new plan', () => {
             restaurantIds: [cards[0].id, cards[2].id],
             friendIds: [mara.id],
         });
-        expect(accepted).toEqual({...refused, closesAt: refused.startsAt});
+        expect(repeated).toEqual(refused);
+        expect(accepted).toEqual({
+            ...refused,
+            closesAt: refused.startsAt,
+            clientId: expect.not.stringMatching(refused.clientId),
+        });
     });
 
     it('takes a place from search unless it is closed, and drops someone who is no longer a friend', async () => {
@@ -219,7 +227,7 @@ describe('the organiser', () => {
         const plan = aPlan({isOrganiser: true, voterCount: 3, guests: [{...aPerson('Sam'), hasVoted: true}]});
         const app = await show(plan, {
             openGuestLink: () => Object.assign(plan, {hasGuestLink: true}) && {url},
-            removePlanGuest: () => Object.assign(plan, {guests: [], voterCount: 2}),
+            removePlanGuest: () => Object.assign(plan, {guests: [], voterCount: 2, votedCount: 2}),
             revokeGuestLink: () => Object.assign(plan, {hasGuestLink: false}),
         });
         await press('Share a guest link');
@@ -232,6 +240,7 @@ describe('the organiser', () => {
         await act(async () => fireEvent.press(screen.getByLabelText('Remove')));
         await gone('Sam');
         await press('Turn off the guest link');
+        await screen.findByText(/so voting will close too/);
         await press('Turn off');
         await gone('Turn off the guest link');
     });

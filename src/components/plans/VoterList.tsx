@@ -65,7 +65,12 @@ export default function VoterList({plan}: Props) {
                 />
             )}
             {isOrganiser && plan.hasGuestLink && (
-                <MenuRow destructive title="Turn off the guest link" accessory={null} onPress={revokeLink} />
+                <MenuRow
+                    destructive
+                    title="Turn off the guest link"
+                    accessory={null}
+                    onPress={() => revokeLink(plan)}
+                />
             )}
         </>
     );

@@ -20,10 +20,13 @@ export function useGuests(id: string) {
                 .catch(notices.toastError);
         },
 
-        async revokeLink() {
+        async revokeLink({state, voterCount, votedCount, guests}: Plan) {
+            const onlyGuestsAwaited = voterCount - votedCount === guests.filter(({hasVoted}) => !hasVoted).length;
+            const ending =
+                state === 'open' && onlyGuestsAwaited ? ' Every member has answered, so voting will close too.' : '';
             const agreed = await confirm({
                 title: 'Turn off the guest link?',
-                message: 'It stops working for everyone who has it. The guests’ votes still count.',
+                message: `It stops working for everyone who has it. The guests’ votes still count.${ending}`,
                 confirmTitle: 'Turn off',
                 destructive: true,
             });

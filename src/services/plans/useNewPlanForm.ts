@@ -1,5 +1,5 @@
 import {planFormSchema, Refusal, type PlanForm} from '@sevenish/contract';
-import {mapKeys} from 'es-toolkit';
+import {mapKeys, memoize} from 'es-toolkit';
 import {useEffect, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {blankPlan, suggestedTitle} from '../../entities/planDefaults';
@@ -27,8 +27,8 @@ export function useNewPlanForm(placeIds: string[]) {
     const navigation = useNavigation();
     const create = useApiMutation('createPlan', {invalidates: ['listPlans']});
     const [defaultValues] = useState(() => blankPlan(placeIds));
-    // The same for every try, so that a lost reply can't lead to two plans.
-    const [clientId] = useState(newId);
+    // One for each set of choices: trying again after a lost reply makes no second plan, and no edit is ignored.
+    const [clientIdFor] = useState(() => memoize((_choices: string) => newId()));
 
     async function start({date, time, closesMinutesBefore, ...choices}: PlanForm) {
         // 7 PM means 7 PM at the venue, and only the server knows its time zone.
@@ -38,7 +38,8 @@ export function useNewPlanForm(placeIds: string[]) {
             throw Refusal.ofField('restaurantIds', 'Those places are no longer listed. Choose others.');
         }
         const closesAt = new Date(Date.parse(startsAt) - closesMinutesBefore * MINUTE_MS).toISOString();
-        const {id} = await create.mutateAsync({...choices, startsAt, closesAt, clientId});
+        const plan = {...choices, startsAt, closesAt};
+        const {id} = await create.mutateAsync({...plan, clientId: clientIdFor(JSON.stringify(plan))});
         await navigation.showInTab('People', {route: 'Plans/Show', params: {planId: id}});
     }
 

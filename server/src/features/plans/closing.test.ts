@@ -26,6 +26,12 @@ const storedState = async id => (await server.db('plans').where({id}).first()).s
 /** Leaves the job queue behind, as if it were late. */
 const setClocks = time => [server, second].forEach(({clock}) => clock.set(time));
 
+function untilWaiting(requests) {
+    const waiting = () =>
+        server.db('pg_stat_activity').whereRaw(`datname = current_database() and wait_event_type = 'Lock'`);
+    return eventually(async () => (await waiting()).length >= requests);
+}
+
 /** Gives a function that says what the person has been told since. A last notice shows that no more are on their way. */
 async function listenAs(person) {
     const phone = await connectAs(server, person);
@@ -45,7 +51,13 @@ test('the last two votes, at once on two servers, close the plan once', async ()
     await Promise.all([vote(ben, 'fine', 'no'), vote(cleo, 'fine', 'no')]);
     const listeners = await Promise.all([ana, ben, cleo].map(listenAs));
     const last = {id, restaurantId: places[2].id, vote: 'yes'};
-    await Promise.all([ben.call('voteInPlan', last), throughSecond(cleo).call('voteInPlan', last)]);
+    // Held until both are under way, so that they do overlap.
+    const gate = await server.db.transaction();
+    await gate.raw('lock table plan_votes in share mode');
+    const both = Promise.all([ben.call('voteInPlan', last), throughSecond(cleo).call('voteInPlan', last)]);
+    await untilWaiting(2);
+    await gate.commit();
+    await both;
     for (const told of listeners) {
         assert.deepEqual(await told(), ['It’s decided: Zest']);
     }
@@ -145,9 +157,7 @@ test('a vote that is still waiting for its turn at the deadline is refused, and 
     const turn = await server.db.transaction();
     await turn('plans').where({id}).forUpdate();
     const late = ben.refusal('voteInPlan', {id, restaurantId: places[1].id, vote: 'yes'});
-    await eventually(() =>
-        server.db('pg_stat_activity').whereRaw(`datname = current_database() and wait_event_type = 'Lock'`).first(),
-    );
+    await untilWaiting(1);
     setClocks(closesAt);
     await turn.commit();
     assert.equal((await late).message, 'Voting has closed.');

@@ -37,7 +37,12 @@ export function pickPlanWinner(
             throw Refusal.ofField('restaurantId', 'You can switch only to the runner-up.');
         }
         await trx('plans').where({id}).update({winnerId: restaurantId});
-        await tellMembers(change, `${plan.winnerId ? 'Change of plan' : 'It’s decided'}: ${place.name}`);
+        if (!plan.winnerId) {
+            return tellMembers(change, `It’s decided: ${place.name}`);
+        }
+        // A switch can be repeated at will, so it must not be a way to reach someone across a block.
+        const reachable = plan.voters.filter(({blocked}) => !blocked);
+        await tellMembers(change, `Change of plan: ${place.name}`, reachable);
     });
 }
 
