@@ -79,6 +79,6 @@ export interface Navigator {
     updateTopBar(componentId: string, topBar: TopBar): void;
     /** Zero removes the badge. */
     setBadge(tab: TabName, count: number): void;
-    /** Android's back button on a modal's first screen, and iOS's swipe down, arrive as the `close` button. */
+    /** Android's back button on a modal's first screen arrives as the `close` button. */
     watch(componentId: string, events: ScreenEvents): Unsubscribe;
 }

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView, KeyboardProvider} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -11,9 +11,15 @@ const styles = StyleSheet.create({
     fill: {flex: 1},
 });
 
-/** Fills the screen down to the keyboard, or to the home bar. The provider changes Android's insets, so it is only here. */
+/** Fills the screen down to the keyboard, or to the home bar. */
 export default function AboveKeyboard({children}: Props) {
     const {bottom} = useSafeAreaInsets();
+    const content = <View style={[styles.fill, {paddingBottom: bottom}]}>{children}</View>;
+
+    // Android's navigator already ends each screen at the keyboard, and the provider would inset its window for good.
+    if (Platform.OS === 'android') {
+        return content;
+    }
     return (
         <KeyboardProvider preload={false}>
             <KeyboardAvoidingView
@@ -21,7 +27,7 @@ export default function AboveKeyboard({children}: Props) {
                 behavior="padding"
                 keyboardVerticalOffset={-bottom}
                 style={styles.fill}>
-                <View style={[styles.fill, {paddingBottom: bottom}]}>{children}</View>
+                {content}
             </KeyboardAvoidingView>
         </KeyboardProvider>
     );

@@ -28,6 +28,7 @@ export default function ConfirmDialog({visible, onAnswer, onClosed, ...question}
             aria-label={title}
             animationType="fade"
             statusBarTranslucent
+            navigationBarTranslucent
             onBackdropPress={() => onAnswer(false)}
             pressableProps={{accessible: false, tabIndex: -1}}
             backdropStyle={styles.backdrop}

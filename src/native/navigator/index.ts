@@ -1,4 +1,5 @@
 import {noop, once} from 'es-toolkit';
+import {Keyboard} from 'react-native';
 import {Navigation, type Layout, type LayoutComponent} from 'react-native-navigation';
 import type {Navigator, RegisteredScreen, TabName, TopBar} from '../../definitions/Navigator';
 import type {Destination, Route} from '../../definitions/routes';
@@ -85,6 +86,7 @@ export function createNavigator(): Navigator {
             return showRoot({bottomTabs: {id: TABS_ID, children, options: TABS_OPTIONS}});
         },
         async showInTab(tab, destination) {
+            Keyboard.dismiss();
             await Navigation.dismissAllModals();
             // First, because Android never answers a command to a stack that it has not yet shown.
             Navigation.mergeOptions(TABS_ID, {bottomTabs: {currentTabId: stackOfTab(tab)}});
@@ -95,6 +97,8 @@ export function createNavigator(): Navigator {
         },
         async push(fromId, destination) {
             if (!isDoubleTap(destination)) {
+                // Android would leave it open over the next screen, still typing into this one.
+                Keyboard.dismiss();
                 await Navigation.push(fromId, {component: toComponent(destination)});
             }
         },
@@ -102,6 +106,7 @@ export function createNavigator(): Navigator {
             if (isDoubleTap(destination)) {
                 return;
             }
+            Keyboard.dismiss();
             const id = `modal${++modalsOpened}`;
             const component = {
                 ...toComponent(destination, {left: {id: CLOSE_BUTTON, label: closeLabel}}),
@@ -110,6 +115,7 @@ export function createNavigator(): Navigator {
             await Navigation.showModal({stack: {id, children: [{component}], options: MODAL_OPTIONS}});
         },
         async close(componentId) {
+            Keyboard.dismiss();
             await (isFirstScreenOfModal(componentId)
                 ? Navigation.dismissModal(componentId)
                 : Navigation.pop(componentId));

@@ -1,5 +1,5 @@
 import {act, fireEvent, render, screen, within} from '@testing-library/react-native';
-import {Text} from 'react-native';
+import {Keyboard, Text} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 import {createNavigator} from '.';
@@ -20,11 +20,10 @@ async function settle(command) {
 }
 
 mockNativeComponents();
-// The mock raises neither of the events that these hear.
-const swipes = jest.spyOn(Navigation.events(), 'registerModalAttemptedToDismissListener');
+// The mock has no back button.
 const presses = jest.spyOn(Navigation.events(), 'registerNavigationButtonPressedListener');
 const navigator = createNavigator();
-const [[swipeDown], [pressButton]] = [swipes.mock.lastCall, presses.mock.lastCall];
+const [pressButton] = presses.mock.lastCall;
 
 const loaded = [];
 for (const route of ['map', 'friends', 'place', 'form']) {
@@ -54,6 +53,12 @@ test('loads a screen when it is pushed, and tells the one under it that it is co
     expect(seen).toEqual([true, false, true]);
 });
 
+test('the keyboard does not follow into the next screen', async () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    await settle(() => navigator.push(shown().componentId, {route: 'place', params: {placeId: '8'}}));
+    expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
 test('a double tap opens one screen', async () => {
     const {componentId} = shown();
     await settle(() => Promise.all([1, 2].map(() => navigator.push(componentId, {route: 'place'}))));
@@ -61,8 +66,7 @@ test('a double tap opens one screen', async () => {
     expect(shown().route).toBe('map');
 });
 
-test('Cancel, the back button and a swipe down all leave it to a modal to close', async () => {
-    const opening = jest.spyOn(Navigation, 'showModal');
+test('Cancel and the back button both leave it to a modal to close', async () => {
     await settle(() => navigator.openModal({route: 'form'}, 'Cancel'));
     const {componentId} = shown();
     const onButton = jest.fn();
@@ -70,8 +74,7 @@ test('Cancel, the back button and a swipe down all leave it to a modal to close'
 
     fireEvent.press(visible().getByText('Cancel'));
     pressButton({componentId, buttonId: 'RNN.hardwareBackButton'});
-    swipeDown({componentId: opening.mock.lastCall[0].stack.id});
-    expect(onButton.mock.calls.flat()).toEqual(['close', 'close', 'close']);
+    expect(onButton.mock.calls.flat()).toEqual(['close', 'close']);
 
     await settle(() => navigator.push(componentId, {route: 'place'}));
     await settle(() => navigator.close(shown().componentId));

@@ -1,4 +1,10 @@
-import type {Options, OptionsBottomTab, OptionsTopBar, OptionsTopBarButton} from 'react-native-navigation';
+import {
+    OptionsModalPresentationStyle,
+    type Options,
+    type OptionsBottomTab,
+    type OptionsTopBar,
+    type OptionsTopBarButton,
+} from 'react-native-navigation';
 import type {BarButton, ScreenOptions, Tab, TopBar} from '../../definitions/Navigator';
 import {FONTS, PALETTES, type Palette} from '../../styles/tokens';
 import {BAR_ICONS} from './barIcons';
@@ -31,6 +37,8 @@ export const SHARED_OPTIONS: Options = {
     },
     bottomTabs: {
         backgroundColor: themed('background'),
+        // From iOS 26 screens would run on under the bar, and hide the lowered results panel behind it.
+        drawBehind: false,
         titleDisplayMode: 'alwaysShow',
         tabsAttachMode: 'onSwitchToTab',
     },
@@ -46,9 +54,10 @@ export const SHARED_OPTIONS: Options = {
 /** Android's back button leads to the first tab before it leaves the app. */
 export const TABS_OPTIONS: Options = {hardwareBackButton: {bottomTabsOnPress: 'first'}};
 
-/** The screen is asked first, since it may hold typed text. */
 export const MODAL_OPTIONS: Options = {
-    modal: {swipeToDismiss: false},
+    // Under iOS's usual card, the covered screen never hears that it is covered, or that it is back.
+    modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
+    // The screen is asked first, since it may hold typed text.
     hardwareBackButton: {dismissModalOnPress: false},
 };
 

@@ -1,6 +1,5 @@
 import {Navigation} from 'react-native-navigation';
 import type {Navigator, ScreenEvents} from '../../definitions/Navigator';
-import {firstScreenOfModal} from './ids';
 
 export const CLOSE_BUTTON = 'close';
 const ANDROID_BACK_BUTTON = 'RNN.hardwareBackButton';
@@ -22,10 +21,6 @@ export function listenToScreens(): Navigator['watch'] {
     registry.registerComponentDidDisappearListener(({componentId}) => setVisible(componentId, false));
     registry.registerNavigationButtonPressedListener(({componentId, buttonId}) =>
         press(componentId, buttonId === ANDROID_BACK_BUTTON ? CLOSE_BUTTON : buttonId),
-    );
-    // iOS names the modal's stack here, and not a screen.
-    registry.registerModalAttemptedToDismissListener(({componentId}) =>
-        press(firstScreenOfModal(componentId), CLOSE_BUTTON),
     );
 
     return (componentId, events) => {

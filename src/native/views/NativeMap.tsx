@@ -1,4 +1,5 @@
 import {useImperativeHandle, useRef, useState} from 'react';
+import {View} from 'react-native';
 import MapView, {Marker, type MapStyleElement} from 'react-native-maps';
 import type {MapProps} from '../../definitions/Views';
 import {toBox, toRegion} from './regions';
@@ -56,9 +57,10 @@ export default function NativeMap({ref, initialBox, markers, padding, onSettle, 
                     coordinate={{latitude: lat, longitude: lng}}
                     anchor={CENTER}
                     accessibilityLabel={label}
-                    tracksViewChanges={false}
+                    zIndex={onPress ? 1 : 0}
                     onPress={() => onPress?.()}>
-                    {element}
+                    {/* Android sizes the marker by its first native child, so that must not be flattened away. */}
+                    <View collapsable={false}>{element}</View>
                 </Marker>
             ))}
         </MapView>

@@ -11,6 +11,7 @@ import type {PanelStop} from '../../entities/panelStops';
 import {useExplore} from '../../services/explore/useExplore';
 import {useLocateMe} from '../../services/explore/useLocateMe';
 import {usePosition} from '../../services/location/useDistance';
+import {useBackButton} from '../../services/navigation/useBackButton';
 import {useNavigation} from '../../services/navigation/useNavigation';
 import {useServices} from '../../services/useServices';
 
@@ -30,6 +31,8 @@ export default function Browse() {
             Keyboard.dismiss();
         }
     }, []);
+
+    useBackButton(Map && stop === 'high' ? () => movePanel('middle') : undefined);
 
     function goToArea({name, bbox}: Area) {
         explore.goTo({kind: 'area', name, box: bbox}, {name: ''});
