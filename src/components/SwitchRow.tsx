@@ -1,5 +1,6 @@
 import {Switch} from '@rneui/themed';
-import {useColors} from '../styles/theme';
+import {Pressable, StyleSheet} from 'react-native';
+import {themedStyles, useColors} from '../styles/theme';
 import {FIXED_COLORS} from '../styles/tokens';
 import Row, {type RowProps} from './Row';
 
@@ -9,20 +10,40 @@ interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon'> {
     disabled?: boolean;
 }
 
+const useStyles = themedStyles(colors => ({
+    pressed: {backgroundColor: colors.background, opacity: 0.4},
+    // iOS's switch sticks to the top of its row unless told.
+    control: {alignSelf: 'center'},
+}));
+
 export default function SwitchRow({value, onChange, disabled, ...row}: Props) {
+    const styles = useStyles();
     const colors = useColors();
     return (
         <Row
             {...row}
             trailing={
-                <Switch
-                    aria-label={row.title}
-                    value={value}
-                    onValueChange={onChange}
-                    disabled={disabled}
-                    color={FIXED_COLORS.white}
-                    trackColor={{true: colors.brand, false: colors.outline}}
-                />
+                <>
+                    {/* The system's switch is smaller than a thumb, so the rest of its row flips it too. */}
+                    <Pressable
+                        aria-hidden
+                        tabIndex={-1}
+                        disabled={disabled}
+                        onPress={() => onChange(!value)}
+                        style={({pressed}) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+                    />
+                    <Switch
+                        // A native switch ignores `aria-label`.
+                        accessibilityLabel={row.title}
+                        value={value}
+                        onValueChange={onChange}
+                        disabled={disabled}
+                        color={FIXED_COLORS.white}
+                        trackColor={{true: colors.brand, false: colors.outline}}
+                        ios_backgroundColor={colors.outline}
+                        style={styles.control}
+                    />
+                </>
             }
         />
     );

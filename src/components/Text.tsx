@@ -1,7 +1,7 @@
 import {Text as NativeText, type TextProps} from 'react-native';
 import {useColors} from '../styles/theme';
 import type {Palette} from '../styles/tokens';
-import {TYPOGRAPHY, type TextVariant} from '../styles/typography';
+import {LARGEST_FONT_SCALE, TYPOGRAPHY, type TextVariant} from '../styles/typography';
 
 interface Props extends TextProps {
     variant?: TextVariant;
@@ -12,5 +12,11 @@ interface Props extends TextProps {
 export default function Text({variant = 'body', color, style, ...rest}: Props) {
     const colors = useColors();
     const ink = color ?? (variant === 'secondary' || variant === 'caption' ? 'muted' : 'text');
-    return <NativeText style={[TYPOGRAPHY[variant], {color: colors[ink]}, style]} {...rest} />;
+    return (
+        <NativeText
+            maxFontSizeMultiplier={LARGEST_FONT_SCALE}
+            style={[TYPOGRAPHY[variant], {color: colors[ink]}, style]}
+            {...rest}
+        />
+    );
 }

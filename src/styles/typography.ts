@@ -1,6 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {FONTS} from './tokens';
 
+/** Android's largest setting, and what WCAG asks for. iOS goes on to 3.6, where a row has no room for one word. */
+export const LARGEST_FONT_SCALE = 2;
+
 export const TYPOGRAPHY = StyleSheet.create({
     title: {fontFamily: FONTS.heavy, fontSize: 26, lineHeight: 32},
     heading: {fontFamily: FONTS.heavy, fontSize: 20, lineHeight: 26},
