@@ -15,6 +15,8 @@ const SWITCHES = [
     {label: 'Allow the camera', name: 'cameraAllowed', onMeans: true},
 ] as const;
 
+const FONT_SCALES = [1, 1.25, 1.5, 2];
+
 export default function Switches({phone, onRestart}: Props) {
     const state = useStore(phone.device);
     return (
@@ -36,6 +38,16 @@ export default function Switches({phone, onRestart}: Props) {
                     />
                 </label>
             ))}
+            <label>
+                Text size
+                <select
+                    value={state.fontScale}
+                    onChange={({target}) => phone.device.setState({fontScale: Number(target.value)})}>
+                    {FONT_SCALES.map(scale => (
+                        <option key={scale} value={scale}>{`${scale * 100}%`}</option>
+                    ))}
+                </select>
+            </label>
             <Position position={state.position} onMove={position => phone.device.setState({position})} />
             <form action={form => phone.openLink(String(form.get('link')))}>
                 <label>

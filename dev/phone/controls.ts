@@ -12,6 +12,8 @@ export interface PhoneControls {
     tapPush(push: ReceivedPush): void;
     /** Pushes a screen over the visible one. */
     push(destination: Destination): Promise<void>;
+    /** Closes the visible screen. */
+    close(): Promise<void>;
 }
 
 declare global {

@@ -22,6 +22,8 @@ export interface DeviceState {
     cameraAllowed: boolean;
     online: boolean;
     foreground: boolean;
+    /** The text size setting, where 1 is the usual size. */
+    fontScale: number;
     keychain: string | null;
     pushes: ReceivedPush[];
     calendar: (CalendarEntry & {id: string})[];
@@ -37,6 +39,7 @@ export const device = createStore<DeviceState>()(
             cameraAllowed: true,
             online: true,
             foreground: true,
+            fontScale: 1,
             keychain: null,
             pushes: [],
             calendar: [],

@@ -1,4 +1,5 @@
 import 'expo';
+import './largeText';
 import {createRoot} from 'react-dom/client';
 import {launch} from '../../src/launch';
 import {device} from './device';
@@ -18,6 +19,8 @@ const {session} = launch({
 });
 const restored = new Promise<void>(resolve => session.store.subscribe(({stage}) => stage !== 'restoring' && resolve()));
 
+const visibleId = () => visibleScreen(useLayout.getState())?.id ?? '';
+
 window.phone = {
     device,
     async signInWith(idToken) {
@@ -28,6 +31,7 @@ window.phone = {
     },
     openLink: openInApp,
     tapPush,
-    push: destination => browserPlatform.navigator.push(visibleScreen(useLayout.getState())?.id ?? '', destination),
+    push: destination => browserPlatform.navigator.push(visibleId(), destination),
+    close: () => browserPlatform.navigator.close(visibleId()),
 };
 createRoot(document.getElementById('root') as HTMLElement).render(<Phone />);
