@@ -1,12 +1,11 @@
 import {Refusal, type Vote} from '@sevenish/contract';
-import type {Knex} from 'knex';
 import {DateTime} from 'luxon';
 import type {Actor, Context} from '../../server/src/context';
 import {voteInPlan} from '../../server/src/features/plans/ballot';
 import {createPlan} from '../../server/src/features/plans/creating';
-import {placeNotFound, type Restaurant} from '../../server/src/features/restaurants/restaurants';
 import type {Demo} from './Demo';
 import {TEST_LOGINS} from './logins';
+import {actorAt, placeNamed} from './lookups';
 import {KNOWN_PLACES} from './sketches';
 
 interface DemoPlan {
@@ -45,18 +44,6 @@ const PLANS: DemoPlan[] = [
         ],
     },
 ];
-
-async function actorAt(db: Knex, email: string): Promise<Actor> {
-    const actor = await db('users')
-        .leftJoin('sessions', 'userId', 'users.id')
-        .where({email})
-        .first('users.id', 'sessions.id as sessionId');
-    return actor ?? Promise.reject(new Refusal('NOT_FOUND', `${email} has no account.`));
-}
-
-async function placeNamed(db: Knex, name: string): Promise<Restaurant> {
-    return (await db('restaurants').where({name, source: null}).first()) ?? Promise.reject(placeNotFound());
-}
 
 /** Does nothing while its organiser has a plan still to come. */
 async function holdVote(context: Context, plan: DemoPlan): Promise<void> {

@@ -1,0 +1,16 @@
+import {Refusal} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import type {Actor} from '../../server/src/context';
+import {placeNotFound, type Restaurant} from '../../server/src/features/restaurants/restaurants';
+
+export async function actorAt(db: Knex, email: string): Promise<Actor> {
+    const actor = await db('users')
+        .leftJoin('sessions', 'userId', 'users.id')
+        .where({email})
+        .first('users.id', 'sessions.id as sessionId');
+    return actor ?? Promise.reject(new Refusal('NOT_FOUND', `${email} has no account.`));
+}
+
+export async function placeNamed(db: Knex, name: string): Promise<Restaurant> {
+    return (await db('restaurants').where({name, source: null}).first()) ?? Promise.reject(placeNotFound());
+}
