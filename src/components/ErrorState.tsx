@@ -1,5 +1,6 @@
 import {messageOf, Unreachable} from '../services/api/errors';
 import EmptyState from './EmptyState';
+import ScrollPage from './ScrollPage';
 
 interface Props {
     error: unknown;
@@ -9,11 +10,13 @@ interface Props {
 export default function ErrorState({error, onRetry}: Props) {
     const unreachable = error instanceof Unreachable;
     return (
-        <EmptyState
-            icon={unreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
-            title={unreachable ? 'No connection' : 'This didn’t load'}
-            message={messageOf(error)}
-            action={{title: 'Try again', onPress: onRetry}}
-        />
+        <ScrollPage>
+            <EmptyState
+                icon={unreachable ? 'cloud-off-outline' : 'alert-circle-outline'}
+                title={unreachable ? 'No connection' : 'This didn’t load'}
+                message={messageOf(error)}
+                action={{title: 'Try again', onPress: onRetry}}
+            />
+        </ScrollPage>
     );
 }

@@ -5,6 +5,7 @@ import {themedStyles} from '../styles/theme';
 import {GUTTER} from '../styles/tokens';
 import Icon, {type IconName} from './Icon';
 import Text from './Text';
+import WithAside from './WithAside';
 
 export interface RowProps {
     title: string;
@@ -12,6 +13,8 @@ export interface RowProps {
     icon?: IconName;
     /** An avatar or a thumbnail, in place of the icon. */
     leading?: ReactNode;
+    /** A label or a button, which moves under the words when large text needs the room. */
+    aside?: ReactNode;
     trailing?: ReactNode;
     destructive?: boolean;
 }
@@ -30,18 +33,18 @@ const useStyles = themedStyles(colors => ({
     words: {flex: 1, paddingVertical: 12},
 }));
 
-/** A divided row that is no control itself, so `trailing` may hold one. */
-export default function Row({title, subtitle, icon, leading, trailing, destructive}: RowProps) {
+/** A divided row that is no control itself, so `aside` or `trailing` may hold one. */
+export default function Row({title, subtitle, icon, leading, aside, trailing, destructive}: RowProps) {
     const styles = useStyles();
     return (
         <ListItem pad={0} containerStyle={styles.row}>
             <>
                 {icon && <Icon name={icon} color={destructive ? 'danger' : 'brand'} />}
                 {leading && <View style={styles.leading}>{leading}</View>}
-                <View style={styles.words}>
+                <WithAside aside={aside} style={styles.words}>
                     <Text color={destructive ? 'danger' : 'text'}>{title}</Text>
                     {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-                </View>
+                </WithAside>
                 {trailing}
             </>
         </ListItem>

@@ -15,5 +15,5 @@ export default function SectionState<T>({query, skeleton, children}: Props<T>) {
         return children(query.data);
     }
     const retry = <Button compact kind="tinted" title="Try again" onPress={() => query.refetch()} />;
-    return query.error ? <Row title="This didn’t load" subtitle={messageOf(query.error)} trailing={retry} /> : skeleton;
+    return query.error ? <Row title="This didn’t load" subtitle={messageOf(query.error)} aside={retry} /> : skeleton;
 }

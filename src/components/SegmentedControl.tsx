@@ -1,4 +1,4 @@
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
 import {themedStyles} from '../styles/theme';
 import {RADIUS, SHADOW} from '../styles/tokens';
 import Text from './Text';
@@ -13,16 +13,21 @@ interface Props<T> {
     style?: StyleProp<ViewStyle>;
 }
 
+const WIDTH_FOR_BODY_TEXT = 300;
+
 const useStyles = themedStyles(colors => ({
     track: {flexDirection: 'row', borderRadius: RADIUS, backgroundColor: colors.raised},
     segment: {flex: 1, padding: 3},
-    face: {flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: RADIUS - 3},
+    face: {flexGrow: 1, justifyContent: 'center', paddingVertical: 4, borderRadius: RADIUS - 3},
     chosen: {backgroundColor: colors.thumb, boxShadow: SHADOW},
     title: {textAlign: 'center'},
 }));
 
 export default function SegmentedControl<T>({label, options, value, onChange, disabled, style}: Props<T>) {
     const styles = useStyles();
+    const {width, fontScale} = useWindowDimensions();
+    // The options share one row, so large text starts from a smaller size.
+    const size = width / fontScale < WIDTH_FOR_BODY_TEXT ? 'caption' : 'body';
     return (
         <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
             {options.map(option => {
@@ -37,7 +42,9 @@ export default function SegmentedControl<T>({label, options, value, onChange, di
                         style={styles.segment}>
                         <View style={[styles.face, chosen && styles.chosen]}>
                             <Text
-                                variant={chosen ? 'bodyBold' : 'body'}
+                                variant={chosen ? `${size}Bold` : size}
+                                adjustsFontSizeToFit
+                                numberOfLines={option.title.split(' ').length}
                                 color={chosen ? 'brand' : 'muted'}
                                 style={styles.title}>
                                 {option.title}

@@ -17,7 +17,7 @@ export default function OutgoingRequestRow({request: {id, person, email}}: Props
             leading={person ? <Avatar person={person} /> : <IconAvatar icon="email-outline" />}
             title={name}
             subtitle="Waiting for an answer"
-            trailing={
+            aside={
                 <Button
                     compact
                     kind="tinted"

@@ -4,6 +4,7 @@ import {themedStyles} from '../../styles/theme';
 import {GUTTER} from '../../styles/tokens';
 import Text from '../Text';
 import Touchable from '../Touchable';
+import WithAside from '../WithAside';
 
 interface Props {
     avatar: ReactNode;
@@ -20,9 +21,8 @@ interface Props {
 }
 
 const useStyles = themedStyles(colors => ({
-    row: {flexDirection: 'row', alignItems: 'center', paddingRight: 6, borderBottomWidth: 1, borderColor: colors.line},
+    row: {columnGap: 0, paddingRight: 6, borderBottomWidth: 1, borderColor: colors.line},
     main: {
-        flex: 1,
         flexDirection: 'row',
         alignItems: 'center',
         gap: 12,
@@ -30,19 +30,20 @@ const useStyles = themedStyles(colors => ({
         paddingRight: 10,
         paddingVertical: 10,
     },
-    words: {flex: 1, gap: 1},
+    words: {flex: 1},
+    controls: {flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', marginVertical: 4},
 }));
 
 export default function PersonRow({avatar, title, subtitle, emphasized, label, onPress, aside, children}: Props) {
     const styles = useStyles();
     return (
-        <View style={styles.row}>
+        <WithAside aside={<View style={styles.controls}>{children}</View>} room={130} style={styles.row}>
             <Touchable
                 aria-label={label ?? (subtitle ? `${title}, ${subtitle}` : title)}
                 onPress={() => onPress()}
                 style={styles.main}>
                 {avatar}
-                <View style={styles.words}>
+                <WithAside aside={aside} room={88} style={styles.words}>
                     <Text variant="rowTitle" numberOfLines={2}>
                         {title}
                     </Text>
@@ -51,10 +52,8 @@ export default function PersonRow({avatar, title, subtitle, emphasized, label, o
                             {subtitle}
                         </Text>
                     ) : null}
-                </View>
-                {aside}
+                </WithAside>
             </Touchable>
-            {children}
-        </View>
+        </WithAside>
     );
 }

@@ -1,5 +1,5 @@
 import {AMENITIES, AMENITY_LABELS, type Amenity} from '@sevenish/contract';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GUTTER} from '../../styles/tokens';
 import Icon, {type IconName} from '../Icon';
 import SectionHeader from '../SectionHeader';
@@ -28,6 +28,8 @@ const ICONS: Record<Amenity, IconName> = {
     live_music: 'music',
 };
 
+const LONGEST_AMENITY_WIDTH = 135;
+
 const styles = StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: GUTTER, paddingVertical: 8},
     amenity: {width: '50%', flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 6, paddingRight: 6},
@@ -35,6 +37,7 @@ const styles = StyleSheet.create({
 });
 
 export default function AmenitiesSection({amenities}: Props) {
+    const minWidth = LONGEST_AMENITY_WIDTH * useWindowDimensions().fontScale;
     const offered = AMENITIES.filter(amenity => amenities.includes(amenity));
     return (
         offered.length > 0 && (
@@ -42,7 +45,7 @@ export default function AmenitiesSection({amenities}: Props) {
                 <SectionHeader title="Amenities" />
                 <View style={styles.grid}>
                     {offered.map(amenity => (
-                        <View key={amenity} style={styles.amenity}>
+                        <View key={amenity} style={[styles.amenity, {minWidth}]}>
                             <Icon name={ICONS[amenity]} />
                             <Text variant="secondary" color="text" style={styles.label}>
                                 {AMENITY_LABELS[amenity]}

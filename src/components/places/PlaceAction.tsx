@@ -1,6 +1,6 @@
 import {useWindowDimensions} from 'react-native';
 import {themedStyles} from '../../styles/theme';
-import {RADIUS} from '../../styles/tokens';
+import {RADIUS, TOUCH_TARGET} from '../../styles/tokens';
 import Icon, {type IconName} from '../Icon';
 import Text from '../Text';
 import Touchable, {type TouchableProps} from '../Touchable';
@@ -45,7 +45,13 @@ export default function PlaceAction({icon, label, onPress, primary, selected, ..
         <Touchable
             aria-label={label}
             onPress={() => onPress()}
-            style={[styles.tile, primary && styles.primary, alone && styles.wholeRow, selected && styles.selected]}
+            style={[
+                styles.tile,
+                {minWidth: TOUCH_TARGET * Math.max(fontScale, 1)},
+                primary && styles.primary,
+                alone && styles.wholeRow,
+                selected && styles.selected,
+            ]}
             {...touchable}>
             <Icon name={icon} color={ink} />
             <Text variant={alone ? 'bodyBold' : 'captionBold'} color={ink} style={styles.label}>

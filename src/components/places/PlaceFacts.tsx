@@ -1,5 +1,5 @@
 import {compact} from 'es-toolkit';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {formatRating, priceAndCuisines, type DescribedPlace} from '../../entities/placeWording';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -22,6 +22,7 @@ const styles = StyleSheet.create({
 
 /** Rating · price · cuisine, leaving out whatever is not known. */
 export default function PlaceFacts({place, note, complete}: Props) {
+    const lines = Math.ceil(useWindowDimensions().fontScale);
     const rated = place.ratingCount > 0;
     const facts = compact([
         rated ? ` (${place.ratingCount})` : complete && UNRATED,
@@ -31,7 +32,7 @@ export default function PlaceFacts({place, note, complete}: Props) {
     return (
         <View style={styles.line}>
             {rated && <Icon name="star" size={16} color="stars" style={styles.star} />}
-            <Text variant="secondary" numberOfLines={complete ? undefined : 1} style={styles.words}>
+            <Text variant="secondary" numberOfLines={complete ? undefined : lines} style={styles.words}>
                 {rated && <Text variant="secondaryBold">{formatRating(place.ratingAvg)}</Text>}
                 {facts.join(' · ') || UNRATED}
             </Text>

@@ -10,6 +10,7 @@ import {useMinute} from '../../utils/useMinute';
 import {useTap} from '../../utils/useTap';
 import Text from '../Text';
 import Touchable from '../Touchable';
+import WithAside from '../WithAside';
 import OpenStatus from './OpenStatus';
 import PhotoCarousel from './PhotoCarousel';
 import PlaceFacts from './PlaceFacts';
@@ -36,8 +37,7 @@ const useStyles = themedStyles(colors => ({
     },
     carousel: {borderRadius: RADIUS},
     words: {flex: 1, gap: 3},
-    heading: {flexDirection: 'row', alignItems: 'baseline', gap: 8},
-    name: {flex: 1},
+    heading: {alignItems: 'baseline'},
 }));
 
 /** For FlashList's `getItemType`: a carousel is costly to mount, so such a row is reused only for another. */
@@ -65,12 +65,11 @@ function PlaceRow({place, onPress, then}: Props) {
                 <PlaceThumbnail place={place} size={PICTURE_SIDE} />
             )}
             <View style={styles.words}>
-                <View style={styles.heading}>
-                    <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+                <WithAside aside={distance ? <Text variant="secondary">{distance}</Text> : null} style={styles.heading}>
+                    <Text variant="rowTitle" numberOfLines={2}>
                         {place.name}
                     </Text>
-                    {distance ? <Text variant="secondary">{distance}</Text> : null}
-                </View>
+                </WithAside>
                 <PlaceFacts place={place} note={place.ratingCount === 0 ? streetOf(place) : undefined} />
                 <OpenStatus place={place} then={then} featured={place.featured} />
             </View>

@@ -6,6 +6,7 @@ import PlaceThumbnail from '../places/PlaceThumbnail';
 import StatusLabel from '../StatusLabel';
 import Text from '../Text';
 import Touchable, {type TouchableProps} from '../Touchable';
+import WithAside from '../WithAside';
 import MealLabels from './MealLabels';
 
 interface Props extends TouchableProps {
@@ -18,8 +19,7 @@ interface Props extends TouchableProps {
 const styles = StyleSheet.create({
     place: {flexDirection: 'row', alignItems: 'center', gap: 12},
     words: {flex: 1},
-    heading: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
-    name: {flex: 1},
+    heading: {alignItems: 'flex-start'},
 });
 
 /** What decides a dinner. Whether the place is open right now, or featured, is no part of that. */
@@ -29,12 +29,13 @@ export default function MealPlace({place, standing, withoutHours, style, ...touc
         <Touchable aria-label={spokenMealPlace(place, distance, standing)} style={[styles.place, style]} {...touchable}>
             <PlaceThumbnail place={place} size={56} />
             <View style={styles.words}>
-                <View style={styles.heading}>
-                    <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+                <WithAside
+                    aside={standing ? <StatusLabel title={standing} tone="open" /> : null}
+                    style={styles.heading}>
+                    <Text variant="rowTitle" numberOfLines={2}>
                         {place.name}
                     </Text>
-                    {standing ? <StatusLabel title={standing} tone="open" /> : null}
-                </View>
+                </WithAside>
                 <PlaceFacts complete place={{...place, cuisines: place.cuisines.slice(0, 1)}} note={distance} />
                 <MealLabels place={place} withoutHours={withoutHours} />
             </View>

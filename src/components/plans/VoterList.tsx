@@ -33,7 +33,7 @@ export default function VoterList({plan}: Props) {
                 <Row
                     key={member.id}
                     {...rowOf(member)}
-                    trailing={member.id === plan.organiserId && <StatusLabel title="Organiser" tone="brand" />}
+                    aside={member.id === plan.organiserId && <StatusLabel title="Organiser" tone="brand" />}
                 />
             ))}
             {unnamed > 0 && <Row leading={<IconAvatar icon="account-outline" />} title={countOf(unnamed, 'other')} />}
@@ -42,7 +42,7 @@ export default function VoterList({plan}: Props) {
                 <Row
                     key={guest.id}
                     {...rowOf(guest)}
-                    trailing={
+                    aside={
                         isOrganiser && (
                             <Button
                                 compact

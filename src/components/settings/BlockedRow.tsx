@@ -29,7 +29,7 @@ export default function BlockedRow({party}: Props) {
         <Row
             title={party.name}
             leading={<PartyAvatar party={party} />}
-            trailing={<Button compact kind="tinted" title="Unblock" label={label} onPress={askThenUnblock} />}
+            aside={<Button compact kind="tinted" title="Unblock" label={label} onPress={askThenUnblock} />}
         />
     );
 }

@@ -7,6 +7,7 @@ import HomeAreaStep from '../../components/auth/HomeAreaStep';
 import LocationStep from '../../components/auth/LocationStep';
 import StepBar from '../../components/auth/StepBar';
 import EmptyState from '../../components/EmptyState';
+import ScrollPage from '../../components/ScrollPage';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import {isRefusal} from '../../services/api/errors';
 import {useScreen} from '../../services/navigation/screen';
@@ -48,12 +49,14 @@ export default function Onboarding() {
 
     if (step === 'refused') {
         return (
-            <EmptyState
-                icon="cake-variant-outline"
-                title={TOO_YOUNG_MESSAGE}
-                message="No account was made, and nothing that you entered has been kept."
-                action={{title: 'Back to the start', onPress: session.signOut}}
-            />
+            <ScrollPage>
+                <EmptyState
+                    icon="cake-variant-outline"
+                    title={TOO_YOUNG_MESSAGE}
+                    message="No account was made, and nothing that you entered has been kept."
+                    action={{title: 'Back to the start', onPress: session.signOut}}
+                />
+            </ScrollPage>
         );
     }
     return (

@@ -5,6 +5,7 @@ import AreaFeed from '../../components/happening/AreaFeed';
 import AreaSwitcher from '../../components/happening/AreaSwitcher';
 import NoAreaAround from '../../components/happening/NoAreaAround';
 import OfflineBanner from '../../components/OfflineBanner';
+import ScrollPage from '../../components/ScrollPage';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import {useAreaChoice} from '../../services/happening/useAreaChoice';
 import {useNavigation} from '../../services/navigation/useNavigation';
@@ -26,12 +27,14 @@ export default function Feed() {
     const withoutArea = {
         around: <NoAreaAround around={around} onChooseArea={() => choose('elsewhere')} />,
         home: (
-            <EmptyState
-                icon="home-city-outline"
-                title="No home area yet"
-                message="Choose your city in Settings to see what’s on there, wherever you are."
-                action={{title: 'Set home area', onPress: () => navigation.push('Settings/HomeArea')}}
-            />
+            <ScrollPage>
+                <EmptyState
+                    icon="home-city-outline"
+                    title="No home area yet"
+                    message="Choose your city in Settings to see what’s on there, wherever you are."
+                    action={{title: 'Set home area', onPress: () => navigation.push('Settings/HomeArea')}}
+                />
+            </ScrollPage>
         ),
         elsewhere: <AreaPicker onPick={area => visit(area.name)} />,
     };

@@ -70,12 +70,14 @@ export default function Camera({placeId}: Props) {
                             />
                         </ScrollPage>
                     ) : (
-                        <EmptyState
-                            icon="cctv-off"
-                            title="Live view unavailable"
-                            message={`The camera at ${shown.name} isn’t sending a picture right now.`}
-                            action={{title: 'Try again', onPress: retry}}
-                        />
+                        <ScrollPage>
+                            <EmptyState
+                                icon="cctv-off"
+                                title="Live view unavailable"
+                                message={`The camera at ${shown.name} isn’t sending a picture right now.`}
+                                action={{title: 'Try again', onPress: retry}}
+                            />
+                        </ScrollPage>
                     )
                 }
             </QueryState>

@@ -23,7 +23,7 @@ export default function AddedPlaces() {
         const row = {
             title: name,
             subtitle: address ?? undefined,
-            trailing: <StatusLabel {...ADDITION_MARKS[status]} />,
+            aside: <StatusLabel {...ADDITION_MARKS[status]} />,
         };
         return status === 'live' ? (
             <MenuRow {...row} onPress={() => navigation.push('Places/Show', {placeId: id})} />
