@@ -21,6 +21,10 @@ export interface Phone extends Page {
     back(): Promise<void>;
     /** Pushes a screen without the taps that lead to it. */
     jumpTo(destination: Destination): Promise<void>;
+    /** Closes the screen in view, whether or not it has a Back button. */
+    jumpBack(): Promise<void>;
+    /** Waits until the screen in view has no skeleton, and nothing is fading in. */
+    waitForContent(): Promise<void>;
     openLink(url: string): Promise<void>;
     tapPush(push: ReceivedPush): Promise<void>;
     /** Answers the date or time picker that is showing, with YYYY-MM-DD or HH:mm. */
@@ -29,6 +33,16 @@ export interface Phone extends Page {
     pickPhoto(file: Parameters<FileChooser['setFiles']>[0], openPicker: () => Promise<unknown>): Promise<void>;
     /** Quits and launches the app. Its storage and the switches stay. */
     restart(): Promise<void>;
+}
+
+/** Runs in the page. The skeleton at the end of a long list stays until it is scrolled to. */
+function hasSettled(): boolean {
+    const parts = [...document.querySelectorAll('.screen[data-visible=true] main :is([role], [dir])')];
+    return (
+        parts.length > 0 &&
+        !parts.some(part => part.role === 'progressbar' && part.getBoundingClientRect().top < innerHeight) &&
+        !document.getAnimations().some(({playState}) => playState === 'running')
+    );
 }
 
 /** Launches the app in a page, and adds the phone's handles to that page. */
@@ -54,6 +68,10 @@ export async function launchPhone(page: Page, serverUrl: string, state: Partial<
         openTab: name => tabBar.getByRole('tab', {name}).click(),
         back: () => handles.screen.getByRole('button', {name: 'Back', exact: true}).click(),
         jumpTo: destination => page.evaluate(given => window.phone.push(given), destination),
+        jumpBack: () => page.evaluate(() => window.phone.close()),
+        async waitForContent() {
+            await page.waitForFunction(hasSettled);
+        },
         openLink: url => page.evaluate(given => window.phone.openLink(given), url),
         tapPush: push => page.evaluate(given => window.phone.tapPush(given), push),
         async pickDate(value) {
