@@ -3,6 +3,7 @@ import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
 import {defineLimit} from '../../runtime/rateLimit';
 import {requireArea} from '../areas/areas';
+import {flagDoubtfulName} from '../reports/holds';
 import {signedOut} from './authenticate';
 import {requireShowableName} from './displayName';
 import {toUser, type UserRow} from './users';
@@ -59,6 +60,9 @@ export async function updateAccount(
             {...changes, homeAreaConsent, ...(homeAreaConsent ? homeArea : NO_HOME_AREA)},
             '*',
         );
+        if (after.displayName !== before.displayName) {
+            await flagDoubtfulName(context, trx, after);
+        }
         return toUser(context, after);
     });
 }

@@ -1,7 +1,7 @@
 import {Refusal} from '@sevenish/contract';
 import {isOffensiveName} from '../reports/textFilter';
 
-/** A name can't wait for a moderator as other text does. Some real names trip the filter, so the message is gentle. */
+/** A name can't wait for a moderator as other text does, so plain abuse is refused. */
 export function requireShowableName(displayName: string | undefined): void {
     if (displayName && isOffensiveName(displayName)) {
         throw Refusal.ofField('displayName', 'Sorry, our word filter stops this name. Try a nickname or an initial.');

@@ -12,6 +12,7 @@ import {
 import type {Knex} from 'knex';
 import type {Context} from '../../context';
 import {defineLimit} from '../../runtime/rateLimit';
+import {flagDoubtfulName} from '../reports/holds';
 import {requireShowableName} from './displayName';
 import {signInIdOf} from './issuer/identityToken';
 import {openSession} from './sessions';
@@ -39,7 +40,12 @@ function requireAge({clock}: Context, birthDate: string): void {
     }
 }
 
-function signUp(context: Context, trx: Knex, email: string, answers: Partial<Onboarding>): Promise<UserRow> {
+async function signUp(
+    context: Context,
+    trx: Knex.Transaction,
+    email: string,
+    answers: Partial<Onboarding>,
+): Promise<UserRow> {
     if (Object.values(answers).every(answer => answer === undefined)) {
         throw new Refusal('ONBOARDING_REQUIRED', 'Tell us your name and date of birth to finish signing up.');
     }
@@ -48,7 +54,9 @@ function signUp(context: Context, trx: Knex, email: string, answers: Partial<Onb
     }
     const {displayName, birthDate} = parse(onboardingSchema, answers);
     requireShowableName(displayName);
-    return createUser(context, trx, {email, displayName, birthDate});
+    const user = await createUser(context, trx, {email, displayName, birthDate});
+    await flagDoubtfulName(context, trx, user);
+    return user;
 }
 
 async function linkIdentity({clock}: Context, trx: Knex, signIn: SignInRow, userId: string): Promise<void> {

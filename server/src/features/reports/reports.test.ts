@@ -107,3 +107,16 @@ test('deleting an account takes its ratings and photos at once, and their copies
     );
     assert.equal((await openGroupsOf(ben))[0].reports[0].note, null);
 });
+
+test('a real name that trips the filter is taken, and shown to the moderators once', async () => {
+    const ana = await addPerson(server);
+    await ana.call('updateAccount', {displayName: 'Ana Shah'});
+    assert.deepEqual(await openGroupsOf(ana), []);
+    await ana.call('updateAccount', {displayName: 'Anal Shah'});
+    assert.equal((await ana.call('updateAccount', {displayName: 'Anal Shah'})).displayName, 'Anal Shah');
+    const [{reports}] = await openGroupsOf(ana);
+    assert.deepEqual(
+        reports.map(report => report.copyText),
+        ['Anal Shah'],
+    );
+});

@@ -17,6 +17,8 @@ test('ordinary dishes, names and prices pass', () => {
         'Chinkiang vinegar, shito and shishito peppers',
         'A Pornstar Martini and a Sex on the Beach',
         'Cocktails, cockles, sea bass and prickly pear',
+        'Arroz con rape, rape a la marinera and a Negro Modelo',
+        'A cafe-cum-bakery with slutty brownies, by the Cock Tavern and Dickey’s',
         '$45 a head at 455 Main St',
         'Good for groups 👍',
     ];
@@ -47,6 +49,36 @@ test('abuse is caught through endings, stretching and look-alike characters', ()
 });
 
 test('real names are allowed as names, and abuse is not', () => {
-    const names = ['Dick Cummings', 'Jo Hooker', 'Kike García', 'Rapee S.', 'Ngoc Bich', 'Dickhead', 'Shit Reviewer'];
-    assert.deepEqual(names.filter(isOffensiveName), ['Dickhead', 'Shit Reviewer']);
+    const real = [
+        'Dick Cummings',
+        'Jo Hooker',
+        'Kike García',
+        'Rapee S.',
+        'Ngoc Bich',
+        'Anal Shah',
+        'Fuk Wong',
+        'Tit Novak',
+        'Porn K.',
+        'Ass Diop',
+        'R. A. Dickey',
+        'Jo Dicker',
+        'Eva Wanke',
+        'Lars Fager',
+        'Abeed Abbo',
+        'Jan Fockens',
+        'Sam Bitchell',
+    ];
+    const abusive = [
+        'Dickhead',
+        'Shit Reviewer',
+        'a$$',
+        'D1ck',
+        'Asshole',
+        'Motherfucker',
+        'Fuckyou',
+        'Faggot',
+        'Rapist',
+        'Bitch',
+    ];
+    assert.deepEqual([...real, ...abusive].filter(isOffensiveName), abusive);
 });
