@@ -7,8 +7,9 @@ import {aCard, aPlace} from '../fakeRoutes/restaurants';
 
 const DOOR = {lat: 40.7, lng: -73.95};
 
-async function openForm(routes) {
+async function openForm(routes, platform) {
     const app = await startApp({
+        platform,
         routes: {
             suggestAddresses: () => onePage([{kind: 'address', label: '214 Alder St', locality: 'Brooklyn', ...DOOR}]),
             listNamesakes: () => onePage([]),
@@ -74,4 +75,13 @@ test('without suggestions the pin is set by hand, and counts only once the map h
     expect(app.server.inputsOf('addRestaurant')).toMatchObject([
         {address: '214 ald', lat: expect.closeTo(DOOR.lat, 6), lng: expect.closeTo(DOOR.lng, 6)},
     ]);
+});
+
+test('on a phone with no map, another address doesn’t keep the position of the one before', async () => {
+    const app = await openForm({}, {views: {}});
+    await press(/^214 Alder St/);
+    await fill('Address', '9 Mill Lane');
+    await press('Submit for review');
+    expect(screen.getByText('Choose a suggested address.')).toBeVisible();
+    expect(app.server.inputsOf('addRestaurant')).toEqual([]);
 });

@@ -3,7 +3,7 @@ import type {Endpoint} from '../endpoint';
 import {choice, id, instant, line, pageOf, paging} from '../fields';
 import {boundingBox, latitude, longitude} from '../geometry';
 import {
-    CUISINES,
+    cuisineChoice,
     PLACE_LIMITS,
     PLACE_STATUSES,
     placeCardSchema,
@@ -18,7 +18,7 @@ const NO_CUISINE = 'Choose at least one cuisine.';
 
 export const newPlaceSchema = placeDetailsSchema.pick(['name', 'lat', 'lng', 'amenities', 'hours']).shape({
     address: line('The address', PLACE_LIMITS.address).required('Enter the place’s address.'),
-    cuisines: array(choice(CUISINES).trim().lowercase().label('A cuisine').required())
+    cuisines: array(cuisineChoice())
         .min(1, NO_CUISINE)
         .max(PLACE_LIMITS.cuisines, 'Choose at most ${max} cuisines.')
         .required(NO_CUISINE),

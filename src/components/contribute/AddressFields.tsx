@@ -35,6 +35,7 @@ export default function AddressFields({control}: Props) {
     const hasMap = useServices().platform.views.Map !== undefined;
     const surroundings = useSurroundings();
     const [typed, setTyped] = useState('');
+    const [chosenLabel, setChosenLabel] = useState('');
     const [start, setStart] = useState<PinStart>();
     const suggestions = useAddressSuggestions(typed, surroundings?.box).filter(({kind}) => hasMap || kind !== 'area');
     const address = useController({control, name: 'address'});
@@ -59,8 +60,18 @@ export default function AddressFields({control}: Props) {
     function choose(suggestion: AddressSuggestion) {
         if (suggestion.kind !== 'area') {
             address.field.onChange(suggestion.label);
+            setChosenLabel(suggestion.label);
         }
         showMap(pinStartAt(suggestion));
+    }
+
+    function edit(text: string) {
+        setTyped(text);
+        // With no map, nobody would see that the pin had stayed at the earlier address.
+        if (!hasMap && !text.startsWith(chosenLabel)) {
+            setStart(undefined);
+            movePin(undefined);
+        }
     }
 
     return (
@@ -72,7 +83,7 @@ export default function AddressFields({control}: Props) {
                 placeholder="Number and street"
                 autoCapitalize="words"
                 autoCorrect={false}
-                onChangeText={setTyped}
+                onChangeText={edit}
             />
             {typed ? (
                 <View style={styles.suggestions}>

@@ -1,3 +1,5 @@
+import {choice} from '../../fields';
+
 export const CUISINE_LABELS = {
     african: 'African',
     american: 'American',
@@ -69,3 +71,35 @@ export type Cuisine = keyof typeof CUISINE_LABELS;
 
 /** In the order of their labels. */
 export const CUISINES = Object.keys(CUISINE_LABELS) as Cuisine[];
+
+const ALSO_CALLED: Partial<Record<Cuisine, string[]>> = {
+    barbecue: ['bbq', 'barbeque'],
+    bubble_tea: ['boba'],
+    burger: ['hamburger'],
+    coffee: ['cafe', 'café'],
+    donuts: ['doughnut'],
+    spanish: ['tapas'],
+    steak: ['steakhouse'],
+};
+
+export function namesOfCuisine(cuisine: Cuisine): string[] {
+    const label = CUISINE_LABELS[cuisine];
+    return [cuisine, label, ...label.split('&'), ...(ALSO_CALLED[cuisine] ?? [])];
+}
+
+const spelling = (name: string) =>
+    name
+        .toLowerCase()
+        .replace(/[\s_-]/g, '')
+        .replace(/s$/, '');
+
+function cuisineCalled(name: unknown): unknown {
+    if (typeof name !== 'string' || name in CUISINE_LABELS) {
+        return name;
+    }
+    const wanted = spelling(name);
+    return CUISINES.find(cuisine => namesOfCuisine(cuisine).some(known => spelling(known) === wanted)) ?? name;
+}
+
+/** A cuisine, given by its key, its label or another usual name: `middle_eastern`, "Middle Eastern", "BBQ". */
+export const cuisineChoice = () => choice(CUISINES).transform(cuisineCalled).label('A cuisine').required();

@@ -3,7 +3,7 @@ import type {Endpoint} from '../../endpoint';
 import {choice, id, instant, line, pageOf, paging} from '../../fields';
 import {boundingBox} from '../../geometry';
 import {AMENITIES} from './amenities';
-import {CUISINES} from './cuisines';
+import {cuisineChoice} from './cuisines';
 import {PLACE_LIMITS, priceLevel} from './details';
 import {placeCardSchema, placeSchema} from './place';
 
@@ -27,7 +27,7 @@ export const placeSearchSchema = object({
     /** Any of these. */
     price: array(priceLevel().required()),
     /** Any of these. */
-    cuisine: array(choice(CUISINES).trim().lowercase().label('A cuisine').required()),
+    cuisine: array(cuisineChoice()),
     /** All of these. */
     amenities: array(choice(AMENITIES).trim().lowercase().label('An amenity').required()),
     ...paging,

@@ -34,6 +34,14 @@ test('“Joes Cafe” is flagged 30 m from “Joe’s Café”, and not at 60 m'
     assert.equal(items.find(place => place.id === near.id).possibleDuplicateOf, joes.id);
 });
 
+test('a cuisine may be given by its label or another usual name', async () => {
+    const ana = await addPerson(server);
+    const cuisines = ['Middle Eastern', 'burgers', 'Café', 'BBQ', ' ice-cream'];
+    const added = await ana.call('addRestaurant', details('Medley', 700, {cuisines}));
+    assert.deepEqual(added.cuisines, ['middle_eastern', 'burger', 'coffee', 'barbecue', 'ice_cream']);
+    assert.equal((await ana.refusal('addRestaurant', details('Medley', 700, {cuisines: ['martian']}))).status, 400);
+});
+
 test('of two people adding one place at once, the second is flagged', async () => {
     const add = async () => (await addPerson(server)).call('addRestaurant', details('Twin Peaks', 500));
     assert.deepEqual((await Promise.all([add(), add()])).map(place => place.possibleDuplicate).sort(), [false, true]);

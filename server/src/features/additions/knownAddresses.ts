@@ -11,6 +11,8 @@ const HOUSE_NUMBER = /^\d+[a-z]?\s+(?=\S)/i;
 const INDEXABLE = /[\p{L}\p{N}]{3}/u;
 // Addresses spell these out or cut them short, and either way they have the same initial.
 const STREET_WORDS = /\b(street|avenue|boulevard|blvd|road|rd|drive|lane|ln|place|square|court|ct)\b/gi;
+const COMPASS_POINTS = /\b(north|south|east|west)(?= [\p{L}\p{N}]{3})/giu;
+const UNIT_OR_POSTCODE = / (#|(apt|suite|ste|unit|floor)\.? ?(#|\d)|(apt|suite|unit) [a-z]\b).*| \d{5}(-\d{4})?$/i;
 
 type Known = Omit<AddressSuggestion, 'kind'>;
 
@@ -20,8 +22,11 @@ function addressesWith(db: Knex, text: string): Knex.QueryBuilder {
         .whereRaw(`status = 'live' and address is not null`)
         .select('address as label', 'areas.name as locality', 'lat', 'lng')
         .limit(CANDIDATES);
-    for (const word of text.match(/[\p{L}\p{N}]+/gu)?.slice(0, MOST_WORDS) ?? []) {
-        query.whereILike('address', `%${word}%`);
+    for (const word of text
+        .replace(/['’]/g, '')
+        .match(/[\p{L}\p{N}]+/gu)
+        ?.slice(0, MOST_WORDS) ?? []) {
+        query.whereRaw('plain_address(address) ilike plain_address(?)', [`%${word}%`]);
     }
     return query;
 }
@@ -41,12 +46,18 @@ async function findAddresses(db: Knex, text: string, bbox?: Box): Promise<Known[
     return nearby.length > 0 ? nearby : addressesWith(db, text);
 }
 
+function streetPartOf(typed: string): string {
+    const initial = (word: string) => word.charAt(0);
+    const [firstPart = ''] = typed.normalize().split(',');
+    return firstPart.replace(UNIT_OR_POSTCODE, '').replace(STREET_WORDS, initial).replace(COMPASS_POINTS, initial);
+}
+
 /**
  * Addresses of listed places. A missing place rarely shares one, so a typed house number is also put on each matching
  * street, at the position of its closest neighbour by number.
  */
 export async function knownAddresses(db: Knex, typed: string, bbox?: Box): Promise<AddressSuggestion[]> {
-    const [beforeTown = ''] = typed.replace(STREET_WORDS, word => word.charAt(0)).split(',');
+    const beforeTown = streetPartOf(typed);
     const [houseNumber] = HOUSE_NUMBER.exec(beforeTown) ?? [];
     const [exact, neighbours] = await Promise.all([
         findAddresses(db, beforeTown, bbox),

@@ -47,6 +47,23 @@ test('a new house number starts beside its closest neighbour', async () => {
     }
 });
 
+test('an address is found however its accents, apostrophes, compass points and unit are typed', async () => {
+    await addPlaces(
+        server,
+        ['12 Rue Saint-Honoré', '9 O’Farrell Street', '5 W 14th St', '3 West St'].map(address => ({address})),
+    );
+    for (const [typed, listed] of [
+        ['12 rue saint honore', '12 Rue Saint-Honoré'],
+        ['HONORÉ', '12 Rue Saint-Honoré'],
+        ['9 ofarrell st', '9 O’Farrell Street'],
+        ["9 O'Farrell St. Suite 200", '9 O’Farrell Street'],
+        ['5 West 14th Street #2', '5 W 14th St'],
+        ['3 West Street 10001', '3 West St'],
+    ]) {
+        assert.equal((await labels(typed, TOWN.bbox))[0], listed);
+    }
+});
+
 test('Photon’s answers join ours, whichever address fields they have', async () => {
     let asked;
     const found = (properties, ...coordinates) => ({geometry: {type: 'Point', coordinates}, properties});
