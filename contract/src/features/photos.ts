@@ -2,7 +2,7 @@ import {object, string, type InferType} from 'yup';
 import type {Endpoint} from '../endpoint';
 import {choice, id, instant, pageOf, paging} from '../fields';
 import {personSchema} from '../person';
-import {placePhotoSchema} from './restaurants';
+import {placePhotoSchema, reviewState} from './restaurants';
 
 export const PHOTO_LIMITS = {side: 2048, megapixels: 50, headerPhotos: 10} as const;
 
@@ -15,10 +15,6 @@ export const PHOTO_REJECTIONS = {
     reported: 'It was taken down after a report.',
 } as const;
 export type PhotoRejection = keyof typeof PHOTO_REJECTIONS;
-
-/** Where a photo, an added place or a claim stands with the moderators. */
-export const reviewState = () => choice(['pending', 'approved', 'rejected']).required();
-export type ReviewState = InferType<ReturnType<typeof reviewState>>;
 
 /** Until a photo is approved, its addresses answer only to its uploader's access token. */
 export const photoSchema = placePhotoSchema.shape({

@@ -77,7 +77,11 @@ export function createPhotoService({platform, api, queries, connection, session,
             const automaticTriesLeft = error instanceof Unreachable ? upload.automaticTriesLeft - Number(wasOnline) : 0;
             change(upload, {failure: messageOf(error), progress: 0, automaticTriesLeft});
             if (!signal.aborted) {
-                notices.toast('Your photo wasn’t sent. It’s kept in the You tab.');
+                notices.toast(
+                    automaticTriesLeft > 0
+                        ? 'Your photo will be sent when you reconnect.'
+                        : 'Your photo wasn’t sent. It’s kept in the You tab.',
+                );
             }
         }
     }

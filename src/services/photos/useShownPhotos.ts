@@ -4,7 +4,10 @@ import {useMemo} from 'react';
 import {apiQuery} from '../api/useApiQuery';
 import {useServices} from '../useServices';
 
-/** A place's card is the same for everyone, so photos by people whom the viewer blocked are left out here. */
+/**
+ * The photos that may stand for a place: not one's own pending ones, nor those by people whom the viewer blocked, since
+ * a card is the same for everyone.
+ */
 export function useShownPhotos<P extends PhotoSummary>(photos: P[]): P[] {
     const {data: blocked} = useQuery({
         ...apiQuery(useServices().api, 'listBlocks', {limit: PAGE_SIZE.most}),
@@ -13,7 +16,10 @@ export function useShownPhotos<P extends PhotoSummary>(photos: P[]): P[] {
         staleTime: Infinity,
     });
     return useMemo(
-        () => photos.filter(photo => !blocked?.items.some(({id}) => id === photo.uploaderId)),
+        () =>
+            photos.filter(
+                photo => photo.state !== 'pending' && !blocked?.items.some(({id}) => id === photo.uploaderId),
+            ),
         [photos, blocked],
     );
 }

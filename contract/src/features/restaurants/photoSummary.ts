@@ -1,5 +1,5 @@
 import {number, object, string, type InferType} from 'yup';
-import {id} from '../../fields';
+import {choice, id} from '../../fields';
 
 export const PHOTO_SIZES = ['thumbnail', 'medium', 'full'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
@@ -9,6 +9,10 @@ export function photoPath(photoId: string, size: PhotoSize): string {
     return `/photos/${photoId}/${size}.jpg`;
 }
 
+/** Where a photo, an added place or a claim stands with the moderators. */
+export const reviewState = () => choice(['pending', 'approved', 'rejected']).required();
+export type ReviewState = InferType<ReturnType<typeof reviewState>>;
+
 export const photoSummarySchema = object({
     id: id().required(),
     thumbnailUrl: string().required(),
@@ -16,6 +20,8 @@ export const photoSummarySchema = object({
     placeholder: string().defined(),
     /** Set on a diner's photo, so that the app can hide it from someone who has blocked them. */
     uploaderId: id(),
+    /** Left out on a card, whose photos are all approved. A place also lists the caller's own that are pending. */
+    state: reviewState().optional(),
 });
 export type PhotoSummary = InferType<typeof photoSummarySchema>;
 

@@ -2,7 +2,7 @@ import {openStateAt, tierAllows, venueToday, weekSpans, type Perk, type Place} f
 import type {Actor, Context} from '../../context';
 import {runPrepared} from '../search/searchPool';
 import {cardFacts} from './cardFacts';
-import {PHOTOS_COLUMN, photosColumnValues, toPlacePhoto, type StoredPhoto} from './placePhotos';
+import {PENDING_PHOTOS_COLUMN, PHOTOS_COLUMN, photosColumnValues, toPlacePhoto, type StoredPhoto} from './placePhotos';
 import {HOURS_COLUMN, placeNotFound, type RestaurantWithHours} from './restaurants';
 
 const PHOTOS_PER_PLACE = 10;
@@ -11,11 +11,12 @@ const PHOTOS_PER_PLACE = 10;
 const PLACE = `
     select id, name, lat, lng, address, price_level, cuisines, amenities, star_counts, rating_avg, rating_count,
         featured, source, status, time_zone, tier, owner_user_id, contact_phone, socials, menu_url, camera_stream_url,
-        (select name from areas where id = area_id) as area_name, ${HOURS_COLUMN}, ${PHOTOS_COLUMN}
+        (select name from areas where id = area_id) as area_name, ${HOURS_COLUMN}, ${PHOTOS_COLUMN},
+        ${PENDING_PHOTOS_COLUMN}
     from restaurants
     where id = :id and (status = 'live' or (status = 'pending' and created_by = :viewerId))`;
 
-type PlaceRow = RestaurantWithHours & {areaName: string | null; photos: StoredPhoto[]};
+type PlaceRow = RestaurantWithHours & {areaName: string | null; photos: StoredPhoto[]; pendingPhotos: StoredPhoto[]};
 
 function toPlace(row: PlaceRow, now: Date): Place {
     const {status, areaName, amenities, timeZone, hours, starCounts, tier} = row;
@@ -29,7 +30,7 @@ function toPlace(row: PlaceRow, now: Date): Place {
         hours,
         openState: openStateAt({timeZone, spans: weekSpans(hours)}, now),
         today: venueToday(timeZone, now),
-        photos: row.photos.map(toPlacePhoto),
+        photos: [...row.photos, ...row.pendingPhotos].map(toPlacePhoto),
         headerPhotos: row.photos.filter(photo => photo.source === 'owner').map(toPlacePhoto),
         starCounts,
         claimed: row.ownerUserId !== null,

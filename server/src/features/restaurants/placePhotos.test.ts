@@ -43,16 +43,21 @@ async function addPhotos(given) {
     return idsOf(photos);
 }
 
-test('the owner’s photos lead while the tier allows them, and then the newest approved ones', async () => {
+test('the owner’s photos lead while the tier allows them, then the newest approved, then one’s own pending', async () => {
     const {id} = await addPlace(server, {tier: 'free'});
     const photos = [{source: 'owner'}, {}, {}, {}, {state: 'pending'}, {state: 'rejected'}];
-    const [header, oldest, older, newest] = await addPhotos(photos.map(photo => ({...photo, restaurantId: id})));
+    const [header, oldest, older, newest, pending] = await addPhotos(
+        photos.map(photo => ({...photo, restaurantId: id})),
+    );
     const onCard = async () => idsOf((await cardsByIds(context, [id])).get(id).photos);
 
     const place = await diner.call('getRestaurant', {id});
     assert.deepEqual(idsOf(place.headerPhotos), [header]);
     assert.deepEqual([place.photos[0].uploaderId, place.photos[1].uploaderId], [undefined, diner.id]);
-    assert.deepEqual(idsOf(place.photos), [header, newest, older, oldest]);
+    assert.deepEqual(idsOf(place.photos), [header, newest, older, oldest, pending]);
+    assert.deepEqual([place.photos[0].state, place.photos[4].state], ['approved', 'pending']);
+    const forOthers = await (await addPerson(server)).call('getRestaurant', {id});
+    assert.deepEqual(idsOf(forOthers.photos), [header, newest, older, oldest]);
     assert.deepEqual(await onCard(), [header, newest, older]);
 
     await changePlace(server, id, {tier: 'none'});

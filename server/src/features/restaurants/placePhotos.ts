@@ -1,18 +1,21 @@
-import {photoPath, tiersWith, type PhotoSummary, type PlacePhoto} from '@sevenish/contract';
+import {photoPath, tiersWith, type PhotoSummary, type PlacePhoto, type ReviewState} from '@sevenish/contract';
 
 export interface StoredPhoto {
     id: string;
     source: 'owner' | 'community';
+    state: ReviewState;
     uploaderId: string | null;
     placeholder: string;
     width: number;
     height: number;
 }
 
-const newest = (condition: string) => `
-    select id, source, placeholder, width, height, uploader_id as "uploaderId" from photos
-    where restaurant_id = restaurants.id and state = 'approved' and ${condition}
-    order by approved_at desc, id desc limit :count`;
+const photosOfPlace = (state: ReviewState) => `
+    select id, source, state, placeholder, width, height, uploader_id as "uploaderId" from photos
+    where restaurant_id = restaurants.id and state = '${state}'`;
+
+const newest = (condition: string) =>
+    `${photosOfPlace('approved')} and ${condition} order by approved_at desc, id desc limit :count`;
 
 const UPLOADER_BLOCKED = 'exists (select from blocks where blocker_id = :viewerId and blocked_id = uploader_id)';
 
@@ -28,6 +31,13 @@ export const PHOTOS_COLUMN = `(
     ) as photo
 ) as photos`;
 
+/** A `pendingPhotos` column, with the same values: the viewer's own that wait for a moderator. */
+export const PENDING_PHOTOS_COLUMN = `(
+    select coalesce(json_agg(photo), '[]') from (
+        ${photosOfPlace('pending')} and uploader_id = :viewerId order by created_at desc limit :count
+    ) as photo
+) as pending_photos`;
+
 export function photosColumnValues(count: number, viewerId: string | null = null) {
     return {count, viewerId, tiers: tiersWith('headerPhotos')};
 }
@@ -38,6 +48,13 @@ export function toPhotoSummary({id, source, placeholder, uploaderId}: StoredPhot
 }
 
 export function toPlacePhoto(photo: StoredPhoto): PlacePhoto {
-    const {id, width, height} = photo;
-    return {...toPhotoSummary(photo), url: photoPath(id, 'full'), mediumUrl: photoPath(id, 'medium'), width, height};
+    const {id, state, width, height} = photo;
+    return {
+        ...toPhotoSummary(photo),
+        url: photoPath(id, 'full'),
+        mediumUrl: photoPath(id, 'medium'),
+        state,
+        width,
+        height,
+    };
 }
