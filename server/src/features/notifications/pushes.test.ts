@@ -10,6 +10,7 @@ import {eventually} from '../../../test/eventually';
 import {addPerson} from '../../../test/people';
 import {startTestServer} from '../../../test/server';
 import {createPushRelay} from '../../adapters/push';
+import {forgetSockets} from '../chat/socket/presence';
 
 const received = [];
 const nextReplies = [];
@@ -74,6 +75,17 @@ it('pushes once the app has hung up, though a dead server still lists an earlier
     (await connectAs(server, ben)).socket.close();
     await eventually(async () => (await sockets()).length === 0);
     assert.equal((await anaWrites()).length, 1);
+});
+
+it('makes up for the pushes that a dead server’s socket held back', async () => {
+    const {ben, pushed, anaWrites} = await benHasAPhone();
+    const expiresAt = new Date(server.context.clock.now().getTime() + 30_000);
+    await server.db('sockets').insert({sessionId: ben.actor.sessionId, expiresAt});
+    assert.deepEqual(await anaWrites(), []);
+    await server.advance({minutes: 1});
+    await forgetSockets.run(server.context);
+    await server.finishJobs();
+    assert.equal(pushed().length, 1);
 });
 
 it('honours the notifications setting', async () => {

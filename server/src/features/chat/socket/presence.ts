@@ -40,8 +40,17 @@ export const presence = perServer(context => {
     };
 });
 
+/** A server that died held pushes back for its sockets until they expired, so those go out now. */
 export const forgetSockets: Job = {
     name: 'forget_sockets',
-    schedule: '*/15 * * * *',
-    run: ({db, clock}) => db('sockets').where('expiresAt', '<', clock.now()).delete(),
+    schedule: '* * * * *',
+    async run(context) {
+        const {rows} = await context.db.raw(
+            `with expired as (delete from sockets where expires_at < ? returning *)
+            select user_id, expires_at - ? * interval '1 millisecond' as since
+            from expired join sessions on sessions.id = session_id where ticket_hash is null`,
+            [context.clock.now(), PRESENCE_LIFE.milliseconds + HEARTBEAT_MS],
+        );
+        await pushWhatWasMissed(context, rows);
+    },
 };
