@@ -17,6 +17,8 @@ export async function up(db: Knex): Promise<void> {
             member_a uuid not null references users on delete cascade,
             member_b uuid references users on delete cascade,
             restaurant_id uuid references restaurants on delete cascade,
+            -- False for the thread that comes with a friendship, until one of the two asks for it.
+            started boolean not null default true,
             a_last_seq integer not null default 0,
             a_last_at timestamptz(3),
             a_read_seq integer not null default 0,

@@ -5,6 +5,12 @@ import {personSchema} from '../../person';
 
 export const PEOPLE_LINK = 'sevenish://people';
 
+export const friendSchema = personSchema.shape({
+    /** The thread with them, which takes messages without being started first. */
+    conversationId: id(),
+});
+export type Friend = InferType<typeof friendSchema>;
+
 export const friendRequestSchema = object({
     id: id().required(),
     direction: choice(['incoming', 'outgoing']).required(),
@@ -20,7 +26,19 @@ export type FriendRequest = InferType<typeof friendRequestSchema>;
 export const sentRequestSchema = object({id: id().required(), state: choice(['pending', 'accepted']).required()});
 export type SentRequest = InferType<typeof sentRequestSchema>;
 
-export const friendAddressSchema = object({email: emailAddress().required('Enter your friend’s e-mail address.')});
+/** As an address comes out of a contact card, a link, or a keyboard that puts a space after each dot. */
+function bareAddress(typed: string): string {
+    return typed
+        .replace(/^[^<>]*<([^<>]*)>$|^mailto:/, '$1')
+        .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
+        .replace(/\s?([@.])\s?/g, '$1');
+}
+
+export const friendAddressSchema = object({
+    email: emailAddress()
+        .transform(value => (typeof value === 'string' ? bareAddress(value) : value))
+        .required('Enter your friend’s e-mail address.'),
+});
 
 const requestId = object({id: id().required()});
 
@@ -31,7 +49,7 @@ export const friendshipEndpoints = {
         summary: 'Lists friends, the newest first',
         access: 'signedIn',
         input: object(paging),
-        output: pageOf(personSchema),
+        output: pageOf(friendSchema),
     },
     removeFriend: {
         method: 'DELETE',

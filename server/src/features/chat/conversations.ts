@@ -14,6 +14,7 @@ import {readPage, type PageOrder} from '../../database/paging';
 import {defineLimit} from '../../runtime/rateLimit';
 import {toParty, type PartyRow} from '../friends/parties';
 import {areFriends} from '../friends/relations';
+import {threadMembers} from '../friends/reservedThreads';
 import {requireLiveRestaurant, requireTier} from '../restaurants/restaurants';
 import {
     isClosed,
@@ -102,11 +103,13 @@ export async function startConversation(
     if (restaurantId) {
         requireTier(await requireLiveRestaurant(db, restaurantId), 'messages');
     }
-    const [memberA, memberB] = [actor.id, userId].sort();
-    const members = userId ? {memberA, memberB} : {memberA, restaurantId};
-    const find = () => db('conversations').where(members).first('id');
+    const members = userId ? threadMembers(actor.id, userId) : {memberA: actor.id, restaurantId};
+    const find = () => db('conversations').where(members).first('id', 'started');
     const existing = await find();
     if (existing) {
+        if (!existing.started) {
+            await db('conversations').where(members).update({started: true});
+        }
         return getConversation(context, actor, existing);
     }
     if (userId && !(await areFriends(db, actor.id, userId))) {

@@ -6,6 +6,7 @@ import {announceChange} from '../notifications/notify';
 import {limitChanges} from './limits';
 import {toParty, type PartyRow} from './parties';
 import {friendshipBetween, hasBlocked, lockPair} from './relations';
+import {releaseThread, threadMembers} from './reservedThreads';
 
 export function blocksOf(db: Knex, userId: string): Knex.QueryBuilder<object, (PartyRow & {createdAt: string})[]> {
     const peopleAndVenues = db.raw(
@@ -53,9 +54,8 @@ export function blockPerson(context: Context, actor: Actor, {userId}: InputOf<'b
         if (!(await trx('users').where({id: userId}).forKeyShare().first('id'))) {
             throw new Refusal('NOT_FOUND', 'This person is no longer on Sevenish.');
         }
-        const [memberA, memberB] = [actor.id, userId].sort();
         await lockPair(trx, actor.id, userId);
-        await lockThread(trx, {memberA, memberB});
+        await lockThread(trx, threadMembers(actor.id, userId));
         await trx('blocks')
             .insert({blockerId: actor.id, blockedId: userId, createdAt: context.clock.now()})
             .onConflict()
@@ -63,6 +63,7 @@ export function blockPerson(context: Context, actor: Actor, {userId}: InputOf<'b
 
         // The other person hears exactly what a removal or a declined request would tell them.
         const ended = await friendshipBetween(trx, actor.id, userId).whereNot({state: 'declined'}).delete();
+        await releaseThread(trx, actor.id, userId);
         if (ended && !(await hasBlocked(trx, userId, actor.id))) {
             await announceChange(trx, [userId], 'friends');
         }

@@ -26,6 +26,34 @@ describe('friend requests', () => {
         assert.deepEqual([await friendIds(ana), await friendIds(ben), await requests(ana)], [[ben.id], [ana.id], []]);
     });
 
+    it('reads an address as it is pasted or typed on a phone', async () => {
+        const [ana, ben] = await twoPeople();
+        const spaced = ben.email.replace('@', ' @').replace('.', '. ');
+        for (const email of [`Ben O. <${ben.email}>`, `mailto:${ben.email}`, `\u202a${ben.email}\u202c`, spaced]) {
+            const {id} = await ana.call('sendFriendRequest', {email});
+            assert.equal((await requests(ana))[0].email, ben.email);
+            await ana.call('cancelFriendRequest', {id});
+        }
+        assert.equal((await ana.refusal('sendFriendRequest', {email: `ben ${ben.email}`})).code, 'INVALID_INPUT');
+    });
+
+    it('gives new friends a thread, which outlives the friendship only if it was used', async () => {
+        for (const ending of ['removeFriend', 'blockPerson']) {
+            for (const isUsed of [true, false]) {
+                const [ana, ben] = await twoPeople();
+                await befriend(ana, ben);
+                const [{conversationId}] = (await ben.call('listFriends')).items;
+                const bensPhone = await connectAs(server, ben);
+                if (isUsed) {
+                    await bensPhone.say(conversationId, 'Hello');
+                }
+                assert.equal((await ana.call('listConversations')).items.length, Number(isUsed));
+                await ana.call(ending, {userId: ben.id});
+                assert.equal((await bensPhone.say(conversationId, 'Still there?')).type, isUsed ? 'ack' : 'error');
+            }
+        }
+    });
+
     it('refuses an unknown address, one’s own, a duplicate and a friend', async () => {
         const [ana, ben] = await twoPeople();
         const codeFor = async email => (await ana.refusal('sendFriendRequest', {email})).code;

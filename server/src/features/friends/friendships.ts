@@ -1,11 +1,16 @@
-import {id, instant, type InputOf, type Page, type Paging, type Person} from '@sevenish/contract';
+import {id, instant, type Friend, type InputOf, type Page, type Paging} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
 import {readPage} from '../../database/paging';
 import {toPerson, type PersonRow} from '../accounts/users';
 import {announceChange} from '../notifications/notify';
 import {limitChanges} from './limits';
-import {friendshipBetween} from './relations';
+import {friendshipBetween, lockPair} from './relations';
+import {releaseThread} from './reservedThreads';
+
+const THREAD_ID = `(
+    select id from conversations where member_a = least(user_id, friend_id) and member_b = greatest(user_id, friend_id)
+) as conversation_id`;
 
 export function friendsOf(db: Knex, userId: string): Knex.QueryBuilder {
     return db('friends')
@@ -14,19 +19,24 @@ export function friendsOf(db: Knex, userId: string): Knex.QueryBuilder {
         .select('users.id', 'displayName', 'photoId', 'friends.createdAt');
 }
 
-export async function listFriends(context: Context, actor: Actor, paging: Paging): Promise<Page<Person>> {
-    const page = await readPage<PersonRow>(
-        friendsOf(context.db, actor.id),
+export async function listFriends(context: Context, actor: Actor, paging: Paging): Promise<Page<Friend>> {
+    const page = await readPage<PersonRow & {conversationId: string | null}>(
+        friendsOf(context.db, actor.id).select(context.db.raw(THREAD_ID)),
         {direction: 'desc', columns: {'friends.createdAt': instant(), 'users.id': id()}},
         paging,
     );
-    return {...page, items: page.items.map(row => toPerson(context, row))};
+    return {
+        ...page,
+        items: page.items.map(row => ({...toPerson(context, row), conversationId: row.conversationId ?? undefined})),
+    };
 }
 
 export async function removeFriend(context: Context, actor: Actor, {userId}: InputOf<'removeFriend'>): Promise<void> {
     await limitChanges(context, actor.id);
     await context.db.transaction(async trx => {
+        await lockPair(trx, actor.id, userId);
         if (await friendshipBetween(trx, actor.id, userId).where({state: 'accepted'}).delete()) {
+            await releaseThread(trx, actor.id, userId);
             await announceChange(trx, [actor.id, userId], 'friends');
         }
     });

@@ -16,6 +16,7 @@ import {toPerson, type PersonRow} from '../accounts/users';
 import {announceChange, notify} from '../notifications/notify';
 import {limitChanges, limitRequests} from './limits';
 import {blockOn, friendshipBetween, hasBlocked, lockPair, type FriendshipRow} from './relations';
+import {reserveThread} from './reservedThreads';
 
 interface RequestRow extends Omit<PersonRow, 'id'> {
     id: string;
@@ -66,6 +67,7 @@ async function tellBoth(context: Context, trx: Knex, actor: Actor, otherId: stri
 
 async function accept(context: Context, trx: Knex, actor: Actor, request: FriendshipRow): Promise<SentRequest> {
     await trx('friendships').where({id: request.id}).update({state: 'accepted', typedEmail: null});
+    await reserveThread(trx, actor.id, request.requesterId);
     await tellBoth(context, trx, actor, request.requesterId, 'Accepted your friend request');
     return {id: request.id, state: 'accepted'};
 }

@@ -1,0 +1,20 @@
+import type {Knex} from 'knex';
+
+export function threadMembers(oneId: string, otherId: string): {memberA: string; memberB: string} {
+    return oneId < otherId ? {memberA: oneId, memberB: otherId} : {memberA: otherId, memberB: oneId};
+}
+
+/** New friends get their thread's id ahead, since a phone can't ask for it offline. */
+export async function reserveThread(trx: Knex, oneId: string, otherId: string): Promise<void> {
+    await trx('conversations')
+        .insert({...threadMembers(oneId, otherId), started: false})
+        .onConflict()
+        .ignore();
+}
+
+/** Only friends can start a thread, so one that nobody opened or wrote in ends with its friendship. */
+export async function releaseThread(trx: Knex, oneId: string, otherId: string): Promise<void> {
+    await trx('conversations')
+        .where({...threadMembers(oneId, otherId), started: false, aLastSeq: 0, bLastSeq: 0})
+        .delete();
+}
