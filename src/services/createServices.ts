@@ -5,9 +5,11 @@ import {createCore} from './createCore';
 import {createLocationService} from './location/createLocationService';
 import {createPhotoService} from './photos/createPhotoService';
 import {createPlaceHandoff} from './plans/createPlaceHandoff';
+import {keepShortlist} from './saves/shortlist';
 
 export function createServices(platform: Platform) {
     const core = createCore(platform);
+    core.session.join(keepShortlist(core));
     return {
         ...core,
         location: createLocationService(core),

@@ -5,7 +5,7 @@ import {aPhoto, fakeContributions, MYSELF} from '../fakeRoutes/contributions';
 import {aCard, aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
 
 const place = aPlace({openState: {isOpen: true, changes: []}});
-const invite = {code: 'ABCD2345', url: 'https://sevenish.test/invite/ABCD2345', uses: 0};
+const invite = {code: 'ABCD2345', url: 'https://sevenish.test/invite/ABCD2345', uses: 2};
 
 async function openYou(held) {
     const {routes} = fakeContributions({place: aCard(place), ...held});
@@ -45,6 +45,14 @@ test('a saved place is counted, can be read offline with its distance and open s
     expect(await screen.findByText('Nothing saved yet')).toBeVisible();
 });
 
+test('the shortlist is there offline on a phone that never opened it', async () => {
+    const app = await startApp({routes: fakeContributions({place: aCard(place), saved: [aCard(place)]}).routes});
+    await waitFor(() => expect(app.server.inputsOf('listSavedPlaces')).toHaveLength(1));
+    await app.setOnline(false);
+    await app.push('You/Saved');
+    expect(await screen.findByText('Night Owl Noodles')).toBeVisible();
+});
+
 test('a saved place can be sent to a friend or start a plan', async () => {
     const app = await openYou({saved: [aCard(place)]});
     await press('Saved places');
@@ -81,6 +89,6 @@ test('the name and the photo can be changed, and the invite link shared', async 
     await press('Choose from library');
     expect(await screen.findByText('Photo pending review')).toBeVisible();
 
-    await press(/^Invite link/);
+    await press('Invite link, Used 2 times');
     expect(app.platform.share.link).toHaveBeenCalledWith(expect.objectContaining({url: invite.url}));
 });

@@ -7,11 +7,11 @@ import SectionState from '../../components/SectionState';
 import ProfileHeader from '../../components/you/ProfileHeader';
 import Stats from '../../components/you/Stats';
 import type {ScreenOptions} from '../../definitions/Navigator';
+import {countOf} from '../../entities/contributionWording';
 import {invalidate} from '../../services/api/keys';
 import {useApiQuery} from '../../services/api/useApiQuery';
 import {useInviteLink} from '../../services/friends/useInviteLink';
 import {useNavigation} from '../../services/navigation/useNavigation';
-import {useSavedPlaces} from '../../services/saves/useSaved';
 import {useServices} from '../../services/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'You'}};
@@ -21,13 +21,12 @@ export default function Profile() {
     const {push} = useNavigation();
     const stats = useApiQuery('getMyStats');
     const invite = useInviteLink();
-    // Loaded ahead, so that the shortlist can be read offline even if it was never opened.
-    useSavedPlaces();
 
     return (
         <>
             <OfflineBanner />
-            <ScrollPage onRefresh={() => invalidate(queries, 'getMyStats', 'getAccount', 'getProfilePhoto')}>
+            <ScrollPage
+                onRefresh={() => invalidate(queries, 'getMyStats', 'getAccount', 'getProfilePhoto', 'getMyInvite')}>
                 <ProfileHeader />
                 <UploadList only={upload => !upload.place} />
                 <SectionState query={stats} skeleton={<Stats />}>
@@ -45,7 +44,7 @@ export default function Profile() {
                 <MenuRow
                     icon="account-plus-outline"
                     title="Invite link"
-                    subtitle="Bring a friend to Sevenish"
+                    subtitle={invite.uses ? `Used ${countOf(invite.uses, 'time')}` : 'Bring a friend to Sevenish'}
                     accessory="export-variant"
                     onPress={invite.share}
                 />

@@ -1,10 +1,9 @@
-import {MAX_SAVED_PLACES, type PlaceCard} from '@sevenish/contract';
+import type {PlaceCard} from '@sevenish/contract';
 import {useMutation} from '@tanstack/react-query';
 import {invalidate, queryKey} from '../api/keys';
 import {useApiQuery} from '../api/useApiQuery';
 import {useServices} from '../useServices';
-
-const WHOLE_LIST = {limit: MAX_SAVED_PLACES};
+import {WHOLE_LIST} from './shortlist';
 
 export function useSavedPlaces() {
     return useApiQuery('listSavedPlaces', WHOLE_LIST, {select: page => page.items});
