@@ -6,6 +6,7 @@ jest.mock('@react-native-async-storage/async-storage', () => require('@react-nat
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('expo-modules-core', () => ({uuid: {v4: require('node:crypto').randomUUID}}));
+jest.mock('expo-clipboard', () => ({setStringAsync: jest.fn(async () => true)}));
 jest.mock('expo-image', () => {
     const {createElement} = require('react');
     const Image = props => createElement('Image', props);

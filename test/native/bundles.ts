@@ -13,7 +13,9 @@ const TEST_LOGIN = /[\w.+-]{1,64}@[\w.-]+\.test\b/g;
 const LOADED_ON_FIRST_USE = [
     '@react-native-community/datetimepicker',
     '@react-native-community/geolocation',
+    'expo-clipboard',
     'expo-file-system',
+    'linkifyjs',
     'react-native-app-auth',
     'react-native-calendar-events',
     'react-native-calendars',

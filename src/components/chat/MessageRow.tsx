@@ -36,8 +36,8 @@ function MessageRow({item, senderName, separator, delivery, actions}: Props) {
     const removed = !isUnsent(item) && item.removed;
     const text = removed ? REMOVED_MESSAGE : item.body;
     const showsText = text !== item.place?.name;
-    const hasOptions = side === 'theirs' ? !removed : delivery === 'notSent';
-    const showOptions = hasOptions ? () => actions.showOptions(item) : undefined;
+    const showOptions = () => actions.showOptions(item, side);
+    const retry = unsent && delivery === 'notSent' ? () => actions.retry(unsent) : undefined;
 
     const part = {
         'aria-label': compact([
@@ -57,11 +57,12 @@ function MessageRow({item, senderName, separator, delivery, actions}: Props) {
             </>
         ),
     };
-    const words = showOptions ? (
-        <Touchable {...part} onPress={unsent ? () => actions.retry(unsent) : showOptions} onLongPress={showOptions} />
-    ) : (
-        <View accessible role="group" {...part} />
-    );
+    const words =
+        retry || (showsText && !removed) ? (
+            <Touchable {...part} onPress={retry ?? showOptions} onLongPress={showOptions} />
+        ) : (
+            <View accessible role="group" {...part} />
+        );
 
     return (
         <View style={styles.row}>

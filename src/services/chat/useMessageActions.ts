@@ -1,47 +1,77 @@
-import type {Message, PlaceCard} from '@sevenish/contract';
+import type {PlaceCard} from '@sevenish/contract';
+import {compact, uniqBy} from 'es-toolkit';
+import {setStringAsync} from 'expo-clipboard';
 import {useMemo} from 'react';
 import {dayAndTime} from '../../entities/chatWording';
+import {linksIn} from '../../entities/messageLinks';
 import {isUnsent, type ThreadItem, type UnsentMessage} from '../../entities/thread';
+import {useOpenAddress} from '../links/useOpenAddress';
 import {useDialogs} from '../navigation/useDialogs';
 import type {MenuAction} from '../navigation/useMenu';
 import {useOpenPlace} from '../places/usePlace';
 import {useReport} from '../reports/useReport';
 import {useServices} from '../useServices';
 
+const MOST_LINKS = 5;
+
 export interface MessageActions {
     openPlace(place: PlaceCard): void;
     retry(message: UnsentMessage): void;
-    showOptions(item: ThreadItem): void;
+    showOptions(item: ThreadItem, side: 'mine' | 'theirs'): void;
 }
 
 /** The same object for as long as the screen lasts, so that no row renders again because of it. */
 export function useMessageActions(): MessageActions {
-    const {outbox} = useServices().chat;
+    const {
+        chat: {outbox},
+        connection,
+        notices,
+    } = useServices();
     const {choose} = useDialogs();
+    const openAddress = useOpenAddress();
     const openPlace = useOpenPlace();
     const report = useReport();
     return useMemo(() => {
-        const askAboutUnsent = (message: UnsentMessage) =>
-            choose<MenuAction['value']>('This message wasn’t sent', [
-                {title: 'Try again', icon: 'refresh', value: () => outbox.retry(message)},
-                {
+        const copy = (text: string) => setStringAsync(text).then(() => notices.toast('Copied.'), notices.toastError);
+
+        const forText = (text: string): MenuAction[] => [
+            ...uniqBy(linksIn(text), ({address}) => address)
+                .slice(0, MOST_LINKS)
+                .map(({address, host}, at, all): MenuAction => ({
+                    title: all.length > 1 ? `Open link ${at + 1}, ${host}` : `Open ${host}`,
+                    icon: 'open-in-new',
+                    value: () => openAddress(address),
+                })),
+            {title: 'Copy', icon: 'content-copy', value: () => copy(text)},
+        ];
+
+        function forUnsent(message: UnsentMessage): MenuAction[] {
+            const isStuck = message.state !== 'waiting';
+            return compact<MenuAction | false>([
+                isStuck && {title: 'Try again', icon: 'refresh', value: () => outbox.retry(message)},
+                (isStuck || !connection.isOnline()) && {
                     title: 'Delete',
                     icon: 'delete-outline',
                     destructive: true,
                     value: () => outbox.remove(message.clientId),
                 },
             ]);
-        const askAboutReceived = ({id, sentAt}: Message) =>
-            choose(dayAndTime(sentAt, new Date()), [
-                {title: 'Report this message', icon: 'flag-outline', value: () => report('message', id)},
-            ]);
+        }
+
+        const forReceived = (id: string): MenuAction[] => [
+            {title: 'Report this message', icon: 'flag-outline', value: () => report('message', id)},
+        ];
+
         return {
             openPlace,
             retry: outbox.retry,
-            async showOptions(item) {
-                const run = await (isUnsent(item) ? askAboutUnsent(item) : askAboutReceived(item));
+            async showOptions(item, side) {
+                const [title, more] = isUnsent(item)
+                    ? ['This message isn’t sent yet', forUnsent(item)]
+                    : [dayAndTime(item.sentAt, new Date()), side === 'theirs' ? forReceived(item.id) : []];
+                const run = await choose(title, [...forText(item.body), ...more]);
                 run?.();
             },
         };
-    }, [outbox, choose, openPlace, report]);
+    }, [outbox, connection, notices, choose, openAddress, openPlace, report]);
 }
