@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {Refusal, type FriendRequest, type Message, type Party, type Person} from '@sevenish/contract';
+import {Refusal, type Friend, type FriendRequest, type Message, type Party, type Person} from '@sevenish/contract';
 import {remove} from 'es-toolkit';
 import {partyOf} from '../../src/entities/chatWording';
 import {createFakeSockets} from '../app/fakeSocket';
@@ -19,7 +19,7 @@ interface Thread {
 
 /** The friend and chat routes and the socket, over one state that a test can read and change. */
 export function fakeChat() {
-    const friends: Person[] = [];
+    const friends: Friend[] = [];
     const requests: FriendRequest[] = [];
     const threads: Thread[] = [];
     const blockedIds = new Set<string>();
@@ -132,7 +132,7 @@ export function fakeChat() {
         addFriend(displayName: string) {
             const person = aPerson(displayName);
             const thread = threadWith(partyOf(person));
-            friends.push(person);
+            friends.push({...person, conversationId: thread.id});
             return {
                 person,
                 conversationId: thread.id,

@@ -1,16 +1,22 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {range} from 'es-toolkit';
+import * as clipboard from 'expo-clipboard';
 import * as bubble from '../../src/components/chat/Bubble';
 import {fill, press, startApp} from '../app/startApp';
 import {ME} from '../fakeRoutes/accounts';
 import {fakeChat} from '../fakeRoutes/chat';
 import {aCard} from '../fakeRoutes/restaurants';
 
-async function openThread(prepare = _mara => {}) {
+async function startWithFriend(prepare = _mara => {}) {
     const chat = fakeChat();
     const mara = chat.addFriend('Mara Okafor');
     prepare(mara);
     const app = await startApp({routes: chat.routes, platform: {openSocket: chat.sockets.openSocket}});
+    return {app, chat, mara};
+}
+
+async function openThread(prepare) {
+    const {app, chat, mara} = await startWithFriend(prepare);
     await app.push('People/Thread', {conversationId: mara.conversationId});
     await screen.findByLabelText('Message');
     return {app, chat, mara};
@@ -65,6 +71,69 @@ it('shows a message that came while offline, and one that came just after', asyn
     await act(async () => mara.writes('After'));
     expect(await screen.findByText('During')).toBeOnTheScreen();
     expect(screen.getByText('After')).toBeOnTheScreen();
+});
+
+it('sends a message that was still waiting for a socket when the phone was locked, and then hangs up', async () => {
+    const {app, chat, mara} = await openThread();
+    const handshakes = [];
+    chat.sockets.shakeHands = arrive => handshakes.push(arrive);
+    await app.setOnline(false);
+    await app.setOnline(true);
+    await waitFor(() => expect(handshakes).toHaveLength(1));
+    await say('Five minutes');
+    await act(async () => app.platform.foreground.set(false));
+    await act(async () => handshakes[0]());
+    await waitFor(() => expect(app.services.session.unsent()).toBe(''));
+    expect(mara.bodies()).toEqual(['Five minutes']);
+
+    await act(async () => mara.writes('For a push to announce'));
+    expect(screen.queryByText('For a push to announce')).toBeNull();
+});
+
+it('shows offline what came before the thread was ever opened, and takes its banner away', async () => {
+    const {app, mara} = await startWithFriend(friend => friend.writes('Booked for seven'));
+    await waitFor(() => expect(app.server.inputsOf('listMessages')).not.toEqual([]));
+    await act(async () => mara.writes('It’s under Okafor'));
+    await waitFor(() => expect(app.services.notices.store.getState().banner).not.toBeNull());
+    await app.setOnline(false);
+    await app.push('People/Thread', {conversationId: mara.conversationId});
+    expect(await screen.findByLabelText('Mara Okafor: Booked for seven')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Mara Okafor: It’s under Okafor')).toBeOnTheScreen();
+    expect(app.services.notices.store.getState().banner).toBeNull();
+});
+
+it('queues the very first message to a friend offline', async () => {
+    const {app, mara} = await startWithFriend();
+    await app.push('People/List');
+    await screen.findByText('Mara Okafor');
+    await app.setOnline(false);
+    await press('Message Mara Okafor');
+    await screen.findByText('Say hello');
+    await say('Sevenish?');
+    await app.setOnline(true);
+    await waitFor(() => expect(mara.bodies()).toEqual(['Sevenish?']));
+});
+
+it('copies a message, opens its link, and takes back one that waits offline', async () => {
+    const copied = jest.spyOn(clipboard, 'setStringAsync').mockResolvedValue(true);
+    const {app, mara} = await openThread(friend => friend.writes('See nightowl.com/menu.'));
+    await press(/^Mara Okafor: See/);
+    await press('Open nightowl.com');
+    await waitFor(() => expect(app.platform.links.open).toHaveBeenCalledWith('https://nightowl.com/menu'));
+
+    await say('12 Alder St');
+    await press('You: 12 Alder St, Sent');
+    expect(screen.queryByText('Report this message')).toBeNull();
+    await press('Copy');
+    await waitFor(() => expect(copied).toHaveBeenCalledWith('12 Alder St'));
+
+    await app.setOnline(false);
+    await say('Never mind');
+    await press(/^You: Never mind/);
+    await press('Delete');
+    await waitFor(() => expect(app.services.session.unsent()).toBe(''));
+    await app.setOnline(true);
+    expect(mara.bodies()).toHaveLength(2);
 });
 
 it('shows what the person wrote on another phone as their own', async () => {

@@ -1,9 +1,20 @@
 import type {Conversation, Message} from '@sevenish/contract';
 import {orderBy} from 'es-toolkit';
+import {partyOf} from '../../entities/chatWording';
+import {Unreachable} from '../api/errors';
 import {queryKey, reload} from '../api/keys';
 import type {Core} from '../createCore';
 import {patch} from './liveQueries';
 import {wholeList} from './wholeList';
+
+const UNUSED_THREAD = {
+    kind: 'friend',
+    state: 'open',
+    lastMessage: null,
+    lastMessageAt: null,
+    unreadCount: 0,
+    partyReadSeq: 0,
+} as const;
 
 function afterMessage(conversation: Conversation, {seq, senderId, body, removed, sentAt}: Message): Conversation {
     if (seq <= (conversation.lastMessage?.seq ?? 0)) {
@@ -18,7 +29,10 @@ function afterMessage(conversation: Conversation, {seq, senderId, body, removed,
 }
 
 /** Keeps the list of conversations in step with the socket, so that a message costs no request. */
-export function createConversationCache({api, queries}: Pick<Core, 'api' | 'queries'>) {
+export function createConversationCache(
+    {api, queries}: Pick<Core, 'api' | 'queries'>,
+    onEmptyThread: (id: string) => void,
+) {
     const listKey = wholeList(api, 'listConversations').queryKey;
     const find = (which: (conversation: Conversation) => boolean) => queries.getQueryData(listKey)?.find(which);
 
@@ -31,6 +45,15 @@ export function createConversationCache({api, queries}: Pick<Core, 'api' | 'quer
                 ['desc'],
             ),
         );
+    }
+
+    /** Each friendship comes with a thread, so that a first message can wait in the outbox like any other. */
+    function startOffline(friendId: string, failure: unknown): Conversation {
+        const friend = queries.getQueryData(wholeList(api, 'listFriends').queryKey)?.find(({id}) => id === friendId);
+        if (!(failure instanceof Unreachable && friend?.conversationId)) {
+            throw failure;
+        }
+        return {...UNUSED_THREAD, id: friend.conversationId, party: partyOf(friend)};
     }
 
     return {
@@ -51,8 +74,13 @@ export function createConversationCache({api, queries}: Pick<Core, 'api' | 'quer
             if (known) {
                 return known.id;
             }
-            const started = await api.call('startConversation', kind === 'venue' ? {restaurantId: id} : {userId: id});
+            const started = await api
+                .call('startConversation', kind === 'venue' ? {restaurantId: id} : {userId: id})
+                .catch(failure => startOffline(id, failure));
             queries.setQueryData(queryKey('getConversation', {id: started.id}), started);
+            if (!started.lastMessage) {
+                onEmptyThread(started.id);
+            }
             return started.id;
         },
     };

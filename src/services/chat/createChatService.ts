@@ -21,7 +21,6 @@ interface Presence {
     foreground: boolean;
 }
 
-/** The socket is open only then. Its absence is what tells the server to push. */
 export function isPresent({userId, online, foreground}: Presence): boolean {
     return userId !== null && online && foreground;
 }
@@ -32,11 +31,11 @@ export function createChatService(core: Core) {
     const outbox = createOutbox(() => core.notices.toast(NOT_SAVED));
     const drafts = createDrafts();
     const notifications = createNotifications(core);
-    const conversations = createConversationCache(core);
     const isMine = ({senderId}: Message) => senderId === presence.getState().userId;
     // A message whose acks were all lost turns up in its thread, and was sent after all.
     const settle = (message: Message) => isMine(message) && outbox.remove(message.clientId);
     const threads = createThreadCache(core, settle);
+    const conversations = createConversationCache(core, id => threads.begin(id, false));
 
     function addMessage(message: Message) {
         threads.addMessage(message);
@@ -110,11 +109,20 @@ export function createChatService(core: Core) {
         {openSocket: platform.openSocket, fetchAddress},
         {onConnected, onSent, onNotSent, onNews},
     );
-    presence.subscribe(state => courier.setActive(isPresent(state)));
+
+    /** Having no socket is what tells the server to push, so in the background one stays only to empty the outbox. */
+    function connectIfNeeded() {
+        const state = presence.getState();
+        courier.setActive(isPresent({...state, foreground: state.foreground || outbox.nextToSend() !== undefined}));
+    }
+
+    presence.subscribe(connectIfNeeded);
+    outbox.store.subscribe(connectIfNeeded);
     core.connection.watch(online => presence.setState({online}));
     platform.foreground.watch(foreground => presence.setState({foreground}));
 
     session.join(drafts);
+    session.join(threads);
     session.join(notifications);
     session.join(createPeopleBadge(core));
     session.join({

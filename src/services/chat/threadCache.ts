@@ -1,13 +1,16 @@
-import type {Message} from '@sevenish/contract';
-import {queryOptions} from '@tanstack/react-query';
+import type {Conversation, Message} from '@sevenish/contract';
+import {QueryObserver, queryOptions} from '@tanstack/react-query';
+import {noop} from 'es-toolkit';
 import {shortened, withMessage, withNewestPage, type ThreadTail} from '../../entities/thread';
 import {reload} from '../api/keys';
 import type {Core} from '../createCore';
+import {wholeList} from './wholeList';
 
 const TAIL_LENGTH = 50;
 const TAILS = 'threadTail';
+const THREADS_LOADED_AHEAD = 10;
 
-/** Holds the newest messages of the threads that were opened. Older ones are read page by page, and not kept. */
+/** Holds the newest messages of recent and opened threads. Older ones are read page by page, and not kept. */
 export function createThreadCache(
     {api, queries}: Pick<Core, 'api' | 'queries'>,
     onFetched: (message: Message) => void,
@@ -31,12 +34,34 @@ export function createThreadCache(
     const change = (id: string, update: (tail: ThreadTail) => ThreadTail) =>
         queries.setQueryData(tailQuery(id).queryKey, tail => tail && update(tail));
 
+    /** Gives a thread that was never loaded somewhere to keep messages. It stays stale, so opening it loads it. */
+    function begin(id: string, hasOlder: boolean) {
+        const {queryKey} = tailQuery(id);
+        if (!queries.getQueryData(queryKey)) {
+            queries.setQueryData(queryKey, {messages: [], completeSeq: 0, hasOlder});
+        }
+    }
+
+    /** What the list previews must be readable when its thread is first opened offline. */
+    function loadAhead(conversations: Conversation[]) {
+        for (const {id, lastMessage} of conversations.slice(0, THREADS_LOADED_AHEAD)) {
+            const query = tailQuery(id);
+            if ((queries.getQueryData(query.queryKey)?.completeSeq ?? 0) < (lastMessage?.seq ?? 0)) {
+                void queries.prefetchQuery(query);
+            }
+        }
+    }
+
+    let stopLoadingAhead = noop;
+
     return {
         tailQuery,
+        begin,
         catchUp: () => reload(queries, [TAILS]),
         shorten: (id: string) => change(id, tail => shortened(tail, TAIL_LENGTH)),
 
         addMessage(message: Message) {
+            begin(message.conversationId, message.seq > 1);
             const tail = change(message.conversationId, known => withMessage(known, message));
             if (!tail || tail.completeSeq < message.seq) {
                 void reload(queries, [TAILS, message.conversationId]);
@@ -50,5 +75,14 @@ export function createThreadCache(
             }));
             void reload(queries, ['listMessages', {id: message.conversationId}]);
         },
+
+        start() {
+            const list = new QueryObserver(queries, wholeList(api, 'listConversations'));
+            stopLoadingAhead = list.subscribe(
+                ({data, isSuccess, isFetching}) => isSuccess && !isFetching && loadAhead(data),
+            );
+        },
+
+        wipe: () => stopLoadingAhead(),
     };
 }

@@ -1,16 +1,19 @@
 import type {Notice} from '@sevenish/contract';
 import {noop} from 'es-toolkit';
 import type {PushGateway} from '../../definitions/PushGateway';
+import type {Unsubscribe} from '../../definitions/System';
 import type {Core} from '../createCore';
 
 /** Banners while the app is open, and the phone's side of pushes. */
 export function createNotifications({platform, api, connection, session, notices, links}: Core) {
     const linksOnScreen = new Set<string>();
+    let linkOfBanner: string | undefined;
     let needsRegistering = false;
 
     /** A banner that the notifications setting doesn't silence. */
     function warn({title, body, link}: Notice) {
         if (!linksOnScreen.has(link)) {
+            linkOfBanner = link;
             notices.banner({title, body, onPress: () => links.follow(link)});
         }
     }
@@ -34,7 +37,17 @@ export function createNotifications({platform, api, connection, session, notices
     return {
         warn,
         show: (notice: Notice) => session.store.getState().user?.notificationsOn && warn(notice),
-        linksOnScreen,
+
+        /** Keeps the banners that lead to a link away, one that is showing included. */
+        quieten(link: string): Unsubscribe {
+            linksOnScreen.add(link);
+            if (link === linkOfBanner) {
+                notices.dismissBanner();
+            }
+            return () => {
+                linksOnScreen.delete(link);
+            };
+        },
 
         start() {
             needsRegistering = true;

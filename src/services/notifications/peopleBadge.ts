@@ -1,5 +1,5 @@
 import {QueryObserver} from '@tanstack/react-query';
-import {sumBy} from 'es-toolkit';
+import {noop, sumBy} from 'es-toolkit';
 import type {Unsubscribe} from '../../definitions/System';
 import {wholeList} from '../chat/wholeList';
 import type {Core} from '../createCore';
@@ -17,9 +17,9 @@ export function createPeopleBadge({platform: {navigator}, api, queries}: Core): 
                 const incoming = requests.getCurrentResult().data?.filter(({direction}) => direction === 'incoming');
                 navigator.setBadge('People', unread + (incoming?.length ?? 0));
             }
-            // So that the tab is whole if it is first opened offline.
-            void queries.prefetchQuery(wholeList(api, 'listFriends'));
-            subscriptions = [conversations.subscribe(count), requests.subscribe(count)];
+            // Kept current, so that the tab is whole if it is first opened offline.
+            const friends = new QueryObserver(queries, wholeList(api, 'listFriends'));
+            subscriptions = [conversations.subscribe(count), requests.subscribe(count), friends.subscribe(noop)];
         },
 
         wipe() {
