@@ -50,6 +50,7 @@ export const consoleRoutes: ConsoleRoute[] = [
     {method: 'GET',  path: '/console/places/:id',                 access: 'moderator', show: places.editor},
     {method: 'POST', path: '/console/places/:id',                 access: 'moderator', show: places.editor, act: places.saveDetails},
     {method: 'POST', path: '/console/places/:id/listing',         access: 'moderator', show: places.editor, act: places.saveListing},
+    {method: 'POST', path: '/console/places/:id/owner',           access: 'moderator', show: places.editor, act: places.unclaim},
     {method: 'GET',  path: '/console/accounts',                   access: 'moderator', show: accounts.finder},
     {method: 'GET',  path: '/console/accounts/:id',               access: 'moderator', show: accounts.account},
     {method: 'POST', path: '/console/accounts/:id',               access: 'moderator', show: accounts.account, act: accounts.decide},

@@ -28,6 +28,7 @@ export function consoleRules({cast: {ana}, photos, post, card, ...scene}: Scene)
         '/console/places':                          [MODERATOR],
         '/console/places/:id':                      [MODERATOR, ana.venue.id],
         '/console/places/:id/listing':              [MODERATOR, ana.venue.id],
+        '/console/places/:id/owner':                [MODERATOR, ana.venue.id],
         '/console/accounts':                        [MODERATOR],
         '/console/accounts/:id':                    [MODERATOR, ana.id],
         '/console/areas':                           [MODERATOR],

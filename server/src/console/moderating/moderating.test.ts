@@ -3,12 +3,14 @@ import {after, test} from 'node:test';
 import {PHOTO_REJECTIONS} from '@sevenish/contract';
 import {walkConsoleSignIn} from '../../../../dev/signIn/walkConsoleSignIn';
 import {addPair, bodiesFor, connectAs} from '../../../test/chat';
-import {fieldErrors, signInModerator, submit} from '../../../test/console';
+import {fieldErrors, signInModerator, signInOwner, submit} from '../../../test/console';
 import {addPost, addSponsoredCard} from '../../../test/happening';
 import {addPerson} from '../../../test/people';
 import {cameraPhoto} from '../../../test/photos';
-import {addPlace, addPlaces, metersNorth} from '../../../test/places';
+import {addPlace, addPlaces, changePlace, metersNorth} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
+import {addHeaderPhoto} from '../../features/photos/headerPhotos';
+import {saveSurvey} from '../../features/surveys/managing';
 
 const APPROVE_REST = 'Approve the rest and go on A';
 
@@ -219,4 +221,29 @@ test('sponsored cards are added, edited and deleted', async () => {
     assert.equal((await rowOf('sponsoredCards', card)).headline, 'Pie all night');
     await submit(eli, 'Delete card');
     assert.equal(await rowOf('sponsoredCards', card), undefined);
+});
+
+test('a removed owner is shut out, and the next one inherits nothing that they published', async () => {
+    const {owner, place, browser, at} = await signInOwner(server, {contactPhone: '555 0100'});
+    await addHeaderPhoto(server.context, owner, place.id, await cameraPhoto());
+    await saveSurvey(server.context, owner, place.id, Array(3).fill({prompt: 'Good?', choices: ['Yes', 'No']}));
+    await addPost(server, place);
+    const held = await addPost(server, place, {title: 'Shit-hot wings'});
+    await bothOpen(`/console/places/${place.id}`);
+    await submit(dana, 'Remove owner');
+    assert.match(dana.text, /Unclaimed.*Removed an owner/s);
+    await browser.open(at('inbox'));
+    assert.equal(browser.url.pathname, '/console/sign-in');
+    assert.deepEqual(await diner.call('getClaimStanding', {id: place.id}), {standing: 'unclaimed'});
+    assert.deepEqual([held.state, await server.db('reportGroups').where({targetId: held.id})], ['held', []]);
+    await server.advance({seconds: 1});
+    assert.match(server.inbox.latestTo(owner.email).subject, /You no longer manage/);
+
+    await changePlace(server, place.id, {ownerUserId: (await addPerson(server)).id, tier: 'premium'});
+    await submit(eli, 'Remove owner');
+    assert.equal(eli.status, 409);
+    const {claimed, photos, contactPhone} = await diner.call('getRestaurant', {id: place.id});
+    assert.deepEqual([claimed, photos, contactPhone ?? null], [true, [], null]);
+    assert.deepEqual((await diner.call('listComingPosts', {id: place.id})).items, []);
+    assert.equal((await diner.call('getSurvey', {id: place.id})).survey, null);
 });

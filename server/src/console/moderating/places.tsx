@@ -1,8 +1,9 @@
 import {mdiMagnify} from '@mdi/js';
-import {Refusal, TIER_LABELS} from '@sevenish/contract';
+import {id as idField, parse, Refusal, TIER_LABELS} from '@sevenish/contract';
 import {compact, isEqual, lowerCase, omit} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {allAreas} from '../../features/areas/areas';
+import {removeOwner} from '../../features/claims/removeOwner';
 import {updateRestaurant} from '../../features/restaurants/editRestaurants';
 import type {RestaurantWithHours} from '../../features/restaurants/restaurants';
 import {Checkbox, Chips, TextField} from '../parts/fields';
@@ -102,6 +103,22 @@ export async function editor({context: {db}, id}: Visit): Promise<ReactElement> 
                 <ContactFields />
                 <LinksFields />
             </Form>
+            {owner && (
+                <Form to={`${here}/owner`}>
+                    <h2>Owner</h2>
+                    <p className="hint">
+                        After a wrong claim or a sale, remove the owner so that the place can be claimed again. Their
+                        header photos, posts, survey, phone number and links are deleted, and they are told by e-mail.
+                    </p>
+                    <button
+                        name="owner"
+                        value={owner.id}
+                        className="danger"
+                        data-question={`Take ${place.name} from ${owner.name}? This can’t be undone.`}>
+                        Remove owner
+                    </button>
+                </Form>
+            )}
             <LogTable title="Latest decisions" entries={log.items} />
         </Screen>
     );
@@ -142,4 +159,17 @@ export function saveListing(visit: Visit): Promise<Outcome> {
         action: 'Changed a listing',
         detail: `${STATUS_LABELS[status]}, tier ${TIER_LABELS[tier]}, ${featured ? 'featured' : 'not featured'}`,
     }));
+}
+
+export function unclaim(visit: Visit): Promise<Outcome> {
+    const {context, id, form} = visit;
+    const personId = parse(idField().label('The owner').required(), form.owner);
+    return moderate(visit, async trx => {
+        await removeOwner(context, trx, id, personId);
+        return {
+            next: `${FINDER.href}/${id}`,
+            news: 'The owner is removed. Check the details and hours that they left.',
+            log: {action: 'Removed an owner', restaurantId: id, personId},
+        };
+    });
 }

@@ -129,10 +129,14 @@ export function setDateSkipped(
     });
 }
 
+export async function deletePosts(trx: Knex.Transaction, which: {id: string} | {restaurantId: string}): Promise<void> {
+    for (const targetId of await trx('posts').where(which).where({state: 'held'}).pluck('id')) {
+        await withdrawHold(trx, {targetType: 'post', targetId});
+    }
+    await trx('posts').where(which).delete();
+}
+
 /** Removes the post with all its dates, at any tier. */
 export function cancelPost(context: Context, owner: Owner, {id}: {id: string}): Promise<void> {
-    return changePost(context, owner, id, async trx => {
-        await withdrawHold(trx, {targetType: 'post', targetId: id});
-        await trx('posts').where({id}).delete();
-    });
+    return changePost(context, owner, id, trx => deletePosts(trx, {id}));
 }

@@ -5,7 +5,7 @@ const EXPORTED_FIELDS = ['id', 'name', 'address', 'status'];
 const OWNER_FIELDS = ['tier', 'contactPhone', 'socials', 'menuUrl', 'cameraStreamUrl'];
 
 // The next owner must not inherit this one's phone number and links.
-const UNCLAIMED: RestaurantChanges = {
+export const UNCLAIMED: RestaurantChanges = {
     ownerUserId: null,
     tier: 'none',
     contactPhone: null,

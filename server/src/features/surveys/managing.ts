@@ -1,5 +1,6 @@
 import {Refusal, type SurveyQuestion} from '@sevenish/contract';
 import {isEqual, sumBy} from 'es-toolkit';
+import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
 import {defineLimit} from '../../runtime/rateLimit';
 import {isOffensive} from '../reports/textFilter';
@@ -19,6 +20,10 @@ const countEdit = defineLimit({
     perSeconds: 3600,
     message: 'You’ve changed the survey many times. Please try again in an hour.',
 });
+
+export async function retireSurvey({clock}: Context, trx: Knex.Transaction, restaurantId: string): Promise<void> {
+    await trx('surveys').where({restaurantId, retiredAt: null}).update({retiredAt: clock.now()});
+}
 
 /**
  * Takes questions that `surveyFormSchema` has passed, or null to end the survey. Different questions start the totals
@@ -44,10 +49,10 @@ export async function saveSurvey(
         if (isEqual((await currentSurvey(trx, restaurantId))?.questions, questions)) {
             return;
         }
-        const now = context.clock.now();
-        await trx('surveys').where({restaurantId, retiredAt: null}).update({retiredAt: now});
+        await retireSurvey(context, trx, restaurantId);
         if (questions) {
-            await trx('surveys').insert({restaurantId, questions: JSON.stringify(questions), createdAt: now});
+            const createdAt = context.clock.now();
+            await trx('surveys').insert({restaurantId, questions: JSON.stringify(questions), createdAt});
         }
     });
 }
