@@ -86,6 +86,19 @@ test('a weekly special takes one form, and is then edited, skipped and cancelled
     assert.deepEqual(await days(), []);
 });
 
+test('“Tuesdays” makes a post weekly, and one that is already over isn’t called published', async () => {
+    for (const date of ['Tuesdays', 'every tue']) {
+        await rival.browser.open(rival.at('posts/new'));
+        await submit(rival.browser, 'Publish', {title: 'Tacos', date});
+        assert.match(rival.browser.text, /published, and repeats until Jan 8, 2028.*Special · Tuesdays/s);
+    }
+    await rival.browser.open(rival.at('posts/new'));
+    await submit(rival.browser, 'Publish', {title: 'Lunch', startTime: '11', endTime: '2pm'});
+    assert.match(rival.browser.text, /diners won’t see it/);
+    await submit(rival.browser, 'Save', {date: 'tomorrow'});
+    assert.match(rival.browser.text, /“Lunch” is saved/);
+});
+
 test('a survey may skip a slot, and shows its totals', async () => {
     const slot = (index, prompt, choices) => ({
         [`questions[${index}].prompt`]: prompt,

@@ -11,7 +11,9 @@ import type {ReactElement} from 'react';
 import {Checkbox, Chips, DateField, TextArea, TextField} from '../parts/fields';
 import {formatDate, readDate} from '../typed/dates';
 import {readTime, settleTime} from '../typed/times';
-import {readAll, readField, type Values} from '../typed/values';
+import {readAll, readField, textOf, type Values} from '../typed/values';
+
+const WEEKLY_DAY = /^(?:every|each) +((?:mon|tue|wed|thu|fri|sat|sun)[a-z]*)$|^([mtwfs][a-z]+(?<!week)day)s$/i;
 
 export function fillPost({kind, title, body, date, startTime, endTime, repeatsUntil}: PostForm): Values {
     return {
@@ -41,11 +43,13 @@ function readTimes(form: Values): Pick<PostForm, 'startTime' | 'endTime'> {
 
 export function readPost(form: Values, today: string): PostForm {
     const readLastDay = (typed: string) => (typed ? readDate(typed, today) : addDays(today, POST_LIMITS.daysAhead));
+    const [, every, plural] = WEEKLY_DAY.exec(textOf(form, 'date').trim()) ?? [];
+    const weekday = every ?? plural;
     const [words, date, times, repeatsUntil] = readAll(
         () => parse(postFormSchema.pick(['kind', 'title', 'body']), form),
-        () => readField(form, 'date', typed => readDate(typed, today)),
+        () => readField(form, 'date', typed => readDate(weekday ?? typed, today)),
         () => readTimes(form),
-        () => (form.weekly ? readField(form, 'repeatsUntil', readLastDay) : null),
+        () => (form.weekly || weekday ? readField(form, 'repeatsUntil', readLastDay) : null),
     );
     return {...words, date, ...times, repeatsUntil};
 }

@@ -3,7 +3,7 @@ import {calendarDate, formatPostTimes, parse, POST_KIND_LABELS, Refusal} from '@
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {localDay} from '../../features/happening/localDay';
-import {getOwnPost, listOwnPosts, type OwnPost} from '../../features/happening/ownPosts';
+import {getOwnPost, isStillToCome, listOwnPosts, type OwnPost} from '../../features/happening/ownPosts';
 import {cancelPost, createPost, editPost, setDateSkipped} from '../../features/happening/posting';
 import {Action, Form} from '../parts/Form';
 import {Empty, PagedList, Row} from '../parts/lists';
@@ -117,12 +117,18 @@ export async function editor(visit: OwnerVisit): Promise<ReactElement> {
 export async function save(visit: OwnerVisit): Promise<Outcome> {
     const {context, owner, place, id, form} = visit;
     const post = readPost(form, todayAt(visit));
-    const {state} = id
+    const saved = id
         ? await editPost(context, owner, {...post, id})
         : await createPost(context, owner, {...post, restaurantId: place.id});
+    const next = ownerPath(place, 'posts');
+    if (saved.state === 'held') {
+        return {next, news: STATE_NOTES.held};
+    }
+    if (!(await isStillToCome(context, saved.id))) {
+        return {next: `${next}/${saved.id}`, news: 'Saved, but diners won’t see it, because its time has passed.'};
+    }
     const repeats = post.repeatsUntil ? `, and repeats until ${formatDate(post.repeatsUntil)}` : '';
-    const done = `“${post.title}” is ${id ? 'saved' : 'published'}${repeats}.`;
-    return {next: ownerPath(place, 'posts'), news: state === 'held' ? STATE_NOTES.held : done};
+    return {next, news: `“${post.title}” is ${id ? 'saved' : 'published'}${repeats}.`};
 }
 
 export async function skip({context, owner, place, id, form}: OwnerVisit): Promise<Outcome> {

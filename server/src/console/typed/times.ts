@@ -4,13 +4,25 @@ import {Duration} from 'luxon';
 import {unreadable} from './values';
 
 const NOON = MINUTES_PER_DAY / 2;
+const ONE_AM = 60;
 const TIME = /^(\d{1,2})(?:[:.h]?([0-5]\d)(?::00)?)?(?:h|([ap])\.?(?:m\.?)?)?$/;
+
+const SPAN_SEPARATOR = /[,;&+|]| and |\/(?!7$)|(?<=(?:\p{Dash}|to) ?\d[\d:.h]{0,7} ?(?:[ap]\.?m?\.?)?) (?=\d)/u;
+
+type Role = 'start' | 'end';
+
+const twinOf = (minute: number) => (minute + NOON) % MINUTES_PER_DAY;
+/** As an end, the hour after midnight comes last. */
+const asEnd = (minute: number) => (minute < ONE_AM ? minute + MINUTES_PER_DAY : minute);
 
 /** The minutes of the day that a typed time may mean, the literal reading first. */
 export interface TypedTime {
     text: string;
     readings: [number] | [number, number];
-    on24HourClock: boolean;
+    /** Undefined for a time such as "7:30", which fits both. */
+    clock?: 12 | 24;
+    /** Typed as 12 AM or 12 PM. */
+    isTwelveSharp?: boolean;
 }
 
 export function readTime(text: string): TypedTime {
@@ -23,31 +35,49 @@ export function readTime(text: string): TypedTime {
         throw unreadable('Enter a time such as 6:30 PM or 18:30.');
     }
     if (half) {
-        return {text, readings: [(literal % NOON) + (half === 'p' ? NOON : 0)], on24HourClock: false};
+        const readings: [number] = [(literal % NOON) + (half === 'p' ? NOON : 0)];
+        return {text, readings, clock: 12, isTwelveSharp: literal === NOON && spelled === squeezed};
     }
     return hour > 12 || digits.startsWith('0')
-        ? {text, readings: [literal % MINUTES_PER_DAY], on24HourClock: true}
-        : {text, readings: [literal, (literal + NOON) % MINUTES_PER_DAY], on24HourClock: false};
+        ? {text, readings: [literal % MINUTES_PER_DAY], clock: 24}
+        : {text, readings: [literal, twinOf(literal)]};
 }
 
-function readingsBeside({readings}: TypedTime, role: 'start' | 'end', other?: TypedTime): number[] {
-    if (readings.length === 1 || other?.readings.length !== 1) {
+/** In "17:00–10:30" and "05:00–10 PM" the writer may have changed clocks half-way. */
+function readingsAcrossClocks({readings: [literal], clock}: TypedTime, role: Role, known: number): number[] {
+    const twin = twinOf(literal);
+    const twinFits = role === 'start' ? clock === 24 && twin < known : literal < known && asEnd(twin) > known;
+    return twinFits && literal >= ONE_AM && literal < NOON + ONE_AM ? [literal, twin] : [literal];
+}
+
+function readingsBeside(time: TypedTime, role: Role, other?: TypedTime): number[] {
+    const {readings, clock} = time;
+    if (!other?.clock || clock === 12 || clock === other.clock) {
         return readings;
     }
-    if (other.on24HourClock) {
-        return [readings[0]];
-    }
     const [known] = other.readings;
+    if (clock === 24 || other.clock === 24) {
+        return readingsAcrossClocks(time, role, known);
+    }
     if (role === 'start') {
         const earlier = readings.filter(minute => minute < known);
         return earlier.length > 0 ? [Math.max(...earlier)] : readings;
     }
-    const later = readings.filter(minute => minute > known);
+    const later = readings.filter(minute => asEnd(minute) > known);
     return later.length > 0 ? later : [Math.min(...readings)];
 }
 
+/** People write "5pm–12pm" for an evening, and "12am–10pm" for a day that starts at noon. */
+function mayMixUpTwelves({isTwelveSharp, readings: [minute]}: TypedTime, role: Role, other?: TypedTime): boolean {
+    const isOddEnd = minute === (role === 'end' ? NOON : 0);
+    return Boolean(isTwelveSharp && isOddEnd && other?.readings.some(reading => reading > NOON));
+}
+
 /** Gives HH:mm. The span's other end can tell morning from evening, as in "5–10 PM" or "11:00–22:00". */
-export function settleTime(time: TypedTime, role: 'start' | 'end', other?: TypedTime): string {
+export function settleTime(time: TypedTime, role: Role, other?: TypedTime): string {
+    if (mayMixUpTwelves(time, role, other)) {
+        throw unreadable(`“${time.text.trim()}” could be noon or midnight. Write “noon” or “midnight”.`);
+    }
     const [minutes, ...rivals] = readingsBeside(time, role, other);
     if (rivals.length > 0) {
         throw unreadable(`“${time.text.trim()}” could be morning or evening. Add AM or PM.`);
@@ -74,8 +104,8 @@ function readSpan(text: string): Span {
 /** One day's hours, such as "11:30-2:30pm, 5pm to midnight", "24 hours" or "closed". */
 export function readDayHours(typed: string): Span[] {
     const text = typed.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
-    if (/^(closed|off|\p{Dash})?$/u.test(text)) {
+    if (/^(closed|off|\p{Dash})?\.?$/u.test(text)) {
         return [];
     }
-    return compact(text.split(/[,;&]| and | \/ /).map(span => span.trim())).map(readSpan);
+    return compact(text.split(SPAN_SEPARATOR).map(span => span.trim())).map(readSpan);
 }

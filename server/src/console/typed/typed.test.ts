@@ -30,16 +30,39 @@ test('hours are read however they are written', () => {
             '17h—22h',
             'from 5 p.m. till 10',
         ],
-        '11:30-14:00 18:00-02:00': ['11:30-2pm, 6pm-2', '11.30 to 14.00 and 18h00 to 2h00', '11:30a-2p; 6p-2a,'],
+        '11:30-14:00 18:00-02:00': [
+            '11:30-2pm, 6pm-2',
+            '11.30 to 14.00 and 18h00 to 2h00',
+            '11:30a-2p; 6p-2a,',
+            '11:30am - 2pm 6pm - 2am',
+            '11:30-14/18-02',
+            '11:30-14:00 + 18:00-02:00',
+        ],
+        '16:00-00:00': ['4pm-12', '4pm-12am', '4pm-00:00'],
+        '07:00-12:00': ['7am-12pm', '7-noon', '07:00-12:00', '07:00-12 PM'],
         '12:00-00:00': ['Noon to Midnight', '12:00-24:00', '12pm-12am', '１２：００－００：００'],
         '00:00-00:00': ['24 hours', 'Open 24 hours', '24/7'],
-        '': ['', ' Closed ', '–'],
+        '': ['', ' Closed ', 'Closed.', '–'],
     });
 });
 
 test('hours that could mean two things, or nothing, are refused with the cause', () => {
-    for (const typed of ['9-5', '11-2am', '5 to midnight', '10:00-12:00']) {
+    for (const typed of [
+        '9-5',
+        '11-2am',
+        '5 to midnight',
+        '10:00-12:00',
+        '11am-12',
+        '09:00-5:00',
+        '17:00-10:30',
+        '18:00-12:00',
+        '05:00-10:00 PM',
+        '5 PM-09:00',
+    ]) {
         assert.throws(() => readDayHours(typed), /could be morning or evening/, typed);
+    }
+    for (const typed of ['5pm-12pm', '6-12pm', '12am-10pm', '17:00-12:00 PM']) {
+        assert.throws(() => readDayHours(typed), /could be noon or midnight/, typed);
     }
     for (const typed of ['late', '5pm', '25:00-26:00', '5:75pm-9pm', '13am-2pm', '1-2-3']) {
         assert.throws(() => readDayHours(typed), /such as/, typed);
@@ -60,6 +83,9 @@ test('a day is read however it is written, unless its month is in doubt', () => 
             '15-01-27',
         ],
         '2027-01-08': ['tomorrow', 'Friday', 'fri'],
+        '2027-01-05': ['Jan 5', 'Tue, Jan 5'],
+        '2026-12-20': ['Dec 20', '12/20'],
+        '2027-11-20': ['Nov 20', '20.11.'],
         [THURSDAY]: ['today', 'tonight', 'Thursday', 'Jan 7'],
     });
     assert.throws(() => readDate('3/4/2027', THURSDAY), /either number could be the month/);

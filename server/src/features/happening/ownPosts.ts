@@ -83,3 +83,8 @@ export async function listOwnPosts(
     const today = localDay(timeZone, clock.now()).date;
     return {items: items.map(post => toOwnPost(post, today)), nextCursor};
 }
+
+/** Whether diners have yet to see the last of a live post. */
+export async function isStillToCome({db, clock}: Context, postId: string): Promise<boolean> {
+    return Boolean(await db('feedEntries').where({postId}).where('endsAt', '>', clock.now()).first('id'));
+}
