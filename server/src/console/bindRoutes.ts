@@ -8,7 +8,7 @@ import {requireOwner, requireTier} from '../features/restaurants/restaurants';
 import {formBody, readUpload} from '../http/bodies';
 import type {Exchange} from '../http/endpoints';
 import {defineLimit} from '../runtime/rateLimit';
-import {requireCsrfToken} from './cookies';
+import {leaveWantedPage, requireCsrfToken} from './cookies';
 import {SIGN_IN_PATH} from './paths';
 import {sendProblem, sendReply} from './replies';
 import {signedInVisitor} from './sessions';
@@ -76,6 +76,7 @@ async function submit({act, show, upload}: Handling<Visit> & {method: 'POST'}, v
 async function answer(context: Context, route: ConsoleRoute, exchange: Exchange): Promise<void> {
     const visitor = await signedInVisitor(context, exchange);
     if (!visitor) {
+        leaveWantedPage(context, exchange);
         return exchange.response.redirect(303, SIGN_IN_PATH);
     }
     const query = valuesOf(exchange.request.query);

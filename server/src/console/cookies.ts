@@ -8,6 +8,8 @@ import {HOME_PATH} from './paths';
 
 export const SESSION_COOKIE = 'console';
 const NEWS_COOKIE = 'console-news';
+const WANTED_PAGE_COOKIE = 'console-wanted';
+const WANTED_PAGE_MS = 15 * 60_000;
 
 export function cookieOptions({settings}: Context): CookieOptions {
     return {path: HOME_PATH, httpOnly: true, sameSite: 'lax', secure: settings.PUBLIC_URL.startsWith('https:')};
@@ -43,10 +45,26 @@ export function leaveNews(context: Context, {response}: Exchange, news: string):
     response.cookie(NEWS_COOKIE, news, cookieOptions(context));
 }
 
-export function takeNews(context: Context, {request, response}: Exchange): string {
-    const news = readCookie(request, NEWS_COOKIE);
-    if (news) {
-        response.clearCookie(NEWS_COOKIE, cookieOptions(context));
+function takeCookie(context: Context, {request, response}: Exchange, name: string): string {
+    const value = readCookie(request, name);
+    if (value) {
+        response.clearCookie(name, cookieOptions(context));
     }
-    return news;
+    return value;
+}
+
+export function takeNews(context: Context, exchange: Exchange): string {
+    return takeCookie(context, exchange, NEWS_COOKIE);
+}
+
+/** Carries the address of a page, but not of a picture or a background refresh, across the sign-in. */
+export function leaveWantedPage(context: Context, {request, response}: Exchange): void {
+    if (request.method === 'GET' && request.get('sec-fetch-dest') === 'document') {
+        response.cookie(WANTED_PAGE_COOKIE, request.originalUrl, {...cookieOptions(context), maxAge: WANTED_PAGE_MS});
+    }
+}
+
+export function takeWantedPage(context: Context, exchange: Exchange): string {
+    const path = takeCookie(context, exchange, WANTED_PAGE_COOKIE);
+    return path.startsWith(`${HOME_PATH}/`) ? path : HOME_PATH;
 }

@@ -4,7 +4,8 @@ import type {Context} from '../context';
 import {mailedCodePages} from '../features/accounts/codes/mailedCodePages';
 import {operatorOf} from '../features/legal/operator';
 import {Page, sendPage} from '../pages/Page';
-import {HOME_PATH, SIGN_IN_PATH} from './paths';
+import {takeWantedPage} from './cookies';
+import {SIGN_IN_PATH} from './paths';
 import {closeSession, openSession} from './sessions';
 import type {Outcome, Visit} from './visit';
 
@@ -37,7 +38,7 @@ export function signInPages(context: Context): Router {
         async onProven(email, exchange) {
             const {response} = exchange;
             if (await openSession(context, exchange, email)) {
-                response.redirect(303, HOME_PATH);
+                response.redirect(303, takeWantedPage(context, exchange));
             } else {
                 sendPage(response.status(403), <NoAccess email={email} contact={operatorOf(context).email} />);
             }

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {FormBrowser} from '../../../../dev/signIn/FormBrowser';
+import {latestCode} from '../../../../dev/signIn/walkSignIn';
 import {bodiesFor, connectAs} from '../../../test/chat';
 import {fieldErrors, formBehind, signInOwner, submit} from '../../../test/console';
 import {addPost} from '../../../test/happening';
@@ -144,6 +146,21 @@ test('an unread message is mailed, a reply arrives live and once, and another ow
     await rival.browser.open(rival.at('inbox', id), {csrf, clientId: 'x', body: 'Come to us instead'});
     assert.equal(rival.browser.status, 404);
     assert.deepEqual(await bodiesFor(diner, id), ['Table for six?', 'Of course']);
+});
+
+test('the mail’s link leads through the sign-in to the guest’s thread', async () => {
+    const {id} = await diner.call('startConversation', {restaurantId: rival.place.id});
+    await (await connectAs(server, diner)).say(id, 'Is the patio open?');
+    await server.advance({minutes: 6});
+    const {email} = rival.owner;
+    const [link] = server.inbox.latestTo(email).text.match(/http\S+/);
+    const phone = new FormBrowser();
+    const {headers} = await fetch(link, {headers: {'sec-fetch-dest': 'document'}, redirect: 'manual'});
+    phone.cookies.setCookieSync(headers.get('set-cookie'), link);
+    await phone.open(server.url + headers.get('location'));
+    await phone.press('Send me a code', {email});
+    await phone.press('Continue', {code: latestCode(server.inbox, email)});
+    assert.match(phone.text, /Is the patio open\?.*Reply as/s);
 });
 
 test('an owner can’t reach another’s post through their own place', async () => {

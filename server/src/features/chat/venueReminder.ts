@@ -1,4 +1,5 @@
 import type {Knex} from 'knex';
+import {ownerPath} from '../../console/paths';
 import type {Context} from '../../context';
 import {enqueue, type Job} from '../../runtime/jobs';
 import {fromNow} from '../accounts/fromNow';
@@ -15,12 +16,13 @@ export const remindVenue: Job<{conversationId: string}> = {
             .join('users as owner', 'owner.id', 'venue.ownerUserId')
             .where({'conversations.id': conversationId, 'owner.status': 'active'})
             .where('bUnread', '>', 0)
-            .first('owner.email', 'venue.name', 'venue.tier', 'venue.status as venueStatus');
+            .first('owner.email', 'venue.id', 'venue.name', 'venue.tier', 'venue.status as venueStatus');
         if (waiting && !isClosed(waiting)) {
+            const link = settings.PUBLIC_URL + ownerPath(waiting, 'inbox', conversationId);
             await mailer.send({
                 to: waiting.email,
                 subject: `A guest wrote to ${waiting.name}`,
-                text: `A guest’s message to ${waiting.name} is waiting on Sevenish. Read and answer it here:\n\n${settings.PUBLIC_URL}/console\n`,
+                text: `A guest’s message to ${waiting.name} is waiting on Sevenish. Read and answer it here:\n\n${link}\n`,
             });
         }
     },
