@@ -1,4 +1,5 @@
 import type {PersonalData} from '../../feature';
+import {retireSurvey} from '../surveys/managing';
 import {updateRestaurants, type RestaurantChanges} from './editRestaurants';
 
 const EXPORTED_FIELDS = ['id', 'name', 'address', 'status'];
@@ -30,7 +31,7 @@ export const personalData: PersonalData = {
         return {sections: {addedPlaces, ownedPlaces}};
     },
 
-    async hide(_context, trx, userId) {
+    async hide(context, trx, userId) {
         await trx('restaurants').where({createdBy: userId}).update({createdBy: null});
         const ownedIds: string[] = await trx('restaurants').where({ownerUserId: userId}).pluck('id');
         await updateRestaurants(
@@ -38,5 +39,8 @@ export const personalData: PersonalData = {
             ownedIds.map(id => ({id, ...UNCLAIMED})),
             'person',
         );
+        for (const id of ownedIds) {
+            await retireSurvey(context, trx, id);
+        }
     },
 };

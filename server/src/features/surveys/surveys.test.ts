@@ -4,6 +4,7 @@ import {parse, surveyFormSchema} from '@sevenish/contract';
 import {addPerson} from '../../../test/people';
 import {addPlace, changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
+import {deleteAccount} from '../accounts/deletion';
 import {getSurveyTotals, saveSurvey} from './managing';
 
 const server = await startTestServer();
@@ -78,4 +79,11 @@ test('only a Premium place’s owner runs a survey, and a downgrade hides it wit
     assert.equal((await ana.refusal('answerSurvey', {...survey, answers: [0, 0, 0]})).code, 'TIER_REQUIRED');
     await changePlace(server, id, {tier: 'premium'});
     assert.deepEqual((await read()).questions, QUESTIONS);
+});
+
+test('a survey ends with its owner’s account, so the next owner gets neither its questions nor its totals', async () => {
+    const {owner, id, read} = await scene();
+    await deleteAccount(context, owner);
+    await changePlace(server, id, {tier: 'premium', ownerUserId: (await addPerson(server)).id});
+    assert.equal(await read(), null);
 });
