@@ -245,3 +245,11 @@ describe('the organiser', () => {
         await gone('Turn off the guest link');
     });
 });
+
+it('counts a plan on the People tab for as long as it waits for a vote', async () => {
+    const app = await start(aPlan({hasVoted: false}));
+    await waitFor(() => expect(app.badges().People).toBe(1));
+    app.server.routes.listPlans = () => onePage([]);
+    await app.announce('plans');
+    await waitFor(() => expect(app.badges().People).toBe(0));
+});
