@@ -1,5 +1,6 @@
-import type {IncomingMessage, RequestListener} from 'node:http';
+import type {IncomingMessage} from 'node:http';
 import type {Duplex} from 'node:stream';
+import type {Express} from 'express';
 import {consoleFeature} from './console';
 import type {Context, ServerParts} from './context';
 import {migrate} from './database/migrate';
@@ -11,7 +12,7 @@ import {serveMetrics} from './runtime/metrics';
 
 export interface Server {
     context: Context;
-    app: RequestListener;
+    app: Express;
     upgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void;
     /** Ends sockets, jobs and listeners. The database stays open for whoever handed it in. */
     close(): Promise<void>;

@@ -28,8 +28,8 @@ function withFieldNames(row: unknown): unknown {
         return row;
     }
     const renamed: Record<string, unknown> = {};
-    for (const [column, value] of Object.entries(row)) {
-        renamed[fieldName(column)] = value;
+    for (const column in row) {
+        renamed[fieldName(column)] = row[column as keyof typeof row];
     }
     return renamed;
 }

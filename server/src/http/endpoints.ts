@@ -17,9 +17,9 @@ import {withinCapacity} from './capacity';
 
 /** A reply that is JSON already, for routes whose rows hold it ready-made. */
 export class JsonText {
-    readonly text: string;
+    readonly text: string | Buffer;
 
-    constructor(text: string) {
+    constructor(text: string | Buffer) {
         this.text = text;
     }
 }

@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {createServer as createHttpServer} from 'node:http';
 import type {Server} from '../createServer';
+import {exchangeClassesFor} from './exchangeClasses';
 
 // Longer than the minute for which proxies keep a connection, so that they never reuse one as it closes.
 const KEEP_ALIVE_MS = 65_000;
@@ -12,7 +13,11 @@ export async function listen({context, app, upgrade}: Server): Promise<() => Pro
     const {HOST, PORT} = context.settings;
     let unanswered = 0;
     const answered = () => unanswered--;
-    const listener = createHttpServer({keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: REQUEST_TIMEOUT_MS});
+    const listener = createHttpServer({
+        ...exchangeClassesFor(app),
+        keepAliveTimeout: KEEP_ALIVE_MS,
+        requestTimeout: REQUEST_TIMEOUT_MS,
+    });
     // Ends a download that its caller has stopped reading.
     listener.setTimeout(REQUEST_TIMEOUT_MS);
     listener.on('upgrade', upgrade).on('request', (request, response) => {

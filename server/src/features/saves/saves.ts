@@ -2,10 +2,10 @@ import {id, instant, MAX_SAVED_PLACES, Refusal, type InputOf, type Paging} from 
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
 import {readPage} from '../../database/paging';
-import {JsonText} from '../../http/endpoints';
+import type {JsonText} from '../../http/endpoints';
 import {defineLimit} from '../../runtime/rateLimit';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
-import {cardJson, type StoredCard} from '../search/cards';
+import {cardJson, cardPage, type StoredCard} from '../search/cards';
 
 const LAST_SAVED_FIRST = {direction: 'desc', columns: {savedAt: instant(), restaurantId: id()}} as const;
 
@@ -54,7 +54,6 @@ export async function listSavedPlaces({db, clock}: Context, actor: Actor, paging
         paging,
     );
     const now = clock.now();
-    return new JsonText(
-        `{"items":[${items.map(card => cardJson(card, now))}],"nextCursor":${JSON.stringify(nextCursor)}}`,
-    );
+    const cards = items.map(card => cardJson(card, now));
+    return cardPage(cards, {nextCursor});
 }

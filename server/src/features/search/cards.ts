@@ -1,7 +1,8 @@
-import {openStateAt, type PlaceCard, type Schedule} from '@sevenish/contract';
+import {openStateAt, type PlaceCard, type Schedule, type SearchResults} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import {LRUCache} from 'lru-cache';
 import type {Context} from '../../context';
+import {JsonText} from '../../http/endpoints';
 
 const MAX_REMEMBERED_STATES = 50_000;
 
@@ -49,6 +50,14 @@ const stateThen = rememberOpenStates();
 export function cardJson({card, schedule}: StoredCard, now: Date, then?: Date): string {
     const later = then ? `,"openStateThen":${stateThen(schedule, then)}` : '';
     return `${card.slice(0, -1)},"openState":${stateNow(schedule, now)}${later}}`;
+}
+
+/** A page of whole cards. Like them, its other fields must be ASCII, which is copied out with no encoding. */
+export function cardPage(
+    cards: string[],
+    fields: Pick<SearchResults, 'nextCursor'> & Partial<SearchResults>,
+): JsonText {
+    return new JsonText(Buffer.from(`{"items":[${cards.join()}],${JSON.stringify(fields).slice(1)}`, 'ascii'));
 }
 
 async function storedCards(db: Knex, ids: readonly string[]): Promise<(StoredCard & {id: string})[]> {

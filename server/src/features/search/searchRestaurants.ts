@@ -3,9 +3,9 @@ import {DateTime} from 'luxon';
 import {boolean, number, object} from 'yup';
 import type {Context} from '../../context';
 import {readCursor, writeCursor} from '../../database/paging';
-import {JsonText} from '../../http/endpoints';
+import type {JsonText} from '../../http/endpoints';
 import {timeZoneAt} from '../areas/timeZoneAt';
-import {cardJson} from './cards';
+import {cardJson, cardPage} from './cards';
 import {refinements, type Filter} from './filters';
 import {findNearest, type Found} from './findNearest';
 import {nameFilter} from './nameFilter';
@@ -62,6 +62,5 @@ export async function searchRestaurants(context: Context, search: PlaceSearch): 
     const end = hits.length > limit ? page.at(-1) : stoppedAt;
     const nextCursor = end ? writeCursor({distance: end.distance, id: end.id, approximate}) : null;
     const items = promoteFeatured(page).map(hit => cardJson(hit, now, then));
-    const rest = JSON.stringify({nextCursor, approximate, cut: stoppedAt !== undefined});
-    return new JsonText(`{"items":[${items.join(',')}],${rest.slice(1)}`);
+    return cardPage(items, {nextCursor, approximate, cut: stoppedAt !== undefined});
 }
