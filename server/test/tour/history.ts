@@ -1,0 +1,60 @@
+import type {Knex} from 'knex';
+
+// Each makes one row for each row of `pairs`.
+const ROWS = [
+    `insert into ratings (restaurant_id, user_id, stars, text, created_at, updated_at)
+    select place, person, 4, 'Quick, warm and fairly priced.', at, at from pairs`,
+
+    `insert into photos (restaurant_id, uploader_id, source, key, width, height, placeholder, state, created_at, approved_at)
+    select place, person, 'community', id, 2048, 1536, 'mFkKFYR4d4iPh3eAeHiIeHh/h/d3', 'approved', at, at from pairs`,
+
+    'insert into saved_places (user_id, restaurant_id, saved_at) select person, place, at from pairs',
+
+    `insert into friendships (requester_id, addressee_id, state, created_at)
+    select person, friend, 'accepted', at from pairs`,
+
+    `insert into conversations (id, member_a, member_b, a_last_seq, a_last_at, b_last_seq, b_last_at)
+    select id, least(person, friend), greatest(person, friend), 1, at, 1, at from pairs`,
+
+    `insert into messages (id, conversation_id, seq, side, sender_id, client_id, body, sent_at)
+    select id, id, 1, 'a', least(person, friend), id, 'Noodles at seven?', at from pairs`,
+
+    `insert into plans (id, organiser_id, title, starts_at, closes_at, utc_offset, state, winner_id, created_at)
+    select id, person, 'Friday dinner', at, at, -300, 'closed', place, at from pairs`,
+
+    'insert into plan_voters (plan_id, user_id, starts_at) select id, unnest(array[person, friend]), at from pairs',
+
+    'insert into plan_places (plan_id, restaurant_id) select id, place from pairs',
+];
+
+export type Outing = [personId: string, friendId: string, placeId: string];
+
+/** Stores what past outings leave behind: a plan, a thread, a saved place, a rating and a photo each. */
+export function addOutings(db: Knex, outings: Outing[]): Promise<void> {
+    return db.transaction(async trx => {
+        await trx.raw(
+            `create temporary table pairs on commit drop as
+            select gen_random_uuid() as id, now() - interval '9 days' - n * interval '1 minute' as at, outing.*
+            from unnest(?::uuid[], ?::uuid[], ?::uuid[]) with ordinality as outing (person, friend, place, n)`,
+            [0, 1, 2].map(column => outings.map(outing => outing[column]!)),
+        );
+        await trx.raw(ROWS.join(';'));
+    });
+}
+
+/** Adds that many signed-in people in one statement, and gives their ids. */
+export async function addDiners(db: Knex, count: number): Promise<string[]> {
+    const {rows} = await db.raw<{rows: {id: string}[]}>(
+        `with people as (
+            insert into users (email, display_name, birth_date, created_at)
+            select n || '@sevenish.test', 'Diner ' || n, '1990-01-01', now() from generate_series(1, ?) n returning id
+        ), phones as (
+            insert into sessions (user_id, created_at) select id, now() from people returning id
+        ), tokens as (
+            insert into refresh_tokens (hash, session_id, expires_at) select id, id, now() + interval '1 day' from phones
+        )
+        table people`,
+        [count],
+    );
+    return rows.map(({id}) => id);
+}

@@ -1,0 +1,165 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {endpoints, nearbySearchBox, PAGE_SIZE, type EndpointName, type OutputOf} from '@sevenish/contract';
+import {range, zip} from 'es-toolkit';
+import {walkSignIn} from '../../../dev/signIn/walkSignIn';
+import {fromNow} from '../../src/features/accounts/fromNow';
+import {sendMessages} from '../../src/features/chat/sending';
+import type {Client} from '../client';
+import {addPerson, newAddress, ONBOARDING, type TestPerson} from '../people';
+import {addPlace, metersNorth, TOWN, TOWN_CENTER} from '../places';
+import {openAsGuest, planOf} from '../plans';
+import {addOutings, type Outing} from './history';
+import type {Town} from './town';
+
+/** Makes one call of the tour, measures it, and gives the reply's text. */
+export type Meter = (name: EndpointName, call: () => Promise<string>) => Promise<string>;
+
+interface Tour extends Town {
+    ana: TestPerson;
+    ben: TestPerson;
+    /** A measured call, which is Ana's unless another caller is given. */
+    call<N extends EndpointName>(name: N, input?: object, caller?: Client): Promise<OutputOf<N>>;
+}
+
+async function browse({call, venue: {id}}: Tour) {
+    const bbox = nearbySearchBox(TOWN_CENTER);
+    const area = TOWN.name;
+    const reads = {
+        checkHealth: {},
+        describeService: {},
+        getAccount: {},
+        getMyStats: {},
+        listAreas: {bbox},
+        searchRestaurants: {bbox, limit: PAGE_SIZE.most},
+        suggestAddresses: {q: '1 Alder', bbox},
+        listNamesakes: {name: 'Kitchen 1', ...TOWN_CENTER},
+        getRestaurant: {id},
+        listPlacePhotos: {id},
+        getRatingSummary: {id},
+        listRatings: {id},
+        listComingPosts: {id},
+        getClaimStanding: {id},
+        listHappening: {area},
+        getHappeningOverview: {area},
+        listSavedPlaces: {limit: PAGE_SIZE.most},
+        listMyPhotos: {},
+        listFriends: {},
+        listConversations: {},
+    } satisfies Partial<Record<EndpointName, object>>;
+    for (const [name, input] of Object.entries(reads)) {
+        await call(name as EndpointName, input);
+    }
+}
+
+async function contribute({server, call, venue: {id}, photo}: Tour) {
+    await call('rateRestaurant', {id, stars: 4, text: 'Good for groups'});
+    await call('removeRating', {id});
+    await call('savePlace', {restaurantId: id});
+    await call('unsavePlace', {restaurantId: id});
+    await call('removePhoto', {id: (await call('uploadPhoto', {restaurantId: id, photo})).id});
+    await call('uploadProfilePhoto', {photo});
+    await call('getProfilePhoto');
+    await call('removeProfilePhoto');
+    const {survey} = await call('getSurvey', {id});
+    await call('answerSurvey', {id, surveyId: survey!.id, answers: [0, 1, 0]});
+    await call('sendReport', {targetType: 'place', targetId: id, reason: 'wrong', note: 'It has moved.'});
+
+    const details = {name: randomUUID(), address: '2 Alder Street', ...metersNorth(-500), priceLevel: 2};
+    await call('addRestaurant', {...details, cuisines: ['pizza']});
+    await call('listMyAdditions');
+    const unclaimed = await addPlace(server, details);
+    await call('claimRestaurant', {id: unclaimed.id, name: 'Ana Silva', role: 'Owner', businessEmail: newAddress()});
+}
+
+async function makeFriends({server, call, ana, ben}: Tour) {
+    const [cleo, dev] = [await addPerson(server), await addPerson(server)];
+    const {code} = await call('getMyInvite');
+    await call('getInvitation', {code}, cleo);
+    await call('declineFriendRequest', await call('answerInvitation', {code}, cleo));
+    await call('cancelFriendRequest', await call('sendFriendRequest', {email: dev.email}));
+    const request = await ben.call('sendFriendRequest', {email: ana.email});
+    await call('listFriendRequests');
+    await call('acceptFriendRequest', request);
+}
+
+async function chat({server, call, ben, regularIds}: Tour) {
+    const {id} = await call('startConversation', {userId: ben.id});
+    const draft = {conversationId: id, senderId: ben.id, body: 'Noodles at seven?'};
+    const drafts = range(10 * regularIds.length).map(() => ({...draft, clientId: randomUUID()}));
+    await sendMessages(server.context, drafts);
+    await call('getConversation', {id});
+    await call('listMessages', {id});
+    await call('markConversationRead', {id, seq: 3});
+    await call('createSocketTicket');
+    await call('setPushToken', {token: randomUUID(), platform: 'ios'});
+}
+
+async function plan({server, call, ben, venue, placeIds}: Tour) {
+    const restaurantIds = placeIds.slice(0, 3);
+    const date = fromNow(server.context, {days: 2}).toISOString().slice(0, 10);
+    await call('getPlanCandidates', {date, time: '19:00', restaurantIds, withSaved: true});
+    const {id} = await call('createPlan', planOf(server, [], [ben], {restaurantIds}));
+    const [first, second, third] = restaurantIds.map(restaurantId => ({id, restaurantId}));
+    await call('suggestPlanPlace', {id, restaurantId: venue.id});
+    await call('removePlanPlace', third);
+    await call('voteInPlan', {...first, vote: 'yes'});
+    await ben.call('voteInPlan', {...second, vote: 'fine'});
+
+    const guest = await openAsGuest((await call('openGuestLink', {id})).url);
+    await guest.join('Gus');
+    await call('getPlan', {id});
+    await call('listPlans');
+    const gus = await server.context.db('planVoters').where({planId: id, userId: null}).first('id');
+    await call('removePlanGuest', {id, guestId: gus.id});
+    await call('revokeGuestLink', {id});
+
+    await call('closePlan', {id});
+    await call('pickPlanWinner', second);
+    await call('cancelPlan', {id});
+    await call('leavePlan', {id});
+}
+
+async function part({server, call, ben, venue}: Tour) {
+    await call('removeFriend', {userId: ben.id});
+    await call('blockPerson', {userId: ben.id});
+    await call('blockVenue', {restaurantId: venue.id});
+    await call('listBlocks');
+    await call('unblockPerson', {userId: ben.id});
+    await call('unblockVenue', {restaurantId: venue.id});
+
+    const {refreshToken} = await call('startSession', {idToken: await walkSignIn(server, newAddress()), ...ONBOARDING});
+    await call('refreshSession', {refreshToken});
+    await call('endSession', undefined, ben);
+    await call('updateAccount', {displayName: 'Ana Costa'});
+    await call('exportAccount');
+    await call('deleteAccount');
+}
+
+/**
+ * Calls every endpoint once, as someone who has been out with each of the town's regulars. Each tour has new people,
+ * so none meets a limit.
+ */
+export async function tourEveryRoute(town: Town, meter: Meter): Promise<void> {
+    const {server, regularIds, placeIds} = town;
+    const [ana, ben] = [await addPerson(server, 'Ana Silva'), await addPerson(server, 'Ben Okafor')];
+    await addOutings(
+        server.context.db,
+        zip(regularIds, placeIds).map((pair): Outing => [ana.id, ...pair]),
+    );
+    // A session's first request also checks that session.
+    await ana.call('getAccount');
+
+    const call: Tour['call'] = async (name, input, caller = ana) => {
+        const text = await meter(name, async () => {
+            const response = await caller.send(name, input);
+            const reply = await response.text();
+            assert.ok(response.ok, `${name} answered ${response.status}: ${reply}`);
+            return reply;
+        });
+        return 'output' in endpoints[name] ? JSON.parse(text) : undefined;
+    };
+    for (const leg of [browse, contribute, makeFriends, chat, plan, part]) {
+        await leg({...town, ana, ben, call});
+    }
+}
