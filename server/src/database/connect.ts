@@ -1,5 +1,5 @@
 import {Socket} from 'node:net';
-import {camelCase, memoize, noop} from 'es-toolkit';
+import {camelCase, isPlainObject, memoize, noop} from 'es-toolkit';
 import knex, {type Knex} from 'knex';
 import pg from 'pg';
 
@@ -23,15 +23,21 @@ types.setTypeParser(builtins.NUMERIC, Number);
 const fieldName = memoize((column: string) => camelCase(column));
 const columnName = memoize((field: string) => field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`));
 
-function withFieldNames(row: unknown): unknown {
-    if (typeof row !== 'object' || row === null || Object.getPrototypeOf(row) !== Object.prototype) {
-        return row;
+/** All rows of a result have the same columns, so the first gives their names. */
+function withFieldNames(rows: Record<string, unknown>[]): unknown[] {
+    const names = isPlainObject(rows[0])
+        ? Object.keys(rows[0]).map(column => ({column, field: fieldName(column)}))
+        : [];
+    if (names.every(({column, field}) => column === field)) {
+        return rows;
     }
-    const renamed: Record<string, unknown> = {};
-    for (const column in row) {
-        renamed[fieldName(column)] = row[column as keyof typeof row];
-    }
-    return renamed;
+    return rows.map(row => {
+        const renamed: Record<string, unknown> = {};
+        for (const {column, field} of names) {
+            renamed[field] = row[column];
+        }
+        return renamed;
+    });
 }
 
 /** After a failover the old connections are dead but look open, and TCP takes a quarter of an hour to say so. */
@@ -70,12 +76,12 @@ export function connect(databaseUrl: string, options: Options = {}): Knex {
         // Knex would print what it also throws.
         log: {warn: noop},
         wrapIdentifier: (name, quote) => quote(columnName(name)),
-        postProcessResponse(result: unknown) {
+        postProcessResponse(result) {
             if (result instanceof pg.Result) {
-                result.rows = result.rows.map(withFieldNames);
+                result.rows = withFieldNames(result.rows);
                 return result;
             }
-            return Array.isArray(result) ? result.map(withFieldNames) : withFieldNames(result);
+            return Array.isArray(result) ? withFieldNames(result) : withFieldNames([result])[0];
         },
     });
 }

@@ -51,4 +51,8 @@ test('a shortlist fills to its limit and no further, and costs as many statement
 
     assert.deepEqual(replies.map(reply => reply.status).sort(), [204, 409, 409]);
     assert.equal((await statementsDuring(() => shortlistOf(ana))).length, whenShort.length);
+
+    const start = await ana.call('listSavedPlaces', {limit: 150});
+    const rest = await ana.call('listSavedPlaces', {limit: 150, cursor: start.nextCursor});
+    assert.deepEqual([...start.items, ...rest.items], await shortlistOf(ana));
 });

@@ -7,7 +7,7 @@ import {defineLimit} from '../../runtime/rateLimit';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
 import {cardJson, cardPage, type StoredCard} from '../search/cards';
 
-const LAST_SAVED_FIRST = {direction: 'desc', columns: {savedAt: instant(), restaurantId: id()}} as const;
+const LAST_SAVED_FIRST = {direction: 'desc', columns: {'savedPlaces.savedAt': instant(), restaurantId: id()}} as const;
 
 const countChange = defineLimit({
     name: 'saves',
@@ -48,11 +48,11 @@ export async function unsavePlace(
 }
 
 export async function listSavedPlaces({db, clock}: Context, actor: Actor, paging: Paging): Promise<JsonText> {
-    const {items, nextCursor} = await readPage<StoredCard>(
-        savedBy(db, actor.id).select('restaurantId', 'savedAt', 'card', 'schedule'),
-        LAST_SAVED_FIRST,
-        paging,
-    );
+    const saved = savedBy(db, actor.id)
+        // As JSON, since parsing each time into a Date would cost more than its card.
+        .select('restaurantId', 'card', 'schedule', db.raw('to_json(saved_at) as saved_at'))
+        .options({name: paging.cursor ? 'more saved places' : 'first saved places'});
+    const {items, nextCursor} = await readPage<StoredCard>(saved, LAST_SAVED_FIRST, paging);
     const now = clock.now();
     const cards = items.map(card => cardJson(card, now));
     return cardPage(cards, {nextCursor});
