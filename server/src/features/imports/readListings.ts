@@ -8,7 +8,7 @@ import {areSwapped, isOnEarth, strayTest} from './meaning/positions';
 import {noteRow, type ImportReport, type SkipReason} from './report';
 import {UnreadableFile, type SourceRecord} from './sourceRecord';
 
-// What fits the heap that `npm run admin` allows. That cap also makes Node collect garbage early.
+// What fits the heap that `npm run admin` allows.
 const MAX_ROWS = 1_200_000;
 const SWAPPED =
     'Latitude and longitude look swapped: as written, these places lie at sea or in Antarctica. ' +

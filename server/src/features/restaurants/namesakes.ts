@@ -12,11 +12,13 @@ type NamedPoint = Point & {name: string};
 
 /** For each of many places in one statement, what `findNamesakes` gives. */
 export async function findNamesakesOfEach(db: Knex, places: readonly NamedPoint[]): Promise<Restaurant[][]> {
+    // `offset 0` keeps this a look-up for each place. During an import the planner would read the whole table.
     const {rows} = await db.raw<{rows: (Restaurant & {position: number})[]}>(
-        `select given.position, restaurants.*
-         from unnest(:names ::text[], :latitudes ::float8[]) with ordinality as given (name, lat, position)
-         join restaurants on folded_name = given.name
-             and restaurants.lat between given.lat - :reach and given.lat + :reach`,
+        `select given.position, namesake.*
+         from unnest(:names ::text[], :latitudes ::float8[]) with ordinality as given (name, lat, position), lateral (
+             select * from restaurants
+             where folded_name = given.name and lat between given.lat - :reach and given.lat + :reach offset 0
+         ) as namesake`,
         {
             names: places.map(place => nameKey(place.name)),
             latitudes: places.map(place => place.lat),

@@ -1,6 +1,6 @@
 import anyAscii from 'any-ascii';
 
-const ALPHABETS = /[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}]/gu;
+const ALPHABETS = /(?![a-z])[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}]/gu;
 const NOT_SPELLING = /[^\p{L}\p{N}\p{M}\s]|[\p{Diacritic}\p{Variation_Selector}]/gu;
 
 /**
