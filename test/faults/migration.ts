@@ -40,6 +40,9 @@ export async function simultaneousMigration(bench: Bench) {
         applied.map(name => `${name}.ts`),
         (await readdir(new URL('../../server/migrations', import.meta.url))).sort(),
     );
+
+    await site.db('knexMigrations').insert({name: '999_from_a_later_release', batch: 2});
+    await assert.rejects(startServer(bench, site), /belongs to a newer version/);
     return [
         `${PROCESSES} processes at once, after one was cut off halfway: ${applied.length} migrations, each run once`,
     ];

@@ -4,6 +4,7 @@ import type {Knex} from 'knex';
 import {connect} from './connect';
 
 const MIGRATIONS_FOLDER = new URL('../../migrations/', import.meta.url);
+const TOO_NEW = 'This database belongs to a newer version of Sevenish. Run that version, or restore a backup.';
 
 const migrationSource: Knex.MigrationSource<string> = {
     getMigrations: async () => (await readdir(MIGRATIONS_FOLDER)).filter(file => file.endsWith('.ts')).sort(),
@@ -27,7 +28,9 @@ export async function migrate(databaseUrl: string): Promise<void> {
         await db.transaction(async trx => {
             await lockMigrations(trx);
             await runMigrations({connectionString: databaseUrl, logger: new Logger(() => () => undefined)});
-            await trx.migrate.latest({migrationSource});
+            await trx.migrate.latest({migrationSource}).catch((error: Error) => {
+                throw error.message.includes('files are missing') ? new Error(TOO_NEW) : error;
+            });
         });
     } finally {
         await db.destroy();
