@@ -70,6 +70,7 @@ export function pageRules({photos, invite, guest}: Scene): Record<string, string
         [`/invite/${invite.code}`]: ROLES,
         [guest.path]: ROLES,
         [`${guest.path}x`]: [],
+        [`${guest.path}x/plan.ics`]: [],
         [photoPath(photos.approved.id, 'full')]: ROLES,
         [photoPath(photos.pending.id, 'full')]: ['ana'],
         [photoPath(photos.pending.id, 'thumbnail')]: ['ana'],

@@ -10,6 +10,8 @@ import {startStandIn} from '../frame/standIn';
 
 export const GEOCODED_STREET = 'Telltale Lane';
 
+const isRunning = ({exitCode, signalCode}) => exitCode === null && signalCode === null;
+
 /** Two servers on one site, which reach every service through a proxy. */
 export async function startCluster(bench: Bench) {
     const site = await prepareSite(bench);
@@ -69,7 +71,7 @@ export async function startCluster(bench: Bench) {
 
         /** Any running server's, as a load balancer would choose. */
         get url() {
-            const running = servers.filter(({child}) => child.exitCode === null && child.signalCode === null);
+            const running = servers.filter(({child}) => isRunning(child));
             return (bench.random.pick(running) ?? servers[0]).url;
         },
 
@@ -79,8 +81,8 @@ export async function startCluster(bench: Bench) {
 
         assertNoneCrashed() {
             assert.ok(
-                servers.every(({child}) => child.killed || child.exitCode === null),
-                `A server crashed:\n${logs.join('').match(/.*Crashed.*/)}`,
+                servers.every(({child}) => child.killed || isRunning(child)),
+                'A server crashed',
             );
         },
     };
