@@ -1,6 +1,7 @@
 import {TextInput, View, type StyleProp, type TextInputProps, type ViewStyle} from 'react-native';
 import {themedStyles, useColors} from '../styles/theme';
 import {FONTS, TOUCH_TARGET} from '../styles/tokens';
+import {LARGEST_FONT_SCALE} from '../styles/typography';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -44,6 +45,7 @@ export default function SearchField({label, style, ...input}: Props) {
                 aria-label={label}
                 placeholder={label}
                 placeholderTextColor={colors.muted}
+                maxFontSizeMultiplier={LARGEST_FONT_SCALE}
                 autoCorrect={false}
                 enterKeyHint="search"
                 style={styles.input}

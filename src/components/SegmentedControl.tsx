@@ -1,6 +1,7 @@
 import {useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
 import {themedStyles} from '../styles/theme';
 import {RADIUS, SHADOW} from '../styles/tokens';
+import {TYPOGRAPHY} from '../styles/typography';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -26,8 +27,9 @@ const useStyles = themedStyles(colors => ({
 export default function SegmentedControl<T>({label, options, value, onChange, disabled, style}: Props<T>) {
     const styles = useStyles();
     const {width, fontScale} = useWindowDimensions();
-    // The options share one row, so large text starts from a smaller size.
-    const size = width / fontScale < WIDTH_FOR_BODY_TEXT ? 'caption' : 'body';
+    // The options share one row, so their text grows only as far as the screen's width allows.
+    const scale = Math.min(fontScale, width / WIDTH_FOR_BODY_TEXT);
+    const size = {fontSize: TYPOGRAPHY.body.fontSize * scale, lineHeight: TYPOGRAPHY.body.lineHeight * scale};
     return (
         <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
             {options.map(option => {
@@ -42,11 +44,10 @@ export default function SegmentedControl<T>({label, options, value, onChange, di
                         style={styles.segment}>
                         <View style={[styles.face, chosen && styles.chosen]}>
                             <Text
-                                variant={chosen ? `${size}Bold` : size}
-                                adjustsFontSizeToFit
-                                numberOfLines={option.title.split(' ').length}
+                                variant={chosen ? 'bodyBold' : 'body'}
+                                allowFontScaling={false}
                                 color={chosen ? 'brand' : 'muted'}
-                                style={styles.title}>
+                                style={[styles.title, size]}>
                                 {option.title}
                             </Text>
                         </View>

@@ -10,7 +10,7 @@ interface Props {
 
 const styles = StyleSheet.create({
     // The outer row keeps the label as wide as its text, in a column as in a row.
-    frame: {flexDirection: 'row'},
+    frame: {flexDirection: 'row', maxWidth: '100%'},
     label: {flexShrink: 1, paddingHorizontal: 8, paddingVertical: 2, borderRadius: 6},
 });
 

@@ -5,6 +5,7 @@ import {useNavigation} from '../../services/navigation/useNavigation';
 import {useServices} from '../../services/useServices';
 import {themedStyles, useColors} from '../../styles/theme';
 import {FONTS, GUTTER, TOUCH_TARGET} from '../../styles/tokens';
+import {LARGEST_FONT_SCALE} from '../../styles/typography';
 import IconButton from '../IconButton';
 import Text from '../Text';
 
@@ -76,6 +77,7 @@ export default function Composer({conversationId}: Props) {
                     aria-label="Message"
                     placeholder="Message"
                     placeholderTextColor={colors.muted}
+                    maxFontSizeMultiplier={LARGEST_FONT_SCALE}
                     value={text}
                     onChangeText={change}
                     style={styles.input}

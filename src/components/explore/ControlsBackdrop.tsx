@@ -16,8 +16,8 @@ export default function ControlsBackdrop() {
             <Svg width="100%" height="100%">
                 <Defs>
                     <LinearGradient id={fade} x1="0" y1="0" x2="0" y2="1">
-                        <Stop offset={0} stopColor={haze} stopOpacity={0.92} />
-                        <Stop offset={0.78} stopColor={haze} stopOpacity={0.74} />
+                        <Stop offset={0.25} stopColor={haze} stopOpacity={1} />
+                        <Stop offset={0.78} stopColor={haze} stopOpacity={0.86} />
                         <Stop offset={1} stopColor={haze} stopOpacity={0} />
                     </LinearGradient>
                 </Defs>

@@ -26,8 +26,9 @@ interface Props {
 
 const styles = StyleSheet.create({
     topic: {gap: 4, paddingHorizontal: GUTTER, paddingBottom: 14},
-    buttons: {flexDirection: 'row', gap: 12},
-    apply: {flex: 1},
+    buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+    clear: {flexGrow: 1},
+    apply: {flexGrow: 8},
 });
 
 /** Choices stay a draft until they are applied, so any number of them costs one search. */
@@ -52,6 +53,7 @@ export default function RefineSheet({topic, filters, places, onApply, onClosed}:
                         kind="tinted"
                         title={topic ? 'Clear' : 'Clear all'}
                         onPress={() => apply(topic ? withoutTopic(draft, topic) : {})}
+                        style={styles.clear}
                     />
                     <Button title="Show places" onPress={() => apply(draft)} style={styles.apply} />
                 </View>

@@ -1,5 +1,5 @@
-import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import type {Submission} from '../../services/forms/useSchemaForm';
 import {useDiscardGuard} from '../../services/navigation/useDiscardGuard';
 import Button from '../Button';
@@ -14,6 +14,8 @@ interface Props {
     children: ReactNode;
 }
 
+const REMINDER = 'Something above needs another look.';
+
 const styles = StyleSheet.create({
     footer: {gap: 12, marginTop: 4},
     reminder: {textAlign: 'center'},
@@ -22,6 +24,15 @@ const styles = StyleSheet.create({
 /** The fields, then the failure if any, then the one button. Cancel asks first once anything has been changed. */
 export default function FormScreen({form, submitTitle, children}: Props) {
     useDiscardGuard(form.dirty);
+
+    // On a phone, a screen reader doesn't read out an alert that appears.
+    const trouble = form.failure || (form.invalid && REMINDER);
+    useEffect(() => {
+        if (trouble) {
+            AccessibilityInfo.announceForAccessibility(trouble);
+        }
+    }, [trouble]);
+
     return (
         <>
             <OfflineBanner message="Reconnect to send this." />
@@ -35,7 +46,7 @@ export default function FormScreen({form, submitTitle, children}: Props) {
                     {form.invalid && (
                         // The field itself may have scrolled out of view.
                         <Text variant="secondary" style={styles.reminder}>
-                            Something above needs another look.
+                            {REMINDER}
                         </Text>
                     )}
                 </View>

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
 import {TextInput, type TextInputProps} from 'react-native';
 import {useColors} from '../../styles/theme';
+import {LARGEST_FONT_SCALE} from '../../styles/typography';
 import Field from './Field';
 import {useInputStyles} from './useInputStyles';
 
@@ -27,6 +28,7 @@ export default function TextField<V extends FieldValues>({control, name, label, 
             <TextInput
                 aria-label={label}
                 placeholderTextColor={colors.muted}
+                maxFontSizeMultiplier={LARGEST_FONT_SCALE}
                 {...input}
                 ref={field.ref}
                 value={value}

@@ -13,7 +13,6 @@ const TONES = {open: 'open', closed: 'danger', unknown: 'neutral'} as const;
 
 const styles = StyleSheet.create({
     labels: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 4, marginTop: 2},
-    special: {maxWidth: '100%'},
 });
 
 /** What holds for a place at the time of the meal. */
@@ -24,11 +23,7 @@ export default function MealLabels({place: {mealHours, special}, withoutHours}: 
     return (
         <View style={styles.labels}>
             {mealHours && !withoutHours && <StatusLabel title={MEAL_HOURS_LABELS[mealHours]} tone={TONES[mealHours]} />}
-            {special ? (
-                <View style={styles.special}>
-                    <StatusLabel title={special} tone="notice" />
-                </View>
-            ) : null}
+            {special ? <StatusLabel title={special} tone="notice" /> : null}
         </View>
     );
 }
