@@ -5,6 +5,6 @@ import {startPreview} from './preview/startPreview';
 
 await runCommand(async environment => {
     const {values: flags} = parseArgs({options: {reset: {type: 'boolean', default: false}}});
-    const {settings} = await startPreview(environment, {...flags, clock: {now: () => new Date()}});
-    console.log(`Sevenish is running at ${settings.PUBLIC_URL}${PREVIEW_PATH}/`);
+    const {url} = await startPreview(environment, {...flags, clock: {now: () => new Date()}});
+    console.log(`Sevenish is running at ${url}${PREVIEW_PATH}/`);
 });

@@ -1,4 +1,5 @@
-import {useColorScheme} from 'react-native';
+import {useSyncExternalStore} from 'react';
+import {Appearance} from 'react-native';
 import {PALETTES} from '../../src/styles/tokens';
 import {useLayout, visibleScreen} from './navigator/layout';
 import ScreenFrame from './navigator/ScreenFrame';
@@ -6,9 +7,12 @@ import TabBar from './navigator/TabBar';
 import {SignInSheet} from './signIn';
 import StatusBar from './StatusBar';
 
+// react-native-web's useColorScheme subscribes anew at each render, and misses a change that comes during one.
+const watchTheme = (listener: () => void) => Appearance.addChangeListener(listener).remove;
+
 /** All that a phone draws: the mounted screens, the navigator's bars and the system's. */
 export default function Phone() {
-    const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+    const palette = PALETTES[useSyncExternalStore(watchTheme, Appearance.getColorScheme) === 'dark' ? 'dark' : 'light'];
     const variables = Object.entries(palette).map(([name, color]) => `--${name}: ${color};`);
     const layout = useLayout();
     const visible = visibleScreen(layout);

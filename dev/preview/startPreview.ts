@@ -52,7 +52,7 @@ function databaseNameIn(url = ''): string {
 }
 
 /** Serves the real server and the preview until the process ends, and resolves once both answer. */
-export async function startPreview(environment: NodeJS.ProcessEnv, {reset, clock}: Options): Promise<Context> {
+export async function startPreview(environment: NodeJS.ProcessEnv, {reset, clock}: Options) {
     const {DATABASE_URL, PORT, SECRET_KEY, GEOCODER_URL, DEV_BASEMAP, DEV_PUBLIC_URL} = environment;
     const name = databaseNameIn(DATABASE_URL);
     const basemap = DEV_BASEMAP ? JSON.parse(await readFile(DEV_BASEMAP, 'utf8')) : drawTowns();
@@ -95,7 +95,7 @@ export async function startPreview(environment: NodeJS.ProcessEnv, {reset, clock
     }
 
     const providers = isDemo ? await startPretendProviders('localhost') : undefined;
-    const {app, upgrade, context} = await serverOn(name, providers?.identityProviders);
+    const {app, upgrade, context, close} = await serverOn(name, providers?.identityProviders);
     if (isDemo) {
         await renewPlans(context);
     }
@@ -111,5 +111,5 @@ export async function startPreview(environment: NodeJS.ProcessEnv, {reset, clock
 
     console.log('Bundling the app. The first time takes a minute or two.');
     await warmBundles(localUrl + PREVIEW_PATH);
-    return context;
+    return {url: settings.PUBLIC_URL, closeServer: () => close().then(() => context.db.destroy())};
 }

@@ -30,9 +30,7 @@ test('every screen is accessible, and fits a small phone with large text and lon
         device: {position: DEFAULT_POSITION, fontScale: 1.5},
     });
     const flaws = [];
-    let visits = 0;
     async function inspect(name) {
-        await phone.emulateMedia({colorScheme: visits++ % 2 ? 'dark' : 'light'});
         await phone.waitForContent();
         flaws.push(...(await findFlaws(phone)).map(flaw => `${name}: ${flaw}`));
     }
@@ -47,7 +45,9 @@ test('every screen is accessible, and fits a small phone with large text and lon
     await phone.getByRole('button', {name: 'Refine'}).click();
     await inspect('Refine');
     await phone.getByRole('button', {name: 'Close', exact: true}).click();
-    for (const stop of stops) {
+    await expect(phone.getByText('Show places')).toBeHidden();
+    for (const [turn, stop] of stops.entries()) {
+        await phone.emulateMedia({colorScheme: turn % 2 ? 'dark' : 'light'});
         await phone.jumpTo(stop);
         await inspect(stop.route);
         await phone.jumpBack();
