@@ -9,7 +9,7 @@ export async function up(db: Knex): Promise<void> {
             return replace(unaccent('unaccent'::regdictionary, address), '''', '');
 
         create index restaurants_addresses on restaurants using gin (plain_address(address) gin_trgm_ops)
-            where status = 'live' and address is not null
+            where address is not null
     `);
 }
 

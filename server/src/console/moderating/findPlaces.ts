@@ -8,6 +8,7 @@ import {nameKey} from '../../features/search/foldName';
 import type {Values} from '../typed/values';
 
 const TRIGRAM = /[\p{L}\d]{3}/u;
+const LIKE_SYNTAX = /[\\%_]/g;
 
 const searchSchema = object({
     name: line('The name', PLACE_LIMITS.name),
@@ -26,7 +27,8 @@ export function findPlaces(db: Knex, query: Values, paging: Paging): Promise<Pag
         places.whereRaw('starts_with(folded_name, ?)', [key]);
     }
     if (street) {
-        places.whereRaw('strpos(lower(address), lower(?)) > 0', [street]);
+        const pattern = `%${street.replace(LIKE_SYNTAX, '\\$&')}%`;
+        places.whereRaw('address is not null and plain_address(address) ilike plain_address(?)', [pattern]);
     }
     if (areaId) {
         places.where({areaId});

@@ -166,7 +166,14 @@ test('any place is found, in pages, and a search is never a pattern', async () =
         server,
         Array.from({length: 35}, (_, n) => ({name: 'Burger Barn', address: `${n} Elm St`})),
     );
-    for (const [query, count] of Object.entries({lodz: 1, '%25': 0, ___: 0, 'barn&street=34 elm': 1, Bu: 30})) {
+    for (const [query, count] of Object.entries({
+        lodz: 1,
+        '%25': 0,
+        ___: 0,
+        'barn&street=34 elm': 1,
+        'barn&street=%25': 0,
+        Bu: 30,
+    })) {
         await dana.open(`/console/places?name=${query}`);
         assert.equal(dana.page.querySelectorAll('a.row').length, count, query);
     }
