@@ -103,14 +103,22 @@ export async function findNearest(context: Context, query: NearestQuery): Promis
         return {hits: await browse(context, query)};
     }
     const inCity = Math.max(box[3] - box[1], boxWidth(box)) <= CITY_DEGREES;
-    const lookups = filters.flatMap(({indexed}) => (indexed && (inCity || indexed !== 'rough') ? indexed : []));
+    const lookups = filters.filter(({indexed}) => indexed && (inCity || indexed !== 'rough'));
     if (lookups.length === 0) {
         return walk(context, query, LONGEST_WALK);
     }
-    if (inCity && (lookups.length > 1 || lookups[0] !== 'common')) {
+    if (inCity && (lookups.length > 1 || lookups[0]?.indexed !== 'common')) {
         return {hits: await lookUp(context, query, FIRST_RING + 2 * (after?.distance ?? 0))};
     }
     // A short walk often fills the page. If not, it shows how wide to make the rings where places are far apart.
-    const trial = await walk(context, query, count * TRIAL_STEPS_PER_RESULT);
-    return trial.stoppedAt ? {hits: await lookUp(context, query, FIRST_RING + 2 * trial.stoppedAt.distance)} : trial;
+    const tryOut = (tried: Filter[]) => walk(context, {...query, filters: tried}, count * TRIAL_STEPS_PER_RESULT);
+    const trial = await tryOut(filters);
+    if (!trial.stoppedAt) {
+        return trial;
+    }
+    // Where many are cheap and none is open, the index would give a country's cheap places only for them all to fail.
+    const indexIsNoHelp = !inCity && lookups.length < filters.length && !(await tryOut(lookups)).stoppedAt;
+    return indexIsNoHelp
+        ? walk(context, query, LONGEST_WALK)
+        : {hits: await lookUp(context, query, FIRST_RING + 2 * trial.stoppedAt.distance)};
 }

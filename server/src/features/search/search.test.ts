@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
-import {describeOpenState} from '@sevenish/contract';
+import {boxAround, describeOpenState} from '@sevenish/contract';
 import {range} from 'es-toolkit';
 import {addPerson} from '../../../test/people';
-import {addPlaces, everyDay, metersNorth, TOWN} from '../../../test/places';
+import {addPlaces, everyDay, metersNorth, TOWN, TOWN_CENTER} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
 import {statementsDuring} from '../../../test/statements';
 import {LONGEST_WALK} from './findNearest';
@@ -180,8 +180,11 @@ test('bad input is refused with the field that is wrong', async () => {
     assert.equal((await server.nobody.refusal('searchRestaurants', {bbox: TOWN.bbox})).status, 401);
 });
 
-test('among many places, a search takes at most two statements, and says when it stopped short', async () => {
-    await addInOrder([...range(LONGEST_WALK).map(() => 'Diner'), {name: 'Zq Kitchen', priceLevel: 4}]);
+test('among many places, a search takes few statements, and says when it stopped short', async () => {
+    await addInOrder([
+        ...range(LONGEST_WALK).map(() => ({name: 'Diner', priceLevel: 2})),
+        {name: 'Zq Kitchen', priceLevel: 4},
+    ]);
     const statements = async query => (await statementsDuring(() => search(query))).length;
 
     const first = await search({q: 'zq'});
@@ -189,6 +192,12 @@ test('among many places, a search takes at most two statements, and says when it
     const second = await search({q: 'zq', cursor: first.nextCursor});
     assert.deepEqual([second.items[0].name, second.cut, second.nextCursor], ['Zq Kitchen', false, null]);
     assert.deepEqual(await names({price: [4]}), ['Zq Kitchen']);
+
+    const wide = {bbox: boxAround(TOWN_CENTER, 10, 10), q: 'zq'};
+    assert.deepEqual(await names({...wide, price: [4]}), ['Zq Kitchen']);
+    const broad = await search({...wide, price: [2, 4]});
+    assert.deepEqual([broad.items, broad.cut], [[], true]);
+    assert.deepEqual(await names({...wide, price: [2, 4], cursor: broad.nextCursor}), ['Zq Kitchen']);
 
     for (const query of [{limit: 200}, {q: 'kitchen'}, {openNow: true}, {cuisine: ['thai']}]) {
         assert.equal(await statements(query), 1);
