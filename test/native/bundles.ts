@@ -4,7 +4,7 @@ import {assertNone} from './project';
 import {buildReleaseBundle, type BundledModule} from './releaseBundle';
 import {loadedAtStartUp} from './startUp';
 
-const BUDGET_KB = {bytecode: 7000, assets: 1500, startUp: 1500};
+const BUDGET_KB = {bytecode: 7000, assets: 300, startUp: 1500};
 
 const NOT_FOR_PHONES =
     /^(dev|test|bench|server)\/|\.test\.|node_modules\/(react-native-web|react-dom|leaflet|@sevenish\/server)\//;
