@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {Agent, request} from 'node:http';
-import {finished} from 'node:stream/promises';
+import {text} from 'node:stream/consumers';
 import {MAX_MESSAGE_LENGTH} from '@sevenish/contract';
 import {delay, noop, partition, range} from 'es-toolkit';
 import type {Bench} from '../../bench/frame/bench';
@@ -35,11 +35,16 @@ async function send(agent: Agent, url: string, {path, method, headers, body}: Ca
             .end(body),
         'response',
     );
-    await finished(response.resume());
-    return {status: response.statusCode, retryAfter: response.headers['retry-after'], ms: performance.now() - sentAt};
+    const shed = (await text(response)).includes('very busy');
+    return {
+        status: response.statusCode,
+        shed,
+        retryAfter: response.headers['retry-after'],
+        ms: performance.now() - sentAt,
+    };
 }
 
-function sortOut(replies: {status: number; ms: number}[]) {
+function sortOut(replies: Awaited<ReturnType<typeof send>>[]) {
     const [refused, served] = partition(replies, isRefusal);
     assert.deepEqual(
         served.filter(({status}) => status >= 300),
@@ -63,7 +68,9 @@ async function burst(
     const all = Promise.all(replies.map(reply => reply.finally(() => unanswered--)));
     await eventually(() => unanswered <= room, 120_000);
     await lock.release();
-    return sortOut(await all);
+    const outcome = sortOut(await all);
+    assert.ok(outcome.refused.filter(({shed}) => shed).length > replies.length / 2, 'They queued until they timed out');
+    return outcome;
 }
 
 async function floodOfCalls(bench: Bench, server: ServerProcess, agent: Agent) {
