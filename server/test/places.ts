@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {areaHolding, boxAround, EARTH_RADIUS_METERS, type HoursRow, type Point} from '@sevenish/contract';
 import type {Context} from '../src/context';
+import {takeTurns} from '../src/database/takeTurns';
 import {allAreas} from '../src/features/areas/areas';
 import {createArea, type AreaDetails} from '../src/features/areas/editAreas';
 import {
@@ -33,7 +34,7 @@ export function addArea({context}: Server, area: AreaDetails = TOWN) {
 export function addPlaces({context}: Server, given: Partial<NewRestaurant>[]) {
     const places = given.map(place => ({name: 'Night Owl Noodles', ...TOWN_CENTER, status: 'live' as const, ...place}));
     return context.db.transaction(async trx => {
-        await trx.raw(`select pg_advisory_xact_lock(hashtext('test areas'))`);
+        await takeTurns(trx, 'test areas');
         const areas = await allAreas(trx);
         for (const place of places) {
             if (!place.areaId && !areaHolding(areas, place)) {

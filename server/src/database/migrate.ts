@@ -2,6 +2,7 @@ import {readdir} from 'node:fs/promises';
 import {Logger, runMigrations} from 'graphile-worker';
 import type {Knex} from 'knex';
 import {connect} from './connect';
+import {takeTurns} from './takeTurns';
 
 const MIGRATIONS_FOLDER = new URL('../../migrations/', import.meta.url);
 const TOO_NEW = 'This database belongs to a newer version of Sevenish. Run that version, or restore a backup.';
@@ -13,7 +14,7 @@ const migrationSource: Knex.MigrationSource<string> = {
 };
 
 export async function lockMigrations(trx: Knex.Transaction): Promise<void> {
-    await trx.raw(`select pg_advisory_xact_lock(hashtext('sevenish migrations'))`);
+    await takeTurns(trx, 'migrations');
 }
 
 /** Brings the schema up to date. Processes that start together take turns, and a killed one leaves no lock behind. */

@@ -1,4 +1,5 @@
 import type {Context} from '../../context';
+import {takeTurns} from '../../database/takeTurns';
 import {enqueue, type Job} from '../../runtime/jobs';
 import {fromNow} from './fromNow';
 import {endSessions} from './liveSessions';
@@ -26,6 +27,8 @@ export const purgeAccount: Job<{userId: string}> = {
     maxAttempts: 1_000,
     run: (context, {userId}) =>
         context.db.transaction(async trx => {
+            // Two people can share rows, such as a log entry, and purging both at once would deadlock on them.
+            await takeTurns(trx, 'purge');
             for (const {personalData} of context.features) {
                 await personalData?.purge?.(context, trx, userId);
             }

@@ -1,6 +1,7 @@
 import type {SignInProvider} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../context';
+import {takeTurns} from '../../database/takeTurns';
 import {fromNow} from './fromNow';
 import {revokeProviderTokens, type ProviderToken} from './providerTokens';
 import {seal} from './sealing';
@@ -72,5 +73,5 @@ export async function forgetAttempts(context: Context, trx: Knex.Transaction, em
 
 /** Sign-ins and the deletion of one address take turns, even while it has no row to lock. */
 export async function lockAddress(trx: Knex.Transaction, email: string): Promise<void> {
-    await trx.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [`account ${email}`]);
+    await takeTurns(trx, `account ${email}`);
 }

@@ -11,6 +11,7 @@ import {
 } from '@sevenish/contract';
 import type {Actor, Context} from '../../context';
 import {readPage} from '../../database/paging';
+import {takeTurns} from '../../database/takeTurns';
 import {defineLimit} from '../../runtime/rateLimit';
 import {createRestaurant} from '../restaurants/editRestaurants';
 import {getRestaurant} from '../restaurants/getRestaurant';
@@ -33,7 +34,7 @@ export async function addRestaurant(
     await countAddition(context, actor.id);
     const added = await context.db.transaction(async trx => {
         // Places of one name take turns, so the second of two that arrive together is still flagged.
-        await trx.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [`add place ${nameKey(place.name)}`]);
+        await takeTurns(trx, `add place ${nameKey(place.name)}`);
         const namesakes = await findNamesakes(trx, place);
         const twin = namesakes.find(namesake => namesake.status === 'live') ?? namesakes[0];
         const pending = {...place, status: 'pending', createdBy: actor.id, possibleDuplicateOf: twin?.id} as const;

@@ -1,4 +1,5 @@
 import type {Knex} from 'knex';
+import {takeTurns} from '../../database/takeTurns';
 
 export interface FriendshipRow {
     id: string;
@@ -20,7 +21,7 @@ export function friendshipBetween(db: Knex, oneId: string, otherId: string) {
 
 /** Makes requests and blocks between two people take turns, also while there is no row to lock. */
 export async function lockPair(trx: Knex.Transaction, oneId: string, otherId: string): Promise<void> {
-    await trx.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [[oneId, otherId].sort().join()]);
+    await takeTurns(trx, [oneId, otherId].sort().join());
 }
 
 /** A block ends a friendship, so a friend is never blocked, in either direction. */
@@ -43,8 +44,4 @@ export async function hasBlocked(db: Knex, blockerId: string, blockedId: string)
 /** For `whereNotExists`: leaves out the rows whose `column` names someone whom this person blocked. */
 export function blockOn(db: Knex, blockerId: string, column: string): Knex.QueryBuilder {
     return db('blocks').where({blockerId, blockedId: db.ref(column)});
-}
-
-export function blocksAmong(db: Knex, userIds: string[]): Promise<{blockerId: string; blockedId: string}[]> {
-    return db('blocks').whereIn('blockerId', userIds).whereIn('blockedId', userIds).select('blockerId', 'blockedId');
 }

@@ -1,5 +1,6 @@
 import {partition} from 'es-toolkit';
 import type {Knex} from 'knex';
+import {takeTurns} from '../../database/takeTurns';
 import {findArea} from '../areas/areas';
 import {OSM_SOURCE} from '../restaurants/restaurants';
 import {coverArea, requireNearArea} from './coverArea';
@@ -78,7 +79,7 @@ export async function importFile(db: Knex, path: string, options: ImportOptions)
     };
     await db.transaction(async trx => {
         // Two imports at once would each miss what the other adds.
-        await trx.raw(`select pg_advisory_xact_lock(hashtext('sevenish import'))`);
+        await takeTurns(trx, 'import');
         await merge({trx, source: file.source, now, report, onStored}, listings, area);
         if (dryRun) {
             await trx.rollback();
