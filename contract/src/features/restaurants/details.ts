@@ -1,4 +1,4 @@
-import {array, object, type InferType} from 'yup';
+import {array, object} from 'yup';
 import {choice, line, secureAddress, wholeNumber} from '../../fields';
 import {latitude, longitude} from '../../geometry';
 import {AMENITIES} from './amenities';
@@ -28,7 +28,6 @@ export const placeDetailsSchema = object({
     priceLevel: priceLevel().nullable(),
     hours: weeklyHours(),
 });
-export type PlaceDetails = InferType<typeof placeDetailsSchema>;
 
 /** What an owner may add, each under its perk. */
 export const ownerDetailsSchema = object({
@@ -45,4 +44,3 @@ export const ownerDetailsSchema = object({
     menuUrl: secureAddress().label('The menu link').nullable(),
     cameraStreamUrl: secureAddress().label('The camera link').nullable(),
 });
-export type OwnerDetails = InferType<typeof ownerDetailsSchema>;
