@@ -4,6 +4,8 @@ export default defineConfig({
     testDir: 'test/acceptance',
     globalSetup: './test/support/bundleOnce.ts',
     fullyParallel: true,
+    // Each worker runs a whole server, and a stock PostgreSQL takes 100 connections.
+    workers: 2,
     forbidOnly: Boolean(process.env.CI),
     reporter: 'list',
     // These only stop a hang: they measure nothing.
