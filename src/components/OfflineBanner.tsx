@@ -6,6 +6,6 @@ interface Props {
 }
 
 /** Draws nothing while the server can be reached. */
-export default function OfflineBanner({message = 'Showing what was last loaded.'}: Props) {
+export default function OfflineBanner({message = 'This updates when you reconnect.'}: Props) {
     return useOffline() ? <Notice icon="cloud-off-outline" title="Offline" message={message} /> : null;
 }
