@@ -2,15 +2,25 @@ import {messageSeq, type InputOf, type Message, type Page, type Paging, type Pla
 import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
+import {isoText} from '../../database/isoText';
 import {readPage} from '../../database/paging';
 import {cardsByIds} from '../search/cards';
-import {requireSide, type Side} from './sides';
+import {runPrepared, searchPool} from '../search/searchPool';
+import {threadNotFound, type Side} from './sides';
 
 export interface MessageRow extends Omit<Message, 'senderRole' | 'place'> {
     side: Side['side'];
     placeId: string | null;
     withheld: boolean;
 }
+
+type ReadingSide = Pick<Side, 'id' | 'side' | 'lastSeq' | 'restaurantId'>;
+
+const OWN_SIDE =
+    'select id, side, last_seq, restaurant_id from conversation_sides where id = :id and user_id = :userId';
+
+const MESSAGE_COLUMNS = `id, conversation_id, seq, side, sender_id, client_id, body, place_id, withheld, removed,
+    ${isoText('sent_at')} as sent_at, ${isoText('read_at')} as read_at`;
 
 export function placeCardsFor(
     context: Pick<Context, 'db' | 'clock'>,
@@ -47,11 +57,14 @@ export function messagesVisibleTo(db: Knex, userId: string): Knex.QueryBuilder {
 
 export async function readHistory(
     context: Context,
-    side: Side,
+    side: ReadingSide,
     {beforeSeq = Infinity, ...paging}: Paging & {beforeSeq?: number},
 ): Promise<Page<Message>> {
-    const visible = context
-        .db('messages')
+    // On this pool the planner walks the index. Elsewhere it may take a long thread for a short one, and sort it all.
+    const db = searchPool(context);
+    const visible = db('messages')
+        .select(db.raw(MESSAGE_COLUMNS))
+        .options({name: paging.cursor ? 'more messages' : 'first messages'})
         .where({conversationId: side.id})
         .where('seq', '<=', Math.min(side.lastSeq, beforeSeq - 1))
         .whereRaw('(side = ? or not withheld)', [side.side]);
@@ -65,5 +78,9 @@ export async function listMessages(
     actor: Actor,
     {id, ...paging}: InputOf<'listMessages'>,
 ): Promise<Page<Message>> {
-    return readHistory(context, await requireSide(context.db, {id, userId: actor.id}), paging);
+    const [side] = await runPrepared<ReadingSide>(context, OWN_SIDE, {id, userId: actor.id});
+    if (!side) {
+        throw threadNotFound();
+    }
+    return readHistory(context, side, paging);
 }

@@ -1,4 +1,5 @@
 import {tiersWith, type Post} from '@sevenish/contract';
+import {isoText} from '../../database/isoText';
 
 /** Feed rows with their live places. */
 export const ENTRIES = `feed_entries as entry
@@ -17,9 +18,6 @@ export const IS_SHOWN = `case entry.kind
     when 'photos' then exists (select from ${PHOTOS_OF_THE_DAY}) else ${POST_IS_SHOWN} end`;
 
 export const TIER_VALUES = {postTiers: tiersWith('posts'), photoTiers: tiersWith('headerPhotos')};
-
-// Spares the driver from parsing each instant only to write it again.
-const isoText = (column: string) => `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24":"MI":00.000Z"')`;
 
 /** For `toPost`, from a feed row as `entry` and its `post`. */
 export const POST_COLUMNS = `entry.id, entry.restaurant_id, entry.kind, entry.date, entry.rank,

@@ -1,6 +1,7 @@
 import {id, instant, MAX_SAVED_PLACES, Refusal, type InputOf, type Paging} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
+import {isoText} from '../../database/isoText';
 import {readPage} from '../../database/paging';
 import type {JsonText} from '../../http/endpoints';
 import {defineLimit} from '../../runtime/rateLimit';
@@ -49,8 +50,7 @@ export async function unsavePlace(
 
 export async function listSavedPlaces({db, clock}: Context, actor: Actor, paging: Paging): Promise<JsonText> {
     const saved = savedBy(db, actor.id)
-        // As JSON, since parsing each time into a Date would cost more than its card.
-        .select('restaurantId', 'card', 'schedule', db.raw('to_json(saved_at) as saved_at'))
+        .select('restaurantId', 'card', 'schedule', db.raw(`${isoText('saved_at')} as saved_at`))
         .options({name: paging.cursor ? 'more saved places' : 'first saved places'});
     const {items, nextCursor} = await readPage<StoredCard>(saved, LAST_SAVED_FIRST, paging);
     const now = clock.now();

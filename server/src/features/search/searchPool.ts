@@ -13,7 +13,7 @@ const PLANNER_SETTINGS = [
 const SESSION_OPTIONS = [...PLANNER_SETTINGS, 'statement_timeout=5s'].map(setting => `-c ${setting}`).join(' ');
 const PARAMETER = /(?<!:):([a-z]+)/gi;
 
-const searchPool = perServer(({settings, onClose}) => {
+export const searchPool = perServer(({settings, onClose}) => {
     const db = connect(settings.DATABASE_URL, {serving: true, sessionOptions: SESSION_OPTIONS});
     onClose(() => db.destroy());
     return db;
