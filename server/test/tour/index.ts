@@ -5,6 +5,7 @@ import {range, zip} from 'es-toolkit';
 import {walkSignIn} from '../../../dev/signIn/walkSignIn';
 import {fromNow} from '../../src/features/accounts/fromNow';
 import {sendMessages} from '../../src/features/chat/sending';
+import {connectAs} from '../chat';
 import type {Client} from '../client';
 import {addPerson, newAddress, ONBOARDING, type TestPerson} from '../people';
 import {addPlace, metersNorth, TOWN, TOWN_CENTER} from '../places';
@@ -93,7 +94,11 @@ async function chat({server, call, ben, regularIds}: Tour) {
     const {id} = await call('startConversation', {userId: ben.id});
     const draft = {conversationId: id, senderId: ben.id, body: 'Noodles at seven?'};
     const drafts = range(10 * regularIds.length).map(() => ({...draft, clientId: randomUUID()}));
-    await sendMessages(server.context, drafts);
+    await sendMessages(server.context, drafts.slice(1));
+    // The server is busy passing these on until the last has arrived, which the next call must not be timed with.
+    const bens = await connectAs(server, ben);
+    await sendMessages(server.context, drafts.slice(0, 1));
+    await bens.waitFor('message');
     await call('getConversation', {id});
     await call('listMessages', {id});
     await call('markConversationRead', {id, seq: 3});
