@@ -14,9 +14,22 @@ export async function up(db: Knex): Promise<void> {
         );
         create index on console_sessions (email);
 
+        -- Forms that were posted after their session had ended.
+        create table console_drafts (
+            id bigint primary key generated always as identity,
+            email text not null,
+            page text not null,
+            posted_to text not null,
+            -- JSON as text, since it is unchecked and jsonb refuses some characters.
+            form text not null,
+            expires_at timestamptz(3) not null
+        );
+        create index on console_drafts (email);
+
         create function end_console_sessions() returns trigger language plpgsql as $$
         begin
             delete from console_sessions where email = old.email;
+            delete from console_drafts where email = old.email;
             return null;
         end $$;
         create trigger end_console_sessions after update of status on users for each row
@@ -52,6 +65,6 @@ export async function down(db: Knex): Promise<void> {
     await db.raw(`
         drop index restaurants_flagged, restaurants_by_name_part, users_suspended, users_by_name;
         drop function end_console_sessions cascade;
-        drop table moderation_log, console_sessions, moderators;
+        drop table moderation_log, console_drafts, console_sessions, moderators;
     `);
 }

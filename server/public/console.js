@@ -10,7 +10,7 @@ const find = selector => document.querySelector(selector);
 const findAll = selector => [...document.querySelectorAll(selector)];
 
 function guardForms() {
-    const edited = new Set();
+    const edited = new Set(findAll('[data-unsaved]'));
     let sent;
     document.addEventListener('input', ({target}) => target.form?.querySelector('.submit') && edited.add(target.form));
     document.addEventListener('submit', event => {

@@ -82,11 +82,13 @@ test('a tier opens its own pages and no others, and says what the next one adds'
 
 test('no form is taken without its session’s token, and none fails on empty fields or an unknown id', async () => {
     const {browser, owner, place} = await signInOwner(server);
-    const otherSession = await signInModerator(server, owner.email);
+    const [otherSession, colleague] = [await signInModerator(server, owner.email), await signInModerator(server)];
     for (const route of consoleRoutes) {
         if (route.method === 'POST') {
             assert.equal(await statusOf(browser, route, place, ''), 403, route.path);
-            assert.equal(await statusOf(browser, route, place, tokenOf(otherSession)), 403, route.path);
+            assert.equal(await statusOf(browser, route, place, tokenOf(colleague)), 403, route.path);
+            assert.ok([400, 404, 409].includes(await statusOf(browser, route, place, tokenOf(otherSession))));
+            assert.match(browser.text, /Your session had ended|Nothing here|Choose a place first/, route.path);
         }
         if (!route.path.endsWith('sign-out')) {
             assert.ok([200, 400, 404, 409].includes(await statusOf(browser, route, place)), route.path);

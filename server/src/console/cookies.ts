@@ -1,9 +1,6 @@
-import {Refusal} from '@sevenish/contract';
-import {doubleCsrf} from 'csrf-csrf';
 import type {CookieOptions, Request} from 'express';
-import {perServer, type Context} from '../context';
+import type {Context} from '../context';
 import type {Exchange} from '../http/endpoints';
-import {keyedHash} from '../runtime/secrets';
 import {HOME_PATH} from './paths';
 
 export const SESSION_COOKIE = 'console';
@@ -18,26 +15,6 @@ export function cookieOptions({settings}: Context): CookieOptions {
 export function readCookie(request: Request, name: string): string {
     const value: unknown = request.cookies[name];
     return typeof value === 'string' ? value : '';
-}
-
-const csrf = perServer(context =>
-    doubleCsrf({
-        cookieName: 'console-csrf',
-        cookieOptions: cookieOptions(context),
-        getSecret: () => keyedHash(context, 'console forms', ''),
-        getSessionIdentifier: request => readCookie(request, SESSION_COOKIE),
-        getCsrfTokenFromRequest: request => request.body?.csrf,
-    }),
-);
-
-export function issueCsrfToken(context: Context, {request, response}: Exchange): string {
-    return csrf(context).generateCsrfToken(request, response);
-}
-
-export function requireCsrfToken(context: Context, {request}: Exchange): void {
-    if (!csrf(context).validateRequest(request)) {
-        throw new Refusal('FORBIDDEN', 'This form is out of date, so nothing was changed. Open its page again.');
-    }
 }
 
 /** Carries a form's result across the redirect that follows it. */
@@ -58,9 +35,9 @@ export function takeNews(context: Context, exchange: Exchange): string {
 }
 
 /** Carries the address of a page, but not of a picture or a background refresh, across the sign-in. */
-export function leaveWantedPage(context: Context, {request, response}: Exchange): void {
-    if (request.method === 'GET' && request.get('sec-fetch-dest') === 'document') {
-        response.cookie(WANTED_PAGE_COOKIE, request.originalUrl, {...cookieOptions(context), maxAge: WANTED_PAGE_MS});
+export function leaveWantedPage(context: Context, {request, response}: Exchange, page: string): void {
+    if (request.get('sec-fetch-dest') === 'document') {
+        response.cookie(WANTED_PAGE_COOKIE, page, {...cookieOptions(context), maxAge: WANTED_PAGE_MS});
     }
 }
 

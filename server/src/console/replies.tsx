@@ -2,7 +2,8 @@ import {mdiAlertCircleOutline} from '@mdi/js';
 import type {Refusal} from '@sevenish/contract';
 import {isValidElement, type ReactElement} from 'react';
 import {sendPage} from '../pages/Page';
-import {issueCsrfToken, leaveNews, takeNews} from './cookies';
+import {leaveNews, takeNews} from './cookies';
+import {issueFormToken} from './formTokens';
 import {moderatorMenu} from './moderating/menu';
 import {ownerMenu} from './owning/menu';
 import {lockedPage} from './owning/tiers';
@@ -21,8 +22,8 @@ async function menuFor(visit: Visit | OwnerVisit): Promise<Menu> {
 
 async function sendFramed(visit: Visit, page: ReactElement, refusal?: Refusal): Promise<void> {
     const {context, exchange} = visit;
-    const menu = await menuFor(visit);
-    const frame = {visit, menu, refusal, csrf: issueCsrfToken(context, exchange), news: takeNews(context, exchange)};
+    const [menu, csrf] = await Promise.all([menuFor(visit), issueFormToken(visit)]);
+    const frame = {visit, menu, refusal, csrf, news: takeNews(context, exchange)};
     sendPage(exchange.response, <FrameContext value={frame}>{page}</FrameContext>);
 }
 
@@ -31,7 +32,7 @@ export async function sendReply(visit: Visit, reply: Reply, refusal?: Refusal): 
     if (Buffer.isBuffer(reply)) {
         response.type('jpeg').send(reply);
     } else if (isValidElement(reply)) {
-        response.status(refusal?.status ?? 200);
+        response.status(refusal && request.method === 'POST' ? refusal.status : 200);
         await sendFramed(visit, reply, refusal);
     } else if (refusal) {
         await sendProblem(visit, refusal);

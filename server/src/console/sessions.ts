@@ -16,6 +16,7 @@ export interface Visitor {
     userId: string | null;
     moderates: boolean;
     placeCount: number;
+    hasDrafts: boolean;
 }
 
 const hashOf = (context: Context, token: string) => keyedHash(context, 'console session', token);
@@ -24,10 +25,11 @@ function sessionOf(context: Context, {request}: Exchange): Knex.QueryBuilder {
     return context.db('consoleSessions').where({tokenHash: hashOf(context, readCookie(request, SESSION_COOKIE))});
 }
 
-async function findVisitor(db: Knex, email: string | Knex.QueryBuilder): Promise<Visitor | undefined> {
+export async function findVisitor(db: Knex, email: string | Knex.QueryBuilder): Promise<Visitor | undefined> {
     const {rows} = await db.raw<{rows: Visitor[]}>(
         `select email, users.id as user_id,
             exists (select from moderators where email = given.email) as moderates,
+            exists (select from console_drafts where email = given.email) as has_drafts,
             (select count(*) from restaurants where owner_user_id = users.id) as place_count
         from (select cast(? as text) as email) as given left join users using (email)
         where coalesce(status, 'active') = 'active'`,

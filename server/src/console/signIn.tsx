@@ -1,13 +1,18 @@
-import type {Router} from 'express';
+import {Router} from 'express';
 import type {ReactElement} from 'react';
 import type {Context} from '../context';
 import {mailedCodePages} from '../features/accounts/codes/mailedCodePages';
 import {operatorOf} from '../features/legal/operator';
 import {Page, sendPage} from '../pages/Page';
 import {takeWantedPage} from './cookies';
-import {SIGN_IN_PATH} from './paths';
+import {pageOfLatestDraft} from './drafts';
+import {SIGN_IN_AGAIN_PATH, SIGN_IN_PATH} from './paths';
 import {closeSession, openSession} from './sessions';
 import type {Outcome, Visit} from './visit';
+
+const WELCOME =
+    'For restaurant owners and moderators. If you claimed a place, use the address of your Sevenish account.';
+const DRAFT_KEPT = 'Your session has ended. Sign in with the same address, and whatever you typed will be waiting.';
 
 function NoAccess({email, contact}: {email: string; contact: string}): ReactElement {
     return (
@@ -26,24 +31,27 @@ function NoAccess({email, contact}: {email: string; contact: string}): ReactElem
     );
 }
 
-export function signInPages(context: Context): Router {
+function codePages(context: Context, title: string, introduction: string): Router {
     return mailedCodePages(context, {
-        title: 'Sign in to the console',
-        introduction: (
-            <p className="muted">
-                For restaurant owners and moderators. If you claimed a place, use the address of your Sevenish account.
-            </p>
-        ),
+        title,
+        introduction: <p className="muted">{introduction}</p>,
         purpose: 'sign in to the Sevenish console',
         async onProven(email, exchange) {
             const {response} = exchange;
             if (await openSession(context, exchange, email)) {
-                response.redirect(303, takeWantedPage(context, exchange));
+                const wantedPage = takeWantedPage(context, exchange);
+                response.redirect(303, (await pageOfLatestDraft(context, email)) ?? wantedPage);
             } else {
                 sendPage(response.status(403), <NoAccess email={email} contact={operatorOf(context).email} />);
             }
         },
     });
+}
+
+export function signInPages(context: Context): Router {
+    return Router()
+        .use(SIGN_IN_PATH, codePages(context, 'Sign in to the console', WELCOME))
+        .use(SIGN_IN_AGAIN_PATH, codePages(context, 'Sign in again', DRAFT_KEPT));
 }
 
 export async function signOut({context, exchange}: Visit): Promise<Outcome> {

@@ -15,8 +15,9 @@ export interface Visit {
     id: string;
     query: Values;
     paging: Paging;
-    /** What was posted. */
+    /** What was posted, and the path that it was posted to. */
     form: Values;
+    postedTo?: string;
 }
 
 export interface OwnerVisit extends Visit {

@@ -67,6 +67,7 @@ export function pageRules({photos, invite, guest}: Scene): Record<string, string
         ...Object.fromEntries(Object.values(ACCOUNT_PAGES).map(path => [path, ROLES])),
         '/': ROLES,
         '/console/sign-in': ROLES,
+        '/console/sign-in-again': ROLES,
         [`/invite/${invite.code}`]: ROLES,
         [guest.path]: ROLES,
         [`${guest.path}x`]: [],

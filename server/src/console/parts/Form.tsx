@@ -26,10 +26,15 @@ interface FormProps {
 /** If this is the form that was just refused, its fields show what was typed, each with its error. */
 export function Form({to, stored, submit, upload, className, children}: FormProps): ReactElement {
     const {visit, refusal, csrf} = useFrame();
-    const wasRefused = refusal && (to === undefined || to === visit.exchange.request.path);
-    const typed = wasRefused && visit.form.csrf ? visit.form : undefined;
+    const wasRefused = refusal && (to === undefined || to === visit.postedTo);
+    const typed = wasRefused ? visit.form : undefined;
     return (
-        <form method="post" action={to} className={className} encType={upload ? 'multipart/form-data' : undefined}>
+        <form
+            method="post"
+            action={to}
+            className={className}
+            data-unsaved={wasRefused && submit && !upload ? '' : undefined}
+            encType={upload ? 'multipart/form-data' : undefined}>
             <input type="hidden" name="csrf" value={csrf} />
             {stored && (
                 <input type="hidden" name="version" value={typed ? textOf(typed, 'version') : versionOf(stored)} />

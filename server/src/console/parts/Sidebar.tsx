@@ -2,7 +2,7 @@ import {mdiLockOutline} from '@mdi/js';
 import {maxBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Brand} from '../../pages/Page';
-import {HOME_PATH} from '../paths';
+import {HOME_PATH, SIGN_OUT_PATH} from '../paths';
 import {Action} from './Form';
 import {useFrame} from './frame';
 import {Count, Icon} from './labels';
@@ -42,7 +42,7 @@ export function Sidebar(): ReactElement {
             {menu.length > 0 && <Navigation />}
             <div className="visitor">
                 <span className="wide-only">{visit.visitor.email}</span>
-                <Action to="/console/sign-out" label="Sign out" look="plain" />
+                <Action to={SIGN_OUT_PATH} label="Sign out" look="plain" />
             </div>
         </header>
     );

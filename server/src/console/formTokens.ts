@@ -1,0 +1,60 @@
+import {Refusal} from '@sevenish/contract';
+import {doubleCsrf} from 'csrf-csrf';
+import type {Request} from 'express';
+import {jwtVerify, SignJWT} from 'jose';
+import {perServer, type Context} from '../context';
+import {fromNow} from '../features/accounts/fromNow';
+import {deriveKey, keyedHash} from '../runtime/secrets';
+import {cookieOptions, readCookie, SESSION_COOKIE} from './cookies';
+import type {Visit} from './visit';
+
+const ALGORITHM = 'HS256';
+const SEPARATOR = '~';
+const AUTHOR_KNOWN_FOR = {days: 30};
+
+const partsOf = (request: Request) => String(request.body?.csrf ?? '').split(SEPARATOR);
+const authorKey = perServer(context => deriveKey(context, 'console form authors'));
+
+const csrf = perServer(context =>
+    doubleCsrf({
+        cookieName: 'console-csrf',
+        cookieOptions: cookieOptions(context),
+        getSecret: () => keyedHash(context, 'console forms', ''),
+        getSessionIdentifier: request => readCookie(request, SESSION_COOKIE),
+        getCsrfTokenFromRequest: request => partsOf(request)[0],
+    }),
+);
+
+/**
+ * Only the first part, which ends with the session, lets a form be carried out. The second outlives it and says whom
+ * the form was drawn for, so that what they typed can be given back, while another site still can't fill in a form.
+ */
+export async function issueFormToken({context, exchange: {request, response}, visitor}: Visit): Promise<string> {
+    const author = await new SignJWT({sub: visitor.email})
+        .setProtectedHeader({alg: ALGORITHM})
+        .setExpirationTime(fromNow(context, AUTHOR_KNOWN_FOR))
+        .sign(authorKey(context));
+    return csrf(context).generateCsrfToken(request, response) + SEPARATOR + author;
+}
+
+/** The address of the person whom the posted form was drawn for. */
+export async function authorOfForm(context: Context, request: Request): Promise<string | undefined> {
+    const verified = await jwtVerify(partsOf(request)[1] ?? '', authorKey(context), {
+        algorithms: [ALGORITHM],
+        currentDate: context.clock.now(),
+    }).catch(() => undefined);
+    return verified?.payload.sub;
+}
+
+/** Shown above a form that is given back to its author. */
+export function sessionEnded(): Refusal {
+    return new Refusal('CONFLICT', 'Your session had ended, so that didn’t go through. Press the button again.');
+}
+
+export async function requireFormToken({context, exchange: {request}, visitor}: Visit): Promise<void> {
+    if (!csrf(context).validateRequest(request)) {
+        throw (await authorOfForm(context, request)) === visitor.email
+            ? sessionEnded()
+            : new Refusal('FORBIDDEN', 'This form is out of date, so nothing was changed. Open its page again.');
+    }
+}
