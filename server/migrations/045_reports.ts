@@ -2,10 +2,11 @@ import type {Knex} from 'knex';
 
 export async function up(db: Knex): Promise<void> {
     await db.raw(`
-        -- What a moderator decides on: all open reports of one target, or one text that the filter held.
+        -- What a moderator decides on: all open reports of one target, one text that the filter held, or one thing
+        -- that they noticed themselves.
         create table report_groups (
             id uuid primary key default gen_random_uuid(),
-            kind text not null check (kind in ('reported', 'held')),
+            kind text not null check (kind in ('reported', 'held', 'noticed')),
             target_type text not null
                 check (target_type in ('photo', 'rating', 'message', 'post', 'user', 'ad', 'place', 'plan')),
             target_id uuid not null,
@@ -19,6 +20,7 @@ export async function up(db: Knex): Promise<void> {
             where state = 'open';
         create index report_groups_waiting on report_groups (kind, created_at, id) where state = 'open';
         create index report_groups_decided on report_groups (decided_at, id) where state <> 'open';
+        create index report_groups_hiding on report_groups (target_id) where target_hidden;
 
         create table reports (
             id uuid primary key default gen_random_uuid(),

@@ -56,6 +56,7 @@ export async function up(db: Knex): Promise<void> {
         create index restaurants_flagged on restaurants (created_at, id)
             where status = 'live' and possible_duplicate_of is not null;
         create index restaurants_by_name_part on restaurants using gin (folded_name gin_trgm_ops);
+        create index photos_taken_down on photos (restaurant_id) where rejection_reason = 'reported';
         create index users_suspended on users (id) where status = 'suspended';
         create index users_by_name on users (lower(display_name) text_pattern_ops);
     `);
@@ -63,7 +64,7 @@ export async function up(db: Knex): Promise<void> {
 
 export async function down(db: Knex): Promise<void> {
     await db.raw(`
-        drop index restaurants_flagged, restaurants_by_name_part, users_suspended, users_by_name;
+        drop index restaurants_flagged, restaurants_by_name_part, photos_taken_down, users_suspended, users_by_name;
         drop function end_console_sessions cascade;
         drop table moderation_log, console_drafts, console_sessions, moderators;
     `);

@@ -301,6 +301,20 @@ a.row:is(:hover, :active) {
     color: var(--brand);
 }
 
+.words p {
+    margin: 0;
+    white-space: pre-wrap;
+}
+
+.stars {
+    color: var(--stars);
+}
+
+.row > .decisions {
+    flex: none;
+    margin: 0;
+}
+
 .dates .row {
     padding: 0.125rem 0;
 }
@@ -662,6 +676,11 @@ main > .action {
 
 .photos :is(select, p) {
     margin: 0.25rem 0 0;
+}
+
+.photos .decisions {
+    display: grid;
+    margin-top: 0.375rem;
 }
 
 .headers img {

@@ -12,7 +12,7 @@ export const PHOTO_REJECTIONS = {
     privacy: 'It shows people or details that may be private.',
     offensive: 'It may offend or upset people.',
     advert: 'It looks like an ad or someone else’s picture.',
-    reported: 'It was taken down after a report.',
+    reported: 'A moderator took it down.',
 } as const;
 export type PhotoRejection = keyof typeof PHOTO_REJECTIONS;
 

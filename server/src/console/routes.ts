@@ -5,6 +5,7 @@ import * as areas from './moderating/areas';
 import * as claims from './moderating/claims';
 import {logPage} from './moderating/logPage';
 import * as photos from './moderating/photos';
+import * as content from './moderating/placeContent';
 import * as places from './moderating/places';
 import * as reports from './moderating/reports';
 import * as cards from './moderating/sponsoredCards';
@@ -51,6 +52,12 @@ export const consoleRoutes: ConsoleRoute[] = [
     {method: 'POST', path: '/console/places/:id',                 access: 'moderator', show: places.editor, act: places.saveDetails},
     {method: 'POST', path: '/console/places/:id/listing',         access: 'moderator', show: places.editor, act: places.saveListing},
     {method: 'POST', path: '/console/places/:id/owner',           access: 'moderator', show: places.editor, act: places.unclaim},
+    {method: 'GET',  path: '/console/places/:id/ratings',         access: 'moderator', show: content.ratings.list},
+    {method: 'POST', path: '/console/places/:id/ratings',         access: 'moderator', show: content.ratings.list, act: content.ratings.decide},
+    {method: 'GET',  path: '/console/places/:id/photos',          access: 'moderator', show: content.photos.list},
+    {method: 'POST', path: '/console/places/:id/photos',          access: 'moderator', show: content.photos.list, act: content.photos.decide},
+    {method: 'GET',  path: '/console/places/:id/posts',           access: 'moderator', show: content.posts.list},
+    {method: 'POST', path: '/console/places/:id/posts',           access: 'moderator', show: content.posts.list, act: content.posts.decide},
     {method: 'GET',  path: '/console/accounts',                   access: 'moderator', show: accounts.finder},
     {method: 'GET',  path: '/console/accounts/:id',               access: 'moderator', show: accounts.account},
     {method: 'POST', path: '/console/accounts/:id',               access: 'moderator', show: accounts.account, act: accounts.decide},

@@ -14,16 +14,14 @@ export const REJECTION_LABELS: Record<Exclude<PhotoRejection, 'reported'>, strin
 export const photoTitle = (photo: Photo): string => photo.place?.name ?? 'Profile photo';
 
 /** Not the thumbnail, which is cropped and could hide what is wrong. */
-export function WholePhoto({photo}: {photo: Photo}): ReactElement {
-    return (
-        <img src={`/console/photos/${photo.id}/medium.jpg`} alt={`By ${photo.uploader?.displayName ?? 'the owner'}`} />
-    );
+export function WholePhoto({id, by}: {id: string; by?: string | null}): ReactElement {
+    return <img src={`/console/photos/${id}/medium.jpg`} alt={`By ${by ?? 'the owner'}`} />;
 }
 
 function Tile({photo}: {photo: Photo}): ReactElement {
     return (
         <li tabIndex={-1} data-full={`/console/photos/${photo.id}/full.jpg`}>
-            <WholePhoto photo={photo} />
+            <WholePhoto id={photo.id} by={photo.uploader?.displayName} />
             <strong>{photoTitle(photo)}</strong>
             <small>{photo.uploader?.displayName}</small>
             <input type="hidden" name="shown" value={photo.id} />

@@ -13,6 +13,8 @@ const REASON_LABELS: Record<ReportReason, string> = {
     other: 'Other',
 };
 
+const ORIGINS = {held: 'Held by the filter', noticed: 'Noticed by a moderator'};
+
 export const nounFor = (type: ReportTargetType): string => (type === 'user' ? 'account' : type);
 
 function choicesFor({state, kind, targetType, targetHidden}: ReportGroup): Record<string, Choice> | undefined {
@@ -78,8 +80,7 @@ export function ReportCard({group}: {group: ReportGroup}): ReactElement {
                 {upperFirst(nounFor(targetType))} {decidedAt && <Verdict group={group} />}
             </h2>
             <small>
-                {kind === 'held' ? 'Held by the filter' : countOf(group.reportCount, 'report')} ·{' '}
-                {decidedAt && 'decided '}
+                {kind === 'reported' ? countOf(group.reportCount, 'report') : ORIGINS[kind]} · {decidedAt && 'decided '}
                 <Ago at={decidedAt ?? group.createdAt} />
             </small>
             {copies.map(report => (

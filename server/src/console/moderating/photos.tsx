@@ -99,7 +99,7 @@ export async function review({context, id: reviewId}: Visit): Promise<ReactEleme
             <ul className="photos">
                 {photos.map(photo => (
                     <li key={photo.id}>
-                        <WholePhoto photo={photo} />
+                        <WholePhoto id={photo.id} by={photo.uploader?.displayName} />
                         <strong>{photoTitle(photo)}</strong>
                         <p className={photo.rejectionReason ? 'error' : 'muted'}>
                             {photo.rejectionReason ?? 'Approved'}

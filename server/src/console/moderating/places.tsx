@@ -29,8 +29,8 @@ import {AccountLink} from './links';
 import {moderate, readLog, type Decision} from './log';
 import {LogTable} from './logPage';
 import {STATUS_LABELS, StatusChip} from './PlaceSummary';
+import {PLACES, PlaceTabs} from './PlaceTabs';
 
-const FINDER = {href: '/console/places', label: 'Places'};
 const FIELD_NAMES: Record<string, string> = {areaId: 'area', menuUrl: 'menu link', cameraStreamUrl: 'camera link'};
 
 const detailsForm = joinForms(basicsForm, positionForm, hoursForm, contactForm, linksForm);
@@ -52,7 +52,7 @@ export async function finder({context: {db}, query, paging}: Visit): Promise<Rea
             <PagedList page={page} look="rows" empty={empty}>
                 {place => (
                     <Row
-                        href={`${FINDER.href}/${place.id}`}
+                        href={`${PLACES.href}/${place.id}`}
                         title={place.name}
                         subtitle={compact([place.address, areas.find(({id}) => id === place.areaId)?.name]).join(
                             ' · ',
@@ -74,7 +74,7 @@ export async function editor({context: {db}, id}: Visit): Promise<ReactElement> 
         readLog(db, {restaurantId: id}, {}),
     ]);
     const owner = await db('users').where({id: place.ownerUserId}).first('id', 'displayName as name');
-    const here = `${FINDER.href}/${id}`;
+    const here = `${PLACES.href}/${id}`;
     const sponsor = {href: `/console/sponsored/new?place=${id}`, label: 'Add a sponsored card'};
     const lead = (
         <>
@@ -82,7 +82,8 @@ export async function editor({context: {db}, id}: Visit): Promise<ReactElement> 
         </>
     );
     return (
-        <Screen title={place.name} lead={lead} back={FINDER} action={place.status === 'live' ? sponsor : undefined}>
+        <Screen title={place.name} lead={lead} back={PLACES} action={place.status === 'live' ? sponsor : undefined}>
+            <PlaceTabs id={id} />
             <Form to={`${here}/listing`} stored={listingForm.fill(place)} submit="Save listing" className="panel">
                 <Chips name="tier" label="Tier" type="radio" options={TIER_LABELS} />
                 {place.status === 'pending' ? (
@@ -140,7 +141,7 @@ function save(
         const [was, now] = [form.fill(before), form.fill(after)];
         const changed = Object.keys(now).filter(field => !isEqual(was[field], now[field]));
         return {
-            next: `${FINDER.href}/${id}`,
+            next: `${PLACES.href}/${id}`,
             news: 'Saved.',
             log: changed.length > 0 ? {...describe(after, changed), restaurantId: id} : [],
         };
@@ -167,7 +168,7 @@ export function unclaim(visit: Visit): Promise<Outcome> {
     return moderate(visit, async trx => {
         await removeOwner(context, trx, id, personId);
         return {
-            next: `${FINDER.href}/${id}`,
+            next: `${PLACES.href}/${id}`,
             news: 'The owner is removed. Check the details and hours that they left.',
             log: {action: 'Removed an owner', restaurantId: id, personId},
         };

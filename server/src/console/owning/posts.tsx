@@ -3,7 +3,7 @@ import {calendarDate, formatPostTimes, parse, POST_KIND_LABELS, Refusal} from '@
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {localDay} from '../../features/happening/localDay';
-import {getOwnPost, isStillToCome, listOwnPosts, type OwnPost} from '../../features/happening/ownPosts';
+import {getOwnPost, isStillToCome, listOwnPosts, type OwnPost, type PostRow} from '../../features/happening/ownPosts';
 import {cancelPost, createPost, editPost, setDateSkipped} from '../../features/happening/posting';
 import {Action, Form} from '../parts/Form';
 import {Empty, PagedList, Row} from '../parts/lists';
@@ -30,7 +30,7 @@ async function requirePostHere({context, owner, place, id}: OwnerVisit): Promise
     return post;
 }
 
-function describe(post: OwnPost): string {
+export function describePost(post: PostRow): string {
     const days = post.repeatsUntil ? `${formatDate(post.date, 'cccc')}s` : formatDate(post.date, 'ccc, LLL d, yyyy');
     return compact([POST_KIND_LABELS[post.kind], days, formatPostTimes(post)]).join(' · ');
 }
@@ -49,7 +49,7 @@ export async function list({context, owner, place, paging}: OwnerVisit): Promise
             action={{href: ownerPath(place, 'posts/new'), label: 'New post'}}>
             <PagedList page={page} look="rows" empty={empty}>
                 {post => (
-                    <Row href={ownerPath(place, 'posts', post.id)} title={post.title} subtitle={describe(post)}>
+                    <Row href={ownerPath(place, 'posts', post.id)} title={post.title} subtitle={describePost(post)}>
                         {post.state === 'held' && <span className="chip special">In review</span>}
                         {post.state === 'hidden' && <span className="chip bad">Hidden</span>}
                         {post.comingDates.length === 0 && <span className="chip">Past</span>}

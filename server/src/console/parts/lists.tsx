@@ -52,7 +52,7 @@ export function Pager({page, first = 'First page', next = 'Next page'}: PagerPro
 
 interface ListProps<T> {
     page: Page<T>;
-    look: 'rows' | 'cards';
+    look: 'rows' | 'cards' | 'photos';
     empty: ReactElement;
     children(item: T): ReactElement;
 }

@@ -39,6 +39,10 @@ function changeGroup(
         if (!(await trx('reportGroups').where(expected).update(changes))) {
             throw alreadyDecided();
         }
+        if (hidden === false) {
+            // Several decisions can have hidden it, such as one on a rating and one on its edit.
+            await trx('reportGroups').where({targetType, targetId, targetHidden: true}).update({targetHidden: false});
+        }
         return {targetType, targetId};
     });
 }

@@ -1,5 +1,6 @@
 import {Refusal, type InputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../context';
+import type {ReportedCopy} from '../../feature';
 import {defineLimit} from '../../runtime/rateLimit';
 import {readPhotoFile} from '../photos/files';
 import {copyColumns, openGroup, reportTarget, targetGone} from './targets';
@@ -12,9 +13,9 @@ const countReport = defineLimit({
 });
 
 /** The uploader can delete a photo, so its reports share a copy of their own. */
-async function keepPhoto(context: Context, photoId: string): Promise<string | null> {
+export async function keepPhoto(context: Context, {photoId}: ReportedCopy): Promise<string | null> {
     const key = `reported/${photoId}.jpg`;
-    const bytes = await readPhotoFile(context, photoId, 'medium');
+    const bytes = photoId && (await readPhotoFile(context, photoId, 'medium'));
     if (!bytes) {
         return null;
     }
@@ -31,7 +32,7 @@ export async function sendReport(context: Context, actor: Actor, input: InputOf<
     if (copy.authorId === actor.id) {
         throw new Refusal('INVALID_INPUT', 'You can’t report yourself or what you shared.');
     }
-    const copyPhotoKey = copy.photoId ? await keepPhoto(context, copy.photoId) : null;
+    const copyPhotoKey = await keepPhoto(context, copy);
     return context.db.transaction(async trx => {
         const row = {
             groupId: await openGroup(context, trx, 'reported', input),

@@ -8,8 +8,8 @@ export interface Target {
     targetId: string;
 }
 
-/** `reported` by people, or `held` by the text filter. */
-export type GroupKind = 'reported' | 'held';
+/** `reported` by people, `held` by the text filter, or `noticed` by a moderator, who hid it at once. */
+export type GroupKind = 'reported' | 'held' | 'noticed';
 
 export function targetGone(): Refusal {
     return new Refusal('NOT_FOUND', 'This is no longer here, so there is nothing to report.');

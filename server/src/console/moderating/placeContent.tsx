@@ -1,0 +1,125 @@
+import {mdiCalendarStar, mdiImageMultipleOutline, mdiMagnify, mdiStarOutline} from '@mdi/js';
+import {MAX_STARS} from '@sevenish/contract';
+import type {ReactElement} from 'react';
+import type {PostRow} from '../../features/happening/ownPosts';
+import type {PhotoRow} from '../../features/photos/rows';
+import type {RatingRow} from '../../features/ratings/reading';
+import {alreadyDecided} from '../../features/reports/alreadyDecided';
+import {hideTarget, restoreTarget} from '../../features/reports/unreported';
+import {describePost} from '../owning/posts';
+import {Select, TextField} from '../parts/fields';
+import {Decisions, readDecision, SearchForm, type Choice} from '../parts/Form';
+import {Ago, countOf} from '../parts/labels';
+import {Empty, PagedList} from '../parts/lists';
+import {Screen} from '../parts/Screen';
+import {readPlace} from '../placeForms/editing';
+import {textOf} from '../typed/values';
+import type {Outcome, Visit} from '../visit';
+import {contentOf, findContent, type Authored, type ContentType} from './findContent';
+import {AccountLink} from './links';
+import {moderate} from './log';
+import {WholePhoto} from './PhotoGrid';
+import {PLACES, PlaceTabs} from './PlaceTabs';
+
+function Byline({item, at}: {item: Authored; at: string}): ReactElement {
+    return (
+        <small>
+            {item.authorId ? <AccountLink id={item.authorId} name={item.authorName} /> : 'The owner'} · <Ago at={at} />
+        </small>
+    );
+}
+
+function Nothing({type, icon, visit: {query}}: {type: ContentType; icon: string; visit: Visit}): ReactElement {
+    if (textOf(query, 'text')) {
+        return (
+            <Empty icon={mdiMagnify} title={`No ${type} matches`}>
+                Try a shorter search, or the other state.
+            </Empty>
+        );
+    }
+    return textOf(query, 'hidden') ? (
+        <Empty title={`No hidden ${type}s`}>Those that a moderator hides can be restored here.</Empty>
+    ) : (
+        <Empty icon={icon} title={`No published ${type}s`}>
+            Any that wait for review are in their queue.
+        </Empty>
+    );
+}
+
+function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Authored) => ReactElement) {
+    return {
+        async list(visit: Visit): Promise<ReactElement> {
+            const {context, id, query, paging} = visit;
+            const [place, page] = await Promise.all([
+                readPlace(context.db, id),
+                findContent<Row>(context.db, type, id, query, paging),
+            ]);
+            const choices: Record<string, Choice> = textOf(query, 'hidden')
+                ? {restore: {label: 'Restore', look: 'quiet'}}
+                : {hide: {label: 'Hide', look: 'danger'}};
+            return (
+                <Screen title={place.name} back={PLACES}>
+                    <PlaceTabs id={id} />
+                    <SearchForm>
+                        <TextField name="text" label={type === 'photo' ? 'Author' : 'Words or author'} type="search" />
+                        <Select name="hidden" label="State" blank="Published" options={{yes: 'Hidden'}} />
+                    </SearchForm>
+                    <PagedList
+                        page={page}
+                        look={type === 'photo' ? 'photos' : 'rows'}
+                        empty={<Nothing type={type} icon={icon} visit={visit} />}>
+                        {item => (
+                            <li className={type === 'photo' ? undefined : 'row'}>
+                                <div className="words">{draw(item)}</div>
+                                <Decisions itemId={item.id} choices={choices} />
+                            </li>
+                        )}
+                    </PagedList>
+                </Screen>
+            );
+        },
+
+        decide(visit: Visit): Promise<Outcome> {
+            const {context, id: restaurantId, form} = visit;
+            const {itemId, decision} = readDecision(form, ['hide', 'restore']);
+            return moderate(visit, async trx => {
+                const item = await contentOf(trx, type, restaurantId).where('item.id', itemId).first();
+                if (!item) {
+                    throw alreadyDecided();
+                }
+                const [change, verb] = decision === 'hide' ? [hideTarget, 'Hid'] : [restoreTarget, 'Restored'];
+                await change(context, trx, {targetType: type, targetId: itemId});
+                const action = `${verb} a ${type}`;
+                return {news: `${action}.`, log: {action, personId: item.authorId, restaurantId}};
+            });
+        },
+    };
+}
+
+export const ratings = contentPage<RatingRow>('rating', mdiStarOutline, rating => (
+    <>
+        <span className="stars" role="img" aria-label={countOf(rating.stars, 'star')}>
+            {'★'.repeat(rating.stars).padEnd(MAX_STARS, '☆')}
+        </span>
+        {rating.text && <p>{rating.text}</p>}
+        <Byline item={rating} at={rating.updatedAt} />
+    </>
+));
+
+export const photos = contentPage<PhotoRow>('photo', mdiImageMultipleOutline, photo => (
+    <>
+        <a href={`/console/photos/${photo.id}/full.jpg`}>
+            <WholePhoto id={photo.id} by={photo.authorName} />
+        </a>
+        <Byline item={photo} at={photo.createdAt} />
+    </>
+));
+
+export const posts = contentPage<PostRow>('post', mdiCalendarStar, post => (
+    <>
+        <strong>{post.title}</strong>
+        <small>{describePost(post)}</small>
+        {post.body && <p>{post.body}</p>}
+        <Byline item={post} at={post.createdAt} />
+    </>
+));
