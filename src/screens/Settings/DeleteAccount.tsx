@@ -1,4 +1,5 @@
 import {DELETION_DAYS} from '@sevenish/contract';
+import {useMutation} from '@tanstack/react-query';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
 import FactList, {type Fact} from '../../components/FactList';
@@ -6,7 +7,6 @@ import OfflineBanner from '../../components/OfflineBanner';
 import PageIntro from '../../components/PageIntro';
 import ScrollPage from '../../components/ScrollPage';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useApiMutation} from '../../services/api/useApiMutation';
 import {useDialogs} from '../../services/navigation/useDialogs';
 import {useExportData} from '../../services/session/useExportData';
 import {useServices} from '../../services/useServices';
@@ -36,12 +36,10 @@ const styles = StyleSheet.create({
 });
 
 export default function DeleteAccount() {
-    const {session} = useServices();
+    const {session, notices} = useServices();
     const {confirm} = useDialogs();
     const exportData = useExportData();
-    const deletion = useApiMutation('deleteAccount', {
-        onSuccess: () => session.forget('Your account has been deleted.'),
-    });
+    const deletion = useMutation({mutationFn: session.deleteAccount, onError: notices.toastError});
 
     async function askThenDelete() {
         const confirmed = await confirm({

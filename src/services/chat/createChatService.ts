@@ -128,7 +128,7 @@ export function createChatService(core: Core) {
     session.join({
         start({userId, storage}) {
             presence.setState({userId});
-            return outbox.open(storage.value('outbox', 1));
+            return outbox.open(storage.unsentValue('outbox', 1));
         },
         unsent() {
             const count = outbox.all().length;

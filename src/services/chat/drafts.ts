@@ -24,12 +24,12 @@ export function createDrafts() {
         },
 
         async start({storage}: {storage: UserStorage}) {
-            stored = storage.value('drafts', 1);
+            stored = storage.unsentValue('drafts', 1);
             texts = (await stored.read()) ?? {};
         },
 
         wipe() {
-            saveSoon.cancel();
+            saveSoon.flush();
             texts = {};
         },
     };

@@ -8,7 +8,7 @@ import {messageOf, Unreachable} from '../api/errors';
 import {invalidate} from '../api/keys';
 import type {CallOptions} from '../api/send';
 import type {Core} from '../createCore';
-import type {StoredValue} from '../session/userStorage';
+import type {StoredValue, UserStorage} from '../session/userStorage';
 
 // A link too weak for photos still looks like a reconnection each time, and must not use up someone's data.
 const AUTOMATIC_TRIES = 3;
@@ -28,6 +28,7 @@ export interface Upload extends QueuedPhoto {
 }
 
 const fileOf = ({clientId}: QueuedPhoto) => `${clientId}.jpg`;
+const queueIn = (storage: UserStorage) => storage.unsentValue<QueuedPhoto[]>('uploads', 1);
 
 /** The upload queue. Photos go one at a time, and stay on the phone until the server has them. */
 export function createPhotoService({platform, api, queries, connection, session, notices}: Core) {
@@ -51,6 +52,10 @@ export function createPhotoService({platform, api, queries, connection, session,
     }
 
     async function discard(upload: Upload) {
+        // Once its session has ended, the stored queue still needs the file.
+        if (!queued().some(({clientId}) => clientId === upload.clientId)) {
+            return;
+        }
         if (inFlight?.clientId === upload.clientId) {
             inFlight.request.abort();
         }
@@ -111,14 +116,22 @@ export function createPhotoService({platform, api, queries, connection, session,
     );
     session.join({
         async start({storage}) {
-            stored = storage.value('uploads', 1);
-            store.setState({uploads: await Promise.all(((await stored.read()) ?? []).map(toUpload))});
-            sendNext();
+            const own = queueIn(storage);
+            stored = own;
+            const uploads = await Promise.all(((await own.read()) ?? []).map(toUpload));
+            if (stored === own) {
+                store.setState({uploads});
+                sendNext();
+            }
         },
         unsent: () => (queued().length > 0 ? countOf(queued().length, 'photo') : null),
-        async wipe() {
+        wipe() {
             stored = undefined;
-            await Promise.all(queued().map(discard));
+            inFlight?.request.abort();
+            store.setState({uploads: []});
+        },
+        async deleteUnsentFiles(storage) {
+            await Promise.all(((await queueIn(storage).read()) ?? []).map(photo => files.remove(fileOf(photo))));
         },
     });
 
@@ -137,7 +150,7 @@ export function createPhotoService({platform, api, queries, connection, session,
             const photo = {clientId: newId(), place: place && {id: place.id, name: place.name}};
             await files.write(fileOf(photo), jpeg);
             const upload = await toUpload(photo);
-            if (stored !== owner) {
+            if (!owner || stored !== owner) {
                 // Its owner signed out meanwhile, and it must not go out as the next person's.
                 return files.remove(fileOf(photo));
             }

@@ -29,6 +29,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
     const members = createMembers();
     const revokeEnded = createRevoker(vault, send);
     let current: Authorized | undefined;
+    let unansweredDeletions = 0;
 
     async function remember(change: {user: User} | {credentials: Credentials}) {
         const {signedIn} = vault.read();
@@ -42,6 +43,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
             }
         });
         current = session;
+        unansweredDeletions = 0;
         store.setState({user});
         await members.start(user.id);
         if (current === session) {
@@ -57,20 +59,28 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
     }
 
     /** Forgets the person on this phone, without telling the server. */
-    async function forget(farewell?: string) {
+    async function forget(farewell?: string, {keepUnsent = false} = {}) {
         current = undefined;
         store.setState({user: null});
         await vault.update({signedIn: null});
-        await members.wipe();
+        await members.wipe({keepUnsent});
         store.setState({stage: 'signedOut', idToken: undefined, farewell});
+    }
+
+    /** Nobody was asked, so what is unsent waits for this person's return, unless they were deleting their account. */
+    function onEndedByServer() {
+        const keepUnsent = unansweredDeletions === 0;
+        const unsent = keepUnsent && members.unsent();
+        void forget(unsent ? `You’ve been signed out. Sign in again to send your ${unsent}.` : SIGNED_OUT, {
+            keepUnsent,
+        });
     }
 
     const authorized: Authorized = async request => {
         const session = current;
         const output = await session?.(request).catch(error => {
             if (current === session && isSignedOutError(error)) {
-                const unsent = members.unsent();
-                void forget(unsent ? `${SIGNED_OUT} ${unsent} could not be sent.` : SIGNED_OUT);
+                onEndedByServer();
             }
             throw error;
         });
@@ -127,7 +137,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
                 await open(store.getState().idToken ?? '', onboarding);
             } catch (error) {
                 if (isSignedOutError(error)) {
-                    await forget(messageOf(error));
+                    await forget(messageOf(error), {keepUnsent: true});
                 }
                 throw error;
             }
@@ -154,8 +164,21 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
             if (signedIn) {
                 void vault.update({signedIn: null, unrevoked: [...unrevoked, signedIn.credentials]});
             }
-            await forget();
+            // Backing out of a sign-up, perhaps under the wrong address, takes nothing from whoever was here before.
+            await forget(undefined, {keepUnsent: !signedIn});
             void revokeEnded();
+        },
+
+        /** The session ends with the account, and the phone may hear of that first, or only of that. */
+        async deleteAccount() {
+            await authorized(accessToken => {
+                unansweredDeletions++;
+                return send('deleteAccount', undefined, {accessToken}).catch(error => {
+                    unansweredDeletions -= Number(error instanceof Refusal);
+                    throw error;
+                });
+            });
+            await forget('Your account has been deleted.');
         },
     };
 }

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {attempt} from 'es-toolkit';
+import {attempt, uniq} from 'es-toolkit';
 
 const PERSONAL = 'user/';
+const UNSENT = 'unsent/';
 
 export interface StoredValue<T> {
     /** Null when nothing of this version is stored. */
@@ -31,30 +32,39 @@ export function openUserStorage(userId: string) {
         }
     }
 
+    const value = <T>(name: string, version: number): StoredValue<T> => ({
+        read: async () => decodeVersioned<T>(version, await getItem(name)),
+        write: given => setItem(name, encodeVersioned(version, given)),
+    });
+
     return {
         getItem,
         setItem,
         removeItem: (name: string) => AsyncStorage.removeItem(keyOf(name)),
+        value,
 
-        value: <T>(name: string, version: number): StoredValue<T> => ({
-            read: async () => decodeVersioned<T>(version, await getItem(name)),
-            write: value => setItem(name, encodeVersioned(version, value)),
-        }),
+        /** For what the server has no copy of. It outlasts a session that the person didn't choose to end. */
+        unsentValue: <T>(name: string, version: number) => value<T>(UNSENT + name, version),
 
         /** Later writes are dropped, so work that ends after a sign-out leaves nothing behind. */
         close() {
             open = false;
+        },
+
+        async empty({keepUnsent = false} = {}) {
+            const own = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(keyOf('')));
+            const unwanted = own.filter(key => !(keepUnsent && key.startsWith(keyOf(UNSENT))));
+            if (unwanted.length > 0) {
+                await AsyncStorage.removeMany(unwanted);
+            }
         },
     };
 }
 
 export type UserStorage = ReturnType<typeof openUserStorage>;
 
-/** Removes what is stored for everyone, or for everyone else. */
-export async function wipeUserStorage(keptUserId?: string): Promise<void> {
-    const keys = await AsyncStorage.getAllKeys();
-    const unwanted = keys.filter(key => key.startsWith(PERSONAL) && !key.startsWith(`${PERSONAL}${keptUserId}/`));
-    if (unwanted.length > 0) {
-        await AsyncStorage.removeMany(unwanted);
-    }
+/** Everyone who has anything stored on this phone. */
+export async function storedUserIds(): Promise<string[]> {
+    const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(PERSONAL));
+    return uniq(keys.map(key => key.split('/')[1]!));
 }
