@@ -49,9 +49,9 @@ export const additionsEndpoints = {
     addRestaurant: {
         method: 'POST',
         path: '/restaurants',
-        summary: 'Adds a missing place, pending review',
+        summary: 'Adds a missing place, pending review. Sending the same clientId again gives the first place back',
         access: 'signedIn',
-        input: newPlaceSchema,
+        input: newPlaceSchema.shape({clientId: id()}),
         output: placeSchema.shape({possibleDuplicate: boolean().required()}),
         status: 201,
     },

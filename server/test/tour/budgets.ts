@@ -34,7 +34,7 @@ export const BUDGETS: Record<EndpointName, [statements: number, kilobytes?: numb
     getSurvey: [3],
     answerSurvey: [4],
     sendReport: [8],
-    addRestaurant: [15],
+    addRestaurant: [16],
     listMyAdditions: [1],
     claimRestaurant: [9],
     getMyInvite: [3],

@@ -1,4 +1,6 @@
 import {newPlaceSchema} from '@sevenish/contract';
+import {memoize} from 'es-toolkit';
+import {useState} from 'react';
 import AddressFields from '../../components/contribute/AddressFields';
 import CuisineField from '../../components/contribute/CuisineField';
 import HoursEditor from '../../components/contribute/HoursEditor';
@@ -10,11 +12,14 @@ import TextField from '../../components/form/TextField';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import {useApiMutation} from '../../services/api/useApiMutation';
 import {useSchemaForm} from '../../services/forms/useSchemaForm';
+import {newId} from '../../utils/newId';
 
 export const options: ScreenOptions = {topBar: {title: 'Add a place'}};
 
 export default function AddPlace() {
     const addition = useApiMutation('addRestaurant', {invalidates: ['listMyAdditions', 'getMyStats']});
+    // A corrected form gets a new id, or the server would take it for a resend and drop the correction.
+    const [clientIdFor] = useState(() => memoize((_details: string) => newId()));
     const form = useSchemaForm({
         schema: newPlaceSchema,
         defaultValues: {
@@ -26,10 +31,13 @@ export default function AddPlace() {
             priceLevel: undefined,
             hours: [],
         },
-        onSubmit: place => addition.mutateAsync(place),
+        onSubmit: place => addition.mutateAsync({...place, clientId: clientIdFor(JSON.stringify(place))}),
     });
     const {control} = form;
 
+    if (addition.data?.status === 'live') {
+        return <Receipt title="Approved" message={`${addition.data.name} is on the map. Thanks for adding it.`} />;
+    }
     if (addition.data) {
         const {name, possibleDuplicate} = addition.data;
         const next = possibleDuplicate

@@ -5,7 +5,7 @@ import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import Text from '../../components/Text';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useApiMutation} from '../../services/api/useApiMutation';
+import {useClaim} from '../../services/contribute/useClaim';
 import {useSchemaForm} from '../../services/forms/useSchemaForm';
 import {useAccount} from '../../services/session/useAccount';
 
@@ -17,7 +17,7 @@ export const options: ScreenOptions = {topBar: {title: 'Claim this place'}};
 
 export default function Claim({placeId}: Props) {
     const {displayName, email} = useAccount();
-    const claim = useApiMutation('claimRestaurant', {invalidates: ['getClaimStanding']});
+    const claim = useClaim();
     const form = useSchemaForm({
         schema: claimFormSchema,
         defaultValues: {name: displayName, role: '', businessEmail: ''},

@@ -7,6 +7,7 @@ import InviteOffer from '../../components/people/InviteOffer';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import {isRefusal} from '../../services/api/errors';
 import {useApiMutation} from '../../services/api/useApiMutation';
+import {wholeList} from '../../services/chat/wholeList';
 import {useSchemaForm} from '../../services/forms/useSchemaForm';
 import {useNavigation} from '../../services/navigation/useNavigation';
 import {useServices} from '../../services/useServices';
@@ -14,10 +15,17 @@ import {useServices} from '../../services/useServices';
 export const options: ScreenOptions = {topBar: {title: 'Add by e-mail'}};
 
 export default function AddFriend() {
-    const {notices} = useServices();
+    const {api, queries, notices} = useServices();
     const navigation = useNavigation();
     const [unknownAddress, setUnknownAddress] = useState<string>();
-    const request = useApiMutation('sendFriendRequest', {invalidates: ['listFriendRequests', 'listFriends']});
+    const request = useApiMutation('sendFriendRequest', {
+        invalidates: ['listFriendRequests', 'listFriends'],
+        async whenResendRefused(refusal, {email}) {
+            const requests = await queries.fetchQuery({...wholeList(api, 'listFriendRequests'), staleTime: 0});
+            const sent = requests.find(each => each.email === email);
+            return sent ? {id: sent.id, state: 'pending' as const} : Promise.reject(refusal);
+        },
+    });
     const form = useSchemaForm({
         schema: friendAddressSchema,
         defaultValues: {email: ''},

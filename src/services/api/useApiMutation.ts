@@ -1,7 +1,8 @@
-import type {EndpointName, InputOf, OutputOf} from '@sevenish/contract';
+import {Refusal, type EndpointName, type InputOf, type OutputOf} from '@sevenish/contract';
 import {useMutation, type UseMutationOptions} from '@tanstack/react-query';
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {useServices} from '../useServices';
+import {Unreachable} from './errors';
 import {invalidate} from './keys';
 import type {Send} from './send';
 
@@ -13,19 +14,42 @@ interface Options<N extends EndpointName, Context> extends Omit<
 > {
     /** The endpoints whose answers a success puts out of date. */
     invalidates?: EndpointName[];
+    /** A write that got no reply may have worked, and be refused when it is sent again. Gives its output if so. */
+    whenResendRefused?(refusal: Refusal, input: Variables<N>): Promise<OutputOf<N>>;
+}
+
+/** For `whenResendRefused`, where the write takes something away. */
+export async function doneIfGone(refusal: Refusal): Promise<undefined> {
+    if (refusal.code !== 'NOT_FOUND') {
+        throw refusal;
+    }
 }
 
 /** `mutate` shows a failure as a toast. `mutateAsync` leaves it to the caller, as a form wants. */
 export function useApiMutation<N extends EndpointName, Context = unknown>(
     name: N,
-    {invalidates = [], ...options}: Options<N, Context> = {},
+    {invalidates = [], whenResendRefused, ...options}: Options<N, Context> = {},
 ) {
     const {api, queries, notices} = useServices();
+    const [unanswered] = useState(() => new Set<string>());
+
+    function send(input: Variables<N>) {
+        const request = JSON.stringify(input);
+        return (api.call as Send)(name, input as InputOf<N>).catch(error => {
+            if (error instanceof Unreachable) {
+                unanswered.add(request);
+            } else if (error instanceof Refusal && unanswered.has(request) && whenResendRefused) {
+                return whenResendRefused(error, input);
+            }
+            throw error;
+        });
+    }
+
     const mutation = useMutation({
         mutationKey: [name],
         ...options,
         async mutationFn(input: Variables<N>) {
-            const output = await (api.call as Send)(name, input as InputOf<N>);
+            const output = await send(input);
             void invalidate(queries, ...invalidates);
             return output;
         },

@@ -1,5 +1,5 @@
 import {invalidate} from '../api/keys';
-import {useApiMutation} from '../api/useApiMutation';
+import {doneIfGone, useApiMutation} from '../api/useApiMutation';
 import {useServices} from '../useServices';
 
 type Action = 'acceptFriendRequest' | 'declineFriendRequest' | 'cancelFriendRequest';
@@ -8,6 +8,7 @@ type Action = 'acceptFriendRequest' | 'declineFriendRequest' | 'cancelFriendRequ
 export function useRequestAction(action: Action, id: string): {run(): void; busy: boolean} {
     const {queries} = useServices();
     const {mutate, isPending, variables} = useApiMutation(action, {
+        whenResendRefused: doneIfGone,
         onSettled: () => invalidate(queries, 'listFriends', 'listFriendRequests'),
     });
     return {run: () => mutate({id}), busy: isPending && variables.id === id};

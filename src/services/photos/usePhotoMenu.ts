@@ -1,6 +1,6 @@
 import type {Photo} from '@sevenish/contract';
 import {photoCredit} from '../../entities/contributionWording';
-import {useApiMutation} from '../api/useApiMutation';
+import {doneIfGone, useApiMutation} from '../api/useApiMutation';
 import {useDialogs} from '../navigation/useDialogs';
 import {useMenu} from '../navigation/useMenu';
 import {useObjections} from '../reports/useObjections';
@@ -12,6 +12,7 @@ export function usePhotoMenu(): (photo: Photo) => void {
     const showMenu = useMenu();
     const objectionsTo = useObjections();
     const removal = useApiMutation('removePhoto', {
+        whenResendRefused: doneIfGone,
         invalidates: [
             'listPlacePhotos',
             'listMyPhotos',

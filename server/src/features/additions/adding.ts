@@ -1,9 +1,9 @@
+import {createHash, randomUUID} from 'node:crypto';
 import {
     id,
     instant,
     type Addition,
     type InputOf,
-    type NewPlace,
     type OutputOf,
     type Page,
     type Paging,
@@ -26,19 +26,31 @@ const countAddition = defineLimit({
     message: 'You’ve added a lot of places today. Please add the rest tomorrow.',
 });
 
+/** The same for a resend, and nothing that a sender could choose. */
+function placeIdOf(actor: Actor, clientId: string): string {
+    const digits = createHash('sha256').update(`${actor.id} ${clientId}`).digest('hex');
+    return digits.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+}
+
 export async function addRestaurant(
     context: Context,
     actor: Actor,
-    place: NewPlace,
+    {clientId = randomUUID(), ...place}: InputOf<'addRestaurant'>,
 ): Promise<OutputOf<'addRestaurant'>> {
     await countAddition(context, actor.id);
+    const placeId = placeIdOf(actor, clientId);
     const added = await context.db.transaction(async trx => {
         // Places of one name take turns, so the second of two that arrive together is still flagged.
         await takeTurns(trx, `add place ${nameKey(place.name)}`);
+        const earlier = await trx('restaurants').where({id: placeId}).first('possibleDuplicateOf');
+        if (earlier) {
+            return {id: placeId, possibleDuplicate: earlier.possibleDuplicateOf !== null};
+        }
         const namesakes = await findNamesakes(trx, place);
         const twin = namesakes.find(namesake => namesake.status === 'live') ?? namesakes[0];
         const pending = {...place, status: 'pending', createdBy: actor.id, possibleDuplicateOf: twin?.id} as const;
-        return {id: await createRestaurant(trx, pending, context.clock.now()), possibleDuplicate: twin !== undefined};
+        await createRestaurant(trx, {...pending, id: placeId}, context.clock.now());
+        return {id: placeId, possibleDuplicate: twin !== undefined};
     });
     return {...(await getRestaurant(context, actor, added)), ...added};
 }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {addPerson} from '../../../test/people';
 import {cameraPhoto, decidePhotos} from '../../../test/photos';
@@ -45,6 +46,18 @@ test('a cuisine may be given by its label or another usual name', async () => {
 test('of two people adding one place at once, the second is flagged', async () => {
     const add = async () => (await addPerson(server)).call('addRestaurant', details('Twin Peaks', 500));
     assert.deepEqual((await Promise.all([add(), add()])).map(place => place.possibleDuplicate).sort(), [false, true]);
+});
+
+test('a resend gives the first place back, at once or after approval, and to its sender alone', async () => {
+    const [ana, ben] = [await addPerson(server), await addPerson(server)];
+    const place = details('Echo', 1200, {clientId: randomUUID()});
+    const [first, second] = await Promise.all([ana.call('addRestaurant', place), ana.call('addRestaurant', place)]);
+    assert.deepEqual([second.id, first.possibleDuplicate, second.possibleDuplicate], [first.id, false, false]);
+
+    await decide(first, 'approved');
+    const late = await ana.call('addRestaurant', place);
+    assert.deepEqual([late.id, late.status, (await ana.call('listMyAdditions')).items.length], [first.id, 'live', 1]);
+    assert.notEqual((await ben.call('addRestaurant', place)).id, first.id);
 });
 
 test('an added place is its author’s alone until one moderator approves it', async () => {
