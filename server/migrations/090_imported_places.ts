@@ -7,7 +7,7 @@ export async function up(db: Knex): Promise<void> {
             restaurant_id uuid primary key references restaurants on delete cascade,
             source text not null,
             source_id text,
-            folded_name text not null,
+            name text not null,
             lat double precision not null,
             lng double precision not null,
             fingerprint text not null

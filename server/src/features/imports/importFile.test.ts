@@ -53,6 +53,20 @@ test('a namesake from another source waits for a moderator, once, and a branch d
     assert.deepEqual([branch.status, branch.possibleDuplicateOf], ['live', null]);
 });
 
+test('a permit’s way of writing a name is a namesake too, and rewording it at the source adds nothing', async () => {
+    await load(overpass(osmNode(1, 'Joe’s Pizza', {}, 40.7), osmNode(2, 'Sam’s Tavern', {}, 40.71)));
+    const permits = name => `name,lat,lng\n"${name}",40.6997,-73.9902\nSAMS GRILL,40.71,-73.99\n`;
+    assert.deepEqual(counts(await load(permits("JOE'S PIZZA, INC."))), [1, 0, 0, 1]);
+    assert.deepEqual(counts(await load(permits("JOE'S PIZZA #2"))), [0, 1, 1, 0]);
+});
+
+test('namesakes are found across the date line, within a file and between files', async () => {
+    const at = (id, name, lon) => ({...osmNode(id, name, {}, -16.8), lon});
+    const {doubts} = await load(overpass(at(1, 'Alba', -179.9999), at(2, 'The Alba', 179.9999), at(3, 'Birch', 180)));
+    assert.deepEqual(doubts, {twin: [2]});
+    assert.deepEqual(counts(await load('name,lat,lng\nBirch Ltd,-16.8,-179.9999\n')), [0, 0, 0, 1]);
+});
+
 test('namesakes within one file are both listed, and one is flagged', async () => {
     const file = overpass(osmNode(1, 'Alba', {}, 40.7), osmNode(2, 'Alba', {}, 40.7002));
     assert.deepEqual((await load(file)).doubts, {twin: [2]});

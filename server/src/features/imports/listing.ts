@@ -49,9 +49,8 @@ export function toListing({row, id, tags, position}: SourceRecord, name: string,
         priceLevel: told(readPriceLevel(tags.price), 'price'),
         hours: told(readHours(tags.opening_hours), 'opening_hours'),
     };
-    const foldedName = nameKey(name);
     // With no id, name and address are what stays the same when a wrong position is corrected.
     const byAddress = () =>
-        details.address && /\d/.test(details.address) ? `${foldedName} ${nameKey(details.address)}` : null;
-    return {row, sourceId: id?.replace(/\p{C}/gu, '') ?? byAddress(), foldedName, lat, lng, details, closedDown: false};
+        details.address && /\d/.test(details.address) ? `${nameKey(name)} ${nameKey(details.address)}` : null;
+    return {row, sourceId: id?.replace(/\p{C}/gu, '') ?? byAddress(), name, lat, lng, details, closedDown: false};
 }

@@ -1,17 +1,17 @@
-import {metersBetween, type Point} from '@sevenish/contract';
-import {minBy} from 'es-toolkit';
-import {NAMESAKE_METERS} from '../restaurants/namesakes';
+import {metersBetween} from '@sevenish/contract';
+import {minBy, range} from 'es-toolkit';
+import {areNamesakes, bandOf, NAMESAKE_METERS, stripsRound, type NamedPoint} from '../restaurants/namesakes';
+import {isSameName} from '../restaurants/sameName';
+import {nameKey} from '../search/foldName';
 
 // A spreadsheet may round a position when it saves.
 const SAME_SPOT_METERS = 1;
 const ACROSS_TOWN_METERS = 30_000;
-// Bands of latitude wider than the namesake distance, so that a chain's branches aren't all compared with each other.
-const BANDS_PER_DEGREE = 1_000;
+const COLUMNS_PER_DEGREE = 500;
 
 /** What a place is known by at its source. People's later edits don't touch it. */
-export interface Identity extends Point {
+export interface Identity extends NamedPoint {
     sourceId: string | null;
-    foldedName: string;
 }
 
 export interface Imported extends Identity {
@@ -19,7 +19,7 @@ export interface Imported extends Identity {
     source: string;
 }
 
-function append<T>(lists: Map<string, T[]>, key: string, item: T): void {
+function append<K, T>(lists: Map<K, T[]>, key: K, item: T): void {
     const list = lists.get(key);
     if (list) {
         list.push(item);
@@ -28,21 +28,22 @@ function append<T>(lists: Map<string, T[]>, key: string, item: T): void {
     }
 }
 
-export class NamesakeIndex<T extends Identity> {
-    private readonly bands = new Map<string, T[]>();
+const columnOf = (lng: number) => Math.floor((lng + 180) * COLUMNS_PER_DEGREE);
+const cellKey = (band: number, column: number) => band * (columnOf(180) + 1) + column;
+
+export class NamesakeIndex<T extends NamedPoint> {
+    private readonly cells = new Map<number, T[]>();
 
     add(place: T): void {
-        append(this.bands, this.key(place, 0), place);
+        append(this.cells, cellKey(bandOf(place.lat), columnOf(place.lng)), place);
     }
 
-    near(place: Identity): T[] {
-        return [-1, 0, 1]
-            .flatMap(offset => this.bands.get(this.key(place, offset)) ?? [])
-            .filter(other => metersBetween(place, other) <= NAMESAKE_METERS);
-    }
-
-    private key({foldedName, lat}: Identity, offset: number): string {
-        return `${Math.floor(lat * BANDS_PER_DEGREE) + offset} ${foldedName}`;
+    near(place: NamedPoint): T[] {
+        return stripsRound(place).flatMap(({band, west, east}) =>
+            range(columnOf(west), columnOf(east) + 1).flatMap(
+                column => this.cells.get(cellKey(band, column))?.filter(other => areNamesakes(place, other)) ?? [],
+            ),
+        );
     }
 }
 
@@ -50,21 +51,26 @@ interface Likeness {
     sameSource: boolean;
     sameId: boolean;
     sameName: boolean;
+    /** Word for word, which is surer than the same name. */
+    sameWords: boolean;
     meters: number;
 }
 
 type Sign = (likeness: Likeness) => boolean;
 
-const isNamesake: Sign = ({sameSource, sameName, meters}) => sameSource && sameName && meters <= NAMESAKE_METERS;
+const NAMESAKE_SIGNS: Sign[] = [
+    ({sameSource, sameWords, meters}) => sameSource && sameWords && meters <= NAMESAKE_METERS,
+    ({sameSource, sameName, meters}) => sameSource && sameName && meters <= NAMESAKE_METERS,
+];
 
 /** A namesake under a new id is a point that a mapper redrew as its building. */
-export const OSM_SIGNS: Sign[] = [({sameId}) => sameId, isNamesake];
+export const OSM_SIGNS: Sign[] = [({sameId}) => sameId, ...NAMESAKE_SIGNS];
 
 /** A table's id alone proves nothing: it may be a row number, or belong to another table. */
 export const TABLE_SIGNS: Sign[] = [
-    ({sameId, sameName, meters}) => sameId && sameName && meters <= SAME_SPOT_METERS,
-    ({sameName, meters}) => sameName && meters <= SAME_SPOT_METERS,
-    isNamesake,
+    ({sameId, sameWords, meters}) => sameId && sameWords && meters <= SAME_SPOT_METERS,
+    ({sameWords, meters}) => sameWords && meters <= SAME_SPOT_METERS,
+    ...NAMESAKE_SIGNS,
     ({sameSource, sameId, sameName, meters}) =>
         sameSource && sameId && meters <= (sameName ? ACROSS_TOWN_METERS : NAMESAKE_METERS),
 ];
@@ -91,7 +97,8 @@ export function matchEarlier<L extends Identity, E extends Imported>(
         sign({
             sameSource: ownSources.has(place.source),
             sameId: listing.sourceId !== null && listing.sourceId === place.sourceId,
-            sameName: listing.foldedName === place.foldedName,
+            sameName: isSameName(listing.name, place.name),
+            sameWords: listing.name === place.name || nameKey(listing.name) === nameKey(place.name),
             meters: metersBetween(listing, place),
         });
     for (const sign of signs) {

@@ -46,8 +46,8 @@ export function earlierImports(trx: Knex, listings: Listing[]): Promise<Earlier[
 
 async function remember({trx, source}: Run, batch: Placed[]): Promise<void> {
     const rows = batch.map(listing => {
-        const {restaurantId, sourceId, foldedName, lat, lng} = listing;
-        return {restaurantId, source, sourceId, foldedName, lat, lng, fingerprint: fingerprintOf(listing)};
+        const {restaurantId, sourceId, name, lat, lng} = listing;
+        return {restaurantId, source, sourceId, name, lat, lng, fingerprint: fingerprintOf(listing)};
     });
     await insertRows(trx, 'importedPlaces', rows);
 }
