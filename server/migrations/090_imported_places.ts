@@ -10,7 +10,8 @@ export async function up(db: Knex): Promise<void> {
             name text not null,
             lat double precision not null,
             lng double precision not null,
-            fingerprint text not null
+            fingerprint text not null,
+            reported_as text check (reported_as in ('absent', 'closedDown'))
         );
         create index on imported_places (lat);
     `);

@@ -11,7 +11,7 @@ import {createTestDatabase} from './database';
 export async function importWorkshop() {
     const {db, url, drop} = await createTestDatabase();
     const folder = await mkdtemp(join(tmpdir(), 'sevenish-import-'));
-    const empty = () => db.raw('delete from restaurants; delete from areas');
+    const empty = () => db.raw('delete from report_groups; delete from restaurants; delete from areas');
     beforeEach(empty);
     after(() => Promise.all([drop(), rm(folder, {recursive: true})]));
 

@@ -3,8 +3,9 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {after, test} from 'node:test';
 import {boxCenter, metersBetween} from '@sevenish/contract';
-import {mapValues, range, sortBy, sum} from 'es-toolkit';
+import {countBy, mapValues, range, sortBy, sum} from 'es-toolkit';
 import {importFile} from '../../server/src/features/imports/importFile';
+import {judgeFoodPlace} from '../../server/src/features/imports/meaning/eligibility';
 import {readHours} from '../../server/src/features/imports/meaning/hours';
 import {addPerson} from '../../server/test/people';
 import {startTestServer} from '../../server/test/server';
@@ -19,8 +20,8 @@ const diner = await addPerson(server);
 async function importAll(name, area) {
     const report = await importFile(server.db, dataFile(name), {area, now: new Date()});
     const skipped = mapValues(report.skipped, rows => rows.length);
-    const {added, updated, unchanged, held} = report;
-    assert.equal(sum([added, updated, unchanged, held, ...Object.values(skipped)]), report.rows);
+    const {added, updated, unchanged, held, doubtful} = report;
+    assert.equal(sum([added, updated, unchanged, held, doubtful, ...Object.values(skipped)]), report.rows);
     return {...report, skipped};
 }
 
@@ -56,13 +57,24 @@ test('Brooklyn’s 746 named places are listed nearest first, and each can be fo
 
 test('San Francisco imports from osmium and then from the city’s list, with every row accounted for', async () => {
     const osm = await importAll('san-francisco.osmium.geojson', 'San Francisco');
-    assert.deepEqual([osm.rows, osm.added, osm.skipped], [1325, 1299, {unnamed: 12, closedDown: 1, notFood: 13}]);
+    assert.deepEqual([osm.rows, osm.added, osm.skipped], [1325, 1298, {unnamed: 12, closedDown: 2, notFood: 13}]);
 
     const city = await importAll('san-francisco-inspections.csv', 'San Francisco');
     assert.equal(city.rows, 6359);
     const both = await server.db('restaurants').where({name: 'Tropisueño'}).orderBy('status').pluck('status');
     assert.deepEqual(both, ['live', 'pending']);
-    assert.equal((await importAll('san-francisco-inspections.csv', 'San Francisco')).unchanged, city.added + city.held);
+    assert.equal(
+        (await importAll('san-francisco-inspections.csv', 'San Francisco')).unchanged,
+        city.added + city.held + city.doubtful,
+    );
+});
+
+test('no real food place would be skipped for its name, were it in a table', async () => {
+    const names = await server.db('restaurants').where({source: 'osm'}).pluck('name');
+    assert.deepEqual(
+        countBy(names, name => judgeFoodPlace({name}, false)),
+        {yes: 2036, perhaps: 8},
+    );
 });
 
 test('real weeks match the reference reading, except where that misreads the tagger', () => {

@@ -21,7 +21,7 @@ const BOX_DECIMALS = 4;
 const ZONE_SAMPLES = 100;
 
 /** The narrower of the two ways round the globe, so that a city on the date line gets a small box. */
-function boxRound(points: Point[], margin: number): Box {
+export function boxRound(points: Point[], margin: number): Box {
     const extent = (values: number[]) =>
         [values.reduce((a, b) => Math.min(a, b)) - margin, values.reduce((a, b) => Math.max(a, b)) + margin] as const;
     const [south, north] = extent(points.map(point => point.lat));

@@ -27,7 +27,7 @@ test('importing again changes only what changed at the source, and each place ke
     await load(overpass(osmNode(1, 'Alba'), osmNode(2, 'Birch'), osmNode(3, 'Cedar')));
     const before = await places('id');
     const report = await load(overpass(osmNode(1, 'Alba'), osmNode(2, 'Birch Hall'), osmNode(4, 'Dune')));
-    assert.deepEqual([...counts(report), report.absent], [1, 1, 1, 0, 1]);
+    assert.deepEqual(counts(report), [1, 1, 1, 0]);
     assert.deepEqual((await places('id')).slice(0, 3), [before[0], {...before[1], name: 'Birch Hall'}, before[2]]);
 });
 
@@ -116,12 +116,15 @@ test('another city’s file does not stretch an area across the country', async 
     assert.deepEqual([await places(), await db('areas')], [[{name: 'Alba'}], areas]);
 });
 
-test('a place that closed down is hidden, unless it also has an open row', async () => {
-    await load('name,lat,lng,status\nAlba,40.7,-73.9,open\nBirch,40.8,-73.9,open\n');
-    await load('name,lat,lng,status\nAlba,40.7,-73.9,closed\nBirch,40.8,-73.9,inactive\nBirch,40.8,-73.9,open\n');
+test('a place that is named like a shop waits for a moderator, whose decision lasts', async () => {
+    const permits = table('1,ELM MARKET,40.7', '2,PIER MARKET,40.71', '3,ELM FOOD MART,40.72');
+    const {added, doubtful, skipped} = await load(permits);
+    assert.deepEqual([added, doubtful, skipped], [0, 2, {notFood: [4]}]);
+    await edit('Pier Market', {status: 'live'});
+    assert.deepEqual(counts(await load(permits)), [0, 0, 2, 0]);
     assert.deepEqual(await places('status'), [
-        {name: 'Alba', status: 'hidden'},
-        {name: 'Birch', status: 'live'},
+        {name: 'Elm Market', status: 'pending'},
+        {name: 'Pier Market', status: 'live'},
     ]);
 });
 

@@ -4,13 +4,14 @@ import {takeTurns} from '../../database/takeTurns';
 import {findArea} from '../areas/areas';
 import {OSM_SOURCE} from '../restaurants/restaurants';
 import {coverArea, requireNearArea} from './coverArea';
+import {settleAbsent, settleClosedDown, withdrawReports} from './departures';
 import {openFile, type ReadOptions} from './formats/openFile';
 import type {Listing} from './listing';
 import {matchEarlier, OSM_SIGNS, TABLE_SIGNS} from './matching';
 import {readListings} from './readListings';
 import {emptyReport, explainNoPlaces, type ImportReport} from './report';
 import {UnreadableFile} from './sourceRecord';
-import {addNew, earlierImports, fingerprintOf, hideClosedDown, updateChanged, type Run} from './storeListings';
+import {addNew, earlierImports, fingerprintOf, updateChanged, type Run} from './storeListings';
 
 // Reading takes about this share of an import's time.
 const READING_SHARE = 0.25;
@@ -29,7 +30,7 @@ async function merge(run: Run, listings: Listing[], areaName: string): Promise<v
     const fromOsm = source === OSM_SOURCE;
     const signs = fromOsm ? OSM_SIGNS : TABLE_SIGNS;
     const earlier = (await earlierImports(trx, listings)).filter(place => (place.source === OSM_SOURCE) === fromOsm);
-    const [closedDown, open] = partition(listings, listing => listing.closedDown);
+    const [closedDown, open] = partition(listings, listing => listing.standing === 'closedDown');
 
     const matches = matchEarlier(open, earlier, source, signs);
     const known = [...matches].map(([listing, {restaurantId, fingerprint}]) => ({
@@ -44,18 +45,22 @@ async function merge(run: Run, listings: Listing[], areaName: string): Promise<v
 
     // Open rows choose first, since a permit list often keeps a place's old, closed permit beside its new one.
     const stillOpen = new Set(matches.values());
+    await withdrawReports(trx, [...stillOpen]);
     const missing = earlier.filter(place => !stillOpen.has(place));
     const closed = new Set(matchEarlier(closedDown, missing, source, signs).values());
-    await hideClosedDown(run, [...closed]);
+    await settleClosedDown(run, [...closed]);
 
     const fresh = open.filter(listing => !matches.has(listing));
     const area = await (fresh.length > 0 ? coverArea(trx, areaName, fresh) : findArea(trx, {name: areaName}));
     if (area) {
         await addNew(run, fresh, known, area.id);
-        const listedHere = missing.filter(
-            place => place.source === source && place.areaId === area.id && place.status === 'live',
+        // A table that was renamed still answers for the places that it brought under its old name.
+        const sources = new Set([source]);
+        matches.forEach((place, {sourceId}) => place.sourceId === sourceId && sources.add(place.source));
+        const absent = missing.filter(
+            place => sources.has(place.source) && place.areaId === area.id && !closed.has(place),
         );
-        report.absent = listedHere.filter(place => !closed.has(place)).length;
+        await settleAbsent(run, absent, known);
     }
 }
 

@@ -14,8 +14,8 @@ import type {SourceRecord, Tags} from './sourceRecord';
 export interface Listing extends Identity {
     row: number;
     details: RestaurantChanges & Point & {name: string};
-    /** Kept only so that a place imported earlier can be hidden. */
-    closedDown: boolean;
+    /** A doubtful one may be a shop. One that has closed down is kept only to hide a place imported earlier. */
+    standing: 'open' | 'doubtful' | 'closedDown';
 }
 
 export function tidy(text = ''): string {
@@ -34,7 +34,12 @@ function readAddress(tags: Tags): string | null {
     return address && textLength(address) <= PLACE_LIMITS.address ? address : null;
 }
 
-export function toListing({row, id, tags, position}: SourceRecord, name: string, fromOsm: boolean): Listing {
+export function toListing(
+    {row, id, tags, position}: SourceRecord,
+    name: string,
+    fromOsm: boolean,
+    standing: Listing['standing'],
+): Listing {
     const {lat, lng} = position!;
     // A table says nothing of a detail that it has no column for, so that one is left as it is stored.
     const told = <T extends string | number | unknown[] | null>(value: T, ...keys: string[]) =>
@@ -52,5 +57,5 @@ export function toListing({row, id, tags, position}: SourceRecord, name: string,
     // With no id, name and address are what stays the same when a wrong position is corrected.
     const byAddress = () =>
         details.address && /\d/.test(details.address) ? `${nameKey(name)} ${nameKey(details.address)}` : null;
-    return {row, sourceId: id?.replace(/\p{C}/gu, '') ?? byAddress(), name, lat, lng, details, closedDown: false};
+    return {row, sourceId: id?.replace(/\p{C}/gu, '') ?? byAddress(), name, lat, lng, details, standing};
 }

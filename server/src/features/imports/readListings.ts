@@ -3,7 +3,8 @@ import {partition} from 'es-toolkit';
 import {OSM_SOURCE} from '../restaurants/restaurants';
 import type {SourceFile} from './formats/openFile';
 import {tidy, toListing, type Listing} from './listing';
-import {isClosedDown, isFoodPlace, yearInspected} from './meaning/eligibility';
+import {isClosedDown, judgeFoodPlace, withoutClosedNote, yearInspected} from './meaning/eligibility';
+import type {Verdict} from './meaning/permitNames';
 import {areSwapped, isOnEarth, strayTest} from './meaning/positions';
 import {noteRow, type ImportReport, type SkipReason} from './report';
 import {UnreadableFile, type SourceRecord} from './sourceRecord';
@@ -17,13 +18,13 @@ const SWAPPED =
 function skipReason(
     {tags, position, overflows}: SourceRecord,
     name: string,
-    fromOsm: boolean,
+    isFood: Verdict,
     today: string,
 ): SkipReason | undefined {
     const faults: [SkipReason, boolean | undefined][] = [
         ['overflowing', overflows],
         ['closedDown', isClosedDown(tags, today)],
-        ['notFood', !isFoodPlace(tags, fromOsm)],
+        ['notFood', isFood === 'no'],
         ['unnamed', !name],
         ['nameTooLong', textLength(name) > PLACE_LIMITS.name],
         ['noPosition', !isOnEarth(position)],
@@ -43,7 +44,8 @@ export async function readListings(file: SourceFile, report: ImportReport, now: 
         const name = tidy(tags.name);
         // A table of inspections has a row for each visit, and osmium can write a building as both line and polygon.
         const key = fromOsm && id ? id : [id, name, position?.lat, position?.lng].join('\n');
-        const reason = skipReason(record, name, fromOsm, today) ?? (listings.has(key) ? 'repeated' : undefined);
+        const isFood = judgeFoodPlace(tags, fromOsm);
+        const reason = skipReason(record, name, isFood, today) ?? (listings.has(key) ? 'repeated' : undefined);
         if (++report.rows > MAX_ROWS) {
             throw new UnreadableFile(
                 `A file can have at most ${MAX_ROWS.toLocaleString('en-US')} rows. Split it by area.`,
@@ -57,11 +59,11 @@ export async function readListings(file: SourceFile, report: ImportReport, now: 
         if (reason) {
             noteRow(report.skipped, reason, row);
             if (reason === 'closedDown' && isOnEarth(position)) {
-                closedDown.push({...toListing(record, name, fromOsm), closedDown: true});
+                closedDown.push(toListing(record, withoutClosedNote(name), fromOsm, 'closedDown'));
             }
             continue;
         }
-        const listing = toListing(record, name, fromOsm);
+        const listing = toListing(record, name, fromOsm, isFood === 'yes' ? 'open' : 'doubtful');
         listings.set(key, listing);
         if (tags.opening_hours && !listing.details.hours?.length) {
             noteRow(report.doubts, 'hours', row);

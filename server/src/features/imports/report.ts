@@ -16,6 +16,13 @@ const DOUBTS = {
     twin: 'flagged for sharing a name with a close neighbour in this file',
 };
 
+const DEPARTURES = {
+    hidden: 'now closed down, so hidden',
+    closedDown: 'now closed down but kept listed by an owner or moderator, so reported to the moderators',
+    absent: 'no longer in the file, so reported to the moderators',
+    uncovered: 'not in this file, which seems to cover only part of the area, so left as they are',
+};
+
 export type SkipReason = keyof typeof SKIP_REASONS;
 
 /** Row numbers by what befell them. */
@@ -28,30 +35,37 @@ export interface ImportReport {
     unchanged: number;
     /** Possible duplicates of places from another source, which wait for a moderator. */
     held: number;
+    /** Named like shops or institutions, so they wait for a moderator too. */
+    doubtful: number;
     skipped: RowsBy<SkipReason>;
     doubts: RowsBy<keyof typeof DOUBTS>;
-    /** Listed places that the file now marks as closed down. */
-    hidden: number;
-    /** Listed places that came from this source and are no longer in it. */
-    absent: number;
+    /** The names of places that were listed before and have closed down or left the file, by what was done. */
+    departed: Partial<Record<keyof typeof DEPARTURES, string[]>>;
 }
 
 export function emptyReport(): ImportReport {
-    return {rows: 0, added: 0, updated: 0, unchanged: 0, held: 0, skipped: {}, doubts: {}, hidden: 0, absent: 0};
+    return {rows: 0, added: 0, updated: 0, unchanged: 0, held: 0, doubtful: 0, skipped: {}, doubts: {}, departed: {}};
 }
 
 export function noteRow<Key extends string>(rowsBy: RowsBy<Key>, key: NoInfer<Key>, row: number): void {
     (rowsBy[key] ??= []).push(row);
 }
 
+function firstFew(items: (string | number)[], separator: string): string {
+    return [...items.slice(0, ROWS_SHOWN), ...(items.length > ROWS_SHOWN ? ['…'] : [])].join(separator);
+}
+
 function listRows<Key extends string>(rowsBy: RowsBy<Key>, wording: Record<Key, string>): string[] {
     return (Object.entries(rowsBy) as [Key, number[]][]).map(([key, rows]) => {
-        const first = rows
-            .toSorted((a, b) => a - b)
-            .slice(0, ROWS_SHOWN)
-            .join(', ');
-        return `${rows.length} ${wording[key]} (${rows.length > 1 ? 'rows' : 'row'} ${first}${rows.length > ROWS_SHOWN ? ', …' : ''})`;
+        const inOrder = rows.toSorted((a, b) => a - b);
+        return `${rows.length} ${wording[key]} (${rows.length > 1 ? 'rows' : 'row'} ${firstFew(inOrder, ', ')})`;
     });
+}
+
+function describeDepartures({departed}: ImportReport): string[] {
+    return (Object.entries(departed) as [keyof typeof DEPARTURES, string[]][]).map(
+        ([key, names]) => `${names.length} ${DEPARTURES[key]} (${firstFew(names, '; ')})`,
+    );
 }
 
 function describeSkips({skipped}: ImportReport): string[] {
@@ -73,19 +87,16 @@ export function explainNoPlaces(report: ImportReport, fromOsm: boolean): string 
     return lines.join('\n');
 }
 
-/** The first five counts add up to the rows read. */
+/** The first six counts add up to the rows read. */
 export function describeReport(report: ImportReport): string[] {
-    const {added, updated, unchanged, held, skipped, doubts, hidden, absent} = report;
-    const notes = [
-        ...listRows(doubts, DOUBTS),
-        ...(hidden ? [`${hidden} listed before and now closed down, so hidden`] : []),
-        ...(absent ? [`${absent} imported before and not in this file, left as they are`] : []),
-    ];
+    const {added, updated, unchanged, held, doubtful, skipped, doubts} = report;
+    const notes = [...listRows(doubts, DOUBTS), ...describeDepartures(report)];
     return [
         `${added} added`,
         `${updated} updated`,
         `${unchanged} unchanged`,
         `${held} sent to the moderators as possible duplicates`,
+        `${doubtful} sent to the moderators as perhaps not somewhere to eat`,
         `${Object.values(skipped).flat().length} skipped`,
         ...describeSkips(report),
         ...notes.map(note => `Note: ${note}`),

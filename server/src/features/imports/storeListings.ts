@@ -9,7 +9,7 @@ import type {Listing} from './listing';
 import {NamesakeIndex, type Imported} from './matching';
 import {noteRow, type ImportReport} from './report';
 
-const BATCH_SIZE = 250;
+export const BATCH_SIZE = 250;
 const LATITUDE_REACH = 0.5;
 const CELLS_PER_DEGREE = 100;
 
@@ -23,6 +23,8 @@ export interface Run {
 
 export interface Earlier extends Imported {
     fingerprint: string;
+    /** What the moderators have been told, so that they are asked once. */
+    reportedAs: 'absent' | 'closedDown' | null;
     status: PlaceStatus;
     areaId: string | null;
     ownerUserId: string | null;
@@ -88,15 +90,16 @@ export async function addNew(run: Run, fresh: Listing[], known: Placed[], areaId
             const twinIds = inFile.near(listing).map(twin => twin.restaurantId);
             const rival = namesakes[index]?.find(({id, status}) => status !== 'live' || !twinIds.includes(id));
             inFile.add(listing);
-            report[rival ? 'held' : 'added']++;
-            if (!rival && twinIds.length > 0) {
+            const outcome = rival ? 'held' : listing.standing === 'doubtful' ? 'doubtful' : 'added';
+            report[outcome]++;
+            if (outcome === 'added' && twinIds.length > 0) {
                 noteRow(report.doubts, 'twin', listing.row);
             }
             const possibleDuplicateOf = rival?.id ?? twinIds[0];
             return {
                 ...listing.details,
                 id: listing.restaurantId,
-                status: rival ? 'pending' : 'live',
+                status: outcome === 'added' ? 'live' : 'pending',
                 possibleDuplicateOf,
                 areaId,
                 source,
@@ -106,12 +109,4 @@ export async function addNew(run: Run, fresh: Listing[], known: Placed[], areaId
         await remember(run, batch);
         run.onStored(batch.length);
     }
-}
-
-/** An owner knows better than a map whether the place is still there. */
-export async function hideClosedDown({trx, report}: Run, places: Earlier[]): Promise<void> {
-    const changes = places
-        .filter(({status, ownerUserId}) => status !== 'hidden' && !ownerUserId)
-        .map(({restaurantId}) => ({id: restaurantId, status: 'hidden' as const}));
-    report.hidden = (await updateRestaurants(trx, changes, 'import')).length;
 }

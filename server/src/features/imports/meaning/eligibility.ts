@@ -1,4 +1,5 @@
 import type {Tags} from '../sourceRecord';
+import {judgeName, type Verdict} from './permitNames';
 
 export const FOOD_AMENITIES = [
     'restaurant',
@@ -18,34 +19,27 @@ const OTHER_KINDS = [
     /\b(warehouse|wholesaler?|manufacturer|distributor|importer|grower|commissary|vending machine|salon|gym)s?\b/i,
 ];
 // In California, Colorado and elsewhere, a restaurant's permit is for "retail food".
-const FOOD_KINDS = /restaurant|caf(e\b|é)|\b(bar|pub|retail food (establishment|facility))\b/i;
-const INSTITUTION_NAMES =
-    /\b((elementary|middle|high|charter|nursery) school|pre-?school|hospital|(senior|child ?care) center)$/i;
-// Weaker signs, for a row with no cuisine and nothing in its name that speaks of eating out.
-const OTHER_NAMES = [
-    /(?<!\b(on|at|old) )\b(schools?|church)(, the)?$/i,
-    /\b(liquors?|grocery|pharmacy|car ?wash|commissary|chevron|walgreens|safeway)( #? ?\d+)?(, (the|inc\.?))?$/i,
-    /\b(elementary|high school|hospital|medical (center|ctr)|convalescent|senior|supermarket)\b/i,
-    /\b(employee.*cafeteria|banquet kitchen)\b/i,
-];
-const FOOD_NAMES = /restaurant|caf(f?e\b|é)|\b(bar|pub|deli|grill|coffee|pizza|taqueria|bakery|bistro|diner|sushi)\b/i;
+const FOOD_KINDS = /restaurant|caf(e\b|é)|\b(bar|pub|takeaway|fast food|retail food (establishment|facility))\b/i;
+const NOT_PUBLIC = /^(private|no|members|employees)$/;
 
 const OUT_OF_BUSINESS = /^out.of.business$/i;
 const CLOSED_STATUS = /^(closed|closed.(down|permanently|for.good)|permanently.closed|inactive|defunct|revoked)$/i;
 // 1900 and 1970 are how databases write "no date".
 const END_DATE = /\b(?!1900|1970)(19|20)\d\d(-\d\d){0,2}(?!\d)/;
 const CLOSED_NOTE = /[([](now )?closed\b[^)\]]*[)\]]|[-–] closed$|permanently closed|closed permanently/i;
+// Further into a remark, the words may be about a patio or an earlier tenant.
+const CLOSED_REMARK = /^(permanently closed|closed (permanently|for good))\b(?!\?)/i;
 
 /** OpenStreetMap says what each thing is. A table of restaurants usually doesn't, and is believed unless it objects. */
-export function isFoodPlace({amenity, cuisine, kind = '', name = ''}: Tags, fromOsm: boolean): boolean {
+export function judgeFoodPlace({amenity, access = '', cuisine, kind = '', name = ''}: Tags, fromOsm: boolean): Verdict {
     if (fromOsm || amenity) {
-        const amenities = amenity?.toLowerCase().split(';') ?? [];
-        return amenities.some(value => FOOD_AMENITIES.includes(value.trim().replace(' ', '_').replace('é', 'e')));
+        const isFood = (value: string) => FOOD_AMENITIES.includes(value.trim().replace(' ', '_').replace('é', 'e'));
+        return amenity?.toLowerCase().split(';').some(isFood) && !NOT_PUBLIC.test(access) ? 'yes' : 'no';
     }
-    const namedOtherwise =
-        INSTITUTION_NAMES.test(name) ||
-        (!cuisine && !FOOD_NAMES.test(name) && OTHER_NAMES.some(other => other.test(name)));
-    return FOOD_KINDS.test(kind) || !(namedOtherwise || OTHER_KINDS.some(other => other.test(kind)));
+    if (FOOD_KINDS.test(kind)) {
+        return 'yes';
+    }
+    return OTHER_KINDS.some(other => other.test(kind)) ? 'no' : judgeName(name, Boolean(cuisine));
 }
 
 /** `opening_hours=closed` alone marks a pause, and `disused:amenity` beside `amenity` an earlier tenant. */
@@ -60,8 +54,14 @@ export function isClosedDown(tags: Tags, today: string): boolean {
         [status, result].some(value => OUT_OF_BUSINESS.test(value)) ||
         CLOSED_STATUS.test(status) ||
         CLOSED_NOTE.test(name) ||
+        [tags.description, tags.note].some(remark => CLOSED_REMARK.test(remark ?? '')) ||
         /permanently/i.test(hours)
     );
+}
+
+/** The name under which a place that has closed down was listed. */
+export function withoutClosedNote(name: string): string {
+    return name.replace(CLOSED_NOTE, '');
 }
 
 /** In a table with a row for each inspection. */

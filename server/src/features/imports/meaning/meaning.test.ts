@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {readAmenities} from './amenities';
 import {readableCase} from './capitals';
 import {readCuisines} from './cuisines';
-import {isClosedDown, isFoodPlace} from './eligibility';
+import {isClosedDown, judgeFoodPlace} from './eligibility';
 import {readHours} from './hours';
 import {readPriceLevel} from './price';
 
@@ -169,6 +169,7 @@ test('closed down means gone for good', () => {
             {end_date: '06/30/2019'},
             {end_date: '2027-01-02T00:00:00.000'},
             {status: 'OUT_OF_BUSINESS'},
+            {description: 'PERMANENTLY CLOSED'},
         ].every(closed),
     );
     assert.ok(
@@ -177,42 +178,91 @@ test('closed down means gone for good', () => {
             {opening_hours: 'closed'},
             {name: 'Never Closed'},
             {result: 'Closed'},
+            {note: 'The patio is permanently closed'},
+            {note: 'Permanently closed?'},
             {end_date: '01/01/1900'},
             {end_date: '12/31/2027'},
         ].some(closed),
     );
 });
 
-test('a table’s institutions are not food places, but their namesakes are', () => {
-    assert.ok(
-        [{name: 'Old School Cafe'}, {kind: 'Grocery and Restaurant'}, {kind: 'Retail Food Establishment'}].every(tags =>
-            isFoodPlace(tags, false),
-        ),
-    );
-    assert.ok(
-        ![
-            {name: 'Alder Elementary School'},
-            {kind: 'Daycare'},
-            {kind: 'Retailers - other'},
-            {kind: 'Caring Premises'},
-            {amenity: 'bank'},
-        ].some(tags => isFoodPlace(tags, false)),
+function assertVerdicts(expected, fromOsm = false) {
+    for (const [verdict, rows] of Object.entries(expected)) {
+        for (const row of rows) {
+            const tags = typeof row === 'string' ? {name: row} : row;
+            assert.equal(judgeFoodPlace(tags, fromOsm), verdict, JSON.stringify(row));
+        }
+    }
+}
+
+test('OpenStreetMap’s amenity is believed whatever the name, unless the public can’t go in', () => {
+    assertVerdicts(
+        {
+            yes: [
+                {amenity: 'bar', name: 'Elm Liquor Store'},
+                {amenity: 'cafe', shop: 'bakery', access: 'customers'},
+            ],
+            no: [
+                {shop: 'bakery', name: 'Elm Cafe'},
+                {amenity: 'restaurant', access: 'private'},
+            ],
+        },
+        true,
     );
 });
 
-test('a permit list with no kinds is judged by its names', () => {
-    const eatingOut = [
-        'Church’s Chicken',
-        'Cinco Taqueria & Grocery',
-        'Seniore’s',
-        'Hospitality House',
-        'Pomelo on Church',
-        'Employees Only',
-    ];
-    const others = ['First Baptist Church', 'Alder School, The', 'Chevron #1512', 'Elm Liquors', 'Elm Senior Meals'];
-    assert.deepEqual(
-        [...eatingOut, ...others].filter(name => isFoodPlace({name}, false)),
-        eatingOut,
-    );
-    assert.ok(isFoodPlace({name: 'The Grocery', cuisine: 'American'}, false));
+test('a table’s kind or cuisine outweighs its name', () => {
+    assertVerdicts({
+        yes: [
+            {kind: 'Grocery and Restaurant'},
+            {kind: 'Retail Food Establishment'},
+            {kind: 'Takeaway/sandwich shop', name: 'Elm Market'},
+            {cuisine: 'American', name: 'The Grocery'},
+        ],
+        no: [
+            {kind: 'Daycare'},
+            {kind: 'Retailers - other', name: 'Elm Deli'},
+            {kind: 'Caring Premises'},
+            {amenity: 'bank'},
+        ],
+    });
+});
+
+test('with no kinds, only a name that no restaurant would have is refused', () => {
+    assertVerdicts({
+        yes: [
+            'Old School Cafe',
+            'Church’s Chicken',
+            'Cinco Taqueria & Grocery',
+            'Elm Market Café',
+            'Market Street Gyros',
+            'Seniore’s',
+            'Senior Taco',
+            'Hospitality House',
+            'Pomelo on Church',
+            'Employees Only',
+            'Meat & Three',
+        ],
+        perhaps: [
+            'Elm Market #2',
+            'Elm Liquors',
+            'The Grocery',
+            'Elm Catering, LLC',
+            'Alder Yacht Club',
+            'Alder Cinema',
+            'Alder School, The',
+            'Elm Street Shell',
+        ],
+        no: [
+            'Alder Elementary School',
+            'First Baptist Church',
+            'Chevron Stations Inc. #1512',
+            '7-ELEVEN, STORE 22-330B',
+            'Elm Senior Meals',
+            'Elm Food Mart',
+            'Elm Super Market',
+            'Elm Produce #7',
+            'Alder Hotel - 2nd Floor Pantry',
+        ],
+    });
 });

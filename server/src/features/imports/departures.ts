@@ -1,0 +1,92 @@
+import {boxContains, type Point} from '@sevenish/contract';
+import {chunk, difference, partition} from 'es-toolkit';
+import type {Knex} from 'knex';
+import {updateRestaurants} from '../restaurants/editRestaurants';
+import {boxRound} from './coverArea';
+import type {ImportReport} from './report';
+import {BATCH_SIZE, type Earlier, type Run} from './storeListings';
+
+const NOTES = {
+    absent: 'From an import: its source no longer lists it, so it may have closed.',
+    closedDown: 'From an import: its source says that it has closed down.',
+};
+
+// So few cost the moderators little, even if the file was only a part.
+const FEW = 10;
+const MOST_THAT_CLOSE = 0.25;
+
+function noteNames({report}: Run, key: keyof ImportReport['departed'], places: Earlier[]): void {
+    if (places.length > 0) {
+        report.departed[key] = places.map(place => place.name).sort();
+    }
+}
+
+/** Puts each in the queue of reports, beside any that diners have sent about it. It stays listed meanwhile. */
+async function reportToModerators(run: Run, reportedAs: keyof typeof NOTES, places: Earlier[]): Promise<void> {
+    const ids = places.map(place => place.restaurantId);
+    await run.trx.raw(
+        `with opened as (
+             insert into report_groups (kind, target_type, target_id, created_at)
+             select 'reported', 'place', unnest(:ids ::uuid[]), :now
+             on conflict (target_type, target_id, kind) where state = 'open' do update set kind = excluded.kind
+             returning id, target_id
+         )
+         insert into reports (group_id, reason, note, copy_text, restaurant_id, created_at)
+         select opened.id, 'wrong', :note, concat_ws(chr(10), name, address), target_id, :now
+         from opened join restaurants on restaurants.id = target_id`,
+        {ids, now: run.now, note: NOTES[reportedAs]},
+    );
+    await run.trx('importedPlaces').whereRaw('restaurant_id = any(?)', [ids]).update({reportedAs});
+    noteNames(run, reportedAs, places);
+}
+
+/** Takes back what an import told the moderators about places that are in the file again. */
+export async function withdrawReports(trx: Knex.Transaction, found: Earlier[]): Promise<void> {
+    const ids = found.filter(place => place.reportedAs).map(place => place.restaurantId);
+    const groups = () =>
+        trx('reportGroups').where({targetType: 'place', state: 'open'}).whereRaw('target_id = any(?)', [ids]);
+    // Locked first, so that a diner's report can't join a group that is about to go.
+    await groups().forUpdate().select('id');
+    await trx('reports')
+        .whereIn('groupId', groups().select('id'))
+        .whereNull('reporterId')
+        .whereIn('note', Object.values(NOTES))
+        .delete();
+    await groups().whereNotExists(trx('reports').whereRaw('group_id = report_groups.id')).delete();
+    await trx('importedPlaces').whereRaw('restaurant_id = any(?)', [ids]).update({reportedAs: null});
+}
+
+/** An owner, or a moderator who listed the place, may know better than the source whether it is still there. */
+export async function settleClosedDown(run: Run, closed: Earlier[]): Promise<void> {
+    const unowned = closed.filter(({status, ownerUserId}) => status !== 'hidden' && !ownerUserId);
+    const hiddenIds = new Set<string>();
+    for (const batch of chunk(unowned, BATCH_SIZE)) {
+        const changes = batch.map(({restaurantId}) => ({id: restaurantId, status: 'hidden' as const}));
+        (await updateRestaurants(run.trx, changes, 'import')).forEach(id => hiddenIds.add(id));
+    }
+    const [hidden, kept] = partition(closed, place => hiddenIds.has(place.restaurantId));
+    const unreported = kept.filter(({status, reportedAs}) => status === 'live' && reportedAs !== 'closedDown');
+    noteNames(run, 'hidden', hidden);
+    await reportToModerators(run, 'closedDown', unreported);
+}
+
+/** A file says nothing of what lies beyond its edges, and one that lacks too much within them is a selection. */
+function likelyGone(absent: Earlier[], found: Point[]): Earlier[] {
+    if (found.length === 0) {
+        return [];
+    }
+    if (absent.length <= Math.min(FEW, found.length)) {
+        return absent;
+    }
+    const box = boxRound(found, 0);
+    const within = absent.filter(place => boxContains(box, place));
+    return within.length <= MOST_THAT_CLOSE * (within.length + found.length) ? within : [];
+}
+
+/** Absence hides nothing, because the file may be partial. `found` are the earlier places that it does have. */
+export async function settleAbsent(run: Run, absent: Earlier[], found: Point[]): Promise<void> {
+    const unreported = absent.filter(({status, reportedAs}) => status === 'live' && !reportedAs);
+    const gone = likelyGone(unreported, found);
+    await reportToModerators(run, 'absent', gone);
+    noteNames(run, 'uncovered', difference(unreported, gone));
+}
