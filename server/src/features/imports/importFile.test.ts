@@ -128,6 +128,21 @@ test('a place that is named like a shop waits for a moderator, whose decision la
     ]);
 });
 
+test('a closing date that a spreadsheet saved as a number counts, and an unclear one is pointed out', async () => {
+    const {skipped, doubts} = await load('name,lat,lng,Date closed\nAlba,40.7,-73.9,45838\nBirch,40.8,-73.9,24/06/25');
+    assert.deepEqual([skipped, doubts], [{closedDown: [2]}, {date: [3]}]);
+});
+
+test('GeoJSON from a converter may quote its numbers and spell its types loosely', async () => {
+    const feature = (name, ...coordinates) => ({
+        type: 'feature',
+        geometry: {coordinates},
+        properties: {amenity: 'cafe', name},
+    });
+    await load(JSON.stringify({features: [feature('Alba', '-73.9', '40.7'), feature('Birch', '', '40.7'), 7, null]}));
+    assert.deepEqual(await places('lat', 'lng'), [{name: 'Alba', lat: 40.7, lng: -73.9}]);
+});
+
 test('a table that is shuffled and renumbered adds and changes nothing', async () => {
     const row = fc
         .tuple(fc.constantFrom('Alba', 'Birch'), fc.integer({min: 0, max: 9}))

@@ -3,6 +3,7 @@ import {partition} from 'es-toolkit';
 import {OSM_SOURCE} from '../restaurants/restaurants';
 import type {SourceFile} from './formats/openFile';
 import {tidy, toListing, type Listing} from './listing';
+import {readDate} from './meaning/dates';
 import {isClosedDown, judgeFoodPlace, withoutClosedNote, yearInspected} from './meaning/eligibility';
 import type {Verdict} from './meaning/permitNames';
 import {areSwapped, isOnEarth, strayTest} from './meaning/positions';
@@ -70,6 +71,9 @@ export async function readListings(file: SourceFile, report: ImportReport, now: 
         }
         if (tags.price && !listing.details.priceLevel) {
             noteRow(report.doubts, 'price', row);
+        }
+        if ([tags.end_date, tags.inspected].some(date => date && !readDate(date))) {
+            noteRow(report.doubts, 'date', row);
         }
     }
 

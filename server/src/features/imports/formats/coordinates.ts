@@ -5,7 +5,7 @@ const NUMBER = String.raw`(\d+(?:\.\d+)?(?:e[+-]?\d+)?|\.\d+)`;
 const COORDINATE = new RegExp(`^[-+(nsew]?${NUMBER}(?:°(?:${NUMBER}['′](?:${NUMBER}(?:"|′′))?)?)?[-)nsew]?$`);
 
 /** Reads 37.78, "37,78", (122.4), "122.4° W" and 37°46'48"N. Anything else is NaN. */
-function readCoordinate(cell: string): number {
+export function readCoordinate(cell: string): number {
     const text = cell.normalize('NFKC').toLowerCase().replace(/^'|\s/g, '').replace(',', '.').replace(/[−–]/, '-');
     const [, degrees, minutes = 0, seconds = 0] = COORDINATE.exec(text) ?? [];
     const size = Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;

@@ -5,6 +5,7 @@ import {parser} from 'stream-json';
 import {pick} from 'stream-json/filters/pick.js';
 import {streamValues} from 'stream-json/streamers/stream-values.js';
 import {UnreadableFile, type SourceRecord, type Tags} from '../sourceRecord';
+import {readCoordinate} from './coordinates';
 
 interface LatLon {
     lat?: number;
@@ -20,9 +21,8 @@ interface OverpassElement extends LatLon {
 }
 
 interface GeoJsonFeature {
-    type: 'Feature';
     id?: string | number;
-    geometry?: {coordinates?: unknown[]} | null;
+    geometry: {coordinates?: unknown[]} | null;
     properties?: {'@type'?: string; '@id'?: string | number; type?: string; id?: string | number; tags?: object} | null;
 }
 
@@ -34,7 +34,9 @@ function textTags(properties: object): Tags {
 }
 
 /** The middle of the box round a flat list of longitudes and latitudes. */
-function middleOf(numbers: unknown[]): Point | undefined {
+function middleOf(given: unknown[]): Point | undefined {
+    // JSON that was converted from a table has its numbers in quotes.
+    const numbers = given.map(value => (typeof value === 'string' ? readCoordinate(value) : value));
     if (numbers.length < 2 || !numbers.every(number => typeof number === 'number')) {
         return undefined;
     }
@@ -112,8 +114,8 @@ export async function* readOsmJson(text: AsyncIterable<string>): AsyncGenerator<
             throw new UnreadableFile(`Overpass gave only part of the answer (${value}). Run the query again.`);
         }
         if (typeof value !== 'string') {
-            const item = (value ?? {}) as OverpassElement | GeoJsonFeature;
-            yield {row: ++row, ...(item.type === 'Feature' ? fromFeature(item) : fromElement(item))};
+            const item = Object(value) as OverpassElement | GeoJsonFeature;
+            yield {row: ++row, ...('geometry' in item ? fromFeature(item) : fromElement(item))};
         }
     }
     if (row === 0) {

@@ -1,4 +1,5 @@
 import type {Tags} from '../sourceRecord';
+import {readDate} from './dates';
 import {judgeName, type Verdict} from './permitNames';
 
 export const FOOD_AMENITIES = [
@@ -24,8 +25,8 @@ const NOT_PUBLIC = /^(private|no|members|employees)$/;
 
 const OUT_OF_BUSINESS = /^out.of.business$/i;
 const CLOSED_STATUS = /^(closed|closed.(down|permanently|for.good)|permanently.closed|inactive|defunct|revoked)$/i;
-// 1900 and 1970 are how databases write "no date".
-const END_DATE = /\b(?!1900|1970)(19|20)\d\d(-\d\d){0,2}(?!\d)/;
+// The years 1, 1899, 1900 and 1970 are how databases write "no date".
+const FIRST_REAL_END = '1971';
 const CLOSED_NOTE = /[([](now )?closed\b[^)\]]*[)\]]|[-–] closed$|permanently closed|closed permanently/i;
 // Further into a remark, the words may be about a patio or an earlier tenant.
 const CLOSED_REMARK = /^(permanently closed|closed (permanently|for good))\b(?!\?)/i;
@@ -45,12 +46,11 @@ export function judgeFoodPlace({amenity, access = '', cuisine, kind = '', name =
 /** `opening_hours=closed` alone marks a pause, and `disused:amenity` beside `amenity` an earlier tenant. */
 export function isClosedDown(tags: Tags, today: string): boolean {
     const {amenity, name = '', status = '', result = '', opening_hours: hours = ''} = tags;
-    // Of a date such as 01/02/2024, only the year is certain.
-    const [ended] = END_DATE.exec(tags.end_date ?? '') ?? [];
+    const ended = readDate(tags.end_date) ?? '';
     return (
         (!amenity && ['disused', 'abandoned', 'was', 'closed'].some(stage => tags[`${stage}:amenity`])) ||
         [tags.disused, tags.abandoned].some(value => /^(yes|y|true|1)$/i.test(value ?? '')) ||
-        (ended !== undefined && ended < today.slice(0, ended.length)) ||
+        (ended >= FIRST_REAL_END && ended < today.slice(0, ended.length)) ||
         [status, result].some(value => OUT_OF_BUSINESS.test(value)) ||
         CLOSED_STATUS.test(status) ||
         CLOSED_NOTE.test(name) ||
@@ -65,6 +65,6 @@ export function withoutClosedNote(name: string): string {
 }
 
 /** In a table with a row for each inspection. */
-export function yearInspected({inspected = ''}: Tags): number | undefined {
-    return Number(/\b(19|20)\d\d/.exec(inspected)?.[0]) || undefined;
+export function yearInspected({inspected}: Tags): number | undefined {
+    return Number(readDate(inspected)?.slice(0, 4)) || undefined;
 }

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import {readAmenities} from './amenities';
 import {readableCase} from './capitals';
 import {readCuisines} from './cuisines';
+import {readDate} from './dates';
 import {isClosedDown, judgeFoodPlace} from './eligibility';
 import {readHours} from './hours';
 import {readPriceLevel} from './price';
@@ -158,6 +159,35 @@ test('capitals become readable, and initials stay', () => {
     assert.equal(readableCase('eatSA'), 'eatSA');
 });
 
+test('a date is read as far as it is certain, however a spreadsheet or a portal wrote it', () => {
+    const spellings = {
+        '2025-06-30': [
+            '2025-06-30T09:00:00',
+            '2025/6/30',
+            '20250630',
+            '45838',
+            '45838,5',
+            '1751241600',
+            '1751241600000',
+        ],
+        '2025-06': ['2025-06'],
+        '2025': [
+            '2025',
+            '01/02/2025',
+            'June 30, 2025',
+            '30JUN2025',
+            '6/30/25 9:00',
+            '12/30/25',
+            '30.6.25',
+            '30-Jun-25',
+        ],
+        unknown: ['25/06/30', 'last June', '0', ''],
+    };
+    for (const [date, texts] of Object.entries(spellings)) {
+        texts.forEach(text => assert.equal(readDate(text) ?? 'unknown', date, text));
+    }
+});
+
 test('closed down means gone for good', () => {
     const closed = tags => isClosedDown(tags, '2027-01-07');
     assert.ok(
@@ -181,6 +211,8 @@ test('closed down means gone for good', () => {
             {note: 'The patio is permanently closed'},
             {note: 'Permanently closed?'},
             {end_date: '01/01/1900'},
+            {end_date: '0001-01-01'},
+            {end_date: '9999-12-31'},
             {end_date: '12/31/2027'},
         ].some(closed),
     );
