@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
 import {addPerson} from '../../../test/people';
-import {addPlace} from '../../../test/places';
+import {addPlace, changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
 import {decideReports, restoreReported} from '../reports/decisions';
 import {cardsByIds} from '../search/cards';
@@ -71,6 +71,17 @@ test('stars run from one to five, and an emoji is one character of the 140', asy
     }
     const pending = await addPlace(server, {status: 'pending', createdBy: ana.id});
     assert.equal((await ana.refusal('rateRestaurant', {id: pending.id, stars: 5})).status, 404);
+});
+
+test('a place’s ratings are read only while it is listed', async () => {
+    const {ana, ben, id, rate, linesFor} = await scene();
+    assert.deepEqual(await linesFor(ben), []);
+    const {mine} = await rate(ana, 4, 'From Ana');
+    assert.equal(mine.updatedAt, (await db('ratings').where({id: mine.id}).first()).updatedAt);
+    assert.deepEqual((await ben.call('listRatings', {id})).items, [mine]);
+
+    await changePlace(server, id, {status: 'hidden'});
+    assert.equal((await ben.refusal('listRatings', {id})).status, 404);
 });
 
 test('a blocker no longer sees the other’s rating, while the other still sees theirs', async () => {

@@ -1,10 +1,12 @@
 import {id, instant, type InputOf, type Page, type Rating, type RatingSummary} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
+import {isoText} from '../../database/isoText';
 import {readPage} from '../../database/paging';
 import {toPerson} from '../accounts/users';
 import {blockOn} from '../friends/relations';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
+import {searchPool} from '../search/searchPool';
 
 export interface RatingRow extends Omit<Rating, 'author' | 'state'> {
     restaurantId: string;
@@ -13,13 +15,18 @@ export interface RatingRow extends Omit<Rating, 'author' | 'state'> {
     held: boolean;
 }
 
-type SignedRow = RatingRow & {displayName: string; photoId: string | null};
+type SignedRow = Omit<RatingRow, 'restaurantId'> & {displayName: string; photoId: string | null};
+
+const LATEST_FIRST = {direction: 'desc', columns: {'r.updatedAt': instant(), 'r.id': id()}} as const;
+
+const SIGNED_COLUMNS = `r.id, r.user_id, r.stars, r.text, r.hidden, r.held, u.display_name, u.photo_id,
+    ${isoText('r.created_at')} as created_at, ${isoText('r.updated_at')} as updated_at`;
 
 function signedRatings(db: Knex, restaurantId: string): Knex.QueryBuilder {
     return db('ratings as r')
         .join('users as u', 'u.id', 'r.userId')
         .where({restaurantId})
-        .select('r.*', 'u.displayName', 'u.photoId');
+        .select(db.raw(SIGNED_COLUMNS));
 }
 
 function toRating(context: Context, row: SignedRow): Rating {
@@ -40,14 +47,15 @@ export async function listRatings(
     actor: Actor,
     {id: restaurantId, ...paging}: InputOf<'listRatings'>,
 ): Promise<Page<Rating>> {
-    const {db} = context;
-    await requireLiveRestaurant(db, restaurantId);
-    const page = await readPage<SignedRow>(
-        signedRatings(db, restaurantId)
-            .where({hidden: false})
-            .whereNotExists(blockOn(db, actor.id, 'r.userId')),
-        {direction: 'desc', columns: {'r.updatedAt': instant(), 'r.id': id()}},
-        paging,
-    );
+    const db = searchPool(context);
+    const shown = signedRatings(db, restaurantId)
+        .where({hidden: false})
+        .whereExists(db('restaurants').where({id: restaurantId, status: 'live'}))
+        .whereNotExists(blockOn(db, actor.id, 'r.userId'))
+        .options({name: paging.cursor ? 'more ratings' : 'first ratings'});
+    const page = await readPage<SignedRow>(shown, LATEST_FIRST, paging);
+    if (page.items.length === 0) {
+        await requireLiveRestaurant(context.db, restaurantId);
+    }
     return {...page, items: page.items.map(row => toRating(context, row))};
 }
