@@ -7,6 +7,7 @@ import type {JsonText} from '../../http/endpoints';
 import {defineLimit} from '../../runtime/rateLimit';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
 import {cardJson, cardPage, type StoredCard} from '../search/cards';
+import {searchPool} from '../search/searchPool';
 
 const LAST_SAVED_FIRST = {direction: 'desc', columns: {'savedPlaces.savedAt': instant(), restaurantId: id()}} as const;
 
@@ -48,12 +49,13 @@ export async function unsavePlace(
     await context.db('savedPlaces').where({userId: actor.id, restaurantId}).delete();
 }
 
-export async function listSavedPlaces({db, clock}: Context, actor: Actor, paging: Paging): Promise<JsonText> {
+export async function listSavedPlaces(context: Context, actor: Actor, paging: Paging): Promise<JsonText> {
+    const db = searchPool(context);
     const saved = savedBy(db, actor.id)
-        .select('restaurantId', 'card', 'schedule', db.raw(`${isoText('saved_at')} as saved_at`))
+        .select(db.raw(`card, schedule, restaurant_id as "restaurantId", ${isoText('saved_at')} as "savedAt"`))
         .options({name: paging.cursor ? 'more saved places' : 'first saved places'});
     const {items, nextCursor} = await readPage<StoredCard>(saved, LAST_SAVED_FIRST, paging);
-    const now = clock.now();
+    const now = context.clock.now();
     const cards = items.map(card => cardJson(card, now));
     return cardPage(cards, {nextCursor});
 }

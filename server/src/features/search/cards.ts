@@ -1,4 +1,5 @@
 import {openStateAt, type PlaceCard, type Schedule, type SearchResults} from '@sevenish/contract';
+import {sumBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {LRUCache} from 'lru-cache';
 import type {Context} from '../../context';
@@ -52,12 +53,23 @@ export function cardJson({card, schedule}: StoredCard, now: Date, then?: Date): 
     return `${card.slice(0, -1)},"openState":${stateNow(schedule, now)}${later}}`;
 }
 
+/** Writes each in turn. Joined first, a long page would be a string so large that V8 maps new memory for it. */
+function asciiBytes(texts: string[]): Buffer {
+    const bytes = Buffer.allocUnsafe(sumBy(texts, text => text.length));
+    let written = 0;
+    for (const text of texts) {
+        written += bytes.write(text, written, 'ascii');
+    }
+    return bytes;
+}
+
 /** A page of whole cards. Like them, its other fields must be ASCII, which is copied out with no encoding. */
 export function cardPage(
     cards: string[],
     fields: Pick<SearchResults, 'nextCursor'> & Partial<SearchResults>,
 ): JsonText {
-    return new JsonText(Buffer.from(`{"items":[${cards.join()}],${JSON.stringify(fields).slice(1)}`, 'ascii'));
+    const items = cards.map((card, index) => (index === 0 ? card : `,${card}`));
+    return new JsonText(asciiBytes(['{"items":[', ...items, `],${JSON.stringify(fields).slice(1)}`]));
 }
 
 async function storedCards(db: Knex, ids: readonly string[]): Promise<(StoredCard & {id: string})[]> {
