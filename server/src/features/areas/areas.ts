@@ -17,10 +17,14 @@ export function findArea(db: Knex, key: {id: string} | {name: string}): Promise<
         .first(AREA_FIELDS);
 }
 
+export function unknownArea(): Refusal {
+    return new Refusal('UNKNOWN_AREA', 'Sevenish doesn’t cover that area yet.');
+}
+
 export async function requireArea(db: Knex, key: {id: string} | {name: string}): Promise<Area> {
     const area = await findArea(db, key);
     if (!area) {
-        throw new Refusal('UNKNOWN_AREA', 'Sevenish doesn’t cover that area yet.');
+        throw unknownArea();
     }
     return area;
 }

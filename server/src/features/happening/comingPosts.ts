@@ -4,7 +4,7 @@ import type {Actor, Context} from '../../context';
 import {readCursor, writeCursor} from '../../database/paging';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
 import {runPrepared} from '../search/searchPool';
-import {AFTER_POSITION, ENTRY_ORDER, positionSchema, startOfDay} from './position';
+import {afterPosition, ENTRY_ORDER, positionSchema, START_OF_DAY} from './position';
 import {POST_COLUMNS, POST_IS_SHOWN, TIER_VALUES, toPost} from './shown';
 
 // Three days cover every time zone and a late night, and keep past posts from being read.
@@ -17,7 +17,7 @@ const COMING_POSTS = `
         where post_id = post.id and ends_at > :now order by ends_at limit 1
     ) as entry
     where place.id = :restaurantId and place.status = 'live' and ${POST_IS_SHOWN}
-        and post.last_date >= cast(:now as date) - 3 and ${AFTER_POSITION}
+        and post.last_date >= cast(:now as date) - 3 and ${afterPosition()}
     order by ${ENTRY_ORDER} limit :count`;
 
 export async function listComingPosts(
@@ -26,7 +26,7 @@ export async function listComingPosts(
     {id: restaurantId, cursor, limit = PAGE_SIZE.usual}: InputOf<'listComingPosts'>,
 ): Promise<Page<Post>> {
     const rows = await runPrepared<Post & {rank: number}>(context, COMING_POSTS, {
-        ...(cursor ? readCursor(positionSchema, cursor) : startOfDay('-infinity')),
+        ...(cursor ? readCursor(positionSchema, cursor) : {date: '-infinity', ...START_OF_DAY}),
         ...TIER_VALUES,
         restaurantId,
         now: context.clock.now(),

@@ -176,6 +176,6 @@ test('reading takes the same few statements however much there is', async () => 
     const count = async read => (await statementsDuring(read)).length;
     assert.deepEqual(
         [await count(() => feed(area)), await count(() => overview(area)), await count(() => coming(venue))],
-        [3, 3, 1],
+        [1, 2, 1],
     );
 });

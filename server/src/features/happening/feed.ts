@@ -1,14 +1,11 @@
-import {addDays, daysBetween, FEED_LIMITS, PAGE_SIZE, Refusal, wholeNumber, type InputOf} from '@sevenish/contract';
+import {daysBetween, FEED_LIMITS, PAGE_SIZE, Refusal, wholeNumber, type InputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../context';
 import {readCursor, writeCursor} from '../../database/paging';
 import {JsonText} from '../../http/endpoints';
-import {runPrepared} from '../search/searchPool';
-import {toEntryItem, toSponsoredItem, type EntryRow} from './feedItems';
-import {localDay} from './localDay';
-import {AFTER_POSITION, ENTRY_ORDER, positionSchema, startOfDay} from './position';
-import {ENTRIES, IS_SHOWN, PHOTOS_OF_THE_DAY, POST_COLUMNS, TIER_VALUES} from './shown';
-import {dueCards, weave} from './sponsoring';
-import {viewedArea} from './viewedArea';
+import {toEntryItem, toSponsoredItem} from './feedItems';
+import {readFeedRows} from './feedRows';
+import {positionSchema, START_OF_DAY} from './position';
+import {weave} from './sponsoring';
 import {withPlace} from './withPlace';
 
 const cursorSchema = positionSchema.shape({
@@ -16,28 +13,13 @@ const cursorSchema = positionSchema.shape({
     cards: wholeNumber('cards', 0, Number.MAX_SAFE_INTEGER).required(),
 });
 
-const PAGE = `
-    select ${POST_COLUMNS}, listed.card, listed.schedule, case entry.kind when 'photos' then (
-        select json_agg(photo) from (
-            select id, placeholder, count(*) over () from ${PHOTOS_OF_THE_DAY}
-            order by approved_at desc, id desc limit ${FEED_LIMITS.photosShown}
-        ) as photo
-    ) end as photos
-    from ${ENTRIES}
-    join search_rows as listed on listed.id = entry.restaurant_id
-    left join posts as post on post.id = entry.post_id
-    where entry.area_id = :areaId and ${AFTER_POSITION} and entry.date <= :last
-        and entry.ends_at > :endingAfter and ${IS_SHOWN}
-    order by ${ENTRY_ORDER} limit :count`;
-
-function lastDay(first: string, to = addDays(first, FEED_LIMITS.days - 1)): string {
+function checkDays(first: string, to: string): void {
     if (to < first) {
         throw Refusal.ofField('to', `The last day can’t be before the first, ${first}.`);
     }
     if (daysBetween(first, to) >= FEED_LIMITS.days) {
         throw Refusal.ofField('to', `Ask for at most ${FEED_LIMITS.days} days at a time.`);
     }
-    return to;
 }
 
 export async function listHappening(
@@ -46,36 +28,24 @@ export async function listHappening(
     {area: areaName, from, to, cursor, limit = PAGE_SIZE.usual}: InputOf<'listHappening'>,
 ): Promise<JsonText> {
     const now = context.clock.now();
-    const area = await viewedArea(context, areaName);
-    const today = localDay(area.timeZone, now).date;
-    const last = lastDay(from ?? today, to);
-    // Last night's posts may still be on.
-    const start = cursor
-        ? readCursor(cursorSchema, cursor)
-        : {...startOfDay(from ?? addDays(today, -1)), entries: 0, cards: 0};
-    const [entries, cards] = await Promise.all([
-        runPrepared<EntryRow>(context, PAGE, {
-            ...start,
-            ...TIER_VALUES,
-            areaId: area.id,
-            viewerId: viewer.id,
-            last,
-            endingAfter: from ? '-infinity' : now,
-            count: limit + 1,
-        }),
-        dueCards(context, {areaId: area.id, date: today}, {skipped: start.cards, pageSize: limit}),
-    ]);
+    const after = cursor ? readCursor(cursorSchema, cursor) : {date: from, ...START_OF_DAY, entries: 0, cards: 0};
+    const query = {areaName, viewerId: viewer.id, now, from, to, after, limit};
+    const {area, entries, cards} = await readFeedRows(context, query);
+    if (to) {
+        checkDays(from ?? area.today, to);
+    }
 
-    const woven = weave(entries, cards, start, entries.length <= limit);
-    const end = {...start, date: cursor ? start.date : (from ?? today)};
+    const woven = weave(entries, cards, after, entries.length <= limit);
+    const end = {...after, date: after.date ?? area.today};
     const items: string[] = [];
     for (const row of woven.slice(0, limit)) {
-        if ('headline' in row) {
+        const {fields} = row;
+        if (fields.kind === 'sponsored') {
             end.cards++;
-            items.push(withPlace(toSponsoredItem(row, end.date, area.name), row, now));
+            items.push(withPlace(toSponsoredItem(fields, end.date, area.name), row, now));
         } else {
-            Object.assign(end, {date: row.date, rank: row.rank, id: row.id, entries: end.entries + 1});
-            items.push(withPlace(toEntryItem(row, area.name), row, now));
+            Object.assign(end, {date: fields.date, rank: fields.rank, id: fields.id, entries: end.entries + 1});
+            items.push(withPlace(toEntryItem(fields, area.name), row, now));
         }
     }
     const nextCursor = woven.length > limit ? writeCursor(end) : null;

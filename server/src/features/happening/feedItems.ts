@@ -1,6 +1,5 @@
 import type {FeedItem, Post} from '@sevenish/contract';
 import {toPhotoSummary, type StoredPhoto} from '../restaurants/placePhotos';
-import type {StoredCard} from '../search/cards';
 import {toPost} from './shown';
 import type {DueCard} from './sponsoring';
 
@@ -11,13 +10,13 @@ interface PhotosOfDay extends Pick<Post, 'id' | 'restaurantId' | 'date'> {
     photos: [CountedPhoto, ...CountedPhoto[]];
 }
 
-export type EntryRow = (Post | PhotosOfDay) & StoredCard & {rank: number};
+export type Entry = (Post | PhotosOfDay) & {rank: number};
 
 type ItemFields = Omit<FeedItem, 'place'>;
 
 const NO_POST = {body: '', startsAt: null, endsAt: null, startTime: null, endTime: null, weekly: false};
 
-export function toEntryItem(row: EntryRow, areaName: string): ItemFields {
+export function toEntryItem(row: Entry, areaName: string): ItemFields {
     if (row.kind !== 'photos') {
         return Object.assign(toPost(row), {areaName});
     }

@@ -9,8 +9,9 @@ export const positionSchema = object({
 });
 
 export const ENTRY_ORDER = 'entry.date, entry.rank, entry.id';
-export const AFTER_POSITION = `(${ENTRY_ORDER}) > (:date, :rank, :id)`;
 
-export function startOfDay(date: string) {
-    return {date, rank: -1, id: '00000000-0000-0000-0000-000000000000'};
+export function afterPosition(date = ':date'): string {
+    return `(${ENTRY_ORDER}) > (${date}, :rank, :id)`;
 }
+
+export const START_OF_DAY = {rank: -1, id: '00000000-0000-0000-0000-000000000000'};

@@ -20,10 +20,11 @@ export const IS_SHOWN = `case entry.kind
 export const TIER_VALUES = {postTiers: tiersWith('posts'), photoTiers: tiersWith('headerPhotos')};
 
 /** For `toPost`, from a feed row as `entry` and its `post`. */
-export const POST_COLUMNS = `entry.id, entry.restaurant_id, entry.kind, entry.date, entry.rank,
-    ${isoText('entry.starts_at')} as starts_at,
-    case when post.end_time is not null then ${isoText('entry.ends_at')} end as ends_at,
-    post.title, post.body, post.start_time, post.end_time, post.last_date > post.date as weekly`;
+export const POST_COLUMNS = `entry.id, entry.restaurant_id as "restaurantId", entry.kind, entry.date, entry.rank,
+    post.title, post.body, post.start_time as "startTime", post.end_time as "endTime",
+    ${isoText('entry.starts_at')} as "startsAt",
+    case when post.end_time is not null then ${isoText('entry.ends_at')} end as "endsAt",
+    post.last_date > post.date as weekly`;
 
 export function toPost(row: Post): Post {
     const {id, restaurantId, kind, title, body, date, startsAt, endsAt, startTime, endTime, weekly} = row;

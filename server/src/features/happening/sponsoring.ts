@@ -1,11 +1,8 @@
-import type {Context} from '../../context';
-import type {StoredCard} from '../search/cards';
-import {runPrepared} from '../search/searchPool';
-
 const ENTRIES_PER_CARD = 5;
 const ENTRIES_BEFORE_FIRST_CARD = 2;
 
-export interface DueCard extends StoredCard {
+export interface DueCard {
+    kind: 'sponsored';
     id: string;
     restaurantId: string;
     headline: string;
@@ -17,21 +14,23 @@ export interface Progress {
     cards: number;
 }
 
-// The order changes daily, so that no card keeps the first place.
-const DUE_CARDS = `
-    select sponsored.id, restaurant_id, headline, card, schedule
-    from sponsored_cards as sponsored,
-        lateral (select card, schedule from search_rows where id = restaurant_id offset 0) as live
-    where area_id = :areaId and end_date >= :date and start_date <= :date and not hidden
-    order by md5(concat(sponsored.id, cast(:date as date))) offset :skipped limit :count`;
+/**
+ * SQL for the next `:cardCount` cards after the first `:cards`. The area and the date are columns of the outer query.
+ * Nothing about the viewer is passed in, and none may be.
+ */
+export function dueCards(areaId: string, date: string): string {
+    // The order changes daily, so that no card keeps the first place.
+    return `
+        select to_json(fields) as fields, card, schedule
+        from sponsored_cards as sponsored,
+            lateral (select card, schedule from search_rows where id = restaurant_id offset 0) as live,
+            lateral (select 'sponsored' as kind, sponsored.id, restaurant_id as "restaurantId", headline) as fields
+        where area_id = ${areaId} and end_date >= ${date} and start_date <= ${date} and not hidden
+        order by md5(concat(sponsored.id, ${date})) offset :cards limit :cardCount`;
+}
 
-/** The cards that a page of that size has room for. Nothing about the viewer is passed in, and none may be. */
-export function dueCards(
-    context: Context,
-    {areaId, date}: {areaId: string; date: string},
-    {skipped, pageSize}: {skipped: number; pageSize: number},
-): Promise<DueCard[]> {
-    return runPrepared(context, DUE_CARDS, {areaId, date, skipped, count: Math.ceil(pageSize / ENTRIES_PER_CARD) + 1});
+export function roomForCards(pageSize: number): number {
+    return Math.ceil(pageSize / ENTRIES_PER_CARD) + 1;
 }
 
 /**
