@@ -8,6 +8,7 @@ import {createServer} from './createServer';
 import {connect} from './database/connect';
 import {listen} from './http/listen';
 import {runCommand} from './runCommand';
+import {checkSetup} from './runtime/checkSetup';
 import {createLog, logStrayErrors} from './runtime/log';
 import {readSettings} from './settings';
 
@@ -30,6 +31,7 @@ await runCommand(async environment => {
         geocoder: createGeocoder(settings),
         identityProviders: createIdentityProviders(settings),
     });
+    await checkSetup(server.context);
 
     const drain = await listen(server);
     log.info({port: settings.PORT}, 'Listening');
