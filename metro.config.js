@@ -3,7 +3,7 @@ const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {escapeRegExp} = require('es-toolkit');
 
 // Tools write here while Metro runs, and a folder that vanishes under its watcher can stop it.
-const OUTPUT_FOLDERS = ['.dev', 'media', 'coverage', 'test-results', 'playwright-report'];
+const OUTPUT_FOLDERS = ['.dev', 'coverage', 'test-results', 'playwright-report'];
 
 const inside = folder => new RegExp(`^${escapeRegExp(path.join(__dirname, folder, path.sep))}`);
 

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import {spawnSync} from 'node:child_process';
+import {homedir} from 'node:os';
+import {join} from 'node:path';
 import {test} from 'node:test';
 import {fileURLToPath} from 'node:url';
 import getPort from 'get-port';
@@ -27,6 +29,17 @@ test('by default it listens on loopback, trusts no other proxy and serves no met
     assert.deepEqual(
         [HOST, TRUST_PROXY, METRICS_PORT, PUBLIC_URL],
         ['127.0.0.1', 'loopback', undefined, 'https://sevenish.test'],
+    );
+});
+
+test('photos are kept outside the clone by default, so an upgrade into a new folder loses none', () => {
+    assert.equal(fileURLToPath(readSettings(GOOD).MEDIA_URL), join(homedir(), 'sevenish-media'));
+});
+
+test('other spellings of a setting mean the same', () => {
+    assert.deepEqual(
+        readSettings({...GOOD, PUBLIC_URL: ' HTTPS://Sevenish.test:443/', LOG_LEVEL: 'INFO'}),
+        readSettings(GOOD),
     );
 });
 

@@ -1,3 +1,5 @@
+import {homedir} from 'node:os';
+import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {choice, parse, secureAddress, wholeNumber} from '@sevenish/contract';
 import {pickBy} from 'es-toolkit';
@@ -25,7 +27,7 @@ function requiredWith(other: string) {
 const settingsSchema = object({
     DATABASE_URL: address('postgresql://', 'postgres://').required(MISSING),
     PUBLIC_URL: secureAddress()
-        .transform((value: string) => value.replace(/\/+$/, ''))
+        .transform((value: string) => value.toLowerCase().replace(/(:443)?\/*$/, ''))
         .matches(/^\w+:\/\/[^/?#]+$/, 'PUBLIC_URL must be an https address with no path.')
         .required(MISSING),
     SECRET_KEY: string().min(32, 'SECRET_KEY must have 32 characters or more.').required(MISSING),
@@ -34,11 +36,12 @@ const settingsSchema = object({
     HOST: string().default('127.0.0.1'),
     PORT: wholeNumber('PORT', 0, 65535).default(3000),
     TRUST_PROXY: string().default('loopback'),
-    MEDIA_URL: address('file:///', 's3://').default(() => pathToFileURL('media').href),
+    // Outside the clone, which an upgrade replaces.
+    MEDIA_URL: address('file:///', 's3://').default(() => pathToFileURL(join(homedir(), 'sevenish-media')).href),
     GEOCODER_URL: address('http://', 'https://'),
     PUSH_RELAY_URL: address('http://', 'https://'),
     METRICS_PORT: wholeNumber('METRICS_PORT', 1, 65535),
-    LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).default('info'),
+    LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).lowercase().default('info'),
     OPERATOR_NAME: string(),
     OPERATOR_EMAIL: string().trim().email('OPERATOR_EMAIL must be an e-mail address.'),
     GOOGLE_CLIENT_ID: string(),

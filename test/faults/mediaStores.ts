@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {randomBytes} from 'node:crypto';
-import {readdir, writeFile} from 'node:fs/promises';
+import {readdir, stat, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {range} from 'es-toolkit';
@@ -32,6 +32,7 @@ export async function diskStore(bench: Bench) {
     const folder = await scratchFolder(bench);
     const store = await createMediaStore(pathToFileURL(folder).href);
     await checkStore(store);
+    assert.match((await stat(join(folder, 'photos'))).mode.toString(8), /0$/, 'Other users can read the photos');
 
     await writeFile(join(folder, 'drafts/crashed.jpg.1'), 'the first half');
     assert.equal(await store.get('crashed.jpg'), undefined);

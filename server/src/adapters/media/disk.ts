@@ -3,6 +3,9 @@ import {mkdir, open, readdir, readFile, rename, rm, writeFile} from 'node:fs/pro
 import {dirname, join} from 'node:path';
 import type {MediaStore} from '.';
 
+// Photos that wait or were rejected are not for the machine's other users.
+const PRIVATE = 0o750;
+
 function unlessMissing<T>(reading: Promise<T>): Promise<T | undefined> {
     return reading.catch((error: NodeJS.ErrnoException) =>
         error.code === 'ENOENT' ? undefined : Promise.reject(error),
@@ -21,7 +24,7 @@ export function createDiskStore(folder: string): MediaStore {
     return {
         async put(key, bytes) {
             const [path, draft] = [join(folder, key), join(drafts, `${encodeURIComponent(key)}.${randomUUID()}`)];
-            await Promise.all([drafts, dirname(path)].map(parent => mkdir(parent, {recursive: true})));
+            await Promise.all([drafts, dirname(path)].map(parent => mkdir(parent, {recursive: true, mode: PRIVATE})));
             await writeFile(draft, bytes, {flush: true});
             await rename(draft, path);
             await flushFolder(dirname(path));
