@@ -127,13 +127,19 @@ async function socketThatNeverReads(server: ServerProcess) {
         body: 'm'.repeat(MAX_MESSAGE_LENGTH),
     });
 
-    let sent = 0;
-    while (await server.db('sockets').where({sessionId: ben.actor.sessionId}).first()) {
-        assert.ok(sent < MOST_UNREAD_MESSAGES, 'The socket was never dropped');
+    async function isDropped() {
         // It keeps up its pulse, so only what it leaves unread can get it dropped.
         deaf.socket.pong();
+        return !(await server.db('sockets').where({sessionId: ben.actor.sessionId}).first());
+    }
+
+    let sent = 0;
+    while (sent < MOST_UNREAD_MESSAGES && !(await isDropped())) {
         sent += (await sendMessages(server.context, range(100).map(draft))).length;
     }
+    assert.ok(sent > 0, 'The socket was never open');
+    // A slow server may still be passing the messages on.
+    await eventually(isDropped);
     deaf.socket.terminate();
     assert.equal((await ben.call('getConversation', {id: conversationId})).unreadCount, sent);
     return `A socket that never reads: dropped within ${formatNumber(sent)} messages, all of them kept`;

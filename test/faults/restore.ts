@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
+import {readdir} from 'node:fs/promises';
+import {join} from 'node:path';
 import type {Bench} from '../../bench/frame/bench';
 import {scratchFolder} from '../../bench/frame/processes';
 import {prepareSite, type Site} from '../../bench/frame/server';
+import {databaseUrl} from '../../dev/server/localDatabase';
 import {addPair, connectAs} from '../../server/test/chat';
 import {createClient} from '../../server/test/client';
+import {eventually} from '../../server/test/eventually';
+import {addPerson} from '../../server/test/people';
 import {cameraPhoto, decidePhotos} from '../../server/test/photos';
 import {addPlace, TOWN} from '../../server/test/places';
 import {signInByEmail} from '../../server/test/signIn';
@@ -30,7 +35,13 @@ export async function backupAndRestore(bench: Bench) {
     const {refreshToken} = await signInByEmail(old, ana.email);
     const place = await addPlace(old, {name: 'Café Łódź'});
     await ana.call('rateRestaurant', {id: place.id, stars: 4, text: 'Good for groups'});
-    await (await connectAs(old, ana)).say(thread, 'Sevenish? 🍜');
+    const chat = await connectAs(old, ana);
+    await chat.say(thread, 'Sevenish? 🍜');
+    // The row of an open socket is renewed on a timer, which could fall in the middle of the backup.
+    chat.socket.close();
+    await eventually(async () => (await old.db('sockets')).length === 0);
+    const leaver = await addPerson(old);
+    await leaver.call('deleteAccount');
     const photo = await ana.call('uploadPhoto', {restaurantId: place.id, photo: await cameraPhoto()});
     await decidePhotos(old, {id: photo.id});
     const photoPath = new URL(photo.url, old.url).pathname;
@@ -40,10 +51,22 @@ export async function backupAndRestore(bench: Bench) {
     const contents = await contentsOf(old);
     await followManual('Backing up', backups, variablesOf(old));
     old.child.kill('SIGKILL');
+    const [backup] = await readdir(backups);
+
+    // A later backup that fails must leave this one whole.
+    const unreachable = {...variablesOf(old), DATABASE_URL: databaseUrl('sevenish_never_made')};
+    await assert.rejects(followManual('Backing up', backups, unreachable));
 
     const site = await prepareSite(bench, {empty: true});
-    await followManual('Restoring', backups, variablesOf(site));
+    await followManual('Restoring', join(backups, backup), variablesOf(site));
     assert.deepEqual(await contentsOf(site), contents);
+    assert.ok(
+        await site
+            .db('graphile_worker.jobs')
+            .where({key: `purge ${leaver.id}`})
+            .first(),
+        'A purge was forgotten',
+    );
 
     const server = await startServer(bench, site);
     const {accessToken} = await createClient(server.url).call('refreshSession', {refreshToken});

@@ -11,5 +11,9 @@ export async function followManual(heading: string, folder: string, variables: R
     const section = manual.split(/^##+ /m).find(text => text.startsWith(`${heading}\n`));
     const commands = section?.match(/```sh\n(.*?)```/s)?.[1];
     assert.ok(commands, `doc/operations.md has no commands under “${heading}”`);
-    await run('bash', ['-euo', 'pipefail', '-c', commands], {cwd: folder, env: {...process.env, ...variables}});
+    // Node's pipes are sockets, and bash reads its start-up files when its input is one.
+    await run('bash', ['--norc', '-euo', 'pipefail', '-c', commands], {
+        cwd: folder,
+        env: {...process.env, ...variables},
+    });
 }

@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import {pull} from 'es-toolkit';
 import type {Bench} from '../../../bench/frame/bench';
 import {prepareSite} from '../../../bench/frame/server';
+import {sendMail} from '../../../server/src/features/housekeeping/jobs';
+import {enqueue} from '../../../server/src/runtime/jobs';
+import {newAddress} from '../../../server/test/people';
 import {TOWN_CENTER} from '../../../server/test/places';
 import {proxyTo, proxyToDatabase} from '../frame/proxy';
 import {bucketUrl, startSeaweed} from '../frame/seaweed';
@@ -73,6 +76,17 @@ export async function startCluster(bench: Bench) {
         get url() {
             const running = servers.filter(({child}) => isRunning(child));
             return (bench.random.pick(running) ?? servers[0]).url;
+        },
+
+        /** Queues a mail as a job, and gives its address. */
+        async queueMail() {
+            const to = newAddress();
+            await enqueue(servers[0].context, site.db, sendMail, {
+                to,
+                subject: 'Telltale subject',
+                text: 'Telltale text',
+            });
+            return to;
         },
 
         /** Ends the older server and starts another. Gives the exit code. */

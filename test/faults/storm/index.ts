@@ -2,10 +2,7 @@ import assert from 'node:assert/strict';
 import {countBy, delay, range, sumBy} from 'es-toolkit';
 import type {Bench} from '../../../bench/frame/bench';
 import {formatNumber} from '../../../bench/frame/table';
-import {sendMail} from '../../../server/src/features/housekeeping/jobs';
-import {enqueue} from '../../../server/src/runtime/jobs';
 import {assertDiscreet} from '../../../server/test/logs';
-import {newAddress} from '../../../server/test/people';
 import {auditMessages, auditPhotos, auditRatings, auditVotes} from './audit';
 import {startCluster, type Cluster} from './cluster';
 import {gatherCrowd, type Crowd} from './crowd';
@@ -30,13 +27,12 @@ const FAULTS = {
 
 /** Kills both servers while one of them is in the middle of a job, and gives the address that the job must still mail. */
 async function orphanJob(cluster: Cluster, {until}: Crowd) {
-    const {lines, context, db} = cluster;
-    const to = newAddress();
+    const {lines} = cluster;
     lines.smtp.stall();
-    await enqueue(context, db, sendMail, {to, subject: 'Telltale subject', text: 'Telltale text'});
+    const to = await cluster.queueMail();
     await until(lines.smtp.keepsSomeoneWaiting);
-    await cluster.killAll();
     lines.smtp.mend();
+    await cluster.killAll();
     return to;
 }
 
@@ -68,7 +64,9 @@ export async function storm(bench: Bench) {
         await auditRatings(cluster, crowd);
         await auditVotes(cluster, crowd);
     }
-    await crowd.until(() => cluster.inbox.latestTo(orphanedMail));
+    // The servers that lost their database must run jobs again, as well as answer.
+    const lastMail = await cluster.queueMail();
+    await crowd.until(() => [orphanedMail, lastMail].every(cluster.inbox.latestTo));
     await auditMessages(cluster, crowd);
     await auditPhotos(cluster, crowd);
     const logLines = sumBy(cluster.logs, assertDiscreet);

@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {beginSignIn} from '../../../dev/signIn/walkSignIn';
-import {sendMail} from '../../../server/src/features/housekeeping/jobs';
-import {enqueue} from '../../../server/src/runtime/jobs';
 import {addPair, connectAs} from '../../../server/test/chat';
 import {createClient} from '../../../server/test/client';
 import {addPerson, newAddress} from '../../../server/test/people';
@@ -15,10 +13,9 @@ import type {Crowd} from './crowd';
 // Each of these stalls one service until a server has given up on it, and then shows that its work is taken up again.
 
 async function stallSmtp(cluster: Cluster, {until}: Crowd) {
-    const {lines, context, db, inbox} = cluster;
-    const to = newAddress();
+    const {lines, inbox} = cluster;
     lines.smtp.stall();
-    await enqueue(context, db, sendMail, {to, subject: 'Telltale subject', text: 'Telltale text'});
+    const to = await cluster.queueMail();
     const {browser} = await beginSignIn(cluster.url, 'email');
     await browser.press('Send me a code', {email: newAddress()});
     assert.equal(browser.status, 503);
