@@ -55,4 +55,5 @@ test('a crowd of uploads is turned away once the line is full', async () => {
     const refusals = results.flatMap(result => result.reason?.code ?? []);
     assert.deepEqual([...new Set(refusals)], ['RATE_LIMITED']);
     assert.ok(refusals.length < 20);
+    assert.equal(results.at(-1).reason.retryAfterSeconds, 5);
 });

@@ -2,6 +2,7 @@ import {PHOTO_LIMITS, Refusal, type PhotoSize} from '@sevenish/contract';
 import pLimit from 'p-limit';
 import sharp, {type Sharp} from 'sharp';
 import {rgbaToThumbHash} from 'thumbhash';
+import {RateLimited} from '../../runtime/rateLimit';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MEDIUM_SIDE = 1080;
@@ -9,6 +10,7 @@ const THUMB_SIDE = 320;
 const THUMB_QUALITIES = [72, 55, 40, 25, 10, 1];
 const PLACEHOLDER_SIDE = 32;
 const MAX_WAITING = 32;
+const RETRY_SECONDS = 5;
 export const MAX_THUMB_BYTES = 20_000;
 
 // One photo at a time, on one thread, leaves the other cores and Node's thread pool to searches.
@@ -88,7 +90,7 @@ async function encode(bytes: Buffer): Promise<EncodedPhoto> {
 /** Turns an uploaded file into upright JPEGs without metadata, or refuses it. */
 export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
     if (inTurn.pendingCount >= MAX_WAITING) {
-        throw new Refusal('RATE_LIMITED', 'A lot of photos are arriving right now. Please try again in a moment.');
+        throw new RateLimited('A lot of photos are arriving right now. Please try again in a moment.', RETRY_SECONDS);
     }
     return inTurn(encode, bytes);
 }
