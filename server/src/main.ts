@@ -1,4 +1,4 @@
-import {delay} from 'es-toolkit';
+import {withTimeout} from 'es-toolkit';
 import {createGeocoder} from './adapters/geocoder';
 import {createIdentityProviders} from './adapters/identityProviders';
 import {createMailer} from './adapters/mailer';
@@ -39,6 +39,9 @@ await runCommand(async environment => {
     // The listeners stay, because a signal to the whole process group comes a second time from npm.
     await new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
     log.info('Draining');
-    await Promise.race([drain().then(server.close), delay(DRAIN_LIMIT_MS)]);
-    process.exit(0);
+    await withTimeout(() => drain().then(server.close), DRAIN_LIMIT_MS).catch(err => {
+        log.error({err}, 'Stopped with work unfinished');
+        process.exitCode = 1;
+    });
+    process.exit();
 });
