@@ -183,6 +183,13 @@ button.danger {
     color: var(--danger);
 }
 
+/* These pages open scrolled down. */
+main:has(.decisions, .reply) > .notice[role] {
+    position: sticky;
+    z-index: 1;
+    top: 0.5rem;
+}
+
 .notice a {
     color: inherit;
 }
@@ -310,6 +317,14 @@ a.row:is(:hover, :active) {
     color: var(--stars);
 }
 
+.byline a {
+    margin-right: 0.25rem;
+}
+
+.photos .byline time {
+    display: block;
+}
+
 .row > .decisions {
     flex: none;
     margin: 0;
@@ -409,7 +424,7 @@ summary {
 
 .tiles {
     display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(10.5rem, 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(9.75rem, 1fr));
     gap: 0.75rem;
 }
 
@@ -418,7 +433,7 @@ summary {
     flex-wrap: wrap;
     align-items: center;
     gap: 0.5rem;
-    padding: 1rem;
+    padding: 1rem 0.75rem;
     border-radius: var(--radius);
     background: var(--raised);
     color: var(--muted);
@@ -474,6 +489,14 @@ td > a {
 
 [aria-invalid='true'] {
     outline-color: var(--danger);
+}
+
+fieldset:not(.field) {
+    margin: 0;
+}
+
+fieldset:disabled :is(input, textarea) {
+    border-color: var(--line);
 }
 
 ::placeholder {
@@ -674,6 +697,11 @@ main > .action {
     white-space: nowrap;
 }
 
+/* An iPhone zooms in on a smaller field. */
+.photos select {
+    font-size: 1rem;
+}
+
 .photos :is(select, p) {
     margin: 0.25rem 0 0;
 }
@@ -826,6 +854,11 @@ progress::-moz-progress-bar {
     .toolbar button,
     main > .action button {
         width: 100%;
+    }
+
+    .heading:has(> p) > .button {
+        order: 1;
+        margin-top: 0.375rem;
     }
 
     .decisions > * {

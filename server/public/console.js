@@ -28,6 +28,19 @@ function guardForms() {
     window.addEventListener('beforeunload', event => edited.size > 0 && event.preventDefault());
 }
 
+/** A decision reloads its page, which would send the moderator back to the top of a long list. */
+function keepPlaceInList() {
+    const key = `scroll ${window.location.href}`;
+    const top = Number(sessionStorage.getItem(key));
+    sessionStorage.removeItem(key);
+    if (top && find('.notice[role]')) {
+        window.scrollTo({top});
+    }
+    for (const form of findAll('.decisions')) {
+        form.addEventListener('submit', () => sessionStorage.setItem(key, window.scrollY));
+    }
+}
+
 function helpWithFields() {
     for (const picker of findAll('.date [type=date]')) {
         picker.addEventListener('click', () => picker.showPicker());
@@ -126,5 +139,6 @@ if (find('.photo-queue, .undo')) {
     addPhotoKeys();
 }
 find('.sidebar [aria-current]')?.scrollIntoView({block: 'nearest', inline: 'center'});
+keepPlaceInList();
 find('[data-live] + .reply')?.scrollIntoView({block: 'end'});
 find('[aria-invalid=true]')?.focus();

@@ -5,7 +5,7 @@ import {addPerson} from '../../server/test/people';
 import {cameraPhoto} from '../../server/test/photos';
 import {addArea, addPlace, metersNorth} from '../../server/test/places';
 import {expect, test} from '../support/browser';
-import {follow, press, signInToConsole, startModerating} from '../support/console';
+import {follow, press, proveAddress, signInToConsole, startModerating} from '../support/console';
 
 test('check 2: places added in the app and approved in the console are listed nearest first', async ({
     server,
@@ -234,4 +234,47 @@ test('photos are enlarged, marked and undone from the keyboard', async ({server,
     await pressAndLoad(page, 'u');
     await expect(marks).toHaveText(['Approve', 'Offensive', 'Approve']);
     expect(await server.db('photos').distinct().pluck('state')).toEqual(['pending']);
+});
+
+test('a reply outlasts the session, and goes out only when it is sent again', async ({server, page}) => {
+    const REPLY = 'Come at seven.\nAsk for Kenji.';
+    const [owner, guest] = [await addPerson(server), await addPerson(server)];
+    const place = await addPlace(server, {ownerUserId: owner.id, tier: 'premium'});
+    const {id} = await guest.call('startConversation', {restaurantId: place.id});
+    await (await connectAs(server, guest)).say(id, 'A table for six? '.repeat(50));
+    const replies = () => server.db('messages').where({body: REPLY});
+    await page.setViewportSize({width: 360, height: 640});
+    await signInToConsole(page, server, owner.email);
+    await page.goto(`${server.url}/console/my/${place.id}/inbox/${id}`);
+    await page.getByLabel('Reply as').fill(REPLY);
+    await page.context().clearCookies();
+    await press(page, 'Send');
+    await proveAddress(page, server, owner.email);
+
+    await expect(page.getByLabel('Reply as')).toHaveValue(REPLY);
+    await expect(page.getByLabel('Reply as')).toBeInViewport();
+    await expect(page.getByText('Press the button again')).toBeInViewport();
+    const [question] = await Promise.all([
+        page.waitForEvent('dialog').then(dialog => dialog.dismiss().then(() => dialog.type())),
+        page.getByRole('link', {name: 'Guest inbox'}).click({noWaitAfter: true}),
+    ]);
+    expect([question, await replies()]).toEqual(['beforeunload', []]);
+    await press(page, 'Send');
+    await expect.poll(replies).toHaveLength(1);
+});
+
+test('a moderator who hides a rating far down a place’s list stays there', async ({server, page}) => {
+    const {id} = await addPlace(server);
+    for (const text of ['Buy watches', ...Array(9).fill('Lovely broth')]) {
+        await (await addPerson(server)).call('rateRestaurant', {id, stars: 5, text});
+    }
+    await page.setViewportSize({width: 360, height: 640});
+    await startModerating(page, server);
+    await page.goto(`${server.url}/console/places/${id}`);
+    await follow(page, 'Ratings');
+    await press(page.getByRole('listitem').filter({hasText: 'Buy watches'}), 'Hide');
+
+    await expect(page.getByRole('listitem')).toHaveText(Array(9).fill(/Lovely broth/));
+    await expect(page.getByRole('listitem').last()).toBeInViewport();
+    await expect(page.getByText('Hid a rating.')).toBeInViewport();
 });

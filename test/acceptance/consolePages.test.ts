@@ -33,6 +33,7 @@ async function fillWithMarkup(server, owner) {
     await saveSurvey(server.context, owner, place.id, Array(3).fill({prompt: MARKUP, choices: [MARKUP, 'No']}));
 
     const critic = await addPerson(server);
+    await critic.call('rateRestaurant', {id: place.id, stars: 4, text: MARKUP});
     for (const [targetType, targetId] of Object.entries({
         rating: rating.id,
         photo: decidedIds[0],

@@ -11,14 +11,18 @@ export async function follow(page: Page, name: string | RegExp) {
     await page.waitForLoadState();
 }
 
-export async function signInToConsole(page: Page, {url, inbox}: TestServer, email: string) {
-    await page.goto(`${url}/console`);
+export async function proveAddress(page: Page, {inbox}: TestServer, email: string) {
     await page.getByLabel('E-mail address').fill(email);
     await press(page, 'Send me a code');
     await page.waitForURL(/code$/);
     await page.locator('[name=code]').fill(latestCode(inbox, email));
     await press(page, 'Continue');
     await page.waitForLoadState();
+}
+
+export async function signInToConsole(page: Page, server: TestServer, email: string) {
+    await page.goto(`${server.url}/console`);
+    await proveAddress(page, server, email);
 }
 
 /** Signs a new moderator in, on a page that says yes to every question. */

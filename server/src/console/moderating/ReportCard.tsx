@@ -13,7 +13,7 @@ const REASON_LABELS: Record<ReportReason, string> = {
     other: 'Other',
 };
 
-const ORIGINS = {held: 'Held by the filter', noticed: 'Noticed by a moderator'};
+const ORIGINS = {held: 'Held for review', noticed: 'Noticed by a moderator'};
 
 export const nounFor = (type: ReportTargetType): string => (type === 'user' ? 'account' : type);
 

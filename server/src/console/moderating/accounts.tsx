@@ -6,6 +6,7 @@ import {readPage} from '../../database/paging';
 import {setSuspended} from '../../features/accounts/suspension';
 import type {UserRow} from '../../features/accounts/users';
 import {alreadyDecided} from '../../features/reports/alreadyDecided';
+import {recordRestored} from '../../features/reports/decisions';
 import {TextField} from '../parts/fields';
 import {Decisions, readDecision, SearchForm} from '../parts/Form';
 import {Ago} from '../parts/labels';
@@ -109,6 +110,9 @@ export function decide(visit: Visit): Promise<Outcome> {
             throw alreadyDecided();
         }
         await setSuspended(context, trx, personId, suspending);
+        if (!suspending) {
+            await recordRestored(trx, {targetType: 'user', targetId: personId});
+        }
         return {
             news: `${user.displayName} ${suspending ? 'is suspended' : 'can sign in again'}.`,
             log: {action: suspending ? 'Suspended an account' : 'Restored an account', personId},

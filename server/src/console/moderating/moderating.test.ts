@@ -150,6 +150,24 @@ test('each kind of target is hidden and restored, and only the reported message 
     }
 });
 
+test('a decided report follows a place or an account that is restored from its own page', async () => {
+    const [place, person] = [await addPlace(server), await addPerson(server)];
+    for (const [targetType, {id}, hide, list, restore] of [
+        ['place', place, 'Hide place', 'places', 'Save listing'],
+        ['user', person, 'Suspend account', 'accounts', 'Restore account'],
+    ]) {
+        await server.advance({minutes: 1});
+        await diner.call('sendReport', {targetType, targetId: id, reason: 'spam'});
+        await dana.open('/console/reports');
+        await submit(dana, hide);
+        await dana.open(`/console/${list}/${id}`);
+        await submit(dana, restore, {status: 'live'});
+        await dana.open('/console/reports/decided');
+        assert.ok(cards()[0].querySelector(`[href$="${id}"]`));
+        assert.match(cards()[0].text, /Fixed or restored/, targetType);
+    }
+});
+
 test('held text is published by a moderator', async () => {
     const {mine} = await diner.call('rateRestaurant', {id: home.id, stars: 5, text: 'Holy shit, that broth'});
     await dana.open('/console/held');

@@ -11,7 +11,6 @@ import {Select, TextField} from '../parts/fields';
 import {Decisions, readDecision, SearchForm, type Choice} from '../parts/Form';
 import {Ago, countOf} from '../parts/labels';
 import {Empty, PagedList} from '../parts/lists';
-import {Screen} from '../parts/Screen';
 import {readPlace} from '../placeForms/editing';
 import {textOf} from '../typed/values';
 import type {Outcome, Visit} from '../visit';
@@ -19,12 +18,12 @@ import {contentOf, findContent, type Authored, type ContentType} from './findCon
 import {AccountLink} from './links';
 import {moderate} from './log';
 import {WholePhoto} from './PhotoGrid';
-import {PLACES, PlaceTabs} from './PlaceTabs';
+import {PlaceScreen} from './PlaceScreen';
 
 function Byline({item, at}: {item: Authored; at: string}): ReactElement {
     return (
-        <small>
-            {item.authorId ? <AccountLink id={item.authorId} name={item.authorName} /> : 'The owner'} · <Ago at={at} />
+        <small className="byline">
+            <AccountLink id={item.authorId} name={item.authorName} /> <Ago at={at} />
         </small>
     );
 }
@@ -58,8 +57,7 @@ function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Au
                 ? {restore: {label: 'Restore', look: 'quiet'}}
                 : {hide: {label: 'Hide', look: 'danger'}};
             return (
-                <Screen title={place.name} back={PLACES}>
-                    <PlaceTabs id={id} />
+                <PlaceScreen place={place}>
                     <SearchForm>
                         <TextField name="text" label={type === 'photo' ? 'Author' : 'Words or author'} type="search" />
                         <Select name="hidden" label="State" blank="Published" options={{yes: 'Hidden'}} />
@@ -75,7 +73,7 @@ function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Au
                             </li>
                         )}
                     </PagedList>
-                </Screen>
+                </PlaceScreen>
             );
         },
 

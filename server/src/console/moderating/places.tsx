@@ -4,6 +4,7 @@ import {compact, isEqual, lowerCase, omit} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {allAreas} from '../../features/areas/areas';
 import {removeOwner} from '../../features/claims/removeOwner';
+import {recordRestored} from '../../features/reports/decisions';
 import {updateRestaurant} from '../../features/restaurants/editRestaurants';
 import type {RestaurantWithHours} from '../../features/restaurants/restaurants';
 import {Checkbox, Chips, TextField} from '../parts/fields';
@@ -28,8 +29,8 @@ import {findPlaces} from './findPlaces';
 import {AccountLink} from './links';
 import {moderate, readLog, type Decision} from './log';
 import {LogTable} from './logPage';
+import {PLACES, PlaceScreen} from './PlaceScreen';
 import {STATUS_LABELS, StatusChip} from './PlaceSummary';
-import {PLACES, PlaceTabs} from './PlaceTabs';
 
 const FIELD_NAMES: Record<string, string> = {areaId: 'area', menuUrl: 'menu link', cameraStreamUrl: 'camera link'};
 
@@ -75,15 +76,18 @@ export async function editor({context: {db}, id}: Visit): Promise<ReactElement> 
     ]);
     const owner = await db('users').where({id: place.ownerUserId}).first('id', 'displayName as name');
     const here = `${PLACES.href}/${id}`;
-    const sponsor = {href: `/console/sponsored/new?place=${id}`, label: 'Add a sponsored card'};
-    const lead = (
-        <>
-            <StatusChip status={place.status} /> {owner ? 'Managed by' : 'Unclaimed'} <AccountLink {...owner} />
-        </>
-    );
     return (
-        <Screen title={place.name} lead={lead} back={PLACES} action={place.status === 'live' ? sponsor : undefined}>
-            <PlaceTabs id={id} />
+        <PlaceScreen place={place}>
+            <div className="heading">
+                <span>
+                    {owner ? 'Managed by' : 'Unclaimed'} <AccountLink {...owner} />
+                </span>
+                {place.status === 'live' && (
+                    <a className="button quiet" href={`/console/sponsored/new?place=${id}`}>
+                        Add a sponsored card
+                    </a>
+                )}
+            </div>
             <Form to={`${here}/listing`} stored={listingForm.fill(place)} submit="Save listing" className="panel">
                 <Chips name="tier" label="Tier" type="radio" options={TIER_LABELS} />
                 {place.status === 'pending' ? (
@@ -121,7 +125,7 @@ export async function editor({context: {db}, id}: Visit): Promise<ReactElement> 
                 </Form>
             )}
             <LogTable title="Latest decisions" entries={log.items} />
-        </Screen>
+        </PlaceScreen>
     );
 }
 
@@ -137,6 +141,9 @@ function save(
             throw Refusal.ofField('status', 'Approve or reject this place under Added places.');
         }
         await updateRestaurant(trx, id, changes);
+        if (changes.status === 'live') {
+            await recordRestored(trx, {targetType: 'place', targetId: id});
+        }
         const after = await readPlace(trx, id);
         const [was, now] = [form.fill(before), form.fill(after)];
         const changed = Object.keys(now).filter(field => !isEqual(was[field], now[field]));

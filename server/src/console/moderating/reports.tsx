@@ -51,7 +51,9 @@ export async function decided({context, paging}: Visit): Promise<ReactElement> {
 export async function held({context, paging}: Visit): Promise<ReactElement> {
     const empty = <Empty title="No text is waiting">Ratings and posts that may offend arrive here.</Empty>;
     return (
-        <Screen title="Held text" lead="The filter stopped these. Only their authors see them until you publish them.">
+        <Screen
+            title="Held text"
+            lead="The filter stopped these, or they replace a hidden rating. Only their authors see them until you publish them.">
             <Groups page={await listOpenReports(context, 'held', paging)} empty={empty} />
         </Screen>
     );

@@ -7,6 +7,7 @@ import {fieldErrors, formBehind, signInOwner, submit} from '../../../test/consol
 import {addPost} from '../../../test/happening';
 import {addPerson} from '../../../test/people';
 import {startTestServer} from '../../../test/server';
+import {hideTarget} from '../../features/reports/unreported';
 
 // Still Thursday the 7th in New York.
 const server = await startTestServer({now: '2027-01-08T01:00:00Z'});
@@ -161,6 +162,14 @@ test('the mail’s link leads through the sign-in to the guest’s thread', asyn
     await phone.press('Send me a code', {email});
     await phone.press('Continue', {code: latestCode(server.inbox, email)});
     assert.match(phone.text, /Is the patio open\?.*Reply as/s);
+});
+
+test('a post that a moderator hid offers only to be cancelled', async () => {
+    const {id} = await addPost(server, rival.place, {repeatsUntil: '2027-06-01'});
+    await server.db.transaction(trx => hideTarget(server.context, trx, {targetType: 'post', targetId: id}));
+    await rival.browser.open(rival.at('posts', id));
+    const buttons = rival.browser.page.querySelectorAll('main button').map(({text}) => text);
+    assert.deepEqual(buttons, ['Cancel post']);
 });
 
 test('an owner can’t reach another’s post through their own place', async () => {

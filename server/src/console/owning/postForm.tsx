@@ -59,7 +59,7 @@ export function PostFields(): ReactElement {
         <>
             <Chips name="kind" label="Kind" type="radio" options={POST_KIND_LABELS} />
             <TextField name="title" label="Title" hint={`Up to ${POST_LIMITS.title} characters, such as “$2 tacos”.`} />
-            <TextArea name="body" label="Description (optional)" />
+            <TextArea name="body" label="Description (optional)" hint={`Up to ${POST_LIMITS.body} characters.`} />
             <DateField name="date" label="Day" hint="Such as today, Friday or Jan 15." />
             <div className="pair tight">
                 <TextField name="startTime" label="Starts" hint="Such as 5 PM. An event needs one." />

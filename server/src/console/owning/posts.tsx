@@ -84,13 +84,17 @@ export async function editor(visit: OwnerVisit): Promise<ReactElement> {
     const here = ownerPath(place, 'posts', id || 'new');
     const dates = post?.repeatsUntil || post?.skippedDates.length ? post.comingDates : [];
     const stored = fillPost(post ?? {kind: 'special', title: '', date: todayAt(visit)});
+    const submit = post ? 'Save' : 'Publish';
+    const isHidden = post?.state === 'hidden';
     return (
         <Screen title={post ? 'Edit post' : 'New post'} back={{href: ownerPath(place, 'posts'), label: 'Posts'}}>
             {post && post.state !== 'live' && <p className="notice">{STATE_NOTES[post.state]}</p>}
-            <Form to={here} stored={stored} submit={post ? 'Save' : 'Publish'}>
-                <PostFields />
+            <Form to={here} stored={stored} submit={isHidden ? undefined : submit}>
+                <fieldset disabled={isHidden}>
+                    <PostFields />
+                </fieldset>
             </Form>
-            {dates.length > 0 && (
+            {dates.length > 0 && !isHidden && (
                 <Form to={`${here}/dates`}>
                     <h2>Coming dates</h2>
                     <Dates dates={dates.slice(0, DATES_IN_VIEW)} />

@@ -15,6 +15,13 @@ interface Group extends Target {
     kind: GroupKind;
 }
 
+/** Ends every decision that hid a target which shows again. There can be several, such as one for each wording. */
+export async function recordRestored(trx: Knex.Transaction, target: Target): Promise<void> {
+    await trx('reportGroups')
+        .where({...target, targetHidden: true})
+        .update({targetHidden: false});
+}
+
 /**
  * The target changes before the group does, which is the order in which an author's edit locks them. If the group has
  * moved on by then, the refusal rolls the target's change back.
@@ -40,8 +47,7 @@ function changeGroup(
             throw alreadyDecided();
         }
         if (hidden === false) {
-            // Several decisions can have hidden it, such as one on a rating and one on its edit.
-            await trx('reportGroups').where({targetType, targetId, targetHidden: true}).update({targetHidden: false});
+            await recordRestored(trx, {targetType, targetId});
         }
         return {targetType, targetId};
     });

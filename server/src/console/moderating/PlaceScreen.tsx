@@ -1,0 +1,23 @@
+import type {ReactElement, ReactNode} from 'react';
+import type {Restaurant} from '../../features/restaurants/restaurants';
+import {Screen, Tabs} from '../parts/Screen';
+import {StatusChip} from './PlaceSummary';
+
+export const PLACES = {href: '/console/places', label: 'Places'};
+
+const TABS = {'': 'Listing', '/ratings': 'Ratings', '/photos': 'Photos', '/posts': 'Posts'};
+
+export function PlaceScreen({place, children}: {place: Restaurant; children: ReactNode}): ReactElement {
+    const tabs = Object.entries(TABS).map(([path, label]) => ({href: `${PLACES.href}/${place.id}${path}`, label}));
+    const lead = (
+        <>
+            <StatusChip status={place.status} /> {place.address}
+        </>
+    );
+    return (
+        <Screen title={place.name} lead={lead} back={PLACES}>
+            <Tabs tabs={tabs} />
+            {children}
+        </Screen>
+    );
+}
