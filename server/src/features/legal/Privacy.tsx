@@ -26,6 +26,8 @@ const STORED = {
         reported isn’t told who you are.`,
     'Moderators’ decisions': `A log of what was decided about your account and what you sent in. It holds none of your
         words, and no longer points to you once your account is erased.`,
+    'Unsent console forms': `If an owner or moderator sends a form after their session has ended, we keep it for about a
+        day, and show it only to them.`,
 };
 
 export function Privacy({operator}: {operator: Operator}): ReactElement {
