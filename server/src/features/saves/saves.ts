@@ -1,15 +1,29 @@
-import {id, instant, MAX_SAVED_PLACES, Refusal, type InputOf, type Paging} from '@sevenish/contract';
+import {id, instant, MAX_SAVED_PLACES, PAGE_SIZE, Refusal, type InputOf, type Paging} from '@sevenish/contract';
 import type {Knex} from 'knex';
+import {object} from 'yup';
 import type {Actor, Context} from '../../context';
 import {isoText} from '../../database/isoText';
-import {readPage} from '../../database/paging';
+import {readCursor, writeCursor} from '../../database/paging';
 import type {JsonText} from '../../http/endpoints';
 import {defineLimit} from '../../runtime/rateLimit';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
 import {cardJson, cardPage, type StoredCard} from '../search/cards';
-import {searchPool} from '../search/searchPool';
+import {runPrepared} from '../search/searchPool';
 
-const LAST_SAVED_FIRST = {direction: 'desc', columns: {'savedPlaces.savedAt': instant(), restaurantId: id()}} as const;
+const positionSchema = object({savedAt: instant().required(), id: id().required()});
+const TOP = {savedAt: 'infinity', id: '00000000-0000-0000-0000-000000000000'};
+
+// Only live places have a search row, so one that is taken down drops off the list until it returns.
+const LIVE_SAVES = 'saved_places join search_rows on search_rows.id = restaurant_id';
+const LAST_SAVED_FIRST = 'order by saved_at desc, restaurant_id desc';
+
+// Only the page's last row gives its position: on every row, that would be a tenth of a full list's cost.
+const SAVED_CARDS = `
+    select card, schedule, case row_number() over (${LAST_SAVED_FIRST} rows current row)
+        when :limit then json_build_object('savedAt', ${isoText('saved_at')}, 'id', id) end as position
+    from ${LIVE_SAVES}
+    where user_id = :userId and (saved_at, restaurant_id) < (:savedAt, :id)
+    ${LAST_SAVED_FIRST} limit :limit + 1`;
 
 const countChange = defineLimit({
     name: 'saves',
@@ -18,9 +32,8 @@ const countChange = defineLimit({
     message: 'You’ve changed your saved places a lot. Please try again in an hour.',
 });
 
-/** Only live places have a search row, so one that is taken down drops off the list until it returns. */
 export function savedBy(db: Knex, userId: string): Knex.QueryBuilder {
-    return db('savedPlaces').join('searchRows', 'searchRows.id', 'restaurantId').where({userId});
+    return db.fromRaw(LIVE_SAVES).where({userId});
 }
 
 export async function savePlace(context: Context, actor: Actor, {restaurantId}: InputOf<'savePlace'>): Promise<void> {
@@ -49,13 +62,15 @@ export async function unsavePlace(
     await context.db('savedPlaces').where({userId: actor.id, restaurantId}).delete();
 }
 
-export async function listSavedPlaces(context: Context, actor: Actor, paging: Paging): Promise<JsonText> {
-    const db = searchPool(context);
-    const saved = savedBy(db, actor.id)
-        .select(db.raw(`card, schedule, restaurant_id as "restaurantId", ${isoText('saved_at')} as "savedAt"`))
-        .options({name: paging.cursor ? 'more saved places' : 'first saved places'});
-    const {items, nextCursor} = await readPage<StoredCard>(saved, LAST_SAVED_FIRST, paging);
+export async function listSavedPlaces(
+    context: Context,
+    actor: Actor,
+    {cursor, limit = PAGE_SIZE.usual}: Paging,
+): Promise<JsonText> {
+    const after = cursor ? readCursor(positionSchema, cursor) : TOP;
+    const values = {...after, userId: actor.id, limit};
+    const rows = await runPrepared<StoredCard & {position: object}>(context, SAVED_CARDS, values);
     const now = context.clock.now();
-    const cards = items.map(card => cardJson(card, now));
-    return cardPage(cards, {nextCursor});
+    const cards = rows.slice(0, limit).map(row => cardJson(row, now));
+    return cardPage(cards, {nextCursor: rows.length > limit ? writeCursor(rows[limit - 1]!.position) : null});
 }
