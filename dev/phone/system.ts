@@ -31,6 +31,15 @@ export const calendar: Calendar = {
         return id;
     },
     has: async entryId => device.getState().calendar.some(({id}) => id === entryId),
+    update(entryId, entry) {
+        device.setState(state => ({
+            calendar: state.calendar.map(old => (old.id === entryId ? {...old, ...entry} : old)),
+        }));
+        return calendar.has(entryId);
+    },
+    async remove(entryId) {
+        device.setState(state => ({calendar: state.calendar.filter(({id}) => id !== entryId)}));
+    },
 };
 
 async function handOff(handoff: Handoff): Promise<void> {

@@ -14,4 +14,8 @@ export interface Calendar {
     add(entry: CalendarEntry): Promise<string>;
     /** False once the person has deleted that entry. */
     has(entryId: string): Promise<boolean>;
+    /** Keeps notes that the person has changed since `written`. False when they deleted the entry or made it repeat. */
+    update(entryId: string, entry: CalendarEntry, written: CalendarEntry): Promise<boolean>;
+    /** Does nothing when the entry is gone already. */
+    remove(entryId: string): Promise<void>;
 }

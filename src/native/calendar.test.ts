@@ -52,3 +52,37 @@ test('an entry is gone once it is deleted, or access is withdrawn', async () => 
     CalendarEvents.findEventById.mockRejectedValue(new Error('unauthorized to access calendar'));
     expect(await calendar.has('77')).toBe(false);
 });
+
+describe('changing an entry', () => {
+    const MOVED = {...ENTRY, title: 'Big quiz', startsAt: '2027-03-15T00:00:00Z', notes: 'Teams of six'};
+    const SAVED = {id: '77', startDate: '2027-03-15T00:00:00.000Z', endDate: ENTRY.endsAt, location: '12 Mill Lane'};
+    const NEW_NOTES = {notes: 'Teams of six', description: 'Teams of six'};
+
+    beforeEach(() => jest.resetAllMocks());
+
+    test.each([
+        [{notes: 'Teams of four', recurrence: ''}, NEW_NOTES],
+        [{description: 'Teams of four'}, NEW_NOTES],
+        [{notes: 'Booked as Ada'}, {}],
+        [{description: 'Booked as Ada'}, {}],
+    ])('saves %j under its id, and keeps the person’s own notes', async (found, notes) => {
+        CalendarEvents.findEventById.mockResolvedValue(found);
+        expect(await calendar.update('77', MOVED, ENTRY)).toBe(true);
+        expect(CalendarEvents.saveEvent).toHaveBeenCalledWith('Big quiz', {...SAVED, ...notes});
+    });
+
+    test.each([null, {recurrence: 'weekly'}])('doesn’t save over %j', async found => {
+        CalendarEvents.findEventById.mockResolvedValue(found);
+        expect(await calendar.update('77', MOVED, ENTRY)).toBe(false);
+        expect(CalendarEvents.saveEvent).not.toHaveBeenCalled();
+    });
+
+    test('removes only what is there, and tells of a failure', async () => {
+        CalendarEvents.findEventById.mockResolvedValueOnce(null).mockResolvedValue({id: '77'});
+        CalendarEvents.removeEvent.mockResolvedValueOnce(true).mockResolvedValueOnce(false);
+        await calendar.remove('76');
+        await calendar.remove('77');
+        expect(CalendarEvents.removeEvent.mock.calls).toEqual([['77']]);
+        await expect(calendar.remove('77')).rejects.toThrow('couldn’t be removed');
+    });
+});

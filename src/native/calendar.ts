@@ -1,5 +1,5 @@
 import CalendarEvents from 'react-native-calendar-events';
-import type {Calendar} from '../definitions/Calendar';
+import type {Calendar, CalendarEntry} from '../definitions/Calendar';
 
 /** Left to itself, the library writes to Android's calendar number 1, which may be absent or read-only. */
 async function findWritableCalendarId(): Promise<string> {
@@ -11,21 +11,43 @@ async function findWritableCalendarId(): Promise<string> {
     return chosen.id;
 }
 
+function whenAndWhere({startsAt, endsAt, location}: CalendarEntry) {
+    // Android parses this one spelling of an instant.
+    return {startDate: new Date(startsAt).toISOString(), endDate: new Date(endsAt).toISOString(), location};
+}
+
+/** iOS uses the first of these, and Android the second. */
+const notesOf = ({notes}: CalendarEntry) => ({notes, description: notes});
+
 export const calendar: Calendar = {
     // Android rejects when the prompt is dismissed without an answer.
     requestAccess: async () => (await CalendarEvents.requestPermissions().catch(() => null)) === 'authorized',
-    add: async ({title, startsAt, endsAt, location, notes}) =>
-        CalendarEvents.saveEvent(title, {
+    add: async entry =>
+        CalendarEvents.saveEvent(entry.title, {
             calendarId: await findWritableCalendarId(),
-            // Android parses this one spelling of an instant.
-            startDate: new Date(startsAt).toISOString(),
-            endDate: new Date(endsAt).toISOString(),
-            location,
-            // iOS reads the first of these, and Android the second.
-            notes,
-            description: notes,
+            ...whenAndWhere(entry),
+            ...notesOf(entry),
         }),
     has: async entryId =>
         (await CalendarEvents.checkPermissions()) === 'authorized' &&
         Boolean(await CalendarEvents.findEventById(entryId)),
+
+    async update(id, entry, written) {
+        // Given a deleted entry's id, Android reports success and writes nothing, and iOS tries to save nil.
+        const found = await CalendarEvents.findEventById(id);
+        // Both would move a whole series to this one date.
+        if (!found || found.recurrence) {
+            return false;
+        }
+        const hasOwnNotes = (found.notes ?? found.description ?? '') !== written.notes;
+        await CalendarEvents.saveEvent(entry.title, {id, ...whenAndWhere(entry), ...(!hasOwnNotes && notesOf(entry))});
+        return true;
+    },
+
+    async remove(id) {
+        // Android answers false both for a failure and for an entry that is gone.
+        if ((await CalendarEvents.findEventById(id)) && !(await CalendarEvents.removeEvent(id))) {
+            throw new Error('That entry couldn’t be removed. Delete it in your calendar app.');
+        }
+    },
 };

@@ -1,29 +1,44 @@
-import type {StyleProp, ViewStyle} from 'react-native';
-import type {CalendarEntry} from '../../definitions/Calendar';
-import {useAddToCalendar} from '../../services/calendar/useAddToCalendar';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import type {Outing} from '../../services/calendar/additions';
+import {useAddToCalendar} from '../../services/calendar/useCalendar';
 import Button from '../Button';
+import Notice from '../Notice';
 
-interface Props {
-    /** Of the post or plan which the entry stands for. */
-    id: string;
-    entry: CalendarEntry;
+interface Props extends Outing {
     compact?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
-/** Stays pressable once added, so that an entry deleted in the calendar can be put back. */
-export default function AddToCalendar({id, entry, compact, style}: Props) {
-    const {added, add} = useAddToCalendar(id, entry);
-    const title = added ? 'In your calendar' : 'Add to calendar';
+const FACES = {
+    absent: {icon: 'calendar-plus', title: 'Add to calendar'},
+    current: {icon: 'calendar-check', title: 'In your calendar'},
+    outdated: {icon: 'calendar-refresh', title: 'Update calendar'},
+} as const;
+
+const styles = StyleSheet.create({
+    ownLine: {width: '100%'},
+});
+
+/** For a row that wraps. Stays pressable once added, so that an entry deleted in the calendar can be put back. */
+export default function AddToCalendar({compact, style, ...outing}: Props) {
+    const {state, save} = useAddToCalendar(outing);
+    const {icon, title} = FACES[state];
     return (
-        <Button
-            kind="tinted"
-            icon={added ? 'calendar-check' : 'calendar-plus'}
-            title={title}
-            label={`${title}: ${entry.title}`}
-            compact={compact}
-            style={style}
-            onPress={add}
-        />
+        <>
+            <Button
+                kind="tinted"
+                icon={icon}
+                title={title}
+                label={`${title}: ${outing.entry.title}`}
+                compact={compact}
+                style={style}
+                onPress={save}
+            />
+            {state === 'outdated' && (
+                <View style={styles.ownLine}>
+                    <Notice rounded icon="calendar-alert" message="This changed, so your calendar is out of date." />
+                </View>
+            )}
+        </>
     );
 }

@@ -30,7 +30,7 @@ const useStyles = themedStyles(colors => ({
 export default function ItemFrame({item, place, optionsTop, bodyLines, children}: Props) {
     const styles = useStyles();
     const showMenu = useItemMenu();
-    const {id, kind, title, body, startsAt} = item;
+    const {id, kind, title, body, startsAt, weekly} = item;
     const entry = kind === 'event' && startsAt ? toCalendarEntry({...item, startsAt}, place) : undefined;
     return (
         <View style={styles.frame}>
@@ -42,7 +42,7 @@ export default function ItemFrame({item, place, optionsTop, bodyLines, children}
                             {body}
                         </Text>
                     )}
-                    {entry && <AddToCalendar compact id={id} entry={entry} />}
+                    {entry && <AddToCalendar compact id={id} weekly={weekly} entry={entry} />}
                 </View>
             )}
             <IconButton

@@ -1,8 +1,7 @@
-import {formatMealTime, type Plan} from '@sevenish/contract';
-import {usePlanActions} from '../../services/plans/usePlanActions';
-import {useMinute} from '../../utils/useMinute';
+import type {Plan} from '@sevenish/contract';
 import EmptyState from '../EmptyState';
 import MapDataCredit from '../places/MapDataCredit';
+import Cancellation from './Cancellation';
 import PlanHeader from './PlanHeader';
 import PlanStage from './PlanStage';
 
@@ -14,17 +13,8 @@ interface Props {
 }
 
 export default function PlanBody({plan, overdue, onRefresh}: Props) {
-    const {dismiss} = usePlanActions(plan.id);
-    const when = formatMealTime(plan, useMinute());
     if (plan.state === 'cancelled') {
-        return (
-            <EmptyState
-                icon="calendar-remove-outline"
-                title="This plan was cancelled"
-                message={`${plan.title} · ${when}`}
-                action={{title: 'Remove from my plans', onPress: dismiss}}
-            />
-        );
+        return <Cancellation plan={plan} />;
     }
     if (overdue) {
         return (

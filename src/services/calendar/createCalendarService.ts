@@ -1,55 +1,66 @@
-import {noop, omit, pickBy} from 'es-toolkit';
+import {isEqual, noop, without} from 'es-toolkit';
 import {createStore} from 'zustand';
-import type {CalendarEntry} from '../../definitions/Calendar';
 import type {Core} from '../createCore';
 import type {StoredValue} from '../session/userStorage';
+import {additionFor, isComing, type Addition, type Outing} from './additions';
 
-type Outcome = 'added' | 'present' | 'denied';
-
-/** What this app has put in the phone's calendar, by `calendarKey`. */
-type Additions = Record<string, {entryId: string; endsAt: string}>;
-
-/** Something that moves to another time or place can be added again. */
-export function calendarKey(id: string, {startsAt, location}: CalendarEntry): string {
-    return [id, startsAt, location].join(' ');
-}
+export type Outcome = 'added' | 'present' | 'updated' | 'removed' | 'denied';
 
 export function createCalendarService({platform: {calendar}, session}: Core) {
-    const additions = createStore<Additions>(() => ({}));
+    const additions = createStore<Addition[]>(() => []);
     const underWay = new Map<string, Promise<Outcome>>();
-    let stored: StoredValue<Additions> | undefined;
+    let stored: StoredValue<Addition[]> | undefined;
 
     session.join({
         async start({storage}) {
-            stored = storage.value('calendar', 1);
-            const coming = pickBy((await stored.read()) ?? {}, ({endsAt}) => Date.parse(endsAt) > Date.now());
-            additions.setState(coming as Additions, true);
+            stored = storage.value('calendar', 2);
+            additions.setState(((await stored.read()) ?? []).filter(isComing), true);
         },
-        wipe: () => additions.setState({}, true),
+        wipe: () => additions.setState([], true),
     });
 
-    async function addUnlessPresent(key: string, entry: CalendarEntry): Promise<Outcome> {
-        if (!(await calendar.requestAccess())) {
-            return 'denied';
-        }
-        const earlier = additions.getState()[key];
-        if (earlier && (await calendar.has(earlier.entryId))) {
-            return 'present';
-        }
-        additions.setState(known => omit(known, [key]), true);
-        additions.setState({[key]: {entryId: await calendar.add(entry), endsAt: entry.endsAt}});
-        // The entry exists by now, so a full disk must not read as a failure to add it.
+    async function record(change: (known: Addition[]) => Addition[]): Promise<void> {
+        additions.setState(change, true);
+        // The calendar has changed by now, so a full disk must not read as a failure to change it.
         await stored?.write(additions.getState()).catch(noop);
+    }
+
+    async function save(outing: Outing): Promise<Outcome> {
+        const {id: outingId, entry} = outing;
+        const earlier = additionFor(additions.getState(), outing);
+        if (earlier) {
+            const isCurrent = isEqual(earlier.entry, entry);
+            if (isCurrent && (await calendar.has(earlier.entryId))) {
+                return 'present';
+            }
+            if (!isCurrent && (await calendar.update(earlier.entryId, entry, earlier.entry))) {
+                await record(known => [...without(known, earlier), {...earlier, entry}]);
+                return 'updated';
+            }
+            await record(known => without(known, earlier));
+        }
+        const entryId = await calendar.add(entry);
+        await record(known => [...known, {outingId, entryId, entry}]);
         return 'added';
+    }
+
+    async function remove(addition: Addition): Promise<Outcome> {
+        await calendar.remove(addition.entryId);
+        await record(known => without(known, addition));
+        return 'removed';
+    }
+
+    /** Asks for access first. A second tap joins the first. */
+    function run(key: string, change: () => Promise<Outcome>): Promise<Outcome> {
+        const start = async () => ((await calendar.requestAccess()) ? change() : 'denied');
+        const outcome = underWay.get(key) ?? start().finally(() => underWay.delete(key));
+        underWay.set(key, outcome);
+        return outcome;
     }
 
     return {
         additions,
-
-        add(key: string, entry: CalendarEntry): Promise<Outcome> {
-            const outcome = underWay.get(key) ?? addUnlessPresent(key, entry).finally(() => underWay.delete(key));
-            underWay.set(key, outcome);
-            return outcome;
-        },
+        save: (outing: Outing) => run(`${outing.id} ${outing.entry.startsAt}`, () => save(outing)),
+        remove: (addition: Addition) => run(addition.entryId, () => remove(addition)),
     };
 }
