@@ -22,7 +22,7 @@ function Stage({path, plan, guestName, organiserName = 'The organiser', attempt}
             return guestName ? (
                 <Ballot path={path} places={plan.places} guestName={guestName} hasVoted={plan.hasVoted} />
             ) : (
-                <JoinForm path={path} places={plan.places} organiserName={organiserName} attempt={attempt} />
+                <JoinForm path={path} plan={plan} organiserName={organiserName} attempt={attempt} />
             );
         case 'decided':
             return <Result path={path} plan={plan} />;

@@ -1,4 +1,4 @@
-import {MINIMUM_AGE, type BallotPlace, type Refusal} from '@sevenish/contract';
+import {MINIMUM_AGE, planLink, type Plan, type Refusal} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {Field} from '../../../pages/Field';
 
@@ -10,14 +10,14 @@ export interface Attempt {
 
 interface Props {
     path: string;
-    places: BallotPlace[];
+    plan: Pick<Plan, 'id' | 'places'>;
     organiserName: string;
     attempt?: Attempt;
 }
 
 const alternatives = new Intl.ListFormat('en', {type: 'disjunction'});
 
-export function JoinForm({path, places, organiserName, attempt}: Props): ReactElement {
+export function JoinForm({path, plan: {id, places}, organiserName, attempt}: Props): ReactElement {
     const errors = attempt?.refusal.fields ?? {};
     return (
         <form id="join" method="post" action={path}>
@@ -51,6 +51,9 @@ export function JoinForm({path, places, organiserName, attempt}: Props): ReactEl
             )}
             <p>
                 <button className="wide">Join and vote</button>
+            </p>
+            <p className="muted">
+                Invited in the app? <a href={planLink(id)}>Vote there</a>, so that you count once.
             </p>
         </form>
     );

@@ -80,6 +80,36 @@ test('joining needs a name and the age confirmation, keeps what was typed, and h
     );
 });
 
+test('a name that is already there is refused in another browser, which gets none of its votes', async () => {
+    const {id, url, ana, places, read} = await addLinkedPlan();
+    const [zoe, sam, second] = await Promise.all(range(3).map(() => openAsGuest(url)));
+    await zoe.join('Zoë');
+    await zoe.vote(places[0], 'yes');
+    await sam.join('Sam W.');
+    for (const name of ['Zoë', ' ZOE ', 'zoe.', 'Zoe\u0308', 'sam w', 'Sam']) {
+        await second.join(name);
+        assert.match(second.text, /has already joined\. If that’s you.*add an initial/, name);
+    }
+    await second.vote(places[0], 'no');
+    assert.deepEqual([second.status, (await read()).places[0].tally], [403, {yes: 1, fine: 0, no: 0}]);
+
+    await (await openAsGuest(url)).join('Sam K');
+    await ana.call('removePlanGuest', {id, guestId: (await read()).guests[0].id});
+    await second.join('Zoe');
+    const twins = [await openAsGuest(url), await openAsGuest(url)];
+    await Promise.all(twins.map(twin => twin.join('Ben')));
+    assert.deepEqual(
+        (await read()).guests.map(({displayName}) => displayName),
+        ['Sam W.', 'Sam K', 'Zoe', 'Ben'],
+    );
+});
+
+test('a member who opens the link is sent to the app', async () => {
+    const {id, url} = await addLinkedPlan();
+    const {page} = await openAsGuest(url);
+    assert.equal(page.querySelector('#join a').getAttribute('href'), `sevenish://plan/${id}`);
+});
+
 test('guests who join at once don’t pass the cap', async () => {
     const {url, read} = await addLinkedPlan();
     const crowd = await Promise.all(range(PLAN_LIMITS.guests + 3).map(() => openAsGuest(url)));

@@ -1,6 +1,6 @@
 import {guestFormSchema, parse, PLAN_LIMITS, Refusal, voteSchema} from '@sevenish/contract';
 import type {Context} from '../../../context';
-import {requireShowableName} from '../../accounts/displayName';
+import {firstNameOf, requireShowableName} from '../../accounts/displayName';
 import {castVote} from '../ballot';
 import {requireOpen} from '../changing';
 import {concludeChange, lockCurrentPlan} from '../closing';
@@ -44,6 +44,19 @@ function requireGuest(plan: PlanRow, guestKey: string): Voter {
     return guest;
 }
 
+const spelling = new Intl.Collator('en', {sensitivity: 'base', ignorePunctuation: true});
+
+/** Members' names are left out of this, or the link would tell who is in the plan across a block. */
+function requireNewName(guests: Voter[], name: string): void {
+    const taken = guests.flatMap(guest => [guest.displayName, firstNameOf(guest)]);
+    if (taken.some(other => spelling.compare(other, name) === 0)) {
+        throw Refusal.ofField(
+            'displayName',
+            `${name} has already joined. If that’s you, vote in the browser that you used before, or ask the organiser to remove you first. If not, add an initial to your name.`,
+        );
+    }
+}
+
 /** The link is checked again under the lock, since it may have been revoked meanwhile. */
 function changeByLink(context: Context, visit: Visit, change: (locked: LockedPlan) => Promise<void>): Promise<void> {
     return context.db.transaction(async trx => {
@@ -63,12 +76,14 @@ export async function joinAsGuest(context: Context, visit: Visit, form: unknown,
         if (guestOf(plan, guestKey)) {
             return;
         }
-        if (plan.voters.filter(voter => voter.guestKey).length >= PLAN_LIMITS.guests) {
+        const guests = plan.voters.filter(voter => voter.guestKey);
+        if (guests.length >= PLAN_LIMITS.guests) {
             throw new Refusal(
                 'CONFLICT',
                 `This plan already has ${PLAN_LIMITS.guests} guests, which is the most. Come back here for the result.`,
             );
         }
+        requireNewName(guests, displayName);
         await trx('planVoters').insert({planId: plan.id, startsAt: plan.startsAt, guestName: displayName, guestKey});
     });
 }
