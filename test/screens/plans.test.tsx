@@ -84,11 +84,41 @@ describe('a new plan', () => {
             friendIds: [mara.id],
         });
         expect(repeated).toEqual(refused);
-        expect(accepted).toEqual({
-            ...refused,
-            closesAt: refused.startsAt,
-            clientId: expect.not.stringMatching(refused.clientId),
+        expect(accepted).toEqual({...refused, closesAt: refused.startsAt});
+    });
+
+    it.each([
+        ['Tacos', undefined, 'Tacos'],
+        ['Pizza', 'Keep it', 'Tacos'],
+        ['Pizza', 'Replace it', 'Pizza'],
+    ])('leaves one plan running when a lost reply is followed by %s (%s)', async (title, choice, running) => {
+        const made = {};
+        const app = await start(aPlan(), {
+            ...routes,
+            createPlan(input) {
+                const repeated = input.clientId in made;
+                made[input.clientId] ??= aPlan({title: input.title});
+                return app.server.inputsOf('createPlan').length === 1
+                    ? Promise.reject(new Refusal('UNAVAILABLE', 'The reply was lost.'))
+                    : {id: made[input.clientId].id, repeated};
+            },
+            cancelPlan: ({id}) => (Object.values(made).find(plan => plan.id === id).state = 'cancelled'),
         });
+        await app.openModal('Plans/New', {placeIds: [cards[0].id, cards[1].id]});
+        await press('Guests, with a link', 'checkbox');
+        await fill('Title', 'Tacos');
+        await press('Start the vote');
+        await screen.findByText('The reply was lost.');
+
+        await fill('Title', title);
+        await press('Start the vote');
+        if (choice) {
+            await press(choice);
+        }
+        await waitFor(() => expect(app.shown().route).toBe('Plans/Show'));
+        expect(Object.values(made).filter(({state}) => state === 'open')).toMatchObject([
+            {id: app.shown().params.planId, title: running},
+        ]);
     });
 
     it('takes a place from search unless it is closed, and drops someone who is no longer a friend', async () => {

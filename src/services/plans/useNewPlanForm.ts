@@ -1,13 +1,12 @@
 import {planFormSchema, Refusal, type PlanForm} from '@sevenish/contract';
-import {mapKeys, memoize} from 'es-toolkit';
+import {mapKeys} from 'es-toolkit';
 import {useEffect, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {blankPlan, suggestedTitle} from '../../entities/planDefaults';
-import {newId} from '../../utils/newId';
-import {useApiMutation} from '../api/useApiMutation';
 import {useSchemaForm} from '../forms/useSchemaForm';
 import {useNavigation} from '../navigation/useNavigation';
 import {useServices} from '../useServices';
+import {useStartPlan} from './useStartPlan';
 
 const MINUTE_MS = 60_000;
 const FORM_FIELDS: Record<string, keyof PlanForm> = {startsAt: 'time', closesAt: 'closesMinutesBefore'};
@@ -25,10 +24,8 @@ function inFormTerms(error: unknown): unknown {
 export function useNewPlanForm(placeIds: string[]) {
     const {api} = useServices();
     const navigation = useNavigation();
-    const create = useApiMutation('createPlan', {invalidates: ['listPlans']});
+    const startPlan = useStartPlan();
     const [defaultValues] = useState(() => blankPlan(placeIds));
-    // One for each set of choices: trying again after a lost reply makes no second plan, and no edit is ignored.
-    const [clientIdFor] = useState(() => memoize((_choices: string) => newId()));
 
     async function start({date, time, closesMinutesBefore, ...choices}: PlanForm) {
         // 7 PM means 7 PM at the venue, and only the server knows its time zone.
@@ -38,9 +35,8 @@ export function useNewPlanForm(placeIds: string[]) {
             throw Refusal.ofField('restaurantIds', 'Those places are no longer listed. Choose others.');
         }
         const closesAt = new Date(Date.parse(startsAt) - closesMinutesBefore * MINUTE_MS).toISOString();
-        const plan = {...choices, startsAt, closesAt};
-        const {id} = await create.mutateAsync({...plan, clientId: clientIdFor(JSON.stringify(plan))});
-        await navigation.showInTab('People', {route: 'Plans/Show', params: {planId: id}});
+        const planId = await startPlan({...choices, startsAt, closesAt});
+        await navigation.showInTab('People', {route: 'Plans/Show', params: {planId}});
     }
 
     const form = useSchemaForm({

@@ -31,7 +31,10 @@ export const plansEndpoints = {
             closesAt: instant().required('Choose when voting closes.'),
             clientId: id(),
         }),
-        output: onePlan,
+        output: onePlan.shape({
+            /** The plan is that of an earlier request with this clientId, and the rest of the input was not used. */
+            repeated: boolean(),
+        }),
         status: 201,
     },
     listPlans: {

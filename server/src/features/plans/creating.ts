@@ -1,4 +1,4 @@
-import {PLAN_LIMITS, Refusal, type InputOf} from '@sevenish/contract';
+import {PLAN_LIMITS, Refusal, type InputOf, type OutputOf} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import {DateTime} from 'luxon';
 import type {Actor, Context} from '../../context';
@@ -15,6 +15,7 @@ import {tellMembers} from './notices';
 import {requireMember, userIdsOf} from './rows';
 
 type NewPlan = InputOf<'createPlan'>;
+type Started = OutputOf<'createPlan'>;
 
 function requireSensibleTimes(context: Context, startsAt: Date, closesAt: Date): void {
     const now = context.clock.now();
@@ -40,9 +41,20 @@ async function requireFriends(db: Knex, actor: Actor, friendIds: string[]): Prom
     }
 }
 
-export async function createPlan(context: Context, actor: Actor, input: NewPlan): Promise<{id: string}> {
+async function findEarlier(db: Knex, attempt: {organiserId: string; clientId: string | null}) {
+    const earlier: {id: string} | undefined = await db('plans').where(attempt).first('id');
+    return earlier && {...earlier, repeated: true};
+}
+
+export async function createPlan(context: Context, actor: Actor, input: NewPlan): Promise<Started> {
     const {title, restaurantIds, friendIds = [], clientId = null} = input;
     const [startsAt, closesAt] = [new Date(input.startsAt), new Date(input.closesAt)];
+    const attempt = {organiserId: actor.id, clientId};
+    // Before the checks: one that fails by now would have the organiser believe that there is no plan.
+    const earlier = clientId && (await findEarlier(context.db, attempt));
+    if (earlier) {
+        return earlier;
+    }
     await limitNewPlans(context, actor.id);
     requireSensibleTimes(context, startsAt, closesAt);
     // Like a name, a title can't wait for a moderator, and it often holds one.
@@ -54,14 +66,12 @@ export async function createPlan(context: Context, actor: Actor, input: NewPlan)
     const utcOffset = DateTime.fromJSDate(startsAt, {zone: first?.timeZone}).offset;
 
     return context.db.transaction(async trx => {
-        const attempt = {organiserId: actor.id, clientId};
         const [created] = await trx('plans')
             .insert({...attempt, title, startsAt, closesAt, utcOffset, createdAt: context.clock.now()}, ['id'])
             .onConflict(['organiserId', 'clientId'])
             .ignore();
         if (!created) {
-            const earlier: {id: string} = await trx('plans').where(attempt).first('id');
-            return earlier;
+            return (await findEarlier(trx, attempt))!;
         }
         const planId: string = created.id;
         await trx('planVoters').insert([actor.id, ...friendIds].map(userId => ({planId, userId, startsAt})));

@@ -67,7 +67,7 @@ test('a plan sent twice at once is made once, and invites once', async () => {
     const phone = await connectAs(server, ben);
     const input = planOf(server, places, [ben], {...DINNER, clientId: randomUUID()});
     const [first, second] = await Promise.all([ana.call('createPlan', input), ana.call('createPlan', input)]);
-    assert.deepEqual(first, second);
+    assert.deepEqual([first.id, [first.repeated, second.repeated].sort()], [second.id, [true, undefined]]);
     assert.deepEqual(await phone.waitFor('notice'), [
         {
             type: 'notice',
@@ -76,6 +76,20 @@ test('a plan sent twice at once is made once, and invites once', async () => {
             link: `sevenish://plan/${first.id}`,
         },
     ]);
+});
+
+test('a second try finds the plan, though it was edited or would be refused by now', async () => {
+    const {ana, ben, cleo, places} = await addPlan(server);
+    const closesAt = fromNow(server.context, {minutes: 1}).toISOString();
+    const input = planOf(server, places, [ben], {closesAt, clientId: randomUUID()});
+    const {id} = await ana.call('createPlan', input);
+    await ben.call('blockPerson', {userId: ana.id});
+    await server.advance({minutes: 2});
+    for (const again of [input, {...input, ...DINNER, friendIds: [cleo.id]}]) {
+        assert.deepEqual(await ana.call('createPlan', again), {id, repeated: true});
+    }
+    assert.equal((await ana.call('listPlans')).items.length, 2);
+    assert.notEqual((await cleo.call('createPlan', {...input, ...DINNER, friendIds: []})).id, id);
 });
 
 test('the ballot knows the hours and the special for the meal, and takes no closed place', async () => {
