@@ -45,6 +45,7 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'Plans/Show': {planId},
         'Plans/Suggest': {planId},
         'Plans/Voters': {planId},
+        'Plans/Invite': {planId},
         'You/Profile': undefined,
         'You/AddedPlaces': undefined,
         'You/EditName': undefined,

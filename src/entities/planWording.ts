@@ -55,6 +55,13 @@ export function closingRule({hasGuestLink, isOrganiser}: Plan): string {
         : 'Voting closes as soon as everyone has answered.';
 }
 
+/** What someone who is invited now comes into. */
+export function invitationRule({state, winnerName}: Plan): string {
+    return state === 'open'
+        ? 'They can vote until voting closes. The votes so far stay.'
+        : `Voting has closed, so they’re invited to ${winnerName ?? 'the place that you pick'}.`;
+}
+
 export type PlaceAtMeal = PlaceCard & Partial<Pick<BallotPlace, 'mealHours' | 'special'>>;
 
 /** All that a plan shows of a place, for a screen reader. */

@@ -252,6 +252,32 @@ describe('the organiser', () => {
         await screen.findByText('This plan was cancelled');
     });
 
+    it('invites a forgotten friend, for as long as there is room', async () => {
+        // Eleven friends, most of them behind a block.
+        const plan = aPlan({isOrganiser: true, voterCount: 12});
+        const app = await show(plan, {inviteToPlan: () => Promise.reject(new Refusal('CONFLICT', 'Not now.'))});
+        const [mara, dev] = ['Mara', 'Dev', 'Eli'].map(name => ({...app.chat.addFriend(name).person, hasVoted: false}));
+        plan.members[0] = mara;
+        await app.announce('friends');
+        await press(/Show people$/);
+        await press('Invite more friends');
+        await press('Invite');
+        await screen.findByText('Choose a friend to invite.');
+        await press('Dev', 'checkbox');
+        expect(screen.getByRole('checkbox', {name: 'Eli'})).toBeDisabled();
+        expect(screen.queryByRole('checkbox', {name: 'Mara'})).toBeNull();
+        await press('Invite');
+        await screen.findByText('Not now.');
+
+        app.server.routes.inviteToPlan = () => Object.assign(plan, {members: [...plan.members, dev], voterCount: 13});
+        await press('Invite');
+        await waitFor(() => expect(app.shown().route).toBe('Plans/Voters'));
+        await screen.findByText('Dev');
+        expect(app.server.inputsOf('inviteToPlan')[1]).toEqual({id: plan.id, friendIds: [dev.id]});
+        await press('Invite more friends');
+        await screen.findByText('A plan takes 12 friends');
+    });
+
     it('shares the guest link, removes a guest and turns the link off', async () => {
         const url = 'https://sevenish.test/guest/abc';
         const plan = aPlan({isOrganiser: true, voterCount: 3, guests: [{...aPerson('Sam'), hasVoted: true}]});

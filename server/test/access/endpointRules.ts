@@ -115,6 +115,7 @@ export function endpointRules(scene: Scene): Record<string, Rule[]> {
         ],
         listPlans:            [[SIGNED_IN]],
         getPlan:              [[ANA_AND_FRIEND, plan]],
+        inviteToPlan:         [[ANA, {...plan, friendIds: [friend.id]}], [[], {...plan, friendIds: [blocked.id]}]],
         voteInPlan:           [[ANA_AND_FRIEND, {...onBallot, vote: 'yes'}]],
         suggestPlanPlace:     [[ANA_AND_FRIEND, {...plan, ...atVenue}], [[], {...plan, ...atUnlisted}]],
         removePlanPlace:      [[ANA, onBallot]],

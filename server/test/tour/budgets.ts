@@ -53,6 +53,7 @@ export const BUDGETS: Record<EndpointName, [statements: number, kilobytes?: numb
     setPushToken: [8],
     getPlanCandidates: [3, 16],
     createPlan: [15],
+    inviteToPlan: [12],
     suggestPlanPlace: [15],
     removePlanPlace: [10],
     voteInPlan: [10],

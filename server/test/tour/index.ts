@@ -112,6 +112,8 @@ async function plan({server, call, ben, venue, placeIds}: Tour) {
     await call('getPlanCandidates', {date, time: '19:00', restaurantIds, withSaved: true});
     const {id} = await call('createPlan', planOf(server, [], [ben], {restaurantIds}));
     const [first, second, third] = restaurantIds.map(restaurantId => ({id, restaurantId}));
+    await ben.call('leavePlan', {id});
+    await call('inviteToPlan', {id, friendIds: [ben.id]});
     await call('suggestPlanPlace', {id, restaurantId: venue.id});
     await call('removePlanPlace', third);
     await call('voteInPlan', {...first, vote: 'yes'});

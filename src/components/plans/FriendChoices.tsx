@@ -1,15 +1,12 @@
 import {PLAN_LIMITS, type PlanForm} from '@sevenish/contract';
-import {xor} from 'es-toolkit';
 import {useController, type Control} from 'react-hook-form';
 import {useFriends} from '../../services/friends/useFriends';
-import {useOnlyOffered} from '../../services/plans/useOnlyOffered';
-import Avatar from '../Avatar';
 import ChoiceRow from '../ChoiceRow';
 import IconAvatar from '../people/IconAvatar';
 import SectionState from '../SectionState';
 import SkeletonRows from '../SkeletonRows';
 import ChoiceList from './ChoiceList';
-import ShortList from './ShortList';
+import FriendRows from './FriendRows';
 
 interface Props {
     control: Control<PlanForm>;
@@ -20,8 +17,6 @@ export default function FriendChoices({control}: Props) {
     const {field, fieldState} = useController({control, name: 'friendIds'});
     const link = useController({control, name: 'withGuestLink', rules: {deps: 'friendIds'}}).field;
     const chosenIds = field.value ?? [];
-    const full = chosenIds.length >= PLAN_LIMITS.friends;
-    useOnlyOffered(friends.data, chosenIds, field.onChange);
 
     return (
         <ChoiceList
@@ -31,19 +26,12 @@ export default function FriendChoices({control}: Props) {
             error={fieldState.error?.message}>
             <SectionState query={friends} skeleton={<SkeletonRows count={2} leading="avatar" />}>
                 {people => (
-                    <ShortList items={people} length={PLAN_LIMITS.friends} noun="friends">
-                        {friend => (
-                            <ChoiceRow
-                                key={friend.id}
-                                role="checkbox"
-                                leading={<Avatar person={friend} />}
-                                title={friend.displayName}
-                                selected={chosenIds.includes(friend.id)}
-                                disabled={full && !chosenIds.includes(friend.id)}
-                                onPress={() => field.onChange(xor(chosenIds, [friend.id]))}
-                            />
-                        )}
-                    </ShortList>
+                    <FriendRows
+                        friends={people}
+                        chosenIds={chosenIds}
+                        room={PLAN_LIMITS.friends}
+                        onChange={field.onChange}
+                    />
                 )}
             </SectionState>
             <ChoiceRow

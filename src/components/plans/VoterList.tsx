@@ -1,8 +1,10 @@
-import type {Plan, PlanVoter} from '@sevenish/contract';
+import {mealEndsAt, type Plan, type PlanVoter} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {countOf} from '../../entities/contributionWording';
+import {useNavigation} from '../../services/navigation/useNavigation';
 import {useGuests} from '../../services/plans/useGuests';
 import {useAccount} from '../../services/session/useAccount';
+import {useMinute} from '../../utils/useMinute';
 import Avatar from '../Avatar';
 import Button from '../Button';
 import MenuRow from '../MenuRow';
@@ -17,10 +19,13 @@ interface Props {
 
 export default function VoterList({plan}: Props) {
     const me = useAccount();
+    const navigation = useNavigation();
+    const now = useMinute();
     const {shareLink, revokeLink, removeGuest} = useGuests(plan.id);
     const {members, guests, isOrganiser} = plan;
     const unnamed = plan.voterCount - members.length - guests.length;
-    const notVoted = plan.state === 'open' ? 'Yet to vote' : 'Didn’t finish voting';
+    const notVoted = plan.state === 'open' ? 'Yet to vote' : undefined;
+    const mayInvite = isOrganiser && plan.state !== 'cancelled' && mealEndsAt(plan) > now;
     const rowOf = (voter: PlanVoter) => ({
         leading: <Avatar person={voter} />,
         title: compact([voter.displayName, voter.id === me.id && '(you)']).join(' '),
@@ -37,6 +42,13 @@ export default function VoterList({plan}: Props) {
                 />
             ))}
             {unnamed > 0 && <Row leading={<IconAvatar icon="account-outline" />} title={countOf(unnamed, 'other')} />}
+            {mayInvite && (
+                <MenuRow
+                    leading={<IconAvatar icon="account-plus-outline" />}
+                    title="Invite more friends"
+                    onPress={() => navigation.openModal('Plans/Invite', {planId: plan.id})}
+                />
+            )}
             {(isOrganiser || guests.length > 0) && <SectionHeader title="Guests" />}
             {guests.map(guest => (
                 <Row

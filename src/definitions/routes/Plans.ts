@@ -6,4 +6,5 @@ export interface PlansRoutes {
     'Plans/Show': {planId: string};
     'Plans/Suggest': {planId: string};
     'Plans/Voters': {planId: string};
+    'Plans/Invite': {planId: string};
 }

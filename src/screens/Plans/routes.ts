@@ -7,4 +7,5 @@ export const plansScreens: ScreenTable<PlansRoutes> = {
     'Plans/Show': () => require('./Show') as typeof import('./Show'),
     'Plans/Suggest': () => require('./Suggest') as typeof import('./Suggest'),
     'Plans/Voters': () => require('./Voters') as typeof import('./Voters'),
+    'Plans/Invite': () => require('./Invite') as typeof import('./Invite'),
 };

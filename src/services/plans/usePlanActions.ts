@@ -60,7 +60,7 @@ export function usePlanActions(id: string) {
             ask(
                 {
                     title: 'Leave this plan?',
-                    message: 'Your votes will be removed, and you can’t rejoin.',
+                    message: 'Your votes will be removed. Only the organiser can invite you back.',
                     confirmTitle: 'Leave',
                     destructive: true,
                 },

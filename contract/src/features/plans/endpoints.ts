@@ -1,7 +1,7 @@
 import {array, boolean, object, string} from 'yup';
 import type {Endpoint} from '../../endpoint';
 import {id, instant, pageOf, paging} from '../../fields';
-import {distinctIds, mealTimeSchema, planChoicesSchema, voteSchema} from './forms';
+import {distinctIds, mealTimeSchema, planChoicesSchema, planInvitationSchema, voteSchema} from './forms';
 import {planCandidateSchema, planSchema, planSummarySchema} from './plan';
 
 export const MAX_NAMED_CANDIDATES = 50;
@@ -52,6 +52,13 @@ export const plansEndpoints = {
         access: 'signedIn',
         input: onePlan,
         output: planSchema,
+    },
+    inviteToPlan: {
+        method: 'POST',
+        path: '/plans/:id/members',
+        summary: 'Invites more friends, as the organiser. Those who are in already are passed over',
+        access: 'signedIn',
+        input: onePlan.concat(planInvitationSchema),
     },
     voteInPlan: {
         method: 'PUT',

@@ -5,6 +5,7 @@ import {PLAN_LIMITS} from './plan';
 import {VOTES} from './tally';
 
 const TOO_FEW_PLACES = `Choose at least ${PLAN_LIMITS.fewestPlaces} places.`;
+const NOBODY_CHOSEN = 'Choose a friend to invite.';
 
 // A list's transform runs before its items have been put in small letters.
 const withoutRepeats = (ids: unknown[]) => [...new Set(ids.map(given => String(given).toLowerCase()))];
@@ -13,6 +14,8 @@ export function distinctIds() {
     return array(id().required()).transform(ids => (Array.isArray(ids) ? withoutRepeats(ids) : ids));
 }
 
+const invitedIds = distinctIds().max(PLAN_LIMITS.friends, 'Invite at most ${max} friends.');
+
 /** What the form and the request have in common. */
 export const planChoicesSchema = object({
     title: line('The title', PLAN_LIMITS.title).required('Give the plan a title.'),
@@ -20,7 +23,7 @@ export const planChoicesSchema = object({
         .min(PLAN_LIMITS.fewestPlaces, TOO_FEW_PLACES)
         .max(PLAN_LIMITS.places, 'Choose at most ${max} places.')
         .required(TOO_FEW_PLACES),
-    friendIds: distinctIds().max(PLAN_LIMITS.friends, 'Invite at most ${max} friends.'),
+    friendIds: invitedIds,
     withGuestLink: boolean(),
 });
 
@@ -40,6 +43,8 @@ export const planFormSchema = planChoicesSchema
             : createError({path: 'friendIds', message: 'Choose a friend, or invite guests with a link.'}),
     );
 export type PlanForm = InferType<typeof planFormSchema>;
+
+export const planInvitationSchema = object({friendIds: invitedIds.min(1, NOBODY_CHOSEN).required(NOBODY_CHOSEN)});
 
 export const voteSchema = object({
     restaurantId: id().required(),

@@ -4,14 +4,13 @@ import {DateTime} from 'luxon';
 import type {Actor, Context} from '../../context';
 import {enqueue} from '../../runtime/jobs';
 import {fromNow} from '../accounts/fromNow';
-import {friendsAmong} from '../friends/relations';
 import {announceChange} from '../notifications/notify';
 import {isOffensiveName} from '../reports/textFilter';
 import {requireFitForMeal} from './candidates';
 import {closeAtDeadline, loadPlan} from './closing';
 import {issueGuestLink} from './guestLinks';
+import {requireFriends, tellInvited} from './inviting';
 import {limitNewPlans} from './limits';
-import {tellMembers} from './notices';
 import {requireMember, userIdsOf} from './rows';
 
 type NewPlan = InputOf<'createPlan'>;
@@ -30,14 +29,6 @@ function requireSensibleTimes(context: Context, startsAt: Date, closesAt: Date):
     }
     if (closesAt <= now) {
         throw Refusal.ofField('closesAt', 'Voting would already be closed. Let it run closer to the meal.');
-    }
-}
-
-/** A stranger, a made-up id and someone who blocked the organiser all get the same answer. */
-async function requireFriends(db: Knex, actor: Actor, friendIds: string[]): Promise<void> {
-    if ((await friendsAmong(db, actor.id, friendIds)).length < friendIds.length) {
-        const message = 'You can invite only your friends.';
-        throw new Refusal('NOT_FRIENDS', message, {friendIds: message});
     }
 }
 
@@ -82,8 +73,7 @@ export async function createPlan(context: Context, actor: Actor, input: NewPlan)
         if (input.withGuestLink) {
             await issueGuestLink({context, trx, plan});
         }
-        const invited = plan.voters.filter(voter => voter !== me);
-        await tellMembers({context, trx, plan}, `${me.displayName} asks where you’d like to eat.`, invited);
+        await tellInvited({context, trx, plan, me}, friendIds);
         await announceChange(trx, userIdsOf(plan.voters), 'plans');
         return {id: planId};
     });

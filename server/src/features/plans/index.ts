@@ -6,6 +6,7 @@ import {createPlan} from './creating';
 import {cancelPlan, closePlan, leavePlan, pickPlanWinner} from './ending';
 import {guestPages} from './guest/pages';
 import {forgetGuests, openGuestLink, removePlanGuest, revokeGuestLink} from './guestLinks';
+import {inviteToPlan} from './inviting';
 import {plansData} from './personalData';
 import {getPlan, listPlans} from './reading';
 import {planReports} from './reportTarget';
@@ -16,6 +17,7 @@ export const plans: Feature = {
         createPlan,
         listPlans,
         getPlan,
+        inviteToPlan,
         voteInPlan,
         suggestPlanPlace,
         removePlanPlace,

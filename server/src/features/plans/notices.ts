@@ -14,7 +14,7 @@ export interface LockedPlan {
 export async function tellMembers(
     {context, trx, plan}: LockedPlan,
     body: string,
-    voters: Voter[] = plan.voters,
+    voters: Pick<Voter, 'userId'>[] = plan.voters,
 ): Promise<void> {
     if (!plan.hidden) {
         const title = `${plan.title} · ${formatMealTime(plan, context.clock.now())}`;

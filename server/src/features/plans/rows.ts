@@ -74,7 +74,7 @@ export function requireMember<P extends PlanRow>(plan: P | undefined, userId: st
     return {plan, me};
 }
 
-export function userIdsOf(voters: Voter[]): string[] {
+export function userIdsOf(voters: Pick<Voter, 'userId'>[]): string[] {
     return voters.flatMap(({userId}) => userId ?? []);
 }
 

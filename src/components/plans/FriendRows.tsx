@@ -1,0 +1,33 @@
+import {PLAN_LIMITS, type Person} from '@sevenish/contract';
+import {xor} from 'es-toolkit';
+import {useOnlyOffered} from '../../services/plans/useOnlyOffered';
+import Avatar from '../Avatar';
+import ChoiceRow from '../ChoiceRow';
+import ShortList from './ShortList';
+
+interface Props {
+    friends: Person[];
+    chosenIds: string[];
+    /** How many can be ticked. */
+    room: number;
+    onChange(chosenIds: string[]): void;
+}
+
+export default function FriendRows({friends, chosenIds, room, onChange}: Props) {
+    useOnlyOffered(friends, chosenIds, onChange);
+    return (
+        <ShortList items={friends} length={PLAN_LIMITS.friends} noun="friends">
+            {friend => (
+                <ChoiceRow
+                    key={friend.id}
+                    role="checkbox"
+                    leading={<Avatar person={friend} />}
+                    title={friend.displayName}
+                    selected={chosenIds.includes(friend.id)}
+                    disabled={chosenIds.length >= room && !chosenIds.includes(friend.id)}
+                    onPress={() => onChange(xor(chosenIds, [friend.id]))}
+                />
+            )}
+        </ShortList>
+    );
+}

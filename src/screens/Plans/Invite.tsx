@@ -1,0 +1,23 @@
+import InviteForm from '../../components/plans/InviteForm';
+import QueryState from '../../components/QueryState';
+import SkeletonRows from '../../components/SkeletonRows';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import type {PlansRoutes} from '../../definitions/routes/Plans';
+import {useFriends} from '../../services/friends/useFriends';
+import {usePlan} from '../../services/plans/usePlan';
+
+export const options: ScreenOptions = {topBar: {title: 'Invite friends'}};
+
+export default function Invite({planId}: PlansRoutes['Plans/Invite']) {
+    const friends = useFriends();
+    const skeleton = <SkeletonRows leading="avatar" />;
+    return (
+        <QueryState query={usePlan(planId)} skeleton={skeleton}>
+            {plan => (
+                <QueryState query={friends} skeleton={skeleton}>
+                    {people => <InviteForm plan={plan} friends={people} />}
+                </QueryState>
+            )}
+        </QueryState>
+    );
+}
