@@ -1,8 +1,10 @@
 import {
     closedForMealMessage,
+    instant,
     mealHoursOf,
     Refusal,
     type InputOf,
+    type MealTime,
     type OutputOf,
     type PlanCandidate,
     type Schedule,
@@ -13,6 +15,15 @@ import {DateTime} from 'luxon';
 import type {Actor, Context} from '../../context';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
 import {cardsByIds, schedulesByIds} from '../search/cards';
+
+function momentOf({date, time}: MealTime, zone: string): string {
+    const moment = DateTime.fromISO(`${date}T${time}`, {zone}).toJSDate().toISOString();
+    // A zone can carry the first or last date that the API takes into a year that it doesn't.
+    if (!instant().isValidSync(moment)) {
+        throw Refusal.ofField('date', 'Choose a day within the next year.');
+    }
+    return moment;
+}
 
 export async function getPlanCandidates(
     context: Context,
@@ -25,7 +36,7 @@ export async function getPlanCandidates(
         : [];
     const ids = union(restaurantIds, savedIds);
     const [cards, schedules] = await Promise.all([cardsByIds(context, ids), schedulesByIds(db, ids)]);
-    const startIn = memoize((zone: string) => DateTime.fromISO(`${date}T${time}`, {zone}).toJSDate().toISOString());
+    const startIn = memoize((zone: string) => momentOf({date, time}, zone));
     const places = ids.flatMap((id): PlanCandidate[] => {
         const [card, schedule] = [cards.get(id), schedules.get(id)];
         if (!card || !schedule) {

@@ -45,6 +45,8 @@ test('bad times, counts and titles are refused by field', async () => {
         assert.match(refusal.fields[Object.keys(fields)[0]], message);
     }
     assert.equal((await ana.call('listPlans')).items.length, 1);
+    const farOff = {date: '2999-12-31', time: '19:00', restaurantIds: [places[0].id]};
+    assert.match((await ana.refusal('getPlanCandidates', farOff)).fields.date, /within the next year/);
 });
 
 test('someone who blocked the organiser gets nothing, and looks like any stranger', async () => {
