@@ -121,4 +121,12 @@ test('three members and a guest go from no plan to the same winner and a calenda
     expect(await readFile(await download.path(), 'utf8')).toMatch(
         /DTSTART:20270116T000000Z[^]*SUMMARY:Friday dinner at Casa Colibrí/,
     );
+
+    const [{id}] = (await cleos.device()).calendar;
+    await button(anas, /^Switch to this place/).click();
+    await button(anas, 'Go there').click();
+    await expect(cleos.screen.getByText('your calendar is out of date')).toBeVisible();
+    await button(cleos, /^Update calendar/).click();
+    await expect(button(cleos, /^In your calendar/)).toBeVisible();
+    expect((await cleos.device()).calendar).toMatchObject([{id, title: 'Friday dinner at Night Owl Noodles'}]);
 });
