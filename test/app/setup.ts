@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {notifyManager} from '@tanstack/react-query';
-import {act, configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -12,9 +11,14 @@ jest.mock('expo-image', () => {
     const Image = props => createElement('Image', props);
     return {Image: Object.assign(Image, {clearDiskCache: jest.fn(), clearMemoryCache: jest.fn(), prefetch: jest.fn()})};
 });
+// react-native-navigation's mock calls the deprecated name of remx's `observer`.
+jest.mock('remx', () => {
+    const remx = jest.requireActual('remx');
+    return {...remx, connect: () => remx.observer};
+});
 
 configure({asyncUtilTimeout: 10_000});
-// react-query tells its hooks from a timer, where React can't see that the test is waiting for it.
-notifyManager.setNotifyFunction(notify => act(notify));
 
 beforeEach(() => AsyncStorage.clear());
+// The library's own clean-up first waits a turn outside `act`, in which timers would update the screen.
+afterEach(cleanupAsync);

@@ -1,4 +1,4 @@
-import {act, cleanupAsync, render, screen} from '@testing-library/react-native';
+import {act, cleanupAsync, render, screen, waitFor} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
@@ -70,11 +70,9 @@ test(
         const registrations = jest.spyOn(Navigation, 'registerComponent');
 
         render(<ApplicationMock entryPoint={() => require('../../index')} />);
-        await settle();
-        expect(shown().componentName).toBe('Auth/Welcome');
+        await waitFor(() => expect(shown().componentName).toBe('Auth/Welcome'));
         await press(/e-mail/i);
-        await settle();
-        expect(shown().componentName).toBe('People/List');
+        await waitFor(() => expect(shown().componentName).toBe('People/List'));
 
         const {platform, session} = launch.mock.results[0].value;
         const registered = registrations.mock.calls.map(([route]) => route);
@@ -88,8 +86,7 @@ test(
         }
 
         await act(() => session.signOut());
-        await settle();
-        expect(shown().componentName).toBe('Auth/Welcome');
+        await waitFor(() => expect(shown().componentName).toBe('Auth/Welcome'));
     },
     TIME_TO_COMPILE_EVERY_SCREEN_MS,
 );
