@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import {consoleRoutes} from '../../server/src/console/routes';
 import {saveSurvey} from '../../server/src/features/surveys/managing';
 import {connectAs} from '../../server/test/chat';
@@ -6,6 +5,7 @@ import {addPost, addSponsoredCard} from '../../server/test/happening';
 import {addPerson} from '../../server/test/people';
 import {cameraPhoto, decidePhotos} from '../../server/test/photos';
 import {addArea, addPlace, metersNorth, TOWN} from '../../server/test/places';
+import {axeOn} from '../support/axe';
 import {expect, test} from '../support/browser';
 import {follow, press, signInToConsole, startModerating} from '../support/console';
 
@@ -113,7 +113,7 @@ test('every page is accessible and fits, on a light desktop and on a dark phone'
         for (const [colorScheme, width] of Object.entries({dark: 320, light: 1280})) {
             await page.emulateMedia({colorScheme});
             await page.setViewportSize({width, height: 800});
-            const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
+            const {violations} = await (await axeOn(page)).analyze();
             const found = violations.map(({id, nodes}) => `${id}: ${nodes.map(({target}) => target).join(', ')}`);
             expect.soft(found, `${page.url()} in ${colorScheme}`).toEqual([]);
             expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), page.url()).toBe(width);

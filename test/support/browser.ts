@@ -1,7 +1,6 @@
 import {test as base, expect, type BrowserContext, type BrowserContextOptions} from '@playwright/test';
 import {remove} from 'es-toolkit';
 import express from 'express';
-import {findChromium} from '../../dev/drive/chromium';
 import {launchPhone, PHONE_CONTEXT, type Phone} from '../../dev/drive/phone';
 import {BUNDLE_FOLDER} from '../../dev/folders';
 import type {DeviceState} from '../../dev/phone/device';
@@ -12,6 +11,7 @@ import {startPretendProviders} from '../../dev/signIn/pretendProviders';
 import {walkSignIn} from '../../dev/signIn/walkSignIn';
 import {TOWN_CENTER} from '../../server/test/places';
 import {startTestServer, type TestServer} from '../../server/test/server';
+import {leanChromium} from './leanChromium';
 import {watchForFaults} from './pageFaults';
 
 export {expect, type Phone};
@@ -35,7 +35,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
     launchOptions: [
-        ({launchOptions}, provide) => provide({...launchOptions, executablePath: findChromium()}),
+        async ({launchOptions}, provide) => provide({...launchOptions, ...(await leanChromium())}),
         {scope: 'worker'},
     ],
     pretendProviders: [false, {option: true}],
@@ -69,13 +69,10 @@ export const test = base.extend<Fixtures>({
     async openPhone({browser, server, faults}, provide) {
         const contexts: BrowserContext[] = [];
         await provide(async (person, {device, now = server.clock.now(), ...options} = {}) => {
-            const clockIsSet = Math.abs(new Date(now).getTime() - Date.now()) > 1000;
             const context = await browser.newContext({...PHONE_CONTEXT, timezoneId: 'America/New_York', ...options});
             contexts.push(context);
             watchForFaults(context, faults);
-            if (clockIsSet) {
-                await context.clock.install({time: now});
-            }
+            await context.clock.install({time: now});
             const phone = await launchPhone(await context.newPage(), server.url, {position: TOWN_CENTER, ...device});
             if (person) {
                 const idToken = await walkSignIn(server, person.email);

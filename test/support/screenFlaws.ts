@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
+import {axeOn} from './axe';
 
 /** Runs in the page. A switch is left out, since its whole row flips it. */
 function measure(): string[] {
@@ -46,11 +46,11 @@ function measure(): string[] {
 
 /** What axe finds serious, and any control or text that has no role, is too small for a thumb or doesn't fit. */
 export async function findFlaws(page: Page): Promise<string[]> {
-    const {violations} = await new AxeBuilder({page})
-        .setLegacyMode()
+    const axe = await axeOn(page);
+    const {violations} = await axe
         .exclude('.screen[data-visible=false]')
         // A phone's scroll views need no keyboard focus.
-        .options({resultTypes: ['violations'], rules: {'scrollable-region-focusable': {enabled: false}}})
+        .disableRules('scrollable-region-focusable')
         .analyze();
     const serious = violations
         .filter(({impact}) => impact === 'serious' || impact === 'critical')
