@@ -1,0 +1,13 @@
+// The contract's entry sets the default messages, which a schema takes as it is built.
+import '@sevenish/contract';
+import {describe} from 'node:test';
+import {pathToFileURL} from 'node:url';
+import {globSync} from 'glob';
+
+const named = process.argv.slice(2);
+const files = named.length > 0 ? named : globSync('{contract/src,server/src,server/test}/**/*.test.{ts,tsx}').sort();
+
+// Loading the server costs more than most files' tests, so the files take turns in one process.
+for (const file of files) {
+    await describe(file, () => import(pathToFileURL(file).href));
+}
