@@ -26,7 +26,7 @@ export async function importWorkshop() {
         empty,
         save,
         load: async (content, {name = undefined, ...options} = {}) =>
-            importFile(db, await save(content, name), {area: 'Alder', now: new Date(), ...options}),
+            importFile(db, await save(content, name), {area: 'Alder', now: new Date('2027-01-07T17:00Z'), ...options}),
         async places(...fields) {
             const rows = await restaurantsWithHours(db).orderBy(['name', 'lat', 'status']);
             return rows.map(row => pick(row, ['name', ...fields]));

@@ -22,6 +22,9 @@ export const TEST_ENVIRONMENT = {
     MAIL_FROM: 'Sevenish <hello@sevenish.test>',
 };
 
+/** A Friday, hours from midnight in London, New York and Los Angeles. */
+const USUAL_START = '2026-06-12T16:00:00Z';
+
 interface Options extends Partial<Omit<ServerParts, 'clock'>> {
     /** Another server's database, to run two on one. */
     database?: TestDatabase;
@@ -37,7 +40,7 @@ interface Options extends Partial<Omit<ServerParts, 'clock'>> {
 export async function startTestServer({
     database: sharedDatabase,
     environment,
-    now,
+    now = USUAL_START,
     redirectPaths,
     front,
     ...parts
@@ -46,7 +49,7 @@ export async function startTestServer({
     const inbox = await startInbox();
     const mediaFolder = await mkdtemp(join(tmpdir(), 'sevenish-media-'));
     const clock = createSettableClock();
-    clock.set(now ?? new Date());
+    clock.set(now);
 
     const listener = createHttpServer().listen(0, '127.0.0.1');
     await once(listener, 'listening');
@@ -71,12 +74,21 @@ export async function startTestServer({
     });
     listener.on('request', front?.(server.app) ?? server.app).on('upgrade', server.upgrade);
 
+    const jobNames = server.context.features.flatMap(({jobs = []}) => jobs.map(job => job.name));
+    // Schedules follow the real clock, and would start a job in the middle of any test. So all count as done.
+    await db.raw(
+        `insert into graphile_worker._private_known_crontabs (identifier, known_since, last_execution)
+         select unnest(?::text[]), now(), '9999-01-01'
+         on conflict (identifier) do update set last_execution = excluded.last_execution`,
+        [jobNames],
+    );
+
     /** Waits until no job is due or running. */
     async function finishJobs() {
         await eventually(async () => {
-            const due = await db('graphile_worker.jobs').whereRaw(
-                'locked_at is not null or (run_at <= now() and attempts < max_attempts)',
-            );
+            const due = await db('graphile_worker.jobs')
+                .whereIn('taskIdentifier', jobNames)
+                .whereRaw('(locked_at is not null or (run_at <= now() and attempts < max_attempts))');
             return due.length === 0;
         });
     }
@@ -106,7 +118,7 @@ export async function startTestServer({
 
         async stop() {
             listener.close().closeAllConnections();
-            await server.close();
+            await finishJobs().finally(server.close);
             await inbox.close();
             await rm(mediaFolder, {recursive: true});
             if (!sharedDatabase) {

@@ -50,7 +50,7 @@ async function signOut(phone: Phone) {
 
 test('check 1: a twelve-year-old is refused, and nothing of them is stored', async ({server, openPhone}) => {
     const email = newAddress();
-    const birthDate = DateTime.now().minus({years: 12, months: 6}).toISODate();
+    const birthDate = DateTime.fromJSDate(server.clock.now()).minus({years: 12, months: 6}).toISODate();
     const phone = await openPhone(null);
     await continueWithEmail(phone, server, email);
     await phone.getByLabel('Your name').fill('Pip Larkspur');
@@ -69,7 +69,7 @@ for (const timezoneId of ['Europe/Berlin', 'Pacific/Honolulu']) {
     test(`signing up in ${timezoneId} keeps the birth date as picked`, async ({server, openPhone}) => {
         server.clock.set('2030-06-01T12:00:00Z');
         const place = await addPlace(server);
-        const phone = await openPhone(null, {timezoneId, now: new Date()});
+        const phone = await openPhone(null, {timezoneId, now: '2027-01-07T17:00:00Z'});
         await continueWithEmail(phone, server, newAddress());
         await phone.getByLabel('Your name').fill('Noor Haddad');
         await createAccount(phone, '2014-01-07');

@@ -137,7 +137,7 @@ test('an owner on a phone copies hours, picks a day, manages photos and sees a m
     const [owner, guest] = [await addPerson(server), await addPerson(server)];
     const place = await addPlace(server, {ownerUserId: owner.id, tier: 'premium'});
     const open = section => page.goto(`${server.url}/console/my/${place.id}/${section}`);
-    await page.clock.install();
+    await page.clock.install({time: server.clock.now()});
     await page.setViewportSize({width: 360, height: 740});
     await signInToConsole(page, server, owner.email);
 

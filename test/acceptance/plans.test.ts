@@ -107,7 +107,7 @@ test('three members and a guest go from no plan to the same winner and a calenda
     for (const phone of phones) {
         await expect(button(phone, /^Casa Colibrí.*Winner$/)).toBeVisible();
     }
-    await expect(guest.getByRole('region', {name: 'It’s decided'})).toContainText('Casa Colibrí', {timeout: 15_000});
+    await expect(guest.getByRole('region', {name: 'It’s decided'})).toContainText('Casa Colibrí');
 
     await button(cleos, /^Add to calendar/).click();
     await expect(button(cleos, /^In your calendar/)).toBeVisible();

@@ -30,13 +30,13 @@ const ROWS = [
 export type Outing = [personId: string, friendId: string, placeId: string];
 
 /** Stores what past outings leave behind: a plan, a thread, a saved place, a rating and a photo each. */
-export function addOutings(db: Knex, outings: Outing[]): Promise<void> {
+export function addOutings(db: Knex, outings: Outing[], now = new Date()): Promise<void> {
     return db.transaction(async trx => {
         await trx.raw(
             `create temporary table pairs on commit drop as
-            select gen_random_uuid() as id, now() - interval '9 days' - n * interval '1 minute' as at, outing.*
+            select gen_random_uuid() as id, ?::timestamptz - interval '9 days' - n * interval '1 minute' as at, outing.*
             from unnest(?::uuid[], ?::uuid[], ?::uuid[]) with ordinality as outing (person, friend, place, n)`,
-            [0, 1, 2].map(column => outings.map(outing => outing[column]!)),
+            [now, ...[0, 1, 2].map(column => outings.map(outing => outing[column]!))],
         );
         await trx.raw(ROWS.join(';'));
     });

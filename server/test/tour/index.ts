@@ -159,6 +159,7 @@ export async function tourEveryRoute(town: Town, meter: Meter): Promise<void> {
     await addOutings(
         server.context.db,
         zip(regularIds, placeIds).map((pair): Outing => [ana.id, ...pair]),
+        server.context.clock.now(),
     );
     // A session's first request also checks that session.
     await ana.call('getAccount');

@@ -20,6 +20,7 @@ export async function addTown(server: TouredServer, regularIds: string[]) {
     await addOutings(
         context.db,
         regularIds.map((id): Outing => [id, venue.owner.id, venue.id]),
+        context.clock.now(),
     );
     const placeIds = await addPlaces(
         server,

@@ -158,10 +158,10 @@ describe('messages', () => {
     it('puts the reply after the question when the asker’s clock, and their server’s, is ten minutes fast', async () => {
         const {ana, ben, id} = await addPair(server);
         const [asker, answerer] = [await connectAs(second, ana), await connectAs(server, ben)];
-        const fast = new Date(Date.now() + 600_000);
+        const fast = new Date(server.clock.now().getTime() + 600_000);
         second.clock.set(fast);
         await asker.say(id, 'Where?', {sentAt: fast.toISOString()});
-        second.clock.set(new Date());
+        second.clock.set(server.clock.now());
         await answerer.say(id, 'The usual');
         assert.deepEqual(await bodiesFor(ana, id), ['Where?', 'The usual']);
     });

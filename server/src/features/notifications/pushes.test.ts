@@ -71,7 +71,8 @@ it('holds back while the app is open, and makes up for it if that socket turns o
 it('pushes once the app has hung up, though a dead server still lists an earlier socket', async () => {
     const {ben, anaWrites} = await benHasAPhone();
     const sockets = () => server.db('sockets').where({sessionId: ben.actor.sessionId});
-    await server.db('sockets').insert({sessionId: ben.actor.sessionId, expiresAt: new Date(Date.now() + 3_600_000)});
+    const expiresAt = new Date(server.clock.now().getTime() + 3_600_000);
+    await server.db('sockets').insert({sessionId: ben.actor.sessionId, expiresAt});
     (await connectAs(server, ben)).socket.close();
     await eventually(async () => (await sockets()).length === 0);
     assert.equal((await anaWrites()).length, 1);
