@@ -1,8 +1,8 @@
 import './checkPrerequisites';
 import {concurrently, type CloseEvent} from 'concurrently';
 
-// The browser tests take longest, so they get one of the two turns early.
-const STAGES = ['lint', 'types', 'test:acceptance', 'test:server', 'test:app'];
+// The longest start first, so that neither of two cores is idle for long at the end.
+const STAGES = ['test:acceptance', 'test:server', 'test:app', 'types', 'lint'];
 
 const {result} = concurrently(
     STAGES.map(stage => `npm:${stage}`),

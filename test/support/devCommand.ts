@@ -6,7 +6,7 @@ import {ROOT} from '../../dev/folders';
 export async function runDev(environment: Record<string, string>, ...flags: string[]) {
     const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts', ...flags], {
         cwd: ROOT,
-        env: {...process.env, PORT: '0', DEV_PUBLIC_URL: '', ...environment},
+        env: {...process.env, PORT: '0', DEV_PUBLIC_URL: '', DEV_BASEMAP: '', GEOCODER_URL: '', ...environment},
     });
     const closed = once(child, 'close');
     let output = '';
