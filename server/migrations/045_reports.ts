@@ -40,6 +40,7 @@ export async function up(db: Knex): Promise<void> {
         create index on reports (reporter_id);
         create index on reports (author_id);
         create index on reports (restaurant_id);
+        create index on reports (copy_photo_key) where copy_photo_key is not null;
     `);
 }
 

@@ -4,6 +4,7 @@ import {photoFiles} from './files';
 import {listPlacePhotos} from './gallery';
 import {personalData} from './personalData';
 import {getProfilePhoto, removeProfilePhoto, uploadProfilePhoto} from './profilePhotos';
+import {removeUnusedCopies} from './reportedCopies';
 import {photoReports} from './review';
 import {listMyPhotos, removePhoto, uploadPhoto} from './sharing';
 
@@ -19,6 +20,7 @@ export const photos: Feature = {
         removePhoto,
     },
     pages: photoFiles,
+    jobs: [removeUnusedCopies],
     personalData,
     reportTargets: {photo: photoReports},
 };

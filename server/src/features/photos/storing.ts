@@ -4,13 +4,16 @@ import type {Knex} from 'knex';
 import type {Context} from '../../context';
 import {isUniqueViolation} from '../../database/connect';
 import {enqueue} from '../../runtime/jobs';
+import {fromNow} from '../accounts/fromNow';
 import {removeMedia} from '../housekeeping/jobs';
 import {refreshAppearances} from './appearances';
 import {encodePhoto} from './encoding';
 import {mediaKey, mediaKeys} from './files';
+import {removeUnusedCopies} from './reportedCopies';
 import {namedPhotos, toPhoto, type PhotoRow} from './rows';
 
-const ABANDONED_AFTER_MS = 60 * 60_000;
+// By then, a request that wrote a file has also written its row, or never will.
+const ABANDONED_AFTER = {hours: 1};
 
 export interface NewPhoto extends Pick<PhotoRow, 'restaurantId' | 'source'> {
     uploaderId: string;
@@ -29,10 +32,7 @@ async function insertPhoto(context: Context, photo: NewPhoto, bytes: Buffer, fol
 
     // The files' removal is booked before they are written and called off by the row's commit, so a crash strands none.
     const leftovers = {keys: mediaKeys(key)};
-    await enqueue(context, db, removeMedia, leftovers, {
-        key,
-        runAt: new Date(createdAt.getTime() + ABANDONED_AFTER_MS),
-    });
+    await enqueue(context, db, removeMedia, leftovers, {key, runAt: fromNow(context, ABANDONED_AFTER)});
     try {
         for (const size of PHOTO_SIZES) {
             await media.put(mediaKey(key, size), files[size]);
@@ -86,6 +86,8 @@ export async function deletePhotos(
     if (deleted.length > 0) {
         await refreshAppearances(trx, deleted);
         await enqueue(context, trx, removeMedia, {keys: deleted.flatMap(photo => mediaKeys(photo.key))});
+        const photoIds = deleted.map(photo => photo.id);
+        await enqueue(context, trx, removeUnusedCopies, {photoIds}, {runAt: fromNow(context, ABANDONED_AFTER)});
     }
     return deleted.length;
 }

@@ -108,6 +108,25 @@ test('deleting an account takes its ratings and photos at once, and their copies
     assert.equal((await openGroupsOf(ben))[0].reports[0].note, null);
 });
 
+test('a copy that a repeated report made, and no report holds, goes with its photo', async () => {
+    const [ana, ben] = [await addPerson(server), await addPerson(server)];
+    async function reportNewPortrait() {
+        const portrait = await ana.call('uploadProfilePhoto', {photo: await cameraPhoto()});
+        await decidePhotos(server, portrait);
+        await ben.call('sendReport', about('user', ana));
+        return portrait;
+    }
+    const portraits = [await reportNewPortrait(), await reportNewPortrait()];
+    await ana.call('removeProfilePhoto');
+    await server.advance({hours: 1});
+
+    const files = await storedFiles(server);
+    assert.deepEqual(
+        portraits.map(({id}) => files.filter(file => file.includes(id)).length),
+        [1, 0],
+    );
+});
+
 test('a real name that trips the filter is taken, and shown to the moderators once', async () => {
     const ana = await addPerson(server);
     await ana.call('updateAccount', {displayName: 'Ana Shah'});

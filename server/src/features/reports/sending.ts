@@ -1,8 +1,7 @@
 import {Refusal, type InputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../context';
-import type {ReportedCopy} from '../../feature';
 import {defineLimit} from '../../runtime/rateLimit';
-import {readPhotoFile} from '../photos/files';
+import {keepPhoto} from '../photos/reportedCopies';
 import {copyColumns, openGroup, reportTarget, targetGone} from './targets';
 
 const countReport = defineLimit({
@@ -11,17 +10,6 @@ const countReport = defineLimit({
     perSeconds: 3600,
     message: 'You’ve sent a lot of reports. Please try again in an hour.',
 });
-
-/** The uploader can delete a photo, so its reports share a copy of their own. */
-export async function keepPhoto(context: Context, {photoId}: ReportedCopy): Promise<string | null> {
-    const key = `reported/${photoId}.jpg`;
-    const bytes = photoId && (await readPhotoFile(context, photoId, 'medium'));
-    if (!bytes) {
-        return null;
-    }
-    await context.media.put(key, bytes);
-    return key;
-}
 
 export async function sendReport(context: Context, actor: Actor, input: InputOf<'sendReport'>): Promise<{id: string}> {
     await countReport(context, actor.id);

@@ -1,8 +1,8 @@
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
+import {keepPhoto} from '../photos/reportedCopies';
 import {alreadyDecided} from './alreadyDecided';
 import {decideReports, restoreReported} from './decisions';
-import {keepPhoto} from './sending';
 import {copyColumns, openGroup, reportTarget, type Target} from './targets';
 
 /** The copy is taken as someone who is in no thread and no plan, so nothing private can be reached this way. */

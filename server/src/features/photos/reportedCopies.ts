@@ -1,0 +1,28 @@
+import {difference} from 'es-toolkit';
+import type {Context} from '../../context';
+import type {ReportedCopy} from '../../feature';
+import type {Job} from '../../runtime/jobs';
+import {removeMedia} from '../housekeeping/jobs';
+import {readPhotoFile} from './files';
+
+const copyKey = (photoId: string) => `reported/${photoId}.jpg`;
+
+/** The uploader can delete a photo, so its reports share a copy of their own. */
+export async function keepPhoto(context: Context, {photoId}: ReportedCopy): Promise<string | null> {
+    const bytes = photoId && (await readPhotoFile(context, photoId, 'medium'));
+    if (!bytes) {
+        return null;
+    }
+    await context.media.put(copyKey(photoId), bytes);
+    return copyKey(photoId);
+}
+
+/** A copy is made before its report, which may then fail or be a repeat. No purge would find such a copy. */
+export const removeUnusedCopies: Job<{photoIds: string[]}> = {
+    name: 'remove_unused_copies',
+    async run(context, {photoIds}) {
+        const keys = photoIds.map(copyKey);
+        const used = await context.db('reports').whereRaw('copy_photo_key = any(?)', [keys]).pluck('copy_photo_key');
+        await removeMedia.run(context, {keys: difference(keys, used)});
+    },
+};
