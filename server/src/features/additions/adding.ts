@@ -15,9 +15,8 @@ import {takeTurns} from '../../database/takeTurns';
 import {defineLimit} from '../../runtime/rateLimit';
 import {createRestaurant} from '../restaurants/editRestaurants';
 import {getRestaurant} from '../restaurants/getRestaurant';
-import {findNamesakes} from '../restaurants/namesakes';
+import {findNamesakes, stripsRound} from '../restaurants/namesakes';
 import {cardsByIds} from '../search/cards';
-import {nameKey} from '../search/foldName';
 
 const countAddition = defineLimit({
     name: 'added places',
@@ -40,8 +39,10 @@ export async function addRestaurant(
     await countAddition(context, actor.id);
     const placeId = placeIdOf(actor, clientId);
     const added = await context.db.transaction(async trx => {
-        // Places of one name take turns, so the second of two that arrive together is still flagged.
-        await takeTurns(trx, `add place ${nameKey(place.name)}`);
+        // Neighbours take turns, so the second of two namesakes that arrive together is still flagged.
+        for (const {band} of stripsRound(place)) {
+            await takeTurns(trx, `add place ${band}`);
+        }
         const earlier = await trx('restaurants').where({id: placeId}).first('possibleDuplicateOf');
         if (earlier) {
             return {id: placeId, possibleDuplicate: earlier.possibleDuplicateOf !== null};

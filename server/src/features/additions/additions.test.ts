@@ -43,9 +43,13 @@ test('a cuisine may be given by its label or another usual name', async () => {
     assert.equal((await ana.refusal('addRestaurant', details('Medley', 700, {cuisines: ['martian']}))).status, 400);
 });
 
-test('of two people adding one place at once, the second is flagged', async () => {
-    const add = async () => (await addPerson(server)).call('addRestaurant', details('Twin Peaks', 500));
-    assert.deepEqual((await Promise.all([add(), add()])).map(place => place.possibleDuplicate).sort(), [false, true]);
+test('of two people adding one place at once, however they spell it, the second is flagged', async () => {
+    const [ana, ben] = [await addPerson(server), await addPerson(server)];
+    const added = await Promise.all([
+        ana.call('addRestaurant', details('Twin Peaks', 500)),
+        ben.call('addRestaurant', details('The Twin Peaks Bar', 540)),
+    ]);
+    assert.deepEqual(added.map(place => place.possibleDuplicate).sort(), [false, true]);
 });
 
 test('a resend gives the first place back, at once or after approval, and to its sender alone', async () => {
