@@ -98,12 +98,17 @@ export async function account({context: {db}, id: personId}: Visit): Promise<Rea
     );
 }
 
-export function decide(visit: Visit): Promise<Outcome> {
-    const {context, visitor, id: personId} = visit;
-    const suspending = readDecision(visit.form, ['suspend', 'restore']).decision === 'suspend';
+/** It would lock them out of the console, perhaps as its only moderator. */
+export function refuseOwnSuspension({visitor}: Visit, personId: string): void {
     if (personId === visitor.userId) {
         throw new Refusal('CONFLICT', 'You can’t suspend your own account.');
     }
+}
+
+export function decide(visit: Visit): Promise<Outcome> {
+    const {context, id: personId} = visit;
+    const suspending = readDecision(visit.form, ['suspend', 'restore']).decision === 'suspend';
+    refuseOwnSuspension(visit, personId);
     return moderate(visit, async trx => {
         const user = await requireAccount(trx('users').where({id: personId}).forNoKeyUpdate());
         if (user.status !== (suspending ? 'active' : 'suspended')) {

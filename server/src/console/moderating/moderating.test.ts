@@ -168,10 +168,20 @@ test('a decided report follows a place or an account that is restored from its o
     }
 });
 
+test('a report doesn’t let a moderator suspend their own account', async () => {
+    const person = await addPerson(server);
+    const own = await signInModerator(server, person.email);
+    await diner.call('sendReport', {targetType: 'user', targetId: person.id, reason: 'spam'});
+    await own.open('/console/reports');
+    await submit(own, 'Suspend account');
+    assert.deepEqual([own.status, (await person.call('getAccount')).id], [409, person.id]);
+    await submit(own, 'Dismiss');
+});
+
 test('held text is published by a moderator', async () => {
     const {mine} = await diner.call('rateRestaurant', {id: home.id, stars: 5, text: 'Holy shit, that broth'});
     await dana.open('/console/held');
-    assert.match(dana.text, /that broth/);
+    assert.match(dana.text, /★★★★★ Holy shit, that broth/);
     assert.equal((await rowOf('ratings', mine)).held, true);
     await submit(dana, 'Publish');
     const {held, hidden} = await rowOf('ratings', mine);

@@ -7,6 +7,7 @@ import {readDecision} from '../parts/Form';
 import {Empty, PagedList} from '../parts/lists';
 import {Screen, Tabs} from '../parts/Screen';
 import type {Outcome, Visit} from '../visit';
+import {refuseOwnSuspension} from './accounts';
 import {moderate} from './log';
 import {requireJpeg} from './photos';
 import {nounFor, ReportCard} from './ReportCard';
@@ -78,9 +79,12 @@ export function decide(visit: Visit): Promise<Outcome> {
     const {context, form} = visit;
     const {itemId: groupId, decision} = readDecision(form, ['hide', 'resolve', 'dismiss', 'restore']);
     return moderate(visit, async trx => {
-        await (decision === 'restore'
+        const target = await (decision === 'restore'
             ? restoreReported(context, trx, groupId)
             : decideReports(context, trx, groupId, decision));
+        if (decision === 'hide' && target.targetType === 'user') {
+            refuseOwnSuspension(visit, target.targetId);
+        }
         const group = await trx('reportGroups')
             .join('reports', 'groupId', 'reportGroups.id')
             .where({groupId})

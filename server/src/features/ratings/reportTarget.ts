@@ -1,17 +1,16 @@
-import type {ReportTarget} from '../../feature';
+import type {ReportedCopy, ReportTarget} from '../../feature';
 import {changeRatings} from './averages';
 import type {RatingRow} from './reading';
+
+export function copyOfRating(rating: Pick<RatingRow, 'stars' | 'text' | 'userId' | 'restaurantId'>): ReportedCopy {
+    const {stars, text, userId, restaurantId} = rating;
+    return {text: `${'★'.repeat(stars)} ${text}`.trim(), authorId: userId, restaurantId};
+}
 
 export const ratingReports: ReportTarget = {
     async copy({db}, _reporter, id) {
         const rating: RatingRow | undefined = await db('ratings').where({id, hidden: false}).first();
-        return (
-            rating && {
-                text: `${'★'.repeat(rating.stars)} ${rating.text}`.trim(),
-                authorId: rating.userId,
-                restaurantId: rating.restaurantId,
-            }
-        );
+        return rating && copyOfRating(rating);
     },
 
     async setHidden(_context, trx, id, hidden) {

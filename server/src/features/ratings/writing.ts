@@ -7,6 +7,7 @@ import {isOffensive} from '../reports/textFilter';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
 import {changeRatings} from './averages';
 import {getRatingSummary, type RatingRow} from './reading';
+import {copyOfRating} from './reportTarget';
 
 const countChange = defineLimit({
     name: 'ratings',
@@ -43,13 +44,11 @@ export async function rateRestaurant(
             const now = context.clock.now();
             const changes = {stars, text, held, hidden: held, updatedAt: now};
             const [rating] = await trx('ratings')
-                .insert({...changes, restaurantId, userId: actor.id, createdAt: now}, ['id'])
+                .insert({...changes, restaurantId, userId: actor.id, createdAt: now}, '*')
                 .onConflict(['userId', 'restaurantId'])
                 .merge(changes);
             const target = {targetType: 'rating', targetId: rating.id} as const;
-            await (held
-                ? holdForReview(context, trx, target, {text, authorId: actor.id, restaurantId})
-                : withdrawHold(trx, target));
+            await (held ? holdForReview(context, trx, target, copyOfRating(rating)) : withdrawHold(trx, target));
         }),
     );
     return getRatingSummary(context, actor, input);
