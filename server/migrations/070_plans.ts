@@ -12,6 +12,7 @@ export async function up(db: Knex): Promise<void> {
             utc_offset smallint not null,
             state text not null default 'open' check (state in ('open', 'closed', 'cancelled')),
             winner_id uuid references restaurants on delete set null check (winner_id is null or state = 'closed'),
+            winner_picked boolean not null default false,
             -- The hash finds the plan, and the sealed copy lets the organiser share the same link again.
             guest_link_hash text unique,
             guest_link_sealed text check ((guest_link_sealed is null) = (guest_link_hash is null)),

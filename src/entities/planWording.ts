@@ -58,7 +58,7 @@ export function closingRule({hasGuestLink, isOrganiser}: Plan): string {
 /** What someone who is invited now comes into. */
 export function invitationRule({state, winnerName}: Plan): string {
     return state === 'open'
-        ? 'They can vote until voting closes. The votes so far stay.'
+        ? 'They can still vote, and the votes so far stay.'
         : `Voting has closed, so they’re invited to ${winnerName ?? 'the place that you pick'}.`;
 }
 

@@ -126,6 +126,9 @@ test('three members and a guest go from no plan to the same winner and a calenda
     await button(anas, /^Switch to this place/).click();
     await button(anas, 'Go there').click();
     await expect(cleos.screen.getByText('your calendar is out of date')).toBeVisible();
+    for (const view of [cleos.screen, guest]) {
+        await expect(view.getByText('The organiser picked this place.')).toBeVisible({timeout: 15_000});
+    }
     await button(cleos, /^Update calendar/).click();
     await expect(button(cleos, /^In your calendar/)).toBeVisible();
     expect((await cleos.device()).calendar).toMatchObject([{id, title: 'Friday dinner at Night Owl Noodles'}]);

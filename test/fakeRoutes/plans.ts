@@ -25,6 +25,7 @@ export function aPlan(changes: Partial<Plan> = {}): Plan {
         state: 'open',
         winnerId: null,
         winnerName: null,
+        winnerPicked: false,
         runnerUpId: null,
         voterCount: 2,
         votedCount: 0,

@@ -1,4 +1,4 @@
-import {mealEndsAt, type BallotPlace, type Plan} from '@sevenish/contract';
+import {mealEndsAt, PICKED_LABEL, type BallotPlace, type Plan} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import {toCalendarEntry} from '../../factories/calendarEntry';
 import {useDirections} from '../../services/places/useDirections';
@@ -28,7 +28,12 @@ export default function Decision({plan, winner}: Props) {
     const runnerUp = plan.places.find(({id}) => id === plan.runnerUpId);
     return (
         <>
-            <Notice tone="open" icon="check-circle" title="It’s decided" message="See you there." />
+            <Notice
+                tone="open"
+                icon="check-circle"
+                title="It’s decided"
+                message={plan.winnerPicked ? PICKED_LABEL : 'See you there.'}
+            />
             <View style={styles.winner}>
                 <WinnerCard place={winner} />
                 <TallyBar tally={winner.tally} voterCount={plan.voterCount} />

@@ -39,7 +39,7 @@ export default function InviteForm({plan, friends}: Props) {
                 <EmptyState
                     icon="account-multiple-check-outline"
                     title={room === 0 ? `A plan takes ${PLAN_LIMITS.friends} friends` : 'No more friends to invite'}
-                    message="Anyone else can use the guest link, with no app."
+                    message="Anyone else can use the guest link."
                     action={{title: 'Share the guest link', onPress: () => shareLink(plan)}}
                 />
             </ScrollPage>

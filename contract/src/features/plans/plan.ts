@@ -102,6 +102,8 @@ export const planSchema = planSummarySchema.shape({
     hasGuestLink: boolean().required(),
     /** In the order in which they were added. */
     places: array(ballotPlaceSchema).required(),
+    /** The organiser chose the winner, so the tally may favour another place. */
+    winnerPicked: boolean().required(),
     runnerUpId: id().nullable().defined(),
 });
 export type Plan = InferType<typeof planSchema>;

@@ -16,6 +16,8 @@ export const MEAL_HOURS_LABELS: Record<MealHours, string> = {
 
 export const ALL_OPEN_LABEL = 'All open for the whole meal';
 
+export const PICKED_LABEL = 'The organiser picked this place.';
+
 export function closedForMealMessage({name}: {name: string}): string {
     return `${name} isn’t open for ${MEAL_MINUTES} minutes from the plan’s time.`;
 }

@@ -36,7 +36,7 @@ export function pickPlanWinner(
         if (plan.winnerId && restaurantId !== runnerUpOf(plan)?.id) {
             throw Refusal.ofField('restaurantId', 'You can switch only to the runner-up.');
         }
-        await trx('plans').where({id}).update({winnerId: restaurantId});
+        await trx('plans').where({id}).update({winnerId: restaurantId, winnerPicked: true});
         if (!plan.winnerId) {
             return tellMembers(change, `It’s decided: ${place.name}`);
         }

@@ -245,7 +245,9 @@ test('the organiser can switch to the runner-up and back, and can cancel but not
     assert.match((await ana.refusal('pickPlanWinner', {id, restaurantId: x})).message, /only to the runner-up/);
 
     const phone = await connectAs(server, ben);
+    assert.equal((await read()).winnerPicked, false);
     await ana.call('pickPlanWinner', {id, restaurantId: y});
+    assert.equal((await read()).winnerPicked, true);
     assert.deepEqual(podium(await ana.call('closePlan', {id})), ['decided', y, z]);
     assert.match((await ana.refusal('leavePlan', {id})).message, /cancel the plan instead/);
     await ana.call('cancelPlan', {id});

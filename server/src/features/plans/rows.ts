@@ -26,6 +26,7 @@ export interface PlanRow {
     utcOffset: number;
     state: PlanState;
     winnerId: string | null;
+    winnerPicked: boolean;
     guestLinkHash: string | null;
     hidden: boolean;
     voters: Voter[];
@@ -55,7 +56,7 @@ export function selectPlans(condition: string, ...moreColumns: string[]): string
     return `
         select plan.id, organiser_id, title, starts_at, closes_at, utc_offset, hidden, winner.id as winner_id,
             case when state <> 'closed' then state when winner.id is null then 'undecided' else 'decided' end as state,
-            guest_link_hash,
+            winner_picked, guest_link_hash,
             ${[`${jsonRows(VOTERS)} as voters`, `${jsonRows(PLACES)} as places`, ...moreColumns].join(', ')}
         from plans as plan left join restaurants as winner on winner.id = winner_id and winner.status = 'live'
         where ${condition}`;

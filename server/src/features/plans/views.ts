@@ -70,6 +70,7 @@ export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | un
         guests: guests.map(toVoter),
         hasGuestLink: plan.guestLinkHash !== null,
         places: toBallot(plan, viewer, context.clock.now()),
+        winnerPicked: plan.winnerPicked,
         runnerUpId: runnerUpOf(plan)?.id ?? null,
     };
 }

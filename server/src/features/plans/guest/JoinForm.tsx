@@ -53,7 +53,7 @@ export function JoinForm({path, plan: {id, places}, organiserName, attempt}: Pro
                 <button className="wide">Join and vote</button>
             </p>
             <p className="muted">
-                Invited in the app? <a href={planLink(id)}>Vote there</a>, so that you count once.
+                Invited in the app? <a href={planLink(id)}>Vote there</a> instead.
             </p>
         </form>
     );

@@ -1,15 +1,15 @@
-import {formatTally, type Plan, type Point} from '@sevenish/contract';
+import {formatTally, PICKED_LABEL, type Plan, type Point} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {PlaceSummary} from './PlaceSummary';
 
 interface Props {
     path: string;
-    plan: Pick<Plan, 'places' | 'winnerId' | 'runnerUpId'>;
+    plan: Pick<Plan, 'places' | 'winnerId' | 'winnerPicked' | 'runnerUpId'>;
 }
 
 const mapLink = ({lat, lng}: Point) => `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}`;
 
-export function Result({path, plan: {places, winnerId, runnerUpId}}: Props): ReactElement {
+export function Result({path, plan: {places, winnerId, winnerPicked, runnerUpId}}: Props): ReactElement {
     const [winner, runnerUp] = [winnerId, runnerUpId].map(placeId => places.find(({id}) => id === placeId));
     return (
         <>
@@ -19,6 +19,7 @@ export function Result({path, plan: {places, winnerId, runnerUpId}}: Props): Rea
                     <PlaceSummary place={winner} />
                     {winner.address && <p>{winner.address}</p>}
                     <p className="tally muted">{formatTally(winner.tally)}</p>
+                    {winnerPicked && <p>{PICKED_LABEL}</p>}
                     <a className="button wide" href={mapLink(winner)} rel="noreferrer">
                         Open the map
                     </a>
