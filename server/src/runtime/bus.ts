@@ -3,6 +3,7 @@ import type {Knex} from 'knex';
 import pg from 'pg';
 import {perServer, type Context} from '../context';
 import {clientConfig, SILENCE_LIMIT_MS} from '../database/connect';
+import {createJoiner, cutUp} from './busPieces';
 
 const CHANNEL = 'sevenish';
 const RECONNECT_DELAY_MS = 500;
@@ -32,7 +33,8 @@ export const bus = perServer(({settings, log, onClose}) => {
 
     async function listen(): Promise<void> {
         client = new pg.Client(clientConfig(settings.DATABASE_URL, {serving: true}));
-        client.on('notification', ({payload = ''}) => events.emit(...(JSON.parse(payload) as [string, unknown])));
+        const join = createJoiner(text => events.emit(...(JSON.parse(text) as [string, unknown])));
+        client.on('notification', ({payload = ''}) => join(payload));
         client.on('error', err => log.warn({err}, 'Lost the database listener'));
         client.once('end', () => {
             clearTimeout(next);
@@ -51,7 +53,7 @@ export const bus = perServer(({settings, log, onClose}) => {
 });
 
 export interface Topic<T> {
-    /** Inside a transaction, the news goes out at commit and never after a rollback. Each is under 7,900 bytes. */
+    /** Inside a transaction, the news goes out at commit and never after a rollback. */
     publish(db: Knex, ...news: T[]): Promise<void>;
     subscribe(context: Context, listener: (news: T) => void): void;
 }
@@ -59,8 +61,11 @@ export interface Topic<T> {
 export function defineTopic<T>(name: string): Topic<T> {
     return {
         async publish(db, ...news) {
-            const payloads = news.map(item => JSON.stringify([name, item]));
-            await db.raw('select pg_notify(?, payload) from unnest(?::text[]) payload', [CHANNEL, payloads]);
+            const pieces = news.flatMap(item => cutUp(JSON.stringify([name, item])));
+            // As lines, because an array would need each of JSON's quotes escaped.
+            await db
+                .raw('select pg_notify(?, piece) from string_to_table(?, ?) piece', [CHANNEL, pieces.join('\n'), '\n'])
+                .options({name: 'publish'});
         },
         subscribe(context, listener) {
             bus(context).events.on(name, listener);
