@@ -6,13 +6,15 @@ import type {Context} from '../../context';
 import {deliver} from '../notifications/deliveries';
 import {queuePushes} from '../notifications/pushes';
 import {placeNotFound} from '../restaurants/restaurants';
+import {searchPool} from '../search/searchPool';
 import {messagePush} from './messagePushes';
 import {placeCardsFor, toMessage, type MessageRow} from './messages';
-import {findEarlier, insertMessages, lockThreads, readFacts, type Draft, type DraftFacts} from './sendingQueries';
+import {insertMessages, lockFreeThreads, lockThreads, readFacts, type Draft, type DraftFacts} from './sendingQueries';
 import {isClosed, threadNotFound} from './sides';
 import {remindVenueLater} from './venueReminder';
 
 type Cards = Map<string, PlaceCard>;
+type Answer = Ack | Refusal;
 
 interface Accepted {
     draft: Draft;
@@ -22,7 +24,8 @@ interface Accepted {
     recipientId: string | null;
 }
 
-const keyOf = ({senderId, clientId}: Pick<Draft, 'senderId' | 'clientId'>) => senderId + clientId;
+const keyOf = ({senderId, clientId}: Draft) => senderId + clientId;
+const threadOf = (draft: Draft) => draft.conversationId;
 const ackOf = ({clientId, id, seq, sentAt}: Ack): Ack => ({clientId, id, seq, sentAt});
 
 /** A blocked sender is never refused, since that would tell them: the message is withheld. */
@@ -68,59 +71,72 @@ async function spread(context: Context, trx: Knex.Transaction, accepted: Accepte
     }
 }
 
-/** Stores drafts in their order and in one commit, and answers each. Safe to repeat: a resend gets its first ack. */
-export async function sendMessages(context: Context, drafts: Draft[]): Promise<(Ack | Refusal)[]> {
-    const cards = await placeCardsFor(context, drafts);
-    return context.db.transaction(async trx => {
-        await lockThreads(
-            trx,
-            drafts.map(draft => draft.conversationId),
-        );
-        const known = new Map((await findEarlier(trx, drafts)).map(message => [keyOf(message), message]));
-        const lastSeqs = new Map<string, number>();
-        const sentAt = context.clock.now().toISOString();
-        const accepted: Accepted[] = [];
+/** The drafts' threads must be locked. */
+async function store(context: Context, trx: Knex.Transaction, drafts: Draft[], cards: Cards): Promise<Answer[]> {
+    const known = new Map<string, Ack>();
+    const lastSeqs = new Map<string, number>();
+    const sentAt = context.clock.now().toISOString();
+    const accepted: Accepted[] = [];
 
-        const answers = zip(drafts, await readFacts(trx, drafts)).map(([draft, facts]) => {
-            const earlier = known.get(keyOf(draft));
-            if (earlier) {
-                return ackOf(earlier);
-            }
-            const verdict = judge(draft, facts, cards);
-            if (verdict instanceof Refusal) {
-                return verdict;
-            }
-            const {side, withheld} = verdict;
-            const {conversationId, senderId, clientId, body, placeId = null} = draft;
-            const seq = (lastSeqs.get(conversationId) ?? facts.lastSeq) + 1;
-            const row = {
-                id: randomUUID(),
-                conversationId,
-                seq,
-                side,
-                senderId,
-                clientId,
-                body,
-                placeId,
-                withheld,
-                removed: false,
-                sentAt,
-                readAt: null,
-            };
-            const otherId = side === 'a' ? facts.memberB : facts.memberA;
-            lastSeqs.set(conversationId, seq);
-            known.set(keyOf(draft), row);
-            accepted.push({draft, facts, row, recipientId: withheld ? null : otherId});
-            return ackOf(row);
-        });
-
-        if (accepted.length > 0) {
-            await insertMessages(
-                trx,
-                accepted.map(({row}) => row),
-            );
-            await spread(context, trx, accepted, cards);
+    const answers = zip(drafts, await readFacts(trx, drafts)).map(([draft, facts]) => {
+        const earlier = facts.earlier ?? known.get(keyOf(draft));
+        if (earlier) {
+            return ackOf(earlier);
         }
-        return answers;
+        const verdict = judge(draft, facts, cards);
+        if (verdict instanceof Refusal) {
+            return verdict;
+        }
+        const {side, withheld} = verdict;
+        const {conversationId, senderId, clientId, body, placeId = null} = draft;
+        const seq = (lastSeqs.get(conversationId) ?? facts.lastSeq) + 1;
+        const row = {
+            id: randomUUID(),
+            conversationId,
+            seq,
+            side,
+            senderId,
+            clientId,
+            body,
+            placeId,
+            withheld,
+            removed: false,
+            sentAt,
+            readAt: null,
+        };
+        lastSeqs.set(conversationId, seq);
+        known.set(keyOf(draft), row);
+        accepted.push({draft, facts, row, recipientId: withheld ? null : facts.otherId});
+        return ackOf(row);
+    });
+
+    if (accepted.length > 0) {
+        await insertMessages(
+            trx,
+            accepted.map(({row}) => row),
+        );
+        await spread(context, trx, accepted, cards);
+    }
+    return answers;
+}
+
+/** Stores drafts in their order and in one commit, and answers each. Safe to repeat: a resend gets its first ack. */
+export async function sendMessages(context: Context, drafts: Draft[]): Promise<Answer[]> {
+    const cards = await placeCardsFor(context, drafts);
+    // On this pool each statement is planned once, and looks its rows up. Elsewhere a large batch would scan every thread.
+    return searchPool(context).transaction(async trx => {
+        await lockThreads(trx, drafts.map(threadOf));
+        return store(context, trx, drafts, cards);
+    });
+}
+
+/** The same, but it waits for no thread that someone else has locked: those drafts are left without an answer. */
+export async function sendUnlessBusy(context: Context, drafts: Draft[]): Promise<(Answer | undefined)[]> {
+    const cards = await placeCardsFor(context, drafts);
+    return searchPool(context).transaction(async trx => {
+        const busy = await lockFreeThreads(trx, drafts.map(threadOf));
+        const isFree = (draft: Draft) => !busy.has(threadOf(draft));
+        const answers = await store(context, trx, drafts.filter(isFree), cards);
+        return drafts.map(draft => (isFree(draft) ? answers.shift() : undefined));
     });
 }

@@ -1,5 +1,6 @@
-import type {OutgoingMessage} from '@sevenish/contract';
+import type {Ack, OutgoingMessage} from '@sevenish/contract';
 import type {Knex} from 'knex';
+import {isoText} from '../../database/isoText';
 import type {MessageRow} from './messages';
 import type {Side, VenueStanding} from './sides';
 
@@ -16,61 +17,69 @@ export interface DraftFacts extends VenueStanding {
     /** Null unless the sender is a party to the thread. */
     side: Side['side'] | null;
     senderName: string;
-    memberA: string;
-    memberB: string | null;
+    /** Null when the other party is a venue. */
+    otherId: string | null;
     restaurantId: string | null;
     lastSeq: number;
     bUnread: number;
     blockedByA: boolean;
     blockedByB: boolean;
+    /** The ack that this draft got when it was first sent. */
+    earlier: Ack | null;
 }
-
-export type EarlierMessage = Pick<MessageRow, 'senderId' | 'clientId' | 'id' | 'seq' | 'sentAt'>;
 
 /** Whoever holds the lock numbers the thread's messages, so they commit in the order of their numbers. */
 export async function lockThreads(trx: Knex.Transaction, ids: string[]): Promise<void> {
-    await trx.raw(
-        'select count(*) from (select from conversations where id = any(?) order by id for no key update) as locked',
-        [ids],
-    );
+    await trx
+        .raw(
+            'select count(*) from (select from conversations where id = any(?) order by id for no key update) as locked',
+            [ids],
+        )
+        .options({name: 'lock threads'});
 }
+
+/** Locks the threads that nobody else has locked, and gives the others. */
+export async function lockFreeThreads(trx: Knex.Transaction, ids: string[]): Promise<Set<string>> {
+    const {rows} = await trx
+        .raw<{rows: {id: string}[]}>(
+            `with locked as (select id from conversations where id = any(:ids) for no key update skip locked)
+            select id from conversations where id = any(array(select unnest(:ids ::uuid[]) except select id from locked))`,
+            {ids},
+        )
+        .options({name: 'lock free threads'});
+    return new Set(rows.map(({id}) => id));
+}
+
+const FACTS = `
+    select thread.restaurant_id, venue.tier, venue.status as venue_status,
+        greatest(a_last_seq, b_last_seq) as last_seq, b_unread,
+        case when as_venue then (case sender when venue.owner_user_id then 'b' end)
+            else (case sender when member_a then 'a' when member_b then 'b' end) end as side,
+        case when as_venue or sender = member_b then member_a else member_b end as other_id,
+        case when as_venue then venue.name else (select display_name from users where id = sender) end as sender_name,
+        coalesce(by_a.blocker_id, of_venue.user_id) is not null as blocked_by_a,
+        by_b.blocker_id is not null as blocked_by_b,
+        (select json_build_object('clientId', client_id, 'id', id, 'seq', seq, 'sentAt', ${isoText('sent_at')})
+            from messages where sender_id = sender and client_id = client) as earlier
+    from unnest(?::uuid[], ?::uuid[], ?::text[], ?::boolean[])
+        with ordinality as draft(thread_id, sender, client, as_venue, turn)
+    left join conversations as thread on thread.id = thread_id
+    left join restaurants as venue on venue.id = thread.restaurant_id
+    left join blocks as by_a on (by_a.blocker_id, by_a.blocked_id) = (member_a, member_b)
+    left join blocks as by_b on (by_b.blocker_id, by_b.blocked_id) = (member_b, member_a)
+    left join venue_blocks as of_venue on (of_venue.user_id, of_venue.restaurant_id) = (member_a, venue.id)
+    order by turn`;
 
 /** One row for each draft, in their order. */
 export async function readFacts(trx: Knex.Transaction, drafts: Draft[]): Promise<DraftFacts[]> {
-    const {rows} = await trx.raw(
-        `select member_a, member_b, thread.restaurant_id, venue.tier, venue.status as venue_status,
-            greatest(a_last_seq, b_last_seq) as last_seq, b_unread,
-            case when as_venue then (case sender_id when venue.owner_user_id then 'b' end)
-                else (case sender_id when member_a then 'a' when member_b then 'b' end) end as side,
-            case when as_venue then venue.name
-                else (select display_name from users where id = sender_id) end as sender_name,
-            coalesce(by_a.blocker_id, of_venue.user_id) is not null as blocked_by_a,
-            by_b.blocker_id is not null as blocked_by_b
-        from unnest(?::uuid[], ?::uuid[], ?::boolean[]) with ordinality as draft(thread_id, sender_id, as_venue, turn)
-        left join conversations as thread on thread.id = thread_id
-        left join restaurants as venue on venue.id = thread.restaurant_id
-        left join blocks as by_a on (by_a.blocker_id, by_a.blocked_id) = (member_a, member_b)
-        left join blocks as by_b on (by_b.blocker_id, by_b.blocked_id) = (member_b, member_a)
-        left join venue_blocks as of_venue on (of_venue.user_id, of_venue.restaurant_id) = (member_a, venue.id)
-        order by turn`,
-        [
+    const {rows} = await trx
+        .raw(FACTS, [
             drafts.map(draft => draft.conversationId),
             drafts.map(draft => draft.senderId),
+            drafts.map(draft => draft.clientId),
             drafts.map(draft => Boolean(draft.asVenue)),
-        ],
-    );
-    return rows;
-}
-
-export async function findEarlier(trx: Knex.Transaction, drafts: Draft[]): Promise<EarlierMessage[]> {
-    // The limit keeps this a look-up for each draft, however small the planner believes the table to be.
-    const {rows} = await trx.raw(
-        `select earlier.* from unnest(?::uuid[], ?::text[]) as draft(sender, client), lateral (
-            select sender_id, client_id, id, seq, sent_at from messages
-            where sender_id = sender and client_id = client limit 1
-        ) as earlier`,
-        [drafts.map(draft => draft.senderId), drafts.map(draft => draft.clientId)],
-    );
+        ])
+        .options({name: 'draft facts'});
     return rows;
 }
 
@@ -92,8 +101,9 @@ const STORED_FIELDS = [
  * planner can see: given JSON, it would scan every thread to update a few.
  */
 export async function insertMessages(trx: Knex.Transaction, messages: MessageRow[]): Promise<void> {
-    await trx.raw(
-        `with stored as (
+    await trx
+        .raw(
+            `with stored as (
             insert into messages (id, conversation_id, seq, side, sender_id, client_id, body, place_id, withheld, sent_at)
             select * from unnest(?::uuid[], ?::uuid[], ?::integer[], ?::text[], ?::uuid[], ?::text[], ?::text[],
                 ?::uuid[], ?::boolean[], ?::timestamptz[])
@@ -112,6 +122,7 @@ export async function insertMessages(trx: Knex.Transaction, messages: MessageRow
             a_last_seq = greatest(a_last_seq, a_seq), a_last_at = greatest(a_last_at, a_at), a_unread = a_unread + for_a,
             b_last_seq = greatest(b_last_seq, b_seq), b_last_at = greatest(b_last_at, b_at), b_unread = b_unread + for_b
         from added where id = conversation_id`,
-        STORED_FIELDS.map(field => messages.map(message => message[field]) as Knex.Value),
-    );
+            STORED_FIELDS.map(field => messages.map(message => message[field]) as Knex.Value),
+        )
+        .options({name: 'store messages'});
 }

@@ -1,5 +1,7 @@
 export interface Batcher<T> {
     add(item: T): void;
+    /** Called during a write, it makes these the start of the next batch. */
+    putBack(items: T[]): void;
     waiting(): number;
     /** Resolves once nothing waits and nothing is being written. */
     drained(): Promise<void>;
@@ -22,6 +24,7 @@ export function createBatcher<T>(maxBatch: number, write: (batch: T[]) => Promis
             queue.push(item);
             writing ??= drain();
         },
+        putBack: items => queue.unshift(...items),
         waiting: () => queue.length,
         drained: async () => writing,
     };

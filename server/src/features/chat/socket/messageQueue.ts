@@ -2,18 +2,23 @@ import {CLOSE_CODES, Refusal, type OutgoingMessage} from '@sevenish/contract';
 import {retry, zip} from 'es-toolkit';
 import pg from 'pg';
 import {perServer} from '../../../context';
-import {sendMessages} from '../sending';
+import {sendMessages, sendUnlessBusy} from '../sending';
+import type {Draft} from '../sendingQueries';
 import {createBatcher} from './batcher';
 import type {Connection} from './Connection';
 
 const MESSAGES_PER_COMMIT = 500;
 const MAX_WAITING = 10_000;
+// Two servers' large batches nearly always share a thread, and would take turns if each waited for all of its own.
+// So a message whose thread is busy is put off until the next batch, though only this often.
+const MAX_PUT_OFF = 4;
 // A race with another server, such as a deadlock, fails a whole batch and is over by the next try.
 const ON_A_RACE = {retries: 2, shouldRetry: (error: unknown) => error instanceof pg.DatabaseError};
 
 interface Waiting {
     connection: Connection;
-    message: OutgoingMessage;
+    draft: Draft;
+    timesPutOff: number;
 }
 
 /** Commits the messages of all sockets together, since a commit costs far more than a row. */
@@ -29,20 +34,21 @@ export const messageQueue = perServer(context => {
 
     async function commit(waiting: Waiting[]): Promise<void> {
         const batch = waiting.filter(({connection}) => !turnedAway.has(connection));
-        const drafts = batch.map(({connection, message}) => ({
-            ...message,
-            senderId: connection.actor.id,
-            socketId: connection.id,
-        }));
+        const drafts = batch.map(({draft}) => draft);
+        const send = batch.some(({timesPutOff}) => timesPutOff === MAX_PUT_OFF) ? sendMessages : sendUnlessBusy;
         try {
-            const answers = await retry(() => sendMessages(context, drafts), ON_A_RACE);
-            for (const [{connection, message}, answer] of zip(batch, answers)) {
-                if (answer instanceof Refusal) {
-                    connection.refuse(answer, message.clientId);
+            const answers = await retry(() => send(context, drafts), ON_A_RACE);
+            const putOff: Waiting[] = [];
+            for (const [{connection, draft, timesPutOff}, answer] of zip(batch, answers)) {
+                if (!answer) {
+                    putOff.push({connection, draft, timesPutOff: timesPutOff + 1});
+                } else if (answer instanceof Refusal) {
+                    connection.refuse(answer, draft.clientId);
                 } else {
                     connection.send({type: 'ack', ...answer});
                 }
             }
+            batcher.putBack(putOff);
         } catch (err) {
             context.log.warn({err}, 'Could not store messages');
             new Set(batch.map(({connection}) => connection)).forEach(turnAway);
@@ -51,11 +57,19 @@ export const messageQueue = perServer(context => {
 
     const batcher = createBatcher(MESSAGES_PER_COMMIT, commit);
     return {
-        add(connection: Connection, message: OutgoingMessage): void {
+        add(connection: Connection, {clientId, conversationId, body, placeId}: OutgoingMessage): void {
             if (batcher.waiting() >= MAX_WAITING) {
                 turnAway(connection);
             } else if (!finishing) {
-                batcher.add({connection, message});
+                const draft = {
+                    clientId,
+                    conversationId,
+                    body,
+                    placeId,
+                    senderId: connection.actor.id,
+                    socketId: connection.id,
+                };
+                batcher.add({connection, draft, timesPutOff: 0});
             }
         },
         /** Takes no more, and answers those that wait. */
