@@ -10,6 +10,7 @@ import {eventually} from '../../../test/eventually';
 import {addPerson} from '../../../test/people';
 import {startTestServer} from '../../../test/server';
 import {createPushRelay} from '../../adapters/push';
+import {sendMessages} from '../chat/sending';
 import {forgetSockets} from '../chat/socket/presence';
 
 const received = [];
@@ -39,7 +40,7 @@ async function benHasAPhone(platform = 'android') {
         await server.finishJobs();
         return pushed();
     }
-    return {ben, id, token, pushed, anaWrites};
+    return {ana, ben, id, token, pushed, anaWrites};
 }
 
 it('pushes a name and a link, and no text, in each platform’s form', async () => {
@@ -58,6 +59,22 @@ it('pushes a name and a link, and no text, in each platform’s form', async () 
             },
         ]);
     }
+});
+
+it('pushes once to each phone for a batch that holds several of its messages', async () => {
+    const pairs = [await benHasAPhone(), await benHasAPhone()];
+    const drafts = [...pairs, ...pairs].map(({ana, id}) => ({
+        senderId: ana.id,
+        conversationId: id,
+        clientId: randomUUID(),
+        body: 'Seven?',
+    }));
+    await sendMessages(server.context, drafts);
+    await server.finishJobs();
+    assert.deepEqual(
+        pairs.map(({pushed}) => pushed().map(({data}) => data.link)),
+        pairs.map(({id}) => [`sevenish://thread/${id}`]),
+    );
 });
 
 it('holds back while the app is open, and makes up for it if that socket turns out to be dead', async () => {

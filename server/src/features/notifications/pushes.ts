@@ -21,6 +21,26 @@ export const sendPush: Job<{sessionId: string; notice: Notice}> = {
     },
 };
 
+// All in one call, since a call for each push would cost several times as much as storing its message.
+// A job_spec is a task, a payload, a queue, a time, a number of attempts, a key, a priority and flags.
+const QUEUE_PUSHES = `
+    with due as (
+        select distinct on (key) concat_ws(' ', 'push', sessions.id, notice ->> 'link') as key,
+            json_build_object('sessionId', sessions.id, 'notice', notice) as payload
+        from json_to_recordset(:pushes) as wanted("userId" uuid, notice json)
+        join users on users.id = wanted."userId" and users.notifications_on
+        join sessions on sessions.user_id = users.id
+        join push_tokens on push_tokens.session_id = sessions.id
+        where not exists (
+            select from sockets
+            where sockets.session_id = sessions.id and ticket_hash is null and sockets.expires_at > :now
+        )
+    )
+    select count(*) from (
+        select array_agg((:job, payload, null, null, :attempts, key, null, null)::graphile_worker.job_spec) as specs
+        from due having count(*) > 0
+    ) as batch, graphile_worker.add_jobs(specs)`;
+
 /** Queues a push for each of these people's phones that has no socket open. A waiting one with the same link is replaced. */
 export async function queuePushes(
     {push, clock}: Context,
@@ -30,17 +50,11 @@ export async function queuePushes(
     if (!push || pushes.length === 0) {
         return;
     }
-    await trx.raw(
-        `select graphile_worker.add_job(:job, json_build_object('sessionId', sessions.id, 'notice', wanted.notice),
-            job_key => concat_ws(' ', 'push', sessions.id, wanted.notice ->> 'link'), max_attempts => :attempts)
-        from json_to_recordset(:pushes) as wanted("userId" uuid, notice json)
-        join users on users.id = wanted."userId" and users.notifications_on
-        join sessions on sessions.user_id = users.id
-        join push_tokens on push_tokens.session_id = sessions.id
-        where not exists (
-            select from sockets
-            where sockets.session_id = sessions.id and ticket_hash is null and sockets.expires_at > :now
-        )`,
-        {job: sendPush.name, attempts: sendPush.maxAttempts, pushes: JSON.stringify(pushes), now: clock.now()},
-    );
+    const values = {
+        job: sendPush.name,
+        attempts: sendPush.maxAttempts,
+        pushes: JSON.stringify(pushes),
+        now: clock.now(),
+    };
+    await trx.raw(QUEUE_PUSHES, values).options({name: 'queue pushes'});
 }
