@@ -6,10 +6,17 @@ import type {Context} from '../../context';
 import {deliver} from '../notifications/deliveries';
 import {queuePushes} from '../notifications/pushes';
 import {placeNotFound} from '../restaurants/restaurants';
-import {searchPool} from '../search/searchPool';
 import {messagePush} from './messagePushes';
 import {placeCardsFor, toMessage, type MessageRow} from './messages';
-import {insertMessages, lockFreeThreads, lockThreads, readFacts, type Draft, type DraftFacts} from './sendingQueries';
+import {
+    inBatchTransaction,
+    insertMessages,
+    lockFreeThreads,
+    lockThreads,
+    readFacts,
+    type Draft,
+    type DraftFacts,
+} from './sendingQueries';
 import {isClosed, threadNotFound} from './sides';
 import {remindVenueLater} from './venueReminder';
 
@@ -123,8 +130,7 @@ async function store(context: Context, trx: Knex.Transaction, drafts: Draft[], c
 /** Stores drafts in their order and in one commit, and answers each. Safe to repeat: a resend gets its first ack. */
 export async function sendMessages(context: Context, drafts: Draft[]): Promise<Answer[]> {
     const cards = await placeCardsFor(context, drafts);
-    // On this pool each statement is planned once, and looks its rows up. Elsewhere a large batch would scan every thread.
-    return searchPool(context).transaction(async trx => {
+    return inBatchTransaction(context.db, async trx => {
         await lockThreads(trx, drafts.map(threadOf));
         return store(context, trx, drafts, cards);
     });
@@ -133,7 +139,7 @@ export async function sendMessages(context: Context, drafts: Draft[]): Promise<A
 /** The same, but it waits for no thread that someone else has locked: those drafts are left without an answer. */
 export async function sendUnlessBusy(context: Context, drafts: Draft[]): Promise<(Answer | undefined)[]> {
     const cards = await placeCardsFor(context, drafts);
-    return searchPool(context).transaction(async trx => {
+    return inBatchTransaction(context.db, async trx => {
         const busy = await lockFreeThreads(trx, drafts.map(threadOf));
         const isFree = (draft: Draft) => !busy.has(threadOf(draft));
         const answers = await store(context, trx, drafts.filter(isFree), cards);
