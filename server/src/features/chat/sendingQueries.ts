@@ -104,30 +104,29 @@ const STORED_FIELDS = [
     'sentAt',
 ] as const;
 
+const STORE = `
+    with stored as (
+        insert into messages (id, conversation_id, seq, side, sender_id, client_id, body, place_id, withheld, sent_at)
+        select * from unnest(?::uuid[], ?::uuid[], ?::integer[], ?::text[], ?::uuid[], ?::text[], ?::text[],
+            ?::uuid[], ?::boolean[], ?::timestamptz[])
+        returning conversation_id, seq, side, withheld, sent_at
+    ), added as (
+        select conversation_id,
+            max(seq) filter (where side = 'a' or not withheld) as a_seq,
+            max(seq) filter (where side = 'b' or not withheld) as b_seq,
+            max(sent_at) filter (where side = 'a' or not withheld) as a_at,
+            max(sent_at) filter (where side = 'b' or not withheld) as b_at,
+            count(*) filter (where side = 'b' and not withheld) as for_a,
+            count(*) filter (where side = 'a' and not withheld) as for_b
+        from stored group by conversation_id
+    )
+    update conversations set
+        a_last_seq = greatest(a_last_seq, a_seq), a_last_at = greatest(a_last_at, a_at), a_unread = a_unread + for_a,
+        b_last_seq = greatest(b_last_seq, b_seq), b_last_at = greatest(b_last_at, b_at), b_unread = b_unread + for_b
+    from added where id = conversation_id`;
+
 /** Stores the messages and moves their threads' counters, in one statement. */
 export async function insertMessages(trx: Knex.Transaction, messages: MessageRow[]): Promise<void> {
-    await trx
-        .raw(
-            `with stored as (
-            insert into messages (id, conversation_id, seq, side, sender_id, client_id, body, place_id, withheld, sent_at)
-            select * from unnest(?::uuid[], ?::uuid[], ?::integer[], ?::text[], ?::uuid[], ?::text[], ?::text[],
-                ?::uuid[], ?::boolean[], ?::timestamptz[])
-            returning conversation_id, seq, side, withheld, sent_at
-        ), added as (
-            select conversation_id,
-                max(seq) filter (where side = 'a' or not withheld) as a_seq,
-                max(seq) filter (where side = 'b' or not withheld) as b_seq,
-                max(sent_at) filter (where side = 'a' or not withheld) as a_at,
-                max(sent_at) filter (where side = 'b' or not withheld) as b_at,
-                count(*) filter (where side = 'b' and not withheld) as for_a,
-                count(*) filter (where side = 'a' and not withheld) as for_b
-            from stored group by conversation_id
-        )
-        update conversations set
-            a_last_seq = greatest(a_last_seq, a_seq), a_last_at = greatest(a_last_at, a_at), a_unread = a_unread + for_a,
-            b_last_seq = greatest(b_last_seq, b_seq), b_last_at = greatest(b_last_at, b_at), b_unread = b_unread + for_b
-        from added where id = conversation_id`,
-            STORED_FIELDS.map(field => messages.map(message => message[field]) as Knex.Value),
-        )
-        .options({name: 'store messages'});
+    const columns = STORED_FIELDS.map(field => messages.map(message => message[field]) as Knex.Value);
+    await trx.raw(STORE, columns).options({name: 'store messages'});
 }

@@ -57,18 +57,11 @@ export const messageQueue = perServer(context => {
 
     const batcher = createBatcher(MESSAGES_PER_COMMIT, commit);
     return {
-        add(connection: Connection, {clientId, conversationId, body, placeId}: OutgoingMessage): void {
+        add(connection: Connection, message: OutgoingMessage): void {
             if (batcher.waiting() >= MAX_WAITING) {
                 turnAway(connection);
             } else if (!finishing) {
-                const draft = {
-                    clientId,
-                    conversationId,
-                    body,
-                    placeId,
-                    senderId: connection.actor.id,
-                    socketId: connection.id,
-                };
+                const draft = {...message, senderId: connection.actor.id, socketId: connection.id};
                 batcher.add({connection, draft, timesPutOff: 0});
             }
         },
