@@ -1,7 +1,7 @@
 import {chromium} from '@playwright/test';
 import {findChromium} from '../../dev/drive/chromium';
 
-// Even headless, each new window builds its address bar's pop-ups as web pages, which takes a second of CPU.
+// Even headless, each new window spends half a second building its address bar's pop-ups as web pages.
 const UNSEEN_FEATURES = 'WebUIOmniboxPopup,WebUIOmniboxAimPopup';
 
 /** Launch options. Chromium heeds only the last list of disabled features, so this one has to repeat Playwright's. */

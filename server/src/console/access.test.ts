@@ -20,7 +20,7 @@ const database = await createTestDatabase({empty: true});
 const ADMIN = fileURLToPath(new URL('../admin/main.ts', import.meta.url));
 
 async function moderatorCommand(...words) {
-    const env = {DATABASE_URL: database.url};
+    const env = {...process.env, DATABASE_URL: database.url};
     return (await promisify(execFile)(process.execPath, ['--import', 'tsx', ADMIN, 'moderator', ...words], {env}))
         .stdout;
 }
