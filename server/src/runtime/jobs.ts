@@ -82,6 +82,8 @@ export async function startJobs(context: Context): Promise<void> {
     context.onClose(async () => {
         clearInterval(check);
         await runner.stop();
+        // The record of the last jobs may still be in line for a connection, and an ending pool drops the line.
+        await pool.query('select').catch(noop);
         await pool.end();
     });
 }
