@@ -7,7 +7,17 @@ import {globSync} from 'glob';
 const named = process.argv.slice(2);
 const files = named.length > 0 ? named : globSync('{contract/src,server/src,server/test}/**/*.test.{ts,tsx}').sort();
 
+async function load(file: string): Promise<void> {
+    try {
+        await import(pathToFileURL(file).href);
+    } catch (error) {
+        // Node 22 reports a suite that throws, yet exits with 0.
+        process.exitCode = 1;
+        throw error;
+    }
+}
+
 // Loading the server costs more than most files' tests, so the files take turns in one process.
 for (const file of files) {
-    await describe(file, () => import(pathToFileURL(file).href));
+    await describe(file, () => load(file));
 }

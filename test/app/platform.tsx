@@ -82,6 +82,8 @@ export function createTestDevice() {
             requestAccess: jest.fn(async () => true),
             add: jest.fn(async () => 'entry'),
             has: jest.fn(async () => true),
+            update: jest.fn(async () => true),
+            remove: jest.fn(async () => {}),
         },
         share: {link: jest.fn(async () => {}), download: jest.fn(async () => {}), deleteCopies: jest.fn()},
         links: {
