@@ -1,6 +1,7 @@
 import type {Calendar} from '../../src/definitions/Calendar';
 import type {Locator} from '../../src/definitions/Locator';
 import type {Links, Secrets, Share} from '../../src/definitions/System';
+import {DownloadFailed} from '../../src/services/api/errors';
 import {device, type Handoff} from './device';
 
 export const secrets: Secrets = {
@@ -49,9 +50,11 @@ async function handOff(handoff: Handoff): Promise<void> {
 export const share: Share = {
     link: ({message, url}) => handOff({kind: 'share', text: message, url}),
     async download({url, headers, name}) {
-        const response = device.getState().online ? await fetch(url, {headers}) : Response.error();
+        const response = device.getState().online
+            ? await fetch(url, {headers}).catch(Response.error)
+            : Response.error();
         if (!response.ok) {
-            throw new Error('The download failed.');
+            throw new DownloadFailed(response.status || undefined);
         }
         await handOff({kind: 'download', text: name, url: URL.createObjectURL(await response.blob())});
     },

@@ -25,7 +25,7 @@ export interface Secrets {
 /** The share sheet. Closing it without sharing is no error. */
 export interface Share {
     link(content: {message: string; url: string}): Promise<void>;
-    /** Downloads a file, offers it, and deletes the copy. */
+    /** Downloads a file, offers it, and deletes the copy. Rejects with `DownloadFailed` when there is no file. */
     download(file: {url: string; headers: Record<string, string>; name: string; type: string}): Promise<void>;
     /** Deletes any copy that is still waiting for another app to read it. */
     deleteCopies(): void;

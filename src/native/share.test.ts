@@ -29,9 +29,13 @@ test('on iOS a download is offered, then deleted', async () => {
     expect(disk.has(COPY)).toBe(false);
 });
 
-test('a failed download offers nothing', async () => {
-    File.downloadFileAsync.mockRejectedValueOnce(new Error('response has status 429'));
-    await expect(share.download(EXPORT)).rejects.toThrow('429');
+test.each([
+    ['Unable to download a file: response has status 429', 429],
+    ['Unable to download a file: response has status: 503', 503],
+    ['Failed to connect to sevenish.example/192.0.2.1:443', undefined],
+])('“%s” offers nothing, and gives the status %s', async (message, status) => {
+    File.downloadFileAsync.mockRejectedValueOnce(new Error(message));
+    await expect(share.download(EXPORT)).rejects.toMatchObject({name: 'DownloadFailed', status});
     expect(ShareSheet.open).not.toHaveBeenCalled();
 });
 

@@ -1,5 +1,6 @@
 import {Refusal} from '@sevenish/contract';
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {DownloadFailed} from '../../src/services/api/errors';
 import {fill, press, startApp, toggle} from '../app/startApp';
 import {areaRoutes} from '../fakeRoutes/areas';
 import {onePage} from '../fakeRoutes/fakeServer';
@@ -120,6 +121,17 @@ describe('the export', () => {
         await app.setOnline(false);
         await press(/^Export my data/);
         expect(await screen.findByText(/can’t be reached/)).toBeVisible();
+    });
+
+    test.each([
+        [429, /several times already. Try again in an hour/],
+        [503, /The server couldn’t make your export/],
+        [undefined, /Check your connection and this phone’s free space/],
+    ])('names the cause when the download fails with the status %s', async (status, cause) => {
+        const app = await openSettings();
+        app.platform.share.download.mockRejectedValue(new DownloadFailed(status));
+        await press(/^Export my data/);
+        expect(await screen.findByText(cause)).toBeVisible();
     });
 });
 

@@ -11,6 +11,17 @@ export class Unreachable extends Error {
     }
 }
 
+/** `status` is set when the server refused. Otherwise the connection or the phone's disk failed. */
+export class DownloadFailed extends Error {
+    override readonly name = 'DownloadFailed';
+    readonly status: number | undefined;
+
+    constructor(status?: number) {
+        super('The download failed.');
+        this.status = status;
+    }
+}
+
 export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is Refusal {
     return error instanceof Refusal && codes.includes(error.code);
 }

@@ -1,7 +1,17 @@
-import {endpoints} from '@sevenish/contract';
+import {endpoints, ERROR_STATUS, TOO_MANY_EXPORTS_MESSAGE} from '@sevenish/contract';
 import {useMutation} from '@tanstack/react-query';
 import {DateTime} from 'luxon';
+import {DownloadFailed, messageOf} from '../api/errors';
 import {useServices} from '../useServices';
+
+function causeOf({status}: DownloadFailed): string {
+    if (status === undefined) {
+        return 'The download didn’t finish. Check your connection and this phone’s free space.';
+    }
+    return status === ERROR_STATUS.RATE_LIMITED
+        ? TOO_MANY_EXPORTS_MESSAGE
+        : 'The server couldn’t make your export. Try again in a few minutes.';
+}
 
 export function useExportData() {
     const {api, platform, notices} = useServices();
@@ -16,6 +26,6 @@ export function useExportData() {
                 type: endpoints.exportAccount.download,
             });
         },
-        onError: notices.toastError,
+        onError: error => notices.toast(error instanceof DownloadFailed ? causeOf(error) : messageOf(error)),
     });
 }

@@ -7,6 +7,9 @@ import {displayNameField, onboardingSchema, userSchema} from './user';
 const MAX_TOKEN_LENGTH = 4096;
 const MAX_HOME_AREA_LENGTH = 200;
 
+/** The app needs these words too, since the phone's downloader gives it a refusal's status and not its body. */
+export const TOO_MANY_EXPORTS_MESSAGE = 'You have exported your data several times already. Try again in an hour.';
+
 const token = () => string().max(MAX_TOKEN_LENGTH, '${path} is too long.').required('${path} is missing.');
 
 const sessionTokensSchema = object({accessToken: string().required(), refreshToken: string().required()});

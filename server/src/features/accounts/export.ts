@@ -1,5 +1,6 @@
 import {PassThrough} from 'node:stream';
 import {finished, pipeline} from 'node:stream/promises';
+import {TOO_MANY_EXPORTS_MESSAGE} from '@sevenish/contract';
 import {noop} from 'es-toolkit';
 import {ZipFile} from 'yazl';
 import type {Actor, Context} from '../../context';
@@ -10,7 +11,7 @@ const limitExports = defineLimit({
     name: 'exports',
     times: 10,
     perSeconds: 3_600,
-    message: 'You have exported your data several times already. Try again in an hour.',
+    message: TOO_MANY_EXPORTS_MESSAGE,
 });
 
 async function gather(context: Context, userId: string): Promise<{sections: object; mediaKeys: Set<string>}> {
