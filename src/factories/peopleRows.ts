@@ -1,8 +1,10 @@
-import type {Conversation, FriendRequest, Person} from '@sevenish/contract';
+import type {Conversation, Friend, FriendRequest, Person} from '@sevenish/contract';
 import {partition} from 'es-toolkit';
+import type {UnsentMessage} from '../entities/thread';
 
 export type PeopleRow = {key: string} & (
     | {kind: 'header'}
+    | {kind: 'notSent'; message: UnsentMessage; recipient: string | undefined}
     | {kind: 'incoming'; person: Person}
     | {kind: 'outgoing'; request: FriendRequest}
     | {kind: 'conversation'; conversation: Conversation}
@@ -14,9 +16,24 @@ function section(title: string, rows: PeopleRow[]): PeopleRow[] {
 }
 
 /** The People tab as one list, with what waits for an answer first. */
-export function toPeopleRows(requests: FriendRequest[], conversations: Conversation[], friends: Person[]): PeopleRow[] {
+export function toPeopleRows(
+    requests: FriendRequest[],
+    conversations: Conversation[],
+    friends: Friend[],
+    unsent: UnsentMessage[],
+): PeopleRow[] {
     const [incoming, outgoing] = partition(requests, ({direction}) => direction === 'incoming');
+    const recipientOf = ({conversationId}: UnsentMessage) =>
+        conversations.find(({id}) => id === conversationId)?.party.name ??
+        friends.find(friend => friend.conversationId === conversationId)?.displayName;
     return [
+        // A message's thread may be gone or hidden, and then this is the only place that shows it.
+        ...section(
+            'Not sent',
+            unsent
+                .filter(({state}) => state !== 'waiting')
+                .map(message => ({kind: 'notSent', key: message.clientId, message, recipient: recipientOf(message)})),
+        ),
         ...section(
             'Friend requests',
             incoming.flatMap(({id, person}) => (person ? {kind: 'incoming', key: id, person} : [])),

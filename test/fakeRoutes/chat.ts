@@ -70,6 +70,9 @@ export function fakeChat() {
             return {type: 'error', clientId, code: 'NOT_FOUND', message: 'This place is not listed.'};
         }
         const thread = threadOf(conversationId);
+        if (!thread) {
+            return {type: 'error', clientId, code: 'NOT_FOUND', message: 'This conversation is no longer available.'};
+        }
         const {id, seq, sentAt} =
             thread.messages.find(message => message.clientId === clientId) ??
             store(thread, {clientId, body, senderId: ME.id});

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {Refusal, threadLink} from '@sevenish/contract';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {fill, press, startApp} from '../app/startApp';
@@ -52,6 +53,26 @@ describe('the People tab', () => {
         await press('Remove friend');
         await press('Remove');
         await screen.findByText('Dinner’s better with company');
+    });
+
+    it('lists refused messages to send again or delete, even when their thread is gone', async () => {
+        const chat = fakeChat();
+        const mara = chat.addFriend('Mara');
+        chat.refusedBodies.add('Hungry?');
+        const app = await start(chat);
+        await app.push('People/List');
+        await act(async () => {
+            app.services.chat.sendText(mara.conversationId, 'Hungry?');
+            app.services.chat.sendText(randomUUID(), 'Still there?');
+        });
+
+        await press('Still there?, This conversation is no longer available.');
+        await press('Delete');
+        chat.refusedBodies.clear();
+        await press('Hungry?, To Mara');
+        await press('Try again');
+        await waitFor(() => expect(app.services.session.unsent()).toBe(''));
+        expect([mara.bodies(), screen.queryByText('Not sent')]).toEqual([['Hungry?'], null]);
     });
 
     it('previews and counts a message as it comes, with no request', async () => {

@@ -3,6 +3,7 @@ import SectionHeader from '../SectionHeader';
 import ConversationRow from './ConversationRow';
 import FriendRow from './FriendRow';
 import IncomingRequestRow from './IncomingRequestRow';
+import NotSentRow from './NotSentRow';
 import OutgoingRequestRow from './OutgoingRequestRow';
 
 interface Props {
@@ -13,6 +14,8 @@ export default function PeopleListRow({row}: Props) {
     switch (row.kind) {
         case 'header':
             return <SectionHeader title={row.key} />;
+        case 'notSent':
+            return <NotSentRow message={row.message} recipient={row.recipient} />;
         case 'incoming':
             return <IncomingRequestRow requestId={row.key} person={row.person} />;
         case 'conversation':

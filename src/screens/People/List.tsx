@@ -1,6 +1,7 @@
 import {PEOPLE_LINK} from '@sevenish/contract';
 import {noop} from 'es-toolkit';
 import {useMemo} from 'react';
+import {useStore} from 'zustand';
 import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
 import FindFriends from '../../components/people/FindFriends';
@@ -21,18 +22,19 @@ import {useServices} from '../../services/useServices';
 export const options: ScreenOptions = {topBar: {title: 'People'}};
 
 export default function List() {
-    const {queries} = useServices();
+    const {queries, chat} = useServices();
     const navigation = useNavigation();
     const requests = useWholeList('listFriendRequests');
     const conversations = useWholeList('listConversations');
     const friends = useFriends();
+    const unsent = useStore(chat.outbox.store, state => state.messages);
     const rows = useMemo(
         () =>
             requests.data &&
             conversations.data &&
             friends.data &&
-            toPeopleRows(requests.data, conversations.data, friends.data),
-        [requests.data, conversations.data, friends.data],
+            toPeopleRows(requests.data, conversations.data, friends.data, unsent),
+        [requests.data, conversations.data, friends.data, unsent],
     );
     useQuietBanners(PEOPLE_LINK);
     useTopBar({
