@@ -2,6 +2,7 @@ import {Image} from 'expo-image';
 import type {Platform} from '../definitions/Platform';
 import {createApi} from './api/createApi';
 import {createSend} from './api/send';
+import {createOfflineCopies} from './cache/createOfflineCopies';
 import {createQueries} from './cache/createQueries';
 import {persistCache} from './cache/persistCache';
 import {createConnection} from './connection/createConnection';
@@ -19,8 +20,10 @@ export function createCore(platform: Platform) {
     const connection = createConnection(platform, createSend(platform));
     const session = createSession(platform, connection);
     const queries = createQueries(connection, platform.foreground);
+    const offlineCopies = createOfflineCopies(queries);
     const notices = createNotices();
     session.join(persistCache(queries, platform.settings));
+    session.join(offlineCopies);
     session.join(notices);
     session.join({wipe: forgetPictures});
     session.join({wipe: () => platform.share.deleteCopies()});
@@ -29,6 +32,7 @@ export function createCore(platform: Platform) {
         connection,
         session,
         queries,
+        offlineCopies,
         notices,
         api: createApi(platform.settings.serverUrl, connection.send, session),
         preferences: createPreferences(),

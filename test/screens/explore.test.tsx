@@ -3,6 +3,7 @@ import {boxAround, nearbySearchBox, Refusal, snapBoxOutward} from '@sevenish/con
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {range} from 'es-toolkit';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+import {LONGEST_WAIT_MS} from '../../src/services/cache/createOfflineCopies';
 import {createTestDevice, POSITION} from '../app/platform';
 import {fill, pick, press, startApp} from '../app/startApp';
 import {ME} from '../fakeRoutes/accounts';
@@ -41,6 +42,33 @@ const rows = () =>
     screen.queryAllByRole('button', {name: /, (Open|Closed|Hours unknown)/}).map(row => row.props.accessibilityLabel);
 const searches = app => app.server.inputsOf('searchRestaurants');
 const stored = async () => JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
+
+describe('what is kept for offline use', () => {
+    const KEPT = ['listSavedPlaces', 'listConversations', 'listFriendRequests', 'listPlans', 'listFriends'];
+    const loaded = app => KEPT.filter(name => app.server.inputsOf(name).length > 0);
+    const pass = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
+
+    test('loads as soon as the first rows show, and no sooner', async () => {
+        let answer;
+        const {searchRestaurants} = restaurantRoutes(PLACES);
+        const slowSearch = input => new Promise(resolve => (answer = () => resolve(searchRestaurants(input))));
+        const app = await openExplore({routes: {searchRestaurants: slowSearch}});
+        await pass(LONGEST_WAIT_MS / 3);
+        expect(loaded(app)).toEqual([]);
+        answer();
+        await pass(LONGEST_WAIT_MS / 3);
+        expect([rows().length, loaded(app)]).toEqual([4, KEPT]);
+    });
+
+    test('loads in the end when the phone finds no position', async () => {
+        const app = await openExplore({platform: {locator: {locate: never}}});
+        await pass(LONGEST_WAIT_MS);
+        expect(loaded(app)).toEqual(KEPT);
+    });
+});
 
 describe('searching', () => {
     test('one request lists the places by true distance, with a featured one two steps up', async () => {

@@ -5,12 +5,15 @@ import {fill, press, startApp} from '../app/startApp';
 import {aPerson, fakeChat, MY_INVITE} from '../fakeRoutes/chat';
 import {aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
 
-const start = (chat, {routes = {}, platform = {}, ...setup} = {}) =>
-    startApp({
+async function start(chat, {routes = {}, platform = {}, ...setup} = {}) {
+    const app = await startApp({
         ...setup,
         routes: {...chat.routes, ...routes},
         platform: {openSocket: chat.sockets.openSocket, ...platform},
     });
+    app.services.offlineCopies.load();
+    return app;
+}
 
 const gone = (text: string) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 

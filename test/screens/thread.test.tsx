@@ -12,6 +12,7 @@ async function startWithFriend(prepare = _mara => {}) {
     const mara = chat.addFriend('Mara Okafor');
     prepare(mara);
     const app = await startApp({routes: chat.routes, platform: {openSocket: chat.sockets.openSocket}});
+    app.services.offlineCopies.load();
     return {app, chat, mara};
 }
 

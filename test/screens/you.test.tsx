@@ -47,6 +47,7 @@ test('a saved place is counted, can be read offline with its distance and open s
 
 test('the shortlist is there offline on a phone that never opened it', async () => {
     const app = await startApp({routes: fakeContributions({place: aCard(place), saved: [aCard(place)]}).routes});
+    app.services.offlineCopies.load();
     await waitFor(() => expect(app.server.inputsOf('listSavedPlaces')).toHaveLength(1));
     await app.setOnline(false);
     await app.push('You/Saved');

@@ -1,5 +1,5 @@
 import type {Area} from '@sevenish/contract';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import LocateButton from '../../components/explore/LocateButton';
 import MapLayout from '../../components/explore/MapLayout';
@@ -18,11 +18,19 @@ import {useServices} from '../../services/useServices';
 export const options: ScreenOptions = {topBar: {title: 'Explore', hidden: true}};
 
 export default function Browse() {
-    const {Map} = useServices().platform.views;
+    const {platform, offlineCopies} = useServices();
+    const {Map} = platform.views;
     const navigation = useNavigation();
     const explore = useExplore();
     const locateMe = useLocateMe(() => explore.goTo(undefined));
     const [stop, setStop] = useState<PanelStop>('middle');
+
+    const awaitsRows = !explore.findings && !explore.error;
+    useEffect(() => {
+        if (!awaitsRows) {
+            offlineCopies.load();
+        }
+    }, [offlineCopies, awaitsRows]);
 
     // The keyboard would hide a panel at any stop but the highest.
     const movePanel = useCallback((next: PanelStop) => {

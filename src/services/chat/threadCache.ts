@@ -1,6 +1,5 @@
 import type {Conversation, Message} from '@sevenish/contract';
-import {QueryObserver, queryOptions} from '@tanstack/react-query';
-import {noop} from 'es-toolkit';
+import {queryOptions} from '@tanstack/react-query';
 import {shortened, withMessage, withNewestPage, type ThreadTail} from '../../entities/thread';
 import {reload} from '../api/keys';
 import type {Core} from '../createCore';
@@ -12,7 +11,7 @@ const THREADS_LOADED_AHEAD = 10;
 
 /** Holds the newest messages of recent and opened threads. Older ones are read page by page, and not kept. */
 export function createThreadCache(
-    {api, queries}: Pick<Core, 'api' | 'queries'>,
+    {api, queries, offlineCopies}: Pick<Core, 'api' | 'queries' | 'offlineCopies'>,
     onFetched: (message: Message) => void,
 ) {
     function tailQuery(id: string) {
@@ -52,8 +51,6 @@ export function createThreadCache(
         }
     }
 
-    let stopLoadingAhead = noop;
-
     return {
         tailQuery,
         begin,
@@ -77,12 +74,10 @@ export function createThreadCache(
         },
 
         start() {
-            const list = new QueryObserver(queries, wholeList(api, 'listConversations'));
-            stopLoadingAhead = list.subscribe(
+            offlineCopies.keep(
+                wholeList(api, 'listConversations'),
                 ({data, isSuccess, isFetching}) => isSuccess && !isFetching && loadAhead(data),
             );
         },
-
-        wipe: () => stopLoadingAhead(),
     };
 }
