@@ -1,7 +1,12 @@
 import {randomUUID} from 'node:crypto';
-import type {RequestHandler} from 'express';
+import type {Request, RequestHandler} from 'express';
 import type {Context} from '../context';
 import {requestSeconds} from '../runtime/metrics';
+
+/** Of the path that a router is mounted at, only the first part is fixed. The rest can hold a token. */
+function patternOf({baseUrl, route}: Request): string {
+    return baseUrl.split('/', 2).join('/').toLowerCase() + (route?.path ?? '');
+}
 
 /** Logs the route's pattern and never the address, whose path and query can hold a token or a place. */
 export function logRequests(context: Context): RequestHandler {
@@ -12,7 +17,7 @@ export function logRequests(context: Context): RequestHandler {
         response.locals.requestId = requestId;
         response.once('close', () => {
             const ms = performance.now() - startedAt;
-            const labels = {method: request.method, route: request.route?.path ?? '', status: response.statusCode};
+            const labels = {method: request.method, route: patternOf(request), status: response.statusCode};
             context.log.info({requestId, ...labels, ms: Math.round(ms)});
             timings?.observe(labels, ms / 1000);
         });

@@ -17,11 +17,15 @@ test('requests are counted by their route’s pattern, and nothing of an address
     await person.call('getRestaurant', {id});
     await person.call('searchRestaurants', {bbox: TOWN.bbox, q: 'telltale'});
     await fetch(`${server.url}/${randomUUID()}`);
+    await fetch(`${server.url}/Console/sign-in`);
+    await fetch(`${server.url}/sign-in/telltale`);
 
     assert.deepEqual((await scrape()).match(/^sevenish_request_seconds_count.*/gm), [
         'sevenish_request_seconds_count{method="GET",route="/restaurants/:id",status="200"} 1',
         'sevenish_request_seconds_count{method="GET",route="/restaurants",status="200"} 1',
         'sevenish_request_seconds_count{method="GET",route="",status="404"} 1',
+        'sevenish_request_seconds_count{method="GET",route="/console/",status="200"} 1',
+        'sevenish_request_seconds_count{method="GET",route="/sign-in",status="400"} 1',
     ]);
 });
 
