@@ -47,9 +47,12 @@ export interface LastMessageRow {
 
 /** Selects sides as `own`, with their last message, and joins the person at the other end as `users`. */
 export function sidesWithLastMessage(db: Knex): Knex.QueryBuilder {
+    // Columns are named, since a migration would break a prepared `own.*` in the processes that are still running.
     return db('conversationSides as own')
         .leftJoin('users', 'users.id', 'own.otherId')
         .leftJoin('messages as last', {'last.conversationId': 'own.id', 'last.seq': 'own.lastSeq'})
-        .select('own.*', 'last.side as lastSide', 'last.removed as lastRemoved')
+        .select('own.id', 'own.side', 'own.userId', 'own.otherId', 'own.restaurantId')
+        .select('own.lastSeq', 'own.lastMessageAt', 'own.readSeq', 'own.unreadCount', 'own.partyReadSeq')
+        .select('last.side as lastSide', 'last.removed as lastRemoved')
         .select(db.raw(`case when last.removed then '' else last.body end as last_body`));
 }
