@@ -1,6 +1,7 @@
 import type {CookieOptions, Request} from 'express';
 import type {Context} from '../context';
 import type {Exchange} from '../http/endpoints';
+import {privateCookie} from '../http/privateCookie';
 import {HOME_PATH} from './paths';
 
 export const SESSION_COOKIE = 'console';
@@ -8,8 +9,8 @@ const NEWS_COOKIE = 'console-news';
 const WANTED_PAGE_COOKIE = 'console-wanted';
 const WANTED_PAGE_MS = 15 * 60_000;
 
-export function cookieOptions({settings}: Context): CookieOptions {
-    return {path: HOME_PATH, httpOnly: true, sameSite: 'lax', secure: settings.PUBLIC_URL.startsWith('https:')};
+export function cookieOptions(context: Context): CookieOptions {
+    return privateCookie(context, HOME_PATH);
 }
 
 export function readCookie(request: Request, name: string): string {

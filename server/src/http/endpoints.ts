@@ -51,9 +51,8 @@ async function readInput(context: Context, endpoint: Endpoint, exchange: Exchang
 
 async function answer(context: Context, endpoint: Endpoint, handler: AnyHandler, exchange: Exchange): Promise<void> {
     const {request, response} = exchange;
-    const token = request.headers.authorization?.replace(/^Bearer /i, '');
-    const actor =
-        endpoint.access === 'signedIn' ? [await withinCapacity(context, () => authenticate(context, token))] : [];
+    const identify = () => authenticate(context, request.headers.authorization);
+    const actor = endpoint.access === 'signedIn' ? [await withinCapacity(context, identify)] : [];
     // Not counted while the body comes in, so that slow connections can't use up the capacity.
     const input = await readInput(context, endpoint, exchange);
     const resource = endpoint.download ? 'downloads' : 'calls';

@@ -54,14 +54,14 @@ export const bus = perServer(({settings, log, onClose}) => {
 
 export interface Topic<T> {
     /** Inside a transaction, the news goes out at commit and never after a rollback. */
-    publish(db: Knex, ...news: T[]): Promise<void>;
+    publish(db: Knex, news: T): Promise<void>;
     subscribe(context: Context, listener: (news: T) => void): void;
 }
 
 export function defineTopic<T>(name: string): Topic<T> {
     return {
-        async publish(db, ...news) {
-            const pieces = news.flatMap(item => cutUp(JSON.stringify([name, item])));
+        async publish(db, news) {
+            const pieces = cutUp(JSON.stringify([name, news]));
             // As lines, because an array would need each of JSON's quotes escaped.
             await db
                 .raw('select pg_notify(?, piece) from string_to_table(?, ?) piece', [CHANNEL, pieces.join('\n'), '\n'])

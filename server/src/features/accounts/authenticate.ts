@@ -40,7 +40,8 @@ async function verify(context: Context, accessToken: string): Promise<Bearer> {
 }
 
 /** A token that was seen before costs neither a signature check nor a query. */
-export async function authenticate(context: Context, accessToken = ''): Promise<Actor> {
+export async function authenticate(context: Context, authorization = ''): Promise<Actor> {
+    const accessToken = authorization.replace(/^Bearer /i, '');
     const {actor, expiresAtMs} = verifiedTokens(context).get(accessToken) ?? (await verify(context, accessToken));
     if (expiresAtMs <= context.clock.now().getTime() || !(await isSessionLive(context, actor.sessionId))) {
         throw signedOut();

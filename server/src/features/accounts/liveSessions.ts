@@ -1,4 +1,4 @@
-import {chunk, noop} from 'es-toolkit';
+import {noop} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {LRUCache} from 'lru-cache';
 import {perServer, type Context} from '../../context';
@@ -8,7 +8,6 @@ import {sessionsEnded} from './sessionsEnded';
 export const MAX_REMEMBERED_SESSIONS = 50_000;
 // A listener whose connection died silently reports no gap. This bounds how long that can matter.
 const RECHECK_AFTER_MS = 60_000;
-const IDS_PER_NOTICE = 150;
 
 const memory = perServer(context => {
     const state = {
@@ -47,7 +46,7 @@ export async function endSessions(
 ): Promise<void> {
     const ended: {id: string}[] = await trx('sessions').where(which).delete('id');
     const ids = ended.map(({id}) => id);
-    await sessionsEnded.publish(trx, ...chunk(ids, IDS_PER_NOTICE).map(sessionIds => ({sessionIds})));
+    await sessionsEnded.publish(trx, {sessionIds: ids});
     // The caller's next request can reach this process before its own notice does.
     trx.executionPromise.then(() => memory(context).forget(ids), noop);
 }

@@ -26,7 +26,7 @@ export async function readPhotoFile(
 }
 
 async function viewerId(context: Context, {headers}: Request): Promise<string | undefined> {
-    return headers.authorization && (await authenticate(context, headers.authorization.replace(/^Bearer /i, ''))).id;
+    return headers.authorization && (await authenticate(context, headers.authorization)).id;
 }
 
 async function findForViewer(

@@ -1,6 +1,7 @@
 import {Refusal} from '@sevenish/contract';
 import type {Context} from '../../../context';
 import type {Exchange} from '../../../http/endpoints';
+import {privateCookie} from '../../../http/privateCookie';
 import {randomToken} from '../../../runtime/secrets';
 
 interface Cookie {
@@ -11,7 +12,7 @@ interface Cookie {
 
 /** A secret that a browser gets with the first page. Another site's form can't send it, since the cookie is Lax. */
 export function browserId(
-    {settings}: Context,
+    context: Context,
     {request, response}: Exchange,
     {name, maxAge}: Cookie = {name: 'browser'},
 ): string {
@@ -23,7 +24,6 @@ export function browserId(
         throw new Refusal('FORBIDDEN', 'This page needs cookies. Allow them, then open it again.');
     }
     const id = randomToken();
-    const secure = settings.PUBLIC_URL.startsWith('https:');
-    response.cookie(name, id, {path: request.baseUrl, httpOnly: true, sameSite: 'lax', secure, maxAge});
+    response.cookie(name, id, {...privateCookie(context, request.baseUrl), maxAge});
     return id;
 }
