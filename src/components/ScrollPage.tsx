@@ -1,10 +1,11 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER} from '../styles/tokens';
 import {usePullToRefresh} from './usePullToRefresh';
 
 interface Props {
+    ref?: Ref<ScrollView>;
     children: ReactNode;
     /** Adds the gutter, and space between the children. Rows bring their own. */
     padded?: boolean;
@@ -17,10 +18,11 @@ const styles = StyleSheet.create({
 });
 
 /** A screen's scrolling body, kept clear of the home bar and the keyboard. */
-export default function ScrollPage({children, padded, onRefresh}: Props) {
+export default function ScrollPage({ref, children, padded, onRefresh}: Props) {
     const {bottom} = useSafeAreaInsets();
     return (
         <ScrollView
+            ref={ref}
             automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"

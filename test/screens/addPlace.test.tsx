@@ -1,5 +1,6 @@
 import {boxAround, Refusal} from '@sevenish/contract';
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {POSITION} from '../app/platform';
 import {fill, pick, press, startApp} from '../app/startApp';
 import {onePage} from '../fakeRoutes/fakeServer';
@@ -49,7 +50,7 @@ test('a place is added at the chosen address with its hours, and the exact posit
     expect(JSON.stringify(app.server.calls)).not.toContain(String(POSITION.lat));
 });
 
-test('a namesake at the pin is shown before sending, and a failure keeps the form', async () => {
+test('a namesake at the pin is shown before sending, and a failure keeps the form and comes into view', async () => {
     const app = await openForm({listNamesakes: () => onePage([aCard({name: 'Joe’s Café'})])});
     await press(/^214 Alder St/);
     expect(await screen.findByText('Joe’s Café is already listed at this spot.')).toBeVisible();
@@ -58,6 +59,8 @@ test('a namesake at the pin is shown before sending, and a failure keeps the for
     await press('Submit for review');
     expect(await screen.findByText(/can’t be reached/)).toBeVisible();
     expect(screen.getByDisplayValue('214 Alder St')).toBeVisible();
+    fireEvent(screen.getByText(/can’t be reached/), 'layout');
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
 });
 
 test('the same form goes again under the same client id, and a corrected one under another', async () => {

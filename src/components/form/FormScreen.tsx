@@ -1,5 +1,5 @@
-import {useEffect, type ReactNode} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useEffect, useRef, type ReactNode} from 'react';
+import {AccessibilityInfo, StyleSheet, View, type ScrollView} from 'react-native';
 import type {Submission} from '../../services/forms/useSchemaForm';
 import {useDiscardGuard} from '../../services/navigation/useDiscardGuard';
 import Button from '../Button';
@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
 
 /** The fields, then the failure if any, then the one button. Cancel asks first once anything has been changed. */
 export default function FormScreen({form, submitTitle, children}: Props) {
+    const page = useRef<ScrollView>(null);
     useDiscardGuard(form.dirty);
 
     // On a phone, a screen reader doesn't read out an alert that appears.
@@ -36,11 +37,14 @@ export default function FormScreen({form, submitTitle, children}: Props) {
     return (
         <>
             <OfflineBanner message="Reconnect to send this." />
-            <ScrollPage padded>
+            <ScrollPage ref={page} padded>
                 {children}
                 <View style={styles.footer}>
                     {form.failure ? (
-                        <Notice rounded tone="danger" icon="alert-circle-outline" message={form.failure} />
+                        // On a long form it would push the button out of view, and be cut off itself.
+                        <View onLayout={() => page.current?.scrollToEnd()}>
+                            <Notice rounded tone="danger" icon="alert-circle-outline" message={form.failure} />
+                        </View>
                     ) : null}
                     <Button title={submitTitle} busy={form.submitting} onPress={form.submit} />
                     {form.invalid && (
