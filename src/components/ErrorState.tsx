@@ -1,4 +1,4 @@
-import {messageOf, Unreachable} from '../services/api/errors';
+import {isWithdrawn, messageOf, Unreachable} from '../services/api/errors';
 import EmptyState from './EmptyState';
 import ScrollPage from './ScrollPage';
 
@@ -8,6 +8,13 @@ interface Props {
 }
 
 export default function ErrorState({error, onRetry}: Props) {
+    if (isWithdrawn(error)) {
+        return (
+            <ScrollPage>
+                <EmptyState icon="eye-off-outline" title="Not available" message={messageOf(error)} />
+            </ScrollPage>
+        );
+    }
     const unreachable = error instanceof Unreachable;
     return (
         <ScrollPage>

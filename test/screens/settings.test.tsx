@@ -90,6 +90,7 @@ test('people and venues are unblocked, after a failed load is retried', async ()
     const app = await openSettings({
         routes: {unblockPerson: ({userId}) => unblock(userId), unblockVenue: ({restaurantId}) => unblock(restaurantId)},
     });
+    app.server.routes.listBlocks = () => Promise.reject(new Refusal('RATE_LIMITED', 'Slow down.'));
     await press('Blocked people and venues');
     await screen.findByText('This didn’t load');
     app.server.routes.listBlocks = () => onePage(blocked);

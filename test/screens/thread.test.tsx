@@ -1,3 +1,4 @@
+import {Refusal} from '@sevenish/contract';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {range} from 'es-toolkit';
 import * as clipboard from 'expo-clipboard';
@@ -156,6 +157,14 @@ it('says why a message was refused, and lets it be retried or deleted', async ()
     await press('Delete');
     await waitFor(() => expect(screen.queryByText('Deleted')).toBeNull());
     expect(mara.bodies()).toEqual(['Fine', 'Retried']);
+});
+
+it('says that a thread is gone, and offers no retry', async () => {
+    const {app, mara} = await startWithFriend();
+    app.server.routes.getConversation = () => Promise.reject(new Refusal('NOT_FOUND', 'It’s gone.'));
+    await app.push('People/Thread', {conversationId: mara.conversationId});
+    await screen.findByText('It’s gone.');
+    expect(screen.queryByRole('button', {name: 'Try again'})).toBeNull();
 });
 
 it('keeps text that is too long, and a draft when the thread is left', async () => {
