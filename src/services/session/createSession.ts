@@ -71,7 +71,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
     function onEndedByServer() {
         const keepUnsent = unansweredDeletions === 0;
         const unsent = keepUnsent && members.unsent();
-        void forget(unsent ? `You’ve been signed out. Sign in again to send your ${unsent}.` : SIGNED_OUT, {
+        void forget(unsent ? `${SIGNED_OUT} You have ${unsent} still to send.` : SIGNED_OUT, {
             keepUnsent,
         });
     }
