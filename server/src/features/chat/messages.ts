@@ -4,8 +4,8 @@ import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
 import {isoText} from '../../database/isoText';
 import {readPage} from '../../database/paging';
+import {preparedReadPool, runPrepared} from '../../database/preparedReads';
 import {cardsByIds} from '../search/cards';
-import {runPrepared, searchPool} from '../search/searchPool';
 import {threadNotFound, type Side} from './sides';
 
 export interface MessageRow extends Omit<Message, 'senderRole' | 'place'> {
@@ -61,7 +61,7 @@ export async function readHistory(
     {beforeSeq = Infinity, ...paging}: Paging & {beforeSeq?: number},
 ): Promise<Page<Message>> {
     // On this pool the planner walks the index. Elsewhere it may take a long thread for a short one, and sort it all.
-    const db = searchPool(context);
+    const db = preparedReadPool(context);
     const visible = db('messages')
         .select(db.raw(MESSAGE_COLUMNS))
         .options({name: paging.cursor ? 'more messages' : 'first messages'})

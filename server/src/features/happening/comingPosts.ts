@@ -2,8 +2,8 @@ import {PAGE_SIZE, type InputOf, type Page, type Post} from '@sevenish/contract'
 import {pick} from 'es-toolkit';
 import type {Actor, Context} from '../../context';
 import {readCursor, writeCursor} from '../../database/paging';
+import {runPrepared} from '../../database/preparedReads';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
-import {runPrepared} from '../search/searchPool';
 import {afterPosition, ENTRY_ORDER, positionSchema, START_OF_DAY} from './position';
 import {POST_COLUMNS, POST_IS_SHOWN, TIER_VALUES, toPost} from './shown';
 

@@ -1,10 +1,10 @@
 import {FEED_LIMITS} from '@sevenish/contract';
 import {partition} from 'es-toolkit';
 import type {Context} from '../../context';
+import {runPrepared} from '../../database/preparedReads';
 import {unknownArea} from '../areas/areas';
 import type {StoredCard} from '../search/cards';
 import {nameKey} from '../search/foldName';
-import {runPrepared} from '../search/searchPool';
 import type {Entry} from './feedItems';
 import {afterPosition, ENTRY_ORDER} from './position';
 import {ENTRIES, IS_SHOWN, PHOTOS_OF_THE_DAY, POST_COLUMNS, TIER_VALUES} from './shown';

@@ -1,10 +1,10 @@
 import {FEED_LIMITS, type InputOf, type TonightSpecial} from '@sevenish/contract';
 import type {Actor, Context} from '../../context';
+import {runPrepared} from '../../database/preparedReads';
 import {JsonText} from '../../http/endpoints';
 import {unknownArea} from '../areas/areas';
 import type {StoredCard} from '../search/cards';
 import {nameKey} from '../search/foldName';
-import {runPrepared} from '../search/searchPool';
 import {localDay} from './localDay';
 import {ENTRIES, IS_SHOWN, POST_IS_SHOWN, TIER_VALUES} from './shown';
 import {VIEWED_AREA} from './viewedArea';

@@ -11,10 +11,10 @@ import {
 import {keyBy} from 'es-toolkit';
 import type {Actor, Context} from '../../context';
 import {readPage, type PageOrder} from '../../database/paging';
+import {runPrepared} from '../../database/preparedReads';
 import {fromNow} from '../accounts/fromNow';
 import {TIER_VALUES} from '../happening/shown';
 import {specialDuring} from '../happening/specials';
-import {runPrepared} from '../search/searchPool';
 import {readCurrent} from './closing';
 import {jsonRows, memberOf, requireMember, selectPlans, type PlanRow} from './rows';
 import {toPlan, toPlanSummary, type PlanWithCards} from './views';

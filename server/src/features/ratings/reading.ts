@@ -3,10 +3,10 @@ import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
 import {isoText} from '../../database/isoText';
 import {readPage} from '../../database/paging';
+import {preparedReadPool} from '../../database/preparedReads';
 import {toPerson} from '../accounts/users';
 import {blockOn} from '../friends/relations';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
-import {searchPool} from '../search/searchPool';
 
 export interface RatingRow extends Omit<Rating, 'author' | 'state'> {
     restaurantId: string;
@@ -47,7 +47,7 @@ export async function listRatings(
     actor: Actor,
     {id: restaurantId, ...paging}: InputOf<'listRatings'>,
 ): Promise<Page<Rating>> {
-    const db = searchPool(context);
+    const db = preparedReadPool(context);
     const shown = signedRatings(db, restaurantId)
         .where({hidden: false})
         .whereExists(db('restaurants').where({id: restaurantId, status: 'live'}))

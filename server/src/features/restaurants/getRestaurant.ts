@@ -1,6 +1,6 @@
 import {openStateAt, tierAllows, venueToday, weekSpans, type Perk, type Place} from '@sevenish/contract';
 import type {Actor, Context} from '../../context';
-import {runPrepared} from '../search/searchPool';
+import {runPrepared} from '../../database/preparedReads';
 import {cardFacts} from './cardFacts';
 import {PENDING_PHOTOS_COLUMN, PHOTOS_COLUMN, photosColumnValues, toPlacePhoto, type StoredPhoto} from './placePhotos';
 import {HOURS_COLUMN, placeNotFound, type RestaurantWithHours} from './restaurants';

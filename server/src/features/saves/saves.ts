@@ -4,11 +4,11 @@ import {object} from 'yup';
 import type {Actor, Context} from '../../context';
 import {isoText} from '../../database/isoText';
 import {readCursor, writeCursor} from '../../database/paging';
+import {runPrepared} from '../../database/preparedReads';
 import type {JsonText} from '../../http/endpoints';
 import {defineLimit} from '../../runtime/rateLimit';
 import {requireLiveRestaurant} from '../restaurants/restaurants';
 import {cardJson, cardPage, type StoredCard} from '../search/cards';
-import {runPrepared} from '../search/searchPool';
 
 const positionSchema = object({savedAt: instant().required(), id: id().required()});
 const TOP = {savedAt: 'infinity', id: '00000000-0000-0000-0000-000000000000'};

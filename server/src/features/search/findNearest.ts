@@ -1,9 +1,9 @@
 import {boxCenter, boxWidth, EARTH_RADIUS_METERS, type Box} from '@sevenish/contract';
 import type {Context} from '../../context';
+import {runPrepared} from '../../database/preparedReads';
 import type {StoredCard} from './cards';
 import type {Filter} from './filters';
 import {ringsOf} from './rings';
-import {runPrepared} from './searchPool';
 import {sphereBounds, spherePoint} from './sphere';
 
 /** The most places that one request looks at when no index can answer its filters. */
