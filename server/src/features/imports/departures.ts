@@ -1,7 +1,9 @@
 import {boxContains, type Point} from '@sevenish/contract';
 import {chunk, difference, partition} from 'es-toolkit';
 import type {Knex} from 'knex';
+import {fileAutomaticReports, withdrawAutomaticReports} from '../reports/automatic';
 import {updateRestaurants} from '../restaurants/editRestaurants';
+import {copyOfPlace} from '../restaurants/reportTarget';
 import {boxRound} from './coverArea';
 import type {ImportReport} from './report';
 import {BATCH_SIZE, type Earlier, type Run} from './storeListings';
@@ -24,17 +26,12 @@ function noteNames({report}: Run, key: keyof ImportReport['departed'], places: E
 /** Puts each in the queue of reports, beside any that diners have sent about it. It stays listed meanwhile. */
 async function reportToModerators(run: Run, reportedAs: keyof typeof NOTES, places: Earlier[]): Promise<void> {
     const ids = places.map(place => place.restaurantId);
-    await run.trx.raw(
-        `with opened as (
-             insert into report_groups (kind, target_type, target_id, created_at)
-             select 'reported', 'place', unnest(:ids ::uuid[]), :now
-             on conflict (target_type, target_id, kind) where state = 'open' do update set kind = excluded.kind
-             returning id, target_id
-         )
-         insert into reports (group_id, reason, note, copy_text, restaurant_id, created_at)
-         select opened.id, 'wrong', :note, concat_ws(chr(10), name, address), target_id, :now
-         from opened join restaurants on restaurants.id = target_id`,
-        {ids, now: run.now, note: NOTES[reportedAs]},
+    const listed = await run.trx('restaurants').whereRaw('id = any(?)', [ids]).select('id', 'name', 'address');
+    await fileAutomaticReports(
+        run.trx,
+        {kind: 'reported', targetType: 'place', reason: 'wrong', note: NOTES[reportedAs]},
+        listed.map(place => ({...copyOfPlace(place), targetId: place.id})),
+        run.now,
     );
     await run.trx('importedPlaces').whereRaw('restaurant_id = any(?)', [ids]).update({reportedAs});
     noteNames(run, reportedAs, places);
@@ -43,16 +40,7 @@ async function reportToModerators(run: Run, reportedAs: keyof typeof NOTES, plac
 /** Takes back what an import told the moderators about places that are in the file again. */
 export async function withdrawReports(trx: Knex.Transaction, found: Earlier[]): Promise<void> {
     const ids = found.filter(place => place.reportedAs).map(place => place.restaurantId);
-    const groups = () =>
-        trx('reportGroups').where({targetType: 'place', state: 'open'}).whereRaw('target_id = any(?)', [ids]);
-    // Locked first, so that a diner's report can't join a group that is about to go.
-    await groups().forUpdate().select('id');
-    await trx('reports')
-        .whereIn('groupId', groups().select('id'))
-        .whereNull('reporterId')
-        .whereIn('note', Object.values(NOTES))
-        .delete();
-    await groups().whereNotExists(trx('reports').whereRaw('group_id = report_groups.id')).delete();
+    await withdrawAutomaticReports(trx, {targetType: 'place', targetIds: ids}, Object.values(NOTES));
     await trx('importedPlaces').whereRaw('restaurant_id = any(?)', [ids]).update({reportedAs: null});
 }
 

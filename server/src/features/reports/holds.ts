@@ -1,20 +1,16 @@
 import type {Knex} from 'knex';
 import type {Context} from '../../context';
 import type {ReportedCopy} from '../../feature';
-import {copyColumns, openGroup, type Target} from './targets';
+import {fileAutomaticReports} from './automatic';
+import type {Target} from './targets';
 import {isOffensive} from './textFilter';
 
-const NAME_NOTE = 'From the word filter. It may be their real name.';
-
-async function fileForFilter(
-    {clock}: Context,
-    trx: Knex,
-    groupId: string,
-    copy: ReportedCopy,
-    note?: string,
-): Promise<void> {
-    await trx('reports').insert({groupId, reason: 'offensive', note, ...copyColumns(copy), createdAt: clock.now()});
-}
+const DOUBTFUL_NAME = {
+    kind: 'reported',
+    targetType: 'user',
+    reason: 'offensive',
+    note: 'From the word filter. It may be their real name.',
+} as const;
 
 export function openHold(trx: Knex.Transaction, {targetType, targetId}: Target): Knex.QueryBuilder {
     return trx('reportGroups').where({kind: 'held', state: 'open', targetType, targetId});
@@ -36,7 +32,8 @@ export async function holdForReview(
     copy: ReportedCopy,
 ): Promise<void> {
     await withdrawHold(trx, target);
-    await fileForFilter(context, trx, await openGroup(context, trx, 'held', target), copy);
+    const finding = {kind: 'held', targetType: target.targetType, reason: 'offensive'} as const;
+    await fileAutomaticReports(trx, finding, [{...copy, targetId: target.targetId}], context.clock.now());
 }
 
 /** Asks the moderators to look at a name that trips the filter and may well be real. It shows meanwhile. */
@@ -46,7 +43,7 @@ export async function flagDoubtfulName(
     {id, displayName}: {id: string; displayName: string},
 ): Promise<void> {
     if (isOffensive(displayName)) {
-        const groupId = await openGroup(context, trx, 'reported', {targetType: 'user', targetId: id});
-        await fileForFilter(context, trx, groupId, {text: displayName, authorId: id, restaurantId: null}, NAME_NOTE);
+        const copy = {targetId: id, text: displayName, authorId: id, restaurantId: null};
+        await fileAutomaticReports(trx, DOUBTFUL_NAME, [copy], context.clock.now());
     }
 }

@@ -8,6 +8,11 @@ export interface Target {
     targetId: string;
 }
 
+export interface Targets {
+    targetType: ReportTargetType;
+    targetIds: string[];
+}
+
 /** `reported` by people, `held` by the text filter, or `noticed` by a moderator, who hid it at once. */
 export type GroupKind = 'reported' | 'held' | 'noticed';
 
@@ -24,18 +29,31 @@ export function reportTarget({features}: Context, type: ReportTargetType): Repor
     return target;
 }
 
-/** The id of the target's open group, which stays locked so that no decision slips in before the report does. */
+/** Each target's open group, by the target's id. They stay locked, so that no decision slips in before the reports do. */
+export async function openGroups(
+    trx: Knex.Transaction,
+    kind: GroupKind,
+    {targetType, targetIds}: Targets,
+    now: Date,
+): Promise<Map<string, string>> {
+    const {rows} = await trx.raw<{rows: {id: string; targetId: string}[]}>(
+        `insert into report_groups (kind, target_type, target_id, created_at)
+        select :kind, :targetType, unnest(:targetIds ::uuid[]), :now
+        on conflict (target_type, target_id, kind) where state = 'open' do update set kind = excluded.kind
+        returning id, target_id`,
+        {kind, targetType, targetIds, now},
+    );
+    return new Map(rows.map(({id, targetId}) => [targetId, id]));
+}
+
 export async function openGroup(
     {clock}: Context,
     trx: Knex.Transaction,
     kind: GroupKind,
     {targetType, targetId}: Target,
 ): Promise<string> {
-    const [group] = await trx('reportGroups')
-        .insert({kind, targetType, targetId, createdAt: clock.now()}, ['id'])
-        .onConflict(trx.raw(`(target_type, target_id, kind) where state = 'open'`))
-        .merge(['kind']);
-    return group.id;
+    const [groupId] = (await openGroups(trx, kind, {targetType, targetIds: [targetId]}, clock.now())).values();
+    return groupId!;
 }
 
 export function copyColumns({text, authorId, restaurantId}: ReportedCopy) {

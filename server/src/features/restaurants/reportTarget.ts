@@ -1,12 +1,17 @@
 import {compact} from 'es-toolkit';
-import type {ReportTarget} from '../../feature';
+import type {ReportedCopy, ReportTarget} from '../../feature';
 import {updateRestaurant} from './editRestaurants';
+import type {Restaurant} from './restaurants';
+
+/** Wrong details are nobody's offence, so the copy names no author to suspend. */
+export function copyOfPlace({id, name, address}: Pick<Restaurant, 'id' | 'name' | 'address'>): ReportedCopy {
+    return {text: compact([name, address]).join('\n'), authorId: null, restaurantId: id};
+}
 
 export const placeReportTarget: ReportTarget = {
     async copy({db}, _reporter, id) {
-        const place = await db('restaurants').where({id, status: 'live'}).first('name', 'address');
-        // Wrong details are nobody's offence, so the report names no author to suspend.
-        return place && {text: compact([place.name, place.address]).join('\n'), authorId: null, restaurantId: id};
+        const place = await db('restaurants').where({id, status: 'live'}).first('id', 'name', 'address');
+        return place && copyOfPlace(place);
     },
 
     setHidden: (_context, trx, id, hidden) => updateRestaurant(trx, id, {status: hidden ? 'hidden' : 'live'}),
