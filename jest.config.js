@@ -12,8 +12,13 @@ module.exports = {
     transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
     transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`, COMPILED_RENDERER],
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts', '<rootDir>/test/app/time.ts'],
-    fakeTimers: {now: Date.parse('2027-01-07T17:00:00Z')},
+    setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
+    // Time passes only while a test waits, so the machine's speed can't change what happens first.
+    fakeTimers: {
+        enableGlobally: true,
+        now: Date.parse('2027-01-07T17:00:00Z'),
+        doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+    },
     // A test that is the first to open a screen also waits for Babel to compile it.
     testTimeout: 60_000,
 };

@@ -40,7 +40,6 @@ test.each([
 });
 
 test('on Android the copy stays until the chosen app has had time to read it', async () => {
-    jest.useFakeTimers();
     runOn('android');
     await share.download(EXPORT);
     jest.advanceTimersByTime(ANDROID_READING_TIME_MS - 1);
@@ -49,14 +48,11 @@ test('on Android the copy stays until the chosen app has had time to read it', a
     expect(disk.has(COPY)).toBe(true);
     jest.advanceTimersByTime(1);
     expect(disk.has(COPY)).toBe(false);
-    jest.useRealTimers();
 });
 
 test('a copy that is still waiting can be deleted at once', async () => {
-    jest.useFakeTimers();
     runOn('android');
     await share.download(EXPORT);
     share.deleteCopies();
     expect(disk.has(COPY)).toBe(false);
-    jest.useRealTimers();
 });

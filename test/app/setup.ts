@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {cleanupAsync, configure} from '@testing-library/react-native/pure';
+import {createDice} from '../../dev/demo/dice';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -19,6 +20,12 @@ jest.mock('remx', () => {
 
 configure({asyncUtilTimeout: 10_000});
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(() => {
+    // This also puts the clock back to its start.
+    jest.clearAllTimers();
+    const dice = createDice(7);
+    jest.spyOn(Math, 'random').mockImplementation(() => dice.between(0, 999_999) / 1_000_000);
+    return AsyncStorage.clear();
+});
 // The library's own clean-up first waits a turn outside `act`, in which timers would update the screen.
 afterEach(cleanupAsync);

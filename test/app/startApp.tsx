@@ -81,6 +81,8 @@ export async function startApp(setup: Setup = {}) {
     return app;
 }
 
+export const pass = (milliseconds: number) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
 /** Waits for the control, presses it, and lets what follows at once happen. */
 export async function press(name: string | RegExp, role = 'button') {
     const control = await screen.findByRole(role, {name});

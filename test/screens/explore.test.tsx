@@ -5,7 +5,7 @@ import {range} from 'es-toolkit';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {LONGEST_WAIT_MS} from '../../src/services/cache/createOfflineCopies';
 import {createTestDevice, POSITION} from '../app/platform';
-import {fill, pick, press, startApp} from '../app/startApp';
+import {fill, pass, pick, press, startApp} from '../app/startApp';
 import {ME} from '../fakeRoutes/accounts';
 import {areaRoutes, AREAS} from '../fakeRoutes/areas';
 import {aPhoto, SAM} from '../fakeRoutes/contributions';
@@ -46,10 +46,6 @@ const stored = async () => JSON.stringify(await AsyncStorage.getMany(await Async
 describe('what is kept for offline use', () => {
     const KEPT = ['listSavedPlaces', 'listConversations', 'listFriendRequests', 'listPlans', 'listFriends'];
     const loaded = app => KEPT.filter(name => app.server.inputsOf(name).length > 0);
-    const pass = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
-
-    beforeEach(() => jest.useFakeTimers());
-    afterEach(() => jest.useRealTimers());
 
     test('loads as soon as the first rows show, and no sooner', async () => {
         let answer;
@@ -117,7 +113,7 @@ describe('searching', () => {
     });
 
     test('a place leaves the Open now list when it closes', async () => {
-        jest.useFakeTimers({now: Date.parse('2027-01-16T02:58:30Z')});
+        jest.setSystemTime(new Date('2027-01-16T02:58:30Z'));
         const changes = [
             {at: '2027-01-16T03:00:00.000Z', day: 'Fri', time: '10 PM'},
             {at: '2027-01-16T22:00:00.000Z', day: 'Sat', time: '5 PM'},
@@ -126,11 +122,10 @@ describe('searching', () => {
         await press('Open now', 'checkbox');
         await screen.findByText('2 places open now');
 
-        await act(() => jest.advanceTimersByTimeAsync(90_000));
+        await pass(90_000);
 
         expect(screen.getByText('1 place open now')).toBeOnTheScreen();
         expect(rows()).toEqual([expect.stringMatching(/^Night Owl/)]);
-        jest.useRealTimers();
     });
 
     test('typing an area’s name offers to go there', async () => {

@@ -1,4 +1,4 @@
-import {act, cleanupAsync, render, screen, waitFor} from '@testing-library/react-native';
+import {act, render, screen, waitFor} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
@@ -9,7 +9,7 @@ import CrashBoundary from '../../src/components/frame/CrashBoundary';
 import * as launching from '../../src/launch';
 import {SCREENS} from '../../src/screens';
 import {xhrTransport} from '../../src/services/api/xhrTransport';
-import {press} from '../app/startApp';
+import {pass, press} from '../app/startApp';
 import {fakeAccounts} from '../fakeRoutes/accounts';
 import {createFakeServer} from '../fakeRoutes/fakeServer';
 
@@ -49,15 +49,8 @@ function everyParameter() {
 }
 
 const shown = () => screen.getByTestId(VISIBLE_SCREEN_TEST_ID).find(({props}) => props.componentName).props;
-const settle = () => act(() => new Promise(resolve => setTimeout(resolve, 20)));
 
 const launch = jest.spyOn(launching, 'launch');
-
-afterEach(async () => {
-    await cleanupAsync();
-    // This stops the services' timers.
-    await launch.mock.results[0].value.session.forget();
-});
 
 test(
     'the phone’s entry signs in, follows its launching link and opens every screen',
@@ -80,7 +73,7 @@ test(
         const params = everyParameter();
         for (const route of registered) {
             await act(() => platform.navigator.push(shown().componentId, {route, params}));
-            await settle();
+            await pass(20);
             expect({route: shown().componentName, crashes: crashes.mock.calls}).toEqual({route, crashes: []});
             await act(() => platform.navigator.close(shown().componentId));
         }

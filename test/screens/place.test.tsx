@@ -1,6 +1,6 @@
 import {openStateAt, venueToday, weekSpans} from '@sevenish/contract';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {press, startApp} from '../app/startApp';
+import {pass, press, startApp} from '../app/startApp';
 import {fakeContributions} from '../fakeRoutes/contributions';
 import {onePage} from '../fakeRoutes/fakeServer';
 import {aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
@@ -31,10 +31,6 @@ async function open(place, route = 'Places/Show') {
     await app.push(route, {placeId: place.id});
     return app;
 }
-
-const pass = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
-
-afterEach(() => jest.useRealTimers());
 
 test('a place opens from its row’s data, before its own request ends', async () => {
     const app = await start(PREMIUM, {opensFirstTab: true});
@@ -92,7 +88,7 @@ test('a place that is gone says so, though its row is still at hand', async () =
 
 test('the chip and today follow the venue’s clock, and offline the chip claims no more than it knows', async () => {
     const now = new Date('2027-01-08T16:00-05:00');
-    jest.useFakeTimers({now});
+    jest.setSystemTime(now);
     const timeZone = 'America/New_York';
     const hours = [
         {weekday: 5, opens: '12:00', closes: '14:30'},
@@ -129,7 +125,6 @@ describe('the live camera', () => {
     });
 
     test('is unavailable after 15 seconds without a new picture, not counting time in the background', async () => {
-        jest.useFakeTimers();
         const {platform} = await open(PREMIUM, 'Places/Camera');
         await screen.findByTestId('video');
         await act(async () => platform.foreground.set(false));

@@ -72,7 +72,7 @@ it('shows a message that came while offline, and one that came just after', asyn
     await app.setOnline(true);
     await act(async () => mara.writes('After'));
     expect(await screen.findByText('During')).toBeOnTheScreen();
-    expect(screen.getByText('After')).toBeOnTheScreen();
+    expect(await screen.findByText('After')).toBeOnTheScreen();
 });
 
 it('sends a message that was still waiting for a socket when the phone was locked, and then hangs up', async () => {

@@ -49,7 +49,6 @@ test('Android’s clock is held to the limits', () => {
 });
 
 test('iOS’s wheels choose nothing until Done, and can be closed', () => {
-    jest.useFakeTimers();
     render(
         <ThemeProvider theme={THEMES.light}>
             <DateSheet {...BIRTHDAY} />
@@ -61,5 +60,4 @@ test('iOS’s wheels choose nothing until Done, and can be closed', () => {
     expect(BIRTHDAY.onPick).toHaveBeenCalledWith('1994-03-09');
     fireEvent.press(screen.getByRole('button', {name: 'Close'}));
     expect(BIRTHDAY.onCancel).toHaveBeenCalledTimes(1);
-    jest.useRealTimers();
 });

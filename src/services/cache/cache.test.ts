@@ -4,8 +4,6 @@ import {openUserStorage} from '../session/userStorage';
 import {createQueries, MOST_IDLE_QUERIES} from './createQueries';
 import {MOST_STORED_CHARACTERS, persistCache} from './persistCache';
 
-jest.useFakeTimers();
-
 async function launchAs(userId, build = '1') {
     await jest.advanceTimersByTimeAsync(5000);
     const queries = new QueryClient();

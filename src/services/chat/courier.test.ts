@@ -6,12 +6,6 @@ import {createOutbox} from './outbox';
 
 const HOUR_MS = 3_600_000;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => {
-    jest.useRealTimers();
-    jest.restoreAllMocks();
-});
-
 /** The real outbox and courier, on a disk and a server that outlive a restart of the app. */
 async function createWorld() {
     const stored = [];

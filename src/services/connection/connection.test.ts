@@ -4,8 +4,6 @@ import {createTestDevice} from '../../../test/app/platform';
 import {Unreachable} from '../api/errors';
 import {createConnection} from './createConnection';
 
-jest.useFakeTimers();
-
 async function afterFailure(error) {
     const device = createTestDevice();
     const send = jest.fn().mockRejectedValue(error);
