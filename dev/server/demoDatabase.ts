@@ -2,7 +2,7 @@ import {mkdir, rename, rm} from 'node:fs/promises';
 import type {Knex} from 'knex';
 import {connect} from '../../server/src/database/connect';
 import {mediaFolderOf} from '../folders';
-import {administer, databaseUrl} from './localDatabase';
+import {administer, databaseUrl, dropDatabase} from './localDatabase';
 
 /** The database's comment, which says that it is ours to replace. */
 const LABEL = 'Sevenish demo town';
@@ -37,7 +37,7 @@ async function requireOurs(admin: Knex, name: string): Promise<void> {
 export async function dropDemoDatabase(name: string): Promise<void> {
     await administer(async admin => {
         await requireOurs(admin, name);
-        await admin.raw('drop database if exists ?? with (force)', [name]);
+        await dropDatabase(admin, name);
     });
     await rm(mediaFolderOf(name), {recursive: true, force: true});
 }

@@ -35,3 +35,12 @@ export async function administer<T>(work: (db: Knex) => PromiseLike<T>): Promise
         await db.destroy();
     }
 }
+
+/** Not `with (force)`, which only a superuser may use while autovacuum is at work in the database. */
+export async function dropDatabase(admin: Knex, name: string): Promise<void> {
+    await admin.raw(
+        'select pg_terminate_backend(pid) from pg_stat_activity where datname = ? and usename = current_user',
+        [name],
+    );
+    await admin.raw('drop database if exists ??', [name]);
+}

@@ -5,7 +5,7 @@ import {readdir} from 'node:fs/promises';
 import {after, test} from 'node:test';
 import {fileURLToPath} from 'node:url';
 import {SMTPServer} from 'smtp-server';
-import {administer, databaseUrl} from '../../../dev/server/localDatabase';
+import {administer, databaseUrl, dropDatabase} from '../../../dev/server/localDatabase';
 import {startTestServer} from '../../test/server';
 import {createMailer} from '../adapters/mailer';
 import {createDiskStore} from '../adapters/media/disk';
@@ -60,7 +60,7 @@ test('a database that is not in UTF-8 is refused', async t => {
     const db = connect(databaseUrl(name));
     t.after(async () => {
         await db.destroy();
-        await administer(admin => admin.raw('drop database ??', [name]));
+        await administer(admin => dropDatabase(admin, name));
     });
     await assert.rejects(complaintsWith({db}), /DATABASE_URL names a database in SQL_ASCII/);
 });
