@@ -81,6 +81,7 @@ export async function startPretendIssuer(host: string, manner: Manner): Promise<
 
     const app = express().use(formBody);
     const listener = app.listen(0, '127.0.0.1');
+    listener.keepAliveTimeout = 0;
     await once(listener, 'listening');
     const url = `http://${host}:${(listener.address() as AddressInfo).port}`;
     issuer.url = url;

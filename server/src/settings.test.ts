@@ -4,7 +4,7 @@ import {homedir} from 'node:os';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {fileURLToPath} from 'node:url';
-import getPort from 'get-port';
+import {quietPort} from '../test/ports';
 import {readSettings} from './settings';
 
 const GOOD = {
@@ -78,7 +78,7 @@ test('a bad setting is named, and its value is not repeated', () => {
 test('a server that can’t reach its database says so in one line, and exits with 1', async () => {
     const env = {
         ...GOOD,
-        DATABASE_URL: `postgresql://sevenish:hunter2@127.0.0.1:${await getPort()}/sevenish`,
+        DATABASE_URL: `postgresql://sevenish:hunter2@127.0.0.1:${await quietPort()}/sevenish`,
         MEDIA_URL: 'file:///nowhere',
     };
     const main = fileURLToPath(new URL('main.ts', import.meta.url));

@@ -1,9 +1,15 @@
+import {createHash} from 'node:crypto';
 import {boxAround, wrapLongitude, type Box, type HoursRow} from '@sevenish/contract';
 import {clamp, round} from 'es-toolkit';
 import fc from 'fast-check';
 import {DateTime} from 'luxon';
 
 export const SEEDED = {seed: Number(process.env.TEST_SEED ?? 7)};
+
+/** Bytes that look random, and are the same for the same seed. */
+export function noise(length: number, seed = SEEDED.seed): Buffer {
+    return createHash('shake128', {outputLength: length}).update(String(seed)).digest();
+}
 
 // A city, the date line, both poles, and where the equator meets the prime meridian.
 const AWKWARD_SPOTS = [

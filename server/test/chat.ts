@@ -26,8 +26,12 @@ export function socketAddress(serverUrl: string, token: string) {
     return `${serverUrl.replace('http', 'ws')}${SOCKET_PATH}?token=${token}`;
 }
 
-/** An open socket that keeps every frame that it gets. */
-export async function connectAs({url}: {url: string}, person: Pick<TestPerson, 'call'>) {
+/** An open socket that keeps every frame that it gets, and gets none about what was done before. */
+export async function connectAs(
+    {url, catchUp}: {url: string; catchUp?(): Promise<void>},
+    person: Pick<TestPerson, 'call'>,
+) {
+    await catchUp?.();
     const socket = new WebSocket(socketAddress(url, (await person.call('createSocketTicket')).token));
     const frames: ServerFrame[] = [];
     socket.on('message', data => frames.push(JSON.parse(String(data))));

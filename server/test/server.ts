@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {createServer as createHttpServer, type RequestListener} from 'node:http';
@@ -12,6 +13,7 @@ import {createMailer} from '../src/adapters/mailer';
 import {createDiskStore} from '../src/adapters/media/disk';
 import type {ServerParts} from '../src/context';
 import {createServer} from '../src/createServer';
+import {defineTopic} from '../src/runtime/bus';
 import {readSettings} from '../src/settings';
 import {createClient} from './client';
 import {createTestDatabase, type TestDatabase} from './database';
@@ -24,6 +26,8 @@ export const TEST_ENVIRONMENT = {
 
 /** A Friday, hours from midnight in London, New York and Los Angeles. */
 const USUAL_START = '2026-06-12T16:00:00Z';
+
+const marks = defineTopic<string>('marks');
 
 interface Options extends Partial<Omit<ServerParts, 'clock'>> {
     /** Another server's database, to run two on one. */
@@ -51,7 +55,8 @@ export async function startTestServer({
     const clock = createSettableClock();
     clock.set(now);
 
-    const listener = createHttpServer().listen(0, '127.0.0.1');
+    // Only the client ends an idle connection. After a stall, the server could end one that holds a new request.
+    const listener = createHttpServer({keepAliveTimeout: 0}).listen(0, '127.0.0.1');
     await once(listener, 'listening');
     const url = `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;
     const settings = readSettings({
@@ -93,6 +98,9 @@ export async function startTestServer({
         });
     }
 
+    const marksHeard = new Set<string>();
+    marks.subscribe(server.context, mark => marksHeard.add(mark));
+
     return {
         url,
         context: server.context,
@@ -104,9 +112,18 @@ export async function startTestServer({
         nobody: createClient(url),
         finishJobs,
 
+        /** Waits until this server has heard the news of every commit so far, which trails the reply to a request. */
+        async catchUp() {
+            const mark = randomUUID();
+            await marks.publish(db, mark);
+            await eventually(() => marksHeard.delete(mark));
+        },
+
         /** Moves the clock on, and runs the jobs that fall due. */
         async advance(duration: DurationLike) {
             const ms = Duration.fromDurationLike(duration).toMillis();
+            // A running job can't be rescheduled, and may be about to fail.
+            await finishJobs();
             clock.set(new Date(clock.now().getTime() + ms));
             await db.raw(
                 `select graphile_worker.reschedule_jobs(array[id], run_at => run_at - ? * interval '1 millisecond')

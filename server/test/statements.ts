@@ -5,14 +5,21 @@ import pg from 'pg';
 const BACKGROUND =
     /graphile_worker"?\.(_private|force_unlock)|^(un)?listen |^update "sockets" set "expires_at" = \$1 where id = any/i;
 
-/** The SQL that this process sends while `work` runs, on any connection. Its length is a cost that needs no clock. */
-export async function statementsDuring(work: () => unknown): Promise<string[]> {
+/** Falls due once a minute, on whichever request comes next. */
+export const SESSION_CHECK = 'select "id" from "sessions" where "id" = $1 limit $2';
+
+/** The SQL that this process sends while `work` runs, on any connection. */
+export async function allStatementsDuring(work: () => unknown): Promise<string[]> {
     const query = mock.method(pg.Client.prototype, 'query');
     try {
         await work();
-        const statements = query.mock.calls.map(({arguments: [statement]}) => statement.text ?? statement);
-        return statements.filter(sql => !BACKGROUND.test(sql));
+        return query.mock.calls.map(({arguments: [statement]}) => statement.text ?? statement);
     } finally {
         query.mock.restore();
     }
+}
+
+/** The same without what the passing of time causes. Its length is a cost that needs no clock. */
+export async function statementsDuring(work: () => unknown): Promise<string[]> {
+    return (await allStatementsDuring(work)).filter(sql => !BACKGROUND.test(sql) && sql !== SESSION_CHECK);
 }

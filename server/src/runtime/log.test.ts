@@ -9,7 +9,7 @@ test('a stray rejection is survived, a stray exception is not, and neither is qu
         logStrayErrors(createLog('info'));
         Promise.reject(new Error('No mailbox for telltale@sevenish.test'));
         Promise.reject('Telltale');
-        setTimeout(() => { throw new Error('Telltale\\n    at home'); });`;
+        setImmediate(() => { throw new Error('Telltale\\n    at home'); });`;
     const {status, stdout, stderr} = spawnSync(process.execPath, ['--import', 'tsx', '--input-type=module'], {
         input: script,
         encoding: 'utf8',

@@ -19,8 +19,7 @@ export async function setScene() {
     try {
         const cast = await addCast(server);
         const things = await addThings(server, cast);
-        await server.finishJobs();
-        return {server, cast, ...things, ...(await takeSnapshot(server.db)), log: () => logLines.join('')};
+        return {server, cast, ...things, ...(await takeSnapshot(server)), log: () => logLines.join('')};
     } catch (error) {
         await server.stop();
         throw error;

@@ -1,17 +1,19 @@
-import type {Knex} from 'knex';
+import type {TestServer} from '../server';
 
 // Refused requests and open sockets move these too.
 const BOOKKEEPING = ['rate_limits', 'sockets'];
 
 /** Copies every table, so that a test can tell whether a request changed anything, and can undo it in milliseconds. */
-export async function takeSnapshot(db: Knex) {
+export async function takeSnapshot({db, finishJobs}: TestServer) {
     const {rows: tables} = await db.raw(
         `select table_name as name, string_agg(quote_ident(column_name), ',') as columns
          from information_schema.columns join information_schema.tables using (table_schema, table_name)
          where table_schema = 'public' and table_type = 'BASE TABLE' and is_generated = 'NEVER' group by 1`,
     );
     const copies = tables.map(({name}) => `create table snapshot.${name} as table ${name};`).join('');
-    const keepChanges = () => db.raw(`drop schema if exists snapshot cascade; create schema snapshot; ${copies}`);
+    // What a request does includes the jobs that it leaves behind.
+    const afterJobs = (sql: string, options = {}) => finishJobs().then(() => db.raw(sql).options(options));
+    const keepChanges = () => afterJobs(`drop schema if exists snapshot cascade; create schema snapshot; ${copies}`);
     await keepChanges();
 
     // Foreign keys are checked as a statement ends, so within one the order of the tables doesn't matter.
@@ -32,9 +34,9 @@ export async function takeSnapshot(db: Knex) {
 
     return {
         keepChanges,
-        restore: () => db.raw(undo),
+        restore: () => afterJobs(undo),
         async changedTables(): Promise<string[]> {
-            const {rows} = await db.raw(compare).options({name: 'compare with the snapshot'});
+            const {rows} = await afterJobs(compare, {name: 'compare with the snapshot'});
             return rows.map(({name}) => name);
         },
     };

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
 import {decodeJwt} from 'jose';
+import {databaseUrl} from '../../../../dev/server/localDatabase';
 import {walkSignIn} from '../../../../dev/signIn/walkSignIn';
 import {connectAs} from '../../../test/chat';
 import {createClient} from '../../../test/client';
@@ -9,7 +10,7 @@ import {eventually} from '../../../test/eventually';
 import {newAddress} from '../../../test/people';
 import {startTestServer} from '../../../test/server';
 import {enterWith, signInByEmail} from '../../../test/signIn';
-import {statementsDuring} from '../../../test/statements';
+import {allStatementsDuring, SESSION_CHECK} from '../../../test/statements';
 import {tracesOf} from '../../../test/traces';
 import {bus} from '../../runtime/bus';
 import {authenticate} from './authenticate';
@@ -44,13 +45,13 @@ test('a token that was seen before costs no query and no signature check', async
     const checks = t.mock.method(crypto.subtle, 'verify');
     const costs = [];
     for (let use = 0; use < 2; use++) {
-        const statements = await statementsDuring(() => authenticate(server.context, accessToken));
-        costs.push([statements.filter(sql => sql.includes('sessions')).length, checks.mock.callCount()]);
+        const statements = await allStatementsDuring(() => authenticate(server.context, accessToken));
+        costs.push([statements.filter(sql => sql.includes('sessions')), checks.mock.callCount()]);
         checks.mock.resetCalls();
     }
     assert.deepEqual(costs, [
-        [1, 1],
-        [0, 0],
+        [[SESSION_CHECK], 1],
+        [[], 0],
     ]);
     assert.equal((await authenticate(server.context, accessToken)).id, user.id);
 });
@@ -115,7 +116,7 @@ for (const [ending, end] of Object.entries({
 
         await end(phone);
         assert.deepEqual([await isLetIn(phone), await refreshStatus(phone)], [false, 401]);
-        await closed;
+        await Promise.all([closed, twin.catchUp()]);
         assert.ok(!(await isLetIn(phone, twin)));
         assert.equal(await isLetIn(otherPhone), ending === 'signing out');
     });
@@ -124,6 +125,8 @@ for (const [ending, end] of Object.entries({
 test('a server that missed the news of a sign-out still refuses the token', async () => {
     const [seenEarlier, seenInGap] = [await signInByEmail(server), await signInByEmail(server)];
     assert.ok(await isLetIn(seenEarlier, twin));
+    // Its listener can't come back until this is undone.
+    twin.context.settings.DATABASE_URL = databaseUrl('sevenish_test_missing');
     await server.db.raw(
         `select pg_terminate_backend(pid) from pg_stat_activity
          where datname = current_database() and query = 'listen sevenish'`,
@@ -132,6 +135,7 @@ test('a server that missed the news of a sign-out still refuses the token', asyn
 
     assert.ok(await isLetIn(seenInGap, twin));
     await Promise.all([seenEarlier.call('endSession'), seenInGap.call('endSession')]);
+    twin.context.settings.DATABASE_URL = server.database.url;
     await eventually(() => bus(twin.context).isListening() && bus(server.context).isListening());
     assert.deepEqual([await isLetIn(seenEarlier, twin), await isLetIn(seenInGap, twin)], [false, false]);
 });

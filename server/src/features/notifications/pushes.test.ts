@@ -11,11 +11,11 @@ import {addPerson} from '../../../test/people';
 import {startTestServer} from '../../../test/server';
 import {createPushRelay} from '../../adapters/push';
 import {sendMessages} from '../chat/sending';
-import {forgetSockets} from '../chat/socket/presence';
+import {forgetSockets, PRESENCE_LIFE} from '../chat/socket/presence';
 
 const received = [];
 const nextReplies = [];
-const relay = createServer(async (request, response) => {
+const relay = createServer({keepAliveTimeout: 0}, async (request, response) => {
     assert.equal(request.url, '/api/push');
     received.push(...(await json(request)).notifications);
     const {status = 200, logs = []} = nextReplies.shift() ?? {};
@@ -97,10 +97,10 @@ it('pushes once the app has hung up, though a dead server still lists an earlier
 
 it('makes up for the pushes that a dead server’s socket held back', async () => {
     const {ben, pushed, anaWrites} = await benHasAPhone();
-    const expiresAt = new Date(server.context.clock.now().getTime() + 30_000);
+    const expiresAt = new Date(server.context.clock.now().getTime() + PRESENCE_LIFE.milliseconds);
     await server.db('sockets').insert({sessionId: ben.actor.sessionId, expiresAt});
     assert.deepEqual(await anaWrites(), []);
-    await server.advance({minutes: 1});
+    await server.advance(PRESENCE_LIFE);
     await forgetSockets.run(server.context);
     await server.finishJobs();
     assert.equal(pushed().length, 1);

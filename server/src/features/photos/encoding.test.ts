@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import {randomBytes} from 'node:crypto';
 import {test} from 'node:test';
 import sharp from 'sharp';
+import {noise} from '../../../test/arbitraries';
 import {assertBare, cameraPhoto} from '../../../test/photos';
 import {encodePhoto, MAX_THUMB_BYTES} from './encoding';
 
@@ -26,10 +26,10 @@ test('a sideways 12-megapixel photo with GPS comes out upright, within 2048 px a
 });
 
 test('even pure noise gives a thumbnail under 20 kB', async () => {
-    const noise = await sharp(randomBytes(320 * 320 * 3), {raw: {width: 320, height: 320, channels: 3}})
+    const photo = await sharp(noise(320 * 320 * 3), {raw: {width: 320, height: 320, channels: 3}})
         .png()
         .toBuffer();
-    assert.ok((await encodePhoto(noise)).files.thumbnail.length < MAX_THUMB_BYTES);
+    assert.ok((await encodePhoto(photo)).files.thumbnail.length < MAX_THUMB_BYTES);
 });
 
 test('odd shapes and colour spaces are taken, and transparency turns white', async () => {

@@ -168,14 +168,12 @@ test('a vote that is still waiting for its turn at the deadline is refused, and 
 test('the deadline closes a plan that nobody reads, once, after the server that made it has stopped', async () => {
     const {ana, ben, places, ...first} = await addPlan(server);
     await ana.call('cancelPlan', {id: first.id});
-    const {id} = await throughSecond(ana).call(
-        'createPlan',
-        planOf(server, places, [ben], {closesAt: new Date(server.clock.now().getTime() + 20_000).toISOString()}),
-    );
+    const {id} = await throughSecond(ana).call('createPlan', planOf(server, places, [ben]));
     await ben.call('voteInPlan', {id, restaurantId: places[2].id, vote: 'fine'});
     const told = await listenAs(ben);
     await second.stop();
     second = await startTestServer({database: server.database, now: server.clock.now().toISOString()});
-    await server.advance({seconds: 20});
+    assert.equal(await storedState(id), 'open');
+    await server.advance({hours: 2});
     assert.deepEqual([await storedState(id), await told()], ['closed', ['It’s decided: Zest']]);
 });

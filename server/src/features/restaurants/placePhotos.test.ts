@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
-import {randomBytes, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {gzipSync} from 'node:zlib';
 import {range} from 'es-toolkit';
+import {noise} from '../../../test/arbitraries';
 import {addPerson} from '../../../test/people';
 import {addPlace, addPlaces, changePlace, everyDay, metersNorth, TOWN} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
@@ -28,7 +29,7 @@ async function addPhotos(given) {
         key: `photo-${index}`,
         width: 800,
         height: 600,
-        placeholder: randomBytes(24).toString('base64'),
+        placeholder: noise(24, index).toString('base64'),
         createdAt: new Date(index),
         approvedAt: new Date(index),
         ...photo,
