@@ -31,8 +31,6 @@ jest.mock('react-native-keychain', () => require('../app/keychain').createKeycha
 jest.mock('react-native-maps', () => require('../app/maps'));
 jest.mock('react-native-video', () => 'Video');
 
-const TIME_TO_COMPILE_EVERY_SCREEN_MS = 240_000;
-
 /** A value for every parameter that any route requires, by its type, so that only a new type needs a line here. */
 function everyParameter() {
     const folder = join(__dirname, '../../src/definitions/routes');
@@ -52,34 +50,30 @@ const shown = () => screen.getByTestId(VISIBLE_SCREEN_TEST_ID).find(({props}) =>
 
 const launch = jest.spyOn(launching, 'launch');
 
-test(
-    'the phone’s entry signs in, follows its launching link and opens every screen',
-    async () => {
-        const {routes, authenticate} = fakeAccounts();
-        xhrTransport.mockImplementation(createFakeServer(routes, authenticate).transport);
-        Linking.getInitialURL.mockResolvedValue('sevenish://people');
-        const crashes = jest.spyOn(CrashBoundary, 'getDerivedStateFromError');
-        mockNativeComponents();
-        const registrations = jest.spyOn(Navigation, 'registerComponent');
+test('the phone’s entry signs in, follows its launching link and opens every screen', async () => {
+    const {routes, authenticate} = fakeAccounts();
+    xhrTransport.mockImplementation(createFakeServer(routes, authenticate).transport);
+    Linking.getInitialURL.mockResolvedValue('sevenish://people');
+    const crashes = jest.spyOn(CrashBoundary, 'getDerivedStateFromError');
+    mockNativeComponents();
+    const registrations = jest.spyOn(Navigation, 'registerComponent');
 
-        render(<ApplicationMock entryPoint={() => require('../../index')} />);
-        await waitFor(() => expect(shown().componentName).toBe('Auth/Welcome'));
-        await press(/e-mail/i);
-        await waitFor(() => expect(shown().componentName).toBe('People/List'));
+    render(<ApplicationMock entryPoint={() => require('../../index')} />);
+    await waitFor(() => expect(shown().componentName).toBe('Auth/Welcome'));
+    await press(/e-mail/i);
+    await waitFor(() => expect(shown().componentName).toBe('People/List'));
 
-        const {platform, session} = launch.mock.results[0].value;
-        const registered = registrations.mock.calls.map(([route]) => route);
-        expect(registered).toEqual(Object.keys(SCREENS));
-        const params = everyParameter();
-        for (const route of registered) {
-            await act(() => platform.navigator.push(shown().componentId, {route, params}));
-            await pass(20);
-            expect({route: shown().componentName, crashes: crashes.mock.calls}).toEqual({route, crashes: []});
-            await act(() => platform.navigator.close(shown().componentId));
-        }
+    const {platform, session} = launch.mock.results[0].value;
+    const registered = registrations.mock.calls.map(([route]) => route);
+    expect(registered).toEqual(Object.keys(SCREENS));
+    const params = everyParameter();
+    for (const route of registered) {
+        await act(() => platform.navigator.push(shown().componentId, {route, params}));
+        await pass(20);
+        expect({route: shown().componentName, crashes: crashes.mock.calls}).toEqual({route, crashes: []});
+        await act(() => platform.navigator.close(shown().componentId));
+    }
 
-        await act(() => session.signOut());
-        await waitFor(() => expect(shown().componentName).toBe('Auth/Welcome'));
-    },
-    TIME_TO_COMPILE_EVERY_SCREEN_MS,
-);
+    await act(() => session.signOut());
+    await waitFor(() => expect(shown().componentName).toBe('Auth/Welcome'));
+});
