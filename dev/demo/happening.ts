@@ -12,11 +12,13 @@ import {EVENT_NOTES, HOUSE_POSTS, KITCHEN_POSTS, ONE_OFF_POSTS, type DemoPost} f
 /** Nearly every post is weekly for a year, so the town stays busy long after it was seeded. */
 export async function seedHappening({context, areas, cast, places, known}: Demo): Promise<void> {
     const {db, clock} = context;
-    const today = localDay(areas.alderport.timeZone, clock.now()).date;
+    // One instant for all the posts, or today's would be refused if midnight came meanwhile.
+    const now = clock.now();
+    const today = localDay(areas.alderport.timeZone, now).date;
     const inAYear = addDays(today, POST_LIMITS.daysAhead);
     const next = (weekday: number) => addDays(today, (weekday - new Date(today).getUTCDay() + 7) % 7);
     const post = ({id, owner}: DemoPlace, fields: DemoPost, date: string, repeatsUntil?: string) =>
-        createPost(context, owner!, {...fields, restaurantId: id, date, repeatsUntil});
+        createPost({...context, clock: {now: () => now}}, owner!, {...fields, restaurantId: id, date, repeatsUntil});
     const sponsor = ({id}: DemoPlace, area: Area, headline: string) =>
         db.transaction(trx =>
             saveSponsoredCard(trx, {restaurantId: id, areaId: area.id, headline, startDate: today, endDate: inAYear}),
