@@ -1,4 +1,5 @@
-import type {BrowserContextOptions, FileChooser, Page} from '@playwright/test';
+import type {BrowserContextOptions, Locator, Page} from '@playwright/test';
+import {noop} from 'es-toolkit';
 import type {TabName} from '../../src/definitions/Navigator';
 import type {Destination} from '../../src/definitions/routes';
 import type {DeviceState} from '../phone/device';
@@ -30,7 +31,7 @@ export interface Phone extends Page {
     /** Answers the date or time picker that is showing, with YYYY-MM-DD or HH:mm. */
     pickDate(value: string): Promise<void>;
     /** Runs the taps that open the photo picker, and picks that file. */
-    pickPhoto(file: Parameters<FileChooser['setFiles']>[0], openPicker: () => Promise<unknown>): Promise<void>;
+    pickPhoto(file: Parameters<Locator['setInputFiles']>[0], openPicker: () => Promise<unknown>): Promise<void>;
     /** Quits and launches the app. Its storage and the switches stay. */
     restart(): Promise<void>;
 }
@@ -79,8 +80,10 @@ export async function launchPhone(page: Page, serverUrl: string, state: Partial<
             await page.locator('.date-picker').getByRole('button', {name: 'Done'}).click();
         },
         async pickPhoto(file, openPicker) {
-            const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
-            await chooser.setFiles(file);
+            // Listening keeps Chromium's chooser shut. It isn't waited for, since it opens only soon after a tap.
+            page.once('filechooser', noop);
+            await openPicker();
+            await page.locator('input[type=file]').setInputFiles(file);
         },
         async restart() {
             await page.reload();

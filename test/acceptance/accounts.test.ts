@@ -69,10 +69,11 @@ for (const timezoneId of ['Europe/Berlin', 'Pacific/Honolulu']) {
     test(`signing up in ${timezoneId} keeps the birth date as picked`, async ({server, openPhone}) => {
         server.clock.set('2030-06-01T12:00:00Z');
         const place = await addPlace(server);
-        const phone = await openPhone(null, {timezoneId, now: '2027-01-07T17:00:00Z'});
+        // Identity tokens bear the real time, so a phone that is ahead of it would find them expired.
+        const phone = await openPhone(null, {timezoneId, now: '2025-01-07T17:00:00Z'});
         await continueWithEmail(phone, server, newAddress());
         await phone.getByLabel('Your name').fill('Noor Haddad');
-        await createAccount(phone, '2014-01-07');
+        await createAccount(phone, '2012-01-07');
         await button(phone, 'Continue').click();
 
         const consent = phone.getByRole('switch', {name: 'Remember my home area'});
@@ -82,9 +83,9 @@ for (const timezoneId of ['Europe/Berlin', 'Pacific/Honolulu']) {
         await button(phone, 'Start exploring').click();
 
         await expect(phone.screen.getByText(place.name)).toBeVisible();
-        expect(await server.db('users')).toMatchObject([
-            {displayName: 'Noor Haddad', birthDate: '2014-01-07', homeAreaName: TOWN.name},
-        ]);
+        await expect
+            .poll(() => server.db('users'))
+            .toMatchObject([{displayName: 'Noor Haddad', birthDate: '2012-01-07', homeAreaName: TOWN.name}]);
     });
 }
 

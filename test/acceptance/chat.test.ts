@@ -5,6 +5,8 @@ import {addPair, bodiesFor} from '../../server/test/chat';
 import {addPerson} from '../../server/test/people';
 import {addPlace, everyDay, metersNorth} from '../../server/test/places';
 import {expect, test, type Phone} from '../support/browser';
+import {withClockHeld} from '../support/heldClock';
+import {settle} from '../support/settle';
 
 const button = (phone: Phone, name: string | RegExp) => phone.getByRole('button', {name, exact: true});
 
@@ -17,6 +19,7 @@ async function openThread(phone: Phone, friendName: string) {
     await phone.openTab('People');
     await button(phone, `Message ${friendName}`).click();
     await phone.getByRole('textbox', {name: 'Message'}).waitFor();
+    await settle(phone);
 }
 
 async function twoInAThread(server, openPhone) {
@@ -37,14 +40,23 @@ test('check 6: a new friend’s message shows live in the open thread, and as a 
     await anas.openTab('People');
     await button(anas, 'Add a friend').click();
     await anas.getByLabel('Your friend’s e-mail').fill(ben.email);
-    await button(anas, 'Send request').click();
-    await button(bens, /Sent you a friend request/).click();
+    await withClockHeld(bens, async () => {
+        await button(anas, 'Send request').click();
+        await button(bens, /Sent you a friend request/).click();
+    });
     await button(bens, 'Accept Ana Silva').click();
     await openThread(bens, 'Ana Silva');
     await openThread(anas, 'Ben Okafor');
 
-    await say(anas, 'Food tonight?');
-    await expect(bens.screen.getByText('Food tonight?')).toBeVisible({timeout: 2000});
+    // The two seconds are counted on the phones' clocks: none for sending, and less than two for showing.
+    await withClockHeld(bens, async () => {
+        await withClockHeld(anas, async () => {
+            await say(anas, 'Food tonight?');
+            await expect.poll(() => bens.socketFrames.map(({body}) => body)).toContain('Food tonight?');
+        });
+        await bens.clock.runFor(1999);
+        await expect(bens.screen.getByText('Food tonight?')).toBeVisible();
+    });
     await expect(anas.screen.getByText('Read', {exact: true})).toBeVisible();
 
     await button(anas, 'Send a place').click();
@@ -55,6 +67,7 @@ test('check 6: a new friend’s message shows live in the open thread, and as a 
     await bens.back();
     await bens.setDevice({foreground: false});
     await expect.poll(() => server.db('sockets').whereNull('ticketHash')).toHaveLength(1);
+    await expect.poll(() => server.db('pushTokens')).toHaveLength(2);
     await say(anas, 'Sevenish?');
     const pushes = async () => (await bens.device()).pushes.filter(({body}) => body === 'Sent you a message');
     await expect.poll(pushes).toMatchObject([{title: 'Ana Silva'}]);
@@ -121,14 +134,18 @@ test('a long thread opens at its end, pages back to its start, and holds its pla
     await expect(message('Number 500')).toBeInViewport();
 
     await phone.mouse.move(200, 400);
-    await expect(async () => {
+    async function scrollUp() {
         await phone.mouse.wheel(0, -6000);
-        await expect(message('Number 1')).toBeInViewport({timeout: 300});
-    }).toPass({intervals: [0]});
+        await settle(phone);
+        return message('Number 1').evaluateAll(([first]) => first?.getBoundingClientRect().top > 0);
+    }
+    await expect.poll(scrollUp, {intervals: [0], timeout: 0}).toBe(true);
+    await expect(message('Number 1')).toBeInViewport();
     expect(await phone.screen.getByText(/^Number/).count()).toBeLessThan(100);
 
     await benWrites(['Newest']);
     await expect.poll(async () => (await ben.call('getConversation', {id})).partyReadSeq).toBe(501);
+    await settle(phone);
     await expect(message('Number 1')).toBeInViewport();
     await say(phone, 'Caught up');
     await expect(message('Caught up')).toBeInViewport();

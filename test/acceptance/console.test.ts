@@ -185,8 +185,7 @@ async function queuePhotos(server, count) {
 }
 
 const tileOf = (page, id) => page.locator(`.photos img[src*="${id}"]`);
-const pressAndLoad = (page, key) =>
-    Promise.all([page.waitForEvent('load', {timeout: 60_000}), page.keyboard.press(key)]);
+const pressAndLoad = (page, key) => Promise.all([page.waitForEvent('load'), page.keyboard.press(key)]);
 
 test('300 photos of which 10 are bad are cleared in at most 40 clicks and key presses', async ({server, page}) => {
     const {uploader, ids} = await queuePhotos(server, 300);

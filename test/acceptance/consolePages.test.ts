@@ -7,7 +7,7 @@ import {cameraPhoto, decidePhotos} from '../../server/test/photos';
 import {addArea, addPlace, metersNorth, TOWN} from '../../server/test/places';
 import {axeOn} from '../support/axe';
 import {expect, test} from '../support/browser';
-import {follow, press, signInToConsole, startModerating} from '../support/console';
+import {finishLoading, follow, press, signInToConsole, startModerating} from '../support/console';
 
 const MARKUP = `"'></textarea></title><mark>&amp;`;
 
@@ -113,6 +113,8 @@ test('every page is accessible and fits, on a light desktop and on a dark phone'
         for (const [colorScheme, width] of Object.entries({dark: 320, light: 1280})) {
             await page.emulateMedia({colorScheme});
             await page.setViewportSize({width, height: 800});
+            await page.waitForFunction(wanted => innerWidth === wanted, width);
+            await finishLoading(page);
             const {violations} = await (await axeOn(page)).analyze();
             const found = violations.map(({id, nodes}) => `${id}: ${nodes.map(({target}) => target).join(', ')}`);
             expect.soft(found, `${page.url()} in ${colorScheme}`).toEqual([]);

@@ -80,7 +80,7 @@ test('check 5: a photo leaves its GPS on the phone, and is pending for its uploa
     await expect(tile).toContainText('Pending');
     await tile.scrollIntoViewIfNeeded();
     await expect(tile.locator('img').last()).toHaveJSProperty('naturalWidth', 320);
-    expect(await Promise.all(uploads.map(assertBare))).toEqual([{width: 1536, height: 2048}]);
+    await expect.poll(() => Promise.all(uploads.map(assertBare))).toEqual([{width: 1536, height: 2048}]);
     const stored = await Promise.all((await storedFiles(server)).map(file => readFile(join(server.mediaFolder, file))));
     expect(await Promise.all(stored.map(assertBare))).toContainEqual({width: 1536, height: 2048});
 

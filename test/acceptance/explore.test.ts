@@ -2,6 +2,8 @@ import {addPerson} from '../../server/test/people';
 import {cameraPhoto, decidePhotos} from '../../server/test/photos';
 import {addPlaces, everyDay, metersNorth, TOWN_CENTER} from '../../server/test/places';
 import {expect, test} from '../support/browser';
+import {drag} from '../support/finger';
+import {settle} from '../support/settle';
 
 const panel = phone => phone.getByRole('region', {name: 'Results'});
 const rows = phone => panel(phone).getByRole('button', {name: /, (Open|Closed|Hours unknown)/});
@@ -11,15 +13,6 @@ function recordRequests(phone) {
     const requests = [];
     phone.on('request', request => requests.push(request.url() + (request.postData() ?? '')));
     return {all: requests, searches: () => requests.filter(url => url.includes('/restaurants?'))};
-}
-
-async function drag(phone, from, to) {
-    await phone.mouse.move(...from);
-    await phone.mouse.down();
-    await phone.mouse.move(...to, {steps: 12});
-    // Held still, so that nothing coasts on.
-    await phone.waitForTimeout(150);
-    await phone.mouse.up();
 }
 
 test('check 3: a place open 18:00 to 02:00 is found by Open now at 01:00', async ({server, openPhone}) => {
@@ -60,6 +53,7 @@ test('two people in one grid cell send the same requests and see their own dista
         await expect(panel(phone)).toContainText('2 places nearby');
         await drag(phone, [60, 280], [120, 280]);
         await button(phone, 'Search this area').click();
+        await settle(phone);
         await phone.getByRole('searchbox').fill('noodles');
         await expect(panel(phone)).toContainText('2 matches in this area');
 
@@ -106,6 +100,7 @@ test('pins group and part, the map pans to new places, and the panel and a rowâ€
     await button(phone, 'Search this area').click();
     await expect(rows(phone)).toHaveText([/Across Town2.6 mi/]);
 
+    await settle(phone);
     const row = await rows(phone).boundingBox();
     const secondPhotoLeft = async () => (await rows(phone).locator('img[src*=thumbnail]').nth(1).boundingBox()).x;
     await drag(phone, [95, row.y + 50], [25, row.y + 50]);
@@ -118,9 +113,9 @@ test('pins group and part, the map pans to new places, and the panel and a rowâ€
     await button(phone, 'Show the list').click();
     await rows(phone).click();
     await button(phone, 'Directions').click();
-    expect((await phone.device()).handoffs).toMatchObject([
-        {kind: 'directions', text: expect.stringContaining('Across Town')},
-    ]);
+    await expect
+        .poll(async () => (await phone.device()).handoffs)
+        .toMatchObject([{kind: 'directions', text: expect.stringContaining('Across Town')}]);
 });
 
 test('Refine narrows by price, cuisine, amenity and a time on the restaurantâ€™s clock', async ({server, openPhone}) => {
@@ -147,6 +142,7 @@ test('Refine narrows by price, cuisine, amenity and a time on the restaurantâ€™s
     await expect(panel(phone)).toContainText('1 place open Fri 8 PM');
     await expect(rows(phone)).toHaveText([/Just Right.*Open thenuntil 10 PM/]);
 
+    await settle(phone);
     await button(phone, 'Rating').click();
     await phone.getByRole('radio', {name: '4+ stars'}).click();
     await button(phone, 'Show places').click();

@@ -3,6 +3,7 @@ import {addPost, addSponsoredCard, addVenue} from '../../server/test/happening';
 import {addPerson} from '../../server/test/people';
 import {addArea, TOWN} from '../../server/test/places';
 import {expect, test} from '../support/browser';
+import {withClockHeld} from '../support/heldClock';
 
 const DOWNTOWN = {lat: 34.05, lng: -118.24};
 const LOS_ANGELES = {name: 'Los Angeles', bbox: boxAround(DOWNTOWN, 0.5, 0.5)};
@@ -62,8 +63,12 @@ test('check 10: an event reaches the calendar once, at the venue’s time, from 
     await expect(screen.getByRole('button', {name: /Special Two pies/})).toBeVisible();
     await expect(screen.getByText('7 – 10 PM')).toBeVisible();
     await screen.getByRole('button', {name: 'Add to calendar'}).click();
-    await screen.getByRole('button', {name: 'In your calendar'}).click();
-    await expect(screen.getByText('This is already in your calendar.')).toBeVisible();
+    const added = screen.getByRole('button', {name: 'In your calendar'});
+    await expect(added).toBeVisible();
+    await withClockHeld(phone, async () => {
+        await added.click();
+        await expect(screen.getByText('This is already in your calendar.')).toBeVisible();
+    });
 
     expect((await phone.device()).calendar).toMatchObject([
         {
@@ -115,20 +120,24 @@ test('the ticker moves, pauses under a finger, opens the place, and respects red
         await phone.mouse.move(200, y + height / 2);
         async function moves() {
             const {x} = await special.boundingBox();
-            await phone.waitForTimeout(700);
+            await phone.clock.runFor(700);
             return (await special.boundingBox()).x !== x;
         }
         return {phone, moves};
     }
 
     const {phone, moves} = await openTicker('no-preference');
-    await expect.poll(moves).toBe(true);
-    await phone.mouse.down();
-    await expect.poll(moves).toBe(false);
-    await phone.mouse.up();
-    await expect.poll(moves).toBe(true);
-    await Promise.all([phone.mouse.down(), phone.mouse.up()]);
+    await withClockHeld(phone, async () => {
+        await expect.poll(moves).toBe(true);
+        await phone.mouse.down();
+        await expect.poll(moves).toBe(false);
+        await phone.mouse.up();
+        await expect.poll(moves).toBe(true);
+        await phone.mouse.down();
+        await phone.mouse.up();
+    });
     await expect(phone.screen.getByRole('heading', {name: 'Coming up'})).toBeVisible();
 
-    expect(await (await openTicker('reduce')).moves()).toBe(false);
+    const calm = await openTicker('reduce');
+    expect(await calm.moves()).toBe(false);
 });

@@ -4,6 +4,7 @@ import {withExifOf} from '../../dev/phone/photos/exif';
 import {addPerson} from '../../server/test/people';
 import {addPlace, metersNorth} from '../../server/test/places';
 import {expect, test} from '../support/browser';
+import {drag} from '../support/finger';
 
 test('a phone keeps its person through a restart, on the server’s clock', async ({server, openPhone}) => {
     server.clock.set('2031-05-09T23:00:00Z');
@@ -56,13 +57,10 @@ test('a drag that starts on a pin moves the map, and only a tap presses the pin'
     await addPlace(server, {name: 'Forno Nove', ...metersNorth(-100)});
     const phone = await openPhone(await addPerson(server));
     const pin = phone.getByRole('region', {name: 'Map'}).getByRole('button', {name: 'Forno Nove'});
-    await pin.hover();
-    const start = await pin.boundingBox();
+    const {x, y, width, height} = await pin.boundingBox();
 
-    await phone.mouse.down();
-    await phone.mouse.move(start.x - 10, start.y + start.height / 2, {steps: 10});
-    await expect.poll(async () => (await pin.boundingBox()).x).toBeLessThan(start.x - 20);
-    await phone.mouse.up();
+    await drag(phone, [x + width / 2, y + height / 2], [x - 10, y + height / 2]);
+    expect((await pin.boundingBox()).x).toBeLessThan(x - 20);
 
     await pin.click();
     await expect(phone.getByRole('button', {name: 'Directions'})).toBeVisible();

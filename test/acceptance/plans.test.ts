@@ -4,6 +4,8 @@ import {befriend} from '../../server/test/chat';
 import {addPerson} from '../../server/test/people';
 import {addPlace, everyDay, metersNorth} from '../../server/test/places';
 import {expect, test, type Phone} from '../support/browser';
+import {withClockHeld} from '../support/heldClock';
+import {settle} from '../support/settle';
 
 const PLACES = ['Night Owl Noodles', 'Casa Colibrí', 'Greenhouse'];
 
@@ -16,6 +18,7 @@ async function vote(phone: Phone, ...answers: string[]) {
             .getByRole('radio', {name})
             .click();
     }
+    await settle(phone);
 }
 
 /** Counts in the page, so that no tap can go uncounted. */
@@ -58,16 +61,19 @@ test('three members and a guest go from no plan to the same winner and a calenda
     const taps = await countTaps(anas, async () => {
         await anas.openTab('People');
         await button(anas, /^Start a plan/).click();
+        await settle(anas);
         for (const name of [...PLACES, 'Ben Okafor', 'Cleo Marsh', 'Guests, with a link']) {
             await anas.getByRole('checkbox', {name}).click();
         }
-        await button(anas, 'Start the vote').click();
+        await withClockHeld(bens, async () => {
+            await button(anas, 'Start the vote').click();
+            await button(bens, /Ana Silva asks where/).click();
+        });
         await expect(anas.screen.getByText('Tonight, 7 PM')).toBeVisible();
     });
     // Three places and three invitations may take ten at most.
     expect(taps).toBe(9);
 
-    await button(bens, /Ana Silva asks where/).click();
     await expect(button(bens, /^Casa Colibrí, 0\.5 mi/)).toBeVisible();
     await expect(button(anas, /^Casa Colibrí, 330 ft/)).toBeVisible();
     await cleos.openTab('People');
@@ -127,7 +133,7 @@ test('three members and a guest go from no plan to the same winner and a calenda
     await button(anas, 'Go there').click();
     await expect(cleos.screen.getByText('your calendar is out of date')).toBeVisible();
     for (const view of [cleos.screen, guest]) {
-        await expect(view.getByText('The organiser picked this place.')).toBeVisible({timeout: 15_000});
+        await expect(view.getByText('The organiser picked this place.')).toBeVisible();
     }
     await button(cleos, /^Update calendar/).click();
     await expect(button(cleos, /^In your calendar/)).toBeVisible();

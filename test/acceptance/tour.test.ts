@@ -20,6 +20,7 @@ test('every screen is accessible, and fits a small phone with large text and lon
 }) => {
     test.slow();
     await seedDemo(server.context);
+    await server.finishJobs();
     const stops = await listTourStops(server.context);
     const {id} = await placeNamed(server.db, KNOWN_PLACES.nightOwl.name);
     await server.db.transaction(trx => updateRestaurant(trx, id, {name: LONG_PLACE_NAME}));
@@ -43,6 +44,7 @@ test('every screen is accessible, and fits a small phone with large text and lon
 
     await phone.signInWith(await walkSignIn(server, TEST_LOGINS.alex.email));
     await phone.getByRole('button', {name: 'Refine'}).click();
+    await phone.getByRole('dialog').waitFor();
     await inspect('Refine');
     await phone.getByRole('button', {name: 'Close', exact: true}).click();
     await expect(phone.getByText('Show places')).toBeHidden();

@@ -1,7 +1,7 @@
 import {test as base, expect, type BrowserContext, type BrowserContextOptions} from '@playwright/test';
 import {remove} from 'es-toolkit';
 import express from 'express';
-import {launchPhone, PHONE_CONTEXT, type Phone} from '../../dev/drive/phone';
+import {PHONE_CONTEXT} from '../../dev/drive/phone';
 import {BUNDLE_FOLDER} from '../../dev/folders';
 import type {DeviceState} from '../../dev/phone/device';
 import {SIGNED_IN_PATH} from '../../dev/preview/api';
@@ -13,6 +13,8 @@ import {TOWN_CENTER} from '../../server/test/places';
 import {startTestServer, type TestServer} from '../../server/test/server';
 import {leanChromium} from './leanChromium';
 import {watchForFaults} from './pageFaults';
+import {settle} from './settle';
+import {launchTestPhone, type TestPhone as Phone} from './testPhone';
 
 export {expect, type Phone};
 
@@ -29,7 +31,7 @@ interface Fixtures {
     server: TestServer;
     /** What the test's pages did wrong. The test fails unless this ends empty. */
     faults: string[];
-    /** Launches the app on a new phone: signed in as that person, or signed out with null. */
+    /** Launches the app on a new phone: signed in as that person with its socket open, or signed out with null. */
     openPhone(person: {email: string} | null, options?: PhoneOptions): Promise<Phone>;
 }
 
@@ -73,13 +75,15 @@ export const test = base.extend<Fixtures>({
             contexts.push(context);
             watchForFaults(context, faults);
             await context.clock.install({time: now});
-            const phone = await launchPhone(await context.newPage(), server.url, {position: TOWN_CENTER, ...device});
+            const phone = await launchTestPhone(context, server.url, {position: TOWN_CENTER, ...device});
             if (person) {
                 const idToken = await walkSignIn(server, person.email);
                 const codeMail = server.inbox.latestTo(person.email);
                 remove(server.inbox.mails, mail => mail === codeMail);
                 await phone.signInWith(idToken);
+                await expect.poll(() => phone.socketFrames).toContainEqual({type: 'pong'});
             }
+            await settle(phone);
             return phone;
         });
         await Promise.all(contexts.map(context => context.close()));

@@ -3,13 +3,21 @@ import {latestCode} from '../../dev/signIn/walkSignIn';
 import {addModerator} from '../../server/src/console/moderators';
 import type {TestServer} from '../../server/test/server';
 
-export const press = (within: Page | Locator, name: string | RegExp) =>
-    within.getByRole('button', {name, exact: true}).click();
-
-export async function follow(page: Page, name: string | RegExp) {
-    await page.getByRole('link', {name}).first().click();
+/** A page shows before its script has run, and its fonts move things as they come. */
+export async function finishLoading(page: Page) {
     await page.waitForLoadState();
+    await page.waitForFunction(() => document.fonts.status === 'loaded');
 }
+
+async function clickThrough(control: Locator) {
+    await control.click();
+    await finishLoading(control.page());
+}
+
+export const press = (within: Page | Locator, name: string | RegExp) =>
+    clickThrough(within.getByRole('button', {name, exact: true}));
+
+export const follow = (page: Page, name: string | RegExp) => clickThrough(page.getByRole('link', {name}).first());
 
 export async function proveAddress(page: Page, {inbox}: TestServer, email: string) {
     await page.getByLabel('E-mail address').fill(email);
@@ -17,7 +25,6 @@ export async function proveAddress(page: Page, {inbox}: TestServer, email: strin
     await page.waitForURL(/code$/);
     await page.locator('[name=code]').fill(latestCode(inbox, email));
     await press(page, 'Continue');
-    await page.waitForLoadState();
 }
 
 export async function signInToConsole(page: Page, server: TestServer, email: string) {

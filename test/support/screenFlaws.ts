@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {axeOn} from './axe';
+import {settle} from './settle';
 
 /** Runs in the page. A switch is left out, since its whole row flips it. */
 function measure(): string[] {
@@ -44,8 +45,7 @@ function measure(): string[] {
     return flaws;
 }
 
-/** What axe finds serious, and any control or text that has no role, is too small for a thumb or doesn't fit. */
-export async function findFlaws(page: Page): Promise<string[]> {
+async function inspect(page: Page): Promise<string[]> {
     const axe = await axeOn(page);
     const {violations} = await axe
         .exclude('.screen[data-visible=false]')
@@ -56,4 +56,14 @@ export async function findFlaws(page: Page): Promise<string[]> {
         .filter(({impact}) => impact === 'serious' || impact === 'critical')
         .flatMap(({id, nodes}) => nodes.map(({html}) => `${id}: ${html}`));
     return [...serious, ...(await page.evaluate(measure))];
+}
+
+/**
+ * What axe finds serious, and any control or text that has no role, is too small for a thumb or doesn't fit. A screen
+ * that changed while it was being inspected is inspected again.
+ */
+export async function findFlaws(page: Page): Promise<string[]> {
+    const layout = await settle(page);
+    const flaws = await inspect(page);
+    return layout === (await settle(page)) ? flaws : findFlaws(page);
 }
