@@ -27,6 +27,8 @@ export async function up(db: Knex): Promise<void> {
             b_last_at timestamptz(3),
             b_read_seq integer not null default 0,
             b_unread integer not null default 0,
+            -- A venue knows a guest only by their thread, so that is where its block is kept.
+            guest_blocked_at timestamptz(3) check (guest_blocked_at is null or restaurant_id is not null),
             unique (member_a, member_b),
             unique (restaurant_id, member_a),
             check (num_nonnulls(member_b, restaurant_id) = 1),
@@ -37,10 +39,11 @@ export async function up(db: Knex): Promise<void> {
         create view conversation_sides as
             select id, 'a' as side, member_a as user_id, member_b as other_id, restaurant_id,
                 a_last_seq as last_seq, a_last_at as last_message_at, a_read_seq as read_seq,
-                a_unread as unread_count, b_read_seq as party_read_seq
+                a_unread as unread_count, b_read_seq as party_read_seq, false as blocks_guest
             from conversations
             union all
-            select id, 'b', member_b, member_a, restaurant_id, b_last_seq, b_last_at, b_read_seq, b_unread, a_read_seq
+            select id, 'b', member_b, member_a, restaurant_id, b_last_seq, b_last_at, b_read_seq, b_unread, a_read_seq,
+                guest_blocked_at is not null
             from conversations;
 
         create table messages (

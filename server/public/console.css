@@ -538,7 +538,7 @@ input[type='file'] {
     font-weight: 700;
 }
 
-button.plain {
+:is(button, .button).plain {
     min-width: 44px;
     padding-inline: 0;
     background: none;
@@ -612,6 +612,13 @@ main > .action {
     border-radius: 22px;
     font-size: 0.9375rem;
     cursor: pointer;
+}
+
+.chips.stacked label {
+    width: 100%;
+    padding-block: 0.5rem;
+    border-radius: var(--radius);
+    white-space: pre-wrap;
 }
 
 .chips label input {
@@ -845,8 +852,19 @@ progress::-moz-progress-bar {
     color: var(--on-brand);
 }
 
+/* Leaves the row below it in view. */
 .reply {
-    scroll-margin-bottom: 1rem;
+    scroll-margin-bottom: 5rem;
+}
+
+.remedies {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: space-between;
+    column-gap: 1rem;
+    margin-top: 1.25rem;
+    padding-top: 0.375rem;
+    border-top: 1px solid var(--line);
 }
 
 @media (width < 36rem) {

@@ -29,7 +29,7 @@ export interface ReportedCopy {
 
 export interface ReportTarget {
     /** Undefined when the target doesn't exist or the reporter can't see it. */
-    copy(context: Context, reporter: Actor, id: string): Promise<ReportedCopy | undefined>;
+    copy(context: Context, reporter: Pick<Actor, 'id'>, id: string): Promise<ReportedCopy | undefined>;
     setHidden(context: Context, trx: Knex.Transaction, id: string, hidden: boolean): Promise<void>;
 }
 

@@ -9,6 +9,7 @@ import * as content from './moderating/placeContent';
 import * as places from './moderating/places';
 import * as reports from './moderating/reports';
 import * as cards from './moderating/sponsoredCards';
+import * as guestReport from './owning/guestReport';
 import * as headerPhotos from './owning/headerPhotos';
 import * as inbox from './owning/inbox';
 import {contact, details, hours, links} from './owning/listing';
@@ -99,6 +100,11 @@ export const consoleRoutes: ConsoleRoute[] = [
     {method: 'GET',  path: `${MINE}/survey/questions`, access: 'owner', perk: 'survey',         show: survey.editor},
     {method: 'POST', path: `${MINE}/survey/questions`, access: 'owner', perk: 'survey',         show: survey.editor, act: survey.save},
     {method: 'GET',  path: `${MINE}/inbox`,            access: 'owner', perk: 'messages',       show: inbox.list},
+    {method: 'GET',  path: `${MINE}/inbox/blocked`,    access: 'owner', perk: 'messages',       show: inbox.blockedList},
     {method: 'GET',  path: `${MINE}/inbox/:id`,        access: 'owner', perk: 'messages',       show: inbox.thread},
     {method: 'POST', path: `${MINE}/inbox/:id`,        access: 'owner', perk: 'messages',       show: inbox.thread, act: inbox.reply},
+    {method: 'POST', path: `${MINE}/inbox/:id/block`,  access: 'owner', perk: 'messages',       show: inbox.thread, act: inbox.block},
+    {method: 'POST', path: `${MINE}/inbox/:id/unblock`, access: 'owner', perk: 'messages',      show: inbox.thread, act: inbox.unblock},
+    {method: 'GET',  path: `${MINE}/inbox/:id/report`, access: 'owner', perk: 'messages',       show: guestReport.editor},
+    {method: 'POST', path: `${MINE}/inbox/:id/report`, access: 'owner', perk: 'messages',       show: guestReport.editor, act: guestReport.send},
 ];

@@ -72,6 +72,7 @@ export function endpointRules(scene: Scene): Record<string, Rule[]> {
             [allBut('ana'), report('photo', photos.approved.id)],
             [[], report('photo', photos.pending.id)],
             [['friend'], report('message', thread.messageId)],
+            [['ana'], report('message', scene.enquiry.messageId)],
             [['friend'], report('plan', plan.id)],
             [allBut('ana'), report('user', ana.id)],
             [allBut('ana'), report('post', scene.post.id)],

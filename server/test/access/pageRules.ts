@@ -60,7 +60,11 @@ export function consoleRules({cast: {ana}, photos, post, card, ...scene}: Scene)
         '/console/my/:placeId/survey/end':          [OWNER],
         '/console/my/:placeId/survey/questions':    [OWNER],
         '/console/my/:placeId/inbox':               [OWNER],
+        '/console/my/:placeId/inbox/blocked':       [OWNER],
         '/console/my/:placeId/inbox/:id':           [OWNER, scene.enquiry.id],
+        '/console/my/:placeId/inbox/:id/block':     [OWNER, scene.enquiry.id],
+        '/console/my/:placeId/inbox/:id/unblock':   [OWNER, scene.enquiry.id],
+        '/console/my/:placeId/inbox/:id/report':    [OWNER, scene.enquiry.id],
     };
 }
 

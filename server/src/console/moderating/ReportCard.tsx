@@ -1,17 +1,10 @@
-import type {ReportReason, ReportTargetType} from '@sevenish/contract';
+import type {ReportTargetType} from '@sevenish/contract';
 import {countBy, uniqBy, upperFirst} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import type {FiledReport, ReportGroup} from '../../features/reports/queue';
 import {Decisions, type Choice} from '../parts/Form';
-import {Ago, countOf} from '../parts/labels';
+import {Ago, countOf, REASON_LABELS} from '../parts/labels';
 import {AccountLink, PlaceLink} from './links';
-
-const REASON_LABELS: Record<ReportReason, string> = {
-    spam: 'Spam',
-    offensive: 'Offensive',
-    wrong: 'Wrong',
-    other: 'Other',
-};
 
 const ORIGINS = {held: 'Held for review', noticed: 'Noticed by a moderator'};
 

@@ -26,7 +26,7 @@ function Groups({page, empty}: {page: Page<ReportGroup>; empty: ReactElement}): 
 }
 
 export async function queue({context, paging}: Visit): Promise<ReactElement> {
-    const empty = <Empty title="No reports are waiting">Whatever diners report in the app arrives here.</Empty>;
+    const empty = <Empty title="No reports are waiting">Whatever diners and owners report arrives here.</Empty>;
     return (
         <Screen title="Reports" lead="Each is shown as it was when reported. One decision closes all its reports.">
             <Tabs tabs={TABS} />

@@ -1,29 +1,51 @@
 import {randomUUID} from 'node:crypto';
-import {mdiMessageOutline} from '@mdi/js';
+import {mdiCancel, mdiMessageOutline} from '@mdi/js';
 import {outgoingMessageSchema, parse} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {listGuestThreads, readGuestThread, replyAsVenue} from '../../features/chat/venueInbox';
+import {listGuestThreads, readGuestThread, replyAsVenue, setGuestBlocked} from '../../features/chat/venueInbox';
 import {TextArea} from '../parts/fields';
-import {Form} from '../parts/Form';
+import {Action, Form} from '../parts/Form';
+import {useFrame} from '../parts/frame';
 import {Ago, Count} from '../parts/labels';
 import {Empty, PagedList, Pager, Row} from '../parts/lists';
-import {Screen} from '../parts/Screen';
+import {Screen, Tabs} from '../parts/Screen';
 import {ownerPath} from '../paths';
 import type {Outcome, OwnerVisit} from '../visit';
 import {backToPlace} from './menu';
 
 const REMOVED = 'This message was removed.';
+const BLOCK_QUESTION = 'Block this guest? They won’t be told, and you will never see what they write while blocked.';
 
-export async function list({context, owner, place, paging}: OwnerVisit): Promise<ReactElement> {
-    const page = await listGuestThreads(context, owner, {restaurantId: place.id, ...paging});
-    const empty = (
-        <Empty icon={mdiMessageOutline} title="No messages yet">
-            Diners can write to you from your page in the app.
-        </Empty>
-    );
+const LISTS = {
+    open: {
+        lead: 'We e-mail you when a message waits unread.',
+        empty: (
+            <Empty icon={mdiMessageOutline} title="No messages yet">
+                Diners can write to you from your page in the app.
+            </Empty>
+        ),
+    },
+    blocked: {
+        lead: 'Nothing that these guests write reaches you.',
+        empty: (
+            <Empty icon={mdiCancel} title="Nobody is blocked">
+                To block a guest, open their messages.
+            </Empty>
+        ),
+    },
+};
+
+async function listScreen({context, owner, place, paging}: OwnerVisit, blocked: boolean): Promise<ReactElement> {
+    const page = await listGuestThreads(context, owner, {restaurantId: place.id, blocked, ...paging});
+    const {lead, empty} = blocked ? LISTS.blocked : LISTS.open;
+    const tabs = [
+        {href: ownerPath(place, 'inbox'), label: 'Messages'},
+        {href: ownerPath(place, 'inbox', 'blocked'), label: 'Blocked'},
+    ];
     return (
-        <Screen title="Guest inbox" lead="We e-mail you when a message waits unread." back={backToPlace(place)}>
-            <div className="inbox" data-live={paging.cursor ? undefined : ownerPath(place, 'inbox')}>
+        <Screen title="Guest inbox" lead={lead} back={backToPlace(place)}>
+            <Tabs tabs={tabs} />
+            <div className="inbox" data-live={blocked || paging.cursor ? undefined : ownerPath(place, 'inbox')}>
                 <PagedList page={page} look="rows" empty={empty}>
                     {({id, guestName, answered, lastBody, lastMessageAt, unreadCount}) => (
                         <Row
@@ -37,6 +59,22 @@ export async function list({context, owner, place, paging}: OwnerVisit): Promise
                 </PagedList>
             </div>
         </Screen>
+    );
+}
+
+export const list = (visit: OwnerVisit): Promise<ReactElement> => listScreen(visit, false);
+export const blockedList = (visit: OwnerVisit): Promise<ReactElement> => listScreen(visit, true);
+
+function Composer({to, placeName, blocked}: {to: string; placeName: string; blocked: boolean}): ReactElement {
+    // A reply from a page that was opened before the block comes back as it was typed.
+    const hasTyped = Boolean(useFrame().visit.form.body);
+    return blocked && !hasTyped ? (
+        <p className="notice reply">This guest is blocked. They can’t tell, and nothing that they write reaches you.</p>
+    ) : (
+        <Form to={to} submit="Send" className="reply">
+            <input type="hidden" name="clientId" value={randomUUID()} />
+            <TextArea name="body" label={`Reply as ${placeName}`} />
+        </Form>
     );
 }
 
@@ -58,10 +96,17 @@ export async function thread({context, owner, place, id, paging}: OwnerVisit): P
                     ))}
                 </ol>
             </div>
-            <Form to={here} submit="Send" className="reply">
-                <input type="hidden" name="clientId" value={randomUUID()} />
-                <TextArea name="body" label={`Reply as ${place.name}`} />
-            </Form>
+            <Composer to={here} placeName={place.name} blocked={page.blocked} />
+            <div className="remedies">
+                <a className="button plain" href={`${here}/report`}>
+                    Report a message
+                </a>
+                {page.blocked ? (
+                    <Action to={`${here}/unblock`} label="Unblock guest" look="plain" />
+                ) : (
+                    <Action to={`${here}/block`} label="Block guest" look="plain" question={BLOCK_QUESTION} />
+                )}
+            </div>
         </Screen>
     );
 }
@@ -71,3 +116,13 @@ export async function reply({context, owner, id, form}: OwnerVisit): Promise<Out
     await replyAsVenue(context, owner, parse(outgoingMessageSchema, {conversationId: id, body, clientId}));
     return {};
 }
+
+function blocking(blocked: boolean, news?: string): (visit: OwnerVisit) => Promise<Outcome> {
+    return async ({context, owner, place, id}) => {
+        await setGuestBlocked(context, owner, {restaurantId: place.id, conversationId: id, blocked});
+        return {next: ownerPath(place, 'inbox', id), news};
+    };
+}
+
+export const block = blocking(true);
+export const unblock = blocking(false, 'The guest is unblocked. Their next message will reach you.');

@@ -88,10 +88,17 @@ export function Group({
     );
 }
 
-export function Chips({type, options, ...group}: Props & {type: 'radio' | 'checkbox'; options: Options}): ReactElement {
+interface ChipsProps extends Props {
+    type: 'radio' | 'checkbox';
+    options: Options;
+    /** One below the other, for long labels. */
+    stacked?: boolean;
+}
+
+export function Chips({type, options, stacked, ...group}: ChipsProps): ReactElement {
     const {chosen} = useField(group.name);
     return (
-        <Group {...group} className="chips">
+        <Group {...group} className={stacked ? 'chips stacked' : 'chips'}>
             {Object.entries(options).map(([value, label]) => (
                 <label key={value}>
                     <input type={type} name={group.name} value={value} defaultChecked={chosen.includes(value)} />

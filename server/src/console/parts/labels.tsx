@@ -1,10 +1,17 @@
-import {TIER_LABELS, type Tier} from '@sevenish/contract';
+import {TIER_LABELS, type ReportReason, type Tier} from '@sevenish/contract';
 import {DateTime} from 'luxon';
 import type {ReactElement} from 'react';
 import {useFrame} from './frame';
 
 /** Counting stops here, so that a long queue costs no more than a short one. */
 export const MAX_COUNT = 999;
+
+export const REASON_LABELS: Record<ReportReason, string> = {
+    spam: 'Spam',
+    offensive: 'Offensive',
+    wrong: 'Wrong',
+    other: 'Other',
+};
 
 export function formatCount(count: number): string {
     return count > MAX_COUNT ? `${MAX_COUNT}+` : String(count);

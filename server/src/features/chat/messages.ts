@@ -47,11 +47,11 @@ export function toMessage(row: MessageRow, restaurantId: string | null, cards: M
     };
 }
 
-/** Every message that a person can read, with their side of its thread joined as `own`. */
-export function messagesVisibleTo(db: Knex, userId: string): Knex.QueryBuilder {
+/** Each message once for every side that can read it, which is joined as `own`, with its thread's `venue` if any. */
+export function messagesBySide(db: Knex): Knex.QueryBuilder {
     return db('messages')
         .join('conversationSides as own', 'own.id', 'conversationId')
-        .where('own.userId', userId)
+        .leftJoin('restaurants as venue', 'venue.id', 'own.restaurantId')
         .whereRaw('(messages.side = own.side or not withheld)');
 }
 

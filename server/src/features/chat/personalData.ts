@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit';
 import type {PersonalData} from '../../feature';
 import {announceChange} from '../notifications/notify';
-import {messagesVisibleTo} from './messages';
+import {messagesBySide} from './messages';
 import {lockThreads} from './sendingQueries';
 import type {Side} from './sides';
 
@@ -9,15 +9,30 @@ export const chatData: PersonalData = {
     tables: ['conversations', 'messages'],
 
     async export({db}, userId) {
-        const messages = await messagesVisibleTo(db, userId)
+        const messages = await messagesBySide(db)
             .leftJoin('users', 'users.id', 'own.otherId')
-            .leftJoin('restaurants', 'restaurants.id', 'own.restaurantId')
+            .where('own.userId', userId)
             .whereRaw('(messages.side = own.side or not removed)')
             .orderBy(['conversationId', 'seq'])
-            .select(db.raw('coalesce(users.display_name, restaurants.name) as conversation_with'))
+            .select(db.raw('coalesce(users.display_name, venue.name) as conversation_with'))
             .select(db.raw(`case messages.side when own.side then 'sent' else 'received' end as direction`))
             .select('body', 'sentAt');
-        return {sections: {messages}};
+        const guestThreads = () =>
+            db('conversations')
+                .join('restaurants as venue', 'venue.id', 'restaurantId')
+                .join('users as guest', 'guest.id', 'memberA')
+                .select('venue.name as place', 'guest.displayName as guest');
+        const venueReplies = await guestThreads()
+            .join('messages', 'conversationId', 'conversations.id')
+            .where({senderId: userId, side: 'b'})
+            .orderBy(['conversationId', 'seq'])
+            .select('body', 'sentAt');
+        const blockedGuests = await guestThreads()
+            .where('venue.ownerUserId', userId)
+            .whereNotNull('guestBlockedAt')
+            .orderBy('guestBlockedAt')
+            .select('guestBlockedAt as createdAt');
+        return {sections: {messages, venueReplies, blockedGuests}};
     },
 
     async hide(_context, trx, userId) {

@@ -1,5 +1,6 @@
 import type {InputOf} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
+import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
 import {defineLimit} from '../../runtime/rateLimit';
 import {hasBlocked} from '../friends/relations';
@@ -14,10 +15,20 @@ const limitMarks = defineLimit({
     message: 'That’s too many conversations at once. Try again in a minute.',
 });
 
+async function isBlockedByOther(db: Knex, {userId, otherId, restaurantId}: Side): Promise<boolean> {
+    if (!otherId) {
+        return false;
+    }
+    return userId
+        ? hasBlocked(db, otherId, userId)
+        : Boolean(await db('venueBlocks').where({userId: otherId, restaurantId}).first());
+}
+
 export async function markRead({db, clock}: Context, {id, side}: Side, seq: number): Promise<void> {
     await db.transaction(async trx => {
         await lockThreads(trx, [id]);
-        const {userId, otherId, lastSeq, ...before} = await requireSide(trx, {id, side});
+        const before = await requireSide(trx, {id, side});
+        const {userId, otherId, lastSeq} = before;
         const readSeq = Math.max(before.readSeq, Math.min(seq, lastSeq));
         if (readSeq === before.readSeq) {
             return;
@@ -33,7 +44,7 @@ export async function markRead({db, clock}: Context, {id, side}: Side, seq: numb
             .where({id})
             .update({[`${side}ReadSeq`]: readSeq, [`${side}Unread`]: unreadCount});
 
-        const otherListens = !(userId && otherId && (await hasBlocked(trx, otherId, userId)));
+        const otherListens = !(await isBlockedByOther(trx, before));
         await deliver(trx, [
             {userIds: compact([userId]), frame: {type: 'read', conversationId: id, unreadCount}},
             {userIds: compact([otherListens && otherId]), frame: {type: 'receipt', conversationId: id, readSeq}},

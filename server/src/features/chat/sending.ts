@@ -43,7 +43,8 @@ function judge(draft: Draft, facts: DraftFacts, cards: Cards): Refusal | Pick<Me
         return threadNotFound();
     }
     if (side === 'a' ? blockedByA : blockedByB) {
-        return new Refusal('FORBIDDEN', 'Unblock them to send a message.');
+        // The console takes FORBIDDEN for a page that may not be shown, and would drop the reply that was typed.
+        return new Refusal(draft.asVenue ? 'CONFLICT' : 'FORBIDDEN', 'Unblock them to send a message.');
     }
     if (isClosed(facts)) {
         return new Refusal('TIER_REQUIRED', 'This place no longer takes messages.');
@@ -71,7 +72,7 @@ async function spread(context: Context, trx: Knex.Transaction, accepted: Accepte
         ),
     );
     const firstUnread = accepted.filter(
-        ({facts, row}) => facts.restaurantId && row.side === 'a' && facts.bUnread === 0,
+        ({facts, row}) => facts.restaurantId && row.side === 'a' && !row.withheld && facts.bUnread === 0,
     );
     for (const conversationId of new Set(firstUnread.map(({row}) => row.conversationId))) {
         await remindVenueLater(context, trx, conversationId);

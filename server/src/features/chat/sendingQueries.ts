@@ -66,7 +66,7 @@ const FACTS = `
         case when as_venue or sender = member_b then member_a else member_b end as other_id,
         case when as_venue then venue.name else (select display_name from users where id = sender) end as sender_name,
         coalesce(by_a.blocker_id, of_venue.user_id) is not null as blocked_by_a,
-        by_b.blocker_id is not null as blocked_by_b,
+        by_b.blocker_id is not null or guest_blocked_at is not null as blocked_by_b,
         (select json_build_object('clientId', client_id, 'id', id, 'seq', seq, 'sentAt', ${isoText('sent_at')})
             from messages where sender_id = sender and client_id = client) as earlier
     from unnest(?::uuid[], ?::uuid[], ?::text[], ?::boolean[])

@@ -14,6 +14,8 @@ export interface Side {
     readSeq: number;
     unreadCount: number;
     partyReadSeq: number;
+    /** Only ever true on a venue's side. */
+    blocksGuest: boolean;
 }
 
 /** Both are null in a thread between two people. */

@@ -3,6 +3,7 @@ import {omit} from 'es-toolkit';
 import type {Context} from '../../context';
 import {readPage} from '../../database/paging';
 import {defineLimit} from '../../runtime/rateLimit';
+import {limitChanges} from '../friends/limits';
 import {requireOwner, requireTier} from '../restaurants/restaurants';
 import {LATEST_FIRST} from './conversations';
 import {readHistory} from './messages';
@@ -11,6 +12,7 @@ import {sendMessages} from './sending';
 import {requireSide, sidesWithLastMessage, type LastMessageRow, type Side} from './sides';
 
 type Owner = {id: string};
+type ThreadKey = {restaurantId: string; conversationId: string};
 
 /** A display name is all that a venue learns of a guest. */
 export interface GuestThread {
@@ -36,14 +38,20 @@ async function requireInbox({db}: Context, owner: Owner, restaurantId: string): 
     requireTier(await requireOwner(db, owner, restaurantId), 'messages');
 }
 
+async function requireVenueSide(context: Context, owner: Owner, key: ThreadKey): Promise<Side> {
+    await requireInbox(context, owner, key.restaurantId);
+    return requireSide(context.db, {id: key.conversationId, restaurantId: key.restaurantId, side: 'b'});
+}
+
+/** The threads of blocked guests are a list of their own. */
 export async function listGuestThreads(
     context: Context,
     owner: Owner,
-    {restaurantId, ...paging}: {restaurantId: string} & Paging,
+    {restaurantId, blocked = false, ...paging}: {restaurantId: string; blocked?: boolean} & Paging,
 ): Promise<Page<GuestThread>> {
     await requireInbox(context, owner, restaurantId);
     const threads = sidesWithLastMessage(context.db)
-        .where({'own.restaurantId': restaurantId, 'own.side': 'b'})
+        .where({'own.restaurantId': restaurantId, 'own.side': 'b', 'own.blocksGuest': blocked})
         .where('own.lastSeq', '>', 0)
         .select('users.displayName as guestName');
     const page = await readPage<Side & LastMessageRow & Omit<GuestThread, 'answered'>>(threads, LATEST_FIRST, paging);
@@ -55,14 +63,19 @@ export async function listGuestThreads(
             lastBody,
             lastMessageAt,
             answered: lastSide === 'b',
-            unreadCount,
+            unreadCount: blocked ? 0 : unreadCount,
         })),
     };
 }
 
 export async function countUnreadGuestThreads(context: Context, owner: Owner, restaurantId: string): Promise<number> {
     await requireInbox(context, owner, restaurantId);
-    const unread = await context.db('conversations').where({restaurantId}).where('bUnread', '>', 0).count().first();
+    const unread = await context
+        .db('conversations')
+        .where({restaurantId, guestBlockedAt: null})
+        .where('bUnread', '>', 0)
+        .count()
+        .first();
     return Number(unread?.count);
 }
 
@@ -70,10 +83,9 @@ export async function countUnreadGuestThreads(context: Context, owner: Owner, re
 export async function readGuestThread(
     context: Context,
     owner: Owner,
-    {restaurantId, conversationId, ...paging}: {restaurantId: string; conversationId: string} & Paging,
-): Promise<Page<GuestMessage> & {guestName: string}> {
-    await requireInbox(context, owner, restaurantId);
-    const side = await requireSide(context.db, {id: conversationId, restaurantId, side: 'b'});
+    {restaurantId, conversationId, ...paging}: ThreadKey & Paging,
+): Promise<Page<GuestMessage> & {guestName: string; blocked: boolean}> {
+    const side = await requireVenueSide(context, owner, {restaurantId, conversationId});
     const guest = await context.db('users').where({id: side.otherId}).first('displayName');
     const page = await readHistory(context, side, paging);
     await markRead(context, side, side.lastSeq);
@@ -81,6 +93,7 @@ export async function readGuestThread(
         ...page,
         items: page.items.map(message => omit(message, ['senderId', 'clientId'])),
         guestName: guest.displayName,
+        blocked: side.blocksGuest,
     };
 }
 
@@ -91,4 +104,18 @@ export async function replyAsVenue(context: Context, owner: Owner, message: Outg
     if (answer instanceof Refusal) {
         throw answer;
     }
+}
+
+/** The update waits for the thread's lock, so no message that is being stored can land after the block. */
+export async function setGuestBlocked(
+    context: Context,
+    owner: Owner,
+    {blocked, ...key}: ThreadKey & {blocked: boolean},
+): Promise<void> {
+    const {id} = await requireVenueSide(context, owner, key);
+    await limitChanges(context, owner.id);
+    await context
+        .db('conversations')
+        .where({id})
+        .update({guestBlockedAt: blocked ? context.clock.now() : null});
 }

@@ -14,7 +14,7 @@ export const remindVenue: Job<{conversationId: string}> = {
         const waiting = await db('conversations')
             .join('restaurants as venue', 'venue.id', 'restaurantId')
             .join('users as owner', 'owner.id', 'venue.ownerUserId')
-            .where({'conversations.id': conversationId, 'owner.status': 'active'})
+            .where({'conversations.id': conversationId, 'owner.status': 'active', guestBlockedAt: null})
             .where('bUnread', '>', 0)
             .first('owner.email', 'venue.id', 'venue.name', 'venue.tier', 'venue.status as venueStatus');
         if (waiting && !isClosed(waiting)) {

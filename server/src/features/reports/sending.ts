@@ -11,7 +11,11 @@ const countReport = defineLimit({
     message: 'You’ve sent a lot of reports. Please try again in an hour.',
 });
 
-export async function sendReport(context: Context, actor: Actor, input: InputOf<'sendReport'>): Promise<{id: string}> {
+export async function sendReport(
+    context: Context,
+    actor: Pick<Actor, 'id'>,
+    input: InputOf<'sendReport'>,
+): Promise<{id: string}> {
     await countReport(context, actor.id);
     const copy = await reportTarget(context, input.targetType).copy(context, actor, input.targetId);
     if (!copy) {

@@ -1,13 +1,12 @@
 import type {Knex} from 'knex';
-import type {Actor, Context} from '../../context';
+import type {Context} from '../../context';
 import {keepPhoto} from '../photos/reportedCopies';
 import {alreadyDecided} from './alreadyDecided';
 import {decideReports, restoreReported} from './decisions';
 import {copyColumns, openGroup, reportTarget, type Target} from './targets';
 
 /** The copy is taken as someone who is in no thread and no plan, so nothing private can be reached this way. */
-const NOBODY = '00000000-0000-0000-0000-000000000000';
-const STRANGER: Actor = {id: NOBODY, sessionId: NOBODY};
+const STRANGER = {id: '00000000-0000-0000-0000-000000000000'};
 
 /**
  * Takes down something public that a moderator came across, as a report that is decided at once. If reports of it
