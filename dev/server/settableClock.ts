@@ -5,12 +5,18 @@ export interface SettableClock extends Clock {
     set(instant: string | Date): void;
 }
 
+/** No two readings are equal, so rows written one after another keep that order however fast the machine is. */
 export function createSettableClock(): SettableClock {
     let offsetMs = 0;
+    let lastMs = -Infinity;
     return {
-        now: () => new Date(Date.now() + offsetMs),
+        now() {
+            lastMs = Math.max(lastMs + 1, Date.now() + offsetMs);
+            return new Date(lastMs);
+        },
         set(instant) {
             offsetMs = new Date(instant).getTime() - Date.now();
+            lastMs = -Infinity;
         },
     };
 }

@@ -16,16 +16,23 @@ function connectPatiently(url: string): Knex {
     });
 }
 
-/** A new database of its own, migrated unless `empty`. */
-export async function createTestDatabase({empty = false} = {}) {
+/** A new database of its own, migrated unless `empty`. Its commits wait for the disk only if it is `durable`. */
+export async function createTestDatabase({empty = false, durable = true} = {}) {
     const name = `sevenish_test_${randomBytes(6).toString('hex')}`;
-    await administer(admin => admin.raw(`create database ?? template template0 encoding 'UTF8'`, [name]));
+    const migrated = empty ? undefined : process.env.TEST_TEMPLATE;
+    await administer(async admin => {
+        await admin.raw(`create database ?? template ?? encoding 'UTF8'`, [name, migrated ?? 'template0']);
+        if (!durable) {
+            await admin.raw('alter database ?? set synchronous_commit = off', [name]);
+        }
+    });
     const url = databaseUrl(name);
     const db = connectPatiently(url);
-    if (!empty) {
+    if (!empty && !migrated) {
         await migrate(url);
     }
     return {
+        name,
         url,
         db,
         async drop() {
@@ -36,3 +43,13 @@ export async function createTestDatabase({empty = false} = {}) {
 }
 
 export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
+
+/** Migrates once, so that later databases are quick copies, in child processes too. Gives the function that ends this. */
+export async function keepTemplate(): Promise<() => Promise<void>> {
+    const {name, drop} = await createTestDatabase();
+    process.env.TEST_TEMPLATE = name;
+    return () => {
+        delete process.env.TEST_TEMPLATE;
+        return drop();
+    };
+}

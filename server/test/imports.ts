@@ -9,7 +9,7 @@ import {createTestDatabase} from './database';
 
 /** A database that is emptied before each test, and a folder for the files to import into it. */
 export async function importWorkshop() {
-    const {db, url, drop} = await createTestDatabase();
+    const {db, url, drop} = await createTestDatabase({durable: false});
     const folder = await mkdtemp(join(tmpdir(), 'sevenish-import-'));
     const empty = () => db.raw('delete from report_groups; delete from restaurants; delete from areas');
     beforeEach(empty);

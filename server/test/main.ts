@@ -3,6 +3,7 @@ import '@sevenish/contract';
 import {describe} from 'node:test';
 import {pathToFileURL} from 'node:url';
 import {globSync} from 'glob';
+import {keepTemplate} from './database';
 
 const named = process.argv.slice(2);
 const files = named.length > 0 ? named : globSync('{contract/src,server/src,server/test}/**/*.test.{ts,tsx}').sort();
@@ -17,7 +18,9 @@ async function load(file: string): Promise<void> {
     }
 }
 
+const dropTemplate = await keepTemplate();
 // Loading the server costs more than most files' tests, so the files take turns in one process.
 for (const file of files) {
     await describe(file, () => load(file));
 }
+await dropTemplate();

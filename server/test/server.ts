@@ -49,7 +49,7 @@ export async function startTestServer({
     front,
     ...parts
 }: Options = {}) {
-    const database = sharedDatabase ?? (await createTestDatabase({empty: true}));
+    const database = sharedDatabase ?? (await createTestDatabase({durable: false}));
     const inbox = await startInbox();
     const mediaFolder = await mkdtemp(join(tmpdir(), 'sevenish-media-'));
     const clock = createSettableClock();
