@@ -3,6 +3,7 @@ import knex, {type Knex} from 'knex';
 import {administer, databaseUrl, dropDatabase} from '../../dev/server/localDatabase';
 import {connect} from '../src/database/connect';
 import {migrate} from '../src/database/migrate';
+import {eventually} from './eventually';
 
 const PATIENCE_MS = 120_000;
 
@@ -52,4 +53,10 @@ export async function keepTemplate(): Promise<() => Promise<void>> {
         delete process.env.TEST_TEMPLATE;
         return drop();
     };
+}
+
+/** Waits until that many statements are in line for a lock. */
+export function untilWaiting(db: Knex, statements: number): Promise<unknown> {
+    const waiting = () => db('pg_stat_activity').whereRaw(`datname = current_database() and wait_event_type = 'Lock'`);
+    return eventually(async () => (await waiting()).length >= statements);
 }

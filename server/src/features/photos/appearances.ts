@@ -4,6 +4,12 @@ import {refreshPhotoEntries} from '../happening/entries';
 import {refreshSearchRows} from '../search/searchRows';
 import type {PhotoRow} from './rows';
 
+/** Comes before any change to these photos. Whoever holds a place may want its photos next, and the two would deadlock. */
+export async function lockPlacesOf(trx: Knex.Transaction, photos: Knex.QueryBuilder): Promise<void> {
+    const placeIds = photos.clone().select('restaurantId');
+    await trx('restaurants').whereIn('id', placeIds).orderBy('id').forNoKeyUpdate().select('id');
+}
+
 /** Brings result cards, the feed and avatars in line with photos that have changed state or gone. */
 export async function refreshAppearances(
     trx: Knex.Transaction,

@@ -3,13 +3,17 @@ import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {PHOTO_LIMITS, PHOTO_REJECTIONS} from '@sevenish/contract';
 import sharp from 'sharp';
+import {untilWaiting} from '../../../test/database';
 import {addPerson} from '../../../test/people';
 import {assertBare, cameraPhoto, decidePhotos, storedFiles} from '../../../test/photos';
 import {addPlace, changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
+import {removeOwner} from '../claims/removeOwner';
+import {lockRestaurants} from '../restaurants/restaurants';
 import {cardsByIds} from '../search/cards';
 import {readPhotoFile} from './files';
 import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from './headerPhotos';
+import {personalData} from './personalData';
 import {listPendingPhotos} from './queue';
 import {photoReports, undoPhotoReview} from './review';
 
@@ -211,4 +215,50 @@ test('header photos are the owner’s to add, lead at once, and hide with the ti
 
     await changePlace(server, id, {tier: 'none'});
     assert.deepEqual(await seenBy(ana), [shared.id]);
+});
+
+/** Starts a change while a rival holds the place, and lets the rival go on to the place's photos. */
+async function whilePlaceIsHeld(id, change, rival) {
+    let changing;
+    await server.db.transaction(async trx => {
+        await lockRestaurants(trx, [id]);
+        changing = change().then(() => 'done', String);
+        await untilWaiting(server.db, 1);
+        await rival(trx);
+    });
+    assert.equal(await changing, 'done');
+}
+
+test('deleting or hiding a header photo doesn’t deadlock with removing its owner', async () => {
+    for (const change of [
+        (header, owner, id) => removeHeaderPhoto(context, owner, id, header.id),
+        header => server.db.transaction(trx => photoReports.setHidden(context, trx, header.id, true)),
+    ]) {
+        const {ana, ben, id, seenBy} = await scene();
+        await changePlace(server, id, {ownerUserId: ben.id, tier: 'free'});
+        const header = await addHeaderPhoto(context, ben, id, photo);
+        await whilePlaceIsHeld(
+            id,
+            () => change(header, ben, id),
+            trx => removeOwner(context, trx, id, ben.id),
+        );
+        await changePlace(server, id, {tier: 'free'});
+        assert.deepEqual(await seenBy(ana), []);
+    }
+});
+
+test('a review, or undoing one, doesn’t deadlock with deleting the uploader’s account', async () => {
+    for (const change of [
+        pending => decidePhotos(server, pending),
+        (_, reviewId) => server.db.transaction(trx => undoPhotoReview(context, trx, reviewId)),
+    ]) {
+        const {ana, id, upload, seenBy} = await scene();
+        const [pending, {reviewId}] = [await upload(), await decidePhotos(server, await upload())];
+        await whilePlaceIsHeld(
+            id,
+            () => change(pending, reviewId),
+            trx => personalData.hide(context, trx, ana.id),
+        );
+        assert.deepEqual(await seenBy(ana), []);
+    }
 });

@@ -3,7 +3,7 @@ import type {PhotoRejection} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../context';
 import type {ReportTarget} from '../../feature';
-import {refreshAppearances} from './appearances';
+import {lockPlacesOf, refreshAppearances} from './appearances';
 import type {PhotoRow} from './rows';
 
 export interface PhotoDecision {
@@ -22,6 +22,8 @@ export async function reviewPhotos(
     decisions: PhotoDecision[],
 ): Promise<{reviewId: string; decidedIds: string[]}> {
     const reviewId = randomUUID();
+    const ids = decisions.map(decision => decision.id);
+    await lockPlacesOf(trx, trx('photos').whereIn('id', ids));
     const {rows} = await trx.raw<{rows: PhotoRow[]}>(
         `with waiting as (
             select id, rejection from photos
@@ -33,7 +35,7 @@ export async function reviewPhotos(
             approved_at = case when rejection is null then cast(:now as timestamptz) end
         from waiting where photos.id = waiting.id returning photos.*`,
         {
-            ids: decisions.map(decision => decision.id),
+            ids,
             rejections: decisions.map(decision => decision.rejection ?? null),
             reviewId,
             now: clock.now(),
@@ -45,6 +47,7 @@ export async function reviewPhotos(
 
 /** Puts a review's photos back in the queue, except any that a later decision has changed, and gives their ids. */
 export async function undoPhotoReview(_context: Context, trx: Knex.Transaction, reviewId: string): Promise<string[]> {
+    await lockPlacesOf(trx, trx('photos').where({reviewId}));
     const photos: PhotoRow[] = await trx('photos')
         .where({reviewId})
         .update({state: 'pending', rejectionReason: null, approvedAt: null, reviewId: null}, '*');
@@ -66,6 +69,7 @@ export const photoReports: ReportTarget = {
         const photo = trx('photos')
             .where({id, ...from})
             .whereNotNull('approvedAt');
+        await lockPlacesOf(trx, photo);
         await refreshAppearances(trx, await photo.update({...to, reviewId: null}, '*'));
     },
 };

@@ -6,7 +6,7 @@ import {isUniqueViolation} from '../../database/connect';
 import {enqueue} from '../../runtime/jobs';
 import {fromNow} from '../accounts/fromNow';
 import {removeMedia} from '../housekeeping/jobs';
-import {refreshAppearances} from './appearances';
+import {lockPlacesOf, refreshAppearances} from './appearances';
 import {encodePhoto} from './encoding';
 import {mediaKey, mediaKeys} from './files';
 import {removeUnusedCopies} from './reportedCopies';
@@ -82,6 +82,7 @@ export async function deletePhotos(
     trx: Knex.Transaction,
     photos: Knex.QueryBuilder,
 ): Promise<number> {
+    await lockPlacesOf(trx, photos);
     const deleted: PhotoRow[] = await photos.delete('*');
     if (deleted.length > 0) {
         await refreshAppearances(trx, deleted);

@@ -5,6 +5,7 @@ import {range, sum} from 'es-toolkit';
 import fc from 'fast-check';
 import {connectAs} from '../../../test/chat';
 import {createClient} from '../../../test/client';
+import {untilWaiting} from '../../../test/database';
 import {eventually} from '../../../test/eventually';
 import {addOpenPlaces, addPlan, openAsGuest, planOf} from '../../../test/plans';
 import {startTestServer} from '../../../test/server';
@@ -25,12 +26,6 @@ const throughSecond = person => createClient(second.url, person.accessToken);
 const storedState = async id => (await server.db('plans').where({id}).first()).state;
 /** Leaves the job queue behind, as if it were late. */
 const setClocks = time => [server, second].forEach(({clock}) => clock.set(time));
-
-function untilWaiting(requests) {
-    const waiting = () =>
-        server.db('pg_stat_activity').whereRaw(`datname = current_database() and wait_event_type = 'Lock'`);
-    return eventually(async () => (await waiting()).length >= requests);
-}
 
 /** Gives a function that says what the person has been told since. A last notice shows that no more are on their way. */
 async function listenAs(person) {
@@ -55,7 +50,7 @@ test('the last two votes, at once on two servers, close the plan once', async ()
     const gate = await server.db.transaction();
     await gate.raw('lock table plan_votes in share mode');
     const both = Promise.all([ben.call('voteInPlan', last), throughSecond(cleo).call('voteInPlan', last)]);
-    await untilWaiting(2);
+    await untilWaiting(server.db, 2);
     await gate.commit();
     await both;
     for (const told of listeners) {
@@ -157,7 +152,7 @@ test('a vote that is still waiting for its turn at the deadline is refused, and 
     const turn = await server.db.transaction();
     await turn('plans').where({id}).forUpdate();
     const late = ben.refusal('voteInPlan', {id, restaurantId: places[1].id, vote: 'yes'});
-    await untilWaiting(1);
+    await untilWaiting(server.db, 1);
     setClocks(closesAt);
     await turn.commit();
     assert.equal((await late).message, 'Voting has closed.');
