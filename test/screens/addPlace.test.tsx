@@ -63,7 +63,7 @@ test('a namesake at the pin is shown before sending, and a failure keeps the for
     expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
 });
 
-test('the same form goes again under the same client id, and a corrected one under another', async () => {
+test('a form goes again under the same client id, and a corrected one with a higher revision', async () => {
     const app = await openForm({addRestaurant: () => Promise.reject(new Error('The reply was lost.'))});
     await press(/^214 Alder St/);
     await press('Submit for review');
@@ -71,9 +71,13 @@ test('the same form goes again under the same client id, and a corrected one und
     await fill('Name', 'Joe’s Café');
     await press('Submit for review');
     expect(app.server.faults.splice(0)).toHaveLength(3);
-    const [first, again, corrected] = app.server.inputsOf('addRestaurant').map(({clientId}) => clientId);
-    expect(again).toBe(first);
-    expect(corrected).not.toBe(first);
+    const tries = app.server.inputsOf('addRestaurant');
+    const [{clientId}] = tries;
+    expect(tries).toMatchObject([
+        {clientId: expect.any(String), revision: 0},
+        {clientId, revision: 0},
+        {clientId, revision: 1, name: 'Joe’s Café'},
+    ]);
 });
 
 test('without suggestions the pin is set by hand, and counts only once the map has been moved', async () => {

@@ -1,6 +1,6 @@
 import {array, boolean, number, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../endpoint';
-import {choice, id, instant, line, pageOf, paging} from '../fields';
+import {choice, id, instant, line, pageOf, paging, wholeNumber} from '../fields';
 import {boundingBox, latitude, longitude} from '../geometry';
 import {
     cuisineChoice,
@@ -13,6 +13,7 @@ import {
 } from './restaurants';
 
 export const MIN_SUGGESTION_LENGTH = 3;
+export const LAST_REVISION = 9999;
 
 const NO_CUISINE = 'Choose at least one cuisine.';
 
@@ -49,9 +50,13 @@ export const additionsEndpoints = {
     addRestaurant: {
         method: 'POST',
         path: '/restaurants',
-        summary: 'Adds a missing place, pending review. Sending the same clientId again gives the first place back',
+        summary: 'Adds a missing place, pending review. One clientId makes one place, which a higher revision replaces',
         access: 'signedIn',
-        input: newPlaceSchema.shape({clientId: id()}),
+        input: newPlaceSchema.shape({
+            clientId: id(),
+            /** How often the form has been corrected since it was first sent. */
+            revision: wholeNumber('The revision', 0, LAST_REVISION),
+        }),
         output: placeSchema.shape({possibleDuplicate: boolean().required()}),
         status: 201,
     },

@@ -1,6 +1,5 @@
-import {newPlaceSchema} from '@sevenish/contract';
-import {memoize} from 'es-toolkit';
-import {useState} from 'react';
+import {newPlaceSchema, type InputOf, type NewPlace} from '@sevenish/contract';
+import {isEqual} from 'es-toolkit';
 import AddressFields from '../../components/contribute/AddressFields';
 import CuisineField from '../../components/contribute/CuisineField';
 import HoursEditor from '../../components/contribute/HoursEditor';
@@ -16,10 +15,14 @@ import {newId} from '../../utils/newId';
 
 export const options: ScreenOptions = {topBar: {title: 'Add a place'}};
 
+/** A try that got no reply may have arrived, so the next names the same form and says whether it was corrected. */
+function nextTry(place: NewPlace, lastTry: InputOf<'addRestaurant'> = place): InputOf<'addRestaurant'> {
+    const {clientId = newId(), revision = 0, ...before} = lastTry;
+    return {...place, clientId, revision: isEqual(place, before) ? revision : revision + 1};
+}
+
 export default function AddPlace() {
     const addition = useApiMutation('addRestaurant', {invalidates: ['listMyAdditions', 'getMyStats']});
-    // A corrected form gets a new id, or the server would take it for a resend and drop the correction.
-    const [clientIdFor] = useState(() => memoize((_details: string) => newId()));
     const form = useSchemaForm({
         schema: newPlaceSchema,
         defaultValues: {
@@ -31,12 +34,13 @@ export default function AddPlace() {
             priceLevel: undefined,
             hours: [],
         },
-        onSubmit: place => addition.mutateAsync({...place, clientId: clientIdFor(JSON.stringify(place))}),
+        onSubmit: place => addition.mutateAsync(nextTry(place, addition.variables)),
     });
     const {control} = form;
 
     if (addition.data?.status === 'live') {
-        return <Receipt title="Approved" message={`${addition.data.name} is on the map. Thanks for adding it.`} />;
+        const news = `Your earlier try arrived, and ${addition.data.name} is on the map with the details that you sent then.`;
+        return <Receipt title="Approved" message={`${news} If one is wrong, report it from the place’s page.`} />;
     }
     if (addition.data) {
         const {name, possibleDuplicate} = addition.data;

@@ -2,6 +2,8 @@ import {createHash, randomUUID} from 'node:crypto';
 import {
     id,
     instant,
+    LAST_REVISION,
+    Refusal,
     type Addition,
     type InputOf,
     type OutputOf,
@@ -9,6 +11,8 @@ import {
     type Paging,
     type PlaceCard,
 } from '@sevenish/contract';
+import {compact, sortBy, uniqBy} from 'es-toolkit';
+import type {Knex} from 'knex';
 import type {Actor, Context} from '../../context';
 import {readPage} from '../../database/paging';
 import {takeTurns} from '../../database/takeTurns';
@@ -16,6 +20,7 @@ import {defineLimit} from '../../runtime/rateLimit';
 import {createRestaurant} from '../restaurants/editRestaurants';
 import {getRestaurant} from '../restaurants/getRestaurant';
 import {findNamesakes, stripsRound} from '../restaurants/namesakes';
+import type {Restaurant} from '../restaurants/restaurants';
 import {cardsByIds} from '../search/cards';
 
 const countAddition = defineLimit({
@@ -25,35 +30,55 @@ const countAddition = defineLimit({
     message: 'You’ve added a lot of places today. Please add the rest tomorrow.',
 });
 
-/** The same for a resend, and nothing that a sender could choose. */
-function placeIdOf(actor: Actor, clientId: string): string {
+type Added = Pick<Restaurant, 'id' | 'lat' | 'lng' | 'status' | 'possibleDuplicateOf'>;
+
+/** The same for a resend, and nothing that a sender could choose, but for the revision at its end. */
+function placeIdOf(actor: Actor, clientId: string, revision: number): string {
     const digits = createHash('sha256').update(`${actor.id} ${clientId}`).digest('hex');
-    return digits.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+    return digits.replace(/^(.{8})(.{4})(.{4})(.{4})(.{8}).*/, '$1-$2-$3-$4-$5') + String(revision).padStart(4, '0');
+}
+
+/** A correction gets another id, so that a moderator who has read the old details can't approve the new ones unseen. */
+async function keepLatest(
+    {clock}: Context,
+    trx: Knex.Transaction,
+    actor: Actor,
+    {clientId = randomUUID(), revision = 0, ...place}: InputOf<'addRestaurant'>,
+): Promise<Added> {
+    const idOf = (number: number) => placeIdOf(actor, clientId, number);
+    const ofThisForm = () => trx<Added>('restaurants').whereBetween('id', [idOf(0), idOf(LAST_REVISION)]);
+    await takeTurns(trx, `add place ${idOf(0)}`);
+    // Neighbours take turns, so the second of two namesakes that arrive together is still flagged.
+    const strips = compact([place, await ofThisForm().first()]).flatMap(stripsRound);
+    for (const {band} of sortBy(
+        uniqBy(strips, strip => strip.band),
+        ['band'],
+    )) {
+        await takeTurns(trx, `add place ${band}`);
+    }
+    await ofThisForm().where({status: 'pending'}).where('id', '<', idOf(revision)).delete();
+    const standing = await ofThisForm().first();
+    if (standing) {
+        return standing;
+    }
+    const namesakes = await findNamesakes(trx, place);
+    const twin = namesakes.find(namesake => namesake.status === 'live') ?? namesakes[0];
+    const added = {...place, id: idOf(revision), status: 'pending', possibleDuplicateOf: twin?.id ?? null} as const;
+    await createRestaurant(trx, {...added, createdBy: actor.id}, clock.now());
+    return added;
 }
 
 export async function addRestaurant(
     context: Context,
     actor: Actor,
-    {clientId = randomUUID(), ...place}: InputOf<'addRestaurant'>,
+    input: InputOf<'addRestaurant'>,
 ): Promise<OutputOf<'addRestaurant'>> {
     await countAddition(context, actor.id);
-    const placeId = placeIdOf(actor, clientId);
-    const added = await context.db.transaction(async trx => {
-        // Neighbours take turns, so the second of two namesakes that arrive together is still flagged.
-        for (const {band} of stripsRound(place)) {
-            await takeTurns(trx, `add place ${band}`);
-        }
-        const earlier = await trx('restaurants').where({id: placeId}).first('possibleDuplicateOf');
-        if (earlier) {
-            return {id: placeId, possibleDuplicate: earlier.possibleDuplicateOf !== null};
-        }
-        const namesakes = await findNamesakes(trx, place);
-        const twin = namesakes.find(namesake => namesake.status === 'live') ?? namesakes[0];
-        const pending = {...place, status: 'pending', createdBy: actor.id, possibleDuplicateOf: twin?.id} as const;
-        await createRestaurant(trx, {...pending, id: placeId}, context.clock.now());
-        return {id: placeId, possibleDuplicate: twin !== undefined};
-    });
-    return {...(await getRestaurant(context, actor, added)), ...added};
+    const added = await context.db.transaction(trx => keepLatest(context, trx, actor, input));
+    if (added.status === 'hidden') {
+        throw new Refusal('CONFLICT', 'This form reached us earlier, and a moderator has turned the place down.');
+    }
+    return {...(await getRestaurant(context, actor, added)), possibleDuplicate: added.possibleDuplicateOf !== null};
 }
 
 export async function listNamesakes(

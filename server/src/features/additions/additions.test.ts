@@ -64,6 +64,45 @@ test('a resend gives the first place back, at once or after approval, and to its
     assert.notEqual((await ben.call('addRestaurant', place)).id, first.id);
 });
 
+test('a corrected form leaves one pending place with the last values, in whatever order the tries arrive', async () => {
+    const ana = await addPerson(server);
+    const clientId = randomUUID();
+    const tries = [
+        details('Joes Cafe', 10, {hours: everyDay('09:00', '17:00')}),
+        details('Jos Diner', 2000),
+        details('Jo’s Diner', 2010, {priceLevel: 3}),
+    ].map((place, revision) => ({...place, clientId, revision}));
+    const send = place => ana.call('addRestaurant', place);
+    const first = await send(tries[0]);
+    await Promise.all([...tries, ...tries].map(send));
+
+    const last = await send(tries[0]);
+    assert.deepEqual(
+        [last.name, last.lat, last.priceLevel, last.hours, first.possibleDuplicate, last.possibleDuplicate],
+        ['Jo’s Diner', tries[2].lat, 3, [], true, false],
+    );
+    assert.deepEqual(
+        (await ana.call('listMyAdditions')).items.map(place => [place.id, place.status]),
+        [[last.id, 'pending']],
+    );
+});
+
+test('a correction gets past no moderator', async () => {
+    const ana = await addPerson(server);
+    const form = details('Fern', 2500, {clientId: randomUUID()});
+    const read = await ana.call('addRestaurant', form);
+    const unread = await ana.call('addRestaurant', {...form, name: 'Fern & Fig', revision: 1});
+    await assert.rejects(decide(read, 'approved'), {code: 'CONFLICT'});
+    await decide(unread, 'approved');
+    const late = await ana.call('addRestaurant', {...form, name: 'Something Else', revision: 2});
+    assert.deepEqual([late.id, late.name, late.status], [unread.id, 'Fern & Fig', 'live']);
+
+    const other = details('Moss', 2700, {clientId: randomUUID()});
+    await decide(await ana.call('addRestaurant', other), 'rejected');
+    assert.match((await ana.refusal('addRestaurant', {...other, revision: 1})).message, /turned the place down/);
+    assert.equal((await ana.call('listMyAdditions')).items.length, 2);
+});
+
 test('an added place is its author’s alone until one moderator approves it', async () => {
     const [ana, ben] = [await addPerson(server), await addPerson(server)];
     const hours = everyDay('18:00', '02:00');
