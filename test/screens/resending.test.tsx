@@ -1,6 +1,6 @@
 import {Refusal} from '@sevenish/contract';
 import {screen, waitFor} from '@testing-library/react-native';
-import {fill, press, startApp} from '../app/startApp';
+import {fill, pick, press, startApp} from '../app/startApp';
 import {aPerson, fakeChat} from '../fakeRoutes/chat';
 import {aPhoto, fakeContributions, MYSELF} from '../fakeRoutes/contributions';
 import {aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
@@ -22,6 +22,14 @@ async function sendTwice(app, endpoint, send) {
     await waitFor(() => expect(app.server.inputsOf(endpoint)).toHaveLength(2));
 }
 
+async function fillClaim(routes) {
+    const app = await startApp({routes: {...restaurantRoutes([place]), ...routes}});
+    await app.openModal('Contribute/Claim', {placeId: place.id});
+    await fill('Your role', 'Owner');
+    await fill('Business e-mail', 'ada@nightowl.test');
+    return app;
+}
+
 test.each([
     ['yourClaimPending', 'Claim sent'],
     ['otherClaimPending', 'A claim is pending.'],
@@ -29,14 +37,35 @@ test.each([
     const claimRestaurant = jest
         .fn(() => Promise.reject(new Refusal('CONFLICT', 'A claim is pending.')))
         .mockResolvedValueOnce({});
-    const app = await startApp({
-        routes: {...restaurantRoutes([place]), claimRestaurant, getClaimStanding: () => ({standing})},
-    });
-    await app.openModal('Contribute/Claim', {placeId: place.id});
-    await fill('Your role', 'Owner');
-    await fill('Business e-mail', 'ada@nightowl.test');
+    const app = await fillClaim({claimRestaurant, getClaimStanding: () => ({standing})});
     await sendTwice(app, 'claimRestaurant', () => press('Send claim'));
     expect(await screen.findByText(words)).toBeVisible();
+});
+
+test('a claim that arrived from an earlier form reads as sent', async () => {
+    const claimRestaurant = () => Promise.reject(new Refusal('CONFLICT', 'A claim is pending.'));
+    const getClaimStanding = () => ({standing: 'yourClaimPending'});
+    await fillClaim({claimRestaurant, getClaimStanding});
+    await press('Send claim');
+    expect(await screen.findByText('Claim sent')).toBeVisible();
+});
+
+test('a sign-up that is sent again carries on, under an attempt id that no other sign-in has', async () => {
+    const app = await startApp({signedOut: true});
+    app.account.exists = false;
+    await press('Continue with Apple');
+    await press('Cancel');
+    await press('Continue with Apple');
+    const [abandoned] = app.server.inputsOf('startSession');
+    await fill('Your name', 'Noor');
+    await pick('Date of birth', '1999-05-20');
+    await press('I accept the terms of use', 'checkbox');
+    app.server.calls.length = 0;
+    await sendTwice(app, 'startSession', () => press('Create account'));
+    await screen.findByText('Find places near you');
+    const [first, again] = app.server.inputsOf('startSession');
+    expect(again).toEqual({...first, attemptId: expect.any(String)});
+    expect([again, abandoned].map(({attemptId}) => attemptId === first.attemptId)).toEqual([true, false]);
 });
 
 test('a friend request that is sent again reads as sent', async () => {

@@ -3,6 +3,7 @@ import {isEqual, noop} from 'es-toolkit';
 import {jwtDecode} from 'jwt-decode';
 import {createStore} from 'zustand';
 import type {Platform} from '../../definitions/Platform';
+import {newId} from '../../utils/newId';
 import {isRefusal, messageOf} from '../api/errors';
 import type {Connection} from '../connection/createConnection';
 import {authorizeWith, isSignedOutError, toCredentials, type Authorized, type Credentials} from './credentials';
@@ -30,6 +31,8 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
     const revokeEnded = createRevoker(vault, send);
     let current: Authorized | undefined;
     let unansweredDeletions = 0;
+    // Goes with each use of one identity token, so that the server knows a resend from a stranger's replay.
+    let attemptId: string | undefined;
 
     async function remember(change: {user: User} | {credentials: Credentials}) {
         const {signedIn} = vault.read();
@@ -52,7 +55,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
     }
 
     async function open(idToken: string, onboarding?: Onboarding) {
-        const {user, ...tokens} = await send('startSession', {idToken, ...onboarding});
+        const {user, ...tokens} = await send('startSession', {idToken, attemptId, ...onboarding});
         const credentials = toCredentials(tokens);
         await vault.update({signedIn: {user, credentials}});
         await enter(user, credentials, onboarding ? 'onboarding' : 'signedIn');
@@ -116,6 +119,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
             if (idToken === null) {
                 return;
             }
+            attemptId = newId();
             try {
                 await open(idToken);
             } catch (error) {

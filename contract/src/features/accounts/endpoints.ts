@@ -34,7 +34,12 @@ export const accountsEndpoints = {
         path: '/auth/session',
         summary: 'Trades an identity token for a session. Someone new also sends the onboarding fields.',
         access: 'anyone',
-        input: onboardingSchema.partial().shape({displayName: displayNameField(), idToken: token()}),
+        input: onboardingSchema.partial().shape({
+            displayName: displayNameField(),
+            idToken: token(),
+            /** Random, and the same on each try with one token. It shows a repeat to come from the first sender. */
+            attemptId: id(),
+        }),
         output: sessionTokensSchema.shape({user: userSchema.required()}),
     },
     refreshSession: {

@@ -28,12 +28,26 @@ interface RefreshTokenRow {
 
 const hashOf = (context: Context, refreshToken: string) => keyedHash(context, 'refresh token', refreshToken);
 
+function holderOf(context: Context, refreshToken: string): Knex.QueryBuilder {
+    return context
+        .db('refreshTokens')
+        .join('sessions', 'sessions.id', 'sessionId')
+        .where({hash: hashOf(context, refreshToken)})
+        .where('expiresAt', '>', context.clock.now())
+        .first({id: 'userId'}, 'sessionId');
+}
+
 async function storeRefreshToken(context: Context, trx: Knex, sessionId: string, refreshToken: string): Promise<void> {
     const expiresAt = fromNow(context, {days: SESSION_IDLE_DAYS});
     await trx('refreshTokens').insert({hash: hashOf(context, refreshToken), sessionId, expiresAt});
 }
 
-export async function openSession(context: Context, trx: Knex, userId: string): Promise<OutputOf<'startSession'>> {
+export async function openSession(
+    context: Context,
+    trx: Knex,
+    userId: string,
+    refreshToken = randomToken(),
+): Promise<OutputOf<'startSession'>> {
     // The lock makes a suspension or deletion wait, so that it ends this session too.
     const user: UserRow | undefined = await trx('users').where({id: userId}).forShare().first();
     if (user?.status === 'suspended') {
@@ -43,10 +57,14 @@ export async function openSession(context: Context, trx: Knex, userId: string): 
         throw signedOut();
     }
     const [{id: sessionId}] = await trx('sessions').insert({userId, createdAt: context.clock.now()}, ['id']);
-    const refreshToken = randomToken();
     await storeRefreshToken(context, trx, sessionId, refreshToken);
     const accessToken = await signAccessToken(context, {id: userId, sessionId});
     return {accessToken, refreshToken, user: toUser(context, user)};
+}
+
+/** The session that was opened with this refresh token after that moment, unless it has been refreshed or ended. */
+export function findNewSession(context: Context, refreshToken: string, since: Date): Promise<Actor | undefined> {
+    return holderOf(context, refreshToken).whereNull('usedAt').where('createdAt', '>', since);
 }
 
 /** Gives the next token. A spent token that is not the retry of a lost reply may be stolen, and ends the session. */
@@ -80,17 +98,12 @@ async function rotate(
 }
 
 export async function refreshSession(context: Context, input: InputOf<'refreshSession'>): Promise<SessionTokens> {
-    const {db, clock} = context;
-    const actor: Actor | undefined = await db('refreshTokens')
-        .join('sessions', 'sessions.id', 'sessionId')
-        .where({hash: hashOf(context, input.refreshToken)})
-        .where('expiresAt', '>', clock.now())
-        .first({id: 'userId'}, 'sessionId');
+    const actor: Actor | undefined = await holderOf(context, input.refreshToken);
     if (!actor) {
         throw signedOut();
     }
     await limitRefreshes(context, actor.sessionId);
-    const refreshToken = await db.transaction(trx => rotate(context, trx, actor.sessionId, input));
+    const refreshToken = await context.db.transaction(trx => rotate(context, trx, actor.sessionId, input));
     if (!refreshToken) {
         throw signedOut();
     }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
 import {decodeJwt, generateKeyPair, SignJWT, UnsecuredJWT} from 'jose';
 import {beginSignIn, walkSignIn} from '../../../../dev/signIn/walkSignIn';
@@ -72,6 +73,56 @@ test('an identity token works once, even when sent several times at once', async
     );
     assert.deepEqual(replies.map(({status}) => status).sort(), [200, 401, 401]);
     assert.equal((await refusalOf(idToken)).status, 401);
+});
+
+async function signUpUnheard(email = newAddress()) {
+    const attempt = {idToken: await walkSignIn(server, email), attemptId: randomUUID(), ...ONBOARDING};
+    return {attempt, first: await enterWith(server, attempt.idToken, attempt)};
+}
+
+test('a resent sign-up gets the same session, at once or later, and the identity token alone gets none', async () => {
+    const [idToken, attemptId] = [await walkSignIn(server, newAddress()), randomUUID()];
+    const send = () => enterWith(server, idToken, {attemptId});
+    const [first, ...again] = [...(await Promise.all([send(), send(), send()])), await send()];
+    for (const resent of again) {
+        assert.deepEqual([resent.refreshToken, await resent.call('getAccount')], [first.refreshToken, first.user]);
+    }
+    assert.equal((await server.db('sessions').where({userId: first.user.id})).length, 1);
+    for (const guess of [undefined, randomUUID()]) {
+        assert.equal((await refusalOf(idToken, {...ONBOARDING, attemptId: guess})).status, 401);
+    }
+});
+
+test('a resend is refused once its session has been refreshed or ended, or is half an hour old', async () => {
+    for (const moveOn of [
+        ({refreshToken}) => server.nobody.call('refreshSession', {refreshToken}),
+        session => session.call('endSession'),
+        () => server.advance({minutes: 31}),
+    ]) {
+        const {attempt, first} = await signUpUnheard();
+        await moveOn(first);
+        assert.equal((await refusalOf(attempt.idToken, attempt)).status, 401);
+    }
+});
+
+test('answers that were corrected before the resend count, unless the account is an older one', async () => {
+    const corrected = {displayName: 'Noor Haddad', birthDate: '1999-05-20'};
+    const resend = ({attempt}) => enterWith(server, attempt.idToken, {...attempt, ...corrected});
+    const signUp = await signUpUnheard();
+    const {user} = await resend(signUp);
+    assert.deepEqual([user, await signUp.first.call('getAccount')], [{...signUp.first.user, ...corrected}, user]);
+
+    const {user: older} = await signInByEmail(server);
+    await server.advance({minutes: 31});
+    assert.deepEqual((await resend(await signUpUnheard(older.email))).user, older);
+});
+
+test('a date of birth that is corrected to a child’s undoes the sign-up', async () => {
+    const {attempt, first} = await signUpUnheard();
+    assert.equal((await refusalOf(attempt.idToken, {...attempt, birthDate: '2020-01-01'})).code, 'UNDER_13');
+    assert.deepEqual(await tracesOf(server, first.user.email), []);
+    assert.equal((await first.refusal('getAccount')).status, 401);
+    assert.equal((await refusalOf(attempt.idToken, attempt)).status, 401);
 });
 
 test('two phones that sign up with one address at once get one account', async () => {

@@ -8,16 +8,24 @@ import {
     type InputOf,
     type Onboarding,
     type OutputOf,
+    type User,
 } from '@sevenish/contract';
 import type {Knex} from 'knex';
-import type {Context} from '../../context';
+import type {Actor, Context} from '../../context';
 import {defineLimit} from '../../runtime/rateLimit';
+import {keyedHash, randomToken} from '../../runtime/secrets';
 import {flagDoubtfulName} from '../reports/holds';
+import {getAccount, updateAccount} from './account';
+import {signAccessToken} from './authenticate';
+import {deleteAccount} from './deletion';
 import {requireShowableName} from './displayName';
+import {fromNow} from './fromNow';
 import {signInIdOf} from './issuer/identityToken';
-import {openSession} from './sessions';
-import {findSignIn, findUserByIdentity, forgetAttempts, lockAddress, type SignInRow} from './signIns';
+import {findNewSession, openSession} from './sessions';
+import {findSignIn, findUserByIdentity, forgetAttempts, lockAddress, SIGN_IN_MINUTES, type SignInRow} from './signIns';
 import {createUser, type UserRow} from './users';
+
+type Session = OutputOf<'startSession'>;
 
 const limitAttempts = defineLimit({
     name: 'start session',
@@ -40,21 +48,28 @@ function requireAge({clock}: Context, birthDate: string): void {
     }
 }
 
+const isBlank = (answers: Partial<Onboarding>) => Object.values(answers).every(answer => answer === undefined);
+const isTooYoung = (error: unknown) => error instanceof Refusal && error.code === 'UNDER_13';
+
+function checkAnswers(context: Context, answers: Partial<Onboarding>): Pick<Onboarding, 'displayName' | 'birthDate'> {
+    if (answers.birthDate) {
+        requireAge(context, answers.birthDate);
+    }
+    const {displayName, birthDate} = parse(onboardingSchema, answers);
+    requireShowableName(displayName);
+    return {displayName, birthDate};
+}
+
 async function signUp(
     context: Context,
     trx: Knex.Transaction,
     email: string,
     answers: Partial<Onboarding>,
 ): Promise<UserRow> {
-    if (Object.values(answers).every(answer => answer === undefined)) {
+    if (isBlank(answers)) {
         throw new Refusal('ONBOARDING_REQUIRED', 'Tell us your name and date of birth to finish signing up.');
     }
-    if (answers.birthDate) {
-        requireAge(context, answers.birthDate);
-    }
-    const {displayName, birthDate} = parse(onboardingSchema, answers);
-    requireShowableName(displayName);
-    const user = await createUser(context, trx, {email, displayName, birthDate});
+    const user = await createUser(context, trx, {email, ...checkAnswers(context, answers)});
     await flagDoubtfulName(context, trx, user);
     return user;
 }
@@ -67,40 +82,74 @@ async function linkIdentity({clock}: Context, trx: Knex, signIn: SignInRow, user
         .merge(['sealedRefreshToken']);
 }
 
-/** A refusal rolls back, which leaves the identity token usable for another try. */
-function redeem(context: Context, signIn: SignInRow, answers: Partial<Onboarding>): Promise<OutputOf<'startSession'>> {
+/** Undefined when the identity token is spent. A refusal rolls back, which leaves it usable for another try. */
+async function redeem(
+    context: Context,
+    signIn: SignInRow,
+    refreshToken: string,
+    answers: Partial<Onboarding>,
+): Promise<Session | undefined> {
     const {id, email} = signIn;
-    return context.db.transaction(async trx => {
-        await lockAddress(trx, email);
-        if ((await trx('signIns').where({id}).delete()) === 0) {
-            throw signInExpired();
+    try {
+        return await context.db.transaction(async trx => {
+            await lockAddress(trx, email);
+            if ((await trx('signIns').where({id}).delete()) === 0) {
+                return undefined;
+            }
+            const user: UserRow =
+                (await findUserByIdentity(trx, signIn)) ??
+                (await trx('users').where({email}).first()) ??
+                (await signUp(context, trx, email, answers));
+            const session = await openSession(context, trx, user.id, refreshToken);
+            await linkIdentity(context, trx, signIn, user.id);
+            return session;
+        });
+    } catch (error) {
+        if (isTooYoung(error)) {
+            await context.db.transaction(trx => forgetAttempts(context, trx, email));
         }
-        const user: UserRow =
-            (await findUserByIdentity(trx, signIn)) ??
-            (await trx('users').where({email}).first()) ??
-            (await signUp(context, trx, email, answers));
-        const session = await openSession(context, trx, user.id);
-        await linkIdentity(context, trx, signIn, user.id);
-        return session;
-    });
+        throw error;
+    }
+}
+
+/** To the person, the first try failed, so it is the answers of this one that count. */
+async function correctAnswers(context: Context, actor: Actor, answers: Partial<Onboarding>): Promise<User> {
+    try {
+        const {displayName, birthDate} = checkAnswers(context, answers);
+        await context.db('users').where({id: actor.id, status: 'active'}).update({birthDate});
+        return await updateAccount(context, actor, {displayName});
+    } catch (error) {
+        if (isTooYoung(error)) {
+            await deleteAccount(context, actor);
+        }
+        throw error;
+    }
+}
+
+/** Gives the session again whose reply was lost. */
+async function resume(context: Context, refreshToken: string, answers: Partial<Onboarding>): Promise<Session> {
+    const since = fromNow(context, {minutes: -SIGN_IN_MINUTES});
+    const actor = await findNewSession(context, refreshToken, since);
+    if (!actor) {
+        throw signInExpired();
+    }
+    const stored = await getAccount(context, actor);
+    const isSigningUp = !isBlank(answers) && new Date(stored.createdAt) > since;
+    const user = isSigningUp ? await correctAnswers(context, actor, answers) : stored;
+    return {accessToken: await signAccessToken(context, actor), refreshToken, user};
 }
 
 export async function startSession(
     context: Context,
-    {idToken, ...answers}: InputOf<'startSession'>,
-): Promise<OutputOf<'startSession'>> {
+    {idToken, attemptId = randomToken(), ...answers}: InputOf<'startSession'>,
+): Promise<Session> {
     const id = await signInIdOf(context, idToken);
-    const signIn = id && (await findSignIn(context, id));
-    if (!signIn) {
+    if (!id) {
         throw signInExpired();
     }
-    await limitAttempts(context, signIn.id);
-    try {
-        return await redeem(context, signIn, answers);
-    } catch (error) {
-        if (error instanceof Refusal && error.code === 'UNDER_13') {
-            await context.db.transaction(trx => forgetAttempts(context, trx, signIn.email));
-        }
-        throw error;
-    }
+    await limitAttempts(context, id);
+    // Derived, so that a resend finds its session, and someone with the identity token alone doesn't.
+    const refreshToken = keyedHash(context, 'first refresh token', `${id} ${attemptId}`);
+    const signIn = await findSignIn(context, id);
+    return (signIn && (await redeem(context, signIn, refreshToken, answers))) ?? resume(context, refreshToken, answers);
 }
