@@ -8,14 +8,16 @@ import type {Send} from './send';
 
 type Variables<N extends EndpointName> = InputOf<N> extends undefined ? void : InputOf<N>;
 
-interface Options<N extends EndpointName, Context> extends Omit<
-    UseMutationOptions<OutputOf<N>, Error, Variables<N>, Context>,
+interface Options<N extends EndpointName, Context, Done> extends Omit<
+    UseMutationOptions<OutputOf<N> | NoInfer<Done>, Error, Variables<N>, Context>,
     'mutationFn'
 > {
     /** The endpoints whose answers a success puts out of date. */
     invalidates?: EndpointName[];
-    /** A write that got no reply may have worked, and be refused when it is sent again. Gives its output if so. */
-    whenResendRefused?(refusal: Refusal, input: Variables<N>): Promise<OutputOf<N>>;
+    /** A write that got no reply may have worked, and be refused when it is sent again. Resolves if so. */
+    whenResendRefused?(refusal: Refusal, input: Variables<N>): Promise<Done>;
+    /** Takes any try for a resend, where the form may have been edited, or closed and opened again, since the first. */
+    mayHaveBeenSent?: boolean;
 }
 
 /** For `whenResendRefused`, where the write takes something away. */
@@ -26,9 +28,9 @@ export async function doneIfGone(refusal: Refusal): Promise<undefined> {
 }
 
 /** `mutate` shows a failure as a toast. `mutateAsync` leaves it to the caller, as a form wants. */
-export function useApiMutation<N extends EndpointName, Context = unknown>(
+export function useApiMutation<N extends EndpointName, Context = unknown, Done = never>(
     name: N,
-    {invalidates = [], whenResendRefused, ...options}: Options<N, Context> = {},
+    {invalidates = [], whenResendRefused, mayHaveBeenSent, ...options}: Options<N, Context, Done> = {},
 ) {
     const {api, queries, notices} = useServices();
     const [unanswered] = useState(() => new Set<string>());
@@ -38,7 +40,7 @@ export function useApiMutation<N extends EndpointName, Context = unknown>(
         return (api.call as Send)(name, input as InputOf<N>).catch(error => {
             if (error instanceof Unreachable) {
                 unanswered.add(request);
-            } else if (error instanceof Refusal && unanswered.has(request) && whenResendRefused) {
+            } else if (error instanceof Refusal && (mayHaveBeenSent || unanswered.has(request)) && whenResendRefused) {
                 return whenResendRefused(error, input);
             }
             throw error;
