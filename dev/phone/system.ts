@@ -41,6 +41,13 @@ export const calendar: Calendar = {
     async remove(entryId) {
         device.setState(state => ({calendar: state.calendar.filter(({id}) => id !== entryId)}));
     },
+    async withdraw(entryId) {
+        const {calendarAllowed} = device.getState();
+        if (calendarAllowed) {
+            await calendar.remove(entryId);
+        }
+        return calendarAllowed;
+    },
 };
 
 async function handOff(handoff: Handoff): Promise<void> {

@@ -18,4 +18,6 @@ export interface Calendar {
     update(entryId: string, entry: CalendarEntry, written: CalendarEntry): Promise<boolean>;
     /** Does nothing when the entry is gone already. */
     remove(entryId: string): Promise<void>;
+    /** Removes it with no prompt. False when it stays: there is no access, or the person changed it since `written`. */
+    withdraw(entryId: string, written: CalendarEntry): Promise<boolean>;
 }

@@ -77,6 +77,32 @@ describe('changing an entry', () => {
         expect(CalendarEvents.saveEvent).not.toHaveBeenCalled();
     });
 
+    const {title, location, notes} = ENTRY;
+    const UNTOUCHED = {title, location, notes, startDate: '2027-03-14T23:00:00.000Z', recurrence: ''};
+
+    test.each([
+        [{}, true],
+        [{notes: undefined, description: notes}, true],
+        [{notes: 'Booked as Ada'}, false],
+        [{title: 'Dentist'}, false],
+        [{location: 'At Ben’s'}, false],
+        [{startDate: '2027-03-16T23:00:00.000Z'}, false],
+        [{recurrence: 'weekly'}, false],
+    ])('with no tap, an entry with %j is removed: %s', async (changes, isGone) => {
+        CalendarEvents.checkPermissions.mockResolvedValue('authorized');
+        CalendarEvents.findEventById.mockResolvedValue({...UNTOUCHED, ...changes});
+        CalendarEvents.removeEvent.mockResolvedValue(true);
+        expect(await calendar.withdraw('77', ENTRY)).toBe(isGone);
+        expect(CalendarEvents.removeEvent.mock.calls).toEqual(isGone ? [['77']] : []);
+    });
+
+    test('with no tap, access is never asked for, and a deleted entry counts as gone', async () => {
+        CalendarEvents.checkPermissions.mockResolvedValueOnce('undetermined').mockResolvedValue('authorized');
+        CalendarEvents.findEventById.mockResolvedValue(null);
+        expect([await calendar.withdraw('77', ENTRY), await calendar.withdraw('77', ENTRY)]).toEqual([false, true]);
+        expect(CalendarEvents.requestPermissions).not.toHaveBeenCalled();
+    });
+
     test('removes only what is there, and tells of a failure', async () => {
         CalendarEvents.findEventById.mockResolvedValueOnce(null).mockResolvedValue({id: '77'});
         CalendarEvents.removeEvent.mockResolvedValueOnce(true).mockResolvedValueOnce(false);

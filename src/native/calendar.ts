@@ -1,4 +1,4 @@
-import CalendarEvents from 'react-native-calendar-events';
+import CalendarEvents, {type CalendarEventReadable} from 'react-native-calendar-events';
 import type {Calendar, CalendarEntry} from '../definitions/Calendar';
 
 /** Left to itself, the library writes to Android's calendar number 1, which may be absent or read-only. */
@@ -19,6 +19,22 @@ function whenAndWhere({startsAt, endsAt, location}: CalendarEntry) {
 /** iOS uses the first of these, and Android the second. */
 const notesOf = ({notes}: CalendarEntry) => ({notes, description: notes});
 
+const hasAccess = async () => (await CalendarEvents.checkPermissions()) === 'authorized';
+
+function hasOwnNotes(found: CalendarEventReadable, written: CalendarEntry): boolean {
+    return (found.notes ?? found.description ?? '') !== written.notes;
+}
+
+function isAsWritten(found: CalendarEventReadable, written: CalendarEntry): boolean {
+    return (
+        found.title === written.title &&
+        Date.parse(found.startDate) === Date.parse(written.startsAt) &&
+        found.location === written.location &&
+        !found.recurrence &&
+        !hasOwnNotes(found, written)
+    );
+}
+
 export const calendar: Calendar = {
     // Android rejects when the prompt is dismissed without an answer.
     requestAccess: async () => (await CalendarEvents.requestPermissions().catch(() => null)) === 'authorized',
@@ -28,9 +44,7 @@ export const calendar: Calendar = {
             ...whenAndWhere(entry),
             ...notesOf(entry),
         }),
-    has: async entryId =>
-        (await CalendarEvents.checkPermissions()) === 'authorized' &&
-        Boolean(await CalendarEvents.findEventById(entryId)),
+    has: async entryId => (await hasAccess()) && Boolean(await CalendarEvents.findEventById(entryId)),
 
     async update(id, entry, written) {
         // Given a deleted entry's id, Android reports success and writes nothing, and iOS tries to save nil.
@@ -39,8 +53,8 @@ export const calendar: Calendar = {
         if (!found || found.recurrence) {
             return false;
         }
-        const hasOwnNotes = (found.notes ?? found.description ?? '') !== written.notes;
-        await CalendarEvents.saveEvent(entry.title, {id, ...whenAndWhere(entry), ...(!hasOwnNotes && notesOf(entry))});
+        const notes = !hasOwnNotes(found, written) && notesOf(entry);
+        await CalendarEvents.saveEvent(entry.title, {id, ...whenAndWhere(entry), ...notes});
         return true;
     },
 
@@ -49,5 +63,13 @@ export const calendar: Calendar = {
         if ((await CalendarEvents.findEventById(id)) && !(await CalendarEvents.removeEvent(id))) {
             throw new Error('That entry couldn’t be removed. Delete it in your calendar app.');
         }
+    },
+
+    async withdraw(id, written) {
+        if (!(await hasAccess())) {
+            return false;
+        }
+        const found = await CalendarEvents.findEventById(id);
+        return !found || (isAsWritten(found, written) && CalendarEvents.removeEvent(id));
     },
 };

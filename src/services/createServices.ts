@@ -1,5 +1,6 @@
 import type {Platform} from '../definitions/Platform';
 import {createCalendarService} from './calendar/createCalendarService';
+import {followOutings} from './calendar/followOutings';
 import {createChatService} from './chat/createChatService';
 import {createCore} from './createCore';
 import {createLocationService} from './location/createLocationService';
@@ -9,13 +10,15 @@ import {keepShortlist} from './saves/shortlist';
 
 export function createServices(platform: Platform) {
     const core = createCore(platform);
+    const calendar = createCalendarService(core);
     core.session.join(keepShortlist(core));
+    core.session.join(followOutings(core, calendar));
     return {
         ...core,
         location: createLocationService(core),
         photos: createPhotoService(core),
         chat: createChatService(core),
-        calendar: createCalendarService(core),
+        calendar,
         foundPlaces: createPlaceHandoff(),
     };
 }

@@ -4,7 +4,7 @@ import {createStore} from 'zustand';
 import {messageOf} from './api/errors';
 
 const TOAST_MS = 4000;
-const BANNER_MS = 6000;
+export const BANNER_MS = 6000;
 
 export interface Banner {
     title: string;
@@ -16,7 +16,8 @@ export interface Banner {
 export function createNotices() {
     const store = createStore<{toast: string | null; banner: Banner | null}>(() => ({toast: null, banner: null}));
     const hideToastLater = debounce(() => store.setState({toast: null}), TOAST_MS);
-    const hideBannerLater = debounce(() => store.setState({banner: null}), BANNER_MS);
+    const waiting: Banner[] = [];
+    let bannerTimer: ReturnType<typeof setTimeout> | undefined;
 
     function toast(text: string) {
         store.setState({toast: text});
@@ -24,22 +25,40 @@ export function createNotices() {
         hideToastLater();
     }
 
+    function setBanner(banner: Banner | null) {
+        clearTimeout(bannerTimer);
+        store.setState({banner});
+        if (banner) {
+            AccessibilityInfo.announceForAccessibility(`${banner.title}: ${banner.body}`);
+            bannerTimer = setTimeout(dismissBanner, BANNER_MS);
+        }
+    }
+
+    function dismissBanner() {
+        setBanner(waiting.shift() ?? null);
+    }
+
     return {
         store,
         toast,
         toastError: (error: unknown) => toast(messageOf(error)),
+        banner: (banner: Banner) => setBanner(banner),
 
-        banner(banner: Banner) {
-            store.setState({banner});
-            AccessibilityInfo.announceForAccessibility(`${banner.title}: ${banner.body}`);
-            hideBannerLater();
+        /** For news that is told nowhere else. It waits for the banner that is showing, and doesn't replace it. */
+        bannerInTurn(banner: Banner) {
+            if (store.getState().banner) {
+                waiting.push(banner);
+            } else {
+                setBanner(banner);
+            }
         },
 
-        dismissBanner: () => hideBannerLater.flush(),
+        dismissBanner,
 
         wipe() {
+            waiting.length = 0;
             hideToastLater.cancel();
-            hideBannerLater.cancel();
+            clearTimeout(bannerTimer);
             store.setState({toast: null, banner: null});
         },
     };

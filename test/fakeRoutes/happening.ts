@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {FeedItem} from '@sevenish/contract';
+import {Refusal, type FeedItem} from '@sevenish/contract';
 import {omit, uniq} from 'es-toolkit';
 import {onePage, type FakeRoutes} from './fakeServer';
 import {aCard} from './restaurants';
@@ -42,5 +42,12 @@ export function happeningRoutes(items: FeedItem[]): FakeRoutes {
         }),
         listComingPosts: ({id}) =>
             onePage(items.filter(item => item.restaurantId === id).map(item => omit(item, ['place', 'areaName']))),
+        getPostSchedule({id}) {
+            const dates = items.filter(item => item.id === id);
+            if (dates.length === 0) {
+                throw new Refusal('NOT_FOUND', 'This post is no longer here.');
+            }
+            return {schedule: {weekly: dates[0].weekly, starts: dates.flatMap(({startsAt}) => startsAt ?? [])}};
+        },
     };
 }

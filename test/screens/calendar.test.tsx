@@ -1,7 +1,12 @@
 import {randomUUID} from 'node:crypto';
+import {Refusal} from '@sevenish/contract';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
+import {LONGEST_WAIT_MS} from '../../src/services/cache/createOfflineCopies';
+import {BANNER_MS} from '../../src/services/notices';
 import {press, startApp} from '../app/startApp';
 import {areaRoutes} from '../fakeRoutes/areas';
+import {onePage} from '../fakeRoutes/fakeServer';
 import {anItem, happeningRoutes} from '../fakeRoutes/happening';
 import {aPlan, planRoutes} from '../fakeRoutes/plans';
 import {aCard, aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
@@ -22,8 +27,22 @@ function memoryCalendar() {
         has: async id => entries.has(id),
         update: jest.fn(async (id, entry) => entries.has(id) && Boolean(entries.set(id, entry))),
         remove: async id => entries.delete(id),
+        withdraw: jest.fn(async id => entries.delete(id)),
     };
 }
+
+/** Waits for the checks of the calendar that this sets off. */
+async function returnTo({platform, services: {queries, offlineCopies}}) {
+    const settled = () => waitFor(() => expect(queries.isFetching()).toBe(0));
+    await act(async () => offlineCopies.load());
+    await settled();
+    await act(async () => [false, true].forEach(platform.foreground.set));
+    await settled();
+}
+
+const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
+const banner = name => screen.findByRole('button', {name});
+const refuse = code => () => Promise.reject(new Refusal(code, 'Refused.'));
 
 describe('a plan in the calendar', () => {
     async function addDecidedPlan() {
@@ -38,8 +57,10 @@ describe('a plan in the calendar', () => {
             Object.assign(plan, changes);
             app = await app.restart({calendar});
             await app.push('Plans/Show', {planId: plan.id});
+            await pass(LONGEST_WAIT_MS);
+            return app;
         }
-        return {calendar, comeBackTo, switched: {winnerId: plan.places[2].id}};
+        return {app, calendar, comeBackTo, switched: {winnerId: plan.places[2].id}};
     }
 
     it('is out of date after a switch, until a tap has changed the same entry', async () => {
@@ -66,9 +87,39 @@ describe('a plan in the calendar', () => {
         expect(calendar.list('title')).toEqual(['Friday dinner at Greenhouse']);
     });
 
-    it('can be taken out once it is cancelled', async () => {
+    it('goes when the person leaves the plan, with no prompt', async () => {
+        const {app, calendar} = await addDecidedPlan();
+        await returnTo(app);
+        app.server.routes.leavePlan = () => {
+            app.server.routes.getPlan = refuse('NOT_FOUND');
+        };
+        await press('More');
+        await press('Leave this plan');
+        await press('Leave');
+        await app.push('Settings/List');
+        await banner('Removed from calendar: No longer in your plans: Friday dinner at Night Owl');
+        expect(calendar.entries.size).toBe(0);
+        expect(calendar.requestAccess).toHaveBeenCalledTimes(1);
+    });
+
+    it('stays while the plan has lost its winner, and goes at the launch after it is cancelled', async () => {
         const {calendar, comeBackTo} = await addDecidedPlan();
+        await returnTo(await comeBackTo({state: 'undecided', winnerId: null}));
+        expect(calendar.entries.size).toBe(1);
+        await comeBackTo({state: 'cancelled'});
+        await banner('Removed from calendar: Cancelled for Jan 7: Friday dinner at Night Owl');
+        expect([calendar.entries.size, screen.queryByText(/still in your calendar/)]).toEqual([0, null]);
+    });
+
+    it('is told of once when it has to stay, and a tap takes it out', async () => {
+        const {calendar, comeBackTo} = await addDecidedPlan();
+        calendar.withdraw.mockResolvedValue(false);
         await comeBackTo({state: 'cancelled', winnerId: null});
+        await banner('Still in your calendar: Cancelled for Jan 7: Friday dinner at Night Owl');
+        await returnTo(await comeBackTo({}));
+        expect(screen.queryByText(/^Cancelled for/)).toBeNull();
+        expect(calendar.requestAccess).toHaveBeenCalledTimes(1);
+
         calendar.requestAccess.mockResolvedValueOnce(false);
         await press('Remove it');
         await press('Open Settings');
@@ -127,7 +178,77 @@ describe('an event in the calendar', () => {
         expect(calendar.list('startsAt')).toEqual([at(11, 19), at(17, 20)]);
     });
 
-    it('stays where it was once it is over, though the venue uses the post again', async () => {
+    async function addAll(items) {
+        const {app, calendar} = await openFeed(items);
+        for (const count of items.keys()) {
+            await pressOneOf(/^Add to calendar/, 0);
+            await waitFor(() => expect(screen.getAllByText('In your calendar')).toHaveLength(count + 1));
+        }
+        await returnTo(app);
+        return {app, calendar};
+    }
+
+    function weeklyOn(...days) {
+        const id = randomUUID();
+        return days.map(day => anEvent({id, weekly: true, date: `2999-01-${day}`, startsAt: at(day, 19)}));
+    }
+
+    it('loses a skipped date on a refresh, then one that is cut from the series, and keeps one that moved', async () => {
+        const dates = weeklyOn(11, 18, 25);
+        const {app, calendar} = await addAll(dates);
+        dates[0].startsAt = at(12, 20);
+        dates.splice(1, 1);
+        const list = screen.UNSAFE_getAllByType(ScrollView).find(({props}) => props.refreshControl);
+        await act(async () => list.props.refreshControl.props.onRefresh());
+        await banner(/^Removed from calendar: Cancelled for Jan 18:/);
+        expect(calendar.list('startsAt')).toEqual([at(11, 19), at(25, 19)]);
+
+        dates.pop();
+        dates[0].weekly = false;
+        await returnTo(app);
+        expect(calendar.list('startsAt')).toEqual([at(11, 19)]);
+    });
+
+    it('goes with its post, and each banner has its turn', async () => {
+        const items = [anEvent({date: '2999-01-10', startsAt: at(10, 19)}), ...weeklyOn(11, 18)];
+        const {app, calendar} = await addAll(items);
+        items.length = 0;
+        await returnTo(app);
+        expect(calendar.entries.size).toBe(0);
+        expect(calendar.requestAccess).toHaveBeenCalledTimes(3);
+        await banner(/Cancelled for Jan 10:/);
+        await pass(BANNER_MS);
+        screen.getByText(/^Cancelled for 2 dates:/);
+        await pass(BANNER_MS);
+        expect(screen.queryByText(/^Cancelled for/)).toBeNull();
+    });
+
+    it.each([
+        ['the feed lacks it', {listHappening: () => onePage([])}],
+        ['it has moved by weeks', {getPostSchedule: () => ({schedule: {weekly: false, starts: [at(30, 19)]}})}],
+        ['it is only out of sight', {getPostSchedule: () => ({schedule: null})}],
+        ['the server fails', {getPostSchedule: refuse('INTERNAL')}],
+    ])('stays when %s', async (_, routes) => {
+        const {app, calendar} = await addAll([anEvent({startsAt: at(11, 19)})]);
+        Object.assign(app.server.routes, routes);
+        app.server.calls.length = 0;
+        await act(() => app.services.queries.invalidateQueries());
+        expect([app.server.inputsOf('getPostSchedule').length, calendar.entries.size]).toEqual([1, 1]);
+    });
+
+    it('stays while the phone is offline, and goes on reconnecting', async () => {
+        const items = [anEvent({startsAt: at(11, 19)})];
+        const {app, calendar} = await addAll(items);
+        await app.setOnline(false);
+        items.pop();
+        await returnTo(app);
+        expect(calendar.entries.size).toBe(1);
+        await app.setOnline(true);
+        await banner(/^Removed from calendar/);
+        expect(calendar.entries.size).toBe(0);
+    });
+
+    it('stays where it was once it is over, though the venue uses the post again or cancels it', async () => {
         const event = anEvent({startsAt: '2001-01-11T19:00:00.000Z'});
         const {app, calendar} = await openFeed([event]);
         await press(/^Add to calendar/);
@@ -136,5 +257,8 @@ describe('an event in the calendar', () => {
         await act(() => app.services.queries.invalidateQueries());
         await press(/^Add to calendar/);
         await waitFor(() => expect(calendar.list('startsAt')).toEqual(['2001-01-11T19:00:00.000Z', at(11, 19)]));
+        app.server.routes.getPostSchedule = refuse('NOT_FOUND');
+        await returnTo(app);
+        expect(calendar.list('startsAt')).toEqual(['2001-01-11T19:00:00.000Z']);
     });
 });

@@ -107,6 +107,7 @@ export function endpointRules(scene: Scene): Record<string, Rule[]> {
         listHappening:        [[SIGNED_IN, {area: TOWN.name, from: '2027-01-15', to: '2027-01-22'}]],
         getHappeningOverview: [[SIGNED_IN, {area: TOWN.name}]],
         listComingPosts:      aboutPlace(),
+        getPostSchedule:      [[SIGNED_IN, {id: scene.post.id}]],
 
         getPlanCandidates:    [[SIGNED_IN, {date: '2027-01-15', time: '19:00', restaurantIds: [venue.id, addition.id], withSaved: true}]],
         createPlan:           [

@@ -15,6 +15,7 @@ export const BUDGETS: Record<EndpointName, [statements: number, kilobytes?: numb
     getRatingSummary: [2],
     listRatings: [1, 11],
     listComingPosts: [1],
+    getPostSchedule: [1],
     getClaimStanding: [1],
     listHappening: [1, 3],
     getHappeningOverview: [2, 2],

@@ -45,7 +45,6 @@ async function browse({call, venue: {id}}: Tour) {
         listPlacePhotos: {id},
         getRatingSummary: {id},
         listRatings: {id},
-        listComingPosts: {id},
         getClaimStanding: {id},
         listHappening: {area},
         getHappeningOverview: {area},
@@ -57,6 +56,7 @@ async function browse({call, venue: {id}}: Tour) {
     for (const [name, input] of Object.entries(reads)) {
         await call(name as EndpointName, input);
     }
+    await call('getPostSchedule', {id: (await call('listComingPosts', {id})).items[0]!.id});
 }
 
 async function contribute({server, call, venue: {id}, photo}: Tour) {

@@ -42,7 +42,16 @@ export default function ItemFrame({item, place, optionsTop, bodyLines, children}
                             {body}
                         </Text>
                     )}
-                    {entry && <AddToCalendar compact id={id} weekly={weekly} entry={entry} />}
+                    {entry && (
+                        <AddToCalendar
+                            compact
+                            kind="post"
+                            id={id}
+                            link={`sevenish://place/${place.id}`}
+                            weekly={weekly}
+                            entry={entry}
+                        />
+                    )}
                 </View>
             )}
             <IconButton

@@ -1,4 +1,4 @@
-import {mealEndsAt, PICKED_LABEL, type BallotPlace, type Plan} from '@sevenish/contract';
+import {mealEndsAt, PICKED_LABEL, planLink, type BallotPlace, type Plan} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import {toCalendarEntry} from '../../factories/calendarEntry';
 import {useDirections} from '../../services/places/useDirections';
@@ -44,7 +44,13 @@ export default function Decision({plan, winner}: Props) {
                         onPress={() => openDirections(winner)}
                         style={styles.action}
                     />
-                    <AddToCalendar id={plan.id} entry={entry} style={styles.action} />
+                    <AddToCalendar
+                        kind="plan"
+                        id={plan.id}
+                        link={planLink(plan.id)}
+                        entry={entry}
+                        style={styles.action}
+                    />
                 </View>
             </View>
             {runnerUp && (

@@ -5,29 +5,38 @@ const HALF_A_WEEK_MS = 3.5 * 24 * 3_600_000;
 
 /** A plan, or a post on one of its dates, as it is now. */
 export interface Outing {
+    kind: 'plan' | 'post';
     id: string;
+    /** Where news of it leads. */
+    link: string;
     weekly?: boolean;
     entry: CalendarEntry;
 }
 
-/** An entry as this app last wrote it. */
-export interface Addition {
-    outingId: string;
+/** An outing as this app last wrote it to the calendar. */
+export interface Addition extends Outing {
     entryId: string;
-    entry: CalendarEntry;
+    /** The person has been told that it is off, and that its entry could not be removed. */
+    warned?: boolean;
 }
 
 export function isComing({entry}: Addition): boolean {
     return Date.parse(entry.endsAt) > Date.now();
 }
 
-/** The entry that was made for this outing, which may have moved since. A weekly post has one for each week. */
-export function additionFor(additions: Addition[], {id, weekly, entry}: Outing): Addition | undefined {
-    const shiftOf = (made: Addition) => Math.abs(Date.parse(made.entry.startsAt) - Date.parse(entry.startsAt));
+const shiftTo = ({entry}: Addition, startsAt: string) => Math.abs(Date.parse(entry.startsAt) - Date.parse(startsAt));
+
+/** A weekly post has an entry for each week, so each stands only for a start that is near its own. */
+export function canMoveTo(made: Addition, startsAt: string, weekly?: boolean): boolean {
+    return !(weekly || made.weekly) || shiftTo(made, startsAt) <= HALF_A_WEEK_MS;
+}
+
+/** The entry that was made for this outing, which may have moved since. */
+export function additionFor(additions: Addition[], {id, weekly, entry: {startsAt}}: Outing): Addition | undefined {
     // One that is over is the person's record of an evening, even if the venue uses its post again.
-    const canFollow = (made: Addition) => isComing(made) && (!weekly || shiftOf(made) <= HALF_A_WEEK_MS);
+    const canFollow = (made: Addition) => isComing(made) && canMoveTo(made, startsAt, weekly);
     return minBy(
-        additions.filter(made => made.outingId === id && (shiftOf(made) === 0 || canFollow(made))),
-        shiftOf,
+        additions.filter(made => made.id === id && (shiftTo(made, startsAt) === 0 || canFollow(made))),
+        made => shiftTo(made, startsAt),
     );
 }

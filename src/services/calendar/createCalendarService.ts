@@ -13,7 +13,7 @@ export function createCalendarService({platform: {calendar}, session}: Core) {
 
     session.join({
         async start({storage}) {
-            stored = storage.value('calendar', 2);
+            stored = storage.value('calendar', 3);
             additions.setState(((await stored.read()) ?? []).filter(isComing), true);
         },
         wipe: () => additions.setState([], true),
@@ -26,7 +26,7 @@ export function createCalendarService({platform: {calendar}, session}: Core) {
     }
 
     async function save(outing: Outing): Promise<Outcome> {
-        const {id: outingId, entry} = outing;
+        const {entry} = outing;
         const earlier = additionFor(additions.getState(), outing);
         if (earlier) {
             const isCurrent = isEqual(earlier.entry, entry);
@@ -34,13 +34,13 @@ export function createCalendarService({platform: {calendar}, session}: Core) {
                 return 'present';
             }
             if (!isCurrent && (await calendar.update(earlier.entryId, entry, earlier.entry))) {
-                await record(known => [...without(known, earlier), {...earlier, entry}]);
+                await record(known => [...without(known, earlier), {...outing, entryId: earlier.entryId}]);
                 return 'updated';
             }
             await record(known => without(known, earlier));
         }
         const entryId = await calendar.add(entry);
-        await record(known => [...known, {outingId, entryId, entry}]);
+        await record(known => [...known, {...outing, entryId}]);
         return 'added';
     }
 
@@ -48,6 +48,14 @@ export function createCalendarService({platform: {calendar}, session}: Core) {
         await calendar.remove(addition.entryId);
         await record(known => without(known, addition));
         return 'removed';
+    }
+
+    /** Asks for nothing. False when the entry has to stay. */
+    async function withdraw(addition: Addition): Promise<boolean> {
+        const isGone = await calendar.withdraw(addition.entryId, addition.entry).catch(() => false);
+        const left = isGone ? [] : [{...addition, warned: true}];
+        await record(known => known.flatMap(each => (each === addition ? left : [each])));
+        return isGone;
     }
 
     /** Asks for access first. A second tap joins the first. */
@@ -60,7 +68,10 @@ export function createCalendarService({platform: {calendar}, session}: Core) {
 
     return {
         additions,
+        withdraw,
         save: (outing: Outing) => run(`${outing.id} ${outing.entry.startsAt}`, () => save(outing)),
         remove: (addition: Addition) => run(addition.entryId, () => remove(addition)),
     };
 }
+
+export type CalendarService = ReturnType<typeof createCalendarService>;

@@ -59,6 +59,6 @@ export function useAddToCalendar(outing: Outing) {
 export function useRemoveFromCalendar(id: string): (() => void) | undefined {
     const {calendar} = useServices();
     const tellOutcome = useTellOutcome();
-    const made = useStore(calendar.additions, additions => additions.find(({outingId}) => outingId === id));
+    const made = useStore(calendar.additions, additions => additions.find(addition => addition.id === id));
     return made && (() => tellOutcome(calendar.remove(made)));
 }

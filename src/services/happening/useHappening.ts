@@ -4,9 +4,11 @@ import {useEffect, useMemo, useState} from 'react';
 import {presentDate} from '../../entities/happeningDays';
 import {toFeedRows} from '../../factories/feedRows';
 import {useMinute} from '../../utils/useMinute';
-import {invalidate, pagedKey} from '../api/keys';
+import {invalidate, pagedKey, reload} from '../api/keys';
 import {useApiQuery} from '../api/useApiQuery';
 import {usePagedQuery} from '../api/usePagedQuery';
+import {useReloadOnReturn} from '../api/useReloadOnReturn';
+import {CALENDAR_CHECKS} from '../calendar/followOutings';
 import {useServices} from '../useServices';
 
 /** What today's feed already holds of a later day, for when that day's own can't be loaded. */
@@ -40,11 +42,14 @@ export function useHappening(area: string, persist: boolean) {
         }
     }, [dayHasTurned, queries]);
 
+    useReloadOnReturn(CALENDAR_CHECKS.post);
+    const refetch = () => Promise.all([feed.refetch(), overview.refetch(), reload(queries, CALENDAR_CHECKS.post)]);
+
     return {
         firstDay,
         pickDay,
         days: {data: days, error: overview.error, refetch: overview.refetch},
         tonight: overview.data?.tonight.filter(special => Date.parse(special.endsAt) > now.getTime()) ?? [],
-        feed: {...feed, data: rows, refetch: () => Promise.all([feed.refetch(), overview.refetch()])},
+        feed: {...feed, data: rows, refetch},
     };
 }

@@ -1,4 +1,4 @@
-import {array, number, object, string, type InferType} from 'yup';
+import {array, boolean, number, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../../endpoint';
 import {calendarDate, choice, id, instant, pageOf, paging} from '../../fields';
 import {areaNameField} from '../areas';
@@ -65,5 +65,18 @@ export const happeningEndpoints = {
         access: 'signedIn',
         input: object({id: id().required(), ...paging}),
         output: pageOf(postSchema),
+    },
+    getPostSchedule: {
+        method: 'GET',
+        path: '/posts/:id/schedule',
+        summary: 'Gives every start of a post, past ones too, but for skipped dates. A cancelled post is not found',
+        access: 'signedIn',
+        input: object({id: id().required()}),
+        output: object({
+            /** Null while the post is held or hidden, which doesn't say that the venue has called it off. */
+            schedule: object({weekly: boolean().required(), starts: array(instant().required()).required()})
+                .nullable()
+                .defined(),
+        }),
     },
 } as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,46 @@
+import {DateTime} from 'luxon';
+import type {Api} from '../api/createApi';
+import {isRefusal} from '../api/errors';
+import {canMoveTo, type Addition, type Outing} from './additions';
+
+interface Verdict {
+    off: Addition[];
+    /** Goes before the outing's title. */
+    reason: string;
+}
+
+/** Any other failure says nothing about the outing, and must not pass for its end. */
+function nullIfGone(error: unknown): null {
+    if (!isRefusal(error, 'NOT_FOUND')) {
+        throw error;
+    }
+    return null;
+}
+
+function cancelled(off: Addition[]): Verdict {
+    // In the phone's zone, as its calendar shows them.
+    const days = off.map(({entry}) => DateTime.fromISO(entry.startsAt).toFormat('LLL d'));
+    return {off, reason: `Cancelled for ${days.length === 1 ? days[0] : `${days.length} dates`}`};
+}
+
+/** Which of one outing's entries are off. It asks the server about that outing, since a list may lack it for any reason. */
+export const FIND_CALLED_OFF: Record<Outing['kind'], (api: Api, id: string, made: Addition[]) => Promise<Verdict>> = {
+    async plan(api, id, made) {
+        const plan = await api.call('getPlan', {id}).catch(nullIfGone);
+        if (!plan) {
+            return {off: made, reason: 'No longer in your plans'};
+        }
+        return cancelled(plan.state === 'cancelled' ? made : []);
+    },
+
+    async post(api, id, made) {
+        const post = await api.call('getPostSchedule', {id}).catch(nullIfGone);
+        if (!post) {
+            return cancelled(made);
+        }
+        const {schedule} = post;
+        return cancelled(
+            made.filter(each => schedule?.starts.every(start => !canMoveTo(each, start, schedule.weekly))),
+        );
+    },
+};

@@ -1,0 +1,51 @@
+import type {QueryKey} from '@tanstack/react-query';
+import {intersection, uniqBy} from 'es-toolkit';
+import type {Core} from '../createCore';
+import type {SessionMember} from '../session/members';
+import type {Outing} from './additions';
+import {FIND_CALLED_OFF} from './calledOff';
+import type {CalendarService} from './createCalendarService';
+
+/** Each check is a query, so it runs at launch, on returning to the app, on reconnecting, and when its list is reloaded. */
+export const CALENDAR_CHECKS: Record<Outing['kind'], QueryKey> = {
+    plan: ['listPlans', 'calendar'],
+    post: ['listHappening', 'calendar'],
+};
+
+/** Takes an entry out of the calendar when its outing is off, and says so. */
+export function followOutings({api, offlineCopies, notices, links}: Core, calendar: CalendarService): SessionMember {
+    const watched = () =>
+        calendar.additions.getState().filter(({entry, warned}) => !warned && Date.parse(entry.startsAt) > Date.now());
+
+    async function check({kind, id, link, entry}: Outing, signal: AbortSignal) {
+        const made = watched().filter(addition => addition.id === id);
+        const {off, reason} = await FIND_CALLED_OFF[kind](api, id, made);
+        // Meanwhile a tap may have rewritten an entry, or a later check taken over.
+        const unwanted = signal.aborted ? [] : intersection(off, watched());
+        if (unwanted.length > 0) {
+            const areGone = (await Promise.all(unwanted.map(calendar.withdraw))).every(Boolean);
+            notices.bannerInTurn({
+                title: areGone ? 'Removed from calendar' : 'Still in your calendar',
+                body: `${reason}: ${entry.title}`,
+                onPress: () => links.follow(link),
+            });
+        }
+    }
+
+    return {
+        start() {
+            for (const [kind, queryKey] of Object.entries(CALENDAR_CHECKS)) {
+                offlineCopies.keep({
+                    queryKey,
+                    staleTime: 0,
+                    meta: {persist: false},
+                    async queryFn({signal}) {
+                        const outings = uniqBy(watched(), ({id}) => id).filter(outing => outing.kind === kind);
+                        await Promise.allSettled(outings.map(outing => check(outing, signal)));
+                        return null;
+                    },
+                });
+            }
+        },
+    };
+}
