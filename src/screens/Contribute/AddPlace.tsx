@@ -39,8 +39,8 @@ export default function AddPlace() {
     const {control} = form;
 
     if (addition.data?.status === 'live') {
-        const news = `Your earlier try arrived, and ${addition.data.name} is on the map with the details that you sent then.`;
-        return <Receipt title="Approved" message={`${news} If one is wrong, report it from the place’s page.`} />;
+        const news = `Your earlier try arrived, and ${addition.data.name} is on the map as you sent it then.`;
+        return <Receipt title="Approved" message={`${news} If a detail is wrong, report it from its page.`} />;
     }
     if (addition.data) {
         const {name, possibleDuplicate} = addition.data;

@@ -23,7 +23,7 @@ function cancelled(off: Addition[]): Verdict {
     return {off, reason: `Cancelled for ${days.length === 1 ? days[0] : `${days.length} dates`}`};
 }
 
-/** Which of one outing's entries are off. It asks the server about that outing, since a list may lack it for any reason. */
+/** Which of one outing's entries are off. The server is asked by id, since a list may lack it for any reason. */
 export const FIND_CALLED_OFF: Record<Outing['kind'], (api: Api, id: string, made: Addition[]) => Promise<Verdict>> = {
     async plan(api, id, made) {
         const plan = await api.call('getPlan', {id}).catch(nullIfGone);

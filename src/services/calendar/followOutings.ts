@@ -6,7 +6,7 @@ import type {Outing} from './additions';
 import {FIND_CALLED_OFF} from './calledOff';
 import type {CalendarService} from './createCalendarService';
 
-/** Each check is a query, so it runs at launch, on returning to the app, on reconnecting, and when its list is reloaded. */
+/** Each is a query, so it runs at launch, on returning to the app, on reconnecting, and when its list is reloaded. */
 export const CALENDAR_CHECKS: Record<Outing['kind'], QueryKey> = {
     plan: ['listPlans', 'calendar'],
     post: ['listHappening', 'calendar'],
