@@ -18,6 +18,7 @@ export async function startInbox(): Promise<Inbox> {
     const smtp = new SMTPServer({
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
+        greetingDelay: 0,
         closeTimeout: 100,
         onData(stream, {envelope}, done) {
             simpleParser(stream).then(({subject = '', text = ''}) => {
