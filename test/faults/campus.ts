@@ -3,8 +3,8 @@ import {limitAsync, range} from 'es-toolkit';
 import type {Bench} from '../../bench/frame/bench';
 import {prepareSite} from '../../bench/frame/server';
 import {formatNumber} from '../../bench/frame/table';
-import {signInByEmail} from '../../server/test/signIn';
 import {startServer} from './frame/servers';
+import {signInPatiently} from './frame/signIn';
 
 const AT_ONCE = 20;
 
@@ -12,7 +12,7 @@ const AT_ONCE = 20;
 export async function campus(bench: Bench) {
     const server = await startServer(bench, await prepareSite(bench));
     const students = bench.quick ? 40 : 1_000;
-    const sessions = await Promise.all(range(students).map(limitAsync(() => signInByEmail(server), AT_ONCE)));
+    const sessions = await Promise.all(range(students).map(limitAsync(() => signInPatiently(server), AT_ONCE)));
     assert.equal(new Set(sessions.map(({user}) => user.id)).size, students);
     return [`${formatNumber(students)} people signed up by e-mail from one address, and none was refused`];
 }

@@ -6,16 +6,17 @@ import {scratchFolder} from '../../bench/frame/processes';
 import {prepareSite} from '../../bench/frame/server';
 import {FormBrowser} from '../../dev/signIn/FormBrowser';
 import {cameraPhoto} from '../../server/test/photos';
-import {signInByEmail} from '../../server/test/signIn';
 import {followManual, run} from './frame/manual';
 import {startServer} from './frame/servers';
+import {signInPatiently} from './frame/signIn';
 
 const REPOSITORY = fileURLToPath(new URL('../..', import.meta.url));
 
 export async function serverOnlyInstall(bench: Bench) {
     const folder = await scratchFolder(bench);
     await run('git', ['clone', '--quiet', REPOSITORY, folder]);
-    await followManual('Installing', folder);
+    // What `npm ci` has fetched once is not asked of the registry again.
+    await followManual('Installing', folder, {npm_config_prefer_offline: 'true', npm_config_audit: 'false'});
     const packages = await glob('**/node_modules/{*,@*/*}/package.json', {cwd: folder});
     assert.deepEqual(
         packages.filter(path => /react-native|\/@?(expo|metro|hermes)\b/.test(path)),
@@ -43,7 +44,7 @@ export async function serverOnlyInstall(bench: Bench) {
             assert.equal((await fetch(new URL(file, server.url), {method: 'HEAD'})).status, 200, file);
         }
     }
-    const person = await signInByEmail(server);
+    const person = await signInPatiently(server);
     assert.equal((await person.call('uploadProfilePhoto', {photo: await cameraPhoto()})).state, 'pending');
 
     server.child.kill('SIGTERM');

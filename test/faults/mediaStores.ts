@@ -5,6 +5,7 @@ import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {range} from 'es-toolkit';
 import type {Bench} from '../../bench/frame/bench';
+import {despiteOutages} from '../../bench/frame/patience';
 import {scratchFolder} from '../../bench/frame/processes';
 import {createMediaStore, type MediaStore} from '../../server/src/adapters/media';
 import {isOutage} from '../../server/src/http/outage';
@@ -28,6 +29,13 @@ async function checkStore(store: MediaStore) {
     }
 }
 
+/** The S3 store gives up on a call after some seconds, which 44 writes at once can take on a slow machine. */
+const patient = (store: MediaStore): MediaStore => ({
+    put: (key, bytes) => despiteOutages(() => store.put(key, bytes), isOutage),
+    get: key => despiteOutages(() => store.get(key), isOutage),
+    remove: key => despiteOutages(() => store.remove(key), isOutage),
+});
+
 export async function diskStore(bench: Bench) {
     const folder = await scratchFolder(bench);
     const store = await createMediaStore(pathToFileURL(folder).href);
@@ -50,9 +58,9 @@ export async function s3Store(bench: Bench) {
 
     const endpoint = await startSeaweed(bench);
     if (endpoint) {
-        await checkStore(await createMediaStore(bucketUrl(endpoint)));
+        await checkStore(patient(await createMediaStore(bucketUrl(endpoint))));
         // A wrong key must not pass for a missing photo.
-        const lockedOut = await createMediaStore(bucketUrl(endpoint, 'wrong'));
+        const lockedOut = patient(await createMediaStore(bucketUrl(endpoint, 'wrong')));
         await assert.rejects(lockedOut.get('a.jpg'), {name: 'SignatureDoesNotMatch'});
     }
 }

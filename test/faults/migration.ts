@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {readdir} from 'node:fs/promises';
 import {range} from 'es-toolkit';
 import type {Bench} from '../../bench/frame/bench';
+import {HANG_LIMIT_MS} from '../../bench/frame/patience';
 import {prepareSite} from '../../bench/frame/server';
 import {lockMigrations} from '../../server/src/database/migrate';
 import {eventually} from '../../server/test/eventually';
@@ -10,7 +11,6 @@ import {proxyToDatabase} from './frame/proxy';
 import {hold, startServer} from './frame/servers';
 
 const PROCESSES = 4;
-const START_LIMIT_MS = 120_000;
 
 export async function simultaneousMigration(bench: Bench) {
     const site = await prepareSite(bench, {empty: true});
@@ -19,7 +19,7 @@ export async function simultaneousMigration(bench: Bench) {
     const halfway = await hold(bench, site, trx => trx.raw('create table messages ()'));
     const line = await proxyToDatabase(bench, site.database.url);
     const first = startServer(bench, site, {environment: {DATABASE_URL: line.url}});
-    await eventually(halfway.waiting, START_LIMIT_MS);
+    await eventually(halfway.waiting, HANG_LIMIT_MS);
     line.refuse();
     await assert.rejects(first, /stopped/);
     await halfway.release();
@@ -28,7 +28,7 @@ export async function simultaneousMigration(bench: Bench) {
     const gate = await hold(bench, site, lockMigrations);
     assert.equal(await site.db.schema.hasTable('users'), false);
     const starting = Promise.all(range(PROCESSES).map(() => startServer(bench, site)));
-    await eventually(async () => (await gate.waiting()) === PROCESSES, START_LIMIT_MS);
+    await eventually(async () => (await gate.waiting()) === PROCESSES, HANG_LIMIT_MS);
     await gate.release();
 
     for (const server of await starting) {

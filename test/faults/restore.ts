@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {readdir} from 'node:fs/promises';
 import {join} from 'node:path';
 import type {Bench} from '../../bench/frame/bench';
+import {HANG_LIMIT_MS} from '../../bench/frame/patience';
 import {scratchFolder} from '../../bench/frame/processes';
 import {prepareSite, type Site} from '../../bench/frame/server';
 import {databaseUrl} from '../../dev/server/localDatabase';
@@ -11,10 +12,10 @@ import {eventually} from '../../server/test/eventually';
 import {addPerson} from '../../server/test/people';
 import {cameraPhoto, decidePhotos} from '../../server/test/photos';
 import {addPlace, TOWN} from '../../server/test/places';
-import {signInByEmail} from '../../server/test/signIn';
 import {dumpEverything} from '../../server/test/traces';
 import {followManual} from './frame/manual';
 import {startServer} from './frame/servers';
+import {signInPatiently} from './frame/signIn';
 
 const variablesOf = (site: Site) => ({DATABASE_URL: site.database.url, MEDIA_DIR: site.mediaFolder});
 
@@ -29,17 +30,24 @@ async function contentsOf(site: Site) {
     return (await dumpEverything(site)).filter(line => !line.startsWith('graphile_worker.')).sort();
 }
 
+/** A job that ran between the listing and the backup would make them differ. The recurring ones go by the real clock. */
+async function quietenJobs({db}: Site) {
+    await db('graphile_worker._private_known_crontabs').update({lastExecution: '9999-01-01'});
+    const due = () => db('graphile_worker.jobs').whereRaw('run_at <= now() or attempts > 0');
+    await eventually(async () => (await due()).length === 0, HANG_LIMIT_MS);
+}
+
 export async function backupAndRestore(bench: Bench) {
     const old = await startServer(bench, await prepareSite(bench));
     const {ana, id: thread} = await addPair(old);
-    const {refreshToken} = await signInByEmail(old, ana.email);
+    const {refreshToken} = await signInPatiently(old, ana.email);
     const place = await addPlace(old, {name: 'Café Łódź'});
     await ana.call('rateRestaurant', {id: place.id, stars: 4, text: 'Good for groups'});
     const chat = await connectAs(old, ana);
     await chat.say(thread, 'Sevenish? 🍜');
     // The row of an open socket is renewed on a timer, which could fall in the middle of the backup.
     chat.socket.close();
-    await eventually(async () => (await old.db('sockets')).length === 0);
+    await eventually(async () => (await old.db('sockets')).length === 0, HANG_LIMIT_MS);
     const leaver = await addPerson(old);
     await leaver.call('deleteAccount');
     const photo = await ana.call('uploadPhoto', {restaurantId: place.id, photo: await cameraPhoto()});
@@ -48,6 +56,7 @@ export async function backupAndRestore(bench: Bench) {
     const picture = await download(new URL(photoPath, old.url));
 
     const backups = await scratchFolder(bench);
+    await quietenJobs(old);
     const contents = await contentsOf(old);
     await followManual('Backing up', backups, variablesOf(old));
     old.child.kill('SIGKILL');

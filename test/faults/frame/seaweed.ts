@@ -3,10 +3,10 @@ import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {S3} from '@aws-sdk/client-s3';
 import {retry} from 'es-toolkit';
-import getPort from 'get-port';
 import which from 'which';
 import type {Bench} from '../../../bench/frame/bench';
-import {LOOPBACK, scratchFolder, startProcess} from '../../../bench/frame/processes';
+import {HANG_LIMIT_MS} from '../../../bench/frame/patience';
+import {freePort, LOOPBACK, scratchFolder, startProcess} from '../../../bench/frame/processes';
 
 const BUCKET = 'sevenish';
 // With characters that an address has to escape.
@@ -41,7 +41,7 @@ export async function startSeaweed(bench: Bench): Promise<string | undefined> {
         join(folder, 's3.json'),
         JSON.stringify({identities: [{name: 'test', credentials, actions: ['Admin']}]}),
     );
-    const ports = await Promise.all(OTHER_PORTS.map(async flag => `-${flag}=${await getPort({host: LOOPBACK})}`));
+    const ports = await Promise.all(OTHER_PORTS.map(async flag => `-${flag}=${await freePort()}`));
     const {url} = await startProcess(bench, port => ({
         command,
         args: [
@@ -56,7 +56,7 @@ export async function startSeaweed(bench: Bench): Promise<string | undefined> {
     }));
 
     const client = new S3({endpoint: url, forcePathStyle: true, region: 'us-east-1', credentials: KEYS});
-    const untilReady = {retries: 120, delay: 500};
+    const untilReady = {signal: AbortSignal.timeout(HANG_LIMIT_MS), delay: 500};
     await retry(() => client.createBucket({Bucket: BUCKET}), untilReady);
     // It takes the first write at once, and holds up the next until it has run for about 15 seconds.
     for (const Key of ['first', 'second']) {

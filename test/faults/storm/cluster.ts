@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {pull} from 'es-toolkit';
 import type {Bench} from '../../../bench/frame/bench';
+import {isRunning} from '../../../bench/frame/processes';
 import {prepareSite} from '../../../bench/frame/server';
 import {sendMail} from '../../../server/src/features/housekeeping/jobs';
 import {enqueue} from '../../../server/src/runtime/jobs';
@@ -12,8 +13,6 @@ import {startServer, type ServerProcess} from '../frame/servers';
 import {startStandIn} from '../frame/standIn';
 
 export const GEOCODED_STREET = 'Telltale Lane';
-
-const isRunning = ({exitCode, signalCode}) => exitCode === null && signalCode === null;
 
 /** Two servers on one site, which reach every service through a proxy. */
 export async function startCluster(bench: Bench) {

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {MAX_STARS, PLAN_LIMITS, VOTES} from '@sevenish/contract';
 import {delay, range, sumBy} from 'es-toolkit';
 import type {Bench} from '../../../bench/frame/bench';
+import {HANG_LIMIT_MS} from '../../../bench/frame/patience';
 import {addPair} from '../../../server/test/chat';
 import {eventually} from '../../../server/test/eventually';
 import {cameraPhoto} from '../../../server/test/photos';
@@ -10,7 +11,6 @@ import {addOpenPlaces, planOf} from '../../../server/test/plans';
 import type {Cluster} from './cluster';
 import {Phone} from './Phone';
 
-const RECOVERY_LIMIT_MS = 180_000;
 const LONGEST_PAUSE_MS = 100;
 const UPLOADS_PER_ROUND = 4;
 
@@ -80,7 +80,7 @@ export async function gatherCrowd(bench: Bench, cluster: Cluster, pairs: number)
             cluster.assertNoneCrashed();
             return failure ? Promise.reject(failure) : probe();
         };
-        return eventually(Object.assign(watched, {toString: () => String(probe)}), RECOVERY_LIMIT_MS);
+        return eventually(Object.assign(watched, {toString: () => String(probe)}), HANG_LIMIT_MS);
     }
 
     const written = () => sumBy(phones, phone => phone.written.length);

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
+import {despiteOutages} from '../../../bench/frame/patience';
 import {beginSignIn} from '../../../dev/signIn/walkSignIn';
 import {addPair, connectAs} from '../../../server/test/chat';
 import {createClient} from '../../../server/test/client';
 import {addPerson, newAddress} from '../../../server/test/people';
 import {cameraPhoto} from '../../../server/test/photos';
 import {TOWN} from '../../../server/test/places';
-import {signInByEmail} from '../../../server/test/signIn';
+import {signInPatiently} from '../frame/signIn';
 import {GEOCODED_STREET, type Cluster} from './cluster';
 import type {Crowd} from './crowd';
 
@@ -22,7 +23,7 @@ async function stallSmtp(cluster: Cluster, {until}: Crowd) {
     assert.equal(inbox.latestTo(to), undefined);
 
     lines.smtp.mend();
-    await signInByEmail({url: cluster.url, inbox});
+    await signInPatiently({url: cluster.url, inbox});
     await until(() => inbox.latestTo(to));
 }
 
@@ -42,7 +43,8 @@ async function stallPushRelay(cluster: Cluster, {until}: Crowd) {
 async function stallGeocoder(cluster: Cluster, {until}: Crowd) {
     const person = await addPerson(cluster);
     async function suggestions() {
-        const {items} = await person.call('suggestAddresses', {q: `Telltale, ${TOWN.name}`, bbox: TOWN.bbox});
+        const typed = {q: `Telltale, ${TOWN.name}`, bbox: TOWN.bbox};
+        const {items} = await despiteOutages(() => person.call('suggestAddresses', typed));
         return items.map(({label}) => label);
     }
     cluster.lines.geocoder.stall();
