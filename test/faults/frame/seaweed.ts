@@ -6,7 +6,8 @@ import {retry} from 'es-toolkit';
 import which from 'which';
 import type {Bench} from '../../../bench/frame/bench';
 import {HANG_LIMIT_MS} from '../../../bench/frame/patience';
-import {freePort, LOOPBACK, scratchFolder, startProcess} from '../../../bench/frame/processes';
+import {LOOPBACK, scratchFolder, startProcess} from '../../../bench/frame/processes';
+import {quietPort} from '../../../server/test/ports';
 
 const BUCKET = 'sevenish';
 // With characters that an address has to escape.
@@ -41,7 +42,7 @@ export async function startSeaweed(bench: Bench): Promise<string | undefined> {
         join(folder, 's3.json'),
         JSON.stringify({identities: [{name: 'test', credentials, actions: ['Admin']}]}),
     );
-    const ports = await Promise.all(OTHER_PORTS.map(async flag => `-${flag}=${await freePort()}`));
+    const ports = await Promise.all(OTHER_PORTS.map(async flag => `-${flag}=${await quietPort()}`));
     const {url} = await startProcess(bench, port => ({
         command,
         args: [

@@ -13,6 +13,7 @@ import {startServer, type ServerProcess} from '../frame/servers';
 import {startStandIn} from '../frame/standIn';
 
 export const GEOCODED_STREET = 'Telltale Lane';
+const SERVER_NAME = 'storm server';
 
 /** Two servers on one site, which reach every service through a proxy. */
 export async function startCluster(bench: Bench) {
@@ -40,6 +41,7 @@ export async function startCluster(bench: Bench) {
     };
     const environment = {
         DATABASE_URL: lines.database.url,
+        PGAPPNAME: SERVER_NAME,
         SMTP_URL: lines.smtp.url,
         PUSH_RELAY_URL: lines.push.url,
         GEOCODER_URL: lines.geocoder.url,
@@ -86,6 +88,17 @@ export async function startCluster(bench: Bench) {
                 text: 'Telltale text',
             });
             return to;
+        },
+
+        /** The servers' connections go silent. Those in a transaction keep their locks. */
+        async failOver() {
+            lines.database.silence();
+            // No server hears of this. With their replacements, the idle ones could pass PostgreSQL's usual 100.
+            await site.db.raw(
+                `select pg_terminate_backend(pid) from pg_stat_activity
+                 where datname = current_database() and application_name = ? and state = 'idle'`,
+                [SERVER_NAME],
+            );
         },
 
         /** Ends the older server and starts another. Gives the exit code. */

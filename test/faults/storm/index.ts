@@ -18,7 +18,7 @@ const FAULTS = {
     SIGKILL: (cluster: Cluster) => cluster.replaceServer('SIGKILL'),
     SIGTERM: async (cluster: Cluster) => assert.equal(await cluster.replaceServer('SIGTERM'), 0),
     'database connections cut': ({lines}: Cluster) => lines.database.cut(),
-    'database connections gone silent': ({lines}: Cluster) => lines.database.silence(),
+    'database connections gone silent': (cluster: Cluster) => cluster.failOver(),
     async 'database away'({lines}: Cluster) {
         lines.database.refuse();
         await delay(OUTAGE_MS);
