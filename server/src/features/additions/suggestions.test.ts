@@ -11,7 +11,7 @@ let answerAsPhoton;
 beforeEach(() => {
     answerAsPhoton = (_request, response) => response.end('{"features": []}');
 });
-const photon = createServer((...exchange) => answerAsPhoton(...exchange)).listen(0, '127.0.0.1');
+const photon = createServer({keepAliveTimeout: 0}, (...exchange) => answerAsPhoton(...exchange)).listen(0, '127.0.0.1');
 await once(photon, 'listening');
 const server = await startTestServer({
     geocoder: createGeocoder({GEOCODER_URL: `http://127.0.0.1:${photon.address().port}/photon`}),
@@ -64,7 +64,9 @@ test('an address is found however its accents, apostrophes, compass points and u
     }
 });
 
-test('Photon’s answers join ours, whichever address fields they have', async () => {
+test('Photon’s answers join ours, whichever address fields they have', async t => {
+    // A stall would otherwise count as Photon not answering.
+    t.mock.method(AbortSignal, 'timeout', () => new AbortController().signal);
     let asked;
     const found = (properties, ...coordinates) => ({geometry: {type: 'Point', coordinates}, properties});
     answerAsPhoton = (request, response) => {
