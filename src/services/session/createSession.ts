@@ -175,14 +175,19 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
 
         /** The session ends with the account, and the phone may hear of that first, or only of that. */
         async deleteAccount() {
-            await authorized(accessToken => {
+            const session = current;
+            let deleted = false;
+            await authorized(async accessToken => {
                 unansweredDeletions++;
-                return send('deleteAccount', undefined, {accessToken}).catch(error => {
+                await send('deleteAccount', undefined, {accessToken}).catch(error => {
                     unansweredDeletions -= Number(error instanceof Refusal);
                     throw error;
                 });
-            });
-            await forget('Your account has been deleted.');
+                deleted = true;
+            }).catch(error => deleted || Promise.reject(error));
+            if (!current || current === session) {
+                await forget('Your account has been deleted.');
+            }
         },
     };
 }

@@ -114,6 +114,21 @@ describe('deleting the account', () => {
         await expectNothingLeft(app);
     });
 
+    test('erases it and says so when the session’s end is heard of before the reply', async () => {
+        const app = await startWithServerInReach();
+        let reply;
+        app.server.routes.deleteAccount = () => new Promise(resolve => (reply = resolve));
+        const deletion = app.services.session.deleteAccount();
+        await waitFor(() => expect(reply).toBeDefined());
+        await endSessionOnServer(app);
+        await act(async () => {
+            reply();
+            await deletion;
+        });
+        await screen.findByText('Your account has been deleted.');
+        await expectNothingLeft(app);
+    });
+
     test('keeps it when the session was over, so that nothing was deleted', async () => {
         const app = await startWithServerInReach();
         app.account.accessTokens.clear();
