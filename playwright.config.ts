@@ -2,7 +2,7 @@ import {defineConfig} from '@playwright/test';
 
 export default defineConfig({
     testDir: 'test/acceptance',
-    globalSetup: './test/support/bundleOnce.ts',
+    globalSetup: './test/support/prepareOnce.ts',
     fullyParallel: true,
     // Each worker runs a whole server, and a stock PostgreSQL takes 100 connections.
     workers: 2,
