@@ -1,4 +1,4 @@
-import {id, instant, type Page} from '@sevenish/contract';
+import {id, instant, Refusal, type Page} from '@sevenish/contract';
 import {compact, keyBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {ReactElement} from 'react';
@@ -7,7 +7,12 @@ import {decideAddition, listPendingPlaces} from '../../features/additions/review
 import {allAreas} from '../../features/areas/areas';
 import {alreadyDecided} from '../../features/reports/alreadyDecided';
 import {updateRestaurant, type RestaurantChanges} from '../../features/restaurants/editRestaurants';
-import {lockRestaurants, type Restaurant} from '../../features/restaurants/restaurants';
+import {
+    lockRestaurants,
+    restaurantsWithHours,
+    type Restaurant,
+    type RestaurantWithHours,
+} from '../../features/restaurants/restaurants';
 import {Decisions, Form, readDecision} from '../parts/Form';
 import {Ago} from '../parts/labels';
 import {Empty, PagedList} from '../parts/lists';
@@ -27,6 +32,18 @@ const REJECT = {rejected: {label: 'Reject', look: 'danger'}} as const;
 const SETTLE = {keep: {label: 'Keep both'}, hide: {label: 'Hide this one', look: 'danger'}} as const;
 
 const correctionsForm = joinForms(basicsForm, positionForm, hoursForm);
+
+/** A decision keeps a place's row, so one that is missing has been replaced by a correction. */
+async function readAddition(db: Knex, placeId: string): Promise<RestaurantWithHours> {
+    const place = await restaurantsWithHours(db).where({id: placeId}).first();
+    if (!place) {
+        throw new Refusal(
+            'CONFLICT',
+            'Its author corrected this place in the meantime. The new details wait at the end of the queue.',
+        );
+    }
+    return place;
+}
 
 async function queuePage(
     {context: {db}}: Visit,
@@ -93,7 +110,7 @@ export async function duplicates(visit: Visit): Promise<ReactElement> {
 }
 
 export async function editor({context: {db}, id: placeId}: Visit): Promise<ReactElement> {
-    const [place, areas] = await Promise.all([readPlace(db, placeId), allAreas(db)]);
+    const [place, areas] = await Promise.all([readAddition(db, placeId), allAreas(db)]);
     if (place.status !== 'pending') {
         throw alreadyDecided();
     }
@@ -133,7 +150,7 @@ async function conclude(
 
 export function decide(visit: Visit): Promise<Outcome> {
     const {itemId, decision} = readDecision(visit.form, ['approved', 'rejected']);
-    return moderate(visit, async trx => conclude(visit, trx, await readPlace(trx, itemId), decision));
+    return moderate(visit, async trx => conclude(visit, trx, await readAddition(trx, itemId), decision));
 }
 
 export function correct(visit: Visit): Promise<Outcome> {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {PHOTO_REJECTIONS} from '@sevenish/contract';
 import {walkConsoleSignIn} from '../../../../dev/signIn/walkConsoleSignIn';
@@ -61,6 +62,23 @@ test('an added place is shown beside its twin, and corrected before it goes live
     assert.deepEqual([name, hours], ['Joe’s Deli', [{weekday: 1, opens: '08:00', closes: '15:00'}]]);
     await dana.open('/console/additions/duplicates');
     assert.equal(cards().length, 0);
+});
+
+test('a moderator who decides on a place that its author has since corrected is told so', async () => {
+    const form = {name: 'Fern', clientId: randomUUID(), ...metersNorth(900)};
+    await suggest(form);
+    await bothOpen('/console/additions');
+    await eli.press('Correct first');
+    const corrected = await suggest({...form, name: 'Fern and Fig', revision: 1});
+    await submit(dana, 'Approve');
+    await submit(eli, 'Save and approve');
+    for (const moderator of [dana, eli]) {
+        assert.equal(moderator.status, 409);
+        assert.match(moderator.text, /corrected this place in the meantime/);
+    }
+    assert.equal((await rowOf('restaurants', corrected)).status, 'pending');
+    await submit(dana, 'Approve');
+    assert.match(dana.text, /Fern and Fig is live/);
 });
 
 test('a place outside every area needs one to be chosen', async () => {
