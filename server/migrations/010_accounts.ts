@@ -32,6 +32,8 @@ export async function up(db: Knex): Promise<void> {
         create table sessions (
             id uuid primary key default gen_random_uuid(),
             user_id uuid not null references users on delete cascade,
+            -- The try at signing up whose answers stand. Set only while this is the one session that the account has had.
+            sign_up_try integer,
             created_at timestamptz(3) not null
         );
         create index on sessions (user_id);

@@ -64,7 +64,8 @@ test('a sign-up that is sent again carries on, under an attempt id that no other
     await sendTwice(app, 'startSession', () => press('Create account'));
     await screen.findByText('Find places near you');
     const [first, again] = app.server.inputsOf('startSession');
-    expect(again).toEqual({...first, attemptId: expect.any(String)});
+    expect(again).toEqual({...first, attemptId: expect.any(String), earlierTries: 2});
+    expect(first.earlierTries).toBe(1);
     expect([again, abandoned].map(({attemptId}) => attemptId === first.attemptId)).toEqual([true, false]);
 });
 

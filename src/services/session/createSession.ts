@@ -33,6 +33,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
     let unansweredDeletions = 0;
     // Goes with each use of one identity token, so that the server knows a resend from a stranger's replay.
     let attemptId: string | undefined;
+    let tries = 0;
 
     async function remember(change: {user: User} | {credentials: Credentials}) {
         const {signedIn} = vault.read();
@@ -55,7 +56,8 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
     }
 
     async function open(idToken: string, onboarding?: Onboarding) {
-        const {user, ...tokens} = await send('startSession', {idToken, attemptId, ...onboarding});
+        const earlierTries = tries++;
+        const {user, ...tokens} = await send('startSession', {idToken, attemptId, earlierTries, ...onboarding});
         const credentials = toCredentials(tokens);
         await vault.update({signedIn: {user, credentials}});
         await enter(user, credentials, onboarding ? 'onboarding' : 'signedIn');
@@ -120,6 +122,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
                 return;
             }
             attemptId = newId();
+            tries = 0;
             try {
                 await open(idToken);
             } catch (error) {

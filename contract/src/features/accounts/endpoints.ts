@@ -1,6 +1,6 @@
 import {array, boolean, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../../endpoint';
-import {choice, id, line} from '../../fields';
+import {choice, id, line, wholeNumber} from '../../fields';
 import {SIGN_IN_PROVIDERS} from './signIn';
 import {displayNameField, onboardingSchema, userSchema} from './user';
 
@@ -39,6 +39,8 @@ export const accountsEndpoints = {
             idToken: token(),
             /** Random, and the same on each try with one token. It shows a repeat to come from the first sender. */
             attemptId: id(),
+            /** How often this token has been sent before. A try that arrives late then undoes no correction. */
+            earlierTries: wholeNumber('The number of tries', 0, 9999),
         }),
         output: sessionTokensSchema.shape({user: userSchema.required()}),
     },

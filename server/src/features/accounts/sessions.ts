@@ -46,7 +46,7 @@ export async function openSession(
     context: Context,
     trx: Knex,
     userId: string,
-    refreshToken = randomToken(),
+    {refreshToken = randomToken(), signUpTry}: {refreshToken?: string; signUpTry?: number} = {},
 ): Promise<OutputOf<'startSession'>> {
     // The lock makes a suspension or deletion wait, so that it ends this session too.
     const user: UserRow | undefined = await trx('users').where({id: userId}).forShare().first();
@@ -56,7 +56,11 @@ export async function openSession(
     if (user?.status !== 'active') {
         throw signedOut();
     }
-    const [{id: sessionId}] = await trx('sessions').insert({userId, createdAt: context.clock.now()}, ['id']);
+    if (signUpTry === undefined) {
+        // The account is in use from here on, so a resent sign-up may no longer change it.
+        await trx('sessions').where({userId}).whereNotNull('signUpTry').update({signUpTry: null});
+    }
+    const [{id: sessionId}] = await trx('sessions').insert({userId, signUpTry, createdAt: context.clock.now()}, ['id']);
     await storeRefreshToken(context, trx, sessionId, refreshToken);
     const accessToken = await signAccessToken(context, {id: userId, sessionId});
     return {accessToken, refreshToken, user: toUser(context, user)};

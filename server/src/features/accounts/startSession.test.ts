@@ -76,8 +76,13 @@ test('an identity token works once, even when sent several times at once', async
 });
 
 async function signUpUnheard(email = newAddress()) {
-    const attempt = {idToken: await walkSignIn(server, email), attemptId: randomUUID(), ...ONBOARDING};
-    return {attempt, first: await enterWith(server, attempt.idToken, attempt)};
+    return sendUnheard(await walkSignIn(server, email));
+}
+
+/** Gives what the server answered, and the try that the app would send next. */
+async function sendUnheard(idToken) {
+    const sent = {idToken, attemptId: randomUUID(), earlierTries: 1, ...ONBOARDING};
+    return {attempt: {...sent, earlierTries: 2}, first: await enterWith(server, idToken, sent)};
 }
 
 test('a resent sign-up gets the same session, at once or later, and the identity token alone gets none', async () => {
@@ -105,16 +110,39 @@ test('a resend is refused once its session has been refreshed or ended, or is ha
     }
 });
 
-test('answers that were corrected before the resend count, unless the account is an older one', async () => {
+test('answers that were corrected before the resend count', async () => {
     const corrected = {displayName: 'Noor Haddad', birthDate: '1999-05-20'};
-    const resend = ({attempt}) => enterWith(server, attempt.idToken, {...attempt, ...corrected});
-    const signUp = await signUpUnheard();
-    const {user} = await resend(signUp);
-    assert.deepEqual([user, await signUp.first.call('getAccount')], [{...signUp.first.user, ...corrected}, user]);
+    const {attempt, first} = await signUpUnheard();
+    const {user} = await enterWith(server, attempt.idToken, {...attempt, ...corrected});
+    assert.deepEqual([user, await first.call('getAccount')], [{...first.user, ...corrected}, user]);
+});
 
-    const {user: older} = await signInByEmail(server);
-    await server.advance({minutes: 31});
-    assert.deepEqual((await resend(await signUpUnheard(older.email))).user, older);
+async function assertChangesNothing({attempt, first}) {
+    for (const answers of [{displayName: 'Someone Else', birthDate: '1980-02-02'}, {birthDate: '2020-01-01'}]) {
+        const {user} = await enterWith(server, attempt.idToken, {...attempt, ...answers});
+        assert.deepEqual([user, await first.call('getAccount')], [first.user, first.user]);
+    }
+}
+
+test('a resend leaves alone an account that another phone made a moment ago', async () => {
+    const email = newAddress();
+    const idToken = await walkSignIn(server, email);
+    await enterWith(server, await walkSignIn(server, email));
+    await assertChangesNothing(await sendUnheard(idToken));
+});
+
+test('a resend leaves alone an account that has been used on another phone since', async () => {
+    const signUp = await signUpUnheard();
+    const elsewhere = await enterWith(server, await walkSignIn(server, signUp.first.user.email));
+    await elsewhere.call('endSession');
+    await assertChangesNothing(signUp);
+});
+
+test('an earlier try that arrives late leaves the account alone', async () => {
+    const {attempt, first} = await signUpUnheard();
+    await assertChangesNothing({attempt: {...attempt, earlierTries: 0}, first});
+    const latest = await enterWith(server, attempt.idToken, {...attempt, earlierTries: 3, displayName: 'Noor'});
+    await assertChangesNothing({attempt, first: latest});
 });
 
 test('a date of birth that is corrected to a child’s undoes the sign-up', async () => {

@@ -27,6 +27,12 @@ import {createUser, type UserRow} from './users';
 
 type Session = OutputOf<'startSession'>;
 
+interface Try {
+    refreshToken: string;
+    earlierTries: number;
+    answers: Partial<Onboarding>;
+}
+
 const limitAttempts = defineLimit({
     name: 'start session',
     times: 60,
@@ -86,8 +92,7 @@ async function linkIdentity({clock}: Context, trx: Knex, signIn: SignInRow, user
 async function redeem(
     context: Context,
     signIn: SignInRow,
-    refreshToken: string,
-    answers: Partial<Onboarding>,
+    {refreshToken, earlierTries, answers}: Try,
 ): Promise<Session | undefined> {
     const {id, email} = signIn;
     try {
@@ -96,11 +101,11 @@ async function redeem(
             if ((await trx('signIns').where({id}).delete()) === 0) {
                 return undefined;
             }
-            const user: UserRow =
-                (await findUserByIdentity(trx, signIn)) ??
-                (await trx('users').where({email}).first()) ??
-                (await signUp(context, trx, email, answers));
-            const session = await openSession(context, trx, user.id, refreshToken);
+            const known: UserRow | undefined =
+                (await findUserByIdentity(trx, signIn)) ?? (await trx('users').where({email}).first());
+            const user = known ?? (await signUp(context, trx, email, answers));
+            const signUpTry = known ? undefined : earlierTries;
+            const session = await openSession(context, trx, user.id, {refreshToken, signUpTry});
             await linkIdentity(context, trx, signIn, user.id);
             return session;
         });
@@ -127,21 +132,21 @@ async function correctAnswers(context: Context, actor: Actor, answers: Partial<O
 }
 
 /** Gives the session again whose reply was lost. */
-async function resume(context: Context, refreshToken: string, answers: Partial<Onboarding>): Promise<Session> {
+async function resume(context: Context, {refreshToken, earlierTries, answers}: Try): Promise<Session> {
     const since = fromNow(context, {minutes: -SIGN_IN_MINUTES});
     const actor = await findNewSession(context, refreshToken, since);
     if (!actor) {
         throw signInExpired();
     }
-    const stored = await getAccount(context, actor);
-    const isSigningUp = !isBlank(answers) && new Date(stored.createdAt) > since;
-    const user = isSigningUp ? await correctAnswers(context, actor, answers) : stored;
+    const superseded = context.db('sessions').where({id: actor.sessionId}).where('signUpTry', '<', earlierTries);
+    const isCorrection = !isBlank(answers) && (await superseded.update({signUpTry: earlierTries})) > 0;
+    const user = await (isCorrection ? correctAnswers(context, actor, answers) : getAccount(context, actor));
     return {accessToken: await signAccessToken(context, actor), refreshToken, user};
 }
 
 export async function startSession(
     context: Context,
-    {idToken, attemptId = randomToken(), ...answers}: InputOf<'startSession'>,
+    {idToken, attemptId = randomToken(), earlierTries = 0, ...answers}: InputOf<'startSession'>,
 ): Promise<Session> {
     const id = await signInIdOf(context, idToken);
     if (!id) {
@@ -151,5 +156,6 @@ export async function startSession(
     // Derived, so that a resend finds its session, and someone with the identity token alone doesn't.
     const refreshToken = keyedHash(context, 'first refresh token', `${id} ${attemptId}`);
     const signIn = await findSignIn(context, id);
-    return (signIn && (await redeem(context, signIn, refreshToken, answers))) ?? resume(context, refreshToken, answers);
+    const thisTry = {refreshToken, earlierTries, answers};
+    return (signIn && (await redeem(context, signIn, thisTry))) ?? resume(context, thisTry);
 }
