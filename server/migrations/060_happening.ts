@@ -25,6 +25,9 @@ export async function up(db: Knex): Promise<void> {
         create index on posts (restaurant_id, last_date, id);
         create index on posts (author_id);
 
+        -- A post also goes with its author or the place's owner, and that doesn't say that the event is off.
+        create table cancelled_posts (id uuid primary key);
+
         -- A row for each date of each live post, and for each day on which a place had photos approved.
         create table feed_entries (
             id uuid not null generated always as (coalesce(post_id, restaurant_id)) stored,
@@ -75,5 +78,7 @@ export async function up(db: Knex): Promise<void> {
 }
 
 export async function down(db: Knex): Promise<void> {
-    await db.raw('drop table sponsored_cards, feed_entries, posts; drop function move_feed_entries cascade');
+    await db.raw(
+        'drop table sponsored_cards, feed_entries, cancelled_posts, posts; drop function move_feed_entries cascade',
+    );
 }

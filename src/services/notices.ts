@@ -9,6 +9,8 @@ export const BANNER_MS = 6000;
 export interface Banner {
     title: string;
     body: string;
+    /** Opening this link's screen dismisses the banner. */
+    link?: string;
     onPress(): void;
 }
 
@@ -16,7 +18,7 @@ export interface Banner {
 export function createNotices() {
     const store = createStore<{toast: string | null; banner: Banner | null}>(() => ({toast: null, banner: null}));
     const hideToastLater = debounce(() => store.setState({toast: null}), TOAST_MS);
-    const waiting: Banner[] = [];
+    const inLine: Banner[] = [];
     let bannerTimer: ReturnType<typeof setTimeout> | undefined;
 
     function toast(text: string) {
@@ -35,7 +37,11 @@ export function createNotices() {
     }
 
     function dismissBanner() {
-        setBanner(waiting.shift() ?? null);
+        // One that another banner has replaced is still in line, and so shows again.
+        if (store.getState().banner === inLine[0]) {
+            inLine.shift();
+        }
+        setBanner(inLine[0] ?? null);
     }
 
     return {
@@ -46,9 +52,8 @@ export function createNotices() {
 
         /** For news that is told nowhere else. It waits for the banner that is showing, and doesn't replace it. */
         bannerInTurn(banner: Banner) {
-            if (store.getState().banner) {
-                waiting.push(banner);
-            } else {
+            inLine.push(banner);
+            if (!store.getState().banner) {
                 setBanner(banner);
             }
         },
@@ -56,7 +61,7 @@ export function createNotices() {
         dismissBanner,
 
         wipe() {
-            waiting.length = 0;
+            inLine.length = 0;
             hideToastLater.cancel();
             clearTimeout(bannerTimer);
             store.setState({toast: null, banner: null});

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {Refusal, type FeedItem} from '@sevenish/contract';
+import type {FeedItem} from '@sevenish/contract';
 import {omit, uniq} from 'es-toolkit';
 import {onePage, type FakeRoutes} from './fakeServer';
 import {aCard} from './restaurants';
@@ -44,10 +44,8 @@ export function happeningRoutes(items: FeedItem[]): FakeRoutes {
             onePage(items.filter(item => item.restaurantId === id).map(item => omit(item, ['place', 'areaName']))),
         getPostSchedule({id}) {
             const dates = items.filter(item => item.id === id);
-            if (dates.length === 0) {
-                throw new Refusal('NOT_FOUND', 'This post is no longer here.');
-            }
-            return {schedule: {weekly: dates[0].weekly, starts: dates.flatMap(({startsAt}) => startsAt ?? [])}};
+            const starts = dates.flatMap(({startsAt}) => startsAt ?? []);
+            return {schedule: {weekly: dates.some(({weekly}) => weekly), starts}};
         },
     };
 }

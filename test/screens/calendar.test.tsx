@@ -91,7 +91,7 @@ describe('a plan in the calendar', () => {
         const {app, calendar} = await addDecidedPlan();
         await returnTo(app);
         app.server.routes.leavePlan = () => {
-            app.server.routes.getPlan = refuse('NOT_FOUND');
+            app.server.routes.getPlan = refuse('UNKNOWN_PLAN');
         };
         await press('More');
         await press('Leave this plan');
@@ -100,6 +100,16 @@ describe('a plan in the calendar', () => {
         await banner('Removed from calendar: No longer in your plans: Friday dinner at Night Owl');
         expect(calendar.entries.size).toBe(0);
         expect(calendar.requestAccess).toHaveBeenCalledTimes(1);
+    });
+
+    it('stays when the request reaches a wrong address', async () => {
+        const {app, calendar} = await addDecidedPlan();
+        app.server.routes.getPlan = refuse('NOT_FOUND');
+        await returnTo(app);
+        expect(calendar.entries.size).toBe(1);
+        app.server.routes.getPlan = refuse('UNKNOWN_PLAN');
+        await returnTo(app);
+        expect(calendar.entries.size).toBe(0);
     });
 
     it('stays while the plan has lost its winner, and goes at the launch after it is cancelled', async () => {
@@ -223,11 +233,37 @@ describe('an event in the calendar', () => {
         expect(screen.queryByText(/^Cancelled for/)).toBeNull();
     });
 
+    it('isn’t offered again by a screen that was loaded before it was cancelled', async () => {
+        const items = [anEvent({startsAt: at(11, 19)})];
+        const {app} = await addAll(items);
+        await app.push('Places/Show', {placeId: venue.id});
+        await screen.findByText('Coming up');
+        items.pop();
+        await returnTo(app);
+        await banner(/^Removed from calendar/);
+        await waitFor(() => expect(screen.queryAllByText('Add to calendar', {hidden: true}).length).toBe(0));
+    });
+
+    it('keeps its banner through a message, and through opening that message’s thread', async () => {
+        const items = [anEvent({startsAt: at(11, 19)})];
+        const {app} = await addAll(items);
+        const {notifications} = app.services.chat;
+        const link = `sevenish://thread/${randomUUID()}`;
+        items.pop();
+        await returnTo(app);
+        await act(async () => notifications.warn({title: 'Mara', body: 'Sevenish?', link}));
+        await banner('Mara: Sevenish?');
+        await pass(BANNER_MS);
+        await act(async () => notifications.quieten(link));
+        expect(await banner(/^Removed from calendar/)).toBeVisible();
+    });
+
     it.each([
         ['the feed lacks it', {listHappening: () => onePage([])}],
         ['it has moved by weeks', {getPostSchedule: () => ({schedule: {weekly: false, starts: [at(30, 19)]}})}],
         ['it is only out of sight', {getPostSchedule: () => ({schedule: null})}],
         ['the server fails', {getPostSchedule: refuse('INTERNAL')}],
+        ['the request reaches a wrong address', {getPostSchedule: refuse('NOT_FOUND')}],
     ])('stays when %s', async (_, routes) => {
         const {app, calendar} = await addAll([anEvent({startsAt: at(11, 19)})]);
         Object.assign(app.server.routes, routes);
@@ -257,7 +293,7 @@ describe('an event in the calendar', () => {
         await act(() => app.services.queries.invalidateQueries());
         await press(/^Add to calendar/);
         await waitFor(() => expect(calendar.list('startsAt')).toEqual(['2001-01-11T19:00:00.000Z', at(11, 19)]));
-        app.server.routes.getPostSchedule = refuse('NOT_FOUND');
+        app.server.routes.getPostSchedule = () => ({schedule: {weekly: false, starts: []}});
         await returnTo(app);
         expect(calendar.list('startsAt')).toEqual(['2001-01-11T19:00:00.000Z']);
     });

@@ -9,9 +9,9 @@ interface Verdict {
     reason: string;
 }
 
-/** Any other failure says nothing about the outing, and must not pass for its end. */
+/** Any other failure says nothing about the plan. A plain 404 may come from a proxy or a wrong address. */
 function nullIfGone(error: unknown): null {
-    if (!isRefusal(error, 'NOT_FOUND')) {
+    if (!isRefusal(error, 'UNKNOWN_PLAN')) {
         throw error;
     }
     return null;
@@ -34,11 +34,7 @@ export const FIND_CALLED_OFF: Record<Outing['kind'], (api: Api, id: string, made
     },
 
     async post(api, id, made) {
-        const post = await api.call('getPostSchedule', {id}).catch(nullIfGone);
-        if (!post) {
-            return cancelled(made);
-        }
-        const {schedule} = post;
+        const {schedule} = await api.call('getPostSchedule', {id});
         return cancelled(
             made.filter(each => schedule?.starts.every(start => !canMoveTo(each, start, schedule.weekly))),
         );

@@ -1,5 +1,6 @@
 import type {QueryKey} from '@tanstack/react-query';
 import {intersection, uniqBy} from 'es-toolkit';
+import {queryKey, reload} from '../api/keys';
 import type {Core} from '../createCore';
 import type {SessionMember} from '../session/members';
 import type {Outing} from './additions';
@@ -12,8 +13,12 @@ export const CALENDAR_CHECKS: Record<Outing['kind'], QueryKey> = {
     post: ['listHappening', 'calendar'],
 };
 
+/** With their empty input, these keys match the lists and not the check. */
+const POST_LISTS = [queryKey('listHappening'), queryKey('listComingPosts')];
+
 /** Takes an entry out of the calendar when its outing is off, and says so. */
-export function followOutings({api, offlineCopies, notices, links}: Core, calendar: CalendarService): SessionMember {
+export function followOutings(core: Core, calendar: CalendarService): SessionMember {
+    const {api, queries, offlineCopies, notices, links} = core;
     const watched = () =>
         calendar.additions.getState().filter(({entry, warned}) => !warned && Date.parse(entry.startsAt) > Date.now());
 
@@ -29,14 +34,18 @@ export function followOutings({api, offlineCopies, notices, links}: Core, calend
                 body: `${reason}: ${entry.title}`,
                 onPress: () => links.follow(link),
             });
+            if (kind === 'post') {
+                // A list that was loaded earlier would offer to add it again.
+                void Promise.all(POST_LISTS.map(key => reload(queries, key)));
+            }
         }
     }
 
     return {
         start() {
-            for (const [kind, queryKey] of Object.entries(CALENDAR_CHECKS)) {
+            for (const [kind, key] of Object.entries(CALENDAR_CHECKS)) {
                 offlineCopies.keep({
-                    queryKey,
+                    queryKey: key,
                     staleTime: 0,
                     meta: {persist: false},
                     async queryFn({signal}) {

@@ -7,14 +7,12 @@ import type {Core} from '../createCore';
 /** Banners while the app is open, and the phone's side of pushes. */
 export function createNotifications({platform, api, connection, session, notices, links}: Core) {
     const linksOnScreen = new Set<string>();
-    let linkOfBanner: string | undefined;
     let needsRegistering = false;
 
     /** A banner that the notifications setting doesn't silence. */
     function warn({title, body, link}: Notice) {
         if (!linksOnScreen.has(link)) {
-            linkOfBanner = link;
-            notices.banner({title, body, onPress: () => links.follow(link)});
+            notices.banner({title, body, link, onPress: () => links.follow(link)});
         }
     }
 
@@ -41,7 +39,7 @@ export function createNotifications({platform, api, connection, session, notices
         /** Keeps the banners that lead to a link away, one that is showing included. */
         quieten(link: string): Unsubscribe {
             linksOnScreen.add(link);
-            if (link === linkOfBanner) {
+            if (link === notices.store.getState().banner?.link) {
                 notices.dismissBanner();
             }
             return () => {

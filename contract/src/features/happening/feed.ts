@@ -69,11 +69,11 @@ export const happeningEndpoints = {
     getPostSchedule: {
         method: 'GET',
         path: '/posts/:id/schedule',
-        summary: 'Gives every start of a post, past ones too, but for skipped dates. A cancelled post is not found',
+        summary: 'Gives every start of a post, past ones too, but for skipped dates. A cancelled post has none',
         access: 'signedIn',
         input: object({id: id().required()}),
         output: object({
-            /** Null while the post is held or hidden, which doesn't say that the venue has called it off. */
+            /** Null when the post is held, hidden or unknown, which doesn't say that the venue has called it off. */
             schedule: object({weekly: boolean().required(), starts: array(instant().required()).required()})
                 .nullable()
                 .defined(),

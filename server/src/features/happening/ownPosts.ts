@@ -45,14 +45,10 @@ export function postRows(db: Knex): Knex.QueryBuilder {
     return db('posts').select('*', db.raw('cast(skipped_dates as text[]) as skipped_dates'));
 }
 
-export function postNotFound(): Refusal {
-    return new Refusal('NOT_FOUND', 'This post is no longer here.');
-}
-
 export async function requirePost(db: Knex, postId: string): Promise<PostRow> {
     const post = await postRows(db).where({id: postId}).first();
     if (!post) {
-        throw postNotFound();
+        throw new Refusal('NOT_FOUND', 'This post is no longer here.');
     }
     return post;
 }

@@ -138,5 +138,8 @@ export async function deletePosts(trx: Knex.Transaction, which: {id: string} | {
 
 /** Removes the post with all its dates, at any tier. */
 export function cancelPost(context: Context, owner: Owner, {id}: {id: string}): Promise<void> {
-    return changePost(context, owner, id, trx => deletePosts(trx, {id}));
+    return changePost(context, owner, id, async trx => {
+        await deletePosts(trx, {id});
+        await trx('cancelledPosts').insert({id});
+    });
 }

@@ -4,7 +4,8 @@ import {addPost, addVenue} from '../../../test/happening';
 import {addPerson} from '../../../test/people';
 import {changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {cancelPost, setDateSkipped} from './posting';
+import {deleteAccount} from '../accounts/deletion';
+import {cancelPost, deletePosts, editPost, setDateSkipped} from './posting';
 import {postReports} from './reportTargets';
 
 const QUIZ = {kind: 'event', title: 'Quiz night', date: '2027-03-05', startTime: '19:00'};
@@ -16,7 +17,7 @@ after(server.stop);
 
 const scheduleOf = async id => (await alex.call('getPostSchedule', {id})).schedule;
 
-test('a schedule leaves out skipped dates, and a cancelled post is not found', async () => {
+test('a schedule leaves out skipped dates, and a cancelled post has none', async () => {
     const venue = await addVenue(server);
     const {id} = await addPost(server, venue, {...QUIZ, repeatsUntil: '2027-03-19'});
     await setDateSkipped(context, venue.owner, {id, date: '2027-03-12', skipped: true});
@@ -25,17 +26,27 @@ test('a schedule leaves out skipped dates, and a cancelled post is not found', a
     assert.deepEqual(await scheduleOf((await addPost(server, venue, QUIZ)).id), {weekly: false, starts: [starts[0]]});
 
     await cancelPost(context, venue.owner, {id});
-    assert.equal((await alex.refusal('getPostSchedule', {id})).code, 'NOT_FOUND');
+    assert.deepEqual(await scheduleOf(id), {weekly: false, starts: []});
 });
 
-test('a post that is only out of sight gives no dates, and doesn’t pass for cancelled', async () => {
+test('an event that becomes an all-day special keeps its day', async () => {
+    const venue = await addVenue(server);
+    const {id} = await addPost(server, venue, QUIZ);
+    await editPost(context, venue.owner, {id, kind: 'special', title: 'Quiz all day', date: QUIZ.date});
+    assert.deepEqual(await scheduleOf(id), {weekly: false, starts: ['2027-03-05T05:00:00.000Z']});
+});
+
+test('a post that is out of sight, or went with its owner, doesn’t pass for cancelled', async () => {
     for (const hide of [
         post => db.transaction(trx => postReports.setHidden(context, trx, post.id, true)),
         post => changePlace(server, post.restaurantId, {tier: 'basic'}),
         post => changePlace(server, post.restaurantId, {status: 'hidden'}),
+        (_post, venue) => deleteAccount(context, venue.owner),
+        ({restaurantId}) => db.transaction(trx => deletePosts(trx, {restaurantId})),
     ]) {
-        const post = await addPost(server, await addVenue(server), QUIZ);
-        await hide(post);
+        const venue = await addVenue(server);
+        const post = await addPost(server, venue, QUIZ);
+        await hide(post, venue);
         assert.equal(await scheduleOf(post.id), null);
     }
 });

@@ -2,19 +2,20 @@ import type {InputOf, OutputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../context';
 import {isoText} from '../../database/isoText';
 import {runPrepared} from '../../database/preparedReads';
-import {postNotFound} from './ownPosts';
 import {POST_IS_SHOWN, TIER_VALUES} from './shown';
 
 const SCHEDULE = `
     select case when post.state = 'live' and place.status = 'live' and ${POST_IS_SHOWN} then json_build_object(
         'weekly', post.last_date > post.date,
         'starts', array(
-            select ${isoText('starts_at')} from feed_entries
-            where post_id = post.id and starts_at is not null order by ends_at
+            select ${isoText('coalesce(starts_at, day_starts_at)')} from feed_entries
+            where post_id = post.id order by ends_at
         )
     ) end as schedule
     from posts as post join restaurants as place on place.id = post.restaurant_id
-    where post.id = :id`;
+    where post.id = :id
+    union all
+    select json '{"weekly": false, "starts": []}' from cancelled_posts where id = :id`;
 
 export async function getPostSchedule(
     context: Context,
@@ -22,8 +23,5 @@ export async function getPostSchedule(
     {id}: InputOf<'getPostSchedule'>,
 ): Promise<OutputOf<'getPostSchedule'>> {
     const [post] = await runPrepared<OutputOf<'getPostSchedule'>>(context, SCHEDULE, {id, ...TIER_VALUES});
-    if (!post) {
-        throw postNotFound();
-    }
-    return post;
+    return post ?? {schedule: null};
 }

@@ -299,7 +299,7 @@ test('a deleted member’s votes go at once, and a deleted organiser takes the p
     const phone = await connectAs(server, ben);
     await ana.call('deleteAccount');
     assert.equal((await phone.waitFor('notice'))[0].title, 'A plan was cancelled');
-    assert.equal((await ben.refusal('getPlan', {id})).status, 404);
+    assert.equal((await ben.refusal('getPlan', {id})).code, 'UNKNOWN_PLAN');
 });
 
 test('the list is paged soonest first, drops what is over, and reads take a fixed number of statements', async () => {

@@ -70,7 +70,7 @@ export function memberOf({voters}: PlanRow, userId: string): Voter | undefined {
 export function requireMember<P extends PlanRow>(plan: P | undefined, userId: string): {plan: P; me: Voter} {
     const me = plan && memberOf(plan, userId);
     if (!plan || plan.hidden || !me) {
-        throw new Refusal('NOT_FOUND', 'This plan is no longer here, or you aren’t in it.');
+        throw new Refusal('UNKNOWN_PLAN', 'This plan is no longer here, or you aren’t in it.');
     }
     return {plan, me};
 }
