@@ -33,13 +33,13 @@ const SETTLE = {keep: {label: 'Keep both'}, hide: {label: 'Hide this one', look:
 
 const correctionsForm = joinForms(basicsForm, positionForm, hoursForm);
 
-/** A decision keeps a place's row, so one that is missing has been replaced by a correction. */
+/** A decision keeps a place's row, but a correction replaces it. */
 async function readAddition(db: Knex, placeId: string): Promise<RestaurantWithHours> {
     const place = await restaurantsWithHours(db).where({id: placeId}).first();
     if (!place) {
         throw new Refusal(
-            'CONFLICT',
-            'Its author corrected this place in the meantime. The new details wait at the end of the queue.',
+            'NOT_FOUND',
+            'This place is no longer waiting. If its author corrected it, the new details are at the end of the queue.',
         );
     }
     return place;

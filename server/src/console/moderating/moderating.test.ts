@@ -73,8 +73,8 @@ test('a moderator who decides on a place that its author has since corrected is 
     await submit(dana, 'Approve');
     await submit(eli, 'Save and approve');
     for (const moderator of [dana, eli]) {
-        assert.equal(moderator.status, 409);
-        assert.match(moderator.text, /corrected this place in the meantime/);
+        assert.equal(moderator.status, 404);
+        assert.match(moderator.text, /no longer waiting. If its author corrected it/);
     }
     assert.equal((await rowOf('restaurants', corrected)).status, 'pending');
     await submit(dana, 'Approve');
