@@ -1,23 +1,14 @@
 const reactNative = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
+const app = require('./eslint/app');
 
 const TOOLING = ['./dev', './test', './bench', './server/test'];
-const inApp = (...folders) => folders.map(folder => `./src/${folder}`);
 
 // Which folder may not import which: doc/architecture.md gives the reasons.
 const zones = [
     {target: './contract', from: ['./server', './src', ...TOOLING]},
     {target: ['./server/src', './server/migrations'], from: ['./src', ...TOOLING]},
-    {target: ['./src', './index.js'], from: ['./server', ...TOOLING]},
-    {target: './index.js', from: './src', except: ['./launch.tsx', './native']},
     {target: './dev', from: ['./src/native', './test', './bench', './server/test']},
-    {target: inApp('launch.tsx', 'screens'), from: inApp('native')},
-    {target: inApp('components', 'services'), from: inApp('native', 'screens')},
-    {target: inApp('native'), from: inApp('screens')},
-    {
-        target: inApp('factories', 'entities', 'utils', 'styles', 'definitions'),
-        from: inApp('native', 'screens', 'components', 'services'),
-    },
 ];
 
 const forbidPackages = (regex, message) => ({'no-restricted-imports': ['error', {patterns: [{regex, message}]}]});
@@ -51,14 +42,7 @@ module.exports = [
         ignores: TESTS,
         rules: forbidPackages('^(?!\\.|yup$|luxon$)', 'The contract runs everywhere, so it uses only yup and luxon.'),
     },
-    {
-        files: ['src/**/*.{ts,tsx}', 'index.js'],
-        ignores: TESTS,
-        rules: {
-            ...forbidPackages('^(@sevenish/server|react-native-web|react-dom|node:)', 'A phone cannot load this.'),
-            'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'sessionStorage', 'crypto'],
-        },
-    },
+    ...app,
     {
         files: ['server/**/*.{ts,tsx}'],
         ignores: TESTS,
