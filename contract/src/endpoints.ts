@@ -9,10 +9,10 @@ import {happeningEndpoints} from './features/happening';
 import {healthEndpoints} from './features/health';
 import {notificationsEndpoints} from './features/notifications';
 import {photosEndpoints} from './features/photos';
+import {placesEndpoints} from './features/places';
 import {plansEndpoints} from './features/plans';
 import {ratingsEndpoints} from './features/ratings';
 import {reportsEndpoints} from './features/reports';
-import {restaurantsEndpoints} from './features/restaurants';
 import {savesEndpoints} from './features/saves';
 import {surveysEndpoints} from './features/surveys';
 
@@ -20,7 +20,7 @@ export const endpoints = {
     ...healthEndpoints,
     ...accountsEndpoints,
     ...areasEndpoints,
-    ...restaurantsEndpoints,
+    ...placesEndpoints,
     ...photosEndpoints,
     ...ratingsEndpoints,
     ...savesEndpoints,

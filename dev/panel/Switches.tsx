@@ -1,3 +1,4 @@
+import {inviteLink} from '@sevenish/contract';
 import {useStore} from 'zustand';
 import type {PhoneControls} from '../phone/controls';
 import Position from './Position';
@@ -52,7 +53,7 @@ export default function Switches({phone, onRestart}: Props) {
             <form action={form => phone.openLink(String(form.get('link')))}>
                 <label>
                     Link into the app
-                    <input name="link" type="url" required placeholder="sevenish://invite/CODE" />
+                    <input name="link" type="url" required placeholder={inviteLink('CODE')} />
                 </label>
                 <button className="quiet">Open</button>
             </form>

@@ -1,4 +1,4 @@
-import type {Conversation, Party, Person} from '@sevenish/contract';
+import {DAY_LABELS, type Conversation, type Party, type Person} from '@sevenish/contract';
 import {DateTime} from 'luxon';
 
 const PAUSE_MINUTES = 60;
@@ -15,7 +15,7 @@ function dayName(time: DateTime, now: Date): string {
     const today = DateTime.fromJSDate(now).startOf('day');
     const daysAgo = Math.round(today.diff(time.startOf('day'), 'days').days);
     if (daysAgo <= 1) {
-        return daysAgo === 1 ? 'Yesterday' : 'Today';
+        return daysAgo === 1 ? DAY_LABELS.yesterday : DAY_LABELS.today;
     }
     if (daysAgo < WEEK_DAYS) {
         return time.toFormat('cccc');

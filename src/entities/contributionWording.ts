@@ -19,10 +19,6 @@ export const ADDITION_MARKS: Record<PlaceStatus, Mark> = {
     hidden: {title: 'Not listed', tone: 'neutral'},
 };
 
-export function countOf(count: number, noun: string): string {
-    return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** "Jan 7", with the year once it is another one. */
 export function formatDayShared(instant: string): string {
     const day = DateTime.fromISO(instant);

@@ -4,6 +4,7 @@ import {
     formatClockTime,
     formatPriceLevel,
     MAX_STARS,
+    nearDayLabel,
     type PlaceSearch,
 } from '@sevenish/contract';
 import {omit, pickBy, range, xor} from 'es-toolkit';
@@ -57,7 +58,7 @@ export function nextDinnerTime(now: DateTime): string {
 export function comingDays(now: DateTime): {value: string; title: string}[] {
     return range(DAYS_AHEAD).map(days => {
         const day = now.plus({days});
-        return {value: day.toFormat('yyyy-MM-dd'), title: ['Today', 'Tomorrow'][days] ?? day.toFormat('ccc')};
+        return {value: day.toFormat('yyyy-MM-dd'), title: nearDayLabel(days) ?? day.toFormat('ccc')};
     });
 }
 

@@ -1,4 +1,11 @@
-import {CUISINES, describeOpenState, type Cuisine, type PlaceCard, type PlaceSearch} from '@sevenish/contract';
+import {
+    CUISINES,
+    describeOpenState,
+    pluralise,
+    type Cuisine,
+    type PlaceCard,
+    type PlaceSearch,
+} from '@sevenish/contract';
 import {countBy, orderBy} from 'es-toolkit';
 import {formatOpenAt} from './filters';
 import type {SearchScope} from './searchScope';
@@ -40,10 +47,10 @@ function qualifier({search, widened}: Findings, scope: SearchScope | undefined):
 /** Such as "42 places open now". */
 export function headline(findings: Findings, scope: SearchScope | undefined): string {
     const {length} = findings.places;
-    const count = length === 0 ? 'No' : `${length}${findings.cut ? '+' : ''}`;
     const [one, many] =
         findings.search.q && !(findings.approximate && length > 0) ? ['match', 'matches'] : ['place', 'places'];
-    return `${count} ${count === '1' ? one : many} ${qualifier(findings, scope)}`;
+    const count = findings.cut ? `${length}+ ${many}` : `${length} ${pluralise(length, one, many)}`;
+    return `${length === 0 ? `No ${many}` : count} ${qualifier(findings, scope)}`;
 }
 
 /** Says why the places are not quite what was typed, when they aren't. */

@@ -1,8 +1,6 @@
-import {addDays, daysBetween, FEED_LIMITS, type HappeningOverview} from '@sevenish/contract';
+import {addDays, daysBetween, FEED_LIMITS, nearDayLabel, type HappeningOverview} from '@sevenish/contract';
 import {compact, range} from 'es-toolkit';
 import {DateTime} from 'luxon';
-
-const NEAR_DAYS: Partial<Record<number, string>> = {[-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
 
 /** The area's date. It moves on with the phone's clock, since an overview can be days old when offline. */
 export function presentDate({date, endsAt}: HappeningOverview['today'], now: Date): string {
@@ -14,12 +12,12 @@ export function comingDays(today: string): string[] {
     return range(FEED_LIMITS.days).map(days => addDays(today, days));
 }
 
-/** A date is the venue's, so the phone's zone has no say in how it reads. */
+/** A date is the place's, so the phone's zone has no say in how it reads. */
 export function formatDate(date: string, format: string): string {
     return DateTime.fromISO(date, {zone: 'utc'}).toFormat(format);
 }
 
 /** "Today · Friday, January 15". */
 export function dayHeading(date: string, today?: string): string {
-    return compact([today && NEAR_DAYS[daysBetween(today, date)], formatDate(date, 'cccc, LLLL d')]).join(' · ');
+    return compact([today && nearDayLabel(daysBetween(today, date)), formatDate(date, 'cccc, LLLL d')]).join(' · ');
 }

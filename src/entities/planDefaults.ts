@@ -30,13 +30,13 @@ export function nextDinner(now: DateTime): MealTime {
     return toMealTime(tonight >= now.plus(LEAST_NOTICE) ? tonight : tonight.plus({days: 1}));
 }
 
-export function blankPlan(restaurantIds: string[]): PlanForm {
+export function blankPlan(placeIds: string[]): PlanForm {
     const when = nextDinner(DateTime.now());
     return {
         ...when,
         title: suggestedTitle(when),
         closesMinutesBefore: USUAL_MINUTES_BEFORE,
-        restaurantIds,
+        restaurantIds: placeIds,
         friendIds: [],
         withGuestLink: false,
     };

@@ -1,4 +1,5 @@
 import {
+    countOf,
     isOverdue,
     MEAL_HOURS_LABELS,
     type BallotPlace,
@@ -8,7 +9,6 @@ import {
 } from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {Tone} from '../styles/tones';
-import {countOf} from './contributionWording';
 import {spokenPlace} from './placeWording';
 
 const MOST_NAMED = 2;

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {FeedItem} from '@sevenish/contract';
 import {omit, uniq} from 'es-toolkit';
 import {onePage, type FakeRoutes} from './fakeServer';
-import {aCard} from './restaurants';
+import {aCard} from './places';
 
 /** A Friday. For the fake areas it lasts until long after any test. */
 export const TODAY = '2027-01-15';

@@ -4,7 +4,7 @@ import {withVote} from '../../src/entities/planVotes';
 import {ME} from './accounts';
 import {aPerson} from './chat';
 import {onePage, type FakeRoutes} from './fakeServer';
-import {aCard} from './restaurants';
+import {aCard} from './places';
 
 const inHours = (hours: number) => new Date(Date.now() + hours * 3_600_000).toISOString();
 

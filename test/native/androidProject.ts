@@ -1,10 +1,10 @@
-import {SIGN_IN} from '@sevenish/contract';
-import {difference, uniq} from 'es-toolkit';
-import {globSync} from 'glob';
 import assert from 'node:assert/strict';
 import {existsSync} from 'node:fs';
 import {basename, dirname, parse} from 'node:path';
-import {APP_ID, assertNone, LINK_SCHEME, readText, readXml} from './project';
+import {LINK_SCHEME, SIGN_IN} from '@sevenish/contract';
+import {difference, uniq} from 'es-toolkit';
+import {globSync} from 'glob';
+import {APP_ID, assertNone, readText, readXml} from './project';
 
 const SOURCES = 'android/app/src/main';
 const MANIFEST = `${SOURCES}/AndroidManifest.xml`;

@@ -1,12 +1,12 @@
-import {SIGN_IN} from '@sevenish/contract';
-import {globSync} from 'glob';
 import assert from 'node:assert/strict';
 import {existsSync} from 'node:fs';
 import {basename, dirname, join} from 'node:path';
+import {LINK_SCHEME, SIGN_IN} from '@sevenish/contract';
+import {globSync} from 'glob';
 import {parse} from 'plist';
 import xcode from 'xcode';
 import {FONTS} from '../../src/styles/tokens';
-import {APP_ID, assertNone, LINK_SCHEME, readJson, readText, readXml} from './project';
+import {APP_ID, assertNone, readJson, readText, readXml} from './project';
 
 const SOURCES = 'ios/Sevenish';
 const ICON_FONTS = 'node_modules/@react-native-vector-icons/*/fonts/*.ttf';

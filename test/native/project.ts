@@ -1,11 +1,10 @@
-import {XMLParser, XMLValidator} from 'fast-xml-parser';
 import assert from 'node:assert/strict';
 import {execFile} from 'node:child_process';
 import {readFileSync} from 'node:fs';
 import {promisify} from 'node:util';
+import {XMLParser, XMLValidator} from 'fast-xml-parser';
 
 export const APP_ID = 'app.sevenish';
-export const LINK_SCHEME = 'sevenish';
 
 export const readText = (path: string) => readFileSync(path, 'utf8');
 

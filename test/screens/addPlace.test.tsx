@@ -4,7 +4,7 @@ import {ScrollView} from 'react-native';
 import {POSITION} from '../app/platform';
 import {fill, pick, press, startApp} from '../app/startApp';
 import {onePage} from '../fakeRoutes/fakeServer';
-import {aCard, aPlace} from '../fakeRoutes/restaurants';
+import {aCard, aPlace} from '../fakeRoutes/places';
 
 const DOOR = {lat: 40.7, lng: -73.95};
 

@@ -5,13 +5,13 @@ import {runOn} from '../app/runOn';
 import {press, startApp} from '../app/startApp';
 import {areaRoutes} from '../fakeRoutes/areas';
 import {fakeChat} from '../fakeRoutes/chat';
-import {restaurantRoutes} from '../fakeRoutes/restaurants';
+import {placeRoutes} from '../fakeRoutes/places';
 
 test('the back button lowers a raised panel, and is otherwise left to the navigator', async () => {
     runOn('android');
     const listening = jest.spyOn(BackHandler, 'addEventListener');
     const pressBack = async () => await act(async () => listening.mock.lastCall[1]());
-    const app = await startApp({opensFirstTab: true, routes: {...areaRoutes, ...restaurantRoutes([])}});
+    const app = await startApp({opensFirstTab: true, routes: {...areaRoutes, ...placeRoutes([])}});
     await press('Expand the list');
 
     await app.push('Settings/About');

@@ -8,8 +8,8 @@ import {press, startApp} from '../app/startApp';
 import {areaRoutes} from '../fakeRoutes/areas';
 import {onePage} from '../fakeRoutes/fakeServer';
 import {anItem, happeningRoutes} from '../fakeRoutes/happening';
+import {aCard, aPlace, placeRoutes} from '../fakeRoutes/places';
 import {aPlan, planRoutes} from '../fakeRoutes/plans';
-import {aCard, aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
 
 const OUT_OF_DATE = /your calendar is out of date/i;
 
@@ -141,13 +141,13 @@ describe('a plan in the calendar', () => {
 });
 
 describe('an event in the calendar', () => {
-    const venue = aPlace({tier: 'premium', claimed: true});
+    const place = aPlace({tier: 'premium', claimed: true});
     const at = (day, hour) => `2999-01-${day}T${hour}:00:00.000Z`;
-    const anEvent = changes => anItem({place: aCard(venue), kind: 'event', startTime: '19:00', ...changes});
+    const anEvent = changes => anItem({place: aCard(place), kind: 'event', startTime: '19:00', ...changes});
 
     async function openFeed(items) {
         const calendar = memoryCalendar();
-        const routes = {...areaRoutes, ...happeningRoutes(items), ...restaurantRoutes([venue])};
+        const routes = {...areaRoutes, ...happeningRoutes(items), ...placeRoutes([place])};
         const app = await startApp({routes, platform: {calendar}});
         await app.push('Happening/Feed');
         return {app, calendar};
@@ -164,7 +164,7 @@ describe('an event in the calendar', () => {
         await press(/^Add to calendar/);
         await screen.findByText('Added to your calendar.');
         event.startsAt = at(25, 20);
-        await app.push('Places/Show', {placeId: venue.id});
+        await app.push('Places/Show', {placeId: place.id});
         await press(/^Update calendar/);
         await screen.findByText('Your calendar is up to date.');
         await app.back();
@@ -236,7 +236,7 @@ describe('an event in the calendar', () => {
     it('isn’t offered again by a screen that was loaded before it was cancelled', async () => {
         const items = [anEvent({startsAt: at(11, 19)})];
         const {app} = await addAll(items);
-        await app.push('Places/Show', {placeId: venue.id});
+        await app.push('Places/Show', {placeId: place.id});
         await screen.findByText('Coming up');
         items.pop();
         await returnTo(app);
@@ -284,7 +284,7 @@ describe('an event in the calendar', () => {
         expect(calendar.entries.size).toBe(0);
     });
 
-    it('stays where it was once it is over, though the venue uses the post again or cancels it', async () => {
+    it('stays where it was once it is over, though the place uses the post again or cancels it', async () => {
         const event = anEvent({startsAt: '2001-01-11T19:00:00.000Z'});
         const {app, calendar} = await openFeed([event]);
         await press(/^Add to calendar/);

@@ -10,7 +10,7 @@ import {ME} from '../fakeRoutes/accounts';
 import {areaRoutes, AREAS} from '../fakeRoutes/areas';
 import {aPhoto, SAM} from '../fakeRoutes/contributions';
 import {onePage, SERVER_URL} from '../fakeRoutes/fakeServer';
-import {aCard, aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+import {aCard, aPlace, placeRoutes} from '../fakeRoutes/places';
 
 const [AUSTIN, BROOKLYN] = AREAS;
 const north = meters => ({lat: POSITION.lat + meters / 111_195});
@@ -35,7 +35,7 @@ const PLACES = [
 ];
 
 function openExplore({places = PLACES, routes = {}, ...setup} = {}) {
-    return startApp({opensFirstTab: true, routes: {...areaRoutes, ...restaurantRoutes(places), ...routes}, ...setup});
+    return startApp({opensFirstTab: true, routes: {...areaRoutes, ...placeRoutes(places), ...routes}, ...setup});
 }
 
 const rows = () =>
@@ -49,7 +49,7 @@ describe('what is kept for offline use', () => {
 
     test('loads as soon as the first rows show, and no sooner', async () => {
         let answer;
-        const {searchRestaurants} = restaurantRoutes(PLACES);
+        const {searchRestaurants} = placeRoutes(PLACES);
         const slowSearch = input => new Promise(resolve => (answer = () => resolve(searchRestaurants(input))));
         const app = await openExplore({routes: {searchRestaurants: slowSearch}});
         await pass(LONGEST_WAIT_MS / 3);
@@ -100,7 +100,7 @@ describe('searching', () => {
     });
 
     test('a similar name in view gives way to a true match farther off, and is otherwise called similar', async () => {
-        const {searchRestaurants} = restaurantRoutes(PLACES);
+        const {searchRestaurants} = placeRoutes(PLACES);
         const similar = {items: [aCard({name: 'Arbor'})], nextCursor: null, approximate: true, cut: false};
         const forgiving = input => (searchRestaurants(input).items.length > 0 ? searchRestaurants(input) : similar);
         await openExplore({routes: {searchRestaurants: forgiving}});

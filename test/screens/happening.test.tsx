@@ -5,7 +5,7 @@ import {storedText} from '../app/storedText';
 import {areaRoutes} from '../fakeRoutes/areas';
 import {onePage} from '../fakeRoutes/fakeServer';
 import {anItem, happeningRoutes} from '../fakeRoutes/happening';
-import {aCard, aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+import {aCard, aPlace, placeRoutes} from '../fakeRoutes/places';
 
 const FORNO = aPlace({name: 'Forno Nove', address: '9 Alder St', tier: 'premium', claimed: true});
 const place = aCard(FORNO);
@@ -25,7 +25,7 @@ const heading = name => screen.findByRole('heading', {name});
 async function openFeed({routes, ...setup} = {}) {
     const app = await startApp({
         ...setup,
-        routes: {...areaRoutes, ...happeningRoutes(ITEMS), ...restaurantRoutes([FORNO]), ...routes},
+        routes: {...areaRoutes, ...happeningRoutes(ITEMS), ...placeRoutes([FORNO]), ...routes},
     });
     await app.push('Happening/Feed');
     return app;
@@ -154,7 +154,7 @@ test('outside every area there is a way on, and a failed or empty feed says what
     await screen.findByRole('radio', {name: 'Today · Friday, January 15'});
 });
 
-test('Place lists the venue’s coming posts', async () => {
+test('Place lists the place’s coming posts', async () => {
     const app = await openFeed();
     await app.push('Places/Show', {placeId: FORNO.id});
     await screen.findByText('Fridays · Until 9 PM');

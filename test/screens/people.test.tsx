@@ -3,7 +3,7 @@ import {Refusal, threadLink} from '@sevenish/contract';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {fill, press, startApp} from '../app/startApp';
 import {aPerson, fakeChat, MY_INVITE} from '../fakeRoutes/chat';
-import {aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+import {aPlace, placeRoutes} from '../fakeRoutes/places';
 
 async function start(chat, {routes = {}, platform = {}, ...setup} = {}) {
     const app = await startApp({
@@ -160,7 +160,7 @@ it('sends a place to friends, and says so when one of those messages fails', asy
     const chat = fakeChat();
     const [ana, ben] = [chat.addFriend('Ana'), chat.addFriend('Ben')];
     const place = aPlace();
-    const app = await start(chat, {routes: restaurantRoutes([place])});
+    const app = await start(chat, {routes: placeRoutes([place])});
     await app.openModal('People/SendPlace', {placeId: place.id});
     await press('Send to Ana');
     await screen.findByText('Sent');

@@ -2,7 +2,7 @@ import {Refusal} from '@sevenish/contract';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {press, startApp} from '../app/startApp';
 import {aPhoto, fakeContributions, MYSELF} from '../fakeRoutes/contributions';
-import {aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+import {aPlace, placeRoutes} from '../fakeRoutes/places';
 
 const place = aPlace();
 const ofThePlace = {place: {id: place.id, name: place.name}};
@@ -11,7 +11,7 @@ const WITH_GPS = Uint8Array.from([0xff, 0xd8, 0xff, 0xe1, 0, 5, 0x47, 0x50, 0x53
 
 async function openPlace(photos = []) {
     const {routes, held} = fakeContributions({place, photos});
-    const app = await startApp({routes: {...restaurantRoutes([place]), ...routes}});
+    const app = await startApp({routes: {...placeRoutes([place]), ...routes}});
     app.platform.photos.pick.mockResolvedValue({status: 'picked', uri: 'file:///picked.heic'});
     app.platform.photos.compress.mockResolvedValue(WITH_GPS);
     await app.push('Places/Show', {placeId: place.id});

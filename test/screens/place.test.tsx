@@ -1,9 +1,9 @@
-import {openStateAt, venueToday, weekSpans} from '@sevenish/contract';
+import {openStateAt, placeToday, weekSpans} from '@sevenish/contract';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {pass, press, startApp} from '../app/startApp';
 import {fakeContributions} from '../fakeRoutes/contributions';
 import {onePage} from '../fakeRoutes/fakeServer';
-import {aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+import {aPlace, placeRoutes} from '../fakeRoutes/places';
 
 const PREMIUM = aPlace({
     address: '214 Alder St',
@@ -20,7 +20,7 @@ const PREMIUM = aPlace({
 function start(place, setup = {}) {
     const routes = {
         ...fakeContributions({place}).routes,
-        ...restaurantRoutes([place]),
+        ...placeRoutes([place]),
         listComingPosts: () => onePage([]),
     };
     return startApp({routes, ...setup});
@@ -78,7 +78,7 @@ test('a place that waits for review offers only directions', async () => {
 
 test('a place that is gone says so, though its row is still at hand', async () => {
     const app = await start(PREMIUM, {opensFirstTab: true});
-    app.server.routes.getRestaurant = restaurantRoutes([]).getRestaurant;
+    app.server.routes.getRestaurant = placeRoutes([]).getRestaurant;
 
     await press(/^Night Owl Noodles, /);
 
@@ -86,7 +86,7 @@ test('a place that is gone says so, though its row is still at hand', async () =
     expect(screen.queryByRole('button', {name: /^(Directions|More)$/})).toBeNull();
 });
 
-test('the chip and today follow the venue’s clock, and offline the chip claims no more than it knows', async () => {
+test('the chip and today follow the place’s clock, and offline the chip claims no more than it knows', async () => {
     const now = new Date('2027-01-08T16:00-05:00');
     jest.setSystemTime(now);
     const timeZone = 'America/New_York';
@@ -95,7 +95,7 @@ test('the chip and today follow the venue’s clock, and offline the chip claims
         {weekday: 5, opens: '18:00', closes: '22:00'},
     ];
     const openState = openStateAt({timeZone, spans: weekSpans(hours)}, now);
-    const app = await open(aPlace({hours, openState, today: venueToday(timeZone, now)}));
+    const app = await open(aPlace({hours, openState, today: placeToday(timeZone, now)}));
     await screen.findByText('opens at 6 PM');
     await app.setOnline(false);
 

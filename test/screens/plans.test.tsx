@@ -3,8 +3,8 @@ import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-na
 import {fill, pick, press, startApp} from '../app/startApp';
 import {aPerson, fakeChat} from '../fakeRoutes/chat';
 import {onePage} from '../fakeRoutes/fakeServer';
+import {aCard, placeRoutes} from '../fakeRoutes/places';
 import {aBallotPlace, aPlan, planRoutes} from '../fakeRoutes/plans';
-import {aCard, restaurantRoutes} from '../fakeRoutes/restaurants';
 
 const done = () => {};
 const gone = text => waitFor(() => expect(screen.queryByText(text)).toBeNull());
@@ -14,7 +14,7 @@ const answer = (place, name) => act(async () => fireEvent.press(answerOf(place, 
 async function start(plan, routes = {}) {
     const chat = fakeChat();
     const app = await startApp({
-        routes: {...chat.routes, ...restaurantRoutes([]), ...planRoutes(plan), ...routes},
+        routes: {...chat.routes, ...placeRoutes([]), ...planRoutes(plan), ...routes},
         platform: {openSocket: chat.sockets.openSocket},
     });
     const announce = subject => act(async () => chat.sockets.push({type: 'changed', subject}));
@@ -32,7 +32,7 @@ describe('a new plan', () => {
     const cards = ['Night Owl', 'Casa Colibrí', 'Early Bird'].map(name => aCard({name}));
     const routes = {
         listSavedPlaces: () => onePage(cards),
-        // The venues are in Los Angeles, and Early Bird closes before dinner.
+        // The places are in Los Angeles, and Early Bird closes before dinner.
         getPlanCandidates: ({date, time, restaurantIds = [], withSaved}) => ({
             places: cards
                 .filter(({id}) => withSaved || restaurantIds.includes(id))
@@ -44,7 +44,7 @@ describe('a new plan', () => {
         }),
     };
 
-    it('says what is missing or refused, keeps the choices, and starts at the venue’s time', async () => {
+    it('says what is missing or refused, keeps the choices, and starts at the place’s time', async () => {
         const plan = aPlan();
         const createPlan = () => Promise.reject(Refusal.ofField('closesAt', 'Voting would already be closed.'));
         const app = await start(plan, {...routes, createPlan});

@@ -3,12 +3,12 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {range} from 'es-toolkit';
 import {fill, press, startApp} from '../app/startApp';
 import {aRating, fakeContributions, MYSELF, SAM} from '../fakeRoutes/contributions';
-import {aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+import {aPlace, placeRoutes} from '../fakeRoutes/places';
 
 async function openPlace(ratings) {
     const place = aPlace();
     const {routes, held} = fakeContributions({place, ratings});
-    const app = await startApp({routes: {...restaurantRoutes([place]), ...routes}});
+    const app = await startApp({routes: {...placeRoutes([place]), ...routes}});
     await app.push('Places/Show', {placeId: place.id});
     return {app, held};
 }
@@ -89,7 +89,7 @@ test('ratings that fail to load leave the place readable, and can be tried again
     const place = aPlace();
     const {routes} = fakeContributions({place, ratings: [aRating({text: 'Lovely'})]});
     const listRatings = () => Promise.reject(new Refusal('RATE_LIMITED', 'Busy just now.'));
-    const app = await startApp({routes: {...restaurantRoutes([place]), ...routes, listRatings}});
+    const app = await startApp({routes: {...placeRoutes([place]), ...routes, listRatings}});
     await app.push('Places/Show', {placeId: place.id});
     expect(await screen.findByText('Busy just now.')).toBeVisible();
 

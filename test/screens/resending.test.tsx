@@ -3,7 +3,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {fill, pick, press, startApp} from '../app/startApp';
 import {aPerson, fakeChat} from '../fakeRoutes/chat';
 import {aPhoto, fakeContributions, MYSELF} from '../fakeRoutes/contributions';
-import {aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+import {aPlace, placeRoutes} from '../fakeRoutes/places';
 
 const place = aPlace();
 
@@ -23,7 +23,7 @@ async function sendTwice(app, endpoint, send) {
 }
 
 async function fillClaim(routes) {
-    const app = await startApp({routes: {...restaurantRoutes([place]), ...routes}});
+    const app = await startApp({routes: {...placeRoutes([place]), ...routes}});
     await app.openModal('Contribute/Claim', {placeId: place.id});
     await fill('Your role', 'Owner');
     await fill('Business e-mail', 'ada@nightowl.test');
@@ -101,7 +101,7 @@ test('deleting a photo again takes it off the screen', async () => {
     const removePhoto = jest
         .fn(() => Promise.reject(new Refusal('NOT_FOUND', 'This photo isn’t among yours.')))
         .mockImplementationOnce(routes.removePhoto);
-    const app = await startApp({routes: {...restaurantRoutes([place]), ...routes, removePhoto}});
+    const app = await startApp({routes: {...placeRoutes([place]), ...routes, removePhoto}});
     await app.push('Places/Show', {placeId: place.id});
     await press(`Photo by ${MYSELF.displayName}`);
     await sendTwice(app, 'removePhoto', async () => {

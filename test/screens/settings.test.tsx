@@ -79,7 +79,7 @@ test('a changed setting is still shown after a restart with no network', async (
     expect(switchNamed('Notifications')).not.toBeChecked();
 });
 
-test('people and venues are unblocked, after a failed load is retried', async () => {
+test('people and places are unblocked, after a failed load is retried', async () => {
     let blocked = [
         {kind: 'person', id: '00000000-0000-4000-8000-0000000000b1', name: 'Rex', photoUrl: null},
         {kind: 'venue', id: '00000000-0000-4000-8000-0000000000b2', name: 'Spam Shack', photoUrl: null},

@@ -3,7 +3,7 @@ import {Refusal} from '@sevenish/contract';
 import {screen} from '@testing-library/react-native';
 import {press, startApp} from '../app/startApp';
 import {fakeContributions} from '../fakeRoutes/contributions';
-import {aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+import {aPlace, placeRoutes} from '../fakeRoutes/places';
 
 const surveyOf = (...things) => ({
     id: randomUUID(),
@@ -21,7 +21,7 @@ async function openSurvey() {
         held.survey.myAnswers = answers;
     }
     const app = await startApp({
-        routes: {...restaurantRoutes([place]), ...fakeContributions().routes, getSurvey: () => held, answerSurvey},
+        routes: {...placeRoutes([place]), ...fakeContributions().routes, getSurvey: () => held, answerSurvey},
     });
     await app.push('Places/Show', {placeId: place.id});
     await press('Survey, 3 questions');

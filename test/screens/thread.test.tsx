@@ -6,7 +6,7 @@ import * as bubble from '../../src/components/chat/Bubble';
 import {fill, press, startApp} from '../app/startApp';
 import {ME} from '../fakeRoutes/accounts';
 import {fakeChat} from '../fakeRoutes/chat';
-import {aCard} from '../fakeRoutes/restaurants';
+import {aCard} from '../fakeRoutes/places';
 
 async function startWithFriend(prepare = _mara => {}) {
     const chat = fakeChat();

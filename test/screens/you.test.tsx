@@ -2,14 +2,14 @@ import {PHOTO_REJECTIONS, Refusal} from '@sevenish/contract';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {fill, press, startApp} from '../app/startApp';
 import {aPhoto, fakeContributions, MYSELF} from '../fakeRoutes/contributions';
-import {aCard, aPlace, restaurantRoutes} from '../fakeRoutes/restaurants';
+import {aCard, aPlace, placeRoutes} from '../fakeRoutes/places';
 
 const place = aPlace({openState: {isOpen: true, changes: []}});
 const invite = {code: 'ABCD2345', url: 'https://sevenish.test/invite/ABCD2345', uses: 2};
 
 async function openYou(held) {
     const {routes} = fakeContributions({place: aCard(place), ...held});
-    const app = await startApp({routes: {...restaurantRoutes([place]), ...routes, getMyInvite: () => invite}});
+    const app = await startApp({routes: {...placeRoutes([place]), ...routes, getMyInvite: () => invite}});
     await app.push('You/Profile');
     return app;
 }

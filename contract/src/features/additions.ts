@@ -10,7 +10,7 @@ import {
     placeDetailsSchema,
     placeSchema,
     priceLevel,
-} from './restaurants';
+} from './places';
 
 export const MIN_SUGGESTION_LENGTH = 3;
 export const LAST_REVISION = 9999;

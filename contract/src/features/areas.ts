@@ -11,7 +11,7 @@ import {
     type Box,
     type Point,
 } from '../geometry';
-import {nearestGridPoint, searchText, snapBoxOutward} from './restaurants';
+import {nearestGridPoint, searchText, snapBoxOutward} from './places';
 
 export const MAX_AREA_NAME_LENGTH = 80;
 

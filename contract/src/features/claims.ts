@@ -1,7 +1,7 @@
 import {object, type InferType} from 'yup';
 import type {Endpoint} from '../endpoint';
 import {choice, emailAddress, id, line} from '../fields';
-import {reviewState} from './restaurants';
+import {reviewState} from './places';
 
 export const CLAIM_LIMITS = {name: 80, role: 60} as const;
 

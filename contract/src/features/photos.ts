@@ -2,7 +2,7 @@ import {object, string, type InferType} from 'yup';
 import type {Endpoint} from '../endpoint';
 import {choice, id, instant, pageOf, paging} from '../fields';
 import {personSchema} from '../person';
-import {placePhotoSchema, reviewState} from './restaurants';
+import {placePhotoSchema, reviewState} from './places';
 
 export const PHOTO_LIMITS = {side: 2048, megapixels: 50, headerPhotos: 10} as const;
 
@@ -20,7 +20,7 @@ export type PhotoRejection = keyof typeof PHOTO_REJECTIONS;
 export const photoSchema = placePhotoSchema.shape({
     /** Null for a profile photo. */
     place: object({id: id().required(), name: string().required()}).nullable().defined(),
-    /** Null for the restaurant's own photos. */
+    /** Null for the place's own photos. */
     uploader: personSchema.nullable().defined(),
     source: choice(['owner', 'community']).required(),
     state: reviewState(),

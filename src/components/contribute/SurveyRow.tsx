@@ -1,6 +1,5 @@
-import {tierAllows, type Place} from '@sevenish/contract';
+import {countOf, tierAllows, type Place} from '@sevenish/contract';
 import {skipToken} from '@tanstack/react-query';
-import {countOf} from '../../entities/contributionWording';
 import {useApiQuery} from '../../services/api/useApiQuery';
 import {useNavigation} from '../../services/navigation/useNavigation';
 import MenuRow from '../MenuRow';

@@ -14,7 +14,7 @@ interface Props {
 
 const SHOWN_AT_FIRST = 2;
 
-/** A section of Place, which is left out when the venue has nothing coming. */
+/** A section of Place, which is left out when the place has nothing coming. */
 export default function ComingPosts({place}: Props) {
     const [showsAll, setShowsAll] = useState(false);
     const mayPost = place.status === 'live' && tierAllows(place.tier, 'posts');

@@ -1,4 +1,4 @@
-import type {FeedItem, PlaceCard, Post} from '@sevenish/contract';
+import {placeLink, type FeedItem, type PlaceCard, type Post} from '@sevenish/contract';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {toCalendarEntry} from '../../factories/calendarEntry';
@@ -47,7 +47,7 @@ export default function ItemFrame({item, place, optionsTop, bodyLines, children}
                             compact
                             kind="post"
                             id={id}
-                            link={`sevenish://place/${place.id}`}
+                            link={placeLink(place.id)}
                             weekly={weekly}
                             entry={entry}
                         />

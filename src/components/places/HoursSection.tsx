@@ -1,5 +1,5 @@
-import type {Place} from '@sevenish/contract';
-import {upperFirst} from 'es-toolkit';
+import {DAY_LABELS, type Place} from '@sevenish/contract';
+import {compact, upperFirst} from 'es-toolkit';
 import {View} from 'react-native';
 import {weekFromToday} from '../../entities/placeWeek';
 import {themedStyles} from '../../styles/theme';
@@ -40,7 +40,7 @@ export default function HoursSection({place}: Props) {
                                 key={name}
                                 accessible
                                 role="listitem"
-                                aria-label={`${isToday ? 'Today, ' : ''}${name}, ${lines.join(', ')}`}
+                                aria-label={compact([isToday && DAY_LABELS.today, name, ...lines]).join(', ')}
                                 style={[styles.day, isToday && styles.today]}>
                                 <Text {...(isToday && TODAY)}>{name}</Text>
                                 <Text

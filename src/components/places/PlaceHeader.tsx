@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
 /** All that a row already knows of a place, so it needs no request. */
 export default function PlaceHeader({place}: Props) {
     const distance = useDistance(place);
-    // Diners' photos stand in until the restaurant adds its own.
+    // Diners' photos stand in until the place adds its own.
     const borrowed = useShownPhotos(place.photos).slice(0, MOST_BORROWED_PHOTOS);
     const photos = place.headerPhotos?.length ? place.headerPhotos : borrowed;
     return (

@@ -1,6 +1,5 @@
-import {mealEndsAt, type Plan, type PlanVoter} from '@sevenish/contract';
+import {countOf, mealEndsAt, type Plan, type PlanVoter} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
-import {countOf} from '../../entities/contributionWording';
 import {useNavigation} from '../../services/navigation/useNavigation';
 import {useGuests} from '../../services/plans/useGuests';
 import {useAccount} from '../../services/session/useAccount';

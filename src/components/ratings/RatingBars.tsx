@@ -1,7 +1,6 @@
-import {MAX_STARS, type RatingSummary} from '@sevenish/contract';
+import {countOf, MAX_STARS, type RatingSummary} from '@sevenish/contract';
 import {rangeRight} from 'es-toolkit';
 import {View} from 'react-native';
-import {countOf} from '../../entities/contributionWording';
 import {formatRating} from '../../entities/placeWording';
 import {themedStyles} from '../../styles/theme';
 import {GUTTER} from '../../styles/tokens';

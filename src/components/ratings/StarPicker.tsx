@@ -1,5 +1,5 @@
+import {countOf} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
-import {countOf} from '../../entities/contributionWording';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';

@@ -7,7 +7,7 @@ import {toBox, toRegion} from './regions';
 const MOVE_MS = 350;
 const CENTER = {x: 0.5, y: 0.5};
 
-// The map's own restaurant pins would look like results that cannot be opened.
+// The map's own place pins would look like results that cannot be opened.
 const WITHOUT_BUSINESSES: MapStyleElement[] = [{featureType: 'poi.business', stylers: [{visibility: 'off'}]}];
 
 export default function NativeMap({ref, initialBox, markers, padding, onSettle, style}: MapProps) {

@@ -10,7 +10,7 @@ import MapDataCredit from '../../components/places/MapDataCredit';
 import PlaceActions from '../../components/places/PlaceActions';
 import PlaceHeader from '../../components/places/PlaceHeader';
 import PlaceSkeleton from '../../components/places/PlaceSkeleton';
-import VenueSection from '../../components/places/VenueSection';
+import PremiumSection from '../../components/places/PremiumSection';
 import StartPlanButton from '../../components/plans/StartPlanButton';
 import QueryState from '../../components/QueryState';
 import RatingsSection from '../../components/ratings/RatingsSection';
@@ -72,7 +72,7 @@ export default function Show({placeId}: Props) {
                         <SectionState query={{data: place, error, refetch}} skeleton={<SkeletonRows />}>
                             {whole => (
                                 <>
-                                    <VenueSection place={whole} />
+                                    <PremiumSection place={whole} />
                                     <ComingPosts place={whole} />
                                     <HoursSection place={whole} />
                                     <ContactSection place={whole} />

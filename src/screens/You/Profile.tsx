@@ -1,3 +1,4 @@
+import {countOf} from '@sevenish/contract';
 import MenuRow from '../../components/MenuRow';
 import OfflineBanner from '../../components/OfflineBanner';
 import UploadList from '../../components/photos/UploadList';
@@ -7,7 +8,6 @@ import SectionState from '../../components/SectionState';
 import ProfileHeader from '../../components/you/ProfileHeader';
 import Stats from '../../components/you/Stats';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {countOf} from '../../entities/contributionWording';
 import {invalidate} from '../../services/api/keys';
 import {useApiQuery} from '../../services/api/useApiQuery';
 import {useInviteLink} from '../../services/friends/useInviteLink';

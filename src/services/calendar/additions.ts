@@ -33,7 +33,7 @@ export function canMoveTo(made: Addition, startsAt: string, weekly?: boolean): b
 
 /** The entry that was made for this outing, which may have moved since. */
 export function additionFor(additions: Addition[], {id, weekly, entry: {startsAt}}: Outing): Addition | undefined {
-    // One that is over is the person's record of an evening, even if the venue uses its post again.
+    // One that is over is the person's record of an evening, even if the place uses its post again.
     const canFollow = (made: Addition) => isComing(made) && canMoveTo(made, startsAt, weekly);
     return minBy(
         additions.filter(made => made.id === id && (shiftTo(made, startsAt) === 0 || canFollow(made))),

@@ -68,7 +68,7 @@ export function createConversationCache(
             }
         },
 
-        /** The id of the thread with a friend or a venue. One that holds messages is found offline too. */
+        /** The id of the thread with a friend or a place. One that holds messages is found offline too. */
         async start({kind, id}: Pick<Conversation['party'], 'kind' | 'id'>): Promise<string> {
             const known = find(({party}) => party.id === id);
             if (known) {

@@ -1,6 +1,13 @@
-import {SOCKET_PATH, threadLink, type Ack, type Message, type PlaceCard, type ServerFrame} from '@sevenish/contract';
+import {
+    countOf,
+    SOCKET_PATH,
+    threadLink,
+    type Ack,
+    type Message,
+    type PlaceCard,
+    type ServerFrame,
+} from '@sevenish/contract';
 import {createStore} from 'zustand';
-import {countOf} from '../../entities/contributionWording';
 import type {UnsentMessage} from '../../entities/thread';
 import {newId} from '../../utils/newId';
 import type {Core} from '../createCore';

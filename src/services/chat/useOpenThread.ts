@@ -3,7 +3,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useNavigation} from '../navigation/useNavigation';
 import {useServices} from '../useServices';
 
-/** Pushes the thread with a friend or a venue, starting it if there is none yet. */
+/** Pushes the thread with a friend or a place, starting it if there is none yet. */
 export function useOpenThread() {
     const {chat, notices} = useServices();
     const navigation = useNavigation();

@@ -5,7 +5,7 @@ import {useBlocking} from './useBlocking';
 
 const REPORT_TARGETS = {person: 'user', venue: 'place'} as const;
 
-/** The action sheet for a person or a venue: the given actions, then Report and Block. */
+/** The action sheet for a person or a place: the given actions, then Report and Block. */
 export function usePartyMenu(): (party: Party & {blocked?: boolean}, ...actions: (MenuAction | false)[]) => void {
     const showMenu = useMenu();
     const report = useReport();

@@ -1,7 +1,6 @@
-import {PHOTO_LIMITS, Refusal, type Photo} from '@sevenish/contract';
+import {countOf, PHOTO_LIMITS, Refusal, type Photo} from '@sevenish/contract';
 import {noop} from 'es-toolkit';
 import {createStore} from 'zustand';
-import {countOf} from '../../entities/contributionWording';
 import {bareJpeg} from '../../utils/bareJpeg';
 import {newId} from '../../utils/newId';
 import {messageOf, Unreachable} from '../api/errors';

@@ -28,7 +28,7 @@ export function useNewPlanForm(placeIds: string[]) {
     const [defaultValues] = useState(() => blankPlan(placeIds));
 
     async function start({date, time, closesMinutesBefore, ...choices}: PlanForm) {
-        // 7 PM means 7 PM at the venue, and only the server knows its time zone.
+        // 7 PM means 7 PM at the place, and only the server knows its time zone.
         const {places} = await api.call('getPlanCandidates', {date, time, restaurantIds: choices.restaurantIds});
         const startsAt = places[0]?.startsAt;
         if (!startsAt) {

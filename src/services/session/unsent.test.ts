@@ -6,7 +6,7 @@ import {storedText} from '../../../test/app/storedText';
 import {ME} from '../../../test/fakeRoutes/accounts';
 import {fakeChat} from '../../../test/fakeRoutes/chat';
 import {fakeContributions} from '../../../test/fakeRoutes/contributions';
-import {aPlace} from '../../../test/fakeRoutes/restaurants';
+import {aPlace} from '../../../test/fakeRoutes/places';
 
 const JPEG = Uint8Array.from([0xff, 0xd8, 0xff, 0xda, 0, 2, 7, 7, 0xff, 0xd9]);
 

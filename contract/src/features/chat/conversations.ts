@@ -8,7 +8,7 @@ export const conversationSchema = object({
     id: id().required(),
     kind: choice(['friend', 'venue']).required(),
     party: partySchema.required(),
-    /** `blocked`: the caller blocked the other party. `closed`: the venue no longer takes messages. */
+    /** `blocked`: the caller blocked the other party. `closed`: the place no longer takes messages. */
     state: choice(['open', 'blocked', 'closed']).required(),
     lastMessage: messageSchema.pick(['seq', 'senderId', 'body', 'removed']).nullable().defined(),
     lastMessageAt: instant().nullable().defined(),
@@ -17,10 +17,6 @@ export const conversationSchema = object({
     partyReadSeq: number().integer().required(),
 });
 export type Conversation = InferType<typeof conversationSchema>;
-
-export function threadLink(conversationId: string): string {
-    return `sevenish://thread/${conversationId}`;
-}
 
 export const chatEndpoints = {
     listConversations: {

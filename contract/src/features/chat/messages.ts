@@ -1,6 +1,6 @@
 import {boolean, object, string, type InferType} from 'yup';
 import {choice, id, instant, text, wholeNumber} from '../../fields';
-import {placeCardSchema} from '../restaurants';
+import {placeCardSchema} from '../places';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
@@ -14,7 +14,7 @@ export const messageSchema = object({
     conversationId: id().required(),
     seq: messageSeq.required(),
     clientId: string().required(),
-    /** A venue writes under its restaurant's id. */
+    /** A place writes under its own id. */
     senderId: id().required(),
     senderRole: choice(['user', 'venue']).required(),
     /** Empty once the message is removed. */

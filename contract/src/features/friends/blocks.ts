@@ -2,10 +2,10 @@ import {object, string, type InferType} from 'yup';
 import type {Endpoint} from '../../endpoint';
 import {choice, id, pageOf, paging} from '../../fields';
 
-/** A person or a venue: whoever is at the other end of a thread or a block. */
+/** A person or a place: whoever is at the other end of a thread or a block. */
 export const partySchema = object({
     kind: choice(['person', 'venue']).required(),
-    /** A user's id or a restaurant's. */
+    /** A user's id or a place's. */
     id: id().required(),
     name: string().required(),
     photoUrl: string().nullable().defined(),
@@ -13,7 +13,7 @@ export const partySchema = object({
 export type Party = InferType<typeof partySchema>;
 
 const person = object({userId: id().required()});
-const venue = object({restaurantId: id().required()});
+const place = object({restaurantId: id().required()});
 
 export const blockEndpoints = {
     listBlocks: {
@@ -43,13 +43,13 @@ export const blockEndpoints = {
         path: '/venue-blocks/:restaurantId',
         summary: 'Blocks a venue’s messages',
         access: 'signedIn',
-        input: venue,
+        input: place,
     },
     unblockVenue: {
         method: 'DELETE',
         path: '/venue-blocks/:restaurantId',
         summary: 'Lifts a block on a venue',
         access: 'signedIn',
-        input: venue,
+        input: place,
     },
 } as const satisfies Record<string, Endpoint>;

@@ -3,8 +3,6 @@ import type {Endpoint} from '../../endpoint';
 import {choice, emailAddress, id, instant, pageOf, paging} from '../../fields';
 import {personSchema} from '../../person';
 
-export const PEOPLE_LINK = 'sevenish://people';
-
 export const friendSchema = personSchema.shape({
     /** The thread with them, which takes messages without being started first. */
     conversationId: id(),

@@ -2,7 +2,7 @@ import {array, boolean, number, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../../endpoint';
 import {calendarDate, choice, id, instant, pageOf, paging} from '../../fields';
 import {areaNameField} from '../areas';
-import {photoSummarySchema, placeCardSchema} from '../restaurants';
+import {photoSummarySchema, placeCardSchema} from '../places';
 import {POST_KINDS, postSchema} from './posts';
 
 export const FEED_LIMITS = {days: 62, photosShown: 3, specialsTonight: 12} as const;
@@ -73,7 +73,7 @@ export const happeningEndpoints = {
         access: 'signedIn',
         input: object({id: id().required()}),
         output: object({
-            /** Null when the post is held, hidden or unknown, which doesn't say that the venue has called it off. */
+            /** Null when the post is held, hidden or unknown, which doesn't say that the place has called it off. */
             schedule: object({weekly: boolean().required(), starts: array(instant().required()).required()})
                 .nullable()
                 .defined(),

@@ -1,6 +1,6 @@
 import {boolean, object, string, type InferType} from 'yup';
 import {calendarDate, choice, clockTime, id, instant, line, text} from '../../fields';
-import {formatClockTime} from '../restaurants';
+import {formatClockTime} from '../places';
 
 export const POST_KINDS = ['special', 'event', 'news'] as const;
 export type PostKind = (typeof POST_KINDS)[number];
@@ -11,7 +11,7 @@ export const POST_LIMITS = {title: 80, body: 500, daysAhead: 366, currentPerPlac
 
 const blankAsNull = (value: unknown) => (value === '' ? null : value);
 
-/** What an owner fills in. Dates and times are on the venue's clock, and an end before the start is after midnight. */
+/** What an owner fills in. Dates and times are on the place's clock, and an end before the start is after midnight. */
 export const postFormSchema = object({
     kind: choice(POST_KINDS).label('The kind').required('Choose special, event or news.'),
     title: line('The title', POST_LIMITS.title).required('Enter a title.'),
@@ -44,7 +44,7 @@ export const postSchema = object({
     date: calendarDate().required(),
     startsAt: instant().nullable().defined(),
     endsAt: instant().nullable().defined(),
-    /** The same two moments on the venue's clock. */
+    /** The same two moments on the place's clock. */
     startTime: clockTime().nullable().defined(),
     endTime: clockTime().nullable().defined(),
     weekly: boolean().required(),

@@ -27,7 +27,7 @@ export const planChoicesSchema = object({
     withGuestLink: boolean(),
 });
 
-/** A date and time on the venue's clock. */
+/** A date and time on the place's clock. */
 export const mealTimeSchema = object({
     date: calendarDate().required('Choose a day.'),
     time: clockTime().required('Choose a time.'),

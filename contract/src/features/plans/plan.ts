@@ -2,8 +2,8 @@ import {DateTime, FixedOffsetZone} from 'luxon';
 import {array, boolean, number, object, string, type InferType} from 'yup';
 import {choice, id, instant} from '../../fields';
 import {personSchema} from '../../person';
-import {isOpenFor, placeCardSchema, type Schedule} from '../restaurants';
-import {MS_PER_MINUTE} from '../restaurants/venueClock';
+import {isOpenFor, placeCardSchema, type Schedule} from '../places';
+import {MS_PER_MINUTE} from '../places/placeClock';
 import {tallySchema, VOTES} from './tally';
 
 export const PLAN_LIMITS = {
@@ -33,7 +33,7 @@ export function mealHoursOf(schedule: Schedule, startsAt: string): MealHours {
     return isOpenFor(schedule, new Date(startsAt), MEAL_MINUTES) ? 'open' : 'closed';
 }
 
-/** The meal's start on the venues' clock. A fixed offset needs no time zone data, so the phone can do this too. */
+/** The meal's start on the places' clock. A fixed offset needs no time zone data, so the phone can do this too. */
 export function localStartOf({startsAt, utcOffset}: {startsAt: string; utcOffset: number}): DateTime {
     return DateTime.fromISO(startsAt, {zone: FixedOffsetZone.instance(utcOffset), locale: 'en-US'});
 }
@@ -45,10 +45,6 @@ export function mealEndsAt({startsAt}: {startsAt: string}): Date {
 /** Still marked as open, though its deadline has come. */
 export function isOverdue({state, closesAt}: {state: PlanState; closesAt: string}, now: Date): boolean {
     return state === 'open' && Date.parse(closesAt) <= now.getTime();
-}
-
-export function planLink(planId: string): string {
-    return `sevenish://plan/${planId}`;
 }
 
 const mealPlaceSchema = placeCardSchema.shape({mealHours: choice(MEAL_HOURS).required()});
@@ -80,7 +76,7 @@ export const planSummarySchema = object({
     title: string().required(),
     startsAt: instant().required(),
     closesAt: instant().required(),
-    /** How many minutes the venues' clocks are ahead of UTC at the meal. */
+    /** How many minutes the places' clocks are ahead of UTC at the meal. */
     utcOffset: number().required(),
     state: choice(PLAN_STATES).required(),
     winnerId: id().nullable().defined(),

@@ -22,7 +22,7 @@ test('places that suit nobody still rank by the fewest No', () => {
     );
 });
 
-test('a meal’s day and time are the venue’s', () => {
+test('a meal’s day and time are the place’s', () => {
     const inLosAngeles = (startsAt, now) => formatMealTime({startsAt, utcOffset: -480}, new Date(now));
     assert.equal(inLosAngeles('2027-01-16T03:15Z', '2027-01-15T09:00Z'), 'Tonight, 7:15 PM');
     assert.equal(inLosAngeles('2027-01-16T03:00Z', '2027-01-15T07:59Z'), 'Tomorrow, 7 PM');

@@ -1,6 +1,7 @@
 import {DateTime} from 'luxon';
-import {formatMinuteOfDay} from '../restaurants';
-import {MS_PER_MINUTE} from '../restaurants/venueClock';
+import {nearDayLabel} from '../../wording';
+import {formatMinuteOfDay} from '../places';
+import {MS_PER_MINUTE} from '../places/placeClock';
 import {localStartOf, MEAL_MINUTES, type MealHours, type PlanSummary} from './plan';
 import {VOTES, type Tally, type Vote} from './tally';
 
@@ -30,13 +31,11 @@ export function formatTally(tally: Tally): string {
 
 function nameMealDay(meal: DateTime, now: DateTime): string {
     const daysAway = meal.startOf('day').diff(now.startOf('day'), 'days').days;
-    if (daysAway === 0) {
-        return meal.hour >= EVENING_HOUR ? 'Tonight' : 'Today';
-    }
-    return daysAway === 1 ? 'Tomorrow' : meal.toFormat('ccc, MMM d');
+    const isTonight = daysAway === 0 && meal.hour >= EVENING_HOUR;
+    return isTonight ? 'Tonight' : (nearDayLabel(daysAway) ?? meal.toFormat('ccc, MMM d'));
 }
 
-/** "Tonight, 7:15 PM", by the venues' clock wherever the reader is. */
+/** "Tonight, 7:15 PM", by the places' clock wherever the reader is. */
 export function formatMealTime(plan: Pick<PlanSummary, 'startsAt' | 'utcOffset'>, now: Date): string {
     const meal = localStartOf(plan);
     const day = nameMealDay(meal, DateTime.fromJSDate(now, {zone: meal.zone}));

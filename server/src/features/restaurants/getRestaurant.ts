@@ -1,4 +1,4 @@
-import {openStateAt, tierAllows, venueToday, weekSpans, type Perk, type Place} from '@sevenish/contract';
+import {openStateAt, tierAllows, placeToday, weekSpans, type Perk, type Place} from '@sevenish/contract';
 import type {Actor, Context} from '../../context';
 import {runPrepared} from '../../database/preparedReads';
 import {cardFacts} from './cardFacts';
@@ -29,7 +29,7 @@ function toPlace(row: PlaceRow, now: Date): Place {
         timeZone,
         hours,
         openState: openStateAt({timeZone, spans: weekSpans(hours)}, now),
-        today: venueToday(timeZone, now),
+        today: placeToday(timeZone, now),
         photos: [...row.photos, ...row.pendingPhotos].map(toPlacePhoto),
         headerPhotos: row.photos.filter(photo => photo.source === 'owner').map(toPlacePhoto),
         starCounts,

@@ -1,6 +1,6 @@
 import type {Place} from '@sevenish/contract';
 import {useNavigation} from '../../services/navigation/useNavigation';
-import MessageVenueRow from '../chat/MessageVenueRow';
+import MessagePlaceRow from '../chat/MessagePlaceRow';
 import SurveyRow from '../contribute/SurveyRow';
 import LinkRow from '../LinkRow';
 import MenuRow from '../MenuRow';
@@ -10,8 +10,8 @@ interface Props {
     place: Place;
 }
 
-/** What a Premium restaurant offers. The server leaves out whatever its tier does not allow. */
-export default function VenueSection({place}: Props) {
+/** What a Premium place offers. The server leaves out whatever its tier does not allow. */
+export default function PremiumSection({place}: Props) {
     const navigation = useNavigation();
     const {id: placeId, menuUrl, cameraStreamUrl} = place;
     return (
@@ -27,7 +27,7 @@ export default function VenueSection({place}: Props) {
                     />
                 ) : null}
                 <SurveyRow place={place} />
-                <MessageVenueRow place={place} />
+                <MessagePlaceRow place={place} />
             </>
         )
     );

@@ -6,7 +6,7 @@ import {anyHours, anyMoment, anyTimeZone, isOpenByTheRows, SEEDED} from '../../.
 import {parse} from '../../parse';
 import {weeklyHours, weekSpans} from './hours';
 import {describeWeek} from './hoursWording';
-import {isOpenFor, openStateAt, venueToday} from './openState';
+import {isOpenFor, openStateAt, placeToday} from './openState';
 import {describeOpenState} from './openStatus';
 
 const timeZone = 'America/New_York';
@@ -48,7 +48,7 @@ test('a cached state follows its changes, and claims nothing after the last', ()
     assert.equal(chip(hours, '2027-01-08T20:00', '2027-01-09T17:00'), 'Check hours');
 });
 
-test('hours follow the venue’s clock as it goes forward and back', () => {
+test('hours follow the place’s clock as it goes forward and back', () => {
     const changes = (closes, at) => openStateAt(scheduleOf(daily('18:00', closes)), inNewYork(at)).changes;
     assert.deepEqual(changes('02:30', '2027-03-13T23:00'), [
         {at: '2027-03-14T07:00:00.000Z', day: 'Sun', time: '3 AM'},
@@ -98,10 +98,10 @@ test('in any zone, the state is what the rows say, and flips exactly at its chan
     fc.assert(property, {...SEEDED, numRuns: 1_500});
 });
 
-test('in any zone, today is the venue’s weekday until it ends', () => {
+test('in any zone, today is the place’s weekday until it ends', () => {
     const property = fc.property(anyTimeZone, anyMoment, (zone, at) => {
         const weekdayAt = ms => DateTime.fromMillis(ms, {zone}).weekday % 7;
-        const {weekday, endsAt} = venueToday(zone, at);
+        const {weekday, endsAt} = placeToday(zone, at);
         const end = Date.parse(endsAt);
         assert.deepEqual([at.getTime(), end - 1, end].map(weekdayAt), [weekday, weekday, (weekday + 1) % 7]);
     });

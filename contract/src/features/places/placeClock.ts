@@ -29,7 +29,7 @@ function offsetAt(timeZone: string, minute: number): number {
     return offsets.get(day) ?? lookUpOffset(timeZone, minute);
 }
 
-/** What the venue's clock shows, in minutes since Sunday 00:00. */
+/** What the place's clock shows, in minutes since Sunday 00:00. */
 export function minuteOfWeekAt(timeZone: string, minute: number): number {
     const local = minute + offsetAt(timeZone, minute) + EPOCH_MINUTE_OF_WEEK;
     return local - Math.floor(local / MINUTES_PER_WEEK) * MINUTES_PER_WEEK;

@@ -1,5 +1,5 @@
 import type {OpenState} from './openState';
-import {MS_PER_MINUTE} from './venueClock';
+import {MS_PER_MINUTE} from './placeClock';
 
 const CLOSING_SOON_MINUTES = 45;
 // Beyond this, a bare "5 PM" could be taken for the wrong day.

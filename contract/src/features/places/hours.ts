@@ -18,7 +18,7 @@ export function weeklyHours() {
     return array(hoursRowSchema.required()).max(MAX_HOURS_ROWS, 'A week can have at most ${max} sets of hours.');
 }
 
-/** Minutes since Sunday 00:00 on the venue's clock. `end` is the first closed minute. */
+/** Minutes since Sunday 00:00 on the place's clock. `end` is the first closed minute. */
 export type WeekSpan = [start: number, end: number];
 
 export function minuteOfDay(time: string): number {

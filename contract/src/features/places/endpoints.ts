@@ -42,7 +42,7 @@ export const searchResultsSchema = pageOf(placeCardSchema).shape({
 });
 export type SearchResults = InferType<typeof searchResultsSchema>;
 
-export const restaurantsEndpoints = {
+export const placesEndpoints = {
     searchRestaurants: {
         method: 'GET',
         path: '/restaurants',

@@ -6,7 +6,7 @@ import {
     placeCardSchema,
     rankPlaces,
     Refusal,
-    venueToday,
+    placeToday,
     type Place,
     type PlaceCard,
 } from '@sevenish/contract';
@@ -33,7 +33,7 @@ export function aPlace(changes: Partial<Place> = {}): Place {
         amenities: [],
         timeZone: 'America/New_York',
         hours: [],
-        today: venueToday('America/New_York', new Date()),
+        today: placeToday('America/New_York', new Date()),
         headerPhotos: [],
         starCounts: [0, 0, 0, 0, 0],
         claimed: false,
@@ -48,7 +48,7 @@ export function aCard(changes: Partial<Place> = {}): PlaceCard {
 }
 
 /** Of the filters it knows only the box, the name and open now. */
-export function restaurantRoutes(places: Place[]): FakeRoutes {
+export function placeRoutes(places: Place[]): FakeRoutes {
     return {
         searchRestaurants({bbox, q = '', openNow, cursor = '0', limit = 30}) {
             const matching = places.filter(

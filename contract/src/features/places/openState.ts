@@ -2,13 +2,13 @@ import {array, boolean, object, string, type InferType} from 'yup';
 import {instant} from '../../fields';
 import {MINUTES_PER_DAY, MINUTES_PER_WEEK, type WeekSpan} from './hours';
 import {formatMinuteOfDay, WEEKDAY_NAMES} from './hoursWording';
-import {minuteOfWeekAt, MS_PER_MINUTE, steadyUntil} from './venueClock';
+import {minuteOfWeekAt, MS_PER_MINUTE, steadyUntil} from './placeClock';
 
 const CHANGES_SENT = 2;
 
 export const openStateSchema = object({
     isOpen: boolean().required(),
-    /** The next moments at which that flips, with the venue's day ("Fri") and time ("2 AM"). None if it never closes. */
+    /** The next moments at which that flips, with the place's day ("Fri") and time ("2 AM"). None if it never closes. */
     changes: array(object({at: instant().required(), day: string().required(), time: string().required()})).required(),
 });
 export type OpenState = InferType<typeof openStateSchema>;
@@ -74,8 +74,8 @@ export function isOpenFor(schedule: Schedule, from: Date, minutes: number): bool
     return isOpenIn(schedule, start) && nextChange(schedule, start) >= start + minutes;
 }
 
-/** The weekday at the venue, and the moment at which it ends. */
-export function venueToday(timeZone: string, at: Date): {weekday: number; endsAt: string} {
+/** The weekday at the place, and the moment at which it ends. */
+export function placeToday(timeZone: string, at: Date): {weekday: number; endsAt: string} {
     const weekday = Math.floor(minuteOfWeekAt(timeZone, minuteOf(at)) / MINUTES_PER_DAY);
     const wholeDay: WeekSpan = [weekday * MINUTES_PER_DAY, (weekday + 1) * MINUTES_PER_DAY];
     return {weekday, endsAt: isoText(nextChange({timeZone, spans: [wholeDay]}, minuteOf(at)))};

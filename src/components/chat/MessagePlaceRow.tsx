@@ -6,7 +6,7 @@ interface Props {
     place: Pick<Place, 'id' | 'takesMessages'>;
 }
 
-export default function MessageVenueRow({place: {id, takesMessages}}: Props) {
+export default function MessagePlaceRow({place: {id, takesMessages}}: Props) {
     const {openThread, opening} = useOpenThread();
     return takesMessages ? (
         <MenuRow

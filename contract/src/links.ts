@@ -1,0 +1,30 @@
+export const LINK_SCHEME = 'sevenish';
+
+const PREFIX = `${LINK_SCHEME}://`;
+const PATH = /^([a-z]+)(?:\/([\w-]{1,64}))?\/?(?:[?#]|$)/i;
+const KINDS_WITH_ID = ['place', 'plan', 'thread', 'invite'] as const;
+
+type KindWithId = (typeof KINDS_WITH_ID)[number];
+
+/** An invite's id is its code. */
+export type AppLink = {kind: 'people'} | {kind: KindWithId; id: string};
+
+const linkTo = (kind: KindWithId, id: string) => `${PREFIX}${kind}/${id}`;
+
+export const PEOPLE_LINK = `${PREFIX}people`;
+export const placeLink = (placeId: string): string => linkTo('place', placeId);
+export const planLink = (planId: string): string => linkTo('plan', planId);
+export const threadLink = (conversationId: string): string => linkTo('thread', conversationId);
+export const inviteLink = (code: string): string => linkTo('invite', code);
+
+/** Reads a link on the app's scheme or on its server. Any other link gives nothing. */
+export function parseLink(url: string, serverUrl: string): AppLink | undefined {
+    const prefix = [PREFIX, `${serverUrl}/`].find(start => url.toLowerCase().startsWith(start.toLowerCase()));
+    const [, word, id] = (prefix && PATH.exec(url.slice(prefix.length))) || [];
+    const name = word?.toLowerCase();
+    if (id === undefined) {
+        return name === 'people' ? {kind: name} : undefined;
+    }
+    const kind = KINDS_WITH_ID.find(known => known === name);
+    return kind && {kind, id};
+}
