@@ -1,7 +1,7 @@
 import type {OpenSocket} from '../../src/definitions/Socket';
 import type {Transport} from '../../src/definitions/Transport';
 import {xhrTransport} from '../../src/services/api/xhrTransport';
-import {openWebSocket} from '../../src/services/chat/webSocket';
+import {openWebSocket} from '../../src/services/socket/webSocket';
 import {device, signalOf} from './device';
 
 const CONNECTION_LOST = 1006;

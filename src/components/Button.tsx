@@ -1,6 +1,6 @@
 import {Button as ElementsButton} from '@rneui/themed';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
-import {useColors} from '../styles/theme';
+import {useColors} from '../hooks/theme/useColors';
 import {GUTTER, RADIUS, TOUCH_TARGET} from '../styles/tokens';
 import Icon, {type IconName} from './Icon';
 import Text from './Text';

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {themedStyles} from '../styles/theme';
+import {themedStyles} from '../hooks/theme/themedStyles';
 import {SHADOW} from '../styles/tokens';
 import Icon, {type IconName} from './Icon';
 import Text from './Text';

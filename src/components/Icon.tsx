@@ -3,7 +3,7 @@ import {
     type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
 import type {StyleProp, TextStyle} from 'react-native';
-import {useColors} from '../styles/theme';
+import {useColors} from '../hooks/theme/useColors';
 import type {Palette} from '../styles/tokens';
 
 export type IconName = MaterialDesignIconsIconName;

@@ -1,4 +1,4 @@
-import {useOpenAddress} from '../services/links/useOpenAddress';
+import {useOpenAddress} from '../hooks/links/useOpenAddress';
 import MenuRow from './MenuRow';
 import type {RowProps} from './Row';
 

@@ -1,5 +1,5 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {useColors} from '../styles/theme';
+import {useColors} from '../hooks/theme/useColors';
 import Icon, {type IconName} from './Icon';
 import Row, {type RowProps} from './Row';
 import Text from './Text';

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
-import {themedStyles, useColors} from '../styles/theme';
+import {themedStyles} from '../hooks/theme/themedStyles';
+import {useColors} from '../hooks/theme/useColors';
 import type {Palette} from '../styles/tokens';
 
 interface Props {

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {useColors} from '../styles/theme';
+import {useColors} from '../hooks/theme/useColors';
 import {GUTTER, RADIUS} from '../styles/tokens';
 import {TONES, type Tone} from '../styles/tones';
 import Icon, {type IconName} from './Icon';

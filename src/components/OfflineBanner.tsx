@@ -1,4 +1,4 @@
-import {useOffline} from '../services/connection/useOffline';
+import {useOffline} from '../hooks/connection/useOffline';
 import Notice from './Notice';
 
 interface Props {

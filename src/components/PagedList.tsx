@@ -2,12 +2,12 @@ import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-
 import type {ReactElement, ReactNode, Ref} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {PagedQuery} from '../hooks/api/usePagedQuery';
+import {usePullToRefresh} from '../hooks/gestures/usePullToRefresh';
 import {messageOf} from '../services/api/errors';
-import type {PagedQuery} from '../services/api/usePagedQuery';
 import Notice from './Notice';
 import QueryState from './QueryState';
 import SkeletonRows from './SkeletonRows';
-import {usePullToRefresh} from './usePullToRefresh';
 
 interface Props<T> extends Omit<FlashListProps<T>, 'data' | 'ListEmptyComponent' | 'ListFooterComponent'> {
     query: PagedQuery<T>;

@@ -1,5 +1,5 @@
 import {Image, type ImageProps} from 'expo-image';
-import {useServices} from '../services/useServices';
+import {useServices} from '../hooks/useServices';
 
 interface Props extends Omit<ImageProps, 'source'> {
     /** A whole address, or a path on the server. */

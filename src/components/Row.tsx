@@ -1,7 +1,7 @@
 import {ListItem} from '@rneui/themed';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {themedStyles} from '../styles/theme';
+import {themedStyles} from '../hooks/theme/themedStyles';
 import {GUTTER} from '../styles/tokens';
 import Icon, {type IconName} from './Icon';
 import Text from './Text';

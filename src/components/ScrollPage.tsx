@@ -1,8 +1,8 @@
 import type {ReactNode, Ref} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePullToRefresh} from '../hooks/gestures/usePullToRefresh';
 import {GUTTER} from '../styles/tokens';
-import {usePullToRefresh} from './usePullToRefresh';
 
 interface Props {
     ref?: Ref<ScrollView>;

@@ -1,5 +1,6 @@
 import {TextInput, View, type StyleProp, type TextInputProps, type ViewStyle} from 'react-native';
-import {themedStyles, useColors} from '../styles/theme';
+import {themedStyles} from '../hooks/theme/themedStyles';
+import {useColors} from '../hooks/theme/useColors';
 import {FONTS, TOUCH_TARGET} from '../styles/tokens';
 import {LARGEST_FONT_SCALE} from '../styles/typography';
 import Icon from './Icon';

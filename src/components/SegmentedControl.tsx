@@ -1,5 +1,5 @@
 import {useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
-import {themedStyles} from '../styles/theme';
+import {themedStyles} from '../hooks/theme/themedStyles';
 import {RADIUS, SHADOW} from '../styles/tokens';
 import {TYPOGRAPHY} from '../styles/typography';
 import Text from './Text';

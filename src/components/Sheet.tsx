@@ -3,7 +3,7 @@ import {useEffect, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
-import {themedStyles} from '../styles/theme';
+import {themedStyles} from '../hooks/theme/themedStyles';
 import {GUTTER} from '../styles/tokens';
 import AfterClosing from './AfterClosing';
 import IconButton from './IconButton';

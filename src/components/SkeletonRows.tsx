@@ -1,8 +1,8 @@
 import {range} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, RADIUS} from '../styles/tokens';
-import Bone from './Bone';
 import Loading from './Loading';
+import SkeletonShape from './SkeletonShape';
 
 interface Props {
     count?: number;
@@ -21,11 +21,11 @@ export default function SkeletonRows({count = 6, leading}: Props) {
         <Loading style={styles.rows}>
             {range(count).map(row => (
                 <View key={row} style={styles.row}>
-                    {leading === 'avatar' && <Bone width={44} height={44} radius={22} />}
-                    {leading === 'thumbnail' && <Bone width={88} height={88} radius={RADIUS} />}
+                    {leading === 'avatar' && <SkeletonShape width={44} height={44} radius={22} />}
+                    {leading === 'thumbnail' && <SkeletonShape width={88} height={88} radius={RADIUS} />}
                     <View style={styles.lines}>
-                        <Bone width={row % 2 ? '55%' : '70%'} height={16} />
-                        <Bone width={row % 2 ? '35%' : '45%'} height={12} />
+                        <SkeletonShape width={row % 2 ? '55%' : '70%'} height={16} />
+                        <SkeletonShape width={row % 2 ? '35%' : '45%'} height={12} />
                     </View>
                 </View>
             ))}

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {useColors} from '../styles/theme';
+import {useColors} from '../hooks/theme/useColors';
 import {TONES, type Tone} from '../styles/tones';
 import Text from './Text';
 

@@ -1,6 +1,7 @@
 import {Switch} from '@rneui/themed';
 import {Pressable, StyleSheet} from 'react-native';
-import {themedStyles, useColors} from '../styles/theme';
+import {themedStyles} from '../hooks/theme/themedStyles';
+import {useColors} from '../hooks/theme/useColors';
 import {FIXED_COLORS} from '../styles/tokens';
 import Row, {type RowProps} from './Row';
 

@@ -1,5 +1,5 @@
 import {Text as NativeText, type TextProps} from 'react-native';
-import {useColors} from '../styles/theme';
+import {useColors} from '../hooks/theme/useColors';
 import type {Palette} from '../styles/tokens';
 import {LARGEST_FONT_SCALE, TYPOGRAPHY, type TextVariant} from '../styles/typography';
 

@@ -1,5 +1,5 @@
 import {boxAround, boxCenter, boxWidth, toRadians, wrapLongitude, type Box, type Point} from '@sevenish/contract';
-import type {Findings} from './findings';
+import type {SearchResults} from './searchResults';
 import type {SearchScope} from './searchScope';
 
 const FEW_BLOCKS_DEGREES = 0.004;
@@ -32,22 +32,22 @@ export function frameHolding(points: readonly Point[], leastHeight: number): Box
     return frameAround(center, points, leastHeight);
 }
 
-export function frameOfPlaces({places, widened}: Findings): Box {
+export function frameOfPlaces({places, widened}: SearchResults): Box {
     return frameHolding(places.slice(0, PLACES_FRAMED[widened ? 'widened' : 'area']), FEW_BLOCKS_DEGREES);
 }
 
 /** What the map shows for a search. The exact position plays no part, since a later search sends the map's view. */
-export function frameFor({kind, box}: SearchScope, findings?: Findings): Box {
-    if (findings?.widened) {
-        return frameOfPlaces(findings);
+export function frameFor({kind, box}: SearchScope, results?: SearchResults): Box {
+    if (results?.widened) {
+        return frameOfPlaces(results);
     }
-    if (kind === 'view' || findings?.places.length === 0) {
+    if (kind === 'view' || results?.places.length === 0) {
         return box;
     }
     if (kind === 'nearby') {
-        return frameAround(boxCenter(box), findings?.places.slice(0, PLACES_FRAMED.nearby) ?? [], FEW_BLOCKS_DEGREES);
+        return frameAround(boxCenter(box), results?.places.slice(0, PLACES_FRAMED.nearby) ?? [], FEW_BLOCKS_DEGREES);
     }
-    return findings ? frameOfPlaces(findings) : box;
+    return results ? frameOfPlaces(results) : box;
 }
 
 export function sharesCenter(view: Box, other: Box): boolean {

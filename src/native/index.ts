@@ -2,7 +2,7 @@
 import 'expo';
 import type {Platform} from '../definitions/Platform';
 import {xhrTransport} from '../services/api/xhrTransport';
-import {openWebSocket} from '../services/chat/webSocket';
+import {openWebSocket} from '../services/socket/webSocket';
 import {deferred, deferredView} from './deferred';
 import {foreground} from './foreground';
 import {createLinks} from './links';

@@ -4,12 +4,14 @@ import {createApi} from './api/createApi';
 import {createSend} from './api/send';
 import {createOfflineCopies} from './cache/createOfflineCopies';
 import {createQueries} from './cache/createQueries';
+import {reloadOnChanges} from './cache/liveQueries';
 import {persistCache} from './cache/persistCache';
 import {createConnection} from './connection/createConnection';
 import {createLinkRouter} from './links/createLinkRouter';
 import {createNotices} from './notices';
 import {createPreferences} from './preferences';
 import {createSession} from './session/createSession';
+import {createSocketService} from './socket/createSocketService';
 
 async function forgetPictures() {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
@@ -19,12 +21,16 @@ async function forgetPictures() {
 export function createCore(platform: Platform) {
     const connection = createConnection(platform, createSend(platform));
     const session = createSession(platform, connection);
+    const api = createApi(platform.settings.serverUrl, connection.send, session);
+    const socket = createSocketService(platform, connection, api);
     const queries = createQueries(connection, platform.foreground);
     const offlineCopies = createOfflineCopies(queries);
     const notices = createNotices();
+    reloadOnChanges(queries, socket);
     session.join(persistCache(queries, platform.settings));
     session.join(offlineCopies);
     session.join(notices);
+    session.join(socket);
     session.join({wipe: forgetPictures});
     session.join({wipe: () => platform.share.deleteCopies()});
     return {
@@ -34,7 +40,8 @@ export function createCore(platform: Platform) {
         queries,
         offlineCopies,
         notices,
-        api: createApi(platform.settings.serverUrl, connection.send, session),
+        api,
+        socket,
         preferences: createPreferences(),
         links: createLinkRouter(platform),
     };

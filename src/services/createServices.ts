@@ -1,23 +1,29 @@
 import type {Platform} from '../definitions/Platform';
+import {keepSavedPlaces} from './cache/keepSavedPlaces';
 import {createCalendarService} from './calendar/createCalendarService';
 import {followOutings} from './calendar/followOutings';
 import {createChatService} from './chat/createChatService';
 import {createCore} from './createCore';
 import {createLocationService} from './location/createLocationService';
+import {createNotifications} from './notifications/createNotifications';
+import {createPeopleBadge} from './notifications/peopleBadge';
 import {createPhotoService} from './photos/createPhotoService';
-import {createPlaceHandoff} from './plans/createPlaceHandoff';
-import {keepShortlist} from './saves/shortlist';
+import {createPlaceHandoff} from './placeHandoff';
 
 export function createServices(platform: Platform) {
     const core = createCore(platform);
     const calendar = createCalendarService(core);
-    core.session.join(keepShortlist(core));
+    const notifications = createNotifications(core);
+    core.session.join(keepSavedPlaces(core));
     core.session.join(followOutings(core, calendar));
+    core.session.join(notifications);
+    core.session.join(createPeopleBadge(core));
     return {
         ...core,
         location: createLocationService(core),
         photos: createPhotoService(core),
-        chat: createChatService(core),
+        chat: createChatService(core, notifications),
+        notifications,
         calendar,
         foundPlaces: createPlaceHandoff(),
     };

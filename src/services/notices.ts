@@ -1,6 +1,6 @@
 import {debounce} from 'es-toolkit';
 import {AccessibilityInfo} from 'react-native';
-import {createStore} from 'zustand';
+import {createStore} from 'zustand/vanilla';
 import {messageOf} from './api/errors';
 
 const TOAST_MS = 4000;
@@ -50,7 +50,7 @@ export function createNotices() {
         toastError: (error: unknown) => toast(messageOf(error)),
         banner: (banner: Banner) => setBanner(banner),
 
-        /** For news that is told nowhere else. It waits for the banner that is showing, and doesn't replace it. */
+        /** For an event that shows nowhere else. It waits for the banner that is showing, and doesn't replace it. */
         bannerInTurn(banner: Banner) {
             inLine.push(banner);
             if (!store.getState().banner) {

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {createStore, useStore} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
-import {useServices} from './useServices';
+import {createStore} from 'zustand/vanilla';
 
 /** Settings of this phone, which outlast a sign-out. */
 export interface Preferences {
@@ -18,8 +17,4 @@ export function createPreferences() {
             skipHydration: true,
         }),
     );
-}
-
-export function usePreference<K extends keyof Preferences>(name: K): Preferences[K] {
-    return useStore(useServices().preferences, preferences => preferences[name]);
 }

@@ -247,14 +247,14 @@ describe('an event in the calendar', () => {
     it('keeps its banner through a message, and through opening that message’s thread', async () => {
         const items = [anEvent({startsAt: at(11, 19)})];
         const {app} = await addAll(items);
-        const {notifications} = app.services.chat;
+        const {notifications} = app.services;
         const link = `sevenish://thread/${randomUUID()}`;
         items.pop();
         await returnTo(app);
         await act(async () => notifications.warn({title: 'Mara', body: 'Sevenish?', link}));
         await banner('Mara: Sevenish?');
         await pass(BANNER_MS);
-        await act(async () => notifications.quieten(link));
+        await act(async () => notifications.mute(link));
         expect(await banner(/^Removed from calendar/)).toBeVisible();
     });
 

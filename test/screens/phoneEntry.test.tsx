@@ -1,7 +1,7 @@
-import {act, render, screen, waitFor} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {act, render, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
@@ -14,7 +14,7 @@ import {fakeAccounts} from '../fakeRoutes/accounts';
 import {createFakeServer} from '../fakeRoutes/fakeServer';
 
 jest.mock('../../src/services/api/xhrTransport');
-jest.mock('../../src/services/chat/webSocket', () => ({openWebSocket: () => ({send() {}, close() {}})}));
+jest.mock('../../src/services/socket/webSocket', () => ({openWebSocket: () => ({send() {}, close() {}})}));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@react-native-community/geolocation', () => ({
     setRNConfiguration() {},

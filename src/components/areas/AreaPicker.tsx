@@ -2,10 +2,10 @@ import {MAX_AREA_NAME_LENGTH, type Area} from '@sevenish/contract';
 import {keepPreviousData} from '@tanstack/react-query';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {usePagedQuery} from '../../services/api/usePagedQuery';
-import {useCurrentArea} from '../../services/areas/useCurrentArea';
+import {usePagedQuery} from '../../hooks/api/usePagedQuery';
+import {useCurrentArea} from '../../hooks/areas/useCurrentArea';
+import {useDebounced} from '../../hooks/time/useDebounced';
 import {GUTTER} from '../../styles/tokens';
-import {useSettled} from '../../utils/useSettled';
 import ChoiceRow from '../ChoiceRow';
 import EmptyState from '../EmptyState';
 import PagedList from '../PagedList';
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
 /** Fills a screen with the server's areas, the one that the person is in first. */
 export default function AreaPicker({selectedName, onPick}: Props) {
     const [typed, setTyped] = useState('');
-    const q = useSettled(typed.trim());
+    const q = useDebounced(typed.trim());
     const areas = usePagedQuery('listAreas', {q}, {placeholderData: keepPreviousData, meta: {persist: q === ''}});
     const nearby = useCurrentArea().area;
     const data = areas.data && nearby && !q ? [nearby, ...areas.data.filter(({id}) => id !== nearby.id)] : areas.data;

@@ -1,8 +1,8 @@
 import {ACCOUNT_PAGES, MAX_DISPLAY_NAME_LENGTH, onboardingSchema, type Onboarding} from '@sevenish/contract';
 import {DateTime} from 'luxon';
 import {StyleSheet, View} from 'react-native';
-import {useSchemaForm} from '../../services/forms/useSchemaForm';
-import {useOpenAddress} from '../../services/links/useOpenAddress';
+import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
+import {useOpenAddress} from '../../hooks/links/useOpenAddress';
 import CheckboxField from '../form/CheckboxField';
 import DateTimeField from '../form/DateTimeField';
 import FormScreen from '../form/FormScreen';

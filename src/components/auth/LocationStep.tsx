@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useServices} from '../../services/useServices';
+import {useServices} from '../../hooks/useServices';
 import Button from '../Button';
 import FactList, {type Fact} from '../FactList';
 import PageIntro from '../PageIntro';

@@ -1,6 +1,6 @@
 import {range} from 'es-toolkit';
 import {View} from 'react-native';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {TOUCH_TARGET} from '../../styles/tokens';
 import IconButton from '../IconButton';
 

@@ -1,7 +1,7 @@
 import {Fragment} from 'react';
 import {View} from 'react-native';
 import {linksIn} from '../../entities/messageLinks';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import Text from '../Text';
 
 const INKS = {mine: 'onBrand', theirs: 'text', removed: 'muted'} as const;

@@ -1,9 +1,10 @@
 import {MAX_MESSAGE_LENGTH, textLength} from '@sevenish/contract';
 import {useState} from 'react';
 import {TextInput, View} from 'react-native';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useServices} from '../../services/useServices';
-import {themedStyles, useColors} from '../../styles/theme';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {themedStyles} from '../../hooks/theme/themedStyles';
+import {useColors} from '../../hooks/theme/useColors';
+import {useServices} from '../../hooks/useServices';
 import {FONTS, GUTTER, TOUCH_TARGET} from '../../styles/tokens';
 import {LARGEST_FONT_SCALE} from '../../styles/typography';
 import IconButton from '../IconButton';

@@ -1,5 +1,5 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useColors} from '../../styles/theme';
+import {useColors} from '../../hooks/theme/useColors';
 import Button from '../Button';
 
 interface Props {

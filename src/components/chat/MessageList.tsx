@@ -4,10 +4,10 @@ import {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {dayAndTime, needsSeparator} from '../../entities/chatWording';
 import {deliveryOf, isUnsent, type ThreadItem} from '../../entities/thread';
-import type {PagedQuery} from '../../services/api/usePagedQuery';
-import {useMessageActions} from '../../services/chat/useMessageActions';
-import {useOffline} from '../../services/connection/useOffline';
-import {useMinute} from '../../utils/useMinute';
+import type {PagedQuery} from '../../hooks/api/usePagedQuery';
+import {useMessageActions} from '../../hooks/chat/useMessageActions';
+import {useOffline} from '../../hooks/connection/useOffline';
+import {useMinute} from '../../hooks/time/useMinute';
 import EarlierMessages from './EarlierMessages';
 import MessageRow from './MessageRow';
 

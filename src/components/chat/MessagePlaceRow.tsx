@@ -1,5 +1,5 @@
 import type {Place} from '@sevenish/contract';
-import {useOpenThread} from '../../services/chat/useOpenThread';
+import {useOpenThread} from '../../hooks/chat/useOpenThread';
 import MenuRow from '../MenuRow';
 
 interface Props {

@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {REMOVED_MESSAGE} from '../../entities/chatWording';
 import {isUnsent, type Delivery, type ThreadItem} from '../../entities/thread';
-import type {MessageActions} from '../../services/chat/useMessageActions';
+import type {MessageActions} from '../../hooks/chat/useMessageActions';
 import {GUTTER} from '../../styles/tokens';
 import PlacePreview from '../places/PlacePreview';
 import Text from '../Text';

@@ -1,6 +1,6 @@
 import type {PlaceCard} from '@sevenish/contract';
 import {View} from 'react-native';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import PlaceFacts from '../places/PlaceFacts';
 import PlaceThumbnail from '../places/PlaceThumbnail';

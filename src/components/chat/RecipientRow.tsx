@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import type {Recipient} from '../../services/chat/useRecipients';
-import {useOffline} from '../../services/connection/useOffline';
+import type {Recipient} from '../../hooks/chat/useRecipients';
+import {useOffline} from '../../hooks/connection/useOffline';
 import Avatar from '../Avatar';
 import Button from '../Button';
 import Row from '../Row';

@@ -1,5 +1,5 @@
 import type {PlaceCard} from '@sevenish/contract';
-import {useSendPlace} from '../../services/chat/useSendPlace';
+import {useSendPlace} from '../../hooks/chat/useSendPlace';
 import PlaceAction from '../places/PlaceAction';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type {Conversation} from '@sevenish/contract';
-import {useMarkRead} from '../../services/chat/useMarkRead';
-import {useThreadItems} from '../../services/chat/useThreadItems';
+import {useMarkRead} from '../../hooks/chat/useMarkRead';
+import {useThreadItems} from '../../hooks/chat/useThreadItems';
 import EmptyState from '../EmptyState';
 import QueryState from '../QueryState';
 import ScrollPage from '../ScrollPage';

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {GUTTER} from '../../styles/tokens';
-import Bone from '../Bone';
 import Loading from '../Loading';
+import SkeletonShape from '../SkeletonShape';
 
 const WIDTHS = [210, 140, 170, 220];
 
@@ -15,7 +15,7 @@ export default function ThreadSkeleton() {
         <Loading style={styles.thread}>
             {WIDTHS.map((width, index) => (
                 <View key={width} style={index % 2 === 1 && styles.mine}>
-                    <Bone width={width} height={40} radius={20} />
+                    <SkeletonShape width={width} height={40} radius={20} />
                 </View>
             ))}
         </Loading>

@@ -4,10 +4,10 @@ import {useState} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {Keyboard, View} from 'react-native';
 import {pinStartAt, type PinStart} from '../../entities/pinPlacing';
-import {useAddressSuggestions} from '../../services/contribute/useNewPlaceHints';
-import {useSurroundings} from '../../services/location/useSurroundings';
-import {useServices} from '../../services/useServices';
-import {themedStyles} from '../../styles/theme';
+import {useAddressSuggestions} from '../../hooks/contribute/useNewPlaceHints';
+import {useDefaultScope} from '../../hooks/location/useDefaultScope';
+import {themedStyles} from '../../hooks/theme/themedStyles';
+import {useServices} from '../../hooks/useServices';
 import {RADIUS} from '../../styles/tokens';
 import Field from '../form/Field';
 import TextField from '../form/TextField';
@@ -33,11 +33,11 @@ const useStyles = themedStyles(colors => ({
 export default function AddressFields({control}: Props) {
     const styles = useStyles();
     const hasMap = useServices().platform.views.Map !== undefined;
-    const surroundings = useSurroundings();
+    const defaultScope = useDefaultScope();
     const [typed, setTyped] = useState('');
     const [chosenLabel, setChosenLabel] = useState('');
     const [start, setStart] = useState<PinStart>();
-    const suggestions = useAddressSuggestions(typed, surroundings?.box).filter(({kind}) => hasMap || kind !== 'area');
+    const suggestions = useAddressSuggestions(typed, defaultScope?.box).filter(({kind}) => hasMap || kind !== 'area');
     const address = useController({control, name: 'address'});
     const lat = useController({control, name: 'lat'});
     const lng = useController({control, name: 'lng'});
@@ -97,12 +97,12 @@ export default function AddressFields({control}: Props) {
                             onPress={() => choose(suggestion)}
                         />
                     ))}
-                    {hasMap && !start && surroundings && (
+                    {hasMap && !start && defaultScope && (
                         <MenuRow
                             icon="map-marker-plus-outline"
                             title="Set the pin myself"
                             accessory={null}
-                            onPress={() => showMap({box: surroundings.box})}
+                            onPress={() => showMap({box: defaultScope.box})}
                         />
                     )}
                 </View>

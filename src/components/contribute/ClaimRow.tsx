@@ -1,7 +1,7 @@
 import type {Place} from '@sevenish/contract';
 import {skipToken} from '@tanstack/react-query';
-import {useApiQuery} from '../../services/api/useApiQuery';
-import {useNavigation} from '../../services/navigation/useNavigation';
+import {useApiQuery} from '../../hooks/api/useApiQuery';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import MenuRow from '../MenuRow';
 import Row from '../Row';
 import SectionHeader from '../SectionHeader';

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {usePlace} from '../../services/places/usePlace';
-import {themedStyles} from '../../styles/theme';
+import {usePlace} from '../../hooks/places/usePlace';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import PlaceThumbnail from '../places/PlaceThumbnail';
 import Text from '../Text';
 

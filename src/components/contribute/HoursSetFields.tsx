@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import type {HoursSet} from '../../entities/hoursSets';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import Button from '../Button';
 import DateTimeInput from '../form/DateTimeInput';
 import Text from '../Text';

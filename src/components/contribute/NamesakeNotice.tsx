@@ -1,7 +1,7 @@
 import type {NewPlace} from '@sevenish/contract';
 import {useWatch, type Control} from 'react-hook-form';
-import {useNamesake} from '../../services/contribute/useNewPlaceHints';
-import {useOpenPlace} from '../../services/places/usePlace';
+import {useNamesake} from '../../hooks/contribute/useNewPlaceHints';
+import {useOpenPlace} from '../../hooks/places/usePlace';
 import Notice from '../Notice';
 
 interface Props {

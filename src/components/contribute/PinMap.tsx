@@ -3,8 +3,8 @@ import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {MapHandle} from '../../definitions/Views';
 import {pinPosition, type PinStart} from '../../entities/pinPlacing';
-import {useServices} from '../../services/useServices';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
+import {useServices} from '../../hooks/useServices';
 import {RADIUS} from '../../styles/tokens';
 import Icon from '../Icon';
 

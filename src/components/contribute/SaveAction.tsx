@@ -1,5 +1,5 @@
 import type {PlaceCard} from '@sevenish/contract';
-import {useSaveToggle} from '../../services/saves/useSaved';
+import {useSaveToggle} from '../../hooks/saves/useSaved';
 import PlaceAction from '../places/PlaceAction';
 
 interface Props {

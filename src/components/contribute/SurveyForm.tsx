@@ -1,9 +1,9 @@
 import {surveyAnswersSchema, type Survey} from '@sevenish/contract';
 import {Controller} from 'react-hook-form';
-import {useApiMutation} from '../../services/api/useApiMutation';
-import {useSchemaForm} from '../../services/forms/useSchemaForm';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useServices} from '../../services/useServices';
+import {useApiMutation} from '../../hooks/api/useApiMutation';
+import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useServices} from '../../hooks/useServices';
 import {isRefusal} from '../../services/api/errors';
 import {invalidate} from '../../services/api/keys';
 import ChipGroup from '../ChipGroup';

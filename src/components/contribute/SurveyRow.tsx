@@ -1,7 +1,7 @@
 import {countOf, tierAllows, type Place} from '@sevenish/contract';
 import {skipToken} from '@tanstack/react-query';
-import {useApiQuery} from '../../services/api/useApiQuery';
-import {useNavigation} from '../../services/navigation/useNavigation';
+import {useApiQuery} from '../../hooks/api/useApiQuery';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import MenuRow from '../MenuRow';
 
 interface Props {

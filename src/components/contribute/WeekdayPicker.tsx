@@ -1,7 +1,7 @@
 import {WEEKDAY_NAMES} from '@sevenish/contract';
 import {xor} from 'es-toolkit';
 import {useWindowDimensions, View} from 'react-native';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {RADIUS} from '../../styles/tokens';
 import Text from '../Text';
 import Touchable from '../Touchable';

@@ -1,7 +1,7 @@
 import {useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
-import {useColors} from '../../styles/theme';
+import {useColors} from '../../hooks/theme/useColors';
 
 const styles = StyleSheet.create({
     backdrop: {position: 'absolute', top: 0, left: 0, right: 0, bottom: -20, pointerEvents: 'none'},

@@ -1,7 +1,7 @@
 import {CUISINE_LABELS, CUISINES, type Cuisine, type PlaceCard} from '@sevenish/contract';
 import {useState} from 'react';
 import {FILTER_TITLES, toggled} from '../../entities/filters';
-import {cuisinesByPopularity} from '../../entities/findings';
+import {cuisinesByPopularity} from '../../entities/searchResults';
 import Button from '../Button';
 import ChipGroup from '../ChipGroup';
 

@@ -1,4 +1,4 @@
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {SHADOW, TOUCH_TARGET} from '../../styles/tokens';
 import IconButton from '../IconButton';
 

@@ -1,9 +1,10 @@
-import {useMemo, useState, type ComponentType, type ReactNode} from 'react';
-import {useWindowDimensions, View, type LayoutChangeEvent} from 'react-native';
+import {useMemo, type ComponentType, type ReactNode} from 'react';
+import {useWindowDimensions, View} from 'react-native';
 import type {MapProps} from '../../definitions/Views';
 import {panelTops, type PanelStop} from '../../entities/panelStops';
-import type {Explore} from '../../services/explore/useExplore';
-import {themedStyles} from '../../styles/theme';
+import type {Explore} from '../../hooks/explore/useExplore';
+import {useMeasuredHeight} from '../../hooks/layout/useMeasuredHeight';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import Chip from '../Chip';
 import Text from '../Text';
@@ -37,13 +38,6 @@ const useStyles = themedStyles(colors => ({
     },
 }));
 
-function useMeasuredHeight(guess: number) {
-    const [height, setHeight] = useState(guess);
-    // A hidden screen can measure as nothing.
-    const measure = ({nativeEvent: {layout}}: LayoutChangeEvent) => setHeight(last => layout.height || last);
-    return [height, measure] as const;
-}
-
 /** The map, with the controls floating over its top and the panel over its bottom. */
 export default function MapLayout({Map, explore, stop, onStop, controls, locateButton, header, children}: Props) {
     const styles = useStyles();
@@ -57,7 +51,7 @@ export default function MapLayout({Map, explore, stop, onStop, controls, locateB
     const covered = screenHeight - tops[stop === 'low' ? 'low' : 'middle'];
     const padding = useMemo(() => ({top: controlsHeight, bottom: covered}), [controlsHeight, covered]);
 
-    const {frame, findings, places, pannedTo, refine} = explore;
+    const {frame, results, places, pannedTo, refine} = explore;
     return (
         <View style={styles.screen} onLayout={measureScreen}>
             {frame && (
@@ -65,7 +59,7 @@ export default function MapLayout({Map, explore, stop, onStop, controls, locateB
                     Map={Map}
                     search={explore}
                     // In the server's order, pins group alike for everyone, and so a tap on one gives nothing away.
-                    places={findings?.places ?? places}
+                    places={results?.places ?? places}
                     initialBox={frame}
                     padding={padding}
                 />

@@ -1,7 +1,7 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {countFilters} from '../../entities/filters';
 import {widerBox} from '../../entities/searchScope';
-import type {Explore} from '../../services/explore/useExplore';
+import type {Explore} from '../../hooks/explore/useExplore';
 import {GUTTER} from '../../styles/tokens';
 import Button from '../Button';
 import IconBadge from '../IconBadge';

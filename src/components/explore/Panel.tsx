@@ -3,12 +3,12 @@ import {View, type LayoutChangeEvent} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import type {PanelStop, PanelTops} from '../../entities/panelStops';
-import {themedStyles} from '../../styles/theme';
+import {usePanelDrag} from '../../hooks/explore/usePanelDrag';
+import {useTap} from '../../hooks/gestures/useTap';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER, SHADOW} from '../../styles/tokens';
-import {useTap} from '../../utils/useTap';
 import Touchable from '../Touchable';
 import {PanelContext} from './PanelScrollView';
-import {usePanelDrag} from './usePanelDrag';
 
 interface Props {
     screenHeight: number;

@@ -1,7 +1,7 @@
 import type {PlaceCard} from '@sevenish/contract';
 import {View} from 'react-native';
 import {cuisineLook} from '../../entities/cuisineLook';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {FIXED_COLORS, SHADOW, TOUCH_TARGET} from '../../styles/tokens';
 import Icon from '../Icon';
 import Text from '../Text';

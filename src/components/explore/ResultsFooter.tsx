@@ -1,18 +1,18 @@
 import {StyleSheet} from 'react-native';
-import type {Findings} from '../../entities/findings';
+import type {SearchResults} from '../../entities/searchResults';
 import {GUTTER} from '../../styles/tokens';
 import MapDataCredit from '../places/MapDataCredit';
 import Text from '../Text';
 
 interface Props {
-    findings: Findings;
+    results: SearchResults;
 }
 
 const styles = StyleSheet.create({
     cut: {padding: GUTTER, textAlign: 'center'},
 });
 
-export default function ResultsFooter({findings: {places, cut}}: Props) {
+export default function ResultsFooter({results: {places, cut}}: Props) {
     return (
         <>
             {cut && (

@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
-import {headline} from '../../entities/findings';
-import type {Explore} from '../../services/explore/useExplore';
+import {headline} from '../../entities/searchResults';
+import type {Explore} from '../../hooks/explore/useExplore';
 import {GUTTER} from '../../styles/tokens';
 import Button from '../Button';
 import OfflineBanner from '../OfflineBanner';
 import Text from '../Text';
 
 interface Props {
-    explore: Pick<Explore, 'findings' | 'showsLast' | 'scope' | 'error'>;
+    explore: Pick<Explore, 'results' | 'showsLast' | 'scope' | 'error'>;
     onAddPlace(): void;
 }
 
@@ -16,9 +16,9 @@ const styles = StyleSheet.create({
     title: {flex: 1},
 });
 
-function titleOf({findings, showsLast, scope, error}: Props['explore']): string {
-    if (findings) {
-        return showsLast ? 'Your last results' : headline(findings, scope);
+function titleOf({results, showsLast, scope, error}: Props['explore']): string {
+    if (results) {
+        return showsLast ? 'Your last results' : headline(results, scope);
     }
     return error ? 'Places' : 'Looking for places…';
 }
@@ -32,7 +32,7 @@ export default function ResultsHeader({explore, onAddPlace}: Props) {
                 </Text>
                 <Button kind="plain" compact title="Add a place" onPress={onAddPlace} />
             </View>
-            {explore.findings && (
+            {explore.results && (
                 <OfflineBanner
                     message={explore.showsLast ? 'Reconnect to search or filter.' : 'These may be out of date.'}
                 />

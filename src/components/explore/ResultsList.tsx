@@ -1,9 +1,9 @@
 import type {Area, PlaceCard} from '@sevenish/contract';
 import {FlashList} from '@shopify/flash-list';
 import {useCallback} from 'react';
-import {useAreasNamed} from '../../services/explore/useAreasNamed';
-import type {Explore} from '../../services/explore/useExplore';
-import {useOpenPlace} from '../../services/places/usePlace';
+import {useAreasNamed} from '../../hooks/explore/useAreasNamed';
+import type {Explore} from '../../hooks/explore/useExplore';
+import {useOpenPlace} from '../../hooks/places/usePlace';
 import MenuRow from '../MenuRow';
 import PlaceRow, {placeRowType} from '../places/PlaceRow';
 import SectionState from '../SectionState';
@@ -25,10 +25,10 @@ const FOLLOW_TOP = {disabled: true};
 const idOf = ({id}: PlaceCard) => id;
 
 export default function ResultsList({explore, onArea, onLocate, onAddPlace}: Props) {
-    const {name, findings, places, showsLast, error, refetch} = explore;
+    const {name, results, places, showsLast, error, refetch} = explore;
     const areas = useAreasNamed(name);
     const openPlace = useOpenPlace();
-    const search = findings?.search;
+    const search = results?.search;
     const then = !showsLast && search?.openAtLocal !== undefined;
     const renderRow = useCallback(
         ({item}: {item: PlaceCard}) => <PlaceRow place={item} then={then} onPress={openPlace} />,
@@ -56,15 +56,15 @@ export default function ResultsList({explore, onArea, onLocate, onAddPlace}: Pro
                 maintainVisibleContentPosition={FOLLOW_TOP}
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"
-                ListHeaderComponent={<ResultsNotes findings={showsLast ? undefined : findings} onLocate={onLocate} />}
+                ListHeaderComponent={<ResultsNotes results={showsLast ? undefined : results} onLocate={onLocate} />}
                 ListEmptyComponent={
                     <SectionState
-                        query={{data: findings, error, refetch}}
+                        query={{data: results, error, refetch}}
                         skeleton={<SkeletonRows leading="thumbnail" />}>
                         {() => areas.length === 0 && <NoResults explore={explore} onAddPlace={onAddPlace} />}
                     </SectionState>
                 }
-                ListFooterComponent={findings && <ResultsFooter findings={findings} />}
+                ListFooterComponent={results && <ResultsFooter results={results} />}
             />
         </>
     );

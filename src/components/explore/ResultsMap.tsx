@@ -7,10 +7,10 @@ import {cuisineLook} from '../../entities/cuisineLook';
 import {frameHolding} from '../../entities/mapFrames';
 import {priceAndCuisines} from '../../entities/placeWording';
 import {groupPins, type PinGroup} from '../../factories/pinGroups';
-import {useMapFraming, type FramedSearch} from '../../services/explore/useMapFraming';
-import {usePosition} from '../../services/location/useDistance';
-import {useDialogs} from '../../services/navigation/useDialogs';
-import {useOpenPlace} from '../../services/places/usePlace';
+import {useMapFraming, type FramedSearch} from '../../hooks/explore/useMapFraming';
+import {usePosition} from '../../hooks/location/useDistance';
+import {useDialogs} from '../../hooks/navigation/useDialogs';
+import {useOpenPlace} from '../../hooks/places/usePlace';
 import Pin from './Pin';
 import PositionDot from './PositionDot';
 

@@ -1,9 +1,9 @@
-import {caveat, type Findings} from '../../entities/findings';
-import {useWhereabouts} from '../../services/location/useWhereabouts';
+import {caveat, type SearchResults} from '../../entities/searchResults';
+import {useLocationState} from '../../hooks/location/useLocationState';
 import Notice from '../Notice';
 
 interface Props {
-    findings: Findings | undefined;
+    results: SearchResults | undefined;
     onLocate(): void;
 }
 
@@ -13,14 +13,14 @@ const LOCATION_TROUBLE = {
 };
 
 /** Whatever explains the list, before its first place. */
-export default function ResultsNotes({findings, onLocate}: Props) {
-    const {status} = useWhereabouts();
+export default function ResultsNotes({results, onLocate}: Props) {
+    const {status} = useLocationState();
     const trouble = (status === 'denied' || status === 'unavailable') && LOCATION_TROUBLE[status];
-    const note = findings && caveat(findings);
+    const note = results && caveat(results);
     return (
         <>
             {note ? <Notice tone="neutral" icon="magnify" message={note} /> : null}
-            {trouble && findings && !findings.search.q && (
+            {trouble && results && !results.search.q && (
                 <Notice
                     tone="neutral"
                     icon="map-marker-off-outline"

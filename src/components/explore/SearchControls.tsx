@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {countFilters, type FilterTopic} from '../../entities/filters';
-import type {Explore} from '../../services/explore/useExplore';
+import type {Explore} from '../../hooks/explore/useExplore';
 import {GUTTER} from '../../styles/tokens';
 import FilterChips from './FilterChips';
 import RefineSheet from './RefineSheet';

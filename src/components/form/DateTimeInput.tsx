@@ -2,11 +2,11 @@ import {DateTime} from 'luxon';
 import {useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import type {DatePickerProps} from '../../definitions/Views';
-import {useServices} from '../../services/useServices';
+import {useInputStyles} from '../../hooks/forms/useInputStyles';
+import {useServices} from '../../hooks/useServices';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
-import {useInputStyles} from './useInputStyles';
 
 const MODES = {
     date: {icon: 'calendar-blank-outline', prompt: 'Choose a date', stored: 'yyyy-MM-dd', shown: 'MMMM d, yyyy'},

@@ -1,7 +1,7 @@
 import {useEffect, useRef, type ReactNode} from 'react';
 import {AccessibilityInfo, StyleSheet, View, type ScrollView} from 'react-native';
-import type {Submission} from '../../services/forms/useSchemaForm';
-import {useDiscardGuard} from '../../services/navigation/useDiscardGuard';
+import type {Submission} from '../../hooks/forms/useSchemaForm';
+import {useDiscardGuard} from '../../hooks/navigation/useDiscardGuard';
 import Button from '../Button';
 import Notice from '../Notice';
 import OfflineBanner from '../OfflineBanner';

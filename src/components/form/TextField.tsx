@@ -2,10 +2,10 @@ import {textLength} from '@sevenish/contract';
 import {useState} from 'react';
 import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
 import {TextInput, type TextInputProps} from 'react-native';
-import {useColors} from '../../styles/theme';
+import {useInputStyles} from '../../hooks/forms/useInputStyles';
+import {useColors} from '../../hooks/theme/useColors';
 import {LARGEST_FONT_SCALE} from '../../styles/typography';
 import Field from './Field';
-import {useInputStyles} from './useInputStyles';
 
 interface Props<V extends FieldValues> extends Omit<TextInputProps, 'value' | 'maxLength' | 'style'> {
     control: Control<V>;

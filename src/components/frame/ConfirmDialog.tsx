@@ -1,7 +1,7 @@
 import {Dialog} from '@rneui/themed';
 import {ScrollView, View} from 'react-native';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import type {Confirmation} from '../../services/navigation/dialogs';
-import {themedStyles} from '../../styles/theme';
 import AfterClosing from '../AfterClosing';
 import Button from '../Button';
 import Text from '../Text';

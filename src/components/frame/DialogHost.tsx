@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {useStore} from 'zustand';
+import {useScreen} from '../../hooks/navigation/useScreen';
 import type {Question} from '../../services/navigation/dialogs';
-import {useScreen} from '../../services/navigation/screen';
 import MenuRow from '../MenuRow';
 import Sheet from '../Sheet';
 import ConfirmDialog from './ConfirmDialog';

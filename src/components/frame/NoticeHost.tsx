@@ -1,11 +1,11 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
-import {useScreen} from '../../services/navigation/screen';
-import {useScreenVisible} from '../../services/navigation/useScreenVisible';
+import {useScreen} from '../../hooks/navigation/useScreen';
+import {useScreenVisible} from '../../hooks/navigation/useScreenVisible';
+import {themedStyles} from '../../hooks/theme/themedStyles';
+import {useServices} from '../../hooks/useServices';
 import type {Banner} from '../../services/notices';
-import {useServices} from '../../services/useServices';
-import {themedStyles} from '../../styles/theme';
 import {GUTTER, SHADOW} from '../../styles/tokens';
 import Icon from '../Icon';
 import IconButton from '../IconButton';

@@ -1,6 +1,6 @@
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import type {Outing} from '../../services/calendar/additions';
-import {useAddToCalendar} from '../../services/calendar/useCalendar';
+import type {Outing} from '../../entities/calendarAdditions';
+import {useAddToCalendar} from '../../hooks/calendar/useCalendar';
 import Button from '../Button';
 import Notice from '../Notice';
 

@@ -1,7 +1,7 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useRef, useState} from 'react';
 import type {FeedRow} from '../../factories/feedRows';
-import {useHappening} from '../../services/happening/useHappening';
+import {useHappening} from '../../hooks/happening/useHappening';
 import SectionState from '../SectionState';
 import Sheet from '../Sheet';
 import SkeletonRows from '../SkeletonRows';

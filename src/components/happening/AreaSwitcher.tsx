@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import type {AreaChoice} from '../../services/happening/useAreaChoice';
+import type {AreaChoice} from '../../hooks/happening/useAreaChoice';
 import {GUTTER} from '../../styles/tokens';
 import SegmentedControl from '../SegmentedControl';
 

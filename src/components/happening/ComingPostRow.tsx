@@ -2,7 +2,7 @@ import type {PlaceCard, Post} from '@sevenish/contract';
 import {View} from 'react-native';
 import {formatDate} from '../../entities/happeningDays';
 import {postSchedule} from '../../entities/postWording';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {RADIUS} from '../../styles/tokens';
 import Text from '../Text';
 import ItemFrame from './ItemFrame';

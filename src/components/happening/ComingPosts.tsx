@@ -1,7 +1,7 @@
 import {PAGE_SIZE, tierAllows, type Place} from '@sevenish/contract';
 import {skipToken} from '@tanstack/react-query';
 import {useState} from 'react';
-import {useApiQuery} from '../../services/api/useApiQuery';
+import {useApiQuery} from '../../hooks/api/useApiQuery';
 import Button from '../Button';
 import SectionHeader from '../SectionHeader';
 import SectionState from '../SectionState';

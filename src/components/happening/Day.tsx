@@ -1,6 +1,6 @@
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {dayHeading, formatDate} from '../../entities/happeningDays';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {RADIUS} from '../../styles/tokens';
 import Text from '../Text';
 import Touchable from '../Touchable';

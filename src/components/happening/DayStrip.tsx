@@ -2,7 +2,7 @@ import {daysBetween} from '@sevenish/contract';
 import {useEffect, useRef} from 'react';
 import {FlatList, useWindowDimensions} from 'react-native';
 import {comingDays} from '../../entities/happeningDays';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {TOUCH_TARGET} from '../../styles/tokens';
 import Day, {type DayChoice} from './Day';
 

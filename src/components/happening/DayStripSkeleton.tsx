@@ -1,8 +1,8 @@
 import {range} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, RADIUS} from '../../styles/tokens';
-import Bone from '../Bone';
 import Loading from '../Loading';
+import SkeletonShape from '../SkeletonShape';
 
 const styles = StyleSheet.create({
     strip: {flexDirection: 'row', gap: 6, paddingHorizontal: GUTTER, paddingVertical: 8},
@@ -14,7 +14,7 @@ export default function DayStripSkeleton() {
         <Loading style={styles.strip}>
             {range(7).map(day => (
                 <View key={day} style={styles.day}>
-                    <Bone height={56} radius={RADIUS} />
+                    <SkeletonShape height={56} radius={RADIUS} />
                 </View>
             ))}
         </Loading>

@@ -2,9 +2,9 @@ import {FEED_LIMITS, formatPostTimes, photoPath, type FeedItem} from '@sevenish/
 import {compact, range} from 'es-toolkit';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useDistance} from '../../services/location/useDistance';
-import {useShownPhotos} from '../../services/photos/useShownPhotos';
-import {useOpenPlace} from '../../services/places/usePlace';
+import {useDistance} from '../../hooks/location/useDistance';
+import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
+import {useOpenPlace} from '../../hooks/places/usePlace';
 import {RADIUS} from '../../styles/tokens';
 import PlacePhoto from '../places/PlacePhoto';
 import PlaceThumbnail from '../places/PlaceThumbnail';

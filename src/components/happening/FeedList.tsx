@@ -2,7 +2,7 @@ import type {FlashListRef} from '@shopify/flash-list';
 import type {ReactElement, Ref} from 'react';
 import {dayHeading} from '../../entities/happeningDays';
 import type {FeedRow} from '../../factories/feedRows';
-import type {PagedQuery} from '../../services/api/usePagedQuery';
+import type {PagedQuery} from '../../hooks/api/usePagedQuery';
 import PagedList from '../PagedList';
 import MapDataCredit from '../places/MapDataCredit';
 import Row from '../Row';

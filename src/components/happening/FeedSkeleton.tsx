@@ -1,8 +1,8 @@
 import {range} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, RADIUS} from '../../styles/tokens';
-import Bone from '../Bone';
 import Loading from '../Loading';
+import SkeletonShape from '../SkeletonShape';
 
 const styles = StyleSheet.create({
     cards: {flexShrink: 1, overflow: 'hidden'},
@@ -14,9 +14,9 @@ export default function FeedSkeleton() {
         <Loading style={styles.cards}>
             {range(3).map(card => (
                 <View key={card} style={styles.card}>
-                    <Bone height={120} radius={RADIUS} />
-                    <Bone width="65%" height={16} />
-                    <Bone width="40%" height={12} />
+                    <SkeletonShape height={120} radius={RADIUS} />
+                    <SkeletonShape width="65%" height={16} />
+                    <SkeletonShape width="40%" height={12} />
                 </View>
             ))}
         </Loading>

@@ -2,8 +2,8 @@ import {placeLink, type FeedItem, type PlaceCard, type Post} from '@sevenish/con
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {toCalendarEntry} from '../../factories/calendarEntry';
-import {useItemMenu} from '../../services/happening/useItemMenu';
-import {themedStyles} from '../../styles/theme';
+import {useItemMenu} from '../../hooks/happening/useItemMenu';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import IconButton from '../IconButton';
 import Text from '../Text';

@@ -9,7 +9,7 @@ import Animated, {
     withRepeat,
     withTiming,
 } from 'react-native-reanimated';
-import {useScreenVisible} from '../../services/navigation/useScreenVisible';
+import {useScreenVisible} from '../../hooks/navigation/useScreenVisible';
 import TickerSpecials from './TickerSpecials';
 
 interface Props {

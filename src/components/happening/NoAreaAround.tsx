@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import type {CurrentArea} from '../../services/areas/useCurrentArea';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useServices} from '../../services/useServices';
+import type {CurrentArea} from '../../hooks/areas/useCurrentArea';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useServices} from '../../hooks/useServices';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import ErrorState from '../ErrorState';

@@ -1,4 +1,4 @@
-import {useNavigation} from '../../services/navigation/useNavigation';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import EmptyState from '../EmptyState';
 
 interface Props {

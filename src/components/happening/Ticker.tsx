@@ -2,7 +2,7 @@ import type {TonightSpecial} from '@sevenish/contract';
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import IconButton from '../IconButton';
 import Text from '../Text';

@@ -1,7 +1,7 @@
 import type {TonightSpecial} from '@sevenish/contract';
 import {noop} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
-import {useOpenPlace} from '../../services/places/usePlace';
+import {useOpenPlace} from '../../hooks/places/usePlace';
 import Text from '../Text';
 import Touchable from '../Touchable';
 

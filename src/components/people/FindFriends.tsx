@@ -1,5 +1,5 @@
-import {useInviteLink} from '../../services/friends/useInviteLink';
-import {useNavigation} from '../../services/navigation/useNavigation';
+import {useInviteLink} from '../../hooks/friends/useInviteLink';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import MenuRow from '../MenuRow';
 import SectionHeader from '../SectionHeader';
 import IconAvatar from './IconAvatar';

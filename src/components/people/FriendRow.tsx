@@ -1,10 +1,10 @@
 import type {Person} from '@sevenish/contract';
 import {memo} from 'react';
 import {partyOf} from '../../entities/chatWording';
-import {useApiMutation} from '../../services/api/useApiMutation';
-import {useOpenThread} from '../../services/chat/useOpenThread';
-import {usePartyMenu} from '../../services/friends/usePartyMenu';
-import {useDialogs} from '../../services/navigation/useDialogs';
+import {useApiMutation} from '../../hooks/api/useApiMutation';
+import {useOpenThread} from '../../hooks/chat/useOpenThread';
+import {usePartyMenu} from '../../hooks/friends/usePartyMenu';
+import {useDialogs} from '../../hooks/navigation/useDialogs';
 import Avatar from '../Avatar';
 import IconButton from '../IconButton';
 import PersonRow from './PersonRow';

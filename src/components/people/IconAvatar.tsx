@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import Icon, {type IconName} from '../Icon';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type {Person} from '@sevenish/contract';
 import {partyOf} from '../../entities/chatWording';
-import {usePartyMenu} from '../../services/friends/usePartyMenu';
-import {useRequestAction} from '../../services/friends/useRequestAction';
+import {usePartyMenu} from '../../hooks/friends/usePartyMenu';
+import {useRequestAction} from '../../hooks/friends/useRequestAction';
 import Avatar from '../Avatar';
 import Button from '../Button';
 import IconButton from '../IconButton';

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {useInviteLink} from '../../services/friends/useInviteLink';
-import {themedStyles} from '../../styles/theme';
+import {useInviteLink} from '../../hooks/friends/useInviteLink';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER, RADIUS} from '../../styles/tokens';
 import Button from '../Button';
 import Text from '../Text';

@@ -1,5 +1,5 @@
 import type {UnsentMessage} from '../../entities/thread';
-import {useMessageActions} from '../../services/chat/useMessageActions';
+import {useMessageActions} from '../../hooks/chat/useMessageActions';
 import IconAvatar from './IconAvatar';
 import PersonRow from './PersonRow';
 

@@ -1,5 +1,5 @@
 import type {FriendRequest} from '@sevenish/contract';
-import {useRequestAction} from '../../services/friends/useRequestAction';
+import {useRequestAction} from '../../hooks/friends/useRequestAction';
 import Avatar from '../Avatar';
 import Button from '../Button';
 import Row from '../Row';

@@ -1,5 +1,5 @@
 import type {PlaceCard} from '@sevenish/contract';
-import {useAddPhoto} from '../../services/photos/useAddPhoto';
+import {useAddPhoto} from '../../hooks/photos/useAddPhoto';
 import PlaceAction from '../places/PlaceAction';
 
 interface Props {

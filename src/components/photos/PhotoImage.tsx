@@ -1,7 +1,7 @@
 import {photoPath, type Photo, type PhotoSize} from '@sevenish/contract';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import {usePhotoHeaders} from '../../services/photos/usePhotoHeaders';
+import {usePhotoHeaders} from '../../hooks/photos/usePhotoHeaders';
 import Picture from '../Picture';
 
 interface Props {

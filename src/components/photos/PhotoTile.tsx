@@ -1,7 +1,7 @@
 import type {Photo} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import {spokenPhoto} from '../../entities/contributionWording';
-import {useNavigation} from '../../services/navigation/useNavigation';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import StatusLabel from '../StatusLabel';
 import Touchable from '../Touchable';
 import {GRID} from './grid';

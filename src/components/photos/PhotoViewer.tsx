@@ -2,20 +2,20 @@ import {ThemeProvider} from '@rneui/themed';
 import type {Photo} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {PagedQuery} from '../../services/api/usePagedQuery';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {usePhotoMenu} from '../../services/photos/usePhotoMenu';
-import {usePhotoOnShow} from '../../services/photos/usePhotoOnShow';
+import type {PagedQuery} from '../../hooks/api/usePagedQuery';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useCurrentPhoto} from '../../hooks/photos/useCurrentPhoto';
+import {usePhotoMenu} from '../../hooks/photos/usePhotoMenu';
 import {THEMES} from '../../styles/theme';
 import {FIXED_COLORS, PALETTES} from '../../styles/tokens';
 import EmptyState from '../EmptyState';
 import IconButton from '../IconButton';
+import Loading from '../Loading';
 import QueryState from '../QueryState';
+import SkeletonShape from '../SkeletonShape';
 import Text from '../Text';
 import PhotoCaption from './PhotoCaption';
 import PhotoPager from './PhotoPager';
-import Bone from '../Bone';
-import Loading from '../Loading';
 
 interface Props {
     query: PagedQuery<Photo>;
@@ -43,10 +43,10 @@ export default function PhotoViewer({query, firstId}: Props) {
     const {top, bottom} = useSafeAreaInsets();
     const navigation = useNavigation();
     const showMenu = usePhotoMenu();
-    const {photo, index, count, turnTo} = usePhotoOnShow(query, firstId);
+    const {photo, index, count, turnTo} = useCurrentPhoto(query, firstId);
     const skeleton = (
         <Loading>
-            <Bone height={280} radius={0} />
+            <SkeletonShape height={280} radius={0} />
         </Loading>
     );
     const missing =

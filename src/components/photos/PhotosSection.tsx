@@ -1,8 +1,8 @@
 import type {PlaceCard} from '@sevenish/contract';
 import {View} from 'react-native';
-import {usePagedQuery} from '../../services/api/usePagedQuery';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useAddPhoto} from '../../services/photos/useAddPhoto';
+import {usePagedQuery} from '../../hooks/api/usePagedQuery';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useAddPhoto} from '../../hooks/photos/useAddPhoto';
 import MenuRow from '../MenuRow';
 import Notice from '../Notice';
 import SectionHeader from '../SectionHeader';

@@ -1,7 +1,7 @@
-import {useDialogs} from '../../services/navigation/useDialogs';
+import {useDialogs} from '../../hooks/navigation/useDialogs';
+import {useUploads} from '../../hooks/photos/useUploads';
+import {useServices} from '../../hooks/useServices';
 import type {Upload} from '../../services/photos/createPhotoService';
-import {useUploads} from '../../services/photos/useUploads';
-import {useServices} from '../../services/useServices';
 import UploadRow from './UploadRow';
 
 interface Props {

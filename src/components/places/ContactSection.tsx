@@ -1,7 +1,7 @@
 import type {Place} from '@sevenish/contract';
 import {describeLink} from '../../entities/socialLinks';
-import {useOpenAddress} from '../../services/links/useOpenAddress';
-import {useDirections} from '../../services/places/useDirections';
+import {useOpenAddress} from '../../hooks/links/useOpenAddress';
+import {useDirections} from '../../hooks/places/useDirections';
 import LinkRow from '../LinkRow';
 import MenuRow from '../MenuRow';
 import SectionHeader from '../SectionHeader';

@@ -1,8 +1,8 @@
 import type {PhotoSummary} from '@sevenish/contract';
 import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useTap} from '../../utils/useTap';
+import {useTap} from '../../hooks/gestures/useTap';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import Touchable from '../Touchable';
 import PhotoCarousel from './PhotoCarousel';
 

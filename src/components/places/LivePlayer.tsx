@@ -1,7 +1,7 @@
 import {debounce} from 'es-toolkit';
 import {useEffect, useMemo, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useServices} from '../../services/useServices';
+import {useServices} from '../../hooks/useServices';
 import {FIXED_COLORS} from '../../styles/tokens';
 import StatusLabel from '../StatusLabel';
 

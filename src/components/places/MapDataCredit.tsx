@@ -1,5 +1,5 @@
-import {useOpenAddress} from '../../services/links/useOpenAddress';
-import {themedStyles} from '../../styles/theme';
+import {useOpenAddress} from '../../hooks/links/useOpenAddress';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import {TYPOGRAPHY} from '../../styles/typography';
 import TextLink from '../TextLink';

@@ -2,7 +2,7 @@ import type {PlaceCard} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {openStatusOf} from '../../entities/placeWording';
-import {useMinute} from '../../utils/useMinute';
+import {useMinute} from '../../hooks/time/useMinute';
 import StatusLabel from '../StatusLabel';
 import Text from '../Text';
 

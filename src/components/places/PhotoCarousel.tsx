@@ -3,9 +3,9 @@ import {useEffect, useRef} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {Carousel, Pagination, type CarouselPanGesture, type CarouselRef} from 'react-native-reanimated-carousel';
-import {themedStyles} from '../../styles/theme';
+import {SLOP} from '../../hooks/gestures/useTap';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {FIXED_COLORS} from '../../styles/tokens';
-import {SLOP} from '../../utils/useTap';
 import PlacePhoto from './PlacePhoto';
 
 interface Props {

@@ -1,5 +1,5 @@
 import {useWindowDimensions} from 'react-native';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {RADIUS, TOUCH_TARGET} from '../../styles/tokens';
 import Icon, {type IconName} from '../Icon';
 import Text from '../Text';

@@ -1,6 +1,6 @@
 import type {PlaceCard} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
-import {useDirections} from '../../services/places/useDirections';
+import {useDirections} from '../../hooks/places/useDirections';
 import {GUTTER} from '../../styles/tokens';
 import SendAction from '../chat/SendAction';
 import SaveAction from '../contribute/SaveAction';

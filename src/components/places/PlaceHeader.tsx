@@ -1,8 +1,8 @@
 import type {Place, PlaceCard} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import {streetOf} from '../../entities/placeWording';
-import {useDistance} from '../../services/location/useDistance';
-import {useShownPhotos} from '../../services/photos/useShownPhotos';
+import {useDistance} from '../../hooks/location/useDistance';
+import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
 import {GUTTER} from '../../styles/tokens';
 import Text from '../Text';
 import CuisineTile from './CuisineTile';

@@ -4,10 +4,10 @@ import {uniqBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useSurroundings} from '../../services/location/useSurroundings';
-import {usePlaceSearch, useRankedPlaces} from '../../services/places/usePlaceSearch';
+import {useDefaultScope} from '../../hooks/location/useDefaultScope';
+import {usePlaceSearch, useRankedPlaces} from '../../hooks/places/usePlaceSearch';
+import {useDebounced} from '../../hooks/time/useDebounced';
 import {GUTTER} from '../../styles/tokens';
-import {useSettled} from '../../utils/useSettled';
 import EmptyState from '../EmptyState';
 import QueryState from '../QueryState';
 import SearchField from '../SearchField';
@@ -32,8 +32,8 @@ const styles = StyleSheet.create({
 export default function PlacePicker({onPick, suggested = [], excludedIds = [], renderRow}: Props) {
     const {bottom} = useSafeAreaInsets();
     const [typed, setTyped] = useState('');
-    const name = useSettled(typed.trim());
-    const scope = useSurroundings();
+    const name = useDebounced(typed.trim());
+    const scope = useDefaultScope();
     const query = usePlaceSearch(scope && {bbox: scope.box, q: name || undefined});
     const found = useRankedPlaces(query.data);
     const places = uniqBy([...(name ? [] : suggested), ...found], ({id}) => id).filter(

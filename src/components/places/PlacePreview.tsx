@@ -1,10 +1,10 @@
 import {photoPath, type PlaceCard} from '@sevenish/contract';
 import {View} from 'react-native';
 import {openStatusOf, spokenPlace} from '../../entities/placeWording';
-import {useDistance} from '../../services/location/useDistance';
-import {useShownPhotos} from '../../services/photos/useShownPhotos';
-import {themedStyles} from '../../styles/theme';
-import {useMinute} from '../../utils/useMinute';
+import {useDistance} from '../../hooks/location/useDistance';
+import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
+import {themedStyles} from '../../hooks/theme/themedStyles';
+import {useMinute} from '../../hooks/time/useMinute';
 import Text from '../Text';
 import Touchable, {type TouchableProps} from '../Touchable';
 import CuisineTile from './CuisineTile';

@@ -1,7 +1,7 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GUTTER, RADIUS} from '../../styles/tokens';
-import Bone from '../Bone';
 import Loading from '../Loading';
+import SkeletonShape from '../SkeletonShape';
 
 const styles = StyleSheet.create({
     summary: {gap: 12, padding: GUTTER},
@@ -10,12 +10,12 @@ const styles = StyleSheet.create({
 export default function PlaceSkeleton() {
     return (
         <Loading>
-            <Bone height={useWindowDimensions().width / 2} radius={0} />
+            <SkeletonShape height={useWindowDimensions().width / 2} radius={0} />
             <View style={styles.summary}>
-                <Bone width="65%" height={26} />
-                <Bone width="50%" height={14} />
-                <Bone width="40%" height={14} />
-                <Bone height={58} radius={RADIUS} />
+                <SkeletonShape width="65%" height={26} />
+                <SkeletonShape width="50%" height={14} />
+                <SkeletonShape width="40%" height={14} />
+                <SkeletonShape height={58} radius={RADIUS} />
             </View>
         </Loading>
     );

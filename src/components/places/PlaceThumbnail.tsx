@@ -1,5 +1,5 @@
 import type {PlaceCard} from '@sevenish/contract';
-import {useShownPhotos} from '../../services/photos/useShownPhotos';
+import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
 import {RADIUS} from '../../styles/tokens';
 import CuisineTile from './CuisineTile';
 import PlacePhoto from './PlacePhoto';

@@ -1,5 +1,5 @@
 import type {Place} from '@sevenish/contract';
-import {useNavigation} from '../../services/navigation/useNavigation';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import MessagePlaceRow from '../chat/MessagePlaceRow';
 import SurveyRow from '../contribute/SurveyRow';
 import LinkRow from '../LinkRow';

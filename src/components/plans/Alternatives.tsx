@@ -1,6 +1,6 @@
 import type {BallotPlace, Plan} from '@sevenish/contract';
 import {StyleSheet} from 'react-native';
-import {usePlanActions} from '../../services/plans/usePlanActions';
+import {usePlanActions} from '../../hooks/plans/usePlanActions';
 import Button from '../Button';
 import BallotRow from './BallotRow';
 

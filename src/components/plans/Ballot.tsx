@@ -1,5 +1,5 @@
 import {ALL_OPEN_LABEL, leaderOf, VOTE_LABELS, VOTES, type Plan} from '@sevenish/contract';
-import {useVote} from '../../services/plans/usePlan';
+import {useVote} from '../../hooks/plans/usePlan';
 import SectionHeader from '../SectionHeader';
 import SegmentedControl from '../SegmentedControl';
 import BallotFooter from './BallotFooter';

@@ -1,8 +1,8 @@
 import {PLAN_LIMITS, type Plan} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import {closingRule} from '../../entities/planWording';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {usePlanActions} from '../../services/plans/usePlanActions';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {usePlanActions} from '../../hooks/plans/usePlanActions';
 import {GUTTER} from '../../styles/tokens';
 import Button from '../Button';
 import Text from '../Text';

@@ -1,8 +1,8 @@
 import type {BallotPlace} from '@sevenish/contract';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useOpenPlace} from '../../services/places/usePlace';
-import {themedStyles} from '../../styles/theme';
+import {useOpenPlace} from '../../hooks/places/usePlace';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import MealPlace from './MealPlace';
 import TallyBar from './TallyBar';

@@ -1,7 +1,7 @@
 import {formatMealTime, type Plan} from '@sevenish/contract';
-import {useRemoveFromCalendar} from '../../services/calendar/useCalendar';
-import {usePlanActions} from '../../services/plans/usePlanActions';
-import {useMinute} from '../../utils/useMinute';
+import {useRemoveFromCalendar} from '../../hooks/calendar/useCalendar';
+import {usePlanActions} from '../../hooks/plans/usePlanActions';
+import {useMinute} from '../../hooks/time/useMinute';
 import EmptyState from '../EmptyState';
 import Notice from '../Notice';
 

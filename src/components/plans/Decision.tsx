@@ -1,7 +1,7 @@
 import {mealEndsAt, PICKED_LABEL, planLink, type BallotPlace, type Plan} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import {toCalendarEntry} from '../../factories/calendarEntry';
-import {useDirections} from '../../services/places/useDirections';
+import {useDirections} from '../../hooks/places/useDirections';
 import {GUTTER} from '../../styles/tokens';
 import Button from '../Button';
 import AddToCalendar from '../happening/AddToCalendar';

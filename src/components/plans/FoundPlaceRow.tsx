@@ -1,6 +1,6 @@
 import type {MealTime, PlaceCard} from '@sevenish/contract';
-import {useMealHours} from '../../services/plans/useMealHours';
-import {themedStyles} from '../../styles/theme';
+import {useMealHours} from '../../hooks/plans/useMealHours';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import MealPlace from './MealPlace';
 

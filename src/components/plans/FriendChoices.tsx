@@ -1,6 +1,6 @@
 import {PLAN_LIMITS, type PlanForm} from '@sevenish/contract';
 import {useController, type Control} from 'react-hook-form';
-import {useFriends} from '../../services/friends/useFriends';
+import {useFriends} from '../../hooks/friends/useFriends';
 import ChoiceRow from '../ChoiceRow';
 import IconAvatar from '../people/IconAvatar';
 import SectionState from '../SectionState';

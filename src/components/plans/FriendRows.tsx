@@ -1,6 +1,6 @@
 import {PLAN_LIMITS, type Person} from '@sevenish/contract';
 import {xor} from 'es-toolkit';
-import {useOnlyOffered} from '../../services/plans/useOnlyOffered';
+import {useOnlyOffered} from '../../hooks/plans/useOnlyOffered';
 import Avatar from '../Avatar';
 import ChoiceRow from '../ChoiceRow';
 import ShortList from './ShortList';

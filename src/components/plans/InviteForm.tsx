@@ -2,11 +2,11 @@ import {PLAN_LIMITS, planInvitationSchema, type Person, type Plan} from '@seveni
 import {differenceBy} from 'es-toolkit';
 import {useController} from 'react-hook-form';
 import {invitationRule} from '../../entities/planWording';
-import {useApiMutation} from '../../services/api/useApiMutation';
-import {useSchemaForm} from '../../services/forms/useSchemaForm';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useGuests} from '../../services/plans/useGuests';
-import {RELOADS_PLANS} from '../../services/plans/usePlan';
+import {useApiMutation} from '../../hooks/api/useApiMutation';
+import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useGuests} from '../../hooks/plans/useGuests';
+import {RELOADS_PLANS} from '../../hooks/plans/usePlan';
 import EmptyState from '../EmptyState';
 import FormScreen from '../form/FormScreen';
 import ScrollPage from '../ScrollPage';

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {spokenMealPlace, type PlaceAtMeal} from '../../entities/planWording';
-import {useDistance} from '../../services/location/useDistance';
+import {useDistance} from '../../hooks/location/useDistance';
 import PlaceFacts from '../places/PlaceFacts';
 import PlaceThumbnail from '../places/PlaceThumbnail';
 import StatusLabel from '../StatusLabel';

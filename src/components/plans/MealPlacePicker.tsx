@@ -1,8 +1,8 @@
 import type {MealTime, PlaceCard} from '@sevenish/contract';
 import {useRef} from 'react';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useSavedPlaces} from '../../services/saves/useSaved';
-import {useServices} from '../../services/useServices';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useSavedPlaces} from '../../hooks/saves/useSaved';
+import {useServices} from '../../hooks/useServices';
 import OfflineBanner from '../OfflineBanner';
 import PlacePicker from '../places/PlacePicker';
 import FoundPlaceRow from './FoundPlaceRow';

@@ -1,9 +1,9 @@
 import {MEAL_HOURS_LABELS, PLAN_LIMITS, type MealTime, type PlanForm} from '@sevenish/contract';
 import {union, xor} from 'es-toolkit';
 import {useController, type Control} from 'react-hook-form';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useCandidates} from '../../services/plans/useCandidates';
-import {useOnlyOffered} from '../../services/plans/useOnlyOffered';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useCandidates} from '../../hooks/plans/useCandidates';
+import {useOnlyOffered} from '../../hooks/plans/useOnlyOffered';
 import ChoiceRow from '../ChoiceRow';
 import MenuRow from '../MenuRow';
 import Notice from '../Notice';

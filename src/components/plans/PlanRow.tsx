@@ -1,8 +1,8 @@
 import {formatMealTime, type PlanState, type PlanSummary} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {markOf} from '../../entities/planWording';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useMinute} from '../../utils/useMinute';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useMinute} from '../../hooks/time/useMinute';
 import type {IconName} from '../Icon';
 import IconAvatar from '../people/IconAvatar';
 import PersonRow from '../people/PersonRow';

@@ -1,5 +1,5 @@
 import {rankByVotes, type Plan} from '@sevenish/contract';
-import {useGuests} from '../../services/plans/useGuests';
+import {useGuests} from '../../hooks/plans/useGuests';
 import Notice from '../Notice';
 import Alternatives from './Alternatives';
 import Ballot from './Ballot';

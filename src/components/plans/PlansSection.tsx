@@ -1,4 +1,4 @@
-import {useComingPlans} from '../../services/plans/useComingPlans';
+import {useComingPlans} from '../../hooks/plans/useComingPlans';
 import SectionHeader from '../SectionHeader';
 import SectionState from '../SectionState';
 import SkeletonRows from '../SkeletonRows';

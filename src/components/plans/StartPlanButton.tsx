@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {useNavigation} from '../../services/navigation/useNavigation';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {GUTTER} from '../../styles/tokens';
 import Button from '../Button';
 

@@ -1,6 +1,6 @@
 import {formatTally, VOTES, type Tally} from '@sevenish/contract';
 import {View} from 'react-native';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import Text from '../Text';
 
 interface Props {

@@ -1,9 +1,9 @@
 import {countOf, mealEndsAt, type Plan, type PlanVoter} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useGuests} from '../../services/plans/useGuests';
-import {useAccount} from '../../services/session/useAccount';
-import {useMinute} from '../../utils/useMinute';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useGuests} from '../../hooks/plans/useGuests';
+import {useAccount} from '../../hooks/session/useAccount';
+import {useMinute} from '../../hooks/time/useMinute';
 import Avatar from '../Avatar';
 import Button from '../Button';
 import MenuRow from '../MenuRow';

@@ -1,9 +1,9 @@
 import {photoPath, type BallotPlace} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import {spokenMealPlace} from '../../entities/planWording';
-import {useDistance} from '../../services/location/useDistance';
-import {useShownPhotos} from '../../services/photos/useShownPhotos';
-import {useOpenPlace} from '../../services/places/usePlace';
+import {useDistance} from '../../hooks/location/useDistance';
+import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
+import {useOpenPlace} from '../../hooks/places/usePlace';
 import CuisineTile from '../places/CuisineTile';
 import PlaceFacts from '../places/PlaceFacts';
 import PlacePhoto from '../places/PlacePhoto';

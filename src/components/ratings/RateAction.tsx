@@ -1,5 +1,5 @@
 import type {PlaceCard} from '@sevenish/contract';
-import {useNavigation} from '../../services/navigation/useNavigation';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import PlaceAction from '../places/PlaceAction';
 
 interface Props {

@@ -2,7 +2,7 @@ import {countOf, MAX_STARS, type RatingSummary} from '@sevenish/contract';
 import {rangeRight} from 'es-toolkit';
 import {View} from 'react-native';
 import {formatRating} from '../../entities/placeWording';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import Meter from '../Meter';
 import Text from '../Text';

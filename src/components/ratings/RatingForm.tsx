@@ -1,9 +1,9 @@
 import {MAX_RATING_LENGTH, ratingFormSchema, type Rating} from '@sevenish/contract';
 import {useController} from 'react-hook-form';
-import {useSchemaForm} from '../../services/forms/useSchemaForm';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useRate} from '../../services/ratings/useRatings';
-import {useServices} from '../../services/useServices';
+import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useRate} from '../../hooks/ratings/useRatings';
+import {useServices} from '../../hooks/useServices';
 import FormSubject from '../contribute/FormSubject';
 import FormScreen from '../form/FormScreen';
 import TextField from '../form/TextField';

@@ -1,6 +1,6 @@
 import type {PlaceCard} from '@sevenish/contract';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useRatingMenu, useRatings} from '../../services/ratings/useRatings';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useRatingMenu, useRatings} from '../../hooks/ratings/useRatings';
 import MenuRow from '../MenuRow';
 import SectionHeader from '../SectionHeader';
 import SectionState from '../SectionState';

@@ -1,6 +1,6 @@
 import type {Party} from '@sevenish/contract';
-import {useBlocking} from '../../services/friends/useBlocking';
-import {useDialogs} from '../../services/navigation/useDialogs';
+import {useBlocking} from '../../hooks/friends/useBlocking';
+import {useDialogs} from '../../hooks/navigation/useDialogs';
 import Button from '../Button';
 import PartyAvatar from '../people/PartyAvatar';
 import Row from '../Row';

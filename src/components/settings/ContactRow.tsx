@@ -1,4 +1,4 @@
-import {useApiQuery} from '../../services/api/useApiQuery';
+import {useApiQuery} from '../../hooks/api/useApiQuery';
 import LinkRow from '../LinkRow';
 import MenuRow from '../MenuRow';
 import SkeletonRows from '../SkeletonRows';

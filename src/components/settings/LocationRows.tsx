@@ -1,6 +1,6 @@
 import {useStore} from 'zustand';
-import {usePreference} from '../../services/preferences';
-import {useServices} from '../../services/useServices';
+import {usePreference} from '../../hooks/settings/usePreference';
+import {useServices} from '../../hooks/useServices';
 import Notice from '../Notice';
 import SwitchRow from '../SwitchRow';
 

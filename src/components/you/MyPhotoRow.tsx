@@ -1,7 +1,7 @@
 import type {Photo} from '@sevenish/contract';
 import {View} from 'react-native';
 import {formatDayShared, REVIEW_MARKS} from '../../entities/contributionWording';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import PhotoFrame from '../photos/PhotoFrame';
 import PhotoImage from '../photos/PhotoImage';

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useProfilePhoto} from '../../services/photos/useProfilePhoto';
-import {useAccount} from '../../services/session/useAccount';
-import {themedStyles} from '../../styles/theme';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useProfilePhoto} from '../../hooks/photos/useProfilePhoto';
+import {useAccount} from '../../hooks/session/useAccount';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import Avatar from '../Avatar';
 import Icon from '../Icon';

@@ -1,11 +1,11 @@
 import type {PlaceCard} from '@sevenish/contract';
 import {View} from 'react-native';
-import {useSendPlace} from '../../services/chat/useSendPlace';
-import {useMenu} from '../../services/navigation/useMenu';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useOpenPlace} from '../../services/places/usePlace';
-import {useSaveToggle} from '../../services/saves/useSaved';
-import {themedStyles} from '../../styles/theme';
+import {useSendPlace} from '../../hooks/chat/useSendPlace';
+import {useMenu} from '../../hooks/navigation/useMenu';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useOpenPlace} from '../../hooks/places/usePlace';
+import {useSaveToggle} from '../../hooks/saves/useSaved';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import IconButton from '../IconButton';
 import PlaceRow from '../places/PlaceRow';
 

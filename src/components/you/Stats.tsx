@@ -1,6 +1,6 @@
 import type {OutputOf} from '@sevenish/contract';
 import {View} from 'react-native';
-import {themedStyles} from '../../styles/theme';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER, RADIUS} from '../../styles/tokens';
 import Text from '../Text';
 

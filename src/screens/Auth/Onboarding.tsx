@@ -9,9 +9,9 @@ import StepBar from '../../components/auth/StepBar';
 import EmptyState from '../../components/EmptyState';
 import ScrollPage from '../../components/ScrollPage';
 import type {ScreenOptions} from '../../definitions/Navigator';
+import {useScreen} from '../../hooks/navigation/useScreen';
+import {useServices} from '../../hooks/useServices';
 import {isRefusal} from '../../services/api/errors';
-import {useScreen} from '../../services/navigation/screen';
-import {useServices} from '../../services/useServices';
 
 export const options: ScreenOptions = {topBar: {hidden: true}};
 

@@ -8,8 +8,8 @@ import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import TextLink from '../../components/TextLink';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useOpenAddress} from '../../services/links/useOpenAddress';
-import {useSignIn} from '../../services/session/useSignIn';
+import {useOpenAddress} from '../../hooks/links/useOpenAddress';
+import {useSignIn} from '../../hooks/session/useSignIn';
 import {FIXED_COLORS} from '../../styles/tokens';
 
 export const options: ScreenOptions = {topBar: {hidden: true}, lightStatusBar: true};

@@ -9,8 +9,8 @@ import Receipt from '../../components/contribute/Receipt';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useApiMutation} from '../../services/api/useApiMutation';
-import {useSchemaForm} from '../../services/forms/useSchemaForm';
+import {useApiMutation} from '../../hooks/api/useApiMutation';
+import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
 import {newId} from '../../utils/newId';
 
 export const options: ScreenOptions = {topBar: {title: 'Add a place'}};
@@ -39,8 +39,8 @@ export default function AddPlace() {
     const {control} = form;
 
     if (addition.data?.status === 'live') {
-        const news = `Your earlier try arrived, and ${addition.data.name} is on the map as you sent it then.`;
-        return <Receipt title="Approved" message={`${news} If a detail is wrong, report it from its page.`} />;
+        const outcome = `Your earlier try arrived, and ${addition.data.name} is on the map as you sent it then.`;
+        return <Receipt title="Approved" message={`${outcome} If a detail is wrong, report it from its page.`} />;
     }
     if (addition.data) {
         const {name, possibleDuplicate} = addition.data;

@@ -5,9 +5,9 @@ import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import Text from '../../components/Text';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useClaim} from '../../services/contribute/useClaim';
-import {useSchemaForm} from '../../services/forms/useSchemaForm';
-import {useAccount} from '../../services/session/useAccount';
+import {useClaim} from '../../hooks/contribute/useClaim';
+import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
+import {useAccount} from '../../hooks/session/useAccount';
 
 interface Props {
     placeId: string;

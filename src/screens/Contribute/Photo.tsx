@@ -2,7 +2,7 @@ import type {Paging} from '@sevenish/contract';
 import PhotoViewer from '../../components/photos/PhotoViewer';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {ContributeRoutes} from '../../definitions/routes/Contribute';
-import {usePagedQuery} from '../../services/api/usePagedQuery';
+import {usePagedQuery} from '../../hooks/api/usePagedQuery';
 
 type Props = ContributeRoutes['Contribute/Photo'];
 

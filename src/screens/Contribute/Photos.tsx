@@ -7,10 +7,10 @@ import GridSkeleton from '../../components/photos/GridSkeleton';
 import PhotoTile from '../../components/photos/PhotoTile';
 import UploadList from '../../components/photos/UploadList';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {usePagedQuery} from '../../services/api/usePagedQuery';
-import {useTopBar} from '../../services/navigation/useTopBar';
-import {useAddPhoto} from '../../services/photos/useAddPhoto';
-import {usePlace} from '../../services/places/usePlace';
+import {usePagedQuery} from '../../hooks/api/usePagedQuery';
+import {useTopBar} from '../../hooks/navigation/useTopBar';
+import {useAddPhoto} from '../../hooks/photos/useAddPhoto';
+import {usePlace} from '../../hooks/places/usePlace';
 import {GUTTER} from '../../styles/tokens';
 
 interface Props {

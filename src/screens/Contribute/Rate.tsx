@@ -1,7 +1,7 @@
 import QueryState from '../../components/QueryState';
 import RatingForm from '../../components/ratings/RatingForm';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useApiQuery} from '../../services/api/useApiQuery';
+import {useApiQuery} from '../../hooks/api/useApiQuery';
 
 interface Props {
     placeId: string;

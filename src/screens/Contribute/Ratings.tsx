@@ -5,9 +5,9 @@ import RatingBars from '../../components/ratings/RatingBars';
 import RatingRow from '../../components/ratings/RatingRow';
 import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useTopBar} from '../../services/navigation/useTopBar';
-import {useRatingMenu, useRatings} from '../../services/ratings/useRatings';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useTopBar} from '../../hooks/navigation/useTopBar';
+import {useRatingMenu, useRatings} from '../../hooks/ratings/useRatings';
 
 interface Props {
     placeId: string;

@@ -8,11 +8,11 @@ import TextField from '../../components/form/TextField';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {ContributeRoutes} from '../../definitions/routes/Contribute';
 import {describeReason, REPORTED_THINGS} from '../../entities/reportWording';
-import {useApiMutation} from '../../services/api/useApiMutation';
-import {useSchemaForm} from '../../services/forms/useSchemaForm';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useTopBar} from '../../services/navigation/useTopBar';
-import {useServices} from '../../services/useServices';
+import {useApiMutation} from '../../hooks/api/useApiMutation';
+import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useTopBar} from '../../hooks/navigation/useTopBar';
+import {useServices} from '../../hooks/useServices';
 import {GUTTER} from '../../styles/tokens';
 
 type Props = ContributeRoutes['Contribute/Report'];

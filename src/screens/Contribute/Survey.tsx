@@ -2,7 +2,7 @@ import SurveyForm from '../../components/contribute/SurveyForm';
 import EmptyState from '../../components/EmptyState';
 import QueryState from '../../components/QueryState';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useApiQuery} from '../../services/api/useApiQuery';
+import {useApiQuery} from '../../hooks/api/useApiQuery';
 
 interface Props {
     placeId: string;

@@ -8,12 +8,12 @@ import ResultsList from '../../components/explore/ResultsList';
 import SearchControls from '../../components/explore/SearchControls';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PanelStop} from '../../entities/panelStops';
-import {useExplore} from '../../services/explore/useExplore';
-import {useLocateMe} from '../../services/explore/useLocateMe';
-import {usePosition} from '../../services/location/useDistance';
-import {useBackButton} from '../../services/navigation/useBackButton';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useServices} from '../../services/useServices';
+import {useExplore} from '../../hooks/explore/useExplore';
+import {useLocateMe} from '../../hooks/explore/useLocateMe';
+import {usePosition} from '../../hooks/location/useDistance';
+import {useBackButton} from '../../hooks/navigation/useBackButton';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useServices} from '../../hooks/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'Explore', hidden: true}};
 
@@ -25,7 +25,7 @@ export default function Browse() {
     const locateMe = useLocateMe(() => explore.goTo(undefined));
     const [stop, setStop] = useState<PanelStop>('middle');
 
-    const awaitsRows = !explore.findings && !explore.error;
+    const awaitsRows = !explore.results && !explore.error;
     useEffect(() => {
         if (!awaitsRows) {
             offlineCopies.load();

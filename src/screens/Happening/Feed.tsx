@@ -7,9 +7,9 @@ import NoAreaAround from '../../components/happening/NoAreaAround';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScrollPage from '../../components/ScrollPage';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useAreaChoice} from '../../services/happening/useAreaChoice';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useTopBar} from '../../services/navigation/useTopBar';
+import {useAreaChoice} from '../../hooks/happening/useAreaChoice';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useTopBar} from '../../hooks/navigation/useTopBar';
 
 const CALENDAR_BUTTON = {id: 'calendar', label: 'Calendar', icon: 'calendar-month-outline'} as const;
 

@@ -5,12 +5,12 @@ import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import InviteOffer from '../../components/people/InviteOffer';
 import type {ScreenOptions} from '../../definitions/Navigator';
+import {useApiMutation} from '../../hooks/api/useApiMutation';
+import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useServices} from '../../hooks/useServices';
 import {isRefusal} from '../../services/api/errors';
-import {useApiMutation} from '../../services/api/useApiMutation';
-import {wholeList} from '../../services/chat/wholeList';
-import {useSchemaForm} from '../../services/forms/useSchemaForm';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useServices} from '../../services/useServices';
+import {wholeList} from '../../services/api/queries';
 
 export const options: ScreenOptions = {topBar: {title: 'Add by e-mail'}};
 

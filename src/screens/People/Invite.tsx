@@ -1,23 +1,23 @@
 import type {Invitation} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import Avatar from '../../components/Avatar';
-import Bone from '../../components/Bone';
 import Button from '../../components/Button';
 import Loading from '../../components/Loading';
 import OfflineBanner from '../../components/OfflineBanner';
 import QueryState from '../../components/QueryState';
 import ScrollPage from '../../components/ScrollPage';
+import SkeletonShape from '../../components/SkeletonShape';
 import Text from '../../components/Text';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PeopleRoutes} from '../../definitions/routes/People';
 import {partyOf} from '../../entities/chatWording';
+import {useApiMutation} from '../../hooks/api/useApiMutation';
+import {useApiQuery} from '../../hooks/api/useApiQuery';
+import {useOpenThread} from '../../hooks/chat/useOpenThread';
+import {useInviteLink} from '../../hooks/friends/useInviteLink';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useServices} from '../../hooks/useServices';
 import {invalidate} from '../../services/api/keys';
-import {useApiMutation} from '../../services/api/useApiMutation';
-import {useApiQuery} from '../../services/api/useApiQuery';
-import {useOpenThread} from '../../services/chat/useOpenThread';
-import {useInviteLink} from '../../services/friends/useInviteLink';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useServices} from '../../services/useServices';
 
 const AVATAR_SIZE = 96;
 
@@ -63,9 +63,9 @@ export default function Invite({code}: PeopleRoutes['People/Invite']) {
 
     const skeleton = (
         <Loading style={[styles.inviter, styles.skeleton]}>
-            <Bone width={AVATAR_SIZE} height={AVATAR_SIZE} radius={AVATAR_SIZE / 2} />
-            <Bone width={180} height={28} />
-            <Bone width={260} height={16} />
+            <SkeletonShape width={AVATAR_SIZE} height={AVATAR_SIZE} radius={AVATAR_SIZE / 2} />
+            <SkeletonShape width={180} height={28} />
+            <SkeletonShape width={260} height={16} />
         </Loading>
     );
     return (

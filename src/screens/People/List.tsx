@@ -2,22 +2,22 @@ import {PEOPLE_LINK} from '@sevenish/contract';
 import {noop} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
+import EmptyState from '../../components/EmptyState';
 import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
 import FindFriends from '../../components/people/FindFriends';
 import PeopleListRow from '../../components/people/PeopleListRow';
 import PlansSection from '../../components/plans/PlansSection';
 import SkeletonRows from '../../components/SkeletonRows';
-import EmptyState from '../../components/EmptyState';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import {toPeopleRows} from '../../factories/peopleRows';
-import {reloadPeople} from '../../services/chat/liveQueries';
-import {useWholeList} from '../../services/chat/wholeList';
-import {useFriends} from '../../services/friends/useFriends';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useTopBar} from '../../services/navigation/useTopBar';
-import {useQuietBanners} from '../../services/notifications/useQuietBanners';
-import {useServices} from '../../services/useServices';
+import {useWholeList} from '../../hooks/api/useWholeList';
+import {useFriends} from '../../hooks/friends/useFriends';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useTopBar} from '../../hooks/navigation/useTopBar';
+import {useMuteBanners} from '../../hooks/notifications/useMuteBanners';
+import {useServices} from '../../hooks/useServices';
+import {reloadPeople} from '../../services/cache/liveQueries';
 
 export const options: ScreenOptions = {topBar: {title: 'People'}};
 
@@ -36,7 +36,7 @@ export default function List() {
             toPeopleRows(requests.data, conversations.data, friends.data, unsent),
         [requests.data, conversations.data, friends.data, unsent],
     );
-    useQuietBanners(PEOPLE_LINK);
+    useMuteBanners(PEOPLE_LINK);
     useTopBar({
         right: [
             {

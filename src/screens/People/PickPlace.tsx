@@ -5,9 +5,9 @@ import OfflineBanner from '../../components/OfflineBanner';
 import PlacePicker from '../../components/places/PlacePicker';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PeopleRoutes} from '../../definitions/routes/People';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useSavedPlaces} from '../../services/saves/useSaved';
-import {useServices} from '../../services/useServices';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useSavedPlaces} from '../../hooks/saves/useSaved';
+import {useServices} from '../../hooks/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'Send a place'}};
 

@@ -1,16 +1,16 @@
 import {noop} from 'es-toolkit';
+import PlaceToSend from '../../components/chat/PlaceToSend';
+import RecipientRow from '../../components/chat/RecipientRow';
 import EmptyState from '../../components/EmptyState';
 import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
-import PlaceToSend from '../../components/chat/PlaceToSend';
-import RecipientRow from '../../components/chat/RecipientRow';
 import FindFriends from '../../components/people/FindFriends';
 import QueryState from '../../components/QueryState';
 import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PeopleRoutes} from '../../definitions/routes/People';
-import {useRecipients} from '../../services/chat/useRecipients';
-import {usePlace} from '../../services/places/usePlace';
+import {useRecipients} from '../../hooks/chat/useRecipients';
+import {usePlace} from '../../hooks/places/usePlace';
 
 export const options: ScreenOptions = {topBar: {title: 'Send to friends'}};
 

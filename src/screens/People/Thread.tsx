@@ -8,12 +8,12 @@ import OfflineBanner from '../../components/OfflineBanner';
 import QueryState from '../../components/QueryState';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PeopleRoutes} from '../../definitions/routes/People';
-import {useConversation} from '../../services/chat/useConversation';
-import {useBlocking} from '../../services/friends/useBlocking';
-import {usePartyMenu} from '../../services/friends/usePartyMenu';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useTopBar} from '../../services/navigation/useTopBar';
-import {useQuietBanners} from '../../services/notifications/useQuietBanners';
+import {useConversation} from '../../hooks/chat/useConversation';
+import {useBlocking} from '../../hooks/friends/useBlocking';
+import {usePartyMenu} from '../../hooks/friends/usePartyMenu';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useTopBar} from '../../hooks/navigation/useTopBar';
+import {useMuteBanners} from '../../hooks/notifications/useMuteBanners';
 
 export const options: ScreenOptions = {topBar: {}, hidesTabs: true};
 
@@ -39,7 +39,7 @@ export default function Thread({conversationId}: PeopleRoutes['People/Thread']) 
                 ),
         }) as const;
     useTopBar({title: query.data?.party.name, right: query.data && [menuButton(query.data)]});
-    useQuietBanners(threadLink(conversationId));
+    useMuteBanners(threadLink(conversationId));
 
     return (
         <AboveKeyboard>

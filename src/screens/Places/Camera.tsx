@@ -10,10 +10,10 @@ import ScrollPage from '../../components/ScrollPage';
 import Text from '../../components/Text';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlacesRoutes} from '../../definitions/routes/Places';
-import {useScreenVisible} from '../../services/navigation/useScreenVisible';
-import {useDirections} from '../../services/places/useDirections';
-import {usePlace} from '../../services/places/usePlace';
-import {useServices} from '../../services/useServices';
+import {useScreenVisible} from '../../hooks/navigation/useScreenVisible';
+import {useDirections} from '../../hooks/places/useDirections';
+import {usePlace} from '../../hooks/places/usePlace';
+import {useServices} from '../../hooks/useServices';
 import {GUTTER} from '../../styles/tokens';
 
 type Props = PlacesRoutes['Places/Camera'];

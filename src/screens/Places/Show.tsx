@@ -19,10 +19,10 @@ import SectionState from '../../components/SectionState';
 import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlacesRoutes} from '../../definitions/routes/Places';
-import {useMenu} from '../../services/navigation/useMenu';
-import {useTopBar} from '../../services/navigation/useTopBar';
-import {usePlace} from '../../services/places/usePlace';
-import {useReport} from '../../services/reports/useReport';
+import {useMenu} from '../../hooks/navigation/useMenu';
+import {useTopBar} from '../../hooks/navigation/useTopBar';
+import {usePlace} from '../../hooks/places/usePlace';
+import {useReport} from '../../hooks/reports/useReport';
 
 type Props = PlacesRoutes['Places/Show'];
 

@@ -2,7 +2,7 @@ import {closedForMealMessage, Refusal, type PlaceCard} from '@sevenish/contract'
 import MealPlacePicker from '../../components/plans/MealPlacePicker';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
-import {useServices} from '../../services/useServices';
+import {useServices} from '../../hooks/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'Find a place'}};
 

@@ -3,8 +3,8 @@ import QueryState from '../../components/QueryState';
 import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
-import {useFriends} from '../../services/friends/useFriends';
-import {usePlan} from '../../services/plans/usePlan';
+import {useFriends} from '../../hooks/friends/useFriends';
+import {usePlan} from '../../hooks/plans/usePlan';
 
 export const options: ScreenOptions = {topBar: {title: 'Invite friends'}};
 

@@ -7,7 +7,7 @@ import PlaceChoices from '../../components/plans/PlaceChoices';
 import WhenFields from '../../components/plans/WhenFields';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
-import {useNewPlanForm} from '../../services/plans/useNewPlanForm';
+import {useNewPlanForm} from '../../hooks/plans/useNewPlanForm';
 
 export const options: ScreenOptions = {topBar: {title: 'New plan'}};
 

@@ -6,16 +6,16 @@ import ScrollPage from '../../components/ScrollPage';
 import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
-import {useQuietBanners} from '../../services/notifications/useQuietBanners';
-import {usePlan} from '../../services/plans/usePlan';
-import {usePlanTopBar} from '../../services/plans/usePlanTopBar';
+import {useMuteBanners} from '../../hooks/notifications/useMuteBanners';
+import {usePlan} from '../../hooks/plans/usePlan';
+import {usePlanTopBar} from '../../hooks/plans/usePlanTopBar';
 
 export const options: ScreenOptions = {topBar: {title: 'Plan'}};
 
 export default function Show({planId}: PlansRoutes['Plans/Show']) {
     const query = usePlan(planId);
     usePlanTopBar(planId, query.data);
-    useQuietBanners(planLink(planId));
+    useMuteBanners(planLink(planId));
     return (
         <>
             <OfflineBanner

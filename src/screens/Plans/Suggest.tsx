@@ -4,8 +4,8 @@ import QueryState from '../../components/QueryState';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
 import {toMealTime} from '../../entities/planDefaults';
-import {useApiMutation} from '../../services/api/useApiMutation';
-import {RELOADS_PLANS, usePlan} from '../../services/plans/usePlan';
+import {useApiMutation} from '../../hooks/api/useApiMutation';
+import {RELOADS_PLANS, usePlan} from '../../hooks/plans/usePlan';
 
 export const options: ScreenOptions = {topBar: {title: 'Suggest a place'}};
 

@@ -5,7 +5,7 @@ import ScrollPage from '../../components/ScrollPage';
 import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
-import {usePlan} from '../../services/plans/usePlan';
+import {usePlan} from '../../hooks/plans/usePlan';
 
 export const options: ScreenOptions = {topBar: {title: 'Who’s in'}};
 

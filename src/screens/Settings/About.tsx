@@ -1,14 +1,14 @@
 import {ACCOUNT_PAGES} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import Logo from '../../components/auth/Logo';
+import LinkRow from '../../components/LinkRow';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScrollPage from '../../components/ScrollPage';
 import SectionHeader from '../../components/SectionHeader';
 import ContactRow from '../../components/settings/ContactRow';
-import LinkRow from '../../components/LinkRow';
 import Text from '../../components/Text';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useServices} from '../../services/useServices';
+import {useServices} from '../../hooks/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'About'}};
 

@@ -4,7 +4,7 @@ import PagedList from '../../components/PagedList';
 import BlockedRow from '../../components/settings/BlockedRow';
 import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {usePagedQuery} from '../../services/api/usePagedQuery';
+import {usePagedQuery} from '../../hooks/api/usePagedQuery';
 
 export const options: ScreenOptions = {topBar: {title: 'Blocked'}};
 

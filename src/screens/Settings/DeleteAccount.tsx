@@ -7,9 +7,9 @@ import OfflineBanner from '../../components/OfflineBanner';
 import PageIntro from '../../components/PageIntro';
 import ScrollPage from '../../components/ScrollPage';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useDialogs} from '../../services/navigation/useDialogs';
-import {useExportData} from '../../services/session/useExportData';
-import {useServices} from '../../services/useServices';
+import {useDialogs} from '../../hooks/navigation/useDialogs';
+import {useExportData} from '../../hooks/session/useExportData';
+import {useServices} from '../../hooks/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'Delete account'}, hidesTabs: true};
 

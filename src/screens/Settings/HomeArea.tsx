@@ -1,8 +1,8 @@
 import AreaPicker from '../../components/areas/AreaPicker';
 import OfflineBanner from '../../components/OfflineBanner';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useAccountSettings} from '../../services/session/useAccountSettings';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useAccountSettings} from '../../hooks/session/useAccountSettings';
 
 export const options: ScreenOptions = {topBar: {title: 'Home area'}};
 

@@ -7,10 +7,10 @@ import HomeAreaRows from '../../components/settings/HomeAreaRows';
 import LocationRows from '../../components/settings/LocationRows';
 import SwitchRow from '../../components/SwitchRow';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useAccountSettings} from '../../services/session/useAccountSettings';
-import {useExportData} from '../../services/session/useExportData';
-import {useSignOut} from '../../services/session/useSignOut';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useAccountSettings} from '../../hooks/session/useAccountSettings';
+import {useExportData} from '../../hooks/session/useExportData';
+import {useSignOut} from '../../hooks/session/useSignOut';
 
 export const options: ScreenOptions = {topBar: {title: 'Settings'}};
 

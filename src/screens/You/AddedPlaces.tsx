@@ -7,9 +7,9 @@ import Row from '../../components/Row';
 import StatusLabel from '../../components/StatusLabel';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import {ADDITION_MARKS} from '../../entities/contributionWording';
-import {usePagedQuery} from '../../services/api/usePagedQuery';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useTopBar} from '../../services/navigation/useTopBar';
+import {usePagedQuery} from '../../hooks/api/usePagedQuery';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useTopBar} from '../../hooks/navigation/useTopBar';
 
 export const options: ScreenOptions = {topBar: {title: 'Places I added'}};
 

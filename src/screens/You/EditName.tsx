@@ -2,11 +2,11 @@ import {displayNameSchema, MAX_DISPLAY_NAME_LENGTH} from '@sevenish/contract';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import type {ScreenOptions} from '../../definitions/Navigator';
+import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useAccount, useUpdateAccount} from '../../hooks/session/useAccount';
+import {useServices} from '../../hooks/useServices';
 import {invalidate} from '../../services/api/keys';
-import {useSchemaForm} from '../../services/forms/useSchemaForm';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useAccount, useUpdateAccount} from '../../services/session/useAccount';
-import {useServices} from '../../services/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'Your name'}};
 

@@ -5,10 +5,10 @@ import UploadList from '../../components/photos/UploadList';
 import SkeletonRows from '../../components/SkeletonRows';
 import MyPhotoRow from '../../components/you/MyPhotoRow';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {usePagedQuery} from '../../services/api/usePagedQuery';
-import {useNavigation} from '../../services/navigation/useNavigation';
+import {usePagedQuery} from '../../hooks/api/usePagedQuery';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useUploads} from '../../hooks/photos/useUploads';
 import type {Upload} from '../../services/photos/createPhotoService';
-import {useUploads} from '../../services/photos/useUploads';
 
 export const options: ScreenOptions = {topBar: {title: 'My photos'}};
 

@@ -8,11 +8,11 @@ import SectionState from '../../components/SectionState';
 import ProfileHeader from '../../components/you/ProfileHeader';
 import Stats from '../../components/you/Stats';
 import type {ScreenOptions} from '../../definitions/Navigator';
+import {useApiQuery} from '../../hooks/api/useApiQuery';
+import {useInviteLink} from '../../hooks/friends/useInviteLink';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useServices} from '../../hooks/useServices';
 import {invalidate} from '../../services/api/keys';
-import {useApiQuery} from '../../services/api/useApiQuery';
-import {useInviteLink} from '../../services/friends/useInviteLink';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useServices} from '../../services/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'You'}};
 

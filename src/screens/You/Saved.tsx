@@ -8,8 +8,8 @@ import StartPlanRow from '../../components/plans/StartPlanRow';
 import SkeletonRows from '../../components/SkeletonRows';
 import SavedRow from '../../components/you/SavedRow';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useNavigation} from '../../services/navigation/useNavigation';
-import {useSavedPlaces} from '../../services/saves/useSaved';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useSavedPlaces} from '../../hooks/saves/useSaved';
 
 export const options: ScreenOptions = {topBar: {title: 'Saved places'}};
 

@@ -1,15 +1,15 @@
 import {isEqual, noop, without} from 'es-toolkit';
-import {createStore} from 'zustand';
+import {createStore} from 'zustand/vanilla';
+import {additionFor, isComing, type CalendarAddition, type Outing} from '../../entities/calendarAdditions';
 import type {Core} from '../createCore';
 import type {StoredValue} from '../session/userStorage';
-import {additionFor, isComing, type Addition, type Outing} from './additions';
 
 export type Outcome = 'added' | 'present' | 'updated' | 'removed' | 'denied';
 
 export function createCalendarService({platform: {calendar}, session}: Core) {
-    const additions = createStore<Addition[]>(() => []);
+    const additions = createStore<CalendarAddition[]>(() => []);
     const underWay = new Map<string, Promise<Outcome>>();
-    let stored: StoredValue<Addition[]> | undefined;
+    let stored: StoredValue<CalendarAddition[]> | undefined;
 
     session.join({
         async start({storage}) {
@@ -19,7 +19,7 @@ export function createCalendarService({platform: {calendar}, session}: Core) {
         wipe: () => additions.setState([], true),
     });
 
-    async function record(change: (known: Addition[]) => Addition[]): Promise<void> {
+    async function record(change: (known: CalendarAddition[]) => CalendarAddition[]): Promise<void> {
         additions.setState(change, true);
         // The calendar has changed by now, so a full disk must not read as a failure to change it.
         await stored?.write(additions.getState()).catch(noop);
@@ -44,14 +44,14 @@ export function createCalendarService({platform: {calendar}, session}: Core) {
         return 'added';
     }
 
-    async function remove(addition: Addition): Promise<Outcome> {
+    async function remove(addition: CalendarAddition): Promise<Outcome> {
         await calendar.remove(addition.entryId);
         await record(known => without(known, addition));
         return 'removed';
     }
 
     /** Asks for nothing. False when the entry has to stay. */
-    async function withdraw(addition: Addition): Promise<boolean> {
+    async function withdraw(addition: CalendarAddition): Promise<boolean> {
         const isGone = await calendar.withdraw(addition.entryId, addition.entry).catch(() => false);
         const left = isGone ? [] : [{...addition, warned: true}];
         await record(known => known.flatMap(each => (each === addition ? left : [each])));
@@ -70,7 +70,7 @@ export function createCalendarService({platform: {calendar}, session}: Core) {
         additions,
         withdraw,
         save: (outing: Outing) => run(`${outing.id} ${outing.entry.startsAt}`, () => save(outing)),
-        remove: (addition: Addition) => run(addition.entryId, () => remove(addition)),
+        remove: (addition: CalendarAddition) => run(addition.entryId, () => remove(addition)),
     };
 }
 

@@ -1,10 +1,10 @@
 import type {QueryKey} from '@tanstack/react-query';
 import {intersection, uniqBy} from 'es-toolkit';
+import type {Outing} from '../../entities/calendarAdditions';
 import {queryKey, reload} from '../api/keys';
 import type {Core} from '../createCore';
 import type {SessionMember} from '../session/members';
-import type {Outing} from './additions';
-import {FIND_CALLED_OFF} from './calledOff';
+import {FIND_CANCELLED} from './cancellations';
 import type {CalendarService} from './createCalendarService';
 
 /** Each is a query, so it runs at launch, on returning to the app, on reconnecting, and when its list is reloaded. */
@@ -24,7 +24,7 @@ export function followOutings(core: Core, calendar: CalendarService): SessionMem
 
     async function check({kind, id, link, entry}: Outing, signal: AbortSignal) {
         const made = watched().filter(addition => addition.id === id);
-        const {off, reason} = await FIND_CALLED_OFF[kind](api, id, made);
+        const {off, reason} = await FIND_CANCELLED[kind](api, id, made);
         // Meanwhile a tap may have rewritten an entry, or a later check taken over.
         const unwanted = signal.aborted ? [] : intersection(off, watched());
         if (unwanted.length > 0) {

@@ -3,9 +3,9 @@ import {orderBy} from 'es-toolkit';
 import {partyOf} from '../../entities/chatWording';
 import {Unreachable} from '../api/errors';
 import {queryKey, reload} from '../api/keys';
+import {wholeList} from '../api/queries';
+import {patch} from '../cache/liveQueries';
 import type {Core} from '../createCore';
-import {patch} from './liveQueries';
-import {wholeList} from './wholeList';
 
 const UNUSED_THREAD = {
     kind: 'friend',

@@ -1,4 +1,4 @@
-import {createStore} from 'zustand';
+import {createStore} from 'zustand/vanilla';
 import type {UnsentMessage} from '../../entities/thread';
 import type {StoredValue} from '../session/userStorage';
 

@@ -2,8 +2,8 @@ import type {Conversation, Message} from '@sevenish/contract';
 import {queryOptions} from '@tanstack/react-query';
 import {shortened, withMessage, withNewestPage, type ThreadTail} from '../../entities/thread';
 import {reload} from '../api/keys';
+import {wholeList} from '../api/queries';
 import type {Core} from '../createCore';
-import {wholeList} from './wholeList';
 
 const TAIL_LENGTH = 50;
 const TAILS = 'threadTail';

@@ -1,8 +1,8 @@
+import {Refusal} from '@sevenish/contract';
 import {noop} from 'es-toolkit';
-import {createStore} from 'zustand';
+import {createStore} from 'zustand/vanilla';
 import type {Platform} from '../../definitions/Platform';
 import type {Unsubscribe} from '../../definitions/System';
-import {Refusal} from '@sevenish/contract';
 import {Unreachable} from '../api/errors';
 import type {Send} from '../api/send';
 

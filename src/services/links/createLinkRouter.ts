@@ -1,6 +1,6 @@
 import type {Platform} from '../../definitions/Platform';
+import {targetOf, type LinkTarget} from '../../factories/linkTarget';
 import {createRepeatFilter} from '../../utils/repeats';
-import {targetOf, type LinkTarget} from './targets';
 
 // The link that launches the app can be delivered twice.
 const REPEAT_WINDOW_MS = 1500;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import {targetOf} from '../../factories/linkTarget';
 import {createLinkRouter} from './createLinkRouter';
-import {targetOf} from './targets';
 
 const SERVER = 'https://sevenish.test';
 

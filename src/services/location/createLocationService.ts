@@ -1,13 +1,13 @@
-import {createStore} from 'zustand';
+import {createStore} from 'zustand/vanilla';
 import type {LocateResult} from '../../definitions/Locator';
 import type {Core} from '../createCore';
 
 /** `off` is the app's own setting, and `denied` the phone's. */
-export type Whereabouts = LocateResult | {status: 'off'} | {status: 'unknown'};
+export type LocationState = LocateResult | {status: 'off'} | {status: 'unknown'};
 
 /** The one door to the phone's position, which it holds in memory only. */
 export function createLocationService({platform, preferences, session}: Core) {
-    const blank = (): Whereabouts => (preferences.getState().usesLocation ? {status: 'unknown'} : {status: 'off'});
+    const blank = (): LocationState => (preferences.getState().usesLocation ? {status: 'unknown'} : {status: 'off'});
     const store = createStore(blank);
     let fix: Promise<LocateResult> | undefined;
     let visitingSettings = false;
@@ -17,7 +17,7 @@ export function createLocationService({platform, preferences, session}: Core) {
         store.setState(blank(), true);
     }
 
-    async function locate(): Promise<Whereabouts> {
+    async function locate(): Promise<LocationState> {
         if (preferences.getState().usesLocation) {
             const awaited = (fix ??= platform.locator.locate());
             const result = await awaited;

@@ -1,5 +1,5 @@
 import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
-import {createStore} from 'zustand';
+import {createStore} from 'zustand/vanilla';
 
 export interface Confirmation {
     title: string;

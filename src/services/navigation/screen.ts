@@ -1,9 +1,7 @@
-import {invariant} from 'es-toolkit';
-import {createContext, useContext} from 'react';
-import {createStore} from 'zustand';
+import {createStore} from 'zustand/vanilla';
 import type {Navigator} from '../../definitions/Navigator';
+import {createNavigation} from './createNavigation';
 import {createDialogs} from './dialogs';
-import {createMoves} from './moves';
 
 /** What lasts as long as one mounted screen. */
 export function createScreen(navigator: Navigator, componentId: string) {
@@ -41,16 +39,8 @@ export function createScreen(navigator: Navigator, componentId: string) {
         unsavedForms,
         mayLeave,
         watch,
-        navigation: createMoves(navigator, componentId),
+        navigation: createNavigation(navigator, componentId),
     };
 }
 
 export type Screen = ReturnType<typeof createScreen>;
-
-export const ScreenContext = createContext<Screen | null>(null);
-
-export function useScreen(): Screen {
-    const screen = useContext(ScreenContext);
-    invariant(screen, 'This must be rendered inside a ScreenFrame.');
-    return screen;
-}

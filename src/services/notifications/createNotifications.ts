@@ -5,7 +5,7 @@ import type {Unsubscribe} from '../../definitions/System';
 import type {Core} from '../createCore';
 
 /** Banners while the app is open, and the phone's side of pushes. */
-export function createNotifications({platform, api, connection, session, notices, links}: Core) {
+export function createNotifications({platform, api, connection, session, socket, notices, links}: Core) {
     const linksOnScreen = new Set<string>();
     let needsRegistering = false;
 
@@ -15,6 +15,8 @@ export function createNotifications({platform, api, connection, session, notices
             notices.banner({title, body, link, onPress: () => links.follow(link)});
         }
     }
+
+    const show = (notice: Notice) => session.store.getState().user?.notificationsOn && warn(notice);
 
     async function sendToken(push: PushGateway) {
         await api.call('setPushToken', {token: await push.register(), platform: platform.settings.os});
@@ -28,16 +30,17 @@ export function createNotifications({platform, api, connection, session, notices
         }
     }
 
+    socket.on('notice', show);
     connection.watch(online => online && register());
     platform.foreground.watch(foreground => foreground && register());
     platform.push?.onMessage(({opened, link}) => opened && links.follow(link));
 
     return {
         warn,
-        show: (notice: Notice) => session.store.getState().user?.notificationsOn && warn(notice),
+        show,
 
         /** Keeps the banners that lead to a link away, one that is showing included. */
-        quieten(link: string): Unsubscribe {
+        mute(link: string): Unsubscribe {
             linksOnScreen.add(link);
             if (link === notices.store.getState().banner?.link) {
                 notices.dismissBanner();
@@ -57,3 +60,5 @@ export function createNotifications({platform, api, connection, session, notices
         },
     };
 }
+
+export type Notifications = ReturnType<typeof createNotifications>;

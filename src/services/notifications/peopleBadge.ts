@@ -1,9 +1,7 @@
 import {sumBy} from 'es-toolkit';
 import {awaitsViewer} from '../../entities/planWording';
-import {apiQuery} from '../api/useApiQuery';
-import {wholeList} from '../chat/wholeList';
+import {apiQuery, COMING_PLANS, wholeList} from '../api/queries';
 import type {Core} from '../createCore';
-import {COMING_PLANS} from '../plans/useComingPlans';
 import type {SessionMember} from '../session/members';
 
 /** Counts unread messages, and requests and plans that await an answer, before the People tab was ever opened too. */

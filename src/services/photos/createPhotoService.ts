@@ -1,6 +1,6 @@
 import {countOf, PHOTO_LIMITS, Refusal, type Photo} from '@sevenish/contract';
 import {noop} from 'es-toolkit';
-import {createStore} from 'zustand';
+import {createStore} from 'zustand/vanilla';
 import {bareJpeg} from '../../utils/bareJpeg';
 import {newId} from '../../utils/newId';
 import {messageOf, Unreachable} from '../api/errors';

@@ -1,7 +1,7 @@
 import {Refusal, type IdentityClaims, type Onboarding, type SignInProvider, type User} from '@sevenish/contract';
 import {isEqual, noop} from 'es-toolkit';
 import {jwtDecode} from 'jwt-decode';
-import {createStore} from 'zustand';
+import {createStore} from 'zustand/vanilla';
 import type {Platform} from '../../definitions/Platform';
 import {newId} from '../../utils/newId';
 import {isRefusal, messageOf} from '../api/errors';

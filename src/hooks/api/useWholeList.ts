@@ -1,0 +1,10 @@
+import {useQuery} from '@tanstack/react-query';
+import {wholeList, type ShortListName} from '../../services/api/queries';
+import {useServices} from '../useServices';
+import {useReloadOnReturn} from './useReloadOnReturn';
+
+export function useWholeList<N extends ShortListName>(name: N) {
+    const options = wholeList(useServices().api, name);
+    useReloadOnReturn(options.queryKey);
+    return useQuery(options);
+}

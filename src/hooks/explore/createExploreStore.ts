@@ -1,0 +1,40 @@
+import type {Box} from '@sevenish/contract';
+import {createStore} from 'zustand';
+import type {Filters} from '../../entities/filters';
+import type {SearchScope} from '../../entities/searchScope';
+
+interface SearchTerms {
+    name: string;
+    filters: Filters;
+}
+
+export interface ExploreState extends SearchTerms {
+    /** Until one is chosen, the search follows the person. */
+    chosenScope?: SearchScope;
+    /** Counts requests to go somewhere, so that the map returns even when the scope stays the same. */
+    trips: number;
+    /** What the map shows, once the person has moved it away from the search. */
+    pannedTo?: Box;
+    /** Searches wherever the map now is. */
+    refine(change: Partial<SearchTerms>): void;
+    /** Without a scope, back to the person's surroundings. */
+    goTo(scope: SearchScope | undefined, change?: Partial<SearchTerms>): void;
+    notePan(view: Box | undefined): void;
+}
+
+export function createExploreStore() {
+    return createStore<ExploreState>()(set => ({
+        name: '',
+        filters: {},
+        trips: 0,
+        refine: change =>
+            set(({pannedTo, chosenScope}) => ({
+                ...change,
+                chosenScope: pannedTo ? {kind: 'view', box: pannedTo} : chosenScope,
+                pannedTo: undefined,
+            })),
+        goTo: (chosenScope, change) =>
+            set(({trips}) => ({...change, chosenScope, pannedTo: undefined, trips: trips + 1})),
+        notePan: pannedTo => set({pannedTo}),
+    }));
+}

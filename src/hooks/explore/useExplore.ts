@@ -1,0 +1,32 @@
+import {snapBoxOutward} from '@sevenish/contract';
+import {useState} from 'react';
+import {useStore} from 'zustand';
+import {frameFor, frameOfPlaces} from '../../entities/mapFrames';
+import {Unreachable} from '../../services/api/errors';
+import {useDefaultScope} from '../location/useDefaultScope';
+import {usePlaceSearch, useRankedPlaces} from '../places/usePlaceSearch';
+import {createExploreStore} from './createExploreStore';
+import {useLastResults} from './useLastResults';
+import {useStillOpen} from './useStillOpen';
+
+export function useExplore() {
+    const [store] = useState(createExploreStore);
+    const state = useStore(store);
+    const defaultScope = useDefaultScope();
+    const scope = state.chosenScope ?? defaultScope;
+    const search = scope && {bbox: snapBoxOutward(scope.box), q: state.name || undefined, ...state.filters};
+    const {data, answer, error, refetch} = usePlaceSearch(search);
+
+    const last = useLastResults(answer);
+    const showsLast = !data && (error ? error instanceof Unreachable : last.fromEarlierLaunch);
+    const current = useStillOpen(data);
+    const results = showsLast ? last.results : current;
+
+    // After a launch the map stays with the last results until there are new ones, or the person goes elsewhere.
+    const staysPut = showsLast && last.fromEarlierLaunch && !state.chosenScope && state.trips === 0;
+    const frame = staysPut && results ? frameOfPlaces(results) : scope && frameFor(scope, answer);
+
+    return {...state, scope, frame, answer, results, showsLast, places: useRankedPlaces(results), error, refetch};
+}
+
+export type Explore = ReturnType<typeof useExplore>;

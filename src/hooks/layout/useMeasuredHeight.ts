@@ -1,0 +1,9 @@
+import {useState} from 'react';
+import type {LayoutChangeEvent} from 'react-native';
+
+export function useMeasuredHeight(guess: number) {
+    const [height, setHeight] = useState(guess);
+    // A hidden screen can measure as nothing.
+    const measure = ({nativeEvent: {layout}}: LayoutChangeEvent) => setHeight(last => layout.height || last);
+    return [height, measure] as const;
+}

@@ -1,0 +1,43 @@
+import {boxCenter, rankPlaces, type PlaceCard, type PlaceSearch} from '@sevenish/contract';
+import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import type {SearchResults} from '../../entities/searchResults';
+import {findPlaces} from '../../services/api/findPlaces';
+import {queryKey} from '../../services/api/keys';
+import {useReloadOnReturn} from '../api/useReloadOnReturn';
+import {usePosition} from '../location/useDistance';
+import {useDebounced} from '../time/useDebounced';
+import {useServices} from '../useServices';
+
+const SLOW_MS = 400;
+
+/** The previous results stay up for a moment, so that only a slow search shows a skeleton. */
+export function usePlaceSearch(search: PlaceSearch | undefined) {
+    const {api} = useServices();
+    const key = [...queryKey('searchRestaurants', search), 'results'];
+    const query = useQuery({
+        queryKey: key,
+        queryFn: search ? ({signal}) => findPlaces(api, search, signal) : skipToken,
+        placeholderData: keepPreviousData,
+        // Stored, one search after another would add up to a trail of where someone has been.
+        meta: {persist: false},
+    });
+    useReloadOnReturn(key);
+    const slow = useDebounced(query.isPlaceholderData, SLOW_MS) && query.isPlaceholderData;
+    return {
+        data: slow ? undefined : query.data,
+        /** The results of this very search, once they are in. */
+        answer: query.isPlaceholderData ? undefined : query.data,
+        error: query.error,
+        refetch: query.refetch,
+    };
+}
+
+/** Nearest the person first, which only the phone can work out. */
+export function useRankedPlaces(results: SearchResults | undefined): PlaceCard[] {
+    const position = usePosition();
+    return useMemo(
+        () => (results ? rankPlaces(results.places, position ?? boxCenter(results.search.bbox)) : []),
+        [results, position],
+    );
+}

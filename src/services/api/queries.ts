@@ -1,0 +1,45 @@
+import {
+    MAX_SAVED_PLACES,
+    PAGE_SIZE,
+    type EndpointName,
+    type InputOf,
+    type OutputOf,
+    type Page,
+} from '@sevenish/contract';
+import {queryOptions} from '@tanstack/react-query';
+import type {Api} from './createApi';
+import {queryKey} from './keys';
+import type {Send} from './send';
+
+export type ListName = {[N in EndpointName]: OutputOf<N> extends Page<unknown> ? N : never}[EndpointName];
+export type ItemOf<N extends ListName> = OutputOf<N> extends Page<infer Item> ? Item : never;
+export type ShortListName = 'listConversations' | 'listFriends' | 'listFriendRequests';
+
+// A screen finds the offline copy of a list only if it asks with the same input.
+export const ALL_SAVED_PLACES = {limit: MAX_SAVED_PLACES};
+export const COMING_PLANS = {limit: PAGE_SIZE.most};
+
+/** The key and the function, as `fetchQuery` and `useQueries` take them. */
+export function apiQuery<N extends EndpointName>(api: Api, name: N, input: InputOf<N>) {
+    return {
+        queryKey: queryKey(name, input) as QueryKey,
+        queryFn: ({signal}: {signal: AbortSignal}) => (api.call as Send)(name, input, {signal}),
+    };
+}
+
+/** Every page of a list that stays short, so that it can be sorted, counted and searched on the phone. */
+export function wholeList<N extends ShortListName>(api: Api, name: N) {
+    return queryOptions({
+        queryKey: [name, 'whole'],
+        async queryFn() {
+            const items: ItemOf<N>[] = [];
+            let cursor: string | undefined;
+            do {
+                const page = (await api.call<ShortListName>(name, {cursor, limit: PAGE_SIZE.most})) as Page<ItemOf<N>>;
+                items.push(...page.items);
+                cursor = page.nextCursor ?? undefined;
+            } while (cursor);
+            return items;
+        },
+    });
+}

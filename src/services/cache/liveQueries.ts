@@ -1,0 +1,41 @@
+import type {EndpointName, LiveSubject} from '@sevenish/contract';
+import type {QueryClient, QueryKey} from '@tanstack/react-query';
+import {reload} from '../api/keys';
+import type {SocketClient} from '../socket/socketClient';
+
+/** The queries that a `changed` frame puts out of date, by how their keys start. */
+const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
+    friends: [['listFriends'], ['listFriendRequests'], ['getInvitation'], ['getMyInvite']],
+    conversations: [['listConversations'], ['getConversation']],
+    plans: [['listPlans'], ['getPlan']],
+    // Every query, since a person can appear almost anywhere.
+    blocks: [[]],
+};
+
+export async function reloadSubjects(queries: QueryClient, ...subjects: LiveSubject[]): Promise<void> {
+    // A newer server may name a subject that this build doesn't know.
+    const keys = subjects.flatMap(subject => KEYS_BY_SUBJECT[subject] ?? []);
+    await Promise.all(keys.map(key => reload(queries, key)));
+}
+
+/** All that other people can change. */
+export function reloadPeople(queries: QueryClient): Promise<void> {
+    return reloadSubjects(queries, 'friends', 'conversations', 'plans');
+}
+
+/** Reloads what the server says has changed, and on connecting, whatever may have changed unheard. */
+export function reloadOnChanges(queries: QueryClient, socket: Pick<SocketClient, 'on'>): void {
+    socket.on('changed', ({subject}) => reloadSubjects(queries, subject));
+    socket.on('connected', () => reloadPeople(queries));
+}
+
+/** Applies an event to a cached answer, without making one that was out of date pass for fresh. */
+export function patch<T>(queries: QueryClient, queryKey: QueryKey, change: (data: T) => T): void {
+    const state = queries.getQueryState<T>(queryKey);
+    if (state?.data !== undefined) {
+        queries.setQueryData(queryKey, change(state.data), {updatedAt: state.dataUpdatedAt});
+    }
+    if (state && (state.isInvalidated || state.fetchStatus !== 'idle')) {
+        void reload(queries, queryKey);
+    }
+}
