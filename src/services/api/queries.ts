@@ -6,7 +6,7 @@ import {
     type OutputOf,
     type Page,
 } from '@sevenish/contract';
-import {queryOptions} from '@tanstack/react-query';
+import {queryOptions, type QueryKey} from '@tanstack/react-query';
 import type {Api} from './createApi';
 import {queryKey} from './keys';
 import type {Send} from './send';
