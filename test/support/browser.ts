@@ -13,6 +13,7 @@ import {TOWN_CENTER} from '../../server/test/places';
 import {startTestServer, type TestServer} from '../../server/test/server';
 import {leanChromium} from './leanChromium';
 import {watchForFaults} from './pageFaults';
+import type {PhoneStorage} from './phoneStorage';
 import {settle} from './settle';
 import {launchTestPhone, type TestPhone as Phone} from './testPhone';
 
@@ -22,6 +23,8 @@ interface PhoneOptions extends BrowserContextOptions {
     device?: Partial<DeviceState>;
     /** The phone's clock, which otherwise agrees with the server's. */
     now?: string | Date;
+    /** What an earlier run of the app left on the phone. */
+    storage?: PhoneStorage;
 }
 
 interface Fixtures {
@@ -35,6 +38,17 @@ interface Fixtures {
     openPhone(person: {email: string} | null, options?: PhoneOptions): Promise<Phone>;
 }
 
+/** The options with which a test server also serves the app, and relays its pushes. */
+export function servingPhones() {
+    const push = createLocalPushRelay();
+    const routes = [express.static(BUNDLE_FOLDER)];
+    return {
+        push,
+        redirectPaths: [SIGNED_IN_PATH],
+        front: app => createFront({app, routes, push, basemap: {type: 'FeatureCollection', features: []}}),
+    };
+}
+
 export const test = base.extend<Fixtures>({
     launchOptions: [
         async ({launchOptions}, provide) => provide({...launchOptions, ...(await leanChromium())}),
@@ -44,14 +58,7 @@ export const test = base.extend<Fixtures>({
 
     async server({pretendProviders}, provide) {
         const providers = pretendProviders ? await startPretendProviders() : undefined;
-        const push = createLocalPushRelay();
-        const routes = [express.static(BUNDLE_FOLDER)];
-        const server = await startTestServer({
-            push,
-            identityProviders: providers?.identityProviders,
-            redirectPaths: [SIGNED_IN_PATH],
-            front: app => createFront({app, routes, push, basemap: {type: 'FeatureCollection', features: []}}),
-        });
+        const server = await startTestServer({...servingPhones(), identityProviders: providers?.identityProviders});
         await provide(server);
         await server.stop();
         providers?.close();
@@ -70,12 +77,12 @@ export const test = base.extend<Fixtures>({
 
     async openPhone({browser, server, faults}, provide) {
         const contexts: BrowserContext[] = [];
-        await provide(async (person, {device, now = server.clock.now(), ...options} = {}) => {
+        await provide(async (person, {device, storage, now = server.clock.now(), ...options} = {}) => {
             const context = await browser.newContext({...PHONE_CONTEXT, timezoneId: 'America/New_York', ...options});
             contexts.push(context);
             watchForFaults(context, faults);
             await context.clock.install({time: now});
-            const phone = await launchTestPhone(context, server.url, {position: TOWN_CENTER, ...device});
+            const phone = await launchTestPhone(context, server.url, {position: TOWN_CENTER, ...device}, storage);
             if (person) {
                 const idToken = await walkSignIn(server, person.email);
                 const codeMail = server.inbox.latestTo(person.email);

@@ -3,6 +3,7 @@ import type {ServerFrame} from '@sevenish/contract';
 import {launchPhone, type Phone} from '../../dev/drive/phone';
 import type {DeviceState} from '../../dev/phone/device';
 import {keepTapsOnTarget, waitForBusyButtons} from './finger';
+import {writePhoneStorage, type PhoneStorage} from './phoneStorage';
 import {countRequests, settle} from './settle';
 
 export interface TestPhone extends Phone {
@@ -17,6 +18,7 @@ export async function launchTestPhone(
     context: BrowserContext,
     serverUrl: string,
     device: Partial<DeviceState>,
+    storage?: PhoneStorage,
 ): Promise<TestPhone> {
     for (const script of [countRequests, keepTapsOnTarget, waitForBusyButtons]) {
         await context.addInitScript(script);
@@ -25,7 +27,8 @@ export async function launchTestPhone(
     const socketFrames: ServerFrame[] = [];
     page.on('websocket', socket => socket.on('framereceived', ({payload}) => socketFrames.push(JSON.parse(payload))));
 
-    const phone = await launchPhone(page, serverUrl, device);
+    const stored = storage && (await writePhoneStorage(page, serverUrl, storage));
+    const phone = await launchPhone(page, serverUrl, {...stored, ...device});
     for (const name of MOVES) {
         const move = phone[name];
         phone[name] = async (...given) => {

@@ -1,0 +1,115 @@
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {mapValues} from 'es-toolkit';
+import {ROOT} from '../../dev/folders';
+import {bodiesFor} from '../../server/test/chat';
+import {startUpgradedServer} from '../../server/test/upgrade/upgradedServer';
+import {test as base, expect, servingPhones, type Phone} from '../support/browser';
+import {readPhoneStorage} from '../support/phoneStorage';
+import {readRecording} from '../upgrade/recording';
+
+const RECORDED_BUILD = '1.0.0+1';
+const {version: todaysBuild} = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+
+const test = base.extend({
+    async server({}, provide) {
+        const server = await startUpgradedServer('1.0.0', servingPhones());
+        await provide(server);
+        await server.stop();
+    },
+});
+
+const button = (phone: Phone, name: string | RegExp) => phone.screen.getByRole('button', {name, exact: true});
+const composer = (phone: Phone) => phone.screen.getByRole('textbox', {name: 'Message'});
+
+test('a later build keeps the session and all that was unsent, and delivers each thing once', async ({
+    server,
+    openPhone,
+}) => {
+    const {places, plans, threads} = server.keys;
+    const {ana, ben} = server.people;
+    // Long enough for the phone's access token to lapse.
+    await server.advance({minutes: 20});
+    await Promise.all([ana.renew(), ben.renew()]);
+    const storage = readRecording('1.0.0', 'phone.json', server.url);
+    storage.asyncStorage = mapValues(storage.asyncStorage, text => text.replace(RECORDED_BUILD, 'an earlier build'));
+    const phone = await openPhone(null, {storage, device: {online: false}});
+    const {screen} = phone;
+
+    await test.step('offline, it is signed in, with its setting and its queued photo', async () => {
+        await phone.openTab('You');
+        await expect(screen.getByText('Ana Silva')).toBeVisible();
+        await phone.jumpTo({route: 'Settings/List'});
+        await expect(screen.getByRole('switch', {name: /location/i}).first()).not.toBeChecked();
+        await phone.jumpTo({route: 'You/Photos'});
+        await expect(screen.getByText('Yard Pizza')).toBeVisible();
+    });
+
+    await test.step('online, the queues empty, and a message whose ack was lost isn’t doubled', async () => {
+        const photosOfYard = async () => (await ana.call('listPlacePhotos', {id: places.yard})).items;
+        await phone.setDevice({online: true});
+        await expect.poll(() => bodiesFor(ben, threads.anaAndBen)).toContain('In the tunnel');
+        await expect.poll(async () => (await readPhoneStorage(phone)).files).toEqual({});
+        await phone.restart();
+
+        expect(await photosOfYard()).toMatchObject([{state: 'pending', width: 64, height: 48}]);
+        expect((await bodiesFor(ben, threads.anaAndBen)).slice(3)).toEqual(['Leaving now', 'In the tunnel']);
+    });
+
+    await test.step('the screens show the threads, the draft, the plan and the saved places', async () => {
+        await phone.openTab('People');
+        await expect(button(phone, /^Cleo Marsh, 2 unread, See you tonight/)).toBeVisible();
+        await button(phone, /^Ben Okafor, You: In the tunnel/).click();
+        await expect(composer(phone)).toHaveValue('Shall I book a');
+        await expect(button(phone, /^Casa Colibrí/)).toBeVisible();
+        await expect(screen.getByText('Leaving now')).toHaveCount(1);
+        await phone.back();
+
+        await button(phone, /^Friday dinner/).click();
+        await expect(button(phone, /^Casa Colibrí.*Leading$/)).toBeVisible();
+        const myVote = screen.getByRole('radiogroup', {name: 'Your vote for Night Owl Noodles'});
+        await expect(myVote.getByRole('radio', {name: 'Yes'})).toBeChecked();
+
+        await phone.jumpTo({route: 'You/Saved'});
+        await expect(button(phone, /^(Forno Nove|Casa Colibrí|Night Owl Noodles),/)).toHaveCount(3);
+    });
+
+    await test.step('an old calendar entry still follows its plan', async () => {
+        const [jazz, supper] = storage.calendar;
+        await phone.jumpTo({route: 'Plans/Show', params: {planId: plans.decided}});
+        await expect(button(phone, /^In your calendar/)).toBeVisible();
+        await ben.call('pickPlanWinner', {id: plans.decided, restaurantId: places.casa});
+        await button(phone, /^Update calendar/).click();
+
+        await expect
+            .poll(async () => (await phone.device()).calendar)
+            .toMatchObject([jazz, {id: supper.id, title: 'Saturday supper at Casa Colibrí'}]);
+    });
+});
+
+test('offline, the same build shows the cached answers, with the queued messages and the draft', async ({
+    server,
+    openPhone,
+}) => {
+    test.skip(todaysBuild !== RECORDED_BUILD, 'Another build discards the cached answers.');
+    const storage = readRecording('1.0.0', 'phone.json', server.url);
+    const phone = await openPhone(null, {storage, device: {online: false}});
+    const {screen} = phone;
+    await expect(phone.getByRole('region', {name: 'Results'})).toContainText(
+        /Night Owl Noodles.*Casa Colibrí.*Yard Pizza.*Zest.*Forno Nove/,
+    );
+
+    await phone.openTab('Happening');
+    await expect(screen.getByText('Jazz trio')).toBeVisible();
+
+    await phone.openTab('People');
+    await expect(button(phone, /^Cleo Marsh, 1 unread, Sorry about that/)).toBeVisible();
+    await button(phone, /^Friday dinner/).click();
+    await expect(button(phone, /^Casa Colibrí.*Leading$/)).toBeVisible();
+    await phone.back();
+
+    await button(phone, /^Ben Okafor, /).click();
+    await expect(screen.getByText('Yes! “Sevenish”, as ever 🙂')).toBeVisible();
+    await expect(screen.getByLabel(/^You: (Leaving now|In the tunnel), Waiting to send/)).toHaveCount(2);
+    await expect(composer(phone)).toHaveValue('Shall I book a');
+});
