@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {limitAsync, range} from 'es-toolkit';
-import type {Bench} from '../../bench/frame/bench';
-import {prepareSite} from '../../bench/frame/server';
-import {formatNumber} from '../../bench/frame/table';
-import {startServer} from './frame/servers';
-import {signInPatiently} from './frame/signIn';
+import type {Bench} from '../../bench/harness/bench';
+import {prepareSite} from '../../bench/harness/server';
+import {formatNumber} from '../../bench/harness/table';
+import {startServer} from './harness/servers';
+import {signInPatiently} from './harness/signIn';
 
 const AT_ONCE = 20;
 

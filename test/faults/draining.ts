@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {CLOSE_CODES} from '@sevenish/contract';
-import type {Bench} from '../../bench/frame/bench';
-import {prepareSite} from '../../bench/frame/server';
+import type {Bench} from '../../bench/harness/bench';
+import {prepareSite} from '../../bench/harness/server';
 import {addPair, connectAs} from '../../server/test/chat';
 import {eventually} from '../../server/test/eventually';
 import {addPlace} from '../../server/test/places';
-import {hold, startServer} from './frame/servers';
+import {hold, startServer} from './harness/servers';
 
 export async function draining(bench: Bench) {
     const server = await startServer(bench, await prepareSite(bench));

@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import {fileURLToPath} from 'node:url';
 import {glob} from 'glob';
-import type {Bench} from '../../bench/frame/bench';
-import {scratchFolder} from '../../bench/frame/processes';
-import {prepareSite} from '../../bench/frame/server';
+import type {Bench} from '../../bench/harness/bench';
+import {scratchFolder} from '../../bench/harness/processes';
+import {prepareSite} from '../../bench/harness/server';
 import {FormBrowser} from '../../dev/signIn/FormBrowser';
 import {cameraPhoto} from '../../server/test/photos';
-import {followManual, run} from './frame/manual';
-import {startServer} from './frame/servers';
-import {signInPatiently} from './frame/signIn';
+import {followManual, run} from './harness/manual';
+import {startServer} from './harness/servers';
+import {signInPatiently} from './harness/signIn';
 
 const REPOSITORY = fileURLToPath(new URL('../..', import.meta.url));
 

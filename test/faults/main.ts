@@ -1,7 +1,7 @@
 // Crashes, outages and overload, on server processes and proxies that this starts on loopback.
 import {Argument, program} from 'commander';
 import {withTimeout} from 'es-toolkit';
-import {runBenchmark} from '../../bench/frame/bench';
+import {runBenchmark} from '../../bench/harness/bench';
 import {SEEDED} from '../../server/test/arbitraries';
 import {campus} from './campus';
 import {draining} from './draining';

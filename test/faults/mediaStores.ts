@@ -4,13 +4,13 @@ import {readdir, stat, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {range} from 'es-toolkit';
-import type {Bench} from '../../bench/frame/bench';
-import {despiteOutages} from '../../bench/frame/patience';
-import {scratchFolder} from '../../bench/frame/processes';
+import type {Bench} from '../../bench/harness/bench';
+import {despiteOutages} from '../../bench/harness/patience';
+import {scratchFolder} from '../../bench/harness/processes';
 import {createMediaStore, type MediaStore} from '../../server/src/adapters/media';
 import {isOutage} from '../../server/src/http/outage';
-import {bucketUrl, startSeaweed} from './frame/seaweed';
-import {startStandIn} from './frame/standIn';
+import {bucketUrl, startSeaweed} from './harness/seaweed';
+import {startStandIn} from './harness/standIn';
 
 async function checkStore(store: MediaStore) {
     assert.equal(await store.get('never/stored.jpg'), undefined);

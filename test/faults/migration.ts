@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import {readdir} from 'node:fs/promises';
 import {range} from 'es-toolkit';
-import type {Bench} from '../../bench/frame/bench';
-import {HANG_LIMIT_MS} from '../../bench/frame/patience';
-import {prepareSite} from '../../bench/frame/server';
+import type {Bench} from '../../bench/harness/bench';
+import {HANG_LIMIT_MS} from '../../bench/harness/patience';
+import {prepareSite} from '../../bench/harness/server';
 import {lockMigrations} from '../../server/src/database/migrate';
 import {eventually} from '../../server/test/eventually';
 import {addPerson} from '../../server/test/people';
-import {proxyToDatabase} from './frame/proxy';
-import {hold, startServer} from './frame/servers';
+import {proxyToDatabase} from './harness/proxy';
+import {hold, startServer} from './harness/servers';
 
 const PROCESSES = 4;
 

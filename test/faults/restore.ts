@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import {readdir} from 'node:fs/promises';
 import {join} from 'node:path';
-import type {Bench} from '../../bench/frame/bench';
-import {HANG_LIMIT_MS} from '../../bench/frame/patience';
-import {scratchFolder} from '../../bench/frame/processes';
-import {prepareSite, type Site} from '../../bench/frame/server';
+import type {Bench} from '../../bench/harness/bench';
+import {HANG_LIMIT_MS} from '../../bench/harness/patience';
+import {scratchFolder} from '../../bench/harness/processes';
+import {prepareSite, type Site} from '../../bench/harness/server';
 import {databaseUrl} from '../../dev/server/localDatabase';
 import {addPair, connectAs} from '../../server/test/chat';
 import {createClient} from '../../server/test/client';
@@ -13,9 +13,9 @@ import {addPerson} from '../../server/test/people';
 import {cameraPhoto, decidePhotos} from '../../server/test/photos';
 import {addPlace, TOWN} from '../../server/test/places';
 import {dumpEverything} from '../../server/test/traces';
-import {followManual} from './frame/manual';
-import {startServer} from './frame/servers';
-import {signInPatiently} from './frame/signIn';
+import {followManual} from './harness/manual';
+import {startServer} from './harness/servers';
+import {signInPatiently} from './harness/signIn';
 
 const variablesOf = (site: Site) => ({DATABASE_URL: site.database.url, MEDIA_DIR: site.mediaFolder});
 

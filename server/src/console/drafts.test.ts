@@ -32,10 +32,10 @@ async function signInAgain(browser, email) {
 }
 
 async function beginPost() {
-    const scene = await signInOwner(server);
-    await scene.browser.open(scene.at('posts/new'));
-    await endSessions(scene.owner.email);
-    return scene;
+    const fixture = await signInOwner(server);
+    await fixture.browser.open(fixture.at('posts/new'));
+    await endSessions(fixture.owner.email);
+    return fixture;
 }
 
 test('a post sent after the session has ended comes back after signing in, and waits for a second press', async () => {

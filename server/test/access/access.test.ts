@@ -7,18 +7,18 @@ import {announceChange} from '../../src/features/notifications/notify';
 import {connectAs} from '../chat';
 import {eventually} from '../eventually';
 import {assertDiscreet} from '../logs';
-import {setScene} from '../scene';
-import {EMPTY_AREA, ROLES, SIGNED_IN} from '../scene/cast';
-import {SECRETS} from '../scene/things';
-import {visit} from '../scene/web';
+import {createFixture} from '../fixture';
+import {EMPTY_AREA, ROLES, SIGNED_IN} from '../fixture/cast';
+import {SECRETS} from '../fixture/things';
+import {visit} from '../fixture/web';
 import {unzip} from '../unzip';
 import {consoleCalls, csrfTokenOf} from './consoleCalls';
 import {endpointRules, frameRules} from './endpointRules';
 import {consoleRules, pageRules} from './pageRules';
 
-const scene = await setScene();
-const {server, cast, photos, guest} = scene;
-const calls = await consoleCalls(scene);
+const fixture = await createFixture();
+const {server, cast, photos, guest} = fixture;
+const calls = await consoleCalls(fixture);
 after(server.stop);
 
 const personIn = role => cast[role] ?? server.nobody;
@@ -55,8 +55,8 @@ async function tryAsEveryone(allowed, attempt, shared) {
         assertKeepsSecrets(role, reply, shared);
     }
     async function undoChanges() {
-        const changed = await scene.changedTables();
-        await (changed.length > 0 && scene.restore());
+        const changed = await fixture.changedTables();
+        await (changed.length > 0 && fixture.restore());
         return changed;
     }
 
@@ -70,12 +70,12 @@ async function tryAsEveryone(allowed, attempt, shared) {
 }
 
 test('every endpoint, frame and console route has an entry, and every endpoint one handler', () => {
-    assert.deepEqual(xor(Object.keys(endpoints), Object.keys(endpointRules(scene))), []);
-    assert.deepEqual(xor(Object.keys(clientFrames), Object.keys(frameRules(scene))), []);
+    assert.deepEqual(xor(Object.keys(endpoints), Object.keys(endpointRules(fixture))), []);
+    assert.deepEqual(xor(Object.keys(clientFrames), Object.keys(frameRules(fixture))), []);
     assert.deepEqual(
         xor(
             consoleRoutes.map(({path}) => path),
-            Object.keys(consoleRules(scene)),
+            Object.keys(consoleRules(fixture)),
         ),
         [],
     );
@@ -84,7 +84,7 @@ test('every endpoint, frame and console route has an entry, and every endpoint o
 });
 
 describe('endpoints', () => {
-    for (const [name, rules] of Object.entries(endpointRules(scene))) {
+    for (const [name, rules] of Object.entries(endpointRules(fixture))) {
         test(name, async () => {
             for (const [allowed, input] of rules) {
                 await tryAsEveryone(allowed, async (person, role) => {
@@ -103,7 +103,7 @@ describe('endpoints', () => {
 });
 
 describe('frames', () => {
-    for (const [type, rules] of Object.entries(frameRules(scene))) {
+    for (const [type, rules] of Object.entries(frameRules(fixture))) {
         test(type, async () => {
             for (const [allowed, fields] of rules) {
                 await tryAsEveryone(allowed, async (person, role) => {
@@ -127,10 +127,10 @@ describe('frames', () => {
         const phones = await Promise.all(
             SIGNED_IN.map(async role => ({role, ...(await connectAs(server, cast[role]))})),
         );
-        await phones.find(({role}) => role === 'ana').say(scene.thread.id, SECRETS.message.text);
-        await cast.friend.call('markConversationRead', {id: scene.thread.id, seq: 3});
-        await cast.friend.call('voteInPlan', {...scene.plan, restaurantId: scene.places[0].id, vote: 'yes'});
-        await cast.ana.call('closePlan', scene.plan);
+        await phones.find(({role}) => role === 'ana').say(fixture.thread.id, SECRETS.message.text);
+        await cast.friend.call('markConversationRead', {id: fixture.thread.id, seq: 3});
+        await cast.friend.call('voteInPlan', {...fixture.plan, restaurantId: fixture.places[0].id, vote: 'yes'});
+        await cast.ana.call('closePlan', fixture.plan);
         // Frames keep their order, so nothing more is on its way once this has arrived.
         await announceChange(
             server.db,
@@ -147,7 +147,7 @@ describe('frames', () => {
 });
 
 describe('pages', () => {
-    for (const [path, allowed] of Object.entries(pageRules(scene))) {
+    for (const [path, allowed] of Object.entries(pageRules(fixture))) {
         test(path.replace(/[\w-]{32,}|[A-Z\d]{8}/, '…'), async () => {
             const attempt = async person => {
                 const response = await visit(person, server.url + path);
@@ -181,12 +181,12 @@ describe('the console', () => {
                 );
                 assert.ok(!admitted || method === 'POST', 'The rival opened it through their own place');
                 assertKeepsSecrets('rival', reply);
-                assert.deepEqual(await scene.changedTables(), []);
+                assert.deepEqual(await fixture.changedTables(), []);
             }
         });
     }
 });
 
 test('the log of all this holds nothing personal', () => {
-    assert.ok(assertDiscreet(scene.log()) > 0);
+    assert.ok(assertDiscreet(fixture.log()) > 0);
 });

@@ -1,6 +1,6 @@
 import {consoleRoutes} from '../../src/console/routes';
-import type {Scene} from '../scene';
-import {formsOn} from '../scene/web';
+import type {Fixture} from '../fixture';
+import {formsOn} from '../fixture/web';
 import {consoleRules} from './pageRules';
 
 export function csrfTokenOf({browser}): string {
@@ -8,14 +8,15 @@ export function csrfTokenOf({browser}): string {
 }
 
 /** Each route of the console at a real address, with the forms that the console's own pages would post to it. */
-export async function consoleCalls(scene: Scene) {
-    const rules = consoleRules(scene);
+export async function consoleCalls(fixture: Fixture) {
+    const rules = consoleRules(fixture);
     const calls = consoleRoutes
         .filter(({path}) => path in rules)
         .map(route => {
             const [allowed, id] = rules[route.path];
-            const url = scene.server.url + route.path.replace(':placeId', scene.cast.ana.venue.id).replace(':id', id);
-            return {...route, allowed, url, visitor: scene.cast[allowed[0]]};
+            const url =
+                fixture.server.url + route.path.replace(':placeId', fixture.cast.ana.venue.id).replace(':id', id);
+            return {...route, allowed, url, visitor: fixture.cast[allowed[0]]};
         });
     const pages = calls.filter(({method}) => method === 'GET');
     const forms = (await Promise.all(pages.map(({visitor, url}) => formsOn(visitor, url)))).flat();

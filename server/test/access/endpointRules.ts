@@ -2,9 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {ONBOARDING} from '../people';
 import {everyDay, TOWN, TOWN_CENTER} from '../places';
 import {planOf} from '../plans';
-import type {Scene} from '../scene';
-import {ROLES, SIGNED_IN} from '../scene/cast';
-import {CLAIM, NEW_PLACE} from '../scene/things';
+import type {Fixture} from '../fixture';
+import {ROLES, SIGNED_IN} from '../fixture/cast';
+import {CLAIM, NEW_PLACE} from '../fixture/things';
 
 const ANA = ['ana'];
 const ANA_AND_FRIEND = ['ana', 'friend'];
@@ -14,13 +14,13 @@ const allBut = (...roles: string[]) => SIGNED_IN.filter(role => !roles.includes(
 export type Rule = [allowed: string[], input?: object];
 
 // prettier-ignore
-export function endpointRules(scene: Scene): Record<string, Rule[]> {
-    const {ana, friend, blocked, stranger} = scene.cast;
-    const {places, addition, jpeg, photos, thread, enquiry, incoming, outgoing, plan} = scene;
+export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
+    const {ana, friend, blocked, stranger} = fixture.cast;
+    const {places, addition, jpeg, photos, thread, enquiry, incoming, outgoing, plan} = fixture;
     const [venue, atVenue] = [{id: ana.venue.id}, {restaurantId: ana.venue.id}];
     const [unlisted, atUnlisted] = [{id: addition.id}, {restaurantId: addition.id}];
     const onBallot = {id: plan.id, restaurantId: places[0].id};
-    const invite = {code: scene.invite.code};
+    const invite = {code: fixture.invite.code};
     const clientId = randomUUID();
     const report = (targetType, targetId) => ({targetType, targetId, reason: 'spam', note: 'Telltale note'});
     const rating = {stars: 3, text: 'Telltale opinion'};
@@ -32,8 +32,8 @@ export function endpointRules(scene: Scene): Record<string, Rule[]> {
     return {
         checkHealth:          [[ROLES]],
         describeService:      [[ROLES]],
-        startSession:         [[ROLES, {idToken: scene.idToken, ...ONBOARDING}]],
-        refreshSession:       [[ROLES, {refreshToken: scene.refreshToken, attemptId: clientId}]],
+        startSession:         [[ROLES, {idToken: fixture.idToken, ...ONBOARDING}]],
+        refreshSession:       [[ROLES, {refreshToken: fixture.refreshToken, attemptId: clientId}]],
         endSession:           [[SIGNED_IN]],
         getAccount:           [[SIGNED_IN]],
         updateAccount:        [[SIGNED_IN, {displayName: 'Sam', homeAreaName: TOWN.name}]],
@@ -52,7 +52,7 @@ export function endpointRules(scene: Scene): Record<string, Rule[]> {
         claimRestaurant:      [[SIGNED_IN, {...places[0], ...claim}], [[], {...venue, ...claim}], [[], {...unlisted, ...claim}]],
         getClaimStanding:     aboutPlace(),
         getSurvey:            aboutPlace(),
-        answerSurvey:         aboutPlace({surveyId: scene.survey.id, answers: [0, 1, 0]}),
+        answerSurvey:         aboutPlace({surveyId: fixture.survey.id, answers: [0, 1, 0]}),
         rateRestaurant:       aboutPlace(rating),
         removeRating:         [[SIGNED_IN, venue]],
         getRatingSummary:     aboutPlace(),
@@ -72,11 +72,11 @@ export function endpointRules(scene: Scene): Record<string, Rule[]> {
             [allBut('ana'), report('photo', photos.approved.id)],
             [[], report('photo', photos.pending.id)],
             [['friend'], report('message', thread.messageId)],
-            [['ana'], report('message', scene.enquiry.messageId)],
+            [['ana'], report('message', fixture.enquiry.messageId)],
             [['friend'], report('plan', plan.id)],
             [allBut('ana'), report('user', ana.id)],
-            [allBut('ana'), report('post', scene.post.id)],
-            [SIGNED_IN, report('ad', scene.card.id)],
+            [allBut('ana'), report('post', fixture.post.id)],
+            [SIGNED_IN, report('ad', fixture.card.id)],
             [SIGNED_IN, report('place', places[0].id)],
         ],
 
@@ -107,13 +107,13 @@ export function endpointRules(scene: Scene): Record<string, Rule[]> {
         listHappening:        [[SIGNED_IN, {area: TOWN.name, from: '2027-01-15', to: '2027-01-22'}]],
         getHappeningOverview: [[SIGNED_IN, {area: TOWN.name}]],
         listComingPosts:      aboutPlace(),
-        getPostSchedule:      [[SIGNED_IN, {id: scene.post.id}]],
+        getPostSchedule:      [[SIGNED_IN, {id: fixture.post.id}]],
 
         getPlanCandidates:    [[SIGNED_IN, {date: '2027-01-15', time: '19:00', restaurantIds: [venue.id, addition.id], withSaved: true}]],
         createPlan:           [
-            [ANA, planOf(scene.server, places, [friend], {clientId})],
-            [['friend'], planOf(scene.server, places, [ana])],
-            [[], planOf(scene.server, [venue, unlisted], [friend])],
+            [ANA, planOf(fixture.server, places, [friend], {clientId})],
+            [['friend'], planOf(fixture.server, places, [ana])],
+            [[], planOf(fixture.server, [venue, unlisted], [friend])],
         ],
         listPlans:            [[SIGNED_IN]],
         getPlan:              [[ANA_AND_FRIEND, plan]],
@@ -122,16 +122,16 @@ export function endpointRules(scene: Scene): Record<string, Rule[]> {
         suggestPlanPlace:     [[ANA_AND_FRIEND, {...plan, ...atVenue}], [[], {...plan, ...atUnlisted}]],
         removePlanPlace:      [[ANA, onBallot]],
         closePlan:            [[ANA, plan]],
-        pickPlanWinner:       [[ANA, {...onBallot, ...scene.closedPlan}]],
+        pickPlanWinner:       [[ANA, {...onBallot, ...fixture.closedPlan}]],
         cancelPlan:           [[ANA, plan]],
         leavePlan:            [[['friend'], plan]],
         openGuestLink:        [[ANA, plan]],
         revokeGuestLink:      [[ANA, plan]],
-        removePlanGuest:      [[ANA, {...plan, guestId: scene.guest.id}]],
+        removePlanGuest:      [[ANA, {...plan, guestId: fixture.guest.id}]],
     };
 }
 
-export function frameRules({thread, enquiry, addition, places}: Scene): Record<string, Rule[]> {
+export function frameRules({thread, enquiry, addition, places}: Fixture): Record<string, Rule[]> {
     const message = {clientId: 'first', conversationId: thread.id, body: 'Telltale text', placeId: places[0].id};
     return {
         ping: [[SIGNED_IN, {}]],

@@ -1,6 +1,6 @@
 import {ACCOUNT_PAGES, photoPath} from '@sevenish/contract';
-import type {Scene} from '../scene';
-import {ROLES} from '../scene/cast';
+import type {Fixture} from '../fixture';
+import {ROLES} from '../fixture/cast';
 
 const STAFF = ['moderator', 'ana', 'rival'];
 const MODERATOR = ['moderator'];
@@ -8,22 +8,22 @@ const OWNER = ['ana'];
 
 /** For each path of the console, who may open it and post to it, and what its `:id` is. `:placeId` is Ana's venue. */
 // prettier-ignore
-export function consoleRules({cast: {ana}, photos, post, card, ...scene}: Scene): Record<string, [string[], string?]> {
+export function consoleRules({cast: {ana}, photos, post, card, ...fixture}: Fixture): Record<string, [string[], string?]> {
     return {
         '/console':                                 [STAFF],
         '/console/sign-out':                        [STAFF],
 
         '/console/photos':                          [MODERATOR],
-        '/console/photos/reviews/:id':              [MODERATOR, scene.reviewId],
+        '/console/photos/reviews/:id':              [MODERATOR, fixture.reviewId],
         '/console/photos/:id/medium.jpg':           [MODERATOR, photos.pending.id],
         '/console/photos/:id/full.jpg':             [MODERATOR, photos.pending.id],
         '/console/additions':                       [MODERATOR],
         '/console/additions/duplicates':            [MODERATOR],
-        '/console/additions/:id':                   [MODERATOR, scene.addition.id],
+        '/console/additions/:id':                   [MODERATOR, fixture.addition.id],
         '/console/claims':                          [MODERATOR],
         '/console/reports':                         [MODERATOR],
         '/console/reports/decided':                 [MODERATOR],
-        '/console/reports/:id/photo.jpg':           [MODERATOR, scene.report.id],
+        '/console/reports/:id/photo.jpg':           [MODERATOR, fixture.report.id],
         '/console/held':                            [MODERATOR],
         '/console/places':                          [MODERATOR],
         '/console/places/:id':                      [MODERATOR, ana.venue.id],
@@ -61,15 +61,15 @@ export function consoleRules({cast: {ana}, photos, post, card, ...scene}: Scene)
         '/console/my/:placeId/survey/questions':    [OWNER],
         '/console/my/:placeId/inbox':               [OWNER],
         '/console/my/:placeId/inbox/blocked':       [OWNER],
-        '/console/my/:placeId/inbox/:id':           [OWNER, scene.enquiry.id],
-        '/console/my/:placeId/inbox/:id/block':     [OWNER, scene.enquiry.id],
-        '/console/my/:placeId/inbox/:id/unblock':   [OWNER, scene.enquiry.id],
-        '/console/my/:placeId/inbox/:id/report':    [OWNER, scene.enquiry.id],
+        '/console/my/:placeId/inbox/:id':           [OWNER, fixture.enquiry.id],
+        '/console/my/:placeId/inbox/:id/block':     [OWNER, fixture.enquiry.id],
+        '/console/my/:placeId/inbox/:id/unblock':   [OWNER, fixture.enquiry.id],
+        '/console/my/:placeId/inbox/:id/report':    [OWNER, fixture.enquiry.id],
     };
 }
 
 /** The pages and files outside the console, and who gets each. */
-export function pageRules({photos, invite, guest}: Scene): Record<string, string[]> {
+export function pageRules({photos, invite, guest}: Fixture): Record<string, string[]> {
     return {
         ...Object.fromEntries(Object.values(ACCOUNT_PAGES).map(path => [path, ROLES])),
         '/': ROLES,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {ACCOUNT_PAGES, clientFrames, endpoints, errorBodySchema, MAX_FRAME_BYTES, SIGN_IN} from '@sevenish/contract';
 import {chunk, countBy, mapValues, omit, range, uniq} from 'es-toolkit';
-import {createRandom} from '../../../bench/frame/random';
+import {createRandom} from '../../../bench/harness/random';
 import {FormBrowser} from '../../../dev/signIn/FormBrowser';
 import {beginSignIn} from '../../../dev/signIn/walkSignIn';
 import {CALLBACK_PATH} from '../../src/features/accounts/issuer/hops';
@@ -14,13 +14,13 @@ import {connectAs} from '../chat';
 import {eventually} from '../eventually';
 import {assertDiscreet} from '../logs';
 import {newAddress} from '../people';
-import {setScene} from '../scene';
-import {formsOn, visit} from '../scene/web';
+import {createFixture} from '../fixture';
+import {formsOn, visit} from '../fixture/web';
 import {asAddressPart, asJson, asMultipart, asQuery, oddRequestFor} from './encoding';
 import {createSpoiler} from './values';
 
 const TRIES = {fields: 5_500, envelopes: 500, cursors: 1_000, frames: 1_500, console: 1_000, pages: 500};
-// Sent together, so that they race too. The scene is put back after each batch, and the rate limits with it.
+// Sent together, so that they race too. The fixture is put back after each batch, and the rate limits with it.
 const BATCH = 40;
 const REPEATS = 8;
 const FRAMES_PER_PERSON = 250;
@@ -46,10 +46,10 @@ const ODD_HEADERS = [
     {range: 'bytes=9999999-'},
 ];
 
-const scene = await setScene();
-after(scene.server.stop);
-const {server, cast} = scene;
-const samples = Object.entries(endpointRules(scene)).flatMap(([name, rules]) =>
+const fixture = await createFixture();
+after(fixture.server.stop);
+const {server, cast} = fixture;
+const samples = Object.entries(endpointRules(fixture)).flatMap(([name, rules]) =>
     rules
         .filter(([allowed]) => allowed.length > 0)
         .map(([allowed, input = {}]) => ({
@@ -83,7 +83,7 @@ async function sendMany(t, count, nextRequest) {
                 send(request).catch(error => faults.add(`${describe(request)}: ${error.cause ?? error.message}`)),
             ),
         );
-        await scene.restore();
+        await fixture.restore();
     }
     t.diagnostic(`${count} requests: ${JSON.stringify(countBy(statuses, String))}`);
     assert.deepEqual([...faults].slice(0, 20), []);
@@ -119,7 +119,7 @@ test('odd headers, and bodies that are not what they should be', t =>
     sendMany(t, TRIES.envelopes, turn => {
         const sample = samples[turn % samples.length];
         const replacesBody = oddRequestFor(sample.endpoint, sample.input).body && random.chance(0.5);
-        const body = random.pick([asJson(oddValue()), asJson(sample.input).slice(0, -1), scene.jpeg]);
+        const body = random.pick([asJson(oddValue()), asJson(sample.input).slice(0, -1), fixture.jpeg]);
         return callTo(sample, sample.input, replacesBody ? {body} : {headers: random.pick(ODD_HEADERS)});
     }));
 
@@ -137,7 +137,7 @@ test('forged cursors', async t => {
         const {nextCursor} = await sample.caller.call(sample.name, {...sample.input, limit: 1});
         assert.ok(
             nextCursor || lists.some(({name}) => name === sample.name),
-            `${sample.name} needs two items in the scene`,
+            `${sample.name} needs two items in the fixture`,
         );
         lists.push(...(nextCursor ? [{...sample, position: JSON.parse(Buffer.from(nextCursor, 'base64url'))}] : []));
     }
@@ -151,7 +151,7 @@ test('forged cursors', async t => {
 });
 
 test('each odd frame gets one answer, and the socket stays open', async () => {
-    const [[, message]] = frameRules(scene).message;
+    const [[, message]] = frameRules(fixture).message;
     const senders = ['ana', 'friend', 'blocked', 'stranger', 'rival', 'diner'];
     for (const [turn, batch] of chunk(range(TRIES.frames), FRAMES_PER_PERSON).entries()) {
         const phone = await connectAs(server, cast[senders[turn]]);
@@ -166,7 +166,7 @@ test('each odd frame gets one answer, and the socket stays open', async () => {
         await eventually(() => answers() === batch.length || phone.socket.readyState !== phone.socket.OPEN);
         assert.equal(answers(), batch.length);
     }
-    await scene.restore();
+    await fixture.restore();
 });
 
 const fieldsOf = (form: URLSearchParams) =>
@@ -194,9 +194,9 @@ function oddVisit({caller, url, form, query, upload, csrf}) {
 
 test('odd values in the console’s forms and addresses', async t => {
     const query = Object.fromEntries(['cursor', 'name', 'areaId', 'who', 'place'].map(name => [name]));
-    const calls = (await consoleCalls(scene)).filter(({path}) => !path.endsWith('sign-out'));
+    const calls = (await consoleCalls(fixture)).filter(({path}) => !path.endsWith('sign-out'));
     const targets = calls.flatMap(({method, url, visitor: caller, forms, upload}) => {
-        const [csrf, file] = [csrfTokenOf(caller), upload && {[upload]: scene.jpeg}];
+        const [csrf, file] = [csrfTokenOf(caller), upload && {[upload]: fixture.jpeg}];
         // Forms hold most of the fields, so each gets three turns.
         const posts = range(3).flatMap(() => (forms.length > 0 ? forms : [new URLSearchParams()]));
         return method === 'GET'
@@ -209,7 +209,7 @@ test('odd values in the console’s forms and addresses', async t => {
 test('odd values on the sign-in, guest and other public pages', async t => {
     const caller = {browser: new FormBrowser()};
     await beginSignIn(server.url, 'email', caller.browser);
-    const targets = Object.keys(pageRules(scene)).map(url => ({caller, url, query: {}}));
+    const targets = Object.keys(pageRules(fixture)).map(url => ({caller, url, query: {}}));
     async function addForms(visitor, url) {
         targets.push(
             ...(await formsOn(visitor, String(url))).map(form => ({
@@ -225,8 +225,8 @@ test('odd values on the sign-in, guest and other public pages', async t => {
         await caller.browser.press('Send me a code', {email: newAddress()});
         await addForms(caller, caller.browser.url);
     }
-    await addForms(caller, server.url + scene.guest.path);
-    await addForms(scene.guest, server.url + scene.guest.path);
+    await addForms(caller, server.url + fixture.guest.path);
+    await addForms(fixture.guest, server.url + fixture.guest.path);
 
     const client = {client_id: SIGN_IN.clientId, redirect_uri: SIGN_IN.redirectUri};
     const challenge = {code_challenge: 'c'.repeat(43), code_challenge_method: 'S256'};
@@ -246,11 +246,11 @@ test('odd values on the sign-in, guest and other public pages', async t => {
         {caller, url: `${SIGN_IN.issuerPath}/token`, form: exchange},
         {caller, url: CALLBACK_PATH, form: {state: 's', code: 'c', user: '{}'}},
     );
-    await scene.keepChanges();
+    await fixture.keepChanges();
     await sendMany(t, TRIES.pages, turn => oddVisit(targets[turn % targets.length]));
 });
 
 test('afterwards the log holds no error, and nothing that was sent', () => {
-    assert.deepEqual(uniq(scene.log().match(/"err":.*/g) ?? []), []);
-    assert.ok(assertDiscreet(scene.log()) > TRIES.fields);
+    assert.deepEqual(uniq(fixture.log().match(/"err":.*/g) ?? []), []);
+    assert.ok(assertDiscreet(fixture.log()) > TRIES.fields);
 });

@@ -1,6 +1,6 @@
 import {isPlainObject} from 'es-toolkit';
 import fc from 'fast-check';
-import type {Random} from '../../../bench/frame/random';
+import type {Random} from '../../../bench/harness/random';
 import {SEEDED} from '../arbitraries';
 
 /** Goes out as it stands, since no encoder would write it. */

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import {pull} from 'es-toolkit';
-import type {Bench} from '../../../bench/frame/bench';
-import {isRunning} from '../../../bench/frame/processes';
-import {prepareSite} from '../../../bench/frame/server';
+import type {Bench} from '../../../bench/harness/bench';
+import {isRunning} from '../../../bench/harness/processes';
+import {prepareSite} from '../../../bench/harness/server';
 import {sendMail} from '../../../server/src/features/housekeeping/jobs';
 import {enqueue} from '../../../server/src/runtime/jobs';
 import {newAddress} from '../../../server/test/people';
 import {TOWN_CENTER} from '../../../server/test/places';
-import {proxyTo, proxyToDatabase} from '../frame/proxy';
-import {bucketUrl, startSeaweed} from '../frame/seaweed';
-import {startServer, type ServerProcess} from '../frame/servers';
-import {startStandIn} from '../frame/standIn';
+import {proxyTo, proxyToDatabase} from '../harness/proxy';
+import {bucketUrl, startSeaweed} from '../harness/seaweed';
+import {startServer, type ServerProcess} from '../harness/servers';
+import {startStandIn} from '../harness/standIn';
 
 export const GEOCODED_STREET = 'Telltale Lane';
 const SERVER_NAME = 'storm server';

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {MAX_STARS, PLAN_LIMITS, VOTES} from '@sevenish/contract';
 import {delay, range, sumBy} from 'es-toolkit';
-import type {Bench} from '../../../bench/frame/bench';
-import {HANG_LIMIT_MS} from '../../../bench/frame/patience';
+import type {Bench} from '../../../bench/harness/bench';
+import {HANG_LIMIT_MS} from '../../../bench/harness/patience';
 import {addPair} from '../../../server/test/chat';
 import {eventually} from '../../../server/test/eventually';
 import {cameraPhoto} from '../../../server/test/photos';

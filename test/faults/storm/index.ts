@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {countBy, delay, range, sumBy} from 'es-toolkit';
-import type {Bench} from '../../../bench/frame/bench';
-import {formatNumber} from '../../../bench/frame/table';
+import type {Bench} from '../../../bench/harness/bench';
+import {formatNumber} from '../../../bench/harness/table';
 import {assertDiscreet} from '../../../server/test/logs';
 import {auditMessages, auditPhotos, auditRatings, auditVotes} from './audit';
 import {startCluster, type Cluster} from './cluster';

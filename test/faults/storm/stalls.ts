@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {despiteOutages} from '../../../bench/frame/patience';
+import {despiteOutages} from '../../../bench/harness/patience';
 import {beginSignIn} from '../../../dev/signIn/walkSignIn';
 import {addPair, connectAs} from '../../../server/test/chat';
 import {createClient} from '../../../server/test/client';
 import {addPerson, newAddress} from '../../../server/test/people';
 import {cameraPhoto} from '../../../server/test/photos';
 import {TOWN} from '../../../server/test/places';
-import {signInPatiently} from '../frame/signIn';
+import {signInPatiently} from '../harness/signIn';
 import {GEOCODED_STREET, type Cluster} from './cluster';
 import type {Crowd} from './crowd';
 

@@ -16,7 +16,7 @@ const [owner, diner, reader] = [await addPerson(server), await addPerson(server,
 
 const listed = () => dana.page.querySelectorAll('[name=item]').map(field => field.getAttribute('value'));
 
-async function scene() {
+async function fixture() {
     const place = await addPlace(server, {ownerUserId: owner.id, tier: 'premium'});
     const {id} = place;
     return {
@@ -29,7 +29,7 @@ async function scene() {
 }
 
 test('an unreported rating, photo or post is hidden and restored, each time by one of two moderators', async () => {
-    const {place, at, rate, upload, countSeen} = await scene();
+    const {place, at, rate, upload, countSeen} = await fixture();
     await rate('Buy watches');
     await decidePhotos(server, await upload());
     await addPost(server, place);
@@ -55,7 +55,7 @@ test('an unreported rating, photo or post is hidden and restored, each time by o
 });
 
 test('hiding closes the reports that wait, and what was hidden can be restored among the decided ones', async () => {
-    const {at, rate, upload, countSeen} = await scene();
+    const {at, rate, upload, countSeen} = await fixture();
     await reader.call('sendReport', {targetType: 'rating', targetId: (await rate('Buy watches')).id, reason: 'spam'});
     await decidePhotos(server, await upload());
     await eli.open('/console/reports');
@@ -76,7 +76,7 @@ test('hiding closes the reports that wait, and what was hidden can be restored a
 });
 
 test('its author can’t bring a hidden rating back, and a moderator’s restoring ends every decision on it', async () => {
-    const {place, at, rate} = await scene();
+    const {place, at, rate} = await fixture();
     const rateAfresh = () => diner.call('removeRating', {id: place.id}).then(() => rate('Fine'));
     await rate('Buy watches');
     await dana.open(at('ratings'));
@@ -98,7 +98,7 @@ test('its author can’t bring a hidden rating back, and a moderator’s restori
 });
 
 test('nothing that waits, is elsewhere or is private can be listed or hidden', async () => {
-    const [{place, at, rate, upload}, elsewhere] = [await scene(), await scene()];
+    const [{place, at, rate, upload}, elsewhere] = [await fixture(), await fixture()];
     const {ben, id} = await addPair(server);
     const message = await (await connectAs(server, ben)).say(id, 'Between us');
     const others = [await rate('Holy shit'), await elsewhere.rate('Fine'), await upload(), message];
@@ -123,7 +123,7 @@ test('nothing that waits, is elsewhere or is private can be listed or hidden', a
 });
 
 test('ratings come in pages, latest first, and are found by their words or their author', async () => {
-    const {place, at, rate} = await scene();
+    const {place, at, rate} = await fixture();
     const spam = await rate('Watches at 90% off');
     await server.db.raw(
         `with people as (

@@ -9,7 +9,7 @@ const server = await startTestServer();
 after(() => server.stop());
 const {context, db} = server;
 
-async function scene() {
+async function fixture() {
     const [ana, ben] = [await addPerson(server), await addPerson(server)];
     const {id} = await addPlace(server);
     const claim = {id, name: 'Ana Ruiz', role: 'Owner', businessEmail: ' Ana@NightOwl.test '};
@@ -26,7 +26,7 @@ async function mailTo({email}) {
 }
 
 test('a place has one pending claim, however many arrive at once', async () => {
-    const {ana, ben, id, claim} = await scene();
+    const {ana, ben, id, claim} = await fixture();
     const replies = await Promise.all([ana, ben, ana].map(person => person.send('claimRestaurant', claim)));
     assert.deepEqual(replies.map(reply => reply.status).sort(), [201, 409, 409]);
     const waiting = (await listPendingClaims(context, {})).items.filter(item => item.restaurantId === id);
@@ -39,7 +39,7 @@ test('a place has one pending claim, however many arrive at once', async () => {
 });
 
 test('approval makes the claimant the owner on the Free tier, and mails them once', async () => {
-    const {ana, ben, id, claim, standings} = await scene();
+    const {ana, ben, id, claim, standings} = await fixture();
     const sent = await ana.call('claimRestaurant', claim);
     assert.deepEqual(await standings(), ['yourClaimPending', 'otherClaimPending']);
 
@@ -58,7 +58,7 @@ test('approval makes the claimant the owner on the Free tier, and mails them onc
 });
 
 test('a rejected claim frees the place for another', async () => {
-    const {ana, ben, claim, standings} = await scene();
+    const {ana, ben, claim, standings} = await fixture();
     await decide(await ana.call('claimRestaurant', claim), 'rejected');
     assert.match((await mailTo(ana))[0].subject, /couldn’t confirm/);
     await ben.call('claimRestaurant', claim);

@@ -22,7 +22,7 @@ after(() => server.stop());
 const {context} = server;
 const photo = await cameraPhoto();
 
-async function scene(place = {}) {
+async function fixture(place = {}) {
     const [ana, ben] = [await addPerson(server, 'Ana'), await addPerson(server, 'Ben')];
     const {id} = await addPlace(server, place);
     const upload = (fields = {}) => ana.call('uploadPhoto', {restaurantId: id, photo, ...fields});
@@ -43,7 +43,7 @@ async function filesLeft() {
 }
 
 test('a pending or rejected photo, and each of its files, is its uploader’s alone', async () => {
-    const {ana, ben, upload, seenBy, onCard} = await scene();
+    const {ana, ben, upload, seenBy, onCard} = await fixture();
     const sent = await upload();
     assert.deepEqual([sent.state, sent.width, sent.height], ['pending', 640, 480]);
     assert.deepEqual([await seenBy(ana), await seenBy(ben), await onCard()], [[sent.id], [], []]);
@@ -67,7 +67,7 @@ test('a pending or rejected photo, and each of its files, is its uploader’s al
 });
 
 test('approval shows a photo everywhere, and undo takes it back', async () => {
-    const {ben, upload, seenBy, onCard} = await scene();
+    const {ben, upload, seenBy, onCard} = await fixture();
     const sent = await upload();
     const isWaiting = async () => (await listPendingPhotos(context, {})).items.some(item => item.id === sent.id);
     const standing = async () => [
@@ -89,7 +89,7 @@ test('approval shows a photo everywhere, and undo takes it back', async () => {
 });
 
 test('of two moderators on the same photos, each photo gets one decision', async () => {
-    const {upload} = await scene();
+    const {upload} = await fixture();
     const ids = [(await upload()).id, (await upload()).id, (await upload()).id];
     const [approving, rejecting] = await Promise.all([
         decidePhotos(server, ...ids.map(id => ({id}))),
@@ -101,7 +101,7 @@ test('of two moderators on the same photos, each photo gets one decision', async
 });
 
 test('an upload that is sent again, even at the same moment, lands once', async () => {
-    const {ana, upload, seenBy} = await scene();
+    const {ana, upload, seenBy} = await fixture();
     const before = await filesLeft();
     const clientId = randomUUID();
     const replies = [...(await Promise.all([upload({clientId}), upload({clientId})])), await upload({clientId})];
@@ -110,7 +110,7 @@ test('an upload that is sent again, even at the same moment, lands once', async 
 });
 
 test('a bad file gets a clear refusal and leaves nothing behind', async () => {
-    const {ana, id, seenBy} = await scene();
+    const {ana, id, seenBy} = await fixture();
     const before = await filesLeft();
     const huge = sharp({create: {width: 8000, height: 6300, channels: 3, background: 'white'}});
     const cases = [
@@ -133,7 +133,7 @@ test('a bad file gets a clear refusal and leaves nothing behind', async () => {
 });
 
 test('files whose row was never written are cleared away', async t => {
-    const {ana, id} = await scene();
+    const {ana, id} = await fixture();
     const before = await filesLeft();
     t.mock.method(context.log, 'error', () => {});
     t.mock.method(context.media, 'put').mock.mockImplementationOnce(() => Promise.reject(new Error('Disk full')), 2);
@@ -143,7 +143,7 @@ test('files whose row was never written are cleared away', async t => {
 });
 
 test('only its uploader deletes a photo, and its files go too', async () => {
-    const {ana, ben, upload, onCard} = await scene();
+    const {ana, ben, upload, onCard} = await fixture();
     const before = await filesLeft();
     const sent = await upload();
     await decidePhotos(server, sent);
@@ -153,7 +153,7 @@ test('only its uploader deletes a photo, and its files go too', async () => {
 });
 
 test('pages hold each photo once, and none from someone whom the viewer blocked', async () => {
-    const {ana, ben, id, upload, seenBy} = await scene();
+    const {ana, ben, id, upload, seenBy} = await fixture();
     await decidePhotos(server, await upload(), await upload(), await upload());
     const first = await ben.call('listPlacePhotos', {id, limit: 2});
     const second = await ben.call('listPlacePhotos', {id, limit: 2, cursor: first.nextCursor});
@@ -167,7 +167,7 @@ test('pages hold each photo once, and none from someone whom the viewer blocked'
 });
 
 test('a profile photo shows to others once approved, and the old one until then', async () => {
-    const {ana} = await scene();
+    const {ana} = await fixture();
     const inUse = async () => (await server.db('users').where({id: ana.id}).first()).photoId;
     const first = await ana.call('uploadProfilePhoto', {photo});
     assert.equal(await inUse(), null);
@@ -192,7 +192,7 @@ test('a profile photo shows to others once approved, and the old one until then'
 });
 
 test('header photos are the owner’s to add, lead at once, and hide with the tier', async () => {
-    const {ana, ben, id, upload, seenBy, onCard} = await scene();
+    const {ana, ben, id, upload, seenBy, onCard} = await fixture();
     await changePlace(server, id, {ownerUserId: ben.id, tier: 'free'});
     await assert.rejects(addHeaderPhoto(context, ana, id, photo), {code: 'FORBIDDEN'});
     const header = await addHeaderPhoto(context, ben, id, photo);
@@ -234,7 +234,7 @@ test('deleting or hiding a header photo doesn’t deadlock with removing its own
         (header, owner, id) => removeHeaderPhoto(context, owner, id, header.id),
         header => server.db.transaction(trx => photoReports.setHidden(context, trx, header.id, true)),
     ]) {
-        const {ana, ben, id, seenBy} = await scene();
+        const {ana, ben, id, seenBy} = await fixture();
         await changePlace(server, id, {ownerUserId: ben.id, tier: 'free'});
         const header = await addHeaderPhoto(context, ben, id, photo);
         await whilePlaceIsHeld(
@@ -252,7 +252,7 @@ test('a review, or undoing one, doesn’t deadlock with deleting the uploader’
         pending => decidePhotos(server, pending),
         (_, reviewId) => server.db.transaction(trx => undoPhotoReview(context, trx, reviewId)),
     ]) {
-        const {ana, id, upload, seenBy} = await scene();
+        const {ana, id, upload, seenBy} = await fixture();
         const [pending, {reviewId}] = [await upload(), await decidePhotos(server, await upload())];
         await whilePlaceIsHeld(
             id,

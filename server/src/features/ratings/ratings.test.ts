@@ -11,7 +11,7 @@ const server = await startTestServer();
 after(() => server.stop());
 const {context, db} = server;
 
-async function scene() {
+async function fixture() {
     const [ana, ben] = [await addPerson(server, 'Ana'), await addPerson(server, 'Ben')];
     const {id} = await addPlace(server);
     const rate = (person, stars, text) => person.call('rateRestaurant', {id, stars, text});
@@ -27,7 +27,7 @@ const openGroupOf = async targetId => (await db('reportGroups').where({targetId,
 const decide = (groupId, decision) => db.transaction(trx => decideReports(context, trx, groupId, decision));
 
 test('rating again replaces, and the average follows each change', async () => {
-    const {ana, ben, id, rate, linesFor, onCard} = await scene();
+    const {ana, ben, id, rate, linesFor, onCard} = await fixture();
     await rate(ben, 5);
     await server.advance({minutes: 1});
     const first = await rate(ana, 4, '  Good for\ngroups ');
@@ -49,7 +49,7 @@ test('rating again replaces, and the average follows each change', async () => {
 });
 
 test('the average is right when 50 people rate at once, and pages hold each rating once', async () => {
-    const {ana, id, rate, onCard} = await scene();
+    const {ana, id, rate, onCard} = await fixture();
     const crowd = await Promise.all(range(50).map(() => addPerson(server)));
     await Promise.all(crowd.flatMap((person, at) => [1, 2].map(() => rate(person, (at % 5) + 1))));
     assert.deepEqual(await onCard(), [3, 50]);
@@ -63,7 +63,7 @@ test('the average is right when 50 people rate at once, and pages hold each rati
 });
 
 test('stars run from one to five, and an emoji is one character of the 140', async () => {
-    const {ana, id, rate} = await scene();
+    const {ana, id, rate} = await fixture();
     assert.equal((await rate(ana, 3, '🍜'.repeat(140))).mine.text, '🍜'.repeat(140));
     assert.match((await ana.refusal('rateRestaurant', {id, stars: 3, text: '🍜'.repeat(141)})).fields.text, /140/);
     for (const stars of [0, 6, 3.5, 'many', undefined]) {
@@ -74,7 +74,7 @@ test('stars run from one to five, and an emoji is one character of the 140', asy
 });
 
 test('a place’s ratings are read only while it is listed', async () => {
-    const {ana, ben, id, rate, linesFor} = await scene();
+    const {ana, ben, id, rate, linesFor} = await fixture();
     assert.deepEqual(await linesFor(ben), []);
     const {mine} = await rate(ana, 4, 'From Ana');
     assert.equal(mine.updatedAt, (await db('ratings').where({id: mine.id}).first()).updatedAt);
@@ -85,7 +85,7 @@ test('a place’s ratings are read only while it is listed', async () => {
 });
 
 test('a blocker no longer sees the other’s rating, while the other still sees theirs', async () => {
-    const {ana, ben, rate, linesFor} = await scene();
+    const {ana, ben, rate, linesFor} = await fixture();
     await rate(ana, 4, 'From Ana');
     await rate(ben, 2, 'From Ben');
     await ana.call('blockPerson', {userId: ben.id});
@@ -93,7 +93,7 @@ test('a blocker no longer sees the other’s rating, while the other still sees 
 });
 
 test('offensive text waits for a moderator, who can release only the wording that they read', async () => {
-    const {ana, ben, rate, linesFor, onCard} = await scene();
+    const {ana, ben, rate, linesFor, onCard} = await fixture();
     const {mine} = await rate(ana, 5, 'Fucking great');
     assert.deepEqual([mine.state, await linesFor(ben), await onCard()], ['held', [], [0, 0]]);
 
@@ -107,14 +107,14 @@ test('offensive text waits for a moderator, who can release only the wording tha
 });
 
 test('rewording held text publishes it and leaves the moderators nothing to do', async () => {
-    const {ana, rate} = await scene();
+    const {ana, rate} = await fixture();
     await rate(ana, 1, 'Shit service');
     const {mine} = await rate(ana, 1, 'Slow service');
     assert.deepEqual([mine.state, await openGroupOf(mine.id)], ['shown', undefined]);
 });
 
 test('a hidden rating leaves the average, and only a moderator brings it back', async () => {
-    const {ana, ben, id, rate, onCard} = await scene();
+    const {ana, ben, id, rate, onCard} = await fixture();
     await rate(ben, 5);
     const {mine} = await rate(ana, 1, 'Visit my site');
     async function takeDown() {

@@ -14,7 +14,7 @@ const server = await startTestServer();
 after(() => server.stop());
 const {context, db} = server;
 
-async function scene() {
+async function fixture() {
     const [ana, ben] = [await addPerson(server, 'Ana'), await addPerson(server, 'Ben')];
     const {id} = await addPlace(server);
     const photo = await ana.call('uploadPhoto', {restaurantId: id, photo: await cameraPhoto()});
@@ -28,7 +28,7 @@ const openGroupsOf = async ({id}) =>
 const decide = (group, decision) => db.transaction(trx => decideReports(context, trx, group.id, decision));
 
 test('twelve reports on one photo are one group, which one decision closes', async () => {
-    const {photo} = await scene();
+    const {photo} = await fixture();
     await decidePhotos(server, photo);
     await Promise.all(range(12).map(async () => (await addPerson(server)).call('sendReport', about('photo', photo))));
     const [group, ...others] = await openGroupsOf(photo);
@@ -50,7 +50,7 @@ test('twelve reports on one photo are one group, which one decision closes', asy
 });
 
 test('a dismissal stands against a later decision to hide', async () => {
-    const {ben, id, rating} = await scene();
+    const {ben, id, rating} = await fixture();
     await ben.call('sendReport', about('rating', rating));
     const [group] = await openGroupsOf(rating);
     await decide(group, 'dismiss');
@@ -59,7 +59,7 @@ test('a dismissal stands against a later decision to hide', async () => {
 });
 
 test('a report keeps its copy through an edit or a deletion, and sending it again adds none', async () => {
-    const {ana, ben, id, photo, rating} = await scene();
+    const {ana, ben, id, photo, rating} = await fixture();
     await decidePhotos(server, photo);
     const first = await ben.call('sendReport', about('rating', rating));
     const ofPhoto = await ben.call('sendReport', about('photo', photo));
@@ -77,7 +77,7 @@ test('a report keeps its copy through an edit or a deletion, and sending it agai
 });
 
 test('people and places can be reported, but not oneself, one’s own things or what one can’t see', async () => {
-    const {ana, ben, id, photo, rating} = await scene();
+    const {ana, ben, id, photo, rating} = await fixture();
     await ben.call('sendReport', about('user', ana));
     await ben.call('sendReport', about('place', {id}, {reason: 'wrong'}));
     assert.equal((await ana.refusal('sendReport', about('rating', rating))).status, 400);
@@ -89,7 +89,7 @@ test('people and places can be reported, but not oneself, one’s own things or 
 });
 
 test('deleting an account takes its ratings and photos at once, and their copies within 30 days', async () => {
-    const {ana, ben, id, photo, rating} = await scene();
+    const {ana, ben, id, photo, rating} = await fixture();
     await decidePhotos(server, photo);
     await ben.call('sendReport', about('rating', rating));
     await ben.call('sendReport', about('photo', photo));

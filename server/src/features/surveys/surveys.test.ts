@@ -14,7 +14,7 @@ const {context} = server;
 const asking = (...prompts) => prompts.map(prompt => ({prompt, choices: ['Yes', 'No']}));
 const QUESTIONS = asking('Was it hot?', 'Was it quick?', 'Coming back?');
 
-async function scene() {
+async function fixture() {
     const [owner, ana] = [await addPerson(server), await addPerson(server)];
     const {id} = await addPlace(server, {tier: 'premium', ownerUserId: owner.id});
     await saveSurvey(context, owner, id, QUESTIONS);
@@ -33,7 +33,7 @@ test('a survey has three to five questions', () => {
 });
 
 test('each diner counts once, with their latest answers', async () => {
-    const {owner, ana, id, read, counts, survey} = await scene();
+    const {owner, ana, id, read, counts, survey} = await fixture();
     await ana.call('answerSurvey', {...survey, answers: [1, 1, 1]});
     await ana.call('answerSurvey', {...survey, answers: [0, 1, 0]});
     await (await addPerson(server)).call('answerSurvey', {...survey, answers: [0, 0, 0]});
@@ -56,7 +56,7 @@ test('each diner counts once, with their latest answers', async () => {
 });
 
 test('new questions start afresh and refuse answers to the old, while the same ones keep their totals', async () => {
-    const {owner, ana, id, read, counts, survey} = await scene();
+    const {owner, ana, id, read, counts, survey} = await fixture();
     await ana.call('answerSurvey', {...survey, answers: [0, 0, 0]});
     await saveSurvey(context, owner, id, QUESTIONS);
     assert.deepEqual(await counts(), ['1,0', '1,0', '1,0']);
@@ -69,7 +69,7 @@ test('new questions start afresh and refuse answers to the old, while the same o
 });
 
 test('only a Premium place’s owner runs a survey, and a downgrade hides it without deleting it', async () => {
-    const {owner, ana, id, read, survey} = await scene();
+    const {owner, ana, id, read, survey} = await fixture();
     await assert.rejects(saveSurvey(context, ana, id, QUESTIONS), {code: 'FORBIDDEN'});
     await assert.rejects(getSurveyTotals(context, ana, id), {code: 'FORBIDDEN'});
     await assert.rejects(saveSurvey(context, owner, id, asking('Hot?', 'Was it shit?', 'Quick?')), /may offend/);
@@ -82,7 +82,7 @@ test('only a Premium place’s owner runs a survey, and a downgrade hides it wit
 });
 
 test('a survey ends with its owner’s account, so the next owner gets neither its questions nor its totals', async () => {
-    const {owner, id, read} = await scene();
+    const {owner, id, read} = await fixture();
     await deleteAccount(context, owner);
     await changePlace(server, id, {tier: 'premium', ownerUserId: (await addPerson(server)).id});
     assert.equal(await read(), null);

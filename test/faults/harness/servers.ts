@@ -1,7 +1,7 @@
 import type {Knex} from 'knex';
-import type {Bench} from '../../../bench/frame/bench';
-import {scriptLaunch, startProcess, type Launch} from '../../../bench/frame/processes';
-import {seedingContext, SERVER_SCRIPT, type Site} from '../../../bench/frame/server';
+import type {Bench} from '../../../bench/harness/bench';
+import {scriptLaunch, startProcess, type Launch} from '../../../bench/harness/processes';
+import {seedingContext, SERVER_SCRIPT, type Site} from '../../../bench/harness/server';
 
 /** One process of the production server, with all that the helpers in server/test need of it. */
 export async function startServer(bench: Bench, site: Site, {environment, ...launch}: Partial<Launch> = {}) {

@@ -1,8 +1,8 @@
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import express, {type RequestHandler} from 'express';
-import type {Bench} from '../../../bench/frame/bench';
-import {LOOPBACK} from '../../../bench/frame/processes';
+import type {Bench} from '../../../bench/harness/bench';
+import {LOOPBACK} from '../../../bench/harness/processes';
 
 /** An HTTP service on loopback that answers every request in one way. Gives its address. */
 export async function startStandIn(bench: Bench, answer: RequestHandler): Promise<string> {

@@ -2,8 +2,8 @@ import {once} from 'node:events';
 import {connect, createServer, type AddressInfo, type NetConnectOpts, type Socket} from 'node:net';
 import {noop} from 'es-toolkit';
 import pg from 'pg';
-import type {Bench} from '../../../bench/frame/bench';
-import {LOOPBACK} from '../../../bench/frame/processes';
+import type {Bench} from '../../../bench/harness/bench';
+import {LOOPBACK} from '../../../bench/harness/processes';
 
 interface Link {
     ends: Socket[];

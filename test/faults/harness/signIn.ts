@@ -1,4 +1,4 @@
-import {despiteOutages} from '../../../bench/frame/patience';
+import {despiteOutages} from '../../../bench/harness/patience';
 import {FormBrowser} from '../../../dev/signIn/FormBrowser';
 import {walkSignIn} from '../../../dev/signIn/walkSignIn';
 import {newAddress} from '../../../server/test/people';

@@ -2,8 +2,8 @@ import {once} from 'node:events';
 import {Agent, request} from 'node:http';
 import {text} from 'node:stream/consumers';
 import {limitAsync, noop, range} from 'es-toolkit';
-import type {Bench} from '../../../bench/frame/bench';
-import type {Call} from '../../../bench/frame/load';
+import type {Bench} from '../../../bench/harness/bench';
+import type {Call} from '../../../bench/harness/load';
 
 // Within any listener's backlog. Past that the system drops a connection's first packet, and resends it ever later.
 const OPENING_AT_ONCE = 100;

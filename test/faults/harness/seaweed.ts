@@ -4,9 +4,9 @@ import {join} from 'node:path';
 import {S3} from '@aws-sdk/client-s3';
 import {retry} from 'es-toolkit';
 import which from 'which';
-import type {Bench} from '../../../bench/frame/bench';
-import {HANG_LIMIT_MS} from '../../../bench/frame/patience';
-import {LOOPBACK, scratchFolder, startProcess} from '../../../bench/frame/processes';
+import type {Bench} from '../../../bench/harness/bench';
+import {HANG_LIMIT_MS} from '../../../bench/harness/patience';
+import {LOOPBACK, scratchFolder, startProcess} from '../../../bench/harness/processes';
 import {quietPort} from '../../../server/test/ports';
 
 const BUCKET = 'sevenish';
