@@ -2,7 +2,7 @@ import {mkdir} from 'node:fs/promises';
 import {join} from 'node:path';
 import {DateTime} from 'luxon';
 import sharp from 'sharp';
-import {timeZoneAt} from '../server/src/features/areas/timeZoneAt';
+import {timeZoneAt} from '../server/src/platform/time/timeZoneAt';
 import {runCommand} from '../server/src/runCommand';
 import {DEFAULT_POSITION} from './demo/geography';
 import {driveDemo} from './drive/demo';

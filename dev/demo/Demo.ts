@@ -1,5 +1,5 @@
 import type {Area} from '@sevenish/contract';
-import type {Context} from '../../server/src/context';
+import type {Context} from '../../server/src/platform/context';
 import type {Cast} from './cast';
 import type {DemoPlace} from './places';
 import type {KNOWN_PLACES} from './sketches';

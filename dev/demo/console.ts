@@ -1,4 +1,4 @@
-import {addModerator} from '../../server/src/console/moderators';
+import {addModerator} from '../../server/src/features/moderation/moderatorQueries';
 import type {Demo} from './Demo';
 import {TEST_LOGINS} from './logins';
 

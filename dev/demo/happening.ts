@@ -1,9 +1,9 @@
 import {addDays, POST_LIMITS, type Area} from '@sevenish/contract';
 import {groupBy} from 'es-toolkit';
-import {updateAccount} from '../../server/src/features/accounts/account';
-import {localDay} from '../../server/src/features/happening/localDay';
-import {createPost} from '../../server/src/features/happening/posting';
-import {saveSponsoredCard} from '../../server/src/features/happening/sponsoredCards';
+import {updateAccount} from '../../server/src/features/accounts/profile/accountService';
+import {localDay} from '../../server/src/platform/time/localDay';
+import {createPost} from '../../server/src/features/happening/posts/postingService';
+import {saveSponsoredCard} from '../../server/src/features/happening/sponsored/sponsoredCardService';
 import type {Demo} from './Demo';
 import {FERNHILL} from './geography';
 import type {DemoPlace} from './places';
@@ -31,13 +31,13 @@ export async function seedHappening({context, areas, cast, places, known}: Demo)
 
     const others = places.filter(place => place.tier === 'premium' && !Object.values(known).includes(place));
     const byTown = groupBy(others, place => place.town.name);
-    for (const venues of Object.values(byTown)) {
+    for (const hosts of Object.values(byTown)) {
         await Promise.all(
-            venues.map(async (venue, turn) => {
-                const [special, event] = KITCHEN_POSTS.get(venue.kitchen)!;
-                await post(venue, special, next(turn % 7), inAYear);
+            hosts.map(async (host, turn) => {
+                const [special, event] = KITCHEN_POSTS.get(host.kitchen)!;
+                await post(host, special, next(turn % 7), inAYear);
                 await post(
-                    venue,
+                    host,
                     {...event, body: EVENT_NOTES[turn % EVENT_NOTES.length]},
                     next((turn + 3) % 7),
                     inAYear,

@@ -1,5 +1,5 @@
 import {limitAsync} from 'es-toolkit';
-import {addHeaderPhoto} from '../../server/src/features/photos/headerPhotos';
+import {addHeaderPhoto} from '../../server/src/features/photos/headerPhotoService';
 import type {Demo} from './Demo';
 import {drawPicture} from './pictures';
 import type {DemoPlace} from './places';

@@ -1,7 +1,7 @@
 import {Refusal} from '@sevenish/contract';
 import type {Knex} from 'knex';
-import type {Actor} from '../../server/src/context';
-import {placeNotFound, type Restaurant} from '../../server/src/features/restaurants/restaurants';
+import type {Actor} from '../../server/src/platform/context';
+import {placeNotFound, type PlaceRow} from '../../server/src/features/places/placeQueries';
 
 export async function actorAt(db: Knex, email: string): Promise<Actor> {
     const actor = await db('users')
@@ -11,6 +11,6 @@ export async function actorAt(db: Knex, email: string): Promise<Actor> {
     return actor ?? Promise.reject(new Refusal('NOT_FOUND', `${email} has no account.`));
 }
 
-export async function placeNamed(db: Knex, name: string): Promise<Restaurant> {
+export async function placeNamed(db: Knex, name: string): Promise<PlaceRow> {
     return (await db('restaurants').where({name, source: null}).first()) ?? Promise.reject(placeNotFound());
 }

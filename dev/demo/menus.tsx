@@ -1,7 +1,7 @@
 import {Router} from 'express';
 import {startCase} from 'es-toolkit';
-import type {Context} from '../../server/src/context';
-import {Document, sendPage} from '../../server/src/pages/Page';
+import type {Context} from '../../server/src/platform/context';
+import {Document, sendPage} from '../../server/src/platform/html/Page';
 import {PREVIEW_PATH} from '../preview/api';
 import {KITCHENS} from './kitchens';
 

@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import type {Context} from '../../server/src/context';
-import {fromNow} from '../../server/src/features/accounts/fromNow';
-import {startConversation} from '../../server/src/features/chat/conversations';
-import {markRead} from '../../server/src/features/chat/readState';
-import {sendMessages} from '../../server/src/features/chat/sending';
-import type {Side} from '../../server/src/features/chat/sides';
-import {acceptFriendRequest, sendFriendRequest} from '../../server/src/features/friends/requests';
+import type {Context} from '../../server/src/platform/context';
+import {fromNow} from '../../server/src/platform/time/fromNow';
+import {startConversation} from '../../server/src/features/chat/threads/conversationService';
+import {markRead} from '../../server/src/features/chat/threads/readStateService';
+import {sendMessages} from '../../server/src/features/chat/sending/sendingService';
+import type {Side} from '../../server/src/features/chat/threads/sideQueries';
+import {acceptFriendRequest, sendFriendRequest} from '../../server/src/features/friends/requestService';
 import type {DemoPerson} from './cast';
 import type {Demo} from './Demo';
 import type {DemoPlace} from './places';
@@ -27,8 +27,8 @@ async function converse(
     lines: Line[],
     unread = 0,
 ): Promise<void> {
-    const isVenue = !('email' in party);
-    const {id} = await startConversation(context, diner, isVenue ? {restaurantId: party.id} : {userId: party.id});
+    const isPlace = !('email' in party);
+    const {id} = await startConversation(context, diner, isPlace ? {restaurantId: party.id} : {userId: party.id});
     for (const [minutesAgo, sender, said] of lines) {
         const clock = {now: () => fromNow(context, {minutes: -minutesAgo})};
         const content = typeof said === 'string' ? {body: said} : {body: said.name, placeId: said.id};
@@ -38,7 +38,7 @@ async function converse(
                 conversationId: id,
                 clientId: randomUUID(),
                 senderId: sender.id,
-                asVenue: isVenue && sender !== diner,
+                asPlace: isPlace && sender !== diner,
             },
         ]);
     }

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {tierAllows, type Perk, type Point} from '@sevenish/contract';
 import {deburr, kebabCase, pick} from 'es-toolkit';
-import type {Context} from '../../server/src/context';
-import {createRestaurants, type NewRestaurant} from '../../server/src/features/restaurants/editRestaurants';
+import type {Context} from '../../server/src/platform/context';
+import {createPlaces, type NewPlaceRow} from '../../server/src/features/places/editing/editQueries';
 import {DEMO_CAMERA_PATH} from '../preview/api';
 import type {Cast, DemoPerson} from './cast';
 import {createDice} from './dice';
@@ -27,7 +27,7 @@ function addressAt([east, north]: Spot): string {
     return `${number} ${east < 0 ? 'W ' : ''}${STREETS.at(Math.round(north))} St`;
 }
 
-function toRestaurant(context: Context, place: DemoPlace, index: number): NewRestaurant {
+function toRestaurant(context: Context, place: DemoPlace, index: number): NewPlaceRow {
     const {id, name, tier, kitchen, hours} = place;
     const site = `https://${kebabCase(deburr(name))}.example`;
     const under = <T>(perk: Perk, value: T) => (tierAllows(tier, perk) ? value : undefined);
@@ -56,6 +56,6 @@ export async function seedPlaces(context: Context, cast: Cast): Promise<DemoPlac
         owner: sketch.tier === 'none' ? undefined : ownerOf(sketch),
     }));
     const restaurants = places.map((place, index) => toRestaurant(context, place, index));
-    await context.db.transaction(trx => createRestaurants(trx, restaurants, context.clock.now()));
+    await context.db.transaction(trx => createPlaces(trx, restaurants, context.clock.now()));
     return places;
 }

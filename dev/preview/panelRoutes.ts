@@ -2,7 +2,7 @@ import {uniqBy} from 'es-toolkit';
 import {Router} from 'express';
 import {cookieOptions} from '../../server/src/console/cookies';
 import {HOME_PATH} from '../../server/src/console/paths';
-import type {Context} from '../../server/src/context';
+import type {Context} from '../../server/src/platform/context';
 import {LANDMARKS} from '../demo/geography';
 import type {Inbox} from '../server/inbox';
 import {walkConsoleSignIn} from '../signIn/walkConsoleSignIn';

@@ -1,6 +1,6 @@
 import {mkdir, rename, rm} from 'node:fs/promises';
 import type {Knex} from 'knex';
-import {connect} from '../../server/src/database/connect';
+import {connect} from '../../server/src/platform/database/connect';
 import {mediaFolderOf} from '../folders';
 import {administer, databaseUrl, dropDatabase} from './localDatabase';
 

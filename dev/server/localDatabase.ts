@@ -1,7 +1,7 @@
 import {existsSync} from 'node:fs';
 import {userInfo} from 'node:os';
 import type {Knex} from 'knex';
-import {connect} from '../../server/src/database/connect';
+import {connect} from '../../server/src/platform/database/connect';
 
 // Debian's PostgreSQL knows the current user only on its socket.
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];

@@ -1,4 +1,4 @@
-import type {Clock} from '../../server/src/context';
+import type {Clock} from '../../server/src/platform/context';
 
 export interface SettableClock extends Clock {
     /** Jumps to that instant and keeps running from there. */

@@ -1,7 +1,7 @@
 import {generateKeyPairSync, randomUUID} from 'node:crypto';
 import {jwtVerify} from 'jose';
 import type {AppleSettings} from '../../server/src/adapters/identityProviders/apple';
-import {sendPage} from '../../server/src/pages/Page';
+import {sendPage} from '../../server/src/platform/html/Page';
 import {PretendPage, type Manner} from './pretendIssuer';
 
 const SIX_MONTHS_SECONDS = 15_777_000;

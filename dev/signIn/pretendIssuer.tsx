@@ -5,14 +5,14 @@ import {fileURLToPath} from 'node:url';
 import express, {type RequestHandler, type Response} from 'express';
 import {OAuth2Issuer, OAuth2Service} from 'oauth2-mock-server';
 import type {ReactElement} from 'react';
-import {formBody} from '../../server/src/http/bodies';
-import {Field} from '../../server/src/pages/Field';
-import {Document, sendPage} from '../../server/src/pages/Page';
+import {formBody} from '../../server/src/platform/http/bodies';
+import {Field} from '../../server/src/platform/html/Field';
+import {Document, sendPage} from '../../server/src/platform/html/Page';
 
 export type Fields = Record<string, string>;
 
 /** Whoever the tester says they are on the consent page. */
-export interface Visitor {
+export interface ConsoleUser {
     subject: string;
     email: string;
     name: string;
@@ -27,7 +27,7 @@ export interface Manner {
     cancelError: string;
     acceptsRequest(query: Fields): boolean;
     acceptsClient(form: Fields, issuerUrl: string): Promise<boolean>;
-    consent(visitor: Visitor): {claims: object; extraReply?: Fields; refreshToken?: string};
+    consent(visitor: ConsoleUser): {claims: object; extraReply?: Fields; refreshToken?: string};
     sendReply(response: Response, redirectUri: string, reply: Fields): void;
     revoke?(token: string): void;
 }

@@ -2,13 +2,13 @@ import type {IncomingMessage} from 'node:http';
 import type {Duplex} from 'node:stream';
 import type {Express} from 'express';
 import {consoleFeature} from './console';
-import type {Context, ServerParts} from './context';
-import {migrate} from './database/migrate';
+import type {Context, ServerParts} from './platform/context';
+import {migrate} from './platform/database/migrate';
 import {features} from './features';
-import {createApp} from './http/createApp';
-import {bus} from './runtime/bus';
-import {startJobs} from './runtime/jobs';
-import {serveMetrics} from './runtime/metrics';
+import {createApp} from './platform/http/createApp';
+import {bus} from './platform/realtime/events';
+import {startJobs} from './platform/jobs/queue';
+import {serveMetrics} from './platform/monitoring/metrics';
 
 export interface Server {
     context: Context;

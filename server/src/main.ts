@@ -5,12 +5,12 @@ import {createMailer} from './adapters/mailer';
 import {createMediaStore} from './adapters/media';
 import {createPushRelay} from './adapters/push';
 import {createServer} from './createServer';
-import {connect} from './database/connect';
-import {listen} from './http/listen';
+import {connect} from './platform/database/connect';
+import {listen} from './platform/http/listen';
 import {runCommand} from './runCommand';
-import {checkSetup} from './runtime/checkSetup';
-import {createLog, logStrayErrors} from './runtime/log';
-import {readSettings} from './settings';
+import {checkSetup} from './platform/monitoring/checkSetup';
+import {createLog, logStrayErrors} from './platform/monitoring/log';
+import {readSettings} from './platform/settings';
 
 // Under the 30 seconds after which supervisors usually kill a process.
 const DRAIN_LIMIT_MS = 25_000;

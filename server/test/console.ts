@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import type {FormBrowser} from '../../dev/signIn/FormBrowser';
 import {walkConsoleSignIn} from '../../dev/signIn/walkConsoleSignIn';
-import {addModerator} from '../src/console/moderators';
+import {addModerator} from '../src/features/moderation/moderatorQueries';
 import {ownerPath} from '../src/console/paths';
-import type {NewRestaurant} from '../src/features/restaurants/editRestaurants';
+import type {NewPlaceRow} from '../src/features/places/editing/editQueries';
 import {addPerson, newAddress} from './people';
 import {addPlace} from './places';
 import type {TestServer} from './server';
@@ -16,7 +16,7 @@ export async function signInModerator(server: Server, email = newAddress()) {
 }
 
 /** A new owner, of a Premium place unless told otherwise. `at` gives a path of their portal. */
-export async function signInOwner(server: Server, fields: Partial<NewRestaurant> = {}) {
+export async function signInOwner(server: Server, fields: Partial<NewPlaceRow> = {}) {
     const owner = await addPerson(server, 'Kenji Mori');
     const place = await addPlace(server, {ownerUserId: owner.id, tier: 'premium', ...fields});
     const at = (...rest: string[]) => ownerPath(place, ...rest);

@@ -1,8 +1,8 @@
 import {randomBytes} from 'node:crypto';
 import knex, {type Knex} from 'knex';
 import {administer, databaseUrl, dropDatabase} from '../../dev/server/localDatabase';
-import {connect} from '../src/database/connect';
-import {migrate} from '../src/database/migrate';
+import {connect} from '../src/platform/database/connect';
+import {migrate} from '../src/platform/database/migrate';
 import {eventually} from './eventually';
 
 const PATIENCE_MS = 120_000;

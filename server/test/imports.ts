@@ -3,8 +3,8 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, beforeEach} from 'node:test';
 import {pick} from 'es-toolkit';
-import {importFile} from '../src/features/imports/importFile';
-import {restaurantsWithHours} from '../src/features/restaurants/restaurants';
+import {importFile} from '../src/features/imports/importService';
+import {placesWithHours} from '../src/features/places/placeQueries';
 import {createTestDatabase} from './database';
 
 /** A database that is emptied before each test, and a folder for the files to import into it. */
@@ -28,7 +28,7 @@ export async function importWorkshop() {
         load: async (content, {name = undefined, ...options} = {}) =>
             importFile(db, await save(content, name), {area: 'Alder', now: new Date('2027-01-07T17:00Z'), ...options}),
         async places(...fields) {
-            const rows = await restaurantsWithHours(db).orderBy(['name', 'lat', 'status']);
+            const rows = await placesWithHours(db).orderBy(['name', 'lat', 'status']);
             return rows.map(row => pick(row, ['name', ...fields]));
         },
     };

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {signAccessToken} from '../src/features/accounts/authenticate';
-import {createUser} from '../src/features/accounts/users';
+import {signAccessToken} from '../src/features/accounts/sessions/accessTokens';
+import {createUser} from '../src/features/accounts/profile/userQueries';
 import {createClient} from './client';
 import type {TestServer} from './server';
 

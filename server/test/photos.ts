@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {readdir} from 'node:fs/promises';
 import sharp from 'sharp';
-import type {Context} from '../src/context';
-import {reviewPhotos, type PhotoDecision} from '../src/features/photos/review';
+import type {Context} from '../src/platform/context';
+import {reviewPhotos, type PhotoDecision} from '../src/features/photos/reviewService';
 
 /** A JPEG as a phone saves it, with the place and the camera in its EXIF and XMP. Its stored top left corner is red. */
 export function cameraPhoto({width = 640, height = 480, orientation = 1} = {}) {

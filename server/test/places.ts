@@ -1,16 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import {areaHolding, boxAround, EARTH_RADIUS_METERS, type HoursRow, type Point} from '@sevenish/contract';
-import type {Context} from '../src/context';
-import {takeTurns} from '../src/database/takeTurns';
-import {allAreas} from '../src/features/areas/areas';
-import {createArea, type AreaDetails} from '../src/features/areas/editAreas';
+import type {Context} from '../src/platform/context';
+import {takeTurns} from '../src/platform/database/advisoryLock';
+import {allAreas} from '../src/features/areas/areaQueries';
+import {createArea, type AreaDetails} from '../src/features/areas/areaService';
 import {
-    createRestaurants,
-    updateRestaurant,
-    type NewRestaurant,
-    type RestaurantChanges,
-} from '../src/features/restaurants/editRestaurants';
-import type {Restaurant} from '../src/features/restaurants/restaurants';
+    createPlaces,
+    updatePlace,
+    type NewPlaceRow,
+    type PlaceChanges,
+} from '../src/features/places/editing/editQueries';
+import type {PlaceRow} from '../src/features/places/placeQueries';
 
 type Server = {context: Pick<Context, 'db' | 'clock'>};
 
@@ -31,7 +31,7 @@ export function addArea({context}: Server, area: AreaDetails = TOWN) {
 }
 
 /** Adds live places and gives their ids. One outside every area gets TOWN, or an area of its own. */
-export function addPlaces({context}: Server, given: Partial<NewRestaurant>[]) {
+export function addPlaces({context}: Server, given: Partial<NewPlaceRow>[]) {
     const places = given.map(place => ({name: 'Night Owl Noodles', ...TOWN_CENTER, status: 'live' as const, ...place}));
     return context.db.transaction(async trx => {
         await takeTurns(trx, 'test areas');
@@ -42,16 +42,16 @@ export function addPlaces({context}: Server, given: Partial<NewRestaurant>[]) {
                 areas.push(await createArea(trx, area));
             }
         }
-        return createRestaurants(trx, places, context.clock.now());
+        return createPlaces(trx, places, context.clock.now());
     });
 }
 
 /** Adds one, and gives its row. */
-export async function addPlace(server: Server, place: Partial<NewRestaurant> = {}): Promise<Restaurant> {
+export async function addPlace(server: Server, place: Partial<NewPlaceRow> = {}): Promise<PlaceRow> {
     const [id] = await addPlaces(server, [place]);
     return server.context.db('restaurants').where({id}).first();
 }
 
-export function changePlace({context}: Server, id: string, changes: RestaurantChanges) {
-    return context.db.transaction(trx => updateRestaurant(trx, id, changes));
+export function changePlace({context}: Server, id: string, changes: PlaceChanges) {
+    return context.db.transaction(trx => updatePlace(trx, id, changes));
 }

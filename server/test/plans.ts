@@ -1,6 +1,6 @@
 import type {InputOf, Vote} from '@sevenish/contract';
 import {FormBrowser} from '../../dev/signIn/FormBrowser';
-import {fromNow} from '../src/features/accounts/fromNow';
+import {fromNow} from '../src/platform/time/fromNow';
 import {befriend} from './chat';
 import {addPerson, type TestPerson} from './people';
 import {addPlaces, everyDay} from './places';

@@ -11,10 +11,10 @@ import {startInbox} from '../../dev/server/inbox';
 import {createSettableClock} from '../../dev/server/settableClock';
 import {createMailer} from '../src/adapters/mailer';
 import {createDiskStore} from '../src/adapters/media/disk';
-import type {ServerParts} from '../src/context';
+import type {ServerParts} from '../src/platform/context';
 import {createServer} from '../src/createServer';
-import {defineTopic} from '../src/runtime/bus';
-import {readSettings} from '../src/settings';
+import {defineTopic} from '../src/platform/realtime/events';
+import {readSettings} from '../src/platform/settings';
 import {createClient} from './client';
 import {createTestDatabase, type TestDatabase} from './database';
 import {eventually} from './eventually';
@@ -112,7 +112,7 @@ export async function startTestServer({
         nobody: createClient(url),
         finishJobs,
 
-        /** Waits until this server has heard the news of every commit so far, which trails the reply to a request. */
+        /** Waits until this server has heard the events of every commit so far, which trail the reply to a request. */
         async catchUp() {
             const mark = randomUUID();
             await marks.publish(db, mark);

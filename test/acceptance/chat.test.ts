@@ -1,6 +1,6 @@
 import {range} from 'es-toolkit';
 import {walkSignIn} from '../../dev/signIn/walkSignIn';
-import {sendMessages} from '../../server/src/features/chat/sending';
+import {sendMessages} from '../../server/src/features/chat/sending/sendingService';
 import {addPair, bodiesFor} from '../../server/test/chat';
 import {addPerson} from '../../server/test/people';
 import {addPlace, everyDay, metersNorth} from '../../server/test/places';

@@ -1,5 +1,5 @@
 import {consoleRoutes} from '../../server/src/console/routes';
-import {saveSurvey} from '../../server/src/features/surveys/managing';
+import {saveSurvey} from '../../server/src/features/surveys/ownerService';
 import {connectAs} from '../../server/test/chat';
 import {addPost, addSponsoredCard} from '../../server/test/happening';
 import {addPerson} from '../../server/test/people';

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import exifr from 'exifr';
-import {saveSurvey} from '../../server/src/features/surveys/managing';
+import {saveSurvey} from '../../server/src/features/surveys/ownerService';
 import {addPerson} from '../../server/test/people';
 import {assertBare, cameraPhoto, decidePhotos, storedFiles} from '../../server/test/photos';
 import {addPlace} from '../../server/test/places';

@@ -1,5 +1,5 @@
 import {boxAround} from '@sevenish/contract';
-import {addPost, addSponsoredCard, addVenue} from '../../server/test/happening';
+import {addPost, addSponsoredCard, addPremiumPlace} from '../../server/test/happening';
 import {addPerson} from '../../server/test/people';
 import {addArea, TOWN} from '../../server/test/places';
 import {expect, test} from '../support/browser';
@@ -11,7 +11,7 @@ const LOS_ANGELES = {name: 'Los Angeles', bbox: boxAround(DOWNTOWN, 0.5, 0.5)};
 test('check 9: turning consent off empties the home area, and Happening hides Home', async ({server, openPhone}) => {
     await addArea(server, TOWN);
     await addArea(server, LOS_ANGELES);
-    await addPost(server, await addVenue(server, DOWNTOWN), {kind: 'news', title: 'News from home'});
+    await addPost(server, await addPremiumPlace(server, DOWNTOWN), {kind: 'news', title: 'News from home'});
     const alex = await addPerson(server);
     const phone = await openPhone(alex);
     const {screen} = phone;
@@ -43,7 +43,7 @@ test('check 10: an event reaches the calendar once, at the venue’s time, from 
 }) => {
     server.clock.set('2027-01-16T00:30:00Z');
     await addArea(server, LOS_ANGELES);
-    const venue = await addVenue(server, {...DOWNTOWN, name: 'Forno Nove', address: '9 Alder St'});
+    const venue = await addPremiumPlace(server, {...DOWNTOWN, name: 'Forno Nove', address: '9 Alder St'});
     await addPost(server, venue, {
         kind: 'event',
         title: 'Jazz trio',
@@ -86,7 +86,7 @@ test('check 11: a sponsored card shows in its own area alone, and is reported as
 }) => {
     await addArea(server, TOWN);
     await addArea(server, LOS_ANGELES);
-    const card = await addSponsoredCard(server, await addVenue(server, DOWNTOWN));
+    const card = await addSponsoredCard(server, await addPremiumPlace(server, DOWNTOWN));
     const phone = await openPhone(await addPerson(server));
     const {screen} = phone;
 
@@ -108,7 +108,7 @@ test('the ticker moves, pauses under a finger, opens the place, and respects red
     server,
     openPhone,
 }) => {
-    await addPost(server, await addVenue(server, {name: 'Casa Colibrí'}), {
+    await addPost(server, await addPremiumPlace(server, {name: 'Casa Colibrí'}), {
         title: 'Two tacos and a horchata for five dollars',
     });
     const alex = await addPerson(server);

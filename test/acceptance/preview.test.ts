@@ -1,7 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import {dropDemoDatabase, ensureDemoDatabase} from '../../dev/server/demoDatabase';
 import {databaseUrl} from '../../dev/server/localDatabase';
-import {connect} from '../../server/src/database/connect';
+import {connect} from '../../server/src/platform/database/connect';
 import {addPerson} from '../../server/test/people';
 import {expect, test as base} from '../support/browser';
 import {runDev} from '../support/devCommand';

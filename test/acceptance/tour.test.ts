@@ -5,7 +5,7 @@ import {placeNamed} from '../../dev/demo/lookups';
 import {KNOWN_PLACES} from '../../dev/demo/sketches';
 import {listTourStops} from '../../dev/drive/tour';
 import {walkSignIn} from '../../dev/signIn/walkSignIn';
-import {updateRestaurant} from '../../server/src/features/restaurants/editRestaurants';
+import {updatePlace} from '../../server/src/features/places/editing/editQueries';
 import {expect, test} from '../support/browser';
 import {findFlaws} from '../support/screenFlaws';
 
@@ -23,7 +23,7 @@ test('every screen is accessible, and fits a small phone with large text and lon
     await server.finishJobs();
     const stops = await listTourStops(server.context);
     const {id} = await placeNamed(server.db, KNOWN_PLACES.nightOwl.name);
-    await server.db.transaction(trx => updateRestaurant(trx, id, {name: LONG_PLACE_NAME}));
+    await server.db.transaction(trx => updatePlace(trx, id, {name: LONG_PLACE_NAME}));
     await server.db('users').where({email: TEST_LOGINS.mara.email}).update({displayName: LONG_PERSON_NAME});
 
     const phone = await openPhone(null, {

@@ -4,9 +4,9 @@ import {join} from 'node:path';
 import {after, test} from 'node:test';
 import {boxCenter, metersBetween} from '@sevenish/contract';
 import {countBy, mapValues, range, sortBy, sum} from 'es-toolkit';
-import {importFile} from '../../server/src/features/imports/importFile';
-import {judgeFoodPlace} from '../../server/src/features/imports/meaning/eligibility';
-import {readHours} from '../../server/src/features/imports/meaning/hours';
+import {importFile} from '../../server/src/features/imports/importService';
+import {classifyFoodPlace} from '../../server/src/features/imports/normalisers/eligibility';
+import {readHours} from '../../server/src/features/imports/normalisers/hours';
 import {addPerson} from '../../server/test/people';
 import {startTestServer} from '../../server/test/server';
 
@@ -72,7 +72,7 @@ test('San Francisco imports from osmium and then from the city’s list, with ev
 test('no real food place would be skipped for its name, were it in a table', async () => {
     const names = await server.db('restaurants').where({source: 'osm'}).pluck('name');
     assert.deepEqual(
-        countBy(names, name => judgeFoodPlace({name}, false)),
+        countBy(names, name => classifyFoodPlace({name}, false)),
         {yes: 2036, perhaps: 8},
     );
 });

@@ -8,7 +8,7 @@ import type {Bench} from '../../bench/harness/bench';
 import {despiteOutages} from '../../bench/harness/patience';
 import {scratchFolder} from '../../bench/harness/processes';
 import {createMediaStore, type MediaStore} from '../../server/src/adapters/media';
-import {isOutage} from '../../server/src/http/outage';
+import {isOutage} from '../../server/src/platform/http/outage';
 import {bucketUrl, startSeaweed} from './harness/seaweed';
 import {startStandIn} from './harness/standIn';
 

@@ -4,7 +4,7 @@ import {range} from 'es-toolkit';
 import type {Bench} from '../../bench/harness/bench';
 import {HANG_LIMIT_MS} from '../../bench/harness/patience';
 import {prepareSite} from '../../bench/harness/server';
-import {lockMigrations} from '../../server/src/database/migrate';
+import {lockMigrations} from '../../server/src/platform/database/migrate';
 import {eventually} from '../../server/test/eventually';
 import {addPerson} from '../../server/test/people';
 import {proxyToDatabase} from './harness/proxy';

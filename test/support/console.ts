@@ -1,6 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 import {latestCode} from '../../dev/signIn/walkSignIn';
-import {addModerator} from '../../server/src/console/moderators';
+import {addModerator} from '../../server/src/features/moderation/moderatorQueries';
 import type {TestServer} from '../../server/test/server';
 
 /** A page shows before its script has run, and its fonts move things as they come. */

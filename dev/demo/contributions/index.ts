@@ -1,4 +1,4 @@
-import {savePlace} from '../../../server/src/features/saves/saves';
+import {savePlace} from '../../../server/src/features/lists/savedPlaceService';
 import type {Demo} from '../Demo';
 import {seedModeratorsWork} from './moderatorsWork';
 import {seedSharedPhotos} from './photos';

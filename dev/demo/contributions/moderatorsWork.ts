@@ -1,10 +1,10 @@
 import type {NewPlace} from '@sevenish/contract';
-import {addRestaurant} from '../../../server/src/features/additions/adding';
-import {claimRestaurant} from '../../../server/src/features/claims/claiming';
-import {uploadProfilePhoto} from '../../../server/src/features/photos/profilePhotos';
-import {uploadPhoto} from '../../../server/src/features/photos/sharing';
-import {rateRestaurant} from '../../../server/src/features/ratings/writing';
-import {sendReport} from '../../../server/src/features/reports/sending';
+import {submitPlace} from '../../../server/src/features/additions/additionService';
+import {claimPlace} from '../../../server/src/features/claims/claimService';
+import {uploadProfilePhoto} from '../../../server/src/features/photos/profilePhotoService';
+import {uploadPhoto} from '../../../server/src/features/photos/sharingService';
+import {ratePlace} from '../../../server/src/features/ratings/ratingService';
+import {sendReport} from '../../../server/src/features/reports/reportService';
 import type {Demo} from '../Demo';
 import {drawPicture} from '../pictures';
 import {sharePhoto} from './photos';
@@ -44,14 +44,14 @@ async function seedAddedPlaces(demo: Demo): Promise<void> {
         cuisines: ['mexican'],
         priceLevel: 1,
     };
-    await addRestaurant(context, cast.alex, cart);
-    await addRestaurant(context, neighbour(demo, 2), twin);
+    await submitPlace(context, cast.alex, cart);
+    await submitPlace(context, neighbour(demo, 2), twin);
 }
 
 async function seedClaim(demo: Demo): Promise<void> {
     const {id} = demo.places.find(place => place.tier === 'none' && place !== demo.known.corner)!;
     const claimant = neighbour(demo, 3);
-    await claimRestaurant(demo.context, claimant, {
+    await claimPlace(demo.context, claimant, {
         id,
         name: claimant.displayName,
         role: 'General manager',
@@ -62,7 +62,7 @@ async function seedClaim(demo: Demo): Promise<void> {
 async function seedReports(demo: Demo): Promise<void> {
     const {context, known} = demo;
     const {id} = known.cedarHouse;
-    const advert = await rateRestaurant(context, neighbour(demo, 0), {
+    const advert = await ratePlace(context, neighbour(demo, 0), {
         id,
         stars: 1,
         text: 'Designer watches 90% off at watches.example',
@@ -81,7 +81,7 @@ async function seedReports(demo: Demo): Promise<void> {
         reason: 'wrong',
         note,
     });
-    await rateRestaurant(context, neighbour(demo, 8), {
+    await ratePlace(context, neighbour(demo, 8), {
         id: known.nightOwl.id,
         stars: 5,
         text: 'Holy shit, that broth.',

@@ -1,8 +1,8 @@
 import type {Photo} from '@sevenish/contract';
 import {range} from 'es-toolkit';
-import type {Context} from '../../../server/src/context';
-import {reviewPhotos, type PhotoDecision} from '../../../server/src/features/photos/review';
-import {uploadPhoto} from '../../../server/src/features/photos/sharing';
+import type {Context} from '../../../server/src/platform/context';
+import {reviewPhotos, type PhotoDecision} from '../../../server/src/features/photos/reviewService';
+import {uploadPhoto} from '../../../server/src/features/photos/sharingService';
 import type {DemoPerson} from '../cast';
 import type {Demo} from '../Demo';
 import {drawPicture, TABLECLOTH_COLORS} from '../pictures';

@@ -1,7 +1,7 @@
 import {clamp} from 'es-toolkit';
 import {DateTime} from 'luxon';
-import {changeRatings} from '../../../server/src/features/ratings/averages';
-import {insertRows} from '../../../server/src/features/restaurants/bulkRows';
+import {changeRatings} from '../../../server/src/features/ratings/ratingQueries';
+import {insertRows} from '../../../server/src/platform/database/bulkRows';
 import type {Demo} from '../Demo';
 import {createDice} from '../dice';
 

@@ -1,6 +1,6 @@
 import {tierAllows} from '@sevenish/contract';
-import {answerSurvey, currentSurvey} from '../../../server/src/features/surveys/answering';
-import {saveSurvey} from '../../../server/src/features/surveys/managing';
+import {answerSurvey, currentSurvey} from '../../../server/src/features/surveys/answerService';
+import {saveSurvey} from '../../../server/src/features/surveys/ownerService';
 import type {Demo} from '../Demo';
 import {createDice} from '../dice';
 

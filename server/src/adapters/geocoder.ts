@@ -1,7 +1,7 @@
 import {latitude, longitude, parse, type Box, type Point} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {array, number, object, string} from 'yup';
-import type {Settings} from '../settings';
+import type {Settings} from '../platform/settings';
 
 const TIMEOUT_MS = 1_500;
 

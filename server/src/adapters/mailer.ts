@@ -1,5 +1,5 @@
 import {createTransport} from 'nodemailer';
-import type {Settings} from '../settings';
+import type {Settings} from '../platform/settings';
 
 const SMTP_TIMEOUT_MS = 8_000;
 const TIMEOUTS = {connectionTimeout: SMTP_TIMEOUT_MS, greetingTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS};

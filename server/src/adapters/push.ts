@@ -1,4 +1,4 @@
-import type {Settings} from '../settings';
+import type {Settings} from '../platform/settings';
 
 const RELAY_TIMEOUT_MS = 8_000;
 const BUNDLE_ID = 'app.sevenish';

@@ -3,7 +3,7 @@ import {SingleBar} from 'cli-progress';
 import {Command, InvalidArgumentError} from 'commander';
 import iconv from 'iconv-lite';
 import {COLUMNS, type ColumnNames} from '../features/imports/formats/columns';
-import {importFile} from '../features/imports/importFile';
+import {importFile} from '../features/imports/importService';
 import {describeReport} from '../features/imports/report';
 import {UnreadableFile} from '../features/imports/sourceRecord';
 import type {WithDatabase} from './main';

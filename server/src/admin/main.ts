@@ -1,9 +1,9 @@
 import {Command} from 'commander';
 import type {Knex} from 'knex';
-import {connect} from '../database/connect';
-import {migrate} from '../database/migrate';
+import {connect} from '../platform/database/connect';
+import {migrate} from '../platform/database/migrate';
 import {runCommand} from '../runCommand';
-import {readDatabaseUrl} from '../settings';
+import {readDatabaseUrl} from '../platform/settings';
 import {importCommand} from './importCommand';
 import {moderatorCommand} from './moderatorCommand';
 

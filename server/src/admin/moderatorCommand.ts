@@ -1,6 +1,6 @@
 import {emailAddress, parse} from '@sevenish/contract';
 import {Command} from 'commander';
-import {addModerator, listModerators, removeModerator} from '../console/moderators';
+import {addModerator, listModerators, removeModerator} from '../features/moderation/moderatorQueries';
 import type {WithDatabase} from './main';
 
 const readAddress = (typed: string) => parse(emailAddress().required('Give an e-mail address.'), typed);

@@ -13,7 +13,7 @@ import {addPerson} from '../../test/people';
 import {changePlace} from '../../test/places';
 import {startTestServer} from '../../test/server';
 import {tracesOf} from '../../test/traces';
-import {deleteAccount} from '../features/accounts/deletion';
+import {deleteAccount} from '../features/accounts/personalData/deletionService';
 import {consoleRoutes} from './routes';
 
 const database = await createTestDatabase({empty: true});

@@ -3,20 +3,20 @@ import {id, paging, parse, Refusal} from '@sevenish/contract';
 import cookieParser from 'cookie-parser';
 import {Router, type Request} from 'express';
 import {object} from 'yup';
-import type {Context} from '../context';
-import {requireOwner, requireTier} from '../features/restaurants/restaurants';
-import {formBody, readUpload} from '../http/bodies';
-import type {Exchange} from '../http/endpoints';
-import {defineLimit} from '../runtime/rateLimit';
+import type {Context} from '../platform/context';
+import {requireOwner, requireTier} from '../features/places/placeQueries';
+import {formBody, readUpload} from '../platform/http/bodies';
+import type {Exchange} from '../platform/http/endpoints';
+import {defineLimit} from '../platform/rateLimit';
 import {leaveWantedPage} from './cookies';
 import {keepDraft, takeDraft} from './drafts';
 import {requireFormToken, sessionEnded} from './formTokens';
 import {SIGN_IN_AGAIN_PATH, SIGN_IN_PATH, SIGN_OUT_PATH} from './paths';
 import {sendProblem, sendReply} from './replies';
 import {consoleRoutes} from './routes';
-import {signedInVisitor} from './sessions';
-import {valuesOf} from './typed/values';
-import type {ConsoleRoute, Handling, OwnerVisit, Visit} from './visit';
+import {signedInUser} from './sessions';
+import {valuesOf} from './parsers/values';
+import type {ConsoleRoute, Handling, OwnerRequestContext, RequestContext} from './requestContext';
 
 const pathId = id().strict();
 const pagingSchema = object({cursor: paging.cursor});
@@ -36,51 +36,57 @@ function asRefusal(error: unknown): Refusal {
     throw error;
 }
 
-async function admit(route: ConsoleRoute, visit: Visit): Promise<Visit | OwnerVisit> {
-    const {context, exchange, visitor} = visit;
+async function admit(
+    route: ConsoleRoute,
+    requestContext: RequestContext,
+): Promise<RequestContext | OwnerRequestContext> {
+    const {context, exchange, actor} = requestContext;
     const params = exchange.request.params as Record<string, string>;
-    if (route.access === 'moderator' && !visitor.moderates) {
+    if (route.access === 'moderator' && !actor.moderates) {
         throw new Refusal('FORBIDDEN', 'This page is for moderators.');
     }
     if (!Object.values(params).every(value => pathId.isValidSync(value))) {
         throw new Refusal('NOT_FOUND', 'There is nothing at this address.');
     }
-    const admitted = {...visit, id: params.id ?? '', paging: parse(pagingSchema, visit.query)};
+    const admitted = {...requestContext, id: params.id ?? '', paging: parse(pagingSchema, requestContext.query)};
     if (route.access !== 'owner') {
         return admitted;
     }
-    if (!visitor.userId) {
+    if (!actor.userId) {
         throw new Refusal('FORBIDDEN', 'This page is for the place’s owner.');
     }
-    const owner = {id: visitor.userId};
+    const owner = {id: actor.userId};
     return {...admitted, owner, place: await requireOwner(context.db, owner, params.placeId!)};
 }
 
-async function submit({act, show, upload}: Handling<Visit> & {method: 'POST'}, visit: Visit): Promise<void> {
-    const {context, exchange, visitor} = visit;
-    visit.postedTo = exchange.request.path;
+async function submit(
+    {act, show, upload}: Handling<RequestContext> & {method: 'POST'},
+    requestContext: RequestContext,
+): Promise<void> {
+    const {context, exchange, actor} = requestContext;
+    requestContext.postedTo = exchange.request.path;
     try {
         await readForm(exchange.request, exchange.response);
         if (upload) {
             await readUpload(context, upload, exchange);
         }
-        visit.form = valuesOf(exchange.request.body);
-        await requireFormToken(visit);
-        await countChange(context, visitor.email);
-        await sendReply(visit, await act(visit));
+        requestContext.form = valuesOf(exchange.request.body);
+        await requireFormToken(requestContext);
+        await countChange(context, actor.email);
+        await sendReply(requestContext, await act(requestContext));
     } catch (error) {
         const refusal = asRefusal(error);
         if (refusal.code === 'FORBIDDEN') {
             throw refusal;
         }
-        await sendReply(visit, await show(visit), refusal);
+        await sendReply(requestContext, await show(requestContext), refusal);
     }
 }
 
-async function open({show}: Handling<Visit>, visit: Visit): Promise<void> {
-    const reply = await show(visit);
-    const draft = await takeDraft(visit);
-    await sendReply({...visit, ...draft}, reply, draft && sessionEnded());
+async function open({show}: Handling<RequestContext>, requestContext: RequestContext): Promise<void> {
+    const reply = await show(requestContext);
+    const draft = await takeDraft(requestContext);
+    await sendReply({...requestContext, ...draft}, reply, draft && sessionEnded());
 }
 
 /** The address of the page that was asked for, or that holds the form: the nearest one up the route's path. */
@@ -101,22 +107,22 @@ async function sendToSignIn(context: Context, route: ConsoleRoute, exchange: Exc
 }
 
 async function answer(context: Context, route: ConsoleRoute, exchange: Exchange): Promise<void> {
-    const visitor = await signedInVisitor(context, exchange);
-    if (!visitor) {
+    const actor = await signedInUser(context, exchange);
+    if (!actor) {
         return sendToSignIn(context, route, exchange);
     }
     const query = valuesOf(exchange.request.query);
-    let visit: Visit = {context, exchange, visitor, query, id: '', paging: {}, form: {}};
+    let requestContext: RequestContext = {context, exchange, actor, query, id: '', paging: {}, form: {}};
     try {
-        visit = await admit(route, visit);
+        requestContext = await admit(route, requestContext);
         if (route.access === 'owner' && route.perk) {
-            requireTier((visit as OwnerVisit).place, route.perk);
+            requireTier((requestContext as OwnerRequestContext).place, route.perk);
         }
-        // `admit` has made the kind of visit that this route's handlers take.
-        const handling = route as Handling<Visit>;
-        await (handling.method === 'POST' ? submit(handling, visit) : open(handling, visit));
+        // `admit` has made the kind of context that this route's handlers take.
+        const handling = route as Handling<RequestContext>;
+        await (handling.method === 'POST' ? submit(handling, requestContext) : open(handling, requestContext));
     } catch (error) {
-        await sendProblem(visit, asRefusal(error));
+        await sendProblem(requestContext, asRefusal(error));
     }
 }
 

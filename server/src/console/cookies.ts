@@ -1,11 +1,11 @@
 import type {CookieOptions, Request} from 'express';
-import type {Context} from '../context';
-import type {Exchange} from '../http/endpoints';
-import {privateCookie} from '../http/privateCookie';
+import type {Context} from '../platform/context';
+import type {Exchange} from '../platform/http/endpoints';
+import {privateCookie} from '../platform/http/privateCookie';
 import {HOME_PATH} from './paths';
 
 export const SESSION_COOKIE = 'console';
-const NEWS_COOKIE = 'console-news';
+const CONFIRMATION_COOKIE = 'console-confirmation';
 const WANTED_PAGE_COOKIE = 'console-wanted';
 const WANTED_PAGE_MS = 15 * 60_000;
 
@@ -19,8 +19,8 @@ export function readCookie(request: Request, name: string): string {
 }
 
 /** Carries a form's result across the redirect that follows it. */
-export function leaveNews(context: Context, {response}: Exchange, news: string): void {
-    response.cookie(NEWS_COOKIE, news, cookieOptions(context));
+export function leaveConfirmation(context: Context, {response}: Exchange, confirmation: string): void {
+    response.cookie(CONFIRMATION_COOKIE, confirmation, cookieOptions(context));
 }
 
 function takeCookie(context: Context, {request, response}: Exchange, name: string): string {
@@ -31,8 +31,8 @@ function takeCookie(context: Context, {request, response}: Exchange, name: strin
     return value;
 }
 
-export function takeNews(context: Context, exchange: Exchange): string {
-    return takeCookie(context, exchange, NEWS_COOKIE);
+export function takeConfirmation(context: Context, exchange: Exchange): string {
+    return takeCookie(context, exchange, CONFIRMATION_COOKIE);
 }
 
 /** Carries the address of a page, but not of a picture or a background refresh, across the sign-in. */

@@ -9,7 +9,7 @@ import {newAddress} from '../../test/people';
 import {addPlace, changePlace} from '../../test/places';
 import {startTestServer} from '../../test/server';
 import {tracesOf} from '../../test/traces';
-import {deleteAccount} from '../features/accounts/deletion';
+import {deleteAccount} from '../features/accounts/personalData/deletionService';
 import {forgetExpiredDrafts} from './drafts';
 
 const POST = {

@@ -1,14 +1,14 @@
 import {omit} from 'es-toolkit';
 import type {Knex} from 'knex';
-import type {Context} from '../context';
-import {fromNow} from '../features/accounts/fromNow';
-import type {Exchange} from '../http/endpoints';
-import type {Job} from '../runtime/jobs';
-import {defineLimit} from '../runtime/rateLimit';
+import type {Context} from '../platform/context';
+import {fromNow} from '../platform/time/fromNow';
+import type {Exchange} from '../platform/http/endpoints';
+import type {Job} from '../platform/jobs/queue';
+import {defineLimit} from '../platform/rateLimit';
 import {authorOfForm} from './formTokens';
-import {findVisitor} from './sessions';
-import {valuesOf} from './typed/values';
-import type {Visit} from './visit';
+import {findConsoleUser} from './sessions';
+import {valuesOf} from './parsers/values';
+import type {RequestContext} from './requestContext';
 
 const DRAFT_LIFE = {days: 1};
 
@@ -26,7 +26,7 @@ function draftsOf({db, clock}: Context, email: string): Knex.QueryBuilder {
 /** Keeps a form that was posted from `page` with no session, if its author may still sign in. */
 export async function keepDraft(context: Context, {request}: Exchange, page: string): Promise<boolean> {
     const email = await authorOfForm(context, request);
-    if (!email || !(await findVisitor(context.db, email))) {
+    if (!email || !(await findConsoleUser(context.db, email))) {
         return false;
     }
     await countDraft(context, email);
@@ -45,13 +45,15 @@ export async function pageOfLatestDraft(context: Context, email: string): Promis
     return (await draftsOf(context, email).orderBy('id', 'desc').first('page'))?.page;
 }
 
-/** Hands over, once, what the visitor left on this page. A background refresh doesn't count as opening it. */
-export async function takeDraft(visit: Visit): Promise<Pick<Visit, 'form' | 'postedTo'> | undefined> {
-    const {context, exchange, visitor} = visit;
-    if (!visitor.hasDrafts || exchange.request.get('sec-fetch-dest') === 'empty') {
+/** Hands over, once, what the person left on this page. A background refresh doesn't count as opening it. */
+export async function takeDraft(
+    requestContext: RequestContext,
+): Promise<Pick<RequestContext, 'form' | 'postedTo'> | undefined> {
+    const {context, exchange, actor} = requestContext;
+    if (!actor.hasDrafts || exchange.request.get('sec-fetch-dest') === 'empty') {
         return undefined;
     }
-    const [draft] = await draftsOf(context, visitor.email)
+    const [draft] = await draftsOf(context, actor.email)
         .where({page: exchange.request.originalUrl})
         .delete(['form', 'postedTo']);
     return draft && {...draft, form: JSON.parse(draft.form)};

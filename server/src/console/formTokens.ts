@@ -2,11 +2,11 @@ import {Refusal} from '@sevenish/contract';
 import {doubleCsrf} from 'csrf-csrf';
 import type {Request} from 'express';
 import {jwtVerify, SignJWT} from 'jose';
-import {perServer, type Context} from '../context';
-import {fromNow} from '../features/accounts/fromNow';
-import {deriveKey, keyedHash} from '../runtime/secrets';
+import {perServer, type Context} from '../platform/context';
+import {fromNow} from '../platform/time/fromNow';
+import {deriveKey, keyedHash} from '../platform/crypto/secrets';
 import {cookieOptions, readCookie, SESSION_COOKIE} from './cookies';
-import type {Visit} from './visit';
+import type {RequestContext} from './requestContext';
 
 const ALGORITHM = 'HS256';
 const SEPARATOR = '~';
@@ -29,8 +29,8 @@ const csrf = perServer(context =>
  * Only the first part, which ends with the session, lets a form be carried out. The second outlives it and says whom
  * the form was drawn for, so that what they typed can be given back, while another site still can't fill in a form.
  */
-export async function issueFormToken({context, exchange: {request, response}, visitor}: Visit): Promise<string> {
-    const author = await new SignJWT({sub: visitor.email})
+export async function issueFormToken({context, exchange: {request, response}, actor}: RequestContext): Promise<string> {
+    const author = await new SignJWT({sub: actor.email})
         .setProtectedHeader({alg: ALGORITHM})
         .setExpirationTime(fromNow(context, AUTHOR_KNOWN_FOR))
         .sign(authorKey(context));
@@ -51,9 +51,9 @@ export function sessionEnded(): Refusal {
     return new Refusal('CONFLICT', 'Your session had ended, so that didn’t go through. Press the button again.');
 }
 
-export async function requireFormToken({context, exchange: {request}, visitor}: Visit): Promise<void> {
+export async function requireFormToken({context, exchange: {request}, actor}: RequestContext): Promise<void> {
     if (!csrf(context).validateRequest(request)) {
-        throw (await authorOfForm(context, request)) === visitor.email
+        throw (await authorOfForm(context, request)) === actor.email
             ? sessionEnded()
             : new Refusal('FORBIDDEN', 'This form is out of date, so nothing was changed. Open its page again.');
     }

@@ -1,20 +1,20 @@
 import {id} from '@sevenish/contract';
 import {string} from 'yup';
-import {readPage} from '../database/paging';
-import type {Restaurant} from '../features/restaurants/restaurants';
+import {readPage} from '../platform/database/paging';
+import type {PlaceRow} from '../features/places/placeQueries';
 import {LogTable} from './moderating/logPage';
-import {readLog} from './moderating/log';
+import {readLog} from '../features/moderation/logService';
 import {queueLinks} from './moderating/menu';
 import {countUnread} from './owning/menu';
 import {Count, formatCount, Icon, TierChip} from './parts/labels';
 import {Pager, Row} from './parts/lists';
 import {Screen} from './parts/Screen';
 import {ownerPath} from './paths';
-import type {Reply, Visit} from './visit';
+import type {Reply, RequestContext} from './requestContext';
 
 const RECENT_DECISIONS = 8;
 
-async function moderatorsPart({context: {db}}: Visit) {
+async function moderatorsPart({context: {db}}: RequestContext) {
     const [queues, log] = await Promise.all([queueLinks(db), readLog(db, {}, {limit: RECENT_DECISIONS})]);
     return (
         <>
@@ -33,22 +33,22 @@ async function moderatorsPart({context: {db}}: Visit) {
     );
 }
 
-function ownPlaces({context, visitor, paging}: Visit) {
-    const places = context.db('restaurants').whereRaw('owner_user_id = ?', [visitor.userId]);
-    return readPage<Restaurant>(places, {direction: 'asc', columns: {name: string(), id: id()}}, paging);
+function ownPlaces({context, actor, paging}: RequestContext) {
+    const places = context.db('restaurants').whereRaw('owner_user_id = ?', [actor.userId]);
+    return readPage<PlaceRow>(places, {direction: 'asc', columns: {name: string(), id: id()}}, paging);
 }
 
-export async function home(visit: Visit): Promise<Reply> {
-    const {context, visitor} = visit;
-    const places = await ownPlaces(visit);
-    if (!visitor.moderates && visitor.placeCount === 1 && places.items[0]) {
+export async function home(requestContext: RequestContext): Promise<Reply> {
+    const {context, actor} = requestContext;
+    const places = await ownPlaces(requestContext);
+    if (!actor.moderates && actor.placeCount === 1 && places.items[0]) {
         return {next: ownerPath(places.items[0])};
     }
     const unread = await Promise.all(places.items.map(place => countUnread(context, place)));
     return (
-        <Screen title={visitor.moderates ? 'What’s waiting' : 'Your places'} wide={visitor.moderates}>
-            {visitor.moderates && (await moderatorsPart(visit))}
-            {visitor.moderates && visitor.placeCount > 0 && <h2>Your places</h2>}
+        <Screen title={actor.moderates ? 'What’s waiting' : 'Your places'} wide={actor.moderates}>
+            {actor.moderates && (await moderatorsPart(requestContext))}
+            {actor.moderates && actor.placeCount > 0 && <h2>Your places</h2>}
             <ul className="rows">
                 {places.items.map((place, index) => (
                     <Row key={place.id} href={ownerPath(place)} title={place.name} subtitle={place.address}>

@@ -1,8 +1,8 @@
 import {mdiAlertCircleOutline} from '@mdi/js';
 import type {Refusal} from '@sevenish/contract';
 import {isValidElement, type ReactElement} from 'react';
-import {sendPage} from '../pages/Page';
-import {leaveNews, takeNews} from './cookies';
+import {sendPage} from '../platform/html/Page';
+import {leaveConfirmation, takeConfirmation} from './cookies';
 import {issueFormToken} from './formTokens';
 import {moderatorMenu} from './moderating/menu';
 import {ownerMenu} from './owning/menu';
@@ -11,35 +11,35 @@ import {FrameContext, type Menu} from './parts/frame';
 import {Empty} from './parts/lists';
 import {Screen} from './parts/Screen';
 import {HOME_PATH} from './paths';
-import type {Outcome, OwnerVisit, Reply, Visit} from './visit';
+import type {Outcome, OwnerRequestContext, Reply, RequestContext} from './requestContext';
 
-async function menuFor(visit: Visit | OwnerVisit): Promise<Menu> {
-    if ('place' in visit) {
-        return ownerMenu(visit);
+async function menuFor(requestContext: RequestContext | OwnerRequestContext): Promise<Menu> {
+    if ('place' in requestContext) {
+        return ownerMenu(requestContext);
     }
-    return visit.visitor.moderates ? moderatorMenu(visit) : [];
+    return requestContext.actor.moderates ? moderatorMenu(requestContext) : [];
 }
 
-async function sendFramed(visit: Visit, page: ReactElement, refusal?: Refusal): Promise<void> {
-    const {context, exchange} = visit;
-    const [menu, csrf] = await Promise.all([menuFor(visit), issueFormToken(visit)]);
-    const frame = {visit, menu, refusal, csrf, news: takeNews(context, exchange)};
+async function sendFramed(requestContext: RequestContext, page: ReactElement, refusal?: Refusal): Promise<void> {
+    const {context, exchange} = requestContext;
+    const [menu, csrf] = await Promise.all([menuFor(requestContext), issueFormToken(requestContext)]);
+    const frame = {requestContext, menu, refusal, csrf, confirmation: takeConfirmation(context, exchange)};
     sendPage(exchange.response, <FrameContext value={frame}>{page}</FrameContext>);
 }
 
-export async function sendReply(visit: Visit, reply: Reply, refusal?: Refusal): Promise<void> {
-    const {request, response} = visit.exchange;
+export async function sendReply(requestContext: RequestContext, reply: Reply, refusal?: Refusal): Promise<void> {
+    const {request, response} = requestContext.exchange;
     if (Buffer.isBuffer(reply)) {
         response.type('jpeg').send(reply);
     } else if (isValidElement(reply)) {
         response.status(refusal && request.method === 'POST' ? refusal.status : 200);
-        await sendFramed(visit, reply, refusal);
+        await sendFramed(requestContext, reply, refusal);
     } else if (refusal) {
-        await sendProblem(visit, refusal);
+        await sendProblem(requestContext, refusal);
     } else {
-        const {next = request.originalUrl, news} = reply as Outcome;
-        if (news) {
-            leaveNews(visit.context, visit.exchange, news);
+        const {next = request.originalUrl, confirmation} = reply as Outcome;
+        if (confirmation) {
+            leaveConfirmation(requestContext.context, requestContext.exchange, confirmation);
         }
         response.redirect(303, next);
     }
@@ -56,8 +56,8 @@ function problemPage({status, message}: Refusal): ReactElement {
 }
 
 /** For a refusal that leaves no page to show it on. */
-export function sendProblem(visit: Visit | OwnerVisit, refusal: Refusal): Promise<void> {
-    visit.exchange.response.status(refusal.status);
-    const isLocked = 'place' in visit && refusal.code === 'TIER_REQUIRED';
-    return sendFramed(visit, isLocked ? lockedPage(visit) : problemPage(refusal));
+export function sendProblem(requestContext: RequestContext | OwnerRequestContext, refusal: Refusal): Promise<void> {
+    requestContext.exchange.response.status(refusal.status);
+    const isLocked = 'place' in requestContext && refusal.code === 'TIER_REQUIRED';
+    return sendFramed(requestContext, isLocked ? lockedPage(requestContext) : problemPage(refusal));
 }

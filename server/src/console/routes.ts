@@ -12,12 +12,12 @@ import * as cards from './moderating/sponsoredCards';
 import * as guestReport from './owning/guestReport';
 import * as headerPhotos from './owning/headerPhotos';
 import * as inbox from './owning/inbox';
-import {contact, details, hours, links} from './owning/listing';
+import {contact, details, hours, links} from './owning/placeDetails';
 import {overview} from './owning/overview';
 import * as posts from './owning/posts';
 import * as survey from './owning/survey';
 import {signOut} from './signIn';
-import type {ConsoleRoute} from './visit';
+import type {ConsoleRoute} from './requestContext';
 
 const MINE = '/console/my/:placeId';
 
@@ -51,7 +51,7 @@ export const consoleRoutes: ConsoleRoute[] = [
     {method: 'GET',  path: '/console/places',                     access: 'moderator', show: places.finder},
     {method: 'GET',  path: '/console/places/:id',                 access: 'moderator', show: places.editor},
     {method: 'POST', path: '/console/places/:id',                 access: 'moderator', show: places.editor, act: places.saveDetails},
-    {method: 'POST', path: '/console/places/:id/listing',         access: 'moderator', show: places.editor, act: places.saveListing},
+    {method: 'POST', path: '/console/places/:id/listing',         access: 'moderator', show: places.editor, act: places.saveStanding},
     {method: 'POST', path: '/console/places/:id/owner',           access: 'moderator', show: places.editor, act: places.unclaim},
     {method: 'GET',  path: '/console/places/:id/ratings',         access: 'moderator', show: content.ratings.list},
     {method: 'POST', path: '/console/places/:id/ratings',         access: 'moderator', show: content.ratings.list, act: content.ratings.decide},

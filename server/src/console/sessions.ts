@@ -1,16 +1,16 @@
 import type {Knex} from 'knex';
 import {Duration} from 'luxon';
-import type {Context} from '../context';
-import {fromNow} from '../features/accounts/fromNow';
-import type {Exchange} from '../http/endpoints';
-import type {Job} from '../runtime/jobs';
-import {keyedHash, randomToken} from '../runtime/secrets';
+import type {Context} from '../platform/context';
+import {fromNow} from '../platform/time/fromNow';
+import type {Exchange} from '../platform/http/endpoints';
+import type {Job} from '../platform/jobs/queue';
+import {keyedHash, randomToken} from '../platform/crypto/secrets';
 import {cookieOptions, readCookie, SESSION_COOKIE} from './cookies';
 
 const SESSION_LENGTH = {days: 14};
 
 /** A moderator, an owner, or both. */
-export interface Visitor {
+export interface ConsoleUser {
     email: string;
     /** Null for a moderator who has never used the app. */
     userId: string | null;
@@ -25,8 +25,8 @@ function sessionOf(context: Context, {request}: Exchange): Knex.QueryBuilder {
     return context.db('consoleSessions').where({tokenHash: hashOf(context, readCookie(request, SESSION_COOKIE))});
 }
 
-export async function findVisitor(db: Knex, email: string | Knex.QueryBuilder): Promise<Visitor | undefined> {
-    const {rows} = await db.raw<{rows: Visitor[]}>(
+export async function findConsoleUser(db: Knex, email: string | Knex.QueryBuilder): Promise<ConsoleUser | undefined> {
+    const {rows} = await db.raw<{rows: ConsoleUser[]}>(
         `select email, users.id as user_id,
             exists (select from moderators where email = given.email) as moderates,
             exists (select from console_drafts where email = given.email) as has_drafts,
@@ -39,14 +39,14 @@ export async function findVisitor(db: Knex, email: string | Knex.QueryBuilder): 
 }
 
 /** Rights are read afresh for every request, so that losing one takes effect at once. */
-export function signedInVisitor(context: Context, exchange: Exchange): Promise<Visitor | undefined> {
+export function signedInUser(context: Context, exchange: Exchange): Promise<ConsoleUser | undefined> {
     const session = sessionOf(context, exchange).where('expiresAt', '>', context.clock.now());
-    return findVisitor(context.db, session.select('email'));
+    return findConsoleUser(context.db, session.select('email'));
 }
 
 /** Takes an address that has been proven. False when it has no business in the console. */
 export async function openSession(context: Context, {response}: Exchange, email: string): Promise<boolean> {
-    if (!(await findVisitor(context.db, email))) {
+    if (!(await findConsoleUser(context.db, email))) {
         return false;
     }
     const token = randomToken();

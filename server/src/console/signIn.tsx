@@ -1,14 +1,14 @@
 import {Router} from 'express';
 import type {ReactElement} from 'react';
-import type {Context} from '../context';
-import {mailedCodePages} from '../features/accounts/codes/mailedCodePages';
-import {operatorOf} from '../features/legal/operator';
-import {Page, sendPage} from '../pages/Page';
+import type {Context} from '../platform/context';
+import {codeRoutes} from '../features/accounts/codes/codeRoutes';
+import {operatorOf} from '../platform/operator';
+import {Page, sendPage} from '../platform/html/Page';
 import {takeWantedPage} from './cookies';
 import {pageOfLatestDraft} from './drafts';
 import {SIGN_IN_AGAIN_PATH, SIGN_IN_PATH} from './paths';
 import {closeSession, openSession} from './sessions';
-import type {Outcome, Visit} from './visit';
+import type {Outcome, RequestContext} from './requestContext';
 
 const WELCOME =
     'For restaurant owners and moderators. If you claimed a place, use the address of your Sevenish account.';
@@ -32,7 +32,7 @@ function NoAccess({email, contact}: {email: string; contact: string}): ReactElem
 }
 
 function codePages(context: Context, title: string, introduction: string): Router {
-    return mailedCodePages(context, {
+    return codeRoutes(context, {
         title,
         introduction: <p className="muted">{introduction}</p>,
         purpose: 'sign in to the Sevenish console',
@@ -48,13 +48,13 @@ function codePages(context: Context, title: string, introduction: string): Route
     });
 }
 
-export function signInPages(context: Context): Router {
+export function signInRoutes(context: Context): Router {
     return Router()
         .use(SIGN_IN_PATH, codePages(context, 'Sign in to the console', WELCOME))
         .use(SIGN_IN_AGAIN_PATH, codePages(context, 'Sign in again', DRAFT_KEPT));
 }
 
-export async function signOut({context, exchange}: Visit): Promise<Outcome> {
+export async function signOut({context, exchange}: RequestContext): Promise<Outcome> {
     await closeSession(context, exchange);
     return {next: SIGN_IN_PATH};
 }

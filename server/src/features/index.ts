@@ -1,4 +1,4 @@
-import type {Feature} from '../feature';
+import type {Feature} from '../platform/feature';
 import {accounts} from './accounts';
 import {additions} from './additions';
 import {areas} from './areas';
@@ -6,16 +6,16 @@ import {chat} from './chat';
 import {claims} from './claims';
 import {friends} from './friends';
 import {happening} from './happening';
-import {health} from './health';
-import {housekeeping} from './housekeeping';
-import {legal} from './legal';
+import {health} from '../platform/monitoring/health';
+import {housekeeping} from '../platform/builtIns';
+import {legal} from '../web/legal/legalRoutes';
 import {notifications} from './notifications';
 import {photos} from './photos';
 import {plans} from './plans';
 import {ratings} from './ratings';
 import {reports} from './reports';
-import {restaurants} from './restaurants';
-import {saves} from './saves';
+import {places} from './places';
+import {lists} from './lists';
 import {search} from './search';
 import {surveys} from './surveys';
 
@@ -35,8 +35,8 @@ export const features: Feature[] = [
     plans,
     ratings,
     reports,
-    restaurants,
-    saves,
+    places,
+    lists,
     search,
     surveys,
 ];

@@ -3,7 +3,7 @@ import {after, describe, test} from 'node:test';
 import {clientFrames, endpoints} from '@sevenish/contract';
 import {xor} from 'es-toolkit';
 import {consoleRoutes} from '../../src/console/routes';
-import {announceChange} from '../../src/features/notifications/notify';
+import {announceChange} from '../../src/features/notifications/noticeService';
 import {connectAs} from '../chat';
 import {eventually} from '../eventually';
 import {assertDiscreet} from '../logs';

@@ -137,7 +137,7 @@ export function frameRules({thread, enquiry, addition, places}: Fixture): Record
         ping: [[SIGNED_IN, {}]],
         message: [
             [ANA_AND_FRIEND, message],
-            [[], {...message, conversationId: enquiry.id, asVenue: true}],
+            [[], {...message, conversationId: enquiry.id, asPlace: true}],
             [[], {...message, placeId: addition.id}],
         ],
     };

@@ -5,7 +5,7 @@ import {chunk, countBy, mapValues, omit, range, uniq} from 'es-toolkit';
 import {createRandom} from '../../../bench/harness/random';
 import {FormBrowser} from '../../../dev/signIn/FormBrowser';
 import {beginSignIn} from '../../../dev/signIn/walkSignIn';
-import {CALLBACK_PATH} from '../../src/features/accounts/issuer/hops';
+import {CALLBACK_PATH} from '../../src/features/accounts/issuer/redirectService';
 import {consoleCalls, csrfTokenOf} from '../access/consoleCalls';
 import {endpointRules, frameRules} from '../access/endpointRules';
 import {pageRules} from '../access/pageRules';

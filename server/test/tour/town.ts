@@ -1,6 +1,6 @@
 import {range} from 'es-toolkit';
-import {saveSurvey} from '../../src/features/surveys/managing';
-import {addPost, addSponsoredCard, addVenue} from '../happening';
+import {saveSurvey} from '../../src/features/surveys/ownerService';
+import {addPost, addSponsoredCard, addPremiumPlace} from '../happening';
 import {cameraPhoto} from '../photos';
 import {addPlaces, everyDay, metersNorth} from '../places';
 import type {TestServer} from '../server';
@@ -12,7 +12,7 @@ export type TouredServer = Pick<TestServer, 'context' | 'url' | 'inbox'>;
 export async function addTown(server: TouredServer, regularIds: string[]) {
     const {context} = server;
     const hours = everyDay('00:00', '00:00');
-    const venue = await addVenue(server, {hours, address: '1 Alder Street'});
+    const venue = await addPremiumPlace(server, {hours, address: '1 Alder Street'});
     const questions = ['Food?', 'Service?', 'Room?'].map(prompt => ({prompt, choices: ['Good', 'Poor']}));
     await saveSurvey(context, venue.owner, venue.id, questions);
     await addPost(server, venue);

@@ -3,7 +3,7 @@ import {attempt, omit} from 'es-toolkit';
 import {SignJWT} from 'jose';
 import {buildAuthorizationUrl, tokenRevocation, type ClientAuth} from 'openid-client';
 import type {IdentityProvider} from '.';
-import type {Settings} from '../../settings';
+import type {Settings} from '../../platform/settings';
 import {discoverOnce, redeemReply} from './openId';
 
 export type AppleSettings = Pick<Settings, 'APPLE_CLIENT_ID' | 'APPLE_TEAM_ID' | 'APPLE_KEY_ID' | 'APPLE_PRIVATE_KEY'>;

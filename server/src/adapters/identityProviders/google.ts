@@ -1,7 +1,7 @@
 import {omit} from 'es-toolkit';
 import {buildAuthorizationUrl, calculatePKCECodeChallenge, ClientSecretPost} from 'openid-client';
 import type {IdentityProvider} from '.';
-import type {Settings} from '../../settings';
+import type {Settings} from '../../platform/settings';
 import {discoverOnce, redeemReply} from './openId';
 
 export type GoogleSettings = Pick<Settings, 'GOOGLE_CLIENT_ID' | 'GOOGLE_CLIENT_SECRET'>;

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import type {Restaurant} from '../../features/restaurants/restaurants';
+import type {PlaceRow} from '../../features/places/placeQueries';
 import {Screen, Tabs} from '../parts/Screen';
 import {StatusChip} from './PlaceSummary';
 
@@ -7,7 +7,7 @@ export const PLACES = {href: '/console/places', label: 'Places'};
 
 const TABS = {'': 'Listing', '/ratings': 'Ratings', '/photos': 'Photos', '/posts': 'Posts'};
 
-export function PlaceScreen({place, children}: {place: Restaurant; children: ReactNode}): ReactElement {
+export function PlaceScreen({place, children}: {place: PlaceRow; children: ReactNode}): ReactElement {
     const tabs = Object.entries(TABS).map(([path, label]) => ({href: `${PLACES.href}/${place.id}${path}`, label}));
     const lead = (
         <>

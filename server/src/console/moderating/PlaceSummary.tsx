@@ -8,10 +8,10 @@ import {
 } from '@sevenish/contract';
 import {compact, round} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import type {Restaurant} from '../../features/restaurants/restaurants';
+import type {PlaceRow} from '../../features/places/placeQueries';
 import {countOf} from '../parts/labels';
 import {Facts} from '../parts/lists';
-import {formatPoint} from '../typed/addresses';
+import {formatPoint} from '../parsers/addresses';
 import {PlaceLink} from './links';
 
 export const STATUS_LABELS: Record<PlaceStatus, string> = {pending: 'Pending', live: 'Live', hidden: 'Hidden'};
@@ -22,7 +22,7 @@ export function StatusChip({status}: {status: PlaceStatus}): ReactElement {
 }
 
 interface Props {
-    place: Restaurant;
+    place: PlaceRow;
     areas: Area[];
 }
 
@@ -38,7 +38,7 @@ export function PlaceFacts({place, areas}: Props): ReactElement {
     return <Facts facts={facts} />;
 }
 
-export function PossibleDuplicate({place, twin, areas}: Props & {twin: Restaurant}): ReactElement {
+export function PossibleDuplicate({place, twin, areas}: Props & {twin: PlaceRow}): ReactElement {
     return (
         <div className="twin">
             <p>Possible duplicate, {formatDistance(metersBetween(place, twin))} away</p>

@@ -1,7 +1,7 @@
 import type {ReportTargetType} from '@sevenish/contract';
 import {countBy, uniqBy, upperFirst} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import type {FiledReport, ReportGroup} from '../../features/reports/queue';
+import type {FiledReport, ReportGroup} from '../../features/reports/queueService';
 import {Decisions, type Choice} from '../parts/Form';
 import {Ago, countOf, REASON_LABELS} from '../parts/labels';
 import {AccountLink, PlaceLink} from './links';
@@ -43,7 +43,7 @@ function Copy({report}: {report: FiledReport}): ReactElement {
                 {report.authorId && 'By '}
                 <AccountLink id={report.authorId} name={report.authorName} />
                 {report.authorId && report.restaurantId && ' at '}
-                <PlaceLink id={report.restaurantId} name={report.restaurantName} />
+                <PlaceLink id={report.restaurantId} name={report.placeName} />
             </figcaption>
         </figure>
     );

@@ -2,19 +2,19 @@ import {mdiMagnify} from '@mdi/js';
 import {id, line, parse, Refusal} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {ReactElement} from 'react';
-import {readPage} from '../../database/paging';
-import {setSuspended} from '../../features/accounts/suspension';
-import type {UserRow} from '../../features/accounts/users';
-import {alreadyDecided} from '../../features/reports/alreadyDecided';
-import {recordRestored} from '../../features/reports/decisions';
+import {readPage} from '../../platform/database/paging';
+import {setSuspended} from '../../features/accounts/profile/suspensionService';
+import type {UserRow} from '../../features/accounts/profile/userQueries';
+import {alreadyDecided} from '../../features/moderation/moderator';
+import {recordRestored} from '../../features/moderation/reportGroups/decisionQueries';
 import {TextField} from '../parts/fields';
 import {Decisions, readDecision, SearchForm} from '../parts/Form';
 import {Ago} from '../parts/labels';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {textOf} from '../typed/values';
-import type {Outcome, Visit} from '../visit';
-import {moderate, readLog} from './log';
+import {textOf} from '../parsers/values';
+import type {Outcome, RequestContext} from '../requestContext';
+import {moderate, readLog} from '../../features/moderation/logService';
 import {LogTable} from './logPage';
 
 const FINDER = {href: '/console/accounts', label: 'Accounts'};
@@ -49,7 +49,7 @@ function Joined({user}: {user: UserRow}): ReactElement {
 }
 
 /** An address finds its account, but none is shown: moderators have no need to browse them. */
-export async function finder({context: {db}, query, paging}: Visit): Promise<ReactElement> {
+export async function finder({context: {db}, query, paging}: RequestContext): Promise<ReactElement> {
     const text = parse(searchText, textOf(query, 'who'));
     const users = text
         ? db('users').whereRaw(
@@ -81,7 +81,7 @@ export async function finder({context: {db}, query, paging}: Visit): Promise<Rea
     );
 }
 
-export async function account({context: {db}, id: personId}: Visit): Promise<ReactElement> {
+export async function account({context: {db}, id: personId}: RequestContext): Promise<ReactElement> {
     const [user, log] = await Promise.all([
         requireAccount(db('users').where({id: personId})),
         readLog(db, {personId}, {}),
@@ -99,17 +99,17 @@ export async function account({context: {db}, id: personId}: Visit): Promise<Rea
 }
 
 /** It would lock them out of the console, perhaps as its only moderator. */
-export function refuseOwnSuspension({visitor}: Visit, personId: string): void {
-    if (personId === visitor.userId) {
+export function refuseOwnSuspension({actor}: RequestContext, personId: string): void {
+    if (personId === actor.userId) {
         throw new Refusal('CONFLICT', 'You can’t suspend your own account.');
     }
 }
 
-export function decide(visit: Visit): Promise<Outcome> {
-    const {context, id: personId} = visit;
-    const suspending = readDecision(visit.form, ['suspend', 'restore']).decision === 'suspend';
-    refuseOwnSuspension(visit, personId);
-    return moderate(visit, async trx => {
+export function decide(requestContext: RequestContext): Promise<Outcome> {
+    const {context, id: personId} = requestContext;
+    const suspending = readDecision(requestContext.form, ['suspend', 'restore']).decision === 'suspend';
+    refuseOwnSuspension(requestContext, personId);
+    return moderate(requestContext, async trx => {
         const user = await requireAccount(trx('users').where({id: personId}).forNoKeyUpdate());
         if (user.status !== (suspending ? 'active' : 'suspended')) {
             throw alreadyDecided();
@@ -119,7 +119,7 @@ export function decide(visit: Visit): Promise<Outcome> {
             await recordRestored(trx, {targetType: 'user', targetId: personId});
         }
         return {
-            news: `${user.displayName} ${suspending ? 'is suspended' : 'can sign in again'}.`,
+            confirmation: `${user.displayName} ${suspending ? 'is suspended' : 'can sign in again'}.`,
             log: {action: suspending ? 'Suspended an account' : 'Restored an account', personId},
         };
     });

@@ -2,17 +2,12 @@ import {id, instant, Refusal, type Page} from '@sevenish/contract';
 import {compact, keyBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {ReactElement} from 'react';
-import {readPage} from '../../database/paging';
-import {decideAddition, listPendingPlaces} from '../../features/additions/review';
-import {allAreas} from '../../features/areas/areas';
-import {alreadyDecided} from '../../features/reports/alreadyDecided';
-import {updateRestaurant, type RestaurantChanges} from '../../features/restaurants/editRestaurants';
-import {
-    lockRestaurants,
-    restaurantsWithHours,
-    type Restaurant,
-    type RestaurantWithHours,
-} from '../../features/restaurants/restaurants';
+import {readPage} from '../../platform/database/paging';
+import {decideAddition, listPendingPlaces} from '../../features/additions/reviewService';
+import {allAreas} from '../../features/areas/areaQueries';
+import {alreadyDecided} from '../../features/moderation/moderator';
+import {updatePlace, type PlaceChanges} from '../../features/places/editing/editQueries';
+import {lockPlaces, placesWithHours, type PlaceRow, type PlaceWithHours} from '../../features/places/placeQueries';
 import {Decisions, Form, readDecision} from '../parts/Form';
 import {Ago} from '../parts/labels';
 import {Empty, PagedList} from '../parts/lists';
@@ -20,9 +15,9 @@ import {Screen, Tabs} from '../parts/Screen';
 import {beginEdit, readPlace} from '../placeForms/editing';
 import {BasicsFields, HoursFields, PositionFields} from '../placeForms/fields';
 import {basicsForm, hoursForm, joinForms, positionForm} from '../placeForms/forms';
-import type {Outcome, Visit} from '../visit';
+import type {Outcome, RequestContext} from '../requestContext';
 import {AccountLink} from './links';
-import {moderate} from './log';
+import {moderate} from '../../features/moderation/logService';
 import {countWaiting, FLAGGED_PLACE} from './menu';
 import {PlaceFacts, PossibleDuplicate} from './PlaceSummary';
 
@@ -34,8 +29,8 @@ const SETTLE = {keep: {label: 'Keep both'}, hide: {label: 'Hide this one', look:
 const correctionsForm = joinForms(basicsForm, positionForm, hoursForm);
 
 /** A decision keeps a place's row, but a correction replaces it. */
-async function readAddition(db: Knex, placeId: string): Promise<RestaurantWithHours> {
-    const place = await restaurantsWithHours(db).where({id: placeId}).first();
+async function readAddition(db: Knex, placeId: string): Promise<PlaceWithHours> {
+    const place = await placesWithHours(db).where({id: placeId}).first();
     if (!place) {
         throw new Refusal(
             'NOT_FOUND',
@@ -46,22 +41,22 @@ async function readAddition(db: Knex, placeId: string): Promise<RestaurantWithHo
 }
 
 async function queuePage(
-    {context: {db}}: Visit,
-    page: Page<Restaurant>,
+    {context: {db}}: RequestContext,
+    page: Page<PlaceRow>,
     empty: ReactElement,
-    decisionsOn: (place: Restaurant) => ReactElement,
+    decisionsOn: (place: PlaceRow) => ReactElement,
 ): Promise<ReactElement> {
     const [areas, waiting, twins] = await Promise.all([
         allAreas(db),
         countWaiting(db),
-        db<Restaurant>('restaurants').whereIn('id', compact(page.items.map(place => place.possibleDuplicateOf))),
+        db<PlaceRow>('restaurants').whereIn('id', compact(page.items.map(place => place.possibleDuplicateOf))),
     ]);
     const twinsById = keyBy(twins, twin => twin.id);
     const tabs = [
         {href: QUEUE.href, label: 'Pending', count: waiting.additions},
         {href: `${QUEUE.href}/duplicates`, label: 'Live duplicates', count: waiting.duplicates},
     ];
-    function card(place: Restaurant) {
+    function card(place: PlaceRow) {
         const twin = place.possibleDuplicateOf && twinsById[place.possibleDuplicateOf];
         return (
             <li className="pair">
@@ -88,28 +83,33 @@ async function queuePage(
     );
 }
 
-export async function queue(visit: Visit): Promise<ReactElement> {
+export async function queue(requestContext: RequestContext): Promise<ReactElement> {
     const empty = (
         <Empty title="No places are waiting">Places that diners add, or an import holds back, arrive here.</Empty>
     );
-    return queuePage(visit, await listPendingPlaces(visit.context, visit.paging), empty, place => (
-        <Decisions itemId={place.id} choices={place.areaId ? {...APPROVE, ...REJECT} : REJECT}>
-            <a className="button quiet" href={`${QUEUE.href}/${place.id}`}>
-                {place.areaId ? 'Correct first' : 'Set the area'}
-            </a>
-        </Decisions>
-    ));
+    return queuePage(
+        requestContext,
+        await listPendingPlaces(requestContext.context, requestContext.paging),
+        empty,
+        place => (
+            <Decisions itemId={place.id} choices={place.areaId ? {...APPROVE, ...REJECT} : REJECT}>
+                <a className="button quiet" href={`${QUEUE.href}/${place.id}`}>
+                    {place.areaId ? 'Correct first' : 'Set the area'}
+                </a>
+            </Decisions>
+        ),
+    );
 }
 
-export async function duplicates(visit: Visit): Promise<ReactElement> {
-    const flagged = visit.context.db('restaurants').whereRaw(FLAGGED_PLACE);
+export async function duplicates(requestContext: RequestContext): Promise<ReactElement> {
+    const flagged = requestContext.context.db('restaurants').whereRaw(FLAGGED_PLACE);
     const columns = {createdAt: instant(), id: id()};
-    const page = await readPage<Restaurant>(flagged, {direction: 'asc', columns}, visit.paging);
+    const page = await readPage<PlaceRow>(flagged, {direction: 'asc', columns}, requestContext.paging);
     const empty = <Empty title="No duplicates to check">An import flags neighbours that share a name.</Empty>;
-    return queuePage(visit, page, empty, place => <Decisions itemId={place.id} choices={SETTLE} />);
+    return queuePage(requestContext, page, empty, place => <Decisions itemId={place.id} choices={SETTLE} />);
 }
 
-export async function editor({context: {db}, id: placeId}: Visit): Promise<ReactElement> {
+export async function editor({context: {db}, id: placeId}: RequestContext): Promise<ReactElement> {
     const [place, areas] = await Promise.all([readAddition(db, placeId), allAreas(db)]);
     if (place.status !== 'pending') {
         throw alreadyDecided();
@@ -129,17 +129,17 @@ export async function editor({context: {db}, id: placeId}: Visit): Promise<React
 }
 
 async function conclude(
-    {context}: Visit,
+    {context}: RequestContext,
     trx: Knex.Transaction,
-    place: Restaurant,
+    place: PlaceRow,
     decision: 'approved' | 'rejected',
-    corrections?: RestaurantChanges,
+    corrections?: PlaceChanges,
 ) {
     const approved = decision === 'approved';
     // A live place that kept its flag would come back among the duplicates.
     await decideAddition(context, trx, place.id, decision, approved ? {...corrections, possibleDuplicateOf: null} : {});
     return {
-        news: `${corrections?.name ?? place.name} ${approved ? 'is live' : 'was rejected'}.`,
+        confirmation: `${corrections?.name ?? place.name} ${approved ? 'is live' : 'was rejected'}.`,
         log: {
             action: approved ? 'Approved a place' : 'Rejected a place',
             restaurantId: place.id,
@@ -148,30 +148,32 @@ async function conclude(
     };
 }
 
-export function decide(visit: Visit): Promise<Outcome> {
-    const {itemId, decision} = readDecision(visit.form, ['approved', 'rejected']);
-    return moderate(visit, async trx => conclude(visit, trx, await readAddition(trx, itemId), decision));
+export function decide(requestContext: RequestContext): Promise<Outcome> {
+    const {itemId, decision} = readDecision(requestContext.form, ['approved', 'rejected']);
+    return moderate(requestContext, async trx =>
+        conclude(requestContext, trx, await readAddition(trx, itemId), decision),
+    );
 }
 
-export function correct(visit: Visit): Promise<Outcome> {
-    return moderate(visit, async trx => {
-        const {before, changes} = await beginEdit(trx, visit.id, correctionsForm, visit.form);
-        return {...(await conclude(visit, trx, before, 'approved', changes)), next: QUEUE.href};
+export function correct(requestContext: RequestContext): Promise<Outcome> {
+    return moderate(requestContext, async trx => {
+        const {before, changes} = await beginEdit(trx, requestContext.id, correctionsForm, requestContext.form);
+        return {...(await conclude(requestContext, trx, before, 'approved', changes)), next: QUEUE.href};
     });
 }
 
-export function settle(visit: Visit): Promise<Outcome> {
-    const {itemId, decision} = readDecision(visit.form, ['keep', 'hide']);
+export function settle(requestContext: RequestContext): Promise<Outcome> {
+    const {itemId, decision} = readDecision(requestContext.form, ['keep', 'hide']);
     const kept = decision === 'keep';
-    return moderate(visit, async trx => {
-        await lockRestaurants(trx, [itemId]);
+    return moderate(requestContext, async trx => {
+        await lockPlaces(trx, [itemId]);
         const place = await trx('restaurants').where({id: itemId}).whereRaw(FLAGGED_PLACE).first('name');
         if (!place) {
             throw alreadyDecided();
         }
-        await updateRestaurant(trx, itemId, kept ? {possibleDuplicateOf: null} : {status: 'hidden'});
+        await updatePlace(trx, itemId, kept ? {possibleDuplicateOf: null} : {status: 'hidden'});
         return {
-            news: `${place.name} ${kept ? 'stays live' : 'is hidden'}.`,
+            confirmation: `${place.name} ${kept ? 'stays live' : 'is hidden'}.`,
             log: {action: kept ? 'Kept a possible duplicate' : 'Hid a duplicate', restaurantId: itemId},
         };
     });

@@ -2,16 +2,16 @@ import {mdiMapOutline} from '@mdi/js';
 import {boxWidth, parse, Refusal, type Area, type Box} from '@sevenish/contract';
 import {round} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {listAreas, requireArea} from '../../features/areas/areas';
-import {areaDetailsSchema, createArea, removeArea, updateArea} from '../../features/areas/editAreas';
+import {listAreas, requireArea} from '../../features/areas/areaQueries';
+import {areaDetailsSchema, createArea, removeArea, updateArea} from '../../features/areas/areaService';
 import {TextField} from '../parts/fields';
 import {Action, Form} from '../parts/Form';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {formatPoint, readPoint} from '../typed/addresses';
-import {readAll, readField, requireSameVersion, textOf, type Values} from '../typed/values';
-import type {Outcome, Visit} from '../visit';
-import {moderate} from './log';
+import {formatPoint, readPoint} from '../parsers/addresses';
+import {readAll, readField, requireSameVersion, textOf, type Values} from '../parsers/values';
+import type {Outcome, RequestContext} from '../requestContext';
+import {moderate} from '../../features/moderation/logService';
 
 const LIST = {href: '/console/areas', label: 'Areas'};
 const HALF_THE_GLOBE = 180;
@@ -39,7 +39,7 @@ function readBox(form: Values): Box {
     return box;
 }
 
-export async function list({context, paging}: Visit): Promise<ReactElement> {
+export async function list({context, paging}: RequestContext): Promise<ReactElement> {
     const empty = (
         <Empty icon={mdiMapOutline} title="No areas yet">
             Add one here, or import a city’s places.
@@ -57,7 +57,7 @@ export async function list({context, paging}: Visit): Promise<ReactElement> {
     );
 }
 
-export async function editor({context, id}: Visit): Promise<ReactElement> {
+export async function editor({context, id}: RequestContext): Promise<ReactElement> {
     const area = id ? await requireArea(context.db, {id}) : undefined;
     return (
         <Screen title={area?.name ?? 'New area'} back={LIST}>
@@ -81,14 +81,14 @@ export async function editor({context, id}: Visit): Promise<ReactElement> {
     );
 }
 
-export function save(visit: Visit): Promise<Outcome> {
-    const {id, form} = visit;
+export function save(requestContext: RequestContext): Promise<Outcome> {
+    const {id, form} = requestContext;
     const timeZone = textOf(form, 'timeZone').trim().replaceAll(' ', '_');
     const [named, bbox] = readAll(
         () => parse(areaDetailsSchema.omit(['bbox']), {name: form.name, timeZone}),
         () => readBox(form),
     );
-    return moderate(visit, async trx => {
+    return moderate(requestContext, async trx => {
         if (id) {
             await trx('areas').where({id}).forUpdate();
             requireSameVersion(form, fill(await requireArea(trx, {id})));
@@ -96,16 +96,16 @@ export function save(visit: Visit): Promise<Outcome> {
         const {name} = await (id ? updateArea(trx, id, {...named, bbox}) : createArea(trx, {...named, bbox}));
         return {
             next: LIST.href,
-            news: `Saved ${name}.`,
+            confirmation: `Saved ${name}.`,
             log: {action: id ? 'Edited an area' : 'Added an area', detail: name},
         };
     });
 }
 
-export function remove(visit: Visit): Promise<Outcome> {
-    return moderate(visit, async trx => {
-        const {id, name} = await requireArea(trx, {id: visit.id});
+export function remove(requestContext: RequestContext): Promise<Outcome> {
+    return moderate(requestContext, async trx => {
+        const {id, name} = await requireArea(trx, {id: requestContext.id});
         await removeArea(trx, id);
-        return {next: LIST.href, news: `Deleted ${name}.`, log: {action: 'Deleted an area', detail: name}};
+        return {next: LIST.href, confirmation: `Deleted ${name}.`, log: {action: 'Deleted an area', detail: name}};
     });
 }

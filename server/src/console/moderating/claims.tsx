@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
-import {decideClaim, listPendingClaims, type PendingClaim} from '../../features/claims/review';
+import {decideClaim, listPendingClaims, type PendingClaim} from '../../features/claims/reviewService';
 import {Decisions, readDecision} from '../parts/Form';
 import {Ago} from '../parts/labels';
 import {Empty, Facts, PagedList} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import type {Outcome, Visit} from '../visit';
+import type {Outcome, RequestContext} from '../requestContext';
 import {AccountLink, PlaceLink} from './links';
-import {moderate} from './log';
+import {moderate} from '../../features/moderation/logService';
 
 const domainOf = (email: string) => email.split('@').at(-1);
 
@@ -48,7 +48,7 @@ function ClaimCard({claim}: {claim: PendingClaim}): ReactElement {
     );
 }
 
-export async function queue({context, paging}: Visit): Promise<ReactElement> {
+export async function queue({context, paging}: RequestContext): Promise<ReactElement> {
     const empty = <Empty title="No claims are waiting">Owners claim their places in the app.</Empty>;
     return (
         <Screen
@@ -61,11 +61,14 @@ export async function queue({context, paging}: Visit): Promise<ReactElement> {
     );
 }
 
-export function decide(visit: Visit): Promise<Outcome> {
-    const {itemId, decision} = readDecision(visit.form, ['approved', 'rejected']);
-    return moderate(visit, async trx => {
-        const {placeName, restaurantId, userId} = await decideClaim(visit.context, trx, itemId, decision);
+export function decide(requestContext: RequestContext): Promise<Outcome> {
+    const {itemId, decision} = readDecision(requestContext.form, ['approved', 'rejected']);
+    return moderate(requestContext, async trx => {
+        const {placeName, restaurantId, userId} = await decideClaim(requestContext.context, trx, itemId, decision);
         const action = decision === 'approved' ? 'Approved a claim' : 'Rejected a claim';
-        return {news: `The claim on ${placeName} is ${decision}.`, log: {action, restaurantId, personId: userId}};
+        return {
+            confirmation: `The claim on ${placeName} is ${decision}.`,
+            log: {action, restaurantId, personId: userId},
+        };
     });
 }

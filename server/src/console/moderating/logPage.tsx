@@ -2,9 +2,9 @@ import {mdiHistory} from '@mdi/js';
 import type {ReactElement} from 'react';
 import {Empty, Pager} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import type {Visit} from '../visit';
+import type {RequestContext} from '../requestContext';
 import {AccountLink, PlaceLink} from './links';
-import {readLog, type LogEntry} from './log';
+import {readLog, type LogEntry} from '../../features/moderation/logService';
 
 const WHEN = new Intl.DateTimeFormat('en-US', {dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC'});
 
@@ -51,7 +51,7 @@ export function LogTable({title, entries}: {title?: string; entries: LogEntry[]}
     );
 }
 
-export async function logPage({context, paging}: Visit): Promise<ReactElement> {
+export async function logPage({context, paging}: RequestContext): Promise<ReactElement> {
     const page = await readLog(context.db, {}, paging);
     return (
         <Screen title="Log" lead="Who decided what, latest first." wide>

@@ -15,7 +15,7 @@ import type {Knex} from 'knex';
 import type {Menu, MenuLink} from '../parts/frame';
 import {MAX_COUNT} from '../parts/labels';
 import {HOME_PATH} from '../paths';
-import type {Visit} from '../visit';
+import type {RequestContext} from '../requestContext';
 
 export const FLAGGED_PLACE = `status = 'live' and possible_duplicate_of is not null`;
 
@@ -55,7 +55,7 @@ export async function queueLinks(db: Knex): Promise<(MenuLink & {count: number})
     ];
 }
 
-export async function moderatorMenu({context}: Visit): Promise<Menu> {
+export async function moderatorMenu({context}: RequestContext): Promise<Menu> {
     return [
         {links: [{href: HOME_PATH, label: 'Overview', icon: mdiViewDashboardOutline}]},
         {title: 'Review', links: await queueLinks(context.db)},

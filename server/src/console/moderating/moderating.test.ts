@@ -10,8 +10,8 @@ import {addPerson} from '../../../test/people';
 import {cameraPhoto} from '../../../test/photos';
 import {addPlace, addPlaces, changePlace, metersNorth} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {addHeaderPhoto} from '../../features/photos/headerPhotos';
-import {saveSurvey} from '../../features/surveys/managing';
+import {addHeaderPhoto} from '../../features/photos/headerPhotoService';
+import {saveSurvey} from '../../features/surveys/ownerService';
 
 const APPROVE_REST = 'Approve the rest and go on A';
 

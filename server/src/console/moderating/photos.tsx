@@ -2,19 +2,19 @@ import {choice, id, parse, Refusal, type PhotoRejection, type PhotoSize} from '@
 import {countBy, uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {array, object} from 'yup';
-import {fromNow} from '../../features/accounts/fromNow';
-import {readPhotoFile} from '../../features/photos/files';
+import {fromNow} from '../../platform/time/fromNow';
+import {readPhotoFile} from '../../features/photos/fileRoutes';
 import {listPendingPhotos} from '../../features/photos/queue';
-import {reviewPhotos, undoPhotoReview} from '../../features/photos/review';
-import {namedPhotos, toPhoto, type NamedPhotoRow} from '../../features/photos/rows';
-import {alreadyDecided} from '../../features/reports/alreadyDecided';
+import {reviewPhotos, undoPhotoReview} from '../../features/photos/reviewService';
+import {namedPhotos, toPhoto, type NamedPhotoRow} from '../../features/photos/photoQueries';
+import {alreadyDecided} from '../../features/moderation/moderator';
 import {Action, Form} from '../parts/Form';
 import {countOf} from '../parts/labels';
 import {Empty, Pager} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {listOf, textOf} from '../typed/values';
-import type {Outcome, Visit} from '../visit';
-import {moderate} from './log';
+import {listOf, textOf} from '../parsers/values';
+import type {Outcome, RequestContext} from '../requestContext';
+import {moderate} from '../../features/moderation/logService';
 import {PhotoGrid, photoTitle, REJECTION_LABELS, WholePhoto} from './PhotoGrid';
 
 const QUEUE = {href: '/console/photos', label: 'Photos'};
@@ -25,20 +25,20 @@ const decisionsSchema = array(
     object({id: id().required(), rejection: choice(Object.keys(REJECTION_LABELS) as PhotoRejection[])}),
 ).required();
 
-async function latestOwnReview({context, visitor}: Visit): Promise<{reviewId: string} | undefined> {
+async function latestOwnReview({context, actor}: RequestContext): Promise<{reviewId: string} | undefined> {
     return context
         .db('moderationLog as entry')
-        .where({moderatorEmail: visitor.email})
+        .where({moderatorEmail: actor.email})
         .where('createdAt', '>', fromNow(context, {hours: -UNDO_KEY_HOURS}))
         .whereRaw('exists (select from photos where review_id = entry.review_id)')
         .orderByRaw('created_at desc, id desc')
         .first('reviewId');
 }
 
-export async function queue(visit: Visit): Promise<ReactElement> {
+export async function queue(requestContext: RequestContext): Promise<ReactElement> {
     const [page, latest] = await Promise.all([
-        listPendingPhotos(visit.context, {...visit.paging, limit: PHOTOS_PER_PAGE}),
-        latestOwnReview(visit),
+        listPendingPhotos(requestContext.context, {...requestContext.paging, limit: PHOTOS_PER_PAGE}),
+        latestOwnReview(requestContext),
     ]);
     const lead = (
         <>
@@ -65,14 +65,14 @@ export async function queue(visit: Visit): Promise<ReactElement> {
     );
 }
 
-export function decide(visit: Visit): Promise<Outcome> {
-    const {context, form} = visit;
+export function decide(requestContext: RequestContext): Promise<Outcome> {
+    const {context, form} = requestContext;
     const shown = uniq(listOf(form, 'shown'));
     const decisions = parse(
         decisionsSchema,
         shown.map(photoId => ({id: photoId, rejection: textOf(form, photoId) || undefined})),
     );
-    return moderate(visit, async trx => {
+    return moderate(requestContext, async trx => {
         const {reviewId, decidedIds} = await reviewPhotos(context, trx, decisions);
         if (decidedIds.length === 0) {
             throw alreadyDecided();
@@ -85,13 +85,13 @@ export function decide(visit: Visit): Promise<Outcome> {
         const missed = decisions.length - decidedIds.length;
         const aside = missed > 0 ? ` ${countOf(missed, 'photo')} had been decided or withdrawn in the meantime.` : '';
         return {
-            news: `${detail}.${aside}`,
+            confirmation: `${detail}.${aside}`,
             log: {action: `Reviewed ${countOf(decidedIds.length, 'photo')}`, detail, reviewId},
         };
     });
 }
 
-export async function review({context, id: reviewId}: Visit): Promise<ReactElement> {
+export async function review({context, id: reviewId}: RequestContext): Promise<ReactElement> {
     const rows: NamedPhotoRow[] = await namedPhotos(context.db).where({reviewId}).orderBy('p.state', 'desc');
     const photos = rows.map(row => toPhoto(context, row));
     return (
@@ -116,14 +116,14 @@ export async function review({context, id: reviewId}: Visit): Promise<ReactEleme
     );
 }
 
-export function undo(visit: Visit): Promise<Outcome> {
-    return moderate(visit, async trx => {
-        const {length} = await undoPhotoReview(visit.context, trx, visit.id);
+export function undo(requestContext: RequestContext): Promise<Outcome> {
+    return moderate(requestContext, async trx => {
+        const {length} = await undoPhotoReview(requestContext.context, trx, requestContext.id);
         if (length === 0) {
             throw alreadyDecided();
         }
         const action = `Put ${countOf(length, 'photo')} back in the queue`;
-        return {next: QUEUE.href, news: `${action}.`, log: {action}};
+        return {next: QUEUE.href, confirmation: `${action}.`, log: {action}};
     });
 }
 
@@ -134,6 +134,6 @@ export function requireJpeg(bytes: Buffer | undefined): Buffer {
     return bytes;
 }
 
-export function file(size: PhotoSize): (visit: Visit) => Promise<Buffer> {
-    return async visit => requireJpeg(await readPhotoFile(visit.context, visit.id, size));
+export function file(size: PhotoSize): (requestContext: RequestContext) => Promise<Buffer> {
+    return async requestContext => requireJpeg(await readPhotoFile(requestContext.context, requestContext.id, size));
 }

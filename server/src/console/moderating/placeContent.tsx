@@ -1,22 +1,22 @@
 import {mdiCalendarStar, mdiImageMultipleOutline, mdiMagnify, mdiStarOutline} from '@mdi/js';
 import {MAX_STARS} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import type {PostRow} from '../../features/happening/ownPosts';
-import type {PhotoRow} from '../../features/photos/rows';
-import type {RatingRow} from '../../features/ratings/reading';
-import {alreadyDecided} from '../../features/reports/alreadyDecided';
-import {hideTarget, restoreTarget} from '../../features/reports/unreported';
+import type {PostRow} from '../../features/happening/posts/postQueries';
+import type {PhotoRow} from '../../features/photos/photoQueries';
+import type {RatingRow} from '../../features/ratings/readingService';
+import {alreadyDecided} from '../../features/moderation/moderator';
+import {hideTarget, restoreTarget} from '../../features/reports/contentService';
 import {describePost} from '../owning/posts';
 import {Select, TextField} from '../parts/fields';
 import {Decisions, readDecision, SearchForm, type Choice} from '../parts/Form';
 import {Ago, countOf} from '../parts/labels';
 import {Empty, PagedList} from '../parts/lists';
 import {readPlace} from '../placeForms/editing';
-import {textOf} from '../typed/values';
-import type {Outcome, Visit} from '../visit';
-import {contentOf, findContent, type Authored, type ContentType} from './findContent';
+import {textOf} from '../parsers/values';
+import type {Outcome, RequestContext} from '../requestContext';
+import {contentOf, findContent, type Authored, type ContentType} from '../../features/reports/contentQueries';
 import {AccountLink} from './links';
-import {moderate} from './log';
+import {moderate} from '../../features/moderation/logService';
 import {WholePhoto} from './PhotoGrid';
 import {PlaceScreen} from './PlaceScreen';
 
@@ -28,7 +28,15 @@ function Byline({item, at}: {item: Authored; at: string}): ReactElement {
     );
 }
 
-function Nothing({type, icon, visit: {query}}: {type: ContentType; icon: string; visit: Visit}): ReactElement {
+function Nothing({
+    type,
+    icon,
+    requestContext: {query},
+}: {
+    type: ContentType;
+    icon: string;
+    requestContext: RequestContext;
+}): ReactElement {
     if (textOf(query, 'text')) {
         return (
             <Empty icon={mdiMagnify} title={`No ${type} matches`}>
@@ -47,8 +55,8 @@ function Nothing({type, icon, visit: {query}}: {type: ContentType; icon: string;
 
 function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Authored) => ReactElement) {
     return {
-        async list(visit: Visit): Promise<ReactElement> {
-            const {context, id, query, paging} = visit;
+        async list(requestContext: RequestContext): Promise<ReactElement> {
+            const {context, id, query, paging} = requestContext;
             const [place, page] = await Promise.all([
                 readPlace(context.db, id),
                 findContent<Row>(context.db, type, id, query, paging),
@@ -65,7 +73,7 @@ function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Au
                     <PagedList
                         page={page}
                         look={type === 'photo' ? 'photos' : 'rows'}
-                        empty={<Nothing type={type} icon={icon} visit={visit} />}>
+                        empty={<Nothing type={type} icon={icon} requestContext={requestContext} />}>
                         {item => (
                             <li className={type === 'photo' ? undefined : 'row'}>
                                 <div className="words">{draw(item)}</div>
@@ -77,10 +85,10 @@ function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Au
             );
         },
 
-        decide(visit: Visit): Promise<Outcome> {
-            const {context, id: restaurantId, form} = visit;
+        decide(requestContext: RequestContext): Promise<Outcome> {
+            const {context, id: restaurantId, form} = requestContext;
             const {itemId, decision} = readDecision(form, ['hide', 'restore']);
-            return moderate(visit, async trx => {
+            return moderate(requestContext, async trx => {
                 const item = await contentOf(trx, type, restaurantId).where('item.id', itemId).first();
                 if (!item) {
                     throw alreadyDecided();
@@ -88,7 +96,7 @@ function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Au
                 const [change, verb] = decision === 'hide' ? [hideTarget, 'Hid'] : [restoreTarget, 'Restored'];
                 await change(context, trx, {targetType: type, targetId: itemId});
                 const action = `${verb} a ${type}`;
-                return {news: `${action}.`, log: {action, personId: item.authorId, restaurantId}};
+                return {confirmation: `${action}.`, log: {action, personId: item.authorId, restaurantId}};
             });
         },
     };

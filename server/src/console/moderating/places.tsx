@@ -2,11 +2,11 @@ import {mdiMagnify} from '@mdi/js';
 import {id as idField, parse, Refusal, TIER_LABELS} from '@sevenish/contract';
 import {compact, isEqual, lowerCase, omit} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {allAreas} from '../../features/areas/areas';
-import {removeOwner} from '../../features/claims/removeOwner';
-import {recordRestored} from '../../features/reports/decisions';
-import {updateRestaurant} from '../../features/restaurants/editRestaurants';
-import type {RestaurantWithHours} from '../../features/restaurants/restaurants';
+import {allAreas} from '../../features/areas/areaQueries';
+import {removeOwner} from '../../features/claims/ownerRemovalService';
+import {recordRestored} from '../../features/moderation/reportGroups/decisionQueries';
+import {updatePlace} from '../../features/places/editing/editQueries';
+import type {PlaceWithHours} from '../../features/places/placeQueries';
 import {Checkbox, Chips, TextField} from '../parts/fields';
 import {Form, SearchForm} from '../parts/Form';
 import {TierChip} from '../parts/labels';
@@ -20,14 +20,14 @@ import {
     hoursForm,
     joinForms,
     linksForm,
-    listingForm,
+    standingForm,
     positionForm,
     type PlaceForm,
 } from '../placeForms/forms';
-import type {Outcome, Visit} from '../visit';
-import {findPlaces} from './findPlaces';
+import type {Outcome, RequestContext} from '../requestContext';
+import {findPlaces} from '../../features/places/editing/finderService';
 import {AccountLink} from './links';
-import {moderate, readLog, type Decision} from './log';
+import {moderate, readLog, type Decision} from '../../features/moderation/logService';
 import {LogTable} from './logPage';
 import {PLACES, PlaceScreen} from './PlaceScreen';
 import {STATUS_LABELS, StatusChip} from './PlaceSummary';
@@ -36,7 +36,7 @@ const FIELD_NAMES: Record<string, string> = {areaId: 'area', menuUrl: 'menu link
 
 const detailsForm = joinForms(basicsForm, positionForm, hoursForm, contactForm, linksForm);
 
-export async function finder({context: {db}, query, paging}: Visit): Promise<ReactElement> {
+export async function finder({context: {db}, query, paging}: RequestContext): Promise<ReactElement> {
     const [page, areas] = await Promise.all([findPlaces(db, query, paging), allAreas(db)]);
     const empty = (
         <Empty icon={mdiMagnify} title="No place matches">
@@ -68,7 +68,7 @@ export async function finder({context: {db}, query, paging}: Visit): Promise<Rea
     );
 }
 
-export async function editor({context: {db}, id}: Visit): Promise<ReactElement> {
+export async function editor({context: {db}, id}: RequestContext): Promise<ReactElement> {
     const [place, areas, log] = await Promise.all([
         readPlace(db, id),
         allAreas(db),
@@ -88,7 +88,7 @@ export async function editor({context: {db}, id}: Visit): Promise<ReactElement> 
                     </a>
                 )}
             </div>
-            <Form to={`${here}/listing`} stored={listingForm.fill(place)} submit="Save listing" className="panel">
+            <Form to={`${here}/listing`} stored={standingForm.fill(place)} submit="Save listing" className="panel">
                 <Chips name="tier" label="Tier" type="radio" options={TIER_LABELS} />
                 {place.status === 'pending' ? (
                     <a href={`/console/additions/${id}`}>Review this added place</a>
@@ -130,17 +130,17 @@ export async function editor({context: {db}, id}: Visit): Promise<ReactElement> 
 }
 
 function save(
-    visit: Visit,
+    requestContext: RequestContext,
     form: PlaceForm,
-    describe: (place: RestaurantWithHours, changedFields: string[]) => Decision,
+    describe: (place: PlaceWithHours, changedFields: string[]) => Decision,
 ): Promise<Outcome> {
-    const {id} = visit;
-    return moderate(visit, async trx => {
-        const {before, changes} = await beginEdit(trx, id, form, visit.form);
+    const {id} = requestContext;
+    return moderate(requestContext, async trx => {
+        const {before, changes} = await beginEdit(trx, id, form, requestContext.form);
         if (before.status === 'pending' && changes.status) {
             throw Refusal.ofField('status', 'Approve or reject this place under Added places.');
         }
-        await updateRestaurant(trx, id, changes);
+        await updatePlace(trx, id, changes);
         if (changes.status === 'live') {
             await recordRestored(trx, {targetType: 'place', targetId: id});
         }
@@ -149,34 +149,34 @@ function save(
         const changed = Object.keys(now).filter(field => !isEqual(was[field], now[field]));
         return {
             next: `${PLACES.href}/${id}`,
-            news: 'Saved.',
+            confirmation: 'Saved.',
             log: changed.length > 0 ? {...describe(after, changed), restaurantId: id} : [],
         };
     });
 }
 
-export function saveDetails(visit: Visit): Promise<Outcome> {
-    return save(visit, detailsForm, (_place, fields) => ({
+export function saveDetails(requestContext: RequestContext): Promise<Outcome> {
+    return save(requestContext, detailsForm, (_place, fields) => ({
         action: 'Edited a place',
         detail: `Changed ${fields.map(field => FIELD_NAMES[field] ?? field.replace(/^[a-z].*/, lowerCase)).join(', ')}`,
     }));
 }
 
-export function saveListing(visit: Visit): Promise<Outcome> {
-    return save(visit, listingForm, ({status, tier, featured}) => ({
+export function saveStanding(requestContext: RequestContext): Promise<Outcome> {
+    return save(requestContext, standingForm, ({status, tier, featured}) => ({
         action: 'Changed a listing',
         detail: `${STATUS_LABELS[status]}, tier ${TIER_LABELS[tier]}, ${featured ? 'featured' : 'not featured'}`,
     }));
 }
 
-export function unclaim(visit: Visit): Promise<Outcome> {
-    const {context, id, form} = visit;
+export function unclaim(requestContext: RequestContext): Promise<Outcome> {
+    const {context, id, form} = requestContext;
     const personId = parse(idField().label('The owner').required(), form.owner);
-    return moderate(visit, async trx => {
+    return moderate(requestContext, async trx => {
         await removeOwner(context, trx, id, personId);
         return {
             next: `${PLACES.href}/${id}`,
-            news: 'The owner is removed. Check the details and hours that they left.',
+            confirmation: 'The owner is removed. Check the details and hours that they left.',
             log: {action: 'Removed an owner', restaurantId: id, personId},
         };
     });

@@ -1,14 +1,23 @@
 import {mdiHistory} from '@mdi/js';
 import type {Page} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {decideReports, restoreReported, type ReportDecision} from '../../features/reports/decisions';
-import {listDecidedReports, listOpenReports, readReportedPhoto, type ReportGroup} from '../../features/reports/queue';
+import {
+    decideReports,
+    restoreReported,
+    type ReportDecision,
+} from '../../features/moderation/reportGroups/decisionQueries';
+import {
+    listDecidedReports,
+    listOpenReports,
+    readReportedPhoto,
+    type ReportGroup,
+} from '../../features/reports/queueService';
 import {readDecision} from '../parts/Form';
 import {Empty, PagedList} from '../parts/lists';
 import {Screen, Tabs} from '../parts/Screen';
-import type {Outcome, Visit} from '../visit';
+import type {Outcome, RequestContext} from '../requestContext';
 import {refuseOwnSuspension} from './accounts';
-import {moderate} from './log';
+import {moderate} from '../../features/moderation/logService';
 import {requireJpeg} from './photos';
 import {nounFor, ReportCard} from './ReportCard';
 
@@ -25,7 +34,7 @@ function Groups({page, empty}: {page: Page<ReportGroup>; empty: ReactElement}): 
     );
 }
 
-export async function queue({context, paging}: Visit): Promise<ReactElement> {
+export async function queue({context, paging}: RequestContext): Promise<ReactElement> {
     const empty = <Empty title="No reports are waiting">Whatever diners and owners report arrives here.</Empty>;
     return (
         <Screen title="Reports" lead="Each is shown as it was when reported. One decision closes all its reports.">
@@ -35,7 +44,7 @@ export async function queue({context, paging}: Visit): Promise<ReactElement> {
     );
 }
 
-export async function decided({context, paging}: Visit): Promise<ReactElement> {
+export async function decided({context, paging}: RequestContext): Promise<ReactElement> {
     const empty = (
         <Empty icon={mdiHistory} title="Nothing has been decided yet">
             Reports and held text move here once they are decided.
@@ -49,7 +58,7 @@ export async function decided({context, paging}: Visit): Promise<ReactElement> {
     );
 }
 
-export async function held({context, paging}: Visit): Promise<ReactElement> {
+export async function held({context, paging}: RequestContext): Promise<ReactElement> {
     const empty = <Empty title="No text is waiting">Ratings and posts that may offend arrive here.</Empty>;
     return (
         <Screen
@@ -60,7 +69,7 @@ export async function held({context, paging}: Visit): Promise<ReactElement> {
     );
 }
 
-export async function photo({context, id}: Visit): Promise<Buffer> {
+export async function photo({context, id}: RequestContext): Promise<Buffer> {
     return requireJpeg(await readReportedPhoto(context, id));
 }
 
@@ -75,21 +84,21 @@ function describe(decision: ReportDecision | 'restore', {kind, targetType}: Repo
     return `${verb} ${noun.startsWith('a') ? 'an' : 'a'} ${noun}`;
 }
 
-export function decide(visit: Visit): Promise<Outcome> {
-    const {context, form} = visit;
+export function decide(requestContext: RequestContext): Promise<Outcome> {
+    const {context, form} = requestContext;
     const {itemId: groupId, decision} = readDecision(form, ['hide', 'resolve', 'dismiss', 'restore']);
-    return moderate(visit, async trx => {
+    return moderate(requestContext, async trx => {
         const target = await (decision === 'restore'
             ? restoreReported(context, trx, groupId)
             : decideReports(context, trx, groupId, decision));
         if (decision === 'hide' && target.targetType === 'user') {
-            refuseOwnSuspension(visit, target.targetId);
+            refuseOwnSuspension(requestContext, target.targetId);
         }
         const group = await trx('reportGroups')
             .join('reports', 'groupId', 'reportGroups.id')
             .where({groupId})
             .first('kind', 'targetType', 'authorId', 'restaurantId');
         const action = describe(decision, group);
-        return {news: `${action}.`, log: {action, personId: group.authorId, restaurantId: group.restaurantId}};
+        return {confirmation: `${action}.`, log: {action, personId: group.authorId, restaurantId: group.restaurantId}};
     });
 }

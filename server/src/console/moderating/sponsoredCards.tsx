@@ -1,26 +1,26 @@
 import {mdiBullhornOutline} from '@mdi/js';
 import {id, MAX_HEADLINE_LENGTH, parse, sponsoredCardFormSchema} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {allAreas, requireArea} from '../../features/areas/areas';
-import {localDay} from '../../features/happening/localDay';
+import {allAreas, requireArea} from '../../features/areas/areaQueries';
+import {localDay} from '../../platform/time/localDay';
 import {
     listSponsoredCards,
     removeSponsoredCard,
     requireSponsoredCard,
     saveSponsoredCard,
     type SponsoredCard,
-} from '../../features/happening/sponsoredCards';
+} from '../../features/happening/sponsored/sponsoredCardService';
 import {DateField, TextField} from '../parts/fields';
 import {Action, Form} from '../parts/Form';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import {readPlace} from '../placeForms/editing';
 import {AreaSelect} from '../placeForms/fields';
-import {formatDate, readDate} from '../typed/dates';
-import {readAll, readField, requireSameVersion, type Values} from '../typed/values';
-import type {Outcome, Visit} from '../visit';
+import {formatDate, readDate} from '../parsers/dates';
+import {readAll, readField, requireSameVersion, type Values} from '../parsers/values';
+import type {Outcome, RequestContext} from '../requestContext';
 import {PlaceLink} from './links';
-import {moderate} from './log';
+import {moderate} from '../../features/moderation/logService';
 
 const LIST = {href: '/console/sponsored', label: 'Sponsored cards'};
 
@@ -35,12 +35,12 @@ function describeRun({areaName, startDate, endDate}: SponsoredCard): string {
 function concluded(action: string, card: SponsoredCard) {
     return {
         next: LIST.href,
-        news: `${action}.`,
+        confirmation: `${action}.`,
         log: {action, detail: describeRun(card), restaurantId: card.restaurantId},
     };
 }
 
-export async function list({context, paging}: Visit): Promise<ReactElement> {
+export async function list({context, paging}: RequestContext): Promise<ReactElement> {
     const empty = (
         <Empty icon={mdiBullhornOutline} title="No sponsored cards yet">
             Find the place, then choose “Add a sponsored card”.
@@ -65,7 +65,7 @@ export async function list({context, paging}: Visit): Promise<ReactElement> {
     );
 }
 
-export async function editor({context: {db, clock}, id: cardId, query}: Visit): Promise<ReactElement> {
+export async function editor({context: {db, clock}, id: cardId, query}: RequestContext): Promise<ReactElement> {
     const card = cardId ? await requireSponsoredCard(db, cardId) : undefined;
     const placeId = card?.restaurantId ?? parse(id().label('The place').required('Choose a place first.'), query.place);
     const [place, areas] = await Promise.all([readPlace(db, placeId), allAreas(db)]);
@@ -99,8 +99,8 @@ export async function editor({context: {db, clock}, id: cardId, query}: Visit): 
     );
 }
 
-export async function save(visit: Visit): Promise<Outcome> {
-    const {context, id: cardId, form} = visit;
+export async function save(requestContext: RequestContext): Promise<Outcome> {
+    const {context, id: cardId, form} = requestContext;
     const chosen = parse(sponsoredCardFormSchema.pick(['restaurantId', 'areaId']), form);
     const {timeZone} = await requireArea(context.db, {id: chosen.areaId});
     const readDay = (typed: string) => readDate(typed, localDay(timeZone, context.clock.now()).date);
@@ -109,7 +109,7 @@ export async function save(visit: Visit): Promise<Outcome> {
         () => readField(form, 'startDate', readDay),
         () => readField(form, 'endDate', readDay),
     );
-    return moderate(visit, async trx => {
+    return moderate(requestContext, async trx => {
         if (cardId) {
             await trx('sponsoredCards').where({id: cardId}).forUpdate();
             requireSameVersion(form, fill(await requireSponsoredCard(trx, cardId)));
@@ -119,8 +119,8 @@ export async function save(visit: Visit): Promise<Outcome> {
     });
 }
 
-export function remove(visit: Visit): Promise<Outcome> {
-    return moderate(visit, async trx =>
-        concluded('Deleted a sponsored card', await removeSponsoredCard(trx, visit.id)),
+export function remove(requestContext: RequestContext): Promise<Outcome> {
+    return moderate(requestContext, async trx =>
+        concluded('Deleted a sponsored card', await removeSponsoredCard(trx, requestContext.id)),
     );
 }

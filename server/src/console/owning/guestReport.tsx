@@ -1,19 +1,19 @@
 import {mdiFlagOutline} from '@mdi/js';
 import {id as idField, parse, reportFormSchema} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {readGuestThread} from '../../features/chat/venueInbox';
-import {sendReport} from '../../features/reports/sending';
+import {readGuestThread} from '../../features/chat/inbox/inboxService';
+import {sendReport} from '../../features/reports/reportService';
 import {Chips, TextArea} from '../parts/fields';
 import {Form} from '../parts/Form';
 import {REASON_LABELS} from '../parts/labels';
 import {Empty, Pager} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import {ownerPath} from '../paths';
-import type {Outcome, OwnerVisit} from '../visit';
+import type {Outcome, OwnerRequestContext} from '../requestContext';
 
 const formSchema = reportFormSchema.shape({targetId: idField().label('The message').required('Choose a message.')});
 
-export async function editor({context, owner, place, id, paging}: OwnerVisit): Promise<ReactElement> {
+export async function editor({context, owner, place, id, paging}: OwnerRequestContext): Promise<ReactElement> {
     const page = await readGuestThread(context, owner, {restaurantId: place.id, conversationId: id, ...paging});
     const messages = page.items.filter(({senderRole, removed}) => senderRole === 'user' && !removed).reverse();
     const options = Object.fromEntries(messages.map(message => [message.id, message.body]));
@@ -38,8 +38,8 @@ export async function editor({context, owner, place, id, paging}: OwnerVisit): P
     );
 }
 
-export async function send({context, owner, place, id, form}: OwnerVisit): Promise<Outcome> {
+export async function send({context, owner, place, id, form}: OwnerRequestContext): Promise<Outcome> {
     const {targetId, reason, note} = form;
     await sendReport(context, owner, {...parse(formSchema, {targetId, reason, note}), targetType: 'message'});
-    return {next: ownerPath(place, 'inbox', id), news: 'Thank you. A moderator will look at the message.'};
+    return {next: ownerPath(place, 'inbox', id), confirmation: 'Thank you. A moderator will look at the message.'};
 }

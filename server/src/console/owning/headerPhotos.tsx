@@ -1,17 +1,17 @@
 import {mdiImageMultipleOutline} from '@mdi/js';
 import {PHOTO_LIMITS, photoPath} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from '../../features/photos/headerPhotos';
-import {uploadedBytes} from '../../http/bodies';
+import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from '../../features/photos/headerPhotoService';
+import {uploadedBytes} from '../../platform/http/bodies';
 import {TextField} from '../parts/fields';
 import {Action, Form} from '../parts/Form';
 import {Empty} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import {ownerPath} from '../paths';
-import type {Outcome, OwnerVisit} from '../visit';
+import type {Outcome, OwnerRequestContext} from '../requestContext';
 import {backToPlace} from './menu';
 
-export async function gallery({context, owner, place}: OwnerVisit): Promise<ReactElement> {
+export async function gallery({context, owner, place}: OwnerRequestContext): Promise<ReactElement> {
     const photos = await listHeaderPhotos(context, owner, place.id);
     return (
         <Screen
@@ -47,12 +47,12 @@ export async function gallery({context, owner, place}: OwnerVisit): Promise<Reac
     );
 }
 
-export async function add({context, owner, place, exchange}: OwnerVisit): Promise<Outcome> {
+export async function add({context, owner, place, exchange}: OwnerRequestContext): Promise<Outcome> {
     await addHeaderPhoto(context, owner, place.id, uploadedBytes(exchange));
-    return {news: 'The photo is on your page.'};
+    return {confirmation: 'The photo is on your page.'};
 }
 
-export async function remove({context, owner, place, id}: OwnerVisit): Promise<Outcome> {
+export async function remove({context, owner, place, id}: OwnerRequestContext): Promise<Outcome> {
     await removeHeaderPhoto(context, owner, place.id, id);
-    return {next: ownerPath(place, 'photos'), news: 'The photo is deleted.'};
+    return {next: ownerPath(place, 'photos'), confirmation: 'The photo is deleted.'};
 }

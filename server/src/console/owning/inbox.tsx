@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {mdiCancel, mdiMessageOutline} from '@mdi/js';
 import {outgoingMessageSchema, parse} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {listGuestThreads, readGuestThread, replyAsVenue, setGuestBlocked} from '../../features/chat/venueInbox';
+import {listGuestThreads, readGuestThread, replyAsPlace, setGuestBlocked} from '../../features/chat/inbox/inboxService';
 import {TextArea} from '../parts/fields';
 import {Action, Form} from '../parts/Form';
 import {useFrame} from '../parts/frame';
@@ -10,7 +10,7 @@ import {Ago, Count} from '../parts/labels';
 import {Empty, PagedList, Pager, Row} from '../parts/lists';
 import {Screen, Tabs} from '../parts/Screen';
 import {ownerPath} from '../paths';
-import type {Outcome, OwnerVisit} from '../visit';
+import type {Outcome, OwnerRequestContext} from '../requestContext';
 import {backToPlace} from './menu';
 
 const REMOVED = 'This message was removed.';
@@ -35,7 +35,10 @@ const LISTS = {
     },
 };
 
-async function listScreen({context, owner, place, paging}: OwnerVisit, blocked: boolean): Promise<ReactElement> {
+async function listScreen(
+    {context, owner, place, paging}: OwnerRequestContext,
+    blocked: boolean,
+): Promise<ReactElement> {
     const page = await listGuestThreads(context, owner, {restaurantId: place.id, blocked, ...paging});
     const {lead, empty} = blocked ? LISTS.blocked : LISTS.open;
     const tabs = [
@@ -62,12 +65,13 @@ async function listScreen({context, owner, place, paging}: OwnerVisit, blocked: 
     );
 }
 
-export const list = (visit: OwnerVisit): Promise<ReactElement> => listScreen(visit, false);
-export const blockedList = (visit: OwnerVisit): Promise<ReactElement> => listScreen(visit, true);
+export const list = (requestContext: OwnerRequestContext): Promise<ReactElement> => listScreen(requestContext, false);
+export const blockedList = (requestContext: OwnerRequestContext): Promise<ReactElement> =>
+    listScreen(requestContext, true);
 
 function Composer({to, placeName, blocked}: {to: string; placeName: string; blocked: boolean}): ReactElement {
     // A reply from a page that was opened before the block comes back as it was typed.
-    const hasTyped = Boolean(useFrame().visit.form.body);
+    const hasTyped = Boolean(useFrame().requestContext.form.body);
     return blocked && !hasTyped ? (
         <p className="notice reply">This guest is blocked. They can’t tell, and nothing that they write reaches you.</p>
     ) : (
@@ -78,7 +82,7 @@ function Composer({to, placeName, blocked}: {to: string; placeName: string; bloc
     );
 }
 
-export async function thread({context, owner, place, id, paging}: OwnerVisit): Promise<ReactElement> {
+export async function thread({context, owner, place, id, paging}: OwnerRequestContext): Promise<ReactElement> {
     const page = await readGuestThread(context, owner, {restaurantId: place.id, conversationId: id, ...paging});
     const here = ownerPath(place, 'inbox', id);
     return (
@@ -111,16 +115,16 @@ export async function thread({context, owner, place, id, paging}: OwnerVisit): P
     );
 }
 
-export async function reply({context, owner, id, form}: OwnerVisit): Promise<Outcome> {
+export async function reply({context, owner, id, form}: OwnerRequestContext): Promise<Outcome> {
     const {body, clientId} = form;
-    await replyAsVenue(context, owner, parse(outgoingMessageSchema, {conversationId: id, body, clientId}));
+    await replyAsPlace(context, owner, parse(outgoingMessageSchema, {conversationId: id, body, clientId}));
     return {};
 }
 
-function blocking(blocked: boolean, news?: string): (visit: OwnerVisit) => Promise<Outcome> {
+function blocking(blocked: boolean, confirmation?: string): (requestContext: OwnerRequestContext) => Promise<Outcome> {
     return async ({context, owner, place, id}) => {
         await setGuestBlocked(context, owner, {restaurantId: place.id, conversationId: id, blocked});
-        return {next: ownerPath(place, 'inbox', id), news};
+        return {next: ownerPath(place, 'inbox', id), confirmation};
     };
 }
 

@@ -10,12 +10,12 @@ import {
     mdiStorefrontOutline,
 } from '@mdi/js';
 import {tierAllows, type Perk} from '@sevenish/contract';
-import type {Context} from '../../context';
-import {countUnreadGuestThreads} from '../../features/chat/venueInbox';
-import type {Restaurant} from '../../features/restaurants/restaurants';
+import type {Context} from '../../platform/context';
+import {countUnreadGuestThreads} from '../../features/chat/inbox/inboxService';
+import type {PlaceRow} from '../../features/places/placeQueries';
 import type {Menu, MenuLink} from '../parts/frame';
 import {ownerPath} from '../paths';
-import type {OwnerVisit} from '../visit';
+import type {OwnerRequestContext} from '../requestContext';
 
 interface Section {
     path: string;
@@ -60,11 +60,11 @@ export const SECTIONS: Section[] = [
     {path: 'inbox', label: 'Guest inbox', about: 'Messages from diners', icon: mdiMessageOutline, perk: 'messages'},
 ];
 
-export async function countUnread(context: Context, {id, tier, ownerUserId}: Restaurant): Promise<number> {
+export async function countUnread(context: Context, {id, tier, ownerUserId}: PlaceRow): Promise<number> {
     return ownerUserId && tierAllows(tier, 'messages') ? countUnreadGuestThreads(context, {id: ownerUserId}, id) : 0;
 }
 
-export async function sectionLinks({context, place}: OwnerVisit): Promise<(Section & MenuLink)[]> {
+export async function sectionLinks({context, place}: OwnerRequestContext): Promise<(Section & MenuLink)[]> {
     const unread = await countUnread(context, place);
     return SECTIONS.map(section => ({
         ...section,
@@ -74,11 +74,11 @@ export async function sectionLinks({context, place}: OwnerVisit): Promise<(Secti
     }));
 }
 
-export async function ownerMenu(visit: OwnerVisit): Promise<Menu> {
-    const overview = {href: ownerPath(visit.place), label: 'Overview', icon: mdiStorefrontOutline};
-    return [{title: visit.place.name, links: [overview, ...(await sectionLinks(visit))]}];
+export async function ownerMenu(requestContext: OwnerRequestContext): Promise<Menu> {
+    const overview = {href: ownerPath(requestContext.place), label: 'Overview', icon: mdiStorefrontOutline};
+    return [{title: requestContext.place.name, links: [overview, ...(await sectionLinks(requestContext))]}];
 }
 
-export function backToPlace(place: Restaurant): {href: string; label: string} {
+export function backToPlace(place: PlaceRow): {href: string; label: string} {
     return {href: ownerPath(place), label: place.name};
 }

@@ -5,12 +5,12 @@ import {Count, countOf, TierChip} from '../parts/labels';
 import {Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import {HOME_PATH} from '../paths';
-import type {OwnerVisit} from '../visit';
+import type {OwnerRequestContext} from '../requestContext';
 import {sectionLinks} from './menu';
 import {WhatTierAdds} from './tiers';
 
-export async function overview(visit: OwnerVisit): Promise<ReactElement> {
-    const {place, visitor} = visit;
+export async function overview(requestContext: OwnerRequestContext): Promise<ReactElement> {
+    const {place, actor} = requestContext;
     const nextTier = TIERS[TIERS.indexOf(place.tier) + 1];
     const rating = place.ratingCount && `${place.ratingAvg.toFixed(1)} from ${countOf(place.ratingCount, 'rating')}`;
     const lead = (
@@ -22,10 +22,10 @@ export async function overview(visit: OwnerVisit): Promise<ReactElement> {
         <Screen
             title={place.name}
             lead={lead}
-            back={visitor.placeCount > 1 ? {href: HOME_PATH, label: 'Your places'} : undefined}>
+            back={actor.placeCount > 1 ? {href: HOME_PATH, label: 'Your places'} : undefined}>
             {place.status !== 'live' && <p className="notice">This place is hidden, so diners can’t find it.</p>}
             <ul className="rows">
-                {(await sectionLinks(visit)).map(({href, label, about, icon, count, locked, perk}) => (
+                {(await sectionLinks(requestContext)).map(({href, label, about, icon, count, locked, perk}) => (
                     <Row key={href} href={href} title={label} subtitle={about} icon={icon}>
                         <Count value={count} meaning="unread" />
                         {locked && perk && <span className="chip">{TIER_LABELS[PERK_TIERS[perk]]}</span>}

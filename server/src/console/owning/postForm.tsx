@@ -9,9 +9,9 @@ import {
 } from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {Checkbox, Chips, DateField, TextArea, TextField} from '../parts/fields';
-import {formatDate, readDate} from '../typed/dates';
-import {readTime, settleTime} from '../typed/times';
-import {readAll, readField, textOf, type Values} from '../typed/values';
+import {formatDate, readDate} from '../parsers/dates';
+import {readTime, settleTime} from '../parsers/times';
+import {readAll, readField, textOf, type Values} from '../parsers/values';
 
 const WEEKLY_DAY = /^(?:every|each) +((?:mon|tue|wed|thu|fri|sat|sun)[a-z]*)$|^([mtwfs][a-z]+(?<!week)day)s$/i;
 

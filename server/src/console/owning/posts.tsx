@@ -2,15 +2,21 @@ import {mdiCalendarStar} from '@mdi/js';
 import {calendarDate, formatPostTimes, parse, POST_KIND_LABELS, Refusal} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {localDay} from '../../features/happening/localDay';
-import {getOwnPost, isStillToCome, listOwnPosts, type OwnPost, type PostRow} from '../../features/happening/ownPosts';
-import {cancelPost, createPost, editPost, setDateSkipped} from '../../features/happening/posting';
+import {localDay} from '../../platform/time/localDay';
+import {
+    getOwnPost,
+    isStillToCome,
+    listOwnPosts,
+    type OwnPost,
+    type PostRow,
+} from '../../features/happening/posts/postQueries';
+import {cancelPost, createPost, editPost, setDateSkipped} from '../../features/happening/posts/postingService';
 import {Action, Form} from '../parts/Form';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import {ownerPath} from '../paths';
-import {formatDate} from '../typed/dates';
-import type {Outcome, OwnerVisit} from '../visit';
+import {formatDate} from '../parsers/dates';
+import type {Outcome, OwnerRequestContext} from '../requestContext';
 import {backToPlace} from './menu';
 import {fillPost, PostFields, readPost} from './postForm';
 
@@ -20,9 +26,9 @@ const STATE_NOTES = {
     hidden: 'A moderator has hidden this post, so it can’t be edited.',
 };
 
-const todayAt = ({context, place}: OwnerVisit) => localDay(place.timeZone, context.clock.now()).date;
+const todayAt = ({context, place}: OwnerRequestContext) => localDay(place.timeZone, context.clock.now()).date;
 
-async function requirePostHere({context, owner, place, id}: OwnerVisit): Promise<OwnPost> {
+async function requirePostHere({context, owner, place, id}: OwnerRequestContext): Promise<OwnPost> {
     const post = await getOwnPost(context, owner, {id});
     if (post.restaurantId !== place.id) {
         throw new Refusal('NOT_FOUND', 'This post belongs to another of your places.');
@@ -35,7 +41,7 @@ export function describePost(post: PostRow): string {
     return compact([POST_KIND_LABELS[post.kind], days, formatPostTimes(post)]).join(' · ');
 }
 
-export async function list({context, owner, place, paging}: OwnerVisit): Promise<ReactElement> {
+export async function list({context, owner, place, paging}: OwnerRequestContext): Promise<ReactElement> {
     const page = await listOwnPosts(context, owner, {restaurantId: place.id, ...paging});
     const empty = (
         <Empty icon={mdiCalendarStar} title="Nothing posted yet">
@@ -78,12 +84,12 @@ function Dates({dates}: {dates: OwnPost['comingDates']}): ReactElement {
     );
 }
 
-export async function editor(visit: OwnerVisit): Promise<ReactElement> {
-    const {place, id} = visit;
-    const post = id ? await requirePostHere(visit) : undefined;
+export async function editor(requestContext: OwnerRequestContext): Promise<ReactElement> {
+    const {place, id} = requestContext;
+    const post = id ? await requirePostHere(requestContext) : undefined;
     const here = ownerPath(place, 'posts', id || 'new');
     const dates = post?.repeatsUntil || post?.skippedDates.length ? post.comingDates : [];
-    const stored = fillPost(post ?? {kind: 'special', title: '', date: todayAt(visit)});
+    const stored = fillPost(post ?? {kind: 'special', title: '', date: todayAt(requestContext)});
     const submit = post ? 'Save' : 'Publish';
     const isHidden = post?.state === 'hidden';
     return (
@@ -118,31 +124,37 @@ export async function editor(visit: OwnerVisit): Promise<ReactElement> {
     );
 }
 
-export async function save(visit: OwnerVisit): Promise<Outcome> {
-    const {context, owner, place, id, form} = visit;
-    const post = readPost(form, todayAt(visit));
+export async function save(requestContext: OwnerRequestContext): Promise<Outcome> {
+    const {context, owner, place, id, form} = requestContext;
+    const post = readPost(form, todayAt(requestContext));
     const saved = id
         ? await editPost(context, owner, {...post, id})
         : await createPost(context, owner, {...post, restaurantId: place.id});
     const next = ownerPath(place, 'posts');
     if (saved.state === 'held') {
-        return {next, news: STATE_NOTES.held};
+        return {next, confirmation: STATE_NOTES.held};
     }
     if (!(await isStillToCome(context, saved.id))) {
-        return {next: `${next}/${saved.id}`, news: 'Saved, but diners won’t see it, because its time has passed.'};
+        return {
+            next: `${next}/${saved.id}`,
+            confirmation: 'Saved, but diners won’t see it, because its time has passed.',
+        };
     }
     const repeats = post.repeatsUntil ? `, and repeats until ${formatDate(post.repeatsUntil)}` : '';
-    return {next, news: `“${post.title}” is ${id ? 'saved' : 'published'}${repeats}.`};
+    return {next, confirmation: `“${post.title}” is ${id ? 'saved' : 'published'}${repeats}.`};
 }
 
-export async function skip({context, owner, place, id, form}: OwnerVisit): Promise<Outcome> {
+export async function skip({context, owner, place, id, form}: OwnerRequestContext): Promise<Outcome> {
     const skipped = Boolean(form.skip);
     const date = parse(calendarDate().label('The day').required(), form.skip ?? form.restore);
     await setDateSkipped(context, owner, {id, date, skipped});
-    return {next: ownerPath(place, 'posts', id), news: `${formatDate(date)} is ${skipped ? 'skipped' : 'back on'}.`};
+    return {
+        next: ownerPath(place, 'posts', id),
+        confirmation: `${formatDate(date)} is ${skipped ? 'skipped' : 'back on'}.`,
+    };
 }
 
-export async function cancel({context, owner, place, id}: OwnerVisit): Promise<Outcome> {
+export async function cancel({context, owner, place, id}: OwnerRequestContext): Promise<Outcome> {
     await cancelPost(context, owner, {id});
-    return {next: ownerPath(place, 'posts'), news: 'The post is cancelled.'};
+    return {next: ownerPath(place, 'posts'), confirmation: 'The post is cancelled.'};
 }

@@ -2,15 +2,15 @@ import {mdiPoll} from '@mdi/js';
 import {parse, Refusal, SURVEY_LIMITS, surveyFormSchema} from '@sevenish/contract';
 import {compact, mapKeys, range} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {getSurveyTotals, saveSurvey, type SurveyTotals} from '../../features/surveys/managing';
+import {getSurveyTotals, saveSurvey, type SurveyTotals} from '../../features/surveys/ownerService';
 import {TextArea, TextField} from '../parts/fields';
 import {Action, Form} from '../parts/Form';
 import {countOf} from '../parts/labels';
 import {Empty} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import {ownerPath} from '../paths';
-import {textOf, type Values} from '../typed/values';
-import type {Outcome, OwnerVisit} from '../visit';
+import {textOf, type Values} from '../parsers/values';
+import type {Outcome, OwnerRequestContext} from '../requestContext';
 import {backToPlace} from './menu';
 
 const {questions: QUESTIONS, choices: CHOICES} = SURVEY_LIMITS;
@@ -34,7 +34,7 @@ function Results({survey: {questions, responseCount}}: {survey: SurveyTotals}): 
     );
 }
 
-export async function totals({context, owner, place}: OwnerVisit): Promise<ReactElement> {
+export async function totals({context, owner, place}: OwnerRequestContext): Promise<ReactElement> {
     const survey = await getSurveyTotals(context, owner, place.id);
     return (
         <Screen
@@ -63,7 +63,7 @@ export async function totals({context, owner, place}: OwnerVisit): Promise<React
     );
 }
 
-export async function editor({context, owner, place}: OwnerVisit): Promise<ReactElement> {
+export async function editor({context, owner, place}: OwnerRequestContext): Promise<ReactElement> {
     const survey = await getSurveyTotals(context, owner, place.id);
     const stored = survey?.questions.flatMap(({prompt, choices}, slot) => [
         [`questions[${slot}].prompt`, prompt],
@@ -100,7 +100,7 @@ function readSlot(form: Values, slot: number) {
     return {slot, prompt: textOf(form, `questions[${slot}].prompt`).trim(), choices};
 }
 
-export async function save({context, owner, place, form}: OwnerVisit): Promise<Outcome> {
+export async function save({context, owner, place, form}: OwnerRequestContext): Promise<Outcome> {
     const questions = SLOTS.map(slot => readSlot(form, slot)).filter(({prompt, choices}) => prompt || choices.length);
     try {
         await saveSurvey(context, owner, place.id, parse(surveyFormSchema, {questions}).questions);
@@ -115,10 +115,10 @@ export async function save({context, owner, place, form}: OwnerVisit): Promise<O
               )
             : error;
     }
-    return {next: ownerPath(place, 'survey'), news: 'The survey is on your page.'};
+    return {next: ownerPath(place, 'survey'), confirmation: 'The survey is on your page.'};
 }
 
-export async function end({context, owner, place}: OwnerVisit): Promise<Outcome> {
+export async function end({context, owner, place}: OwnerRequestContext): Promise<Outcome> {
     await saveSurvey(context, owner, place.id, null);
-    return {next: ownerPath(place, 'survey'), news: 'The survey has ended.'};
+    return {next: ownerPath(place, 'survey'), confirmation: 'The survey has ended.'};
 }

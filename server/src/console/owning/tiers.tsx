@@ -1,12 +1,12 @@
 import {mdiLockOutline} from '@mdi/js';
 import {PERK_TIERS, TIER_LABELS, type Perk, type Tier} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {operatorOf} from '../../features/legal/operator';
+import {operatorOf} from '../../platform/operator';
 import {useFrame} from '../parts/frame';
 import {Empty} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import {ownerPath} from '../paths';
-import type {OwnerVisit} from '../visit';
+import type {OwnerRequestContext} from '../requestContext';
 import {backToPlace, SECTIONS} from './menu';
 
 const PERK_WORDS: Record<Perk, string> = {
@@ -22,7 +22,7 @@ const PERK_WORDS: Record<Perk, string> = {
 const IN_A_LIST = new Intl.ListFormat('en-US');
 
 export function WhatTierAdds({tier}: {tier: Tier}): ReactElement {
-    const {email} = operatorOf(useFrame().visit.context);
+    const {email} = operatorOf(useFrame().requestContext.context);
     const perks = (Object.keys(PERK_WORDS) as Perk[]).filter(perk => PERK_TIERS[perk] === tier);
     return (
         <>
@@ -32,7 +32,7 @@ export function WhatTierAdds({tier}: {tier: Tier}): ReactElement {
     );
 }
 
-export function lockedPage({place, exchange}: OwnerVisit): ReactElement {
+export function lockedPage({place, exchange}: OwnerRequestContext): ReactElement {
     const path = exchange.request.path.toLowerCase();
     const section = SECTIONS.find(candidate => path.startsWith(ownerPath(place, candidate.path)));
     const tier = section?.perk ? PERK_TIERS[section.perk] : 'premium';

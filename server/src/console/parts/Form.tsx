@@ -1,6 +1,6 @@
 import {choice, id, parse, type FieldErrors} from '@sevenish/contract';
 import {createContext, use, type ReactElement, type ReactNode} from 'react';
-import {listOf, textOf, versionOf, type Values} from '../typed/values';
+import {listOf, textOf, versionOf, type Values} from '../parsers/values';
 import {useFrame} from './frame';
 
 const FormContext = createContext<{values: Values; errors?: FieldErrors}>({values: {}});
@@ -25,9 +25,9 @@ interface FormProps {
 
 /** If this is the form that was just refused, its fields show what was typed, each with its error. */
 export function Form({to, stored, submit, upload, className, children}: FormProps): ReactElement {
-    const {visit, refusal, csrf} = useFrame();
-    const wasRefused = refusal && (to === undefined || to === visit.postedTo);
-    const typed = wasRefused ? visit.form : undefined;
+    const {requestContext, refusal, csrf} = useFrame();
+    const wasRefused = refusal && (to === undefined || to === requestContext.postedTo);
+    const typed = wasRefused ? requestContext.form : undefined;
     return (
         <form
             method="post"
@@ -50,7 +50,7 @@ export function Form({to, stored, submit, upload, className, children}: FormProp
 export function SearchForm({children}: {children: ReactNode}): ReactElement {
     return (
         <form role="search" className="search">
-            <FormContext value={{values: useFrame().visit.query}}>{children}</FormContext>
+            <FormContext value={{values: useFrame().requestContext.query}}>{children}</FormContext>
             <button>Search</button>
         </form>
     );

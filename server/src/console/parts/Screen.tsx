@@ -1,6 +1,6 @@
 import {mdiChevronLeft} from '@mdi/js';
 import type {ReactElement, ReactNode} from 'react';
-import {Document} from '../../pages/Page';
+import {Document} from '../../platform/html/Page';
 import {useFrame} from './frame';
 import {Count, Icon} from './labels';
 import {Sidebar} from './Sidebar';
@@ -21,18 +21,18 @@ interface Props {
 }
 
 function Result(): ReactNode {
-    const {refusal, news, visit} = useFrame();
+    const {refusal, confirmation, requestContext} = useFrame();
     if (!refusal) {
         return (
-            news && (
+            confirmation && (
                 <p className="notice good" role="status">
-                    {news}
+                    {confirmation}
                 </p>
             )
         );
     }
-    const {path} = visit.exchange.request;
-    const formPage = visit.id ? path.slice(0, path.lastIndexOf(visit.id)) + visit.id : path;
+    const {path} = requestContext.exchange.request;
+    const formPage = requestContext.id ? path.slice(0, path.lastIndexOf(requestContext.id)) + requestContext.id : path;
     return (
         <p className="notice refused" role="alert">
             {refusal.code === 'INVALID_INPUT' && <strong>Nothing was saved. </strong>}
@@ -69,7 +69,7 @@ export function Screen({title, lead, back, action, wide, children}: Props): Reac
 }
 
 export function Tabs({tabs}: {tabs: (Link & {count?: number})[]}): ReactElement {
-    const {path} = useFrame().visit.exchange.request;
+    const {path} = useFrame().requestContext.exchange.request;
     return (
         <nav className="tabs" aria-label="Lists">
             {tabs.map(({href, label, count}) => (

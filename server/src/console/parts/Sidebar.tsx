@@ -1,20 +1,20 @@
 import {mdiLockOutline} from '@mdi/js';
 import {maxBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {Brand} from '../../pages/Page';
+import {Brand} from '../../platform/html/Page';
 import {HOME_PATH, SIGN_OUT_PATH} from '../paths';
 import {Action} from './Form';
 import {useFrame} from './frame';
 import {Count, Icon} from './labels';
 
 function Navigation(): ReactElement {
-    const {menu, visit} = useFrame();
+    const {menu, requestContext} = useFrame();
     const leadingHere = menu
         .flatMap(({links}) => links)
-        .filter(({href}) => visit.exchange.request.path.startsWith(href));
+        .filter(({href}) => requestContext.exchange.request.path.startsWith(href));
     const current = maxBy(leadingHere, ({href}) => href.length);
     return (
-        <nav aria-label="Sections" className={'place' in visit ? 'wide-only' : undefined}>
+        <nav aria-label="Sections" className={'place' in requestContext ? 'wide-only' : undefined}>
             {menu.map(({title, links}, index) => (
                 <div key={index}>
                     {title && <p>{title}</p>}
@@ -33,7 +33,7 @@ function Navigation(): ReactElement {
 }
 
 export function Sidebar(): ReactElement {
-    const {menu, visit} = useFrame();
+    const {menu, requestContext} = useFrame();
     return (
         <header className="sidebar">
             <a href={HOME_PATH}>
@@ -41,7 +41,7 @@ export function Sidebar(): ReactElement {
             </a>
             {menu.length > 0 && <Navigation />}
             <div className="visitor">
-                <span className="wide-only">{visit.visitor.email}</span>
+                <span className="wide-only">{requestContext.actor.email}</span>
                 <Action to={SIGN_OUT_PATH} label="Sign out" look="plain" />
             </div>
         </header>

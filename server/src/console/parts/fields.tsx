@@ -1,6 +1,6 @@
 import {mdiCalendarMonthOutline} from '@mdi/js';
 import type {InputHTMLAttributes, ReactElement, ReactNode, TextareaHTMLAttributes} from 'react';
-import {Field, Labelled, type ControlProps} from '../../pages/Field';
+import {Field, Labelled, type ControlProps} from '../../platform/html/Field';
 import {useField} from './Form';
 import {Icon} from './labels';
 

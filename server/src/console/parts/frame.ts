@@ -1,6 +1,6 @@
 import type {Refusal} from '@sevenish/contract';
 import {createContext, use} from 'react';
-import type {OwnerVisit, Visit} from '../visit';
+import type {OwnerRequestContext, RequestContext} from '../requestContext';
 
 export interface MenuLink {
     href: string;
@@ -14,10 +14,10 @@ export type Menu = {title?: string; links: MenuLink[]}[];
 
 /** What the shared parts know of the request, so that pages needn't hand it down. */
 interface Frame {
-    visit: Visit | OwnerVisit;
+    requestContext: RequestContext | OwnerRequestContext;
     menu: Menu;
     csrf: string;
-    news: string;
+    confirmation: string;
     /** Why the form that was just posted was refused. */
     refusal?: Refusal;
 }

@@ -43,7 +43,7 @@ export function TierChip({tier}: {tier: Tier}): ReactElement | null {
 }
 
 export function Ago({at}: {at: string}): ReactElement {
-    const base = DateTime.fromJSDate(useFrame().visit.context.clock.now(), {zone: 'utc'});
+    const base = DateTime.fromJSDate(useFrame().requestContext.context.clock.now(), {zone: 'utc'});
     const then = DateTime.fromISO(at, {zone: 'utc', locale: 'en-US'});
     return <time dateTime={at}>{base < then.plus({minutes: 1}) ? 'just now' : then.toRelative({base})}</time>;
 }

@@ -29,7 +29,7 @@ interface PagerProps {
 }
 
 export function Pager({page, first = 'First page', next = 'Next page'}: PagerProps): ReactElement | null {
-    const {context, exchange, paging} = useFrame().visit;
+    const {context, exchange, paging} = useFrame().requestContext;
     function link(label: string, cursor?: string) {
         const url = new URL(exchange.request.originalUrl, context.settings.PUBLIC_URL);
         url.searchParams.delete('cursor');
@@ -59,7 +59,11 @@ interface ListProps<T> {
 
 export function PagedList<T extends {id: string}>({page, look, empty, children}: ListProps<T>): ReactElement {
     const items = page.items.map(item => <Fragment key={item.id}>{children(item)}</Fragment>);
-    const nothing = useFrame().visit.paging.cursor ? <p className="muted">This is the end of the list.</p> : empty;
+    const nothing = useFrame().requestContext.paging.cursor ? (
+        <p className="muted">This is the end of the list.</p>
+    ) : (
+        empty
+    );
     return (
         <>
             {items.length > 0 ? <ul className={look}>{items}</ul> : nothing}

@@ -1,26 +1,21 @@
 import {areaHolding, Refusal} from '@sevenish/contract';
 import type {Knex} from 'knex';
-import {allAreas} from '../../features/areas/areas';
-import type {RestaurantChanges} from '../../features/restaurants/editRestaurants';
-import {
-    lockRestaurants,
-    placeNotFound,
-    restaurantsWithHours,
-    type RestaurantWithHours,
-} from '../../features/restaurants/restaurants';
-import {requireSameVersion, type Values} from '../typed/values';
+import {allAreas} from '../../features/areas/areaQueries';
+import type {PlaceChanges} from '../../features/places/editing/editQueries';
+import {lockPlaces, placeNotFound, placesWithHours, type PlaceWithHours} from '../../features/places/placeQueries';
+import {requireSameVersion, type Values} from '../parsers/values';
 import type {PlaceForm} from './forms';
 
 /** The place, whatever its status. */
-export async function readPlace(db: Knex, id: string): Promise<RestaurantWithHours> {
-    const place = await restaurantsWithHours(db).where({id}).first();
+export async function readPlace(db: Knex, id: string): Promise<PlaceWithHours> {
+    const place = await placesWithHours(db).where({id}).first();
     if (!place) {
         throw placeNotFound();
     }
     return place;
 }
 
-async function checkArea(trx: Knex.Transaction, {areaId, lat, lng}: RestaurantChanges): Promise<void> {
+async function checkArea(trx: Knex.Transaction, {areaId, lat, lng}: PlaceChanges): Promise<void> {
     if (areaId && !(await trx('areas').where({id: areaId}).forKeyShare().first('id'))) {
         throw Refusal.ofField('areaId', 'That area has been deleted. Choose another.');
     }
@@ -35,10 +30,10 @@ export async function beginEdit(
     id: string,
     placeForm: PlaceForm,
     posted: Values,
-): Promise<{before: RestaurantWithHours; changes: RestaurantChanges}> {
+): Promise<{before: PlaceWithHours; changes: PlaceChanges}> {
     const changes = placeForm.read(posted);
     await checkArea(trx, changes);
-    await lockRestaurants(trx, [id]);
+    await lockPlaces(trx, [id]);
     const before = await readPlace(trx, id);
     requireSameVersion(posted, placeForm.fill(before));
     return {before, changes};

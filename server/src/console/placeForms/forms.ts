@@ -10,21 +10,21 @@ import {
 } from '@sevenish/contract';
 import {compact, uniq} from 'es-toolkit';
 import {object} from 'yup';
-import type {RestaurantChanges} from '../../features/restaurants/editRestaurants';
-import type {RestaurantWithHours} from '../../features/restaurants/restaurants';
-import {formatPoint, readPoint, tidyLink, tidyPhone} from '../typed/addresses';
-import {readDayHours} from '../typed/times';
-import {listOf, readAll, readField, textOf, type Values} from '../typed/values';
+import type {PlaceChanges} from '../../features/places/editing/editQueries';
+import type {PlaceWithHours} from '../../features/places/placeQueries';
+import {formatPoint, readPoint, tidyLink, tidyPhone} from '../parsers/addresses';
+import {readDayHours} from '../parsers/times';
+import {listOf, readAll, readField, textOf, type Values} from '../parsers/values';
 
 /** Some of a place's fields, there and back. */
 export interface PlaceForm {
-    fill(place: RestaurantWithHours): Values;
-    read(form: Values): RestaurantChanges;
+    fill(place: PlaceWithHours): Values;
+    read(form: Values): PlaceChanges;
 }
 
 const basicsSchema = placeDetailsSchema.pick(['name', 'address', 'cuisines', 'amenities', 'priceLevel']);
 const hoursSchema = placeDetailsSchema.pick(['hours']);
-const listingSchema = object({
+const standingSchema = object({
     tier: choice(TIERS).label('The tier').required(),
     status: choice(['live', 'hidden']).label('The status'),
 });
@@ -80,9 +80,9 @@ export const positionForm: PlaceForm = {
     }),
 };
 
-export const listingForm: PlaceForm = {
+export const standingForm: PlaceForm = {
     fill: ({tier, status, featured}) => ({tier, status, featured: featured ? 'on' : ''}),
-    read: form => ({...parse(listingSchema, form), featured: Boolean(form.featured)}),
+    read: form => ({...parse(standingSchema, form), featured: Boolean(form.featured)}),
 };
 
 export function joinForms(...forms: PlaceForm[]): PlaceForm {

@@ -1,17 +1,17 @@
 import {ACCOUNT_PAGES} from '@sevenish/contract';
 import {Router} from 'express';
-import type {Feature} from '../../feature';
-import {getAccount, updateAccount} from './account';
-import {deleteAccount, purgeAccount} from './deletion';
-import {deletionPages} from './deletionPages';
-import {exportAccount} from './export';
-import {forgetExpired} from './forgetExpired';
-import {accountData} from './personalData';
-import {revokeProviderToken} from './providerTokens';
-import {describeService} from './service';
-import {endSession, refreshSession} from './sessions';
-import {startSession} from './startSession';
-import {reportedUser} from './suspension';
+import type {Feature} from '../../platform/feature';
+import {getAccount, updateAccount} from './profile/accountService';
+import {deleteAccount, purgeAccount} from './personalData/deletionService';
+import {deletionRoutes} from './personalData/deletionRoutes';
+import {exportAccount} from './personalData/exportService';
+import {forgetExpired} from './signIn/forgetExpired';
+import {accountData} from './personalData/accountData';
+import {revokeProviderToken} from './signIn/providerTokens';
+import {describeService} from './signIn/providerService';
+import {endSession, refreshSession} from './sessions/sessionService';
+import {startSession} from './signIn/signInService';
+import {reportedUser} from './profile/suspensionService';
 
 export const accounts: Feature = {
     handlers: {
@@ -26,8 +26,8 @@ export const accounts: Feature = {
     },
     async pages(context) {
         // Loaded last: on Node 20, oidc-provider prints a warning that would stand above every start-up error.
-        const {issuerPages} = await import('./issuer/issuerPages');
-        return Router().use(issuerPages(context)).use(ACCOUNT_PAGES.deletion, deletionPages(context));
+        const {issuerRoutes} = await import('./issuer/issuerRoutes');
+        return Router().use(issuerRoutes(context)).use(ACCOUNT_PAGES.deletion, deletionRoutes(context));
     },
     jobs: [forgetExpired, purgeAccount, revokeProviderToken],
     personalData: accountData,

@@ -5,7 +5,7 @@ import {addPerson} from '../../../test/people';
 import {cameraPhoto, decidePhotos} from '../../../test/photos';
 import {addPlace, everyDay, metersNorth} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {decideAddition, listPendingPlaces} from './review';
+import {decideAddition, listPendingPlaces} from './reviewService';
 
 const server = await startTestServer();
 after(() => server.stop());

@@ -1,8 +1,8 @@
-import type {Feature} from '../../feature';
-import {addRestaurant, listMyAdditions, listNamesakes} from './adding';
-import {getMyStats} from './stats';
-import {suggestAddresses} from './suggestions';
+import type {Feature} from '../../platform/feature';
+import {submitPlace, listMyAdditions, listNamesakes} from './additionService';
+import {getMyStats} from '../stats/statsService';
+import {suggestAddresses} from './suggestionService';
 
 export const additions: Feature = {
-    handlers: {addRestaurant, listNamesakes, listMyAdditions, suggestAddresses, getMyStats},
+    handlers: {addRestaurant: submitPlace, listNamesakes, listMyAdditions, suggestAddresses, getMyStats},
 };

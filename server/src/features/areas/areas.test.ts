@@ -4,8 +4,8 @@ import {nearbyAreasBox, pickArea} from '@sevenish/contract';
 import {addPerson} from '../../../test/people';
 import {addArea, addPlace, changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {requireArea} from './areas';
-import {removeArea, updateArea} from './editAreas';
+import {requireArea} from './areaQueries';
+import {removeArea, updateArea} from './areaService';
 
 const server = await startTestServer();
 after(() => server.stop());

@@ -1,4 +1,4 @@
-import type {Feature} from '../../feature';
-import {listAreas} from './areas';
+import type {Feature} from '../../platform/feature';
+import {listAreas} from './areaQueries';
 
 export const areas: Feature = {handlers: {listAreas: ({db}, _actor, input) => listAreas(db, input)}};

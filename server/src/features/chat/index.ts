@@ -1,14 +1,14 @@
-import type {Feature} from '../../feature';
-import {getConversation, listConversations, startConversation} from './conversations';
-import {listMessages} from './messages';
+import type {Feature} from '../../platform/feature';
+import {getConversation, listConversations, startConversation} from './threads/conversationService';
+import {listMessages} from './threads/messageQueries';
 import {chatData} from './personalData';
-import {markConversationRead} from './readState';
+import {markConversationRead} from './threads/readStateService';
 import {messageTarget} from './reportTarget';
-import {hub} from './socket/hub';
-import {forgetSockets} from './socket/presence';
-import {createSocketTicket} from './socket/tickets';
-import {upgradeToSocket} from './socket/upgrade';
-import {remindVenue} from './venueReminder';
+import {hub} from '../../platform/realtime/socket/hub';
+import {forgetSockets} from '../../platform/realtime/presence';
+import {createSocketTicket} from '../../platform/realtime/socket/tickets';
+import {upgradeToSocket} from '../../platform/realtime/socket/upgrade';
+import {remindOwner} from './inbox/ownerReminder';
 
 export const chat: Feature = {
     handlers: {
@@ -21,7 +21,7 @@ export const chat: Feature = {
     },
     start: hub,
     upgrade: upgradeToSocket,
-    jobs: [forgetSockets, remindVenue],
+    jobs: [forgetSockets, remindOwner],
     personalData: chatData,
     reportTargets: {message: messageTarget},
 };

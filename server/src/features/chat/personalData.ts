@@ -1,9 +1,9 @@
 import {compact} from 'es-toolkit';
-import type {PersonalData} from '../../feature';
-import {announceChange} from '../notifications/notify';
-import {messagesBySide} from './messages';
-import {lockThreads} from './sendingQueries';
-import type {Side} from './sides';
+import type {PersonalData} from '../../platform/feature';
+import {announceChange} from '../notifications/noticeService';
+import {messagesBySide} from './threads/messageQueries';
+import {lockThreads} from './sending/sendingQueries';
+import type {Side} from './threads/sideQueries';
 
 export const chatData: PersonalData = {
     tables: ['conversations', 'messages'],
@@ -14,21 +14,21 @@ export const chatData: PersonalData = {
             .where('own.userId', userId)
             .whereRaw('(messages.side = own.side or not removed)')
             .orderBy(['conversationId', 'seq'])
-            .select(db.raw('coalesce(users.display_name, venue.name) as conversation_with'))
+            .select(db.raw('coalesce(users.display_name, place.name) as conversation_with'))
             .select(db.raw(`case messages.side when own.side then 'sent' else 'received' end as direction`))
             .select('body', 'sentAt');
         const guestThreads = () =>
             db('conversations')
-                .join('restaurants as venue', 'venue.id', 'restaurantId')
+                .join('restaurants as place', 'place.id', 'restaurantId')
                 .join('users as guest', 'guest.id', 'memberA')
-                .select('venue.name as place', 'guest.displayName as guest');
+                .select('place.name as place', 'guest.displayName as guest');
         const venueReplies = await guestThreads()
             .join('messages', 'conversationId', 'conversations.id')
             .where({senderId: userId, side: 'b'})
             .orderBy(['conversationId', 'seq'])
             .select('body', 'sentAt');
         const blockedGuests = await guestThreads()
-            .where('venue.ownerUserId', userId)
+            .where('place.ownerUserId', userId)
             .whereNotNull('guestBlockedAt')
             .orderBy('guestBlockedAt')
             .select('guestBlockedAt as createdAt');
@@ -40,7 +40,7 @@ export const chatData: PersonalData = {
         const ids = threads.map(({id}) => id);
         await lockThreads(trx, ids);
         await trx('conversations').whereRaw('id = any(?)', [ids]).delete();
-        // What is left is what they wrote for a venue, in threads that belong to its guests.
+        // What is left is what they wrote for a place, in threads that belong to its guests.
         await trx('messages').where({senderId: userId}).update({body: '', removed: true});
         await announceChange(trx, compact(threads.map(({otherId}) => otherId)), 'conversations');
     },

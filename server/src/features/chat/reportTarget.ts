@@ -1,14 +1,14 @@
 import {compact} from 'es-toolkit';
-import type {ReportTarget} from '../../feature';
-import {deliver} from '../notifications/deliveries';
-import {messagesBySide, placeCardsFor, toMessage, type MessageRow} from './messages';
-import {requireSide} from './sides';
+import type {ReportTarget} from '../../platform/feature';
+import {deliver} from '../../platform/realtime/deliveries';
+import {messagesBySide, placeCardsFor, toMessage, type MessageRow} from './threads/messageQueries';
+import {requireSide} from './threads/sideQueries';
 
 export const messageTarget: ReportTarget = {
     async copy({db}, reporter, id) {
         return messagesBySide(db)
             .where({'messages.id': id, removed: false})
-            .whereRaw('coalesce(own.user_id, venue.owner_user_id) = ?', [reporter.id])
+            .whereRaw('coalesce(own.user_id, place.owner_user_id) = ?', [reporter.id])
             .first('body as text', 'senderId as authorId', 'own.restaurantId');
     },
 

@@ -3,7 +3,7 @@ import {after, test} from 'node:test';
 import {addPerson} from '../../../test/people';
 import {addPlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {decideClaim, listPendingClaims} from './review';
+import {decideClaim, listPendingClaims} from './reviewService';
 
 const server = await startTestServer();
 after(() => server.stop());

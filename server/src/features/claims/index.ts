@@ -1,8 +1,8 @@
-import type {Feature} from '../../feature';
-import {claimRestaurant, getClaimStanding} from './claiming';
+import type {Feature} from '../../platform/feature';
+import {claimPlace, getClaimStanding} from './claimService';
 
 export const claims: Feature = {
-    handlers: {claimRestaurant, getClaimStanding},
+    handlers: {claimRestaurant: claimPlace, getClaimStanding},
     personalData: {
         tables: ['claims'],
         async export({db}, userId) {

@@ -1,8 +1,8 @@
-import type {Feature} from '../../feature';
-import {blockPerson, blockVenue, listBlocks, unblockPerson, unblockVenue} from './blocks';
-import {listFriends, removeFriend} from './friendships';
-import {invitePages} from './invitePage';
-import {answerInvitation, getInvitation, getMyInvite} from './invites';
+import type {Feature} from '../../platform/feature';
+import {blockPerson, blockVenue, listBlocks, unblockPerson, unblockVenue} from './blocks/blockService';
+import {listFriends, removeFriend} from './friendService';
+import {inviteRoutes} from '../../web/inviteRoutes';
+import {answerInvitation, getInvitation, getMyInvite} from './inviteService';
 import {friendsData} from './personalData';
 import {
     acceptFriendRequest,
@@ -10,7 +10,7 @@ import {
     declineFriendRequest,
     listFriendRequests,
     sendFriendRequest,
-} from './requests';
+} from './requestService';
 
 export const friends: Feature = {
     handlers: {
@@ -30,6 +30,6 @@ export const friends: Feature = {
         getInvitation,
         answerInvitation,
     },
-    pages: invitePages,
+    pages: inviteRoutes,
     personalData: friendsData,
 };

@@ -1,4 +1,4 @@
-import {defineLimit} from '../../runtime/rateLimit';
+import {defineLimit} from '../../platform/rateLimit';
 
 const HOUR = 3600;
 

@@ -1,10 +1,10 @@
-import type {PersonalData} from '../../feature';
-import type {PersonRow} from '../accounts/users';
-import {announceChange} from '../notifications/notify';
-import {blocksOf} from './blocks';
-import {friendsOf} from './friendships';
-import type {FriendshipRow} from './relations';
-import {pendingRequestsOf, toFriendRequest} from './requests';
+import type {PersonalData} from '../../platform/feature';
+import type {PersonRow} from '../accounts/profile/userQueries';
+import {announceChange} from '../notifications/noticeService';
+import {blocksOf} from './blocks/blockService';
+import {friendsOf} from './friendService';
+import type {FriendshipRow} from './friendQueries';
+import {pendingRequestsOf, toFriendRequest} from './requestService';
 
 export const friendsData: PersonalData = {
     tables: ['friendships', 'blocks', 'venue_blocks', 'invites'],

@@ -1,10 +1,10 @@
-import type {Feature} from '../../feature';
-import {listComingPosts} from './comingPosts';
-import {listHappening} from './feed';
-import {getHappeningOverview} from './overview';
+import type {Feature} from '../../platform/feature';
+import {listComingPosts} from './posts/comingPostService';
+import {listHappening} from './feed/feedService';
+import {getHappeningOverview} from './feed/overviewService';
 import {personalData} from './personalData';
 import {adReports, postReports} from './reportTargets';
-import {getPostSchedule} from './schedule';
+import {getPostSchedule} from './posts/scheduleService';
 
 export const happening: Feature = {
     handlers: {listHappening, getHappeningOverview, listComingPosts, getPostSchedule},

@@ -1,5 +1,5 @@
-import type {PersonalData} from '../../feature';
-import {postRows} from './ownPosts';
+import type {PersonalData} from '../../platform/feature';
+import {postRows} from './posts/postQueries';
 
 export const personalData: PersonalData = {
     tables: ['posts'],

@@ -1,7 +1,7 @@
-import type {ReportedCopy, ReportTarget} from '../../feature';
-import {lockRestaurants} from '../restaurants/restaurants';
-import {refreshPostEntries} from './entries';
-import type {PostRow} from './ownPosts';
+import type {ReportedCopy, ReportTarget} from '../../platform/feature';
+import {lockPlaces} from '../places/placeQueries';
+import {refreshPostEntries} from './feed/entryQueries';
+import type {PostRow} from './posts/postQueries';
 
 export function copyOfPost({title, body, authorId, restaurantId}: PostRow): ReportedCopy {
     return {text: `${title}\n${body}`.trim(), authorId, restaurantId};
@@ -15,7 +15,7 @@ export const postReports: ReportTarget = {
 
     async setHidden(_context, trx, id, hidden) {
         const post = () => trx('posts').where({id});
-        await lockRestaurants(trx, await post().pluck('restaurant_id'));
+        await lockPlaces(trx, await post().pluck('restaurant_id'));
         await post().update({state: hidden ? 'hidden' : 'live'});
         await refreshPostEntries(trx, [id]);
     },

@@ -1,4 +1,4 @@
-import {cardJson, type StoredCard} from '../search/cards';
+import {cardJson, type StoredCard} from '../places/cards/splicedCards';
 
 /** The fields as JSON, with the place's ready-made card as `place`. */
 export function withPlace(fields: object, place: StoredCard, now: Date): string {

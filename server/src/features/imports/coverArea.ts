@@ -9,10 +9,10 @@ import {
 } from '@sevenish/contract';
 import {countBy, maxBy, round} from 'es-toolkit';
 import type {Knex} from 'knex';
-import {findArea} from '../areas/areas';
-import {createArea, updateArea} from '../areas/editAreas';
-import {timeZoneAt} from '../areas/timeZoneAt';
-import {ELSEWHERE_METERS} from './meaning/positions';
+import {findArea} from '../areas/areaQueries';
+import {createArea, updateArea} from '../areas/areaService';
+import {timeZoneAt} from '../../platform/time/timeZoneAt';
+import {ELSEWHERE_METERS} from './normalisers/positions';
 import {UnreadableFile} from './sourceRecord';
 
 // About a kilometre, so that someone just past the outermost place is still in the area.

@@ -1,12 +1,12 @@
 import {boxContains, type Point} from '@sevenish/contract';
 import {chunk, difference, partition} from 'es-toolkit';
 import type {Knex} from 'knex';
-import {fileAutomaticReports, withdrawAutomaticReports} from '../reports/automatic';
-import {updateRestaurants} from '../restaurants/editRestaurants';
-import {copyOfPlace} from '../restaurants/reportTarget';
+import {fileAutomaticReports, withdrawAutomaticReports} from '../moderation/reportGroups/filingQueries';
+import {updatePlaces} from '../places/editing/editQueries';
+import {copyOfPlace} from '../places/reportTarget';
 import {boxRound} from './coverArea';
 import type {ImportReport} from './report';
-import {BATCH_SIZE, type Earlier, type Run} from './storeListings';
+import {BATCH_SIZE, type Earlier, type Run} from './importQueries';
 
 const NOTES = {
     absent: 'From an import: its source no longer lists it, so it may have closed.',
@@ -50,7 +50,7 @@ export async function settleClosedDown(run: Run, closed: Earlier[]): Promise<voi
     const hiddenIds = new Set<string>();
     for (const batch of chunk(unowned, BATCH_SIZE)) {
         const changes = batch.map(({restaurantId}) => ({id: restaurantId, status: 'hidden' as const}));
-        (await updateRestaurants(run.trx, changes, 'import')).forEach(id => hiddenIds.add(id));
+        (await updatePlaces(run.trx, changes, 'import')).forEach(id => hiddenIds.add(id));
     }
     const [hidden, kept] = partition(closed, place => hiddenIds.has(place.restaurantId));
     const unreported = kept.filter(({status, reportedAs}) => status === 'live' && reportedAs !== 'closedDown');

@@ -1,8 +1,8 @@
 import {metersBetween} from '@sevenish/contract';
 import {minBy, range} from 'es-toolkit';
-import {areNamesakes, bandOf, NAMESAKE_METERS, stripsRound, type NamedPoint} from '../restaurants/namesakes';
-import {isSameName} from '../restaurants/sameName';
-import {nameKey} from '../search/foldName';
+import {areNamesakes, bandOf, NAMESAKE_METERS, stripsRound, type NamedPoint} from '../places/namesakes/namesakeQueries';
+import {isSameName} from '../places/namesakes/sameName';
+import {nameKey} from '../../platform/text/foldName';
 
 // A spreadsheet may round a position when it saves.
 const SAME_SPOT_METERS = 1;
@@ -75,9 +75,9 @@ export const TABLE_SIGNS: Sign[] = [
         sameSource && sameId && meters <= (sameName ? ACROSS_TOWN_METERS : NAMESAKE_METERS),
 ];
 
-/** Pairs each listing with the place that it was imported as before. Surer signs come first, over the whole file. */
+/** Pairs each place in the file with the one that it was imported as before. Surer signs come first, over the whole file. */
 export function matchEarlier<L extends Identity, E extends Imported>(
-    listings: L[],
+    sourcePlaces: L[],
     earlier: E[],
     source: string,
     signs: Sign[],
@@ -93,23 +93,28 @@ export function matchEarlier<L extends Identity, E extends Imported>(
     const taken = new Set<E>();
     // A file that repeats a row of an earlier one, id and all, is that data set under a new file name.
     const ownSources = new Set([source]);
-    const shows = (sign: Sign, listing: L, place: E) =>
+    const shows = (sign: Sign, sourcePlace: L, place: E) =>
         sign({
             sameSource: ownSources.has(place.source),
-            sameId: listing.sourceId !== null && listing.sourceId === place.sourceId,
-            sameName: isSameName(listing.name, place.name),
-            sameWords: listing.name === place.name || nameKey(listing.name) === nameKey(place.name),
-            meters: metersBetween(listing, place),
+            sameId: sourcePlace.sourceId !== null && sourcePlace.sourceId === place.sourceId,
+            sameName: isSameName(sourcePlace.name, place.name),
+            sameWords: sourcePlace.name === place.name || nameKey(sourcePlace.name) === nameKey(place.name),
+            meters: metersBetween(sourcePlace, place),
         });
     for (const sign of signs) {
-        for (const listing of taken.size < earlier.length ? listings.filter(other => !matches.has(other)) : []) {
-            const candidates = [...((listing.sourceId && byId.get(listing.sourceId)) || []), ...byName.near(listing)];
-            const fitting = candidates.filter(place => !taken.has(place) && shows(sign, listing, place));
-            const match = minBy(fitting, place => metersBetween(listing, place));
+        for (const sourcePlace of taken.size < earlier.length
+            ? sourcePlaces.filter(other => !matches.has(other))
+            : []) {
+            const candidates = [
+                ...((sourcePlace.sourceId && byId.get(sourcePlace.sourceId)) || []),
+                ...byName.near(sourcePlace),
+            ];
+            const fitting = candidates.filter(place => !taken.has(place) && shows(sign, sourcePlace, place));
+            const match = minBy(fitting, place => metersBetween(sourcePlace, place));
             if (match) {
-                matches.set(listing, match);
+                matches.set(sourcePlace, match);
                 taken.add(match);
-                if (match.sourceId === listing.sourceId) {
+                if (match.sourceId === sourcePlace.sourceId) {
                     ownSources.add(match.source);
                 }
             }

@@ -1,5 +1,5 @@
-import type {Feature} from '../../feature';
-import {sendPush} from './pushes';
-import {pushTokenData, setPushToken} from './pushTokens';
+import type {Feature} from '../../platform/feature';
+import {sendPush} from './pushService';
+import {pushTokenData, setPushToken} from './pushTokenService';
 
 export const notifications: Feature = {handlers: {setPushToken}, jobs: [sendPush], personalData: pushTokenData};

@@ -2,7 +2,7 @@ import {PHOTO_LIMITS, Refusal, type PhotoSize} from '@sevenish/contract';
 import pLimit from 'p-limit';
 import sharp, {type Sharp} from 'sharp';
 import {rgbaToThumbHash} from 'thumbhash';
-import {RateLimited} from '../../runtime/rateLimit';
+import {RateLimited} from '../../platform/rateLimit';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MEDIUM_SIDE = 1080;

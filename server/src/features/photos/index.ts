@@ -1,12 +1,12 @@
-import type {Feature} from '../../feature';
-import {uploadedBytes} from '../../http/bodies';
-import {photoFiles} from './files';
-import {listPlacePhotos} from './gallery';
+import type {Feature} from '../../platform/feature';
+import {uploadedBytes} from '../../platform/http/bodies';
+import {fileRoutes} from './fileRoutes';
+import {listPlacePhotos} from './galleryService';
 import {personalData} from './personalData';
-import {getProfilePhoto, removeProfilePhoto, uploadProfilePhoto} from './profilePhotos';
+import {getProfilePhoto, removeProfilePhoto, uploadProfilePhoto} from './profilePhotoService';
 import {removeUnusedCopies} from './reportedCopies';
-import {photoReports} from './review';
-import {listMyPhotos, removePhoto, uploadPhoto} from './sharing';
+import {photoReports} from './reviewService';
+import {listMyPhotos, removePhoto, uploadPhoto} from './sharingService';
 
 export const photos: Feature = {
     handlers: {
@@ -19,7 +19,7 @@ export const photos: Feature = {
         listMyPhotos,
         removePhoto,
     },
-    pages: photoFiles,
+    pages: fileRoutes,
     jobs: [removeUnusedCopies],
     personalData,
     reportTargets: {photo: photoReports},

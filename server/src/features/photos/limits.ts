@@ -1,4 +1,4 @@
-import {defineLimit} from '../../runtime/rateLimit';
+import {defineLimit} from '../../platform/rateLimit';
 
 export const countUpload = defineLimit({
     name: 'photo uploads',

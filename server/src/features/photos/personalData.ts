@@ -1,7 +1,7 @@
-import type {PersonalData} from '../../feature';
-import {mediaKey} from './files';
-import {namedPhotos, type NamedPhotoRow} from './rows';
-import {deletePhotos} from './storing';
+import type {PersonalData} from '../../platform/feature';
+import {mediaKey} from './fileRoutes';
+import {namedPhotos, type NamedPhotoRow} from './photoQueries';
+import {deletePhotos} from './storageService';
 
 const deleteAll: PersonalData['hide'] = async (context, trx, uploaderId) => {
     await deletePhotos(context, trx, trx('photos').where({uploaderId}));

@@ -8,14 +8,14 @@ import {addPerson} from '../../../test/people';
 import {assertBare, cameraPhoto, decidePhotos, storedFiles} from '../../../test/photos';
 import {addPlace, changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {removeOwner} from '../claims/removeOwner';
-import {lockRestaurants} from '../restaurants/restaurants';
-import {cardsByIds} from '../search/cards';
-import {readPhotoFile} from './files';
-import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from './headerPhotos';
+import {removeOwner} from '../claims/ownerRemovalService';
+import {lockPlaces} from '../places/placeQueries';
+import {cardsByIds} from '../places/cards/splicedCards';
+import {readPhotoFile} from './fileRoutes';
+import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from './headerPhotoService';
 import {personalData} from './personalData';
 import {listPendingPhotos} from './queue';
-import {photoReports, undoPhotoReview} from './review';
+import {photoReports, undoPhotoReview} from './reviewService';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -221,7 +221,7 @@ test('header photos are the owner’s to add, lead at once, and hide with the ti
 async function whilePlaceIsHeld(id, change, rival) {
     let changing;
     await server.db.transaction(async trx => {
-        await lockRestaurants(trx, [id]);
+        await lockPlaces(trx, [id]);
         changing = change().then(() => 'done', String);
         await untilWaiting(server.db, 1);
         await rival(trx);

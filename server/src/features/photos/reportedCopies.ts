@@ -1,9 +1,9 @@
 import {difference} from 'es-toolkit';
-import type {Context} from '../../context';
-import type {ReportedCopy} from '../../feature';
-import type {Job} from '../../runtime/jobs';
-import {removeMedia} from '../housekeeping/jobs';
-import {readPhotoFile} from './files';
+import type {Context} from '../../platform/context';
+import type {ReportedCopy} from '../../platform/feature';
+import type {Job} from '../../platform/jobs/queue';
+import {removeMedia} from '../../platform/jobs/housekeeping';
+import {readPhotoFile} from './fileRoutes';
 
 const copyKey = (photoId: string) => `reported/${photoId}.jpg`;
 

@@ -1,14 +1,14 @@
-import type {Feature} from '../../feature';
-import {removePlanPlace, suggestPlanPlace, voteInPlan} from './ballot';
-import {getPlanCandidates} from './candidates';
-import {closeAtDeadline} from './closing';
-import {createPlan} from './creating';
-import {cancelPlan, closePlan, leavePlan, pickPlanWinner} from './ending';
-import {guestPages} from './guest/pages';
-import {forgetGuests, openGuestLink, removePlanGuest, revokeGuestLink} from './guestLinks';
-import {inviteToPlan} from './inviting';
+import type {Feature} from '../../platform/feature';
+import {removePlanPlace, suggestPlanPlace, voteInPlan} from './voting/ballotService';
+import {getPlanCandidates} from './creating/candidateService';
+import {closeAtDeadline} from './voting/closingService';
+import {createPlan} from './creating/creationService';
+import {cancelPlan, closePlan, leavePlan, pickPlanWinner} from './voting/outcomeService';
+import {guestRoutes} from '../../web/guest/guestRoutes';
+import {forgetGuests, openGuestLink, removePlanGuest, revokeGuestLink} from './guests/guestLinkService';
+import {inviteToPlan} from './creating/invitationService';
 import {plansData} from './personalData';
-import {getPlan, listPlans} from './reading';
+import {getPlan, listPlans} from './readingService';
 import {planReports} from './reportTarget';
 
 export const plans: Feature = {
@@ -29,7 +29,7 @@ export const plans: Feature = {
         revokeGuestLink,
         removePlanGuest,
     },
-    pages: guestPages,
+    pages: guestRoutes,
     jobs: [closeAtDeadline, forgetGuests],
     personalData: plansData,
     reportTargets: {plan: planReports},

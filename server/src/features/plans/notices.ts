@@ -1,8 +1,8 @@
 import {formatMealTime, planLink} from '@sevenish/contract';
 import type {Knex} from 'knex';
-import type {Context} from '../../context';
-import {notify} from '../notifications/notify';
-import {userIdsOf, type PlanRow, type Voter} from './rows';
+import type {Context} from '../../platform/context';
+import {notify} from '../notifications/noticeService';
+import {userIdsOf, type PlanRow, type Voter} from './planQueries';
 
 /** A plan whose row this transaction has locked. */
 export interface LockedPlan {

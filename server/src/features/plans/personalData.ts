@@ -1,9 +1,9 @@
 import {formatMealTime, mealEndsAt, PEOPLE_LINK} from '@sevenish/contract';
-import type {PersonalData} from '../../feature';
-import {notify} from '../notifications/notify';
-import {concludeChange, lockCurrentPlan} from './closing';
+import type {PersonalData} from '../../platform/feature';
+import {notify} from '../notifications/noticeService';
+import {concludeChange, lockCurrentPlan} from './voting/closingService';
 import type {LockedPlan} from './notices';
-import {memberOf, placeIn, selectPlans, userIdsOf, type PlanRow} from './rows';
+import {memberOf, placeIn, selectPlans, userIdsOf, type PlanRow} from './planQueries';
 
 // An organiser who has left a cancelled plan still wrote its title.
 const OWN_PLAN_IDS = `

@@ -9,7 +9,7 @@ import {addPlace, changePlace, everyDay} from '../../../test/places';
 import {addOpenPlaces, addPlan, planOf} from '../../../test/plans';
 import {startTestServer} from '../../../test/server';
 import {statementsDuring} from '../../../test/statements';
-import {fromNow} from '../accounts/fromNow';
+import {fromNow} from '../../platform/time/fromNow';
 import {planReports} from './reportTarget';
 
 // 7 PM on a Friday in New York.

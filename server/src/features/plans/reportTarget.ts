@@ -1,7 +1,7 @@
-import type {ReportTarget} from '../../feature';
-import {announceChange} from '../notifications/notify';
-import {loadPlan, lockPlan} from './closing';
-import {memberOf, userIdsOf} from './rows';
+import type {ReportTarget} from '../../platform/feature';
+import {announceChange} from '../notifications/noticeService';
+import {loadPlan, lockPlan} from './voting/closingService';
+import {memberOf, userIdsOf} from './planQueries';
 
 export const planReports: ReportTarget = {
     async copy({db}, reporter, id) {

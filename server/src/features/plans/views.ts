@@ -7,11 +7,11 @@ import {
     type PlanVoter,
 } from '@sevenish/contract';
 import {keyBy, partition} from 'es-toolkit';
-import type {Context} from '../../context';
-import {toPerson} from '../accounts/users';
-import {cardJson, readSchedule, type StoredCard} from '../search/cards';
-import {hasPlaceToSpare, mayRemovePlace} from './ballot';
-import {hasVoted, isOrganiser, placeIn, talliedPlaces, type PlanPlace, type PlanRow, type Voter} from './rows';
+import type {Context} from '../../platform/context';
+import {toPerson} from '../accounts/profile/userQueries';
+import {cardJson, readSchedule, type StoredCard} from '../places/cards/splicedCards';
+import {hasPlaceToSpare, mayRemovePlace} from './voting/ballotService';
+import {hasVoted, isOrganiser, placeIn, talliedPlaces, type PlanPlace, type PlanRow, type Voter} from './planQueries';
 
 export interface PlanWithCards extends PlanRow {
     cards: (StoredCard & {id: string; special: string | null})[];

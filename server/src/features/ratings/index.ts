@@ -1,11 +1,11 @@
-import type {Feature} from '../../feature';
+import type {Feature} from '../../platform/feature';
 import {personalData} from './personalData';
-import {getRatingSummary, listRatings} from './reading';
+import {getRatingSummary, listRatings} from './readingService';
 import {ratingReports} from './reportTarget';
-import {rateRestaurant, removeRating} from './writing';
+import {ratePlace, removeRating} from './ratingService';
 
 export const ratings: Feature = {
-    handlers: {rateRestaurant, removeRating, getRatingSummary, listRatings},
+    handlers: {rateRestaurant: ratePlace, removeRating, getRatingSummary, listRatings},
     personalData,
     reportTargets: {rating: ratingReports},
 };

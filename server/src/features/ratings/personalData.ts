@@ -1,5 +1,5 @@
-import type {PersonalData} from '../../feature';
-import {changeRatings} from './averages';
+import type {PersonalData} from '../../platform/feature';
+import {changeRatings} from './ratingQueries';
 
 const deleteAll: PersonalData['hide'] = async (_context, trx, userId) => {
     const ratings = () => trx('ratings').where({userId});

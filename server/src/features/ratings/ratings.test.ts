@@ -4,8 +4,8 @@ import {range} from 'es-toolkit';
 import {addPerson} from '../../../test/people';
 import {addPlace, changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {decideReports, restoreReported} from '../reports/decisions';
-import {cardsByIds} from '../search/cards';
+import {decideReports, restoreReported} from '../moderation/reportGroups/decisionQueries';
+import {cardsByIds} from '../places/cards/splicedCards';
 
 const server = await startTestServer();
 after(() => server.stop());

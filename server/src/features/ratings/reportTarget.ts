@@ -1,6 +1,6 @@
-import type {ReportedCopy, ReportTarget} from '../../feature';
-import {changeRatings} from './averages';
-import type {RatingRow} from './reading';
+import type {ReportedCopy, ReportTarget} from '../../platform/feature';
+import {changeRatings} from './ratingQueries';
+import type {RatingRow} from './readingService';
 
 export function copyOfRating(rating: Pick<RatingRow, 'stars' | 'text' | 'userId' | 'restaurantId'>): ReportedCopy {
     const {stars, text, userId, restaurantId} = rating;

@@ -1,5 +1,5 @@
-import type {Feature} from '../../feature';
+import type {Feature} from '../../platform/feature';
 import {personalData} from './personalData';
-import {sendReport} from './sending';
+import {sendReport} from './reportService';
 
 export const reports: Feature = {handlers: {sendReport}, personalData};

@@ -1,7 +1,7 @@
 import {compact, uniq} from 'es-toolkit';
-import type {PersonalData} from '../../feature';
-import {enqueue} from '../../runtime/jobs';
-import {removeMedia} from '../housekeeping/jobs';
+import type {PersonalData} from '../../platform/feature';
+import {enqueue} from '../../platform/jobs/queue';
+import {removeMedia} from '../../platform/jobs/housekeeping';
 
 export const personalData: PersonalData = {
     tables: ['reports'],

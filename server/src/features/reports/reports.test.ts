@@ -7,8 +7,8 @@ import {addPerson} from '../../../test/people';
 import {assertBare, cameraPhoto, decidePhotos, storedFiles} from '../../../test/photos';
 import {addPlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {decideReports, restoreReported} from './decisions';
-import {listDecidedReports, listOpenReports, readReportedPhoto} from './queue';
+import {decideReports, restoreReported} from '../moderation/reportGroups/decisionQueries';
+import {listDecidedReports, listOpenReports, readReportedPhoto} from './queueService';
 
 const server = await startTestServer();
 after(() => server.stop());

@@ -8,7 +8,7 @@ import {addPerson} from '../../../test/people';
 import {cameraPhoto, decidePhotos} from '../../../test/photos';
 import {addArea, addPlaces, changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {restaurantsWithHours} from '../restaurants/restaurants';
+import {placesWithHours} from '../places/placeQueries';
 
 const WORLD = [-180, -90, 180, 90];
 const SAME_DISTANCE_METERS = 0.001;
@@ -115,7 +115,7 @@ async function assertPagesAreRight(places, search, maxPages = 6) {
 
 test('every kind of search pages through the brute-force answer, at poles, ties and the date line', async () => {
     await addPlaces(server, fc.sample(anyPlace, {...SEEDED, numRuns: 800}));
-    const places = await restaurantsWithHours(db);
+    const places = await placesWithHours(db);
     const property = fc.asyncProperty(anySearch, async search => {
         await assertPagesAreRight(places, search);
     });
@@ -146,7 +146,7 @@ test('straight after each kind of write, every kind of search shows it', async (
     const property = fc.asyncProperty(fc.constantFrom(...ids), anyPlace, anyMoment, async (id, newDetails, at) => {
         for (const [kind, write] of Object.entries(writes)) {
             await write(id, newDetails);
-            const places = await restaurantsWithHours(db);
+            const places = await placesWithHours(db);
             const place = places.find(other => other.id === id);
             const ownTraits = [
                 {q: place.name.toLowerCase().split(' ')[0]},

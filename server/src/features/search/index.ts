@@ -1,6 +1,6 @@
-import type {Feature} from '../../feature';
-import {searchRestaurants} from './searchRestaurants';
+import type {Feature} from '../../platform/feature';
+import {searchPlaces} from './searchService';
 
 export const search: Feature = {
-    handlers: {searchRestaurants: (context, _actor, input) => searchRestaurants(context, input)},
+    handlers: {searchRestaurants: (context, _actor, input) => searchPlaces(context, input)},
 };

@@ -1,8 +1,8 @@
 import {compact, uniq} from 'es-toolkit';
 import {cuisinesNamed} from './cuisinesNamed';
 import type {Filter} from './filters';
-import {foldName} from './foldName';
-import {characterTags, cuisineTag} from './tags';
+import {foldName} from '../../platform/text/foldName';
+import {characterTags, cuisineTag} from '../places/searchRow/tags';
 
 const TRIGRAM = /[a-z\d]{3}/;
 

@@ -1,5 +1,5 @@
 import {boxAround, boxCenter, boxWidth, toRadians, type Box} from '@sevenish/contract';
-import {cellsCovering} from './cells';
+import {cellsCovering} from '../places/searchRow/cells';
 
 const GROWTH = 4;
 const ROUNDING_MARGIN_DEGREES = 1e-7;

@@ -6,7 +6,7 @@ import {addPerson} from '../../../test/people';
 import {addPlaces, everyDay, metersNorth, TOWN, TOWN_CENTER} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
 import {statementsDuring} from '../../../test/statements';
-import {LONGEST_WALK} from './findNearest';
+import {LONGEST_WALK} from './nearestQueries';
 
 // 18:30 on a Friday in New York.
 const NOW = '2027-01-08T23:30:00Z';

@@ -1,5 +1,5 @@
-import type {Feature} from '../../feature';
-import {answerSurvey, getSurvey, type SurveyRow} from './answering';
+import type {Feature} from '../../platform/feature';
+import {answerSurvey, getSurvey, type SurveyRow} from './answerService';
 
 export const surveys: Feature = {
     handlers: {getSurvey, answerSurvey},

@@ -4,8 +4,8 @@ import {parse, surveyFormSchema} from '@sevenish/contract';
 import {addPerson} from '../../../test/people';
 import {addPlace, changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {deleteAccount} from '../accounts/deletion';
-import {getSurveyTotals, saveSurvey} from './managing';
+import {deleteAccount} from '../accounts/personalData/deletionService';
+import {getSurveyTotals, saveSurvey} from './ownerService';
 
 const server = await startTestServer();
 after(() => server.stop());

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Field} from '../../../pages/Field';
-import {Page} from '../../../pages/Page';
-import {CODE_DIGITS, CODE_MINUTES} from './mailedCodes';
+import {Field} from '../../../platform/html/Field';
+import {Page} from '../../../platform/html/Page';
+import {CODE_DIGITS, CODE_MINUTES} from './codeService';
 
 const STYLES = ['accounts.css'];
 

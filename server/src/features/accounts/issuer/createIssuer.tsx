@@ -1,12 +1,12 @@
 import {SIGN_IN} from '@sevenish/contract';
 import type {Response} from 'express';
 import Provider from 'oidc-provider';
-import type {Context} from '../../../context';
-import {sendPage} from '../../../pages/Page';
-import {deriveKey} from '../../../runtime/secrets';
-import {findSignIn, SIGN_IN_MINUTES} from '../signIns';
+import type {Context} from '../../../platform/context';
+import {sendPage} from '../../../platform/html/Page';
+import {deriveKey} from '../../../platform/crypto/secrets';
+import {findSignIn, SIGN_IN_MINUTES} from '../signIn/signInQueries';
 import {IDENTITY_TOKEN_ALGORITHM, issuerKeys, issuerUrl} from './identityToken';
-import {issuerAdapter} from './records';
+import {issuerAdapter} from './recordQueries';
 import {StartAgain} from './views';
 
 const SIGN_IN_SECONDS = SIGN_IN_MINUTES * 60;

@@ -1,8 +1,8 @@
 import {createECDH} from 'node:crypto';
 import {SIGN_IN} from '@sevenish/contract';
 import {jwtVerify} from 'jose';
-import {perServer, type Context} from '../../../context';
-import {deriveKey} from '../../../runtime/secrets';
+import {perServer, type Context} from '../../../platform/context';
+import {deriveKey} from '../../../platform/crypto/secrets';
 
 export const IDENTITY_TOKEN_ALGORITHM = 'ES256';
 

@@ -9,7 +9,7 @@ import {startTestServer} from '../../../../test/server';
 import {enterWith, identityTokenFrom, signInByEmail, visitProvider} from '../../../../test/signIn';
 import {tracesOf} from '../../../../test/traces';
 import {createIdentityProviders} from '../../../adapters/identityProviders';
-import {forgetExpired} from '../forgetExpired';
+import {forgetExpired} from '../signIn/forgetExpired';
 
 let server, pretend;
 before(async () => {

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Page} from '../../../pages/Page';
+import {Page} from '../../../platform/html/Page';
 
 export function StartAgain(): ReactElement {
     return (

@@ -1,5 +1,5 @@
 import type {Point} from '@sevenish/contract';
-import {isOnEarth} from '../meaning/positions';
+import {isOnEarth} from '../normalisers/positions';
 
 const NUMBER = String.raw`(\d+(?:\.\d+)?(?:e[+-]?\d+)?|\.\d+)`;
 const COORDINATE = new RegExp(`^[-+(nsew]?${NUMBER}(?:°(?:${NUMBER}['′](?:${NUMBER}(?:"|′′))?)?)?[-)nsew]?$`);

@@ -1,6 +1,0 @@
-import type {Knex} from 'knex';
-
-/** Waits until no other transaction, on any server, holds this name, and holds it until this one ends. */
-export async function takeTurns(trx: Knex, name: string): Promise<void> {
-    await trx.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [name]);
-}

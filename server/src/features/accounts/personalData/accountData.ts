@@ -1,0 +1,15 @@
+import type {PersonalData} from '../../../platform/feature';
+import {toUser} from '../profile/userQueries';
+
+export const accountData: PersonalData = {
+    tables: ['identities', 'sessions'],
+    async export(context, userId) {
+        const {db} = context;
+        const [user, signInMethods, sessions] = await Promise.all([
+            db('users').where({id: userId}).first(),
+            db('identities').where({userId}).orderBy('createdAt').select('provider', 'subject', 'createdAt'),
+            db('sessions').where({userId}).orderBy('createdAt').select('createdAt'),
+        ]);
+        return {sections: {account: toUser(context, user), signInMethods, sessions}};
+    },
+};

@@ -1,0 +1,14 @@
+import {Refusal} from '@sevenish/contract';
+import {isOffensiveName} from '../../moderation/textFilter';
+
+/** A name can't wait for a moderator as other text does, so plain abuse is refused. */
+export function requireShowableName(displayName: string | undefined): void {
+    if (displayName && isOffensiveName(displayName)) {
+        throw Refusal.ofField('displayName', 'Sorry, our word filter stops this name. Try a nickname or an initial.');
+    }
+}
+
+/** For pages that anyone who holds a link can read. */
+export function firstNameOf({displayName}: {displayName: string}): string {
+    return displayName.replace(/ .*/, '');
+}

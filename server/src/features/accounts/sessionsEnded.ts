@@ -1,3 +1,0 @@
-import {defineTopic} from '../../runtime/bus';
-
-export const sessionsEnded = defineTopic<{sessionIds: string[]}>('sessionsEnded');

@@ -1,0 +1,99 @@
+import {createHash, randomUUID} from 'node:crypto';
+import {
+    id,
+    instant,
+    LAST_REVISION,
+    Refusal,
+    type Addition,
+    type InputOf,
+    type OutputOf,
+    type Page,
+    type Paging,
+    type PlaceCard,
+} from '@sevenish/contract';
+import {compact, sortBy, uniqBy} from 'es-toolkit';
+import type {Knex} from 'knex';
+import type {Actor, Context} from '../../platform/context';
+import {readPage} from '../../platform/database/paging';
+import {advisoryLock} from '../../platform/database/advisoryLock';
+import {defineLimit} from '../../platform/rateLimit';
+import {createPlace} from '../places/editing/editQueries';
+import {getPlace} from '../places/placeService';
+import {findNamesakes, stripsRound} from '../places/namesakes/namesakeQueries';
+import type {PlaceRow} from '../places/placeQueries';
+import {cardsByIds} from '../places/cards/splicedCards';
+
+const countAddition = defineLimit({
+    name: 'added places',
+    times: 50,
+    perSeconds: 24 * 3600,
+    message: 'You’ve added a lot of places today. Please add the rest tomorrow.',
+});
+
+type Added = Pick<PlaceRow, 'id' | 'lat' | 'lng' | 'status' | 'possibleDuplicateOf'>;
+
+/** The same for a resend, and nothing that a sender could choose, but for the revision at its end. */
+function placeIdOf(actor: Actor, clientId: string, revision: number): string {
+    const digits = createHash('sha256').update(`${actor.id} ${clientId}`).digest('hex');
+    return digits.replace(/^(.{8})(.{4})(.{4})(.{4})(.{8}).*/, '$1-$2-$3-$4-$5') + String(revision).padStart(4, '0');
+}
+
+/** A correction gets another id, so that a moderator who has read the old details can't approve the new ones unseen. */
+async function keepLatest(
+    {clock}: Context,
+    trx: Knex.Transaction,
+    actor: Actor,
+    {clientId = randomUUID(), revision = 0, ...place}: InputOf<'addRestaurant'>,
+): Promise<Added> {
+    const idOf = (number: number) => placeIdOf(actor, clientId, number);
+    const ofThisForm = () => trx<Added>('restaurants').whereBetween('id', [idOf(0), idOf(LAST_REVISION)]);
+    await advisoryLock(trx, `add place ${idOf(0)}`);
+    // Neighbours take turns, so the second of two namesakes that arrive together is still flagged.
+    const strips = compact([place, await ofThisForm().first()]).flatMap(stripsRound);
+    for (const {band} of sortBy(
+        uniqBy(strips, strip => strip.band),
+        ['band'],
+    )) {
+        await advisoryLock(trx, `add place ${band}`);
+    }
+    await ofThisForm().where({status: 'pending'}).where('id', '<', idOf(revision)).delete();
+    const standing = await ofThisForm().first();
+    if (standing) {
+        return standing;
+    }
+    const namesakes = await findNamesakes(trx, place);
+    const twin = namesakes.find(namesake => namesake.status === 'live') ?? namesakes[0];
+    const added = {...place, id: idOf(revision), status: 'pending', possibleDuplicateOf: twin?.id ?? null} as const;
+    await createPlace(trx, {...added, createdBy: actor.id}, clock.now());
+    return added;
+}
+
+export async function submitPlace(
+    context: Context,
+    actor: Actor,
+    input: InputOf<'addRestaurant'>,
+): Promise<OutputOf<'addRestaurant'>> {
+    await countAddition(context, actor.id);
+    const added = await context.db.transaction(trx => keepLatest(context, trx, actor, input));
+    if (added.status === 'hidden') {
+        throw new Refusal('CONFLICT', 'This form reached us earlier, and a moderator has turned the place down.');
+    }
+    return {...(await getPlace(context, actor, added)), possibleDuplicate: added.possibleDuplicateOf !== null};
+}
+
+export async function listNamesakes(
+    context: Context,
+    _actor: Actor,
+    place: InputOf<'listNamesakes'>,
+): Promise<Page<PlaceCard>> {
+    const ids = (await findNamesakes(context.db, place)).map(namesake => namesake.id);
+    return {items: [...(await cardsByIds(context, ids)).values()], nextCursor: null};
+}
+
+export function listMyAdditions({db}: Context, actor: Actor, paging: Paging): Promise<Page<Addition>> {
+    return readPage(
+        db('restaurants').where({createdBy: actor.id}).select('id', 'name', 'address', 'status', 'createdAt'),
+        {direction: 'desc', columns: {createdAt: instant(), id: id()}},
+        paging,
+    );
+}

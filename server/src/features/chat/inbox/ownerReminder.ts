@@ -1,0 +1,35 @@
+import type {Knex} from 'knex';
+import {ownerPath} from '../../../console/paths';
+import type {Context} from '../../../platform/context';
+import {enqueue, type Job} from '../../../platform/jobs/queue';
+import {fromNow} from '../../../platform/time/fromNow';
+import {isClosed} from '../threads/sideQueries';
+
+const REMIND_AFTER = {minutes: 5};
+
+export const remindOwner: Job<{conversationId: string}> = {
+    name: 'remind_venue',
+    maxAttempts: 12,
+    async run({db, mailer, settings}, {conversationId}) {
+        const waiting = await db('conversations')
+            .join('restaurants as place', 'place.id', 'restaurantId')
+            .join('users as owner', 'owner.id', 'place.ownerUserId')
+            .where({'conversations.id': conversationId, 'owner.status': 'active', guestBlockedAt: null})
+            .where('bUnread', '>', 0)
+            .first('owner.email', 'place.id', 'place.name', 'place.tier', 'place.status as placeStatus');
+        if (waiting && !isClosed(waiting)) {
+            const link = settings.PUBLIC_URL + ownerPath(waiting, 'inbox', conversationId);
+            await mailer.send({
+                to: waiting.email,
+                subject: `A guest wrote to ${waiting.name}`,
+                text: `A guest’s message to ${waiting.name} is waiting on Sevenish. Read and answer it here:\n\n${link}\n`,
+            });
+        }
+    },
+};
+
+/** One mail for a run of unread messages, counted from the first of them. */
+export async function remindOwnerLater(context: Context, trx: Knex, conversationId: string): Promise<void> {
+    const options = {runAt: fromNow(context, REMIND_AFTER), key: `remind ${conversationId}`};
+    await enqueue(context, trx, remindOwner, {conversationId}, options);
+}

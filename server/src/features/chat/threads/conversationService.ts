@@ -1,0 +1,121 @@
+import {
+    id,
+    instant,
+    Refusal,
+    tiersWith,
+    type Conversation,
+    type InputOf,
+    type Page,
+    type Paging,
+} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import type {Actor, Context} from '../../../platform/context';
+import {readPage, type PageOrder} from '../../../platform/database/paging';
+import {defineLimit} from '../../../platform/rateLimit';
+import {toParty, type PartyRow} from '../../friends/blocks/parties';
+import {areFriends} from '../../friends/friendQueries';
+import {threadMembers} from './threadQueries';
+import {requireLivePlace, requireTier} from '../../places/placeQueries';
+import {
+    isClosed,
+    sidesWithLastMessage,
+    threadNotFound,
+    type LastMessageRow,
+    type Side,
+    type PlaceStanding,
+} from './sideQueries';
+
+type ConversationRow = Side & LastMessageRow & PartyRow & PlaceStanding & {blocked: boolean};
+
+export const LATEST_FIRST: PageOrder = {direction: 'desc', columns: {'own.lastMessageAt': instant(), 'own.id': id()}};
+
+const limitStarts = defineLimit({
+    name: 'start conversation',
+    times: 100,
+    perSeconds: 3600,
+    message: 'You’ve started a lot of conversations. Try again in a while.',
+});
+
+function conversationsOf(db: Knex, userId: string): Knex.QueryBuilder {
+    return sidesWithLastMessage(db)
+        .leftJoin('restaurants as place', 'place.id', 'own.restaurantId')
+        .leftJoin('blocks', {blockerId: 'own.userId', blockedId: 'own.otherId'})
+        .leftJoin('venueBlocks', {'venueBlocks.userId': 'own.userId', 'venueBlocks.restaurantId': 'own.restaurantId'})
+        .where('own.userId', userId)
+        .select('users.photoId', 'place.tier', 'place.status as placeStatus')
+        .select(
+            db.raw(`
+                case when own.restaurant_id is null then 'person' else 'venue' end as party_kind,
+                coalesce(own.other_id, own.restaurant_id) as party_id,
+                coalesce(users.display_name, place.name) as party_name,
+                coalesce(blocker_id, venue_blocks.user_id) is not null as blocked`),
+        );
+}
+
+function toConversation(context: Context, actor: Actor, row: ConversationRow): Conversation {
+    const {lastMessageAt, unreadCount, partyReadSeq} = row;
+    const unblockedState = isClosed(row) ? 'closed' : 'open';
+    return {
+        id: row.id,
+        kind: row.restaurantId ? 'venue' : 'friend',
+        party: toParty(context, row),
+        state: row.blocked ? 'blocked' : unblockedState,
+        lastMessage: row.lastSide && {
+            seq: row.lastSeq,
+            senderId: row.lastSide === row.side ? actor.id : row.partyId,
+            body: row.lastBody ?? '',
+            removed: Boolean(row.lastRemoved),
+        },
+        lastMessageAt,
+        unreadCount,
+        partyReadSeq,
+    };
+}
+
+export async function listConversations(context: Context, actor: Actor, paging: Paging): Promise<Page<Conversation>> {
+    const open = conversationsOf(context.db, actor.id)
+        .where('own.lastSeq', '>', 0)
+        .where({blockerId: null, 'venueBlocks.userId': null})
+        .whereRaw(`(own.restaurant_id is null or (place.status = 'live' and place.tier = any(?)))`, [
+            tiersWith('messages'),
+        ]);
+    // Named, because planning these joins takes ten times as long as running them.
+    const name = paging.cursor ? 'more conversations' : 'first conversations';
+    const page = await readPage<ConversationRow>(open.options({name}), LATEST_FIRST, paging);
+    return {...page, items: page.items.map(row => toConversation(context, actor, row))};
+}
+
+export async function getConversation(context: Context, actor: Actor, input: {id: string}): Promise<Conversation> {
+    const row = await conversationsOf(context.db, actor.id).where('own.id', input.id).first();
+    if (!row) {
+        throw threadNotFound();
+    }
+    return toConversation(context, actor, row);
+}
+
+/** A thread outlives its friendship, so only a new one needs the two to be friends. */
+export async function startConversation(
+    context: Context,
+    actor: Actor,
+    {userId, restaurantId}: InputOf<'startConversation'>,
+): Promise<Conversation> {
+    const {db} = context;
+    if (restaurantId) {
+        requireTier(await requireLivePlace(db, restaurantId), 'messages');
+    }
+    const members = userId ? threadMembers(actor.id, userId) : {memberA: actor.id, restaurantId};
+    const find = () => db('conversations').where(members).first('id', 'started');
+    const existing = await find();
+    if (existing) {
+        if (!existing.started) {
+            await db('conversations').where(members).update({started: true});
+        }
+        return getConversation(context, actor, existing);
+    }
+    if (userId && !(await areFriends(db, actor.id, userId))) {
+        throw new Refusal('NOT_FRIENDS', 'You can only start a conversation with a friend.');
+    }
+    await limitStarts(context, actor.id);
+    await db('conversations').insert(members).onConflict().ignore();
+    return getConversation(context, actor, await find());
+}

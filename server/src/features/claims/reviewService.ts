@@ -1,0 +1,90 @@
+import {id, instant, Refusal, type Page, type Paging, type Tier} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import type {Mail} from '../../adapters/mailer';
+import type {Context} from '../../platform/context';
+import {readPage} from '../../platform/database/paging';
+import {enqueue} from '../../platform/jobs/queue';
+import {sendMail} from '../../platform/jobs/housekeeping';
+import {alreadyDecided} from '../moderation/moderator';
+import {updatePlace} from '../places/editing/editQueries';
+import {lockPlaces} from '../places/placeQueries';
+
+export interface PendingClaim {
+    id: string;
+    name: string;
+    role: string;
+    businessEmail: string;
+    createdAt: string;
+    userId: string;
+    accountEmail: string;
+    restaurantId: string;
+    placeName: string;
+    placeAddress: string | null;
+    tier: Tier;
+    ownerUserId: string | null;
+}
+
+function pendingClaims(db: Knex): Knex.QueryBuilder {
+    return db('claims')
+        .join('restaurants as place', 'place.id', 'restaurantId')
+        .join('users', 'users.id', 'userId')
+        .where({state: 'pending'})
+        .select('claims.*', 'email as accountEmail', 'place.name as placeName', 'address as placeAddress')
+        .select('tier', 'ownerUserId');
+}
+
+/** What waits for a moderator, oldest first. */
+export function listPendingClaims({db}: Context, paging: Paging): Promise<Page<PendingClaim>> {
+    return readPage(
+        pendingClaims(db),
+        {direction: 'asc', columns: {'claims.createdAt': instant(), 'claims.id': id()}},
+        paging,
+    );
+}
+
+/** It goes to the account's address: the business address is unverified, so it could be a stranger's. */
+function decisionMail({settings}: Context, {accountEmail, placeName}: PendingClaim, approved: boolean): Mail {
+    return approved
+        ? {
+              to: accountEmail,
+              subject: `Your claim on ${placeName} is approved`,
+              text:
+                  `You now manage ${placeName} on Sevenish.\n\n` +
+                  `To add header photos and keep its details right, sign in with this address at\n` +
+                  `${settings.PUBLIC_URL}/console`,
+          }
+        : {
+              to: accountEmail,
+              subject: `We couldn’t confirm your claim on ${placeName}`,
+              text:
+                  `We couldn’t confirm that you speak for ${placeName}.\n\n` +
+                  'You can claim it again in the app. An address at the restaurant’s own domain is easiest to check.',
+          };
+}
+
+/** The caller has checked that a moderator is acting. */
+export async function decideClaim(
+    context: Context,
+    trx: Knex.Transaction,
+    claimId: string,
+    state: 'approved' | 'rejected',
+): Promise<PendingClaim> {
+    await lockPlaces(trx, await trx('claims').where({id: claimId}).pluck('restaurant_id'));
+    const claim: PendingClaim | undefined = await pendingClaims(trx)
+        .where('claims.id', claimId)
+        .forUpdate('claims')
+        .first();
+    if (!claim) {
+        throw alreadyDecided();
+    }
+    if (state === 'approved') {
+        if (claim.ownerUserId) {
+            throw new Refusal('CONFLICT', 'This place has been given an owner since the claim was made.');
+        }
+        const tier = claim.tier === 'none' ? 'free' : claim.tier;
+        await updatePlace(trx, claim.restaurantId, {ownerUserId: claim.userId, tier});
+    }
+    await trx('claims').where({id: claimId}).update({state, decidedAt: context.clock.now()});
+    await enqueue(context, trx, sendMail, decisionMail(context, claim, state === 'approved'));
+    return claim;
+}

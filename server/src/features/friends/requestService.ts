@@ -1,0 +1,160 @@
+import {
+    id,
+    instant,
+    PEOPLE_LINK,
+    Refusal,
+    type FriendRequest,
+    type InputOf,
+    type Page,
+    type Paging,
+    type SentRequest,
+} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import type {Actor, Context} from '../../platform/context';
+import {readPage} from '../../platform/database/paging';
+import {toPerson, type PersonRow} from '../accounts/profile/userQueries';
+import {announceChange, notify} from '../notifications/noticeService';
+import {limitChanges, limitRequests} from './limits';
+import {blockOn, friendshipBetween, hasBlocked, lockPair, type FriendshipRow} from './friendQueries';
+import {reserveThread} from '../chat/threads/threadQueries';
+
+interface RequestRow extends Omit<PersonRow, 'id'> {
+    id: string;
+    personId: string;
+    requesterId: string;
+    typedEmail: string | null;
+    createdAt: string;
+}
+
+/** A blocked person's request is pending like any other, and is only left out of the blocker's list. */
+export function pendingRequestsOf(db: Knex, userId: string): Knex.QueryBuilder<object, RequestRow[]> {
+    return db('friendships')
+        .joinRaw('join users on users.id = case when requester_id = ? then addressee_id else requester_id end', [
+            userId,
+        ])
+        .where({state: 'pending', status: 'active'})
+        .where(either => either.where({requesterId: userId}).orWhere({addresseeId: userId}))
+        .whereNotExists(blockOn(db, userId, 'users.id'))
+        .select('friendships.id', 'friendships.createdAt', 'requesterId', 'typedEmail')
+        .select('users.id as personId', 'displayName', 'photoId');
+}
+
+export function toFriendRequest(context: Context, row: RequestRow): FriendRequest {
+    const direction = row.personId === row.requesterId ? 'incoming' : 'outgoing';
+    const email = direction === 'outgoing' ? row.typedEmail : null;
+    const person = email ? null : toPerson(context, {...row, id: row.personId});
+    return {id: row.id, direction, person, email, createdAt: row.createdAt};
+}
+
+export async function listFriendRequests(context: Context, actor: Actor, paging: Paging): Promise<Page<FriendRequest>> {
+    const page = await readPage<RequestRow>(
+        pendingRequestsOf(context.db, actor.id),
+        {direction: 'desc', columns: {'friendships.createdAt': instant(), 'friendships.id': id()}},
+        paging,
+    );
+    return {...page, items: page.items.map(row => toFriendRequest(context, row))};
+}
+
+/** Tells both people that their request changed. Someone who blocked the actor hears nothing. */
+async function tellBoth(context: Context, trx: Knex, actor: Actor, otherId: string, body?: string): Promise<void> {
+    const listening = (await hasBlocked(trx, otherId, actor.id)) ? [] : [otherId];
+    await announceChange(trx, [actor.id, ...listening], 'friends');
+    if (body) {
+        const {displayName} = await trx('users').where({id: actor.id}).first('displayName');
+        await notify(context, trx, listening, {title: displayName, body, link: PEOPLE_LINK});
+    }
+}
+
+async function accept(context: Context, trx: Knex, actor: Actor, request: FriendshipRow): Promise<SentRequest> {
+    await trx('friendships').where({id: request.id}).update({state: 'accepted', typedEmail: null});
+    await reserveThread(trx, actor.id, request.requesterId);
+    await tellBoth(context, trx, actor, request.requesterId, 'Accepted your friend request');
+    return {id: request.id, state: 'accepted'};
+}
+
+export async function requestFriendship(
+    context: Context,
+    trx: Knex.Transaction,
+    actor: Actor,
+    {addresseeId, typedEmail}: {addresseeId: string; typedEmail: string | null},
+): Promise<SentRequest> {
+    await lockPair(trx, actor.id, addresseeId);
+    if (await hasBlocked(trx, actor.id, addresseeId)) {
+        throw new Refusal('CONFLICT', 'You blocked this person. Unblock them in Settings first.');
+    }
+    const earlier = await friendshipBetween(trx, actor.id, addresseeId).forUpdate().first();
+    if (earlier?.state === 'accepted') {
+        throw new Refusal('CONFLICT', 'You’re already friends.');
+    }
+    if (earlier?.state === 'pending') {
+        if (earlier.requesterId === actor.id) {
+            throw new Refusal('CONFLICT', 'You’ve already sent them a request.');
+        }
+        return accept(context, trx, actor, earlier);
+    }
+    await friendshipBetween(trx, actor.id, addresseeId).delete();
+    const [request] = await trx('friendships').insert(
+        {requesterId: actor.id, addresseeId, typedEmail, createdAt: context.clock.now()},
+        ['id', 'state'],
+    );
+    await tellBoth(context, trx, actor, addresseeId, 'Sent you a friend request');
+    return request;
+}
+
+export async function sendFriendRequest(
+    context: Context,
+    actor: Actor,
+    {email}: InputOf<'sendFriendRequest'>,
+): Promise<SentRequest> {
+    await limitRequests(context, actor.id);
+    const addressee = await context.db('users').where({email, status: 'active'}).first('id');
+    if (!addressee) {
+        throw new Refusal('UNKNOWN_EMAIL', 'Nobody on Sevenish uses that address yet.');
+    }
+    if (addressee.id === actor.id) {
+        throw Refusal.ofField('email', 'That’s your own address.');
+    }
+    return context.db.transaction(trx =>
+        requestFriendship(context, trx, actor, {addresseeId: addressee.id, typedEmail: email}),
+    );
+}
+
+async function withPendingRequest(
+    context: Context,
+    actor: Actor,
+    which: Partial<FriendshipRow>,
+    change: (trx: Knex, request: FriendshipRow) => Promise<unknown>,
+): Promise<void> {
+    await limitChanges(context, actor.id);
+    await context.db.transaction(async trx => {
+        const request = await trx<FriendshipRow>('friendships')
+            .where({...which, state: 'pending'})
+            .whereNotExists(blockOn(trx, actor.id, 'requesterId'))
+            .forUpdate()
+            .first();
+        if (!request) {
+            throw new Refusal('NOT_FOUND', 'This request is no longer waiting.');
+        }
+        await change(trx, request);
+    });
+}
+
+export function acceptFriendRequest(context: Context, actor: Actor, input: {id: string}): Promise<void> {
+    return withPendingRequest(context, actor, {id: input.id, addresseeId: actor.id}, (trx, request) =>
+        accept(context, trx, actor, request),
+    );
+}
+
+export function declineFriendRequest(context: Context, actor: Actor, input: {id: string}): Promise<void> {
+    return withPendingRequest(context, actor, {id: input.id, addresseeId: actor.id}, async (trx, request) => {
+        await trx('friendships').where({id: request.id}).update({state: 'declined', typedEmail: null});
+        await tellBoth(context, trx, actor, request.requesterId);
+    });
+}
+
+export function cancelFriendRequest(context: Context, actor: Actor, input: {id: string}): Promise<void> {
+    return withPendingRequest(context, actor, {id: input.id, requesterId: actor.id}, async (trx, request) => {
+        await trx('friendships').where({id: request.id}).delete();
+        await tellBoth(context, trx, actor, request.addresseeId);
+    });
+}

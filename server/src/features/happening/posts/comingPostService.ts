@@ -1,0 +1,42 @@
+import {PAGE_SIZE, type InputOf, type Page, type Post} from '@sevenish/contract';
+import {pick} from 'es-toolkit';
+import type {Actor, Context} from '../../../platform/context';
+import {readCursor, writeCursor} from '../../../platform/database/paging';
+import {runPrepared} from '../../../platform/database/preparedReads';
+import {requireLivePlace} from '../../places/placeQueries';
+import {afterPosition, ENTRY_ORDER, positionSchema, START_OF_DAY} from '../feed/position';
+import {POST_COLUMNS, POST_IS_SHOWN, TIER_VALUES, toPost} from '../feed/shownQueries';
+
+// Three days cover every time zone and a late night, and keep past posts from being read.
+const COMING_POSTS = `
+    select ${POST_COLUMNS}
+    from restaurants as place
+    join posts as post on post.restaurant_id = place.id
+    cross join lateral (
+        select id, restaurant_id, kind, date, rank, starts_at, ends_at from feed_entries
+        where post_id = post.id and ends_at > :now order by ends_at limit 1
+    ) as entry
+    where place.id = :restaurantId and place.status = 'live' and ${POST_IS_SHOWN}
+        and post.last_date >= cast(:now as date) - 3 and ${afterPosition()}
+    order by ${ENTRY_ORDER} limit :count`;
+
+export async function listComingPosts(
+    context: Context,
+    _viewer: Actor,
+    {id: restaurantId, cursor, limit = PAGE_SIZE.usual}: InputOf<'listComingPosts'>,
+): Promise<Page<Post>> {
+    const rows = await runPrepared<Post & {rank: number}>(context, COMING_POSTS, {
+        ...(cursor ? readCursor(positionSchema, cursor) : {date: '-infinity', ...START_OF_DAY}),
+        ...TIER_VALUES,
+        restaurantId,
+        now: context.clock.now(),
+        count: limit + 1,
+    });
+    if (rows.length === 0) {
+        await requireLivePlace(context.db, restaurantId);
+    }
+    return {
+        items: rows.slice(0, limit).map(toPost),
+        nextCursor: rows.length > limit ? writeCursor(pick(rows[limit - 1]!, ['date', 'rank', 'id'])) : null,
+    };
+}

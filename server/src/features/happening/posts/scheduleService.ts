@@ -1,0 +1,27 @@
+import type {InputOf, OutputOf} from '@sevenish/contract';
+import type {Actor, Context} from '../../../platform/context';
+import {isoText} from '../../../platform/database/isoText';
+import {runPrepared} from '../../../platform/database/preparedReads';
+import {POST_IS_SHOWN, TIER_VALUES} from '../feed/shownQueries';
+
+const SCHEDULE = `
+    select case when post.state = 'live' and place.status = 'live' and ${POST_IS_SHOWN} then json_build_object(
+        'weekly', post.last_date > post.date,
+        'starts', array(
+            select ${isoText('coalesce(starts_at, day_starts_at)')} from feed_entries
+            where post_id = post.id order by ends_at
+        )
+    ) end as schedule
+    from posts as post join restaurants as place on place.id = post.restaurant_id
+    where post.id = :id
+    union all
+    select json '{"weekly": false, "starts": []}' from cancelled_posts where id = :id`;
+
+export async function getPostSchedule(
+    context: Context,
+    _viewer: Actor,
+    {id}: InputOf<'getPostSchedule'>,
+): Promise<OutputOf<'getPostSchedule'>> {
+    const [post] = await runPrepared<OutputOf<'getPostSchedule'>>(context, SCHEDULE, {id, ...TIER_VALUES});
+    return post ?? {schedule: null};
+}

@@ -1,4 +1,0 @@
-import type {Feature} from '../../feature';
-import {forgetFailedJobs, forgetRateLimits, removeMedia, sendMail} from './jobs';
-
-export const housekeeping: Feature = {jobs: [forgetFailedJobs, forgetRateLimits, removeMedia, sendMail]};

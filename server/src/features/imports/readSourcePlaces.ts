@@ -1,0 +1,96 @@
+import {PLACE_LIMITS, textLength} from '@sevenish/contract';
+import {partition} from 'es-toolkit';
+import {OSM_SOURCE} from '../places/placeQueries';
+import type {SourceFile} from './formats/openFile';
+import {tidy, toSourcePlace, type SourcePlace} from './sourcePlace';
+import {readDate} from './normalisers/dates';
+import {isClosedDown, classifyFoodPlace, withoutClosedNote, yearInspected} from './normalisers/eligibility';
+import type {Verdict} from './normalisers/permitNames';
+import {areSwapped, isOnEarth, strayTest} from './normalisers/positions';
+import {noteRow, type ImportReport, type SkipReason} from './report';
+import {UnreadableFile, type SourceRecord} from './sourceRecord';
+
+// What fits the heap that `npm run admin` allows.
+const MAX_ROWS = 1_200_000;
+const SWAPPED =
+    'Latitude and longitude look swapped: as written, these places lie at sea or in Antarctica. ' +
+    'Name them the other way round with --column lat=HEADING --column lng=HEADING.';
+
+function skipReason(
+    {tags, position, overflows}: SourceRecord,
+    name: string,
+    isFood: Verdict,
+    today: string,
+): SkipReason | undefined {
+    const faults: [SkipReason, boolean | undefined][] = [
+        ['overflowing', overflows],
+        ['closedDown', isClosedDown(tags, today)],
+        ['notFood', isFood === 'no'],
+        ['unnamed', !name],
+        ['nameTooLong', textLength(name) > PLACE_LIMITS.name],
+        ['noPosition', !isOnEarth(position)],
+    ];
+    return faults.find(([, applies]) => applies)?.[0];
+}
+
+/** Gives the file's records their meaning, and enters in the report each row that is left out. */
+export async function readSourcePlaces(file: SourceFile, report: ImportReport, now: Date): Promise<SourcePlace[]> {
+    const fromOsm = file.source === OSM_SOURCE;
+    const today = now.toISOString();
+    const sourcePlaces = new Map<string, SourcePlace>();
+    const closedDown: SourcePlace[] = [];
+    const lastInspections = new Map<string, {year: number; closed: boolean}>();
+    for await (const record of file.records) {
+        const {row, id, tags, position} = record;
+        const name = tidy(tags.name);
+        // A table of inspections has a row for each visit, and osmium can write a building as both line and polygon.
+        const key = fromOsm && id ? id : [id, name, position?.lat, position?.lng].join('\n');
+        const isFood = classifyFoodPlace(tags, fromOsm);
+        const reason = skipReason(record, name, isFood, today) ?? (sourcePlaces.has(key) ? 'repeated' : undefined);
+        if (++report.rows > MAX_ROWS) {
+            throw new UnreadableFile(
+                `A file can have at most ${MAX_ROWS.toLocaleString('en-US')} rows. Split it by area.`,
+            );
+        }
+        const year = yearInspected(tags);
+        const lastYear = lastInspections.get(key)?.year ?? 0;
+        if (year && (reason === 'closedDown' ? year >= lastYear : year > lastYear)) {
+            lastInspections.set(key, {year, closed: reason === 'closedDown'});
+        }
+        if (reason) {
+            noteRow(report.skipped, reason, row);
+            if (reason === 'closedDown' && isOnEarth(position)) {
+                closedDown.push(toSourcePlace(record, withoutClosedNote(name), fromOsm, 'closedDown'));
+            }
+            continue;
+        }
+        const sourcePlace = toSourcePlace(record, name, fromOsm, isFood === 'yes' ? 'open' : 'doubtful');
+        sourcePlaces.set(key, sourcePlace);
+        if (tags.opening_hours && !sourcePlace.details.hours?.length) {
+            noteRow(report.doubts, 'hours', row);
+        }
+        if (tags.price && !sourcePlace.details.priceLevel) {
+            noteRow(report.doubts, 'price', row);
+        }
+        if ([tags.end_date, tags.inspected].some(date => date && !readDate(date))) {
+            noteRow(report.doubts, 'date', row);
+        }
+    }
+
+    // The inspections that a place passed stay in the table after it has gone.
+    for (const [key, {closed}] of lastInspections) {
+        const sourcePlace = sourcePlaces.get(key);
+        if (closed && sourcePlace) {
+            noteRow(report.skipped, 'closedDown', sourcePlace.row);
+            sourcePlaces.delete(key);
+        }
+    }
+
+    const open = [...sourcePlaces.values()];
+    if (!fromOsm && areSwapped(open)) {
+        throw new UnreadableFile(SWAPPED);
+    }
+    const [strays, believable] = partition(open, fromOsm ? () => false : strayTest(open));
+    strays.forEach(({row}) => noteRow(report.skipped, 'noPosition', row));
+    return [...believable, ...closedDown];
+}

@@ -1,0 +1,61 @@
+import {PLACE_LIMITS, textLength, type Point} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import type {PlaceChanges} from '../places/editing/editQueries';
+import {nameKey} from '../../platform/text/foldName';
+import type {Identity} from './matching';
+import {AMENITY_TAGS, readAmenities} from './normalisers/amenities';
+import {readableCase} from './normalisers/capitals';
+import {readCuisines} from './normalisers/cuisines';
+import {readHours} from './normalisers/hours';
+import {readPriceLevel} from './normalisers/price';
+import type {SourceRecord, Tags} from './sourceRecord';
+
+/** A place as the file describes it. */
+export interface SourcePlace extends Identity {
+    row: number;
+    details: PlaceChanges & Point & {name: string};
+    /** A doubtful one may be a shop. One that has closed down is kept only to hide a place imported earlier. */
+    standing: 'open' | 'doubtful' | 'closedDown';
+}
+
+export function tidy(text = ''): string {
+    return readableCase(
+        text
+            .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+            .replace(/(?<=\p{L})[`´]/gu, "'")
+            .trim()
+            .normalize(),
+    );
+}
+
+function readAddress(tags: Tags): string | null {
+    const street = tags['addr:street'] ?? tags['addr:place'];
+    const address = tidy(tags['addr:full'] ?? (street && compact([tags['addr:housenumber'], street]).join(' ')));
+    return address && textLength(address) <= PLACE_LIMITS.address ? address : null;
+}
+
+export function toSourcePlace(
+    {row, id, tags, position}: SourceRecord,
+    name: string,
+    fromOsm: boolean,
+    standing: SourcePlace['standing'],
+): SourcePlace {
+    const {lat, lng} = position!;
+    // A table says nothing of a detail that it has no column for, so that one is left as it is stored.
+    const told = <T extends string | number | unknown[] | null>(value: T, ...keys: string[]) =>
+        fromOsm || (Array.isArray(value) ? value.length : value) || keys.some(key => key in tags) ? value : undefined;
+    const details = {
+        name,
+        lat,
+        lng,
+        address: told(readAddress(tags), 'addr:full', 'addr:street'),
+        cuisines: told(readCuisines(tags).slice(0, PLACE_LIMITS.cuisines), 'cuisine'),
+        amenities: told(readAmenities(tags), ...AMENITY_TAGS),
+        priceLevel: told(readPriceLevel(tags.price), 'price'),
+        hours: told(readHours(tags.opening_hours), 'opening_hours'),
+    };
+    // With no id, name and address are what stays the same when a wrong position is corrected.
+    const byAddress = () =>
+        details.address && /\d/.test(details.address) ? `${nameKey(name)} ${nameKey(details.address)}` : null;
+    return {row, sourceId: id?.replace(/\p{C}/gu, '') ?? byAddress(), name, lat, lng, details, standing};
+}

@@ -1,0 +1,60 @@
+import type {Notice} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import type {Push} from '../../adapters/push';
+import type {Context} from '../../platform/context';
+import type {Job} from '../../platform/jobs/queue';
+
+export const sendPush: Job<{sessionId: string; notice: Notice}> = {
+    name: 'send_push',
+    // About half an hour of retries, after which news of a dinner is stale.
+    maxAttempts: 8,
+    async run({db, push}, {sessionId, notice}) {
+        // Read only now, because the phone may have changed hands since the job was queued.
+        const phone: Pick<Push, 'token' | 'platform'> | undefined = await db('pushTokens')
+            .join('sessions', 'sessions.id', 'sessionId')
+            .join('users', 'users.id', 'sessions.userId')
+            .where({sessionId, notificationsOn: true})
+            .first('pushTokens.token', 'pushTokens.platform');
+        if (phone && (await push?.send({...phone, ...notice})) === 'gone') {
+            await db('pushTokens').where({token: phone.token}).delete();
+        }
+    },
+};
+
+// All in one call, since a call for each push would cost several times as much as storing its message.
+// A job_spec is a task, a payload, a queue, a time, a number of attempts, a key, a priority and flags.
+const QUEUE_PUSHES = `
+    with due as (
+        select distinct on (key) concat_ws(' ', 'push', sessions.id, notice ->> 'link') as key,
+            json_build_object('sessionId', sessions.id, 'notice', notice) as payload
+        from json_to_recordset(:pushes) as wanted("userId" uuid, notice json)
+        join users on users.id = wanted."userId" and users.notifications_on
+        join sessions on sessions.user_id = users.id
+        join push_tokens on push_tokens.session_id = sessions.id
+        where not exists (
+            select from sockets
+            where sockets.session_id = sessions.id and ticket_hash is null and sockets.expires_at > :now
+        )
+    )
+    select count(*) from (
+        select array_agg((:job, payload, null, null, :attempts, key, null, null)::graphile_worker.job_spec) as specs
+        from due having count(*) > 0
+    ) as batch, graphile_worker.add_jobs(specs)`;
+
+/** Queues a push for each of these people's phones that has no socket open. A waiting one with the same link is replaced. */
+export async function queuePushes(
+    {push, clock}: Context,
+    trx: Knex,
+    pushes: {userId: string; notice: Notice}[],
+): Promise<void> {
+    if (!push || pushes.length === 0) {
+        return;
+    }
+    const values = {
+        job: sendPush.name,
+        attempts: sendPush.maxAttempts,
+        pushes: JSON.stringify(pushes),
+        now: clock.now(),
+    };
+    await trx.raw(QUEUE_PUSHES, values).options({name: 'queue pushes'});
+}

@@ -1,0 +1,66 @@
+import {id, PHOTO_SIZES, photoPath, Refusal, type PhotoSize} from '@sevenish/contract';
+import {Router, type Request} from 'express';
+import type {Context} from '../../platform/context';
+import {authenticate} from '../accounts/sessions/accessTokens';
+
+// Short enough that a photo which is taken down soon leaves shared caches too.
+const PUBLIC_FOR_A_DAY = 'public, max-age=86400';
+const photoId = id().required();
+
+export function mediaKey(photoKey: string, size: PhotoSize): string {
+    return `${photoKey}-${size}.jpg`;
+}
+
+export function mediaKeys(photoKey: string): string[] {
+    return PHOTO_SIZES.map(size => mediaKey(photoKey, size));
+}
+
+/** The JPEG of a photo in any state. The caller has checked who is asking. */
+export async function readPhotoFile(
+    {db, media}: Context,
+    wanted: string,
+    size: PhotoSize,
+): Promise<Buffer | undefined> {
+    const photo = await db('photos').where({id: wanted}).first('key');
+    return photo && media.get(mediaKey(photo.key, size));
+}
+
+async function viewerId(context: Context, {headers}: Request): Promise<string | undefined> {
+    return headers.authorization && (await authenticate(context, headers.authorization)).id;
+}
+
+async function findForViewer(
+    context: Context,
+    request: Request,
+): Promise<{key: string; isPublic: boolean} | undefined> {
+    if (!photoId.isValidSync(request.params.id)) {
+        return undefined;
+    }
+    const {rows} = await context.db.raw(
+        `select key, uploader_id, state = 'approved'
+            and (restaurant_id is not null or exists (select from users where photo_id = photos.id)) as is_public
+         from photos where id = ?`,
+        [request.params.id],
+    );
+    const [photo] = rows;
+    return photo && (photo.isPublic || photo.uploaderId === (await viewerId(context, request))) ? photo : undefined;
+}
+
+/** To anyone but its uploader, a photo that is not approved looks like one that does not exist. */
+export function fileRoutes(context: Context): Router {
+    const router = Router();
+    for (const size of PHOTO_SIZES) {
+        router.get(photoPath(':id', size), async (request, response) => {
+            const photo = await findForViewer(context, request);
+            const bytes = photo && (await context.media.get(mediaKey(photo.key, size)));
+            if (!bytes) {
+                throw new Refusal('NOT_FOUND', 'This photo isn’t available.');
+            }
+            if (photo.isPublic) {
+                response.setHeader('Cache-Control', PUBLIC_FOR_A_DAY);
+            }
+            response.setHeader('Cross-Origin-Resource-Policy', 'cross-origin').type('jpeg').send(bytes);
+        });
+    }
+    return router;
+}

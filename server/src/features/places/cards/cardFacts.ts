@@ -1,0 +1,9 @@
+import type {PlaceCard} from '@sevenish/contract';
+import {OSM_SOURCE, type PlaceRow} from '../placeQueries';
+
+/** The part of a card that comes from the restaurant's own row. */
+export function cardFacts(place: PlaceRow): Omit<PlaceCard, 'photos' | 'openState'> {
+    const {id, name, lat, lng, address, priceLevel, cuisines, ratingAvg, ratingCount, featured} = place;
+    const fromOsm = place.source === OSM_SOURCE;
+    return {id, name, lat, lng, address, priceLevel, cuisines, ratingAvg, ratingCount, featured, fromOsm};
+}

@@ -1,0 +1,145 @@
+import {randomUUID} from 'node:crypto';
+import {areaHolding, Refusal, type Area, type HoursRow} from '@sevenish/contract';
+import {isEqual, keyBy, omit, pickBy, sortBy, union, uniq, uniqWith} from 'es-toolkit';
+import type {Knex} from 'knex';
+import {allAreas} from '../../areas/areaQueries';
+import {timeZoneAt} from '../../../platform/time/timeZoneAt';
+import {nameKey} from '../../../platform/text/foldName';
+import {refreshSearchRows} from '../searchRow/searchRowQueries';
+import {insertRows, updateRows} from '../../../platform/database/bulkRows';
+import {lockPlaces, placeNotFound, placesWithHours, type PlaceWithHours} from '../placeQueries';
+
+type Stored = Omit<PlaceWithHours, 'ratingAvg' | 'ratingCount'>;
+type Details = Omit<Stored, 'id' | 'foldedName' | 'editedFields' | 'createdAt'>;
+
+/** The zone and the area follow from the position, unless they are given. */
+export type PlaceChanges = Partial<Details>;
+export type NewPlaceRow = PlaceChanges & Pick<Details, 'name' | 'lat' | 'lng' | 'status'> & {id?: string};
+
+const BLANK = {
+    timeZone: '',
+    areaId: null,
+    address: null,
+    cuisines: [],
+    amenities: [],
+    priceLevel: null,
+    hours: [],
+    starCounts: [0, 0, 0, 0, 0],
+    tier: 'none',
+    featured: false,
+    ownerUserId: null,
+    contactPhone: null,
+    socials: [],
+    menuUrl: null,
+    cameraStreamUrl: null,
+    createdBy: null,
+    possibleDuplicateOf: null,
+    editedFields: [],
+    source: null,
+} satisfies Partial<Stored>;
+
+const FIELDS = new Set(['name', 'lat', 'lng', 'status', ...Object.keys(BLANK)]);
+
+function tidyHours(hours: HoursRow[]): HoursRow[] {
+    const rows = hours.map(({weekday, opens, closes}) => ({weekday, opens, closes}));
+    const same = (a: HoursRow, b: HoursRow) => a.weekday === b.weekday && a.opens === b.opens && a.closes === b.closes;
+    return sortBy(uniqWith(rows, same), ['weekday', 'opens', 'closes']);
+}
+
+/** The given fields in the form in which they are stored, so that saving the same again changes nothing. */
+function tidy(given: PlaceChanges): PlaceChanges {
+    const {cuisines, amenities, hours} = given;
+    const fields = Object.entries({
+        ...given,
+        cuisines: cuisines && uniq(cuisines),
+        amenities: amenities && uniq(amenities).sort(),
+        hours: hours && tidyHours(hours),
+    });
+    return Object.fromEntries(
+        fields
+            .filter(([field, value]) => FIELDS.has(field) && value !== undefined)
+            .map(([field, value]) => [field, value === '' ? null : value]),
+    );
+}
+
+function withDerivedFields(place: Omit<Stored, 'foldedName'>, areas: Area[]): Stored {
+    const areaId = place.areaId ?? areaHolding(areas, place)?.id ?? null;
+    if (place.status === 'live' && !areaId) {
+        throw new Refusal('UNKNOWN_AREA', `${place.name} is outside every area. Choose an area for it, or add one.`);
+    }
+    return {...place, areaId, foldedName: nameKey(place.name), timeZone: place.timeZone || timeZoneAt(place)};
+}
+
+const columnsOf = (place: Stored) => omit(place, ['hours']);
+const hoursRowsOf = ({id, hours}: Stored) => hours.map(row => ({restaurantId: id, ...row}));
+
+/** Adds places whose details are already checked, and gives their ids in the same order. */
+export async function createPlaces(trx: Knex.Transaction, given: NewPlaceRow[], now: Date): Promise<string[]> {
+    const areas = await allAreas(trx);
+    const createdAt = now.toISOString();
+    const places = given.map(({id = randomUUID(), name, lat, lng, status, ...rest}) =>
+        withDerivedFields({id, name, lat, lng, status, createdAt, ...BLANK, ...tidy(rest)}, areas),
+    );
+    const ids = places.map(place => place.id);
+    await insertRows(trx, 'restaurants', places.map(columnsOf));
+    await insertRows(trx, 'openingHours', places.flatMap(hoursRowsOf));
+    await refreshSearchRows(trx, ids);
+    return ids;
+}
+
+export async function createPlace(trx: Knex.Transaction, place: NewPlaceRow, now: Date): Promise<string> {
+    const [id] = await createPlaces(trx, [place], now);
+    return id!;
+}
+
+/** What a person changes is remembered, and an import leaves those fields as they are. */
+type Editor = 'person' | 'import';
+
+function edited(before: Stored, changes: PlaceChanges, editor: Editor, areas: Area[]): Stored | undefined {
+    const changed: PlaceChanges = pickBy(
+        tidy(changes),
+        (value, field) =>
+            !isEqual(value, before[field]) && (editor === 'person' || !before.editedFields.includes(field)),
+    );
+    const moved = 'lat' in changed || 'lng' in changed;
+    const fields = [...Object.keys(changed), ...(moved ? ['lat', 'lng'] : [])];
+    if (fields.length === 0) {
+        return undefined;
+    }
+    const after = {...before, ...changed, editedFields: union(before.editedFields, editor === 'person' ? fields : [])};
+    if (moved) {
+        after.timeZone = changed.timeZone ?? timeZoneAt(after);
+        after.areaId = changes.areaId ? after.areaId : (areaHolding(areas, after)?.id ?? before.areaId);
+    }
+    return withDerivedFields(after, areas);
+}
+
+/** Changes many places in a fixed number of statements, and gives the ids of those that came out different. */
+export async function updatePlaces(
+    trx: Knex.Transaction,
+    changes: (PlaceChanges & {id: string})[],
+    editor: Editor,
+): Promise<string[]> {
+    const changesById = keyBy(changes, change => change.id);
+    const ids = Object.keys(changesById);
+    await lockPlaces(trx, ids);
+    const stored: PlaceWithHours[] = await placesWithHours(trx).whereRaw('id = any(?)', [ids]);
+    if (stored.length < ids.length) {
+        throw placeNotFound();
+    }
+    const areas = await allAreas(trx);
+    const places = stored.flatMap(
+        place => edited(omit(place, ['ratingAvg', 'ratingCount']), changesById[place.id]!, editor, areas) ?? [],
+    );
+    const changedIds = places.map(place => place.id);
+    await updateRows(trx, 'restaurants', places.map(columnsOf));
+    await trx('openingHours').whereRaw('restaurant_id = any(?)', [changedIds]).delete();
+    await insertRows(trx, 'openingHours', places.flatMap(hoursRowsOf));
+    await refreshSearchRows(trx, changedIds);
+    return changedIds;
+}
+
+/** A person's change to one place. */
+export async function updatePlace(trx: Knex.Transaction, id: string, changes: PlaceChanges): Promise<void> {
+    await updatePlaces(trx, [{...changes, id}], 'person');
+}

@@ -1,0 +1,61 @@
+import {openStateAt, tierAllows, venueToday, weekSpans, type Perk, type Place} from '@sevenish/contract';
+import type {Actor, Context} from '../../platform/context';
+import {runPrepared} from '../../platform/database/preparedReads';
+import {cardFacts} from './cards/cardFacts';
+import {
+    PENDING_PHOTOS_COLUMN,
+    PHOTOS_COLUMN,
+    photosColumnValues,
+    toPlacePhoto,
+    type StoredPhoto,
+} from './cards/photoQueries';
+import {HOURS_COLUMN, placeNotFound, type PlaceWithHours} from './placeQueries';
+
+const PHOTOS_PER_PLACE = 10;
+
+// Columns are named, since a migration would break a prepared `select *` in the processes that are still running.
+const PLACE = `
+    select id, name, lat, lng, address, price_level, cuisines, amenities, star_counts, rating_avg, rating_count,
+        featured, source, status, time_zone, tier, owner_user_id, contact_phone, socials, menu_url, camera_stream_url,
+        (select name from areas where id = area_id) as area_name, ${HOURS_COLUMN}, ${PHOTOS_COLUMN},
+        ${PENDING_PHOTOS_COLUMN}
+    from restaurants
+    where id = :id and (status = 'live' or (status = 'pending' and created_by = :viewerId))`;
+
+type ShownPlaceRow = PlaceWithHours & {areaName: string | null; photos: StoredPhoto[]; pendingPhotos: StoredPhoto[]};
+
+function toPlace(row: ShownPlaceRow, now: Date): Place {
+    const {status, areaName, amenities, timeZone, hours, starCounts, tier} = row;
+    const under = <T>(perk: Perk, value: T | null) => (tierAllows(tier, perk) ? (value ?? undefined) : undefined);
+    return {
+        ...cardFacts(row),
+        status,
+        areaName,
+        amenities,
+        timeZone,
+        hours,
+        openState: openStateAt({timeZone, spans: weekSpans(hours)}, now),
+        today: placeToday(timeZone, now),
+        photos: [...row.photos, ...row.pendingPhotos].map(toPlacePhoto),
+        headerPhotos: row.photos.filter(photo => photo.source === 'owner').map(toPlacePhoto),
+        starCounts,
+        claimed: row.ownerUserId !== null,
+        tier,
+        takesMessages: tierAllows(tier, 'messages'),
+        contactPhone: under('contactDetails', row.contactPhone),
+        socials: under('contactDetails', row.socials),
+        menuUrl: under('menu', row.menuUrl),
+        cameraStreamUrl: under('camera', row.cameraStreamUrl),
+    };
+}
+
+export async function getPlace(context: Context, actor: Pick<Actor, 'id'>, {id}: {id: string}): Promise<Place> {
+    const [row] = await runPrepared<ShownPlaceRow>(context, PLACE, {
+        id,
+        ...photosColumnValues(PHOTOS_PER_PLACE, actor.id),
+    });
+    if (!row) {
+        throw placeNotFound();
+    }
+    return toPlace(row, context.clock.now());
+}

@@ -1,0 +1,69 @@
+import {PHOTOS_PER_CARD, weekSpans} from '@sevenish/contract';
+import {chunk, partition, shuffle, sortBy} from 'es-toolkit';
+import type {Knex} from 'knex';
+import {insertRows, updateRows} from '../../../platform/database/bulkRows';
+import {cardFacts} from '../cards/cardFacts';
+import {PHOTOS_COLUMN, photosColumnValues, toPhotoSummary, type StoredPhoto} from '../cards/photoQueries';
+import {lockPlaces, placesWithHours, type PlaceWithHours} from '../placeQueries';
+import {writeCard, writeSchedule} from '../cards/splicedCards';
+import {cellsAt} from './cells';
+import {searchableName} from '../../search/nameFilter';
+import {spherePoint} from './sphere';
+import {tagsOf} from './tags';
+
+const PLACES_PER_BATCH = 10_000;
+const NEIGHBOURS_PER_GROUP = 16;
+
+type Source = PlaceWithHours & {photos: StoredPhoto[]; hasSearchRow: boolean};
+
+function toSearchRow(place: Source) {
+    const {id, name, lat, lng, ratingAvg, featured, timeZone} = place;
+    const spans = weekSpans(place.hours);
+    return {
+        id,
+        lat,
+        lng,
+        ratingAvg,
+        featured,
+        point: spherePoint(place),
+        ...searchableName(name),
+        timeZone,
+        openMinutes: `{${spans.map(([start, end]) => `[${start},${end})`)}}`,
+        tags: tagsOf(place),
+        cells: cellsAt(place),
+        schedule: writeSchedule({timeZone, spans}),
+        card: writeCard({...cardFacts(place), photos: place.photos.map(toPhotoSummary)}),
+    };
+}
+
+// Neighbours go in together, so that they share disk pages. Their groups go in at random, because points that arrive
+// along a line make the cube index split a page for each one.
+function inStorageOrder<Row extends {cells: number[]; lat: number}>(rows: Row[]): Row[] {
+    return shuffle(chunk(sortBy(rows, [row => row.cells[0], 'lat']), NEIGHBOURS_PER_GROUP)).flat();
+}
+
+async function refreshBatch(trx: Knex.Transaction, ids: string[]): Promise<void> {
+    const places: Source[] = await placesWithHours(trx)
+        .select(trx.raw(PHOTOS_COLUMN, photosColumnValues(PHOTOS_PER_CARD)))
+        .select(trx.raw('(select true from search_rows where id = restaurants.id) as has_search_row'))
+        .whereRaw('id = any(?)', [ids]);
+    const [live, unlisted] = partition(places, place => place.status === 'live');
+    const [known, added] = partition(live, place => place.hasSearchRow);
+    await updateRows(trx, 'searchRows', known.map(toSearchRow));
+    await insertRows(trx, 'searchRows', inStorageOrder(added.map(toSearchRow)));
+    if (unlisted.length > 0) {
+        await trx('searchRows')
+            .whereRaw('id = any(?)', [unlisted.map(place => place.id)])
+            .delete();
+    }
+}
+
+/** Rebuilds what search knows of these places. Call it in the transaction of any write that changes their cards. */
+export async function refreshSearchRows(trx: Knex.Transaction, ids: readonly string[]): Promise<void> {
+    await lockPlaces(trx, ids);
+    for (const batch of chunk(ids, PLACES_PER_BATCH)) {
+        await refreshBatch(trx, batch);
+    }
+    // The index takes new entries into a list, which halves the cost of a large write but which every search must read.
+    await trx.raw(`select gin_clean_pending_list('search_rows_matching')`);
+}

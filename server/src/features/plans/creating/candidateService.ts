@@ -1,0 +1,66 @@
+import {
+    closedForMealMessage,
+    instant,
+    mealHoursOf,
+    Refusal,
+    type InputOf,
+    type MealTime,
+    type OutputOf,
+    type PlanCandidate,
+    type Schedule,
+} from '@sevenish/contract';
+import {memoize, union} from 'es-toolkit';
+import type {Knex} from 'knex';
+import {DateTime} from 'luxon';
+import type {Actor, Context} from '../../../platform/context';
+import {requireLivePlace} from '../../places/placeQueries';
+import {cardsByIds, schedulesByIds} from '../../places/cards/splicedCards';
+
+function momentOf({date, time}: MealTime, zone: string): string {
+    const moment = DateTime.fromISO(`${date}T${time}`, {zone}).toJSDate().toISOString();
+    // A zone can carry the first or last date that the API takes into a year that it doesn't.
+    if (!instant().isValidSync(moment)) {
+        throw Refusal.ofField('date', 'Choose a day within the next year.');
+    }
+    return moment;
+}
+
+export async function getPlanCandidates(
+    context: Context,
+    actor: Actor,
+    {date, time, restaurantIds = [], withSaved}: InputOf<'getPlanCandidates'>,
+): Promise<OutputOf<'getPlanCandidates'>> {
+    const {db} = context;
+    const savedIds: string[] = withSaved
+        ? await db('savedPlaces').where({userId: actor.id}).orderBy('savedAt', 'desc').pluck('restaurant_id')
+        : [];
+    const ids = union(restaurantIds, savedIds);
+    const [cards, schedules] = await Promise.all([cardsByIds(context, ids), schedulesByIds(db, ids)]);
+    const startIn = memoize((zone: string) => momentOf({date, time}, zone));
+    const places = ids.flatMap((id): PlanCandidate[] => {
+        const [card, schedule] = [cards.get(id), schedules.get(id)];
+        if (!card || !schedule) {
+            return [];
+        }
+        const startsAt = startIn(schedule.timeZone);
+        return [{...card, startsAt, mealHours: mealHoursOf(schedule, startsAt)}];
+    });
+    return {places};
+}
+
+/** The places' schedules, in order. Refuses, under `field`, one that isn't listed or is known to be closed. */
+export async function requireFitForMeal(db: Knex, ids: string[], startsAt: string, field: string): Promise<Schedule[]> {
+    const schedules = await schedulesByIds(db, ids);
+    const fit: Schedule[] = [];
+    for (const id of ids) {
+        const schedule = schedules.get(id);
+        if (!schedule) {
+            throw Refusal.ofField(field, 'A place that you chose is no longer listed.');
+        }
+        if (mealHoursOf(schedule, startsAt) === 'closed') {
+            throw Refusal.ofField(field, closedForMealMessage(await requireLivePlace(db, id)));
+        }
+        fit.push(schedule);
+    }
+    return fit;
+}

@@ -1,0 +1,66 @@
+import {
+    id,
+    instant,
+    MEAL_MINUTES,
+    type InputOf,
+    type Page,
+    type Paging,
+    type Plan,
+    type PlanSummary,
+} from '@sevenish/contract';
+import {keyBy} from 'es-toolkit';
+import type {Actor, Context} from '../../platform/context';
+import {readPage, type PageOrder} from '../../platform/database/paging';
+import {runPrepared} from '../../platform/database/preparedReads';
+import {fromNow} from '../../platform/time/fromNow';
+import {TIER_VALUES} from '../happening/feed/shownQueries';
+import {specialDuring} from '../happening/feed/specialQueries';
+import {readCurrent} from './voting/closingService';
+import {jsonRows, memberOf, requireMember, selectPlans, type PlanRow} from './planQueries';
+import {toPlan, toPlanSummary, type PlanWithCards} from './views';
+
+// Long enough for a latecomer to find the directions.
+const LISTED_HOURS_AFTER_START = 6;
+
+const CARDS_COLUMN = `${jsonRows(`
+    select listed.id, card, schedule, ${specialDuring('listed.id', 'plan.starts_at', MEAL_MINUTES)} as special
+    from plan_places join search_rows as listed on listed.id = restaurant_id
+    where plan_id = plan.id`)} as cards`;
+
+const WHOLE_PLAN_BY = {
+    id: selectPlans('plan.id = :key', CARDS_COLUMN),
+    guestLinkHash: selectPlans('guest_link_hash = :key', CARDS_COLUMN),
+};
+const LISTED_PLANS = selectPlans('plan.id = any(:ids) and not hidden');
+const SOONEST_FIRST: PageOrder = {direction: 'asc', columns: {startsAt: instant(), planId: id()}};
+
+/** One statement. */
+export async function readWholePlan(
+    context: Context,
+    by: keyof typeof WHOLE_PLAN_BY,
+    key: string,
+    viewerId: string | null,
+): Promise<PlanWithCards | undefined> {
+    const values = {key, viewerId, ...TIER_VALUES};
+    const [plan] = await readCurrent(context, () => runPrepared<PlanWithCards>(context, WHOLE_PLAN_BY[by], values));
+    return plan;
+}
+
+export async function getPlan(context: Context, actor: Actor, input: InputOf<'getPlan'>): Promise<Plan> {
+    const {plan, me} = requireMember(await readWholePlan(context, 'id', input.id, actor.id), actor.id);
+    return toPlan(context, plan, me);
+}
+
+export async function listPlans(context: Context, actor: Actor, paging: Paging): Promise<Page<PlanSummary>> {
+    const memberships = context
+        .db('planVoters')
+        .where({userId: actor.id})
+        .where('startsAt', '>', fromNow(context, {hours: -LISTED_HOURS_AFTER_START}))
+        .select('startsAt', 'planId');
+    const page = await readPage<{planId: string}>(memberships, SOONEST_FIRST, paging);
+    const ids = page.items.map(({planId}) => planId);
+    const read = () => runPrepared<PlanRow>(context, LISTED_PLANS, {ids, viewerId: actor.id});
+    const plans = keyBy(ids.length > 0 ? await readCurrent(context, read) : [], plan => plan.id);
+    const items = ids.flatMap(planId => plans[planId] ?? []).map(plan => toPlanSummary(plan, memberOf(plan, actor.id)));
+    return {...page, items};
+}

@@ -1,0 +1,71 @@
+import type {InputOf, RatingSummary} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import type {Actor, Context} from '../../platform/context';
+import {defineLimit} from '../../platform/rateLimit';
+import {holdForReview, withdrawHold} from '../moderation/reportGroups/holdService';
+import {isOffensive} from '../moderation/textFilter';
+import {requireLivePlace} from '../places/placeQueries';
+import {changeRatings} from './ratingQueries';
+import {getRatingSummary, type RatingRow} from './readingService';
+import {copyOfRating} from './reportTarget';
+
+const countChange = defineLimit({
+    name: 'ratings',
+    times: 120,
+    perSeconds: 3600,
+    message: 'You’ve rated a lot of places. Please try again in an hour.',
+});
+
+/** Neither an edit nor removing it and rating afresh may undo a moderator's decision on a rating. */
+async function wasTakenDown(trx: Knex.Transaction, restaurantId: string, userId: string): Promise<boolean> {
+    const present: RatingRow | undefined = await trx('ratings').where({restaurantId, userId}).first();
+    if (present && !present.held) {
+        return present.hidden;
+    }
+    const decision = await trx('reports')
+        .join('reportGroups as g', 'g.id', 'groupId')
+        .where({authorId: userId, restaurantId, targetType: 'rating', targetHidden: true})
+        .first('g.id');
+    return decision !== undefined;
+}
+
+export async function ratePlace(
+    context: Context,
+    actor: Actor,
+    input: InputOf<'rateRestaurant'>,
+): Promise<RatingSummary> {
+    const {id: restaurantId, stars} = input;
+    const text = input.text ?? '';
+    await countChange(context, actor.id);
+    await requireLivePlace(context.db, restaurantId);
+    await context.db.transaction(trx =>
+        changeRatings(trx, [restaurantId], async () => {
+            const held = isOffensive(text) || (await wasTakenDown(trx, restaurantId, actor.id));
+            const now = context.clock.now();
+            const changes = {stars, text, held, hidden: held, updatedAt: now};
+            const [rating] = await trx('ratings')
+                .insert({...changes, restaurantId, userId: actor.id, createdAt: now}, '*')
+                .onConflict(['userId', 'restaurantId'])
+                .merge(changes);
+            const target = {targetType: 'rating', targetId: rating.id} as const;
+            await (held ? holdForReview(context, trx, target, copyOfRating(rating)) : withdrawHold(trx, target));
+        }),
+    );
+    return getRatingSummary(context, actor, input);
+}
+
+export async function removeRating(
+    context: Context,
+    actor: Actor,
+    {id: restaurantId}: InputOf<'removeRating'>,
+): Promise<void> {
+    await countChange(context, actor.id);
+    await context.db.transaction(trx =>
+        changeRatings(trx, [restaurantId], async () => {
+            const [removed] = await trx('ratings').where({restaurantId, userId: actor.id}).delete(['id']);
+            if (removed) {
+                await withdrawHold(trx, {targetType: 'rating', targetId: removed.id});
+            }
+        }),
+    );
+}

@@ -1,0 +1,76 @@
+import {calendarDate, choice, id, instant, line, parse, type Page, type Paging} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import {readPage, type PageOrder} from '../../platform/database/paging';
+import {textOf, type Values} from '../../console/parsers/values';
+
+export type ContentType = 'rating' | 'photo' | 'post';
+
+export interface Authored {
+    id: string;
+    authorId: string | null;
+    authorName: string | null;
+}
+
+interface Source {
+    table: string;
+    author: string;
+    words: string;
+    /** What waits for a moderator is neither published nor hidden, and stays in its queue. */
+    published: string;
+    hidden: string;
+    /** As in the index that serves the place's list elsewhere. */
+    order: PageOrder['columns'];
+}
+
+const SOURCES: Record<ContentType, Source> = {
+    rating: {
+        table: 'ratings',
+        author: 'userId',
+        words: 'item.text',
+        published: 'not item.hidden',
+        hidden: 'item.hidden and not item.held',
+        order: {'item.updatedAt': instant(), 'item.id': id()},
+    },
+    photo: {
+        table: 'photos',
+        author: 'uploaderId',
+        words: 'null',
+        published: `item.state = 'approved'`,
+        hidden: `item.rejection_reason = 'reported'`,
+        order: {'item.source': choice(['owner', 'community']), 'item.approvedAt': instant(), 'item.id': id()},
+    },
+    post: {
+        table: 'posts',
+        author: 'authorId',
+        words: 'item.title, item.body',
+        published: `item.state = 'live'`,
+        hidden: `item.state = 'hidden'`,
+        order: {'item.lastDate': calendarDate(), 'item.id': id()},
+    },
+};
+
+const searchText = line('The search', 140);
+
+export function contentOf(db: Knex, type: ContentType, restaurantId: string): Knex.QueryBuilder {
+    const {table, author} = SOURCES[type];
+    return db(`${table} as item`)
+        .leftJoin('users as author', 'author.id', `item.${author}`)
+        .where('item.restaurantId', restaurantId)
+        .select('item.*', 'author.id as authorId', 'author.displayName as authorName');
+}
+
+export function findContent<Row>(
+    db: Knex,
+    type: ContentType,
+    restaurantId: string,
+    query: Values,
+    paging: Paging,
+): Promise<Page<Row & Authored>> {
+    const {words, published, hidden, order} = SOURCES[type];
+    const items = contentOf(db, type, restaurantId).whereRaw(textOf(query, 'hidden') ? hidden : published);
+    const text = parse(searchText, textOf(query, 'text'));
+    if (text) {
+        items.whereRaw(`strpos(lower(concat_ws(' ', author.display_name, ${words})), lower(?)) > 0`, [text]);
+    }
+    return readPage(items, {direction: 'desc', columns: order}, paging);
+}

@@ -1,0 +1,124 @@
+import {boxCenter, boxWidth, EARTH_RADIUS_METERS, type Box} from '@sevenish/contract';
+import type {Context} from '../../platform/context';
+import {runPrepared} from '../../platform/database/preparedReads';
+import type {StoredCard} from '../places/cards/splicedCards';
+import type {Filter} from './filters';
+import {ringsOf} from './rings';
+import {sphereBounds, spherePoint} from '../places/searchRow/sphere';
+
+/** The most places that one request looks at when no index can answer its filters. */
+export const LONGEST_WALK = 5_000;
+
+const TRIAL_STEPS_PER_RESULT = 16;
+const CITY_DEGREES = 3;
+const FIRST_RING = 1_000 / EARTH_RADIUS_METERS;
+
+/** A place in the order of a search. Distances are chords of the unit sphere, from the box's centre. */
+export interface Position {
+    distance: number;
+    id: string;
+}
+
+export interface Hit extends Position, StoredCard {
+    featured: boolean;
+}
+
+export interface NearestQuery {
+    box: Box;
+    filters: Filter[];
+    after?: Position;
+    count: number;
+}
+
+export interface Found {
+    hits: Hit[];
+    /** Set when the search gave up before it had `count` hits or had covered the box. */
+    stoppedAt?: Position;
+}
+
+/** The conditions and values that every statement shares: in the box, and past the cursor. */
+function scopeOf({box, filters, after, count}: NearestQuery) {
+    const [west, south, east, north] = box;
+    const inBox = `lat between :south and :north and (lng >= :west ${west <= east ? 'and' : 'or'} lng <= :east)`;
+    const values = {west, south, east, north, center: spherePoint(boxCenter(box)), count, ...after};
+    return {
+        inScope: after ? `${inBox} and (cube_distance(point, :center), id) > (:distance, :id)` : inBox,
+        matches: filters.map(filter => filter.sql).join(' and '),
+        values: Object.assign(values, ...filters.map(filter => filter.values)),
+    };
+}
+
+// `offset 0` keeps the tie-break by id out of this scan, which would otherwise sort the whole box.
+function nearestFirst(card: string, inScope: string): string {
+    return `select id, point <-> :center as distance, featured, schedule, ${card} as card from search_rows
+        where point <@ :bounds and ${inScope} order by distance offset 0`;
+}
+
+function browse(context: Context, query: NearestQuery): Promise<Hit[]> {
+    const {inScope, values} = scopeOf(query);
+    const sql = `select * from (${nearestFirst('card', inScope)}) as nearest order by distance, id limit :count`;
+    return runPrepared(context, sql, {...values, bounds: sphereBounds(query.box)});
+}
+
+/** Tests the nearest places one by one, for at most that many steps. */
+async function walk(context: Context, query: NearestQuery, steps: number): Promise<Found> {
+    const {inScope, matches, values} = scopeOf(query);
+    const sql = `select * from (
+            select *, row_number() over (order by distance, id rows current row) = :steps as last
+            from (${nearestFirst(`case when ${matches} then card else '' end`, inScope)}) as nearest limit :steps
+        ) as walked where card <> '' or last limit :count`;
+    const rows = await runPrepared<Hit & {last: boolean}>(context, sql, {
+        ...values,
+        steps,
+        bounds: sphereBounds(query.box),
+    });
+    const hits = rows.filter(row => row.card);
+    return {hits, stoppedAt: hits.length < query.count ? rows.find(row => row.last) : undefined};
+}
+
+/** Asks the matching index, ring by ring. PostgreSQL reads a ring only while the page is not full. */
+function lookUp(context: Context, query: NearestQuery, firstRing: number): Promise<Hit[]> {
+    const {inScope, matches, values} = scopeOf(query);
+    const rings = ringsOf(query.box, firstRing);
+    const sql = `select found.*
+        from unnest(:inner::float8[], :outer::float8[], :cells::text[]) as ring (nearest, furthest, cover),
+        lateral (
+            select id, cube_distance(point, :center) as distance, featured, schedule, card from search_rows
+            where cells && (select ring.cover::int[]) and ${inScope} and ${matches}
+                and cube_distance(point, :center) >= ring.nearest and cube_distance(point, :center) < ring.furthest
+            order by distance, id limit :count
+        ) as found limit :count`;
+    return runPrepared(context, sql, {
+        ...values,
+        inner: rings.map(ring => ring.from),
+        outer: rings.map(ring => ring.to),
+        cells: rings.map(ring => `{${ring.cells}}`),
+    });
+}
+
+/** The first `count` matches in order of distance and id, by whichever path suits the filters. */
+export async function findNearest(context: Context, query: NearestQuery): Promise<Found> {
+    const {box, filters, count, after} = query;
+    if (filters.length === 0) {
+        return {hits: await browse(context, query)};
+    }
+    const inCity = Math.max(box[3] - box[1], boxWidth(box)) <= CITY_DEGREES;
+    const lookups = filters.filter(({indexed}) => indexed && (inCity || indexed !== 'rough'));
+    if (lookups.length === 0) {
+        return walk(context, query, LONGEST_WALK);
+    }
+    if (inCity && (lookups.length > 1 || lookups[0]?.indexed !== 'common')) {
+        return {hits: await lookUp(context, query, FIRST_RING + 2 * (after?.distance ?? 0))};
+    }
+    // A short walk often fills the page. If not, it shows how wide to make the rings where places are far apart.
+    const tryOut = (tried: Filter[]) => walk(context, {...query, filters: tried}, count * TRIAL_STEPS_PER_RESULT);
+    const trial = await tryOut(filters);
+    if (!trial.stoppedAt) {
+        return trial;
+    }
+    // Where many are cheap and none is open, the index would give a country's cheap places only for them all to fail.
+    const indexIsNoHelp = !inCity && lookups.length < filters.length && !(await tryOut(lookups)).stoppedAt;
+    return indexIsNoHelp
+        ? walk(context, query, LONGEST_WALK)
+        : {hits: await lookUp(context, query, FIRST_RING + 2 * trial.stoppedAt.distance)};
+}

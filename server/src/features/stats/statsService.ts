@@ -1,0 +1,14 @@
+import type {OutputOf} from '@sevenish/contract';
+import type {Actor, Context} from '../../platform/context';
+import {sharedBy} from '../photos/sharingService';
+import {savedBy} from '../lists/savedPlaceService';
+
+/** Counted from the person's own records each time. What a moderator turned down doesn't count. */
+export function getMyStats({db}: Context, {id: userId}: Actor): Promise<OutputOf<'getMyStats'>> {
+    return db.first(
+        db('ratings').where({userId}).whereRaw('(held or not hidden)').count().as('placesRated'),
+        sharedBy(db('photos as p'), userId).whereNot({state: 'rejected'}).count().as('photosShared'),
+        savedBy(db, userId).count().as('placesSaved'),
+        db('restaurants').where({createdBy: userId}).whereNot({status: 'hidden'}).count().as('placesAdded'),
+    );
+}

@@ -1,0 +1,47 @@
+import type {IncomingMessage} from 'node:http';
+import type {Duplex} from 'node:stream';
+import type {ReportTargetType} from '@sevenish/contract';
+import type {Router} from 'express';
+import type {Knex} from 'knex';
+import type {Actor, Context} from './context';
+import type {Handlers} from './http/endpoints';
+import type {Job} from './jobs/queue';
+
+/** A feature's share of exporting and deleting an account. */
+export interface PersonalData {
+    /** Its tables that refer to users. A test fails for such a table that no feature names. */
+    tables: string[];
+    /** Sections of the export by name, and the media keys of the files that go with them. */
+    export(context: Context, userId: string): Promise<{sections: Record<string, unknown>; mediaKeys?: string[]}>;
+    /** Runs as the person deletes their account: nobody may see their content afterwards. */
+    hide?(context: Context, trx: Knex.Transaction, userId: string): Promise<void>;
+    /** Runs before the user's row is deleted, for whatever the foreign keys don't take with it. */
+    purge?(context: Context, trx: Knex.Transaction, userId: string): Promise<void>;
+}
+
+/** What a report keeps of its target, so that an edit can't hide it from the moderators. */
+export interface ReportedCopy {
+    text: string;
+    authorId: string | null;
+    restaurantId: string | null;
+    photoId?: string;
+}
+
+export interface ReportTarget {
+    /** Undefined when the target doesn't exist or the reporter can't see it. */
+    copy(context: Context, reporter: Pick<Actor, 'id'>, id: string): Promise<ReportedCopy | undefined>;
+    setHidden(context: Context, trx: Knex.Transaction, id: string, hidden: boolean): Promise<void>;
+}
+
+/** Everything that a folder under features/ adds to the server. */
+export interface Feature {
+    handlers?: Partial<Handlers>;
+    /** Routes outside the contract: web pages and files. */
+    pages?(context: Context): Router | Promise<Router>;
+    upgrade?(context: Context, request: IncomingMessage, socket: Duplex, head: Buffer): void;
+    /** Runs after the migrations and before the first request. */
+    start?(context: Context): unknown;
+    jobs?: Job<never>[];
+    personalData?: PersonalData;
+    reportTargets?: Partial<Record<ReportTargetType, ReportTarget>>;
+}

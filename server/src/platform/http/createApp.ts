@@ -1,0 +1,51 @@
+import {fileURLToPath} from 'node:url';
+import {constants} from 'node:zlib';
+import {Refusal} from '@sevenish/contract';
+import compression from 'compression';
+import express, {type Express} from 'express';
+import type {Context} from '../context';
+import {pageHeaders} from '../html/headers';
+import {admitPages, refuseWhenFull} from './capacity';
+import {endpointRouter} from './endpoints';
+import {answerError} from './errors';
+import {logRequests} from './requestLog';
+
+// At their usual levels, gzip and brotli cost more than the search whose reply they shrink.
+const LIGHT_COMPRESSION = {level: 3, chunkSize: 65_536, brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}}};
+
+function staticFiles(folder: string): express.Handler {
+    return express.static(fileURLToPath(new URL(folder, import.meta.url)), {
+        setHeaders: response => response.setHeader('Cache-Control', 'public, max-age=600'),
+    });
+}
+
+export async function createApp(context: Context): Promise<Express> {
+    const {TRUST_PROXY} = context.settings;
+    const app = express().disable('x-powered-by').disable('etag');
+    try {
+        app.set('trust proxy', /^\d+$/.test(TRUST_PROXY) ? Number(TRUST_PROXY) : TRUST_PROXY);
+    } catch {
+        throw new Error('TRUST_PROXY must be the number of proxies, or their addresses with commas between them.');
+    }
+
+    app.use(logRequests(context), (_request, response, next) => {
+        // Android caches replies on disk unless told not to. Public files set a header of their own.
+        response.setHeader('Cache-Control', 'no-store').setHeader('X-Content-Type-Options', 'nosniff');
+        next();
+    });
+    app.use(refuseWhenFull(context), compression(LIGHT_COMPRESSION), endpointRouter(context));
+
+    app.use(pageHeaders(), admitPages(context));
+    app.use('/static/fonts', staticFiles('../../../../assets/fonts'));
+    app.use('/static', staticFiles('../../../public'), staticFiles('../../../../assets/brand'));
+    for (const feature of context.features) {
+        if (feature.pages) {
+            app.use(await feature.pages(context));
+        }
+    }
+
+    app.use(() => {
+        throw new Refusal('NOT_FOUND', 'There is nothing at this address.');
+    });
+    return app.use(answerError(context));
+}

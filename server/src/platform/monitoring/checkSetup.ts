@@ -1,0 +1,35 @@
+import {randomUUID} from 'node:crypto';
+import type {Knex} from 'knex';
+import type {MediaStore} from '../../adapters/media';
+import type {Context} from '../context';
+
+/** In another encoding, PostgreSQL refuses an emoji or counts its bytes against a text's limit. */
+async function requireUtf8(db: Knex): Promise<void> {
+    const {rows} = await db.raw('show server_encoding');
+    const [{serverEncoding}] = rows;
+    if (serverEncoding !== 'UTF8') {
+        throw new Error(
+            `DATABASE_URL names a database in ${serverEncoding}. Create one with: createdb -T template0 -E UTF8 -l C.UTF-8`,
+        );
+    }
+}
+
+async function tryStore(media: MediaStore): Promise<void> {
+    const key = `check-${randomUUID()}`;
+    await media.put(key, Buffer.from(key));
+    await media.get(key).finally(() => media.remove(key));
+}
+
+/** Finds at start-up what would otherwise fail for the first diner. Without mail or photos, the rest still serves. */
+export async function checkSetup({
+    db,
+    log,
+    mailer,
+    media,
+}: Pick<Context, 'db' | 'log' | 'mailer' | 'media'>): Promise<void> {
+    await requireUtf8(db);
+    // These errors can be quoted, since nobody's data took part.
+    const complainOf = (setting: string) => (error: NodeJS.ErrnoException) =>
+        log.error({setting, reason: error.message || error.code}, 'A service does not work');
+    await Promise.all([mailer.check().catch(complainOf('SMTP_URL')), tryStore(media).catch(complainOf('MEDIA_URL'))]);
+}

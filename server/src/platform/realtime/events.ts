@@ -1,0 +1,79 @@
+import {EventEmitter} from 'node:events';
+import type {Knex} from 'knex';
+import pg from 'pg';
+import {perServer, type Context} from '../context';
+import {clientConfig, SILENCE_LIMIT_MS} from '../database/connect';
+import {createJoiner, cutUp} from './eventPieces';
+
+const CHANNEL = 'sevenish';
+const RECONNECT_DELAY_MS = 500;
+const PULSE_MS = SILENCE_LIMIT_MS / 4;
+const GAP = Symbol('gap');
+
+/** The one connection on which a server hears every process, itself included. */
+export const bus = perServer(({settings, log, onClose}) => {
+    const events = new EventEmitter();
+    let client: pg.Client;
+    let next: NodeJS.Timeout | undefined;
+    let listening = false;
+
+    function setListening(value: boolean): void {
+        if (listening !== value) {
+            listening = value;
+            events.emit(GAP);
+        }
+    }
+
+    /** Repeated, so that a live connection is never silent and a dead one is found out. */
+    async function keepListening(connection: pg.Client): Promise<void> {
+        await connection.query(`listen ${CHANNEL}`);
+        setListening(true);
+        next = setTimeout(() => keepListening(connection).catch(() => connection.end()), PULSE_MS).unref();
+    }
+
+    async function listen(): Promise<void> {
+        client = new pg.Client(clientConfig(settings.DATABASE_URL, {serving: true}));
+        const join = createJoiner(text => events.emit(...(JSON.parse(text) as [string, unknown])));
+        client.on('notification', ({payload = ''}) => join(payload));
+        client.on('error', err => log.warn({err}, 'Lost the database listener'));
+        client.once('end', () => {
+            clearTimeout(next);
+            setListening(false);
+            next = setTimeout(() => listen().catch(() => client.end()), RECONNECT_DELAY_MS);
+        });
+        await client.connect();
+        await keepListening(client);
+    }
+
+    onClose(() => {
+        clearTimeout(next);
+        return client.removeAllListeners('end').end();
+    });
+    return {events, connected: listen(), isListening: () => listening};
+});
+
+export interface Topic<T> {
+    /** Inside a transaction, the event goes out at commit and never after a rollback. */
+    publish(db: Knex, event: T): Promise<void>;
+    subscribe(context: Context, listener: (event: T) => void): void;
+}
+
+export function defineTopic<T>(name: string): Topic<T> {
+    return {
+        async publish(db, event) {
+            const pieces = cutUp(JSON.stringify([name, event]));
+            // As lines, because an array would need each of JSON's quotes escaped.
+            await db
+                .raw('select pg_notify(?, piece) from string_to_table(?, ?) piece', [CHANNEL, pieces.join('\n'), '\n'])
+                .options({name: 'publish'});
+        },
+        subscribe(context, listener) {
+            bus(context).events.on(name, listener);
+        },
+    };
+}
+
+/** Fires as the listener drops and again as it returns. Events published in between are lost. */
+export function onBusGap(context: Context, listener: () => void): void {
+    bus(context).events.on(GAP, listener);
+}

@@ -1,0 +1,56 @@
+import {perServer} from '../context';
+import type {Job} from '../jobs/queue';
+import {fromNow} from '../time/fromNow';
+import {pushWhatWasMissed} from '../../features/chat/sending/messagePushes';
+import {createBatcher} from './batcher';
+import {HEARTBEAT_MS, type Connection} from './socket/Connection';
+
+/** How long a socket counts as open after its server last said so, in case that server dies. */
+export const PRESENCE_LIFE = {milliseconds: 3 * HEARTBEAT_MS};
+const DEPARTURES_PER_BATCH = 1000;
+
+interface Departure {
+    connection: Connection;
+    /** It ended with no goodbye, so the last frames may never have arrived. */
+    vanished: boolean;
+}
+
+/** Keeps the `sockets` table true, so that every server knows which phones need a push. */
+export const presence = perServer(context => {
+    const sockets = (connections: Connection[]) =>
+        context.db('sockets').whereRaw('id = any(?)', [connections.map(({id}) => id)]);
+    const warn = (err: unknown) => context.log.warn({err}, 'Could not record which sockets are open');
+
+    async function forget(departed: Departure[]): Promise<void> {
+        await sockets(departed.map(({connection}) => connection)).delete();
+        await pushWhatWasMissed(
+            context,
+            departed.flatMap(({connection, vanished}) =>
+                vanished ? {userId: connection.actor.id, since: connection.heardAt} : [],
+            ),
+        );
+    }
+
+    return {
+        renew: (open: Connection[]) =>
+            sockets(open)
+                .update({expiresAt: fromNow(context, PRESENCE_LIFE)})
+                .catch(warn),
+        departures: createBatcher<Departure>(DEPARTURES_PER_BATCH, departed => forget(departed).catch(warn)),
+    };
+});
+
+/** A server that died held pushes back for its sockets until they expired, so those go out now. */
+export const forgetSockets: Job = {
+    name: 'forget_sockets',
+    schedule: '* * * * *',
+    async run(context) {
+        const {rows} = await context.db.raw(
+            `with expired as (delete from sockets where expires_at < ? returning *)
+            select user_id, expires_at - ? * interval '1 millisecond' as since
+            from expired join sessions on sessions.id = session_id where ticket_hash is null`,
+            [context.clock.now(), PRESENCE_LIFE.milliseconds + HEARTBEAT_MS],
+        );
+        await pushWhatWasMissed(context, rows);
+    },
+};

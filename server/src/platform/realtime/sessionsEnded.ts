@@ -1,0 +1,3 @@
+import {defineTopic} from './events';
+
+export const sessionsEnded = defineTopic<{sessionIds: string[]}>('sessionsEnded');

@@ -1,0 +1,45 @@
+import {CLOSE_CODES, MAX_CLIENT_ID_LENGTH, outgoingMessageSchema, parse, Refusal} from '@sevenish/contract';
+import {attempt} from 'es-toolkit';
+import {RateLimiterMemory} from 'rate-limiter-flexible';
+import {perServer, type Context} from '../../context';
+import type {Connection} from './Connection';
+import {messageQueue} from '../../../features/chat/sending/messageQueue';
+
+export const FRAME_LIMIT = {points: 300, duration: 10};
+
+// Each server counts for itself: a shared count would cost more than storing the message.
+const frameLimiter = perServer(() => new RateLimiterMemory(FRAME_LIMIT));
+
+/** Counts a frame against its sender. One too many ends the socket, so that no later message overtakes it. */
+export async function admitFrame(context: Context, connection: Connection): Promise<boolean> {
+    try {
+        await frameLimiter(context).consume(connection.actor.id);
+    } catch {
+        if (connection.isOpen) {
+            connection.refuse(new Refusal('RATE_LIMITED', 'You’re sending too fast. Wait a few seconds.'));
+            connection.close(CLOSE_CODES.tooFrequent);
+        }
+        return false;
+    }
+    return true;
+}
+
+export function answerFrame(context: Context, connection: Connection, text: string): void {
+    const [, frame] = attempt<{type?: unknown; clientId?: unknown} | null, Error>(() => JSON.parse(text));
+    try {
+        if (frame?.type === 'ping') {
+            connection.send({type: 'pong'});
+        } else if (frame?.type === 'message') {
+            messageQueue(context).add(connection, parse(outgoingMessageSchema, frame));
+        } else {
+            throw new Refusal('INVALID_INPUT', 'A frame must be a JSON object whose type is message or ping.');
+        }
+    } catch (error) {
+        const clientId =
+            typeof frame?.clientId === 'string' ? frame.clientId.slice(0, MAX_CLIENT_ID_LENGTH) : undefined;
+        connection.refuse(
+            error instanceof Refusal ? error : new Refusal('INVALID_INPUT', 'This frame could not be read.'),
+            clientId,
+        );
+    }
+}

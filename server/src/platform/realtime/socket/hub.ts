@@ -1,0 +1,69 @@
+import {CLOSE_CODES} from '@sevenish/contract';
+import {perServer} from '../../context';
+import {bus, onBusGap} from '../events';
+import {sessionsEnded} from '../sessionsEnded';
+import {onDelivery} from '../deliveries';
+import {HEARTBEAT_MS, type Connection} from './Connection';
+import {messageQueue} from '../../../features/chat/sending/messageQueue';
+import {presence} from '../presence';
+
+const SOCKETS_PER_PERSON = 20;
+
+/** The sockets that this server holds. */
+export const hub = perServer(context => {
+    const byPerson = new Map<string, Connection[]>();
+    const all = () => [...byPerson.values()].flat();
+    let stopping = false;
+
+    function add(connection: Connection): void {
+        const own = [...(byPerson.get(connection.actor.id) ?? []), connection];
+        byPerson.set(connection.actor.id, own);
+        own.at(-1 - SOCKETS_PER_PERSON)?.close(CLOSE_CODES.tooFrequent);
+    }
+
+    function remove(connection: Connection, {vanished}: {vanished: boolean}): void {
+        const own = byPerson.get(connection.actor.id);
+        if (!own?.includes(connection)) {
+            return;
+        }
+        if (own.length === 1) {
+            byPerson.delete(connection.actor.id);
+        } else {
+            byPerson.set(
+                connection.actor.id,
+                own.filter(other => other !== connection),
+            );
+        }
+        presence(context).departures.add({connection, vanished});
+    }
+
+    onDelivery(context, ({userIds, frame, exceptSocketId}) => {
+        for (const userId of userIds) {
+            byPerson.get(userId)?.forEach(connection => connection.id !== exceptSocketId && connection.send(frame));
+        }
+    });
+
+    sessionsEnded.subscribe(context, ({sessionIds}) =>
+        all()
+            .filter(({actor}) => sessionIds.includes(actor.sessionId))
+            .forEach(connection => connection.close(CLOSE_CODES.sessionEnded)),
+    );
+
+    // Frames and sign-outs go unheard in a gap. Connecting again proves the session and fetches what was missed.
+    onBusGap(context, () => all().forEach(connection => connection.close(CLOSE_CODES.restarting)));
+
+    const renewal = setInterval(() => presence(context).renew(all()), HEARTBEAT_MS);
+
+    context.onClose(async () => {
+        stopping = true;
+        clearInterval(renewal);
+        await messageQueue(context).finish();
+        for (const connection of all()) {
+            connection.close(CLOSE_CODES.restarting);
+            remove(connection, {vanished: false});
+        }
+        await presence(context).departures.drained();
+    });
+
+    return {add, remove, isAccepting: () => !stopping && bus(context).isListening()};
+});

@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import {spawnSync} from 'node:child_process';
+import {homedir} from 'node:os';
+import {join} from 'node:path';
+import {test} from 'node:test';
+import {fileURLToPath} from 'node:url';
+import {quietPort} from '../../test/ports';
+import {readSettings} from './settings';
+
+const GOOD = {
+    DATABASE_URL: 'postgresql://sevenish@/sevenish?host=/var/run/postgresql',
+    PUBLIC_URL: 'https://sevenish.test/',
+    SECRET_KEY: 'k'.repeat(32),
+    SMTP_URL: 'smtp://127.0.0.1:2525',
+    MAIL_FROM: 'Sevenish <hello@sevenish.test>',
+};
+
+function complaintsAbout(environment) {
+    try {
+        readSettings(environment);
+    } catch ({fields}) {
+        return fields;
+    }
+    assert.fail(`Accepted: ${JSON.stringify(environment)}`);
+}
+
+test('by default it listens on loopback, trusts no other proxy and serves no metrics', () => {
+    const {HOST, TRUST_PROXY, METRICS_PORT, PUBLIC_URL} = readSettings({...GOOD, METRICS_PORT: ''});
+    assert.deepEqual(
+        [HOST, TRUST_PROXY, METRICS_PORT, PUBLIC_URL],
+        ['127.0.0.1', 'loopback', undefined, 'https://sevenish.test'],
+    );
+});
+
+test('photos are kept outside the clone by default, so an upgrade into a new folder loses none', () => {
+    assert.equal(fileURLToPath(readSettings(GOOD).MEDIA_URL), join(homedir(), 'sevenish-media'));
+});
+
+test('other spellings of a setting mean the same', () => {
+    assert.deepEqual(
+        readSettings({...GOOD, PUBLIC_URL: ' HTTPS://Sevenish.test:443/', LOG_LEVEL: 'INFO'}),
+        readSettings(GOOD),
+    );
+});
+
+test('all missing settings are named at once', () => {
+    assert.deepEqual(
+        complaintsAbout({}),
+        Object.fromEntries(Object.keys(GOOD).map(name => [name, `${name} is not set.`])),
+    );
+    assert.deepEqual(complaintsAbout({...GOOD, GOOGLE_CLIENT_ID: 'id'}), {
+        GOOGLE_CLIENT_SECRET: 'GOOGLE_CLIENT_SECRET is needed with GOOGLE_CLIENT_ID.',
+    });
+});
+
+test('a bad setting is named, and its value is not repeated', () => {
+    for (const [name, value] of [
+        ['DATABASE_URL', 'mysql://localhost/sevenish'],
+        ['DATABASE_URL', 'postgresql://sevenish:pass/word@localhost/sevenish'],
+        ['PUBLIC_URL', 'http://sevenish.test'],
+        ['PUBLIC_URL', 'https://sevenish.test/app'],
+        ['SECRET_KEY', 'hunter2'],
+        ['SMTP_URL', 'smtp://user:pass#word@mail.test'],
+        ['MAIL_FROM', 'Sevenish'],
+        ['PORT', 'eighty'],
+        ['METRICS_PORT', '70000'],
+        ['MEDIA_URL', 'file://media'],
+        ['MEDIA_URL', 's3://key:se/cret@bucket'],
+        ['GEOCODER_URL', 'photon:2322'],
+        ['LOG_LEVEL', 'loud'],
+        ['OPERATOR_EMAIL', 'nobody'],
+    ]) {
+        const complaint = complaintsAbout({...GOOD, [name]: value})[name];
+        assert.ok(complaint.startsWith(name) && !complaint.includes(value), complaint);
+    }
+});
+
+test('a server that can’t reach its database says so in one line, and exits with 1', async () => {
+    const env = {
+        ...GOOD,
+        DATABASE_URL: `postgresql://sevenish:hunter2@127.0.0.1:${await quietPort()}/sevenish`,
+        MEDIA_URL: 'file:///nowhere',
+    };
+    const main = fileURLToPath(new URL('../main.ts', import.meta.url));
+    const {status, stdout, stderr} = spawnSync(process.execPath, ['--import', 'tsx', main], {env, encoding: 'utf8'});
+    assert.match(stdout + stderr, /^Can’t use the database \(connect ECONNREFUSED [\d.:]+\)\. .* DATABASE_URL\.\n$/);
+    assert.equal(status, 1);
+});

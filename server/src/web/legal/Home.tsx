@@ -1,0 +1,18 @@
+import type {ReactElement} from 'react';
+import {HOME_PATH} from '../../console/paths';
+import {LegalPage} from './LegalPage';
+import type {Operator} from '../../platform/operator';
+
+export function Home({operator}: {operator: Operator}): ReactElement {
+    return (
+        <LegalPage title="Find a place. Agree on it. Go." operator={operator}>
+            <p>
+                Sevenish is a free phone app in which friends find an open restaurant, see what’s on nearby and vote on
+                where to eat. It has no trackers, and never stores where you are.
+            </p>
+            <a className="button quiet wide" href={HOME_PATH}>
+                Sign in as an owner or moderator
+            </a>
+        </LegalPage>
+    );
+}

@@ -1,0 +1,94 @@
+import {ACCOUNT_PAGES, DELETION_DAYS, MINIMUM_AGE} from '@sevenish/contract';
+import type {ReactElement} from 'react';
+import {SESSION_IDLE_DAYS} from '../../features/accounts/sessions/sessionService';
+import {LegalPage} from './LegalPage';
+import type {Operator} from '../../platform/operator';
+
+const STORED = {
+    'Your account': `Your e-mail address, date of birth and settings, and the id that Apple or Google gives you if you
+        sign in with them. Other diners see only your name and profile photo. Someone who already knows your address
+        can learn that it has an account by sending it a friend request.`,
+    'Your phones': `When each one signed in, and its notification token if it has one. A phone is signed out after
+        ${SESSION_IDLE_DAYS} days without use.`,
+    'Ratings and photos': `Shown to others with your name. Camera data, including where a photo was taken, is removed
+        before it leaves your phone. Until a photo is approved, only you and the moderators see it. Afterwards anyone
+        with its link can.`,
+    'Friends, blocks and saved places': `Kept for your own lists, with your invite link and how often it was used.
+        Nobody is told that you blocked them.`,
+    Messages: `Stored on our server, and not end-to-end encrypted. Moderators are shown only messages that someone
+        reported. A restaurant that you write to sees your name.`,
+    Plans: `The title, places, time, members and votes. Members see who is in the plan, who has voted and the counts.
+        Anyone with its guest link sees the counts and the organiser’s first name. A guest gives a first name and votes,
+        and both are erased a day after the meal.`,
+    'Surveys, claims and added places': `A restaurant sees its survey’s totals, and not who answered. Moderators see the
+        places that you add, and the name, role and business address in a claim.`,
+    Reports: `Your reason and note, with a copy of what you reported, and which moderator decided it. The person
+        reported isn’t told who you are.`,
+    'Moderators’ decisions': `A log of what was decided about your account and what you sent in. It holds none of your
+        words, and no longer points to you once your account is erased.`,
+    'Unsent console forms': `If an owner or moderator sends a form after their session has ended, we keep it for about a
+        day, and show it only to them.`,
+};
+
+export function Privacy({operator}: {operator: Operator}): ReactElement {
+    return (
+        <LegalPage title="Privacy" operator={operator}>
+            <p className="notice good">
+                Sevenish has no ad trackers and no analytics, and it keeps no record of where you are.
+            </p>
+
+            <h2>Your location</h2>
+            <p>
+                Your exact position stays on your phone. To find places, the app sends us a map area rounded to about
+                250 metres, which we neither store nor log. If you allow it, we remember your home area: a city’s name
+                and bounds. Turning that off in Settings erases it. Sponsored cards depend on the area that you are
+                looking at, never on who you are.
+            </p>
+
+            <h2>What we store, and who sees it</h2>
+            <dl>
+                {Object.entries(STORED).map(([subject, account]) => (
+                    <div key={subject}>
+                        <dt>{subject}</dt>
+                        <dd>{account}</dd>
+                    </div>
+                ))}
+            </dl>
+            <p>
+                To limit abuse we count requests for about a day, under a keyed hash of your network address, e-mail
+                address or account. Sevenish’s logs hold none of these. These web pages set only the cookies that
+                signing in and voting need.
+            </p>
+
+            <h2>Other companies</h2>
+            <ul>
+                <li>
+                    The map is Apple’s on iPhones and Google’s on Android. They learn which area you view, and Google’s
+                    map also sends Google data about your device and how the map is used.
+                </li>
+                <li>If you sign in with Apple or Google, they learn that you use Sevenish.</li>
+                <li>Our hosting and e-mail providers carry data for us.</li>
+                <li>Push notifications pass through Apple or Google, without the text of your messages.</li>
+                <li>
+                    A menu, a social link or a live camera loads from its own site, which sees your network address.
+                </li>
+            </ul>
+
+            <h2>Children</h2>
+            <p>
+                Sevenish is for people aged {MINIMUM_AGE} and over. When someone younger tries to sign up, we keep
+                neither their date of birth nor their address. Any sign-up that is left unfinished is erased within an
+                hour.
+            </p>
+
+            <h2>Taking your data, or leaving</h2>
+            <p>
+                In Settings, Export my data gives you one file with your data and photos. You can delete your account
+                there or <a href={ACCOUNT_PAGES.deletion}>on the web</a>. That signs you out everywhere and hides your
+                content at once. Everything is erased within {DELETION_DAYS} days, including the copies in reports.
+                Places that you added stay, without your name. Any backups of the server hold your data until they are
+                replaced.
+            </p>
+        </LegalPage>
+    );
+}
