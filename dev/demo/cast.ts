@@ -1,7 +1,7 @@
 import {deburr, range} from 'es-toolkit';
-import type {Actor, Context} from '../../server/src/platform/context';
-import {openSession} from '../../server/src/features/accounts/sessions/sessionService';
 import {createUser} from '../../server/src/features/accounts/profile/userQueries';
+import {openSession} from '../../server/src/features/accounts/sessions/sessionService';
+import type {Actor, Context} from '../../server/src/platform/context';
 import {TEST_LOGINS, type LoginName} from './logins';
 
 // The lengths share no factor, so pairing them in step repeats no name.

@@ -1,11 +1,12 @@
 import {addDays, POST_LIMITS, type Area} from '@sevenish/contract';
 import {groupBy} from 'es-toolkit';
 import {updateAccount} from '../../server/src/features/accounts/profile/accountService';
-import {localDay} from '../../server/src/platform/time/localDay';
 import {createPost} from '../../server/src/features/happening/posts/postingService';
 import {saveSponsoredCard} from '../../server/src/features/happening/sponsored/sponsoredCardService';
+import {localDay} from '../../server/src/platform/time/localDay';
 import type {Demo} from './Demo';
 import {FERNHILL} from './geography';
+import {DEMO_MODERATOR} from './logins';
 import type {DemoPlace} from './places';
 import {EVENT_NOTES, HOUSE_POSTS, KITCHEN_POSTS, ONE_OFF_POSTS, type DemoPost} from './posts';
 
@@ -20,9 +21,13 @@ export async function seedHappening({context, areas, cast, places, known}: Demo)
     const post = ({id, owner}: DemoPlace, fields: DemoPost, date: string, repeatsUntil?: string) =>
         createPost({...context, clock: {now: () => now}}, owner!, {...fields, restaurantId: id, date, repeatsUntil});
     const sponsor = ({id}: DemoPlace, area: Area, headline: string) =>
-        db.transaction(trx =>
-            saveSponsoredCard(trx, {restaurantId: id, areaId: area.id, headline, startDate: today, endDate: inAYear}),
-        );
+        saveSponsoredCard(context, DEMO_MODERATOR, {
+            restaurantId: id,
+            areaId: area.id,
+            headline,
+            startDate: today,
+            endDate: inAYear,
+        });
 
     for (const [name, weekdays, fields] of HOUSE_POSTS) {
         await Promise.all(weekdays.map(weekday => post(known[name], fields, next(weekday), inAYear)));

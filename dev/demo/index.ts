@@ -1,6 +1,6 @@
 import {keyBy, mapValues} from 'es-toolkit';
+import {createArea} from '../../server/src/features/areas/editQueries';
 import type {Context} from '../../server/src/platform/context';
-import {createArea} from '../../server/src/features/areas/areaService';
 import {seedCast} from './cast';
 import {seedConsole} from './console';
 import {seedContributions} from './contributions';

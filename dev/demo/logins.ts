@@ -1,3 +1,4 @@
+import type {ConsoleActor} from '../../server/src/features/moderation/moderator';
 import type {TestLogin} from '../preview/api';
 
 export const TEST_LOGINS = {
@@ -10,3 +11,5 @@ export const TEST_LOGINS = {
 } satisfies Record<string, TestLogin>;
 
 export type LoginName = keyof typeof TEST_LOGINS;
+
+export const DEMO_MODERATOR: ConsoleActor = {email: TEST_LOGINS.moderator.email, userId: null, moderates: true};

@@ -1,7 +1,8 @@
 import {Refusal} from '@sevenish/contract';
 import type {Knex} from 'knex';
+import {placeNotFound} from '../../server/src/features/places/placeQueries';
+import type {PlaceRow} from '../../server/src/features/places/tables';
 import type {Actor} from '../../server/src/platform/context';
-import {placeNotFound, type PlaceRow} from '../../server/src/features/places/placeQueries';
 
 export async function actorAt(db: Knex, email: string): Promise<Actor> {
     const actor = await db('users')

@@ -1,5 +1,5 @@
-import {Router} from 'express';
 import {startCase} from 'es-toolkit';
+import {Router} from 'express';
 import type {Context} from '../../server/src/platform/context';
 import {Document, sendPage} from '../../server/src/platform/html/Page';
 import {PREVIEW_PATH} from '../preview/api';

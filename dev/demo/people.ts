@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import type {Context} from '../../server/src/platform/context';
-import {fromNow} from '../../server/src/platform/time/fromNow';
+import {sendMessages} from '../../server/src/features/chat/sending/sendingService';
+import type {Side} from '../../server/src/features/chat/tables';
 import {startConversation} from '../../server/src/features/chat/threads/conversationService';
 import {markRead} from '../../server/src/features/chat/threads/readStateService';
-import {sendMessages} from '../../server/src/features/chat/sending/sendingService';
-import type {Side} from '../../server/src/features/chat/threads/sideQueries';
 import {acceptFriendRequest, sendFriendRequest} from '../../server/src/features/friends/requestService';
+import type {Context} from '../../server/src/platform/context';
+import {fromNow} from '../../server/src/platform/time/fromNow';
 import type {DemoPerson} from './cast';
 import type {Demo} from './Demo';
 import type {DemoPlace} from './places';

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {tierAllows, type Perk, type Point} from '@sevenish/contract';
 import {deburr, kebabCase, pick} from 'es-toolkit';
-import type {Context} from '../../server/src/platform/context';
 import {createPlaces, type NewPlaceRow} from '../../server/src/features/places/editing/editQueries';
+import type {Context} from '../../server/src/platform/context';
 import {DEMO_CAMERA_PATH} from '../preview/api';
 import type {Cast, DemoPerson} from './cast';
 import {createDice} from './dice';

@@ -1,8 +1,8 @@
 import {Refusal, type Vote} from '@sevenish/contract';
 import {DateTime} from 'luxon';
-import type {Actor, Context} from '../../server/src/platform/context';
-import {voteInPlan} from '../../server/src/features/plans/voting/ballotService';
 import {createPlan} from '../../server/src/features/plans/creating/creationService';
+import {voteInPlan} from '../../server/src/features/plans/voting/ballotService';
+import type {Actor, Context} from '../../server/src/platform/context';
 import type {Demo} from './Demo';
 import {TEST_LOGINS} from './logins';
 import {actorAt, placeNamed} from './lookups';

@@ -1,6 +1,6 @@
 import {DateTime} from 'luxon';
-import type {Context} from '../../server/src/platform/context';
 import {getMyInvite} from '../../server/src/features/friends/inviteService';
+import type {Context} from '../../server/src/platform/context';
 import type {Destination, Route, RouteParameters} from '../../src/definitions/routes';
 import {TEST_LOGINS} from '../demo/logins';
 import {actorAt, placeNamed} from '../demo/lookups';

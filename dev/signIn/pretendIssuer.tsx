@@ -5,9 +5,9 @@ import {fileURLToPath} from 'node:url';
 import express, {type RequestHandler, type Response} from 'express';
 import {OAuth2Issuer, OAuth2Service} from 'oauth2-mock-server';
 import type {ReactElement} from 'react';
-import {formBody} from '../../server/src/platform/http/bodies';
 import {Field} from '../../server/src/platform/html/Field';
 import {Document, sendPage} from '../../server/src/platform/html/Page';
+import {formBody} from '../../server/src/platform/http/bodies';
 
 export type Fields = Record<string, string>;
 

@@ -2,13 +2,16 @@ import type {IncomingMessage} from 'node:http';
 import type {Duplex} from 'node:stream';
 import type {Express} from 'express';
 import {consoleFeature} from './console';
+import {features} from './features';
+import {builtIns} from './platform/builtIns';
 import type {Context, ServerParts} from './platform/context';
 import {migrate} from './platform/database/migrate';
-import {features} from './features';
 import {createApp} from './platform/http/createApp';
-import {bus} from './platform/realtime/events';
 import {startJobs} from './platform/jobs/queue';
 import {serveMetrics} from './platform/monitoring/metrics';
+import {bus} from './platform/realtime/events';
+import {upgradeToSocket} from './platform/realtime/socket/upgrade';
+import {web} from './web';
 
 export interface Server {
     context: Context;
@@ -23,7 +26,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     const closingTasks: (() => unknown)[] = [];
     const context: Context = {
         ...parts,
-        features: [...features, consoleFeature],
+        features: [builtIns, ...features, web, consoleFeature],
         onClose: task => closingTasks.unshift(task),
     };
 
@@ -41,7 +44,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     return {
         context,
         app,
-        upgrade: (...handshake) => context.features.forEach(feature => feature.upgrade?.(context, ...handshake)),
+        upgrade: (...handshake) => upgradeToSocket(context, ...handshake),
         async close() {
             for (const task of closingTasks.splice(0)) {
                 await task();

@@ -7,10 +7,10 @@ import {createPushRelay} from './adapters/push';
 import {createServer} from './createServer';
 import {connect} from './platform/database/connect';
 import {listen} from './platform/http/listen';
-import {runCommand} from './runCommand';
 import {checkSetup} from './platform/monitoring/checkSetup';
 import {createLog, logStrayErrors} from './platform/monitoring/log';
 import {readSettings} from './platform/settings';
+import {runCommand} from './runCommand';
 
 // Under the 30 seconds after which supervisors usually kill a process.
 const DRAIN_LIMIT_MS = 25_000;

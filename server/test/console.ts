@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import type {FormBrowser} from '../../dev/signIn/FormBrowser';
 import {walkConsoleSignIn} from '../../dev/signIn/walkConsoleSignIn';
-import {addModerator} from '../src/features/moderation/moderatorQueries';
 import {ownerPath} from '../src/console/paths';
+import {addModerator} from '../src/features/moderation/moderatorQueries';
 import type {NewPlaceRow} from '../src/features/places/editing/editQueries';
 import {addPerson, newAddress} from './people';
 import {addPlace} from './places';

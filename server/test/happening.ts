@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {boxAround, type PostForm, type SponsoredCardForm} from '@sevenish/contract';
-import {localDay} from '../src/platform/time/localDay';
 import {createPost} from '../src/features/happening/posts/postingService';
 import {saveSponsoredCard} from '../src/features/happening/sponsored/sponsoredCardService';
 import type {NewPlaceRow} from '../src/features/places/editing/editQueries';
-import type {PlaceRow} from '../src/features/places/placeQueries';
-import {addPerson} from './people';
+import type {PlaceRow} from '../src/features/places/tables';
+import {localDay} from '../src/platform/time/localDay';
+import {addPerson, MODERATOR} from './people';
 import {addArea, addPlace, TOWN_CENTER} from './places';
 import type {TestServer} from './server';
 
@@ -31,8 +31,8 @@ export function addPost({context}: Server, place: PlaceRow, fields: Partial<Post
 }
 
 /** Unless told otherwise, for today alone and in the place's own area. */
-export function addSponsoredCard({context}: Server, place: PlaceRow, fields: Partial<SponsoredCardForm> = {}) {
+export async function addSponsoredCard({context}: Server, place: PlaceRow, fields: Partial<SponsoredCardForm> = {}) {
     const {date} = localDay(place.timeZone, context.clock.now());
     const card = {restaurantId: place.id, areaId: place.areaId!, headline: 'A counter for eight'};
-    return context.db.transaction(trx => saveSponsoredCard(trx, {...card, startDate: date, endDate: date, ...fields}));
+    return (await saveSponsoredCard(context, MODERATOR, {...card, startDate: date, endDate: date, ...fields})).card;
 }

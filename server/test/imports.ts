@@ -3,6 +3,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, beforeEach} from 'node:test';
 import {pick} from 'es-toolkit';
+import {features} from '../src/features';
 import {importFile} from '../src/features/imports/importService';
 import {placesWithHours} from '../src/features/places/placeQueries';
 import {createTestDatabase} from './database';
@@ -26,7 +27,11 @@ export async function importWorkshop() {
         empty,
         save,
         load: async (content, {name = undefined, ...options} = {}) =>
-            importFile(db, await save(content, name), {area: 'Alder', now: new Date('2027-01-07T17:00Z'), ...options}),
+            importFile({db, features}, await save(content, name), {
+                area: 'Alder',
+                now: new Date('2027-01-07T17:00Z'),
+                ...options,
+            }),
         async places(...fields) {
             const rows = await placesWithHours(db).orderBy(['name', 'lat', 'status']);
             return rows.map(row => pick(row, ['name', ...fields]));

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {signAccessToken} from '../src/features/accounts/sessions/accessTokens';
 import {createUser} from '../src/features/accounts/profile/userQueries';
+import {signAccessToken} from '../src/features/accounts/sessions/accessTokens';
+import type {ConsoleActor} from '../src/features/moderation/moderator';
 import {createClient} from './client';
 import type {TestServer} from './server';
 
@@ -28,3 +29,5 @@ export async function addPerson(
 }
 
 export type TestPerson = Awaited<ReturnType<typeof addPerson>>;
+
+export const MODERATOR: ConsoleActor = {email: 'moderator@sevenish.test', userId: null, moderates: true};

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {readdir} from 'node:fs/promises';
 import sharp from 'sharp';
-import type {Context} from '../src/platform/context';
 import {reviewPhotos, type PhotoDecision} from '../src/features/photos/reviewService';
+import type {Context} from '../src/platform/context';
+import {MODERATOR} from './people';
 
 /** A JPEG as a phone saves it, with the place and the camera in its EXIF and XMP. Its stored top left corner is red. */
 export function cameraPhoto({width = 640, height = 480, orientation = 1} = {}) {
@@ -36,7 +37,7 @@ export async function assertBare(bytes: Uint8Array) {
 }
 
 export function decidePhotos({context}: {context: Context}, ...decisions: PhotoDecision[]) {
-    return context.db.transaction(trx => reviewPhotos(context, trx, decisions));
+    return reviewPhotos(context, MODERATOR, decisions);
 }
 
 export async function storedFiles({mediaFolder}: {mediaFolder: string}) {

@@ -1,16 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import {areaHolding, boxAround, EARTH_RADIUS_METERS, type HoursRow, type Point} from '@sevenish/contract';
-import type {Context} from '../src/platform/context';
-import {takeTurns} from '../src/platform/database/advisoryLock';
 import {allAreas} from '../src/features/areas/areaQueries';
-import {createArea, type AreaDetails} from '../src/features/areas/areaService';
+import {createArea, type AreaDetails} from '../src/features/areas/editQueries';
 import {
     createPlaces,
     updatePlace,
     type NewPlaceRow,
     type PlaceChanges,
 } from '../src/features/places/editing/editQueries';
-import type {PlaceRow} from '../src/features/places/placeQueries';
+import type {PlaceRow} from '../src/features/places/tables';
+import type {Context} from '../src/platform/context';
+import {advisoryLock} from '../src/platform/database/advisoryLock';
 
 type Server = {context: Pick<Context, 'db' | 'clock'>};
 
@@ -34,7 +34,7 @@ export function addArea({context}: Server, area: AreaDetails = TOWN) {
 export function addPlaces({context}: Server, given: Partial<NewPlaceRow>[]) {
     const places = given.map(place => ({name: 'Night Owl Noodles', ...TOWN_CENTER, status: 'live' as const, ...place}));
     return context.db.transaction(async trx => {
-        await takeTurns(trx, 'test areas');
+        await advisoryLock(trx, 'test areas');
         const areas = await allAreas(trx);
         for (const place of places) {
             if (!place.areaId && !areaHolding(areas, place)) {

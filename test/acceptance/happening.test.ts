@@ -1,5 +1,5 @@
 import {boxAround} from '@sevenish/contract';
-import {addPost, addSponsoredCard, addPremiumPlace} from '../../server/test/happening';
+import {addPost, addPremiumPlace, addSponsoredCard} from '../../server/test/happening';
 import {addPerson} from '../../server/test/people';
 import {addArea, TOWN} from '../../server/test/places';
 import {expect, test} from '../support/browser';

@@ -18,7 +18,7 @@ after(server.stop);
 const diner = await addPerson(server);
 
 async function importAll(name, area) {
-    const report = await importFile(server.db, dataFile(name), {area, now: server.clock.now()});
+    const report = await importFile(server.context, dataFile(name), {area, now: server.clock.now()});
     const skipped = mapValues(report.skipped, rows => rows.length);
     const {added, updated, unchanged, held, doubtful} = report;
     assert.equal(sum([added, updated, unchanged, held, doubtful, ...Object.values(skipped)]), report.rows);

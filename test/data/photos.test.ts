@@ -5,7 +5,7 @@ import {after, test} from 'node:test';
 import {meanBy} from 'es-toolkit';
 import exifr from 'exifr';
 import sharp from 'sharp';
-import {readPhotoFile} from '../../server/src/features/photos/fileRoutes';
+import {readPhotoFile} from '../../server/src/features/photos/files';
 import {addPerson} from '../../server/test/people';
 import {assertBare, storedFiles} from '../../server/test/photos';
 import {addPlace} from '../../server/test/places';

@@ -1,4 +1,4 @@
-import {test as base, expect, type BrowserContext, type BrowserContextOptions} from '@playwright/test';
+import {expect, test as base, type BrowserContext, type BrowserContextOptions} from '@playwright/test';
 import {remove} from 'es-toolkit';
 import express from 'express';
 import {PHONE_CONTEXT} from '../../dev/drive/phone';

@@ -1,10 +1,11 @@
 import type {Photo} from '@sevenish/contract';
 import {range} from 'es-toolkit';
-import type {Context} from '../../../server/src/platform/context';
 import {reviewPhotos, type PhotoDecision} from '../../../server/src/features/photos/reviewService';
 import {uploadPhoto} from '../../../server/src/features/photos/sharingService';
+import type {Context} from '../../../server/src/platform/context';
 import type {DemoPerson} from '../cast';
 import type {Demo} from '../Demo';
+import {DEMO_MODERATOR} from '../logins';
 import {drawPicture, TABLECLOTH_COLORS} from '../pictures';
 import type {DemoPlace} from '../places';
 
@@ -41,5 +42,5 @@ export async function seedSharedPhotos({context, cast, known}: Demo): Promise<vo
     );
     decisions.push({id: socks.id, rejection: 'unrelated'}, await sharePhoto(context, cast.alex, known.fornoNove, 3));
     await sharePhoto(context, cast.alex, known.sushiKaze, 5);
-    await context.db.transaction(trx => reviewPhotos(context, trx, decisions));
+    await reviewPhotos(context, DEMO_MODERATOR, decisions);
 }

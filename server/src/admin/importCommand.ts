@@ -2,10 +2,8 @@ import {areaNameField, parse} from '@sevenish/contract';
 import {SingleBar} from 'cli-progress';
 import {Command, InvalidArgumentError} from 'commander';
 import iconv from 'iconv-lite';
-import {COLUMNS, type ColumnNames} from '../features/imports/formats/columns';
-import {importFile} from '../features/imports/importService';
-import {describeReport} from '../features/imports/report';
-import {UnreadableFile} from '../features/imports/sourceRecord';
+import {features} from '../features';
+import {COLUMNS, describeReport, importFile, UnreadableFile, type ColumnNames} from '../features/imports';
 import type {WithDatabase} from './main';
 
 const NOTHING_CHANGED = 'Nothing was changed.';
@@ -48,7 +46,14 @@ async function runImport(withDatabase: WithDatabase, path: string, flags: Flags)
     await withDatabase(async db => {
         bar.start(100, 0);
         const onProgress = (done: number) => bar.update(100 * done);
-        const report = await importFile(db, path, {area, dryRun, encoding, columns, now: new Date(), onProgress})
+        const report = await importFile({db, features}, path, {
+            area,
+            dryRun,
+            encoding,
+            columns,
+            now: new Date(),
+            onProgress,
+        })
             .catch((error: Error) => {
                 throw error instanceof UnreadableFile ? new Error(`${error.message}\n${NOTHING_CHANGED}`) : error;
             })

@@ -2,8 +2,8 @@ import {Command} from 'commander';
 import type {Knex} from 'knex';
 import {connect} from '../platform/database/connect';
 import {migrate} from '../platform/database/migrate';
-import {runCommand} from '../runCommand';
 import {readDatabaseUrl} from '../platform/settings';
+import {runCommand} from '../runCommand';
 import {importCommand} from './importCommand';
 import {moderatorCommand} from './moderatorCommand';
 

@@ -1,6 +1,7 @@
 import {emailAddress, parse} from '@sevenish/contract';
 import {Command} from 'commander';
-import {addModerator, listModerators, removeModerator} from '../features/moderation/moderatorQueries';
+import {removeModerator} from '../features/consoleAccess';
+import {addModerator, listModerators} from '../features/moderation';
 import type {WithDatabase} from './main';
 
 const readAddress = (typed: string) => parse(emailAddress().required('Give an e-mail address.'), typed);

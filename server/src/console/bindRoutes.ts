@@ -3,20 +3,21 @@ import {id, paging, parse, Refusal} from '@sevenish/contract';
 import cookieParser from 'cookie-parser';
 import {Router, type Request} from 'express';
 import {object} from 'yup';
+import {requireModerator} from '../features/moderation';
+import {requireOwner, requireTier} from '../features/places';
 import type {Context} from '../platform/context';
-import {requireOwner, requireTier} from '../features/places/placeQueries';
 import {formBody, readUpload} from '../platform/http/bodies';
 import type {Exchange} from '../platform/http/endpoints';
 import {defineLimit} from '../platform/rateLimit';
 import {leaveWantedPage} from './cookies';
 import {keepDraft, takeDraft} from './drafts';
 import {requireFormToken, sessionEnded} from './formTokens';
+import {valuesOf} from './parsers/values';
 import {SIGN_IN_AGAIN_PATH, SIGN_IN_PATH, SIGN_OUT_PATH} from './paths';
 import {sendProblem, sendReply} from './replies';
+import type {ConsoleRoute, Handling, OwnerRequestContext, RequestContext} from './requestContext';
 import {consoleRoutes} from './routes';
 import {signedInUser} from './sessions';
-import {valuesOf} from './parsers/values';
-import type {ConsoleRoute, Handling, OwnerRequestContext, RequestContext} from './requestContext';
 
 const pathId = id().strict();
 const pagingSchema = object({cursor: paging.cursor});
@@ -42,8 +43,8 @@ async function admit(
 ): Promise<RequestContext | OwnerRequestContext> {
     const {context, exchange, actor} = requestContext;
     const params = exchange.request.params as Record<string, string>;
-    if (route.access === 'moderator' && !actor.moderates) {
-        throw new Refusal('FORBIDDEN', 'This page is for moderators.');
+    if (route.access === 'moderator') {
+        requireModerator(actor);
     }
     if (!Object.values(params).every(value => pathId.isValidSync(value))) {
         throw new Refusal('NOT_FOUND', 'There is nothing at this address.');
@@ -126,7 +127,7 @@ async function answer(context: Context, route: ConsoleRoute, exchange: Exchange)
     }
 }
 
-/** The one place where the console's routes are bound, and so where their access is enforced. */
+/** Each route's access is checked here before its form is read. The services that it calls check again. */
 export function bindRoutes(context: Context): Router {
     const router = Router();
     for (const route of consoleRoutes) {

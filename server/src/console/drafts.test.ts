@@ -10,7 +10,7 @@ import {addPlace, changePlace} from '../../test/places';
 import {startTestServer} from '../../test/server';
 import {tracesOf} from '../../test/traces';
 import {deleteAccount} from '../features/accounts/personalData/deletionService';
-import {forgetExpiredDrafts} from './drafts';
+import {forgetExpiredDrafts} from '../features/consoleAccess/draftService';
 
 const POST = {
     kind: 'news',

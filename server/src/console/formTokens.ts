@@ -3,8 +3,8 @@ import {doubleCsrf} from 'csrf-csrf';
 import type {Request} from 'express';
 import {jwtVerify, SignJWT} from 'jose';
 import {perServer, type Context} from '../platform/context';
-import {fromNow} from '../platform/time/fromNow';
 import {deriveKey, keyedHash} from '../platform/crypto/secrets';
+import {fromNow} from '../platform/time/fromNow';
 import {cookieOptions, readCookie, SESSION_COOKIE} from './cookies';
 import type {RequestContext} from './requestContext';
 

@@ -1,9 +1,6 @@
-import {id} from '@sevenish/contract';
-import {string} from 'yup';
-import {readPage} from '../platform/database/paging';
-import type {PlaceRow} from '../features/places/placeQueries';
+import {readLog} from '../features/moderation';
+import {listOwnPlaces} from '../features/places';
 import {LogTable} from './moderating/logPage';
-import {readLog} from '../features/moderation/logService';
 import {queueLinks} from './moderating/menu';
 import {countUnread} from './owning/menu';
 import {Count, formatCount, Icon, TierChip} from './parts/labels';
@@ -14,8 +11,12 @@ import type {Reply, RequestContext} from './requestContext';
 
 const RECENT_DECISIONS = 8;
 
-async function moderatorsPart({context: {db}}: RequestContext) {
-    const [queues, log] = await Promise.all([queueLinks(db), readLog(db, {}, {limit: RECENT_DECISIONS})]);
+async function moderatorsPart(requestContext: RequestContext) {
+    const {context, actor} = requestContext;
+    const [queues, log] = await Promise.all([
+        queueLinks(requestContext),
+        readLog(context, actor, {}, {limit: RECENT_DECISIONS}),
+    ]);
     return (
         <>
             <ul className="tiles">
@@ -33,14 +34,9 @@ async function moderatorsPart({context: {db}}: RequestContext) {
     );
 }
 
-function ownPlaces({context, actor, paging}: RequestContext) {
-    const places = context.db('restaurants').whereRaw('owner_user_id = ?', [actor.userId]);
-    return readPage<PlaceRow>(places, {direction: 'asc', columns: {name: string(), id: id()}}, paging);
-}
-
 export async function home(requestContext: RequestContext): Promise<Reply> {
     const {context, actor} = requestContext;
-    const places = await ownPlaces(requestContext);
+    const places = await listOwnPlaces(context, actor, requestContext.paging);
     if (!actor.moderates && actor.placeCount === 1 && places.items[0]) {
         return {next: ownerPath(places.items[0])};
     }

@@ -1,9 +1,10 @@
 import type {Paging, Perk} from '@sevenish/contract';
 import type {ReactElement} from 'react';
+import type {ConsoleUser} from '../features/consoleAccess';
+import type {Logged} from '../features/moderation';
+import type {PlaceRow} from '../features/places';
 import type {Context} from '../platform/context';
-import type {PlaceRow} from '../features/places/placeQueries';
 import type {Exchange} from '../platform/http/endpoints';
-import type {ConsoleUser} from './sessions';
 import type {Values} from './parsers/values';
 
 /** A request that has passed its route's access check. */
@@ -45,3 +46,8 @@ export type Handling<V> =
 export type ConsoleRoute =
     | ({path: string; access: 'signedIn' | 'moderator'} & Handling<RequestContext>)
     | ({path: `/console/my/:placeId${string}`; access: 'owner'; perk?: Perk} & Handling<OwnerRequestContext>);
+
+/** Confirms a decision in the log's own words. */
+export function asLogged({log}: Logged, next?: string): Outcome {
+    return {next, confirmation: `${log.action}.`};
+}

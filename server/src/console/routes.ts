@@ -12,12 +12,12 @@ import * as cards from './moderating/sponsoredCards';
 import * as guestReport from './owning/guestReport';
 import * as headerPhotos from './owning/headerPhotos';
 import * as inbox from './owning/inbox';
-import {contact, details, hours, links} from './owning/placeDetails';
 import {overview} from './owning/overview';
+import {contact, details, hours, links} from './owning/placeDetails';
 import * as posts from './owning/posts';
 import * as survey from './owning/survey';
-import {signOut} from './signIn';
 import type {ConsoleRoute} from './requestContext';
+import {signOut} from './signIn';
 
 const MINE = '/console/my/:placeId';
 

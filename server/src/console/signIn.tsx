@@ -1,14 +1,14 @@
 import {Router} from 'express';
 import type {ReactElement} from 'react';
+import {codeRoutes} from '../features/accounts';
+import {pageOfLatestDraft} from '../features/consoleAccess';
 import type {Context} from '../platform/context';
-import {codeRoutes} from '../features/accounts/codes/codeRoutes';
-import {operatorOf} from '../platform/operator';
 import {Page, sendPage} from '../platform/html/Page';
+import {operatorOf} from '../platform/operator';
 import {takeWantedPage} from './cookies';
-import {pageOfLatestDraft} from './drafts';
 import {SIGN_IN_AGAIN_PATH, SIGN_IN_PATH} from './paths';
-import {closeSession, openSession} from './sessions';
 import type {Outcome, RequestContext} from './requestContext';
+import {closeSession, openSession} from './sessions';
 
 const WELCOME =
     'For restaurant owners and moderators. If you claimed a place, use the address of your Sevenish account.';

@@ -4,19 +4,19 @@ import {additions} from './additions';
 import {areas} from './areas';
 import {chat} from './chat';
 import {claims} from './claims';
+import {consoleAccess} from './consoleAccess';
 import {friends} from './friends';
 import {happening} from './happening';
-import {health} from '../platform/monitoring/health';
-import {housekeeping} from '../platform/builtIns';
-import {legal} from '../web/legal/legalRoutes';
+import {lists} from './lists';
+import {moderation} from './moderation';
 import {notifications} from './notifications';
 import {photos} from './photos';
+import {places} from './places';
 import {plans} from './plans';
 import {ratings} from './ratings';
 import {reports} from './reports';
-import {places} from './places';
-import {lists} from './lists';
 import {search} from './search';
+import {stats} from './stats';
 import {surveys} from './surveys';
 
 export const features: Feature[] = [
@@ -25,18 +25,18 @@ export const features: Feature[] = [
     areas,
     chat,
     claims,
+    consoleAccess,
     friends,
     happening,
-    health,
-    housekeeping,
-    legal,
+    lists,
+    moderation,
     notifications,
     photos,
+    places,
     plans,
     ratings,
     reports,
-    places,
-    lists,
     search,
+    stats,
     surveys,
 ];

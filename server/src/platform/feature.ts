@@ -1,11 +1,11 @@
-import type {IncomingMessage} from 'node:http';
-import type {Duplex} from 'node:stream';
 import type {ReportTargetType} from '@sevenish/contract';
 import type {Router} from 'express';
 import type {Knex} from 'knex';
 import type {Actor, Context} from './context';
+import type {Hooks} from './hooks';
 import type {Handlers} from './http/endpoints';
 import type {Job} from './jobs/queue';
+import {Connection} from './realtime/socket/Connection';
 
 /** A feature's share of exporting and deleting an account. */
 export interface PersonalData {
@@ -33,12 +33,19 @@ export interface ReportTarget {
     setHidden(context: Context, trx: Knex.Transaction, id: string, hidden: boolean): Promise<void>;
 }
 
+/** Refuses a frame by throwing. */
+export type FrameHandler = (context: Context, connection: Connection, frame: object) => void;
+
 /** Everything that a folder under features/ adds to the server. */
 export interface Feature {
     handlers?: Partial<Handlers>;
     /** Routes outside the contract: web pages and files. */
     pages?(context: Context): Router | Promise<Router>;
-    upgrade?(context: Context, request: IncomingMessage, socket: Duplex, head: Buffer): void;
+    /** The frames that it takes from a phone's socket, by their type. */
+    frames?: Record<string, FrameHandler>;
+    /** Tells who sent a request from its Authorization header. One feature has this. */
+    authenticate?(context: Context, authorization?: string): Promise<Actor>;
+    hooks?: Partial<Hooks>;
     /** Runs after the migrations and before the first request. */
     start?(context: Context): unknown;
     jobs?: Job<never>[];

@@ -3,10 +3,10 @@ import {after, test} from 'node:test';
 import {createTestDatabase} from '../../test/database';
 import {eventually} from '../../test/eventually';
 import {startTestServer} from '../../test/server';
-import {sendMail} from './jobs/housekeeping';
-import {bus, defineTopic, onBusGap} from './realtime/events';
 import {enqueue} from './jobs/queue';
+import {sendMail} from './mail/sendMail';
 import {defineLimit} from './rateLimit';
+import {bus, defineTopic, onBusGap} from './realtime/events';
 
 const database = await createTestDatabase({empty: true});
 const [first, second] = await Promise.all([startTestServer({database}), startTestServer({database})]);

@@ -1,12 +1,11 @@
 import {inviteCodeSchema, parse} from '@sevenish/contract';
 import {Router} from 'express';
 import type {ReactElement} from 'react';
+import {firstNameOf} from '../features/accounts';
+import {limitInviteLookups, requireInviter} from '../features/friends';
 import type {Context} from '../platform/context';
-import {networkOf} from '../platform/http/network';
 import {Page, sendPage} from '../platform/html/Page';
-import {firstNameOf} from '../features/accounts/profile/displayName';
-import {requireInviter} from '../features/friends/inviteService';
-import {limitInviteLookups} from '../features/friends/limits';
+import {networkOf} from '../platform/http/network';
 
 function InvitePage({firstName, code}: {firstName: string; code: string}): ReactElement {
     return (

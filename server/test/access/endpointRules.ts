@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {ONBOARDING} from '../people';
-import {everyDay, TOWN, TOWN_CENTER} from '../places';
-import {planOf} from '../plans';
 import type {Fixture} from '../fixture';
 import {ROLES, SIGNED_IN} from '../fixture/cast';
 import {CLAIM, NEW_PLACE} from '../fixture/things';
+import {ONBOARDING} from '../people';
+import {everyDay, TOWN, TOWN_CENTER} from '../places';
+import {planOf} from '../plans';
 
 const ANA = ['ana'];
 const ANA_AND_FRIEND = ['ana', 'friend'];

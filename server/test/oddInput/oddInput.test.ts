@@ -12,10 +12,10 @@ import {pageRules} from '../access/pageRules';
 import {SEEDED} from '../arbitraries';
 import {connectAs} from '../chat';
 import {eventually} from '../eventually';
-import {assertDiscreet} from '../logs';
-import {newAddress} from '../people';
 import {createFixture} from '../fixture';
 import {formsOn, visit} from '../fixture/web';
+import {assertDiscreet} from '../logs';
+import {newAddress} from '../people';
 import {asAddressPart, asJson, asMultipart, asQuery, oddRequestFor} from './encoding';
 import {createSpoiler} from './values';
 

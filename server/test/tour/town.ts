@@ -1,6 +1,6 @@
 import {range} from 'es-toolkit';
 import {saveSurvey} from '../../src/features/surveys/ownerService';
-import {addPost, addSponsoredCard, addPremiumPlace} from '../happening';
+import {addPost, addPremiumPlace, addSponsoredCard} from '../happening';
 import {cameraPhoto} from '../photos';
 import {addPlaces, everyDay, metersNorth} from '../places';
 import type {TestServer} from '../server';

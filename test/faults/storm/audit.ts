@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {PHOTO_SIZES} from '@sevenish/contract';
 import {meanBy} from 'es-toolkit';
 import sharp from 'sharp';
-import {mediaKey} from '../../../server/src/features/photos/fileRoutes';
+import {mediaKey} from '../../../server/src/features/photos/files';
 import {TOWN} from '../../../server/test/places';
 import type {Cluster} from './cluster';
 import type {Crowd} from './crowd';

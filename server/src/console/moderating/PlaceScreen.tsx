@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import type {PlaceRow} from '../../features/places/placeQueries';
+import type {PlaceRow} from '../../features/places';
 import {Screen, Tabs} from '../parts/Screen';
 import {StatusChip} from './PlaceSummary';
 

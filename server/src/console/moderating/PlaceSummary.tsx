@@ -8,13 +8,12 @@ import {
 } from '@sevenish/contract';
 import {compact, round} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import type {PlaceRow} from '../../features/places/placeQueries';
-import {countOf} from '../parts/labels';
-import {Facts} from '../parts/lists';
+import {STATUS_LABELS, type PlaceRow} from '../../features/places';
+import {countOf} from '../../platform/text/countOf';
 import {formatPoint} from '../parsers/addresses';
+import {Facts} from '../parts/lists';
 import {PlaceLink} from './links';
 
-export const STATUS_LABELS: Record<PlaceStatus, string> = {pending: 'Pending', live: 'Live', hidden: 'Hidden'};
 const STATUS_LOOKS: Record<PlaceStatus, string> = {pending: 'chip special', live: 'chip good', hidden: 'chip bad'};
 
 export function StatusChip({status}: {status: PlaceStatus}): ReactElement {

@@ -1,14 +1,13 @@
-import type {ReportTargetType} from '@sevenish/contract';
 import {countBy, uniqBy, upperFirst} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import type {FiledReport, ReportGroup} from '../../features/reports/queueService';
+import {nounFor} from '../../features/moderation';
+import type {FiledReport, ReportGroup} from '../../features/reports';
+import {countOf} from '../../platform/text/countOf';
 import {Decisions, type Choice} from '../parts/Form';
-import {Ago, countOf, REASON_LABELS} from '../parts/labels';
+import {Ago, REASON_LABELS} from '../parts/labels';
 import {AccountLink, PlaceLink} from './links';
 
 const ORIGINS = {held: 'Held for review', noticed: 'Noticed by a moderator'};
-
-export const nounFor = (type: ReportTargetType): string => (type === 'user' ? 'account' : type);
 
 function choicesFor({state, kind, targetType, targetHidden}: ReportGroup): Record<string, Choice> | undefined {
     if (state !== 'open') {

@@ -1,20 +1,15 @@
 import {mdiMagnify} from '@mdi/js';
-import {id, line, parse, Refusal} from '@sevenish/contract';
-import type {Knex} from 'knex';
+import {line, parse} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {readPage} from '../../platform/database/paging';
-import {setSuspended} from '../../features/accounts/profile/suspensionService';
-import type {UserRow} from '../../features/accounts/profile/userQueries';
-import {alreadyDecided} from '../../features/moderation/moderator';
-import {recordRestored} from '../../features/moderation/reportGroups/decisionQueries';
+import {decideSuspension, findAccounts, getAnyAccount, type UserRow} from '../../features/accounts';
+import {readLog} from '../../features/moderation';
+import {textOf} from '../parsers/values';
 import {TextField} from '../parts/fields';
 import {Decisions, readDecision, SearchForm} from '../parts/Form';
 import {Ago} from '../parts/labels';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {textOf} from '../parsers/values';
 import type {Outcome, RequestContext} from '../requestContext';
-import {moderate, readLog} from '../../features/moderation/logService';
 import {LogTable} from './logPage';
 
 const FINDER = {href: '/console/accounts', label: 'Accounts'};
@@ -32,14 +27,6 @@ const STANDINGS = {
     deleted: {note: 'This person has deleted their account.', choices: {}},
 } as const;
 
-async function requireAccount(query: Knex.QueryBuilder): Promise<UserRow> {
-    const user = await query.first();
-    if (!user) {
-        throw new Refusal('NOT_FOUND', 'This account no longer exists.');
-    }
-    return user;
-}
-
 function Joined({user}: {user: UserRow}): ReactElement {
     return (
         <>
@@ -49,15 +36,9 @@ function Joined({user}: {user: UserRow}): ReactElement {
 }
 
 /** An address finds its account, but none is shown: moderators have no need to browse them. */
-export async function finder({context: {db}, query, paging}: RequestContext): Promise<ReactElement> {
+export async function finder({context, actor, query, paging}: RequestContext): Promise<ReactElement> {
     const text = parse(searchText, textOf(query, 'who'));
-    const users = text
-        ? db('users').whereRaw(
-              `status <> 'deleted' and (email = lower(:text) or starts_with(lower(display_name), lower(:text)))`,
-              {text},
-          )
-        : db('users').where({status: 'suspended'});
-    const page = await readPage<UserRow>(users, {direction: 'asc', columns: {id: id()}}, paging);
+    const page = await findAccounts(context, actor, text, paging);
     const empty = text ? (
         <Empty icon={mdiMagnify} title="No account matches">
             Enter the start of a name, or a whole e-mail address.
@@ -81,10 +62,10 @@ export async function finder({context: {db}, query, paging}: RequestContext): Pr
     );
 }
 
-export async function account({context: {db}, id: personId}: RequestContext): Promise<ReactElement> {
+export async function account({context, actor, id: personId}: RequestContext): Promise<ReactElement> {
     const [user, log] = await Promise.all([
-        requireAccount(db('users').where({id: personId})),
-        readLog(db, {personId}, {}),
+        getAnyAccount(context, actor, personId),
+        readLog(context, actor, {personId}),
     ]);
     const {note, choices} = STANDINGS[user.status];
     return (
@@ -98,29 +79,8 @@ export async function account({context: {db}, id: personId}: RequestContext): Pr
     );
 }
 
-/** It would lock them out of the console, perhaps as its only moderator. */
-export function refuseOwnSuspension({actor}: RequestContext, personId: string): void {
-    if (personId === actor.userId) {
-        throw new Refusal('CONFLICT', 'You can’t suspend your own account.');
-    }
-}
-
-export function decide(requestContext: RequestContext): Promise<Outcome> {
-    const {context, id: personId} = requestContext;
-    const suspending = readDecision(requestContext.form, ['suspend', 'restore']).decision === 'suspend';
-    refuseOwnSuspension(requestContext, personId);
-    return moderate(requestContext, async trx => {
-        const user = await requireAccount(trx('users').where({id: personId}).forNoKeyUpdate());
-        if (user.status !== (suspending ? 'active' : 'suspended')) {
-            throw alreadyDecided();
-        }
-        await setSuspended(context, trx, personId, suspending);
-        if (!suspending) {
-            await recordRestored(trx, {targetType: 'user', targetId: personId});
-        }
-        return {
-            confirmation: `${user.displayName} ${suspending ? 'is suspended' : 'can sign in again'}.`,
-            log: {action: suspending ? 'Suspended an account' : 'Restored an account', personId},
-        };
-    });
+export async function decide({context, actor, id, form}: RequestContext): Promise<Outcome> {
+    const suspending = readDecision(form, ['suspend', 'restore']).decision === 'suspend';
+    const {user} = await decideSuspension(context, actor, id, suspending);
+    return {confirmation: `${user.displayName} ${suspending ? 'is suspended' : 'can sign in again'}.`};
 }

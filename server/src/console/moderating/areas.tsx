@@ -2,16 +2,14 @@ import {mdiMapOutline} from '@mdi/js';
 import {boxWidth, parse, Refusal, type Area, type Box} from '@sevenish/contract';
 import {round} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {listAreas, requireArea} from '../../features/areas/areaQueries';
-import {areaDetailsSchema, createArea, removeArea, updateArea} from '../../features/areas/areaService';
+import {addArea, areaDetailsSchema, editArea, listAreas, removeArea, requireArea} from '../../features/areas';
+import {formatPoint, readPoint} from '../parsers/addresses';
+import {readAll, readField, sameVersion, textOf, type Values} from '../parsers/values';
 import {TextField} from '../parts/fields';
 import {Action, Form} from '../parts/Form';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {formatPoint, readPoint} from '../parsers/addresses';
-import {readAll, readField, requireSameVersion, textOf, type Values} from '../parsers/values';
 import type {Outcome, RequestContext} from '../requestContext';
-import {moderate} from '../../features/moderation/logService';
 
 const LIST = {href: '/console/areas', label: 'Areas'};
 const HALF_THE_GLOBE = 180;
@@ -81,31 +79,20 @@ export async function editor({context, id}: RequestContext): Promise<ReactElemen
     );
 }
 
-export function save(requestContext: RequestContext): Promise<Outcome> {
-    const {id, form} = requestContext;
+export async function save({context, actor, id, form}: RequestContext): Promise<Outcome> {
     const timeZone = textOf(form, 'timeZone').trim().replaceAll(' ', '_');
     const [named, bbox] = readAll(
         () => parse(areaDetailsSchema.omit(['bbox']), {name: form.name, timeZone}),
         () => readBox(form),
     );
-    return moderate(requestContext, async trx => {
-        if (id) {
-            await trx('areas').where({id}).forUpdate();
-            requireSameVersion(form, fill(await requireArea(trx, {id})));
-        }
-        const {name} = await (id ? updateArea(trx, id, {...named, bbox}) : createArea(trx, {...named, bbox}));
-        return {
-            next: LIST.href,
-            confirmation: `Saved ${name}.`,
-            log: {action: id ? 'Edited an area' : 'Added an area', detail: name},
-        };
-    });
+    const details = {...named, bbox};
+    const {area} = await (id
+        ? editArea(context, actor, {...details, id}, sameVersion(form, fill))
+        : addArea(context, actor, details));
+    return {next: LIST.href, confirmation: `Saved ${area.name}.`};
 }
 
-export function remove(requestContext: RequestContext): Promise<Outcome> {
-    return moderate(requestContext, async trx => {
-        const {id, name} = await requireArea(trx, {id: requestContext.id});
-        await removeArea(trx, id);
-        return {next: LIST.href, confirmation: `Deleted ${name}.`, log: {action: 'Deleted an area', detail: name}};
-    });
+export async function remove({context, actor, id}: RequestContext): Promise<Outcome> {
+    const {area} = await removeArea(context, actor, id);
+    return {next: LIST.href, confirmation: `Deleted ${area.name}.`};
 }

@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
-import {decideClaim, listPendingClaims, type PendingClaim} from '../../features/claims/reviewService';
+import {decideClaim, listPendingClaims, type PendingClaim} from '../../features/claims';
 import {Decisions, readDecision} from '../parts/Form';
 import {Ago} from '../parts/labels';
 import {Empty, Facts, PagedList} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import type {Outcome, RequestContext} from '../requestContext';
 import {AccountLink, PlaceLink} from './links';
-import {moderate} from '../../features/moderation/logService';
 
 const domainOf = (email: string) => email.split('@').at(-1);
 
@@ -48,27 +47,21 @@ function ClaimCard({claim}: {claim: PendingClaim}): ReactElement {
     );
 }
 
-export async function queue({context, paging}: RequestContext): Promise<ReactElement> {
+export async function queue({context, actor, paging}: RequestContext): Promise<ReactElement> {
     const empty = <Empty title="No claims are waiting">Owners claim their places in the app.</Empty>;
     return (
         <Screen
             title="Claims"
             lead="Check with the restaurant before you approve. The claimant is mailed your decision.">
-            <PagedList page={await listPendingClaims(context, paging)} look="cards" empty={empty}>
+            <PagedList page={await listPendingClaims(context, actor, paging)} look="cards" empty={empty}>
                 {claim => <ClaimCard claim={claim} />}
             </PagedList>
         </Screen>
     );
 }
 
-export function decide(requestContext: RequestContext): Promise<Outcome> {
-    const {itemId, decision} = readDecision(requestContext.form, ['approved', 'rejected']);
-    return moderate(requestContext, async trx => {
-        const {placeName, restaurantId, userId} = await decideClaim(requestContext.context, trx, itemId, decision);
-        const action = decision === 'approved' ? 'Approved a claim' : 'Rejected a claim';
-        return {
-            confirmation: `The claim on ${placeName} is ${decision}.`,
-            log: {action, restaurantId, personId: userId},
-        };
-    });
+export async function decide({context, actor, form}: RequestContext): Promise<Outcome> {
+    const {itemId, decision} = readDecision(form, ['approved', 'rejected']);
+    const {placeName} = await decideClaim(context, actor, itemId, decision);
+    return {confirmation: `The claim on ${placeName} is ${decision}.`};
 }

@@ -1,10 +1,10 @@
 import {mdiHistory} from '@mdi/js';
 import type {ReactElement} from 'react';
+import {readLog, type LogEntry} from '../../features/moderation';
 import {Empty, Pager} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import type {RequestContext} from '../requestContext';
 import {AccountLink, PlaceLink} from './links';
-import {readLog, type LogEntry} from '../../features/moderation/logService';
 
 const WHEN = new Intl.DateTimeFormat('en-US', {dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC'});
 
@@ -51,8 +51,8 @@ export function LogTable({title, entries}: {title?: string; entries: LogEntry[]}
     );
 }
 
-export async function logPage({context, paging}: RequestContext): Promise<ReactElement> {
-    const page = await readLog(context.db, {}, paging);
+export async function logPage({context, actor, paging}: RequestContext): Promise<ReactElement> {
+    const page = await readLog(context, actor, {}, paging);
     return (
         <Screen title="Log" lead="Who decided what, latest first." wide>
             {page.items.length === 0 && (

@@ -1,44 +1,35 @@
 import {choice, id, parse, Refusal, type PhotoRejection, type PhotoSize} from '@sevenish/contract';
-import {countBy, uniq} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {array, object} from 'yup';
-import {fromNow} from '../../platform/time/fromNow';
-import {readPhotoFile} from '../../features/photos/fileRoutes';
-import {listPendingPhotos} from '../../features/photos/queue';
-import {reviewPhotos, undoPhotoReview} from '../../features/photos/reviewService';
-import {namedPhotos, toPhoto, type NamedPhotoRow} from '../../features/photos/photoQueries';
-import {alreadyDecided} from '../../features/moderation/moderator';
+import {alreadyDecided} from '../../features/moderation';
+import {
+    latestOwnReview,
+    listPendingPhotos,
+    listReviewedPhotos,
+    readAnyPhoto,
+    reviewPhotos,
+    undoPhotoReview,
+} from '../../features/photos';
+import {countOf} from '../../platform/text/countOf';
+import {listOf, textOf} from '../parsers/values';
 import {Action, Form} from '../parts/Form';
-import {countOf} from '../parts/labels';
 import {Empty, Pager} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {listOf, textOf} from '../parsers/values';
-import type {Outcome, RequestContext} from '../requestContext';
-import {moderate} from '../../features/moderation/logService';
+import {asLogged, type Outcome, type RequestContext} from '../requestContext';
 import {PhotoGrid, photoTitle, REJECTION_LABELS, WholePhoto} from './PhotoGrid';
 
 const QUEUE = {href: '/console/photos', label: 'Photos'};
 const PHOTOS_PER_PAGE = 60;
-const UNDO_KEY_HOURS = 1;
 
 const decisionsSchema = array(
     object({id: id().required(), rejection: choice(Object.keys(REJECTION_LABELS) as PhotoRejection[])}),
 ).required();
 
-async function latestOwnReview({context, actor}: RequestContext): Promise<{reviewId: string} | undefined> {
-    return context
-        .db('moderationLog as entry')
-        .where({moderatorEmail: actor.email})
-        .where('createdAt', '>', fromNow(context, {hours: -UNDO_KEY_HOURS}))
-        .whereRaw('exists (select from photos where review_id = entry.review_id)')
-        .orderByRaw('created_at desc, id desc')
-        .first('reviewId');
-}
-
-export async function queue(requestContext: RequestContext): Promise<ReactElement> {
+export async function queue({context, actor, paging}: RequestContext): Promise<ReactElement> {
     const [page, latest] = await Promise.all([
-        listPendingPhotos(requestContext.context, {...requestContext.paging, limit: PHOTOS_PER_PAGE}),
-        latestOwnReview(requestContext),
+        listPendingPhotos(context, actor, {...paging, limit: PHOTOS_PER_PAGE}),
+        latestOwnReview(context, actor),
     ]);
     const lead = (
         <>
@@ -65,35 +56,23 @@ export async function queue(requestContext: RequestContext): Promise<ReactElemen
     );
 }
 
-export function decide(requestContext: RequestContext): Promise<Outcome> {
-    const {context, form} = requestContext;
+export async function decide({context, actor, form}: RequestContext): Promise<Outcome> {
     const shown = uniq(listOf(form, 'shown'));
     const decisions = parse(
         decisionsSchema,
         shown.map(photoId => ({id: photoId, rejection: textOf(form, photoId) || undefined})),
     );
-    return moderate(requestContext, async trx => {
-        const {reviewId, decidedIds} = await reviewPhotos(context, trx, decisions);
-        if (decidedIds.length === 0) {
-            throw alreadyDecided();
-        }
-        const {approved = 0, rejected = 0} = countBy(
-            decisions.filter(decision => decidedIds.includes(decision.id)),
-            ({rejection}) => (rejection ? 'rejected' : 'approved'),
-        );
-        const detail = `${approved} approved, ${rejected} rejected`;
-        const missed = decisions.length - decidedIds.length;
-        const aside = missed > 0 ? ` ${countOf(missed, 'photo')} had been decided or withdrawn in the meantime.` : '';
-        return {
-            confirmation: `${detail}.${aside}`,
-            log: {action: `Reviewed ${countOf(decidedIds.length, 'photo')}`, detail, reviewId},
-        };
-    });
+    const {decidedIds, log} = await reviewPhotos(context, actor, decisions);
+    if (!log) {
+        throw alreadyDecided();
+    }
+    const missed = decisions.length - decidedIds.length;
+    const aside = missed > 0 ? ` ${countOf(missed, 'photo')} had been decided or withdrawn in the meantime.` : '';
+    return {confirmation: `${log.detail}.${aside}`};
 }
 
-export async function review({context, id: reviewId}: RequestContext): Promise<ReactElement> {
-    const rows: NamedPhotoRow[] = await namedPhotos(context.db).where({reviewId}).orderBy('p.state', 'desc');
-    const photos = rows.map(row => toPhoto(context, row));
+export async function review({context, actor, id: reviewId}: RequestContext): Promise<ReactElement> {
+    const photos = await listReviewedPhotos(context, actor, reviewId);
     return (
         <Screen title="Photo review" back={QUEUE} wide>
             <ul className="photos">
@@ -116,15 +95,12 @@ export async function review({context, id: reviewId}: RequestContext): Promise<R
     );
 }
 
-export function undo(requestContext: RequestContext): Promise<Outcome> {
-    return moderate(requestContext, async trx => {
-        const {length} = await undoPhotoReview(requestContext.context, trx, requestContext.id);
-        if (length === 0) {
-            throw alreadyDecided();
-        }
-        const action = `Put ${countOf(length, 'photo')} back in the queue`;
-        return {next: QUEUE.href, confirmation: `${action}.`, log: {action}};
-    });
+export async function undo({context, actor, id: reviewId}: RequestContext): Promise<Outcome> {
+    const {log} = await undoPhotoReview(context, actor, reviewId);
+    if (!log) {
+        throw alreadyDecided();
+    }
+    return asLogged({log}, QUEUE.href);
 }
 
 export function requireJpeg(bytes: Buffer | undefined): Buffer {
@@ -135,5 +111,5 @@ export function requireJpeg(bytes: Buffer | undefined): Buffer {
 }
 
 export function file(size: PhotoSize): (requestContext: RequestContext) => Promise<Buffer> {
-    return async requestContext => requireJpeg(await readPhotoFile(requestContext.context, requestContext.id, size));
+    return async ({context, actor, id: photoId}) => requireJpeg(await readAnyPhoto(context, actor, photoId, size));
 }

@@ -7,7 +7,7 @@ import {addPerson} from '../../../test/people';
 import {cameraPhoto, decidePhotos} from '../../../test/photos';
 import {addPlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {hideTarget} from '../../features/reports/contentService';
+import {hideTarget} from '../../features/reports/unreported';
 
 const server = await startTestServer({now: '2027-01-07T17:00:00Z'});
 after(server.stop);

@@ -1,24 +1,24 @@
 import {mdiCalendarStar, mdiImageMultipleOutline, mdiMagnify, mdiStarOutline} from '@mdi/js';
-import {MAX_STARS} from '@sevenish/contract';
+import {line, MAX_STARS, parse} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import type {PostRow} from '../../features/happening/posts/postQueries';
-import type {PhotoRow} from '../../features/photos/photoQueries';
-import type {RatingRow} from '../../features/ratings/readingService';
-import {alreadyDecided} from '../../features/moderation/moderator';
-import {hideTarget, restoreTarget} from '../../features/reports/contentService';
+import type {PostRow} from '../../features/happening';
+import type {PhotoRow} from '../../features/photos';
+import {getAnyPlace} from '../../features/places';
+import type {RatingRow} from '../../features/ratings';
+import {findContent, setContentHidden, type Authored, type ContentType} from '../../features/reports';
+import {countOf} from '../../platform/text/countOf';
 import {describePost} from '../owning/posts';
+import {textOf} from '../parsers/values';
 import {Select, TextField} from '../parts/fields';
 import {Decisions, readDecision, SearchForm, type Choice} from '../parts/Form';
-import {Ago, countOf} from '../parts/labels';
+import {Ago} from '../parts/labels';
 import {Empty, PagedList} from '../parts/lists';
-import {readPlace} from '../placeForms/editing';
-import {textOf} from '../parsers/values';
-import type {Outcome, RequestContext} from '../requestContext';
-import {contentOf, findContent, type Authored, type ContentType} from '../../features/reports/contentQueries';
+import {asLogged, type Outcome, type RequestContext} from '../requestContext';
 import {AccountLink} from './links';
-import {moderate} from '../../features/moderation/logService';
 import {WholePhoto} from './PhotoGrid';
 import {PlaceScreen} from './PlaceScreen';
+
+const searchText = line('The search', 140);
 
 function Byline({item, at}: {item: Authored; at: string}): ReactElement {
     return (
@@ -56,12 +56,13 @@ function Nothing({
 function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Authored) => ReactElement) {
     return {
         async list(requestContext: RequestContext): Promise<ReactElement> {
-            const {context, id, query, paging} = requestContext;
+            const {context, actor, id, query, paging} = requestContext;
+            const search = {hidden: Boolean(textOf(query, 'hidden')), text: parse(searchText, textOf(query, 'text'))};
             const [place, page] = await Promise.all([
-                readPlace(context.db, id),
-                findContent<Row>(context.db, type, id, query, paging),
+                getAnyPlace(context, actor, id),
+                findContent<Row>(context, actor, {type, restaurantId: id, ...search, ...paging}),
             ]);
-            const choices: Record<string, Choice> = textOf(query, 'hidden')
+            const choices: Record<string, Choice> = search.hidden
                 ? {restore: {label: 'Restore', look: 'quiet'}}
                 : {hide: {label: 'Hide', look: 'danger'}};
             return (
@@ -85,19 +86,11 @@ function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Au
             );
         },
 
-        decide(requestContext: RequestContext): Promise<Outcome> {
-            const {context, id: restaurantId, form} = requestContext;
-            const {itemId, decision} = readDecision(form, ['hide', 'restore']);
-            return moderate(requestContext, async trx => {
-                const item = await contentOf(trx, type, restaurantId).where('item.id', itemId).first();
-                if (!item) {
-                    throw alreadyDecided();
-                }
-                const [change, verb] = decision === 'hide' ? [hideTarget, 'Hid'] : [restoreTarget, 'Restored'];
-                await change(context, trx, {targetType: type, targetId: itemId});
-                const action = `${verb} a ${type}`;
-                return {confirmation: `${action}.`, log: {action, personId: item.authorId, restaurantId}};
-            });
+        async decide({context, actor, id: restaurantId, form}: RequestContext): Promise<Outcome> {
+            const {itemId: id, decision} = readDecision(form, ['hide', 'restore']);
+            return asLogged(
+                await setContentHidden(context, actor, {type, restaurantId, id, hidden: decision === 'hide'}),
+            );
         },
     };
 }

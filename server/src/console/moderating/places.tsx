@@ -1,18 +1,17 @@
 import {mdiMagnify} from '@mdi/js';
-import {id as idField, parse, Refusal, TIER_LABELS} from '@sevenish/contract';
-import {compact, isEqual, lowerCase, omit} from 'es-toolkit';
+import {id as idField, parse, TIER_LABELS} from '@sevenish/contract';
+import {compact, omit, pickBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {allAreas} from '../../features/areas/areaQueries';
-import {removeOwner} from '../../features/claims/ownerRemovalService';
-import {recordRestored} from '../../features/moderation/reportGroups/decisionQueries';
-import {updatePlace} from '../../features/places/editing/editQueries';
-import type {PlaceWithHours} from '../../features/places/placeQueries';
+import {getAnyAccount} from '../../features/accounts';
+import {allAreas} from '../../features/areas';
+import {removeOwner} from '../../features/claims';
+import {readLog} from '../../features/moderation';
+import {editAnyPlace, findPlaces, getAnyPlace, placeFinderSchema, STATUS_LABELS} from '../../features/places';
 import {Checkbox, Chips, TextField} from '../parts/fields';
 import {Form, SearchForm} from '../parts/Form';
 import {TierChip} from '../parts/labels';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {beginEdit, readPlace} from '../placeForms/editing';
 import {AreaSelect, BasicsFields, ContactFields, HoursFields, LinksFields, PositionFields} from '../placeForms/fields';
 import {
     basicsForm,
@@ -20,24 +19,22 @@ import {
     hoursForm,
     joinForms,
     linksForm,
-    standingForm,
     positionForm,
+    readEdit,
+    standingForm,
     type PlaceForm,
 } from '../placeForms/forms';
 import type {Outcome, RequestContext} from '../requestContext';
-import {findPlaces} from '../../features/places/editing/finderService';
 import {AccountLink} from './links';
-import {moderate, readLog, type Decision} from '../../features/moderation/logService';
 import {LogTable} from './logPage';
 import {PLACES, PlaceScreen} from './PlaceScreen';
-import {STATUS_LABELS, StatusChip} from './PlaceSummary';
-
-const FIELD_NAMES: Record<string, string> = {areaId: 'area', menuUrl: 'menu link', cameraStreamUrl: 'camera link'};
+import {StatusChip} from './PlaceSummary';
 
 const detailsForm = joinForms(basicsForm, positionForm, hoursForm, contactForm, linksForm);
 
-export async function finder({context: {db}, query, paging}: RequestContext): Promise<ReactElement> {
-    const [page, areas] = await Promise.all([findPlaces(db, query, paging), allAreas(db)]);
+export async function finder({context, actor, query, paging}: RequestContext): Promise<ReactElement> {
+    const search = parse(placeFinderSchema, pickBy(query, Boolean));
+    const [page, areas] = await Promise.all([findPlaces(context, actor, search, paging), allAreas(context.db)]);
     const empty = (
         <Empty icon={mdiMagnify} title="No place matches">
             Try part of the name, or another area.
@@ -68,19 +65,19 @@ export async function finder({context: {db}, query, paging}: RequestContext): Pr
     );
 }
 
-export async function editor({context: {db}, id}: RequestContext): Promise<ReactElement> {
+export async function editor({context, actor, id}: RequestContext): Promise<ReactElement> {
     const [place, areas, log] = await Promise.all([
-        readPlace(db, id),
-        allAreas(db),
-        readLog(db, {restaurantId: id}, {}),
+        getAnyPlace(context, actor, id),
+        allAreas(context.db),
+        readLog(context, actor, {restaurantId: id}),
     ]);
-    const owner = await db('users').where({id: place.ownerUserId}).first('id', 'displayName as name');
+    const owner = place.ownerUserId ? await getAnyAccount(context, actor, place.ownerUserId) : undefined;
     const here = `${PLACES.href}/${id}`;
     return (
         <PlaceScreen place={place}>
             <div className="heading">
                 <span>
-                    {owner ? 'Managed by' : 'Unclaimed'} <AccountLink {...owner} />
+                    {owner ? 'Managed by' : 'Unclaimed'} <AccountLink id={owner?.id} name={owner?.displayName} />
                 </span>
                 {place.status === 'live' && (
                     <a className="button quiet" href={`/console/sponsored/new?place=${id}`}>
@@ -119,7 +116,7 @@ export async function editor({context: {db}, id}: RequestContext): Promise<React
                         name="owner"
                         value={owner.id}
                         className="danger"
-                        data-question={`Take ${place.name} from ${owner.name}? This can’t be undone.`}>
+                        data-question={`Take ${place.name} from ${owner.displayName}? This can’t be undone.`}>
                         Remove owner
                     </button>
                 </Form>
@@ -129,55 +126,20 @@ export async function editor({context: {db}, id}: RequestContext): Promise<React
     );
 }
 
-function save(
-    requestContext: RequestContext,
-    form: PlaceForm,
-    describe: (place: PlaceWithHours, changedFields: string[]) => Decision,
-): Promise<Outcome> {
-    const {id} = requestContext;
-    return moderate(requestContext, async trx => {
-        const {before, changes} = await beginEdit(trx, id, form, requestContext.form);
-        if (before.status === 'pending' && changes.status) {
-            throw Refusal.ofField('status', 'Approve or reject this place under Added places.');
-        }
-        await updatePlace(trx, id, changes);
-        if (changes.status === 'live') {
-            await recordRestored(trx, {targetType: 'place', targetId: id});
-        }
-        const after = await readPlace(trx, id);
-        const [was, now] = [form.fill(before), form.fill(after)];
-        const changed = Object.keys(now).filter(field => !isEqual(was[field], now[field]));
-        return {
-            next: `${PLACES.href}/${id}`,
-            confirmation: 'Saved.',
-            log: changed.length > 0 ? {...describe(after, changed), restaurantId: id} : [],
-        };
-    });
+function saving(placeForm: PlaceForm): (requestContext: RequestContext) => Promise<Outcome> {
+    return async ({context, actor, id, form}) => {
+        await editAnyPlace(context, actor, id, readEdit(placeForm, form));
+        return {next: `${PLACES.href}/${id}`, confirmation: 'Saved.'};
+    };
 }
 
-export function saveDetails(requestContext: RequestContext): Promise<Outcome> {
-    return save(requestContext, detailsForm, (_place, fields) => ({
-        action: 'Edited a place',
-        detail: `Changed ${fields.map(field => FIELD_NAMES[field] ?? field.replace(/^[a-z].*/, lowerCase)).join(', ')}`,
-    }));
-}
+export const saveDetails = saving(detailsForm);
+export const saveStanding = saving(standingForm);
 
-export function saveStanding(requestContext: RequestContext): Promise<Outcome> {
-    return save(requestContext, standingForm, ({status, tier, featured}) => ({
-        action: 'Changed a listing',
-        detail: `${STATUS_LABELS[status]}, tier ${TIER_LABELS[tier]}, ${featured ? 'featured' : 'not featured'}`,
-    }));
-}
-
-export function unclaim(requestContext: RequestContext): Promise<Outcome> {
-    const {context, id, form} = requestContext;
-    const personId = parse(idField().label('The owner').required(), form.owner);
-    return moderate(requestContext, async trx => {
-        await removeOwner(context, trx, id, personId);
-        return {
-            next: `${PLACES.href}/${id}`,
-            confirmation: 'The owner is removed. Check the details and hours that they left.',
-            log: {action: 'Removed an owner', restaurantId: id, personId},
-        };
-    });
+export async function unclaim({context, actor, id, form}: RequestContext): Promise<Outcome> {
+    await removeOwner(context, actor, id, parse(idField().label('The owner').required(), form.owner));
+    return {
+        next: `${PLACES.href}/${id}`,
+        confirmation: 'The owner is removed. Check the details and hours that they left.',
+    };
 }

@@ -1,26 +1,27 @@
 import {mdiBullhornOutline} from '@mdi/js';
 import {id, MAX_HEADLINE_LENGTH, parse, sponsoredCardFormSchema} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {allAreas, requireArea} from '../../features/areas/areaQueries';
-import {localDay} from '../../platform/time/localDay';
+import {allAreas, requireArea} from '../../features/areas';
 import {
+    describeRun,
+    getSponsoredCard,
     listSponsoredCards,
     removeSponsoredCard,
-    requireSponsoredCard,
     saveSponsoredCard,
     type SponsoredCard,
-} from '../../features/happening/sponsored/sponsoredCardService';
+} from '../../features/happening';
+import {getAnyPlace} from '../../features/places';
+import {formatDate} from '../../platform/time/formatDate';
+import {localDay} from '../../platform/time/localDay';
+import {readDate} from '../parsers/dates';
+import {readAll, readField, sameVersion, type Values} from '../parsers/values';
 import {DateField, TextField} from '../parts/fields';
 import {Action, Form} from '../parts/Form';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {readPlace} from '../placeForms/editing';
 import {AreaSelect} from '../placeForms/fields';
-import {formatDate, readDate} from '../parsers/dates';
-import {readAll, readField, requireSameVersion, type Values} from '../parsers/values';
-import type {Outcome, RequestContext} from '../requestContext';
+import {asLogged, type Outcome, type RequestContext} from '../requestContext';
 import {PlaceLink} from './links';
-import {moderate} from '../../features/moderation/logService';
 
 const LIST = {href: '/console/sponsored', label: 'Sponsored cards'};
 
@@ -28,19 +29,7 @@ function fill({headline, areaId, startDate, endDate}: SponsoredCard): Values {
     return {headline, areaId, startDate: formatDate(startDate), endDate: formatDate(endDate)};
 }
 
-function describeRun({areaName, startDate, endDate}: SponsoredCard): string {
-    return `${areaName} · ${formatDate(startDate)} – ${formatDate(endDate)}`;
-}
-
-function concluded(action: string, card: SponsoredCard) {
-    return {
-        next: LIST.href,
-        confirmation: `${action}.`,
-        log: {action, detail: describeRun(card), restaurantId: card.restaurantId},
-    };
-}
-
-export async function list({context, paging}: RequestContext): Promise<ReactElement> {
+export async function list({context, actor, paging}: RequestContext): Promise<ReactElement> {
     const empty = (
         <Empty icon={mdiBullhornOutline} title="No sponsored cards yet">
             Find the place, then choose “Add a sponsored card”.
@@ -51,7 +40,7 @@ export async function list({context, paging}: RequestContext): Promise<ReactElem
             title={LIST.label}
             lead="Shown in Happening to whoever views the card’s area."
             action={{href: '/console/places', label: 'Find a place to sponsor'}}>
-            <PagedList page={await listSponsoredCards(context.db, paging)} look="rows" empty={empty}>
+            <PagedList page={await listSponsoredCards(context, actor, paging)} look="rows" empty={empty}>
                 {card => (
                     <Row
                         href={`${LIST.href}/${card.id}`}
@@ -65,11 +54,11 @@ export async function list({context, paging}: RequestContext): Promise<ReactElem
     );
 }
 
-export async function editor({context: {db, clock}, id: cardId, query}: RequestContext): Promise<ReactElement> {
-    const card = cardId ? await requireSponsoredCard(db, cardId) : undefined;
+export async function editor({context, actor, id: cardId, query}: RequestContext): Promise<ReactElement> {
+    const card = cardId ? await getSponsoredCard(context, actor, cardId) : undefined;
     const placeId = card?.restaurantId ?? parse(id().label('The place').required('Choose a place first.'), query.place);
-    const [place, areas] = await Promise.all([readPlace(db, placeId), allAreas(db)]);
-    const blank = {areaId: place.areaId, startDate: formatDate(localDay(place.timeZone, clock.now()).date)};
+    const [place, areas] = await Promise.all([getAnyPlace(context, actor, placeId), allAreas(context.db)]);
+    const blank = {areaId: place.areaId, startDate: formatDate(localDay(place.timeZone, context.clock.now()).date)};
     return (
         <Screen title={card ? 'Sponsored card' : 'New sponsored card'} lead={<PlaceLink {...place} />} back={LIST}>
             {card?.hidden && (
@@ -99,8 +88,7 @@ export async function editor({context: {db, clock}, id: cardId, query}: RequestC
     );
 }
 
-export async function save(requestContext: RequestContext): Promise<Outcome> {
-    const {context, id: cardId, form} = requestContext;
+export async function save({context, actor, id: cardId, form}: RequestContext): Promise<Outcome> {
     const chosen = parse(sponsoredCardFormSchema.pick(['restaurantId', 'areaId']), form);
     const {timeZone} = await requireArea(context.db, {id: chosen.areaId});
     const readDay = (typed: string) => readDate(typed, localDay(timeZone, context.clock.now()).date);
@@ -109,18 +97,10 @@ export async function save(requestContext: RequestContext): Promise<Outcome> {
         () => readField(form, 'startDate', readDay),
         () => readField(form, 'endDate', readDay),
     );
-    return moderate(requestContext, async trx => {
-        if (cardId) {
-            await trx('sponsoredCards').where({id: cardId}).forUpdate();
-            requireSameVersion(form, fill(await requireSponsoredCard(trx, cardId)));
-        }
-        const card = await saveSponsoredCard(trx, {...chosen, id: cardId, headline, startDate, endDate});
-        return concluded(cardId ? 'Edited a sponsored card' : 'Added a sponsored card', card);
-    });
+    const card = {...chosen, id: cardId, headline, startDate, endDate};
+    return asLogged(await saveSponsoredCard(context, actor, card, sameVersion(form, fill)), LIST.href);
 }
 
-export function remove(requestContext: RequestContext): Promise<Outcome> {
-    return moderate(requestContext, async trx =>
-        concluded('Deleted a sponsored card', await removeSponsoredCard(trx, requestContext.id)),
-    );
+export async function remove({context, actor, id: cardId}: RequestContext): Promise<Outcome> {
+    return asLogged(await removeSponsoredCard(context, actor, cardId), LIST.href);
 }

@@ -1,8 +1,8 @@
 import {mdiFlagOutline} from '@mdi/js';
 import {id as idField, parse, reportFormSchema} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {readGuestThread} from '../../features/chat/inbox/inboxService';
-import {sendReport} from '../../features/reports/reportService';
+import {readGuestThread} from '../../features/chat';
+import {sendReport} from '../../features/reports';
 import {Chips, TextArea} from '../parts/fields';
 import {Form} from '../parts/Form';
 import {REASON_LABELS} from '../parts/labels';

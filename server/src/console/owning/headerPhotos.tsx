@@ -1,7 +1,7 @@
 import {mdiImageMultipleOutline} from '@mdi/js';
 import {PHOTO_LIMITS, photoPath} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from '../../features/photos/headerPhotoService';
+import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from '../../features/photos';
 import {uploadedBytes} from '../../platform/http/bodies';
 import {TextField} from '../parts/fields';
 import {Action, Form} from '../parts/Form';

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {mdiCancel, mdiMessageOutline} from '@mdi/js';
 import {outgoingMessageSchema, parse} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {listGuestThreads, readGuestThread, replyAsPlace, setGuestBlocked} from '../../features/chat/inbox/inboxService';
+import {listGuestThreads, readGuestThread, replyAsPlace, setGuestBlocked} from '../../features/chat';
 import {TextArea} from '../parts/fields';
 import {Action, Form} from '../parts/Form';
 import {useFrame} from '../parts/frame';

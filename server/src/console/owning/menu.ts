@@ -10,9 +10,9 @@ import {
     mdiStorefrontOutline,
 } from '@mdi/js';
 import {tierAllows, type Perk} from '@sevenish/contract';
+import {countUnreadGuestThreads} from '../../features/chat';
+import type {PlaceRow} from '../../features/places';
 import type {Context} from '../../platform/context';
-import {countUnreadGuestThreads} from '../../features/chat/inbox/inboxService';
-import type {PlaceRow} from '../../features/places/placeQueries';
 import type {Menu, MenuLink} from '../parts/frame';
 import {ownerPath} from '../paths';
 import type {OwnerRequestContext} from '../requestContext';

@@ -1,7 +1,8 @@
 import {PERK_TIERS, TIER_LABELS, TIERS} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {Count, countOf, TierChip} from '../parts/labels';
+import {countOf} from '../../platform/text/countOf';
+import {Count, TierChip} from '../parts/labels';
 import {Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import {HOME_PATH} from '../paths';

@@ -7,7 +7,7 @@ import {fieldErrors, formBehind, signInOwner, submit} from '../../../test/consol
 import {addPost} from '../../../test/happening';
 import {addPerson} from '../../../test/people';
 import {startTestServer} from '../../../test/server';
-import {hideTarget} from '../../features/reports/contentService';
+import {hideTarget} from '../../features/reports/unreported';
 
 // Still Thursday the 7th in New York.
 const server = await startTestServer({now: '2027-01-08T01:00:00Z'});

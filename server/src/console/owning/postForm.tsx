@@ -8,10 +8,11 @@ import {
     type PostForm,
 } from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {Checkbox, Chips, DateField, TextArea, TextField} from '../parts/fields';
-import {formatDate, readDate} from '../parsers/dates';
+import {formatDate} from '../../platform/time/formatDate';
+import {readDate} from '../parsers/dates';
 import {readTime, settleTime} from '../parsers/times';
 import {readAll, readField, textOf, type Values} from '../parsers/values';
+import {Checkbox, Chips, DateField, TextArea, TextField} from '../parts/fields';
 
 const WEEKLY_DAY = /^(?:every|each) +((?:mon|tue|wed|thu|fri|sat|sun)[a-z]*)$|^([mtwfs][a-z]+(?<!week)day)s$/i;
 

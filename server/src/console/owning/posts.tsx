@@ -1,21 +1,24 @@
 import {mdiCalendarStar} from '@mdi/js';
-import {calendarDate, formatPostTimes, parse, POST_KIND_LABELS, Refusal} from '@sevenish/contract';
+import {calendarDate, formatPostTimes, parse, POST_KIND_LABELS} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {localDay} from '../../platform/time/localDay';
 import {
+    cancelPost,
+    createPost,
+    editPost,
     getOwnPost,
     isStillToCome,
     listOwnPosts,
+    setDateSkipped,
     type OwnPost,
     type PostRow,
-} from '../../features/happening/posts/postQueries';
-import {cancelPost, createPost, editPost, setDateSkipped} from '../../features/happening/posts/postingService';
+} from '../../features/happening';
+import {formatDate} from '../../platform/time/formatDate';
+import {localDay} from '../../platform/time/localDay';
 import {Action, Form} from '../parts/Form';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import {ownerPath} from '../paths';
-import {formatDate} from '../parsers/dates';
 import type {Outcome, OwnerRequestContext} from '../requestContext';
 import {backToPlace} from './menu';
 import {fillPost, PostFields, readPost} from './postForm';
@@ -27,14 +30,6 @@ const STATE_NOTES = {
 };
 
 const todayAt = ({context, place}: OwnerRequestContext) => localDay(place.timeZone, context.clock.now()).date;
-
-async function requirePostHere({context, owner, place, id}: OwnerRequestContext): Promise<OwnPost> {
-    const post = await getOwnPost(context, owner, {id});
-    if (post.restaurantId !== place.id) {
-        throw new Refusal('NOT_FOUND', 'This post belongs to another of your places.');
-    }
-    return post;
-}
 
 export function describePost(post: PostRow): string {
     const days = post.repeatsUntil ? `${formatDate(post.date, 'cccc')}s` : formatDate(post.date, 'ccc, LLL d, yyyy');
@@ -85,8 +80,8 @@ function Dates({dates}: {dates: OwnPost['comingDates']}): ReactElement {
 }
 
 export async function editor(requestContext: OwnerRequestContext): Promise<ReactElement> {
-    const {place, id} = requestContext;
-    const post = id ? await requirePostHere(requestContext) : undefined;
+    const {context, owner, place, id} = requestContext;
+    const post = id ? await getOwnPost(context, owner, {id, restaurantId: place.id}) : undefined;
     const here = ownerPath(place, 'posts', id || 'new');
     const dates = post?.repeatsUntil || post?.skippedDates.length ? post.comingDates : [];
     const stored = fillPost(post ?? {kind: 'special', title: '', date: todayAt(requestContext)});

@@ -1,5 +1,5 @@
 import type {Point} from '@sevenish/contract';
-import {readPosition} from '../../features/imports/formats/coordinates';
+import {readPosition} from '../../features/imports';
 import {unreadable} from './values';
 
 // In this order, because a comma can also be a decimal mark and a space can stand before N or W.

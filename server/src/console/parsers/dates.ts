@@ -1,6 +1,7 @@
 import {addDays} from '@sevenish/contract';
 import {casual, type ParsedResult} from 'chrono-node/en';
 import {DateTime} from 'luxon';
+import {formatDate} from '../../platform/time/formatDate';
 import {unreadable} from './values';
 
 const MAX_DATE_LENGTH = 60;
@@ -37,9 +38,4 @@ export function readDate(typed: string, today: string): string {
         throw unreadable(`${formatDate(date.toISODate()!)} is a ${formatDate(date.toISODate()!, 'cccc')}.`);
     }
     return date.toISODate()!;
-}
-
-/** By default in a form that `readDate` takes back. */
-export function formatDate(date: string, format = 'LLL d, yyyy'): string {
-    return DateTime.fromISO(date, {zone: 'utc', locale: 'en-US'}).toFormat(format);
 }

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {addDays, formatHoursRow} from '@sevenish/contract';
 import fc from 'fast-check';
+import {formatDate} from '../../platform/time/formatDate';
 import {formatPoint, readPoint, tidyLink, tidyPhone} from './addresses';
-import {formatDate, readDate} from './dates';
+import {readDate} from './dates';
 import {readDayHours} from './times';
 
 const THURSDAY = '2027-01-07';

@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 import {Refusal, type FieldErrors} from '@sevenish/contract';
 import {compact, mapValues} from 'es-toolkit';
+import type {Precondition} from '../../platform/database/types';
 
 /** A form's fields, as text. */
 export type Values = Record<string, string | string[] | null | undefined>;
@@ -58,10 +59,12 @@ export function versionOf(stored: Values): string {
     return createHash('sha256').update(JSON.stringify(stored)).digest('base64url');
 }
 
-/** Refuses a form that was drawn from other values than those stored now. The caller holds the row's lock. */
-export function requireSameVersion(form: Values, stored: Values): void {
-    if (textOf(form, 'version') !== versionOf(stored)) {
-        const message = 'Someone else changed this while you were editing, so nothing was saved.';
-        throw new Refusal('CONFLICT', message, {version: message});
-    }
+/** Refuses a form that was drawn from other values than those stored now. */
+export function sameVersion<Row>(form: Values, fill: (stored: Row) => Values): Precondition<Row> {
+    return stored => {
+        if (textOf(form, 'version') !== versionOf(fill(stored))) {
+            const message = 'Someone else changed this while you were editing, so nothing was saved.';
+            throw new Refusal('CONFLICT', message, {version: message});
+        }
+    };
 }

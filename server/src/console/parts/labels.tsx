@@ -1,10 +1,8 @@
 import {TIER_LABELS, type ReportReason, type Tier} from '@sevenish/contract';
 import {DateTime} from 'luxon';
 import type {ReactElement} from 'react';
+import {MAX_COUNT} from '../../features/stats';
 import {useFrame} from './frame';
-
-/** Counting stops here, so that a long queue costs no more than a short one. */
-export const MAX_COUNT = 999;
 
 export const REASON_LABELS: Record<ReportReason, string> = {
     spam: 'Spam',
@@ -15,10 +13,6 @@ export const REASON_LABELS: Record<ReportReason, string> = {
 
 export function formatCount(count: number): string {
     return count > MAX_COUNT ? `${MAX_COUNT}+` : String(count);
-}
-
-export function countOf(count: number, noun: string): string {
-    return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function Icon({path}: {path: string}): ReactElement {

@@ -10,11 +10,10 @@ import {
 } from '@sevenish/contract';
 import {compact, uniq} from 'es-toolkit';
 import {object} from 'yup';
-import type {PlaceChanges} from '../../features/places/editing/editQueries';
-import type {PlaceWithHours} from '../../features/places/placeQueries';
+import type {PlaceChanges, PlaceEdit, PlaceWithHours} from '../../features/places';
 import {formatPoint, readPoint, tidyLink, tidyPhone} from '../parsers/addresses';
 import {readDayHours} from '../parsers/times';
-import {listOf, readAll, readField, textOf, type Values} from '../parsers/values';
+import {listOf, readAll, readField, sameVersion, textOf, type Values} from '../parsers/values';
 
 /** Some of a place's fields, there and back. */
 export interface PlaceForm {
@@ -90,4 +89,9 @@ export function joinForms(...forms: PlaceForm[]): PlaceForm {
         fill: place => Object.assign({}, ...forms.map(({fill}) => fill(place))),
         read: typed => Object.assign({}, ...readAll(...forms.map(form => () => form.read(typed)))),
     };
+}
+
+/** The posted changes, to be refused if someone else has changed that form's fields since it was drawn. */
+export function readEdit({read, fill}: PlaceForm, posted: Values): PlaceEdit {
+    return {changes: read(posted), check: sameVersion(posted, fill)};
 }

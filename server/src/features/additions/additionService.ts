@@ -14,14 +14,19 @@ import {
 import {compact, sortBy, uniqBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../platform/context';
-import {readPage} from '../../platform/database/paging';
 import {advisoryLock} from '../../platform/database/advisoryLock';
+import {readPage} from '../../platform/database/paging';
 import {defineLimit} from '../../platform/rateLimit';
-import {createPlace} from '../places/editing/editQueries';
-import {getPlace} from '../places/placeService';
-import {findNamesakes, stripsRound} from '../places/namesakes/namesakeQueries';
-import type {PlaceRow} from '../places/placeQueries';
-import {cardsByIds} from '../places/cards/splicedCards';
+import {
+    cardsByIds,
+    createPlace,
+    deletePendingPlaces,
+    findNamesakes,
+    getPlace,
+    placesAddedBy,
+    stripsRound,
+    type PlaceRow,
+} from '../places';
 
 const countAddition = defineLimit({
     name: 'added places',
@@ -46,7 +51,7 @@ async function keepLatest(
     {clientId = randomUUID(), revision = 0, ...place}: InputOf<'addRestaurant'>,
 ): Promise<Added> {
     const idOf = (number: number) => placeIdOf(actor, clientId, number);
-    const ofThisForm = () => trx<Added>('restaurants').whereBetween('id', [idOf(0), idOf(LAST_REVISION)]);
+    const ofThisForm = () => trx('restaurants').whereBetween('id', [idOf(0), idOf(LAST_REVISION)]);
     await advisoryLock(trx, `add place ${idOf(0)}`);
     // Neighbours take turns, so the second of two namesakes that arrive together is still flagged.
     const strips = compact([place, await ofThisForm().first()]).flatMap(stripsRound);
@@ -56,7 +61,7 @@ async function keepLatest(
     )) {
         await advisoryLock(trx, `add place ${band}`);
     }
-    await ofThisForm().where({status: 'pending'}).where('id', '<', idOf(revision)).delete();
+    await deletePendingPlaces(trx, ofThisForm().where('id', '<', idOf(revision)).select('id'));
     const standing = await ofThisForm().first();
     if (standing) {
         return standing;
@@ -92,7 +97,7 @@ export async function listNamesakes(
 
 export function listMyAdditions({db}: Context, actor: Actor, paging: Paging): Promise<Page<Addition>> {
     return readPage(
-        db('restaurants').where({createdBy: actor.id}).select('id', 'name', 'address', 'status', 'createdAt'),
+        placesAddedBy(db, actor.id).select('id', 'name', 'address', 'status', 'createdAt'),
         {direction: 'desc', columns: {createdAt: instant(), id: id()}},
         paging,
     );

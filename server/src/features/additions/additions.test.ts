@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
-import {addPerson} from '../../../test/people';
+import {addPerson, MODERATOR} from '../../../test/people';
 import {cameraPhoto, decidePhotos} from '../../../test/photos';
 import {addPlace, everyDay, metersNorth} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {decideAddition, listPendingPlaces} from './reviewService';
+import {concludeAddition} from './reviewQueries';
+import {listPendingPlaces} from './reviewService';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -20,7 +21,7 @@ const details = (name, meters, rest) => ({
     ...metersNorth(meters),
     ...rest,
 });
-const decide = ({id}, ...decision) => db.transaction(trx => decideAddition(context, trx, id, ...decision));
+const decide = ({id}, ...decision) => db.transaction(trx => concludeAddition(context, trx, id, ...decision));
 
 test('“Joes Cafe” is flagged 30 m from “Joe’s Café”, and not at 60 m', async () => {
     const ana = await addPerson(server);
@@ -31,7 +32,7 @@ test('“Joes Cafe” is flagged 30 m from “Joe’s Café”, and not at 60 m'
     const near = await ana.call('addRestaurant', details('Joes Cafe', 30));
     const far = await ana.call('addRestaurant', details('Joes Cafe', -60));
     assert.deepEqual([near.possibleDuplicate, far.possibleDuplicate], [true, false]);
-    const {items} = await listPendingPlaces(context, {});
+    const {items} = await listPendingPlaces(context, MODERATOR, {});
     assert.equal(items.find(place => place.id === near.id).possibleDuplicateOf, joes.id);
 });
 

@@ -1,7 +1,7 @@
 import {boxCenter, type AddressSuggestion, type Box} from '@sevenish/contract';
 import {sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
-import {spherePoint} from '../places/searchRow/sphere';
+import {spherePoint} from '../places';
 
 const NEAREST_PLACES = 3000;
 const CANDIDATES = 60;

@@ -1,8 +1,9 @@
 import type {Feature} from '../../platform/feature';
-import {submitPlace, listMyAdditions, listNamesakes} from './additionService';
-import {getMyStats} from '../stats/statsService';
-import {suggestAddresses} from './suggestionService';
+import {handlers} from './routes';
+
+export {FLAGGED_PLACE, type PlaceToReview} from './reviewQueries';
+export {decideAddition, getPendingPlace, listDuplicates, listPendingPlaces, settleDuplicate} from './reviewService';
 
 export const additions: Feature = {
-    handlers: {addRestaurant: submitPlace, listNamesakes, listMyAdditions, suggestAddresses, getMyStats},
+    handlers,
 };

@@ -1,39 +1,73 @@
 import {id, instant, type Page, type Paging} from '@sevenish/contract';
-import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
-import {readPage} from '../../platform/database/paging';
-import {notify} from '../notifications/noticeService';
-import {alreadyDecided} from '../moderation/moderator';
-import {updatePlace, type PlaceChanges} from '../places/editing/editQueries';
-import {placesWithHours, type PlaceRow, type PlaceWithHours} from '../places/placeQueries';
+import {readPage, type PageOrder} from '../../platform/database/paging';
+import {alreadyDecided, moderate, requireModerator, type ConsoleActor, type Logged} from '../moderation';
+import {beginEdit, lockPlaces, placesWithHours, updatePlace, type PlaceEdit, type PlaceWithHours} from '../places';
+import {concludeAddition, FLAGGED_PLACE, readAddition, withTwins, type PlaceToReview} from './reviewQueries';
 
-/** What waits for a moderator, oldest first. */
-export function listPendingPlaces({db}: Context, paging: Paging): Promise<Page<PlaceWithHours>> {
-    const pending = placesWithHours(db).where({status: 'pending'});
-    return readPage(pending, {direction: 'asc', columns: {createdAt: instant(), id: id()}}, paging);
+const OLDEST_FIRST: PageOrder = {direction: 'asc', columns: {createdAt: instant(), id: id()}};
+
+async function readQueue(
+    {db}: Context,
+    actor: ConsoleActor,
+    condition: string,
+    paging: Paging,
+): Promise<Page<PlaceToReview>> {
+    requireModerator(actor);
+    const page = await readPage<PlaceWithHours>(placesWithHours(db).whereRaw(condition), OLDEST_FIRST, paging);
+    return {...page, items: await withTwins(db, page.items)};
 }
 
-/** Lists an added place, with any corrections, or turns it down. The caller has checked that a moderator is acting. */
-export async function decideAddition(
-    context: Context,
-    trx: Knex.Transaction,
-    restaurantId: string,
-    decision: 'approved' | 'rejected',
-    corrections: PlaceChanges = {},
-): Promise<void> {
-    const place: PlaceRow | undefined = await trx('restaurants')
-        .where({id: restaurantId, status: 'pending'})
-        .forNoKeyUpdate()
-        .first();
-    if (!place) {
+export function listPendingPlaces(context: Context, actor: ConsoleActor, paging: Paging): Promise<Page<PlaceToReview>> {
+    return readQueue(context, actor, `status = 'pending'`, paging);
+}
+
+/** Live places that an import flagged. */
+export function listDuplicates(context: Context, actor: ConsoleActor, paging: Paging): Promise<Page<PlaceToReview>> {
+    return readQueue(context, actor, FLAGGED_PLACE, paging);
+}
+
+export async function getPendingPlace({db}: Context, actor: ConsoleActor, placeId: string): Promise<PlaceToReview> {
+    requireModerator(actor);
+    const [place] = await withTwins(db, [await readAddition(db, placeId)]);
+    if (place?.status !== 'pending') {
         throw alreadyDecided();
     }
-    await updatePlace(trx, restaurantId, {...corrections, status: decision === 'approved' ? 'live' : 'hidden'});
-    if (decision === 'approved' && place.createdBy) {
-        await notify(context, trx, [place.createdBy], {
-            title: `${corrections.name ?? place.name} is on the map`,
-            body: 'Thanks for adding it.',
-            link: `sevenish://place/${restaurantId}`,
-        });
-    }
+    return place;
+}
+
+export function decideAddition(
+    context: Context,
+    actor: ConsoleActor,
+    placeId: string,
+    decision: 'approved' | 'rejected',
+    corrections?: PlaceEdit,
+): Promise<Logged<{name: string}>> {
+    return moderate(context, actor, async trx => {
+        const place = await (corrections ? beginEdit(trx, placeId, corrections) : readAddition(trx, placeId));
+        await concludeAddition(context, trx, placeId, decision, corrections?.changes);
+        const action = decision === 'approved' ? 'Approved a place' : 'Rejected a place';
+        return {
+            name: corrections?.changes.name ?? place.name,
+            log: {action, restaurantId: placeId, personId: place.createdBy},
+        };
+    });
+}
+
+export function settleDuplicate(
+    context: Context,
+    actor: ConsoleActor,
+    placeId: string,
+    kept: boolean,
+): Promise<Logged<{name: string}>> {
+    return moderate(context, actor, async trx => {
+        await lockPlaces(trx, [placeId]);
+        const place = await placesWithHours(trx).where({id: placeId}).whereRaw(FLAGGED_PLACE).first();
+        if (!place) {
+            throw alreadyDecided();
+        }
+        await updatePlace(trx, placeId, kept ? {possibleDuplicateOf: null} : {status: 'hidden'});
+        const action = kept ? 'Kept a possible duplicate' : 'Hid a duplicate';
+        return {name: place.name, log: {action, restaurantId: placeId}};
+    });
 }

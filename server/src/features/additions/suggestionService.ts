@@ -2,8 +2,8 @@ import {boxCenter, MIN_SUGGESTION_LENGTH, type AddressSuggestion, type InputOf, 
 import {partition, uniqBy} from 'es-toolkit';
 import type {Actor, Context} from '../../platform/context';
 import {defineLimit} from '../../platform/rateLimit';
-import {listAreas} from '../areas/areaQueries';
 import {nameKey} from '../../platform/text/foldName';
+import {listAreas} from '../areas';
 import {knownAddresses} from './addressQueries';
 
 const MOST_ADDRESSES = 5;

@@ -4,10 +4,12 @@ import {string} from 'yup';
 import {readPage} from '../../platform/database/paging';
 import {nameKey} from '../../platform/text/foldName';
 
-export const AREA_FIELDS = ['id', 'name', 'bbox', 'timeZone'];
+export const AREA_FIELDS = ['id', 'name', 'bbox', 'timeZone'] as const;
 
 export function allAreas(db: Knex): Promise<Area[]> {
-    return db('areas').select(AREA_FIELDS).orderBy('name');
+    return db('areas')
+        .select(...AREA_FIELDS)
+        .orderBy('name');
 }
 
 /** By id, or by name in any case and with or without its accents and punctuation. */
@@ -39,7 +41,7 @@ function touching(query: Knex.QueryBuilder, [west, south, east, north]: Box): vo
 }
 
 export function listAreas(db: Knex, {q, bbox, ...paging}: InputOf<'listAreas'>): Promise<Page<Area>> {
-    const query = db('areas').select(AREA_FIELDS);
+    const query = db('areas').select(...AREA_FIELDS);
     if (q) {
         query.whereRaw('strpos(folded_name, ?) > 0', [nameKey(q)]);
     }

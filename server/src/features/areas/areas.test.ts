@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {nearbyAreasBox, pickArea} from '@sevenish/contract';
-import {addPerson} from '../../../test/people';
+import {addPerson, MODERATOR} from '../../../test/people';
 import {addArea, addPlace, changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
 import {requireArea} from './areaQueries';
-import {removeArea, updateArea} from './areaService';
+import {removeArea} from './areaService';
+import {updateArea} from './editQueries';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -56,9 +57,9 @@ test('a home area follows its record, which can go only once it has no live plac
     const place = await addPlace(server, {lat: 48.85, lng: 2.35});
     await db('users').where({id: diner.id}).update({homeAreaConsent: true, homeAreaName: name, homeAreaBbox: bbox});
     const home = () => db('users').where({id: diner.id}).first('homeAreaName', 'homeAreaBbox');
-    const remove = () => db.transaction(trx => removeArea(trx, id));
+    const remove = () => removeArea(server.context, MODERATOR, id);
 
-    await db.transaction(trx => updateArea(trx, id, {name: 'Paris', bbox: [2, 48, 4, 49]}));
+    await db.transaction(trx => updateArea(server.context, trx, id, {name: 'Paris', bbox: [2, 48, 4, 49]}));
     assert.deepEqual(await home(), {homeAreaName: 'Paris', homeAreaBbox: [2, 48, 4, 49]});
 
     await assert.rejects(remove(), {code: 'CONFLICT'});

@@ -1,4 +1,8 @@
 import type {Feature} from '../../platform/feature';
-import {listAreas} from './areaQueries';
+import {handlers} from './routes';
 
-export const areas: Feature = {handlers: {listAreas: ({db}, _actor, input) => listAreas(db, input)}};
+export {allAreas, findArea, listAreas, requireArea, unknownArea} from './areaQueries';
+export {addArea, editArea, removeArea} from './areaService';
+export {areaDetailsSchema, createArea, holdArea, updateArea} from './editQueries';
+
+export const areas: Feature = {handlers};

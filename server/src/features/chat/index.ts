@@ -1,27 +1,35 @@
+import {outgoingMessageSchema, parse} from '@sevenish/contract';
 import type {Feature} from '../../platform/feature';
-import {getConversation, listConversations, startConversation} from './threads/conversationService';
-import {listMessages} from './threads/messageQueries';
-import {chatData} from './personalData';
-import {markConversationRead} from './threads/readStateService';
-import {messageTarget} from './reportTarget';
-import {hub} from '../../platform/realtime/socket/hub';
-import {forgetSockets} from '../../platform/realtime/presence';
-import {createSocketTicket} from '../../platform/realtime/socket/tickets';
-import {upgradeToSocket} from '../../platform/realtime/socket/upgrade';
 import {remindOwner} from './inbox/ownerReminder';
+import {chatData} from './personalData';
+import {messageTarget} from './reportTarget';
+import {handlers} from './routes';
+import {pushWhatWasMissed} from './sending/messagePushes';
+import {messageQueue} from './sending/messageQueue';
+import {lockThreadWith, releaseThread, reserveThread} from './threads/threadQueries';
+
+export {
+    countUnreadGuestThreads,
+    listGuestThreads,
+    readGuestThread,
+    replyAsPlace,
+    setGuestBlocked,
+} from './inbox/inboxService';
 
 export const chat: Feature = {
-    handlers: {
-        listConversations,
-        startConversation,
-        getConversation,
-        listMessages,
-        markConversationRead,
-        createSocketTicket,
+    handlers,
+    frames: {
+        message: (context, connection, frame) =>
+            messageQueue(context).add(connection, parse(outgoingMessageSchema, frame)),
     },
-    start: hub,
-    upgrade: upgradeToSocket,
-    jobs: [forgetSockets, remindOwner],
+    hooks: {
+        friendshipBegan: reserveThread,
+        friendshipEnded: releaseThread,
+        beforeBlock: lockThreadWith,
+        socketsLost: pushWhatWasMissed,
+        beforeSocketsClose: context => messageQueue(context).finish(),
+    },
+    jobs: [remindOwner],
     personalData: chatData,
     reportTargets: {message: messageTarget},
 };

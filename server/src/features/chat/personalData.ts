@@ -1,9 +1,8 @@
 import {compact} from 'es-toolkit';
 import type {PersonalData} from '../../platform/feature';
-import {announceChange} from '../notifications/noticeService';
-import {messagesBySide} from './threads/messageQueries';
+import {announceChange} from '../notifications';
 import {lockThreads} from './sending/sendingQueries';
-import type {Side} from './threads/sideQueries';
+import {messagesBySide} from './threads/messageQueries';
 
 export const chatData: PersonalData = {
     tables: ['conversations', 'messages'],
@@ -36,7 +35,7 @@ export const chatData: PersonalData = {
     },
 
     async hide(_context, trx, userId) {
-        const threads = await trx<Side>('conversationSides').where({userId}).select('id', 'otherId');
+        const threads = await trx('conversationSides').where({userId}).select('id', 'otherId');
         const ids = threads.map(({id}) => id);
         await lockThreads(trx, ids);
         await trx('conversations').whereRaw('id = any(?)', [ids]).delete();

@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit';
 import type {ReportTarget} from '../../platform/feature';
 import {deliver} from '../../platform/realtime/deliveries';
-import {messagesBySide, placeCardsFor, toMessage, type MessageRow} from './threads/messageQueries';
+import {messagesBySide, placeCardsFor, toMessage} from './threads/messageQueries';
 import {requireSide} from './threads/sideQueries';
 
 export const messageTarget: ReportTarget = {
@@ -13,7 +13,7 @@ export const messageTarget: ReportTarget = {
     },
 
     async setHidden({clock}, trx, id, removed) {
-        const [row]: MessageRow[] = await trx('messages').where({id}).whereNot({body: ''}).update({removed}, '*');
+        const [row] = await trx('messages').where({id}).whereNot({body: ''}).update({removed}, '*');
         if (!row) {
             return;
         }

@@ -2,7 +2,7 @@ import {Refusal, type ClaimStanding, type InputOf, type OutputOf} from '@sevenis
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../platform/context';
 import {defineLimit} from '../../platform/rateLimit';
-import {lockPlaces, requireLivePlace} from '../places/placeQueries';
+import {lockPlaces, requireLivePlace} from '../places';
 
 const countClaim = defineLimit({
     name: 'claims',
@@ -52,6 +52,6 @@ export async function claimPlace(
         }
         const row = {...claimant, restaurantId, userId: actor.id, createdAt: context.clock.now()};
         const [claim] = await trx('claims').insert(row, ['id', 'state']);
-        return claim;
+        return claim!;
     });
 }

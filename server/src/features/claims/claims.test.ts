@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {addPerson} from '../../../test/people';
+import {addPerson, MODERATOR} from '../../../test/people';
 import {addPlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
 import {decideClaim, listPendingClaims} from './reviewService';
@@ -18,7 +18,7 @@ async function fixture() {
     return {ana, ben, id, claim, standings};
 }
 
-const decide = ({id}, state) => db.transaction(trx => decideClaim(context, trx, id, state));
+const decide = ({id}, state) => decideClaim(context, MODERATOR, id, state);
 
 async function mailTo({email}) {
     await server.finishJobs();
@@ -29,7 +29,7 @@ test('a place has one pending claim, however many arrive at once', async () => {
     const {ana, ben, id, claim} = await fixture();
     const replies = await Promise.all([ana, ben, ana].map(person => person.send('claimRestaurant', claim)));
     assert.deepEqual(replies.map(reply => reply.status).sort(), [201, 409, 409]);
-    const waiting = (await listPendingClaims(context, {})).items.filter(item => item.restaurantId === id);
+    const waiting = (await listPendingClaims(context, MODERATOR, {})).items.filter(item => item.restaurantId === id);
     assert.deepEqual(
         waiting.map(item => item.businessEmail),
         ['ana@nightowl.test'],

@@ -1,16 +1,11 @@
 import type {Feature} from '../../platform/feature';
-import {claimPlace, getClaimStanding} from './claimService';
+import {personalData} from './personalData';
+import {handlers} from './routes';
+
+export {removeOwner} from './ownerRemovalService';
+export {decideClaim, listPendingClaims, type PendingClaim} from './reviewService';
 
 export const claims: Feature = {
-    handlers: {claimRestaurant: claimPlace, getClaimStanding},
-    personalData: {
-        tables: ['claims'],
-        async export({db}, userId) {
-            const fields = ['restaurantId', 'name', 'role', 'businessEmail', 'state', 'createdAt'];
-            return {sections: {claims: await db('claims').where({userId}).select(fields).orderBy('createdAt')}};
-        },
-        async hide(_context, trx, userId) {
-            await trx('claims').where({userId}).delete();
-        },
-    },
+    handlers,
+    personalData,
 };

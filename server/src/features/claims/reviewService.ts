@@ -3,28 +3,22 @@ import type {Knex} from 'knex';
 import type {Mail} from '../../adapters/mailer';
 import type {Context} from '../../platform/context';
 import {readPage} from '../../platform/database/paging';
+import type {Query} from '../../platform/database/types';
 import {enqueue} from '../../platform/jobs/queue';
-import {sendMail} from '../../platform/jobs/housekeeping';
-import {alreadyDecided} from '../moderation/moderator';
-import {updatePlace} from '../places/editing/editQueries';
-import {lockPlaces} from '../places/placeQueries';
+import {sendMail} from '../../platform/mail/sendMail';
+import {alreadyDecided, moderate, requireModerator, type ConsoleActor, type Logged} from '../moderation';
+import {lockPlaces, updatePlace} from '../places';
+import type {ClaimRow} from './tables';
 
-export interface PendingClaim {
-    id: string;
-    name: string;
-    role: string;
-    businessEmail: string;
-    createdAt: string;
-    userId: string;
+export interface PendingClaim extends ClaimRow {
     accountEmail: string;
-    restaurantId: string;
     placeName: string;
     placeAddress: string | null;
     tier: Tier;
     ownerUserId: string | null;
 }
 
-function pendingClaims(db: Knex): Knex.QueryBuilder {
+function pendingClaims(db: Knex): Query<PendingClaim> {
     return db('claims')
         .join('restaurants as place', 'place.id', 'restaurantId')
         .join('users', 'users.id', 'userId')
@@ -34,7 +28,12 @@ function pendingClaims(db: Knex): Knex.QueryBuilder {
 }
 
 /** What waits for a moderator, oldest first. */
-export function listPendingClaims({db}: Context, paging: Paging): Promise<Page<PendingClaim>> {
+export async function listPendingClaims(
+    {db}: Context,
+    actor: ConsoleActor,
+    paging: Paging,
+): Promise<Page<PendingClaim>> {
+    requireModerator(actor);
     return readPage(
         pendingClaims(db),
         {direction: 'asc', columns: {'claims.createdAt': instant(), 'claims.id': id()}},
@@ -62,29 +61,28 @@ function decisionMail({settings}: Context, {accountEmail, placeName}: PendingCla
           };
 }
 
-/** The caller has checked that a moderator is acting. */
-export async function decideClaim(
+export function decideClaim(
     context: Context,
-    trx: Knex.Transaction,
+    actor: ConsoleActor,
     claimId: string,
     state: 'approved' | 'rejected',
-): Promise<PendingClaim> {
-    await lockPlaces(trx, await trx('claims').where({id: claimId}).pluck('restaurant_id'));
-    const claim: PendingClaim | undefined = await pendingClaims(trx)
-        .where('claims.id', claimId)
-        .forUpdate('claims')
-        .first();
-    if (!claim) {
-        throw alreadyDecided();
-    }
-    if (state === 'approved') {
-        if (claim.ownerUserId) {
-            throw new Refusal('CONFLICT', 'This place has been given an owner since the claim was made.');
+): Promise<Logged<{placeName: string}>> {
+    return moderate(context, actor, async trx => {
+        await lockPlaces(trx, trx('claims').where({id: claimId}).select('restaurantId'));
+        const claim = await pendingClaims(trx).where('claims.id', claimId).forUpdate('claims').first();
+        if (!claim) {
+            throw alreadyDecided();
         }
-        const tier = claim.tier === 'none' ? 'free' : claim.tier;
-        await updatePlace(trx, claim.restaurantId, {ownerUserId: claim.userId, tier});
-    }
-    await trx('claims').where({id: claimId}).update({state, decidedAt: context.clock.now()});
-    await enqueue(context, trx, sendMail, decisionMail(context, claim, state === 'approved'));
-    return claim;
+        if (state === 'approved') {
+            if (claim.ownerUserId) {
+                throw new Refusal('CONFLICT', 'This place has been given an owner since the claim was made.');
+            }
+            const tier = claim.tier === 'none' ? 'free' : claim.tier;
+            await updatePlace(trx, claim.restaurantId, {ownerUserId: claim.userId, tier});
+        }
+        await trx('claims').where({id: claimId}).update({state, decidedAt: context.clock.now()});
+        await enqueue(context, trx, sendMail, decisionMail(context, claim, state === 'approved'));
+        const action = state === 'approved' ? 'Approved a claim' : 'Rejected a claim';
+        return {placeName: claim.placeName, log: {action, restaurantId: claim.restaurantId, personId: claim.userId}};
+    });
 }

@@ -1,16 +1,9 @@
 import type {Knex} from 'knex';
 import {advisoryLock} from '../../platform/database/advisoryLock';
 
-export interface FriendshipRow {
-    id: string;
-    requesterId: string;
-    addresseeId: string;
-    state: 'pending' | 'accepted' | 'declined';
-}
-
 /** The one row that two people can have between them, whoever asked. */
 export function friendshipBetween(db: Knex, oneId: string, otherId: string) {
-    return db<FriendshipRow>('friendships').whereIn(
+    return db('friendships').whereIn(
         ['requesterId', 'addresseeId'],
         [
             [oneId, otherId],
@@ -37,11 +30,9 @@ export async function areFriends(db: Knex, oneId: string, otherId: string): Prom
     return (await friendsAmong(db, oneId, [otherId])).length > 0;
 }
 
-export async function hasBlocked(db: Knex, blockerId: string, blockedId: string): Promise<boolean> {
-    return Boolean(await db('blocks').where({blockerId, blockedId}).first());
-}
-
-/** For `whereNotExists`: leaves out the rows whose `column` names someone whom this person blocked. */
-export function blockOn(db: Knex, blockerId: string, column: string): Knex.QueryBuilder {
-    return db('blocks').where({blockerId, blockedId: db.ref(column)});
+export function friendsOf(db: Knex, userId: string): Knex.QueryBuilder {
+    return db('friends')
+        .join('users', 'users.id', 'friendId')
+        .where({userId, status: 'active'})
+        .select('users.id', 'displayName', 'photoId', 'friends.createdAt');
 }

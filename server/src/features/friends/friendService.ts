@@ -1,23 +1,15 @@
 import {id, instant, type Friend, type InputOf, type Page, type Paging} from '@sevenish/contract';
-import type {Knex} from 'knex';
 import type {Actor, Context} from '../../platform/context';
 import {readPage} from '../../platform/database/paging';
-import {toPerson, type PersonRow} from '../accounts/profile/userQueries';
-import {announceChange} from '../notifications/noticeService';
+import {runHooks} from '../../platform/hooks';
+import {toPerson, type PersonRow} from '../accounts';
+import {announceChange} from '../notifications';
+import {friendshipBetween, friendsOf, lockPair} from './friendQueries';
 import {limitChanges} from './limits';
-import {friendshipBetween, lockPair} from './friendQueries';
-import {releaseThread} from '../chat/threads/threadQueries';
 
 const THREAD_ID = `(
     select id from conversations where member_a = least(user_id, friend_id) and member_b = greatest(user_id, friend_id)
 ) as conversation_id`;
-
-export function friendsOf(db: Knex, userId: string): Knex.QueryBuilder {
-    return db('friends')
-        .join('users', 'users.id', 'friendId')
-        .where({userId, status: 'active'})
-        .select('users.id', 'displayName', 'photoId', 'friends.createdAt');
-}
 
 export async function listFriends(context: Context, actor: Actor, paging: Paging): Promise<Page<Friend>> {
     const page = await readPage<PersonRow & {conversationId: string | null}>(
@@ -36,7 +28,7 @@ export async function removeFriend(context: Context, actor: Actor, {userId}: Inp
     await context.db.transaction(async trx => {
         await lockPair(trx, actor.id, userId);
         if (await friendshipBetween(trx, actor.id, userId).where({state: 'accepted'}).delete()) {
-            await releaseThread(trx, actor.id, userId);
+            await runHooks(context, 'friendshipEnded', trx, actor.id, userId);
             await announceChange(trx, [actor.id, userId], 'friends');
         }
     });

@@ -1,35 +1,14 @@
 import type {Feature} from '../../platform/feature';
-import {blockPerson, blockVenue, listBlocks, unblockPerson, unblockVenue} from './blocks/blockService';
-import {listFriends, removeFriend} from './friendService';
-import {inviteRoutes} from '../../web/inviteRoutes';
-import {answerInvitation, getInvitation, getMyInvite} from './inviteService';
 import {friendsData} from './personalData';
-import {
-    acceptFriendRequest,
-    cancelFriendRequest,
-    declineFriendRequest,
-    listFriendRequests,
-    sendFriendRequest,
-} from './requestService';
+import {handlers} from './routes';
+
+export {blockExists, hasBlocked} from './blocks/blockQueries';
+export {toParty, type PartyRow} from './blocks/parties';
+export {areFriends, friendsAmong} from './friendQueries';
+export {requireInviter} from './inviteService';
+export {limitChanges, limitInviteLookups} from './limits';
 
 export const friends: Feature = {
-    handlers: {
-        listFriends,
-        removeFriend,
-        listFriendRequests,
-        sendFriendRequest,
-        acceptFriendRequest,
-        declineFriendRequest,
-        cancelFriendRequest,
-        listBlocks,
-        blockPerson,
-        unblockPerson,
-        blockVenue,
-        unblockVenue,
-        getMyInvite,
-        getInvitation,
-        answerInvitation,
-    },
-    pages: inviteRoutes,
+    handlers,
     personalData: friendsData,
 };

@@ -8,9 +8,10 @@ import {
     type SentRequest,
 } from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
-import {toPerson, type PersonRow} from '../accounts/profile/userQueries';
+import {toPerson, type PersonRow} from '../accounts';
+import {hasBlocked} from './blocks/blockQueries';
+import {friendshipBetween} from './friendQueries';
 import {limitInviteLookups, limitRequests} from './limits';
-import {friendshipBetween, hasBlocked} from './friendQueries';
 import {requestFriendship} from './requestService';
 
 // No vowels, so that no code spells a word, and nothing that can be read as something else.

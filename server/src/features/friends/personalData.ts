@@ -1,9 +1,8 @@
 import type {PersonalData} from '../../platform/feature';
-import type {PersonRow} from '../accounts/profile/userQueries';
-import {announceChange} from '../notifications/noticeService';
-import {blocksOf} from './blocks/blockService';
-import {friendsOf} from './friendService';
-import type {FriendshipRow} from './friendQueries';
+import type {PersonRow} from '../accounts';
+import {announceChange} from '../notifications';
+import {blocksOf} from './blocks/blockQueries';
+import {friendsOf} from './friendQueries';
 import {pendingRequestsOf, toFriendRequest} from './requestService';
 
 export const friendsData: PersonalData = {
@@ -35,10 +34,7 @@ export const friendsData: PersonalData = {
 
     async hide(_context, trx, userId) {
         await trx('invites').where({inviterId: userId}).delete();
-        const ended: FriendshipRow[] = await trx('friendships')
-            .where({requesterId: userId})
-            .orWhere({addresseeId: userId})
-            .delete('*');
+        const ended = await trx('friendships').where({requesterId: userId}).orWhere({addresseeId: userId}).delete('*');
         const others = ended
             .filter(({state}) => state !== 'declined')
             .map(({requesterId, addresseeId}) => (requesterId === userId ? addresseeId : requesterId));

@@ -12,11 +12,14 @@ import {
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../platform/context';
 import {readPage} from '../../platform/database/paging';
-import {toPerson, type PersonRow} from '../accounts/profile/userQueries';
-import {announceChange, notify} from '../notifications/noticeService';
+import type {Query} from '../../platform/database/types';
+import {runHooks} from '../../platform/hooks';
+import {requireUser, toPerson, type PersonRow} from '../accounts';
+import {announceChange, notify} from '../notifications';
+import {blockExists, hasBlocked} from './blocks/blockQueries';
+import {friendshipBetween, lockPair} from './friendQueries';
 import {limitChanges, limitRequests} from './limits';
-import {blockOn, friendshipBetween, hasBlocked, lockPair, type FriendshipRow} from './friendQueries';
-import {reserveThread} from '../chat/threads/threadQueries';
+import type {FriendshipRow} from './tables';
 
 interface RequestRow extends Omit<PersonRow, 'id'> {
     id: string;
@@ -27,14 +30,15 @@ interface RequestRow extends Omit<PersonRow, 'id'> {
 }
 
 /** A blocked person's request is pending like any other, and is only left out of the blocker's list. */
-export function pendingRequestsOf(db: Knex, userId: string): Knex.QueryBuilder<object, RequestRow[]> {
+export function pendingRequestsOf(db: Knex, userId: string): Query<RequestRow> {
     return db('friendships')
         .joinRaw('join users on users.id = case when requester_id = ? then addressee_id else requester_id end', [
             userId,
         ])
-        .where({state: 'pending', status: 'active'})
+        .where({state: 'pending'})
+        .where('users.status', 'active')
         .where(either => either.where({requesterId: userId}).orWhere({addresseeId: userId}))
-        .whereNotExists(blockOn(db, userId, 'users.id'))
+        .whereRaw(`not ${blockExists('?', 'users.id')}`, [userId])
         .select('friendships.id', 'friendships.createdAt', 'requesterId', 'typedEmail')
         .select('users.id as personId', 'displayName', 'photoId');
 }
@@ -60,14 +64,14 @@ async function tellBoth(context: Context, trx: Knex, actor: Actor, otherId: stri
     const listening = (await hasBlocked(trx, otherId, actor.id)) ? [] : [otherId];
     await announceChange(trx, [actor.id, ...listening], 'friends');
     if (body) {
-        const {displayName} = await trx('users').where({id: actor.id}).first('displayName');
+        const {displayName} = await requireUser(trx, actor.id);
         await notify(context, trx, listening, {title: displayName, body, link: PEOPLE_LINK});
     }
 }
 
 async function accept(context: Context, trx: Knex, actor: Actor, request: FriendshipRow): Promise<SentRequest> {
     await trx('friendships').where({id: request.id}).update({state: 'accepted', typedEmail: null});
-    await reserveThread(trx, actor.id, request.requesterId);
+    await runHooks(context, 'friendshipBegan', trx, actor.id, request.requesterId);
     await tellBoth(context, trx, actor, request.requesterId, 'Accepted your friend request');
     return {id: request.id, state: 'accepted'};
 }
@@ -95,10 +99,10 @@ export async function requestFriendship(
     await friendshipBetween(trx, actor.id, addresseeId).delete();
     const [request] = await trx('friendships').insert(
         {requesterId: actor.id, addresseeId, typedEmail, createdAt: context.clock.now()},
-        ['id', 'state'],
+        ['id'],
     );
     await tellBoth(context, trx, actor, addresseeId, 'Sent you a friend request');
-    return request;
+    return {id: request!.id, state: 'pending'};
 }
 
 export async function sendFriendRequest(
@@ -127,9 +131,9 @@ async function withPendingRequest(
 ): Promise<void> {
     await limitChanges(context, actor.id);
     await context.db.transaction(async trx => {
-        const request = await trx<FriendshipRow>('friendships')
+        const request = await trx('friendships')
             .where({...which, state: 'pending'})
-            .whereNotExists(blockOn(trx, actor.id, 'requesterId'))
+            .whereRaw(`not ${blockExists('?', 'friendships.requester_id')}`, [actor.id])
             .forUpdate()
             .first();
         if (!request) {

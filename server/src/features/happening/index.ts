@@ -1,13 +1,31 @@
 import type {Feature} from '../../platform/feature';
-import {listComingPosts} from './posts/comingPostService';
-import {listHappening} from './feed/feedService';
-import {getHappeningOverview} from './feed/overviewService';
+import {refreshPhotoEntries} from './feed/entryQueries';
 import {personalData} from './personalData';
+import {deletePosts} from './posts/postingService';
 import {adReports, postReports} from './reportTargets';
-import {getPostSchedule} from './posts/scheduleService';
+import {handlers} from './routes';
+
+export {TIER_VALUES} from './feed/shownQueries';
+export {specialDuring} from './feed/specialQueries';
+export {getOwnPost, listOwnPosts, type OwnPost} from './posts/ownPostService';
+export {cancelPost, createPost, editPost, setDateSkipped} from './posts/postingService';
+export {isStillToCome} from './posts/postQueries';
+export {
+    describeRun,
+    getSponsoredCard,
+    listSponsoredCards,
+    removeSponsoredCard,
+    saveSponsoredCard,
+    type SponsoredCard,
+} from './sponsored/sponsoredCardService';
+export type {PostRow} from './tables';
 
 export const happening: Feature = {
-    handlers: {listHappening, getHappeningOverview, listComingPosts, getPostSchedule},
+    handlers,
+    hooks: {
+        ownerRemoved: (_context, trx, restaurantId) => deletePosts(trx, {restaurantId}),
+        placePhotosChanged: refreshPhotoEntries,
+    },
     personalData,
     reportTargets: {post: postReports, ad: adReports},
 };

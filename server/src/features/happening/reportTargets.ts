@@ -1,7 +1,7 @@
 import type {ReportedCopy, ReportTarget} from '../../platform/feature';
-import {lockPlaces} from '../places/placeQueries';
+import {lockPlaces} from '../places';
 import {refreshPostEntries} from './feed/entryQueries';
-import type {PostRow} from './posts/postQueries';
+import type {PostRow} from './tables';
 
 export function copyOfPost({title, body, authorId, restaurantId}: PostRow): ReportedCopy {
     return {text: `${title}\n${body}`.trim(), authorId, restaurantId};
@@ -9,7 +9,7 @@ export function copyOfPost({title, body, authorId, restaurantId}: PostRow): Repo
 
 export const postReports: ReportTarget = {
     async copy({db}, _reporter, id) {
-        const post: PostRow | undefined = await db('posts').where({id, state: 'live'}).first();
+        const post = await db('posts').where({id, state: 'live'}).first();
         return post && copyOfPost(post);
     },
 

@@ -9,9 +9,9 @@ import {
 } from '@sevenish/contract';
 import {countBy, maxBy, round} from 'es-toolkit';
 import type {Knex} from 'knex';
-import {findArea} from '../areas/areaQueries';
-import {createArea, updateArea} from '../areas/areaService';
 import {timeZoneAt} from '../../platform/time/timeZoneAt';
+import {createArea, findArea, updateArea} from '../areas';
+import type {Run} from './importQueries';
 import {ELSEWHERE_METERS} from './normalisers/positions';
 import {UnreadableFile} from './sourceRecord';
 
@@ -60,7 +60,8 @@ export async function requireNearArea(trx: Knex.Transaction, name: string, point
 }
 
 /** Makes the area round these new places, or widens it to take them in. It never shrinks. */
-export async function coverArea(trx: Knex.Transaction, name: string, points: Point[]): Promise<Area> {
+export async function coverArea(run: Pick<Run, 'trx' | 'features'>, name: string, points: Point[]): Promise<Area> {
+    const {trx} = run;
     const area = await findArea(trx, {name});
     if (!area) {
         return createArea(trx, {name, bbox: boxRound(points, MARGIN_DEGREES), timeZone: usualZone(points)});
@@ -70,5 +71,5 @@ export async function coverArea(trx: Knex.Transaction, name: string, points: Poi
         return area;
     }
     const bbox = boxRound([...outline(area.bbox), ...outline(boxRound(outside, MARGIN_DEGREES))], 0);
-    return updateArea(trx, area.id, {...area, bbox});
+    return updateArea(run, trx, area.id, {...area, bbox});
 }

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
 import {importWorkshop, osmNode, overpass} from '../../../test/imports';
-import {addPerson} from '../../../test/people';
+import {addPerson, MODERATOR} from '../../../test/people';
 import {startTestServer} from '../../../test/server';
-import {decideReports, restoreReported} from '../moderation/reportGroups/decisionQueries';
-import {listOpenReports} from '../reports/queueService';
 import {updatePlace} from '../places/editing/editQueries';
+import {decideReports} from '../reports/decisionService';
+import {listOpenReports} from '../reports/queueService';
 import {importFile} from './importService';
 import {describeReport} from './report';
 
@@ -77,8 +77,11 @@ test('a table answers for its own places under a new file name, and not for anot
 test('the import’s report joins a diner’s, and no outcome loses a rating, a save or an owner’s edit', async () => {
     const {context} = server;
     const loadTown = async (...nodes) =>
-        importFile(server.db, await save(overpass(osmNode(1, 'Alba'), ...nodes)), {area: 'Alder', now: new Date()});
-    const queue = async () => (await listOpenReports(context, 'reported', {})).items;
+        importFile(server.context, await save(overpass(osmNode(1, 'Alba'), ...nodes)), {
+            area: 'Alder',
+            now: new Date(),
+        });
+    const queue = async () => (await listOpenReports(context, MODERATOR, 'reported', {})).items;
     await loadTown(osmNode(2, 'Birch'));
     const {id} = await server.db('restaurants').where({name: 'Birch'}).first();
     const [diner, owner] = [await addPerson(server), await addPerson(server)];
@@ -101,8 +104,8 @@ test('the import’s report joins a diner’s, and no outcome loses a rating, a 
     const [group] = await queue();
     assert.ok(group.reports.some(({note, copyText}) => /has closed down/.test(note) && copyText === 'Birch Hall'));
     assert.deepEqual(await seen(), before);
-    await server.db.transaction(trx => decideReports(context, trx, group.id, 'hide'));
+    await decideReports(context, MODERATOR, group.id, 'hide');
     await assert.rejects(diner.call('getRestaurant', {id}), /not listed/);
-    await server.db.transaction(trx => restoreReported(context, trx, group.id));
+    await decideReports(context, MODERATOR, group.id, 'restore');
     assert.deepEqual(await seen(), before);
 });

@@ -1,12 +1,11 @@
 import {boxContains, type Point} from '@sevenish/contract';
 import {chunk, difference, partition} from 'es-toolkit';
 import type {Knex} from 'knex';
-import {fileAutomaticReports, withdrawAutomaticReports} from '../moderation/reportGroups/filingQueries';
-import {updatePlaces} from '../places/editing/editQueries';
-import {copyOfPlace} from '../places/reportTarget';
+import {fileAutomaticReports, withdrawAutomaticReports} from '../moderation';
+import {copyOfPlace, placesByIds, updatePlaces} from '../places';
 import {boxRound} from './coverArea';
-import type {ImportReport} from './report';
 import {BATCH_SIZE, type Earlier, type Run} from './importQueries';
+import type {ImportReport} from './report';
 
 const NOTES = {
     absent: 'From an import: its source no longer lists it, so it may have closed.',
@@ -26,7 +25,7 @@ function noteNames({report}: Run, key: keyof ImportReport['departed'], places: E
 /** Puts each in the queue of reports, beside any that diners have sent about it. It stays listed meanwhile. */
 async function reportToModerators(run: Run, reportedAs: keyof typeof NOTES, places: Earlier[]): Promise<void> {
     const ids = places.map(place => place.restaurantId);
-    const listed = await run.trx('restaurants').whereRaw('id = any(?)', [ids]).select('id', 'name', 'address');
+    const listed = await placesByIds(run.trx, ids);
     await fileAutomaticReports(
         run.trx,
         {kind: 'reported', targetType: 'place', reason: 'wrong', note: NOTES[reportedAs]},

@@ -1,19 +1,19 @@
 import {hash, randomUUID} from 'node:crypto';
-import type {PlaceStatus} from '@sevenish/contract';
 import {chunk, maxBy, minBy, sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
+import type {Context} from '../../platform/context';
 import {insertRows} from '../../platform/database/bulkRows';
-import {createPlaces, updatePlaces, type NewPlaceRow} from '../places/editing/editQueries';
-import {findNamesakesOfEach} from '../places/namesakes/namesakeQueries';
-import type {SourcePlace} from './sourcePlace';
-import {NamesakeIndex, type Imported} from './matching';
+import {createPlaces, findNamesakesOfEach, updatePlaces, type NewPlaceRow, type PlaceRow} from '../places';
+import {NamesakeIndex} from './matching';
 import {noteRow, type ImportReport} from './report';
+import type {SourcePlace} from './sourcePlace';
+import type {ImportedPlaceRow} from './tables';
 
 export const BATCH_SIZE = 250;
 const LATITUDE_REACH = 0.5;
 const CELLS_PER_DEGREE = 100;
 
-export interface Run {
+export interface Run extends Pick<Context, 'features'> {
     trx: Knex.Transaction;
     source: string;
     now: Date;
@@ -21,14 +21,7 @@ export interface Run {
     onStored(count: number): void;
 }
 
-export interface Earlier extends Imported {
-    fingerprint: string;
-    /** What the moderators have been told, so that they are asked once. */
-    reportedAs: 'absent' | 'closedDown' | null;
-    status: PlaceStatus;
-    areaId: string | null;
-    ownerUserId: string | null;
-}
+export type Earlier = ImportedPlaceRow & Pick<PlaceRow, 'status' | 'areaId' | 'ownerUserId'>;
 
 /** A place in the file, with the id that it is stored under. */
 export type Placed = SourcePlace & {restaurantId: string};

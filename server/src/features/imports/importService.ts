@@ -1,17 +1,17 @@
 import {partition} from 'es-toolkit';
-import type {Knex} from 'knex';
+import type {Context} from '../../platform/context';
 import {advisoryLock} from '../../platform/database/advisoryLock';
-import {findArea} from '../areas/areaQueries';
-import {OSM_SOURCE} from '../places/placeQueries';
+import {findArea} from '../areas';
+import {OSM_SOURCE} from '../places';
 import {coverArea, requireNearArea} from './coverArea';
 import {settleAbsent, settleClosedDown, withdrawReports} from './departures';
 import {openFile, type ReadOptions} from './formats/openFile';
-import type {SourcePlace} from './sourcePlace';
+import {addNew, earlierImports, fingerprintOf, updateChanged, type Run} from './importQueries';
 import {matchEarlier, OSM_SIGNS, TABLE_SIGNS} from './matching';
 import {readSourcePlaces} from './readSourcePlaces';
 import {emptyReport, explainNoPlaces, type ImportReport} from './report';
+import type {SourcePlace} from './sourcePlace';
 import {UnreadableFile} from './sourceRecord';
-import {addNew, earlierImports, fingerprintOf, updateChanged, type Run} from './importQueries';
 
 // Reading takes about this share of an import's time.
 const READING_SHARE = 0.25;
@@ -53,7 +53,7 @@ async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): P
     await settleClosedDown(run, [...closed]);
 
     const fresh = open.filter(sourcePlace => !matches.has(sourcePlace));
-    const area = await (fresh.length > 0 ? coverArea(trx, areaName, fresh) : findArea(trx, {name: areaName}));
+    const area = await (fresh.length > 0 ? coverArea(run, areaName, fresh) : findArea(trx, {name: areaName}));
     if (area) {
         await addNew(run, fresh, known, area.id);
         // A table that was renamed still answers for the places that it brought under its old name.
@@ -67,7 +67,11 @@ async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): P
 }
 
 /** Reads the whole file, then writes in one transaction: a fault or an interrupt at any point changes nothing. */
-export async function importFile(db: Knex, path: string, options: ImportOptions): Promise<ImportReport> {
+export async function importFile(
+    {db, features}: Pick<Context, 'db' | 'features'>,
+    path: string,
+    options: ImportOptions,
+): Promise<ImportReport> {
     const {area, now, dryRun, onProgress} = options;
     const report = emptyReport();
     const file = await openFile(path, {
@@ -87,7 +91,7 @@ export async function importFile(db: Knex, path: string, options: ImportOptions)
     await db.transaction(async trx => {
         // Two imports at once would each miss what the other adds.
         await advisoryLock(trx, 'import');
-        await merge({trx, source: file.source, now, report, onStored}, sourcePlaces, area);
+        await merge({trx, features, source: file.source, now, report, onStored}, sourcePlaces, area);
         if (dryRun) {
             await trx.rollback();
         } else {

@@ -1,8 +1,7 @@
 import {metersBetween} from '@sevenish/contract';
 import {minBy, range} from 'es-toolkit';
-import {areNamesakes, bandOf, NAMESAKE_METERS, stripsRound, type NamedPoint} from '../places/namesakes/namesakeQueries';
-import {isSameName} from '../places/namesakes/sameName';
 import {nameKey} from '../../platform/text/foldName';
+import {areNamesakes, bandOf, isSameName, NAMESAKE_METERS, stripsRound, type NamedPoint} from '../places';
 
 // A spreadsheet may round a position when it saves.
 const SAME_SPOT_METERS = 1;

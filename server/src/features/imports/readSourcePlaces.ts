@@ -1,13 +1,13 @@
 import {PLACE_LIMITS, textLength} from '@sevenish/contract';
 import {partition} from 'es-toolkit';
-import {OSM_SOURCE} from '../places/placeQueries';
+import {OSM_SOURCE} from '../places';
 import type {SourceFile} from './formats/openFile';
-import {tidy, toSourcePlace, type SourcePlace} from './sourcePlace';
 import {readDate} from './normalisers/dates';
-import {isClosedDown, classifyFoodPlace, withoutClosedNote, yearInspected} from './normalisers/eligibility';
+import {classifyFoodPlace, isClosedDown, withoutClosedNote, yearInspected} from './normalisers/eligibility';
 import type {Verdict} from './normalisers/permitNames';
 import {areSwapped, isOnEarth, strayTest} from './normalisers/positions';
 import {noteRow, type ImportReport, type SkipReason} from './report';
+import {tidy, toSourcePlace, type SourcePlace} from './sourcePlace';
 import {UnreadableFile, type SourceRecord} from './sourceRecord';
 
 // What fits the heap that `npm run admin` allows.

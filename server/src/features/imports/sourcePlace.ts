@@ -1,7 +1,7 @@
 import {PLACE_LIMITS, textLength, type Point} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
-import type {PlaceChanges} from '../places/editing/editQueries';
 import {nameKey} from '../../platform/text/foldName';
+import type {PlaceChanges} from '../places';
 import type {Identity} from './matching';
 import {AMENITY_TAGS, readAmenities} from './normalisers/amenities';
 import {readableCase} from './normalisers/capitals';

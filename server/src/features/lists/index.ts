@@ -1,17 +1,10 @@
 import type {Feature} from '../../platform/feature';
-import {listSavedPlaces, savePlace, unsavePlace} from './savedPlaceService';
+import {personalData} from './personalData';
+import {handlers} from './routes';
+
+export {savedBy, savedPlaceIds} from './savedPlaceService';
 
 export const lists: Feature = {
-    handlers: {savePlace, unsavePlace, listSavedPlaces},
-    personalData: {
-        tables: ['saved_places'],
-        async export({db}, userId) {
-            const savedPlaces = await db('savedPlaces')
-                .join('restaurants', 'restaurants.id', 'restaurantId')
-                .where({userId})
-                .select('restaurantId', 'name as placeName', 'savedAt')
-                .orderBy('savedAt');
-            return {sections: {savedPlaces}};
-        },
-    },
+    handlers,
+    personalData,
 };

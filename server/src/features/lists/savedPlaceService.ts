@@ -1,14 +1,14 @@
-import {id, instant, MAX_SAVED_PLACES, PAGE_SIZE, Refusal, type InputOf, type Paging} from '@sevenish/contract';
+import {id, instant, MAX_SAVED_PLACES, Refusal, type InputOf, type Paging} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import {object} from 'yup';
 import type {Actor, Context} from '../../platform/context';
 import {isoText} from '../../platform/database/isoText';
-import {readCursor, writeCursor} from '../../platform/database/paging';
+import {readPageWith} from '../../platform/database/paging';
 import {runPrepared} from '../../platform/database/preparedReads';
 import type {JsonText} from '../../platform/http/endpoints';
 import {defineLimit} from '../../platform/rateLimit';
-import {requireLivePlace} from '../places/placeQueries';
-import {cardJson, cardPage, type StoredCard} from '../places/cards/splicedCards';
+import {lockUsers} from '../accounts';
+import {cardPage, requireLivePlace, type StoredCard} from '../places';
 
 const positionSchema = object({savedAt: instant().required(), id: id().required()});
 const TOP = {savedAt: 'infinity', id: '00000000-0000-0000-0000-000000000000'};
@@ -20,10 +20,10 @@ const LAST_SAVED_FIRST = 'order by saved_at desc, restaurant_id desc';
 // Only the page's last row gives its position: on every row, that would be a tenth of a full list's cost.
 const SAVED_CARDS = `
     select card, schedule, case row_number() over (${LAST_SAVED_FIRST} rows current row)
-        when :limit then json_build_object('savedAt', ${isoText('saved_at')}, 'id', id) end as position
+        when :count - 1 then json_build_object('savedAt', ${isoText('saved_at')}, 'id', id) end as position
     from ${LIVE_SAVES}
     where user_id = :userId and (saved_at, restaurant_id) < (:savedAt, :id)
-    ${LAST_SAVED_FIRST} limit :limit + 1`;
+    ${LAST_SAVED_FIRST} limit :count`;
 
 const countChange = defineLimit({
     name: 'saves',
@@ -41,13 +41,13 @@ export async function savePlace(context: Context, actor: Actor, {restaurantId}: 
     await requireLivePlace(context.db, restaurantId);
     await context.db.transaction(async trx => {
         // One person's saves take turns, or two at once could both take the last free spot.
-        await trx('users').where({id: actor.id}).forNoKeyUpdate().select('id');
+        await lockUsers(trx, [actor.id]);
         await trx('savedPlaces')
             .insert({userId: actor.id, restaurantId, savedAt: context.clock.now()})
             .onConflict()
             .ignore();
-        const [{count}] = await savedBy(trx, actor.id).count();
-        if (count > MAX_SAVED_PLACES) {
+        const saved = await savedBy(trx, actor.id).count().first<{count: number}>();
+        if (saved.count > MAX_SAVED_PLACES) {
             throw new Refusal('CONFLICT', `You can save up to ${MAX_SAVED_PLACES} places. Remove one to make room.`);
         }
     });
@@ -62,15 +62,14 @@ export async function unsavePlace(
     await context.db('savedPlaces').where({userId: actor.id, restaurantId}).delete();
 }
 
-export async function listSavedPlaces(
-    context: Context,
-    actor: Actor,
-    {cursor, limit = PAGE_SIZE.usual}: Paging,
-): Promise<JsonText> {
-    const after = cursor ? readCursor(positionSchema, cursor) : TOP;
-    const values = {...after, userId: actor.id, limit};
-    const rows = await runPrepared<StoredCard & {position: object}>(context, SAVED_CARDS, values);
-    const now = context.clock.now();
-    const cards = rows.slice(0, limit).map(row => cardJson(row, now));
-    return cardPage(cards, {nextCursor: rows.length > limit ? writeCursor(rows[limit - 1]!.position) : null});
+export async function listSavedPlaces(context: Context, actor: Actor, paging: Paging): Promise<JsonText> {
+    const read = (after = TOP, count: number) =>
+        runPrepared<StoredCard & {position: object}>(context, SAVED_CARDS, {...after, userId: actor.id, count});
+    const page = await readPageWith(read, {schema: positionSchema, of: row => row.position}, paging);
+    return cardPage(page, context.clock.now());
+}
+
+/** The last saved first, and with any that are not live. */
+export function savedPlaceIds(db: Knex, userId: string): Promise<string[]> {
+    return db('savedPlaces').where({userId}).orderBy('savedAt', 'desc').pluck('restaurant_id');
 }

@@ -1,44 +1,22 @@
 import {wholeNumber, type Page, type Paging} from '@sevenish/contract';
-import type {Knex} from 'knex';
+import type {Context} from '../../platform/context';
 import {readPage} from '../../platform/database/paging';
-import type {Outcome, RequestContext} from '../../console/requestContext';
+import {requireModerator, type ConsoleActor} from './moderator';
+import type {Decision, LogRow} from './tables';
 
-/** Never holds what a diner wrote. */
-export interface Decision {
-    /** A sentence without its subject, such as "Approved a claim". */
-    action: string;
-    detail?: string;
-    personId?: string | null;
-    restaurantId?: string | null;
-    reviewId?: string;
-}
-
-export interface LogEntry extends Decision {
-    id: number;
-    moderatorEmail: string | null;
+export interface LogEntry extends LogRow {
     personName: string | null;
     placeName: string | null;
-    createdAt: string;
-}
-
-/** Runs a moderator's change and logs it in one transaction, so that neither can happen without the other. */
-export function moderate(
-    {context, actor}: RequestContext,
-    change: (trx: Knex.Transaction) => Promise<Outcome & {log: Decision | Decision[]}>,
-): Promise<Outcome> {
-    return context.db.transaction(async trx => {
-        const {log, ...outcome} = await change(trx);
-        const signature = {moderatorEmail: actor.email, createdAt: context.clock.now()};
-        const entries = [log].flat().map(decision => ({...decision, ...signature}));
-        if (entries.length > 0) {
-            await trx('moderationLog').insert(entries);
-        }
-        return outcome;
-    });
 }
 
 /** Latest first. */
-export function readLog(db: Knex, about: Partial<Decision>, paging: Paging): Promise<Page<LogEntry>> {
+export async function readLog(
+    {db}: Context,
+    actor: ConsoleActor,
+    about: Partial<Decision>,
+    paging: Paging = {},
+): Promise<Page<LogEntry>> {
+    requireModerator(actor);
     const entries = db('moderationLog as entry')
         .leftJoin('users as person', 'person.id', 'personId')
         .leftJoin('restaurants as place', 'place.id', 'restaurantId')

@@ -7,14 +7,8 @@ export async function addModerator(db: Knex, email: string): Promise<boolean> {
 }
 
 /** False when they weren't one. */
-export function removeModerator(db: Knex, email: string): Promise<boolean> {
-    return db.transaction(async trx => {
-        const removed = (await trx('moderators').where({email}).delete()) > 0;
-        if (removed) {
-            await trx('consoleSessions').where({email}).delete();
-        }
-        return removed;
-    });
+export async function deleteModerator(db: Knex, email: string): Promise<boolean> {
+    return (await db('moderators').where({email}).delete()) > 0;
 }
 
 export function listModerators(db: Knex): Promise<string[]> {

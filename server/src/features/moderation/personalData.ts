@@ -1,16 +1,36 @@
+import {compact, uniq} from 'es-toolkit';
+import type {Knex} from 'knex';
+import type {Context} from '../../platform/context';
 import type {PersonalData} from '../../platform/feature';
-import {removeModerator} from './moderatorQueries';
+import {enqueue} from '../../platform/jobs/queue';
+import {removeMedia} from '../../platform/jobs/removeMedia';
+import {deleteModerator} from './moderatorQueries';
 
-const EXPORTED_FIELDS = ['action', 'detail', 'restaurantId', 'createdAt'];
+const EXPORTED_FIELDS = ['action', 'detail', 'restaurantId', 'createdAt'] as const;
+
+/** Reports about the person go, with their copies. Reports that they sent still count, without their words. */
+async function purgeReports(context: Context, trx: Knex.Transaction, userId: string): Promise<void> {
+    const groupIds = trx('reports').where({authorId: userId}).select('groupId');
+    const keys = uniq(compact(await trx('reports').whereIn('groupId', groupIds).pluck<string[]>('copy_photo_key')));
+    await trx('reportGroups').whereIn('id', groupIds).delete();
+    await trx('reports').where({reporterId: userId}).update({note: null});
+    await enqueue(context, trx, removeMedia, {keys});
+}
 
 export const personalData: PersonalData = {
-    tables: ['moderation_log'],
+    tables: ['moderation_log', 'reports'],
 
     async export({db}, userId) {
+        const reports = await db('reports as r')
+            .join('reportGroups as g', 'g.id', 'r.groupId')
+            .where('r.reporterId', userId)
+            .select('g.targetType', 'g.targetId', 'r.reason', 'r.note', 'g.state', 'r.createdAt')
+            .orderBy('r.createdAt');
         const entries = () => db('moderationLog').select(EXPORTED_FIELDS).orderBy('id');
         const address = db('users').where({id: userId}).select('email');
         return {
             sections: {
+                reports,
                 moderatorsDecisions: await entries().where({personId: userId}),
                 decisionsAsModerator: await entries().whereIn('moderatorEmail', address),
             },
@@ -18,12 +38,13 @@ export const personalData: PersonalData = {
     },
 
     async hide(_context, trx, userId) {
-        const {email} = await trx('users').where({id: userId}).first('email');
-        await removeModerator(trx, email);
+        const {email} = (await trx('users').where({id: userId}).first('email'))!;
+        await deleteModerator(trx, email);
         await trx('moderationLog').where({moderatorEmail: email, moderatorId: null}).update({moderatorId: userId});
     },
 
-    async purge(_context, trx, userId) {
+    async purge(context, trx, userId) {
+        await purgeReports(context, trx, userId);
         await trx('moderationLog').where({moderatorId: userId}).update({moderatorEmail: null});
     },
 };

@@ -1,5 +1,9 @@
 import type {Feature} from '../../platform/feature';
 import {sendPush} from './pushService';
-import {pushTokenData, setPushToken} from './pushTokenService';
+import {pushTokenData} from './pushTokenService';
+import {handlers} from './routes';
 
-export const notifications: Feature = {handlers: {setPushToken}, jobs: [sendPush], personalData: pushTokenData};
+export {announceChange, notify} from './noticeService';
+export {queuePushes} from './pushService';
+
+export const notifications: Feature = {handlers, jobs: [sendPush], personalData: pushTokenData};

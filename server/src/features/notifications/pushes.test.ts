@@ -10,8 +10,8 @@ import {eventually} from '../../../test/eventually';
 import {addPerson} from '../../../test/people';
 import {startTestServer} from '../../../test/server';
 import {createPushRelay} from '../../adapters/push';
-import {sendMessages} from '../chat/sending/sendingService';
 import {forgetSockets, PRESENCE_LIFE} from '../../platform/realtime/presence';
+import {sendMessages} from '../chat/sending/sendingService';
 
 const received = [];
 const nextReplies = [];

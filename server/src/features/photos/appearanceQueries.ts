@@ -1,23 +1,24 @@
 import {compact, uniq} from 'es-toolkit';
 import type {Knex} from 'knex';
-import {refreshPhotoEntries} from '../happening/feed/entryQueries';
-import {refreshSearchRows} from '../places/searchRow/searchRowQueries';
-import type {PhotoRow} from './photoQueries';
+import type {Context} from '../../platform/context';
+import {runHooks} from '../../platform/hooks';
+import {setProfilePhotos} from '../accounts';
+import {lockPlaces, refreshSearchRows} from '../places';
+import type {PhotoRow} from './tables';
 
 /** Comes before any change to these photos. Whoever holds a place may want its photos next, and the two would deadlock. */
-export async function lockPlacesOf(trx: Knex.Transaction, photos: Knex.QueryBuilder): Promise<void> {
-    const placeIds = photos.clone().select('restaurantId');
-    await trx('restaurants').whereIn('id', placeIds).orderBy('id').forNoKeyUpdate().select('id');
+export function lockPlacesOf(trx: Knex.Transaction, photos: Knex.QueryBuilder): Promise<void> {
+    return lockPlaces(trx, photos.clone().select('restaurantId'));
 }
 
 /** Brings result cards, the feed and avatars in line with photos that have changed state or gone. */
 export async function refreshAppearances(
+    context: Context,
     trx: Knex.Transaction,
     changed: Pick<PhotoRow, 'restaurantId' | 'uploaderId'>[],
 ): Promise<void> {
     const userIds = compact(changed.filter(photo => !photo.restaurantId).map(photo => photo.uploaderId));
     if (userIds.length > 0) {
-        await trx('users').whereIn('id', userIds).orderBy('id').forNoKeyUpdate().select('id');
         // When a photo is taken down, the one that it replaced must not come back.
         const newestApproved = trx('photos')
             .where({uploaderId: trx.ref('users.id'), restaurantId: null})
@@ -25,9 +26,9 @@ export async function refreshAppearances(
             .orderBy('createdAt', 'desc')
             .limit(1)
             .select(trx.raw(`case when state = 'approved' then id end`));
-        await trx('users').whereIn('id', userIds).update({photoId: newestApproved});
+        await setProfilePhotos(trx, userIds, newestApproved);
     }
     const placeIds = uniq(compact(changed.map(photo => photo.restaurantId)));
     await refreshSearchRows(trx, placeIds);
-    await refreshPhotoEntries(trx, placeIds);
+    await runHooks(context, 'placePhotosChanged', trx, placeIds);
 }

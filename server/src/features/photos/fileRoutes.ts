@@ -1,29 +1,12 @@
-import {id, PHOTO_SIZES, photoPath, Refusal, type PhotoSize} from '@sevenish/contract';
+import {id, PHOTO_SIZES, photoPath, Refusal} from '@sevenish/contract';
 import {Router, type Request} from 'express';
 import type {Context} from '../../platform/context';
-import {authenticate} from '../accounts/sessions/accessTokens';
+import {authenticate} from '../accounts';
+import {mediaKey} from './files';
 
 // Short enough that a photo which is taken down soon leaves shared caches too.
 const PUBLIC_FOR_A_DAY = 'public, max-age=86400';
 const photoId = id().required();
-
-export function mediaKey(photoKey: string, size: PhotoSize): string {
-    return `${photoKey}-${size}.jpg`;
-}
-
-export function mediaKeys(photoKey: string): string[] {
-    return PHOTO_SIZES.map(size => mediaKey(photoKey, size));
-}
-
-/** The JPEG of a photo in any state. The caller has checked who is asking. */
-export async function readPhotoFile(
-    {db, media}: Context,
-    wanted: string,
-    size: PhotoSize,
-): Promise<Buffer | undefined> {
-    const photo = await db('photos').where({id: wanted}).first('key');
-    return photo && media.get(mediaKey(photo.key, size));
-}
 
 async function viewerId(context: Context, {headers}: Request): Promise<string | undefined> {
     return headers.authorization && (await authenticate(context, headers.authorization)).id;

@@ -1,8 +1,8 @@
 import {choice, id, instant, PAGE_SIZE, tierAllows, type InputOf, type Page, type Photo} from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
 import {readPage} from '../../platform/database/paging';
-import {blockOn} from '../friends/friendQueries';
-import {requireLivePlace} from '../places/placeQueries';
+import {blockExists} from '../friends';
+import {requireLivePlace} from '../places';
 import {namedPhotos, toPhoto, type NamedPhotoRow} from './photoQueries';
 
 /** The viewer's own pending photos, then the restaurant's, then the newest from diners. */
@@ -16,7 +16,7 @@ export async function listPlacePhotos(
     const photos = (state: string) => namedPhotos(db).where({'p.restaurantId': restaurantId, 'p.state': state});
     const shown = photos('approved')
         .where(tierAllows(tier, 'headerPhotos') ? {} : {'p.source': 'community'})
-        .whereNotExists(blockOn(db, actor.id, 'p.uploaderId').where('p.source', 'community'));
+        .whereRaw(`(p.source = 'owner' or not ${blockExists('?', 'p.uploader_id')})`, [actor.id]);
     const page = await readPage<NamedPhotoRow>(
         shown,
         {

@@ -1,11 +1,10 @@
 import {PHOTO_LIMITS, Refusal, type Photo} from '@sevenish/contract';
-import type {Actor, Context} from '../../platform/context';
-import {requireOwner, requireTier} from '../places/placeQueries';
+import type {Knex} from 'knex';
+import type {Context} from '../../platform/context';
+import {requireOwner, requireTier, type Owner} from '../places';
 import {countRemoval, countUpload} from './limits';
-import {namedPhotos, toPhoto, type NamedPhotoRow} from './photoQueries';
+import {namedPhotos, toPhoto} from './photoQueries';
 import {deletePhotos, storePhoto} from './storageService';
-
-type Owner = Pick<Actor, 'id'>;
 
 /** A moderator has vouched for the owner, so the photo shows at once. It can be reported like any other. */
 export async function addHeaderPhoto(
@@ -30,7 +29,7 @@ export async function addHeaderPhoto(
 /** In the order that diners see, and with any that were taken down. */
 export async function listHeaderPhotos(context: Context, owner: Owner, restaurantId: string): Promise<Photo[]> {
     await requireOwner(context.db, owner, restaurantId);
-    const rows: NamedPhotoRow[] = await namedPhotos(context.db)
+    const rows = await namedPhotos(context.db)
         .where({'p.restaurantId': restaurantId, 'p.source': 'owner'})
         .orderBy('p.approvedAt', 'desc');
     return rows.map(row => toPhoto(context, row));
@@ -47,4 +46,8 @@ export async function removeHeaderPhoto(
     await context.db.transaction(trx =>
         deletePhotos(context, trx, trx('photos').where({id, restaurantId, source: 'owner'})),
     );
+}
+
+export async function deleteHeaderPhotos(context: Context, trx: Knex.Transaction, restaurantId: string): Promise<void> {
+    await deletePhotos(context, trx, trx('photos').where({restaurantId, source: 'owner'}));
 }

@@ -1,25 +1,28 @@
 import type {Feature} from '../../platform/feature';
-import {uploadedBytes} from '../../platform/http/bodies';
 import {fileRoutes} from './fileRoutes';
-import {listPlacePhotos} from './galleryService';
+import {deleteHeaderPhotos} from './headerPhotoService';
 import {personalData} from './personalData';
-import {getProfilePhoto, removeProfilePhoto, uploadProfilePhoto} from './profilePhotoService';
 import {removeUnusedCopies} from './reportedCopies';
-import {photoReports} from './reviewService';
-import {listMyPhotos, removePhoto, uploadPhoto} from './sharingService';
+import {photoReports} from './reportTarget';
+import {handlers} from './routes';
+
+export {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from './headerPhotoService';
+export {keepPhoto} from './reportedCopies';
+export {
+    latestOwnReview,
+    listPendingPhotos,
+    listReviewedPhotos,
+    readAnyPhoto,
+    reviewPhotos,
+    undoPhotoReview,
+} from './reviewService';
+export {sharedBy} from './sharingService';
+export type {PhotoRow} from './tables';
 
 export const photos: Feature = {
-    handlers: {
-        uploadPhoto: (context, actor, input, exchange) => uploadPhoto(context, actor, input, uploadedBytes(exchange)),
-        uploadProfilePhoto: (context, actor, input, exchange) =>
-            uploadProfilePhoto(context, actor, input, uploadedBytes(exchange)),
-        getProfilePhoto,
-        removeProfilePhoto,
-        listPlacePhotos,
-        listMyPhotos,
-        removePhoto,
-    },
+    handlers,
     pages: fileRoutes,
+    hooks: {ownerRemoved: deleteHeaderPhotos},
     jobs: [removeUnusedCopies],
     personalData,
     reportTargets: {photo: photoReports},

@@ -1,6 +1,6 @@
 import type {PersonalData} from '../../platform/feature';
-import {mediaKey} from './fileRoutes';
-import {namedPhotos, type NamedPhotoRow} from './photoQueries';
+import {mediaKey} from './files';
+import {namedPhotos} from './photoQueries';
 import {deletePhotos} from './storageService';
 
 const deleteAll: PersonalData['hide'] = async (context, trx, uploaderId) => {
@@ -11,7 +11,7 @@ export const personalData: PersonalData = {
     tables: ['photos'],
 
     async export({db}, userId) {
-        const rows: NamedPhotoRow[] = await namedPhotos(db).where('p.uploaderId', userId).orderBy('p.createdAt');
+        const rows = await namedPhotos(db).where('p.uploaderId', userId).orderBy('p.createdAt');
         const photos = rows.map(({key, restaurantId, placeName, state, rejectionReason, createdAt}) => ({
             file: mediaKey(key, 'full'),
             restaurantId,

@@ -1,26 +1,10 @@
-import {
-    PHOTO_REJECTIONS,
-    photoPath,
-    type Page,
-    type Paging,
-    type Photo,
-    type PhotoRejection,
-    type PhotoSize,
-} from '@sevenish/contract';
+import {PHOTO_REJECTIONS, photoPath, type Page, type Paging, type Photo, type PhotoSize} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
 import {readPage, type PageOrder} from '../../platform/database/paging';
-import {toPerson} from '../accounts/profile/userQueries';
-
-export interface PhotoRow extends Pick<
-    Photo,
-    'id' | 'source' | 'state' | 'width' | 'height' | 'placeholder' | 'createdAt'
-> {
-    restaurantId: string | null;
-    uploaderId: string | null;
-    key: string;
-    rejectionReason: PhotoRejection | null;
-}
+import type {Query} from '../../platform/database/types';
+import {toPerson} from '../accounts';
+import type {PhotoRow} from './tables';
 
 export interface NamedPhotoRow extends PhotoRow {
     placeName: string;
@@ -29,7 +13,7 @@ export interface NamedPhotoRow extends PhotoRow {
 }
 
 /** Photos, as `p`, with the names of their places and uploaders. */
-export function namedPhotos(db: Knex): Knex.QueryBuilder {
+export function namedPhotos(db: Knex): Query<NamedPhotoRow> {
     return db('photos as p')
         .leftJoin('restaurants as place', 'place.id', 'p.restaurantId')
         .leftJoin('users as uploader', 'uploader.id', 'p.uploaderId')

@@ -4,18 +4,18 @@ import {after, test} from 'node:test';
 import {PHOTO_LIMITS, PHOTO_REJECTIONS} from '@sevenish/contract';
 import sharp from 'sharp';
 import {untilWaiting} from '../../../test/database';
-import {addPerson} from '../../../test/people';
+import {addPerson, MODERATOR} from '../../../test/people';
 import {assertBare, cameraPhoto, decidePhotos, storedFiles} from '../../../test/photos';
 import {addPlace, changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
 import {removeOwner} from '../claims/ownerRemovalService';
+import {cardsByIds} from '../places/cards/cardQueries';
 import {lockPlaces} from '../places/placeQueries';
-import {cardsByIds} from '../places/cards/splicedCards';
-import {readPhotoFile} from './fileRoutes';
+import {readPhotoFile} from './files';
 import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from './headerPhotoService';
 import {personalData} from './personalData';
-import {listPendingPhotos} from './queue';
-import {photoReports, undoPhotoReview} from './reviewService';
+import {photoReports} from './reportTarget';
+import {listPendingPhotos, undoPhotoReview} from './reviewService';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -69,7 +69,8 @@ test('a pending or rejected photo, and each of its files, is its uploader’s al
 test('approval shows a photo everywhere, and undo takes it back', async () => {
     const {ben, upload, seenBy, onCard} = await fixture();
     const sent = await upload();
-    const isWaiting = async () => (await listPendingPhotos(context, {})).items.some(item => item.id === sent.id);
+    const isWaiting = async () =>
+        (await listPendingPhotos(context, MODERATOR, {})).items.some(item => item.id === sent.id);
     const standing = async () => [
         await seenBy(ben),
         await onCard(),
@@ -80,7 +81,7 @@ test('approval shows a photo everywhere, and undo takes it back', async () => {
     const {reviewId} = await decidePhotos(server, sent);
     assert.deepEqual(await standing(), [[sent.id], [sent.id], 200, false]);
 
-    const undo = () => server.db.transaction(trx => undoPhotoReview(context, trx, reviewId));
+    const undo = async () => (await undoPhotoReview(context, MODERATOR, reviewId)).photoIds;
     assert.deepEqual(await undo(), [sent.id]);
     assert.deepEqual(await standing(), [[], [], 404, true]);
 
@@ -240,7 +241,7 @@ test('deleting or hiding a header photo doesn’t deadlock with removing its own
         await whilePlaceIsHeld(
             id,
             () => change(header, ben, id),
-            trx => removeOwner(context, trx, id, ben.id),
+            trx => removeOwner({...context, db: trx}, MODERATOR, id, ben.id),
         );
         await changePlace(server, id, {tier: 'free'});
         assert.deepEqual(await seenBy(ana), []);
@@ -250,7 +251,7 @@ test('deleting or hiding a header photo doesn’t deadlock with removing its own
 test('a review, or undoing one, doesn’t deadlock with deleting the uploader’s account', async () => {
     for (const change of [
         pending => decidePhotos(server, pending),
-        (_, reviewId) => server.db.transaction(trx => undoPhotoReview(context, trx, reviewId)),
+        (_, reviewId) => undoPhotoReview(context, MODERATOR, reviewId),
     ]) {
         const {ana, id, upload, seenBy} = await fixture();
         const [pending, {reviewId}] = [await upload(), await decidePhotos(server, await upload())];

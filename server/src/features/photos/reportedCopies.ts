@@ -2,8 +2,8 @@ import {difference} from 'es-toolkit';
 import type {Context} from '../../platform/context';
 import type {ReportedCopy} from '../../platform/feature';
 import type {Job} from '../../platform/jobs/queue';
-import {removeMedia} from '../../platform/jobs/housekeeping';
-import {readPhotoFile} from './fileRoutes';
+import {removeMedia} from '../../platform/jobs/removeMedia';
+import {readPhotoFile} from './files';
 
 const copyKey = (photoId: string) => `reported/${photoId}.jpg`;
 

@@ -1,10 +1,18 @@
 import {randomUUID} from 'node:crypto';
-import type {PhotoRejection} from '@sevenish/contract';
+import {id, instant, type Page, type Paging, type Photo, type PhotoRejection, type PhotoSize} from '@sevenish/contract';
+import {countBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
-import type {ReportTarget} from '../../platform/feature';
+import type {RawResult} from '../../platform/database/types';
+import {countOf} from '../../platform/text/countOf';
+import {fromNow} from '../../platform/time/fromNow';
+import {moderate, requireModerator, type ConsoleActor, type Decision} from '../moderation';
 import {lockPlacesOf, refreshAppearances} from './appearanceQueries';
-import type {PhotoRow} from './photoQueries';
+import {readPhotoFile} from './files';
+import {namedPhotos, readPhotoPage, toPhoto} from './photoQueries';
+import type {PhotoRow} from './tables';
+
+const UNDO_KEY_HOURS = 1;
 
 export interface PhotoDecision {
     id: string;
@@ -12,19 +20,37 @@ export interface PhotoDecision {
     rejection?: PhotoRejection;
 }
 
-/**
- * Decides pending photos, and gives the ids of those that it decided: another moderator got to the rest first.
- * The caller has checked that a moderator is acting.
- */
-export async function reviewPhotos(
+/** What waits for a moderator, oldest first. `readAnyPhoto` gives the pictures, which their addresses would refuse. */
+export async function listPendingPhotos(context: Context, actor: ConsoleActor, paging: Paging): Promise<Page<Photo>> {
+    requireModerator(actor);
+    return readPhotoPage(
+        context,
+        namedPhotos(context.db).where('p.state', 'pending'),
+        {direction: 'asc', columns: {'p.createdAt': instant(), 'p.id': id()}},
+        paging,
+    );
+}
+
+/** The JPEG of a photo in any state. */
+export async function readAnyPhoto(
+    context: Context,
+    actor: ConsoleActor,
+    photoId: string,
+    size: PhotoSize,
+): Promise<Buffer | undefined> {
+    requireModerator(actor);
+    return readPhotoFile(context, photoId, size);
+}
+
+async function decidePending(
     {clock}: Context,
     trx: Knex.Transaction,
+    reviewId: string,
     decisions: PhotoDecision[],
-): Promise<{reviewId: string; decidedIds: string[]}> {
-    const reviewId = randomUUID();
+): Promise<PhotoRow[]> {
     const ids = decisions.map(decision => decision.id);
     await lockPlacesOf(trx, trx('photos').whereIn('id', ids));
-    const {rows} = await trx.raw<{rows: PhotoRow[]}>(
+    const {rows} = await trx.raw<RawResult<PhotoRow>>(
         `with waiting as (
             select id, rejection from photos
             join unnest(cast(:ids as uuid[]), cast(:rejections as text[])) as decision (id, rejection) using (id)
@@ -41,35 +67,60 @@ export async function reviewPhotos(
             now: clock.now(),
         },
     );
-    await refreshAppearances(trx, rows);
-    return {reviewId, decidedIds: rows.map(photo => photo.id)};
+    return rows;
 }
 
-/** Puts a review's photos back in the queue, except any that a later decision has changed, and gives their ids. */
-export async function undoPhotoReview(_context: Context, trx: Knex.Transaction, reviewId: string): Promise<string[]> {
-    await lockPlacesOf(trx, trx('photos').where({reviewId}));
-    const photos: PhotoRow[] = await trx('photos')
-        .where({reviewId})
-        .update({state: 'pending', rejectionReason: null, approvedAt: null, reviewId: null}, '*');
-    await refreshAppearances(trx, photos);
-    return photos.map(photo => photo.id);
+/** Decides pending photos, and gives the ids of those that it decided: another moderator got to the rest first. */
+export function reviewPhotos(
+    context: Context,
+    actor: ConsoleActor,
+    decisions: PhotoDecision[],
+): Promise<{reviewId: string; decidedIds: string[]; log: Decision | null}> {
+    return moderate(context, actor, async trx => {
+        const reviewId = randomUUID();
+        const decided = await decidePending(context, trx, reviewId, decisions);
+        await refreshAppearances(context, trx, decided);
+        const {approved = 0, rejected = 0} = countBy(decided, photo => photo.state);
+        const detail = `${approved} approved, ${rejected} rejected`;
+        return {
+            reviewId,
+            decidedIds: decided.map(photo => photo.id),
+            log: decided.length > 0 ? {action: `Reviewed ${countOf(decided.length, 'photo')}`, detail, reviewId} : null,
+        };
+    });
 }
 
-const SHOWN = {state: 'approved', rejectionReason: null};
-const TAKEN_DOWN = {state: 'rejected', rejectionReason: 'reported'};
+/** Puts a review's photos back in the queue, except any that a later decision has changed. */
+export function undoPhotoReview(
+    context: Context,
+    actor: ConsoleActor,
+    reviewId: string,
+): Promise<{photoIds: string[]; log: Decision | null}> {
+    return moderate(context, actor, async trx => {
+        await lockPlacesOf(trx, trx('photos').where({reviewId}));
+        const photos = await trx('photos')
+            .where({reviewId})
+            .update({state: 'pending', rejectionReason: null, approvedAt: null, reviewId: null}, '*');
+        await refreshAppearances(context, trx, photos);
+        const action = `Put ${countOf(photos.length, 'photo')} back in the queue`;
+        return {photoIds: photos.map(photo => photo.id), log: photos.length > 0 ? {action} : null};
+    });
+}
 
-export const photoReports: ReportTarget = {
-    async copy({db}, _reporter, id) {
-        const photo: PhotoRow | undefined = await db('photos').where({id, state: 'approved'}).first();
-        return photo && {text: '', authorId: photo.uploaderId, restaurantId: photo.restaurantId, photoId: id};
-    },
+export async function listReviewedPhotos(context: Context, actor: ConsoleActor, reviewId: string): Promise<Photo[]> {
+    requireModerator(actor);
+    const rows = await namedPhotos(context.db).where({reviewId}).orderBy('p.state', 'desc');
+    return rows.map(row => toPhoto(context, row));
+}
 
-    async setHidden(_context, trx, id, hidden) {
-        const [from, to] = hidden ? [SHOWN, TAKEN_DOWN] : [TAKEN_DOWN, SHOWN];
-        const photo = trx('photos')
-            .where({id, ...from})
-            .whereNotNull('approvedAt');
-        await lockPlacesOf(trx, photo);
-        await refreshAppearances(trx, await photo.update({...to, reviewId: null}, '*'));
-    },
-};
+/** The review that this moderator can undo with one key. */
+export async function latestOwnReview(context: Context, actor: ConsoleActor): Promise<{reviewId: string} | undefined> {
+    requireModerator(actor);
+    return context
+        .db('moderationLog as entry')
+        .where({moderatorEmail: actor.email})
+        .where('createdAt', '>', fromNow(context, {hours: -UNDO_KEY_HOURS}))
+        .whereRaw('exists (select from photos where review_id = entry.review_id)')
+        .orderByRaw('created_at desc, id desc')
+        .first('reviewId');
+}

@@ -1,7 +1,7 @@
 import {id, instant, Refusal, type InputOf, type Page, type Paging, type Photo} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../platform/context';
-import {requireLivePlace} from '../places/placeQueries';
+import {requireLivePlace} from '../places';
 import {countRemoval, countUpload} from './limits';
 import {namedPhotos, readPhotoPage} from './photoQueries';
 import {deletePhotos, storePhoto} from './storageService';

@@ -4,13 +4,14 @@ import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
 import {isUniqueViolation} from '../../platform/database/connect';
 import {enqueue} from '../../platform/jobs/queue';
+import {removeMedia} from '../../platform/jobs/removeMedia';
 import {fromNow} from '../../platform/time/fromNow';
-import {removeMedia} from '../../platform/jobs/housekeeping';
 import {lockPlacesOf, refreshAppearances} from './appearanceQueries';
 import {encodePhoto} from './encoding';
-import {mediaKey, mediaKeys} from './fileRoutes';
+import {mediaKey, mediaKeys} from './files';
+import {namedPhotos, toPhoto} from './photoQueries';
 import {removeUnusedCopies} from './reportedCopies';
-import {namedPhotos, toPhoto, type PhotoRow} from './photoQueries';
+import type {PhotoRow} from './tables';
 
 // By then, a request that wrote a file has also written its row, or never will.
 const ABANDONED_AFTER = {hours: 1};
@@ -28,7 +29,7 @@ async function insertPhoto(context: Context, photo: NewPhoto, bytes: Buffer, fol
     const id = randomUUID();
     const key = `photos/${id.slice(0, 2)}/${id}`;
     const createdAt = clock.now();
-    const review = photo.source === 'owner' ? {state: 'approved', approvedAt: createdAt} : {};
+    const review = photo.source === 'owner' ? {state: 'approved' as const, approvedAt: createdAt} : {};
 
     // The files' removal is booked before they are written and called off by the row's commit, so a crash strands none.
     const leftovers = {keys: mediaKeys(key)};
@@ -40,7 +41,7 @@ async function insertPhoto(context: Context, photo: NewPhoto, bytes: Buffer, fol
         await db.transaction(async trx => {
             await trx('photos').insert({id, key, createdAt, ...photo, ...shape, ...review});
             if (photo.source === 'owner') {
-                await refreshAppearances(trx, [photo]);
+                await refreshAppearances(context, trx, [photo]);
             }
             await followUp?.(trx, id);
             await enqueue(context, trx, removeMedia, {keys: []}, {key});
@@ -83,9 +84,9 @@ export async function deletePhotos(
     photos: Knex.QueryBuilder,
 ): Promise<number> {
     await lockPlacesOf(trx, photos);
-    const deleted: PhotoRow[] = await photos.delete('*');
+    const deleted = await photos.delete('*');
     if (deleted.length > 0) {
-        await refreshAppearances(trx, deleted);
+        await refreshAppearances(context, trx, deleted);
         await enqueue(context, trx, removeMedia, {keys: deleted.flatMap(photo => mediaKeys(photo.key))});
         const photoIds = deleted.map(photo => photo.id);
         await enqueue(context, trx, removeUnusedCopies, {photoIds}, {runAt: fromNow(context, ABANDONED_AFTER)});

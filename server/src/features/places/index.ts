@@ -1,10 +1,60 @@
 import type {Feature} from '../../platform/feature';
-import {getPlace} from './placeService';
+import {keepAreaWithLivePlaces} from './editing/editRules';
 import {personalData} from './personalData';
 import {placeReportTarget} from './reportTarget';
+import {handlers} from './routes';
+
+export {CARD_COLUMNS, cardsByIds, schedulesByIds, toPlaceCard, type CardRow} from './cards/cardQueries';
+export {readSchedule} from './cards/openStates';
+export {toPhotoSummary, type StoredPhoto} from './cards/photoQueries';
+export {cardPage, listWithPlaces, type ItemAtPlace} from './cards/splicedCards';
+export {
+    createPlace,
+    createPlaces,
+    deletePendingPlaces,
+    setStarCounts,
+    updatePlace,
+    updatePlaces,
+    type NewPlaceRow,
+    type PlaceChanges,
+} from './editing/editQueries';
+export {beginEdit, type PlaceEdit} from './editing/editRules';
+export {findPlaces, placeFinderSchema} from './editing/finderService';
+export {editAnyPlace, getAnyPlace, STATUS_LABELS} from './editing/moderatorService';
+export {editOwnPlace, getOwnPlace, listOwnPlaces} from './editing/ownerService';
+export {releasePlaces} from './editing/ownership';
+export {
+    areNamesakes,
+    bandOf,
+    findNamesakes,
+    findNamesakesOfEach,
+    NAMESAKE_METERS,
+    stripsRound,
+    type NamedPoint,
+} from './namesakes/namesakeQueries';
+export {isSameName} from './namesakes/sameName';
+export {requireOwner, requireTier, type Owner} from './permissions';
+export {
+    lockPlaces,
+    OSM_SOURCE,
+    placeNotFound,
+    placesAddedBy,
+    placesByIds,
+    placesWithHours,
+    requireLivePlace,
+    type PlaceWithHours,
+} from './placeQueries';
+export {getPlace} from './placeService';
+export {copyOfPlace} from './reportTarget';
+export {cellsCovering} from './searchRow/cells';
+export {refreshSearchRows} from './searchRow/searchRowQueries';
+export {sphereBounds, spherePoint} from './searchRow/sphere';
+export {amenityTag, characterTags, cuisineTag, priceTag, ratingTagsFrom} from './searchRow/tags';
+export type {PlaceRow, StoredCard} from './tables';
 
 export const places: Feature = {
-    handlers: {getRestaurant: getPlace},
+    handlers,
+    hooks: {areaChanged: keepAreaWithLivePlaces},
     personalData,
     reportTargets: {place: placeReportTarget},
 };

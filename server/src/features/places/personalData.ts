@@ -1,19 +1,8 @@
 import type {PersonalData} from '../../platform/feature';
-import {retireSurvey} from '../surveys/ownerService';
-import {updatePlaces, type PlaceChanges} from './editing/editQueries';
+import {releasePlaces} from './editing/ownership';
 
 const EXPORTED_FIELDS = ['id', 'name', 'address', 'status'];
 const OWNER_FIELDS = ['tier', 'contactPhone', 'socials', 'menuUrl', 'cameraStreamUrl'];
-
-// The next owner must not inherit this one's phone number and links.
-export const UNCLAIMED: PlaceChanges = {
-    ownerUserId: null,
-    tier: 'none',
-    contactPhone: null,
-    socials: [],
-    menuUrl: null,
-    cameraStreamUrl: null,
-};
 
 export const personalData: PersonalData = {
     tables: ['restaurants'],
@@ -33,14 +22,6 @@ export const personalData: PersonalData = {
 
     async hide(context, trx, userId) {
         await trx('restaurants').where({createdBy: userId}).update({createdBy: null});
-        const ownedIds: string[] = await trx('restaurants').where({ownerUserId: userId}).pluck('id');
-        await updatePlaces(
-            trx,
-            ownedIds.map(id => ({id, ...UNCLAIMED})),
-            'person',
-        );
-        for (const id of ownedIds) {
-            await retireSurvey(context, trx, id);
-        }
+        await releasePlaces(context, trx, await trx('restaurants').where({ownerUserId: userId}).pluck('id'));
     },
 };

@@ -1,51 +1,10 @@
-import {
-    PERK_TIERS,
-    Refusal,
-    TIER_LABELS,
-    tierAllows,
-    type Amenity,
-    type Cuisine,
-    type HoursRow,
-    type Perk,
-    type PlaceStatus,
-    type Tier,
-} from '@sevenish/contract';
+import {Refusal, type HoursRow} from '@sevenish/contract';
 import type {Knex} from 'knex';
+import type {Query} from '../../platform/database/types';
+import type {PlaceRow} from './tables';
 
 /** The `source` of places from OpenStreetMap, which must be credited wherever they are shown. */
 export const OSM_SOURCE = 'osm';
-
-/** A row of `restaurants`. */
-export interface PlaceRow {
-    id: string;
-    name: string;
-    foldedName: string;
-    lat: number;
-    lng: number;
-    timeZone: string;
-    areaId: string | null;
-    address: string | null;
-    cuisines: Cuisine[];
-    amenities: Amenity[];
-    priceLevel: number | null;
-    starCounts: number[];
-    ratingCount: number;
-    ratingAvg: number;
-    tier: Tier;
-    featured: boolean;
-    ownerUserId: string | null;
-    contactPhone: string | null;
-    socials: string[];
-    menuUrl: string | null;
-    cameraStreamUrl: string | null;
-    status: PlaceStatus;
-    createdBy: string | null;
-    possibleDuplicateOf: string | null;
-    /** What a person has changed, which imports then leave alone. */
-    editedFields: string[];
-    source: string | null;
-    createdAt: string;
-}
 
 export interface PlaceWithHours extends PlaceRow {
     hours: HoursRow[];
@@ -57,20 +16,23 @@ export const HOURS_COLUMN = `(
     from (select weekday, opens, closes from opening_hours where restaurant_id = restaurants.id) as day
 ) as hours`;
 
-export function placesWithHours(db: Knex): Knex.QueryBuilder {
+export function placesWithHours(db: Knex): Query<PlaceWithHours> {
     return db('restaurants').select('restaurants.*', db.raw(HOURS_COLUMN));
 }
 
 /** Holds off other writers until the commit. Read only afterwards, so as to see what they wrote. */
-export async function lockPlaces(trx: Knex.Transaction, ids: readonly string[]): Promise<void> {
-    await trx.raw('select from restaurants where id = any(?) order by id for no key update', [[...ids]]);
+export async function lockPlaces(trx: Knex.Transaction, ids: string[] | Knex.QueryBuilder): Promise<void> {
+    await trx.raw(
+        `select from restaurants where id = any(${Array.isArray(ids) ? '?' : 'array ?'}) order by id for no key update`,
+        [ids],
+    );
 }
 
 export function placeNotFound(): Refusal {
     return new Refusal('NOT_FOUND', 'This place is not listed.');
 }
 
-async function requirePlace(db: Knex, where: Partial<PlaceRow>): Promise<PlaceRow> {
+export async function requirePlace(db: Knex, where: Partial<PlaceRow>): Promise<PlaceRow> {
     const place = await db('restaurants').where(where).first();
     if (!place) {
         throw placeNotFound();
@@ -78,21 +40,24 @@ async function requirePlace(db: Knex, where: Partial<PlaceRow>): Promise<PlaceRo
     return place;
 }
 
-export function requireLivePlace(db: Knex, id: string): Promise<PlaceRow> {
-    return requirePlace(db, {id, status: 'live'});
-}
-
-/** The place, live or not, if this person owns it. */
-export async function requireOwner(db: Knex, actor: {id: string}, id: string): Promise<PlaceRow> {
-    const place = await requirePlace(db, {id});
-    if (place.ownerUserId !== actor.id) {
-        throw new Refusal('FORBIDDEN', 'Only this place’s owner can do that.');
+/** Whatever its status. */
+export async function requirePlaceWithHours(db: Knex, id: string): Promise<PlaceWithHours> {
+    const place = await placesWithHours(db).where({id}).first();
+    if (!place) {
+        throw placeNotFound();
     }
     return place;
 }
 
-export function requireTier({tier}: {tier: Tier}, perk: Perk): void {
-    if (!tierAllows(tier, perk)) {
-        throw new Refusal('TIER_REQUIRED', `This needs a place with a ${TIER_LABELS[PERK_TIERS[perk]]} listing.`);
-    }
+/** Whatever their status. */
+export function placesByIds(db: Knex, ids: string[]): Promise<PlaceRow[]> {
+    return db('restaurants').whereRaw('id = any(?)', [ids]);
+}
+
+export function placesAddedBy(db: Knex, userId: string): Query<PlaceRow> {
+    return db('restaurants').where({createdBy: userId});
+}
+
+export function requireLivePlace(db: Knex, id: string): Promise<PlaceRow> {
+    return requirePlace(db, {id, status: 'live'});
 }

@@ -1,4 +1,4 @@
-import {openStateAt, tierAllows, venueToday, weekSpans, type Perk, type Place} from '@sevenish/contract';
+import {openStateAt, tierAllows, placeToday, weekSpans, type Perk, type Place} from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
 import {runPrepared} from '../../platform/database/preparedReads';
 import {cardFacts} from './cards/cardFacts';

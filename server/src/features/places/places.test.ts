@@ -5,12 +5,12 @@ import {describeOpenState} from '@sevenish/contract';
 import {addPerson} from '../../../test/people';
 import {addPlace, changePlace, everyDay, metersNorth, TOWN} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {cardsByIds} from './cards/splicedCards';
+import {cardsByIds} from './cards/cardQueries';
 import {createPlace, updatePlaces} from './editing/editQueries';
 import {findNamesakes} from './namesakes/namesakeQueries';
+import {requireOwner, requireTier} from './permissions';
 import {personalData} from './personalData';
 import {placeReportTarget} from './reportTarget';
-import {requireOwner, requireTier} from './placeQueries';
 
 const server = await startTestServer({now: '2027-01-09T01:00:00Z'});
 after(() => server.stop());

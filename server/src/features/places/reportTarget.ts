@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit';
 import type {ReportedCopy, ReportTarget} from '../../platform/feature';
 import {updatePlace} from './editing/editQueries';
-import type {PlaceRow} from './placeQueries';
+import type {PlaceRow} from './tables';
 
 /** Wrong details are nobody's offence, so the copy names no author to suspend. */
 export function copyOfPlace({id, name, address}: Pick<PlaceRow, 'id' | 'name' | 'address'>): ReportedCopy {

@@ -1,9 +1,9 @@
 import {Refusal} from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
-import {concludeChange, lockCurrentPlan} from './voting/closingService';
 import {limitPlanChanges} from './limits';
 import type {LockedPlan} from './notices';
 import {isOrganiser, requireMember, type PlanRow, type Voter} from './planQueries';
+import {concludeChange, lockCurrentPlan} from './voting/closingService';
 
 export interface PlanChange extends LockedPlan {
     me: Voter;

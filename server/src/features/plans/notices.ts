@@ -1,7 +1,7 @@
 import {formatMealTime, planLink} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
-import {notify} from '../notifications/noticeService';
+import {notify} from '../notifications';
 import {userIdsOf, type PlanRow, type Voter} from './planQueries';
 
 /** A plan whose row this transaction has locked. */

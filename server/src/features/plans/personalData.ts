@@ -1,9 +1,10 @@
 import {formatMealTime, mealEndsAt, PEOPLE_LINK} from '@sevenish/contract';
+import type {RawResult} from '../../platform/database/types';
 import type {PersonalData} from '../../platform/feature';
-import {notify} from '../notifications/noticeService';
-import {concludeChange, lockCurrentPlan} from './voting/closingService';
+import {notify} from '../notifications';
 import type {LockedPlan} from './notices';
 import {memberOf, placeIn, selectPlans, userIdsOf, type PlanRow} from './planQueries';
+import {concludeChange, lockCurrentPlan} from './voting/closingService';
 
 // An organiser who has left a cancelled plan still wrote its title.
 const OWN_PLAN_IDS = `
@@ -66,7 +67,9 @@ export const plansData: PersonalData = {
 
     async export({db}, userId) {
         const theirs = `plan.id in (${OWN_PLAN_IDS}) and (organiser_id = :viewerId or not hidden)`;
-        const {rows} = await db.raw<{rows: PlanRow[]}>(`${selectPlans(theirs)} order by starts_at`, {viewerId: userId});
+        const {rows} = await db.raw<RawResult<PlanRow>>(`${selectPlans(theirs)} order by starts_at`, {
+            viewerId: userId,
+        });
         return {sections: {plans: rows.map(plan => toExported(plan, userId))}};
     },
 

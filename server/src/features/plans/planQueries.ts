@@ -1,5 +1,7 @@
 import {Refusal, tallyVotes, type PlanState, type VotesByPlace} from '@sevenish/contract';
-import type {PersonRow} from '../accounts/profile/userQueries';
+import type {PersonRow} from '../accounts';
+import {blockExists} from '../friends';
+import type {StoredPlan} from './tables';
 
 export interface Voter extends PersonRow {
     /** Null for a guest. */
@@ -17,18 +19,8 @@ export interface PlanPlace {
     suggestedBy: string | null;
 }
 
-export interface PlanRow {
-    id: string;
-    organiserId: string;
-    title: string;
-    startsAt: string;
-    closesAt: string;
-    utcOffset: number;
+export interface PlanRow extends Omit<StoredPlan, 'clientId' | 'state' | 'guestLinkSealed' | 'createdAt'> {
     state: PlanState;
-    winnerId: string | null;
-    winnerPicked: boolean;
-    guestLinkHash: string | null;
-    hidden: boolean;
     voters: Voter[];
     /** Those that are still listed, in the order in which they were added. */
     places: PlanPlace[];
@@ -38,9 +30,7 @@ const VOTERS = `
     select voter.id, user_id as "userId", guest_key as "guestKey", photo_id as "photoId",
         coalesce(display_name, guest_name) as "displayName",
         (select coalesce(json_object_agg(restaurant_id, vote), '{}') from plan_votes where voter_id = voter.id) as votes,
-        exists (
-            select from blocks where (blocker_id, blocked_id) in ((:viewerId, user_id), (user_id, :viewerId))
-        ) as blocked
+        ${blockExists(':viewerId', 'voter.user_id')} or ${blockExists('voter.user_id', ':viewerId')} as blocked
     from plan_voters as voter left join users on users.id = user_id
     where plan_id = plan.id order by position`;
 

@@ -13,17 +13,17 @@ import type {Actor, Context} from '../../platform/context';
 import {readPage, type PageOrder} from '../../platform/database/paging';
 import {runPrepared} from '../../platform/database/preparedReads';
 import {fromNow} from '../../platform/time/fromNow';
-import {TIER_VALUES} from '../happening/feed/shownQueries';
-import {specialDuring} from '../happening/feed/specialQueries';
-import {readCurrent} from './voting/closingService';
+import {specialDuring, TIER_VALUES} from '../happening';
+import {CARD_COLUMNS} from '../places';
 import {jsonRows, memberOf, requireMember, selectPlans, type PlanRow} from './planQueries';
 import {toPlan, toPlanSummary, type PlanWithCards} from './views';
+import {readCurrent} from './voting/closingService';
 
 // Long enough for a latecomer to find the directions.
 const LISTED_HOURS_AFTER_START = 6;
 
 const CARDS_COLUMN = `${jsonRows(`
-    select listed.id, card, schedule, ${specialDuring('listed.id', 'plan.starts_at', MEAL_MINUTES)} as special
+    select ${CARD_COLUMNS}, ${specialDuring('listed.id', 'plan.starts_at', MEAL_MINUTES)} as special
     from plan_places join search_rows as listed on listed.id = restaurant_id
     where plan_id = plan.id`)} as cards`;
 

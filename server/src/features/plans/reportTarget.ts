@@ -1,7 +1,7 @@
 import type {ReportTarget} from '../../platform/feature';
-import {announceChange} from '../notifications/noticeService';
-import {loadPlan, lockPlan} from './voting/closingService';
+import {announceChange} from '../notifications';
 import {memberOf, userIdsOf} from './planQueries';
+import {loadPlan, lockPlan} from './voting/closingService';
 
 export const planReports: ReportTarget = {
     async copy({db}, reporter, id) {

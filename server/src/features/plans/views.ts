@@ -8,13 +8,13 @@ import {
 } from '@sevenish/contract';
 import {keyBy, partition} from 'es-toolkit';
 import type {Context} from '../../platform/context';
-import {toPerson} from '../accounts/profile/userQueries';
-import {cardJson, readSchedule, type StoredCard} from '../places/cards/splicedCards';
-import {hasPlaceToSpare, mayRemovePlace} from './voting/ballotService';
+import {toPerson} from '../accounts';
+import {readSchedule, toPlaceCard, type CardRow} from '../places';
 import {hasVoted, isOrganiser, placeIn, talliedPlaces, type PlanPlace, type PlanRow, type Voter} from './planQueries';
+import {hasPlaceToSpare, mayRemovePlace} from './voting/ballotService';
 
 export interface PlanWithCards extends PlanRow {
-    cards: (StoredCard & {id: string; special: string | null})[];
+    cards: (CardRow & {special: string | null})[];
 }
 
 export function runnerUpOf(plan: PlanRow): PlanPlace | undefined {
@@ -40,12 +40,12 @@ export function toPlanSummary(plan: PlanRow, viewer: Voter | undefined): PlanSum
 }
 
 function toBallot(plan: PlanWithCards, viewer: Voter | undefined, now: Date): BallotPlace[] {
-    const cards = keyBy(plan.cards, ({id}) => id);
+    const cards = keyBy(plan.cards, ({facts}) => facts.id);
     const canShrink = plan.state === 'open' && hasPlaceToSpare(plan);
     return talliedPlaces(plan).map(place => {
         const stored = cards[place.id]!;
         return {
-            ...JSON.parse(cardJson(stored, now)),
+            ...toPlaceCard(stored, now),
             mealHours: mealHoursOf(readSchedule(stored.schedule), plan.startsAt),
             special: stored.special,
             tally: place.tally,

@@ -1,11 +1,12 @@
 import type {Feature} from '../../platform/feature';
 import {personalData} from './personalData';
-import {getRatingSummary, listRatings} from './readingService';
 import {ratingReports} from './reportTarget';
-import {ratePlace, removeRating} from './ratingService';
+import {handlers} from './routes';
+
+export type {RatingRow} from './tables';
 
 export const ratings: Feature = {
-    handlers: {rateRestaurant: ratePlace, removeRating, getRatingSummary, listRatings},
+    handlers,
     personalData,
     reportTargets: {rating: ratingReports},
 };

@@ -1,8 +1,7 @@
 import {MAX_STARS} from '@sevenish/contract';
 import {range} from 'es-toolkit';
 import type {Knex} from 'knex';
-import {lockPlaces} from '../places/placeQueries';
-import {refreshSearchRows} from '../places/searchRow/searchRowQueries';
+import {lockPlaces, setStarCounts} from '../places';
 
 const STAR_COUNTS = range(1, MAX_STARS + 1).map(stars => `count(*) filter (where stars = ${stars})`);
 
@@ -17,12 +16,6 @@ export async function changeRatings(
 ): Promise<void> {
     await lockPlaces(trx, restaurantIds);
     await change();
-    await trx('restaurants')
-        .whereRaw('id = any(?)', [restaurantIds])
-        .update({
-            starCounts: trx.raw(
-                `(select array[${STAR_COUNTS.join()}] from ratings where restaurant_id = restaurants.id and not hidden)`,
-            ),
-        });
-    await refreshSearchRows(trx, restaurantIds);
+    const starCounts = `(select array[${STAR_COUNTS.join()}] from ratings where restaurant_id = restaurants.id and not hidden)`;
+    await setStarCounts(trx, restaurantIds, trx.raw(starCounts));
 }

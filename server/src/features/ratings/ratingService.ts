@@ -2,11 +2,10 @@ import type {InputOf, RatingSummary} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../platform/context';
 import {defineLimit} from '../../platform/rateLimit';
-import {holdForReview, withdrawHold} from '../moderation/reportGroups/holdService';
-import {isOffensive} from '../moderation/textFilter';
-import {requireLivePlace} from '../places/placeQueries';
+import {holdForReview, isOffensive, withdrawHold} from '../moderation';
+import {requireLivePlace} from '../places';
 import {changeRatings} from './ratingQueries';
-import {getRatingSummary, type RatingRow} from './readingService';
+import {getRatingSummary} from './readingService';
 import {copyOfRating} from './reportTarget';
 
 const countChange = defineLimit({
@@ -18,7 +17,7 @@ const countChange = defineLimit({
 
 /** Neither an edit nor removing it and rating afresh may undo a moderator's decision on a rating. */
 async function wasTakenDown(trx: Knex.Transaction, restaurantId: string, userId: string): Promise<boolean> {
-    const present: RatingRow | undefined = await trx('ratings').where({restaurantId, userId}).first();
+    const present = await trx('ratings').where({restaurantId, userId}).first();
     if (present && !present.held) {
         return present.hidden;
     }
@@ -47,8 +46,8 @@ export async function ratePlace(
                 .insert({...changes, restaurantId, userId: actor.id, createdAt: now}, '*')
                 .onConflict(['userId', 'restaurantId'])
                 .merge(changes);
-            const target = {targetType: 'rating', targetId: rating.id} as const;
-            await (held ? holdForReview(context, trx, target, copyOfRating(rating)) : withdrawHold(trx, target));
+            const target = {targetType: 'rating', targetId: rating!.id} as const;
+            await (held ? holdForReview(context, trx, target, copyOfRating(rating!)) : withdrawHold(trx, target));
         }),
     );
     return getRatingSummary(context, actor, input);

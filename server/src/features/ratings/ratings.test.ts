@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
-import {addPerson} from '../../../test/people';
+import {addPerson, MODERATOR} from '../../../test/people';
 import {addPlace, changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {decideReports, restoreReported} from '../moderation/reportGroups/decisionQueries';
-import {cardsByIds} from '../places/cards/splicedCards';
+import {cardsByIds} from '../places/cards/cardQueries';
+import {decideReports} from '../reports/decisionService';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -24,7 +24,7 @@ async function fixture() {
 }
 
 const openGroupOf = async targetId => (await db('reportGroups').where({targetId, state: 'open'}).first())?.id;
-const decide = (groupId, decision) => db.transaction(trx => decideReports(context, trx, groupId, decision));
+const decide = (groupId, decision) => decideReports(context, MODERATOR, groupId, decision);
 
 test('rating again replaces, and the average follows each change', async () => {
     const {ana, ben, id, rate, linesFor, onCard} = await fixture();
@@ -125,15 +125,12 @@ test('a hidden rating leaves the average, and only a moderator brings it back', 
     }
     const groupId = await takeDown();
     assert.deepEqual([await onCard(), (await ana.call('getRatingSummary', {id})).mine.state], [[5, 1], 'hidden']);
-    await db.transaction(trx => restoreReported(context, trx, groupId));
+    await decideReports(context, MODERATOR, groupId, 'restore');
     assert.deepEqual(await onCard(), [3, 2]);
 
     const secondId = await takeDown();
     assert.equal((await rate(ana, 1, 'Visit my site!')).mine.state, 'held');
-    await assert.rejects(
-        db.transaction(trx => restoreReported(context, trx, secondId)),
-        /changed it since/,
-    );
+    await assert.rejects(decideReports(context, MODERATOR, secondId, 'restore'), /changed it since/);
     assert.equal((await rate(ana, 1, 'Visit my site!!')).mine.state, 'held');
     await ana.call('removeRating', {id});
     assert.equal((await rate(ana, 1, 'Visit my site')).mine.state, 'held');

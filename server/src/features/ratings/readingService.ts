@@ -4,16 +4,11 @@ import type {Actor, Context} from '../../platform/context';
 import {isoText} from '../../platform/database/isoText';
 import {readPage} from '../../platform/database/paging';
 import {preparedReadPool} from '../../platform/database/preparedReads';
-import {toPerson} from '../accounts/profile/userQueries';
-import {blockOn} from '../friends/friendQueries';
-import {requireLivePlace} from '../places/placeQueries';
-
-export interface RatingRow extends Omit<Rating, 'author' | 'state'> {
-    restaurantId: string;
-    userId: string;
-    hidden: boolean;
-    held: boolean;
-}
+import type {Query} from '../../platform/database/types';
+import {toPerson} from '../accounts';
+import {blockExists} from '../friends';
+import {requireLivePlace} from '../places';
+import type {RatingRow} from './tables';
 
 type SignedRow = Omit<RatingRow, 'restaurantId'> & {displayName: string; photoId: string | null};
 
@@ -22,7 +17,7 @@ const LATEST_FIRST = {direction: 'desc', columns: {'r.updatedAt': instant(), 'r.
 const SIGNED_COLUMNS = `r.id, r.user_id, r.stars, r.text, r.hidden, r.held, u.display_name, u.photo_id,
     ${isoText('r.created_at')} as created_at, ${isoText('r.updated_at')} as updated_at`;
 
-function signedRatings(db: Knex, restaurantId: string): Knex.QueryBuilder {
+function signedRatings(db: Knex, restaurantId: string): Query<SignedRow> {
     return db('ratings as r')
         .join('users as u', 'u.id', 'r.userId')
         .where({restaurantId})
@@ -51,7 +46,7 @@ export async function listRatings(
     const shown = signedRatings(db, restaurantId)
         .where({hidden: false})
         .whereExists(db('restaurants').where({id: restaurantId, status: 'live'}))
-        .whereNotExists(blockOn(db, actor.id, 'r.userId'))
+        .whereRaw(`not ${blockExists('?', 'r.user_id')}`, [actor.id])
         .options({name: paging.cursor ? 'more ratings' : 'first ratings'});
     const page = await readPage<SignedRow>(shown, LATEST_FIRST, paging);
     if (page.items.length === 0) {

@@ -1,6 +1,6 @@
 import type {ReportedCopy, ReportTarget} from '../../platform/feature';
 import {changeRatings} from './ratingQueries';
-import type {RatingRow} from './readingService';
+import type {RatingRow} from './tables';
 
 export function copyOfRating(rating: Pick<RatingRow, 'stars' | 'text' | 'userId' | 'restaurantId'>): ReportedCopy {
     const {stars, text, userId, restaurantId} = rating;
@@ -9,7 +9,7 @@ export function copyOfRating(rating: Pick<RatingRow, 'stars' | 'text' | 'userId'
 
 export const ratingReports: ReportTarget = {
     async copy({db}, _reporter, id) {
-        const rating: RatingRow | undefined = await db('ratings').where({id, hidden: false}).first();
+        const rating = await db('ratings').where({id, hidden: false}).first();
         return rating && copyOfRating(rating);
     },
 

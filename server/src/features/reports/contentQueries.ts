@@ -1,7 +1,7 @@
-import {calendarDate, choice, id, instant, line, parse, type Page, type Paging} from '@sevenish/contract';
+import {calendarDate, choice, id, instant, type Page, type Paging} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import {readPage, type PageOrder} from '../../platform/database/paging';
-import {textOf, type Values} from '../../console/parsers/values';
+import type {Query} from '../../platform/database/types';
 
 export type ContentType = 'rating' | 'photo' | 'post';
 
@@ -49,9 +49,7 @@ const SOURCES: Record<ContentType, Source> = {
     },
 };
 
-const searchText = line('The search', 140);
-
-export function contentOf(db: Knex, type: ContentType, restaurantId: string): Knex.QueryBuilder {
+export function contentOf<Row>(db: Knex, type: ContentType, restaurantId: string): Query<Row & Authored> {
     const {table, author} = SOURCES[type];
     return db(`${table} as item`)
         .leftJoin('users as author', 'author.id', `item.${author}`)
@@ -59,18 +57,19 @@ export function contentOf(db: Knex, type: ContentType, restaurantId: string): Kn
         .select('item.*', 'author.id as authorId', 'author.displayName as authorName');
 }
 
-export function findContent<Row>(
-    db: Knex,
-    type: ContentType,
-    restaurantId: string,
-    query: Values,
-    paging: Paging,
-): Promise<Page<Row & Authored>> {
-    const {words, published, hidden, order} = SOURCES[type];
-    const items = contentOf(db, type, restaurantId).whereRaw(textOf(query, 'hidden') ? hidden : published);
-    const text = parse(searchText, textOf(query, 'text'));
-    if (text) {
-        items.whereRaw(`strpos(lower(concat_ws(' ', author.display_name, ${words})), lower(?)) > 0`, [text]);
+export interface ContentSearch extends Paging {
+    type: ContentType;
+    restaurantId: string;
+    hidden: boolean;
+    /** Looked for in its words and its author's name. */
+    text?: string;
+}
+
+export function searchContent<Row>(db: Knex, search: ContentSearch): Promise<Page<Row & Authored>> {
+    const {words, published, hidden, order} = SOURCES[search.type];
+    const items = contentOf<Row>(db, search.type, search.restaurantId).whereRaw(search.hidden ? hidden : published);
+    if (search.text) {
+        items.whereRaw(`strpos(lower(concat_ws(' ', author.display_name, ${words})), lower(?)) > 0`, [search.text]);
     }
-    return readPage(items, {direction: 'desc', columns: order}, paging);
+    return readPage(items, {direction: 'desc', columns: order}, search);
 }

@@ -1,47 +1,30 @@
-import type {Knex} from 'knex';
+import type {Page} from '@sevenish/contract';
 import type {Context} from '../../platform/context';
-import {keepPhoto} from '../photos/reportedCopies';
-import {alreadyDecided} from '../moderation/moderator';
-import {decideReports, restoreReported} from '../moderation/reportGroups/decisionQueries';
-import {copyColumns, openGroup, reportTarget, type Target} from '../moderation/reportGroups/targets';
+import {alreadyDecided, moderate, requireModerator, type ConsoleActor, type Logged} from '../moderation';
+import {contentOf, searchContent, type Authored, type ContentSearch, type ContentType} from './contentQueries';
+import {hideTarget, restoreTarget} from './unreported';
 
-/** The copy is taken as someone who is in no thread and no plan, so nothing private can be reached this way. */
-const STRANGER = {id: '00000000-0000-0000-0000-000000000000'};
-
-/**
- * Takes down something public that a moderator came across, as a report that is decided at once. If reports of it
- * wait, it decides those instead. The caller has checked that a moderator is acting.
- */
-export async function hideTarget(context: Context, trx: Knex.Transaction, target: Target): Promise<void> {
-    const inTransaction = {...context, db: trx};
-    const waiting = await trx('reportGroups')
-        .where({...target, kind: 'reported', state: 'open'})
-        .first('id');
-    // A second moderator waits here for the first, and then finds nothing left to copy.
-    const groupId = waiting?.id ?? (await openGroup(context, trx, 'noticed', target));
-    const copy = await reportTarget(context, target.targetType).copy(inTransaction, STRANGER, target.targetId);
-    if (!copy) {
-        throw alreadyDecided();
-    }
-    if (!waiting) {
-        await trx('reports').insert({
-            groupId,
-            reason: 'other',
-            ...copyColumns(copy),
-            copyPhotoKey: await keepPhoto(inTransaction, copy),
-            createdAt: context.clock.now(),
-        });
-    }
-    await decideReports(context, trx, groupId, 'hide');
+/** A place's ratings, photos or posts. */
+export async function findContent<Row>(
+    {db}: Context,
+    actor: ConsoleActor,
+    search: ContentSearch,
+): Promise<Page<Row & Authored>> {
+    requireModerator(actor);
+    return searchContent<Row>(db, search);
 }
 
-/** Undoes whichever decision hid it. */
-export async function restoreTarget(context: Context, trx: Knex.Transaction, target: Target): Promise<void> {
-    const group = await trx('reportGroups')
-        .where({...target, targetHidden: true})
-        .first('id');
-    if (!group) {
-        throw alreadyDecided();
-    }
-    await restoreReported(context, trx, group.id);
+export function setContentHidden(
+    context: Context,
+    actor: ConsoleActor,
+    {type, restaurantId, id, hidden}: {type: ContentType; restaurantId: string; id: string; hidden: boolean},
+): Promise<Logged> {
+    return moderate(context, actor, async trx => {
+        const item = await contentOf(trx, type, restaurantId).where('item.id', id).first();
+        if (!item) {
+            throw alreadyDecided();
+        }
+        await (hidden ? hideTarget : restoreTarget)(context, trx, {targetType: type, targetId: id});
+        return {log: {action: `${hidden ? 'Hid' : 'Restored'} a ${type}`, personId: item.authorId, restaurantId}};
+    });
 }

@@ -1,5 +1,16 @@
 import type {Feature} from '../../platform/feature';
-import {personalData} from './personalData';
-import {sendReport} from './reportService';
+import {handlers} from './routes';
 
-export const reports: Feature = {handlers: {sendReport}, personalData};
+export type {Authored, ContentType} from './contentQueries';
+export {findContent, setContentHidden} from './contentService';
+export {decideReports} from './decisionService';
+export {
+    listDecidedReports,
+    listOpenReports,
+    readReportedPhoto,
+    type FiledReport,
+    type ReportGroup,
+} from './queueService';
+export {sendReport} from './reportService';
+
+export const reports: Feature = {handlers};

@@ -1,7 +1,8 @@
 import {id, instant, type Page, type Paging, type ReportReason} from '@sevenish/contract';
 import type {Context} from '../../platform/context';
 import {readPage} from '../../platform/database/paging';
-import type {GroupKind, Target} from '../moderation/reportGroups/targets';
+import type {Query} from '../../platform/database/types';
+import {requireModerator, type ConsoleActor, type GroupKind, type ReportGroupRow} from '../moderation';
 
 const REPORTS_SHOWN = 20;
 
@@ -17,19 +18,13 @@ export interface FiledReport {
     placeName: string | null;
 }
 
-export interface ReportGroup extends Target {
-    id: string;
-    kind: GroupKind;
-    state: 'open' | 'actioned' | 'dismissed';
-    targetHidden: boolean;
-    createdAt: string;
-    decidedAt: string | null;
+export interface ReportGroup extends ReportGroupRow {
     reportCount: number;
     /** The earliest twenty. */
     reports: FiledReport[];
 }
 
-function groups({db}: Context) {
+function groups({db}: Context): Query<ReportGroup> {
     return db('reportGroups as g').select(
         'g.*',
         db.raw('(select count(*) from reports where group_id = g.id) as report_count'),
@@ -48,7 +43,13 @@ function groups({db}: Context) {
 }
 
 /** What waits for a moderator, oldest first. */
-export function listOpenReports(context: Context, kind: GroupKind, paging: Paging): Promise<Page<ReportGroup>> {
+export async function listOpenReports(
+    context: Context,
+    actor: ConsoleActor,
+    kind: GroupKind,
+    paging: Paging,
+): Promise<Page<ReportGroup>> {
+    requireModerator(actor);
     return readPage(
         groups(context).where({kind, state: 'open'}),
         {direction: 'asc', columns: {'g.createdAt': instant(), 'g.id': id()}},
@@ -57,7 +58,12 @@ export function listOpenReports(context: Context, kind: GroupKind, paging: Pagin
 }
 
 /** Latest decision first. */
-export function listDecidedReports(context: Context, paging: Paging): Promise<Page<ReportGroup>> {
+export async function listDecidedReports(
+    context: Context,
+    actor: ConsoleActor,
+    paging: Paging,
+): Promise<Page<ReportGroup>> {
+    requireModerator(actor);
     return readPage(
         groups(context).whereNot({state: 'open'}),
         {direction: 'desc', columns: {'g.decidedAt': instant(), 'g.id': id()}},
@@ -66,7 +72,12 @@ export function listDecidedReports(context: Context, paging: Paging): Promise<Pa
 }
 
 /** The JPEG that a report kept. */
-export async function readReportedPhoto({db, media}: Context, reportId: string): Promise<Buffer | undefined> {
+export async function readReportedPhoto(
+    {db, media}: Context,
+    actor: ConsoleActor,
+    reportId: string,
+): Promise<Buffer | undefined> {
+    requireModerator(actor);
     const report = await db('reports').where({id: reportId}).first('copyPhotoKey');
     return report?.copyPhotoKey ? media.get(report.copyPhotoKey) : undefined;
 }

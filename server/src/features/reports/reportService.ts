@@ -1,8 +1,8 @@
 import {Refusal, type InputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
 import {defineLimit} from '../../platform/rateLimit';
-import {keepPhoto} from '../photos/reportedCopies';
-import {copyColumns, openGroup, reportTarget, targetGone} from '../moderation/reportGroups/targets';
+import {fileReport, openGroup, reportTarget, targetGone} from '../moderation';
+import {keepPhoto} from '../photos';
 
 const countReport = defineLimit({
     name: 'reports',
@@ -26,19 +26,8 @@ export async function sendReport(
     }
     const copyPhotoKey = await keepPhoto(context, copy);
     return context.db.transaction(async trx => {
-        const row = {
-            groupId: await openGroup(context, trx, 'reported', input),
-            reporterId: actor.id,
-            reason: input.reason,
-            note: input.note || null,
-            ...copyColumns(copy),
-            copyPhotoKey,
-            createdAt: context.clock.now(),
-        };
-        const [report] = await trx('reports')
-            .insert(row, ['id'])
-            .onConflict(['groupId', 'reporterId'])
-            .merge(['reason', 'note']);
-        return report;
+        const groupId = await openGroup(context, trx, 'reported', input);
+        const complaint = {groupId, reporterId: actor.id, reason: input.reason, note: input.note || null, copyPhotoKey};
+        return fileReport(context, trx, complaint, copy);
     });
 }

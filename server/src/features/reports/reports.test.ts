@@ -3,11 +3,11 @@ import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {REPORT_TARGET_TYPES} from '@sevenish/contract';
 import {range} from 'es-toolkit';
-import {addPerson} from '../../../test/people';
+import {addPerson, MODERATOR} from '../../../test/people';
 import {assertBare, cameraPhoto, decidePhotos, storedFiles} from '../../../test/photos';
 import {addPlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {decideReports, restoreReported} from '../moderation/reportGroups/decisionQueries';
+import {decideReports} from './decisionService';
 import {listDecidedReports, listOpenReports, readReportedPhoto} from './queueService';
 
 const server = await startTestServer();
@@ -24,8 +24,8 @@ async function fixture() {
 
 const about = (targetType, {id}, rest) => ({targetType, targetId: id, reason: 'spam', ...rest});
 const openGroupsOf = async ({id}) =>
-    (await listOpenReports(context, 'reported', {})).items.filter(group => group.targetId === id);
-const decide = (group, decision) => db.transaction(trx => decideReports(context, trx, group.id, decision));
+    (await listOpenReports(context, MODERATOR, 'reported', {})).items.filter(group => group.targetId === id);
+const decide = (group, decision) => decideReports(context, MODERATOR, group.id, decision);
 
 test('twelve reports on one photo are one group, which one decision closes', async () => {
     const {photo} = await fixture();
@@ -40,10 +40,10 @@ test('twelve reports on one photo are one group, which one decision closes', asy
         ['CONFLICT'],
     );
     assert.deepEqual([await openGroupsOf(photo), (await fetch(photo.url)).status], [[], 404]);
-    const [decided] = (await listDecidedReports(context, {})).items;
+    const [decided] = (await listDecidedReports(context, MODERATOR, {})).items;
     assert.deepEqual([decided.state, decided.targetHidden], ['actioned', true]);
 
-    const restore = () => db.transaction(trx => restoreReported(context, trx, group.id));
+    const restore = () => decideReports(context, MODERATOR, group.id, 'restore');
     await restore();
     assert.equal((await fetch(photo.url)).status, 200);
     await assert.rejects(restore(), {code: 'CONFLICT'});
@@ -73,7 +73,7 @@ test('a report keeps its copy through an edit or a deletion, and sending it agai
         reports.map(({copyText, note}) => [copyText, note]),
         [['★★ Call me for cheap watches', 'An ad']],
     );
-    await assertBare(await readReportedPhoto(context, ofPhoto.id));
+    await assertBare(await readReportedPhoto(context, MODERATOR, ofPhoto.id));
 });
 
 test('people and places can be reported, but not oneself, one’s own things or what one can’t see', async () => {

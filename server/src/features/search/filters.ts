@@ -1,5 +1,5 @@
 import {MINUTES_PER_WEEK, type PlaceSearch} from '@sevenish/contract';
-import {amenityTag, cuisineTag, priceTag, ratingTagsFrom} from '../places/searchRow/tags';
+import {amenityTag, cuisineTag, priceTag, ratingTagsFrom} from '../places';
 
 /** A condition on `search_rows`, with the values of its `:name` parameters. */
 export interface Filter {

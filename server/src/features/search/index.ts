@@ -1,6 +1,6 @@
 import type {Feature} from '../../platform/feature';
-import {searchPlaces} from './searchService';
+import {handlers} from './routes';
 
 export const search: Feature = {
-    handlers: {searchRestaurants: (context, _actor, input) => searchPlaces(context, input)},
+    handlers,
 };

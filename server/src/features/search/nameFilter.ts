@@ -1,20 +1,10 @@
-import {compact, uniq} from 'es-toolkit';
+import {compact} from 'es-toolkit';
+import {foldName} from '../../platform/text/foldName';
+import {characterTags, cuisineTag} from '../places';
 import {cuisinesNamed} from './cuisinesNamed';
 import type {Filter} from './filters';
-import {foldName} from '../../platform/text/foldName';
-import {characterTags, cuisineTag} from '../places/searchRow/tags';
 
 const TRIGRAM = /[a-z\d]{3}/;
-
-/**
- * A name as search reads it: folded, both with and without its "and", and two spaces between the spellings. The text
- * under the trigram index also has each spelling run together.
- */
-export function searchableName(name: string): {foldedName: string; indexedName: string} {
-    const spellings = uniq([name, name.replaceAll('&', ' and '), name.replace(/ and /gi, ' ')].map(foldName));
-    const withJoined = uniq([...spellings, ...spellings.map(spelling => spelling.replaceAll(' ', ''))]);
-    return {foldedName: spellings.join('  '), indexedName: ` ${withJoined.join('  ')} `};
-}
 
 // The name's spaces may be left out only from the start of a word: "innout" finds In N Out, "pho" not Chop House.
 function spacingPattern(folded: string, key: string): string {

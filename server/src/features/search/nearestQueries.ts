@@ -1,10 +1,9 @@
 import {boxCenter, boxWidth, EARTH_RADIUS_METERS, type Box} from '@sevenish/contract';
 import type {Context} from '../../platform/context';
 import {runPrepared} from '../../platform/database/preparedReads';
-import type {StoredCard} from '../places/cards/splicedCards';
+import {sphereBounds, spherePoint, type StoredCard} from '../places';
 import type {Filter} from './filters';
 import {ringsOf} from './rings';
-import {sphereBounds, spherePoint} from '../places/searchRow/sphere';
 
 /** The most places that one request looks at when no index can answer its filters. */
 export const LONGEST_WALK = 5_000;

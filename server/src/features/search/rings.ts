@@ -1,5 +1,5 @@
 import {boxAround, boxCenter, boxWidth, toRadians, type Box} from '@sevenish/contract';
-import {cellsCovering} from '../places/searchRow/cells';
+import {cellsCovering} from '../places';
 
 const GROWTH = 4;
 const ROUNDING_MARGIN_DEGREES = 1e-7;

@@ -5,10 +5,10 @@ import type {Context} from '../../platform/context';
 import {readCursor, writeCursor} from '../../platform/database/paging';
 import type {JsonText} from '../../platform/http/endpoints';
 import {timeZoneAt} from '../../platform/time/timeZoneAt';
-import {cardJson, cardPage} from '../places/cards/splicedCards';
+import {cardPage} from '../places';
 import {refinements, type Filter} from './filters';
-import {findNearest, type Found} from './nearestQueries';
 import {nameFilter} from './nameFilter';
+import {findNearest, type Found} from './nearestQueries';
 import {typoFilter} from './typoFilter';
 
 const cursorSchema = object({
@@ -61,6 +61,5 @@ export async function searchPlaces(context: Context, search: PlaceSearch): Promi
     const page = hits.slice(0, limit);
     const end = hits.length > limit ? page.at(-1) : stoppedAt;
     const nextCursor = end ? writeCursor({distance: end.distance, id: end.id, approximate}) : null;
-    const items = promoteFeatured(page).map(hit => cardJson(hit, now, then));
-    return cardPage(items, {nextCursor, approximate, cut: stoppedAt !== undefined});
+    return cardPage({items: promoteFeatured(page), nextCursor, approximate, cut: stoppedAt !== undefined}, now, then);
 }

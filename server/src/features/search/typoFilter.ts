@@ -1,5 +1,5 @@
-import type {Filter} from './filters';
 import {nameKey} from '../../platform/text/foldName';
+import type {Filter} from './filters';
 
 const FORGIVABLE = /^[a-z\d]{4,40}$/;
 // One slip turns a shorter text into a piece of almost any name, so it has to be a whole word.

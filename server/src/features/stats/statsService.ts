@@ -1,7 +1,8 @@
 import type {OutputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
-import {sharedBy} from '../photos/sharingService';
-import {savedBy} from '../lists/savedPlaceService';
+import {savedBy} from '../lists';
+import {sharedBy} from '../photos';
+import {placesAddedBy} from '../places';
 
 /** Counted from the person's own records each time. What a moderator turned down doesn't count. */
 export function getMyStats({db}: Context, {id: userId}: Actor): Promise<OutputOf<'getMyStats'>> {
@@ -9,6 +10,6 @@ export function getMyStats({db}: Context, {id: userId}: Actor): Promise<OutputOf
         db('ratings').where({userId}).whereRaw('(held or not hidden)').count().as('placesRated'),
         sharedBy(db('photos as p'), userId).whereNot({state: 'rejected'}).count().as('photosShared'),
         savedBy(db, userId).count().as('placesSaved'),
-        db('restaurants').where({createdBy: userId}).whereNot({status: 'hidden'}).count().as('placesAdded'),
+        placesAddedBy(db, userId).whereNot({status: 'hidden'}).count().as('placesAdded'),
     );
 }

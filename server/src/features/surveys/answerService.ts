@@ -1,8 +1,9 @@
-import {Refusal, type InputOf, type OutputOf, type SurveyQuestion} from '@sevenish/contract';
+import {Refusal, type InputOf, type OutputOf} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../platform/context';
 import {defineLimit} from '../../platform/rateLimit';
-import {requireLivePlace, requireTier} from '../places/placeQueries';
+import {requireLivePlace, requireTier} from '../places';
+import type {SurveyRow} from './tables';
 
 const countResponse = defineLimit({
     name: 'survey responses',
@@ -10,11 +11,6 @@ const countResponse = defineLimit({
     perSeconds: 3600,
     message: 'You’ve answered a lot of surveys. Please try again in an hour.',
 });
-
-export interface SurveyRow {
-    id: string;
-    questions: SurveyQuestion[];
-}
 
 export function currentSurvey(db: Knex, restaurantId: string): Promise<SurveyRow | undefined> {
     return db('surveys').where({restaurantId, retiredAt: null}).first('id', 'questions');

@@ -1,26 +1,12 @@
 import type {Feature} from '../../platform/feature';
-import {answerSurvey, getSurvey, type SurveyRow} from './answerService';
+import {retireSurvey} from './ownerService';
+import {personalData} from './personalData';
+import {handlers} from './routes';
+
+export {getSurveyTotals, saveSurvey, type SurveyTotals} from './ownerService';
 
 export const surveys: Feature = {
-    handlers: {getSurvey, answerSurvey},
-    personalData: {
-        tables: ['survey_responses'],
-        async export({db}, userId) {
-            const rows: (Pick<SurveyRow, 'questions'> & {answers: number[]})[] = await db('surveyResponses as response')
-                .join('surveys', 'surveys.id', 'surveyId')
-                .where({userId})
-                .select('restaurantId', 'questions', 'answers', 'response.createdAt');
-            const surveyResponses = rows.map(({questions, answers, ...rest}) => ({
-                ...rest,
-                answers: answers.map((answer, at) => ({
-                    question: questions[at]?.prompt,
-                    answer: questions[at]?.choices[answer],
-                })),
-            }));
-            return {sections: {surveyResponses}};
-        },
-        async hide(_context, trx, userId) {
-            await trx('surveyResponses').where({userId}).delete();
-        },
-    },
+    handlers,
+    hooks: {ownerRemoved: retireSurvey},
+    personalData,
 };

@@ -1,13 +1,12 @@
 import {Refusal, type SurveyQuestion} from '@sevenish/contract';
 import {isEqual, sumBy} from 'es-toolkit';
 import type {Knex} from 'knex';
-import type {Actor, Context} from '../../platform/context';
+import type {Context} from '../../platform/context';
+import type {RawResult} from '../../platform/database/types';
 import {defineLimit} from '../../platform/rateLimit';
-import {isOffensive} from '../moderation/textFilter';
-import {lockPlaces, requireOwner, requireTier} from '../places/placeQueries';
+import {isOffensive} from '../moderation';
+import {lockPlaces, requireOwner, requireTier, type Owner} from '../places';
 import {currentSurvey} from './answerService';
-
-type Owner = Pick<Actor, 'id'>;
 
 export interface SurveyTotals {
     responseCount: number;
@@ -68,7 +67,7 @@ export async function getSurveyTotals(
     if (!survey) {
         return undefined;
     }
-    const {rows} = await db.raw<{rows: {question: number; choice: number; count: number}[]}>(
+    const {rows} = await db.raw<RawResult<{question: number; choice: number; count: number}>>(
         `select position - 1 as question, choice, count(*)
          from survey_responses, jsonb_array_elements(answers) with ordinality as answer (choice, position)
          where survey_id = ? group by position, choice`,

@@ -1,8 +1,8 @@
 import {readdir} from 'node:fs/promises';
 import {Logger, runMigrations} from 'graphile-worker';
 import type {Knex} from 'knex';
-import {connect} from './connect';
 import {advisoryLock} from './advisoryLock';
+import {connect} from './connect';
 
 const MIGRATIONS_FOLDER = new URL('../../../migrations/', import.meta.url);
 const TOO_NEW = 'This database belongs to a newer version of Sevenish. Run that version, or restore a backup.';

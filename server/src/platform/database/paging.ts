@@ -1,7 +1,6 @@
 import {PAGE_SIZE, parse, Refusal, type Page, type Paging} from '@sevenish/contract';
 import type {Knex} from 'knex';
-import type {InferType, Schema} from 'yup';
-import {object} from 'yup';
+import {object, type InferType, type Schema} from 'yup';
 
 export function writeCursor(position: object): string {
     return Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -22,34 +21,53 @@ export interface PageOrder {
     columns: Record<string, Schema>;
 }
 
-/** One page of a query, cut by key so that a late page costs no more than the first. */
-export async function readPage<Row extends object>(
+interface Positions<Row, S extends Schema> {
+    schema: S;
+    of(row: Row): object;
+}
+
+/** One page of a list, cut by key so that a late page costs no more than the first. */
+export async function readPageWith<Row, S extends Schema>(
+    read: (after: InferType<S> | undefined, count: number) => PromiseLike<Row[]>,
+    positions: Positions<Row, S>,
+    {cursor, limit = PAGE_SIZE.usual}: Paging,
+): Promise<Page<Row>> {
+    const rows = await read(cursor ? readCursor(positions.schema, cursor) : undefined, limit + 1);
+    return {
+        items: rows.slice(0, limit),
+        nextCursor: rows.length > limit ? writeCursor(positions.of(rows[limit - 1]!)) : null,
+    };
+}
+
+/** The same for a query that Knex builds. */
+export function readPage<Row extends object>(
     query: Knex.QueryBuilder,
     {direction, columns}: PageOrder,
-    {cursor, limit = PAGE_SIZE.usual}: Paging,
+    paging: Paging,
 ): Promise<Page<Row>> {
     const keys = Object.entries(columns).map(([column, schema]) => ({
         column,
         schema,
         field: column.replace(/.*\./, ''),
     }));
-    if (cursor) {
-        const after = readCursor(
-            object(Object.fromEntries(keys.map(key => [key.field, key.schema.required()]))),
-            cursor,
-        );
-        const tuple = (placeholder: string) => `(${keys.map(() => placeholder).join(', ')})`;
-        query.whereRaw(`${tuple('??')} ${direction === 'asc' ? '>' : '<'} ${tuple('?')}`, [
-            ...keys.map(key => key.column),
-            ...keys.map(key => after[key.field]),
-        ]);
+    const tuple = (placeholder: string) => `(${keys.map(() => placeholder).join(', ')})`;
+
+    function read(after: Record<string, Knex.Value> | undefined, count: number): PromiseLike<Row[]> {
+        if (after) {
+            query.whereRaw(`${tuple('??')} ${direction === 'asc' ? '>' : '<'} ${tuple('?')}`, [
+                ...keys.map(key => key.column),
+                ...keys.map(key => after[key.field]!),
+            ]);
+        }
+        return query.orderBy(keys.map(({column}) => ({column, order: direction}))).limit(count);
     }
-    const rows: Row[] = await query.orderBy(keys.map(({column}) => ({column, order: direction}))).limit(limit + 1);
-    const items = rows.slice(0, limit);
-    const last = items.at(-1) as Record<string, unknown>;
-    const hasMore = rows.length > limit;
-    return {
-        items,
-        nextCursor: hasMore ? writeCursor(Object.fromEntries(keys.map(({field}) => [field, last[field]]))) : null,
+
+    const positions = {
+        // A first page has no cursor to check.
+        get schema() {
+            return object(Object.fromEntries(keys.map(key => [key.field, key.schema.required()])));
+        },
+        of: (row: Row) => Object.fromEntries(keys.map(({field}) => [field, row[field as keyof Row]])),
     };
+    return readPageWith(read, positions, paging);
 }

@@ -1,6 +1,7 @@
-import {memoize, uniq} from 'es-toolkit';
+import {compact, memoize, uniq} from 'es-toolkit';
 import {perServer, type Context} from '../context';
 import {connect} from './connect';
+import type {RawResult} from './types';
 
 // Each statement is written for one plan. These settings keep the planner on it, and from planning it twice.
 const PLANNER_SETTINGS = [
@@ -11,7 +12,8 @@ const PLANNER_SETTINGS = [
 ];
 // A page of a search costs more the further it is from the centre, and callers choose the cursor.
 const SESSION_OPTIONS = [...PLANNER_SETTINGS, 'statement_timeout=5s'].map(setting => `-c ${setting}`).join(' ');
-const PARAMETER = /(?<!:):([a-z]+)/gi;
+// Quoted text and casts are matched too, so that nothing in them passes for a parameter.
+const PARAMETER = /'[^']*'|"[^"]*"|::|:([a-z_]\w*)/gi;
 
 /** A pool of its own, for frequent reads whose statements are named and walk an index. */
 export const preparedReadPool = perServer(({settings, onClose}) => {
@@ -23,8 +25,10 @@ export const preparedReadPool = perServer(({settings, onClose}) => {
 let statementCount = 0;
 
 const prepare = memoize((sql: string) => {
-    const parameters = uniq(Array.from(sql.matchAll(PARAMETER), ([, name]) => name!));
-    const text = sql.replace(PARAMETER, (_, name) => `$${parameters.indexOf(name) + 1}`).replace(/\s+/g, ' ');
+    const parameters = uniq(compact(Array.from(sql.matchAll(PARAMETER), ([, name]) => name)));
+    const text = sql
+        .replace(PARAMETER, (match, name?: string) => (name ? `$${parameters.indexOf(name) + 1}` : match))
+        .replace(/\s*\n\s*/g, ' ');
     return {name: `read_${++statementCount}`, text, parameters};
 });
 
@@ -32,7 +36,7 @@ const prepare = memoize((sql: string) => {
 export async function runPrepared<Row>(context: Context, sql: string, values: Record<string, unknown>): Promise<Row[]> {
     const {name, text, parameters} = prepare(sql);
     const {rows} = await preparedReadPool(context)
-        .raw(text)
+        .raw<RawResult<Row>>(text)
         .options({name, values: parameters.map(parameter => values[parameter])});
     return rows;
 }

@@ -1,8 +1,8 @@
 import {Refusal} from '@sevenish/contract';
 import type {Context} from '../context';
+import {randomToken} from '../crypto/secrets';
 import type {Exchange} from './endpoints';
 import {privateCookie} from './privateCookie';
-import {randomToken} from '../crypto/secrets';
 
 interface Cookie {
     name: string;

@@ -10,8 +10,7 @@ import {
 } from '@sevenish/contract';
 import {omitBy} from 'es-toolkit';
 import {Router, type Request, type Response} from 'express';
-import type {Actor, Context} from '../context';
-import {authenticate} from '../../features/accounts/sessions/accessTokens';
+import {perServer, type Actor, type Context} from '../context';
 import {readJsonBody, readUpload} from './bodies';
 import {withinCapacity} from './capacity';
 
@@ -40,6 +39,8 @@ export type Handlers = {
 
 type AnyHandler = (context: Context, ...rest: unknown[]) => Promise<unknown>;
 
+const authenticator = perServer(({features}) => features.find(feature => feature.authenticate)!.authenticate!);
+
 async function readInput(context: Context, endpoint: Endpoint, exchange: Exchange): Promise<unknown> {
     const {request} = exchange;
     if (hasBody(endpoint)) {
@@ -51,7 +52,7 @@ async function readInput(context: Context, endpoint: Endpoint, exchange: Exchang
 
 async function answer(context: Context, endpoint: Endpoint, handler: AnyHandler, exchange: Exchange): Promise<void> {
     const {request, response} = exchange;
-    const identify = () => authenticate(context, request.headers.authorization);
+    const identify = () => authenticator(context)(context, request.headers.authorization);
     const actor = endpoint.access === 'signedIn' ? [await withinCapacity(context, identify)] : [];
     // Not counted while the body comes in, so that slow connections can't use up the capacity.
     const input = await readInput(context, endpoint, exchange);

@@ -1,22 +1,4 @@
-import type {Mail} from '../../adapters/mailer';
 import type {Job} from './queue';
-
-/** Mail that follows a commit, and is retried while the SMTP server is down. */
-export const sendMail: Job<Mail> = {
-    name: 'send_mail',
-    maxAttempts: 12,
-    run: ({mailer}, mail) => mailer.send(mail),
-};
-
-/** Files go after the commit that deletes their rows, so no row ever lacks its file. */
-export const removeMedia: Job<{keys: string[]}> = {
-    name: 'remove_media',
-    async run({media}, {keys}) {
-        for (const key of keys) {
-            await media.remove(key);
-        }
-    },
-};
 
 export const forgetRateLimits: Job = {
     name: 'forget_rate_limits',

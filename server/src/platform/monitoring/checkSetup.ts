@@ -2,11 +2,12 @@ import {randomUUID} from 'node:crypto';
 import type {Knex} from 'knex';
 import type {MediaStore} from '../../adapters/media';
 import type {Context} from '../context';
+import type {RawResult} from '../database/types';
 
 /** In another encoding, PostgreSQL refuses an emoji or counts its bytes against a text's limit. */
 async function requireUtf8(db: Knex): Promise<void> {
-    const {rows} = await db.raw('show server_encoding');
-    const [{serverEncoding}] = rows;
+    const {rows} = await db.raw<RawResult<{serverEncoding: string}>>('show server_encoding');
+    const {serverEncoding} = rows[0]!;
     if (serverEncoding !== 'UTF8') {
         throw new Error(
             `DATABASE_URL names a database in ${serverEncoding}. Create one with: createdb -T template0 -E UTF8 -l C.UTF-8`,

@@ -1,13 +1,9 @@
-import {Refusal} from '@sevenish/contract';
-import type {Feature} from '../feature';
+import {Refusal, type OutputOf} from '@sevenish/contract';
+import type {Context} from '../context';
 
-export const health: Feature = {
-    handlers: {
-        async checkHealth({db}) {
-            await db.raw('select 1').catch(() => {
-                throw new Refusal('UNAVAILABLE', 'The database is not answering.');
-            });
-            return {status: 'ok'};
-        },
-    },
-};
+export async function checkHealth({db}: Context): Promise<OutputOf<'checkHealth'>> {
+    await db.raw('select 1').catch(() => {
+        throw new Refusal('UNAVAILABLE', 'The database is not answering.');
+    });
+    return {status: 'ok'};
+}

@@ -1,7 +1,8 @@
 import {perServer} from '../context';
+import type {RawResult} from '../database/types';
+import {runHooks} from '../hooks';
 import type {Job} from '../jobs/queue';
 import {fromNow} from '../time/fromNow';
-import {pushWhatWasMissed} from '../../features/chat/sending/messagePushes';
 import {createBatcher} from './batcher';
 import {HEARTBEAT_MS, type Connection} from './socket/Connection';
 
@@ -23,7 +24,9 @@ export const presence = perServer(context => {
 
     async function forget(departed: Departure[]): Promise<void> {
         await sockets(departed.map(({connection}) => connection)).delete();
-        await pushWhatWasMissed(
+        await runHooks(
+            context,
+            'socketsLost',
             context,
             departed.flatMap(({connection, vanished}) =>
                 vanished ? {userId: connection.actor.id, since: connection.heardAt} : [],
@@ -45,12 +48,12 @@ export const forgetSockets: Job = {
     name: 'forget_sockets',
     schedule: '* * * * *',
     async run(context) {
-        const {rows} = await context.db.raw(
+        const {rows} = await context.db.raw<RawResult<{userId: string; since: Date}>>(
             `with expired as (delete from sockets where expires_at < ? returning *)
             select user_id, expires_at - ? * interval '1 millisecond' as since
             from expired join sessions on sessions.id = session_id where ticket_hash is null`,
             [context.clock.now(), PRESENCE_LIFE.milliseconds + HEARTBEAT_MS],
         );
-        await pushWhatWasMissed(context, rows);
+        await runHooks(context, 'socketsLost', context, rows);
     },
 };

@@ -1,7 +1,7 @@
 import type {Point} from '@sevenish/contract';
 import {find, setCache} from 'geo-tz/all';
-import {IANAZone} from 'luxon';
 import {LRUCache} from 'lru-cache';
+import {IANAZone} from 'luxon';
 
 // Left alone, the library keeps every border that it has read, and callers choose the points.
 setCache({store: new LRUCache({max: 500})});

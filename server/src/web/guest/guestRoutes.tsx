@@ -1,26 +1,27 @@
 import {Refusal} from '@sevenish/contract';
 import cookieParser from 'cookie-parser';
 import {Router, type Request, type Response} from 'express';
+import {firstNameOf} from '../../features/accounts';
+import {
+    GUEST_PATH,
+    guestOf,
+    guestsKeptUntil,
+    joinAsGuest,
+    memberOf,
+    readLinkedPlan,
+    toPlan,
+    voteAsGuest,
+    type GuestRequestContext,
+} from '../../features/plans';
 import type {Context} from '../../platform/context';
-import {formBody} from '../../platform/http/bodies';
-import {networkOf} from '../../platform/http/network';
-import {sendPage} from '../../platform/html/Page';
 import {keyedHash} from '../../platform/crypto/secrets';
+import {sendPage} from '../../platform/html/Page';
+import {formBody} from '../../platform/http/bodies';
 import {browserId} from '../../platform/http/browserId';
-import {firstNameOf} from '../../features/accounts/profile/displayName';
-import {GUEST_PATH, guestsKeptUntil} from '../../features/plans/guests/guestLinkService';
-import {memberOf} from '../../features/plans/planQueries';
-import {toPlan} from '../../features/plans/views';
+import {networkOf} from '../../platform/http/network';
 import {calendarFile} from './calendarFile';
 import {GuestPage} from './GuestPage';
 import type {Attempt} from './JoinForm';
-import {
-    guestOf,
-    joinAsGuest,
-    readLinkedPlan,
-    voteAsGuest,
-    type GuestRequestContext,
-} from '../../features/plans/guests/guestService';
 
 const pathOf = ({token}: GuestRequestContext) => `${GUEST_PATH}/${token}`;
 

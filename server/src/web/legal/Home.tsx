@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {HOME_PATH} from '../../console/paths';
-import {LegalPage} from './LegalPage';
 import type {Operator} from '../../platform/operator';
+import {LegalPage} from './LegalPage';
 
 export function Home({operator}: {operator: Operator}): ReactElement {
     return (

@@ -1,8 +1,8 @@
 import {ACCOUNT_PAGES, DELETION_DAYS, MINIMUM_AGE} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {SESSION_IDLE_DAYS} from '../../features/accounts/sessions/sessionService';
-import {LegalPage} from './LegalPage';
+import {SESSION_IDLE_DAYS} from '../../features/accounts';
 import type {Operator} from '../../platform/operator';
+import {LegalPage} from './LegalPage';
 
 const STORED = {
     'Your account': `Your e-mail address, date of birth and settings, and the id that Apple or Google gives you if you

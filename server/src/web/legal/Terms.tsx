@@ -1,7 +1,7 @@
 import {ACCOUNT_PAGES, MINIMUM_AGE} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {LegalPage} from './LegalPage';
 import type {Operator} from '../../platform/operator';
+import {LegalPage} from './LegalPage';
 
 export function Terms({operator}: {operator: Operator}): ReactElement {
     return (

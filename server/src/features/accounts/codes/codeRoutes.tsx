@@ -4,13 +4,13 @@ import {Router, type RequestHandler} from 'express';
 import type {ReactNode} from 'react';
 import {object, string} from 'yup';
 import type {Context} from '../../../platform/context';
+import {sendPage} from '../../../platform/html/Page';
 import {formBody} from '../../../platform/http/bodies';
+import {browserId} from '../../../platform/http/browserId';
 import type {Exchange} from '../../../platform/http/endpoints';
 import {networkOf} from '../../../platform/http/network';
-import {sendPage} from '../../../platform/html/Page';
-import {browserId} from '../../../platform/http/browserId';
-import {AddressForm, CodeForm} from './forms';
 import {addressAwaitingCode, CODE_DIGITS, mailCode, redeemCode, type CodeRequest} from './codeService';
+import {AddressForm, CodeForm} from './forms';
 
 const NOT_A_CODE = `Enter the ${CODE_DIGITS} digits from the e-mail.`;
 

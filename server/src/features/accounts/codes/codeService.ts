@@ -1,8 +1,8 @@
 import {randomInt} from 'node:crypto';
 import {Refusal} from '@sevenish/contract';
 import type {Context} from '../../../platform/context';
-import {defineLimit} from '../../../platform/rateLimit';
 import {keyedHash} from '../../../platform/crypto/secrets';
+import {defineLimit} from '../../../platform/rateLimit';
 import {fromNow} from '../../../platform/time/fromNow';
 
 export const CODE_DIGITS = 6;

@@ -1,6 +1,6 @@
 import {Refusal, SIGN_IN, SIGN_IN_PROVIDERS} from '@sevenish/contract';
 import {Router, type ErrorRequestHandler, type RequestHandler, type Response} from 'express';
-import {errors, type Interaction, type InteractionResults, type default as Provider} from 'oidc-provider';
+import {errors, type default as Provider, type Interaction, type InteractionResults} from 'oidc-provider';
 import type {Context} from '../../../platform/context';
 import {sendPage} from '../../../platform/html/Page';
 import {codeRoutes} from '../codes/codeRoutes';

@@ -2,14 +2,14 @@ import {SIGN_IN} from '@sevenish/contract';
 import {isString, pickBy} from 'es-toolkit';
 import {Router, type RequestHandler} from 'express';
 import type {Context} from '../../../platform/context';
-import {formBody} from '../../../platform/http/bodies';
-import {networkOf} from '../../../platform/http/network';
 import {pageHeaders} from '../../../platform/html/headers';
 import {sendPage} from '../../../platform/html/Page';
+import {formBody} from '../../../platform/http/bodies';
+import {networkOf} from '../../../platform/http/network';
 import {defineLimit} from '../../../platform/rateLimit';
 import {createIssuer} from './createIssuer';
-import {CALLBACK_PATH, parkReply} from './redirectService';
 import {interactionRoutes} from './interactionRoutes';
+import {CALLBACK_PATH, parkReply} from './redirectService';
 import {StartAgain} from './views';
 
 const limitSteps = defineLimit({

@@ -1,14 +1,10 @@
 import {asyncNoop} from 'es-toolkit';
 import {errors, type Adapter, type AdapterPayload} from 'oidc-provider';
 import type {Context} from '../../../platform/context';
+import {seal, unseal} from '../../../platform/crypto/sealing';
 import {keyedHash} from '../../../platform/crypto/secrets';
 import {fromNow} from '../../../platform/time/fromNow';
-import {seal, unseal} from '../../../platform/crypto/sealing';
-
-interface RecordRow {
-    sealedPayload: string;
-    consumedAt: string | null;
-}
+import type {IssuerRecordRow} from '../tables';
 
 /** The short-lived state of sign-ins under way. Ids are secrets, so they are hashed, and payloads are encrypted. */
 export function recordsOf<Payload extends object>(context: Context, kind: string) {
@@ -16,7 +12,7 @@ export function recordsOf<Payload extends object>(context: Context, kind: string
     const keyOf = (id: string) => ({kind, idHash: keyedHash(context, 'issuer record', id)});
     const current = (id: string) => table().where(keyOf(id)).where('expiresAt', '>', context.clock.now());
 
-    async function open(row: RecordRow | undefined): Promise<Payload | undefined> {
+    async function open(row: IssuerRecordRow | undefined): Promise<Payload | undefined> {
         return row && {...(await unseal<Payload>(context, row.sealedPayload)), consumed: row.consumedAt ?? undefined};
     }
 
@@ -34,7 +30,7 @@ export function recordsOf<Payload extends object>(context: Context, kind: string
         },
         /** Finds it for one caller only. */
         async take(id: string): Promise<Payload | undefined> {
-            const [row]: RecordRow[] = await current(id).delete('*');
+            const [row] = await current(id).delete('*');
             return open(row);
         },
         async consume(id: string): Promise<void> {

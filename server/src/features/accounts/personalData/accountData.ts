@@ -1,12 +1,12 @@
 import type {PersonalData} from '../../../platform/feature';
-import {toUser} from '../profile/userQueries';
+import {requireUser, toUser} from '../profile/userQueries';
 
 export const accountData: PersonalData = {
     tables: ['identities', 'sessions'],
     async export(context, userId) {
         const {db} = context;
         const [user, signInMethods, sessions] = await Promise.all([
-            db('users').where({id: userId}).first(),
+            requireUser(db, userId),
             db('identities').where({userId}).orderBy('createdAt').select('provider', 'subject', 'createdAt'),
             db('sessions').where({userId}).orderBy('createdAt').select('createdAt'),
         ]);

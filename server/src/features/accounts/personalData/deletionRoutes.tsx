@@ -2,12 +2,12 @@ import {ACCOUNT_PAGES, DELETION_DAYS, Refusal} from '@sevenish/contract';
 import {Router, type RequestHandler} from 'express';
 import type {ReactElement} from 'react';
 import type {Context} from '../../../platform/context';
-import {Page, sendPage} from '../../../platform/html/Page';
-import {CODE_MINUTES} from '../codes/codeService';
-import {codeRoutes} from '../codes/codeRoutes';
-import {deleteAccount} from './deletionService';
-import {fromNow} from '../../../platform/time/fromNow';
 import {seal, unseal} from '../../../platform/crypto/sealing';
+import {Page, sendPage} from '../../../platform/html/Page';
+import {fromNow} from '../../../platform/time/fromNow';
+import {codeRoutes} from '../codes/codeRoutes';
+import {CODE_MINUTES} from '../codes/codeService';
+import {deleteAccount} from './deletionService';
 
 const STYLES = ['accounts.css'];
 

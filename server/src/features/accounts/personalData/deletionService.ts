@@ -19,7 +19,7 @@ const EMPTIED_ACCOUNT = {
     homeAreaName: null,
     homeAreaBbox: null,
     notificationsOn: false,
-};
+} as const;
 
 export const purgeAccount: Job<{userId: string}> = {
     name: 'purge_account',

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {addPerson} from '../../../../test/people';
 import {startTestServer} from '../../../../test/server';
-import {createArea} from '../../areas/areaService';
+import {createArea} from '../../areas/editQueries';
 
 const AREA = {name: 'São Paulo', bbox: [-46.8, -23.8, -46.4, -23.4]};
 

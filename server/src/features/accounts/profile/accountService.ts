@@ -2,11 +2,12 @@ import {Refusal, type InputOf, type User} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
 import {defineLimit} from '../../../platform/rateLimit';
-import {requireArea} from '../../areas/areaQueries';
-import {flagDoubtfulName} from '../../moderation/reportGroups/holdService';
+import {requireArea} from '../../areas';
+import {flagDoubtfulName} from '../../moderation';
 import {signedOut} from '../sessions/accessTokens';
+import type {UserRow} from '../tables';
 import {requireShowableName} from './displayName';
-import {toUser, type UserRow} from './userQueries';
+import {toUser} from './userQueries';
 
 type HomeArea = Pick<UserRow, 'homeAreaName' | 'homeAreaBbox'>;
 
@@ -19,7 +20,7 @@ const limitChanges = defineLimit({
     message: 'That’s a lot of changes. Wait a minute, then try again.',
 });
 
-const activeUser = (db: Knex, {id}: Actor) => db<UserRow>('users').where({id, status: 'active'});
+const activeUser = (db: Knex, {id}: Actor) => db('users').where({id, status: 'active'});
 
 export async function getAccount(context: Context, actor: Actor): Promise<User> {
     const user = await activeUser(context.db, actor).first();

@@ -1,5 +1,5 @@
 import {Refusal} from '@sevenish/contract';
-import {isOffensiveName} from '../../moderation/textFilter';
+import {isOffensiveName} from '../../moderation';
 
 /** A name can't wait for a moderator as other text does, so plain abuse is refused. */
 export function requireShowableName(displayName: string | undefined): void {

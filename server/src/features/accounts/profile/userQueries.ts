@@ -1,24 +1,7 @@
-import {photoPath, type Box, type Person, type User} from '@sevenish/contract';
+import {photoPath, Refusal, type Area, type Person, type User} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
-
-export interface PersonRow {
-    id: string;
-    displayName: string;
-    photoId: string | null;
-}
-
-/** A row that is not deleted: deletion empties the address and the birth date. */
-export interface UserRow extends PersonRow {
-    email: string;
-    birthDate: string;
-    homeAreaConsent: boolean;
-    homeAreaName: string | null;
-    homeAreaBbox: Box | null;
-    notificationsOn: boolean;
-    status: 'active' | 'suspended' | 'deleted';
-    createdAt: string;
-}
+import type {PersonRow, UserRow} from '../tables';
 
 export function toPerson(_context: Context, {id, displayName, photoId}: PersonRow): Person {
     return {id, displayName, photoUrl: photoId && photoPath(photoId, 'thumbnail')};
@@ -44,5 +27,37 @@ export async function createUser(
     user: Pick<UserRow, 'email' | 'displayName' | 'birthDate'> & Partial<UserRow>,
 ): Promise<UserRow> {
     const [row] = await db('users').insert({createdAt: clock.now(), ...user}, '*');
-    return row;
+    return row!;
+}
+
+/** Of any status. */
+export async function requireUser(db: Knex, id: string): Promise<UserRow> {
+    const user = await db('users').where({id}).first();
+    if (!user) {
+        throw new Refusal('NOT_FOUND', 'This account no longer exists.');
+    }
+    return user;
+}
+
+export async function lockUsers(trx: Knex.Transaction, ids: string[]): Promise<void> {
+    await trx('users').whereIn('id', ids).orderBy('id').forNoKeyUpdate().select('id');
+}
+
+/** `photoId` is a subquery on `users.id`. It runs once the rows are locked, so it sees every earlier change. */
+export async function setProfilePhotos(
+    trx: Knex.Transaction,
+    ids: string[],
+    photoId: Knex.QueryBuilder,
+): Promise<void> {
+    await lockUsers(trx, ids);
+    await trx('users')
+        .whereIn('id', ids)
+        .update({photoId: trx.raw('?', [photoId])});
+}
+
+/** People keep their home area under its new name and box, and lose one that is deleted. */
+export async function moveHomeAreas(trx: Knex.Transaction, before: Area, after: Area | null): Promise<void> {
+    await trx('users')
+        .where({homeAreaName: before.name})
+        .update({homeAreaName: after?.name ?? null, homeAreaBbox: after?.bbox ?? null});
 }

@@ -1,13 +1,13 @@
 import {Refusal, type InputOf, type OutputOf, type SessionTokens} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
-import {defineLimit} from '../../../platform/rateLimit';
 import {keyedHash, randomToken} from '../../../platform/crypto/secrets';
 import {operatorOf} from '../../../platform/operator';
-import {signAccessToken, signedOut} from './accessTokens';
+import {defineLimit} from '../../../platform/rateLimit';
 import {fromNow} from '../../../platform/time/fromNow';
+import {toUser} from '../profile/userQueries';
+import {signAccessToken, signedOut} from './accessTokens';
 import {endSessions} from './liveSessions';
-import {toUser, type UserRow} from '../profile/userQueries';
 
 export const SESSION_IDLE_DAYS = 90;
 const LOST_REPLY_GRACE_SECONDS = 60;
@@ -18,13 +18,6 @@ const limitRefreshes = defineLimit({
     perSeconds: 600,
     message: 'This phone is renewing its sign-in too often. Try again in a few minutes.',
 });
-
-interface RefreshTokenRow {
-    hash: string;
-    sessionId: string;
-    usedAt: string | null;
-    attemptHash: string | null;
-}
 
 const hashOf = (context: Context, refreshToken: string) => keyedHash(context, 'refresh token', refreshToken);
 
@@ -49,7 +42,7 @@ export async function openSession(
     {refreshToken = randomToken(), signUpTry}: {refreshToken?: string; signUpTry?: number} = {},
 ): Promise<OutputOf<'startSession'>> {
     // The lock makes a suspension or deletion wait, so that it ends this session too.
-    const user: UserRow | undefined = await trx('users').where({id: userId}).forShare().first();
+    const user = await trx('users').where({id: userId}).forShare().first();
     if (user?.status === 'suspended') {
         throw new Refusal('SUSPENDED', `This account is suspended. Write to ${operatorOf(context).email} to ask why.`);
     }
@@ -60,7 +53,8 @@ export async function openSession(
         // The account is in use from here on, so a resent sign-up may no longer change it.
         await trx('sessions').where({userId}).whereNotNull('signUpTry').update({signUpTry: null});
     }
-    const [{id: sessionId}] = await trx('sessions').insert({userId, signUpTry, createdAt: context.clock.now()}, ['id']);
+    const [session] = await trx('sessions').insert({userId, signUpTry, createdAt: context.clock.now()}, ['id']);
+    const sessionId = session!.id;
     await storeRefreshToken(context, trx, sessionId, refreshToken);
     const accessToken = await signAccessToken(context, {id: userId, sessionId});
     return {accessToken, refreshToken, user: toUser(context, user)};
@@ -78,7 +72,7 @@ async function rotate(
     sessionId: string,
     {refreshToken, attemptId}: InputOf<'refreshSession'>,
 ): Promise<string | undefined> {
-    const rowOf = (token: string) => trx<RefreshTokenRow>('refreshTokens').where({hash: hashOf(context, token)});
+    const rowOf = (token: string) => trx('refreshTokens').where({hash: hashOf(context, token)});
     // Derived, so that a retry can be given the same answer though only hashes are stored.
     const next = keyedHash(context, 'next refresh token', refreshToken);
     const attemptHash = attemptId && keyedHash(context, 'refresh attempt', attemptId);

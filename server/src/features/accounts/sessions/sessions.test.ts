@@ -13,9 +13,9 @@ import {enterWith, signInByEmail} from '../../../../test/signIn';
 import {allStatementsDuring, SESSION_CHECK} from '../../../../test/statements';
 import {tracesOf} from '../../../../test/traces';
 import {bus} from '../../../platform/realtime/events';
-import {authenticate} from './accessTokens';
-import {forgetExpired} from '../signIn/forgetExpired';
 import {setSuspended} from '../profile/suspensionService';
+import {forgetExpired} from '../signIn/forgetExpired';
+import {authenticate} from './accessTokens';
 
 let server, twin;
 before(async () => {

@@ -1,8 +1,8 @@
 import type {SignInProvider} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
-import {enqueue, type Job} from '../../../platform/jobs/queue';
 import {unseal} from '../../../platform/crypto/sealing';
+import {enqueue, type Job} from '../../../platform/jobs/queue';
 
 export interface ProviderToken {
     provider: SignInProvider;

@@ -7,8 +7,8 @@ import {newAddress, ONBOARDING} from '../../../../test/people';
 import {startTestServer} from '../../../../test/server';
 import {enterWith, signInByEmail} from '../../../../test/signIn';
 import {tracesOf} from '../../../../test/traces';
-import {forgetExpired} from './forgetExpired';
 import {issuerKeys} from '../issuer/identityToken';
+import {forgetExpired} from './forgetExpired';
 
 let server;
 before(async () => (server = await startTestServer({now: '2027-01-07T12:00:00Z'})));

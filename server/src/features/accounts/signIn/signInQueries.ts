@@ -1,19 +1,13 @@
-import type {SignInProvider} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
+import {seal} from '../../../platform/crypto/sealing';
 import {advisoryLock} from '../../../platform/database/advisoryLock';
 import {fromNow} from '../../../platform/time/fromNow';
-import {revokeProviderTokens, type ProviderToken} from './providerTokens';
-import {seal} from '../../../platform/crypto/sealing';
-import type {UserRow} from '../profile/userQueries';
+import type {Identity, SignInRow, UserRow} from '../tables';
+import {revokeProviderTokens} from './providerTokens';
 
 /** How long the sign-in pages stay usable, and then how long there is to finish onboarding. */
 export const SIGN_IN_MINUTES = 30;
-
-interface Identity {
-    provider: SignInProvider;
-    subject: string;
-}
 
 export interface ProvenIdentity extends Identity {
     /** Known to be theirs. */
@@ -22,15 +16,9 @@ export interface ProvenIdentity extends Identity {
     refreshToken?: string;
 }
 
-export interface SignInRow extends Identity, ProviderToken {
-    id: string;
-    email: string;
-    name: string | null;
-}
-
 /** The id that this gives is the identity token's subject. The token works only while the row exists. */
 export async function recordSignIn(context: Context, {refreshToken, ...identity}: ProvenIdentity): Promise<string> {
-    const [{id}] = await context.db('signIns').insert(
+    const [signIn] = await context.db('signIns').insert(
         {
             ...identity,
             sealedRefreshToken: refreshToken && (await seal(context, refreshToken)),
@@ -38,7 +26,7 @@ export async function recordSignIn(context: Context, {refreshToken, ...identity}
         },
         ['id'],
     );
-    return id;
+    return signIn!.id;
 }
 
 export function findSignIn({db, clock}: Context, id: string): Promise<SignInRow | undefined> {
@@ -55,7 +43,7 @@ export async function discardSignIns(
     trx: Knex.Transaction,
     which: {email: string} | Knex.QueryCallback,
 ): Promise<void> {
-    const discarded: SignInRow[] = await trx('signIns').where(which).delete('*');
+    const discarded = await trx('signIns').where(which).delete('*');
     for (const signIn of discarded.filter(({sealedRefreshToken}) => sealedRefreshToken)) {
         const identity = {provider: signIn.provider, subject: signIn.subject};
         const inUse = (await findUserByIdentity(trx, identity)) ?? (await trx('signIns').where(identity).first());

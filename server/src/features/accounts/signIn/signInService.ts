@@ -12,25 +12,19 @@ import {
 } from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
-import {defineLimit} from '../../../platform/rateLimit';
 import {keyedHash, randomToken} from '../../../platform/crypto/secrets';
-import {flagDoubtfulName} from '../../moderation/reportGroups/holdService';
-import {getAccount, updateAccount} from '../profile/accountService';
-import {signAccessToken} from '../sessions/accessTokens';
-import {deleteAccount} from '../personalData/deletionService';
-import {requireShowableName} from '../profile/displayName';
+import {defineLimit} from '../../../platform/rateLimit';
 import {fromNow} from '../../../platform/time/fromNow';
+import {flagDoubtfulName} from '../../moderation';
 import {signInIdOf} from '../issuer/identityToken';
+import {deleteAccount} from '../personalData/deletionService';
+import {getAccount, updateAccount} from '../profile/accountService';
+import {requireShowableName} from '../profile/displayName';
+import {createUser} from '../profile/userQueries';
+import {signAccessToken} from '../sessions/accessTokens';
 import {findNewSession, openSession} from '../sessions/sessionService';
-import {
-    findSignIn,
-    findUserByIdentity,
-    forgetAttempts,
-    lockAddress,
-    SIGN_IN_MINUTES,
-    type SignInRow,
-} from './signInQueries';
-import {createUser, type UserRow} from '../profile/userQueries';
+import type {SignInRow, UserRow} from '../tables';
+import {findSignIn, findUserByIdentity, forgetAttempts, lockAddress, SIGN_IN_MINUTES} from './signInQueries';
 
 type Session = OutputOf<'startSession'>;
 
@@ -108,8 +102,7 @@ async function redeem(
             if ((await trx('signIns').where({id}).delete()) === 0) {
                 return undefined;
             }
-            const known: UserRow | undefined =
-                (await findUserByIdentity(trx, signIn)) ?? (await trx('users').where({email}).first());
+            const known = (await findUserByIdentity(trx, signIn)) ?? (await trx('users').where({email}).first());
             const user = known ?? (await signUp(context, trx, email, answers));
             const signUpTry = known ? undefined : earlierTries;
             const session = await openSession(context, trx, user.id, {refreshToken, signUpTry});

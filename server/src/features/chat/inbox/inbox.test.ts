@@ -4,7 +4,7 @@ import {after, it} from 'node:test';
 import {DELETION_DAYS} from '@sevenish/contract';
 import {bodiesFor, connectAs} from '../../../../test/chat';
 import {eventually} from '../../../../test/eventually';
-import {addPerson} from '../../../../test/people';
+import {addPerson, MODERATOR} from '../../../../test/people';
 import {addPlace, changePlace} from '../../../../test/places';
 import {startTestServer} from '../../../../test/server';
 import {tracesOf} from '../../../../test/traces';
@@ -227,7 +227,7 @@ it('exports an owner’s replies and blocks, and leaves the blocks to the next o
     assert.deepEqual(await exported(owner), [replies, blocks]);
 
     const buyer = await addPerson(server);
-    await server.db.transaction(trx => removeOwner(context, trx, restaurantId, owner.id));
+    await removeOwner(context, MODERATOR, restaurantId, owner.id);
     await changePlace(server, restaurantId, {ownerUserId: buyer.id, tier: 'premium'});
     assert.deepEqual(await exported(owner), [replies, []]);
     assert.deepEqual(await exported(buyer), [[], blocks]);

@@ -3,15 +3,16 @@ import {omit} from 'es-toolkit';
 import type {Context} from '../../../platform/context';
 import {readPage} from '../../../platform/database/paging';
 import {defineLimit} from '../../../platform/rateLimit';
-import {limitChanges} from '../../friends/limits';
-import {requireOwner, requireTier} from '../../places/placeQueries';
+import {requireUser} from '../../accounts';
+import {limitChanges} from '../../friends';
+import {requireOwner, requireTier, type Owner} from '../../places';
+import {sendMessages} from '../sending/sendingService';
+import type {Side} from '../tables';
 import {LATEST_FIRST} from '../threads/conversationService';
 import {readHistory} from '../threads/messageQueries';
 import {markRead} from '../threads/readStateService';
-import {sendMessages} from '../sending/sendingService';
-import {requireSide, sidesWithLastMessage, type LastMessageRow, type Side} from '../threads/sideQueries';
+import {requireSide, sidesWithLastMessage, type LastMessageRow} from '../threads/sideQueries';
 
-type Owner = {id: string};
 type ThreadKey = {restaurantId: string; conversationId: string};
 
 /** A display name is all that a place learns of a guest. */
@@ -86,7 +87,7 @@ export async function readGuestThread(
     {restaurantId, conversationId, ...paging}: ThreadKey & Paging,
 ): Promise<Page<GuestMessage> & {guestName: string; blocked: boolean}> {
     const side = await requirePlaceSide(context, owner, {restaurantId, conversationId});
-    const guest = await context.db('users').where({id: side.otherId}).first('displayName');
+    const guest = await requireUser(context.db, side.otherId!);
     const page = await readHistory(context, side, paging);
     await markRead(context, side, side.lastSeq);
     return {

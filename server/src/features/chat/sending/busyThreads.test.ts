@@ -4,8 +4,8 @@ import {range} from 'es-toolkit';
 import {addPair, bodiesFor, connectAs} from '../../../../test/chat';
 import {eventually} from '../../../../test/eventually';
 import {startTestServer} from '../../../../test/server';
-import {sendUnlessBusy} from './sendingService';
 import {lockThreads} from './sendingQueries';
+import {sendUnlessBusy} from './sendingService';
 
 const server = await startTestServer();
 after(() => server.stop());

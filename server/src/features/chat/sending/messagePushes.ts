@@ -1,6 +1,6 @@
 import {threadLink, type Notice} from '@sevenish/contract';
 import type {Context} from '../../../platform/context';
-import {queuePushes} from '../../notifications/pushService';
+import {queuePushes} from '../../notifications';
 
 /** The text stays out, because a push passes through Apple or Google. */
 export function messagePush(

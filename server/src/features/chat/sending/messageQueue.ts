@@ -2,10 +2,10 @@ import {CLOSE_CODES, Refusal, type OutgoingMessage} from '@sevenish/contract';
 import {retry, zip} from 'es-toolkit';
 import pg from 'pg';
 import {perServer} from '../../../platform/context';
-import {sendMessages, sendUnlessBusy} from './sendingService';
-import type {Draft} from './sendingQueries';
 import {createBatcher} from '../../../platform/realtime/batcher';
 import type {Connection} from '../../../platform/realtime/socket/Connection';
+import type {Draft} from './sendingQueries';
+import {sendMessages, sendUnlessBusy} from './sendingService';
 
 const MESSAGES_PER_COMMIT = 500;
 const MAX_WAITING = 10_000;

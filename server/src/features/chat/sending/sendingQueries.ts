@@ -1,8 +1,10 @@
 import type {Ack, OutgoingMessage} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import {isoText} from '../../../platform/database/isoText';
-import type {MessageRow} from '../threads/messageQueries';
-import type {Side, PlaceStanding} from '../threads/sideQueries';
+import type {RawResult} from '../../../platform/database/types';
+import {blockExists} from '../../friends';
+import type {MessageRow, Side} from '../tables';
+import type {PlaceStanding} from '../threads/sideQueries';
 
 export interface Draft extends OutgoingMessage {
     senderId: string;
@@ -49,7 +51,7 @@ export async function lockThreads(trx: Knex.Transaction, ids: string[]): Promise
 /** Locks the threads that nobody else has locked, and gives the others. */
 export async function lockFreeThreads(trx: Knex.Transaction, ids: string[]): Promise<Set<string>> {
     const {rows} = await trx
-        .raw<{rows: {id: string}[]}>(
+        .raw<RawResult<{id: string}>>(
             `with locked as (select id from conversations where id = any(:ids) for no key update skip locked)
             select id from conversations where id = any(array(select unnest(:ids ::uuid[]) except select id from locked))`,
             {ids},
@@ -65,23 +67,21 @@ const FACTS = `
             else (case sender when member_a then 'a' when member_b then 'b' end) end as side,
         case when as_place or sender = member_b then member_a else member_b end as other_id,
         case when as_place then place.name else (select display_name from users where id = sender) end as sender_name,
-        coalesce(by_a.blocker_id, of_place.user_id) is not null as blocked_by_a,
-        by_b.blocker_id is not null or guest_blocked_at is not null as blocked_by_b,
+        ${blockExists('thread.member_a', 'thread.member_b')}
+            or ${blockExists('thread.member_a', 'thread.restaurant_id', 'venue')} as blocked_by_a,
+        ${blockExists('thread.member_b', 'thread.member_a')} or guest_blocked_at is not null as blocked_by_b,
         (select json_build_object('clientId', client_id, 'id', id, 'seq', seq, 'sentAt', ${isoText('sent_at')})
             from messages where sender_id = sender and client_id = client) as earlier
     from unnest(?::uuid[], ?::uuid[], ?::text[], ?::boolean[])
         with ordinality as draft(thread_id, sender, client, as_place, turn)
     left join conversations as thread on thread.id = thread_id
     left join restaurants as place on place.id = thread.restaurant_id
-    left join blocks as by_a on (by_a.blocker_id, by_a.blocked_id) = (member_a, member_b)
-    left join blocks as by_b on (by_b.blocker_id, by_b.blocked_id) = (member_b, member_a)
-    left join venue_blocks as of_place on (of_place.user_id, of_place.restaurant_id) = (member_a, place.id)
     order by turn`;
 
 /** One row for each draft, in their order. */
 export async function readFacts(trx: Knex.Transaction, drafts: Draft[]): Promise<DraftFacts[]> {
     const {rows} = await trx
-        .raw(FACTS, [
+        .raw<RawResult<DraftFacts>>(FACTS, [
             drafts.map(draft => draft.conversationId),
             drafts.map(draft => draft.senderId),
             drafts.map(draft => draft.clientId),

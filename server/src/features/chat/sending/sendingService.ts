@@ -4,10 +4,13 @@ import {compact, zip} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import {deliver} from '../../../platform/realtime/deliveries';
-import {queuePushes} from '../../notifications/pushService';
-import {placeNotFound} from '../../places/placeQueries';
+import {queuePushes} from '../../notifications';
+import {placeNotFound} from '../../places';
+import {remindOwnerLater} from '../inbox/ownerReminder';
+import type {MessageRow} from '../tables';
+import {placeCardsFor, toMessage} from '../threads/messageQueries';
+import {isClosed, threadNotFound} from '../threads/sideQueries';
 import {messagePush} from './messagePushes';
-import {placeCardsFor, toMessage, type MessageRow} from '../threads/messageQueries';
 import {
     inBatchTransaction,
     insertMessages,
@@ -17,8 +20,6 @@ import {
     type Draft,
     type DraftFacts,
 } from './sendingQueries';
-import {isClosed, threadNotFound} from '../threads/sideQueries';
-import {remindOwnerLater} from '../inbox/ownerReminder';
 
 type Cards = Map<string, PlaceCard>;
 type Answer = Ack | Refusal;

@@ -5,29 +5,29 @@ import {
     tiersWith,
     type Conversation,
     type InputOf,
+    type Message,
     type Page,
     type Paging,
 } from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
 import {readPage, type PageOrder} from '../../../platform/database/paging';
+import {runPrepared} from '../../../platform/database/preparedReads';
+import type {Query} from '../../../platform/database/types';
 import {defineLimit} from '../../../platform/rateLimit';
-import {toParty, type PartyRow} from '../../friends/blocks/parties';
-import {areFriends} from '../../friends/friendQueries';
+import {areFriends, blockExists, toParty, type PartyRow} from '../../friends';
+import {requireLivePlace, requireTier} from '../../places';
+import type {Side} from '../tables';
+import {readHistory, type ReadingSide} from './messageQueries';
+import {isClosed, sidesWithLastMessage, threadNotFound, type LastMessageRow, type PlaceStanding} from './sideQueries';
 import {threadMembers} from './threadQueries';
-import {requireLivePlace, requireTier} from '../../places/placeQueries';
-import {
-    isClosed,
-    sidesWithLastMessage,
-    threadNotFound,
-    type LastMessageRow,
-    type Side,
-    type PlaceStanding,
-} from './sideQueries';
 
 type ConversationRow = Side & LastMessageRow & PartyRow & PlaceStanding & {blocked: boolean};
 
 export const LATEST_FIRST: PageOrder = {direction: 'desc', columns: {'own.lastMessageAt': instant(), 'own.id': id()}};
+
+const PARTY_IS_BLOCKED = `(${blockExists('own.user_id', 'own.other_id')}
+    or ${blockExists('own.user_id', 'own.restaurant_id', 'venue')})`;
 
 const limitStarts = defineLimit({
     name: 'start conversation',
@@ -36,11 +36,9 @@ const limitStarts = defineLimit({
     message: 'You’ve started a lot of conversations. Try again in a while.',
 });
 
-function conversationsOf(db: Knex, userId: string): Knex.QueryBuilder {
+function conversationsOf(db: Knex, userId: string): Query<ConversationRow> {
     return sidesWithLastMessage(db)
         .leftJoin('restaurants as place', 'place.id', 'own.restaurantId')
-        .leftJoin('blocks', {blockerId: 'own.userId', blockedId: 'own.otherId'})
-        .leftJoin('venueBlocks', {'venueBlocks.userId': 'own.userId', 'venueBlocks.restaurantId': 'own.restaurantId'})
         .where('own.userId', userId)
         .select('users.photoId', 'place.tier', 'place.status as placeStatus')
         .select(
@@ -48,7 +46,7 @@ function conversationsOf(db: Knex, userId: string): Knex.QueryBuilder {
                 case when own.restaurant_id is null then 'person' else 'venue' end as party_kind,
                 coalesce(own.other_id, own.restaurant_id) as party_id,
                 coalesce(users.display_name, place.name) as party_name,
-                coalesce(blocker_id, venue_blocks.user_id) is not null as blocked`),
+                ${PARTY_IS_BLOCKED} as blocked`),
         );
 }
 
@@ -75,7 +73,7 @@ function toConversation(context: Context, actor: Actor, row: ConversationRow): C
 export async function listConversations(context: Context, actor: Actor, paging: Paging): Promise<Page<Conversation>> {
     const open = conversationsOf(context.db, actor.id)
         .where('own.lastSeq', '>', 0)
-        .where({blockerId: null, 'venueBlocks.userId': null})
+        .whereRaw(`not ${PARTY_IS_BLOCKED}`)
         .whereRaw(`(own.restaurant_id is null or (place.status = 'live' and place.tier = any(?)))`, [
             tiersWith('messages'),
         ]);
@@ -117,5 +115,20 @@ export async function startConversation(
     }
     await limitStarts(context, actor.id);
     await db('conversations').insert(members).onConflict().ignore();
-    return getConversation(context, actor, await find());
+    return getConversation(context, actor, (await find())!);
+}
+
+const OWN_SIDE =
+    'select id, side, last_seq, restaurant_id from conversation_sides where id = :id and user_id = :userId';
+
+export async function listMessages(
+    context: Context,
+    actor: Actor,
+    {id, ...paging}: InputOf<'listMessages'>,
+): Promise<Page<Message>> {
+    const [side] = await runPrepared<ReadingSide>(context, OWN_SIDE, {id, userId: actor.id});
+    if (!side) {
+        throw threadNotFound();
+    }
+    return readHistory(context, side, paging);
 }

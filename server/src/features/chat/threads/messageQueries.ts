@@ -1,23 +1,14 @@
-import {messageSeq, type InputOf, type Message, type Page, type Paging, type PlaceCard} from '@sevenish/contract';
+import {messageSeq, type Message, type Page, type Paging, type PlaceCard} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
-import type {Actor, Context} from '../../../platform/context';
+import type {Context} from '../../../platform/context';
 import {isoText} from '../../../platform/database/isoText';
 import {readPage} from '../../../platform/database/paging';
-import {preparedReadPool, runPrepared} from '../../../platform/database/preparedReads';
-import {cardsByIds} from '../../places/cards/splicedCards';
-import {threadNotFound, type Side} from './sideQueries';
+import {preparedReadPool} from '../../../platform/database/preparedReads';
+import {cardsByIds} from '../../places';
+import type {MessageRow, Side} from '../tables';
 
-export interface MessageRow extends Omit<Message, 'senderRole' | 'place'> {
-    side: Side['side'];
-    placeId: string | null;
-    withheld: boolean;
-}
-
-type ReadingSide = Pick<Side, 'id' | 'side' | 'lastSeq' | 'restaurantId'>;
-
-const OWN_SIDE =
-    'select id, side, last_seq, restaurant_id from conversation_sides where id = :id and user_id = :userId';
+export type ReadingSide = Pick<Side, 'id' | 'side' | 'lastSeq' | 'restaurantId'>;
 
 const MESSAGE_COLUMNS = `id, conversation_id, seq, side, sender_id, client_id, body, place_id, withheld, removed,
     ${isoText('sent_at')} as sent_at, ${isoText('read_at')} as read_at`;
@@ -71,16 +62,4 @@ export async function readHistory(
     const page = await readPage<MessageRow>(visible, {direction: 'desc', columns: {seq: messageSeq}}, paging);
     const cards = await placeCardsFor(context, page.items);
     return {...page, items: page.items.map(row => toMessage(row, side.restaurantId, cards))};
-}
-
-export async function listMessages(
-    context: Context,
-    actor: Actor,
-    {id, ...paging}: InputOf<'listMessages'>,
-): Promise<Page<Message>> {
-    const [side] = await runPrepared<ReadingSide>(context, OWN_SIDE, {id, userId: actor.id});
-    if (!side) {
-        throw threadNotFound();
-    }
-    return readHistory(context, side, paging);
 }

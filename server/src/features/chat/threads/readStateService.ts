@@ -3,10 +3,11 @@ import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
 import {defineLimit} from '../../../platform/rateLimit';
-import {hasBlocked} from '../../friends/friendQueries';
 import {deliver} from '../../../platform/realtime/deliveries';
+import {hasBlocked} from '../../friends';
 import {lockThreads} from '../sending/sendingQueries';
-import {requireSide, type Side} from './sideQueries';
+import type {Side} from '../tables';
+import {requireSide} from './sideQueries';
 
 const limitMarks = defineLimit({
     name: 'mark read',
@@ -19,9 +20,7 @@ async function isBlockedByOther(db: Knex, {userId, otherId, restaurantId}: Side)
     if (!otherId) {
         return false;
     }
-    return userId
-        ? hasBlocked(db, otherId, userId)
-        : Boolean(await db('venueBlocks').where({userId: otherId, restaurantId}).first());
+    return userId ? hasBlocked(db, otherId, userId) : hasBlocked(db, otherId, restaurantId!, 'venue');
 }
 
 export async function markRead({db, clock}: Context, {id, side}: Side, seq: number): Promise<void> {

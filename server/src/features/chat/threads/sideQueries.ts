@@ -1,22 +1,6 @@
 import {Refusal, tierAllows, type PlaceStatus, type Tier} from '@sevenish/contract';
 import type {Knex} from 'knex';
-
-/** A row of `conversation_sides`: a thread as one of its two parties sees it. */
-export interface Side {
-    id: string;
-    side: 'a' | 'b';
-    /** Null on a place's side, as `otherId` is on its guest's. */
-    userId: string | null;
-    otherId: string | null;
-    restaurantId: string | null;
-    lastSeq: number;
-    lastMessageAt: string | null;
-    readSeq: number;
-    unreadCount: number;
-    partyReadSeq: number;
-    /** Only ever true on a place's side. */
-    blocksGuest: boolean;
-}
+import type {Side} from '../tables';
 
 /** Both are null in a thread between two people. */
 export interface PlaceStanding {
@@ -34,7 +18,7 @@ export function threadNotFound(): Refusal {
 
 /** Someone else's thread is refused as if it didn't exist. */
 export async function requireSide(db: Knex, which: Partial<Side>): Promise<Side> {
-    const side = await db<Side>('conversationSides').where(which).first();
+    const side = await db('conversationSides').where(which).first();
     if (!side) {
         throw threadNotFound();
     }

@@ -1,3 +1,4 @@
+import type {Party} from '@sevenish/contract';
 import type {Knex} from 'knex';
 
 export function threadMembers(oneId: string, otherId: string): {memberA: string; memberB: string} {
@@ -17,4 +18,11 @@ export async function releaseThread(trx: Knex, oneId: string, otherId: string): 
     await trx('conversations')
         .where({...threadMembers(oneId, otherId), started: false, aLastSeq: 0, bLastSeq: 0})
         .delete();
+}
+
+/** Waits for messages that are being stored, so that none of them can land after a block. */
+export async function lockThreadWith(trx: Knex, userId: string, party: Pick<Party, 'kind' | 'id'>): Promise<void> {
+    const members =
+        party.kind === 'person' ? threadMembers(userId, party.id) : {memberA: userId, restaurantId: party.id};
+    await trx('conversations').where(members).forNoKeyUpdate().select('id');
 }

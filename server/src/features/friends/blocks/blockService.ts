@@ -2,23 +2,12 @@ import {id, instant, Refusal, type InputOf, type Page, type Paging, type Party} 
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
 import {readPage} from '../../../platform/database/paging';
-import {announceChange} from '../../notifications/noticeService';
+import {runHooks} from '../../../platform/hooks';
+import {announceChange} from '../../notifications';
+import {friendshipBetween, lockPair} from '../friendQueries';
 import {limitChanges} from '../limits';
+import {blocksOf, hasBlocked} from './blockQueries';
 import {toParty, type PartyRow} from './parties';
-import {friendshipBetween, hasBlocked, lockPair} from '../friendQueries';
-import {releaseThread, threadMembers} from '../../chat/threads/threadQueries';
-
-export function blocksOf(db: Knex, userId: string): Knex.QueryBuilder<object, (PartyRow & {createdAt: string})[]> {
-    const peopleAndPlaces = db.raw(
-        `(select 'person' as party_kind, id as party_id, display_name as party_name, photo_id, blocks.created_at
-        from blocks join users on users.id = blocked_id where blocker_id = :userId and status <> 'deleted'
-        union all
-        select 'venue', id, name, null, venue_blocks.created_at
-        from venue_blocks join restaurants on restaurants.id = restaurant_id where user_id = :userId) as blocked`,
-        {userId},
-    );
-    return db.from(peopleAndPlaces);
-}
 
 export async function listBlocks(context: Context, actor: Actor, paging: Paging): Promise<Page<Party>> {
     const page = await readPage<PartyRow>(
@@ -41,11 +30,6 @@ async function changeBlocks(
     });
 }
 
-/** Waits for messages that are being stored, so that none of them can land after the block. */
-async function lockThread(trx: Knex, members: object): Promise<void> {
-    await trx('conversations').where(members).forNoKeyUpdate().select('id');
-}
-
 export function blockPerson(context: Context, actor: Actor, {userId}: InputOf<'blockPerson'>): Promise<void> {
     return changeBlocks(context, actor, async trx => {
         if (userId === actor.id) {
@@ -55,7 +39,7 @@ export function blockPerson(context: Context, actor: Actor, {userId}: InputOf<'b
             throw new Refusal('NOT_FOUND', 'This person is no longer on Sevenish.');
         }
         await lockPair(trx, actor.id, userId);
-        await lockThread(trx, threadMembers(actor.id, userId));
+        await runHooks(context, 'beforeBlock', trx, actor.id, {kind: 'person', id: userId});
         await trx('blocks')
             .insert({blockerId: actor.id, blockedId: userId, createdAt: context.clock.now()})
             .onConflict()
@@ -63,7 +47,7 @@ export function blockPerson(context: Context, actor: Actor, {userId}: InputOf<'b
 
         // The other person hears exactly what a removal or a declined request would tell them.
         const ended = await friendshipBetween(trx, actor.id, userId).whereNot({state: 'declined'}).delete();
-        await releaseThread(trx, actor.id, userId);
+        await runHooks(context, 'friendshipEnded', trx, actor.id, userId);
         if (ended && !(await hasBlocked(trx, userId, actor.id))) {
             await announceChange(trx, [userId], 'friends');
         }
@@ -74,7 +58,7 @@ export function unblockPerson(context: Context, actor: Actor, {userId}: InputOf<
     return changeBlocks(context, actor, trx => trx('blocks').where({blockerId: actor.id, blockedId: userId}).delete());
 }
 
-export function blockVenue(context: Context, actor: Actor, {restaurantId}: InputOf<'blockVenue'>): Promise<void> {
+export function blockPlace(context: Context, actor: Actor, {restaurantId}: InputOf<'blockVenue'>): Promise<void> {
     return changeBlocks(context, actor, async trx => {
         if (
             !(await trx('restaurants')
@@ -85,7 +69,7 @@ export function blockVenue(context: Context, actor: Actor, {restaurantId}: Input
         ) {
             throw new Refusal('NOT_FOUND', 'This place is no longer on Sevenish.');
         }
-        await lockThread(trx, {memberA: actor.id, restaurantId});
+        await runHooks(context, 'beforeBlock', trx, actor.id, {kind: 'venue', id: restaurantId});
         await trx('venueBlocks')
             .insert({userId: actor.id, restaurantId, createdAt: context.clock.now()})
             .onConflict()
@@ -93,6 +77,6 @@ export function blockVenue(context: Context, actor: Actor, {restaurantId}: Input
     });
 }
 
-export function unblockVenue(context: Context, actor: Actor, {restaurantId}: InputOf<'unblockVenue'>): Promise<void> {
+export function unblockPlace(context: Context, actor: Actor, {restaurantId}: InputOf<'unblockVenue'>): Promise<void> {
     return changeBlocks(context, actor, trx => trx('venueBlocks').where({userId: actor.id, restaurantId}).delete());
 }

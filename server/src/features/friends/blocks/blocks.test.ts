@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, it} from 'node:test';
 import {addPair, bodiesFor, connectAs} from '../../../../test/chat';
+import {eventually} from '../../../../test/eventually';
 import {addPerson} from '../../../../test/people';
 import {startTestServer} from '../../../../test/server';
 import {chatData} from '../../chat/personalData';
 import {announceChange} from '../../notifications/noticeService';
-import {eventually} from '../../../../test/eventually';
 import {friendsData} from '../personalData';
 
 const pushes = [];

@@ -1,6 +1,6 @@
 import type {Party} from '@sevenish/contract';
 import type {Context} from '../../../platform/context';
-import {toPerson} from '../../accounts/profile/userQueries';
+import {toPerson} from '../../accounts';
 
 export interface PartyRow {
     partyKind: Party['kind'];

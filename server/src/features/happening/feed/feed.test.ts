@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
 import {range} from 'es-toolkit';
-import {addLonePremiumPlace, addPost, addSponsoredCard, addPremiumPlace} from '../../../../test/happening';
+import {addLonePremiumPlace, addPost, addPremiumPlace, addSponsoredCard} from '../../../../test/happening';
 import {addPerson} from '../../../../test/people';
 import {cameraPhoto, decidePhotos} from '../../../../test/photos';
 import {changePlace} from '../../../../test/places';

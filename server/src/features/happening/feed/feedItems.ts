@@ -1,7 +1,7 @@
 import type {FeedItem, Post} from '@sevenish/contract';
-import {toPhotoSummary, type StoredPhoto} from '../../places/cards/photoQueries';
-import {toPost} from './shownQueries';
+import {toPhotoSummary, type StoredPhoto} from '../../places';
 import type {DueCard} from '../sponsored/placement';
+import {toPost} from './shownQueries';
 
 type CountedPhoto = StoredPhoto & {count: number};
 

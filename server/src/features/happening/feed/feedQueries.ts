@@ -2,14 +2,14 @@ import {FEED_LIMITS} from '@sevenish/contract';
 import {partition} from 'es-toolkit';
 import type {Context} from '../../../platform/context';
 import {runPrepared} from '../../../platform/database/preparedReads';
-import {unknownArea} from '../../areas/areaQueries';
-import type {StoredCard} from '../../places/cards/splicedCards';
 import {nameKey} from '../../../platform/text/foldName';
+import {unknownArea} from '../../areas';
+import type {StoredCard} from '../../places';
+import {dueCards, roomForCards, type DueCard} from '../sponsored/placement';
+import {VIEWED_AREA} from '../viewedArea';
 import type {Entry} from './feedItems';
 import {afterPosition, ENTRY_ORDER} from './position';
 import {ENTRIES, IS_SHOWN, PHOTOS_OF_THE_DAY, POST_COLUMNS, TIER_VALUES} from './shownQueries';
-import {dueCards, roomForCards, type DueCard} from '../sponsored/placement';
-import {VIEWED_AREA} from '../viewedArea';
 
 interface FeedQuery {
     areaName: string;

@@ -2,11 +2,11 @@ import {daysBetween, FEED_LIMITS, PAGE_SIZE, Refusal, wholeNumber, type InputOf}
 import type {Actor, Context} from '../../../platform/context';
 import {readCursor, writeCursor} from '../../../platform/database/paging';
 import {JsonText} from '../../../platform/http/endpoints';
+import {listWithPlaces, type ItemAtPlace} from '../../places';
+import {weave} from '../sponsored/placement';
 import {toEntryItem, toSponsoredItem} from './feedItems';
 import {readFeedRows} from './feedQueries';
 import {positionSchema, START_OF_DAY} from './position';
-import {weave} from '../sponsored/placement';
-import {withPlace} from '../withPlace';
 
 const cursorSchema = positionSchema.shape({
     entries: wholeNumber('entries', 0, Number.MAX_SAFE_INTEGER).required(),
@@ -37,17 +37,17 @@ export async function listHappening(
 
     const woven = weave(entries, cards, after, entries.length <= limit);
     const end = {...after, date: after.date ?? area.today};
-    const items: string[] = [];
+    const items: ItemAtPlace[] = [];
     for (const row of woven.slice(0, limit)) {
         const {fields} = row;
         if (fields.kind === 'sponsored') {
             end.cards++;
-            items.push(withPlace(toSponsoredItem(fields, end.date, area.name), row, now));
+            items.push({fields: toSponsoredItem(fields, end.date, area.name), place: row});
         } else {
             Object.assign(end, {date: fields.date, rank: fields.rank, id: fields.id, entries: end.entries + 1});
-            items.push(withPlace(toEntryItem(fields, area.name), row, now));
+            items.push({fields: toEntryItem(fields, area.name), place: row});
         }
     }
     const nextCursor = woven.length > limit ? writeCursor(end) : null;
-    return new JsonText(`{"items":[${items}],"nextCursor":${JSON.stringify(nextCursor)}}`);
+    return listWithPlaces({nextCursor}, 'items', items, now);
 }

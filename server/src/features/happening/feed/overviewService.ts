@@ -2,13 +2,12 @@ import {FEED_LIMITS, type InputOf, type TonightSpecial} from '@sevenish/contract
 import type {Actor, Context} from '../../../platform/context';
 import {runPrepared} from '../../../platform/database/preparedReads';
 import {JsonText} from '../../../platform/http/endpoints';
-import {unknownArea} from '../../areas/areaQueries';
-import type {StoredCard} from '../../places/cards/splicedCards';
 import {nameKey} from '../../../platform/text/foldName';
 import {localDay} from '../../../platform/time/localDay';
-import {ENTRIES, IS_SHOWN, POST_IS_SHOWN, TIER_VALUES} from './shownQueries';
+import {unknownArea} from '../../areas';
+import {listWithPlaces, type StoredCard} from '../../places';
 import {VIEWED_AREA} from '../viewedArea';
-import {withPlace} from '../withPlace';
+import {ENTRIES, IS_SHOWN, POST_IS_SHOWN, TIER_VALUES} from './shownQueries';
 
 const EVENING_STARTS_AT_MINUTE = 17 * 60;
 
@@ -51,7 +50,6 @@ export async function getHappeningOverview(
         throw unknownArea();
     }
     const {date, endsAt} = localDay(area.timeZone, now);
-    const tonight = specials.map(({card, schedule, ...special}) => withPlace(special, {card, schedule}, now));
-    const days = JSON.stringify({today: {date, endsAt}, markedDays: area.markedDays});
-    return new JsonText(`${days.slice(0, -1)},"tonight":[${tonight}]}`);
+    const tonight = specials.map(({card, schedule, ...fields}) => ({fields, place: {card, schedule}}));
+    return listWithPlaces({today: {date, endsAt}, markedDays: area.markedDays}, 'tonight', tonight, now);
 }

@@ -1,5 +1,6 @@
 import {tiersWith, type Post} from '@sevenish/contract';
 import {isoText} from '../../../platform/database/isoText';
+import {blockExists} from '../../friends';
 
 /** Feed rows with their live places. */
 export const ENTRIES = `feed_entries as entry
@@ -10,7 +11,7 @@ export const PHOTOS_OF_THE_DAY = `photos
     where restaurant_id = entry.restaurant_id and state = 'approved'
         and approved_at >= entry.day_starts_at and approved_at < entry.ends_at
         and case source when 'owner' then place.tier = any(:photoTiers)
-            else not exists (select from blocks where blocker_id = :viewerId and blocked_id = uploader_id) end`;
+            else not ${blockExists(':viewerId', 'photos.uploader_id')} end`;
 
 export const POST_IS_SHOWN = 'place.tier = any(:postTiers)';
 

@@ -1,9 +1,9 @@
-import {PAGE_SIZE, type InputOf, type Page, type Post} from '@sevenish/contract';
+import type {InputOf, Page, Post} from '@sevenish/contract';
 import {pick} from 'es-toolkit';
 import type {Actor, Context} from '../../../platform/context';
-import {readCursor, writeCursor} from '../../../platform/database/paging';
+import {readPageWith} from '../../../platform/database/paging';
 import {runPrepared} from '../../../platform/database/preparedReads';
-import {requireLivePlace} from '../../places/placeQueries';
+import {requireLivePlace} from '../../places';
 import {afterPosition, ENTRY_ORDER, positionSchema, START_OF_DAY} from '../feed/position';
 import {POST_COLUMNS, POST_IS_SHOWN, TIER_VALUES, toPost} from '../feed/shownQueries';
 
@@ -23,20 +23,18 @@ const COMING_POSTS = `
 export async function listComingPosts(
     context: Context,
     _viewer: Actor,
-    {id: restaurantId, cursor, limit = PAGE_SIZE.usual}: InputOf<'listComingPosts'>,
+    {id: restaurantId, ...paging}: InputOf<'listComingPosts'>,
 ): Promise<Page<Post>> {
-    const rows = await runPrepared<Post & {rank: number}>(context, COMING_POSTS, {
-        ...(cursor ? readCursor(positionSchema, cursor) : {date: '-infinity', ...START_OF_DAY}),
-        ...TIER_VALUES,
-        restaurantId,
-        now: context.clock.now(),
-        count: limit + 1,
-    });
-    if (rows.length === 0) {
+    const values = {...TIER_VALUES, restaurantId, now: context.clock.now()};
+    const read = (after = {date: '-infinity', ...START_OF_DAY}, count: number) =>
+        runPrepared<Post & {rank: number}>(context, COMING_POSTS, {...values, ...after, count});
+    const page = await readPageWith(
+        read,
+        {schema: positionSchema, of: row => pick(row, ['date', 'rank', 'id'])},
+        paging,
+    );
+    if (page.items.length === 0) {
         await requireLivePlace(context.db, restaurantId);
     }
-    return {
-        items: rows.slice(0, limit).map(toPost),
-        nextCursor: rows.length > limit ? writeCursor(pick(rows[limit - 1]!, ['date', 'rank', 'id'])) : null,
-    };
+    return {...page, items: page.items.map(toPost)};
 }

@@ -3,11 +3,11 @@ import {after, test} from 'node:test';
 import {POST_LIMITS} from '@sevenish/contract';
 import {range} from 'es-toolkit';
 import {addLonePremiumPlace, addPost} from '../../../../test/happening';
-import {addPerson} from '../../../../test/people';
+import {addPerson, MODERATOR} from '../../../../test/people';
 import {changePlace} from '../../../../test/places';
 import {startTestServer} from '../../../../test/server';
-import {decideReports} from '../../moderation/reportGroups/decisionQueries';
-import {getOwnPost, listOwnPosts} from './postQueries';
+import {decideReports} from '../../reports/decisionService';
+import {getOwnPost, listOwnPosts} from './ownPostService';
 import {cancelPost, createPost, editPost, setDateSkipped} from './postingService';
 
 const FORM = {kind: 'special', title: 'Half-price gyoza', date: '2027-01-15'};
@@ -22,7 +22,7 @@ const shown = async (area, field = 'title') =>
 
 async function decide({id: targetId}, decision) {
     const group = await db('reportGroups').where({targetId, state: 'open'}).first();
-    await db.transaction(trx => decideReports(context, trx, group.id, decision));
+    await decideReports(context, MODERATOR, group.id, decision);
 }
 
 test('an owner skips a date, edits the series, brings the date back and cancels', async () => {
@@ -35,7 +35,7 @@ test('an owner skips a date, edits the series, brings the date back and cancels'
     await editPost(context, owner, {...weekly, id, title: 'Free gyoza'});
     assert.deepEqual(await shown(area), ['Free gyoza', 'Free gyoza']);
     assert.deepEqual((await alex.call('getHappeningOverview', {area})).markedDays, ['2027-01-15', '2027-01-29']);
-    assert.deepEqual((await getOwnPost(context, owner, {id})).comingDates, [
+    assert.deepEqual((await getOwnPost(context, owner, {id, restaurantId: venue.id})).comingDates, [
         {date: '2027-01-15', skipped: false},
         {date: '2027-01-22', skipped: true},
         {date: '2027-01-29', skipped: false},

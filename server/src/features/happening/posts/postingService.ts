@@ -3,13 +3,13 @@ import {union, without} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import {defineLimit} from '../../../platform/rateLimit';
-import {holdForReview, withdrawHold} from '../../moderation/reportGroups/holdService';
-import {isOffensive} from '../../moderation/textFilter';
-import {lockPlaces, requireOwner, requireTier, type PlaceRow} from '../../places/placeQueries';
-import {refreshPostEntries} from '../feed/entryQueries';
 import {localDay} from '../../../platform/time/localDay';
-import {datesOf, requirePost, type Owner, type PostRow} from './postQueries';
+import {holdForReview, isOffensive, withdrawHold} from '../../moderation';
+import {lockPlaces, requireOwner, requireTier, type Owner, type PlaceRow} from '../../places';
+import {refreshPostEntries} from '../feed/entryQueries';
 import {copyOfPost} from '../reportTargets';
+import type {PostRow} from '../tables';
+import {datesOf, requirePost} from './postQueries';
 
 type SavedPost = Pick<PostRow, 'id' | 'restaurantId' | 'state'>;
 
@@ -83,10 +83,11 @@ async function savePost(
 
     const {body = '', startTime = null, endTime = null, repeatsUntil = null} = form;
     const state = isOffensive(form.title) || isOffensive(body) ? 'held' : 'live';
-    const fields = {...form, body, startTime, endTime, repeatsUntil, state, authorId: place.ownerUserId};
-    const [post] = before
+    const fields = {...form, body, startTime, endTime, repeatsUntil, state, authorId: place.ownerUserId!} as const;
+    const rows = before
         ? await trx('posts').where({id: before.id}).update(fields, '*')
         : await trx('posts').insert({...fields, restaurantId: place.id, createdAt: now}, '*');
+    const post = rows[0]!;
     await checkRoom(trx, place.id, today);
 
     const target = {targetType: 'post', targetId: post.id} as const;

@@ -5,8 +5,8 @@ import {addPerson} from '../../../../test/people';
 import {changePlace} from '../../../../test/places';
 import {startTestServer} from '../../../../test/server';
 import {deleteAccount} from '../../accounts/personalData/deletionService';
-import {cancelPost, deletePosts, editPost, setDateSkipped} from './postingService';
 import {postReports} from '../reportTargets';
+import {cancelPost, deletePosts, editPost, setDateSkipped} from './postingService';
 
 const QUIZ = {kind: 'event', title: 'Quiz night', date: '2027-03-05', startTime: '19:00'};
 

@@ -4,7 +4,7 @@ import {addDays} from '@sevenish/contract';
 import {range, uniqBy} from 'es-toolkit';
 import fc from 'fast-check';
 import {addLonePremiumPlace, addPost, addSponsoredCard} from '../../../../test/happening';
-import {addPerson} from '../../../../test/people';
+import {addPerson, MODERATOR} from '../../../../test/people';
 import {startTestServer} from '../../../../test/server';
 import {adReports} from '../reportTargets';
 import {listSponsoredCards, removeSponsoredCard, saveSponsoredCard} from './sponsoredCardService';
@@ -98,7 +98,7 @@ test('a card can be changed, reported, hidden and removed', async () => {
     const {area, venue} = await addLonePremiumPlace(server);
     const {db, context} = server;
     const card = await addSponsoredCard(server, venue, {endDate: '2030-01-01'});
-    const save = changes => db.transaction(trx => saveSponsoredCard(trx, {...card, ...changes}));
+    const save = changes => saveSponsoredCard(context, MODERATOR, {...card, ...changes});
 
     await assert.rejects(save({endDate: '2027-01-14'}), {fields: {endDate: 'The last day can’t be before the first.'}});
     await save({headline: ' Oysters\nall week '});
@@ -108,10 +108,10 @@ test('a card can be changed, reported, hidden and removed', async () => {
     assert.equal((await db('reports').where(report).first()).copyText, 'Oysters all week');
     await db.transaction(trx => adReports.setHidden(context, trx, card.id, true));
     assert.deepEqual(await headlines(area), []);
-    assert.deepEqual((await listSponsoredCards(db, {limit: 1})).items, [
+    assert.deepEqual((await listSponsoredCards(context, MODERATOR, {limit: 1})).items, [
         {...card, headline: 'Oysters all week', hidden: true},
     ]);
 
-    await db.transaction(trx => removeSponsoredCard(trx, card.id));
+    await removeSponsoredCard(context, MODERATOR, card.id);
     await assert.rejects(save({}), {code: 'NOT_FOUND'});
 });

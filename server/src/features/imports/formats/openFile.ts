@@ -4,7 +4,7 @@ import {basename} from 'node:path';
 import {buffer} from 'node:stream/consumers';
 import iconv from 'iconv-lite';
 import {chardet} from 'jschardet';
-import {OSM_SOURCE} from '../../places/placeQueries';
+import {OSM_SOURCE} from '../../places';
 import {FOOD_AMENITIES} from '../normalisers/eligibility';
 import {UnreadableFile, type SourceRecord} from '../sourceRecord';
 import type {ColumnNames} from './columns';

@@ -5,7 +5,7 @@ import {readAmenities} from './amenities';
 import {readableCase} from './capitals';
 import {readCuisines} from './cuisines';
 import {readDate} from './dates';
-import {isClosedDown, classifyFoodPlace} from './eligibility';
+import {classifyFoodPlace, isClosedDown} from './eligibility';
 import {readHours} from './hours';
 import {readPriceLevel} from './price';
 

@@ -2,18 +2,15 @@ import {Refusal} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import {alreadyDecided} from '../moderator';
+import type {ReportGroupRow, Target} from '../tables';
 import {openHold} from './holdService';
-import {reportTarget, type GroupKind, type Target} from './targets';
+import {reportTarget} from './targets';
 
 /**
  * `hide` takes the target down, which for a person is a suspension. `resolve` says that it was put right in another
  * way, such as by correcting a place. `dismiss` finds no fault. Held text is published by either of the last two.
  */
 export type ReportDecision = 'hide' | 'resolve' | 'dismiss';
-
-interface Group extends Target {
-    kind: GroupKind;
-}
 
 /** Ends every decision that hid a target which shows again. There can be several, such as one for each wording. */
 export async function recordRestored(trx: Knex.Transaction, target: Target): Promise<void> {
@@ -29,12 +26,12 @@ export async function recordRestored(trx: Knex.Transaction, target: Target): Pro
 function changeGroup(
     context: Context,
     outer: Knex.Transaction,
-    expected: object,
-    changes: object,
-    hiddenAfter: (group: Group) => boolean | undefined,
+    expected: Partial<ReportGroupRow>,
+    changes: Partial<ReportGroupRow>,
+    hiddenAfter: (group: ReportGroupRow) => boolean | undefined,
 ): Promise<Target> {
     return outer.transaction(async trx => {
-        const group: Group | undefined = await trx('reportGroups').where(expected).first();
+        const group = await trx('reportGroups').where(expected).first();
         if (!group) {
             throw alreadyDecided();
         }
@@ -53,8 +50,8 @@ function changeGroup(
     });
 }
 
-/** Closes every report in the group. The caller has checked that a moderator is acting. */
-export function decideReports(
+/** Closes every report in the group. */
+export function closeGroup(
     context: Context,
     trx: Knex.Transaction,
     groupId: string,
@@ -65,13 +62,17 @@ export function decideReports(
         context,
         trx,
         {id: groupId, state: 'open'},
-        {state: decision === 'dismiss' ? 'dismissed' : 'actioned', targetHidden, decidedAt: context.clock.now()},
+        {
+            state: decision === 'dismiss' ? 'dismissed' : 'actioned',
+            targetHidden,
+            decidedAt: context.clock.now().toISOString(),
+        },
         ({kind}) => (targetHidden || kind === 'held' ? targetHidden : undefined),
     );
 }
 
 /** Brings back what a group's decision hid, unless that would publish a later wording that nobody has read. */
-export function restoreReported(context: Context, outer: Knex.Transaction, groupId: string): Promise<Target> {
+export function restoreGroup(context: Context, outer: Knex.Transaction, groupId: string): Promise<Target> {
     return outer.transaction(async trx => {
         const target = await changeGroup(
             context,

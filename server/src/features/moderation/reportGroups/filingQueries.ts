@@ -1,8 +1,11 @@
 import type {ReportReason, ReportTargetType} from '@sevenish/contract';
 import type {Knex} from 'knex';
-import type {ReportedCopy} from '../../../platform/feature';
+import type {Context} from '../../../platform/context';
 import {insertRows} from '../../../platform/database/bulkRows';
-import {copyColumns, openGroups, type GroupKind, type Targets} from './targets';
+import type {RawResult} from '../../../platform/database/types';
+import type {ReportedCopy} from '../../../platform/feature';
+import type {GroupKind, ReportRow, Target} from '../tables';
+import type {Targets} from './targets';
 
 /** What the word filter or an import has to say about some targets. */
 interface Finding {
@@ -10,6 +13,53 @@ interface Finding {
     targetType: ReportTargetType;
     reason: ReportReason;
     note?: string;
+}
+
+/** Each target's open group, by the target's id. They stay locked, so that no decision slips in before the reports do. */
+async function openGroups(
+    trx: Knex.Transaction,
+    kind: GroupKind,
+    {targetType, targetIds}: Targets,
+    now: Date,
+): Promise<Map<string, string>> {
+    const {rows} = await trx.raw<RawResult<{id: string; targetId: string}>>(
+        `insert into report_groups (kind, target_type, target_id, created_at)
+        select :kind, :targetType, unnest(:targetIds ::uuid[]), :now
+        on conflict (target_type, target_id, kind) where state = 'open' do update set kind = excluded.kind
+        returning id, target_id`,
+        {kind, targetType, targetIds, now},
+    );
+    return new Map(rows.map(({id, targetId}) => [targetId, id]));
+}
+
+export async function openGroup(
+    {clock}: Context,
+    trx: Knex.Transaction,
+    kind: GroupKind,
+    {targetType, targetId}: Target,
+): Promise<string> {
+    const [groupId] = (await openGroups(trx, kind, {targetType, targetIds: [targetId]}, clock.now())).values();
+    return groupId!;
+}
+
+function copyColumns({text, authorId, restaurantId}: ReportedCopy) {
+    return {copyText: text, authorId, restaurantId};
+}
+
+type Complaint = Pick<ReportRow, 'groupId' | 'reporterId' | 'reason' | 'note' | 'copyPhotoKey'>;
+
+/** A person's second report of one thing replaces their reason and note. */
+export async function fileReport(
+    {clock}: Context,
+    trx: Knex.Transaction,
+    complaint: Complaint,
+    copy: ReportedCopy,
+): Promise<{id: string}> {
+    const [report] = await trx('reports')
+        .insert({...complaint, ...copyColumns(copy), createdAt: clock.now()}, ['id'])
+        .onConflict(['groupId', 'reporterId'])
+        .merge(['reason', 'note']);
+    return report!;
 }
 
 /** Files a report with no reporter on each target, beside any that people have sent. Any number take two statements. */

@@ -1,9 +1,9 @@
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import type {ReportedCopy} from '../../../platform/feature';
-import {fileAutomaticReports} from './filingQueries';
-import type {Target} from './targets';
+import type {Target} from '../tables';
 import {isOffensive} from '../textFilter';
+import {fileAutomaticReports} from './filingQueries';
 
 const DOUBTFUL_NAME = {
     kind: 'reported',

@@ -1,5 +1,6 @@
 import type {PlaceCard} from '@sevenish/contract';
-import {OSM_SOURCE, type PlaceRow} from '../placeQueries';
+import {OSM_SOURCE} from '../placeQueries';
+import type {PlaceRow} from '../tables';
 
 /** The part of a card that comes from the restaurant's own row. */
 export function cardFacts(place: PlaceRow): Omit<PlaceCard, 'photos' | 'openState'> {

@@ -1,4 +1,5 @@
 import {photoPath, tiersWith, type PhotoSummary, type PlacePhoto, type ReviewState} from '@sevenish/contract';
+import {blockExists} from '../../friends';
 
 export interface StoredPhoto {
     id: string;
@@ -17,7 +18,7 @@ const photosOfPlace = (state: ReviewState) => `
 const newest = (condition: string) =>
     `${photosOfPlace('approved')} and ${condition} order by approved_at desc, id desc limit :count`;
 
-const UPLOADER_BLOCKED = 'exists (select from blocks where blocker_id = :viewerId and blocked_id = uploader_id)';
+const UPLOADER_BLOCKED = blockExists(':viewerId', 'photos.uploader_id');
 
 /**
  * A `photos` column for a query on `restaurants`: the owner's, if the tier allows them, and then the newest from

@@ -8,9 +8,9 @@ import {addPerson} from '../../../../test/people';
 import {addPlace, addPlaces, changePlace, everyDay, metersNorth, TOWN} from '../../../../test/places';
 import {startTestServer} from '../../../../test/server';
 import {statementsDuring} from '../../../../test/statements';
-import {cardsByIds} from './splicedCards';
-import {refreshSearchRows} from '../searchRow/searchRowQueries';
 import {insertRows} from '../../../platform/database/bulkRows';
+import {refreshSearchRows} from '../searchRow/searchRowQueries';
+import {cardsByIds} from './cardQueries';
 
 const server = await startTestServer();
 after(() => server.stop());

@@ -2,12 +2,12 @@ import {randomUUID} from 'node:crypto';
 import {areaHolding, Refusal, type Area, type HoursRow} from '@sevenish/contract';
 import {isEqual, keyBy, omit, pickBy, sortBy, union, uniq, uniqWith} from 'es-toolkit';
 import type {Knex} from 'knex';
-import {allAreas} from '../../areas/areaQueries';
-import {timeZoneAt} from '../../../platform/time/timeZoneAt';
-import {nameKey} from '../../../platform/text/foldName';
-import {refreshSearchRows} from '../searchRow/searchRowQueries';
 import {insertRows, updateRows} from '../../../platform/database/bulkRows';
+import {nameKey} from '../../../platform/text/foldName';
+import {timeZoneAt} from '../../../platform/time/timeZoneAt';
+import {allAreas} from '../../areas';
 import {lockPlaces, placeNotFound, placesWithHours, type PlaceWithHours} from '../placeQueries';
+import {refreshSearchRows} from '../searchRow/searchRowQueries';
 
 type Stored = Omit<PlaceWithHours, 'ratingAvg' | 'ratingCount'>;
 type Details = Omit<Stored, 'id' | 'foldedName' | 'editedFields' | 'createdAt'>;
@@ -142,4 +142,15 @@ export async function updatePlaces(
 /** A person's change to one place. */
 export async function updatePlace(trx: Knex.Transaction, id: string, changes: PlaceChanges): Promise<void> {
     await updatePlaces(trx, [{...changes, id}], 'person');
+}
+
+/** `starCounts` is a subquery on `restaurants.id`. The caller has locked the places. */
+export async function setStarCounts(trx: Knex.Transaction, ids: string[], starCounts: Knex.Raw): Promise<void> {
+    await trx('restaurants').whereRaw('id = any(?)', [ids]).update({starCounts});
+    await refreshSearchRows(trx, ids);
+}
+
+/** A place that was ever listed is hidden instead, since ratings, plans and links refer to it. */
+export async function deletePendingPlaces(trx: Knex.Transaction, ids: Knex.QueryBuilder): Promise<void> {
+    await trx('restaurants').where({status: 'pending'}).whereIn('id', ids).delete();
 }

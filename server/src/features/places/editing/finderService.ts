@@ -1,24 +1,28 @@
-import {id, line, parse, PLACE_LIMITS, type Page, type Paging} from '@sevenish/contract';
-import {pickBy} from 'es-toolkit';
-import type {Knex} from 'knex';
-import {object, string} from 'yup';
+import {id, line, PLACE_LIMITS, type Page, type Paging} from '@sevenish/contract';
+import {object, string, type InferType} from 'yup';
+import type {Context} from '../../../platform/context';
 import {readPage} from '../../../platform/database/paging';
-import type {PlaceRow} from '../placeQueries';
 import {nameKey} from '../../../platform/text/foldName';
-import type {Values} from '../../../console/parsers/values';
+import {requireModerator, type ConsoleActor} from '../../moderation';
+import type {PlaceRow} from '../tables';
 
 const TRIGRAM = /[\p{L}\d]{3}/u;
 const LIKE_SYNTAX = /[\\%_]/g;
 
-const searchSchema = object({
+export const placeFinderSchema = object({
     name: line('The name', PLACE_LIMITS.name),
     street: line('The street', PLACE_LIMITS.address),
     areaId: id().label('The area'),
 });
 
 /** Places of any status. Three letters or more may be anywhere in the name, and fewer must start it. */
-export function findPlaces(db: Knex, query: Values, paging: Paging): Promise<Page<PlaceRow>> {
-    const {name, street, areaId} = parse(searchSchema, pickBy(query, Boolean));
+export async function findPlaces(
+    {db}: Context,
+    actor: ConsoleActor,
+    {name, street, areaId}: InferType<typeof placeFinderSchema>,
+    paging: Paging,
+): Promise<Page<PlaceRow>> {
+    requireModerator(actor);
     const key = nameKey(name ?? '');
     const places = db('restaurants');
     if (TRIGRAM.test(key)) {

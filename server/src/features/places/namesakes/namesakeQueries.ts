@@ -1,7 +1,8 @@
 import {metersBetween, toRadians, type Point} from '@sevenish/contract';
 import {groupBy, sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
-import type {PlaceRow} from '../placeQueries';
+import type {RawResult} from '../../../platform/database/types';
+import type {PlaceRow} from '../tables';
 import {isSameName, sharedPart} from './sameName';
 
 export const NAMESAKE_METERS = 50;
@@ -33,7 +34,7 @@ export async function findNamesakesOfEach(db: Knex, places: readonly NamedPoint[
         stripsRound(place).map(strip => ({position, part: sharedPart(place.name), ...strip})),
     );
     // `offset 0` keeps this a look-up for each place. During an import the planner would read the whole table.
-    const {rows} = await db.raw<{rows: (Namesake & {position: number})[]}>(
+    const {rows} = await db.raw<RawResult<Namesake & {position: number}>>(
         `select strip.position, neighbour.*
          from json_to_recordset(?) as strip (position int, part text, band float8, west float8, east float8), lateral (
              select id, name, lat, lng, status from restaurants

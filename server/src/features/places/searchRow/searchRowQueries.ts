@@ -3,11 +3,13 @@ import {chunk, partition, shuffle, sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {insertRows, updateRows} from '../../../platform/database/bulkRows';
 import {cardFacts} from '../cards/cardFacts';
+import {writeSchedule} from '../cards/openStates';
 import {PHOTOS_COLUMN, photosColumnValues, toPhotoSummary, type StoredPhoto} from '../cards/photoQueries';
+import {writeCard} from '../cards/splicedCards';
 import {lockPlaces, placesWithHours, type PlaceWithHours} from '../placeQueries';
-import {writeCard, writeSchedule} from '../cards/splicedCards';
+import type {SearchRow} from '../tables';
 import {cellsAt} from './cells';
-import {searchableName} from '../../search/nameFilter';
+import {searchableName} from './searchableName';
 import {spherePoint} from './sphere';
 import {tagsOf} from './tags';
 
@@ -16,7 +18,7 @@ const NEIGHBOURS_PER_GROUP = 16;
 
 type Source = PlaceWithHours & {photos: StoredPhoto[]; hasSearchRow: boolean};
 
-function toSearchRow(place: Source) {
+function toSearchRow(place: Source): SearchRow {
     const {id, name, lat, lng, ratingAvg, featured, timeZone} = place;
     const spans = weekSpans(place.hours);
     return {
@@ -59,7 +61,7 @@ async function refreshBatch(trx: Knex.Transaction, ids: string[]): Promise<void>
 }
 
 /** Rebuilds what search knows of these places. Call it in the transaction of any write that changes their cards. */
-export async function refreshSearchRows(trx: Knex.Transaction, ids: readonly string[]): Promise<void> {
+export async function refreshSearchRows(trx: Knex.Transaction, ids: string[]): Promise<void> {
     await lockPlaces(trx, ids);
     for (const batch of chunk(ids, PLACES_PER_BATCH)) {
         await refreshBatch(trx, batch);

@@ -1,7 +1,7 @@
 import type {Amenity, Cuisine} from '@sevenish/contract';
 import {range, uniq} from 'es-toolkit';
-import type {PlaceRow} from '../placeQueries';
 import {foldName} from '../../../platform/text/foldName';
+import type {PlaceRow} from '../tables';
 
 // Tags let one index answer every filter. They are short because each row holds a dozen.
 export const cuisineTag = (cuisine: Cuisine) => `c${cuisine}`;

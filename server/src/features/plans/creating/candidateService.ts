@@ -13,8 +13,8 @@ import {memoize, union} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {DateTime} from 'luxon';
 import type {Actor, Context} from '../../../platform/context';
-import {requireLivePlace} from '../../places/placeQueries';
-import {cardsByIds, schedulesByIds} from '../../places/cards/splicedCards';
+import {savedPlaceIds} from '../../lists';
+import {cardsByIds, requireLivePlace, schedulesByIds} from '../../places';
 
 function momentOf({date, time}: MealTime, zone: string): string {
     const moment = DateTime.fromISO(`${date}T${time}`, {zone}).toJSDate().toISOString();
@@ -31,9 +31,7 @@ export async function getPlanCandidates(
     {date, time, restaurantIds = [], withSaved}: InputOf<'getPlanCandidates'>,
 ): Promise<OutputOf<'getPlanCandidates'>> {
     const {db} = context;
-    const savedIds: string[] = withSaved
-        ? await db('savedPlaces').where({userId: actor.id}).orderBy('savedAt', 'desc').pluck('restaurant_id')
-        : [];
+    const savedIds = withSaved ? await savedPlaceIds(db, actor.id) : [];
     const ids = union(restaurantIds, savedIds);
     const [cards, schedules] = await Promise.all([cardsByIds(context, ids), schedulesByIds(db, ids)]);
     const startIn = memoize((zone: string) => momentOf({date, time}, zone));

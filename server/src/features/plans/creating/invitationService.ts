@@ -2,7 +2,7 @@ import {mealEndsAt, PLAN_LIMITS, Refusal, type InputOf} from '@sevenish/contract
 import {difference} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
-import {friendsAmong} from '../../friends/friendQueries';
+import {friendsAmong} from '../../friends';
 import {changeAsOrganiser, requireNotCancelled, type PlanChange} from '../changeService';
 import {tellMembers} from '../notices';
 import {placeIn, userIdsOf} from '../planQueries';

@@ -1,9 +1,9 @@
 import {Refusal, type InputOf} from '@sevenish/contract';
 import {Duration} from 'luxon';
 import type {Actor, Context} from '../../../platform/context';
-import {enqueue, type Job} from '../../../platform/jobs/queue';
-import {keyedHash, randomToken} from '../../../platform/crypto/secrets';
 import {seal, unseal} from '../../../platform/crypto/sealing';
+import {keyedHash, randomToken} from '../../../platform/crypto/secrets';
+import {enqueue, type Job} from '../../../platform/jobs/queue';
 import {changeAsOrganiser, requireNotCancelled} from '../changeService';
 import type {LockedPlan} from '../notices';
 import type {PlanRow} from '../planQueries';
@@ -49,7 +49,7 @@ export function openGuestLink(context: Context, actor: Actor, {id}: InputOf<'ope
         if (guestsKeptUntil(change.plan) <= context.clock.now()) {
             throw new Refusal('CONFLICT', 'This plan is over.');
         }
-        const {guestLinkSealed} = await change.trx('plans').where({id}).first('guestLinkSealed');
+        const {guestLinkSealed} = (await change.trx('plans').where({id}).first('guestLinkSealed'))!;
         const token = await (guestLinkSealed ? unseal<string>(context, guestLinkSealed) : issueGuestLink(change));
         return {url: `${context.settings.PUBLIC_URL}${GUEST_PATH}/${token}`};
     });

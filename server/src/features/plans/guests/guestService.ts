@@ -1,15 +1,15 @@
 import {guestFormSchema, parse, PLAN_LIMITS, Refusal, voteSchema} from '@sevenish/contract';
 import type {Context} from '../../../platform/context';
-import {firstNameOf, requireShowableName} from '../../accounts/profile/displayName';
-import {castVote} from '../voting/ballotService';
+import {firstNameOf, requireShowableName} from '../../accounts';
 import {requireOpen} from '../changeService';
-import {concludeChange, lockCurrentPlan} from '../voting/closingService';
-import {guestLinkHash, guestsKeptUntil} from './guestLinkService';
 import {limitGuestJoins, limitPlanChanges} from '../limits';
 import type {LockedPlan} from '../notices';
-import {readWholePlan} from '../readingService';
 import type {PlanRow, Voter} from '../planQueries';
+import {readWholePlan} from '../readingService';
 import type {PlanWithCards} from '../views';
+import {castVote} from '../voting/ballotService';
+import {concludeChange, lockCurrentPlan} from '../voting/closingService';
+import {guestLinkHash, guestsKeptUntil} from './guestLinkService';
 
 /** Someone who has opened a guest link. */
 export interface GuestRequestContext {

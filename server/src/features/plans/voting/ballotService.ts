@@ -1,8 +1,8 @@
 import {PLAN_LIMITS, Refusal, type CastVote, type InputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../../platform/context';
-import {requireLivePlace} from '../../places/placeQueries';
-import {requireFitForMeal} from '../creating/candidateService';
+import {requireLivePlace} from '../../places';
 import {changeAsMember, requireOpen, type PlanChange} from '../changeService';
+import {requireFitForMeal} from '../creating/candidateService';
 import {tellMembers} from '../notices';
 import {hasVoted, isOrganiser, placeIn, type PlanPlace, type PlanRow, type Voter} from '../planQueries';
 

@@ -2,15 +2,16 @@ import {isOverdue, leaderOf} from '@sevenish/contract';
 import {partition} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
+import type {RawResult} from '../../../platform/database/types';
 import type {Job} from '../../../platform/jobs/queue';
-import {announceChange} from '../../notifications/noticeService';
+import {announceChange} from '../../notifications';
 import {tellMembers, type LockedPlan} from '../notices';
 import {hasVoted, isOrganiser, selectPlans, talliedPlaces, userIdsOf, type PlanRow} from '../planQueries';
 
 const ONE_PLAN = selectPlans('plan.id = :id');
 
 export async function loadPlan(db: Knex, id: string, viewerId: string | null = null): Promise<PlanRow | undefined> {
-    const {rows} = await db.raw<{rows: PlanRow[]}>(ONE_PLAN, {id, viewerId});
+    const {rows} = await db.raw<RawResult<PlanRow>>(ONE_PLAN, {id, viewerId});
     return rows[0];
 }
 

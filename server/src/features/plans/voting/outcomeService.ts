@@ -1,11 +1,11 @@
 import {Refusal, type InputOf, type Plan} from '@sevenish/contract';
 import type {Actor, Context} from '../../../platform/context';
 import {changeAsMember, changeAsOrganiser, requireNotCancelled} from '../changeService';
-import {closeVoting} from './closingService';
 import {tellMembers} from '../notices';
-import {getPlan} from '../readingService';
 import {isOrganiser, placeIn} from '../planQueries';
+import {getPlan} from '../readingService';
 import {runnerUpOf} from '../views';
+import {closeVoting} from './closingService';
 
 export async function closePlan(context: Context, actor: Actor, {id}: InputOf<'closePlan'>): Promise<Plan> {
     await changeAsOrganiser(context, actor, id, change => {

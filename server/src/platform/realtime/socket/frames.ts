@@ -1,14 +1,22 @@
-import {CLOSE_CODES, MAX_CLIENT_ID_LENGTH, outgoingMessageSchema, parse, Refusal} from '@sevenish/contract';
+import {CLOSE_CODES, MAX_CLIENT_ID_LENGTH, Refusal} from '@sevenish/contract';
 import {attempt} from 'es-toolkit';
 import {RateLimiterMemory} from 'rate-limiter-flexible';
 import {perServer, type Context} from '../../context';
+import type {FrameHandler} from '../../feature';
 import type {Connection} from './Connection';
-import {messageQueue} from '../../../features/chat/sending/messageQueue';
 
 export const FRAME_LIMIT = {points: 300, duration: 10};
 
 // Each server counts for itself: a shared count would cost more than storing the message.
 const frameLimiter = perServer(() => new RateLimiterMemory(FRAME_LIMIT));
+
+const frameHandlers = perServer(
+    ({features}) =>
+        new Map<unknown, FrameHandler>([
+            ...features.flatMap(({frames = {}}) => Object.entries(frames)),
+            ['ping', (_context, connection) => connection.send({type: 'pong'})],
+        ]),
+);
 
 /** Counts a frame against its sender. One too many ends the socket, so that no later message overtakes it. */
 export async function admitFrame(context: Context, connection: Connection): Promise<boolean> {
@@ -27,13 +35,13 @@ export async function admitFrame(context: Context, connection: Connection): Prom
 export function answerFrame(context: Context, connection: Connection, text: string): void {
     const [, frame] = attempt<{type?: unknown; clientId?: unknown} | null, Error>(() => JSON.parse(text));
     try {
-        if (frame?.type === 'ping') {
-            connection.send({type: 'pong'});
-        } else if (frame?.type === 'message') {
-            messageQueue(context).add(connection, parse(outgoingMessageSchema, frame));
-        } else {
-            throw new Refusal('INVALID_INPUT', 'A frame must be a JSON object whose type is message or ping.');
+        const handlers = frameHandlers(context);
+        const handler = handlers.get(frame?.type);
+        if (!handler) {
+            const types = [...handlers.keys()].join(' or ');
+            throw new Refusal('INVALID_INPUT', `A frame must be a JSON object whose type is ${types}.`);
         }
+        handler(context, connection, frame!);
     } catch (error) {
         const clientId =
             typeof frame?.clientId === 'string' ? frame.clientId.slice(0, MAX_CLIENT_ID_LENGTH) : undefined;

@@ -1,11 +1,11 @@
 import {CLOSE_CODES} from '@sevenish/contract';
 import {perServer} from '../../context';
-import {bus, onBusGap} from '../events';
-import {sessionsEnded} from '../sessionsEnded';
+import {runHooks} from '../../hooks';
 import {onDelivery} from '../deliveries';
-import {HEARTBEAT_MS, type Connection} from './Connection';
-import {messageQueue} from '../../../features/chat/sending/messageQueue';
+import {bus, onBusGap} from '../events';
 import {presence} from '../presence';
+import {sessionsEnded} from '../sessionsEnded';
+import {HEARTBEAT_MS, type Connection} from './Connection';
 
 const SOCKETS_PER_PERSON = 20;
 
@@ -57,7 +57,7 @@ export const hub = perServer(context => {
     context.onClose(async () => {
         stopping = true;
         clearInterval(renewal);
-        await messageQueue(context).finish();
+        await runHooks(context, 'beforeSocketsClose', context);
         for (const connection of all()) {
             connection.close(CLOSE_CODES.restarting);
             remove(connection, {vanished: false});

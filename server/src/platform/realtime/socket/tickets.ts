@@ -1,7 +1,8 @@
 import {Refusal} from '@sevenish/contract';
 import type {Actor, Context} from '../../context';
-import {defineLimit} from '../../rateLimit';
 import {keyedHash, randomToken} from '../../crypto/secrets';
+import type {RawResult} from '../../database/types';
+import {defineLimit} from '../../rateLimit';
 import {fromNow} from '../../time/fromNow';
 import {PRESENCE_LIFE} from '../presence';
 
@@ -20,7 +21,7 @@ const hashTicket = (context: Context, token: string) => keyedHash(context, 'sock
 export async function createSocketTicket(context: Context, {id, sessionId}: Actor): Promise<{token: string}> {
     await limitTickets(context, id);
     const token = randomToken();
-    const {rowCount} = await context.db.raw(
+    const {rowCount} = await context.db.raw<RawResult>(
         'insert into sockets (session_id, ticket_hash, expires_at) select id, ?, ? from sessions where id = ? for key share',
         [hashTicket(context, token), fromNow(context, TICKET_LIFE), sessionId],
     );
@@ -37,7 +38,7 @@ export async function redeemTicket(
 ): Promise<{socketId: string; actor: Actor} | undefined> {
     const {
         rows: [row],
-    } = await context.db.raw(
+    } = await context.db.raw<RawResult<{id: string; sessionId: string; userId: string}>>(
         `with spent as (
             update sockets set ticket_hash = null, expires_at = ?
             from sessions where sessions.id = session_id and ticket_hash = ? and sockets.expires_at > ?

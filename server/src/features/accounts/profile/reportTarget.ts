@@ -1,0 +1,10 @@
+import type {ReportTarget} from '../../../platform/feature';
+import {setSuspended} from './suspensionService';
+
+export const reportedUser: ReportTarget = {
+    async copy({db}, _reporter, id) {
+        const user = await db('users').where({id}).whereNot({status: 'deleted'}).first();
+        return user && {text: user.displayName, authorId: id, restaurantId: null, photoId: user.photoId ?? undefined};
+    },
+    setHidden: setSuspended,
+};

@@ -1,0 +1,50 @@
+import type {Message} from '@sevenish/contract';
+import type {Table} from '../../platform/database/types';
+
+interface ThreadRow {
+    id: string;
+    memberA: string;
+    memberB: string | null;
+    restaurantId: string | null;
+    started: boolean;
+    aLastSeq: number;
+    aLastAt: string | null;
+    aReadSeq: number;
+    aUnread: number;
+    bLastSeq: number;
+    bLastAt: string | null;
+    bReadSeq: number;
+    bUnread: number;
+    guestBlockedAt: string | null;
+}
+
+/** A row of `conversation_sides`: a thread as one of its two parties sees it. */
+export interface Side {
+    id: string;
+    side: 'a' | 'b';
+    /** Null on a place's side, as `otherId` is on its guest's. */
+    userId: string | null;
+    otherId: string | null;
+    restaurantId: string | null;
+    lastSeq: number;
+    lastMessageAt: string | null;
+    readSeq: number;
+    unreadCount: number;
+    partyReadSeq: number;
+    /** Only ever true on a place's side. */
+    blocksGuest: boolean;
+}
+
+export interface MessageRow extends Omit<Message, 'senderRole' | 'place'> {
+    side: Side['side'];
+    placeId: string | null;
+    withheld: boolean;
+}
+
+declare module 'knex/types/tables' {
+    interface Tables {
+        conversations: Table<ThreadRow>;
+        conversationSides: Table<Side>;
+        messages: Table<MessageRow>;
+    }
+}

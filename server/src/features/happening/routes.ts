@@ -1,0 +1,7 @@
+import type {Handlers} from '../../platform/http/endpoints';
+import {listHappening} from './feed/feedService';
+import {getHappeningOverview} from './feed/overviewService';
+import {listComingPosts} from './posts/comingPostService';
+import {getPostSchedule} from './posts/scheduleService';
+
+export const handlers: Partial<Handlers> = {listHappening, getHappeningOverview, listComingPosts, getPostSchedule};

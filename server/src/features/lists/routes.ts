@@ -1,0 +1,4 @@
+import type {Handlers} from '../../platform/http/endpoints';
+import {listSavedPlaces, savePlace, unsavePlace} from './savedPlaceService';
+
+export const handlers: Partial<Handlers> = {savePlace, unsavePlace, listSavedPlaces};

@@ -1,0 +1,75 @@
+import {areaHolding, Refusal, type Area, type Perk} from '@sevenish/contract';
+import {omitBy} from 'es-toolkit';
+import type {Knex} from 'knex';
+import type {Precondition} from '../../../platform/database/types';
+import {allAreas, holdArea} from '../../areas';
+import {isOffensive} from '../../moderation';
+import {requireTier} from '../permissions';
+import {lockPlaces, requirePlaceWithHours, type PlaceWithHours} from '../placeQueries';
+import type {PlaceRow} from '../tables';
+import type {PlaceChanges} from './editQueries';
+
+export interface PlaceEdit {
+    changes: PlaceChanges;
+    check?: Precondition<PlaceWithHours>;
+}
+
+/** What an owner may change, with the perk that it needs. */
+const OWNER_FIELDS: Partial<Record<keyof PlaceChanges, Perk | null>> = {
+    name: null,
+    address: null,
+    cuisines: null,
+    amenities: null,
+    priceLevel: null,
+    hours: null,
+    contactPhone: 'contactDetails',
+    socials: 'contactDetails',
+    menuUrl: 'menu',
+    cameraStreamUrl: 'camera',
+};
+
+async function checkArea(trx: Knex.Transaction, {areaId, lat, lng}: PlaceChanges): Promise<void> {
+    if (areaId && !(await holdArea(trx, areaId))) {
+        throw Refusal.ofField('areaId', 'That area has been deleted. Choose another.');
+    }
+    if (!areaId && lat !== undefined && lng !== undefined && !areaHolding(await allAreas(trx), {lat, lng})) {
+        throw Refusal.ofField('areaId', 'This position is outside every area. Choose an area for it, or add one.');
+    }
+}
+
+/** Locks the place, applies the rules that hold for every editor, and gives the place as it was. */
+export async function beginEdit(
+    trx: Knex.Transaction,
+    id: string,
+    {changes, check}: PlaceEdit,
+): Promise<PlaceWithHours> {
+    await checkArea(trx, changes);
+    await lockPlaces(trx, [id]);
+    const before = await requirePlaceWithHours(trx, id);
+    check?.(before);
+    return before;
+}
+
+export function checkOwnersChanges(before: PlaceRow, changes: PlaceChanges): void {
+    for (const field of Object.keys(omitBy(changes, value => value === undefined)) as (keyof PlaceChanges)[]) {
+        const perk = OWNER_FIELDS[field];
+        if (perk === undefined) {
+            throw new Refusal('FORBIDDEN', 'Only a moderator can change that.');
+        }
+        if (perk) {
+            requireTier(before, perk);
+        }
+    }
+    for (const field of ['name', 'address'] as const) {
+        const text = changes[field];
+        if (text && text !== before[field] && isOffensive(text)) {
+            throw Refusal.ofField(field, `This ${field} may offend. If it is right, ask us to change it.`);
+        }
+    }
+}
+
+export async function keepAreaWithLivePlaces(trx: Knex.Transaction, before: Area, after: Area | null): Promise<void> {
+    if (!after && (await trx('restaurants').where({areaId: before.id, status: 'live'}).first('id'))) {
+        throw new Refusal('CONFLICT', 'This area still has live places. Move or hide them first.');
+    }
+}

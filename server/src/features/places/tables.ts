@@ -1,0 +1,63 @@
+import type {Amenity, Cuisine, HoursRow, PlaceStatus, Tier} from '@sevenish/contract';
+import type {Table} from '../../platform/database/types';
+
+export interface PlaceRow {
+    id: string;
+    name: string;
+    foldedName: string;
+    lat: number;
+    lng: number;
+    timeZone: string;
+    areaId: string | null;
+    address: string | null;
+    cuisines: Cuisine[];
+    amenities: Amenity[];
+    priceLevel: number | null;
+    starCounts: number[];
+    ratingCount: number;
+    ratingAvg: number;
+    tier: Tier;
+    featured: boolean;
+    ownerUserId: string | null;
+    contactPhone: string | null;
+    socials: string[];
+    menuUrl: string | null;
+    cameraStreamUrl: string | null;
+    status: PlaceStatus;
+    createdBy: string | null;
+    possibleDuplicateOf: string | null;
+    /** What a person has changed, which imports then leave alone. */
+    editedFields: string[];
+    source: string | null;
+    createdAt: string;
+}
+
+/** A card's JSON without its open state, and the schedule from which that follows. */
+export interface StoredCard {
+    card: string;
+    schedule: string;
+}
+
+/** All that a search reads of one live place. */
+export interface SearchRow extends StoredCard {
+    id: string;
+    lat: number;
+    lng: number;
+    ratingAvg: number;
+    featured: boolean;
+    point: string;
+    foldedName: string;
+    indexedName: string;
+    timeZone: string;
+    openMinutes: string;
+    tags: string[];
+    cells: number[];
+}
+
+declare module 'knex/types/tables' {
+    interface Tables {
+        restaurants: Table<PlaceRow>;
+        openingHours: Table<HoursRow & {restaurantId: string}>;
+        searchRows: Table<SearchRow>;
+    }
+}

@@ -1,0 +1,5 @@
+import type {Handlers} from '../../platform/http/endpoints';
+import {ratePlace, removeRating} from './ratingService';
+import {getRatingSummary, listRatings} from './readingService';
+
+export const handlers: Partial<Handlers> = {rateRestaurant: ratePlace, removeRating, getRatingSummary, listRatings};

@@ -1,0 +1,7 @@
+import type {Feature} from '../../platform/feature';
+import {handlers} from './routes';
+
+export {countWaiting, MAX_COUNT} from './queueCountService';
+
+/** Counts that span several features. */
+export const stats: Feature = {handlers};

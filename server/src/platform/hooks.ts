@@ -1,0 +1,31 @@
+import type {Area, Party} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import type {Context} from './context';
+
+/** How a feature reaches those that depend on it, which it may not import. A hook can refuse by throwing. */
+export interface Hooks {
+    /** `after` is null when the area is about to be deleted. */
+    areaChanged(trx: Knex.Transaction, before: Area, after: Area | null): Promise<void>;
+    friendshipBegan(trx: Knex, oneId: string, otherId: string): Promise<void>;
+    friendshipEnded(trx: Knex, oneId: string, otherId: string): Promise<void>;
+    beforeBlock(trx: Knex.Transaction, blockerId: string, blocked: Pick<Party, 'kind' | 'id'>): Promise<void>;
+    /** What was published in the place's name must go, or the next owner's tier would bring it back. */
+    ownerRemoved(context: Context, trx: Knex.Transaction, placeId: string): Promise<void>;
+    placePhotosChanged(trx: Knex.Transaction, placeIds: string[]): Promise<void>;
+    /** These people's sockets looked open, but frames sent since then may not have arrived. */
+    socketsLost(context: Context, lost: {userId: string; since: Date}[]): Promise<void>;
+    /** The server is stopping. This is the last chance to answer on a socket. */
+    beforeSocketsClose(context: Context): Promise<void>;
+}
+
+/** Calls each feature's hook in turn. */
+export async function runHooks<Name extends keyof Hooks>(
+    {features}: Pick<Context, 'features'>,
+    name: Name,
+    ...args: Parameters<Hooks[Name]>
+): Promise<void> {
+    for (const {hooks} of features) {
+        const hook = hooks?.[name] as ((...given: typeof args) => Promise<void>) | undefined;
+        await hook?.(...args);
+    }
+}

@@ -1,0 +1,9 @@
+import type {Mail} from '../../adapters/mailer';
+import type {Job} from '../jobs/queue';
+
+/** Mail that follows a commit, and is retried while the SMTP server is down. */
+export const sendMail: Job<Mail> = {
+    name: 'send_mail',
+    maxAttempts: 12,
+    run: ({mailer}, mail) => mailer.send(mail),
+};
