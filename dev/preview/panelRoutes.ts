@@ -1,8 +1,8 @@
 import {uniqBy} from 'es-toolkit';
 import {Router} from 'express';
 import {cookieOptions} from '../../server/src/console/cookies';
-import {HOME_PATH} from '../../server/src/console/paths';
 import type {Context} from '../../server/src/platform/context';
+import {CONSOLE_PATH} from '../../server/src/platform/http/addresses';
 import {LANDMARKS} from '../demo/geography';
 import type {Inbox} from '../server/inbox';
 import {walkConsoleSignIn} from '../signIn/walkConsoleSignIn';
@@ -41,6 +41,6 @@ export function panelRoutes(context: Context, inbox: Inbox, logins: TestLogin[])
             for (const {key, value} of cookies.getCookiesSync(url.href)) {
                 response.cookie(key, value, cookieOptions(context));
             }
-            response.redirect(303, HOME_PATH);
+            response.redirect(303, CONSOLE_PATH);
         });
 }

@@ -1,4 +1,4 @@
-import {HOME_PATH} from '../../server/src/console/paths';
+import {CONSOLE_PATH} from '../../server/src/platform/http/addresses';
 import type {Inbox} from '../server/inbox';
 import {FormBrowser} from './FormBrowser';
 import {latestCode} from './walkSignIn';
@@ -9,7 +9,7 @@ export async function walkConsoleSignIn(
     email: string,
 ): Promise<FormBrowser> {
     const browser = new FormBrowser();
-    await browser.open(url + HOME_PATH);
+    await browser.open(url + CONSOLE_PATH);
     await browser.press('Send me a code', {email});
     await browser.press('Continue', {code: latestCode(inbox, email)});
     return browser;

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import type {FormBrowser} from '../../dev/signIn/FormBrowser';
 import {walkConsoleSignIn} from '../../dev/signIn/walkConsoleSignIn';
-import {ownerPath} from '../src/console/paths';
 import {addModerator} from '../src/features/moderation/moderatorQueries';
 import type {NewPlaceRow} from '../src/features/places/editing/editQueries';
+import {ownerPath} from '../src/platform/http/addresses';
 import {addPerson, newAddress} from './people';
 import {addPlace} from './places';
 import type {TestServer} from './server';

@@ -1,8 +1,8 @@
 import type {CookieOptions, Request} from 'express';
 import type {Context} from '../platform/context';
+import {CONSOLE_PATH} from '../platform/http/addresses';
 import type {Exchange} from '../platform/http/endpoints';
 import {privateCookie} from '../platform/http/privateCookie';
-import {HOME_PATH} from './paths';
 
 export const SESSION_COOKIE = 'console';
 const CONFIRMATION_COOKIE = 'console-confirmation';
@@ -10,7 +10,7 @@ const WANTED_PAGE_COOKIE = 'console-wanted';
 const WANTED_PAGE_MS = 15 * 60_000;
 
 export function cookieOptions(context: Context): CookieOptions {
-    return privateCookie(context, HOME_PATH);
+    return privateCookie(context, CONSOLE_PATH);
 }
 
 export function readCookie(request: Request, name: string): string {
@@ -44,5 +44,5 @@ export function leaveWantedPage(context: Context, {request, response}: Exchange,
 
 export function takeWantedPage(context: Context, exchange: Exchange): string {
     const path = takeCookie(context, exchange, WANTED_PAGE_COOKIE);
-    return path.startsWith(`${HOME_PATH}/`) ? path : HOME_PATH;
+    return path.startsWith(`${CONSOLE_PATH}/`) ? path : CONSOLE_PATH;
 }

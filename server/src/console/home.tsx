@@ -1,12 +1,12 @@
 import {readLog} from '../features/moderation';
 import {listOwnPlaces} from '../features/places';
+import {ownerPath} from '../platform/http/addresses';
 import {LogTable} from './moderating/logPage';
 import {queueLinks} from './moderating/menu';
 import {countUnread} from './owning/menu';
 import {Count, formatCount, Icon, TierChip} from './parts/labels';
 import {Pager, Row} from './parts/lists';
 import {Screen} from './parts/Screen';
-import {ownerPath} from './paths';
 import type {Reply, RequestContext} from './requestContext';
 
 const RECENT_DECISIONS = 8;

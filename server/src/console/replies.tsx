@@ -2,6 +2,7 @@ import {mdiAlertCircleOutline} from '@mdi/js';
 import type {Refusal} from '@sevenish/contract';
 import {isValidElement, type ReactElement} from 'react';
 import {sendPage} from '../platform/html/Page';
+import {CONSOLE_PATH} from '../platform/http/addresses';
 import {leaveConfirmation, takeConfirmation} from './cookies';
 import {issueFormToken} from './formTokens';
 import {moderatorMenu} from './moderating/menu';
@@ -10,7 +11,6 @@ import {lockedPage} from './owning/tiers';
 import {FrameContext, type Menu} from './parts/frame';
 import {Empty} from './parts/lists';
 import {Screen} from './parts/Screen';
-import {HOME_PATH} from './paths';
 import type {Outcome, OwnerRequestContext, Reply, RequestContext} from './requestContext';
 
 async function menuFor(requestContext: RequestContext | OwnerRequestContext): Promise<Menu> {
@@ -49,7 +49,7 @@ function problemPage({status, message}: Refusal): ReactElement {
     return (
         <Screen title={status === 404 ? 'Nothing here' : 'That didn’t work'}>
             <Empty icon={mdiAlertCircleOutline} title={message}>
-                <a href={HOME_PATH}>Go to the start page</a>
+                <a href={CONSOLE_PATH}>Go to the start page</a>
             </Empty>
         </Screen>
     );

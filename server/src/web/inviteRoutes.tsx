@@ -1,10 +1,11 @@
-import {inviteCodeSchema, parse} from '@sevenish/contract';
+import {inviteCodeSchema, inviteLink, parse} from '@sevenish/contract';
 import {Router} from 'express';
 import type {ReactElement} from 'react';
 import {firstNameOf} from '../features/accounts';
 import {limitInviteLookups, requireInviter} from '../features/friends';
 import type {Context} from '../platform/context';
 import {Page, sendPage} from '../platform/html/Page';
+import {invitePath} from '../platform/http/addresses';
 import {networkOf} from '../platform/http/network';
 
 function InvitePage({firstName, code}: {firstName: string; code: string}): ReactElement {
@@ -12,7 +13,7 @@ function InvitePage({firstName, code}: {firstName: string; code: string}): React
         <Page title={`${firstName} invited you to Sevenish`}>
             <p>Find a place that’s open, agree on it with your friends, and go. It’s free, and it has no trackers.</p>
             <p>
-                <a className="button wide" href={`sevenish://invite/${code}`}>
+                <a className="button wide" href={inviteLink(code)}>
                     Open in Sevenish
                 </a>
             </p>
@@ -27,7 +28,7 @@ function InvitePage({firstName, code}: {firstName: string; code: string}): React
 }
 
 export function inviteRoutes(context: Context): Router {
-    return Router().get('/invite/:code', async (request, response) => {
+    return Router().get(invitePath(':code'), async (request, response) => {
         await limitInviteLookups(context, networkOf(request));
         const {code} = parse(inviteCodeSchema, request.params);
         // Anyone who holds the link can read this page, so it leaves the surname out.

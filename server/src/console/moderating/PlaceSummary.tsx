@@ -1,4 +1,5 @@
 import {
+    countOf,
     CUISINE_LABELS,
     formatDistance,
     formatPriceLevel,
@@ -9,7 +10,6 @@ import {
 import {compact, round} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {STATUS_LABELS, type PlaceRow} from '../../features/places';
-import {countOf} from '../../platform/text/countOf';
 import {formatPoint} from '../parsers/addresses';
 import {Facts} from '../parts/lists';
 import {PlaceLink} from './links';

@@ -1,8 +1,8 @@
+import {countOf} from '@sevenish/contract';
 import {countBy, uniqBy, upperFirst} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {nounFor} from '../../features/moderation';
 import type {FiledReport, ReportGroup} from '../../features/reports';
-import {countOf} from '../../platform/text/countOf';
 import {Decisions, type Choice} from '../parts/Form';
 import {Ago, REASON_LABELS} from '../parts/labels';
 import {AccountLink, PlaceLink} from './links';

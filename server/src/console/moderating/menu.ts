@@ -12,8 +12,8 @@ import {
     mdiViewDashboardOutline,
 } from '@mdi/js';
 import {countWaiting} from '../../features/stats';
+import {CONSOLE_PATH} from '../../platform/http/addresses';
 import type {Menu, MenuLink} from '../parts/frame';
-import {HOME_PATH} from '../paths';
 import type {RequestContext} from '../requestContext';
 
 export async function queueLinks({context, actor}: RequestContext): Promise<(MenuLink & {count: number})[]> {
@@ -34,7 +34,7 @@ export async function queueLinks({context, actor}: RequestContext): Promise<(Men
 
 export async function moderatorMenu(requestContext: RequestContext): Promise<Menu> {
     return [
-        {links: [{href: HOME_PATH, label: 'Overview', icon: mdiViewDashboardOutline}]},
+        {links: [{href: CONSOLE_PATH, label: 'Overview', icon: mdiViewDashboardOutline}]},
         {title: 'Review', links: await queueLinks(requestContext)},
         {
             title: 'Manage',

@@ -1,4 +1,4 @@
-import {choice, id, parse, Refusal, type PhotoRejection, type PhotoSize} from '@sevenish/contract';
+import {choice, countOf, id, parse, Refusal, type PhotoRejection, type PhotoSize} from '@sevenish/contract';
 import {uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {array, object} from 'yup';
@@ -11,7 +11,6 @@ import {
     reviewPhotos,
     undoPhotoReview,
 } from '../../features/photos';
-import {countOf} from '../../platform/text/countOf';
 import {listOf, textOf} from '../parsers/values';
 import {Action, Form} from '../parts/Form';
 import {Empty, Pager} from '../parts/lists';

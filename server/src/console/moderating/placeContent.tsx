@@ -1,12 +1,11 @@
 import {mdiCalendarStar, mdiImageMultipleOutline, mdiMagnify, mdiStarOutline} from '@mdi/js';
-import {line, MAX_STARS, parse} from '@sevenish/contract';
+import {countOf, line, MAX_STARS, parse} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import type {PostRow} from '../../features/happening';
 import type {PhotoRow} from '../../features/photos';
 import {getAnyPlace} from '../../features/places';
 import type {RatingRow} from '../../features/ratings';
 import {findContent, setContentHidden, type Authored, type ContentType} from '../../features/reports';
-import {countOf} from '../../platform/text/countOf';
 import {describePost} from '../owning/posts';
 import {textOf} from '../parsers/values';
 import {Select, TextField} from '../parts/fields';

@@ -3,12 +3,12 @@ import {id as idField, parse, reportFormSchema} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {readGuestThread} from '../../features/chat';
 import {sendReport} from '../../features/reports';
+import {ownerPath} from '../../platform/http/addresses';
 import {Chips, TextArea} from '../parts/fields';
 import {Form} from '../parts/Form';
 import {REASON_LABELS} from '../parts/labels';
 import {Empty, Pager} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {ownerPath} from '../paths';
 import type {Outcome, OwnerRequestContext} from '../requestContext';
 
 const formSchema = reportFormSchema.shape({targetId: idField().label('The message').required('Choose a message.')});

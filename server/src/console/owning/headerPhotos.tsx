@@ -2,12 +2,12 @@ import {mdiImageMultipleOutline} from '@mdi/js';
 import {PHOTO_LIMITS, photoPath} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from '../../features/photos';
+import {ownerPath} from '../../platform/http/addresses';
 import {uploadedBytes} from '../../platform/http/bodies';
 import {TextField} from '../parts/fields';
 import {Action, Form} from '../parts/Form';
 import {Empty} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {ownerPath} from '../paths';
 import type {Outcome, OwnerRequestContext} from '../requestContext';
 import {backToPlace} from './menu';
 

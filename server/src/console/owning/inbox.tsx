@@ -3,13 +3,13 @@ import {mdiCancel, mdiMessageOutline} from '@mdi/js';
 import {outgoingMessageSchema, parse} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {listGuestThreads, readGuestThread, replyAsPlace, setGuestBlocked} from '../../features/chat';
+import {ownerPath} from '../../platform/http/addresses';
 import {TextArea} from '../parts/fields';
 import {Action, Form} from '../parts/Form';
 import {useFrame} from '../parts/frame';
 import {Ago, Count} from '../parts/labels';
 import {Empty, PagedList, Pager, Row} from '../parts/lists';
 import {Screen, Tabs} from '../parts/Screen';
-import {ownerPath} from '../paths';
 import type {Outcome, OwnerRequestContext} from '../requestContext';
 import {backToPlace} from './menu';
 

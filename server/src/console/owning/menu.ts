@@ -13,8 +13,8 @@ import {tierAllows, type Perk} from '@sevenish/contract';
 import {countUnreadGuestThreads} from '../../features/chat';
 import type {PlaceRow} from '../../features/places';
 import type {Context} from '../../platform/context';
+import {ownerPath} from '../../platform/http/addresses';
 import type {Menu, MenuLink} from '../parts/frame';
-import {ownerPath} from '../paths';
 import type {OwnerRequestContext} from '../requestContext';
 
 interface Section {

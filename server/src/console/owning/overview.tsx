@@ -1,11 +1,10 @@
-import {PERK_TIERS, TIER_LABELS, TIERS} from '@sevenish/contract';
+import {countOf, PERK_TIERS, TIER_LABELS, TIERS} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {countOf} from '../../platform/text/countOf';
+import {CONSOLE_PATH} from '../../platform/http/addresses';
 import {Count, TierChip} from '../parts/labels';
 import {Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {HOME_PATH} from '../paths';
 import type {OwnerRequestContext} from '../requestContext';
 import {sectionLinks} from './menu';
 import {WhatTierAdds} from './tiers';
@@ -23,7 +22,7 @@ export async function overview(requestContext: OwnerRequestContext): Promise<Rea
         <Screen
             title={place.name}
             lead={lead}
-            back={actor.placeCount > 1 ? {href: HOME_PATH, label: 'Your places'} : undefined}>
+            back={actor.placeCount > 1 ? {href: CONSOLE_PATH, label: 'Your places'} : undefined}>
             {place.status !== 'live' && <p className="notice">This place is hidden, so diners can’t find it.</p>}
             <ul className="rows">
                 {(await sectionLinks(requestContext)).map(({href, label, about, icon, count, locked, perk}) => (

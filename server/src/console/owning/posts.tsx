@@ -13,12 +13,12 @@ import {
     type OwnPost,
     type PostRow,
 } from '../../features/happening';
+import {ownerPath} from '../../platform/http/addresses';
 import {formatDate} from '../../platform/time/formatDate';
 import {localDay} from '../../platform/time/localDay';
 import {Action, Form} from '../parts/Form';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {ownerPath} from '../paths';
 import type {Outcome, OwnerRequestContext} from '../requestContext';
 import {backToPlace} from './menu';
 import {fillPost, PostFields, readPost} from './postForm';

@@ -1,15 +1,14 @@
 import {mdiPoll} from '@mdi/js';
-import {parse, Refusal, SURVEY_LIMITS, surveyFormSchema} from '@sevenish/contract';
+import {countOf, parse, Refusal, SURVEY_LIMITS, surveyFormSchema} from '@sevenish/contract';
 import {compact, mapKeys, range} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {getSurveyTotals, saveSurvey, type SurveyTotals} from '../../features/surveys';
-import {countOf} from '../../platform/text/countOf';
+import {ownerPath} from '../../platform/http/addresses';
 import {textOf, type Values} from '../parsers/values';
 import {TextArea, TextField} from '../parts/fields';
 import {Action, Form} from '../parts/Form';
 import {Empty} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {ownerPath} from '../paths';
 import type {Outcome, OwnerRequestContext} from '../requestContext';
 import {backToPlace} from './menu';
 

@@ -1,11 +1,11 @@
 import {mdiLockOutline} from '@mdi/js';
 import {PERK_TIERS, TIER_LABELS, type Perk, type Tier} from '@sevenish/contract';
 import type {ReactElement} from 'react';
+import {ownerPath} from '../../platform/http/addresses';
 import {operatorOf} from '../../platform/operator';
 import {useFrame} from '../parts/frame';
 import {Empty} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {ownerPath} from '../paths';
 import type {OwnerRequestContext} from '../requestContext';
 import {backToPlace, SECTIONS} from './menu';
 

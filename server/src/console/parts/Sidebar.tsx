@@ -2,7 +2,8 @@ import {mdiLockOutline} from '@mdi/js';
 import {maxBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {Brand} from '../../platform/html/Page';
-import {HOME_PATH, SIGN_OUT_PATH} from '../paths';
+import {CONSOLE_PATH} from '../../platform/http/addresses';
+import {SIGN_OUT_PATH} from '../paths';
 import {Action} from './Form';
 import {useFrame} from './frame';
 import {Count, Icon} from './labels';
@@ -36,7 +37,7 @@ export function Sidebar(): ReactElement {
     const {menu, requestContext} = useFrame();
     return (
         <header className="sidebar">
-            <a href={HOME_PATH}>
+            <a href={CONSOLE_PATH}>
                 <Brand />
             </a>
             {menu.length > 0 && <Navigation />}

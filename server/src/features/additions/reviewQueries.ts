@@ -1,4 +1,4 @@
-import {Refusal} from '@sevenish/contract';
+import {placeLink, Refusal} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
@@ -60,7 +60,7 @@ export async function concludeAddition(
         await notify(context, trx, [place.createdBy], {
             title: `${corrections.name ?? place.name} is on the map`,
             body: 'Thanks for adding it.',
-            link: `sevenish://place/${placeId}`,
+            link: placeLink(placeId),
         });
     }
 }

@@ -4,6 +4,7 @@ import type {Mail} from '../../adapters/mailer';
 import type {Context} from '../../platform/context';
 import {readPage} from '../../platform/database/paging';
 import type {Query} from '../../platform/database/types';
+import {CONSOLE_PATH, publicAddress} from '../../platform/http/addresses';
 import {enqueue} from '../../platform/jobs/queue';
 import {sendMail} from '../../platform/mail/sendMail';
 import {alreadyDecided, moderate, requireModerator, type ConsoleActor, type Logged} from '../moderation';
@@ -42,7 +43,7 @@ export async function listPendingClaims(
 }
 
 /** It goes to the account's address: the business address is unverified, so it could be a stranger's. */
-function decisionMail({settings}: Context, {accountEmail, placeName}: PendingClaim, approved: boolean): Mail {
+function decisionMail(context: Context, {accountEmail, placeName}: PendingClaim, approved: boolean): Mail {
     return approved
         ? {
               to: accountEmail,
@@ -50,7 +51,7 @@ function decisionMail({settings}: Context, {accountEmail, placeName}: PendingCla
               text:
                   `You now manage ${placeName} on Sevenish.\n\n` +
                   `To add header photos and keep its details right, sign in with this address at\n` +
-                  `${settings.PUBLIC_URL}/console`,
+                  publicAddress(context, CONSOLE_PATH),
           }
         : {
               to: accountEmail,

@@ -8,6 +8,7 @@ import {
     type SentRequest,
 } from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
+import {invitePath, publicAddress} from '../../platform/http/addresses';
 import {toPerson, type PersonRow} from '../accounts';
 import {hasBlocked} from './blocks/blockQueries';
 import {friendshipBetween} from './friendQueries';
@@ -24,7 +25,7 @@ function randomCode(): string {
 export async function getMyInvite(context: Context, actor: Actor): Promise<OutputOf<'getMyInvite'>> {
     const invite = await context.db('invites').where({inviterId: actor.id}).first('code', 'uses');
     if (invite) {
-        return {...invite, url: `${context.settings.PUBLIC_URL}/invite/${invite.code}`};
+        return {...invite, url: publicAddress(context, invitePath(invite.code))};
     }
     await context.db('invites').insert({code: randomCode(), inviterId: actor.id}).onConflict().ignore();
     return getMyInvite(context, actor);

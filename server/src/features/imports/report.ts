@@ -1,3 +1,5 @@
+import {pluralise} from '@sevenish/contract';
+
 const ROWS_SHOWN = 5;
 
 const SKIP_REASONS = {
@@ -59,7 +61,7 @@ function firstFew(items: (string | number)[], separator: string): string {
 function listRows<Key extends string>(rowsBy: RowsBy<Key>, wording: Record<Key, string>): string[] {
     return (Object.entries(rowsBy) as [Key, number[]][]).map(([key, rows]) => {
         const inOrder = rows.toSorted((a, b) => a - b);
-        return `${rows.length} ${wording[key]} (${rows.length > 1 ? 'rows' : 'row'} ${firstFew(inOrder, ', ')})`;
+        return `${rows.length} ${wording[key]} (${pluralise(rows.length, 'row')} ${firstFew(inOrder, ', ')})`;
     });
 }
 

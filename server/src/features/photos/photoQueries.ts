@@ -3,6 +3,7 @@ import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
 import {readPage, type PageOrder} from '../../platform/database/paging';
 import type {Query} from '../../platform/database/types';
+import {publicAddress} from '../../platform/http/addresses';
 import {toPerson} from '../accounts';
 import type {PhotoRow} from './tables';
 
@@ -27,7 +28,7 @@ export function namedPhotos(db: Knex): Query<NamedPhotoRow> {
 
 export function toPhoto(context: Context, row: NamedPhotoRow): Photo {
     const {id, source, state, width, height, placeholder, createdAt, restaurantId, uploaderId} = row;
-    const address = (size: PhotoSize) => context.settings.PUBLIC_URL + photoPath(id, size);
+    const address = (size: PhotoSize) => publicAddress(context, photoPath(id, size));
     return {
         id,
         place: restaurantId ? {id: restaurantId, name: row.placeName} : null,

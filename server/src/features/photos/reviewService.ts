@@ -1,10 +1,18 @@
 import {randomUUID} from 'node:crypto';
-import {id, instant, type Page, type Paging, type Photo, type PhotoRejection, type PhotoSize} from '@sevenish/contract';
+import {
+    countOf,
+    id,
+    instant,
+    type Page,
+    type Paging,
+    type Photo,
+    type PhotoRejection,
+    type PhotoSize,
+} from '@sevenish/contract';
 import {countBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
 import type {RawResult} from '../../platform/database/types';
-import {countOf} from '../../platform/text/countOf';
 import {fromNow} from '../../platform/time/fromNow';
 import {moderate, requireModerator, type ConsoleActor, type Decision} from '../moderation';
 import {lockPlacesOf, refreshAppearances} from './appearanceQueries';

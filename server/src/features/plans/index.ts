@@ -5,7 +5,7 @@ import {planReports} from './reportTarget';
 import {handlers} from './routes';
 import {closeAtDeadline} from './voting/closingService';
 
-export {GUEST_PATH, guestsKeptUntil} from './guests/guestLinkService';
+export {guestsKeptUntil} from './guests/guestLinkService';
 export {guestOf, joinAsGuest, readLinkedPlan, voteAsGuest, type GuestRequestContext} from './guests/guestService';
 export {memberOf} from './planQueries';
 export {toPlan} from './views';

@@ -3,7 +3,6 @@ import cookieParser from 'cookie-parser';
 import {Router, type Request, type Response} from 'express';
 import {firstNameOf} from '../../features/accounts';
 import {
-    GUEST_PATH,
     guestOf,
     guestsKeptUntil,
     joinAsGuest,
@@ -16,6 +15,7 @@ import {
 import type {Context} from '../../platform/context';
 import {keyedHash} from '../../platform/crypto/secrets';
 import {sendPage} from '../../platform/html/Page';
+import {GUEST_PATH, guestPath} from '../../platform/http/addresses';
 import {formBody} from '../../platform/http/bodies';
 import {browserId} from '../../platform/http/browserId';
 import {networkOf} from '../../platform/http/network';
@@ -23,7 +23,7 @@ import {calendarFile} from './calendarFile';
 import {GuestPage} from './GuestPage';
 import type {Attempt} from './JoinForm';
 
-const pathOf = ({token}: GuestRequestContext) => `${GUEST_PATH}/${token}`;
+const pathOf = ({token}: GuestRequestContext) => guestPath(token);
 
 export function guestRoutes(context: Context): Router {
     async function readRequestContext(request: Request, response: Response): Promise<GuestRequestContext> {

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {HOME_PATH} from '../../console/paths';
+import {CONSOLE_PATH} from '../../platform/http/addresses';
 import type {Operator} from '../../platform/operator';
 import {LegalPage} from './LegalPage';
 
@@ -10,7 +10,7 @@ export function Home({operator}: {operator: Operator}): ReactElement {
                 Sevenish is a free phone app in which friends find an open restaurant, see what’s on nearby and vote on
                 where to eat. It has no trackers, and never stores where you are.
             </p>
-            <a className="button quiet wide" href={HOME_PATH}>
+            <a className="button quiet wide" href={CONSOLE_PATH}>
                 Sign in as an owner or moderator
             </a>
         </LegalPage>

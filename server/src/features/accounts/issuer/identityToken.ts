@@ -3,11 +3,12 @@ import {SIGN_IN} from '@sevenish/contract';
 import {jwtVerify} from 'jose';
 import {perServer, type Context} from '../../../platform/context';
 import {deriveKey} from '../../../platform/crypto/secrets';
+import {publicAddress} from '../../../platform/http/addresses';
 
 export const IDENTITY_TOKEN_ALGORITHM = 'ES256';
 
-export function issuerUrl({settings}: Context): string {
-    return settings.PUBLIC_URL + SIGN_IN.issuerPath;
+export function issuerUrl(context: Context): string {
+    return publicAddress(context, SIGN_IN.issuerPath);
 }
 
 /** Derived from SECRET_KEY, so every process and every restart has the same pair and none is stored. */

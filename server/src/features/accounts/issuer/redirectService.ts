@@ -4,6 +4,7 @@ import {randomPKCECodeVerifier} from 'openid-client';
 import type {Challenge, IdentityProvider, ProviderReply} from '../../../adapters/identityProviders';
 import type {Context} from '../../../platform/context';
 import {randomToken} from '../../../platform/crypto/secrets';
+import {publicAddress} from '../../../platform/http/addresses';
 import {findUserByIdentity, SIGN_IN_MINUTES, type ProvenIdentity} from '../signIn/signInQueries';
 import {recordsOf} from './recordQueries';
 
@@ -42,7 +43,7 @@ export async function beginRedirect(context: Context, uid: string, provider: Sig
     const redirect = {
         uid,
         provider,
-        redirectUri: context.settings.PUBLIC_URL + CALLBACK_PATH,
+        redirectUri: publicAddress(context, CALLBACK_PATH),
         state: randomToken(),
         nonce: randomToken(),
         codeVerifier: randomPKCECodeVerifier(),

@@ -1,6 +1,6 @@
 import type {Knex} from 'knex';
-import {ownerPath} from '../../../console/paths';
 import type {Context} from '../../../platform/context';
+import {ownerPath, publicAddress} from '../../../platform/http/addresses';
 import {enqueue, type Job} from '../../../platform/jobs/queue';
 import {fromNow} from '../../../platform/time/fromNow';
 import {isClosed} from '../threads/sideQueries';
@@ -10,7 +10,8 @@ const REMIND_AFTER = {minutes: 5};
 export const remindOwner: Job<{conversationId: string}> = {
     name: 'remind_venue',
     maxAttempts: 12,
-    async run({db, mailer, settings}, {conversationId}) {
+    async run(context, {conversationId}) {
+        const {db, mailer} = context;
         const waiting = await db('conversations')
             .join('restaurants as place', 'place.id', 'restaurantId')
             .join('users as owner', 'owner.id', 'place.ownerUserId')
@@ -18,7 +19,7 @@ export const remindOwner: Job<{conversationId: string}> = {
             .where('bUnread', '>', 0)
             .first('owner.email', 'place.id', 'place.name', 'place.tier', 'place.status as placeStatus');
         if (waiting && !isClosed(waiting)) {
-            const link = settings.PUBLIC_URL + ownerPath(waiting, 'inbox', conversationId);
+            const link = publicAddress(context, ownerPath(waiting, 'inbox', conversationId));
             await mailer.send({
                 to: waiting.email,
                 subject: `A guest wrote to ${waiting.name}`,

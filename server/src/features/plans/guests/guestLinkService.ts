@@ -3,12 +3,11 @@ import {Duration} from 'luxon';
 import type {Actor, Context} from '../../../platform/context';
 import {seal, unseal} from '../../../platform/crypto/sealing';
 import {keyedHash, randomToken} from '../../../platform/crypto/secrets';
+import {guestPath, publicAddress} from '../../../platform/http/addresses';
 import {enqueue, type Job} from '../../../platform/jobs/queue';
 import {changeAsOrganiser, requireNotCancelled} from '../changeService';
 import type {LockedPlan} from '../notices';
 import type {PlanRow} from '../planQueries';
-
-export const GUEST_PATH = '/guest';
 
 const GUESTS_KEPT_MS = Duration.fromObject({days: 1}).toMillis();
 const NO_LINK = {guestLinkHash: null, guestLinkSealed: null};
@@ -51,7 +50,7 @@ export function openGuestLink(context: Context, actor: Actor, {id}: InputOf<'ope
         }
         const {guestLinkSealed} = (await change.trx('plans').where({id}).first('guestLinkSealed'))!;
         const token = await (guestLinkSealed ? unseal<string>(context, guestLinkSealed) : issueGuestLink(change));
-        return {url: `${context.settings.PUBLIC_URL}${GUEST_PATH}/${token}`};
+        return {url: publicAddress(context, guestPath(token))};
     });
 }
 
