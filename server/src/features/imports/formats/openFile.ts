@@ -1,7 +1,9 @@
 import {createReadStream, statSync} from 'node:fs';
 import {readFile} from 'node:fs/promises';
 import {basename} from 'node:path';
-import {buffer} from 'node:stream/consumers';
+import {pipeline, type Readable} from 'node:stream';
+import {text} from 'node:stream/consumers';
+import {noop} from 'es-toolkit';
 import iconv from 'iconv-lite';
 import {chardet} from 'jschardet';
 import {OSM_SOURCE} from '../../places';
@@ -14,7 +16,9 @@ import {readTable} from './table';
 const OPENING_BYTES = 256 * 1024;
 // Small, so that what is parsed from a chunk is collected while it is still young.
 const CHUNK_BYTES = 32 * 1024;
-const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
+
+// The whole file counts, since its only accent may be in the last row.
+const DETECTION = {includeEncodings: ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'], maxBytes: Number.MAX_SAFE_INTEGER};
 
 export interface ReadOptions {
     columns?: ColumnNames;
@@ -44,28 +48,6 @@ function tableSource(path: string): string {
         .replace(/\.\w+$|\P{L}/gu, '')}`;
 }
 
-function detectEncoding(bytes: Buffer): string {
-    const {encoding} = chardet.detect(bytes, {
-        includeEncodings: ENCODINGS,
-        noMatchEncoding: 'utf-8',
-        maxBytes: bytes.length,
-    });
-    if (!encoding) {
-        throw new UnreadableFile('This file is not text. Unpack an archive first, or save a workbook as CSV.');
-    }
-    return encoding;
-}
-
-async function* decode(path: string, encoding: string, onRead: (bytes: number) => void): AsyncGenerator<string> {
-    const decoder = iconv.getDecoder(encoding);
-    const file = createReadStream(path, {highWaterMark: CHUNK_BYTES});
-    for await (const bytes of file) {
-        yield decoder.write(bytes);
-        onRead(file.bytesRead);
-    }
-    yield decoder.end() ?? '';
-}
-
 /** Tells the format by the content, since downloads are named in every way. */
 export async function openFile(path: string, {columns = {}, encoding, onRead}: ReadOptions): Promise<SourceFile> {
     if (/\.(pbf|osm\.(gz|bz2))$/i.test(path)) {
@@ -79,16 +61,19 @@ export async function openFile(path: string, {columns = {}, encoding, onRead}: R
         throw new UnreadableFile('The file is empty.');
     }
 
-    const head = await buffer(createReadStream(path, {end: OPENING_BYTES - 1}));
-    const opening = iconv.decode(head, encoding ?? detectEncoding(head));
-    const textJudgedBy = (sample: Buffer) =>
-        decode(path, encoding ?? detectEncoding(sample), bytes => onRead?.(bytes, stats.size));
+    const charset = encoding ?? chardet.detect(await readFile(path), DETECTION).encoding;
+    if (!charset) {
+        throw new UnreadableFile('This file is not text. Unpack an archive first, or save a workbook as CSV.');
+    }
+    const decode = (bytes: Readable) => pipeline(bytes, iconv.decodeStream(charset), noop);
+    const opening = await text(decode(createReadStream(path, {end: OPENING_BYTES - 1})));
     if (/^\s*</.test(opening)) {
         const notData = 'This is a web page or XML, which a failed download often leaves. Use JSON, GeoJSON or CSV.';
         throw new UnreadableFile(/<osm\b/.test(opening) ? osmiumAdvice(path) : notData);
     }
-    // A table is judged whole, since its only accent may be in the last row.
+    const file = createReadStream(path, {highWaterMark: CHUNK_BYTES});
+    file.on('data', () => onRead?.(file.bytesRead, stats.size));
     return /^\s*(\{|\[\s*[{\]])/.test(opening)
-        ? {source: OSM_SOURCE, records: readOsmJson(textJudgedBy(head))}
-        : {source: tableSource(path), records: readTable(textJudgedBy(await readFile(path)), opening, columns)};
+        ? {source: OSM_SOURCE, records: readOsmJson(decode(file))}
+        : {source: tableSource(path), records: readTable(decode(file), opening, columns)};
 }
