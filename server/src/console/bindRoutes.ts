@@ -11,7 +11,7 @@ import type {Exchange} from '../platform/http/endpoints';
 import {defineLimit} from '../platform/rateLimit';
 import {leaveWantedPage} from './cookies';
 import {keepDraft, takeDraft} from './drafts';
-import {requireFormToken, sessionEnded} from './formTokens';
+import {FOREIGN_FORM, requireFormToken, sessionEnded} from './formTokens';
 import {valuesOf} from './parsers/values';
 import {SIGN_IN_AGAIN_PATH, SIGN_IN_PATH, SIGN_OUT_PATH} from './paths';
 import {sendProblem, sendReply} from './replies';
@@ -77,7 +77,7 @@ async function submit(
         await sendReply(requestContext, await act(requestContext));
     } catch (error) {
         const refusal = asRefusal(error);
-        if (refusal.code === 'FORBIDDEN') {
+        if (refusal === FOREIGN_FORM) {
             throw refusal;
         }
         await sendReply(requestContext, await show(requestContext), refusal);

@@ -46,6 +46,12 @@ export async function authorOfForm(context: Context, request: Request): Promise<
     return verified?.payload.sub;
 }
 
+/** It may come from another site, so what it holds is never drawn. */
+export const FOREIGN_FORM = new Refusal(
+    'FORBIDDEN',
+    'This form is out of date, so nothing was changed. Open its page again.',
+);
+
 /** Shown above a form that is given back to its author. */
 export function sessionEnded(): Refusal {
     return new Refusal('CONFLICT', 'Your session had ended, so that didn’t go through. Press the button again.');
@@ -53,8 +59,6 @@ export function sessionEnded(): Refusal {
 
 export async function requireFormToken({context, exchange: {request}, actor}: RequestContext): Promise<void> {
     if (!csrf(context).validateRequest(request)) {
-        throw (await authorOfForm(context, request)) === actor.email
-            ? sessionEnded()
-            : new Refusal('FORBIDDEN', 'This form is out of date, so nothing was changed. Open its page again.');
+        throw (await authorOfForm(context, request)) === actor.email ? sessionEnded() : FOREIGN_FORM;
     }
 }

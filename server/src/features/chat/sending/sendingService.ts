@@ -44,8 +44,7 @@ function authorise(draft: Draft, facts: DraftFacts, cards: Cards): Refusal | Pic
         return threadNotFound();
     }
     if (side === 'a' ? blockedByA : blockedByB) {
-        // The console takes FORBIDDEN for a page that may not be shown, and would drop the reply that was typed.
-        return new Refusal(draft.asPlace ? 'CONFLICT' : 'FORBIDDEN', 'Unblock them to send a message.');
+        return new Refusal('FORBIDDEN', 'Unblock them to send a message.');
     }
     if (isClosed(facts)) {
         return new Refusal('TIER_REQUIRED', 'This place no longer takes messages.');
