@@ -2,6 +2,7 @@ import type {Feature} from '../../platform/feature';
 import {refreshPhotoEntries} from './feed/entryQueries';
 import {personalData} from './personalData';
 import {deletePosts} from './posts/postingService';
+import {forgetCancelledPosts} from './posts/scheduleService';
 import {adReports, postReports} from './reportTargets';
 import {handlers} from './routes';
 
@@ -22,6 +23,7 @@ export type {PostRow} from './tables';
 
 export const happening: Feature = {
     handlers,
+    jobs: [forgetCancelledPosts],
     hooks: {
         ownerRemoved: (_context, trx, restaurantId) => deletePosts(trx, {restaurantId}),
         placePhotosChanged: refreshPhotoEntries,

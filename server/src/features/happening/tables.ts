@@ -44,7 +44,7 @@ export interface SponsoredCardRow extends SponsoredCardForm {
 declare module 'knex/types/tables' {
     interface Tables {
         posts: Table<PostRow>;
-        cancelledPosts: Table<{id: string}>;
+        cancelledPosts: Table<Pick<PostRow, 'id' | 'lastDate'>>;
         feedEntries: Table<FeedEntryRow>;
         sponsoredCards: Table<SponsoredCardRow>;
     }

@@ -139,8 +139,8 @@ export async function deletePosts(trx: Knex.Transaction, which: {id: string} | {
 
 /** Removes the post with all its dates, at any tier. */
 export function cancelPost(context: Context, owner: Owner, {id}: {id: string}): Promise<void> {
-    return changePost(context, owner, id, async trx => {
+    return changePost(context, owner, id, async (trx, _place, {lastDate}) => {
         await deletePosts(trx, {id});
-        await trx('cancelledPosts').insert({id});
+        await trx('cancelledPosts').insert({id, lastDate});
     });
 }

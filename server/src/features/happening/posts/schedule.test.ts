@@ -7,6 +7,7 @@ import {startTestServer} from '../../../../test/server';
 import {deleteAccount} from '../../accounts/personalData/deletionService';
 import {postReports} from '../reportTargets';
 import {cancelPost, deletePosts, editPost, setDateSkipped} from './postingService';
+import {forgetCancelledPosts} from './scheduleService';
 
 const QUIZ = {kind: 'event', title: 'Quiz night', date: '2027-03-05', startTime: '19:00'};
 
@@ -49,4 +50,18 @@ test('a post that is out of sight, or went with its owner, doesn’t pass for ca
         await hide(post, venue);
         assert.equal(await scheduleOf(post.id), null);
     }
+});
+
+test('a cancellation is remembered until a week after the post’s last date', async t => {
+    t.after(() => server.clock.set('2027-03-01T15:00:00Z'));
+    const place = await addPremiumPlace(server);
+    const {id} = await addPost(server, place, {...QUIZ, repeatsUntil: '2027-03-19'});
+    await cancelPost(context, place.owner, {id});
+    const scheduleOn = async day => {
+        server.clock.set(`${day}T12:00:00Z`);
+        await forgetCancelledPosts.run(context);
+        return scheduleOf(id);
+    };
+    assert.deepEqual(await scheduleOn('2027-03-25'), {weekly: false, starts: []});
+    assert.equal(await scheduleOn('2027-03-28'), null);
 });

@@ -2,6 +2,8 @@ import type {InputOf, OutputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../../platform/context';
 import {isoText} from '../../../platform/database/isoText';
 import {runPrepared} from '../../../platform/database/preparedReads';
+import type {Job} from '../../../platform/jobs/queue';
+import {fromNow} from '../../../platform/time/fromNow';
 import {POST_IS_SHOWN, TIER_VALUES} from '../feed/shownQueries';
 
 const SCHEDULE = `
@@ -25,3 +27,14 @@ export async function getPostSchedule(
     const [post] = await runPrepared<OutputOf<'getPostSchedule'>>(context, SCHEDULE, {id, ...TIER_VALUES});
     return post ?? {schedule: null};
 }
+
+/** Phones ask only about calendar entries that are still to come. A week covers every time zone and late night. */
+export const forgetCancelledPosts: Job = {
+    name: 'forget_cancelled_posts',
+    schedule: '40 4 * * *',
+    run: context =>
+        context
+            .db('cancelledPosts')
+            .where('lastDate', '<', fromNow(context, {weeks: -1}))
+            .delete(),
+};
