@@ -6,6 +6,7 @@ import {readDatabaseUrl} from '../platform/settings';
 import {runCommand} from '../runCommand';
 import {importCommand} from './importCommand';
 import {moderatorCommand} from './moderatorCommand';
+import {reindexCommand} from './reindexCommand';
 
 /** Opens and migrates the database for the length of `work`. */
 export type WithDatabase = <T>(work: (db: Knex) => Promise<T>) => Promise<T>;
@@ -24,5 +25,6 @@ await runCommand(environment => {
     return new Command('npm run admin --')
         .addCommand(importCommand(withDatabase))
         .addCommand(moderatorCommand(withDatabase))
+        .addCommand(reindexCommand(withDatabase))
         .parseAsync();
 });

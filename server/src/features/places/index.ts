@@ -3,6 +3,7 @@ import {keepAreaWithLivePlaces} from './editing/editRules';
 import {personalData} from './personalData';
 import {placeReportTarget} from './reportTarget';
 import {handlers} from './routes';
+import {rebuildIfOutdated, rebuildOutdatedRows} from './searchRow/reindexService';
 
 export {CARD_COLUMNS, cardsByIds, schedulesByIds, toPlaceCard, type CardRow} from './cards/cardQueries';
 export {readSchedule} from './cards/openStates';
@@ -47,6 +48,7 @@ export {
 export {getPlace} from './placeService';
 export {copyOfPlace} from './reportTarget';
 export {cellsCovering} from './searchRow/cells';
+export {reindex} from './searchRow/reindexService';
 export {refreshSearchRows} from './searchRow/searchRowQueries';
 export {sphereBounds, spherePoint} from './searchRow/sphere';
 export {amenityTag, characterTags, cuisineTag, priceTag, ratingTagsFrom} from './searchRow/tags';
@@ -54,6 +56,8 @@ export type {PlaceRow, StoredCard} from './tables';
 
 export const places: Feature = {
     handlers,
+    start: rebuildIfOutdated,
+    jobs: [rebuildOutdatedRows],
     hooks: {areaChanged: keepAreaWithLivePlaces},
     personalData,
     reportTargets: {place: placeReportTarget},

@@ -41,6 +41,7 @@ export interface StoredCard {
 /** All that a search reads of one live place. */
 export interface SearchRow extends StoredCard {
     id: string;
+    version: number;
     lat: number;
     lng: number;
     ratingAvg: number;

@@ -13,6 +13,9 @@ import {searchableName} from './searchableName';
 import {spherePoint} from './sphere';
 import {tagsOf} from './tags';
 
+/** Raise it with any change to what `toSearchRow` gives. Servers then rebuild the older rows while they serve. */
+export const SEARCH_ROW_VERSION = 1;
+
 const PLACES_PER_BATCH = 10_000;
 const NEIGHBOURS_PER_GROUP = 16;
 
@@ -23,6 +26,7 @@ function toSearchRow(place: Source): SearchRow {
     const spans = weekSpans(place.hours);
     return {
         id,
+        version: SEARCH_ROW_VERSION,
         lat,
         lng,
         ratingAvg,
