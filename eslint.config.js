@@ -1,13 +1,13 @@
 const reactNative = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
 const app = require('./eslint/app');
+const server = require('./eslint/server');
 
 const TOOLING = ['./dev', './test', './bench', './server/test'];
 
 // Which folder may not import which: doc/architecture.md gives the reasons.
 const zones = [
     {target: './contract', from: ['./server', './src', ...TOOLING]},
-    {target: ['./server/src', './server/migrations'], from: ['./src', ...TOOLING]},
     {target: './dev', from: ['./src/native', './test', './bench', './server/test']},
 ];
 
@@ -43,9 +43,5 @@ module.exports = [
         rules: forbidPackages('^(?!\\.|yup$|luxon$)', 'The contract runs everywhere, so it uses only yup and luxon.'),
     },
     ...app,
-    {
-        files: ['server/**/*.{ts,tsx}'],
-        ignores: TESTS,
-        rules: forbidPackages('^(@?react-native|expo)', 'The server installs without React Native.'),
-    },
+    ...server,
 ];

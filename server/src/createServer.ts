@@ -1,6 +1,3 @@
-import type {IncomingMessage} from 'node:http';
-import type {Duplex} from 'node:stream';
-import type {Express} from 'express';
 import {consoleFeature} from './console';
 import {features} from './features';
 import {builtIns} from './platform/builtIns';
@@ -11,15 +8,8 @@ import {startJobs} from './platform/jobs/queue';
 import {serveMetrics} from './platform/monitoring/metrics';
 import {bus} from './platform/realtime/events';
 import {upgradeToSocket} from './platform/realtime/socket/upgrade';
+import type {Server} from './platform/server';
 import {web} from './web';
-
-export interface Server {
-    context: Context;
-    app: Express;
-    upgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void;
-    /** Ends sockets, jobs and listeners. The database stays open for whoever handed it in. */
-    close(): Promise<void>;
-}
 
 /** Migrates, then builds the whole server. Production, the preview and the tests all start here. */
 export async function createServer(parts: ServerParts): Promise<Server> {

@@ -1,6 +1,6 @@
 import {once} from 'node:events';
 import {createServer as createHttpServer} from 'node:http';
-import type {Server} from '../../createServer';
+import type {Server} from '../server';
 import {exchangeClassesFor} from './exchangeClasses';
 
 // Longer than the minute for which proxies keep a connection, so that they never reuse one as it closes.
