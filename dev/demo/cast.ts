@@ -33,7 +33,7 @@ export async function seedCast(context: Context): Promise<Cast> {
         const {id} = await createUser(context, db, {email, displayName, birthDate: '1992-04-18'});
         await openSession(context, db, id);
         const session = await db('sessions').where({userId: id}).first('id');
-        return {id, sessionId: session.id, email, displayName};
+        return {id, sessionId: session!.id, email, displayName};
     }
     function addExtra(index: number): Promise<DemoPerson> {
         const names = [FIRST_NAMES[index % FIRST_NAMES.length], LAST_NAMES[(index * 7) % LAST_NAMES.length]];

@@ -32,7 +32,7 @@ export function demoMenus({db}: Context): Router {
     return Router().get('/menus/:id', async (request, response, next) => {
         const place = await db('restaurants').whereRaw('id::text = ?', [request.params.id]).first();
         const kitchen = Object.values(KITCHENS).find(({cuisines}) => cuisines[0] === place?.cuisines[0]);
-        if (!kitchen) {
+        if (!place || !kitchen) {
             return next();
         }
         sendPage(
@@ -44,10 +44,10 @@ export function demoMenus({db}: Context): Router {
                     <Course
                         title="From the kitchen"
                         dishes={kitchen.dishes.map(startCase)}
-                        fromPrice={4 + 5 * place.priceLevel}
+                        fromPrice={4 + 5 * (place.priceLevel ?? 0)}
                     />
                     {Object.entries(EXTRAS).map(([title, dishes]) => (
-                        <Course key={title} title={title} dishes={dishes} fromPrice={2 + place.priceLevel} />
+                        <Course key={title} title={title} dishes={dishes} fromPrice={2 + (place.priceLevel ?? 0)} />
                     ))}
                 </main>
             </Document>,

@@ -15,12 +15,12 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
     const mara = await actorAt(db, TEST_LOGINS.mara.email);
     const {id: placeId} = await placeNamed(db, KNOWN_PLACES.nightOwl.name);
     const unclaimed = await placeNamed(db, KNOWN_PLACES.corner.name);
-    const {id: photoId} = await db('photos')
+    const {id: photoId} = (await db('photos')
         .where({restaurantId: placeId, state: 'approved'})
         .orderBy('createdAt', 'desc')
-        .first('id');
-    const {id: planId} = await db('plans').where({organiserId: alex.id}).first('id');
-    const {conversationId} = await db('messages').where({senderId: mara.id}).first('conversationId');
+        .first('id'))!;
+    const {id: planId} = (await db('plans').where({organiserId: alex.id}).first('id'))!;
+    const {conversationId} = (await db('messages').where({senderId: mara.id}).first('conversationId'))!;
     const {code} = await getMyInvite(context, await actorAt(db, TEST_LOGINS.priya.email));
     const date = DateTime.fromJSDate(clock.now()).plus({days: 2}).toFormat('yyyy-MM-dd');
 

@@ -20,10 +20,10 @@ export async function addPremiumPlace(server: Server, fields: Partial<NewPlaceRo
 /** The same, alone in a new area, whose name is `area`. */
 export async function addLonePremiumPlace(server: Server, point = TOWN_CENTER) {
     const {id, name} = await addArea(server, {name: randomUUID(), bbox: boxAround(point, 1, 1)});
-    return {area: name, venue: await addPremiumPlace(server, {...point, areaId: id})};
+    return {area: name, premiumPlace: await addPremiumPlace(server, {...point, areaId: id})};
 }
 
-/** Unless told otherwise, a special for all of the venue's today. The place needs an owner and the Premium tier. */
+/** Unless told otherwise, a special for all of the place's today. The place needs an owner and the Premium tier. */
 export function addPost({context}: Server, place: PlaceRow, fields: Partial<PostForm> = {}) {
     const {date} = localDay(place.timeZone, context.clock.now());
     const post = {restaurantId: place.id, kind: 'special', title: '$2 tacos', date, ...fields} as const;

@@ -23,7 +23,7 @@ export async function addPerson(
         birthDate: ONBOARDING.birthDate,
     });
     const [session] = await context.db('sessions').insert({userId: id, createdAt}, ['id']);
-    const actor = {id, sessionId: session.id as string};
+    const actor = {id, sessionId: session!.id};
     const accessToken = () => signAccessToken(context, actor);
     return {id, email, displayName, actor, accessToken, ...createClient(url, accessToken)};
 }

@@ -8,6 +8,7 @@ import {
     type NewPlaceRow,
     type PlaceChanges,
 } from '../src/features/places/editing/editQueries';
+import {requirePlace} from '../src/features/places/placeQueries';
 import type {PlaceRow} from '../src/features/places/tables';
 import type {Context} from '../src/platform/context';
 import {advisoryLock} from '../src/platform/database/advisoryLock';
@@ -49,7 +50,7 @@ export function addPlaces({context}: Server, given: Partial<NewPlaceRow>[]) {
 /** Adds one, and gives its row. */
 export async function addPlace(server: Server, place: Partial<NewPlaceRow> = {}): Promise<PlaceRow> {
     const [id] = await addPlaces(server, [place]);
-    return server.context.db('restaurants').where({id}).first();
+    return requirePlace(server.context.db, {id});
 }
 
 export function changePlace({context}: Server, id: string, changes: PlaceChanges) {

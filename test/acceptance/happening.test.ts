@@ -43,15 +43,15 @@ test('check 10: an event reaches the calendar once, at the venue’s time, from 
 }) => {
     server.clock.set('2027-01-16T00:30:00Z');
     await addArea(server, LOS_ANGELES);
-    const venue = await addPremiumPlace(server, {...DOWNTOWN, name: 'Forno Nove', address: '9 Alder St'});
-    await addPost(server, venue, {
+    const premiumPlace = await addPremiumPlace(server, {...DOWNTOWN, name: 'Forno Nove', address: '9 Alder St'});
+    await addPost(server, premiumPlace, {
         kind: 'event',
         title: 'Jazz trio',
         date: '2027-01-15',
         startTime: '19:00',
         endTime: '22:00',
     });
-    await addPost(server, venue, {title: 'Two pies', date: '2027-01-15'});
+    await addPost(server, premiumPlace, {title: 'Two pies', date: '2027-01-15'});
     const phone = await openPhone(await addPerson(server), {
         timezoneId: 'Pacific/Honolulu',
         device: {position: DOWNTOWN},

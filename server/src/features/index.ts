@@ -7,6 +7,7 @@ import {claims} from './claims';
 import {consoleAccess} from './consoleAccess';
 import {friends} from './friends';
 import {happening} from './happening';
+import {imports} from './imports';
 import {lists} from './lists';
 import {moderation} from './moderation';
 import {notifications} from './notifications';
@@ -28,6 +29,7 @@ export const features: Feature[] = [
     consoleAccess,
     friends,
     happening,
+    imports,
     lists,
     moderation,
     notifications,

@@ -177,7 +177,7 @@ describe('the console', () => {
             if (/:placeId.*:id/.test(path)) {
                 const {admitted, reply} = await attempt(
                     cast.rival,
-                    url.replace(cast.ana.venue.id, cast.rival.venue.id),
+                    url.replace(cast.ana.premiumPlace.id, cast.rival.premiumPlace.id),
                 );
                 assert.ok(!admitted || method === 'POST', 'The rival opened it through their own place');
                 assertKeepsSecrets('rival', reply);

@@ -15,7 +15,8 @@ export async function consoleCalls(fixture: Fixture) {
         .map(route => {
             const [allowed, id] = rules[route.path];
             const url =
-                fixture.server.url + route.path.replace(':placeId', fixture.cast.ana.venue.id).replace(':id', id);
+                fixture.server.url +
+                route.path.replace(':placeId', fixture.cast.ana.premiumPlace.id).replace(':id', id);
             return {...route, allowed, url, visitor: fixture.cast[allowed[0]]};
         });
     const pages = calls.filter(({method}) => method === 'GET');

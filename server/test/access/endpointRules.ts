@@ -17,7 +17,7 @@ export type Rule = [allowed: string[], input?: object];
 export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
     const {ana, friend, blocked, stranger} = fixture.cast;
     const {places, addition, jpeg, photos, thread, enquiry, incoming, outgoing, plan} = fixture;
-    const [venue, atVenue] = [{id: ana.venue.id}, {restaurantId: ana.venue.id}];
+    const [premiumPlace, atVenue] = [{id: ana.premiumPlace.id}, {restaurantId: ana.premiumPlace.id}];
     const [unlisted, atUnlisted] = [{id: addition.id}, {restaurantId: addition.id}];
     const onBallot = {id: plan.id, restaurantId: places[0].id};
     const invite = {code: fixture.invite.code};
@@ -26,7 +26,7 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
     const rating = {stars: 3, text: 'Telltale opinion'};
     const claim = {...CLAIM, businessEmail: 'desk@sevenish.test'};
     const filters = {openNow: true, openAt: '2027-01-16T01:00:00Z', minRating: 3, price: [2], cuisine: ['pizza'], amenities: ['wifi']};
-    const aboutPlace = (input = {}) => [[SIGNED_IN, {...venue, ...input}], [[], {...unlisted, ...input}]];
+    const aboutPlace = (input = {}) => [[SIGNED_IN, {...premiumPlace, ...input}], [[], {...unlisted, ...input}]];
     const inThread = (input = {}) => [[ANA_AND_FRIEND, {id: thread.id, ...input}], [[], {id: enquiry.id, ...input}]];
 
     return {
@@ -43,18 +43,18 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
 
         listAreas:            [[SIGNED_IN], [SIGNED_IN, {bbox: TOWN.bbox}]],
         searchRestaurants:    [[SIGNED_IN, {bbox: TOWN.bbox}], [SIGNED_IN, {bbox: TOWN.bbox, q: 'Telltale', ...filters}]],
-        getRestaurant:        [[SIGNED_IN, venue], [ANA, unlisted]],
+        getRestaurant:        [[SIGNED_IN, premiumPlace], [ANA, unlisted]],
         addRestaurant:        [[SIGNED_IN, {...NEW_PLACE, name: 'Telltale Grill', hours: everyDay('09:00', '17:00')}]],
         suggestAddresses:     [[SIGNED_IN, {q: 'Telltale', bbox: TOWN.bbox}]],
         listNamesakes:        [[SIGNED_IN, {name: 'Zest', ...TOWN_CENTER}], [SIGNED_IN, {...NEW_PLACE, name: addition.name}]],
         listMyAdditions:      [[SIGNED_IN]],
         getMyStats:           [[SIGNED_IN]],
-        claimRestaurant:      [[SIGNED_IN, {...places[0], ...claim}], [[], {...venue, ...claim}], [[], {...unlisted, ...claim}]],
+        claimRestaurant:      [[SIGNED_IN, {...places[0], ...claim}], [[], {...premiumPlace, ...claim}], [[], {...unlisted, ...claim}]],
         getClaimStanding:     aboutPlace(),
         getSurvey:            aboutPlace(),
         answerSurvey:         aboutPlace({surveyId: fixture.survey.id, answers: [0, 1, 0]}),
         rateRestaurant:       aboutPlace(rating),
-        removeRating:         [[SIGNED_IN, venue]],
+        removeRating:         [[SIGNED_IN, premiumPlace]],
         getRatingSummary:     aboutPlace(),
         listRatings:          aboutPlace(),
         savePlace:            [[SIGNED_IN, atVenue], [[], atUnlisted]],
@@ -109,11 +109,11 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
         listComingPosts:      aboutPlace(),
         getPostSchedule:      [[SIGNED_IN, {id: fixture.post.id}]],
 
-        getPlanCandidates:    [[SIGNED_IN, {date: '2027-01-15', time: '19:00', restaurantIds: [venue.id, addition.id], withSaved: true}]],
+        getPlanCandidates:    [[SIGNED_IN, {date: '2027-01-15', time: '19:00', restaurantIds: [premiumPlace.id, addition.id], withSaved: true}]],
         createPlan:           [
             [ANA, planOf(fixture.server, places, [friend], {clientId})],
             [['friend'], planOf(fixture.server, places, [ana])],
-            [[], planOf(fixture.server, [venue, unlisted], [friend])],
+            [[], planOf(fixture.server, [premiumPlace, unlisted], [friend])],
         ],
         listPlans:            [[SIGNED_IN]],
         getPlan:              [[ANA_AND_FRIEND, plan]],

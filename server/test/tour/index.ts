@@ -29,7 +29,7 @@ export async function replyText(response: Response): Promise<string> {
     return text;
 }
 
-async function browse({call, venue: {id}}: Tour) {
+async function browse({call, premiumPlace: {id}}: Tour) {
     const bbox = nearbySearchBox(TOWN_CENTER);
     const area = TOWN.name;
     const reads = {
@@ -59,7 +59,7 @@ async function browse({call, venue: {id}}: Tour) {
     await call('getPostSchedule', {id: (await call('listComingPosts', {id})).items[0]!.id});
 }
 
-async function contribute({server, call, venue: {id}, photo}: Tour) {
+async function contribute({server, call, premiumPlace: {id}, photo}: Tour) {
     await call('rateRestaurant', {id, stars: 4, text: 'Good for groups'});
     await call('removeRating', {id});
     await call('savePlace', {restaurantId: id});
@@ -106,7 +106,7 @@ async function chat({server, call, ben, regularIds}: Tour) {
     await call('setPushToken', {token: randomUUID(), platform: 'ios'});
 }
 
-async function plan({server, call, ben, venue, placeIds}: Tour) {
+async function plan({server, call, ben, premiumPlace, placeIds}: Tour) {
     const restaurantIds = placeIds.slice(0, 3);
     const date = fromNow(server.context, {days: 2}).toISOString().slice(0, 10);
     await call('getPlanCandidates', {date, time: '19:00', restaurantIds, withSaved: true});
@@ -114,7 +114,7 @@ async function plan({server, call, ben, venue, placeIds}: Tour) {
     const [first, second, third] = restaurantIds.map(restaurantId => ({id, restaurantId}));
     await ben.call('leavePlan', {id});
     await call('inviteToPlan', {id, friendIds: [ben.id]});
-    await call('suggestPlanPlace', {id, restaurantId: venue.id});
+    await call('suggestPlanPlace', {id, restaurantId: premiumPlace.id});
     await call('removePlanPlace', third);
     await call('voteInPlan', {...first, vote: 'yes'});
     await ben.call('voteInPlan', {...second, vote: 'fine'});
@@ -123,7 +123,7 @@ async function plan({server, call, ben, venue, placeIds}: Tour) {
     await guest.join('Gus');
     await call('getPlan', {id});
     await call('listPlans');
-    const gus = await server.context.db('planVoters').where({planId: id, userId: null}).first('id');
+    const gus = (await server.context.db('planVoters').where({planId: id, userId: null}).first('id'))!;
     await call('removePlanGuest', {id, guestId: gus.id});
     await call('revokeGuestLink', {id});
 
@@ -133,13 +133,13 @@ async function plan({server, call, ben, venue, placeIds}: Tour) {
     await call('leavePlan', {id});
 }
 
-async function part({server, call, ben, venue}: Tour) {
+async function part({server, call, ben, premiumPlace}: Tour) {
     await call('removeFriend', {userId: ben.id});
     await call('blockPerson', {userId: ben.id});
-    await call('blockVenue', {restaurantId: venue.id});
+    await call('blockVenue', {restaurantId: premiumPlace.id});
     await call('listBlocks');
     await call('unblockPerson', {userId: ben.id});
-    await call('unblockVenue', {restaurantId: venue.id});
+    await call('unblockVenue', {restaurantId: premiumPlace.id});
 
     const {refreshToken} = await call('startSession', {idToken: await walkSignIn(server, newAddress()), ...ONBOARDING});
     await call('refreshSession', {refreshToken});

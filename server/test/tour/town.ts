@@ -12,21 +12,21 @@ export type TouredServer = Pick<TestServer, 'context' | 'url' | 'inbox'>;
 export async function addTown(server: TouredServer, regularIds: string[]) {
     const {context} = server;
     const hours = everyDay('00:00', '00:00');
-    const venue = await addPremiumPlace(server, {hours, address: '1 Alder Street'});
+    const premiumPlace = await addPremiumPlace(server, {hours, address: '1 Alder Street'});
     const questions = ['Food?', 'Service?', 'Room?'].map(prompt => ({prompt, choices: ['Good', 'Poor']}));
-    await saveSurvey(context, venue.owner, venue.id, questions);
-    await addPost(server, venue);
-    await addSponsoredCard(server, venue);
+    await saveSurvey(context, premiumPlace.owner, premiumPlace.id, questions);
+    await addPost(server, premiumPlace);
+    await addSponsoredCard(server, premiumPlace);
     await addOutings(
         context.db,
-        regularIds.map((id): Outing => [id, venue.owner.id, venue.id]),
+        regularIds.map((id): Outing => [id, premiumPlace.owner.id, premiumPlace.id]),
         context.clock.now(),
     );
     const placeIds = await addPlaces(
         server,
         range(regularIds.length).map(n => ({name: `Kitchen ${n}`, ...metersNorth(20 * n), hours})),
     );
-    return {server, venue, placeIds, regularIds, photo: await cameraPhoto({width: 2048, height: 1536})};
+    return {server, premiumPlace, placeIds, regularIds, photo: await cameraPhoto({width: 2048, height: 1536})};
 }
 
 export type Town = Awaited<ReturnType<typeof addTown>>;

@@ -32,7 +32,8 @@ export function formatTally(tally: Tally): string {
 function nameMealDay(meal: DateTime, now: DateTime): string {
     const daysAway = meal.startOf('day').diff(now.startOf('day'), 'days').days;
     const isTonight = daysAway === 0 && meal.hour >= EVENING_HOUR;
-    return isTonight ? 'Tonight' : (nearDayLabel(daysAway) ?? meal.toFormat('ccc, MMM d'));
+    const nearDay = daysAway >= 0 ? nearDayLabel(daysAway) : undefined;
+    return isTonight ? 'Tonight' : (nearDay ?? meal.toFormat('ccc, MMM d'));
 }
 
 /** "Tonight, 7:15 PM", by the places' clock wherever the reader is. */

@@ -11,14 +11,14 @@ after(server.stop);
 const textsOf = ({page}, selector) => page.querySelectorAll(selector).map(({text}) => text);
 
 async function openThread() {
-    const venue = await signInOwner(server);
+    const premiumPlace = await signInOwner(server);
     const guest = await addPerson(server, 'Gus Guest');
-    const {id} = await guest.call('startConversation', {restaurantId: venue.place.id});
+    const {id} = await guest.call('startConversation', {restaurantId: premiumPlace.place.id});
     const phone = await connectAs(server, guest);
     await phone.say(id, 'A table for eight?');
     const insult = await phone.say(id, 'You fools');
-    await venue.browser.open(venue.at('inbox', id));
-    return {...venue, guest, id, phone, insult};
+    await premiumPlace.browser.open(premiumPlace.at('inbox', id));
+    return {...premiumPlace, guest, id, phone, insult};
 }
 
 test('an owner reports one message, which is all that the moderators see, and they remove it', async () => {

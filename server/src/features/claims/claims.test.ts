@@ -7,7 +7,7 @@ import {decideClaim, listPendingClaims} from './reviewService';
 
 const server = await startTestServer();
 after(() => server.stop());
-const {context, db} = server;
+const {context} = server;
 
 async function fixture() {
     const [ana, ben] = [await addPerson(server), await addPerson(server)];

@@ -6,5 +6,4 @@ export {importFile} from './importService';
 export {describeReport} from './report';
 export {UnreadableFile} from './sourceRecord';
 
-/** Runs from the admin command, so it adds nothing to a running server. */
 export const imports: Feature = {};

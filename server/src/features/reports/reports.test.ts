@@ -12,7 +12,7 @@ import {listDecidedReports, listOpenReports, readReportedPhoto} from './queueSer
 
 const server = await startTestServer();
 after(() => server.stop());
-const {context, db} = server;
+const {context} = server;
 
 async function fixture() {
     const [ana, ben] = [await addPerson(server, 'Ana'), await addPerson(server, 'Ben')];

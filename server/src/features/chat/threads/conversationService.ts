@@ -124,9 +124,9 @@ const OWN_SIDE =
 export async function listMessages(
     context: Context,
     actor: Actor,
-    {id, ...paging}: InputOf<'listMessages'>,
+    {id: conversationId, ...paging}: InputOf<'listMessages'>,
 ): Promise<Page<Message>> {
-    const [side] = await runPrepared<ReadingSide>(context, OWN_SIDE, {id, userId: actor.id});
+    const [side] = await runPrepared<ReadingSide>(context, OWN_SIDE, {id: conversationId, userId: actor.id});
     if (!side) {
         throw threadNotFound();
     }

@@ -24,15 +24,15 @@ const coming = async ({id}) => (await alex.call('listComingPosts', {id})).items;
 const titles = items => items.map(item => item.title);
 
 test('an evening in Los Angeles is still today after midnight in UTC', async () => {
-    const {area, venue} = await addLonePremiumPlace(server, LOS_ANGELES);
-    await addPost(server, venue, {kind: 'event', title: 'Jazz', date: '2027-01-15', startTime: '19:00'});
-    await addPost(server, venue, {title: 'Tacos', date: '2027-01-15'});
+    const {area, premiumPlace} = await addLonePremiumPlace(server, LOS_ANGELES);
+    await addPost(server, premiumPlace, {kind: 'event', title: 'Jazz', date: '2027-01-15', startTime: '19:00'});
+    await addPost(server, premiumPlace, {title: 'Tacos', date: '2027-01-15'});
     server.clock.set('2027-01-16T00:30:00Z');
 
     const [event] = await feed(area);
     assert.deepEqual(
         [event.date, event.startTime, event.startsAt, event.endsAt, event.areaName, event.place.name],
-        ['2027-01-15', '19:00', '2027-01-16T03:00:00.000Z', null, area, venue.name],
+        ['2027-01-15', '19:00', '2027-01-16T03:00:00.000Z', null, area, premiumPlace.name],
     );
     const {today, markedDays, tonight} = await overview(area);
     assert.deepEqual(today, {date: '2027-01-15', endsAt: '2027-01-16T08:00:00.000Z'});
@@ -40,8 +40,8 @@ test('an evening in Los Angeles is still today after midnight in UTC', async () 
 });
 
 test('a weekly post keeps its wall-clock time when the clocks change', async () => {
-    const {area, venue} = await addLonePremiumPlace(server);
-    await addPost(server, venue, {
+    const {area, premiumPlace} = await addLonePremiumPlace(server);
+    await addPost(server, premiumPlace, {
         date: '2027-03-09',
         startTime: '19:00',
         endTime: '01:00',
@@ -57,23 +57,23 @@ test('a weekly post keeps its wall-clock time when the clocks change', async () 
     );
     server.clock.set('2027-03-10T05:59:00Z');
     assert.deepEqual(
-        (await coming(venue)).map(post => post.date),
+        (await coming(premiumPlace)).map(post => post.date),
         ['2027-03-09'],
     );
     server.clock.set('2027-03-10T06:00:00Z');
     assert.deepEqual(
-        (await coming(venue)).map(post => post.date),
+        (await coming(premiumPlace)).map(post => post.date),
         ['2027-03-16'],
     );
 });
 
 test('a day runs by start time, loses what is over, and reaches past midnight', async () => {
-    const {area, venue} = await addLonePremiumPlace(server);
-    await addPost(server, venue, {title: 'Saturday', date: '2027-01-16'});
-    await addPost(server, venue, {kind: 'news', title: 'New patio'});
-    await addPost(server, venue, {title: 'Late bowls', startTime: '22:00', endTime: '02:00'});
-    await addPost(server, venue, {title: 'Lunch', startTime: '11:30', endTime: '14:00'});
-    await addPost(server, venue, {title: 'Happy hour', startTime: '16:00', endTime: '18:00'});
+    const {area, premiumPlace} = await addLonePremiumPlace(server);
+    await addPost(server, premiumPlace, {title: 'Saturday', date: '2027-01-16'});
+    await addPost(server, premiumPlace, {kind: 'news', title: 'New patio'});
+    await addPost(server, premiumPlace, {title: 'Late bowls', startTime: '22:00', endTime: '02:00'});
+    await addPost(server, premiumPlace, {title: 'Lunch', startTime: '11:30', endTime: '14:00'});
+    await addPost(server, premiumPlace, {title: 'Happy hour', startTime: '16:00', endTime: '18:00'});
     const wholeDay = ['Lunch', 'Happy hour', 'Late bowls', 'New patio'];
     const tonight = async () => titles((await overview(area)).tonight);
 
@@ -87,8 +87,10 @@ test('a day runs by start time, loses what is over, and reaches past midnight', 
 });
 
 test('a venue in another zone than its area keeps its own evening', async () => {
-    const {area, venue} = await addLonePremiumPlace(server);
-    await addPost(server, await addPremiumPlace(server, {...CHICAGO, areaId: venue.areaId}), {title: 'Deep dish'});
+    const {area, premiumPlace} = await addLonePremiumPlace(server);
+    await addPost(server, await addPremiumPlace(server, {...CHICAGO, areaId: premiumPlace.areaId}), {
+        title: 'Deep dish',
+    });
     server.clock.set('2027-01-15T23:30-06:00');
 
     assert.deepEqual(titles(await feed(area)), ['Deep dish']);
@@ -97,36 +99,36 @@ test('a venue in another zone than its area keeps its own evening', async () => 
 
 test('posts follow their place to another area and zone', async () => {
     const [east, west] = [await addLonePremiumPlace(server), await addLonePremiumPlace(server, LOS_ANGELES)];
-    await addPost(server, east.venue, {startTime: '19:00'});
-    await changePlace(server, east.venue.id, {...LOS_ANGELES, areaId: west.venue.areaId});
+    await addPost(server, east.premiumPlace, {startTime: '19:00'});
+    await changePlace(server, east.premiumPlace.id, {...LOS_ANGELES, areaId: west.premiumPlace.areaId});
 
     assert.deepEqual(await feed(east.area), []);
     assert.equal((await feed(west.area))[0].startsAt, '2027-01-16T03:00:00.000Z');
 });
 
 test('a downgrade or a hidden place takes posts out of every list, and deletes nothing', async () => {
-    const {area, venue} = await addLonePremiumPlace(server);
-    await addPost(server, venue);
+    const {area, premiumPlace} = await addLonePremiumPlace(server);
+    await addPost(server, premiumPlace);
     async function counts() {
         const {markedDays, tonight} = await overview(area);
         return [(await feed(area)).length, markedDays.length, tonight.length];
     }
 
-    await changePlace(server, venue.id, {tier: 'basic'});
-    assert.deepEqual([await counts(), await coming(venue)], [[0, 0, 0], []]);
-    await addSponsoredCard(server, venue);
-    await changePlace(server, venue.id, {tier: 'premium', status: 'hidden'});
+    await changePlace(server, premiumPlace.id, {tier: 'basic'});
+    assert.deepEqual([await counts(), await coming(premiumPlace)], [[0, 0, 0], []]);
+    await addSponsoredCard(server, premiumPlace);
+    await changePlace(server, premiumPlace.id, {tier: 'premium', status: 'hidden'});
     assert.deepEqual(await counts(), [0, 0, 0]);
-    assert.equal((await alex.refusal('listComingPosts', {id: venue.id})).status, 404);
-    await changePlace(server, venue.id, {status: 'live'});
+    assert.equal((await alex.refusal('listComingPosts', {id: premiumPlace.id})).status, 404);
+    await changePlace(server, premiumPlace.id, {status: 'live'});
     assert.deepEqual(await counts(), [2, 1, 1]);
 });
 
 test('approved photos make one item for a place and day, without those of blocked people', async () => {
-    const {area, venue} = await addLonePremiumPlace(server);
+    const {area, premiumPlace} = await addLonePremiumPlace(server);
     const [mara, wary] = [await addPerson(server), await addPerson(server)];
     const photo = await cameraPhoto({width: 64, height: 48});
-    const upload = () => mara.call('uploadPhoto', {restaurantId: venue.id, photo});
+    const upload = () => mara.call('uploadPhoto', {restaurantId: premiumPlace.id, photo});
     const uploads = [];
     while (uploads.length < 6) {
         uploads.push(await upload());
@@ -170,12 +172,12 @@ test('an unknown area, a bad range and a forged cursor get clear refusals', asyn
 });
 
 test('reading takes the same few statements however much there is', async () => {
-    const {area, venue} = await addLonePremiumPlace(server);
-    await Promise.all(range(10).map(() => addPost(server, venue, {repeatsUntil: '2027-06-01'})));
+    const {area, premiumPlace} = await addLonePremiumPlace(server);
+    await Promise.all(range(10).map(() => addPost(server, premiumPlace, {repeatsUntil: '2027-06-01'})));
     await feed(area);
     const count = async read => (await statementsDuring(read)).length;
     assert.deepEqual(
-        [await count(() => feed(area)), await count(() => overview(area)), await count(() => coming(venue))],
+        [await count(() => feed(area)), await count(() => overview(area)), await count(() => coming(premiumPlace))],
         [1, 2, 1],
     );
 });

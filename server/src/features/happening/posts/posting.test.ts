@@ -26,16 +26,16 @@ async function decide({id: targetId}, decision) {
 }
 
 test('an owner skips a date, edits the series, brings the date back and cancels', async () => {
-    const {area, venue} = await addLonePremiumPlace(server);
-    const {owner} = venue;
+    const {area, premiumPlace} = await addLonePremiumPlace(server);
+    const {owner} = premiumPlace;
     const weekly = {...FORM, startTime: '', endTime: '', repeatsUntil: '2027-02-04'};
-    const {id} = await addPost(server, venue, weekly);
+    const {id} = await addPost(server, premiumPlace, weekly);
 
     await setDateSkipped(context, owner, {id, date: '2027-01-22', skipped: true});
     await editPost(context, owner, {...weekly, id, title: 'Free gyoza'});
     assert.deepEqual(await shown(area), ['Free gyoza', 'Free gyoza']);
     assert.deepEqual((await alex.call('getHappeningOverview', {area})).markedDays, ['2027-01-15', '2027-01-29']);
-    assert.deepEqual((await getOwnPost(context, owner, {id, restaurantId: venue.id})).comingDates, [
+    assert.deepEqual((await getOwnPost(context, owner, {id, restaurantId: premiumPlace.id})).comingDates, [
         {date: '2027-01-15', skipped: false},
         {date: '2027-01-22', skipped: true},
         {date: '2027-01-29', skipped: false},
@@ -50,21 +50,21 @@ test('an owner skips a date, edits the series, brings the date back and cancels'
 });
 
 test('only the owner may manage posts, and writing them needs Premium', async () => {
-    const {venue} = await addLonePremiumPlace(server);
-    const input = {...FORM, ...(await addPost(server, venue)), skipped: true};
+    const {premiumPlace} = await addLonePremiumPlace(server);
+    const input = {...FORM, ...(await addPost(server, premiumPlace)), skipped: true};
     for (const service of [createPost, editPost, setDateSkipped, cancelPost, getOwnPost, listOwnPosts]) {
         await assert.rejects(service(context, alex, input), {code: 'FORBIDDEN'});
     }
 
-    await changePlace(server, venue.id, {tier: 'basic'});
+    await changePlace(server, premiumPlace.id, {tier: 'basic'});
     for (const service of [createPost, editPost, setDateSkipped]) {
-        await assert.rejects(service(context, venue.owner, input), {code: 'TIER_REQUIRED'});
+        await assert.rejects(service(context, premiumPlace.owner, input), {code: 'TIER_REQUIRED'});
     }
-    assert.equal((await listOwnPosts(context, venue.owner, {restaurantId: venue.id})).items.length, 1);
+    assert.equal((await listOwnPosts(context, premiumPlace.owner, {restaurantId: premiumPlace.id})).items.length, 1);
 });
 
 test('a refused form names its field', async () => {
-    const {venue} = await addLonePremiumPlace(server);
+    const {premiumPlace} = await addLonePremiumPlace(server);
     for (const [field, form] of [
         ['title', {title: ' '}],
         ['title', {title: 'x'.repeat(81)}],
@@ -77,40 +77,42 @@ test('a refused form names its field', async () => {
         ['repeatsUntil', {date: '2027-01-20', repeatsUntil: '2027-01-19'}],
         ['repeatsUntil', {repeatsUntil: '2999-01-01'}],
     ]) {
-        const {fields} = await addPost(server, venue, form).catch(refusal => refusal);
+        const {fields} = await addPost(server, premiumPlace, form).catch(refusal => refusal);
         assert.deepEqual(Object.keys(fields), [field], JSON.stringify(form));
     }
 });
 
 test('the limit on coming posts holds when they arrive at once', async () => {
-    const {venue} = await addLonePremiumPlace(server);
-    const outcomes = await Promise.allSettled(range(POST_LIMITS.currentPerPlace + 3).map(() => addPost(server, venue)));
+    const {premiumPlace} = await addLonePremiumPlace(server);
+    const outcomes = await Promise.allSettled(
+        range(POST_LIMITS.currentPerPlace + 3).map(() => addPost(server, premiumPlace)),
+    );
     assert.deepEqual(
         outcomes.flatMap(outcome => outcome.reason?.code ?? []),
         ['CONFLICT', 'CONFLICT', 'CONFLICT'],
     );
-    const first = await alex.call('listComingPosts', {id: venue.id});
-    const second = await alex.call('listComingPosts', {id: venue.id, cursor: first.nextCursor});
+    const first = await alex.call('listComingPosts', {id: premiumPlace.id});
+    const second = await alex.call('listComingPosts', {id: premiumPlace.id, cursor: first.nextCursor});
     assert.equal(new Set([...first.items, ...second.items].map(post => post.id)).size, POST_LIMITS.currentPerPlace);
 });
 
 test('filtered text waits for a moderator, and no edit brings back a hidden post', async () => {
-    const {area, venue} = await addLonePremiumPlace(server);
-    const post = await addPost(server, venue, {title: 'Wings', body: 'Hot as fuck'});
+    const {area, premiumPlace} = await addLonePremiumPlace(server);
+    const post = await addPost(server, premiumPlace, {title: 'Wings', body: 'Hot as fuck'});
     assert.deepEqual([post.state, await shown(area)], ['held', []]);
     await decide(post, 'dismiss');
     assert.deepEqual(await shown(area), ['Wings']);
 
     await alex.call('sendReport', {targetType: 'post', targetId: post.id, reason: 'offensive'});
     await decide(post, 'hide');
-    await assert.rejects(editPost(context, venue.owner, {...FORM, id: post.id}), {code: 'CONFLICT'});
-    await setDateSkipped(context, venue.owner, {id: post.id, date: FORM.date, skipped: false});
-    assert.deepEqual([await shown(area), (await alex.call('listComingPosts', {id: venue.id})).items], [[], []]);
+    await assert.rejects(editPost(context, premiumPlace.owner, {...FORM, id: post.id}), {code: 'CONFLICT'});
+    await setDateSkipped(context, premiumPlace.owner, {id: post.id, date: FORM.date, skipped: false});
+    assert.deepEqual([await shown(area), (await alex.call('listComingPosts', {id: premiumPlace.id})).items], [[], []]);
 });
 
 test('posts go with their author’s account', async () => {
-    const {venue} = await addLonePremiumPlace(server);
-    const {id} = await addPost(server, venue);
-    await venue.owner.call('deleteAccount');
+    const {premiumPlace} = await addLonePremiumPlace(server);
+    const {id} = await addPost(server, premiumPlace);
+    await premiumPlace.owner.call('deleteAccount');
     assert.deepEqual(await db('posts').where({id}), []);
 });

@@ -19,21 +19,24 @@ after(server.stop);
 const scheduleOf = async id => (await alex.call('getPostSchedule', {id})).schedule;
 
 test('a schedule leaves out skipped dates, and a cancelled post has none', async () => {
-    const venue = await addPremiumPlace(server);
-    const {id} = await addPost(server, venue, {...QUIZ, repeatsUntil: '2027-03-19'});
-    await setDateSkipped(context, venue.owner, {id, date: '2027-03-12', skipped: true});
+    const premiumPlace = await addPremiumPlace(server);
+    const {id} = await addPost(server, premiumPlace, {...QUIZ, repeatsUntil: '2027-03-19'});
+    await setDateSkipped(context, premiumPlace.owner, {id, date: '2027-03-12', skipped: true});
     const starts = ['2027-03-06T00:00:00.000Z', '2027-03-19T23:00:00.000Z'];
     assert.deepEqual(await scheduleOf(id), {weekly: true, starts});
-    assert.deepEqual(await scheduleOf((await addPost(server, venue, QUIZ)).id), {weekly: false, starts: [starts[0]]});
+    assert.deepEqual(await scheduleOf((await addPost(server, premiumPlace, QUIZ)).id), {
+        weekly: false,
+        starts: [starts[0]],
+    });
 
-    await cancelPost(context, venue.owner, {id});
+    await cancelPost(context, premiumPlace.owner, {id});
     assert.deepEqual(await scheduleOf(id), {weekly: false, starts: []});
 });
 
 test('an event that becomes an all-day special keeps its day', async () => {
-    const venue = await addPremiumPlace(server);
-    const {id} = await addPost(server, venue, QUIZ);
-    await editPost(context, venue.owner, {id, kind: 'special', title: 'Quiz all day', date: QUIZ.date});
+    const premiumPlace = await addPremiumPlace(server);
+    const {id} = await addPost(server, premiumPlace, QUIZ);
+    await editPost(context, premiumPlace.owner, {id, kind: 'special', title: 'Quiz all day', date: QUIZ.date});
     assert.deepEqual(await scheduleOf(id), {weekly: false, starts: ['2027-03-05T05:00:00.000Z']});
 });
 
@@ -42,12 +45,12 @@ test('a post that is out of sight, or went with its owner, doesn’t pass for ca
         post => db.transaction(trx => postReports.setHidden(context, trx, post.id, true)),
         post => changePlace(server, post.restaurantId, {tier: 'basic'}),
         post => changePlace(server, post.restaurantId, {status: 'hidden'}),
-        (_post, venue) => deleteAccount(context, venue.owner),
+        (_post, premiumPlace) => deleteAccount(context, premiumPlace.owner),
         ({restaurantId}) => db.transaction(trx => deletePosts(trx, {restaurantId})),
     ]) {
-        const venue = await addPremiumPlace(server);
-        const post = await addPost(server, venue, QUIZ);
-        await hide(post, venue);
+        const premiumPlace = await addPremiumPlace(server);
+        const post = await addPost(server, premiumPlace, QUIZ);
+        await hide(post, premiumPlace);
         assert.equal(await scheduleOf(post.id), null);
     }
 });

@@ -29,14 +29,14 @@ const headlines = async (area, viewer = alex) =>
 
 /** An area with one post on each day from tomorrow on, and that many cards today. */
 async function busyArea(days, cards) {
-    const {area, venue} = await addLonePremiumPlace(server);
+    const {area, premiumPlace} = await addLonePremiumPlace(server);
     for (const day of range(1, days + 1)) {
-        await addPost(server, venue, {title: `Day ${day}`, date: addDays(TODAY, day)});
+        await addPost(server, premiumPlace, {title: `Day ${day}`, date: addDays(TODAY, day)});
     }
     for (const card of range(cards)) {
-        await addSponsoredCard(server, venue, {headline: `Card ${card}`});
+        await addSponsoredCard(server, premiumPlace, {headline: `Card ${card}`});
     }
-    return {area, venue, cards};
+    return {area, premiumPlace, cards};
 }
 
 test('however a feed is paged, it has one card in five at most, five apart, and always the first', async () => {
@@ -62,17 +62,17 @@ test('however a feed is paged, it has one card in five at most, five apart, and 
 });
 
 test('cards booked between two pages don’t pile up on the second', async () => {
-    const {area, venue} = await busyArea(20, 0);
+    const {area, premiumPlace} = await busyArea(20, 0);
     const {nextCursor: cursor} = await alex.call('listHappening', {area, limit: 16});
-    await Promise.all(range(3).map(() => addSponsoredCard(server, venue)));
+    await Promise.all(range(3).map(() => addSponsoredCard(server, premiumPlace)));
     assert.deepEqual((await wholeFeed(alex, {area, cursor})).filter(isCard), []);
 });
 
 test('two different people get the same cards in the same order', async () => {
-    const {area, venue} = await busyArea(20, 6);
+    const {area, premiumPlace} = await busyArea(20, 6);
     const regular = await addPerson(server, 'Mara Okafor');
-    await regular.call('rateRestaurant', {id: venue.id, stars: 5});
-    await regular.call('blockVenue', {restaurantId: venue.id});
+    await regular.call('rateRestaurant', {id: premiumPlace.id, stars: 5});
+    await regular.call('blockVenue', {restaurantId: premiumPlace.id});
 
     assert.equal((await headlines(area)).length, 4);
     assert.deepEqual(await headlines(area, regular), await headlines(area));
@@ -81,7 +81,11 @@ test('two different people get the same cards in the same order', async () => {
 test('a card shows in its own area, from its first day to its last on that area’s clock', async () => {
     const [here, there] = [await addLonePremiumPlace(server), await addLonePremiumPlace(server)];
     const dates = {startDate: '2027-01-16', endDate: '2027-01-17'};
-    await addSponsoredCard(server, there.venue, {areaId: here.venue.areaId, headline: 'Worth the trip', ...dates});
+    await addSponsoredCard(server, there.premiumPlace, {
+        areaId: here.premiumPlace.areaId,
+        headline: 'Worth the trip',
+        ...dates,
+    });
 
     for (const [time, shown] of [
         ['2027-01-15T23:59-05:00', []],
@@ -95,9 +99,9 @@ test('a card shows in its own area, from its first day to its last on that area�
 });
 
 test('a card can be changed, reported, hidden and removed', async () => {
-    const {area, venue} = await addLonePremiumPlace(server);
+    const {area, premiumPlace} = await addLonePremiumPlace(server);
     const {db, context} = server;
-    const card = await addSponsoredCard(server, venue, {endDate: '2030-01-01'});
+    const card = await addSponsoredCard(server, premiumPlace, {endDate: '2030-01-01'});
     const save = changes => saveSponsoredCard(context, MODERATOR, {...card, ...changes});
 
     await assert.rejects(save({endDate: '2027-01-14'}), {fields: {endDate: 'The last day can’t be before the first.'}});
