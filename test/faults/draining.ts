@@ -7,7 +7,7 @@ import {eventually} from '../../server/test/eventually';
 import {addPlace} from '../../server/test/places';
 import {hold, startServer} from './harness/servers';
 
-export async function draining(bench: Bench) {
+async function draining(bench: Bench) {
     const server = await startServer(bench, await prepareSite(bench));
     const {ana, id: conversationId} = await addPair(server);
     const place = await addPlace(server);
@@ -32,3 +32,5 @@ export async function draining(bench: Bench) {
     assert.equal(await server.exited, 0);
     assert.deepEqual(await server.db('sockets'), []);
 }
+
+export const trials = {draining};

@@ -12,7 +12,7 @@ import {signInPatiently} from './harness/signIn';
 
 const REPOSITORY = fileURLToPath(new URL('../..', import.meta.url));
 
-export async function serverOnlyInstall(bench: Bench) {
+async function serverOnlyInstall(bench: Bench) {
     const folder = await scratchFolder(bench);
     await run('git', ['clone', '--quiet', REPOSITORY, folder]);
     // What `npm ci` has fetched once is not asked of the registry again.
@@ -52,3 +52,5 @@ export async function serverOnlyInstall(bench: Bench) {
     await assert.rejects(fetch(`${server.url}/health`), 'The server outlived npm');
     return [`${packages.length} packages, none of them React Native’s`];
 }
+
+export const trials = {install: serverOnlyInstall};

@@ -1,31 +1,18 @@
 // Crashes, outages and overload, on server processes and proxies that this starts on loopback.
 import {Argument, program} from 'commander';
 import {withTimeout} from 'es-toolkit';
+import {globSync} from 'glob';
 import {runBenchmark} from '../../bench/harness/bench';
 import {SEEDED} from '../../server/test/arbitraries';
-import {campus} from './campus';
-import {draining} from './draining';
-import {serverOnlyInstall} from './install';
-import {diskStore, s3Store} from './mediaStores';
-import {simultaneousMigration} from './migration';
-import {overload} from './overload';
-import {backupAndRestore} from './restore';
-import {storm} from './storm';
 
 // Only ends a hang. The storm alone starts 26 servers, which takes long on a busy core.
 const TRIAL_LIMIT_MS = 60 * 60_000;
 
-const trials = {
-    disk: diskStore,
-    s3: s3Store,
-    migration: simultaneousMigration,
-    draining,
-    overload,
-    campus,
-    restore: backupAndRestore,
-    install: serverOnlyInstall,
-    storm,
-};
+// Each other file or folder here exports its `trials` by name.
+const trials = {};
+for (const file of globSync('{*.ts,*/index.ts}', {cwd: import.meta.dirname, ignore: 'main.ts'}).sort()) {
+    Object.assign(trials, (await import(`./${file}`)).trials);
+}
 
 program
     .name('npm run test:faults --')

@@ -36,7 +36,7 @@ const patient = (store: MediaStore): MediaStore => ({
     remove: key => despiteOutages(() => store.remove(key), isOutage),
 });
 
-export async function diskStore(bench: Bench) {
+async function diskStore(bench: Bench) {
     const folder = await scratchFolder(bench);
     const store = await createMediaStore(pathToFileURL(folder).href);
     await checkStore(store);
@@ -48,7 +48,7 @@ export async function diskStore(bench: Bench) {
     assert.deepEqual(await readdir(join(folder, 'drafts')), []);
 }
 
-export async function s3Store(bench: Bench) {
+async function s3Store(bench: Bench) {
     const failing = await startStandIn(bench, (_request, response) => response.sendStatus(503));
     await assert.rejects((await createMediaStore(bucketUrl(failing))).get('a.jpg'), isOutage);
     const halting = await startStandIn(bench, (_request, response) =>
@@ -64,3 +64,5 @@ export async function s3Store(bench: Bench) {
         await assert.rejects(lockedOut.get('a.jpg'), {name: 'SignatureDoesNotMatch'});
     }
 }
+
+export const trials = {disk: diskStore, s3: s3Store};

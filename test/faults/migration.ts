@@ -12,7 +12,7 @@ import {hold, startServer} from './harness/servers';
 
 const PROCESSES = 4;
 
-export async function simultaneousMigration(bench: Bench) {
+async function simultaneousMigration(bench: Bench) {
     const site = await prepareSite(bench, {empty: true});
 
     // The first gets as far as this table, and loses its connection there.
@@ -47,3 +47,5 @@ export async function simultaneousMigration(bench: Bench) {
         `${PROCESSES} processes at once, after one was cut off halfway: ${applied.length} migrations, each run once`,
     ];
 }
+
+export const trials = {migration: simultaneousMigration};

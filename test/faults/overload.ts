@@ -121,7 +121,7 @@ async function socketThatNeverReads(server: ServerProcess) {
     return `A socket that never reads: dropped within ${formatNumber(sent)} messages, all of them kept`;
 }
 
-export async function overload(bench: Bench) {
+async function overload(bench: Bench) {
     const server = await startServer(bench, await prepareSite(bench));
     const [placeId] = await addPlaces(
         server,
@@ -144,3 +144,5 @@ export async function overload(bench: Bench) {
     assert.ok(peak < MEMORY_LIMIT_MB, `The server grew to ${peak} MB`);
     return [...figures, `Memory: ${formatNumber(megabytes[0])} MB at rest, ${formatNumber(peak)} MB at most`];
 }
+
+export const trials = {overload};

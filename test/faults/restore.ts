@@ -37,7 +37,7 @@ async function quietenJobs({db}: Site) {
     await eventually(async () => (await due()).length === 0, HANG_LIMIT_MS);
 }
 
-export async function backupAndRestore(bench: Bench) {
+async function backupAndRestore(bench: Bench) {
     const old = await startServer(bench, await prepareSite(bench));
     const {ana, id: thread} = await addPair(old);
     const {refreshToken} = await signInPatiently(old, ana.email);
@@ -89,3 +89,5 @@ export async function backupAndRestore(bench: Bench) {
     assert.equal((await (await connectAs(server, phone)).say(thread, 'Back again')).seq, 2);
     return [`${contents.length} rows and files came back the same, and a phone stayed signed in`];
 }
+
+export const trials = {restore: backupAndRestore};

@@ -38,7 +38,7 @@ async function orphanJob(cluster: Cluster, {until}: Crowd) {
     return to;
 }
 
-export async function storm(bench: Bench) {
+async function storm(bench: Bench) {
     const {messages, pairs, kills, cuts, drains} = bench.quick ? QUICK : FULL;
     const cluster = await startCluster(bench);
     const crowd = await gatherCrowd(bench, cluster, pairs);
@@ -83,3 +83,5 @@ export async function storm(bench: Bench) {
         `Nothing lost, doubled or out of order, and nothing personal in ${formatNumber(logLines)} log lines`,
     ];
 }
+
+export const trials = {storm};
