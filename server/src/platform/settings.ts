@@ -40,6 +40,7 @@ const settingsSchema = object({
     MEDIA_URL: address('file:///', 's3://').default(() => pathToFileURL(join(homedir(), 'sevenish-media')).href),
     GEOCODER_URL: address('http://', 'https://'),
     PUSH_RELAY_URL: address('http://', 'https://'),
+    PUSH_RELAY_TOKEN: string().trim(),
     METRICS_PORT: wholeNumber('METRICS_PORT', 1, 65535),
     LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).lowercase().default('info'),
     OPERATOR_NAME: string(),
