@@ -14,3 +14,8 @@ export function pluralise(count: number, noun: string, plural = `${noun}s`): str
 export function countOf(count: number, noun: string, plural?: string): string {
     return `${count.toLocaleString('en-US')} ${pluralise(count, noun, plural)}`;
 }
+
+/** To one decimal, with a half going up. `toFixed` alone would read 4.35 as a little less. */
+export function formatRating(average: number): string {
+    return (Math.round(average * 10) / 10).toFixed(1);
+}

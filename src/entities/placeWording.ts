@@ -1,11 +1,14 @@
-import {CUISINE_LABELS, describeOpenState, formatPriceLevel, type OpenStatus, type PlaceCard} from '@sevenish/contract';
+import {
+    CUISINE_LABELS,
+    describeOpenState,
+    formatPriceLevel,
+    formatRating,
+    type OpenStatus,
+    type PlaceCard,
+} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 
 export type DescribedPlace = Pick<PlaceCard, 'ratingAvg' | 'ratingCount' | 'priceLevel' | 'cuisines'>;
-
-export function formatRating(average: number): string {
-    return average.toFixed(1);
-}
 
 /** The price and the first cuisines, as far as they are known. */
 export function priceAndCuisines({priceLevel, cuisines}: DescribedPlace, mostCuisines = 1): string[] {

@@ -1,6 +1,7 @@
+import {formatRating} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {formatRating, priceAndCuisines, type DescribedPlace} from '../../entities/placeWording';
+import {priceAndCuisines, type DescribedPlace} from '../../entities/placeWording';
 import Icon from '../Icon';
 import Text from '../Text';
 

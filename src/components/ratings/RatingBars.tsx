@@ -1,7 +1,6 @@
-import {countOf, MAX_STARS, type RatingSummary} from '@sevenish/contract';
+import {countOf, formatRating, MAX_STARS, type RatingSummary} from '@sevenish/contract';
 import {rangeRight} from 'es-toolkit';
 import {View} from 'react-native';
-import {formatRating} from '../../entities/placeWording';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import Meter from '../Meter';

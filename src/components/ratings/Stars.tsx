@@ -1,4 +1,4 @@
-import {MAX_STARS} from '@sevenish/contract';
+import {formatRating, MAX_STARS} from '@sevenish/contract';
 import {range} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import Icon, {type IconName} from '../Icon';
@@ -21,7 +21,11 @@ function starIcon(filled: number): IconName {
 
 export default function Stars({stars}: Props) {
     return (
-        <View accessible role="img" aria-label={`${stars} out of ${MAX_STARS} stars`} style={styles.stars}>
+        <View
+            accessible
+            role="img"
+            aria-label={`${Number(formatRating(stars))} out of ${MAX_STARS} stars`}
+            style={styles.stars}>
             {range(MAX_STARS).map(before => (
                 <Icon key={before} name={starIcon(stars - before)} size={16} color="stars" />
             ))}

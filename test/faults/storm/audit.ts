@@ -39,7 +39,7 @@ export async function auditRatings({db}: Cluster, {phones: [phone], placeIds, ac
         ]) {
             const average = meanBy(ratings, ({stars}) => stars) || 0;
             assert.equal(ratingCount, ratings.length);
-            assert.ok(Math.abs(ratingAvg - average) < 0.0051, `An average of ${average} shows as ${ratingAvg}`);
+            assert.ok(Math.abs(ratingAvg - average) < 1e-9, `An average of ${average} shows as ${ratingAvg}`);
         }
     }
 }

@@ -3,6 +3,7 @@ import {
     CUISINE_LABELS,
     formatDistance,
     formatPriceLevel,
+    formatRating,
     metersBetween,
     type Area,
     type PlaceStatus,
@@ -32,7 +33,7 @@ export function PlaceFacts({place, areas}: Props): ReactElement {
         Area: areas.find(({id}) => id === place.areaId)?.name ?? <span className="error">Outside every area</span>,
         Serves: compact([cuisines, place.priceLevel && formatPriceLevel(place.priceLevel)]).join(' · '),
         Position: formatPoint({lat: round(place.lat, 5), lng: round(place.lng, 5)}),
-        Rated: place.ratingCount && `${place.ratingAvg.toFixed(1)} from ${countOf(place.ratingCount, 'rating')}`,
+        Rated: place.ratingCount && `${formatRating(place.ratingAvg)} from ${countOf(place.ratingCount, 'rating')}`,
     };
     return <Facts facts={facts} />;
 }

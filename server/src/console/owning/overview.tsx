@@ -1,4 +1,4 @@
-import {countOf, PERK_TIERS, TIER_LABELS, TIERS} from '@sevenish/contract';
+import {countOf, formatRating, PERK_TIERS, TIER_LABELS, TIERS} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {CONSOLE_PATH} from '../../platform/http/addresses';
@@ -12,7 +12,7 @@ import {WhatTierAdds} from './tiers';
 export async function overview(requestContext: OwnerRequestContext): Promise<ReactElement> {
     const {place, actor} = requestContext;
     const nextTier = TIERS[TIERS.indexOf(place.tier) + 1];
-    const rating = place.ratingCount && `${place.ratingAvg.toFixed(1)} from ${countOf(place.ratingCount, 'rating')}`;
+    const rating = place.ratingCount && `${formatRating(place.ratingAvg)} from ${countOf(place.ratingCount, 'rating')}`;
     const lead = (
         <>
             <TierChip tier={place.tier} /> {compact([place.address, rating]).join(' · ')}

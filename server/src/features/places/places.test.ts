@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
-import {describeOpenState} from '@sevenish/contract';
+import {describeOpenState, formatRating} from '@sevenish/contract';
 import {addPerson} from '../../../test/people';
 import {addPlace, changePlace, everyDay, metersNorth, TOWN} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
@@ -35,7 +35,7 @@ test('a New York place is open, and on its Friday, when London is on Saturday', 
     assert.deepEqual(place.today, {weekday: 5, endsAt: '2027-01-09T05:00:00.000Z'});
     assert.equal(describeOpenState(place.openState, context.clock.now()).detail, 'until 10 PM');
     assert.deepEqual(place.hours, everyDay('17:00', '22:00'));
-    assert.deepEqual([place.ratingAvg, place.ratingCount, place.fromOsm, place.areaName], [4.33, 3, true, TOWN.name]);
+    assert.deepEqual([place.ratingAvg, place.ratingCount, place.fromOsm, place.areaName], [13 / 3, 3, true, TOWN.name]);
     const card = (await cardsByIds(context, [id])).get(id);
     assert.deepEqual({...place, ...card}, place);
 });
@@ -130,4 +130,16 @@ test('a reported place can be hidden and restored', async () => {
     assert.equal(await placeReportTarget.copy(context, diner.actor, id), undefined);
     await setHidden(false);
     assert.equal((await cardsByIds(context, [id])).size, 1);
+});
+
+test('thirteen ratings that add up to 50 show as 3.8, on the place and on its card', async () => {
+    const {id} = await addPlace(server, {starCounts: [0, 0, 2, 11, 0]});
+    const shown = [
+        await (await addPerson(server)).call('getRestaurant', {id}),
+        (await cardsByIds(context, [id])).get(id),
+    ];
+    assert.deepEqual(
+        shown.map(({ratingAvg}) => formatRating(ratingAvg)),
+        ['3.8', '3.8'],
+    );
 });

@@ -1,4 +1,4 @@
-import {CUISINE_LABELS, formatPriceLevel, MEAL_HOURS_LABELS, type BallotPlace} from '@sevenish/contract';
+import {CUISINE_LABELS, formatPriceLevel, formatRating, MEAL_HOURS_LABELS, type BallotPlace} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 
@@ -15,7 +15,7 @@ const HOURS_CLASSES = {open: 'chip good', closed: 'chip closed', unknown: 'chip'
 export function PlaceSummary({place, withoutHours, leading}: Props): ReactElement {
     const {name, ratingAvg, ratingCount, priceLevel, cuisines, mealHours, special} = place;
     const facts = compact([
-        ratingCount && `★ ${ratingAvg.toFixed(1)} (${ratingCount})`,
+        ratingCount && `★ ${formatRating(ratingAvg)} (${ratingCount})`,
         priceLevel && formatPriceLevel(priceLevel),
         cuisines[0] && CUISINE_LABELS[cuisines[0]],
     ]);

@@ -67,11 +67,11 @@ test('a search row changes only together with its version', async () => {
     assert.deepEqual(
         {...omit(row, ['point']), card: JSON.parse(row.card)},
         {
-            version: 1,
+            version: 2,
             id,
             lat: 40.7,
             lng: -73.95,
-            ratingAvg: 4.33,
+            ratingAvg: 13 / 3,
             featured: false,
             foldedName: 'cafe bar  cafe and bar',
             indexedName: ' cafe bar  cafe and bar  cafebar  cafeandbar ',
@@ -88,7 +88,7 @@ test('a search row changes only together with its version', async () => {
                 address: '1 Alder St',
                 priceLevel: 2,
                 cuisines: ['thai'],
-                ratingAvg: 4.33,
+                ratingAvg: 13 / 3,
                 ratingCount: 3,
                 featured: false,
                 fromOsm: false,

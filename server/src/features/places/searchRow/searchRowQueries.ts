@@ -14,7 +14,7 @@ import {spherePoint} from './sphere';
 import {tagsOf} from './tags';
 
 /** Raise it with any change to what `toSearchRow` gives. Servers then rebuild the older rows while they serve. */
-export const SEARCH_ROW_VERSION = 1;
+export const SEARCH_ROW_VERSION = 2;
 
 const PLACES_PER_BATCH = 10_000;
 const NEIGHBOURS_PER_GROUP = 16;
