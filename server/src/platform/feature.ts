@@ -6,6 +6,9 @@ import type {Hooks} from './hooks';
 import type {Handlers} from './http/endpoints';
 import type {Job} from './jobs/queue';
 import {Connection} from './realtime/socket/Connection';
+import type {ReportTarget} from './reportTarget';
+
+export type {ReportTarget};
 
 /** A feature's share of exporting and deleting an account. */
 export interface PersonalData {
@@ -17,20 +20,6 @@ export interface PersonalData {
     hide?(context: Context, trx: Knex.Transaction, userId: string): Promise<void>;
     /** Runs before the user's row is deleted, for whatever the foreign keys don't take with it. */
     purge?(context: Context, trx: Knex.Transaction, userId: string): Promise<void>;
-}
-
-/** What a report keeps of its target, so that an edit can't hide it from the moderators. */
-export interface ReportedCopy {
-    text: string;
-    authorId: string | null;
-    restaurantId: string | null;
-    photoId?: string;
-}
-
-export interface ReportTarget {
-    /** Undefined when the target doesn't exist or the reporter can't see it. */
-    copy(context: Context, reporter: Pick<Actor, 'id'>, id: string): Promise<ReportedCopy | undefined>;
-    setHidden(context: Context, trx: Knex.Transaction, id: string, hidden: boolean): Promise<void>;
 }
 
 /** Refuses a frame by throwing. */

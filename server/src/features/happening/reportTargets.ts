@@ -1,4 +1,4 @@
-import type {ReportedCopy, ReportTarget} from '../../platform/feature';
+import type {ReportedCopy, ReportTarget} from '../../platform/reportTarget';
 import {lockPlaces} from '../places';
 import {refreshPostEntries} from './feed/entryQueries';
 import type {PostRow} from './tables';

@@ -1,4 +1,4 @@
-import type {ReportTarget} from '../../platform/feature';
+import type {ReportTarget} from '../../platform/reportTarget';
 import {lockPlacesOf, refreshAppearances} from './appearanceQueries';
 
 const SHOWN = {state: 'approved', rejectionReason: null} as const;

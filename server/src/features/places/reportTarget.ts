@@ -1,5 +1,5 @@
 import {compact} from 'es-toolkit';
-import type {ReportedCopy, ReportTarget} from '../../platform/feature';
+import type {ReportedCopy, ReportTarget} from '../../platform/reportTarget';
 import {updatePlace} from './editing/editQueries';
 import type {PlaceRow} from './tables';
 

@@ -1,4 +1,4 @@
-import type {ReportTarget} from '../../platform/feature';
+import type {ReportTarget} from '../../platform/reportTarget';
 import {announceChange} from '../notifications';
 import {memberOf, userIdsOf} from './planQueries';
 import {loadPlan, lockPlan} from './voting/closingService';

@@ -1,4 +1,4 @@
-import type {ReportedCopy, ReportTarget} from '../../platform/feature';
+import type {ReportedCopy, ReportTarget} from '../../platform/reportTarget';
 import {changeRatings} from './ratingQueries';
 import type {RatingRow} from './tables';
 

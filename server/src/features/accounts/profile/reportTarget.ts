@@ -1,4 +1,4 @@
-import type {ReportTarget} from '../../../platform/feature';
+import type {ReportTarget} from '../../../platform/reportTarget';
 import {setSuspended} from './suspensionService';
 
 export const reportedUser: ReportTarget = {
