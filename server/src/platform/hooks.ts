@@ -9,6 +9,8 @@ export interface Hooks {
     friendshipBegan(trx: Knex, oneId: string, otherId: string): Promise<void>;
     friendshipEnded(trx: Knex, oneId: string, otherId: string): Promise<void>;
     beforeBlock(trx: Knex.Transaction, blockerId: string, blocked: Pick<Party, 'kind' | 'id'>): Promise<void>;
+    /** Takes out of `audience` those who must not hear from one of these people. */
+    beforeNotice(trx: Knex, senderIds: string[], audience: Set<string>): Promise<void>;
     /** What was published in the place's name must go, or the next owner's tier would bring it back. */
     ownerRemoved(context: Context, trx: Knex.Transaction, placeId: string): Promise<void>;
     placePhotosChanged(trx: Knex.Transaction, placeIds: string[]): Promise<void>;

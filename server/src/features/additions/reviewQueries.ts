@@ -61,6 +61,7 @@ export async function concludeAddition(
             title: `${corrections.name ?? place.name} is on the map`,
             body: 'Thanks for adding it.',
             link: placeLink(placeId),
+            from: [],
         });
     }
 }

@@ -1,4 +1,5 @@
 import type {Feature} from '../../platform/feature';
+import {leaveOutBlockers} from './blocks/blockQueries';
 import {friendsData} from './personalData';
 import {handlers} from './routes';
 
@@ -11,4 +12,5 @@ export {limitChanges, limitInviteLookups} from './limits';
 export const friends: Feature = {
     handlers,
     personalData: friendsData,
+    hooks: {beforeNotice: leaveOutBlockers},
 };

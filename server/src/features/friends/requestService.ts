@@ -65,7 +65,7 @@ async function tellBoth(context: Context, trx: Knex, actor: Actor, otherId: stri
     await announceChange(trx, [actor.id, ...listening], 'friends');
     if (body) {
         const {displayName} = await requireUser(trx, actor.id);
-        await notify(context, trx, listening, {title: displayName, body, link: PEOPLE_LINK});
+        await notify(context, trx, [otherId], {title: displayName, body, link: PEOPLE_LINK, from: [actor.id]});
     }
 }
 

@@ -18,6 +18,6 @@ export async function tellMembers(
 ): Promise<void> {
     if (!plan.hidden) {
         const title = `${plan.title} · ${formatMealTime(plan, context.clock.now())}`;
-        await notify(context, trx, userIdsOf(voters), {title, body, link: planLink(plan.id)});
+        await notify(context, trx, userIdsOf(voters), {title, body, link: planLink(plan.id), from: []});
     }
 }

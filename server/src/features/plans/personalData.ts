@@ -38,6 +38,7 @@ async function callOff({context, trx, plan}: LockedPlan): Promise<void> {
             title: 'A plan was cancelled',
             body: formatMealTime(plan, context.clock.now()),
             link: PEOPLE_LINK,
+            from: [plan.organiserId],
         });
     }
 }

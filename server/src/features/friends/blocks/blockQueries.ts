@@ -24,6 +24,16 @@ export async function hasBlocked(
     return rowCount > 0;
 }
 
+/** Takes out of `audience` everyone who has blocked one of the senders. */
+export async function leaveOutBlockers(db: Knex, senderIds: string[], audience: Set<string>): Promise<void> {
+    const {rows} = await db.raw<RawResult<{id: string}>>(
+        `select listener.id from unnest(?::uuid[]) as listener(id), unnest(?::uuid[]) as sender(id)
+        where ${blockExists('listener.id', 'sender.id')}`,
+        [[...audience], senderIds],
+    );
+    rows.forEach(({id}) => audience.delete(id));
+}
+
 export function blocksOf(db: Knex, userId: string): Query<PartyRow & {createdAt: string}> {
     const peopleAndPlaces = db.raw(
         `(select 'person' as party_kind, id as party_id, display_name as party_name, photo_id, blocks.created_at

@@ -31,7 +31,7 @@ const setClocks = time => [server, second].forEach(({clock}) => clock.set(time))
 async function listenAs(person) {
     const phone = await connectAs(server, person);
     return async () => {
-        await notify(server.context, server.db, [person.id], {title: '', body: 'end', link: ''});
+        await notify(server.context, server.db, [person.id], {title: '', body: 'end', link: '', from: []});
         await eventually(() => phone.all('notice').some(({body}) => body === 'end'));
         return phone
             .all('notice')
