@@ -1,15 +1,32 @@
-import {number, object, string, type InferType} from 'yup';
+import {boolean, number, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../../endpoint';
 import {choice, id, instant, pageOf, paging} from '../../fields';
 import {partySchema} from '../friends';
+import {tierAllows, type PlaceStatus, type Tier} from '../places';
 import {messageSchema, messageSeq} from './messages';
+
+export const PLACE_TAKES_NO_MESSAGES = 'This place no longer takes messages.';
+
+export interface PlaceStanding {
+    tier: Tier;
+    placeStatus: PlaceStatus;
+    /** Null when the place has no owner. */
+    ownerIsActive: boolean | null;
+}
+
+/** A place takes messages only while someone can read them. */
+export function takesMessages({tier, placeStatus, ownerIsActive}: PlaceStanding): boolean {
+    return placeStatus === 'live' && tierAllows(tier, 'messages') && Boolean(ownerIsActive);
+}
 
 export const conversationSchema = object({
     id: id().required(),
     kind: choice(['friend', 'venue']).required(),
     party: partySchema.required(),
-    /** `blocked`: the caller blocked the other party. `closed`: the place no longer takes messages. */
+    /** `blocked`: the caller blocked the other party. `closed`: the place takes no messages, or `partyLeft`. */
     state: choice(['open', 'blocked', 'closed']).required(),
+    /** Set once it is closed for good: the person deleted their account, or the place lost the owner that it had. */
+    partyLeft: boolean(),
     lastMessage: messageSchema.pick(['seq', 'senderId', 'body', 'removed']).nullable().defined(),
     lastMessageAt: instant().nullable().defined(),
     unreadCount: number().integer().required(),

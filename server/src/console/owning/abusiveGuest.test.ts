@@ -80,3 +80,13 @@ test('another owner can’t report, block or unblock through their own place', a
     }
     assert.deepEqual(await server.db('reportGroups').where({targetId: insult.id}), []);
 });
+
+test('a guest who deletes their account leaves the replies, and nothing to answer, report or block', async () => {
+    const {browser, at, id, guest} = await openThread();
+    await submit(browser, 'Send', {body: 'We are full'});
+    await guest.call('deleteAccount');
+    await browser.open(at('inbox', id));
+    assert.deepEqual(textsOf(browser, 'h1, .thread p'), ['Deleted account', 'We are full']);
+    assert.match(browser.text, /This guest deleted their account/);
+    assert.deepEqual(textsOf(browser, 'main button, main .button'), []);
+});

@@ -82,6 +82,21 @@ function Composer({to, placeName, blocked}: {to: string; placeName: string; bloc
     );
 }
 
+function Remedies({here, blocked}: {here: string; blocked: boolean}): ReactElement {
+    return (
+        <div className="remedies">
+            <a className="button plain" href={`${here}/report`}>
+                Report a message
+            </a>
+            {blocked ? (
+                <Action to={`${here}/unblock`} label="Unblock guest" look="plain" />
+            ) : (
+                <Action to={`${here}/block`} label="Block guest" look="plain" question={BLOCK_QUESTION} />
+            )}
+        </div>
+    );
+}
+
 export async function thread({context, owner, place, id, paging}: OwnerRequestContext): Promise<ReactElement> {
     const page = await readGuestThread(context, owner, {restaurantId: place.id, conversationId: id, ...paging});
     const here = ownerPath(place, 'inbox', id);
@@ -100,17 +115,14 @@ export async function thread({context, owner, place, id, paging}: OwnerRequestCo
                     ))}
                 </ol>
             </div>
-            <Composer to={here} placeName={place.name} blocked={page.blocked} />
-            <div className="remedies">
-                <a className="button plain" href={`${here}/report`}>
-                    Report a message
-                </a>
-                {page.blocked ? (
-                    <Action to={`${here}/unblock`} label="Unblock guest" look="plain" />
-                ) : (
-                    <Action to={`${here}/block`} label="Block guest" look="plain" question={BLOCK_QUESTION} />
-                )}
-            </div>
+            {page.guestLeft ? (
+                <p className="notice reply">This guest deleted their account, and their messages went with it.</p>
+            ) : (
+                <>
+                    <Composer to={here} placeName={place.name} blocked={page.blocked} />
+                    <Remedies here={here} blocked={page.blocked} />
+                </>
+            )}
         </Screen>
     );
 }

@@ -78,7 +78,7 @@ describe('threads', () => {
         assert.ok((await statementsDuring(() => ana.call('listMessages', {id}))).length <= 3);
     });
 
-    it('goes for both people when one deletes their account', async () => {
+    it('is exported, and goes with the account of the only one who wrote in it', async () => {
         const {ana, ben, id} = await addPair(server);
         await (await connectAs(server, ana)).say(id, 'Goodbye');
         const {sections} = await chatData.export(server.context, ana.id);
@@ -111,6 +111,19 @@ describe('messages', () => {
             );
         }
         assert.deepEqual(phone.all('message'), []);
+    });
+
+    it('refuses one with nothing to see, and keeps the joiners within an emoji or a word', async () => {
+        const {ana, ben, id} = await addPair(server);
+        const phone = await connectAs(server, ana);
+        for (const blank of ['\u200B', ' \u200D\n\u2060 ', '\u3164', '\u2800', '\u00AD\uFE0F']) {
+            assert.equal((await phone.say(id, blank)).code, 'INVALID_INPUT');
+        }
+        const whole = ['👩\u200D🍳', 'می\u200Cروم'];
+        for (const body of whole) {
+            await phone.say(id, body);
+        }
+        assert.deepEqual(await bodiesFor(ben, id), whole);
     });
 
     it('stores one message when the ack is lost, the server restarts and the same clientId comes again', async () => {

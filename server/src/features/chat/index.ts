@@ -6,6 +6,7 @@ import {messageTarget} from './reportTarget';
 import {handlers} from './routes';
 import {pushWhatWasMissed} from './sending/messagePushes';
 import {messageQueue} from './sending/messageQueue';
+import {leaveAsOwner} from './threads/leavingQueries';
 import {lockThreadWith, releaseThread, reserveThread} from './threads/threadQueries';
 
 export {
@@ -26,6 +27,7 @@ export const chat: Feature = {
         friendshipBegan: reserveThread,
         friendshipEnded: releaseThread,
         beforeBlock: lockThreadWith,
+        ownerRemoved: (_context, trx, placeId) => leaveAsOwner(trx, placeId),
         socketsLost: pushWhatWasMissed,
         beforeSocketsClose: context => messageQueue(context).finish(),
     },

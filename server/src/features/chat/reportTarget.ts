@@ -1,8 +1,8 @@
 import {compact} from 'es-toolkit';
-import type {ReportTarget} from '../../platform/feature';
+import type {ReportTarget} from '../../platform/reportTarget';
 import {deliver} from '../../platform/realtime/deliveries';
+import type {Side} from './tables';
 import {messagesBySide, placeCardsFor, toMessage} from './threads/messageQueries';
-import {requireSide} from './threads/sideQueries';
 
 export const messageTarget: ReportTarget = {
     async copy({db}, reporter, id) {
@@ -17,10 +17,10 @@ export const messageTarget: ReportTarget = {
         if (!row) {
             return;
         }
-        const {userId, otherId, restaurantId} = await requireSide(trx, {id: row.conversationId, side: row.side});
-        const message = toMessage(row, restaurantId, await placeCardsFor({db: trx, clock}, [row]));
+        const readers: Side[] = await messagesBySide(trx).where('messages.id', id).select('own.*');
+        const message = toMessage(row, readers[0]?.restaurantId ?? null, await placeCardsFor({db: trx, clock}, [row]));
         await deliver(trx, [
-            {userIds: compact([userId, !row.withheld && otherId]), frame: {type: 'revised', ...message}},
+            {userIds: compact(readers.map(({userId}) => userId)), frame: {type: 'revised', ...message}},
         ]);
     },
 };

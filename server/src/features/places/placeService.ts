@@ -1,4 +1,4 @@
-import {openStateAt, tierAllows, placeToday, weekSpans, type Perk, type Place} from '@sevenish/contract';
+import {openStateAt, takesMessages, tierAllows, placeToday, weekSpans, type Perk, type Place} from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
 import {runPrepared} from '../../platform/database/preparedReads';
 import {cardFacts} from './cards/cardFacts';
@@ -18,14 +18,19 @@ const PLACE = `
     select id, name, lat, lng, address, price_level, cuisines, amenities, star_counts, rating_avg, rating_count,
         featured, source, status, time_zone, tier, owner_user_id, contact_phone, socials, menu_url, camera_stream_url,
         (select name from areas where id = area_id) as area_name, ${HOURS_COLUMN}, ${PHOTOS_COLUMN},
-        ${PENDING_PHOTOS_COLUMN}
+        ${PENDING_PHOTOS_COLUMN}, (select status = 'active' from users where id = owner_user_id) as owner_is_active
     from restaurants
     where id = :id and (status = 'live' or (status = 'pending' and created_by = :viewerId))`;
 
-type ShownPlaceRow = PlaceWithHours & {areaName: string | null; photos: StoredPhoto[]; pendingPhotos: StoredPhoto[]};
+type ShownPlaceRow = PlaceWithHours & {
+    areaName: string | null;
+    ownerIsActive: boolean | null;
+    photos: StoredPhoto[];
+    pendingPhotos: StoredPhoto[];
+};
 
 function toPlace(row: ShownPlaceRow, now: Date): Place {
-    const {status, areaName, amenities, timeZone, hours, starCounts, tier} = row;
+    const {status, areaName, amenities, timeZone, hours, starCounts, tier, ownerIsActive} = row;
     const under = <T>(perk: Perk, value: T | null) => (tierAllows(tier, perk) ? (value ?? undefined) : undefined);
     return {
         ...cardFacts(row),
@@ -41,7 +46,7 @@ function toPlace(row: ShownPlaceRow, now: Date): Place {
         starCounts,
         claimed: row.ownerUserId !== null,
         tier,
-        takesMessages: tierAllows(tier, 'messages'),
+        takesMessages: takesMessages({tier, placeStatus: status, ownerIsActive}),
         contactPhone: under('contactDetails', row.contactPhone),
         socials: under('contactDetails', row.socials),
         menuUrl: under('menu', row.menuUrl),

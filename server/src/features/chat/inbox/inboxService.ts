@@ -11,7 +11,13 @@ import type {Side} from '../tables';
 import {LATEST_FIRST} from '../threads/conversationService';
 import {readHistory} from '../threads/messageQueries';
 import {markRead} from '../threads/readStateService';
-import {requireSide, sidesWithLastMessage, type LastMessageRow} from '../threads/sideQueries';
+import {
+    DELETED_NAME,
+    requireSide,
+    sidesWithLastMessage,
+    threadEnded,
+    type LastMessageRow,
+} from '../threads/sideQueries';
 
 type ThreadKey = {restaurantId: string; conversationId: string};
 
@@ -54,7 +60,7 @@ export async function listGuestThreads(
     const threads = sidesWithLastMessage(context.db)
         .where({'own.restaurantId': restaurantId, 'own.side': 'b', 'own.blocksGuest': blocked})
         .where('own.lastSeq', '>', 0)
-        .select('users.displayName as guestName');
+        .select(context.db.raw('coalesce(users.display_name, ?) as guest_name', [DELETED_NAME]));
     const page = await readPage<Side & LastMessageRow & Omit<GuestThread, 'answered'>>(threads, LATEST_FIRST, paging);
     return {
         ...page,
@@ -72,9 +78,9 @@ export async function listGuestThreads(
 export async function countUnreadGuestThreads(context: Context, owner: Owner, restaurantId: string): Promise<number> {
     await requireInbox(context, owner, restaurantId);
     const unread = await context
-        .db('conversations')
-        .where({restaurantId, guestBlockedAt: null})
-        .where('bUnread', '>', 0)
+        .db('conversationSides')
+        .where({restaurantId, side: 'b', blocksGuest: false})
+        .where('unreadCount', '>', 0)
         .count()
         .first();
     return Number(unread?.count);
@@ -85,15 +91,16 @@ export async function readGuestThread(
     context: Context,
     owner: Owner,
     {restaurantId, conversationId, ...paging}: ThreadKey & Paging,
-): Promise<Page<GuestMessage> & {guestName: string; blocked: boolean}> {
+): Promise<Page<GuestMessage> & {guestName: string; blocked: boolean; guestLeft: boolean}> {
     const side = await requirePlaceSide(context, owner, {restaurantId, conversationId});
-    const guest = await requireUser(context.db, side.otherId!);
+    const guest = side.otherId ? await requireUser(context.db, side.otherId) : undefined;
     const page = await readHistory(context, side, paging);
     await markRead(context, side, side.lastSeq);
     return {
         ...page,
         items: page.items.map(message => omit(message, ['senderId', 'clientId'])),
-        guestName: guest.displayName,
+        guestName: guest?.displayName ?? DELETED_NAME,
+        guestLeft: !guest,
         blocked: side.blocksGuest,
     };
 }
@@ -115,8 +122,11 @@ export async function setGuestBlocked(
 ): Promise<void> {
     const {id} = await requirePlaceSide(context, owner, key);
     await limitChanges(context, owner.id);
-    await context
+    const changed = await context
         .db('conversations')
-        .where({id})
+        .where({id, leftSide: null})
         .update({guestBlockedAt: blocked ? context.clock.now() : null});
+    if (!changed) {
+        throw threadEnded();
+    }
 }

@@ -3,9 +3,11 @@ import type {Context} from '../../../platform/context';
 import {ownerPath, publicAddress} from '../../../platform/http/addresses';
 import {enqueue, type Job} from '../../../platform/jobs/queue';
 import {fromNow} from '../../../platform/time/fromNow';
-import {isClosed} from '../threads/sideQueries';
+import {isClosed, PLACE_STANDING, type ThreadStanding} from '../threads/sideQueries';
 
 const REMIND_AFTER = {minutes: 5};
+
+type Waiting = ThreadStanding & {email: string; id: string; name: string};
 
 export const remindOwner: Job<{conversationId: string}> = {
     name: 'remind_venue',
@@ -15,9 +17,10 @@ export const remindOwner: Job<{conversationId: string}> = {
         const waiting = await db('conversations')
             .join('restaurants as place', 'place.id', 'restaurantId')
             .join('users as owner', 'owner.id', 'place.ownerUserId')
-            .where({'conversations.id': conversationId, 'owner.status': 'active', guestBlockedAt: null})
+            .where({'conversations.id': conversationId, guestBlockedAt: null})
             .where('bUnread', '>', 0)
-            .first('owner.email', 'place.id', 'place.name', 'place.tier', 'place.status as placeStatus');
+            .select('owner.email', 'place.id', 'place.name', 'restaurantId', 'leftSide')
+            .first<Waiting | undefined>(db.raw(PLACE_STANDING));
         if (waiting && !isClosed(waiting)) {
             const link = publicAddress(context, ownerPath(waiting, 'inbox', conversationId));
             await mailer.send({

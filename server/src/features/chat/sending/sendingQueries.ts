@@ -4,7 +4,7 @@ import {isoText} from '../../../platform/database/isoText';
 import type {RawResult} from '../../../platform/database/types';
 import {blockExists} from '../../friends';
 import type {MessageRow, Side} from '../tables';
-import type {PlaceStanding} from '../threads/sideQueries';
+import {PLACE_STANDING, type ThreadStanding} from '../threads/sideQueries';
 
 export interface Draft extends OutgoingMessage {
     senderId: string;
@@ -15,13 +15,12 @@ export interface Draft extends OutgoingMessage {
 }
 
 /** All that decides what becomes of a draft. */
-export interface DraftFacts extends PlaceStanding {
+export interface DraftFacts extends ThreadStanding {
     /** Null unless the sender is a party to the thread. */
     side: Side['side'] | null;
     senderName: string;
     /** Null when the other party is a place. */
     otherId: string | null;
-    restaurantId: string | null;
     lastSeq: number;
     bUnread: number;
     blockedByA: boolean;
@@ -61,7 +60,7 @@ export async function lockFreeThreads(trx: Knex.Transaction, ids: string[]): Pro
 }
 
 const FACTS = `
-    select thread.restaurant_id, place.tier, place.status as place_status,
+    select thread.restaurant_id, left_side, ${PLACE_STANDING},
         greatest(a_last_seq, b_last_seq) as last_seq, b_unread,
         case when as_place then (case sender when place.owner_user_id then 'b' end)
             else (case sender when member_a then 'a' when member_b then 'b' end) end as side,

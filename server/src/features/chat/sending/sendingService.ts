@@ -9,7 +9,7 @@ import {placeNotFound} from '../../places';
 import {remindOwnerLater} from '../inbox/ownerReminder';
 import type {MessageRow} from '../tables';
 import {placeCardsFor, toMessage} from '../threads/messageQueries';
-import {isClosed, threadNotFound} from '../threads/sideQueries';
+import {isClosed, placeTakesNoMessages, threadEnded, threadNotFound} from '../threads/sideQueries';
 import {messagePush} from './messagePushes';
 import {
     inBatchTransaction,
@@ -38,16 +38,16 @@ const ackOf = ({clientId, id, seq, sentAt}: Ack): Ack => ({clientId, id, seq, se
 
 /** A blocked sender is never refused, since that would tell them: the message is withheld. */
 function authorise(draft: Draft, facts: DraftFacts, cards: Cards): Refusal | Pick<MessageRow, 'side' | 'withheld'> {
-    const {side, blockedByA, blockedByB} = facts;
+    const {side, leftSide, blockedByA, blockedByB} = facts;
     // A place only ever answers.
-    if (!side || (draft.asPlace && facts.lastSeq === 0)) {
+    if (!side || side === leftSide || (draft.asPlace && facts.lastSeq === 0)) {
         return threadNotFound();
     }
     if (side === 'a' ? blockedByA : blockedByB) {
         return new Refusal('FORBIDDEN', 'Unblock them to send a message.');
     }
     if (isClosed(facts)) {
-        return new Refusal('TIER_REQUIRED', 'This place no longer takes messages.');
+        return leftSide ? threadEnded() : placeTakesNoMessages();
     }
     if (draft.placeId && !cards.has(draft.placeId)) {
         return placeNotFound();

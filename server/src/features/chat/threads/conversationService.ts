@@ -2,12 +2,14 @@ import {
     id,
     instant,
     Refusal,
+    takesMessages,
     tiersWith,
     type Conversation,
     type InputOf,
     type Message,
     type Page,
     type Paging,
+    type PlaceStanding,
 } from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
@@ -16,11 +18,19 @@ import {runPrepared} from '../../../platform/database/preparedReads';
 import type {Query} from '../../../platform/database/types';
 import {defineLimit} from '../../../platform/rateLimit';
 import {areFriends, blockExists, toParty, type PartyRow} from '../../friends';
-import {requireLivePlace, requireTier} from '../../places';
+import {placeNotFound} from '../../places';
 import type {Side} from '../tables';
 import {readHistory, type ReadingSide} from './messageQueries';
-import {isClosed, sidesWithLastMessage, threadNotFound, type LastMessageRow, type PlaceStanding} from './sideQueries';
-import {threadMembers} from './threadQueries';
+import {
+    DELETED_NAME,
+    isClosed,
+    PLACE_STANDING,
+    placeTakesNoMessages,
+    sidesWithLastMessage,
+    threadNotFound,
+    type LastMessageRow,
+} from './sideQueries';
+import {addThread, findThread, threadMembers} from './threadQueries';
 
 type ConversationRow = Side & LastMessageRow & PartyRow & PlaceStanding & {blocked: boolean};
 
@@ -36,16 +46,17 @@ const limitStarts = defineLimit({
     message: 'You’ve started a lot of conversations. Try again in a while.',
 });
 
+/** Nothing of a deleted account is kept, so its thread lends it an id. */
 function conversationsOf(db: Knex, userId: string): Query<ConversationRow> {
     return sidesWithLastMessage(db)
         .leftJoin('restaurants as place', 'place.id', 'own.restaurantId')
         .where('own.userId', userId)
-        .select('users.photoId', 'place.tier', 'place.status as placeStatus')
+        .select('users.photoId', db.raw(PLACE_STANDING))
         .select(
             db.raw(`
                 case when own.restaurant_id is null then 'person' else 'venue' end as party_kind,
-                coalesce(own.other_id, own.restaurant_id) as party_id,
-                coalesce(users.display_name, place.name) as party_name,
+                coalesce(own.other_id, own.restaurant_id, own.id) as party_id,
+                coalesce(users.display_name, place.name, '${DELETED_NAME}') as party_name,
                 ${PARTY_IS_BLOCKED} as blocked`),
         );
 }
@@ -58,6 +69,7 @@ function toConversation(context: Context, actor: Actor, row: ConversationRow): C
         kind: row.restaurantId ? 'venue' : 'friend',
         party: toParty(context, row),
         state: row.blocked ? 'blocked' : unblockedState,
+        ...(row.leftSide && {partyLeft: true}),
         lastMessage: row.lastSide && {
             seq: row.lastSeq,
             senderId: row.lastSide === row.side ? actor.id : row.partyId,
@@ -74,9 +86,10 @@ export async function listConversations(context: Context, actor: Actor, paging: 
     const open = conversationsOf(context.db, actor.id)
         .where('own.lastSeq', '>', 0)
         .whereRaw(`not ${PARTY_IS_BLOCKED}`)
-        .whereRaw(`(own.restaurant_id is null or (place.status = 'live' and place.tier = any(?)))`, [
-            tiersWith('messages'),
-        ]);
+        .whereRaw(
+            `(own.restaurant_id is null or own.left_side is not null or (place.status = 'live' and place.tier = any(?)))`,
+            [tiersWith('messages')],
+        );
     // Named, because planning these joins takes ten times as long as running them.
     const name = paging.cursor ? 'more conversations' : 'first conversations';
     const page = await readPage<ConversationRow>(open.options({name}), LATEST_FIRST, paging);
@@ -92,30 +105,56 @@ export async function getConversation(context: Context, actor: Actor, input: {id
 }
 
 /** A thread outlives its friendship, so only a new one needs the two to be friends. */
+async function threadWithPerson(context: Context, actor: Actor, userId: string): Promise<{id: string}> {
+    const {db} = context;
+    const members = threadMembers(actor.id, userId);
+    const existing = await findThread(db, members);
+    if (existing) {
+        if (!existing.started) {
+            await db('conversations').where(members).update({started: true});
+        }
+        return existing;
+    }
+    if (!(await areFriends(db, actor.id, userId))) {
+        throw new Refusal('NOT_FRIENDS', 'You can only start a conversation with a friend.');
+    }
+    await limitStarts(context, actor.id);
+    return addThread(db, members);
+}
+
+async function requireTakingMessages(db: Knex, placeId: string): Promise<void> {
+    const place = await db('restaurants as place')
+        .where({id: placeId, status: 'live'})
+        .forShare()
+        .first<PlaceStanding | undefined>(db.raw(PLACE_STANDING));
+    if (!place || !takesMessages(place)) {
+        throw place ? placeTakesNoMessages() : placeNotFound();
+    }
+}
+
+async function threadWithPlace(context: Context, actor: Actor, restaurantId: string): Promise<{id: string}> {
+    const {db} = context;
+    const members = {memberA: actor.id, restaurantId};
+    await requireTakingMessages(db, restaurantId);
+    const existing = await findThread(db, members);
+    if (existing) {
+        return existing;
+    }
+    await limitStarts(context, actor.id);
+    return db.transaction(async trx => {
+        // Here it holds the place, or the removal of its owner could miss this thread.
+        await requireTakingMessages(trx, restaurantId);
+        return addThread(trx, members);
+    });
+}
+
 export async function startConversation(
     context: Context,
     actor: Actor,
     {userId, restaurantId}: InputOf<'startConversation'>,
 ): Promise<Conversation> {
-    const {db} = context;
-    if (restaurantId) {
-        requireTier(await requireLivePlace(db, restaurantId), 'messages');
-    }
-    const members = userId ? threadMembers(actor.id, userId) : {memberA: actor.id, restaurantId};
-    const find = () => db('conversations').where(members).first('id', 'started');
-    const existing = await find();
-    if (existing) {
-        if (!existing.started) {
-            await db('conversations').where(members).update({started: true});
-        }
-        return getConversation(context, actor, existing);
-    }
-    if (userId && !(await areFriends(db, actor.id, userId))) {
-        throw new Refusal('NOT_FRIENDS', 'You can only start a conversation with a friend.');
-    }
-    await limitStarts(context, actor.id);
-    await db('conversations').insert(members).onConflict().ignore();
-    return getConversation(context, actor, (await find())!);
+    const thread = userId ? threadWithPerson(context, actor, userId) : threadWithPlace(context, actor, restaurantId!);
+    return getConversation(context, actor, await thread);
 }
 
 const OWN_SIDE =

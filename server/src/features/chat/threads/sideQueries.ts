@@ -1,15 +1,26 @@
-import {Refusal, tierAllows, type PlaceStatus, type Tier} from '@sevenish/contract';
+import {PLACE_TAKES_NO_MESSAGES, Refusal, takesMessages, type PlaceStanding} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Side} from '../tables';
 
-/** Both are null in a thread between two people. */
-export interface PlaceStanding {
-    tier: Tier | null;
-    placeStatus: PlaceStatus | null;
+export const DELETED_NAME = 'Deleted account';
+
+/** The columns of a `PlaceStanding`, for a query that has a `place`. */
+export const PLACE_STANDING = `place.tier, place.status as place_status,
+    place.owner_user_id is not null and (select status = 'active' from users where id = place.owner_user_id)
+        as owner_is_active`;
+
+export type ThreadStanding = PlaceStanding & Pick<Side, 'restaurantId' | 'leftSide'>;
+
+export function threadEnded(): Refusal {
+    return new Refusal('FORBIDDEN', 'This conversation has ended.');
 }
 
-export function isClosed({tier, placeStatus}: PlaceStanding): boolean {
-    return tier !== null && !(placeStatus === 'live' && tierAllows(tier, 'messages'));
+export function placeTakesNoMessages(): Refusal {
+    return new Refusal('TIER_REQUIRED', PLACE_TAKES_NO_MESSAGES);
+}
+
+export function isClosed(thread: ThreadStanding): boolean {
+    return thread.leftSide !== null || (thread.restaurantId !== null && !takesMessages(thread));
 }
 
 export function threadNotFound(): Refusal {
@@ -37,7 +48,7 @@ export function sidesWithLastMessage(db: Knex): Knex.QueryBuilder {
     return db('conversationSides as own')
         .leftJoin('users', 'users.id', 'own.otherId')
         .leftJoin('messages as last', {'last.conversationId': 'own.id', 'last.seq': 'own.lastSeq'})
-        .select('own.id', 'own.side', 'own.userId', 'own.otherId', 'own.restaurantId')
+        .select('own.id', 'own.side', 'own.userId', 'own.otherId', 'own.restaurantId', 'own.leftSide')
         .select('own.lastSeq', 'own.lastMessageAt', 'own.readSeq', 'own.unreadCount', 'own.partyReadSeq')
         .select('last.side as lastSide', 'last.removed as lastRemoved')
         .select(db.raw(`case when last.removed then '' else last.body end as last_body`));

@@ -1,8 +1,22 @@
 import type {Party} from '@sevenish/contract';
 import type {Knex} from 'knex';
 
+type Members = {memberA: string} & ({memberB: string} | {restaurantId: string});
+
 export function threadMembers(oneId: string, otherId: string): {memberA: string; memberB: string} {
     return oneId < otherId ? {memberA: oneId, memberB: otherId} : {memberA: otherId, memberB: oneId};
+}
+
+/** Their one thread that hasn't ended. */
+export function findThread(db: Knex, members: Members): Promise<{id: string; started: boolean} | undefined> {
+    return db('conversations')
+        .where({...members, leftSide: null})
+        .first('id', 'started');
+}
+
+export async function addThread(db: Knex, members: Members): Promise<{id: string}> {
+    await db('conversations').insert(members).onConflict().ignore();
+    return (await findThread(db, members))!;
 }
 
 /** New friends get their thread's id ahead, since a phone can't ask for it offline. */
