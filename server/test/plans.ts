@@ -1,7 +1,9 @@
 import type {InputOf, Vote} from '@sevenish/contract';
 import {FormBrowser} from '../../dev/signIn/FormBrowser';
+import {notify} from '../src/features/notifications';
 import {fromNow} from '../src/platform/time/fromNow';
-import {befriend} from './chat';
+import {befriend, connectAs} from './chat';
+import {eventually} from './eventually';
 import {addPerson, type TestPerson} from './people';
 import {addPlaces, everyDay} from './places';
 import type {TestServer} from './server';
@@ -55,6 +57,18 @@ export async function addPlan(server: TestServer, fields: Fields = {}) {
                 await voter.call('voteInPlan', {id, restaurantId: places[index]!.id, vote});
             }
         },
+    };
+}
+
+/** Gives a function that says which banners the person has had since it last said. A marker shows that all are in. */
+export async function listenAs(server: TestServer, person: TestPerson) {
+    const phone = await connectAs(server, person);
+    return async () => {
+        await notify(server.context, server.db, [person.id], {title: '', body: 'end', link: '', from: []});
+        await eventually(() => phone.all('notice').some(({body}) => body === 'end'));
+        const bodies = phone.all('notice').map(({body}) => body);
+        phone.frames.length = 0;
+        return bodies.filter(body => body !== 'end');
     };
 }
 

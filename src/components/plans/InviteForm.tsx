@@ -30,7 +30,7 @@ export default function InviteForm({plan, friends}: Props) {
     });
     const {field, fieldState} = useController({control: form.control, name: 'friendIds'});
     const others = differenceBy(friends, plan.members, ({id}) => id);
-    // Counted this way because `members` lacks anyone behind a block, and holds the organiser.
+    // Counted this way because `members` lacks anyone whom the organiser blocked, and holds the organiser.
     const room = PLAN_LIMITS.friends - (plan.voterCount - plan.guests.length - 1);
 
     if ((room === 0 || others.length === 0) && !invite.isPending && !invite.isSuccess) {

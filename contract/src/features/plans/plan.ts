@@ -81,7 +81,7 @@ export const planSummarySchema = object({
     state: choice(PLAN_STATES).required(),
     winnerId: id().nullable().defined(),
     winnerName: string().nullable().defined(),
-    /** Everyone, also guests and the members whom a block keeps out of `members`. */
+    /** Everyone, also guests and the members whom the viewer has blocked, who aren't in `members`. */
     voterCount: number().required(),
     votedCount: number().required(),
     /** These two speak of the viewer. */
@@ -91,7 +91,7 @@ export const planSummarySchema = object({
 export type PlanSummary = InferType<typeof planSummarySchema>;
 
 export const planSchema = planSummarySchema.shape({
-    /** Null when there is a block between the organiser and the viewer. */
+    /** Null once the organiser has left a cancelled plan. */
     organiserId: id().nullable().defined(),
     members: array(planVoterSchema).required(),
     guests: array(planVoterSchema).required(),

@@ -1,20 +1,35 @@
 import type {Knex} from 'knex';
 import {advisoryLock} from '../../platform/database/advisoryLock';
 
-/** The one row that two people can have between them, whoever asked. */
-export function friendshipBetween(db: Knex, oneId: string, otherId: string) {
+export const DECLINED = {state: 'declined', typedEmail: null, followsDecline: false} as const;
+
+/** The one row that a person can have with each of the others, whoever asked. */
+export function friendshipBetween(db: Knex, oneId: string, ...otherIds: string[]) {
     return db('friendships').whereIn(
         ['requesterId', 'addresseeId'],
-        [
+        otherIds.flatMap(otherId => [
             [oneId, otherId],
             [otherId, oneId],
-        ],
+        ]),
     );
 }
 
 /** Makes requests and blocks between two people take turns, also while there is no row to lock. */
 export async function lockPair(trx: Knex.Transaction, oneId: string, otherId: string): Promise<void> {
     await advisoryLock(trx, [oneId, otherId].sort().join());
+}
+
+/** Makes a block or a removal wait until `trx` ends, so that it finds whatever was started between these friends. */
+export async function holdFriendships(trx: Knex.Transaction, userId: string, friendIds: string[]): Promise<void> {
+    await friendshipBetween(trx, userId, ...friendIds)
+        .forShare()
+        .select('id');
+}
+
+/** Ends a friendship or a request, and says whether there was one. An earlier decline is remembered. */
+export async function endFriendship(trx: Knex, oneId: string, otherId: string): Promise<boolean> {
+    const current = () => friendshipBetween(trx, oneId, otherId).whereNot({state: 'declined'});
+    return (await current().where({followsDecline: true}).update(DECLINED)) + (await current().delete()) > 0;
 }
 
 /** A block ends a friendship, so a friend is never blocked, in either direction. */

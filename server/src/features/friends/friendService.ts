@@ -6,6 +6,7 @@ import {toPerson, type PersonRow} from '../accounts';
 import {announceChange} from '../notifications';
 import {friendshipBetween, friendsOf, lockPair} from './friendQueries';
 import {limitChanges} from './limits';
+import {withdrawRequestNews} from './notices';
 
 const THREAD_ID = `(
     select id from conversations where member_a = least(user_id, friend_id) and member_b = greatest(user_id, friend_id)
@@ -29,6 +30,7 @@ export async function removeFriend(context: Context, actor: Actor, {userId}: Inp
         await lockPair(trx, actor.id, userId);
         if (await friendshipBetween(trx, actor.id, userId).where({state: 'accepted'}).delete()) {
             await runHooks(context, 'friendshipEnded', trx, actor.id, userId);
+            await withdrawRequestNews(context, trx, actor.id, userId);
             await announceChange(trx, [actor.id, userId], 'friends');
         }
     });

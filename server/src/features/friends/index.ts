@@ -5,7 +5,7 @@ import {handlers} from './routes';
 
 export {blockExists, hasBlocked} from './blocks/blockQueries';
 export {toParty, type PartyRow} from './blocks/parties';
-export {areFriends, friendsAmong} from './friendQueries';
+export {areFriends, friendsAmong, holdFriendships} from './friendQueries';
 export {requireInviter} from './inviteService';
 export {limitChanges, limitInviteLookups} from './limits';
 

@@ -3,6 +3,7 @@ import type {PersonRow} from '../accounts';
 import {announceChange} from '../notifications';
 import {blocksOf} from './blocks/blockQueries';
 import {friendsOf} from './friendQueries';
+import {withdrawRequestNews} from './notices';
 import {pendingRequestsOf, toFriendRequest} from './requestService';
 
 export const friendsData: PersonalData = {
@@ -32,12 +33,15 @@ export const friendsData: PersonalData = {
         };
     },
 
-    async hide(_context, trx, userId) {
+    async hide(context, trx, userId) {
         await trx('invites').where({inviterId: userId}).delete();
         const ended = await trx('friendships').where({requesterId: userId}).orWhere({addresseeId: userId}).delete('*');
         const others = ended
             .filter(({state}) => state !== 'declined')
             .map(({requesterId, addresseeId}) => (requesterId === userId ? addresseeId : requesterId));
         await announceChange(trx, others, 'friends');
+        for (const otherId of others) {
+            await withdrawRequestNews(context, trx, userId, otherId);
+        }
     },
 };

@@ -1,7 +1,6 @@
 import {
     id,
     instant,
-    PEOPLE_LINK,
     Refusal,
     type FriendRequest,
     type InputOf,
@@ -14,11 +13,11 @@ import type {Actor, Context} from '../../platform/context';
 import {readPage} from '../../platform/database/paging';
 import type {Query} from '../../platform/database/types';
 import {runHooks} from '../../platform/hooks';
-import {requireUser, toPerson, type PersonRow} from '../accounts';
-import {announceChange, notify} from '../notifications';
+import {toPerson, type PersonRow} from '../accounts';
 import {blockExists, hasBlocked} from './blocks/blockQueries';
-import {friendshipBetween, lockPair} from './friendQueries';
+import {DECLINED, endFriendship, friendshipBetween, lockPair} from './friendQueries';
 import {limitChanges, limitRequests} from './limits';
+import {tellBoth} from './notices';
 import type {FriendshipRow} from './tables';
 
 interface RequestRow extends Omit<PersonRow, 'id'> {
@@ -59,20 +58,12 @@ export async function listFriendRequests(context: Context, actor: Actor, paging:
     return {...page, items: page.items.map(row => toFriendRequest(context, row))};
 }
 
-/** Tells both people that their request changed. Someone who blocked the actor hears nothing. */
-async function tellBoth(context: Context, trx: Knex, actor: Actor, otherId: string, body?: string): Promise<void> {
-    const listening = (await hasBlocked(trx, otherId, actor.id)) ? [] : [otherId];
-    await announceChange(trx, [actor.id, ...listening], 'friends');
-    if (body) {
-        const {displayName} = await requireUser(trx, actor.id);
-        await notify(context, trx, [otherId], {title: displayName, body, link: PEOPLE_LINK, from: [actor.id]});
-    }
-}
-
 async function accept(context: Context, trx: Knex, actor: Actor, request: FriendshipRow): Promise<SentRequest> {
-    await trx('friendships').where({id: request.id}).update({state: 'accepted', typedEmail: null});
+    await trx('friendships')
+        .where({id: request.id})
+        .update({state: 'accepted', typedEmail: null, followsDecline: false});
     await runHooks(context, 'friendshipBegan', trx, actor.id, request.requesterId);
-    await tellBoth(context, trx, actor, request.requesterId, 'Accepted your friend request');
+    await tellBoth(context, trx, actor, request.requesterId, 'acceptance');
     return {id: request.id, state: 'accepted'};
 }
 
@@ -96,12 +87,13 @@ export async function requestFriendship(
         }
         return accept(context, trx, actor, earlier);
     }
+    const followsDecline = earlier?.requesterId === actor.id;
     await friendshipBetween(trx, actor.id, addresseeId).delete();
     const [request] = await trx('friendships').insert(
-        {requesterId: actor.id, addresseeId, typedEmail, createdAt: context.clock.now()},
+        {requesterId: actor.id, addresseeId, typedEmail, followsDecline, createdAt: context.clock.now()},
         ['id'],
     );
-    await tellBoth(context, trx, actor, addresseeId, 'Sent you a friend request');
+    await tellBoth(context, trx, actor, addresseeId, followsDecline ? undefined : 'request');
     return {id: request!.id, state: 'pending'};
 }
 
@@ -151,14 +143,14 @@ export function acceptFriendRequest(context: Context, actor: Actor, input: {id: 
 
 export function declineFriendRequest(context: Context, actor: Actor, input: {id: string}): Promise<void> {
     return withPendingRequest(context, actor, {id: input.id, addresseeId: actor.id}, async (trx, request) => {
-        await trx('friendships').where({id: request.id}).update({state: 'declined', typedEmail: null});
+        await trx('friendships').where({id: request.id}).update(DECLINED);
         await tellBoth(context, trx, actor, request.requesterId);
     });
 }
 
 export function cancelFriendRequest(context: Context, actor: Actor, input: {id: string}): Promise<void> {
     return withPendingRequest(context, actor, {id: input.id, requesterId: actor.id}, async (trx, request) => {
-        await trx('friendships').where({id: request.id}).delete();
+        await endFriendship(trx, actor.id, request.addresseeId);
         await tellBoth(context, trx, actor, request.addresseeId);
     });
 }

@@ -6,6 +6,8 @@ export interface FriendshipRow {
     addresseeId: string;
     state: 'pending' | 'accepted' | 'declined';
     typedEmail: string | null;
+    /** A pending request from someone whom the addressee has declined before. */
+    followsDecline: boolean;
     createdAt: string;
 }
 

@@ -3,25 +3,56 @@ import {uniq} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
 import {runHooks} from '../../platform/hooks';
+import {enqueue, type Job} from '../../platform/jobs/queue';
 import {deliver} from '../../platform/realtime/deliveries';
+import type {News} from './news';
 import {queuePushes} from './pushService';
+import {holdRepeats, takeWaiting} from './repeatQueries';
 
-export interface News extends Notice {
-    /** Whoever caused it, and anyone whose words it carries. Empty when it is Sevenish's own, or a moderator's. */
-    from: string[];
+async function willingToHear(context: Context, trx: Knex, userIds: string[], senderIds: string[]): Promise<string[]> {
+    const audience = new Set(userIds);
+    await runHooks(context, 'beforeNotice', trx, senderIds, audience);
+    return [...audience];
 }
 
-/** When `trx` commits: a banner on each phone that has the app open, and a push to each that hasn't. */
-export async function notify(context: Context, trx: Knex, toIds: string[], {from, ...notice}: News): Promise<void> {
-    const audience = new Set(toIds);
-    await runHooks(context, 'beforeNotice', trx, uniq(from), audience);
-    const userIds = [...audience];
-    await deliver(trx, [{userIds, frame: {type: 'notice', ...notice}}]);
-    await queuePushes(
-        context,
-        trx,
-        userIds.map(userId => ({userId, notice})),
-    );
+async function send(context: Context, trx: Knex, userIds: string[], {title, body, link}: Notice): Promise<void> {
+    if (userIds.length > 0) {
+        const notice = {title, body, link};
+        const pushes = userIds.map(userId => ({userId, notice}));
+        await deliver(trx, [{userIds, frame: {type: 'notice', ...notice}}]);
+        await queuePushes(context, trx, pushes);
+    }
+}
+
+export const sendHeldNotice: Job<{userId: string; topic: string}> = {
+    name: 'send_held_notice',
+    run: (context, {userId, topic}) =>
+        context.db.transaction(async trx => {
+            const news = await takeWaiting(context, trx, topic);
+            if (news) {
+                await send(context, trx, await willingToHear(context, trx, [userId], news.from), news);
+            }
+        }),
+};
+
+/**
+ * When `trx` commits: a banner on each phone that has the app open, and a push to each that hasn't. News from people
+ * skips whoever blocked one of them, and its repeats are merged into the latest.
+ */
+export async function notify(context: Context, trx: Knex, userIds: string[], news: News): Promise<void> {
+    const senderIds = uniq(news.from);
+    if (senderIds.length === 0) {
+        return send(context, trx, userIds, news);
+    }
+    const audience = await willingToHear(context, trx, userIds, senderIds);
+    if (audience.length === 0) {
+        return;
+    }
+    const {dueIds, held} = await holdRepeats(context, trx, audience, news);
+    await send(context, trx, dueIds, news);
+    for (const {userId, topic, until} of held) {
+        await enqueue(context, trx, sendHeldNotice, {userId, topic}, {runAt: until, key: `notice ${topic}`});
+    }
 }
 
 /** When `trx` commits, these people's open apps read the subject again. */

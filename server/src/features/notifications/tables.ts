@@ -1,5 +1,6 @@
 import type {Push} from '../../adapters/push';
 import type {Table} from '../../platform/database/types';
+import type {News} from './news';
 
 interface PushTokenRow {
     token: string;
@@ -7,8 +8,20 @@ interface PushTokenRow {
     platform: Push['platform'];
 }
 
+/** The notices of one kind that one person has had about one subject. */
+export interface NoticeRun {
+    /** A keyed hash of the person and the subject. */
+    topic: string;
+    kind: string;
+    sent: number;
+    lastSentAt: string;
+    /** The latest repeat, until its turn comes. Of a topic's runs, at most one has any. */
+    waiting: News | null;
+}
+
 declare module 'knex/types/tables' {
     interface Tables {
+        noticeRuns: Table<NoticeRun>;
         pushTokens: Table<PushTokenRow>;
     }
 }

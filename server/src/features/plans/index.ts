@@ -1,5 +1,6 @@
 import type {Feature} from '../../platform/feature';
 import {forgetGuests} from './guests/guestLinkService';
+import {leavePlansOfBlocked} from './leavingService';
 import {plansData} from './personalData';
 import {planReports} from './reportTarget';
 import {handlers} from './routes';
@@ -12,6 +13,7 @@ export {toPlan} from './views';
 
 export const plans: Feature = {
     handlers,
+    hooks: {personBlocked: leavePlansOfBlocked},
     jobs: [closeAtDeadline, forgetGuests],
     personalData: plansData,
     reportTargets: {plan: planReports},

@@ -1,7 +1,8 @@
 import {formatMealTime, planLink} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
-import {notify} from '../notifications';
+import {notify, withdrawNews} from '../notifications';
 import {userIdsOf, type PlanRow, type Voter} from './planQueries';
 
 /** A plan whose row this transaction has locked. */
@@ -11,13 +12,33 @@ export interface LockedPlan {
     plan: PlanRow;
 }
 
+type Member = Pick<Voter, 'userId'>;
+
+interface PlanNews {
+    kind: 'invitation' | 'suggestion' | 'result' | 'switch' | 'cancellation';
+    body: string;
+    /** The member who did it, if not the organiser. A result is the whole plan's, whoever cast the last vote. */
+    by?: Member;
+}
+
+/** Each notice is also from the organiser, who wrote the title. */
 export async function tellMembers(
     {context, trx, plan}: LockedPlan,
-    body: string,
-    voters: Pick<Voter, 'userId'>[] = plan.voters,
+    {kind, body, by}: PlanNews,
+    members: Member[] = plan.voters,
 ): Promise<void> {
     if (!plan.hidden) {
-        const title = `${plan.title} · ${formatMealTime(plan, context.clock.now())}`;
-        await notify(context, trx, userIdsOf(voters), {title, body, link: planLink(plan.id), from: []});
+        await notify(context, trx, userIdsOf(members), {
+            title: `${plan.title} · ${formatMealTime(plan, context.clock.now())}`,
+            body,
+            link: planLink(plan.id),
+            from: compact([plan.organiserId, by?.userId]),
+            kind,
+            pressing: kind !== 'invitation' && kind !== 'suggestion',
+        });
     }
+}
+
+export function withdrawFromMembers({context, trx, plan}: LockedPlan, members: Member[] = plan.voters): Promise<void> {
+    return withdrawNews(context, trx, userIdsOf(members), planLink(plan.id));
 }

@@ -1,4 +1,4 @@
-import {formatMealTime, mealEndsAt, PEOPLE_LINK} from '@sevenish/contract';
+import {formatMealTime, mealEndsAt, PEOPLE_LINK, planLink} from '@sevenish/contract';
 import type {RawResult} from '../../platform/database/types';
 import type {PersonalData} from '../../platform/feature';
 import {notify} from '../notifications';
@@ -39,6 +39,8 @@ async function callOff({context, trx, plan}: LockedPlan): Promise<void> {
             body: formatMealTime(plan, context.clock.now()),
             link: PEOPLE_LINK,
             from: [plan.organiserId],
+            subject: planLink(plan.id),
+            kind: 'cancellation',
         });
     }
 }

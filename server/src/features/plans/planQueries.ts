@@ -8,7 +8,7 @@ export interface Voter extends PersonRow {
     userId: string | null;
     guestKey: string | null;
     votes: VotesByPlace;
-    /** There is a block, either way, between this member and the one for whom the plan was read. */
+    /** The one for whom the plan was read has blocked this member. */
     blocked: boolean;
 }
 
@@ -30,7 +30,7 @@ const VOTERS = `
     select voter.id, user_id as "userId", guest_key as "guestKey", photo_id as "photoId",
         coalesce(display_name, guest_name) as "displayName",
         (select coalesce(json_object_agg(restaurant_id, vote), '{}') from plan_votes where voter_id = voter.id) as votes,
-        ${blockExists(':viewerId', 'voter.user_id')} or ${blockExists('voter.user_id', ':viewerId')} as blocked
+        ${blockExists(':viewerId', 'voter.user_id')} as blocked
     from plan_voters as voter left join users on users.id = user_id
     where plan_id = plan.id order by position`;
 

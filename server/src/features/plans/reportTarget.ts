@@ -1,5 +1,6 @@
 import type {ReportTarget} from '../../platform/reportTarget';
 import {announceChange} from '../notifications';
+import {withdrawFromMembers} from './notices';
 import {memberOf, userIdsOf} from './planQueries';
 import {loadPlan, lockPlan} from './voting/closingService';
 
@@ -14,10 +15,11 @@ export const planReports: ReportTarget = {
         return {text, authorId: plan.organiserId, restaurantId: null};
     },
 
-    async setHidden(_context, trx, id, hidden) {
+    async setHidden(context, trx, id, hidden) {
         const plan = await lockPlan(trx, id);
         if (plan) {
             await trx('plans').where({id}).update({hidden});
+            await withdrawFromMembers({context, trx, plan});
             await announceChange(trx, userIdsOf(plan.voters), 'plans');
         }
     },

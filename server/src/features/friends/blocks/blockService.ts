@@ -4,8 +4,9 @@ import type {Actor, Context} from '../../../platform/context';
 import {readPage} from '../../../platform/database/paging';
 import {runHooks} from '../../../platform/hooks';
 import {announceChange} from '../../notifications';
-import {friendshipBetween, lockPair} from '../friendQueries';
+import {endFriendship, lockPair} from '../friendQueries';
 import {limitChanges} from '../limits';
+import {withdrawRequestNews} from '../notices';
 import {blocksOf, hasBlocked} from './blockQueries';
 import {toParty, type PartyRow} from './parties';
 
@@ -46,8 +47,10 @@ export function blockPerson(context: Context, actor: Actor, {userId}: InputOf<'b
             .ignore();
 
         // The other person hears exactly what a removal or a declined request would tell them.
-        const ended = await friendshipBetween(trx, actor.id, userId).whereNot({state: 'declined'}).delete();
+        const ended = await endFriendship(trx, actor.id, userId);
+        await withdrawRequestNews(context, trx, actor.id, userId);
         await runHooks(context, 'friendshipEnded', trx, actor.id, userId);
+        await runHooks(context, 'personBlocked', context, trx, actor.id, userId);
         if (ended && !(await hasBlocked(trx, userId, actor.id))) {
             await announceChange(trx, [userId], 'friends');
         }

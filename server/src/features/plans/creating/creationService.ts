@@ -4,6 +4,7 @@ import {DateTime} from 'luxon';
 import type {Actor, Context} from '../../../platform/context';
 import {enqueue} from '../../../platform/jobs/queue';
 import {fromNow} from '../../../platform/time/fromNow';
+import {holdFriendships} from '../../friends';
 import {isOffensiveName} from '../../moderation';
 import {announceChange} from '../../notifications';
 import {issueGuestLink} from '../guests/guestLinkService';
@@ -52,11 +53,12 @@ export async function createPlan(context: Context, actor: Actor, input: NewPlan)
     if (isOffensiveName(title)) {
         throw Refusal.ofField('title', 'Sorry, our word filter stops this title. Try another.');
     }
-    await requireFriends(context.db, actor, friendIds);
-    const [first] = await requireFitForMeal(context.db, restaurantIds, input.startsAt, 'restaurantIds');
-    const utcOffset = DateTime.fromJSDate(startsAt, {zone: first?.timeZone}).offset;
 
     return context.db.transaction(async trx => {
+        await holdFriendships(trx, actor.id, friendIds);
+        await requireFriends(trx, actor, friendIds);
+        const [first] = await requireFitForMeal(trx, restaurantIds, input.startsAt, 'restaurantIds');
+        const utcOffset = DateTime.fromJSDate(startsAt, {zone: first?.timeZone}).offset;
         const [created] = await trx('plans')
             .insert({...attempt, title, startsAt, closesAt, utcOffset, createdAt: context.clock.now()}, ['id'])
             .onConflict(['organiserId', 'clientId'])

@@ -2,7 +2,7 @@ import {mealEndsAt, PLAN_LIMITS, Refusal, type InputOf} from '@sevenish/contract
 import {difference} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
-import {friendsAmong} from '../../friends';
+import {friendsAmong, holdFriendships} from '../../friends';
 import {changeAsOrganiser, requireNotCancelled, type PlanChange} from '../changeService';
 import {tellMembers} from '../notices';
 import {placeIn, userIdsOf} from '../planQueries';
@@ -25,7 +25,7 @@ function invitationTo({plan, me}: PlanChange): string {
 
 export function tellInvited(change: PlanChange, userIds: string[]): Promise<void> {
     const invited = userIds.map(userId => ({userId}));
-    return tellMembers(change, invitationTo(change), invited);
+    return tellMembers(change, {kind: 'invitation', body: invitationTo(change)}, invited);
 }
 
 /** Voting that has closed stays closed: the others have been told the result, and may be on their way. */
@@ -36,9 +36,10 @@ export function inviteToPlan(context: Context, actor: Actor, {id, friendIds}: In
         if (mealEndsAt(plan) <= context.clock.now()) {
             throw new Refusal('CONFLICT', 'This plan is over.');
         }
-        await requireFriends(trx, actor, friendIds);
         const invitedIds = difference(userIdsOf(plan.voters), [actor.id]);
         const newIds = difference(friendIds, invitedIds);
+        await holdFriendships(trx, actor.id, newIds);
+        await requireFriends(trx, actor, friendIds);
         if (invitedIds.length + newIds.length > PLAN_LIMITS.friends) {
             const message = `A plan takes ${PLAN_LIMITS.friends} friends, and this one has ${invitedIds.length}.`;
             throw new Refusal('CONFLICT', message, {friendIds: message});

@@ -3,7 +3,7 @@ import type {Actor, Context} from '../../../platform/context';
 import {requireLivePlace} from '../../places';
 import {changeAsMember, requireOpen, type PlanChange} from '../changeService';
 import {requireFitForMeal} from '../creating/candidateService';
-import {tellMembers} from '../notices';
+import {tellMembers, withdrawFromMembers} from '../notices';
 import {hasVoted, isOrganiser, placeIn, type PlanPlace, type PlanRow, type Voter} from '../planQueries';
 
 /** For members and guests alike. */
@@ -43,8 +43,12 @@ export function suggestPlanPlace(
         await trx('planPlaces').where({planId: id}).whereNotIn('restaurantId', listedIds).delete();
         await trx('planPlaces').insert({planId: id, restaurantId, suggestedBy: me.id});
         // The others have yet to come back to the plan anyway.
-        const finished = plan.voters.filter(voter => voter !== me && !voter.blocked && hasVoted(plan, voter));
-        await tellMembers(change, `${name} was suggested. Yes, Fine or No?`, finished);
+        const finished = plan.voters.filter(voter => voter !== me && hasVoted(plan, voter));
+        await tellMembers(
+            change,
+            {kind: 'suggestion', body: `${name} was suggested. Yes, Fine or No?`, by: me},
+            finished,
+        );
     });
 }
 
@@ -61,7 +65,8 @@ export function removePlanPlace(
     actor: Actor,
     {id, restaurantId}: InputOf<'removePlanPlace'>,
 ): Promise<void> {
-    return changeAsMember(context, actor, id, async ({trx, plan, me}) => {
+    return changeAsMember(context, actor, id, async change => {
+        const {trx, plan, me} = change;
         requireOpen(plan);
         const place = placeIn(plan, restaurantId);
         if (!place) {
@@ -74,5 +79,8 @@ export function removePlanPlace(
             throw new Refusal('CONFLICT', `A plan needs ${PLAN_LIMITS.fewestPlaces} places. Suggest another first.`);
         }
         await trx('planPlaces').where({planId: id, restaurantId}).delete();
+        const without = {...plan, places: plan.places.filter(other => other !== place)};
+        const finished = plan.voters.filter(voter => hasVoted(without, voter));
+        await withdrawFromMembers(change, finished);
     });
 }

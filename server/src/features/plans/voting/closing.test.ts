@@ -3,13 +3,10 @@ import {after, before, test} from 'node:test';
 import {VOTES} from '@sevenish/contract';
 import {range, sum} from 'es-toolkit';
 import fc from 'fast-check';
-import {connectAs} from '../../../../test/chat';
 import {createClient} from '../../../../test/client';
 import {untilWaiting} from '../../../../test/database';
-import {eventually} from '../../../../test/eventually';
-import {addOpenPlaces, addPlan, openAsGuest, planOf} from '../../../../test/plans';
+import {addOpenPlaces, addPlan, listenAs, openAsGuest, planOf} from '../../../../test/plans';
 import {startTestServer} from '../../../../test/server';
-import {notify} from '../../notifications/noticeService';
 import {closeAtDeadline} from './closingService';
 
 let server, second;
@@ -27,24 +24,11 @@ const storedState = async id => (await server.db('plans').where({id}).first()).s
 /** Leaves the job queue behind, as if it were late. */
 const setClocks = time => [server, second].forEach(({clock}) => clock.set(time));
 
-/** Gives a function that says what the person has been told since. A last notice shows that no more are on their way. */
-async function listenAs(person) {
-    const phone = await connectAs(server, person);
-    return async () => {
-        await notify(server.context, server.db, [person.id], {title: '', body: 'end', link: '', from: []});
-        await eventually(() => phone.all('notice').some(({body}) => body === 'end'));
-        return phone
-            .all('notice')
-            .slice(0, -1)
-            .map(({body}) => body);
-    };
-}
-
 test('the last two votes, at once on two servers, close the plan once', async () => {
     const {id, ana, ben, cleo, places, vote} = await addPlan(server);
     await vote(ana, 'fine', 'no', 'yes');
     await Promise.all([vote(ben, 'fine', 'no'), vote(cleo, 'fine', 'no')]);
-    const listeners = await Promise.all([ana, ben, cleo].map(listenAs));
+    const listeners = await Promise.all([ana, ben, cleo].map(person => listenAs(server, person)));
     const last = {id, restaurantId: places[2].id, vote: 'yes'};
     // Held until both are under way, so that they do overlap.
     const gate = await server.db.transaction();
@@ -89,7 +73,7 @@ test('voting also closes when the last thing awaited goes away', async () => {
 
 test('when no place suits anyone, the organiser is asked to pick', async () => {
     const {id, ana, ben, places, vote, read} = await addPlan(server);
-    const [anaTold, benTold] = [await listenAs(ana), await listenAs(ben)];
+    const [anaTold, benTold] = [await listenAs(server, ana), await listenAs(server, ben)];
     await vote(ben, 'no', 'no');
     const {state, winnerId} = await ana.call('closePlan', {id});
     assert.deepEqual([state, winnerId], ['undecided', null]);
@@ -134,7 +118,7 @@ test('a plan past its deadline never reads as open, however late its job', async
         const {url} = await ana.call('openGuestLink', {id});
         await plan.vote(ben, 'no', 'yes');
         setClocks((await plan.read()).closesAt);
-        const told = await listenAs(ben);
+        const told = await listenAs(server, ben);
         assert.equal(await storedState(id), 'open');
         assert.deepEqual(
             await Promise.all(range(3).map(() => readWinner({...plan, url}))),
@@ -165,7 +149,7 @@ test('the deadline closes a plan that nobody reads, once, after the server that 
     await ana.call('cancelPlan', {id: first.id});
     const {id} = await throughSecond(ana).call('createPlan', planOf(server, places, [ben]));
     await ben.call('voteInPlan', {id, restaurantId: places[2].id, vote: 'fine'});
-    const told = await listenAs(ben);
+    const told = await listenAs(server, ben);
     await second.stop();
     second = await startTestServer({database: server.database, now: server.clock.now().toISOString()});
     assert.equal(await storedState(id), 'open');

@@ -34,11 +34,15 @@ export async function closeVoting(locked: LockedPlan): Promise<void> {
         .update({state: 'closed', winnerId: winner?.id ?? null});
     await announceChange(trx, userIdsOf(plan.voters), 'plans');
     if (winner) {
-        return tellMembers(locked, `It’s decided: ${winner.name}`);
+        return tellMembers(locked, {kind: 'result', body: `It’s decided: ${winner.name}`});
     }
     const [organisers, others] = partition(plan.voters, voter => isOrganiser(plan, voter));
-    await tellMembers(locked, 'No place got a Yes or a Fine. Pick where to go.', organisers);
-    await tellMembers(locked, 'No place got a Yes or a Fine, so the organiser will pick.', others);
+    await tellMembers(locked, {kind: 'result', body: 'No place got a Yes or a Fine. Pick where to go.'}, organisers);
+    await tellMembers(
+        locked,
+        {kind: 'result', body: 'No place got a Yes or a Fine, so the organiser will pick.'},
+        others,
+    );
 }
 
 function isComplete(plan: PlanRow): boolean {

@@ -1,8 +1,8 @@
 import {Refusal, type InputOf, type Plan} from '@sevenish/contract';
 import type {Actor, Context} from '../../../platform/context';
-import {changeAsMember, changeAsOrganiser, requireNotCancelled} from '../changeService';
+import {changeAsOrganiser, requireNotCancelled} from '../changeService';
 import {tellMembers} from '../notices';
-import {isOrganiser, placeIn} from '../planQueries';
+import {placeIn} from '../planQueries';
 import {getPlan} from '../readingService';
 import {runnerUpOf} from '../views';
 import {closeVoting} from './closingService';
@@ -38,11 +38,9 @@ export function pickPlanWinner(
         }
         await trx('plans').where({id}).update({winnerId: restaurantId, winnerPicked: true});
         if (!plan.winnerId) {
-            return tellMembers(change, `It’s decided: ${place.name}`);
+            return tellMembers(change, {kind: 'result', body: `It’s decided: ${place.name}`});
         }
-        // A switch can be repeated at will, so it must not be a way to reach someone across a block.
-        const reachable = plan.voters.filter(({blocked}) => !blocked);
-        await tellMembers(change, `Change of plan: ${place.name}`, reachable);
+        await tellMembers(change, {kind: 'switch', body: `Change of plan: ${place.name}`});
     });
 }
 
@@ -52,16 +50,7 @@ export function cancelPlan(context: Context, actor: Actor, {id}: InputOf<'cancel
         if (plan.state !== 'cancelled') {
             await trx('plans').where({id}).update({state: 'cancelled', winnerId: null});
             const others = plan.voters.filter(voter => voter !== me);
-            await tellMembers(change, 'This plan was cancelled.', others);
+            await tellMembers(change, {kind: 'cancellation', body: 'This plan was cancelled.'}, others);
         }
-    });
-}
-
-export function leavePlan(context: Context, actor: Actor, {id}: InputOf<'leavePlan'>): Promise<void> {
-    return changeAsMember(context, actor, id, async ({trx, plan, me}) => {
-        if (isOrganiser(plan, me) && plan.state !== 'cancelled') {
-            throw new Refusal('CONFLICT', 'You’re the organiser, so cancel the plan instead.');
-        }
-        await trx('planVoters').where({id: me.id}).delete();
     });
 }
