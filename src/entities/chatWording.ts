@@ -3,6 +3,7 @@ import {DateTime} from 'luxon';
 
 const PAUSE_MINUTES = 60;
 const WEEK_DAYS = 7;
+const EXCERPT_LENGTH = 100;
 const TIME = 'h:mm a';
 
 export const REMOVED_MESSAGE = 'This message was removed';
@@ -44,10 +45,20 @@ export function needsSeparator(sentAt: string, previousSentAt: string | undefine
     return !time.hasSame(previous, 'day') || time.diff(previous).as('minutes') >= PAUSE_MINUTES;
 }
 
-export function previewOf({lastMessage, party}: Conversation): string {
+function lastWords({lastMessage, party}: Conversation): string {
     if (!lastMessage || lastMessage.removed) {
         return REMOVED_MESSAGE;
     }
     const words = lastMessage.body.replace(/\s+/g, ' ');
     return lastMessage.senderId === party.id ? words : `You: ${words}`;
+}
+
+export function previewOf(conversation: Conversation): string {
+    return `${conversation.state === 'closed' ? 'Closed · ' : ''}${lastWords(conversation)}`;
+}
+
+/** The start of a message, on one line. */
+export function excerptOf(body: string): string {
+    const characters = Array.from(body.replace(/\s+/g, ' '));
+    return characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '');
 }

@@ -1,4 +1,4 @@
-import type {Message, OutgoingMessage, Page} from '@sevenish/contract';
+import type {Conversation, Message, OutgoingMessage, Page} from '@sevenish/contract';
 import {sortBy, uniqBy} from 'es-toolkit';
 
 /** A message in the outbox. */
@@ -6,7 +6,8 @@ export interface UnsentMessage extends OutgoingMessage {
     place: Message['place'];
     /** By the phone's clock, which never decides the order. */
     sentAt: string;
-    state: 'waiting' | 'failed' | 'refused';
+    /** `held`: it waits behind one of its thread that failed or was refused. */
+    state: 'waiting' | 'held' | 'failed' | 'refused';
     /** The server's reason for refusing it. */
     reason?: string;
 }
@@ -15,6 +16,10 @@ export type ThreadItem = Message | UnsentMessage;
 
 export function isUnsent(item: ThreadItem): item is UnsentMessage {
     return 'state' in item;
+}
+
+export function isWithDeletedAccount({kind, partyLeft}: Conversation): boolean {
+    return kind === 'friend' && Boolean(partyLeft);
 }
 
 /** The newest part of a thread. */
@@ -52,11 +57,18 @@ export function withNewestPage(tail: ThreadTail | undefined, {items, nextCursor}
     return cameLive.reduce(withMessage, {completeSeq, hasOlder: nextCursor !== null, messages: inOrder(items, [])});
 }
 
+/** Drops what the page shows to be deleted: messages that it lacks, though they were known before it was asked for. */
+export function withoutDeleted(tail: ThreadTail, {items, nextCursor}: Page<Message>, knownSeq: number): ThreadTail {
+    const oldestSeq = (nextCursor && items.at(-1)?.seq) || 0;
+    const isDeleted = ({seq}: Message) => seq >= oldestSeq && seq <= knownSeq && !items.some(item => item.seq === seq);
+    return {...tail, messages: tail.messages.filter(message => !isDeleted(message))};
+}
+
 export function shortened(tail: ThreadTail, length: number): ThreadTail {
     return tail.messages.length > length ? {...tail, hasOlder: true, messages: tail.messages.slice(-length)} : tail;
 }
 
-export type Delivery = 'waiting' | 'sending' | 'notSent' | 'sent' | 'read';
+export type Delivery = 'waiting' | 'held' | 'sending' | 'notSent' | 'sent' | 'read';
 
 /** What to say under one's own message. One that has been sent gets a note only while it ends the thread. */
 export function deliveryOf(
@@ -64,8 +76,8 @@ export function deliveryOf(
     {isLast, partyReadSeq, offline}: {isLast: boolean; partyReadSeq: number; offline: boolean},
 ): Delivery | undefined {
     if (isUnsent(item)) {
-        const underWay = offline ? 'waiting' : 'sending';
-        return item.state === 'waiting' ? underWay : 'notSent';
+        const waiting = offline ? 'waiting' : 'sending';
+        return ({waiting, held: 'held', failed: 'notSent', refused: 'notSent'} as const)[item.state];
     }
     if (isLast) {
         return item.seq <= partyReadSeq ? 'read' : 'sent';

@@ -4,7 +4,7 @@ import type {UnsentMessage} from '../entities/thread';
 
 export type PeopleRow = {key: string} & (
     | {kind: 'header'}
-    | {kind: 'notSent'; message: UnsentMessage; recipient: string | undefined}
+    | {kind: 'unsent'; message: UnsentMessage; recipient: string | undefined}
     | {kind: 'incoming'; person: Person}
     | {kind: 'outgoing'; request: FriendRequest}
     | {kind: 'conversation'; conversation: Conversation}
@@ -23,17 +23,20 @@ export function toPeopleRows(
     unsent: UnsentMessage[],
 ): PeopleRow[] {
     const [incoming, outgoing] = partition(requests, ({direction}) => direction === 'incoming');
+    const [waiting, notSent] = partition(unsent, ({state}) => state === 'waiting');
     const recipientOf = ({conversationId}: UnsentMessage) =>
         conversations.find(({id}) => id === conversationId)?.party.name ??
         friends.find(friend => friend.conversationId === conversationId)?.displayName;
+    const toUnsentRow = (message: UnsentMessage): PeopleRow => ({
+        kind: 'unsent',
+        key: message.clientId,
+        message,
+        recipient: recipientOf(message),
+    });
     return [
         // A message's thread may be gone or hidden, and then this is the only place that shows it.
-        ...section(
-            'Not sent',
-            unsent
-                .filter(({state}) => state !== 'waiting')
-                .map(message => ({kind: 'notSent', key: message.clientId, message, recipient: recipientOf(message)})),
-        ),
+        ...section('Not sent', notSent.map(toUnsentRow)),
+        ...section('Waiting to send', waiting.map(toUnsentRow)),
         ...section(
             'Friend requests',
             incoming.flatMap(({id, person}) => (person ? {kind: 'incoming', key: id, person} : [])),

@@ -86,7 +86,7 @@ test('check 7: a blocked friend’s message is not delivered, and they leave the
     await button(anas, 'Options').click();
     await button(anas, 'Block').click();
     await anas.getByText('Block Ben Okafor?').waitFor();
-    await button(anas, 'Block').click();
+    await button(anas, /^Block, Any friendship/).click();
     await expect(anas.screen.getByText('You blocked Ben Okafor')).toBeVisible();
 
     await say(bens, 'Are you there?');
@@ -132,6 +132,8 @@ test('a long thread opens at its end, pages back to its start, and holds its pla
     const message = (body: string) => phone.screen.getByText(body, {exact: true});
     await openThread(phone, 'Ben Okafor');
     await expect(message('Number 500')).toBeInViewport();
+    const readSeq = async () => (await ben.call('getConversation', {id})).partyReadSeq;
+    await expect.poll(readSeq).toBe(500);
 
     await phone.mouse.move(200, 400);
     async function scrollUp() {
@@ -144,9 +146,16 @@ test('a long thread opens at its end, pages back to its start, and holds its pla
     expect(await phone.screen.getByText(/^Number/).count()).toBeLessThan(100);
 
     await benWrites(['Newest']);
-    await expect.poll(async () => (await ben.call('getConversation', {id})).partyReadSeq).toBe(501);
+    await button(phone, '1 new message').waitFor();
     await settle(phone);
     await expect(message('Number 1')).toBeInViewport();
+    expect(await readSeq()).toBe(500);
+    await button(phone, '1 new message').click();
+    await expect(message('Newest')).toBeInViewport();
+    await expect.poll(readSeq).toBe(501);
+    await expect(button(phone, '1 new message')).toHaveCount(0);
+
+    await scrollUp();
     await say(phone, 'Caught up');
     await expect(message('Caught up')).toBeInViewport();
 });

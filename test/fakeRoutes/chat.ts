@@ -15,6 +15,7 @@ interface Thread {
     party: Party;
     messages: Message[];
     readSeq: number;
+    partyLeft?: true;
 }
 
 /** The friend and chat routes and the socket, over one state that a test can read and change. */
@@ -51,13 +52,14 @@ export function fakeChat() {
         return messages.at(-1)!;
     }
 
-    function describe({id, party, messages, readSeq}: Thread) {
+    function describe({id, party, messages, readSeq, partyLeft}: Thread) {
         const last = messages.at(-1);
         return {
             id,
             kind: party.kind === 'venue' ? 'venue' : 'friend',
             party,
             state: blockedIds.has(party.id) ? 'blocked' : 'open',
+            ...(partyLeft && {state: 'closed', partyLeft}),
             lastMessage: last ?? null,
             lastMessageAt: last?.sentAt ?? null,
             unreadCount: messages.filter(({seq, senderId}) => seq > readSeq && senderId === party.id).length,
@@ -111,7 +113,7 @@ export function fakeChat() {
         unblockPerson: ({userId}) => blockedIds.delete(userId),
         startConversation: ({userId}) => describe(threadWith(partyOf(friends.find(({id}) => id === userId)))),
         listConversations: () =>
-            onePage(threads.map(describe).filter(({state, lastMessage}) => lastMessage && state === 'open')),
+            onePage(threads.map(describe).filter(({state, lastMessage}) => lastMessage && state !== 'blocked')),
         getConversation: ({id}) => describe(threadOf(id)),
         listMessages({id, beforeSeq = Infinity, cursor, limit}) {
             const older = threadOf(id).messages.filter(({seq}) => seq < Number(cursor ?? beforeSeq));
@@ -140,6 +142,14 @@ export function fakeChat() {
                 person,
                 conversationId: thread.id,
                 bodies: () => thread.messages.map(({body}) => body),
+                readSeq: () => thread.readSeq,
+                /** Deletes their account. */
+                leaves() {
+                    remove(thread.messages, ({senderId}) => senderId === person.id);
+                    thread.party = {...thread.party, id: thread.id, name: 'Deleted account'};
+                    thread.partyLeft = true;
+                    sockets.push({type: 'changed', subject: 'conversations'});
+                },
                 writes(body: string, fields: Partial<Message> = {}) {
                     const message = store(thread, {body, ...fields});
                     sockets.push({type: 'message', senderName: displayName, ...message});

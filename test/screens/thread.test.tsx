@@ -3,31 +3,10 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {range} from 'es-toolkit';
 import * as clipboard from 'expo-clipboard';
 import * as bubble from '../../src/components/chat/Bubble';
-import {fill, press, startApp} from '../app/startApp';
+import {fill, press} from '../app/startApp';
+import {openThread, say, startWithFriend} from '../app/withFriend';
 import {ME} from '../fakeRoutes/accounts';
-import {fakeChat} from '../fakeRoutes/chat';
 import {aCard} from '../fakeRoutes/places';
-
-async function startWithFriend(prepare = _mara => {}) {
-    const chat = fakeChat();
-    const mara = chat.addFriend('Mara Okafor');
-    prepare(mara);
-    const app = await startApp({routes: chat.routes, platform: {openSocket: chat.sockets.openSocket}});
-    app.services.offlineCopies.load();
-    return {app, chat, mara};
-}
-
-async function openThread(prepare) {
-    const {app, chat, mara} = await startWithFriend(prepare);
-    await app.push('People/Thread', {conversationId: mara.conversationId});
-    await screen.findByLabelText('Message');
-    return {app, chat, mara};
-}
-
-async function say(text: string) {
-    await fill('Message', text);
-    await press('Send');
-}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -151,12 +130,12 @@ it('says why a message was refused, and lets it be retried or deleted', async ()
     for (const text of ['Retried', 'Deleted', 'Fine']) {
         await say(text);
     }
-    chat.refusedBodies.clear();
+    chat.refusedBodies.delete('Retried');
     await press('You: Retried, Not sent — tap to retry, This place is not listed.');
-    fireEvent(screen.getByRole('button', {name: /^You: Deleted/}), 'longPress');
+    fireEvent(await screen.findByRole('button', {name: /^You: Deleted, Not sent/}), 'longPress');
     await press('Delete');
     await waitFor(() => expect(screen.queryByText('Deleted')).toBeNull());
-    expect(mara.bodies()).toEqual(['Fine', 'Retried']);
+    expect(mara.bodies()).toEqual(['Retried', 'Fine']);
 });
 
 it('says that a thread is gone, and offers no retry', async () => {
@@ -227,4 +206,21 @@ it('blocks from the menu after asking, and unblocks where the composer was', asy
     await press('Unblock');
     await screen.findByLabelText('Message');
     expect(app.server.inputsOf('unblockPerson')).toEqual([{userId: mara.person.id}]);
+});
+
+it('says that a block ends the friendship, and offers to report one of their messages', async () => {
+    const {app, mara} = await startWithFriend(friend => friend.writes('Hello'));
+    await app.push('People/List');
+    const {id} = await act(async () => mara.writes('Rude'));
+    await act(async () => mara.writes('Stop', {senderId: ME.id}));
+    await press('Options for Mara Okafor');
+    await press('Block');
+    await screen.findByText(/Any friendship between you ends/);
+    await press(/^Block and report a message/);
+    await screen.findByRole('button', {name: /^Hello, Today/});
+    expect(app.server.inputsOf('blockPerson')).toEqual([{userId: mara.person.id}]);
+    expect(screen.queryByRole('button', {name: /^Stop/})).toBeNull();
+
+    await press(/^Rude, Today/);
+    await waitFor(() => expect(app.shown().params).toEqual({targetType: 'message', targetId: id}));
 });

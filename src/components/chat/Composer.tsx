@@ -1,4 +1,4 @@
-import {MAX_MESSAGE_LENGTH, textLength} from '@sevenish/contract';
+import {isBlankMessage, MAX_MESSAGE_LENGTH, textLength} from '@sevenish/contract';
 import {useState} from 'react';
 import {TextInput, View} from 'react-native';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
@@ -87,7 +87,7 @@ export default function Composer({conversationId}: Props) {
                     icon="arrow-up"
                     color="onBrand"
                     label="Send"
-                    disabled={body === '' || left < 0}
+                    disabled={isBlankMessage(body) || left < 0}
                     onPress={send}
                     style={styles.send}
                 />

@@ -10,6 +10,7 @@ interface Props {
 
 export const DELIVERY_NOTES = {
     waiting: {icon: 'clock-outline', words: 'Waiting to send', color: 'muted'},
+    held: {icon: 'clock-alert-outline', words: 'Waiting for an earlier message', color: 'danger'},
     sending: {icon: 'clock-outline', words: 'Sending', color: 'muted'},
     notSent: {icon: 'alert-circle-outline', words: 'Not sent — tap to retry', color: 'danger'},
     sent: {icon: 'check', words: 'Sent', color: 'muted'},

@@ -1,5 +1,4 @@
 import type {Conversation} from '@sevenish/contract';
-import {useMarkRead} from '../../hooks/chat/useMarkRead';
 import {useThreadItems} from '../../hooks/chat/useThreadItems';
 import EmptyState from '../EmptyState';
 import QueryState from '../QueryState';
@@ -26,7 +25,6 @@ const OPENERS = {
 
 export default function ThreadMessages({conversation}: Props) {
     const thread = useThreadItems(conversation.id);
-    useMarkRead(conversation, thread.completeSeq);
     return (
         <QueryState query={thread} skeleton={<ThreadSkeleton />}>
             {items =>

@@ -3,10 +3,12 @@ import {compact} from 'es-toolkit';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {dayOrTime, previewOf} from '../../entities/chatWording';
+import {isWithDeletedAccount} from '../../entities/thread';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {useMinute} from '../../hooks/time/useMinute';
 import Text from '../Text';
+import IconAvatar from './IconAvatar';
 import PartyAvatar from './PartyAvatar';
 import PersonRow from './PersonRow';
 
@@ -37,7 +39,13 @@ function ConversationRow({conversation}: Props) {
     const when = lastMessageAt && dayOrTime(lastMessageAt, now);
     return (
         <PersonRow
-            avatar={<PartyAvatar party={party} />}
+            avatar={
+                isWithDeletedAccount(conversation) ? (
+                    <IconAvatar icon="account-off-outline" />
+                ) : (
+                    <PartyAvatar party={party} />
+                )
+            }
             title={party.name}
             subtitle={preview}
             emphasized={unreadCount > 0}

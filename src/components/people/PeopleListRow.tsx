@@ -3,8 +3,8 @@ import SectionHeader from '../SectionHeader';
 import ConversationRow from './ConversationRow';
 import FriendRow from './FriendRow';
 import IncomingRequestRow from './IncomingRequestRow';
-import NotSentRow from './NotSentRow';
 import OutgoingRequestRow from './OutgoingRequestRow';
+import UnsentRow from './UnsentRow';
 
 interface Props {
     row: PeopleRow;
@@ -14,8 +14,8 @@ export default function PeopleListRow({row}: Props) {
     switch (row.kind) {
         case 'header':
             return <SectionHeader title={row.key} />;
-        case 'notSent':
-            return <NotSentRow message={row.message} recipient={row.recipient} />;
+        case 'unsent':
+            return <UnsentRow message={row.message} recipient={row.recipient} />;
         case 'incoming':
             return <IncomingRequestRow requestId={row.key} person={row.person} />;
         case 'conversation':

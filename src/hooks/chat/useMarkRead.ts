@@ -1,21 +1,20 @@
 import type {Conversation} from '@sevenish/contract';
-import {noop} from 'es-toolkit';
 import {useEffect} from 'react';
 import {useStore} from 'zustand';
-import {isPresent} from '../../services/socket/createSocketService';
 import {useScreenVisible} from '../navigation/useScreenVisible';
 import {useServices} from '../useServices';
 
 /** Marks a thread as read up to `seq`, while the person has it in front of them. */
-export function useMarkRead({id, unreadCount}: Conversation, seq: number): void {
-    const {api, socket} = useServices();
+export function useMarkRead({id, unreadCount}: Conversation, seq: number, unseenCount: number): void {
+    const {chat, socket} = useServices();
     const visible = useScreenVisible();
-    const present = useStore(socket.presence, isPresent);
-    const due = visible && present && unreadCount > 0 && seq > 0;
+    const foreground = useStore(socket.presence, state => state.foreground);
+    // Offline, the list's copy may be the newer one.
+    const listedCount = chat.conversations.find(each => each.id === id)?.unreadCount ?? 0;
+    const due = visible && foreground && seq > 0 && Math.max(unreadCount, listedCount) > unseenCount;
     useEffect(() => {
         if (due) {
-            // After a failure the thread stays unread, and the next look at it tries again.
-            api.call('markConversationRead', {id, seq}).catch(noop);
+            chat.markRead(id, seq);
         }
-    }, [api, due, id, seq]);
+    }, [chat, due, id, seq]);
 }

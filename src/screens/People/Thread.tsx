@@ -1,15 +1,14 @@
 import {threadLink, type Conversation} from '@sevenish/contract';
 import AboveKeyboard from '../../components/chat/AboveKeyboard';
-import Composer from '../../components/chat/Composer';
+import ThreadFooter from '../../components/chat/ThreadFooter';
 import ThreadMessages from '../../components/chat/ThreadMessages';
 import ThreadSkeleton from '../../components/chat/ThreadSkeleton';
-import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import QueryState from '../../components/QueryState';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PeopleRoutes} from '../../definitions/routes/People';
+import {isWithDeletedAccount} from '../../entities/thread';
 import {useConversation} from '../../hooks/chat/useConversation';
-import {useBlocking} from '../../hooks/friends/useBlocking';
 import {usePartyMenu} from '../../hooks/friends/usePartyMenu';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useTopBar} from '../../hooks/navigation/useTopBar';
@@ -21,7 +20,6 @@ export default function Thread({conversationId}: PeopleRoutes['People/Thread']) 
     const navigation = useNavigation();
     const query = useConversation(conversationId);
     const showMenu = usePartyMenu();
-    const {unblock} = useBlocking();
 
     const menuButton = ({party, state}: Conversation) =>
         ({
@@ -38,7 +36,10 @@ export default function Thread({conversationId}: PeopleRoutes['People/Thread']) 
                     },
                 ),
         }) as const;
-    useTopBar({title: query.data?.party.name, right: query.data && [menuButton(query.data)]});
+    useTopBar({
+        title: query.data?.party.name,
+        right: query.data && !isWithDeletedAccount(query.data) ? [menuButton(query.data)] : [],
+    });
     useMuteBanners(threadLink(conversationId));
 
     return (
@@ -48,22 +49,7 @@ export default function Thread({conversationId}: PeopleRoutes['People/Thread']) 
                 {conversation => (
                     <>
                         <ThreadMessages conversation={conversation} />
-                        {conversation.state === 'open' && <Composer conversationId={conversationId} />}
-                        {conversation.state === 'closed' && (
-                            <Notice
-                                tone="neutral"
-                                icon="message-off-outline"
-                                message="This place no longer takes messages."
-                            />
-                        )}
-                        {conversation.state === 'blocked' && (
-                            <Notice
-                                tone="neutral"
-                                icon="cancel"
-                                message={`You blocked ${conversation.party.name}`}
-                                action={{title: 'Unblock', onPress: () => unblock(conversation.party)}}
-                            />
-                        )}
+                        <ThreadFooter conversation={conversation} />
                     </>
                 )}
             </QueryState>

@@ -61,6 +61,10 @@ export function createConversationCache(
         update: (id: string, fields: Partial<Conversation>) =>
             change(id, conversation => ({...conversation, ...fields})),
 
+        /** Ahead of the server, which also counts what is left of a thread that was read only in part. */
+        markRead: (id: string, seq: number) =>
+            change(id, each => (seq >= (each.lastMessage?.seq ?? 0) ? {...each, unreadCount: 0} : each)),
+
         addMessage(message: Message) {
             change(message.conversationId, conversation => afterMessage(conversation, message));
             if (!find(({id}) => id === message.conversationId)) {
@@ -70,7 +74,7 @@ export function createConversationCache(
 
         /** The id of the thread with a friend or a place. One that holds messages is found offline too. */
         async start({kind, id}: Pick<Conversation['party'], 'kind' | 'id'>): Promise<string> {
-            const known = find(({party}) => party.id === id);
+            const known = find(({party, partyLeft}) => party.id === id && !partyLeft);
             if (known) {
                 return known.id;
             }

@@ -8,6 +8,7 @@ import {createConversationCache} from './conversationCache';
 import {createDrafts} from './drafts';
 import {createOutbox} from './outbox';
 import {startOutboxSender} from './outboxSender';
+import {createReadMarks} from './readMarks';
 import {createThreadCache} from './threadCache';
 
 const NOT_SAVED = 'This phone couldn’t save your message. Keep Sevenish open until it’s sent.';
@@ -16,6 +17,7 @@ export function createChatService(core: Core, notifications: Notifications) {
     const {queries, session, socket} = core;
     const outbox = createOutbox(() => core.notices.toast(NOT_SAVED));
     const drafts = createDrafts();
+    const readMarks = createReadMarks(core);
     const isMine = ({senderId}: Message) => senderId === socket.presence.getState().userId;
     // A message whose acks were all lost turns up in its thread, and was sent after all.
     const settle = (message: Message) => isMine(message) && outbox.remove(message.clientId);
@@ -52,6 +54,7 @@ export function createChatService(core: Core, notifications: Notifications) {
     outbox.store.subscribe(() => socket.keepOpenInBackground(outbox.nextToSend() !== undefined));
 
     socket.on('connected', threads.catchUp);
+    socket.on('changed', ({subject}) => subject === 'conversations' && threads.catchUp());
     socket.on('message', message => {
         addMessage(message);
         settle(message);
@@ -68,6 +71,7 @@ export function createChatService(core: Core, notifications: Notifications) {
     socket.on('receipt', ({conversationId, readSeq}) => conversations.update(conversationId, {partyReadSeq: readSeq}));
 
     session.join(drafts);
+    session.join(readMarks);
     session.join(threads);
     session.join({
         start: ({storage}) => outbox.open(storage.unsentValue('outbox', 1)),
@@ -79,7 +83,17 @@ export function createChatService(core: Core, notifications: Notifications) {
     });
 
     function send(conversationId: string, content: Pick<UnsentMessage, 'body' | 'placeId' | 'place'>) {
-        outbox.add({...content, conversationId, clientId: newId(), sentAt: new Date().toISOString(), state: 'waiting'});
+        const sentAt = new Date().toISOString();
+        const message: UnsentMessage = {...content, conversationId, clientId: newId(), sentAt, state: 'waiting'};
+        outbox.add(message);
+        return message;
+    }
+
+    /** What a person or a place wrote lately, the newest first. Empty if it can't be loaded. */
+    async function receivedFrom(partyId: string): Promise<Message[]> {
+        const thread = conversations.find(({party}) => party.id === partyId);
+        const tail = thread && (await queries.ensureQueryData(threads.tailQuery(thread.id)).catch(() => undefined));
+        return tail?.messages.filter(message => !isMine(message) && !message.removed).reverse() ?? [];
     }
 
     return {
@@ -87,6 +101,11 @@ export function createChatService(core: Core, notifications: Notifications) {
         drafts,
         conversations,
         threads,
+        receivedFrom,
+        markRead(conversationId: string, seq: number) {
+            readMarks.add(conversationId, seq);
+            conversations.markRead(conversationId, seq);
+        },
         sendText: (conversationId: string, body: string) => send(conversationId, {body, place: null}),
         sendPlace: (conversationId: string, place: PlaceCard) =>
             send(conversationId, {body: place.name, placeId: place.id, place}),

@@ -2,6 +2,19 @@ import {createStore} from 'zustand/vanilla';
 import type {UnsentMessage} from '../../entities/thread';
 import type {StoredValue} from '../session/userStorage';
 
+/** Holds each message that would overtake one that isn't sent, and lets go of those that no longer would. */
+function inTurn(messages: UnsentMessage[]): UnsentMessage[] {
+    const stuckThreads = new Set<string>();
+    return messages.map(message => {
+        if (message.state === 'failed' || message.state === 'refused') {
+            stuckThreads.add(message.conversationId);
+            return message;
+        }
+        const state = stuckThreads.has(message.conversationId) ? 'held' : 'waiting';
+        return state === message.state ? message : {...message, state};
+    });
+}
+
 /** The messages that have no ack yet, in the order in which they were written. */
 export function createOutbox(onSaveFailure: () => void) {
     const store = createStore<{messages: UnsentMessage[]}>(() => ({messages: []}));
@@ -9,7 +22,8 @@ export function createOutbox(onSaveFailure: () => void) {
     const find = (clientId: string) => all().find(message => message.clientId === clientId);
     let stored: StoredValue<UnsentMessage[]> | undefined;
 
-    function keep(messages: UnsentMessage[]) {
+    function keep(changed: UnsentMessage[]) {
+        const messages = inTurn(changed);
         stored?.write(messages).catch(onSaveFailure);
         store.setState({messages});
     }
@@ -25,18 +39,11 @@ export function createOutbox(onSaveFailure: () => void) {
         add: (message: UnsentMessage) => keep([...all(), message]),
         nextToSend: () => all().find(({state}) => state === 'waiting'),
         refuse: (clientId: string, reason: string) => mark(message => message.clientId === clientId, 'refused', reason),
-
-        /** All of them, or a later one would overtake the one that failed. */
         failWaiting: () => mark(({state}) => state === 'waiting', 'failed'),
 
-        /** Those of its thread that failed go with it, for the same reason. */
-        retry: ({clientId, conversationId}: UnsentMessage) =>
-            mark(
-                message =>
-                    message.clientId === clientId ||
-                    (message.state === 'failed' && message.conversationId === conversationId),
-                'waiting',
-            ),
+        /** The rest of its thread goes with it, in order. */
+        retry: ({conversationId}: UnsentMessage) =>
+            mark(message => message.conversationId === conversationId, 'waiting'),
 
         remove(clientId: string) {
             if (find(clientId)) {
@@ -46,7 +53,7 @@ export function createOutbox(onSaveFailure: () => void) {
 
         async open(storage: StoredValue<UnsentMessage[]>) {
             stored = storage;
-            const messages = (await storage.read()) ?? [];
+            const messages = inTurn((await storage.read()) ?? []);
             if (stored === storage) {
                 store.setState({messages});
             }

@@ -29,7 +29,8 @@ async function createWorld() {
         outbox: undefined,
         client: undefined,
         states: () => world.outbox.all().map(({state}) => state),
-        write: body => world.outbox.add({clientId: body, conversationId: 'thread', body, state: 'waiting'}),
+        write: (body, conversationId = 'thread') =>
+            world.outbox.add({clientId: body, conversationId, body, state: 'waiting'}),
         async launch() {
             world.client?.setWanted(false);
             world.outbox = createOutbox(jest.fn());
@@ -47,7 +48,16 @@ async function createWorld() {
 it('ends with each message once and in order, however frames are dropped, repeated or delayed and either end restarts', async () => {
     // The delay of each copy of a frame: none drops it, and several repeat it.
     const fate = fc.array(fc.oneof({arbitrary: fc.nat(300), weight: 3}, fc.nat(4 * ANSWER_TIMEOUT_MS)), {maxLength: 3});
-    const event = fc.constantFrom('write', 'write', 'write', 'restartApp', 'restartServer', 'offline', 'online');
+    const event = fc.constantFrom(
+        'write',
+        'write',
+        'write',
+        'retry',
+        'restartApp',
+        'restartServer',
+        'offline',
+        'online',
+    );
     const steps = fc.array(fc.tuple(event, fc.oneof(fc.nat(400), fc.nat(40_000))), {minLength: 10, maxLength: 40});
 
     const property = fc.asyncProperty(steps, fc.infiniteStream(fate), async (script, fates) => {
@@ -70,10 +80,8 @@ it('ends with each message once and in order, however frames are dropped, repeat
                 .slice(-1)
                 .forEach(world.outbox.retry);
         const events = {
-            write() {
-                tapToRetry();
-                world.write(String(written.push(String(written.length + 1))));
-            },
+            write: () => world.write(String(written.push(String(written.length + 1)))),
+            retry: tapToRetry,
             restartApp: world.launch,
             restartServer: sockets.dropAll,
             offline: () => world.client.setWanted(false),
@@ -123,11 +131,15 @@ it('counts neither going offline nor time offline as a failure', async () => {
     expect(world.states()).toEqual(['waiting']);
 });
 
-it('lets later messages pass one that the server refuses', async () => {
+it('lets only other threads’ messages pass one that the server refuses', async () => {
     const world = await createWorld();
-    ['first', 'refused', 'last'].forEach(world.write);
+    ['first', 'refused', 'last'].forEach(body => world.write(body));
+    world.write('elsewhere', 'another thread');
     await jest.advanceTimersByTimeAsync(1);
-    expect([world.stored, world.states()]).toEqual([['first', 'last'], ['refused']]);
+    expect([world.stored, world.states()]).toEqual([
+        ['first', 'elsewhere'],
+        ['refused', 'held'],
+    ]);
 });
 
 it('replaces a socket that has gone silent, waiting longer each time', async () => {

@@ -1,6 +1,6 @@
-import type {Conversation, Message} from '@sevenish/contract';
+import type {Conversation, Message, OutgoingMessage} from '@sevenish/contract';
 import {queryOptions} from '@tanstack/react-query';
-import {shortened, withMessage, withNewestPage, type ThreadTail} from '../../entities/thread';
+import {shortened, withMessage, withNewestPage, withoutDeleted, type ThreadTail} from '../../entities/thread';
 import {reload} from '../api/keys';
 import {wholeList} from '../api/queries';
 import type {Core} from '../createCore';
@@ -14,15 +14,19 @@ export function createThreadCache(
     {api, queries, offlineCopies}: Pick<Core, 'api' | 'queries' | 'offlineCopies'>,
     onFetched: (message: Message) => void,
 ) {
+    const tailOf = (id: string) => queries.getQueryData<ThreadTail>([TAILS, id]);
+
     function tailQuery(id: string) {
         const queryKey = [TAILS, id];
         return queryOptions({
             queryKey,
             staleTime: 0,
             async queryFn() {
+                const knownSeq = tailOf(id)?.messages.at(-1)?.seq ?? 0;
                 const page = await api.call('listMessages', {id, limit: TAIL_LENGTH});
                 // Read only now, so as to keep what came live meanwhile.
-                const tail = withNewestPage(queries.getQueryData<ThreadTail>(queryKey), page);
+                const known = tailOf(id);
+                const tail = withNewestPage(known && withoutDeleted(known, page, knownSeq), page);
                 queries.setQueryData(queryKey, tail);
                 page.items.forEach(onFetched);
                 return tail;
@@ -44,9 +48,18 @@ export function createThreadCache(
     /** What the list previews must be readable when its thread is first opened offline. */
     function loadAhead(conversations: Conversation[]) {
         for (const {id, lastMessage} of conversations.slice(0, THREADS_LOADED_AHEAD)) {
-            const query = tailQuery(id);
-            if ((queries.getQueryData(query.queryKey)?.completeSeq ?? 0) < (lastMessage?.seq ?? 0)) {
-                void queries.prefetchQuery(query);
+            if ((tailOf(id)?.completeSeq ?? 0) < (lastMessage?.seq ?? 0)) {
+                void queries.prefetchQuery(tailQuery(id));
+            }
+        }
+    }
+
+    /** Whoever left a thread may have taken their messages along, and then this phone must not keep them. */
+    function recheckEnded(conversations: Conversation[], userId: string) {
+        for (const {id, partyLeft} of conversations) {
+            if (partyLeft && tailOf(id)?.messages.some(({senderId}) => senderId !== userId)) {
+                // So it is read once after each `catchUp`.
+                void queries.prefetchQuery({...tailQuery(id), staleTime: Infinity});
             }
         }
     }
@@ -54,6 +67,8 @@ export function createThreadCache(
     return {
         tailQuery,
         begin,
+        holds: ({conversationId, clientId}: OutgoingMessage) =>
+            tailOf(conversationId)?.messages.some(message => message.clientId === clientId),
         catchUp: () => reload(queries, [TAILS]),
         shorten: (id: string) => change(id, tail => shortened(tail, TAIL_LENGTH)),
 
@@ -73,11 +88,13 @@ export function createThreadCache(
             void reload(queries, ['listMessages', {id: message.conversationId}]);
         },
 
-        start() {
-            offlineCopies.keep(
-                wholeList(api, 'listConversations'),
-                ({data, isSuccess, isFetching}) => isSuccess && !isFetching && loadAhead(data),
-            );
+        start({userId}: {userId: string}) {
+            offlineCopies.keep(wholeList(api, 'listConversations'), ({data, isSuccess, isFetching}) => {
+                if (isSuccess && !isFetching) {
+                    loadAhead(data);
+                    recheckEnded(data, userId);
+                }
+            });
         },
     };
 }

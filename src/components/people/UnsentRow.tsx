@@ -9,11 +9,11 @@ interface Props {
     recipient: string | undefined;
 }
 
-export default function NotSentRow({message, recipient}: Props) {
+export default function UnsentRow({message, recipient}: Props) {
     const {showOptions} = useMessageActions();
     return (
         <PersonRow
-            avatar={<IconAvatar icon="message-alert-outline" />}
+            avatar={<IconAvatar icon={message.state === 'waiting' ? 'clock-outline' : 'message-alert-outline'} />}
             title={message.body}
             subtitle={recipient ? `To ${recipient}` : message.reason}
             onPress={() => showOptions(message, 'mine')}

@@ -1,0 +1,37 @@
+import {countOf} from '@sevenish/contract';
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GUTTER} from '../../styles/tokens';
+import Button from '../Button';
+
+interface Props {
+    count: number;
+    onPress(): void;
+}
+
+// Longer than a list that is at its end takes to bring a new message into view.
+const SHOW_AFTER_MS = 700;
+
+const styles = StyleSheet.create({
+    overList: {
+        position: 'absolute',
+        bottom: 8,
+        left: GUTTER,
+        right: GUTTER,
+        alignItems: 'center',
+        pointerEvents: 'box-none',
+    },
+});
+
+export default function NewMessagesButton({count, onPress}: Props) {
+    const [shown, setShown] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setShown(true), SHOW_AFTER_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return (
+        <View aria-live="polite" style={styles.overList}>
+            {shown && <Button compact icon="arrow-down" title={countOf(count, 'new message')} onPress={onPress} />}
+        </View>
+    );
+}
