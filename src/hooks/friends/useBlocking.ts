@@ -7,7 +7,9 @@ import {useReport} from '../reports/useReport';
 import {useServices} from '../useServices';
 
 const CONSEQUENCES = {
-    person: 'Any friendship between you ends. You won’t get their messages or requests, or see their ratings and photos. They won’t be told.',
+    person:
+        'Any friendship between you ends, and you leave their plans. ' +
+        'You won’t get their messages or requests, or see their ratings and photos. They won’t be told.',
     venue: 'You won’t get messages from this place. It won’t be told.',
 };
 
