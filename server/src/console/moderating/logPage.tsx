@@ -1,7 +1,7 @@
 import {mdiHistory} from '@mdi/js';
 import type {ReactElement} from 'react';
 import {readLog, type LogEntry} from '../../features/moderation';
-import {Empty, Pager} from '../parts/lists';
+import {Empty, Paged} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import type {RequestContext} from '../requestContext';
 import {AccountLink, PlaceLink} from './links';
@@ -53,15 +53,16 @@ export function LogTable({title, entries}: {title?: string; entries: LogEntry[]}
 
 export async function logPage({context, actor, paging}: RequestContext): Promise<ReactElement> {
     const page = await readLog(context, actor, {}, paging);
+    const empty = (
+        <Empty icon={mdiHistory} title="No decisions yet">
+            Everything that a moderator changes is listed here.
+        </Empty>
+    );
     return (
         <Screen title="Log" lead="Who decided what, latest first." wide>
-            {page.items.length === 0 && (
-                <Empty icon={mdiHistory} title="No decisions yet">
-                    Everything that a moderator changes is listed here.
-                </Empty>
-            )}
-            <LogTable entries={page.items} />
-            <Pager page={page} first="Latest" next="Older" />
+            <Paged page={page} empty={empty} first="Latest" next="Older">
+                <LogTable entries={page.items} />
+            </Paged>
         </Screen>
     );
 }

@@ -13,7 +13,7 @@ import {
 } from '../../features/photos';
 import {listOf, textOf} from '../parsers/values';
 import {Action, Form} from '../parts/Form';
-import {Empty, Pager} from '../parts/lists';
+import {Empty, Paged} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import {asLogged, type Outcome, type RequestContext} from '../requestContext';
 import {PhotoGrid, photoTitle, REJECTION_LABELS, WholePhoto} from './PhotoGrid';
@@ -38,6 +38,7 @@ export async function queue({context, actor, paging}: RequestContext): Promise<R
             </span>
         </>
     );
+    const empty = <Empty title="No photos are waiting">Photos of places and profile photos arrive here.</Empty>;
     return (
         <Screen title="Photos" lead={page.items.length > 0 && lead} wide>
             {latest && (
@@ -45,12 +46,9 @@ export async function queue({context, actor, paging}: RequestContext): Promise<R
                     <button className="plain">Undo my last review</button>
                 </Form>
             )}
-            {page.items.length > 0 ? (
+            <Paged page={page} empty={empty} first="Back to the oldest" next="Leave these to someone else">
                 <PhotoGrid photos={page.items} />
-            ) : (
-                <Empty title="No photos are waiting">Photos of places and profile photos arrive here.</Empty>
-            )}
-            <Pager page={page} first="Back to the oldest" next="Leave these to someone else" />
+            </Paged>
         </Screen>
     );
 }

@@ -1,4 +1,4 @@
-import {mdiCheckAll, mdiChevronRight} from '@mdi/js';
+import {mdiCheckAll, mdiChevronRight, mdiPageLast} from '@mdi/js';
 import type {Page} from '@sevenish/contract';
 import {Fragment, type ReactElement, type ReactNode} from 'react';
 import {useFrame} from './frame';
@@ -50,6 +50,28 @@ export function Pager({page, first = 'First page', next = 'Next page'}: PagerPro
     ) : null;
 }
 
+interface PagedProps extends PagerProps {
+    empty: ReactElement;
+    children: ReactNode;
+}
+
+/** One page of a list. Only a first page can tell that the whole list is `empty`. */
+export function Paged({empty, children, ...pager}: PagedProps): ReactElement {
+    const nothing = useFrame().requestContext.paging.cursor ? (
+        <Empty icon={mdiPageLast} title="This is the end of the list">
+            Whatever you passed over is on the earlier pages.
+        </Empty>
+    ) : (
+        empty
+    );
+    return (
+        <>
+            {pager.page.items.length > 0 ? children : nothing}
+            <Pager {...pager} />
+        </>
+    );
+}
+
 interface ListProps<T> {
     page: Page<T>;
     look: 'rows' | 'cards' | 'photos';
@@ -58,17 +80,14 @@ interface ListProps<T> {
 }
 
 export function PagedList<T extends {id: string}>({page, look, empty, children}: ListProps<T>): ReactElement {
-    const items = page.items.map(item => <Fragment key={item.id}>{children(item)}</Fragment>);
-    const nothing = useFrame().requestContext.paging.cursor ? (
-        <p className="muted">This is the end of the list.</p>
-    ) : (
-        empty
-    );
     return (
-        <>
-            {items.length > 0 ? <ul className={look}>{items}</ul> : nothing}
-            <Pager page={page} />
-        </>
+        <Paged page={page} empty={empty}>
+            <ul className={look}>
+                {page.items.map(item => (
+                    <Fragment key={item.id}>{children(item)}</Fragment>
+                ))}
+            </ul>
+        </Paged>
     );
 }
 
