@@ -373,7 +373,7 @@ summary {
     color: var(--muted);
 }
 
-.facts dd {
+.facts :is(dd, .facts) {
     margin: 0;
 }
 
@@ -385,7 +385,7 @@ summary {
     background: var(--raised);
 }
 
-.twin > p {
+:is(.twin, .copy) > p {
     margin: 0;
     color: var(--notice);
     font-size: 0.8125rem;
@@ -416,6 +416,25 @@ summary {
     grid-column: 1 / -1;
     gap: 0.5rem;
     margin-top: 0.875rem;
+}
+
+.verdicts {
+    display: flex;
+    flex-wrap: wrap;
+    grid-column: 1 / -1;
+    justify-content: space-between;
+    column-gap: 1.5rem;
+}
+
+.verdicts select {
+    width: auto;
+    padding-right: 2rem;
+}
+
+.aside {
+    margin: 0.75rem 0 0;
+    color: var(--muted);
+    font-size: 0.9375rem;
 }
 
 .complaints q {

@@ -1,7 +1,9 @@
-import {PHOTO_REJECTIONS, Refusal} from '@sevenish/contract';
+import {ADDITION_REJECTIONS, PHOTO_REJECTIONS, Refusal} from '@sevenish/contract';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {fill, press, startApp} from '../app/startApp';
+import {ME} from '../fakeRoutes/accounts';
 import {aPhoto, fakeContributions, MYSELF} from '../fakeRoutes/contributions';
+import {onePage} from '../fakeRoutes/fakeServer';
 import {aCard, aPlace, placeRoutes} from '../fakeRoutes/places';
 
 const place = aPlace({openState: {isOpen: true, changes: []}});
@@ -92,4 +94,49 @@ test('the name and the photo can be changed, and the invite link shared', async 
 
     await press('Invite link, Used 2 times');
     expect(app.platform.share.link).toHaveBeenCalledWith(expect.objectContaining({url: invite.url}));
+});
+
+describe('with a photo in use and a newer one', () => {
+    async function openWith(newer) {
+        const inUse = aPhoto({uploader: MYSELF});
+        const {routes, held} = fakeContributions({photos: [aPhoto({uploader: MYSELF, ...newer}), inUse]});
+        const discardUnusedProfilePhotos = () => {
+            held.photos.shift();
+        };
+        const getAccount = () => ({...ME, photoUrl: inUse.thumbnailUrl});
+        const app = await startApp({
+            routes: {...routes, discardUnusedProfilePhotos, getAccount, getMyInvite: () => invite},
+        });
+        await app.push('You/Profile');
+        return app;
+    }
+
+    test('the notice of a rejection is dismissed without removing the one in use', async () => {
+        const app = await openWith({state: 'rejected', rejectionReason: PHOTO_REJECTIONS.quality});
+        expect(await screen.findByText(PHOTO_REJECTIONS.quality)).toBeVisible();
+        await press('Dismiss');
+        await waitFor(() => expect(screen.queryByText(PHOTO_REJECTIONS.quality)).toBeNull());
+        expect(app.server.inputsOf('removeProfilePhoto')).toEqual([]);
+    });
+
+    test('so is one withdrawn that is still pending', async () => {
+        const app = await openWith({state: 'pending'});
+        expect(await screen.findByText('Photo pending review')).toBeVisible();
+        await press('Change profile photo');
+        await press('Withdraw the new photo');
+        await waitFor(() => expect(screen.queryByText('Photo pending review')).toBeNull());
+        expect(app.server.inputsOf('removeProfilePhoto')).toEqual([]);
+    });
+});
+
+test('Places I added gives the reason for a rejection', async () => {
+    const app = await openYou();
+    const {id, name, address} = place;
+    const rejectionReason = ADDITION_REJECTIONS.duplicate;
+    const createdAt = new Date().toISOString();
+    app.server.routes.listMyAdditions = () =>
+        onePage([{id, name, address, status: 'hidden', rejectionReason, createdAt}]);
+    await press('Places I added');
+    expect(await screen.findByText(rejectionReason, {exact: false})).toBeVisible();
+    expect(screen.getByText('Not approved')).toBeVisible();
 });

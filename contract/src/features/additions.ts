@@ -15,6 +15,16 @@ import {
 export const MIN_SUGGESTION_LENGTH = 3;
 export const LAST_REVISION = 9999;
 
+export const ADDITION_REJECTIONS = {
+    unconfirmed: 'We couldn’t confirm this place or its details.',
+    duplicate: 'Sevenish already has this place.',
+    closed: 'It seems to have closed for good.',
+    unrelated: 'It doesn’t seem to be a place to eat or drink.',
+    outside: 'It’s outside the areas that Sevenish covers.',
+    offensive: 'Its details may offend or upset people.',
+} as const;
+export type AdditionRejection = keyof typeof ADDITION_REJECTIONS;
+
 const NO_CUISINE = 'Choose at least one cuisine.';
 
 export const newPlaceSchema = placeDetailsSchema.pick(['name', 'lat', 'lng', 'amenities', 'hours']).shape({
@@ -42,6 +52,7 @@ export const additionSchema = object({
     name: string().required(),
     address: string().nullable().defined(),
     status: choice(PLACE_STATUSES).required(),
+    rejectionReason: string().nullable().defined(),
     createdAt: instant().required(),
 });
 export type Addition = InferType<typeof additionSchema>;

@@ -63,6 +63,12 @@ export const photosEndpoints = {
         summary: 'Removes your profile photo',
         access: 'signedIn',
     },
+    discardUnusedProfilePhotos: {
+        method: 'DELETE',
+        path: '/me/photo/unused',
+        summary: 'Removes a profile photo that is pending or was rejected, and keeps the one that others see',
+        access: 'signedIn',
+    },
     listPlacePhotos: {
         method: 'GET',
         path: '/restaurants/:id/photos',

@@ -35,6 +35,8 @@ async function seedAddedPlaces(demo: Demo): Promise<void> {
         lng,
         cuisines: ['dim_sum'],
         priceLevel: 1,
+        amenities: ['outdoor_seating'],
+        hours: [1, 2, 3, 4, 5].map(weekday => ({weekday, opens: '11:00', closes: '15:00'})),
     };
     const twin: NewPlace = {
         name: 'Casa Colibri',

@@ -9,8 +9,21 @@ export interface ReportedCopy {
     photoId?: string;
 }
 
+/** A target as it is now, which may be long after its report. */
+export interface PresentTarget {
+    id: string;
+    /** `waiting` in one of the moderators' other queues. */
+    state: 'shown' | 'waiting' | 'hidden';
+    /** As in its copy, where its author can reword it. */
+    text?: string;
+    /** The photo that an account shows. */
+    photoId?: string | null;
+}
+
 export interface ReportTarget {
     /** Undefined when the target doesn't exist or the reporter can't see it. */
     copy(context: Context, reporter: Pick<Actor, 'id'>, id: string): Promise<ReportedCopy | undefined>;
+    /** Leaves out those that are deleted. */
+    present?(db: Knex, ids: string[]): Promise<PresentTarget[]>;
     setHidden(context: Context, trx: Knex.Transaction, id: string, hidden: boolean): Promise<void>;
 }

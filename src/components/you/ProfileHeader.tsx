@@ -36,7 +36,7 @@ export default function ProfileHeader() {
     const styles = useStyles();
     const navigation = useNavigation();
     const me = useAccount();
-    const {photo, change} = useProfilePhoto();
+    const {photo, change, discard} = useProfilePhoto();
     return (
         <View style={styles.header}>
             <View style={styles.identity}>
@@ -61,7 +61,13 @@ export default function ProfileHeader() {
                 {photo?.state === 'pending' && <StatusLabel title="Photo pending review" tone="notice" />}
             </View>
             {photo?.rejectionReason ? (
-                <Notice rounded tone="danger" title="Your photo wasn’t approved" message={photo.rejectionReason} />
+                <Notice
+                    rounded
+                    tone="danger"
+                    title={me.photoUrl ? 'Your new photo wasn’t approved' : 'Your photo wasn’t approved'}
+                    message={photo.rejectionReason}
+                    action={{title: 'Dismiss', onPress: discard}}
+                />
             ) : null}
         </View>
     );

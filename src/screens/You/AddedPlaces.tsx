@@ -1,4 +1,5 @@
 import type {Addition} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
 import EmptyState from '../../components/EmptyState';
 import MenuRow from '../../components/MenuRow';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -6,7 +7,7 @@ import PagedList from '../../components/PagedList';
 import Row from '../../components/Row';
 import StatusLabel from '../../components/StatusLabel';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {ADDITION_MARKS} from '../../entities/contributionWording';
+import {ADDITION_MARKS, REVIEW_MARKS} from '../../entities/contributionWording';
 import {usePagedQuery} from '../../hooks/api/usePagedQuery';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useTopBar} from '../../hooks/navigation/useTopBar';
@@ -19,11 +20,11 @@ export default function AddedPlaces() {
     const add = () => navigation.openModal('Contribute/AddPlace');
     useTopBar({right: [{id: 'add', label: 'Add', onPress: add}]});
 
-    function rowOf({id, name, address, status}: Addition) {
+    function rowOf({id, name, address, status, rejectionReason}: Addition) {
         const row = {
             title: name,
-            subtitle: address ?? undefined,
-            aside: <StatusLabel {...ADDITION_MARKS[status]} />,
+            subtitle: compact([address, rejectionReason]).join('\n'),
+            aside: <StatusLabel {...(rejectionReason ? REVIEW_MARKS.rejected : ADDITION_MARKS[status])} />,
         };
         return status === 'live' ? (
             <MenuRow {...row} onPress={() => navigation.push('Places/Show', {placeId: id})} />

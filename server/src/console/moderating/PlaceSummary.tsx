@@ -1,16 +1,19 @@
 import {
+    AMENITY_LABELS,
     countOf,
     CUISINE_LABELS,
+    describeWeek,
     formatDistance,
     formatPriceLevel,
     formatRating,
     metersBetween,
     type Area,
+    type HoursRow,
     type PlaceStatus,
 } from '@sevenish/contract';
-import {compact, round} from 'es-toolkit';
+import {compact, round, uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {STATUS_LABELS, type PlaceRow} from '../../features/places';
+import {STATUS_LABELS, type PlaceWithHours} from '../../features/places';
 import {formatPoint} from '../parsers/addresses';
 import {Facts} from '../parts/lists';
 import {PlaceLink} from './links';
@@ -21,8 +24,26 @@ export function StatusChip({status}: {status: PlaceStatus}): ReactElement {
     return <span className={STATUS_LOOKS[status]}>{STATUS_LABELS[status]}</span>;
 }
 
+/** From Monday, with one line for days in a row that have the same hours. */
+function Week({hours}: {hours: HoursRow[]}): ReactElement {
+    const [sunday, ...otherDays] = describeWeek(hours);
+    const runs: {days: string[]; times: string}[] = [];
+    for (const {name, spans} of [...otherDays, sunday!]) {
+        const times = spans.join(', ') || 'Closed';
+        if (runs.at(-1)?.times !== times) {
+            runs.push({days: [], times});
+        }
+        runs.at(-1)!.days.push(name.slice(0, 3));
+    }
+    return (
+        <Facts
+            facts={Object.fromEntries(runs.map(({days, times}) => [uniq([days[0], days.at(-1)]).join(' – '), times]))}
+        />
+    );
+}
+
 interface Props {
-    place: PlaceRow;
+    place: PlaceWithHours;
     areas: Area[];
 }
 
@@ -32,13 +53,15 @@ export function PlaceFacts({place, areas}: Props): ReactElement {
         Address: place.address,
         Area: areas.find(({id}) => id === place.areaId)?.name ?? <span className="error">Outside every area</span>,
         Serves: compact([cuisines, place.priceLevel && formatPriceLevel(place.priceLevel)]).join(' · '),
+        Amenities: place.amenities.map(amenity => AMENITY_LABELS[amenity]).join(', '),
+        Hours: place.hours.length > 0 && <Week hours={place.hours} />,
         Position: formatPoint({lat: round(place.lat, 5), lng: round(place.lng, 5)}),
         Rated: place.ratingCount && `${formatRating(place.ratingAvg)} from ${countOf(place.ratingCount, 'rating')}`,
     };
     return <Facts facts={facts} />;
 }
 
-export function PossibleDuplicate({place, twin, areas}: Props & {twin: PlaceRow}): ReactElement {
+export function PossibleDuplicate({place, twin, areas}: Props & {twin: PlaceWithHours}): ReactElement {
     return (
         <div className="twin">
             <p>Possible duplicate, {formatDistance(metersBetween(place, twin))} away</p>

@@ -6,35 +6,50 @@ import type {FiledReport, ReportGroup} from '../../features/reports';
 import {Decisions, type Choice} from '../parts/Form';
 import {Ago, REASON_LABELS} from '../parts/labels';
 import {AccountLink, PlaceLink} from './links';
+import {holdsNextRating, isReworded, reportedPhotoId, SinceReported} from './SinceReported';
 
 const ORIGINS = {held: 'Held for review', noticed: 'Noticed by a moderator'};
 
-function choicesFor({state, kind, targetType, targetHidden}: ReportGroup): Record<string, Choice> | undefined {
-    if (state !== 'open') {
-        return targetHidden ? {restore: {label: `Restore ${nounFor(targetType)}`, look: 'quiet'}} : undefined;
-    }
-    if (kind === 'held') {
+function choicesOnOpen(group: ReportGroup): Record<string, Choice> {
+    const {kind, targetType, present} = group;
+    if (present && kind === 'held') {
         return {dismiss: {label: 'Publish'}, hide: {label: 'Keep hidden', look: 'danger'}};
+    }
+    if (!present || present.state === 'hidden') {
+        return {resolve: {label: 'Close', look: 'quiet'}};
     }
     return {
         hide: {label: targetType === 'user' ? 'Suspend account' : `Hide ${targetType}`, look: 'danger'},
+        ...(reportedPhotoId(group) && {hidePhoto: {label: 'Hide photo', look: 'danger'}}),
         resolve: {label: 'Mark as fixed', look: 'quiet'},
         dismiss: {label: 'Dismiss', look: 'quiet'},
     };
 }
 
-function Verdict({group: {state, targetHidden, targetType}}: {group: ReportGroup}): ReactElement {
-    return targetHidden ? (
-        <span className="chip bad">{targetType === 'user' ? 'Suspended' : 'Hidden'}</span>
-    ) : (
-        <span className="chip">{state === 'dismissed' ? 'No fault found' : 'Fixed or restored'}</span>
-    );
+function choicesOnDecided(group: ReportGroup): Record<string, Choice> | undefined {
+    if (holdsNextRating(group)) {
+        return {restore: {label: 'Withdraw the decision', look: 'quiet'}};
+    }
+    const canRestore = group.targetHidden && group.present?.state === 'hidden' && !isReworded(group);
+    return canRestore ? {restore: {label: `Restore ${nounFor(group.targetType)}`, look: 'quiet'}} : undefined;
+}
+
+function Standing({group: {state, targetHidden, targetType, present}}: {group: ReportGroup}): ReactElement | null {
+    if (!present) {
+        return <span className="chip">Deleted</span>;
+    }
+    if (present.state === 'hidden' || (targetHidden && present.state === 'waiting')) {
+        const hidden = targetType === 'user' ? 'Suspended' : 'Hidden';
+        return <span className="chip bad">{targetHidden ? hidden : `${hidden} by another decision`}</span>;
+    }
+    const verdict = state === 'dismissed' ? 'No fault found' : 'Fixed or restored';
+    return state === 'open' ? null : <span className="chip">{verdict}</span>;
 }
 
 function Copy({report}: {report: FiledReport}): ReactElement {
     return (
         <figure className="copy">
-            {report.hasPhoto && (
+            {report.copyPhotoKey && (
                 <img src={`/console/reports/${report.id}/photo.jpg`} alt="As reported" loading="lazy" />
             )}
             {report.copyText && <blockquote>{report.copyText}</blockquote>}
@@ -63,13 +78,14 @@ function Complaints({reports}: {reports: FiledReport[]}): ReactElement {
 
 export function ReportCard({group}: {group: ReportGroup}): ReactElement {
     const {kind, targetType, reports, decidedAt} = group;
-    const choices = choicesFor(group);
+    const choices = decidedAt ? choicesOnDecided(group) : choicesOnOpen(group);
+    const photoId = reportedPhotoId(group);
     // A person can change their photo between two reports, and keep their name.
-    const copies = uniqBy(reports, report => (targetType === 'user' && report.hasPhoto ? report.id : report.copyText));
+    const copies = uniqBy(reports, report => `${report.copyPhotoKey} ${report.copyText}`);
     return (
         <li>
             <h2>
-                {upperFirst(nounFor(targetType))} {decidedAt && <Verdict group={group} />}
+                {upperFirst(nounFor(targetType))} <Standing group={group} />
             </h2>
             <small>
                 {kind === 'reported' ? countOf(group.reportCount, 'report') : ORIGINS[kind]} · {decidedAt && 'decided '}
@@ -79,7 +95,12 @@ export function ReportCard({group}: {group: ReportGroup}): ReactElement {
                 <Copy key={report.id} report={report} />
             ))}
             {kind === 'reported' && <Complaints reports={reports} />}
-            {choices && <Decisions itemId={group.id} choices={choices} />}
+            <SinceReported group={group} />
+            {choices && (
+                <Decisions itemId={group.id} choices={choices}>
+                    {photoId && <input type="hidden" name="photo" value={photoId} />}
+                </Decisions>
+            )}
         </li>
     );
 }

@@ -3,29 +3,52 @@ import {line, parse} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {decideSuspension, findAccounts, getAnyAccount, type UserRow} from '../../features/accounts';
 import {readLog} from '../../features/moderation';
+import {getLastShownProfilePhoto, type PhotoRow} from '../../features/photos';
+import {setContentHidden} from '../../features/reports';
 import {textOf} from '../parsers/values';
 import {TextField} from '../parts/fields';
 import {Decisions, readDecision, SearchForm} from '../parts/Form';
 import {Ago} from '../parts/labels';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import type {Outcome, RequestContext} from '../requestContext';
+import {asLogged, type Outcome, type RequestContext} from '../requestContext';
 import {LogTable} from './logPage';
+import {WholePhoto} from './PhotoGrid';
 
 const FINDER = {href: '/console/accounts', label: 'Accounts'};
 const searchText = line('The search', 254);
 
 const STANDINGS = {
     active: {
-        note: 'Suspending this account signs the person out everywhere and stops them from signing in.',
+        note: 'Suspending this account signs the person out everywhere, stops them from signing in and hides their profile photo.',
         choices: {suspend: {label: 'Suspend account', look: 'danger'}},
     },
     suspended: {
-        note: 'This account is suspended, so the person can’t sign in.',
+        note: 'This account is suspended, so the person can’t sign in and shows no profile photo.',
         choices: {restore: {label: 'Restore account'}},
     },
     deleted: {note: 'This person has deleted their account.', choices: {}},
 } as const;
+
+const HIDE_PHOTO = {hidePhoto: {label: 'Hide photo', look: 'danger'}} as const;
+const RESTORE_PHOTO = {restorePhoto: {label: 'Restore photo', look: 'quiet'}} as const;
+
+function ProfilePhoto({photo, user}: {photo: PhotoRow; user: UserRow}): ReactElement {
+    const isHidden = photo.state !== 'approved';
+    return (
+        <>
+            <h2>Profile photo {isHidden && <span className="chip bad">Hidden</span>}</h2>
+            <div className="photos">
+                <div>
+                    <a href={`/console/photos/${photo.id}/full.jpg`}>
+                        <WholePhoto id={photo.id} by={user.displayName} />
+                    </a>
+                    <Decisions itemId={photo.id} choices={isHidden ? RESTORE_PHOTO : HIDE_PHOTO} />
+                </div>
+            </div>
+        </>
+    );
+}
 
 function Joined({user}: {user: UserRow}): ReactElement {
     return (
@@ -63,8 +86,9 @@ export async function finder({context, actor, query, paging}: RequestContext): P
 }
 
 export async function account({context, actor, id: personId}: RequestContext): Promise<ReactElement> {
-    const [user, log] = await Promise.all([
+    const [user, photo, log] = await Promise.all([
         getAnyAccount(context, actor, personId),
+        getLastShownProfilePhoto(context, actor, personId),
         readLog(context, actor, {personId}),
     ]);
     const {note, choices} = STANDINGS[user.status];
@@ -74,13 +98,19 @@ export async function account({context, actor, id: personId}: RequestContext): P
                 <p>{note}</p>
                 <Decisions itemId={personId} choices={choices} />
             </div>
+            {photo && <ProfilePhoto photo={photo} user={user} />}
             <LogTable title="Latest decisions" entries={log.items} />
         </Screen>
     );
 }
 
 export async function decide({context, actor, id, form}: RequestContext): Promise<Outcome> {
-    const suspending = readDecision(form, ['suspend', 'restore']).decision === 'suspend';
+    const {itemId, decision} = readDecision(form, ['suspend', 'restore', 'hidePhoto', 'restorePhoto']);
+    if (decision === 'hidePhoto' || decision === 'restorePhoto') {
+        const photo = {type: 'photo', restaurantId: null, id: itemId, hidden: decision === 'hidePhoto'} as const;
+        return asLogged(await setContentHidden(context, actor, photo));
+    }
+    const suspending = decision === 'suspend';
     const {user} = await decideSuspension(context, actor, id, suspending);
     return {confirmation: `${user.displayName} ${suspending ? 'is suspended' : 'can sign in again'}.`};
 }

@@ -1,16 +1,18 @@
-import type {Page} from '@sevenish/contract';
+import {choice, parse, type AdditionRejection, type Page} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {
-    decideAddition,
+    approveAddition,
     getPendingPlace,
     listDuplicates,
     listPendingPlaces,
+    rejectAddition,
     settleDuplicate,
     type PlaceToReview,
 } from '../../features/additions';
 import {allAreas} from '../../features/areas';
 import type {PlaceRow} from '../../features/places';
 import {countWaiting} from '../../features/stats';
+import {OptionList} from '../parts/fields';
 import {Decisions, Form, readDecision} from '../parts/Form';
 import {Ago} from '../parts/labels';
 import {Empty, PagedList} from '../parts/lists';
@@ -26,7 +28,44 @@ const APPROVE = {approved: {label: 'Approve'}};
 const REJECT = {rejected: {label: 'Reject', look: 'danger'}} as const;
 const SETTLE = {keep: {label: 'Keep both'}, hide: {label: 'Hide this one', look: 'danger'}} as const;
 
+const REJECTION_LABELS: Record<AdditionRejection, string> = {
+    unconfirmed: 'Can’t confirm it',
+    duplicate: 'Duplicate',
+    closed: 'Closed down',
+    unrelated: 'No food or drink',
+    outside: 'Outside our areas',
+    offensive: 'Offensive',
+};
+
 const correctionsForm = joinForms(basicsForm, positionForm, hoursForm);
+const reasonSchema = choice(Object.keys(REJECTION_LABELS) as AdditionRejection[]).label('The reason');
+
+function likeliestRejection({areaId, possibleDuplicateOf}: PlaceRow): AdditionRejection {
+    if (possibleDuplicateOf) {
+        return 'duplicate';
+    }
+    return areaId ? 'unconfirmed' : 'outside';
+}
+
+function PendingDecisions({place}: {place: PlaceRow}): ReactElement {
+    return (
+        <div className="verdicts">
+            <Decisions itemId={place.id} choices={place.areaId ? APPROVE : {}}>
+                <a className="button quiet" href={`${QUEUE.href}/${place.id}`}>
+                    {place.areaId ? 'Correct first' : 'Set the area'}
+                </a>
+            </Decisions>
+            <Decisions itemId={place.id} choices={REJECT}>
+                <select
+                    name="reason"
+                    aria-label={`Reason to reject ${place.name}`}
+                    defaultValue={likeliestRejection(place)}>
+                    <OptionList options={REJECTION_LABELS} />
+                </select>
+            </Decisions>
+        </div>
+    );
+}
 
 async function queuePage(
     {context, actor}: RequestContext,
@@ -56,7 +95,7 @@ async function queuePage(
         );
     }
     return (
-        <Screen title={QUEUE.label}>
+        <Screen title={QUEUE.label} lead="A diner sees why you reject the place that they added.">
             <Tabs tabs={tabs} />
             <PagedList page={page} look="cards" empty={empty}>
                 {card}
@@ -70,13 +109,7 @@ export async function queue(requestContext: RequestContext): Promise<ReactElemen
     const empty = (
         <Empty title="No places are waiting">Places that diners add, or an import holds back, arrive here.</Empty>
     );
-    return queuePage(requestContext, page, empty, place => (
-        <Decisions itemId={place.id} choices={place.areaId ? {...APPROVE, ...REJECT} : REJECT}>
-            <a className="button quiet" href={`${QUEUE.href}/${place.id}`}>
-                {place.areaId ? 'Correct first' : 'Set the area'}
-            </a>
-        </Decisions>
-    ));
+    return queuePage(requestContext, page, empty, place => <PendingDecisions place={place} />);
 }
 
 export async function duplicates(requestContext: RequestContext): Promise<ReactElement> {
@@ -105,12 +138,16 @@ export async function editor({context, actor, id: placeId}: RequestContext): Pro
 
 export async function decide({context, actor, form}: RequestContext): Promise<Outcome> {
     const {itemId, decision} = readDecision(form, ['approved', 'rejected']);
-    const {name} = await decideAddition(context, actor, itemId, decision);
-    return {confirmation: `${name} ${decision === 'approved' ? 'is live' : 'was rejected'}.`};
+    if (decision === 'approved') {
+        const {name} = await approveAddition(context, actor, itemId);
+        return {confirmation: `${name} is live.`};
+    }
+    const {name} = await rejectAddition(context, actor, itemId, parse(reasonSchema, form.reason));
+    return {confirmation: `${name} was rejected.`};
 }
 
 export async function correct({context, actor, id, form}: RequestContext): Promise<Outcome> {
-    const {name} = await decideAddition(context, actor, id, 'approved', readEdit(correctionsForm, form));
+    const {name} = await approveAddition(context, actor, id, readEdit(correctionsForm, form));
     return {next: QUEUE.href, confirmation: `${name} is live.`};
 }
 

@@ -6,6 +6,9 @@ import {Empty, Facts, PagedList} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import type {Outcome, RequestContext} from '../requestContext';
 import {AccountLink, PlaceLink} from './links';
+import {StatusChip} from './PlaceSummary';
+
+const REJECT = {rejected: {label: 'Reject', look: 'danger'}} as const;
 
 const domainOf = (email: string) => email.split('@').at(-1);
 
@@ -21,7 +24,12 @@ function AddressProof({claim: {accountEmail, businessEmail}}: {claim: PendingCla
 function ClaimCard({claim}: {claim: PendingClaim}): ReactElement {
     const facts = {
         Address: claim.placeAddress,
-        Claimant: <AccountLink id={claim.userId} name={claim.name} />,
+        Claimant: (
+            <>
+                <AccountLink id={claim.userId} name={claim.name} />{' '}
+                {claim.isSuspended && <span className="chip bad">Suspended</span>}
+            </>
+        ),
         Role: claim.role,
         'E-mail': (
             <>
@@ -29,20 +37,18 @@ function ClaimCard({claim}: {claim: PendingClaim}): ReactElement {
             </>
         ),
     };
-    const choices = {
-        approved: {label: 'Approve', question: `Let ${claim.name} manage ${claim.placeName}?`},
-        rejected: {label: 'Reject', look: 'danger'},
-    } as const;
+    const approved = {label: 'Approve', question: `Let ${claim.name} manage ${claim.placeName}?`};
     return (
         <li>
             <h2>
-                <PlaceLink id={claim.restaurantId} name={claim.placeName} />
+                <PlaceLink id={claim.restaurantId} name={claim.placeName} />{' '}
+                {claim.placeStatus !== 'live' && <StatusChip status={claim.placeStatus} />}
             </h2>
             <small>
                 Claimed <Ago at={claim.createdAt} />
             </small>
             <Facts facts={facts} />
-            <Decisions itemId={claim.id} choices={choices} />
+            <Decisions itemId={claim.id} choices={claim.isSuspended ? REJECT : {approved, ...REJECT}} />
         </li>
     );
 }

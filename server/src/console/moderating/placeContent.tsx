@@ -7,7 +7,7 @@ import {getAnyPlace} from '../../features/places';
 import type {RatingRow} from '../../features/ratings';
 import {findContent, setContentHidden, type Authored, type ContentType} from '../../features/reports';
 import {describePost} from '../owning/posts';
-import {textOf} from '../parsers/values';
+import {textOf, versionOf} from '../parsers/values';
 import {Select, TextField} from '../parts/fields';
 import {Decisions, readDecision, SearchForm, type Choice} from '../parts/Form';
 import {Ago} from '../parts/labels';
@@ -77,7 +77,9 @@ function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Au
                         {item => (
                             <li className={type === 'photo' ? undefined : 'row'}>
                                 <div className="words">{draw(item)}</div>
-                                <Decisions itemId={item.id} choices={choices} />
+                                <Decisions itemId={item.id} choices={choices}>
+                                    <input type="hidden" name="version" value={versionOf({wording: item.wording})} />
+                                </Decisions>
                             </li>
                         )}
                     </PagedList>
@@ -87,8 +89,9 @@ function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Au
 
         async decide({context, actor, id: restaurantId, form}: RequestContext): Promise<Outcome> {
             const {itemId: id, decision} = readDecision(form, ['hide', 'restore']);
+            const wasRead = (wording: string) => versionOf({wording}) === textOf(form, 'version');
             return asLogged(
-                await setContentHidden(context, actor, {type, restaurantId, id, hidden: decision === 'hide'}),
+                await setContentHidden(context, actor, {type, restaurantId, id, hidden: decision === 'hide'}, wasRead),
             );
         },
     };

@@ -1,8 +1,9 @@
 import {mdiHistory} from '@mdi/js';
-import type {Page} from '@sevenish/contract';
+import {id as idField, parse, type Page} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {
     decideReports,
+    hideReportedPhoto,
     listDecidedReports,
     listOpenReports,
     readReportedPhoto,
@@ -68,6 +69,10 @@ export async function photo({context, actor, id}: RequestContext): Promise<Buffe
 }
 
 export async function decide({context, actor, form}: RequestContext): Promise<Outcome> {
-    const {itemId, decision} = readDecision(form, ['hide', 'resolve', 'dismiss', 'restore']);
+    const {itemId, decision} = readDecision(form, ['hide', 'resolve', 'dismiss', 'restore', 'hidePhoto']);
+    if (decision === 'hidePhoto') {
+        const photoId = parse(idField().label('The photo').required(), form.photo);
+        return asLogged(await hideReportedPhoto(context, actor, itemId, photoId));
+    }
     return asLogged(await decideReports(context, actor, itemId, decision));
 }

@@ -1,5 +1,6 @@
 import {createHash, randomUUID} from 'node:crypto';
 import {
+    ADDITION_REJECTIONS,
     id,
     instant,
     LAST_REVISION,
@@ -27,6 +28,7 @@ import {
     stripsRound,
     type PlaceRow,
 } from '../places';
+import type {RejectionRow} from './tables';
 
 const countAddition = defineLimit({
     name: 'added places',
@@ -95,10 +97,17 @@ export async function listNamesakes(
     return {items: [...(await cardsByIds(context, ids)).values()], nextCursor: null};
 }
 
-export function listMyAdditions({db}: Context, actor: Actor, paging: Paging): Promise<Page<Addition>> {
-    return readPage(
-        placesAddedBy(db, actor.id).select('id', 'name', 'address', 'status', 'createdAt'),
+export async function listMyAdditions({db}: Context, actor: Actor, paging: Paging): Promise<Page<Addition>> {
+    const page = await readPage<Omit<Addition, 'rejectionReason'> & {reason: RejectionRow['reason'] | null}>(
+        placesAddedBy(db, actor.id)
+            .leftJoin('additionRejections', 'restaurantId', 'id')
+            .select('id', 'name', 'address', 'status', 'reason', 'createdAt'),
         {direction: 'desc', columns: {createdAt: instant(), id: id()}},
         paging,
     );
+    const items = page.items.map(({reason, ...place}) => ({
+        ...place,
+        rejectionReason: reason && ADDITION_REJECTIONS[reason],
+    }));
+    return {...page, items};
 }

@@ -5,12 +5,12 @@ import {addPerson, MODERATOR} from '../../../test/people';
 import {cameraPhoto, decidePhotos} from '../../../test/photos';
 import {addPlace, everyDay, metersNorth} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {concludeAddition} from './reviewQueries';
+import {approveAddition, rejectAddition} from './reviewService';
 import {listPendingPlaces} from './reviewService';
 
 const server = await startTestServer();
 after(() => server.stop());
-const {context, db} = server;
+const {context} = server;
 const joes = await addPlace(server, {name: 'Joe’s Café'});
 
 const details = (name, meters, rest) => ({
@@ -21,7 +21,8 @@ const details = (name, meters, rest) => ({
     ...metersNorth(meters),
     ...rest,
 });
-const decide = ({id}, ...decision) => db.transaction(trx => concludeAddition(context, trx, id, ...decision));
+const approve = ({id}, changes) => approveAddition(context, MODERATOR, id, changes && {changes});
+const reject = ({id}) => rejectAddition(context, MODERATOR, id);
 
 test('“Joes Cafe” is flagged 30 m from “Joe’s Café”, and not at 60 m', async () => {
     const ana = await addPerson(server);
@@ -59,7 +60,7 @@ test('a resend gives the first place back, at once or after approval, and to its
     const [first, second] = await Promise.all([ana.call('addRestaurant', place), ana.call('addRestaurant', place)]);
     assert.deepEqual([second.id, first.possibleDuplicate, second.possibleDuplicate], [first.id, false, false]);
 
-    await decide(first, 'approved');
+    await approve(first);
     const late = await ana.call('addRestaurant', place);
     assert.deepEqual([late.id, late.status, (await ana.call('listMyAdditions')).items.length], [first.id, 'live', 1]);
     assert.notEqual((await ben.call('addRestaurant', place)).id, first.id);
@@ -93,13 +94,13 @@ test('a correction gets past no moderator', async () => {
     const form = details('Fern', 2500, {clientId: randomUUID()});
     const read = await ana.call('addRestaurant', form);
     const unread = await ana.call('addRestaurant', {...form, name: 'Fern & Fig', revision: 1});
-    await assert.rejects(decide(read, 'approved'), {code: 'CONFLICT'});
-    await decide(unread, 'approved');
+    await assert.rejects(approve(read), {code: 'CONFLICT'});
+    await approve(unread);
     const late = await ana.call('addRestaurant', {...form, name: 'Something Else', revision: 2});
     assert.deepEqual([late.id, late.name, late.status], [unread.id, 'Fern & Fig', 'live']);
 
     const other = details('Moss', 2700, {clientId: randomUUID()});
-    await decide(await ana.call('addRestaurant', other), 'rejected');
+    await reject(await ana.call('addRestaurant', other));
     assert.match((await ana.refusal('addRestaurant', {...other, revision: 1})).message, /turned the place down/);
     assert.equal((await ana.call('listMyAdditions')).items.length, 2);
 });
@@ -114,8 +115,8 @@ test('an added place is its author’s alone until one moderator approves it', a
     );
     assert.equal((await ben.refusal('getRestaurant', {id: added.id})).status, 404);
 
-    await decide(added, 'approved', {name: 'Luna'});
-    await assert.rejects(decide(added, 'rejected'), {code: 'CONFLICT'});
+    await approve(added, {name: 'Luna'});
+    await assert.rejects(reject(added), {code: 'CONFLICT'});
     assert.equal((await ben.call('getRestaurant', {id: added.id})).name, 'Luna');
     assert.deepEqual(
         (await ana.call('listMyAdditions')).items.map(place => place.status),
@@ -126,8 +127,8 @@ test('an added place is its author’s alone until one moderator approves it', a
 test('a place outside every area is taken, and stays pending until it has one', async () => {
     const ana = await addPerson(server);
     const added = await ana.call('addRestaurant', details('Far Away', 0, {lat: 48.85, lng: 2.35}));
-    await assert.rejects(decide(added, 'approved'), {code: 'UNKNOWN_AREA'});
-    await decide(added, 'rejected');
+    await assert.rejects(approve(added), {code: 'UNKNOWN_AREA'});
+    await reject(added);
     assert.deepEqual(
         (await ana.call('listMyAdditions')).items.map(place => place.status),
         ['hidden'],

@@ -2,7 +2,14 @@ import type {Feature} from '../../platform/feature';
 import {handlers} from './routes';
 
 export {FLAGGED_PLACE, type PlaceToReview} from './reviewQueries';
-export {decideAddition, getPendingPlace, listDuplicates, listPendingPlaces, settleDuplicate} from './reviewService';
+export {
+    approveAddition,
+    getPendingPlace,
+    listDuplicates,
+    listPendingPlaces,
+    rejectAddition,
+    settleDuplicate,
+} from './reviewService';
 
 export const additions: Feature = {
     handlers,

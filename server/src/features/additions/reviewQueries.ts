@@ -1,4 +1,4 @@
-import {placeLink, Refusal} from '@sevenish/contract';
+import {placeLink, Refusal, type AdditionRejection} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
@@ -6,7 +6,6 @@ import {alreadyDecided} from '../moderation';
 import {notify} from '../notifications';
 import {
     lockPlaces,
-    placesByIds,
     placesWithHours,
     updatePlace,
     type PlaceChanges,
@@ -18,11 +17,12 @@ export const FLAGGED_PLACE = `status = 'live' and possible_duplicate_of is not n
 
 export interface PlaceToReview extends PlaceWithHours {
     /** The place that it may duplicate. */
-    twin?: PlaceRow;
+    twin?: PlaceWithHours;
 }
 
 export async function withTwins(db: Knex, places: PlaceWithHours[]): Promise<PlaceToReview[]> {
-    const twins = await placesByIds(db, compact(places.map(place => place.possibleDuplicateOf)));
+    const twinIds = compact(places.map(place => place.possibleDuplicateOf));
+    const twins: PlaceWithHours[] = await placesWithHours(db).whereIn('id', twinIds);
     return places.map(place => ({...place, twin: twins.find(twin => twin.id === place.possibleDuplicateOf)}));
 }
 
@@ -38,22 +38,35 @@ export async function readAddition(db: Knex, placeId: string): Promise<PlaceWith
     return place;
 }
 
-/** Lists an added place, with any corrections, or turns it down. */
-export async function concludeAddition(
+async function lockPending(trx: Knex.Transaction, placeId: string): Promise<PlaceRow> {
+    await lockPlaces(trx, [placeId]);
+    const place = await readAddition(trx, placeId);
+    if (place.status !== 'pending') {
+        throw alreadyDecided();
+    }
+    return place;
+}
+
+/** Gives the place as it was. */
+export async function turnDownAddition(
+    trx: Knex.Transaction,
+    placeId: string,
+    reason: AdditionRejection,
+): Promise<PlaceRow> {
+    const place = await lockPending(trx, placeId);
+    await updatePlace(trx, placeId, {status: 'hidden'});
+    await trx('additionRejections').insert({restaurantId: placeId, reason});
+    return place;
+}
+
+/** Lists an added place with any corrections, and gives it as it was. */
+export async function publishAddition(
     context: Context,
     trx: Knex.Transaction,
     placeId: string,
-    decision: 'approved' | 'rejected',
     corrections: PlaceChanges = {},
-): Promise<void> {
-    await lockPlaces(trx, [placeId]);
-    const [place] = await placesByIds(trx, [placeId]);
-    if (place?.status !== 'pending') {
-        throw alreadyDecided();
-    }
-    if (decision === 'rejected') {
-        return updatePlace(trx, placeId, {status: 'hidden'});
-    }
+): Promise<PlaceRow> {
+    const place = await lockPending(trx, placeId);
     // A live place that kept its flag would come back among the duplicates.
     await updatePlace(trx, placeId, {...corrections, status: 'live', possibleDuplicateOf: null});
     if (place.createdBy) {
@@ -64,4 +77,5 @@ export async function concludeAddition(
             from: [],
         });
     }
+    return place;
 }

@@ -1,9 +1,16 @@
-import {id, instant, type Page, type Paging} from '@sevenish/contract';
+import {ADDITION_REJECTIONS, id, instant, type AdditionRejection, type Page, type Paging} from '@sevenish/contract';
 import type {Context} from '../../platform/context';
 import {readPage, type PageOrder} from '../../platform/database/paging';
 import {alreadyDecided, moderate, requireModerator, type ConsoleActor, type Logged} from '../moderation';
 import {beginEdit, lockPlaces, placesWithHours, updatePlace, type PlaceEdit, type PlaceWithHours} from '../places';
-import {concludeAddition, FLAGGED_PLACE, readAddition, withTwins, type PlaceToReview} from './reviewQueries';
+import {
+    FLAGGED_PLACE,
+    publishAddition,
+    readAddition,
+    turnDownAddition,
+    withTwins,
+    type PlaceToReview,
+} from './reviewQueries';
 
 const OLDEST_FIRST: PageOrder = {direction: 'asc', columns: {createdAt: instant(), id: id()}};
 
@@ -36,21 +43,35 @@ export async function getPendingPlace({db}: Context, actor: ConsoleActor, placeI
     return place;
 }
 
-export function decideAddition(
+export function approveAddition(
     context: Context,
     actor: ConsoleActor,
     placeId: string,
-    decision: 'approved' | 'rejected',
     corrections?: PlaceEdit,
 ): Promise<Logged<{name: string}>> {
     return moderate(context, actor, async trx => {
-        const place = await (corrections ? beginEdit(trx, placeId, corrections) : readAddition(trx, placeId));
-        await concludeAddition(context, trx, placeId, decision, corrections?.changes);
-        const action = decision === 'approved' ? 'Approved a place' : 'Rejected a place';
+        if (corrections) {
+            await beginEdit(trx, placeId, corrections);
+        }
+        const place = await publishAddition(context, trx, placeId, corrections?.changes);
         return {
             name: corrections?.changes.name ?? place.name,
-            log: {action, restaurantId: placeId, personId: place.createdBy},
+            log: {action: 'Approved a place', restaurantId: placeId, personId: place.createdBy},
         };
+    });
+}
+
+/** Its author sees the reason. */
+export function rejectAddition(
+    context: Context,
+    actor: ConsoleActor,
+    placeId: string,
+    reason: AdditionRejection = 'unconfirmed',
+): Promise<Logged<{name: string}>> {
+    return moderate(context, actor, async trx => {
+        const {name, createdBy} = await turnDownAddition(trx, placeId, reason);
+        const detail = ADDITION_REJECTIONS[reason];
+        return {name, log: {action: 'Rejected a place', detail, restaurantId: placeId, personId: createdBy}};
     });
 }
 

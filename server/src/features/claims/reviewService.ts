@@ -1,4 +1,4 @@
-import {id, instant, Refusal, type Page, type Paging, type Tier} from '@sevenish/contract';
+import {id, instant, Refusal, type Page, type Paging, type PlaceStatus, type Tier} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Mail} from '../../adapters/mailer';
 import type {Context} from '../../platform/context';
@@ -13,7 +13,9 @@ import type {ClaimRow} from './tables';
 
 export interface PendingClaim extends ClaimRow {
     accountEmail: string;
+    isSuspended: boolean;
     placeName: string;
+    placeStatus: PlaceStatus;
     placeAddress: string | null;
     tier: Tier;
     ownerUserId: string | null;
@@ -25,7 +27,8 @@ function pendingClaims(db: Knex): Query<PendingClaim> {
         .join('users', 'users.id', 'userId')
         .where({state: 'pending'})
         .select('claims.*', 'email as accountEmail', 'place.name as placeName', 'address as placeAddress')
-        .select('tier', 'ownerUserId');
+        .select('tier', 'ownerUserId', 'place.status as placeStatus')
+        .select(db.raw(`users.status = 'suspended' as is_suspended`));
 }
 
 /** What waits for a moderator, oldest first. */
@@ -77,6 +80,9 @@ export function decideClaim(
         if (state === 'approved') {
             if (claim.ownerUserId) {
                 throw new Refusal('CONFLICT', 'This place has been given an owner since the claim was made.');
+            }
+            if (claim.isSuspended) {
+                throw new Refusal('CONFLICT', 'The claimant is suspended, so they couldn’t sign in to manage it.');
             }
             const tier = claim.tier === 'none' ? 'free' : claim.tier;
             await updatePlace(trx, claim.restaurantId, {ownerUserId: claim.userId, tier});

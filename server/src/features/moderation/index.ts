@@ -4,10 +4,18 @@ import {personalData} from './personalData';
 export {readLog, type LogEntry} from './logService';
 export {alreadyDecided, moderate, requireModerator, type ConsoleActor, type Logged} from './moderator';
 export {addModerator, deleteModerator, listModerators} from './moderatorQueries';
-export {closeGroup, recordRestored, restoreGroup, type ReportDecision} from './reportGroups/decisionQueries';
+export {
+    closeGroup,
+    recordRestored,
+    restoreGroup,
+    restoreTarget,
+    type DecidedGroup,
+    type ReportDecision,
+    type WordingCheck,
+} from './reportGroups/decisionQueries';
 export {fileAutomaticReports, fileReport, openGroup, withdrawAutomaticReports} from './reportGroups/filingQueries';
 export {flagDoubtfulName, holdForReview, withdrawHold} from './reportGroups/holdService';
-export {nounFor, reportTarget, targetGone} from './reportGroups/targets';
+export {nounFor, presentTargets, reportTarget, targetGone} from './reportGroups/targets';
 export type {Decision, GroupKind, ReportGroupRow, Target} from './tables';
 export {isOffensive, isOffensiveName} from './textFilter';
 

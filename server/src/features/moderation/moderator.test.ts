@@ -6,10 +6,11 @@ import {startTestServer} from '../../../test/server';
 import {statementsDuring} from '../../../test/statements';
 import {decideSuspension, findAccounts, getAnyAccount} from '../accounts/profile/suspensionService';
 import {
-    decideAddition,
+    approveAddition,
     getPendingPlace,
     listDuplicates,
     listPendingPlaces,
+    rejectAddition,
     settleDuplicate,
 } from '../additions/reviewService';
 import {addArea, editArea, removeArea} from '../areas/areaService';
@@ -21,6 +22,7 @@ import {
     removeSponsoredCard,
     saveSponsoredCard,
 } from '../happening/sponsored/sponsoredCardService';
+import {getLastShownProfilePhoto} from '../photos/profilePhotoService';
 import {
     latestOwnReview,
     listPendingPhotos,
@@ -33,7 +35,7 @@ import {findPlaces} from '../places/editing/finderService';
 import {editAnyPlace, getAnyPlace} from '../places/editing/moderatorService';
 import {editOwnPlace} from '../places/editing/ownerService';
 import {findContent, setContentHidden} from '../reports/contentService';
-import {decideReports} from '../reports/decisionService';
+import {decideReports, hideReportedPhoto} from '../reports/decisionService';
 import {listDecidedReports, listOpenReports, readReportedPhoto} from '../reports/queueService';
 import {countWaiting} from '../stats/queueCountService';
 import {readLog} from './logService';
@@ -44,8 +46,8 @@ after(server.stop);
 
 const SERVICES = [
     addArea,
+    approveAddition,
     countWaiting,
-    decideAddition,
     decideClaim,
     decideReports,
     decideSuspension,
@@ -56,8 +58,10 @@ const SERVICES = [
     findPlaces,
     getAnyAccount,
     getAnyPlace,
+    getLastShownProfilePhoto,
     getPendingPlace,
     getSponsoredCard,
+    hideReportedPhoto,
     latestOwnReview,
     listDecidedReports,
     listDuplicates,
@@ -70,6 +74,7 @@ const SERVICES = [
     readAnyPhoto,
     readLog,
     readReportedPhoto,
+    rejectAddition,
     removeArea,
     removeOwner,
     removeSponsoredCard,

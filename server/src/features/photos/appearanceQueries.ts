@@ -19,14 +19,7 @@ export async function refreshAppearances(
 ): Promise<void> {
     const userIds = compact(changed.filter(photo => !photo.restaurantId).map(photo => photo.uploaderId));
     if (userIds.length > 0) {
-        // When a photo is taken down, the one that it replaced must not come back.
-        const newestApproved = trx('photos')
-            .where({uploaderId: trx.ref('users.id'), restaurantId: null})
-            .whereNotNull('approvedAt')
-            .orderBy('createdAt', 'desc')
-            .limit(1)
-            .select(trx.raw(`case when state = 'approved' then id end`));
-        await setProfilePhotos(trx, userIds, newestApproved);
+        await setProfilePhotos(trx, userIds);
     }
     const placeIds = uniq(compact(changed.map(photo => photo.restaurantId)));
     await refreshSearchRows(trx, placeIds);

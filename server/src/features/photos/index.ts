@@ -7,7 +7,8 @@ import {photoReports} from './reportTarget';
 import {handlers} from './routes';
 
 export {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from './headerPhotoService';
-export {keepPhoto} from './reportedCopies';
+export {getLastShownProfilePhoto} from './profilePhotoService';
+export {copyKey, keepPhoto} from './reportedCopies';
 export {
     latestOwnReview,
     listPendingPhotos,

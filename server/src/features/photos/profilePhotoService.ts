@@ -1,8 +1,18 @@
 import type {InputOf, Photo} from '@sevenish/contract';
+import type {Knex} from 'knex';
 import type {Actor, Context} from '../../platform/context';
+import {requireModerator, type ConsoleActor} from '../moderation';
 import {countRemoval, countUpload} from './limits';
 import {namedPhotos, toPhoto} from './photoQueries';
 import {deletePhotos, storePhoto} from './storageService';
+import type {PhotoRow} from './tables';
+
+const profilePhotos = (db: Knex, uploaderId: string) => db('photos').where({uploaderId, restaurantId: null});
+
+function unusedProfilePhotos(db: Knex, userId: string): Knex.QueryBuilder {
+    const inUse = db('users').where({id: userId}).whereNotNull('photoId').select('photoId');
+    return profilePhotos(db, userId).whereNotIn('id', inUse);
+}
 
 /** Others see the present photo until this one is approved. Any other that the person had sent gives way to it. */
 export async function uploadProfilePhoto(
@@ -12,10 +22,9 @@ export async function uploadProfilePhoto(
     bytes: Buffer,
 ): Promise<Photo> {
     await countUpload(context, actor.id);
-    const own = {uploaderId: actor.id, restaurantId: null};
-    return storePhoto(context, {...own, clientId, source: 'community'}, bytes, async (trx, newId) => {
-        const inUse = trx('users').where({id: actor.id}).whereNotNull('photoId').select('photoId');
-        await deletePhotos(context, trx, trx('photos').where(own).whereNot({id: newId}).whereNotIn('id', inUse));
+    const photo = {uploaderId: actor.id, restaurantId: null, clientId, source: 'community'} as const;
+    return storePhoto(context, photo, bytes, async (trx, newId) => {
+        await deletePhotos(context, trx, unusedProfilePhotos(trx, actor.id).whereNot({id: newId}));
     });
 }
 
@@ -29,7 +38,20 @@ export async function getProfilePhoto(context: Context, actor: Actor): Promise<{
 
 export async function removeProfilePhoto(context: Context, actor: Actor): Promise<void> {
     await countRemoval(context, actor.id);
-    await context.db.transaction(trx =>
-        deletePhotos(context, trx, trx('photos').where({uploaderId: actor.id, restaurantId: null})),
-    );
+    await context.db.transaction(trx => deletePhotos(context, trx, profilePhotos(trx, actor.id)));
+}
+
+export async function discardUnusedProfilePhotos(context: Context, actor: Actor): Promise<void> {
+    await countRemoval(context, actor.id);
+    await context.db.transaction(trx => deletePhotos(context, trx, unusedProfilePhotos(trx, actor.id)));
+}
+
+/** Also when it has been hidden since, or its account suspended. */
+export async function getLastShownProfilePhoto(
+    {db}: Context,
+    actor: ConsoleActor,
+    personId: string,
+): Promise<PhotoRow | undefined> {
+    requireModerator(actor);
+    return profilePhotos(db, personId).whereNotNull('approvedAt').orderBy('createdAt', 'desc').first();
 }

@@ -1,7 +1,7 @@
 import type {ReportTarget} from '../../platform/reportTarget';
 import {lockPlacesOf, refreshAppearances} from './appearanceQueries';
 
-const SHOWN = {state: 'approved', rejectionReason: null} as const;
+const STATES = {approved: 'shown', pending: 'waiting', rejected: 'hidden'} as const;
 const TAKEN_DOWN = {state: 'rejected', rejectionReason: 'reported'} as const;
 
 export const photoReports: ReportTarget = {
@@ -10,12 +10,19 @@ export const photoReports: ReportTarget = {
         return photo && {text: '', authorId: photo.uploaderId, restaurantId: photo.restaurantId, photoId: id};
     },
 
+    async present(db, ids) {
+        const photos = await db('photos').whereIn('id', ids).select('id', 'state');
+        return photos.map(({id, state}) => ({id, state: STATES[state]}));
+    },
+
     async setHidden(context, trx, id, hidden) {
-        const [from, to] = hidden ? [SHOWN, TAKEN_DOWN] : [TAKEN_DOWN, SHOWN];
-        const photo = trx('photos')
-            .where({id, ...from})
-            .whereNotNull('approvedAt');
+        const photo = trx('photos').where({id});
         await lockPlacesOf(trx, photo);
-        await refreshAppearances(context, trx, await photo.update({...to, reviewId: null}, '*'));
+        // One whose review was undone has lost its time of approval.
+        const approvedAt = trx.raw('coalesce(approved_at, ?)', [context.clock.now()]);
+        const changed = hidden
+            ? await photo.whereNot({state: 'rejected'}).update({...TAKEN_DOWN, reviewId: null}, '*')
+            : await photo.where(TAKEN_DOWN).update({state: 'approved', rejectionReason: null, approvedAt}, '*');
+        await refreshAppearances(context, trx, changed);
     },
 };

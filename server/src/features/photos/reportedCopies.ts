@@ -1,11 +1,11 @@
 import {difference} from 'es-toolkit';
 import type {Context} from '../../platform/context';
-import type {ReportedCopy} from '../../platform/feature';
+import type {ReportedCopy} from '../../platform/reportTarget';
 import type {Job} from '../../platform/jobs/queue';
 import {removeMedia} from '../../platform/jobs/removeMedia';
 import {readPhotoFile} from './files';
 
-const copyKey = (photoId: string) => `reported/${photoId}.jpg`;
+export const copyKey = (photoId: string): string => `reported/${photoId}.jpg`;
 
 /** The uploader can delete a photo, so its reports share a copy of their own. */
 export async function keepPhoto(context: Context, {photoId}: ReportedCopy): Promise<string | null> {

@@ -1,7 +1,12 @@
 import {uploadedBytes} from '../../platform/http/bodies';
 import type {Handlers} from '../../platform/http/endpoints';
 import {listPlacePhotos} from './galleryService';
-import {getProfilePhoto, removeProfilePhoto, uploadProfilePhoto} from './profilePhotoService';
+import {
+    discardUnusedProfilePhotos,
+    getProfilePhoto,
+    removeProfilePhoto,
+    uploadProfilePhoto,
+} from './profilePhotoService';
 import {listMyPhotos, removePhoto, uploadPhoto} from './sharingService';
 
 export const handlers: Partial<Handlers> = {
@@ -10,6 +15,7 @@ export const handlers: Partial<Handlers> = {
         uploadProfilePhoto(context, actor, input, uploadedBytes(exchange)),
     getProfilePhoto,
     removeProfilePhoto,
+    discardUnusedProfilePhotos,
     listPlacePhotos,
     listMyPhotos,
     removePhoto,

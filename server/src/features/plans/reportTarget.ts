@@ -15,6 +15,11 @@ export const planReports: ReportTarget = {
         return {text, authorId: plan.organiserId, restaurantId: null};
     },
 
+    async present(db, ids) {
+        const plans = await db('plans').whereIn('id', ids).select('id', 'hidden');
+        return plans.map(({id, hidden}) => ({id, state: hidden ? 'hidden' : 'shown'}));
+    },
+
     async setHidden(context, trx, id, hidden) {
         const plan = await lockPlan(trx, id);
         if (plan) {

@@ -49,7 +49,7 @@ const SOURCES: Record<ContentType, Source> = {
     },
 };
 
-export function contentOf<Row>(db: Knex, type: ContentType, restaurantId: string): Query<Row & Authored> {
+export function contentOf<Row>(db: Knex, type: ContentType, restaurantId: string | null): Query<Row & Authored> {
     const {table, author} = SOURCES[type];
     return db(`${table} as item`)
         .leftJoin('users as author', 'author.id', `item.${author}`)

@@ -1,30 +1,55 @@
 import type {Page} from '@sevenish/contract';
+import {keyBy} from 'es-toolkit';
 import type {Context} from '../../platform/context';
-import {alreadyDecided, moderate, requireModerator, type ConsoleActor, type Logged} from '../moderation';
+import {
+    alreadyDecided,
+    moderate,
+    presentTargets,
+    requireModerator,
+    restoreTarget,
+    type ConsoleActor,
+    type Logged,
+    type WordingCheck,
+} from '../moderation';
 import {contentOf, searchContent, type Authored, type ContentSearch, type ContentType} from './contentQueries';
-import {hideTarget, restoreTarget} from './unreported';
+import {hideTarget} from './unreported';
 
-/** A place's ratings, photos or posts. */
+interface ContentDecision {
+    type: ContentType;
+    /** Null for a profile photo. */
+    restaurantId: string | null;
+    id: string;
+    hidden: boolean;
+}
+
+/** A place's ratings, photos or posts, each with the wording that restoring it would publish. */
 export async function findContent<Row>(
-    {db}: Context,
+    context: Context,
     actor: ConsoleActor,
     search: ContentSearch,
-): Promise<Page<Row & Authored>> {
+): Promise<Page<Row & Authored & {wording?: string}>> {
     requireModerator(actor);
-    return searchContent<Row>(db, search);
+    const page = await searchContent<Row>(context.db, search);
+    const targets = {targetType: search.type, targetIds: page.items.map(item => item.id)};
+    const present = keyBy(await presentTargets(context, context.db, targets), target => target.id);
+    return {...page, items: page.items.map(item => ({...item, wording: present[item.id]?.text}))};
 }
 
 export function setContentHidden(
     context: Context,
     actor: ConsoleActor,
-    {type, restaurantId, id, hidden}: {type: ContentType; restaurantId: string; id: string; hidden: boolean},
+    {type, restaurantId, id, hidden}: ContentDecision,
+    wasRead: WordingCheck = () => false,
 ): Promise<Logged> {
     return moderate(context, actor, async trx => {
+        const target = {targetType: type, targetId: id};
+        await (hidden ? hideTarget(context, trx, target) : restoreTarget(context, trx, target, wasRead));
+        // Read last, when nobody can delete it any more.
         const item = await contentOf(trx, type, restaurantId).where('item.id', id).first();
         if (!item) {
             throw alreadyDecided();
         }
-        await (hidden ? hideTarget : restoreTarget)(context, trx, {targetType: type, targetId: id});
-        return {log: {action: `${hidden ? 'Hid' : 'Restored'} a ${type}`, personId: item.authorId, restaurantId}};
+        const action = `${hidden ? 'Hid' : 'Restored'} a ${restaurantId ? type : 'profile photo'}`;
+        return {log: {action, personId: item.authorId, restaurantId}};
     });
 }

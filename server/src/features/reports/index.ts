@@ -3,7 +3,7 @@ import {handlers} from './routes';
 
 export type {Authored, ContentType} from './contentQueries';
 export {findContent, setContentHidden} from './contentService';
-export {decideReports} from './decisionService';
+export {decideReports, hideReportedPhoto} from './decisionService';
 export {
     listDecidedReports,
     listOpenReports,

@@ -1,8 +1,10 @@
 import {id, instant, type Page, type Paging, type ReportReason} from '@sevenish/contract';
+import {keyBy, uniq} from 'es-toolkit';
 import type {Context} from '../../platform/context';
 import {readPage} from '../../platform/database/paging';
 import type {Query} from '../../platform/database/types';
-import {requireModerator, type ConsoleActor, type GroupKind, type ReportGroupRow} from '../moderation';
+import type {PresentTarget} from '../../platform/reportTarget';
+import {presentTargets, requireModerator, type ConsoleActor, type GroupKind, type ReportGroupRow} from '../moderation';
 
 const REPORTS_SHOWN = 20;
 
@@ -11,7 +13,7 @@ export interface FiledReport {
     reason: ReportReason;
     note: string | null;
     copyText: string;
-    hasPhoto: boolean;
+    copyPhotoKey: string | null;
     authorId: string | null;
     authorName: string | null;
     restaurantId: string | null;
@@ -22,6 +24,8 @@ export interface ReportGroup extends ReportGroupRow {
     reportCount: number;
     /** The earliest twenty. */
     reports: FiledReport[];
+    /** Undefined once the target is deleted. */
+    present?: PresentTarget;
 }
 
 function groups({db}: Context): Query<ReportGroup> {
@@ -30,7 +34,7 @@ function groups({db}: Context): Query<ReportGroup> {
         db.raw('(select count(*) from reports where group_id = g.id) as report_count'),
         db.raw(`(
             select json_agg(earliest) from (
-                select r.id, r.reason, r.note, r.copy_text as "copyText", r.copy_photo_key is not null as "hasPhoto",
+                select r.id, r.reason, r.note, r.copy_text as "copyText", r.copy_photo_key as "copyPhotoKey",
                     r.author_id as "authorId", author.display_name as "authorName",
                     r.restaurant_id as "restaurantId", place.name as "placeName"
                 from reports r
@@ -42,6 +46,15 @@ function groups({db}: Context): Query<ReportGroup> {
     );
 }
 
+async function withPresentTargets(context: Context, page: Page<ReportGroup>): Promise<Page<ReportGroup>> {
+    const reads = uniq(page.items.map(group => group.targetType)).map(targetType => {
+        const targetIds = page.items.filter(group => group.targetType === targetType).map(group => group.targetId);
+        return presentTargets(context, context.db, {targetType, targetIds});
+    });
+    const present = keyBy((await Promise.all(reads)).flat(), target => target.id);
+    return {...page, items: page.items.map(group => ({...group, present: present[group.targetId]}))};
+}
+
 /** What waits for a moderator, oldest first. */
 export async function listOpenReports(
     context: Context,
@@ -50,11 +63,12 @@ export async function listOpenReports(
     paging: Paging,
 ): Promise<Page<ReportGroup>> {
     requireModerator(actor);
-    return readPage(
+    const page = await readPage<ReportGroup>(
         groups(context).where({kind, state: 'open'}),
         {direction: 'asc', columns: {'g.createdAt': instant(), 'g.id': id()}},
         paging,
     );
+    return withPresentTargets(context, page);
 }
 
 /** Latest decision first. */
@@ -64,11 +78,12 @@ export async function listDecidedReports(
     paging: Paging,
 ): Promise<Page<ReportGroup>> {
     requireModerator(actor);
-    return readPage(
+    const page = await readPage<ReportGroup>(
         groups(context).whereNot({state: 'open'}),
         {direction: 'desc', columns: {'g.decidedAt': instant(), 'g.id': id()}},
         paging,
     );
+    return withPresentTargets(context, page);
 }
 
 /** The JPEG that a report kept. */

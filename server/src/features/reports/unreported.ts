@@ -1,14 +1,6 @@
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
-import {
-    alreadyDecided,
-    closeGroup,
-    fileReport,
-    openGroup,
-    reportTarget,
-    restoreGroup,
-    type Target,
-} from '../moderation';
+import {alreadyDecided, closeGroup, fileReport, openGroup, reportTarget, type Target} from '../moderation';
 import {keepPhoto} from '../photos';
 
 /** The copy is taken as someone who is in no thread and no plan, so nothing private can be reached this way. */
@@ -34,15 +26,4 @@ export async function hideTarget(context: Context, trx: Knex.Transaction, target
         await fileReport(context, trx, {groupId, reporterId: null, reason: 'other', note: null, copyPhotoKey}, copy);
     }
     await closeGroup(context, trx, groupId, 'hide');
-}
-
-/** Undoes whichever decision hid it. */
-export async function restoreTarget(context: Context, trx: Knex.Transaction, target: Target): Promise<void> {
-    const group = await trx('reportGroups')
-        .where({...target, targetHidden: true})
-        .first('id');
-    if (!group) {
-        throw alreadyDecided();
-    }
-    await restoreGroup(context, trx, group.id);
 }

@@ -12,9 +12,9 @@ import {
 } from '../../moderation';
 import {endSessions} from '../sessions/liveSessions';
 import type {UserRow} from '../tables';
-import {lockUsers, requireUser} from './userQueries';
+import {lockUsers, requireUser, setProfilePhotos} from './userQueries';
 
-/** A suspended person is signed out everywhere and can't sign in. A deleted account stays deleted. */
+/** A suspended person is signed out everywhere, can't sign in and shows no photo. A deleted account stays deleted. */
 export async function setSuspended(
     context: Context,
     trx: Knex.Transaction,
@@ -25,6 +25,7 @@ export async function setSuspended(
         .where({id: userId})
         .whereNot({status: 'deleted'})
         .update({status: suspended ? 'suspended' : 'active'});
+    await setProfilePhotos(trx, [userId]);
     if (suspended) {
         await endSessions(context, trx, {userId});
     }

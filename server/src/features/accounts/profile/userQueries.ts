@@ -43,16 +43,18 @@ export async function lockUsers(trx: Knex.Transaction, ids: string[]): Promise<v
     await trx('users').whereIn('id', ids).orderBy('id').forNoKeyUpdate().select('id');
 }
 
-/** `photoId` is a subquery on `users.id`. It runs once the rows are locked, so it sees every earlier change. */
-export async function setProfilePhotos(
-    trx: Knex.Transaction,
-    ids: string[],
-    photoId: Knex.QueryBuilder,
-): Promise<void> {
+/**
+ * An active account shows the newest photo that was ever approved. If that is taken down it shows none, since the one
+ * that it replaced must not come back. The photos are read once the rows are locked, so every earlier change is seen.
+ */
+export async function setProfilePhotos(trx: Knex.Transaction, ids: string[]): Promise<void> {
     await lockUsers(trx, ids);
-    await trx('users')
-        .whereIn('id', ids)
-        .update({photoId: trx.raw('?', [photoId])});
+    const photoId = trx.raw(`(
+        select case when state = 'approved' and users.status = 'active' then id end from photos
+        where uploader_id = users.id and restaurant_id is null and approved_at is not null
+        order by created_at desc limit 1
+    )`);
+    await trx('users').whereIn('id', ids).update({photoId});
 }
 
 /** People keep their home area under its new name and box, and lose one that is deleted. */

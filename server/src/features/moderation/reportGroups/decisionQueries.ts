@@ -1,10 +1,11 @@
 import {Refusal} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
+import type {PresentTarget} from '../../../platform/reportTarget';
 import {alreadyDecided} from '../moderator';
 import type {ReportGroupRow, Target} from '../tables';
 import {openHold} from './holdService';
-import {reportTarget} from './targets';
+import {presentTargets, reportTarget} from './targets';
 
 /**
  * `hide` takes the target down, which for a person is a suspension. `resolve` says that it was put right in another
@@ -12,81 +13,111 @@ import {reportTarget} from './targets';
  */
 export type ReportDecision = 'hide' | 'resolve' | 'dismiss';
 
-/** Ends every decision that hid a target which shows again. There can be several, such as one for each wording. */
-export async function recordRestored(trx: Knex.Transaction, target: Target): Promise<void> {
-    await trx('reportGroups')
-        .where({...target, targetHidden: true})
-        .update({targetHidden: false});
+/** Whether the moderator had this wording before them. */
+export type WordingCheck = (text: string) => boolean;
+
+export interface DecidedGroup extends ReportGroupRow {
+    /** What the target was beforehand, if that left the decision nothing to change. */
+    already?: 'deleted' | 'hidden';
+}
+
+/** Ends every decision that hid a target, such as one for each wording. False when there was none. */
+export async function recordRestored(trx: Knex.Transaction, {targetType, targetId}: Target): Promise<boolean> {
+    const hiding = trx('reportGroups').where({targetType, targetId, targetHidden: true});
+    return (await hiding.update({targetHidden: false})) > 0;
+}
+
+async function requireGroup(trx: Knex.Transaction, expected: Partial<ReportGroupRow>): Promise<ReportGroupRow> {
+    const group = await trx('reportGroups').where(expected).first();
+    if (!group) {
+        throw alreadyDecided();
+    }
+    return group;
+}
+
+async function presentTarget(
+    context: Context,
+    db: Knex,
+    {targetType, targetId}: Target,
+): Promise<PresentTarget | undefined> {
+    const [present] = await presentTargets(context, db, {targetType, targetIds: [targetId]});
+    return present;
 }
 
 /**
- * The target changes before the group does, which is the order in which an author's edit locks them. If the group has
- * moved on by then, the refusal rolls the target's change back.
+ * Gives the target as it then is, which no edit can change before the commit. It is locked before its groups, as in an
+ * author's edit, so a refusal that follows has to roll this back.
  */
-function changeGroup(
+async function setHidden(
     context: Context,
-    outer: Knex.Transaction,
-    expected: Partial<ReportGroupRow>,
-    changes: Partial<ReportGroupRow>,
-    hiddenAfter: (group: ReportGroupRow) => boolean | undefined,
-): Promise<Target> {
-    return outer.transaction(async trx => {
-        const group = await trx('reportGroups').where(expected).first();
-        if (!group) {
-            throw alreadyDecided();
-        }
-        const {targetType, targetId} = group;
-        const hidden = hiddenAfter(group);
-        if (hidden !== undefined) {
-            await reportTarget(context, targetType).setHidden(context, trx, targetId, hidden);
-        }
-        if (!(await trx('reportGroups').where(expected).update(changes))) {
-            throw alreadyDecided();
-        }
-        if (hidden === false) {
-            await recordRestored(trx, {targetType, targetId});
-        }
-        return {targetType, targetId};
-    });
+    trx: Knex.Transaction,
+    target: Target,
+    hidden: boolean,
+): Promise<PresentTarget | undefined> {
+    await reportTarget(context, target.targetType).setHidden(context, trx, target.targetId, hidden);
+    return presentTarget(context, trx, target);
+}
+
+async function applyDecision(
+    context: Context,
+    trx: Knex.Transaction,
+    group: ReportGroupRow,
+    hiding: boolean,
+): Promise<DecidedGroup['already']> {
+    const isHeld = group.kind === 'held';
+    const before = await presentTarget(context, trx, group);
+    if (before?.state === 'hidden' && !isHeld) {
+        return 'hidden';
+    }
+    const after = before && (hiding || isHeld) ? await setHidden(context, trx, group, hiding) : before;
+    return after ? undefined : 'deleted';
 }
 
 /** Closes every report in the group. */
-export function closeGroup(
+export async function closeGroup(
     context: Context,
     trx: Knex.Transaction,
     groupId: string,
     decision: ReportDecision,
-): Promise<Target> {
-    const targetHidden = decision === 'hide';
-    return changeGroup(
-        context,
-        trx,
-        {id: groupId, state: 'open'},
-        {
-            state: decision === 'dismiss' ? 'dismissed' : 'actioned',
-            targetHidden,
-            decidedAt: context.clock.now().toISOString(),
-        },
-        ({kind}) => (targetHidden || kind === 'held' ? targetHidden : undefined),
-    );
+): Promise<DecidedGroup> {
+    const open = {id: groupId, state: 'open'} as const;
+    const group = await requireGroup(trx, open);
+    const already = await applyDecision(context, trx, group, decision === 'hide');
+    const verdict = {
+        state: decision === 'dismiss' ? 'dismissed' : 'actioned',
+        targetHidden: decision === 'hide' && !already,
+        decidedAt: context.clock.now(),
+    } as const;
+    const [closed] = await trx('reportGroups').where(open).update(verdict, '*');
+    if (!closed) {
+        throw alreadyDecided();
+    }
+    return {...closed, already};
 }
 
-/** Brings back what a group's decision hid, unless that would publish a later wording that nobody has read. */
-export function restoreGroup(context: Context, outer: Knex.Transaction, groupId: string): Promise<Target> {
-    return outer.transaction(async trx => {
-        const target = await changeGroup(
-            context,
-            trx,
-            {id: groupId, targetHidden: true},
-            {targetHidden: false},
-            () => false,
-        );
-        if (await openHold(trx, target).first('id')) {
-            throw new Refusal(
-                'CONFLICT',
-                'Its author has changed it since. The new wording waits among the held text.',
-            );
-        }
-        return target;
-    });
+/** Undoes whichever decisions hid it, unless that would publish a wording that the moderator hasn't read. */
+export async function restoreTarget(
+    context: Context,
+    trx: Knex.Transaction,
+    target: Target,
+    wasRead: WordingCheck,
+): Promise<DecidedGroup['already']> {
+    const present = await setHidden(context, trx, target, false);
+    if (!(await recordRestored(trx, target))) {
+        throw alreadyDecided();
+    }
+    const isHeld = present && (await openHold(trx, target).first('id'));
+    if (isHeld || (present?.text && !wasRead(present.text))) {
+        const next = isHeld ? 'The new wording waits among the held text.' : 'Read the new wording first.';
+        throw new Refusal('CONFLICT', `Its author has changed it since, so nothing was restored. ${next}`);
+    }
+    return present ? undefined : 'deleted';
+}
+
+/** Brings back what a group's decision hid, if it still reads as in each of the group's reports. */
+export async function restoreGroup(context: Context, trx: Knex.Transaction, groupId: string): Promise<DecidedGroup> {
+    const group = await requireGroup(trx, {id: groupId, targetHidden: true});
+    const reports = await trx('reports').where({groupId}).distinct('copyText');
+    const already = await restoreTarget(context, trx, group, text => reports.every(({copyText}) => copyText === text));
+    return {...group, targetHidden: false, already};
 }

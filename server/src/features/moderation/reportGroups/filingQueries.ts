@@ -3,7 +3,7 @@ import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import {insertRows} from '../../../platform/database/bulkRows';
 import type {RawResult} from '../../../platform/database/types';
-import type {ReportedCopy} from '../../../platform/feature';
+import type {ReportedCopy} from '../../../platform/reportTarget';
 import type {GroupKind, ReportRow, Target} from '../tables';
 import type {Targets} from './targets';
 

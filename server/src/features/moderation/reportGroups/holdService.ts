@@ -1,6 +1,6 @@
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
-import type {ReportedCopy} from '../../../platform/feature';
+import type {ReportedCopy} from '../../../platform/reportTarget';
 import type {Target} from '../tables';
 import {isOffensive} from '../textFilter';
 import {fileAutomaticReports} from './filingQueries';

@@ -1,6 +1,7 @@
 import {Refusal, type ReportTargetType} from '@sevenish/contract';
+import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
-import type {ReportTarget} from '../../../platform/feature';
+import type {PresentTarget, ReportTarget} from '../../../platform/reportTarget';
 
 export interface Targets {
     targetType: ReportTargetType;
@@ -18,6 +19,17 @@ export function reportTarget({features}: Context, type: ReportTargetType): Repor
         throw targetGone();
     }
     return target;
+}
+
+async function presentMessages(db: Knex, ids: string[]): Promise<PresentTarget[]> {
+    const messages = await db('messages').whereIn('id', ids).whereNot({body: ''}).select('id', 'removed');
+    return messages.map(({id, removed}) => ({id, state: removed ? 'hidden' : 'shown'}));
+}
+
+/** Leaves out those that are deleted. */
+export function presentTargets(context: Context, db: Knex, {targetType, targetIds}: Targets): Promise<PresentTarget[]> {
+    const {present = presentMessages} = reportTarget(context, targetType);
+    return present(db, targetIds);
 }
 
 export const nounFor = (type: ReportTargetType): string => (type === 'user' ? 'account' : type);
