@@ -377,6 +377,10 @@ summary {
     margin: 0;
 }
 
+.facts .facts {
+    white-space: pre-line;
+}
+
 .twin,
 .copy {
     margin: 0.75rem 0 0;
@@ -416,6 +420,11 @@ summary {
     grid-column: 1 / -1;
     gap: 0.5rem;
     margin-top: 0.875rem;
+}
+
+.empty + .pager {
+    justify-content: center;
+    margin-top: -1.5rem;
 }
 
 .verdicts {
@@ -896,6 +905,10 @@ progress::-moz-progress-bar {
     .heading:has(> p) > .button {
         order: 1;
         margin-top: 0.375rem;
+    }
+
+    .facts .facts {
+        display: block;
     }
 
     .decisions > * {

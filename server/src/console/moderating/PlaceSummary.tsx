@@ -29,7 +29,7 @@ function Week({hours}: {hours: HoursRow[]}): ReactElement {
     const [sunday, ...otherDays] = describeWeek(hours);
     const runs: {days: string[]; times: string}[] = [];
     for (const {name, spans} of [...otherDays, sunday!]) {
-        const times = spans.join(', ') || 'Closed';
+        const times = spans.join('\n') || 'Closed';
         if (runs.at(-1)?.times !== times) {
             runs.push({days: [], times});
         }

@@ -72,6 +72,7 @@ async function queuePage(
     page: Page<PlaceToReview>,
     empty: ReactElement,
     decisionsOn: (place: PlaceRow) => ReactElement,
+    lead: string,
 ): Promise<ReactElement> {
     const [areas, waiting] = await Promise.all([allAreas(context.db), countWaiting(context, actor)]);
     const tabs = [
@@ -95,7 +96,7 @@ async function queuePage(
         );
     }
     return (
-        <Screen title={QUEUE.label} lead="A diner sees why you reject the place that they added.">
+        <Screen title={QUEUE.label} lead={lead}>
             <Tabs tabs={tabs} />
             <PagedList page={page} look="cards" empty={empty}>
                 {card}
@@ -109,13 +110,15 @@ export async function queue(requestContext: RequestContext): Promise<ReactElemen
     const empty = (
         <Empty title="No places are waiting">Places that diners add, or an import holds back, arrive here.</Empty>
     );
-    return queuePage(requestContext, page, empty, place => <PendingDecisions place={place} />);
+    const lead = 'A diner sees why you reject the place that they added.';
+    return queuePage(requestContext, page, empty, place => <PendingDecisions place={place} />, lead);
 }
 
 export async function duplicates(requestContext: RequestContext): Promise<ReactElement> {
     const page = await listDuplicates(requestContext.context, requestContext.actor, requestContext.paging);
     const empty = <Empty title="No duplicates to check">An import flags neighbours that share a name.</Empty>;
-    return queuePage(requestContext, page, empty, place => <Decisions itemId={place.id} choices={SETTLE} />);
+    const lead = 'Diners see these places until you hide them.';
+    return queuePage(requestContext, page, empty, place => <Decisions itemId={place.id} choices={SETTLE} />, lead);
 }
 
 export async function editor({context, actor, id: placeId}: RequestContext): Promise<ReactElement> {
