@@ -12,12 +12,16 @@ function namesOneDay({start, end}: ParsedResult): boolean {
     return !end && !start.isCertain('hour') && (start.isCertain('day') || start.isCertain('weekday'));
 }
 
-/** A date with no year is the next such day, unless it has just passed: on January 7, "Jan 5" isn't a year away. */
+/**
+ * A date with no year is the next such day, unless it has just passed this year: on January 7, "Jan 5" isn't a year
+ * away, and "Dec 31" isn't last week.
+ */
 function findDay(wording: string, today: string): ParsedResult | undefined {
     const firstFrom = (day: string) => casual.parse(wording, new Date(`${day}T11:00`), {forwardDate: true})[0];
     const found = firstFrom(today);
     const lacksYear = found?.start.isCertain('month') && !found.start.isCertain('year');
-    return lacksYear ? firstFrom(addDays(today, -RECENT_DAYS)) : found;
+    const daysBack = Math.min(RECENT_DAYS, DateTime.fromISO(today).ordinal - 1);
+    return lacksYear ? firstFrom(addDays(today, -daysBack)) : found;
 }
 
 /** A day such as "Friday", "Jan 15", "15.1.2027" or "2027-01-15", as YYYY-MM-DD. */
