@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {photoPath, type Photo, type PlaceCard, type Rating} from '@sevenish/contract';
-import {meanBy} from 'es-toolkit';
+import {meanBy, pick} from 'es-toolkit';
+import {checkReplacement} from '../../server/src/platform/replacing';
 import {ME} from './accounts';
 import {onePage, type FakeRoutes} from './fakeServer';
 
@@ -79,7 +80,9 @@ export function fakeContributions({place, ratings = [], photos = [], saved = []}
         getRatingSummary: summary,
         listRatings: () => onePage(held.ratings.filter(rating => rating.state === 'shown')),
         removeRating,
-        rateRestaurant({stars, text}) {
+        rateRestaurant({stars, text, replaces}) {
+            const {mine} = summary();
+            checkReplacement({stored: mine && pick(mine, ['stars', 'text']), replaces, sent: {stars, text}});
             removeRating();
             held.ratings.unshift(aRating({author: MYSELF, stars, text}));
             return summary();

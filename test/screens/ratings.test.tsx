@@ -97,3 +97,46 @@ test('ratings that fail to load leave the place readable, and can be tried again
     await press('Try again');
     expect(await screen.findByText('Lovely')).toBeVisible();
 });
+
+const fromOtherPhone = () => aRating({author: MYSELF, stars: 4, text: 'Good for groups'});
+
+test('Rate starts from a rating that another phone gave while the place was open', async () => {
+    const {held} = await openPlace([]);
+    await screen.findByText('Been here?');
+    held.ratings = [fromOtherPhone()];
+    await press('Rate');
+    expect(await screen.findByDisplayValue('Good for groups')).toBeVisible();
+});
+
+test('a rating that another phone gave while the form was open is replaced only on request', async () => {
+    const {held} = await openPlace([]);
+    await press('Rate');
+    await press('2 stars', 'radio');
+    await fill(/In one line/, 'Slow tonight');
+    held.ratings = [fromOtherPhone()];
+    await press('Submit rating');
+    expect(await screen.findByText(/4 stars.*“Good for groups”/)).toBeVisible();
+    await press('Keep it');
+    expect(held.ratings).toMatchObject([{text: 'Good for groups'}]);
+
+    await press('Update rating');
+    await press('Replace');
+    await waitFor(() => expect(held.ratings).toMatchObject([{stars: 2, text: 'Slow tonight'}]));
+});
+
+test('a rating that is corrected after a lost reply replaces the first try without a question', async () => {
+    const {app, held} = await openPlace([]);
+    const {rateRestaurant} = app.server.routes;
+    app.server.routes.rateRestaurant = jest.fn(rateRestaurant).mockImplementationOnce(input => {
+        rateRestaurant(input);
+        throw new Error('The reply was lost.');
+    });
+    await press('Rate');
+    await press('2 stars', 'radio');
+    await press('Submit rating');
+    await screen.findByText(/can’t be reached/);
+    expect(app.server.faults.splice(0)).toHaveLength(1);
+    await press('3 stars', 'radio');
+    await press('Submit rating');
+    await waitFor(() => expect(held.ratings).toMatchObject([{stars: 3}]));
+});

@@ -40,9 +40,13 @@ export const ratingsEndpoints = {
     rateRestaurant: {
         method: 'PUT',
         path: '/restaurants/:id/rating',
-        summary: 'Rates a place, or replaces your rating of it',
+        summary: 'Rates a place, or replaces your rating. With `replaces`, a different stored rating gives 409',
         access: 'signedIn',
-        input: ratingFormSchema.shape(place),
+        input: ratingFormSchema.shape({
+            ...place,
+            /** The rating that the form started from, or null for none. */
+            replaces: ratingSchema.pick(['stars', 'text']).nullable().default(undefined).optional(),
+        }),
         output: ratingSummarySchema,
     },
     removeRating: {

@@ -55,8 +55,13 @@ export const surveysEndpoints = {
     answerSurvey: {
         method: 'PUT',
         path: '/restaurants/:id/survey/response',
-        summary: 'Answers a place’s survey, or replaces your answers',
+        summary: 'Answers a survey, or replaces your answers. With `replaces`, different stored answers give 409',
         access: 'signedIn',
-        input: surveyAnswersSchema.shape({id: id().required(), surveyId: id().required()}),
+        input: surveyAnswersSchema.shape({
+            id: id().required(),
+            surveyId: id().required(),
+            /** The answers that the form started from, or null for none. */
+            replaces: array(number().required()).nullable(),
+        }),
     },
 } as const satisfies Record<string, Endpoint>;

@@ -1,6 +1,7 @@
 import {surveyAnswersSchema, type Survey} from '@sevenish/contract';
 import {Controller} from 'react-hook-form';
 import {useApiMutation} from '../../hooks/api/useApiMutation';
+import {isOutdated, useReplacing} from '../../hooks/forms/useReplacing';
 import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useServices} from '../../hooks/useServices';
@@ -23,20 +24,37 @@ export default function SurveyForm({placeId, survey}: Props) {
     const answer = useApiMutation('answerSurvey', {
         invalidates: ['getSurvey'],
         onError(error) {
-            if (isRefusal(error, 'CONFLICT')) {
+            if (isRefusal(error, 'CONFLICT') && !isOutdated(error)) {
                 notices.toastError(error);
                 void invalidate(queries, 'getSurvey');
             }
         },
     });
+    const replacing = useReplacing(
+        'getSurvey',
+        {id: placeId},
+        {
+            startedFrom: survey.myAnswers,
+            storedIn: current => current.survey?.myAnswers ?? null,
+            question(answers) {
+                const chosen = answers.map((choice, at) => survey.questions[at]?.choices[choice]);
+                return {
+                    title: 'Replace your other answers?',
+                    message: `You’ve already answered: ${chosen.join(' · ')}`,
+                    cancelTitle: 'Keep them',
+                };
+            },
+        },
+    );
     const form = useSchemaForm({
         schema: surveyAnswersSchema,
         defaultValues: {answers: survey.questions.map((_question, at) => survey.myAnswers?.[at])},
-        async onSubmit({answers}) {
-            await answer.mutateAsync({id: placeId, surveyId: survey.id, answers});
-            notices.toast('Thanks for your answers.');
-            await navigation.close();
-        },
+        onSubmit: ({answers}) =>
+            replacing(answers, async replaces => {
+                await answer.mutateAsync({id: placeId, surveyId: survey.id, answers, replaces});
+                notices.toast('Thanks for your answers.');
+                await navigation.close();
+            }),
     });
     return (
         <FormScreen form={form} submitTitle={survey.myAnswers ? 'Update answers' : 'Send answers'}>

@@ -1,5 +1,6 @@
-import {MAX_RATING_LENGTH, ratingFormSchema, type Rating} from '@sevenish/contract';
+import {countOf, MAX_RATING_LENGTH, ratingFormSchema, type Rating} from '@sevenish/contract';
 import {useController} from 'react-hook-form';
+import {useReplacing} from '../../hooks/forms/useReplacing';
 import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useRate} from '../../hooks/ratings/useRatings';
@@ -14,20 +15,38 @@ interface Props {
     earlier: Rating | null;
 }
 
+const valuesOf = (rating: Rating | null) => rating && {stars: rating.stars, text: rating.text};
+
 export default function RatingForm({placeId, earlier}: Props) {
     const {notices} = useServices();
     const navigation = useNavigation();
     const rate = useRate();
+    const replacing = useReplacing(
+        'getRatingSummary',
+        {id: placeId},
+        {
+            startedFrom: valuesOf(earlier),
+            storedIn: ({mine}) => valuesOf(mine),
+            question: ({stars, text}) => ({
+                title: 'Replace your other rating?',
+                message: `You’ve already given this place ${countOf(stars, 'star')}${text ? `: “${text}”` : '.'}`,
+                cancelTitle: 'Keep it',
+            }),
+        },
+    );
     const form = useSchemaForm({
         schema: ratingFormSchema,
         defaultValues: {stars: earlier?.stars, text: earlier?.text ?? ''},
-        async onSubmit(values) {
-            const {mine} = await rate.mutateAsync({...values, id: placeId});
-            notices.toast(
-                mine?.state === 'held' ? 'Your rating will show once a moderator has read it.' : 'Thanks for rating.',
-            );
-            await navigation.close();
-        },
+        onSubmit: ({stars, text}) =>
+            replacing({stars, text: text ?? ''}, async replaces => {
+                const {mine} = await rate.mutateAsync({id: placeId, stars, text, replaces});
+                notices.toast(
+                    mine?.state === 'held'
+                        ? 'Your rating will show once a moderator has read it.'
+                        : 'Thanks for rating.',
+                );
+                await navigation.close();
+            }),
     });
     const {field, fieldState} = useController({control: form.control, name: 'stars'});
     return (

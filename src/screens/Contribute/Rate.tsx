@@ -1,7 +1,7 @@
 import QueryState from '../../components/QueryState';
 import RatingForm from '../../components/ratings/RatingForm';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useApiQuery} from '../../hooks/api/useApiQuery';
+import {useFreshQuery} from '../../hooks/forms/useFreshQuery';
 
 interface Props {
     placeId: string;
@@ -10,6 +10,6 @@ interface Props {
 export const options: ScreenOptions = {topBar: {title: 'Rate'}};
 
 export default function Rate({placeId}: Props) {
-    const summary = useApiQuery('getRatingSummary', {id: placeId});
+    const summary = useFreshQuery('getRatingSummary', {id: placeId});
     return <QueryState query={summary}>{({mine}) => <RatingForm placeId={placeId} earlier={mine} />}</QueryState>;
 }

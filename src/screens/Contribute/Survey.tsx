@@ -2,7 +2,7 @@ import SurveyForm from '../../components/contribute/SurveyForm';
 import EmptyState from '../../components/EmptyState';
 import QueryState from '../../components/QueryState';
 import type {ScreenOptions} from '../../definitions/Navigator';
-import {useApiQuery} from '../../hooks/api/useApiQuery';
+import {useFreshQuery} from '../../hooks/forms/useFreshQuery';
 
 interface Props {
     placeId: string;
@@ -11,7 +11,7 @@ interface Props {
 export const options: ScreenOptions = {topBar: {title: 'Survey'}};
 
 export default function Survey({placeId}: Props) {
-    const query = useApiQuery('getSurvey', {id: placeId});
+    const query = useFreshQuery('getSurvey', {id: placeId});
     return (
         <QueryState query={query}>
             {({survey}) =>

@@ -1,12 +1,15 @@
 import type {InputOf, RatingSummary} from '@sevenish/contract';
+import {pick} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../platform/context';
 import {defineLimit} from '../../platform/rateLimit';
+import {checkReplacement} from '../../platform/replacing';
 import {holdForReview, isOffensive, withdrawHold} from '../moderation';
 import {requireLivePlace} from '../places';
 import {changeRatings} from './ratingQueries';
 import {getRatingSummary} from './readingService';
 import {copyOfRating} from './reportTarget';
+import type {RatingRow} from './tables';
 
 const countChange = defineLimit({
     name: 'ratings',
@@ -16,8 +19,12 @@ const countChange = defineLimit({
 });
 
 /** Neither an edit nor removing it and rating afresh may undo a moderator's decision on a rating. */
-async function wasTakenDown(trx: Knex.Transaction, restaurantId: string, userId: string): Promise<boolean> {
-    const present = await trx('ratings').where({restaurantId, userId}).first();
+async function wasTakenDown(
+    trx: Knex.Transaction,
+    restaurantId: string,
+    userId: string,
+    present?: RatingRow,
+): Promise<boolean> {
     if (present && !present.held) {
         return present.hidden;
     }
@@ -33,13 +40,17 @@ export async function ratePlace(
     actor: Actor,
     input: InputOf<'rateRestaurant'>,
 ): Promise<RatingSummary> {
-    const {id: restaurantId, stars} = input;
+    const {id: restaurantId, stars, replaces} = input;
     const text = input.text ?? '';
     await countChange(context, actor.id);
     await requireLivePlace(context.db, restaurantId);
     await context.db.transaction(trx =>
         changeRatings(trx, [restaurantId], async () => {
-            const held = isOffensive(text) || (await wasTakenDown(trx, restaurantId, actor.id));
+            const present = await trx('ratings').where({restaurantId, userId: actor.id}).first();
+            checkReplacement({stored: present && pick(present, ['stars', 'text']), replaces, sent: {stars, text}});
+            const lineIsPublished = present?.text === text && !present.hidden;
+            const held =
+                !lineIsPublished && (isOffensive(text) || (await wasTakenDown(trx, restaurantId, actor.id, present)));
             const now = context.clock.now();
             const changes = {stars, text, held, hidden: held, updatedAt: now};
             const [rating] = await trx('ratings')

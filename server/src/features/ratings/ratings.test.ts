@@ -106,6 +106,28 @@ test('offensive text waits for a moderator, who can release only the wording tha
     assert.deepEqual([await linesFor(ben), await onCard()], [['Holy shit, the broth'], [5, 1]]);
 });
 
+test('a line that a moderator published is held again only when it is reworded', async () => {
+    const {ana, rate} = await fixture();
+    const {mine} = await rate(ana, 5, 'Fucking great');
+    assert.equal((await rate(ana, 3, 'Fucking great')).mine.state, 'held');
+    await decide(await openGroupOf(mine.id), 'dismiss');
+    assert.equal((await rate(ana, 4, 'Fucking great')).mine.state, 'shown');
+    assert.equal((await rate(ana, 4, 'Fucking awful')).mine.state, 'held');
+});
+
+test('a form that is older than the stored rating is refused, unless it says the same', async () => {
+    const {ana, id, linesFor} = await fixture();
+    const first = {stars: 4, text: 'Good for groups'};
+    await ana.call('rateRestaurant', {id, ...first, replaces: null});
+    await ana.call('rateRestaurant', {id, ...first, replaces: null});
+    for (const replaces of [null, {stars: 4, text: ''}]) {
+        assert.equal((await ana.refusal('rateRestaurant', {id, stars: 2, replaces})).code, 'CONFLICT');
+    }
+    assert.deepEqual(await linesFor(ana), ['Good for groups']);
+    await ana.call('rateRestaurant', {id, stars: 2, text: 'Slow', replaces: first});
+    assert.deepEqual(await linesFor(ana), ['Slow']);
+});
+
 test('rewording held text publishes it and leaves the moderators nothing to do', async () => {
     const {ana, rate} = await fixture();
     await rate(ana, 1, 'Shit service');

@@ -1,7 +1,9 @@
 import {Refusal, type InputOf, type OutputOf} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../platform/context';
+import {advisoryLock} from '../../platform/database/advisoryLock';
 import {defineLimit} from '../../platform/rateLimit';
+import {checkReplacement} from '../../platform/replacing';
 import {requireLivePlace, requireTier} from '../places';
 import type {SurveyRow} from './tables';
 
@@ -33,7 +35,7 @@ export async function getSurvey({db}: Context, actor: Actor, {id}: {id: string})
 export async function answerSurvey(
     context: Context,
     actor: Actor,
-    {id, surveyId, answers}: InputOf<'answerSurvey'>,
+    {id, surveyId, answers, replaces}: InputOf<'answerSurvey'>,
 ): Promise<void> {
     await countResponse(context, actor.id);
     const survey = await surveyOnOffer(context.db, id);
@@ -44,9 +46,14 @@ export async function answerSurvey(
     if (answers.length !== questions.length || answers.some((answer, at) => !questions[at]?.choices[answer])) {
         throw Refusal.ofField('answers', 'Choose one answer for each question.');
     }
-    await context
-        .db('surveyResponses')
-        .insert({surveyId, userId: actor.id, answers: JSON.stringify(answers), createdAt: context.clock.now()})
-        .onConflict(['surveyId', 'userId'])
-        .merge(['answers']);
+    await context.db.transaction(async trx => {
+        const mine = {surveyId, userId: actor.id};
+        await advisoryLock(trx, `answer survey ${actor.id}`);
+        const present = await trx('surveyResponses').where(mine).first('answers');
+        checkReplacement({stored: present?.answers, replaces, sent: answers});
+        await trx('surveyResponses')
+            .insert({...mine, answers: JSON.stringify(answers), createdAt: context.clock.now()})
+            .onConflict(['surveyId', 'userId'])
+            .merge(['answers']);
+    });
 }

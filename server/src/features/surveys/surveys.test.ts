@@ -55,6 +55,18 @@ test('each diner counts once, with their latest answers', async () => {
     assert.equal((await getSurveyTotals(context, owner, id)).responseCount, 2);
 });
 
+test('of two forms that started from the same answers one is refused, while a resend is not', async () => {
+    const {ana, read, survey} = await fixture();
+    const answer = (answers, replaces) => ana.call('answerSurvey', {...survey, answers, replaces});
+    const outcomes = await Promise.allSettled([answer([0, 0, 0], null), answer([1, 1, 1], null)]);
+    assert.deepEqual(outcomes.map(({status}) => status).sort(), ['fulfilled', 'rejected']);
+
+    const {myAnswers} = await read();
+    await answer(myAnswers, null);
+    await answer([0, 1, 0], myAnswers);
+    assert.deepEqual((await read()).myAnswers, [0, 1, 0]);
+});
+
 test('new questions start afresh and refuse answers to the old, while the same ones keep their totals', async () => {
     const {owner, ana, id, read, counts, survey} = await fixture();
     await ana.call('answerSurvey', {...survey, answers: [0, 0, 0]});

@@ -1,0 +1,17 @@
+import {Refusal} from '@sevenish/contract';
+import {isEqual} from 'es-toolkit';
+
+interface Replacement<T> {
+    stored: T | null | undefined;
+    /** What the sender's form started from: null for nothing, and undefined from a sender that doesn't say. */
+    replaces: T | null | undefined;
+    sent: T;
+}
+
+/** Refuses to overwrite what the sender hasn't seen. A resend finds its own values stored, and passes. */
+export function checkReplacement<T>({stored, replaces, sent}: Replacement<T>): void {
+    if (stored && replaces !== undefined && !isEqual(stored, replaces) && !isEqual(stored, sent)) {
+        const message = 'You’ve changed this on another phone, so nothing was saved.';
+        throw new Refusal('CONFLICT', message, {replaces: message});
+    }
+}
