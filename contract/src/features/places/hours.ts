@@ -25,7 +25,8 @@ export function minuteOfDay(time: string): number {
     return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
 
-function spansOfRow({weekday, opens, closes}: HoursRow): WeekSpan[] {
+/** One span, and a second for hours that run past the end of the week. */
+export function spansOfRow({weekday, opens, closes}: HoursRow): WeekSpan[] {
     const start = weekday * MINUTES_PER_DAY + minuteOfDay(opens);
     const length = (minuteOfDay(closes) - minuteOfDay(opens) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
     const end = start + (length || MINUTES_PER_DAY);

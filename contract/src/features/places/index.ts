@@ -5,6 +5,7 @@ export * from './distance';
 export * from './endpoints';
 export * from './grid';
 export * from './hours';
+export * from './hoursOverlaps';
 export * from './hoursWording';
 export * from './openState';
 export * from './openStatus';

@@ -1,8 +1,16 @@
 import {mdiMapOutline} from '@mdi/js';
-import {boxWidth, parse, Refusal, type Area, type Box} from '@sevenish/contract';
+import {parse, type Area, type Box} from '@sevenish/contract';
 import {round} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {addArea, areaDetailsSchema, editArea, listAreas, removeArea, requireArea} from '../../features/areas';
+import {
+    addArea,
+    areaDetailsSchema,
+    boxBetween,
+    editArea,
+    listAreas,
+    removeArea,
+    requireArea,
+} from '../../features/areas';
 import {formatPoint, readPoint} from '../parsers/addresses';
 import {readAll, readField, sameVersion, textOf, type Values} from '../parsers/values';
 import {TextField} from '../parts/fields';
@@ -12,7 +20,6 @@ import {Screen} from '../parts/Screen';
 import type {Outcome, RequestContext} from '../requestContext';
 
 const LIST = {href: '/console/areas', label: 'Areas'};
-const HALF_THE_GLOBE = 180;
 const EDGE_DECIMALS = 7;
 
 function fill({name, timeZone, bbox}: Area): Values {
@@ -30,11 +37,7 @@ function readBox(form: Values): Box {
         () => readField(form, 'southWest', readPoint),
         () => readField(form, 'northEast', readPoint),
     );
-    const box: Box = [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
-    if (northEast.lat < southWest.lat || boxWidth(box) > HALF_THE_GLOBE) {
-        throw Refusal.ofField('northEast', 'The north-east corner must be north and east of the other.');
-    }
-    return box;
+    return boxBetween(southWest, northEast);
 }
 
 export async function list({context, paging}: RequestContext): Promise<ReactElement> {
@@ -89,7 +92,7 @@ export async function save({context, actor, id, form}: RequestContext): Promise<
     const {area} = await (id
         ? editArea(context, actor, {...details, id}, sameVersion(form, fill))
         : addArea(context, actor, details));
-    return {next: LIST.href, confirmation: `Saved ${area.name}.`};
+    return {next: LIST.href, confirmation: `Saved ${area.name}, on ${area.timeZone} time.`};
 }
 
 export async function remove({context, actor, id}: RequestContext): Promise<Outcome> {

@@ -4,6 +4,7 @@ import type {Precondition} from '../../platform/database/types';
 import {runHooks} from '../../platform/hooks';
 import {moderate, type ConsoleActor, type Logged} from '../moderation';
 import {createArea, lockArea, updateArea, type AreaDetails} from './editQueries';
+import {checkSignsNear} from './positionRules';
 
 type Saved = Logged<{area: Area}>;
 
@@ -20,7 +21,10 @@ export function editArea(
     check?: Precondition<Area>,
 ): Promise<Saved> {
     return moderate(context, actor, async trx => {
-        check?.(await lockArea(trx, id));
+        const before = await lockArea(trx, id);
+        check?.(before);
+        const [lng, lat] = details.bbox;
+        checkSignsNear(before, 'southWest', {lat, lng});
         return saved('Edited an area', await updateArea(context, trx, id, details));
     });
 }

@@ -1,8 +1,17 @@
-import {areaHolding, Refusal, type Area, type Perk} from '@sevenish/contract';
-import {omitBy} from 'es-toolkit';
+import {
+    areaHolding,
+    describeOverlap,
+    findOverlaps,
+    Refusal,
+    WEEKDAY_NAMES,
+    type Area,
+    type HoursRow,
+    type Perk,
+} from '@sevenish/contract';
+import {isEqual, omitBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Precondition} from '../../../platform/database/types';
-import {allAreas, holdArea} from '../../areas';
+import {allAreas, checkSignsNear, checkWithinReach, holdArea} from '../../areas';
 import {isOffensive} from '../../moderation';
 import {requireTier} from '../permissions';
 import {lockPlaces, requirePlaceWithHours, type PlaceWithHours} from '../placeQueries';
@@ -28,12 +37,27 @@ const OWNER_FIELDS: Partial<Record<keyof PlaceChanges, Perk | null>> = {
     cameraStreamUrl: 'camera',
 };
 
-async function checkArea(trx: Knex.Transaction, {areaId, lat, lng}: PlaceChanges): Promise<void> {
-    if (areaId && !(await holdArea(trx, areaId))) {
-        throw Refusal.ofField('areaId', 'That area has been deleted. Choose another.');
+async function checkPosition(trx: Knex.Transaction, before: PlaceRow, {areaId, lat, lng}: PlaceChanges): Promise<void> {
+    if (lat === undefined || lng === undefined) {
+        return;
     }
-    if (!areaId && lat !== undefined && lng !== undefined && !areaHolding(await allAreas(trx), {lat, lng})) {
+    const areas = await allAreas(trx);
+    const chosen = areas.find(({id}) => id === areaId);
+    if (!chosen && !areaHolding(areas, {lat, lng})) {
+        areas.forEach(area => checkSignsNear(area, 'position', {lat, lng}));
         throw Refusal.ofField('areaId', 'This position is outside every area. Choose an area for it, or add one.');
+    }
+    if (chosen && (lat !== before.lat || lng !== before.lng || areaId !== before.areaId)) {
+        checkWithinReach(chosen, 'position', {lat, lng});
+    }
+}
+
+/** An overlap that is stored already, as an import's may be, doesn't stop another edit. */
+function checkHours(before: PlaceWithHours, {hours = []}: PlaceChanges): void {
+    const isNew = (row: HoursRow) => !before.hours.some(stored => isEqual(stored, row));
+    const overlap = findOverlaps(hours).find(({earlier, later}) => isNew(earlier) || isNew(later));
+    if (overlap) {
+        throw Refusal.ofField(WEEKDAY_NAMES[overlap.later.weekday]!, describeOverlap(overlap));
     }
 }
 
@@ -43,10 +67,14 @@ export async function beginEdit(
     id: string,
     {changes, check}: PlaceEdit,
 ): Promise<PlaceWithHours> {
-    await checkArea(trx, changes);
+    if (changes.areaId && !(await holdArea(trx, changes.areaId))) {
+        throw Refusal.ofField('areaId', 'That area has been deleted. Choose another.');
+    }
     await lockPlaces(trx, [id]);
     const before = await requirePlaceWithHours(trx, id);
     check?.(before);
+    await checkPosition(trx, before, changes);
+    checkHours(before, changes);
     return before;
 }
 

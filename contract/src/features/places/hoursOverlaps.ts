@@ -1,0 +1,25 @@
+import {spansOfRow, type HoursRow} from './hours';
+import {formatHoursRow, WEEKDAY_NAMES} from './hoursWording';
+
+/** `later` opens while `earlier` is still open. */
+export interface Overlap<Row extends HoursRow = HoursRow> {
+    earlier: Row;
+    later: Row;
+}
+
+function opensDuring(later: HoursRow, earlier: HoursRow): boolean {
+    const [opening] = spansOfRow(later)[0]!;
+    return spansOfRow(earlier).some(([start, end]) => start <= opening && opening < end);
+}
+
+/** For hours that a person types, where an overlap is a slip. Open data has overlaps too, which `weekSpans` joins. */
+export function findOverlaps<Row extends HoursRow>(hours: readonly Row[]): Overlap<Row>[] {
+    return hours.flatMap((earlier, at) =>
+        hours.filter((later, other) => other !== at && opensDuring(later, earlier)).map(later => ({earlier, later})),
+    );
+}
+
+export function describeOverlap({earlier, later}: Overlap): string {
+    const named = (row: HoursRow) => `${WEEKDAY_NAMES[row.weekday]}’s ${formatHoursRow(row)}`;
+    return `${named(later)} overlaps ${earlier.weekday === later.weekday ? formatHoursRow(earlier) : named(earlier)}.`;
+}
