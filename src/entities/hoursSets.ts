@@ -1,4 +1,4 @@
-import type {HoursRow} from '@sevenish/contract';
+import {describeOverlap, findOverlaps, type HoursRow} from '@sevenish/contract';
 import {difference, range} from 'es-toolkit';
 
 /** One pair of times and the days that keep it, as a sign on a door gives them. */
@@ -21,4 +21,14 @@ export function nextHoursSet(sets: HoursSet[]): HoursSet {
 
 export function hoursRowsOf(sets: HoursSet[]): HoursRow[] {
     return sets.flatMap(({weekdays, opens, closes}) => weekdays.map(weekday => ({weekday, opens, closes})));
+}
+
+/** The first thing wrong with these sets, and the position of the one to show it beside. */
+export function problemWith(sets: HoursSet[]): {at: number; message: string} | undefined {
+    const dayless = sets.findIndex(set => set.weekdays.length === 0);
+    if (dayless !== -1) {
+        return {at: dayless, message: 'Choose a day for these hours, or remove them.'};
+    }
+    const [overlap] = findOverlaps(sets.flatMap((set, at) => hoursRowsOf([set]).map(row => ({...row, at}))));
+    return overlap && {at: Math.max(overlap.earlier.at, overlap.later.at), message: describeOverlap(overlap)};
 }

@@ -1,4 +1,4 @@
-import {boxAround, Refusal} from '@sevenish/contract';
+import {boxAround, Refusal, WEEKDAY_NAMES} from '@sevenish/contract';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
 import {POSITION} from '../app/platform';
@@ -104,4 +104,55 @@ test('on a phone with no map, another address doesn’t keep the position of the
     await press('Submit for review');
     expect(screen.getByText('Choose a suggested address.')).toBeVisible();
     expect(app.server.inputsOf('addRestaurant')).toEqual([]);
+});
+
+test('a retyped address doesn’t keep the pin of the one before, while an added unit does', async () => {
+    const app = await openForm();
+    await press(/^214 Alder St/);
+    await fill('Address', '214 Alder St, Unit 2');
+    expect(screen.getByTestId('map')).toBeVisible();
+
+    await fill('Address', '9 Mill Lane');
+    await press('Submit for review');
+    expect(app.server.inputsOf('addRestaurant')).toEqual([]);
+    expect(screen.getByText('Choose a suggested address, or set the pin.')).toBeVisible();
+});
+
+test('a pin that was set by hand goes with its address too, and one tap brings it back', async () => {
+    const app = await openForm();
+    await press('Set the pin myself');
+    await restMapOn(DOOR);
+    await fill('Address', '214 Alder Street');
+    await press('Submit for review');
+    expect(app.server.inputsOf('addRestaurant')).toEqual([]);
+
+    await press('Keep the pin where it was');
+    await press('Submit for review');
+    expect(app.server.inputsOf('addRestaurant')).toMatchObject([
+        {address: '214 Alder Street', lat: expect.closeTo(DOOR.lat, 6), lng: expect.closeTo(DOOR.lng, 6)},
+    ]);
+});
+
+test('hours with no day, or that overlap, are refused beside their set', async () => {
+    const app = await openForm();
+    await press(/^214 Alder St/);
+    await press('Add hours');
+    await pick('Opens', '14:00');
+    for (const day of WEEKDAY_NAMES) {
+        await press(day, 'checkbox');
+    }
+    await press('Submit for review');
+    expect(app.server.inputsOf('addRestaurant')).toEqual([]);
+    expect(screen.getByLabelText('Hours 1')).toHaveTextContent(/Choose a day for these hours, or remove them/);
+
+    for (const day of WEEKDAY_NAMES) {
+        await press(day, 'checkbox');
+    }
+    await press('Add more hours');
+    await press('Submit for review');
+    expect(screen.getByLabelText('Hours 2')).toHaveTextContent(/2 PM – 10 PM overlaps noon – 2:30 PM/);
+
+    await press('Remove Hours 1');
+    await press('Submit for review');
+    expect(app.server.inputsOf('addRestaurant').map(({hours}) => hours.length)).toEqual([7]);
 });

@@ -1,8 +1,9 @@
-import type {AddressSuggestion, NewPlace, Point} from '@sevenish/contract';
+import type {AddressSuggestion, Point} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {useState} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {Keyboard, View} from 'react-native';
+import type {NewPlaceForm} from '../../entities/newPlaceForm';
 import {pinStartAt, type PinStart} from '../../entities/pinPlacing';
 import {useAddressSuggestions} from '../../hooks/contribute/useNewPlaceHints';
 import {useDefaultScope} from '../../hooks/location/useDefaultScope';
@@ -15,7 +16,7 @@ import MenuRow from '../MenuRow';
 import PinMap from './PinMap';
 
 interface Props {
-    control: Control<NewPlace>;
+    control: Control<NewPlaceForm>;
 }
 
 const KINDS = {
@@ -29,13 +30,13 @@ const useStyles = themedStyles(colors => ({
     suggestions: {overflow: 'hidden', borderRadius: RADIUS, backgroundColor: colors.raised},
 }));
 
-/** The address and its pin. The pin starts at the chosen address, and never at the person. */
+/** The address and its pin. The pin starts at the chosen address, never at the person, and goes when that is retyped. */
 export default function AddressFields({control}: Props) {
     const styles = useStyles();
     const hasMap = useServices().platform.views.Map !== undefined;
     const defaultScope = useDefaultScope();
     const [typed, setTyped] = useState('');
-    const [chosenLabel, setChosenLabel] = useState('');
+    const [lastPin, setLastPin] = useState<{position: Point; forAddress: string}>();
     const [start, setStart] = useState<PinStart>();
     const suggestions = useAddressSuggestions(typed, defaultScope?.box).filter(({kind}) => hasMap || kind !== 'area');
     const address = useController({control, name: 'address'});
@@ -44,31 +45,32 @@ export default function AddressFields({control}: Props) {
     const firstStep = hasMap ? 'Choose a suggested address, or set the pin.' : 'Choose a suggested address.';
     const remedy = start ? 'Move the map until the pin is on the place.' : firstStep;
 
-    function movePin(position: Point | undefined) {
+    function movePin(position: Point | undefined, forAddress = address.field.value) {
         // The form takes undefined to mean no change.
         lat.field.onChange(position?.lat ?? null);
         lng.field.onChange(position?.lng ?? null);
+        if (position) {
+            setLastPin({position, forAddress});
+        }
     }
 
-    function showMap(from: PinStart) {
+    function showMap(from: PinStart, forAddress?: string) {
         Keyboard.dismiss();
         setTyped('');
         setStart(from);
-        movePin(from.position);
+        movePin(from.position, forAddress);
     }
 
     function choose(suggestion: AddressSuggestion) {
         if (suggestion.kind !== 'area') {
             address.field.onChange(suggestion.label);
-            setChosenLabel(suggestion.label);
         }
-        showMap(pinStartAt(suggestion));
+        showMap(pinStartAt(suggestion), suggestion.label);
     }
 
     function edit(text: string) {
         setTyped(text);
-        // With no map, nobody would see that the pin had stayed at the earlier address.
-        if (!hasMap && !text.startsWith(chosenLabel)) {
+        if (typeof lat.field.value === 'number' && lastPin && !text.startsWith(lastPin.forAddress)) {
             setStart(undefined);
             movePin(undefined);
         }
@@ -97,6 +99,18 @@ export default function AddressFields({control}: Props) {
                             onPress={() => choose(suggestion)}
                         />
                     ))}
+                    {hasMap && !start && lastPin && (
+                        <MenuRow
+                            icon="map-marker-check-outline"
+                            title="Keep the pin where it was"
+                            accessory={null}
+                            onPress={() =>
+                                showMap(
+                                    pinStartAt({kind: 'address', label: typed, locality: null, ...lastPin.position}),
+                                )
+                            }
+                        />
+                    )}
                     {hasMap && !start && defaultScope && (
                         <MenuRow
                             icon="map-marker-plus-outline"

@@ -1,8 +1,9 @@
-import {CUISINE_LABELS, CUISINES, PLACE_LIMITS, type NewPlace} from '@sevenish/contract';
+import {CUISINE_LABELS, CUISINES, PLACE_LIMITS} from '@sevenish/contract';
 import {xor} from 'es-toolkit';
 import {useState} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import type {NewPlaceForm} from '../../entities/newPlaceForm';
 import {useInputStyles} from '../../hooks/forms/useInputStyles';
 import {GUTTER} from '../../styles/tokens';
 import Button from '../Button';
@@ -14,7 +15,7 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 
 interface Props {
-    control: Control<NewPlace>;
+    control: Control<NewPlaceForm>;
 }
 
 const OPTIONS = CUISINES.map(value => ({value, title: CUISINE_LABELS[value]}));

@@ -1,14 +1,13 @@
-import type {NewPlace} from '@sevenish/contract';
-import {useState} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import {hoursRowsOf, nextHoursSet, type HoursSet} from '../../entities/hoursSets';
+import {nextHoursSet, problemWith, type HoursSet} from '../../entities/hoursSets';
+import type {NewPlaceForm} from '../../entities/newPlaceForm';
 import Button from '../Button';
 import Field from '../form/Field';
 import HoursSetFields from './HoursSetFields';
 
 interface Props {
-    control: Control<NewPlace>;
+    control: Control<NewPlaceForm>;
 }
 
 const styles = StyleSheet.create({
@@ -17,12 +16,8 @@ const styles = StyleSheet.create({
 
 export default function HoursEditor({control}: Props) {
     const {field, fieldState} = useController({control, name: 'hours'});
-    const [sets, setSets] = useState<HoursSet[]>([]);
-
-    function keep(changed: HoursSet[]) {
-        setSets(changed);
-        field.onChange(hoursRowsOf(changed));
-    }
+    const {value: sets, onChange: keep} = field;
+    const problem = fieldState.invalid ? problemWith(sets) : undefined;
 
     const change = (set: HoursSet, changes: Partial<HoursSet>) =>
         keep(sets.map(each => (each === set ? {...set, ...changes} : each)));
@@ -31,12 +26,13 @@ export default function HoursEditor({control}: Props) {
         <Field
             label="Opening hours (optional)"
             hint={sets.length > 0 ? 'A closing time before the opening time means after midnight.' : undefined}
-            error={fieldState.error?.message}>
+            error={problem ? undefined : fieldState.error?.message}>
             {sets.map((set, at) => (
                 <HoursSetFields
                     key={at}
                     label={`Hours ${at + 1}`}
                     set={set}
+                    error={problem?.at === at ? problem.message : undefined}
                     onChange={changes => change(set, changes)}
                     onRemove={() => keep(sets.filter(each => each !== set))}
                 />

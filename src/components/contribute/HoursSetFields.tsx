@@ -3,12 +3,14 @@ import type {HoursSet} from '../../entities/hoursSets';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import Button from '../Button';
 import DateTimeInput from '../form/DateTimeInput';
+import Field from '../form/Field';
 import Text from '../Text';
 import WeekdayPicker from './WeekdayPicker';
 
 interface Props {
     label: string;
     set: HoursSet;
+    error?: string;
     onChange(changes: Partial<HoursSet>): void;
     onRemove(): void;
 }
@@ -25,26 +27,28 @@ const useStyles = themedStyles(colors => ({
     remove: {alignSelf: 'flex-end'},
 }));
 
-export default function HoursSetFields({label, set, onChange, onRemove}: Props) {
+export default function HoursSetFields({label, set, error, onChange, onRemove}: Props) {
     const styles = useStyles();
     return (
         <View role="group" aria-label={label} style={styles.set}>
             <WeekdayPicker weekdays={set.weekdays} onChange={weekdays => onChange({weekdays})} />
-            <View style={styles.times}>
-                {TIMES.map(([name, title]) => (
-                    <View key={name} style={styles.time}>
-                        <Text aria-hidden variant="secondary">
-                            {title}
-                        </Text>
-                        <DateTimeInput
-                            mode="time"
-                            label={title}
-                            value={set[name]}
-                            onChange={time => onChange({[name]: time})}
-                        />
-                    </View>
-                ))}
-            </View>
+            <Field error={error}>
+                <View style={styles.times}>
+                    {TIMES.map(([name, title]) => (
+                        <View key={name} style={styles.time}>
+                            <Text aria-hidden variant="secondary">
+                                {title}
+                            </Text>
+                            <DateTimeInput
+                                mode="time"
+                                label={title}
+                                value={set[name]}
+                                onChange={time => onChange({[name]: time})}
+                            />
+                        </View>
+                    ))}
+                </View>
+            </Field>
             <Button
                 compact
                 kind="plain"

@@ -1,11 +1,11 @@
-import type {NewPlace} from '@sevenish/contract';
 import {useWatch, type Control} from 'react-hook-form';
+import type {NewPlaceForm} from '../../entities/newPlaceForm';
 import {useNamesake} from '../../hooks/contribute/useNewPlaceHints';
 import {useOpenPlace} from '../../hooks/places/usePlace';
 import Notice from '../Notice';
 
 interface Props {
-    control: Control<NewPlace>;
+    control: Control<NewPlaceForm>;
 }
 
 export default function NamesakeNotice({control}: Props) {

@@ -1,10 +1,11 @@
-import {formatPriceLevel, PRICE_LEVELS, type NewPlace} from '@sevenish/contract';
+import {formatPriceLevel, PRICE_LEVELS} from '@sevenish/contract';
 import {useController, type Control} from 'react-hook-form';
+import type {NewPlaceForm} from '../../entities/newPlaceForm';
 import Field from '../form/Field';
 import SegmentedControl from '../SegmentedControl';
 
 interface Props {
-    control: Control<NewPlace>;
+    control: Control<NewPlaceForm>;
 }
 
 const PRICES = PRICE_LEVELS.map(level => ({value: level, title: formatPriceLevel(level)}));

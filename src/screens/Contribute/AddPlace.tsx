@@ -1,4 +1,4 @@
-import {newPlaceSchema, type InputOf, type NewPlace} from '@sevenish/contract';
+import type {InputOf, NewPlace} from '@sevenish/contract';
 import {isEqual} from 'es-toolkit';
 import AddressFields from '../../components/contribute/AddressFields';
 import CuisineField from '../../components/contribute/CuisineField';
@@ -9,6 +9,8 @@ import Receipt from '../../components/contribute/Receipt';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import type {ScreenOptions} from '../../definitions/Navigator';
+import {hoursRowsOf} from '../../entities/hoursSets';
+import {newPlaceFormSchema} from '../../entities/newPlaceForm';
 import {useApiMutation} from '../../hooks/api/useApiMutation';
 import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
 import {newId} from '../../utils/newId';
@@ -24,7 +26,7 @@ function nextTry(place: NewPlace, lastTry: InputOf<'addRestaurant'> = place): In
 export default function AddPlace() {
     const addition = useApiMutation('addRestaurant', {invalidates: ['listMyAdditions', 'getMyStats']});
     const form = useSchemaForm({
-        schema: newPlaceSchema,
+        schema: newPlaceFormSchema,
         defaultValues: {
             name: '',
             address: '',
@@ -34,7 +36,8 @@ export default function AddPlace() {
             priceLevel: undefined,
             hours: [],
         },
-        onSubmit: place => addition.mutateAsync(nextTry(place, addition.variables)),
+        onSubmit: place =>
+            addition.mutateAsync(nextTry({...place, hours: hoursRowsOf(place.hours)}, addition.variables)),
     });
     const {control} = form;
 
