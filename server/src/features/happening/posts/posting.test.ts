@@ -116,3 +116,14 @@ test('posts go with their author’s account', async () => {
     await premiumPlace.owner.call('deleteAccount');
     assert.deepEqual(await db('posts').where({id}), []);
 });
+
+test('a post that a moderator published is held again only for new words', async () => {
+    const {premiumPlace} = await addLonePremiumPlace(server);
+    const wings = {...FORM, title: 'Wings', body: 'Hot as fuck'};
+    const {id} = await addPost(server, premiumPlace, wings);
+    const edit = async changes => (await editPost(context, premiumPlace.owner, {...wings, id, ...changes})).state;
+    assert.equal(await edit({startTime: '17:00'}), 'held');
+    await decide({id}, 'dismiss');
+    assert.equal(await edit({startTime: '18:00'}), 'live');
+    assert.equal(await edit({title: 'Our waiters'}), 'held');
+});

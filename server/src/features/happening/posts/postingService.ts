@@ -2,6 +2,7 @@ import {addDays, parse, POST_LIMITS, postFormSchema, Refusal, type PostForm} fro
 import {union, without} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
+import type {Precondition} from '../../../platform/database/types';
 import {defineLimit} from '../../../platform/rateLimit';
 import {localDay} from '../../../platform/time/localDay';
 import {holdForReview, isOffensive, withdrawHold} from '../../moderation';
@@ -82,7 +83,8 @@ async function savePost(
     checkDates(form, today, before);
 
     const {body = '', startTime = null, endTime = null, repeatsUntil = null} = form;
-    const state = isOffensive(form.title) || isOffensive(body) ? 'held' : 'live';
+    const wordsArePublished = before?.state === 'live' && before.title === form.title && before.body === body;
+    const state = !wordsArePublished && [form.title, body].some(isOffensive) ? 'held' : 'live';
     const fields = {...form, body, startTime, endTime, repeatsUntil, state, authorId: place.ownerUserId!} as const;
     const rows = before
         ? await trx('posts').where({id: before.id}).update(fields, '*')
@@ -105,11 +107,17 @@ export function createPost(
 }
 
 /** Replaces the whole form, on every date. Skipped dates stay skipped. */
-export function editPost(context: Context, owner: Owner, input: PostForm & {id: string}): Promise<SavedPost> {
+export function editPost(
+    context: Context,
+    owner: Owner,
+    input: PostForm & {id: string},
+    check?: Precondition<PostRow>,
+): Promise<SavedPost> {
     return changePost(context, owner, input.id, (trx, place, post) => {
         if (post.state === 'hidden') {
             throw new Refusal('CONFLICT', 'A moderator has hidden this post, so it can’t be edited.');
         }
+        check?.(post);
         return savePost(context, trx, place, input, post);
     });
 }
