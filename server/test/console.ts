@@ -50,6 +50,22 @@ export async function submit(browser: FormBrowser, label: string, typed?: Record
     await browser.open(action, fields);
 }
 
+/** Presses Upload with that file, on the page that is open or on the one whose token is given. */
+export async function upload(
+    browser: FormBrowser,
+    photo: Buffer,
+    csrf = formBehind(browser, 'Upload').fields.get('csrf')!,
+) {
+    const {href} = browser.url;
+    const body = new FormData();
+    body.set('csrf', csrf);
+    body.set('photo', new Blob([new Uint8Array(photo)]));
+    const cookie = browser.cookies.getCookieStringSync(href);
+    const {headers} = await fetch(href, {method: 'POST', body, headers: {cookie}, redirect: 'manual'});
+    headers.getSetCookie().forEach(given => browser.cookies.setCookieSync(given, href));
+    await browser.open(href);
+}
+
 /** The message under each refused field, by the field's name. */
 export function fieldErrors({page}: FormBrowser) {
     return Object.fromEntries(

@@ -14,6 +14,7 @@ import {keepDraft, takeDraft} from './drafts';
 import {FOREIGN_FORM, requireFormToken, sessionEnded} from './formTokens';
 import {valuesOf} from './parsers/values';
 import {SIGN_IN_AGAIN_PATH, SIGN_IN_PATH, SIGN_OUT_PATH} from './paths';
+import {actOnce} from './repeats';
 import {sendProblem, sendReply} from './replies';
 import type {ConsoleRoute, Handling, OwnerRequestContext, RequestContext} from './requestContext';
 import {consoleRoutes} from './routes';
@@ -74,7 +75,7 @@ async function submit(
         requestContext.form = valuesOf(exchange.request.body);
         await requireFormToken(requestContext);
         await countChange(context, actor.email);
-        await sendReply(requestContext, await act(requestContext));
+        await sendReply(requestContext, await actOnce(requestContext, act));
     } catch (error) {
         const refusal = asRefusal(error);
         if (refusal === FOREIGN_FORM) {
@@ -113,7 +114,8 @@ async function answer(context: Context, route: ConsoleRoute, exchange: Exchange)
         return sendToSignIn(context, route, exchange);
     }
     const query = valuesOf(exchange.request.query);
-    let requestContext: RequestContext = {context, exchange, actor, query, id: '', paging: {}, form: {}};
+    const page = pageOf(route, exchange.request);
+    let requestContext: RequestContext = {context, exchange, actor, page, query, id: '', paging: {}, form: {}};
     try {
         requestContext = await admit(route, requestContext);
         if (route.access === 'owner' && route.perk) {

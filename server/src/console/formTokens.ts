@@ -3,7 +3,7 @@ import {doubleCsrf} from 'csrf-csrf';
 import type {Request} from 'express';
 import {jwtVerify, SignJWT} from 'jose';
 import {perServer, type Context} from '../platform/context';
-import {deriveKey, keyedHash} from '../platform/crypto/secrets';
+import {deriveKey, keyedHash, randomToken} from '../platform/crypto/secrets';
 import {fromNow} from '../platform/time/fromNow';
 import {cookieOptions, readCookie, SESSION_COOKIE} from './cookies';
 import type {RequestContext} from './requestContext';
@@ -28,9 +28,10 @@ const csrf = perServer(context =>
 /**
  * Only the first part, which ends with the session, lets a form be carried out. The second outlives it and says whom
  * the form was drawn for, so that what they typed can be given back, while another site still can't fill in a form.
+ * Its random id lets `actOnce` tell a repeat from a fresh form with the same values.
  */
 export async function issueFormToken({context, exchange: {request, response}, actor}: RequestContext): Promise<string> {
-    const author = await new SignJWT({sub: actor.email})
+    const author = await new SignJWT({sub: actor.email, jti: randomToken()})
         .setProtectedHeader({alg: ALGORITHM})
         .setExpirationTime(fromNow(context, AUTHOR_KNOWN_FOR))
         .sign(authorKey(context));

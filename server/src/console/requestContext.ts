@@ -12,6 +12,8 @@ export interface RequestContext {
     context: Context;
     exchange: Exchange;
     actor: ConsoleUser;
+    /** The address of the page that was asked for, or that holds the posted form. */
+    page: string;
     /** The path's `:id`, or empty when it has none. */
     id: string;
     query: Values;

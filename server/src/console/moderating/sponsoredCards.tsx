@@ -67,7 +67,7 @@ export async function editor({context, actor, id: cardId, query}: RequestContext
                     <a href="/console/reports/decided">decided reports</a>.
                 </p>
             )}
-            <Form stored={card ? fill(card) : blank} submit="Save card">
+            <Form stored={card && fill(card)} defaults={blank} submit="Save card">
                 <input type="hidden" name="restaurantId" value={placeId} />
                 <TextField name="headline" label="Headline" hint={`Up to ${MAX_HEADLINE_LENGTH} characters.`} />
                 <AreaSelect areas={areas} />

@@ -1,5 +1,5 @@
 import {mdiImageMultipleOutline} from '@mdi/js';
-import {PHOTO_LIMITS, photoPath} from '@sevenish/contract';
+import {PHOTO_LIMITS, photoPath, Refusal} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from '../../features/photos';
 import {ownerPath} from '../../platform/http/addresses';
@@ -9,6 +9,7 @@ import {Action, Form} from '../parts/Form';
 import {Empty} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import type {Outcome, OwnerRequestContext} from '../requestContext';
+import {unlessHidden} from './confirmations';
 import {backToPlace} from './menu';
 
 export async function gallery({context, owner, place}: OwnerRequestContext): Promise<ReactElement> {
@@ -49,10 +50,13 @@ export async function gallery({context, owner, place}: OwnerRequestContext): Pro
 
 export async function add({context, owner, place, exchange}: OwnerRequestContext): Promise<Outcome> {
     await addHeaderPhoto(context, owner, place.id, uploadedBytes(exchange));
-    return {confirmation: 'The photo is on your page.'};
+    return {confirmation: unlessHidden(place, 'The photo is on your page.')};
 }
 
 export async function remove({context, owner, place, id}: OwnerRequestContext): Promise<Outcome> {
+    if (!(await listHeaderPhotos(context, owner, place.id)).some(photo => photo.id === id)) {
+        throw new Refusal('NOT_FOUND', 'This photo is no longer here.');
+    }
     await removeHeaderPhoto(context, owner, place.id, id);
     return {next: ownerPath(place, 'photos'), confirmation: 'The photo is deleted.'};
 }

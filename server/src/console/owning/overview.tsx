@@ -23,7 +23,6 @@ export async function overview(requestContext: OwnerRequestContext): Promise<Rea
             title={place.name}
             lead={lead}
             back={actor.placeCount > 1 ? {href: CONSOLE_PATH, label: 'Your places'} : undefined}>
-            {place.status !== 'live' && <p className="notice">This place is hidden, so diners can’t find it.</p>}
             <ul className="rows">
                 {(await sectionLinks(requestContext)).map(({href, label, about, icon, count, locked, perk}) => (
                     <Row key={href} href={href} title={label} subtitle={about} icon={icon}>

@@ -16,10 +16,12 @@ import {
 import {ownerPath} from '../../platform/http/addresses';
 import {formatDate} from '../../platform/time/formatDate';
 import {localDay} from '../../platform/time/localDay';
+import {sameVersion} from '../parsers/values';
 import {Action, Form} from '../parts/Form';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import type {Outcome, OwnerRequestContext} from '../requestContext';
+import {unlessHidden} from './confirmations';
 import {backToPlace} from './menu';
 import {fillPost, PostFields, readPost} from './postForm';
 
@@ -84,13 +86,13 @@ export async function editor(requestContext: OwnerRequestContext): Promise<React
     const post = id ? await getOwnPost(context, owner, {id, restaurantId: place.id}) : undefined;
     const here = ownerPath(place, 'posts', id || 'new');
     const dates = post?.repeatsUntil || post?.skippedDates.length ? post.comingDates : [];
-    const stored = fillPost(post ?? {kind: 'special', title: '', date: todayAt(requestContext)});
+    const defaults = fillPost({kind: 'special', title: '', date: todayAt(requestContext)});
     const submit = post ? 'Save' : 'Publish';
     const isHidden = post?.state === 'hidden';
     return (
         <Screen title={post ? 'Edit post' : 'New post'} back={{href: ownerPath(place, 'posts'), label: 'Posts'}}>
             {post && post.state !== 'live' && <p className="notice">{STATE_NOTES[post.state]}</p>}
-            <Form to={here} stored={stored} submit={isHidden ? undefined : submit}>
+            <Form to={here} stored={post && fillPost(post)} defaults={defaults} submit={isHidden ? undefined : submit}>
                 <fieldset disabled={isHidden}>
                     <PostFields />
                 </fieldset>
@@ -123,7 +125,7 @@ export async function save(requestContext: OwnerRequestContext): Promise<Outcome
     const {context, owner, place, id, form} = requestContext;
     const post = readPost(form, todayAt(requestContext));
     const saved = id
-        ? await editPost(context, owner, {...post, id})
+        ? await editPost(context, owner, {...post, id}, sameVersion(form, fillPost))
         : await createPost(context, owner, {...post, restaurantId: place.id});
     const next = ownerPath(place, 'posts');
     if (saved.state === 'held') {
@@ -136,7 +138,7 @@ export async function save(requestContext: OwnerRequestContext): Promise<Outcome
         };
     }
     const repeats = post.repeatsUntil ? `, and repeats until ${formatDate(post.repeatsUntil)}` : '';
-    return {next, confirmation: `“${post.title}” is ${id ? 'saved' : 'published'}${repeats}.`};
+    return {next, confirmation: unlessHidden(place, `“${post.title}” is ${id ? 'saved' : 'published'}${repeats}.`)};
 }
 
 export async function skip({context, owner, place, id, form}: OwnerRequestContext): Promise<Outcome> {

@@ -1,19 +1,33 @@
 import {mdiPoll} from '@mdi/js';
-import {countOf, parse, Refusal, SURVEY_LIMITS, surveyFormSchema} from '@sevenish/contract';
+import {countOf, parse, Refusal, SURVEY_LIMITS, surveyFormSchema, type SurveyQuestion} from '@sevenish/contract';
 import {compact, mapKeys, range} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {getSurveyTotals, saveSurvey, type SurveyTotals} from '../../features/surveys';
 import {ownerPath} from '../../platform/http/addresses';
-import {textOf, type Values} from '../parsers/values';
+import {sameVersion, textOf, type Values} from '../parsers/values';
 import {TextArea, TextField} from '../parts/fields';
 import {Action, Form} from '../parts/Form';
 import {Empty} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import type {Outcome, OwnerRequestContext} from '../requestContext';
+import {unlessHidden} from './confirmations';
 import {backToPlace} from './menu';
 
 const {questions: QUESTIONS, choices: CHOICES} = SURVEY_LIMITS;
 const SLOTS = range(QUESTIONS.max);
+
+function fill(questions: SurveyQuestion[] = []): Values {
+    return Object.fromEntries(
+        questions.flatMap(({prompt, choices}, slot) => [
+            [`questions[${slot}].prompt`, prompt],
+            [`questions[${slot}].choices`, choices.join('\n')],
+        ]),
+    );
+}
+
+function questionsOf({questions}: SurveyTotals): SurveyQuestion[] {
+    return questions.map(({prompt, choices}) => ({prompt, choices: choices.map(({label}) => label)}));
+}
 
 function Results({survey: {questions, responseCount}}: {survey: SurveyTotals}): ReactElement {
     return (
@@ -48,6 +62,7 @@ export async function totals({context, owner, place}: OwnerRequestContext): Prom
                     <Results survey={survey} />
                     <Action
                         to={ownerPath(place, 'survey/end')}
+                        stored={fill(questionsOf(survey))}
                         label="End survey"
                         look="danger"
                         question="End this survey? You won’t see its totals again."
@@ -64,17 +79,13 @@ export async function totals({context, owner, place}: OwnerRequestContext): Prom
 
 export async function editor({context, owner, place}: OwnerRequestContext): Promise<ReactElement> {
     const survey = await getSurveyTotals(context, owner, place.id);
-    const stored = survey?.questions.flatMap(({prompt, choices}, slot) => [
-        [`questions[${slot}].prompt`, prompt],
-        [`questions[${slot}].choices`, choices.map(({label}) => label).join('\n')],
-    ]);
     return (
         <Screen
             title="Survey questions"
             lead={`Ask ${QUESTIONS.min} to ${QUESTIONS.max} questions. Give each ${CHOICES.min} to ${CHOICES.max} answers, one on each line.`}
             back={{href: ownerPath(place, 'survey'), label: 'Survey'}}>
             {Boolean(survey?.responseCount) && <p className="notice">Any change starts the totals again from zero.</p>}
-            <Form stored={Object.fromEntries(stored ?? [])} submit="Save survey">
+            <Form stored={fill(survey && questionsOf(survey))} submit="Save survey">
                 {SLOTS.map(slot => (
                     <div key={slot} className="panel">
                         <TextField
@@ -102,7 +113,13 @@ function readSlot(form: Values, slot: number) {
 export async function save({context, owner, place, form}: OwnerRequestContext): Promise<Outcome> {
     const questions = SLOTS.map(slot => readSlot(form, slot)).filter(({prompt, choices}) => prompt || choices.length);
     try {
-        await saveSurvey(context, owner, place.id, parse(surveyFormSchema, {questions}).questions);
+        await saveSurvey(
+            context,
+            owner,
+            place.id,
+            parse(surveyFormSchema, {questions}).questions,
+            sameVersion(form, fill),
+        );
     } catch (error) {
         // Empty slots were left out, so a question's number in the error isn't its slot on the page.
         const onPage = (path: string) => path.replace(/\d+/, index => String(questions[Number(index)]?.slot));
@@ -114,10 +131,10 @@ export async function save({context, owner, place, form}: OwnerRequestContext): 
               )
             : error;
     }
-    return {next: ownerPath(place, 'survey'), confirmation: 'The survey is on your page.'};
+    return {next: ownerPath(place, 'survey'), confirmation: unlessHidden(place, 'The survey is on your page.')};
 }
 
-export async function end({context, owner, place}: OwnerRequestContext): Promise<Outcome> {
-    await saveSurvey(context, owner, place.id, null);
+export async function end({context, owner, place, form}: OwnerRequestContext): Promise<Outcome> {
+    await saveSurvey(context, owner, place.id, null, sameVersion(form, fill));
     return {next: ownerPath(place, 'survey'), confirmation: 'The survey has ended.'};
 }

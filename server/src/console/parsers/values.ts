@@ -63,7 +63,7 @@ export function versionOf(stored: Values): string {
 export function sameVersion<Row>(form: Values, fill: (stored: Row) => Values): Precondition<Row> {
     return stored => {
         if (textOf(form, 'version') !== versionOf(fill(stored))) {
-            const message = 'Someone else changed this while you were editing, so nothing was saved.';
+            const message = 'Someone else changed this, or you did in another tab, so nothing was saved.';
             throw new Refusal('CONFLICT', message, {version: message});
         }
     };

@@ -15,8 +15,10 @@ export function useField(name: string): {value: string; chosen: string[]; error?
 interface FormProps {
     /** By default, the page's own address. */
     to?: string;
-    /** The values to start from. Their version is posted too, for `requireSameVersion`. */
+    /** The values that the form replaces. Their version is posted too, and its route must check it with `sameVersion`. */
     stored?: Values;
+    /** What a form that creates something starts from. */
+    defaults?: Values;
     submit?: string;
     upload?: boolean;
     className?: string;
@@ -24,7 +26,7 @@ interface FormProps {
 }
 
 /** If this is the form that was just refused, its fields show what was typed, each with its error. */
-export function Form({to, stored, submit, upload, className, children}: FormProps): ReactElement {
+export function Form({to, stored, defaults = {}, submit, upload, className, children}: FormProps): ReactElement {
     const {requestContext, refusal, csrf} = useFrame();
     const wasRefused = refusal && (to === undefined || to === requestContext.postedTo);
     const typed = wasRefused ? requestContext.form : undefined;
@@ -39,7 +41,7 @@ export function Form({to, stored, submit, upload, className, children}: FormProp
             {stored && (
                 <input type="hidden" name="version" value={typed ? textOf(typed, 'version') : versionOf(stored)} />
             )}
-            <FormContext value={{values: typed ?? stored ?? {}, errors: wasRefused ? refusal.fields : undefined}}>
+            <FormContext value={{values: typed ?? stored ?? defaults, errors: wasRefused ? refusal.fields : undefined}}>
                 {children}
             </FormContext>
             {submit && <button className="submit">{submit}</button>}
@@ -64,9 +66,9 @@ export interface Choice {
 }
 
 /** A button that posts to an address. */
-export function Action({to, label, look, question}: Choice & {to: string}): ReactElement {
+export function Action({to, stored, label, look, question}: Choice & {to: string; stored?: Values}): ReactElement {
     return (
-        <Form to={to} className="action">
+        <Form to={to} stored={stored} className="action">
             <button className={look} data-question={question}>
                 {label}
             </button>

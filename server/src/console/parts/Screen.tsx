@@ -31,14 +31,18 @@ function Result(): ReactNode {
             )
         );
     }
-    const {path} = requestContext.exchange.request;
-    const formPage = requestContext.id ? path.slice(0, path.lastIndexOf(requestContext.id)) + requestContext.id : path;
     return (
         <p className="notice refused" role="alert">
             {refusal.code === 'INVALID_INPUT' && <strong>Nothing was saved. </strong>}
-            {refusal.message} {refusal.fields?.version && <a href={formPage}>Open the current version</a>}
+            {refusal.message} {refusal.fields?.version && <a href={requestContext.page}>Open the current version</a>}
         </p>
     );
+}
+
+function HiddenPlaceNotice(): ReactNode {
+    const {requestContext} = useFrame();
+    const isHidden = 'place' in requestContext && requestContext.place.status !== 'live';
+    return isHidden && <p className="notice">This place is hidden, so diners can’t find it.</p>;
 }
 
 export function Screen({title, lead, back, action, wide, children}: Props): ReactElement {
@@ -62,6 +66,7 @@ export function Screen({title, lead, back, action, wide, children}: Props): Reac
                     {lead && <p>{lead}</p>}
                 </div>
                 <Result />
+                <HiddenPlaceNotice />
                 {children}
             </main>
         </Document>

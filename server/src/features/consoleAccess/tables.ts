@@ -16,9 +16,17 @@ export interface ConsoleDraftRow {
     expiresAt: string;
 }
 
+interface SentConsoleFormRow {
+    formHash: string;
+    sentAt: string;
+    done: boolean;
+    nextPage: string | null;
+}
+
 declare module 'knex/types/tables' {
     interface Tables {
         consoleSessions: Table<ConsoleSessionRow>;
         consoleDrafts: Table<ConsoleDraftRow>;
+        sentConsoleForms: Table<SentConsoleFormRow>;
     }
 }

@@ -2,7 +2,7 @@ import {Refusal, type SurveyQuestion} from '@sevenish/contract';
 import {isEqual, sumBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
-import type {RawResult} from '../../platform/database/types';
+import type {Precondition, RawResult} from '../../platform/database/types';
 import {defineLimit} from '../../platform/rateLimit';
 import {isOffensive} from '../moderation';
 import {lockPlaces, requireOwner, requireTier, type Owner} from '../places';
@@ -33,6 +33,7 @@ export async function saveSurvey(
     owner: Owner,
     restaurantId: string,
     questions: SurveyQuestion[] | null,
+    check?: Precondition<SurveyQuestion[] | undefined>,
 ): Promise<void> {
     await countEdit(context, owner.id);
     requireTier(await requireOwner(context.db, owner, restaurantId), 'survey');
@@ -45,7 +46,9 @@ export async function saveSurvey(
     }
     await context.db.transaction(async trx => {
         await lockPlaces(trx, [restaurantId]);
-        if (isEqual((await currentSurvey(trx, restaurantId))?.questions, questions)) {
+        const before = (await currentSurvey(trx, restaurantId))?.questions;
+        check?.(before);
+        if (isEqual(before, questions)) {
             return;
         }
         await retireSurvey(context, trx, restaurantId);
