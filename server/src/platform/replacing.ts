@@ -8,10 +8,14 @@ interface Replacement<T> {
     sent: T;
 }
 
+export function outdatedForm(): Refusal {
+    const message = 'You’ve changed this on another phone, so nothing was saved.';
+    return new Refusal('CONFLICT', message, {replaces: message});
+}
+
 /** Refuses to overwrite what the sender hasn't seen. A resend finds its own values stored, and passes. */
 export function checkReplacement<T>({stored, replaces, sent}: Replacement<T>): void {
     if (stored && replaces !== undefined && !isEqual(stored, replaces) && !isEqual(stored, sent)) {
-        const message = 'You’ve changed this on another phone, so nothing was saved.';
-        throw new Refusal('CONFLICT', message, {replaces: message});
+        throw outdatedForm();
     }
 }

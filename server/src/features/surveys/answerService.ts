@@ -1,9 +1,8 @@
 import {Refusal, type InputOf, type OutputOf} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../platform/context';
-import {advisoryLock} from '../../platform/database/advisoryLock';
 import {defineLimit} from '../../platform/rateLimit';
-import {checkReplacement} from '../../platform/replacing';
+import {outdatedForm} from '../../platform/replacing';
 import {requireLivePlace, requireTier} from '../places';
 import type {SurveyRow} from './tables';
 
@@ -46,14 +45,19 @@ export async function answerSurvey(
     if (answers.length !== questions.length || answers.some((answer, at) => !questions[at]?.choices[answer])) {
         throw Refusal.ofField('answers', 'Choose one answer for each question.');
     }
-    await context.db.transaction(async trx => {
-        const mine = {surveyId, userId: actor.id};
-        await advisoryLock(trx, `answer survey ${actor.id}`);
-        const present = await trx('surveyResponses').where(mine).first('answers');
-        checkReplacement({stored: present?.answers, replaces, sent: answers});
-        await trx('surveyResponses')
-            .insert({...mine, answers: JSON.stringify(answers), createdAt: context.clock.now()})
-            .onConflict(['surveyId', 'userId'])
-            .merge(['answers']);
-    });
+    const sent = JSON.stringify(answers);
+    // The rule of `checkReplacement`, inside the statement so that it needs no lock.
+    const [saved] = await context
+        .db('surveyResponses')
+        .insert({surveyId, userId: actor.id, answers: sent, createdAt: context.clock.now()}, ['id'])
+        .onConflict(['surveyId', 'userId'])
+        .merge(['answers'])
+        .whereRaw('? or survey_responses.answers in (?, ?)', [
+            replaces === undefined,
+            JSON.stringify(replaces ?? null),
+            sent,
+        ]);
+    if (!saved) {
+        throw outdatedForm();
+    }
 }

@@ -63,6 +63,9 @@ test('of two forms that started from the same answers one is refused, while a re
 
     const {myAnswers} = await read();
     await answer(myAnswers, null);
+    assert.ok(
+        (await ana.refusal('answerSurvey', {...survey, answers: [0, 1, 0], replaces: [1, 0, 1]})).fields.replaces,
+    );
     await answer([0, 1, 0], myAnswers);
     assert.deepEqual((await read()).myAnswers, [0, 1, 0]);
 });
