@@ -1,40 +1,42 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-import {json} from 'node:stream/consumers';
-import {after, it} from 'node:test';
-import {pino} from 'pino';
+import {after, beforeEach, it} from 'node:test';
 import {addPair, connectAs} from '../../../test/chat';
 import {eventually} from '../../../test/eventually';
 import {addPerson} from '../../../test/people';
 import {startTestServer} from '../../../test/server';
+import {pretendGorush, SAFE_CONFIG} from '../../../test/standIns/gorush';
+import {serve} from '../../../test/standIns/serve';
 import {createPushRelay} from '../../adapters/push';
+import {createLog} from '../../platform/monitoring/log';
 import {forgetSockets, PRESENCE_LIFE} from '../../platform/realtime/presence';
 import {sendMessages} from '../chat/sending/sendingService';
 
-const received = [];
-const nextReplies = [];
-const relay = createServer({keepAliveTimeout: 0}, async (request, response) => {
-    assert.equal(request.url, '/api/push');
-    received.push(...(await json(request)).notifications);
-    const {status = 200, logs = []} = nextReplies.shift() ?? {};
-    response.writeHead(status).end(JSON.stringify({counts: 1, logs, success: 'ok'}));
-}).listen(0, '127.0.0.1');
-await once(relay, 'listening');
-const push = createPushRelay({PUSH_RELAY_URL: `http://127.0.0.1:${relay.address().port}`});
-const server = await startTestServer({push, log: pino({level: 'silent'})});
-after(async () => {
-    await server.stop();
-    relay.close().closeAllConnections();
+const relay = pretendGorush();
+const proxy = {};
+const relayUrl = await serve(after, (request, response) => {
+    proxy.authorization = request.headers.authorization;
+    return proxy.down ? response.writeHead(502).end() : relay.app(request, response);
 });
+const loggedCodes = [];
+const server = await startTestServer({
+    push: createPushRelay({PUSH_RELAY_URL: relayUrl, PUSH_RELAY_TOKEN: 'open-sesame'}),
+    log: createLog('error', {write: line => loggedCodes.push(JSON.parse(line).err?.code)}),
+});
+after(server.stop);
+
+function mendRelay() {
+    relay.config = {...SAFE_CONFIG};
+    proxy.down = false;
+}
+beforeEach(mendRelay);
 
 async function benHasAPhone(platform = 'android') {
     const {ana, ben, id} = await addPair(server);
     const token = randomUUID();
     await ben.call('setPushToken', {token, platform});
     const anasPhone = await connectAs(server, ana);
-    const pushed = () => received.filter(({tokens}) => tokens.includes(token));
+    const pushed = () => relay.received.filter(({tokens}) => tokens.includes(token));
     async function anaWrites() {
         await anasPhone.say(id, 'A secret plan');
         await server.finishJobs();
@@ -118,17 +120,36 @@ it('sends nothing to a phone that someone signed out of offline and another pers
     assert.deepEqual(await anaWrites(), []);
 });
 
-it('tries again when the relay fails', async () => {
-    const {pushed, anaWrites} = await benHasAPhone();
-    nextReplies.push({status: 502});
-    await anaWrites();
-    await server.advance({minutes: 1});
-    assert.equal(pushed().length, 2);
+it('sends the relay its bearer token, if it has one', async () => {
+    await (await benHasAPhone()).anaWrites();
+    assert.equal(proxy.authorization, 'Bearer open-sesame');
+    await createPushRelay({PUSH_RELAY_URL: relayUrl}).send({token: 'a phone', platform: 'ios'});
+    assert.equal(proxy.authorization, undefined);
 });
 
+for (const [fault, code, cause] of [
+    ['is down', 'RELAY_ANSWERED_502', () => (proxy.down = true)],
+    ['has the platform off', 'RELAY_HAS_IOS_OFF', () => (relay.config.ios = false)],
+    ['uses Apple’s sandbox', 'BAD_DEVICE_TOKEN', () => (relay.config.production = false)],
+]) {
+    it(`keeps the token, logs why and tries again when the relay ${fault}`, async () => {
+        const {token, anaWrites} = await benHasAPhone('ios');
+        cause();
+        await anaWrites();
+        assert.ok(!relay.delivered.includes(token));
+
+        mendRelay();
+        await server.advance({minutes: 1});
+        assert.equal(relay.delivered.filter(delivered => delivered === token).length, 1);
+        assert.equal(loggedCodes.at(-1), code);
+    });
+}
+
 it('forgets a token that is no longer registered', async () => {
-    const {anaWrites} = await benHasAPhone('ios');
-    nextReplies.push({logs: [{type: 'failed-push', error: 'Unregistered'}]});
-    await anaWrites();
-    assert.equal((await anaWrites()).length, 1);
+    for (const platform of ['ios', 'android']) {
+        const {token, anaWrites} = await benHasAPhone(platform);
+        relay.uninstalled.add(token);
+        await anaWrites();
+        assert.equal((await anaWrites()).length, 1);
+    }
 });
