@@ -1,4 +1,4 @@
-import {latitude, longitude, parse, type Box, type Point} from '@sevenish/contract';
+import {boxCenter, latitude, longitude, parse, type Box, type Point} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {array, number, object, string} from 'yup';
 import type {Settings} from '../platform/settings';
@@ -12,7 +12,7 @@ export interface FoundAddress extends Point {
 }
 
 export interface Geocoder {
-    /** Rejects when the service is down, slow or answers nonsense. */
+    /** Those near the box come first. Rejects when the service is down, slow or answers nonsense. */
     suggest(query: {q: string; bbox?: Box; limit: number}): Promise<FoundAddress[]>;
 }
 
@@ -35,9 +35,11 @@ export function createGeocoder({GEOCODER_URL}: Pick<Settings, 'GEOCODER_URL'>): 
         async suggest({q, bbox, limit}) {
             const url = new URL('api', GEOCODER_URL.replace(/\/*$/, '/'));
             url.search = new URLSearchParams({q, limit: String(limit)}).toString();
-            // Photon refuses a box that crosses the date line.
-            if (bbox && bbox[0] < bbox[2]) {
-                url.searchParams.set('bbox', bbox.join());
+            // Given the box itself, Photon would find nothing outside it.
+            if (bbox) {
+                const {lat, lng} = boxCenter(bbox);
+                url.searchParams.set('lat', String(lat));
+                url.searchParams.set('lon', String(lng));
             }
             const response = await fetch(url, {signal: AbortSignal.timeout(TIMEOUT_MS), redirect: 'error'});
             return parse(photonReplySchema, await response.json()).features.flatMap(({geometry, properties}) => {

@@ -7,6 +7,8 @@ import {enqueue} from '../../../server/src/platform/jobs/queue';
 import {sendMail} from '../../../server/src/platform/mail/sendMail';
 import {newAddress} from '../../../server/test/people';
 import {TOWN_CENTER} from '../../../server/test/places';
+import {pretendGorush} from '../../../server/test/standIns/gorush';
+import {pretendPhoton} from '../../../server/test/standIns/photon';
 import {proxyTo, proxyToDatabase} from '../harness/proxy';
 import {bucketUrl, startSeaweed} from '../harness/seaweed';
 import {startServer, type ServerProcess} from '../harness/servers';
@@ -18,15 +20,9 @@ const SERVER_NAME = 'storm server';
 /** Two servers on one site, which reach every service through a proxy. */
 export async function startCluster(bench: Bench) {
     const site = await prepareSite(bench);
-    const pushedTokens: string[] = [];
-    const relay = await startStandIn(bench, ({body}, response) => {
-        pushedTokens.push(...body.notifications[0].tokens);
-        response.json({});
-    });
-    const photon = await startStandIn(bench, (_request, response) => {
-        const geometry = {coordinates: [TOWN_CENTER.lng, TOWN_CENTER.lat]};
-        response.json({features: [{geometry, properties: {street: GEOCODED_STREET}}]});
-    });
+    const gorush = pretendGorush();
+    const relay = await startStandIn(bench, gorush.app);
+    const photon = await startStandIn(bench, pretendPhoton([{street: GEOCODED_STREET, ...TOWN_CENTER}]));
     const s3 = await startSeaweed(bench);
     if (s3) {
         site.environment.MEDIA_URL = bucketUrl(s3);
@@ -69,7 +65,7 @@ export async function startCluster(bench: Bench) {
         ...site,
         context: servers[0].context,
         lines,
-        pushedTokens,
+        pushedTokens: gorush.delivered,
         /** All that each process, past or present, has printed. */
         logs,
 

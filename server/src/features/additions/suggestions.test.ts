@@ -1,25 +1,27 @@
 import assert from 'node:assert/strict';
-import {once} from 'node:events';
-import {createServer} from 'node:http';
 import {after, beforeEach, test} from 'node:test';
+import express from 'express';
 import {addPerson} from '../../../test/people';
 import {addArea, addPlaces, metersNorth, TOWN} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
+import {pretendPhoton} from '../../../test/standIns/photon';
+import {serve} from '../../../test/standIns/serve';
 import {createGeocoder} from '../../adapters/geocoder';
 
-let answerAsPhoton;
-beforeEach(() => {
-    answerAsPhoton = (_request, response) => response.end('{"features": []}');
+let answerAsPhoton, asked;
+function photonKnows(...addresses) {
+    answerAsPhoton = express().use('/photon', pretendPhoton(addresses));
+}
+beforeEach(() => photonKnows());
+const photonUrl = await serve(after, (request, response) => {
+    asked = Object.fromEntries(new URL(request.url, photonUrl).searchParams);
+    answerAsPhoton(request, response);
 });
-const photon = createServer({keepAliveTimeout: 0}, (...exchange) => answerAsPhoton(...exchange)).listen(0, '127.0.0.1');
-await once(photon, 'listening');
-const server = await startTestServer({
-    geocoder: createGeocoder({GEOCODER_URL: `http://127.0.0.1:${photon.address().port}/photon`}),
-});
-after(() => {
-    photon.close().closeAllConnections();
-    return server.stop();
-});
+const server = await startTestServer({geocoder: createGeocoder({GEOCODER_URL: `${photonUrl}/photon`})});
+after(server.stop);
+
+/** A stall would otherwise count as Photon not answering. */
+const waitForPhoton = t => t.mock.method(AbortSignal, 'timeout', () => new AbortController().signal);
 
 const ana = await addPerson(server);
 await addArea(server, {name: 'Portland', bbox: [-123, 45, -122, 46]});
@@ -65,25 +67,24 @@ test('an address is found however its accents, apostrophes, compass points and u
 });
 
 test('Photon’s answers join ours, whichever address fields they have', async t => {
-    // A stall would otherwise count as Photon not answering.
-    t.mock.method(AbortSignal, 'timeout', () => new AbortController().signal);
-    let asked;
-    const found = (properties, ...coordinates) => ({geometry: {type: 'Point', coordinates}, properties});
-    answerAsPhoton = (request, response) => {
-        asked = new URL(request.url, server.url);
-        const features = [
-            found({name: 'Bakery', housenumber: '7', street: 'Rue Cler', city: 'Paris'}, 2.3, 48.8),
-            found({name: 'Rue Clerc'}, 2.4, 48.9),
-            found({}, 0, 0),
-        ];
-        response.end(JSON.stringify({type: 'FeatureCollection', features}));
-    };
+    waitForPhoton(t);
+    photonKnows(
+        {name: 'Bakery', housenumber: '7', street: 'Rue Cler', city: 'Paris', lng: 2.3, lat: 48.8},
+        {name: 'Rue Clerc', lng: 2.4, lat: 48.9},
+        {lng: 2.5, lat: 48.5},
+    );
     assert.deepEqual(await suggest('rue cler & co', [2, 48, 3, 49]), [
         {kind: 'address', label: '7 Rue Cler', locality: 'Paris', lat: 48.8, lng: 2.3},
         {kind: 'address', label: 'Rue Clerc', locality: null, lat: 48.9, lng: 2.4},
     ]);
-    assert.equal(asked.pathname, '/photon/api');
-    assert.deepEqual(Object.fromEntries(asked.searchParams), {q: 'rue cler & co', limit: '5', bbox: '2,48,3,49'});
+    assert.deepEqual(asked, {q: 'rue cler & co', limit: '5', lat: '48.5', lon: '2.5'});
+});
+
+test('Photon offers addresses outside the box too, after the nearer ones, even across the date line', async t => {
+    waitForPhoton(t);
+    photonKnows({name: 'Quay in Paris', lng: 2.3, lat: 48.8}, {name: 'Quay in Suva', lng: 178.4, lat: -18.1});
+    assert.deepEqual(await labels('quay', [2, 48, 3, 49]), ['Quay in Paris', 'Quay in Suva']);
+    assert.deepEqual(await labels('quay', [177, -19, -179, -16]), ['Quay in Suva', 'Quay in Paris']);
 });
 
 test('our own addresses still come when Photon fails, hangs up or never answers', async () => {
