@@ -3,13 +3,13 @@ import {randomBytes} from 'node:crypto';
 import {readdir, stat, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
-import {range} from 'es-toolkit';
+import {range, uniq} from 'es-toolkit';
 import type {Bench} from '../../bench/harness/bench';
 import {despiteOutages} from '../../bench/harness/patience';
 import {scratchFolder} from '../../bench/harness/processes';
 import {createMediaStore, type MediaStore} from '../../server/src/adapters/media';
 import {isOutage} from '../../server/src/platform/http/outage';
-import {bucketUrl, startSeaweed} from './harness/seaweed';
+import {BUCKET, bucketUrl, connectToStore, startSeaweed} from './harness/seaweed';
 import {startStandIn} from './harness/standIn';
 
 async function checkStore(store: MediaStore) {
@@ -48,6 +48,24 @@ async function diskStore(bench: Bench) {
     assert.deepEqual(await readdir(join(folder, 'drafts')), []);
 }
 
+async function checkVersionedBucket(bench: Bench, endpoint: string, store: MediaStore) {
+    const admin = connectToStore(endpoint);
+    bench.defer(() => admin.destroy());
+    async function versions() {
+        const {Versions = [], DeleteMarkers = []} = await admin.listObjectVersions({Bucket: BUCKET, Prefix: 'media/'});
+        return [...Versions, ...DeleteMarkers].map(({Key}) => Key).filter(key => key.endsWith('.jpg'));
+    }
+
+    await store.put('photos/deleted.jpg', randomBytes(99));
+    await admin.putBucketVersioning({Bucket: BUCKET, VersioningConfiguration: {Status: 'Enabled'}});
+    for (const name of ['deleted', 'deleted', 'kept']) {
+        await store.put(`photos/${name}.jpg`, randomBytes(99));
+    }
+    assert.ok((await versions()).length >= 4, 'The bucket keeps no versions');
+    await store.remove('photos/deleted.jpg');
+    assert.deepEqual(uniq(await versions()), ['media/photos/kept.jpg']);
+}
+
 async function s3Store(bench: Bench) {
     const failing = await startStandIn(bench, (_request, response) => response.sendStatus(503));
     await assert.rejects((await createMediaStore(bucketUrl(failing))).get('a.jpg'), isOutage);
@@ -58,7 +76,9 @@ async function s3Store(bench: Bench) {
 
     const endpoint = await startSeaweed(bench);
     if (endpoint) {
-        await checkStore(patient(await createMediaStore(bucketUrl(endpoint))));
+        const store = patient(await createMediaStore(bucketUrl(endpoint)));
+        await checkStore(store);
+        await checkVersionedBucket(bench, endpoint, store);
         // A wrong key must not pass for a missing photo.
         const lockedOut = patient(await createMediaStore(bucketUrl(endpoint, 'wrong')));
         await assert.rejects(lockedOut.get('a.jpg'), {name: 'SignatureDoesNotMatch'});

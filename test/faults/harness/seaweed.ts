@@ -9,7 +9,7 @@ import {HANG_LIMIT_MS} from '../../../bench/harness/patience';
 import {LOOPBACK, scratchFolder, startProcess} from '../../../bench/harness/processes';
 import {quietPort} from '../../../server/test/ports';
 
-const BUCKET = 'sevenish';
+export const BUCKET = 'sevenish';
 // With characters that an address has to escape.
 const KEYS = {accessKeyId: 'test-key', secretAccessKey: 'a/secret+for the tests'};
 const OTHER_PORTS = [
@@ -26,6 +26,9 @@ const OTHER_PORTS = [
 export function bucketUrl(endpoint: string, secret = KEYS.secretAccessKey): string {
     return `s3://${KEYS.accessKeyId}:${encodeURIComponent(secret)}@${BUCKET}/media?endpoint=${endpoint}`;
 }
+
+export const connectToStore = (endpoint: string) =>
+    new S3({endpoint, forcePathStyle: true, region: 'us-east-1', credentials: KEYS});
 
 /** Starts a real S3-compatible store on loopback and gives its endpoint. Only outside CI may it be missing. */
 export async function startSeaweed(bench: Bench): Promise<string | undefined> {
@@ -56,7 +59,7 @@ export async function startSeaweed(bench: Bench): Promise<string | undefined> {
         healthPath: '/healthz',
     }));
 
-    const client = new S3({endpoint: url, forcePathStyle: true, region: 'us-east-1', credentials: KEYS});
+    const client = connectToStore(url);
     const untilReady = {signal: AbortSignal.timeout(HANG_LIMIT_MS), delay: 500};
     await retry(() => client.createBucket({Bucket: BUCKET}), untilReady);
     // It takes the first write at once, and holds up the next until it has run for about 15 seconds.

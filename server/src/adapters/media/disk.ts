@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {mkdir, open, readdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import type {MediaStore} from '.';
+import {asOutage} from './asOutage';
 
 // Photos that wait or were rejected are not for the machine's other users.
 const PRIVATE = 0o750;
@@ -21,14 +22,17 @@ async function flushFolder(path: string): Promise<void> {
 export function createDiskStore(folder: string): MediaStore {
     // A file is written here and renamed into place, so that a crash never leaves half of it under its key.
     const drafts = join(folder, 'drafts');
+
+    async function write(key: string, bytes: Buffer): Promise<void> {
+        const [path, draft] = [join(folder, key), join(drafts, `${encodeURIComponent(key)}.${randomUUID()}`)];
+        await Promise.all([drafts, dirname(path)].map(parent => mkdir(parent, {recursive: true, mode: PRIVATE})));
+        await writeFile(draft, bytes, {flush: true});
+        await rename(draft, path);
+        await flushFolder(dirname(path));
+    }
+
     return {
-        async put(key, bytes) {
-            const [path, draft] = [join(folder, key), join(drafts, `${encodeURIComponent(key)}.${randomUUID()}`)];
-            await Promise.all([drafts, dirname(path)].map(parent => mkdir(parent, {recursive: true, mode: PRIVATE})));
-            await writeFile(draft, bytes, {flush: true});
-            await rename(draft, path);
-            await flushFolder(dirname(path));
-        },
+        put: (key, bytes) => write(key, bytes).catch(asOutage),
         get: key => unlessMissing(readFile(join(folder, key))),
         async remove(key) {
             await rm(join(folder, key), {force: true});
