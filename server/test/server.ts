@@ -130,6 +130,8 @@ export async function startTestServer({
                  from graphile_worker.jobs`,
                 [ms],
             );
+            // Spares the wait for the next poll.
+            await db.raw('notify "jobs:insert"');
             await finishJobs();
         },
 

@@ -2,8 +2,7 @@ import {mock} from 'node:test';
 import pg from 'pg';
 
 // The job queue, the bus and the sockets' renewal run on timers, whatever the test does.
-const BACKGROUND =
-    /graphile_worker"?\.(_private|force_unlock)|^(un)?listen |^update "sockets" set "expires_at" = \$1 where id = any/i;
+const BACKGROUND = /graphile_worker"?\._private|^(un)?listen |^update "sockets" set "expires_at" = \$1 where id = any/i;
 
 /** Falls due once a minute, on whichever request comes next. */
 export const SESSION_CHECK = 'select "id" from "sessions" where "id" = $1 limit $2';

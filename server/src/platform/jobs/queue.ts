@@ -1,25 +1,27 @@
-import {noop} from 'es-toolkit';
+import {keyBy, noop} from 'es-toolkit';
 import {Logger, parseCronItems, run, type TaskList} from 'graphile-worker';
 import type {Knex} from 'knex';
 import pg from 'pg';
 import type {Context} from '../context';
 import {clientConfig} from '../database/connect';
+import {divideWorkers, type Lane} from './lanes';
+import {tendLocks} from './locks';
 
-const CONCURRENT_JOBS = 4;
-// The queue listens on one more.
-const CONNECTIONS = CONCURRENT_JOBS + 1;
-const POLL_INTERVAL_MS = 1_000;
-const ABANDONED_AFTER = '1 minute';
-const ABANDONED_CHECK_MS = 10_000;
+// One listens, one takes jobs and one records their ends. A job's own queries go through the server's pool.
+const CONNECTIONS = 3;
 
 /** Work that outlives the process. A job can run twice, so `run` must be safe to repeat; throwing retries it. */
 export interface Job<Payload = void> {
     name: string;
+    /** The outside service that it calls, if any. When that hangs, it holds up no job of another lane. */
+    lane?: Lane;
     /** Makes it recur, in crontab's notation. */
     schedule?: string;
     maxAttempts?: number;
     run(context: Context, payload: Payload): Promise<unknown>;
 }
+
+const laneOf = ({lane = 'database'}: Job<never>) => lane;
 
 /** Inside a transaction, the job exists only if that commits. A job with the same `key` is replaced. */
 export async function enqueue<Payload>(
@@ -33,17 +35,8 @@ export async function enqueue<Payload>(
     const delayMs = runAt ? runAt.getTime() - clock.now().getTime() : 0;
     await db.raw(
         `select graphile_worker.add_job(?, ?::json,
-            run_at => now() + ? * interval '1 millisecond', job_key => ?, max_attempts => ?)`,
-        [job.name, JSON.stringify(payload ?? {}), delayMs, key ?? null, job.maxAttempts ?? null],
-    );
-}
-
-/** The queue itself would leave the jobs of a killed process locked for four hours. */
-function releaseAbandonedJobs(pool: pg.Pool): Promise<unknown> {
-    return pool.query(
-        `select graphile_worker.force_unlock_workers(array[locked_by]) from graphile_worker.jobs
-         where locked_by is not null group by locked_by having max(locked_at) < now() - $1::interval`,
-        [ABANDONED_AFTER],
+            run_at => now() + ? * interval '1 millisecond', job_key => ?, max_attempts => ?, flags => array[?])`,
+        [job.name, JSON.stringify(payload ?? {}), delayMs, key ?? null, job.maxAttempts ?? null, laneOf(job)],
     );
 }
 
@@ -64,10 +57,11 @@ export async function startJobs(context: Context): Promise<void> {
     const pool = new pg.Pool({...clientConfig(context.settings.DATABASE_URL, {serving: true}), max: CONNECTIONS});
     // A lost connection fails its query too, and the queue then takes a new one.
     pool.on('error', noop).on('connect', client => client.on('error', noop));
+    const jobsByName = keyBy(jobs, job => job.name);
+    const lanes = divideWorkers(name => laneOf(jobsByName[name]!));
     const runner = await run({
+        ...lanes.options,
         pgPool: pool,
-        concurrency: CONCURRENT_JOBS,
-        pollInterval: POLL_INTERVAL_MS,
         noHandleSignals: true,
         logger: new Logger(() => () => undefined),
         taskList,
@@ -75,13 +69,9 @@ export async function startJobs(context: Context): Promise<void> {
             jobs.flatMap(({name, schedule}) => (schedule ? {task: name, match: schedule} : [])),
         ),
     });
-    const check = setInterval(
-        () => releaseAbandonedJobs(pool).catch(err => context.log.warn({err}, 'Could not look for abandoned jobs')),
-        ABANDONED_CHECK_MS,
-    );
+    const stopTending = tendLocks(pool, context.log, lanes.runningJobIds);
     context.onClose(async () => {
-        clearInterval(check);
-        await runner.stop();
+        await runner.stop().finally(stopTending);
         // The record of the last jobs may still be in line for a connection, and an ending pool drops the line.
         await pool.query('select').catch(noop);
         await pool.end();
