@@ -10,7 +10,12 @@ export function createReadMarks({api, socket}: Pick<Core, 'api' | 'socket'>) {
     const save = () => stored?.write([...untold]).catch(noop);
 
     function tell(seq: number, id: string) {
-        const forget = () => untold.get(id) === seq && untold.delete(id) && save();
+        function forget() {
+            if (untold.get(id) === seq) {
+                untold.delete(id);
+                void save();
+            }
+        }
         api.call('markConversationRead', {id, seq}).then(forget, error => isWithdrawn(error) && forget());
     }
 
