@@ -3,11 +3,16 @@ import type {AddressInfo} from 'node:net';
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 import type {Mail} from '../../server/src/adapters/mailer';
+import {postfixRefusal, type RelayRules} from './postfixReplies';
 
 export interface Inbox {
     smtpUrl: string;
     /** Oldest first. */
     mails: Mail[];
+    /** Each recipient that was offered, taken or not, and the name that the sender greeted with. */
+    offers: {to: string; greeting: string}[];
+    /** It takes everything until these are changed. */
+    rules: RelayRules;
     latestTo(address: string): Mail | undefined;
     close(): Promise<void>;
 }
@@ -15,11 +20,17 @@ export interface Inbox {
 /** A real SMTP server on loopback that keeps what it receives. */
 export async function startInbox(): Promise<Inbox> {
     const mails: Mail[] = [];
+    const offers: Inbox['offers'] = [];
+    const rules: RelayRules = {checksGreeting: false, refusals: new Map()};
     const smtp = new SMTPServer({
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
         greetingDelay: 0,
         closeTimeout: 100,
+        onRcptTo({address: to}, {hostNameAppearsAs: greeting, envelope: {mailFrom}}, done) {
+            offers.push({to, greeting});
+            done(postfixRefusal(rules, {greeting, from: mailFrom ? mailFrom.address : '', to}));
+        },
         onData(stream, {envelope}, done) {
             simpleParser(stream).then(({subject = '', text = ''}) => {
                 mails.push(...envelope.rcptTo.map(({address}) => ({to: address, subject, text})));
@@ -34,6 +45,8 @@ export async function startInbox(): Promise<Inbox> {
     return {
         smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
         mails,
+        offers,
+        rules,
         latestTo: address => mails.findLast(mail => mail.to === address),
         close: () => new Promise(resolve => smtp.close(resolve)),
     };

@@ -1,9 +1,17 @@
-import {createTransport} from 'nodemailer';
+import {isIP} from 'node:net';
+import {domainToASCII} from 'node:url';
+import {createTransport, type NodemailerError} from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
 import type {Settings} from '../platform/settings';
 
 const SMTP_TIMEOUT_MS = 8_000;
 const TIMEOUTS = {connectionTimeout: SMTP_TIMEOUT_MS, greetingTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS};
 const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
+const STATUS = /^\d{3}([ -]\d\.\d+\.\d+)?/;
+// RFC 3463 and 7505. The other x.1.x codes can mean the sender's address.
+const BAD_RECIPIENT = /\.1\.(1|2|3|6|10)$/;
+
+type MailSettings = Pick<Settings, 'SMTP_URL' | 'MAIL_FROM' | 'PUBLIC_URL'>;
 
 export interface Mail {
     to: string;
@@ -11,23 +19,53 @@ export interface Mail {
     text: string;
 }
 
+export interface MailRefusal {
+    /** Such as "550 5.1.1", without the server's words, which quote the address. */
+    status: string;
+    blamesAddress: boolean;
+}
+
 export interface Mailer {
-    send(mail: Mail): Promise<void>;
+    /** Gives the refusal if the mail is refused for good. It throws only when a later try could work. */
+    send(mail: Mail): Promise<MailRefusal | undefined>;
     /** Connects and signs in, and sends nothing. */
     check(): Promise<unknown>;
 }
 
-export function createMailer({SMTP_URL, MAIL_FROM}: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
-    const url = new URL(SMTP_URL);
+/** Undefined where the connection or the login failed, which says nothing of this one mail. */
+export function mailRefusalIn(error: unknown): MailRefusal | undefined {
+    const {code, response} = error as NodemailerError;
+    const status = (code === 'EENVELOPE' || code === 'EMESSAGE') && response?.match(STATUS)?.[0];
+    return status ? {status, blamesAddress: BAD_RECIPIENT.test(status)} : undefined;
+}
+
+/** Left to itself, nodemailer greets as [127.0.0.1] from a machine whose name has no dot, and relays refuse that. */
+function greetingName({PUBLIC_URL, MAIL_FROM}: MailSettings): string {
+    const {hostname} = new URL(PUBLIC_URL);
+    const sender = addressparser(MAIL_FROM, {flatten: true})[0]?.address ?? '';
+    return hostname.includes('.') && !isIP(hostname) ? hostname : domainToASCII(sender.replace(/.*@/, ''));
+}
+
+export function createMailer(settings: MailSettings): Mailer {
+    const url = new URL(settings.SMTP_URL);
     // Sign-in codes and the password cross no network in clear. A relay on this machine is usually self-signed.
     const encryption = THIS_MACHINE.includes(url.hostname) ? {'tls.rejectUnauthorized': false} : {requireTLS: true};
-    for (const [option, value] of Object.entries({...TIMEOUTS, ...encryption})) {
+    for (const [option, value] of Object.entries({...TIMEOUTS, ...encryption, name: greetingName(settings)})) {
         url.searchParams.set(option, url.searchParams.get(option) ?? String(value));
     }
-    const transport = createTransport(url.href, {from: MAIL_FROM});
+    const transport = createTransport(url.href, {from: settings.MAIL_FROM});
     return {
         async send({to, subject, text}) {
-            await transport.sendMail({to: {name: '', address: to}, subject, text});
+            try {
+                await transport.sendMail({to: {name: '', address: to}, subject, text});
+                return undefined;
+            } catch (error) {
+                const refusal = mailRefusalIn(error);
+                if (refusal && (error as NodemailerError).permanent) {
+                    return refusal;
+                }
+                throw error;
+            }
         },
         check: () => transport.verify(),
     };
