@@ -19,8 +19,8 @@ function frame(services: Services, route: Route, {default: Screen, options}: Scr
     return {Component: Framed, options};
 }
 
-async function restore({preferences, session}: Services) {
-    await preferences.persist.rehydrate();
+async function restore({preferences, links, session}: Services) {
+    await Promise.all([preferences.persist.rehydrate(), links.invite.restore()]);
     await session.restore();
 }
 

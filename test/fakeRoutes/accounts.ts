@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {ageOn, MINIMUM_AGE, Refusal, TOO_YOUNG_MESSAGE, type User} from '@sevenish/contract';
+import {ageOn, MINIMUM_AGE, ownDate, Refusal, TOO_YOUNG_MESSAGE, type User} from '@sevenish/contract';
 import type {HttpRequest} from '../../src/definitions/Transport';
 import type {FakeRoutes} from './fakeServer';
 
@@ -53,12 +53,12 @@ export function fakeAccounts(changes: Partial<User> = {}) {
             providers: ['apple', 'google', 'email'],
             operator: {name: 'Supper Club Ltd', email: 'hello@example.com'},
         }),
-        startSession({displayName, birthDate}) {
+        startSession({displayName, birthDate, today}) {
             if (!account.exists) {
                 if (!displayName || !birthDate) {
                     throw new Refusal('ONBOARDING_REQUIRED', 'Tell us who you are first.');
                 }
-                if (ageOn(new Date().toISOString().slice(0, 10), birthDate) < MINIMUM_AGE) {
+                if (ageOn(ownDate(new Date(), today), birthDate) < MINIMUM_AGE) {
                     throw new Refusal('UNDER_13', TOO_YOUNG_MESSAGE);
                 }
                 Object.assign(account, {exists: true, user: {...account.user, displayName, birthDate}});

@@ -4,7 +4,7 @@ import {DateTime, Settings} from 'luxon';
 import {POSITION} from '../app/platform';
 import {fill, pick, press, startApp, toggle} from '../app/startApp';
 import {storedText} from '../app/storedText';
-import {unsignedToken} from '../fakeRoutes/accounts';
+import {ME, unsignedToken} from '../fakeRoutes/accounts';
 import {areaRoutes} from '../fakeRoutes/areas';
 
 async function arriveAsSomeoneNew(platform = {}) {
@@ -23,6 +23,7 @@ async function answer(name = 'Noor', birthDate = '1999-05-20') {
 
 afterEach(() => {
     Settings.defaultZone = 'system';
+    Settings.now = () => Date.now();
 });
 
 test('asks for location only at its step, and leaves the home area off', async () => {
@@ -150,4 +151,44 @@ test('an invite link is held until sign-up ends', async () => {
     expect(showInTab).not.toHaveBeenCalled();
     await press('Start exploring');
     expect(showInTab.mock.calls).toEqual([['People', {route: 'People/Invite', params: {code: 'K7M2QX9P'}}]]);
+});
+
+test('the phone’s own date goes with the answers', async () => {
+    Settings.defaultZone = 'America/Los_Angeles';
+    Settings.now = () => Date.parse('2027-02-02T04:00:00Z');
+    const app = await arriveAsSomeoneNew();
+    await answer();
+    expect(app.server.inputsOf('startSession').at(-1)).toMatchObject({today: '2027-02-01'});
+});
+
+test('a restart returns to the step that was reached, and to the tabs once all are done', async () => {
+    let app = await arriveAsSomeoneNew();
+    await answer();
+    app = await app.restart();
+    await screen.findByText('Find places near you');
+    await press('Continue');
+    await screen.findByText('Keep up with home');
+    app = await app.restart();
+    await press('Start exploring');
+    app = await app.restart();
+    expect(app.showsTabs()).toBe(true);
+});
+
+test('an invite outlasts restarts and other links until sign-up ends, and is shown once', async () => {
+    const getInvitation = () => ({inviter: {...ME, displayName: 'Mara Okafor'}, relation: 'none'});
+    let app = await startApp({signedOut: true, routes: {...areaRoutes, getInvitation}});
+    app.account.exists = false;
+    await app.receiveLink('sevenish://invite/K7M2QX9P');
+    await app.receiveLink('sevenish://people');
+    app = await app.restart();
+    await press('Continue with Apple');
+    await answer();
+    app = await app.restart();
+    await press('Continue');
+    await press('Start exploring');
+    await screen.findByText('Mara Okafor');
+    expect(app.server.inputsOf('getInvitation')).toEqual([{code: 'K7M2QX9P'}]);
+
+    app = await app.restart();
+    expect([app.showsTabs(), app.shown()?.route]).toEqual([true, undefined]);
 });

@@ -2,6 +2,7 @@ import {TOO_YOUNG_MESSAGE, type Onboarding as Answers} from '@sevenish/contract'
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
 import AboutYouStep from '../../components/auth/AboutYouStep';
 import HomeAreaStep from '../../components/auth/HomeAreaStep';
 import LocationStep from '../../components/auth/LocationStep';
@@ -24,20 +25,17 @@ const styles = StyleSheet.create({
 export default function Onboarding() {
     const {session} = useServices();
     const {mayLeave} = useScreen();
-    const [step, setStep] = useState<(typeof STEPS)[number] | 'refused'>(
-        // Android can rebuild this screen after the account has been made.
-        session.store.getState().user ? 'location' : 'aboutYou',
-    );
+    const step = useStore(session.store, state => state.step ?? 'aboutYou');
+    const [refused, setRefused] = useState(false);
 
     async function signUp(answers: Answers) {
         try {
             await session.signUp(answers);
-            setStep('location');
         } catch (error) {
             if (!isRefusal(error, 'UNDER_13')) {
                 throw error;
             }
-            setStep('refused');
+            setRefused(true);
         }
     }
 
@@ -47,7 +45,7 @@ export default function Onboarding() {
         }
     }
 
-    if (step === 'refused') {
+    if (refused) {
         return (
             <ScrollPage>
                 <EmptyState
@@ -67,7 +65,7 @@ export default function Onboarding() {
                 onCancel={step === 'aboutYou' ? cancel : undefined}
             />
             {step === 'aboutYou' && <AboutYouStep suggestedName={session.suggestedName()} onSubmit={signUp} />}
-            {step === 'location' && <LocationStep onDone={() => setStep('homeArea')} />}
+            {step === 'location' && <LocationStep onDone={() => session.reachStep('homeArea')} />}
             {step === 'homeArea' && <HomeAreaStep onDone={session.finishOnboarding} />}
         </SafeAreaView>
     );

@@ -1,15 +1,16 @@
 import {Refusal, type IdentityClaims, type Onboarding, type SignInProvider, type User} from '@sevenish/contract';
 import {isEqual, noop} from 'es-toolkit';
 import {jwtDecode} from 'jwt-decode';
+import {DateTime} from 'luxon';
 import {createStore} from 'zustand/vanilla';
 import type {Platform} from '../../definitions/Platform';
 import {newId} from '../../utils/newId';
 import {isRefusal, messageOf} from '../api/errors';
 import type {Connection} from '../connection/createConnection';
-import {authorizeWith, isSignedOutError, toCredentials, type Authorized, type Credentials} from './credentials';
+import {authorizeWith, isSignedOutError, toCredentials, type Authorized} from './credentials';
 import {createMembers} from './members';
 import {createRevoker} from './revocations';
-import {createVault} from './vault';
+import {createVault, type LaterStep, type SignedIn} from './vault';
 
 const SIGNED_OUT = 'You’ve been signed out. Sign in again to carry on.';
 
@@ -19,6 +20,8 @@ export interface SessionState {
     user: User | null;
     /** Held between signing in for the first time and making the account. */
     idToken?: string;
+    /** How far onboarding has come, once the account exists. */
+    step?: LaterStep;
     /** Why the person is back at Welcome, when they would not otherwise know. */
     farewell?: string;
 }
@@ -35,12 +38,12 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
     let attemptId: string | undefined;
     let tries = 0;
 
-    async function remember(change: {user: User} | {credentials: Credentials}) {
+    async function remember(change: Partial<SignedIn>) {
         const {signedIn} = vault.read();
         await vault.update({signedIn: signedIn && {...signedIn, ...change}});
     }
 
-    async function enter(user: User, credentials: Credentials, stage: SessionState['stage']) {
+    async function enter({user, credentials, step}: SignedIn) {
         const session = authorizeWith(credentials, send, async changed => {
             if (current === session) {
                 await remember({credentials: changed});
@@ -51,22 +54,23 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
         store.setState({user});
         await members.start(user.id);
         if (current === session) {
-            store.setState({stage, idToken: undefined, farewell: undefined});
+            store.setState({stage: step ? 'onboarding' : 'signedIn', step, idToken: undefined, farewell: undefined});
         }
     }
 
     async function open(idToken: string, onboarding?: Onboarding) {
         const earlierTries = tries++;
-        const {user, ...tokens} = await send('startSession', {idToken, attemptId, earlierTries, ...onboarding});
-        const credentials = toCredentials(tokens);
-        await vault.update({signedIn: {user, credentials}});
-        await enter(user, credentials, onboarding ? 'onboarding' : 'signedIn');
+        const answers = onboarding && {...onboarding, today: DateTime.now().toISODate()};
+        const {user, ...tokens} = await send('startSession', {idToken, attemptId, earlierTries, ...answers});
+        const signedIn: SignedIn = {user, credentials: toCredentials(tokens), step: onboarding && 'location'};
+        await vault.update({signedIn});
+        await enter(signedIn);
     }
 
     /** Forgets the person on this phone, without telling the server. */
     async function forget(farewell?: string, {keepUnsent = false} = {}) {
         current = undefined;
-        store.setState({user: null});
+        store.setState({user: null, step: undefined});
         await vault.update({signedIn: null});
         await members.wipe({keepUnsent});
         store.setState({stage: 'signedOut', idToken: undefined, farewell});
@@ -109,7 +113,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
             connection.watch(online => online && revokeEnded());
             const {signedIn} = vault.read();
             if (signedIn) {
-                await enter(signedIn.user, signedIn.credentials, 'signedIn');
+                await enter(signedIn);
             } else {
                 store.setState({stage: 'signedOut'});
             }
@@ -150,9 +154,18 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
             }
         },
 
+        /** A restart returns to this step of onboarding. */
+        reachStep(step: LaterStep) {
+            if (current) {
+                store.setState({step});
+                void remember({step});
+            }
+        },
+
         finishOnboarding() {
             if (current) {
                 store.setState({stage: 'signedIn'});
+                void remember({step: undefined});
             }
         },
 

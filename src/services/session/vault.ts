@@ -8,8 +8,18 @@ import {decodeVersioned, encodeVersioned} from './userStorage';
 const VERSION = 1;
 const INSTALLED_KEY = 'installed';
 
+/** The steps of onboarding that follow the making of the account. */
+export type LaterStep = 'location' | 'homeArea';
+
+export interface SignedIn {
+    user: User;
+    credentials: Credentials;
+    /** Set until onboarding ends. */
+    step?: LaterStep;
+}
+
 interface Contents {
-    signedIn: {user: User; credentials: Credentials} | null;
+    signedIn: SignedIn | null;
     /** Sessions that have ended on this phone, which the server has yet to hear of. */
     unrevoked: Credentials[];
 }

@@ -1,5 +1,14 @@
+import {DateTime} from 'luxon';
+
 export const MINIMUM_AGE = 13;
 export const TOO_YOUNG_MESSAGE = `You must be ${MINIMUM_AGE} or older`;
+
+/** The date that a person says it is, if it is that date somewhere on Earth, and otherwise the earliest there is. */
+export function ownDate(now: Date, claimed?: string): string {
+    const dateIn = (zone: string) => DateTime.fromJSDate(now, {zone}).toISODate()!;
+    const [earliest, latest] = [dateIn('UTC-12'), dateIn('UTC+14')];
+    return claimed && earliest <= claimed && claimed <= latest ? claimed : earliest;
+}
 
 /** Whole years between two YYYY-MM-DD dates. Days compare as text, so 29 February counts from 1 March. */
 export function ageOn(today: string, birthDate: string): number {

@@ -1,6 +1,6 @@
 import {array, boolean, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../../endpoint';
-import {choice, id, line, wholeNumber} from '../../fields';
+import {calendarDate, choice, id, line, wholeNumber} from '../../fields';
 import {SIGN_IN_PROVIDERS} from './signIn';
 import {displayNameField, onboardingSchema, userSchema} from './user';
 
@@ -37,6 +37,8 @@ export const accountsEndpoints = {
         input: onboardingSchema.partial().shape({
             displayName: displayNameField(),
             idToken: token(),
+            /** The date where the person is, on which their age is counted. */
+            today: calendarDate(),
             /** Random, and the same on each try with one token. It shows a repeat to come from the first sender. */
             attemptId: id(),
             /** How often this token has been sent before. A try that arrives late then undoes no correction. */
