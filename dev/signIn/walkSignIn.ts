@@ -45,7 +45,7 @@ export async function beginSignIn(
 }
 
 export function latestCode(inbox: Inbox, email: string): string {
-    return inbox.latestTo(email)?.subject.match(/\d{6}/)?.[0] ?? '';
+    return inbox.latestTo(email)?.subject.match(/\d{6,}/)?.[0] ?? '';
 }
 
 /** Walks the real e-mail sign-in over HTTP, and gives the identity token for `POST /auth/session`. */

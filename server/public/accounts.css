@@ -19,6 +19,11 @@ input.code {
     text-align: center;
 }
 
+input.code.long {
+    font-size: 1.25rem;
+    letter-spacing: 0.05em;
+}
+
 .actions {
     display: grid;
     gap: 0.75rem;

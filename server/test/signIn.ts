@@ -1,4 +1,4 @@
-import {beginSignIn, walkSignIn} from '../../dev/signIn/walkSignIn';
+import {beginSignIn, latestCode, walkSignIn} from '../../dev/signIn/walkSignIn';
 import {createClient} from './client';
 import {newAddress, ONBOARDING} from './people';
 import type {TestServer} from './server';
@@ -9,6 +9,14 @@ type Server = Pick<TestServer, 'url' | 'inbox'>;
 export async function enterWith(server: Server, idToken: string, answers = {}) {
     const session = await createClient(server.url).call('startSession', {idToken, ...ONBOARDING, ...answers});
     return {...session, ...createClient(server.url, () => session.accessToken)};
+}
+
+/** Leaves a new browser on the page that follows Send me a code. `code` is from the latest mail to the address. */
+export async function askForCode(server: Server, email = newAddress()) {
+    const signIn = await beginSignIn(server.url, 'email');
+    await signIn.browser.press('Send me a code', {email});
+    const code = latestCode(server.inbox, email);
+    return {...signIn, email, code, wrongCode: code.replace(/^./, digit => (digit === '0' ? '1' : '0'))};
 }
 
 /** The whole way in by mailed code. */

@@ -53,12 +53,22 @@ interface RefreshTokenRow {
     expiresAt: string;
 }
 
-interface MailedCodeRow {
+export interface MailedCodeRow {
     requestHash: string;
     email: string;
-    codeHash: string;
+    codeHash: string | null;
     tries: number;
     expiresAt: string;
+}
+
+export interface CodeMailRow {
+    id: string;
+    addressHash: string;
+    codeHash: string;
+    expiresAt: string;
+    spareDigits: number | null;
+    spareEndsAt: string | null;
+    wrongGuesses: number;
 }
 
 export interface IssuerRecordRow {
@@ -78,6 +88,7 @@ declare module 'knex/types/tables' {
         sessions: Table<SessionRow>;
         refreshTokens: Table<RefreshTokenRow>;
         mailedCodes: Table<MailedCodeRow>;
+        codeMails: Table<CodeMailRow>;
         issuerRecords: Table<IssuerRecordRow>;
     }
 }

@@ -9,18 +9,23 @@ import {formBody} from '../../../platform/http/bodies';
 import {browserId} from '../../../platform/http/browserId';
 import type {Exchange} from '../../../platform/http/endpoints';
 import {networkOf} from '../../../platform/http/network';
-import {addressAwaitingCode, CODE_DIGITS, mailCode, redeemCode, type CodeRequest} from './codeService';
-import {AddressForm, CodeForm} from './forms';
-
-const NOT_A_CODE = `Enter the ${CODE_DIGITS} digits from the e-mail.`;
+import {answerOnce} from '../signIn/answerOnce';
+import {CODE_DIGITS, LONG_CODE_DIGITS} from './codeMailQueries';
+import {awaitedCode, mailCode, redeemCode, type CodeRequest} from './codeService';
+import {AddressForm, CodeForm, RESEND_OUTCOMES} from './forms';
 
 const addressSchema = object({email: emailAddress().required('Enter your e-mail address.')});
-const codeSchema = object({
-    code: string()
-        .transform((typed: string) => typed.normalize('NFKC').replace(/\D/g, ''))
-        .length(CODE_DIGITS, NOT_A_CODE)
-        .required(NOT_A_CODE),
-});
+
+/** Either length is taken, since a spare code may have been mailed after the page was drawn. */
+function codeSchema(expectedDigits = CODE_DIGITS) {
+    const message = `Enter the ${expectedDigits} digits from the e-mail.`;
+    return object({
+        code: string()
+            .transform((typed: string) => typed.normalize('NFKC').replace(/\D/g, ''))
+            .test('digits', message, code => code?.length === CODE_DIGITS || code?.length === LONG_CODE_DIGITS)
+            .required(message),
+    });
+}
 
 export interface CodeFlow {
     title: string;
@@ -28,6 +33,8 @@ export interface CodeFlow {
     introduction: ReactNode;
     /** Completes the mail's "Enter this code to …". */
     purpose: string;
+    /** Runs before each step, and may answer in its place. */
+    admit?: RequestHandler;
     /** The secret that ties a code to the browser that asked. By default, a cookie of these pages' own. */
     requestId?(context: Context, exchange: Exchange): string;
     suggestedAddress?(exchange: Exchange): string | undefined;
@@ -42,12 +49,12 @@ type Step = (codeRequest: CodeRequest, exchange: Exchange, error?: string) => Pr
  * nobody who has an account.
  */
 export function codeRoutes(context: Context, flow: CodeFlow): Router {
-    const {title, introduction, purpose, requestId = browserId} = flow;
+    const {title, introduction, purpose, admit = [], requestId = browserId} = flow;
 
     const showAddressForm: Step = async (codeRequest, {request, response}, error) => {
         const email =
             request.body?.email ??
-            (await addressAwaitingCode(context, codeRequest)) ??
+            (await awaitedCode(context, codeRequest))?.email ??
             flow.suggestedAddress?.({request, response});
         sendPage(
             response,
@@ -58,12 +65,12 @@ export function codeRoutes(context: Context, flow: CodeFlow): Router {
     };
 
     const showCodeForm: Step = async (codeRequest, {request, response}, error) => {
-        const email = await addressAwaitingCode(context, codeRequest);
-        if (!email) {
+        const awaited = await awaitedCode(context, codeRequest);
+        if (!awaited) {
             return response.redirect(303, request.baseUrl);
         }
-        const resent = 'resent' in request.query;
-        sendPage(response, <CodeForm path={request.baseUrl} email={email} error={error} resent={resent} />);
+        const news = RESEND_OUTCOMES.find(outcome => outcome in request.query);
+        sendPage(response, <CodeForm path={request.baseUrl} {...awaited} error={error} news={news} />);
     };
 
     const send: Step = async (codeRequest, {request, response}) => {
@@ -72,15 +79,14 @@ export function codeRoutes(context: Context, flow: CodeFlow): Router {
     };
 
     const sendAgain: Step = async (codeRequest, {request, response}) => {
-        const email = await addressAwaitingCode(context, codeRequest);
-        if (email) {
-            await mailCode(context, codeRequest, email);
-        }
-        response.redirect(303, `${request.baseUrl}/code?resent`);
+        const awaited = await awaitedCode(context, codeRequest);
+        const sent = awaited && (await mailCode(context, codeRequest, awaited.email));
+        response.redirect(303, `${request.baseUrl}/code?${sent ? 'resent' : 'kept'}`);
     };
 
     const check: Step = async (codeRequest, exchange) => {
-        const {code} = parse(codeSchema, {...exchange.request.body});
+        const awaited = await awaitedCode(context, codeRequest);
+        const {code} = parse(codeSchema(awaited?.spare?.digits), {...exchange.request.body});
         await flow.onProven(await redeemCode(context, codeRequest, code), exchange);
     };
 
@@ -104,9 +110,10 @@ export function codeRoutes(context: Context, flow: CodeFlow): Router {
 
     return Router()
         .use(cookieParser(), formBody)
-        .get('/', handle(showAddressForm))
-        .post('/', handle(send, showAddressForm))
-        .get('/code', handle(showCodeForm))
-        .post('/code', handle(check, showCodeForm))
-        .post('/new-code', handle(sendAgain, showCodeForm));
+        .post('/{*step}', answerOnce(context))
+        .get('/', admit, handle(showAddressForm))
+        .post('/', admit, handle(send, showAddressForm))
+        .get('/code', admit, handle(showCodeForm))
+        .post('/code', admit, handle(check, showCodeForm))
+        .post('/new-code', admit, handle(sendAgain, showCodeForm));
 }

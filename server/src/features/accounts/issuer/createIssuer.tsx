@@ -6,7 +6,7 @@ import {deriveKey} from '../../../platform/crypto/secrets';
 import {sendPage} from '../../../platform/html/Page';
 import {findSignIn, SIGN_IN_MINUTES} from '../signIn/signInQueries';
 import {IDENTITY_TOKEN_ALGORITHM, issuerKeys, issuerUrl} from './identityToken';
-import {issuerAdapter} from './recordQueries';
+import {issuerAdapter} from './issuerAdapter';
 import {StartAgain} from './views';
 
 const SIGN_IN_SECONDS = SIGN_IN_MINUTES * 60;
@@ -64,6 +64,13 @@ export function createIssuer(context: Context): Provider {
         },
     });
     issuer.proxy = true;
+    issuer.use(async (koa, next) => {
+        await next();
+        // Koa doesn't answer a browser that has hung up, but a second tap may be waiting for that answer.
+        if (!koa.writable && koa.respond !== false) {
+            koa.res.end();
+        }
+    });
     issuer.on('server_error', (_, err) => context.log.error({err}, 'The issuer failed'));
     return issuer;
 }

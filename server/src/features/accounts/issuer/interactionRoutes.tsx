@@ -4,6 +4,7 @@ import {errors, type default as Provider, type Interaction, type InteractionResu
 import type {Context} from '../../../platform/context';
 import {sendPage} from '../../../platform/html/Page';
 import {codeRoutes} from '../codes/codeRoutes';
+import {answerOnce} from '../signIn/answerOnce';
 import {recordSignIn, type ProvenIdentity} from '../signIn/signInQueries';
 import {beginRedirect, finishRedirect} from './redirectService';
 import {BackToApp, ProviderFailed, StartAgain} from './views';
@@ -59,6 +60,7 @@ export function interactionRoutes(context: Context, issuer: Provider): Router {
         title: 'Sign in with e-mail',
         introduction: <p className="muted">We’ll send you a code, so there’s no password to remember.</p>,
         purpose: 'sign in to Sevenish',
+        admit: loadInteraction,
         requestId: (_, {response}) => interactionOf(response).uid,
         suggestedAddress: ({response}) => interactionOf(response).params.login_hint as string | undefined,
         async onProven(email, {request, response}) {
@@ -68,9 +70,8 @@ export function interactionRoutes(context: Context, issuer: Provider): Router {
     });
 
     return Router()
-        .use(loadInteraction)
-        .get('/', begin, offerOtherWays)
-        .get('/return', comeBack, offerOtherWays)
+        .get('/', loadInteraction, begin, offerOtherWays)
+        .get('/return', answerOnce(context), loadInteraction, comeBack, offerOtherWays)
         .use('/email', emailPages)
         .use(askToStartAgain);
 }

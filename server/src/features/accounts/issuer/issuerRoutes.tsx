@@ -1,12 +1,15 @@
 import {SIGN_IN} from '@sevenish/contract';
+import cookieParser from 'cookie-parser';
 import {isString, pickBy} from 'es-toolkit';
 import {Router, type RequestHandler} from 'express';
 import type {Context} from '../../../platform/context';
 import {pageHeaders} from '../../../platform/html/headers';
 import {sendPage} from '../../../platform/html/Page';
 import {formBody} from '../../../platform/http/bodies';
+import {browserId} from '../../../platform/http/browserId';
 import {networkOf} from '../../../platform/http/network';
 import {defineLimit} from '../../../platform/rateLimit';
+import {answerOnce} from '../signIn/answerOnce';
 import {createIssuer} from './createIssuer';
 import {interactionRoutes} from './interactionRoutes';
 import {CALLBACK_PATH, parkReply} from './redirectService';
@@ -38,6 +41,17 @@ export function issuerRoutes(context: Context): Router {
         next();
     };
 
+    // The issuer's own cookies can't tell a second tap from another browser: it clears one as the sign-in ends.
+    const markBrowser: RequestHandler = (request, response, next) => {
+        if (request.method === 'GET') {
+            browserId(context, {request, response});
+        }
+        next();
+    };
+
+    // No cookie comes with Apple's reply, but only one browser was given its code.
+    const onceForEachReply = answerOnce(context, ({query, body}) => query.code ?? body?.code);
+
     const receiveReply: RequestHandler = async (request, response) => {
         const parked = await parkReply(context, pickBy({...request.query, ...request.body}, isString));
         if (!parked) {
@@ -48,8 +62,10 @@ export function issuerRoutes(context: Context): Router {
 
     return Router()
         .use([SIGN_IN.issuerPath, '/sign-in', CALLBACK_PATH], pageHeaders(redirectUris.map(policySource)), prepare)
+        .use([SIGN_IN.authorizationPath, '/sign-in'], cookieParser(), markBrowser)
+        .get(`${SIGN_IN.authorizationPath}/:uid`, answerOnce(context))
         .use(SIGN_IN.issuerPath, issuer.callback())
         .use('/sign-in/:uid', interactionRoutes(context, issuer))
-        .get(CALLBACK_PATH, receiveReply)
-        .post(CALLBACK_PATH, formBody, receiveReply);
+        .get(CALLBACK_PATH, onceForEachReply, receiveReply)
+        .post(CALLBACK_PATH, formBody, onceForEachReply, receiveReply);
 }

@@ -5,8 +5,8 @@ import type {Challenge, IdentityProvider, ProviderReply} from '../../../adapters
 import type {Context} from '../../../platform/context';
 import {randomToken} from '../../../platform/crypto/secrets';
 import {publicAddress} from '../../../platform/http/addresses';
+import {recordsOf} from '../signIn/recordQueries';
 import {findUserByIdentity, SIGN_IN_MINUTES, type ProvenIdentity} from '../signIn/signInQueries';
-import {recordsOf} from './recordQueries';
 
 export const CALLBACK_PATH = '/auth/callback';
 const RETURN_SECONDS = 120;

@@ -6,7 +6,7 @@ import {seal, unseal} from '../../../platform/crypto/sealing';
 import {Page, sendPage} from '../../../platform/html/Page';
 import {fromNow} from '../../../platform/time/fromNow';
 import {codeRoutes} from '../codes/codeRoutes';
-import {CODE_MINUTES} from '../codes/codeService';
+import {CODE_MINUTES} from '../codes/codeMailQueries';
 import {deleteAccount} from './deletionService';
 
 const STYLES = ['accounts.css'];

@@ -11,6 +11,7 @@ export const forgetExpired: Job = {
         const {db, clock} = context;
         const expired: Knex.QueryCallback = rows => rows.where('expiresAt', '<=', clock.now());
         await db('mailedCodes').where(expired).delete();
+        await db('codeMails').where(expired).delete();
         await db('issuerRecords').where(expired).delete();
         await db.transaction(trx => discardSignIns(context, trx, expired));
         await endIdleSessions(context);

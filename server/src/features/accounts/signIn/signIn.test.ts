@@ -150,7 +150,16 @@ test('a date of birth that is corrected to a child’s undoes the sign-up', asyn
     assert.equal((await refusalOf(attempt.idToken, {...attempt, birthDate: '2020-01-01'})).code, 'UNDER_13');
     assert.deepEqual(await tracesOf(server, first.user.email), []);
     assert.equal((await first.refusal('getAccount')).status, 401);
-    assert.equal((await refusalOf(attempt.idToken, attempt)).status, 401);
+    assert.equal((await refusalOf(attempt.idToken, attempt)).code, 'UNDER_13');
+});
+
+test('a child whose refusal was lost hears it again, whatever date the resend gives', async () => {
+    const email = newAddress();
+    const [idToken, attemptId] = [await walkSignIn(server, email), randomUUID()];
+    for (const [earlierTries, birthDate] of ['2020-01-01', '2020-01-01', '1990-01-01'].entries()) {
+        assert.equal((await refusalOf(idToken, {...ONBOARDING, attemptId, earlierTries, birthDate})).code, 'UNDER_13');
+    }
+    assert.deepEqual(await tracesOf(server, email, attemptId, '2020-01-01', decodeJwt(idToken).sub), []);
 });
 
 test('two phones that sign up with one address at once get one account', async () => {
@@ -192,4 +201,29 @@ test('an abandoned sign-up expires and is erased, as is an unused code', async (
     const currentToken = await walkSignIn(server, current);
     await forgetExpired.run(server.context);
     assert.equal((await enterWith(server, currentToken)).user.email, current);
+});
+
+test('age is counted on the person’s own date, or else on the earliest on Earth', async () => {
+    const EIGHT_PM_PACIFIC = '2027-02-02T04:00:00Z';
+    for (const [now, today, expected] of [
+        [EIGHT_PM_PACIFIC, '2027-02-01', 403],
+        [EIGHT_PM_PACIFIC, undefined, 403],
+        [EIGHT_PM_PACIFIC, '2027-02-03', 403],
+        [EIGHT_PM_PACIFIC, '2027-02-02', 200],
+        ['2027-02-01T09:30:00Z', '2027-02-02', 403],
+        ['2027-02-01T10:00:00Z', '2027-02-02', 200],
+        ['2027-02-02T11:30:00Z', undefined, 403],
+        ['2027-02-02T12:00:00Z', undefined, 200],
+        ['2027-02-02T12:00:00Z', '2001-01-01', 200],
+    ]) {
+        server.clock.set(now);
+        const idToken = await walkSignIn(server, newAddress());
+        const reply = await server.nobody.send('startSession', {
+            idToken,
+            ...ONBOARDING,
+            birthDate: '2014-02-02',
+            today,
+        });
+        assert.equal(reply.status, expected, `${today} at ${now}`);
+    }
 });

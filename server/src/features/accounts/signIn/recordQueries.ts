@@ -1,5 +1,3 @@
-import {asyncNoop} from 'es-toolkit';
-import {errors, type Adapter, type AdapterPayload} from 'oidc-provider';
 import type {Context} from '../../../platform/context';
 import {seal, unseal} from '../../../platform/crypto/sealing';
 import {keyedHash} from '../../../platform/crypto/secrets';
@@ -16,15 +14,24 @@ export function recordsOf<Payload extends object>(context: Context, kind: string
         return row && {...(await unseal<Payload>(context, row.sealedPayload)), consumed: row.consumedAt ?? undefined};
     }
 
+    /** False when a record is in the way that lasts beyond `replaceableUntil`. */
+    async function write(id: string, payload: Payload & {grantId?: string}, seconds: number, replaceableUntil?: Date) {
+        const sealedPayload = await seal(context, payload);
+        const expiresAt = fromNow(context, {seconds});
+        const written = await table()
+            .insert({...keyOf(id), grantId: payload.grantId, sealedPayload, expiresAt}, ['kind'])
+            .onConflict(['kind', 'idHash'])
+            .merge()
+            .where('issuerRecords.expiresAt', '<=', replaceableUntil ?? 'infinity');
+        return written.length > 0;
+    }
+
     return {
-        async upsert(id: string, payload: Payload & {grantId?: string}, seconds: number): Promise<void> {
-            const sealedPayload = await seal(context, payload);
-            const expiresAt = fromNow(context, {seconds});
-            await table()
-                .insert({...keyOf(id), grantId: payload.grantId, sealedPayload, expiresAt})
-                .onConflict(['kind', 'idHash'])
-                .merge();
+        async upsert(id: string, payload: Payload, seconds: number): Promise<void> {
+            await write(id, payload, seconds);
         },
+        /** Writes it for one caller only, until it expires. */
+        claim: (id: string, payload: Payload, seconds: number) => write(id, payload, seconds, context.clock.now()),
         async find(id: string): Promise<Payload | undefined> {
             return open(await current(id).first());
         },
@@ -33,10 +40,9 @@ export function recordsOf<Payload extends object>(context: Context, kind: string
             const [row] = await current(id).delete('*');
             return open(row);
         },
-        async consume(id: string): Promise<void> {
-            if ((await current(id).whereNull('consumedAt').update({consumedAt: context.clock.now()})) === 0) {
-                throw new errors.InvalidGrant('already consumed');
-            }
+        /** True for one caller only. */
+        async consume(id: string): Promise<boolean> {
+            return (await current(id).whereNull('consumedAt').update({consumedAt: context.clock.now()})) > 0;
         },
         async destroy(id: string): Promise<void> {
             await table().where(keyOf(id)).delete();
@@ -45,23 +51,4 @@ export function recordsOf<Payload extends object>(context: Context, kind: string
             await table().where({kind, grantId}).delete();
         },
     };
-}
-
-const keepsNothing: Adapter = {
-    upsert: asyncNoop,
-    find: asyncNoop,
-    findByUid: asyncNoop,
-    findByUserCode: asyncNoop,
-    consume: asyncNoop,
-    destroy: asyncNoop,
-    revokeByGrantId: asyncNoop,
-};
-
-/**
- * A browser session is never kept, or the next person on that phone would be signed in as the last.
- * Nor is the issuer's own access token, which nothing accepts.
- */
-export function issuerAdapter(context: Context, kind: string): Adapter {
-    const kept = kind !== 'Session' && kind !== 'AccessToken';
-    return {...keepsNothing, ...(kept && recordsOf<AdapterPayload>(context, kind))};
 }
