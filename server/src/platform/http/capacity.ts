@@ -1,4 +1,4 @@
-import {Refusal} from '@sevenish/contract';
+import {endpoints, Refusal} from '@sevenish/contract';
 import {mapValues} from 'es-toolkit';
 import type {RequestHandler, Response} from 'express';
 import {perServer, type Context} from '../context';
@@ -55,5 +55,7 @@ export function admitPages(context: Context): RequestHandler {
 /** Comes before routing, so that turning a flood away costs a fraction of serving it. */
 export function refuseWhenFull(context: Context): RequestHandler {
     return (request, response, next) =>
-        inUse(context).calls < CAPACITY.calls ? next() : sendRefusal(request, response, BUSY);
+        inUse(context).calls < CAPACITY.calls || request.path === endpoints.checkHealth.path
+            ? next()
+            : sendRefusal(request, response, BUSY);
 }

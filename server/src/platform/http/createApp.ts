@@ -8,7 +8,9 @@ import {pageHeaders} from '../html/headers';
 import {admitPages, refuseWhenFull} from './capacity';
 import {endpointRouter} from './endpoints';
 import {answerError} from './errors';
+import {appBehindProxies} from './network';
 import {logRequests} from './requestLog';
+import {sharePages} from './shares';
 
 // At their usual levels, gzip and brotli cost more than the search whose reply they shrink.
 const LIGHT_COMPRESSION = {level: 3, chunkSize: 65_536, brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}}};
@@ -20,13 +22,7 @@ function staticFiles(folder: string): express.Handler {
 }
 
 export async function createApp(context: Context): Promise<Express> {
-    const {TRUST_PROXY} = context.settings;
-    const app = express().disable('x-powered-by').disable('etag');
-    try {
-        app.set('trust proxy', /^\d+$/.test(TRUST_PROXY) ? Number(TRUST_PROXY) : TRUST_PROXY);
-    } catch {
-        throw new Error('TRUST_PROXY must be the number of proxies, or their addresses with commas between them.');
-    }
+    const app = appBehindProxies(context).disable('x-powered-by').disable('etag');
 
     app.use(logRequests(context), (_request, response, next) => {
         // Android caches replies on disk unless told not to. Public files set a header of their own.
@@ -35,7 +31,7 @@ export async function createApp(context: Context): Promise<Express> {
     });
     app.use(refuseWhenFull(context), compression(LIGHT_COMPRESSION), endpointRouter(context));
 
-    app.use(pageHeaders(), admitPages(context));
+    app.use(pageHeaders(), sharePages(context), admitPages(context));
     app.use('/static/fonts', staticFiles('../../../../assets/fonts'));
     app.use('/static', staticFiles('../../../public'), staticFiles('../../../../assets/brand'));
     for (const feature of context.features) {

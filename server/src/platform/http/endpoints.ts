@@ -8,11 +8,15 @@ import {
     type InputOf,
     type OutputOf,
 } from '@sevenish/contract';
-import {omitBy} from 'es-toolkit';
+import {mapValues, omitBy} from 'es-toolkit';
 import {Router, type Request, type Response} from 'express';
+import {ArraySchema, MixedSchema} from 'yup';
 import {perServer, type Actor, type Context} from '../context';
+import {RateLimited} from '../rateLimit';
 import {readJsonBody, readUpload} from './bodies';
 import {withinCapacity} from './capacity';
+import {networkOf} from './network';
+import {shares, type SHARES} from './shares';
 
 /** A reply that is JSON already, for routes whose rows hold it ready-made. */
 export class JsonText {
@@ -41,29 +45,88 @@ type AnyHandler = (context: Context, ...rest: unknown[]) => Promise<unknown>;
 
 const authenticator = perServer(({features}) => features.find(feature => feature.authenticate)!.authenticate!);
 
-async function readInput(context: Context, endpoint: Endpoint, exchange: Exchange): Promise<unknown> {
-    const {request} = exchange;
-    if (hasBody(endpoint)) {
-        await (endpoint.upload ? readUpload(context, endpoint.upload, exchange) : readJsonBody(exchange));
-    }
-    const fields: object | undefined = hasBody(endpoint) ? request.body : omitBy(request.query, value => value === '');
+/** An empty value counts as not given. A list or a box may repeat its name in place of commas. */
+function queryFields({input}: Endpoint, {query}: Request): object {
+    const takesSeveral = (name: string) => [ArraySchema, MixedSchema].some(kind => input?.fields[name] instanceof kind);
+    const joined = mapValues(query, (value, name) =>
+        Array.isArray(value) && takesSeveral(String(name)) ? value.join() : value,
+    );
+    return omitBy(joined, value => value === '');
+}
+
+function inputOf(endpoint: Endpoint, request: Request): unknown {
+    const fields: object | undefined = hasBody(endpoint) ? request.body : queryFields(endpoint, request);
     return endpoint.input && parse(endpoint.input, {...fields, ...request.params});
+}
+
+/** Whose token it is isn't known until it is checked, so the checks take turns by the token itself. */
+function identify(context: Context, {headers: {authorization}}: Request): Promise<Actor> {
+    const check = () => authenticator(context)(context, authorization);
+    return authorization ? shares(context).tokenChecks(authorization, () => withinCapacity(context, check)) : check();
+}
+
+interface Arrival {
+    actor?: Actor;
+    fault?: unknown;
+}
+
+/** What comes before a request's turn. A JSON body does, so that a slow connection holds up no other. */
+async function receive(context: Context, endpoint: Endpoint, exchange: Exchange): Promise<Arrival> {
+    const arrival: Arrival = {};
+    try {
+        if (endpoint.access === 'signedIn') {
+            arrival.actor = await identify(context, exchange.request);
+        }
+        if (hasBody(endpoint) && !endpoint.upload) {
+            await readJsonBody(exchange);
+        }
+    } catch (error) {
+        arrival.fault = error;
+    }
+    return arrival;
+}
+
+function shareFor(endpoint: Endpoint, actor: Actor | undefined): keyof typeof SHARES {
+    if (!actor) {
+        return endpoint === endpoints.checkHealth ? 'health' : 'signedOut';
+    }
+    if (endpoint.upload) {
+        return 'uploads';
+    }
+    return endpoint.download ? 'downloads' : 'calls';
+}
+
+function sendReply({output, status, download}: Endpoint, response: Response, reply: unknown): void {
+    if (output) {
+        response.status(status ?? 200).setHeader('Content-Type', 'application/json; charset=utf-8');
+        response.end(reply instanceof JsonText ? reply.text : JSON.stringify(reply));
+    } else if (!download) {
+        response.status(204).end();
+    }
 }
 
 async function answer(context: Context, endpoint: Endpoint, handler: AnyHandler, exchange: Exchange): Promise<void> {
     const {request, response} = exchange;
-    const identify = () => authenticator(context)(context, request.headers.authorization);
-    const actor = endpoint.access === 'signedIn' ? [await withinCapacity(context, identify)] : [];
-    // Not counted while the body comes in, so that slow connections can't use up the capacity.
-    const input = await readInput(context, endpoint, exchange);
-    const resource = endpoint.download ? 'downloads' : 'calls';
-    const reply = await withinCapacity(context, () => handler(context, ...actor, input, exchange), resource);
-    if (endpoint.output) {
-        response.status(endpoint.status ?? 200).setHeader('Content-Type', 'application/json; charset=utf-8');
-        response.end(reply instanceof JsonText ? reply.text : JSON.stringify(reply));
-    } else if (!endpoint.download) {
-        response.status(204).end();
+    const {actor, fault} = await receive(context, endpoint, exchange);
+    if (fault instanceof RateLimited) {
+        throw fault;
     }
+    await shares(context)[shareFor(endpoint, actor)](actor?.id ?? networkOf(request), async () => {
+        // A bad request takes its turn like any other, or there would be no limit to them.
+        if (fault) {
+            throw fault;
+        }
+        if (response.closed) {
+            return;
+        }
+        if (endpoint.upload) {
+            await readUpload(context, endpoint.upload, exchange);
+        }
+        const call = () => handler(context, ...(actor ? [actor] : []), inputOf(endpoint, request), exchange);
+        const resource = endpoint.download ? 'downloads' : 'calls';
+        const reply = await (endpoint === endpoints.checkHealth ? call() : withinCapacity(context, call, resource));
+        sendReply(endpoint, response, reply);
+    });
 }
 
 /** Binds each endpoint of the contract to the handler of the same name. */

@@ -3,9 +3,9 @@ import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
 import {eventually} from '../../../test/eventually';
 import {addPerson} from '../../../test/people';
-import {cameraPhoto} from '../../../test/photos';
 import {addPlace, TOWN} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
+import {ratings} from '../../features/ratings';
 import {createLog} from '../monitoring/log';
 import {CAPACITY} from './capacity';
 import {networkOf} from './network';
@@ -53,17 +53,31 @@ test('an empty value in a query counts as not given', async () => {
     );
 });
 
+test('a list or a box may repeat its name in a query, and a single value may not', async () => {
+    const headers = {authorization: `Bearer ${await (await addPerson(server)).accessToken()}`};
+    await Promise.all([1, 2, 3].map(priceLevel => addPlace(server, {name: `Level ${priceLevel}`, priceLevel})));
+    async function found(query) {
+        const {items, fields} = await (await fetch(`${server.url}/restaurants?q=level&${query}`, {headers})).json();
+        return items?.map(({priceLevel}) => priceLevel).sort() ?? Object.keys(fields);
+    }
+    const box = TOWN.bbox.map(edge => `bbox=${edge}`).join('&');
+    for (const prices of ['price=1,3', 'price=1&price=3', 'price=1,4&price=3', 'price=&price=1&price=3']) {
+        assert.deepEqual(await found(`${box}&${prices}`), [1, 3], prices);
+    }
+    assert.deepEqual(await found(`${box}&${box}`), ['bbox']);
+    assert.deepEqual(await found(`${box}&limit=1&limit=2`), ['limit']);
+});
+
 test('slow downloads leave room for other requests', async t => {
-    const people = await Promise.all(range(4).map(() => addPerson(server)));
-    await Promise.all(people.map(async person => person.call('uploadProfilePhoto', {photo: await cameraPhoto()})));
+    const people = await Promise.all(range(CAPACITY.downloads).map(() => addPerson(server)));
     const stalled = [];
-    t.mock.method(server.context.media, 'get', () => new Promise(resolve => stalled.push(resolve)));
-    const downloads = range(CAPACITY.downloads).map(turn => people[turn % people.length].send('exportAccount'));
+    t.mock.method(ratings.personalData, 'export', () => new Promise(resolve => stalled.push(resolve)));
+    const downloads = people.map(person => person.send('exportAccount'));
     await eventually(() => stalled.length === CAPACITY.downloads);
 
     assert.equal((await people[0].refusal('exportAccount')).status, 503);
     assert.equal((await people[0].call('getAccount')).id, people[0].id);
-    stalled.forEach(resume => resume());
+    stalled.forEach(resume => resume({sections: {}}));
     await Promise.all(downloads.map(async download => (await download).arrayBuffer()));
 });
 

@@ -31,11 +31,13 @@ export async function createSocketTicket(context: Context, {id, sessionId}: Acto
     return {token};
 }
 
+export interface Ticket {
+    socketId: string;
+    actor: Actor;
+}
+
 /** Spends a ticket. Its row replaces any that the phone's last socket left behind, as on a server that died. */
-export async function redeemTicket(
-    context: Context,
-    token: string,
-): Promise<{socketId: string; actor: Actor} | undefined> {
+export async function redeemTicket(context: Context, token: string): Promise<Ticket | undefined> {
     const {
         rows: [row],
     } = await context.db.raw<RawResult<{id: string; sessionId: string; userId: string}>>(

@@ -5,17 +5,23 @@ import {noop} from 'es-toolkit';
 import {WebSocketServer, type WebSocket} from 'ws';
 import type {Context} from '../../context';
 import {withinCapacity} from '../../http/capacity';
+import {networkOfHandshake} from '../../http/network';
+import {shares} from '../../http/shares';
+import {RateLimited} from '../../rateLimit';
 import {Connection} from './Connection';
 import {admitFrame, answerFrame} from './frames';
 import {hub} from './hub';
-import {redeemTicket} from './tickets';
+import {redeemTicket, type Ticket} from './tickets';
 
 const CLOSED_ABNORMALLY = 1006;
 
 const handshakes = new WebSocketServer({noServer: true, clientTracking: false, maxPayload: MAX_FRAME_BYTES});
 
 function refuse(stream: Duplex, status: number): void {
-    stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`, () => stream.destroy());
+    const retry = status === 429 || status === 503 ? 'Retry-After: 1\r\n' : '';
+    stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${retry}Connection: close\r\n\r\n`, () =>
+        stream.destroy(),
+    );
 }
 
 /** The session may have ended during the handshake, before the hub could hear of it. */
@@ -41,6 +47,17 @@ function serve(context: Context, socket: WebSocket, connection: Connection): voi
     void confirmSession(context, connection);
 }
 
+/** Gives the spent ticket, or the status to refuse with. */
+async function admit(context: Context, request: IncomingMessage): Promise<Ticket | number> {
+    const [path, query] = String(request.url).split('?');
+    if (path !== SOCKET_PATH) {
+        return 404;
+    }
+    const token = new URLSearchParams(query).get('token') ?? '';
+    const ticket = await withinCapacity(context, () => redeemTicket(context, token));
+    return hub(context).isAccepting() ? (ticket ?? 401) : 503;
+}
+
 export async function upgradeToSocket(
     context: Context,
     request: IncomingMessage,
@@ -49,17 +66,11 @@ export async function upgradeToSocket(
 ): Promise<void> {
     // The HTTP server stops listening for errors once it hands a stream over.
     stream.on('error', noop);
-    const [path, query] = String(request.url).split('?');
-    if (path !== SOCKET_PATH) {
-        return refuse(stream, 404);
-    }
-    const token = new URLSearchParams(query).get('token') ?? '';
-    const ticket = await withinCapacity(context, () => redeemTicket(context, token)).catch(() => 'unanswered' as const);
-    if (ticket === 'unanswered' || !hub(context).isAccepting()) {
-        return refuse(stream, 503);
-    }
-    if (!ticket) {
-        return refuse(stream, 401);
+    const ticket = await shares(context)
+        .handshakes(networkOfHandshake(context, request), () => admit(context, request))
+        .catch(error => (error instanceof RateLimited ? 429 : 503));
+    if (typeof ticket === 'number') {
+        return refuse(stream, ticket);
     }
     handshakes.handleUpgrade(request, stream, head, socket =>
         serve(context, socket, new Connection(socket, ticket, context.clock)),

@@ -1,0 +1,50 @@
+import {delay, mapValues} from 'es-toolkit';
+import type {Request, RequestHandler} from 'express';
+import {perServer, type Context} from '../context';
+import {createTurns, type Share} from '../turns';
+import {networkOf} from './network';
+
+// Two is under half of either pool of database connections.
+const OF_A_PERSON = {atOnce: 2, burst: 32, waiting: 100};
+const TRANSFERS = {atOnce: 2, waiting: 32};
+// A whole campus may be one network.
+const LOOK_UPS = {atOnce: 2, burst: 256, waiting: 1024, slow: {afterMs: 4, atOnce: 64}};
+
+/** Each kind has its own lines, so that a slow upload or a stalled media store holds up nothing else. */
+export const SHARES = {
+    tokenChecks: OF_A_PERSON,
+    calls: OF_A_PERSON,
+    uploads: TRANSFERS,
+    downloads: TRANSFERS,
+    signedOut: {atOnce: 2, burst: 128, waiting: 256, slow: {afterMs: 20, atOnce: 64}},
+    files: LOOK_UPS,
+    handshakes: LOOK_UPS,
+    health: LOOK_UPS,
+} satisfies Record<string, Share>;
+
+// A page's work goes on when its caller hangs up, and nothing tells when it ends.
+const ABANDONED_PAGE_MS = 250;
+
+/** A person's by their id, and otherwise a network's. Each process counts for itself, in memory. */
+export const shares = perServer(() => mapValues(SHARES, share => createTurns(share)));
+
+export function asksForFile({path}: Request): boolean {
+    return path.endsWith('.jpg') || path.startsWith('/static/');
+}
+
+export function sharePages(context: Context): RequestHandler {
+    const {files, signedOut} = shares(context);
+    return (request, response, next) =>
+        (asksForFile(request) ? files : signedOut)(networkOf(request), async () => {
+            if (response.closed) {
+                return;
+            }
+            await new Promise(resolve => {
+                response.once('close', resolve);
+                next();
+            });
+            if (!response.writableEnded) {
+                await delay(ABANDONED_PAGE_MS);
+            }
+        });
+}
