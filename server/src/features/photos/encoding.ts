@@ -1,22 +1,27 @@
 import {PHOTO_LIMITS, Refusal, type PhotoSize} from '@sevenish/contract';
-import pLimit from 'p-limit';
+import pLimit, {type LimitFunction} from 'p-limit';
 import sharp, {type Sharp} from 'sharp';
 import {rgbaToThumbHash} from 'thumbhash';
 import {RateLimited} from '../../platform/rateLimit';
+import {createTurns} from '../../platform/turns';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MEDIUM_SIDE = 1080;
 const THUMB_SIDE = 320;
 const THUMB_QUALITIES = [72, 55, 40, 25, 10, 1];
 const PLACEHOLDER_SIDE = 32;
+const LARGE_PIXELS = 16_000_000;
 const MAX_WAITING = 32;
 const RETRY_SECONDS = 5;
 export const MAX_THUMB_BYTES = 20_000;
 
-// One photo at a time, on one thread, leaves the other cores and Node's thread pool to searches.
+// Two photos at a time, on a thread each, leave half of Node's thread pool to other requests.
 sharp.concurrency(1);
 sharp.cache(false);
-const inTurn = pLimit(1);
+const onEncoder = pLimit(2);
+// Neither one person nor large photos, which take seconds and hundreds of megabytes, ever have both encoders.
+const inPersonsTurn = createTurns({atOnce: 1, waiting: 12});
+const asLargePhoto = pLimit(1);
 
 export interface EncodedPhoto {
     width: number;
@@ -34,15 +39,17 @@ function within(image: Sharp, side: number): Sharp {
 }
 
 /** Reads the header alone, so a file that would be costly to decode is refused before it is. */
-async function checkHeader(bytes: Buffer): Promise<void> {
+async function countPixels(bytes: Buffer): Promise<number> {
     const readHeader = async () => sharp(bytes, {limitInputPixels: false}).metadata();
     const header = await readHeader().catch(() => undefined);
     if (!header || !ACCEPTED_FORMATS.includes(header.format)) {
         refuseFile('This file isn’t a JPEG, PNG or WebP photo. If it is HEIC, save it as a JPEG first.');
     }
-    if (header.width * header.height > PHOTO_LIMITS.megapixels * 1_000_000) {
+    const pixels = header.width * header.height;
+    if (pixels > PHOTO_LIMITS.megapixels * 1_000_000) {
         throw new Refusal('TOO_LARGE', `A photo can be at most ${PHOTO_LIMITS.megapixels} megapixels.`);
     }
+    return pixels;
 }
 
 async function encodeThumb(image: Sharp): Promise<Buffer> {
@@ -57,7 +64,6 @@ async function encodeThumb(image: Sharp): Promise<Buffer> {
 }
 
 async function encode(bytes: Buffer): Promise<EncodedPhoto> {
-    await checkHeader(bytes);
     // Only bare pixels pass this point, so no metadata can reach a stored file.
     const {data, info} = await within(sharp(bytes, {autoOrient: true, failOn: 'error'}), PHOTO_LIMITS.side)
         .flatten({background: 'white'})
@@ -87,10 +93,17 @@ async function encode(bytes: Buffer): Promise<EncodedPhoto> {
     };
 }
 
-/** Turns an uploaded file into upright JPEGs without metadata, or refuses it. */
-export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
-    if (inTurn.pendingCount >= MAX_WAITING) {
+async function unlessCrowded(line: LimitFunction, work: () => Promise<EncodedPhoto>): Promise<EncodedPhoto> {
+    if (line.pendingCount >= MAX_WAITING) {
         throw new RateLimited('A lot of photos are arriving right now. Please try again in a moment.', RETRY_SECONDS);
     }
-    return inTurn(encode, bytes);
+    return line(work);
+}
+
+/** Turns an uploaded file into upright JPEGs without metadata, or refuses it. */
+export function encodePhoto(uploaderId: string, bytes: Buffer): Promise<EncodedPhoto> {
+    const run = () => unlessCrowded(onEncoder, () => encode(bytes));
+    return inPersonsTurn(uploaderId, async () =>
+        (await countPixels(bytes)) > LARGE_PIXELS ? unlessCrowded(asLargePhoto, run) : run(),
+    );
 }

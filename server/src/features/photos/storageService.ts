@@ -25,7 +25,7 @@ type FollowUp = (trx: Knex.Transaction, photoId: string) => Promise<void>;
 
 async function insertPhoto(context: Context, photo: NewPhoto, bytes: Buffer, followUp?: FollowUp): Promise<void> {
     const {db, media, clock} = context;
-    const {files, ...shape} = await encodePhoto(bytes);
+    const {files, ...shape} = await encodePhoto(photo.uploaderId, bytes);
     const id = randomUUID();
     const key = `photos/${id.slice(0, 2)}/${id}`;
     const createdAt = clock.now();
