@@ -5,14 +5,16 @@ import {delay, noop, partition, range} from 'es-toolkit';
 import type {Bench} from '../../bench/harness/bench';
 import {endpointCall, latencyOf, type Call} from '../../bench/harness/load';
 import {despiteOutages, HANG_LIMIT_MS} from '../../bench/harness/patience';
+import {addCallers} from '../../bench/harness/people';
 import {residentKilobytes} from '../../bench/harness/processes';
 import {prepareSite} from '../../bench/harness/server';
 import {formatNumber} from '../../bench/harness/table';
+import {uploadOf} from '../../bench/harness/uploads';
 import {sendMessages} from '../../server/src/features/chat/sending/sendingService';
 import {CAPACITY} from '../../server/src/platform/http/capacity';
+import {SHARES} from '../../server/src/platform/http/shares';
 import {addPair, connectAs} from '../../server/test/chat';
 import {eventually} from '../../server/test/eventually';
-import {addPerson} from '../../server/test/people';
 import {cameraPhoto} from '../../server/test/photos';
 import {addPlaces, metersNorth, TOWN} from '../../server/test/places';
 import {connectCallers, type Caller, type Reply} from './harness/callers';
@@ -20,6 +22,8 @@ import {hold, startServer, type ServerProcess} from './harness/servers';
 
 const TIMES_CAPACITY = 10;
 const CALLERS = TIMES_CAPACITY * CAPACITY.calls;
+// So that each keeps within their share, and only the process's capacity can refuse them.
+const PEOPLE = CALLERS / SHARES.calls.atOnce;
 const UPLOAD_BYTES = 14_000_000;
 const MEMORY_LIMIT_MB = 1024;
 const MOST_UNREAD_MESSAGES = 10_000;
@@ -34,36 +38,43 @@ function sortOut(replies: Reply[]) {
 }
 
 /** While a table is locked nothing can finish, so a refusal that arrives meanwhile has waited for no other request. */
-async function burst(bench: Bench, server: ServerProcess, table: string, room: number, callers: Caller[], call: Call) {
+async function burst(
+    bench: Bench,
+    server: ServerProcess,
+    table: string,
+    room: number,
+    callers: Caller[],
+    call: () => Call,
+) {
     const lock = await hold(bench, server, trx => trx.raw('lock table ??', [table]));
     let unanswered = callers.length;
     const [replies] = await Promise.all([
-        Promise.all(callers.map(send => send(call).finally(() => unanswered--))),
+        Promise.all(callers.map(send => send(call()).finally(() => unanswered--))),
         eventually(() => unanswered <= room, HANG_LIMIT_MS).then(lock.release),
     ]);
     const outcome = sortOut(replies);
     assert.ok(outcome.refused.filter(({shed}) => shed).length > replies.length / 2, 'They queued until they timed out');
 
     // On a slow machine, those let in may have waited at the lock for too long. As many are served now.
-    const untilServed = (send: Caller) => despiteOutages(() => send(call).then(assertServed));
+    const untilServed = (send: Caller) => despiteOutages(() => send(call()).then(assertServed));
     await Promise.all(callers.slice(outcome.served.length, room).map(untilServed));
     return outcome;
 }
 
-async function floodOfCalls(bench: Bench, server: ServerProcess) {
+async function floodOfCalls(bench: Bench, server: ServerProcess, nextToken: () => string) {
     const callers = await connectCallers(bench, server.url, CALLERS);
-    const person = await addPerson(server);
-    const token = await person.accessToken();
-    await person.call('getAccount');
-    await burst(bench, server, 'savedPlaces', CAPACITY.calls, callers, endpointCall('listSavedPlaces', {}, token));
+    for (const send of callers.slice(0, PEOPLE)) {
+        await send(endpointCall('getAccount', undefined, nextToken()));
+    }
+    const listSaved = () => endpointCall('listSavedPlaces', {}, nextToken());
+    await burst(bench, server, 'savedPlaces', CAPACITY.calls, callers, listSaved);
 
-    const search = endpointCall('searchRestaurants', {bbox: TOWN.bbox}, token);
     const replies = [];
     let left = (bench.quick ? 2 : 10) * CALLERS;
     async function keepCalling(send: Caller) {
         await delay(bench.random.below(1000));
         while (left-- > 0) {
-            const reply = await send(search);
+            const reply = await send(endpointCall('searchRestaurants', {bbox: TOWN.bbox}, nextToken()));
             replies.push(reply);
             await delay(1000 * reply.retryAfterSeconds);
         }
@@ -77,18 +88,11 @@ async function floodOfCalls(bench: Bench, server: ServerProcess) {
     return `Searches on ${formatNumber(CALLERS)} connections: ${Object.entries(outcomes).map(describe).join(', ')}`;
 }
 
-async function floodOfUploads(bench: Bench, server: ServerProcess, restaurantId: string) {
-    const form = new FormData();
-    form.append('restaurantId', restaurantId);
-    form.append('photo', new Blob([Buffer.concat([await cameraPhoto()], UPLOAD_BYTES)]));
-    const encoded = new Response(form);
-    const upload = endpointCall('uploadPhoto', {}, await (await addPerson(server)).accessToken());
-    upload.headers['content-type'] = encoded.headers.get('content-type');
-    upload.body = Buffer.from(await encoded.arrayBuffer());
-
+async function floodOfUploads(bench: Bench, server: ServerProcess, nextToken: () => string, restaurantId: string) {
+    const upload = await uploadOf(Buffer.concat([await cameraPhoto()], UPLOAD_BYTES), restaurantId);
     const room = CAPACITY.uploadBytes / UPLOAD_BYTES;
     const callers = await connectCallers(bench, server.url, Math.ceil(TIMES_CAPACITY * room));
-    const {refused, served} = await burst(bench, server, 'photos', room, callers, upload);
+    const {refused, served} = await burst(bench, server, 'photos', room, callers, () => upload(nextToken()));
     return `Uploads of ${UPLOAD_BYTES / 1e6} MB at once: ${refused.length} refused, ${served.length} served`;
 }
 
@@ -127,6 +131,7 @@ async function overload(bench: Bench) {
         server,
         range(200).map(index => metersNorth(20 * index)),
     );
+    const nextToken = await addCallers(bench, server, PEOPLE);
 
     const megabytes = [];
     const weigh = async () => megabytes.push((await residentKilobytes([server.pid])) / 1024);
@@ -136,8 +141,8 @@ async function overload(bench: Bench) {
     bench.defer(() => clearInterval(weighing));
 
     const figures = [
-        await floodOfCalls(bench, server),
-        await floodOfUploads(bench, server, placeId),
+        await floodOfCalls(bench, server, nextToken),
+        await floodOfUploads(bench, server, nextToken, placeId),
         await socketThatNeverReads(server),
     ];
     const peak = Math.max(...megabytes);
