@@ -104,7 +104,7 @@ test('markup typed into every field stays text on every page', async ({server, p
         }
     }
     await page.goto(`${server.url}/console/log`);
-    await expect(page.getByRole('link', {name: MARKUP, exact: true})).toHaveCount(2);
+    await expect(page.getByRole('link', {name: MARKUP, exact: true})).toHaveCount(3);
 });
 
 test('every page is accessible and fits, on a light desktop and on a dark phone', async ({server, page}) => {
