@@ -3,9 +3,19 @@
 // The guest page works without this. It sends votes with no page load, and keeps the tally and the result current.
 
 const REFRESH_MS = 4000;
+const SLOWEST_REFRESH_MS = 30000;
 const TIMEOUT_MS = 15000;
+const TOO_MANY_REQUESTS = 429;
 
 let lastRequest = Promise.resolve();
+/** The id of the button whose vote the page says wasn't saved. */
+let unsavedId;
+
+function sayUnsaved(buttonId) {
+    unsavedId = buttonId;
+    const words = buttonId ? 'That vote wasn’t saved. Check your connection and try again.' : '';
+    document.querySelectorAll('#problem').forEach(problem => (problem.textContent = words));
+}
 
 /** Changes only what differs, so that no button is taken from under a thumb or loses the focus. */
 function patch(node, next) {
@@ -26,7 +36,7 @@ function load(options) {
     const request = lastRequest.then(async () => {
         const signal = AbortSignal.timeout(TIMEOUT_MS);
         const response = await fetch(location.pathname, {headers: {accept: 'text/html'}, signal, ...options});
-        if (response.status >= 500) {
+        if (response.status >= 500 || response.status === TOO_MANY_REQUESTS) {
             throw new Error(response.statusText);
         }
         const next = new DOMParser().parseFromString(await response.text(), 'text/html');
@@ -34,28 +44,37 @@ function load(options) {
         if (!stillJoining) {
             patch(document.querySelector('main'), next.querySelector('main'));
         }
+        // Only the reply may have been lost. Or there is no such button left to try again.
+        if (unsavedId && document.getElementById(unsavedId)?.getAttribute('aria-pressed') !== 'false') {
+            sayUnsaved(undefined);
+        }
     });
     lastRequest = Promise.allSettled([request]);
     return request;
 }
 
 async function sendVote(button) {
-    const problem = document.getElementById('problem');
-    problem.textContent = '';
+    const {form} = button;
+    sayUnsaved(undefined);
     button.setAttribute('aria-busy', 'true');
     try {
-        await load({method: 'POST', body: new URLSearchParams([...new FormData(button.form), ['vote', button.value]])});
+        await load({method: 'POST', body: new URLSearchParams([...new FormData(form), ['vote', button.value]])});
+        // This replaces an earlier vote for the place, which failed while it waited.
+        if (unsavedId && form.elements.namedItem(unsavedId)) {
+            sayUnsaved(undefined);
+        }
     } catch {
-        problem.textContent = 'That vote wasn’t saved. Check your connection and try again.';
+        sayUnsaved(button.id);
     }
     button.removeAttribute('aria-busy');
 }
 
-async function keepCurrent() {
-    if (!document.hidden) {
-        await Promise.allSettled([load()]);
-    }
-    setTimeout(keepCurrent, REFRESH_MS);
+function keepCurrent(wait) {
+    const slower = Math.min(2 * wait, SLOWEST_REFRESH_MS);
+    setTimeout(async () => {
+        const [{status}] = await Promise.allSettled([document.hidden || load()]);
+        keepCurrent(status === 'fulfilled' ? REFRESH_MS : slower);
+    }, wait);
 }
 
 document.addEventListener('submit', event => {
@@ -64,4 +83,4 @@ document.addEventListener('submit', event => {
         sendVote(event.submitter);
     }
 });
-setTimeout(keepCurrent, REFRESH_MS);
+keepCurrent(REFRESH_MS);

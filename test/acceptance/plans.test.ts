@@ -3,6 +3,7 @@ import {AxeBuilder} from '@axe-core/playwright';
 import {befriend} from '../../server/test/chat';
 import {addPerson} from '../../server/test/people';
 import {addPlace, everyDay, metersNorth} from '../../server/test/places';
+import {addPlan} from '../../server/test/plans';
 import {expect, test, type Phone} from '../support/browser';
 import {withClockHeld} from '../support/heldClock';
 import {settle} from '../support/settle';
@@ -138,4 +139,35 @@ test('three members and a guest go from no plan to the same winner and a calenda
     await button(cleos, /^Update calendar/).click();
     await expect(button(cleos, /^In your calendar/)).toBeVisible();
     expect((await cleos.device()).calendar).toMatchObject([{id, title: 'Friday dinner at Night Owl Noodles'}]);
+});
+
+test('the guest page takes back “wasn’t saved” when the vote turns out to be saved, and outlasts a 429', async ({
+    server,
+    page,
+}) => {
+    const {id, ana} = await addPlan(server);
+    const {url} = await ana.call('openGuestLink', {id});
+    await page.goto(url);
+    await page.getByLabel('Your first name').fill('Sam');
+    await page.getByLabel('I’m 13 or older').check();
+    await page.getByRole('button', {name: 'Join and vote'}).click();
+    const yes = page.getByRole('button', {name: 'Yes'}).first();
+    await yes.waitFor();
+    await page.waitForLoadState();
+
+    await page.route(url, async route => {
+        if (route.request().method() === 'GET') {
+            return route.fulfill({status: 429, contentType: 'text/html', body: '<main>Too many requests</main>'});
+        }
+        await route.fetch({maxRedirects: 0});
+        await route.abort();
+    });
+    await yes.click();
+    await expect(page.getByRole('alert')).toContainText('That vote wasn’t saved');
+    await (await page.waitForResponse(url)).finished();
+    await expect(yes).toHaveAttribute('aria-pressed', 'false');
+
+    await page.unroute(url);
+    await expect(yes).toHaveAttribute('aria-pressed', 'true');
+    await expect(page.getByText('That vote wasn’t saved')).toBeHidden();
 });
