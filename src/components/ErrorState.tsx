@@ -1,3 +1,4 @@
+import {useOffline} from '../hooks/connection/useOffline';
 import {isWithdrawn, messageOf, Unreachable} from '../services/api/errors';
 import EmptyState from './EmptyState';
 import ScrollPage from './ScrollPage';
@@ -8,6 +9,7 @@ interface Props {
 }
 
 export default function ErrorState({error, onRetry}: Props) {
+    const unreachable = useOffline() && error instanceof Unreachable;
     if (isWithdrawn(error)) {
         return (
             <ScrollPage>
@@ -15,7 +17,6 @@ export default function ErrorState({error, onRetry}: Props) {
             </ScrollPage>
         );
     }
-    const unreachable = error instanceof Unreachable;
     return (
         <ScrollPage>
             <EmptyState

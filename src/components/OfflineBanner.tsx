@@ -1,11 +1,20 @@
 import {useOffline} from '../hooks/connection/useOffline';
+import {useOutdated} from '../hooks/connection/useOutdated';
 import Notice from './Notice';
 
 interface Props {
+    /** What being offline means on this screen. */
     message?: string;
 }
 
-/** Draws nothing while the server can be reached. */
+/** Draws nothing while the server can be reached and what the screen shows is its latest answer. */
 export default function OfflineBanner({message = 'This updates when you reconnect.'}: Props) {
-    return useOffline() ? <Notice icon="cloud-off-outline" title="Offline" message={message} /> : null;
+    const offline = useOffline();
+    const outdated = useOutdated();
+    if (offline) {
+        return <Notice icon="cloud-off-outline" title="Offline" message={message} />;
+    }
+    return outdated ? (
+        <Notice icon="alert-circle-outline" title="Couldn’t update" message="We’ll keep trying." />
+    ) : null;
 }

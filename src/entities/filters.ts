@@ -29,6 +29,9 @@ export const RATING_STEPS = [1, 2, 3, 4, 4.5, 5];
 const DAYS_AHEAD = 7;
 const DINNER_HOUR = 19;
 
+const wallClockOf = (moment: DateTime) => moment.toFormat("yyyy-MM-dd'T'HH:mm");
+const hasPassed = (openAtLocal: string, now: DateTime) => openAtLocal < wallClockOf(now);
+
 export function withFilters(filters: Filters, change: Filters): Filters {
     return pickBy({...filters, ...change}, value => (Array.isArray(value) ? value.length > 0 : Boolean(value)));
 }
@@ -53,6 +56,25 @@ export function formatMinRating(stars: number): string {
 export function nextDinnerTime(now: DateTime): string {
     const day = now.hour < DINNER_HOUR ? now : now.plus({days: 1});
     return `${day.toISODate()}T${DINNER_HOUR}:00`;
+}
+
+/** A time that is over for today means tomorrow's: in the evening, 12:30 AM is tonight. */
+export function withTime(openAtLocal: string, time: string, now: DateTime): string {
+    const chosen = `${openAtLocal.split('T')[0]}T${time}`;
+    return hasPassed(chosen, now) ? `${now.plus({days: 1}).toISODate()}T${time}` : chosen;
+}
+
+/** A time that is over on that day gives way to the next half hour. */
+export function withDay(openAtLocal: string, day: string, now: DateTime): string {
+    const chosen = `${day}T${openAtLocal.split('T')[1]}`;
+    const nextHalfHour = now.plus({minutes: 30 - (now.minute % 30)});
+    return hasPassed(chosen, now) ? wallClockOf(DateTime.min(nextHalfHour, now.endOf('day'))) : chosen;
+}
+
+/** Once the time that was asked about has passed, Open at is Open now. */
+export function filtersAt(filters: Filters, now: DateTime): Filters {
+    const isOver = filters.openAtLocal && hasPassed(filters.openAtLocal, now);
+    return isOver ? withFilters(filters, {openAtLocal: undefined, openNow: true}) : filters;
 }
 
 export function comingDays(now: DateTime): {value: string; title: string}[] {

@@ -23,8 +23,12 @@ export interface SearchResults {
     widened: boolean;
 }
 
+/** Drops the places whose opening, the one that the search asked about, is over. */
 export function withoutClosed(results: SearchResults, now: Date): SearchResults {
-    const places = results.places.filter(({openState}) => describeOpenState(openState, now).kind !== 'closed');
+    const places = results.places.filter(({openState, openStateThen}) => {
+        const askedAbout = results.search.openNow ? openState : openStateThen;
+        return !askedAbout || describeOpenState(askedAbout, now).kind === 'open';
+    });
     return places.length < results.places.length ? {...results, places} : results;
 }
 

@@ -7,9 +7,19 @@ import {
     type InputOf,
     type OutputOf,
 } from '@sevenish/contract';
-import type {HttpRequest, Transport} from '../../src/definitions/Transport';
+import type {HttpReply, HttpRequest, Transport} from '../../src/definitions/Transport';
 
 export const SERVER_URL = 'https://sevenish.test';
+
+/** What a route throws to give a reply that the contract doesn't describe: a proxy's page, or one with a header. */
+export class RawReply extends Error {
+    readonly reply: HttpReply;
+
+    constructor(reply: HttpReply) {
+        super();
+        this.reply = reply;
+    }
+}
 
 /** A route answers, or throws a Refusal. */
 export type FakeRoutes = {
@@ -62,6 +72,9 @@ export function createFakeServer(routes: FakeRoutes, authenticate: (request: Htt
         try {
             return await answer(request);
         } catch (error) {
+            if (error instanceof RawReply) {
+                return error.reply;
+            }
             if (!(error instanceof Refusal)) {
                 server.faults.push(error);
                 throw error;

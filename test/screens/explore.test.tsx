@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {boxAround, nearbySearchBox, Refusal, snapBoxOutward} from '@sevenish/contract';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {range} from 'es-toolkit';
@@ -6,6 +5,7 @@ import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handl
 import {LONGEST_WAIT_MS} from '../../src/services/cache/createOfflineCopies';
 import {createTestDevice, POSITION} from '../app/platform';
 import {fill, pass, pick, press, startApp} from '../app/startApp';
+import {storedText} from '../app/storedText';
 import {ME} from '../fakeRoutes/accounts';
 import {areaRoutes, AREAS} from '../fakeRoutes/areas';
 import {aPhoto, SAM} from '../fakeRoutes/contributions';
@@ -41,7 +41,6 @@ function openExplore({places = PLACES, routes = {}, ...setup} = {}) {
 const rows = () =>
     screen.queryAllByRole('button', {name: /, (Open|Closed|Hours unknown)/}).map(row => row.props.accessibilityLabel);
 const searches = app => app.server.inputsOf('searchRestaurants');
-const stored = async () => JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
 
 describe('what is kept for offline use', () => {
     const KEPT = ['listSavedPlaces', 'listConversations', 'listFriendRequests', 'listPlans', 'listFriends'];
@@ -187,12 +186,71 @@ describe('searching', () => {
         await press('Open now', 'checkbox');
         await screen.findByRole('progressbar', {name: 'Loading'});
         expect(rows()).toEqual([]);
-        refuse(new Refusal('RATE_LIMITED', 'Too many searches.'));
-        await screen.findByText('Too many searches.');
+        refuse(new Refusal('INVALID_INPUT', 'That box is too large.'));
+        await screen.findByText('That box is too large.');
 
         app.server.routes.searchRestaurants = searchRestaurants;
         await press('Try again');
         await screen.findByText('1 place open now');
+    });
+});
+
+describe('Open at', () => {
+    // A Thursday. The tests' phone is on UTC.
+    beforeEach(() => jest.setSystemTime(new Date('2027-01-07T20:20:00Z')));
+
+    async function chooseOpenAt(day, time) {
+        await press('Refine');
+        await press('Open at', 'radio');
+        await press(day, 'radio');
+        if (time) {
+            await pick('Time', time);
+        }
+    }
+
+    test.each([
+        ['00:30', 'Tomorrow', '2027-01-08T00:30'],
+        ['13:00', 'Tomorrow', '2027-01-08T13:00'],
+        ['21:00', 'Today', '2027-01-07T21:00'],
+        [undefined, 'Today', '2027-01-07T20:30'],
+    ])('at 8:20 PM, Today and the time %s show %s and search %s', async (time, day, openAtLocal) => {
+        const app = await openExplore();
+        await chooseOpenAt('Today', time);
+        expect(screen.getByRole('radio', {name: day})).toBeChecked();
+        await press('Show places');
+        await waitFor(() => expect(searches(app).at(-1)).toMatchObject({openAtLocal}));
+    });
+
+    test('in an area that was gone to, it is that area’s clock by which a time has passed', async () => {
+        const app = await openExplore();
+        await fill('Search restaurants', 'aus');
+        await press('Go to Austin');
+        await chooseOpenAt('Today', '19:00');
+        await press('Show places');
+        await waitFor(() => expect(searches(app).at(-1).openAtLocal).toBe('2027-01-07T19:00'));
+    });
+
+    test('becomes Open now once its time has passed', async () => {
+        await openExplore();
+        await chooseOpenAt('Today', '20:21');
+        await press('Show places');
+        await screen.findByText(/places open Thu 8:21 PM/);
+        await pass(120_000);
+        await screen.findByText('1 place open now');
+        expect(screen.getByRole('checkbox', {name: 'Open now'})).toBeChecked();
+    });
+
+    test('lists no place that has closed since, where the places’ clock is ahead of the phone’s', async () => {
+        const closes = {at: '2027-01-07T19:00:00.000Z', day: 'Thu', time: '10 PM'};
+        const opens = {at: '2027-01-08T14:00:00.000Z', day: 'Fri', time: '5 PM'};
+        const closed = {openState: {isOpen: false, changes: [opens]}, openStateThen: {isOpen: true, changes: [closes]}};
+        const always = {...PLACES[0], openStateThen: PLACES[0].openState};
+        await openExplore({places: [always, aPlace({name: 'Early Bird', ...closed})]});
+        await chooseOpenAt('Today', '21:00');
+        await press('Show places');
+
+        await screen.findByText('1 place open Thu 9 PM');
+        expect(rows()).toEqual([expect.stringMatching(/^Night Owl.*Open then/)]);
     });
 });
 
@@ -221,6 +279,29 @@ describe('the map and the panel', () => {
 
         await press('Search near me');
         await screen.findByText('4 places nearby');
+    });
+
+    test.each([
+        ['in the same spot', {status: 'found', position: {...POSITION}}],
+        ['a few blocks on', {status: 'found', position: {...POSITION, ...north(600)}}],
+        ['with no fix', {status: 'unavailable'}],
+    ])('a pan outlasts a return to the app %s', async (_, fix) => {
+        const locator = locatorGiving({status: 'found', position: POSITION});
+        const app = await openExplore({platform: {locator}});
+        await screen.findByText('4 places nearby');
+        const view = boxAround(PLACES[4], 0.0123, 0.0171);
+        fireEvent(screen.getByTestId('map'), 'settle', view);
+
+        await act(async () => app.platform.foreground.set(false));
+        await pass(60_000);
+        locator.locate.mockResolvedValue(fix);
+        await act(async () => app.platform.foreground.set(true));
+        await pass(1000);
+        await pass(1000);
+
+        await press('Search this area');
+        await screen.findByText('1 place in this area');
+        expect(searches(app).at(-1).bbox).toEqual(snapBoxOutward(view));
     });
 
     test('places at one spot share a pin that asks which to open', async () => {
@@ -316,8 +397,8 @@ test('the phone keeps the last search alone, and shows it after a restart before
     await screen.findByText('4 places nearby');
     await fill('Search restaurants', 'austin');
     await press('Go to Austin');
-    await waitFor(async () => expect(await stored()).toContain('Lone Star'));
-    expect(await stored()).not.toMatch(new RegExp(`Night Owl|${POSITION.lng}|${nearbySearchBox(POSITION)}`));
+    await waitFor(async () => expect(await storedText()).toContain('Lone Star'));
+    expect(await storedText()).not.toMatch(new RegExp(`Night Owl|${POSITION.lng}|${nearbySearchBox(POSITION)}`));
 
     await app.restart({transport: never, locator: {locate: never}});
 

@@ -16,18 +16,19 @@ interface Props {
     filters: Filters;
     onChange(change: Filters): void;
     places: readonly PlaceCard[];
+    timeZone?: string;
 }
 
 const RATINGS = [{value: 0, title: 'Any'}, ...RATING_STEPS.map(value => ({value, title: formatMinRating(value)}))];
 const PRICES = PRICE_LEVELS.map(value => ({value, title: formatPriceLevel(value)}));
 const FEATURES = AMENITIES.map(value => ({value, title: AMENITY_LABELS[value]}));
 
-export default function FilterChoices({topic, filters, onChange, places}: Props) {
+export default function FilterChoices({topic, filters, onChange, places, timeZone}: Props) {
     const {minRating = 0, price = [], cuisine, amenities = []} = filters;
     const label = FILTER_TITLES[topic];
     switch (topic) {
         case 'hours':
-            return <HoursFilter filters={filters} onChange={onChange} />;
+            return <HoursFilter filters={filters} timeZone={timeZone} onChange={onChange} />;
         case 'minRating':
             return (
                 <ChipGroup

@@ -1,12 +1,14 @@
 import {DateTime} from 'luxon';
 import {StyleSheet, View} from 'react-native';
-import {comingDays, FILTER_TITLES, nextDinnerTime, type Filters} from '../../entities/filters';
+import {comingDays, FILTER_TITLES, nextDinnerTime, withDay, withTime, type Filters} from '../../entities/filters';
 import ChipGroup from '../ChipGroup';
 import DateTimeInput from '../form/DateTimeInput';
 import SegmentedControl from '../SegmentedControl';
 
 interface Props {
     filters: Filters;
+    /** The places' zone, where it is known. */
+    timeZone?: string;
     onChange(change: Filters): void;
 }
 
@@ -20,9 +22,9 @@ const styles = StyleSheet.create({
     filter: {gap: 8, paddingVertical: 4},
 });
 
-export default function HoursFilter({filters: {openNow, openAtLocal}, onChange}: Props) {
-    const now = DateTime.now();
-    const [day, time] = openAtLocal?.split('T') ?? [];
+export default function HoursFilter({filters: {openNow, openAtLocal}, timeZone, onChange}: Props) {
+    const now = DateTime.local({zone: timeZone});
+    const [day = '', time] = openAtLocal?.split('T') ?? [];
     return (
         <View style={styles.filter}>
             <SegmentedControl
@@ -43,13 +45,13 @@ export default function HoursFilter({filters: {openNow, openAtLocal}, onChange}:
                         role="radio"
                         options={comingDays(now)}
                         selected={[day]}
-                        onPress={chosen => onChange({openAtLocal: `${chosen}T${time}`})}
+                        onPress={chosen => onChange({openAtLocal: withDay(openAtLocal, chosen, now)})}
                     />
                     <DateTimeInput
                         mode="time"
                         label="Time"
                         value={time}
-                        onChange={chosen => onChange({openAtLocal: `${day}T${chosen}`})}
+                        onChange={chosen => onChange({openAtLocal: withTime(openAtLocal, chosen, now)})}
                     />
                 </>
             ) : null}

@@ -51,7 +51,9 @@ export default function MapLayout({Map, explore, stop, onStop, controls, locateB
     const covered = screenHeight - tops[stop === 'low' ? 'low' : 'middle'];
     const padding = useMemo(() => ({top: controlsHeight, bottom: covered}), [controlsHeight, covered]);
 
-    const {frame, results, places, pannedTo, refine} = explore;
+    const {results, places, pannedTo, refine} = explore;
+    // A panned map stays while there is nowhere to search, as when the position has just been lost.
+    const frame = explore.frame ?? pannedTo;
     return (
         <View style={styles.screen} onLayout={measureScreen}>
             {frame && (

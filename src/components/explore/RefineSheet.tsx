@@ -20,6 +20,7 @@ interface Props {
     topic?: FilterTopic;
     filters: Filters;
     places: readonly PlaceCard[];
+    timeZone?: string;
     onApply(filters: Filters): void;
     onClosed(): void;
 }
@@ -32,7 +33,7 @@ const styles = StyleSheet.create({
 });
 
 /** Choices stay a draft until they are applied, so any number of them costs one search. */
-export default function RefineSheet({topic, filters, places, onApply, onClosed}: Props) {
+export default function RefineSheet({topic, filters, places, timeZone, onApply, onClosed}: Props) {
     const [visible, setVisible] = useState(true);
     const [draft, setDraft] = useState(filters);
 
@@ -69,6 +70,7 @@ export default function RefineSheet({topic, filters, places, onApply, onClosed}:
                         topic={each}
                         filters={draft}
                         places={places}
+                        timeZone={timeZone}
                         onChange={change => setDraft(withFilters(draft, change))}
                     />
                 </View>

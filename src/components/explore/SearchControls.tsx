@@ -9,7 +9,7 @@ import RefineSheet from './RefineSheet';
 import SearchBar from './SearchBar';
 
 interface Props {
-    explore: Pick<Explore, 'name' | 'filters' | 'places' | 'refine'>;
+    explore: Pick<Explore, 'name' | 'filters' | 'scope' | 'places' | 'refine'>;
     onFocus(): void;
     onSubmit(): void;
     /** Stands beside the search bar. */
@@ -21,7 +21,12 @@ const styles = StyleSheet.create({
     top: {flexDirection: 'row', alignItems: 'center', gap: 8, marginHorizontal: GUTTER},
 });
 
-export default function SearchControls({explore: {name, filters, places, refine}, onFocus, onSubmit, children}: Props) {
+export default function SearchControls({
+    explore: {name, filters, scope, places, refine},
+    onFocus,
+    onSubmit,
+    children,
+}: Props) {
     const {top} = useSafeAreaInsets();
     const [sheet, setSheet] = useState<{topic?: FilterTopic}>();
 
@@ -49,6 +54,7 @@ export default function SearchControls({explore: {name, filters, places, refine}
                     topic={sheet.topic}
                     filters={filters}
                     places={places}
+                    timeZone={scope?.timeZone}
                     onApply={next => refine({filters: next})}
                     onClosed={() => setSheet(undefined)}
                 />

@@ -2,6 +2,7 @@ import type {EndpointName, InputOf, OutputOf} from '@sevenish/contract';
 import {skipToken, useQuery, type SkipToken, type UseQueryOptions} from '@tanstack/react-query';
 import type {InputThen} from '../../services/api/createApi';
 import {apiQuery} from '../../services/api/queries';
+import {useNoteOutdated} from '../connection/useOutdated';
 import {useServices} from '../useServices';
 import {useReloadOnReturn} from './useReloadOnReturn';
 
@@ -17,5 +18,7 @@ export function useApiQuery<N extends EndpointName, Data = OutputOf<N>>(
         ? {queryKey: [name], queryFn: skipToken}
         : apiQuery(api, name, input as InputOf<N>);
     useReloadOnReturn(query.queryKey);
-    return useQuery<OutputOf<N>, Error, Data>({...options, ...query});
+    const result = useQuery<OutputOf<N>, Error, Data>({...options, ...query});
+    useNoteOutdated(result.isRefetchError, result.error);
+    return result;
 }

@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 import {pagedKey} from '../../services/api/keys';
 import type {ItemOf, ListName} from '../../services/api/queries';
 import type {Send} from '../../services/api/send';
+import {useNoteOutdated} from '../connection/useOutdated';
 import {useServices} from '../useServices';
 import {useReloadOnReturn} from './useReloadOnReturn';
 
@@ -36,6 +37,7 @@ export function usePagedQuery<N extends ListName>(name: N, input: InputOf<N>, op
         getNextPageParam: page => asPage<N>(page).nextCursor,
     });
     useReloadOnReturn(queryKey);
+    useNoteOutdated(query.isRefetchError, query.error);
     const pages = query.data?.pages;
 
     async function loadMore() {

@@ -1,10 +1,14 @@
 import {snapBoxOutward} from '@sevenish/contract';
+import {DateTime} from 'luxon';
 import {useState} from 'react';
 import {useStore} from 'zustand';
+import {filtersAt} from '../../entities/filters';
 import {frameFor, frameOfPlaces} from '../../entities/mapFrames';
-import {Unreachable} from '../../services/api/errors';
+import {isTemporary} from '../../services/api/errors';
+import {useNoteOutdated} from '../connection/useOutdated';
 import {useDefaultScope} from '../location/useDefaultScope';
 import {usePlaceSearch, useRankedPlaces} from '../places/usePlaceSearch';
+import {useMinute} from '../time/useMinute';
 import {createExploreStore} from './createExploreStore';
 import {useLastResults} from './useLastResults';
 import {useStillOpen} from './useStillOpen';
@@ -14,11 +18,13 @@ export function useExplore() {
     const state = useStore(store);
     const defaultScope = useDefaultScope();
     const scope = state.chosenScope ?? defaultScope;
-    const search = scope && {bbox: snapBoxOutward(scope.box), q: state.name || undefined, ...state.filters};
+    const filters = filtersAt(state.filters, DateTime.fromJSDate(useMinute(), {zone: scope?.timeZone}));
+    const search = scope && {bbox: snapBoxOutward(scope.box), q: state.name || undefined, ...filters};
     const {data, answer, error, refetch} = usePlaceSearch(search);
 
     const last = useLastResults(answer);
-    const showsLast = !data && (error ? error instanceof Unreachable : last.fromEarlierLaunch);
+    const showsLast = !data && (error ? isTemporary(error) : last.fromEarlierLaunch);
+    useNoteOutdated(showsLast, error);
     const current = useStillOpen(data);
     const results = showsLast ? last.results : current;
 
@@ -26,7 +32,18 @@ export function useExplore() {
     const staysPut = showsLast && last.fromEarlierLaunch && !state.chosenScope && state.trips === 0;
     const frame = staysPut && results ? frameOfPlaces(results) : scope && frameFor(scope, answer);
 
-    return {...state, scope, frame, answer, results, showsLast, places: useRankedPlaces(results), error, refetch};
+    return {
+        ...state,
+        filters,
+        scope,
+        frame,
+        answer,
+        results,
+        showsLast,
+        places: useRankedPlaces(results),
+        error,
+        refetch,
+    };
 }
 
 export type Explore = ReturnType<typeof useExplore>;

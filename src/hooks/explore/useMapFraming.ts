@@ -5,7 +5,7 @@ import type {MapHandle} from '../../definitions/Views';
 import {fitsFrame, isSameView, sharesCenter} from '../../entities/mapFrames';
 import type {Explore} from './useExplore';
 
-export type FramedSearch = Pick<Explore, 'scope' | 'frame' | 'answer' | 'trips' | 'notePan'>;
+export type FramedSearch = Pick<Explore, 'scope' | 'chosenScope' | 'frame' | 'answer' | 'trips' | 'notePan'>;
 
 /** The app's last move of the map. */
 interface Move {
@@ -17,27 +17,32 @@ interface Move {
 }
 
 /** Moves the map to each search. A map can't say who moved it, so a pan is any rest away from where ours ended. */
-export function useMapFraming({scope, frame, answer, trips, notePan}: FramedSearch, initialBox: Box) {
+export function useMapFraming({scope, chosenScope, frame, answer, trips, notePan}: FramedSearch, initialBox: Box) {
     const map = useRef<MapHandle>(null);
     const [view, setView] = useState(initialBox);
     const lastMove = useRef<Move>({frame: initialBox});
 
-    const showFrame = useEffectEvent(({undoingPan}: {undoingPan: boolean}) => {
-        const {frame: previous, pannedTo} = lastMove.current;
-        if (frame && frame === pannedTo) {
+    const showFrame = useEffectEvent(({asked}: {asked: boolean}) => {
+        const {frame: previous, endedAt, pannedTo} = lastMove.current;
+        // Only the person undoes their pan: not a new position, nor an answer that comes late.
+        if (!frame || (endedAt && pannedTo && !asked)) {
+            return;
+        }
+        if (frame === pannedTo) {
             lastMove.current = {frame, endedAt: frame};
-        } else if (frame && (!isEqual(frame, previous) || (undoingPan && pannedTo))) {
+        } else if (!isEqual(frame, previous) || (asked && pannedTo)) {
             lastMove.current = {frame};
             notePan(undefined);
             map.current?.show(frame);
         }
     });
 
+    useEffect(() => showFrame({asked: true}), [chosenScope, trips]);
     const scopeBox = scope?.box.join();
-    useEffect(() => showFrame({undoingPan: true}), [scopeBox, trips]);
+    useEffect(() => showFrame({asked: false}), [scopeBox]);
     // A reload of the same search keeps this object, and so leaves the map alone.
     const answered = answer?.search;
-    useEffect(() => answered && showFrame({undoingPan: false}), [answered]);
+    useEffect(() => answered && showFrame({asked: false}), [answered]);
 
     function onSettle(box: Box) {
         const move = lastMove.current;

@@ -5,6 +5,7 @@ import type {SearchResults} from '../../entities/searchResults';
 import {findPlaces} from '../../services/api/findPlaces';
 import {queryKey} from '../../services/api/keys';
 import {useReloadOnReturn} from '../api/useReloadOnReturn';
+import {useNoteOutdated} from '../connection/useOutdated';
 import {usePosition} from '../location/useDistance';
 import {useDebounced} from '../time/useDebounced';
 import {useServices} from '../useServices';
@@ -23,6 +24,7 @@ export function usePlaceSearch(search: PlaceSearch | undefined) {
         meta: {persist: false},
     });
     useReloadOnReturn(key);
+    useNoteOutdated(query.isRefetchError, query.error);
     const slow = useDebounced(query.isPlaceholderData, SLOW_MS) && query.isPlaceholderData;
     return {
         data: slow ? undefined : query.data,

@@ -31,6 +31,11 @@ export function isWithdrawn(error: unknown): boolean {
     return error instanceof Refusal && (error.status === 403 || error.status === 404);
 }
 
+/** The same request may well work later. */
+export function isTemporary(error: unknown): boolean {
+    return error instanceof Unreachable || isRefusal(error, 'RATE_LIMITED', 'INTERNAL', 'UNAVAILABLE');
+}
+
 /** Words fit to show, for any error. */
 export function messageOf(error: unknown): string {
     return error instanceof Refusal || error instanceof Unreachable ? error.message : UNEXPECTED_FAILURE;

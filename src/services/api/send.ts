@@ -12,6 +12,7 @@ import {attempt} from 'es-toolkit';
 import type {Platform} from '../../definitions/Platform';
 import type {HttpReply, HttpRequest} from '../../definitions/Transport';
 import {UNEXPECTED_FAILURE, Unreachable} from './errors';
+import {heedRetryAfter} from './heedRetryAfter';
 
 export interface CallOptions extends Pick<HttpRequest, 'signal' | 'onProgress'> {
     /** For an upload: adds the file to the form, under the name that the endpoint declares. */
@@ -51,10 +52,11 @@ function readReply(endpoint: Endpoint, {status, text}: HttpReply): unknown {
 
 /** One request and its reply, with no notion of a session. */
 export function createSend({transport, settings}: Pick<Platform, 'transport' | 'settings'>): Send {
+    const request = heedRetryAfter(transport);
     return async (name, input, {accessToken, attach, ...options} = {}) => {
         const endpoint: Endpoint = endpoints[name];
         const {url, body} = requestFor(endpoint, input);
-        const reply = await transport({
+        const reply = await request(name, {
             ...options,
             method: endpoint.method,
             url: settings.serverUrl + url,

@@ -11,8 +11,12 @@ test('any status is a reply', async () => {
     const {xhr, reply} = send({body: '{}'});
     expect(xhr.timeout).toBe(REQUEST_TIMEOUT_MS);
     expect(xhr.setRequestHeader).toHaveBeenCalledWith('Accept', 'text/plain');
-    Object.assign(xhr, {status: 503, responseText: 'Busy'}).onload();
-    expect(await reply).toEqual({status: 503, text: 'Busy'});
+    Object.assign(xhr, {
+        status: 503,
+        responseText: 'Busy',
+        getResponseHeader: name => ({'Retry-After': '5'})[name],
+    }).onload();
+    expect(await reply).toEqual({status: 503, text: 'Busy', retryAfter: '5'});
 });
 
 test('an upload gets longer, and reports the share sent once its length is known', () => {

@@ -26,7 +26,12 @@ export const xhrTransport: Transport = ({method, url, headers, body, onProgress,
         if (onProgress) {
             request.upload.onprogress = ({loaded, total}) => total > 0 && onProgress(loaded / total);
         }
-        request.onload = () => resolve({status: request.status, text: request.responseText});
+        request.onload = () =>
+            resolve({
+                status: request.status,
+                text: request.responseText,
+                retryAfter: request.getResponseHeader('Retry-After'),
+            });
         request.onerror = failWith('The network failed.');
         request.ontimeout = failWith('The request timed out.');
         request.onabort = failAsAborted;

@@ -1,7 +1,7 @@
-import {Refusal} from '@sevenish/contract';
 import {focusManager, onlineManager, QueryClient} from '@tanstack/react-query';
 import {orderBy} from 'es-toolkit';
 import type {Signal} from '../../definitions/System';
+import {retryFailures} from './retryFailures';
 
 const FRESH_MS = 30_000;
 export const MOST_IDLE_QUERIES = 150;
@@ -23,12 +23,13 @@ export function createQueries(online: Signal, foreground: Signal): QueryClient {
                 staleTime: FRESH_MS,
                 // Old answers are what the app shows offline, so they go by count and not by age.
                 gcTime: Infinity,
-                retry: (failures, error) => failures === 0 && error instanceof Refusal && error.status >= 500,
+                retry: false,
             },
             mutations: {networkMode: 'always', gcTime: 0},
         },
     });
     queries.getQueryCache().subscribe(({type}) => type === 'observerRemoved' && dropOldest(queries));
+    retryFailures(queries.getQueryCache());
     online.watch(value => onlineManager.setOnline(value));
     foreground.watch(value => focusManager.setFocused(value));
     return queries;

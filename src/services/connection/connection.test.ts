@@ -8,7 +8,7 @@ async function afterFailure(error) {
     const device = createTestDevice();
     const send = jest.fn().mockRejectedValue(error);
     const connection = createConnection(device, send);
-    await connection.send('getAccount').catch(noop);
+    await connection.send('updateAccount').catch(noop);
     return {device, send, connection};
 }
 
@@ -29,6 +29,32 @@ test('a silent server is asked ever less often, until it answers', async () => {
     await jest.advanceTimersByTimeAsync(120_000);
     expect(send).toHaveBeenCalledTimes(7);
     expect(heard).toEqual([false, true]);
+});
+
+function withOneBrokenRoute() {
+    const send = jest.fn(async name => (name === 'checkHealth' ? {status: 'ok'} : Promise.reject(new Unreachable())));
+    return {send, connection: createConnection(createTestDevice(), send)};
+}
+
+test('reads with no answer make it offline only if one check of the server’s health has none either', async () => {
+    const {send, connection} = withOneBrokenRoute();
+    const heard = [];
+    connection.watch(online => heard.push(online));
+    await Promise.allSettled([connection.send('getAccount'), connection.send('listPlans')]);
+    await jest.advanceTimersByTimeAsync(0);
+    expect([heard, send.mock.calls.length]).toEqual([[true], 3]);
+
+    send.mockRejectedValue(new Unreachable());
+    await connection.send('getAccount').catch(noop);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(heard).toEqual([true, false]);
+});
+
+test('a write that is sent at each reconnection, and always fails, is sent ever less often', async () => {
+    const {send, connection} = withOneBrokenRoute();
+    connection.watch(online => online && connection.send('createSocketTicket').catch(noop));
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(send.mock.calls.filter(([name]) => name === 'createSocketTicket')).toHaveLength(6);
 });
 
 test.each(['foreground', 'online'])('nothing is asked while not %s, and at once afterwards', async signal => {
