@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {formBehind, signInOwner, submit} from '../../test/console';
+import {formBehind, signInOwner, submit, upload} from '../../test/console';
 import {addPost} from '../../test/happening';
 import {addPerson} from '../../test/people';
+import {cameraPhoto} from '../../test/photos';
 import {startTestServer} from '../../test/server';
 import {getSurveyTotals, saveSurvey} from '../features/surveys/ownerService';
 
@@ -45,3 +46,14 @@ for (const [page, button] of [
         assert.equal(browser.status, 200);
     });
 }
+
+test('deleting a header photo that another tab has deleted says that it is gone', async () => {
+    const {browser, at} = await signInOwner(server);
+    await browser.open(at('photos'));
+    await upload(browser, await cameraPhoto());
+    const older = formBehind(browser, 'Delete');
+    await browser.open(at('photos'));
+    await submit(browser, 'Delete');
+    await browser.open(older.action, older.fields);
+    assert.match(browser.text, /no longer here.*No header photos yet/s);
+});

@@ -8,6 +8,7 @@ import {addPerson} from '../../test/people';
 import {cameraPhoto} from '../../test/photos';
 import {changePlace} from '../../test/places';
 import {startTestServer} from '../../test/server';
+import {forgetSentForms} from '../features/consoleAccess/sentFormService';
 
 const server = await startTestServer({now: '2027-01-07T17:00:00Z'});
 after(server.stop);
@@ -117,4 +118,15 @@ test('when a server stopped half-way through a form, a reload says so and gives 
     assert.equal((await rowsOf('posts', {title: 'Oysters'})).length, 1);
     await submit(owner, 'Publish');
     assert.match(owner.text, /“Oysters” is published/);
+});
+
+test('sent forms are remembered for as long as a session lasts', async () => {
+    for (const [days, remembered] of [
+        [13, true],
+        [1, false],
+    ]) {
+        await server.advance({days});
+        await forgetSentForms.run(server.context);
+        assert.equal((await rowsOf('sentConsoleForms', {})).length > 0, remembered);
+    }
 });

@@ -74,6 +74,7 @@ test('hours that overlap are refused on the day where they meet', async () => {
     for (const [typed, errors] of [
         [{Monday: '11am-3pm, 2pm-10pm'}, {Monday: 'Monday’s 2 PM – 10 PM overlaps 11 AM – 3 PM.'}],
         [{Saturday: '6pm-10am', Sunday: '9am-2pm'}, {Sunday: 'Sunday’s 9 AM – 2 PM overlaps Saturday’s 6 PM – 10 AM.'}],
+        [{Friday: '5-10pm, 17-22'}, {Friday: 'Friday’s 5 PM – 10 PM is there twice.'}],
         [{Monday: '11am-3pm, 3pm-midnight', Tuesday: '24 hours'}, {}],
     ]) {
         await owner.open(at('hours'));

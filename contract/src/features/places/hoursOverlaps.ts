@@ -21,5 +21,8 @@ export function findOverlaps<Row extends HoursRow>(hours: readonly Row[]): Overl
 
 export function describeOverlap({earlier, later}: Overlap): string {
     const named = (row: HoursRow) => `${WEEKDAY_NAMES[row.weekday]}’s ${formatHoursRow(row)}`;
+    if (named(later) === named(earlier)) {
+        return `${named(later)} is there twice.`;
+    }
     return `${named(later)} overlaps ${earlier.weekday === later.weekday ? formatHoursRow(earlier) : named(earlier)}.`;
 }
