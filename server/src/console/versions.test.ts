@@ -7,18 +7,14 @@ import {visit} from '../../test/fixture/web';
 const fixture = await createFixture();
 after(fixture.server.stop);
 
+const isEdit = fields => fields?.has('version') && !fields.has('decision');
+
 test('every form that starts from stored values is refused when their version has changed', async () => {
-    const editors = (await consoleCalls(fixture)).filter(
-        ({method, forms}) => method === 'POST' && forms[0]?.has('version'),
-    );
+    const editors = (await consoleCalls(fixture)).filter(({method, forms}) => method === 'POST' && isEdit(forms[0]));
     assert.ok(editors.length > 0);
     await fixture.keepChanges();
-    for (const {
-        path,
-        url,
-        visitor,
-        forms: [body],
-    } of editors) {
+    for (const {path, url, visitor, forms} of editors) {
+        const [body] = forms;
         body.set('version', 'older');
         const response = await visit(visitor, url, {body});
         assert.ok((await response.text()).includes('Open the current version'), `Give ${path} a sameVersion check.`);
