@@ -35,11 +35,14 @@ async function runImport(withDatabase: WithDatabase, path: string, flags: Flags)
     const {dryRun, encoding, column: columns} = flags;
     const area = parse(areaNameField().required('Give the area a name.'), flags.area);
     const bar = new SingleBar({format: 'Importing [{bar}] {percentage}%', clearOnComplete: true, linewrap: true});
+    let isStoppable = true;
     for (const signal of ['SIGINT', 'SIGTERM']) {
-        process.once(signal, () => {
-            bar.stop();
-            console.error(`Interrupted. ${NOTHING_CHANGED}`);
-            process.exit(130);
+        process.on(signal, () => {
+            if (isStoppable) {
+                bar.stop();
+                console.error(`Interrupted. ${NOTHING_CHANGED}`);
+                process.exit(130);
+            }
         });
     }
 
@@ -53,6 +56,7 @@ async function runImport(withDatabase: WithDatabase, path: string, flags: Flags)
             columns,
             now: new Date(),
             onProgress,
+            onCommitting: () => (isStoppable = false),
         })
             .catch((error: Error) => {
                 throw error instanceof UnreadableFile ? new Error(`${error.message}\n${NOTHING_CHANGED}`) : error;

@@ -10,7 +10,7 @@ import {
 import {countBy, maxBy, round} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {timeZoneAt} from '../../platform/time/timeZoneAt';
-import {createArea, findArea, updateArea} from '../areas';
+import {createArea, findArea, requireArea, updateArea} from '../areas';
 import type {Run} from './importQueries';
 import {ELSEWHERE_METERS} from './normalisers/positions';
 import {UnreadableFile} from './sourceRecord';
@@ -59,17 +59,16 @@ export async function requireNearArea(trx: Knex.Transaction, name: string, point
     }
 }
 
-/** Makes the area round these new places, or widens it to take them in. It never shrinks. */
-export async function coverArea(run: Pick<Run, 'trx' | 'features'>, name: string, points: Point[]): Promise<Area> {
-    const {trx} = run;
-    const area = await findArea(trx, {name});
-    if (!area) {
-        return createArea(trx, {name, bbox: boxRound(points, MARGIN_DEGREES), timeZone: usualZone(points)});
-    }
+export function createAreaRound(trx: Knex.Transaction, name: string, points: Point[]): Promise<Area> {
+    return createArea(trx, {name, bbox: boxRound(points, MARGIN_DEGREES), timeZone: usualZone(points)});
+}
+
+/** Widens the area to take these places in. It never shrinks. */
+export async function widenArea(run: Run, id: string, points: Point[]): Promise<void> {
+    const area = await requireArea(run.trx, {id});
     const outside = points.filter(point => !boxContains(area.bbox, point));
-    if (outside.length === 0) {
-        return area;
+    if (outside.length > 0) {
+        const bbox = boxRound([...outline(area.bbox), ...outline(boxRound(outside, MARGIN_DEGREES))], 0);
+        await updateArea(run, run.trx, id, {...area, bbox});
     }
-    const bbox = boxRound([...outline(area.bbox), ...outline(boxRound(outside, MARGIN_DEGREES))], 0);
-    return updateArea(run, trx, area.id, {...area, bbox});
 }

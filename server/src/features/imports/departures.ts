@@ -23,7 +23,7 @@ function noteNames({report}: Run, key: keyof ImportReport['departed'], places: E
 }
 
 /** Puts each in the queue of reports, beside any that diners have sent about it. It stays listed meanwhile. */
-async function reportToModerators(run: Run, reportedAs: keyof typeof NOTES, places: Earlier[]): Promise<void> {
+export async function reportToModerators(run: Run, reportedAs: keyof typeof NOTES, places: Earlier[]): Promise<void> {
     const ids = places.map(place => place.restaurantId);
     const listed = await placesByIds(run.trx, ids);
     await fileAutomaticReports(
@@ -43,8 +43,8 @@ export async function withdrawReports(trx: Knex.Transaction, found: Earlier[]): 
     await trx('importedPlaces').whereRaw('restaurant_id = any(?)', [ids]).update({reportedAs: null});
 }
 
-/** An owner, or a moderator who listed the place, may know better than the source whether it is still there. */
-export async function settleClosedDown(run: Run, closed: Earlier[]): Promise<void> {
+/** Gives those to report instead: an owner, or a moderator who listed the place, may know better than the source. */
+export async function hideClosedDown(run: Run, closed: Earlier[]): Promise<Earlier[]> {
     const unowned = closed.filter(({status, ownerUserId}) => status !== 'hidden' && !ownerUserId);
     const hiddenIds = new Set<string>();
     for (const batch of chunk(unowned, BATCH_SIZE)) {
@@ -52,9 +52,8 @@ export async function settleClosedDown(run: Run, closed: Earlier[]): Promise<voi
         (await updatePlaces(run.trx, changes, 'import')).forEach(id => hiddenIds.add(id));
     }
     const [hidden, kept] = partition(closed, place => hiddenIds.has(place.restaurantId));
-    const unreported = kept.filter(({status, reportedAs}) => status === 'live' && reportedAs !== 'closedDown');
     noteNames(run, 'hidden', hidden);
-    await reportToModerators(run, 'closedDown', unreported);
+    return kept.filter(({status, reportedAs}) => status === 'live' && reportedAs !== 'closedDown');
 }
 
 /** A file says nothing of what lies beyond its edges, and one that lacks too much within them is a selection. */

@@ -17,6 +17,7 @@ export interface Run extends Pick<Context, 'features'> {
     trx: Knex.Transaction;
     source: string;
     now: Date;
+    dryRun?: boolean;
     report: ImportReport;
     onStored(count: number): void;
 }

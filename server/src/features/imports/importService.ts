@@ -2,9 +2,9 @@ import {partition} from 'es-toolkit';
 import type {Context} from '../../platform/context';
 import {advisoryLock} from '../../platform/database/advisoryLock';
 import {findArea} from '../areas';
-import {OSM_SOURCE} from '../places';
-import {coverArea, requireNearArea} from './coverArea';
-import {settleAbsent, settleClosedDown, withdrawReports} from './departures';
+import {OSM_SOURCE, refreshOutdatedPlaces} from '../places';
+import {createAreaRound, requireNearArea, widenArea} from './coverArea';
+import {hideClosedDown, reportToModerators, settleAbsent, withdrawReports} from './departures';
 import {openFile, type ReadOptions} from './formats/openFile';
 import {addNew, earlierImports, fingerprintOf, updateChanged, type Run} from './importQueries';
 import {matchEarlier, OSM_SIGNS, TABLE_SIGNS} from './matching';
@@ -22,6 +22,8 @@ export interface ImportOptions extends Omit<ReadOptions, 'onRead'> {
     dryRun?: boolean;
     /** From 0 to 1. */
     onProgress?(done: number): void;
+    /** From here on, it is too late to stop. */
+    onCommitting?(): void;
 }
 
 async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): Promise<void> {
@@ -47,15 +49,25 @@ async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): P
 
     // Open rows choose first, since a permit list often keeps a place's old, closed permit beside its new one.
     const stillOpen = new Set(matches.values());
-    await withdrawReports(trx, [...stillOpen]);
     const missing = earlier.filter(place => !stillOpen.has(place));
     const closed = new Set(matchEarlier(closedDown, missing, source, signs).values());
-    await settleClosedDown(run, [...closed]);
+    const keptListed = await hideClosedDown(run, [...closed]);
 
     const fresh = open.filter(sourcePlace => !matches.has(sourcePlace));
-    const area = await (fresh.length > 0 ? coverArea(run, areaName, fresh) : findArea(trx, {name: areaName}));
-    if (area) {
+    let area = await findArea(trx, {name: areaName});
+    if (fresh.length > 0) {
+        area ??= await createAreaRound(trx, areaName, fresh);
         await addNew(run, fresh, known, area.id);
+    }
+    if (!run.dryRun) {
+        // The first searches shouldn't wait for autovacuum to learn the tables' sizes.
+        await trx.raw('analyze restaurants, opening_hours, search_rows');
+    }
+
+    // Last, because the rest locks rows that diners wait for: reports, the area, and the people whose home it is.
+    await withdrawReports(trx, [...stillOpen]);
+    await reportToModerators(run, 'closedDown', keptListed);
+    if (area) {
         // A table that was renamed still answers for the places that it brought under its old name.
         const sources = new Set([source]);
         matches.forEach((place, {sourceId}) => place.sourceId === sourceId && sources.add(place.source));
@@ -63,6 +75,7 @@ async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): P
             place => sources.has(place.source) && place.areaId === area.id && !closed.has(place),
         );
         await settleAbsent(run, absent, known);
+        await widenArea(run, area.id, fresh);
     }
 }
 
@@ -91,13 +104,13 @@ export async function importFile(
     await db.transaction(async trx => {
         // Two imports at once would each miss what the other adds.
         await advisoryLock(trx, 'import');
-        await merge({trx, features, source: file.source, now, report, onStored}, sourcePlaces, area);
+        await merge({trx, features, source: file.source, now, dryRun, report, onStored}, sourcePlaces, area);
         if (dryRun) {
             await trx.rollback();
         } else {
-            // The first searches shouldn't wait for autovacuum to learn the tables' sizes.
-            await trx.raw('analyze restaurants, opening_hours, search_rows');
+            options.onCommitting?.();
         }
     });
+    await refreshOutdatedPlaces(db);
     return report;
 }

@@ -10,7 +10,7 @@ import {addPlace, changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
 import {removeOwner} from '../claims/ownerRemovalService';
 import {cardsByIds} from '../places/cards/cardQueries';
-import {lockPlaces} from '../places/placeQueries';
+import {lockPlaces} from '../places/lockQueries';
 import {readPhotoFile} from './files';
 import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from './headerPhotoService';
 import {personalData} from './personalData';

@@ -1,6 +1,7 @@
 import type {Feature} from '../../platform/feature';
 import {keepAreaWithLivePlaces} from './editing/editRules';
 import {personalData} from './personalData';
+import {refreshAfterImport} from './refreshQueries';
 import {placeReportTarget} from './reportTarget';
 import {handlers} from './routes';
 import {rebuildIfOutdated, rebuildOutdatedRows} from './searchRow/reindexService';
@@ -13,7 +14,6 @@ export {
     createPlace,
     createPlaces,
     deletePendingPlaces,
-    setStarCounts,
     updatePlace,
     updatePlaces,
     type NewPlaceRow,
@@ -24,6 +24,7 @@ export {findPlaces, placeFinderSchema} from './editing/finderService';
 export {editAnyPlace, getAnyPlace, STATUS_LABELS} from './editing/moderatorService';
 export {editOwnPlace, getOwnPlace, listOwnPlaces} from './editing/ownerService';
 export {releasePlaces} from './editing/ownership';
+export {lockPlaces} from './lockQueries';
 export {
     areNamesakes,
     bandOf,
@@ -36,7 +37,6 @@ export {
 export {isSameName} from './namesakes/sameName';
 export {requireOwner, requireTier, type Owner} from './permissions';
 export {
-    lockPlaces,
     OSM_SOURCE,
     placeNotFound,
     placesAddedBy,
@@ -46,10 +46,10 @@ export {
     type PlaceWithHours,
 } from './placeQueries';
 export {getPlace} from './placeService';
+export {recountRatings, refreshOutdatedPlaces, refreshSearchRows, requireRatingFigures} from './refreshQueries';
 export {copyOfPlace} from './reportTarget';
 export {cellsCovering} from './searchRow/cells';
 export {reindex} from './searchRow/reindexService';
-export {refreshSearchRows} from './searchRow/searchRowQueries';
 export {sphereBounds, spherePoint} from './searchRow/sphere';
 export {amenityTag, characterTags, cuisineTag, priceTag, ratingTagsFrom} from './searchRow/tags';
 export type {PlaceRow, StoredCard} from './tables';
@@ -57,7 +57,7 @@ export type {PlaceRow, StoredCard} from './tables';
 export const places: Feature = {
     handlers,
     start: rebuildIfOutdated,
-    jobs: [rebuildOutdatedRows],
+    jobs: [rebuildOutdatedRows, refreshAfterImport],
     hooks: {areaChanged: keepAreaWithLivePlaces},
     personalData,
     reportTargets: {place: placeReportTarget},

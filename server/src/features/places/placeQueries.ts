@@ -20,14 +20,6 @@ export function placesWithHours(db: Knex): Query<PlaceWithHours> {
     return db('restaurants').select('restaurants.*', db.raw(HOURS_COLUMN));
 }
 
-/** Holds off other writers until the commit. Read only afterwards, so as to see what they wrote. */
-export async function lockPlaces(trx: Knex.Transaction, ids: string[] | Knex.QueryBuilder): Promise<void> {
-    await trx.raw(
-        `select from restaurants where id = any(${Array.isArray(ids) ? '?' : 'array ?'}) order by id for no key update`,
-        [ids],
-    );
-}
-
 export function placeNotFound(): Refusal {
     return new Refusal('NOT_FOUND', 'This place is not listed.');
 }

@@ -59,6 +59,7 @@ declare module 'knex/types/tables' {
     interface Tables {
         restaurants: Table<PlaceRow>;
         openingHours: Table<HoursRow & {restaurantId: string}>;
+        placeLocks: Table<{id: string; outdated: boolean}>;
         searchRows: Table<SearchRow>;
     }
 }

@@ -1,9 +1,5 @@
-import {MAX_STARS} from '@sevenish/contract';
-import {range} from 'es-toolkit';
 import type {Knex} from 'knex';
-import {lockPlaces, setStarCounts} from '../places';
-
-const STAR_COUNTS = range(1, MAX_STARS + 1).map(stars => `count(*) filter (where stars = ${stars})`);
+import {lockPlaces, recountRatings} from '../places';
 
 /**
  * Every change to ratings goes through here. The places are locked first, so each recount sees all earlier changes
@@ -16,6 +12,5 @@ export async function changeRatings(
 ): Promise<void> {
     await lockPlaces(trx, restaurantIds);
     await change();
-    const starCounts = `(select array[${STAR_COUNTS.join()}] from ratings where restaurant_id = restaurants.id and not hidden)`;
-    await setStarCounts(trx, restaurantIds, trx.raw(starCounts));
+    await recountRatings(trx, restaurantIds);
 }

@@ -7,7 +7,7 @@ import {preparedReadPool} from '../../platform/database/preparedReads';
 import type {Query} from '../../platform/database/types';
 import {toPerson} from '../accounts';
 import {blockExists} from '../friends';
-import {requireLivePlace} from '../places';
+import {requireLivePlace, requireRatingFigures} from '../places';
 import type {RatingRow} from './tables';
 
 type SignedRow = Omit<RatingRow, 'restaurantId'> & {displayName: string; photoId: string | null};
@@ -32,7 +32,7 @@ function toRating(context: Context, row: SignedRow): Rating {
 }
 
 export async function getRatingSummary(context: Context, actor: Actor, place: {id: string}): Promise<RatingSummary> {
-    const {ratingAvg, ratingCount, starCounts} = await requireLivePlace(context.db, place.id);
+    const {ratingAvg, ratingCount, starCounts} = await requireRatingFigures(context.db, place.id);
     const mine = await signedRatings(context.db, place.id).where({userId: actor.id}).first();
     return {ratingAvg, ratingCount, starCounts, mine: mine ? toRating(context, mine) : null};
 }

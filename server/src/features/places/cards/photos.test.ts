@@ -9,7 +9,7 @@ import {addPlace, addPlaces, changePlace, everyDay, metersNorth, TOWN} from '../
 import {startTestServer} from '../../../../test/server';
 import {statementsDuring} from '../../../../test/statements';
 import {insertRows} from '../../../platform/database/bulkRows';
-import {refreshSearchRows} from '../searchRow/searchRowQueries';
+import {refreshSearchRows} from '../refreshQueries';
 import {cardsByIds} from './cardQueries';
 
 const server = await startTestServer();

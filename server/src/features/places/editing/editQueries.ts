@@ -1,13 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {areaHolding, Refusal, type Area, type HoursRow} from '@sevenish/contract';
-import {isEqual, keyBy, omit, pickBy, sortBy, union, uniq, uniqWith} from 'es-toolkit';
+import {differenceBy, isEqual, keyBy, omit, pickBy, sortBy, union, uniq, uniqWith} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {insertRows, updateRows} from '../../../platform/database/bulkRows';
 import {nameKey} from '../../../platform/text/foldName';
 import {timeZoneAt} from '../../../platform/time/timeZoneAt';
 import {allAreas} from '../../areas';
-import {lockPlaces, placeNotFound, placesWithHours, type PlaceWithHours} from '../placeQueries';
-import {refreshSearchRows} from '../searchRow/searchRowQueries';
+import {lockFreeRows, lockPlaces, lockRowsForImport} from '../lockQueries';
+import {placeNotFound, placesWithHours, type PlaceWithHours} from '../placeQueries';
+import {writeSearchRows} from '../searchRow/searchRowQueries';
 
 type Stored = Omit<PlaceWithHours, 'ratingAvg' | 'ratingCount'>;
 type Details = Omit<Stored, 'id' | 'foldedName' | 'editedFields' | 'createdAt'>;
@@ -83,7 +84,7 @@ export async function createPlaces(trx: Knex.Transaction, given: NewPlaceRow[], 
     const ids = places.map(place => place.id);
     await insertRows(trx, 'restaurants', places.map(columnsOf));
     await insertRows(trx, 'openingHours', places.flatMap(hoursRowsOf));
-    await refreshSearchRows(trx, ids);
+    await writeSearchRows(trx, ids);
     return ids;
 }
 
@@ -114,6 +115,17 @@ function edited(before: Stored, changes: PlaceChanges, editor: Editor, areas: Ar
     return withDerivedFields(after, areas);
 }
 
+/** Happening copies a place's area and zone, so nothing may be posted there while they change. */
+async function lockRelocated(trx: Knex.Transaction, before: PlaceWithHours[], after: Stored[]): Promise<void> {
+    const relocated = differenceBy(after, before, ({id, areaId, timeZone}) => [id, areaId, timeZone].join());
+    if (relocated.length > 0) {
+        await lockPlaces(
+            trx,
+            relocated.map(place => place.id),
+        );
+    }
+}
+
 /** Changes many places in a fixed number of statements, and gives the ids of those that came out different. */
 export async function updatePlaces(
     trx: Knex.Transaction,
@@ -122,32 +134,34 @@ export async function updatePlaces(
 ): Promise<string[]> {
     const changesById = keyBy(changes, change => change.id);
     const ids = Object.keys(changesById);
-    await lockPlaces(trx, ids);
+    if (editor === 'person') {
+        await lockPlaces(trx, ids);
+    }
+    const locked = await (editor === 'person' ? lockFreeRows : lockRowsForImport)(trx, ids);
     const stored: PlaceWithHours[] = await placesWithHours(trx).whereRaw('id = any(?)', [ids]);
     if (stored.length < ids.length) {
         throw placeNotFound();
+    }
+    // Waiting would hold up every diner of the place, behind this change.
+    if (locked.length < ids.length) {
+        throw new Refusal('UNAVAILABLE', 'An import is updating this place. Please try again in a minute.');
     }
     const areas = await allAreas(trx);
     const places = stored.flatMap(
         place => edited(omit(place, ['ratingAvg', 'ratingCount']), changesById[place.id]!, editor, areas) ?? [],
     );
     const changedIds = places.map(place => place.id);
+    await lockRelocated(trx, stored, places);
     await updateRows(trx, 'restaurants', places.map(columnsOf));
     await trx('openingHours').whereRaw('restaurant_id = any(?)', [changedIds]).delete();
     await insertRows(trx, 'openingHours', places.flatMap(hoursRowsOf));
-    await refreshSearchRows(trx, changedIds);
+    await writeSearchRows(trx, changedIds);
     return changedIds;
 }
 
 /** A person's change to one place. */
 export async function updatePlace(trx: Knex.Transaction, id: string, changes: PlaceChanges): Promise<void> {
     await updatePlaces(trx, [{...changes, id}], 'person');
-}
-
-/** `starCounts` is a subquery on `restaurants.id`. The caller has locked the places. */
-export async function setStarCounts(trx: Knex.Transaction, ids: string[], starCounts: Knex.Raw): Promise<void> {
-    await trx('restaurants').whereRaw('id = any(?)', [ids]).update({starCounts});
-    await refreshSearchRows(trx, ids);
 }
 
 /** A place that was ever listed is hidden instead, since ratings, plans and links refer to it. */

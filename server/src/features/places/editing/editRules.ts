@@ -13,8 +13,9 @@ import type {Knex} from 'knex';
 import type {Precondition} from '../../../platform/database/types';
 import {allAreas, checkSignsNear, checkWithinReach, holdArea} from '../../areas';
 import {isOffensive} from '../../moderation';
+import {lockPlaces} from '../lockQueries';
 import {requireTier} from '../permissions';
-import {lockPlaces, requirePlaceWithHours, type PlaceWithHours} from '../placeQueries';
+import {requirePlaceWithHours, type PlaceWithHours} from '../placeQueries';
 import type {PlaceRow} from '../tables';
 import type {PlaceChanges} from './editQueries';
 

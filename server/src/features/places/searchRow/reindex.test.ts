@@ -7,7 +7,7 @@ import {untilWaiting} from '../../../../test/database';
 import {addPerson} from '../../../../test/people';
 import {addPlace, addPlaces, metersNorth, TOWN} from '../../../../test/places';
 import {startTestServer} from '../../../../test/server';
-import {lockPlaces} from '../placeQueries';
+import {lockPlaces} from '../lockQueries';
 import {SEARCH_ROW_VERSION} from './searchRowQueries';
 
 const server = await startTestServer();

@@ -3,10 +3,8 @@ import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import {readPage} from '../../../platform/database/paging';
 import {enqueue, type Job} from '../../../platform/jobs/queue';
-import {refreshSearchRows, SEARCH_ROW_VERSION} from './searchRowQueries';
-
-// Each batch is a transaction of its own, and few enough that a rating of one of its places barely waits.
-const PLACES_PER_COMMIT = 200;
+import {PLACES_PER_COMMIT, refreshSearchRows} from '../refreshQueries';
+import {SEARCH_ROW_VERSION} from './searchRowQueries';
 
 /** Rebuilds every place's search row, and gives the number of places. Search answers throughout. */
 export async function reindex(db: Knex): Promise<number> {
@@ -41,8 +39,8 @@ export const rebuildOutdatedRows: Job = {
     schedule: '*/10 * * * *',
     async run(context) {
         const ids = await outdatedIds(context);
-        if (ids.length > 0) {
-            await context.db.transaction(trx => refreshSearchRows(trx, ids));
+        // An import may hold the whole batch. The schedule then carries on later.
+        if ((await context.db.transaction(trx => refreshSearchRows(trx, ids))) > 0) {
             await rebuildIfOutdated(context);
         }
     },

@@ -6,7 +6,7 @@ import {cardFacts} from '../cards/cardFacts';
 import {writeSchedule} from '../cards/openStates';
 import {PHOTOS_COLUMN, photosColumnValues, toPhotoSummary, type StoredPhoto} from '../cards/photoQueries';
 import {writeCard} from '../cards/splicedCards';
-import {lockPlaces, placesWithHours, type PlaceWithHours} from '../placeQueries';
+import {placesWithHours, type PlaceWithHours} from '../placeQueries';
 import type {SearchRow} from '../tables';
 import {cellsAt} from './cells';
 import {searchableName} from './searchableName';
@@ -64,9 +64,8 @@ async function refreshBatch(trx: Knex.Transaction, ids: string[]): Promise<void>
     }
 }
 
-/** Rebuilds what search knows of these places. Call it in the transaction of any write that changes their cards. */
-export async function refreshSearchRows(trx: Knex.Transaction, ids: string[]): Promise<void> {
-    await lockPlaces(trx, ids);
+/** Rebuilds what search knows of these places. The caller has locked their rows. */
+export async function writeSearchRows(trx: Knex.Transaction, ids: string[]): Promise<void> {
     for (const batch of chunk(ids, PLACES_PER_BATCH)) {
         await refreshBatch(trx, batch);
     }
