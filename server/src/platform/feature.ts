@@ -8,8 +8,6 @@ import type {Job} from './jobs/queue';
 import {Connection} from './realtime/socket/Connection';
 import type {ReportTarget} from './reportTarget';
 
-export type {ReportTarget};
-
 /** A feature's share of exporting and deleting an account. */
 export interface PersonalData {
     /** Its tables that refer to users. A test fails for such a table that no feature names. */

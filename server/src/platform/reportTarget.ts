@@ -24,6 +24,6 @@ export interface ReportTarget {
     /** Undefined when the target doesn't exist or the reporter can't see it. */
     copy(context: Context, reporter: Pick<Actor, 'id'>, id: string): Promise<ReportedCopy | undefined>;
     /** Leaves out those that are deleted. */
-    present?(db: Knex, ids: string[]): Promise<PresentTarget[]>;
+    present(db: Knex, ids: string[]): Promise<PresentTarget[]>;
     setHidden(context: Context, trx: Knex.Transaction, id: string, hidden: boolean): Promise<void>;
 }

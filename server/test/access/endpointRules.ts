@@ -65,6 +65,7 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
         uploadProfilePhoto:   [[SIGNED_IN, {clientId, photo: jpeg}]],
         getProfilePhoto:      [[SIGNED_IN]],
         removeProfilePhoto:   [[SIGNED_IN]],
+        discardUnusedProfilePhotos: [[SIGNED_IN]],
         listPlacePhotos:      aboutPlace(),
         listMyPhotos:         [[SIGNED_IN]],
         removePhoto:          [[ANA, {id: photos.approved.id}], [ANA, {id: photos.pending.id}]],

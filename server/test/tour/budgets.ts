@@ -32,6 +32,7 @@ export const BUDGETS: Record<EndpointName, [statements: number, kilobytes?: numb
     uploadProfilePhoto: [11],
     getProfilePhoto: [1],
     removeProfilePhoto: [12],
+    discardUnusedProfilePhotos: [12],
     getSurvey: [3],
     answerSurvey: [4],
     sendReport: [8],

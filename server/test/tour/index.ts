@@ -67,6 +67,8 @@ async function contribute({server, call, premiumPlace: {id}, photo}: Tour) {
     await call('removePhoto', {id: (await call('uploadPhoto', {restaurantId: id, photo})).id});
     await call('uploadProfilePhoto', {photo});
     await call('getProfilePhoto');
+    await call('discardUnusedProfilePhotos');
+    await call('uploadProfilePhoto', {photo});
     await call('removeProfilePhoto');
     const {survey} = await call('getSurvey', {id});
     await call('answerSurvey', {id, surveyId: survey!.id, answers: [0, 1, 0]});

@@ -12,6 +12,11 @@ export const messageTarget: ReportTarget = {
             .first('body as text', 'senderId as authorId', 'own.restaurantId');
     },
 
+    async present(db, ids) {
+        const messages = await db('messages').whereIn('id', ids).whereNot({body: ''}).select('id', 'removed');
+        return messages.map(({id, removed}) => ({id, state: removed ? 'hidden' : 'shown'}));
+    },
+
     async setHidden({clock}, trx, id, removed) {
         const [row] = await trx('messages').where({id}).whereNot({body: ''}).update({removed}, '*');
         if (!row) {

@@ -21,15 +21,9 @@ export function reportTarget({features}: Context, type: ReportTargetType): Repor
     return target;
 }
 
-async function presentMessages(db: Knex, ids: string[]): Promise<PresentTarget[]> {
-    const messages = await db('messages').whereIn('id', ids).whereNot({body: ''}).select('id', 'removed');
-    return messages.map(({id, removed}) => ({id, state: removed ? 'hidden' : 'shown'}));
-}
-
 /** Leaves out those that are deleted. */
 export function presentTargets(context: Context, db: Knex, {targetType, targetIds}: Targets): Promise<PresentTarget[]> {
-    const {present = presentMessages} = reportTarget(context, targetType);
-    return present(db, targetIds);
+    return reportTarget(context, targetType).present(db, targetIds);
 }
 
 export const nounFor = (type: ReportTargetType): string => (type === 'user' ? 'account' : type);
