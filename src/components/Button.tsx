@@ -1,5 +1,6 @@
 import {Button as ElementsButton} from '@rneui/themed';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {useAimedPress} from '../hooks/gestures/useAimedPress';
 import {useColors} from '../hooks/theme/useColors';
 import {GUTTER, RADIUS, TOUCH_TARGET} from '../styles/tokens';
 import Icon, {type IconName} from './Icon';
@@ -45,6 +46,7 @@ const styles = StyleSheet.create({
 
 export default function Button({title, onPress, kind = 'primary', icon, compact, busy, disabled, label, style}: Props) {
     const colors = useColors();
+    const press = useAimedPress({'aria-label': label ?? title, onPress: () => onPress()});
     const {ink, ground} = KINDS[kind];
     const fill = {backgroundColor: ground ? colors[ground] : 'transparent'};
     return (
@@ -53,7 +55,7 @@ export default function Button({title, onPress, kind = 'primary', icon, compact,
             android_ripple={null}
             aria-label={label ?? title}
             aria-busy={busy}
-            onPress={() => onPress()}
+            {...press}
             loading={busy}
             loadingProps={{color: colors[ink], 'aria-hidden': true}}
             disabled={disabled}

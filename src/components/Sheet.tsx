@@ -3,6 +3,7 @@ import {useEffect, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
+import {useBackdrop} from '../hooks/gestures/useBackdrop';
 import {themedStyles} from '../hooks/theme/themedStyles';
 import {GUTTER} from '../styles/tokens';
 import AfterClosing from './AfterClosing';
@@ -49,6 +50,7 @@ const useStyles = themedStyles(colors => ({
 /** Built on Overlay, which makes room for the keyboard where BottomSheet does not. */
 export default function Sheet({visible, title, onClose, onClosed, footer, children}: Props) {
     const styles = useStyles();
+    const backdrop = useBackdrop(onClose);
     const offset = useSharedValue(SLIDE);
     const slide = useAnimatedStyle(() => ({transform: [{translateY: offset.get()}]}));
     useEffect(() => offset.set(withTiming(visible ? 0 : SLIDE, {duration: 220})), [offset, visible]);
@@ -59,8 +61,7 @@ export default function Sheet({visible, title, onClose, onClosed, footer, childr
             animationType="fade"
             statusBarTranslucent
             navigationBarTranslucent
-            onBackdropPress={onClose}
-            pressableProps={{accessible: false, tabIndex: -1}}
+            {...backdrop}
             backdropStyle={styles.backdrop}
             overlayStyle={styles.overlay}>
             {/* A sheet covers the tab bar too, so its insets are not the screen's. */}

@@ -1,5 +1,6 @@
 import {Switch} from '@rneui/themed';
 import {Pressable, StyleSheet} from 'react-native';
+import {useAimedPress} from '../hooks/gestures/useAimedPress';
 import {themedStyles} from '../hooks/theme/themedStyles';
 import {useColors} from '../hooks/theme/useColors';
 import {FIXED_COLORS} from '../styles/tokens';
@@ -20,6 +21,7 @@ const useStyles = themedStyles(colors => ({
 export default function SwitchRow({value, onChange, disabled, ...row}: Props) {
     const styles = useStyles();
     const colors = useColors();
+    const press = useAimedPress({onPress: () => onChange(!value)});
     return (
         <Row
             {...row}
@@ -30,7 +32,7 @@ export default function SwitchRow({value, onChange, disabled, ...row}: Props) {
                         aria-hidden
                         tabIndex={-1}
                         disabled={disabled}
-                        onPress={() => onChange(!value)}
+                        {...press}
                         style={({pressed}) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
                     />
                     <Switch

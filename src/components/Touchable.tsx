@@ -1,4 +1,5 @@
 import {Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
+import {useAimedPress} from '../hooks/gestures/useAimedPress';
 import {TOUCH_TARGET} from '../styles/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -17,5 +18,6 @@ export function touchStyle({style, disabled}: TouchableProps): PressableProps['s
 
 /** The base of every control: a button's role, a thumb's size and a pressed state. */
 export default function Touchable(props: TouchableProps) {
-    return <Pressable role="button" {...props} style={touchStyle(props)} />;
+    const press = useAimedPress(props);
+    return <Pressable role="button" {...props} {...press} style={touchStyle(props)} />;
 }

@@ -160,6 +160,29 @@ test('a long thread opens at its end, pages back to its start, and holds its pla
     await expect(message('Caught up')).toBeInViewport();
 });
 
+test('a double tap on Accept opens nothing that takes its place', async ({server, openPhone}) => {
+    const [ana, ben] = [await addPerson(server, 'Ana Silva'), await addPerson(server, 'Ben Okafor')];
+    await ana.call('sendFriendRequest', {email: ben.email});
+    const phone = await openPhone(ben);
+    await phone.openTab('People');
+    await button(phone, 'Accept Ana Silva').hover();
+    async function tap(clickCount: number) {
+        await phone.mouse.down({clickCount});
+        await phone.mouse.up({clickCount});
+    }
+
+    await withClockHeld(phone, async () => {
+        await tap(1);
+        const isAccepted = () => phone.clock.runFor(5).then(() => button(phone, 'Message Ana Silva').count());
+        await expect.poll(isAccepted).toBe(1);
+        await tap(2);
+    });
+    await settle(phone);
+    await expect(phone.getByText('Say hello')).toHaveCount(0);
+    await tap(1);
+    await expect(phone.screen.getByText('Say hello')).toBeVisible();
+});
+
 test('an invite link that is opened before signing in leads to a friendship', async ({server, openPhone, page}) => {
     const [ana, ben] = [await addPerson(server, 'Ana Silva'), await addPerson(server, 'Ben Okafor')];
     await page.goto((await ana.call('getMyInvite')).url);

@@ -20,6 +20,16 @@ export function waitForBusyButtons() {
     document.adoptedStyleSheets.push(sheet);
 }
 
+/** Runs in the page. A test clicks faster than a person can aim, so its clicks are dated a second apart, unless double. */
+export function pauseBetweenTaps() {
+    let pausedMs = 0;
+    function postdate(event) {
+        pausedMs += event.type === 'mousedown' && event.detail < 2 ? 1000 : 0;
+        Object.defineProperty(event, 'timeStamp', {value: event.timeStamp + pausedMs});
+    }
+    ['mousedown', 'mousemove', 'mouseup'].forEach(type => window.addEventListener(type, postdate, true));
+}
+
 /** Drags at the same speed on every machine, stops before letting go, and waits for what was dragged to settle. */
 export async function drag(phone: Page, [fromX, fromY]: Spot, [toX, toY]: Spot) {
     await settle(phone);

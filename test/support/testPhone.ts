@@ -2,7 +2,7 @@ import type {BrowserContext} from '@playwright/test';
 import type {ServerFrame} from '@sevenish/contract';
 import {launchPhone, type Phone} from '../../dev/drive/phone';
 import type {DeviceState} from '../../dev/phone/device';
-import {keepTapsOnTarget, waitForBusyButtons} from './finger';
+import {keepTapsOnTarget, pauseBetweenTaps, waitForBusyButtons} from './finger';
 import {writePhoneStorage, type PhoneStorage} from './phoneStorage';
 import {countRequests, settle} from './settle';
 
@@ -20,7 +20,7 @@ export async function launchTestPhone(
     device: Partial<DeviceState>,
     storage?: PhoneStorage,
 ): Promise<TestPhone> {
-    for (const script of [countRequests, keepTapsOnTarget, waitForBusyButtons]) {
+    for (const script of [countRequests, keepTapsOnTarget, pauseBetweenTaps, waitForBusyButtons]) {
         await context.addInitScript(script);
     }
     const page = await context.newPage();

@@ -1,5 +1,6 @@
 import {Dialog} from '@rneui/themed';
 import {ScrollView, View} from 'react-native';
+import {useBackdrop} from '../../hooks/gestures/useBackdrop';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import type {Confirmation} from '../../services/navigation/dialogs';
 import AfterClosing from '../AfterClosing';
@@ -21,6 +22,7 @@ const useStyles = themedStyles(colors => ({
 
 export default function ConfirmDialog({visible, onAnswer, onClosed, ...question}: Props) {
     const styles = useStyles();
+    const backdrop = useBackdrop(() => onAnswer(false));
     const {title, message, confirmTitle, cancelTitle = 'Cancel', destructive} = question;
     return (
         <Dialog
@@ -29,8 +31,7 @@ export default function ConfirmDialog({visible, onAnswer, onClosed, ...question}
             animationType="fade"
             statusBarTranslucent
             navigationBarTranslucent
-            onBackdropPress={() => onAnswer(false)}
-            pressableProps={{accessible: false, tabIndex: -1}}
+            {...backdrop}
             backdropStyle={styles.backdrop}
             overlayStyle={styles.dialog}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
