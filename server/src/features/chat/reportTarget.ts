@@ -1,8 +1,11 @@
 import {compact} from 'es-toolkit';
-import type {ReportTarget} from '../../platform/reportTarget';
 import {deliver} from '../../platform/realtime/deliveries';
+import type {ReportTarget} from '../../platform/reportTarget';
 import type {Side} from './tables';
 import {messagesBySide, placeCardsFor, toMessage} from './threads/messageQueries';
+
+// What 1.0.0 left of a deleted owner's replies.
+const EMPTIED = {body: ''};
 
 export const messageTarget: ReportTarget = {
     async copy({db}, reporter, id) {
@@ -13,12 +16,12 @@ export const messageTarget: ReportTarget = {
     },
 
     async present(db, ids) {
-        const messages = await db('messages').whereIn('id', ids).whereNot({body: ''}).select('id', 'removed');
+        const messages = await db('messages').whereIn('id', ids).whereNot(EMPTIED).select('id', 'removed');
         return messages.map(({id, removed}) => ({id, state: removed ? 'hidden' : 'shown'}));
     },
 
     async setHidden({clock}, trx, id, removed) {
-        const [row] = await trx('messages').where({id}).whereNot({body: ''}).update({removed}, '*');
+        const [row] = await trx('messages').where({id}).whereNot(EMPTIED).update({removed}, '*');
         if (!row) {
             return;
         }
