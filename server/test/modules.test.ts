@@ -20,7 +20,7 @@ for (const [what, file, code, expected] of [
     [
         'a feature goes past an index',
         'features/ratings/index.ts',
-        importing('lockPlaces', '../places/placeQueries'),
+        importing('lockPlaces', '../places/lockQueries'),
         PATHS,
     ],
     ['a feature imports its own row', 'features/ratings/index.ts', importing('photos', '../photos'), PATHS],
@@ -30,7 +30,7 @@ for (const [what, file, code, expected] of [
     [
         'the console goes past an index',
         'console/index.ts',
-        importing('lockPlaces', '../features/places/placeQueries'),
+        importing('lockPlaces', '../features/places/lockQueries'),
         PATHS,
     ],
     ['two files import each other', 'features/ratings/routes.ts', importing('ratings', '.'), ['import/no-cycle']],
