@@ -12,7 +12,7 @@ const storedOn = (phone: Phone) => phone.evaluate(() => JSON.stringify(sessionSt
 
 async function continueWithEmail(phone: Phone, server, email: string) {
     await button(phone, 'Continue with e-mail').click();
-    const [address, code] = ['E-mail address', 'Code'].map(label => phone.signInRoutes.getByLabel(label));
+    const [address, code] = ['E-mail address', 'Code'].map(label => phone.signInPages.getByLabel(label));
     await address.fill(email);
     await address.press('Enter');
     await expect.poll(() => server.inbox.latestTo(email)).toBeDefined();
@@ -22,11 +22,11 @@ async function continueWithEmail(phone: Phone, server, email: string) {
 
 async function answerProvider(phone: Phone, provider: string, answer: string) {
     await button(phone, `Continue with ${provider}`).click();
-    await button(phone.signInRoutes, answer).click();
+    await button(phone.signInPages, answer).click();
     if (provider === 'Apple') {
-        await button(phone.signInRoutes, 'Return to Sevenish').click();
+        await button(phone.signInPages, 'Return to Sevenish').click();
     }
-    await phone.signInRoutes.getByRole('link', {name: /Continue|Back to Sevenish/}).click();
+    await phone.signInPages.getByRole('link', {name: /Continue|Back to Sevenish/}).click();
 }
 
 async function createAccount(phone: Phone, birthDate: string) {

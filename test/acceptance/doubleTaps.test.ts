@@ -135,12 +135,16 @@ test('a second tap signs in to the console, on the page that was wanted', async 
     }
 });
 
-test('a second tap on the deletion page leads on', async ({page, server}) => {
+test('a second tap on the deletion page leads on, and can’t itself delete', async ({page, server}) => {
     const {email} = await addPerson(server);
     await page.goto(server.url + ACCOUNT_PAGES.deletion);
     await typeCode(page, server, email);
     await tapTwice(page, 'Continue', /^POST/);
     expect(await page.title()).toMatch(/^Delete this account for good/);
+    await press(page, 'Delete my account');
+    expect(await server.db('users').where({email})).toHaveLength(1);
+
+    await page.getByRole('checkbox').check();
     await tapTwice(page, 'Delete my account', /^POST/);
     expect(await page.title()).toMatch(/^Your account is deleted/);
 });

@@ -21,7 +21,7 @@ function Confirmation({email, permit}: {email: string; permit: string}): ReactEl
     return (
         <Page title="Delete this account for good?" styles={STYLES}>
             <p className="muted">
-                This is the account of <strong>{email}</strong>. Deleting it can’t be undone.
+                This is the account of <strong>{email}</strong>.
             </p>
             <ul>
                 <li>You are signed out on every phone, and your ratings and photos disappear at once.</li>
@@ -30,6 +30,10 @@ function Confirmation({email, permit}: {email: string; permit: string}): ReactEl
             </ul>
             <form method="post" action={`${ACCOUNT_PAGES.deletion}/confirm`} className="actions">
                 <input type="hidden" name="permit" value={permit} />
+                {/* A second tap on the last page's Continue can land on this page's button. */}
+                <label className="check">
+                    <input type="checkbox" required />I understand that this can’t be undone
+                </label>
                 <button type="submit" className="danger">
                     Delete my account
                 </button>
