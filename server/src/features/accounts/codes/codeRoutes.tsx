@@ -110,7 +110,7 @@ export function codeRoutes(context: Context, flow: CodeFlow): Router {
 
     return Router()
         .use(cookieParser(), formBody)
-        .post('/{*step}', answerOnce(context))
+        .use(answerOnce(context, ({method, cookies}) => method === 'POST' && cookies.browser))
         .get('/', admit, handle(showAddressForm))
         .post('/', admit, handle(send, showAddressForm))
         .get('/code', admit, handle(showCodeForm))
