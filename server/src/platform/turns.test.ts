@@ -20,9 +20,9 @@ async function settle() {
 
 test('each caller is served in order, within their share, and refused only past it', async () => {
     const anyCall = fc.record({caller: fc.constantFrom('ana', 'ben'), ticks: fc.nat(2), fails: fc.boolean()});
-    const inTurn = createTurns({atOnce: 2, waiting: 4});
     await fc.assert(
         fc.asyncProperty(fc.array(anyCall, {maxLength: 16, size: 'max'}), async calls => {
+            const inTurn = createTurns({atOnce: 2, waiting: 4});
             const [running, served] = [{ana: 0, ben: 0}, []];
             let most = 0;
             const serve = async ({caller, ticks, fails}, index) => {
@@ -35,7 +35,6 @@ test('each caller is served in order, within their share, and refused only past 
                 assert.ok(!fails);
             };
             await Promise.allSettled(calls.map((call, index) => inTurn(call.caller, () => serve(call, index))));
-            await settle();
 
             const counts = list => countBy(list, ({caller}) => caller);
             assert.ok(most <= 2);
@@ -65,12 +64,12 @@ test('slow work gives up its turn, until too much of it is unfinished', async ()
     assert.equal(started.length, 4);
 });
 
-test('a line longer than a burst rests three times as long as it works, and its refusals are spaced out', async ({
+test('a flood rests three times as long as it works and has its refusals spaced out, and a later burst doesn’t', async ({
     mock,
 }) => {
     mock.timers.enable({apis: ['setTimeout', 'Date']});
     mock.method(performance, 'now', () => Date.now());
-    const inTurn = createTurns({atOnce: 1, burst: 2, waiting: 3});
+    const inTurn = createTurns({atOnce: 1, waiting: 3});
     const {started, work} = heldWork();
     let refused = 0;
     async function after(ms) {
@@ -85,7 +84,13 @@ test('a line longer than a burst rests three times as long as it works, and its 
     started[0]();
     assert.deepEqual(await after(29), {started: 1, refused: 7});
     assert.deepEqual(await after(1), {started: 2, refused: 8});
-    await after(10);
-    started[1]();
-    assert.equal((await after(0)).started, 3);
+    for (const turn of [1, 2]) {
+        started[turn]();
+        await after(1);
+    }
+
+    range(3).forEach(() => inTurn('ana', work));
+    assert.equal((await after(10)).started, 4);
+    started[3]();
+    assert.equal((await after(0)).started, 5);
 });

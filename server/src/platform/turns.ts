@@ -11,19 +11,26 @@ const TOO_MANY = new RateLimited('That’s too many requests at once. Please try
 /** What one caller may have of one process. */
 export interface Share {
     atOnce: number;
-    /** How many more may wait for their turn. The rest are refused. */
+    /** How many more may wait for their turn, which is more than any real burst. The rest are refused. */
     waiting: number;
-    /** The longest line that real use makes. While it is longer, each turn is followed by a rest. */
-    burst?: number;
     /** For work that is slow only when it waits for something outside: it gives up its turn, and so many may go on. */
     slow?: {afterMs: number; atOnce: number};
 }
 
 interface Line {
+    caller: string;
     turnsTaken: number;
     unfinished: number;
     waiting: (() => void)[];
+    /** How many have come since it was last empty. */
+    arrivals: number;
     lastRefusalAt: number;
+}
+
+interface Turn {
+    line: Line;
+    startedAt: number;
+    ended: boolean;
 }
 
 /** Spaced out, or a caller that asks again at once would keep the process busy with saying no. */
@@ -37,54 +44,73 @@ async function refuse(line: Line): Promise<never> {
 export type InTurn = <T>(caller: string, work: () => Promise<T>) => Promise<T>;
 
 /** Gives each caller a line of their own, so that whoever asks too much waits only behind themselves. */
-export function createTurns({atOnce, waiting, burst = waiting, slow}: Share): InTurn {
+export function createTurns({atOnce, waiting, slow}: Share): InTurn {
     const lines = new Map<string, Line>();
 
-    function advance(caller: string, line: Line): void {
-        while (line.waiting.length > 0 && line.turnsTaken < atOnce && line.unfinished < (slow?.atOnce ?? atOnce)) {
+    function takeTurn(line: Line): boolean {
+        const isFree = line.turnsTaken < atOnce && line.unfinished < (slow?.atOnce ?? atOnce);
+        if (isFree) {
             line.turnsTaken++;
             line.unfinished++;
+        }
+        return isFree;
+    }
+
+    function advance(line: Line): void {
+        while (line.waiting.length > 0 && takeTurn(line)) {
             line.waiting.shift()!();
         }
+        if (line.waiting.length === 0) {
+            line.arrivals = 0;
+        }
         if (line.turnsTaken + line.unfinished === 0) {
-            lines.delete(caller);
+            lines.delete(line.caller);
         }
     }
 
-    function passTurn(caller: string, line: Line, workedMs: number): void {
-        function pass(): void {
-            line.turnsTaken--;
-            advance(caller, line);
-        }
-        if (line.waiting.length > burst) {
-            setTimeout(pass, Math.min(REST_PER_WORK * workedMs, LONGEST_REST_MS));
+    function passTurn(line: Line): void {
+        line.turnsTaken--;
+        advance(line);
+    }
+
+    function endTurn(turn: Turn): void {
+        const {line, startedAt} = turn;
+        turn.ended = true;
+        if (line.arrivals > waiting) {
+            // A flood and no burst, so it gets only a part of the time.
+            setTimeout(passTurn, Math.min(REST_PER_WORK * (performance.now() - startedAt), LONGEST_REST_MS), line);
         } else {
             // Not sooner, or work that never waits would never form a line.
-            setImmediate(pass);
+            setImmediate(passTurn, line);
         }
     }
 
     return async (caller, work) => {
-        const line = lines.get(caller) ?? {turnsTaken: 0, unfinished: 0, waiting: [], lastRefusalAt: 0};
-        if (line.waiting.length >= waiting) {
-            return refuse(line);
-        }
+        const line = lines.get(caller) ?? {
+            caller,
+            turnsTaken: 0,
+            unfinished: 0,
+            waiting: [],
+            arrivals: 0,
+            lastRefusalAt: 0,
+        };
         lines.set(caller, line);
-        await new Promise<void>(start => {
-            line.waiting.push(start);
-            advance(caller, line);
-        });
+        if (!takeTurn(line)) {
+            line.arrivals++;
+            await (line.waiting.length < waiting ? new Promise<void>(start => line.waiting.push(start)) : refuse(line));
+        }
 
-        const startedAt = performance.now();
-        const endTurn = once(() => passTurn(caller, line, performance.now() - startedAt));
-        const timer = slow && setTimeout(endTurn, slow.afterMs);
+        const turn = {line, startedAt: performance.now(), ended: false};
+        const timer = slow && setTimeout(endTurn, slow.afterMs, turn);
         try {
             return await work();
         } finally {
             clearTimeout(timer);
-            endTurn();
+            if (!turn.ended) {
+                endTurn(turn);
+            }
             line.unfinished--;
-            advance(caller, line);
+            advance(line);
         }
     };
 }

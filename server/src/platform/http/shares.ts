@@ -5,10 +5,10 @@ import {createTurns, type Share} from '../turns';
 import {networkOf} from './network';
 
 // Two is under half of either pool of database connections.
-const OF_A_PERSON = {atOnce: 2, burst: 32, waiting: 100};
+const OF_A_PERSON = {atOnce: 2, waiting: 100};
 const TRANSFERS = {atOnce: 2, waiting: 32};
 // A whole campus may be one network.
-const LOOK_UPS = {atOnce: 2, burst: 256, waiting: 1024, slow: {afterMs: 4, atOnce: 64}};
+const LOOK_UPS = {atOnce: 2, waiting: 1024, slow: {afterMs: 4, atOnce: 64}};
 
 /** Each kind has its own lines, so that a slow upload or a stalled media store holds up nothing else. */
 export const SHARES = {
@@ -16,7 +16,7 @@ export const SHARES = {
     calls: OF_A_PERSON,
     uploads: TRANSFERS,
     downloads: TRANSFERS,
-    signedOut: {atOnce: 2, burst: 128, waiting: 256, slow: {afterMs: 20, atOnce: 64}},
+    signedOut: {atOnce: 2, waiting: 256, slow: {afterMs: 20, atOnce: 64}},
     files: LOOK_UPS,
     handshakes: LOOK_UPS,
     health: LOOK_UPS,
