@@ -9,8 +9,11 @@ const WORDING = {request: 'Sent you a friend request', acceptance: 'Accepted you
 
 const subjectOf = (oneId: string, otherId: string) => `friendship ${[oneId, otherId].sort()}`;
 
-export function withdrawRequestNews(context: Context, trx: Knex, oneId: string, otherId: string): Promise<void> {
-    return withdrawNews(context, trx, [oneId, otherId], subjectOf(oneId, otherId));
+export function withdrawRequestNews(context: Context, trx: Knex, oneId: string, ...otherIds: string[]): Promise<void> {
+    const outdated = otherIds.flatMap(otherId =>
+        [oneId, otherId].map(userId => ({userId, subject: subjectOf(oneId, otherId)})),
+    );
+    return withdrawNews(context, trx, outdated);
 }
 
 /** Tells both people that their request changed. Someone who blocked the actor hears nothing. */

@@ -40,8 +40,6 @@ export const friendsData: PersonalData = {
             .filter(({state}) => state !== 'declined')
             .map(({requesterId, addresseeId}) => (requesterId === userId ? addresseeId : requesterId));
         await announceChange(trx, others, 'friends');
-        for (const otherId of others) {
-            await withdrawRequestNews(context, trx, userId, otherId);
-        }
+        await withdrawRequestNews(context, trx, userId, ...others);
     },
 };

@@ -14,14 +14,22 @@ const LONGEST_PRESSING_GAP_SECONDS = 30;
 const topicOf = (context: Context, userId: string, subject: string) =>
     keyedHash(context, 'notice run', `${userId} ${subject}`);
 
-function gapMs({sent}: NoticeRun, {pressing}: News): number {
-    const seconds = GAP_SECONDS[Math.min(sent, GAP_SECONDS.length - 1)]!;
-    return 1000 * (pressing ? Math.min(seconds, LONGEST_PRESSING_GAP_SECONDS) : seconds);
+/** Undefined when the news may go now. */
+function waitsUntil({sent, lastSentAt}: NoticeRun, {pressing}: News, now: Date): Date | undefined {
+    const usualGap = GAP_SECONDS[Math.min(sent, GAP_SECONDS.length - 1)]!;
+    const gap = pressing ? Math.min(usualGap, LONGEST_PRESSING_GAP_SECONDS) : usualGap;
+    const until = new Date(Date.parse(lastSentAt) + 1000 * gap);
+    // With no gap the times don't matter, since another server's clock may be a little ahead.
+    return gap > 0 && until > now ? until : undefined;
 }
 
-/** Drops what these people have yet to be told about the subject, because it is no longer true. */
-export async function withdrawNews(context: Context, trx: Knex, userIds: string[], subject: string): Promise<void> {
-    const topics = userIds.map(userId => topicOf(context, userId, subject));
+/** Drops what each person has yet to be told about a subject, because it is no longer true. */
+export async function withdrawNews(
+    context: Context,
+    trx: Knex,
+    outdated: {userId: string; subject: string}[],
+): Promise<void> {
+    const topics = outdated.map(({userId, subject}) => topicOf(context, userId, subject));
     await trx('noticeRuns').whereIn('topic', topics).whereNotNull('waiting').update({waiting: null});
 }
 
@@ -29,29 +37,25 @@ export async function withdrawNews(context: Context, trx: Knex, userIds: string[
 export async function holdRepeats(context: Context, trx: Knex, userIds: string[], news: News) {
     const {subject = news.link, kind = ''} = news;
     const now = context.clock.now();
-    const userAt = new Map(userIds.map(userId => [topicOf(context, userId, subject), userId]));
-    await withdrawNews(context, trx, userIds, subject);
-    // The merge changes nothing. It locks and returns the runs that are under way.
-    const runs: NoticeRun[] = await trx('noticeRuns')
-        .insert([...userAt.keys()].map(topic => ({topic, kind, lastSentAt: now})))
+    const listeners = userIds.map(userId => ({userId, topic: topicOf(context, userId, subject)}));
+    const topics = listeners.map(({topic}) => topic);
+    const stored: NoticeRun[] = await trx('noticeRuns').whereIn('topic', topics).forUpdate();
+    const [runs, otherKinds] = partition(stored, run => run.kind === kind);
+    const turns = listeners.map(listener => {
+        const run = runs.find(({topic}) => topic === listener.topic);
+        return {...listener, run, until: run && waitsUntil(run, news, now)};
+    });
+    const changed = turns.map(({topic, run, until}) =>
+        until ? {...run, waiting: news} : {topic, kind, sent: (run?.sent ?? 0) + 1, lastSentAt: now, waiting: null},
+    );
+    const overtaken = otherKinds.filter(run => run.waiting).map(run => ({...run, waiting: null}));
+    await trx('noticeRuns')
+        .insert([...changed, ...overtaken])
         .onConflict(['topic', 'kind'])
-        .merge(['kind'])
-        .returning('*');
-    const dueAt = (run: NoticeRun) => new Date(Date.parse(run.lastSentAt) + gapMs(run, news));
-    // With no gap the times aren't compared, since another server's clock may be a little ahead.
-    const [due, early] = partition(runs, run => gapMs(run, news) === 0 || dueAt(run) <= now);
-    const rowsOf = (some: NoticeRun[]) =>
-        trx('noticeRuns')
-            .where({kind})
-            .whereIn(
-                'topic',
-                some.map(({topic}) => topic),
-            );
-    await rowsOf(due).update({sent: trx.raw('sent + 1'), lastSentAt: now});
-    await rowsOf(early).update({waiting: news});
+        .merge();
     return {
-        dueIds: due.map(({topic}) => userAt.get(topic)!),
-        held: early.map(run => ({userId: userAt.get(run.topic)!, topic: run.topic, until: dueAt(run)})),
+        dueIds: turns.filter(({until}) => !until).map(({userId}) => userId),
+        held: turns.filter(({until}) => until),
     };
 }
 

@@ -40,5 +40,6 @@ export async function tellMembers(
 }
 
 export function withdrawFromMembers({context, trx, plan}: LockedPlan, members: Member[] = plan.voters): Promise<void> {
-    return withdrawNews(context, trx, userIdsOf(members), planLink(plan.id));
+    const outdated = userIdsOf(members).map(userId => ({userId, subject: planLink(plan.id)}));
+    return withdrawNews(context, trx, outdated);
 }
