@@ -153,3 +153,22 @@ test('a person exports their data, then deletes the account on every phone', asy
     await server.advance({days: 30});
     expect(await tracesOf(server, ana.id, ana.email, 'Quintero')).toEqual([]);
 });
+
+test('Welcome gives the inviter’s first name, and the invite outlasts restarts in sign-up', async ({
+    server,
+    openPhone,
+}) => {
+    const mara = await addPerson(server, 'Mara Okafor');
+    const phone = await openPhone(null);
+    await phone.openLink((await mara.call('getMyInvite')).url);
+    await expect(phone.getByText('Mara invited you', {exact: true})).toBeVisible();
+    await phone.restart();
+    await continueWithEmail(phone, server, newAddress());
+    await phone.getByLabel('Your name').fill('Noor Haddad');
+    await createAccount(phone, '1999-05-20');
+    await expect(phone.getByText('Find places near you')).toBeVisible();
+    await phone.restart();
+    await button(phone, 'Continue').click();
+    await button(phone, 'Start exploring').click();
+    await expect(button(phone, 'Send friend request')).toBeVisible();
+});

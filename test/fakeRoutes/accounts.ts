@@ -83,6 +83,7 @@ export function fakeAccounts(changes: Partial<User> = {}) {
             };
             return account.user;
         },
+        checkDeletion: () => ({deleted: !account.exists}),
         deleteAccount() {
             account.exists = false;
             account.accessTokens.clear();

@@ -60,3 +60,20 @@ test('opens the terms and the privacy page on the server', async () => {
         ['https://sevenish.test/privacy'],
     ]);
 });
+
+test('names whoever sent the invite that waits, after a restart too', async () => {
+    const app = await startApp({signedOut: true, routes: {getInviter: () => ({firstName: 'Mara'})}});
+    await app.receiveLink('https://sevenish.test/invite/K7M2QX9P');
+    await screen.findByText('Mara invited you');
+    await app.restart();
+    expect(await screen.findByText('Mara invited you')).toBeVisible();
+    expect(app.server.inputsOf('getInviter').at(-1)).toEqual({code: 'K7M2QX9P'});
+});
+
+test('an invite that no longer works is no obstacle to signing in', async () => {
+    const getInviter = () => Promise.reject(new Refusal('NOT_FOUND', 'This invite link no longer works.'));
+    const app = await startApp({signedOut: true, routes: {getInviter}});
+    await app.receiveLink('sevenish://invite/K7M2QX9P');
+    await screen.findByRole('button', {name: 'Continue with e-mail'});
+    expect(screen.queryByText(/invite/)).toBeNull();
+});

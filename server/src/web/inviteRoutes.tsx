@@ -1,12 +1,10 @@
 import {inviteCodeSchema, inviteLink, parse} from '@sevenish/contract';
 import {Router} from 'express';
 import type {ReactElement} from 'react';
-import {firstNameOf} from '../features/accounts';
-import {limitInviteLookups, requireInviter} from '../features/friends';
+import {getInviter} from '../features/friends';
 import type {Context} from '../platform/context';
 import {Page, sendPage} from '../platform/html/Page';
 import {invitePath} from '../platform/http/addresses';
-import {networkOf} from '../platform/http/network';
 
 function InvitePage({firstName, code}: {firstName: string; code: string}): ReactElement {
     return (
@@ -29,10 +27,8 @@ function InvitePage({firstName, code}: {firstName: string; code: string}): React
 
 export function inviteRoutes(context: Context): Router {
     return Router().get(invitePath(':code'), async (request, response) => {
-        await limitInviteLookups(context, networkOf(request));
         const {code} = parse(inviteCodeSchema, request.params);
-        // Anyone who holds the link can read this page, so it leaves the surname out.
-        const firstName = firstNameOf(await requireInviter(context, code));
+        const {firstName} = await getInviter(context, {code}, {request, response});
         sendPage(response, <InvitePage firstName={firstName} code={code} />);
     });
 }

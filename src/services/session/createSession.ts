@@ -13,6 +13,7 @@ import {createRevoker} from './revocations';
 import {createVault, type LaterStep, type SignedIn} from './vault';
 
 const SIGNED_OUT = 'You’ve been signed out. Sign in again to carry on.';
+const DELETED = 'Your account has been deleted.';
 
 export interface SessionState {
     stage: 'restoring' | 'signedOut' | 'onboarding' | 'signedIn';
@@ -33,7 +34,6 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
     const members = createMembers();
     const revokeEnded = createRevoker(vault, send);
     let current: Authorized | undefined;
-    let unansweredDeletions = 0;
     // Goes with each use of one identity token, so that the server knows a resend from a stranger's replay.
     let attemptId: string | undefined;
     let tries = 0;
@@ -50,7 +50,6 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
             }
         });
         current = session;
-        unansweredDeletions = 0;
         store.setState({user});
         await members.start(user.id);
         if (current === session) {
@@ -76,20 +75,31 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
         store.setState({stage: 'signedOut', idToken: undefined, farewell});
     }
 
-    /** Nobody was asked, so what is unsent waits for this person's return, unless they were deleting their account. */
-    function onEndedByServer() {
-        const keepUnsent = unansweredDeletions === 0;
-        const unsent = keepUnsent && members.unsent();
-        void forget(unsent ? `${SIGNED_OUT} You have ${unsent} still to send.` : SIGNED_OUT, {
-            keepUnsent,
-        });
+    /** For a deletion whose reply was lost, or that was made elsewhere. Without an answer, it is asked again later. */
+    async function askIfDeleted() {
+        const {endedToken} = vault.read();
+        const answer = endedToken && (await send('checkDeletion', {accessToken: endedToken}).catch(noop));
+        if (answer && endedToken === vault.read().endedToken) {
+            void vault.update({endedToken: undefined});
+            if (answer.deleted) {
+                await forget(`${DELETED} You’ve been signed out everywhere.`);
+            }
+        }
+    }
+
+    /** Nobody was asked, so what is unsent waits for this person's return. */
+    async function onEndedByServer() {
+        const unsent = members.unsent();
+        void vault.update({endedToken: vault.read().signedIn?.credentials.accessToken});
+        await forget(unsent ? `${SIGNED_OUT} You have ${unsent} still to send.` : SIGNED_OUT, {keepUnsent: true});
+        await askIfDeleted();
     }
 
     const authorized: Authorized = async request => {
         const session = current;
         const output = await session?.(request).catch(error => {
             if (current === session && isSignedOutError(error)) {
-                onEndedByServer();
+                void onEndedByServer();
             }
             throw error;
         });
@@ -117,6 +127,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
             } else {
                 store.setState({stage: 'signedOut'});
             }
+            connection.watch(online => online && askIfDeleted());
         },
 
         async signIn(provider: SignInProvider) {
@@ -127,6 +138,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
             }
             attemptId = newId();
             tries = 0;
+            void vault.update({endedToken: undefined});
             try {
                 await open(idToken);
             } catch (error) {
@@ -194,15 +206,12 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
             const session = current;
             let deleted = false;
             await authorized(async accessToken => {
-                unansweredDeletions++;
-                await send('deleteAccount', undefined, {accessToken}).catch(error => {
-                    unansweredDeletions -= Number(error instanceof Refusal);
-                    throw error;
-                });
+                await send('deleteAccount', undefined, {accessToken});
                 deleted = true;
-            }).catch(error => deleted || Promise.reject(error));
-            if (!current || current === session) {
-                await forget('Your account has been deleted.');
+            }).catch(error => isSignedOutError(error) || Promise.reject(error));
+            if (deleted && (!current || current === session)) {
+                void vault.update({endedToken: undefined});
+                await forget(DELETED);
             }
         },
     };

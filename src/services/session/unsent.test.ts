@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {Refusal} from '@sevenish/contract';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {noop} from 'es-toolkit';
 import {startApp} from '../../../test/app/startApp';
@@ -105,13 +106,48 @@ describe('deleting the account', () => {
         await expectNothingLeft(app);
     });
 
-    test('erases it when the reply is lost, too', async () => {
-        const app = await startWithServerInReach();
-        app.server.routes.deleteAccount = () => Promise.reject(new Error('The reply was lost.'));
+    async function deleteUnheard(app) {
+        const {deleteAccount} = app.server.routes;
+        app.server.routes.deleteAccount = () => {
+            deleteAccount();
+            throw new Error('The reply was lost.');
+        };
         await act(() => app.services.session.deleteAccount().catch(noop));
         expect(app.server.faults.splice(0)).toHaveLength(1);
-        await endSessionOnServer(app);
+    }
+
+    test.each([false, true])('erases it and says so when the reply is lost (tried again: %s)', async triesAgain => {
+        const app = await startWithServerInReach();
+        await deleteUnheard(app);
+        if (triesAgain) {
+            await act(app.services.session.deleteAccount);
+        }
+        await app.setOnline(true);
+        await screen.findByText(/Your account has been deleted/);
+        await screen.findByRole('button', {name: 'Continue with e-mail'});
         await expectNothingLeft(app);
+    });
+
+    test('erases it and says so after a restart, when the server couldn’t be asked before', async () => {
+        const first = await startWithServerInReach();
+        const {checkDeletion} = first.server.routes;
+        first.server.routes.checkDeletion = () => Promise.reject(new Refusal('UNAVAILABLE', 'Busy.'));
+        await deleteUnheard(first);
+        await endSessionOnServer(first);
+        first.server.routes.checkDeletion = checkDeletion;
+        const app = await first.restart();
+        await screen.findByText(/Your account has been deleted/);
+        await expectNothingLeft(app);
+        expect(await app.platform.secrets.read()).toBeNull();
+    });
+
+    test('keeps it when the request never arrived, and the session ends for another reason', async () => {
+        const {app} = await startWithUnsent();
+        await act(() => app.services.session.deleteAccount().catch(noop));
+        await endSessionOnServer(app);
+        await waitFor(async () => expect(await app.platform.secrets.read()).toBeNull());
+        expect(screen.queryByText(/deleted/)).toBeNull();
+        expect(await storedText()).toContain('A secret');
     });
 
     test('erases it and says so when the session’s end is heard of before the reply', async () => {

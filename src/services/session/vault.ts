@@ -22,6 +22,8 @@ interface Contents {
     signedIn: SignedIn | null;
     /** Sessions that have ended on this phone, which the server has yet to hear of. */
     unrevoked: Credentials[];
+    /** The access token of a session that the server ended, until it has said whether the account was deleted. */
+    endedToken?: string;
 }
 
 /** What the keychain holds. */
@@ -30,7 +32,7 @@ export function createVault(secrets: Secrets) {
     let lastWrite = Promise.resolve();
 
     const write = () =>
-        contents.signedIn || contents.unrevoked.length > 0
+        contents.signedIn || contents.unrevoked.length > 0 || contents.endedToken
             ? secrets.write(encodeVersioned(VERSION, contents))
             : secrets.clear();
 

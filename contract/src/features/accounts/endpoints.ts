@@ -90,6 +90,14 @@ export const accountsEndpoints = {
         summary: 'Signs out everywhere, hides the person’s content, and erases it within 30 days',
         access: 'signedIn',
     },
+    checkDeletion: {
+        method: 'POST',
+        path: '/auth/deletion-check',
+        summary: 'Says whether an access token, however old, belongs to an account that was deleted',
+        access: 'anyone',
+        input: object({accessToken: token()}),
+        output: object({deleted: boolean().required()}),
+    },
     exportAccount: {
         method: 'GET',
         path: '/me/export',

@@ -36,6 +36,14 @@ export const inviteEndpoints = {
         input: inviteCodeSchema,
         output: invitationSchema,
     },
+    getInviter: {
+        method: 'GET',
+        path: '/invites/:code/inviter',
+        summary: 'Gives the first name of an invite link’s owner',
+        access: 'anyone',
+        input: inviteCodeSchema,
+        output: object({firstName: string().required()}),
+    },
     answerInvitation: {
         method: 'POST',
         path: '/invites/:code/friend-request',

@@ -1,5 +1,5 @@
 import type {Handlers} from '../../platform/http/endpoints';
-import {deleteAccount} from './personalData/deletionService';
+import {checkDeletion, deleteAccount} from './personalData/deletionService';
 import {exportAccount} from './personalData/exportService';
 import {getAccount, updateAccount} from './profile/accountService';
 import {endSession, refreshSession} from './sessions/sessionService';
@@ -14,5 +14,6 @@ export const handlers: Partial<Handlers> = {
     getAccount,
     updateAccount,
     deleteAccount,
+    checkDeletion,
     exportAccount,
 };

@@ -6,8 +6,8 @@ import {handlers} from './routes';
 export {blockExists, hasBlocked} from './blocks/blockQueries';
 export {toParty, type PartyRow} from './blocks/parties';
 export {areFriends, friendsAmong, holdFriendships} from './friendQueries';
-export {requireInviter} from './inviteService';
-export {limitChanges, limitInviteLookups} from './limits';
+export {getInviter} from './inviteService';
+export {limitChanges} from './limits';
 
 export const friends: Feature = {
     handlers,

@@ -9,7 +9,9 @@ import {
 } from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
 import {invitePath, publicAddress} from '../../platform/http/addresses';
-import {toPerson, type PersonRow} from '../accounts';
+import type {Exchange} from '../../platform/http/endpoints';
+import {networkOf} from '../../platform/http/network';
+import {firstNameOf, toPerson, type PersonRow} from '../accounts';
 import {hasBlocked} from './blocks/blockQueries';
 import {friendshipBetween} from './friendQueries';
 import {limitInviteLookups, limitRequests} from './limits';
@@ -31,7 +33,7 @@ export async function getMyInvite(context: Context, actor: Actor): Promise<Outpu
     return getMyInvite(context, actor);
 }
 
-export async function requireInviter({db}: Context, code: string): Promise<PersonRow> {
+async function requireInviter({db}: Context, code: string): Promise<PersonRow> {
     const inviter = await db('invites')
         .join('users', 'users.id', 'inviterId')
         .where({code, status: 'active'})
@@ -40,6 +42,16 @@ export async function requireInviter({db}: Context, code: string): Promise<Perso
         throw new Refusal('NOT_FOUND', 'This invite link no longer works. Ask your friend for a new one.');
     }
     return inviter;
+}
+
+/** Anyone who holds the link can ask, so the surname is left out. */
+export async function getInviter(
+    context: Context,
+    {code}: InputOf<'getInviter'>,
+    {request}: Exchange,
+): Promise<OutputOf<'getInviter'>> {
+    await limitInviteLookups(context, networkOf(request));
+    return {firstName: firstNameOf(await requireInviter(context, code))};
 }
 
 async function relationTo({db}: Context, actor: Actor, inviterId: string): Promise<Invitation['relation']> {

@@ -1,7 +1,7 @@
 import type {Handlers} from '../../platform/http/endpoints';
 import {blockPerson, blockPlace, listBlocks, unblockPerson, unblockPlace} from './blocks/blockService';
 import {listFriends, removeFriend} from './friendService';
-import {answerInvitation, getInvitation, getMyInvite} from './inviteService';
+import {answerInvitation, getInvitation, getInviter, getMyInvite} from './inviteService';
 import {
     acceptFriendRequest,
     cancelFriendRequest,
@@ -25,5 +25,6 @@ export const handlers: Partial<Handlers> = {
     unblockVenue: unblockPlace,
     getMyInvite,
     getInvitation,
+    getInviter,
     answerInvitation,
 };

@@ -1,7 +1,9 @@
+import type {InputOf, OutputOf} from '@sevenish/contract';
 import type {Context} from '../../../platform/context';
 import {advisoryLock} from '../../../platform/database/advisoryLock';
 import {enqueue, type Job} from '../../../platform/jobs/queue';
 import {fromNow} from '../../../platform/time/fromNow';
+import {formerHolderOf} from '../sessions/accessTokens';
 import {endSessions} from '../sessions/liveSessions';
 import {revokeProviderTokens} from '../signIn/providerTokens';
 import {forgetAttempts, lockAddress} from '../signIn/signInQueries';
@@ -56,4 +58,15 @@ export function deleteAccount(context: Context, {id: userId}: {id: string}): Pro
         const runAt = fromNow(context, {days: PURGE_AFTER_DAYS});
         await enqueue(context, trx, purgeAccount, {userId}, {runAt, key: `purge ${userId}`});
     });
+}
+
+export async function checkDeletion(
+    context: Context,
+    {accessToken}: InputOf<'checkDeletion'>,
+): Promise<OutputOf<'checkDeletion'>> {
+    const id = await formerHolderOf(context, accessToken);
+    if (!id) {
+        return {deleted: false};
+    }
+    return {deleted: !(await context.db('users').where({id}).whereNot({status: 'deleted'}).first('id'))};
 }

@@ -1,5 +1,5 @@
 import {Refusal} from '@sevenish/contract';
-import {jwtVerify, SignJWT} from 'jose';
+import {compactVerify, decodeJwt, jwtVerify, SignJWT} from 'jose';
 import {LRUCache} from 'lru-cache';
 import {perServer, type Actor, type Context} from '../../../platform/context';
 import {deriveKey} from '../../../platform/crypto/secrets';
@@ -37,6 +37,14 @@ async function verify(context: Context, accessToken: string): Promise<Bearer> {
     const bearer = {actor: {id: payload.sub, sessionId: payload.sid}, expiresAtMs: payload.exp * 1000};
     verifiedTokens(context).set(accessToken, bearer);
     return bearer;
+}
+
+/** Whom this server gave the token to, however long ago. It proves no session. */
+export function formerHolderOf(context: Context, accessToken: string): Promise<string | undefined> {
+    return compactVerify(accessToken, signingKey(context), {algorithms: [ALGORITHM]}).then(
+        () => decodeJwt(accessToken).sub,
+        () => undefined,
+    );
 }
 
 /** A token that was seen before costs neither a signature check nor a query. */
