@@ -38,6 +38,7 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
         getAccount:           [[SIGNED_IN]],
         updateAccount:        [[SIGNED_IN, {displayName: 'Sam', homeAreaName: TOWN.name}]],
         deleteAccount:        [[SIGNED_IN]],
+        checkDeletion:        [[ROLES, {accessToken: fixture.idToken}]],
         exportAccount:        [[SIGNED_IN]],
         setPushToken:         [[SIGNED_IN, {token: 'Telltale-token', platform: 'ios'}]],
 
@@ -92,6 +93,7 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
         cancelFriendRequest:  [[ANA, outgoing], [[], incoming]],
         getMyInvite:          [[SIGNED_IN]],
         getInvitation:        [[SIGNED_IN, invite]],
+        getInviter:           [[ROLES, invite]],
         listBlocks:           [[SIGNED_IN]],
         blockPerson:          [[allBut('friend'), {userId: friend.id}]],
         unblockPerson:        [[SIGNED_IN, {userId: blocked.id}]],

@@ -40,6 +40,7 @@ export const BUDGETS: Record<EndpointName, [statements: number, kilobytes?: numb
     listMyAdditions: [1],
     claimRestaurant: [9],
     getMyInvite: [3],
+    getInviter: [3],
     getInvitation: [4],
     answerInvitation: [18],
     declineFriendRequest: [9],
@@ -79,5 +80,6 @@ export const BUDGETS: Record<EndpointName, [statements: number, kilobytes?: numb
     endSession: [4],
     updateAccount: [6],
     exportAccount: [27, 8],
+    checkDeletion: [2],
     deleteAccount: [71],
 };

@@ -84,6 +84,7 @@ async function contribute({server, call, premiumPlace: {id}, photo}: Tour) {
 async function makeFriends({server, call, ana, ben}: Tour) {
     const [cleo, dev] = [await addPerson(server), await addPerson(server)];
     const {code} = await call('getMyInvite');
+    await call('getInviter', {code}, cleo);
     await call('getInvitation', {code}, cleo);
     await call('declineFriendRequest', await call('answerInvitation', {code}, cleo));
     await call('cancelFriendRequest', await call('sendFriendRequest', {email: dev.email}));
@@ -143,8 +144,12 @@ async function part({server, call, ben, premiumPlace}: Tour) {
     await call('unblockPerson', {userId: ben.id});
     await call('unblockVenue', {restaurantId: premiumPlace.id});
 
-    const {refreshToken} = await call('startSession', {idToken: await walkSignIn(server, newAddress()), ...ONBOARDING});
+    const {accessToken, refreshToken} = await call('startSession', {
+        idToken: await walkSignIn(server, newAddress()),
+        ...ONBOARDING,
+    });
     await call('refreshSession', {refreshToken});
+    await call('checkDeletion', {accessToken});
     await call('endSession', undefined, ben);
     await call('updateAccount', {displayName: 'Ana Costa'});
     await call('exportAccount');

@@ -2,6 +2,7 @@ import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import {ownerPath, publicAddress} from '../../../platform/http/addresses';
 import {enqueue, type Job} from '../../../platform/jobs/queue';
+import {mailNow} from '../../../platform/mail/mailNow';
 import {fromNow} from '../../../platform/time/fromNow';
 import {isClosed, PLACE_STANDING, type ThreadStanding} from '../threads/sideQueries';
 
@@ -13,7 +14,7 @@ export const remindOwner: Job<{conversationId: string}> = {
     name: 'remind_venue',
     maxAttempts: 12,
     async run(context, {conversationId}) {
-        const {db, mailer} = context;
+        const {db} = context;
         const waiting = await db('conversations')
             .join('restaurants as place', 'place.id', 'restaurantId')
             .join('users as owner', 'owner.id', 'place.ownerUserId')
@@ -23,7 +24,7 @@ export const remindOwner: Job<{conversationId: string}> = {
             .first<Waiting | undefined>(db.raw(PLACE_STANDING));
         if (waiting && !isClosed(waiting)) {
             const link = publicAddress(context, ownerPath(waiting, 'inbox', conversationId));
-            await mailer.send({
+            await mailNow(context, {
                 to: waiting.email,
                 subject: `A guest wrote to ${waiting.name}`,
                 text: `A guest’s message to ${waiting.name} is waiting on Sevenish. Read and answer it here:\n\n${link}\n`,
