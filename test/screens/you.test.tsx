@@ -96,6 +96,14 @@ test('the name and the photo can be changed, and the invite link shared', async 
     expect(app.platform.share.link).toHaveBeenCalledWith(expect.objectContaining({url: invite.url}));
 });
 
+test('the name form starts from the name that another phone saved', async () => {
+    const app = await openYou();
+    await screen.findByText(ME.displayName);
+    app.server.routes.getAccount = () => ({...ME, displayName: 'Ada King'});
+    await press(/^Edit name/);
+    expect(await screen.findByDisplayValue('Ada King')).toBeVisible();
+});
+
 describe('with a photo in use and a newer one', () => {
     async function openWith(newer) {
         const inUse = aPhoto({uploader: MYSELF});

@@ -1,13 +1,14 @@
 import type {EndpointName, InputOf} from '@sevenish/contract';
-import {useQuery} from '@tanstack/react-query';
+import {useQuery, type QueryMeta} from '@tanstack/react-query';
 import {apiQuery} from '../../services/api/queries';
 import {useServices} from '../useServices';
 
 /** What a form starts from. The copy on the phone shows only once asking the server has failed. */
-export function useFreshQuery<N extends EndpointName>(name: N, input: InputOf<N>) {
+export function useFreshQuery<N extends EndpointName>(name: N, input: InputOf<N>, options?: {meta: QueryMeta}) {
     const {api} = useServices();
     const {data, error, refetch, isFetchedAfterMount} = useQuery({
         ...apiQuery(api, name, input),
+        ...options,
         refetchOnMount: 'always',
     });
     return isFetchedAfterMount ? {data, error, refetch} : {data: undefined, error: null, refetch};

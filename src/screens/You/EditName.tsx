@@ -1,19 +1,20 @@
 import {displayNameSchema, MAX_DISPLAY_NAME_LENGTH} from '@sevenish/contract';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
+import QueryState from '../../components/QueryState';
 import type {ScreenOptions} from '../../definitions/Navigator';
+import {useFreshQuery} from '../../hooks/forms/useFreshQuery';
 import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
-import {useAccount, useUpdateAccount} from '../../hooks/session/useAccount';
+import {useUpdateAccount} from '../../hooks/session/useAccount';
 import {useServices} from '../../hooks/useServices';
 import {invalidate} from '../../services/api/keys';
 
 export const options: ScreenOptions = {topBar: {title: 'Your name'}};
 
-export default function EditName() {
+function NameForm({displayName}: {displayName: string}) {
     const {queries} = useServices();
     const navigation = useNavigation();
-    const {displayName} = useAccount();
     const update = useUpdateAccount();
     const form = useSchemaForm({
         schema: displayNameSchema,
@@ -41,4 +42,9 @@ export default function EditName() {
             />
         </FormScreen>
     );
+}
+
+export default function EditName() {
+    const account = useFreshQuery('getAccount', undefined, {meta: {persist: false}});
+    return <QueryState query={account}>{({displayName}) => <NameForm displayName={displayName} />}</QueryState>;
 }
