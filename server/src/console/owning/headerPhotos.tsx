@@ -1,5 +1,5 @@
 import {mdiImageMultipleOutline} from '@mdi/js';
-import {PHOTO_LIMITS, photoPath, Refusal} from '@sevenish/contract';
+import {PHOTO_LIMITS, photoPath} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {addHeaderPhoto, listHeaderPhotos, removeHeaderPhoto} from '../../features/photos';
 import {ownerPath} from '../../platform/http/addresses';
@@ -54,9 +54,6 @@ export async function add({context, owner, place, exchange}: OwnerRequestContext
 }
 
 export async function remove({context, owner, place, id}: OwnerRequestContext): Promise<Outcome> {
-    if (!(await listHeaderPhotos(context, owner, place.id)).some(photo => photo.id === id)) {
-        throw new Refusal('NOT_FOUND', 'This photo is no longer here.');
-    }
     await removeHeaderPhoto(context, owner, place.id, id);
     return {next: ownerPath(place, 'photos'), confirmation: 'The photo is deleted.'};
 }

@@ -43,9 +43,12 @@ export async function removeHeaderPhoto(
 ): Promise<void> {
     await countRemoval(context, owner.id);
     await requireOwner(context.db, owner, restaurantId);
-    await context.db.transaction(trx =>
+    const removed = await context.db.transaction(trx =>
         deletePhotos(context, trx, trx('photos').where({id, restaurantId, source: 'owner'})),
     );
+    if (!removed) {
+        throw new Refusal('NOT_FOUND', 'This photo is no longer here.');
+    }
 }
 
 export async function deleteHeaderPhotos(context: Context, trx: Knex.Transaction, restaurantId: string): Promise<void> {
