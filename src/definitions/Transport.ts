@@ -11,6 +11,8 @@ export interface HttpRequest {
 export interface HttpReply {
     status: number;
     text: string;
+    /** The Retry-After header. */
+    retryAfter?: string | null;
 }
 
 /** Rejects only when no reply came: the network failed, the time ran out or the request was aborted. */

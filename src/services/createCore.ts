@@ -4,6 +4,7 @@ import {createApi} from './api/createApi';
 import {createSend} from './api/send';
 import {createOfflineCopies} from './cache/createOfflineCopies';
 import {createQueries} from './cache/createQueries';
+import {forgetFormerHome} from './cache/forgetFormerHome';
 import {reloadOnChanges} from './cache/liveQueries';
 import {persistCache} from './cache/persistCache';
 import {createConnection} from './connection/createConnection';
@@ -27,6 +28,7 @@ export function createCore(platform: Platform) {
     const offlineCopies = createOfflineCopies(queries);
     const notices = createNotices();
     reloadOnChanges(queries, socket);
+    forgetFormerHome(queries, session);
     session.join(persistCache(queries, platform.settings));
     session.join(offlineCopies);
     session.join(notices);

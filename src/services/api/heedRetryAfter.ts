@@ -1,13 +1,6 @@
 import type {EndpointName} from '@sevenish/contract';
 import type {HttpReply, HttpRequest, Transport} from '../../definitions/Transport';
 
-declare module '../../definitions/Transport' {
-    interface HttpReply {
-        /** The Retry-After header. */
-        retryAfter?: string | null;
-    }
-}
-
 // A proxy may name an hour for an outage that ends sooner.
 const LONGEST_PAUSE_SECONDS = 60;
 

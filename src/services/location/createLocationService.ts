@@ -1,13 +1,12 @@
 import {createStore} from 'zustand/vanilla';
 import type {LocateResult} from '../../definitions/Locator';
-import {forgetFormerHome} from '../cache/forgetFormerHome';
 import type {Core} from '../createCore';
 
 /** `off` is the app's own setting, and `denied` the phone's. */
 export type LocationState = LocateResult | {status: 'off'} | {status: 'unknown'};
 
 /** The one door to the phone's position, which it holds in memory only. */
-export function createLocationService({platform, preferences, queries, session}: Core) {
+export function createLocationService({platform, preferences, session}: Core) {
     const blank = (): LocationState => (preferences.getState().usesLocation ? {status: 'unknown'} : {status: 'off'});
     const store = createStore(blank);
     let fix: Promise<LocateResult> | undefined;
@@ -32,7 +31,6 @@ export function createLocationService({platform, preferences, queries, session}:
     }
 
     session.join({wipe: forget});
-    forgetFormerHome(queries, session);
     preferences.subscribe(({usesLocation}, before) => usesLocation !== before.usesLocation && forget());
     platform.foreground.watch(inForeground => {
         // After a refusal, looking again unasked would bring Android's prompt back at every return.

@@ -1,5 +1,4 @@
 import type {LiveSubject, Notice} from '@sevenish/contract';
-import {uniq} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
 import {runHooks} from '../../platform/hooks';
@@ -40,11 +39,10 @@ export const sendHeldNotice: Job<{userId: string; topic: string}> = {
  * skips whoever blocked one of them, and its repeats are merged into the latest.
  */
 export async function notify(context: Context, trx: Knex, userIds: string[], news: News): Promise<void> {
-    const senderIds = uniq(news.from);
-    if (senderIds.length === 0) {
+    if (news.from.length === 0) {
         return send(context, trx, userIds, news);
     }
-    const audience = await willingToHear(context, trx, userIds, senderIds);
+    const audience = await willingToHear(context, trx, userIds, news.from);
     if (audience.length === 0) {
         return;
     }

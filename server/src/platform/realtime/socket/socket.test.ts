@@ -86,7 +86,7 @@ it('drops a socket that never reads', async () => {
     const phone = await connectAs(server, ana);
     phone.socket.pause();
     await eventually(async () => {
-        await notify(server.context, server.db, [ana.id], {title: '', body: 'x'.repeat(500_000), link: ''});
+        await notify(server.context, server.db, [ana.id], {title: '', body: 'x'.repeat(500_000), link: '', from: []});
         return !(await server.db('sockets').where({sessionId: ana.actor.sessionId}).first());
     });
     phone.socket.resume();
