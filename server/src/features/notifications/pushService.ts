@@ -6,6 +6,7 @@ import type {Job} from '../../platform/jobs/queue';
 
 export const sendPush: Job<{sessionId: string; notice: Notice}> = {
     name: 'send_push',
+    lane: 'push',
     // About half an hour of retries, after which news of a dinner is stale.
     maxAttempts: 8,
     async run({db, push}, {sessionId, notice}) {
@@ -37,7 +38,8 @@ const QUEUE_PUSHES = `
         )
     )
     select count(*) from (
-        select array_agg((:job, payload, null, null, :attempts, key, null, null)::graphile_worker.job_spec) as specs
+        select array_agg((:job, payload, null, null, :attempts, key, null, array[:lane])::graphile_worker.job_spec)
+            as specs
         from due having count(*) > 0
     ) as batch, graphile_worker.add_jobs(specs)`;
 
@@ -52,6 +54,7 @@ export async function queuePushes(
     }
     const values = {
         job: sendPush.name,
+        lane: sendPush.lane,
         attempts: sendPush.maxAttempts,
         pushes: JSON.stringify(pushes),
         now: clock.now(),

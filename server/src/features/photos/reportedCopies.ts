@@ -20,6 +20,7 @@ export async function keepPhoto(context: Context, {photoId}: ReportedCopy): Prom
 /** A copy is made before its report, which may then fail or be a repeat. No purge would find such a copy. */
 export const removeUnusedCopies: Job<{photoIds: string[]}> = {
     name: 'remove_unused_copies',
+    lane: 'media',
     async run(context, {photoIds}) {
         const keys = photoIds.map(copyKey);
         const used = await context.db('reports').whereRaw('copy_photo_key = any(?)', [keys]).pluck('copy_photo_key');

@@ -5,6 +5,7 @@ import {mailNow} from './mailNow';
 /** Mail that follows a commit, and is retried while the SMTP server is down. */
 export const sendMail: Job<Mail> = {
     name: 'send_mail',
+    lane: 'mail',
     maxAttempts: 12,
     run: mailNow,
 };

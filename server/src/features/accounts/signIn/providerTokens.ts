@@ -11,6 +11,7 @@ export interface ProviderToken {
 
 export const revokeProviderToken: Job<{provider: SignInProvider; sealedRefreshToken: string}> = {
     name: 'revoke_provider_token',
+    lane: 'apple',
     async run(context, {provider, sealedRefreshToken}) {
         await context.identityProviders?.[provider]?.revoke?.(await unseal(context, sealedRefreshToken));
     },

@@ -12,6 +12,7 @@ type Waiting = ThreadStanding & {email: string; id: string; name: string};
 
 export const remindOwner: Job<{conversationId: string}> = {
     name: 'remind_venue',
+    lane: 'mail',
     maxAttempts: 12,
     async run(context, {conversationId}) {
         const {db} = context;
