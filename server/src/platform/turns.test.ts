@@ -52,6 +52,16 @@ test('each caller is served in order, within their share, and refused only past 
     );
 });
 
+test('work that never waits forms a line too', async () => {
+    const inTurn = createTurns({atOnce: 2, waiting: 100});
+    let served = 0;
+    // As requests do that arrive together, each runs to its end before the next is looked at.
+    range(20).forEach(() => setImmediate(() => inTurn('ana', async () => served++)));
+    await nextTick();
+    assert.equal(served, 3);
+    await eventually(() => served === 20);
+});
+
 test('slow work gives up its turn, until too much of it is unfinished', async () => {
     const inTurn = createTurns({atOnce: 1, waiting: 9, slow: {afterMs: 1, atOnce: 3}});
     const {started, work} = heldWork();

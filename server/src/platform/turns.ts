@@ -46,6 +46,7 @@ export type InTurn = <T>(caller: string, work: () => Promise<T>) => Promise<T>;
 /** Gives each caller a line of their own, so that whoever asks too much waits only behind themselves. */
 export function createTurns({atOnce, waiting, slow}: Share): InTurn {
     const lines = new Map<string, Line>();
+    let lastServed: string | undefined;
 
     function takeTurn(line: Line): boolean {
         const isFree = line.turnsTaken < atOnce && line.unfinished < (slow?.atOnce ?? atOnce);
@@ -79,10 +80,13 @@ export function createTurns({atOnce, waiting, slow}: Share): InTurn {
         if (line.arrivals > waiting) {
             // A flood and no burst, so it gets only a part of the time.
             setTimeout(passTurn, Math.min(REST_PER_WORK * (performance.now() - startedAt), LONGEST_REST_MS), line);
-        } else {
-            // Not sooner, or work that never waits would never form a line.
+        } else if (line.caller === lastServed) {
+            // Or work that never waits would never form a line. Doing so for everyone would slow every request.
             setImmediate(passTurn, line);
+        } else {
+            passTurn(line);
         }
+        lastServed = line.caller;
     }
 
     return async (caller, work) => {
