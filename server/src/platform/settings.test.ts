@@ -57,6 +57,7 @@ test('a bad setting is named, and its value is not repeated', () => {
     for (const [name, value] of [
         ['DATABASE_URL', 'mysql://localhost/sevenish'],
         ['DATABASE_URL', 'postgresql://sevenish:pass/word@localhost/sevenish'],
+        ['DATABASE_READ_URL', 'replica:5432'],
         ['PUBLIC_URL', 'http://sevenish.test'],
         ['PUBLIC_URL', 'https://sevenish.test/app'],
         ['SECRET_KEY', 'hunter2'],
@@ -72,6 +73,24 @@ test('a bad setting is named, and its value is not repeated', () => {
     ]) {
         const complaint = complaintsAbout({...GOOD, [name]: value})[name];
         assert.ok(complaint.startsWith(name) && !complaint.includes(value), complaint);
+    }
+});
+
+test('a database’s address may ask for TLS only in words that pg and pg_dump read alike', () => {
+    for (const name of ['DATABASE_URL', 'DATABASE_READ_URL']) {
+        const withQuery = query => ({...GOOD, [name]: `postgresql://ssl:ssl@db.test/sevenish?${query}`});
+        const modes = ['allow', 'prefer', 'require', 'verify-ca', 'no-verify'].map(mode => `sslmode=${mode}`);
+        for (const query of [...modes, 'ssl=true', 'sslrootcert=/ca.pem', 'sslmode=verify-full&sslmode=require']) {
+            assert.match(complaintsAbout(withQuery(query))[name], /must say sslmode=verify-full/);
+        }
+        for (const query of [
+            '',
+            'application_name=ssl',
+            'sslmode=disable',
+            'sslrootcert=/ca.pem&sslmode=verify-full',
+        ]) {
+            assert.equal(readSettings(withQuery(query))[name], withQuery(query)[name]);
+        }
     }
 });
 

@@ -18,6 +18,22 @@ function address(...starts: string[]) {
     );
 }
 
+/** pg verifies the certificate under `require`, `prefer` and the rest, while pg_dump on the same address doesn't. */
+function hasPlainTlsMode(url = ''): boolean {
+    const query = new URLSearchParams(url.replace(/^[^?]*/, ''));
+    const mode = query.getAll('sslmode').at(-1);
+    return mode === 'verify-full' || mode === 'disable' || ![...query.keys()].some(key => key.startsWith('ssl'));
+}
+
+function databaseAddress() {
+    return address('postgresql://', 'postgres://').test(
+        'tls',
+        '${path} must say sslmode=verify-full&sslrootcert=FILE, or sslmode=disable. ' +
+            'The server and pg_dump read other TLS settings differently.',
+        value => hasPlainTlsMode(value),
+    );
+}
+
 function requiredWith(other: string) {
     return string().when(other, ([value], schema) =>
         value ? schema.required(`\${path} is needed with ${other}.`) : schema,
@@ -25,7 +41,8 @@ function requiredWith(other: string) {
 }
 
 const settingsSchema = object({
-    DATABASE_URL: address('postgresql://', 'postgres://').required(MISSING),
+    DATABASE_URL: databaseAddress().required(MISSING),
+    DATABASE_READ_URL: databaseAddress(),
     PUBLIC_URL: secureAddress()
         .transform((value: string) => value.toLowerCase().replace(/(:443)?\/*$/, ''))
         .matches(/^\w+:\/\/[^/?#]+$/, 'PUBLIC_URL must be an https address with no path.')

@@ -1,6 +1,6 @@
 import {boxCenter, boxWidth, EARTH_RADIUS_METERS, type Box} from '@sevenish/contract';
 import type {Context} from '../../platform/context';
-import {runPrepared} from '../../platform/database/preparedReads';
+import {runOnReplica} from '../../platform/database/replica';
 import {sphereBounds, spherePoint, type StoredCard} from '../places';
 import type {Filter} from './filters';
 import {ringsOf} from './rings';
@@ -56,7 +56,7 @@ function nearestFirst(card: string, inScope: string): string {
 function browse(context: Context, query: NearestQuery): Promise<Hit[]> {
     const {inScope, values} = scopeOf(query);
     const sql = `select * from (${nearestFirst('card', inScope)}) as nearest order by distance, id limit :count`;
-    return runPrepared(context, sql, {...values, bounds: sphereBounds(query.box)});
+    return runOnReplica(context, sql, {...values, bounds: sphereBounds(query.box)});
 }
 
 /** Tests the nearest places one by one, for at most that many steps. */
@@ -66,7 +66,7 @@ async function walk(context: Context, query: NearestQuery, steps: number): Promi
             select *, row_number() over (order by distance, id rows current row) = :steps as last
             from (${nearestFirst(`case when ${matches} then card else '' end`, inScope)}) as nearest limit :steps
         ) as walked where card <> '' or last limit :count`;
-    const rows = await runPrepared<Hit & {last: boolean}>(context, sql, {
+    const rows = await runOnReplica<Hit & {last: boolean}>(context, sql, {
         ...values,
         steps,
         bounds: sphereBounds(query.box),
@@ -87,7 +87,7 @@ function lookUp(context: Context, query: NearestQuery, firstRing: number): Promi
                 and cube_distance(point, :center) >= ring.nearest and cube_distance(point, :center) < ring.furthest
             order by distance, id limit :count
         ) as found limit :count`;
-    return runPrepared(context, sql, {
+    return runOnReplica(context, sql, {
         ...values,
         inner: rings.map(ring => ring.from),
         outer: rings.map(ring => ring.to),

@@ -1,4 +1,5 @@
 import {compact, memoize, uniq} from 'es-toolkit';
+import type {Knex} from 'knex';
 import {perServer, type Context} from '../context';
 import {connect} from './connect';
 import type {RawResult} from './types';
@@ -15,9 +16,13 @@ const SESSION_OPTIONS = [...PLANNER_SETTINGS, 'statement_timeout=5s'].map(settin
 // Quoted text and casts are matched too, so that nothing in them passes for a parameter.
 const PARAMETER = /'[^']*'|"[^"]*"|::|:([a-z_]\w*)/gi;
 
+export function connectForPreparedReads(databaseUrl: string): Knex {
+    return connect(databaseUrl, {serving: true, sessionOptions: SESSION_OPTIONS});
+}
+
 /** A pool of its own, for frequent reads whose statements are named and walk an index. */
 export const preparedReadPool = perServer(({settings, onClose}) => {
-    const db = connect(settings.DATABASE_URL, {serving: true, sessionOptions: SESSION_OPTIONS});
+    const db = connectForPreparedReads(settings.DATABASE_URL);
     onClose(() => db.destroy());
     return db;
 });
@@ -32,11 +37,15 @@ const prepare = memoize((sql: string) => {
     return {name: `read_${++statementCount}`, text, parameters};
 });
 
-/** Runs SQL with `:name` parameters as a prepared statement. Each distinct text is kept, so values never go in it. */
-export async function runPrepared<Row>(context: Context, sql: string, values: Record<string, unknown>): Promise<Row[]> {
+export async function runPreparedOn<Row>(db: Knex, sql: string, values: Record<string, unknown>): Promise<Row[]> {
     const {name, text, parameters} = prepare(sql);
-    const {rows} = await preparedReadPool(context)
+    const {rows} = await db
         .raw<RawResult<Row>>(text)
         .options({name, values: parameters.map(parameter => values[parameter])});
     return rows;
+}
+
+/** Runs SQL with `:name` parameters as a prepared statement. Each distinct text is kept, so values never go in it. */
+export function runPrepared<Row>(context: Context, sql: string, values: Record<string, unknown>): Promise<Row[]> {
+    return runPreparedOn(preparedReadPool(context), sql, values);
 }
