@@ -4,17 +4,22 @@ import {administer, databaseUrl, dropDatabase} from '../../dev/server/localDatab
 import {connect} from '../src/platform/database/connect';
 import {migrate} from '../src/platform/database/migrate';
 import {eventually} from './eventually';
+import {forbidSecondConnections} from './secondConnections';
 
 const PATIENCE_MS = 120_000;
+// A test shares the pool with its servers.
+const POOL_SIZE = 10;
 
 /** The server's own pool turns away whoever waits long for a connection, which in a crowd would measure the machine. */
-function connectPatiently(url: string): Knex {
-    const {config} = connect(url).client;
-    return knex({
+export function connectPatiently(url: string): Knex {
+    const {config} = connect(url, {poolSize: POOL_SIZE}).client;
+    const db = knex({
         ...config,
         connection: {...config.connection, connectionTimeoutMillis: PATIENCE_MS},
         acquireConnectionTimeout: PATIENCE_MS,
     });
+    forbidSecondConnections(db);
+    return db;
 }
 
 /** A new database of its own, migrated unless `empty`. Its commits wait for the disk only if it is `durable`. */
