@@ -1,5 +1,9 @@
 import {Refusal} from '@sevenish/contract';
 import {config} from 'dotenv';
+import {MigrationGaveUp} from './platform/database/migrationLimits';
+
+// After this one, deploy/sevenish@.service doesn't restart.
+const NEEDS_OPERATOR = 75;
 
 function explain(error: unknown): string {
     if (error instanceof Refusal && error.fields) {
@@ -8,13 +12,13 @@ function explain(error: unknown): string {
     return error instanceof Error ? error.message : String(error);
 }
 
-/** Runs an entry point on the environment and server/.env. A failure prints its reason, with no stack, and exits 1. */
+/** Runs an entry point on the environment and server/.env. A failure prints its reason, with no stack, and exits. */
 export async function runCommand(command: (environment: NodeJS.ProcessEnv) => Promise<unknown>): Promise<void> {
     config({path: new URL('../.env', import.meta.url), quiet: true});
     try {
         await command(process.env);
     } catch (error) {
         console.error(explain(error));
-        process.exit(1);
+        process.exit(error instanceof MigrationGaveUp ? NEEDS_OPERATOR : 1);
     }
 }

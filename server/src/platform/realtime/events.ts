@@ -3,6 +3,7 @@ import type {Knex} from 'knex';
 import pg from 'pg';
 import {perServer, type Context} from '../context';
 import {clientConfig, SILENCE_LIMIT_MS} from '../database/connect';
+import type {RawResult} from '../database/types';
 import {createJoiner, cutUp} from './eventPieces';
 
 const CHANNEL = 'sevenish';
@@ -51,6 +52,16 @@ export const bus = perServer(({settings, log, onClose}) => {
     });
     return {events, connected: listen(), isListening: () => listening};
 });
+
+/** Whether any process serves from this database. A listener that has gone silent belongs to a dead one. */
+export async function isAnyoneListening(db: Knex): Promise<boolean> {
+    const {rowCount} = await db.raw<RawResult>(
+        `select from pg_stat_activity
+         where datname = current_database() and query = ? and query_start > clock_timestamp() - ? * interval '1 ms'`,
+        [`listen ${CHANNEL}`, SILENCE_LIMIT_MS],
+    );
+    return rowCount > 0;
+}
 
 export interface Topic<T> {
     /** Inside a transaction, the event goes out at commit and never after a rollback. */

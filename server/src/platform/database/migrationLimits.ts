@@ -1,0 +1,76 @@
+import {noop, retry} from 'es-toolkit';
+import type {Knex} from 'knex';
+import {isAnyoneListening} from '../realtime/events';
+import type {RawResult} from './types';
+
+// Requests queue behind a migration that waits. Over a second, because only then does autovacuum give way.
+const LOCK_WAIT_MS = 2_000;
+// The pause lets those requests through.
+const RETRIES = {retries: 2, delay: 2_000};
+// Under the five seconds for which a search waits.
+const BESIDE_SERVERS_MS = 4_000;
+const LOCK_TIMEOUT_OR_DEADLOCK = ['55P03', '40P01'];
+
+/** A supervisor must not simply try again, since each try holds the site up. */
+export class MigrationGaveUp extends Error {
+    constructor(reason: string, advice: string) {
+        super(`The database’s upgrade gave up and changed nothing, because ${reason}. ${advice}`);
+    }
+}
+
+const tableInUse = () =>
+    new MigrationGaveUp(
+        'a table that it needs stayed in use',
+        'Let any backup, import or open transaction finish (pg_stat_activity lists them), then start again.',
+    );
+
+const tooLong = () =>
+    new MigrationGaveUp(
+        'it would hold the running servers up for too long',
+        'Stop them all and start again: alone, it takes as long as it needs.',
+    );
+
+const lostLock = (error: unknown) => LOCK_TIMEOUT_OR_DEADLOCK.includes(String((error as {code?: string}).code));
+
+export async function retryForLocks(attempt: () => Promise<void>): Promise<void> {
+    await retry(attempt, {...RETRIES, shouldRetry: lostLock}).catch(error => {
+        throw lostLock(error) ? tableInUse() : error;
+    });
+}
+
+/** Migrations keep their locks until they commit. So beside running servers they must be short, and alone they need not. */
+export async function withinLimits(
+    db: Knex,
+    run: (limits: Knex.MigratorConfigWithLifecycleHooks) => Promise<void>,
+): Promise<void> {
+    let deadline: NodeJS.Timeout | undefined;
+    let overdue = false;
+
+    /** Knex calls this only if there is something to run. */
+    async function beforeAll(batch: Knex): Promise<void> {
+        await batch.raw(`set local lock_timeout = ${LOCK_WAIT_MS}`);
+        if (await isAnyoneListening(batch)) {
+            // PostgreSQL limits a whole transaction only from version 17. These two are for when this process vanishes.
+            await batch.raw(`set local statement_timeout = ${2 * BESIDE_SERVERS_MS}`);
+            await batch.raw(`set local idle_in_transaction_session_timeout = ${2 * BESIDE_SERVERS_MS}`);
+            const {rows} = await batch.raw<RawResult<{pid: number}>>('select pg_backend_pid() as pid');
+            deadline = setTimeout(() => {
+                overdue = true;
+                db.raw('select pg_terminate_backend(?)', [rows[0]!.pid]).catch(noop);
+            }, BESIDE_SERVERS_MS);
+        }
+    }
+
+    /** So that the connection is never ended during the commit, whose outcome would then be unknown. */
+    async function afterAll(): Promise<void> {
+        clearTimeout(deadline);
+        if (overdue) {
+            throw tooLong();
+        }
+    }
+
+    await run({beforeAll, afterAll}).catch(error => {
+        clearTimeout(deadline);
+        throw overdue ? tooLong() : error;
+    });
+}
