@@ -4,6 +4,7 @@ import {withTimeout} from 'es-toolkit';
 import {globSync} from 'glob';
 import {runBenchmark} from '../../bench/harness/bench';
 import {SEEDED} from '../../server/test/arbitraries';
+import {MissingProgram} from './harness/programs';
 
 // Only ends a hang. The storm alone starts 26 servers, which takes long on a busy core.
 const TRIAL_LIMIT_MS = 60 * 60_000;
@@ -31,8 +32,12 @@ for (const name of program.args.length > 0 ? program.args : Object.keys(trials))
             [`✔ ${name} (${Math.round((Date.now() - startedAt) / 1000)} s)`, ...(figures ?? [])].join('\n    '),
         );
     } catch (error) {
-        console.error(`✖ ${name}\n`, error);
-        process.exitCode = 1;
+        if (error instanceof MissingProgram && !process.env.CI) {
+            console.log(`- ${name} is skipped, because ${error.message}`);
+        } else {
+            console.error(`✖ ${name}\n`, error);
+            process.exitCode = 1;
+        }
     }
 }
 // The time limits are still pending.

@@ -1,12 +1,17 @@
 import assert from 'node:assert/strict';
 import {readdir} from 'node:fs/promises';
-import {range} from 'es-toolkit';
+import {range, retry} from 'es-toolkit';
 import type {Bench} from '../../bench/harness/bench';
-import {HANG_LIMIT_MS} from '../../bench/harness/patience';
+import {despiteOutages, HANG_LIMIT_MS} from '../../bench/harness/patience';
 import {prepareSite} from '../../bench/harness/server';
 import {lockMigrations} from '../../server/src/platform/database/migrate';
 import {eventually} from '../../server/test/eventually';
 import {addPerson} from '../../server/test/people';
+import {formatNumber} from '../../bench/harness/table';
+import {isAnyoneListening} from '../../server/src/platform/realtime/events';
+import {addPlace} from '../../server/test/places';
+import {runAdmin} from './harness/admin';
+import {repeatDuring} from './harness/traffic';
 import {proxyToDatabase} from './harness/proxy';
 import {hold, startServer} from './harness/servers';
 
@@ -48,4 +53,45 @@ async function simultaneousMigration(bench: Bench) {
     ];
 }
 
-export const trials = {migration: simultaneousMigration};
+/** The upgrade is a migration that rewrites the table of places, and that can be run again. */
+async function upgradeBesideServer(bench: Bench) {
+    const server = await startServer(bench, await prepareSite(bench));
+    const person = await addPerson(server);
+    const {id} = await addPlace(server);
+    const browse = () => despiteOutages(() => person.call('getRestaurant', {id}));
+    const record = () => server.db('knexMigrations').where({name: '102_exact_averages'});
+    await record().delete();
+
+    const upgrade = () => runAdmin(server.database.url, 'moderator', 'add', 'mod@sevenish.test');
+    // A stall can make one limit run out before the other.
+    const givesUp = (stderr: RegExp) =>
+        retry(() => assert.rejects(upgrade(), {code: 75, stderr}), {
+            retries: 2,
+            shouldRetry: ({actual}) => actual?.code === 75,
+        });
+
+    const backup = await hold(bench, server, trx => trx.raw('lock table restaurants in access share mode'));
+    const besideBackup = await repeatDuring(() => givesUp(/changed nothing.*Let any backup/), [browse]);
+    await backup.release();
+
+    await server.db.raw(`
+        create function dawdle() returns trigger language plpgsql as 'begin perform pg_sleep(9); return new; end';
+        create trigger dawdle before insert on knex_migrations for each row execute function dawdle()`);
+    const besideLongOne = await repeatDuring(() => givesUp(/changed nothing.*Stop them all/), [browse]);
+    assert.deepEqual(await record(), []);
+
+    server.child.kill('SIGTERM');
+    await server.exited;
+    await eventually(async () => !(await isAnyoneListening(server.db)));
+    await server.db.raw(`alter database ?? set statement_timeout = '8s'`, [server.database.name]);
+    await upgrade();
+    assert.equal((await record()).length, 1);
+
+    const longest = (waits: number[]) => formatNumber(Math.max(...waits) / 1000);
+    return [
+        `Behind a backup it gave up, and no request waited over ${longest(besideBackup)} s`,
+        `A long one gave up beside a server, where no request waited over ${longest(besideLongOne)} s, and finished alone`,
+    ];
+}
+
+export const trials = {migration: simultaneousMigration, 'migration-limits': upgradeBesideServer};

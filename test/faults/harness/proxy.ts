@@ -15,10 +15,12 @@ async function startProxy(bench: Bench, target: NetConnectOpts) {
     const links = new Set<Link>();
     let mode: 'pass' | 'refuse' | 'stall' = 'pass';
     let calledInVain = false;
+    let overhear: (bytes: Buffer) => void = noop;
 
     function carry(link: Link, from: Socket, to: Socket) {
         from.setNoDelay().on('error', noop);
         from.on('data', bytes => link.silent || to.write(bytes));
+        from.on('data', bytes => link.silent || overhear(bytes));
         from.on('close', () => !link.silent && links.delete(link) && to.end());
     }
 
@@ -62,6 +64,17 @@ async function startProxy(bench: Bench, target: NetConnectOpts) {
             mode = 'stall';
             calledInVain = false;
             silence();
+        },
+        /** Whether a text goes by while `work` runs. */
+        async carries(text: string, work: () => Promise<unknown>) {
+            const heard: Buffer[] = [];
+            overhear = bytes => heard.push(bytes);
+            await work().finally(() => (overhear = noop));
+            return Buffer.concat(heard).includes(text);
+        },
+        /** New connections go to another port, as when a name is pointed at another machine. */
+        moveTo(port: number) {
+            target = {host: LOOPBACK, port};
         },
         /** Whether anyone has called since the stall began. */
         keepsSomeoneWaiting: () => calledInVain,

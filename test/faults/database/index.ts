@@ -1,0 +1,5 @@
+import {failover} from './failover';
+import {replica} from './replica';
+import {tls} from './tls';
+
+export const trials = {failover, replica, tls};

@@ -1,0 +1,4 @@
+import {nginx} from './nginx';
+import {systemd} from './unit';
+
+export const trials = {nginx, systemd};
