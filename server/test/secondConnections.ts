@@ -18,8 +18,11 @@ function isCalledByServer(): boolean {
 export function forbidSecondConnections({client}: Knex): void {
     const transaction = client.transaction.bind(client);
     const acquireConnection = client.acquireConnection.bind(client);
-    client.transaction = (work, ...rest) =>
-        transaction(isCalledByServer() ? trx => enclosing.run(trx, async () => work(trx)) : work, ...rest);
+    client.transaction = (work: (trx: Knex.Transaction) => unknown, ...rest: unknown[]) =>
+        transaction(
+            isCalledByServer() ? (trx: Knex.Transaction) => enclosing.run(trx, async () => work(trx)) : work,
+            ...rest,
+        );
     client.acquireConnection = async () => {
         assert.ok(
             enclosing.getStore()?.isCompleted() ?? true,
