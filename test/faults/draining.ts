@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import {connect} from 'node:net';
 import {CLOSE_CODES} from '@sevenish/contract';
 import type {Bench} from '../../bench/harness/bench';
+import {LOOPBACK} from '../../bench/harness/processes';
 import {prepareSite} from '../../bench/harness/server';
 import {addPair, connectAs} from '../../server/test/chat';
 import {eventually} from '../../server/test/eventually';
@@ -9,6 +11,7 @@ import {hold, startServer} from './harness/servers';
 
 async function draining(bench: Bench) {
     const server = await startServer(bench, await prepareSite(bench));
+    const keptByProxy = connect(Number(new URL(server.url).port), LOOPBACK).resume();
     const {ana, id: conversationId} = await addPair(server);
     const place = await addPlace(server);
     const phone = await connectAs(server, ana);
@@ -26,6 +29,8 @@ async function draining(bench: Bench) {
 
     await ratings.release();
     assert.equal((await rating).ratingAvg, 4);
+    // No further request may reach a server that is half closed.
+    await eventually(() => keptByProxy.closed);
     await messages.release();
     assert.equal((await answer).type, 'ack');
     assert.equal(await phone.closed, CLOSE_CODES.restarting);

@@ -1,14 +1,17 @@
 import {Socket} from 'node:net';
+import {callbackify} from 'node:util';
 import {camelCase, isPlainObject, memoize, noop} from 'es-toolkit';
 import knex, {type Knex} from 'knex';
 import pg from 'pg';
 
-const POOL_SIZE = 10;
+/** With 3 for jobs and a listener, a process has 15. Six of them, the admin command and a backup fit the stock 100. */
+export const POOL_SIZES = {general: 6, preparedReads: 5};
 const CONNECT_TIMEOUT_MS = 5_000;
 export const SILENCE_LIMIT_MS = 20_000;
 const IDLE_LIMIT_MS = 15_000;
 // The second frees the rows that a vanished server had locked.
-const SERVING_OPTIONS = '-c statement_timeout=15s -c idle_in_transaction_session_timeout=15s';
+const SERVING_SETTINGS = {statement_timeout: '15s', idle_in_transaction_session_timeout: '15s'};
+export const SET_UP_SESSION = 'select set_config(key, value, false) from json_each_text($1)';
 
 const {builtins, getTypeParser} = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
@@ -50,26 +53,40 @@ interface Options {
     /** For a running server, which must not wait long. Migrations and imports may. */
     serving?: boolean;
     poolSize?: number;
-    sessionOptions?: string;
+    sessionSettings?: Record<string, string>;
 }
 
-export function clientConfig(databaseUrl: string, {serving, sessionOptions = ''}: Options): pg.ClientConfig {
+/** Not in the start-up `options`, which PgBouncer drops and which those in an address would replace. */
+async function setUpSession(client: pg.ClientBase, {serving, sessionSettings}: Options): Promise<void> {
+    // No statement here runs long enough to repay compiling it.
+    const settings = {jit: 'off', ...(serving && SERVING_SETTINGS), ...sessionSettings};
+    await client.query(SET_UP_SESSION, [settings]);
+}
+
+/** Only a pool calls `onConnect`, so a lone client keeps the database's own settings. */
+export function clientConfig(databaseUrl: string, options: Options): pg.PoolConfig {
     return {
         connectionString: databaseUrl,
         connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
         keepAlive: true,
-        stream: serving ? impatientSocket : undefined,
-        // No statement here runs long enough to repay compiling it.
-        options: `-c jit=off ${serving ? SERVING_OPTIONS : ''} ${sessionOptions}`,
+        stream: options.serving ? impatientSocket : undefined,
+        onConnect: client => setUpSession(client, options),
     };
 }
 
 /** Columns are snake_case in SQL and camelCase in code: in the query builder, and in the rows of `raw` too. */
 export function connect(databaseUrl: string, options: Options = {}): Knex {
+    const afterCreate = callbackify((client: pg.Client) =>
+        setUpSession(client, options).catch(async error => {
+            // Knex would leave it open.
+            await client.end();
+            throw error;
+        }),
+    );
     return knex({
         client: 'pg',
         connection: {...clientConfig(databaseUrl, options), types} as Knex.PgConnectionConfig,
-        pool: {min: 0, max: options.poolSize ?? POOL_SIZE, idleTimeoutMillis: IDLE_LIMIT_MS},
+        pool: {min: 0, max: options.poolSize ?? POOL_SIZES.general, idleTimeoutMillis: IDLE_LIMIT_MS, afterCreate},
         acquireConnectionTimeout: 2 * CONNECT_TIMEOUT_MS,
         // Otherwise an error's message holds the query's values.
         compileSqlOnError: false,

@@ -37,5 +37,7 @@ export async function listen({context, app, upgrade}: Server): Promise<() => Pro
         while (unanswered > 0) {
             await new Promise(resolve => setTimeout(resolve, DRAIN_CHECK_MS));
         }
+        // A proxy would send more on those that it keeps alive. Sockets are not among them.
+        listener.closeAllConnections();
     };
 }

@@ -92,10 +92,8 @@ for (const [what, share, table, ask, usual] of [
 test('health answers while the process is full and every pooled connection is taken', async () => {
     const people = await Promise.all(range(CAPACITY.calls / SHARES.calls.atOnce + 1).map(() => addPerson(server)));
     let outcomes;
-    await whileLocked('savedPlaces', async () => {
-        outcomes = people.flatMap(person =>
-            range(SHARES.calls.atOnce).map(() => outcome(person.send('listSavedPlaces'))),
-        );
+    await whileLocked('friendships', async () => {
+        outcomes = people.flatMap(person => range(SHARES.calls.atOnce).map(() => outcome(person.send('listFriends'))));
         assert.equal(await Promise.race(outcomes), '503 after 1');
         await untilWaiting(outside, server.db.client.pool.max);
         assert.deepEqual(await server.nobody.call('checkHealth'), {status: 'ok'});
