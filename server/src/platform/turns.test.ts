@@ -104,3 +104,17 @@ test('a flood rests three times as long as it works and has its refusals spaced 
     started[3]();
     assert.equal((await after(0)).started, 5);
 });
+
+test('a crowd at one address keeps its pace, however long its line lasts', async ({mock}) => {
+    mock.timers.enable({apis: ['setTimeout', 'Date']});
+    mock.method(performance, 'now', () => Date.now());
+    const inTurn = createTurns({atOnce: 1, waiting: 3, slow: {afterMs: 20, atOnce: 9}});
+    const {started, work} = heldWork();
+    Promise.allSettled(range(9).map(() => inTurn('campus', work)));
+    mock.timers.tick(15);
+    started[0]();
+    await settle();
+    mock.timers.tick(5);
+    await settle();
+    assert.equal(started.length, 2);
+});

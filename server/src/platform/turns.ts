@@ -13,7 +13,10 @@ export interface Share {
     atOnce: number;
     /** How many more may wait for their turn, which is more than any real burst. The rest are refused. */
     waiting: number;
-    /** For work that is slow only when it waits for something outside: it gives up its turn, and so many may go on. */
+    /**
+     * For work that is slow only when it waits for something outside. No turn, with its rest, lasts longer than
+     * `afterMs`, and `atOnce` may go on without one.
+     */
     slow?: {afterMs: number; atOnce: number};
 }
 
@@ -79,7 +82,9 @@ export function createTurns({atOnce, waiting, slow}: Share): InTurn {
         turn.ended = true;
         if (line.arrivals > waiting) {
             // A flood and no burst, so it gets only a part of the time.
-            setTimeout(passTurn, Math.min(REST_PER_WORK * (performance.now() - startedAt), LONGEST_REST_MS), line);
+            const workedMs = performance.now() - startedAt;
+            const longestRestMs = slow ? Math.max(0, slow.afterMs - workedMs) : LONGEST_REST_MS;
+            setTimeout(passTurn, Math.min(REST_PER_WORK * workedMs, longestRestMs), line);
         } else if (line.caller === lastServed) {
             // Or work that never waits would never form a line. Doing so for everyone would slow every request.
             setImmediate(passTurn, line);
