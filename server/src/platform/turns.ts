@@ -1,4 +1,4 @@
-import {clamp, delay, once} from 'es-toolkit';
+import {clamp, delay} from 'es-toolkit';
 import {RateLimited} from './rateLimit';
 
 const REST_PER_WORK = 3;
