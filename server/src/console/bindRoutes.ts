@@ -8,6 +8,7 @@ import {requireOwner, requireTier} from '../features/places';
 import type {Context} from '../platform/context';
 import {formBody, readUpload} from '../platform/http/bodies';
 import type {Exchange} from '../platform/http/endpoints';
+import {asksForFile, shares} from '../platform/http/shares';
 import {defineLimit} from '../platform/rateLimit';
 import {leaveWantedPage} from './cookies';
 import {keepDraft, takeDraft} from './drafts';
@@ -108,11 +109,12 @@ async function sendToSignIn(context: Context, route: ConsoleRoute, exchange: Exc
     response.redirect(303, isKept ? SIGN_IN_AGAIN_PATH : SIGN_IN_PATH);
 }
 
-async function answer(context: Context, route: ConsoleRoute, exchange: Exchange): Promise<void> {
-    const actor = await signedInUser(context, exchange);
-    if (!actor) {
-        return sendToSignIn(context, route, exchange);
-    }
+async function serve(
+    context: Context,
+    route: ConsoleRoute,
+    exchange: Exchange,
+    actor: RequestContext['actor'],
+): Promise<void> {
     const query = valuesOf(exchange.request.query);
     const page = pageOf(route, exchange.request);
     let requestContext: RequestContext = {context, exchange, actor, page, query, id: '', paging: {}, form: {}};
@@ -127,6 +129,15 @@ async function answer(context: Context, route: ConsoleRoute, exchange: Exchange)
     } catch (error) {
         await sendProblem(requestContext, asRefusal(error));
     }
+}
+
+async function answer(context: Context, route: ConsoleRoute, exchange: Exchange): Promise<void> {
+    const actor = await signedInUser(context, exchange);
+    if (!actor) {
+        return sendToSignIn(context, route, exchange);
+    }
+    const inTurn = shares(context)[asksForFile(exchange.request) ? 'files' : 'calls'];
+    await inTurn(actor.email, () => serve(context, route, exchange, actor));
 }
 
 /** Each route's access is checked here before its form is read. The services that it calls check again. */
