@@ -125,7 +125,7 @@ describe('the export', () => {
     });
 
     test.each([
-        [429, /several times already. Try again in an hour/],
+        [429, /under way, or you have made several this hour/],
         [503, /The server couldn’t make your export/],
         [undefined, /Check your connection and this phone’s free space/],
     ])('names the cause when the download fails with the status %s', async (status, cause) => {

@@ -8,12 +8,18 @@ import type {Job} from './jobs/queue';
 import {Connection} from './realtime/socket/Connection';
 import type {ReportTarget} from './reportTarget';
 
+export interface ExportedData {
+    /** The parts of data.json, by name. One that can grow without bound is an async iterable, as `eachRow` gives. */
+    sections: Record<string, unknown>;
+    /** The files that go with them. */
+    mediaKeys?: Iterable<string> | AsyncIterable<string>;
+}
+
 /** A feature's share of exporting and deleting an account. */
 export interface PersonalData {
     /** Its tables that refer to users. A test fails for such a table that no feature names. */
     tables: string[];
-    /** Sections of the export by name, and the media keys of the files that go with them. */
-    export(context: Context, userId: string): Promise<{sections: Record<string, unknown>; mediaKeys?: string[]}>;
+    export(context: Context, userId: string): Promise<ExportedData>;
     /** Runs as the person deletes their account: nobody may see their content afterwards. */
     hide?(context: Context, trx: Knex.Transaction, userId: string): Promise<void>;
     /** Runs before the user's row is deleted, for whatever the foreign keys don't take with it. */

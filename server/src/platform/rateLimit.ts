@@ -26,7 +26,7 @@ interface Limiter {
     refund(context: Context, key: string): Promise<void>;
 }
 
-const storedKey = (context: Context, key: string) => keyedHash(context, 'rate limit', key);
+export const storedKey = (context: Context, key: string): string => keyedHash(context, 'rate limit', key);
 
 /** A limit that all processes share. It takes a connection of its own, so call it before opening a transaction. */
 export function defineLimit({name, times, perSeconds, message}: Limit): Limiter {

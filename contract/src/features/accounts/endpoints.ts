@@ -8,7 +8,7 @@ const MAX_TOKEN_LENGTH = 4096;
 const MAX_HOME_AREA_LENGTH = 200;
 
 /** The app needs these words too, since the phone's downloader gives it a refusal's status and not its body. */
-export const TOO_MANY_EXPORTS_MESSAGE = 'You have exported your data several times already. Try again in an hour.';
+export const TOO_MANY_EXPORTS_MESSAGE = 'An export is under way, or you have made several this hour. Try again later.';
 
 const token = () => string().max(MAX_TOKEN_LENGTH, '${path} is too long.').required('${path} is missing.');
 

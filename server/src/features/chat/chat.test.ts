@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, describe, it} from 'node:test';
 import {range} from 'es-toolkit';
 import {addPair, befriend, bodiesFor, connectAs} from '../../../test/chat';
+import {sectionsOf} from '../../../test/exports';
 import {addPerson} from '../../../test/people';
 import {addPlace, changePlace, everyDay} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
@@ -81,7 +82,7 @@ describe('threads', () => {
     it('is exported, and goes with the account of the only one who wrote in it', async () => {
         const {ana, ben, id} = await addPair(server);
         await (await connectAs(server, ana)).say(id, 'Goodbye');
-        const {sections} = await chatData.export(server.context, ana.id);
+        const sections = await sectionsOf(chatData, server.context, ana.id);
         assert.deepEqual(
             sections.messages.map(row => [row.conversationWith, row.direction, row.body]),
             [['Ben Okafor', 'sent', 'Goodbye']],

@@ -1,10 +1,15 @@
+import {eachRow} from '../../platform/database/batches';
 import type {PersonalData} from '../../platform/feature';
 
 export const personalData: PersonalData = {
     tables: ['claims'],
     async export({db}, userId) {
-        const fields = ['restaurantId', 'name', 'role', 'businessEmail', 'state', 'createdAt'];
-        return {sections: {claims: await db('claims').where({userId}).select(fields).orderBy('createdAt')}};
+        const claims = db('claims as claim')
+            .join('restaurants as place', 'place.id', 'restaurantId')
+            .where({userId})
+            .select('restaurantId', 'place.name as placeName', 'claim.name', 'role', 'businessEmail')
+            .select('state', 'claim.createdAt', 'decidedAt');
+        return {sections: {claims: eachRow(claims, ['claim.createdAt', 'claim.id'])}};
     },
     async hide(_context, trx, userId) {
         await trx('claims').where({userId}).delete();

@@ -1,3 +1,4 @@
+import {eachRow} from '../../platform/database/batches';
 import type {PersonalData} from '../../platform/feature';
 import {postRows} from './posts/postQueries';
 
@@ -5,7 +6,9 @@ export const personalData: PersonalData = {
     tables: ['posts'],
 
     async export({db}, authorId) {
-        return {sections: {posts: await postRows(db).where({authorId}).orderBy('createdAt')}};
+        const placeName = db('restaurants').where('id', db.ref('posts.restaurantId')).select('name').as('placeName');
+        const posts = postRows(db).where({authorId}).select(placeName);
+        return {sections: {posts: eachRow(posts, ['createdAt', 'id'])}};
     },
 
     async hide(_context, trx, authorId) {

@@ -1,12 +1,19 @@
 import {compact, uniq} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
+import {eachRow} from '../../platform/database/batches';
 import type {PersonalData} from '../../platform/feature';
 import {enqueue} from '../../platform/jobs/queue';
 import {removeMedia} from '../../platform/jobs/removeMedia';
 import {deleteModerator} from './moderatorQueries';
 
-const EXPORTED_FIELDS = ['action', 'detail', 'restaurantId', 'createdAt'] as const;
+function decisions(db: Knex, which: Knex.QueryCallback): AsyncIterable<object> {
+    const entries = db('moderationLog as entry')
+        .leftJoin('restaurants as place', 'place.id', 'entry.restaurantId')
+        .where(which)
+        .select('action', 'detail', 'restaurantId', 'place.name as placeName', 'entry.createdAt');
+    return eachRow(entries, ['entry.id']);
+}
 
 /** Reports about the person go, with their copies. Reports that they sent still count, without their words. */
 async function purgeReports(context: Context, trx: Knex.Transaction, userId: string): Promise<void> {
@@ -21,18 +28,18 @@ export const personalData: PersonalData = {
     tables: ['moderation_log', 'reports'],
 
     async export({db}, userId) {
-        const reports = await db('reports as r')
+        const reports = db('reports as r')
             .join('reportGroups as g', 'g.id', 'r.groupId')
+            .leftJoin('restaurants as place', 'place.id', 'r.restaurantId')
             .where('r.reporterId', userId)
-            .select('g.targetType', 'g.targetId', 'r.reason', 'r.note', 'g.state', 'r.createdAt')
-            .orderBy('r.createdAt');
-        const entries = () => db('moderationLog').select(EXPORTED_FIELDS).orderBy('id');
+            .select('g.targetType', 'g.targetId', 'place.name as placeName')
+            .select('r.reason', 'r.note', 'g.state', 'r.createdAt');
         const address = db('users').where({id: userId}).select('email');
         return {
             sections: {
-                reports,
-                moderatorsDecisions: await entries().where({personId: userId}),
-                decisionsAsModerator: await entries().whereIn('moderatorEmail', address),
+                reports: eachRow(reports, ['r.createdAt', 'r.id']),
+                moderatorsDecisions: decisions(db, entries => entries.where({personId: userId})),
+                decisionsAsModerator: decisions(db, entries => entries.whereIn('moderatorEmail', address)),
             },
         };
     },

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {describeOpenState, formatRating} from '@sevenish/contract';
+import {sectionsOf} from '../../../test/exports';
 import {addPerson} from '../../../test/people';
 import {addPlace, changePlace, everyDay, metersNorth, TOWN} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
@@ -111,11 +112,11 @@ test('when someone leaves, places they added lose their author and those they ow
     const leaver = await addPerson(server);
     const added = await addPlace(server, {createdBy: leaver.id});
     const owned = await addPlace(server, {...OWNER_DETAILS, ownerUserId: leaver.id, tier: 'premium'});
-    const {sections} = await personalData.export(context, leaver.id);
+    const sections = await sectionsOf(personalData, context, leaver.id);
     assert.deepEqual([sections.addedPlaces[0].id, sections.ownedPlaces[0].id], [added.id, owned.id]);
 
     await db.transaction(trx => personalData.hide(context, trx, leaver.id));
-    assert.deepEqual((await personalData.export(context, leaver.id)).sections, {addedPlaces: [], ownedPlaces: []});
+    assert.deepEqual(await sectionsOf(personalData, context, leaver.id), {addedPlaces: [], ownedPlaces: []});
     assert.equal((await diner.call('getRestaurant', {id: added.id})).status, 'live');
     const {claimed, tier} = await diner.call('getRestaurant', {id: owned.id});
     assert.deepEqual([claimed, tier], [false, 'none']);

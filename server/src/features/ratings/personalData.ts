@@ -1,3 +1,4 @@
+import {eachRow} from '../../platform/database/batches';
 import type {PersonalData} from '../../platform/feature';
 import {changeRatings} from './ratingQueries';
 
@@ -10,12 +11,11 @@ export const personalData: PersonalData = {
     tables: ['ratings'],
 
     async export({db}, userId) {
-        const ratings = await db('ratings as r')
+        const ratings = db('ratings as r')
             .join('restaurants as place', 'place.id', 'r.restaurantId')
             .where({userId})
-            .select('restaurantId', 'place.name as placeName', 'stars', 'text', 'hidden', 'r.createdAt', 'r.updatedAt')
-            .orderBy('r.createdAt');
-        return {sections: {ratings}};
+            .select('restaurantId', 'place.name as placeName', 'stars', 'text', 'hidden', 'r.createdAt', 'r.updatedAt');
+        return {sections: {ratings: eachRow(ratings, ['r.createdAt', 'r.id'])}};
     },
 
     hide: deleteAll,

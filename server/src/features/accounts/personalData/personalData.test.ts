@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {ACCOUNT_PAGES, DELETION_DAYS} from '@sevenish/contract';
+import {ACCOUNT_PAGES, AMENITIES, DELETION_DAYS} from '@sevenish/contract';
 import {difference} from 'es-toolkit';
 import {FormBrowser} from '../../../../../dev/signIn/FormBrowser';
 import {latestCode} from '../../../../../dev/signIn/walkSignIn';
@@ -14,6 +14,8 @@ import {signInByEmail} from '../../../../test/signIn';
 import {tracesOf} from '../../../../test/traces';
 import {unzip} from '../../../../test/unzip';
 import {setSuspended} from '../profile/suspensionService';
+
+const ADDED_DETAILS = {hours: [{weekday: 2, opens: '17:00', closes: '23:30'}], amenities: [AMENITIES[0]]};
 
 let server;
 before(async () => (server = await startTestServer()));
@@ -47,6 +49,7 @@ async function addRegular() {
         address: '1 Main Street',
         cuisines: ['french'],
         priceLevel: 2,
+        ...ADDED_DETAILS,
     });
     const photo = await me.call('uploadPhoto', {restaurantId: place.id, photo: await cameraPhoto()});
     await me.call('uploadProfilePhoto', {photo: await cameraPhoto()});
@@ -93,6 +96,26 @@ test('a person takes their data and leaves', async t => {
         const listed = JSON.parse(json).photos.map(({file}) => file);
         assert.deepEqual([Object.keys(photos), listed.length], [listed, 2]);
         await Promise.all(Object.values(photos).map(assertBare));
+    });
+
+    await t.test('it names each place, and has the hours and amenities of one that they added', async () => {
+        const questions = ['Food', 'Service', 'Noise'].map(prompt => ({prompt, choices: ['Good', 'Poor']}));
+        const survey = {questions: JSON.stringify(questions), createdAt: server.clock.now()};
+        const surveys = [place.id, keptPlaceIds[0]].map(restaurantId => ({...survey, restaurantId}));
+        const [{id: surveyId, createdAt}] = await server.db('surveys').insert(surveys, '*');
+        await server.db('surveyResponses').insert({surveyId, userId: me.user.id, answers: '[1, 0, 0]', createdAt});
+
+        const data = JSON.parse((await unzip(await me.send('exportAccount')))['data.json']);
+        const [{hours, amenities}] = data.addedPlaces;
+        assert.deepEqual({hours, amenities}, ADDED_DETAILS);
+        for (const section of ['claims', 'surveyResponses', 'ownedSurveys', 'ratings', 'savedPlaces']) {
+            assert.deepEqual(
+                data[section].map(({placeName}) => placeName),
+                [place.name],
+                section,
+            );
+        }
+        assert.deepEqual(data.surveyResponses[0].answers[0], {question: 'Food', answer: 'Poor'});
     });
 
     await t.test('an export that loses the media store fails, and never looks complete', async ({mock}) => {

@@ -4,6 +4,7 @@ import {after, it} from 'node:test';
 import {DELETION_DAYS} from '@sevenish/contract';
 import {bodiesFor, connectAs} from '../../../../test/chat';
 import {eventually} from '../../../../test/eventually';
+import {sectionsOf} from '../../../../test/exports';
 import {addPerson, MODERATOR} from '../../../../test/people';
 import {addPlace, changePlace} from '../../../../test/places';
 import {startTestServer} from '../../../../test/server';
@@ -45,7 +46,7 @@ async function framesSoFar({guest, phone}) {
 }
 
 const subjectsFor = ({owner}) => server.inbox.mails.filter(({to}) => to === owner.email).map(({subject}) => subject);
-const exportOf = async person => (await chatData.export(context, person.id)).sections;
+const exportOf = person => sectionsOf(chatData, context, person.id);
 
 it('shows the venue a display name alone, and the guest the venue alone', async () => {
     const {owner, guest, restaurantId, conversationId, phone, reply} = await guestWrites();

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, it} from 'node:test';
 import {addPair, bodiesFor, connectAs} from '../../../../test/chat';
 import {eventually} from '../../../../test/eventually';
+import {sectionsOf} from '../../../../test/exports';
 import {addPerson} from '../../../../test/people';
 import {startTestServer} from '../../../../test/server';
 import {chatData} from '../../chat/personalData';
@@ -35,7 +36,7 @@ async function bensView(cutOff, relent) {
         await ben.call('listMessages', {id}),
         await ben.call('getInvitation', {code}),
         await friendsData.export(server.context, ben.id),
-        await chatData.export(server.context, ben.id),
+        await sectionsOf(chatData, server.context, ben.id),
     ];
 
     await ana.call(cutOff, {userId: ben.id});

@@ -1,0 +1,32 @@
+const INDENT = '  ';
+
+function lineBreak(depth: number): string {
+    return `\n${INDENT.repeat(depth)}`;
+}
+
+function indented(value: unknown, depth: number): string {
+    return JSON.stringify(value ?? null, null, INDENT).replaceAll('\n', lineBreak(depth));
+}
+
+function comesInPieces(section: unknown): section is AsyncIterable<unknown> {
+    return Symbol.asyncIterator in Object(section);
+}
+
+async function* listPieces(items: AsyncIterable<unknown>): AsyncGenerator<string> {
+    let isEmpty = true;
+    for await (const item of items) {
+        yield (isEmpty ? '[' : ',') + lineBreak(2) + indented(item, 2);
+        isEmpty = false;
+    }
+    yield isEmpty ? '[]' : `${lineBreak(1)}]`;
+}
+
+/** An object as indented JSON, in which a field that is an async iterable becomes a list, an item at a time. */
+export async function* jsonPieces(sections: Record<string, unknown>): AsyncGenerator<string> {
+    yield '{';
+    for (const [index, [name, section]] of Object.entries(sections).entries()) {
+        yield `${index > 0 ? ',' : ''}${lineBreak(1)}${JSON.stringify(name)}: `;
+        yield* comesInPieces(section) ? listPieces(section) : [indented(section, 1)];
+    }
+    yield '\n}';
+}
