@@ -1,4 +1,6 @@
 import {formatMealTime, mealEndsAt, PEOPLE_LINK, planLink} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import {eachBatch} from '../../platform/database/batches';
 import type {RawResult} from '../../platform/database/types';
 import type {PersonalData} from '../../platform/feature';
 import {notify} from '../notifications';
@@ -28,6 +30,20 @@ function toExported(plan: PlanRow, userId: string) {
             suggestedByYou: suggestedBy === me?.id,
         })),
     };
+}
+
+async function* eachPlan(db: Knex, viewerId: string): AsyncGenerator<object> {
+    const theirs = db('plans')
+        .whereRaw(`id in (${OWN_PLAN_IDS}) and (organiser_id = :viewerId or not hidden)`, {viewerId})
+        .select('id');
+    for await (const batch of eachBatch<{id: string}>(theirs, ['startsAt', 'id'])) {
+        const values = {ids: batch.map(({id}) => id), viewerId};
+        const {rows} = await db.raw<RawResult<PlanRow>>(
+            `${selectPlans('plan.id = any(:ids)')} order by starts_at`,
+            values,
+        );
+        yield* rows.map(plan => toExported(plan, viewerId));
+    }
 }
 
 /** The notice leaves out the title, which goes with its author. */
@@ -68,13 +84,7 @@ const withdraw: PersonalData['hide'] = async (context, trx, userId) => {
 export const plansData: PersonalData = {
     tables: ['plans', 'plan_voters'],
 
-    async export({db}, userId) {
-        const theirs = `plan.id in (${OWN_PLAN_IDS}) and (organiser_id = :viewerId or not hidden)`;
-        const {rows} = await db.raw<RawResult<PlanRow>>(`${selectPlans(theirs)} order by starts_at`, {
-            viewerId: userId,
-        });
-        return {sections: {plans: rows.map(plan => toExported(plan, userId))}};
-    },
+    export: async ({db}, userId) => ({sections: {plans: eachPlan(db, userId)}}),
 
     hide: withdraw,
     // Again, for an invitation that was on its way as the account was deleted.

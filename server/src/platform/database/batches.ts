@@ -1,30 +1,37 @@
+import {omit} from 'es-toolkit';
 import type {Knex} from 'knex';
 
 export const BATCH_SIZE = 200;
 
 /**
- * Every row of a query, in the order of `columns`, of which the last is unique. It reads a batch only when the one
- * before has been taken, and holds no connection in between.
+ * A query's rows, in the order of `columns`, of which the last is unique. It reads a batch only when the one before
+ * has been taken, and holds no connection in between.
  */
-export async function* eachRow<Row extends object, Item = Row>(
+export async function* eachBatch<Row extends object>(
     query: Knex.QueryBuilder,
     columns: string[],
-    toItem?: (row: Row) => Item,
-): AsyncGenerator<Item> {
+): AsyncGenerator<Row[]> {
     const each = (placeholder: string) => columns.map(() => placeholder).join(', ');
     const batch = query
         .clone()
         .select(query.client.raw(`array[${each('??::text')}] as batch_key`, columns))
         .orderBy(columns)
         .limit(BATCH_SIZE);
-    let after: string[] | undefined;
-    let rows;
+    let rows: {batchKey: string[]}[] = [];
     do {
-        const next = batch.clone();
+        const [next, after] = [batch.clone(), rows.at(-1)?.batchKey];
         rows = await (after ? next.whereRaw(`(${each('??')}) > (${each('?')})`, [...columns, ...after]) : next);
-        for (const {batchKey, ...row} of rows) {
-            after = batchKey;
-            yield toItem ? toItem(row) : row;
-        }
+        yield rows.map(row => omit(row, ['batchKey']) as Row);
     } while (rows.length === BATCH_SIZE);
+}
+
+/** The same, a row at a time. */
+export async function* eachRow<Row extends object, Item = Row>(
+    query: Knex.QueryBuilder,
+    columns: string[],
+    toItem = (row: Row) => row as object as Item,
+): AsyncGenerator<Item> {
+    for await (const rows of eachBatch<Row>(query, columns)) {
+        yield* rows.map(row => toItem(row));
+    }
 }
