@@ -4,6 +4,7 @@ import {pick} from 'es-toolkit';
 import {untilWaiting} from '../../../test/database';
 import {importWorkshop, osmNode, overpass} from '../../../test/imports';
 import {addPerson, MODERATOR} from '../../../test/people';
+import {changePlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
 import {cardsByIds} from '../places/cards/cardQueries';
 import {editAnyPlace} from '../places/editing/moderatorService';
@@ -52,4 +53,12 @@ test('an edit of a place that an import holds is refused at once, and works afte
     await duringImport('Alba Tre', {}, () => assert.rejects(edit(), {message: /An import is updating this place/}));
     await edit();
     assert.deepEqual(await db('restaurants').first('name', 'priceLevel'), {name: 'Alba Tre', priceLevel: 2});
+});
+
+test('a diner starts a conversation with a place that an import holds', async () => {
+    const [owner, diner] = [await addPerson(server), await addPerson(server)];
+    await changePlace(server, id, {ownerUserId: owner.id, tier: 'premium'});
+    await duringImport('Alba Quattro', {}, async () => {
+        assert.equal((await diner.call('startConversation', {restaurantId: id})).state, 'open');
+    });
 });

@@ -17,13 +17,14 @@ import {readPage, type PageOrder} from '../../../platform/database/paging';
 import {runPrepared} from '../../../platform/database/preparedReads';
 import type {Query} from '../../../platform/database/types';
 import {defineLimit} from '../../../platform/rateLimit';
-import {areFriends, blockExists, toParty, type PartyRow} from '../../friends';
-import {placeNotFound} from '../../places';
+import {areFriends, toParty, type PartyRow} from '../../friends';
+import {lockPlaces, placeNotFound} from '../../places';
 import type {Side} from '../tables';
 import {readHistory, type ReadingSide} from './messageQueries';
 import {
     DELETED_NAME,
     isClosed,
+    PARTY_IS_BLOCKED,
     PLACE_STANDING,
     placeTakesNoMessages,
     sidesWithLastMessage,
@@ -35,9 +36,6 @@ import {addThread, findThread, threadMembers} from './threadQueries';
 type ConversationRow = Side & LastMessageRow & PartyRow & PlaceStanding & {blocked: boolean};
 
 export const LATEST_FIRST: PageOrder = {direction: 'desc', columns: {'own.lastMessageAt': instant(), 'own.id': id()}};
-
-const PARTY_IS_BLOCKED = `(${blockExists('own.user_id', 'own.other_id')}
-    or ${blockExists('own.user_id', 'own.restaurant_id', 'venue')})`;
 
 const limitStarts = defineLimit({
     name: 'start conversation',
@@ -125,7 +123,6 @@ async function threadWithPerson(context: Context, actor: Actor, userId: string):
 async function requireTakingMessages(db: Knex, placeId: string): Promise<void> {
     const place = await db('restaurants as place')
         .where({id: placeId, status: 'live'})
-        .forShare()
         .first<PlaceStanding | undefined>(db.raw(PLACE_STANDING));
     if (!place || !takesMessages(place)) {
         throw place ? placeTakesNoMessages() : placeNotFound();
@@ -142,7 +139,8 @@ async function threadWithPlace(context: Context, actor: Actor, restaurantId: str
     }
     await limitStarts(context, actor.id);
     return db.transaction(async trx => {
-        // Here it holds the place, or the removal of its owner could miss this thread.
+        // Again under the lock, or the removal of its owner could miss this thread.
+        await lockPlaces(trx, [restaurantId]);
         await requireTakingMessages(trx, restaurantId);
         return addThread(trx, members);
     });

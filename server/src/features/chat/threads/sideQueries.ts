@@ -1,5 +1,6 @@
 import {PLACE_TAKES_NO_MESSAGES, Refusal, takesMessages, type PlaceStanding} from '@sevenish/contract';
 import type {Knex} from 'knex';
+import {blockExists} from '../../friends';
 import type {Side} from '../tables';
 
 export const DELETED_NAME = 'Deleted account';
@@ -8,6 +9,10 @@ export const DELETED_NAME = 'Deleted account';
 export const PLACE_STANDING = `place.tier, place.status as place_status,
     place.owner_user_id is not null and (select status = 'active' from users where id = place.owner_user_id)
         as owner_is_active`;
+
+/** Whether the side `own` has blocked the person or place at the other end. */
+export const PARTY_IS_BLOCKED = `(${blockExists('own.user_id', 'own.other_id')}
+    or ${blockExists('own.user_id', 'own.restaurant_id', 'venue')})`;
 
 export type ThreadStanding = PlaceStanding & Pick<Side, 'restaurantId' | 'leftSide'>;
 
