@@ -46,6 +46,8 @@ export async function saveSurvey(
     }
     await context.db.transaction(async trx => {
         await lockPlaces(trx, [restaurantId]);
+        // Again under the lock, or the next owner could inherit this survey.
+        await requireOwner(trx, owner, restaurantId);
         const before = (await currentSurvey(trx, restaurantId))?.questions;
         check?.(before);
         if (isEqual(before, questions)) {
