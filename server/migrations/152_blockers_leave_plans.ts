@@ -1,16 +1,16 @@
 import type {Knex} from 'knex';
 
-/** People leave the plans of those whom they have blocked. A plan that waited for them alone is then closed. */
+/** People leave the open plans of those whom they have blocked. A plan that waited for them alone is then closed. */
 export async function up(db: Knex): Promise<void> {
     await db.raw(`
         with leavers as (
             delete from plan_voters using plans, blocks
-            where plans.id = plan_id and blocker_id = user_id and blocked_id = organiser_id
+            where plans.id = plan_id and state = 'open' and blocker_id = user_id and blocked_id = organiser_id
             returning plan_voters.id, plan_id
         )
         select graphile_worker.add_job('close_plan', json_build_object('planId', plans.id))
         from plans
-        where id in (select plan_id from leavers) and state = 'open' and guest_link_hash is null and not exists (
+        where id in (select plan_id from leavers) and guest_link_hash is null and not exists (
             select from plan_voters as voter
             join plan_places as place using (plan_id)
             join restaurants on restaurants.id = place.restaurant_id and status = 'live'

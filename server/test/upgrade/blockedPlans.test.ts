@@ -18,7 +18,21 @@ async function upgradeWithBlock(blocker, blocked) {
     return [state, members.map(({id}) => id)];
 }
 
-test('an old block takes the blocker out of the other’s plans, and closes one that waited for them alone', async () => {
+test('an old block leaves a decided plan’s members and votes as they were', async t => {
+    const trx = await server.db.transaction();
+    t.after(() => trx.rollback());
+    const plan = await trx('plans').where({state: 'closed'}).first();
+    const voters = () => trx('planVoters').where({planId: plan.id}).orderBy('position');
+    const stored = () => Promise.all([voters(), trx('planVotes').where({planId: plan.id}).count()]);
+    const before = await stored();
+    const {userId} = await voters().whereNot({userId: plan.organiserId}).first();
+    await trx('blocks').insert({blockerId: userId, blockedId: plan.organiserId, createdAt: server.clock.now()});
+    await up(trx);
+
+    assert.deepEqual(await stored(), before);
+});
+
+test('an old block takes the blocker out of the other’s open plans, and closes one that waited for them alone', async () => {
     const id = plans.open;
     await server.db('planVotes').where({planId: id}).delete();
     await ana.call('revokeGuestLink', {id});
@@ -27,7 +41,7 @@ test('an old block takes the blocker out of the other’s plans, and closes one 
     }
 
     assert.deepEqual(await upgradeWithBlock(cleo, ana), ['open', [ana.id, ben.id]]);
-    assert.deepEqual((await cleo.call('listPlans')).items, []);
+    await assert.rejects(cleo.call('getPlan', {id}), /UNKNOWN_PLAN/);
     assert.deepEqual(await upgradeWithBlock(ben, ana), ['decided', [ana.id]]);
     assert.deepEqual(
         (await ben.call('listPlans')).items.map(({title, voterCount}) => [title, voterCount]),

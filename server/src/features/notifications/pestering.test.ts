@@ -68,6 +68,16 @@ describe('a block', () => {
         );
     });
 
+    it('leaves a plan that is over as it was', async () => {
+        const {ana, ben, vote, read} = await addPlan(server);
+        await vote(ben, 'yes', 'fine', 'no');
+        await server.advance({hours: 5});
+        const before = await read();
+        await ben.call('blockPerson', {userId: ana.id});
+
+        assert.deepEqual(await read(), before);
+    });
+
     it('also takes them out of a plan that is being made at that moment', async () => {
         const {ana, ben, places} = await addPlan(server);
         const gate = await server.db.transaction();

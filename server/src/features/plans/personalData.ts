@@ -1,12 +1,12 @@
-import {formatMealTime, mealEndsAt, PEOPLE_LINK, planLink} from '@sevenish/contract';
+import {formatMealTime, PEOPLE_LINK, planLink} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import {eachBatch} from '../../platform/database/batches';
 import type {RawResult} from '../../platform/database/types';
 import type {PersonalData} from '../../platform/feature';
 import {notify} from '../notifications';
+import {changeComingPlans, removeMember} from './leavingService';
 import type {LockedPlan} from './notices';
 import {memberOf, placeIn, selectPlans, userIdsOf, type PlanRow} from './planQueries';
-import {concludeChange, lockCurrentPlan} from './voting/closingService';
 
 // An organiser who has left a cancelled plan still wrote its title.
 const OWN_PLAN_IDS = `
@@ -62,20 +62,10 @@ async function callOff({context, trx, plan}: LockedPlan): Promise<void> {
 }
 
 const withdraw: PersonalData['hide'] = async (context, trx, userId) => {
-    const own: Pick<PlanRow, 'id' | 'startsAt'>[] = await trx('plans')
-        .whereRaw(`id in (${OWN_PLAN_IDS})`, {viewerId: userId})
-        .orderBy('id')
-        .forUpdate()
-        .select('id', 'startsAt');
-    for (const {id} of own.filter(plan => mealEndsAt(plan) > context.clock.now())) {
-        const locked = {context, trx, plan: (await lockCurrentPlan(context, trx, id))!};
-        if (locked.plan.organiserId === userId) {
-            await callOff(locked);
-        } else {
-            await trx('planVoters').where({planId: id, userId}).delete();
-        }
-        await concludeChange(locked);
-    }
+    const own = trx('plans').whereRaw(`id in (${OWN_PLAN_IDS})`, {viewerId: userId});
+    await changeComingPlans(context, trx, own, locked =>
+        locked.plan.organiserId === userId ? callOff(locked) : removeMember(locked, userId),
+    );
     // Nobody needs to hear about the plans that are over.
     await trx('plans').where({organiserId: userId}).delete();
     await trx('planVoters').where({userId}).delete();
