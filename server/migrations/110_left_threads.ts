@@ -41,10 +41,14 @@ const END_FORMER_OWNERS_THREADS = `
     update conversations set ${RECOUNT.join(', ')}
         where id in (select unnest(array[id, earlier_id]) from inherited where went_on);
 
-    -- An owner can lift a block only on a thread that they can see.
+    -- A block that the present owner made stays, on a new thread if its own has ended.
+    insert into conversations (member_a, restaurant_id, guest_blocked_at)
+        select member_a, restaurant_id, guest_blocked_at
+        from inherited join conversations using (id) where not went_on and guest_blocked_at >= since;
     update conversations set guest_blocked_at = null
-        from inherited
-        where conversations.id = inherited.id and (guest_blocked_at < since or left_side = 'b' or b_last_seq = 0)`;
+        from inherited where conversations.id = inherited.id and (guest_blocked_at < since or left_side = 'b');
+    -- The list of blocked guests is ordered by this.
+    update conversations set b_last_at = guest_blocked_at where guest_blocked_at is not null and b_last_at is null`;
 
 export async function up(db: Knex): Promise<void> {
     await db.raw(`

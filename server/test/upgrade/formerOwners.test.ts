@@ -3,13 +3,14 @@ import {readFile} from 'node:fs/promises';
 import {test} from 'node:test';
 import pg from 'pg';
 import {readRecording, recordingPath} from '../../../test/upgrade/recording';
-import {listGuestThreads, readGuestThread} from '../../src/features/chat';
+import {listGuestThreads, readGuestThread, setGuestBlocked} from '../../src/features/chat';
 import {sendMessages} from '../../src/features/chat/sending/sendingService';
 import {listConversations, listMessages, startConversation} from '../../src/features/chat/threads/conversationService';
 import {createTestDatabase} from '../database';
 import {startTestServer} from '../server';
 
 const {threads, people, serverTime} = readRecording('1.0.0', 'keys.json');
+const later = days => `'${serverTime}'::timestamptz + interval '${days} days'`;
 const NIGHT_OWL = `(select restaurant_id from conversations where id = '${threads.anaAndNightOwl}')`;
 
 /** Upgrades the recording after 1.0.0 has made these further changes to it. */
@@ -43,7 +44,6 @@ async function upgradeAfter(t, changes) {
 }
 
 test('an owner who took over under 1.0.0 keeps only what was written since, and none of the blocks', async t => {
-    const later = days => `'${serverTime}'::timestamptz + interval '${days} days'`;
     const {context, threadsWithPlaces, place} = await upgradeAfter(
         t,
         `update claims set decided_at = ${later(1)} where restaurant_id = ${NIGHT_OWL};
@@ -82,4 +82,36 @@ test('a place that lost its owner under 1.0.0 leaves its threads to its guests a
     );
     assert.deepEqual(await threadsWithPlaces(people.ana), [['closed', [1, 2]]]);
     assert.deepEqual(await context.db('conversationSides').where({restaurantId: place.id, side: 'b'}), []);
+});
+
+test('a block that the present owner made on an inherited thread holds, and they can lift it', async t => {
+    const {context, place} = await upgradeAfter(
+        t,
+        `update claims set decided_at = ${later(1)} where restaurant_id = ${NIGHT_OWL};
+        update conversations set guest_blocked_at = ${later(2)}
+            where restaurant_id = ${NIGHT_OWL} and member_a in ('${people.ana.id}', '${people.ben.id}');
+        insert into messages (id, conversation_id, seq, side, sender_id, client_id, body, withheld, sent_at) values
+            (gen_random_uuid(), '${threads.anaAndNightOwl}', 3, 'a', '${people.ana.id}', 'x', 'Hi', true, ${later(3)});
+        update conversations set a_last_seq = 3, a_last_at = ${later(3)} where id = '${threads.anaAndNightOwl}'`,
+    );
+    const [owner, restaurantId] = [{id: place.ownerUserId}, place.id];
+    const inbox = async blocked => (await listGuestThreads(context, owner, {restaurantId, blocked})).items;
+    async function bothWrite(body) {
+        for (const guest of [people.ana, people.ben]) {
+            const {id} = await startConversation(context, guest, {restaurantId});
+            await sendMessages(context, [{conversationId: id, senderId: guest.id, clientId: body, body}]);
+        }
+    }
+
+    await bothWrite('Unwanted');
+    assert.deepEqual(await inbox(false), []);
+
+    for (const {id} of await inbox(true)) {
+        await setGuestBlocked(context, owner, {restaurantId, conversationId: id, blocked: false});
+    }
+    await bothWrite('Sorry');
+    assert.deepEqual(
+        (await inbox(false)).map(({lastBody, unreadCount}) => `${lastBody} ${unreadCount}`),
+        ['Sorry 1', 'Sorry 1'],
+    );
 });

@@ -54,7 +54,9 @@ async function listScreen(
                         <Row
                             href={ownerPath(place, 'inbox', id)}
                             title={guestName}
-                            subtitle={`${answered ? 'You: ' : ''}${lastBody || REMOVED}`}>
+                            subtitle={
+                                lastBody === null ? undefined : `${answered ? 'You: ' : ''}${lastBody || REMOVED}`
+                            }>
                             <Count value={unreadCount} meaning="unread" />
                             <Ago at={lastMessageAt} />
                         </Row>

@@ -25,8 +25,8 @@ type ThreadKey = {restaurantId: string; conversationId: string};
 export interface GuestThread {
     id: string;
     guestName: string;
-    /** Empty when a moderator removed it. */
-    lastBody: string;
+    /** Empty when a moderator removed it, and null when a blocked guest has written only to a former owner. */
+    lastBody: string | null;
     lastMessageAt: string;
     answered: boolean;
     unreadCount: number;
@@ -59,7 +59,7 @@ export async function listGuestThreads(
     await requireInbox(context, owner, restaurantId);
     const threads = sidesWithLastMessage(context.db)
         .where({'own.restaurantId': restaurantId, 'own.side': 'b', 'own.blocksGuest': blocked})
-        .where('own.lastSeq', '>', 0)
+        .whereRaw('(own.last_seq > 0 or own.blocks_guest)')
         .select(context.db.raw('coalesce(users.display_name, ?) as guest_name', [DELETED_NAME]));
     const page = await readPage<Side & LastMessageRow & Omit<GuestThread, 'answered'>>(threads, LATEST_FIRST, paging);
     return {
