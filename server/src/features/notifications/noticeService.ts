@@ -1,23 +1,17 @@
-import type {LiveSubject, Notice} from '@sevenish/contract';
+import type {LiveSubject} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
-import {runHooks} from '../../platform/hooks';
 import {enqueue, type Job} from '../../platform/jobs/queue';
 import {deliver} from '../../platform/realtime/deliveries';
+import {willingToHear} from './audience';
 import type {News} from './news';
 import {queuePushes} from './pushService';
 import {holdRepeats, takeWaiting} from './repeatQueries';
 
-async function willingToHear(context: Context, trx: Knex, userIds: string[], senderIds: string[]): Promise<string[]> {
-    const audience = new Set(userIds);
-    await runHooks(context, 'beforeNotice', trx, senderIds, audience);
-    return [...audience];
-}
-
-async function send(context: Context, trx: Knex, userIds: string[], {title, body, link}: Notice): Promise<void> {
+async function send(context: Context, trx: Knex, userIds: string[], {title, body, link, from}: News): Promise<void> {
     if (userIds.length > 0) {
         const notice = {title, body, link};
-        const pushes = userIds.map(userId => ({userId, notice}));
+        const pushes = userIds.map(userId => ({userId, notice, from}));
         await deliver(trx, [{userIds, frame: {type: 'notice', ...notice}}]);
         await queuePushes(context, trx, pushes);
     }

@@ -3,21 +3,34 @@ import type {Knex} from 'knex';
 import type {Push} from '../../adapters/push';
 import type {Context} from '../../platform/context';
 import type {Job} from '../../platform/jobs/queue';
+import {willingToHear} from './audience';
 
-export const sendPush: Job<{sessionId: string; notice: Notice}> = {
+interface OutgoingPush {
+    userId: string;
+    notice: Notice;
+    /** The people who caused it. */
+    from: string[];
+}
+
+export const sendPush: Job<{sessionId: string; notice: Notice; from?: string[]}> = {
     name: 'send_push',
     lane: 'push',
-    // About half an hour of retries, after which news of a dinner is stale.
+    // About half an hour of retries, after which word of a dinner is stale.
     maxAttempts: 8,
-    async run({db, push}, {sessionId, notice}) {
-        // Read only now, because the phone may have changed hands since the job was queued.
-        const phone: Pick<Push, 'token' | 'platform'> | undefined = await db('pushTokens')
+    async run(context, {sessionId, notice, from = []}) {
+        const {db, push} = context;
+        // Read only now: since the job was queued, the phone may have changed hands, or a sender been blocked.
+        const phone = await db('pushTokens')
             .join('sessions', 'sessions.id', 'sessionId')
             .join('users', 'users.id', 'sessions.userId')
             .where({sessionId, notificationsOn: true})
-            .first('pushTokens.token', 'pushTokens.platform');
-        if (phone && (await push?.send({...phone, ...notice})) === 'gone') {
-            await db('pushTokens').where({token: phone.token}).delete();
+            .first<(Pick<Push, 'token' | 'platform'> & {userId: string}) | undefined>('token', 'platform', 'userId');
+        if (!phone || (await willingToHear(context, db, [phone.userId], from)).length === 0) {
+            return;
+        }
+        const {token, platform} = phone;
+        if ((await push?.send({token, platform, ...notice})) === 'gone') {
+            await db('pushTokens').where({token}).delete();
         }
     },
 };
@@ -27,8 +40,8 @@ export const sendPush: Job<{sessionId: string; notice: Notice}> = {
 const QUEUE_PUSHES = `
     with due as (
         select distinct on (key) concat_ws(' ', 'push', sessions.id, notice ->> 'link') as key,
-            json_build_object('sessionId', sessions.id, 'notice', notice) as payload
-        from json_to_recordset(:pushes) as wanted("userId" uuid, notice json)
+            json_build_object('sessionId', sessions.id, 'notice', notice, 'from', "from") as payload
+        from json_to_recordset(:pushes) as wanted("userId" uuid, notice json, "from" json)
         join users on users.id = wanted."userId" and users.notifications_on
         join sessions on sessions.user_id = users.id
         join push_tokens on push_tokens.session_id = sessions.id
@@ -44,11 +57,7 @@ const QUEUE_PUSHES = `
     ) as batch, graphile_worker.add_jobs(specs)`;
 
 /** Queues a push for each of these people's phones that has no socket open. A waiting one with the same link is replaced. */
-export async function queuePushes(
-    {push, clock}: Context,
-    trx: Knex,
-    pushes: {userId: string; notice: Notice}[],
-): Promise<void> {
+export async function queuePushes({push, clock}: Context, trx: Knex, pushes: OutgoingPush[]): Promise<void> {
     if (!push || pushes.length === 0) {
         return;
     }

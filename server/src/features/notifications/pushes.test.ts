@@ -4,6 +4,7 @@ import {after, beforeEach, it} from 'node:test';
 import {addPair, connectAs} from '../../../test/chat';
 import {eventually} from '../../../test/eventually';
 import {addPerson} from '../../../test/people';
+import {addOpenPlaces, planOf} from '../../../test/plans';
 import {startTestServer} from '../../../test/server';
 import {pretendGorush, SAFE_CONFIG} from '../../../test/standIns/gorush';
 import {serve} from '../../../test/standIns/serve';
@@ -106,6 +107,25 @@ it('makes up for the pushes that a dead server’s socket held back', async () =
     await forgetSockets.run(server.context);
     await server.finishJobs();
     assert.equal(pushed().length, 1);
+});
+
+it('drops a push that was held back or waiting to be retried when its sender was blocked', async () => {
+    const [heldBack, retried] = [await benHasAPhone(), await benHasAPhone()];
+    const expiresAt = new Date(server.clock.now().getTime() + PRESENCE_LIFE.milliseconds);
+    await server.db('sockets').insert({sessionId: heldBack.ben.actor.sessionId, expiresAt});
+    proxy.down = true;
+    for (const {ana, ben, anaWrites} of [heldBack, retried]) {
+        await anaWrites();
+        await ana.call('createPlan', planOf(server, await addOpenPlaces(server, ['Yard', 'Zest']), [ben]));
+        await ben.call('blockPerson', {userId: ana.id});
+    }
+    await server.finishJobs();
+
+    mendRelay();
+    await server.advance({minutes: 30});
+    await forgetSockets.run(server.context);
+    await server.finishJobs();
+    assert.deepEqual([heldBack.pushed().length, retried.pushed().length], [0, 0]);
 });
 
 it('honours the notifications setting', async () => {

@@ -1,14 +1,19 @@
 import {threadLink, type Notice} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
 import type {Context} from '../../../platform/context';
 import {queuePushes} from '../../notifications';
+import {PARTY_IS_BLOCKED} from '../threads/sideQueries';
+
+interface MissedThread {
+    id: string;
+    userId: string;
+    otherId: string | null;
+    senderName: string;
+}
 
 /** The text stays out, because a push passes through Apple or Google. */
-export function messagePush(
-    userId: string,
-    conversationId: string,
-    senderName: string,
-): {userId: string; notice: Notice} {
-    return {userId, notice: {title: senderName, body: 'Sent you a message', link: threadLink(conversationId)}};
+export function messageNotice(conversationId: string, senderName: string): Notice {
+    return {title: senderName, body: 'Sent you a message', link: threadLink(conversationId)};
 }
 
 /** A dead socket looks open for a while, and holds pushes back. This sends those that are still unread. */
@@ -17,7 +22,7 @@ export async function pushWhatWasMissed(context: Context, silences: {userId: str
     if (!push || silences.length === 0) {
         return;
     }
-    const missed: {id: string; userId: string; senderName: string}[] = await db('conversationSides as own')
+    const missed: MissedThread[] = await db('conversationSides as own')
         .joinRaw(
             `join json_to_recordset(?) as silence("userId" uuid, since timestamptz)
             on own.user_id = silence."userId" and own.last_message_at >= silence.since`,
@@ -26,10 +31,16 @@ export async function pushWhatWasMissed(context: Context, silences: {userId: str
         .leftJoin('users', 'users.id', 'own.otherId')
         .leftJoin('restaurants', 'restaurants.id', 'own.restaurantId')
         .where('own.unreadCount', '>', 0)
-        .select('own.id', 'own.userId', db.raw('coalesce(users.display_name, restaurants.name) as sender_name'));
+        .whereRaw(`not ${PARTY_IS_BLOCKED}`)
+        .select('own.id', 'own.userId', 'own.otherId')
+        .select(db.raw('coalesce(users.display_name, restaurants.name) as sender_name'));
     await queuePushes(
         context,
         db,
-        missed.map(({id, userId, senderName}) => messagePush(userId, id, senderName)),
+        missed.map(({id, userId, otherId, senderName}) => ({
+            userId,
+            notice: messageNotice(id, senderName),
+            from: compact([otherId]),
+        })),
     );
 }

@@ -10,7 +10,7 @@ import {remindOwnerLater} from '../inbox/ownerReminder';
 import type {MessageRow} from '../tables';
 import {placeCardsFor, toMessage} from '../threads/messageQueries';
 import {isClosed, placeTakesNoMessages, threadEnded, threadNotFound} from '../threads/sideQueries';
-import {messagePush} from './messagePushes';
+import {messageNotice} from './messagePushes';
 import {
     inBatchTransaction,
     insertMessages,
@@ -67,9 +67,10 @@ async function spread(context: Context, trx: Knex.Transaction, accepted: Accepte
     await queuePushes(
         context,
         trx,
-        accepted.flatMap(({facts, row, recipientId}) =>
-            recipientId ? messagePush(recipientId, row.conversationId, facts.senderName) : [],
-        ),
+        accepted.flatMap(({draft, facts, recipientId: userId}) => {
+            const notice = messageNotice(draft.conversationId, facts.senderName);
+            return userId ? {userId, notice, from: draft.asPlace ? [] : [draft.senderId]} : [];
+        }),
     );
     const firstUnread = accepted.filter(
         ({facts, row}) => facts.restaurantId && row.side === 'a' && !row.withheld && facts.bUnread === 0,
