@@ -23,6 +23,18 @@ test('in January, “Dec 31” ends a post or a sponsored card this year', async
     assert.equal((await rowOf('sponsoredCards', card)).endDate, '2027-12-31');
 });
 
+test('a sponsored card whose last day has passed isn’t confirmed as if it would show', async () => {
+    const card = await addSponsoredCard(server, place, {startDate: '2026-12-01'});
+    for (const [endDate, told] of [
+        ['Jan 6', /diners won’t see it/],
+        ['Jan 7', /Edited a sponsored card/],
+    ]) {
+        await moderator.open(`/console/sponsored/${card.id}`);
+        await submit(moderator, 'Save card', {endDate});
+        assert.match(moderator.text, told);
+    }
+});
+
 test('a position that lost its minus sign is refused with the cause, whether or not an area is chosen', async () => {
     const added = await addPlace(server, {status: 'pending'});
     for (const [page, button, target] of [

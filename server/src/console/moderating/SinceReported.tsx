@@ -34,7 +34,7 @@ function noteOn(group: ReportGroup): ReactNode {
             </>
         );
     }
-    if (targetHidden && isReworded(group)) {
+    if (targetHidden && present.state === 'hidden' && isReworded(group)) {
         const list = `${PLACES.href}/${reports[0]!.restaurantId}/${targetType}s?hidden=yes`;
         return (
             <>

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, beforeEach, describe, test} from 'node:test';
 import {addPair, connectAs} from '../../../test/chat';
 import {signInModerator, submit} from '../../../test/console';
+import {untilWaiting} from '../../../test/database';
 import {addPost, addPremiumPlace, addSponsoredCard} from '../../../test/happening';
 import {addPerson, MODERATOR} from '../../../test/people';
 import {cameraPhoto, decidePhotos} from '../../../test/photos';
@@ -81,6 +82,22 @@ describe('a card whose target has changed', () => {
             await assertTold(dana, `Closed the reports on a ${type} that was already hidden`);
             await dana.open('/console/reports/decided');
             assert.deepEqual(buttons(dana), [`Restore ${type}`]);
+        });
+
+        test(`doesn’t offer, or claim, to restore a ${type} that has been published since`, async () => {
+            const {target, write} = await publish();
+            await report(type, target);
+            await write('Holy shit');
+            await decide(dana, 'reports', `Hide ${type}`);
+            await decide(eli, 'held', 'Publish');
+            await dana.open('/console/reports/decided');
+            assert.doesNotMatch(dana.text, /to restore that wording/);
+
+            await write('Buy watches');
+            const {id: item} = await db('reportGroups').where({kind: 'reported'}).first();
+            const csrf = dana.page.querySelector('[name=csrf]').getAttribute('value');
+            await dana.open('/console/reports/decided', {csrf, item, decision: 'restore'});
+            assert.deepEqual([dana.status, await lastLogged()], [409, `Published a ${type}`]);
         });
 
         test(`doesn’t claim to publish the held ${type} of a deleted account`, async () => {
@@ -180,4 +197,14 @@ describe('a card whose target has changed', () => {
         await submit(dana, 'Close');
         await assertTold(dana, 'Closed the reports on a place that was already hidden');
     });
+});
+
+test('of two moderators who delete a sponsored card at once, only one is said to have', async () => {
+    const {id} = await addSponsoredCard(server, await addPlace(server));
+    const gate = await db.transaction();
+    await gate('sponsoredCards').where({id}).forUpdate();
+    const tries = Promise.allSettled([1, 2].map(() => removeSponsoredCard(context, MODERATOR, id)));
+    await untilWaiting(db, 2).finally(() => gate.commit());
+
+    assert.deepEqual((await tries).map(({status}) => status).sort(), ['fulfilled', 'rejected']);
 });

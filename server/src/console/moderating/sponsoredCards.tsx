@@ -91,14 +91,18 @@ export async function editor({context, actor, id: cardId, query}: RequestContext
 export async function save({context, actor, id: cardId, form}: RequestContext): Promise<Outcome> {
     const chosen = parse(sponsoredCardFormSchema.pick(['restaurantId', 'areaId']), form);
     const {timeZone} = await requireArea(context.db, {id: chosen.areaId});
-    const readDay = (typed: string) => readDate(typed, localDay(timeZone, context.clock.now()).date);
+    const today = localDay(timeZone, context.clock.now()).date;
+    const readDay = (typed: string) => readDate(typed, today);
     const [{headline}, startDate, endDate] = readAll(
         () => parse(sponsoredCardFormSchema.pick(['headline']), form),
         () => readField(form, 'startDate', readDay),
         () => readField(form, 'endDate', readDay),
     );
     const card = {...chosen, id: cardId, headline, startDate, endDate};
-    return asLogged(await saveSponsoredCard(context, actor, card, sameVersion(form, fill)), LIST.href);
+    const saved = await saveSponsoredCard(context, actor, card, sameVersion(form, fill));
+    return endDate < today
+        ? {next: LIST.href, confirmation: 'Saved, but diners won’t see it, because its last day has passed.'}
+        : asLogged(saved, LIST.href);
 }
 
 export async function remove({context, actor, id: cardId}: RequestContext): Promise<Outcome> {

@@ -38,6 +38,11 @@ async function requireSponsoredCard(db: Knex, cardId: string): Promise<Sponsored
     return card;
 }
 
+async function lockSponsoredCard(trx: Knex.Transaction, cardId: string): Promise<SponsoredCard> {
+    await trx('sponsoredCards').where({id: cardId}).forUpdate();
+    return requireSponsoredCard(trx, cardId);
+}
+
 /** Those that run longest come first, so past cards come last. */
 export async function listSponsoredCards(
     {db}: Context,
@@ -73,8 +78,8 @@ export function saveSponsoredCard(
 ): Promise<Changed> {
     return moderate(context, actor, async trx => {
         if (input.id) {
-            await trx('sponsoredCards').where({id: input.id}).forUpdate();
-            check?.(await requireSponsoredCard(trx, input.id));
+            const before = await lockSponsoredCard(trx, input.id);
+            check?.(before);
         }
         const form = parse(sponsoredCardFormSchema, input);
         await requireLivePlace(trx, form.restaurantId);
@@ -92,7 +97,7 @@ export function saveSponsoredCard(
 
 export function removeSponsoredCard(context: Context, actor: ConsoleActor, cardId: string): Promise<Changed> {
     return moderate(context, actor, async trx => {
-        const card = await requireSponsoredCard(trx, cardId);
+        const card = await lockSponsoredCard(trx, cardId);
         await trx('sponsoredCards').where({id: cardId}).delete();
         return changed('Deleted a sponsored card', card);
     });

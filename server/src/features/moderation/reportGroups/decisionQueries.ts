@@ -102,8 +102,9 @@ export async function restoreTarget(
     target: Target,
     wasRead: WordingCheck,
 ): Promise<DecidedGroup['already']> {
+    const before = await presentTarget(context, trx, target);
     const present = await setHidden(context, trx, target, false);
-    if (!(await recordRestored(trx, target))) {
+    if (before?.state === 'shown' || !(await recordRestored(trx, target))) {
         throw alreadyDecided();
     }
     const isHeld = present && (await openHold(trx, target).first('id'));
