@@ -8,7 +8,8 @@ const STORED = {
     'Your account': `Your e-mail address, date of birth and settings, and the id that Apple or Google gives you if you
         sign in with them. Other diners see only your name and profile photo. Someone who already knows your address
         can learn that it has an account by sending it a friend request.`,
-    'Your phones': `When each one signed in, and its notification token if it has one. A phone is signed out after
+    'Your phones': `When each one signed in, and its notification token if it has one. A notification may wait
+        on our server for up to a day. A phone is signed out after
         ${SESSION_IDLE_DAYS} days without use.`,
     'Ratings and photos': `Shown to others with your name. Camera data, including where a photo was taken, is removed
         before it leaves your phone. Until a photo is approved, only you and the moderators see it. Afterwards anyone
@@ -16,7 +17,8 @@ const STORED = {
     'Friends, blocks and saved places': `Kept for your own lists, with your invite link and how often it was used.
         Nobody is told that you blocked them.`,
     Messages: `Stored on our server, and not end-to-end encrypted. Moderators are shown only messages that someone
-        reported. A restaurant that you write to sees your name.`,
+        reported. A restaurant that you write to sees your name. If it gets a new owner, they see nothing that you
+        wrote before.`,
     Plans: `The title, places, time, members and votes. Members see who is in the plan, who has voted and the counts.
         Anyone with its guest link sees the counts and the organiser’s first name. A guest gives a first name and votes,
         and both are erased a day after the meal.`,
@@ -86,8 +88,9 @@ export function Privacy({operator}: {operator: Operator}): ReactElement {
                 In Settings, Export my data gives you one file with your data and photos. You can delete your account
                 there or <a href={ACCOUNT_PAGES.deletion}>on the web</a>. That signs you out everywhere and hides your
                 content at once. Everything is erased within {DELETION_DAYS} days, including the copies in reports.
-                Places that you added stay, without your name. Any backups of the server hold your data until they are
-                replaced.
+                Places that you added stay, without your name, and so do reports that you sent, without your note. Other
+                people keep the messages that they wrote to you, under “Deleted account”. Any backups of the server hold
+                your data until they are replaced.
             </p>
         </LegalPage>
     );
