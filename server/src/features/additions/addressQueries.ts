@@ -1,6 +1,7 @@
 import {boxCenter, type AddressSuggestion, type Box} from '@sevenish/contract';
 import {sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
+import type {Query} from '../../platform/database/types';
 import {spherePoint} from '../places';
 
 const NEAREST_PLACES = 3000;
@@ -16,11 +17,11 @@ const UNIT_OR_POSTCODE = / (#|(apt|suite|ste|unit|floor)\.? ?(#|\d)|(apt|suite|u
 
 type Known = Omit<AddressSuggestion, 'kind'>;
 
-function addressesWith(db: Knex, text: string): Knex.QueryBuilder {
+function addressesWith(db: Knex, text: string): Query<Known> {
     const query = db('restaurants as place')
         .join('areas', 'areas.id', 'place.areaId')
         .whereRaw(`status = 'live' and address is not null`)
-        .select('address as label', 'areas.name as locality', 'lat', 'lng')
+        .select<Known[]>('address as label', 'areas.name as locality', 'lat', 'lng')
         .limit(CANDIDATES);
     for (const word of text
         .replace(/['’]/g, '')
@@ -35,7 +36,7 @@ async function findAddresses(db: Knex, text: string, bbox?: Box): Promise<Known[
     if (!INDEXABLE.test(text)) {
         return [];
     }
-    const nearby: Known[] = bbox
+    const nearby = bbox
         ? await addressesWith(db, text)
               .joinRaw(
                   'join (select id, point <-> ?::cube as distance from search_rows order by 2 limit ?) near on near.id = place.id',

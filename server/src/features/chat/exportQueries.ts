@@ -3,8 +3,8 @@ import type {Knex} from 'knex';
 import {BATCH_SIZE, eachRow} from '../../platform/database/batches';
 import type {RawResult} from '../../platform/database/types';
 import type {PersonalData} from '../../platform/feature';
+import {DELETED_NAME} from '../accounts';
 import {messagesBySide} from './threads/messageQueries';
-import {DELETED_NAME} from './threads/sideQueries';
 
 /** A thread's messages from one number to another. */
 interface Span {

@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit';
 import {deliver} from '../../platform/realtime/deliveries';
 import type {ReportTarget} from '../../platform/reportTarget';
-import type {Side} from './tables';
+import type {MessageRow, Side} from './tables';
 import {messagesBySide, placeCardsFor, toMessage} from './threads/messageQueries';
 
 // What 1.0.0 left of a deleted owner's replies.
@@ -21,7 +21,11 @@ export const messageTarget: ReportTarget = {
     },
 
     async setHidden({clock}, trx, id, removed) {
-        const [row] = await trx('messages').where({id}).whereNot(EMPTIED).update({removed}, '*');
+        const [row] = await trx('messages')
+            .where({id})
+            .whereNot(EMPTIED)
+            .update({removed})
+            .returning<MessageRow[]>('*');
         if (!row) {
             return;
         }

@@ -37,7 +37,7 @@ export async function removeDraft(
     {email}: ConsoleActor,
     page: string,
 ): Promise<KeptForm | undefined> {
-    const [draft] = await draftsOf(context, email).where({page}).delete(['form', 'postedTo']);
+    const [draft] = await draftsOf(context, email).where({page}).delete().returning<KeptForm[]>(['form', 'postedTo']);
     return draft;
 }
 

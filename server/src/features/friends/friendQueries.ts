@@ -1,5 +1,7 @@
 import type {Knex} from 'knex';
 import {advisoryLock} from '../../platform/database/advisoryLock';
+import type {Query} from '../../platform/database/types';
+import type {PersonRow} from '../accounts';
 
 export const DECLINED = {state: 'declined', typedEmail: null, followsDecline: false} as const;
 
@@ -45,7 +47,7 @@ export async function areFriends(db: Knex, oneId: string, otherId: string): Prom
     return (await friendsAmong(db, oneId, [otherId])).length > 0;
 }
 
-export function friendsOf(db: Knex, userId: string): Knex.QueryBuilder {
+export function friendsOf(db: Knex, userId: string): Query<PersonRow & {createdAt: string}> {
     return db('friends')
         .join('users', 'users.id', 'friendId')
         .where({userId, status: 'active'})

@@ -6,7 +6,7 @@ import {toPerson, type PersonRow} from '../accounts';
 import {announceChange} from '../notifications';
 import {friendshipBetween, friendsOf, lockPair} from './friendQueries';
 import {limitChanges} from './limits';
-import {withdrawRequestNews} from './notices';
+import {withdrawRequestNotices} from './notices';
 
 const THREAD_ID = `(
     select id from conversations where member_a = least(user_id, friend_id) and member_b = greatest(user_id, friend_id)
@@ -20,7 +20,7 @@ export async function listFriends(context: Context, actor: Actor, paging: Paging
     );
     return {
         ...page,
-        items: page.items.map(row => ({...toPerson(context, row), conversationId: row.conversationId ?? undefined})),
+        items: page.items.map(row => ({...toPerson(row), conversationId: row.conversationId ?? undefined})),
     };
 }
 
@@ -30,7 +30,7 @@ export async function removeFriend(context: Context, actor: Actor, {userId}: Inp
         await lockPair(trx, actor.id, userId);
         if (await friendshipBetween(trx, actor.id, userId).where({state: 'accepted'}).delete()) {
             await runHooks(context, 'friendshipEnded', trx, actor.id, userId);
-            await withdrawRequestNews(context, trx, actor.id, userId);
+            await withdrawRequestNotices(context, trx, actor.id, userId);
             await announceChange(trx, [actor.id, userId], 'friends');
         }
     });

@@ -37,7 +37,7 @@ async function requireInviter({db}: Context, code: string): Promise<PersonRow> {
     const inviter = await db('invites')
         .join('users', 'users.id', 'inviterId')
         .where({code, status: 'active'})
-        .first('id', 'displayName', 'photoId');
+        .first<PersonRow | undefined>('id', 'displayName', 'photoId');
     if (!inviter) {
         throw new Refusal('NOT_FOUND', 'This invite link no longer works. Ask your friend for a new one.');
     }
@@ -72,7 +72,7 @@ export async function getInvitation(
 ): Promise<Invitation> {
     await limitInviteLookups(context, actor.id);
     const inviter = await requireInviter(context, code);
-    return {inviter: toPerson(context, inviter), relation: await relationTo(context, actor, inviter.id)};
+    return {inviter: toPerson(inviter), relation: await relationTo(context, actor, inviter.id)};
 }
 
 export async function answerInvitation(

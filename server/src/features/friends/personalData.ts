@@ -1,9 +1,8 @@
 import type {PersonalData} from '../../platform/feature';
-import type {PersonRow} from '../accounts';
 import {announceChange} from '../notifications';
 import {blocksOf} from './blocks/blockQueries';
 import {friendsOf} from './friendQueries';
-import {withdrawRequestNews} from './notices';
+import {withdrawRequestNotices} from './notices';
 import {pendingRequestsOf, toFriendRequest} from './requestService';
 
 export const friendsData: PersonalData = {
@@ -12,8 +11,8 @@ export const friendsData: PersonalData = {
     // Only what the person's own lists show: a declined or missing row would hint at who blocked them.
     async export(context, userId) {
         const {db} = context;
-        const friends: (PersonRow & {createdAt: string})[] = await friendsOf(db, userId);
-        const requests = (await pendingRequestsOf(db, userId)).map(row => toFriendRequest(context, row));
+        const friends = await friendsOf(db, userId);
+        const requests = (await pendingRequestsOf(db, userId)).map(toFriendRequest);
         const blocks = await blocksOf(db, userId);
         return {
             sections: {
@@ -40,6 +39,6 @@ export const friendsData: PersonalData = {
             .filter(({state}) => state !== 'declined')
             .map(({requesterId, addresseeId}) => (requesterId === userId ? addresseeId : requesterId));
         await announceChange(trx, others, 'friends');
-        await withdrawRequestNews(context, trx, userId, ...others);
+        await withdrawRequestNotices(context, trx, userId, ...others);
     },
 };

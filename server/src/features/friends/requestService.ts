@@ -42,10 +42,10 @@ export function pendingRequestsOf(db: Knex, userId: string): Query<RequestRow> {
         .select('users.id as personId', 'displayName', 'photoId');
 }
 
-export function toFriendRequest(context: Context, row: RequestRow): FriendRequest {
+export function toFriendRequest(row: RequestRow): FriendRequest {
     const direction = row.personId === row.requesterId ? 'incoming' : 'outgoing';
     const email = direction === 'outgoing' ? row.typedEmail : null;
-    const person = email ? null : toPerson(context, {...row, id: row.personId});
+    const person = email ? null : toPerson({...row, id: row.personId});
     return {id: row.id, direction, person, email, createdAt: row.createdAt};
 }
 
@@ -55,7 +55,7 @@ export async function listFriendRequests(context: Context, actor: Actor, paging:
         {direction: 'desc', columns: {'friendships.createdAt': instant(), 'friendships.id': id()}},
         paging,
     );
-    return {...page, items: page.items.map(row => toFriendRequest(context, row))};
+    return {...page, items: page.items.map(toFriendRequest)};
 }
 
 async function accept(context: Context, trx: Knex, actor: Actor, request: FriendshipRow): Promise<SentRequest> {

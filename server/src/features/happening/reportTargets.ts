@@ -22,7 +22,7 @@ export const postReports: ReportTarget = {
 
     async setHidden(_context, trx, id, hidden) {
         const post = () => trx('posts').where({id});
-        await lockPlaces(trx, await post().pluck('restaurant_id'));
+        await lockPlaces(trx, await post().pluck<string[]>('restaurant_id'));
         await post().update({state: hidden ? 'hidden' : 'live'});
         await refreshPostEntries(trx, [id]);
     },

@@ -7,7 +7,7 @@ import {handlers} from './routes';
 
 export {announceChange, notify} from './noticeService';
 export {queuePushes} from './pushService';
-export {withdrawNews} from './repeatQueries';
+export {withdrawNotices} from './repeatQueries';
 
 export const notifications: Feature = {
     handlers,

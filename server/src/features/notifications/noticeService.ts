@@ -4,11 +4,16 @@ import type {Context} from '../../platform/context';
 import {enqueue, type Job} from '../../platform/jobs/queue';
 import {deliver} from '../../platform/realtime/deliveries';
 import {willingToHear} from './audience';
-import type {News} from './news';
+import type {OutgoingNotice} from './outgoingNotice';
 import {queuePushes} from './pushService';
 import {holdRepeats, takeWaiting} from './repeatQueries';
 
-async function send(context: Context, trx: Knex, userIds: string[], {title, body, link, from}: News): Promise<void> {
+async function send(
+    context: Context,
+    trx: Knex,
+    userIds: string[],
+    {title, body, link, from}: OutgoingNotice,
+): Promise<void> {
     if (userIds.length > 0) {
         const notice = {title, body, link};
         const pushes = userIds.map(userId => ({userId, notice, from}));
@@ -21,27 +26,27 @@ export const sendHeldNotice: Job<{userId: string; topic: string}> = {
     name: 'send_held_notice',
     run: (context, {userId, topic}) =>
         context.db.transaction(async trx => {
-            const news = await takeWaiting(context, trx, topic);
-            if (news) {
-                await send(context, trx, await willingToHear(context, trx, [userId], news.from), news);
+            const notice = await takeWaiting(context, trx, topic);
+            if (notice) {
+                await send(context, trx, await willingToHear(context, trx, [userId], notice.from), notice);
             }
         }),
 };
 
 /**
- * When `trx` commits: a banner on each phone that has the app open, and a push to each that hasn't. News from people
- * skips whoever blocked one of them, and its repeats are merged into the latest.
+ * When `trx` commits: a banner on each phone that has the app open, and a push to each that hasn't. A notice from
+ * people skips whoever blocked one of them, and its repeats are merged into the latest.
  */
-export async function notify(context: Context, trx: Knex, userIds: string[], news: News): Promise<void> {
-    if (news.from.length === 0) {
-        return send(context, trx, userIds, news);
+export async function notify(context: Context, trx: Knex, userIds: string[], notice: OutgoingNotice): Promise<void> {
+    if (notice.from.length === 0) {
+        return send(context, trx, userIds, notice);
     }
-    const audience = await willingToHear(context, trx, userIds, news.from);
+    const audience = await willingToHear(context, trx, userIds, notice.from);
     if (audience.length === 0) {
         return;
     }
-    const {dueIds, held} = await holdRepeats(context, trx, audience, news);
-    await send(context, trx, dueIds, news);
+    const {dueIds, held} = await holdRepeats(context, trx, audience, notice);
+    await send(context, trx, dueIds, notice);
     for (const {userId, topic, until} of held) {
         await enqueue(context, trx, sendHeldNotice, {userId, topic}, {runAt: until, key: `notice ${topic}`});
     }

@@ -4,7 +4,7 @@ import type {Context} from '../../platform/context';
 import {keyedHash} from '../../platform/crypto/secrets';
 import type {Job} from '../../platform/jobs/queue';
 import {fromNow} from '../../platform/time/fromNow';
-import type {News} from './news';
+import type {OutgoingNotice} from './outgoingNotice';
 import type {NoticeRun} from './tables';
 
 /** The least time since the notice before, by how many of a run have been sent. The last one goes on applying. */
@@ -14,8 +14,8 @@ const LONGEST_PRESSING_GAP_SECONDS = 30;
 const topicOf = (context: Context, userId: string, subject: string) =>
     keyedHash(context, 'notice run', `${userId} ${subject}`);
 
-/** Undefined when the news may go now. */
-function waitsUntil({sent, lastSentAt}: NoticeRun, {pressing}: News, now: Date): Date | undefined {
+/** Undefined when the notice may go now. */
+function waitsUntil({sent, lastSentAt}: NoticeRun, {pressing}: OutgoingNotice, now: Date): Date | undefined {
     const usualGap = GAP_SECONDS[Math.min(sent, GAP_SECONDS.length - 1)]!;
     const gap = pressing ? Math.min(usualGap, LONGEST_PRESSING_GAP_SECONDS) : usualGap;
     const until = new Date(Date.parse(lastSentAt) + 1000 * gap);
@@ -24,7 +24,7 @@ function waitsUntil({sent, lastSentAt}: NoticeRun, {pressing}: News, now: Date):
 }
 
 /** Drops what each person has yet to be told about a subject, because it is no longer true. */
-export async function withdrawNews(
+export async function withdrawNotices(
     context: Context,
     trx: Knex,
     outdated: {userId: string; subject: string}[],
@@ -33,9 +33,9 @@ export async function withdrawNews(
     await trx('noticeRuns').whereIn('topic', topics).whereNotNull('waiting').update({waiting: null});
 }
 
-/** Counts the news as sent to those who may have it now, and leaves it waiting for the others. */
-export async function holdRepeats(context: Context, trx: Knex, userIds: string[], news: News) {
-    const {subject = news.link, kind = ''} = news;
+/** Counts the notice as sent to those who may have it now, and leaves it waiting for the others. */
+export async function holdRepeats(context: Context, trx: Knex, userIds: string[], notice: OutgoingNotice) {
+    const {subject = notice.link, kind = ''} = notice;
     const now = context.clock.now();
     const listeners = userIds.map(userId => ({userId, topic: topicOf(context, userId, subject)}));
     const topics = listeners.map(({topic}) => topic);
@@ -43,10 +43,10 @@ export async function holdRepeats(context: Context, trx: Knex, userIds: string[]
     const [runs, otherKinds] = partition(stored, run => run.kind === kind);
     const turns = listeners.map(listener => {
         const run = runs.find(({topic}) => topic === listener.topic);
-        return {...listener, run, until: run && waitsUntil(run, news, now)};
+        return {...listener, run, until: run && waitsUntil(run, notice, now)};
     });
     const changed = turns.map(({topic, run, until}) =>
-        until ? {...run, waiting: news} : {topic, kind, sent: (run?.sent ?? 0) + 1, lastSentAt: now, waiting: null},
+        until ? {...run, waiting: notice} : {topic, kind, sent: (run?.sent ?? 0) + 1, lastSentAt: now, waiting: null},
     );
     const overtaken = otherKinds.filter(run => run.waiting).map(run => ({...run, waiting: null}));
     await trx('noticeRuns')
@@ -59,8 +59,12 @@ export async function holdRepeats(context: Context, trx: Knex, userIds: string[]
     };
 }
 
-/** Gives the news that is waiting, if any still is, and counts it as sent. */
-export async function takeWaiting({clock}: Context, trx: Knex.Transaction, topic: string): Promise<News | undefined> {
+/** Gives the notice that is waiting, if any still is, and counts it as sent. */
+export async function takeWaiting(
+    {clock}: Context,
+    trx: Knex.Transaction,
+    topic: string,
+): Promise<OutgoingNotice | undefined> {
     const waiting = () => trx('noticeRuns').where({topic}).whereNotNull('waiting');
     const run: NoticeRun | undefined = await waiting().forUpdate().first();
     if (run) {

@@ -1,6 +1,6 @@
 import type {Push} from '../../adapters/push';
 import type {Table} from '../../platform/database/types';
-import type {News} from './news';
+import type {OutgoingNotice} from './outgoingNotice';
 
 interface PushTokenRow {
     token: string;
@@ -16,7 +16,7 @@ export interface NoticeRun {
     sent: number;
     lastSentAt: string;
     /** The latest repeat, until its turn comes. Of a topic's runs, at most one has any. */
-    waiting: News | null;
+    waiting: OutgoingNotice | null;
 }
 
 declare module 'knex/types/tables' {

@@ -1,6 +1,7 @@
 import {id, PHOTO_SIZES, photoPath, Refusal} from '@sevenish/contract';
 import {Router, type Request} from 'express';
 import type {Context} from '../../platform/context';
+import type {RawResult} from '../../platform/database/types';
 import {authenticate} from '../accounts';
 import {mediaKey} from './files';
 
@@ -19,7 +20,7 @@ async function findForViewer(
     if (!photoId.isValidSync(request.params.id)) {
         return undefined;
     }
-    const {rows} = await context.db.raw(
+    const {rows} = await context.db.raw<RawResult<{key: string; uploaderId: string | null; isPublic: boolean}>>(
         `select key, uploader_id, state = 'approved'
             and (restaurant_id is not null or exists (select from users where photo_id = photos.id)) as is_public
          from photos where id = ?`,

@@ -5,7 +5,7 @@ import {blockExists} from '../friends';
 import {requireLivePlace} from '../places';
 import {namedPhotos, toPhoto, type NamedPhotoRow} from './photoQueries';
 
-/** The viewer's own pending photos, then the restaurant's, then the newest from diners. */
+/** The viewer's own pending photos, then the place's, then the newest from diners. */
 export async function listPlacePhotos(
     context: Context,
     actor: Actor,

@@ -34,7 +34,7 @@ export function toPhoto(context: Context, row: NamedPhotoRow): Photo {
         place: restaurantId ? {id: restaurantId, name: row.placeName} : null,
         uploader:
             uploaderId && source === 'community'
-                ? toPerson(context, {id: uploaderId, displayName: row.uploaderName, photoId: row.uploaderPhotoId})
+                ? toPerson({id: uploaderId, displayName: row.uploaderName, photoId: row.uploaderPhotoId})
                 : null,
         source,
         state,

@@ -1,5 +1,6 @@
 import type {ReportTarget} from '../../platform/reportTarget';
 import {lockPlacesOf, refreshAppearances} from './appearanceQueries';
+import type {PhotoRow} from './tables';
 
 const STATES = {approved: 'shown', pending: 'waiting', rejected: 'hidden'} as const;
 const TAKEN_DOWN = {state: 'rejected', rejectionReason: 'reported'} as const;
@@ -20,9 +21,9 @@ export const photoReports: ReportTarget = {
         await lockPlacesOf(trx, photo);
         // One whose review was undone has lost its time of approval.
         const approvedAt = trx.raw('coalesce(approved_at, ?)', [context.clock.now()]);
-        const changed = hidden
-            ? await photo.whereNot({state: 'rejected'}).update({...TAKEN_DOWN, reviewId: null}, '*')
-            : await photo.where(TAKEN_DOWN).update({state: 'approved', rejectionReason: null, approvedAt}, '*');
-        await refreshAppearances(context, trx, changed);
+        const change = hidden
+            ? photo.whereNot({state: 'rejected'}).update({...TAKEN_DOWN, reviewId: null})
+            : photo.where(TAKEN_DOWN).update({state: 'approved', rejectionReason: null, approvedAt});
+        await refreshAppearances(context, trx, await change.returning<PhotoRow[]>('*'));
     },
 };

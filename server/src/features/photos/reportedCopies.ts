@@ -23,7 +23,10 @@ export const removeUnusedCopies: Job<{photoIds: string[]}> = {
     lane: 'media',
     async run(context, {photoIds}) {
         const keys = photoIds.map(copyKey);
-        const used = await context.db('reports').whereRaw('copy_photo_key = any(?)', [keys]).pluck('copy_photo_key');
+        const used = await context
+            .db('reports')
+            .whereRaw('copy_photo_key = any(?)', [keys])
+            .pluck<string[]>('copy_photo_key');
         await removeMedia.run(context, {keys: difference(keys, used)});
     },
 };

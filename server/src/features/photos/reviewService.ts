@@ -108,7 +108,8 @@ export function undoPhotoReview(
         await lockPlacesOf(trx, trx('photos').where({reviewId}));
         const photos = await trx('photos')
             .where({reviewId})
-            .update({state: 'pending', rejectionReason: null, approvedAt: null, reviewId: null}, '*');
+            .update({state: 'pending', rejectionReason: null, approvedAt: null, reviewId: null})
+            .returning<PhotoRow[]>('*');
         await refreshAppearances(context, trx, photos);
         const action = `Put ${countOf(photos.length, 'photo')} back in the queue`;
         return {photoIds: photos.map(photo => photo.id), log: photos.length > 0 ? {action} : null};

@@ -2,7 +2,7 @@ import {formatMealTime, planLink} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
-import {notify, withdrawNews} from '../notifications';
+import {notify, withdrawNotices} from '../notifications';
 import {userIdsOf, type PlanRow, type Voter} from './planQueries';
 
 /** A plan whose row this transaction has locked. */
@@ -14,7 +14,7 @@ export interface LockedPlan {
 
 type Member = Pick<Voter, 'userId'>;
 
-interface PlanNews {
+interface PlanNotice {
     kind: 'invitation' | 'suggestion' | 'result' | 'switch' | 'cancellation';
     body: string;
     /** The member who did it, if not the organiser. A result is the whole plan's, whoever cast the last vote. */
@@ -24,7 +24,7 @@ interface PlanNews {
 /** Each notice is also from the organiser, who wrote the title. */
 export async function tellMembers(
     {context, trx, plan}: LockedPlan,
-    {kind, body, by}: PlanNews,
+    {kind, body, by}: PlanNotice,
     members: Member[] = plan.voters,
 ): Promise<void> {
     if (!plan.hidden) {
@@ -41,5 +41,5 @@ export async function tellMembers(
 
 export function withdrawFromMembers({context, trx, plan}: LockedPlan, members: Member[] = plan.voters): Promise<void> {
     const outdated = userIdsOf(members).map(userId => ({userId, subject: planLink(plan.id)}));
-    return withdrawNews(context, trx, outdated);
+    return withdrawNotices(context, trx, outdated);
 }

@@ -58,7 +58,7 @@ function toBallot(plan: PlanWithCards, viewer: Voter | undefined, now: Date): Ba
 /** The viewer is undefined for someone who holds the guest link and hasn't joined. */
 export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | undefined): Plan {
     const toVoter = (voter: Voter): PlanVoter => ({
-        ...toPerson(context, {...voter, id: voter.userId ?? voter.id}),
+        ...toPerson({...voter, id: voter.userId ?? voter.id}),
         hasVoted: hasVoted(plan, voter),
     });
     const visible = plan.voters.filter(({blocked}) => !blocked);

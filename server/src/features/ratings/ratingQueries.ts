@@ -7,10 +7,10 @@ import {lockPlaces, recountRatings} from '../places';
  */
 export async function changeRatings(
     trx: Knex.Transaction,
-    restaurantIds: string[],
+    placeIds: string[],
     change: () => PromiseLike<unknown>,
 ): Promise<void> {
-    await lockPlaces(trx, restaurantIds);
+    await lockPlaces(trx, placeIds);
     await change();
-    await recountRatings(trx, restaurantIds);
+    await recountRatings(trx, placeIds);
 }

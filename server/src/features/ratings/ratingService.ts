@@ -31,7 +31,7 @@ async function wasTakenDown(
     const decision = await trx('reports')
         .join('reportGroups as g', 'g.id', 'groupId')
         .where({authorId: userId, restaurantId, targetType: 'rating', targetHidden: true})
-        .first('g.id');
+        .first<{id: string} | undefined>('g.id');
     return decision !== undefined;
 }
 
@@ -72,7 +72,10 @@ export async function removeRating(
     await countChange(context, actor.id);
     await context.db.transaction(trx =>
         changeRatings(trx, [restaurantId], async () => {
-            const [removed] = await trx('ratings').where({restaurantId, userId: actor.id}).delete(['id']);
+            const [removed] = await trx('ratings')
+                .where({restaurantId, userId: actor.id})
+                .delete()
+                .returning<{id: string}[]>('id');
             if (removed) {
                 await withdrawHold(trx, {targetType: 'rating', targetId: removed.id});
             }

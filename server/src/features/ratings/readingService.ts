@@ -24,17 +24,17 @@ function signedRatings(db: Knex, restaurantId: string): Query<SignedRow> {
         .select(db.raw(SIGNED_COLUMNS));
 }
 
-function toRating(context: Context, row: SignedRow): Rating {
+function toRating(row: SignedRow): Rating {
     const {stars, text, createdAt, updatedAt} = row;
     const withheld = row.held ? 'held' : 'hidden';
-    const author = toPerson(context, {...row, id: row.userId});
+    const author = toPerson({...row, id: row.userId});
     return {id: row.id, author, stars, text, state: row.hidden ? withheld : 'shown', createdAt, updatedAt};
 }
 
 export async function getRatingSummary(context: Context, actor: Actor, place: {id: string}): Promise<RatingSummary> {
     const {ratingAvg, ratingCount, starCounts} = await requireRatingFigures(context.db, place.id);
     const mine = await signedRatings(context.db, place.id).where({userId: actor.id}).first();
-    return {ratingAvg, ratingCount, starCounts, mine: mine ? toRating(context, mine) : null};
+    return {ratingAvg, ratingCount, starCounts, mine: mine ? toRating(mine) : null};
 }
 
 export async function listRatings(
@@ -52,5 +52,5 @@ export async function listRatings(
     if (page.items.length === 0) {
         await requireLivePlace(context.db, restaurantId);
     }
-    return {...page, items: page.items.map(row => toRating(context, row))};
+    return {...page, items: page.items.map(toRating)};
 }

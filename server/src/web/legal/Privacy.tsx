@@ -9,8 +9,7 @@ const STORED = {
         sign in with them. Other diners see only your name and profile photo. Someone who already knows your address
         can learn that it has an account by sending it a friend request.`,
     'Your phones': `When each one signed in, and its notification token if it has one. A notification may wait
-        on our server for up to a day. A phone is signed out after
-        ${SESSION_IDLE_DAYS} days without use.`,
+        on our server for up to a day. A phone is signed out after ${SESSION_IDLE_DAYS} days without use.`,
     'Ratings and photos': `Shown to others with your name. Camera data, including where a photo was taken, is removed
         before it leaves your phone. Until a photo is approved, only you and the moderators see it. Afterwards anyone
         with its link can.`,

@@ -69,8 +69,11 @@ export function codeRoutes(context: Context, flow: CodeFlow): Router {
         if (!awaited) {
             return response.redirect(303, request.baseUrl);
         }
-        const news = RESEND_OUTCOMES.find(outcome => outcome in request.query);
-        sendPage(response, <CodeForm path={request.baseUrl} {...awaited} error={error} news={news} />);
+        const resendOutcome = RESEND_OUTCOMES.find(outcome => outcome in request.query);
+        sendPage(
+            response,
+            <CodeForm path={request.baseUrl} {...awaited} error={error} resendOutcome={resendOutcome} />,
+        );
     };
 
     const send: Step = async (codeRequest, {request, response}) => {

@@ -51,18 +51,18 @@ export function AddressForm({
     );
 }
 
-type CodeFormProps = FormProps & AwaitedCode & {news?: (typeof RESEND_OUTCOMES)[number]};
+type CodeFormProps = FormProps & AwaitedCode & {resendOutcome?: (typeof RESEND_OUTCOMES)[number]};
 
-export function CodeForm({path, email, spare, error, news}: CodeFormProps): ReactElement {
+export function CodeForm({path, email, spare, error, resendOutcome}: CodeFormProps): ReactElement {
     const minutes = spare?.minutesUntilNext ?? 0;
     return (
         <Page title="Check your e-mail" styles={STYLES}>
-            {news === 'resent' && (
+            {resendOutcome === 'resent' && (
                 <p className="notice good" role="status">
                     A new code is on its way.
                 </p>
             )}
-            {news === 'kept' && minutes > 0 && (
+            {resendOutcome === 'kept' && minutes > 0 && (
                 <p className="notice" role="status">
                     The code that we sent still works, so look in your junk and deleted mail too. We can send another in{' '}
                     {Duration.fromObject({minutes}, {locale: 'en-US'}).toHuman()}.

@@ -10,6 +10,6 @@ export const accountData: PersonalData = {
             db('identities').where({userId}).orderBy('createdAt').select('provider', 'subject', 'createdAt'),
             db('sessions').where({userId}).orderBy('createdAt').select('createdAt'),
         ]);
-        return {sections: {account: toUser(context, user), signInMethods, sessions}};
+        return {sections: {account: toUser(user), signInMethods, sessions}};
     },
 };

@@ -3,6 +3,7 @@ import type {Context} from '../../../platform/context';
 import {advisoryLock} from '../../../platform/database/advisoryLock';
 import {enqueue, type Job} from '../../../platform/jobs/queue';
 import {fromNow} from '../../../platform/time/fromNow';
+import {DELETED_NAME} from '../profile/displayName';
 import {formerHolderOf} from '../sessions/accessTokens';
 import {endSessions} from '../sessions/liveSessions';
 import {revokeProviderTokens} from '../signIn/providerTokens';
@@ -13,7 +14,7 @@ const PURGE_AFTER_DAYS = 14;
 
 const EMPTIED_ACCOUNT = {
     status: 'deleted',
-    displayName: 'Deleted account',
+    displayName: DELETED_NAME,
     email: null,
     birthDate: null,
     photoId: null,

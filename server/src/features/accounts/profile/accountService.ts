@@ -27,7 +27,7 @@ export async function getAccount(context: Context, actor: Actor): Promise<User> 
     if (!user) {
         throw signedOut();
     }
-    return toUser(context, user);
+    return toUser(user);
 }
 
 /** The box always comes from the area's record, so no client can store a position through it. */
@@ -57,13 +57,12 @@ export async function updateAccount(
         if (homeAreaName && !homeAreaConsent && changes.homeAreaConsent === undefined) {
             throw Refusal.ofField('homeAreaName', 'Allow Sevenish to remember your home area first.');
         }
-        const [after = before] = await activeUser(trx, actor).update(
-            {...changes, homeAreaConsent, ...(homeAreaConsent ? homeArea : NO_HOME_AREA)},
-            '*',
-        );
+        const [after = before] = await activeUser(trx, actor)
+            .update({...changes, homeAreaConsent, ...(homeAreaConsent ? homeArea : NO_HOME_AREA)})
+            .returning<UserRow[]>('*');
         if (after.displayName !== before.displayName) {
             await flagDoubtfulName(context, trx, after);
         }
-        return toUser(context, after);
+        return toUser(after);
     });
 }

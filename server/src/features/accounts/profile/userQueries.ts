@@ -3,14 +3,14 @@ import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import type {PersonRow, UserRow} from '../tables';
 
-export function toPerson(_context: Context, {id, displayName, photoId}: PersonRow): Person {
+export function toPerson({id, displayName, photoId}: PersonRow): Person {
     return {id, displayName, photoUrl: photoId && photoPath(photoId, 'thumbnail')};
 }
 
-export function toUser(context: Context, row: UserRow): User {
+export function toUser(row: UserRow): User {
     const {email, birthDate, homeAreaConsent, homeAreaName, homeAreaBbox, notificationsOn, createdAt} = row;
     return {
-        ...toPerson(context, row),
+        ...toPerson(row),
         email,
         birthDate,
         homeAreaConsent,

@@ -21,13 +21,13 @@ const limitRefreshes = defineLimit({
 
 const hashOf = (context: Context, refreshToken: string) => keyedHash(context, 'refresh token', refreshToken);
 
-function holderOf(context: Context, refreshToken: string): Knex.QueryBuilder {
+function holderOf(context: Context, refreshToken: string) {
     return context
         .db('refreshTokens')
         .join('sessions', 'sessions.id', 'sessionId')
         .where({hash: hashOf(context, refreshToken)})
         .where('expiresAt', '>', context.clock.now())
-        .first({id: 'userId'}, 'sessionId');
+        .first<Actor | undefined>({id: 'userId'}, 'sessionId');
 }
 
 async function storeRefreshToken(context: Context, trx: Knex, sessionId: string, refreshToken: string): Promise<void> {
@@ -57,7 +57,7 @@ export async function openSession(
     const sessionId = session!.id;
     await storeRefreshToken(context, trx, sessionId, refreshToken);
     const accessToken = await signAccessToken(context, {id: userId, sessionId});
-    return {accessToken, refreshToken, user: toUser(context, user)};
+    return {accessToken, refreshToken, user: toUser(user)};
 }
 
 /** The session that was opened with this refresh token after that moment, unless it has been refreshed or ended. */
@@ -96,7 +96,7 @@ async function rotate(
 }
 
 export async function refreshSession(context: Context, input: InputOf<'refreshSession'>): Promise<SessionTokens> {
-    const actor: Actor | undefined = await holderOf(context, input.refreshToken);
+    const actor = await holderOf(context, input.refreshToken);
     if (!actor) {
         throw signedOut();
     }

@@ -3,7 +3,7 @@ import {omit} from 'es-toolkit';
 import type {Context} from '../../../platform/context';
 import {readPage} from '../../../platform/database/paging';
 import {defineLimit} from '../../../platform/rateLimit';
-import {requireUser} from '../../accounts';
+import {DELETED_NAME, requireUser} from '../../accounts';
 import {limitChanges} from '../../friends';
 import {requireOwner, requireTier, type Owner} from '../../places';
 import {sendMessages} from '../sending/sendingService';
@@ -11,13 +11,7 @@ import type {Side} from '../tables';
 import {LATEST_FIRST} from '../threads/conversationService';
 import {readHistory} from '../threads/messageQueries';
 import {markRead} from '../threads/readStateService';
-import {
-    DELETED_NAME,
-    requireSide,
-    sidesWithLastMessage,
-    threadEnded,
-    type LastMessageRow,
-} from '../threads/sideQueries';
+import {requireSide, sidesWithLastMessage, threadEnded, type LastMessageRow} from '../threads/sideQueries';
 
 type ThreadKey = {restaurantId: string; conversationId: string};
 

@@ -17,12 +17,12 @@ import {readPage, type PageOrder} from '../../../platform/database/paging';
 import {runPrepared} from '../../../platform/database/preparedReads';
 import type {Query} from '../../../platform/database/types';
 import {defineLimit} from '../../../platform/rateLimit';
+import {DELETED_NAME} from '../../accounts';
 import {areFriends, toParty, type PartyRow} from '../../friends';
 import {lockPlaces, placeNotFound} from '../../places';
 import type {Side} from '../tables';
 import {readHistory, type ReadingSide} from './messageQueries';
 import {
-    DELETED_NAME,
     isClosed,
     PARTY_IS_BLOCKED,
     PLACE_STANDING,
@@ -59,13 +59,13 @@ function conversationsOf(db: Knex, userId: string): Query<ConversationRow> {
         );
 }
 
-function toConversation(context: Context, actor: Actor, row: ConversationRow): Conversation {
+function toConversation(actor: Actor, row: ConversationRow): Conversation {
     const {lastMessageAt, unreadCount, partyReadSeq} = row;
     const unblockedState = isClosed(row) ? 'closed' : 'open';
     return {
         id: row.id,
         kind: row.restaurantId ? 'venue' : 'friend',
-        party: toParty(context, row),
+        party: toParty(row),
         state: row.blocked ? 'blocked' : unblockedState,
         ...(row.leftSide && {partyLeft: true}),
         lastMessage: row.lastSide && {
@@ -91,7 +91,7 @@ export async function listConversations(context: Context, actor: Actor, paging: 
     // Named, because planning these joins takes ten times as long as running them.
     const name = paging.cursor ? 'more conversations' : 'first conversations';
     const page = await readPage<ConversationRow>(open.options({name}), LATEST_FIRST, paging);
-    return {...page, items: page.items.map(row => toConversation(context, actor, row))};
+    return {...page, items: page.items.map(row => toConversation(actor, row))};
 }
 
 export async function getConversation(context: Context, actor: Actor, input: {id: string}): Promise<Conversation> {
@@ -99,7 +99,7 @@ export async function getConversation(context: Context, actor: Actor, input: {id
     if (!row) {
         throw threadNotFound();
     }
-    return toConversation(context, actor, row);
+    return toConversation(actor, row);
 }
 
 /** A thread outlives its friendship, so only a new one needs the two to be friends. */

@@ -3,8 +3,6 @@ import type {Knex} from 'knex';
 import {blockExists} from '../../friends';
 import type {Side} from '../tables';
 
-export const DELETED_NAME = 'Deleted account';
-
 /** The columns of a `PlaceStanding`, for a query that has a `place`. */
 export const PLACE_STANDING = `place.tier, place.status as place_status,
     place.owner_user_id is not null and (select status = 'active' from users where id = place.owner_user_id)

@@ -6,7 +6,7 @@ import {runHooks} from '../../../platform/hooks';
 import {announceChange} from '../../notifications';
 import {endFriendship, lockPair} from '../friendQueries';
 import {limitChanges} from '../limits';
-import {withdrawRequestNews} from '../notices';
+import {withdrawRequestNotices} from '../notices';
 import {blocksOf, hasBlocked} from './blockQueries';
 import {toParty, type PartyRow} from './parties';
 
@@ -16,7 +16,7 @@ export async function listBlocks(context: Context, actor: Actor, paging: Paging)
         {direction: 'desc', columns: {createdAt: instant(), partyId: id()}},
         paging,
     );
-    return {...page, items: page.items.map(row => toParty(context, row))};
+    return {...page, items: page.items.map(toParty)};
 }
 
 async function changeBlocks(
@@ -48,7 +48,7 @@ export function blockPerson(context: Context, actor: Actor, {userId}: InputOf<'b
 
         // The other person hears exactly what a removal or a declined request would tell them.
         const ended = await endFriendship(trx, actor.id, userId);
-        await withdrawRequestNews(context, trx, actor.id, userId);
+        await withdrawRequestNotices(context, trx, actor.id, userId);
         await runHooks(context, 'friendshipEnded', trx, actor.id, userId);
         await runHooks(context, 'personBlocked', context, trx, actor.id, userId);
         if (ended && !(await hasBlocked(trx, userId, actor.id))) {

@@ -1,5 +1,4 @@
 import type {Party} from '@sevenish/contract';
-import type {Context} from '../../../platform/context';
 import {toPerson} from '../../accounts';
 
 export interface PartyRow {
@@ -9,6 +8,6 @@ export interface PartyRow {
     photoId: string | null;
 }
 
-export function toParty(context: Context, {partyKind: kind, partyId: id, partyName: name, photoId}: PartyRow): Party {
-    return {kind, id, name, photoUrl: toPerson(context, {id, displayName: name, photoId}).photoUrl};
+export function toParty({partyKind: kind, partyId: id, partyName: name, photoId}: PartyRow): Party {
+    return {kind, id, name, photoUrl: toPerson({id, displayName: name, photoId}).photoUrl};
 }

@@ -19,7 +19,7 @@ export async function refreshPostEntries(trx: Knex.Transaction, postIds: string[
 }
 
 /** Gives each place a row on the day of its newest approved photo. Which photos it shows is settled on reading. */
-export async function refreshPhotoEntries(trx: Knex.Transaction, restaurantIds: string[]): Promise<void> {
+export async function refreshPhotoEntries(trx: Knex.Transaction, placeIds: string[]): Promise<void> {
     await trx.raw(
         `insert into feed_entries (restaurant_id, area_id, time_zone, kind, date, end_minute)
         select restaurants.id, area_id, time_zone, 'photos',
@@ -27,6 +27,6 @@ export async function refreshPhotoEntries(trx: Knex.Transaction, restaurantIds: 
         from restaurants join photos on restaurant_id = restaurants.id and state = 'approved'
         where restaurants.id = any(?) group by restaurants.id
         on conflict do nothing`,
-        [restaurantIds],
+        [placeIds],
     );
 }

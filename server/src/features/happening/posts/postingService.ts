@@ -87,7 +87,7 @@ async function savePost(
     const state = !wordsArePublished && [form.title, body].some(isOffensive) ? 'held' : 'live';
     const fields = {...form, body, startTime, endTime, repeatsUntil, state, authorId: place.ownerUserId!} as const;
     const rows = before
-        ? await trx('posts').where({id: before.id}).update(fields, '*')
+        ? await trx('posts').where({id: before.id}).update(fields).returning<PostRow[]>('*')
         : await trx('posts').insert({...fields, restaurantId: place.id, createdAt: now}, '*');
     const post = rows[0]!;
     await checkRoom(trx, place.id, today);

@@ -88,7 +88,7 @@ export async function closeGroup(
         targetHidden: decision === 'hide' && !already,
         decidedAt: context.clock.now(),
     } as const;
-    const [closed] = await trx('reportGroups').where(open).update(verdict, '*');
+    const [closed] = await trx('reportGroups').where(open).update(verdict).returning<ReportGroupRow[]>('*');
     if (!closed) {
         throw alreadyDecided();
     }
@@ -107,7 +107,7 @@ export async function restoreTarget(
     if (before?.state === 'shown' || !(await recordRestored(trx, target))) {
         throw alreadyDecided();
     }
-    const isHeld = present && (await openHold(trx, target).first('id'));
+    const isHeld = present && Boolean(await openHold(trx, target).first('id'));
     if (isHeld || (present?.text && !wasRead(present.text))) {
         const next = isHeld ? 'The new wording waits among the held text.' : 'Read the new wording first.';
         throw new Refusal('CONFLICT', `Its author has changed it since, so nothing was restored. ${next}`);

@@ -8,7 +8,7 @@ import type {GroupKind, ReportRow, Target} from '../tables';
 import type {Targets} from './targets';
 
 /** What the word filter or an import has to say about some targets. */
-interface Finding {
+interface AutomaticReport {
     kind: GroupKind;
     targetType: ReportTargetType;
     reason: ReportReason;
@@ -65,7 +65,7 @@ export async function fileReport(
 /** Files a report with no reporter on each target, beside any that people have sent. Any number take two statements. */
 export async function fileAutomaticReports(
     trx: Knex.Transaction,
-    {kind, targetType, reason, note}: Finding,
+    {kind, targetType, reason, note}: AutomaticReport,
     copies: (ReportedCopy & {targetId: string})[],
     now: Date,
 ): Promise<void> {

@@ -32,8 +32,8 @@ export async function holdForReview(
     copy: ReportedCopy,
 ): Promise<void> {
     await withdrawHold(trx, target);
-    const finding = {kind: 'held', targetType: target.targetType, reason: 'offensive'} as const;
-    await fileAutomaticReports(trx, finding, [{...copy, targetId: target.targetId}], context.clock.now());
+    const report = {kind: 'held', targetType: target.targetType, reason: 'offensive'} as const;
+    await fileAutomaticReports(trx, report, [{...copy, targetId: target.targetId}], context.clock.now());
 }
 
 /** Asks the moderators to look at a name that trips the filter and may well be real. It shows meanwhile. */

@@ -15,7 +15,7 @@ export function writeSchedule({timeZone, spans}: Schedule): string {
 }
 
 export function readSchedule(text: string): Schedule {
-    const [timeZone, ...spans] = JSON.parse(text);
+    const [timeZone, ...spans] = JSON.parse(text) as [string, ...Schedule['spans']];
     return {timeZone, spans};
 }
 

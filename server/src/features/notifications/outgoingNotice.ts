@@ -1,12 +1,12 @@
 import type {Notice} from '@sevenish/contract';
 
 /** A notice, with what decides who gets it and when. */
-export interface News extends Notice {
+export interface OutgoingNotice extends Notice {
     /** Whoever caused it, and anyone whose words it carries. Empty when it is Sevenish's own, or a moderator's. */
     from: string[];
-    /** What it is about, where the link doesn't say. Newer news of a subject replaces any that is still waiting. */
+    /** What it is about, where the link doesn't say. A newer notice on a subject replaces any that is still waiting. */
     subject?: string;
-    /** More news of the same kind and subject is a repeat. The first of each kind never waits. */
+    /** Another of the same kind and subject is a repeat. The first of each kind never waits. */
     kind?: string;
     /** It would do harm to come late, so a repeat waits only briefly. */
     pressing?: boolean;
