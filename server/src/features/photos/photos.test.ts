@@ -211,7 +211,7 @@ test('header photos are the owner’s to add, lead at once, and hide with the ti
     await Promise.allSettled(Array.from({length: 12}, () => addHeaderPhoto(context, ben, id, photo)));
     await assert.rejects(removeHeaderPhoto(context, ana, id, header.id), {code: 'FORBIDDEN'});
     await removeHeaderPhoto(context, ben, id, header.id);
-    await removeHeaderPhoto(context, ben, id, shared.id);
+    await assert.rejects(removeHeaderPhoto(context, ben, id, shared.id), {code: 'NOT_FOUND'});
     assert.equal((await listHeaderPhotos(context, ben, id)).length, PHOTO_LIMITS.headerPhotos - 1);
 
     await changePlace(server, id, {tier: 'none'});
@@ -232,7 +232,7 @@ async function whilePlaceIsHeld(id, change, rival) {
 
 test('deleting or hiding a header photo doesn’t deadlock with removing its owner', async () => {
     for (const change of [
-        (header, owner, id) => removeHeaderPhoto(context, owner, id, header.id),
+        (header, owner, id) => assert.rejects(removeHeaderPhoto(context, owner, id, header.id), {code: 'NOT_FOUND'}),
         header => server.db.transaction(trx => photoReports.setHidden(context, trx, header.id, true)),
     ]) {
         const {ana, ben, id, seenBy} = await fixture();
