@@ -1,11 +1,7 @@
 import {boxCenter, boxWidth, nearbySearchBox, type Box} from '@sevenish/contract';
 
 /** Where a search looks: round the person, in a named area, or in what the map shows. */
-export type SearchScope = ({kind: 'nearby' | 'view'} | {kind: 'area'; name: string}) & {
-    box: Box;
-    /** Known for an area that was gone to. Anywhere else is taken to keep the phone's time. */
-    timeZone?: string;
-};
+export type SearchScope = {kind: 'nearby' | 'view'; box: Box} | {kind: 'area'; box: Box; name: string};
 
 /** About 55 km each way. */
 const WIDER_DEGREES = 1;

@@ -196,8 +196,8 @@ describe('searching', () => {
 });
 
 describe('Open at', () => {
-    // A Thursday. The tests' phone is on UTC.
-    beforeEach(() => jest.setSystemTime(new Date('2027-01-07T20:20:00Z')));
+    // Thursday at 8:20 PM in Brooklyn, and 7:20 PM in Austin. The tests' phone is on UTC, where it is Friday.
+    beforeEach(() => jest.setSystemTime(new Date('2027-01-08T01:20:00Z')));
 
     async function chooseOpenAt(day, time) {
         await press('Refine');
@@ -221,13 +221,25 @@ describe('Open at', () => {
         await waitFor(() => expect(searches(app).at(-1)).toMatchObject({openAtLocal}));
     });
 
-    test('in an area that was gone to, it is that area’s clock by which a time has passed', async () => {
-        const app = await openExplore();
-        await fill('Search restaurants', 'aus');
-        await press('Go to Austin');
-        await chooseOpenAt('Today', '19:00');
+    const atHomeInAustin = {
+        user: {homeAreaConsent: true, homeAreaName: AUSTIN.name, homeAreaBBox: AUSTIN.bbox},
+        platform: {locator: {locate: async () => ({status: 'denied'})}},
+    };
+
+    test.each([
+        ['that was gone to', {}, () => fill('Search restaurants', 'aus').then(() => press('Go to Austin'))],
+        ['that the map was moved to', {}, () => fireEvent(screen.getByTestId('map'), 'settle', AUSTIN.bbox)],
+        ['that is shown for want of a position', atHomeInAustin, () => {}],
+    ])('a time has passed only by the clock of the area %s', async (_, setup, lookAtAustin) => {
+        const app = await openExplore(setup);
+        await screen.findByText(/^\d places? (nearby|in Austin)/);
+        await lookAtAustin();
+        await chooseOpenAt('Today', '19:45');
         await press('Show places');
-        await waitFor(() => expect(searches(app).at(-1).openAtLocal).toBe('2027-01-07T19:00'));
+        await pass(120_000);
+        expect(searches(app).filter(({openNow, openAtLocal}) => openNow || openAtLocal)).toMatchObject([
+            {openAtLocal: '2027-01-07T19:45'},
+        ]);
     });
 
     test('becomes Open now once its time has passed', async () => {
@@ -240,7 +252,7 @@ describe('Open at', () => {
         expect(screen.getByRole('checkbox', {name: 'Open now'})).toBeChecked();
     });
 
-    test('lists no place that has closed since, where the places’ clock is ahead of the phone’s', async () => {
+    test('lists no place that has closed since, where its clock is ahead of its area’s', async () => {
         const closes = {at: '2027-01-07T19:00:00.000Z', day: 'Thu', time: '10 PM'};
         const opens = {at: '2027-01-08T14:00:00.000Z', day: 'Fri', time: '5 PM'};
         const closed = {openState: {isOpen: false, changes: [opens]}, openStateThen: {isOpen: true, changes: [closes]}};

@@ -1,4 +1,4 @@
-import {AMENITIES, AMENITY_LABELS, formatPriceLevel, PRICE_LEVELS, type PlaceCard} from '@sevenish/contract';
+import {AMENITIES, AMENITY_LABELS, formatPriceLevel, PRICE_LEVELS, type Box, type PlaceCard} from '@sevenish/contract';
 import {
     FILTER_TITLES,
     formatMinRating,
@@ -16,19 +16,19 @@ interface Props {
     filters: Filters;
     onChange(change: Filters): void;
     places: readonly PlaceCard[];
-    timeZone?: string;
+    box: Box | undefined;
 }
 
 const RATINGS = [{value: 0, title: 'Any'}, ...RATING_STEPS.map(value => ({value, title: formatMinRating(value)}))];
 const PRICES = PRICE_LEVELS.map(value => ({value, title: formatPriceLevel(value)}));
 const FEATURES = AMENITIES.map(value => ({value, title: AMENITY_LABELS[value]}));
 
-export default function FilterChoices({topic, filters, onChange, places, timeZone}: Props) {
+export default function FilterChoices({topic, filters, onChange, places, box}: Props) {
     const {minRating = 0, price = [], cuisine, amenities = []} = filters;
     const label = FILTER_TITLES[topic];
     switch (topic) {
         case 'hours':
-            return <HoursFilter filters={filters} timeZone={timeZone} onChange={onChange} />;
+            return <HoursFilter filters={filters} box={box} onChange={onChange} />;
         case 'minRating':
             return (
                 <ChipGroup

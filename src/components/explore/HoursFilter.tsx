@@ -1,14 +1,14 @@
-import {DateTime} from 'luxon';
+import type {Box} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import {comingDays, FILTER_TITLES, nextDinnerTime, withDay, withTime, type Filters} from '../../entities/filters';
+import {useAreaTime} from '../../hooks/areas/useAreaTime';
 import ChipGroup from '../ChipGroup';
 import DateTimeInput from '../form/DateTimeInput';
 import SegmentedControl from '../SegmentedControl';
 
 interface Props {
     filters: Filters;
-    /** The places' zone, where it is known. */
-    timeZone?: string;
+    box: Box | undefined;
     onChange(change: Filters): void;
 }
 
@@ -22,8 +22,8 @@ const styles = StyleSheet.create({
     filter: {gap: 8, paddingVertical: 4},
 });
 
-export default function HoursFilter({filters: {openNow, openAtLocal}, timeZone, onChange}: Props) {
-    const now = DateTime.local({zone: timeZone});
+export default function HoursFilter({filters: {openNow, openAtLocal}, box, onChange}: Props) {
+    const now = useAreaTime(box);
     const [day = '', time] = openAtLocal?.split('T') ?? [];
     return (
         <View style={styles.filter}>

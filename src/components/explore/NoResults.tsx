@@ -26,7 +26,7 @@ function wayForward({explore: {name, filters, scope, refine, goTo}, onAddPlace}:
     }
     const wider = !name && scope && widerBox(scope.box);
     if (wider) {
-        const onPress = () => goTo({kind: 'area', name: 'the wider area', box: wider, timeZone: scope?.timeZone});
+        const onPress = () => goTo({kind: 'area', name: 'the wider area', box: wider});
         return {advice: 'Nothing is listed right here.', title: 'Search a wider area', onPress};
     }
     const advice = name

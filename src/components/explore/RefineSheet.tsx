@@ -1,4 +1,4 @@
-import type {PlaceCard} from '@sevenish/contract';
+import type {Box, PlaceCard} from '@sevenish/contract';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -20,7 +20,8 @@ interface Props {
     topic?: FilterTopic;
     filters: Filters;
     places: readonly PlaceCard[];
-    timeZone?: string;
+    /** Where the search will look. */
+    box: Box | undefined;
     onApply(filters: Filters): void;
     onClosed(): void;
 }
@@ -33,7 +34,7 @@ const styles = StyleSheet.create({
 });
 
 /** Choices stay a draft until they are applied, so any number of them costs one search. */
-export default function RefineSheet({topic, filters, places, timeZone, onApply, onClosed}: Props) {
+export default function RefineSheet({topic, filters, places, box, onApply, onClosed}: Props) {
     const [visible, setVisible] = useState(true);
     const [draft, setDraft] = useState(filters);
 
@@ -70,7 +71,7 @@ export default function RefineSheet({topic, filters, places, timeZone, onApply, 
                         topic={each}
                         filters={draft}
                         places={places}
-                        timeZone={timeZone}
+                        box={box}
                         onChange={change => setDraft(withFilters(draft, change))}
                     />
                 </View>

@@ -9,7 +9,7 @@ import RefineSheet from './RefineSheet';
 import SearchBar from './SearchBar';
 
 interface Props {
-    explore: Pick<Explore, 'name' | 'filters' | 'scope' | 'places' | 'refine'>;
+    explore: Pick<Explore, 'name' | 'filters' | 'scope' | 'pannedTo' | 'places' | 'refine'>;
     onFocus(): void;
     onSubmit(): void;
     /** Stands beside the search bar. */
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
 });
 
 export default function SearchControls({
-    explore: {name, filters, scope, places, refine},
+    explore: {name, filters, scope, pannedTo, places, refine},
     onFocus,
     onSubmit,
     children,
@@ -54,7 +54,7 @@ export default function SearchControls({
                     topic={sheet.topic}
                     filters={filters}
                     places={places}
-                    timeZone={scope?.timeZone}
+                    box={pannedTo ?? scope?.box}
                     onApply={next => refine({filters: next})}
                     onClosed={() => setSheet(undefined)}
                 />

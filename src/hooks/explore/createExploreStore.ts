@@ -30,7 +30,7 @@ export function createExploreStore() {
         refine: change =>
             set(({pannedTo, chosenScope}) => ({
                 ...change,
-                chosenScope: pannedTo ? {kind: 'view', box: pannedTo, timeZone: chosenScope?.timeZone} : chosenScope,
+                chosenScope: pannedTo ? {kind: 'view', box: pannedTo} : chosenScope,
                 pannedTo: undefined,
             })),
         goTo: (chosenScope, change) =>

@@ -1,14 +1,13 @@
 import {snapBoxOutward} from '@sevenish/contract';
-import {DateTime} from 'luxon';
 import {useState} from 'react';
 import {useStore} from 'zustand';
 import {filtersAt} from '../../entities/filters';
 import {frameFor, frameOfPlaces} from '../../entities/mapFrames';
 import {isTemporary} from '../../services/api/errors';
+import {useAreaTime} from '../areas/useAreaTime';
 import {useNoteOutdated} from '../connection/useOutdated';
 import {useDefaultScope} from '../location/useDefaultScope';
 import {usePlaceSearch, useRankedPlaces} from '../places/usePlaceSearch';
-import {useMinute} from '../time/useMinute';
 import {createExploreStore} from './createExploreStore';
 import {useLastResults} from './useLastResults';
 import {useStillOpen} from './useStillOpen';
@@ -18,7 +17,7 @@ export function useExplore() {
     const state = useStore(store);
     const defaultScope = useDefaultScope();
     const scope = state.chosenScope ?? defaultScope;
-    const filters = filtersAt(state.filters, DateTime.fromJSDate(useMinute(), {zone: scope?.timeZone}));
+    const filters = filtersAt(state.filters, useAreaTime(state.filters.openAtLocal ? scope?.box : undefined));
     const search = scope && {bbox: snapBoxOutward(scope.box), q: state.name || undefined, ...filters};
     const {data, answer, error, refetch} = usePlaceSearch(search);
 

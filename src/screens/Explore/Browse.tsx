@@ -42,8 +42,8 @@ export default function Browse() {
 
     useBackButton(Map && stop === 'high' ? () => movePanel('middle') : undefined);
 
-    function goToArea({name, bbox, timeZone}: Area) {
-        explore.goTo({kind: 'area', name, box: bbox, timeZone}, {name: ''});
+    function goToArea({name, bbox}: Area) {
+        explore.goTo({kind: 'area', name, box: bbox}, {name: ''});
         movePanel('middle');
     }
 
