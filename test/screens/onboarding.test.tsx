@@ -1,11 +1,12 @@
 import {Refusal} from '@sevenish/contract';
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {DateTime, Settings} from 'luxon';
 import {POSITION} from '../app/platform';
 import {fill, pick, press, startApp, toggle} from '../app/startApp';
 import {storedText} from '../app/storedText';
 import {ME, unsignedToken} from '../fakeRoutes/accounts';
 import {areaRoutes} from '../fakeRoutes/areas';
+import {RawReply} from '../fakeRoutes/fakeServer';
 
 async function arriveAsSomeoneNew(platform = {}) {
     const app = await startApp({signedOut: true, routes: areaRoutes, platform});
@@ -191,4 +192,24 @@ test('an invite outlasts restarts and other links until sign-up ends, and is sho
 
     app = await app.restart();
     expect([app.showsTabs(), app.shown()?.route]).toEqual([true, undefined]);
+});
+
+test('the last steps follow a sign-up whose reply was lost before a restart, and come only once', async () => {
+    let app = await arriveAsSomeoneNew();
+    const {startSession} = app.server.routes;
+    app.server.routes.startSession = jest.fn(startSession).mockImplementationOnce(input => {
+        startSession(input);
+        throw new RawReply({status: 504, text: ''});
+    });
+    await answer();
+    await screen.findByText(/can’t be reached/);
+    app = await app.restart();
+    await press('Continue with Apple');
+    await screen.findByText('Find places near you');
+    await press('Continue');
+    await press('Start exploring');
+
+    await act(() => app.services.session.signOut());
+    await press('Continue with Apple');
+    await waitFor(() => expect(app.showsTabs()).toBe(true));
 });

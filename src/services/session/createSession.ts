@@ -5,7 +5,7 @@ import {DateTime} from 'luxon';
 import {createStore} from 'zustand/vanilla';
 import type {Platform} from '../../definitions/Platform';
 import {newId} from '../../utils/newId';
-import {isRefusal, messageOf} from '../api/errors';
+import {isRefusal, isTemporary, messageOf} from '../api/errors';
 import type {Connection} from '../connection/createConnection';
 import {authorizeWith, isSignedOutError, toCredentials, type Authorized} from './credentials';
 import {createMembers} from './members';
@@ -61,8 +61,9 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
         const earlierTries = tries++;
         const answers = onboarding && {...onboarding, today: DateTime.now().toISODate()};
         const {user, ...tokens} = await send('startSession', {idToken, attemptId, earlierTries, ...answers});
-        const signedIn: SignedIn = {user, credentials: toCredentials(tokens), step: onboarding && 'location'};
-        await vault.update({signedIn});
+        const step = vault.read().signingUp ? 'location' : undefined;
+        const signedIn: SignedIn = {user, credentials: toCredentials(tokens), step};
+        await vault.update({signedIn, signingUp: undefined});
         await enter(signedIn);
     }
 
@@ -156,9 +157,14 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
         },
 
         async signUp(onboarding: Onboarding) {
+            const {signingUp} = vault.read();
+            void vault.update({signingUp: true});
             try {
                 await open(store.getState().idToken ?? '', onboarding);
             } catch (error) {
+                if (!isTemporary(error)) {
+                    await vault.update({signingUp});
+                }
                 if (isSignedOutError(error)) {
                     await forget(messageOf(error), {keepUnsent: true});
                 }

@@ -24,6 +24,8 @@ interface Contents {
     unrevoked: Credentials[];
     /** The access token of a session that the server ended, until it has said whether the account was deleted. */
     endedToken?: string;
+    /** A sign-up got no answer. It may have made the account, so the next sign-in goes on with onboarding. */
+    signingUp?: boolean;
 }
 
 /** What the keychain holds. */
@@ -32,7 +34,7 @@ export function createVault(secrets: Secrets) {
     let lastWrite = Promise.resolve();
 
     const write = () =>
-        contents.signedIn || contents.unrevoked.length > 0 || contents.endedToken
+        contents.signedIn || contents.unrevoked.length > 0 || contents.endedToken || contents.signingUp
             ? secrets.write(encodeVersioned(VERSION, contents))
             : secrets.clear();
 
