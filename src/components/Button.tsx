@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
 
 export default function Button({title, onPress, kind = 'primary', icon, compact, busy, disabled, label, style}: Props) {
     const colors = useColors();
-    const press = useAimedPress({'aria-label': label ?? title, onPress: () => onPress()});
+    const press = useAimedPress({onPress: () => onPress()}, label ?? title);
     const {ink, ground} = KINDS[kind];
     const fill = {backgroundColor: ground ? colors[ground] : 'transparent'};
     return (

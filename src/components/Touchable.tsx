@@ -4,6 +4,8 @@ import {TOUCH_TARGET} from '../styles/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
     style?: StyleProp<ViewStyle>;
+    /** Its label follows its own state, so a quick second tap is still meant for it. */
+    toggles?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -17,7 +19,7 @@ export function touchStyle({style, disabled}: TouchableProps): PressableProps['s
 }
 
 /** The base of every control: a button's role, a thumb's size and a pressed state. */
-export default function Touchable(props: TouchableProps) {
-    const press = useAimedPress(props);
+export default function Touchable({toggles, ...props}: TouchableProps) {
+    const press = useAimedPress(props, toggles ? undefined : props['aria-label']);
     return <Pressable role="button" {...props} {...press} style={touchStyle(props)} />;
 }

@@ -1,7 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {pass, press} from '../app/startApp';
+import {pass, press, startApp} from '../app/startApp';
 import {startWithFriend} from '../app/withFriend';
 import {aPerson} from '../fakeRoutes/chat';
+import {aPlace, placeRoutes} from '../fakeRoutes/places';
 
 async function tapOn(control, touch: {timestamp: number; pageY?: number}) {
     const nativeEvent = {pageX: 300, pageY: 200, ...touch};
@@ -45,4 +46,13 @@ it('a double tap doesn’t close the sheet that it opened', async () => {
     await tap('Options for Mara Okafor', {timestamp: 40_000});
     await tapOn(screen.getByTestId('RNE__Overlay__backdrop'), {timestamp: 40_200});
     expect(screen.getByRole('button', {name: 'Block'})).toBeOnTheScreen();
+});
+
+it('a quick second tap undoes a toggle, though its label has changed', async () => {
+    const place = aPlace();
+    const app = await startApp({routes: {...placeRoutes([place]), savePlace() {}, unsavePlace() {}}});
+    await app.push('Places/Show', {placeId: place.id});
+    await tap('Save', {timestamp: 50_000});
+    await tap('Saved', {timestamp: 50_200});
+    expect(app.server.inputsOf('unsavePlace')).toEqual([{restaurantId: place.id}]);
 });

@@ -10,6 +10,7 @@ export default function SaveAction({place}: Props) {
     const {saved, setSaved} = useSaveToggle(place);
     return (
         <PlaceAction
+            toggles
             icon={saved ? 'bookmark' : 'bookmark-outline'}
             label={saved ? 'Saved' : 'Save'}
             selected={saved}

@@ -68,7 +68,7 @@ export default function Panel({screenHeight, tops, stop, onStop, rider, header, 
                 <GestureDetector gesture={headerDrag}>
                     <View style={styles.header} onLayout={onHeaderLayout}>
                         {header}
-                        <Touchable aria-label={HANDLE[stop].label} style={styles.handle} {...tap}>
+                        <Touchable toggles aria-label={HANDLE[stop].label} style={styles.handle} {...tap}>
                             <View style={styles.grip} />
                         </Touchable>
                     </View>

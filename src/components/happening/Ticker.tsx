@@ -42,6 +42,7 @@ export default function Ticker({specials}: Props) {
             )}
             {!reducedMotion && (
                 <IconButton
+                    toggles
                     icon={stopped ? 'play' : 'pause'}
                     label={stopped ? 'Start the ticker' : 'Stop the ticker'}
                     color="notice"

@@ -17,9 +17,9 @@ function wasMeantForAnother(touch: Touch, before: Touch): boolean {
 }
 
 /** Press handlers that ignore the second half of a double tap on a control whose place this one has taken. */
-export function useAimedPress(props: Pick<PressableProps, 'onPress' | 'onPressIn' | 'aria-label'>) {
+export function useAimedPress(props: Pick<PressableProps, 'onPress' | 'onPressIn'>, label?: string) {
     // The label too, since a list reuses a row's controls for another row.
-    const control = `${useId()} ${props['aria-label']}`;
+    const control = `${useId()} ${label}`;
     const underWay = useRef<Touch>(undefined);
     return {
         onPressIn(event: GestureResponderEvent) {
