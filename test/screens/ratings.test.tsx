@@ -1,7 +1,7 @@
 import {Refusal} from '@sevenish/contract';
 import {screen, waitFor} from '@testing-library/react-native';
 import {range} from 'es-toolkit';
-import {fill, press, startApp} from '../app/startApp';
+import {fill, pass, press, startApp} from '../app/startApp';
 import {aRating, fakeContributions, MYSELF, SAM} from '../fakeRoutes/contributions';
 import {aPlace, placeRoutes} from '../fakeRoutes/places';
 
@@ -139,4 +139,22 @@ test('a rating that is corrected after a lost reply replaces the first try witho
     await press('3 stars', 'radio');
     await press('Submit rating');
     await waitFor(() => expect(held.ratings).toMatchObject([{stars: 3}]));
+});
+
+test('Rate opens on the phone’s copy when the server is slow, and still asks before replacing', async () => {
+    const {app, held} = await openPlace([]);
+    await screen.findByText('Been here?');
+    const {getRatingSummary} = app.server.routes;
+    let answer;
+    const slowly = new Promise(resolve => (answer = resolve));
+    app.server.routes.getRatingSummary = input => slowly.then(() => getRatingSummary(input));
+    held.ratings = [fromOtherPhone()];
+    await press('Rate');
+    await pass(1000);
+    expect(screen.getByLabelText(/In one line/)).toBeVisible();
+    await press('2 stars', 'radio');
+
+    answer();
+    await press('Update rating');
+    expect(await screen.findByText('Replace your other rating?')).toBeVisible();
 });

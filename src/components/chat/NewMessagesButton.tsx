@@ -1,6 +1,6 @@
 import {countOf} from '@sevenish/contract';
-import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useElapsed} from '../../hooks/time/useElapsed';
 import {GUTTER} from '../../styles/tokens';
 import Button from '../Button';
 
@@ -24,11 +24,7 @@ const styles = StyleSheet.create({
 });
 
 export default function NewMessagesButton({count, onPress}: Props) {
-    const [shown, setShown] = useState(false);
-    useEffect(() => {
-        const timer = setTimeout(() => setShown(true), SHOW_AFTER_MS);
-        return () => clearTimeout(timer);
-    }, []);
+    const shown = useElapsed(SHOW_AFTER_MS);
     return (
         <View aria-live="polite" style={styles.overList}>
             {shown && <Button compact icon="arrow-down" title={countOf(count, 'new message')} onPress={onPress} />}

@@ -1,9 +1,12 @@
 import type {EndpointName, InputOf} from '@sevenish/contract';
 import {useQuery, type QueryMeta} from '@tanstack/react-query';
 import {apiQuery} from '../../services/api/queries';
+import {useElapsed} from '../time/useElapsed';
 import {useServices} from '../useServices';
 
-/** What a form starts from. The copy on the phone shows only once asking the server has failed. */
+const LONGEST_WAIT_MS = 1000;
+
+/** What a form starts from. The copy on the phone shows only once asking the server has failed, or is slow. */
 export function useFreshQuery<N extends EndpointName>(name: N, input: InputOf<N>, options?: {meta: QueryMeta}) {
     const {api} = useServices();
     const {data, error, refetch, isFetchedAfterMount} = useQuery({
@@ -11,5 +14,6 @@ export function useFreshQuery<N extends EndpointName>(name: N, input: InputOf<N>
         ...options,
         refetchOnMount: 'always',
     });
-    return isFetchedAfterMount ? {data, error, refetch} : {data: undefined, error: null, refetch};
+    const slow = useElapsed(LONGEST_WAIT_MS);
+    return isFetchedAfterMount || slow ? {data, error, refetch} : {data: undefined, error: null, refetch};
 }
