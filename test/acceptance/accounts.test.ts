@@ -4,6 +4,7 @@ import {addPerson, newAddress} from '../../server/test/people';
 import {addPlace, TOWN} from '../../server/test/places';
 import {tracesOf} from '../../server/test/traces';
 import {expect, test, type Phone} from '../support/browser';
+import {settle} from '../support/settle';
 
 const button = (within, name: string | RegExp) => within.getByRole('button', {name, exact: true});
 
@@ -154,7 +155,7 @@ test('a person exports their data, then deletes the account on every phone', asy
     expect(await tracesOf(server, ana.id, ana.email, 'Quintero')).toEqual([]);
 });
 
-test('Welcome gives the inviter’s first name, and the invite outlasts restarts in sign-up', async ({
+test('Welcome gives the inviter’s first name, and the invite outlasts restarts and a double tap', async ({
     server,
     openPhone,
 }) => {
@@ -170,5 +171,11 @@ test('Welcome gives the inviter’s first name, and the invite outlasts restarts
     await phone.restart();
     await button(phone, 'Continue').click();
     await button(phone, 'Start exploring').click();
+    await button(phone, 'Send friend request').waitFor();
+    // The second half falls on the People tab.
+    await phone.getByRole('tab', {name: 'People'}).hover();
+    await phone.mouse.down({clickCount: 2});
+    await phone.mouse.up({clickCount: 2});
+    await settle(phone);
     await expect(button(phone, 'Send friend request')).toBeVisible();
 });

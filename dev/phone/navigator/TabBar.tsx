@@ -6,8 +6,16 @@ import {navigator} from './navigator';
 export default function TabBar() {
     const {roots, selectedTab, badges} = useLayout();
     const tabs = roots.flatMap(({tab}) => tab ?? []);
-    const select = (name: TabName) =>
-        name === selectedTab ? navigator.showInTab(name) : useLayout.setState({selectedTab: name});
+
+    function select(name: TabName, clickCount: number) {
+        if (name !== selectedTab) {
+            useLayout.setState({selectedTab: name});
+        } else if (clickCount < 2) {
+            // With no transition to absorb it, a double tap's second half would close what the first opened.
+            void navigator.showInTab(name);
+        }
+    }
+
     return (
         <nav>
             <div className="tab-bar" role="tablist" aria-label="Sections">
@@ -17,7 +25,7 @@ export default function TabBar() {
                         role="tab"
                         aria-label={name}
                         aria-selected={name === selectedTab}
-                        onClick={() => select(name)}>
+                        onClick={({detail}) => select(name, detail)}>
                         <Glyph name={icon} />
                         {name}
                         {Boolean(badges[name]) && <span className="badge">{badges[name]}</span>}
