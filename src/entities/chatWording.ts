@@ -54,7 +54,7 @@ function lastWords({lastMessage, party}: Conversation): string {
 }
 
 export function previewOf(conversation: Conversation): string {
-    return `${conversation.state === 'closed' ? 'Closed · ' : ''}${lastWords(conversation)}`;
+    return `${conversation.state === 'closed' ? 'Chat closed · ' : ''}${lastWords(conversation)}`;
 }
 
 /** The start of a message, on one line. */

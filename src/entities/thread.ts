@@ -68,7 +68,7 @@ export function shortened(tail: ThreadTail, length: number): ThreadTail {
     return tail.messages.length > length ? {...tail, hasOlder: true, messages: tail.messages.slice(-length)} : tail;
 }
 
-export type Delivery = 'waiting' | 'held' | 'sending' | 'notSent' | 'sent' | 'read';
+export type Delivery = UnsentMessage['state'] | 'sending' | 'sent' | 'read';
 
 /** What to say under one's own message. One that has been sent gets a note only while it ends the thread. */
 export function deliveryOf(
@@ -76,8 +76,7 @@ export function deliveryOf(
     {isLast, partyReadSeq, offline}: {isLast: boolean; partyReadSeq: number; offline: boolean},
 ): Delivery | undefined {
     if (isUnsent(item)) {
-        const waiting = offline ? 'waiting' : 'sending';
-        return ({waiting, held: 'held', failed: 'notSent', refused: 'notSent'} as const)[item.state];
+        return item.state === 'waiting' && !offline ? 'sending' : item.state;
     }
     if (isLast) {
         return item.seq <= partyReadSeq ? 'read' : 'sent';

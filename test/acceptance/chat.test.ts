@@ -86,7 +86,7 @@ test('check 7: a blocked friend’s message is not delivered, and they leave the
     await button(anas, 'Options').click();
     await button(anas, 'Block').click();
     await anas.getByText('Block Ben Okafor?').waitFor();
-    await button(anas, /^Block, Any friendship/).click();
+    await button(anas, 'Block').click();
     await expect(anas.screen.getByText('You blocked Ben Okafor')).toBeVisible();
 
     await say(bens, 'Are you there?');

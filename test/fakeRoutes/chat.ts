@@ -109,6 +109,7 @@ export function fakeChat() {
         declineFriendRequest: takeRequest,
         cancelFriendRequest: takeRequest,
         removeFriend: ({userId}) => remove(friends, ({id}) => id === userId),
+        listBlocks: () => onePage(friends.filter(({id}) => blockedIds.has(id)).map(partyOf)),
         blockPerson: ({userId}) => blockedIds.add(userId),
         unblockPerson: ({userId}) => blockedIds.delete(userId),
         startConversation: ({userId}) => describe(threadWith(partyOf(friends.find(({id}) => id === userId)))),

@@ -178,6 +178,6 @@ it('writes to a place’s new owner in a new thread', async () => {
     app.server.routes.startConversation = () => ({...thread, id});
     await act(async () => chat.sockets.push({type: 'changed', subject: 'conversations'}));
     await app.push('People/List');
-    await screen.findByText('Closed · You: Hello');
+    await screen.findByText('Chat closed · You: Hello');
     expect(await act(() => app.services.chat.conversations.start(party))).toBe(id);
 });

@@ -131,8 +131,9 @@ it('says why a message was refused, and lets it be retried or deleted', async ()
         await say(text);
     }
     chat.refusedBodies.delete('Retried');
-    await press('You: Retried, Not sent — tap to retry, This place is not listed.');
-    fireEvent(await screen.findByRole('button', {name: /^You: Deleted, Not sent/}), 'longPress');
+    await press('You: Retried, Not sent — tap for options, This place is not listed.');
+    await press('Try again');
+    await press(/^You: Deleted, Not sent/);
     await press('Delete');
     await waitFor(() => expect(screen.queryByText('Deleted')).toBeNull());
     expect(mara.bodies()).toEqual(['Retried', 'Fine']);
@@ -223,4 +224,31 @@ it('says that a block ends the friendship, and offers to report one of their mes
 
     await press(/^Rude, Today/);
     await waitFor(() => expect(app.shown().params).toEqual({targetType: 'message', targetId: id}));
+});
+
+describe('someone who is already blocked', () => {
+    async function openTheirMenu() {
+        const {app, chat} = await startWithFriend();
+        const rex = chat.addFriend('Rex');
+        chat.routes.blockPerson({userId: rex.person.id});
+        await app.push('Settings/Blocked');
+        await press('Options for Rex');
+        return {app, rex};
+    }
+
+    it('can have a message reported, and stays blocked', async () => {
+        const {app, rex} = await openTheirMenu();
+        const {id} = await act(async () => rex.writes('Rude'));
+        await press('Report a message');
+        await press(/^Rude, Today/);
+        await waitFor(() => expect(app.shown().params).toEqual({targetType: 'message', targetId: id}));
+        expect(app.server.inputsOf('unblockPerson')).toEqual([]);
+    });
+
+    it('is said to have sent none, if the two never had a thread', async () => {
+        const {app} = await openTheirMenu();
+        app.server.routes.startConversation = () => Promise.reject(new Refusal('NOT_FRIENDS', 'Only with a friend.'));
+        await press('Report a message');
+        expect(await screen.findByText('You have no recent messages from Rex.')).toBeVisible();
+    });
 });

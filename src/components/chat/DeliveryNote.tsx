@@ -12,7 +12,8 @@ export const DELIVERY_NOTES = {
     waiting: {icon: 'clock-outline', words: 'Waiting to send', color: 'muted'},
     held: {icon: 'clock-alert-outline', words: 'Waiting for an earlier message', color: 'danger'},
     sending: {icon: 'clock-outline', words: 'Sending', color: 'muted'},
-    notSent: {icon: 'alert-circle-outline', words: 'Not sent — tap to retry', color: 'danger'},
+    refused: {icon: 'alert-circle-outline', words: 'Not sent — tap for options', color: 'danger'},
+    failed: {icon: 'alert-circle-outline', words: 'Not sent — tap to retry', color: 'danger'},
     sent: {icon: 'check', words: 'Sent', color: 'muted'},
     read: {icon: 'check-all', words: 'Read', color: 'muted'},
 } as const;

@@ -37,7 +37,8 @@ function MessageRow({item, senderName, separator, delivery, actions}: Props) {
     const text = removed ? REMOVED_MESSAGE : item.body;
     const showsText = text !== item.place?.name;
     const showOptions = () => actions.showOptions(item, side);
-    const retry = unsent && delivery === 'notSent' ? () => actions.retry(unsent) : undefined;
+    // A refused message holds up its thread and may never go, so a tap on it offers Delete too.
+    const retry = unsent?.state === 'failed' ? () => actions.retry(unsent) : undefined;
 
     const part = {
         'aria-label': compact([
@@ -58,7 +59,7 @@ function MessageRow({item, senderName, separator, delivery, actions}: Props) {
         ),
     };
     const words =
-        retry || (showsText && !removed) ? (
+        unsent || (showsText && !removed) ? (
             <Touchable {...part} onPress={retry ?? showOptions} onLongPress={showOptions} />
         ) : (
             <View accessible role="group" {...part} />

@@ -1,10 +1,17 @@
 import {useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import {useScreen} from '../../hooks/navigation/useScreen';
 import type {Question} from '../../services/navigation/dialogs';
+import {GUTTER} from '../../styles/tokens';
 import MenuRow from '../MenuRow';
 import Sheet from '../Sheet';
+import Text from '../Text';
 import ConfirmDialog from './ConfirmDialog';
+
+const styles = StyleSheet.create({
+    message: {paddingHorizontal: GUTTER, paddingBottom: 8},
+});
 
 function Asking({question}: {question: Question}) {
     const [visible, setVisible] = useState(true);
@@ -23,6 +30,11 @@ function Asking({question}: {question: Question}) {
     }
     return (
         <Sheet {...shared} title={question.title} onClose={() => close(null)}>
+            {question.message ? (
+                <Text color="muted" style={styles.message}>
+                    {question.message}
+                </Text>
+            ) : null}
             {question.options.map(({title, subtitle, icon, destructive}, index) => (
                 <MenuRow
                     key={index}

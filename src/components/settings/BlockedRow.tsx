@@ -1,9 +1,11 @@
 import type {Party} from '@sevenish/contract';
 import {useBlocking} from '../../hooks/friends/useBlocking';
+import {usePartyMenu} from '../../hooks/friends/usePartyMenu';
 import {useDialogs} from '../../hooks/navigation/useDialogs';
 import Button from '../Button';
+import IconButton from '../IconButton';
 import PartyAvatar from '../people/PartyAvatar';
-import Row from '../Row';
+import PersonRow from '../people/PersonRow';
 
 const CONSEQUENCES = {
     person: 'They’ll be able to write to you again. You won’t be friends until one of you asks.',
@@ -17,6 +19,8 @@ interface Props {
 export default function BlockedRow({party}: Props) {
     const {confirm} = useDialogs();
     const {unblock} = useBlocking();
+    const showMenu = usePartyMenu();
+    const showOptions = () => showMenu({...party, blocked: true});
     const label = `Unblock ${party.name}`;
 
     async function askThenUnblock() {
@@ -26,10 +30,14 @@ export default function BlockedRow({party}: Props) {
     }
 
     return (
-        <Row
-            title={party.name}
-            leading={<PartyAvatar party={party} />}
-            aside={<Button compact kind="tinted" title="Unblock" label={label} onPress={askThenUnblock} />}
-        />
+        <PersonRow avatar={<PartyAvatar party={party} />} title={party.name} onPress={showOptions}>
+            <Button compact kind="tinted" title="Unblock" label={label} onPress={askThenUnblock} />
+            <IconButton
+                icon="dots-horizontal"
+                color="muted"
+                label={`Options for ${party.name}`}
+                onPress={showOptions}
+            />
+        </PersonRow>
     );
 }

@@ -1,6 +1,7 @@
 import type {Party} from '@sevenish/contract';
 import {useMenu, type MenuAction} from '../navigation/useMenu';
 import {useReport} from '../reports/useReport';
+import {useReportMessage} from '../reports/useReportMessage';
 import {useBlocking} from './useBlocking';
 
 const REPORT_TARGETS = {person: 'user', venue: 'place'} as const;
@@ -9,11 +10,17 @@ const REPORT_TARGETS = {person: 'user', venue: 'place'} as const;
 export function usePartyMenu(): (party: Party & {blocked?: boolean}, ...actions: (MenuAction | false)[]) => void {
     const showMenu = useMenu();
     const report = useReport();
+    const reportMessage = useReportMessage();
     const {block, unblock} = useBlocking();
     return (party, ...actions) =>
         showMenu(party.name, [
             ...actions,
             {title: 'Report', icon: 'flag-outline', value: () => report(REPORT_TARGETS[party.kind], party.id)},
+            Boolean(party.blocked) && {
+                title: 'Report a message',
+                icon: 'message-alert-outline',
+                value: () => reportMessage(party),
+            },
             party.blocked
                 ? {title: 'Unblock', icon: 'account-check-outline', value: () => unblock(party)}
                 : {title: 'Block', icon: 'cancel', destructive: true, value: () => block(party)},

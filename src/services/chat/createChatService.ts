@@ -1,6 +1,7 @@
-import {countOf, threadLink, type Ack, type Message, type PlaceCard} from '@sevenish/contract';
+import {countOf, threadLink, type Ack, type Message, type Party, type PlaceCard} from '@sevenish/contract';
 import type {UnsentMessage} from '../../entities/thread';
 import {newId} from '../../utils/newId';
+import {isRefusal} from '../api/errors';
 import {reloadSubjects} from '../cache/liveQueries';
 import type {Core} from '../createCore';
 import type {Notifications} from '../notifications/createNotifications';
@@ -89,11 +90,18 @@ export function createChatService(core: Core, notifications: Notifications) {
         return message;
     }
 
-    /** What a person or a place wrote lately, the newest first. Empty if it can't be loaded. */
-    async function receivedFrom(partyId: string): Promise<Message[]> {
-        const thread = conversations.find(({party}) => party.id === partyId);
-        const tail = thread && (await queries.ensureQueryData(threads.tailQuery(thread.id)).catch(() => undefined));
-        return tail?.messages.filter(message => !isMine(message) && !message.removed).reverse() ?? [];
+    /** What a person or a place wrote lately, the newest first. Someone who was never a friend has no thread. */
+    async function receivedFrom(party: Party, conversationId?: string): Promise<Message[]> {
+        try {
+            const id = conversationId ?? (await conversations.start(party));
+            const {messages} = await queries.fetchQuery(threads.tailQuery(id));
+            return messages.filter(message => !isMine(message) && !message.removed).reverse();
+        } catch (error) {
+            if (isRefusal(error, 'NOT_FRIENDS')) {
+                return [];
+            }
+            throw error;
+        }
     }
 
     return {

@@ -17,7 +17,8 @@ export interface SheetAction {
 }
 
 type Content =
-    ({kind: 'confirmation'} & Confirmation) | {kind: 'choice'; title: string; options: readonly SheetAction[]};
+    | ({kind: 'confirmation'} & Confirmation)
+    | {kind: 'choice'; title: string; message?: string; options: readonly SheetAction[]};
 
 /** It is settled with the index of the answer, or with null when dismissed. */
 export type Question = Content & {id: number; settle(answer: number | null): void};
@@ -48,8 +49,12 @@ export function createDialogs() {
         },
 
         /** An action sheet. Gives the chosen option's value, or undefined when it is dismissed. */
-        async choose<const T>(title: string, options: readonly (SheetAction & {value: T})[]): Promise<T | undefined> {
-            const index = await ask({kind: 'choice', title, options});
+        async choose<const T>(
+            title: string,
+            options: readonly (SheetAction & {value: T})[],
+            message?: string,
+        ): Promise<T | undefined> {
+            const index = await ask({kind: 'choice', title, message, options});
             return index === null ? undefined : options[index]?.value;
         },
     };
