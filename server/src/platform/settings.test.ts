@@ -4,6 +4,8 @@ import {homedir} from 'node:os';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {fileURLToPath} from 'node:url';
+import {noop} from 'es-toolkit';
+import pg from 'pg';
 import {quietPort} from '../../test/ports';
 import {readSettings} from './settings';
 
@@ -76,22 +78,24 @@ test('a bad setting is named, and its value is not repeated', () => {
     }
 });
 
-test('a database’s address may ask for TLS only in words that pg and pg_dump read alike', () => {
-    for (const name of ['DATABASE_URL', 'DATABASE_READ_URL']) {
-        const withQuery = query => ({...GOOD, [name]: `postgresql://ssl:ssl@db.test/sevenish?${query}`});
-        const modes = ['allow', 'prefer', 'require', 'verify-ca', 'no-verify'].map(mode => `sslmode=${mode}`);
-        for (const query of [...modes, 'ssl=true', 'sslrootcert=/ca.pem', 'sslmode=verify-full&sslmode=require']) {
-            assert.match(complaintsAbout(withQuery(query))[name], /must say sslmode=verify-full/);
-        }
-        for (const query of [
-            '',
-            'application_name=ssl',
-            'sslmode=disable',
-            'sslrootcert=/ca.pem&sslmode=verify-full',
-        ]) {
-            assert.equal(readSettings(withQuery(query))[name], withQuery(query)[name]);
+test('a database’s address may ask for TLS in any of pg’s words, and `require` verifies the certificate', t => {
+    const warn = t.mock.method(process, 'emitWarning', noop);
+    const tlsOf = connectionString => new pg.Client({connectionString}).ssl;
+    const [verified, unverified] = [{}, {rejectUnauthorized: false}];
+    for (const [query, meaning] of [
+        ...['allow', 'prefer', 'require', 'verify-ca', 'verify-full'].map(mode => [`sslmode=${mode}`, verified]),
+        ['sslmode=disable&sslmode=require&channel_binding=require', verified],
+        ['ssl=true', true],
+        ['sslmode=no-verify', unverified],
+        ['uselibpqcompat=true&sslmode=require', unverified],
+        ['sslmode=disable', false],
+    ]) {
+        for (const name of ['DATABASE_URL', 'DATABASE_READ_URL']) {
+            const settings = readSettings({...GOOD, [name]: `postgresql://sevenish@db.test/sevenish?${query}`});
+            assert.deepEqual(tlsOf(settings[name]), meaning, query);
         }
     }
+    assert.equal(warn.mock.callCount(), 0);
 });
 
 test('a server that can’t reach its database says so in one line, and exits with 1', async () => {

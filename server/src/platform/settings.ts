@@ -18,20 +18,15 @@ function address(...starts: string[]) {
     );
 }
 
-/** pg verifies the certificate under `require`, `prefer` and the rest, while pg_dump on the same address doesn't. */
-function hasPlainTlsMode(url = ''): boolean {
-    const query = new URLSearchParams(url.replace(/^[^?]*/, ''));
-    const mode = query.getAll('sslmode').at(-1);
-    return mode === 'verify-full' || mode === 'disable' || ![...query.keys()].some(key => key.startsWith('ssl'));
+/** pg 8 verifies the certificate in these modes, and prints a long warning that pg 9 won't. */
+function withExplicitVerification(url: string): string {
+    return url.includes('uselibpqcompat=true')
+        ? url
+        : url.replace(/(?<=[?&]sslmode=)(prefer|require|verify-ca)(?=&|$)/g, 'verify-full');
 }
 
 function databaseAddress() {
-    return address('postgresql://', 'postgres://').test(
-        'tls',
-        '${path} must say sslmode=verify-full&sslrootcert=FILE, or sslmode=disable. ' +
-            'The server and pg_dump read other TLS settings differently.',
-        value => hasPlainTlsMode(value),
-    );
+    return address('postgresql://', 'postgres://').transform(withExplicitVerification);
 }
 
 function requiredWith(other: string) {

@@ -4,6 +4,8 @@ import pg from 'pg';
 import {clientConfig} from './connect';
 
 const NOTIFY_LIMIT_MS = 10_000;
+// Node's codes for an unknown authority, another host's name and a certificate out of date.
+const BAD_CERTIFICATE = /CERT(_|$)|^UNABLE_TO_VERIFY/;
 
 async function keepOwnSettings(one: pg.Client, other: pg.Client): Promise<boolean> {
     await one.query(`set sevenish.probe = 'one'`);
@@ -18,6 +20,14 @@ async function hearsWhileIdle(listener: pg.Client, sender: pg.Client): Promise<b
     await listener.query(`listen ${channel}`);
     await sender.query(`notify ${channel}`);
     return withTimeout(() => heard, NOTIFY_LIMIT_MS).catch(() => false);
+}
+
+function refuseConnection({message, code = ''}: NodeJS.ErrnoException): never {
+    const advice = BAD_CERTIFICATE.test(code)
+        ? 'Here sslmode=require verifies the certificate, as verify-full does. In DATABASE_URL, use the host that it ' +
+          'names and add sslrootcert=FILE with its authority, or write sslmode=no-verify to encrypt without the check.'
+        : 'Start PostgreSQL or correct DATABASE_URL.';
+    throw new Error(`Can’t use the database (${message || code}). ${advice}`);
 }
 
 function refusePooler(loss: string): never {
@@ -40,10 +50,7 @@ export async function checkDatabase(databaseUrl: string): Promise<void> {
         return client;
     }
     try {
-        const [one, other] = await Promise.all([openClient(), openClient()]).catch((error: NodeJS.ErrnoException) => {
-            const reason = error.message || error.code;
-            throw new Error(`Can’t use the database (${reason}). Start PostgreSQL or correct DATABASE_URL.`);
-        });
+        const [one, other] = await Promise.all([openClient(), openClient()]).catch(refuseConnection);
         if (!(await keepOwnSettings(one, other))) {
             refusePooler('session settings');
         }
