@@ -7,9 +7,19 @@ import type {RawResult} from './types';
 const LOCK_WAIT_MS = 2_000;
 // The pause lets those requests through.
 const RETRIES = {retries: 2, delay: 2_000};
+// Far under the second after which PostgreSQL ends one side of a deadlock, which could be a request.
+const BRIEF_WAIT_MS = 100;
+const BRIEF_RETRIES = {retries: 9, delay: BRIEF_WAIT_MS};
 // Under the five seconds for which a search waits.
 const BESIDE_SERVERS_MS = 4_000;
 const LOCK_TIMEOUT_OR_DEADLOCK = ['55P03', '40P01'];
+
+// Views come first, as they do in a query.
+const OWN_TABLES = `
+    select string_agg(oid::regclass::text, ', ' order by relkind desc, oid) as names from pg_class
+    where relnamespace = (select relnamespace from pg_class where oid = 'knex_migrations'::regclass)
+        and relkind in ('r', 'v') and pg_has_role(relowner, 'usage')
+        and oid not in (select objid from pg_depend where deptype = 'e')`;
 
 /** A supervisor must not simply try again, since each try holds the site up. */
 export class MigrationGaveUp extends Error {
@@ -38,6 +48,13 @@ export async function retryForLocks(attempt: () => Promise<void>): Promise<void>
     });
 }
 
+/** Locks that were taken as each migration needs them would deadlock with requests that had got in between. */
+async function lockEveryTable(batch: Knex, waitMs: number): Promise<void> {
+    const {rows} = await batch.raw<RawResult<{names: string}>>(OWN_TABLES);
+    // In a savepoint, so that a failure lets go of those that it had.
+    await batch.transaction(attempt => attempt.raw(`set local lock_timeout = ${waitMs}; lock table ${rows[0]!.names}`));
+}
+
 /** Migrations keep their locks until they commit. So beside running servers they must be short, and alone they need not. */
 export async function withinLimits(
     db: Knex,
@@ -48,17 +65,20 @@ export async function withinLimits(
 
     /** Knex calls this only if there is something to run. */
     async function beforeAll(batch: Knex): Promise<void> {
-        await batch.raw(`set local lock_timeout = ${LOCK_WAIT_MS}`);
         if (await isAnyoneListening(batch)) {
             // PostgreSQL limits a whole transaction only from version 17. These two are for when this process vanishes.
             await batch.raw(`set local statement_timeout = ${2 * BESIDE_SERVERS_MS}`);
             await batch.raw(`set local idle_in_transaction_session_timeout = ${2 * BESIDE_SERVERS_MS}`);
             const {rows} = await batch.raw<RawResult<{pid: number}>>('select pg_backend_pid() as pid');
+            await retry(() => lockEveryTable(batch, BRIEF_WAIT_MS), BRIEF_RETRIES).catch(noop);
             deadline = setTimeout(() => {
                 overdue = true;
                 db.raw('select pg_terminate_backend(?)', [rows[0]!.pid]).catch(noop);
             }, BESIDE_SERVERS_MS);
+            // It waits only if every brief try failed.
+            await lockEveryTable(batch, LOCK_WAIT_MS);
         }
+        await batch.raw(`set local lock_timeout = ${LOCK_WAIT_MS}`);
     }
 
     /** So that the connection is never ended during the commit, whose outcome would then be unknown. */
