@@ -22,6 +22,10 @@ export function readJsonBody({request, response}: Exchange): Promise<void> {
 
 /** Reads a multipart request: its fields into `request.body`, and the part named `field` into `request.file`. */
 export async function readUpload(context: Context, field: string, {request, response}: Exchange): Promise<void> {
+    // Multer would wait for ever on a request that has already broken off.
+    if (response.closed) {
+        throw Refusal.ofField(field, 'The upload broke off. Please send it again.');
+    }
     const declaredBytes = Number(request.headers['content-length'] ?? Infinity);
     reserveUntilAnswered(context, response, 'uploadBytes', Math.min(declaredBytes, MAX_UPLOAD_BYTES));
     try {

@@ -3,6 +3,7 @@ import {mapValues} from 'es-toolkit';
 import type {RequestHandler, Response} from 'express';
 import {perServer, type Context} from '../context';
 import {sendRefusal} from './errors';
+import {asksForFile} from './shares';
 
 /** What one process takes on at once. Past it, a quick refusal serves people better than a queue that only grows. */
 export const CAPACITY = {calls: 256, downloads: 32, pages: 512, photos: 512, uploadBytes: 200_000_000};
@@ -47,7 +48,7 @@ export function reserveUntilAnswered(context: Context, response: Response, resou
 export function admitPages(context: Context): RequestHandler {
     return (request, response, next) => {
         // Counted apart, so that a stalled media store doesn't stop people from signing in.
-        reserveUntilAnswered(context, response, request.path.endsWith('.jpg') ? 'photos' : 'pages');
+        reserveUntilAnswered(context, response, asksForFile(request) ? 'photos' : 'pages');
         next();
     };
 }

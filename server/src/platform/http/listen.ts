@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {createServer as createHttpServer} from 'node:http';
+import {createServer as createHttpServer, type IncomingMessage, type ServerResponse} from 'node:http';
 import type {Server} from '../server';
 import {exchangeClassesFor} from './exchangeClasses';
 
@@ -20,13 +20,23 @@ export async function listen({context, app, upgrade}: Server): Promise<() => Pro
     });
     // Ends a download that its caller has stopped reading.
     listener.setTimeout(REQUEST_TIMEOUT_MS);
-    listener.on('upgrade', upgrade).on('request', (request, response) => {
+
+    function serve(request: IncomingMessage, response: ServerResponse): void {
         unanswered++;
         response.once('close', answered);
         if (!listener.listening) {
             response.setHeader('Connection', 'close');
         }
         app(request, response);
+    }
+
+    listener.on('upgrade', upgrade).on('request', (request, response) => {
+        if (response.socket) {
+            serve(request, response);
+        } else {
+            // It is pipelined behind another. Until it has the socket, no hang-up closes it and frees what it took.
+            response.once('socket', () => serve(request, response));
+        }
     });
     await once(listener.listen(PORT, HOST), 'listening').catch((error: NodeJS.ErrnoException) => {
         throw new Error(`Can’t listen on ${HOST}:${PORT} (${error.code}). Check HOST and PORT.`);

@@ -120,3 +120,15 @@ test('uploads that stall hold up none of the person’s calls, and give their tu
     stalled.forEach(upload => upload.destroy());
     await person.call('uploadProfilePhoto', {photo: await cameraPhoto()});
 });
+
+test('a network whose photos have stalled still gets the pages’ style sheet', async () => {
+    const [styleSheet] = (await (await fetch(`${server.url}/terms`)).text()).match(/\/static\/[^"]+\.css/);
+    const photo = visit(photoPath(crypto.randomUUID(), 'thumbnail'));
+    let photos;
+    await whileLocked('photos', async () => {
+        photos = range(roomIn(SHARES.files) + EXCESS).map(() => photo('192.0.2.3'));
+        assert.equal(await Promise.race(photos), '429 after 1');
+        assert.equal(await visit(styleSheet)('192.0.2.3'), '200');
+    });
+    assert.deepEqual(new Set(await Promise.all(photos)), new Set(['404', '429 after 1']));
+});

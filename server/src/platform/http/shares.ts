@@ -18,6 +18,7 @@ export const SHARES = {
     downloads: TRANSFERS,
     signedOut: {atOnce: 2, waiting: 256, slow: {afterMs: 20, atOnce: 64}},
     files: LOOK_UPS,
+    assets: LOOK_UPS,
     handshakes: LOOK_UPS,
     health: LOOK_UPS,
 } satisfies Record<string, Share>;
@@ -28,14 +29,21 @@ const ABANDONED_PAGE_MS = 250;
 /** A person's by their id, and otherwise a network's. Each process counts for itself, in memory. */
 export const shares = perServer(() => mapValues(SHARES, share => createTurns(share)));
 
+/** One of the media store's. */
 export function asksForFile({path}: Request): boolean {
-    return path.endsWith('.jpg') || path.startsWith('/static/');
+    return path.endsWith('.jpg');
+}
+
+function shareOfPage(request: Request): keyof typeof SHARES {
+    if (request.path.startsWith('/static/')) {
+        return 'assets';
+    }
+    return asksForFile(request) ? 'files' : 'signedOut';
 }
 
 export function sharePages(context: Context): RequestHandler {
-    const {files, signedOut} = shares(context);
     return (request, response, next) =>
-        (asksForFile(request) ? files : signedOut)(networkOf(request), async () => {
+        shares(context)[shareOfPage(request)](networkOf(request), async () => {
             if (response.closed) {
                 return;
             }
