@@ -6,6 +6,7 @@ import {befriend} from '../../server/test/chat';
 import {eventually} from '../../server/test/eventually';
 import {addPerson, type TestPerson} from '../../server/test/people';
 import {addOpenPlaces, addPlan, planOf} from '../../server/test/plans';
+import {pretendGorush} from '../../server/test/standIns/gorush';
 import {startServer} from './harness/servers';
 import {startStandIn} from './harness/standIn';
 
@@ -13,11 +14,8 @@ import {startStandIn} from './harness/standIn';
 const MOST_PUSHES = 5;
 
 async function startWithRelay(bench: Bench) {
-    const relayed: {tokens: string[]; message: string}[] = [];
-    const PUSH_RELAY_URL = await startStandIn(bench, ({body: {notifications}}, response) => {
-        relayed.push(...notifications);
-        response.json({counts: notifications.length, logs: [], success: 'ok'});
-    });
+    const gorush = pretendGorush();
+    const PUSH_RELAY_URL = await startStandIn(bench, gorush.app);
     const server = await startServer(bench, await prepareSite(bench), {environment: {PUSH_RELAY_URL}});
     const isIdle = async () => !(await server.db('graphile_worker.jobs').where({taskIdentifier: 'send_push'}).first());
 
@@ -26,7 +24,7 @@ async function startWithRelay(bench: Bench) {
         await person.call('setPushToken', {token: person.id});
         return async () => {
             await eventually(isIdle);
-            return relayed.filter(({tokens}) => tokens.includes(person.id)).map(({message}) => message);
+            return gorush.received.filter(({tokens}) => tokens.includes(person.id)).map(({message}) => message);
         };
     }
     return {server, phoneOf, quick: bench.quick};

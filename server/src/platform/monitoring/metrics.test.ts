@@ -27,7 +27,7 @@ test('requests are counted by their route’s pattern, and nothing of an address
         'sevenish_request_seconds_count{method="GET",route="/restaurants",status="200"} 1',
         'sevenish_request_seconds_count{method="GET",route="",status="404"} 1',
         'sevenish_request_seconds_count{method="GET",route="/console/",status="200"} 1',
-        'sevenish_request_seconds_count{method="GET",route="/sign-in",status="400"} 1',
+        'sevenish_request_seconds_count{method="GET",route="/sign-in/",status="400"} 1',
     ]);
 });
 
