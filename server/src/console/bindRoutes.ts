@@ -8,7 +8,7 @@ import {requireOwner, requireTier} from '../features/places';
 import type {Context} from '../platform/context';
 import {formBody, readUpload} from '../platform/http/bodies';
 import type {Exchange} from '../platform/http/endpoints';
-import {asksForFile, shares} from '../platform/http/shares';
+import {asksForFile, shares, type SHARES} from '../platform/http/shares';
 import {defineLimit} from '../platform/rateLimit';
 import {leaveWantedPage} from './cookies';
 import {keepDraft, takeDraft} from './drafts';
@@ -131,13 +131,19 @@ async function serve(
     }
 }
 
+function shareFor(route: ConsoleRoute, request: Request): keyof typeof SHARES {
+    if (route.method === 'POST' && route.upload) {
+        return 'uploads';
+    }
+    return asksForFile(request) ? 'files' : 'calls';
+}
+
 async function answer(context: Context, route: ConsoleRoute, exchange: Exchange): Promise<void> {
     const actor = await signedInUser(context, exchange);
     if (!actor) {
         return sendToSignIn(context, route, exchange);
     }
-    const inTurn = shares(context)[asksForFile(exchange.request) ? 'files' : 'calls'];
-    await inTurn(actor.email, () => serve(context, route, exchange, actor));
+    await shares(context)[shareFor(route, exchange.request)](actor.email, () => serve(context, route, exchange, actor));
 }
 
 /** Each route's access is checked here before its form is read. The services that it calls check again. */
