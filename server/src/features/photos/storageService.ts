@@ -84,7 +84,7 @@ export async function deletePhotos(
     photos: Knex.QueryBuilder,
 ): Promise<number> {
     await lockPlacesOf(trx, photos);
-    const deleted = await photos.delete('*');
+    const deleted: PhotoRow[] = await photos.delete('*');
     if (deleted.length > 0) {
         await refreshAppearances(context, trx, deleted);
         await enqueue(context, trx, removeMedia, {keys: deleted.flatMap(photo => mediaKeys(photo.key))});
