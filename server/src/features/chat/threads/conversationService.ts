@@ -33,7 +33,7 @@ import {
 } from './sideQueries';
 import {addThread, findThread, threadMembers} from './threadQueries';
 
-type ConversationRow = Side & LastMessageRow & PartyRow & PlaceStanding & {blocked: boolean};
+type ConversationRow = Side & LastMessageRow & PartyRow & PlaceStanding & {blocked?: boolean};
 
 export const LATEST_FIRST: PageOrder = {direction: 'desc', columns: {'own.lastMessageAt': instant(), 'own.id': id()}};
 
@@ -54,8 +54,7 @@ function conversationsOf(db: Knex, userId: string): Query<ConversationRow> {
             db.raw(`
                 case when own.restaurant_id is null then 'person' else 'venue' end as party_kind,
                 coalesce(own.other_id, own.restaurant_id, own.id) as party_id,
-                coalesce(users.display_name, place.name, '${DELETED_NAME}') as party_name,
-                ${PARTY_IS_BLOCKED} as blocked`),
+                coalesce(users.display_name, place.name, '${DELETED_NAME}') as party_name`),
         );
 }
 
@@ -95,7 +94,9 @@ export async function listConversations(context: Context, actor: Actor, paging: 
 }
 
 export async function getConversation(context: Context, actor: Actor, input: {id: string}): Promise<Conversation> {
-    const row = await conversationsOf(context.db, actor.id).where('own.id', input.id).first();
+    const row = await conversationsOf(context.db, actor.id)
+        .where('own.id', input.id)
+        .first<ConversationRow | undefined>(context.db.raw(`${PARTY_IS_BLOCKED} as blocked`));
     if (!row) {
         throw threadNotFound();
     }

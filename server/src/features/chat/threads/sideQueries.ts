@@ -45,14 +45,15 @@ export interface LastMessageRow {
     lastRemoved: boolean | null;
 }
 
+// Columns are named, since a migration would break a prepared `own.*` in the processes that are still running.
+const SIDE_COLUMNS = `own.id, own.side, own.user_id, own.other_id, own.restaurant_id, own.left_side, own.last_seq,
+    own.last_message_at, own.read_seq, own.unread_count, own.party_read_seq,
+    last.side as last_side, last.removed as last_removed, case when last.removed then '' else last.body end as last_body`;
+
+const SIDES = `conversation_sides as own left join users on users.id = own.other_id
+    left join messages as last on last.conversation_id = own.id and last.seq = own.last_seq`;
+
 /** Selects sides as `own`, with their last message, and joins the person at the other end as `users`. */
 export function sidesWithLastMessage(db: Knex): Knex.QueryBuilder {
-    // Columns are named, since a migration would break a prepared `own.*` in the processes that are still running.
-    return db('conversationSides as own')
-        .leftJoin('users', 'users.id', 'own.otherId')
-        .leftJoin('messages as last', {'last.conversationId': 'own.id', 'last.seq': 'own.lastSeq'})
-        .select('own.id', 'own.side', 'own.userId', 'own.otherId', 'own.restaurantId', 'own.leftSide')
-        .select('own.lastSeq', 'own.lastMessageAt', 'own.readSeq', 'own.unreadCount', 'own.partyReadSeq')
-        .select('last.side as lastSide', 'last.removed as lastRemoved')
-        .select(db.raw(`case when last.removed then '' else last.body end as last_body`));
+    return db.fromRaw(SIDES).select(db.raw(SIDE_COLUMNS));
 }

@@ -11,7 +11,8 @@ import {hasVoted, isOrganiser, selectPlans, talliedPlaces, userIdsOf, type PlanR
 const ONE_PLAN = selectPlans('plan.id = :id');
 
 export async function loadPlan(db: Knex, id: string, viewerId: string | null = null): Promise<PlanRow | undefined> {
-    const {rows} = await db.raw<RawResult<PlanRow>>(ONE_PLAN, {id, viewerId});
+    // Named, because every vote reads it twice, and planning it costs more than running it.
+    const {rows} = await db.raw<RawResult<PlanRow>>(ONE_PLAN, {id, viewerId}).options({name: 'one plan'});
     return rows[0];
 }
 
