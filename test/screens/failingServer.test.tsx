@@ -1,7 +1,7 @@
 import {Refusal} from '@sevenish/contract';
 import {act, screen} from '@testing-library/react-native';
 import {invalidate} from '../../src/services/api/keys';
-import {pass, press, startApp} from '../app/startApp';
+import {fill, pass, press, startApp} from '../app/startApp';
 import {areaRoutes} from '../fakeRoutes/areas';
 import {RawReply} from '../fakeRoutes/fakeServer';
 import {anItem, happeningRoutes} from '../fakeRoutes/happening';
@@ -56,6 +56,32 @@ test.each(FAILURES)('%s with nothing saved is one steady page, which then loads 
     expect(app.server.inputsOf('listHappening')).toHaveLength(3);
     Object.assign(app.server.routes, ROUTES);
     await screen.findByText('Two pies');
+});
+
+test('a place that closes leaves the last results under Open now, and stays in them with no filter', async () => {
+    jest.setSystemTime(new Date('2027-01-16T02:58:30Z'));
+    const closing = [
+        {at: '2027-01-16T03:00:00.000Z', day: 'Fri', time: '10 PM'},
+        {at: '2027-01-16T22:00:00.000Z', day: 'Sat', time: '5 PM'},
+    ];
+    const places = [
+        aPlace({name: 'Night Owl', openState: {isOpen: true, changes: []}}),
+        aPlace({name: 'Early Bird', openState: {isOpen: true, changes: closing}}),
+    ];
+    const listed = () => places.map(({name}) => name).filter(name => screen.queryAllByText(name).length > 0);
+    const app = await startApp({opensFirstTab: true, routes: {...ROUTES, ...placeRoutes(places)}});
+    await press('Open now', 'checkbox');
+    await screen.findByText('2 places open now');
+    app.server.routes.searchRestaurants = slowly(refusal('INTERNAL', 500));
+    await fill('Search restaurants', 'pizza');
+    await screen.findByText('Your last results');
+
+    await pass(90_000);
+    expect(listed()).toEqual(['Night Owl']);
+
+    await app.restart();
+    await screen.findByText('Your last results');
+    expect(listed()).toEqual(['Night Owl', 'Early Bird']);
 });
 
 test('a failed reload is owned up to on its screen alone', async () => {

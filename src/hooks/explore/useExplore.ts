@@ -24,8 +24,9 @@ export function useExplore() {
     const last = useLastResults(answer);
     const showsLast = !data && (error ? isTemporary(error) : last.fromEarlierLaunch);
     useNoteOutdated(showsLast, error);
-    const current = useStillOpen(data);
-    const results = showsLast ? last.results : current;
+    const stillOpen = useStillOpen(showsLast ? last.results : data);
+    // The last results can outlast their Open now, as after a restart, and are then shown whole.
+    const results = showsLast && !filters.openNow ? last.results : stillOpen;
 
     // After a launch the map stays with the last results until there are new ones, or the person goes elsewhere.
     const staysPut = showsLast && last.fromEarlierLaunch && !state.chosenScope && state.trips === 0;
