@@ -1,6 +1,8 @@
 import {createHash, randomUUID} from 'node:crypto';
 import {
     ADDITION_REJECTIONS,
+    describeOverlap,
+    findOverlaps,
     id,
     instant,
     LAST_REVISION,
@@ -80,6 +82,10 @@ export async function submitPlace(
     actor: Actor,
     input: InputOf<'addRestaurant'>,
 ): Promise<OutputOf<'addRestaurant'>> {
+    const [overlap] = findOverlaps(input.hours ?? []);
+    if (overlap) {
+        throw Refusal.ofField('hours', describeOverlap(overlap));
+    }
     await countAddition(context, actor.id);
     const added = await context.db.transaction(trx => keepLatest(context, trx, actor, input));
     if (added.status === 'hidden') {

@@ -140,6 +140,16 @@ test('a refusal names each missing field', async () => {
     assert.deepEqual(Object.keys(fields).sort(), ['address', 'cuisines', 'lat', 'lng', 'name', 'priceLevel']);
 });
 
+test('hours that overlap are refused with the cause, and hours that only touch are taken', async () => {
+    const ana = await addPerson(server);
+    const lunch = {weekday: 1, opens: '11:00', closes: '15:00'};
+    const withDinner = opens => details('Two Sittings', 2100, {hours: [lunch, {weekday: 1, opens, closes: '22:00'}]});
+    const {status, fields} = await ana.refusal('addRestaurant', withDinner('14:00'));
+    assert.deepEqual([status, fields], [400, {hours: 'Monday’s 2 PM – 10 PM overlaps 11 AM – 3 PM.'}]);
+    assert.deepEqual((await ana.call('listMyAdditions')).items, []);
+    assert.deepEqual((await ana.call('addRestaurant', withDinner('15:00'))).hours, withDinner('15:00').hours);
+});
+
 test('stats count a person’s own records, without what was turned down', async () => {
     const [ana, ben] = [await addPerson(server), await addPerson(server)];
     const photo = await cameraPhoto();
