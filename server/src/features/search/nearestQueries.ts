@@ -43,7 +43,7 @@ function scopeOf({box, filters, after, count}: NearestQuery) {
     return {
         inScope: after ? `${inBox} and (cube_distance(point, :center), id) > (:distance, :id)` : inBox,
         matches: filters.map(filter => filter.sql).join(' and '),
-        values: Object.assign(values, ...filters.map(filter => filter.values)),
+        values: Object.assign(values, ...filters.map(filter => filter.values)) as Filter['values'],
     };
 }
 

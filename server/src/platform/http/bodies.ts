@@ -1,6 +1,7 @@
 import {promisify} from 'node:util';
 import {Refusal} from '@sevenish/contract';
-import express from 'express';
+import {isString, pickBy} from 'es-toolkit';
+import express, {type Request} from 'express';
 import multer from 'multer';
 import type {Context} from '../context';
 import {reserveUntilAnswered} from './capacity';
@@ -15,6 +16,11 @@ const uploads = multer({limits: {fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 1
 
 /** Middleware for the web pages' forms. */
 export const formBody = express.urlencoded({extended: false, limit: MAX_BODY_BYTES});
+
+/** What `formBody` read, without any field that was sent twice. */
+export function formFields(request: Request): Partial<Record<string, string>> {
+    return pickBy({...(request.body as object | undefined)}, isString);
+}
 
 export function readJsonBody({request, response}: Exchange): Promise<void> {
     return parseJson(request, response);

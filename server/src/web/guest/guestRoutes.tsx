@@ -16,7 +16,7 @@ import type {Context} from '../../platform/context';
 import {keyedHash} from '../../platform/crypto/secrets';
 import {sendPage} from '../../platform/html/Page';
 import {GUEST_PATH, guestPath} from '../../platform/http/addresses';
-import {formBody} from '../../platform/http/bodies';
+import {formBody, formFields} from '../../platform/http/bodies';
 import {browserId} from '../../platform/http/browserId';
 import {networkOf} from '../../platform/http/network';
 import {calendarFile} from './calendarFile';
@@ -54,7 +54,7 @@ export function guestRoutes(context: Context): Router {
     /** Takes either form. A refusal shows on the page as it is by then, which may be the result. */
     async function submit(request: Request, response: Response): Promise<void> {
         const requestContext = await readRequestContext(request, response);
-        const typed = request.body ?? {};
+        const typed = formFields(request);
         try {
             if ('vote' in typed) {
                 await voteAsGuest(context, requestContext, typed);

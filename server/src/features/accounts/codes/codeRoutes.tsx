@@ -5,7 +5,7 @@ import type {ReactNode} from 'react';
 import {object, string} from 'yup';
 import type {Context} from '../../../platform/context';
 import {sendPage} from '../../../platform/html/Page';
-import {formBody} from '../../../platform/http/bodies';
+import {formBody, formFields} from '../../../platform/http/bodies';
 import {browserId} from '../../../platform/http/browserId';
 import type {Exchange} from '../../../platform/http/endpoints';
 import {networkOf} from '../../../platform/http/network';
@@ -53,7 +53,7 @@ export function codeRoutes(context: Context, flow: CodeFlow): Router {
 
     const showAddressForm: Step = async (codeRequest, {request, response}, error) => {
         const email =
-            request.body?.email ??
+            formFields(request).email ??
             (await awaitedCode(context, codeRequest))?.email ??
             flow.suggestedAddress?.({request, response});
         sendPage(
@@ -77,7 +77,7 @@ export function codeRoutes(context: Context, flow: CodeFlow): Router {
     };
 
     const send: Step = async (codeRequest, {request, response}) => {
-        await mailCode(context, codeRequest, parse(addressSchema, {...request.body}).email);
+        await mailCode(context, codeRequest, parse(addressSchema, formFields(request)).email);
         response.redirect(303, `${request.baseUrl}/code`);
     };
 
@@ -89,7 +89,7 @@ export function codeRoutes(context: Context, flow: CodeFlow): Router {
 
     const check: Step = async (codeRequest, exchange) => {
         const awaited = await awaitedCode(context, codeRequest);
-        const {code} = parse(codeSchema(awaited?.spare?.digits), {...exchange.request.body});
+        const {code} = parse(codeSchema(awaited?.spare?.digits), formFields(exchange.request));
         await flow.onProven(await redeemCode(context, codeRequest, code), exchange);
     };
 

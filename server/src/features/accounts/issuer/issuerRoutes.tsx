@@ -5,7 +5,7 @@ import {Router, type RequestHandler} from 'express';
 import type {Context} from '../../../platform/context';
 import {pageHeaders} from '../../../platform/html/headers';
 import {sendPage} from '../../../platform/html/Page';
-import {formBody} from '../../../platform/http/bodies';
+import {formBody, formFields} from '../../../platform/http/bodies';
 import {browserId} from '../../../platform/http/browserId';
 import {networkOf} from '../../../platform/http/network';
 import {defineLimit} from '../../../platform/rateLimit';
@@ -50,7 +50,7 @@ export function issuerRoutes(context: Context): Router {
     };
 
     // No cookie comes with Apple's reply, but only one browser was given its code.
-    const onceForEachReply = answerOnce(context, ({query, body}) => query.code ?? body?.code);
+    const onceForEachReply = answerOnce(context, request => request.query.code ?? formFields(request).code);
 
     const receiveReply: RequestHandler = async (request, response) => {
         const parked = await parkReply(context, pickBy({...request.query, ...request.body}, isString));

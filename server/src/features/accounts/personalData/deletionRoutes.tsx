@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import type {Context} from '../../../platform/context';
 import {seal, unseal} from '../../../platform/crypto/sealing';
 import {Page, sendPage} from '../../../platform/html/Page';
+import {formFields} from '../../../platform/http/bodies';
 import {fromNow} from '../../../platform/time/fromNow';
 import {codeRoutes} from '../codes/codeRoutes';
 import {CODE_MINUTES} from '../codes/codeMailQueries';
@@ -93,7 +94,7 @@ export function deletionRoutes(context: Context): Router {
     });
 
     const confirm: RequestHandler = async (request, response) => {
-        const permit = await unseal<Permit>(context, request.body?.permit).catch(() => undefined);
+        const permit = await unseal<Permit>(context, formFields(request).permit ?? '').catch(() => undefined);
         if (!permit?.deletes || permit.untilMs <= context.clock.now().getTime()) {
             throw new Refusal('FORBIDDEN', 'This page has expired, and nothing was deleted. Please start again.');
         }

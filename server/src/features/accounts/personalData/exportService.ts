@@ -35,7 +35,7 @@ async function gather(context: Context, userId: string): Promise<ExportedData[]>
 }
 
 async function* filesOf({media}: Context, exportedAt: string, parts: ExportedData[]): AsyncGenerator<ExportedFile> {
-    const sections = Object.assign({exportedAt}, ...parts.map(part => part.sections));
+    const sections: Record<string, unknown> = Object.assign({exportedAt}, ...parts.map(part => part.sections));
     yield {name: 'data.json', content: Readable.from(jsonPieces(sections), {objectMode: false}), compress: true};
     for (const {mediaKeys = []} of parts) {
         for await (const name of mediaKeys) {
