@@ -1,5 +1,6 @@
 import {omit} from 'es-toolkit';
 import type {Knex} from 'knex';
+import {whereAfter} from './paging';
 
 export const BATCH_SIZE = 200;
 
@@ -11,16 +12,15 @@ export async function* eachBatch<Row extends object>(
     query: Knex.QueryBuilder,
     columns: string[],
 ): AsyncGenerator<Row[]> {
-    const each = (placeholder: string) => columns.map(() => placeholder).join(', ');
     const batch = query
         .clone()
-        .select(query.client.raw(`array[${each('??::text')}] as batch_key`, columns))
+        .select(query.client.raw(`array[${columns.map(() => '??::text').join(', ')}] as batch_key`, columns))
         .orderBy(columns)
         .limit(BATCH_SIZE);
     let rows: {batchKey: string[]}[] = [];
     do {
         const [next, after] = [batch.clone(), rows.at(-1)?.batchKey];
-        rows = await (after ? next.whereRaw(`(${each('??')}) > (${each('?')})`, [...columns, ...after]) : next);
+        rows = await (after ? whereAfter(next, 'asc', columns, after) : next);
         yield rows.map(row => omit(row, ['batchKey']) as Row);
     } while (rows.length === BATCH_SIZE);
 }

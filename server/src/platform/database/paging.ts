@@ -21,6 +21,17 @@ export interface PageOrder {
     columns: Record<string, Schema>;
 }
 
+/** Keeps the rows that follow these values, in the order of these columns. */
+export function whereAfter(
+    query: Knex.QueryBuilder,
+    direction: PageOrder['direction'],
+    columns: string[],
+    values: Knex.Value[],
+): Knex.QueryBuilder {
+    const tuple = (placeholder: string) => `(${columns.map(() => placeholder).join(', ')})`;
+    return query.whereRaw(`${tuple('??')} ${direction === 'asc' ? '>' : '<'} ${tuple('?')}`, [...columns, ...values]);
+}
+
 interface Positions<Row, S extends Schema> {
     schema: S;
     of(row: Row): object;
@@ -50,14 +61,11 @@ export function readPage<Row extends object>(
         schema,
         field: column.replace(/.*\./, ''),
     }));
-    const tuple = (placeholder: string) => `(${keys.map(() => placeholder).join(', ')})`;
 
     function read(after: Record<string, Knex.Value> | undefined, count: number): PromiseLike<Row[]> {
         if (after) {
-            query.whereRaw(`${tuple('??')} ${direction === 'asc' ? '>' : '<'} ${tuple('?')}`, [
-                ...keys.map(key => key.column),
-                ...keys.map(key => after[key.field]!),
-            ]);
+            const values = keys.map(key => after[key.field]!);
+            whereAfter(query, direction, Object.keys(columns), values);
         }
         return query.orderBy(keys.map(({column}) => ({column, order: direction}))).limit(count);
     }
