@@ -10,13 +10,13 @@ export const PLACE_TAKES_NO_MESSAGES = 'This place no longer takes messages.';
 export interface PlaceStanding {
     tier: Tier;
     placeStatus: PlaceStatus;
-    /** Null when the place has no owner. */
-    ownerIsActive: boolean | null;
+    /** False when the place has no owner. */
+    ownerIsActive: boolean;
 }
 
 /** A place takes messages only while someone can read them. */
 export function takesMessages({tier, placeStatus, ownerIsActive}: PlaceStanding): boolean {
-    return placeStatus === 'live' && tierAllows(tier, 'messages') && Boolean(ownerIsActive);
+    return placeStatus === 'live' && tierAllows(tier, 'messages') && ownerIsActive;
 }
 
 export const conversationSchema = object({

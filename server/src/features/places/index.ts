@@ -38,6 +38,7 @@ export {isSameName} from './namesakes/sameName';
 export {requireOwner, requireTier, type Owner} from './permissions';
 export {
     OSM_SOURCE,
+    ownerIsActiveColumn,
     placeNotFound,
     placesAddedBy,
     placesByIds,

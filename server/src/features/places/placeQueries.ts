@@ -16,6 +16,12 @@ export const HOURS_COLUMN = `(
     from (select weekday, opens, closes from opening_hours where restaurant_id = restaurants.id) as day
 ) as hours`;
 
+/** An `ownerIsActive` column for a query that has a place under that name. False when it has no owner. */
+export function ownerIsActiveColumn(place: string): string {
+    return `${place}.owner_user_id is not null
+        and (select status = 'active' from users where id = ${place}.owner_user_id) as owner_is_active`;
+}
+
 export function placesWithHours(db: Knex): Query<PlaceWithHours> {
     return db('restaurants').select('restaurants.*', db.raw(HOURS_COLUMN));
 }

@@ -9,7 +9,7 @@ import {
     toPlacePhoto,
     type StoredPhoto,
 } from './cards/photoQueries';
-import {HOURS_COLUMN, placeNotFound, type PlaceWithHours} from './placeQueries';
+import {HOURS_COLUMN, ownerIsActiveColumn, placeNotFound, type PlaceWithHours} from './placeQueries';
 
 const PHOTOS_PER_PLACE = 10;
 
@@ -18,13 +18,13 @@ const PLACE = `
     select id, name, lat, lng, address, price_level, cuisines, amenities, star_counts, rating_avg, rating_count,
         featured, source, status, time_zone, tier, owner_user_id, contact_phone, socials, menu_url, camera_stream_url,
         (select name from areas where id = area_id) as area_name, ${HOURS_COLUMN}, ${PHOTOS_COLUMN},
-        ${PENDING_PHOTOS_COLUMN}, (select status = 'active' from users where id = owner_user_id) as owner_is_active
+        ${PENDING_PHOTOS_COLUMN}, ${ownerIsActiveColumn('restaurants')}
     from restaurants
     where id = :id and (status = 'live' or (status = 'pending' and created_by = :viewerId))`;
 
 type ShownPlaceRow = PlaceWithHours & {
     areaName: string | null;
-    ownerIsActive: boolean | null;
+    ownerIsActive: boolean;
     photos: StoredPhoto[];
     pendingPhotos: StoredPhoto[];
 };

@@ -1,12 +1,11 @@
 import {PLACE_TAKES_NO_MESSAGES, Refusal, takesMessages, type PlaceStanding} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import {blockExists} from '../../friends';
+import {ownerIsActiveColumn} from '../../places';
 import type {Side} from '../tables';
 
 /** The columns of a `PlaceStanding`, for a query that has a `place`. */
-export const PLACE_STANDING = `place.tier, place.status as place_status,
-    place.owner_user_id is not null and (select status = 'active' from users where id = place.owner_user_id)
-        as owner_is_active`;
+export const PLACE_STANDING = `place.tier, place.status as place_status, ${ownerIsActiveColumn('place')}`;
 
 /** Whether the side `own` has blocked the person or place at the other end. */
 export const PARTY_IS_BLOCKED = `(${blockExists('own.user_id', 'own.other_id')}
