@@ -1,11 +1,9 @@
 import {
     AMENITY_LABELS,
-    countOf,
     CUISINE_LABELS,
     describeWeek,
     formatDistance,
     formatPriceLevel,
-    formatRating,
     metersBetween,
     type Area,
     type HoursRow,
@@ -15,6 +13,7 @@ import {compact, round, uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {STATUS_LABELS, type PlaceWithHours} from '../../features/places';
 import {formatPoint} from '../parsers/addresses';
+import {describeAverage} from '../parts/labels';
 import {Facts} from '../parts/lists';
 import {PlaceLink} from './links';
 
@@ -56,7 +55,7 @@ export function PlaceFacts({place, areas}: Props): ReactElement {
         Amenities: place.amenities.map(amenity => AMENITY_LABELS[amenity]).join(', '),
         Hours: place.hours.length > 0 && <Week hours={place.hours} />,
         Position: formatPoint({lat: round(place.lat, 5), lng: round(place.lng, 5)}),
-        Rated: place.ratingCount && `${formatRating(place.ratingAvg)} from ${countOf(place.ratingCount, 'rating')}`,
+        Rated: describeAverage(place),
     };
     return <Facts facts={facts} />;
 }

@@ -1,8 +1,8 @@
-import {countOf, formatRating, PERK_TIERS, TIER_LABELS, TIERS} from '@sevenish/contract';
+import {PERK_TIERS, TIER_LABELS, TIERS} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {CONSOLE_PATH} from '../../platform/http/addresses';
-import {Count, TierChip} from '../parts/labels';
+import {Count, describeAverage, TierChip} from '../parts/labels';
 import {Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
 import type {OwnerRequestContext} from '../requestContext';
@@ -12,7 +12,7 @@ import {WhatTierAdds} from './tiers';
 export async function overview(requestContext: OwnerRequestContext): Promise<ReactElement> {
     const {place, actor} = requestContext;
     const nextTier = TIERS[TIERS.indexOf(place.tier) + 1];
-    const rating = place.ratingCount && `${formatRating(place.ratingAvg)} from ${countOf(place.ratingCount, 'rating')}`;
+    const rating = describeAverage(place);
     const lead = (
         <>
             <TierChip tier={place.tier} /> {compact([place.address, rating]).join(' · ')}

@@ -1,6 +1,7 @@
-import {TIER_LABELS, type ReportReason, type Tier} from '@sevenish/contract';
+import {countOf, formatRating, TIER_LABELS, type ReportReason, type Tier} from '@sevenish/contract';
 import {DateTime} from 'luxon';
 import type {ReactElement} from 'react';
+import type {PlaceRow} from '../../features/places';
 import {MAX_COUNT} from '../../features/stats';
 import {useFrame} from './frame';
 
@@ -13,6 +14,10 @@ export const REASON_LABELS: Record<ReportReason, string> = {
 
 export function formatCount(count: number): string {
     return count > MAX_COUNT ? `${MAX_COUNT}+` : String(count);
+}
+
+export function describeAverage({ratingAvg, ratingCount}: PlaceRow): string | undefined {
+    return ratingCount > 0 ? `${formatRating(ratingAvg)} from ${countOf(ratingCount, 'rating')}` : undefined;
 }
 
 export function Icon({path}: {path: string}): ReactElement {
