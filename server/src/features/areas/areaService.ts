@@ -21,11 +21,12 @@ export function editArea(
     check?: Precondition<Area>,
 ): Promise<Saved> {
     return moderate(context, actor, async trx => {
-        const before = await lockArea(trx, id);
-        check?.(before);
         const [lng, lat] = details.bbox;
-        checkSignsNear(before, 'southWest', {lat, lng});
-        return saved('Edited an area', await updateArea(context, trx, id, details));
+        const area = await updateArea(context, trx, id, details, before => {
+            check?.(before);
+            checkSignsNear(before, 'southWest', {lat, lng});
+        });
+        return saved('Edited an area', area);
     });
 }
 

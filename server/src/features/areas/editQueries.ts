@@ -4,6 +4,7 @@ import {IANAZone} from 'luxon';
 import {object, string, type InferType} from 'yup';
 import type {Context} from '../../platform/context';
 import {isUniqueViolation} from '../../platform/database/connect';
+import type {Precondition} from '../../platform/database/types';
 import {runHooks} from '../../platform/hooks';
 import {nameKey} from '../../platform/text/foldName';
 import {timeZoneAt} from '../../platform/time/timeZoneAt';
@@ -47,8 +48,10 @@ export async function updateArea(
     trx: Knex.Transaction,
     id: string,
     details: AreaDetails,
+    check?: Precondition<Area>,
 ): Promise<Area> {
     const before = await lockArea(trx, id);
+    check?.(before);
     const area = await storeArea(details, row => trx('areas').where({id}).update(row));
     await runHooks(context, 'areaChanged', trx, before, area);
     return area;
