@@ -9,6 +9,9 @@ export async function willingToHear(
     userIds: string[],
     senderIds: string[],
 ): Promise<string[]> {
+    if (senderIds.length === 0) {
+        return userIds;
+    }
     const audience = new Set(userIds);
     await runHooks(context, 'beforeNotice', db, senderIds, audience);
     return [...audience];
