@@ -12,7 +12,7 @@ import {formBody} from '../../server/src/platform/http/bodies';
 export type Fields = Record<string, string>;
 
 /** Whoever the tester says they are on the consent page. */
-export interface ConsoleUser {
+export interface Visitor {
     subject: string;
     email: string;
     name: string;
@@ -27,7 +27,7 @@ export interface Manner {
     cancelError: string;
     acceptsRequest(query: Fields): boolean;
     acceptsClient(form: Fields, issuerUrl: string): Promise<boolean>;
-    consent(visitor: ConsoleUser): {claims: object; extraReply?: Fields; refreshToken?: string};
+    consent(visitor: Visitor): {claims: object; extraReply?: Fields; refreshToken?: string};
     sendReply(response: Response, redirectUri: string, reply: Fields): void;
     revoke?(token: string): void;
 }

@@ -73,5 +73,3 @@ export async function startUpgradedServer(release: string, options: Parameters<t
         stop: () => server.stop().finally(discard),
     };
 }
-
-export type UpgradedServer = Awaited<ReturnType<typeof startUpgradedServer>>;
