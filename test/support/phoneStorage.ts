@@ -17,8 +17,12 @@ export function readPhoneStorage(phone: Page): Promise<PhoneStorage> {
         const folder = await caches.open(phoneId);
         const files = {};
         for (const file of await folder.keys()) {
-            const bytes = new Uint8Array(await (await folder.match(file)).arrayBuffer());
-            files[file.url.split('/').at(-1)] = btoa(String.fromCharCode(...bytes));
+            // The app is running, and may have deleted it since it was listed.
+            const content = await folder.match(file);
+            if (content) {
+                const bytes = new Uint8Array(await content.arrayBuffer());
+                files[file.url.split('/').at(-1)] = btoa(String.fromCharCode(...bytes));
+            }
         }
         return {pushToken: phoneId, keychain, calendar, asyncStorage, files};
     }, DEVICE_KEY);
