@@ -7,6 +7,7 @@ export * from './grid';
 export * from './hours';
 export * from './hoursOverlaps';
 export * from './hoursWording';
+export * from './kinds';
 export * from './openState';
 export * from './openStatus';
 export * from './photoSummary';

@@ -1,17 +1,25 @@
-import type {Amenity, Cuisine, HoursRow, PlaceStatus, Tier} from '@sevenish/contract';
+import type {Amenity, Cuisine, HoursRow, PlaceKind, PlaceStatus, Tier} from '@sevenish/contract';
 import type {Table} from '../../platform/database/types';
 
 export interface PlaceRow {
     id: string;
     name: string;
     foldedName: string;
+    /** In other languages, former ones, and its brand. */
+    otherNames: string[];
+    kind: PlaceKind | null;
     lat: number;
     lng: number;
     timeZone: string;
     areaId: string | null;
     address: string | null;
+    neighbourhood: string | null;
     cuisines: Cuisine[];
     amenities: Amenity[];
+    /** Amenities known to be absent. One that is in neither list is unknown. */
+    lacks: Amenity[];
+    /** The day on which somebody last confirmed the details. */
+    checkedOn: string | null;
     priceLevel: number | null;
     starCounts: number[];
     ratingCount: number;
@@ -20,6 +28,7 @@ export interface PlaceRow {
     featured: boolean;
     ownerUserId: string | null;
     contactPhone: string | null;
+    website: string | null;
     socials: string[];
     menuUrl: string | null;
     cameraStreamUrl: string | null;

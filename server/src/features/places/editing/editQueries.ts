@@ -20,9 +20,14 @@ export type NewPlaceRow = PlaceChanges & Pick<Details, 'name' | 'lat' | 'lng' | 
 const BLANK = {
     timeZone: '',
     areaId: null,
+    otherNames: [],
+    kind: null,
     address: null,
+    neighbourhood: null,
     cuisines: [],
     amenities: [],
+    lacks: [],
+    checkedOn: null,
     priceLevel: null,
     hours: [],
     starCounts: [0, 0, 0, 0, 0],
@@ -30,6 +35,7 @@ const BLANK = {
     featured: false,
     ownerUserId: null,
     contactPhone: null,
+    website: null,
     socials: [],
     menuUrl: null,
     cameraStreamUrl: null,
@@ -49,11 +55,12 @@ function tidyHours(hours: HoursRow[]): HoursRow[] {
 
 /** The given fields in the form in which they are stored, so that saving the same again changes nothing. */
 function tidy(given: PlaceChanges): PlaceChanges {
-    const {cuisines, amenities, hours} = given;
+    const {cuisines, amenities, lacks, hours} = given;
     const fields = Object.entries({
         ...given,
         cuisines: cuisines && uniq(cuisines),
         amenities: amenities && uniq(amenities).sort(),
+        lacks: lacks && uniq(lacks).sort(),
         hours: hours && tidyHours(hours),
     });
     return Object.fromEntries(
