@@ -54,5 +54,5 @@ export async function addPlace(server: Server, place: Partial<NewPlaceRow> = {})
 }
 
 export function changePlace({context}: Server, id: string, changes: PlaceChanges) {
-    return context.db.transaction(trx => updatePlace(trx, id, changes));
+    return context.db.transaction(trx => updatePlace(context, trx, id, changes));
 }

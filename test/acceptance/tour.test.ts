@@ -23,7 +23,7 @@ test('every screen is accessible, and fits a small phone with large text and lon
     await server.finishJobs();
     const stops = await listTourStops(server.context);
     const {id} = await placeNamed(server.db, KNOWN_PLACES.nightOwl.name);
-    await server.db.transaction(trx => updatePlace(trx, id, {name: LONG_PLACE_NAME}));
+    await server.db.transaction(trx => updatePlace(server.context, trx, id, {name: LONG_PLACE_NAME}));
     await server.db('users').where({email: TEST_LOGINS.mara.email}).update({displayName: LONG_PERSON_NAME});
 
     const phone = await openPhone(null, {

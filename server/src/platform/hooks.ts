@@ -14,6 +14,8 @@ export interface Hooks {
     beforeNotice(trx: Knex, senderIds: string[], audience: Set<string>): Promise<void>;
     /** What was published in the place's name must go, or the next owner's tier would bring it back. */
     ownerRemoved(context: Context, trx: Knex.Transaction, placeId: string): Promise<void>;
+    /** A person or an import changed these places' details, hours or status. */
+    placesChanged(trx: Knex.Transaction, placeIds: string[]): Promise<void>;
     placePhotosChanged(trx: Knex.Transaction, placeIds: string[]): Promise<void>;
     /** These people's sockets looked open, but frames sent since then may not have arrived. */
     socketsLost(context: Context, lost: {userId: string; since: Date}[]): Promise<void>;

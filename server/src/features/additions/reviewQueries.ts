@@ -49,12 +49,13 @@ async function lockPending(trx: Knex.Transaction, placeId: string): Promise<Plac
 
 /** Gives the place as it was. */
 export async function turnDownAddition(
+    context: Context,
     trx: Knex.Transaction,
     placeId: string,
     reason: AdditionRejection,
 ): Promise<PlaceRow> {
     const place = await lockPending(trx, placeId);
-    await updatePlace(trx, placeId, {status: 'hidden'});
+    await updatePlace(context, trx, placeId, {status: 'hidden'});
     await trx('additionRejections').insert({restaurantId: placeId, reason});
     return place;
 }
@@ -68,7 +69,7 @@ export async function publishAddition(
 ): Promise<PlaceRow> {
     const place = await lockPending(trx, placeId);
     // A live place that kept its flag would come back among the duplicates.
-    await updatePlace(trx, placeId, {...corrections, status: 'live', possibleDuplicateOf: null});
+    await updatePlace(context, trx, placeId, {...corrections, status: 'live', possibleDuplicateOf: null});
     if (place.createdBy) {
         await notify(context, trx, [place.createdBy], {
             title: `${corrections.name ?? place.name} is on the map`,

@@ -69,7 +69,7 @@ export function rejectAddition(
     reason: AdditionRejection = 'unconfirmed',
 ): Promise<Logged<{name: string}>> {
     return moderate(context, actor, async trx => {
-        const {name, createdBy} = await turnDownAddition(trx, placeId, reason);
+        const {name, createdBy} = await turnDownAddition(context, trx, placeId, reason);
         const detail = ADDITION_REJECTIONS[reason];
         return {name, log: {action: 'Rejected a place', detail, restaurantId: placeId, personId: createdBy}};
     });
@@ -87,7 +87,7 @@ export function settleDuplicate(
         if (!place) {
             throw alreadyDecided();
         }
-        await updatePlace(trx, placeId, kept ? {possibleDuplicateOf: null} : {status: 'hidden'});
+        await updatePlace(context, trx, placeId, kept ? {possibleDuplicateOf: null} : {status: 'hidden'});
         const action = kept ? 'Kept a possible duplicate' : 'Hid a duplicate';
         return {name: place.name, log: {action, restaurantId: placeId}};
     });

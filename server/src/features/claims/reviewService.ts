@@ -85,7 +85,7 @@ export function decideClaim(
                 throw new Refusal('CONFLICT', 'The claimant is suspended, so they couldn’t sign in to manage it.');
             }
             const tier = claim.tier === 'none' ? 'free' : claim.tier;
-            await updatePlace(trx, claim.restaurantId, {ownerUserId: claim.userId, tier});
+            await updatePlace(context, trx, claim.restaurantId, {ownerUserId: claim.userId, tier});
         }
         await trx('claims').where({id: claimId}).update({state, decidedAt: context.clock.now()});
         await enqueue(context, trx, sendMail, decisionMail(context, claim, state === 'approved'));

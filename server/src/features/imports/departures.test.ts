@@ -35,7 +35,7 @@ test('a closed place that a moderator listed stays, and is reported once', async
     await load(town([1]));
     const [{id}] = await places('id');
     for (const status of ['hidden', 'live']) {
-        await db.transaction(trx => updatePlace(trx, id, {status}));
+        await db.transaction(trx => updatePlace(server.context, trx, id, {status}));
     }
     const closed = overpass(osmNode(1, 'Place 1', {disused: 'yes'}));
     assert.deepEqual((await load(closed)).departed, {closedDown: ['Place 1']});
@@ -85,7 +85,9 @@ test('the import’s report joins a diner’s, and no outcome loses a rating, a 
     await loadTown(osmNode(2, 'Birch'));
     const {id} = await server.db('restaurants').where({name: 'Birch'}).first();
     const [diner, owner] = [await addPerson(server), await addPerson(server)];
-    await server.db.transaction(trx => updatePlace(trx, id, {ownerUserId: owner.id, name: 'Birch Hall'}));
+    await server.db.transaction(trx =>
+        updatePlace(server.context, trx, id, {ownerUserId: owner.id, name: 'Birch Hall'}),
+    );
     await diner.call('rateRestaurant', {id, stars: 4, text: ''});
     await diner.call('savePlace', {restaurantId: id});
     await diner.call('sendReport', {targetType: 'place', targetId: id, reason: 'wrong', note: 'Shut'});

@@ -15,7 +15,7 @@ const table = (...rows) => ['id,name,lat,lng', ...rows.map(row => `${row},-73.99
 
 async function edit(name, changes) {
     const {id} = await db('restaurants').where({name}).first();
-    await db.transaction(trx => updatePlace(trx, id, changes));
+    await db.transaction(trx => updatePlace({features: []}, trx, id, changes));
 }
 
 function admin(...words) {

@@ -51,7 +51,7 @@ async function remember({trx, source}: Run, batch: Placed[]): Promise<void> {
 export async function updateChanged(run: Run, changed: Placed[]): Promise<void> {
     for (const batch of chunk(changed, BATCH_SIZE)) {
         const changes = batch.map(({restaurantId, details}) => ({id: restaurantId, ...details}));
-        const updated = await updatePlaces(run.trx, changes, 'import');
+        const updated = await updatePlaces(run, run.trx, changes, 'import');
         await run
             .trx('importedPlaces')
             .whereIn(

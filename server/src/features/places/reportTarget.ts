@@ -21,5 +21,5 @@ export const placeReportTarget: ReportTarget = {
         return places.map(({id, status}) => ({id, state: STATES[status]}));
     },
 
-    setHidden: (_context, trx, id, hidden) => updatePlace(trx, id, {status: hidden ? 'hidden' : 'live'}),
+    setHidden: (context, trx, id, hidden) => updatePlace(context, trx, id, {status: hidden ? 'hidden' : 'live'}),
 };

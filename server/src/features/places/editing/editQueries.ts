@@ -2,7 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {areaHolding, Refusal, type Area, type HoursRow} from '@sevenish/contract';
 import {differenceBy, isEqual, keyBy, omit, pickBy, sortBy, union, uniq, uniqWith} from 'es-toolkit';
 import type {Knex} from 'knex';
+import type {Context} from '../../../platform/context';
 import {insertRows, updateRows} from '../../../platform/database/bulkRows';
+import {runHooks} from '../../../platform/hooks';
 import {nameKey} from '../../../platform/text/foldName';
 import {timeZoneAt} from '../../../platform/time/timeZoneAt';
 import {allAreas} from '../../areas';
@@ -135,6 +137,7 @@ async function lockRelocated(trx: Knex.Transaction, before: PlaceWithHours[], af
 
 /** Changes many places in a fixed number of statements, and gives the ids of those that came out different. */
 export async function updatePlaces(
+    context: Pick<Context, 'features'>,
     trx: Knex.Transaction,
     changes: (PlaceChanges & {id: string})[],
     editor: Editor,
@@ -163,12 +166,18 @@ export async function updatePlaces(
     await trx('openingHours').whereRaw('restaurant_id = any(?)', [changedIds]).delete();
     await insertRows(trx, 'openingHours', places.flatMap(hoursRowsOf));
     await writeSearchRows(trx, changedIds);
+    await runHooks(context, 'placesChanged', trx, changedIds);
     return changedIds;
 }
 
 /** A person's change to one place. */
-export async function updatePlace(trx: Knex.Transaction, id: string, changes: PlaceChanges): Promise<void> {
-    await updatePlaces(trx, [{...changes, id}], 'person');
+export async function updatePlace(
+    context: Pick<Context, 'features'>,
+    trx: Knex.Transaction,
+    id: string,
+    changes: PlaceChanges,
+): Promise<void> {
+    await updatePlaces(context, trx, [{...changes, id}], 'person');
 }
 
 /** A place that was ever listed is hidden instead, since ratings, plans and links refer to it. */

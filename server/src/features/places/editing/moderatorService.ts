@@ -52,7 +52,7 @@ export async function editAnyPlace(context: Context, actor: ConsoleActor, id: st
         if (before.status === 'pending' && edit.changes.status) {
             throw Refusal.ofField('status', 'Approve or reject this place under Added places.');
         }
-        await updatePlace(trx, id, edit.changes);
+        await updatePlace(context, trx, id, edit.changes);
         if (edit.changes.status === 'live') {
             await recordRestored(trx, {targetType: 'place', targetId: id});
         }

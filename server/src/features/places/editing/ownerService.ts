@@ -19,9 +19,9 @@ export async function getOwnPlace({db}: Context, owner: Owner, placeId: string):
     return ownedBy(owner, await requirePlaceWithHours(db, placeId));
 }
 
-export function editOwnPlace({db}: Context, owner: Owner, placeId: string, edit: PlaceEdit): Promise<void> {
-    return db.transaction(async trx => {
+export function editOwnPlace(context: Context, owner: Owner, placeId: string, edit: PlaceEdit): Promise<void> {
+    return context.db.transaction(async trx => {
         checkOwnersChanges(ownedBy(owner, await beginEdit(trx, placeId, edit)), edit.changes);
-        await updatePlace(trx, placeId, edit.changes);
+        await updatePlace(context, trx, placeId, edit.changes);
     });
 }

@@ -16,6 +16,7 @@ const UNCLAIMED: PlaceChanges = {
 /** Leaves the places free to be claimed. */
 export async function releasePlaces(context: Context, trx: Knex.Transaction, ids: string[]): Promise<void> {
     await updatePlaces(
+        context,
         trx,
         ids.map(id => ({id, ...UNCLAIMED})),
         'person',
