@@ -8,7 +8,7 @@ export async function refreshPostEntries(trx: Knex.Transaction, postIds: string[
     await trx('feedEntries').whereRaw('post_id = any(?)', [postIds]).delete();
     await trx.raw(
         `insert into feed_entries (post_id, restaurant_id, area_id, time_zone, kind, date, start_minute, end_minute)
-        select posts.id, restaurant_id, area_id, time_zone, kind, date + days_on, starts,
+        select posts.id, restaurant_id, area_id, time_zone, posts.kind, date + days_on, starts,
             case when ends > coalesce(starts, 0) then ends else coalesce(ends, 0) + ${MINUTES_PER_DAY} end
         from posts join restaurants on restaurants.id = restaurant_id,
             generate_series(0, last_date - date, 7) as days_on,
