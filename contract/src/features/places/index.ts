@@ -13,4 +13,7 @@ export * from './openStatus';
 export * from './photoSummary';
 export * from './place';
 export * from './ranking';
+export type {TypedFilter} from './searchPhrases';
+export * from './searchText';
+export * from './street';
 export * from './tiers';

@@ -2,6 +2,23 @@ import {metersBetween, type Point} from '../../geometry';
 
 export const MAX_FEATURED_SHIFT = 2;
 
+export const SORT_LABELS = {distance: 'Nearest', rating: 'Best rated'} as const;
+export type Sort = keyof typeof SORT_LABELS;
+export const SORTS = Object.keys(SORT_LABELS) as Sort[];
+
+const ASSUMED_RATINGS = {count: 5, stars: 3.5};
+
+interface Rated {
+    ratingAvg: number;
+    ratingCount: number;
+}
+
+/** The average with a few middling ratings added, so that one five doesn't beat forty at 4.7. Unrated is 0. */
+export function ratingScore({ratingAvg, ratingCount}: Rated): number {
+    const {count, stars} = ASSUMED_RATINGS;
+    return ratingCount && (ratingAvg * ratingCount + stars * count) / (ratingCount + count);
+}
+
 /** Moves featured places up. None rises, and no other place falls, by more than MAX_FEATURED_SHIFT. */
 export function promoteFeatured<T extends {featured: boolean}>(nearestFirst: readonly T[]): T[] {
     const ranked: {place: T; rank: number}[] = [];
@@ -19,10 +36,15 @@ export function promoteFeatured<T extends {featured: boolean}>(nearestFirst: rea
     return ranked.map(({place}) => place);
 }
 
-/** Nearest first, ties by id, and then featured places promoted. */
-export function rankPlaces<T extends Point & {id: string; featured: boolean}>(places: readonly T[], from: Point): T[] {
-    const nearestFirst = places
-        .map(place => ({place, meters: metersBetween(from, place)}))
-        .sort((a, b) => a.meters - b.meters || (a.place.id < b.place.id ? -1 : 1));
-    return promoteFeatured(nearestFirst.map(({place}) => place));
+/** Nearest first, ties by id, and then featured places promoted. By rating, the nearer of equals, and none promoted. */
+export function rankPlaces<T extends Point & Rated & {id: string; featured: boolean}>(
+    places: readonly T[],
+    from: Point,
+    sort: Sort = 'distance',
+): T[] {
+    const ordered = places
+        .map(place => ({place, score: sort === 'rating' ? ratingScore(place) : 0, meters: metersBetween(from, place)}))
+        .sort((a, b) => b.score - a.score || a.meters - b.meters || (a.place.id < b.place.id ? -1 : 1))
+        .map(({place}) => place);
+    return sort === 'rating' ? ordered : promoteFeatured(ordered);
 }
