@@ -2,11 +2,11 @@ export const LINK_SCHEME = 'sevenish';
 
 const PREFIX = `${LINK_SCHEME}://`;
 const PATH = /^([a-z]+)(?:\/([\w-]{1,64}))?\/?(?:[?#]|$)/i;
-const KINDS_WITH_ID = ['place', 'plan', 'thread', 'invite'] as const;
+const KINDS_WITH_ID = ['place', 'plan', 'thread', 'invite', 'guest'] as const;
 
 type KindWithId = (typeof KINDS_WITH_ID)[number];
 
-/** An invite's id is its code. */
+/** An invite's id is its code, and a guest link's its token. */
 export type AppLink = {kind: 'people'} | {kind: KindWithId; id: string};
 
 const linkTo = (kind: KindWithId, id: string) => `${PREFIX}${kind}/${id}`;
@@ -16,6 +16,7 @@ export const placeLink = (placeId: string): string => linkTo('place', placeId);
 export const planLink = (planId: string): string => linkTo('plan', planId);
 export const threadLink = (conversationId: string): string => linkTo('thread', conversationId);
 export const inviteLink = (code: string): string => linkTo('invite', code);
+export const guestLink = (token: string): string => linkTo('guest', token);
 
 /** Reads a link on the app's scheme or on its server. Any other link gives nothing. */
 export function parseLink(url: string, serverUrl: string): AppLink | undefined {

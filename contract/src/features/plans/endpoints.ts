@@ -1,13 +1,30 @@
 import {array, boolean, object, string} from 'yup';
 import type {Endpoint} from '../../endpoint';
 import {id, instant, pageOf, paging} from '../../fields';
-import {distinctIds, mealTimeSchema, planChoicesSchema, planInvitationSchema, voteSchema} from './forms';
-import {planCandidateSchema, planSchema, planSummarySchema} from './plan';
+import {
+    availabilitySchema,
+    distinctIds,
+    mealTimes,
+    mealTimeSchema,
+    planChangesSchema,
+    planChoicesSchema,
+    planInvitationSchema,
+    rsvpFormSchema,
+    voteSchema,
+} from './forms';
+import {planCandidateSchema, planLinkSchema, planSchema, planSummarySchema} from './plan';
 
 export const MAX_NAMED_CANDIDATES = 50;
 
 const onePlan = object({id: id().required()});
 const onePlace = onePlan.shape({restaurantId: id().required()});
+const onePerson = onePlan.shape({userId: id().required()});
+const oneGuest = onePlan.shape({guestId: id().required()});
+const oneLink = object({
+    token: string()
+        .matches(/^[\w-]{1,64}$/, 'This is not a plan’s link.')
+        .required(),
+});
 
 export const plansEndpoints = {
     getPlanCandidates: {
@@ -24,11 +41,14 @@ export const plansEndpoints = {
     createPlan: {
         method: 'POST',
         path: '/plans',
-        summary: 'Starts a vote among friends. Sending the same clientId again gives the same plan',
+        summary:
+            'Starts a plan, which is decided at once if it has one place and one time. Sending the same clientId again gives the same plan',
         access: 'signedIn',
         input: planChoicesSchema.shape({
             startsAt: instant().required('Choose a time.'),
-            closesAt: instant().required('Choose when voting closes.'),
+            /** Those to choose from, `startsAt` among them. */
+            times: mealTimes,
+            closesAt: instant(),
             clientId: id(),
         }),
         output: onePlan.shape({
@@ -53,12 +73,48 @@ export const plansEndpoints = {
         input: onePlan,
         output: planSchema,
     },
+    updatePlan: {
+        method: 'PATCH',
+        path: '/plans/:id',
+        summary:
+            'Changes the plan and keeps its votes, as the organiser. A new startsAt without times settles the time',
+        access: 'signedIn',
+        input: onePlan.concat(planChangesSchema),
+    },
     inviteToPlan: {
         method: 'POST',
         path: '/plans/:id/members',
         summary: 'Invites more friends, as the organiser. Those who are in already are passed over',
         access: 'signedIn',
         input: onePlan.concat(planInvitationSchema),
+    },
+    removePlanMember: {
+        method: 'DELETE',
+        path: '/plans/:id/members/:userId',
+        summary: 'Takes a member out of the plan and its thread, as the organiser',
+        access: 'signedIn',
+        input: onePerson,
+    },
+    setPlanAvailability: {
+        method: 'PUT',
+        path: '/plans/:id/availability',
+        summary: 'Says which of the times on offer suit you',
+        access: 'signedIn',
+        input: onePlan.concat(availabilitySchema),
+    },
+    setPlanRsvp: {
+        method: 'PUT',
+        path: '/plans/:id/rsvp',
+        summary: 'Says whether you are coming, and how many more people you bring',
+        access: 'signedIn',
+        input: onePlan.concat(rsvpFormSchema),
+    },
+    nudgePlan: {
+        method: 'POST',
+        path: '/plans/:id/nudge',
+        summary: 'Reminds those who haven’t answered, once, as the organiser',
+        access: 'signedIn',
+        input: onePlan,
     },
     voteInPlan: {
         method: 'PUT',
@@ -70,7 +126,7 @@ export const plansEndpoints = {
     suggestPlanPlace: {
         method: 'PUT',
         path: '/plans/:id/places/:restaurantId',
-        summary: 'Adds a place to the ballot',
+        summary: 'Adds a place to the ballot. Once the place is settled, only the organiser can',
         access: 'signedIn',
         input: onePlace,
     },
@@ -92,7 +148,7 @@ export const plansEndpoints = {
     pickPlanWinner: {
         method: 'PUT',
         path: '/plans/:id/winner',
-        summary: 'Switches to the runner-up, or picks any place when none won, as the organiser',
+        summary: 'Picks or switches to any place on the ballot, as the organiser',
         access: 'signedIn',
         input: onePlace,
     },
@@ -130,6 +186,43 @@ export const plansEndpoints = {
         path: '/plans/:id/guests/:guestId',
         summary: 'Removes a guest and their votes, as the organiser',
         access: 'signedIn',
-        input: onePlan.shape({guestId: id().required()}),
+        input: oneGuest,
+    },
+    admitPlanGuest: {
+        method: 'PUT',
+        path: '/plans/:id/guests/:guestId/thread',
+        summary: 'Lets a guest read and write the plan’s thread from now on, as the organiser',
+        access: 'signedIn',
+        input: oneGuest,
+    },
+    getPlanLink: {
+        method: 'GET',
+        path: '/plan-links/:token',
+        summary: 'The plan to which a guest link leads, and whether you are in it',
+        access: 'signedIn',
+        input: oneLink,
+        output: planLinkSchema,
+    },
+    askToJoinPlan: {
+        method: 'PUT',
+        path: '/plan-links/:token/request',
+        summary: 'Asks the organiser to let you join. With a guest’s personal link, you take that guest’s place',
+        access: 'signedIn',
+        input: oneLink,
+        output: planLinkSchema,
+    },
+    acceptPlanRequest: {
+        method: 'PUT',
+        path: '/plans/:id/requests/:userId',
+        summary: 'Makes a member of someone who asked, as the organiser. guestId names a guest who is the same person',
+        access: 'signedIn',
+        input: onePerson.shape({guestId: id()}),
+    },
+    declinePlanRequest: {
+        method: 'DELETE',
+        path: '/plans/:id/requests/:userId',
+        summary: 'Turns down someone who asked to join, as the organiser',
+        access: 'signedIn',
+        input: onePerson,
     },
 } as const satisfies Record<string, Endpoint>;

@@ -1,10 +1,12 @@
 import {array, boolean, number, object, type InferType} from 'yup';
-import {calendarDate, choice, clockTime, id, line} from '../../fields';
+import {calendarDate, choice, clockTime, id, instant, line, wholeNumber} from '../../fields';
 import {TOO_YOUNG_MESSAGE} from '../accounts';
 import {PLAN_LIMITS} from './plan';
+import {RSVP_ANSWERS} from './rsvp';
 import {VOTES} from './tally';
 
-const TOO_FEW_PLACES = `Choose at least ${PLAN_LIMITS.fewestPlaces} places.`;
+const TOO_FEW_PLACES = 'Choose a place.';
+const NO_TITLE = 'Give the plan a title.';
 const NOBODY_CHOSEN = 'Choose a friend to invite.';
 
 // A list's transform runs before its items have been put in small letters.
@@ -16,9 +18,13 @@ export function distinctIds() {
 
 const invitedIds = distinctIds().max(PLAN_LIMITS.friends, 'Invite at most ${max} friends.');
 
+const title = line('The title', PLAN_LIMITS.title);
+
+export const mealTimes = array(instant().required()).max(PLAN_LIMITS.times, 'A plan offers at most ${max} times.');
+
 /** What the form and the request have in common. */
 export const planChoicesSchema = object({
-    title: line('The title', PLAN_LIMITS.title).required('Give the plan a title.'),
+    title: title.required(NO_TITLE),
     restaurantIds: distinctIds()
         .min(PLAN_LIMITS.fewestPlaces, TOO_FEW_PLACES)
         .max(PLAN_LIMITS.places, 'Choose at most ${max} places.')
@@ -44,6 +50,15 @@ export const planFormSchema = planChoicesSchema
     );
 export type PlanForm = InferType<typeof planFormSchema>;
 
+export const planChangesSchema = object({
+    title: title.min(1, NO_TITLE),
+    note: line('The note', PLAN_LIMITS.note).nullable(),
+    startsAt: instant(),
+    times: mealTimes.min(1, 'Choose a time.'),
+    closesAt: instant(),
+});
+export type PlanChanges = InferType<typeof planChangesSchema>;
+
 export const planInvitationSchema = object({friendIds: invitedIds.min(1, NOBODY_CHOSEN).required(NOBODY_CHOSEN)});
 
 export const voteSchema = object({
@@ -51,6 +66,15 @@ export const voteSchema = object({
     vote: choice(VOTES).required('Answer Yes, Fine or No.'),
 });
 export type CastVote = InferType<typeof voteSchema>;
+
+export const availabilitySchema = object({times: mealTimes.required('Say which times suit you.')});
+export type Availability = InferType<typeof availabilitySchema>;
+
+export const rsvpFormSchema = object({
+    answer: choice(RSVP_ANSWERS).required('Answer Going, Maybe or Can’t.'),
+    extra: wholeNumber('The number of extra people', 0, PLAN_LIMITS.extra),
+});
+export type RsvpForm = InferType<typeof rsvpFormSchema>;
 
 export const guestFormSchema = object({
     displayName: line('Your name', PLAN_LIMITS.guestName).required('Enter your first name.'),

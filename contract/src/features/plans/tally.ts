@@ -3,6 +3,9 @@ import {number, object, type InferType} from 'yup';
 export const VOTES = ['yes', 'fine', 'no'] as const;
 export type Vote = (typeof VOTES)[number];
 
+export const MEAL_HOURS = ['open', 'closed', 'unknown'] as const;
+export type MealHours = (typeof MEAL_HOURS)[number];
+
 /** One person's votes, by the place's id. */
 export type VotesByPlace = Partial<Record<string, Vote>>;
 
@@ -27,7 +30,21 @@ export function rankByVotes<T extends {tally: Tally}>(places: readonly T[]): T[]
     return [...places].sort(({tally: a}, {tally: b}) => suited(b) - suited(a) || a.no - b.no || b.yes - a.yes);
 }
 
-/** The place that would win now. There is none until some place suits somebody. */
-export function leaderOf<T extends {tally: Tally}>(places: readonly T[]): T | undefined {
-    return rankByVotes(places).find(({tally}) => suited(tally) > 0);
+export function isClosedThroughout(hoursByTime: readonly MealHours[]): boolean {
+    return hoursByTime.every(hours => hours === 'closed');
+}
+
+/** The place that would win now. It must suit somebody, and not be known to be closed at every time on offer. */
+export function leaderOf<T extends {tally: Tally; hoursByTime: MealHours[]}>(places: readonly T[]): T | undefined {
+    return rankByVotes(places).find(({tally, hoursByTime}) => suited(tally) > 0 && !isClosedThroughout(hoursByTime));
+}
+
+/** The time that suits the most, then the earliest, leaving out those at which the place is known to be closed. */
+export function bestTime<T extends {startsAt: string; count: number}>(
+    times: readonly T[],
+    hoursByTime: readonly MealHours[] = [],
+): T | undefined {
+    return times
+        .filter((_time, index) => hoursByTime[index] !== 'closed')
+        .sort((a, b) => b.count - a.count || Date.parse(a.startsAt) - Date.parse(b.startsAt))[0];
 }

@@ -1,13 +1,26 @@
 import {DateTime} from 'luxon';
-import {nearDayLabel} from '../../wording';
+import {DAY_LABELS} from '../../wording';
 import {formatMinuteOfDay} from '../places';
 import {MS_PER_MINUTE} from '../places/placeClock';
-import {localStartOf, MEAL_MINUTES, type MealHours, type PlanSummary} from './plan';
-import {VOTES, type Tally, type Vote} from './tally';
+import {
+    localStartOf,
+    MEAL_MINUTES,
+    offersTimes,
+    type BallotPlace,
+    type MealStart,
+    type Plan,
+    type PlanSummary,
+} from './plan';
+import type {Rsvp, RsvpAnswer} from './rsvp';
+import {isClosedThroughout, VOTES, type MealHours, type Tally, type Vote} from './tally';
 
 const EVENING_HOUR = 17;
+const DATE_FORMAT = 'ccc, MMM d';
+const ALL_OF = ['both', 'all three', 'all four', 'all five', 'all six'];
 
 export const VOTE_LABELS: Record<Vote, string> = {yes: 'Yes', fine: 'Fine', no: 'No'};
+
+export const RSVP_LABELS: Record<RsvpAnswer, string> = {going: 'Going', maybe: 'Maybe', no: 'Can’t'};
 
 export const MEAL_HOURS_LABELS: Record<MealHours, string> = {
     open: 'Open for the whole meal',
@@ -29,18 +42,78 @@ export function formatTally(tally: Tally): string {
     return given.map(vote => `${tally[vote]} ${vote}`).join(', ') || 'No votes';
 }
 
-function nameMealDay(meal: DateTime, now: DateTime): string {
-    const daysAway = meal.startOf('day').diff(now.startOf('day'), 'days').days;
-    const isTonight = daysAway === 0 && meal.hour >= EVENING_HOUR;
-    const nearDay = daysAway >= 0 ? nearDayLabel(daysAway) : undefined;
-    return isTonight ? 'Tonight' : (nearDay ?? meal.toFormat('ccc, MMM d'));
+/** "Going +1". */
+export function formatRsvp({answer, extra}: Rsvp): string {
+    return extra > 0 ? `${RSVP_LABELS[answer]} +${extra}` : RSVP_LABELS[answer];
 }
 
-/** "Tonight, 7:15 PM", by the places' clock wherever the reader is. */
-export function formatMealTime(plan: Pick<PlanSummary, 'startsAt' | 'utcOffset'>, now: Date): string {
-    const meal = localStartOf(plan);
-    const day = nameMealDay(meal, DateTime.fromJSDate(now, {zone: meal.zone}));
-    return `${day}, ${formatMinuteOfDay(meal.hour * 60 + meal.minute)}`;
+/** "5 going · 1 maybe · 1 not answered". */
+export function formatHeadcount(plan: Pick<Plan, 'headcount' | 'maybeCount' | 'unansweredCount'>): string {
+    const {headcount, maybeCount, unansweredCount} = plan;
+    return [
+        `${headcount} going`,
+        maybeCount && `${maybeCount} maybe`,
+        unansweredCount && `${unansweredCount} not answered`,
+    ]
+        .filter(Boolean)
+        .join(' · ');
+}
+
+function daysUntil(meal: DateTime, now: Date): number {
+    return meal.startOf('day').diff(DateTime.fromJSDate(now, {zone: meal.zone}).startOf('day'), 'days').days;
+}
+
+const nameToday = (meal: DateTime) => (meal.hour >= EVENING_HOUR ? 'Tonight' : DAY_LABELS.today);
+
+/** "7:15 PM". Like all of these, it is by the places' clock wherever the reader is. */
+export function formatMealClock(start: MealStart): string {
+    const {hour, minute} = localStartOf(start);
+    return formatMinuteOfDay(hour * 60 + minute);
+}
+
+/** "Fri, Jan 15, 7 PM", for words that may be read on another day. */
+export function formatMealDate(start: MealStart): string {
+    return `${localStartOf(start).toFormat(DATE_FORMAT)}, ${formatMealClock(start)}`;
+}
+
+/** "Tonight, 7:15 PM", "Tomorrow (Sat), 7 PM". */
+export function formatMealTime(start: MealStart, now: Date): string {
+    const meal = localStartOf(start);
+    const nearDay = [nameToday(meal), `${DAY_LABELS.tomorrow} (${meal.toFormat('ccc')})`][daysUntil(meal, now)];
+    return nearDay ? `${nearDay}, ${formatMealClock(start)}` : formatMealDate(start);
+}
+
+/** "Tonight 7 PM", "Sat 7 PM": short enough for a chip. */
+export function formatTimeChoice(start: MealStart, now: Date): string {
+    const meal = localStartOf(start);
+    const days = daysUntil(meal, now);
+    const day = days === 0 ? nameToday(meal) : meal.toFormat(days > 0 && days < 7 ? 'ccc' : `${DATE_FORMAT},`);
+    return `${day} ${formatMealClock(start)}`;
+}
+
+/** A place's hours for the meal, or for all the times while there is a choice. Open at only some counts as unknown. */
+export function describeMealHours(
+    {mealHours, hoursByTime}: Pick<BallotPlace, 'mealHours' | 'hoursByTime'>,
+    plan: Pick<Plan, 'state' | 'times'>,
+    now: Date,
+): {hours: MealHours; label: string} {
+    if (!offersTimes(plan)) {
+        return {hours: mealHours, label: MEAL_HOURS_LABELS[mealHours]};
+    }
+    const allTimes = `${ALL_OF[plan.times.length - 2]} times`;
+    const closedTimes = plan.times.filter((_time, index) => hoursByTime[index] === 'closed');
+    if (isClosedThroughout(hoursByTime)) {
+        return {hours: 'closed', label: `Closed at ${allTimes}`};
+    }
+    if (closedTimes.length > 0) {
+        return {
+            hours: 'unknown',
+            label: `Not open ${closedTimes.map(time => formatTimeChoice(time, now)).join(' or ')}`,
+        };
+    }
+    return hoursByTime.includes('unknown')
+        ? {hours: 'unknown', label: MEAL_HOURS_LABELS.unknown}
+        : {hours: 'open', label: `Open at ${allTimes}`};
 }
 
 function formatTimeLeft(closesAt: string, now: Date): string {

@@ -82,5 +82,5 @@ export function isOrganiser({organiserId}: PlanRow, voter: Voter | undefined): b
 }
 
 export function talliedPlaces({places, voters}: PlanRow) {
-    return places.map(place => ({...place, tally: tallyVotes(voters, place.id)}));
+    return places.map(place => ({...place, tally: tallyVotes(voters, place.id), hoursByTime: ['unknown' as const]}));
 }

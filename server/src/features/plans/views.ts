@@ -31,6 +31,13 @@ export function toPlanSummary(plan: PlanRow, viewer: Voter | undefined): PlanSum
         utcOffset,
         state,
         winnerId,
+        timeCount: 1,
+        over: false,
+        revision: 0,
+        conversationId: id,
+        headcount: 0,
+        myRsvp: null,
+        unreadCount: 0,
         winnerName: placeIn(plan, winnerId)?.name ?? null,
         voterCount: voters.length,
         votedCount: voters.filter(voter => hasVoted(plan, voter)).length,
@@ -47,6 +54,7 @@ function toBallot(plan: PlanWithCards, viewer: Voter | undefined, now: Date): Ba
         return {
             ...toPlaceCard(stored, now),
             mealHours: mealHoursOf(readSchedule(stored.schedule), plan.startsAt),
+            hoursByTime: [mealHoursOf(readSchedule(stored.schedule), plan.startsAt)],
             special: stored.special,
             tally: place.tally,
             myVote: viewer?.votes[place.id] ?? null,
@@ -60,6 +68,9 @@ export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | un
     const toVoter = (voter: Voter): PlanVoter => ({
         ...toPerson({...voter, id: voter.userId ?? voter.id}),
         hasVoted: hasVoted(plan, voter),
+        rsvp: null,
+        awaited: !hasVoted(plan, voter),
+        nudged: false,
     });
     const visible = plan.voters.filter(({blocked}) => !blocked);
     const [members, guests] = partition(visible, ({userId}) => userId !== null);
@@ -67,7 +78,15 @@ export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | un
         ...toPlanSummary(plan, viewer),
         organiserId: members.find(member => isOrganiser(plan, member))?.userId ?? null,
         members: members.map(toVoter),
-        guests: guests.map(toVoter),
+        guests: guests.map(guest => ({...toVoter(guest), inThread: false})),
+        note: null,
+        timeZone: 'UTC',
+        times: [{startsAt: plan.startsAt, utcOffset: plan.utcOffset, count: 0, suitsMe: false}],
+        hasAnsweredTimes: false,
+        maybeCount: 0,
+        unansweredCount: plan.voters.length,
+        joinRequests: [],
+        canNudge: false,
         hasGuestLink: plan.guestLinkHash !== null,
         places: toBallot(plan, viewer, context.clock.now()),
         winnerPicked: plan.winnerPicked,

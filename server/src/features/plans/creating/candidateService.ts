@@ -41,7 +41,7 @@ export async function getPlanCandidates(
             return [];
         }
         const startsAt = startIn(schedule.timeZone);
-        return [{...card, startsAt, mealHours: mealHoursOf(schedule, startsAt)}];
+        return [{...card, startsAt, timeZone: schedule.timeZone, mealHours: mealHoursOf(schedule, startsAt)}];
     });
     return {places};
 }

@@ -40,7 +40,7 @@ async function findEarlier(db: Knex, attempt: {organiserId: string; clientId: st
 
 export async function createPlan(context: Context, actor: Actor, input: NewPlan): Promise<Started> {
     const {title, restaurantIds, friendIds = [], clientId = null} = input;
-    const [startsAt, closesAt] = [new Date(input.startsAt), new Date(input.closesAt)];
+    const [startsAt, closesAt] = [new Date(input.startsAt), new Date(input.closesAt ?? input.startsAt)];
     const attempt = {organiserId: actor.id, clientId};
     // Before the checks: one that fails by now would have the organiser believe that there is no plan.
     const earlier = clientId && (await findEarlier(context.db, attempt));
