@@ -26,6 +26,19 @@ export interface PersonalData {
     purge?(context: Context, trx: Knex.Transaction, userId: string): Promise<void>;
 }
 
+export interface PlaceMerge {
+    keptId: string;
+    goneId: string;
+}
+
+/** A feature's share of merging two listings of one place. */
+export interface PlaceData {
+    /** Its tables that refer to restaurants. A test fails for such a table that no feature names. */
+    tables: string[];
+    /** Moves its rows to the kept place. Both are locked, and the kept one already has its new details and owner. */
+    merge(context: Context, trx: Knex.Transaction, places: PlaceMerge): Promise<void>;
+}
+
 /** Refuses a frame by throwing. */
 export type FrameHandler = (context: Context, connection: Connection, frame: object) => void;
 
@@ -43,5 +56,6 @@ export interface Feature {
     start?(context: Context): unknown;
     jobs?: Job<never>[];
     personalData?: PersonalData;
+    placeData?: PlaceData;
     reportTargets?: Partial<Record<ReportTargetType, ReportTarget>>;
 }

@@ -236,7 +236,8 @@ test('two moderators don’t overwrite each other’s edits, and the second keep
 
     assert.equal(dana.status, 409);
     assert.equal(dana.page.querySelector('[name=address]').getAttribute('value'), '9 Dock Rd');
-    assert.deepEqual((await rowOf('restaurants', place)).editedFields.sort(), ['featured', 'name', 'tier']);
+    const {fieldSources} = await rowOf('restaurants', place);
+    assert.deepEqual(fieldSources, {featured: 'staff', name: 'staff', tier: 'staff'});
     await dana.press('Open the current version');
     assert.match(dana.text, /Early Bird.*Changed name.*Live, tier Premium, featured/s);
 });

@@ -49,7 +49,7 @@ export async function hideClosedDown(run: Run, closed: Earlier[]): Promise<Earli
     const hiddenIds = new Set<string>();
     for (const batch of chunk(unowned, BATCH_SIZE)) {
         const changes = batch.map(({restaurantId}) => ({id: restaurantId, status: 'hidden' as const}));
-        (await updatePlaces(run, run.trx, changes, 'import')).forEach(id => hiddenIds.add(id));
+        (await updatePlaces(run, run.trx, changes, run.source)).forEach(id => hiddenIds.add(id));
     }
     const [hidden, kept] = partition(closed, place => hiddenIds.has(place.restaurantId));
     noteNames(run, 'hidden', hidden);

@@ -1,9 +1,16 @@
 import {hash, randomUUID} from 'node:crypto';
-import {chunk, maxBy, minBy, sortBy} from 'es-toolkit';
+import {chunk, groupBy, maxBy, minBy, sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
 import {insertRows} from '../../platform/database/bulkRows';
-import {createPlaces, findNamesakesOfEach, updatePlaces, type NewPlaceRow, type PlaceRow} from '../places';
+import {
+    createPlaces,
+    findNamesakesOfEach,
+    updatePlaces,
+    type DataSource,
+    type NewPlaceRow,
+    type PlaceRow,
+} from '../places';
 import {NamesakeIndex} from './matching';
 import {noteRow, type ImportReport} from './report';
 import type {SourcePlace} from './sourcePlace';
@@ -15,7 +22,7 @@ const CELLS_PER_DEGREE = 100;
 
 export interface Run extends Pick<Context, 'features'> {
     trx: Knex.Transaction;
-    source: string;
+    source: DataSource;
     now: Date;
     dryRun?: boolean;
     report: ImportReport;
@@ -48,10 +55,10 @@ async function remember({trx, source}: Run, batch: Placed[]): Promise<void> {
     await insertRows(trx, 'importedPlaces', rows);
 }
 
-export async function updateChanged(run: Run, changed: Placed[]): Promise<void> {
+async function updateFromSource(run: Run, changed: Placed[]): Promise<void> {
     for (const batch of chunk(changed, BATCH_SIZE)) {
         const changes = batch.map(({restaurantId, details}) => ({id: restaurantId, ...details}));
-        const updated = await updatePlaces(run, run.trx, changes, 'import');
+        const updated = await updatePlaces(run, run.trx, changes, run.source);
         await run
             .trx('importedPlaces')
             .whereIn(
@@ -63,6 +70,13 @@ export async function updateChanged(run: Run, changed: Placed[]): Promise<void> 
         run.report.updated += updated.length;
         run.report.unchanged += batch.length - updated.length;
         run.onStored(batch.length);
+    }
+}
+
+/** A table that was renamed speaks under the name that it had when it brought each place. */
+export async function updateChanged(run: Run, changed: (Placed & {source: DataSource})[]): Promise<void> {
+    for (const places of Object.values(groupBy(changed, place => place.source))) {
+        await updateFromSource({...run, source: places[0]!.source}, places);
     }
 }
 

@@ -1,4 +1,4 @@
-import {partition} from 'es-toolkit';
+import {partition, pick} from 'es-toolkit';
 import type {Context} from '../../platform/context';
 import {advisoryLock} from '../../platform/database/advisoryLock';
 import {findArea} from '../areas';
@@ -37,10 +37,9 @@ async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): P
     const [closedDown, open] = partition(sourcePlaces, sourcePlace => sourcePlace.standing === 'closedDown');
 
     const matches = matchEarlier(open, earlier, source, signs);
-    const known = [...matches].map(([sourcePlace, {restaurantId, fingerprint}]) => ({
+    const known = [...matches].map(([sourcePlace, place]) => ({
         ...sourcePlace,
-        restaurantId,
-        fingerprint,
+        ...pick(place, ['restaurantId', 'fingerprint', 'source']),
     }));
     const changed = known.filter(sourcePlace => sourcePlace.fingerprint !== fingerprintOf(sourcePlace));
     report.unchanged = known.length - changed.length;

@@ -1,7 +1,15 @@
 import {metersBetween} from '@sevenish/contract';
 import {minBy, range} from 'es-toolkit';
 import {nameKey} from '../../platform/text/foldName';
-import {areNamesakes, bandOf, isSameName, NAMESAKE_METERS, stripsRound, type NamedPoint} from '../places';
+import {
+    areNamesakes,
+    bandOf,
+    isSameName,
+    NAMESAKE_METERS,
+    stripsRound,
+    type DataSource,
+    type NamedPoint,
+} from '../places';
 
 // A spreadsheet may round a position when it saves.
 const SAME_SPOT_METERS = 1;
@@ -15,7 +23,7 @@ export interface Identity extends NamedPoint {
 
 export interface Imported extends Identity {
     restaurantId: string;
-    source: string;
+    source: DataSource;
 }
 
 function append<K, T>(lists: Map<K, T[]>, key: K, item: T): void {

@@ -20,6 +20,7 @@ export {
     type PlaceChanges,
 } from './editing/editQueries';
 export {beginEdit, type PlaceEdit} from './editing/editRules';
+export {sourceOf, withBlanksFilled} from './editing/fieldSources';
 export {findPlaces, placeFinderSchema} from './editing/finderService';
 export {editAnyPlace, getAnyPlace, STATUS_LABELS} from './editing/moderatorService';
 export {editOwnPlace, getOwnPlace, listOwnPlaces} from './editing/ownerService';
@@ -37,7 +38,6 @@ export {
 export {isSameName} from './namesakes/sameName';
 export {requireOwner, requireTier, type Owner} from './permissions';
 export {
-    OSM_SOURCE,
     ownerIsActiveColumn,
     placeNotFound,
     placesAddedBy,
@@ -53,6 +53,7 @@ export {cellsCovering} from './searchRow/cells';
 export {reindex} from './searchRow/reindexService';
 export {sphereBounds, spherePoint} from './searchRow/sphere';
 export {amenityTag, characterTags, cuisineTag, priceTag, ratingTagsFrom} from './searchRow/tags';
+export {isTable, OSM_SOURCE, outranks, OVERTURE_SOURCE, type DataSource, type Editor} from './sources';
 export type {PlaceRow, StoredCard} from './tables';
 
 export const places: Feature = {

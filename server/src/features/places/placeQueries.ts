@@ -3,9 +3,6 @@ import type {Knex} from 'knex';
 import type {Query} from '../../platform/database/types';
 import type {PlaceRow} from './tables';
 
-/** The `source` of places from OpenStreetMap, which must be credited wherever they are shown. */
-export const OSM_SOURCE = 'osm';
-
 export interface PlaceWithHours extends PlaceRow {
     hours: HoursRow[];
 }

@@ -75,9 +75,9 @@ test('a place outside every area can wait, but not go live', async () => {
 
 test('an import leaves what a person edited, and reports only real changes', async () => {
     const imported = {name: 'Old Name', address: '1 Elm St', hours: everyDay('09:00', '17:00').reverse()};
-    const {id} = await addPlace(server, imported);
+    const {id} = await addPlace(server, {...imported, source: 'osm'});
     const reimport = changes =>
-        db.transaction(trx => updatePlaces(server.context, trx, [{id, ...imported, ...changes}], 'import'));
+        db.transaction(trx => updatePlaces(server.context, trx, [{id, ...imported, ...changes}], 'osm'));
     await changePlace(server, id, {...imported, name: 'New Name'});
     assert.deepEqual(await reimport({}), []);
     assert.deepEqual(await reimport({address: '2 Elm St'}), [id]);

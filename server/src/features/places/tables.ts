@@ -1,5 +1,6 @@
 import type {Amenity, Cuisine, HoursRow, PlaceKind, PlaceStatus, Tier} from '@sevenish/contract';
 import type {Table} from '../../platform/database/types';
+import type {DataSource, Source} from './sources';
 
 export interface PlaceRow {
     id: string;
@@ -35,9 +36,10 @@ export interface PlaceRow {
     status: PlaceStatus;
     createdBy: string | null;
     possibleDuplicateOf: string | null;
-    /** What a person has changed, which imports then leave alone. */
-    editedFields: string[];
-    source: string | null;
+    /** Who gave each field, where that wasn't whoever brought the place. Read it through `sourceOf`. */
+    fieldSources: Partial<Record<string, Source>>;
+    /** The import that brought it. */
+    source: DataSource | null;
     createdAt: string;
 }
 

@@ -6,7 +6,7 @@ import {text} from 'node:stream/consumers';
 import {noop} from 'es-toolkit';
 import iconv from 'iconv-lite';
 import {chardet} from 'jschardet';
-import {OSM_SOURCE} from '../../places';
+import {OSM_SOURCE, type DataSource} from '../../places';
 import {FOOD_AMENITIES} from '../normalisers/eligibility';
 import {UnreadableFile, type SourceRecord} from '../sourceRecord';
 import type {ColumnNames} from './columns';
@@ -28,7 +28,7 @@ export interface ReadOptions {
 
 export interface SourceFile {
     /** The same for each download of one data set. */
-    source: string;
+    source: DataSource;
     records: AsyncIterable<SourceRecord>;
 }
 
@@ -42,7 +42,7 @@ function osmiumAdvice(path: string): string {
 }
 
 /** "Permits 2027-01 (2).csv" and "permits.csv" are downloads of one table. */
-function tableSource(path: string): string {
+function tableSource(path: string): DataSource {
     return `table:${basename(path)
         .toLowerCase()
         .replace(/\.\w+$|\P{L}/gu, '')}`;

@@ -1,5 +1,5 @@
 import type {PlaceCard} from '@sevenish/contract';
-import {OSM_SOURCE} from '../placeQueries';
+import {OSM_SOURCE} from '../sources';
 import type {PlaceRow} from '../tables';
 
 /** The part of a card that comes from the place's own row. */

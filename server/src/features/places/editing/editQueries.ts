@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {areaHolding, Refusal, type Area, type HoursRow} from '@sevenish/contract';
-import {differenceBy, isEqual, keyBy, omit, pickBy, sortBy, union, uniq, uniqWith} from 'es-toolkit';
+import {differenceBy, isEqual, keyBy, omit, sortBy, uniq, uniqWith} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import {insertRows, updateRows} from '../../../platform/database/bulkRows';
@@ -11,9 +11,11 @@ import {allAreas} from '../../areas';
 import {lockFreeRows, lockPlaces, lockRowsForImport} from '../lockQueries';
 import {placeNotFound, placesWithHours, type PlaceWithHours} from '../placeQueries';
 import {writeSearchRows} from '../searchRow/searchRowQueries';
+import {isEditor, type Editor, type Source} from '../sources';
+import {withChanges} from './fieldSources';
 
 type Stored = Omit<PlaceWithHours, 'ratingAvg' | 'ratingCount'>;
-type Details = Omit<Stored, 'id' | 'foldedName' | 'editedFields' | 'createdAt'>;
+type Details = Omit<Stored, 'id' | 'foldedName' | 'fieldSources' | 'createdAt'>;
 
 /** The zone and the area follow from the position, unless they are given. */
 export type PlaceChanges = Partial<Details>;
@@ -43,7 +45,7 @@ const BLANK = {
     cameraStreamUrl: null,
     createdBy: null,
     possibleDuplicateOf: null,
-    editedFields: [],
+    fieldSources: {},
     source: null,
 } satisfies Partial<Stored>;
 
@@ -102,23 +104,13 @@ export async function createPlace(trx: Knex.Transaction, place: NewPlaceRow, now
     return id!;
 }
 
-/** What a person changes is remembered, and an import leaves those fields as they are. */
-type Editor = 'person' | 'import';
-
-function edited(before: Stored, changes: PlaceChanges, editor: Editor, areas: Area[]): Stored | undefined {
-    const changed: PlaceChanges = pickBy(
-        tidy(changes),
-        (value, field) =>
-            !isEqual(value, before[field]) && (editor === 'person' || !before.editedFields.includes(field)),
-    );
-    const moved = 'lat' in changed || 'lng' in changed;
-    const fields = [...Object.keys(changed), ...(moved ? ['lat', 'lng'] : [])];
-    if (fields.length === 0) {
+function edited(before: Stored, changes: PlaceChanges, source: Source, areas: Area[]): Stored | undefined {
+    const after = withChanges<Stored>(before, tidy(changes), source);
+    if (isEqual(after, before)) {
         return undefined;
     }
-    const after = {...before, ...changed, editedFields: union(before.editedFields, editor === 'person' ? fields : [])};
-    if (moved) {
-        after.timeZone = changed.timeZone ?? timeZoneAt(after);
+    if (after.lat !== before.lat || after.lng !== before.lng) {
+        after.timeZone = after.timeZone === before.timeZone ? timeZoneAt(after) : after.timeZone;
         after.areaId = changes.areaId ? after.areaId : (areaHolding(areas, after)?.id ?? before.areaId);
     }
     return withDerivedFields(after, areas);
@@ -140,14 +132,14 @@ export async function updatePlaces(
     context: Pick<Context, 'features'>,
     trx: Knex.Transaction,
     changes: (PlaceChanges & {id: string})[],
-    editor: Editor,
+    source: Source,
 ): Promise<string[]> {
     const changesById = keyBy(changes, change => change.id);
     const ids = Object.keys(changesById);
-    if (editor === 'person') {
+    if (isEditor(source)) {
         await lockPlaces(trx, ids);
     }
-    const locked = await (editor === 'person' ? lockFreeRows : lockRowsForImport)(trx, ids);
+    const locked = await (isEditor(source) ? lockFreeRows : lockRowsForImport)(trx, ids);
     const stored: PlaceWithHours[] = await placesWithHours(trx).whereRaw('id = any(?)', [ids]);
     if (stored.length < ids.length) {
         throw placeNotFound();
@@ -158,7 +150,7 @@ export async function updatePlaces(
     }
     const areas = await allAreas(trx);
     const places = stored.flatMap(
-        place => edited(omit(place, ['ratingAvg', 'ratingCount']), changesById[place.id]!, editor, areas) ?? [],
+        place => edited(omit(place, ['ratingAvg', 'ratingCount']), changesById[place.id]!, source, areas) ?? [],
     );
     const changedIds = places.map(place => place.id);
     await lockRelocated(trx, stored, places);
@@ -176,8 +168,9 @@ export async function updatePlace(
     trx: Knex.Transaction,
     id: string,
     changes: PlaceChanges,
+    editor: Editor = 'staff',
 ): Promise<void> {
-    await updatePlaces(context, trx, [{...changes, id}], 'person');
+    await updatePlaces(context, trx, [{...changes, id}], editor);
 }
 
 /** A place that was ever listed is hidden instead, since ratings, plans and links refer to it. */

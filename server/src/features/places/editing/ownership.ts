@@ -19,7 +19,7 @@ export async function releasePlaces(context: Context, trx: Knex.Transaction, ids
         context,
         trx,
         ids.map(id => ({id, ...UNCLAIMED})),
-        'person',
+        'staff',
     );
     for (const id of ids) {
         await runHooks(context, 'ownerRemoved', context, trx, id);
