@@ -31,9 +31,15 @@ const KINDS = new Set(
 );
 
 /** As opposed to one that gives the kind of place or the number of the branch. */
-const isOwnWord = (word: string) => !KINDS.has(word) && !/^\d+[a-z]?$/.test(word);
+export const isOwnWord = (word: string): boolean => !KINDS.has(word) && !/^\d+[a-z]?$/.test(word);
 
-const readings = new LRUCache<string, {key: string; words: string[]; ownWord: string}>({
+interface Reading {
+    key: string;
+    words: string[];
+    ownWord: string;
+}
+
+const readings = new LRUCache<string, Reading>({
     max: 10_000,
     memoMethod(name) {
         const words = wordsOf(name);
@@ -41,9 +47,11 @@ const readings = new LRUCache<string, {key: string; words: string[]; ownWord: st
     },
 });
 
+export const readName = (name: string): Reading => readings.memo(name);
+
 /** Text that is in the `nameKey` of each name that is the same as this one. It may be empty. */
 export function sharedPart(name: string): string {
-    return readings.memo(name).ownWord;
+    return readName(name).ownWord;
 }
 
 /** The name with any number of its kinds and numbers left off either end. */
@@ -64,7 +72,7 @@ export function isSameName(one: string, other: string): boolean {
     if (one === other) {
         return true;
     }
-    const [a, b] = [readings.memo(one), readings.memo(other)];
+    const [a, b] = [readName(one), readName(other)];
     return (
         a.key.includes(b.ownWord) &&
         b.key.includes(a.ownWord) &&

@@ -1,0 +1,62 @@
+import {sortBy} from 'es-toolkit';
+import {distance} from 'fastest-levenshtein';
+import {isOwnWord, isSameName, readName} from '../namesakes/sameName';
+
+/** `within` is a name with words added or a letter wrong, and `alike` one that shares a word of its own. */
+export type NameMatch = 'same' | 'within' | 'alike' | 'unrelated';
+
+const SHORTEST_WITH_A_SLIP = 6;
+const SHORTEST_TELLING = 3;
+const STEM_LETTERS = 6;
+const CLUE_LETTERS = 4;
+
+export function isSameWord(one: string, other: string): boolean {
+    return (
+        one === other ||
+        (Math.max(one.length, other.length) >= SHORTEST_WITH_A_SLIP && !/\d/.test(one + other) && distance(one, other) <= 1)
+    );
+}
+
+const isTelling = (word: string) => word.length >= SHORTEST_TELLING && isOwnWord(word);
+const stemOf = (word: string) => word.slice(0, STEM_LETTERS);
+const isAmong = (words: string[]) => (word: string) => words.some(other => isSameWord(word, other));
+
+/** Also where it is spaced differently, or written in a script that has no spaces. */
+function isWithin(part: string[], whole: string[]): boolean {
+    const joined = part.join('');
+    return (
+        part.filter(word => word !== 'restaurant').every(isAmong(whole)) ||
+        whole.some((_, index) => isSameWord(joined, whole.slice(0, index + 1).join(''))) ||
+        (!/[a-z\d]/.test(joined) && whole.join('').includes(joined))
+    );
+}
+
+function haveOtherNumbers(one: string[], other: string[]): boolean {
+    const [a, b] = [one, other].map(words => words.filter(word => /^\d+$/.test(word)).map(Number));
+    return a!.length > 0 && b!.length > 0 && !a!.some(number => b!.includes(number));
+}
+
+export function compareNames(one: string, other: string): NameMatch {
+    const [a, b] = [readName(one).words, readName(other).words];
+    if (isSameName(one, other) || (a.length > 0 && a.toSorted().join() === b.toSorted().join())) {
+        return 'same';
+    }
+    if (haveOtherNumbers(a, b)) {
+        return 'unrelated';
+    }
+    const [shorter, longer] = sortBy([a, b], [words => words.join('').length, String]) as [string[], string[]];
+    if ((shorter.length > 1 || shorter.some(isOwnWord)) && isWithin(shorter, longer)) {
+        return 'within';
+    }
+    const sharesWord = shorter.filter(isTelling).some(word => longer.some(its => stemOf(its) === stemOf(word)));
+    return sharesWord ? 'alike' : 'unrelated';
+}
+
+/** Names that are worth comparing share one of these. */
+export function nameClues(name: string): string[] {
+    const {key, words, ownWord} = readName(name);
+    const fromOwnWord = words.slice(Math.max(0, words.indexOf(ownWord))).join('');
+    return [words.join('') || key, fromOwnWord, ownWord, ...words.filter(isTelling)].map(text =>
+        text.slice(0, CLUE_LETTERS),
+    );
+}
