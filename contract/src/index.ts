@@ -6,6 +6,7 @@ export * from './errors';
 export * from './fields';
 export * from './geometry';
 export * from './links';
+export * from './names';
 export * from './parse';
 export * from './person';
 export * from './wording';

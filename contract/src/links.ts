@@ -2,18 +2,20 @@ export const LINK_SCHEME = 'sevenish';
 
 const PREFIX = `${LINK_SCHEME}://`;
 const PATH = /^([a-z]+)(?:\/([\w-]{1,64}))?\/?(?:[?#]|$)/i;
+const TO_CHAT = '#chat';
 const KINDS_WITH_ID = ['place', 'plan', 'thread', 'invite', 'guest'] as const;
 
 type KindWithId = (typeof KINDS_WITH_ID)[number];
 
-/** An invite's id is its code, and a guest link's its token. */
-export type AppLink = {kind: 'people'} | {kind: KindWithId; id: string};
+/** `chat` asks for a plan's thread. An invite's id is its code, and a guest link's its token. */
+export type AppLink = {kind: 'people'} | {kind: KindWithId; id: string; chat?: true};
 
 const linkTo = (kind: KindWithId, id: string) => `${PREFIX}${kind}/${id}`;
 
 export const PEOPLE_LINK = `${PREFIX}people`;
 export const placeLink = (placeId: string): string => linkTo('place', placeId);
 export const planLink = (planId: string): string => linkTo('plan', planId);
+export const planChatLink = (planId: string): string => planLink(planId) + TO_CHAT;
 export const threadLink = (conversationId: string): string => linkTo('thread', conversationId);
 export const inviteLink = (code: string): string => linkTo('invite', code);
 export const guestLink = (token: string): string => linkTo('guest', token);
@@ -27,5 +29,5 @@ export function parseLink(url: string, serverUrl: string): AppLink | undefined {
         return name === 'people' ? {kind: name} : undefined;
     }
     const kind = KINDS_WITH_ID.find(known => known === name);
-    return kind && {kind, id};
+    return kind && {kind, id, ...(url.endsWith(TO_CHAT) && {chat: true})};
 }

@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {sendMessages} from '../../server/src/features/chat/sending/sendingService';
-import type {Side} from '../../server/src/features/chat/tables';
 import {startConversation} from '../../server/src/features/chat/threads/conversationService';
 import {markRead} from '../../server/src/features/chat/threads/readStateService';
 import {acceptFriendRequest, sendFriendRequest} from '../../server/src/features/friends/requestService';
@@ -38,12 +37,12 @@ async function converse(
                 conversationId: id,
                 clientId: randomUUID(),
                 senderId: sender.id,
-                asPlace: isPlace && sender !== diner,
+                senderRole: isPlace && sender !== diner ? 'venue' : 'user',
             },
         ]);
     }
-    for (const side of await context.db<Side>('conversationSides').where({id})) {
-        await markRead(context, side, lines.length - unread);
+    for (const memberId of [diner.id, party.id]) {
+        await markRead(context, {id, memberId}, lines.length - unread);
     }
 }
 

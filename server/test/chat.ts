@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {SOCKET_PATH, type ServerFrame} from '@sevenish/contract';
+import {planChatLink, SOCKET_PATH, type ServerFrame} from '@sevenish/contract';
 import {WebSocket} from 'ws';
+import {createGroup} from '../src/features/chat';
 import {eventually} from './eventually';
 import {addPerson, type TestPerson} from './people';
 import type {TestServer} from './server';
@@ -20,6 +21,13 @@ export async function addPair(server: TestServer) {
     await befriend(ana, ben);
     const {id} = await ana.call('startConversation', {userId: ben.id});
     return {ana, ben, id};
+}
+
+/** A group that belongs to nothing. Gives its id. */
+export async function addGroup({db}: Pick<TestServer, 'db'>, people: {id: string}[], title = 'Friday dinner') {
+    const id = randomUUID();
+    await createGroup(db, {id, title, link: planChatLink(id), userIds: people.map(person => person.id)});
+    return id;
 }
 
 export function socketAddress(serverUrl: string, token: string) {

@@ -1,4 +1,4 @@
-import {DAY_LABELS, type Conversation, type Party, type Person} from '@sevenish/contract';
+import {DAY_LABELS, lineOf, senderLabel, type Conversation, type Party, type Person} from '@sevenish/contract';
 import {DateTime} from 'luxon';
 
 const PAUSE_MINUTES = 60;
@@ -45,16 +45,26 @@ export function needsSeparator(sentAt: string, previousSentAt: string | undefine
     return !time.hasSame(previous, 'day') || time.diff(previous).as('minutes') >= PAUSE_MINUTES;
 }
 
-function lastWords({lastMessage, party}: Conversation): string {
+type Words = NonNullable<Conversation['lastMessage']>;
+
+/** A group's message, for a place where no name stands over it. */
+export function signedWords(message: Words): string {
+    return lineOf(message) ?? `${senderLabel(message)}: ${message.body}`;
+}
+
+function lastWords({kind, lastMessage}: Conversation, userId: string | undefined): string {
     if (!lastMessage || lastMessage.removed) {
         return REMOVED_MESSAGE;
     }
-    const words = lastMessage.body.replace(/\s+/g, ' ');
-    return lastMessage.senderId === party.id ? words : `You: ${words}`;
+    if (lastMessage.senderId === userId) {
+        return `You: ${lastMessage.body}`;
+    }
+    return kind === 'group' ? signedWords(lastMessage) : lastMessage.body;
 }
 
-export function previewOf(conversation: Conversation): string {
-    return `${conversation.state === 'closed' ? 'Chat closed · ' : ''}${lastWords(conversation)}`;
+export function previewOf(conversation: Conversation, userId: string | undefined): string {
+    const words = lastWords(conversation, userId).replace(/\s+/g, ' ');
+    return conversation.state === 'closed' ? `Chat closed · ${words}` : words;
 }
 
 /** The start of a message, on one line. */

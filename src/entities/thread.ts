@@ -1,4 +1,11 @@
-import type {Conversation, Message, OutgoingMessage, Page} from '@sevenish/contract';
+import {
+    threadLink,
+    type Conversation,
+    type Message,
+    type OutgoingMessage,
+    type Page,
+    type Party,
+} from '@sevenish/contract';
 import {sortBy, uniqBy} from 'es-toolkit';
 
 /** A message in the outbox. */
@@ -22,6 +29,32 @@ export function isWithDeletedAccount({kind, partyLeft}: Conversation): boolean {
     return kind === 'friend' && Boolean(partyLeft);
 }
 
+/** Only such a message is ever unread, or raises a banner. */
+export function isFromOthers({senderId, senderRole}: Message, userId: string | null | undefined): boolean {
+    return senderId !== userId && senderRole !== 'system';
+}
+
+export function linkOf({id, link}: Pick<Conversation, 'id' | 'link'>): string {
+    return link ?? threadLink(id);
+}
+
+/** A friend's or a group's thread that is known to exist, so that a first message can wait for the network. */
+export function unusedThread(id: string, party: Conversation['party']): Conversation {
+    const kind = party.kind === 'group' ? 'group' : 'friend';
+    return {id, kind, party, state: 'open', lastMessage: null, lastMessageAt: null, unreadCount: 0, partyReadSeq: 0};
+}
+
+/** Whoever can be blocked, with the group in which they were met. A guest exists only there. */
+export type Sender = Pick<Party, 'id' | 'name'> &
+    ({kind: Party['kind']; groupId?: string} | {kind: 'guest'; groupId: string});
+
+export function fellowIn(
+    groupId: string,
+    {id, role, displayName}: {id: string; role: Message['senderRole']; displayName: string},
+): Sender {
+    return {kind: role === 'guest' ? 'guest' : 'person', id, name: displayName, groupId};
+}
+
 /** The newest part of a thread. */
 export interface ThreadTail {
     /** The oldest first. */
@@ -29,6 +62,8 @@ export interface ThreadTail {
     /** Nothing is missing up to here. Later messages came live, and may have gaps between them. */
     completeSeq: number;
     hasOlder: boolean;
+    /** How many of a group's erasures it has caught up with. */
+    erasures?: number;
 }
 
 function inOrder(newer: Message[], known: Message[]): Message[] {
@@ -54,7 +89,12 @@ export function withNewestPage(tail: ThreadTail | undefined, {items, nextCursor}
         return {...tail, completeSeq: Math.max(completeSeq, tail.completeSeq), messages: inOrder(items, tail.messages)};
     }
     const cameLive = tail?.messages.filter(({seq}) => seq > completeSeq) ?? [];
-    return cameLive.reduce(withMessage, {completeSeq, hasOlder: nextCursor !== null, messages: inOrder(items, [])});
+    return cameLive.reduce(withMessage, {
+        ...tail,
+        completeSeq,
+        hasOlder: nextCursor !== null,
+        messages: inOrder(items, []),
+    });
 }
 
 /** Drops what the page shows to be deleted: messages that it lacks, though they were known before it was asked for. */

@@ -1,7 +1,18 @@
 import {randomUUID} from 'node:crypto';
-import {Refusal, type Friend, type FriendRequest, type Message, type Party, type Person} from '@sevenish/contract';
+import {
+    planChatLink,
+    Refusal,
+    type Conversation,
+    type FellowMember,
+    type Friend,
+    type FriendRequest,
+    type Message,
+    type Party,
+    type Person,
+} from '@sevenish/contract';
 import {remove} from 'es-toolkit';
 import {partyOf} from '../../src/entities/chatWording';
+import {isFromOthers} from '../../src/entities/thread';
 import {createFakeSockets} from '../app/fakeSocket';
 import {ME} from './accounts';
 import {onePage, SERVER_URL, type FakeRoutes} from './fakeServer';
@@ -12,10 +23,11 @@ export const aPerson = (displayName: string): Person => ({id: randomUUID(), disp
 
 interface Thread {
     id: string;
-    party: Party;
+    party: Conversation['party'];
     messages: Message[];
     readSeq: number;
     partyLeft?: true;
+    group?: {members: FellowMember[]; muted: boolean; erasures: number};
 }
 
 /** The friend and chat routes and the socket, over one state that a test can read and change. */
@@ -38,7 +50,7 @@ export function fakeChat() {
         messages.push({
             id: randomUUID(),
             conversationId: id,
-            seq: messages.length + 1,
+            seq: (messages.at(-1)?.seq ?? 0) + 1,
             clientId: randomUUID(),
             senderId: party.id,
             senderRole: 'user',
@@ -52,17 +64,18 @@ export function fakeChat() {
         return messages.at(-1)!;
     }
 
-    function describe({id, party, messages, readSeq, partyLeft}: Thread) {
+    function describe({id, party, messages, readSeq, partyLeft, group}: Thread) {
         const last = messages.at(-1);
         return {
             id,
-            kind: party.kind === 'venue' ? 'venue' : 'friend',
+            kind: party.kind === 'person' ? 'friend' : party.kind,
             party,
             state: blockedIds.has(party.id) ? 'blocked' : 'open',
             ...(partyLeft && {state: 'closed', partyLeft}),
+            ...(group && {link: planChatLink(id), muted: group.muted, erasures: group.erasures}),
             lastMessage: last ?? null,
             lastMessageAt: last?.sentAt ?? null,
-            unreadCount: messages.filter(({seq, senderId}) => seq > readSeq && senderId === party.id).length,
+            unreadCount: messages.filter(message => message.seq > readSeq && isFromOthers(message, ME.id)).length,
             partyReadSeq: 0,
         } as const;
     }
@@ -88,6 +101,13 @@ export function fakeChat() {
     }
 
     const takeRequest = ({id}) => remove(requests, request => request.id === id)[0];
+
+    const announce = () => sockets.push({type: 'changed', subject: 'conversations'});
+    function setMuted(id: string, muted: boolean) {
+        threadOf(id).group.muted = muted;
+        announce();
+    }
+    const guestOf = ({id, guestId}) => threadOf(id).group.members.find(member => member.id === guestId);
 
     const routes: FakeRoutes = {
         createSocketTicket: () => ({token: randomUUID()}),
@@ -115,6 +135,11 @@ export function fakeChat() {
         startConversation: ({userId}) => describe(threadWith(partyOf(friends.find(({id}) => id === userId)))),
         listConversations: () =>
             onePage(threads.map(describe).filter(({state, lastMessage}) => lastMessage && state !== 'blocked')),
+        muteConversation: ({id}) => setMuted(id, true),
+        unmuteConversation: ({id}) => setMuted(id, false),
+        getGroupMembers: ({id}) => ({members: threadOf(id).group.members}),
+        blockGroupGuest: input => (guestOf(input).blocked = true),
+        unblockGroupGuest: input => (guestOf(input).blocked = false),
         getConversation: ({id}) => describe(threadOf(id)),
         listMessages({id, beforeSeq = Infinity, cursor, limit}) {
             const older = threadOf(id).messages.filter(({seq}) => seq < Number(cursor ?? beforeSeq));
@@ -134,6 +159,51 @@ export function fakeChat() {
         refusedBodies,
         addRequest,
 
+        /** A plan's thread, and a way to add those who write in it. */
+        addGroup({id = randomUUID(), title}: {id?: string; title: string}) {
+            const group: Thread['group'] = {members: [], muted: false, erasures: 0};
+            const thread: Thread = {
+                id,
+                party: {kind: 'group', id, name: title, photoUrl: null},
+                messages: [],
+                readSeq: 0,
+                group,
+            };
+            threads.push(thread);
+            function push(fields: Partial<Message>) {
+                const about = {
+                    senderName: title,
+                    group: {title, link: planChatLink(id)},
+                    muted: group.muted || undefined,
+                };
+                sockets.push({type: 'message', ...about, ...store(thread, fields)});
+            }
+            return {
+                id,
+                bodies: () => thread.messages.map(({body}) => body),
+                readSeq: () => thread.readSeq,
+                line: (body: string) => push({body, senderRole: 'system'}),
+                removeMe() {
+                    remove(threads, each => each === thread);
+                    announce();
+                },
+                add(senderName: string, role: FellowMember['role'] = 'user') {
+                    const member = {...aPerson(senderName), role, blocked: false};
+                    group.members.push(member);
+                    return {
+                        id: member.id,
+                        writes: (body: string, fields: Partial<Message> = {}) =>
+                            push({body, senderId: member.id, senderRole: role, senderName, ...fields}),
+                        isErased() {
+                            remove(thread.messages, ({senderId}) => senderId === member.id);
+                            group.erasures++;
+                            announce();
+                        },
+                    };
+                },
+            };
+        },
+
         /** A friend, their thread, and a way to make them write. */
         addFriend(displayName: string) {
             const person = aPerson(displayName);
@@ -149,7 +219,7 @@ export function fakeChat() {
                     remove(thread.messages, ({senderId}) => senderId === person.id);
                     thread.party = {...thread.party, id: thread.id, name: 'Deleted account'};
                     thread.partyLeft = true;
-                    sockets.push({type: 'changed', subject: 'conversations'});
+                    announce();
                 },
                 writes(body: string, fields: Partial<Message> = {}) {
                     const message = store(thread, {body, ...fields});

@@ -24,7 +24,6 @@ export const features: Feature[] = [
     accounts,
     additions,
     areas,
-    chat,
     claims,
     consoleAccess,
     friends,
@@ -41,4 +40,6 @@ export const features: Feature[] = [
     search,
     stats,
     surveys,
+    // Last, since whatever owns a group locks its own rows before the thread, and may write of someone who is leaving.
+    chat,
 ];

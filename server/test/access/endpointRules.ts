@@ -8,6 +8,7 @@ import {planOf} from '../plans';
 
 const ANA = ['ana'];
 const ANA_AND_FRIEND = ['ana', 'friend'];
+const IN_GROUP = ['ana', 'friend', 'blocked', 'moderator'];
 const allBut = (...roles: string[]) => SIGNED_IN.filter(role => !roles.includes(role));
 
 /** An input, and who succeeds with it. Everybody else must be refused. */
@@ -21,13 +22,15 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
     const [unlisted, atUnlisted] = [{id: addition.id}, {restaurantId: addition.id}];
     const onBallot = {id: plan.id, restaurantId: places[0].id};
     const invite = {code: fixture.invite.code};
+    const {group} = fixture;
     const clientId = randomUUID();
     const report = (targetType, targetId) => ({targetType, targetId, reason: 'spam', note: 'Telltale note'});
     const rating = {stars: 3, text: 'Telltale opinion'};
     const claim = {...CLAIM, businessEmail: 'desk@sevenish.test'};
     const filters = {openNow: true, openAt: '2027-01-16T01:00:00Z', minRating: 3, price: [2], cuisine: ['pizza'], amenities: ['wifi']};
     const aboutPlace = (input = {}) => [[SIGNED_IN, {...premiumPlace, ...input}], [[], {...unlisted, ...input}]];
-    const inThread = (input = {}) => [[ANA_AND_FRIEND, {id: thread.id, ...input}], [[], {id: enquiry.id, ...input}]];
+    const inThread = (input = {}) => [[ANA_AND_FRIEND, {id: thread.id, ...input}], [[], {id: enquiry.id, ...input}], [IN_GROUP, {id: group.id, ...input}]];
+    const aboutGroupGuest = [[IN_GROUP, {id: group.id, guestId: group.guestId}], [[], {id: group.id, guestId: friend.id}]];
 
     return {
         checkHealth:          [[ROLES]],
@@ -75,6 +78,9 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
             [[], report('photo', photos.pending.id)],
             [['friend'], report('message', thread.messageId)],
             [['ana'], report('message', fixture.enquiry.messageId)],
+            [['friend'], report('message', group.messageIds.ana)],
+            [['friend'], report('message', group.messageIds.blocked)],
+            [['ana', 'friend', 'blocked'], report('message', group.messageIds.guest)],
             [['friend'], report('plan', plan.id)],
             [allBut('ana'), report('user', ana.id)],
             [allBut('ana'), report('post', fixture.post.id)],
@@ -105,6 +111,11 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
         getConversation:      inThread(),
         listMessages:         inThread(),
         markConversationRead: inThread({seq: 2}),
+        muteConversation:     inThread(),
+        unmuteConversation:   inThread(),
+        getGroupMembers:      [[IN_GROUP, {id: group.id}], [[], {id: thread.id}]],
+        blockGroupGuest:      aboutGroupGuest,
+        unblockGroupGuest:    aboutGroupGuest,
         createSocketTicket:   [[SIGNED_IN]],
 
         listHappening:        [[SIGNED_IN, {area: TOWN.name, from: '2027-01-15', to: '2027-01-22'}]],
@@ -134,13 +145,14 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
     };
 }
 
-export function frameRules({thread, enquiry, addition, places}: Fixture): Record<string, Rule[]> {
+export function frameRules({thread, enquiry, group, addition, places}: Fixture): Record<string, Rule[]> {
     const message = {clientId: 'first', conversationId: thread.id, body: 'Telltale text', placeId: places[0].id};
     return {
         ping: [[SIGNED_IN, {}]],
         message: [
             [ANA_AND_FRIEND, message],
-            [[], {...message, conversationId: enquiry.id, asPlace: true}],
+            [IN_GROUP, {...message, conversationId: group.id}],
+            [[], {...message, conversationId: enquiry.id, senderRole: 'venue'}],
             [[], {...message, placeId: addition.id}],
         ],
     };

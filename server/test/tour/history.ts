@@ -13,11 +13,14 @@ const ROWS = [
     `insert into friendships (requester_id, addressee_id, state, created_at)
     select person, friend, 'accepted', at from pairs`,
 
-    `insert into conversations (id, member_a, member_b, a_last_seq, a_last_at, b_last_seq, b_last_at)
-    select id, least(person, friend), greatest(person, friend), 1, at, 1, at from pairs`,
+    `insert into conversations (id, kind, pair)
+    select thread_id, 'friend', array[least(person, friend), greatest(person, friend)] from pairs`,
 
-    `insert into messages (id, conversation_id, seq, side, sender_id, client_id, body, sent_at)
-    select id, id, 1, 'a', least(person, friend), id, 'Noodles at seven?', at from pairs`,
+    `insert into conversation_members (conversation_id, member_id, role, last_seq, last_message_at)
+    select thread_id, unnest(array[person, friend]), 'user', 1, at from pairs`,
+
+    `insert into messages (id, conversation_id, seq, sender_id, client_id, body, sent_at)
+    select id, thread_id, 1, least(person, friend), id, 'Noodles at seven?', at from pairs`,
 
     `insert into plans (id, organiser_id, title, starts_at, closes_at, utc_offset, state, winner_id, created_at)
     select id, person, 'Friday dinner', at, at, -300, 'closed', place, at from pairs`,
@@ -34,7 +37,8 @@ export function addOutings(db: Knex, outings: Outing[], now = new Date()): Promi
     return db.transaction(async trx => {
         await trx.raw(
             `create temporary table pairs on commit drop as
-            select gen_random_uuid() as id, ?::timestamptz - interval '9 days' - n * interval '1 minute' as at, outing.*
+            select gen_random_uuid() as id, gen_random_uuid() as thread_id,
+                ?::timestamptz - interval '9 days' - n * interval '1 minute' as at, outing.*
             from unnest(?::uuid[], ?::uuid[], ?::uuid[]) with ordinality as outing (person, friend, place, n)`,
             [now, ...[0, 1, 2].map(column => outings.map(outing => outing[column]!))],
         );

@@ -3,9 +3,10 @@ import {randomUUID} from 'node:crypto';
 import {endpoints, nearbySearchBox, PAGE_SIZE, type EndpointName, type OutputOf} from '@sevenish/contract';
 import {range, zip} from 'es-toolkit';
 import {walkSignIn} from '../../../dev/signIn/walkSignIn';
+import {addToGroup} from '../../src/features/chat';
 import {sendMessages} from '../../src/features/chat/sending/sendingService';
 import {fromNow} from '../../src/platform/time/fromNow';
-import {connectAs} from '../chat';
+import {addGroup, connectAs} from '../chat';
 import type {Client} from '../client';
 import {addPerson, newAddress, ONBOARDING, type TestPerson} from '../people';
 import {addPlace, metersNorth, TOWN, TOWN_CENTER} from '../places';
@@ -93,7 +94,7 @@ async function makeFriends({server, call, ana, ben}: Tour) {
     await call('acceptFriendRequest', request);
 }
 
-async function chat({server, call, ben, regularIds}: Tour) {
+async function chat({server, call, ana, ben, regularIds}: Tour) {
     const {id} = await call('startConversation', {userId: ben.id});
     const draft = {conversationId: id, senderId: ben.id, body: 'Noodles at seven?'};
     const drafts = range(10 * regularIds.length).map(() => ({...draft, clientId: randomUUID()}));
@@ -105,6 +106,13 @@ async function chat({server, call, ben, regularIds}: Tour) {
     await call('getConversation', {id});
     await call('listMessages', {id});
     await call('markConversationRead', {id, seq: 3});
+    const group = {id: await addGroup(server, [ana, ben]), guestId: randomUUID()};
+    await addToGroup(server.db, group.id, [{id: group.guestId, guestName: 'Sam'}]);
+    await call('muteConversation', {id: group.id});
+    await call('unmuteConversation', {id: group.id});
+    await call('getGroupMembers', {id: group.id});
+    await call('blockGroupGuest', group);
+    await call('unblockGroupGuest', group);
     await call('createSocketTicket');
     await call('setPushToken', {token: randomUUID(), platform: 'ios'});
 }

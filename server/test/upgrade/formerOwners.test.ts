@@ -81,7 +81,7 @@ test('a place that lost its owner under 1.0.0 leaves its threads to its guests a
         `update restaurants set owner_user_id = null, tier = 'none' where id = ${NIGHT_OWL}`,
     );
     assert.deepEqual(await threadsWithPlaces(people.ana), [['closed', [1, 2]]]);
-    assert.deepEqual(await context.db('conversationSides').where({restaurantId: place.id, side: 'b'}), []);
+    assert.deepEqual(await context.db('conversationMembers').where({memberId: place.id}), []);
 });
 
 test('a block that the present owner made on an inherited thread holds, and they can lift it', async t => {

@@ -1,5 +1,5 @@
-import {isBlankMessage, MAX_MESSAGE_LENGTH, textLength} from '@sevenish/contract';
-import {useState} from 'react';
+import {isBlankMessage, MAX_MESSAGE_LENGTH, textLength, type Conversation} from '@sevenish/contract';
+import {useState, type ReactNode} from 'react';
 import {TextInput, View} from 'react-native';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {themedStyles} from '../../hooks/theme/themedStyles';
@@ -11,7 +11,9 @@ import IconButton from '../IconButton';
 import Text from '../Text';
 
 interface Props {
-    conversationId: string;
+    conversation: Pick<Conversation, 'id' | 'kind'>;
+    /** Stands above the field. */
+    children?: ReactNode;
 }
 
 const COUNT_FROM_LEFT = 200;
@@ -40,7 +42,7 @@ const useStyles = themedStyles(colors => ({
 }));
 
 /** Holds the text itself, so that typing renders nothing else. Text past the limit is kept and refused, never cut. */
-export default function Composer({conversationId}: Props) {
+export default function Composer({conversation: {id: conversationId, kind}, children}: Props) {
     const styles = useStyles();
     const colors = useColors();
     const navigation = useNavigation();
@@ -61,6 +63,7 @@ export default function Composer({conversationId}: Props) {
 
     return (
         <View style={styles.composer}>
+            {children}
             {left <= COUNT_FROM_LEFT && (
                 <Text variant="caption" color={left < 0 ? 'danger' : 'muted'} style={styles.count}>
                     {left < 0 ? `${-left} over the limit` : `${left} left`}
@@ -76,7 +79,7 @@ export default function Composer({conversationId}: Props) {
                 <TextInput
                     multiline
                     aria-label="Message"
-                    placeholder="Message"
+                    placeholder={kind === 'group' ? 'Message the group' : 'Message'}
                     placeholderTextColor={colors.muted}
                     maxFontSizeMultiplier={LARGEST_FONT_SCALE}
                     value={text}

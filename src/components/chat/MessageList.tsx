@@ -1,30 +1,31 @@
-import type {Conversation} from '@sevenish/contract';
+import {lineOf, senderLabel, type Conversation} from '@sevenish/contract';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 import {dayAndTime, needsSeparator} from '../../entities/chatWording';
-import {deliveryOf, isUnsent, type ThreadItem} from '../../entities/thread';
+import {deliveryOf, isFromOthers, isUnsent, type ThreadItem} from '../../entities/thread';
 import type {PagedQuery} from '../../hooks/api/usePagedQuery';
+import {useListedItems} from '../../hooks/chat/useListedItems';
 import {useMarkRead} from '../../hooks/chat/useMarkRead';
 import {useMessageActions} from '../../hooks/chat/useMessageActions';
 import {useSeenSeq} from '../../hooks/chat/useSeenSeq';
 import {useOffline} from '../../hooks/connection/useOffline';
 import {useMinute} from '../../hooks/time/useMinute';
+import {useServices} from '../../hooks/useServices';
 import EarlierMessages from './EarlierMessages';
-import MessageRow from './MessageRow';
+import MessageRow, {type PlaceAction} from './MessageRow';
 import NewMessagesButton from './NewMessagesButton';
 
 interface Props {
     conversation: Conversation;
     items: ThreadItem[];
     history: Pick<PagedQuery<ThreadItem>, 'hasMore' | 'moreFailed' | 'loadMore'> & {completeSeq: number};
+    placeAction?: PlaceAction;
 }
 
-const FOLLOW_BOTTOM = {
-    startRenderingFromBottom: true,
-    autoscrollToBottomThreshold: 0.25,
-    animateAutoScrollToBottom: false,
-};
+const STAY_PUT = {startRenderingFromBottom: true};
+const FOLLOW_BOTTOM = {...STAY_PUT, autoscrollToBottomThreshold: 0.25, animateAutoScrollToBottom: false};
 
 const styles = StyleSheet.create({
     fill: {flex: 1},
@@ -33,60 +34,85 @@ const styles = StyleSheet.create({
 
 const typeOf = ({place}: ThreadItem) => (place ? 'place' : 'text');
 
-export default function MessageList({conversation, items, history}: Props) {
-    const {party, partyReadSeq, unreadCount} = conversation;
+export default function MessageList({conversation, items, history, placeAction}: Props) {
+    const {kind, party, partyReadSeq, unreadCount} = conversation;
     const list = useRef<FlashListRef<ThreadItem>>(null);
-    const actions = useMessageActions();
+    const me = useStore(useServices().session.store, state => state.user);
+    const actions = useMessageActions(kind === 'group');
     const offline = useOffline();
     const now = useMinute();
-    const isMine = (item: ThreadItem) => isUnsent(item) || item.senderId !== party.id;
+    const {listed, start, reachesEnd, moveUp, moveDown, moveToEnd} = useListedItems(items);
 
-    const {seenSeq, watchers} = useSeenSeq(list, items);
-    const unseen = items.filter(item => !isUnsent(item) && !isMine(item) && item.seq > seenSeq);
+    const {seenSeq, watchers} = useSeenSeq(list, listed);
+    const unseen = items.filter(item => !isUnsent(item) && item.seq > seenSeq && isFromOthers(item, me?.id));
     const newCount = seenSeq > 0 ? Math.min(unseen.length, unreadCount) : 0;
     useMarkRead(conversation, Math.min(seenSeq, history.completeSeq), unseen.length);
 
+    const [jumping, setJumping] = useState(false);
     const last = items.at(-1);
     const justWritten = last && isUnsent(last) ? last.clientId : undefined;
     useEffect(() => {
         if (justWritten) {
-            list.current?.scrollToEnd({animated: false});
+            setJumping(true);
         }
     }, [justWritten]);
+    useEffect(() => {
+        if (jumping && reachesEnd) {
+            list.current?.scrollToEnd({animated: false});
+            setJumping(false);
+        } else if (jumping) {
+            moveToEnd();
+        }
+    }, [jumping, reachesEnd, moveToEnd]);
 
+    function showEarlier() {
+        moveUp();
+        if (start === 0) {
+            history.loadMore();
+        }
+    }
+
+    const senderOf = (item: ThreadItem) => (isUnsent(item) ? me?.id : item.senderId);
+    // An ack doesn't repeat one's own name.
+    const lineIn = (item: ThreadItem) =>
+        kind === 'group' && !isUnsent(item) ? lineOf({senderName: me?.displayName, ...item}) : undefined;
+
+    function renderRow(item: ThreadItem, above: ThreadItem | undefined) {
+        const separator = needsSeparator(item.sentAt, above?.sentAt) ? dayAndTime(item.sentAt, now) : undefined;
+        const row = {item, separator, line: lineIn(item), actions, placeAction};
+        if (isUnsent(item) || item.senderId === me?.id) {
+            return <MessageRow {...row} delivery={deliveryOf(item, {isLast: item === last, partyReadSeq, offline})} />;
+        }
+        if (kind !== 'group') {
+            return <MessageRow {...row} senderName={party.name} />;
+        }
+        const goesOn = above && !separator && senderOf(above) === item.senderId && !lineIn(above);
+        return <MessageRow {...row} senderName={senderLabel(item)} showsName={!goesOn} />;
+    }
+
+    const hasEarlier = start > 0 || history.hasMore;
+    const earlierFailed = start === 0 && history.moreFailed;
     return (
         <View style={styles.fill}>
             <FlashList
                 ref={list}
-                data={items}
-                keyExtractor={item => `${isMine(item)} ${item.clientId}`}
+                data={listed}
+                keyExtractor={item => `${senderOf(item)} ${item.clientId}`}
                 getItemType={typeOf}
-                renderItem={({item, index}) => (
-                    <MessageRow
-                        item={item}
-                        senderName={isMine(item) ? undefined : party.name}
-                        separator={
-                            needsSeparator(item.sentAt, items[index - 1]?.sentAt)
-                                ? dayAndTime(item.sentAt, now)
-                                : undefined
-                        }
-                        delivery={
-                            isMine(item) ? deliveryOf(item, {isLast: item === last, partyReadSeq, offline}) : undefined
-                        }
-                        actions={actions}
-                    />
-                )}
-                maintainVisibleContentPosition={FOLLOW_BOTTOM}
-                onStartReached={history.hasMore && !history.moreFailed ? history.loadMore : undefined}
+                renderItem={({item, index}) => renderRow(item, items[start + index - 1])}
+                maintainVisibleContentPosition={reachesEnd ? FOLLOW_BOTTOM : STAY_PUT}
+                onStartReached={hasEarlier && !earlierFailed ? showEarlier : undefined}
                 onStartReachedThreshold={1.5}
-                ListHeaderComponent={<EarlierMessages {...history} />}
+                onEndReached={moveDown}
+                onEndReachedThreshold={1.5}
+                ListHeaderComponent={
+                    <EarlierMessages hasMore={hasEarlier} moreFailed={earlierFailed} loadMore={showEarlier} />
+                }
                 viewabilityConfigCallbackPairs={watchers}
                 keyboardDismissMode="interactive"
                 contentContainerStyle={styles.content}
             />
-            {newCount > 0 && (
-                <NewMessagesButton count={newCount} onPress={() => list.current?.scrollToEnd({animated: false})} />
-            )}
+            {newCount > 0 && <NewMessagesButton count={newCount} onPress={() => setJumping(true)} />}
         </View>
     );
 }

@@ -1,5 +1,6 @@
+import type {PlaceCard} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
-import {memo} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {REMOVED_MESSAGE} from '../../entities/chatWording';
 import {isUnsent, type Delivery, type ThreadItem} from '../../entities/thread';
@@ -10,19 +11,28 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 import Bubble from './Bubble';
 import DeliveryNote, {DELIVERY_NOTES} from './DeliveryNote';
+import MessageLine from './MessageLine';
+
+/** Gives what is drawn under a place's card. */
+export type PlaceAction = (place: PlaceCard) => ReactNode;
 
 interface Props {
     item: ThreadItem;
     /** Undefined for one's own message. */
-    senderName: string | undefined;
+    senderName?: string;
+    showsName?: boolean;
+    /** Shown in place of the bubble. */
+    line: string | undefined;
     separator: string | undefined;
-    delivery: Delivery | undefined;
+    delivery?: Delivery;
     actions: MessageActions;
+    placeAction?: PlaceAction;
 }
 
 const styles = StyleSheet.create({
     row: {paddingHorizontal: GUTTER},
     separator: {textAlign: 'center', paddingTop: 14, paddingBottom: 6},
+    name: {paddingLeft: 12, paddingTop: 6},
     part: {maxWidth: '78%', paddingVertical: 3, gap: 4},
     card: {marginVertical: 3},
     mine: {alignSelf: 'flex-end'},
@@ -30,7 +40,7 @@ const styles = StyleSheet.create({
     bubble: {maxWidth: '100%'},
 });
 
-function MessageRow({item, senderName, separator, delivery, actions}: Props) {
+function MessageRow({item, senderName, showsName, line, separator, delivery, actions, placeAction}: Props) {
     const side = senderName === undefined ? 'mine' : 'theirs';
     const unsent = isUnsent(item) ? item : undefined;
     const removed = !isUnsent(item) && item.removed;
@@ -65,13 +75,13 @@ function MessageRow({item, senderName, separator, delivery, actions}: Props) {
             <View accessible role="group" {...part} />
         );
 
-    return (
-        <View style={styles.row}>
-            {separator ? (
-                <Text variant="caption" style={styles.separator}>
-                    {separator}
+    const said = (
+        <>
+            {showsName && (
+                <Text variant="caption" numberOfLines={1} style={styles.name}>
+                    {senderName}
                 </Text>
-            ) : null}
+            )}
             {item.place && (
                 <PlacePreview
                     place={item.place}
@@ -80,7 +90,20 @@ function MessageRow({item, senderName, separator, delivery, actions}: Props) {
                     style={[styles.card, styles[side]]}
                 />
             )}
+            {item.place && placeAction && <View style={styles[side]}>{placeAction(item.place)}</View>}
             {(showsText || delivery) && words}
+        </>
+    );
+    const isFromSystem = !isUnsent(item) && item.senderRole === 'system';
+
+    return (
+        <View style={styles.row}>
+            {separator ? (
+                <Text variant="caption" style={styles.separator}>
+                    {separator}
+                </Text>
+            ) : null}
+            {line && !item.place ? <MessageLine line={line} onPress={isFromSystem ? undefined : showOptions} /> : said}
         </View>
     );
 }

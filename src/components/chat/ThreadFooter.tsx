@@ -11,14 +11,16 @@ interface Props {
 const CLOSED = {tone: 'neutral', icon: 'message-off-outline'} as const;
 
 /** The composer, or the reason why there is none. */
-export default function ThreadFooter({conversation: {id, kind, state, party, partyLeft}}: Props) {
+export default function ThreadFooter({conversation}: Props) {
+    const {kind, state, party, partyLeft} = conversation;
     const navigation = useNavigation();
     const {unblock} = useBlocking();
-    if (state === 'open') {
-        return <Composer conversationId={id} />;
+    if (state === 'open' || party.kind === 'group') {
+        return <Composer conversation={conversation} />;
     }
     if (state === 'blocked') {
-        const action = {title: 'Unblock', onPress: () => unblock(party)};
+        const blocked = {...party, kind: party.kind};
+        const action = {title: 'Unblock', onPress: () => unblock(blocked)};
         return <Notice tone="neutral" icon="cancel" message={`You blocked ${party.name}`} action={action} />;
     }
     if (kind === 'friend') {

@@ -1,12 +1,14 @@
 import type {Conversation} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {memo} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {dayOrTime, previewOf} from '../../entities/chatWording';
 import {isWithDeletedAccount} from '../../entities/thread';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
-import {themedStyles} from '../../hooks/theme/themedStyles';
 import {useMinute} from '../../hooks/time/useMinute';
+import {useServices} from '../../hooks/useServices';
+import UnreadCount from '../chat/UnreadCount';
+import Icon from '../Icon';
 import Text from '../Text';
 import IconAvatar from './IconAvatar';
 import PartyAvatar from './PartyAvatar';
@@ -16,26 +18,17 @@ interface Props {
     conversation: Conversation;
 }
 
-const MOST_COUNTED = 99;
-
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
     aside: {alignSelf: 'stretch', alignItems: 'flex-end', gap: 4, paddingTop: 3},
-    count: {
-        minWidth: 20,
-        alignItems: 'center',
-        paddingHorizontal: 6,
-        paddingVertical: 2,
-        borderRadius: 20,
-        backgroundColor: colors.brand,
-    },
-}));
+    marks: {flexDirection: 'row', alignItems: 'center', gap: 4},
+});
 
 function ConversationRow({conversation}: Props) {
-    const styles = useStyles();
+    const {links, session} = useServices();
     const navigation = useNavigation();
     const now = useMinute();
-    const {id, party, unreadCount, lastMessageAt} = conversation;
-    const preview = previewOf(conversation);
+    const {id, party, link, muted, unreadCount, lastMessageAt} = conversation;
+    const preview = previewOf(conversation, session.store.getState().user?.id);
     const when = lastMessageAt && dayOrTime(lastMessageAt, now);
     return (
         <PersonRow
@@ -48,19 +41,18 @@ function ConversationRow({conversation}: Props) {
             }
             title={party.name}
             subtitle={preview}
-            emphasized={unreadCount > 0}
-            label={compact([party.name, unreadCount && `${unreadCount} unread`, preview, when]).join(', ')}
-            onPress={() => navigation.push('People/Thread', {conversationId: id})}
+            emphasized={unreadCount > 0 && !muted}
+            label={compact([party.name, muted && 'muted', unreadCount && `${unreadCount} unread`, preview, when]).join(
+                ', ',
+            )}
+            onPress={() => (link ? links.follow(link) : navigation.push('People/Thread', {conversationId: id}))}
             aside={
                 <View style={styles.aside}>
                     <Text variant="caption">{when}</Text>
-                    {unreadCount > 0 && (
-                        <View style={styles.count}>
-                            <Text variant="captionBold" color="onBrand">
-                                {unreadCount > MOST_COUNTED ? `${MOST_COUNTED}+` : unreadCount}
-                            </Text>
-                        </View>
-                    )}
+                    <View style={styles.marks}>
+                        {muted && <Icon name="bell-off-outline" size={16} color="muted" />}
+                        <UnreadCount count={unreadCount} muted={muted} />
+                    </View>
                 </View>
             }
         />

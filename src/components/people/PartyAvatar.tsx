@@ -1,15 +1,13 @@
-import type {Party} from '@sevenish/contract';
+import type {Conversation} from '@sevenish/contract';
 import Avatar from '../Avatar';
 import IconAvatar from './IconAvatar';
 
 interface Props {
-    party: Party;
+    party: Conversation['party'];
 }
 
+const ICONS = {venue: 'storefront-outline', group: 'account-group-outline'} as const;
+
 export default function PartyAvatar({party: {kind, name, photoUrl}}: Props) {
-    return kind === 'venue' ? (
-        <IconAvatar icon="storefront-outline" />
-    ) : (
-        <Avatar person={{displayName: name, photoUrl}} />
-    );
+    return kind !== 'person' ? <IconAvatar icon={ICONS[kind]} /> : <Avatar person={{displayName: name, photoUrl}} />;
 }

@@ -1,10 +1,11 @@
-import type {PlaceCard} from '@sevenish/contract';
+import type {Message, PlaceCard} from '@sevenish/contract';
 import {compact, uniqBy} from 'es-toolkit';
 import {setStringAsync} from 'expo-clipboard';
-import {useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {dayAndTime} from '../../entities/chatWording';
 import {linksIn} from '../../entities/messageLinks';
-import {isUnsent, type ThreadItem, type UnsentMessage} from '../../entities/thread';
+import {fellowIn, isUnsent, type ThreadItem, type UnsentMessage} from '../../entities/thread';
+import {useBlocking} from '../friends/useBlocking';
 import {useOpenAddress} from '../links/useOpenAddress';
 import {useDialogs} from '../navigation/useDialogs';
 import type {MenuAction} from '../navigation/useMenu';
@@ -21,7 +22,7 @@ export interface MessageActions {
 }
 
 /** The same object for as long as the screen lasts, so that no row renders again because of it. */
-export function useMessageActions(): MessageActions {
+export function useMessageActions(inGroup = false): MessageActions {
     const {
         chat: {outbox},
         connection,
@@ -31,6 +32,11 @@ export function useMessageActions(): MessageActions {
     const openAddress = useOpenAddress();
     const openPlace = useOpenPlace();
     const report = useReport();
+    const blocking = useBlocking();
+    const latestBlocking = useRef(blocking);
+    useEffect(() => {
+        latestBlocking.current = blocking;
+    });
     return useMemo(() => {
         const copy = (text: string) => setStringAsync(text).then(() => notices.toast('Copied.'), notices.toastError);
 
@@ -58,9 +64,18 @@ export function useMessageActions(): MessageActions {
             ]);
         }
 
-        const forReceived = (id: string): MenuAction[] => [
-            {title: 'Report this message', icon: 'flag-outline', value: () => report('message', id)},
-        ];
+        function forReceived({id, conversationId, senderId, senderRole, senderName = ''}: Message): MenuAction[] {
+            const sender = fellowIn(conversationId, {id: senderId, role: senderRole, displayName: senderName});
+            return compact<MenuAction | false>([
+                {title: 'Report this message', icon: 'flag-outline', value: () => report('message', id)},
+                inGroup && {
+                    title: `Block ${senderName}`,
+                    icon: 'cancel',
+                    destructive: true,
+                    value: () => latestBlocking.current.block(sender),
+                },
+            ]);
+        }
 
         return {
             openPlace,
@@ -68,10 +83,10 @@ export function useMessageActions(): MessageActions {
             async showOptions(item, side) {
                 const [title, more] = isUnsent(item)
                     ? ['This message isn’t sent yet', forUnsent(item)]
-                    : [dayAndTime(item.sentAt, new Date()), side === 'theirs' ? forReceived(item.id) : []];
+                    : [dayAndTime(item.sentAt, new Date()), side === 'theirs' ? forReceived(item) : []];
                 const run = await choose(title, [...forText(item.body), ...more]);
                 run?.();
             },
         };
-    }, [outbox, connection, notices, choose, openAddress, openPlace, report]);
+    }, [inGroup, outbox, connection, notices, choose, openAddress, openPlace, report]);
 }

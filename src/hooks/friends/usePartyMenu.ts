@@ -1,4 +1,4 @@
-import type {Party} from '@sevenish/contract';
+import type {Sender} from '../../entities/thread';
 import {useMenu, type MenuAction} from '../navigation/useMenu';
 import {useReport} from '../reports/useReport';
 import {useReportMessage} from '../reports/useReportMessage';
@@ -6,17 +6,18 @@ import {useBlocking} from './useBlocking';
 
 const REPORT_TARGETS = {person: 'user', venue: 'place'} as const;
 
-/** The action sheet for a person or a place: the given actions, then Report and Block. */
-export function usePartyMenu(): (party: Party & {blocked?: boolean}, ...actions: (MenuAction | false)[]) => void {
+/** The action sheet for a person, a guest or a place: the given actions, then Report and Block. */
+export function usePartyMenu(): (party: Sender & {blocked?: boolean}, ...actions: (MenuAction | false)[]) => void {
     const showMenu = useMenu();
     const report = useReport();
     const reportMessage = useReportMessage();
     const {block, unblock} = useBlocking();
-    return (party, ...actions) =>
+    return (party, ...actions) => {
+        const {kind, id} = party;
         showMenu(party.name, [
             ...actions,
-            {title: 'Report', icon: 'flag-outline', value: () => report(REPORT_TARGETS[party.kind], party.id)},
-            Boolean(party.blocked) && {
+            kind !== 'guest' && {title: 'Report', icon: 'flag-outline', value: () => report(REPORT_TARGETS[kind], id)},
+            Boolean(party.blocked || party.groupId) && {
                 title: 'Report a message',
                 icon: 'message-alert-outline',
                 value: () => reportMessage(party),
@@ -25,4 +26,5 @@ export function usePartyMenu(): (party: Party & {blocked?: boolean}, ...actions:
                 ? {title: 'Unblock', icon: 'account-check-outline', value: () => unblock(party)}
                 : {title: 'Block', icon: 'cancel', destructive: true, value: () => block(party)},
         ]);
+    };
 }

@@ -1,11 +1,11 @@
-import type {Party} from '@sevenish/contract';
 import {dayAndTime, excerptOf} from '../../entities/chatWording';
+import type {Sender} from '../../entities/thread';
 import {useDialogs} from '../navigation/useDialogs';
 import {useServices} from '../useServices';
 import {useReport} from './useReport';
 
 /** Asks which of someone's latest messages to report, for when a block has taken their thread off the list. */
-export function useReportMessage(): (party: Party, conversationId?: string) => Promise<void> {
+export function useReportMessage(): (party: Sender, conversationId?: string) => Promise<void> {
     const {chat, notices} = useServices();
     const {choose} = useDialogs();
     const report = useReport();

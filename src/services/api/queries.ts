@@ -35,7 +35,8 @@ export function wholeList<N extends ShortListName>(api: Api, name: N) {
             const items: ItemOf<N>[] = [];
             let cursor: string | undefined;
             do {
-                const page = (await api.call<ShortListName>(name, {cursor, limit: PAGE_SIZE.most})) as Page<ItemOf<N>>;
+                const input = {cursor, limit: PAGE_SIZE.most, ...(name === 'listConversations' && {groups: true})};
+                const page = (await api.call<ShortListName>(name, input)) as Page<ItemOf<N>>;
                 items.push(...page.items);
                 cursor = page.nextCursor ?? undefined;
             } while (cursor);

@@ -1,30 +1,23 @@
 import type {Conversation, Message} from '@sevenish/contract';
 import {orderBy} from 'es-toolkit';
 import {partyOf} from '../../entities/chatWording';
+import {unusedThread} from '../../entities/thread';
 import {Unreachable} from '../api/errors';
 import {queryKey, reload} from '../api/keys';
 import {wholeList} from '../api/queries';
 import {patch} from '../cache/liveQueries';
 import type {Core} from '../createCore';
 
-const UNUSED_THREAD = {
-    kind: 'friend',
-    state: 'open',
-    lastMessage: null,
-    lastMessageAt: null,
-    unreadCount: 0,
-    partyReadSeq: 0,
-} as const;
-
-function afterMessage(conversation: Conversation, {seq, senderId, body, removed, sentAt}: Message): Conversation {
+function afterMessage(conversation: Conversation, message: Message, isUnread: boolean): Conversation {
+    const {seq, senderId, senderRole, senderName, body, removed, sentAt} = message;
     if (seq <= (conversation.lastMessage?.seq ?? 0)) {
         return conversation;
     }
     return {
         ...conversation,
-        lastMessage: {seq, senderId, body, removed},
+        lastMessage: {seq, senderId, senderRole, senderName, body, removed},
         lastMessageAt: sentAt,
-        unreadCount: conversation.unreadCount + Number(senderId === conversation.party.id),
+        unreadCount: conversation.unreadCount + Number(isUnread),
     };
 }
 
@@ -53,7 +46,7 @@ export function createConversationCache(
         if (!(failure instanceof Unreachable && friend?.conversationId)) {
             throw failure;
         }
-        return {...UNUSED_THREAD, id: friend.conversationId, party: partyOf(friend)};
+        return unusedThread(friend.conversationId, partyOf(friend));
     }
 
     return {
@@ -65,9 +58,10 @@ export function createConversationCache(
         markRead: (id: string, seq: number) =>
             change(id, each => (seq >= (each.lastMessage?.seq ?? 0) ? {...each, unreadCount: 0} : each)),
 
-        addMessage(message: Message) {
-            change(message.conversationId, conversation => afterMessage(conversation, message));
-            if (!find(({id}) => id === message.conversationId)) {
+        addMessage(message: Message, {isUnread}: {isUnread: boolean}) {
+            change(message.conversationId, conversation => afterMessage(conversation, message, isUnread));
+            // Lines alone don't put a group on the list.
+            if (message.senderRole !== 'system' && !find(({id}) => id === message.conversationId)) {
                 void reload(queries, listKey);
             }
         },

@@ -1,7 +1,9 @@
-import {countOf, threadLink, type Ack, type Message, type Party, type PlaceCard} from '@sevenish/contract';
-import type {UnsentMessage} from '../../entities/thread';
+import {countOf, threadLink, type Ack, type Message, type PlaceCard} from '@sevenish/contract';
+import {signedWords} from '../../entities/chatWording';
+import {isFromOthers, linkOf, type Sender, type UnsentMessage} from '../../entities/thread';
 import {newId} from '../../utils/newId';
 import {isRefusal} from '../api/errors';
+import {queryKey} from '../api/keys';
 import {reloadSubjects} from '../cache/liveQueries';
 import type {Core} from '../createCore';
 import type {Notifications} from '../notifications/createNotifications';
@@ -20,6 +22,7 @@ export function createChatService(core: Core, notifications: Notifications) {
     const drafts = createDrafts();
     const readMarks = createReadMarks(core);
     const isMine = ({senderId}: Message) => senderId === socket.presence.getState().userId;
+    const isReceived = (message: Message) => isFromOthers(message, socket.presence.getState().userId);
     // A message whose acks were all lost turns up in its thread, and was sent after all.
     const settle = (message: Message) => isMine(message) && outbox.remove(message.clientId);
     const threads = createThreadCache(core, settle);
@@ -27,7 +30,7 @@ export function createChatService(core: Core, notifications: Notifications) {
 
     function addMessage(message: Message) {
         threads.addMessage(message);
-        conversations.addMessage(message);
+        conversations.addMessage(message, {isUnread: isReceived(message)});
     }
 
     function onSent({conversationId, body, place}: UnsentMessage, {clientId, id, seq, sentAt}: Ack) {
@@ -47,8 +50,9 @@ export function createChatService(core: Core, notifications: Notifications) {
         });
     }
 
-    function onNotSent({body, conversationId}: UnsentMessage) {
-        notifications.warn({title: 'Message not sent', body, link: threadLink(conversationId)});
+    function onNotSent({body, conversationId: id}: UnsentMessage) {
+        const link = linkOf(queries.getQueryData(queryKey('getConversation', {id})) ?? {id});
+        notifications.warn({title: 'Message not sent', body, link});
     }
 
     startOutboxSender(outbox, socket, {onSent, onNotSent});
@@ -59,9 +63,13 @@ export function createChatService(core: Core, notifications: Notifications) {
     socket.on('message', message => {
         addMessage(message);
         settle(message);
-        if (!isMine(message)) {
-            const {senderName, body, conversationId} = message;
-            notifications.show({title: senderName, body, link: threadLink(conversationId)});
+        const {senderName, body, conversationId, group, muted} = message;
+        if (isReceived(message) && !muted) {
+            notifications.show(
+                group
+                    ? {...group, body: signedWords(message)}
+                    : {title: senderName, body, link: threadLink(conversationId)},
+            );
         }
     });
     socket.on('revised', message => {
@@ -90,12 +98,15 @@ export function createChatService(core: Core, notifications: Notifications) {
         return message;
     }
 
-    /** What a person or a place wrote lately, the newest first. Someone who was never a friend has no thread. */
-    async function receivedFrom(party: Party, conversationId?: string): Promise<Message[]> {
+    const threadWith = (party: Sender) =>
+        party.kind === 'guest' ? party.groupId : (party.groupId ?? conversations.start(party));
+
+    /** What someone wrote lately, the newest first. Someone who was never a friend has no thread. */
+    async function receivedFrom(party: Sender, conversationId?: string): Promise<Message[]> {
         try {
-            const id = conversationId ?? (await conversations.start(party));
+            const id = conversationId ?? (await threadWith(party));
             const {messages} = await queries.fetchQuery(threads.tailQuery(id));
-            return messages.filter(message => !isMine(message) && !message.removed).reverse();
+            return messages.filter(message => message.senderId === party.id && !message.removed).reverse();
         } catch (error) {
             if (isRefusal(error, 'NOT_FRIENDS')) {
                 return [];

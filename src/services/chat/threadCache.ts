@@ -1,6 +1,14 @@
 import type {Conversation, Message, OutgoingMessage} from '@sevenish/contract';
 import {queryOptions} from '@tanstack/react-query';
-import {shortened, withMessage, withNewestPage, withoutDeleted, type ThreadTail} from '../../entities/thread';
+import {noop} from 'es-toolkit';
+import {
+    isFromOthers,
+    shortened,
+    withMessage,
+    withNewestPage,
+    withoutDeleted,
+    type ThreadTail,
+} from '../../entities/thread';
 import {reload} from '../api/keys';
 import {wholeList} from '../api/queries';
 import type {Core} from '../createCore';
@@ -55,13 +63,29 @@ export function createThreadCache(
     }
 
     /** Whoever left a thread may have taken their messages along, and then this phone must not keep them. */
-    function recheckEnded(conversations: Conversation[], userId: string) {
-        for (const {id, partyLeft} of conversations) {
-            if (partyLeft && tailOf(id)?.messages.some(({senderId}) => senderId !== userId)) {
+    function recheckErased(conversations: Conversation[], userId: string) {
+        for (const {id, partyLeft, erasures = 0} of conversations) {
+            const tail = tailOf(id);
+            if (partyLeft && tail?.messages.some(({senderId}) => senderId !== userId)) {
                 // So it is read once after each `catchUp`.
                 void queries.prefetchQuery({...tailQuery(id), staleTime: Infinity});
+            } else if (tail && (tail.erasures ?? 0) < erasures) {
+                queries.fetchQuery(tailQuery(id)).then(() => change(id, fresh => ({...fresh, erasures})), noop);
             }
         }
+    }
+
+    /** Nor must it keep what others wrote in a group that its owner is no longer in. */
+    function forgetUnlisted(conversations: Conversation[], userId: string) {
+        const listedIds = new Set(conversations.map(({id}) => id));
+        const isLost = (id: string) =>
+            !listedIds.has(id) && Boolean(tailOf(id)?.messages.some(message => isFromOthers(message, userId)));
+        queries.removeQueries({
+            queryKey: [TAILS],
+            type: 'inactive',
+            fetchStatus: 'idle',
+            predicate: ({queryKey}) => isLost(String(queryKey[1])),
+        });
     }
 
     return {
@@ -92,7 +116,8 @@ export function createThreadCache(
             offlineCopies.keep(wholeList(api, 'listConversations'), ({data, isSuccess, isFetching}) => {
                 if (isSuccess && !isFetching) {
                     loadAhead(data);
-                    recheckEnded(data, userId);
+                    recheckErased(data, userId);
+                    forgetUnlisted(data, userId);
                 }
             });
         },

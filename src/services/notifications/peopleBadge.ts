@@ -12,7 +12,8 @@ export function createPeopleBadge({platform: {navigator}, api, offlineCopies}: C
             const requests = offlineCopies.keep(wholeList(api, 'listFriendRequests'), count);
             const plans = offlineCopies.keep(apiQuery(api, 'listPlans', COMING_PLANS), count);
             function count() {
-                const unread = sumBy(conversations.getCurrentResult().data ?? [], ({unreadCount}) => unreadCount);
+                const heard = conversations.getCurrentResult().data?.filter(({muted}) => !muted);
+                const unread = sumBy(heard ?? [], ({unreadCount}) => unreadCount);
                 const incoming = requests.getCurrentResult().data?.filter(({direction}) => direction === 'incoming');
                 const unanswered = plans.getCurrentResult().data?.items.filter(awaitsViewer);
                 navigator.setBadge('People', unread + (incoming?.length ?? 0) + (unanswered?.length ?? 0));

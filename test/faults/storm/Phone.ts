@@ -15,8 +15,8 @@ export class Phone {
     /** In the order written. */
     readonly written: OutgoingMessage[] = [];
     readonly outbox = new Map<string, OutgoingMessage>();
-    /** The thread as this phone would show it, by `seq`. */
-    readonly thread = new Map<number, {id: string; body: string}>();
+    /** Each thread as this phone would show it, by `seq`. */
+    readonly threads = new Map<string, Map<number, {id: string; body: string}>>();
     readonly retries = {connections: -1, requests: 0};
     private socket?: WebSocket;
     private switchedOff = false;
@@ -24,7 +24,6 @@ export class Phone {
     constructor(
         private readonly cluster: Cluster,
         readonly person: TestPerson,
-        readonly conversationId: string,
     ) {}
 
     get isConnected() {
@@ -48,8 +47,12 @@ export class Phone {
         throw new Error('The phone was switched off');
     }
 
-    write(body: string) {
-        const message = {clientId: randomUUID(), conversationId: this.conversationId, body};
+    join(conversationId: string) {
+        this.threads.set(conversationId, new Map());
+    }
+
+    write(conversationId: string, body: string) {
+        const message = {clientId: randomUUID(), conversationId, body};
         this.written.push(message);
         this.outbox.set(message.clientId, message);
         this.transmit(message);
@@ -77,12 +80,13 @@ export class Phone {
 
     private converse(socket: WebSocket) {
         this.socket = socket;
-        let lastSeq = 0;
+        const lastSeqs = new Map<string, number>();
         const receive = async (frame: ServerFrame) => {
             assert.notEqual(frame.type, 'error', JSON.stringify(frame));
             if (frame.type === 'message') {
+                const lastSeq = lastSeqs.get(frame.conversationId) ?? 0;
                 assert.ok(frame.seq > lastSeq, `Message ${frame.seq} arrived after ${lastSeq}`);
-                lastSeq = frame.seq;
+                lastSeqs.set(frame.conversationId, frame.seq);
                 this.show(frame);
             } else if (frame.type === 'ack') {
                 this.show({...this.outbox.get(frame.clientId), ...frame});
@@ -95,26 +99,28 @@ export class Phone {
             socket.on('open', () => {
                 this.retries.connections++;
                 this.outbox.forEach(message => this.transmit(message));
-                this.catchUp().catch(reject);
+                this.threads.forEach((_thread, id) => this.catchUp(id).catch(reject));
             });
         });
     }
 
-    private async catchUp(cursor?: string) {
+    private async catchUp(id: string, cursor?: string) {
         const {items, nextCursor} = await this.insist('listMessages', {
-            id: this.conversationId,
+            id,
             cursor,
             limit: PAGE_SIZE.most,
         });
         items.forEach(message => this.show(message));
-        const hasGap = this.thread.size < Math.max(...this.thread.keys());
+        const thread = this.threads.get(id);
+        const hasGap = thread.size < Math.max(...thread.keys());
         if (hasGap && nextCursor) {
-            await this.catchUp(nextCursor);
+            await this.catchUp(id, nextCursor);
         }
     }
 
-    private show({seq, id, body}) {
-        assert.deepEqual(this.thread.get(seq) ?? {id, body}, {id, body}, `Two messages were given as number ${seq}`);
-        this.thread.set(seq, {id, body});
+    private show({conversationId, seq, id, body}) {
+        const thread = this.threads.get(conversationId);
+        assert.deepEqual(thread.get(seq) ?? {id, body}, {id, body}, `Two messages were given as number ${seq}`);
+        thread.set(seq, {id, body});
     }
 }

@@ -11,16 +11,17 @@ import type {Crowd} from './crowd';
 
 export async function auditMessages({db}: Cluster, {phones}: Crowd) {
     for (const phone of phones) {
-        const {conversationId, person, written, thread} = phone;
-        const stored = await db('messages').where({conversationId}).orderBy('seq');
-        const own = stored.filter(({senderId}) => senderId === person.id);
-        assert.deepEqual(
-            own.map(({clientId, body}) => ({clientId, conversationId, body})),
-            written,
-        );
-        assert.deepEqual(thread, new Map(stored.map(({id, body}, index) => [index + 1, {id, body}])));
-        const {unreadCount} = await phone.insist('getConversation', {id: conversationId});
-        assert.equal(unreadCount, stored.length - own.length);
+        for (const [conversationId, thread] of phone.threads) {
+            const stored = await db('messages').where({conversationId}).orderBy('seq');
+            const own = stored.filter(({senderId}) => senderId === phone.person.id);
+            assert.deepEqual(
+                own.map(({clientId, body}) => ({clientId, conversationId, body})),
+                phone.written.filter(message => message.conversationId === conversationId),
+            );
+            assert.deepEqual(thread, new Map(stored.map(({id, body}, index) => [index + 1, {id, body}])));
+            const {unreadCount} = await phone.insist('getConversation', {id: conversationId});
+            assert.equal(unreadCount, stored.length - own.length);
+        }
     }
 }
 

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {MAX_STARS, PLAN_LIMITS, VOTES} from '@sevenish/contract';
-import {delay, range, sumBy} from 'es-toolkit';
+import {chunk, delay, range, sumBy} from 'es-toolkit';
 import type {Bench} from '../../../bench/harness/bench';
 import {HANG_LIMIT_MS} from '../../../bench/harness/patience';
-import {addPair} from '../../../server/test/chat';
+import {addGroup, addPair} from '../../../server/test/chat';
 import {eventually} from '../../../server/test/eventually';
 import {cameraPhoto} from '../../../server/test/photos';
 import {TOWN} from '../../../server/test/places';
@@ -12,9 +12,10 @@ import type {Cluster} from './cluster';
 import {Phone} from './Phone';
 
 const LONGEST_PAUSE_MS = 100;
+const GROUP_SIZE = 13;
 const UPLOADS_PER_ROUND = 4;
 
-/** Pairs of friends who chat, rate, vote and upload, and who remember all that a server acknowledged. */
+/** Pairs of friends who chat, in twos and in groups, rate, vote and upload, and remember all that a server acknowledged. */
 export async function gatherCrowd(bench: Bench, cluster: Cluster, pairs: number) {
     const {random} = bench;
     const photo = await cameraPhoto();
@@ -38,18 +39,31 @@ export async function gatherCrowd(bench: Bench, cluster: Cluster, pairs: number)
         // With a guest link, the voting stays open when both have answered.
         const plan = await ana.call('createPlan', planOf(cluster, places, [ben], {withGuestLink: true}));
         for (const person of [ana, ben]) {
-            const phone = new Phone(cluster, person, id);
+            const phone = new Phone(cluster, person);
+            phone.join(id);
             planIds.set(phone, plan.id);
-            phone.stayConnected().catch(fail);
-            bench.defer(() => phone.switchOff());
         }
     }
     const phones = [...planIds.keys()];
+    for (const members of chunk(phones, GROUP_SIZE)) {
+        const id = await addGroup(
+            cluster,
+            members.map(({person}) => person),
+        );
+        members.forEach(phone => phone.join(id));
+    }
+    for (const phone of phones) {
+        phone.stayConnected().catch(fail);
+        bench.defer(() => phone.switchOff());
+    }
+    let copiesDue = 0;
 
     async function chat(phone: Phone, messages: number) {
         for (let left = messages; left > 0; left--) {
             await delay(random.below(LONGEST_PAUSE_MS));
-            phone.write(`Telltale message ${phone.written.length}`);
+            const id = random.pick([...phone.threads.keys()]);
+            copiesDue += phones.filter(({threads}) => threads.has(id)).length;
+            phone.write(id, `Telltale message ${phone.written.length}`);
         }
     }
 
@@ -85,7 +99,7 @@ export async function gatherCrowd(bench: Bench, cluster: Cluster, pairs: number)
 
     const written = () => sumBy(phones, phone => phone.written.length);
     const unsent = () => sumBy(phones, phone => phone.outbox.size);
-    const shown = () => sumBy(phones, phone => phone.thread.size);
+    const shown = () => sumBy(phones, phone => sumBy([...phone.threads.values()], ({size}) => size));
 
     return {
         phones,
@@ -108,7 +122,7 @@ export async function gatherCrowd(bench: Bench, cluster: Cluster, pairs: number)
             ]).then(() => (done = true), fail);
             await until(() => done);
             await until(() => unsent() === 0);
-            await until(() => shown() >= 2 * written());
+            await until(() => shown() >= copiesDue);
         },
     };
 }

@@ -3,7 +3,8 @@ import type {Endpoint} from '../../endpoint';
 import {choice, id, instant, pageOf, paging} from '../../fields';
 import {partySchema} from '../friends';
 import {tierAllows, type PlaceStatus, type Tier} from '../places';
-import {messageSchema, messageSeq} from './messages';
+import {groupEndpoints} from './groups';
+import {messageSchema, messageSeq, senderRole} from './messages';
 
 export const PLACE_TAKES_NO_MESSAGES = 'This place no longer takes messages.';
 
@@ -21,17 +22,28 @@ export function takesMessages({tier, placeStatus, ownerIsActive}: PlaceStanding)
 
 export const conversationSchema = object({
     id: id().required(),
-    kind: choice(['friend', 'venue']).required(),
-    party: partySchema.required(),
+    kind: choice(['friend', 'venue', 'group']).required(),
+    /** A group stands here with the thread's id, and its title as the name. */
+    party: partySchema.shape({kind: choice(['person', 'venue', 'group']).required()}).required(),
     /** `blocked`: the caller blocked the other party. `closed`: the place takes no messages, or `partyLeft`. */
     state: choice(['open', 'blocked', 'closed']).required(),
     /** Set once it is closed for good: the person deleted their account, or the place lost the owner that it had. */
     partyLeft: boolean(),
-    lastMessage: messageSchema.pick(['seq', 'senderId', 'body', 'removed']).nullable().defined(),
+    /** The sender's role and name are given in a group. */
+    lastMessage: messageSchema
+        .pick(['seq', 'senderId', 'senderName', 'body', 'removed'])
+        .shape({senderRole})
+        .nullable()
+        .defined(),
     lastMessageAt: instant().nullable().defined(),
     unreadCount: number().integer().required(),
-    /** How far the other party has read. */
+    /** How far the other party has read. Always 0 in a group. */
     partyReadSeq: number().integer().required(),
+    muted: boolean(),
+    /** Leads to whatever a group belongs to. */
+    link: string(),
+    /** Rises whenever someone's messages are erased from a group, so that a client knows to drop its copies. */
+    erasures: number().integer(),
 });
 export type Conversation = InferType<typeof conversationSchema>;
 
@@ -39,9 +51,9 @@ export const chatEndpoints = {
     listConversations: {
         method: 'GET',
         path: '/conversations',
-        summary: 'Lists open threads that hold a message, the latest first',
+        summary: 'Lists open threads that hold a message, the latest first; groups too if asked for',
         access: 'signedIn',
-        input: object(paging),
+        input: object({groups: boolean(), ...paging}),
         output: pageOf(conversationSchema),
     },
     startConversation: {
@@ -79,6 +91,21 @@ export const chatEndpoints = {
         access: 'signedIn',
         input: object({id: id().required(), seq: messageSeq.required()}),
     },
+    muteConversation: {
+        method: 'PUT',
+        path: '/conversations/:id/mute',
+        summary: 'Stops pushes and banners for a thread’s messages',
+        access: 'signedIn',
+        input: object({id: id().required()}),
+    },
+    unmuteConversation: {
+        method: 'DELETE',
+        path: '/conversations/:id/mute',
+        summary: 'Brings a thread’s pushes and banners back',
+        access: 'signedIn',
+        input: object({id: id().required()}),
+    },
+    ...groupEndpoints,
     createSocketTicket: {
         method: 'POST',
         path: '/auth/socket-ticket',

@@ -29,8 +29,8 @@ export type Ack = Pick<Message, 'clientId' | 'id' | 'seq' | 'sentAt'>;
 
 export type ServerFrame =
     | ({type: 'ack'} & Ack)
-    /** To the recipient, and to the sender's other phones. */
-    | ({type: 'message'; senderName: string} & Message)
+    /** To the recipients, and to the sender's other phones. One who has muted the thread gets it as `muted`. */
+    | ({type: 'message'; senderName: string; group?: {title: string; link: string}; muted?: true} & Message)
     /** To the reader's own phones. */
     | {type: 'read'; conversationId: string; unreadCount: number}
     /** To the person whose messages were read. */

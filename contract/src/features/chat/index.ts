@@ -1,3 +1,4 @@
 export * from './conversations';
 export * from './frames';
+export * from './groups';
 export * from './messages';

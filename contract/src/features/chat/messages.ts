@@ -20,14 +20,19 @@ export const messageBody = text('A message', MAX_MESSAGE_LENGTH)
 /** A message's position in its thread. It is committed before any message with a higher number. */
 export const messageSeq = wholeNumber('seq', 1, 2 ** 31 - 1);
 
+export const senderRole = choice(['user', 'venue', 'guest', 'system']);
+
 export const messageSchema = object({
     id: id().required(),
     conversationId: id().required(),
     seq: messageSeq.required(),
     clientId: string().required(),
-    /** A place writes under its own id. */
+    /** A place writes under its own id, and the system under the thread's. */
     senderId: id().required(),
-    senderRole: choice(['user', 'venue']).required(),
+    /** Only groups have guests, and lines from the `system` that say what changed. */
+    senderRole: senderRole.required(),
+    /** In a group, unless the system wrote it. */
+    senderName: string(),
     /** Empty once the message is removed. */
     body: string().defined(),
     place: placeCardSchema.nullable().defined(),

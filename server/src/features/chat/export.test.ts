@@ -45,7 +45,7 @@ test('an owner’s replies to a guest who has since left are still theirs to exp
     const place = await addPlace(server, {ownerUserId: owner.id, tier: 'premium'});
     const {id} = await guest.call('startConversation', {restaurantId: place.id});
     await addLongMessages(server.db, id, BATCH_SIZE + 1);
-    await server.db('messages').where({conversationId: id}).update({side: 'b', senderId: owner.id});
+    await server.db('messages').where({conversationId: id}).update({senderRole: 'venue', senderId: owner.id});
     await guest.call('deleteAccount');
 
     const {venueReplies} = await sectionsOf(chatData, server.context, owner.id);

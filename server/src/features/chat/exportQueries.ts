@@ -4,7 +4,9 @@ import {BATCH_SIZE, eachRow} from '../../platform/database/batches';
 import type {RawResult} from '../../platform/database/types';
 import type {PersonalData} from '../../platform/feature';
 import {DELETED_NAME} from '../accounts';
-import {messagesBySide} from './threads/messageQueries';
+import {THREADS_WITH_TRACES} from './threads/leavingQueries';
+import {senderNameOf} from './threads/membershipQueries';
+import {IS_FROM_OTHERS, IS_SHOWN, messagesByReader} from './threads/messageQueries';
 
 /** A thread's messages from one number to another. */
 interface Span {
@@ -59,30 +61,71 @@ async function* eachMessage(
     }
 }
 
-export const exportMessages: PersonalData['export'] = async ({db}, userId) => {
-    const messages = messagesBySide(db)
-        .leftJoin('users', 'users.id', 'own.otherId')
+const threadsOf = (db: Knex, memberId: string) =>
+    db('conversationMembers').join('conversations', 'id', 'conversationId').where({memberId});
+
+function oneToOneMessages(db: Knex, userId: string): AsyncGenerator<object> {
+    const messages = messagesByReader(db)
+        .leftJoin('users', 'users.id', 'other.memberId')
         .leftJoin('restaurants as shared', 'shared.id', 'messages.placeId')
-        .where('own.userId', userId)
-        .whereRaw('(messages.side = own.side or not removed)')
+        .where('own.memberId', userId)
+        .whereRaw(`not (removed and ${IS_FROM_OTHERS})`)
         .select(db.raw('coalesce(users.display_name, place.name, ?) as conversation_with', [DELETED_NAME]))
-        .select(db.raw(`case messages.side when own.side then 'sent' else 'received' end as direction`))
+        .select(db.raw(`case when ${IS_FROM_OTHERS} then 'received' else 'sent' end as direction`))
         .select('body', 'shared.name as sharedPlace', 'sentAt');
+    return eachMessage(db, threadsOf(db, userId).whereNot({kind: 'group'}).select('id'), messages);
+}
+
+/** Of a group that they have left, or that is hidden, only what is their own, and not its title. */
+function groupMessages(db: Knex, userId: string): AsyncGenerator<object> {
+    const messages = db('messages')
+        .join('conversations as thread', 'thread.id', 'messages.conversationId')
+        .joinRaw(
+            `left join conversation_members as own
+            on own.conversation_id = thread.id and own.member_id = ? and not thread.hidden`,
+            [userId],
+        )
+        .leftJoin('restaurants as shared', 'shared.id', 'messages.placeId')
+        .whereRaw(`(sender_id = ? or (${IS_SHOWN} and not removed))`, [userId])
+        .select(db.raw('case when own.member_id is not null then thread.title end as "group"'))
+        .select(db.raw(`${senderNameOf('messages')} as sender`))
+        .select('senderRole', 'body', 'shared.name as sharedPlace', 'sentAt');
+    const groups = db('conversations')
+        .where({kind: 'group'})
+        .whereRaw(`id = any(array(${THREADS_WITH_TRACES}))`, {memberIds: [userId]});
+    return eachMessage(db, groups.select('id'), messages);
+}
+
+export const exportMessages: PersonalData['export'] = async ({db}, userId) => {
     const guestThreads = () =>
         db('conversations')
             .join('restaurants as place', 'place.id', 'restaurantId')
-            .leftJoin('users as guest', 'guest.id', 'memberA')
+            .joinRaw(
+                `left join conversation_members as diner on diner.conversation_id = conversations.id and diner.role = 'user'`,
+            )
+            .leftJoin('users as guest', 'guest.id', 'diner.memberId')
             .select('place.name as place', db.raw('coalesce(guest.display_name, ?) as guest', [DELETED_NAME]));
-    const forPlace = {senderId: userId, side: 'b'};
-    const replies = guestThreads().join('messages', 'conversationId', 'conversations.id').where(forPlace);
-    const repliedIn = replies.clone().clearSelect().select('conversationId');
+    const forPlace = {senderId: userId, senderRole: 'venue'};
+    const replies = guestThreads().join('messages', 'messages.conversationId', 'conversations.id').where(forPlace);
+    const repliedIn = replies.clone().clearSelect().select('conversations.id');
     const blockedGuests = guestThreads()
         .where('place.ownerUserId', userId)
         .whereNotNull('guestBlockedAt')
         .select('guestBlockedAt as createdAt');
+    const groups = threadsOf(db, userId)
+        .where({kind: 'group', hidden: false})
+        .select('title', 'muted')
+        .select(
+            db.raw(`array(
+                select guest.guest_name from conversation_members as guest
+                where guest.conversation_id = id and guest.member_id = any(conversation_members.blocked_guest_ids)
+            ) as blocked_guests`),
+        );
     return {
         sections: {
-            messages: eachMessage(db, db('conversationSides').where({userId}).select('id'), messages),
+            messages: oneToOneMessages(db, userId),
+            groups: eachRow(groups, ['id']),
+            groupMessages: groupMessages(db, userId),
             venueReplies: eachMessage(db, repliedIn, replies.select('body', 'sentAt')),
             blockedGuests: eachRow(blockedGuests, ['guestBlockedAt', 'conversations.id']),
         },

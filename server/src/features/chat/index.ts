@@ -7,8 +7,18 @@ import {handlers} from './routes';
 import {pushWhatWasMissed} from './sending/messagePushes';
 import {messageQueue} from './sending/messageQueue';
 import {leaveAsOwner} from './threads/leavingQueries';
-import {lockThreadWith, releaseThread, reserveThread} from './threads/threadQueries';
+import {lockThreadsWith, releaseThread, reserveThread} from './threads/threadQueries';
 
+export {
+    addToGroup,
+    changeGroup,
+    createGroup,
+    deleteGroups,
+    removeFromGroup,
+    type GroupMember,
+} from './groups/groupQueries';
+export {readGroupAsGuest, sendAsGuest, type GuestViewMessage} from './groups/guestService';
+export {writeLine} from './groups/lineService';
 export {
     countUnreadGuestThreads,
     listGuestThreads,
@@ -16,6 +26,7 @@ export {
     replyAsPlace,
     setGuestBlocked,
 } from './inbox/inboxService';
+export {eraseMembers as eraseGuests} from './threads/leavingQueries';
 
 export const chat: Feature = {
     handlers,
@@ -26,7 +37,7 @@ export const chat: Feature = {
     hooks: {
         friendshipBegan: reserveThread,
         friendshipEnded: releaseThread,
-        beforeBlock: lockThreadWith,
+        beforeBlock: lockThreadsWith,
         ownerRemoved: (_context, trx, placeId) => leaveAsOwner(trx, placeId),
         socketsLost: pushWhatWasMissed,
         beforeSocketsClose: context => messageQueue(context).finish(),

@@ -1,18 +1,22 @@
-import {compact} from 'es-toolkit';
 import {deliver} from '../../platform/realtime/deliveries';
 import type {ReportTarget} from '../../platform/reportTarget';
-import type {MessageRow, Side} from './tables';
-import {messagesBySide, placeCardsFor, toMessage} from './threads/messageQueries';
+import {MEMBERSHIP_COLUMNS, senderNameOf, type Membership} from './threads/membershipQueries';
+import {messagesByReader, placeCardsFor, toMessage, type NamedMessage} from './threads/messageQueries';
 
 // What 1.0.0 left of a deleted owner's replies.
 const EMPTIED = {body: ''};
 
+// A guest has no account to name as the author.
+const COPY = `coalesce(messages.guest_name || ' (guest): ', '') || body as text,
+    case when sender_role <> 'guest' then sender_id end as author_id, thread.restaurant_id`;
+
 export const messageTarget: ReportTarget = {
     async copy({db}, reporter, id) {
-        return messagesBySide(db)
+        return messagesByReader(db)
             .where({'messages.id': id, removed: false})
-            .whereRaw('coalesce(own.user_id, place.owner_user_id) = ?', [reporter.id])
-            .first('body as text', 'senderId as authorId', 'own.restaurantId');
+            .whereNot({senderRole: 'system'})
+            .whereRaw(`case own.role when 'venue' then place.owner_user_id else own.member_id end = ?`, [reporter.id])
+            .first(db.raw(COPY));
     },
 
     async present(db, ids) {
@@ -25,14 +29,15 @@ export const messageTarget: ReportTarget = {
             .where({id})
             .whereNot(EMPTIED)
             .update({removed})
-            .returning<MessageRow[]>('*');
-        if (!row) {
-            return;
+            .returning<NamedMessage[]>(['*', trx.raw(`${senderNameOf('messages')} as sender_name`)]);
+        const readers: Membership[] = await messagesByReader(trx)
+            .where({'messages.id': id, 'own.role': 'user'})
+            .select(trx.raw(MEMBERSHIP_COLUMNS));
+        if (row && readers[0]) {
+            const message = toMessage(row, readers[0], await placeCardsFor({db: trx, clock}, [row]));
+            await deliver(trx, [
+                {userIds: readers.map(({memberId}) => memberId), frame: {type: 'revised', ...message}},
+            ]);
         }
-        const readers: Side[] = await messagesBySide(trx).where('messages.id', id).select('own.*');
-        const message = toMessage(row, readers[0]?.restaurantId ?? null, await placeCardsFor({db: trx, clock}, [row]));
-        await deliver(trx, [
-            {userIds: compact(readers.map(({userId}) => userId)), frame: {type: 'revised', ...message}},
-        ]);
     },
 };

@@ -1,5 +1,7 @@
 import type {Handlers} from '../../platform/http/endpoints';
+import {blockGroupGuest, getGroupMembers, unblockGroupGuest} from './groups/memberService';
 import {getConversation, listConversations, listMessages, startConversation} from './threads/conversationService';
+import {muteConversation, unmuteConversation} from './threads/muteService';
 import {markConversationRead} from './threads/readStateService';
 
 export const handlers: Partial<Handlers> = {
@@ -8,4 +10,9 @@ export const handlers: Partial<Handlers> = {
     getConversation,
     listMessages,
     markConversationRead,
+    muteConversation,
+    unmuteConversation,
+    getGroupMembers,
+    blockGroupGuest,
+    unblockGroupGuest,
 };

@@ -1,53 +1,54 @@
-import type {Message} from '@sevenish/contract';
+import type {Conversation, Message} from '@sevenish/contract';
 import type {Table} from '../../platform/database/types';
 
-interface ThreadRow {
+export interface ThreadRow {
     id: string;
-    memberA: string | null;
-    memberB: string | null;
+    kind: Conversation['kind'];
+    /** The two members' ids in order. Null in a group, and once one of the two has left. */
+    pair: string[] | null;
     restaurantId: string | null;
+    /** False for the thread that comes with a friendship, until one of the two asks for it. */
     started: boolean;
-    aLastSeq: number;
-    aLastAt: string | null;
-    aReadSeq: number;
-    aUnread: number;
-    bLastSeq: number;
-    bLastAt: string | null;
-    bReadSeq: number;
-    bUnread: number;
     guestBlockedAt: string | null;
-    /** The side whose person deleted their account, or whose place lost its owner. That ends the thread. */
-    leftSide: Side['side'] | null;
+    /** A group's name, and the link to whatever it belongs to. */
+    title: string | null;
+    link: string | null;
+    hidden: boolean;
+    erasures: number;
+    erasedSeq: number;
 }
 
-/** A row of `conversation_sides`: a thread as one of its two parties sees it. A side that has left has no row. */
-export interface Side {
-    id: string;
-    side: 'a' | 'b';
-    /** Null on a place's side, as `otherId` is on its guest's and once the other person has left. */
-    userId: string | null;
-    otherId: string | null;
-    restaurantId: string | null;
+/** Someone who has left has no row. */
+export interface MemberRow {
+    conversationId: string;
+    /** A user's id, a place's or a guest's. */
+    memberId: string;
+    role: 'user' | 'venue' | 'guest';
+    guestName: string | null;
+    /** They read only what comes after this. */
+    sinceSeq: number;
     lastSeq: number;
+    /** Null until they have more to read than lines from the system. */
     lastMessageAt: string | null;
     readSeq: number;
     unreadCount: number;
-    partyReadSeq: number;
-    /** Only ever true on a place's side. */
-    blocksGuest: boolean;
-    leftSide: Side['side'] | null;
+    muted: boolean;
+    blockedGuestIds: string[] | null;
 }
 
-export interface MessageRow extends Omit<Message, 'senderRole' | 'place'> {
-    side: Side['side'];
+export interface MessageRow extends Omit<Message, 'senderId' | 'senderName' | 'place'> {
+    /** For a place, whoever wrote in its name. For a line, whoever it is about. */
+    senderId: string | null;
+    guestName: string | null;
     placeId: string | null;
-    withheld: boolean;
+    /** The members who never get it, because of a block. */
+    withheldFrom: string[] | null;
 }
 
 declare module 'knex/types/tables' {
     interface Tables {
         conversations: Table<ThreadRow>;
-        conversationSides: Table<Side>;
+        conversationMembers: Table<MemberRow>;
         messages: Table<MessageRow>;
     }
 }

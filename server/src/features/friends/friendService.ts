@@ -9,7 +9,7 @@ import {limitChanges} from './limits';
 import {withdrawRequestNotices} from './notices';
 
 const THREAD_ID = `(
-    select id from conversations where member_a = least(user_id, friend_id) and member_b = greatest(user_id, friend_id)
+    select id from conversations where pair = array[least(user_id, friend_id), greatest(user_id, friend_id)]
 ) as conversation_id`;
 
 export async function listFriends(context: Context, actor: Actor, paging: Paging): Promise<Page<Friend>> {

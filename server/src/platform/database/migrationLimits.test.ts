@@ -22,7 +22,7 @@ test('a request that needs two tables doesn’t deadlock with migrations that ch
         await trx.raw('lock table restaurants');
         reply = ana.send('listConversations');
         await untilWaiting(outside, 1);
-        await trx.raw('lock table conversation_sides');
+        await trx.raw('lock table conversation_members');
     }
     await retryForLocks(() => withinLimits(outside, limits => outside.transaction(trx => migrate(trx, limits))));
     assert.equal((await reply).status, 200);

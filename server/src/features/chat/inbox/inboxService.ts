@@ -1,4 +1,4 @@
-import {Refusal, type Message, type OutgoingMessage, type Page, type Paging} from '@sevenish/contract';
+import type {Message, OutgoingMessage, Page, Paging} from '@sevenish/contract';
 import {omit} from 'es-toolkit';
 import type {Context} from '../../../platform/context';
 import {readPage} from '../../../platform/database/paging';
@@ -6,12 +6,16 @@ import {defineLimit} from '../../../platform/rateLimit';
 import {DELETED_NAME, requireUser} from '../../accounts';
 import {limitChanges} from '../../friends';
 import {requireOwner, requireTier, type Owner} from '../../places';
-import {sendMessages} from '../sending/sendingService';
-import type {Side} from '../tables';
+import {sendMessage} from '../sending/sendingService';
 import {LATEST_FIRST} from '../threads/conversationService';
+import {
+    membershipsWithLastMessage,
+    requireMembership,
+    threadEnded,
+    type LastMessageRow,
+} from '../threads/membershipQueries';
 import {readHistory} from '../threads/messageQueries';
 import {markRead} from '../threads/readStateService';
-import {requireSide, sidesWithLastMessage, threadEnded, type LastMessageRow} from '../threads/sideQueries';
 
 type ThreadKey = {restaurantId: string; conversationId: string};
 
@@ -39,9 +43,9 @@ async function requireInbox({db}: Context, owner: Owner, restaurantId: string): 
     requireTier(await requireOwner(db, owner, restaurantId), 'messages');
 }
 
-async function requirePlaceSide(context: Context, owner: Owner, key: ThreadKey): Promise<Side> {
+async function requirePlaceMembership(context: Context, owner: Owner, key: ThreadKey) {
     await requireInbox(context, owner, key.restaurantId);
-    return requireSide(context.db, {id: key.conversationId, restaurantId: key.restaurantId, side: 'b'});
+    return requireMembership(context.db, {id: key.conversationId, memberId: key.restaurantId});
 }
 
 /** The threads of blocked guests are a list of their own. */
@@ -51,19 +55,23 @@ export async function listGuestThreads(
     {restaurantId, blocked = false, ...paging}: {restaurantId: string; blocked?: boolean} & Paging,
 ): Promise<Page<GuestThread>> {
     await requireInbox(context, owner, restaurantId);
-    const threads = sidesWithLastMessage(context.db)
-        .where({'own.restaurantId': restaurantId, 'own.side': 'b', 'own.blocksGuest': blocked})
-        .whereRaw('(own.last_seq > 0 or own.blocks_guest)')
+    const threads = membershipsWithLastMessage(context.db)
+        .where('own.memberId', restaurantId)
+        .whereRaw(blocked ? 'guest_blocked_at is not null' : 'guest_blocked_at is null and own.last_seq > 0')
         .select(context.db.raw('coalesce(users.display_name, ?) as guest_name', [DELETED_NAME]));
-    const page = await readPage<Side & LastMessageRow & Omit<GuestThread, 'answered'>>(threads, LATEST_FIRST, paging);
+    const page = await readPage<LastMessageRow & Omit<GuestThread, 'answered' | 'lastBody'>>(
+        threads,
+        LATEST_FIRST,
+        paging,
+    );
     return {
         ...page,
-        items: page.items.map(({id, guestName, lastBody, lastMessageAt, lastSide, unreadCount}) => ({
+        items: page.items.map(({id, guestName, body, lastMessageAt, senderRole, unreadCount}) => ({
             id,
             guestName,
-            lastBody,
+            lastBody: body,
             lastMessageAt,
-            answered: lastSide === 'b',
+            answered: senderRole === 'venue',
             unreadCount: blocked ? 0 : unreadCount,
         })),
     };
@@ -72,8 +80,9 @@ export async function listGuestThreads(
 export async function countUnreadGuestThreads(context: Context, owner: Owner, restaurantId: string): Promise<number> {
     await requireInbox(context, owner, restaurantId);
     const unread = await context
-        .db('conversationSides')
-        .where({restaurantId, side: 'b', blocksGuest: false})
+        .db('conversationMembers')
+        .join('conversations', 'id', 'conversationId')
+        .where({memberId: restaurantId, guestBlockedAt: null})
         .where('unreadCount', '>', 0)
         .count()
         .first();
@@ -86,26 +95,22 @@ export async function readGuestThread(
     owner: Owner,
     {restaurantId, conversationId, ...paging}: ThreadKey & Paging,
 ): Promise<Page<GuestMessage> & {guestName: string; blocked: boolean; guestLeft: boolean}> {
-    const side = await requirePlaceSide(context, owner, {restaurantId, conversationId});
-    const guest = side.otherId ? await requireUser(context.db, side.otherId) : undefined;
-    const page = await readHistory(context, side, paging);
-    await markRead(context, side, side.lastSeq);
+    const own = await requirePlaceMembership(context, owner, {restaurantId, conversationId});
+    const guest = own.otherId ? await requireUser(context.db, own.otherId) : undefined;
+    const page = await readHistory(context, own, paging);
+    await markRead(context, own, own.lastSeq);
     return {
         ...page,
         items: page.items.map(message => omit(message, ['senderId', 'clientId'])),
         guestName: guest?.displayName ?? DELETED_NAME,
         guestLeft: !guest,
-        blocked: side.blocksGuest,
+        blocked: own.blocksOther,
     };
 }
 
-/** A form that is submitted twice with the same `clientId` sends one message. */
 export async function replyAsPlace(context: Context, owner: Owner, message: OutgoingMessage): Promise<void> {
     await limitReplies(context, owner.id);
-    const [answer] = await sendMessages(context, [{...message, senderId: owner.id, asPlace: true}]);
-    if (answer instanceof Refusal) {
-        throw answer;
-    }
+    await sendMessage(context, {...message, senderId: owner.id, senderRole: 'venue'});
 }
 
 /** The update waits for the thread's lock, so no message that is being stored can land after the block. */
@@ -114,11 +119,12 @@ export async function setGuestBlocked(
     owner: Owner,
     {blocked, ...key}: ThreadKey & {blocked: boolean},
 ): Promise<void> {
-    const {id} = await requirePlaceSide(context, owner, key);
+    const {id} = await requirePlaceMembership(context, owner, key);
     await limitChanges(context, owner.id);
     const changed = await context
         .db('conversations')
-        .where({id, leftSide: null})
+        .where({id})
+        .whereNotNull('pair')
         .update({guestBlockedAt: blocked ? context.clock.now() : null});
     if (!changed) {
         throw threadEnded();

@@ -4,7 +4,7 @@ import {ownerPath, publicAddress} from '../../../platform/http/addresses';
 import {enqueue, type Job} from '../../../platform/jobs/queue';
 import {mailNow} from '../../../platform/mail/mailNow';
 import {fromNow} from '../../../platform/time/fromNow';
-import {isClosed, PLACE_STANDING, type ThreadStanding} from '../threads/sideQueries';
+import {HAS_ENDED, isClosed, PLACE_STANDING, type ThreadStanding} from '../threads/membershipQueries';
 
 const REMIND_AFTER = {minutes: 5};
 
@@ -16,13 +16,14 @@ export const remindOwner: Job<{conversationId: string}> = {
     maxAttempts: 12,
     async run(context, {conversationId}) {
         const {db} = context;
-        const waiting = await db('conversations')
+        const waiting = await db('conversations as thread')
+            .join('conversationMembers', 'conversationId', 'thread.id')
             .join('restaurants as place', 'place.id', 'restaurantId')
             .join('users as owner', 'owner.id', 'place.ownerUserId')
-            .where({'conversations.id': conversationId, guestBlockedAt: null})
-            .where('bUnread', '>', 0)
-            .select('owner.email', 'place.id', 'place.name', 'restaurantId', 'leftSide')
-            .first<Waiting | undefined>(db.raw(PLACE_STANDING));
+            .where({'thread.id': conversationId, 'conversationMembers.role': 'venue', guestBlockedAt: null})
+            .where('unreadCount', '>', 0)
+            .select('owner.email', 'place.id', 'place.name', 'thread.kind')
+            .first<Waiting | undefined>(db.raw(`${PLACE_STANDING}, ${HAS_ENDED} as ended`));
         if (waiting && !isClosed(waiting)) {
             const link = publicAddress(context, ownerPath(waiting, 'inbox', conversationId));
             await mailNow(context, {

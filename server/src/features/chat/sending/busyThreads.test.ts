@@ -4,7 +4,7 @@ import {range} from 'es-toolkit';
 import {addPair, bodiesFor, connectAs} from '../../../../test/chat';
 import {eventually} from '../../../../test/eventually';
 import {startTestServer} from '../../../../test/server';
-import {lockThreads} from './sendingQueries';
+import {lockThreads} from '../threads/threadQueries';
 import {sendUnlessBusy} from './sendingService';
 
 const server = await startTestServer();

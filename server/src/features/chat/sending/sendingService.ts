@@ -1,121 +1,96 @@
 import {randomUUID} from 'node:crypto';
-import {Refusal, type Ack, type PlaceCard} from '@sevenish/contract';
-import {compact, zip} from 'es-toolkit';
+import {Refusal, type Ack} from '@sevenish/contract';
+import {zip} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
-import {deliver} from '../../../platform/realtime/deliveries';
-import {queuePushes} from '../../notifications';
 import {placeNotFound} from '../../places';
-import {remindOwnerLater} from '../inbox/ownerReminder';
-import type {MessageRow} from '../tables';
-import {placeCardsFor, toMessage} from '../threads/messageQueries';
-import {isClosed, placeTakesNoMessages, threadEnded, threadNotFound} from '../threads/sideQueries';
-import {messageNotice} from './messagePushes';
+import {isClosed, placeTakesNoMessages, threadEnded, threadNotFound} from '../threads/membershipQueries';
+import {placeCardsFor} from '../threads/messageQueries';
+import {lockThreads} from '../threads/threadQueries';
 import {
     inBatchTransaction,
     insertMessages,
     lockFreeThreads,
-    lockThreads,
     readFacts,
     type Draft,
     type DraftFacts,
 } from './sendingQueries';
+import {spread, type Accepted, type Cards} from './spreading';
 
-type Cards = Map<string, PlaceCard>;
 type Answer = Ack | Refusal;
-
-interface Accepted {
-    draft: Draft;
-    facts: DraftFacts;
-    row: MessageRow;
-    /** Null when the message is for a place, or is withheld. */
-    recipientId: string | null;
-}
 
 const keyOf = ({senderId, clientId}: Draft) => senderId + clientId;
 const threadOf = (draft: Draft) => draft.conversationId;
 const ackOf = ({clientId, id, seq, sentAt}: Ack): Ack => ({clientId, id, seq, sentAt});
 
-/** A blocked sender is never refused, since that would tell them: the message is withheld. */
-function authorise(draft: Draft, facts: DraftFacts, cards: Cards): Refusal | Pick<MessageRow, 'side' | 'withheld'> {
-    const {side, leftSide, blockedByA, blockedByB} = facts;
+function mayWrite({senderRole = 'user', senderId, guestName}: Draft, facts: DraftFacts): boolean {
+    if (senderRole === 'system') {
+        return facts.kind === 'group' && Boolean(!senderId || guestName || facts.senderName);
+    }
     // A place only ever answers.
-    if (!side || side === leftSide || (draft.asPlace && facts.lastSeq === 0)) {
+    return facts.memberRole === senderRole && (senderRole !== 'venue' || facts.lastSeq > 0);
+}
+
+/** A blocked sender is never refused, since that would tell them: the message is withheld. */
+function refusalOf(draft: Draft, facts: DraftFacts, cards: Cards): Refusal | undefined {
+    if (!mayWrite(draft, facts)) {
         return threadNotFound();
     }
-    if (side === 'a' ? blockedByA : blockedByB) {
+    if (facts.blocksSomeone && facts.kind !== 'group') {
         return new Refusal('FORBIDDEN', 'Unblock them to send a message.');
     }
     if (isClosed(facts)) {
-        return leftSide ? threadEnded() : placeTakesNoMessages();
+        return facts.ended ? threadEnded() : placeTakesNoMessages();
     }
     if (draft.placeId && !cards.has(draft.placeId)) {
         return placeNotFound();
     }
-    return {side, withheld: blockedByA || blockedByB};
-}
-
-async function spread(context: Context, trx: Knex.Transaction, accepted: Accepted[], cards: Cards): Promise<void> {
-    await deliver(
-        trx,
-        accepted.map(({draft, facts, row, recipientId}) => ({
-            userIds: compact([recipientId, !draft.asPlace && draft.senderId]),
-            exceptSocketId: draft.socketId,
-            frame: {type: 'message', senderName: facts.senderName, ...toMessage(row, facts.restaurantId, cards)},
-        })),
-    );
-    await queuePushes(
-        context,
-        trx,
-        accepted.flatMap(({draft, facts, recipientId: userId}) => {
-            const notice = messageNotice(draft.conversationId, facts.senderName);
-            return userId ? {userId, notice, from: draft.asPlace ? [] : [draft.senderId]} : [];
-        }),
-    );
-    const firstUnread = accepted.filter(
-        ({facts, row}) => facts.restaurantId && row.side === 'a' && !row.withheld && facts.bUnread === 0,
-    );
-    for (const conversationId of new Set(firstUnread.map(({row}) => row.conversationId))) {
-        await remindOwnerLater(context, trx, conversationId);
-    }
 }
 
 /** The drafts' threads must be locked. */
-async function store(context: Context, trx: Knex.Transaction, drafts: Draft[], cards: Cards): Promise<Answer[]> {
+export async function storeDrafts(
+    context: Context,
+    trx: Knex,
+    drafts: Draft[],
+    cards: Cards = new Map(),
+): Promise<Answer[]> {
     const known = new Map<string, Ack>();
     const lastSeqs = new Map<string, number>();
     const sentAt = context.clock.now().toISOString();
     const accepted: Accepted[] = [];
 
     const answers = zip(drafts, await readFacts(trx, drafts)).map(([draft, facts]) => {
-        const earlier = facts.earlier ?? known.get(keyOf(draft));
+        const key = keyOf(draft);
+        const earlier = facts.earlier ?? known.get(key);
         if (earlier) {
             return ackOf(earlier);
         }
-        const verdict = authorise(draft, facts, cards);
-        if (verdict instanceof Refusal) {
-            return verdict;
+        const refusal = refusalOf(draft, facts, cards);
+        if (refusal) {
+            return refusal;
         }
-        const {side, withheld} = verdict;
-        const {conversationId, senderId, clientId, body, placeId = null} = draft;
+        const {conversationId, senderId, senderRole = 'user', clientId, body, placeId = null} = draft;
+        const guestName = senderRole === 'guest' ? facts.senderName : (draft.guestName ?? null);
         const seq = (lastSeqs.get(conversationId) ?? facts.lastSeq) + 1;
         const row = {
             id: randomUUID(),
             conversationId,
             seq,
-            side,
             senderId,
+            senderRole,
+            senderName: guestName ?? facts.senderName,
+            guestName,
             clientId,
             body,
             placeId,
-            withheld,
+            withheldFrom: facts.withheldFrom,
             removed: false,
             sentAt,
             readAt: null,
         };
         lastSeqs.set(conversationId, seq);
-        known.set(keyOf(draft), row);
-        accepted.push({draft, facts, row, recipientId: withheld ? null : facts.otherId});
+        known.set(key, row);
+        accepted.push({draft, facts, row});
         return ackOf(row);
     });
 
@@ -123,6 +98,7 @@ async function store(context: Context, trx: Knex.Transaction, drafts: Draft[], c
         await insertMessages(
             trx,
             accepted.map(({row}) => row),
+            sentAt,
         );
         await spread(context, trx, accepted, cards);
     }
@@ -134,17 +110,25 @@ export async function sendMessages(context: Context, drafts: Draft[]): Promise<A
     const cards = await placeCardsFor(context, drafts);
     return inBatchTransaction(context.db, async trx => {
         await lockThreads(trx, drafts.map(threadOf));
-        return store(context, trx, drafts, cards);
+        return storeDrafts(context, trx, drafts, cards);
     });
 }
 
-/** The same, but it waits for no thread that someone else has locked: those drafts are left without an answer. */
+/** For a web form. One that is submitted twice with the same `clientId` sends one message. */
+export async function sendMessage(context: Context, draft: Draft): Promise<void> {
+    const [answer] = await sendMessages(context, [draft]);
+    if (answer instanceof Refusal) {
+        throw answer;
+    }
+}
+
+/** As `sendMessages`, but it waits for no thread that someone else has locked: those drafts get no answer. */
 export async function sendUnlessBusy(context: Context, drafts: Draft[]): Promise<(Answer | undefined)[]> {
     const cards = await placeCardsFor(context, drafts);
     return inBatchTransaction(context.db, async trx => {
         const busy = await lockFreeThreads(trx, drafts.map(threadOf));
         const isFree = (draft: Draft) => !busy.has(threadOf(draft));
-        const answers = await store(context, trx, drafts.filter(isFree), cards);
+        const answers = await storeDrafts(context, trx, drafts.filter(isFree), cards);
         return drafts.map(draft => (isFree(draft) ? answers.shift() : undefined));
     });
 }

@@ -8,34 +8,50 @@ import {
     type InputOf,
     type Message,
     type Page,
-    type Paging,
     type PlaceStanding,
 } from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
 import {readPage, type PageOrder} from '../../../platform/database/paging';
-import {runPrepared} from '../../../platform/database/preparedReads';
 import type {Query} from '../../../platform/database/types';
 import {defineLimit} from '../../../platform/rateLimit';
 import {DELETED_NAME} from '../../accounts';
 import {areFriends, toParty, type PartyRow} from '../../friends';
 import {lockPlaces, placeNotFound} from '../../places';
-import type {Side} from '../tables';
-import {readHistory, type ReadingSide} from './messageQueries';
+import type {MemberRow, ThreadRow} from '../tables';
 import {
+    findMembership,
+    HAS_ENDED,
     isClosed,
+    membershipsWithLastMessage,
     PARTY_IS_BLOCKED,
     PLACE_STANDING,
     placeTakesNoMessages,
-    sidesWithLastMessage,
+    senderNameOf,
     threadNotFound,
     type LastMessageRow,
-} from './sideQueries';
-import {addThread, findThread, threadMembers} from './threadQueries';
+    type Membership,
+} from './membershipQueries';
+import {readHistory, wordsOf} from './messageQueries';
+import {addThread, findThread, type Pair} from './threadQueries';
 
-type ConversationRow = Side & LastMessageRow & PartyRow & PlaceStanding & {blocked?: boolean};
+interface ConversationRow
+    extends
+        Membership,
+        LastMessageRow,
+        PartyRow,
+        PlaceStanding,
+        Pick<ThreadRow, 'link' | 'erasures'>,
+        Pick<MemberRow, 'muted'> {
+    senderName: string | null;
+    partyReadSeq: number;
+    blocked?: boolean;
+}
 
-export const LATEST_FIRST: PageOrder = {direction: 'desc', columns: {'own.lastMessageAt': instant(), 'own.id': id()}};
+export const LATEST_FIRST: PageOrder = {
+    direction: 'desc',
+    columns: {'own.lastMessageAt': instant(), 'thread.id': id()},
+};
 
 const limitStarts = defineLimit({
     name: 'start conversation',
@@ -44,73 +60,79 @@ const limitStarts = defineLimit({
     message: 'You’ve started a lot of conversations. Try again in a while.',
 });
 
-/** Nothing of a deleted account is kept, so its thread lends it an id. */
+// Nothing of a deleted account is kept, so its thread lends it an id.
+const CONVERSATION_COLUMNS = `${PLACE_STANDING}, users.photo_id, thread.link, thread.erasures, own.muted,
+    case thread.kind when 'friend' then 'person' else thread.kind end as party_kind,
+    coalesce(other.member_id, thread.restaurant_id, thread.id) as party_id,
+    coalesce(thread.title, users.display_name, place.name, '${DELETED_NAME}') as party_name,
+    coalesce(other.read_seq, 0) as party_read_seq,
+    case thread.kind when 'group' then ${senderNameOf('last')} end as sender_name`;
+
 function conversationsOf(db: Knex, userId: string): Query<ConversationRow> {
-    return sidesWithLastMessage(db)
-        .leftJoin('restaurants as place', 'place.id', 'own.restaurantId')
-        .where('own.userId', userId)
-        .select('users.photoId', db.raw(PLACE_STANDING))
-        .select(
-            db.raw(`
-                case when own.restaurant_id is null then 'person' else 'venue' end as party_kind,
-                coalesce(own.other_id, own.restaurant_id, own.id) as party_id,
-                coalesce(users.display_name, place.name, '${DELETED_NAME}') as party_name`),
-        );
+    return membershipsWithLastMessage(db)
+        .leftJoin('restaurants as place', 'place.id', 'thread.restaurantId')
+        .where('own.memberId', userId)
+        .select(db.raw(CONVERSATION_COLUMNS));
 }
 
-function toConversation(actor: Actor, row: ConversationRow): Conversation {
-    const {lastMessageAt, unreadCount, partyReadSeq} = row;
+function lastMessageOf(row: ConversationRow): Conversation['lastMessage'] {
+    const {senderId, body, removed, ...signature} = wordsOf(row, row);
+    const message = {seq: row.lastSeq, senderId, body, removed};
+    return row.kind === 'group' ? {...message, ...signature} : message;
+}
+
+function toConversation(row: ConversationRow): Conversation {
+    const {kind, link, erasures, lastMessageAt, unreadCount, partyReadSeq} = row;
     const unblockedState = isClosed(row) ? 'closed' : 'open';
     return {
         id: row.id,
-        kind: row.restaurantId ? 'venue' : 'friend',
+        kind,
         party: toParty(row),
         state: row.blocked ? 'blocked' : unblockedState,
-        ...(row.leftSide && {partyLeft: true}),
-        lastMessage: row.lastSide && {
-            seq: row.lastSeq,
-            senderId: row.lastSide === row.side ? actor.id : row.partyId,
-            body: row.lastBody ?? '',
-            removed: Boolean(row.lastRemoved),
-        },
+        lastMessage: row.lastSeq > 0 ? lastMessageOf(row) : null,
         lastMessageAt,
         unreadCount,
         partyReadSeq,
+        ...(row.ended && {partyLeft: true}),
+        ...(row.muted && {muted: true}),
+        ...(link && {link, erasures}),
     };
 }
 
-export async function listConversations(context: Context, actor: Actor, paging: Paging): Promise<Page<Conversation>> {
-    const open = conversationsOf(context.db, actor.id)
-        .where('own.lastSeq', '>', 0)
-        .whereRaw(`not ${PARTY_IS_BLOCKED}`)
-        .whereRaw(
-            `(own.restaurant_id is null or own.left_side is not null or (place.status = 'live' and place.tier = any(?)))`,
-            [tiersWith('messages')],
-        );
+export async function listConversations(
+    context: Context,
+    actor: Actor,
+    {groups = false, ...paging}: InputOf<'listConversations'>,
+): Promise<Page<Conversation>> {
+    const open = conversationsOf(context.db, actor.id).whereRaw(
+        `own.last_message_at is not null and not ${PARTY_IS_BLOCKED} and case thread.kind when 'group' then ?
+            when 'venue' then ${HAS_ENDED} or (place.status = 'live' and place.tier = any(?)) else true end`,
+        [groups, tiersWith('messages')],
+    );
     // Named, because planning these joins takes ten times as long as running them.
     const name = paging.cursor ? 'more conversations' : 'first conversations';
     const page = await readPage<ConversationRow>(open.options({name}), LATEST_FIRST, paging);
-    return {...page, items: page.items.map(row => toConversation(actor, row))};
+    return {...page, items: page.items.map(toConversation)};
 }
 
 export async function getConversation(context: Context, actor: Actor, input: {id: string}): Promise<Conversation> {
     const row = await conversationsOf(context.db, actor.id)
-        .where('own.id', input.id)
+        .where('thread.id', input.id)
         .first<ConversationRow | undefined>(context.db.raw(`${PARTY_IS_BLOCKED} as blocked`));
     if (!row) {
         throw threadNotFound();
     }
-    return toConversation(actor, row);
+    return toConversation(row);
 }
 
 /** A thread outlives its friendship, so only a new one needs the two to be friends. */
 async function threadWithPerson(context: Context, actor: Actor, userId: string): Promise<{id: string}> {
     const {db} = context;
-    const members = threadMembers(actor.id, userId);
-    const existing = await findThread(db, members);
+    const pair: Pair = {kind: 'friend', userId: actor.id, otherId: userId};
+    const existing = await findThread(db, pair);
     if (existing) {
         if (!existing.started) {
-            await db('conversations').where(members).update({started: true});
+            await db('conversations').where({id: existing.id}).update({started: true});
         }
         return existing;
     }
@@ -118,7 +140,7 @@ async function threadWithPerson(context: Context, actor: Actor, userId: string):
         throw new Refusal('NOT_FRIENDS', 'You can only start a conversation with a friend.');
     }
     await limitStarts(context, actor.id);
-    return addThread(db, members);
+    return addThread(db, pair);
 }
 
 async function requireTakingMessages(db: Knex, placeId: string): Promise<void> {
@@ -132,9 +154,9 @@ async function requireTakingMessages(db: Knex, placeId: string): Promise<void> {
 
 async function threadWithPlace(context: Context, actor: Actor, restaurantId: string): Promise<{id: string}> {
     const {db} = context;
-    const members = {memberA: actor.id, restaurantId};
+    const pair: Pair = {kind: 'venue', userId: actor.id, otherId: restaurantId};
     await requireTakingMessages(db, restaurantId);
-    const existing = await findThread(db, members);
+    const existing = await findThread(db, pair);
     if (existing) {
         return existing;
     }
@@ -143,7 +165,7 @@ async function threadWithPlace(context: Context, actor: Actor, restaurantId: str
         // Again under the lock, or the removal of its owner could miss this thread.
         await lockPlaces(trx, [restaurantId]);
         await requireTakingMessages(trx, restaurantId);
-        return addThread(trx, members);
+        return addThread(trx, pair);
     });
 }
 
@@ -156,17 +178,14 @@ export async function startConversation(
     return getConversation(context, actor, await thread);
 }
 
-const OWN_SIDE =
-    'select id, side, last_seq, restaurant_id from conversation_sides where id = :id and user_id = :userId';
-
 export async function listMessages(
     context: Context,
     actor: Actor,
     {id: conversationId, ...paging}: InputOf<'listMessages'>,
 ): Promise<Page<Message>> {
-    const [side] = await runPrepared<ReadingSide>(context, OWN_SIDE, {id: conversationId, userId: actor.id});
-    if (!side) {
+    const own = await findMembership(context, {id: conversationId, memberId: actor.id});
+    if (!own) {
         throw threadNotFound();
     }
-    return readHistory(context, side, paging);
+    return readHistory(context, own, paging);
 }

@@ -1,64 +1,81 @@
-import {compact, uniq} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {RawResult} from '../../../platform/database/types';
 import {announceChange} from '../../notifications';
-import type {Side} from '../tables';
+import {IS_FROM_OTHERS, IS_SHOWN} from './messageQueries';
+import {lockThreadsIn} from './threadQueries';
 
-type LeavingSide = Pick<Side, 'id' | 'side' | 'otherId'>;
+export const MEMBERS_THREADS = 'select conversation_id from conversation_members where member_id = any(:memberIds)';
 
-// Their own threads, those of their places, and those in which they replied for a place that they have since lost.
-const PERSONS_SIDES = `
-    select id, case member_a when :userId then 'a' else 'b' end as side,
-        case member_a when :userId then member_b else member_a end as other_id
-    from conversations
-    where id = any(array(
-        select id from conversation_sides where user_id = :userId
-        union select thread.id from conversations as thread
-            join restaurants as place on place.id = restaurant_id where owner_user_id = :userId
-        union select conversation_id from messages where sender_id = :userId))`;
+/** The threads that they are in, and those that they wrote in before they left. */
+export const THREADS_WITH_TRACES = `${MEMBERS_THREADS}
+    union select conversation_id from messages where sender_id = any(:memberIds)`;
 
-const PLACES_SIDES = `
-    select id, 'b' as side, member_a as other_id
-    from conversations where restaurant_id = :placeId and left_side is distinct from 'b'`;
-
-const recount = (side: Side['side']) => `(${side}_last_seq, ${side}_last_at, ${side}_unread) = (
-    select coalesce(max(seq), 0), max(sent_at), count(*) filter (where side <> '${side}' and seq > ${side}_read_seq)
-    from messages where conversation_id = conversations.id and (side = '${side}' or not withheld))`;
-
-const LEAVE = `
-    with leaving as (
-        select thread_id, leaver, coalesce(left_side, leaver) = leaver and exists (
-            select from messages where conversation_id = thread_id and (side <> leaver or not withheld)
-        ) as still_read
-        from unnest(?::uuid[], ?::text[]) as given(thread_id, leaver) join conversations on id = thread_id
-    ), deleted as (
-        delete from conversations using leaving where id = thread_id and not still_read
+// A thread of two ends when either leaves.
+const REMOVE = `
+    with gone as (
+        delete from conversation_members where conversation_id = any(:threadIds) and member_id = any(:memberIds)
+        returning conversation_id, member_id, role
+    ), forgotten as (
+        update messages set withheld_from = array(select unnest(withheld_from) except select unnest(:memberIds ::uuid[]))
+        where conversation_id = any(:threadIds) and withheld_from && :memberIds
+    ), ended as (
+        update conversations set pair = null, guest_blocked_at = null
+        where id in (select conversation_id from gone) and pair is not null
     )
-    update conversations set left_side = leaver, guest_blocked_at = null,
-        member_a = case leaver when 'b' then member_a end, member_b = case leaver when 'a' then member_b end,
-        ${recount('a')}, ${recount('b')}
-    from leaving where id = thread_id and still_read`;
+    select distinct member_id from gone where role = 'user'`;
 
-/** Waits for messages that are being stored, so that none can land after its thread has ended. */
-async function lockSides(trx: Knex.Transaction, sides: string, values: Knex.ValueDict): Promise<LeavingSide[]> {
-    const {rows} = await trx.raw<RawResult<LeavingSide>>(`${sides} order by id for no key update`, values);
-    return rows;
+const ERASE = `
+    with erased as (delete from messages where sender_id = any(?) returning conversation_id, seq)
+    update conversations set erasures = erasures + 1, erased_seq = greatest(erased_seq, highest.seq)
+    from (select conversation_id, max(seq) as seq from erased group by conversation_id) as highest
+    where id = conversation_id`;
+
+// An ended thread stays with its last member, unless they have nothing in it to read.
+const RECOUNT = `
+    with counted as (
+        update conversation_members as own set (last_seq, last_message_at, unread_count) = (
+            select coalesce(max(seq), 0), case when bool_or(sender_role <> 'system') then max(sent_at) end,
+                count(*) filter (where seq > own.read_seq and ${IS_FROM_OTHERS})
+            from messages where conversation_id = own.conversation_id and ${IS_SHOWN})
+        where conversation_id = any(:threadIds)
+        returning conversation_id, member_id, role, last_seq
+    ), deleted as (
+        delete from conversations where id = any(:threadIds) and kind <> 'group' and pair is null
+            and id not in (select conversation_id from counted where last_seq > 0)
+    )
+    select distinct member_id from counted where role = 'user'`;
+
+/** Runs a statement that selects the people whose threads it changed, and tells them. */
+export async function changeThreads(trx: Knex, statement: string, values: Knex.ValueDict): Promise<void> {
+    const {rows} = await trx.raw<RawResult<{memberId: string}>>(statement, values);
+    const userIds = rows.map(({memberId}) => memberId);
+    if (userIds.length > 0) {
+        await announceChange(trx, userIds, 'conversations');
+    }
 }
 
-/** Ends the threads for good. Each stays with its other side, unless that has left too or has nothing in it to read. */
-async function leave(trx: Knex.Transaction, sides: LeavingSide[]): Promise<void> {
-    await trx.raw(LEAVE, [sides.map(({id}) => id), sides.map(({side}) => side)]);
-    await announceChange(trx, uniq(compact(sides.map(({otherId}) => otherId))), 'conversations');
+export function recount(trx: Knex, threadIds: string[]): Promise<void> {
+    return changeThreads(trx, RECOUNT, {threadIds});
 }
 
-/** Takes along all that the person wrote. */
-export async function leaveAsPerson(trx: Knex.Transaction, userId: string): Promise<void> {
-    const sides = await lockSides(trx, PERSONS_SIDES, {userId});
-    await trx('messages').where({senderId: userId}).delete();
-    await leave(trx, sides);
+/** The threads must be locked, so that no message that is being stored reaches someone who has left. */
+export function removeMembers(trx: Knex, threadIds: string[], memberIds: string[]): Promise<void> {
+    return changeThreads(trx, REMOVE, {threadIds, memberIds});
+}
+
+/** Takes them out of every thread, with all that they wrote and the lines about them. */
+export async function eraseMembers(trx: Knex, memberIds: string[]): Promise<void> {
+    const threadIds = await lockThreadsIn(trx, THREADS_WITH_TRACES, {memberIds});
+    if (threadIds.length > 0) {
+        await trx.raw(ERASE, [memberIds]);
+        await removeMembers(trx, threadIds, memberIds);
+        await recount(trx, threadIds);
+    }
 }
 
 /** Guests wrote to this owner, so the next one starts with an empty inbox and no blocks. */
-export async function leaveAsOwner(trx: Knex.Transaction, placeId: string): Promise<void> {
-    await leave(trx, await lockSides(trx, PLACES_SIDES, {placeId}));
+export async function leaveAsOwner(trx: Knex, placeId: string): Promise<void> {
+    const threadIds = await lockThreadsIn(trx, MEMBERS_THREADS, {memberIds: [placeId]});
+    await removeMembers(trx, threadIds, [placeId]);
+    await recount(trx, threadIds);
 }

@@ -1,13 +1,11 @@
 import type {InputOf} from '@sevenish/contract';
-import {compact} from 'es-toolkit';
-import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
+import type {RawResult} from '../../../platform/database/types';
 import {defineLimit} from '../../../platform/rateLimit';
 import {deliver} from '../../../platform/realtime/deliveries';
-import {hasBlocked} from '../../friends';
-import {lockThreads} from '../sending/sendingQueries';
-import type {Side} from '../tables';
-import {requireSide} from './sideQueries';
+import {requireMembership, type MembershipKey} from './membershipQueries';
+import {IS_FROM_OTHERS, IS_SHOWN} from './messageQueries';
+import {lockThreads} from './threadQueries';
 
 const limitMarks = defineLimit({
     name: 'mark read',
@@ -16,37 +14,38 @@ const limitMarks = defineLimit({
     message: 'That’s too many conversations at once. Try again in a minute.',
 });
 
-async function isBlockedByOther(db: Knex, {userId, otherId, restaurantId}: Side): Promise<boolean> {
-    if (!otherId) {
-        return false;
-    }
-    return userId ? hasBlocked(db, otherId, userId) : hasBlocked(db, otherId, restaurantId!, 'venue');
-}
+// Withheld messages are stamped too: a run left unread would show their sender that there had been a block.
+const MARK_READ = `
+    with stamped as (
+        update messages set read_at = :now from conversation_members as own
+        where :withReceipt and own.conversation_id = :id and own.member_id = :memberId
+            and messages.conversation_id = :id and seq > :earlierSeq and seq <= :readSeq and ${IS_FROM_OTHERS}
+    )
+    update conversation_members as own set read_seq = :readSeq, unread_count = (
+        select count(*) from messages where conversation_id = :id and seq > :readSeq and ${IS_SHOWN} and ${IS_FROM_OTHERS})
+    where conversation_id = :id and member_id = :memberId returning unread_count`;
 
-export async function markRead({db, clock}: Context, {id, side}: Side, seq: number): Promise<void> {
+/** A group has no receipts: nobody learns how far another has read. */
+export async function markRead({db, clock}: Context, {id, memberId}: MembershipKey, seq: number): Promise<void> {
     await db.transaction(async trx => {
         await lockThreads(trx, [id]);
-        const before = await requireSide(trx, {id, side});
-        const {userId, otherId, lastSeq} = before;
-        const readSeq = Math.max(before.readSeq, Math.min(seq, lastSeq));
-        if (readSeq === before.readSeq) {
+        const own = await requireMembership(trx, {id, memberId});
+        const readSeq = Math.min(seq, own.lastSeq);
+        if (readSeq <= own.readSeq) {
             return;
         }
-        const received = () => trx('messages').where({conversationId: id}).whereNot({side});
-        // Withheld messages are stamped too: a run left unread would show their sender that there had been a block.
-        await received()
-            .whereBetween('seq', [before.readSeq + 1, readSeq])
-            .update({readAt: clock.now()});
-        const unread = await received().where('seq', '>', readSeq).where({withheld: false}).count().first();
-        const unreadCount = Number(unread?.count);
-        await trx('conversations')
-            .where({id})
-            .update({[`${side}ReadSeq`]: readSeq, [`${side}Unread`]: unreadCount});
-
-        const otherListens = !(await isBlockedByOther(trx, before));
+        const {rows} = await trx.raw<RawResult<{unreadCount: number}>>(MARK_READ, {
+            id,
+            memberId,
+            readSeq,
+            earlierSeq: own.readSeq,
+            withReceipt: own.kind !== 'group',
+            now: clock.now(),
+        });
+        const senderIds = own.otherId && !own.blockedByOther ? [own.otherId] : [];
         await deliver(trx, [
-            {userIds: compact([userId]), frame: {type: 'read', conversationId: id, unreadCount}},
-            {userIds: compact([otherListens && otherId]), frame: {type: 'receipt', conversationId: id, readSeq}},
+            {userIds: [memberId], frame: {type: 'read', conversationId: id, unreadCount: rows[0]!.unreadCount}},
+            {userIds: senderIds, frame: {type: 'receipt', conversationId: id, readSeq}},
         ]);
     });
 }
@@ -57,5 +56,5 @@ export async function markConversationRead(
     {id, seq}: InputOf<'markConversationRead'>,
 ): Promise<void> {
     await limitMarks(context, actor.id);
-    await markRead(context, await requireSide(context.db, {id, userId: actor.id}), seq);
+    await markRead(context, await requireMembership(context.db, {id, memberId: actor.id}), seq);
 }

@@ -40,7 +40,6 @@ export function blockPerson(context: Context, actor: Actor, {userId}: InputOf<'b
             throw new Refusal('NOT_FOUND', 'This person is no longer on Sevenish.');
         }
         await lockPair(trx, actor.id, userId);
-        await runHooks(context, 'beforeBlock', trx, actor.id, {kind: 'person', id: userId});
         await trx('blocks')
             .insert({blockerId: actor.id, blockedId: userId, createdAt: context.clock.now()})
             .onConflict()
@@ -51,6 +50,7 @@ export function blockPerson(context: Context, actor: Actor, {userId}: InputOf<'b
         await withdrawRequestNotices(context, trx, actor.id, userId);
         await runHooks(context, 'friendshipEnded', trx, actor.id, userId);
         await runHooks(context, 'personBlocked', context, trx, actor.id, userId);
+        await runHooks(context, 'beforeBlock', trx, actor.id, {kind: 'person', id: userId});
         if (ended && !(await hasBlocked(trx, userId, actor.id))) {
             await announceChange(trx, [userId], 'friends');
         }

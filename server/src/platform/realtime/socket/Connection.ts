@@ -37,10 +37,15 @@ export class Connection {
     }
 
     send(frame: ServerFrame): void {
+        this.sendText(JSON.stringify(frame));
+    }
+
+    /** For a frame that many sockets get. */
+    sendText(frame: string): void {
         if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) {
             this.socket.terminate();
         } else if (this.isOpen) {
-            this.socket.send(JSON.stringify(frame));
+            this.socket.send(frame);
         }
     }
 

@@ -38,8 +38,13 @@ export const hub = perServer(context => {
     }
 
     onDelivery(context, ({userIds, frame, exceptSocketId}) => {
+        let text: string | undefined;
         for (const userId of userIds) {
-            byPerson.get(userId)?.forEach(connection => connection.id !== exceptSocketId && connection.send(frame));
+            for (const connection of byPerson.get(userId) ?? []) {
+                if (connection.id !== exceptSocketId) {
+                    connection.sendText((text ??= JSON.stringify(frame)));
+                }
+            }
         }
     });
 

@@ -1,0 +1,72 @@
+import {array, boolean, object, string, type InferType} from 'yup';
+import type {Endpoint} from '../../endpoint';
+import {choice, id} from '../../fields';
+import {firstNameOf} from '../../names';
+import type {Message} from './messages';
+
+export const GROUP_LIMITS = {people: 31, guests: 30} as const;
+
+const STATUSES = new Map([
+    ['On my way', 'is on the way'],
+    ['Running late', 'is running late'],
+    ['I’m here', 'is here'],
+]);
+
+/** Ordinary messages, which a group shows as lines. */
+export const QUICK_REPLIES = [...STATUSES.keys()];
+
+type Signed = Partial<Pick<Message, 'senderRole' | 'senderName'>>;
+
+/** What stands over someone's message in a group. */
+export function senderLabel({senderRole, senderName = ''}: Signed): string {
+    return firstNameOf({displayName: senderName}) + (senderRole === 'guest' ? ' · guest' : '');
+}
+
+/** The sentence that a group shows in place of a bubble, if the message has one. */
+export function lineOf({senderRole, senderName, body}: Signed & Pick<Message, 'body'>): string | undefined {
+    if (senderRole === 'system') {
+        return body;
+    }
+    const status = STATUSES.get(body);
+    if (status && senderName) {
+        return `${firstNameOf({displayName: senderName})}${senderRole === 'guest' ? ' (guest)' : ''} ${status}`;
+    }
+}
+
+const groupMemberSchema = object({
+    /** The `senderId` of their messages. */
+    id: id().required(),
+    role: choice(['user', 'guest']).required(),
+    displayName: string().required(),
+    photoUrl: string().nullable().defined(),
+    /** By the caller. */
+    blocked: boolean().required(),
+});
+export type FellowMember = InferType<typeof groupMemberSchema>;
+
+const guestInThread = object({id: id().required(), guestId: id().required()});
+
+export const groupEndpoints = {
+    getGroupMembers: {
+        method: 'GET',
+        path: '/conversations/:id/members',
+        summary: 'Gives the other people and guests in a group',
+        access: 'signedIn',
+        input: object({id: id().required()}),
+        output: object({members: array(groupMemberSchema).required()}),
+    },
+    blockGroupGuest: {
+        method: 'PUT',
+        path: '/conversations/:id/blocks/:guestId',
+        summary: 'Stops messages between the caller and a guest of a group, who is not told',
+        access: 'signedIn',
+        input: guestInThread,
+    },
+    unblockGroupGuest: {
+        method: 'DELETE',
+        path: '/conversations/:id/blocks/:guestId',
+        summary: 'Lets later messages pass between the caller and a guest again',
+        access: 'signedIn',
+        input: guestInThread,
+    },
+} as const satisfies Record<string, Endpoint>;

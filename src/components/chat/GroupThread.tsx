@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useConversation} from '../../hooks/chat/useConversation';
+import {useKeyboardShown} from '../../hooks/layout/useKeyboardShown';
+import QueryState from '../QueryState';
+import AboveKeyboard from './AboveKeyboard';
+import Composer from './Composer';
+import type {PlaceAction} from './MessageRow';
+import QuickReplies from './QuickReplies';
+import ThreadMessages from './ThreadMessages';
+
+interface Props {
+    conversationId: string;
+    /** Stands above the messages, and gives way to the keyboard. */
+    header?: ReactNode;
+    quickReplies?: boolean;
+    placeAction?: PlaceAction;
+}
+
+const styles = StyleSheet.create({
+    header: {flexGrow: 0, flexShrink: 0, maxHeight: '55%'},
+    folded: {display: 'none'},
+});
+
+/** A group's thread, for the screen of whatever the group belongs to. It fills the room that it is given. */
+export default function GroupThread({conversationId, header, quickReplies, placeAction}: Props) {
+    const query = useConversation(conversationId, {isGroup: true});
+    const typing = useKeyboardShown();
+    return (
+        <AboveKeyboard>
+            {header && <ScrollView style={[styles.header, typing && styles.folded]}>{header}</ScrollView>}
+            <QueryState query={query}>
+                {conversation => (
+                    <>
+                        <ThreadMessages conversation={conversation} placeAction={placeAction} />
+                        <Composer conversation={conversation}>
+                            {quickReplies && <QuickReplies conversationId={conversationId} />}
+                        </Composer>
+                    </>
+                )}
+            </QueryState>
+        </AboveKeyboard>
+    );
+}

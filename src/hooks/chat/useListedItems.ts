@@ -1,0 +1,27 @@
+import {PAGE_SIZE} from '@sevenish/contract';
+import {useCallback, useMemo, useState} from 'react';
+import {isUnsent, type ThreadItem} from '../../entities/thread';
+
+const STEP = PAGE_SIZE.most;
+const LENGTH = 2 * STEP;
+
+const seqOf = (item: ThreadItem) => (isUnsent(item) ? Infinity : item.seq);
+
+/** The part of a long thread that the list is given, since it lays out every item again whenever one is added. */
+export function useListedItems(items: ThreadItem[]) {
+    const [fromSeq, setFromSeq] = useState(Infinity);
+    // In whole steps, so that a new message seldom moves the others.
+    const lastStart = Math.max(0, Math.floor((items.length - LENGTH) / STEP) * STEP);
+    const wanted = fromSeq === Infinity ? -1 : items.findIndex(item => seqOf(item) >= fromSeq);
+    const reachesEnd = wanted < 0 || wanted >= lastStart;
+    const start = reachesEnd ? lastStart : wanted;
+    return {
+        listed: useMemo(() => items.slice(start, reachesEnd ? undefined : start + LENGTH), [items, start, reachesEnd]),
+        start,
+        reachesEnd,
+        // From 0, it takes in the next page as soon as that has loaded.
+        moveUp: () => setFromSeq(start > STEP ? seqOf(items[start - STEP]!) : 0),
+        moveDown: () => setFromSeq(reachesEnd ? Infinity : seqOf(items[start + STEP]!)),
+        moveToEnd: useCallback(() => setFromSeq(Infinity), []),
+    };
+}
