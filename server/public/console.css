@@ -672,6 +672,32 @@ main > .action {
     grid-column: 2;
 }
 
+.special-day {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: start;
+    column-gap: 0.75rem;
+    padding: 0.5rem 0;
+    border-bottom: 1px solid var(--line);
+}
+
+.special-day .field {
+    flex: 1 1 14rem;
+    margin: 0 0 0.25rem;
+}
+
+.special-day .check {
+    align-self: end;
+    margin: 0 0 0.25rem;
+}
+
+/* One empty line shows, and typing in it brings the next. */
+.special-day:has(.field:first-child :placeholder-shown) + .special-day:not(:has(.field input:not(:placeholder-shown))),
+.trading:not(:has([value='paused']:checked)) [data-for='paused'],
+.trading:not(:has([value='closed']:checked)) [data-for='closed'] {
+    display: none;
+}
+
 .date {
     position: relative;
 }

@@ -48,10 +48,10 @@ function helpWithFields() {
             picker.parentElement.firstElementChild.value = picker.value && DAY.format(picker.valueAsDate);
         });
     }
-    find('[data-copy-hours]')?.addEventListener('click', () => {
-        const [monday, ...others] = findAll('.hours input');
-        others.forEach(day => (day.value = monday.value));
-    });
+    for (const button of findAll('[data-copy-hours]')) {
+        const [monday, ...others] = button.parentElement.querySelectorAll('input');
+        button.addEventListener('click', () => others.forEach(day => (day.value = monday.value)));
+    }
 }
 
 /** Only while someone is looking: fetching a thread marks it as read, which holds back the reminder mail. */

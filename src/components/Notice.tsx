@@ -7,7 +7,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 interface Props {
-    message: string;
+    message?: string;
     /** A bold word or two before the message. */
     title?: string;
     icon?: IconName;
@@ -38,9 +38,11 @@ export default function Notice({message, title, icon, tone = 'notice', action, r
                         {title}
                     </Text>
                 ) : null}
-                <Text variant="secondary" color={ink} style={styles.message}>
-                    {message}
-                </Text>
+                {message ? (
+                    <Text variant="secondary" color={ink} style={styles.message}>
+                        {message}
+                    </Text>
+                ) : null}
             </View>
             {action && (
                 <Touchable onPress={() => action.onPress()} style={styles.action}>

@@ -142,10 +142,10 @@ test('an owner on a phone copies hours, picks a day, manages photos and sees a m
     await signInToConsole(page, server, owner.email);
 
     await open('hours');
-    await page.getByLabel('Monday').fill('noon to 10');
+    await page.getByLabel('Monday', {exact: true}).fill('noon to 10');
     await press(page, 'Copy Monday to every day');
     await press(page, 'Save');
-    await expect(page.getByLabel('Sunday')).toHaveValue('noon – 10 PM');
+    await expect(page.getByLabel('Sunday', {exact: true})).toHaveValue('noon – 10 PM');
 
     await open('photos');
     for (const [buffer, answer] of [

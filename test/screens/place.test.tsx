@@ -96,12 +96,12 @@ test('the chip and today follow the place’s clock, and offline the chip claims
     ];
     const openState = openStateAt({timeZone, spans: weekSpans(hours)}, now);
     const app = await open(aPlace({hours, openState, today: placeToday(timeZone, now)}));
-    await screen.findByText('opens at 6 PM');
+    await screen.findByText(/^Closed · opens at 6 PM/);
     await app.setOnline(false);
 
     jest.setSystemTime(new Date('2027-01-09T00:59Z'));
     await pass(60_000);
-    expect(screen.getByText('until 10 PM')).toBeOnTheScreen();
+    expect(screen.getByText(/^Open until 10 PM/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Today, Friday, Noon – 2:30 PM, 6 PM – 10 PM')).toBeOnTheScreen();
 
     jest.setSystemTime(new Date('2027-01-08T23:59-05:00'));

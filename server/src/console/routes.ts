@@ -1,4 +1,5 @@
 import {home} from './home';
+import {anyHours, ownHours} from './hours/pages';
 import * as accounts from './moderating/accounts';
 import * as additions from './moderating/additions';
 import * as areas from './moderating/areas';
@@ -13,7 +14,7 @@ import * as guestReport from './owning/guestReport';
 import * as headerPhotos from './owning/headerPhotos';
 import * as inbox from './owning/inbox';
 import {overview} from './owning/overview';
-import {contact, details, hours, links} from './owning/placeDetails';
+import {contact, details, links} from './owning/placeDetails';
 import * as posts from './owning/posts';
 import * as survey from './owning/survey';
 import type {ConsoleRoute} from './requestContext';
@@ -53,6 +54,8 @@ export const consoleRoutes: ConsoleRoute[] = [
     {method: 'POST', path: '/console/places/:id',                 access: 'moderator', show: places.editor, act: places.saveDetails},
     {method: 'POST', path: '/console/places/:id/listing',         access: 'moderator', show: places.editor, act: places.saveStanding},
     {method: 'POST', path: '/console/places/:id/owner',           access: 'moderator', show: places.editor, act: places.unclaim},
+    {method: 'GET',  path: '/console/places/:id/hours',           access: 'moderator', show: anyHours.editor},
+    {method: 'POST', path: '/console/places/:id/hours',           access: 'moderator', show: anyHours.editor, act: anyHours.save},
     {method: 'GET',  path: '/console/places/:id/ratings',         access: 'moderator', show: content.ratings.list},
     {method: 'POST', path: '/console/places/:id/ratings',         access: 'moderator', show: content.ratings.list, act: content.ratings.decide},
     {method: 'GET',  path: '/console/places/:id/photos',          access: 'moderator', show: content.photos.list},
@@ -79,8 +82,8 @@ export const consoleRoutes: ConsoleRoute[] = [
     {method: 'GET',  path: MINE,                       access: 'owner', show: overview},
     {method: 'GET',  path: `${MINE}/details`,          access: 'owner', show: details.editor},
     {method: 'POST', path: `${MINE}/details`,          access: 'owner', show: details.editor, act: details.save},
-    {method: 'GET',  path: `${MINE}/hours`,            access: 'owner', show: hours.editor},
-    {method: 'POST', path: `${MINE}/hours`,            access: 'owner', show: hours.editor, act: hours.save},
+    {method: 'GET',  path: `${MINE}/hours`,            access: 'owner', show: ownHours.editor},
+    {method: 'POST', path: `${MINE}/hours`,            access: 'owner', show: ownHours.editor, act: ownHours.save},
     {method: 'GET',  path: `${MINE}/photos`,           access: 'owner', perk: 'headerPhotos',   show: headerPhotos.gallery},
     {method: 'POST', path: `${MINE}/photos`,           access: 'owner', perk: 'headerPhotos',   show: headerPhotos.gallery, act: headerPhotos.add, upload: 'photo'},
     {method: 'POST', path: `${MINE}/photos/:id/delete`, access: 'owner', perk: 'headerPhotos',  show: headerPhotos.gallery, act: headerPhotos.remove},

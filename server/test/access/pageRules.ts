@@ -29,6 +29,7 @@ export function consoleRules({cast: {ana}, photos, post, card, ...fixture}: Fixt
         '/console/places/:id':                      [MODERATOR, ana.premiumPlace.id],
         '/console/places/:id/listing':              [MODERATOR, ana.premiumPlace.id],
         '/console/places/:id/owner':                [MODERATOR, ana.premiumPlace.id],
+        '/console/places/:id/hours':                [MODERATOR, ana.premiumPlace.id],
         '/console/places/:id/ratings':              [MODERATOR, ana.premiumPlace.id],
         '/console/places/:id/photos':               [MODERATOR, ana.premiumPlace.id],
         '/console/places/:id/posts':                [MODERATOR, ana.premiumPlace.id],

@@ -1,59 +1,47 @@
-import {DAY_LABELS, type Place} from '@sevenish/contract';
-import {compact, upperFirst} from 'es-toolkit';
-import {View} from 'react-native';
-import {weekFromToday} from '../../entities/placeWeek';
-import {themedStyles} from '../../hooks/theme/themedStyles';
+import {foldWeek, type Place} from '@sevenish/contract';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {weekFromToday, type PlaceHours} from '../../entities/placeWeek';
 import {useMinute} from '../../hooks/time/useMinute';
 import {GUTTER} from '../../styles/tokens';
 import Row from '../Row';
 import SectionHeader from '../SectionHeader';
 import Text from '../Text';
+import HoursLines from './HoursLines';
 
 interface Props {
-    place: Pick<Place, 'hours' | 'today'>;
+    place: PlaceHours & Pick<Place, 'happyHours'>;
+    footer?: ReactNode;
 }
 
-const TODAY = {variant: 'bodyBold', color: 'brand'} as const;
+const WITHOUT_HOURS = {
+    unknown: {title: 'No hours listed', subtitle: 'Check with the restaurant before you go.'},
+    temporary: {title: 'No reopening time listed', subtitle: 'Check with the restaurant before you go.'},
+    permanent: {title: 'This place no longer opens'},
+};
 
-const useStyles = themedStyles(colors => ({
-    week: {paddingBottom: 4},
-    day: {flexDirection: 'row', gap: GUTTER, paddingHorizontal: GUTTER, paddingVertical: 6},
-    today: {paddingVertical: 8, marginBottom: 2, backgroundColor: colors.tint},
-    spans: {flex: 1, textAlign: 'right'},
-}));
+const styles = StyleSheet.create({subheading: {paddingHorizontal: GUTTER, paddingTop: 6}});
 
-export default function HoursSection({place}: Props) {
-    const styles = useStyles();
+export default function HoursSection({place, footer}: Props) {
     const week = weekFromToday(place, useMinute());
+    const happyLines = place.closure ? [] : foldWeek(place.happyHours ?? []).filter(({spans}) => spans.length > 0);
     return (
         <>
             <SectionHeader title="Hours" />
-            {place.hours.length === 0 ? (
-                <Row icon="clock-outline" title="No hours listed" subtitle="Check with the restaurant before you go." />
+            {place.openState && week.length > 0 ? (
+                <HoursLines label="Hours" lines={week} highlightsFirst />
             ) : (
-                <View role="list" aria-label="Hours" style={styles.week}>
-                    {week.map(({name, spans}, daysAhead) => {
-                        const isToday = daysAhead === 0;
-                        const lines = spans.length > 0 ? spans.map(upperFirst) : ['Closed'];
-                        return (
-                            <View
-                                key={name}
-                                accessible
-                                role="listitem"
-                                aria-label={compact([isToday && DAY_LABELS.today, name, ...lines]).join(', ')}
-                                style={[styles.day, isToday && styles.today]}>
-                                <Text {...(isToday && TODAY)}>{name}</Text>
-                                <Text
-                                    color={spans.length > 0 ? 'text' : 'muted'}
-                                    {...(isToday && TODAY)}
-                                    style={styles.spans}>
-                                    {lines.join('\n')}
-                                </Text>
-                            </View>
-                        );
-                    })}
-                </View>
+                <Row icon="clock-outline" {...WITHOUT_HOURS[place.closure ?? 'unknown']} />
             )}
+            {happyLines.length > 0 && (
+                <>
+                    <Text variant="secondaryBold" color="notice" style={styles.subheading}>
+                        Happy hour
+                    </Text>
+                    <HoursLines label="Happy hour" lines={happyLines} />
+                </>
+            )}
+            {footer}
         </>
     );
 }

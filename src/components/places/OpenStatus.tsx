@@ -1,13 +1,11 @@
-import type {PlaceCard} from '@sevenish/contract';
-import {compact} from 'es-toolkit';
+import {openStatusOf, type PlaceCard} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
-import {openStatusOf} from '../../entities/placeWording';
 import {useMinute} from '../../hooks/time/useMinute';
 import StatusLabel from '../StatusLabel';
 import Text from '../Text';
 
 interface Props {
-    place: Pick<PlaceCard, 'openState' | 'openStateThen'>;
+    place: Pick<PlaceCard, 'openState' | 'openStateThen' | 'closure'>;
     /** Speaks of the time that a search asked about, and not of now. */
     then?: boolean;
     featured?: boolean;
@@ -15,25 +13,29 @@ interface Props {
     note?: string;
 }
 
-const TONES = {open: 'open', closed: 'danger', unknown: 'neutral', outdated: 'neutral'} as const;
+const LOOKS = {
+    open: {variant: 'secondaryBold', color: 'open'},
+    closed: {variant: 'secondaryBold', color: 'danger'},
+    warning: {variant: 'secondaryBold', color: 'notice'},
+    unknown: {variant: 'secondary'},
+    outdated: {variant: 'secondary'},
+} as const;
 
 const styles = StyleSheet.create({
     line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2},
-    detail: {flexShrink: 1},
+    words: {flexShrink: 1},
 });
 
-/** The open chip and its detail. They follow the clock, so an old card never claims more than it knows. */
+/** "Open until 10 PM". It follows the clock, so an old card never claims more than it knows. */
 export default function OpenStatus({place, then, featured, note}: Props) {
-    const {kind, label, detail} = openStatusOf(place, useMinute(), then);
-    const words = compact([detail, note]).join(' · ');
+    const {kind, label, detail, warns} = openStatusOf(place, useMinute(), then);
     return (
         <View style={styles.line}>
-            <StatusLabel title={label} tone={TONES[kind]} />
-            {words !== '' && (
-                <Text variant="secondary" style={styles.detail}>
-                    {words}
-                </Text>
-            )}
+            <Text variant="secondary" style={styles.words}>
+                <Text {...LOOKS[warns ? 'warning' : kind]}>{label}</Text>
+                {detail && (kind === 'closed' ? ` · ${detail}` : ` ${detail}`)}
+                {note && ` · ${note}`}
+            </Text>
             {featured && <StatusLabel title="Featured" tone="notice" />}
         </View>
     );

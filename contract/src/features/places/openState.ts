@@ -1,71 +1,100 @@
+import {DateTime} from 'luxon';
 import {array, boolean, object, string, type InferType} from 'yup';
-import {instant} from '../../fields';
+import {choice, instant} from '../../fields';
 import {MINUTES_PER_DAY, MINUTES_PER_WEEK, type WeekSpan} from './hours';
+import {hasOpeningTimes, hoursOn} from './hoursRules';
 import {formatMinuteOfDay, WEEKDAY_NAMES} from './hoursWording';
-import {minuteOfWeekAt, MS_PER_MINUTE, steadyUntil} from './placeClock';
+import {dateOfDay, weekdayOfDay} from './namedDays';
+import {dayOfMinute, isoText, localMinuteAt, minuteOf, minuteOfWeek} from './placeClock';
+import {isOpenIn, nextChange, sittingsRound, type Schedule} from './schedule';
+
+export type {Schedule};
 
 const CHANGES_SENT = 2;
+// A place with no closing time is surely open for its first hours, and may be until the next morning.
+const OPEN_END = {sureMinutes: 4 * 60, latestMinute: 28 * 60};
+
+export const CLOSURES = ['temporary', 'permanent'] as const;
+export type Closure = (typeof CLOSURES)[number];
 
 export const openStateSchema = object({
     isOpen: boolean().required(),
-    /** The next moments at which that flips, with the place's day ("Fri") and time ("2 AM"). None if it never closes. */
-    changes: array(object({at: instant().required(), day: string().required(), time: string().required()})).required(),
+    /** The next moments at which that flips. None if it never closes. */
+    changes: array(
+        object({
+            at: instant().required(),
+            /** At the place: "Fri", or "May 1" when that is over a week off. */
+            day: string().required(),
+            /** "2 AM", or "late" where the place names no closing time and `at` is a guess. */
+            time: string().required(),
+            /** With such a guess, the time at which the place opens. */
+            openFrom: string(),
+        }),
+    ).required(),
+    /** Why `isOpen` may be wrong for now. */
+    doubt: object({reason: choice(['holiday', 'varies', 'openEnd']).required(), until: instant().required()})
+        .optional()
+        .default(undefined),
 });
 export type OpenState = InferType<typeof openStateSchema>;
 
-/** When a place is open. The functions that take one work with time zones, so only the server calls them. */
-export interface Schedule {
-    timeZone: string;
-    spans: readonly WeekSpan[];
-}
+const timeOf = (local: number) => formatMinuteOfDay(minuteOfWeek(local) % MINUTES_PER_DAY);
 
-const minuteOf = (at: Date) => Math.floor(at.getTime() / MS_PER_MINUTE);
-const isoText = (minute: number) => new Date(minute * MS_PER_MINUTE).toISOString();
-
-function isOpenIn({timeZone, spans}: Schedule, minute: number): boolean {
-    const local = minuteOfWeekAt(timeZone, minute);
-    return spans.some(([start, end]) => start <= local && local < end);
-}
-
-/** Infinity for a place that is always open, or never. */
-function nextChange(schedule: Schedule, from: number): number {
-    const {timeZone, spans} = schedule;
-    const [first] = spans;
-    if (!first || first[1] - first[0] === MINUTES_PER_WEEK) {
-        return Infinity;
-    }
-    const wasOpen = isOpenIn(schedule, from);
-    let minute = from;
-    do {
-        const local = minuteOfWeekAt(timeZone, minute);
-        const edge = spans.find(([, end]) => end > local)?.[wasOpen ? 1 : 0] ?? first[0] + MINUTES_PER_WEEK;
-        minute = steadyUntil(timeZone, minute, minute + edge - local);
-    } while (isOpenIn(schedule, minute) === wasOpen);
-    return minute;
-}
-
-function describeChange(schedule: Schedule, minute: number): OpenState['changes'][number] {
-    const local = minuteOfWeekAt(schedule.timeZone, minute);
+function describeChange(schedule: Schedule, minute: number, now: number): OpenState['changes'][number] {
+    const local = localMinuteAt(schedule.timeZone, minute);
+    const closes = !isOpenIn(schedule, minute);
     // "Until Friday midnight" is the end of Friday.
-    const endsTheDay = local % MINUTES_PER_DAY === 0 && !isOpenIn(schedule, minute);
-    return {
+    const day = dayOfMinute(closes ? local - 1 : local);
+    const change = {
         at: isoText(minute),
-        day: WEEKDAY_NAMES[(Math.floor(local / MINUTES_PER_DAY) + (endsTheDay ? 6 : 0)) % 7]!.slice(0, 3),
-        time: formatMinuteOfDay(local % MINUTES_PER_DAY),
+        day:
+            local - localMinuteAt(schedule.timeZone, now) > MINUTES_PER_WEEK
+                ? DateTime.fromISO(dateOfDay(day), {locale: 'en-US'}).toFormat('MMM d')
+                : WEEKDAY_NAMES[weekdayOfDay(day)]!.slice(0, 3),
+        time: timeOf(local),
     };
+    const guessed = closes && sittingsRound(schedule, local).find(({end, openEnded}) => openEnded && end === local);
+    return guessed ? {...change, time: 'late', openFrom: timeOf(guessed.start)} : change;
 }
 
-/** Null when the hours are unknown. */
+function doubtAt(schedule: Schedule, minute: number): OpenState['doubt'] {
+    const {timeZone, dated} = schedule;
+    const local = localMinuteAt(timeZone, minute);
+    const reason = dated && hoursOn(dated, dayOfMinute(local)).doubt;
+    if (reason) {
+        return {reason, until: isoText(endOfDay(timeZone, minute))};
+    }
+    const latest = sittingsRound(schedule, local)
+        .filter(({start}) => start <= local)
+        .pop();
+    if (!latest?.openEnded || local < latest.start + OPEN_END.sureMinutes) {
+        return undefined;
+    }
+    const minutesLeft = dayOfMinute(latest.start) * MINUTES_PER_DAY + OPEN_END.latestMinute - local;
+    return minutesLeft > 0 ? {reason: 'openEnd', until: isoText(minute + minutesLeft)} : undefined;
+}
+
+/** Null when the hours are unknown, or no opening is in sight. */
 export function openStateAt(schedule: Schedule, at: Date): OpenState | null {
-    if (schedule.spans.length === 0) {
+    const now = minuteOf(at);
+    const state: OpenState = {isOpen: isOpenIn(schedule, now), changes: []};
+    let minute = now;
+    while (state.changes.length < CHANGES_SENT && (minute = nextChange(schedule, minute)) < Infinity) {
+        state.changes.push(describeChange(schedule, minute, now));
+    }
+    if (!state.isOpen && state.changes.length === 0) {
         return null;
     }
-    const state: OpenState = {isOpen: isOpenIn(schedule, minuteOf(at)), changes: []};
-    let minute = minuteOf(at);
-    while (state.changes.length < CHANGES_SENT && (minute = nextChange(schedule, minute)) < Infinity) {
-        state.changes.push(describeChange(schedule, minute));
+    const doubt = schedule.dated && doubtAt(schedule, now);
+    return doubt ? {...state, doubt} : state;
+}
+
+/** Tells a closure from unknown hours, for a place that has no open state. */
+export function closureAt({timeZone, dated, closedForGood}: Schedule, at: Date): Closure | undefined {
+    if (closedForGood) {
+        return 'permanent';
     }
-    return state;
+    return dated && hoursOn(dated, placeDay(timeZone, at)).shut ? 'temporary' : undefined;
 }
 
 /** Whether the place is open at `from` and stays so for that many minutes. False when the hours are unknown. */
@@ -74,9 +103,33 @@ export function isOpenFor(schedule: Schedule, from: Date, minutes: number): bool
     return isOpenIn(schedule, start) && nextChange(schedule, start) >= start + minutes;
 }
 
+export function areHoursUnknown(schedule: Schedule, at: Date): boolean {
+    const {spans, dated} = schedule;
+    return !(dated ? hasOpeningTimes(dated) : spans.length > 0) && !closureAt(schedule, at);
+}
+
+/** `isOpenFor` as a promise, which a guess can't support. */
+export function hoursDuring(schedule: Schedule, from: Date, minutes: number): 'open' | 'closed' | 'unknown' {
+    const [first, last] = [minuteOf(from), minuteOf(from) + minutes - 1];
+    const inDoubt = doubtAt(schedule, first) || (isOpenIn(schedule, first) && doubtAt(schedule, last));
+    if (inDoubt || areHoursUnknown(schedule, from)) {
+        return 'unknown';
+    }
+    return isOpenFor(schedule, from, minutes) ? 'open' : 'closed';
+}
+
+/** The day at the place, counted from 1 January 1970. */
+export function placeDay(timeZone: string, at: Date): number {
+    return dayOfMinute(localMinuteAt(timeZone, minuteOf(at)));
+}
+
+function endOfDay(timeZone: string, minute: number): number {
+    const weekday = weekdayOfDay(dayOfMinute(localMinuteAt(timeZone, minute)));
+    const wholeDay: WeekSpan = [weekday * MINUTES_PER_DAY, (weekday + 1) * MINUTES_PER_DAY];
+    return nextChange({timeZone, spans: [wholeDay]}, minute);
+}
+
 /** The weekday at the place, and the moment at which it ends. */
 export function placeToday(timeZone: string, at: Date): {weekday: number; endsAt: string} {
-    const weekday = Math.floor(minuteOfWeekAt(timeZone, minuteOf(at)) / MINUTES_PER_DAY);
-    const wholeDay: WeekSpan = [weekday * MINUTES_PER_DAY, (weekday + 1) * MINUTES_PER_DAY];
-    return {weekday, endsAt: isoText(nextChange({timeZone, spans: [wholeDay]}, minuteOf(at)))};
+    return {weekday: weekdayOfDay(placeDay(timeZone, at)), endsAt: isoText(endOfDay(timeZone, minuteOf(at)))};
 }

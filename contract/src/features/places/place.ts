@@ -4,8 +4,10 @@ import {latitude, longitude} from '../../geometry';
 import {AMENITIES} from './amenities';
 import {CUISINES} from './cuisines';
 import {priceLevel} from './details';
+import {happyHourSchema} from './happyHour';
 import {weeklyHours} from './hours';
-import {openStateSchema} from './openState';
+import {comingDaySchema} from './hoursAhead';
+import {CLOSURES, openStateSchema} from './openState';
 import {photoSummarySchema, placePhotoSchema} from './photoSummary';
 import {TIERS} from './tiers';
 
@@ -31,8 +33,12 @@ export const placeCardSchema = object({
     fromOsm: boolean().required(),
     /** The owner's first, then the newest from diners. */
     photos: array(photoSummarySchema).required(),
-    /** As of the reply. Null when the hours are unknown. */
+    /** As of the reply. Null when the hours are unknown, or no opening is in sight. */
     openState: openStateSchema.nullable().defined(),
+    /** Set when the place is closed with no known time of reopening. */
+    closure: choice(CLOSURES),
+    /** The one that is running, or else the next. */
+    happyHour: happyHourSchema.optional().default(undefined),
     /** As of the time that was asked about, if any. */
     openStateThen: openStateSchema.nullable().optional().default(undefined),
 });
@@ -44,7 +50,12 @@ export const placeSchema = placeCardSchema.shape({
     areaName: string().nullable().defined(),
     amenities: array(choice(AMENITIES).required()).required(),
     timeZone: string().required(),
+    /** The ordinary week, without its open ends. */
     hours: weeklyHours().required(),
+    /** From yesterday to two weeks ahead. Left out when `hours` says everything. */
+    comingDays: array(comingDaySchema),
+    /** Left out when there are none. */
+    happyHours: weeklyHours(),
     today: object({weekday: number().required(), endsAt: instant().required()}).required(),
     photos: array(placePhotoSchema).required(),
     headerPhotos: array(placePhotoSchema).required(),

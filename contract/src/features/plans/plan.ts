@@ -2,7 +2,7 @@ import {DateTime, FixedOffsetZone} from 'luxon';
 import {array, boolean, number, object, string, type InferType} from 'yup';
 import {choice, id, instant} from '../../fields';
 import {personSchema} from '../../person';
-import {isOpenFor, placeCardSchema, type Schedule} from '../places';
+import {hoursDuring, placeCardSchema, type Schedule} from '../places';
 import {MS_PER_MINUTE} from '../places/placeClock';
 import {rsvpSchema} from './rsvp';
 import {MEAL_HOURS, tallySchema, VOTES, type MealHours} from './tally';
@@ -32,10 +32,7 @@ export const PLAN_STATES = ['open', 'undecided', 'decided', 'cancelled'] as cons
 export type PlanState = (typeof PLAN_STATES)[number];
 
 export function mealHoursOf(schedule: Schedule, startsAt: string): MealHours {
-    if (schedule.spans.length === 0) {
-        return 'unknown';
-    }
-    return isOpenFor(schedule, new Date(startsAt), MEAL_MINUTES) ? 'open' : 'closed';
+    return hoursDuring(schedule, new Date(startsAt), MEAL_MINUTES);
 }
 
 /** The meal's start on the places' clock. A fixed offset needs no time zone data, so the phone can do this too. */

@@ -5,7 +5,7 @@ import {StatusChip} from './PlaceSummary';
 
 export const PLACES = {href: '/console/places', label: 'Places'};
 
-const TABS = {'': 'Listing', '/ratings': 'Ratings', '/photos': 'Photos', '/posts': 'Posts'};
+const TABS = {'': 'Listing', '/hours': 'Hours', '/ratings': 'Ratings', '/photos': 'Photos', '/posts': 'Posts'};
 
 export function PlaceScreen({place, children}: {place: PlaceRow; children: ReactNode}): ReactElement {
     const tabs = Object.entries(TABS).map(([path, label]) => ({href: `${PLACES.href}/${place.id}${path}`, label}));

@@ -1,17 +1,22 @@
 import {
+    addsToWeek,
     AMENITY_LABELS,
+    CLOSURE_LABELS,
     CUISINE_LABELS,
-    describeWeek,
+    foldWeek,
     formatDistance,
     formatPriceLevel,
+    hasHours,
     metersBetween,
+    weekOf,
     type Area,
-    type HoursRow,
+    type Hours,
     type PlaceStatus,
 } from '@sevenish/contract';
 import {compact, round, uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {STATUS_LABELS, type PlaceWithHours} from '../../features/places';
+import {formatRuleDays, formatRuleHours} from '../hours/dayWording';
 import {formatPoint} from '../parsers/addresses';
 import {describeAverage} from '../parts/labels';
 import {Facts} from '../parts/lists';
@@ -23,22 +28,17 @@ export function StatusChip({status}: {status: PlaceStatus}): ReactElement {
     return <span className={STATUS_LOOKS[status]}>{STATUS_LABELS[status]}</span>;
 }
 
-/** From Monday, with one line for days in a row that have the same hours. */
-function Week({hours}: {hours: HoursRow[]}): ReactElement {
-    const [sunday, ...otherDays] = describeWeek(hours);
-    const runs: {days: string[]; times: string}[] = [];
-    for (const {name, spans} of [...otherDays, sunday!]) {
-        const times = spans.join('\n') || 'Closed';
-        if (runs.at(-1)?.times !== times) {
-            runs.push({days: [], times});
-        }
-        runs.at(-1)!.days.push(name.slice(0, 3));
-    }
-    return (
-        <Facts
-            facts={Object.fromEntries(runs.map(({days, times}) => [uniq([days[0], days.at(-1)]).join(' – '), times]))}
-        />
-    );
+function HoursFacts({place}: {place: Hours}): ReactElement {
+    const week = weekOf(place);
+    const lines = [
+        ...(week.length > 0 ? foldWeek(week) : []).map(
+            ({name, spans}) => [name, spans.join('\n') || 'Closed'] as const,
+        ),
+        ...place.hoursRules
+            .filter(rule => !addsToWeek(rule))
+            .map(rule => [formatRuleDays(rule), formatRuleHours(rule)] as const),
+    ];
+    return <Facts facts={Object.fromEntries(lines)} />;
 }
 
 interface Props {
@@ -53,7 +53,7 @@ export function PlaceFacts({place, areas}: Props): ReactElement {
         Area: areas.find(({id}) => id === place.areaId)?.name ?? <span className="error">Outside every area</span>,
         Serves: compact([cuisines, place.priceLevel && formatPriceLevel(place.priceLevel)]).join(' · '),
         Amenities: place.amenities.map(amenity => AMENITY_LABELS[amenity]).join(', '),
-        Hours: place.hours.length > 0 && <Week hours={place.hours} />,
+        Hours: place.closedForGood ? CLOSURE_LABELS.permanent : hasHours(place) && <HoursFacts place={place} />,
         Position: formatPoint({lat: round(place.lat, 5), lng: round(place.lng, 5)}),
         Rated: describeAverage(place),
     };

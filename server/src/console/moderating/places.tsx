@@ -12,11 +12,10 @@ import {Form, SearchForm} from '../parts/Form';
 import {TierChip} from '../parts/labels';
 import {Empty, PagedList, Row} from '../parts/lists';
 import {Screen} from '../parts/Screen';
-import {AreaSelect, BasicsFields, ContactFields, HoursFields, LinksFields, PositionFields} from '../placeForms/fields';
+import {AreaSelect, BasicsFields, ContactFields, LinksFields, PositionFields} from '../placeForms/fields';
 import {
     basicsForm,
     contactForm,
-    hoursForm,
     joinForms,
     linksForm,
     positionForm,
@@ -30,7 +29,7 @@ import {LogTable} from './logPage';
 import {PLACES, PlaceScreen} from './PlaceScreen';
 import {StatusChip} from './PlaceSummary';
 
-const detailsForm = joinForms(basicsForm, positionForm, hoursForm, contactForm, linksForm);
+const detailsForm = joinForms(basicsForm, positionForm, contactForm, linksForm);
 
 export async function finder({context, actor, query, paging}: RequestContext): Promise<ReactElement> {
     const search = parse(placeFinderSchema, pickBy(query, Boolean));
@@ -98,8 +97,6 @@ export async function editor({context, actor, id}: RequestContext): Promise<Reac
                 <h2>Details</h2>
                 <BasicsFields />
                 <PositionFields areas={areas} />
-                <h2>Hours</h2>
-                <HoursFields />
                 <h2>Contact and links</h2>
                 <p className="hint">Diners see these only while the place’s tier includes them.</p>
                 <ContactFields />

@@ -47,7 +47,7 @@ test('an added place’s card shows the hours and amenities that Approve publish
     await suggest({hours, amenities: ['outdoor_seating']});
     const {text} = dana.page.querySelector('.facts');
     assert.match(text, /Outdoor seating/);
-    assert.match(text, /Mon – Wed\s*8 AM – 3 PM\s*Thu\s*Closed\s*Fri\s*8 AM – 3 PM/);
+    assert.match(text, /Monday to Wednesday\s*8 AM – 3 PM\s*Thursday\s*Closed\s*Friday\s*8 AM – 3 PM/);
     await submit(dana, 'Approve');
 });
 

@@ -27,7 +27,7 @@ interface Section {
 
 export const SECTIONS: Section[] = [
     {path: 'details', label: 'Details', about: 'Name, address, cuisines and amenities', icon: mdiPencilOutline},
-    {path: 'hours', label: 'Hours', about: 'When diners see you as open', icon: mdiClockOutline},
+    {path: 'hours', label: 'Hours', about: 'The week, holidays, happy hour and closures', icon: mdiClockOutline},
     {
         path: 'photos',
         label: 'Header photos',

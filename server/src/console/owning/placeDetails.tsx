@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {editOwnPlace, getOwnPlace} from '../../features/places';
 import {Form} from '../parts/Form';
 import {Screen} from '../parts/Screen';
-import {BasicsFields, ContactFields, HoursFields, LinksFields} from '../placeForms/fields';
-import {basicsForm, contactForm, hoursForm, linksForm, readEdit, type PlaceForm} from '../placeForms/forms';
+import {BasicsFields, ContactFields, LinksFields} from '../placeForms/fields';
+import {basicsForm, contactForm, linksForm, readEdit, type PlaceForm} from '../placeForms/forms';
 import type {Outcome, OwnerRequestContext} from '../requestContext';
 import {backToPlace} from './menu';
 
@@ -27,6 +27,5 @@ function detailsPage(title: string, placeForm: PlaceForm, fields: ReactElement) 
 }
 
 export const details = detailsPage('Details', basicsForm, <BasicsFields />);
-export const hours = detailsPage('Hours', hoursForm, <HoursFields />);
 export const contact = detailsPage('Phone and social', contactForm, <ContactFields />);
 export const links = detailsPage('Menu and camera', linksForm, <LinksFields />);

@@ -1,4 +1,4 @@
-import {MINUTES_PER_DAY, type HoursRow} from '@sevenish/contract';
+import {MINUTES_PER_DAY, type HoursRow, type Span} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {Duration} from 'luxon';
 import {unreadable} from './values';
@@ -8,6 +8,9 @@ const ONE_AM = 60;
 const TIME = /^(\d{1,2})(?:[:.h]?([0-5]\d)(?::00)?)?(?:h|([ap])\.?(?:m\.?)?)?$/;
 
 const SPAN_SEPARATOR = /[,;&+|]| and |\/(?!7$)|(?<=(?:\p{Dash}|to) ?\d[\d:.h]{0,7} ?(?:[ap]\.?m?\.?)?) (?=\d)/u;
+
+const OPEN_END =
+    /^(from )?(noon|midnight|[\d:.h]+ ?(?:[ap]\.?m?\.?)?)( onwards?| ?(?:\p{Dash}|to|until|till?) ?(?:late|close|closing))?$/u;
 
 type Role = 'start' | 'end';
 
@@ -85,9 +88,9 @@ export function settleTime(time: TypedTime, role: Role, other?: TypedTime): stri
     return Duration.fromObject({minutes}).toFormat('hh:mm');
 }
 
-type Span = Omit<HoursRow, 'weekday'>;
+type ClosingSpan = Omit<HoursRow, 'weekday'>;
 
-function readSpan(text: string): Span {
+function readSpan(text: string): ClosingSpan {
     const allDay = /^(?:open )?(?:24 ?(?:h|hrs|hours)|24\/7|all day)(?: from (.+))?$/.exec(text);
     if (allDay) {
         const opens = settleTime(readTime(allDay[1] ?? 'midnight'), 'start');
@@ -101,11 +104,22 @@ function readSpan(text: string): Span {
     return {opens: settleTime(start, 'start', end), closes: settleTime(end, 'end', start)};
 }
 
-/** One day's hours, such as "11:30-2:30pm, 5pm to midnight", "24 hours" or "closed". */
-export function readDayHours(typed: string): Span[] {
+function spansIn(typed: string): string[] {
     const text = typed.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
-    if (/^(closed|off|\p{Dash})?\.?$/u.test(text)) {
-        return [];
-    }
-    return compact(text.split(SPAN_SEPARATOR).map(span => span.trim())).map(readSpan);
+    return /^(closed|off|none|\p{Dash})?\.?$/u.test(text)
+        ? []
+        : compact(text.split(SPAN_SEPARATOR).map(span => span.trim()));
+}
+
+/** One day's hours, such as "11:30-2:30pm, 5pm to midnight", "24 hours" or "closed". */
+export function readDayHours(typed: string): ClosingSpan[] {
+    return spansIn(typed).map(readSpan);
+}
+
+/** The same, with open ends too: "from 5pm", "5pm till late", "17:00+". */
+export function readDaySpans(typed: string): Span[] {
+    return spansIn(typed.replace(/\+$/, ' onwards')).map(text => {
+        const [, from, time = '', open] = OPEN_END.exec(text) ?? [];
+        return from || open ? {opens: settleTime(readTime(time), 'start'), closes: null} : readSpan(text);
+    });
 }

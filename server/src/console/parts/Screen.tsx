@@ -41,8 +41,9 @@ function Result(): ReactNode {
 
 function HiddenPlaceNotice(): ReactNode {
     const {requestContext} = useFrame();
-    const isHidden = 'place' in requestContext && requestContext.place.status !== 'live';
-    return isHidden && <p className="notice">This place is hidden, so diners can’t find it.</p>;
+    const place = 'place' in requestContext && requestContext.place;
+    const state = place && (place.status !== 'live' ? 'hidden' : place.closedForGood && 'closed for good');
+    return state && <p className="notice">{`This place is ${state}, so diners can’t find it.`}</p>;
 }
 
 export function Screen({title, lead, back, action, wide, children}: Props): ReactElement {

@@ -40,20 +40,41 @@ export function BasicsFields(): ReactElement {
     );
 }
 
-export function HoursFields(): ReactElement {
+interface WeekProps {
+    /** Tells the fields' names, and their labels, from those of another week in the form. */
+    prefix?: string;
+    label?: string;
+    /** What an empty day means. */
+    empty: string;
+    children: string;
+}
+
+export function WeekFields({prefix = '', label, empty, children}: WeekProps): ReactElement {
     return (
         <div className="hours">
-            <p className="hint">
-                Write them as on the door: 11:30am–2:30pm, 5pm–1am. An empty day is closed. If every day is empty, the
-                hours show as unknown.
-            </p>
+            <p className="hint">{children}</p>
             {FROM_MONDAY.map(day => (
-                <TextField key={day} name={day} label={day} placeholder="Closed" />
+                <TextField
+                    key={day}
+                    name={prefix + day}
+                    label={day}
+                    aria-label={label && `${label} on ${day}`}
+                    placeholder={empty}
+                />
             ))}
             <button type="button" className="plain" data-copy-hours>
-                Copy Monday to every day
+                {label ? `Copy Monday’s ${label.toLowerCase()} to every day` : 'Copy Monday to every day'}
             </button>
         </div>
+    );
+}
+
+export function HoursFields(): ReactElement {
+    return (
+        <WeekFields empty="Closed">
+            Write them as on the door: 11:30am–2:30pm, 5pm–1am. An empty day is closed. If every day is empty, the hours
+            show as unknown.
+        </WeekFields>
     );
 }
 

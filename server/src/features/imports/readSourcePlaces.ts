@@ -66,8 +66,11 @@ export async function readSourcePlaces(file: SourceFile, report: ImportReport, n
         }
         const sourcePlace = toSourcePlace(record, name, fromOsm, isFood === 'yes' ? 'open' : 'doubtful');
         sourcePlaces.set(key, sourcePlace);
-        if (tags.opening_hours && !sourcePlace.details.hours?.length) {
+        if (tags.opening_hours && !sourcePlace.details.hours?.length && !sourcePlace.details.hoursRules?.length) {
             noteRow(report.doubts, 'hours', row);
+        }
+        if (tags.happy_hours && !/^no$/i.test(tags.happy_hours) && !sourcePlace.details.happyHours?.length) {
+            noteRow(report.doubts, 'happyHour', row);
         }
         if (tags.price && !sourcePlace.details.priceLevel) {
             noteRow(report.doubts, 'price', row);

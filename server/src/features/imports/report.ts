@@ -13,7 +13,8 @@ const SKIP_REASONS = {
 };
 
 const DOUBTS = {
-    hours: 'with hours that are not a plain week, left unknown',
+    hours: 'with hours that could not be read, left unknown',
+    happyHour: 'with a happy hour whose times could not be read, left unknown',
     price: 'with a price that is not a level, left unknown',
     date: 'with a closing or inspection date whose year is unclear, which was ignored',
     twin: 'flagged for sharing a name with a close neighbour in this file',

@@ -6,7 +6,7 @@ import type {Identity} from './matching';
 import {AMENITY_TAGS, readAmenities} from './normalisers/amenities';
 import {readableCase} from './normalisers/capitals';
 import {readCuisines} from './normalisers/cuisines';
-import {readHours} from './normalisers/hours';
+import {readHappyHours, readHours} from './normalisers/hours';
 import {readPriceLevel} from './normalisers/price';
 import type {SourceRecord, Tags} from './sourceRecord';
 
@@ -44,6 +44,7 @@ export function toSourcePlace(
     // A table says nothing of a detail that it has no column for, so that one is left as it is stored.
     const told = <T extends string | number | unknown[] | null>(value: T, ...keys: string[]) =>
         fromOsm || (Array.isArray(value) ? value.length : value) || keys.some(key => key in tags) ? value : undefined;
+    const {hours, hoursRules} = readHours(tags.opening_hours);
     const details = {
         name,
         lat,
@@ -52,7 +53,9 @@ export function toSourcePlace(
         cuisines: told(readCuisines(tags).slice(0, PLACE_LIMITS.cuisines), 'cuisine'),
         amenities: told(readAmenities(tags), ...AMENITY_TAGS),
         priceLevel: told(readPriceLevel(tags.price), 'price'),
-        hours: told(readHours(tags.opening_hours), 'opening_hours'),
+        hours: told(hours, 'opening_hours'),
+        hoursRules: told(hoursRules, 'opening_hours'),
+        happyHours: told(readHappyHours(tags.happy_hours), 'happy_hours'),
     };
     // With no id, name and address are what stays the same when a wrong position is corrected.
     const byAddress = () =>

@@ -1,5 +1,6 @@
 import type {Feature} from '../../platform/feature';
 import {keepAreaWithLivePlaces} from './editing/editRules';
+import {refreshHolidays} from './hours/holidayQueries';
 import {personalData} from './personalData';
 import {refreshAfterImport} from './refreshQueries';
 import {placeReportTarget} from './reportTarget';
@@ -7,7 +8,7 @@ import {handlers} from './routes';
 import {rebuildIfOutdated, rebuildOutdatedRows} from './searchRow/reindexService';
 
 export {CARD_COLUMNS, cardsByIds, schedulesByIds, toPlaceCard, type CardRow} from './cards/cardQueries';
-export {readSchedule} from './cards/openStates';
+export {timedFields} from './cards/openStates';
 export {toPhotoSummary, type StoredPhoto} from './cards/photoQueries';
 export {cardPage, listWithPlaces, type ItemAtPlace} from './cards/splicedCards';
 export {
@@ -25,6 +26,10 @@ export {findPlaces, placeFinderSchema} from './editing/finderService';
 export {editAnyPlace, getAnyPlace, STATUS_LABELS} from './editing/moderatorService';
 export {editOwnPlace, getOwnPlace, listOwnPlaces} from './editing/ownerService';
 export {releasePlaces} from './editing/ownership';
+export {codesOfDay} from './hours/dayCodes';
+export {holidayCountryAt} from './hours/holidays';
+export {readSchedule, scheduleOf} from './hours/schedules';
+export {multirange} from './hours/searchColumns';
 export {lockPlaces} from './lockQueries';
 export {
     areNamesakes,
@@ -59,7 +64,7 @@ export type {PlaceRow, StoredCard} from './tables';
 export const places: Feature = {
     handlers,
     start: rebuildIfOutdated,
-    jobs: [rebuildOutdatedRows, refreshAfterImport],
+    jobs: [rebuildOutdatedRows, refreshAfterImport, refreshHolidays],
     hooks: {areaChanged: keepAreaWithLivePlaces},
     personalData,
     reportTargets: {place: placeReportTarget},

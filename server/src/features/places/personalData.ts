@@ -22,7 +22,12 @@ export const personalData: PersonalData = {
         return {
             sections: {
                 addedPlaces: places({createdBy: userId}, ['createdAt', db.raw(REJECTION_COLUMN)]),
-                ownedPlaces: places({ownerUserId: userId}, OWNER_FIELDS),
+                ownedPlaces: places({ownerUserId: userId}, [
+                    ...OWNER_FIELDS,
+                    'hoursRules',
+                    'happyHours',
+                    'closedForGood',
+                ]),
             },
         };
     },

@@ -1,7 +1,8 @@
-import {openStateAt, takesMessages, tierAllows, placeToday, weekSpans, type Perk, type Place} from '@sevenish/contract';
+import {comingDaysAt, takesMessages, tierAllows, placeToday, type Perk, type Place} from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
 import {runPrepared} from '../../platform/database/preparedReads';
 import {cardFacts} from './cards/cardFacts';
+import {timedFields} from './cards/openStates';
 import {
     PENDING_PHOTOS_COLUMN,
     PHOTOS_COLUMN,
@@ -9,6 +10,7 @@ import {
     toPlacePhoto,
     type StoredPhoto,
 } from './cards/photoQueries';
+import {scheduleOf} from './hours/schedules';
 import {HOURS_COLUMN, ownerIsActiveColumn, placeNotFound, type PlaceWithHours} from './placeQueries';
 
 const PHOTOS_PER_PLACE = 10;
@@ -18,7 +20,7 @@ const PLACE = `
     select id, name, lat, lng, address, price_level, cuisines, amenities, star_counts, rating_avg, rating_count,
         featured, source, status, time_zone, tier, owner_user_id, contact_phone, socials, menu_url, camera_stream_url,
         (select name from areas where id = area_id) as area_name, ${HOURS_COLUMN}, ${PHOTOS_COLUMN},
-        ${PENDING_PHOTOS_COLUMN}, ${ownerIsActiveColumn('restaurants')}
+        hours_rules, happy_hours, closed_for_good, ${PENDING_PHOTOS_COLUMN}, ${ownerIsActiveColumn('restaurants')}
     from restaurants
     where id = :id and (status = 'live' or (status = 'pending' and created_by = :viewerId))`;
 
@@ -32,6 +34,7 @@ type ShownPlaceRow = PlaceWithHours & {
 function toPlace(row: ShownPlaceRow, now: Date): Place {
     const {status, areaName, amenities, timeZone, hours, starCounts, tier, ownerIsActive} = row;
     const under = <T>(perk: Perk, value: T | null) => (tierAllows(tier, perk) ? (value ?? undefined) : undefined);
+    const schedule = scheduleOf(row);
     return {
         ...cardFacts(row),
         status,
@@ -39,7 +42,9 @@ function toPlace(row: ShownPlaceRow, now: Date): Place {
         amenities,
         timeZone,
         hours,
-        openState: openStateAt({timeZone, spans: weekSpans(hours)}, now),
+        comingDays: comingDaysAt(schedule, now),
+        happyHours: row.happyHours.length > 0 ? row.happyHours : undefined,
+        ...timedFields(schedule, now),
         today: placeToday(timeZone, now),
         photos: [...row.photos, ...row.pendingPhotos].map(toPlacePhoto),
         headerPhotos: row.photos.filter(photo => photo.source === 'owner').map(toPlacePhoto),

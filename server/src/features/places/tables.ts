@@ -1,6 +1,7 @@
-import type {Amenity, Cuisine, HoursRow, PlaceKind, PlaceStatus, Tier} from '@sevenish/contract';
+import type {Amenity, Cuisine, HoursRow, HoursRule, PlaceKind, PlaceStatus, Tier} from '@sevenish/contract';
 import type {Table} from '../../platform/database/types';
 import type {DataSource, Source} from './sources';
+import type {HoursColumns} from './hours/searchColumns';
 
 export interface PlaceRow {
     id: string;
@@ -22,6 +23,10 @@ export interface PlaceRow {
     /** The day on which somebody last confirmed the details. */
     checkedOn: string | null;
     priceLevel: number | null;
+    /** Holidays, dates, seasons and open ends. They come from the same source as the week's rows. */
+    hoursRules: HoursRule[];
+    happyHours: HoursRow[];
+    closedForGood: boolean;
     starCounts: number[];
     ratingCount: number;
     ratingAvg: number;
@@ -50,7 +55,7 @@ export interface StoredCard {
 }
 
 /** All that a search reads of one live place. */
-export interface SearchRow extends StoredCard {
+export interface SearchRow extends StoredCard, HoursColumns {
     id: string;
     version: number;
     lat: number;
@@ -60,8 +65,6 @@ export interface SearchRow extends StoredCard {
     point: string;
     foldedName: string;
     indexedName: string;
-    timeZone: string;
-    openMinutes: string;
     tags: string[];
     cells: number[];
 }
@@ -70,6 +73,7 @@ declare module 'knex/types/tables' {
     interface Tables {
         restaurants: Table<PlaceRow>;
         openingHours: Table<HoursRow & {restaurantId: string}>;
+        publicHolidays: Table<{country: string; day: number}>;
         placeLocks: Table<{id: string; outdated: boolean}>;
         searchRows: Table<SearchRow>;
     }

@@ -1,5 +1,6 @@
-import {MINUTES_PER_WEEK, type PlaceSearch} from '@sevenish/contract';
+import type {PlaceSearch} from '@sevenish/contract';
 import {amenityTag, cuisineTag, priceTag, ratingTagsFrom} from '../places';
+import {openAtFilter} from './hoursFilter';
 
 /** A condition on `search_rows`, with the values of its `:name` parameters. */
 export interface Filter {
@@ -11,11 +12,6 @@ export interface Filter {
      */
     indexed?: 'rare' | 'common' | 'rough';
 }
-
-// Counted from a Sunday before any instant that the contract accepts.
-const MINUTE_OF_WEEK = `
-    floor(date_part('epoch', (:openAt::timestamptz at time zone time_zone) - timestamp '1899-12-24') / 60)::int
-    % ${MINUTES_PER_WEEK}`;
 
 /** Everything but the name. */
 export function refinements({cuisine, price, amenities, minRating}: PlaceSearch, openAt?: Date): Filter[] {
@@ -38,7 +34,7 @@ export function refinements({cuisine, price, amenities, minRating}: PlaceSearch,
         filters.push({sql: 'tags @> :amenities', values: {amenities: amenities.map(amenityTag)}, indexed: 'common'});
     }
     if (openAt) {
-        filters.push({sql: `open_minutes @> (${MINUTE_OF_WEEK})`, values: {openAt: openAt.toISOString()}});
+        filters.push(openAtFilter(openAt));
     }
     return filters;
 }

@@ -4,7 +4,7 @@ import {blockExists} from '../../friends';
 
 /** Feed rows with their live places. */
 export const ENTRIES = `feed_entries as entry
-    join restaurants as place on place.id = entry.restaurant_id and place.status = 'live'`;
+    join restaurants as place on place.id = entry.restaurant_id and place.status = 'live' and not place.closed_for_good`;
 
 /** The photos behind a row of `ENTRIES`, as Place shows them to this viewer. */
 export const PHOTOS_OF_THE_DAY = `photos

@@ -23,7 +23,7 @@ export function dueCards(areaId: string, date: string): string {
     return `
         select to_json(fields) as fields, card, schedule
         from sponsored_cards as sponsored,
-            lateral (select card, schedule from search_rows where id = restaurant_id offset 0) as live,
+            lateral (select card, schedule from search_rows where id = restaurant_id and not closed_for_good offset 0) as live,
             lateral (select 'sponsored' as kind, sponsored.id, restaurant_id as "restaurantId", headline) as fields
         where area_id = ${areaId} and end_date >= ${date} and start_date <= ${date} and not hidden
         order by md5(concat(sponsored.id, ${date})) offset :cards limit :cardCount`;

@@ -21,6 +21,7 @@ const HEADINGS = {
     amenities: 'amenities features',
     price: 'price pricelevel pricerange pricetier pricing cost prix preis precio',
     hours: 'openinghours hours businesshours hoursofoperation openhours openingtimes',
+    happyhour: 'happyhours happyhour happyhourtimes',
     status: 'status businessstatus facilitystatus operatingstatus permitstatus licensestatus licstatus',
     closed: 'permanentlyclosed isclosed closed',
     ended: 'closeddate dateclosed locationenddate businessenddate enddate',

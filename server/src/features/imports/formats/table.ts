@@ -24,6 +24,7 @@ const TAG_COLUMNS = Object.entries<Column>({
     amenities: 'amenities',
     price: 'price',
     opening_hours: 'hours',
+    happy_hours: 'happyhour',
     status: 'status',
     disused: 'closed',
     end_date: 'ended',

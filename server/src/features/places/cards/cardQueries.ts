@@ -1,7 +1,8 @@
 import type {PlaceCard, Schedule} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
-import {readSchedule, stateNow} from './openStates';
+import {readSchedule} from '../hours/schedules';
+import {fieldsNow} from './openStates';
 
 /** For callers that need a card as an object, and not as part of a reply's text. */
 export interface CardRow {
@@ -13,7 +14,7 @@ export interface CardRow {
 export const CARD_COLUMNS = 'cast(card as json) as facts, schedule';
 
 export function toPlaceCard({facts, schedule}: CardRow, now: Date): PlaceCard {
-    return {...facts, openState: stateNow(schedule, now).state};
+    return {...facts, ...fieldsNow(schedule, now).value};
 }
 
 async function cardRows(db: Knex, ids: readonly string[]): Promise<CardRow[]> {

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import {addPlaces, everyDay} from '../../../../test/places';
 import {startTestServer} from '../../../../test/server';
 import {cardsByIds} from './cardQueries';
-import {readSchedule} from './openStates';
+import {readSchedule} from '../hours/schedules';
 import {cardPage, listWithPlaces} from './splicedCards';
 
 const server = await startTestServer();

@@ -2,7 +2,7 @@ import type {Page, PlaceCard, SearchResults} from '@sevenish/contract';
 import {sumBy} from 'es-toolkit';
 import {JsonText} from '../../../platform/http/endpoints';
 import type {StoredCard} from '../tables';
-import {stateNow, stateThen} from './openStates';
+import {fieldsNow, stateThen} from './openStates';
 
 /** Escaped to ASCII: one wider character would double a whole reply in memory, and slow its encoding. */
 export function writeCard(card: Omit<PlaceCard, 'openState'>): string {
@@ -13,7 +13,7 @@ export function writeCard(card: Omit<PlaceCard, 'openState'>): string {
 /** The whole card as JSON, made without parsing the stored part. */
 function cardJson({card, schedule}: StoredCard, now: Date, then?: Date): string {
     const later = then ? `,"openStateThen":${stateThen(schedule, then).json}` : '';
-    return `${card.slice(0, -1)},"openState":${stateNow(schedule, now).json}${later}}`;
+    return `${card.slice(0, -1)},${fieldsNow(schedule, now).json.slice(1, -1)}${later}}`;
 }
 
 /** Writes each in turn. Joined first, a long page would be a string so large that V8 maps new memory for it. */

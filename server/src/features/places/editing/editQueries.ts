@@ -34,6 +34,9 @@ const BLANK = {
     checkedOn: null,
     priceLevel: null,
     hours: [],
+    hoursRules: [],
+    happyHours: [],
+    closedForGood: false,
     starCounts: [0, 0, 0, 0, 0],
     tier: 'none',
     featured: false,
@@ -66,6 +69,7 @@ function tidy(given: PlaceChanges): PlaceChanges {
         amenities: amenities && uniq(amenities).sort(),
         lacks: lacks && uniq(lacks).sort(),
         hours: hours && tidyHours(hours),
+        happyHours: given.happyHours && tidyHours(given.happyHours),
     });
     return Object.fromEntries(
         fields

@@ -12,6 +12,7 @@ type Part = Record<string, unknown>;
 /** Fields that are in the part of another. */
 const GOES_WITH: Partial<Record<string, string>> = {
     lng: 'lat',
+    hoursRules: 'hours',
 };
 
 function partsOf({amenities, lacks, ...fields}: Answers): Record<string, Part> {

@@ -1,11 +1,12 @@
-import {PHOTOS_PER_CARD, weekSpans} from '@sevenish/contract';
+import {PHOTOS_PER_CARD} from '@sevenish/contract';
 import {chunk, partition, shuffle, sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {insertRows, updateRows} from '../../../platform/database/bulkRows';
 import {cardFacts} from '../cards/cardFacts';
-import {writeSchedule} from '../cards/openStates';
 import {PHOTOS_COLUMN, photosColumnValues, toPhotoSummary, type StoredPhoto} from '../cards/photoQueries';
 import {writeCard} from '../cards/splicedCards';
+import {storeHolidays} from '../hours/holidayQueries';
+import {hoursColumns} from '../hours/searchColumns';
 import {placesWithHours, type PlaceWithHours} from '../placeQueries';
 import type {SearchRow} from '../tables';
 import {cellsAt} from './cells';
@@ -22,8 +23,7 @@ const NEIGHBOURS_PER_GROUP = 16;
 type Source = PlaceWithHours & {photos: StoredPhoto[]; hasSearchRow: boolean};
 
 function toSearchRow(place: Source): SearchRow {
-    const {id, name, lat, lng, ratingAvg, featured, timeZone} = place;
-    const spans = weekSpans(place.hours);
+    const {id, name, lat, lng, ratingAvg, featured} = place;
     return {
         id,
         version: SEARCH_ROW_VERSION,
@@ -33,11 +33,9 @@ function toSearchRow(place: Source): SearchRow {
         featured,
         point: spherePoint(place),
         ...searchableName(name),
-        timeZone,
-        openMinutes: `{${spans.map(([start, end]) => `[${start},${end})`)}}`,
+        ...hoursColumns(place),
         tags: tagsOf(place),
         cells: cellsAt(place),
-        schedule: writeSchedule({timeZone, spans}),
         card: writeCard({...cardFacts(place), photos: place.photos.map(toPhotoSummary)}),
     };
 }
@@ -55,8 +53,10 @@ async function refreshBatch(trx: Knex.Transaction, ids: string[]): Promise<void>
         .whereRaw('id = any(?)', [ids]);
     const [live, unlisted] = partition(places, place => place.status === 'live');
     const [known, added] = partition(live, place => place.hasSearchRow);
-    await updateRows(trx, 'searchRows', known.map(toSearchRow));
-    await insertRows(trx, 'searchRows', inStorageOrder(added.map(toSearchRow)));
+    const [knownRows, addedRows] = [known.map(toSearchRow), added.map(toSearchRow)];
+    await storeHolidays(trx, [...knownRows, ...addedRows]);
+    await updateRows(trx, 'searchRows', knownRows);
+    await insertRows(trx, 'searchRows', inStorageOrder(addedRows));
     if (unlisted.length > 0) {
         await trx('searchRows')
             .whereRaw('id = any(?)', [unlisted.map(place => place.id)])

@@ -1,0 +1,39 @@
+import {array, object, string, type InferType} from 'yup';
+import {choice, clockTime} from '../../fields';
+import {hasOpeningTimes, haveSameSittings, hoursOn, isWeekly, toSpan, type HoursRule} from './hoursRules';
+import {coversDay, dateOfDay, lengthOfDates} from './namedDays';
+import {placeDay, type Schedule} from './openState';
+
+const DAYS_WARNED_OF = 14;
+// Hours that hold for this long are a place's usual ones while they last.
+const SETTLED_DAYS = 28;
+
+export const comingDaySchema = object({
+    date: string().required(),
+    /** Null `closes` is an open end. Left out when the day's hours are unknown. */
+    spans: array(object({opens: clockTime().required(), closes: clockTime().nullable().defined()})),
+    /** `different` from the usual for that weekday; or perhaps so, for a `holiday` or because it `varies`. */
+    exception: choice(['different', 'holiday', 'varies']),
+});
+export type ComingDay = InferType<typeof comingDaySchema>;
+
+/** From yesterday, whose night may still be running. Undefined for a place whose every week is the same. */
+export function comingDaysAt({timeZone, dated}: Schedule, at: Date): ComingDay[] | undefined {
+    if (!dated) {
+        return undefined;
+    }
+    const today = placeDay(timeZone, at);
+    const isSettled = ({dates, holidays}: HoursRule) =>
+        dates && !holidays && lengthOfDates(dates) >= SETTLED_DAYS && dates.from && coversDay(dates, today);
+    const usualRules = dated.hoursRules.filter(rule => isWeekly(rule) || isSettled(rule));
+    const usual = {...dated, hoursRules: usualRules.map(rule => ({...rule, dates: undefined}))};
+    return Array.from({length: DAYS_WARNED_OF + 2}, (_, index) => {
+        const day = today - 1 + index;
+        const [hours, usualHours] = [hoursOn(dated, day), hoursOn(usual, day)];
+        if (!hasOpeningTimes(dated)) {
+            return {date: dateOfDay(day), ...(hours.shut && {spans: [], exception: 'different'})};
+        }
+        const exception = hours.doubt ?? (haveSameSittings(hours, usualHours) ? undefined : 'different');
+        return {date: dateOfDay(day), spans: hours.sittings.map(toSpan), exception};
+    });
+}

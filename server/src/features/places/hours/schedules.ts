@@ -1,0 +1,42 @@
+import {weekSpans, type Hours, type HoursRow, type Point, type Schedule, type WeekSpan} from '@sevenish/contract';
+import {holidayCountryAt, holidaysOf} from './holidays';
+
+export interface ScheduledPlace extends Hours, Point {
+    timeZone: string;
+    happyHours: HoursRow[];
+    closedForGood: boolean;
+}
+
+/** A schedule that names its holidays' country, and so can be written down. */
+export type StoredSchedule = Omit<Schedule, 'dated'> & {dated?: Hours & {country: string | null}};
+
+export function storedScheduleOf(place: ScheduledPlace): StoredSchedule {
+    const {timeZone, hours, hoursRules, happyHours, closedForGood} = place;
+    if (closedForGood) {
+        return {timeZone, spans: [], closedForGood};
+    }
+    const happy = happyHours.length > 0 && {happySpans: weekSpans(happyHours)};
+    if (hoursRules.length === 0) {
+        return {timeZone, spans: weekSpans(hours), ...happy};
+    }
+    const country = hoursRules.some(rule => rule.holidays) ? holidayCountryAt(place) : null;
+    return {timeZone, spans: [], dated: {hours, hoursRules, country}, ...happy};
+}
+
+function withHolidays({dated, ...rest}: StoredSchedule): Schedule {
+    return dated ? {...rest, dated: {...dated, holidayOn: holidaysOf(dated.country, rest.timeZone)}} : rest;
+}
+
+export function scheduleOf(place: ScheduledPlace): Schedule {
+    return withHolidays(storedScheduleOf(place));
+}
+
+/** The zone and the spans in one list, as most places have no more. The rest follows as one object. */
+export function writeSchedule({timeZone, spans, ...rest}: StoredSchedule): string {
+    return JSON.stringify([timeZone, ...spans, ...(Object.keys(rest).length > 0 ? [rest] : [])]);
+}
+
+export function readSchedule(text: string): Schedule {
+    const [timeZone, ...spans] = JSON.parse(text) as [string, ...WeekSpan[]];
+    return text.endsWith('}]') ? withHolidays({...(spans.pop() as object), timeZone, spans}) : {timeZone, spans};
+}
