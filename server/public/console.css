@@ -611,6 +611,24 @@ main > .action {
     display: none;
 }
 
+.answers {
+    display: grid;
+    grid-template-columns: repeat(auto-fill, minmax(15rem, 1fr));
+    gap: 0.5rem 2rem;
+}
+
+.answers label {
+    display: grid;
+    grid-template-columns: 1fr 8.5rem;
+    align-items: center;
+    margin: 0;
+    font-weight: 400;
+}
+
+.answers select:has([value='']:checked) {
+    color: var(--muted);
+}
+
 .search {
     display: flex;
     flex-wrap: wrap;

@@ -71,6 +71,7 @@ test('a bad setting is named, and its value is not repeated', () => {
         ['MEDIA_URL', 's3://key:se/cret@bucket'],
         ['GEOCODER_URL', 'photon:2322'],
         ['LOG_LEVEL', 'loud'],
+        ['PUBLIC_CONTACTS', 'sometimes'],
         ['OPERATOR_EMAIL', 'nobody'],
     ]) {
         const complaint = complaintsAbout({...GOOD, [name]: value})[name];

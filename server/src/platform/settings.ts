@@ -3,7 +3,7 @@ import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {choice, parse, secureAddress, wholeNumber} from '@sevenish/contract';
 import {pickBy} from 'es-toolkit';
-import {object, string, type InferType} from 'yup';
+import {boolean, object, string, type InferType} from 'yup';
 
 const MISSING = '${path} is not set.';
 
@@ -55,6 +55,7 @@ const settingsSchema = object({
     PUSH_RELAY_TOKEN: string().trim(),
     METRICS_PORT: wholeNumber('METRICS_PORT', 1, 65535),
     LOG_LEVEL: choice(['silent', 'error', 'warn', 'info']).lowercase().default('info'),
+    PUBLIC_CONTACTS: boolean().default(false),
     OPERATOR_NAME: string(),
     OPERATOR_EMAIL: string().trim().email('OPERATOR_EMAIL must be an e-mail address.'),
     GOOGLE_CLIENT_ID: string(),

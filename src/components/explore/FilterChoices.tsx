@@ -1,4 +1,4 @@
-import {AMENITIES, AMENITY_LABELS, formatPriceLevel, PRICE_LEVELS, type Box, type PlaceCard} from '@sevenish/contract';
+import {AMENITY_LABELS, formatPriceLevel, PRICE_LEVELS, TOPICS, type Box, type PlaceCard} from '@sevenish/contract';
 import {
     FILTER_TITLES,
     formatMinRating,
@@ -21,7 +21,7 @@ interface Props {
 
 const RATINGS = [{value: 0, title: 'Any'}, ...RATING_STEPS.map(value => ({value, title: formatMinRating(value)}))];
 const PRICES = PRICE_LEVELS.map(value => ({value, title: formatPriceLevel(value)}));
-const FEATURES = AMENITIES.map(value => ({value, title: AMENITY_LABELS[value]}));
+const FEATURES = TOPICS.map(value => ({value, title: AMENITY_LABELS[value]}));
 
 export default function FilterChoices({topic, filters, onChange, places, box}: Props) {
     const {minRating = 0, price = [], cuisine, amenities = []} = filters;

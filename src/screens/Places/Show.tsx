@@ -3,8 +3,8 @@ import ComingPosts from '../../components/happening/ComingPosts';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import PhotosSection from '../../components/photos/PhotosSection';
-import AmenitiesSection from '../../components/places/AmenitiesSection';
 import ContactSection from '../../components/places/ContactSection';
+import FactsSection from '../../components/places/FactsSection';
 import HoursSection from '../../components/places/HoursSection';
 import MapDataCredit from '../../components/places/MapDataCredit';
 import PlaceActions from '../../components/places/PlaceActions';
@@ -76,7 +76,7 @@ export default function Show({placeId}: Props) {
                                     <ComingPosts place={whole} />
                                     <HoursSection place={whole} />
                                     <ContactSection place={whole} />
-                                    <AmenitiesSection amenities={whole.amenities} />
+                                    <FactsSection place={whole} />
                                 </>
                             )}
                         </SectionState>

@@ -1,12 +1,14 @@
 import {array, boolean, number, object, string, type InferType} from 'yup';
-import {choice, id, instant} from '../../fields';
+import {calendarDate, choice, id, instant} from '../../fields';
 import {latitude, longitude} from '../../geometry';
-import {AMENITIES} from './amenities';
+import {AMENITIES, TOPICS} from './amenities';
 import {CUISINES} from './cuisines';
 import {priceLevel} from './details';
+import {FACTS} from './facts';
 import {happyHourSchema} from './happyHour';
 import {weeklyHours} from './hours';
 import {comingDaySchema} from './hoursAhead';
+import {PLACE_KINDS} from './kinds';
 import {CLOSURES, openStateSchema} from './openState';
 import {photoSummarySchema, placePhotoSchema} from './photoSummary';
 import {TIERS} from './tiers';
@@ -25,6 +27,10 @@ export const placeCardSchema = object({
     address: string().nullable().defined(),
     priceLevel: priceLevel().nullable().defined(),
     cuisines: array(choice(CUISINES).required()).required(),
+    /** Left out when it is unknown. A card has it only in place of a cuisine. */
+    kind: choice(PLACE_KINDS),
+    /** One answer for each topic that has one. Left out when there are none. */
+    facts: array(choice(FACTS).required()),
     /** 0 until the first rating. */
     ratingAvg: number().required(),
     ratingCount: number().required(),
@@ -48,7 +54,13 @@ export type PlaceCard = InferType<typeof placeCardSchema>;
 export const placeSchema = placeCardSchema.shape({
     status: choice(PLACE_STATUSES).required(),
     areaName: string().nullable().defined(),
+    neighbourhood: string().nullable().defined(),
+    otherNames: array(string().required()).required(),
     amenities: array(choice(AMENITIES).required()).required(),
+    /** Amenities known to be absent. One that is in neither list is unknown. */
+    lacks: array(choice(TOPICS).required()).required(),
+    /** The day on which somebody last confirmed its hours or facts. */
+    checkedOn: calendarDate().nullable().defined(),
     timeZone: string().required(),
     /** The ordinary week, without its open ends. */
     hours: weeklyHours().required(),
@@ -65,6 +77,7 @@ export const placeSchema = placeCardSchema.shape({
     tier: choice(TIERS).required(),
     takesMessages: boolean().required(),
     contactPhone: string(),
+    website: string(),
     socials: array(string().required()),
     menuUrl: string(),
     cameraStreamUrl: string(),

@@ -1,8 +1,9 @@
 import {
     addsToWeek,
-    AMENITY_LABELS,
     CLOSURE_LABELS,
     CUISINE_LABELS,
+    FACT_LABELS,
+    factsOf,
     foldWeek,
     formatDistance,
     formatPriceLevel,
@@ -52,7 +53,9 @@ export function PlaceFacts({place, areas}: Props): ReactElement {
         Address: place.address,
         Area: areas.find(({id}) => id === place.areaId)?.name ?? <span className="error">Outside every area</span>,
         Serves: compact([cuisines, place.priceLevel && formatPriceLevel(place.priceLevel)]).join(' · '),
-        Amenities: place.amenities.map(amenity => AMENITY_LABELS[amenity]).join(', '),
+        'Good to know': factsOf(place)
+            .map(fact => FACT_LABELS[fact])
+            .join(', '),
         Hours: place.closedForGood ? CLOSURE_LABELS.permanent : hasHours(place) && <HoursFacts place={place} />,
         Position: formatPoint({lat: round(place.lat, 5), lng: round(place.lng, 5)}),
         Rated: describeAverage(place),

@@ -46,7 +46,7 @@ test('an added place’s card shows the hours and amenities that Approve publish
     const hours = [1, 2, 3, 5].map(weekday => ({weekday, opens: '08:00', closes: '15:00'}));
     await suggest({hours, amenities: ['outdoor_seating']});
     const {text} = dana.page.querySelector('.facts');
-    assert.match(text, /Outdoor seating/);
+    assert.match(text, /Outdoor seats/);
     assert.match(text, /Monday to Wednesday\s*8 AM – 3 PM\s*Thursday\s*Closed\s*Friday\s*8 AM – 3 PM/);
     await submit(dana, 'Approve');
 });

@@ -26,7 +26,7 @@ interface Section {
 }
 
 export const SECTIONS: Section[] = [
-    {path: 'details', label: 'Details', about: 'Name, address, cuisines and amenities', icon: mdiPencilOutline},
+    {path: 'details', label: 'Details', about: 'Name, address, cuisines, diets and access', icon: mdiPencilOutline},
     {path: 'hours', label: 'Hours', about: 'The week, holidays, happy hour and closures', icon: mdiClockOutline},
     {
         path: 'photos',

@@ -21,7 +21,12 @@ const refusedFields = () => Object.keys(fieldErrors(browser));
 
 test('details, hours, contact and links reach diners', async () => {
     for (const [section, typed] of Object.entries({
-        details: {name: ' Night  Owl ', cuisines: ['ramen', '', 'bar'], amenities: 'wifi', priceLevel: '2'},
+        details: {
+            name: ' Night  Owl ',
+            cuisines: ['ramen', '', 'bar'],
+            facts: ['vegan_only', '', 'no_cash', 'wifi'],
+            priceLevel: '2',
+        },
         hours: {Friday: '11:30-2pm, 6pm to 2am'},
         contact: {contactPhone: '(415) 555–0123', socials: 'owl.example/a,b,\r\n\r\nwww.owl.example'},
         links: {menuUrl: 'owl.example/menu.pdf'},
@@ -35,7 +40,8 @@ test('details, hours, contact and links reach diners', async () => {
         ...seen,
         name: 'Night Owl',
         cuisines: ['ramen', 'bar'],
-        amenities: ['wifi'],
+        amenities: ['vegan', 'vegan_only', 'wifi'],
+        lacks: ['cash'],
         priceLevel: 2,
         hours: [
             {weekday: 5, opens: '11:30', closes: '14:00'},

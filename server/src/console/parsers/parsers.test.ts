@@ -3,7 +3,8 @@ import {test} from 'node:test';
 import {addDays, formatHoursRow} from '@sevenish/contract';
 import fc from 'fast-check';
 import {formatDate} from '../../platform/time/formatDate';
-import {formatPoint, readPoint, tidyLink, tidyPhone} from './addresses';
+import {tidyLink, tidyPhone} from '../../platform/text/pasted';
+import {formatPoint, readPoint} from './addresses';
 import {readDate} from './dates';
 import {readDayHours} from './times';
 

@@ -1,15 +1,16 @@
 import {
-    AMENITY_LABELS,
     CUISINE_LABELS,
     formatPriceLevel,
     PLACE_LIMITS,
     PRICE_LEVELS,
+    questionOn,
+    TOPICS,
     WEEKDAY_NAMES,
     type Area,
 } from '@sevenish/contract';
 import {range} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {Chips, Group, LINK_KEYBOARD, OptionList, Select, TextArea, TextField} from '../parts/fields';
+import {Group, LINK_KEYBOARD, OptionList, Select, TextArea, TextField} from '../parts/fields';
 import {useField} from '../parts/Form';
 
 const PRICES = Object.fromEntries(PRICE_LEVELS.map(level => [level, formatPriceLevel(level)]));
@@ -28,6 +29,22 @@ function Cuisines(): ReactElement {
     );
 }
 
+function FactAnswers(): ReactElement {
+    const {chosen} = useField('facts');
+    return (
+        <Group name="facts" label="Good to know" className="answers">
+            {TOPICS.map(questionOn).map(({title, answers}) => (
+                <label key={title}>
+                    {title}
+                    <select name="facts" defaultValue={answers.find(([fact]) => chosen.includes(fact))?.[0]}>
+                        <OptionList options={Object.fromEntries(answers)} blank="Not known" />
+                    </select>
+                </label>
+            ))}
+        </Group>
+    );
+}
+
 export function BasicsFields(): ReactElement {
     return (
         <>
@@ -35,7 +52,7 @@ export function BasicsFields(): ReactElement {
             <TextField name="address" label="Address" />
             <Cuisines />
             <Select name="priceLevel" label="Price" options={PRICES} blank="Not known" />
-            <Chips name="amenities" label="Amenities" type="checkbox" options={AMENITY_LABELS} />
+            <FactAnswers />
         </>
     );
 }
@@ -82,6 +99,7 @@ export function ContactFields(): ReactElement {
     return (
         <>
             <TextField name="contactPhone" label="Phone number" type="tel" />
+            <TextField name="website" label="Website" {...LINK_KEYBOARD} />
             <TextArea
                 name="socials"
                 label="Social links"

@@ -1,6 +1,9 @@
 import {
     choice,
     describeWeek,
+    FACTS,
+    factsOf,
+    fromFacts,
     id,
     ownerDetailsSchema,
     parse,
@@ -9,9 +12,10 @@ import {
     WEEKDAY_NAMES,
 } from '@sevenish/contract';
 import {compact, uniq} from 'es-toolkit';
-import {object} from 'yup';
+import {array, object} from 'yup';
 import type {PlaceChanges, PlaceEdit, PlaceWithHours} from '../../features/places';
-import {formatPoint, readPoint, tidyLink, tidyPhone} from '../parsers/addresses';
+import {tidyLink, tidyPhone} from '../../platform/text/pasted';
+import {formatPoint, readPoint} from '../parsers/addresses';
 import {readDayHours} from '../parsers/times';
 import {listOf, readAll, readField, sameVersion, textOf, type Values} from '../parsers/values';
 
@@ -21,7 +25,9 @@ export interface PlaceForm {
     read(form: Values): PlaceChanges;
 }
 
-const basicsSchema = placeDetailsSchema.pick(['name', 'address', 'cuisines', 'amenities', 'priceLevel']);
+const basicsSchema = placeDetailsSchema
+    .pick(['name', 'address', 'cuisines', 'priceLevel'])
+    .shape({facts: array(choice(FACTS).label('A fact').required()).required()});
 const hoursSchema = placeDetailsSchema.pick(['hours']);
 const standingSchema = object({
     tier: choice(TIERS).label('The tier').required(),
@@ -29,20 +35,22 @@ const standingSchema = object({
 });
 
 export const basicsForm: PlaceForm = {
-    fill: ({name, address, cuisines, amenities, priceLevel}) => ({
+    fill: ({name, address, cuisines, amenities, lacks, priceLevel}) => ({
         name,
         address,
         cuisines,
-        amenities,
+        facts: factsOf({amenities, lacks}),
         priceLevel: priceLevel?.toString(),
     }),
-    read: form =>
-        parse(basicsSchema, {
+    read(form) {
+        const {facts, ...basics} = parse(basicsSchema, {
             ...form,
             cuisines: listOf(form, 'cuisines'),
-            amenities: listOf(form, 'amenities'),
+            facts: listOf(form, 'facts'),
             priceLevel: form.priceLevel || null,
-        }),
+        });
+        return {...basics, ...fromFacts(facts)};
+    },
 };
 
 export const hoursForm: PlaceForm = {
@@ -54,10 +62,11 @@ export const hoursForm: PlaceForm = {
 };
 
 export const contactForm: PlaceForm = {
-    fill: ({contactPhone, socials}) => ({contactPhone, socials: socials.join('\n')}),
+    fill: ({contactPhone, website, socials}) => ({contactPhone, website, socials: socials.join('\n')}),
     read: form =>
         parse(ownerDetailsSchema, {
             contactPhone: tidyPhone(textOf(form, 'contactPhone')),
+            website: tidyLink(textOf(form, 'website')),
             socials: uniq(compact(textOf(form, 'socials').split(/[,;]?(?:\s|$)|[,;](?=https?:|www\.)/)).map(tidyLink)),
         }),
 };

@@ -2,8 +2,10 @@ import {PLACE_LIMITS, textLength} from '@sevenish/contract';
 import {partition} from 'es-toolkit';
 import {OSM_SOURCE} from '../places';
 import type {SourceFile} from './formats/openFile';
+import {PHONE_TAGS, WEBSITE_TAGS} from './normalisers/contacts';
 import {readDate} from './normalisers/dates';
 import {classifyFoodPlace, isClosedDown, withoutClosedNote, yearInspected} from './normalisers/eligibility';
+import {CHECKED_TAGS} from './normalisers/facts';
 import type {Verdict} from './normalisers/permitNames';
 import {areSwapped, isOnEarth, strayTest} from './normalisers/positions';
 import {noteRow, type ImportReport, type SkipReason} from './report';
@@ -15,6 +17,14 @@ const MAX_ROWS = 1_200_000;
 const SWAPPED =
     'Latitude and longitude look swapped: as written, these places lie at sea or in Antarctica. ' +
     'Name them the other way round with --column lat=HEADING --column lng=HEADING.';
+
+/** Each detail that a file may give in a form that can't be read, with its tags. */
+const FALLIBLE = [
+    ['price', 'priceLevel', ['price']],
+    ['phone', 'contactPhone', PHONE_TAGS],
+    ['website', 'website', WEBSITE_TAGS],
+    ['checked', 'checkedOn', CHECKED_TAGS],
+] as const;
 
 function skipReason(
     {tags, position, overflows}: SourceRecord,
@@ -60,11 +70,11 @@ export async function readSourcePlaces(file: SourceFile, report: ImportReport, n
         if (reason) {
             noteRow(report.skipped, reason, row);
             if (reason === 'closedDown' && isOnEarth(position)) {
-                closedDown.push(toSourcePlace(record, withoutClosedNote(name), fromOsm, 'closedDown'));
+                closedDown.push(toSourcePlace(record, withoutClosedNote(name), fromOsm, 'closedDown', today));
             }
             continue;
         }
-        const sourcePlace = toSourcePlace(record, name, fromOsm, isFood === 'yes' ? 'open' : 'doubtful');
+        const sourcePlace = toSourcePlace(record, name, fromOsm, isFood === 'yes' ? 'open' : 'doubtful', today);
         sourcePlaces.set(key, sourcePlace);
         if (tags.opening_hours && !sourcePlace.details.hours?.length && !sourcePlace.details.hoursRules?.length) {
             noteRow(report.doubts, 'hours', row);
@@ -72,8 +82,13 @@ export async function readSourcePlaces(file: SourceFile, report: ImportReport, n
         if (tags.happy_hours && !/^no$/i.test(tags.happy_hours) && !sourcePlace.details.happyHours?.length) {
             noteRow(report.doubts, 'happyHour', row);
         }
-        if (tags.price && !sourcePlace.details.priceLevel) {
-            noteRow(report.doubts, 'price', row);
+        for (const [doubt, field, keys] of FALLIBLE) {
+            if (!sourcePlace.details[field] && keys.some(tag => tags[tag])) {
+                noteRow(report.doubts, doubt, row);
+            }
+        }
+        if (sourcePlace.hasUnreadableFact) {
+            noteRow(report.doubts, 'fact', row);
         }
         if ([tags.end_date, tags.inspected].some(date => date && !readDate(date))) {
             noteRow(report.doubts, 'date', row);

@@ -16,6 +16,10 @@ const DOUBTS = {
     hours: 'with hours that could not be read, left unknown',
     happyHour: 'with a happy hour whose times could not be read, left unknown',
     price: 'with a price that is not a level, left unknown',
+    fact: 'with a fact that is neither yes nor no, left unknown',
+    phone: 'with a phone number that can’t be dialled, left unknown',
+    website: 'with a website that is no http or https address, left unknown',
+    checked: 'with a check date that is no past day or month, left unknown',
     date: 'with a closing or inspection date whose year is unclear, which was ignored',
     twin: 'flagged for sharing a name with a close neighbour in this file',
 };

@@ -3,9 +3,10 @@ import {compact} from 'es-toolkit';
 import {nameKey} from '../../platform/text/foldName';
 import type {PlaceChanges} from '../places';
 import type {Identity} from './matching';
-import {AMENITY_TAGS, readAmenities} from './normalisers/amenities';
 import {readableCase} from './normalisers/capitals';
+import {PHONE_TAGS, readPhone, readWebsite, WEBSITE_TAGS} from './normalisers/contacts';
 import {readCuisines} from './normalisers/cuisines';
+import {CHECKED_TAGS, FACT_TAGS, readCheckedOn, readFacts} from './normalisers/facts';
 import {readHappyHours, readHours} from './normalisers/hours';
 import {readPriceLevel} from './normalisers/price';
 import type {SourceRecord, Tags} from './sourceRecord';
@@ -16,6 +17,7 @@ export interface SourcePlace extends Identity {
     details: PlaceChanges & Point & {name: string};
     /** A doubtful one may be a shop. One that has closed down is kept only to hide a place imported earlier. */
     standing: 'open' | 'doubtful' | 'closedDown';
+    hasUnreadableFact: boolean;
 }
 
 export function tidy(text = ''): string {
@@ -39,19 +41,25 @@ export function toSourcePlace(
     name: string,
     fromOsm: boolean,
     standing: SourcePlace['standing'],
+    today: string,
 ): SourcePlace {
     const {lat, lng} = position!;
     // A table says nothing of a detail that it has no column for, so that one is left as it is stored.
     const told = <T extends string | number | unknown[] | null>(value: T, ...keys: string[]) =>
         fromOsm || (Array.isArray(value) ? value.length : value) || keys.some(key => key in tags) ? value : undefined;
     const {hours, hoursRules} = readHours(tags.opening_hours);
+    const {amenities, lacks, unreadable} = readFacts(tags);
     const details = {
         name,
         lat,
         lng,
         address: told(readAddress(tags), 'addr:full', 'addr:street'),
         cuisines: told(readCuisines(tags).slice(0, PLACE_LIMITS.cuisines), 'cuisine'),
-        amenities: told(readAmenities(tags), ...AMENITY_TAGS),
+        amenities: told(amenities, ...FACT_TAGS),
+        lacks: told(lacks, ...FACT_TAGS),
+        checkedOn: told(readCheckedOn(tags, today), ...CHECKED_TAGS),
+        contactPhone: told(readPhone(tags, {lat, lng}), ...PHONE_TAGS),
+        website: told(readWebsite(tags), ...WEBSITE_TAGS),
         priceLevel: told(readPriceLevel(tags.price), 'price'),
         hours: told(hours, 'opening_hours'),
         hoursRules: told(hoursRules, 'opening_hours'),
@@ -60,5 +68,14 @@ export function toSourcePlace(
     // With no id, name and address are what stays the same when a wrong position is corrected.
     const byAddress = () =>
         details.address && /\d/.test(details.address) ? `${nameKey(name)} ${nameKey(details.address)}` : null;
-    return {row, sourceId: id?.replace(/\p{C}/gu, '') ?? byAddress(), name, lat, lng, details, standing};
+    return {
+        row,
+        sourceId: id?.replace(/\p{C}/gu, '') ?? byAddress(),
+        name,
+        lat,
+        lng,
+        details,
+        standing,
+        hasUnreadableFact: unreadable,
+    };
 }

@@ -4,7 +4,18 @@ import type {PersonalData} from '../../platform/feature';
 import {releasePlaces} from './editing/ownership';
 import {HOURS_COLUMN} from './placeQueries';
 
-const EXPORTED_FIELDS = ['id', 'name', 'address', 'status', 'lat', 'lng', 'cuisines', 'amenities', 'priceLevel'];
+const EXPORTED_FIELDS = [
+    'id',
+    'name',
+    'address',
+    'status',
+    'lat',
+    'lng',
+    'cuisines',
+    'amenities',
+    'lacks',
+    'priceLevel',
+];
 const REJECTION_COLUMN = '(select reason from addition_rejections where restaurant_id = id) as rejection_reason';
 const OWNER_FIELDS = ['tier', 'contactPhone', 'socials', 'menuUrl', 'cameraStreamUrl'];
 

@@ -1,4 +1,5 @@
 import {comingDaysAt, takesMessages, tierAllows, placeToday, type Perk, type Place} from '@sevenish/contract';
+import {pick} from 'es-toolkit';
 import type {Actor, Context} from '../../platform/context';
 import {runPrepared} from '../../platform/database/preparedReads';
 import {cardFacts} from './cards/cardFacts';
@@ -19,6 +20,7 @@ const PHOTOS_PER_PLACE = 10;
 const PLACE = `
     select id, name, lat, lng, address, price_level, cuisines, amenities, star_counts, rating_avg, rating_count,
         featured, source, status, time_zone, tier, owner_user_id, contact_phone, socials, menu_url, camera_stream_url,
+        kind, neighbourhood, other_names, lacks, checked_on, website,
         (select name from areas where id = area_id) as area_name, ${HOURS_COLUMN}, ${PHOTOS_COLUMN},
         hours_rules, happy_hours, closed_for_good, ${PENDING_PHOTOS_COLUMN}, ${ownerIsActiveColumn('restaurants')}
     from restaurants
@@ -31,12 +33,15 @@ type ShownPlaceRow = PlaceWithHours & {
     pendingPhotos: StoredPhoto[];
 };
 
-function toPlace(row: ShownPlaceRow, now: Date): Place {
+function toPlace(row: ShownPlaceRow, now: Date, publicContacts: boolean): Place {
     const {status, areaName, amenities, timeZone, hours, starCounts, tier, ownerIsActive} = row;
     const under = <T>(perk: Perk, value: T | null) => (tierAllows(tier, perk) ? (value ?? undefined) : undefined);
     const schedule = scheduleOf(row);
+    const contact = (value: string | null) => (publicContacts ? (value ?? undefined) : under('contactDetails', value));
     return {
         ...cardFacts(row),
+        ...pick(row, ['neighbourhood', 'otherNames', 'lacks', 'checkedOn']),
+        kind: row.kind ?? undefined,
         status,
         areaName,
         amenities,
@@ -52,7 +57,8 @@ function toPlace(row: ShownPlaceRow, now: Date): Place {
         claimed: row.ownerUserId !== null,
         tier,
         takesMessages: takesMessages({tier, placeStatus: status, ownerIsActive}),
-        contactPhone: under('contactDetails', row.contactPhone),
+        contactPhone: contact(row.contactPhone),
+        website: contact(row.website),
         socials: under('contactDetails', row.socials),
         menuUrl: under('menu', row.menuUrl),
         cameraStreamUrl: under('camera', row.cameraStreamUrl),
@@ -67,5 +73,5 @@ export async function getPlace(context: Context, actor: Pick<Actor, 'id'>, {id}:
     if (!row) {
         throw placeNotFound();
     }
-    return toPlace(row, context.clock.now());
+    return toPlace(row, context.clock.now(), context.settings.PUBLIC_CONTACTS);
 }

@@ -1,4 +1,4 @@
-import type {Amenity, Cuisine, HoursRow, HoursRule, PlaceKind, PlaceStatus, Tier} from '@sevenish/contract';
+import type {Amenity, Cuisine, HoursRow, HoursRule, PlaceKind, PlaceStatus, Tier, Topic} from '@sevenish/contract';
 import type {Table} from '../../platform/database/types';
 import type {DataSource, Source} from './sources';
 import type {HoursColumns} from './hours/searchColumns';
@@ -19,7 +19,7 @@ export interface PlaceRow {
     cuisines: Cuisine[];
     amenities: Amenity[];
     /** Amenities known to be absent. One that is in neither list is unknown. */
-    lacks: Amenity[];
+    lacks: Topic[];
     /** The day on which somebody last confirmed the details. */
     checkedOn: string | null;
     priceLevel: number | null;

@@ -1,6 +1,9 @@
 import {
     areaHolding,
     describeOverlap,
+    FACT_LABELS,
+    factsOf,
+    findContradiction,
     findOverlaps,
     Refusal,
     WEEKDAY_NAMES,
@@ -30,12 +33,14 @@ const OWNER_FIELDS: Partial<Record<keyof PlaceChanges, Perk | null>> = {
     address: null,
     cuisines: null,
     amenities: null,
+    lacks: null,
     priceLevel: null,
     hours: null,
     hoursRules: null,
     happyHours: null,
     closedForGood: null,
     contactPhone: 'contactDetails',
+    website: 'contactDetails',
     socials: 'contactDetails',
     menuUrl: 'menu',
     cameraStreamUrl: 'camera',
@@ -65,6 +70,14 @@ function checkHours(before: PlaceWithHours, {hours = []}: PlaceChanges): void {
     }
 }
 
+function checkFacts(before: PlaceRow, {amenities, lacks}: PlaceChanges): void {
+    const facts = factsOf({amenities: amenities ?? before.amenities, lacks: lacks ?? before.lacks});
+    const [one, other] = findContradiction(facts)?.map(fact => FACT_LABELS[fact]) ?? [];
+    if (one && (amenities || lacks)) {
+        throw Refusal.ofField('facts', `“${one}” and “${other}” can’t both be true.`);
+    }
+}
+
 /** Locks the place, applies the rules that hold for every editor, and gives the place as it was. */
 export async function beginEdit(
     trx: Knex.Transaction,
@@ -79,6 +92,7 @@ export async function beginEdit(
     check?.(before);
     await checkPosition(trx, before, changes);
     checkHours(before, changes);
+    checkFacts(before, changes);
     return before;
 }
 

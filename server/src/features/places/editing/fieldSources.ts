@@ -1,5 +1,5 @@
-import {AMENITIES} from '@sevenish/contract';
-import {isEqual, isPlainObject, mapValues, omit, pick} from 'es-toolkit';
+import {answerTo, factsOf, fromFacts, TOPICS, type Fact} from '@sevenish/contract';
+import {compact, isEqual, isPlainObject, mapValues, omit, pick} from 'es-toolkit';
 import {isEditor, outranks, type Source} from '../sources';
 import type {PlaceRow} from '../tables';
 
@@ -22,19 +22,17 @@ function partsOf({amenities, lacks, ...fields}: Answers): Record<string, Part> {
             (parts[GOES_WITH[field] ?? field] ??= {})[field] = value;
         }
     }
-    for (const topic of amenities || lacks ? AMENITIES : []) {
-        parts[topic] = {[topic]: amenities?.includes(topic) || (lacks?.includes(topic) ? false : null)};
+    const facts = factsOf({amenities, lacks});
+    for (const topic of amenities || lacks ? TOPICS : []) {
+        parts[topic] = {[topic]: answerTo(topic, facts) ?? null};
     }
     return parts;
 }
 
 function fromParts<Details>(parts: Record<string, Part>): Details {
     const fields: Part = Object.assign({}, ...Object.values(parts));
-    const answers = AMENITIES[0]! in fields && {
-        amenities: AMENITIES.filter(topic => fields[topic] === true).sort(),
-        lacks: AMENITIES.filter(topic => fields[topic] === false).sort(),
-    };
-    return {...omit(fields, AMENITIES), ...answers} as Details;
+    const answers = TOPICS[0]! in fields && fromFacts(compact(TOPICS.map(topic => fields[topic] as Fact | null)));
+    return {...omit(fields, TOPICS), ...answers} as Details;
 }
 
 function isBlank(value: unknown): boolean {

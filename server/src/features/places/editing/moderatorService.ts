@@ -1,4 +1,4 @@
-import {describeWeek, Refusal, TIER_LABELS, type PlaceStatus} from '@sevenish/contract';
+import {describeWeek, factsOf, Refusal, TIER_LABELS, type PlaceStatus} from '@sevenish/contract';
 import {compact, isEqual, pick} from 'es-toolkit';
 import type {Context} from '../../../platform/context';
 import {moderate, recordRestored, requireModerator, type ConsoleActor, type Decision} from '../../moderation';
@@ -12,7 +12,8 @@ export const STATUS_LABELS: Record<PlaceStatus, string> = {pending: 'Pending', l
 /** A place's details, by the names that the log gives them. */
 function namedDetails(place: PlaceWithHours): Record<string, unknown> {
     return {
-        ...pick(place, ['name', 'address', 'cuisines', 'amenities']),
+        ...pick(place, ['name', 'address', 'cuisines', 'website']),
+        facts: factsOf(place),
         'price level': place.priceLevel,
         position: [place.lat, place.lng],
         area: place.areaId,

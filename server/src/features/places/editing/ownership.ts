@@ -8,6 +8,7 @@ const UNCLAIMED: PlaceChanges = {
     ownerUserId: null,
     tier: 'none',
     contactPhone: null,
+    website: null,
     socials: [],
     menuUrl: null,
     cameraStreamUrl: null,

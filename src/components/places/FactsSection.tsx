@@ -1,0 +1,46 @@
+import {FACT_LABELS, factsOf, verdictOf, withoutImplied, type Place} from '@sevenish/contract';
+import {sortBy} from 'es-toolkit';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {GUTTER} from '../../styles/tokens';
+import Icon from '../Icon';
+import SectionHeader from '../SectionHeader';
+import Text from '../Text';
+
+interface Props {
+    place: Pick<Place, 'amenities' | 'lacks'>;
+}
+
+const MARKS = {
+    yes: {name: 'check', color: 'open'},
+    partly: {name: 'circle-half-full', color: 'notice'},
+    no: {name: 'close', color: 'danger'},
+} as const;
+
+const LONGEST_FACT_WIDTH = 135;
+
+const styles = StyleSheet.create({
+    grid: {flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: GUTTER, paddingVertical: 8},
+    fact: {width: '50%', flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4, paddingRight: 4},
+    label: {flex: 1},
+});
+
+/** What the place is known to have, and then to lack. An unknown takes no room. */
+export default function FactsSection({place}: Props) {
+    const minWidth = LONGEST_FACT_WIDTH * useWindowDimensions().fontScale;
+    const facts = withoutImplied(factsOf(place)).map(fact => ({fact, verdict: verdictOf(fact)}));
+    return (
+        facts.length > 0 && (
+            <>
+                <SectionHeader title="Good to know" />
+                <View style={styles.grid}>
+                    {sortBy(facts, [({verdict}) => verdict === 'no']).map(({fact, verdict}) => (
+                        <View key={fact} style={[styles.fact, {minWidth}]}>
+                            <Icon {...MARKS[verdict]} size={18} />
+                            <Text style={styles.label}>{FACT_LABELS[fact]}</Text>
+                        </View>
+                    ))}
+                </View>
+            </>
+        )
+    );
+}
