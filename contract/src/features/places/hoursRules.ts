@@ -73,10 +73,11 @@ export function toSitting({opens, closes}: Span): Sitting {
     return {start, end: minuteOfDay(closes) + (closes <= opens ? MINUTES_PER_DAY : 0)};
 }
 
+const twoDigits = (value: number) => (value < 10 ? `0${value}` : value);
+const clockTimeOf = (minutes: number) => `${twoDigits(Math.floor(minutes / 60) % 24)}:${twoDigits(minutes % 60)}`;
+
 export function toSpan({start, end, openEnded}: Sitting): Span {
-    const clockTime = (minutes: number) =>
-        [Math.floor(minutes / 60) % 24, minutes % 60].map(part => String(part).padStart(2, '0')).join(':');
-    return {opens: clockTime(start), closes: openEnded ? null : clockTime(end)};
+    return {opens: clockTimeOf(start), closes: openEnded ? null : clockTimeOf(end)};
 }
 
 export function cutOut(sittings: Sitting[], gap: Sitting): Sitting[] {

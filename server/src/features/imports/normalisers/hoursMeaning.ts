@@ -17,7 +17,7 @@ import {
     type Sitting,
     type Span,
 } from '@sevenish/contract';
-import {difference, intersection, isSubset, sortBy} from 'es-toolkit';
+import {difference, intersection, isSubset} from 'es-toolkit';
 import type {Selector, WrittenRule} from './hoursSyntax';
 
 type Week = Sitting[][];
@@ -41,7 +41,7 @@ function effectOf({separator, selectors, spans, state}: WrittenRule): Effect {
 
 function joinOverlaps(sittings: Sitting[]): Span[] {
     const joined: Sitting[] = [];
-    for (const sitting of sortBy(sittings, ['start'])) {
+    for (const sitting of sittings.toSorted((a, b) => a.start - b.start)) {
         const last = joined.at(-1);
         const touches = last && sitting.start <= last.end && sitting.end - last.start <= MINUTES_PER_DAY;
         if (touches && !last.openEnded && !sitting.openEnded) {

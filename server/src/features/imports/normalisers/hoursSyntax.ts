@@ -8,6 +8,7 @@ import {
     type Span,
 } from '@sevenish/contract';
 import {range, uniq} from 'es-toolkit';
+import {LRUCache} from 'lru-cache';
 
 export type Selector = Pick<HoursRule, 'dates' | 'holidays' | 'weekdays'>;
 
@@ -132,7 +133,7 @@ function readDays(list: string, onHolidays: boolean, dates?: Dates): Selector[] 
     return onHolidays ? all.map(selector => ({...selector, holidays: true})) : all;
 }
 
-function readRule(text: string, separator: string): WrittenRule {
+function readRule(text: string): Omit<WrittenRule, 'separator'> {
     const {dates, onHolidays, days, spans, state, comment} = RULE.exec(text)?.groups ?? {};
     if (!spans && !state && !comment) {
         throw new Unreadable();
@@ -140,7 +141,6 @@ function readRule(text: string, separator: string): WrittenRule {
     const periods = dates ? readDates(dates) : [];
     const isUnknown = state === 'unknown' || (!state && !spans);
     return {
-        separator,
         selectors: days
             ? (dates ? periods : [undefined]).flatMap(period => readDays(days, Boolean(onHolidays), period))
             : periods.map(period => ({dates: period})),
@@ -148,6 +148,9 @@ function readRule(text: string, separator: string): WrittenRule {
         state: state === 'off' || state === 'closed' ? 'closed' : isUnknown ? 'unknown' : 'open',
     };
 }
+
+// Far fewer rules are in use than values.
+const remembered = new LRUCache<string, ReturnType<typeof readRule>>({max: 10_000, memoMethod: text => readRule(text)});
 
 /** The rules of a value in the standard spelling. Undefined if any of them can't be read, or follows the sun. */
 export function readWrittenRules(text: string): WrittenRule[] | undefined {
@@ -158,7 +161,9 @@ export function readWrittenRules(text: string): WrittenRule[] | undefined {
         .split(RULE_SEPARATOR);
     try {
         return parts.flatMap((part, index) =>
-            index % 2 === 0 && part.trim() ? readRule(part.trim(), parts[index - 1]?.trim() ?? ';') : [],
+            index % 2 === 0 && part.trim()
+                ? {...remembered.memo(part.trim()), separator: parts[index - 1]?.trim() ?? ';'}
+                : [],
         );
     } catch (error) {
         if (error instanceof Unreadable) {
