@@ -53,6 +53,6 @@ export async function addPlace(server: Server, place: Partial<NewPlaceRow> = {})
     return requirePlace(server.context.db, {id});
 }
 
-export function changePlace({context}: Server, id: string, changes: PlaceChanges) {
+export function changePlace({context}: {context: Context}, id: string, changes: PlaceChanges) {
     return context.db.transaction(trx => updatePlace(context, trx, id, changes));
 }
