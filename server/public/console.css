@@ -456,7 +456,8 @@ summary {
     gap: 0.75rem;
 }
 
-.tiles a {
+.tiles a,
+.figures li {
     display: flex;
     flex-wrap: wrap;
     align-items: center;
@@ -466,6 +467,27 @@ summary {
     background: var(--raised);
     color: var(--muted);
     text-decoration: none;
+}
+
+.tiles.figures {
+    grid-template-columns: repeat(auto-fit, minmax(6rem, 1fr));
+    margin-bottom: 1.25rem;
+}
+
+.figures li {
+    align-content: start;
+}
+
+.verdict small {
+    color: var(--muted);
+}
+
+.verdict [role='img'] {
+    color: var(--notice);
+}
+
+.verdict p {
+    margin: 0.375rem 0 0;
 }
 
 .tiles .waiting {

@@ -9,6 +9,7 @@ export const REPORTED_THINGS: Record<ReportTargetType, string> = {
     ad: 'ad',
     place: 'place',
     plan: 'plan',
+    reply: 'reply',
 };
 
 const WAYS_TO_BE_WRONG: Partial<Record<ReportTargetType, string>> = {

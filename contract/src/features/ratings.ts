@@ -1,25 +1,42 @@
 import {array, number, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../endpoint';
-import {choice, id, instant, line, pageOf, paging, wholeNumber} from '../fields';
+import {choice, id, instant, line, pageOf, paging, text, wholeNumber} from '../fields';
 import {personSchema} from '../person';
+import {priceLevel} from './places';
 
 export const MAX_STARS = 5;
 export const MAX_RATING_LENGTH = 140;
+export const MAX_REPLY_LENGTH = 500;
+/** With this many diners' answers, a place with no price takes their median. */
+export const PRICE_ANSWERS_NEEDED = 3;
 /** What the app asks for. The first page loads with every place, so it is short. */
 export const RATINGS_PER_PAGE = 10;
 
 export const ratingFormSchema = object({
     stars: wholeNumber('Stars', 1, MAX_STARS).required('Choose from one to five stars.'),
     text: line('Your line', MAX_RATING_LENGTH).nullable(),
+    /** What it cost. Left out, an earlier answer stays. */
+    priceLevel: priceLevel().nullable(),
 });
+
+export const replyFormSchema = object({text: text('Your reply', MAX_REPLY_LENGTH).required('Write a reply first.')});
+
+/** Only its author ever gets a text that is held or hidden. */
+const state = choice(['shown', 'held', 'hidden']).required();
+
+const replySchema = object({id: id().required(), text: string().required(), state, updatedAt: instant().required()});
+export type RatingReply = InferType<typeof replySchema>;
 
 export const ratingSchema = object({
     id: id().required(),
     author: personSchema.required(),
     stars: number().required(),
     text: string().defined(),
-    /** Only its author ever gets a rating that is held or hidden. */
-    state: choice(['shown', 'held', 'hidden']).required(),
+    state,
+    /** The owner's. */
+    reply: replySchema.optional().default(undefined),
+    /** Only on your own rating. */
+    priceLevel: priceLevel(),
     createdAt: instant().required(),
     updatedAt: instant().required(),
 });

@@ -16,6 +16,7 @@ import * as inbox from './owning/inbox';
 import {overview} from './owning/overview';
 import {contact, details, links} from './owning/placeDetails';
 import * as posts from './owning/posts';
+import * as ratings from './owning/ratings';
 import * as survey from './owning/survey';
 import type {ConsoleRoute} from './requestContext';
 import {signOut} from './signIn';
@@ -87,6 +88,10 @@ export const consoleRoutes: ConsoleRoute[] = [
     {method: 'GET',  path: `${MINE}/photos`,           access: 'owner', perk: 'headerPhotos',   show: headerPhotos.gallery},
     {method: 'POST', path: `${MINE}/photos`,           access: 'owner', perk: 'headerPhotos',   show: headerPhotos.gallery, act: headerPhotos.add, upload: 'photo'},
     {method: 'POST', path: `${MINE}/photos/:id/delete`, access: 'owner', perk: 'headerPhotos',  show: headerPhotos.gallery, act: headerPhotos.remove},
+    {method: 'GET',  path: `${MINE}/ratings`,          access: 'owner', show: ratings.list},
+    {method: 'GET',  path: `${MINE}/ratings/:id`,      access: 'owner', show: ratings.editor},
+    {method: 'POST', path: `${MINE}/ratings/:id`,      access: 'owner', show: ratings.editor, act: ratings.save},
+    {method: 'POST', path: `${MINE}/ratings/:id/delete`, access: 'owner', show: ratings.list, act: ratings.remove},
     {method: 'GET',  path: `${MINE}/contact`,          access: 'owner', perk: 'contactDetails', show: contact.editor},
     {method: 'POST', path: `${MINE}/contact`,          access: 'owner', perk: 'contactDetails', show: contact.editor, act: contact.save},
     {method: 'GET',  path: `${MINE}/links`,            access: 'owner', perk: 'menu',           show: links.editor},

@@ -8,6 +8,7 @@ import {useServices} from '../../hooks/useServices';
 import FormSubject from '../contribute/FormSubject';
 import FormScreen from '../form/FormScreen';
 import TextField from '../form/TextField';
+import CostField from './CostField';
 import StarPicker from './StarPicker';
 
 interface Props {
@@ -36,10 +37,10 @@ export default function RatingForm({placeId, earlier}: Props) {
     );
     const form = useSchemaForm({
         schema: ratingFormSchema,
-        defaultValues: {stars: earlier?.stars, text: earlier?.text ?? ''},
-        onSubmit: ({stars, text}) =>
+        defaultValues: {stars: earlier?.stars, text: earlier?.text ?? '', priceLevel: earlier?.priceLevel},
+        onSubmit: ({stars, text, priceLevel}) =>
             replacing({stars, text: text ?? ''}, async replaces => {
-                const {mine} = await rate.mutateAsync({id: placeId, stars, text, replaces});
+                const {mine} = await rate.mutateAsync({id: placeId, stars, text, priceLevel, replaces});
                 notices.toast(
                     mine?.state === 'held'
                         ? 'Your rating will show once a moderator has read it.'
@@ -49,6 +50,7 @@ export default function RatingForm({placeId, earlier}: Props) {
             }),
     });
     const {field, fieldState} = useController({control: form.control, name: 'stars'});
+    const {field: cost} = useController({control: form.control, name: 'priceLevel'});
     return (
         <FormScreen form={form} submitTitle={earlier ? 'Update rating' : 'Submit rating'}>
             <FormSubject placeId={placeId} />
@@ -64,6 +66,7 @@ export default function RatingForm({placeId, earlier}: Props) {
                 returnKeyType="done"
                 submitBehavior="blurAndSubmit"
             />
+            <CostField priceLevel={cost.value} onChange={cost.onChange} />
         </FormScreen>
     );
 }

@@ -6,6 +6,7 @@ import ContributionRow from '../contribute/ContributionRow';
 import IconButton from '../IconButton';
 import StatusLabel from '../StatusLabel';
 import Text from '../Text';
+import OwnersReply from './OwnersReply';
 import Stars from './Stars';
 
 interface Props {
@@ -25,7 +26,7 @@ const styles = StyleSheet.create({
 });
 
 export default function RatingRow({rating, isMine, onMenu}: Props) {
-    const {author, stars, text, state, updatedAt} = rating;
+    const {author, stars, text, state, reply, updatedAt} = rating;
     return (
         <ContributionRow>
             <Avatar person={author} size={40} />
@@ -39,6 +40,7 @@ export default function RatingRow({rating, isMine, onMenu}: Props) {
                 </View>
                 {text ? <Text>{text}</Text> : null}
                 {state !== 'shown' && <StatusLabel {...WITHHELD[state]} />}
+                {reply && <OwnersReply reply={reply} />}
             </View>
             <IconButton
                 icon="dots-horizontal"

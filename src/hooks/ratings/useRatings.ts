@@ -4,8 +4,9 @@ import {useApiMutation} from '../api/useApiMutation';
 import {useApiQuery} from '../api/useApiQuery';
 import {usePagedQuery} from '../api/usePagedQuery';
 import {useDialogs} from '../navigation/useDialogs';
-import {useMenu} from '../navigation/useMenu';
+import {useMenu, type MenuAction} from '../navigation/useMenu';
 import {useNavigation} from '../navigation/useNavigation';
+import {useReport} from '../reports/useReport';
 import {useReportActions} from '../reports/useReportActions';
 import {useAccount} from '../session/useAccount';
 import {useServices} from '../useServices';
@@ -50,6 +51,7 @@ export function useRatingMenu(placeId: string): (rating: Rating) => void {
     const navigation = useNavigation();
     const {confirm} = useDialogs();
     const showMenu = useMenu();
+    const report = useReport();
     const reportActionsFor = useReportActions();
     const removal = useApiMutation('removeRating', {invalidates: [...SHOWING_RATINGS, 'getRatingSummary']});
 
@@ -59,7 +61,10 @@ export function useRatingMenu(placeId: string): (rating: Rating) => void {
         }
     }
 
-    return ({id, author}) =>
+    const againstReply = (reply: Rating['reply']): MenuAction[] =>
+        reply ? [{title: 'Report the owner’s reply', icon: 'flag-outline', value: () => report('reply', reply.id)}] : [];
+
+    return ({id, author, reply}) =>
         author.id === me.id
             ? showMenu('Your rating', [
                   {
@@ -67,7 +72,8 @@ export function useRatingMenu(placeId: string): (rating: Rating) => void {
                       icon: 'pencil-outline',
                       value: () => navigation.openModal('Contribute/Rate', {placeId}),
                   },
+                  ...againstReply(reply),
                   {title: 'Remove rating', icon: 'trash-can-outline', destructive: true, value: remove},
               ])
-            : showMenu(`Rating by ${author.displayName}`, reportActionsFor('rating', id, author));
+            : showMenu(`Rating by ${author.displayName}`, [...againstReply(reply), ...reportActionsFor('rating', id, author)]);
 }

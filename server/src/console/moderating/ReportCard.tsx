@@ -6,7 +6,7 @@ import type {FiledReport, ReportGroup} from '../../features/reports';
 import {Decisions, type Choice} from '../parts/Form';
 import {Ago, REASON_LABELS} from '../parts/labels';
 import {AccountLink, PlaceLink} from './links';
-import {holdsNextRating, isReworded, reportedPhotoId, SinceReported} from './SinceReported';
+import {holdsNextRating, isRestoredElsewhere, reportedPhotoId, SinceReported} from './SinceReported';
 
 const ORIGINS = {held: 'Held for review', noticed: 'Noticed by a moderator'};
 
@@ -30,7 +30,7 @@ function choicesOnDecided(group: ReportGroup): Record<string, Choice> | undefine
     if (holdsNextRating(group)) {
         return {restore: {label: 'Withdraw the decision', look: 'quiet'}};
     }
-    const canRestore = group.targetHidden && group.present?.state === 'hidden' && !isReworded(group);
+    const canRestore = group.targetHidden && group.present?.state === 'hidden' && !isRestoredElsewhere(group);
     return canRestore ? {restore: {label: `Restore ${nounFor(group.targetType)}`, look: 'quiet'}} : undefined;
 }
 

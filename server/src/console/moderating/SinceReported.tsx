@@ -7,6 +7,11 @@ export function isReworded({present, reports}: ReportGroup): boolean {
     return present?.text !== undefined && reports.some(({copyText}) => copyText !== present.text);
 }
 
+/** Hidden text that its author can still reword is restored from the place's list, which has its latest wording. */
+export function isRestoredElsewhere(group: ReportGroup): boolean {
+    return isReworded(group) && group.targetType !== 'reply';
+}
+
 /** The photo that a reported account shows, if it is one that a reporter saw. */
 export function reportedPhotoId({present, reports}: ReportGroup): string | undefined {
     const photoId = present?.photoId;
@@ -34,7 +39,7 @@ function noteOn(group: ReportGroup): ReactNode {
             </>
         );
     }
-    if (targetHidden && present.state === 'hidden' && isReworded(group)) {
+    if (targetHidden && present.state === 'hidden' && isRestoredElsewhere(group)) {
         const list = `${PLACES.href}/${reports[0]!.restaurantId}/${targetType}s?hidden=yes`;
         return (
             <>

@@ -7,6 +7,7 @@ import {
     mdiPencilOutline,
     mdiPhoneOutline,
     mdiPoll,
+    mdiStarOutline,
     mdiStorefrontOutline,
 } from '@mdi/js';
 import {tierAllows, type Perk} from '@sevenish/contract';
@@ -35,6 +36,7 @@ export const SECTIONS: Section[] = [
         icon: mdiImageMultipleOutline,
         perk: 'headerPhotos',
     },
+    {path: 'ratings', label: 'Ratings', about: 'What diners say, and your replies', icon: mdiStarOutline},
     {
         path: 'contact',
         label: 'Phone and social',

@@ -18,7 +18,7 @@ const PHOTOS_PER_PLACE = 10;
 
 // Columns are named, since a migration would break a prepared `select *` in the processes that are still running.
 const PLACE = `
-    select id, name, lat, lng, address, price_level, cuisines, amenities, star_counts, rating_avg, rating_count,
+    select id, name, lat, lng, address, price_level, diners_price, cuisines, amenities, star_counts, rating_avg, rating_count,
         featured, source, status, time_zone, tier, owner_user_id, contact_phone, socials, menu_url, camera_stream_url,
         kind, neighbourhood, other_names, lacks, checked_on, website,
         (select name from areas where id = area_id) as area_name, ${HOURS_COLUMN}, ${PHOTOS_COLUMN},

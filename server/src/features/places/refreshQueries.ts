@@ -1,4 +1,4 @@
-import {MAX_STARS, type RatingSummary} from '@sevenish/contract';
+import {MAX_STARS, PRICE_ANSWERS_NEEDED, type RatingSummary} from '@sevenish/contract';
 import {chunk, difference, range, sum, sumBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {RawResult} from '../../platform/database/types';
@@ -15,6 +15,11 @@ export const PLACES_PER_COMMIT = 200;
 const RETRY_AFTER = {seconds: 5};
 const BY_STAR = range(1, MAX_STARS + 1).map(stars => `count(*) filter (where stars = ${stars})`);
 const STAR_COUNTS = `(select array[${BY_STAR.join()}]::int[] from ratings where restaurant_id = restaurants.id and not hidden)`;
+const DINERS_PRICE = `(
+    select percentile_disc(0.5) within group (order by price_level) from ratings
+    where restaurant_id = restaurants.id and price_level is not null and not hidden
+    having count(*) >= ${PRICE_ANSWERS_NEEDED}
+)`;
 
 /** Gives the places whose rows can be written now. Those that an import holds are refreshed when it ends. */
 async function lockOrPutOff(trx: Knex.Transaction, ids: string[]): Promise<string[]> {
@@ -49,7 +54,7 @@ export async function recountRatings(trx: Knex.Transaction, ids: string[]): Prom
         const free = await lockOrPutOff(trx, ids);
         await trx('restaurants')
             .whereRaw('id = any(?)', [free])
-            .update({starCounts: trx.raw(STAR_COUNTS)});
+            .update({starCounts: trx.raw(STAR_COUNTS), dinersPrice: trx.raw(DINERS_PRICE)});
         await writeSearchRows(trx, free);
     }
 }

@@ -27,6 +27,8 @@ export interface PlaceRow {
     hoursRules: HoursRule[];
     happyHours: HoursRow[];
     closedForGood: boolean;
+    /** The median of diners' answers, once there are enough. It stands in for an unknown `priceLevel`. */
+    dinersPrice: number | null;
     starCounts: number[];
     ratingCount: number;
     ratingAvg: number;

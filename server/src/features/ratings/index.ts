@@ -1,12 +1,17 @@
 import type {Feature} from '../../platform/feature';
 import {personalData} from './personalData';
-import {ratingReports} from './reportTarget';
+import {placeData} from './placeData';
+import {removeRepliesOf} from './replyService';
+import {ratingReports, replyReports} from './reportTarget';
 import {handlers} from './routes';
 
+export {getOwnRating, listOwnRatings, removeReply, replyToRating} from './replyService';
 export type {RatingRow} from './tables';
 
 export const ratings: Feature = {
     handlers,
     personalData,
-    reportTargets: {rating: ratingReports},
+    placeData,
+    hooks: {ownerRemoved: removeRepliesOf},
+    reportTargets: {rating: ratingReports, reply: replyReports},
 };

@@ -8,14 +8,16 @@ const deleteAll: PersonalData['hide'] = async (_context, trx, userId) => {
 };
 
 export const personalData: PersonalData = {
-    tables: ['ratings'],
+    tables: ['ratings', 'rating_replies'],
 
     async export({db}, userId) {
         const ratings = db('ratings as r')
             .join('restaurants as place', 'place.id', 'r.restaurantId')
             .where({userId})
-            .select('restaurantId', 'place.name as placeName', 'stars', 'text', 'hidden', 'r.createdAt', 'r.updatedAt');
-        return {sections: {ratings: eachRow(ratings, ['r.createdAt', 'r.id'])}};
+            .select('restaurantId', 'place.name as placeName', 'stars', 'text', 'r.priceLevel', 'hidden')
+.select('r.createdAt', 'r.updatedAt');
+const replies = db('ratingReplies').where({authorId: userId}).select('text', 'hidden', 'updatedAt');
+        return {sections: {ratings: eachRow(ratings, ['r.createdAt', 'r.id']), ratingReplies: eachRow(replies, ['id'])}};
     },
 
     hide: deleteAll,

@@ -40,7 +40,7 @@ export async function ratePlace(
     actor: Actor,
     input: InputOf<'rateRestaurant'>,
 ): Promise<RatingSummary> {
-    const {id: restaurantId, stars, replaces} = input;
+    const {id: restaurantId, stars, priceLevel, replaces} = input;
     const text = input.text ?? '';
     await countChange(context, actor.id);
     await requireLivePlace(context.db, restaurantId);
@@ -52,7 +52,7 @@ export async function ratePlace(
             const held =
                 !lineIsPublished && (isOffensive(text) || (await wasTakenDown(trx, restaurantId, actor.id, present)));
             const now = context.clock.now();
-            const changes = {stars, text, held, hidden: held, updatedAt: now};
+            const changes = {stars, text, priceLevel, held, hidden: held, updatedAt: now};
             const [rating] = await trx('ratings')
                 .insert({...changes, restaurantId, userId: actor.id, createdAt: now}, '*')
                 .onConflict(['userId', 'restaurantId'])

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {range} from 'es-toolkit';
 import {addPerson, MODERATOR} from '../../../test/people';
-import {addPlace, changePlace} from '../../../test/places';
+import {addPlace, changePlace, TOWN} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
 import {cardsByIds} from '../places/cards/cardQueries';
 import {decideReports} from '../reports/decisionService';
@@ -157,4 +157,28 @@ test('a hidden rating leaves the average, and only a moderator brings it back', 
     await ana.call('removeRating', {id});
     assert.equal((await rate(ana, 1, 'Visit my site')).mine.state, 'held');
     assert.deepEqual(await onCard(), [5, 1]);
+});
+
+test('with three answers, an unknown price is their median, in search too, and each answer stays private', async () => {
+    const place = await addPlace(server, {name: 'Median Kitchen'});
+    const {id} = place;
+    const [ana, ben, cleo] = [await addPerson(server), await addPerson(server), await addPerson(server)];
+    const price = async () => (await ana.call('getRestaurant', {id})).priceLevel;
+    await ana.call('rateRestaurant', {id, stars: 4, priceLevel: 1});
+    await ben.call('rateRestaurant', {id, stars: 4, priceLevel: 4});
+    assert.equal(await price(), null);
+
+    await cleo.call('rateRestaurant', {id, stars: 4, priceLevel: 2});
+    const {mine} = await cleo.call('rateRestaurant', {id, stars: 5});
+    assert.deepEqual([await price(), mine.priceLevel], [2, 2]);
+    const {items} = await ana.call('searchRestaurants', {bbox: TOWN.bbox, q: place.name, price: [2]});
+    assert.equal(items[0].priceLevel, 2);
+    assert.ok((await ana.call('listRatings', {id})).items.every(rating => !('priceLevel' in rating)));
+
+    await changePlace(server, id, {priceLevel: 3});
+    assert.equal(await price(), 3);
+    await changePlace(server, id, {priceLevel: null});
+    assert.equal(await price(), 2);
+    await cleo.call('rateRestaurant', {id, stars: 5, priceLevel: null});
+    assert.equal(await price(), null);
 });

@@ -1,13 +1,19 @@
 import type {PresentTarget, ReportedCopy, ReportTarget} from '../../platform/reportTarget';
 import {changeRatings} from './ratingQueries';
-import type {RatingRow} from './tables';
+import type {Moderated, RatingRow, ReplyRow} from './tables';
 
 export function copyOfRating(rating: Pick<RatingRow, 'stars' | 'text' | 'userId' | 'restaurantId'>): ReportedCopy {
     const {stars, text, userId, restaurantId} = rating;
     return {text: `${'★'.repeat(stars)} ${text}`.trim(), authorId: userId, restaurantId};
 }
 
-function stateOf({held, hidden}: RatingRow): PresentTarget['state'] {
+type ReplyAtPlace = ReplyRow & Pick<RatingRow, 'restaurantId'>;
+
+export function copyOfReply({text, authorId, restaurantId}: ReplyAtPlace): ReportedCopy {
+    return {text, authorId, restaurantId};
+}
+
+function stateOf({held, hidden}: Moderated): PresentTarget['state'] {
     if (held) {
         return 'waiting';
     }
@@ -28,5 +34,24 @@ export const ratingReports: ReportTarget = {
     async setHidden(_context, trx, id, hidden) {
         const rating = () => trx('ratings').where({id});
         await changeRatings(trx, await rating().pluck('restaurant_id'), () => rating().update({hidden, held: false}));
+    },
+};
+
+export const replyReports: ReportTarget = {
+    async copy({db}, _reporter, id) {
+        const reply = await db('ratingReplies as reply')
+            .join('ratings', 'ratings.id', 'ratingId')
+            .where({'reply.id': id, 'reply.hidden': false})
+            .first<ReplyAtPlace | undefined>('reply.*', 'restaurantId');
+        return reply && copyOfReply(reply);
+    },
+
+    async present(db, ids) {
+        const replies = await db('ratingReplies').whereIn('id', ids);
+        return replies.map(reply => ({id: reply.id, state: stateOf(reply), text: reply.text}));
+    },
+
+    async setHidden(_context, trx, id, hidden) {
+        await trx('ratingReplies').where({id}).update({hidden, held: false});
     },
 };

@@ -1,6 +1,7 @@
 import type {Feature} from '../../platform/feature';
 import {handlers} from './routes';
 
+export {countInterest} from './interestService';
 export {countWaiting, MAX_COUNT} from './queueCountService';
 
 /** Counts that span several features. */

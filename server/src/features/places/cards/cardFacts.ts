@@ -2,9 +2,15 @@ import {factsOf, type PlaceCard} from '@sevenish/contract';
 import {OSM_SOURCE} from '../sources';
 import type {PlaceRow} from '../tables';
 
+/** The price that diners see and search by. */
+export function priceOf({priceLevel, dinersPrice}: PlaceRow): number | null {
+    return priceLevel ?? dinersPrice;
+}
+
 /** The part of a card that comes from the place's own row. Every byte of it slows a search, so blanks are left out. */
 export function cardFacts(place: PlaceRow): Omit<PlaceCard, 'photos' | 'openState'> {
-    const {id, name, lat, lng, address, priceLevel, cuisines, ratingAvg, ratingCount, featured} = place;
+    const {id, name, lat, lng, address, cuisines, ratingAvg, ratingCount, featured} = place;
+    const priceLevel = priceOf(place);
     const fromOsm = place.source === OSM_SOURCE;
     const facts = factsOf(place);
     return {

@@ -38,6 +38,7 @@ const BLANK = {
     happyHours: [],
     closedForGood: false,
     starCounts: [0, 0, 0, 0, 0],
+    dinersPrice: null,
     tier: 'none',
     featured: false,
     ownerUserId: null,
