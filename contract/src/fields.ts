@@ -1,5 +1,6 @@
 import {DateTime} from 'luxon';
 import {array, number, object, string, type Schema} from 'yup';
+import {plainText} from './plainText';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const DATE = /^(19|2\d)\d\d-\d\d-\d\d$/;
@@ -18,9 +19,10 @@ export function textLength(value: string): number {
     return Array.from(value).length;
 }
 
-/** Trimmed text that may span lines. */
+/** Trimmed, plain text that may span lines. */
 export function text(label: string, maxLength: number) {
     return string()
+        .transform(value => (typeof value === 'string' ? plainText(value) : value))
         .trim()
         .label(label)
         .meta({maxLength})

@@ -9,6 +9,7 @@ export * from './links';
 export * from './names';
 export * from './parse';
 export * from './person';
+export * from './plainText';
 export * from './wording';
 export * from './features/accounts';
 export * from './features/additions';

@@ -1,4 +1,4 @@
-import {PLACE_LIMITS, textLength, type Point} from '@sevenish/contract';
+import {PLACE_LIMITS, plainText, textLength, type Point} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {nameKey} from '../../platform/text/foldName';
 import type {PlaceChanges} from '../places';
@@ -22,8 +22,8 @@ export interface SourcePlace extends Identity {
 
 export function tidy(text = ''): string {
     return readableCase(
-        text
-            .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+        plainText(text.replace(/\0/g, ' '))
+            .replace(/[\s\p{Cs}]+/gu, ' ')
             .replace(/(?<=\p{L})[`´]/gu, "'")
             .trim()
             .normalize(),

@@ -1,4 +1,4 @@
-import {emailAddress, MAX_DISPLAY_NAME_LENGTH, Refusal, type SignInProvider} from '@sevenish/contract';
+import {emailAddress, MAX_DISPLAY_NAME_LENGTH, plainText, Refusal, type SignInProvider} from '@sevenish/contract';
 import {capitalize} from 'es-toolkit';
 import {randomPKCECodeVerifier} from 'openid-client';
 import type {Challenge, IdentityProvider, ProviderReply} from '../../../adapters/identityProviders';
@@ -72,7 +72,7 @@ export async function parkReply(
 
 /** Apple passes the name through the browser, unsigned, so it can hold anything. */
 function tidyName(name = ''): string | undefined {
-    const characters = Array.from(name.replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ').trim());
+    const characters = Array.from(plainText(name).replace(/[\p{Cs}\s]+/gu, ' ').trim());
     return characters.slice(0, MAX_DISPLAY_NAME_LENGTH).join('') || undefined;
 }
 
