@@ -4,7 +4,17 @@ import {choice, id, text} from '../fields';
 
 export const MAX_REPORT_NOTE_LENGTH = 500;
 
-export const REPORT_TARGET_TYPES = ['photo', 'rating', 'message', 'post', 'user', 'ad', 'place', 'plan', 'reply'] as const;
+export const REPORT_TARGET_TYPES = [
+    'photo',
+    'rating',
+    'message',
+    'post',
+    'user',
+    'ad',
+    'place',
+    'plan',
+    'reply',
+] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
 export const REPORT_REASONS = ['spam', 'offensive', 'wrong', 'other'] as const;

@@ -14,7 +14,11 @@ export default function CostField({priceLevel, onChange}: Props) {
     return (
         <Field
             label="What did it cost? (optional)"
-            hint={priceLevel ? `${MEANINGS[priceLevel - 1]}. Tap it again to clear it.` : 'This isn’t shown with your name.'}>
+            hint={
+                priceLevel
+                    ? `${MEANINGS[priceLevel - 1]}. Tap it again to clear it.`
+                    : 'This isn’t shown with your name.'
+            }>
             <SegmentedControl
                 label="What it cost"
                 options={PRICES}

@@ -62,7 +62,9 @@ export function useRatingMenu(placeId: string): (rating: Rating) => void {
     }
 
     const againstReply = (reply: Rating['reply']): MenuAction[] =>
-        reply ? [{title: 'Report the owner’s reply', icon: 'flag-outline', value: () => report('reply', reply.id)}] : [];
+        reply
+            ? [{title: 'Report the owner’s reply', icon: 'flag-outline', value: () => report('reply', reply.id)}]
+            : [];
 
     return ({id, author, reply}) =>
         author.id === me.id
@@ -75,5 +77,8 @@ export function useRatingMenu(placeId: string): (rating: Rating) => void {
                   ...againstReply(reply),
                   {title: 'Remove rating', icon: 'trash-can-outline', destructive: true, value: remove},
               ])
-            : showMenu(`Rating by ${author.displayName}`, [...againstReply(reply), ...reportActionsFor('rating', id, author)]);
+            : showMenu(`Rating by ${author.displayName}`, [
+                  ...againstReply(reply),
+                  ...reportActionsFor('rating', id, author),
+              ]);
 }

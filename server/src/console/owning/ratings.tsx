@@ -1,5 +1,14 @@
 import {mdiStarOutline} from '@mdi/js';
-import {countOf, formatRating, MAX_REPLY_LENGTH, MAX_STARS, parse, pluralise, replyFormSchema, type Rating} from '@sevenish/contract';
+import {
+    countOf,
+    formatRating,
+    MAX_REPLY_LENGTH,
+    MAX_STARS,
+    parse,
+    pluralise,
+    replyFormSchema,
+    type Rating,
+} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {getOwnRating, listOwnRatings, removeReply, replyToRating} from '../../features/ratings';
 import {countInterest} from '../../features/stats';
@@ -57,7 +66,8 @@ export async function list({context, owner, place, paging}: OwnerRequestContext)
         <Screen title="Ratings" lead="You can give each rating one public reply." back={backToPlace(place)}>
             <ul className="tiles figures">
                 {place.ratingCount > 0 && (
-                    <Figure value={formatRating(place.ratingAvg)}>{`from ${countOf(place.ratingCount, 'rating')}`}</Figure>
+                    <Figure
+                        value={formatRating(place.ratingAvg)}>{`from ${countOf(place.ratingCount, 'rating')}`}</Figure>
                 )}
                 <Figure value={saves}>{pluralise(saves, 'save')}</Figure>
                 <Figure value={plansWon}>{`${pluralise(plansWon, 'plan')} won`}</Figure>

@@ -15,9 +15,11 @@ export const personalData: PersonalData = {
             .join('restaurants as place', 'place.id', 'r.restaurantId')
             .where({userId})
             .select('restaurantId', 'place.name as placeName', 'stars', 'text', 'r.priceLevel', 'hidden')
-.select('r.createdAt', 'r.updatedAt');
-const replies = db('ratingReplies').where({authorId: userId}).select('text', 'hidden', 'updatedAt');
-        return {sections: {ratings: eachRow(ratings, ['r.createdAt', 'r.id']), ratingReplies: eachRow(replies, ['id'])}};
+            .select('r.createdAt', 'r.updatedAt');
+        const replies = db('ratingReplies').where({authorId: userId}).select('text', 'hidden', 'updatedAt');
+        return {
+            sections: {ratings: eachRow(ratings, ['r.createdAt', 'r.id']), ratingReplies: eachRow(replies, ['id'])},
+        };
     },
 
     hide: deleteAll,

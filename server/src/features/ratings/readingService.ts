@@ -9,7 +9,12 @@ import {LATEST_FIRST, signedRatings, toRating, type SignedRow} from './signedRat
 export async function getRatingSummary(context: Context, actor: Actor, place: {id: string}): Promise<RatingSummary> {
     const {ratingAvg, ratingCount, starCounts} = await requireRatingFigures(context.db, place.id);
     const mine = await signedRatings(context.db, place.id, actor.id).where({userId: actor.id}).first();
-    return {ratingAvg, ratingCount, starCounts, mine: mine ? {...toRating(mine), priceLevel: mine.priceLevel ?? undefined} : null};
+    return {
+        ratingAvg,
+        ratingCount,
+        starCounts,
+        mine: mine ? {...toRating(mine), priceLevel: mine.priceLevel ?? undefined} : null,
+    };
 }
 
 export async function listRatings(

@@ -33,7 +33,12 @@ async function requireRating(db: Knex, {restaurantId, ratingId}: OwnRating): Pro
     return toRating(row);
 }
 
-export async function listOwnRatings({db}: Context, owner: Owner, placeId: string, paging: Paging): Promise<Page<Rating>> {
+export async function listOwnRatings(
+    {db}: Context,
+    owner: Owner,
+    placeId: string,
+    paging: Paging,
+): Promise<Page<Rating>> {
     await requireOwner(db, owner, placeId);
     const page = await readPage<SignedRow>(publishedRatings(db, placeId), LATEST_FIRST, paging);
     return {...page, items: page.items.map(toRating)};
@@ -90,7 +95,12 @@ export async function replyToRating(
     });
 }
 
-export function removeReply({db}: Context, owner: Owner, which: OwnRating, check?: Precondition<Rating>): Promise<void> {
+export function removeReply(
+    {db}: Context,
+    owner: Owner,
+    which: OwnRating,
+    check?: Precondition<Rating>,
+): Promise<void> {
     return db.transaction(async trx => {
         const {reply} = (await beginChange(trx, owner, which, check)).rating;
         if (reply) {

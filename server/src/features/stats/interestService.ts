@@ -2,7 +2,11 @@ import type {Context} from '../../platform/context';
 import {requireOwner, type Owner} from '../places';
 
 /** Counts alone: an owner never learns who saved their place or planned a meal there. */
-export async function countInterest({db}: Context, owner: Owner, placeId: string): Promise<{saves: number; plansWon: number}> {
+export async function countInterest(
+    {db}: Context,
+    owner: Owner,
+    placeId: string,
+): Promise<{saves: number; plansWon: number}> {
     await requireOwner(db, owner, placeId);
     return db.first(
         db('savedPlaces').where({restaurantId: placeId}).count().as('saves'),

@@ -72,7 +72,11 @@ export async function parkReply(
 
 /** Apple passes the name through the browser, unsigned, so it can hold anything. */
 function tidyName(name = ''): string | undefined {
-    const characters = Array.from(plainText(name).replace(/[\p{Cs}\s]+/gu, ' ').trim());
+    const characters = Array.from(
+        plainText(name)
+            .replace(/[\p{Cs}\s]+/gu, ' ')
+            .trim(),
+    );
     return characters.slice(0, MAX_DISPLAY_NAME_LENGTH).join('') || undefined;
 }
 
