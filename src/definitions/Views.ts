@@ -6,8 +6,10 @@ export interface MapMarker extends Point {
     /** A marker is drawn once, so one whose look changes needs a new key. */
     key: string;
     label: string;
-    /** Centred on the point. */
+    /** Centred on the point, unless it has an anchor. */
     element: ReactElement;
+    /** The element's width, and how far from its left edge the point is. Such a marker is drawn over the others. */
+    anchor?: {x: number; width: number};
     onPress?(): void;
 }
 

@@ -7,7 +7,7 @@ export interface PinGroup<T> extends Point {
 }
 
 const TILE_POINTS = 256;
-const GROUPING = {extent: TILE_POINTS, radius: 56, maxZoom: 22};
+const GROUPING = {extent: TILE_POINTS, radius: 16, maxZoom: 22};
 /** Pins just beyond the edges are there already when a pan brings them in. */
 const VIEWS_DRAWN = 3;
 

@@ -60,8 +60,8 @@ export default function MapLayout({Map, explore, stop, onStop, controls, locateB
                 <ResultsMap
                     Map={Map}
                     search={explore}
-                    // In the server's order, pins group alike for everyone, and so a tap on one gives nothing away.
                     places={results?.places ?? places}
+                    ranked={places}
                     initialBox={frame}
                     padding={padding}
                 />

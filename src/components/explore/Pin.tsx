@@ -1,24 +1,32 @@
 import type {PlaceCard} from '@sevenish/contract';
 import {View} from 'react-native';
+import type {MapMarker} from '../../definitions/Views';
 import {cuisineLook} from '../../entities/cuisineLook';
+import {PIN, type PinName} from '../../factories/pinNames';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {FIXED_COLORS, SHADOW, TOUCH_TARGET} from '../../styles/tokens';
 import Icon from '../Icon';
 import Text from '../Text';
 
 interface Props {
+    /** The first is named, and the others are counted. */
     places: readonly PlaceCard[];
+    name: PinName;
+    saved: boolean;
 }
 
+const EDGE = (TOUCH_TARGET - PIN.disc) / 2;
+
 const useStyles = themedStyles(colors => ({
-    target: {width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center'},
+    target: {height: TOUCH_TARGET, alignItems: 'center', gap: PIN.gap, paddingHorizontal: EDGE},
+    right: {flexDirection: 'row'},
+    left: {flexDirection: 'row-reverse'},
     disc: {
-        minWidth: 32,
-        height: 32,
+        width: PIN.disc,
+        height: PIN.disc,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: 4,
-        borderRadius: 16,
+        borderRadius: PIN.disc / 2,
         borderWidth: 2,
         borderColor: colors.background,
         backgroundColor: colors.brand,
@@ -26,25 +34,47 @@ const useStyles = themedStyles(colors => ({
     },
     featured: {backgroundColor: FIXED_COLORS.amber},
     onFeatured: {color: FIXED_COLORS.ink},
+    words: {flexDirection: 'row', gap: PIN.gap},
+    shortened: {flexShrink: 1},
+    name: {
+        fontSize: PIN.fontSize,
+        lineHeight: PIN.nameHeight,
+        textShadowColor: colors.background,
+        textShadowRadius: 3,
+    },
 }));
 
-/** One place's cuisine, or how many places are here. */
-export default function Pin({places}: Props) {
+export function pinText({places}: Pick<Props, 'places'>): string {
+    return places.length > 1 ? `${places[0]!.name} +${places.length - 1}` : places[0]!.name;
+}
+
+/** Puts the disc on the place, whichever side the name is on. */
+export function pinAnchor({side, width: nameWidth}: PinName): MapMarker['anchor'] {
+    const width = TOUCH_TARGET + PIN.gap + nameWidth;
+    return {width, x: side === 'right' ? TOUCH_TARGET / 2 : width - TOUCH_TARGET / 2};
+}
+
+/** A top result: its cuisine on a disc, and its name beside that. */
+export default function Pin({places, name: {side, width}, saved}: Props) {
     const styles = useStyles();
-    const place = places.length === 1 ? places[0] : undefined;
+    const place = places[0]!;
     return (
-        <View style={styles.target}>
-            <View style={[styles.disc, place?.featured && styles.featured]}>
-                {place ? (
-                    <Icon
-                        name={cuisineLook(place.cuisines).icon}
-                        size={17}
-                        color="onBrand"
-                        style={place.featured && styles.onFeatured}
-                    />
-                ) : (
-                    <Text variant="secondaryBold" color="onBrand" allowFontScaling={false}>
-                        {places.length}
+        <View style={[styles.target, styles[side]]}>
+            <View style={[styles.disc, place.featured && styles.featured]}>
+                <Icon
+                    name={saved ? 'bookmark' : cuisineLook(place.cuisines).icon}
+                    size={16}
+                    color="onBrand"
+                    style={place.featured && styles.onFeatured}
+                />
+            </View>
+            <View style={[styles.words, {width, justifyContent: side === 'right' ? 'flex-start' : 'flex-end'}]}>
+                <Text variant="secondaryBold" numberOfLines={1} allowFontScaling={false} style={[styles.name, styles.shortened]}>
+                    {place.name}
+                </Text>
+                {places.length > 1 && (
+                    <Text variant="secondaryBold" color="brand" allowFontScaling={false} style={styles.name}>
+                        +{places.length - 1}
                     </Text>
                 )}
             </View>

@@ -5,7 +5,6 @@ import type {MapProps} from '../../definitions/Views';
 import {toBox, toRegion} from './regions';
 
 const MOVE_MS = 350;
-const CENTER = {x: 0.5, y: 0.5};
 
 // The map's own place pins would look like results that cannot be opened.
 const WITHOUT_BUSINESSES: MapStyleElement[] = [{featureType: 'poi.business', stylers: [{visibility: 'off'}]}];
@@ -51,13 +50,15 @@ export default function NativeMap({ref, initialBox, markers, padding, onSettle, 
             moveOnMarkerPress={false}
             onMapReady={catchUp}
             onRegionChangeComplete={region => onSettle?.(toBox(region))}>
-            {markers?.map(({key, lat, lng, label, element, onPress}) => (
+            {markers?.map(({key, lat, lng, label, element, anchor, onPress}) => (
                 <Marker
                     key={key}
                     coordinate={{latitude: lat, longitude: lng}}
-                    anchor={CENTER}
+                    // Google's map reads the first, and Apple's the second.
+                    anchor={{x: anchor ? anchor.x / anchor.width : 0.5, y: 0.5}}
+                    centerOffset={{x: anchor ? anchor.width / 2 - anchor.x : 0, y: 0}}
                     accessibilityLabel={label}
-                    zIndex={onPress ? 1 : 0}
+                    zIndex={anchor ? 2 : onPress ? 1 : 0}
                     onPress={() => onPress?.()}>
                     {/* Android sizes the marker by its first native child, so that must not be flattened away. */}
                     <View collapsable={false}>{element}</View>

@@ -30,6 +30,15 @@ test.each([6, -354])('settles on a box across the date line when its width is gi
     expect(onSettle).toHaveBeenCalledWith(ACROSS_THE_DATE_LINE);
 });
 
+test('a marker’s anchor reaches both Google’s map and Apple’s', () => {
+    const marker = {key: 'a', lat: 41, lng: -73.5, label: 'Osteria', element: <Text>Pin</Text>};
+    render(<NativeMap initialBox={TOWN} markers={[{...marker, anchor: {x: 25, width: 100}}]} />);
+    expect(screen.getByLabelText('Osteria').props).toMatchObject({
+        anchor: {x: 0.25, y: 0.5},
+        centerOffset: {x: 25, y: 0},
+    });
+});
+
 test('a marker is named and can be pressed', () => {
     const marker = {key: 'a', lat: 41, lng: -73.5, label: 'Osteria', element: <Text>Pin</Text>, onPress: jest.fn()};
     render(<NativeMap initialBox={TOWN} markers={[marker]} />);
