@@ -3,6 +3,10 @@ import {boxCenter, boxWidth, nearbySearchBox, type Box} from '@sevenish/contract
 /** Where a search looks: round the person, in a named area, or in what the map shows. */
 export type SearchScope = {kind: 'nearby' | 'view'; box: Box} | {kind: 'area'; box: Box; name: string};
 
+export function scopeOf({name, bbox}: {name: string; bbox: Box}): SearchScope {
+    return {kind: 'area', name, box: bbox};
+}
+
 /** About 55 km each way. */
 const WIDER_DEGREES = 1;
 

@@ -9,6 +9,7 @@ import {createNotifications} from './notifications/createNotifications';
 import {createPeopleBadge} from './notifications/peopleBadge';
 import {createPhotoService} from './photos/createPhotoService';
 import {createPlaceHandoff} from './placeHandoff';
+import {createSearches} from './searches';
 
 export function createServices(platform: Platform) {
     const core = createCore(platform);
@@ -21,6 +22,7 @@ export function createServices(platform: Platform) {
     return {
         ...core,
         location: createLocationService(core),
+        searches: createSearches(core),
         photos: createPhotoService(core),
         chat: createChatService(core, notifications),
         notifications,
