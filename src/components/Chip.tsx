@@ -12,6 +12,8 @@ interface Props {
     /** A checkbox when `selected` is given, and otherwise a button. */
     role?: 'button' | 'checkbox' | 'radio';
     icon?: IconName;
+    /** Ends in a cross, since pressing it takes it away. */
+    removable?: boolean;
     /** Casts a shadow, for use over the map. */
     floating?: boolean;
     disabled?: boolean;
@@ -35,10 +37,10 @@ const useStyles = themedStyles(colors => ({
     title: {flexShrink: 1},
 }));
 
-export default function Chip({title, onPress, selected, icon, floating, disabled, label, ...props}: Props) {
+export default function Chip({title, onPress, selected, icon, removable, floating, disabled, label, ...props}: Props) {
     const styles = useStyles();
     const role = props.role ?? (selected === undefined ? 'button' : 'checkbox');
-    const shownIcon = icon ?? (selected ? 'check' : undefined);
+    const shownIcon = icon ?? (selected && !removable ? 'check' : undefined);
     return (
         <Touchable
             role={role}
@@ -52,6 +54,7 @@ export default function Chip({title, onPress, selected, icon, floating, disabled
                 <Text variant="secondaryBold" color={selected ? 'onBrand' : 'text'} style={styles.title}>
                     {title}
                 </Text>
+                {removable && <Icon name="close" size={16} color={selected ? 'onBrand' : 'brand'} />}
             </View>
         </Touchable>
     );

@@ -1,17 +1,29 @@
 import {
     AMENITY_LABELS,
     CUISINE_LABELS,
+    DETAILS,
     formatClockTime,
     formatPriceLevel,
     MAX_STARS,
     nearDayLabel,
+    type Detail,
     type PlaceSearch,
 } from '@sevenish/contract';
 import {omit, pickBy, range, xor} from 'es-toolkit';
 import {DateTime} from 'luxon';
 
+const HOURS_FILTERS = ['openNow', 'openAtLocal', 'openLate', 'happyHour'] as const;
+
+export const HOURS_SWITCHES = [
+    {value: 'openLate', title: 'Open late'},
+    {value: 'happyHour', title: 'Happy hour'},
+] as const;
+
 /** Only what is set has a key, so that equal choices make equal requests. */
-export type Filters = Pick<PlaceSearch, 'openNow' | 'openAtLocal' | 'minRating' | 'price' | 'cuisine' | 'amenities'>;
+export type Filters = Pick<
+    PlaceSearch,
+    (typeof HOURS_FILTERS)[number] | 'minRating' | 'price' | 'cuisine' | 'amenities' | 'unknown'
+>;
 
 export const FILTER_TITLES = {
     hours: 'Hours',
@@ -37,7 +49,7 @@ export function withFilters(filters: Filters, change: Filters): Filters {
 }
 
 export function withoutTopic(filters: Filters, topic: FilterTopic): Filters {
-    return topic === 'hours' ? omit(filters, ['openNow', 'openAtLocal']) : omit(filters, [topic]);
+    return topic === 'hours' ? omit(filters, HOURS_FILTERS) : omit(filters, [topic]);
 }
 
 export function toggled<T>(values: readonly T[], value: T): T[] {
@@ -45,7 +57,14 @@ export function toggled<T>(values: readonly T[], value: T): T[] {
 }
 
 export function countFilters(filters: Filters): number {
-    return Object.keys(filters).length;
+    return Object.keys(omit(filters, ['unknown'])).length;
+}
+
+/** What a place has to tell of itself to pass these filters. */
+export function detailsAskedBy(filters: Filters): Detail[] {
+    const {price, minRating: rating, amenities} = filters;
+    const asked = {hours: HOURS_FILTERS.some(name => filters[name]), price, rating, amenities};
+    return DETAILS.filter(detail => asked[detail]);
 }
 
 export function formatMinRating(stars: number): string {

@@ -38,7 +38,10 @@ export function frameOfPlaces({places, widened}: SearchResults): Box {
 
 /** What the map shows for a search. The exact position plays no part, since a later search sends the map's view. */
 export function frameFor({kind, box}: SearchScope, results?: SearchResults): Box {
-    if (results?.widened) {
+    if (results?.within && results.places.length === 0) {
+        return results.within.bbox;
+    }
+    if (results?.widened || results?.within) {
         return frameOfPlaces(results);
     }
     if (kind === 'view' || results?.places.length === 0) {

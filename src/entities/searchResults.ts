@@ -2,48 +2,62 @@ import {
     CUISINES,
     describeOpenState,
     pluralise,
+    readSearchText,
+    withTypedFilters,
     type Cuisine,
     type PlaceCard,
     type PlaceSearch,
+    type SearchResults as Reply,
 } from '@sevenish/contract';
 import {countBy, orderBy} from 'es-toolkit';
 import {formatOpenAt} from './filters';
-import type {SearchScope} from './searchScope';
+import {scopeOf, type SearchScope} from './searchScope';
 
 /** One search and its answer. */
-export interface SearchResults {
+export interface SearchResults extends Pick<Reply, 'approximate' | 'within' | 'goTo' | 'leftOut'> {
     search: PlaceSearch;
     /** In the server's order, which starts from the centre of the box. */
     places: PlaceCard[];
     /** More places match than these. */
     cut: boolean;
-    /** No name matched, so these are the similar ones. */
-    approximate: boolean;
-    /** The name had no match in the box, so these come from further off. */
+    /** The words had no match in the box, so these come from further off. */
     widened: boolean;
+}
+
+/** False for words that only name filters, as "vegan with a patio" does. */
+export function hasWordsToMatch({q = ''}: PlaceSearch): boolean {
+    return readSearchText(q).words.length > 0;
+}
+
+/** The words have no true match in the box, and neither the filters nor a named locality explain that. */
+export function deservesWiderLook({search, places, approximate, within, leftOut}: SearchResults): boolean {
+    return hasWordsToMatch(search) && !within && (approximate || (places.length === 0 && !leftOut));
 }
 
 /** Drops the places whose opening, the one that the search asked about, is over. */
 export function withoutClosed(results: SearchResults, now: Date): SearchResults {
+    const {openNow} = withTypedFilters(results.search);
     const places = results.places.filter(({openState, openStateThen}) => {
-        const askedAbout = results.search.openNow ? openState : openStateThen;
-        return !askedAbout || describeOpenState(askedAbout, now).kind === 'open';
+        const askedAbout = openNow ? openState : openStateThen;
+        return !askedAbout?.isOpen || describeOpenState(askedAbout, now).kind === 'open';
     });
     return places.length < results.places.length ? {...results, places} : results;
 }
 
-function qualifier({search, widened}: SearchResults, scope: SearchScope | undefined): string {
-    if (search.openAtLocal) {
+function qualifier({search, within, widened}: SearchResults, scope: SearchScope | undefined): string {
+    const where = within ? scopeOf(within) : scope;
+    const allOpen = !search.unknown?.includes('hours');
+    if (allOpen && search.openAtLocal) {
         return `open ${formatOpenAt(search.openAtLocal)}`;
     }
-    if (search.openNow) {
+    if (allOpen && withTypedFilters(search).openNow) {
         return 'open now';
     }
     if (widened) {
         return 'in the wider area';
     }
-    if (scope?.kind === 'area') {
-        return `in ${scope.name}`;
+    if (where && 'name' in where) {
+        return `${where.kind === 'street' ? 'near' : 'in'} ${where.name}`;
     }
     return scope?.kind === 'nearby' ? 'nearby' : 'in this area';
 }
@@ -52,7 +66,9 @@ function qualifier({search, widened}: SearchResults, scope: SearchScope | undefi
 export function headline(results: SearchResults, scope: SearchScope | undefined): string {
     const {length} = results.places;
     const [one, many] =
-        results.search.q && !(results.approximate && length > 0) ? ['match', 'matches'] : ['place', 'places'];
+        hasWordsToMatch(results.search) && !(results.approximate && length > 0)
+            ? ['match', 'matches']
+            : ['place', 'places'];
     const count = results.cut ? `${length}+ ${many}` : `${length} ${pluralise(length, one, many)}`;
     return `${length === 0 ? `No ${many}` : count} ${qualifier(results, scope)}`;
 }
@@ -60,7 +76,7 @@ export function headline(results: SearchResults, scope: SearchScope | undefined)
 /** Says why the places are not quite what was typed, when they aren't. */
 export function caveat({search, places, approximate, widened}: SearchResults): string | undefined {
     if (approximate && places.length > 0) {
-        return `Nothing matches “${search.q}”. Showing similar names.`;
+        return `Nothing matches “${search.q}” exactly, so these results are approximate.`;
     }
     return widened ? `No “${search.q}” was in view, so we looked farther.` : undefined;
 }

@@ -1,10 +1,10 @@
-import {boxCenter, boxWidth, nearbySearchBox, type Box} from '@sevenish/contract';
+import {boxCenter, boxWidth, nearbySearchBox, type Box, type Locality} from '@sevenish/contract';
 
-/** Where a search looks: round the person, in a named area, or in what the map shows. */
-export type SearchScope = {kind: 'nearby' | 'view'; box: Box} | {kind: 'area'; box: Box; name: string};
+/** Where a search looks: round the person, in a named area, by a street, or in what the map shows. */
+export type SearchScope = {kind: 'nearby' | 'view'; box: Box} | {kind: 'area' | 'street'; box: Box; name: string};
 
-export function scopeOf({name, bbox}: {name: string; bbox: Box}): SearchScope {
-    return {kind: 'area', name, box: bbox};
+export function scopeOf({kind, name, bbox}: {kind?: Locality['kind']; name: string; bbox: Box}): SearchScope {
+    return {kind: kind === 'street' ? kind : 'area', name, box: bbox};
 }
 
 /** About 55 km each way. */

@@ -1,6 +1,7 @@
 import {noop, uniqBy} from 'es-toolkit';
 import {createStore} from 'zustand/vanilla';
 import type {SearchScope} from '../entities/searchScope';
+import {searchWordsSchema} from '../entities/searchTerms';
 import type {Session} from './session/createSession';
 import type {StoredValue} from './session/userStorage';
 
@@ -42,7 +43,7 @@ export function createSearches({session}: {session: Pick<Session, 'join' | 'stor
     return {
         store,
         remember(words: string) {
-            if (words) {
+            if (words && searchWordsSchema.isValidSync({q: words})) {
                 keep(recent => uniqBy([words, ...recent], each => each.toLowerCase()).slice(0, MOST_RECENT));
             }
         },

@@ -17,7 +17,12 @@ export default function MapPin({map, marker}: {map: L.Map; marker: MapMarker}) {
 
     const Tag = onPress ? 'button' : 'div';
     return createPortal(
-        <Tag className="map-pin" style={anchor && {translate: `${-anchor.x}px -50%`}} role={onPress ? undefined : 'img'} aria-label={label} onClick={() => onPress?.()}>
+        <Tag
+            className="map-pin"
+            style={anchor && {translate: `${-anchor.x}px -50%`}}
+            role={onPress ? undefined : 'img'}
+            aria-label={label}
+            onClick={() => onPress?.()}>
             {element}
         </Tag>,
         holder,

@@ -1,11 +1,14 @@
 import {ScrollView, StyleSheet} from 'react-native';
-import {FILTER_TITLES, summarizeFilters, withFilters, type Filters, type FilterTopic} from '../../entities/filters';
+import {FILTER_TITLES, summarizeFilters, withFilters, type FilterTopic} from '../../entities/filters';
+import {removableChips} from '../../entities/searchChips';
+import {filtersInForce, withFiltersInForce} from '../../entities/searchTerms';
+import type {Search} from '../../hooks/explore/useSearch';
 import {GUTTER} from '../../styles/tokens';
 import Chip from '../Chip';
 
 interface Props {
-    filters: Filters;
-    onChange(filters: Filters): void;
+    search: Search;
+    floating?: boolean;
     onRefine(topic: FilterTopic): void;
 }
 
@@ -14,12 +17,27 @@ const styles = StyleSheet.create({
     chips: {gap: 8, paddingHorizontal: GUTTER, paddingVertical: 6},
 });
 
-/** Open now takes one tap. The others open their own part of the Refine sheet, and show what it is set to. */
-export default function FilterChips({filters, onChange, onRefine}: Props) {
+/** What was typed comes first. Open now takes one tap, and the others open their own part of the Refine sheet. */
+export default function FilterChips({search, floating, onRefine}: Props) {
+    const {filters, data, refine} = search;
+    const inForce = filtersInForce(search);
     const summaries = summarizeFilters(filters);
+    const {typed, chosen} = removableChips(search, data?.within);
+
+    const removable = ({title, rest}: (typeof typed)[number]) => (
+        <Chip
+            key={title}
+            {...{title, floating}}
+            removable
+            selected
+            role="button"
+            label={`Remove ${title}`}
+            onPress={() => refine(rest)}
+        />
+    );
     const chip = (topic: FilterTopic) => (
         <Chip
-            floating
+            floating={floating}
             role="button"
             title={summaries[topic] ?? FILTER_TITLES[topic]}
             label={summaries[topic] && `${FILTER_TITLES[topic]}: ${summaries[topic]}`}
@@ -27,23 +45,26 @@ export default function FilterChips({filters, onChange, onRefine}: Props) {
             onPress={() => onRefine(topic)}
         />
     );
+    const openNow = inForce.openNow === filters.openNow && (
+        <Chip
+            floating={floating}
+            title="Open now"
+            selected={Boolean(filters.openNow)}
+            onPress={() => refine(withFiltersInForce(search, withFilters(inForce, {openNow: !filters.openNow})))}
+        />
+    );
     return (
         <ScrollView
+            // A new strip starts at its left end, where a newly typed chip is.
+            key={typed.length}
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             style={styles.strip}
             contentContainerStyle={styles.chips}>
-            {summaries.hours ? (
-                chip('hours')
-            ) : (
-                <Chip
-                    floating
-                    title="Open now"
-                    selected={Boolean(filters.openNow)}
-                    onPress={() => onChange(withFilters(filters, {openNow: !filters.openNow}))}
-                />
-            )}
+            {typed.map(removable)}
+            {summaries.hours ? chip('hours') : openNow}
+            {chosen.map(removable)}
             {chip('minRating')}
             {chip('price')}
             {chip('cuisine')}

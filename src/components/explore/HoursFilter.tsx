@@ -1,6 +1,14 @@
 import type {Box} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
-import {comingDays, FILTER_TITLES, nextDinnerTime, withDay, withTime, type Filters} from '../../entities/filters';
+import {
+    comingDays,
+    FILTER_TITLES,
+    HOURS_SWITCHES,
+    nextDinnerTime,
+    withDay,
+    withTime,
+    type Filters,
+} from '../../entities/filters';
 import {useAreaTime} from '../../hooks/areas/useAreaTime';
 import ChipGroup from '../ChipGroup';
 import DateTimeInput from '../form/DateTimeInput';
@@ -22,7 +30,8 @@ const styles = StyleSheet.create({
     filter: {gap: 8, paddingVertical: 4},
 });
 
-export default function HoursFilter({filters: {openNow, openAtLocal}, box, onChange}: Props) {
+export default function HoursFilter({filters, box, onChange}: Props) {
+    const {openNow, openAtLocal} = filters;
     const now = useAreaTime(box);
     const [day = '', time] = openAtLocal?.split('T') ?? [];
     return (
@@ -55,6 +64,13 @@ export default function HoursFilter({filters: {openNow, openAtLocal}, box, onCha
                     />
                 </>
             ) : null}
+            <ChipGroup
+                label="Time of day"
+                role="checkbox"
+                options={HOURS_SWITCHES}
+                selected={HOURS_SWITCHES.map(({value}) => value).filter(name => filters[name])}
+                onPress={name => onChange({[name]: !filters[name]})}
+            />
         </View>
     );
 }

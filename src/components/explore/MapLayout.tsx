@@ -51,7 +51,7 @@ export default function MapLayout({Map, explore, stop, onStop, controls, locateB
     const covered = screenHeight - tops[stop === 'low' ? 'low' : 'middle'];
     const padding = useMemo(() => ({top: controlsHeight, bottom: covered}), [controlsHeight, covered]);
 
-    const {results, places, pannedTo, refine} = explore;
+    const {results, places, pannedTo, searchView} = explore;
     // A panned map stays while there is nowhere to search, as when the position has just been lost.
     const frame = explore.frame ?? pannedTo;
     return (
@@ -72,7 +72,7 @@ export default function MapLayout({Map, explore, stop, onStop, controls, locateB
             </View>
             {pannedTo && stop !== 'high' && (
                 <View style={styles.searchHere}>
-                    <Chip floating icon="refresh" title="Search this area" onPress={() => refine({})} />
+                    <Chip floating icon="refresh" title="Search this area" onPress={searchView} />
                 </View>
             )}
             <Panel

@@ -69,7 +69,11 @@ export default function Pin({places, name: {side, width}, saved}: Props) {
                 />
             </View>
             <View style={[styles.words, {width, justifyContent: side === 'right' ? 'flex-start' : 'flex-end'}]}>
-                <Text variant="secondaryBold" numberOfLines={1} allowFontScaling={false} style={[styles.name, styles.shortened]}>
+                <Text
+                    variant="secondaryBold"
+                    numberOfLines={1}
+                    allowFontScaling={false}
+                    style={[styles.name, styles.shortened]}>
                     {place.name}
                 </Text>
                 {places.length > 1 && (

@@ -1,26 +1,34 @@
-import {StyleSheet} from 'react-native';
+import {Keyboard} from 'react-native';
+import {curesFor, reasonFor, type Cure} from '../../entities/searchCures';
 import type {SearchResults} from '../../entities/searchResults';
-import {GUTTER} from '../../styles/tokens';
-import MapDataCredit from '../places/MapDataCredit';
-import Text from '../Text';
+import type {Search} from '../../hooks/explore/useSearch';
+import MenuRow from '../MenuRow';
+import Notice from '../Notice';
 
 interface Props {
+    search: Search;
     results: SearchResults;
+    onAddPlace?(): void;
 }
 
-const styles = StyleSheet.create({
-    cut: {padding: GUTTER, textAlign: 'center'},
-});
+const ICONS = {unknown: 'help-circle-outline', filters: 'filter-remove-outline', wider: 'map-search-outline'} as const;
 
-export default function ResultsFooter({results: {places, cut}}: Props) {
+/** After the last place, or in place of them all: why there are no more, and what to do about it. */
+export default function ResultsFooter({search, results, onAddPlace}: Props) {
+    const reason = reasonFor(results);
+
+    function apply(cure: Cure) {
+        Keyboard.dismiss();
+        return cure.kind === 'wider' ? search.goTo(cure.scope) : search.refine(cure.terms);
+    }
+
     return (
         <>
-            {cut && (
-                <Text variant="secondary" style={styles.cut}>
-                    Only the closest places are listed. Move the map or narrow the search to see others.
-                </Text>
-            )}
-            {places.some(({fromOsm}) => fromOsm) && <MapDataCredit />}
+            {reason ? <Notice tone="neutral" icon="information-outline" message={reason} /> : null}
+            {curesFor(results, search).map(cure => (
+                <MenuRow key={cure.title} icon={ICONS[cure.kind]} title={cure.title} onPress={() => apply(cure)} />
+            ))}
+            {onAddPlace && <MenuRow icon="map-marker-plus-outline" title="Add a missing place" onPress={onAddPlace} />}
         </>
     );
 }

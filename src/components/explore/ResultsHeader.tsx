@@ -1,42 +1,37 @@
-import {StyleSheet, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {headline} from '../../entities/searchResults';
-import type {Explore} from '../../hooks/explore/useExplore';
-import {GUTTER} from '../../styles/tokens';
-import Button from '../Button';
-import OfflineBanner from '../OfflineBanner';
+import type {Search} from '../../hooks/explore/useSearch';
+import {GUTTER, TOUCH_TARGET} from '../../styles/tokens';
 import Text from '../Text';
+import WithAside from '../WithAside';
+import SortButton from './SortButton';
 
 interface Props {
-    explore: Pick<Explore, 'results' | 'showsLast' | 'scope' | 'error'>;
-    onAddPlace(): void;
+    search: Search;
+    /** In place of the count. */
+    title?: string;
+    /** In place of the choice of order. */
+    action?: ReactNode;
 }
 
 const styles = StyleSheet.create({
-    header: {flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 2},
-    title: {flex: 1},
+    header: {minHeight: TOUCH_TARGET, alignContent: 'center', paddingHorizontal: GUTTER},
 });
 
-function titleOf({results, showsLast, scope, error}: Props['explore']): string {
+function titleOf({results, showsLast, scope, error}: Search): string {
     if (results) {
         return showsLast ? 'Your last results' : headline(results, scope);
     }
     return error ? 'Places' : 'Looking for places…';
 }
 
-export default function ResultsHeader({explore, onAddPlace}: Props) {
+export default function ResultsHeader({search, title = titleOf(search), action}: Props) {
     return (
-        <>
-            <View style={styles.header}>
-                <Text role="heading" aria-live="polite" variant="rowTitle" numberOfLines={2} style={styles.title}>
-                    {titleOf(explore)}
-                </Text>
-                <Button kind="plain" compact title="Add a place" onPress={onAddPlace} />
-            </View>
-            {explore.results && (
-                <OfflineBanner
-                    message={explore.showsLast ? 'Reconnect to search or filter.' : 'These may be out of date.'}
-                />
-            )}
-        </>
+        <WithAside aside={action ?? (!search.showsLast && <SortButton search={search} />)} style={styles.header}>
+            <Text role="heading" aria-live="polite" variant="rowTitle" numberOfLines={2}>
+                {title}
+            </Text>
+        </WithAside>
     );
 }

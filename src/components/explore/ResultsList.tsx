@@ -1,71 +1,77 @@
-import type {Area, PlaceCard} from '@sevenish/contract';
-import {FlashList} from '@shopify/flash-list';
-import {useCallback} from 'react';
-import {useAreasNamed} from '../../hooks/explore/useAreasNamed';
-import type {Explore} from '../../hooks/explore/useExplore';
-import {useOpenPlace} from '../../hooks/places/usePlace';
-import MenuRow from '../MenuRow';
-import PlaceRow, {placeRowType} from '../places/PlaceRow';
+import {withTypedFilters, type PlaceCard} from '@sevenish/contract';
+import {useCallback, useMemo, type ReactNode} from 'react';
+import {Keyboard} from 'react-native';
+import type {Search} from '../../hooks/explore/useSearch';
+import {useServices} from '../../hooks/useServices';
+import {isRefusal} from '../../services/api/errors';
+import Notice from '../Notice';
 import SectionState from '../SectionState';
 import SkeletonRows from '../SkeletonRows';
-import NoResults from './NoResults';
-import PanelScrollView from './PanelScrollView';
+import PlaceList, {type RowChoices} from './PlaceList';
+import RecentSearches from './RecentSearches';
 import ResultsFooter from './ResultsFooter';
 import ResultsNotes from './ResultsNotes';
 
-interface Props {
-    explore: Explore;
-    onArea(area: Area): void;
-    onLocate(): void;
-    onAddPlace(): void;
+interface Props extends RowChoices {
+    search: Search;
+    /** Comes before the first place. */
+    notice?: ReactNode;
+    /** A recent search was chosen. */
+    onSubmit?(): void;
+    onAddPlace?(): void;
 }
 
-const FOLLOW_TOP = {disabled: true};
+export default function ResultsList({search, notice, onPress, onSubmit, onAddPlace, ...rows}: Props) {
+    const {words, editing, results, places, showsLast, error, refetch} = search;
+    const {searches} = useServices();
+    const current = showsLast ? undefined : results;
+    const asked = current?.search;
+    const wanted = useMemo(() => asked && withTypedFilters(asked).amenities, [asked]);
+    const pastLimits = isRefusal(error, 'INVALID_INPUT') && error.fields?.q;
 
-const idOf = ({id}: PlaceCard) => id;
-
-export default function ResultsList({explore, onArea, onLocate, onAddPlace}: Props) {
-    const {name, results, places, showsLast, error, refetch} = explore;
-    const areas = useAreasNamed(name);
-    const openPlace = useOpenPlace();
-    const search = results?.search;
-    const then = !showsLast && search?.openAtLocal !== undefined;
-    const renderRow = useCallback(
-        ({item}: {item: PlaceCard}) => <PlaceRow place={item} then={then} onPress={openPlace} />,
-        [then, openPlace],
+    const press = useCallback(
+        (place: PlaceCard) => {
+            searches.remember(asked?.q ?? '');
+            onPress(place);
+        },
+        [searches, asked, onPress],
     );
 
+    function searchAgain(recent: string) {
+        Keyboard.dismiss();
+        searches.remember(recent);
+        search.refine({words: recent});
+        onSubmit?.();
+    }
+
     return (
-        <>
-            {areas.map(area => (
-                <MenuRow
-                    key={area.id}
-                    icon="map-marker-radius-outline"
-                    title={`Go to ${area.name}`}
-                    onPress={() => onArea(area)}
-                />
-            ))}
-            <FlashList
-                // Each search starts at the top, with its rows in reading order and not in the order of their reuse.
-                key={places.length > 0 ? JSON.stringify(search) : undefined}
-                data={places}
-                renderItem={renderRow}
-                keyExtractor={idOf}
-                getItemType={placeRowType}
-                renderScrollComponent={PanelScrollView}
-                maintainVisibleContentPosition={FOLLOW_TOP}
-                keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
-                ListHeaderComponent={<ResultsNotes results={showsLast ? undefined : results} onLocate={onLocate} />}
-                ListEmptyComponent={
+        <PlaceList
+            // Each search starts at the top, with its rows in reading order and not in the order of their reuse.
+            key={places.length > 0 ? JSON.stringify(results?.search) : undefined}
+            {...rows}
+            places={places}
+            then={asked?.openAtLocal !== undefined}
+            wanted={wanted}
+            onPress={press}
+            ListHeaderComponent={
+                <>
+                    {editing && !words && <RecentSearches onSearch={searchAgain} />}
+                    {current && <ResultsNotes search={search} results={current} />}
+                    {notice}
+                </>
+            }
+            ListEmptyComponent={
+                pastLimits ? (
+                    <Notice tone="danger" icon="alert-circle-outline" message={pastLimits} />
+                ) : (
                     <SectionState
                         query={{data: results, error, refetch}}
                         skeleton={<SkeletonRows leading="thumbnail" />}>
-                        {() => areas.length === 0 && <NoResults explore={explore} onAddPlace={onAddPlace} />}
+                        {() => null}
                     </SectionState>
-                }
-                ListFooterComponent={results && <ResultsFooter results={results} />}
-            />
-        </>
+                )
+            }
+            footer={current && <ResultsFooter search={search} results={current} onAddPlace={onAddPlace} />}
+        />
     );
 }

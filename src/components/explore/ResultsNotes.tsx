@@ -1,33 +1,44 @@
+import type {Locality} from '@sevenish/contract';
+import {Keyboard} from 'react-native';
 import {caveat, type SearchResults} from '../../entities/searchResults';
-import {useLocationState} from '../../hooks/location/useLocationState';
+import {scopeOf} from '../../entities/searchScope';
+import {wordsOnArrival} from '../../entities/searchTerms';
+import type {Search} from '../../hooks/explore/useSearch';
+import MenuRow from '../MenuRow';
 import Notice from '../Notice';
 
 interface Props {
-    results: SearchResults | undefined;
-    onLocate(): void;
+    search: Search;
+    results: SearchResults;
 }
 
-const LOCATION_TROUBLE = {
-    denied: {message: 'Location is off, so distances are hidden.', remedy: 'Turn on'},
-    unavailable: {message: 'Your position couldn’t be found.', remedy: 'Try again'},
-};
+const ICONS = {
+    area: 'city-variant-outline',
+    neighbourhood: 'map-marker-radius-outline',
+    street: 'road-variant',
+} as const;
 
-/** Whatever explains the list, before its first place. */
-export default function ResultsNotes({results, onLocate}: Props) {
-    const {status} = useLocationState();
-    const trouble = (status === 'denied' || status === 'unavailable') && LOCATION_TROUBLE[status];
-    const note = results && caveat(results);
+/** Before the first place: where the words may mean to go, and why the places are not quite what was typed. */
+export default function ResultsNotes({search: {words, goTo}, results}: Props) {
+    const note = caveat(results);
+
+    function go(locality: Locality) {
+        Keyboard.dismiss();
+        goTo(scopeOf(locality), {words: wordsOnArrival(words)});
+    }
+
     return (
         <>
-            {note ? <Notice tone="neutral" icon="magnify" message={note} /> : null}
-            {trouble && results && !results.search.q && (
-                <Notice
-                    tone="neutral"
-                    icon="map-marker-off-outline"
-                    message={trouble.message}
-                    action={{title: trouble.remedy, onPress: onLocate}}
+            {results.goTo?.map(locality => (
+                <MenuRow
+                    key={[locality.name, locality.bbox].join()}
+                    icon={ICONS[locality.kind]}
+                    title={`Go to ${locality.name}`}
+                    value={locality.areaName}
+                    onPress={() => go(locality)}
                 />
-            )}
+            ))}
+            {note ? <Notice tone="neutral" icon="magnify" message={note} /> : null}
         </>
     );
 }

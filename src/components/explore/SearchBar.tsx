@@ -1,6 +1,5 @@
-import {PLACE_LIMITS} from '@sevenish/contract';
 import {debounce} from 'es-toolkit';
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {TYPING_PAUSE_MS} from '../../hooks/time/useDebounced';
@@ -10,11 +9,12 @@ import SearchField from '../SearchField';
 import Text from '../Text';
 
 interface Props {
-    name: string;
+    words: string;
+    floating?: boolean;
     /** Keep it the same between renders. It is called when the typing pauses, so a keystroke renders only this bar. */
-    onSearch(change: {name: string}): void;
+    onSearch(change: {words: string}): void;
     onFocus(): void;
-    onSubmit(): void;
+    onSubmit(words: string): void;
     filterCount: number;
     onRefine(): void;
 }
@@ -27,9 +27,9 @@ const useStyles = themedStyles(colors => ({
         alignItems: 'center',
         paddingRight: 4,
         borderRadius: 24,
-        backgroundColor: colors.floating,
-        boxShadow: SHADOW,
+        backgroundColor: colors.raised,
     },
+    floating: {backgroundColor: colors.floating, boxShadow: SHADOW},
     field: {flex: 1, backgroundColor: 'transparent'},
     badge: {
         position: 'absolute',
@@ -43,16 +43,27 @@ const useStyles = themedStyles(colors => ({
     },
 }));
 
-export default function SearchBar({name, onSearch, onFocus, onSubmit, filterCount, onRefine}: Props) {
+export default function SearchBar({words, floating, onSearch, onFocus, onSubmit, filterCount, onRefine}: Props) {
     const styles = useStyles();
-    const [typed, setTyped] = useState(name);
+    const [typed, setTyped] = useState(words);
+    const searched = useRef(words);
     const searchSoon = useMemo(
-        () => debounce((text: string) => onSearch({name: text.trim()}), TYPING_PAUSE_MS),
+        () =>
+            debounce((text: string) => {
+                searched.current = text.trim();
+                onSearch({words: searched.current});
+            }, TYPING_PAUSE_MS),
         [onSearch],
     );
     useEffect(() => searchSoon.cancel, [searchSoon]);
-    // Going to an area, or clearing the filters, also clears the name.
-    useEffect(() => setTyped(text => name && text), [name]);
+    // Words also change without typing, as when a chip is removed or a recent search is chosen.
+    useEffect(() => {
+        if (words !== searched.current) {
+            searched.current = words;
+            searchSoon.cancel();
+            setTyped(words);
+        }
+    }, [words, searchSoon]);
 
     function type(text: string) {
         setTyped(text);
@@ -63,16 +74,15 @@ export default function SearchBar({name, onSearch, onFocus, onSubmit, filterCoun
     }
 
     return (
-        <View style={styles.bar}>
+        <View style={[styles.bar, floating && styles.floating]}>
             <SearchField
                 label="Search restaurants"
                 value={typed}
-                maxLength={PLACE_LIMITS.name}
                 onChangeText={type}
                 onFocus={() => onFocus()}
                 onSubmitEditing={() => {
                     searchSoon.flush();
-                    onSubmit();
+                    onSubmit(typed.trim());
                 }}
                 style={styles.field}
             />

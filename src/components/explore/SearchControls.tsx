@@ -2,16 +2,20 @@ import {useState, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {countFilters, type FilterTopic} from '../../entities/filters';
-import type {Explore} from '../../hooks/explore/useExplore';
+import {filtersInForce, withFiltersInForce} from '../../entities/searchTerms';
+import type {Search} from '../../hooks/explore/useSearch';
+import {useServices} from '../../hooks/useServices';
 import {GUTTER} from '../../styles/tokens';
 import FilterChips from './FilterChips';
 import RefineSheet from './RefineSheet';
 import SearchBar from './SearchBar';
 
 interface Props {
-    explore: Pick<Explore, 'name' | 'filters' | 'scope' | 'pannedTo' | 'places' | 'refine'>;
-    onFocus(): void;
-    onSubmit(): void;
+    search: Search;
+    /** At the top of the screen and over a map, and not under a top bar. */
+    floating?: boolean;
+    onFocus?(): void;
+    onSubmit?(): void;
     /** Stands beside the search bar. */
     children?: ReactNode;
 }
@@ -21,14 +25,12 @@ const styles = StyleSheet.create({
     top: {flexDirection: 'row', alignItems: 'center', gap: 8, marginHorizontal: GUTTER},
 });
 
-export default function SearchControls({
-    explore: {name, filters, scope, pannedTo, places, refine},
-    onFocus,
-    onSubmit,
-    children,
-}: Props) {
+export default function SearchControls({search, floating, onFocus, onSubmit, children}: Props) {
+    const {words, scope, pannedTo, places, refine, noteEditing} = search;
+    const {searches} = useServices();
     const {top} = useSafeAreaInsets();
     const [sheet, setSheet] = useState<{topic?: FilterTopic}>();
+    const filters = filtersInForce(search);
 
     function openSheet(topic?: FilterTopic) {
         Keyboard.dismiss();
@@ -36,26 +38,34 @@ export default function SearchControls({
     }
 
     return (
-        <View style={[styles.controls, {marginTop: top}]}>
+        <View style={[styles.controls, floating && {marginTop: top}]}>
             <View style={styles.top}>
                 <SearchBar
-                    name={name}
+                    words={words}
+                    floating={floating}
                     onSearch={refine}
-                    onFocus={onFocus}
-                    onSubmit={onSubmit}
+                    onFocus={() => {
+                        noteEditing(true);
+                        onFocus?.();
+                    }}
+                    onSubmit={sent => {
+                        searches.remember(sent);
+                        noteEditing(false);
+                        onSubmit?.();
+                    }}
                     filterCount={countFilters(filters)}
                     onRefine={openSheet}
                 />
                 {children}
             </View>
-            <FilterChips filters={filters} onChange={next => refine({filters: next})} onRefine={openSheet} />
+            <FilterChips search={search} floating={floating} onRefine={openSheet} />
             {sheet && (
                 <RefineSheet
                     topic={sheet.topic}
                     filters={filters}
                     places={places}
                     box={pannedTo ?? scope?.box}
-                    onApply={next => refine({filters: next})}
+                    onApply={next => refine(withFiltersInForce(search, next))}
                     onClosed={() => setSheet(undefined)}
                 />
             )}

@@ -1,5 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useRef, useState} from 'react';
+import type {SearchScope} from '../../entities/searchScope';
 import type {FeedRow} from '../../factories/feedRows';
 import {useHappening} from '../../hooks/happening/useHappening';
 import SectionState from '../SectionState';
@@ -14,12 +15,14 @@ import Ticker from './Ticker';
 
 interface Props {
     areaName: string;
+    /** Where a search that starts here looks. */
+    scope: SearchScope | undefined;
     keptOffline: boolean;
     calendarOpen: boolean;
     onCloseCalendar(): void;
 }
 
-export default function AreaFeed({areaName, keptOffline, calendarOpen, onCloseCalendar}: Props) {
+export default function AreaFeed({areaName, scope, keptOffline, calendarOpen, onCloseCalendar}: Props) {
     const {days, tonight, feed, firstDay, pickDay} = useHappening(areaName, keptOffline);
     const today = days.data?.today;
     const list = useRef<FlashListRef<FeedRow>>(null);
@@ -43,7 +46,12 @@ export default function AreaFeed({areaName, keptOffline, calendarOpen, onCloseCa
                 feed={feed}
                 today={today}
                 onDayInView={setDayInView}
-                empty={<NothingOn onBackToToday={today && firstDay !== today ? () => showDay(today) : undefined} />}
+                empty={
+                    <NothingOn
+                        scope={scope}
+                        onBackToToday={today && firstDay !== today ? () => showDay(today) : undefined}
+                    />
+                }
             />
             <Sheet visible={calendarOpen} title="Pick a day" onClose={onCloseCalendar}>
                 <SectionState query={days} skeleton={<SkeletonRows count={4} />}>

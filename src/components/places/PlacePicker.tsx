@@ -1,78 +1,63 @@
-import {PLACE_LIMITS, type PlaceCard} from '@sevenish/contract';
-import {FlashList} from '@shopify/flash-list';
-import {uniqBy} from 'es-toolkit';
-import {useState, type ReactElement} from 'react';
+import type {Box, PlaceCard} from '@sevenish/contract';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useDefaultScope} from '../../hooks/location/useDefaultScope';
-import {usePlaceSearch, useRankedPlaces} from '../../hooks/places/usePlaceSearch';
-import {useDebounced} from '../../hooks/time/useDebounced';
+import {usePickerSearch} from '../../hooks/explore/usePickerSearch';
+import {isTemporary} from '../../services/api/errors';
 import {GUTTER} from '../../styles/tokens';
-import EmptyState from '../EmptyState';
-import QueryState from '../QueryState';
-import SearchField from '../SearchField';
-import SkeletonRows from '../SkeletonRows';
-import MapDataCredit from './MapDataCredit';
-import PlaceRow, {placeRowType} from './PlaceRow';
+import PlaceList, {type RowChoices} from '../explore/PlaceList';
+import ResultsHeader from '../explore/ResultsHeader';
+import ResultsList from '../explore/ResultsList';
+import SearchControls from '../explore/SearchControls';
+import SegmentedControl from '../SegmentedControl';
 
-interface Props {
+interface Props extends Pick<RowChoices, 'tickedIds' | 'renderRow'> {
     onPick(place: PlaceCard): void;
-    /** These come before the nearby places until a name is typed. Saved places suit. */
-    suggested?: readonly PlaceCard[];
     excludedIds?: readonly string[];
-    /** In place of the usual row, which speaks of the present moment. */
-    renderRow?(place: PlaceCard, rows: readonly PlaceCard[]): ReactElement;
+    /** Such as 2027-01-15T19:00, on the places' clock. Places with unknown hours stay listed. */
+    openAtLocal?: string;
+    /** Where to search. Round the person, unless told. */
+    near?: Box;
 }
 
+const SOURCES = [
+    {value: 'search', title: 'Search'},
+    {value: 'saved', title: 'Saved'},
+] as const;
+
 const styles = StyleSheet.create({
-    field: {marginHorizontal: GUTTER, marginVertical: 10},
+    sources: {marginHorizontal: GUTTER, marginTop: 8, marginBottom: 4},
 });
 
-/** A name search over the places round the person. It fills a screen. */
-export default function PlacePicker({onPick, suggested = [], excludedIds = [], renderRow}: Props) {
+/** Explore's search without the map, and the saved places, for choosing a place. It fills a screen. */
+export default function PlacePicker({onPick, excludedIds = [], openAtLocal, near, ...choices}: Props) {
     const {bottom} = useSafeAreaInsets();
-    const [typed, setTyped] = useState('');
-    const name = useDebounced(typed.trim());
-    const scope = useDefaultScope();
-    const query = usePlaceSearch(scope && {bbox: scope.box, q: name || undefined});
-    const found = useRankedPlaces(query.data);
-    const places = uniqBy([...(name ? [] : suggested), ...found], ({id}) => id).filter(
-        ({id}) => !excludedIds.includes(id),
-    );
+    const {search, saved} = usePickerSearch({excludedIds, openAtLocal, near});
+    const [chosen, setChosen] = useState<(typeof SOURCES)[number]['value']>();
+    // The saved places are on the phone, so they can still be picked offline.
+    const cannotSearch = !search.results && !search.editing && !search.words && isTemporary(search.error);
+    const source = saved.length === 0 ? 'search' : (chosen ?? (cannotSearch ? 'saved' : 'search'));
+    const rows = {...choices, onPress: onPick, roomBelow: bottom};
     return (
         <>
-            <SearchField
-                label="Search restaurants"
-                value={typed}
-                onChangeText={setTyped}
-                maxLength={PLACE_LIMITS.name}
-                style={styles.field}
-            />
-            <QueryState
-                query={{...query, data: query.data || places.length > 0 ? places : undefined}}
-                skeleton={<SkeletonRows leading="thumbnail" />}>
-                {rows => (
-                    <FlashList
-                        key={query.data?.search.q}
-                        data={rows}
-                        keyExtractor={({id}) => id}
-                        getItemType={placeRowType}
-                        renderItem={({item}) => renderRow?.(item, rows) ?? <PlaceRow place={item} onPress={onPick} />}
-                        keyboardShouldPersistTaps="handled"
-                        keyboardDismissMode="on-drag"
-                        maintainVisibleContentPosition={{disabled: true}}
-                        contentContainerStyle={{paddingBottom: bottom}}
-                        ListEmptyComponent={
-                            <EmptyState
-                                icon="magnify"
-                                title="No places found"
-                                message="Try another name or a cuisine."
-                            />
-                        }
-                        ListFooterComponent={rows.some(({fromOsm}) => fromOsm) ? MapDataCredit : null}
-                    />
-                )}
-            </QueryState>
+            {saved.length > 0 && (
+                <SegmentedControl
+                    label="Places"
+                    options={SOURCES}
+                    value={source}
+                    onChange={setChosen}
+                    style={styles.sources}
+                />
+            )}
+            {source === 'saved' ? (
+                <PlaceList places={saved} {...rows} />
+            ) : (
+                <>
+                    <SearchControls search={search} />
+                    <ResultsHeader search={search} />
+                    <ResultsList search={search} {...rows} />
+                </>
+            )}
         </>
     );
 }

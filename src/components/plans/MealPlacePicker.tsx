@@ -1,7 +1,6 @@
 import type {MealTime, PlaceCard} from '@sevenish/contract';
 import {useRef} from 'react';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
-import {useSavedPlaces} from '../../hooks/saves/useSaved';
 import {useServices} from '../../hooks/useServices';
 import OfflineBanner from '../OfflineBanner';
 import PlacePicker from '../places/PlacePicker';
@@ -17,7 +16,6 @@ interface Props {
 export default function MealPlacePicker({when, excludedIds, add}: Props) {
     const {notices} = useServices();
     const navigation = useNavigation();
-    const saved = useSavedPlaces();
     const underWay = useRef(false);
 
     function pick(place: PlaceCard) {
@@ -34,7 +32,6 @@ export default function MealPlacePicker({when, excludedIds, add}: Props) {
         <>
             <OfflineBanner message="Reconnect to add a place." />
             <PlacePicker
-                suggested={saved.data}
                 excludedIds={excludedIds}
                 onPick={pick}
                 renderRow={(place, rows) => (

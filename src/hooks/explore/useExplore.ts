@@ -1,49 +1,41 @@
-import {snapBoxOutward} from '@sevenish/contract';
-import {useState} from 'react';
+import {useEffect} from 'react';
 import {useStore} from 'zustand';
-import {filtersAt} from '../../entities/filters';
 import {frameFor, frameOfPlaces} from '../../entities/mapFrames';
+import {filtersInForce} from '../../entities/searchTerms';
 import {isTemporary} from '../../services/api/errors';
-import {useAreaTime} from '../areas/useAreaTime';
 import {useNoteOutdated} from '../connection/useOutdated';
-import {useDefaultScope} from '../location/useDefaultScope';
-import {usePlaceSearch, useRankedPlaces} from '../places/usePlaceSearch';
-import {createExploreStore} from './createExploreStore';
+import {usePosition} from '../location/useDistance';
+import {useRankedPlaces} from '../places/usePlaceSearch';
+import {useServices} from '../useServices';
 import {useLastResults} from './useLastResults';
+import {useSearch} from './useSearch';
 import {useStillOpen} from './useStillOpen';
 
 export function useExplore() {
-    const [store] = useState(createExploreStore);
-    const state = useStore(store);
-    const defaultScope = useDefaultScope();
-    const scope = state.chosenScope ?? defaultScope;
-    const filters = filtersAt(state.filters, useAreaTime(state.filters.openAtLocal ? scope?.box : undefined));
-    const search = scope && {bbox: snapBoxOutward(scope.box), q: state.name || undefined, ...filters};
-    const {data, answer, error, refetch} = usePlaceSearch(search);
+    const {searches} = useServices();
+    const search = useSearch();
+    const {data, answer, error, scope, chosenScope, trips, goTo} = search;
+
+    const requested = useStore(searches.store, state => state.requested);
+    useEffect(() => {
+        if (requested) {
+            goTo(requested.scope, {words: requested.words, filters: {}, sort: undefined});
+            searches.request(undefined);
+        }
+    }, [searches, requested, goTo]);
 
     const last = useLastResults(answer);
     const showsLast = !data && (error ? isTemporary(error) : last.fromEarlierLaunch);
     useNoteOutdated(showsLast, error);
     const stillOpen = useStillOpen(showsLast ? last.results : data);
     // The last results can outlast their Open now, as after a restart, and are then shown whole.
-    const results = showsLast && !filters.openNow ? last.results : stillOpen;
+    const results = showsLast && !filtersInForce(search).openNow ? last.results : stillOpen;
 
     // After a launch the map stays with the last results until there are new ones, or the person goes elsewhere.
-    const staysPut = showsLast && last.fromEarlierLaunch && !state.chosenScope && state.trips === 0;
+    const staysPut = showsLast && last.fromEarlierLaunch && !chosenScope && trips === 0;
     const frame = staysPut && results ? frameOfPlaces(results) : scope && frameFor(scope, answer);
 
-    return {
-        ...state,
-        filters,
-        scope,
-        frame,
-        answer,
-        results,
-        showsLast,
-        places: useRankedPlaces(results),
-        error,
-        refetch,
-    };
+    return {...search, frame, results, showsLast, places: useRankedPlaces(results, usePosition())};
 }
 
 export type Explore = ReturnType<typeof useExplore>;

@@ -1,4 +1,11 @@
-import {boxCenter, rankPlaces, type PlaceCard, type PlaceSearch} from '@sevenish/contract';
+import {
+    boxCenter,
+    rankPlaces,
+    withTypedFilters,
+    type PlaceCard,
+    type PlaceSearch,
+    type Point,
+} from '@sevenish/contract';
 import {keepPreviousData, skipToken, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import type {SearchResults} from '../../entities/searchResults';
@@ -6,7 +13,6 @@ import {findPlaces} from '../../services/api/findPlaces';
 import {queryKey} from '../../services/api/keys';
 import {useReloadOnReturn} from '../api/useReloadOnReturn';
 import {useNoteOutdated} from '../connection/useOutdated';
-import {usePosition} from '../location/useDistance';
 import {useDebounced} from '../time/useDebounced';
 import {useServices} from '../useServices';
 
@@ -35,11 +41,13 @@ export function usePlaceSearch(search: PlaceSearch | undefined) {
     };
 }
 
-/** Nearest the person first, which only the phone can work out. */
-export function useRankedPlaces(results: SearchResults | undefined): PlaceCard[] {
-    const position = usePosition();
-    return useMemo(
-        () => (results ? rankPlaces(results.places, position ?? boxCenter(results.search.bbox)) : []),
-        [results, position],
-    );
+/** In the search's order, with distances from the exact position, which only the phone knows. */
+export function useRankedPlaces(results: SearchResults | undefined, position: Point | undefined): PlaceCard[] {
+    return useMemo(() => {
+        if (!results) {
+            return [];
+        }
+        const {places, search, within} = results;
+        return rankPlaces(places, position ?? boxCenter((within ?? search).bbox), withTypedFilters(search).sort);
+    }, [results, position]);
 }

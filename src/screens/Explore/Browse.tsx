@@ -1,18 +1,22 @@
-import type {Area} from '@sevenish/contract';
 import {useCallback, useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
+import ExploreHeader from '../../components/explore/ExploreHeader';
 import LocateButton from '../../components/explore/LocateButton';
+import LocationTrouble from '../../components/explore/LocationTrouble';
 import MapLayout from '../../components/explore/MapLayout';
-import ResultsHeader from '../../components/explore/ResultsHeader';
 import ResultsList from '../../components/explore/ResultsList';
 import SearchControls from '../../components/explore/SearchControls';
+import VoteButton from '../../components/explore/VoteButton';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PanelStop} from '../../entities/panelStops';
 import {useExplore} from '../../hooks/explore/useExplore';
 import {useLocateMe} from '../../hooks/explore/useLocateMe';
+import {useShortlist} from '../../hooks/explore/useShortlist';
+import {useMeasuredHeight} from '../../hooks/layout/useMeasuredHeight';
 import {usePosition} from '../../hooks/location/useDistance';
 import {useBackButton} from '../../hooks/navigation/useBackButton';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useOpenPlace} from '../../hooks/places/usePlace';
 import {useServices} from '../../hooks/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'Explore', hidden: true}};
@@ -21,9 +25,13 @@ export default function Browse() {
     const {platform, offlineCopies} = useServices();
     const {Map} = platform.views;
     const navigation = useNavigation();
+    const openPlace = useOpenPlace();
     const explore = useExplore();
-    const locateMe = useLocateMe(() => explore.goTo(undefined));
+    const {trips, noteEditing} = explore;
+    const shortlist = useShortlist(explore.filters.openAtLocal);
+    const locateMe = useLocateMe(explore.searchNearby);
     const [stop, setStop] = useState<PanelStop>('middle');
+    const [voteButtonHeight, measureVoteButton] = useMeasuredHeight(64);
 
     const awaitsRows = !explore.results && !explore.error;
     useEffect(() => {
@@ -33,39 +41,65 @@ export default function Browse() {
     }, [offlineCopies, awaitsRows]);
 
     // The keyboard would hide a panel at any stop but the highest.
-    const movePanel = useCallback((next: PanelStop) => {
-        setStop(next);
-        if (next !== 'high') {
-            Keyboard.dismiss();
-        }
-    }, []);
+    const movePanel = useCallback(
+        (next: PanelStop) => {
+            setStop(next);
+            if (next !== 'high') {
+                Keyboard.dismiss();
+                noteEditing(false);
+            }
+        },
+        [noteEditing],
+    );
 
-    useBackButton(Map && stop === 'high' ? () => movePanel('middle') : undefined);
+    // Whoever goes somewhere wants to see the map.
+    useEffect(() => setStop(current => (current === 'high' ? 'middle' : current)), [trips]);
+    useBackButton(Map && stop === 'high' ? () => movePanel('middle') : shortlist.ids && shortlist.cancel);
 
-    function goToArea({name, bbox}: Area) {
-        explore.goTo({kind: 'area', name, box: bbox}, {name: ''});
-        movePanel('middle');
-    }
-
-    const addPlace = () => navigation.openModal('Contribute/AddPlace');
     const locateButton = <LocateButton located={usePosition() !== undefined} onPress={locateMe} />;
     const controls = (
-        <SearchControls explore={explore} onFocus={() => movePanel('high')} onSubmit={() => movePanel('middle')}>
+        <SearchControls
+            floating
+            search={explore}
+            onFocus={() => movePanel('high')}
+            onSubmit={() => movePanel('middle')}>
             {!Map && locateButton}
         </SearchControls>
     );
-    const header = <ResultsHeader explore={explore} onAddPlace={addPlace} />;
-    const list = <ResultsList explore={explore} onArea={goToArea} onLocate={locateMe} onAddPlace={addPlace} />;
+    const header = <ExploreHeader search={explore} shortlist={shortlist} />;
+    const list = (
+        <ResultsList
+            search={explore}
+            onPress={shortlist.ids ? shortlist.toggle : openPlace}
+            tickedIds={shortlist.ids}
+            notice={explore.answer && !explore.words ? <LocationTrouble onLocate={locateMe} /> : undefined}
+            onSubmit={() => movePanel('middle')}
+            onAddPlace={() => navigation.openModal('Contribute/AddPlace')}
+            roomBelow={voteButtonHeight}
+        />
+    );
 
-    return Map ? (
-        <MapLayout Map={Map} explore={explore} stop={stop} onStop={movePanel} {...{controls, locateButton, header}}>
-            {list}
-        </MapLayout>
-    ) : (
+    return (
         <>
-            {controls}
-            {header}
-            {list}
+            {Map ? (
+                <MapLayout
+                    Map={Map}
+                    explore={explore}
+                    stop={stop}
+                    onStop={movePanel}
+                    {...{controls, locateButton, header}}>
+                    {list}
+                </MapLayout>
+            ) : (
+                <>
+                    {controls}
+                    {header}
+                    {list}
+                </>
+            )}
+            {stop !== 'low' && (shortlist.ids || explore.places.length > 1) && (
+                <VoteButton shortlist={shortlist} onLayout={measureVoteButton} />
+            )}
         </>
     );
 }

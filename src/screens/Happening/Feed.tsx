@@ -17,7 +17,7 @@ export const options: ScreenOptions = {topBar: {title: 'Happening'}};
 
 export default function Feed() {
     const navigation = useNavigation();
-    const {choice, choose, visit, around, offersHome, areaName} = useAreaChoice();
+    const {choice, choose, visit, around, offersHome, areaName, scope} = useAreaChoice();
     const [calendarOpen, setCalendarOpen] = useState(false);
     useTopBar({
         title: areaName ? `Happening in ${areaName}` : 'Happening',
@@ -36,7 +36,7 @@ export default function Feed() {
                 />
             </ScrollPage>
         ),
-        elsewhere: <AreaPicker onPick={area => visit(area.name)} />,
+        elsewhere: <AreaPicker onPick={visit} />,
     };
 
     return (
@@ -47,6 +47,7 @@ export default function Feed() {
                 <AreaFeed
                     key={areaName}
                     areaName={areaName}
+                    scope={scope}
                     keptOffline={choice !== 'elsewhere'}
                     calendarOpen={calendarOpen}
                     onCloseCalendar={() => setCalendarOpen(false)}

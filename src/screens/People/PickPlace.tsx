@@ -6,7 +6,6 @@ import PlacePicker from '../../components/places/PlacePicker';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PeopleRoutes} from '../../definitions/routes/People';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
-import {useSavedPlaces} from '../../hooks/saves/useSaved';
 import {useServices} from '../../hooks/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'Send a place'}};
@@ -14,7 +13,6 @@ export const options: ScreenOptions = {topBar: {title: 'Send a place'}};
 export default function PickPlace({conversationId}: PeopleRoutes['People/PickPlace']) {
     const {chat} = useServices();
     const navigation = useNavigation();
-    const saved = useSavedPlaces();
     // Once, because a row can still be tapped while the screen slides away.
     const [send] = useState(() =>
         once((place: PlaceCard) => {
@@ -25,7 +23,7 @@ export default function PickPlace({conversationId}: PeopleRoutes['People/PickPla
     return (
         <>
             <OfflineBanner />
-            <PlacePicker suggested={saved.data} onPick={send} />
+            <PlacePicker onPick={send} />
         </>
     );
 }

@@ -1,35 +1,38 @@
-import {endsNearCenter, PAGE_SIZE, type PlaceSearch} from '@sevenish/contract';
-import type {SearchResults} from '../../entities/searchResults';
+import {endsNearCenter, PAGE_SIZE, parse, withTypedFilters, type PlaceSearch} from '@sevenish/contract';
+import {deservesWiderLook, type SearchResults} from '../../entities/searchResults';
 import {widerBox} from '../../entities/searchScope';
+import {searchWordsSchema} from '../../entities/searchTerms';
 import type {Api} from './createApi';
 
-type Matches = Pick<SearchResults, 'places' | 'cut' | 'approximate'>;
+type Matches = Omit<SearchResults, 'search' | 'widened'>;
 
 /** Whether another page is loaded depends on the box alone, so the requests say nothing more of where someone is. */
-async function loadNearest(api: Api, search: PlaceSearch, signal: AbortSignal): Promise<Matches> {
-    const input = {...search, limit: PAGE_SIZE.most};
-    const {items, nextCursor, cut, approximate} = await api.call('searchRestaurants', input, {signal});
-    if (nextCursor && endsNearCenter(search.bbox, items)) {
-        const rest = await loadNearest(api, {...search, cursor: nextCursor}, signal);
-        return {places: [...items, ...rest.places], cut: rest.cut, approximate};
+async function loadFirst(api: Api, search: PlaceSearch, signal: AbortSignal): Promise<Matches> {
+    const input = {...search, explain: true, limit: PAGE_SIZE.most};
+    const {items, nextCursor, cut, ...about} = await api.call('searchRestaurants', input, {signal});
+    const byDistance = withTypedFilters(search).sort !== 'rating';
+    if (nextCursor && byDistance && endsNearCenter(about.within?.bbox ?? search.bbox, items)) {
+        const rest = await loadFirst(api, {...search, cursor: nextCursor}, signal);
+        return {...about, places: [...items, ...rest.places], cut: rest.cut};
     }
-    return {places: items, cut: cut || nextCursor !== null, approximate};
+    return {...about, places: items, cut: cut || nextCursor !== null};
 }
 
-/** A true match beats a similar name, which beats nothing. */
+/** A true match beats an approximate one, which beats nothing. */
 function beats(one: Matches, other: Matches): boolean {
     return one.places.length > 0 && (other.places.length === 0 || (other.approximate && !one.approximate));
 }
 
 export async function findPlaces(api: Api, search: PlaceSearch, signal: AbortSignal): Promise<SearchResults> {
-    const inBox = await loadNearest(api, search, signal);
+    parse(searchWordsSchema, search);
+    const inBox = {search, ...(await loadFirst(api, search, signal)), widened: false};
     const wider = widerBox(search.bbox);
-    const missed = inBox.places.length === 0 || inBox.approximate;
-    if (search.q && missed && wider) {
-        const further = await loadNearest(api, {...search, bbox: wider}, signal);
-        if (beats(further, inBox)) {
-            return {search, ...further, widened: true};
-        }
+    if (!wider || !deservesWiderLook(inBox)) {
+        return inBox;
     }
-    return {search, ...inBox, widened: false};
+    const further = await loadFirst(api, {...search, bbox: wider}, signal);
+    const goTo = inBox.goTo?.length ? inBox.goTo : further.goTo;
+    return beats(further, inBox)
+        ? {search, ...further, goTo, widened: true}
+        : {...inBox, goTo, leftOut: further.leftOut};
 }

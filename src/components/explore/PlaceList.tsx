@@ -1,0 +1,75 @@
+import type {Amenity, PlaceCard} from '@sevenish/contract';
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {useCallback, type ReactElement} from 'react';
+import MapDataCredit from '../places/MapDataCredit';
+import PlaceRow, {placeRowType} from '../places/PlaceRow';
+import PanelScrollView from './PanelScrollView';
+import TickRow from './TickRow';
+
+export interface RowChoices {
+    onPress(place: PlaceCard): void;
+    /** Given, each row has a checkbox, and `onPress` is for ticking and unticking alike. */
+    tickedIds?: readonly string[];
+    /** In place of the usual row. */
+    renderRow?(place: PlaceCard, rows: readonly PlaceCard[]): ReactElement;
+    /** The height of whatever covers the end of the list. */
+    roomBelow: number;
+}
+
+interface Props extends RowChoices, Pick<FlashListProps<PlaceCard>, 'ListHeaderComponent' | 'ListEmptyComponent'> {
+    places: readonly PlaceCard[];
+    /** Rows speak of the time that the search asked about. */
+    then?: boolean;
+    wanted?: Amenity[];
+    footer?: ReactElement;
+}
+
+const FOLLOW_TOP = {disabled: true};
+
+const idOf = ({id}: PlaceCard) => id;
+
+export default function PlaceList({
+    places,
+    then,
+    wanted,
+    onPress,
+    tickedIds,
+    renderRow,
+    roomBelow,
+    footer,
+    ...list
+}: Props) {
+    const renderItem = useCallback(
+        ({item}: {item: PlaceCard}) => {
+            const row = renderRow?.(item, places) ?? <PlaceRow place={item} {...{then, wanted, onPress}} />;
+            return tickedIds ? (
+                <TickRow label={item.name} ticked={tickedIds.includes(item.id)} onPress={() => onPress(item)}>
+                    {row}
+                </TickRow>
+            ) : (
+                row
+            );
+        },
+        [places, then, wanted, onPress, tickedIds, renderRow],
+    );
+    return (
+        <FlashList
+            data={places}
+            renderItem={renderItem}
+            keyExtractor={idOf}
+            getItemType={placeRowType}
+            renderScrollComponent={PanelScrollView}
+            maintainVisibleContentPosition={FOLLOW_TOP}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={{paddingBottom: roomBelow}}
+            ListFooterComponent={
+                <>
+                    {footer}
+                    {places.some(({fromOsm}) => fromOsm) && <MapDataCredit />}
+                </>
+            }
+            {...list}
+        />
+    );
+}
