@@ -20,7 +20,7 @@ test('check 2: places added in the app and approved in the console are listed ne
     const distances = {'Far Fork': 1300, 'Near Noodles': 159, 'Mid Market': 161};
     const phone = await openPhone(await addPerson(server));
     for (const [name, meters] of Object.entries(distances)) {
-        await phone.screen.getByText('Add a place').first().click();
+        await press(phone.screen, 'Add a missing place');
         await phone.screen.getByLabel('Name').fill(name);
         await phone.screen.getByLabel('Address').fill(`${meters} North`);
         await press(phone.screen, `${meters} North St`);

@@ -150,6 +150,47 @@ test('Refine narrows by price, cuisine, amenity and a time on the restaurant’s
     await expect(panel(phone)).toContainText('5 places nearby');
 });
 
+test('typed words become chips, a thin result is cured, a slip is forgiven, and results start a plan', async ({
+    server,
+    openPhone,
+}) => {
+    await addPlaces(server, [
+        {name: 'Greenhouse', ...metersNorth(100), amenities: ['vegan', 'outdoor_seating']},
+        {name: 'Cedar House', ...metersNorth(-300), amenities: ['vegan']},
+        {name: 'Five Leaves', ...metersNorth(500), amenities: []},
+    ]);
+    const phone = await openPhone(await addPerson(server));
+    const requests = recordRequests(phone);
+    const field = phone.getByRole('searchbox');
+
+    await field.fill('vegan with a patio');
+    await field.press('Enter');
+    await expect(rows(phone)).toHaveText([/Greenhouse/]);
+    await expect(button(phone, 'Pin: Greenhouse')).toContainText('Greenhouse');
+    await expect(button(phone, '2 more without your filters')).toBeVisible();
+    expect(requests.searches()).toHaveLength(1);
+
+    await field.fill('fiv leavs');
+    await expect(rows(phone)).toHaveText([/Five Leaves/]);
+    await expect(panel(phone)).toContainText('these results are approximate');
+    await field.fill('testvile');
+    await button(phone, 'Go to Testville').click();
+    await expect(panel(phone)).toContainText('3 places in Testville');
+
+    await field.click();
+    await settle(phone);
+    await button(phone, 'vegan with a patio').click();
+    await phone.getByRole('button', {name: /^Remove Outdoor seat/}).click();
+    await expect(field).toHaveValue('vegan');
+    await button(phone, 'Vote on some').click();
+    await phone.getByRole('checkbox', {name: 'Greenhouse'}).click();
+    await rows(phone).last().click();
+    await settle(phone);
+    await button(phone, 'Vote on these 2').click();
+    await expect(phone.screen.getByText('New plan')).toBeVisible();
+    await expect(phone.screen.getByRole('checkbox', {name: 'Cedar House'})).toBeChecked();
+});
+
 test('with location denied there are no distances, and offline the last results outlast a restart', async ({
     server,
     openPhone,

@@ -1,17 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {
-    boxCenter,
-    boxContains,
-    describeOpenState,
-    placeCardSchema,
-    rankPlaces,
-    Refusal,
-    placeToday,
-    type Place,
-    type PlaceCard,
-} from '@sevenish/contract';
+import {placeCardSchema, Refusal, placeToday, type Place, type PlaceCard} from '@sevenish/contract';
 import {POSITION} from '../app/platform';
 import type {FakeRoutes} from './fakeServer';
+import {searchAmong} from './search';
 
 /** A bare, unclaimed place at the test phone's position. */
 export function aPlace(changes: Partial<Place> = {}): Place {
@@ -51,23 +42,11 @@ export function aCard(changes: Partial<Place> = {}): PlaceCard {
     return placeCardSchema.cast(aPlace(changes), {stripUnknown: true});
 }
 
-/** Of the filters it knows only the box, the name and open now. */
 export function placeRoutes(places: Place[]): FakeRoutes {
     return {
-        searchRestaurants({bbox, q = '', openNow, cursor = '0', limit = 30}) {
-            const matching = places.filter(
-                place =>
-                    boxContains(bbox, place) &&
-                    place.name.toLowerCase().includes(q.toLowerCase()) &&
-                    (!openNow || describeOpenState(place.openState, new Date()).kind === 'open'),
-            );
-            const end = Number(cursor) + limit;
-            return {
-                items: rankPlaces(matching, boxCenter(bbox)).slice(Number(cursor), end).map(aCard),
-                nextCursor: end < matching.length ? String(end) : null,
-                approximate: false,
-                cut: false,
-            };
+        searchRestaurants(input) {
+            const {items, ...reply} = searchAmong(places, input);
+            return {items: items.map(aCard), ...reply};
         },
         getRestaurant({id}) {
             const place = places.find(each => each.id === id);

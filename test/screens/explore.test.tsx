@@ -76,7 +76,7 @@ describe('searching', () => {
             'Forno Nove, 0.2 mi, Hours unknown',
             'Greenhouse, 0.4 mi, Hours unknown',
         ]);
-        expect(searches(app)).toEqual([{bbox: nearbySearchBox(POSITION), limit: 200}]);
+        expect(searches(app)).toEqual([{bbox: nearbySearchBox(POSITION), explain: true, limit: 200}]);
         expect(screen.getByRole('link', {name: /OpenStreetMap contributors/})).toBeOnTheScreen();
     });
 
@@ -107,7 +107,7 @@ describe('searching', () => {
         await fill('Search restaurants', 'harbor');
         await screen.findByText('Harbor Shack');
         await fill('Search restaurants', 'arbur');
-        await screen.findByText('Nothing matches “arbur”. Showing similar names.');
+        await screen.findByText('Nothing matches “arbur” exactly, so these results are approximate.');
         expect(screen.getByText('1 place nearby')).toBeOnTheScreen();
     });
 
@@ -134,7 +134,7 @@ describe('searching', () => {
 
         await screen.findByText('1 place in Austin');
         expect(screen.getByLabelText('Search restaurants')).toHaveDisplayValue('');
-        expect(searches(app).at(-1)).toEqual({bbox: AUSTIN.bbox, limit: 200});
+        expect(searches(app).at(-1)).toEqual({bbox: AUSTIN.bbox, explain: true, limit: 200});
     });
 
     test('the Refine sheet sends all its choices in one request, and none when it is closed', async () => {

@@ -1,8 +1,8 @@
-import {Refusal} from '@sevenish/contract';
+import {readSearchText, Refusal} from '@sevenish/contract';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {press, startApp} from '../app/startApp';
 import {storedText} from '../app/storedText';
-import {areaRoutes} from '../fakeRoutes/areas';
+import {areaRoutes, AREAS} from '../fakeRoutes/areas';
 import {onePage} from '../fakeRoutes/fakeServer';
 import {anItem, happeningRoutes} from '../fakeRoutes/happening';
 import {aCard, aPlace, placeRoutes} from '../fakeRoutes/places';
@@ -152,6 +152,23 @@ test('outside every area there is a way on, and a failed or empty feed says what
     await press('Try again');
     await heading('Nothing on yet');
     await screen.findByRole('radio', {name: 'Today · Friday, January 15'});
+});
+
+test.each([
+    ['Happy hour now', [{happyHour: true}], []],
+    ['Open after midnight', [{openLate: true}], []],
+    ['Outdoor seats, open now', [{amenities: ['outdoor_seating']}, {openNow: true}], []],
+    ['Coffee with Wi-Fi', [{amenities: ['wifi']}], ['Coffee']],
+])('an empty feed offers the search %s, which Explore runs in the feed’s area', async (q, filters, words) => {
+    const app = await openFeed({routes: happeningRoutes([])});
+    await press('Elsewhere', 'radio');
+    await press('Austin', 'radio');
+    await press(q);
+
+    await screen.findByDisplayValue(q);
+    expect(app.shown().route).toBe('Explore/Browse');
+    await waitFor(() => expect(app.server.inputsOf('searchRestaurants').at(-1)).toMatchObject({q, bbox: AREAS[0].bbox}));
+    expect(readSearchText(q)).toMatchObject({chips: filters.map(filter => ({filter})), words});
 });
 
 test('Place lists the place’s coming posts', async () => {
