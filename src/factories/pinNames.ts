@@ -64,7 +64,7 @@ interface Layout<T> {
 /** Names the first pins that have room in view. The others are dots, except those that a name would cover. */
 export function namePins<T extends Point>(
     bestFirst: readonly T[],
-    {view, width, position, textOf}: Layout<T>,
+    {view, width, position, textOf}: Layout<NoInfer<T>>,
 ): {pin: T; name?: PinName}[] {
     const squareAt = projection(view, width);
     const height = squareAt({lat: view[1], lng: view[0]}, 0).y;

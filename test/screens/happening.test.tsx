@@ -167,7 +167,8 @@ test.each([
 
     await screen.findByDisplayValue(q);
     expect(app.shown().route).toBe('Explore/Browse');
-    await waitFor(() => expect(app.server.inputsOf('searchRestaurants').at(-1)).toMatchObject({q, bbox: AREAS[0].bbox}));
+    const asked = () => app.server.inputsOf('searchRestaurants').find(search => search.q === q);
+    await waitFor(() => expect(asked().bbox).toEqual(AREAS[0].bbox));
     expect(readSearchText(q)).toMatchObject({chips: filters.map(filter => ({filter})), words});
 });
 

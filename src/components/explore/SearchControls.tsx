@@ -53,7 +53,7 @@ export default function SearchControls({search, floating, onFocus, onSubmit, chi
                         noteEditing(false);
                         onSubmit?.();
                     }}
-                    filterCount={countFilters(filters)}
+                    filterCount={countFilters(search.filters)}
                     onRefine={openSheet}
                 />
                 {children}
