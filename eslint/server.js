@@ -10,7 +10,7 @@ const FEATURE_ROWS = [
     ['friends'],
     ['places'],
     ['search', 'photos', 'ratings', 'happening', 'lists', 'surveys', 'chat'],
-    ['plans', 'claims', 'additions', 'imports', 'reports'],
+    ['plans', 'claims', 'additions', 'edits', 'imports', 'reports'],
     ['stats', 'consoleAccess'],
 ];
 

@@ -4,6 +4,7 @@ import {additionsEndpoints} from './features/additions';
 import {areasEndpoints} from './features/areas';
 import {chatEndpoints} from './features/chat';
 import {claimsEndpoints} from './features/claims';
+import {editsEndpoints} from './features/edits';
 import {friendsEndpoints} from './features/friends';
 import {happeningEndpoints} from './features/happening';
 import {healthEndpoints} from './features/health';
@@ -25,6 +26,7 @@ export const endpoints = {
     ...ratingsEndpoints,
     ...savesEndpoints,
     ...additionsEndpoints,
+    ...editsEndpoints,
     ...claimsEndpoints,
     ...surveysEndpoints,
     ...reportsEndpoints,

@@ -1,4 +1,5 @@
 import {boxAround, EARTH_RADIUS_METERS, toRadians, type Box, type Point} from '@sevenish/contract';
+import {minBy} from 'es-toolkit';
 
 const BLOCK_METERS = 120;
 const METERS_PER_DEGREE = toRadians(EARTH_RADIUS_METERS);
@@ -16,6 +17,8 @@ export interface Town {
     /** Blocks from the centre east to the middle of the river. */
     riverAt: number;
     parks: [southWest: Spot, northEast: Spot][];
+    /** Each by its middle. */
+    neighbourhoods: Record<string, Spot>;
 }
 
 export const ALDERPORT: Town = {
@@ -24,6 +27,13 @@ export const ALDERPORT: Town = {
     tilt: 14,
     reach: 19,
     riverAt: 4.6,
+    neighbourhoods: {
+        'Old Town': [0, 0],
+        'Tanner Heights': [-1, 9],
+        Eastbank: [10, 0],
+        'Depot Quarter': [0, -9],
+        Westgate: [-9, 0],
+    },
     // prettier-ignore
     parks: [[[-3, -3], [-1, -1]], [[1, 4], [3, 5]], [[-9, 3], [-6, 7]], [[9, -6], [12, -4]], [[-2, -10], [1, -8]]],
 };
@@ -34,6 +44,7 @@ export const FERNHILL: Town = {
     tilt: -22,
     reach: 11,
     riverAt: -5,
+    neighbourhoods: {'Chapel Green': [1, 3], 'Lower Weir': [-2, -5]},
     // prettier-ignore
     parks: [[[1, 1], [3, 3]], [[-2, -6], [1, -4]]],
 };
@@ -47,6 +58,10 @@ export function pointAt({center, tilt}: Town, [east, north]: Spot): Point {
     const lat = center.lat + (east * sin + north * cos) * degrees;
     const lng = center.lng + ((east * cos - north * sin) * degrees) / Math.cos(toRadians(center.lat));
     return {lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6))};
+}
+
+export function neighbourhoodAt({neighbourhoods}: Town, [east, north]: Spot): string {
+    return minBy(Object.entries(neighbourhoods), ([, middle]) => Math.hypot(east - middle[0], north - middle[1]))![0];
 }
 
 export function boxOf({center}: Town): Box {

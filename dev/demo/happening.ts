@@ -1,11 +1,9 @@
 import {addDays, POST_LIMITS, type Area} from '@sevenish/contract';
-import {groupBy} from 'es-toolkit';
 import {updateAccount} from '../../server/src/features/accounts/profile/accountService';
 import {createPost} from '../../server/src/features/happening/posts/postingService';
 import {saveSponsoredCard} from '../../server/src/features/happening/sponsored/sponsoredCardService';
 import {localDay} from '../../server/src/platform/time/localDay';
 import type {Demo} from './Demo';
-import {FERNHILL} from './geography';
 import {DEMO_MODERATOR} from './logins';
 import type {DemoPlace} from './places';
 import {EVENT_NOTES, HOUSE_POSTS, KITCHEN_POSTS, ONE_OFF_POSTS, type DemoPost} from './posts';
@@ -34,26 +32,17 @@ export async function seedHappening({context, areas, cast, places, known}: Demo)
     }
     await Promise.all(ONE_OFF_POSTS.map(([name, days, fields]) => post(known[name], fields, addDays(today, days))));
 
-    const others = places.filter(place => place.tier === 'premium' && !Object.values(known).includes(place));
-    const byTown = groupBy(others, place => place.town.name);
-    for (const hosts of Object.values(byTown)) {
-        await Promise.all(
-            hosts.map(async (host, turn) => {
-                const [special, event] = KITCHEN_POSTS.get(host.kitchen)!;
-                await post(host, special, next(turn % 7), inAYear);
-                await post(
-                    host,
-                    {...event, body: EVENT_NOTES[turn % EVENT_NOTES.length]},
-                    next((turn + 3) % 7),
-                    inAYear,
-                );
-            }),
-        );
-    }
+    const hosts = places.filter(place => place.tier === 'premium' && !Object.values(known).includes(place));
+    await Promise.all(
+        hosts.map(async (host, turn) => {
+            const [special, event] = KITCHEN_POSTS.get(host.kitchen)!;
+            await post(host, special, next(turn % 7), inAYear);
+            await post(host, {...event, body: EVENT_NOTES[turn % EVENT_NOTES.length]}, next((turn + 3) % 7), inAYear);
+        }),
+    );
 
     await sponsor(known.sushiKaze, areas.alderport, 'A counter for eight');
     await sponsor(known.greenhouse, areas.alderport, 'Long tables under the vines');
-    await sponsor(byTown[FERNHILL.name]![0]!, areas.fernhill, 'Two minutes from the square');
     await updateAccount(context, cast.alex, {homeAreaConsent: true, homeAreaName: areas.fernhill.name});
     // The owners' header photos were all seeded just now, and would otherwise all be today's news.
     await db.raw(`update photos set approved_at = approved_at - interval '30 days' where source = 'owner'`);

@@ -1,4 +1,4 @@
-import type {Amenity, Cuisine, HoursRow} from '@sevenish/contract';
+import type {Cuisine, Fact, HoursRow, PlaceKind} from '@sevenish/contract';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const NOT_MONDAY = [0, 2, 3, 4, 5, 6];
@@ -25,7 +25,9 @@ export interface Kitchen {
     drink: string;
     hours: (keyof typeof HOURS)[];
     prices: number[];
-    amenities: Amenity[];
+    facts: Fact[];
+    /** A restaurant, unless told. */
+    kind?: PlaceKind;
 }
 
 const LOCAL = ['Juniper', 'Copper', 'Heron', 'Millrace', 'Lantern', 'Old Ferry', 'Foxglove', 'Northside', 'Kingfisher'];
@@ -40,7 +42,7 @@ export const KITCHENS = {
         drink: 'teacup-without-handle',
         hours: ['late', 'night', 'allDay'],
         prices: [1, 2],
-        amenities: ['takeaway'],
+        facts: ['takeaway'],
     },
     mexican: {
         cuisines: ['mexican', 'tacos'],
@@ -50,7 +52,7 @@ export const KITCHENS = {
         drink: 'tropical-drink',
         hours: ['late', 'always', 'allDay'],
         prices: [1, 1, 2],
-        amenities: ['takeaway', 'gluten_free'],
+        facts: ['takeaway', 'gluten_free'],
     },
     pizza: {
         cuisines: ['pizza', 'italian'],
@@ -60,7 +62,7 @@ export const KITCHENS = {
         drink: 'wine-glass',
         hours: ['allDay', 'late', 'night'],
         prices: [1, 2],
-        amenities: ['delivery', 'vegetarian'],
+        facts: ['delivery', 'vegetarian'],
     },
     italian: {
         cuisines: ['italian'],
@@ -70,7 +72,7 @@ export const KITCHENS = {
         drink: 'wine-glass',
         hours: ['dinner', 'twoSittings'],
         prices: [2, 3, 4],
-        amenities: ['reservations', 'alcohol'],
+        facts: ['reservations', 'alcohol'],
     },
     vegan: {
         cuisines: ['vegan', 'salad'],
@@ -80,7 +82,7 @@ export const KITCHENS = {
         drink: 'cup-with-straw',
         hours: ['daytime', 'allDay'],
         prices: [1, 2],
-        amenities: ['vegan', 'vegetarian', 'gluten_free'],
+        facts: ['vegan_only', 'vegetarian_only', 'gluten_free'],
     },
     sushi: {
         cuisines: ['sushi', 'japanese'],
@@ -90,7 +92,7 @@ export const KITCHENS = {
         drink: 'sake',
         hours: ['twoSittings', 'dinner'],
         prices: [2, 3, 4],
-        amenities: ['reservations', 'alcohol'],
+        facts: ['reservations', 'alcohol'],
     },
     lebanese: {
         cuisines: ['lebanese', 'middle_eastern'],
@@ -100,7 +102,7 @@ export const KITCHENS = {
         drink: 'teacup-without-handle',
         hours: ['allDay', 'late', 'night'],
         prices: [1, 2],
-        amenities: ['halal', 'vegetarian'],
+        facts: ['halal_only', 'vegetarian', 'vegan'],
     },
     diner: {
         cuisines: ['diner', 'breakfast'],
@@ -110,9 +112,10 @@ export const KITCHENS = {
         drink: 'hot-beverage',
         hours: ['always', 'always', 'morning'],
         prices: [1, 2],
-        amenities: ['kid_friendly'],
+        facts: ['kid_friendly'],
     },
     burger: {
+        kind: 'fast_food',
         cuisines: ['burger', 'american'],
         signs: ['* Burger Co.', '* Drive-In'],
         words: LOCAL,
@@ -120,9 +123,10 @@ export const KITCHENS = {
         drink: 'cup-with-straw',
         hours: ['late', 'always', 'allDay'],
         prices: [1, 2],
-        amenities: ['takeaway', 'kid_friendly'],
+        facts: ['takeaway', 'kid_friendly'],
     },
     cafe: {
+        kind: 'cafe',
         cuisines: ['coffee', 'bakery'],
         signs: ['Café *', '* Bakehouse', '* Roasters'],
         words: LOCAL,
@@ -130,7 +134,7 @@ export const KITCHENS = {
         drink: 'hot-beverage',
         hours: ['morning', 'daytime'],
         prices: [1],
-        amenities: ['wifi', 'takeaway'],
+        facts: ['wifi', 'takeaway'],
     },
     chinese: {
         cuisines: ['chinese', 'dim_sum'],
@@ -140,7 +144,7 @@ export const KITCHENS = {
         drink: 'teacup-without-handle',
         hours: ['allDay', 'late', 'always'],
         prices: [1, 2, 3],
-        amenities: ['good_for_groups', 'delivery'],
+        facts: ['good_for_groups', 'delivery'],
     },
     indian: {
         cuisines: ['indian'],
@@ -150,7 +154,7 @@ export const KITCHENS = {
         drink: 'teacup-without-handle',
         hours: ['twoSittings', 'allDay'],
         prices: [2, 3],
-        amenities: ['vegetarian', 'good_for_groups'],
+        facts: ['vegetarian', 'good_for_groups'],
     },
     thai: {
         cuisines: ['thai'],
@@ -160,7 +164,7 @@ export const KITCHENS = {
         drink: 'bubble-tea',
         hours: ['allDay', 'twoSittings'],
         prices: [1, 2],
-        amenities: ['delivery', 'vegan'],
+        facts: ['delivery', 'vegan', 'vegetarian'],
     },
     seafood: {
         cuisines: ['seafood'],
@@ -170,7 +174,7 @@ export const KITCHENS = {
         drink: 'wine-glass',
         hours: ['dinner', 'twoSittings'],
         prices: [3, 4],
-        amenities: ['reservations', 'alcohol'],
+        facts: ['reservations', 'alcohol'],
     },
     steak: {
         cuisines: ['steak', 'barbecue'],
@@ -180,9 +184,10 @@ export const KITCHENS = {
         drink: 'wine-glass',
         hours: ['dinner', 'allDay'],
         prices: [3, 4],
-        amenities: ['reservations', 'good_for_groups'],
+        facts: ['reservations', 'good_for_groups'],
     },
     pub: {
+        kind: 'pub',
         cuisines: ['pub', 'bar'],
         signs: ['The * Tap', '* Public House'],
         words: LOCAL,
@@ -190,6 +195,6 @@ export const KITCHENS = {
         drink: 'beer-mug',
         hours: ['late', 'night'],
         prices: [1, 2],
-        amenities: ['alcohol', 'live_music'],
+        facts: ['alcohol', 'live_music'],
     },
 } satisfies Record<string, Kitchen>;

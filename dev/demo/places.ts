@@ -1,15 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import {tierAllows, type Perk, type Point} from '@sevenish/contract';
+import {addDays, fromFacts, tierAllows, type Perk, type Point} from '@sevenish/contract';
 import {deburr, kebabCase, pick} from 'es-toolkit';
 import {createPlaces, type NewPlaceRow} from '../../server/src/features/places/editing/editQueries';
 import type {Context} from '../../server/src/platform/context';
 import {DEMO_CAMERA_PATH} from '../preview/api';
 import type {Cast, DemoPerson} from './cast';
 import {createDice} from './dice';
-import {pointAt, type Spot} from './geography';
+import {neighbourhoodAt, pointAt, type Spot} from './geography';
 import {HOURS} from './kitchens';
 import {demoMenuUrl} from './menus';
 import {KNOWN_PLACES, sketchPlaces, type Sketch} from './sketches';
+import {specialHours} from './specialHours';
 
 const STREETS = `Alder Birch Cedar Dogwood Elm Fir Garnet Hawthorn Ivy Juniper Kiln Laurel Maple Nutmeg Orchard Pine
     Quince Ridge Summit Terrace Yew Willow Lock Barge Ferry Wharf Vine Union Tanner Spruce Rowan Quarry Poplar Mill
@@ -28,19 +29,23 @@ function addressAt([east, north]: Spot): string {
 }
 
 function toRestaurant(context: Context, place: DemoPlace, index: number): NewPlaceRow {
-    const {id, name, tier, kitchen, hours} = place;
+    const {id, name, tier, kitchen, hours, checkedDaysAgo} = place;
     const site = `https://${kebabCase(deburr(name))}.example`;
     const under = <T>(perk: Perk, value: T) => (tierAllows(tier, perk) ? value : undefined);
     return {
-        ...pick(place, ['id', 'name', 'lat', 'lng', 'tier', 'featured', 'priceLevel']),
+        ...pick(place, ['id', 'name', 'otherNames', 'lat', 'lng', 'tier', 'featured', 'priceLevel']),
         status: 'live',
-        address: addressAt(place.spot),
-        cuisines: kitchen.cuisines,
-        amenities: hours && [...kitchen.amenities, ...place.amenities],
+        kind: kitchen.kind ?? 'restaurant',
+        address: place.lacksAddress ? null : addressAt(place.spot),
+        neighbourhood: neighbourhoodAt(place.town, place.spot),
+        cuisines: place.cuisines ?? kitchen.cuisines,
+        ...fromFacts(place.facts),
+        checkedOn: checkedDaysAgo ? addDays(context.clock.now().toISOString().slice(0, 10), -checkedDaysAgo) : null,
         hours: hours && HOURS[hours],
+        ...specialHours(place, index, context.clock.now()),
         ownerUserId: place.owner?.id,
         contactPhone: under('contactDetails', `+1 541 555 0${100 + (index % 100)}`),
-        socials: under('contactDetails', [site]),
+        website: under('contactDetails', site),
         menuUrl: under('menu', demoMenuUrl(context, id)),
         cameraStreamUrl: under('camera', site + DEMO_CAMERA_PATH),
     };

@@ -16,7 +16,7 @@ function closure(now: Date, fromDays: number, toDays = fromDays): HoursRule {
     return {...CLOSED_FOR_NOW, dates: fromDays === toDays ? {from} : {from, to}};
 }
 
-export function specialHours({name, hours, kitchen, amenities}: Sketch, index: number, now: Date): PlaceChanges {
+export function specialHours({name, hours, facts}: Sketch, index: number, now: Date): PlaceChanges {
     if (name === KNOWN_PLACES.greenhouse.name) {
         return {hoursRules: [...HOLIDAYS, closure(now, 9)]};
     }
@@ -26,6 +26,6 @@ export function specialHours({name, hours, kitchen, amenities}: Sketch, index: n
     if (name === KNOWN_PLACES.nightOwl.name) {
         return {happyHours: HAPPY_HOURS[0]};
     }
-    const hasHappyHour = hours && index % 4 === 0 && [...kitchen.amenities, ...amenities].includes('alcohol');
+    const hasHappyHour = hours && index % 4 === 0 && facts.includes('alcohol');
     return hasHappyHour ? {happyHours: HAPPY_HOURS[index % HAPPY_HOURS.length]} : {};
 }

@@ -84,6 +84,8 @@ export function openInApp(url: string): void {
 export const links: Links = {
     open: url => handOff({kind: 'link', text: url, url}),
     openDirections: ({name, lat, lng}) => handOff({kind: 'directions', text: name, url: `geo:${lat},${lng}`}),
+    lookUp: ({name, lat, lng}) =>
+        handOff({kind: 'link', text: `${name}, in Maps`, url: `geo:${lat},${lng}?q=${encodeURIComponent(name)}`}),
     openPhoneSettings: () => handOff({kind: 'settings', text: 'Permissions for Sevenish'}),
     watch(listener) {
         linkListeners.add(listener);

@@ -633,6 +633,24 @@ main > .action {
     display: none;
 }
 
+.differences {
+    margin-top: 0.75rem;
+    table-layout: fixed;
+}
+
+.differences tr > :first-child {
+    width: 24%;
+}
+
+.differences p {
+    margin: 0;
+    white-space: pre-line;
+}
+
+.differences td:last-child {
+    background: var(--tint);
+}
+
 .answers {
     display: grid;
     grid-template-columns: repeat(auto-fill, minmax(15rem, 1fr));

@@ -34,6 +34,8 @@ export interface Share {
 export interface Links {
     open(url: string): Promise<void>;
     openDirections(place: Point & {name: string}): Promise<void>;
+    /** Searches the maps app for that name, round that position. */
+    lookUp(place: Point & {name: string}): Promise<void>;
     openPhoneSettings(): Promise<void>;
     /** Hears each link into the app, the one that launched it included. */
     watch(listener: (url: string) => void): Unsubscribe;

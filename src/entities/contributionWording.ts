@@ -1,4 +1,11 @@
-import type {Photo, PlaceStatus, ReviewState} from '@sevenish/contract';
+import {
+    differencesFrom,
+    PIN_LABEL,
+    type Edit,
+    type Photo,
+    type PlaceStatus,
+    type ReviewState,
+} from '@sevenish/contract';
 import {DateTime} from 'luxon';
 import type {Tone} from '../styles/tones';
 
@@ -18,6 +25,16 @@ export const ADDITION_MARKS: Record<PlaceStatus, Mark> = {
     live: {title: 'On the map', tone: 'open'},
     hidden: {title: 'Not listed', tone: 'neutral'},
 };
+
+/** A line for each detail that was suggested. */
+export function describeEdit({previous, changes}: Edit): string[] {
+    return differencesFrom(previous, changes).map(({label, after}) => {
+        if (label === PIN_LABEL) {
+            return 'Moved the pin';
+        }
+        return after.includes(': ') ? after : `${label}: ${after}`;
+    });
+}
 
 /** "Jan 7", with the year once it is another one. */
 export function formatDayShared(instant: string): string {

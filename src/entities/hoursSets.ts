@@ -1,5 +1,5 @@
 import {describeOverlap, findOverlaps, type HoursRow} from '@sevenish/contract';
-import {difference, range} from 'es-toolkit';
+import {difference, groupBy, range} from 'es-toolkit';
 
 /** One pair of times and the days that keep it, as a sign on a door gives them. */
 export interface HoursSet extends Omit<HoursRow, 'weekday'> {
@@ -21,6 +21,14 @@ export function nextHoursSet(sets: HoursSet[]): HoursSet {
 
 export function hoursRowsOf(sets: HoursSet[]): HoursRow[] {
     return sets.flatMap(({weekdays, opens, closes}) => weekdays.map(weekday => ({weekday, opens, closes})));
+}
+
+export function hoursSetsOf(rows: HoursRow[]): HoursSet[] {
+    return Object.values(groupBy(rows, ({opens, closes}) => `${opens} ${closes}`)).map(alike => ({
+        weekdays: alike.map(row => row.weekday),
+        opens: alike[0]!.opens,
+        closes: alike[0]!.closes,
+    }));
 }
 
 /** The first thing wrong with these sets, and the position of the one to show it beside. */

@@ -27,6 +27,16 @@ test('directions on Android fall back to any maps app, and fail when there is no
     await expect(links.openDirections(PLACE)).rejects.toBe(noApp);
 });
 
+test('looking a place up searches the maps app for its name, round its position', async () => {
+    await links.lookUp({...PLACE, lng: -0.01});
+    runOn('android');
+    await links.lookUp({...PLACE, lng: -0.01});
+    expect(opened()).toEqual([
+        'https://maps.apple.com/?q=Fish%20%26%20Chips%20Quay&sll=51.477900,-0.010000',
+        'geo:51.477900,-0.010000?q=Fish%20%26%20Chips%20Quay',
+    ]);
+});
+
 test('hears the launching link, later ones, and that of a new activity, until told to stop', async () => {
     const heard = [];
     Linking.getInitialURL.mockResolvedValueOnce('sevenish://invite/A').mockResolvedValue('sevenish://plan/C');

@@ -19,6 +19,7 @@ async function fillWithMarkup(server, owner) {
     const place = await addPlace(server, {...named, ownerUserId: owner.id, tier: 'premium'});
     const twin = await addPlace(server, {...named, possibleDuplicateOf: place.id});
     const added = await diner.call('addRestaurant', {...named, ...metersNorth(9), cuisines: ['deli'], priceLevel: 1});
+    await diner.call('suggestEdit', {id: place.id, name: `New ${MARKUP}`, ...metersNorth(30), note: MARKUP});
     await diner.call('claimRestaurant', {id: twin.id, name: MARKUP, role: MARKUP, businessEmail: "o'hara&lt@owl.test"});
 
     const upload = async () => diner.call('uploadPhoto', {restaurantId: place.id, photo: await cameraPhoto()});

@@ -90,6 +90,7 @@ export function createTestDevice() {
             ...settable<string>(),
             open: jest.fn(async () => {}),
             openDirections: jest.fn(async () => {}),
+            lookUp: jest.fn(async () => {}),
             openPhoneSettings: jest.fn(async () => {}),
         },
         views: {Map: TestMap, Video: TestVideo, DatePicker: TestDatePicker},

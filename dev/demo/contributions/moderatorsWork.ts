@@ -1,11 +1,15 @@
-import type {NewPlace} from '@sevenish/contract';
+import {fromFacts, type NewPlace} from '@sevenish/contract';
 import {submitPlace} from '../../../server/src/features/additions/additionService';
 import {claimPlace} from '../../../server/src/features/claims/claimService';
+import {decideEdit} from '../../../server/src/features/edits/reviewService';
+import {suggestEdit} from '../../../server/src/features/edits/suggestionService';
 import {uploadProfilePhoto} from '../../../server/src/features/photos/profilePhotoService';
 import {uploadPhoto} from '../../../server/src/features/photos/sharingService';
 import {ratePlace} from '../../../server/src/features/ratings/ratingService';
 import {sendReport} from '../../../server/src/features/reports/reportService';
 import type {Demo} from '../Demo';
+import {HOURS} from '../kitchens';
+import {DEMO_MODERATOR} from '../logins';
 import {drawPicture} from '../pictures';
 import {sharePhoto} from './photos';
 
@@ -50,6 +54,25 @@ async function seedAddedPlaces(demo: Demo): Promise<void> {
     await submitPlace(context, neighbour(demo, 2), twin);
 }
 
+async function seedEdits(demo: Demo): Promise<void> {
+    const {context, cast, known} = demo;
+    const {id: editId} = await suggestEdit(context, cast.alex, {
+        id: known.corner.id,
+        ...fromFacts(['wifi', ...known.corner.facts]),
+    });
+    await decideEdit(context, DEMO_MODERATOR, {editId, state: 'approved'});
+    await suggestEdit(context, cast.alex, {
+        id: known.cedarHouse.id,
+        hours: HOURS.dinner,
+        note: 'New hours on the door.',
+    });
+    await suggestEdit(context, neighbour(demo, 9), {
+        id: known.nightOwl.id,
+        priceLevel: 1,
+        ...fromFacts(['dog_friendly', ...known.nightOwl.facts]),
+    });
+}
+
 async function seedClaim(demo: Demo): Promise<void> {
     const {id} = demo.places.find(place => place.tier === 'none' && place !== demo.known.corner)!;
     const claimant = neighbour(demo, 3);
@@ -92,7 +115,7 @@ async function seedReports(demo: Demo): Promise<void> {
 
 /** Something in each of the console's queues. */
 export async function seedModeratorsWork(demo: Demo): Promise<void> {
-    for (const seed of [seedPendingPhotos, seedAddedPlaces, seedClaim, seedReports]) {
+    for (const seed of [seedPendingPhotos, seedAddedPlaces, seedEdits, seedClaim, seedReports]) {
         await seed(demo);
     }
 }

@@ -4,6 +4,7 @@ import {changeRatings} from '../../../server/src/features/ratings/ratingQueries'
 import {insertRows} from '../../../server/src/platform/database/bulkRows';
 import type {Demo} from '../Demo';
 import {createDice} from '../dice';
+import {ALDERPORT} from '../geography';
 
 const LINES_BY_STARS = [
     ['Waited fifty minutes and it came out cold.', 'Got the order wrong twice.', 'Not for me, sorry.'],
@@ -39,7 +40,8 @@ export async function seedRatings({context, cast, places, known}: Demo): Promise
         [known.sushiKaze, [cast.alex, cast.jonah]],
         [known.nightOwl, [cast.mara, cast.jonah]],
     ]);
-    const ratings = places.flatMap(place => {
+    const rated = places.filter(place => place.town === ALDERPORT);
+    const ratings = rated.flatMap(place => {
         const isKnown = Object.values(known).includes(place);
         const crowd = isKnown ? dice.between(35, 55) : Math.max(0, dice.between(-3, 30));
         const tenthsOfStars = dice.between(isKnown ? 44 : 32, 48);
@@ -55,6 +57,6 @@ export async function seedRatings({context, cast, places, known}: Demo): Promise
             return {restaurantId: place.id, userId: person.id, stars, text, createdAt, updatedAt: createdAt};
         });
     });
-    const ids = places.map(place => place.id);
+    const ids = rated.map(place => place.id);
     await context.db.transaction(trx => changeRatings(trx, ids, () => insertRows(trx, 'ratings', ratings)));
 }

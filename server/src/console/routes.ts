@@ -1,3 +1,4 @@
+import * as edits from './edits/pages';
 import {home} from './home';
 import {anyHours, ownHours} from './hours/pages';
 import * as accounts from './moderating/accounts';
@@ -41,6 +42,8 @@ export const consoleRoutes: ConsoleRoute[] = [
     {method: 'POST', path: '/console/additions/duplicates',       access: 'moderator', show: additions.duplicates, act: additions.settle},
     {method: 'GET',  path: '/console/additions/:id',              access: 'moderator', show: additions.editor},
     {method: 'POST', path: '/console/additions/:id',              access: 'moderator', show: additions.editor, act: additions.correct},
+    {method: 'GET',  path: '/console/edits',                      access: 'moderator', show: edits.queue},
+    {method: 'POST', path: '/console/edits',                      access: 'moderator', show: edits.queue, act: edits.decide},
     {method: 'GET',  path: '/console/claims',                     access: 'moderator', show: claims.queue},
     {method: 'POST', path: '/console/claims',                     access: 'moderator', show: claims.queue, act: claims.decide},
     {method: 'GET',  path: '/console/reports',                    access: 'moderator', show: reports.queue},
@@ -92,6 +95,8 @@ export const consoleRoutes: ConsoleRoute[] = [
     {method: 'GET',  path: `${MINE}/ratings/:id`,      access: 'owner', show: ratings.editor},
     {method: 'POST', path: `${MINE}/ratings/:id`,      access: 'owner', show: ratings.editor, act: ratings.save},
     {method: 'POST', path: `${MINE}/ratings/:id/delete`, access: 'owner', show: ratings.list, act: ratings.remove},
+    {method: 'GET',  path: `${MINE}/edits`,            access: 'owner', show: edits.ownQueue},
+    {method: 'POST', path: `${MINE}/edits`,            access: 'owner', show: edits.ownQueue, act: edits.decideOwn},
     {method: 'GET',  path: `${MINE}/contact`,          access: 'owner', perk: 'contactDetails', show: contact.editor},
     {method: 'POST', path: `${MINE}/contact`,          access: 'owner', perk: 'contactDetails', show: contact.editor, act: contact.save},
     {method: 'GET',  path: `${MINE}/links`,            access: 'owner', perk: 'menu',           show: links.editor},

@@ -5,6 +5,7 @@ import {areas} from './areas';
 import {chat} from './chat';
 import {claims} from './claims';
 import {consoleAccess} from './consoleAccess';
+import {edits} from './edits';
 import {friends} from './friends';
 import {happening} from './happening';
 import {imports} from './imports';
@@ -26,6 +27,7 @@ export const features: Feature[] = [
     areas,
     claims,
     consoleAccess,
+    edits,
     friends,
     happening,
     imports,

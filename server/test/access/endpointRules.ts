@@ -52,6 +52,8 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
         suggestAddresses:     [[SIGNED_IN, {q: 'Telltale', bbox: TOWN.bbox}]],
         listNamesakes:        [[SIGNED_IN, {name: 'Zest', ...TOWN_CENTER}], [SIGNED_IN, {...NEW_PLACE, name: addition.name}]],
         listMyAdditions:      [[SIGNED_IN]],
+        suggestEdit:          aboutPlace({...NEW_PLACE, name: 'Telltale Grill', hours: everyDay('09:00', '17:00'), amenities: ['wifi'], lacks: ['cash'], closure: 'temporary', note: 'Telltale sign'}),
+        listMyEdits:          [[SIGNED_IN]],
         getMyStats:           [[SIGNED_IN]],
         claimRestaurant:      [[SIGNED_IN, {...places[0], ...claim}], [[], {...premiumPlace, ...claim}], [[], {...unlisted, ...claim}]],
         getClaimStanding:     aboutPlace(),

@@ -38,6 +38,8 @@ export const BUDGETS: Record<EndpointName, [statements: number, kilobytes?: numb
     sendReport: [8],
     addRestaurant: [16],
     listMyAdditions: [1],
+    suggestEdit: [9],
+    listMyEdits: [1],
     claimRestaurant: [9],
     getMyInvite: [3],
     getInviter: [3],

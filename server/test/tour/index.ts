@@ -79,6 +79,8 @@ async function contribute({server, call, premiumPlace: {id}, photo}: Tour) {
     await call('addRestaurant', {...details, cuisines: ['pizza']});
     await call('listMyAdditions');
     const unclaimed = await addPlace(server, details);
+    await call('suggestEdit', {id: unclaimed.id, lacks: ['cash']});
+    await call('listMyEdits');
     await call('claimRestaurant', {id: unclaimed.id, name: 'Ana Silva', role: 'Owner', businessEmail: newAddress()});
 }
 

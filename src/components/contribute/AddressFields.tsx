@@ -1,7 +1,7 @@
-import type {AddressSuggestion, Point} from '@sevenish/contract';
+import {nearbySearchBox, type AddressSuggestion, type Point} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {useState} from 'react';
-import {useController, type Control} from 'react-hook-form';
+import {useController, useFormContext} from 'react-hook-form';
 import {Keyboard, View} from 'react-native';
 import type {NewPlaceForm} from '../../entities/newPlaceForm';
 import {pinStartAt, type PinStart} from '../../entities/pinPlacing';
@@ -16,7 +16,8 @@ import MenuRow from '../MenuRow';
 import PinMap from './PinMap';
 
 interface Props {
-    control: Control<NewPlaceForm>;
+    /** Where a listed place stands. Its pin starts there, and stays while the address is retyped. */
+    listedAt?: Point;
 }
 
 const KINDS = {
@@ -25,20 +26,25 @@ const KINDS = {
     area: {icon: 'city-variant-outline', note: 'Find the spot on the map'},
 } as const;
 
+const pinAt = ({lat, lng}: Point) => pinStartAt({kind: 'address', label: '', locality: null, lat, lng});
+
 const useStyles = themedStyles(colors => ({
     fields: {gap: 8},
     suggestions: {overflow: 'hidden', borderRadius: RADIUS, backgroundColor: colors.raised},
 }));
 
 /** The address and its pin. The pin starts at the chosen address, never at the person, and goes when that is retyped. */
-export default function AddressFields({control}: Props) {
+export default function AddressFields({listedAt}: Props) {
+    const {control} = useFormContext<NewPlaceForm>();
     const styles = useStyles();
     const hasMap = useServices().platform.views.Map !== undefined;
     const defaultScope = useDefaultScope();
     const [typed, setTyped] = useState('');
     const [lastPin, setLastPin] = useState<{position: Point; forAddress: string}>();
-    const [start, setStart] = useState<PinStart>();
-    const suggestions = useAddressSuggestions(typed, defaultScope?.box).filter(({kind}) => hasMap || kind !== 'area');
+    const [start, setStart] = useState(listedAt && pinAt(listedAt));
+    const suggestions = useAddressSuggestions(typed, listedAt ? nearbySearchBox(listedAt) : defaultScope?.box).filter(
+        ({kind}) => hasMap || kind !== 'area',
+    );
     const address = useController({control, name: 'address'});
     const lat = useController({control, name: 'lat'});
     const lng = useController({control, name: 'lng'});
@@ -70,7 +76,7 @@ export default function AddressFields({control}: Props) {
 
     function edit(text: string) {
         setTyped(text);
-        if (typeof lat.field.value === 'number' && lastPin && !text.startsWith(lastPin.forAddress)) {
+        if (!listedAt && typeof lat.field.value === 'number' && lastPin && !text.startsWith(lastPin.forAddress)) {
             setStart(undefined);
             movePin(undefined);
         }
@@ -104,11 +110,7 @@ export default function AddressFields({control}: Props) {
                             icon="map-marker-check-outline"
                             title="Keep the pin where it was"
                             accessory={null}
-                            onPress={() =>
-                                showMap(
-                                    pinStartAt({kind: 'address', label: typed, locality: null, ...lastPin.position}),
-                                )
-                            }
+                            onPress={() => showMap(pinAt(lastPin.position))}
                         />
                     )}
                     {hasMap && !start && defaultScope && (

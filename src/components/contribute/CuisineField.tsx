@@ -1,7 +1,7 @@
 import {CUISINE_LABELS, CUISINES, PLACE_LIMITS} from '@sevenish/contract';
 import {xor} from 'es-toolkit';
 import {useState} from 'react';
-import {useController, type Control} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import type {NewPlaceForm} from '../../entities/newPlaceForm';
 import {useInputStyles} from '../../hooks/forms/useInputStyles';
@@ -14,10 +14,6 @@ import Sheet from '../Sheet';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-interface Props {
-    control: Control<NewPlaceForm>;
-}
-
 const OPTIONS = CUISINES.map(value => ({value, title: CUISINE_LABELS[value]}));
 
 const styles = StyleSheet.create({
@@ -26,10 +22,10 @@ const styles = StyleSheet.create({
     choices: {paddingHorizontal: GUTTER, paddingBottom: 12},
 });
 
-export default function CuisineField({control}: Props) {
+export default function CuisineField() {
     const inputStyles = useInputStyles();
     const [choosing, setChoosing] = useState(false);
-    const {field, fieldState} = useController({control, name: 'cuisines'});
+    const {field, fieldState} = useController<NewPlaceForm, 'cuisines'>({name: 'cuisines'});
     const chosen = field.value.map(cuisine => CUISINE_LABELS[cuisine]).join(', ');
     const prompt = `Choose up to ${PLACE_LIMITS.cuisines}`;
     const close = () => setChoosing(false);

@@ -1,4 +1,4 @@
-import {useController, type Control} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {nextHoursSet, problemWith, type HoursSet} from '../../entities/hoursSets';
 import type {NewPlaceForm} from '../../entities/newPlaceForm';
@@ -7,15 +7,15 @@ import Field from '../form/Field';
 import HoursSetFields from './HoursSetFields';
 
 interface Props {
-    control: Control<NewPlaceForm>;
+    label: string;
 }
 
 const styles = StyleSheet.create({
     add: {alignSelf: 'flex-start'},
 });
 
-export default function HoursEditor({control}: Props) {
-    const {field, fieldState} = useController({control, name: 'hours'});
+export default function HoursEditor({label}: Props) {
+    const {field, fieldState} = useController<NewPlaceForm, 'hours'>({name: 'hours'});
     const {value: sets, onChange: keep} = field;
     const problem = fieldState.invalid ? problemWith(sets) : undefined;
 
@@ -24,7 +24,7 @@ export default function HoursEditor({control}: Props) {
 
     return (
         <Field
-            label="Opening hours (optional)"
+            label={label}
             hint={sets.length > 0 ? 'A closing time before the opening time means after midnight.' : undefined}
             error={problem ? undefined : fieldState.error?.message}>
             {sets.map((set, at) => (

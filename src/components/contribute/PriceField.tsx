@@ -1,17 +1,13 @@
 import {formatPriceLevel, PRICE_LEVELS} from '@sevenish/contract';
-import {useController, type Control} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import type {NewPlaceForm} from '../../entities/newPlaceForm';
 import Field from '../form/Field';
 import SegmentedControl from '../SegmentedControl';
 
-interface Props {
-    control: Control<NewPlaceForm>;
-}
-
 const PRICES = PRICE_LEVELS.map(level => ({value: level, title: formatPriceLevel(level)}));
 
-export default function PriceField({control}: Props) {
-    const {field, fieldState} = useController({control, name: 'priceLevel'});
+export default function PriceField() {
+    const {field, fieldState} = useController<NewPlaceForm, 'priceLevel'>({name: 'priceLevel'});
     return (
         <Field label="Price" error={fieldState.error?.message}>
             <SegmentedControl label="Price" options={PRICES} value={field.value} onChange={field.onChange} />

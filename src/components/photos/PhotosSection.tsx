@@ -7,6 +7,7 @@ import MenuRow from '../MenuRow';
 import Notice from '../Notice';
 import SectionHeader from '../SectionHeader';
 import SectionState from '../SectionState';
+import Text from '../Text';
 import {COLUMNS, GRID} from './grid';
 import GridSkeleton from './GridSkeleton';
 import PhotoTile from './PhotoTile';
@@ -28,14 +29,7 @@ export default function PhotosSection({place}: Props) {
             <UploadList only={upload => upload.place?.id === place.id} />
             <SectionState query={query} skeleton={<GridSkeleton rows={1} />}>
                 {photos =>
-                    photos.length === 0 ? (
-                        <MenuRow
-                            icon="camera-plus-outline"
-                            title="No photos yet"
-                            subtitle="Share the first one."
-                            onPress={addPhoto}
-                        />
-                    ) : (
+                    photos.length > 0 && (
                         <>
                             {photos.some(photo => photo.state === 'pending') && (
                                 <Notice
@@ -61,6 +55,12 @@ export default function PhotosSection({place}: Props) {
                     )
                 }
             </SectionState>
+            <MenuRow
+                icon="camera-plus-outline"
+                title="Add photo"
+                aside={query.data?.length === 0 && <Text variant="secondary">No photos yet</Text>}
+                onPress={addPhoto}
+            />
         </>
     );
 }

@@ -1,26 +1,33 @@
-import type {Place} from '@sevenish/contract';
+import {isWebAddress, type Place} from '@sevenish/contract';
+import {compact, uniq} from 'es-toolkit';
 import {describeLink} from '../../entities/socialLinks';
 import {useOpenAddress} from '../../hooks/links/useOpenAddress';
-import {useDirections} from '../../hooks/places/useDirections';
+import {useDirections, useMapsLookUp} from '../../hooks/places/useDirections';
 import LinkRow from '../LinkRow';
 import MenuRow from '../MenuRow';
+import Row from '../Row';
 import SectionHeader from '../SectionHeader';
 
 interface Props {
     place: Place;
 }
 
+const MOST_OTHER_NAMES = 3;
+
 export default function ContactSection({place}: Props) {
-    const {address, areaName, contactPhone, socials = []} = place;
+    const {address, neighbourhood, areaName, contactPhone, website, socials = [], otherNames = []} = place;
     const openDirections = useDirections();
+    const lookUp = useMapsLookUp();
     const open = useOpenAddress();
+    const links = uniq(compact([website, ...socials]));
+    const whereabouts = uniq(compact([neighbourhood, areaName])).filter(name => !address?.includes(`, ${name}`));
     return (
         <>
-            <SectionHeader title={contactPhone || socials.length > 0 ? 'Address and contact' : 'Address'} />
+            <SectionHeader title={contactPhone || links.length > 0 ? 'Address and contact' : 'Address'} />
             <MenuRow
                 icon="map-marker-outline"
                 title={address ?? 'No street address listed'}
-                subtitle={areaName && !address?.includes(areaName) ? areaName : undefined}
+                subtitle={whereabouts.join(', ')}
                 accessory="directions"
                 onPress={() => openDirections(place)}
             />
@@ -32,9 +39,21 @@ export default function ContactSection({place}: Props) {
                     onPress={() => open(`tel:${contactPhone.replace(/[^\d+]/g, '')}`)}
                 />
             ) : null}
-            {socials.map(url => (
+            {links.filter(isWebAddress).map(url => (
                 <LinkRow key={url} address={url} {...describeLink(url)} />
             ))}
+            {!contactPhone && !website && (
+                <MenuRow
+                    icon="map-search-outline"
+                    title="Look up in Maps"
+                    subtitle="It may have a phone number and website."
+                    accessory="open-in-new"
+                    onPress={() => lookUp(place)}
+                />
+            )}
+            {otherNames.length > 0 && (
+                <Row icon="tag-outline" title={`Also called ${otherNames.slice(0, MOST_OTHER_NAMES).join(', ')}`} />
+            )}
         </>
     );
 }

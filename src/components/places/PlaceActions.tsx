@@ -1,10 +1,10 @@
 import type {PlaceCard} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useDirections} from '../../hooks/places/useDirections';
 import {GUTTER} from '../../styles/tokens';
 import SendAction from '../chat/SendAction';
 import SaveAction from '../contribute/SaveAction';
-import AddPhotoAction from '../photos/AddPhotoAction';
 import RateAction from '../ratings/RateAction';
 import PlaceAction from './PlaceAction';
 
@@ -19,15 +19,21 @@ const styles = StyleSheet.create({
 });
 
 export default function PlaceActions({place, pending}: Props) {
+    const navigation = useNavigation();
     const openDirections = useDirections();
     return (
         <View style={styles.actions}>
             <PlaceAction primary icon="directions" label="Directions" onPress={() => openDirections(place)} />
             {!pending && (
                 <>
+                    <PlaceAction
+                        icon="vote-outline"
+                        label="Plan"
+                        aria-label="Start a plan"
+                        onPress={() => navigation.openModal('Plans/New', {placeIds: [place.id]})}
+                    />
                     <SaveAction place={place} />
                     <RateAction place={place} />
-                    <AddPhotoAction place={place} />
                     <SendAction place={place} />
                 </>
             )}

@@ -13,8 +13,6 @@ interface Props {
     complete?: boolean;
 }
 
-const UNRATED = 'No ratings yet';
-
 const styles = StyleSheet.create({
     line: {flexDirection: 'row', alignItems: 'baseline', gap: 3},
     star: {top: 2},
@@ -26,17 +24,19 @@ export default function PlaceFacts({place, note, complete}: Props) {
     const lines = Math.ceil(useWindowDimensions().fontScale);
     const rated = place.ratingCount > 0;
     const facts = compact([
-        rated ? ` (${place.ratingCount})` : complete && UNRATED,
+        rated && ` (${place.ratingCount})`,
         ...priceAndCuisines(place, complete ? Infinity : 1),
         note,
     ]);
     return (
-        <View style={styles.line}>
-            {rated && <Icon name="star" size={16} color="stars" style={styles.star} />}
-            <Text variant="secondary" numberOfLines={complete ? undefined : lines} style={styles.words}>
-                {rated && <Text variant="secondaryBold">{formatRating(place.ratingAvg)}</Text>}
-                {facts.join(' · ') || UNRATED}
-            </Text>
-        </View>
+        facts.length > 0 && (
+            <View style={styles.line}>
+                {rated && <Icon name="star" size={16} color="stars" style={styles.star} />}
+                <Text variant="secondary" numberOfLines={complete ? undefined : lines} style={styles.words}>
+                    {rated && <Text variant="secondaryBold">{formatRating(place.ratingAvg)}</Text>}
+                    {facts.join(' · ')}
+                </Text>
+            </View>
+        )
     );
 }

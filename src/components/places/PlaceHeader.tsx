@@ -1,44 +1,51 @@
 import type {Place, PlaceCard} from '@sevenish/contract';
-import {StyleSheet, View} from 'react-native';
+import {compact} from 'es-toolkit';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {streetOf} from '../../entities/placeWording';
 import {useDistance} from '../../hooks/location/useDistance';
 import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
 import {GUTTER} from '../../styles/tokens';
 import Text from '../Text';
-import CuisineTile from './CuisineTile';
 import HeaderPhotos from './HeaderPhotos';
 import OpenStatus from './OpenStatus';
 import PlaceFacts from './PlaceFacts';
+import PlaceThumbnail from './PlaceThumbnail';
 
 interface Props {
     place: PlaceCard & Partial<Pick<Place, 'headerPhotos'>>;
 }
 
 const MOST_BORROWED_PHOTOS = 5;
+const TILE_SIDE = 64;
+// With less than this at the usual text size, the words move under the tile.
+const ROOM_FOR_WORDS = 190;
 
 const styles = StyleSheet.create({
-    summary: {gap: 4, paddingHorizontal: GUTTER, paddingVertical: 14},
+    summary: {flexDirection: 'row', flexWrap: 'wrap', gap: 14, paddingHorizontal: GUTTER, paddingVertical: 14},
+    words: {flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 2},
 });
 
 /** All that a row already knows of a place, so it needs no request. */
 export default function PlaceHeader({place}: Props) {
+    const {fontScale} = useWindowDimensions();
     const distance = useDistance(place);
     // Diners' photos stand in until the place adds its own.
     const borrowed = useShownPhotos(place.photos).slice(0, MOST_BORROWED_PHOTOS);
     const photos = place.headerPhotos?.length ? place.headerPhotos : borrowed;
+    // The address takes the room of a rating that isn't there.
+    const [address, rated] = [streetOf(place), place.ratingCount > 0];
     return (
         <>
-            {photos.length > 0 ? (
-                <HeaderPhotos placeId={place.id} photos={photos} />
-            ) : (
-                <CuisineTile cuisines={place.cuisines} height={128} />
-            )}
+            {photos.length > 0 && <HeaderPhotos placeId={place.id} photos={photos} />}
             <View style={styles.summary}>
-                <Text variant="title" selectable>
-                    {place.name}
-                </Text>
-                <PlaceFacts place={place} note={distance} complete />
-                <OpenStatus place={place} note={streetOf(place)} featured={place.featured} />
+                {photos.length === 0 && <PlaceThumbnail place={place} size={TILE_SIDE} />}
+                <View style={[styles.words, {flexBasis: ROOM_FOR_WORDS * fontScale}]}>
+                    <Text variant="title" selectable>
+                        {place.name}
+                    </Text>
+                    <PlaceFacts place={place} note={compact([!rated && address, distance]).join(' · ')} complete />
+                    <OpenStatus place={place} note={rated ? address : undefined} featured={place.featured} />
+                </View>
             </View>
         </>
     );

@@ -1,6 +1,6 @@
-import {photoPath, type PlaceCard} from '@sevenish/contract';
+import {openStatusOf, photoPath, type PlaceCard} from '@sevenish/contract';
 import {View} from 'react-native';
-import {openStatusOf, spokenPlace} from '../../entities/placeWording';
+import {spokenPlace} from '../../entities/placeWording';
 import {useDistance} from '../../hooks/location/useDistance';
 import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
 import {themedStyles} from '../../hooks/theme/themedStyles';
@@ -18,6 +18,7 @@ interface Props extends Omit<TouchableProps, 'onPress'> {
 }
 
 const PICTURE_HEIGHT = 128;
+const TILE_HEIGHT = 64;
 
 const useStyles = themedStyles(colors => ({
     card: {width: 252, maxWidth: '100%', borderRadius: 16, overflow: 'hidden', backgroundColor: colors.raised},
@@ -36,7 +37,7 @@ export default function PlacePreview({place, onPress, style, ...touchable}: Prop
             {photo ? (
                 <PlacePhoto photo={photo} url={photoPath(photo.id, 'medium')} style={styles.photo} />
             ) : (
-                <CuisineTile cuisines={place.cuisines} height={PICTURE_HEIGHT} />
+                <CuisineTile cuisines={place.cuisines} height={TILE_HEIGHT} />
             )}
             <View style={styles.words}>
                 <Text variant="rowTitle" numberOfLines={2}>

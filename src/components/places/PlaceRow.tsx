@@ -1,7 +1,9 @@
-import type {PlaceCard} from '@sevenish/contract';
+import {openStatusOf, streetOf, type Amenity, type PlaceCard} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
 import {memo} from 'react';
 import {View} from 'react-native';
-import {openStatusOf, spokenPlace, streetOf} from '../../entities/placeWording';
+import {chipsOf} from '../../entities/placeChips';
+import {priceAndCuisines, spokenPlace} from '../../entities/placeWording';
 import {useTap} from '../../hooks/gestures/useTap';
 import {useDistance} from '../../hooks/location/useDistance';
 import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
@@ -11,6 +13,7 @@ import {GUTTER, RADIUS} from '../../styles/tokens';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import WithAside from '../WithAside';
+import FactChips from './FactChips';
 import OpenStatus from './OpenStatus';
 import PhotoCarousel from './PhotoCarousel';
 import PlaceFacts from './PlaceFacts';
@@ -21,22 +24,25 @@ interface Props {
     onPress(place: PlaceCard): void;
     /** The chip speaks of the time that the search asked about. */
     then?: boolean;
+    /** The amenities that were searched for, whose facts come first. */
+    wanted?: readonly Amenity[];
 }
 
-const PICTURE_SIDE = 88;
+const PHOTO_SIDE = 88;
+const TILE_SIDE = 44;
+const GAP = 12;
 
 const useStyles = themedStyles(colors => ({
     row: {
         flexDirection: 'row',
-        alignItems: 'center',
-        gap: 12,
+        gap: GAP,
         paddingHorizontal: GUTTER,
-        paddingVertical: 10,
+        paddingVertical: 9,
         borderBottomWidth: 1,
         borderColor: colors.line,
     },
     carousel: {borderRadius: RADIUS},
-    words: {flex: 1, gap: 3},
+    words: {flex: 1, justifyContent: 'center', gap: 1},
     heading: {alignItems: 'baseline'},
 }));
 
@@ -45,24 +51,24 @@ export function placeRowType({photos}: Pick<PlaceCard, 'photos'>): 'carousel' | 
     return photos.length > 1 ? 'carousel' : 'still';
 }
 
-function PlaceRow({place, onPress, then}: Props) {
+/** What a place lacks takes no room: with no photo the picture is small, and with no rating either, a line is saved. */
+function PlaceRow({place, onPress, then, wanted}: Props) {
     const styles = useStyles();
+    const now = useMinute();
     const distance = useDistance(place);
-    const label = spokenPlace(place, openStatusOf(place, useMinute(), then), distance);
     const photos = useShownPhotos(place.photos);
     const tap = useTap(() => onPress(place));
+    const chips = chipsOf(place, now, wanted);
+    const label = spokenPlace(place, openStatusOf(place, now, then), distance, chips);
+    const side = photos.length > 0 ? PHOTO_SIDE : TILE_SIDE;
+    const street = place.ratingCount === 0 && place.address ? streetOf(place.address) : undefined;
+    const isDense = photos.length === 0 && place.ratingCount === 0;
     return (
         <Touchable aria-label={label} style={styles.row} {...tap}>
             {placeRowType({photos}) === 'carousel' ? (
-                <PhotoCarousel
-                    photos={photos}
-                    size="thumbnail"
-                    width={PICTURE_SIDE}
-                    height={PICTURE_SIDE}
-                    style={styles.carousel}
-                />
+                <PhotoCarousel photos={photos} size="thumbnail" width={side} height={side} style={styles.carousel} />
             ) : (
-                <PlaceThumbnail place={place} size={PICTURE_SIDE} />
+                <PlaceThumbnail place={place} size={side} />
             )}
             <View style={styles.words}>
                 <WithAside aside={distance ? <Text variant="secondary">{distance}</Text> : null} style={styles.heading}>
@@ -70,8 +76,13 @@ function PlaceRow({place, onPress, then}: Props) {
                         {place.name}
                     </Text>
                 </WithAside>
-                <PlaceFacts place={place} note={place.ratingCount === 0 ? streetOf(place) : undefined} />
-                <OpenStatus place={place} then={then} featured={place.featured} />
+                {!isDense && <PlaceFacts place={place} note={street} />}
+                <OpenStatus
+                    place={place}
+                    then={then}
+                    note={isDense ? compact([...priceAndCuisines(place), street]).join(' · ') : undefined}
+                />
+                <FactChips chips={chips} inset={2 * GUTTER + side + GAP} />
             </View>
         </Touchable>
     );

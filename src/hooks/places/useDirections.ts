@@ -1,10 +1,15 @@
 import type {Point} from '@sevenish/contract';
 import {useServices} from '../useServices';
 
-/** Hands a place to the phone's maps app. */
-export function useDirections(): (place: Point & {name: string}) => void {
+function useMapsApp(action: 'openDirections' | 'lookUp'): (place: Point & {name: string}) => void {
     const {platform, notices} = useServices();
     return ({name, lat, lng}) => {
-        platform.links.openDirections({name, lat, lng}).catch(() => notices.toast('This phone has no maps app.'));
+        platform.links[action]({name, lat, lng}).catch(() => notices.toast('This phone has no maps app.'));
     };
 }
+
+/** Starts navigation to a place in the phone's maps app. */
+export const useDirections = () => useMapsApp('openDirections');
+
+/** Searches the phone's maps app for a place, where its own listing may say what ours doesn't. */
+export const useMapsLookUp = () => useMapsApp('lookUp');

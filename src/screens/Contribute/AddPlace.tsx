@@ -1,13 +1,14 @@
 import type {InputOf, NewPlace} from '@sevenish/contract';
 import {isEqual} from 'es-toolkit';
+import {FormProvider} from 'react-hook-form';
 import AddressFields from '../../components/contribute/AddressFields';
 import CuisineField from '../../components/contribute/CuisineField';
 import HoursEditor from '../../components/contribute/HoursEditor';
+import NameField from '../../components/contribute/NameField';
 import NamesakeNotice from '../../components/contribute/NamesakeNotice';
 import PriceField from '../../components/contribute/PriceField';
 import Receipt from '../../components/contribute/Receipt';
 import FormScreen from '../../components/form/FormScreen';
-import TextField from '../../components/form/TextField';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import {hoursRowsOf} from '../../entities/hoursSets';
 import {newPlaceFormSchema} from '../../entities/newPlaceForm';
@@ -39,7 +40,6 @@ export default function AddPlace() {
         onSubmit: place =>
             addition.mutateAsync(nextTry({...place, hours: hoursRowsOf(place.hours)}, addition.variables)),
     });
-    const {control} = form;
 
     if (addition.data?.status === 'live') {
         const outcome = `Your earlier try arrived, and ${addition.data.name} is on the map as you sent it then.`;
@@ -53,22 +53,15 @@ export default function AddPlace() {
         return <Receipt title="Pending review" message={`${next} You can follow it in the You tab.`} />;
     }
     return (
-        <FormScreen form={form} submitTitle="Submit for review">
-            <TextField
-                control={control}
-                name="name"
-                label="Name"
-                placeholder="As it’s written on the door"
-                autoCapitalize="words"
-                autoCorrect={false}
-                returnKeyType="next"
-                onSubmitEditing={() => form.setFocus('address')}
-            />
-            <AddressFields control={control} />
-            <NamesakeNotice control={control} />
-            <CuisineField control={control} />
-            <PriceField control={control} />
-            <HoursEditor control={control} />
-        </FormScreen>
+        <FormProvider {...form}>
+            <FormScreen form={form} submitTitle="Submit for review">
+                <NameField returnKeyType="next" onSubmitEditing={() => form.setFocus('address')} />
+                <AddressFields />
+                <NamesakeNotice control={form.control} />
+                <CuisineField />
+                <PriceField />
+                <HoursEditor label="Opening hours (optional)" />
+            </FormScreen>
+        </FormProvider>
     );
 }

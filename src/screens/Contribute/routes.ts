@@ -4,6 +4,7 @@ import type {ScreenTable} from '../ScreenTable';
 export const contributeScreens: ScreenTable<ContributeRoutes> = {
     'Contribute/AddPlace': () => require('./AddPlace') as typeof import('./AddPlace'),
     'Contribute/Claim': () => require('./Claim') as typeof import('./Claim'),
+    'Contribute/Edit': () => require('./Edit') as typeof import('./Edit'),
     'Contribute/Photo': () => require('./Photo') as typeof import('./Photo'),
     'Contribute/Photos': () => require('./Photos') as typeof import('./Photos'),
     'Contribute/Rate': () => require('./Rate') as typeof import('./Rate'),

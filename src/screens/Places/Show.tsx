@@ -3,15 +3,16 @@ import ComingPosts from '../../components/happening/ComingPosts';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import PhotosSection from '../../components/photos/PhotosSection';
+import CheckedLine from '../../components/places/CheckedLine';
 import ContactSection from '../../components/places/ContactSection';
 import FactsSection from '../../components/places/FactsSection';
+import HoursNotice from '../../components/places/HoursNotice';
 import HoursSection from '../../components/places/HoursSection';
 import MapDataCredit from '../../components/places/MapDataCredit';
 import PlaceActions from '../../components/places/PlaceActions';
 import PlaceHeader from '../../components/places/PlaceHeader';
 import PlaceSkeleton from '../../components/places/PlaceSkeleton';
 import PremiumSection from '../../components/places/PremiumSection';
-import StartPlanButton from '../../components/plans/StartPlanButton';
 import QueryState from '../../components/QueryState';
 import RatingsSection from '../../components/ratings/RatingsSection';
 import ScrollPage from '../../components/ScrollPage';
@@ -19,6 +20,7 @@ import SectionState from '../../components/SectionState';
 import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlacesRoutes} from '../../definitions/routes/Places';
+import {useSuggestEdit} from '../../hooks/contribute/useSuggestEdit';
 import {useMenu} from '../../hooks/navigation/useMenu';
 import {useTopBar} from '../../hooks/navigation/useTopBar';
 import {usePlace} from '../../hooks/places/usePlace';
@@ -33,15 +35,17 @@ export default function Show({placeId}: Props) {
     const pending = place?.status === 'pending';
     const showMenu = useMenu();
     const report = useReport();
+    const suggestEdit = useSuggestEdit(placeId);
 
     function showOptions(name: string) {
         showMenu(name, [
             {
-                title: 'Report this place',
-                subtitle: 'Wrong details, or closed for good',
-                icon: 'flag-outline',
-                value: () => report('place', placeId),
+                title: 'Suggest an edit',
+                subtitle: 'Wrong details, or closed',
+                icon: 'pencil-outline',
+                value: suggestEdit,
             },
+            {title: 'Report this place', icon: 'flag-outline', value: () => report('place', placeId)},
         ]);
     }
 
@@ -68,15 +72,15 @@ export default function Show({placeId}: Props) {
                         )}
                         <PlaceHeader place={known} />
                         <PlaceActions place={known} pending={pending} />
-                        {!pending && <StartPlanButton placeId={placeId} />}
                         <SectionState query={{data: place, error, refetch}} skeleton={<SkeletonRows />}>
                             {whole => (
                                 <>
+                                    <HoursNotice place={whole} />
                                     <PremiumSection place={whole} />
                                     <ComingPosts place={whole} />
-                                    <HoursSection place={whole} />
-                                    <ContactSection place={whole} />
                                     <FactsSection place={whole} />
+                                    <HoursSection place={whole} footer={!pending && <CheckedLine place={whole} />} />
+                                    <ContactSection place={whole} />
                                 </>
                             )}
                         </SectionState>

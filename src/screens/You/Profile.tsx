@@ -40,6 +40,7 @@ export default function Profile() {
                     title="Places I added"
                     onPress={() => push('You/AddedPlaces')}
                 />
+                <MenuRow icon="pencil-outline" title="Edits I suggested" onPress={() => push('You/Edits')} />
                 <SectionHeader title="More" />
                 <MenuRow
                     icon="account-plus-outline"

@@ -8,6 +8,7 @@ const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
     friends: [['listFriends'], ['listFriendRequests'], ['getInvitation'], ['getMyInvite']],
     conversations: [['listConversations'], ['getConversation']],
     plans: [['listPlans'], ['getPlan']],
+    edits: [['listMyEdits'], ['getRestaurant']],
     // Every query, since a person can appear almost anywhere.
     blocks: [[]],
 };

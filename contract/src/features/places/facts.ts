@@ -73,6 +73,11 @@ export function answerTo(topic: Topic, facts: readonly Fact[]): Fact | undefined
     return facts.find(fact => topicOf(fact) === topic);
 }
 
+/** That answer as a form gives it, such as "Only". */
+export function wordFor(topic: Topic, facts: readonly Fact[]): string | undefined {
+    return questionOn(topic).answers.find(([fact]) => fact === answerTo(topic, facts))?.[1];
+}
+
 /** The first answer to each topic, in the topics' order. Those that only a newer server knows are left out. */
 export function oneForEachTopic(facts: readonly Fact[]): Fact[] {
     return facts.length === 0 ? [] : TOPICS.map(topic => answerTo(topic, facts)).filter(fact => fact !== undefined);
@@ -100,6 +105,11 @@ const EXCLUSIVE: [Fact, Fact][] = [
 /** Two of these that can't both be true. */
 export function findContradiction(facts: readonly Fact[]): [Fact, Fact] | undefined {
     return EXCLUSIVE.find(pair => pair.every(fact => facts.includes(fact)));
+}
+
+export function describeContradiction(facts: readonly Fact[]): string | undefined {
+    const [one, other] = findContradiction(facts)?.map(fact => FACT_LABELS[fact]) ?? [];
+    return one && `“${one}” and “${other}” can’t both be true.`;
 }
 
 /** What goes without saying, once the key is said. */

@@ -40,7 +40,7 @@ export interface DayHours {
     spans: string[];
 }
 
-type WeekRows = readonly (Span & {weekday: number})[];
+export type WeekRows = readonly (Span & {weekday: number})[];
 
 /** Sunday to Saturday. */
 export function describeWeek(hours: WeekRows, format = formatHoursRow): DayHours[] {

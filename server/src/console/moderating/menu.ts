@@ -8,6 +8,7 @@ import {
     mdiKeyOutline,
     mdiMapMarkerPlusOutline,
     mdiMapOutline,
+    mdiPlaylistEdit,
     mdiSilverwareForkKnife,
     mdiViewDashboardOutline,
 } from '@mdi/js';
@@ -17,7 +18,7 @@ import type {Menu, MenuLink} from '../parts/frame';
 import type {RequestContext} from '../requestContext';
 
 export async function queueLinks({context, actor}: RequestContext): Promise<(MenuLink & {count: number})[]> {
-    const {photos, additions, duplicates, claims, reports, held} = await countWaiting(context, actor);
+    const {photos, additions, duplicates, edits, claims, reports, held} = await countWaiting(context, actor);
     return [
         {href: '/console/photos', label: 'Photos', icon: mdiImageMultipleOutline, count: photos},
         {
@@ -26,6 +27,7 @@ export async function queueLinks({context, actor}: RequestContext): Promise<(Men
             icon: mdiMapMarkerPlusOutline,
             count: additions + duplicates,
         },
+        {href: '/console/edits', label: 'Suggested edits', icon: mdiPlaylistEdit, count: edits},
         {href: '/console/claims', label: 'Claims', icon: mdiKeyOutline, count: claims},
         {href: '/console/reports', label: 'Reports', icon: mdiFlagOutline, count: reports},
         {href: '/console/held', label: 'Held text', icon: mdiCommentAlertOutline, count: held},

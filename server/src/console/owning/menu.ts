@@ -6,13 +6,16 @@ import {
     mdiMessageOutline,
     mdiPencilOutline,
     mdiPhoneOutline,
+    mdiPlaylistEdit,
     mdiPoll,
     mdiStarOutline,
     mdiStorefrontOutline,
 } from '@mdi/js';
 import {tierAllows, type Perk} from '@sevenish/contract';
 import {countUnreadGuestThreads} from '../../features/chat';
+import {countOwnEdits} from '../../features/edits';
 import type {PlaceRow} from '../../features/places';
+import {MAX_COUNT} from '../../features/stats';
 import type {Context} from '../../platform/context';
 import {ownerPath} from '../../platform/http/addresses';
 import type {Menu, MenuLink} from '../parts/frame';
@@ -29,6 +32,7 @@ interface Section {
 export const SECTIONS: Section[] = [
     {path: 'details', label: 'Details', about: 'Name, address, cuisines, diets and access', icon: mdiPencilOutline},
     {path: 'hours', label: 'Hours', about: 'The week, holidays, happy hour and closures', icon: mdiClockOutline},
+    {path: 'edits', label: 'Suggested edits', about: 'Corrections from diners', icon: mdiPlaylistEdit},
     {
         path: 'photos',
         label: 'Header photos',
@@ -66,13 +70,17 @@ export async function countUnread(context: Context, {id, tier, ownerUserId}: Pla
     return ownerUserId && tierAllows(tier, 'messages') ? countUnreadGuestThreads(context, {id: ownerUserId}, id) : 0;
 }
 
-export async function sectionLinks({context, place}: OwnerRequestContext): Promise<(Section & MenuLink)[]> {
-    const unread = await countUnread(context, place);
+export async function sectionLinks({context, owner, place}: OwnerRequestContext): Promise<(Section & MenuLink)[]> {
+    const [inbox, edits] = await Promise.all([
+        countUnread(context, place),
+        countOwnEdits(context, owner, place.id, MAX_COUNT + 1),
+    ]);
+    const counts: Record<string, number> = {inbox, edits};
     return SECTIONS.map(section => ({
         ...section,
         href: ownerPath(place, section.path),
         locked: section.perk && !tierAllows(place.tier, section.perk),
-        count: section.perk === 'messages' ? unread : 0,
+        count: counts[section.path],
     }));
 }
 

@@ -26,7 +26,7 @@ export async function overview(requestContext: OwnerRequestContext): Promise<Rea
             <ul className="rows">
                 {(await sectionLinks(requestContext)).map(({href, label, about, icon, count, locked, perk}) => (
                     <Row key={href} href={href} title={label} subtitle={about} icon={icon}>
-                        <Count value={count} meaning="unread" />
+                        <Count value={count} meaning={perk === 'messages' ? 'unread' : 'waiting'} />
                         {locked && perk && <span className="chip">{TIER_LABELS[PERK_TIERS[perk]]}</span>}
                     </Row>
                 ))}

@@ -20,7 +20,7 @@ export {
     type NewPlaceRow,
     type PlaceChanges,
 } from './editing/editQueries';
-export {beginEdit, type PlaceEdit} from './editing/editRules';
+export {beginEdit, withCheckDate, type PlaceEdit} from './editing/editRules';
 export {sourceOf, withBlanksFilled} from './editing/fieldSources';
 export {findPlaces, placeFinderSchema} from './editing/finderService';
 export {editAnyPlace, getAnyPlace, STATUS_LABELS} from './editing/moderatorService';
@@ -49,6 +49,7 @@ export {
     placesByIds,
     placesWithHours,
     requireLivePlace,
+    requirePlaceWithHours,
     type PlaceWithHours,
 } from './placeQueries';
 export {getPlace} from './placeService';

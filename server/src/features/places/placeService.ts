@@ -1,5 +1,6 @@
 import {comingDaysAt, takesMessages, tierAllows, placeToday, type Perk, type Place} from '@sevenish/contract';
 import {pick} from 'es-toolkit';
+import {parsePhoneNumberFromString} from 'libphonenumber-js';
 import type {Actor, Context} from '../../platform/context';
 import {runPrepared} from '../../platform/database/preparedReads';
 import {cardFacts} from './cards/cardFacts';
@@ -33,6 +34,11 @@ type ShownPlaceRow = PlaceWithHours & {
     pendingPhotos: StoredPhoto[];
 };
 
+/** An import stores a number's bare digits. One that its owner spaced stays as it was typed. */
+function spaced(phone: string | undefined): string | undefined {
+    return (phone && /^\+\d+$/.test(phone) && parsePhoneNumberFromString(phone)?.formatInternational()) || phone;
+}
+
 function toPlace(row: ShownPlaceRow, now: Date, publicContacts: boolean): Place {
     const {status, areaName, amenities, timeZone, hours, starCounts, tier, ownerIsActive} = row;
     const under = <T>(perk: Perk, value: T | null) => (tierAllows(tier, perk) ? (value ?? undefined) : undefined);
@@ -57,7 +63,7 @@ function toPlace(row: ShownPlaceRow, now: Date, publicContacts: boolean): Place 
         claimed: row.ownerUserId !== null,
         tier,
         takesMessages: takesMessages({tier, placeStatus: status, ownerIsActive}),
-        contactPhone: contact(row.contactPhone),
+        contactPhone: spaced(contact(row.contactPhone)),
         website: contact(row.website),
         socials: under('contactDetails', row.socials),
         menuUrl: under('menu', row.menuUrl),

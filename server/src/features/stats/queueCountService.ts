@@ -10,6 +10,7 @@ const WAITING = {
     photos: `photos where state = 'pending'`,
     additions: `restaurants where status = 'pending'`,
     duplicates: `restaurants where ${FLAGGED_PLACE}`,
+    edits: `place_edits where state = 'pending'`,
     claims: `claims where state = 'pending'`,
     reports: `report_groups where state = 'open' and kind = 'reported'`,
     held: `report_groups where state = 'open' and kind = 'held'`,

@@ -42,6 +42,7 @@ async function addRegular() {
     await friend.call('rateRestaurant', {id: place.id, stars: 2, text: ''});
     await me.call('savePlace', {restaurantId: place.id});
     await me.call('claimRestaurant', {...own, id: place.id, name: own.displayName, role: 'Chef'});
+    await me.call('suggestEdit', {id: place.id, priceLevel: 4, note: `Seen by ${own.displayName}`});
     await me.call('setPushToken', {token: `phone-of-${id}`});
     const added = await me.call('addRestaurant', {
         ...metersNorth(900),
@@ -108,7 +109,14 @@ test('a person takes their data and leaves', async t => {
         const data = JSON.parse((await unzip(await me.send('exportAccount')))['data.json']);
         const [{hours, amenities}] = data.addedPlaces;
         assert.deepEqual({hours, amenities}, ADDED_DETAILS);
-        for (const section of ['claims', 'surveyResponses', 'ownedSurveys', 'ratings', 'savedPlaces']) {
+        for (const section of [
+            'claims',
+            'suggestedEdits',
+            'surveyResponses',
+            'ownedSurveys',
+            'ratings',
+            'savedPlaces',
+        ]) {
             assert.deepEqual(
                 data[section].map(({placeName}) => placeName),
                 [place.name],

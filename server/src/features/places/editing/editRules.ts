@@ -1,9 +1,9 @@
 import {
     areaHolding,
+    describeContradiction,
     describeOverlap,
-    FACT_LABELS,
+    differencesFrom,
     factsOf,
-    findContradiction,
     findOverlaps,
     Refusal,
     WEEKDAY_NAMES,
@@ -11,9 +11,11 @@ import {
     type HoursRow,
     type Perk,
 } from '@sevenish/contract';
-import {isEqual, omitBy} from 'es-toolkit';
+import {isEqual, omitBy, pick} from 'es-toolkit';
 import type {Knex} from 'knex';
+import type {Context} from '../../../platform/context';
 import type {Precondition} from '../../../platform/database/types';
+import {localDay} from '../../../platform/time/localDay';
 import {allAreas, checkSignsNear, checkWithinReach, holdArea} from '../../areas';
 import {isOffensive} from '../../moderation';
 import {lockPlaces} from '../lockQueries';
@@ -72,9 +74,9 @@ function checkHours(before: PlaceWithHours, {hours = []}: PlaceChanges): void {
 
 function checkFacts(before: PlaceRow, {amenities, lacks}: PlaceChanges): void {
     const facts = factsOf({amenities: amenities ?? before.amenities, lacks: lacks ?? before.lacks});
-    const [one, other] = findContradiction(facts)?.map(fact => FACT_LABELS[fact]) ?? [];
-    if (one && (amenities || lacks)) {
-        throw Refusal.ofField('facts', `“${one}” and “${other}” can’t both be true.`);
+    const contradiction = (amenities || lacks) && describeContradiction(facts);
+    if (contradiction) {
+        throw Refusal.ofField('facts', contradiction);
     }
 }
 
@@ -94,6 +96,16 @@ export async function beginEdit(
     checkHours(before, changes);
     checkFacts(before, changes);
     return before;
+}
+
+/** Whoever corrects the hours or the facts has checked them. */
+export function withCheckDate(
+    {clock}: Pick<Context, 'clock'>,
+    before: PlaceWithHours,
+    changes: PlaceChanges,
+): PlaceChanges {
+    const corrects = differencesFrom(before, pick(changes, ['hours', 'amenities', 'lacks'])).length > 0;
+    return corrects ? {...changes, checkedOn: localDay(before.timeZone, clock.now()).date} : changes;
 }
 
 export function checkOwnersChanges(before: PlaceRow, changes: PlaceChanges): void {

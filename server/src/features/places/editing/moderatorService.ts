@@ -5,7 +5,7 @@ import {moderate, recordRestored, requireModerator, type ConsoleActor, type Deci
 import {requirePlaceWithHours, type PlaceWithHours} from '../placeQueries';
 import type {PlaceRow} from '../tables';
 import {updatePlace} from './editQueries';
-import {beginEdit, type PlaceEdit} from './editRules';
+import {beginEdit, withCheckDate, type PlaceEdit} from './editRules';
 
 export const STATUS_LABELS: Record<PlaceStatus, string> = {pending: 'Pending', live: 'Live', hidden: 'Hidden'};
 
@@ -56,7 +56,7 @@ export async function editAnyPlace(context: Context, actor: ConsoleActor, id: st
         if (before.status === 'pending' && edit.changes.status) {
             throw Refusal.ofField('status', 'Approve or reject this place under Added places.');
         }
-        await updatePlace(context, trx, id, edit.changes);
+        await updatePlace(context, trx, id, withCheckDate(context, before, edit.changes));
         if (edit.changes.status === 'live') {
             await recordRestored(trx, {targetType: 'place', targetId: id});
         }

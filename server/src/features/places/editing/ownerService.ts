@@ -7,7 +7,7 @@ import {ownedBy, type Owner} from '../permissions';
 import {requirePlaceWithHours, type PlaceWithHours} from '../placeQueries';
 import type {PlaceRow} from '../tables';
 import {updatePlace} from './editQueries';
-import {beginEdit, checkOwnersChanges, type PlaceEdit} from './editRules';
+import {beginEdit, checkOwnersChanges, withCheckDate, type PlaceEdit} from './editRules';
 
 export function listOwnPlaces({db}: Context, {userId}: ConsoleActor, paging: Paging): Promise<Page<PlaceRow>> {
     // Not `where`, which would match every unclaimed place for a moderator who has no account.
@@ -21,7 +21,8 @@ export async function getOwnPlace({db}: Context, owner: Owner, placeId: string):
 
 export function editOwnPlace(context: Context, owner: Owner, placeId: string, edit: PlaceEdit): Promise<void> {
     return context.db.transaction(async trx => {
-        checkOwnersChanges(ownedBy(owner, await beginEdit(trx, placeId, edit)), edit.changes);
-        await updatePlace(context, trx, placeId, edit.changes);
+        const before = ownedBy(owner, await beginEdit(trx, placeId, edit));
+        checkOwnersChanges(before, edit.changes);
+        await updatePlace(context, trx, placeId, withCheckDate(context, before, edit.changes));
     });
 }

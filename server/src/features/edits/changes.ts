@@ -1,0 +1,108 @@
+import {
+    answerTo,
+    changesTo,
+    CLOSED_FOR_NOW,
+    describeContradiction,
+    describeOverlap,
+    EDIT_LIMITS,
+    factsOf,
+    findOverlaps,
+    formatDistance,
+    fromFacts,
+    metersBetween,
+    Refusal,
+    rulesBesideNewWeek,
+    topicOf,
+    TOPICS,
+    type Editable,
+    type FactLists,
+} from '@sevenish/contract';
+import {compact, isEqual, pick, uniq} from 'es-toolkit';
+import {isOffensive} from '../moderation';
+import type {PlaceChanges, PlaceWithHours} from '../places';
+import type {EditRow} from './tables';
+
+const isClosedForNow = (rule: unknown) => isEqual(rule, CLOSED_FOR_NOW);
+
+export function editableOf(place: PlaceWithHours): Required<Editable> {
+    const pause = place.hoursRules.some(isClosedForNow) ? 'temporary' : null;
+    return {
+        ...pick(place, ['name', 'address', 'lat', 'lng', 'cuisines', 'priceLevel', 'hours', 'amenities', 'lacks']),
+        closure: place.closedForGood ? 'permanent' : pause,
+    };
+}
+
+/** Either list may come alone, and then takes its topics from the other. */
+function readFacts(place: FactLists, {amenities, lacks}: Editable): FactLists {
+    if (amenities?.some(amenity => lacks?.includes(topicOf(amenity)))) {
+        throw Refusal.ofField('lacks', 'A place can’t both have an amenity and lack it.');
+    }
+    const kept = {amenities: amenities ? [] : place.amenities, lacks: lacks ? [] : place.lacks};
+    const lists = fromFacts([...factsOf({amenities, lacks}), ...factsOf(kept)]);
+    const contradiction = describeContradiction(factsOf(lists));
+    if (contradiction) {
+        throw Refusal.ofField('lacks', contradiction);
+    }
+    return lists;
+}
+
+function checkPin(place: PlaceWithHours, {lat, lng}: Editable): void {
+    if ((lat === undefined) !== (lng === undefined)) {
+        throw Refusal.ofField(lat === undefined ? 'lat' : 'lng', 'Give both the latitude and the longitude.');
+    }
+    if (metersBetween(place, {lat: lat ?? place.lat, lng: lng ?? place.lng}) > EDIT_LIMITS.moveMeters) {
+        const farthest = formatDistance(EDIT_LIMITS.moveMeters);
+        throw new Refusal('INVALID_INPUT', `A pin can move at most ${farthest}. Add the place anew instead.`);
+    }
+}
+
+/** What the given fields would change, if that is fit to be reviewed. */
+export function readChanges(place: PlaceWithHours, given: Editable): Editable {
+    checkPin(place, given);
+    const changes = changesTo(editableOf(place), {
+        ...given,
+        cuisines: given.cuisines && uniq(given.cuisines),
+        ...((given.amenities || given.lacks) && readFacts(place, given)),
+    });
+    if (Object.keys(changes).length === 0) {
+        throw new Refusal('INVALID_INPUT', 'This is what the place already says. Change what is wrong first.');
+    }
+    const [overlap] = findOverlaps(changes.hours ?? []);
+    if (overlap) {
+        throw Refusal.ofField('hours', describeOverlap(overlap));
+    }
+    for (const field of ['name', 'address'] as const) {
+        if (isOffensive(changes[field] ?? '')) {
+            throw Refusal.ofField(field, `This ${field} may offend. If it is right, report the place and say so.`);
+        }
+    }
+    return changes;
+}
+
+/** Only the answers that the diner changed. Any other may have been corrected since. */
+function factsOnTopOf(place: FactLists, {changes, previous}: EditRow): FactLists {
+    const [now, then, suggested] = [factsOf(place), factsOf(previous), factsOf(changes)];
+    const answers = TOPICS.map(topic =>
+        answerTo(topic, answerTo(topic, suggested) === answerTo(topic, then) ? now : suggested),
+    );
+    return fromFacts(compact(answers));
+}
+
+/** What an edit would change in the place as it is now. */
+export function remainingChanges(place: PlaceWithHours, edit: EditRow): Editable {
+    return changesTo(editableOf(place), {...edit.changes, ...factsOnTopOf(place, edit)});
+}
+
+/** A new week leaves holidays and dates as they are. */
+export function toPlaceChanges(place: PlaceWithHours, {closure, ...changes}: Editable): PlaceChanges {
+    if (!changes.hours && closure === undefined) {
+        return changes;
+    }
+    const standing = closure === undefined ? editableOf(place).closure : closure;
+    const rules = (changes.hours ? rulesBesideNewWeek(place) : place.hoursRules).filter(rule => !isClosedForNow(rule));
+    return {
+        ...changes,
+        closedForGood: standing === 'permanent',
+        hoursRules: standing === 'temporary' ? [...rules, CLOSED_FOR_NOW] : rules,
+    };
+}

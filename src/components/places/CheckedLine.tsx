@@ -1,0 +1,31 @@
+import type {Place} from '@sevenish/contract';
+import {DateTime} from 'luxon';
+import {StyleSheet} from 'react-native';
+import {useSuggestEdit} from '../../hooks/contribute/useSuggestEdit';
+import {GUTTER} from '../../styles/tokens';
+import Button from '../Button';
+import Text from '../Text';
+import WithAside from '../WithAside';
+
+interface Props {
+    place: Pick<Place, 'id' | 'checkedOn'>;
+}
+
+const styles = StyleSheet.create({
+    // The button brings most of its own margin.
+    line: {paddingLeft: GUTTER, paddingRight: 2},
+});
+
+/** How fresh the details are, beside the way to correct them. */
+export default function CheckedLine({place: {id, checkedOn}}: Props) {
+    const suggestEdit = useSuggestEdit(id);
+    return (
+        <WithAside
+            aside={<Button compact kind="plain" title="Suggest an edit" onPress={suggestEdit} />}
+            style={styles.line}>
+            {checkedOn ? (
+                <Text variant="secondary">{`Checked in ${DateTime.fromISO(checkedOn).toFormat('MMMM yyyy')}`}</Text>
+            ) : null}
+        </WithAside>
+    );
+}

@@ -1,0 +1,61 @@
+import {
+    changesTo,
+    describeContradiction,
+    factsOf,
+    fromFacts,
+    suggestionSchema,
+    type Editable,
+    type Fact,
+    type Place,
+} from '@sevenish/contract';
+import {pick} from 'es-toolkit';
+import {mixed, type InferType} from 'yup';
+import {hoursRowsOf, hoursSetsOf} from './hoursSets';
+import {hoursSetsField} from './newPlaceForm';
+
+const editFormSchema = suggestionSchema.omit(['hours', 'amenities', 'lacks']).shape({
+    hours: hoursSetsField(),
+    facts: mixed<Fact[]>()
+        .required()
+        .test('consistent', (facts, {createError}) => {
+            const message = describeContradiction(facts);
+            return !message || createError({message});
+        }),
+});
+export type EditForm = InferType<typeof editFormSchema>;
+
+/** Each is a short form of its own, so that one wrong detail takes no scrolling past the rest. */
+export const EDIT_SUBJECTS = {
+    hours: {title: 'Hours', icon: 'clock-outline', fields: ['hours']},
+    closure: {title: 'Closed or reopened', icon: 'store-off-outline', fields: ['closure']},
+    facts: {title: 'Diets, access and more', icon: 'format-list-checks', fields: ['facts']},
+    details: {
+        title: 'Name, cuisine or price',
+        icon: 'silverware-fork-knife',
+        fields: ['name', 'cuisines', 'priceLevel'],
+    },
+    address: {title: 'Address or pin', icon: 'map-marker-outline', fields: ['address', 'lat', 'lng']},
+} as const satisfies Record<string, {title: string; icon: string; fields: (keyof EditForm)[]}>;
+
+export type EditSubject = keyof typeof EDIT_SUBJECTS;
+
+/** Only what shows is checked, since an imported place may hold what a person couldn't enter. */
+export function schemaFor(subject: EditSubject) {
+    return editFormSchema.pick([...EDIT_SUBJECTS[subject].fields, 'note']);
+}
+
+export function fillEditForm(place: Place): EditForm {
+    return {
+        ...pick(place, ['name', 'lat', 'lng', 'cuisines', 'priceLevel']),
+        address: place.address ?? '',
+        closure: place.closure ?? null,
+        hours: hoursSetsOf(place.hours),
+        facts: factsOf(place),
+        note: '',
+    };
+}
+
+/** Only what the person changed, so that an edit can't undo another that was approved meanwhile. */
+export function changesIn({hours, facts, ...fields}: EditForm, place: Place): Editable {
+    return changesTo(place, {...fields, hours: hoursRowsOf(hours), ...fromFacts(facts)});
+}
