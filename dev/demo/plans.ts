@@ -1,79 +1,115 @@
+import {randomUUID} from 'node:crypto';
 import {Refusal, type Vote} from '@sevenish/contract';
 import {DateTime} from 'luxon';
+import {sendMessage} from '../../server/src/features/chat/sending/sendingService';
+import {followLink, giveRsvpAsGuest, joinAsGuest, writeAsGuest} from '../../server/src/features/plans';
 import {createPlan} from '../../server/src/features/plans/creating/creationService';
-import {voteInPlan} from '../../server/src/features/plans/voting/ballotService';
+import {updatePlan} from '../../server/src/features/plans/editing/editService';
+import {admitPlanGuest, openGuestLink} from '../../server/src/features/plans/guests/guestLinkService';
+import {setPlanRsvp} from '../../server/src/features/plans/people/rsvpService';
+import {getPlan} from '../../server/src/features/plans/readingService';
+import {setPlanAvailability, voteInPlan} from '../../server/src/features/plans/voting/answerService';
 import type {Actor, Context} from '../../server/src/platform/context';
+import {randomToken} from '../../server/src/platform/crypto/secrets';
 import type {Demo} from './Demo';
 import {TEST_LOGINS} from './logins';
 import {actorAt, placeNamed} from './lookups';
 import {KNOWN_PLACES} from './sketches';
 
-interface DemoPlan {
-    meal: string;
-    startsAt(nextDinner: DateTime): DateTime;
-    places: {name: string}[];
-    /** The first is the organiser. Someone with no votes has yet to answer. */
-    party: [{email: string}, ...Vote[]][];
-}
+type Party = Record<'alex' | 'mara' | 'jonah' | 'ana', Actor>;
 
 // The open plan stays open for at least a sitting with the preview.
 const LEAST_NOTICE = {hours: 3};
 
-const {alex, mara, jonah} = TEST_LOGINS;
+const {nightOwl, casaColibri, greenhouse, fornoNove, corner} = KNOWN_PLACES;
 
-const PLANS: DemoPlan[] = [
-    {
-        meal: 'dinner',
-        startsAt: nextDinner => nextDinner,
-        places: [KNOWN_PLACES.nightOwl, KNOWN_PLACES.casaColibri, KNOWN_PLACES.greenhouse],
-        party: [
-            [alex, 'yes', 'fine', 'no'],
-            [mara, 'yes', 'yes', 'fine'],
-            [jonah, 'yes', 'fine', 'yes'],
-            [{email: 'ana.adler@sevenish.test'}],
-        ],
-    },
-    {
-        meal: 'lunch',
-        startsAt: nextDinner => nextDinner.plus({days: 2}).set({hour: 12, minute: 30}),
-        places: [KNOWN_PLACES.greenhouse, KNOWN_PLACES.fornoNove, KNOWN_PLACES.corner],
-        party: [
-            [mara, 'fine', 'yes', 'no'],
-            [alex, 'fine', 'yes', 'fine'],
-            [jonah, 'yes', 'fine', 'no'],
-        ],
-    },
-];
+const instantOf = (time: DateTime) => time.toJSDate().toISOString();
 
-/** Does nothing while its organiser has a plan still to come. */
-async function holdVote(context: Context, plan: DemoPlan): Promise<void> {
-    const {db, clock} = context;
-    const voters = await Promise.all(plan.party.map(([{email}]) => actorAt(db, email)));
-    const [organiser, ...friends] = voters as [Actor, ...Actor[]];
-    if (await db('plans').where({organiserId: organiser.id}).where('closesAt', '>', clock.now()).first()) {
-        return;
-    }
-    const places = await Promise.all(plan.places.map(({name}) => placeNamed(db, name)));
-    const now = DateTime.fromJSDate(clock.now(), {zone: places[0]!.timeZone}).setLocale('en-US');
-    const tonight = now.startOf('day').set({hour: 19, minute: 15});
-    const at = plan.startsAt(tonight >= now.plus(LEAST_NOTICE) ? tonight : tonight.plus({days: 1}));
-    const {id} = await createPlan(context, organiser, {
-        title: `${at.toFormat('cccc')} ${plan.meal}`,
-        startsAt: at.toJSDate().toISOString(),
-        closesAt: at.minus({minutes: 30}).toJSDate().toISOString(),
-        restaurantIds: places.map(place => place.id),
-        friendIds: friends.map(friend => friend.id),
-    });
-    for (const [turn, [, ...votes]] of plan.party.entries()) {
-        for (const [index, vote] of votes.entries()) {
-            await voteInPlan(context, voters[turn]!, {id, restaurantId: places[index]!.id, vote});
-        }
-    }
+async function idsOf({db}: Context, places: {name: string}[]): Promise<string[]> {
+    return (await Promise.all(places.map(({name}) => placeNamed(db, name)))).map(({id}) => id);
 }
 
+/** What members do in one plan. Votes go to its places in order. */
+function actingIn(context: Context, id: string, restaurantIds: string[]) {
+    return {
+        async vote(voter: Actor, ...votes: Vote[]) {
+            for (const [index, vote] of votes.entries()) {
+                await voteInPlan(context, voter, {id, restaurantId: restaurantIds[index]!, vote});
+            }
+        },
+        say: (sender: Actor, body: string) =>
+            sendMessage(context, {conversationId: id, clientId: randomUUID(), senderId: sender.id, body}),
+    };
+}
+
+async function holdVote(context: Context, {alex, mara, jonah, ana}: Party, dinner: DateTime): Promise<void> {
+    const restaurantIds = await idsOf(context, [nightOwl, casaColibri, greenhouse]);
+    const times = [dinner, dinner.plus({hours: 1}), dinner.plus({days: 1})].map(instantOf);
+    const {id} = await createPlan(context, alex, {
+        title: `${dinner.toFormat('cccc')} dinner`,
+        startsAt: instantOf(dinner),
+        times,
+        restaurantIds,
+        friendIds: [mara.id, jonah.id, ana.id],
+    });
+    const {vote, say} = actingIn(context, id, restaurantIds);
+    await setPlanAvailability(context, alex, {id, times: times.slice(0, 2)});
+    await setPlanAvailability(context, mara, {id, times: times.slice(1)});
+    await setPlanAvailability(context, jonah, {id, times: times.slice(1)});
+    await vote(alex, 'yes', 'fine', 'no');
+    await vote(mara, 'yes', 'yes', 'fine');
+    await vote(jonah, 'yes', 'fine', 'yes');
+    await say(mara, 'I’m at work until half seven, so eight is safer');
+    await say(jonah, 'Eight works. Noodles, surely?');
+}
+
+async function settleOnLunch(context: Context, {alex, mara, jonah}: Party, dinner: DateTime): Promise<void> {
+    const restaurantIds = await idsOf(context, [greenhouse, fornoNove, corner]);
+    const lunch = dinner.plus({days: 2}).set({hour: 12, minute: 30});
+    const {id} = await createPlan(context, mara, {
+        title: `${lunch.toFormat('cccc')} lunch`,
+        startsAt: instantOf(lunch),
+        restaurantIds,
+        friendIds: [alex.id, jonah.id],
+    });
+    const {vote, say} = actingIn(context, id, restaurantIds);
+    await vote(mara, 'yes', 'fine', 'no');
+    await vote(alex, 'fine', 'yes', 'fine');
+    await vote(jonah, 'yes', 'fine', 'no');
+
+    const token = (await openGuestLink(context, mara, {id})).url.split('/').at(-1) + randomToken();
+    const asSam = () => followLink(context, token);
+    await joinAsGuest(context, await asSam(), {displayName: 'Sam', oldEnough: true}, 'the demo town');
+    await admitPlanGuest(context, mara, {id, guestId: (await getPlan(context, mara, {id})).guests[0]!.id});
+    await setPlanRsvp(context, mara, {id, answer: 'going', extra: 1});
+    await setPlanRsvp(context, alex, {id, answer: 'going', extra: 1});
+    await giveRsvpAsGuest(context, await asSam(), {answer: 'going'});
+    await updatePlan(context, mara, {id, startsAt: instantOf(lunch.plus({minutes: 30}))});
+    await say(mara, 'They don’t take bookings. I’ll go early and hold the long table');
+    await writeAsGuest(context, await asSam(), {clientId: randomUUID(), body: 'Cards only, right?'});
+    await say(alex, 'Yes. See you there');
+}
+
+/** Each plan is left out while its organiser has one still to come. */
 export async function seedPlans({context}: Pick<Demo, 'context'>): Promise<void> {
-    for (const plan of PLANS) {
-        await holdVote(context, plan);
+    const {db, clock} = context;
+    const party = {
+        alex: await actorAt(db, TEST_LOGINS.alex.email),
+        mara: await actorAt(db, TEST_LOGINS.mara.email),
+        jonah: await actorAt(db, TEST_LOGINS.jonah.email),
+        ana: await actorAt(db, 'ana.adler@sevenish.test'),
+    };
+    const {timeZone} = await placeNamed(db, nightOwl.name);
+    const now = DateTime.fromJSDate(clock.now(), {zone: timeZone}).setLocale('en-US');
+    const tonight = now.startOf('day').set({hour: 19});
+    const dinner = tonight >= now.plus(LEAST_NOTICE) ? tonight : tonight.plus({days: 1});
+    for (const [organiser, seed] of [
+        [party.alex, holdVote],
+        [party.mara, settleOnLunch],
+    ] as const) {
+        if (!(await db('plans').where({organiserId: organiser.id}).where('closesAt', '>', clock.now()).first())) {
+            await seed(context, party, dinner);
+        }
     }
 }
 

@@ -51,6 +51,12 @@ export async function addPlan(server: TestServer, fields: Fields = {}) {
         places,
         read: (viewer = ana) => viewer.call('getPlan', {id}),
 
+        /** What the thread says, oldest first. */
+        async lines(reader = ana) {
+            const {items} = await reader.call('listMessages', {id});
+            return items.map(({body}) => body).reverse();
+        },
+
         /** Answers for the first places, in order. */
         async vote(voter: TestPerson, ...votes: Vote[]) {
             for (const [index, vote] of votes.entries()) {
@@ -76,7 +82,7 @@ export async function openAsGuest(url: string) {
     const browser = new FormBrowser();
     await browser.open(url);
     return Object.assign(browser, {
-        join: (displayName: string) => browser.press('Join and vote', {displayName, oldEnough: 'true'}),
+        join: (displayName: string) => browser.open(url, {displayName, oldEnough: 'true'}),
         vote: (place: Identified, vote: string) => browser.open(url, {restaurantId: place.id, vote}),
     });
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {range} from 'es-toolkit';
 import type {Bench} from '../../bench/harness/bench';
 import {prepareSite} from '../../bench/harness/server';
-import {closeAtDeadline} from '../../server/src/features/plans/voting/closingService';
+import {closeWhenDue} from '../../server/src/features/plans/voting/closingService';
 import {enqueue} from '../../server/src/platform/jobs/queue';
 import {removeMedia} from '../../server/src/platform/jobs/removeMedia';
 import {sendMail} from '../../server/src/platform/mail/sendMail';
@@ -64,7 +64,8 @@ async function hungServices(bench: Bench) {
 
     const dueAt = performance.now();
     await enqueue(context, db, removeMedia, {keys: ['deleted.jpg']});
-    await enqueue(context, db, closeAtDeadline, {planId: plan.id});
+    await db('plans').where({id: plan.id}).update({closesAt: context.clock.now()});
+    await enqueue(context, db, closeWhenDue, {planId: plan.id});
     const decided = () => db('plans').where({id: plan.id, winnerId: plan.places[0].id}).first();
     await eventually(async () => (await decided()) && !(await context.media.get('deleted.jpg')));
     const waitedMs = Math.round(performance.now() - dueAt);

@@ -86,8 +86,8 @@ test('every endpoint, frame and console route has an entry, and every endpoint o
 describe('endpoints', () => {
     for (const [name, rules] of Object.entries(endpointRules(fixture))) {
         test(name, async () => {
-            for (const [allowed, input] of rules) {
-                await tryAsEveryone(allowed, async (person, role) => {
+            for (const [allowed, input, shared] of rules) {
+                const attempt = async (person, role) => {
                     const response = await person.send(name, input);
                     const refusals = SIGNED_IN.includes(role) ? [400, 403, 404, 409] : [401];
                     assert.ok(response.ok || refusals.includes(response.status), `${role} got ${response.status}`);
@@ -96,7 +96,8 @@ describe('endpoints', () => {
                         admitted: response.ok,
                         reply: isZip ? Object.entries(await unzip(response)).join() : await response.text(),
                     };
-                });
+                };
+                await tryAsEveryone(allowed, attempt, shared);
             }
         });
     }

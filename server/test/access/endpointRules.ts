@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Fixture} from '../fixture';
 import {ROLES, SIGNED_IN} from '../fixture/cast';
-import {CLAIM, NEW_PLACE} from '../fixture/things';
+import {CLAIM, NEW_PLACE, SECRETS} from '../fixture/things';
 import {ONBOARDING} from '../people';
 import {everyDay, TOWN, TOWN_CENTER} from '../places';
 import {planOf} from '../plans';
@@ -11,8 +11,8 @@ const ANA_AND_FRIEND = ['ana', 'friend'];
 const IN_GROUP = ['ana', 'friend', 'blocked', 'moderator'];
 const allBut = (...roles: string[]) => SIGNED_IN.filter(role => !roles.includes(role));
 
-/** An input, and who succeeds with it. Everybody else must be refused. */
-export type Rule = [allowed: string[], input?: object];
+/** An input, who succeeds with it, and any secrets that it gives away. Everybody else must be refused. */
+export type Rule = [allowed: string[], input?: object, shared?: string[]];
 
 // prettier-ignore
 export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
@@ -21,6 +21,9 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
     const [premiumPlace, atVenue] = [{id: ana.premiumPlace.id}, {restaurantId: ana.premiumPlace.id}];
     const [unlisted, atUnlisted] = [{id: addition.id}, {restaurantId: addition.id}];
     const onBallot = {id: plan.id, restaurantId: places[0].id};
+    const {left, removed, blockeds, blockedsLink} = fixture.formerPlans;
+    const afterLeaving = (input = {}) => [[ANA, {...left, ...input}], [ANA, {...removed, ...input}], [['blocked'], {...blockeds, ...input}]];
+    const request = {...plan, userId: fixture.cast.neighbour.id};
     const invite = {code: fixture.invite.code};
     const {group} = fixture;
     const clientId = randomUUID();
@@ -111,7 +114,7 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
         listConversations:    [[SIGNED_IN]],
         startConversation:    [[ANA, {userId: friend.id}], [[], {userId: stranger.id}], [SIGNED_IN, atVenue]],
         getConversation:      inThread(),
-        listMessages:         inThread(),
+        listMessages:         [...inThread(), [ANA_AND_FRIEND, plan], ...afterLeaving()],
         markConversationRead: inThread({seq: 2}),
         muteConversation:     inThread(),
         unmuteConversation:   inThread(),
@@ -132,9 +135,14 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
             [[], planOf(fixture.server, [premiumPlace, unlisted], [friend])],
         ],
         listPlans:            [[SIGNED_IN]],
-        getPlan:              [[ANA_AND_FRIEND, plan]],
+        getPlan:              [[ANA_AND_FRIEND, plan], ...afterLeaving()],
+        updatePlan:           [[ANA, {...plan, title: 'Telltale supper', note: 'Telltale booking'}]],
+        removePlanMember:     [[ANA, {...plan, userId: friend.id}], [[], {...plan, userId: ana.id}]],
+        setPlanAvailability:  [[ANA_AND_FRIEND, {...plan, times: []}], ...afterLeaving({times: []})],
+        setPlanRsvp:          [[ANA_AND_FRIEND, {...plan, answer: 'going', extra: 1}], ...afterLeaving({answer: 'going'})],
+        nudgePlan:            [[ANA, plan]],
         inviteToPlan:         [[ANA, {...plan, friendIds: [friend.id]}], [[], {...plan, friendIds: [blocked.id]}]],
-        voteInPlan:           [[ANA_AND_FRIEND, {...onBallot, vote: 'yes'}]],
+        voteInPlan:           [[ANA_AND_FRIEND, {...onBallot, vote: 'yes'}], ...afterLeaving({restaurantId: places[0].id, vote: 'yes'})],
         suggestPlanPlace:     [[ANA_AND_FRIEND, {...plan, ...atVenue}], [[], {...plan, ...atUnlisted}]],
         removePlanPlace:      [[ANA, onBallot]],
         closePlan:            [[ANA, plan]],
@@ -144,6 +152,12 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
         openGuestLink:        [[ANA, plan]],
         revokeGuestLink:      [[ANA, plan]],
         removePlanGuest:      [[ANA, {...plan, guestId: fixture.guest.id}]],
+        admitPlanGuest:       [[ANA, {...plan, guestId: fixture.guest.id}]],
+        getPlanLink:          [[SIGNED_IN, fixture.guest.link, [SECRETS.plan.text]], [[], {token: 'x'.repeat(32)}]],
+        // As with a friend request, only the blocker is refused.
+        askToJoinPlan:        [[SIGNED_IN, fixture.guest.link, [SECRETS.plan.text]], [allBut('ana'), blockedsLink]],
+        acceptPlanRequest:    [[ANA, {...request, guestId: fixture.guest.id}], [[], {...plan, userId: stranger.id}]],
+        declinePlanRequest:   [[ANA, request]],
     };
 }
 

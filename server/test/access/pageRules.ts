@@ -83,6 +83,7 @@ export function pageRules({photos, invite, guest}: Fixture): Record<string, stri
         '/console/sign-in-again': ROLES,
         [`/invite/${invite.code}`]: ROLES,
         [guest.path]: ROLES,
+        [`${guest.path}/suggest`]: [],
         [`${guest.path}x`]: [],
         [`${guest.path}x/plan.ics`]: [],
         [photoPath(photos.approved.id, 'full')]: ROLES,

@@ -22,12 +22,19 @@ const ROWS = [
     `insert into messages (id, conversation_id, seq, sender_id, client_id, body, sent_at)
     select id, thread_id, 1, least(person, friend), id, 'Noodles at seven?', at from pairs`,
 
-    `insert into plans (id, organiser_id, title, starts_at, closes_at, utc_offset, state, winner_id, created_at)
-    select id, person, 'Friday dinner', at, at, -300, 'closed', place, at from pairs`,
+    `insert into plans (id, organiser_id, title, starts_at, closes_at, utc_offset, time_zone, times, state, winner_id, created_at)
+    select id, person, 'Friday dinner', at, at, -300, 'America/New_York',
+        jsonb_build_array(jsonb_build_object('startsAt', at, 'utcOffset', -300)), 'closed', place, at from pairs`,
 
     'insert into plan_voters (plan_id, user_id, starts_at) select id, unnest(array[person, friend]), at from pairs',
 
     'insert into plan_places (plan_id, restaurant_id) select id, place from pairs',
+
+    `insert into conversations (id, kind, title, link)
+    select id, 'group', 'Friday dinner', 'sevenish://plan/' || id || '#chat' from pairs`,
+
+    `insert into conversation_members (conversation_id, member_id, role)
+    select id, unnest(array[person, friend]), 'user' from pairs`,
 ];
 
 export type Outing = [personId: string, friendId: string, placeId: string];

@@ -123,7 +123,8 @@ async function plan({server, call, ben, premiumPlace, placeIds}: Tour) {
     const restaurantIds = placeIds.slice(0, 3);
     const date = fromNow(server.context, {days: 2}).toISOString().slice(0, 10);
     await call('getPlanCandidates', {date, time: '19:00', restaurantIds, withSaved: true});
-    const {id} = await call('createPlan', planOf(server, [], [ben], {restaurantIds}));
+    const times = [3, 4].map(hours => fromNow(server.context, {hours}).toISOString());
+    const {id} = await call('createPlan', planOf(server, [], [ben], {restaurantIds, times, startsAt: times[0]}));
     const [first, second, third] = restaurantIds.map(restaurantId => ({id, restaurantId}));
     await ben.call('leavePlan', {id});
     await call('inviteToPlan', {id, friendIds: [ben.id]});
@@ -131,17 +132,31 @@ async function plan({server, call, ben, premiumPlace, placeIds}: Tour) {
     await call('removePlanPlace', third);
     await call('voteInPlan', {...first, vote: 'yes'});
     await ben.call('voteInPlan', {...second, vote: 'fine'});
+    await call('setPlanAvailability', {id, times});
+    await call('setPlanRsvp', {id, answer: 'going', extra: 1});
+    await call('nudgePlan', {id});
 
-    const guest = await openAsGuest((await call('openGuestLink', {id})).url);
-    await guest.join('Gus');
+    const {url} = await call('openGuestLink', {id});
+    await (await openAsGuest(url)).join('Gus');
+    const link = {token: url.split('/').at(-1)};
+    const [cleo, dev] = [await addPerson(server), await addPerson(server)];
+    await dev.call('askToJoinPlan', link);
+    await call('getPlanLink', link, dev);
+    await cleo.call('getPlanLink', link);
+    await call('askToJoinPlan', link, cleo);
+    await call('declinePlanRequest', {id, userId: dev.id});
+    await call('acceptPlanRequest', {id, userId: cleo.id});
+    await call('removePlanMember', {id, userId: cleo.id});
     await call('getPlan', {id});
     await call('listPlans');
     const gus = (await server.context.db('planVoters').where({planId: id, userId: null}).first('id'))!;
+    await call('admitPlanGuest', {id, guestId: gus.id});
     await call('removePlanGuest', {id, guestId: gus.id});
     await call('revokeGuestLink', {id});
 
     await call('closePlan', {id});
     await call('pickPlanWinner', second);
+    await call('updatePlan', {id, startsAt: times[1], note: 'Booked for 6 under Ana'});
     await call('cancelPlan', {id});
     await call('leavePlan', {id});
 }

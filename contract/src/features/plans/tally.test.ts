@@ -1,9 +1,19 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {leaderOf, rankByVotes} from './tally';
-import {formatMealTime, formatTally, formatTurnout} from './wording';
+import fc from 'fast-check';
+import {bestTime, leaderOf, MEAL_HOURS, rankByVotes} from './tally';
+import {
+    defaultTitle,
+    describeMealHours,
+    formatMealTime,
+    formatMove,
+    formatTally,
+    formatTimeChoice,
+    formatTurnout,
+} from './wording';
 
-const placesOf = (...tallies) => tallies.map(([yes, fine, no], index) => ({index, tally: {yes, fine, no}}));
+const placesOf = (...tallies) =>
+    tallies.map(([yes, fine, no, hoursByTime = ['open']], index) => ({index, tally: {yes, fine, no}, hoursByTime}));
 
 test('the winner suits the most, then has the fewest No, then the most Yes, then came first', () => {
     const winnerOf = (...tallies) => leaderOf(placesOf(...tallies))?.index;
@@ -13,6 +23,29 @@ test('the winner suits the most, then has the fewest No, then the most Yes, then
     assert.equal(winnerOf([0, 1, 0], [2, 1, 1], [2, 1, 1]), 1);
     assert.equal(winnerOf([0, 0, 0], [0, 1, 9]), 1);
     assert.equal(winnerOf([0, 0, 2], [0, 0, 0]), undefined);
+});
+
+test('a place that is closed at every time on offer can’t win', () => {
+    assert.equal(leaderOf(placesOf([3, 0, 0, ['closed', 'closed']], [1, 0, 2, ['closed', 'unknown']])).index, 1);
+});
+
+test('no time at which the place may be open suits more than the best, or as many and comes earlier', () => {
+    const aTime = fc.record({hour: fc.nat(200), count: fc.nat(3), hours: fc.constantFrom(...MEAL_HOURS)});
+    fc.assert(
+        fc.property(fc.uniqueArray(aTime, {maxLength: 6, selector: ({hour}) => hour}), drawn => {
+            const times = drawn.map(time => ({...time, startsAt: new Date(time.hour * 3_600_000).toISOString()}));
+            const best = bestTime(
+                times,
+                times.map(({hours}) => hours),
+            );
+            const possible = times.filter(({hours}) => hours !== 'closed');
+            assert.ok(best ? possible.includes(best) : possible.length === 0);
+            assert.ok(
+                possible.every(({count, hour}) => count < best.count || (count === best.count && hour >= best.hour)),
+            );
+        }),
+        {seed: 20},
+    );
 });
 
 test('places that suit nobody still rank by the fewest No', () => {
@@ -25,9 +58,29 @@ test('places that suit nobody still rank by the fewest No', () => {
 test('a meal’s day and time are the place’s', () => {
     const inLosAngeles = (startsAt, now) => formatMealTime({startsAt, utcOffset: -480}, new Date(now));
     assert.equal(inLosAngeles('2027-01-16T03:15Z', '2027-01-15T09:00Z'), 'Tonight, 7:15 PM');
-    assert.equal(inLosAngeles('2027-01-16T03:00Z', '2027-01-15T07:59Z'), 'Tomorrow, 7 PM');
+    assert.equal(inLosAngeles('2027-01-16T03:00Z', '2027-01-15T07:59Z'), 'Tomorrow (Fri), 7 PM');
     assert.equal(inLosAngeles('2027-01-15T20:00Z', '2027-01-16T00:30Z'), 'Today, noon');
     assert.equal(inLosAngeles('2027-01-16T03:00Z', '2027-01-12T12:00Z'), 'Fri, Jan 15, 7 PM');
+});
+
+test('times on offer, moves and hours name their days', () => {
+    const now = new Date('2027-01-15T23:04Z');
+    const times = ['16T00:00', '16T01:00', '16T17:30', '23T00:00'].map(at => ({
+        startsAt: `2027-01-${at}Z`,
+        utcOffset: -300,
+    }));
+    assert.deepEqual(
+        times.map(time => formatTimeChoice(time, now)),
+        ['Tonight 7 PM', 'Tonight 8 PM', 'Sat 12:30 PM', 'Fri, Jan 22, 7 PM'],
+    );
+    assert.deepEqual([defaultTitle(times[0]), defaultTitle(times[2])], ['Friday dinner', 'Saturday lunch']);
+    assert.equal(formatMove(times[0], times[1]), 'from 7 PM to 8 PM');
+    assert.equal(formatMove(times[0], times[3]), 'from Fri, Jan 15, 7 PM to Fri, Jan 22, 7 PM');
+    const labelOf = (...hoursByTime) =>
+        describeMealHours({hoursByTime}, {state: 'open', times: times.slice(0, 3)}, now).label;
+    assert.equal(labelOf('open', 'open', 'open'), 'Open at all three times');
+    assert.equal(labelOf('open', 'open', 'closed'), 'Not open Sat 12:30 PM');
+    assert.equal(labelOf('open', 'unknown', 'open'), 'Hours unknown');
 });
 
 test('the tally and the time left are put in few words', () => {

@@ -15,6 +15,10 @@ import type {Rsvp, RsvpAnswer} from './rsvp';
 import {isClosedThroughout, VOTES, type MealHours, type Tally, type Vote} from './tally';
 
 const EVENING_HOUR = 17;
+const DAYTIME_MEALS: [name: string, fromHour: number, untilHour: number][] = [
+    ['breakfast', 5, 11],
+    ['lunch', 11, 16],
+];
 const DATE_FORMAT = 'ccc, MMM d';
 const ALL_OF = ['both', 'all three', 'all four', 'all five', 'all six'];
 
@@ -74,6 +78,20 @@ export function formatMealClock(start: MealStart): string {
 /** "Fri, Jan 15, 7 PM", for words that may be read on another day. */
 export function formatMealDate(start: MealStart): string {
     return `${localStartOf(start).toFormat(DATE_FORMAT)}, ${formatMealClock(start)}`;
+}
+
+/** "from 7 PM to 8 PM", with the dates if they differ. */
+export function formatMove(from: MealStart, to: MealStart): string {
+    const isSameDay = localStartOf(from).toISODate() === localStartOf(to).toISODate();
+    const format = isSameDay ? formatMealClock : formatMealDate;
+    return `from ${format(from)} to ${format(to)}`;
+}
+
+/** "Friday dinner". */
+export function defaultTitle(start: MealStart): string {
+    const meal = localStartOf(start);
+    const [name = 'dinner'] = DAYTIME_MEALS.find(([, from, until]) => meal.hour >= from && meal.hour < until) ?? [];
+    return `${meal.toFormat('cccc')} ${name}`;
 }
 
 /** "Tonight, 7:15 PM", "Tomorrow (Sat), 7 PM". */

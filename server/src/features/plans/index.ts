@@ -1,20 +1,30 @@
 import type {Feature} from '../../platform/feature';
-import {forgetGuests} from './guests/guestLinkService';
-import {leavePlansOfBlocked} from './leavingService';
+import {forgetGuests} from './guests/forgetting';
+import {leavePlansOfBlocked} from './people/leavingService';
 import {plansData} from './personalData';
+import {placeData} from './placeData';
+import {reviewPlansAtPlaces, reviewPlansLater} from './places/reviewService';
 import {planReports} from './reportTarget';
 import {handlers} from './routes';
-import {closeAtDeadline} from './voting/closingService';
+import {closeWhenDue} from './voting/closingService';
 
-export {guestsKeptUntil} from './guests/guestLinkService';
-export {guestOf, joinAsGuest, readLinkedPlan, voteAsGuest, type GuestRequestContext} from './guests/guestService';
-export {memberOf} from './planQueries';
-export {toPlan} from './views';
+export {guestsKeptUntil} from './guests/forgetting';
+export {
+    giveRsvpAsGuest,
+    joinAsGuest,
+    suggestAsGuest,
+    tickTimeAsGuest,
+    voteAsGuest,
+    writeAsGuest,
+} from './guests/guestService';
+export {readGuestView, searchAsGuest, type FoundPlace, type GuestView} from './guests/guestViewService';
+export {followLink, guestOf, personalTokenOf, type Visit} from './guests/visits';
 
 export const plans: Feature = {
     handlers,
-    hooks: {personBlocked: leavePlansOfBlocked},
-    jobs: [closeAtDeadline, forgetGuests],
+    hooks: {personBlocked: leavePlansOfBlocked, placesChanged: reviewPlansLater},
+    jobs: [closeWhenDue, forgetGuests, reviewPlansAtPlaces],
     personalData: plansData,
+    placeData,
     reportTargets: {plan: planReports},
 };

@@ -1,42 +1,74 @@
-import {formatMealTime, planLink} from '@sevenish/contract';
+import {formatMealTime, offersTimes, planLink} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
-import type {Knex} from 'knex';
-import type {Context} from '../../platform/context';
+import {writeLine, type GroupMember} from '../chat';
 import {notify, withdrawNotices} from '../notifications';
-import {userIdsOf, type PlanRow, type Voter} from './planQueries';
-
-/** A plan whose row this transaction has locked. */
-export interface LockedPlan {
-    context: Context;
-    trx: Knex.Transaction;
-    plan: PlanRow;
-}
+import type {LockedPlan, Voter} from './planQueries';
+import {userIdsOf} from './rules';
 
 type Member = Pick<Voter, 'userId'>;
 
+/** Whether each kind would do harm by coming late. */
+const IS_PRESSING = {
+    invitation: false,
+    suggestion: false,
+    nudge: false,
+    arrival: false,
+    departure: false,
+    request: false,
+    result: true,
+    switch: true,
+    change: true,
+    trouble: true,
+    cancellation: true,
+};
+
 interface PlanNotice {
-    kind: 'invitation' | 'suggestion' | 'result' | 'switch' | 'cancellation';
+    kind: keyof typeof IS_PRESSING;
     body: string;
     /** The member who did it, if not the organiser. A result is the whole plan's, whoever cast the last vote. */
     by?: Member;
+    /** Makes it news of one person, which neither waits for other news of the plan nor replaces any. */
+    aboutId?: string;
+    /** For someone who can't open the plan. */
+    link?: string;
+}
+
+export function asGroupMember({id, userId, displayName}: Pick<Voter, 'id' | 'userId' | 'displayName'>): GroupMember {
+    return userId ? {id: userId} : {id, guestName: displayName};
+}
+
+/** A line in the thread, which waits there for whoever is offline. With `about`, the text follows that person's name. */
+export function addLine({context, trx, plan}: LockedPlan, text: string, about?: GroupMember): Promise<void> {
+    return writeLine(context, trx, plan.id, {text, about});
 }
 
 /** Each notice is also from the organiser, who wrote the title. */
 export async function tellMembers(
     {context, trx, plan}: LockedPlan,
-    {kind, body, by}: PlanNotice,
+    {kind, body, by, aboutId, link = planLink(plan.id)}: PlanNotice,
     members: Member[] = plan.voters,
 ): Promise<void> {
-    if (!plan.hidden) {
-        await notify(context, trx, userIdsOf(members), {
-            title: `${plan.title} · ${formatMealTime(plan, context.clock.now())}`,
+    const userIds = userIdsOf(members);
+    if (!plan.hidden && userIds.length > 0) {
+        await notify(context, trx, userIds, {
+            title: offersTimes(plan) ? plan.title : `${plan.title} · ${formatMealTime(plan, context.clock.now())}`,
             body,
-            link: planLink(plan.id),
+            link,
             from: compact([plan.organiserId, by?.userId]),
+            subject: compact([planLink(plan.id), aboutId]).join(' '),
             kind,
-            pressing: kind !== 'invitation' && kind !== 'suggestion',
+            pressing: IS_PRESSING[kind],
         });
     }
+}
+
+export function tellOrganiser(locked: LockedPlan, notice: PlanNotice): Promise<void> {
+    return tellMembers(locked, notice, [{userId: locked.plan.organiserId}]);
+}
+
+export function tellOthers(change: LockedPlan & {me: Member}, notice: PlanNotice): Promise<void> {
+    const others = change.plan.voters.filter(({userId}) => userId !== change.me.userId);
+    return tellMembers(change, notice, others);
 }
 
 export function withdrawFromMembers({context, trx, plan}: LockedPlan, members: Member[] = plan.voters): Promise<void> {

@@ -1,14 +1,15 @@
-import {formatMealTime, PEOPLE_LINK, planLink} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import {eachBatch} from '../../platform/database/batches';
 import type {RawResult} from '../../platform/database/types';
 import type {PersonalData} from '../../platform/feature';
-import {notify} from '../notifications';
-import {changeComingPlans, removeMember} from './leavingService';
-import type {LockedPlan} from './notices';
-import {memberOf, placeIn, selectPlans, userIdsOf, type PlanRow} from './planQueries';
+import {changeComingPlans} from './changeService';
+import {addLine, tellOthers} from './notices';
+import {removeMember} from './people/membership';
+import {handOver, handOverTheRest} from './people/succession';
+import {selectPlans, type LockedPlan, type PlanRow} from './planQueries';
+import {isStillOn, memberOf, placeIn} from './rules';
 
-// An organiser who has left a cancelled plan still wrote its title.
+// An organiser who has left a plan still wrote its title.
 const OWN_PLAN_IDS = `
     select plan_id from plan_voters where user_id = :viewerId
     union select id from plans where organiser_id = :viewerId`;
@@ -23,6 +24,9 @@ function toExported(plan: PlanRow, userId: string) {
         closesAt,
         state,
         role: plan.organiserId === userId ? 'organiser' : 'member',
+        note: plan.organiserId === userId ? plan.note : null,
+        timesThatSuit: me?.availability ?? {},
+        rsvp: me?.rsvp ?? null,
         winner: placeIn(plan, plan.winnerId)?.name ?? null,
         places: plan.places.map(({id, name, suggestedBy}) => ({
             name,
@@ -46,35 +50,36 @@ async function* eachPlan(db: Knex, viewerId: string): AsyncGenerator<object> {
     }
 }
 
-/** The notice leaves out the title, which goes with its author. */
-async function callOff({context, trx, plan}: LockedPlan): Promise<void> {
-    await trx('plans').where({id: plan.id}).delete();
-    if (!plan.hidden && plan.state !== 'cancelled') {
-        await notify(context, trx, userIdsOf(plan.voters), {
-            title: 'A plan was cancelled',
-            body: formatMealTime(plan, context.clock.now()),
-            link: PEOPLE_LINK,
-            from: [plan.organiserId],
-            subject: planLink(plan.id),
-            kind: 'cancellation',
-        });
+async function takeOut(locked: LockedPlan, userId: string): Promise<void> {
+    const {context, plan} = locked;
+    await removeMember(locked, userId);
+    if (plan.organiserId === userId) {
+        await handOver(locked);
+    } else if (isStillOn(context, plan)) {
+        const body = 'Someone left Sevenish, and is no longer in the plan';
+        await addLine(locked, body);
+        await tellOthers({...locked, me: {userId}}, {kind: 'departure', body, by: {userId}, aboutId: userId});
     }
 }
 
 const withdraw: PersonalData['hide'] = async (context, trx, userId) => {
     const own = trx('plans').whereRaw(`id in (${OWN_PLAN_IDS})`, {viewerId: userId});
-    await changeComingPlans(context, trx, own, locked =>
-        locked.plan.organiserId === userId ? callOff(locked) : removeMember(locked, userId),
-    );
-    // Nobody needs to hear about the plans that are over.
-    await trx('plans').where({organiserId: userId}).delete();
+    await trx('planRequests').where({userId}).delete();
+    await changeComingPlans(context, trx, own, locked => takeOut(locked, userId));
+    await handOverTheRest(trx, userId);
     await trx('planVoters').where({userId}).delete();
 };
 
-export const plansData: PersonalData = {
-    tables: ['plans', 'plan_voters'],
+function requestsOf(db: Knex, userId: string) {
+    return db('planRequests').join('plans', 'id', 'planId').where({userId}).select('startsAt', 'declined');
+}
 
-    export: async ({db}, userId) => ({sections: {plans: eachPlan(db, userId)}}),
+export const plansData: PersonalData = {
+    tables: ['plans', 'plan_voters', 'plan_requests'],
+
+    export: async ({db}, userId) => ({
+        sections: {plans: eachPlan(db, userId), planRequests: await requestsOf(db, userId)},
+    }),
 
     hide: withdraw,
     // Again, for an invitation that was on its way as the account was deleted.

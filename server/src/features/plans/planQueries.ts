@@ -1,22 +1,26 @@
-import {Refusal, tallyVotes, type PlanState, type VotesByPlace} from '@sevenish/contract';
+import type {PlanState, VotesByPlace} from '@sevenish/contract';
+import type {Knex} from 'knex';
+import type {Context} from '../../platform/context';
+import type {RawResult} from '../../platform/database/types';
 import type {PersonRow} from '../accounts';
 import {blockExists} from '../friends';
-import type {StoredPlan} from './tables';
+import type {StoredPlan, Trouble, VoterRow} from './tables';
 
-export interface Voter extends PersonRow {
-    /** Null for a guest. */
-    userId: string | null;
-    guestKey: string | null;
+/** A member or, with no `userId`, a guest. */
+export interface Voter extends PersonRow, Omit<VoterRow, 'planId' | 'position' | 'guestName' | 'startsAt'> {
     votes: VotesByPlace;
     /** The one for whom the plan was read has blocked this member. */
     blocked: boolean;
+    inThread: boolean;
 }
 
 export interface PlanPlace {
     id: string;
     name: string;
+    schedule: string;
     /** A voter's id. */
     suggestedBy: string | null;
+    trouble: Trouble | null;
 }
 
 export interface PlanRow extends Omit<StoredPlan, 'clientId' | 'state' | 'guestLinkSealed' | 'createdAt'> {
@@ -24,63 +28,71 @@ export interface PlanRow extends Omit<StoredPlan, 'clientId' | 'state' | 'guestL
     voters: Voter[];
     /** Those that are still listed, in the order in which they were added. */
     places: PlanPlace[];
+    /** The winner, or places on an open ballot, that have been unlisted since the plan was last told. */
+    newlyUnlisted: Pick<PlanPlace, 'id' | 'name'>[];
+    /** Of the one for whom the plan was read. */
+    unreadCount: number | null;
 }
 
+/** A plan whose row this transaction has locked. */
+export interface LockedPlan {
+    context: Context;
+    trx: Knex.Transaction;
+    plan: PlanRow;
+}
+
+const threadMember = (memberId: string) =>
+    `from conversation_members where conversation_id = plan.id and member_id = ${memberId}`;
+
 const VOTERS = `
-    select voter.id, user_id as "userId", guest_key as "guestKey", photo_id as "photoId",
-        coalesce(display_name, guest_name) as "displayName",
+    select voter.id, user_id as "userId", guest_key as "guestKey", former_guest_key as "formerGuestKey",
+        photo_id as "photoId", coalesce(display_name, guest_name) as "displayName",
+        availability, rsvp, nudged_about as "nudgedAbout",
         (select coalesce(json_object_agg(restaurant_id, vote), '{}') from plan_votes where voter_id = voter.id) as votes,
-        ${blockExists(':viewerId', 'voter.user_id')} as blocked
+        ${blockExists(':viewerId', 'voter.user_id')} as blocked,
+        user_id is not null or exists (select ${threadMember('voter.id')}) as "inThread"
     from plan_voters as voter left join users on users.id = user_id
     where plan_id = plan.id order by position`;
 
 const PLACES = `
-    select id, name, suggested_by as "suggestedBy"
-    from plan_places join restaurants on id = restaurant_id
-    where plan_id = plan.id and status = 'live' order by position`;
+    select place.id, place.name, schedule, suggested_by as "suggestedBy", trouble
+    from plan_places join restaurants as place on place.id = restaurant_id join search_rows using (id)
+    where plan_id = plan.id and place.status = 'live' order by plan_places.position`;
+
+const NEWLY_UNLISTED = `
+    select id, name from plan_places join restaurants on id = restaurant_id
+    where plan_id = plan.id and status <> 'live' and trouble is distinct from 'unlisted'
+        and (plan.state = 'open' or id = plan.winner_id)`;
 
 export const jsonRows = (query: string) => `to_json(array(select item from (${query}) as item))`;
 
 /** Selects PlanRows for `:viewerId`. A winner that is no longer listed leaves its plan undecided. */
 export function selectPlans(condition: string, ...moreColumns: string[]): string {
+    const lists = [
+        `${jsonRows(VOTERS)} as voters`,
+        `${jsonRows(PLACES)} as places`,
+        `${jsonRows(NEWLY_UNLISTED)} as newly_unlisted`,
+    ];
     return `
-        select plan.id, organiser_id, title, starts_at, closes_at, utc_offset, hidden, winner.id as winner_id,
+        select plan.id, organiser_id, title, note, starts_at, closes_at, utc_offset, plan.time_zone, times, hidden,
             case when state <> 'closed' then state when winner.id is null then 'undecided' else 'decided' end as state,
-            winner_picked, guest_link_hash,
-            ${[`${jsonRows(VOTERS)} as voters`, `${jsonRows(PLACES)} as places`, ...moreColumns].join(', ')}
+            winner.id as winner_id, winner_picked, final_count, revision, guest_link_hash,
+            (select unread_count ${threadMember(':viewerId')}), ${[...lists, ...moreColumns].join(', ')}
         from plans as plan left join restaurants as winner on winner.id = winner_id and winner.status = 'live'
         where ${condition}`;
 }
 
-export function memberOf({voters}: PlanRow, userId: string): Voter | undefined {
-    return voters.find(voter => voter.userId === userId);
+const ONE_PLAN = selectPlans('plan.id = :id');
+
+export async function loadPlan(db: Knex, id: string, viewerId: string | null = null): Promise<PlanRow | undefined> {
+    // Named, because every vote reads it twice, and planning it costs more than running it.
+    const {rows} = await db.raw<RawResult<PlanRow>>(ONE_PLAN, {id, viewerId}).options({name: 'one plan'});
+    return rows[0];
 }
 
-/** To a stranger, a plan looks the same as one that doesn't exist. */
-export function requireMember<P extends PlanRow>(plan: P | undefined, userId: string): {plan: P; me: Voter} {
-    const me = plan && memberOf(plan, userId);
-    if (!plan || plan.hidden || !me) {
-        throw new Refusal('UNKNOWN_PLAN', 'This plan is no longer here, or you aren’t in it.');
-    }
-    return {plan, me};
-}
-
-export function userIdsOf(voters: Pick<Voter, 'userId'>[]): string[] {
-    return voters.flatMap(({userId}) => userId ?? []);
-}
-
-export function placeIn({places}: PlanRow, placeId: string | null): PlanPlace | undefined {
-    return places.find(({id}) => id === placeId);
-}
-
-export function hasVoted({places}: PlanRow, {votes}: Voter): boolean {
-    return places.every(({id}) => id in votes);
-}
-
-export function isOrganiser({organiserId}: PlanRow, voter: Voter | undefined): boolean {
-    return voter?.userId === organiserId;
-}
-
-export function talliedPlaces({places, voters}: PlanRow) {
-    return places.map(place => ({...place, tally: tallyVotes(voters, place.id), hoursByTime: ['unknown' as const]}));
+/** Every write to a plan takes this lock, so they take turns on any number of servers. */
+export async function lockPlan(trx: Knex.Transaction, id: string, viewerId?: string): Promise<PlanRow | undefined> {
+    // In a statement of its own: one that waited for the lock would still see the votes as they were before.
+    await trx('plans').where({id}).forUpdate().select('id');
+    return loadPlan(trx, id, viewerId);
 }

@@ -13,9 +13,11 @@ import type {Actor, Context} from '../../platform/context';
 import {readPage, type PageOrder} from '../../platform/database/paging';
 import {runPrepared} from '../../platform/database/preparedReads';
 import {fromNow} from '../../platform/time/fromNow';
+import {blockExists} from '../friends';
 import {specialDuring, TIER_VALUES} from '../happening';
 import {CARD_COLUMNS} from '../places';
-import {jsonRows, memberOf, requireMember, selectPlans, type PlanRow} from './planQueries';
+import {jsonRows, selectPlans, type PlanRow} from './planQueries';
+import {memberOf, requireMember} from './rules';
 import {toPlan, toPlanSummary, type PlanWithCards} from './views';
 import {readCurrent} from './voting/closingService';
 
@@ -27,8 +29,15 @@ const CARDS_COLUMN = `${jsonRows(`
     from plan_places join search_rows as listed on listed.id = restaurant_id
     where plan_id = plan.id`)} as cards`;
 
+const REQUESTS_COLUMN = `${jsonRows(`
+    select users.id, display_name as "displayName", photo_id as "photoId", guest_id as "guestId"
+    from plan_requests join users on users.id = user_id
+    where plan_id = plan.id and plan.organiser_id = :viewerId and not declined and users.status = 'active'
+        and not ${blockExists('plan.organiser_id', 'users.id')}
+    order by position`)} as requests`;
+
 const WHOLE_PLAN_BY = {
-    id: selectPlans('plan.id = :key', CARDS_COLUMN),
+    id: selectPlans('plan.id = :key', REQUESTS_COLUMN, CARDS_COLUMN),
     guestLinkHash: selectPlans('guest_link_hash = :key', CARDS_COLUMN),
 };
 const LISTED_PLANS = selectPlans('plan.id = any(:ids) and not hidden');
@@ -61,6 +70,8 @@ export async function listPlans(context: Context, actor: Actor, paging: Paging):
     const ids = page.items.map(({planId}) => planId);
     const read = () => runPrepared<PlanRow>(context, LISTED_PLANS, {ids, viewerId: actor.id});
     const plans = keyBy(ids.length > 0 ? await readCurrent(context, read) : [], plan => plan.id);
-    const items = ids.flatMap(planId => plans[planId] ?? []).map(plan => toPlanSummary(plan, memberOf(plan, actor.id)));
+    const items = ids
+        .flatMap(planId => plans[planId] ?? [])
+        .map(plan => toPlanSummary(context, plan, memberOf(plan, actor.id)));
     return {...page, items};
 }

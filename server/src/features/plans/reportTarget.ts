@@ -1,8 +1,10 @@
+import {compact} from 'es-toolkit';
 import type {ReportTarget} from '../../platform/reportTarget';
+import {changeGroup} from '../chat';
 import {announceChange} from '../notifications';
 import {withdrawFromMembers} from './notices';
-import {memberOf, userIdsOf} from './planQueries';
-import {loadPlan, lockPlan} from './voting/closingService';
+import {loadPlan, lockPlan} from './planQueries';
+import {memberOf, userIdsOf} from './rules';
 
 export const planReports: ReportTarget = {
     async copy({db}, reporter, id) {
@@ -11,7 +13,7 @@ export const planReports: ReportTarget = {
             return undefined;
         }
         // Guests' names are left out, since they must be gone a day after the meal.
-        const text = `${plan.title}\n${plan.places.map(({name}) => name).join(', ')}`;
+        const text = compact([plan.title, plan.note, plan.places.map(({name}) => name).join(', ')]).join('\n');
         return {text, authorId: plan.organiserId, restaurantId: null};
     },
 
@@ -24,6 +26,7 @@ export const planReports: ReportTarget = {
         const plan = await lockPlan(trx, id);
         if (plan) {
             await trx('plans').where({id}).update({hidden});
+            await changeGroup(trx, id, {hidden});
             await withdrawFromMembers({context, trx, plan});
             await announceChange(trx, userIdsOf(plan.voters), 'plans');
         }

@@ -2,10 +2,15 @@ import type {Handlers} from '../../platform/http/endpoints';
 import {getPlanCandidates} from './creating/candidateService';
 import {createPlan} from './creating/creationService';
 import {inviteToPlan} from './creating/invitationService';
-import {openGuestLink, removePlanGuest, revokeGuestLink} from './guests/guestLinkService';
-import {leavePlan} from './leavingService';
+import {updatePlan} from './editing/editService';
+import {admitPlanGuest, openGuestLink, removePlanGuest, revokeGuestLink} from './guests/guestLinkService';
+import {acceptPlanRequest, askToJoinPlan, declinePlanRequest, getPlanLink} from './guests/joinRequestService';
+import {leavePlan, removePlanMember} from './people/leavingService';
+import {nudgePlan} from './people/nudgeService';
+import {setPlanRsvp} from './people/rsvpService';
 import {getPlan, listPlans} from './readingService';
-import {removePlanPlace, suggestPlanPlace, voteInPlan} from './voting/ballotService';
+import {setPlanAvailability, voteInPlan} from './voting/answerService';
+import {removePlanPlace, suggestPlanPlace} from './voting/ballotService';
 import {cancelPlan, closePlan, pickPlanWinner} from './voting/outcomeService';
 
 export const handlers: Partial<Handlers> = {
@@ -13,7 +18,12 @@ export const handlers: Partial<Handlers> = {
     createPlan,
     listPlans,
     getPlan,
+    updatePlan,
     inviteToPlan,
+    removePlanMember,
+    setPlanAvailability,
+    setPlanRsvp,
+    nudgePlan,
     voteInPlan,
     suggestPlanPlace,
     removePlanPlace,
@@ -24,4 +34,9 @@ export const handlers: Partial<Handlers> = {
     openGuestLink,
     revokeGuestLink,
     removePlanGuest,
+    admitPlanGuest,
+    getPlanLink,
+    askToJoinPlan,
+    acceptPlanRequest,
+    declinePlanRequest,
 };

@@ -1,38 +1,70 @@
-import type {CastVote} from '@sevenish/contract';
+import type {CastVote, MealStart, Rsvp, Tally} from '@sevenish/contract';
 import type {Table} from '../../platform/database/types';
+
+export interface Count {
+    /** By the place's id. */
+    tallies: Partial<Record<string, Tally>>;
+    /** How many people each time suits. */
+    suited: Partial<Record<string, number>>;
+    votedCount: number;
+    voterCount: number;
+}
 
 export interface StoredPlan {
     id: string;
     organiserId: string;
     clientId: string | null;
     title: string;
+    note: string | null;
+    timeZone: string;
+    /** Earliest first. */
+    times: MealStart[];
     startsAt: string;
     closesAt: string;
     utcOffset: number;
     state: 'open' | 'closed' | 'cancelled';
     winnerId: string | null;
     winnerPicked: boolean;
+    finalCount: Count | null;
+    revision: number;
     guestLinkHash: string | null;
     guestLinkSealed: string | null;
     hidden: boolean;
     createdAt: string;
 }
 
-interface VoterRow {
+export interface VoterRow {
     id: string;
     planId: string;
     position: number;
     userId: string | null;
     guestName: string | null;
     guestKey: string | null;
+    formerGuestKey: string | null;
     startsAt: string;
+    /** Whether each time suits them. One that they haven't answered for is missing. */
+    availability: Partial<Record<string, boolean>>;
+    rsvp: Rsvp | null;
+    nudgedAbout: 'vote' | 'rsvp' | null;
 }
+
+export type Trouble = 'closed' | 'unlisted';
 
 interface PlanPlaceRow {
     planId: string;
     restaurantId: string;
     position: number;
     suggestedBy: string | null;
+    trouble: Trouble | null;
+}
+
+interface RequestRow {
+    planId: string;
+    userId: string;
+    position: number;
+    /** The guest whose personal link they came with. */
+    guestId: string | null;
+    declined: boolean;
 }
 
 interface VoteRow extends CastVote {
@@ -42,7 +74,8 @@ interface VoteRow extends CastVote {
 
 declare module 'knex/types/tables' {
     interface Tables {
-        plans: Table<StoredPlan>;
+        plans: Table<StoredPlan, {times: string}>;
+        planRequests: Table<RequestRow>;
         planVoters: Table<VoterRow>;
         planPlaces: Table<PlanPlaceRow>;
         planVotes: Table<VoteRow>;

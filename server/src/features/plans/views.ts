@@ -1,95 +1,122 @@
 import {
-    mealHoursOf,
+    headcountOf,
+    isOver,
     rankByVotes,
     type BallotPlace,
+    type JoinRequest,
     type Plan,
     type PlanSummary,
     type PlanVoter,
 } from '@sevenish/contract';
 import {keyBy, partition} from 'es-toolkit';
 import type {Context} from '../../platform/context';
-import {toPerson} from '../accounts';
-import {readSchedule, toPlaceCard, type CardRow} from '../places';
-import {hasVoted, isOrganiser, placeIn, talliedPlaces, type PlanPlace, type PlanRow, type Voter} from './planQueries';
+import {firstNameOf, toPerson, type PersonRow} from '../accounts';
+import {toPlaceCard, type CardRow} from '../places';
+import {guestNamed} from './guests/names';
+import type {PlanRow, Voter} from './planQueries';
+import {
+    countedTimes,
+    countOf,
+    hasAnsweredTimes,
+    hasVoted,
+    hoursAt,
+    isAwaited,
+    isOrganiser,
+    isStillOn,
+    placeIn,
+    questionOf,
+    stillToNudge,
+    talliedPlaces,
+} from './rules';
 import {hasPlaceToSpare, mayRemovePlace} from './voting/ballotService';
+
+type Asker = PersonRow & {guestId: string | null};
 
 export interface PlanWithCards extends PlanRow {
     cards: (CardRow & {special: string | null})[];
+    /** Empty unless the plan was read for its organiser. */
+    requests?: Asker[];
 }
 
-export function runnerUpOf(plan: PlanRow): PlanPlace | undefined {
-    return plan.winnerId ? rankByVotes(talliedPlaces(plan)).find(({id}) => id !== plan.winnerId) : undefined;
-}
-
-export function toPlanSummary(plan: PlanRow, viewer: Voter | undefined): PlanSummary {
-    const {id, title, startsAt, closesAt, utcOffset, state, winnerId, voters} = plan;
+export function toPlanSummary({clock}: Context, plan: PlanRow, viewer: Voter | undefined): PlanSummary {
+    const {id, title, startsAt, closesAt, utcOffset, state, revision, winnerId} = plan;
+    const {voterCount, votedCount} = countOf(plan);
     return {
         id,
         title,
         startsAt,
         closesAt,
         utcOffset,
+        timeCount: plan.times.length,
         state,
-        winnerId,
-        timeCount: 1,
-        over: false,
-        revision: 0,
+        over: isOver(plan, clock.now()),
+        revision,
         conversationId: id,
-        headcount: 0,
-        myRsvp: null,
-        unreadCount: 0,
+        headcount: headcountOf(plan.voters),
+        winnerId,
         winnerName: placeIn(plan, winnerId)?.name ?? null,
-        voterCount: voters.length,
-        votedCount: voters.filter(voter => hasVoted(plan, voter)).length,
+        voterCount,
+        votedCount,
         isOrganiser: isOrganiser(plan, viewer),
         hasVoted: viewer !== undefined && hasVoted(plan, viewer),
+        myRsvp: viewer?.rsvp ?? null,
+        unreadCount: plan.unreadCount ?? 0,
     };
 }
 
 function toBallot(plan: PlanWithCards, viewer: Voter | undefined, now: Date): BallotPlace[] {
     const cards = keyBy(plan.cards, ({facts}) => facts.id);
-    const canShrink = plan.state === 'open' && hasPlaceToSpare(plan);
+    const chosenTime = plan.times.findIndex(({startsAt}) => startsAt === plan.startsAt);
     return talliedPlaces(plan).map(place => {
         const stored = cards[place.id]!;
         return {
             ...toPlaceCard(stored, now),
-            mealHours: mealHoursOf(readSchedule(stored.schedule), plan.startsAt),
-            hoursByTime: [mealHoursOf(readSchedule(stored.schedule), plan.startsAt)],
+            mealHours: place.hoursByTime[chosenTime] ?? hoursAt(place, [plan])[0]!,
+            hoursByTime: place.hoursByTime,
             special: stored.special,
             tally: place.tally,
             myVote: viewer?.votes[place.id] ?? null,
-            removable: canShrink && viewer !== undefined && mayRemovePlace(plan, viewer, place),
+            removable: hasPlaceToSpare(plan) && viewer !== undefined && mayRemovePlace(plan, viewer, place),
         };
     });
 }
 
+function toJoinRequest(plan: PlanRow, asker: Asker): JoinRequest {
+    const namesake = asker.guestId ? undefined : guestNamed(plan, firstNameOf(asker));
+    return {...toPerson(asker), likelyGuestId: namesake?.id ?? null};
+}
+
 /** The viewer is undefined for someone who holds the guest link and hasn't joined. */
 export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | undefined): Plan {
+    const summary = toPlanSummary(context, plan, viewer);
+    const isOn = isStillOn(context, plan);
     const toVoter = (voter: Voter): PlanVoter => ({
         ...toPerson({...voter, id: voter.userId ?? voter.id}),
         hasVoted: hasVoted(plan, voter),
-        rsvp: null,
-        awaited: !hasVoted(plan, voter),
-        nudged: false,
+        rsvp: voter.rsvp,
+        awaited: isOn && isAwaited(plan, voter),
+        nudged: voter.nudgedAbout === questionOf(plan),
     });
-    const visible = plan.voters.filter(({blocked}) => !blocked);
+    // An organiser must see whom they have blocked, or they couldn't remove them.
+    const visible = plan.voters.filter(({blocked}) => !blocked || summary.isOrganiser);
     const [members, guests] = partition(visible, ({userId}) => userId !== null);
+    const places = toBallot(plan, viewer, context.clock.now());
     return {
-        ...toPlanSummary(plan, viewer),
+        ...summary,
+        note: plan.note,
+        timeZone: plan.timeZone,
+        times: countedTimes(plan).map(time => ({...time, suitsMe: viewer?.availability[time.startsAt] ?? false})),
+        hasAnsweredTimes: viewer !== undefined && hasAnsweredTimes(plan, viewer),
+        maybeCount: headcountOf(plan.voters, 'maybe'),
+        unansweredCount: plan.voters.filter(({rsvp}) => !rsvp).length,
         organiserId: members.find(member => isOrganiser(plan, member))?.userId ?? null,
         members: members.map(toVoter),
-        guests: guests.map(guest => ({...toVoter(guest), inThread: false})),
-        note: null,
-        timeZone: 'UTC',
-        times: [{startsAt: plan.startsAt, utcOffset: plan.utcOffset, count: 0, suitsMe: false}],
-        hasAnsweredTimes: false,
-        maybeCount: 0,
-        unansweredCount: plan.voters.length,
-        joinRequests: [],
-        canNudge: false,
+        guests: guests.map(guest => ({...toVoter(guest), inThread: guest.inThread})),
+        joinRequests: isOn && plan.requests ? plan.requests.map(asker => toJoinRequest(plan, asker)) : [],
+        canNudge: summary.isOrganiser && isOn && stillToNudge(plan).length > 0,
         hasGuestLink: plan.guestLinkHash !== null,
-        places: toBallot(plan, viewer, context.clock.now()),
+        places,
         winnerPicked: plan.winnerPicked,
-        runnerUpId: runnerUpOf(plan)?.id ?? null,
+        runnerUpId: (plan.winnerId && rankByVotes(places).find(({id}) => id !== plan.winnerId)?.id) ?? null,
     };
 }

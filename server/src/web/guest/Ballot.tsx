@@ -1,44 +1,52 @@
-import {ALL_OPEN_LABEL, formatTally, leaderOf, VOTE_LABELS, VOTES, type BallotPlace} from '@sevenish/contract';
+import {describeMealHours, formatTally, leaderOf, PLAN_LIMITS, VOTE_LABELS, type Tally} from '@sevenish/contract';
 import type {ReactElement} from 'react';
+import type {PartProps} from './partProps';
 import {PlaceSummary} from './PlaceSummary';
+import {Section} from './Section';
+import {Segments} from './Segments';
 
-interface Props {
-    path: string;
-    places: BallotPlace[];
-    guestName: string;
-    hasVoted: boolean;
+/** Drawn with attributes, since the page allows no inline style. */
+function TallyBar({tally, voterCount}: {tally: Tally; voterCount: number}): ReactElement {
+    const {yes, fine, no} = tally;
+    return (
+        <div className="tally">
+            <svg viewBox={`0 0 ${voterCount} 1`} preserveAspectRatio="none" aria-hidden>
+                <rect className="yes" width={yes} height={1} />
+                <rect className="fine" x={yes} width={fine} height={1} />
+                <rect className="no" x={yes + fine} width={no} height={1} />
+            </svg>
+            {formatTally(tally)}
+        </div>
+    );
 }
 
-export function Ballot({path, places, guestName, hasVoted}: Props): ReactElement {
-    const allOpen = places.every(({mealHours}) => mealHours === 'open');
-    const leader = leaderOf(places);
+export function Ballot({path, plan, now}: PartProps): ReactElement {
+    const leader = leaderOf(plan.places);
     return (
-        <>
-            <h2 className="strip">{allOpen ? ALL_OPEN_LABEL : 'Places'}</h2>
-            {places.map(place => (
-                <form key={place.id} id={place.id} method="post" action={path} className="place">
-                    <PlaceSummary place={place} withoutHours={allOpen} leading={place === leader} />
+        <Section id="where" title="Where?">
+            {plan.places.map(place => (
+                <form key={place.id} id={place.id} method="post" action={path} className="row" data-sends="vote">
+                    <PlaceSummary
+                        place={place}
+                        hours={describeMealHours(place, plan, now)}
+                        leading={place === leader}
+                    />
+                    <TallyBar tally={place.tally} voterCount={plan.voterCount} />
                     <input type="hidden" name="restaurantId" value={place.id} />
-                    <div role="group" aria-label={`Your vote for ${place.name}`} className="votes">
-                        {VOTES.map(vote => (
-                            <button
-                                key={vote}
-                                id={`${vote}-${place.id}`}
-                                name="vote"
-                                value={vote}
-                                aria-pressed={vote === place.myVote}>
-                                {VOTE_LABELS[vote]}
-                            </button>
-                        ))}
-                    </div>
-                    <p className="tally muted">{formatTally(place.tally)}</p>
+                    <Segments
+                        id={place.id}
+                        name="vote"
+                        label={`Your vote for ${place.name}`}
+                        choices={VOTE_LABELS}
+                        chosen={place.myVote}
+                    />
                 </form>
             ))}
-            <p className={hasVoted ? 'notice good' : 'muted'}>
-                {hasVoted
-                    ? `Thanks, ${guestName}. Your votes are in, and the result will show here.`
-                    : `Answer for each place, ${guestName}. Every tap is saved, and everyone sees the counts.`}
-            </p>
-        </>
+            {plan.places.length > 0 && plan.places.length < PLAN_LIMITS.places && (
+                <a id="suggest" className="action" href={`${path}/suggest`}>
+                    Suggest a place
+                </a>
+            )}
+        </Section>
     );
 }

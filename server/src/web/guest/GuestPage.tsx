@@ -1,58 +1,107 @@
-import {ACCOUNT_PAGES, formatMealTime, formatTurnout, type Plan} from '@sevenish/contract';
+import {formatMealTime, formatTurnout, guestLink, offersTimes, planLink, takesSuggestions} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {Page} from '../../platform/html/Page';
 import {Ballot} from './Ballot';
-import {JoinForm, type Attempt} from './JoinForm';
-import {Result} from './Result';
+import {Footer} from './Footer';
+import {Headcount} from './Headcount';
+import {JoinForm} from './JoinForm';
+import type {PartProps} from './partProps';
+import {PersonalLink} from './PersonalLink';
+import {FinalTally, Winner} from './Result';
+import {Thread} from './Thread';
+import {Times} from './Times';
 
-interface Props {
-    path: string;
-    /** Without its people: of them the page shows two first names and a count. */
-    plan: Omit<Plan, 'members' | 'guests'>;
-    /** Undefined until they have joined. */
-    guestName: string | undefined;
-    organiserName: string | undefined;
-    now: Date;
-    attempt?: Attempt;
+interface Props extends PartProps {
+    /** The plan's own until they have joined, and then their personal one. */
+    link: {token: string; url: string};
+    showsEarlier: boolean;
 }
 
-function Stage({path, plan, guestName, organiserName = 'The organiser', attempt}: Props): ReactElement {
-    switch (plan.state) {
-        case 'open':
-            return guestName ? (
-                <Ballot path={path} places={plan.places} guestName={guestName} hasVoted={plan.hasVoted} />
-            ) : (
-                <JoinForm path={path} plan={plan} organiserName={organiserName} attempt={attempt} />
-            );
-        case 'decided':
-            return <Result path={path} plan={plan} />;
-        case 'undecided':
-            return <p className="notice">{`No place won. ${organiserName} will pick one, and it will show here.`}</p>;
-        case 'cancelled':
-            return <p className="notice">This plan was cancelled.</p>;
+const isOn = ({state, over}: Props['plan']) => state !== 'cancelled' && !over;
+
+function standingOf({plan, guest, organiserName}: Props): string | undefined {
+    if (plan.state === 'cancelled') {
+        return 'This plan was cancelled.';
     }
+    if (plan.state === 'undecided') {
+        return plan.over
+            ? 'This plan is over.'
+            : `There is no place yet. ${organiserName} will pick one, and it will show here.`;
+    }
+    return guest?.isNudged && !plan.over ? `${organiserName} is waiting for your answer.` : undefined;
+}
+
+function Questions(props: Props & {name: string}): ReactElement {
+    const {plan, name} = props;
+    const asked = takesSuggestions(plan) ? 'Answer for each place' : 'Tick the times that suit you';
+    return (
+        <>
+            {offersTimes(plan) && <Times {...props} />}
+            {takesSuggestions(plan) && <Ballot {...props} />}
+            <p id="progress" className={plan.hasVoted ? 'notice good' : 'details'}>
+                {plan.hasVoted
+                    ? `Thanks, ${name}. Your votes are in, and the result will show here.`
+                    : `${asked}, ${name}. Every tap is saved, and everyone sees the counts.`}
+            </p>
+        </>
+    );
+}
+
+function Joined(props: Props & {name: string}): ReactElement {
+    const {plan, name, link, inside} = props;
+    return (
+        <>
+            {plan.state === 'open' && <Questions {...props} />}
+            {isOn(plan) && <Headcount {...props} />}
+            {(isOn(plan) || inside) && <Thread {...props} />}
+            {['decided', 'undecided'].includes(plan.state) && plan.votedCount > 0 && plan.places.length > 1 && (
+                <FinalTally {...props} />
+            )}
+            <PersonalLink name={name} url={link.url} appLink={isOn(plan) ? guestLink(link.token) : undefined} />
+        </>
+    );
+}
+
+function Outside(props: Props): ReactElement | false {
+    const {plan, isMember, link} = props;
+    if (isMember) {
+        return (
+            <p id="member" className="invitation">
+                You’re in this plan as yourself now, with your answers.{' '}
+                <a href={planLink(plan.id)}>Open it in the app</a>
+            </p>
+        );
+    }
+    return isOn(plan) && <JoinForm {...props} appLink={guestLink(link.token)} />;
 }
 
 export function GuestPage(props: Props): ReactElement {
-    const {plan, now, attempt} = props;
-    const belongsToField = attempt?.refusal.fields && !('vote' in attempt.typed);
+    const {plan, guest, inside, now, attempt} = props;
+    const belongsToField = attempt?.refusal.fields && 'displayName' in attempt.typed;
+    const standing = standingOf(props);
+    const sharedPlaces = inside?.messages.items.flatMap(({place}) => place ?? []) ?? [];
     return (
         <Page title={plan.title} styles={['guest.css']} scripts={['guest.js']}>
-            <p className="when">{formatMealTime(plan, now)}</p>
-            {plan.state !== 'cancelled' && <p className="turnout muted">{formatTurnout(plan, now)}</p>}
+            <div id="facts">
+                {!offersTimes(plan) && plan.state !== 'decided' && <p className="when">{formatMealTime(plan, now)}</p>}
+                {plan.state === 'open' && <p className="details">{formatTurnout(plan, now)}</p>}
+            </div>
             <p id="problem" role="alert" className="notice">
                 {belongsToField ? undefined : attempt?.refusal.message}
             </p>
-            <Stage {...props} />
-            <footer className="muted">
-                <p>
-                    A guest’s name and votes are erased a day after the meal.{' '}
-                    <a href={ACCOUNT_PAGES.privacy}>Privacy</a>
+            {standing && (
+                <p id="standing" className="notice">
+                    {standing}
                 </p>
-                {plan.places.some(({fromOsm}) => fromOsm) && (
-                    <a href="https://www.openstreetmap.org/copyright">Place data © OpenStreetMap contributors</a>
-                )}
-            </footer>
+            )}
+            <Winner {...props} />
+            {plan.note && (
+                <p id="note" className="invitation" dir="auto">
+                    {plan.note}
+                </p>
+            )}
+            {guest ? <Joined {...props} name={guest.name} /> : <Outside {...props} />}
+            <Footer places={[...plan.places, ...sharedPlaces]} />
         </Page>
     );
 }

@@ -1,36 +1,45 @@
-import {MINIMUM_AGE, planLink, type Plan, type Refusal} from '@sevenish/contract';
+import {formatTimeChoice, MINIMUM_AGE, offersTimes, takesSuggestions} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {Field} from '../../platform/html/Field';
-
-/** A form that was refused. */
-export interface Attempt {
-    refusal: Refusal;
-    typed: Record<string, unknown>;
-}
-
-interface Props {
-    path: string;
-    plan: Pick<Plan, 'id' | 'places'>;
-    organiserName: string;
-    attempt?: Attempt;
-}
+import type {PartProps} from './partProps';
 
 const alternatives = new Intl.ListFormat('en', {type: 'disjunction'});
 
-export function JoinForm({path, plan: {id, places}, organiserName, attempt}: Props): ReactElement {
+function Invitation({plan, organiserName, now}: PartProps): ReactElement {
+    const times = offersTimes(plan) && (
+        <strong>{alternatives.format(plan.times.map(time => formatTimeChoice(time, now)))}</strong>
+    );
+    if (!takesSuggestions(plan)) {
+        return (
+            <div className="invitation">
+                {`${organiserName} asks ${times ? 'when you can make it: ' : 'whether you’re coming.'}`}
+                {times}
+            </div>
+        );
+    }
+    return (
+        <div className="invitation">
+            <p>
+                {`${organiserName} asks where you’d like to eat: `}
+                <strong>{alternatives.format(plan.places.map(({name}) => name))}</strong>
+            </p>
+            {times && <p>And when: {times}</p>}
+        </div>
+    );
+}
+
+export function JoinForm(props: PartProps & {appLink: string}): ReactElement {
+    const {path, plan, appLink, attempt} = props;
     const errors = attempt?.refusal.fields ?? {};
     return (
         <form id="join" method="post" action={path}>
-            <p className="invitation">
-                {`${organiserName} asks where you’d like to eat: `}
-                <strong>{alternatives.format(places.map(({name}) => name))}</strong>
-            </p>
+            <Invitation {...props} />
             <Field
                 label="Your first name"
                 hint="The people in this plan will see it. You need no account."
                 error={errors.displayName}
                 name="displayName"
-                defaultValue={String(attempt?.typed.displayName ?? '')}
+                defaultValue={attempt?.typed.displayName}
                 autoComplete="given-name"
                 required
             />
@@ -50,10 +59,10 @@ export function JoinForm({path, plan: {id, places}, organiserName, attempt}: Pro
                 </p>
             )}
             <p>
-                <button className="wide">Join and vote</button>
+                <button className="wide">{plan.state === 'open' ? 'Join and vote' : 'Join and answer'}</button>
             </p>
             <p className="muted">
-                Invited in the app? <a href={planLink(id)}>Vote there</a> instead.
+                Have Sevenish? <a href={appLink}>Open this in the app</a> instead.
             </p>
         </form>
     );

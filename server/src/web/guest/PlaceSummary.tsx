@@ -1,33 +1,71 @@
-import {CUISINE_LABELS, formatPriceLevel, formatRating, MEAL_HOURS_LABELS, type BallotPlace} from '@sevenish/contract';
+import {
+    decidingFacts,
+    describeFood,
+    FACT_LABELS,
+    formatPriceLevel,
+    formatRating,
+    type MealHours,
+    type PlaceCard,
+    type Point,
+} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 
 interface Props {
-    place: BallotPlace;
-    /** Leaves the hours out, where a heading has spoken for all the places. */
-    withoutHours?: boolean;
+    place: PlaceCard & {special?: string | null};
+    hours?: {hours: MealHours; label: string};
     leading?: boolean;
 }
 
-const HOURS_CLASSES = {open: 'chip good', closed: 'chip closed', unknown: 'chip'};
+const HOURS_CLASSES = {open: 'chip', closed: 'chip closed', unknown: 'chip special'};
+const FACTS_SHOWN = 4;
 
-/** It has no photo, since a diner's photo of a place may show people. */
-export function PlaceSummary({place, withoutHours, leading}: Props): ReactElement {
-    const {name, ratingAvg, ratingCount, priceLevel, cuisines, mealHours, special} = place;
-    const facts = compact([
-        ratingCount && `★ ${formatRating(ratingAvg)} (${ratingCount})`,
+export function mapLink({lat, lng}: Point): string {
+    return `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}`;
+}
+
+export function PlaceFacts({place, hours, leading}: Props): ReactElement {
+    const {ratingAvg, ratingCount, priceLevel, address, facts = [], special} = place;
+    const details = compact([
+        describeFood(place),
         priceLevel && formatPriceLevel(priceLevel),
-        cuisines[0] && CUISINE_LABELS[cuisines[0]],
+        ratingCount && `★ ${formatRating(ratingAvg)} (${ratingCount})`,
+        address,
     ]);
     return (
-        <div className="summary">
-            <h3>{name}</h3>
-            {leading && <span className="chip good">Leading</span>}
-            <p className="facts muted">
-                {facts.length > 0 && <span>{facts.join(' · ')}</span>}
-                {!withoutHours && <span className={HOURS_CLASSES[mealHours]}>{MEAL_HOURS_LABELS[mealHours]}</span>}
+        <>
+            {details.length > 0 && <p className="details">{details.join(' · ')}</p>}
+            <p className="chips">
+                {leading && <span className="chip good">Leading</span>}
+                {hours && <span className={HOURS_CLASSES[hours.hours]}>{hours.label}</span>}
                 {special && <span className="chip special">{special}</span>}
+                {decidingFacts(facts)
+                    .slice(0, FACTS_SHOWN)
+                    .map(fact => (
+                        <span key={fact} className="chip">
+                            {FACT_LABELS[fact]}
+                        </span>
+                    ))}
             </p>
+        </>
+    );
+}
+
+/** It has no photo, since a diner's photo of a place may show people. */
+export function PlaceSummary(props: Props): ReactElement {
+    const {place} = props;
+    return (
+        <div className="summary">
+            <h3>{place.name}</h3>
+            <a
+                className="action"
+                href={mapLink(place)}
+                rel="noreferrer"
+                target="_blank"
+                aria-label={`Map of ${place.name}`}>
+                Map
+            </a>
+            <PlaceFacts {...props} />
         </div>
     );
 }

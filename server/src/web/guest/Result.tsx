@@ -1,42 +1,51 @@
-import {formatTally, PICKED_LABEL, type Plan, type Point} from '@sevenish/contract';
+import {describeMealHours, formatMealTime, formatTally, PICKED_LABEL, rankByVotes} from '@sevenish/contract';
 import type {ReactElement} from 'react';
-import {PlaceSummary} from './PlaceSummary';
+import type {PartProps} from './partProps';
+import {mapLink, PlaceFacts, PlaceSummary} from './PlaceSummary';
+import {Section} from './Section';
 
-interface Props {
-    path: string;
-    plan: Pick<Plan, 'places' | 'winnerId' | 'winnerPicked' | 'runnerUpId'>;
+function headingOf({state, over}: PartProps['plan']): string {
+    if (state === 'open') {
+        return 'The place is settled';
+    }
+    return over ? 'This plan is over' : 'It’s decided';
 }
 
-const mapLink = ({lat, lng}: Point) => `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}`;
-
-export function Result({path, plan: {places, winnerId, winnerPicked, runnerUpId}}: Props): ReactElement {
-    const [winner, runnerUp] = [winnerId, runnerUpId].map(placeId => places.find(({id}) => id === placeId));
+export function Winner({path, plan, now}: PartProps): ReactElement | undefined {
+    const winner = plan.places.find(({id}) => id === plan.winnerId);
+    const hasTime = plan.state === 'decided';
     return (
-        <>
-            {winner && (
-                <section className="winner" aria-labelledby="decided">
-                    <h2 id="decided">It’s decided</h2>
-                    <PlaceSummary place={winner} />
-                    {winner.address && <p>{winner.address}</p>}
-                    <p className="tally muted">{formatTally(winner.tally)}</p>
-                    {winnerPicked && <p>{PICKED_LABEL}</p>}
-                    <a className="button wide" href={mapLink(winner)} rel="noreferrer">
+        winner && (
+            <section id="winner" className="winner" aria-labelledby="decided">
+                <h2 id="decided">{headingOf(plan)}</h2>
+                <h3>{winner.name}</h3>
+                {hasTime && <p className="when">{formatMealTime(plan, now)}</p>}
+                <PlaceFacts place={winner} hours={plan.over ? undefined : describeMealHours(winner, plan, now)} />
+                <div className="buttons">
+                    <a className="button" href={mapLink(winner)} rel="noreferrer" target="_blank">
                         Open the map
                     </a>
-                    <a className="button wide quiet" href={`${path}/plan.ics`}>
-                        Add to calendar
-                    </a>
-                </section>
-            )}
-            {runnerUp && (
-                <>
-                    <h2 className="strip">Runner-up</h2>
-                    <div className="place">
-                        <PlaceSummary place={runnerUp} />
-                        <p className="tally muted">{formatTally(runnerUp.tally)}</p>
-                    </div>
-                </>
-            )}
-        </>
+                    {hasTime && !plan.over && (
+                        <a className="button quiet" href={`${path}/plan.ics`}>
+                            Add to calendar
+                        </a>
+                    )}
+                </div>
+            </section>
+        )
+    );
+}
+
+export function FinalTally({plan}: PartProps): ReactElement {
+    return (
+        <Section id="tally" title={`How it went · ${plan.votedCount} of ${plan.voterCount} voted`}>
+            {rankByVotes(plan.places).map(place => (
+                <div key={place.id} className="row">
+                    <PlaceSummary place={place} />
+                    <p className="tally">{formatTally(place.tally)}</p>
+                    {plan.winnerPicked && place.id === plan.winnerId && <p className="details">{PICKED_LABEL}</p>}
+                </div>
+            ))}
+        </Section>
     );
 }

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {PLAN_LIMITS} from '@sevenish/contract';
 import {countBy, range} from 'es-toolkit';
-import {addPlan, openAsGuest} from '../../../test/plans';
+import {connectAs} from '../../../test/chat';
+import {addPlace, everyDay, metersNorth} from '../../../test/places';
+import {addPlan, listenAs, openAsGuest} from '../../../test/plans';
 import {startTestServer} from '../../../test/server';
 import {tracesOf} from '../../../test/traces';
 
@@ -104,10 +106,10 @@ test('a name that is already there is refused in another browser, which gets non
     );
 });
 
-test('a member who opens the link is sent to the app', async () => {
-    const {id, url} = await addLinkedPlan();
+test('someone with the app is offered it', async () => {
+    const {url} = await addLinkedPlan();
     const {page} = await openAsGuest(url);
-    assert.equal(page.querySelector('#join a').getAttribute('href'), `sevenish://plan/${id}`);
+    assert.equal(page.querySelector('#join a').getAttribute('href'), `sevenish:/${new URL(url).pathname}`);
 });
 
 test('guests who join at once don’t pass the cap', async () => {
@@ -127,7 +129,7 @@ test('the link is long, stable, not stored and not indexed, and the organiser ca
     assert.deepEqual([await ana.call('openGuestLink', {id}), await tracesOf(server, token)], [{url}, []]);
     const {headers} = await fetch(url);
     assert.deepEqual([headers.get('x-robots-tag'), headers.get('cache-control')], ['noindex, nofollow', 'no-store']);
-    assert.match(headers.get('set-cookie'), /Max-Age=9[67]\d\d\d; Path=\/guest;.*HttpOnly; SameSite=Lax/);
+    assert.match(headers.get('set-cookie'), /Max-Age=268[89]\d\d\d; Path=\/guest;.*HttpOnly; SameSite=Lax/);
 
     const [sam, tia] = [await openAsGuest(url), await openAsGuest(url)];
     for (const [guest, name] of [
@@ -150,11 +152,138 @@ test('the link is long, stable, not stored and not indexed, and the organiser ca
     assert.equal((await fetch(url)).status, 404);
 });
 
+test('a guest ticks times one by one, and brings extra people', async () => {
+    const times = ['2027-01-16T00:00:00.000Z', '2027-01-16T01:00:00.000Z'];
+    const {url, ana, read} = await addLinkedPlan({startsAt: times[0], times});
+    const [guest, told] = [await openAsGuest(url), await listenAs(server, ana)];
+    const counts = async () => (await read()).times.map(({count}) => count);
+    assert.match(guest.text, /Tonight 7 PM or Tonight 8 PM/);
+    await guest.press('Join and vote', {displayName: 'Sam', oldEnough: 'true'});
+    await guest.press('Tonight 7 PM 0 can');
+    await guest.press('Tonight 8 PM 0 can');
+    assert.deepEqual([await counts(), await told()], [[1, 1], ['Sam joined as a guest.']]);
+    await guest.press('Tonight 7 PM 1 can');
+    assert.deepEqual(await counts(), [0, 1]);
+    await guest.press('None of these');
+    assert.deepEqual(await counts(), [0, 0]);
+
+    for (const label of ['Maybe', '+', '+', 'Going']) {
+        await guest.press(label);
+    }
+    assert.match(guest.text, /Going \+2[^]*3 going · 3 not answered/);
+});
+
+test('a guest finds a place by the search, with its address, facts and map, and suggests it', async () => {
+    const {url, ben, read, lines} = await addLinkedPlan({startsAt: '2027-01-16T00:00:00Z'});
+    const near = {...metersNorth(300), address: '214 Alder St', amenities: ['step_free']};
+    await addPlace(server, {...near, name: 'Greenhouse', hours: everyDay('11:00', '23:00')});
+    await addPlace(server, {...near, name: 'Greenhouse Lunch', hours: everyDay('11:00', '15:00')});
+    const guest = await openAsGuest(url);
+    await guest.join('Sam');
+    await guest.press('Suggest a place');
+    await guest.open('?q=greenhouse');
+    assert.match(guest.text, /214 Alder St[^]*Step-free/);
+    assert.deepEqual(
+        ['a[href*=mlat]', '[name=restaurantId]'].map(found => guest.page.querySelectorAll(found).length),
+        [2, 1],
+    );
+    await guest.press('Add to the vote');
+    assert.deepEqual(
+        [(await read(ben)).places[3].name, (await lines()).at(-1)],
+        ['Greenhouse', 'Sam suggested Greenhouse'],
+    );
+    await guest.open(`${url}/suggest?q=${'x'.repeat(200)}`);
+    assert.match(guest.text, /at most/);
+});
+
+test('a guest reads and writes the thread only from being let in, and learns first names alone', async () => {
+    const {id, url, ana, ben, read, lines} = await addLinkedPlan();
+    const [guest, phone] = [await openAsGuest(url), await connectAs(server, ben)];
+    await guest.join('Sam');
+    await phone.say(id, 'Who is Sam?');
+    await ben.call('setPlanRsvp', {id, answer: 'going'});
+    await guest.open(url, {body: 'Let me in', clientId: 'early'});
+    assert.equal(guest.status, 404);
+    assert.doesNotMatch(guest.text, /Ben|Who is/);
+
+    const guestId = (await read()).guests[0].id;
+    await ana.call('admitPlanGuest', {id, guestId});
+    await phone.say(id, '<b>Welcome</b>');
+    await guest.open(url);
+    const again = {body: 'Cards only?', clientId: guest.page.querySelector('[name=clientId]').getAttribute('value')};
+    await guest.press('Send', again);
+    await guest.open(url, again);
+    assert.deepEqual((await lines()).slice(-3), ['Sam joined the chat as a guest', '<b>Welcome</b>', 'Cards only?']);
+    assert.match(guest.text, /Going: Ben[^]*<b>Welcome<\/b>[^]*Cards only\?/);
+    assert.doesNotMatch(guest.page.toString(), RegExp(`Who is|Silva|Okafor|Marsh|${ana.id}|${ben.id}`));
+
+    await guest.press('Send', {body: 'x'.repeat(2001)});
+    assert.deepEqual(
+        [guest.status, guest.page.querySelector('input[name=body]').getAttribute('value').length],
+        [400, 2001],
+    );
+    await ana.call('removePlanGuest', {id, guestId});
+    await guest.open(url);
+    assert.doesNotMatch(guest.text, /Welcome/);
+});
+
+test('a personal link brings a guest’s answers to another browser, and asks before replacing someone', async () => {
+    const {url, places, read} = await addLinkedPlan();
+    const [sam, tia] = [await openAsGuest(url), await openAsGuest(url)];
+    await Promise.all([sam.join('Sam'), tia.join('Tia')]);
+    await sam.vote(places[0], 'yes');
+    const personalLink = sam.page.querySelector('#personal-link').getAttribute('value');
+    assert.deepEqual(await tracesOf(server, personalLink.slice(url.length)), []);
+
+    const laptop = await openAsGuest(personalLink);
+    assert.deepEqual(
+        [laptop.url.href, laptop.page.querySelector('[aria-pressed=true]').id],
+        [url, `yes-${places[0].id}`],
+    );
+    await laptop.press('No');
+    assert.deepEqual((await read()).places[0].tally, {yes: 0, fine: 0, no: 1});
+
+    for (const [choice, name] of [
+        ['Stay as Tia', 'Tia'],
+        ['Switch to Sam', 'Sam'],
+    ]) {
+        await tia.open(personalLink);
+        await tia.press(choice);
+        assert.match(tia.text, RegExp(`here as ${name}`));
+    }
+    assert.ok((await openAsGuest(url + 'x'.repeat(32))).page.querySelector('#join'));
+});
+
+test('the calendar file has an alert, ends its last line, and raises its sequence with each change', async () => {
+    const {id, url, ana, vote} = await addLinkedPlan();
+    await vote(ana, 'yes');
+    await ana.call('closePlan', {id});
+    const files = [];
+    for (const change of [
+        () => ana.call('setPlanRsvp', {id, answer: 'going'}),
+        () => ana.call('updatePlan', {id, startsAt: '2027-01-16T01:00:00Z', note: 'Under Silva'}),
+        () => ana.call('cancelPlan', {id}),
+    ]) {
+        await change();
+        files.push(await (await fetch(`${url}/plan.ics`)).text());
+    }
+    assert.deepEqual(
+        files.map(file => file.match(/SEQUENCE:(\d+)/)[1]),
+        ['1', '2', '3'],
+    );
+    assert.ok(files.every(file => file.includes(`UID:${id}`) && file.endsWith('END:VCALENDAR\r\n')));
+    assert.match(files[1], /DTSTART:20270116T010000Z[^]*TRIGGER:-PT1H/);
+    assert.doesNotMatch(files[1], /Silva/, 'the note is for those who have joined');
+    assert.match(files[2], /STATUS:CANCELLED/);
+});
+
 test('a day after the meal the guests are gone, and the winner stays', async () => {
     const {id, url, ana, places, read} = await addLinkedPlan();
     const guest = await openAsGuest(url);
     await guest.join('Zebedee');
     await guest.vote(places[2], 'yes');
+    await ana.call('admitPlanGuest', {id, guestId: (await read()).guests[0].id});
+    await guest.open(url, {body: 'Zebedee here', clientId: 'first'});
     await server.advance({hours: 26});
     assert.equal((await read()).guests.length, 1);
     await server.advance({hours: 1});

@@ -1,87 +1,139 @@
-import {Refusal} from '@sevenish/contract';
+import {paging, parse, Refusal, takesSuggestions} from '@sevenish/contract';
 import cookieParser from 'cookie-parser';
-import {Router, type Request, type Response} from 'express';
+import {Router, type Request, type RequestHandler} from 'express';
+import {object} from 'yup';
 import {firstNameOf} from '../../features/accounts';
 import {
+    followLink,
+    giveRsvpAsGuest,
     guestOf,
-    guestsKeptUntil,
     joinAsGuest,
-    memberOf,
-    readLinkedPlan,
-    toPlan,
+    personalTokenOf,
+    readGuestView,
+    searchAsGuest,
+    suggestAsGuest,
+    tickTimeAsGuest,
     voteAsGuest,
-    type GuestRequestContext,
+    writeAsGuest,
+    type Visit,
 } from '../../features/plans';
 import type {Context} from '../../platform/context';
-import {keyedHash} from '../../platform/crypto/secrets';
 import {sendPage} from '../../platform/html/Page';
-import {GUEST_PATH, guestPath} from '../../platform/http/addresses';
+import {GUEST_PATH, guestPath, publicAddress} from '../../platform/http/addresses';
 import {formBody, formFields} from '../../platform/http/bodies';
-import {browserId} from '../../platform/http/browserId';
+import type {Exchange} from '../../platform/http/endpoints';
 import {networkOf} from '../../platform/http/network';
 import {calendarFile} from './calendarFile';
+import {asThisBrowser, rememberGuest} from './guestCookie';
 import {GuestPage} from './GuestPage';
-import type {Attempt} from './JoinForm';
+import type {Attempt, PartProps} from './partProps';
+import {SuggestPage} from './SuggestPage';
+import {SwitchGuestPage} from './SwitchGuestPage';
 
-const pathOf = ({token}: GuestRequestContext) => guestPath(token);
+type Answer = (context: Context, exchange: Exchange, visit: Visit) => Promise<void>;
 
-export function guestRoutes(context: Context): Router {
-    async function readRequestContext(request: Request, response: Response): Promise<GuestRequestContext> {
-        const token = String(request.params.token);
-        const plan = await readLinkedPlan(context, token);
-        // A cookie for each plan, which ends with the guest's data, so that nothing follows them from one to the next.
-        const maxAge = guestsKeptUntil(plan).getTime() - context.clock.now().getTime();
-        const browser = browserId(context, {request, response}, {name: `guest-${plan.id}`, maxAge});
-        return {token, plan, guestKey: keyedHash(context, `guest of ${plan.id}`, browser)};
+/** The first whose field was sent is the form. Without a script, the page comes back at its section. */
+const FORMS = [
+    {field: 'vote', submit: voteAsGuest, section: undefined},
+    {field: 'restaurantId', submit: suggestAsGuest, section: undefined},
+    {field: 'suits', submit: tickTimeAsGuest, section: 'when'},
+    {field: 'answer', submit: giveRsvpAsGuest, section: 'who'},
+    {field: 'body', submit: writeAsGuest, section: 'chat'},
+];
+const threadPageSchema = object(paging).pick(['cursor']);
+
+const tokenOf = (request: Request) => String(request.params.token);
+
+function asRefusal(error: unknown): Refusal {
+    if (error instanceof Refusal) {
+        return error;
     }
+    throw error;
+}
 
-    function show(response: Response, requestContext: GuestRequestContext, attempt?: Attempt): void {
-        const {plan, guestKey} = requestContext;
-        const [guest, organiser] = [guestOf(plan, guestKey), memberOf(plan, plan.organiserId)];
+async function readParts(context: Context, visit: Visit, cursor?: string): Promise<PartProps> {
+    return {...(await readGuestView(context, visit, cursor)), path: guestPath(visit.token), now: context.clock.now()};
+}
+
+async function showPlan(context: Context, {request, response}: Exchange, visit: Visit, attempt?: Attempt) {
+    const {cursor} = parse(threadPageSchema, request.query);
+    const parts = await readParts(context, visit, cursor);
+    const token = parts.guest ? personalTokenOf(visit) : visit.token;
+    const link = {token, url: publicAddress(context, guestPath(token))};
+    sendPage(response, <GuestPage {...parts} link={link} showsEarlier={Boolean(cursor)} attempt={attempt} />);
+}
+
+/** A refusal shows on the page as it is by then, which may be the result. */
+const takeForm: Answer = async (context, exchange, visit) => {
+    const {request, response} = exchange;
+    const typed = formFields(request);
+    const form = FORMS.find(({field}) => field in typed);
+    try {
+        await (form ? form.submit(context, visit, typed) : joinAsGuest(context, visit, typed, networkOf(request)));
+        response.redirect(303, guestPath(visit.token) + (form ? `#${form.section ?? typed.restaurantId}` : ''));
+    } catch (error) {
+        const refusal = asRefusal(error);
+        const {plan} = await followLink(context, visit.token);
+        response.status(refusal.status);
+        await showPlan(context, exchange, {...visit, plan}, {refusal, typed});
+    }
+};
+
+const showSearch: Answer = async (context, {request, response}, visit) => {
+    const parts = await readParts(context, visit);
+    if (!parts.guest || !takesSuggestions(parts.plan)) {
+        return response.redirect(303, parts.path);
+    }
+    const q = String(request.query.q ?? '');
+    try {
+        sendPage(response, <SuggestPage {...parts} q={q} found={await searchAsGuest(context, visit, q)} />);
+    } catch (error) {
+        const attempt = {refusal: asRefusal(error), typed: {q}};
         sendPage(
-            response,
-            <GuestPage
-                path={pathOf(requestContext)}
-                plan={toPlan(context, plan, guest)}
-                guestName={guest && firstNameOf(guest)}
-                organiserName={organiser && firstNameOf(organiser)}
-                now={context.clock.now()}
-                attempt={attempt}
-            />,
+            response.status(attempt.refusal.status),
+            <SuggestPage {...parts} q={q} found={[]} attempt={attempt} />,
         );
     }
+};
 
-    /** Takes either form. A refusal shows on the page as it is by then, which may be the result. */
-    async function submit(request: Request, response: Response): Promise<void> {
-        const requestContext = await readRequestContext(request, response);
-        const typed = formFields(request);
-        try {
-            if ('vote' in typed) {
-                await voteAsGuest(context, requestContext, typed);
-                response.redirect(303, `${pathOf(requestContext)}#${typed.restaurantId}`);
-            } else {
-                await joinAsGuest(context, requestContext, typed, networkOf(request));
-                response.redirect(303, pathOf(requestContext));
-            }
-        } catch (refusal) {
-            if (!(refusal instanceof Refusal)) {
-                throw refusal;
-            }
-            show(response.status(refusal.status), await readRequestContext(request, response), {refusal, typed});
-        }
+const sendCalendarFile: Answer = async (context, {response}, visit) => {
+    const {plan, now} = await readParts(context, visit);
+    const file = calendarFile(plan, now);
+    response.attachment('plan.ics').send(file);
+};
+
+/** It leads on to the plan's own address, so that whoever passes the page on doesn't give their answers away. */
+function openPersonalLink(context: Context, exchange: Exchange, linked: Visit, own: Visit): void {
+    const {request, response} = exchange;
+    const [owner, present, path] = [guestOf(context, linked), guestOf(context, own), guestPath(linked.token)];
+    if (owner && present && owner !== present && request.method !== 'POST') {
+        const names = {linkName: firstNameOf(owner), browserName: firstNameOf(present)};
+        return sendPage(response, <SwitchGuestPage path={path} {...names} />);
     }
+    if (owner) {
+        rememberGuest(context, exchange, linked);
+    }
+    response.redirect(303, path);
+}
+
+export function guestRoutes(context: Context): Router {
+    const visiting =
+        (answer: Answer): RequestHandler =>
+        async (request, response) => {
+            const exchange = {request, response};
+            const linked = await followLink(context, tokenOf(request));
+            const own = asThisBrowser(context, exchange, linked);
+            await (linked.secret ? openPersonalLink(context, exchange, linked, own) : answer(context, exchange, own));
+        };
 
     const pages = Router()
         .use(cookieParser(), formBody, (_request, response, next) => {
             response.setHeader('X-Robots-Tag', 'noindex, nofollow');
             next();
         })
-        .get('/:token', async (request, response) => show(response, await readRequestContext(request, response)))
-        .post('/:token', submit)
-        .get('/:token/plan.ics', async (request, response) => {
-            const plan = toPlan(context, await readLinkedPlan(context, request.params.token), undefined);
-            const file = calendarFile(plan, context.clock.now());
-            response.attachment('plan.ics').send(file);
-        });
+        .get('/:token', visiting(showPlan))
+        .post('/:token', visiting(takeForm))
+        .get('/:token/suggest', visiting(showSearch))
+        .get('/:token/plan.ics', visiting(sendCalendarFile));
     return Router().use(GUEST_PATH, pages);
 }

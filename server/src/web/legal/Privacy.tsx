@@ -18,9 +18,13 @@ const STORED = {
     Messages: `Stored on our server, and not end-to-end encrypted. Moderators are shown only messages that someone
         reported. A restaurant that you write to sees your name. If it gets a new owner, they see nothing that you
         wrote before.`,
-    Plans: `The title, places, time, members and votes. Members see who is in the plan, who has voted and the counts.
-        Anyone with its guest link sees the counts and the organiser’s first name. A guest gives a first name and votes,
-        and both are erased a day after the meal.`,
+    Plans: `The title, note, places, times, members, answers and chat. Members see who is in the plan, who has voted,
+        who is coming and the counts. If you delete your account, another member takes over a plan that you organised,
+        without your title and note. The counts of a closed vote stay, and name nobody.`,
+    'Guests in a plan': `Anyone with a plan’s guest link sees its title, places and times and the organiser’s first name
+        and, once they join, its note and the counts. A guest reads the chat only from when the organiser lets them in,
+        and then learns first names alone. A guest’s name, answers and messages are erased a day after the meal. If you
+        ask to join through such a link in the app, the organiser sees your name and photo.`,
     'Surveys, claims and added places': `A restaurant sees its survey’s totals, and not who answered. Moderators see the
         places that you add, and the name, role and business address in a claim.`,
     Reports: `Your reason and note, with a copy of what you reported, and which moderator decided it. The person

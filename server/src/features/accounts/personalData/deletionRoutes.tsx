@@ -25,10 +25,8 @@ function Confirmation({email, permit}: {email: string; permit: string}): ReactEl
                 This is the account of <strong>{email}</strong>.
             </p>
             <ul>
-                <li>
-                    You are signed out on every phone, and your ratings, photos and messages disappear at once. So do
-                    the plans that you organised.
-                </li>
+                <li>You are signed out on every phone, and your ratings, photos and messages disappear at once.</li>
+                <li>Another member takes over each plan that you organised, without your title and note.</li>
                 <li>The rest of your data is erased within {DELETION_DAYS} days.</li>
                 <li>Other people keep the messages that they wrote to you.</li>
                 <li>Places that you added stay, without your name. Places that you own become unclaimed.</li>

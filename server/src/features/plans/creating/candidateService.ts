@@ -1,6 +1,7 @@
 import {
     closedForMealMessage,
     instant,
+    isClosedThroughout,
     mealHoursOf,
     Refusal,
     type InputOf,
@@ -46,8 +47,8 @@ export async function getPlanCandidates(
     return {places};
 }
 
-/** The places' schedules, in order. Refuses, under `field`, one that isn't listed or is known to be closed. */
-export async function requireFitForMeal(db: Knex, ids: string[], startsAt: string, field: string): Promise<Schedule[]> {
+/** The places' schedules, in order. Refuses, under `field`, one that isn't listed or is closed at every time. */
+export async function requireFitForMeal(db: Knex, ids: string[], times: string[], field: string): Promise<Schedule[]> {
     const schedules = await schedulesByIds(db, ids);
     const fit: Schedule[] = [];
     for (const id of ids) {
@@ -55,7 +56,7 @@ export async function requireFitForMeal(db: Knex, ids: string[], startsAt: strin
         if (!schedule) {
             throw Refusal.ofField(field, 'A place that you chose is no longer listed.');
         }
-        if (mealHoursOf(schedule, startsAt) === 'closed') {
+        if (isClosedThroughout(times.map(time => mealHoursOf(schedule, time)))) {
             throw Refusal.ofField(field, closedForMealMessage(await requireLivePlace(db, id)));
         }
         fit.push(schedule);

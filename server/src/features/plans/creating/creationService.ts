@@ -1,46 +1,48 @@
-import {PLAN_LIMITS, Refusal, type InputOf, type OutputOf} from '@sevenish/contract';
+import {defaultDeadline, planChatLink, type InputOf, type OutputOf} from '@sevenish/contract';
 import type {Knex} from 'knex';
-import {DateTime} from 'luxon';
 import type {Actor, Context} from '../../../platform/context';
-import {enqueue} from '../../../platform/jobs/queue';
-import {fromNow} from '../../../platform/time/fromNow';
+import {createGroup} from '../../chat';
 import {holdFriendships} from '../../friends';
-import {isOffensiveName} from '../../moderation';
 import {announceChange} from '../../notifications';
+import {inOrder, inUtc, requireSensibleDeadline, requireSensibleTimes, startIn} from '../editing/times';
+import {requireShowableWords} from '../editing/words';
 import {issueGuestLink} from '../guests/guestLinkService';
 import {limitNewPlans} from '../limits';
-import {requireMember, userIdsOf} from '../planQueries';
-import {closeAtDeadline, loadPlan} from '../voting/closingService';
+import {loadPlan} from '../planQueries';
+import {requireMember} from '../rules';
+import type {StoredPlan} from '../tables';
+import {closeOnTime} from '../voting/closingService';
 import {requireFitForMeal} from './candidateService';
 import {requireFriends, tellInvited} from './invitationService';
 
 type NewPlan = InputOf<'createPlan'>;
 type Started = OutputOf<'createPlan'>;
 
-function requireSensibleTimes(context: Context, startsAt: Date, closesAt: Date): void {
-    const now = context.clock.now();
-    if (startsAt <= now) {
-        throw Refusal.ofField('startsAt', 'That time has passed. Choose a later one.');
-    }
-    if (startsAt > fromNow(context, {days: PLAN_LIMITS.daysAhead})) {
-        throw Refusal.ofField('startsAt', `A plan can be at most ${PLAN_LIMITS.daysAhead} days ahead.`);
-    }
-    if (closesAt > startsAt) {
-        throw Refusal.ofField('closesAt', 'Voting can’t close after the meal starts.');
-    }
-    if (closesAt <= now) {
-        throw Refusal.ofField('closesAt', 'Voting would already be closed. Let it run closer to the meal.');
-    }
-}
-
 async function findEarlier(db: Knex, attempt: {organiserId: string; clientId: string | null}) {
     const earlier: {id: string} | undefined = await db('plans').where(attempt).first('id');
     return earlier && {...earlier, repeated: true};
 }
 
+/** A lone place has won from the start. With a lone time as well, there is nothing to vote on. */
+function votingOf(
+    context: Context,
+    input: NewPlan,
+    times: string[],
+): Pick<StoredPlan, 'state' | 'winnerId' | 'closesAt'> {
+    const now = context.clock.now();
+    const winnerId = input.restaurantIds.length === 1 ? input.restaurantIds[0]! : null;
+    if (winnerId && times.length === 1) {
+        return {state: 'closed', winnerId, closesAt: inOrder([now.toISOString(), ...times])[0]!};
+    }
+    const closesAt = inUtc(input.closesAt ?? defaultDeadline(times[0]!, now));
+    requireSensibleDeadline(context, closesAt, times);
+    return {state: 'open', winnerId, closesAt};
+}
+
 export async function createPlan(context: Context, actor: Actor, input: NewPlan): Promise<Started> {
     const {title, restaurantIds, friendIds = [], clientId = null} = input;
-    const [startsAt, closesAt] = [new Date(input.startsAt), new Date(input.closesAt ?? input.startsAt)];
+    const startsAt = inUtc(input.startsAt);
+    const times = inOrder(input.times?.length ? input.times : [startsAt]);
     const attempt = {organiserId: actor.id, clientId};
     // Before the checks: one that fails by now would have the organiser believe that there is no plan.
     const earlier = clientId && (await findEarlier(context.db, attempt));
@@ -48,35 +50,41 @@ export async function createPlan(context: Context, actor: Actor, input: NewPlan)
         return earlier;
     }
     await limitNewPlans(context, actor.id);
-    requireSensibleTimes(context, startsAt, closesAt);
-    // Like a name, a title can't wait for a moderator, and it often holds one.
-    if (isOffensiveName(title)) {
-        throw Refusal.ofField('title', 'Sorry, our word filter stops this title. Try another.');
-    }
+    requireSensibleTimes(context, startsAt, times);
+    const voting = votingOf(context, input, times);
+    requireShowableWords({title});
 
     return context.db.transaction(async trx => {
         await holdFriendships(trx, actor.id, friendIds);
         await requireFriends(trx, actor, friendIds);
-        const [first] = await requireFitForMeal(trx, restaurantIds, input.startsAt, 'restaurantIds');
-        const utcOffset = DateTime.fromJSDate(startsAt, {zone: first?.timeZone}).offset;
+        const {timeZone} = (await requireFitForMeal(trx, restaurantIds, times, 'restaurantIds'))[0]!;
+        const when = {
+            ...startIn(timeZone, startsAt),
+            timeZone,
+            times: JSON.stringify(times.map(time => startIn(timeZone, time))),
+        };
         const [created] = await trx('plans')
-            .insert({...attempt, title, startsAt, closesAt, utcOffset, createdAt: context.clock.now()}, ['id'])
+            .insert({...attempt, ...when, ...voting, title, createdAt: context.clock.now()}, ['id'])
             .onConflict(['organiserId', 'clientId'])
             .ignore();
         if (!created) {
             return (await findEarlier(trx, attempt))!;
         }
         const planId: string = created.id;
-        await trx('planVoters').insert([actor.id, ...friendIds].map(userId => ({planId, userId, startsAt})));
+        const userIds = [actor.id, ...friendIds];
+        await trx('planVoters').insert(userIds.map(userId => ({planId, userId, startsAt})));
         await trx('planPlaces').insert(restaurantIds.map(restaurantId => ({planId, restaurantId})));
-        await enqueue(context, trx, closeAtDeadline, {planId}, {runAt: closesAt});
+        await createGroup(trx, {id: planId, title, link: planChatLink(planId), userIds});
 
-        const {plan, me} = requireMember(await loadPlan(trx, planId), actor.id);
-        if (input.withGuestLink) {
-            await issueGuestLink({context, trx, plan});
+        const change = {context, trx, ...requireMember(await loadPlan(trx, planId), actor.id)};
+        if (voting.state === 'open') {
+            await closeOnTime(change);
         }
-        await tellInvited({context, trx, plan, me}, friendIds);
-        await announceChange(trx, userIdsOf(plan.voters), 'plans');
+        if (input.withGuestLink) {
+            await issueGuestLink(change);
+        }
+        await tellInvited(change, friendIds);
+        await announceChange(trx, userIds, 'plans');
         return {id: planId};
     });
 }

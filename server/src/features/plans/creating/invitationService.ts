@@ -1,11 +1,12 @@
-import {mealEndsAt, PLAN_LIMITS, Refusal, type InputOf} from '@sevenish/contract';
+import {offersTimes, Refusal, type InputOf} from '@sevenish/contract';
 import {difference} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
 import {friendsAmong, holdFriendships} from '../../friends';
-import {changeAsOrganiser, requireNotCancelled, type PlanChange} from '../changeService';
-import {tellMembers} from '../notices';
-import {placeIn, userIdsOf} from '../planQueries';
+import {changeAsOrganiser, type PlanChange} from '../changeService';
+import {addLine, tellMembers} from '../notices';
+import {addMembers} from '../people/membership';
+import {placeIn, requireStillOn, userIdsOf} from '../rules';
 
 /** A stranger, a made-up id and someone who blocked the organiser all get the same answer. */
 export async function requireFriends(db: Knex, actor: Actor, friendIds: string[]): Promise<void> {
@@ -16,10 +17,11 @@ export async function requireFriends(db: Knex, actor: Actor, friendIds: string[]
 }
 
 function invitationTo({plan, me}: PlanChange): string {
-    if (plan.state === 'open') {
-        return `${me.displayName} asks where you’d like to eat.`;
-    }
     const winner = placeIn(plan, plan.winnerId);
+    if (plan.state === 'open') {
+        const where = `${offersTimes(plan) ? 'when and where' : 'where'} you’d like to eat`;
+        return `${me.displayName} asks ${winner ? `when you can go to ${winner.name}` : where}.`;
+    }
     return `${me.displayName} invites you ${winner ? `to ${winner.name}` : 'along, and will pick the place'}.`;
 }
 
@@ -32,21 +34,17 @@ export function tellInvited(change: PlanChange, userIds: string[]): Promise<void
 export function inviteToPlan(context: Context, actor: Actor, {id, friendIds}: InputOf<'inviteToPlan'>): Promise<void> {
     return changeAsOrganiser(context, actor, id, async change => {
         const {trx, plan} = change;
-        requireNotCancelled(plan);
-        if (mealEndsAt(plan) <= context.clock.now()) {
-            throw new Refusal('CONFLICT', 'This plan is over.');
-        }
-        const invitedIds = difference(userIdsOf(plan.voters), [actor.id]);
-        const newIds = difference(friendIds, invitedIds);
+        requireStillOn(context, plan);
+        const newIds = difference(friendIds, userIdsOf(plan.voters));
         await holdFriendships(trx, actor.id, newIds);
         await requireFriends(trx, actor, friendIds);
-        if (invitedIds.length + newIds.length > PLAN_LIMITS.friends) {
-            const message = `A plan takes ${PLAN_LIMITS.friends} friends, and this one has ${invitedIds.length}.`;
-            throw new Refusal('CONFLICT', message, {friendIds: message});
+        if (newIds.length === 0) {
+            return;
         }
-        if (newIds.length > 0) {
-            await trx('planVoters').insert(newIds.map(userId => ({planId: id, userId, startsAt: plan.startsAt})));
-            await tellInvited(change, newIds);
-        }
+        await addMembers(change, newIds);
+        await (newIds.length === 1
+            ? addLine(change, 'was invited', {id: newIds[0]!})
+            : addLine(change, `invited ${newIds.length} more friends`, {id: actor.id}));
+        await tellInvited(change, newIds);
     });
 }

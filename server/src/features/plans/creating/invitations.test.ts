@@ -14,7 +14,7 @@ after(() => server.stop());
 
 async function addFriendOf(organiser, name) {
     const friend = await addPerson(server, name);
-    await befriend(organiser, friend);
+    await befriend(friend, organiser);
     return friend;
 }
 
@@ -72,7 +72,7 @@ test('invitations sent at once don’t pass the limit, which counts neither gues
     await ana.call('inviteToPlan', inviting(...rest));
     const replies = await Promise.all([one, other].map(friend => ana.send('inviteToPlan', inviting(friend))));
     assert.deepEqual(replies.map(({status}) => status).sort(), [204, 409]);
-    assert.match((await ana.refusal('inviteToPlan', inviting(dev))).message, /takes 12 friends, and this one has 12/);
+    assert.match((await ana.refusal('inviteToPlan', inviting(dev))).message, /takes 30 members, and this one has 30/);
 
     await ben.call('leavePlan', {id});
     await ana.call('inviteToPlan', inviting(dev));

@@ -1,69 +1,68 @@
 import {Refusal, type InputOf} from '@sevenish/contract';
-import {Duration} from 'luxon';
 import type {Actor, Context} from '../../../platform/context';
 import {seal, unseal} from '../../../platform/crypto/sealing';
-import {keyedHash, randomToken} from '../../../platform/crypto/secrets';
+import {randomToken} from '../../../platform/crypto/secrets';
 import {guestPath, publicAddress} from '../../../platform/http/addresses';
-import {enqueue, type Job} from '../../../platform/jobs/queue';
-import {changeAsOrganiser, requireNotCancelled} from '../changeService';
-import type {LockedPlan} from '../notices';
-import type {PlanRow} from '../planQueries';
+import {addToGroup} from '../../chat';
+import {changeAsOrganiser} from '../changeService';
+import {addLine, asGroupMember} from '../notices';
+import type {LockedPlan, PlanRow} from '../planQueries';
+import {guestsOf, requireStillOn} from '../rules';
+import {deleteGuests, forgetGuestsLater, NO_LINK} from './forgetting';
+import {guestLinkHash} from './visits';
 
-const GUESTS_KEPT_MS = Duration.fromObject({days: 1}).toMillis();
-const NO_LINK = {guestLinkHash: null, guestLinkSealed: null};
-
-export function guestLinkHash(context: Context, token: string): string {
-    return keyedHash(context, 'guest link', token);
-}
-
-export function guestsKeptUntil({startsAt}: PlanRow): Date {
-    return new Date(Date.parse(startsAt) + GUESTS_KEPT_MS);
-}
-
-export const forgetGuests: Job<{planId: string}> = {
-    name: 'forget_plan_guests',
-    // Months of retries, since the queue forgets a job that gives up.
-    maxAttempts: 1_000,
-    run: ({db}, {planId}) =>
-        db.transaction(async trx => {
-            await trx('plans').where({id: planId}).update(NO_LINK);
-            await trx('planVoters').where({planId, userId: null}).delete();
-        }),
-};
+const guestWithId = (plan: PlanRow, guestId: string) => guestsOf(plan).find(({id}) => id === guestId);
 
 /** Gives the new link's token. */
-export async function issueGuestLink({context, trx, plan}: LockedPlan): Promise<string> {
+export async function issueGuestLink(locked: LockedPlan): Promise<string> {
+    const {context, trx, plan} = locked;
     const token = randomToken();
     await trx('plans')
         .where({id: plan.id})
         .update({guestLinkHash: guestLinkHash(context, token), guestLinkSealed: await seal(context, token)});
-    const schedule = {runAt: guestsKeptUntil(plan), key: `guests ${plan.id}`};
-    await enqueue(context, trx, forgetGuests, {planId: plan.id}, schedule);
+    await forgetGuestsLater(locked);
     return token;
 }
 
 export function openGuestLink(context: Context, actor: Actor, {id}: InputOf<'openGuestLink'>): Promise<{url: string}> {
     return changeAsOrganiser(context, actor, id, async change => {
-        requireNotCancelled(change.plan);
-        if (guestsKeptUntil(change.plan) <= context.clock.now()) {
-            throw new Refusal('CONFLICT', 'This plan is over.');
-        }
+        requireStillOn(context, change.plan);
         const {guestLinkSealed} = (await change.trx('plans').where({id}).first('guestLinkSealed'))!;
         const token = await (guestLinkSealed ? unseal<string>(context, guestLinkSealed) : issueGuestLink(change));
         return {url: publicAddress(context, guestPath(token))};
     });
 }
 
-export async function revokeGuestLink(context: Context, actor: Actor, {id}: InputOf<'revokeGuestLink'>): Promise<void> {
-    await changeAsOrganiser(context, actor, id, ({trx}) => trx('plans').where({id}).update(NO_LINK));
+export function revokeGuestLink(context: Context, actor: Actor, {id}: InputOf<'revokeGuestLink'>): Promise<void> {
+    return changeAsOrganiser(context, actor, id, async change => {
+        if (change.plan.guestLinkHash) {
+            await change.trx('plans').where({id}).update(NO_LINK);
+            await addLine(change, 'turned the guest link off', asGroupMember(change.me));
+        }
+    });
 }
 
-export async function removePlanGuest(
-    context: Context,
-    actor: Actor,
-    {id, guestId}: InputOf<'removePlanGuest'>,
-): Promise<void> {
-    await changeAsOrganiser(context, actor, id, ({trx}) =>
-        trx('planVoters').where({id: guestId, planId: id, userId: null}).delete(),
-    );
+/** Also when the plan is over, since its thread goes on. */
+export function removePlanGuest(context: Context, actor: Actor, input: InputOf<'removePlanGuest'>): Promise<void> {
+    return changeAsOrganiser(context, actor, input.id, async change => {
+        const guest = guestWithId(change.plan, input.guestId);
+        if (guest) {
+            await deleteGuests(change, [guest]);
+            await addLine(change, 'removed a guest', asGroupMember(change.me));
+        }
+    });
+}
+
+export function admitPlanGuest(context: Context, actor: Actor, input: InputOf<'admitPlanGuest'>): Promise<void> {
+    return changeAsOrganiser(context, actor, input.id, async change => {
+        requireStillOn(context, change.plan);
+        const guest = guestWithId(change.plan, input.guestId);
+        if (!guest) {
+            throw new Refusal('NOT_FOUND', 'This guest is no longer in the plan.');
+        }
+        if (!guest.inThread) {
+            await addToGroup(change.trx, input.id, [asGroupMember(guest)]);
+            await addLine(change, 'joined the chat as a guest', asGroupMember(guest));
+        }
+    });
 }

@@ -1,110 +1,95 @@
-import {guestFormSchema, parse, PLAN_LIMITS, Refusal, voteSchema} from '@sevenish/contract';
+import {
+    guestFormSchema,
+    instant,
+    outgoingMessageSchema,
+    parse,
+    PLAN_LIMITS,
+    Refusal,
+    rsvpFormSchema,
+    voteSchema,
+} from '@sevenish/contract';
+import {boolean, object, type InferType, type Schema} from 'yup';
 import type {Context} from '../../../platform/context';
-import {firstNameOf, requireShowableName} from '../../accounts';
-import {requireOpen} from '../changeService';
+import {requireShowableName} from '../../accounts';
+import {sendAsGuest} from '../../chat';
+import type {PlanChange} from '../changeService';
+import {inUtc} from '../editing/times';
 import {limitGuestJoins, limitPlanChanges} from '../limits';
-import type {LockedPlan} from '../notices';
+import {addLine, tellOrganiser} from '../notices';
+import {giveRsvp} from '../people/rsvpService';
 import type {PlanRow, Voter} from '../planQueries';
-import {readWholePlan} from '../readingService';
-import type {PlanWithCards} from '../views';
-import {castVote} from '../voting/ballotService';
-import {concludeChange, lockCurrentPlan} from '../voting/closingService';
-import {guestLinkHash, guestsKeptUntil} from './guestLinkService';
+import {guestsOf, requireStillOn} from '../rules';
+import {castVote, tickTimes} from '../voting/answerService';
+import {suggestPlace} from '../voting/ballotService';
+import {guestNamed} from './names';
+import {changeByLink, guestKeyOf, guestOf, type Visit} from './visits';
 
-/** Someone who has opened a guest link. */
-export interface GuestRequestContext {
-    token: string;
-    plan: PlanWithCards;
-    /** Stands for their browser, in this plan alone. */
-    guestKey: string;
-}
-
-function requireLinked<P extends PlanRow>(context: Context, plan: P | undefined, token: string): P {
-    const linked = plan?.guestLinkHash === guestLinkHash(context, token);
-    if (!linked || plan.hidden || guestsKeptUntil(plan) <= context.clock.now()) {
-        throw new Refusal('NOT_FOUND', 'This link no longer works. If the plan is still on, ask for a new one.');
-    }
-    return plan;
-}
-
-export async function readLinkedPlan(context: Context, token: string): Promise<PlanWithCards> {
-    const plan = await readWholePlan(context, 'guestLinkHash', guestLinkHash(context, token), null);
-    return requireLinked(context, plan, token);
-}
-
-export function guestOf({voters}: PlanRow, guestKey: string): Voter | undefined {
-    return voters.find(voter => voter.guestKey === guestKey);
-}
-
-function requireGuest(plan: PlanRow, guestKey: string): Voter {
-    const guest = guestOf(plan, guestKey);
+export function requireGuest(context: Context, visit: Visit, plan?: PlanRow): Voter {
+    const guest = guestOf(context, visit, plan);
     if (!guest) {
-        throw new Refusal('FORBIDDEN', 'You aren’t in this plan, so your vote wasn’t counted.');
+        throw new Refusal('FORBIDDEN', 'You aren’t in this plan, so that wasn’t saved.');
     }
     return guest;
 }
 
-const spelling = new Intl.Collator('en', {sensitivity: 'base', ignorePunctuation: true});
-
 /** Members' names are left out of this, or the link would tell who is in the plan across a block. */
-function requireNewName(guests: Voter[], name: string): void {
-    const taken = guests.flatMap(guest => [guest.displayName, firstNameOf(guest)]);
-    if (taken.some(other => spelling.compare(other, name) === 0)) {
+function requireNewName(plan: PlanRow, name: string): void {
+    if (guestNamed(plan, name)) {
         throw Refusal.ofField(
             'displayName',
-            `${name} has already joined. If that’s you, vote in the browser that you used before, or ask the organiser to remove you first. If not, add an initial to your name.`,
+            `${name} has already joined. If that’s you, open your personal link, or ask the organiser to remove you first. If not, add an initial to your name.`,
         );
     }
 }
 
-/** The link is checked again under the lock, since it may have been revoked meanwhile. */
-function changeByLink(
-    context: Context,
-    requestContext: GuestRequestContext,
-    change: (locked: LockedPlan) => Promise<void>,
-): Promise<void> {
-    return context.db.transaction(async trx => {
-        const plan = requireLinked(
-            context,
-            await lockCurrentPlan(context, trx, requestContext.plan.id),
-            requestContext.token,
-        );
-        await change({context, trx, plan});
-        await concludeChange({context, trx, plan});
-    });
-}
-
-export async function joinAsGuest(
-    context: Context,
-    requestContext: GuestRequestContext,
-    form: unknown,
-    network: string,
-): Promise<void> {
-    const {guestKey} = requestContext;
+export async function joinAsGuest(context: Context, visit: Visit, form: unknown, network: string): Promise<void> {
     await limitGuestJoins(context, network);
-    const {displayName} = parse(guestFormSchema, form);
-    requireShowableName(displayName);
-    await changeByLink(context, requestContext, async ({trx, plan}) => {
-        requireOpen(plan);
-        if (guestOf(plan, guestKey)) {
+    const {displayName: guestName} = parse(guestFormSchema, form);
+    requireShowableName(guestName);
+    await changeByLink(context, visit, async locked => {
+        const {trx, plan} = locked;
+        if (guestOf(context, visit, plan)) {
             return;
         }
-        const guests = plan.voters.filter(voter => voter.guestKey);
-        if (guests.length >= PLAN_LIMITS.guests) {
-            throw new Refusal(
-                'CONFLICT',
-                `This plan already has ${PLAN_LIMITS.guests} guests, which is the most. Come back here for the result.`,
-            );
+        requireStillOn(context, plan);
+        if (guestsOf(plan).length >= PLAN_LIMITS.guests) {
+            throw new Refusal('CONFLICT', `This plan already has ${PLAN_LIMITS.guests} guests, which is the most.`);
         }
-        requireNewName(guests, displayName);
-        await trx('planVoters').insert({planId: plan.id, startsAt: plan.startsAt, guestName: displayName, guestKey});
+        requireNewName(plan, guestName);
+        const row = {planId: plan.id, startsAt: plan.startsAt, guestName, guestKey: guestKeyOf(context, visit)};
+        const [{id}] = (await trx('planVoters').insert(row, ['id'])) as [{id: string}];
+        await addLine(locked, 'joined as a guest', {id, guestName});
+        await tellOrganiser(locked, {kind: 'arrival', body: `${guestName} joined as a guest.`, aboutId: id});
     });
 }
 
-export async function voteAsGuest(context: Context, requestContext: GuestRequestContext, form: unknown): Promise<void> {
-    await limitPlanChanges(context, requireGuest(requestContext.plan, requestContext.guestKey).id);
-    const vote = parse(voteSchema, form);
-    await changeByLink(context, requestContext, locked =>
-        castVote({...locked, me: requireGuest(locked.plan, requestContext.guestKey)}, vote),
-    );
+/** Lets a guest do what a member does, from a form. */
+function asGuest<S extends Schema>(schema: S, act: (change: PlanChange, input: InferType<S>) => Promise<void>) {
+    return async (context: Context, visit: Visit, form: unknown): Promise<void> => {
+        await limitPlanChanges(context, requireGuest(context, visit).id);
+        const input = parse(schema, form);
+        await changeByLink(context, visit, locked =>
+            act({...locked, me: requireGuest(context, visit, locked.plan)}, input),
+        );
+    };
+}
+
+export const voteAsGuest = asGuest(voteSchema, castVote);
+export const giveRsvpAsGuest = asGuest(rsvpFormSchema, giveRsvp);
+export const suggestAsGuest = asGuest(voteSchema.pick(['restaurantId']), suggestPlace);
+
+/** One time at a tap, so that a page that is behind undoes no other tick. With no time, none of them suits. */
+export const tickTimeAsGuest = asGuest(
+    object({time: instant(), suits: boolean().required()}),
+    (change, {time, suits}) => {
+        const {plan, me} = change;
+        const answers = time ? {...me.availability, [inUtc(time)]: suits} : {};
+        const asked = [...plan.times.map(({startsAt}) => startsAt), ...(time ? [inUtc(time)] : [])];
+        return tickTimes(change, {times: asked.filter(one => answers[one])});
+    },
+);
+
+export async function writeAsGuest(context: Context, visit: Visit, form: object): Promise<void> {
+    const guest = requireGuest(context, visit);
+    await sendAsGuest(context, guest.id, parse(outgoingMessageSchema, {...form, conversationId: visit.plan.id}));
 }

@@ -1,63 +1,56 @@
-import {PLAN_LIMITS, Refusal, type CastVote, type InputOf} from '@sevenish/contract';
+import {PLAN_LIMITS, Refusal, takesSuggestions, type InputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../../platform/context';
 import {requireLivePlace} from '../../places';
-import {changeAsMember, requireOpen, type PlanChange} from '../changeService';
+import {changeAsMember, type PlanChange} from '../changeService';
 import {requireFitForMeal} from '../creating/candidateService';
-import {tellMembers, withdrawFromMembers} from '../notices';
-import {hasVoted, isOrganiser, placeIn, type PlanPlace, type PlanRow, type Voter} from '../planQueries';
+import {addLine, asGroupMember, tellMembers, withdrawFromMembers} from '../notices';
+import type {PlanPlace, PlanRow, Voter} from '../planQueries';
+import {hasVoted, isOrganiser, placeIn, possibleTimes, requireOpen, requireStillOn} from '../rules';
 
-/** For members and guests alike. */
-export async function castVote({trx, plan, me}: PlanChange, {restaurantId, vote}: CastVote): Promise<void> {
-    requireOpen(plan);
-    if (!placeIn(plan, restaurantId)) {
-        throw new Refusal('NOT_FOUND', 'This place is no longer in the plan.');
-    }
-    await trx('planVotes')
-        .insert({voterId: me.id, planId: plan.id, restaurantId, vote})
-        .onConflict(['voterId', 'restaurantId'])
-        .merge(['vote']);
-}
+const FEWEST_TO_VOTE_ON = 2;
 
-export function voteInPlan(context: Context, actor: Actor, input: InputOf<'voteInPlan'>): Promise<void> {
-    return changeAsMember(context, actor, input.id, change => castVote(change, input));
-}
-
-export function suggestPlanPlace(
-    context: Context,
-    actor: Actor,
-    {id, restaurantId}: InputOf<'suggestPlanPlace'>,
-): Promise<void> {
-    return changeAsMember(context, actor, id, async change => {
-        const {trx, plan, me} = change;
+/** For members and guests alike. Once the place is settled, the organiser can still add one to switch to. */
+export async function suggestPlace(change: PlanChange, {restaurantId}: {restaurantId: string}): Promise<void> {
+    const {context, trx, plan, me} = change;
+    requireStillOn(context, plan);
+    if (!takesSuggestions(plan) && !isOrganiser(plan, me)) {
         requireOpen(plan);
-        if (placeIn(plan, restaurantId)) {
-            return;
-        }
-        if (plan.places.length >= PLAN_LIMITS.places) {
-            throw new Refusal('CONFLICT', `This plan already has ${PLAN_LIMITS.places} places, which is the most.`);
-        }
-        const {name} = await requireLivePlace(trx, restaurantId);
-        await requireFitForMeal(trx, [restaurantId], plan.startsAt, 'restaurantId');
-        // A place that was unlisted gives up its slot, or its return could make a ninth.
-        const listedIds = plan.places.map(place => place.id);
-        await trx('planPlaces').where({planId: id}).whereNotIn('restaurantId', listedIds).delete();
-        await trx('planPlaces').insert({planId: id, restaurantId, suggestedBy: me.id});
+        throw new Refusal('VOTING_CLOSED', 'The place is settled, and only the organiser can change it.');
+    }
+    if (placeIn(plan, restaurantId)) {
+        return;
+    }
+    if (plan.places.length >= PLAN_LIMITS.places) {
+        throw new Refusal('CONFLICT', `This plan already has ${PLAN_LIMITS.places} places, which is the most.`);
+    }
+    const {name} = await requireLivePlace(trx, restaurantId);
+    const times = possibleTimes(plan).map(({startsAt}) => startsAt);
+    await requireFitForMeal(trx, [restaurantId], times, 'restaurantId');
+    // A place that was unlisted gives up its slot, and its win with it, or its return could make a ninth.
+    const listedIds = plan.places.map(place => place.id);
+    if (await trx('planPlaces').where({planId: plan.id}).whereNotIn('restaurantId', listedIds).delete()) {
+        await trx('plans').where({id: plan.id}).update({winnerId: plan.winnerId});
+    }
+    await trx('planPlaces').insert({planId: plan.id, restaurantId, suggestedBy: me.id});
+    await addLine(change, `${takesSuggestions(plan) ? 'suggested' : 'added'} ${name}`, asGroupMember(me));
+    if (takesSuggestions(plan)) {
         // The others have yet to come back to the plan anyway.
         const finished = plan.voters.filter(voter => voter !== me && hasVoted(plan, voter));
-        await tellMembers(
-            change,
-            {kind: 'suggestion', body: `${name} was suggested. Yes, Fine or No?`, by: me},
-            finished,
-        );
-    });
+        const body = `${name} was suggested. Yes, Fine or No?`;
+        await tellMembers(change, {kind: 'suggestion', body, by: me}, finished);
+    }
+}
+
+export function suggestPlanPlace(context: Context, actor: Actor, input: InputOf<'suggestPlanPlace'>): Promise<void> {
+    return changeAsMember(context, actor, input.id, change => suggestPlace(change, input));
 }
 
 export function mayRemovePlace(plan: PlanRow, voter: Voter, place: PlanPlace): boolean {
     return isOrganiser(plan, voter) || place.suggestedBy === voter.id;
 }
 
-export function hasPlaceToSpare({places}: PlanRow): boolean {
-    return places.length > PLAN_LIMITS.fewestPlaces;
+export function hasPlaceToSpare(plan: PlanRow): boolean {
+    return takesSuggestions(plan) && plan.places.length > FEWEST_TO_VOTE_ON;
 }
 
 export function removePlanPlace(
@@ -76,9 +69,11 @@ export function removePlanPlace(
             throw new Refusal('FORBIDDEN', 'Only the organiser, or whoever suggested a place, can remove it.');
         }
         if (!hasPlaceToSpare(plan)) {
-            throw new Refusal('CONFLICT', `A plan needs ${PLAN_LIMITS.fewestPlaces} places. Suggest another first.`);
+            const tooFew = `A vote needs ${FEWEST_TO_VOTE_ON} places. Suggest another first.`;
+            throw new Refusal('CONFLICT', plan.winnerId ? 'The place is settled, so there is no ballot.' : tooFew);
         }
         await trx('planPlaces').where({planId: id, restaurantId}).delete();
+        await addLine(change, `took ${place.name} off the ballot`, asGroupMember(me));
         const without = {...plan, places: plan.places.filter(other => other !== place)};
         const finished = plan.voters.filter(voter => hasVoted(without, voter));
         await withdrawFromMembers(change, finished);

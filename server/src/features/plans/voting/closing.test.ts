@@ -7,7 +7,7 @@ import {createClient} from '../../../../test/client';
 import {untilWaiting} from '../../../../test/database';
 import {addOpenPlaces, addPlan, listenAs, openAsGuest, planOf} from '../../../../test/plans';
 import {startTestServer} from '../../../../test/server';
-import {closeAtDeadline} from './closingService';
+import {closeWhenDue} from './closingService';
 
 let server, second;
 before(async () => {
@@ -124,7 +124,7 @@ test('a plan past its deadline never reads as open, however late its job', async
             await Promise.all(range(3).map(() => readWinner({...plan, url}))),
             Array(3).fill('Yard Pizza'),
         );
-        await Promise.all([server, second].map(({context}) => closeAtDeadline.run(context, {planId: id})));
+        await Promise.all([server, second].map(({context}) => closeWhenDue.run(context, {planId: id})));
         assert.deepEqual(await told(), ['It’s decided: Yard Pizza']);
     }
 });

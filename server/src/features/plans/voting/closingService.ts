@@ -1,26 +1,24 @@
-import {isOverdue, leaderOf} from '@sevenish/contract';
+import {bestTime, formatMealDate, isOverdue, leaderOf, offersTimes, takesSuggestions} from '@sevenish/contract';
 import {partition} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
-import type {RawResult} from '../../../platform/database/types';
-import type {Job} from '../../../platform/jobs/queue';
+import {enqueue, type Job} from '../../../platform/jobs/queue';
+import {fromNow} from '../../../platform/time/fromNow';
 import {announceChange} from '../../notifications';
-import {tellMembers, type LockedPlan} from '../notices';
-import {hasVoted, isOrganiser, selectPlans, talliedPlaces, userIdsOf, type PlanRow} from '../planQueries';
+import {savePlan} from '../editing/savePlan';
+import {addLine, tellMembers} from '../notices';
+import {loadPlan, lockPlan, type LockedPlan, type PlanRow} from '../planQueries';
+import {countedTimes, countOf, isAwaited, isOrganiser, talliedPlaces, userIdsOf} from '../rules';
 
-const ONE_PLAN = selectPlans('plan.id = :id');
+// Time enough to tick another time after the first.
+const LAST_ANSWER_GRACE = {seconds: 30};
 
-export async function loadPlan(db: Knex, id: string, viewerId: string | null = null): Promise<PlanRow | undefined> {
-    // Named, because every vote reads it twice, and planning it costs more than running it.
-    const {rows} = await db.raw<RawResult<PlanRow>>(ONE_PLAN, {id, viewerId}).options({name: 'one plan'});
-    return rows[0];
-}
-
-/** Every write to a plan takes this lock, so they take turns on any number of servers. */
-export async function lockPlan(trx: Knex.Transaction, id: string, viewerId?: string): Promise<PlanRow | undefined> {
-    // In a statement of its own: one that waited for the lock would still see the votes as they were before.
-    await trx('plans').where({id}).forUpdate().select('id');
-    return loadPlan(trx, id, viewerId);
+async function tellOfNoWinner(closed: LockedPlan, reason: string): Promise<void> {
+    const [organisers, others] = partition(closed.plan.voters, voter => isOrganiser(closed.plan, voter));
+    const body = `${reason}, so the organiser will pick.`;
+    await addLine(closed, body);
+    await tellMembers(closed, {kind: 'result', body: `${reason}. Pick where to go.`}, organisers);
+    await tellMembers(closed, {kind: 'result', body}, others);
 }
 
 /** Does nothing unless the plan is open. */
@@ -29,34 +27,26 @@ export async function closeVoting(locked: LockedPlan): Promise<void> {
     if (plan.state !== 'open') {
         return;
     }
-    const winner = leaderOf(talliedPlaces(plan));
-    await trx('plans')
-        .where({id: plan.id})
-        .update({state: 'closed', winnerId: winner?.id ?? null});
+    const places = talliedPlaces(plan);
+    const winner = places.find(({id}) => id === plan.winnerId) ?? leaderOf(places);
+    const times = countedTimes(plan);
+    const {startsAt, utcOffset} = bestTime(times, winner?.hoursByTime) ?? bestTime(times)!;
+    const result = {winnerId: winner?.id ?? null, startsAt, utcOffset, finalCount: countOf(plan)};
+    const closed = await savePlan(locked, {state: 'closed', ...result});
     await announceChange(trx, userIdsOf(plan.voters), 'plans');
-    if (winner) {
-        return tellMembers(locked, {kind: 'result', body: `It’s decided: ${winner.name}`});
+    if (!winner) {
+        const isAnyLiked = places.some(({tally}) => tally.yes + tally.fine > 0);
+        return tellOfNoWinner(closed, `No ${isAnyLiked ? 'open ' : ''}place got a Yes or a Fine`);
     }
-    const [organisers, others] = partition(plan.voters, voter => isOrganiser(plan, voter));
-    await tellMembers(locked, {kind: 'result', body: 'No place got a Yes or a Fine. Pick where to go.'}, organisers);
-    await tellMembers(
-        locked,
-        {kind: 'result', body: 'No place got a Yes or a Fine, so the organiser will pick.'},
-        others,
-    );
+    await addLine(closed, `It’s decided: ${winner.name}, ${formatMealDate(closed.plan)}`);
+    await tellMembers(closed, {kind: 'result', body: `It’s decided: ${winner.name}`});
 }
 
-function isComplete(plan: PlanRow): boolean {
-    return !plan.guestLinkHash && plan.voters.every(voter => !voter.userId || hasVoted(plan, voter));
-}
-
-/** Follows every write: closes the voting if no answer is awaited any more, and has the members' apps read again. */
-export async function concludeChange({context, trx, plan: before}: LockedPlan): Promise<void> {
-    const plan = await loadPlan(trx, before.id);
-    if (plan && isComplete(plan)) {
-        await closeVoting({context, trx, plan});
-    }
-    await announceChange(trx, userIdsOf((plan ?? before).voters), 'plans');
+/** Nothing is left to ask, or nobody. With a guest link, someone may always be yet to come. */
+export function isComplete(plan: PlanRow): boolean {
+    const asksSomething = takesSuggestions(plan) || offersTimes(plan);
+    const awaitsSomeone = plan.guestLinkHash || plan.voters.some(voter => voter.userId && isAwaited(plan, voter));
+    return plan.state === 'open' && !(asksSomething && awaitsSomeone);
 }
 
 /** Locks the plan, and closes it first if its deadline has come, so that nothing depends on the job being on time. */
@@ -74,23 +64,34 @@ export async function lockCurrentPlan(
     return loadPlan(trx, id, viewerId);
 }
 
-export const closeAtDeadline: Job<{planId: string}> = {
+/** Since it was queued, the deadline may have moved or another friend been invited. */
+export const closeWhenDue: Job<{planId: string}> = {
     name: 'close_plan',
     run: (context, {planId}) =>
         context.db.transaction(async trx => {
-            const plan = await lockPlan(trx, planId);
-            if (plan) {
-                await closeVoting({context, trx, plan});
+            const plan = await lockCurrentPlan(context, trx, planId);
+            if (plan?.state === 'open') {
+                await (isComplete(plan) ? closeVoting : closeOnTime)({context, trx, plan});
             }
         }),
 };
+
+export function closeOnTime({context, trx, plan}: LockedPlan): Promise<void> {
+    const schedule = {runAt: new Date(plan.closesAt), key: `deadline ${plan.id}`};
+    return enqueue(context, trx, closeWhenDue, {planId: plan.id}, schedule);
+}
+
+export function closeShortly({context, trx, plan}: LockedPlan): Promise<void> {
+    const schedule = {runAt: fromNow(context, LAST_ANSWER_GRACE), key: `last answer ${plan.id}`};
+    return enqueue(context, trx, closeWhenDue, {planId: plan.id}, schedule);
+}
 
 /** Reads plans with no lock. Any whose job is late is closed here, and they are read again. */
 export async function readCurrent<P extends PlanRow>(context: Context, read: () => Promise<P[]>): Promise<P[]> {
     const plans = await read();
     const overdue = plans.filter(plan => isOverdue(plan, context.clock.now()));
     for (const {id} of overdue) {
-        await closeAtDeadline.run(context, {planId: id});
+        await closeWhenDue.run(context, {planId: id});
     }
     return overdue.length > 0 ? readCurrent(context, read) : plans;
 }

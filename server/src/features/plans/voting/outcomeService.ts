@@ -1,18 +1,38 @@
-import {Refusal, type InputOf, type Plan} from '@sevenish/contract';
+import {
+    bestTime,
+    formatMealDate,
+    formatMove,
+    Refusal,
+    takesSuggestions,
+    type InputOf,
+    type MealStart,
+    type Plan,
+} from '@sevenish/contract';
 import type {Actor, Context} from '../../../platform/context';
-import {changeAsOrganiser, requireNotCancelled} from '../changeService';
-import {tellMembers} from '../notices';
-import {placeIn} from '../planQueries';
+import {changeAsOrganiser} from '../changeService';
+import {savePlan} from '../editing/savePlan';
+import {addLine, asGroupMember, tellMembers, tellOthers} from '../notices';
+import type {PlanPlace, PlanRow} from '../planQueries';
 import {getPlan} from '../readingService';
-import {runnerUpOf} from '../views';
+import {countedTimes, countOf, hoursAt, placeIn, requireStillOn} from '../rules';
 import {closeVoting} from './closingService';
 
 export async function closePlan(context: Context, actor: Actor, {id}: InputOf<'closePlan'>): Promise<Plan> {
     await changeAsOrganiser(context, actor, id, change => {
-        requireNotCancelled(change.plan);
+        requireStillOn(context, change.plan);
         return closeVoting(change);
     });
     return getPlan(context, actor, {id});
+}
+
+/** The plan's time, unless the vote chose it and this place is closed then: the best of the others takes over. */
+function timeFor({clock}: Context, plan: PlanRow, place: PlanPlace): MealStart {
+    const wasVotedFor = plan.state !== 'open' && plan.times.some(({startsAt}) => startsAt === plan.startsAt);
+    if (!wasVotedFor || !hoursAt(place, [plan]).includes('closed')) {
+        return plan;
+    }
+    const coming = countedTimes(plan).filter(({startsAt}) => new Date(startsAt) > clock.now());
+    return bestTime(coming, hoursAt(place, coming)) ?? plan;
 }
 
 export function pickPlanWinner(
@@ -21,9 +41,9 @@ export function pickPlanWinner(
     {id, restaurantId}: InputOf<'pickPlanWinner'>,
 ): Promise<void> {
     return changeAsOrganiser(context, actor, id, async change => {
-        const {trx, plan} = change;
-        requireNotCancelled(plan);
-        if (plan.state === 'open') {
+        const {plan, me} = change;
+        requireStillOn(context, plan);
+        if (takesSuggestions(plan)) {
             throw new Refusal('CONFLICT', 'Voting is still open. Close it first.');
         }
         if (restaurantId === plan.winnerId) {
@@ -33,24 +53,33 @@ export function pickPlanWinner(
         if (!place) {
             throw Refusal.ofField('restaurantId', 'Pick one of the plan’s places.');
         }
-        if (plan.winnerId && restaurantId !== runnerUpOf(plan)?.id) {
-            throw Refusal.ofField('restaurantId', 'You can switch only to the runner-up.');
-        }
-        await trx('plans').where({id}).update({winnerId: restaurantId, winnerPicked: true});
-        if (!plan.winnerId) {
-            return tellMembers(change, {kind: 'result', body: `It’s decided: ${place.name}`});
-        }
-        await tellMembers(change, {kind: 'switch', body: `Change of plan: ${place.name}`});
+        const {startsAt, utcOffset} = timeFor(context, plan, place);
+        const saved = await savePlan(change, {winnerId: restaurantId, winnerPicked: true, startsAt, utcOffset});
+        const isMoved = startsAt !== plan.startsAt;
+        const deed = `${plan.winnerId ? 'switched to' : 'picked'} ${place.name}`;
+        await addLine(
+            saved,
+            isMoved ? `${deed}, which moves it ${formatMove(plan, saved.plan)}` : deed,
+            asGroupMember(me),
+        );
+        const outcome = isMoved ? `${place.name}, ${formatMealDate(saved.plan)}` : place.name;
+        await tellMembers(
+            saved,
+            plan.winnerId
+                ? {kind: 'switch', body: `Change of plan: ${outcome}`}
+                : {kind: 'result', body: `It’s decided: ${outcome}`},
+        );
     });
 }
 
 export function cancelPlan(context: Context, actor: Actor, {id}: InputOf<'cancelPlan'>): Promise<void> {
     return changeAsOrganiser(context, actor, id, async change => {
-        const {trx, plan, me} = change;
+        const {plan, me} = change;
         if (plan.state !== 'cancelled') {
-            await trx('plans').where({id}).update({state: 'cancelled', winnerId: null});
-            const others = plan.voters.filter(voter => voter !== me);
-            await tellMembers(change, {kind: 'cancellation', body: 'This plan was cancelled.'}, others);
+            requireStillOn(context, plan);
+            await savePlan(change, {state: 'cancelled', winnerId: null, finalCount: countOf(plan)});
+            await addLine(change, 'cancelled the plan', asGroupMember(me));
+            await tellOthers(change, {kind: 'cancellation', body: 'This plan was cancelled.'});
         }
     });
 }

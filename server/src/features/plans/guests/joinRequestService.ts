@@ -1,0 +1,136 @@
+import {PEOPLE_LINK, PLAN_LIMITS, Refusal, type InputOf, type PlanLink} from '@sevenish/contract';
+import type {Actor, Context} from '../../../platform/context';
+import {firstNameOf} from '../../accounts';
+import {hasBlocked} from '../../friends';
+import {announceChange} from '../../notifications';
+import {changeAsOrganiser} from '../changeService';
+import {limitPlanChanges} from '../limits';
+import {addLine, tellMembers, tellOrganiser} from '../notices';
+import {addMembers} from '../people/membership';
+import type {LockedPlan, Voter} from '../planQueries';
+import {guestsOf, memberOf, requireStillOn} from '../rules';
+import {deleteGuests} from './forgetting';
+import {changeByLink, followLink, guestOf, organiserNameOf} from './visits';
+
+/** Makes one person of the two. Where both have answered, the member's answer stands. */
+async function foldGuestInto(locked: LockedPlan, guest: Voter, userId: string): Promise<void> {
+    const {trx, plan} = locked;
+    const [member] = (await trx('planVoters')
+        .where({planId: plan.id, userId})
+        .update({
+            availability: {...guest.availability, ...memberOf(plan, userId)?.availability},
+            rsvp: memberOf(plan, userId)?.rsvp ?? guest.rsvp,
+            formerGuestKey: guest.guestKey,
+        })
+        .returning('id')) as [{id: string}];
+    await trx.raw(
+        `insert into plan_votes (voter_id, plan_id, restaurant_id, vote)
+        select ?, plan_id, restaurant_id, vote from plan_votes where voter_id = ? on conflict do nothing`,
+        [member.id, guest.id],
+    );
+    await trx('planPlaces').where({suggestedBy: guest.id}).update({suggestedBy: member.id});
+    await deleteGuests(locked, [guest]);
+}
+
+export async function getPlanLink(context: Context, actor: Actor, {token}: InputOf<'getPlanLink'>): Promise<PlanLink> {
+    const visit = await followLink(context, token);
+    const {id: planId, title, startsAt, utcOffset} = visit.plan;
+    const guest = guestOf(context, visit);
+    const names = {organiserName: organiserNameOf(visit.plan), guestName: guest ? firstNameOf(guest) : null};
+    const shown = {title, startsAt, utcOffset, ...names};
+    if (memberOf(visit.plan, actor.id)) {
+        return {...shown, standing: 'member', planId};
+    }
+    const request = await context.db('planRequests').where({planId, userId: actor.id}).first('declined');
+    const standing = request?.declined ? 'declined' : 'asked';
+    return {...shown, standing: request ? standing : 'outside', planId: null};
+}
+
+/** The request of someone whom the organiser has blocked is never shown, so to them it just goes unanswered. */
+async function storeRequest(locked: LockedPlan, userId: string, guestId: string | undefined): Promise<void> {
+    const {trx, plan} = locked;
+    if (await hasBlocked(trx, userId, plan.organiserId)) {
+        throw new Refusal('FORBIDDEN', 'You’ve blocked this plan’s organiser. Unblock them to join.');
+    }
+    const requests = await trx('planRequests').where({planId: plan.id});
+    const earlier = requests.find(request => request.userId === userId);
+    if (!earlier && requests.filter(({declined}) => !declined).length >= PLAN_LIMITS.members) {
+        throw new Refusal('CONFLICT', 'Too many people are waiting to join this plan. Try again later.');
+    }
+    await trx('planRequests')
+        .insert({planId: plan.id, userId, guestId: guestId ?? earlier?.guestId ?? null})
+        .onConflict(['planId', 'userId'])
+        .merge(['guestId']);
+    if (!earlier) {
+        const {displayName} = (await trx('users').where({id: userId}).first('displayName'))!;
+        await tellOrganiser(locked, {
+            kind: 'request',
+            body: `${displayName} asks to join.`,
+            by: {userId},
+            aboutId: userId,
+        });
+    }
+}
+
+export async function askToJoinPlan(
+    context: Context,
+    actor: Actor,
+    input: InputOf<'askToJoinPlan'>,
+): Promise<PlanLink> {
+    await limitPlanChanges(context, actor.id);
+    const visit = await followLink(context, input.token);
+    await changeByLink(context, visit, async locked => {
+        const guest = guestOf(context, visit, locked.plan);
+        requireStillOn(context, locked.plan);
+        if (!memberOf(locked.plan, actor.id)) {
+            await storeRequest(locked, actor.id, guest?.id);
+        } else if (guest) {
+            await foldGuestInto(locked, guest, actor.id);
+            await addLine(locked, 'had also joined as a guest, and now counts once', {id: actor.id});
+        }
+    });
+    return getPlanLink(context, actor, input);
+}
+
+export function acceptPlanRequest(
+    context: Context,
+    actor: Actor,
+    {id, userId, guestId}: InputOf<'acceptPlanRequest'>,
+): Promise<void> {
+    return changeAsOrganiser(context, actor, id, async change => {
+        const {trx, plan} = change;
+        if (memberOf(plan, userId)) {
+            return;
+        }
+        requireStillOn(context, plan);
+        const request = await trx('planRequests')
+            .where({planId: id, userId, declined: false})
+            .whereExists(trx('users').where({id: userId, status: 'active'}))
+            .first();
+        if (!request || (await hasBlocked(trx, userId, actor.id))) {
+            throw new Refusal('NOT_FOUND', 'This person is no longer asking to join.');
+        }
+        await addMembers(change, [userId]);
+        const guest = guestsOf(plan).find(voter => voter.id === (request.guestId ?? guestId));
+        if (guest) {
+            await foldGuestInto(change, guest, userId);
+        }
+        await addLine(change, 'joined', {id: userId});
+        await tellMembers(change, {kind: 'invitation', body: `${change.me.displayName} let you in.`}, [{userId}]);
+    });
+}
+
+export function declinePlanRequest(
+    context: Context,
+    actor: Actor,
+    {id, userId}: InputOf<'declinePlanRequest'>,
+): Promise<void> {
+    return changeAsOrganiser(context, actor, id, async change => {
+        const {trx} = change;
+        if (await trx('planRequests').where({planId: id, userId, declined: false}).update({declined: true})) {
+            const body = 'Your request to join wasn’t accepted.';
+            await tellMembers(change, {kind: 'request', body, link: PEOPLE_LINK}, [{userId}]);
+            await announceChange(trx, [userId], 'plans');
+        }
+    });
+}

@@ -1,0 +1,72 @@
+import {Refusal} from '@sevenish/contract';
+import type {Context} from '../../../platform/context';
+import {keyedHash, randomToken} from '../../../platform/crypto/secrets';
+import {firstNameOf} from '../../accounts';
+import {concludeChange} from '../changeService';
+import type {LockedPlan, PlanRow, Voter} from '../planQueries';
+import {readWholePlan} from '../readingService';
+import {memberOf} from '../rules';
+import type {PlanWithCards} from '../views';
+import {lockCurrentPlan} from '../voting/closingService';
+import {guestsKeptUntil} from './forgetting';
+
+const TOKEN_LENGTH = randomToken().length;
+
+/** Someone who has opened a guest link. */
+export interface Visit {
+    token: string;
+    plan: PlanWithCards;
+    /** Stands for them, in this plan alone. Their browser keeps it, and their personal link ends with it. */
+    secret: string;
+}
+
+export function guestLinkHash(context: Context, token: string): string {
+    return keyedHash(context, 'guest link', token);
+}
+
+export function guestKeyOf(context: Context, {plan, secret}: Visit): string {
+    return keyedHash(context, `guest of ${plan.id}`, secret);
+}
+
+export function personalTokenOf({token, secret}: Visit): string {
+    return token + encodeURIComponent(secret);
+}
+
+function requireLinked<P extends PlanRow>(context: Context, plan: P | undefined, token: string): P {
+    const linked = plan?.guestLinkHash === guestLinkHash(context, token);
+    if (!linked || plan.hidden || guestsKeptUntil(plan) <= context.clock.now()) {
+        throw new Refusal('NOT_FOUND', 'This link no longer works. If the plan is still on, ask for a new one.');
+    }
+    return plan;
+}
+
+/** Takes the plan's own token, which gives an empty secret, or a personal one. */
+export async function followLink(context: Context, given: string): Promise<Visit> {
+    const [token, secret] = [given.slice(0, TOKEN_LENGTH), given.slice(TOKEN_LENGTH)];
+    const plan = await readWholePlan(context, 'guestLinkHash', guestLinkHash(context, token), null);
+    return {token, secret, plan: requireLinked(context, plan, token)};
+}
+
+/** `plan` may be a later reading than the visit's. */
+export function guestOf(context: Context, visit: Visit, plan: PlanRow = visit.plan): Voter | undefined {
+    const guestKey = guestKeyOf(context, visit);
+    return plan.voters.find(voter => voter.guestKey === guestKey);
+}
+
+export function organiserNameOf(plan: PlanRow): string {
+    const organiser = memberOf(plan, plan.organiserId);
+    return organiser ? firstNameOf(organiser) : 'The organiser';
+}
+
+/** The link is checked again under the lock, since it may have been revoked meanwhile. */
+export function changeByLink(
+    context: Context,
+    visit: Visit,
+    change: (locked: LockedPlan) => Promise<void>,
+): Promise<void> {
+    return context.db.transaction(async trx => {
+        const plan = requireLinked(context, await lockCurrentPlan(context, trx, visit.plan.id), visit.token);
+        await change({context, trx, plan});
+        await concludeChange({context, trx, plan});
+    });
+}

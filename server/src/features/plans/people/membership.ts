@@ -1,0 +1,29 @@
+import {PLAN_LIMITS, Refusal} from '@sevenish/contract';
+import {addToGroup, removeFromGroup} from '../../chat';
+import {withdrawFromMembers} from '../notices';
+import type {LockedPlan} from '../planQueries';
+import {userIdsOf} from '../rules';
+
+/** None of them is in the plan yet. */
+export async function addMembers({trx, plan}: LockedPlan, userIds: string[]): Promise<void> {
+    const {id: planId, startsAt} = plan;
+    const present = userIdsOf(plan.voters).length;
+    if (present + userIds.length > PLAN_LIMITS.members) {
+        const message = `A plan takes ${PLAN_LIMITS.members} members, and this one has ${present}.`;
+        throw new Refusal('CONFLICT', message, {friendIds: message});
+    }
+    await trx('planVoters').insert(userIds.map(userId => ({planId, userId, startsAt})));
+    await trx('planRequests').where({planId}).whereIn('userId', userIds).delete();
+    await addToGroup(
+        trx,
+        planId,
+        userIds.map(id => ({id})),
+    );
+}
+
+export async function removeMember(locked: LockedPlan, userId: string): Promise<void> {
+    const {trx, plan} = locked;
+    await trx('planVoters').where({planId: plan.id, userId}).delete();
+    await removeFromGroup(trx, plan.id, [userId]);
+    await withdrawFromMembers(locked, [{userId}]);
+}

@@ -1,0 +1,128 @@
+import {
+    isOver,
+    mealHoursOf,
+    offersTimes,
+    Refusal,
+    tallyVotes,
+    type MealHours,
+    type MealStart,
+} from '@sevenish/contract';
+import type {Context} from '../../platform/context';
+import {readSchedule} from '../places';
+import type {PlanPlace, PlanRow, Voter} from './planQueries';
+import type {Count} from './tables';
+
+const NO_VOTES = {yes: 0, fine: 0, no: 0};
+
+export function memberOf({voters}: PlanRow, userId: string): Voter | undefined {
+    return voters.find(voter => voter.userId === userId);
+}
+
+export function guestsOf({voters}: PlanRow): Voter[] {
+    return voters.filter(({userId}) => userId === null);
+}
+
+export function userIdsOf(voters: Pick<Voter, 'userId'>[]): string[] {
+    return voters.flatMap(({userId}) => userId ?? []);
+}
+
+export function placeIn({places}: PlanRow, placeId: string | null): PlanPlace | undefined {
+    return places.find(({id}) => id === placeId);
+}
+
+export function isOrganiser({organiserId}: PlanRow, voter: Voter | undefined): boolean {
+    return voter?.userId === organiserId;
+}
+
+/** To a stranger, a plan looks the same as one that doesn't exist. */
+export function requireMember<P extends PlanRow>(plan: P | undefined, userId: string): {plan: P; me: Voter} {
+    const me = plan && memberOf(plan, userId);
+    if (!plan || plan.hidden || !me) {
+        throw new Refusal('UNKNOWN_PLAN', 'This plan is no longer here, or you aren’t in it.');
+    }
+    return {plan, me};
+}
+
+export function isStillOn({clock}: Context, plan: PlanRow): boolean {
+    return plan.state !== 'cancelled' && !isOver(plan, clock.now());
+}
+
+export function requireStillOn(context: Context, plan: PlanRow): void {
+    if (plan.state === 'cancelled') {
+        throw new Refusal('VOTING_CLOSED', 'This plan was cancelled.');
+    }
+    if (!isStillOn(context, plan)) {
+        throw new Refusal('PLAN_OVER', 'This plan is over.');
+    }
+}
+
+export function requireOpen({state}: PlanRow): void {
+    if (state !== 'open') {
+        throw new Refusal('VOTING_CLOSED', state === 'cancelled' ? 'This plan was cancelled.' : 'Voting has closed.');
+    }
+}
+
+export function hasAnsweredTimes({times}: PlanRow, {availability}: Voter): boolean {
+    return times.every(({startsAt}) => startsAt in availability);
+}
+
+export function hasVoted(plan: PlanRow, voter: Voter): boolean {
+    const isPlaceSettled = plan.state === 'open' && plan.winnerId !== null;
+    const hasAnsweredPlaces = isPlaceSettled || plan.places.every(({id}) => id in voter.votes);
+    return hasAnsweredPlaces && (!offersTimes(plan) || hasAnsweredTimes(plan, voter));
+}
+
+/** What the plan is waiting to hear from people. */
+export function questionOf({state}: PlanRow): NonNullable<Voter['nudgedAbout']> {
+    return state === 'open' ? 'vote' : 'rsvp';
+}
+
+/** Nobody waits for the vote of someone who can't come. */
+export function isAwaited(plan: PlanRow, voter: Voter): boolean {
+    return questionOf(plan) === 'vote' ? !hasVoted(plan, voter) && voter.rsvp?.answer !== 'no' : !voter.rsvp;
+}
+
+export function stillToNudge(plan: PlanRow): Voter[] {
+    return plan.voters.filter(
+        voter => isAwaited(plan, voter) && voter.nudgedAbout !== questionOf(plan) && !isOrganiser(plan, voter),
+    );
+}
+
+/** Live while voting is open, and afterwards as it was at the close. */
+export function countOf({finalCount, voters, places, times}: PlanRow): Count {
+    const isCounted = ({votes, availability}: Voter) =>
+        places.some(({id}) => id in votes) || times.some(({startsAt}) => startsAt in availability);
+    const suitedBy = (time: string) => voters.filter(({availability}) => availability[time]).length;
+    return (
+        finalCount ?? {
+            tallies: Object.fromEntries(places.map(({id}) => [id, tallyVotes(voters, id)])),
+            suited: Object.fromEntries(times.map(({startsAt}) => [startsAt, suitedBy(startsAt)])),
+            votedCount: voters.filter(isCounted).length,
+            voterCount: voters.length,
+        }
+    );
+}
+
+export function hoursAt({schedule}: PlanPlace, times: Pick<MealStart, 'startsAt'>[]): MealHours[] {
+    const hours = readSchedule(schedule);
+    return times.map(({startsAt}) => mealHoursOf(hours, startsAt));
+}
+
+/** The times at which the meal may yet be. */
+export function possibleTimes(plan: PlanRow): MealStart[] {
+    return offersTimes(plan) ? plan.times : [plan];
+}
+
+export function talliedPlaces(plan: PlanRow) {
+    const {tallies} = countOf(plan);
+    return plan.places.map(place => ({
+        ...place,
+        tally: tallies[place.id] ?? NO_VOTES,
+        hoursByTime: hoursAt(place, plan.times),
+    }));
+}
+
+export function countedTimes(plan: PlanRow) {
+    const {suited} = countOf(plan);
+    return plan.times.map(time => ({...time, count: suited[time.startsAt] ?? 0}));
+}
