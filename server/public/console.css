@@ -396,6 +396,15 @@ summary {
     font-weight: 700;
 }
 
+.candidate {
+    display: flex;
+    flex-direction: column;
+}
+
+.candidate > .facts {
+    margin-bottom: auto;
+}
+
 .copy img {
     max-width: 100%;
     max-height: 20rem;

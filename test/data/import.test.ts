@@ -18,8 +18,8 @@ const diner = await addPerson(server);
 async function importAll(name, area) {
     const report = await importFile(server.context, dataFile(name), {area, now: server.clock.now()});
     const skipped = mapValues(report.skipped, rows => rows.length);
-    const {added, updated, unchanged, held, doubtful} = report;
-    assert.equal(sum([added, updated, unchanged, held, doubtful, ...Object.values(skipped)]), report.rows);
+    const {added, updated, unchanged, merged, held, doubtful} = report;
+    assert.equal(sum([added, updated, unchanged, merged, held, doubtful, ...Object.values(skipped)]), report.rows);
     return {...report, skipped};
 }
 
@@ -60,12 +60,25 @@ test('San Francisco imports from osmium and then from the city’s list, with ev
     const city = await importAll('san-francisco-inspections.csv', 'San Francisco');
     assert.equal(city.rows, 6359);
     const both = await server.db('restaurants').where({name: 'Tropisueño'}).orderBy('status').pluck('status');
-    assert.deepEqual(both, ['live', 'pending']);
+    assert.deepEqual(both, ['live']);
+    assert.ok(city.merged > city.held, `${city.merged} merged, ${city.held} held`);
     assert.equal(
         (await importAll('san-francisco-inspections.csv', 'San Francisco')).unchanged,
-        city.added + city.held + city.doubtful,
+        city.added + city.merged + city.held + city.doubtful,
     );
 });
+
+for (const [file, rows, atLeast] of [
+    ['overture-placer.parquet', 27096, 1800],
+    ['overture-us-sample.parquet', 3425, 500],
+]) {
+    test(`${file} gives its food places, without the doubtful, and nothing more the second time`, async () => {
+        const first = await importAll(file, file);
+        assert.equal(first.rows, rows);
+        assert.ok(first.added >= atLeast && first.skipped.unconfirmed > 0 && !first.skipped.noPosition);
+        assert.equal((await importAll(file, file)).unchanged, first.added + first.merged + first.held);
+    });
+}
 
 test('no real food place would be skipped for its name, were it in a table', async () => {
     const names = await server.db('restaurants').where({source: 'osm'}).pluck('name');

@@ -71,7 +71,7 @@ async function runImport(withDatabase: WithDatabase, path: string, flags: Flags)
 
 export function importCommand(withDatabase: WithDatabase): Command {
     return new Command('import')
-        .description('import places as live, from Overpass JSON, OpenStreetMap GeoJSON or CSV')
+        .description('import places as live, from OpenStreetMap, Overture or a CSV')
         .argument('<file>')
         .requiredOption('--area <name>', 'the city or metro area; made if it is new')
         .option('--dry-run', 'print the summary and change nothing')

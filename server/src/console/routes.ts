@@ -6,6 +6,7 @@ import * as additions from './moderating/additions';
 import * as areas from './moderating/areas';
 import * as claims from './moderating/claims';
 import {logPage} from './moderating/logPage';
+import * as merging from './moderating/merge';
 import * as photos from './moderating/photos';
 import * as content from './moderating/placeContent';
 import * as places from './moderating/places';
@@ -66,6 +67,8 @@ export const consoleRoutes: ConsoleRoute[] = [
     {method: 'POST', path: '/console/places/:id/photos',          access: 'moderator', show: content.photos.list, act: content.photos.decide},
     {method: 'GET',  path: '/console/places/:id/posts',           access: 'moderator', show: content.posts.list},
     {method: 'POST', path: '/console/places/:id/posts',           access: 'moderator', show: content.posts.list, act: content.posts.decide},
+    {method: 'GET',  path: '/console/places/:id/merge',           access: 'moderator', show: merging.page},
+    {method: 'POST', path: '/console/places/:id/merge',           access: 'moderator', show: merging.page, act: merging.merge},
     {method: 'GET',  path: '/console/accounts',                   access: 'moderator', show: accounts.finder},
     {method: 'GET',  path: '/console/accounts/:id',               access: 'moderator', show: accounts.account},
     {method: 'POST', path: '/console/accounts/:id',               access: 'moderator', show: accounts.account, act: accounts.decide},

@@ -34,6 +34,7 @@ export function consoleRules({cast: {ana}, photos, post, card, ...fixture}: Fixt
         '/console/places/:id/ratings':              [MODERATOR, ana.premiumPlace.id],
         '/console/places/:id/photos':               [MODERATOR, ana.premiumPlace.id],
         '/console/places/:id/posts':                [MODERATOR, ana.premiumPlace.id],
+        '/console/places/:id/merge':                [MODERATOR, ana.premiumPlace.id],
         '/console/accounts':                        [MODERATOR],
         '/console/accounts/:id':                    [MODERATOR, ana.id],
         '/console/areas':                           [MODERATOR],

@@ -1,4 +1,5 @@
 export * from './amenities';
+export * from './credits';
 export * from './cuisines';
 export * from './details';
 export * from './distance';

@@ -37,6 +37,8 @@ export const placeCardSchema = object({
     featured: boolean().required(),
     /** Whether showing it calls for OpenStreetMap's credit. */
     fromOsm: boolean().required(),
+    /** Likewise for Overture's. Left out when it doesn't. */
+    fromOverture: boolean(),
     /** The owner's first, then the newest from diners. */
     photos: array(photoSummarySchema).required(),
     /** As of the reply. Null when the hours are unknown, or no opening is in sight. */

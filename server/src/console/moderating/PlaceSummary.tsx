@@ -15,8 +15,8 @@ import {
     type PlaceStatus,
 } from '@sevenish/contract';
 import {compact, round, uniq} from 'es-toolkit';
-import type {ReactElement} from 'react';
-import {STATUS_LABELS, type PlaceWithHours} from '../../features/places';
+import type {ReactElement, ReactNode} from 'react';
+import {describeSource, STATUS_LABELS, type PlaceWithHours} from '../../features/places';
 import {formatRuleDays, formatRuleHours} from '../hours/dayWording';
 import {formatPoint} from '../parsers/addresses';
 import {describeAverage} from '../parts/labels';
@@ -58,12 +58,20 @@ export function PlaceFacts({place, areas}: Props): ReactElement {
             .join(', '),
         Hours: place.closedForGood ? CLOSURE_LABELS.permanent : hasHours(place) && <HoursFacts place={place} />,
         Position: formatPoint({lat: round(place.lat, 5), lng: round(place.lng, 5)}),
+        Phone: place.contactPhone,
+        Website: place.website,
         Rated: describeAverage(place),
+        From: place.source && describeSource(place.source),
     };
     return <Facts facts={facts} />;
 }
 
-export function PossibleDuplicate({place, twin, areas}: Props & {twin: PlaceWithHours}): ReactElement {
+export function PossibleDuplicate({
+    place,
+    twin,
+    areas,
+    children,
+}: Props & {twin: PlaceWithHours; children?: ReactNode}): ReactElement {
     return (
         <div className="twin">
             <p>Possible duplicate, {formatDistance(metersBetween(place, twin))} away</p>
@@ -71,6 +79,7 @@ export function PossibleDuplicate({place, twin, areas}: Props & {twin: PlaceWith
                 <PlaceLink {...twin} /> <StatusChip status={twin.status} />
             </h2>
             <PlaceFacts place={twin} areas={areas} />
+            {children}
         </div>
     );
 }

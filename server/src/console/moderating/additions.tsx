@@ -21,6 +21,7 @@ import {BasicsFields, HoursFields, PositionFields} from '../placeForms/fields';
 import {basicsForm, hoursForm, joinForms, positionForm, readEdit} from '../placeForms/forms';
 import type {Outcome, RequestContext} from '../requestContext';
 import {AccountLink} from './links';
+import {merge, MergeButton} from './merge';
 import {PlaceFacts, PossibleDuplicate} from './PlaceSummary';
 
 const QUEUE = {href: '/console/additions', label: 'Added places'};
@@ -90,7 +91,11 @@ async function queuePage(
                     </small>
                     <PlaceFacts place={place} areas={areas} />
                 </div>
-                {twin && <PossibleDuplicate place={place} twin={twin} areas={areas} />}
+                {twin && (
+                    <PossibleDuplicate place={place} twin={twin} areas={areas}>
+                        <MergeButton kept={twin} gone={place} label="Merge into this one" />
+                    </PossibleDuplicate>
+                )}
                 {decisionsOn(place)}
             </li>
         );
@@ -116,8 +121,8 @@ export async function queue(requestContext: RequestContext): Promise<ReactElemen
 
 export async function duplicates(requestContext: RequestContext): Promise<ReactElement> {
     const page = await listDuplicates(requestContext.context, requestContext.actor, requestContext.paging);
-    const empty = <Empty title="No duplicates to check">An import flags neighbours that share a name.</Empty>;
-    const lead = 'Diners see these places until you hide them.';
+    const empty = <Empty title="No duplicates to check">An import flags neighbours that may be one place.</Empty>;
+    const lead = 'Diners see these places until you merge or hide them.';
     return queuePage(requestContext, page, empty, place => <Decisions itemId={place.id} choices={SETTLE} />, lead);
 }
 
@@ -139,7 +144,15 @@ export async function editor({context, actor, id: placeId}: RequestContext): Pro
     );
 }
 
-export async function decide({context, actor, form}: RequestContext): Promise<Outcome> {
+/** A queue's cards can also post a merge, after which the moderator stays in the queue. */
+function orMerge(act: (requestContext: RequestContext) => Promise<Outcome>): typeof act {
+    return async requestContext =>
+        requestContext.form.decision === 'merge'
+            ? {confirmation: (await merge(requestContext)).confirmation}
+            : act(requestContext);
+}
+
+async function decidePending({context, actor, form}: RequestContext): Promise<Outcome> {
     const {itemId, decision} = readDecision(form, ['approved', 'rejected']);
     if (decision === 'approved') {
         const {name} = await approveAddition(context, actor, itemId);
@@ -154,9 +167,12 @@ export async function correct({context, actor, id, form}: RequestContext): Promi
     return {next: QUEUE.href, confirmation: `${name} is live.`};
 }
 
-export async function settle({context, actor, form}: RequestContext): Promise<Outcome> {
+async function settleFlagged({context, actor, form}: RequestContext): Promise<Outcome> {
     const {itemId, decision} = readDecision(form, ['keep', 'hide']);
     const kept = decision === 'keep';
     const {name} = await settleDuplicate(context, actor, itemId, kept);
     return {confirmation: `${name} ${kept ? 'stays live' : 'is hidden'}.`};
 }
+
+export const decide = orMerge(decidePending);
+export const settle = orMerge(settleFlagged);

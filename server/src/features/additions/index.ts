@@ -1,4 +1,5 @@
 import type {Feature} from '../../platform/feature';
+import {placeData} from './placeData';
 import {handlers} from './routes';
 
 export {FLAGGED_PLACE, type PlaceToReview} from './reviewQueries';
@@ -13,4 +14,5 @@ export {
 
 export const additions: Feature = {
     handlers,
+    placeData,
 };

@@ -1,6 +1,7 @@
 import type {Feature} from '../../platform/feature';
 import {refreshPhotoEntries} from './feed/entryQueries';
 import {personalData} from './personalData';
+import {placeData} from './placeData';
 import {deletePosts} from './posts/postingService';
 import {forgetCancelledPosts} from './posts/scheduleService';
 import {adReports, postReports} from './reportTargets';
@@ -29,5 +30,6 @@ export const happening: Feature = {
         placePhotosChanged: refreshPhotoEntries,
     },
     personalData,
+    placeData,
     reportTargets: {post: postReports, ad: adReports},
 };

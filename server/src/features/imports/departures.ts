@@ -1,8 +1,8 @@
 import {boxContains, type Point} from '@sevenish/contract';
-import {chunk, difference, partition} from 'es-toolkit';
+import {chunk, difference, groupBy, partition, uniqBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {fileAutomaticReports, withdrawAutomaticReports} from '../moderation';
-import {copyOfPlace, placesByIds, updatePlaces} from '../places';
+import {copyOfPlace, outranks, placesByIds, updatePlaces, type DataSource} from '../places';
 import {boxRound} from './coverArea';
 import {BATCH_SIZE, type Earlier, type Run} from './importQueries';
 import type {ImportReport} from './report';
@@ -16,44 +16,74 @@ const NOTES = {
 const FEW = 10;
 const MOST_THAT_CLOSE = 0.25;
 
+const idsOf = (places: Earlier[]) => places.map(place => place.restaurantId);
+
 function noteNames({report}: Run, key: keyof ImportReport['departed'], places: Earlier[]): void {
     if (places.length > 0) {
-        report.departed[key] = places.map(place => place.name).sort();
+        report.departed[key] = uniqBy(places, place => place.restaurantId)
+            .map(place => place.name)
+            .sort();
     }
 }
 
+export async function noteDeparture(trx: Knex, places: Earlier[], departure: Earlier['departure']): Promise<void> {
+    await trx('importedPlaces')
+        .whereRaw('id = any(?)', [places.map(place => place.id)])
+        .update({departure});
+}
+
+/** Notes that these rows have left their source, and tells which sources still list each one's place as open. */
+async function depart(
+    trx: Knex,
+    places: Earlier[],
+    departure: keyof typeof NOTES,
+): Promise<(place: Earlier) => DataSource[]> {
+    await noteDeparture(trx, places, departure);
+    const listings = await trx('importedPlaces')
+        .whereRaw('restaurant_id = any(?)', [idsOf(places)])
+        .whereNull('departure');
+    const byPlace = groupBy(listings, listing => listing.restaurantId);
+    return ({restaurantId}) => byPlace[restaurantId]?.map(listing => listing.source) ?? [];
+}
+
 /** Puts each in the queue of reports, beside any that diners have sent about it. It stays listed meanwhile. */
-export async function reportToModerators(run: Run, reportedAs: keyof typeof NOTES, places: Earlier[]): Promise<void> {
-    const ids = places.map(place => place.restaurantId);
-    const listed = await placesByIds(run.trx, ids);
+export async function reportToModerators(run: Run, departure: keyof typeof NOTES, places: Earlier[]): Promise<void> {
+    const listed = await placesByIds(run.trx, idsOf(places));
     await fileAutomaticReports(
         run.trx,
-        {kind: 'reported', targetType: 'place', reason: 'wrong', note: NOTES[reportedAs]},
+        {kind: 'reported', targetType: 'place', reason: 'wrong', note: NOTES[departure]},
         listed.map(place => ({...copyOfPlace(place), targetId: place.id})),
         run.now,
     );
-    await run.trx('importedPlaces').whereRaw('restaurant_id = any(?)', [ids]).update({reportedAs});
-    noteNames(run, reportedAs, places);
+    noteNames(run, departure, places);
 }
 
 /** Takes back what an import told the moderators about places that are in the file again. */
-export async function withdrawReports(trx: Knex.Transaction, found: Earlier[]): Promise<void> {
-    const ids = found.filter(place => place.reportedAs).map(place => place.restaurantId);
-    await withdrawAutomaticReports(trx, {targetType: 'place', targetIds: ids}, Object.values(NOTES));
-    await trx('importedPlaces').whereRaw('restaurant_id = any(?)', [ids]).update({reportedAs: null});
+export async function withdrawReports(trx: Knex.Transaction, returned: Earlier[]): Promise<void> {
+    await withdrawAutomaticReports(trx, {targetType: 'place', targetIds: idsOf(returned)}, Object.values(NOTES));
 }
 
-/** Gives those to report instead: an owner, or a moderator who listed the place, may know better than the source. */
-export async function hideClosedDown(run: Run, closed: Earlier[]): Promise<Earlier[]> {
-    const unowned = closed.filter(({status, ownerUserId}) => status !== 'hidden' && !ownerUserId);
+/**
+ * Gives those to report instead: an owner, a moderator who listed the place, or a source that is no lesser may know
+ * better than this one.
+ */
+export async function hideClosedDown(run: Run, rows: Earlier[]): Promise<Earlier[]> {
+    const stillListing = await depart(run.trx, rows, 'closedDown');
+    const closed = rows.filter(place => !stillListing(place).includes(place.source));
+    const undisputed = closed.filter(
+        place =>
+            place.status !== 'hidden' &&
+            !place.ownerUserId &&
+            stillListing(place).every(other => outranks(run.source, other)),
+    );
     const hiddenIds = new Set<string>();
-    for (const batch of chunk(unowned, BATCH_SIZE)) {
-        const changes = batch.map(({restaurantId}) => ({id: restaurantId, status: 'hidden' as const}));
+    for (const batch of chunk(undisputed, BATCH_SIZE)) {
+        const changes = idsOf(batch).map(id => ({id, status: 'hidden' as const}));
         (await updatePlaces(run, run.trx, changes, run.source)).forEach(id => hiddenIds.add(id));
     }
     const [hidden, kept] = partition(closed, place => hiddenIds.has(place.restaurantId));
     noteNames(run, 'hidden', hidden);
-    return kept.filter(({status, reportedAs}) => status === 'live' && reportedAs !== 'closedDown');
+    return kept.filter(({status, departure}) => status === 'live' && departure !== 'closedDown');
 }
 
 /** A file says nothing of what lies beyond its edges, and one that lacks too much within them is a selection. */
@@ -71,8 +101,10 @@ function likelyGone(absent: Earlier[], found: Point[]): Earlier[] {
 
 /** Absence hides nothing, because the file may be partial. `found` are the earlier places that it does have. */
 export async function settleAbsent(run: Run, absent: Earlier[], found: Point[]): Promise<void> {
-    const unreported = absent.filter(({status, reportedAs}) => status === 'live' && !reportedAs);
+    const unreported = absent.filter(({status, departure}) => status === 'live' && !departure);
     const gone = likelyGone(unreported, found);
-    await reportToModerators(run, 'absent', gone);
+    const stillListing = await depart(run.trx, gone, 'absent');
+    const unlisted = gone.filter(place => stillListing(place).length === 0);
+    await reportToModerators(run, 'absent', unlisted);
     noteNames(run, 'uncovered', difference(unreported, gone));
 }

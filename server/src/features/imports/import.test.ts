@@ -10,7 +10,7 @@ import {updatePlace} from '../places/editing/editQueries';
 
 const {db, url, load, save, places, empty} = await importWorkshop();
 
-const counts = ({added, updated, unchanged, held}) => [added, updated, unchanged, held];
+const counts = ({added, updated, unchanged, merged}) => [added, updated, unchanged, merged];
 const table = (...rows) => ['id,name,lat,lng', ...rows.map(row => `${row},-73.99`), ''].join('\n');
 
 async function edit(name, changes) {
@@ -43,13 +43,13 @@ test('a person’s edits outlast an import, and a hidden place stays hidden, eve
     ]);
 });
 
-test('a namesake from another source waits for a moderator, once, and a branch does not', async () => {
+test('a namesake from another source is merged, once, and a branch is not', async () => {
     await load(overpass(osmNode(1, 'Joe’s Café', {}, 40.7)));
     const permits = table('1,JOES CAFE,40.70027', '2,JOES CAFE,40.701');
     assert.deepEqual(counts(await load(permits)), [1, 0, 0, 1]);
     assert.deepEqual(counts(await load(permits)), [0, 0, 2, 0]);
-    const [original, near, branch] = await db('restaurants').orderBy('lat');
-    assert.deepEqual([near.status, near.possibleDuplicateOf], ['pending', original.id]);
+    const [original, branch, ...others] = await db('restaurants').orderBy('lat');
+    assert.deepEqual([original.name, original.lat, others], ['Joe’s Café', 40.7, []]);
     assert.deepEqual([branch.status, branch.possibleDuplicateOf], ['live', null]);
 });
 
@@ -57,7 +57,7 @@ test('a permit’s way of writing a name is a namesake too, and rewording it at 
     await load(overpass(osmNode(1, 'Joe’s Pizza', {}, 40.7), osmNode(2, 'Sam’s Tavern', {}, 40.71)));
     const permits = name => `name,lat,lng\n"${name}",40.6997,-73.9902\nSAMS GRILL,40.71,-73.99\n`;
     assert.deepEqual(counts(await load(permits("JOE'S PIZZA, INC."))), [1, 0, 0, 1]);
-    assert.deepEqual(counts(await load(permits("JOE'S PIZZA #2"))), [0, 1, 1, 0]);
+    assert.deepEqual(counts(await load(permits("JOE'S PIZZA #2"))), [0, 0, 2, 0]);
 });
 
 test('namesakes are found across the date line, within a file and between files', async () => {

@@ -1,17 +1,17 @@
-import {hash, randomUUID} from 'node:crypto';
-import {chunk, groupBy, maxBy, minBy, sortBy} from 'es-toolkit';
+import {hash} from 'node:crypto';
+import {chunk, countBy, groupBy, maxBy, minBy, partition, sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
-import {insertRows} from '../../platform/database/bulkRows';
+import {insertRows, updateRows} from '../../platform/database/bulkRows';
 import {
     createPlaces,
-    findNamesakesOfEach,
     updatePlaces,
+    withBlanksFilled,
     type DataSource,
     type NewPlaceRow,
     type PlaceRow,
 } from '../places';
-import {NamesakeIndex} from './matching';
+import type {Arrival, Placed} from './arrivals';
 import {noteRow, type ImportReport} from './report';
 import type {SourcePlace} from './sourcePlace';
 import type {ImportedPlaceRow} from './tables';
@@ -31,90 +31,120 @@ export interface Run extends Pick<Context, 'features'> {
 
 export type Earlier = ImportedPlaceRow & Pick<PlaceRow, 'status' | 'areaId' | 'ownerUserId'>;
 
-/** A place in the file, with the id that it is stored under. */
-export type Placed = SourcePlace & {restaurantId: string};
+/** A row that its source had before. */
+export interface Known extends Placed {
+    earlier: Earlier;
+}
 
-export function fingerprintOf({details, sourceId}: SourcePlace): string {
+/** All that the file says of one place, the row that is believed first. */
+type RowsOfPlace = (Known | Arrival)[];
+
+const isKnown = (row: Known | Arrival) => 'earlier' in row;
+
+function fingerprintOf({details, sourceId}: SourcePlace): string {
     return hash('sha1', JSON.stringify([sourceId, details]), 'base64');
 }
 
-export function earlierImports(trx: Knex, sourcePlaces: SourcePlace[]): Promise<Earlier[]> {
+const isNews = (row: Known | Arrival) => !isKnown(row) || row.earlier.fingerprint !== fingerprintOf(row.sourcePlace);
+
+const detailsOf = (rows: RowsOfPlace) => rows.map(row => row.sourcePlace.details).reduce(withBlanksFilled);
+
+/** What this kind of source said before, round these places. Any table may be this one under an older name. */
+export function earlierImports({trx, source}: Run, sourcePlaces: SourcePlace[]): Promise<Earlier[]> {
     const south = minBy(sourcePlaces, sourcePlace => sourcePlace.lat)!.lat - LATITUDE_REACH;
     const north = maxBy(sourcePlaces, sourcePlace => sourcePlace.lat)!.lat + LATITUDE_REACH;
     return trx('importedPlaces')
         .join('restaurants', 'restaurants.id', 'restaurantId')
         .whereBetween('importedPlaces.lat', [south, north])
-        .select('importedPlaces.*', 'status', 'areaId', 'ownerUserId');
+        .whereRaw(`split_part(imported_places.source, ':', 1) = split_part(?, ':', 1)`, [source])
+        .select('importedPlaces.*', 'status', 'areaId', 'ownerUserId')
+        .orderBy('importedPlaces.id');
 }
 
-async function remember({trx, source}: Run, batch: Placed[]): Promise<void> {
-    const rows = batch.map(sourcePlace => {
-        const {restaurantId, sourceId, name, lat, lng} = sourcePlace;
-        return {restaurantId, source, sourceId, name, lat, lng, fingerprint: fingerprintOf(sourcePlace)};
+function listingOf({sourcePlace, restaurantId}: Placed) {
+    const {name, lat, lng, address = null, contactPhone = null} = sourcePlace.details;
+    const {sourceId} = sourcePlace;
+    return {restaurantId, sourceId, name, lat, lng, address, contactPhone, fingerprint: fingerprintOf(sourcePlace)};
+}
+
+async function remember({trx, source}: Run, rows: (Known | Arrival)[]): Promise<void> {
+    const [known, arrivals] = partition(rows, isKnown);
+    await updateRows(
+        trx,
+        'importedPlaces',
+        known.map(row => ({id: row.earlier.id, ...listingOf(row)})),
+    );
+    await insertRows(
+        trx,
+        'importedPlaces',
+        arrivals.map(row => ({source, ...listingOf(row)})),
+    );
+}
+
+async function update(run: Run, source: DataSource, places: RowsOfPlace[]): Promise<void> {
+    const changes = places.map(rows => ({...detailsOf(rows), id: rows[0]!.restaurantId}));
+    const updatedIds = new Set(await updatePlaces(run, run.trx, changes, source));
+    const news = places.flat().filter(isNews);
+    await remember(run, news);
+    run.report.updated += news.filter(row => isKnown(row) && updatedIds.has(row.restaurantId)).length;
+    run.onStored(places.flat().length);
+}
+
+async function add(run: Run, areaId: string, places: Arrival[][]): Promise<void> {
+    const rows = places.map((arrivals): NewPlaceRow => {
+        const {restaurantId, outcome, possibleDuplicateOf} = arrivals[0]!;
+        const status = outcome === 'added' ? 'live' : 'pending';
+        return {...detailsOf(arrivals), id: restaurantId, status, possibleDuplicateOf, areaId, source: run.source};
     });
-    await insertRows(trx, 'importedPlaces', rows);
+    await createPlaces(run.trx, rows, run.now);
+    await remember(run, places.flat());
+    run.onStored(places.flat().length);
 }
 
-async function updateFromSource(run: Run, changed: Placed[]): Promise<void> {
-    for (const batch of chunk(changed, BATCH_SIZE)) {
-        const changes = batch.map(({restaurantId, details}) => ({id: restaurantId, ...details}));
-        const updated = await updatePlaces(run, run.trx, changes, run.source);
-        await run
-            .trx('importedPlaces')
-            .whereIn(
-                'restaurantId',
-                changes.map(change => change.id),
-            )
-            .delete();
-        await remember(run, batch);
-        run.report.updated += updated.length;
-        run.report.unchanged += batch.length - updated.length;
-        run.onStored(batch.length);
+/** Two at a time, so that Node prepares one's rows while PostgreSQL stores the other's. Their statements take turns. */
+async function inBatches<Item>(items: Item[], store: (batch: Item[]) => Promise<void>): Promise<void> {
+    const batches = chunk(items, BATCH_SIZE).values();
+    async function storeWhatIsLeft(): Promise<void> {
+        for (const batch of batches) {
+            await store(batch);
+        }
     }
+    await Promise.all([storeWhatIsLeft(), storeWhatIsLeft()]);
 }
 
-/** A table that was renamed speaks under the name that it had when it brought each place. */
-export async function updateChanged(run: Run, changed: (Placed & {source: DataSource})[]): Promise<void> {
-    for (const places of Object.values(groupBy(changed, place => place.source))) {
-        await updateFromSource({...run, source: places[0]!.source}, places);
-    }
+function countArrivals(report: ImportReport, arrivals: Arrival[]): void {
+    Object.assign(
+        report,
+        countBy(arrivals, arrival => arrival.outcome),
+    );
+    arrivals
+        .filter(({outcome, possibleDuplicateOf}) => outcome === 'added' && possibleDuplicateOf)
+        .forEach(({sourcePlace}) => noteRow(report.doubts, 'twin', sourcePlace.row));
 }
 
-/** A namesake in this file is listed and flagged. One from elsewhere, or one that isn't live, holds the place back. */
-export async function addNew(run: Run, fresh: SourcePlace[], known: Placed[], areaId: string): Promise<void> {
-    const {trx, source, report} = run;
-    const inFile = new NamesakeIndex<Placed>();
-    known.forEach(sourcePlace => inFile.add(sourcePlace));
+/** Neighbours that are stored together are read together by a search. */
+export function inStorageOrder(sourcePlaces: SourcePlace[]): SourcePlace[] {
+    const rowOf = ({lat}: SourcePlace) => Math.floor(lat * CELLS_PER_DEGREE);
+    return sourcePlaces.toSorted((a, b) => rowOf(a) - rowOf(b) || a.lng - b.lng);
+}
 
-    // Neighbours stored together are read together by a search.
-    const byCell = sortBy(fresh, [({lat}) => Math.floor(lat * CELLS_PER_DEGREE), 'lng']);
-    for (const sourcePlaces of chunk(byCell, BATCH_SIZE)) {
-        const batch = sourcePlaces.map(sourcePlace => ({...sourcePlace, restaurantId: randomUUID()}));
-        const namesakes = await findNamesakesOfEach(
-            trx,
-            batch.map(sourcePlace => sourcePlace.details),
-        );
-        const places = batch.map((sourcePlace, index): NewPlaceRow => {
-            const twinIds = inFile.near(sourcePlace).map(twin => twin.restaurantId);
-            const rival = namesakes[index]?.find(({id, status}) => status !== 'live' || !twinIds.includes(id));
-            inFile.add(sourcePlace);
-            const outcome = rival ? 'held' : sourcePlace.standing === 'doubtful' ? 'doubtful' : 'added';
-            report[outcome]++;
-            if (outcome === 'added' && twinIds.length > 0) {
-                noteRow(report.doubts, 'twin', sourcePlace.row);
-            }
-            const possibleDuplicateOf = rival?.id ?? twinIds[0];
-            return {
-                ...sourcePlace.details,
-                id: sourcePlace.restaurantId,
-                status: outcome === 'added' ? 'live' : 'pending',
-                possibleDuplicateOf,
-                areaId,
-                source,
-            };
-        });
-        await createPlaces(trx, places, run.now);
-        await remember(run, batch);
-        run.onStored(batch.length);
+/** Writes the places of which the file has news, and counts each row. There is an area if any place is new. */
+export async function storeRows(run: Run, known: Known[], arrivals: Arrival[], areaId?: string): Promise<void> {
+    const rows = [...sortBy(known, [row => row.earlier.id]), ...arrivals];
+    const changedIds = new Set(rows.filter(isNews).map(row => row.restaurantId));
+    const changed = rows.filter(row => changedIds.has(row.restaurantId));
+    run.onStored(rows.length - changed.length);
+    const [added, updated] = partition(
+        Object.values(groupBy(changed, row => row.restaurantId)),
+        (place): place is Arrival[] => !isKnown(place[0]!) && place[0]!.outcome !== 'merged',
+    );
+
+    // A table that was renamed speaks under the name that it had when it brought each place.
+    const bySource = groupBy(updated, ([first]) => (isKnown(first!) ? first.earlier.source : run.source));
+    for (const [source, places] of Object.entries(bySource)) {
+        await inBatches(places, batch => update(run, source as DataSource, batch));
     }
+    await inBatches(added, batch => add(run, areaId!, batch));
+    run.report.unchanged = known.length - run.report.updated;
+    countArrivals(run.report, arrivals);
 }

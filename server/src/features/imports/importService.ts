@@ -2,12 +2,13 @@ import {partition, pick} from 'es-toolkit';
 import type {Context} from '../../platform/context';
 import {advisoryLock} from '../../platform/database/advisoryLock';
 import {findArea} from '../areas';
-import {OSM_SOURCE, refreshOutdatedPlaces} from '../places';
+import {placesRound, refreshOutdatedPlaces} from '../places';
+import {sortArrivals} from './arrivals';
 import {createAreaRound, requireNearArea, widenArea} from './coverArea';
-import {hideClosedDown, reportToModerators, settleAbsent, withdrawReports} from './departures';
+import {hideClosedDown, noteDeparture, reportToModerators, settleAbsent, withdrawReports} from './departures';
 import {openFile, type ReadOptions} from './formats/openFile';
-import {addNew, earlierImports, fingerprintOf, updateChanged, type Run} from './importQueries';
-import {matchEarlier, OSM_SIGNS, TABLE_SIGNS} from './matching';
+import {earlierImports, inStorageOrder, storeRows, type Run} from './importQueries';
+import {matchEarlier} from './matching';
 import {readSourcePlaces} from './readSourcePlaces';
 import {emptyReport, explainNoPlaces, type ImportReport} from './report';
 import type {SourcePlace} from './sourcePlace';
@@ -15,6 +16,8 @@ import {UnreadableFile} from './sourceRecord';
 
 // Reading takes about this share of an import's time.
 const READING_SHARE = 0.25;
+
+export const IMPORT_LOCK = 'import';
 
 export interface ImportOptions extends Omit<ReadOptions, 'onRead'> {
     area: string;
@@ -27,44 +30,40 @@ export interface ImportOptions extends Omit<ReadOptions, 'onRead'> {
 }
 
 async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): Promise<void> {
-    const {trx, source, report} = run;
+    const {trx, source} = run;
     await requireNearArea(trx, areaName, sourcePlaces);
-    const fromOsm = source === OSM_SOURCE;
-    const signs = fromOsm ? OSM_SIGNS : TABLE_SIGNS;
-    const earlier = (await earlierImports(trx, sourcePlaces)).filter(
-        place => (place.source === OSM_SOURCE) === fromOsm,
-    );
+    const earlier = await earlierImports(run, sourcePlaces);
     const [closedDown, open] = partition(sourcePlaces, sourcePlace => sourcePlace.standing === 'closedDown');
+    run.onStored(closedDown.length);
 
-    const matches = matchEarlier(open, earlier, source, signs);
+    const matches = matchEarlier(open, earlier, source);
     const known = [...matches].map(([sourcePlace, place]) => ({
-        ...sourcePlace,
-        ...pick(place, ['restaurantId', 'fingerprint', 'source']),
+        sourcePlace,
+        restaurantId: place.restaurantId,
+        earlier: place,
     }));
-    const changed = known.filter(sourcePlace => sourcePlace.fingerprint !== fingerprintOf(sourcePlace));
-    report.unchanged = known.length - changed.length;
-    run.onStored(report.unchanged + closedDown.length);
-    await updateChanged(run, changed);
-
-    // Open rows choose first, since a permit list often keeps a place's old, closed permit beside its new one.
-    const stillOpen = new Set(matches.values());
-    const missing = earlier.filter(place => !stillOpen.has(place));
-    const closed = new Set(matchEarlier(closedDown, missing, source, signs).values());
-    const keptListed = await hideClosedDown(run, [...closed]);
-
-    const fresh = open.filter(sourcePlace => !matches.has(sourcePlace));
+    const fresh = inStorageOrder(open.filter(sourcePlace => !matches.has(sourcePlace)));
+    const arrivals = fresh.length > 0 ? sortArrivals(fresh, known, await placesRound(trx, fresh)) : [];
     let area = await findArea(trx, {name: areaName});
     if (fresh.length > 0) {
         area ??= await createAreaRound(trx, areaName, fresh);
-        await addNew(run, fresh, known, area.id);
     }
+    await storeRows(run, known, arrivals, area?.id);
+
+    // Open rows choose first, since a permit list often keeps a place's old, closed permit beside its new one.
+    const stillOpen = new Set(matches.values());
+    const returned = [...stillOpen].filter(place => place.departure);
+    const missing = earlier.filter(place => !stillOpen.has(place));
+    const closed = new Set(matchEarlier(closedDown, missing, source).values());
+    await noteDeparture(trx, returned, null);
+    const keptListed = await hideClosedDown(run, [...closed]);
     if (!run.dryRun) {
         // The first searches shouldn't wait for autovacuum to learn the tables' sizes.
         await trx.raw('analyze restaurants, opening_hours, search_rows');
     }
 
     // Last, because the rest locks rows that diners wait for: reports, the area, and the people whose home it is.
-    await withdrawReports(trx, [...stillOpen]);
+    await withdrawReports(trx, returned);
     await reportToModerators(run, 'closedDown', keptListed);
     if (area) {
         // A table that was renamed still answers for the places that it brought under its old name.
@@ -73,7 +72,7 @@ async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): P
         const absent = missing.filter(
             place => sources.has(place.source) && place.areaId === area.id && !closed.has(place),
         );
-        await settleAbsent(run, absent, known);
+        await settleAbsent(run, absent, [...matches.keys()]);
         await widenArea(run, area.id, fresh);
     }
 }
@@ -92,7 +91,7 @@ export async function importFile(
     });
     const sourcePlaces = await readSourcePlaces(file, report, now);
     if (sourcePlaces.length === 0) {
-        throw new UnreadableFile(explainNoPlaces(report, file.source === OSM_SOURCE));
+        throw new UnreadableFile(explainNoPlaces(report, file.source));
     }
 
     let stored = 0;
@@ -102,7 +101,7 @@ export async function importFile(
     };
     await db.transaction(async trx => {
         // Two imports at once would each miss what the other adds.
-        await advisoryLock(trx, 'import');
+        await advisoryLock(trx, IMPORT_LOCK);
         await merge({trx, features, source: file.source, now, dryRun, report, onStored}, sourcePlaces, area);
         if (dryRun) {
             await trx.rollback();

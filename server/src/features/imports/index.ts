@@ -1,4 +1,5 @@
 import type {Feature} from '../../platform/feature';
+import {placeData} from './placeData';
 
 export {COLUMNS, type ColumnNames} from './formats/columns';
 export {readPosition} from './formats/coordinates';
@@ -6,4 +7,4 @@ export {importFile} from './importService';
 export {describeReport} from './report';
 export {UnreadableFile} from './sourceRecord';
 
-export const imports: Feature = {};
+export const imports: Feature = {placeData};

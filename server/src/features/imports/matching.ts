@@ -1,131 +1,88 @@
 import {metersBetween} from '@sevenish/contract';
-import {minBy, range} from 'es-toolkit';
+import {groupBy, minBy} from 'es-toolkit';
 import {nameKey} from '../../platform/text/foldName';
-import {
-    areNamesakes,
-    bandOf,
-    isSameName,
-    NAMESAKE_METERS,
-    stripsRound,
-    type DataSource,
-    type NamedPoint,
-} from '../places';
+import {comparePlaces, isSameName, isTable, Lookalikes, NAMESAKE_METERS, type DataSource} from '../places';
+import type {SourcePlace} from './sourcePlace';
+import type {ImportedPlaceRow} from './tables';
 
 // A spreadsheet may round a position when it saves.
 const SAME_SPOT_METERS = 1;
 const ACROSS_TOWN_METERS = 30_000;
-const COLUMNS_PER_DEGREE = 500;
 
-/** What a place is known by at its source. People's later edits don't touch it. */
-export interface Identity extends NamedPoint {
-    sourceId: string | null;
+/** A reason to take a row of the file for one that was imported earlier. */
+type Sign = (row: SourcePlace, earlier: ImportedPlaceRow, sameSource: boolean) => boolean;
+
+const sameId = (row: SourcePlace, earlier: ImportedPlaceRow) =>
+    row.sourceId !== null && row.sourceId === earlier.sourceId;
+
+/** Word for word, which is surer than the same name. */
+function sameWordsWithin(meters: number, row: SourcePlace, earlier: ImportedPlaceRow): boolean {
+    return (
+        metersBetween(row, earlier) <= meters &&
+        (row.name === earlier.name || nameKey(row.name) === nameKey(earlier.name))
+    );
 }
 
-export interface Imported extends Identity {
-    restaurantId: string;
-    source: DataSource;
-}
+const couldBe = (row: SourcePlace, earlier: ImportedPlaceRow) => comparePlaces(row.details, earlier) !== 'different';
 
-function append<K, T>(lists: Map<K, T[]>, key: K, item: T): void {
-    const list = lists.get(key);
-    if (list) {
-        list.push(item);
-    } else {
-        lists.set(key, [item]);
-    }
-}
-
-const columnOf = (lng: number) => Math.floor((lng + 180) * COLUMNS_PER_DEGREE);
-const cellKey = (band: number, column: number) => band * (columnOf(180) + 1) + column;
-
-export class NamesakeIndex<T extends NamedPoint> {
-    private readonly cells = new Map<number, T[]>();
-
-    add(place: T): void {
-        append(this.cells, cellKey(bandOf(place.lat), columnOf(place.lng)), place);
-    }
-
-    near(place: NamedPoint): T[] {
-        return stripsRound(place).flatMap(({band, west, east}) =>
-            range(columnOf(west), columnOf(east) + 1).flatMap(
-                column => this.cells.get(cellKey(band, column))?.filter(other => areNamesakes(place, other)) ?? [],
-            ),
-        );
-    }
-}
-
-interface Likeness {
-    sameSource: boolean;
-    sameId: boolean;
-    sameName: boolean;
-    /** Word for word, which is surer than the same name. */
-    sameWords: boolean;
-    meters: number;
-}
-
-type Sign = (likeness: Likeness) => boolean;
-
-const NAMESAKE_SIGNS: Sign[] = [
-    ({sameSource, sameWords, meters}) => sameSource && sameWords && meters <= NAMESAKE_METERS,
-    ({sameSource, sameName, meters}) => sameSource && sameName && meters <= NAMESAKE_METERS,
+const UNDER_A_NEW_ID: Sign[] = [
+    (row, earlier, sameSource) => sameSource && sameWordsWithin(NAMESAKE_METERS, row, earlier) && couldBe(row, earlier),
+    (row, earlier, sameSource) => sameSource && comparePlaces(row.details, earlier) === 'sure',
 ];
 
-/** A namesake under a new id is a point that a mapper redrew as its building. */
-export const OSM_SIGNS: Sign[] = [({sameId}) => sameId, ...NAMESAKE_SIGNS];
+/** A new id is a point that a mapper redrew as its building. */
+const MAP_SIGNS: Sign[] = [sameId, ...UNDER_A_NEW_ID];
 
 /** A table's id alone proves nothing: it may be a row number, or belong to another table. */
-export const TABLE_SIGNS: Sign[] = [
-    ({sameId, sameWords, meters}) => sameId && sameWords && meters <= SAME_SPOT_METERS,
-    ({sameWords, meters}) => sameWords && meters <= SAME_SPOT_METERS,
-    ...NAMESAKE_SIGNS,
-    ({sameSource, sameId, sameName, meters}) =>
-        sameSource && sameId && meters <= (sameName ? ACROSS_TOWN_METERS : NAMESAKE_METERS),
+const TABLE_SIGNS: Sign[] = [
+    (row, earlier) =>
+        sameId(row, earlier) &&
+        sameWordsWithin(SAME_SPOT_METERS, row, earlier) &&
+        (row.details.address === earlier.address || couldBe(row, earlier)),
+    (row, earlier, sameSource) =>
+        (sameSource || !row.sourceId || !earlier.sourceId) &&
+        sameWordsWithin(SAME_SPOT_METERS, row, earlier) &&
+        couldBe(row, earlier),
+    ...UNDER_A_NEW_ID,
+    (row, earlier, sameSource) =>
+        sameSource &&
+        sameId(row, earlier) &&
+        metersBetween(row, earlier) <= (isSameName(row.name, earlier.name) ? ACROSS_TOWN_METERS : NAMESAKE_METERS),
 ];
 
-/** Pairs each place in the file with the one that it was imported as before. Surer signs come first, over the whole file. */
-export function matchEarlier<L extends Identity, E extends Imported>(
-    sourcePlaces: L[],
-    earlier: E[],
-    source: string,
-    signs: Sign[],
-): Map<L, E> {
-    const byId = new Map<string, E[]>();
-    const byName = new NamesakeIndex<E>();
-    for (const place of earlier) {
-        append(byId, place.sourceId ?? '', place);
-        byName.add(place);
-    }
-
-    const matches = new Map<L, E>();
-    const taken = new Set<E>();
+/** Pairs each row of the file with what it was imported as before. Surer signs come first, over the whole file. */
+export function matchEarlier<Earlier extends ImportedPlaceRow>(
+    rows: SourcePlace[],
+    earlier: Earlier[],
+    source: DataSource,
+): Map<SourcePlace, Earlier> {
+    const matches = new Map<SourcePlace, Earlier>();
+    const left = new Set(earlier);
     // A file that repeats a row of an earlier one, id and all, is that data set under a new file name.
     const ownSources = new Set([source]);
-    const shows = (sign: Sign, sourcePlace: L, place: E) =>
-        sign({
-            sameSource: ownSources.has(place.source),
-            sameId: sourcePlace.sourceId !== null && sourcePlace.sourceId === place.sourceId,
-            sameName: isSameName(sourcePlace.name, place.name),
-            sameWords: sourcePlace.name === place.name || nameKey(sourcePlace.name) === nameKey(place.name),
-            meters: metersBetween(sourcePlace, place),
-        });
-    for (const sign of signs) {
-        for (const sourcePlace of taken.size < earlier.length
-            ? sourcePlaces.filter(other => !matches.has(other))
-            : []) {
-            const candidates = [
-                ...((sourcePlace.sourceId && byId.get(sourcePlace.sourceId)) || []),
-                ...byName.near(sourcePlace),
-            ];
-            const fitting = candidates.filter(place => !taken.has(place) && shows(sign, sourcePlace, place));
-            const match = minBy(fitting, place => metersBetween(sourcePlace, place));
+
+    function matchBy(sign: Sign, candidatesFor: (row: SourcePlace) => Earlier[]): void {
+        for (const row of left.size > 0 ? rows.filter(other => !matches.has(other)) : []) {
+            const fitting = candidatesFor(row).filter(
+                place => left.has(place) && sign(row, place, ownSources.has(place.source)),
+            );
+            const own = fitting.filter(place => place.source === source);
+            const match = minBy(own.length > 0 ? own : fitting, place => metersBetween(row, place));
             if (match) {
-                matches.set(sourcePlace, match);
-                taken.add(match);
-                if (match.sourceId === sourcePlace.sourceId) {
+                matches.set(row, match);
+                left.delete(match);
+                if (match.sourceId === row.sourceId) {
                     ownSources.add(match.source);
                 }
             }
         }
     }
+
+    const byId = new Map(Object.entries(groupBy(earlier, place => `id ${place.sourceId}`)));
+    const withItsId = (row: SourcePlace) => (row.sourceId && byId.get(`id ${row.sourceId}`)) || [];
+    const [surest, ...signs] = isTable(source) ? TABLE_SIGNS : MAP_SIGNS;
+    matchBy(surest!, withItsId);
+    const lookalikes = new Lookalikes(left, place => place);
+    signs.forEach(sign => matchBy(sign, row => [...withItsId(row), ...lookalikes.of(row.details)]));
     return matches;
 }

@@ -1,13 +1,13 @@
 import {PLACE_LIMITS, textLength} from '@sevenish/contract';
 import {partition} from 'es-toolkit';
-import {OSM_SOURCE} from '../places';
+import {isTable} from '../places';
 import type {SourceFile} from './formats/openFile';
 import {PHONE_TAGS, WEBSITE_TAGS} from './normalisers/contacts';
 import {readDate} from './normalisers/dates';
 import {classifyFoodPlace, isClosedDown, withoutClosedNote, yearInspected} from './normalisers/eligibility';
 import {CHECKED_TAGS} from './normalisers/facts';
 import type {Verdict} from './normalisers/permitNames';
-import {areSwapped, isOnEarth, strayTest} from './normalisers/positions';
+import {areSwapped, isOnEarth, spansSeveralTowns, strayTest} from './normalisers/positions';
 import {noteRow, type ImportReport, type SkipReason} from './report';
 import {tidy, toSourcePlace, type SourcePlace} from './sourcePlace';
 import {UnreadableFile, type SourceRecord} from './sourceRecord';
@@ -36,6 +36,8 @@ function skipReason(
         ['overflowing', overflows],
         ['closedDown', isClosedDown(tags, today)],
         ['notFood', isFood === 'no'],
+        ['paused', tags.doubt === 'paused'],
+        ['unconfirmed', tags.doubt === 'unconfirmed'],
         ['unnamed', !name],
         ['nameTooLong', textLength(name) > PLACE_LIMITS.name],
         ['noPosition', !isOnEarth(position)],
@@ -45,7 +47,7 @@ function skipReason(
 
 /** Gives the file's records their meaning, and enters in the report each row that is left out. */
 export async function readSourcePlaces(file: SourceFile, report: ImportReport, now: Date): Promise<SourcePlace[]> {
-    const fromOsm = file.source === OSM_SOURCE;
+    const fromOsm = !isTable(file.source);
     const today = now.toISOString();
     const sourcePlaces = new Map<string, SourcePlace>();
     const closedDown: SourcePlace[] = [];
@@ -110,5 +112,6 @@ export async function readSourcePlaces(file: SourceFile, report: ImportReport, n
     }
     const [strays, believable] = partition(open, fromOsm ? () => false : strayTest(open));
     strays.forEach(({row}) => noteRow(report.skipped, 'noPosition', row));
+    report.spansSeveralTowns = spansSeveralTowns(believable);
     return [...believable, ...closedDown];
 }

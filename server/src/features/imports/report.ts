@@ -1,4 +1,5 @@
 import {pluralise} from '@sevenish/contract';
+import {OSM_SOURCE, type DataSource} from '../places';
 
 const ROWS_SHOWN = 5;
 
@@ -6,6 +7,8 @@ const SKIP_REASONS = {
     overflowing: 'with more cells than the header',
     closedDown: 'closed down',
     notFood: 'not a food place',
+    paused: 'closed for now',
+    unconfirmed: 'doubtful, by Overture’s own confidence',
     unnamed: 'without a name',
     nameTooLong: 'with a name that is too long',
     noPosition: 'without a believable position',
@@ -21,7 +24,7 @@ const DOUBTS = {
     website: 'with a website that is no http or https address, left unknown',
     checked: 'with a check date that is no past day or month, left unknown',
     date: 'with a closing or inspection date whose year is unclear, which was ignored',
-    twin: 'flagged for sharing a name with a close neighbour in this file',
+    twin: 'flagged as perhaps the same as a neighbour in this file',
 };
 
 const DEPARTURES = {
@@ -41,6 +44,8 @@ export interface ImportReport {
     added: number;
     updated: number;
     unchanged: number;
+    /** New to their source, but the same as a place that was there already. */
+    merged: number;
     /** Possible duplicates of places from another source, which wait for a moderator. */
     held: number;
     /** Named like shops or institutions, so they wait for a moderator too. */
@@ -49,10 +54,22 @@ export interface ImportReport {
     doubts: RowsBy<keyof typeof DOUBTS>;
     /** The names of places that were listed before and have closed down or left the file, by what was done. */
     departed: Partial<Record<keyof typeof DEPARTURES, string[]>>;
+    spansSeveralTowns?: boolean;
 }
 
 export function emptyReport(): ImportReport {
-    return {rows: 0, added: 0, updated: 0, unchanged: 0, held: 0, doubtful: 0, skipped: {}, doubts: {}, departed: {}};
+    return {
+        rows: 0,
+        added: 0,
+        updated: 0,
+        unchanged: 0,
+        merged: 0,
+        held: 0,
+        doubtful: 0,
+        skipped: {},
+        doubts: {},
+        departed: {},
+    };
 }
 
 export function noteRow<Key extends string>(rowsBy: RowsBy<Key>, key: NoInfer<Key>, row: number): void {
@@ -80,10 +97,13 @@ function describeSkips({skipped}: ImportReport): string[] {
     return listRows(skipped, SKIP_REASONS).map(line => `  ${line}`);
 }
 
-export function explainNoPlaces(report: ImportReport, fromOsm: boolean): string {
+export function explainNoPlaces(report: ImportReport, source: DataSource): string {
+    const fromOsm = source === OSM_SOURCE;
     const lines = [`None of the file’s ${report.rows} rows is a place to import.`, ...describeSkips(report)];
     if (fromOsm && report.skipped.notFood) {
-        lines.push('JSON must carry OpenStreetMap’s amenity tag. From a city’s portal, download the CSV instead.');
+        lines.push(
+            'JSON must carry OpenStreetMap’s amenity tag or Overture’s category. From a city’s portal, download the CSV instead.',
+        );
     }
     if (report.skipped.noPosition) {
         lines.push(
@@ -95,14 +115,18 @@ export function explainNoPlaces(report: ImportReport, fromOsm: boolean): string 
     return lines.join('\n');
 }
 
-/** The first six counts add up to the rows read. */
+/** The first seven counts add up to the rows read. */
 export function describeReport(report: ImportReport): string[] {
-    const {added, updated, unchanged, held, doubtful, skipped, doubts} = report;
+    const {added, updated, unchanged, merged, held, doubtful, skipped, doubts} = report;
     const notes = [...listRows(doubts, DOUBTS), ...describeDepartures(report)];
+    if (report.spansSeveralTowns) {
+        notes.push('the file spans several towns. For an area each, split it and import the parts');
+    }
     return [
         `${added} added`,
         `${updated} updated`,
         `${unchanged} unchanged`,
+        `${merged} merged with another listing of the same place`,
         `${held} sent to the moderators as possible duplicates`,
         `${doubtful} sent to the moderators as perhaps not somewhere to eat`,
         `${Object.values(skipped).flat().length} skipped`,

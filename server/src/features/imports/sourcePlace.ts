@@ -1,8 +1,7 @@
 import {PLACE_LIMITS, plainText, textLength, type Point} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {nameKey} from '../../platform/text/foldName';
-import type {PlaceChanges} from '../places';
-import type {Identity} from './matching';
+import type {NamedPoint, PlaceChanges} from '../places';
 import {readableCase} from './normalisers/capitals';
 import {PHONE_TAGS, readPhone, readWebsite, WEBSITE_TAGS} from './normalisers/contacts';
 import {readCuisines} from './normalisers/cuisines';
@@ -12,8 +11,9 @@ import {readPriceLevel} from './normalisers/price';
 import type {SourceRecord, Tags} from './sourceRecord';
 
 /** A place as the file describes it. */
-export interface SourcePlace extends Identity {
+export interface SourcePlace extends NamedPoint {
     row: number;
+    sourceId: string | null;
     details: PlaceChanges & Point & {name: string};
     /** A doubtful one may be a shop. One that has closed down is kept only to hide a place imported earlier. */
     standing: 'open' | 'doubtful' | 'closedDown';

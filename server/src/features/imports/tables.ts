@@ -1,10 +1,15 @@
 import type {Table} from '../../platform/database/types';
-import type {Imported} from './matching';
+import type {DataSource, PlaceRow} from '../places';
 
-export interface ImportedPlaceRow extends Imported {
+/** What a source last said of a place, by which it is known again. People's later edits don't touch it. */
+export interface ImportedPlaceRow extends Pick<PlaceRow, 'name' | 'lat' | 'lng' | 'address' | 'contactPhone'> {
+    id: number;
+    restaurantId: string;
+    source: DataSource;
+    sourceId: string | null;
     fingerprint: string;
-    /** What the moderators have been told, so that they are asked once. */
-    reportedAs: 'absent' | 'closedDown' | null;
+    /** Null while the source lists it as open. Remembered, so that the moderators are asked once. */
+    departure: 'absent' | 'closedDown' | null;
 }
 
 declare module 'knex/types/tables' {

@@ -1,5 +1,6 @@
 import type {Feature} from '../../platform/feature';
 import {personalData} from './personalData';
+import {placeData} from './placeData';
 import {handlers} from './routes';
 
 export {savedBy, savedPlaceIds} from './savedPlaceService';
@@ -7,4 +8,5 @@ export {savedBy, savedPlaceIds} from './savedPlaceService';
 export const lists: Feature = {
     handlers,
     personalData,
+    placeData,
 };

@@ -1,5 +1,6 @@
 import type {Feature} from '../../platform/feature';
 import {personalData} from './personalData';
+import {placeData} from './placeData';
 
 export {readLog, type LogEntry} from './logService';
 export {alreadyDecided, moderate, requireModerator, type ConsoleActor, type Logged} from './moderator';
@@ -19,4 +20,4 @@ export {nounFor, presentTargets, reportTarget, targetGone} from './reportGroups/
 export type {Decision, GroupKind, ReportGroupRow, Target} from './tables';
 export {isOffensive, isOffensiveName} from './textFilter';
 
-export const moderation: Feature = {personalData};
+export const moderation: Feature = {personalData, placeData};

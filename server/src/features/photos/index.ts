@@ -2,6 +2,7 @@ import type {Feature} from '../../platform/feature';
 import {fileRoutes} from './fileRoutes';
 import {deleteHeaderPhotos} from './headerPhotoService';
 import {personalData} from './personalData';
+import {placeData} from './placeData';
 import {removeUnusedCopies} from './reportedCopies';
 import {photoReports} from './reportTarget';
 import {handlers} from './routes';
@@ -26,5 +27,6 @@ export const photos: Feature = {
     hooks: {ownerRemoved: deleteHeaderPhotos},
     jobs: [removeUnusedCopies],
     personalData,
+    placeData,
     reportTargets: {photo: photoReports},
 };

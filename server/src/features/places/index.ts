@@ -1,6 +1,8 @@
 import type {Feature} from '../../platform/feature';
 import {keepAreaWithLivePlaces} from './editing/editRules';
 import {refreshHolidays} from './hours/holidayQueries';
+import {placeData} from './merging/mergeService';
+import {followMerges} from './merging/oldIds';
 import {personalData} from './personalData';
 import {refreshAfterImport} from './refreshQueries';
 import {placeReportTarget} from './reportTarget';
@@ -31,15 +33,8 @@ export {holidayCountryAt} from './hours/holidays';
 export {readSchedule, scheduleOf} from './hours/schedules';
 export {multirange} from './hours/searchColumns';
 export {lockPlaces} from './lockQueries';
-export {
-    areNamesakes,
-    bandOf,
-    findNamesakes,
-    findNamesakesOfEach,
-    NAMESAKE_METERS,
-    stripsRound,
-    type NamedPoint,
-} from './namesakes/namesakeQueries';
+export {listLookalikes, mergePlaces} from './merging/mergeService';
+export {areNamesakes, findNamesakes, NAMESAKE_METERS, stripsRound, type NamedPoint} from './namesakes/namesakeQueries';
 export {isSameName} from './namesakes/sameName';
 export {requireOwner, requireTier, type Owner} from './permissions';
 export {
@@ -55,18 +50,21 @@ export {
 export {getPlace} from './placeService';
 export {recountRatings, refreshOutdatedPlaces, refreshSearchRows, requireRatingFigures} from './refreshQueries';
 export {copyOfPlace} from './reportTarget';
+export {comparePlaces, LIKENESS, likenessOf, type Listing} from './samePlace/comparePlaces';
+export {Lookalikes, placesRound, type Neighbour} from './samePlace/lookalikes';
 export {cellsCovering} from './searchRow/cells';
 export {reindex} from './searchRow/reindexService';
 export {sphereBounds, spherePoint} from './searchRow/sphere';
 export {amenityTag, characterTags, cuisineTag, priceTag, ratingTagsFrom} from './searchRow/tags';
-export {isTable, OSM_SOURCE, outranks, OVERTURE_SOURCE, type DataSource, type Editor} from './sources';
+export {describeSource, isTable, OSM_SOURCE, outranks, OVERTURE_SOURCE, type DataSource, type Editor} from './sources';
 export type {PlaceRow, StoredCard} from './tables';
 
 export const places: Feature = {
     handlers,
-    start: rebuildIfOutdated,
+    start: context => Promise.all([rebuildIfOutdated(context), followMerges(context)]),
     jobs: [rebuildOutdatedRows, refreshAfterImport, refreshHolidays],
     hooks: {areaChanged: keepAreaWithLivePlaces},
     personalData,
+    placeData,
     reportTargets: {place: placeReportTarget},
 };

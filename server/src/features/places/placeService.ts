@@ -23,7 +23,8 @@ const PLACE = `
         featured, source, status, time_zone, tier, owner_user_id, contact_phone, socials, menu_url, camera_stream_url,
         kind, neighbourhood, other_names, lacks, checked_on, website,
         (select name from areas where id = area_id) as area_name, ${HOURS_COLUMN}, ${PHOTOS_COLUMN},
-        hours_rules, happy_hours, closed_for_good, ${PENDING_PHOTOS_COLUMN}, ${ownerIsActiveColumn('restaurants')}
+        hours_rules, happy_hours, closed_for_good, field_sources,
+        ${PENDING_PHOTOS_COLUMN}, ${ownerIsActiveColumn('restaurants')}
     from restaurants
     where id = :id and (status = 'live' or (status = 'pending' and created_by = :viewerId))`;
 

@@ -83,7 +83,10 @@ export async function requireRatingFigures(db: Knex, id: string): Promise<Omit<R
     if (!rows[0]) {
         throw placeNotFound();
     }
-    const {starCounts} = rows[0];
+    return ratingFigures(rows[0].starCounts);
+}
+
+export function ratingFigures(starCounts: number[]): Omit<RatingSummary, 'mine'> {
     const ratingCount = sum(starCounts);
     return {
         starCounts,

@@ -1,3 +1,5 @@
+import type {Credited} from '@sevenish/contract';
+
 export const OSM_SOURCE = 'osm';
 export const OVERTURE_SOURCE = 'overture';
 
@@ -15,4 +17,14 @@ export const isTable = (source: Source): boolean => source.startsWith('table:');
 /** Whether the first is believed where the two disagree. */
 export function outranks(one: Source, other: Source): boolean {
     return (RANKS[one] ?? 0) > (RANKS[other] ?? 0);
+}
+
+export function describeSource(source: DataSource): string {
+    return source === OSM_SOURCE ? 'OpenStreetMap' : source === OVERTURE_SOURCE ? 'Overture Maps' : 'A table';
+}
+
+/** A source is credited while the place holds anything from it. */
+export function creditFlags(place: {source: Source | null; fieldSources: Partial<Record<string, Source>>}): Credited {
+    const sources = [place.source, ...Object.values(place.fieldSources)];
+    return {fromOsm: sources.includes(OSM_SOURCE), ...(sources.includes(OVERTURE_SOURCE) && {fromOverture: true})};
 }

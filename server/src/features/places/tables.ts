@@ -43,6 +43,8 @@ export interface PlaceRow {
     status: PlaceStatus;
     createdBy: string | null;
     possibleDuplicateOf: string | null;
+    /** The place that this one became part of. Its id leads there. */
+    mergedInto: string | null;
     /** Who gave each field, where that wasn't whoever brought the place. Read it through `sourceOf`. */
     fieldSources: Partial<Record<string, Source>>;
     /** The import that brought it. */

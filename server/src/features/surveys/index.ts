@@ -1,6 +1,7 @@
 import type {Feature} from '../../platform/feature';
 import {retireSurvey} from './ownerService';
 import {personalData} from './personalData';
+import {placeData} from './placeData';
 import {handlers} from './routes';
 
 export {getSurveyTotals, saveSurvey, type SurveyTotals} from './ownerService';
@@ -9,4 +10,5 @@ export const surveys: Feature = {
     handlers,
     hooks: {ownerRemoved: retireSurvey},
     personalData,
+    placeData,
 };

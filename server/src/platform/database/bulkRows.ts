@@ -18,7 +18,7 @@ export async function insertRows(trx: Knex, table: string, rows: object[]): Prom
 }
 
 /** Updates by id, in one statement, rows that all have the same fields. */
-export async function updateRows(trx: Knex, table: string, rows: {id: string}[]): Promise<void> {
+export async function updateRows(trx: Knex, table: string, rows: {id: string | number}[]): Promise<void> {
     if (rows[0]) {
         const fields = Object.keys(rows[0]);
         await trx.raw('update :table: as stored set (:fields:) = (:values:) from :given where given.id = stored.id', {

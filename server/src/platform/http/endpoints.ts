@@ -12,6 +12,7 @@ import {mapValues, omitBy} from 'es-toolkit';
 import {Router, type Request, type Response} from 'express';
 import {ArraySchema, MixedSchema} from 'yup';
 import {perServer, type Actor, type Context} from '../context';
+import {withCurrentIds} from '../movedIds';
 import {RateLimited} from '../rateLimit';
 import {readJsonBody, readUpload} from './bodies';
 import {withinCapacity} from './capacity';
@@ -54,9 +55,9 @@ function queryFields({input}: Endpoint, {query}: Request): object {
     return omitBy(joined, value => value === '');
 }
 
-function inputOf(endpoint: Endpoint, request: Request): unknown {
+function inputOf(context: Context, endpoint: Endpoint, request: Request): unknown {
     const fields: object | undefined = hasBody(endpoint) ? request.body : queryFields(endpoint, request);
-    return endpoint.input && parse(endpoint.input, {...fields, ...request.params});
+    return endpoint.input && withCurrentIds(context, parse(endpoint.input, {...fields, ...request.params}));
 }
 
 /** Whose token it is isn't known until it is checked, so the checks take turns by the token itself. */
@@ -122,7 +123,7 @@ async function answer(context: Context, endpoint: Endpoint, handler: AnyHandler,
         if (endpoint.upload) {
             await readUpload(context, endpoint.upload, exchange);
         }
-        const call = () => handler(context, ...(actor ? [actor] : []), inputOf(endpoint, request), exchange);
+        const call = () => handler(context, ...(actor ? [actor] : []), inputOf(context, endpoint, request), exchange);
         const resource = endpoint.download ? 'downloads' : 'calls';
         const reply = await (endpoint === endpoints.checkHealth ? call() : withinCapacity(context, call, resource));
         sendReply(endpoint, response, reply);

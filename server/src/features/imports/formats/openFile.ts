@@ -1,3 +1,4 @@
+import {isUtf8} from 'node:buffer';
 import {createReadStream, statSync} from 'node:fs';
 import {readFile} from 'node:fs/promises';
 import {basename} from 'node:path';
@@ -6,13 +7,17 @@ import {text} from 'node:stream/consumers';
 import {noop} from 'es-toolkit';
 import iconv from 'iconv-lite';
 import {chardet} from 'jschardet';
-import {OSM_SOURCE, type DataSource} from '../../places';
+import {OSM_SOURCE, OVERTURE_SOURCE, type DataSource} from '../../places';
 import {FOOD_AMENITIES} from '../normalisers/eligibility';
 import {UnreadableFile, type SourceRecord} from '../sourceRecord';
 import type {ColumnNames} from './columns';
-import {readOsmJson} from './osmJson';
+import {readJsonItems, RECORD_SEPARATOR} from './json';
+import {fromOsmJson} from './osmJson';
+import {fromOverture, isOverture} from './overture';
+import {readParquet} from './parquet';
 import {readTable} from './table';
 
+const PARQUET_MARK = 'PAR1';
 const OPENING_BYTES = 256 * 1024;
 // Small, so that what is parsed from a chunk is collected while it is still young.
 const CHUNK_BYTES = 32 * 1024;
@@ -48,6 +53,46 @@ function tableSource(path: string): DataSource {
         .replace(/\.\w+$|\P{L}/gu, '')}`;
 }
 
+/** Text in UTF-16 may be valid UTF-8 too, but has zeros. */
+function detectEncoding(bytes: Buffer): string | null {
+    return isUtf8(bytes) && !bytes.includes(0) ? 'utf-8' : chardet.detect(bytes, DETECTION).encoding;
+}
+
+/** The first item tells whose data a file holds, and so how to read them all. */
+async function byFirstItem<Item>(
+    items: AsyncGenerator<Item>,
+    choose: (first?: Item) => [DataSource, (item: Item, number: number) => SourceRecord],
+): Promise<SourceFile> {
+    const first = await items.next();
+    const [source, toRecord] = choose(first.value);
+    async function* records() {
+        let number = 0;
+        if (!first.done) {
+            yield toRecord(first.value, ++number);
+        }
+        for await (const item of items) {
+            yield toRecord(item, ++number);
+        }
+    }
+    return {source, records: records()};
+}
+
+function openJson(items: AsyncGenerator<{properties?: object}>): Promise<SourceFile> {
+    return byFirstItem(items, first =>
+        isOverture(Object.keys({...first, ...first?.properties}))
+            ? [OVERTURE_SOURCE, (item, row) => fromOverture(row, {...item, ...item.properties})]
+            : [OSM_SOURCE, (item, row) => fromOsmJson(row, item as object)],
+    );
+}
+
+function openTable(records: AsyncGenerator<SourceRecord>, path: string): Promise<SourceFile> {
+    return byFirstItem(records, first =>
+        isOverture(Object.keys(first?.tags ?? {}))
+            ? [OVERTURE_SOURCE, record => ({...record, ...fromOverture(record.row, record.tags, record.position)})]
+            : [tableSource(path), record => record],
+    );
+}
+
 /** Tells the format by the content, since downloads are named in every way. */
 export async function openFile(path: string, {columns = {}, encoding, onRead}: ReadOptions): Promise<SourceFile> {
     if (/\.(pbf|osm\.(gz|bz2))$/i.test(path)) {
@@ -61,19 +106,24 @@ export async function openFile(path: string, {columns = {}, encoding, onRead}: R
         throw new UnreadableFile('The file is empty.');
     }
 
-    const charset = encoding ?? chardet.detect(await readFile(path), DETECTION).encoding;
+    if ((await text(createReadStream(path, {end: PARQUET_MARK.length - 1}))) === PARQUET_MARK) {
+        return {source: OVERTURE_SOURCE, records: readParquet(path, onRead)};
+    }
+
+    const charset = encoding ?? detectEncoding(await readFile(path));
     if (!charset) {
         throw new UnreadableFile('This file is not text. Unpack an archive first, or save a workbook as CSV.');
     }
     const decode = (bytes: Readable) => pipeline(bytes, iconv.decodeStream(charset), noop);
     const opening = await text(decode(createReadStream(path, {end: OPENING_BYTES - 1})));
     if (/^\s*</.test(opening)) {
-        const notData = 'This is a web page or XML, which a failed download often leaves. Use JSON, GeoJSON or CSV.';
+        const notData =
+            'This is a web page or XML, which a failed download often leaves. Use JSON, GeoJSON, Parquet or CSV.';
         throw new UnreadableFile(/<osm\b/.test(opening) ? osmiumAdvice(path) : notData);
     }
     const file = createReadStream(path, {highWaterMark: CHUNK_BYTES});
     file.on('data', () => onRead?.(file.bytesRead, stats.size));
-    return /^\s*(\{|\[\s*[{\]])/.test(opening)
-        ? {source: OSM_SOURCE, records: readOsmJson(decode(file))}
-        : {source: tableSource(path), records: readTable(decode(file), opening, columns)};
+    return /^\s*(\{|\[\s*[{\]])/.test(opening.replace(RECORD_SEPARATOR, ''))
+        ? openJson(readJsonItems(decode(file), opening))
+        : openTable(readTable(decode(file), opening, columns), path);
 }

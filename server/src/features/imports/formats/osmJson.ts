@@ -1,10 +1,5 @@
-import {Readable} from 'node:stream';
 import {wrapLongitude, type Point} from '@sevenish/contract';
-import chain from 'stream-chain';
-import {parser} from 'stream-json';
-import {pick} from 'stream-json/filters/pick.js';
-import {streamValues} from 'stream-json/streamers/stream-values.js';
-import {UnreadableFile, type SourceRecord, type Tags} from '../sourceRecord';
+import type {SourceRecord, Tags} from '../sourceRecord';
 import {readCoordinate} from './coordinates';
 
 interface LatLon {
@@ -88,37 +83,7 @@ function fromFeature(feature: GeoJsonFeature): Omit<SourceRecord, 'row'> {
     };
 }
 
-function isWanted([key, index]: (string | number | null)[]): boolean {
-    return key === 'remark' || ((key === 'elements' || key === 'features') && typeof index === 'number');
-}
-
-async function* wantedValues(text: AsyncIterable<string>): AsyncGenerator<{value: unknown}> {
-    try {
-        yield* chain([
-            Readable.from(text, {highWaterMark: 1}),
-            parser({streamValues: false}),
-            pick({filter: isWanted}),
-            streamValues(),
-        ]);
-    } catch (error) {
-        throw new UnreadableFile(`The JSON is broken or truncated (${(error as Error).message}). Download it again.`);
-    }
-}
-
-/** Reads Overpass JSON, or GeoJSON from overpass-turbo or osmium, one element at a time. */
-export async function* readOsmJson(text: AsyncIterable<string>): AsyncGenerator<SourceRecord> {
-    let row = 0;
-    for await (const {value} of wantedValues(text)) {
-        // Overpass reports running out of time or memory in a remark, after a list that looks whole.
-        if (typeof value === 'string' && /error/i.test(value)) {
-            throw new UnreadableFile(`Overpass gave only part of the answer (${value}). Run the query again.`);
-        }
-        if (typeof value !== 'string') {
-            const item = Object(value) as OverpassElement | GeoJsonFeature;
-            yield {row: ++row, ...('geometry' in item ? fromFeature(item) : fromElement(item))};
-        }
-    }
-    if (row === 0) {
-        throw new UnreadableFile('This JSON lists no Overpass "elements" and no GeoJSON "features".');
-    }
+/** An element of Overpass JSON, or a feature of GeoJSON from overpass-turbo or osmium. */
+export function fromOsmJson(row: number, item: OverpassElement | GeoJsonFeature): SourceRecord {
+    return {row, ...('geometry' in item ? fromFeature(item) : fromElement(item))};
 }

@@ -1,5 +1,5 @@
 import {factsOf, type PlaceCard} from '@sevenish/contract';
-import {OSM_SOURCE} from '../sources';
+import {creditFlags} from '../sources';
 import type {PlaceRow} from '../tables';
 
 /** The price that diners see and search by. */
@@ -11,10 +11,10 @@ export function priceOf({priceLevel, dinersPrice}: PlaceRow): number | null {
 export function cardFacts(place: PlaceRow): Omit<PlaceCard, 'photos' | 'openState'> {
     const {id, name, lat, lng, address, cuisines, ratingAvg, ratingCount, featured} = place;
     const priceLevel = priceOf(place);
-    const fromOsm = place.source === OSM_SOURCE;
     const facts = factsOf(place);
     return {
-        ...{id, name, lat, lng, address, priceLevel, cuisines, ratingAvg, ratingCount, featured, fromOsm},
+        ...{id, name, lat, lng, address, priceLevel, cuisines, ratingAvg, ratingCount, featured},
+        ...creditFlags(place),
         ...(cuisines.length === 0 && place.kind && {kind: place.kind}),
         ...(facts.length > 0 && {facts}),
     };

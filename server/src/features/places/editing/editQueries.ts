@@ -10,11 +10,12 @@ import {timeZoneAt} from '../../../platform/time/timeZoneAt';
 import {allAreas} from '../../areas';
 import {lockFreeRows, lockPlaces, lockRowsForImport} from '../lockQueries';
 import {placeNotFound, placesWithHours, type PlaceWithHours} from '../placeQueries';
-import {writeSearchRows} from '../searchRow/searchRowQueries';
+import {ratingFigures} from '../refreshQueries';
+import {writeFirstSearchRows, writeSearchRows} from '../searchRow/searchRowQueries';
 import {isEditor, type Editor, type Source} from '../sources';
 import {withChanges} from './fieldSources';
 
-type Stored = Omit<PlaceWithHours, 'ratingAvg' | 'ratingCount'>;
+export type Stored = Omit<PlaceWithHours, 'ratingAvg' | 'ratingCount'>;
 type Details = Omit<Stored, 'id' | 'foldedName' | 'fieldSources' | 'createdAt'>;
 
 /** The zone and the area follow from the position, unless they are given. */
@@ -49,6 +50,7 @@ const BLANK = {
     cameraStreamUrl: null,
     createdBy: null,
     possibleDuplicateOf: null,
+    mergedInto: null,
     fieldSources: {},
     source: null,
 } satisfies Partial<Stored>;
@@ -80,6 +82,9 @@ function tidy(given: PlaceChanges): PlaceChanges {
 }
 
 function withDerivedFields(place: Omit<Stored, 'foldedName'>, areas: Area[]): Stored {
+    if (place.mergedInto && place.status !== 'hidden') {
+        throw new Refusal('CONFLICT', `${place.name} was merged into another place, so it can’t be listed again.`);
+    }
     const areaId = place.areaId ?? areaHolding(areas, place)?.id ?? null;
     if (place.status === 'live' && !areaId) {
         throw new Refusal('UNKNOWN_AREA', `${place.name} is outside every area. Choose an area for it, or add one.`);
@@ -97,11 +102,13 @@ export async function createPlaces(trx: Knex.Transaction, given: NewPlaceRow[], 
     const places = given.map(({id = randomUUID(), name, lat, lng, status, ...rest}) =>
         withDerivedFields({id, name, lat, lng, status, createdAt, ...BLANK, ...tidy(rest)}, areas),
     );
-    const ids = places.map(place => place.id);
     await insertRows(trx, 'restaurants', places.map(columnsOf));
     await insertRows(trx, 'openingHours', places.flatMap(hoursRowsOf));
-    await writeSearchRows(trx, ids);
-    return ids;
+    await writeFirstSearchRows(
+        trx,
+        places.map(place => ({...place, ...ratingFigures(place.starCounts)})),
+    );
+    return places.map(place => place.id);
 }
 
 export async function createPlace(trx: Knex.Transaction, place: NewPlaceRow, now: Date): Promise<string> {
@@ -109,16 +116,13 @@ export async function createPlace(trx: Knex.Transaction, place: NewPlaceRow, now
     return id!;
 }
 
-function edited(before: Stored, changes: PlaceChanges, source: Source, areas: Area[]): Stored | undefined {
+function edited(before: Stored, changes: PlaceChanges, source: Source, areas: Area[]): Stored {
     const after = withChanges<Stored>(before, tidy(changes), source);
-    if (isEqual(after, before)) {
-        return undefined;
-    }
     if (after.lat !== before.lat || after.lng !== before.lng) {
         after.timeZone = after.timeZone === before.timeZone ? timeZoneAt(after) : after.timeZone;
         after.areaId = changes.areaId ? after.areaId : (areaHolding(areas, after)?.id ?? before.areaId);
     }
-    return withDerivedFields(after, areas);
+    return after;
 }
 
 /** Happening copies a place's area and zone, so nothing may be posted there while they change. */
@@ -132,15 +136,14 @@ async function lockRelocated(trx: Knex.Transaction, before: PlaceWithHours[], af
     }
 }
 
-/** Changes many places in a fixed number of statements, and gives the ids of those that came out different. */
-export async function updatePlaces(
+/** Stores what `rewrite` makes of each place, and gives the ids of those that came out different. */
+export async function rewritePlaces(
     context: Pick<Context, 'features'>,
     trx: Knex.Transaction,
-    changes: (PlaceChanges & {id: string})[],
+    ids: string[],
     source: Source,
+    rewrite: (before: Stored, areas: Area[]) => Stored,
 ): Promise<string[]> {
-    const changesById = keyBy(changes, change => change.id);
-    const ids = Object.keys(changesById);
     if (isEditor(source)) {
         await lockPlaces(trx, ids);
     }
@@ -154,9 +157,11 @@ export async function updatePlaces(
         throw new Refusal('UNAVAILABLE', 'An import is updating this place. Please try again in a minute.');
     }
     const areas = await allAreas(trx);
-    const places = stored.flatMap(
-        place => edited(omit(place, ['ratingAvg', 'ratingCount']), changesById[place.id]!, source, areas) ?? [],
-    );
+    const places = stored.flatMap(place => {
+        const before = omit(place, ['ratingAvg', 'ratingCount']);
+        const after = rewrite(before, areas);
+        return isEqual(after, before) ? [] : withDerivedFields(after, areas);
+    });
     const changedIds = places.map(place => place.id);
     await lockRelocated(trx, stored, places);
     await updateRows(trx, 'restaurants', places.map(columnsOf));
@@ -165,6 +170,19 @@ export async function updatePlaces(
     await writeSearchRows(trx, changedIds);
     await runHooks(context, 'placesChanged', trx, changedIds);
     return changedIds;
+}
+
+/** Changes many places in a fixed number of statements, and gives the ids of those that came out different. */
+export function updatePlaces(
+    context: Pick<Context, 'features'>,
+    trx: Knex.Transaction,
+    changes: (PlaceChanges & {id: string})[],
+    source: Source,
+): Promise<string[]> {
+    const changesById = keyBy(changes, change => change.id);
+    return rewritePlaces(context, trx, Object.keys(changesById), source, (before, areas) =>
+        edited(before, changesById[before.id]!, source, areas),
+    );
 }
 
 /** A person's change to one place. */

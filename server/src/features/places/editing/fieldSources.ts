@@ -50,11 +50,6 @@ export function sourceOf(place: Sourced, field: string): Source | null {
     return sourceOfPart(place, name, partsOf(place)[name]);
 }
 
-/** Whether the place holds anything from this source, which must then be credited wherever it is shown. */
-export function drawsOn(place: Sourced, source: Source): boolean {
-    return place.source === source || Object.values(place.fieldSources).includes(source);
-}
-
 interface Offer {
     part: Part;
     source: Source;
@@ -64,6 +59,12 @@ type Ruling = (offer: Offer, held: {part?: Part; source: Source | null}) => bool
 
 const knowsBetter: Ruling = (offer, held) =>
     !isBlank(offer.part) && (held.source === null || outranks(offer.source, held.source));
+
+const differs: Ruling = (offer, held) => !isEqual(offer.part, held.part);
+
+// Before it hides a place, an import has weighed all the sources that list it.
+const importPrevails: Ruling = (offer, held) =>
+    'status' in offer.part ? !isEditor(held.source!) : offer.source === held.source || knowsBetter(offer, held);
 
 function withOffers<Place extends Sourced>(place: Place, offers: Record<string, Offer>, prevails: Ruling): Place {
     const parts = partsOf(place);
@@ -89,18 +90,21 @@ function withOffers<Place extends Sourced>(place: Place, offers: Record<string, 
 export function withChanges<Place extends Sourced>(place: Place, changes: Partial<Place>, source: Source): Place {
     const answers = (changes.amenities ?? changes.lacks) && pick(place, ['amenities', 'lacks']);
     const offers = mapValues(partsOf({...answers, ...changes}), part => ({part, source}));
-    return withOffers(place, offers, (offer, held) =>
-        isEditor(source) ? !isEqual(offer.part, held.part) : source === held.source || knowsBetter(offer, held),
-    );
+    return withOffers(place, offers, isEditor(source) ? differs : importPrevails);
 }
 
-/** Takes those of another listing's fields that this one lacks, or has from a lesser source. */
-export function withBestOf<Place extends Sourced>(place: Place, other: Place, fields: (keyof Place)[]): Place {
-    const offers = mapValues(partsOf(pick(other, fields)), (part, name) => ({
+/** Takes those details of another listing that this one lacks, or has from a lesser source. */
+export function withBestOf<Place extends Sourced>(
+    place: Place,
+    other: Sourced,
+    details: Partial<Place>,
+    {onlyBlanks = false} = {},
+): Place {
+    const offers = mapValues(partsOf(details), (part, name) => ({
         part,
         source: sourceOfPart(other, name, part) ?? 'diner',
     }));
-    return withOffers(place, offers, knowsBetter);
+    return withOffers(place, offers, (offer, held) => (onlyBlanks && held.source ? false : knowsBetter(offer, held)));
 }
 
 /** Two rows of one file about one place, as one. The first stands, and the second fills its blanks. */

@@ -24,7 +24,7 @@ export async function findPlaces(
 ): Promise<Page<PlaceRow>> {
     requireModerator(actor);
     const key = nameKey(name ?? '');
-    const places = db('restaurants');
+    const places = db('restaurants').whereNull('mergedInto');
     if (TRIGRAM.test(key)) {
         places.whereLike('foldedName', `%${key}%`);
     } else if (key) {

@@ -1,27 +1,29 @@
+import {omit} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import {runHooks} from '../../../platform/hooks';
-import {updatePlaces, type PlaceChanges} from './editQueries';
+import {isEditor} from '../sources';
+import {rewritePlaces, type PlaceChanges, type Stored} from './editQueries';
+import {sourceOf} from './fieldSources';
 
-// The next owner must not inherit this one's phone number and links.
-const UNCLAIMED: PlaceChanges = {
+export const UNCLAIMED = {
     ownerUserId: null,
     tier: 'none',
-    contactPhone: null,
-    website: null,
     socials: [],
     menuUrl: null,
     cameraStreamUrl: null,
-};
+} satisfies PlaceChanges;
+
+/** The next owner must not inherit this one's phone number and links. Those from open data stay, or may come back. */
+function released(place: Stored): Stored {
+    const typed = ['contactPhone', 'website'].filter(field => isEditor(sourceOf(place, field) ?? 'staff'));
+    const erased = Object.fromEntries(typed.map(field => [field, null]));
+    return {...place, ...UNCLAIMED, ...erased, fieldSources: omit(place.fieldSources, typed)};
+}
 
 /** Leaves the places free to be claimed. */
 export async function releasePlaces(context: Context, trx: Knex.Transaction, ids: string[]): Promise<void> {
-    await updatePlaces(
-        context,
-        trx,
-        ids.map(id => ({id, ...UNCLAIMED})),
-        'staff',
-    );
+    await rewritePlaces(context, trx, ids, 'staff', released);
     for (const id of ids) {
         await runHooks(context, 'ownerRemoved', context, trx, id);
     }

@@ -65,7 +65,7 @@ function isSameHouse(one: number[], other: number[]): boolean {
 
 function isSameStreet(one: string[], other: string[]): boolean {
     const holds = (whole: string[], part: string[]) =>
-        /\D{3}/.test(part.join('')) && whole.join('').includes(part.join(''));
+        /\D../.test(part.join('')) && whole.join('').includes(part.join(''));
     return one.some(word => other.some(its => isSameWord(word, its))) || holds(one, other) || holds(other, one);
 }
 
@@ -74,7 +74,7 @@ export function compareAddresses(one?: string | null, other?: string | null): Ad
         return 'unknown';
     }
     const [a, b] = [readAddress(one), readAddress(other)];
-    const onOneStreet = isSameStreet(a.street, b.street);
+    const onOneStreet = a.street.join() === b.street.join() || isSameStreet(a.street, b.street);
     if (a.house.length === 0 || b.house.length === 0) {
         return onOneStreet ? 'sameStreet' : 'otherStreet';
     }

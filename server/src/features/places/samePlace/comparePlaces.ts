@@ -51,7 +51,10 @@ function phonePoints(one: Listing, other: Listing): number {
 
 function websitePoints(one: Listing, other: Listing): number {
     const [a, b] = [one, other].map(
-        ({website}) => /^(?:\w+:\/\/)?(?:www\.)?(?<site>[^/?#]+)\/*(?<page>[^?#]*?)\/*(?:[?#]|$)/.exec(website?.toLowerCase() ?? '')?.groups,
+        ({website}) =>
+            /^(?:\w+:\/\/)?(?:www\.)?(?<site>[^/?#]+)\/*(?<page>[^?#]*?)\/*(?:[?#]|$)/.exec(
+                website?.toLowerCase() ?? '',
+            )?.groups,
     );
     if (!a || a.site !== b?.site) {
         return 0;
@@ -59,7 +62,8 @@ function websitePoints(one: Listing, other: Listing): number {
     return WEBSITE_POINTS[a.page && a.page === b?.page ? 'samePage' : 'sameSite'];
 }
 
-const hasPosition = (listing: Listing): listing is Listing & Point => listing.lat !== undefined && listing.lng !== undefined;
+const hasPosition = (listing: Listing): listing is Listing & Point =>
+    listing.lat !== undefined && listing.lng !== undefined;
 
 function distancePoints(one: Listing, other: Listing): number {
     if (!hasPosition(one) || !hasPosition(other)) {

@@ -6,18 +6,19 @@ import {isOwnWord, isSameName, readName} from '../namesakes/sameName';
 export type NameMatch = 'same' | 'within' | 'alike' | 'unrelated';
 
 const SHORTEST_WITH_A_SLIP = 6;
-const SHORTEST_TELLING = 3;
 const STEM_LETTERS = 6;
 const CLUE_LETTERS = 4;
 
 export function isSameWord(one: string, other: string): boolean {
     return (
         one === other ||
-        (Math.max(one.length, other.length) >= SHORTEST_WITH_A_SLIP && !/\d/.test(one + other) && distance(one, other) <= 1)
+        (Math.max(one.length, other.length) >= SHORTEST_WITH_A_SLIP &&
+            !/\d/.test(one + other) &&
+            distance(one, other) <= 1)
     );
 }
 
-const isTelling = (word: string) => word.length >= SHORTEST_TELLING && isOwnWord(word);
+const isTelling = (word: string) => !/^[a-z]{1,2}$/.test(word) && isOwnWord(word);
 const stemOf = (word: string) => word.slice(0, STEM_LETTERS);
 const isAmong = (words: string[]) => (word: string) => words.some(other => isSameWord(word, other));
 
@@ -25,7 +26,7 @@ const isAmong = (words: string[]) => (word: string) => words.some(other => isSam
 function isWithin(part: string[], whole: string[]): boolean {
     const joined = part.join('');
     return (
-        part.filter(word => word !== 'restaurant').every(isAmong(whole)) ||
+        (part.some(isTelling) && part.filter(word => word !== 'restaurant').every(isAmong(whole))) ||
         whole.some((_, index) => isSameWord(joined, whole.slice(0, index + 1).join(''))) ||
         (!/[a-z\d]/.test(joined) && whole.join('').includes(joined))
     );
@@ -55,7 +56,7 @@ export function compareNames(one: string, other: string): NameMatch {
 /** Names that are worth comparing share one of these. */
 export function nameClues(name: string): string[] {
     const {key, words, ownWord} = readName(name);
-    const fromOwnWord = words.slice(Math.max(0, words.indexOf(ownWord))).join('');
+    const fromOwnWord = (ownWord ? words.slice(words.indexOf(ownWord)) : words.toSorted()).join('');
     return [words.join('') || key, fromOwnWord, ownWord, ...words.filter(isTelling)].map(text =>
         text.slice(0, CLUE_LETTERS),
     );

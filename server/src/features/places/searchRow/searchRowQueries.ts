@@ -51,6 +51,10 @@ async function refreshBatch(trx: Knex.Transaction, ids: string[]): Promise<void>
         .select(trx.raw(PHOTOS_COLUMN, photosColumnValues(PHOTOS_PER_CARD)))
         .select(trx.raw('(select true from search_rows where id = restaurants.id) as has_search_row'))
         .whereRaw('id = any(?)', [ids]);
+    await storeBatch(trx, places);
+}
+
+async function storeBatch(trx: Knex.Transaction, places: Source[]): Promise<void> {
     const [live, unlisted] = partition(places, place => place.status === 'live');
     const [known, added] = partition(live, place => place.hasSearchRow);
     const [knownRows, addedRows] = [known.map(toSearchRow), added.map(toSearchRow)];
@@ -69,6 +73,21 @@ export async function writeSearchRows(trx: Knex.Transaction, ids: string[]): Pro
     for (const batch of chunk(ids, PLACES_PER_BATCH)) {
         await refreshBatch(trx, batch);
     }
-    // The index takes new entries into a list, which halves the cost of a large write but which every search must read.
+    await settleIndex(trx);
+}
+
+/** The same for places that were just added, without reading them back. */
+export async function writeFirstSearchRows(trx: Knex.Transaction, places: PlaceWithHours[]): Promise<void> {
+    for (const batch of chunk(places, PLACES_PER_BATCH)) {
+        await storeBatch(
+            trx,
+            batch.map(place => ({...place, photos: [], hasSearchRow: false})),
+        );
+    }
+    await settleIndex(trx);
+}
+
+/** The index takes new entries into a list, which halves the cost of a large write but which every search must read. */
+async function settleIndex(trx: Knex.Transaction): Promise<void> {
     await trx.raw(`select gin_clean_pending_list('search_rows_matching')`);
 }

@@ -3,6 +3,7 @@ import {attempt} from 'es-toolkit';
 import {RateLimiterMemory} from 'rate-limiter-flexible';
 import {perServer, type Context} from '../../context';
 import type {FrameHandler} from '../../feature';
+import {withCurrentIds} from '../../movedIds';
 import type {Connection} from './Connection';
 
 export const FRAME_LIMIT = {points: 300, duration: 10};
@@ -41,7 +42,7 @@ export function answerFrame(context: Context, connection: Connection, text: stri
             const types = [...handlers.keys()].join(' or ');
             throw new Refusal('INVALID_INPUT', `A frame must be a JSON object whose type is ${types}.`);
         }
-        handler(context, connection, frame!);
+        handler(context, connection, withCurrentIds(context, frame!));
     } catch (error) {
         const clientId =
             typeof frame?.clientId === 'string' ? frame.clientId.slice(0, MAX_CLIENT_ID_LENGTH) : undefined;

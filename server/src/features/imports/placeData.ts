@@ -1,0 +1,17 @@
+import {Refusal} from '@sevenish/contract';
+import {tryToShareLock} from '../../platform/database/advisoryLock';
+import type {PlaceData} from '../../platform/feature';
+import {IMPORT_LOCK} from './importService';
+
+export const placeData: PlaceData = {
+    tables: ['imported_places'],
+    async merge(_context, trx, {keptId, goneId}) {
+        if (!(await tryToShareLock(trx, IMPORT_LOCK))) {
+            throw new Refusal('UNAVAILABLE', 'An import is running. Please try again in a minute.');
+        }
+        // New ids put them after the kept place's own rows.
+        await trx('importedPlaces')
+            .where({restaurantId: goneId})
+            .update({restaurantId: keptId, id: trx.raw('default')});
+    },
+};
