@@ -80,11 +80,11 @@ export function fakeContributions({place, ratings = [], photos = [], saved = []}
         getRatingSummary: summary,
         listRatings: () => onePage(held.ratings.filter(rating => rating.state === 'shown')),
         removeRating,
-        rateRestaurant({stars, text, replaces}) {
+        rateRestaurant({stars, text, priceLevel, replaces}) {
             const {mine} = summary();
             checkReplacement({stored: mine && pick(mine, ['stars', 'text']), replaces, sent: {stars, text}});
             removeRating();
-            held.ratings.unshift(aRating({author: MYSELF, stars, text}));
+            held.ratings.unshift(aRating({author: MYSELF, stars, text, priceLevel: priceLevel ?? undefined}));
             return summary();
         },
         uploadPhoto: upload,

@@ -51,6 +51,35 @@ test('one’s own held rating is marked, opens filled in, and can be removed', a
     expect(held.ratings).toEqual([]);
 });
 
+test('what it cost is optional, opens as it was given, and can be taken back', async () => {
+    const {held} = await openPlace([aRating({author: MYSELF, stars: 4, priceLevel: 2})]);
+    const answer = async (was, pressed) => {
+        await press('Options for your rating');
+        await press('Edit rating');
+        expect(await screen.findByRole('radio', {name: was})).toBeChecked();
+        await pass(1000);
+        await press(pressed, 'radio');
+        await press('Update rating');
+        await pass(1000);
+    };
+    await answer('$$', '$$$');
+    expect(held.ratings[0].priceLevel).toBe(3);
+    await answer('$$$', '$$$');
+    expect(held.ratings[0].priceLevel).toBeUndefined();
+});
+
+test('an owner’s reply stands under its rating, and can be reported', async () => {
+    const {id, updatedAt} = aRating();
+    const {app} = await openPlace([aRating({reply: {id, updatedAt, text: 'Never come back', state: 'shown'}})]);
+    const sendReport = jest.spyOn(app.server.routes, 'sendReport');
+    expect(await screen.findByText('Never come back')).toBeVisible();
+    await press('Options for the rating by Sam Ortiz');
+    await press('Report the owner’s reply');
+    await press('Offensive', 'radio');
+    await press('Send report');
+    await waitFor(() => expect(sendReport.mock.calls[0][0]).toMatchObject({targetType: 'reply', targetId: id}));
+});
+
 test('any rating can be reported, and its author reported or blocked', async () => {
     const strangers = range(3).map(() => aRating({author: {...SAM, id: aRating().id, displayName: 'Lena Ito'}}));
     const advert = aRating({text: 'Cheap watches'});

@@ -1,6 +1,7 @@
 import {clamp} from 'es-toolkit';
 import {DateTime} from 'luxon';
 import {changeRatings} from '../../../server/src/features/ratings/ratingQueries';
+import {replyToRating} from '../../../server/src/features/ratings/replyService';
 import {insertRows} from '../../../server/src/platform/database/bulkRows';
 import type {Demo} from '../Demo';
 import {createDice} from '../dice';
@@ -59,4 +60,7 @@ export async function seedRatings({context, cast, places, known}: Demo): Promise
     });
     const ids = rated.map(place => place.id);
     await context.db.transaction(trx => changeRatings(trx, ids, () => insertRows(trx, 'ratings', ratings)));
+    const maras = await context.db('ratings').where({restaurantId: known.nightOwl.id, userId: cast.mara.id}).first();
+    const text = 'Thank you, Mara. The long table is yours whenever you bring the crowd.';
+    await replyToRating(context, cast.owner, {restaurantId: known.nightOwl.id, ratingId: maras!.id, text});
 }

@@ -13,6 +13,6 @@ test('a stored name loses its direction controls and colour codes, and nothing e
         const person = await addPerson(server);
         await server.db('users').where({id: person.id}).update({displayName: stored});
         await up(server.db);
-        assert.equal((await person.call('getMe')).displayName, kept);
+        assert.equal((await person.call('getAccount')).displayName, kept);
     }
 });
