@@ -5,9 +5,14 @@ import HandoffNote from './HandoffNote';
 import Tray from './Tray';
 
 export default function OtherApps({phone}: {phone: PhoneControls}) {
-    const {pushes, calendar, handoffs} = useStore(phone.device);
-    const deleteEntry = (entryId: string) =>
-        phone.device.setState({calendar: calendar.filter(({id}) => id !== entryId)});
+    const {pushes, calendar, handoffs, foreground} = useStore(phone.device);
+
+    /** As on a phone, this takes a trip to the calendar app and back. */
+    function deleteEntry(entryId: string) {
+        phone.device.setState({foreground: false, calendar: calendar.filter(({id}) => id !== entryId)});
+        phone.device.setState({foreground});
+    }
+
     return (
         <>
             <Tray title="Notifications" empty="Pushes arrive while the app is in the background." items={pushes}>

@@ -1,10 +1,10 @@
 import type {Point} from '@sevenish/contract';
 import {createStore} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
-import type {CalendarEntry} from '../../src/definitions/Calendar';
 import type {Signal} from '../../src/definitions/System';
 import {DEFAULT_POSITION} from '../demo/geography';
 import {DEVICE_KEY, type ReceivedPush} from '../preview/api';
+import type {CalendarState} from './pretendCalendar';
 
 /** Something that the app handed to another app. */
 export interface Handoff {
@@ -14,11 +14,10 @@ export interface Handoff {
 }
 
 /** The pretend phone's switches, and what its other apps hold. */
-export interface DeviceState {
+export interface DeviceState extends CalendarState {
     /** Null when the phone can get no fix. */
     position: Point | null;
     locationAllowed: boolean;
-    calendarAllowed: boolean;
     cameraAllowed: boolean;
     online: boolean;
     foreground: boolean;
@@ -26,7 +25,6 @@ export interface DeviceState {
     fontScale: number;
     keychain: string | null;
     pushes: ReceivedPush[];
-    calendar: (CalendarEntry & {id: string})[];
     handoffs: Handoff[];
 }
 

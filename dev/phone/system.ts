@@ -1,8 +1,8 @@
-import type {Calendar} from '../../src/definitions/Calendar';
 import type {Locator} from '../../src/definitions/Locator';
 import type {Links, Secrets, Share} from '../../src/definitions/System';
 import {DownloadFailed} from '../../src/services/api/errors';
 import {device, type Handoff} from './device';
+import {pretendCalendar} from './pretendCalendar';
 
 export const secrets: Secrets = {
     read: async () => device.getState().keychain,
@@ -24,31 +24,7 @@ export const locator: Locator = {
     },
 };
 
-export const calendar: Calendar = {
-    requestAccess: async () => device.getState().calendarAllowed,
-    async add(entry) {
-        const id = crypto.randomUUID();
-        device.setState(state => ({calendar: [...state.calendar, {...entry, id}]}));
-        return id;
-    },
-    has: async entryId => device.getState().calendar.some(({id}) => id === entryId),
-    update(entryId, entry) {
-        device.setState(state => ({
-            calendar: state.calendar.map(old => (old.id === entryId ? {...old, ...entry} : old)),
-        }));
-        return calendar.has(entryId);
-    },
-    async remove(entryId) {
-        device.setState(state => ({calendar: state.calendar.filter(({id}) => id !== entryId)}));
-    },
-    async withdraw(entryId) {
-        const {calendarAllowed} = device.getState();
-        if (calendarAllowed) {
-            await calendar.remove(entryId);
-        }
-        return calendarAllowed;
-    },
-};
+export const calendar = pretendCalendar(device);
 
 async function handOff(handoff: Handoff): Promise<void> {
     device.setState(({handoffs}) => ({handoffs: [...handoffs, handoff]}));

@@ -7,17 +7,30 @@ export interface CalendarEntry {
     notes: string;
 }
 
+/** An entry as it is in the calendar now, where the person may have changed it. */
+export interface FoundEntry extends CalendarEntry {
+    id: string;
+    repeats: boolean;
+    hasAlert: boolean;
+}
+
+export interface EntryToWrite extends CalendarEntry {
+    /** How long before the start to ring. Left out, the entry keeps the alerts that it has. */
+    alertMinutes?: number;
+}
+
+/** Without access, all but the first two reject. */
 export interface Calendar {
     /** Shows the system's permission prompt the first time. */
     requestAccess(): Promise<boolean>;
+    hasAccess(): Promise<boolean>;
     /** Gives the new entry's id. Rejects with a message fit to show when no calendar can be written to. */
-    add(entry: CalendarEntry): Promise<string>;
-    /** False once the person has deleted that entry. */
-    has(entryId: string): Promise<boolean>;
-    /** Keeps notes that the person has changed since `written`. False when they deleted the entry or made it repeat. */
-    update(entryId: string, entry: CalendarEntry, written: CalendarEntry): Promise<boolean>;
+    add(entry: EntryToWrite): Promise<string>;
+    /** Null once the person has deleted that entry. */
+    read(entryId: string): Promise<FoundEntry | null>;
+    list(from: Date, to: Date): Promise<FoundEntry[]>;
+    /** Only for an entry that is there and doesn't repeat. A series would be moved to this one date. */
+    update(entryId: string, entry: EntryToWrite): Promise<void>;
     /** Does nothing when the entry is gone already. */
     remove(entryId: string): Promise<void>;
-    /** Removes it with no prompt. False when it stays: there is no access, or the person changed it since `written`. */
-    withdraw(entryId: string, written: CalendarEntry): Promise<boolean>;
 }

@@ -1,4 +1,4 @@
-import type {PlaceCard} from '@sevenish/contract';
+import {mealEndsAt, type PlaceCard, type Plan} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {CalendarEntry} from '../definitions/Calendar';
 
@@ -21,4 +21,8 @@ export function toCalendarEntry(occasion: Occasion, place: Pick<PlaceCard, 'name
         location: compact([place.name, place.address]).join(', '),
         notes: body,
     };
+}
+
+export function toPlanEntry(plan: Plan, winner: PlaceCard): CalendarEntry {
+    return toCalendarEntry({...plan, endsAt: mealEndsAt(plan).toISOString()}, winner);
 }

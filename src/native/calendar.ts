@@ -1,5 +1,6 @@
+import {Platform} from 'react-native';
 import CalendarEvents, {type CalendarEventReadable} from 'react-native-calendar-events';
-import type {Calendar, CalendarEntry} from '../definitions/Calendar';
+import type {Calendar, EntryToWrite, FoundEntry} from '../definitions/Calendar';
 
 /** Left to itself, the library writes to Android's calendar number 1, which may be absent or read-only. */
 async function findWritableCalendarId(): Promise<string> {
@@ -11,51 +12,44 @@ async function findWritableCalendarId(): Promise<string> {
     return chosen.id;
 }
 
-function whenAndWhere({startsAt, endsAt, location}: CalendarEntry) {
-    // Android parses this one spelling of an instant.
-    return {startDate: new Date(startsAt).toISOString(), endDate: new Date(endsAt).toISOString(), location};
+function toDetails({startsAt, endsAt, location, notes, alertMinutes}: EntryToWrite) {
+    return {
+        // Android parses this one spelling of an instant.
+        startDate: new Date(startsAt).toISOString(),
+        endDate: new Date(endsAt).toISOString(),
+        location,
+        // iOS uses the first of these, and Android the second.
+        notes,
+        description: notes,
+        // iOS takes an offset from the start, and Android the minutes before it.
+        ...(alertMinutes !== undefined && {alarms: [{date: Platform.OS === 'ios' ? -alertMinutes : alertMinutes}]}),
+    };
 }
 
-/** iOS uses the first of these, and Android the second. */
-const notesOf = ({notes}: CalendarEntry) => ({notes, description: notes});
-
-const hasAccess = async () => (await CalendarEvents.checkPermissions()) === 'authorized';
-
-function hasOwnNotes(found: CalendarEventReadable, written: CalendarEntry): boolean {
-    return (found.notes ?? found.description ?? '') !== written.notes;
-}
-
-function isAsWritten(found: CalendarEventReadable, written: CalendarEntry): boolean {
-    return (
-        found.title === written.title &&
-        Date.parse(found.startDate) === Date.parse(written.startsAt) &&
-        found.location === written.location &&
-        !found.recurrence &&
-        !hasOwnNotes(found, written)
-    );
+function toFound(event: CalendarEventReadable): FoundEntry {
+    return {
+        id: event.id,
+        title: event.title ?? '',
+        startsAt: event.startDate,
+        endsAt: event.endDate ?? '',
+        location: event.location ?? '',
+        notes: event.notes ?? event.description ?? '',
+        repeats: Boolean(event.recurrence),
+        hasAlert: Boolean(event.alarms?.length),
+    };
 }
 
 export const calendar: Calendar = {
     // Android rejects when the prompt is dismissed without an answer.
     requestAccess: async () => (await CalendarEvents.requestPermissions().catch(() => null)) === 'authorized',
+    hasAccess: async () => (await CalendarEvents.checkPermissions()) === 'authorized',
     add: async entry =>
-        CalendarEvents.saveEvent(entry.title, {
-            calendarId: await findWritableCalendarId(),
-            ...whenAndWhere(entry),
-            ...notesOf(entry),
-        }),
-    has: async entryId => (await hasAccess()) && Boolean(await CalendarEvents.findEventById(entryId)),
+        CalendarEvents.saveEvent(entry.title, {calendarId: await findWritableCalendarId(), ...toDetails(entry)}),
+    read: id => CalendarEvents.findEventById(id).then(event => event && toFound(event)),
+    list: async (from, to) => (await CalendarEvents.fetchAllEvents(from.toISOString(), to.toISOString())).map(toFound),
 
-    async update(id, entry, written) {
-        // Given a deleted entry's id, Android reports success and writes nothing, and iOS tries to save nil.
-        const found = await CalendarEvents.findEventById(id);
-        // Both would move a whole series to this one date.
-        if (!found || found.recurrence) {
-            return false;
-        }
-        const notes = !hasOwnNotes(found, written) && notesOf(entry);
-        await CalendarEvents.saveEvent(entry.title, {id, ...whenAndWhere(entry), ...notes});
-        return true;
+    async update(id, entry) {
+        await CalendarEvents.saveEvent(entry.title, {id, ...toDetails(entry)});
     },
 
     async remove(id) {
@@ -63,13 +57,5 @@ export const calendar: Calendar = {
         if ((await CalendarEvents.findEventById(id)) && !(await CalendarEvents.removeEvent(id))) {
             throw new Error('That entry couldn’t be removed. Delete it in your calendar app.');
         }
-    },
-
-    async withdraw(id, written) {
-        if (!(await hasAccess())) {
-            return false;
-        }
-        const found = await CalendarEvents.findEventById(id);
-        return !found || (isAsWritten(found, written) && CalendarEvents.removeEvent(id));
     },
 };

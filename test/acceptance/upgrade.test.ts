@@ -79,11 +79,13 @@ test('a later build keeps the session and all that was unsent, and delivers each
         await phone.jumpTo({route: 'Plans/Show', params: {planId: plans.decided}});
         await expect(button(phone, /^In your calendar/)).toBeVisible();
         await ben.call('pickPlanWinner', {id: plans.decided, restaurantId: places.casa});
-        await button(phone, /^Update calendar/).click();
 
         await expect
             .poll(async () => (await phone.device()).calendar)
-            .toMatchObject([jazz, {id: supper.id, title: 'Saturday supper at Casa Colibrí'}]);
+            .toMatchObject([
+                {...jazz, notes: expect.stringContaining(jazz.notes), alertMinutes: 60},
+                {id: supper.id, title: 'Saturday supper at Casa Colibrí'},
+            ]);
     });
 });
 

@@ -1,5 +1,8 @@
+import {mapValues} from 'es-toolkit';
 import {useImperativeHandle} from 'react';
 import {Pressable, TextInput, View} from 'react-native';
+import {createStore} from 'zustand/vanilla';
+import {pretendCalendar, type CalendarState} from '../../dev/phone/pretendCalendar';
 import type {Platform} from '../../src/definitions/Platform';
 import type {DatePickerProps, MapProps, VideoProps} from '../../src/definitions/Views';
 import {unsignedToken} from '../fakeRoutes/accounts';
@@ -48,6 +51,15 @@ function memoryFiles() {
     };
 }
 
+export function memoryCalendar() {
+    const state = createStore<CalendarState>(() => ({calendarAllowed: true, calendar: []}));
+    return {
+        ...mapValues(pretendCalendar(state), method => jest.fn(method)),
+        entries: () => state.getState().calendar,
+        set: state.setState,
+    };
+}
+
 function TestMap({ref, markers = [], ...map}: MapProps) {
     useImperativeHandle(ref, () => ({show: box => map.onSettle?.(box)}));
     return (
@@ -78,13 +90,7 @@ export function createTestDevice() {
         secrets: memorySecrets(),
         locator: {locate: jest.fn(async () => ({status: 'found', position: POSITION}))},
         photos: {pick: jest.fn(async () => ({status: 'cancelled'})), compress: jest.fn(), files: memoryFiles()},
-        calendar: {
-            requestAccess: jest.fn(async () => true),
-            add: jest.fn(async () => 'entry'),
-            has: jest.fn(async () => true),
-            update: jest.fn(async () => true),
-            remove: jest.fn(async () => {}),
-        },
+        calendar: memoryCalendar(),
         share: {link: jest.fn(async () => {}), download: jest.fn(async () => {}), deleteCopies: jest.fn()},
         links: {
             ...settable<string>(),

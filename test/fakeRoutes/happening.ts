@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {FeedItem} from '@sevenish/contract';
-import {omit, uniq} from 'es-toolkit';
+import {omit, pick, uniq} from 'es-toolkit';
 import {onePage, type FakeRoutes} from './fakeServer';
 import {aCard} from './places';
 
@@ -45,7 +45,14 @@ export function happeningRoutes(items: FeedItem[]): FakeRoutes {
         getPostSchedule({id}) {
             const dates = items.filter(item => item.id === id);
             const starts = dates.flatMap(({startsAt}) => startsAt ?? []);
-            return {schedule: {weekly: dates.some(({weekly}) => weekly), starts}};
+            const event = dates[0] && {
+                ...pick(dates[0], ['title', 'body']),
+                place: pick(dates[0].place, ['name', 'address']),
+                dates: dates.map(date => pick(date, ['startsAt', 'endsAt'])),
+                movedAt: new Date().toISOString(),
+            };
+            return {schedule: {weekly: dates.some(({weekly}) => weekly), starts}, event: event ?? null};
         },
+        followPost() {},
     };
 }

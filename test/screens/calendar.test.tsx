@@ -4,30 +4,20 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
 import {LONGEST_WAIT_MS} from '../../src/services/cache/createOfflineCopies';
 import {BANNER_MS} from '../../src/services/notices';
-import {press, startApp} from '../app/startApp';
+import {memoryCalendar} from '../app/platform';
+import {pass, press, startApp} from '../app/startApp';
 import {areaRoutes} from '../fakeRoutes/areas';
 import {onePage} from '../fakeRoutes/fakeServer';
 import {anItem, happeningRoutes} from '../fakeRoutes/happening';
 import {aCard, aPlace, placeRoutes} from '../fakeRoutes/places';
 import {aPlan, planRoutes} from '../fakeRoutes/plans';
 
-const OUT_OF_DATE = /your calendar is out of date/i;
-
-function memoryCalendar() {
-    const entries = new Map();
+function aCalendar() {
+    const calendar = memoryCalendar();
     return {
-        entries,
-        list: field => [...entries.values()].map(entry => entry[field]),
-        requestAccess: jest.fn(async () => true),
-        async add(entry) {
-            const id = randomUUID();
-            entries.set(id, entry);
-            return id;
-        },
-        has: async id => entries.has(id),
-        update: jest.fn(async (id, entry) => entries.has(id) && Boolean(entries.set(id, entry))),
-        remove: async id => entries.delete(id),
-        withdraw: jest.fn(async id => entries.delete(id)),
+        ...calendar,
+        all: field => calendar.entries().map(entry => entry[field]),
+        edit: changes => calendar.set({calendar: calendar.entries().map(entry => ({...entry, ...changes}))}),
     };
 }
 
@@ -40,13 +30,12 @@ async function returnTo({platform, services: {queries, offlineCopies}}) {
     await settled();
 }
 
-const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 const banner = name => screen.findByRole('button', {name});
 const refuse = code => () => Promise.reject(new Refusal(code, 'Refused.'));
 
 describe('a plan in the calendar', () => {
     async function addDecidedPlan() {
-        const [plan, calendar] = [aPlan({state: 'decided'}), memoryCalendar()];
+        const [plan, calendar] = [aPlan({state: 'decided'}), aCalendar()];
         plan.winnerId = plan.places[0].id;
         let app = await startApp({routes: planRoutes(plan), platform: {calendar}});
         await app.push('Plans/Show', {planId: plan.id});
@@ -60,31 +49,94 @@ describe('a plan in the calendar', () => {
             await pass(LONGEST_WAIT_MS);
             return app;
         }
-        return {app, calendar, comeBackTo, switched: {winnerId: plan.places[2].id}};
+        return {app, plan, calendar, comeBackTo, switched: {winnerId: plan.places[2].id}};
     }
 
-    it('is out of date after a switch, until a tap has changed the same entry', async () => {
+    const moved = {startsAt: '2027-01-09T20:30:00.000Z'};
+
+    async function signOutAndIn({services: {session}}) {
+        await act(() => session.signOut());
+        await act(() => session.signIn('email'));
+    }
+
+    it('follows a switch and a new time unasked, though its old time passed while the app was closed', async () => {
         const {calendar, comeBackTo, switched} = await addDecidedPlan();
-        const [entryId] = calendar.entries.keys();
+        const [id] = calendar.all('id');
         await comeBackTo(switched);
+        await banner('Calendar updated: New place: Friday dinner at Greenhouse');
+        jest.setSystemTime(new Date('2027-01-08T17:00:00Z'));
+        await comeBackTo(moved);
+        await banner('Calendar updated: Moved to Sat, Jan 9, 8:30 PM: Friday dinner at Greenhouse');
+        expect(calendar.entries()).toMatchObject([
+            {id, ...moved, endsAt: '2027-01-09T22:00:00.000Z', alertMinutes: 60},
+        ]);
+        expect(calendar.requestAccess).toHaveBeenCalledTimes(1);
+    });
+
+    it('keeps the person’s own title, notes and alert through a move', async () => {
+        const {calendar, comeBackTo} = await addDecidedPlan();
+        const own = {title: 'Mara’s birthday', notes: `Bring the cake\n\n${calendar.all('notes')}`, alertMinutes: 5};
+        calendar.edit(own);
+        await comeBackTo(moved);
+        await banner(/^Calendar updated/);
+        expect(calendar.entries()).toMatchObject([{...own, ...moved}]);
+    });
+
+    it('says once that it is out of date while access is withdrawn, until a tap has changed the same entry', async () => {
+        const {calendar, comeBackTo, switched} = await addDecidedPlan();
+        const [id] = calendar.all('id');
+        calendar.set({calendarAllowed: false});
+        await comeBackTo(switched);
+        await banner(/^Your calendar is out of date: New place/);
+        await comeBackTo({});
+        expect(screen.queryByText('Your calendar is out of date')).toBeNull();
+
+        calendar.set({calendarAllowed: true});
         calendar.update.mockRejectedValueOnce(new Error('That calendar is read-only.'));
         await press(/^Update calendar/);
         await screen.findByText('That calendar is read-only.');
-        screen.getByText(OUT_OF_DATE);
-
         await press(/^Update calendar/);
         await screen.findByRole('button', {name: /^In your calendar/});
-        expect(screen.queryByText(OUT_OF_DATE)).toBeNull();
-        expect([...calendar.entries]).toMatchObject([[entryId, {title: 'Friday dinner at Greenhouse'}]]);
+        expect(calendar.entries()).toMatchObject([{id, title: 'Friday dinner at Greenhouse'}]);
     });
 
-    it('is added anew after a switch when the person has deleted the entry', async () => {
-        const {calendar, comeBackTo, switched} = await addDecidedPlan();
-        calendar.entries.clear();
-        await comeBackTo(switched);
-        await press(/^Update calendar/);
-        await screen.findByText('Added to your calendar.');
-        expect(calendar.list('title')).toEqual(['Friday dinner at Greenhouse']);
+    it('is offered again once the person has deleted it, and doesn’t come back by itself', async () => {
+        const {app, plan, calendar} = await addDecidedPlan();
+        calendar.set({calendar: []});
+        Object.assign(plan, moved);
+        await returnTo(app);
+        await screen.findByRole('button', {name: /^Add to calendar/});
+        expect(calendar.entries()).toEqual([]);
+    });
+
+    it('is known again after signing out and in, and follows what changed meanwhile', async () => {
+        const {app, plan, calendar} = await addDecidedPlan();
+        await signOutAndIn(app);
+        Object.assign(plan, moved);
+        await app.push('Plans/Show', {planId: plan.id});
+        await returnTo(app);
+        await press(/^In your calendar/);
+        await screen.findByText('This is already in your calendar.');
+        expect(calendar.entries()).toMatchObject([moved]);
+    });
+
+    it('isn’t doubled after signing out and in when its notes have no mark', async () => {
+        const {app, plan, calendar} = await addDecidedPlan();
+        await signOutAndIn(app);
+        calendar.edit({notes: ''});
+        await app.push('Plans/Show', {planId: plan.id});
+        await press(/^Add to calendar/);
+        await screen.findByText('This is already in your calendar.');
+        expect(calendar.entries()).toHaveLength(1);
+    });
+
+    it('is left alone when it was made for another account', async () => {
+        const {app, calendar} = await addDecidedPlan();
+        await signOutAndIn(app);
+        calendar.edit({notes: calendar.all('notes')[0].replace(/ref=\w+/, 'ref=5eb0d1e5')});
+        app.server.routes.getPlan = refuse('UNKNOWN_PLAN');
+        await returnTo(app);
+        expect(calendar.entries()).toHaveLength(1);
     });
 
     it('goes when the person leaves the plan, with no prompt', async () => {
@@ -98,7 +150,7 @@ describe('a plan in the calendar', () => {
         await press('Leave');
         await app.push('Settings/List');
         await banner('Removed from calendar: No longer in your plans: Friday dinner at Night Owl');
-        expect(calendar.entries.size).toBe(0);
+        expect(calendar.entries().length).toBe(0);
         expect(calendar.requestAccess).toHaveBeenCalledTimes(1);
     });
 
@@ -106,24 +158,24 @@ describe('a plan in the calendar', () => {
         const {app, calendar} = await addDecidedPlan();
         app.server.routes.getPlan = refuse('NOT_FOUND');
         await returnTo(app);
-        expect(calendar.entries.size).toBe(1);
+        expect(calendar.entries().length).toBe(1);
         app.server.routes.getPlan = refuse('UNKNOWN_PLAN');
         await returnTo(app);
-        expect(calendar.entries.size).toBe(0);
+        expect(calendar.entries().length).toBe(0);
     });
 
     it('stays while the plan has lost its winner, and goes at the launch after it is cancelled', async () => {
         const {calendar, comeBackTo} = await addDecidedPlan();
         await returnTo(await comeBackTo({state: 'undecided', winnerId: null}));
-        expect(calendar.entries.size).toBe(1);
+        expect(calendar.entries().length).toBe(1);
         await comeBackTo({state: 'cancelled'});
         await banner('Removed from calendar: Cancelled for Jan 7: Friday dinner at Night Owl');
-        expect([calendar.entries.size, screen.queryByText(/still in your calendar/)]).toEqual([0, null]);
+        expect([calendar.entries().length, screen.queryByText(/still in your calendar/)]).toEqual([0, null]);
     });
 
     it('is told of once when it has to stay, and a tap takes it out', async () => {
         const {calendar, comeBackTo} = await addDecidedPlan();
-        calendar.withdraw.mockResolvedValue(false);
+        calendar.edit({title: 'Mara’s birthday'});
         await comeBackTo({state: 'cancelled', winnerId: null});
         await banner('Still in your calendar: Cancelled for Jan 7: Friday dinner at Night Owl');
         await returnTo(await comeBackTo({}));
@@ -133,10 +185,10 @@ describe('a plan in the calendar', () => {
         calendar.requestAccess.mockResolvedValueOnce(false);
         await press('Remove it');
         await press('Open Settings');
-        expect(calendar.entries.size).toBe(1);
+        expect(calendar.entries().length).toBe(1);
         await press('Remove it');
         await screen.findByText('Removed from your calendar.');
-        expect([calendar.entries.size, screen.queryByText(/still in your calendar/)]).toEqual([0, null]);
+        expect([calendar.entries().length, screen.queryByText(/still in your calendar/)]).toEqual([0, null]);
     });
 });
 
@@ -146,7 +198,7 @@ describe('an event in the calendar', () => {
     const anEvent = changes => anItem({place: aCard(place), kind: 'event', startTime: '19:00', ...changes});
 
     async function openFeed(items) {
-        const calendar = memoryCalendar();
+        const calendar = aCalendar();
         const routes = {...areaRoutes, ...happeningRoutes(items), ...placeRoutes([place])};
         const app = await startApp({routes, platform: {calendar}});
         await app.push('Happening/Feed');
@@ -158,18 +210,18 @@ describe('an event in the calendar', () => {
         await act(async () => fireEvent.press(buttons[index]));
     }
 
-    it('follows a move that Place shows, and the feed doesn’t offer to move it back', async () => {
+    it('follows a move as soon as Place shows it, and the feed doesn’t move it back', async () => {
         const event = anEvent({startsAt: at(11, 19)});
         const {app, calendar} = await openFeed([event]);
         await press(/^Add to calendar/);
         await screen.findByText('Added to your calendar.');
+        await returnTo(app);
         event.startsAt = at(25, 20);
         await app.push('Places/Show', {placeId: place.id});
-        await press(/^Update calendar/);
-        await screen.findByText('Your calendar is up to date.');
+        await banner(/^Calendar updated: Moved to Fri, Jan 25, 8 PM/);
         await app.back();
-        await screen.findByRole('button', {name: /^In your calendar/});
-        expect(calendar.list('startsAt')).toEqual([at(25, 20)]);
+        await press(/^In your calendar/);
+        expect(calendar.all('startsAt')).toEqual([at(25, 20)]);
     });
 
     it('has an entry for each week, and each follows its own date', async () => {
@@ -179,13 +231,11 @@ describe('an event in the calendar', () => {
         await pressOneOf(/^Add to calendar/, 0);
         await screen.findByRole('button', {name: /^In your calendar/});
         await press(/^Add to calendar/);
-        await waitFor(() => expect(calendar.list('startsAt')).toEqual([at(11, 19), at(18, 19)]));
+        await waitFor(() => expect(calendar.all('startsAt')).toEqual([at(11, 19), at(18, 19)]));
 
         [10, 17].forEach((day, week) => Object.assign(dates[week], {date: `2999-01-${day}`, startsAt: at(day, 20)}));
-        await act(() => app.services.queries.invalidateQueries());
-        await pressOneOf(/^Update calendar/, 1);
-        await waitFor(() => expect(screen.getAllByText(OUT_OF_DATE)).toHaveLength(1));
-        expect(calendar.list('startsAt')).toEqual([at(11, 19), at(17, 20)]);
+        await returnTo(app);
+        expect(calendar.all('startsAt')).toEqual([at(10, 20), at(17, 20)]);
     });
 
     async function addAll(items) {
@@ -203,20 +253,22 @@ describe('an event in the calendar', () => {
         return days.map(day => anEvent({id, weekly: true, date: `2999-01-${day}`, startsAt: at(day, 19)}));
     }
 
-    it('loses a skipped date on a refresh, then one that is cut from the series, and keeps one that moved', async () => {
+    it('loses a skipped date on a refresh, then one that is cut from the series, and follows one that moved', async () => {
         const dates = weeklyOn(11, 18, 25);
         const {app, calendar} = await addAll(dates);
         dates[0].startsAt = at(12, 20);
         dates.splice(1, 1);
         const list = screen.UNSAFE_getAllByType(ScrollView).find(({props}) => props.refreshControl);
         await act(async () => list.props.refreshControl.props.onRefresh());
+        await banner(/^Calendar updated/);
+        await pass(BANNER_MS);
         await banner(/^Removed from calendar: Cancelled for Jan 18:/);
-        expect(calendar.list('startsAt')).toEqual([at(11, 19), at(25, 19)]);
+        expect(calendar.all('startsAt')).toEqual([at(12, 20), at(25, 19)]);
 
         dates.pop();
         dates[0].weekly = false;
         await returnTo(app);
-        expect(calendar.list('startsAt')).toEqual([at(11, 19)]);
+        expect(calendar.all('startsAt')).toEqual([at(12, 20)]);
     });
 
     it('goes with its post, and each banner has its turn', async () => {
@@ -224,7 +276,7 @@ describe('an event in the calendar', () => {
         const {app, calendar} = await addAll(items);
         items.length = 0;
         await returnTo(app);
-        expect(calendar.entries.size).toBe(0);
+        expect(calendar.entries().length).toBe(0);
         expect(calendar.requestAccess).toHaveBeenCalledTimes(3);
         await banner(/Cancelled for Jan 10:/);
         await pass(BANNER_MS);
@@ -260,8 +312,11 @@ describe('an event in the calendar', () => {
 
     it.each([
         ['the feed lacks it', {listHappening: () => onePage([])}],
-        ['it has moved by weeks', {getPostSchedule: () => ({schedule: {weekly: false, starts: [at(30, 19)]}})}],
-        ['it is only out of sight', {getPostSchedule: () => ({schedule: null})}],
+        [
+            'it has become a special',
+            {getPostSchedule: () => ({schedule: {weekly: false, starts: [at(30, 19)]}, event: null})},
+        ],
+        ['it is only out of sight', {getPostSchedule: () => ({schedule: null, event: null})}],
         ['the server fails', {getPostSchedule: refuse('INTERNAL')}],
         ['the request reaches a wrong address', {getPostSchedule: refuse('NOT_FOUND')}],
     ])('stays when %s', async (_, routes) => {
@@ -269,7 +324,7 @@ describe('an event in the calendar', () => {
         Object.assign(app.server.routes, routes);
         app.server.calls.length = 0;
         await act(() => app.services.queries.invalidateQueries());
-        expect([app.server.inputsOf('getPostSchedule').length, calendar.entries.size]).toEqual([1, 1]);
+        expect([app.server.inputsOf('getPostSchedule').length, calendar.entries().length]).toEqual([1, 1]);
     });
 
     it('stays while the phone is offline, and goes on reconnecting', async () => {
@@ -278,23 +333,32 @@ describe('an event in the calendar', () => {
         await app.setOnline(false);
         items.pop();
         await returnTo(app);
-        expect(calendar.entries.size).toBe(1);
+        expect(calendar.entries().length).toBe(1);
         await app.setOnline(true);
         await banner(/^Removed from calendar/);
-        expect(calendar.entries.size).toBe(0);
+        expect(calendar.entries().length).toBe(0);
     });
 
     it('stays where it was once it is over, though the place uses the post again or cancels it', async () => {
-        const event = anEvent({startsAt: '2001-01-11T19:00:00.000Z'});
+        const event = anEvent({startsAt: '2027-01-06T19:00:00.000Z'});
         const {app, calendar} = await openFeed([event]);
         await press(/^Add to calendar/);
         await screen.findByRole('button', {name: /^In your calendar/});
         event.startsAt = at(11, 19);
         await act(() => app.services.queries.invalidateQueries());
         await press(/^Add to calendar/);
-        await waitFor(() => expect(calendar.list('startsAt')).toEqual(['2001-01-11T19:00:00.000Z', at(11, 19)]));
-        app.server.routes.getPostSchedule = () => ({schedule: {weekly: false, starts: []}});
+        await waitFor(() => expect(calendar.all('startsAt')).toEqual(['2027-01-06T19:00:00.000Z', at(11, 19)]));
+        app.server.routes.getPostSchedule = () => ({schedule: {weekly: false, starts: []}, event: null});
         await returnTo(app);
-        expect(calendar.list('startsAt')).toEqual(['2001-01-11T19:00:00.000Z']);
+        expect(calendar.all('startsAt')).toEqual(['2027-01-06T19:00:00.000Z']);
     });
+});
+
+it('opens a long post to its whole text', async () => {
+    const body = 'Bring a team of four. '.repeat(20).trim();
+    const app = await startApp({routes: {...areaRoutes, ...happeningRoutes([anItem({body})])}});
+    await app.push('Happening/Feed');
+    expect(await screen.findByText(body)).toHaveProp('numberOfLines', 2);
+    await press(/Read more/);
+    expect(screen.getByText(body).props.numberOfLines).toBeUndefined();
 });

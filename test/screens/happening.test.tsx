@@ -82,17 +82,17 @@ test('Add to calendar guides after a refusal, and adds again only once the entry
     await app.push('Happening/Feed');
     await press(/^In your calendar/);
     await screen.findByText('This is already in your calendar.');
-    expect(calendar.add.mock.calls.flat()).toEqual([
+    expect(calendar.entries()).toMatchObject([
         {
             title: 'Jazz trio at Forno Nove',
             startsAt: '2999-01-16T00:30:00.000Z',
             endsAt: '2999-01-16T02:30:00.000Z',
             location: 'Forno Nove, 9 Alder St',
-            notes: '',
+            alertMinutes: 60,
         },
     ]);
 
-    calendar.has.mockResolvedValue(false);
+    calendar.set({calendar: []});
     calendar.add.mockRejectedValueOnce(new Error('This phone has no calendar to add to.'));
     await press(/^In your calendar/);
     await screen.findByText('This phone has no calendar to add to.');

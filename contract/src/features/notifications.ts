@@ -11,7 +11,7 @@ export interface Notice {
 }
 
 /** What a phone can be told to read again. */
-export type LiveSubject = 'friends' | 'blocks' | 'conversations' | 'plans' | 'edits';
+export type LiveSubject = 'friends' | 'blocks' | 'conversations' | 'plans' | 'edits' | 'posts';
 
 export const notificationsEndpoints = {
     setPushToken: {

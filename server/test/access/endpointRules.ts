@@ -127,6 +127,7 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
         getHappeningOverview: [[SIGNED_IN, {area: TOWN.name}]],
         listComingPosts:      aboutPlace(),
         getPostSchedule:      [[SIGNED_IN, {id: fixture.post.id}]],
+        followPost:           [[SIGNED_IN, {id: fixture.post.id, starts: []}]],
 
         getPlanCandidates:    [[SIGNED_IN, {date: '2027-01-15', time: '19:00', restaurantIds: [premiumPlace.id, addition.id], withSaved: true}]],
         createPlan:           [

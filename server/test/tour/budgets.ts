@@ -16,6 +16,7 @@ export const BUDGETS: Record<EndpointName, [statements: number, kilobytes?: numb
     listRatings: [1, 11],
     listComingPosts: [1],
     getPostSchedule: [1],
+    followPost: [1],
     getClaimStanding: [1],
     listHappening: [1, 3],
     getHappeningOverview: [2, 2],

@@ -57,7 +57,8 @@ async function browse({call, premiumPlace: {id}}: Tour) {
     for (const [name, input] of Object.entries(reads)) {
         await call(name as EndpointName, input);
     }
-    await call('getPostSchedule', {id: (await call('listComingPosts', {id})).items[0]!.id});
+    const post = {id: (await call('listComingPosts', {id})).items[0]!.id};
+    await call('followPost', {...post, starts: (await call('getPostSchedule', post)).schedule!.starts});
 }
 
 async function contribute({server, call, premiumPlace: {id}, photo}: Tour) {

@@ -35,11 +35,7 @@ function FeedCard({item}: Props) {
     const [placePhoto] = useShownPhotos(place.photos);
     const banner = kind === 'event' ? placePhoto : undefined;
     return (
-        <ItemFrame
-            item={item}
-            place={place}
-            bodyLines={3}
-            optionsTop={OPTIONS_TOP + (banner ? BANNER_HEIGHT + GAP : 0)}>
+        <ItemFrame item={item} place={place} folded optionsTop={OPTIONS_TOP + (banner ? BANNER_HEIGHT + GAP : 0)}>
             <Touchable onPress={() => openPlace(place)} style={styles.card}>
                 {banner && <PlacePhoto photo={banner} url={photoPath(banner.id, 'medium')} style={styles.banner} />}
                 <View style={styles.summary}>

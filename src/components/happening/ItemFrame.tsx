@@ -6,16 +6,16 @@ import {useItemMenu} from '../../hooks/happening/useItemMenu';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import IconButton from '../IconButton';
-import Text from '../Text';
 import AddToCalendar from './AddToCalendar';
+import PostText from './PostText';
 
 interface Props {
     item: FeedItem | Post;
     place: PlaceCard;
     /** How far down the options button sits, to be level with the title. */
     optionsTop: number;
-    /** Cuts a long description short. */
-    bodyLines?: number;
+    /** A long description opens on a tap. */
+    folded?: boolean;
     children: ReactNode;
 }
 
@@ -23,11 +23,10 @@ const useStyles = themedStyles(colors => ({
     frame: {paddingHorizontal: GUTTER, paddingVertical: 12, gap: 4, borderBottomWidth: 1, borderColor: colors.line},
     options: {position: 'absolute', right: 4},
     details: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center', columnGap: 12},
-    body: {flexGrow: 1, flexShrink: 1, paddingVertical: 2},
 }));
 
 /** What the feed and Place put round an item: its options, its description, and Add to calendar for an event. */
-export default function ItemFrame({item, place, optionsTop, bodyLines, children}: Props) {
+export default function ItemFrame({item, place, optionsTop, folded, children}: Props) {
     const styles = useStyles();
     const showMenu = useItemMenu();
     const {id, kind, title, body, startsAt, weekly} = item;
@@ -37,20 +36,9 @@ export default function ItemFrame({item, place, optionsTop, bodyLines, children}
             {children}
             {(entry || body !== '') && (
                 <View style={styles.details}>
-                    {body !== '' && (
-                        <Text variant="secondary" numberOfLines={bodyLines} style={styles.body}>
-                            {body}
-                        </Text>
-                    )}
+                    {body !== '' && <PostText key={id} text={body} folded={folded} />}
                     {entry && (
-                        <AddToCalendar
-                            compact
-                            kind="post"
-                            id={id}
-                            link={placeLink(place.id)}
-                            weekly={weekly}
-                            entry={entry}
-                        />
+                        <AddToCalendar kind="post" id={id} link={placeLink(place.id)} weekly={weekly} entry={entry} />
                     )}
                 </View>
             )}

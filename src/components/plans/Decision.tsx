@@ -44,13 +44,7 @@ export default function Decision({plan, winner}: Props) {
                         onPress={() => openDirections(winner)}
                         style={styles.action}
                     />
-                    <AddToCalendar
-                        kind="plan"
-                        id={plan.id}
-                        link={planLink(plan.id)}
-                        entry={entry}
-                        style={styles.action}
-                    />
+                    <AddToCalendar kind="plan" id={plan.id} link={planLink(plan.id)} entry={entry} />
                 </View>
             </View>
             {runnerUp && (

@@ -1,9 +1,12 @@
 import {isEqual} from 'es-toolkit';
+import {useEffect} from 'react';
 import {useStore} from 'zustand';
 import {additionFor, type Outing} from '../../entities/calendarAdditions';
-import {invalidate} from '../../services/api/keys';
+import {reload} from '../../services/api/keys';
 import type {Outcome} from '../../services/calendar/createCalendarService';
+import {CALENDAR_CHECKS} from '../../services/calendar/followOutings';
 import {useDialogs} from '../navigation/useDialogs';
+import {useScreenVisible} from '../navigation/useScreenVisible';
 import {useServices} from '../useServices';
 
 const GUIDANCE = {
@@ -19,7 +22,7 @@ const RECEIPTS = {
 };
 
 function useTellOutcome(): (change: Promise<Outcome>) => void {
-    const {notices, platform, queries} = useServices();
+    const {notices, platform} = useServices();
     const {confirm} = useDialogs();
 
     async function offerSettings() {
@@ -29,30 +32,43 @@ function useTellOutcome(): (change: Promise<Outcome>) => void {
         }
     }
 
-    function tell(outcome: Outcome) {
-        if (outcome === 'updated') {
-            // Another screen's older copy of the event would offer to move the entry back.
-            void invalidate(queries, 'listHappening', 'listComingPosts');
-        }
-        return outcome === 'denied' ? offerSettings() : notices.toast(RECEIPTS[outcome]);
-    }
+    const tell = (outcome: Outcome) => (outcome === 'denied' ? offerSettings() : notices.toast(RECEIPTS[outcome]));
 
     return change => {
         change.then(tell).catch((error: Error) => notices.toast(error.message));
     };
 }
 
-export function useAddToCalendar(outing: Outing) {
-    const {calendar} = useServices();
+const FACES = {
+    absent: {icon: 'calendar-plus', title: 'Add to calendar'},
+    current: {icon: 'calendar-check', title: 'In your calendar'},
+    outdated: {icon: 'calendar-refresh', title: 'Update calendar'},
+} as const;
+
+/** A button's props. It stays pressable once the entry is added, and then says so. */
+export function useCalendarButton(outing: Outing) {
+    const {calendar, queries} = useServices();
     const tellOutcome = useTellOutcome();
-    const state = useStore(calendar.additions, additions => {
-        const made = additionFor(additions, outing);
-        if (!made) {
-            return 'absent';
+    const visible = useScreenVisible();
+    const made = useStore(calendar.additions, additions => additionFor(additions, outing));
+    const isAdded = made !== undefined;
+    const news = made && !isEqual(made.missed ?? made.entry, outing.entry) ? JSON.stringify(outing.entry) : undefined;
+
+    useEffect(() => {
+        if (visible && isAdded) {
+            void calendar.review();
         }
-        return isEqual(made.entry, outing.entry) ? 'current' : 'outdated';
-    });
-    return {state, save: () => tellOutcome(calendar.save(outing))} as const;
+    }, [calendar, visible, isAdded]);
+
+    // Either this screen or the calendar is behind, and the server knows which.
+    useEffect(() => {
+        if (news) {
+            void reload(queries, CALENDAR_CHECKS[outing.kind]);
+        }
+    }, [queries, news, outing.kind]);
+
+    const {icon, title} = made ? FACES[made.missed ? 'outdated' : 'current'] : FACES.absent;
+    return {icon, title, label: `${title}: ${outing.entry.title}`, onPress: () => tellOutcome(calendar.save(outing))};
 }
 
 /** Undefined unless this app made an entry for that outing. */

@@ -9,6 +9,7 @@ const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
     conversations: [['listConversations'], ['getConversation']],
     plans: [['listPlans'], ['getPlan']],
     edits: [['listMyEdits'], ['getRestaurant']],
+    posts: [['listHappening'], ['listComingPosts']],
     // Every query, since a person can appear almost anywhere.
     blocks: [[]],
 };

@@ -38,6 +38,16 @@ export const happeningOverviewSchema = object({
 });
 export type HappeningOverview = InferType<typeof happeningOverviewSchema>;
 
+const MOST_WEEKLY_DATES = 53;
+
+/** What a calendar entry holds of an event. */
+const scheduledEventSchema = postSchema.pick(['title', 'body']).shape({
+    place: placeCardSchema.pick(['name', 'address']).required(),
+    dates: array(object({startsAt: instant().required(), endsAt: instant().nullable().defined()})).required(),
+    /** When its day or start was last changed. */
+    movedAt: instant().nullable().defined(),
+});
+
 const area = areaNameField().required('Name an area.');
 
 export const happeningEndpoints = {
@@ -77,6 +87,18 @@ export const happeningEndpoints = {
             schedule: object({weekly: boolean().required(), starts: array(instant().required()).required()})
                 .nullable()
                 .defined(),
+            /** Null unless the post is an event that is on. */
+            event: scheduledEventSchema.nullable().defined(),
+        }),
+    },
+    followPost: {
+        method: 'PUT',
+        path: '/posts/:id/followed-dates',
+        summary: 'Names the starts of a post that are in your calendar, so that you are told when one changes',
+        access: 'signedIn',
+        input: object({
+            id: id().required(),
+            starts: array(instant().required()).max(MOST_WEEKLY_DATES, 'Name at most ${max} starts.').required(),
         }),
     },
 } as const satisfies Record<string, Endpoint>;

@@ -2,6 +2,7 @@ import type {Feature} from '../../platform/feature';
 import {refreshPhotoEntries} from './feed/entryQueries';
 import {personalData} from './personalData';
 import {placeData} from './placeData';
+import {forgetFollowedDates} from './posts/followingService';
 import {deletePosts} from './posts/postingService';
 import {forgetCancelledPosts} from './posts/scheduleService';
 import {adReports, postReports} from './reportTargets';
@@ -24,7 +25,7 @@ export type {PostRow} from './tables';
 
 export const happening: Feature = {
     handlers,
-    jobs: [forgetCancelledPosts],
+    jobs: [forgetCancelledPosts, forgetFollowedDates],
     hooks: {
         ownerRemoved: (_context, trx, restaurantId) => deletePosts(trx, {restaurantId}),
         placePhotosChanged: refreshPhotoEntries,

@@ -17,6 +17,17 @@ export interface PostRow {
     /** `held` by the text filter until a moderator has read it, or `hidden` by a moderator. */
     state: 'live' | 'held' | 'hidden';
     createdAt: string;
+    /** When its day or start was last changed. */
+    movedAt: string | null;
+}
+
+/** A date of a post that is in someone's calendar. */
+interface FollowedDateRow {
+    postId: string;
+    userId: string;
+    startsAt: string;
+    /** The post no longer starts then, and they have been told. */
+    told: boolean;
 }
 
 interface FeedEntryRow {
@@ -45,6 +56,7 @@ declare module 'knex/types/tables' {
     interface Tables {
         posts: Table<PostRow>;
         cancelledPosts: Table<Pick<PostRow, 'id' | 'lastDate'>>;
+        followedDates: Table<FollowedDateRow>;
         feedEntries: Table<FeedEntryRow>;
         sponsoredCards: Table<SponsoredCardRow>;
     }

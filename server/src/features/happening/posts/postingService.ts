@@ -10,6 +10,7 @@ import {lockPlaces, requireOwner, requireTier, type Owner, type PlaceRow} from '
 import {refreshPostEntries} from '../feed/entryQueries';
 import {copyOfPost} from '../reportTargets';
 import type {PostRow} from '../tables';
+import {tellOfCancellation, tellOfChange} from './followingService';
 import {datesOf, requirePost} from './postQueries';
 
 type SavedPost = Pick<PostRow, 'id' | 'restaurantId' | 'state'>;
@@ -86,8 +87,12 @@ async function savePost(
     const wordsArePublished = before?.state === 'live' && before.title === form.title && before.body === body;
     const state = !wordsArePublished && [form.title, body].some(isOffensive) ? 'held' : 'live';
     const fields = {...form, body, startTime, endTime, repeatsUntil, state, authorId: place.ownerUserId!} as const;
+    const moved = (before?.date !== form.date || before.startTime !== startTime) && {movedAt: now};
     const rows = before
-        ? await trx('posts').where({id: before.id}).update(fields).returning<PostRow[]>('*')
+        ? await trx('posts')
+              .where({id: before.id})
+              .update({...fields, ...moved})
+              .returning<PostRow[]>('*')
         : await trx('posts').insert({...fields, restaurantId: place.id, createdAt: now}, '*');
     const post = rows[0]!;
     await checkRoom(trx, place.id, today);
@@ -95,6 +100,9 @@ async function savePost(
     const target = {targetType: 'post', targetId: post.id} as const;
     await (state === 'held' ? holdForReview(context, trx, target, copyOfPost(post)) : withdrawHold(trx, target));
     await refreshPostEntries(trx, [post.id]);
+    if (before) {
+        await tellOfChange(context, trx, place, post);
+    }
     return {id: post.id, restaurantId: place.id, state};
 }
 
@@ -135,6 +143,7 @@ export function setDateSkipped(
         const skippedDates = skipped ? union(post.skippedDates, [date]) : without(post.skippedDates, date);
         await trx('posts').where({id}).update({skippedDates});
         await refreshPostEntries(trx, [id]);
+        await tellOfChange(context, trx, place, post);
     });
 }
 
@@ -147,8 +156,9 @@ export async function deletePosts(trx: Knex.Transaction, which: {id: string} | {
 
 /** Removes the post with all its dates, at any tier. */
 export function cancelPost(context: Context, owner: Owner, {id}: {id: string}): Promise<void> {
-    return changePost(context, owner, id, async (trx, _place, {lastDate}) => {
+    return changePost(context, owner, id, async (trx, place, post) => {
+        await tellOfCancellation(context, trx, place, post);
         await deletePosts(trx, {id});
-        await trx('cancelledPosts').insert({id, lastDate});
+        await trx('cancelledPosts').insert({id, lastDate: post.lastDate});
     });
 }
