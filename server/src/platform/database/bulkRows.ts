@@ -1,11 +1,18 @@
-import {mapKeys, memoize, snakeCase} from 'es-toolkit';
+import {memoize, snakeCase} from 'es-toolkit';
 import type {Knex} from 'knex';
 
 const columnName = memoize((field: string) => snakeCase(field));
 
 // One JSON parameter carries any number of rows, where a statement can take only 65,535 values.
 function rowsAsTable(trx: Knex, table: string, rows: object[]): Knex.Raw {
-    const records = rows.map(row => mapKeys(row as Record<string, unknown>, (_, field) => columnName(field)));
+    const names = Object.keys(rows[0]!).map(field => ({field, column: columnName(field)}));
+    // Copies of one object share its shape, which makes them quick to fill and to write out.
+    const blank = Object.fromEntries<unknown>(names.map(({column}) => [column, null]));
+    const records = (rows as Record<string, unknown>[]).map(row => {
+        const record = {...blank};
+        names.forEach(({field, column}) => (record[column] = row[field] ?? undefined));
+        return record;
+    });
     return trx.raw('json_populate_recordset(null::??, ?) as given', [table, JSON.stringify(records)]);
 }
 

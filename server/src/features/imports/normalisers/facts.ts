@@ -116,6 +116,9 @@ export function readFacts(tags: Tags): FactLists & {unreadable: boolean} {
             DRINKING_PLACE.test(tags.amenity ?? tags.kind ?? '') && 'alcohol',
         ]),
     );
+    if (facts.length === 0 && given.length === 0) {
+        return {amenities: [], lacks: [], unreadable: false};
+    }
     const isUnderstood = (key: string) =>
         fitting.some(rule => fits(rule, key)) || NO.test(tags[key]!) || VAGUE.test(tags[key]!);
     return {...fromFacts(difference(facts, findContradiction(facts) ?? [])), unreadable: !given.every(isUnderstood)};

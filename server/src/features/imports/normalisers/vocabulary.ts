@@ -1,4 +1,5 @@
 import anyAscii from 'any-ascii';
+import {LRUCache} from 'lru-cache';
 
 const PREMISES = / (bar|house|joint|place|shop)s?\s*$/i;
 
@@ -23,8 +24,12 @@ export function listReader<T extends string>(labels: Record<T, string>, synonyms
     values.forEach(value => synonyms[value]?.split(' ').forEach(word => learn(word, value)));
 
     const lookUp = (word: string) => meanings.get(term(word)) ?? meanings.get(term(word.replace(PREMISES, '')));
-    return (list = ''): T[] =>
-        list
-            .split(/[;,|/()+\n]/)
-            .flatMap(item => lookUp(item) ?? item.split(/&| and /).flatMap(word => lookUp(word) ?? []));
+    const lists = new LRUCache<string, T[]>({
+        max: 10_000,
+        memoMethod: list =>
+            list
+                .split(/[;,|/()+\n]/)
+                .flatMap(item => lookUp(item) ?? item.split(/&| and /).flatMap(word => lookUp(word) ?? [])),
+    });
+    return (list = ''): readonly T[] => lists.memo(list);
 }

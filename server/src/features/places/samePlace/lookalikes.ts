@@ -23,6 +23,10 @@ function cellsRound({lat, lng}: Point): number[] {
     );
 }
 
+function isWithinReach(one: Point, other: Point): boolean {
+    return Math.abs(one.lat - other.lat) <= REACH_DEGREES && metersBetween(one, other) <= SAME_PLACE_METERS;
+}
+
 /** Finds, among many listings, the few that are worth comparing with another. */
 export class Lookalikes<Item> {
     private readonly cells = new Map<number, Map<string, Item[]>>();
@@ -44,10 +48,15 @@ export class Lookalikes<Item> {
     }
 
     of(listing: Listing & Point): Item[] {
-        const cells = cellsRound(listing).flatMap(cell => this.cells.get(cell) ?? []);
-        const clues = cells.length > 0 ? cluesOf(listing) : [];
-        const found = new Set(cells.flatMap(byClue => clues.flatMap(clue => byClue.get(clue) ?? [])));
-        return [...found].filter(item => metersBetween(listing, this.listingOf(item)) <= SAME_PLACE_METERS);
+        const found = new Set<Item>();
+        let clues: string[] | undefined;
+        for (const cell of this.cells.size > 0 ? cellsRound(listing) : []) {
+            const byClue = this.cells.get(cell);
+            for (const clue of byClue ? (clues ??= cluesOf(listing)) : []) {
+                byClue!.get(clue)?.forEach(item => isWithinReach(listing, this.listingOf(item)) && found.add(item));
+            }
+        }
+        return [...found];
     }
 }
 
