@@ -1,12 +1,21 @@
 import {DateTime} from 'luxon';
 import {getMyInvite} from '../../server/src/features/friends/inviteService';
-import type {Context} from '../../server/src/platform/context';
+import {createPlan} from '../../server/src/features/plans/creating/creationService';
+import {openGuestLink} from '../../server/src/features/plans/guests/guestLinkService';
+import type {Actor, Context} from '../../server/src/platform/context';
 import type {Destination, Route, RouteParameters} from '../../src/definitions/routes';
 import {TEST_LOGINS} from '../demo/logins';
 import {actorAt, placeNamed} from '../demo/lookups';
 import {KNOWN_PLACES} from '../demo/sketches';
 
 type SignedInRoute = Exclude<Route, `Auth/${string}`>;
+
+/** The token of a new plan that has no member but its organiser. */
+async function guestTokenFrom(context: Context, organiser: Actor, placeId: string, startsAt: string): Promise<string> {
+    const choices = {title: 'Welcome dinner', startsAt, restaurantIds: [placeId], withGuestLink: true};
+    const {url} = await openGuestLink(context, organiser, await createPlan(context, organiser, choices));
+    return url.split('/').at(-1)!;
+}
 
 /** Every screen that Alex can open in the demo town. A new route fails the type check until it is listed here. */
 export async function listTourStops(context: Context): Promise<Destination[]> {
@@ -19,9 +28,11 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         .where({restaurantId: placeId, state: 'approved'})
         .orderBy('createdAt', 'desc')
         .first('id'))!;
-    const {id: planId} = (await db('plans').where({organiserId: alex.id}).first('id'))!;
+    const {id: planId, startsAt} = (await db('plans').where({organiserId: alex.id}).first('id', 'startsAt'))!;
+    const decided = (await db('plans').where({organiserId: mara.id}).first('id'))!;
     const {conversationId} = (await db('messages').where({senderId: mara.id}).first('conversationId'))!;
-    const {code} = await getMyInvite(context, await actorAt(db, TEST_LOGINS.priya.email));
+    const priya = await actorAt(db, TEST_LOGINS.priya.email);
+    const {code} = await getMyInvite(context, priya);
     const date = DateTime.fromJSDate(clock.now()).plus({days: 2}).toFormat('yyyy-MM-dd');
 
     const stops: Pick<RouteParameters, SignedInRoute> = {
@@ -45,11 +56,14 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'People/PickPlace': {conversationId},
         'People/SendPlace': {placeId},
         'Plans/New': {placeIds: [placeId]},
-        'Plans/FindPlace': {date, time: '19:00', chosenIds: []},
+        'Plans/FindPlace': {times: [{date, time: '19:00'}], chosenIds: []},
         'Plans/Show': {planId},
         'Plans/Suggest': {planId},
         'Plans/Voters': {planId},
         'Plans/Invite': {planId},
+        'Plans/Edit': {planId},
+        'Plans/Places': {planId: decided.id},
+        'Plans/Join': {token: await guestTokenFrom(context, priya, placeId, startsAt)},
         'You/Profile': undefined,
         'You/AddedPlaces': undefined,
         'You/EditName': undefined,
@@ -62,5 +76,6 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'Settings/DeleteAccount': undefined,
         'Settings/About': undefined,
     };
-    return Object.entries(stops).map(([route, params]) => ({route, params}) as Destination);
+    const otherStates = [['Plans/Show', {planId: decided.id}] as const];
+    return [...Object.entries(stops), ...otherStates].map(([route, params]) => ({route, params}) as Destination);
 }

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
 import {themedStyles} from '../hooks/theme/themedStyles';
 import {RADIUS, SHADOW} from '../styles/tokens';
@@ -7,7 +8,8 @@ import Touchable from './Touchable';
 
 interface Props<T> {
     label: string;
-    options: readonly {value: T; title: string}[];
+    /** A `mark` follows the title, and `label` then speaks for both. */
+    options: readonly {value: T; title: string; mark?: ReactNode; label?: string}[];
     value: T | null | undefined;
     onChange(value: T): void;
     disabled?: boolean;
@@ -19,9 +21,17 @@ const WIDTH_FOR_BODY_TEXT = 300;
 const useStyles = themedStyles(colors => ({
     track: {flexDirection: 'row', borderRadius: RADIUS, backgroundColor: colors.raised},
     segment: {flex: 1, padding: 3},
-    face: {flexGrow: 1, justifyContent: 'center', paddingVertical: 4, borderRadius: RADIUS - 3},
+    face: {
+        flexGrow: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 5,
+        paddingVertical: 4,
+        borderRadius: RADIUS - 3,
+    },
     chosen: {backgroundColor: colors.thumb, boxShadow: SHADOW},
-    title: {textAlign: 'center'},
+    title: {flexShrink: 1, textAlign: 'center'},
 }));
 
 export default function SegmentedControl<T>({label, options, value, onChange, disabled, style}: Props<T>) {
@@ -36,8 +46,9 @@ export default function SegmentedControl<T>({label, options, value, onChange, di
                 const chosen = option.value === value;
                 return (
                     <Touchable
-                        key={option.title}
+                        key={String(option.value)}
                         role="radio"
+                        aria-label={option.label}
                         aria-checked={chosen}
                         disabled={disabled}
                         onPress={() => onChange(option.value)}
@@ -50,6 +61,7 @@ export default function SegmentedControl<T>({label, options, value, onChange, di
                                 style={[styles.title, size]}>
                                 {option.title}
                             </Text>
+                            {option.mark}
                         </View>
                     </Touchable>
                 );

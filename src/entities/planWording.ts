@@ -1,72 +1,138 @@
 import {
+    bestTime,
     countOf,
+    firstNameOf,
+    formatMealTime,
+    formatRsvp,
+    isOver,
     isOverdue,
-    MEAL_HOURS_LABELS,
-    type BallotPlace,
+    leaderOf,
+    type MealHours,
     type PlaceCard,
     type Plan,
     type PlanSummary,
+    type PlanVoter,
 } from '@sevenish/contract';
 import {compact} from 'es-toolkit';
+import {Duration} from 'luxon';
 import type {Tone} from '../styles/tones';
 import {spokenPlace} from './placeWording';
 
 const MOST_NAMED = 2;
 
-/** The plan can't finish until the viewer votes, or picks as its organiser. */
-export function awaitsViewer({state, hasVoted, isOrganiser}: PlanSummary): boolean {
-    return state === 'open' ? !hasVoted : state === 'undecided' && isOrganiser;
+export const peopleOf = ({members, guests}: Plan): PlanVoter[] => [...members, ...guests];
+
+const asksWhen = ({state, timeCount}: PlanSummary) => state === 'open' && timeCount > 1;
+
+/** Also of a copy that was loaded earlier. */
+export function hasEnded(plan: PlanSummary, now: Date): boolean {
+    return plan.over || (!asksWhen(plan) && isOver(plan, now));
+}
+
+export const isAhead = ({state, over}: PlanSummary): boolean => state !== 'cancelled' && !over;
+
+export const mayChange = (plan: PlanSummary): boolean => plan.isOrganiser && isAhead(plan);
+
+/** The others wait for the viewer to vote, to pick as the organiser, or to say whether they are coming. */
+export function awaitsViewer({state, over, hasVoted, isOrganiser, myRsvp}: PlanSummary): boolean {
+    return !over && {open: !hasVoted, undecided: isOrganiser, decided: !myRsvp, cancelled: false}[state];
 }
 
 /** The label on a plan's row. */
 export function markOf(plan: PlanSummary, now: Date): {title: string; tone: Tone} {
-    if (isOverdue(plan, now)) {
-        return {title: 'Voting closed', tone: 'neutral'};
+    if (plan.state === 'cancelled' || hasEnded(plan, now)) {
+        return {title: plan.state === 'cancelled' ? 'Cancelled' : 'Over', tone: 'neutral'};
     }
-    if (awaitsViewer(plan)) {
-        return {title: plan.state === 'open' ? 'Vote now' : 'Your pick', tone: 'brand'};
+    if (awaitsViewer(plan) && !isOverdue(plan, now)) {
+        return {title: {open: 'Vote now', undecided: 'Your pick', decided: 'Are you in?'}[plan.state], tone: 'brand'};
     }
-    const titles = {
-        open: `${plan.votedCount} of ${plan.voterCount} voted`,
-        undecided: 'Voting closed',
-        decided: 'Decided',
-        cancelled: 'Cancelled',
-    };
-    return {title: titles[plan.state], tone: plan.state === 'decided' ? 'open' : 'neutral'};
+    if (plan.state === 'decided') {
+        return {title: `${plan.headcount} going`, tone: 'open'};
+    }
+    const isOpen = plan.state === 'open' && !isOverdue(plan, now);
+    return {title: isOpen ? `${plan.votedCount} of ${plan.voterCount} voted` : 'Voting closed', tone: 'neutral'};
+}
+
+export function whenAndWhere(plan: PlanSummary, now: Date): string {
+    const when = asksWhen(plan) ? `${plan.timeCount} times on offer` : formatMealTime(plan, now);
+    return compact([when, plan.winnerName]).join(' · ');
 }
 
 /** "Waiting for you, Ana Adler and 2 others". Someone behind a block is only ever among the others. */
 export function waitingLine(plan: Plan, myId: string): string {
-    const others = [...plan.members, ...plan.guests].filter(({id, hasVoted}) => !hasVoted && id !== myId);
-    const names = compact([!plan.hasVoted && 'you', ...others.map(({displayName}) => displayName)]).slice(
-        0,
-        MOST_NAMED,
-    );
-    const unnamed = plan.voterCount - plan.votedCount - names.length;
+    const others = peopleOf(plan).filter(({id, hasVoted}) => !hasVoted && id !== myId);
+    const known = compact([!plan.hasVoted && 'you', ...others.map(({displayName}) => displayName)]);
+    const names = known.slice(0, MOST_NAMED);
+    const unnamed = Math.max(known.length, plan.voterCount - plan.votedCount) - names.length;
     const awaited = compact([...names, unnamed > 0 && countOf(unnamed, 'other')]);
     const last = awaited.pop();
     return last ? `Waiting for ${compact([awaited.join(', '), last]).join(' and ')}` : 'Everyone has voted';
 }
 
+/** "Ana", or "3 people". */
+export function nameFew(people: {displayName: string}[], plural = 'people'): string {
+    return people.length === 1 ? firstNameOf(people[0]!) : `${people.length} ${plural}`;
+}
+
+export function toBeNudged(plan: Plan): string {
+    const people = peopleOf(plan).filter(({id, awaited, nudged}) => awaited && !nudged && id !== plan.organiserId);
+    return people.length > 0 ? nameFew(people) : 'the others';
+}
+
+/** The line under a name in the list of people. */
+export function standingOf({hasVoted, rsvp, awaited, nudged}: PlanVoter, {state}: Plan): string {
+    const voting = hasVoted ? 'Voted' : 'Yet to vote';
+    const coming = rsvp ? formatRsvp(rsvp) : 'Not answered';
+    return compact([state === 'open' ? voting : coming, awaited && nudged && 'nudged']).join(' · ');
+}
+
+/** How many members the viewer has blocked. The count of voters gives that only until voting closes. */
+export function unnamedMembers(plan: Plan): number {
+    return plan.state === 'open' ? plan.voterCount - peopleOf(plan).length : 0;
+}
+
 /** How the vote will end. */
-export function closingRule({hasGuestLink, isOrganiser}: Plan): string {
-    return hasGuestLink
+export function closingRule({hasGuestLink, isOrganiser, winnerId, timeCount}: Plan): string {
+    const subject = compact([!winnerId && 'place', timeCount > 1 && 'time']);
+    const wins = subject.length > 1 ? 'suit the most people win' : 'suits the most people wins';
+    const ending = hasGuestLink
         ? `Guests can still join, so voting runs to the deadline unless ${isOrganiser ? 'you close' : 'the organiser closes'} it.`
         : 'Voting closes as soon as everyone has answered.';
+    return `The ${subject.join(' and the ')} that ${wins}, and everyone sees the counts. ${ending}`;
+}
+
+/** What closing the vote now would give. */
+export function outcomeIfClosed(plan: Plan, now: Date): string {
+    const place = plan.places.find(({id}) => id === plan.winnerId) ?? leaderOf(plan.places);
+    return place
+        ? `The result would be ${place.name}. ${formatMealTime(bestTime(plan.times, place.hoursByTime) ?? plan, now)}.`
+        : 'No open place has a Yes or a Fine, so you would pick.';
 }
 
 /** What someone who is invited now comes into. */
 export function invitationRule({state, winnerName}: Plan): string {
     return state === 'open'
         ? 'They can still vote, and the votes so far stay.'
-        : `Voting has closed, so they’re invited to ${winnerName ?? 'the place that you pick'}.`;
+        : `They’re invited to ${winnerName ?? 'the place that you pick'}, and can say whether they’re coming.`;
 }
 
-export type PlaceAtMeal = PlaceCard & Partial<Pick<BallotPlace, 'mealHours' | 'special'>>;
+export interface HoursAtMeal {
+    hours: MealHours;
+    label: string;
+}
+
+/** The hours are left out until they are known. */
+export type PlaceAtMeal = PlaceCard & {hours?: HoursAtMeal; special?: string | null};
 
 /** All that a plan shows of a place, for a screen reader. */
-export function spokenMealPlace(place: PlaceAtMeal, distance: string | undefined, standing?: string): string {
-    const {mealHours, special} = place;
-    const hours = {kind: mealHours ?? 'unknown', label: mealHours ? MEAL_HOURS_LABELS[mealHours] : ''};
-    return compact([spokenPlace({...place, featured: false}, hours, distance), special, standing]).join(', ');
+export function spokenMealPlace(place: PlaceAtMeal, distance: string | undefined, ...more: (string | undefined)[]) {
+    const {hours: kind = 'unknown', label = ''} = place.hours ?? {};
+    return compact([spokenPlace({...place, featured: false}, {kind, label}, distance), ...more]).join(', ');
+}
+
+/** "1 hour 30 min before". */
+export function deadlineLabel(minutesBefore: number): string {
+    const {days, hours, minutes} = Duration.fromObject({minutes: minutesBefore}).shiftTo('days', 'hours', 'minutes');
+    const parts = compact([days && countOf(days, 'day'), hours && countOf(hours, 'hour'), minutes && `${minutes} min`]);
+    return parts.length > 0 ? `${parts.join(' ')} before` : 'At the meal';
 }

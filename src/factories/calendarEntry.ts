@@ -24,5 +24,5 @@ export function toCalendarEntry(occasion: Occasion, place: Pick<PlaceCard, 'name
 }
 
 export function toPlanEntry(plan: Plan, winner: PlaceCard): CalendarEntry {
-    return toCalendarEntry({...plan, endsAt: mealEndsAt(plan).toISOString()}, winner);
+    return toCalendarEntry({...plan, endsAt: mealEndsAt(plan).toISOString(), body: plan.note ?? ''}, winner);
 }

@@ -16,9 +16,11 @@ export function targetOf(url: string, serverUrl: string): LinkTarget | undefined
         case 'place':
             return {tab: 'Explore', destination: {route: 'Places/Show', params: {placeId: link.id}}};
         case 'plan':
-            return {tab: 'People', destination: {route: 'Plans/Show', params: {planId: link.id}}};
+            return {tab: 'People', destination: {route: 'Plans/Show', params: {planId: link.id, chat: link.chat}}};
         case 'thread':
             return {tab: 'People', destination: {route: 'People/Thread', params: {conversationId: link.id}}};
+        case 'guest':
+            return {tab: 'People', destination: {route: 'Plans/Join', params: {token: link.id}}};
         case 'invite':
             return {tab: 'People', destination: {route: 'People/Invite', params: {code: link.id}}};
     }

@@ -9,6 +9,7 @@ import {createNotifications} from './notifications/createNotifications';
 import {createPeopleBadge} from './notifications/peopleBadge';
 import {createPhotoService} from './photos/createPhotoService';
 import {createPlaceHandoff} from './placeHandoff';
+import {createAnswerQueue} from './plans/createAnswerQueue';
 import {createSearches} from './searches';
 
 export function createServices(platform: Platform) {
@@ -25,6 +26,7 @@ export function createServices(platform: Platform) {
         searches: createSearches(core),
         photos: createPhotoService(core),
         chat: createChatService(core, notifications),
+        answers: createAnswerQueue(core, notifications),
         notifications,
         calendar,
         foundPlaces: createPlaceHandoff(),

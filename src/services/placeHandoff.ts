@@ -1,12 +1,12 @@
 import type {Unsubscribe} from '../definitions/System';
 
-type Receiver = (placeId: string) => void;
+type Receiver = (placeIds: string[]) => void;
 
-/** Carries a found place back to the form under the search screen, since a route's parameters hold no functions. */
+/** Carries the ticked places back to the form under the picker, since a route's parameters hold no functions. */
 export function createPlaceHandoff() {
     const receivers = new Set<Receiver>();
     return {
-        give: (placeId: string) => receivers.forEach(receiver => receiver(placeId)),
+        give: (placeIds: string[]) => receivers.forEach(receiver => receiver(placeIds)),
 
         receive(receiver: Receiver): Unsubscribe {
             receivers.add(receiver);

@@ -56,6 +56,8 @@ export const FIXED_COLORS = {
     amber: '#FFC24B',
     haze: '#E4DEFF',
     sky: ['#1D1548', '#3D2C8D', '#7A3E8F'],
+    /** The card of a plan that is decided. */
+    dusk: ['#3D2C8D', '#5B45C2'],
     avatars: ['#7A3E8F', '#147A73', '#A3243B', '#2F5DB3', '#8A5300', '#3F7027', '#5B45C2', '#A8366F'],
 } as const;
 

@@ -7,6 +7,7 @@ import {BANNER_MS} from '../../src/services/notices';
 import {memoryCalendar} from '../app/platform';
 import {pass, press, startApp} from '../app/startApp';
 import {areaRoutes} from '../fakeRoutes/areas';
+import {fakeChat} from '../fakeRoutes/chat';
 import {onePage} from '../fakeRoutes/fakeServer';
 import {anItem, happeningRoutes} from '../fakeRoutes/happening';
 import {aCard, aPlace, placeRoutes} from '../fakeRoutes/places';
@@ -37,7 +38,9 @@ describe('a plan in the calendar', () => {
     async function addDecidedPlan() {
         const [plan, calendar] = [aPlan({state: 'decided'}), aCalendar()];
         plan.winnerId = plan.places[0].id;
-        let app = await startApp({routes: planRoutes(plan), platform: {calendar}});
+        const chat = fakeChat();
+        chat.addGroup(plan);
+        let app = await startApp({routes: {...chat.routes, ...planRoutes(plan)}, platform: {calendar}});
         await app.push('Plans/Show', {planId: plan.id});
         await press(/^Add to calendar/);
         await screen.findByText('Added to your calendar.');

@@ -21,6 +21,8 @@ export interface DateTimeInputProps extends Pick<DatePickerProps, 'mode' | 'min'
     /** Where the picker opens while there is no value. Now, unless told. */
     startAt?: string;
     invalid?: boolean;
+    /** How the value is shown, in luxon's tokens. */
+    format?: string;
 }
 
 const styles = StyleSheet.create({
@@ -28,12 +30,20 @@ const styles = StyleSheet.create({
     value: {flex: 1},
 });
 
-export default function DateTimeInput({label, value, onChange, startAt, invalid, ...picker}: DateTimeInputProps) {
+export default function DateTimeInput({
+    label,
+    value,
+    onChange,
+    startAt,
+    invalid,
+    format,
+    ...picker
+}: DateTimeInputProps) {
     const inputStyles = useInputStyles();
     const {DatePicker} = useServices().platform.views;
     const [picking, setPicking] = useState(false);
     const {icon, prompt, stored, shown} = MODES[picker.mode];
-    const wording = value ? DateTime.fromISO(value, {zone: 'utc'}).toFormat(shown) : prompt;
+    const wording = value ? DateTime.fromISO(value, {zone: 'utc'}).toFormat(format ?? shown) : prompt;
     return (
         <>
             <Touchable

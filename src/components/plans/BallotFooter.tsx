@@ -1,6 +1,6 @@
-import {PLAN_LIMITS, type Plan} from '@sevenish/contract';
+import {PLAN_LIMITS, takesSuggestions, type Plan} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
-import {closingRule} from '../../entities/planWording';
+import {closingRule, peopleOf} from '../../entities/planWording';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {usePlanActions} from '../../hooks/plans/usePlanActions';
 import {GUTTER} from '../../styles/tokens';
@@ -21,7 +21,7 @@ export default function BallotFooter({plan}: Props) {
     const {closeVoting, closing} = usePlanActions(plan.id);
     return (
         <>
-            {plan.places.length < PLAN_LIMITS.places && (
+            {takesSuggestions(plan) && plan.places.length < PLAN_LIMITS.places && (
                 <Button
                     kind="plain"
                     icon="plus"
@@ -33,15 +33,13 @@ export default function BallotFooter({plan}: Props) {
             <View style={styles.ending}>
                 {plan.isOrganiser && (
                     <Button
-                        kind={plan.votedCount === plan.voterCount ? 'primary' : 'tinted'}
+                        kind={peopleOf(plan).every(({hasVoted}) => hasVoted) ? 'primary' : 'tinted'}
                         title="Close voting now"
                         busy={closing}
                         onPress={() => closeVoting(plan)}
                     />
                 )}
-                <Text variant="secondary">
-                    {`The place that suits the most people wins, and everyone sees the counts. ${closingRule(plan)}`}
-                </Text>
+                <Text variant="secondary">{closingRule(plan)}</Text>
             </View>
         </>
     );

@@ -1,32 +1,38 @@
-import type {BallotPlace} from '@sevenish/contract';
+import {describeMealHours, type BallotPlace, type Plan} from '@sevenish/contract';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useOpenPlace} from '../../hooks/places/usePlace';
 import {themedStyles} from '../../hooks/theme/themedStyles';
+import {useMinute} from '../../hooks/time/useMinute';
 import {GUTTER} from '../../styles/tokens';
 import MealPlace from './MealPlace';
 import TallyBar from './TallyBar';
 
 interface Props {
+    plan: Plan;
     place: BallotPlace;
-    voterCount: number;
-    standing?: string;
-    withoutHours?: boolean;
+    leads?: boolean;
+    withTally: boolean;
     /** What the viewer can do about it. */
     children?: ReactNode;
 }
 
 const useStyles = themedStyles(colors => ({
-    row: {gap: 6, paddingHorizontal: GUTTER, paddingVertical: 12, borderBottomWidth: 1, borderColor: colors.line},
+    row: {gap: 4, paddingHorizontal: GUTTER, paddingVertical: 12, borderBottomWidth: 1, borderColor: colors.line},
 }));
 
-export default function BallotRow({place, voterCount, children, ...labels}: Props) {
+export default function BallotRow({plan, place, leads, withTally, children}: Props) {
     const styles = useStyles();
     const openPlace = useOpenPlace();
+    const hours = describeMealHours(place, plan, useMinute());
     return (
         <View style={styles.row}>
-            <MealPlace place={place} {...labels} onPress={() => openPlace(place)} />
-            <TallyBar tally={place.tally} voterCount={voterCount} />
+            <MealPlace
+                place={{...place, hours}}
+                standing={leads ? 'Leading' : undefined}
+                onPress={() => openPlace(place)}
+            />
+            {withTally && <TallyBar tally={place.tally} voterCount={plan.voterCount} leads={leads} />}
             {children}
         </View>
     );

@@ -1,14 +1,15 @@
-import type {MealTime, PlaceCard} from '@sevenish/contract';
-import {useMealHours} from '../../hooks/plans/useMealHours';
+import {MAX_NAMED_CANDIDATES, type MealTime, type PlaceCard} from '@sevenish/contract';
+import {chunk} from 'es-toolkit';
+import {useCandidates} from '../../hooks/plans/useCandidates';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import MealPlace from './MealPlace';
 
 interface Props {
     place: PlaceCard;
-    /** The whole list. */
+    /** The whole list. Neighbours ask about the same batch, so they share one request. */
     among: readonly PlaceCard[];
-    when: MealTime;
+    times: MealTime[];
     onPress(): void;
 }
 
@@ -23,13 +24,15 @@ const useStyles = themedStyles(colors => ({
     },
 }));
 
-export default function FoundPlaceRow({place, among, when, onPress}: Props) {
+export default function FoundPlaceRow({place, among, times, onPress}: Props) {
     const styles = useStyles();
-    const mealHours = useMealHours(place, among, when);
+    const ids = among.map(({id}) => id);
+    const restaurantIds = chunk(ids, MAX_NAMED_CANDIDATES).find(batch => batch.includes(place.id));
+    const hours = useCandidates(times, {restaurantIds}).data?.find(({id}) => id === place.id)?.hours;
     return (
         <MealPlace
-            place={{...place, mealHours}}
-            disabled={mealHours === 'closed'}
+            place={{...place, hours}}
+            disabled={hours?.hours === 'closed'}
             onPress={onPress}
             style={styles.row}
         />

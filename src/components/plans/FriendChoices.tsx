@@ -1,5 +1,6 @@
-import {PLAN_LIMITS, type PlanForm} from '@sevenish/contract';
+import {PLAN_LIMITS} from '@sevenish/contract';
 import {useController, type Control} from 'react-hook-form';
+import type {PlanForm} from '../../entities/planForm';
 import {useFriends} from '../../hooks/friends/useFriends';
 import ChoiceRow from '../ChoiceRow';
 import IconAvatar from '../people/IconAvatar';
@@ -38,7 +39,7 @@ export default function FriendChoices({control}: Props) {
                 role="checkbox"
                 leading={<IconAvatar icon="link-variant" />}
                 title="Guests, with a link"
-                subtitle="They vote in a browser, with no app"
+                subtitle="They answer in a browser, with no app"
                 selected={Boolean(link.value)}
                 onPress={() => link.onChange(!link.value)}
             />

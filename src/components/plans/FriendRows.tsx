@@ -1,4 +1,4 @@
-import {PLAN_LIMITS, type Person} from '@sevenish/contract';
+import type {Person} from '@sevenish/contract';
 import {xor} from 'es-toolkit';
 import {useOnlyOffered} from '../../hooks/plans/useOnlyOffered';
 import Avatar from '../Avatar';
@@ -13,10 +13,12 @@ interface Props {
     onChange(chosenIds: string[]): void;
 }
 
+const SHOWN_AT_FIRST = 12;
+
 export default function FriendRows({friends, chosenIds, room, onChange}: Props) {
     useOnlyOffered(friends, chosenIds, onChange);
     return (
-        <ShortList items={friends} length={PLAN_LIMITS.friends} noun="friends">
+        <ShortList items={friends} length={SHOWN_AT_FIRST} noun="friends">
             {friend => (
                 <ChoiceRow
                     key={friend.id}

@@ -1,7 +1,7 @@
 import {PLAN_LIMITS, planInvitationSchema, type Person, type Plan} from '@sevenish/contract';
 import {differenceBy} from 'es-toolkit';
 import {useController} from 'react-hook-form';
-import {invitationRule} from '../../entities/planWording';
+import {invitationRule, unnamedMembers} from '../../entities/planWording';
 import {useApiMutation} from '../../hooks/api/useApiMutation';
 import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
@@ -30,8 +30,7 @@ export default function InviteForm({plan, friends}: Props) {
     });
     const {field, fieldState} = useController({control: form.control, name: 'friendIds'});
     const others = differenceBy(friends, plan.members, ({id}) => id);
-    // Counted this way because `members` lacks anyone whom the organiser blocked, and holds the organiser.
-    const room = PLAN_LIMITS.friends - (plan.voterCount - plan.guests.length - 1);
+    const room = PLAN_LIMITS.members - plan.members.length - unnamedMembers(plan);
 
     if ((room === 0 || others.length === 0) && !invite.isPending && !invite.isSuccess) {
         return (

@@ -1,3 +1,5 @@
+import {decidingFacts, FACT_LABELS} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {spokenMealPlace, type PlaceAtMeal} from '../../entities/planWording';
 import {useDistance} from '../../hooks/location/useDistance';
@@ -7,37 +9,51 @@ import StatusLabel from '../StatusLabel';
 import Text from '../Text';
 import Touchable, {type TouchableProps} from '../Touchable';
 import WithAside from '../WithAside';
-import MealLabels from './MealLabels';
 
 interface Props extends TouchableProps {
     place: PlaceAtMeal;
-    /** Such as "Leading". */
+    /** Such as "Leading", for a screen reader. */
     standing?: string;
-    withoutHours?: boolean;
 }
 
+const MOST_FACTS = 2;
+const TONES = {open: 'open', closed: 'danger', unknown: 'neutral'} as const;
+
 const styles = StyleSheet.create({
-    place: {flexDirection: 'row', alignItems: 'center', gap: 12},
+    place: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
     words: {flex: 1},
     heading: {alignItems: 'flex-start'},
+    labels: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 4, marginTop: 3},
 });
 
 /** What decides a dinner. Whether the place is open right now, or featured, is no part of that. */
-export default function MealPlace({place, standing, withoutHours, style, ...touchable}: Props) {
+export default function MealPlace({place, standing, style, ...touchable}: Props) {
     const distance = useDistance(place);
+    const {hours, special} = place;
+    const facts = decidingFacts(place.facts)
+        .slice(0, MOST_FACTS)
+        .map(fact => FACT_LABELS[fact]);
     return (
-        <Touchable aria-label={spokenMealPlace(place, distance, standing)} style={[styles.place, style]} {...touchable}>
-            <PlaceThumbnail place={place} size={56} />
+        <Touchable
+            aria-label={spokenMealPlace(place, distance, ...compact([special, ...facts, standing]))}
+            style={[styles.place, style]}
+            {...touchable}>
+            <PlaceThumbnail place={place} size={44} />
             <View style={styles.words}>
-                <WithAside
-                    aside={standing ? <StatusLabel title={standing} tone="open" /> : null}
-                    style={styles.heading}>
+                <WithAside aside={distance && <Text variant="secondary">{distance}</Text>} style={styles.heading}>
                     <Text variant="rowTitle" numberOfLines={2}>
                         {place.name}
                     </Text>
                 </WithAside>
-                <PlaceFacts complete place={{...place, cuisines: place.cuisines.slice(0, 1)}} note={distance} />
-                <MealLabels place={place} withoutHours={withoutHours} />
+                <PlaceFacts
+                    complete
+                    place={{...place, cuisines: place.cuisines.slice(0, 1)}}
+                    note={facts.join(' · ')}
+                />
+                <View style={styles.labels}>
+                    {hours && <StatusLabel title={hours.label} tone={TONES[hours.hours]} />}
+                    {special ? <StatusLabel title={special} tone="notice" /> : null}
+                </View>
             </View>
         </Touchable>
     );

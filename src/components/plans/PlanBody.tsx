@@ -1,8 +1,7 @@
-import type {Plan} from '@sevenish/contract';
+import {formatMealDate, type Plan} from '@sevenish/contract';
 import EmptyState from '../EmptyState';
 import MapDataCredit from '../places/MapDataCredit';
 import Cancellation from './Cancellation';
-import PlanHeader from './PlanHeader';
 import PlanStage from './PlanStage';
 
 interface Props {
@@ -12,6 +11,7 @@ interface Props {
     onRefresh(): void;
 }
 
+/** The Plan segment, of a plan that isn't decided. */
 export default function PlanBody({plan, overdue, onRefresh}: Props) {
     if (plan.state === 'cancelled') {
         return <Cancellation plan={plan} />;
@@ -26,9 +26,12 @@ export default function PlanBody({plan, overdue, onRefresh}: Props) {
             />
         );
     }
+    if (plan.over) {
+        const message = `No place was picked for ${formatMealDate(plan)}.`;
+        return <EmptyState icon="history" title="This plan is over" message={message} />;
+    }
     return (
         <>
-            <PlanHeader plan={plan} />
             <PlanStage plan={plan} />
             {plan.places.some(({fromOsm}) => fromOsm) && <MapDataCredit />}
         </>

@@ -1,12 +1,17 @@
-import {formatMealTime, type PlanState, type PlanSummary} from '@sevenish/contract';
+import type {PlanState, PlanSummary} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
-import {markOf} from '../../entities/planWording';
+import {StyleSheet, View} from 'react-native';
+import {markOfUnsent} from '../../entities/planAnswers';
+import {markOf, whenAndWhere} from '../../entities/planWording';
+import {useUnreadCount} from '../../hooks/chat/useUnreadCount';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useUnsentAnswers} from '../../hooks/plans/usePlan';
 import {useMinute} from '../../hooks/time/useMinute';
 import type {IconName} from '../Icon';
 import IconAvatar from '../people/IconAvatar';
 import PersonRow from '../people/PersonRow';
 import StatusLabel from '../StatusLabel';
+import UnreadCount from '../chat/UnreadCount';
 
 interface Props {
     plan: PlanSummary;
@@ -19,18 +24,28 @@ const ICONS: Record<PlanState, IconName> = {
     cancelled: 'calendar-remove-outline',
 };
 
+const styles = StyleSheet.create({
+    aside: {alignItems: 'flex-end', gap: 4},
+});
+
 export default function PlanRow({plan}: Props) {
     const navigation = useNavigation();
     const now = useMinute();
-    const line = compact([formatMealTime(plan, now), plan.winnerName]).join(' · ');
-    const mark = markOf(plan, now);
+    const unread = useUnreadCount(plan.conversationId);
+    const line = whenAndWhere(plan, now);
+    const mark = markOfUnsent(useUnsentAnswers(plan.id)) ?? markOf(plan, now);
     return (
         <PersonRow
             avatar={<IconAvatar icon={ICONS[plan.state]} />}
             title={plan.title}
             subtitle={line}
-            label={`${plan.title}, ${line}, ${mark.title}`}
-            aside={<StatusLabel {...mark} />}
+            label={compact([plan.title, line, mark.title, unread && `${unread} unread`]).join(', ')}
+            aside={
+                <View style={styles.aside}>
+                    <StatusLabel {...mark} />
+                    <UnreadCount count={unread} />
+                </View>
+            }
             onPress={() => navigation.push('Plans/Show', {planId: plan.id})}
         />
     );

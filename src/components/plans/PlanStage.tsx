@@ -1,44 +1,50 @@
-import {rankByVotes, type Plan} from '@sevenish/contract';
-import {useGuests} from '../../hooks/plans/useGuests';
+import {formatMealTime, offersTimes, type Plan} from '@sevenish/contract';
+import {mayChange} from '../../entities/planWording';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useMinute} from '../../hooks/time/useMinute';
 import Notice from '../Notice';
-import Alternatives from './Alternatives';
+import Row from '../Row';
+import ActionHeader from './ActionHeader';
 import Ballot from './Ballot';
-import Decision from './Decision';
+import HeaderAction from './HeaderAction';
+import LinkNotice from './LinkNotice';
+import Standings from './Standings';
+import TimeBallot from './TimeBallot';
+import Turnout from './Turnout';
 
 interface Props {
     plan: Plan;
 }
 
-/** The ballot, the result, or the organiser's pick in between. */
+/** The ballot, or the organiser's pick when it gave no winner. */
 export default function PlanStage({plan}: Props) {
-    const {shareLink} = useGuests(plan.id);
-    const winner = plan.places.find(({id}) => id === plan.winnerId);
-    if (winner) {
-        return <Decision plan={plan} winner={winner} />;
-    }
-    if (plan.state === 'open') {
-        return (
-            <>
-                {plan.isOrganiser && plan.hasGuestLink && (
-                    <Notice
-                        tone="brand"
-                        icon="link-variant"
-                        message="Guests can vote with the link."
-                        action={{title: 'Share', onPress: () => shareLink(plan)}}
-                    />
-                )}
-                <Ballot plan={plan} />
-            </>
-        );
-    }
+    const navigation = useNavigation();
+    const now = useMinute();
+    const edit = () => navigation.openModal('Plans/Edit', {planId: plan.id});
     return (
         <>
-            <Notice
-                icon="scale-balance"
-                title="No place won"
-                message={plan.isOrganiser ? 'Pick where to go.' : 'The organiser will pick.'}
-            />
-            <Alternatives plan={plan} places={rankByVotes(plan.places)} verb="Pick" />
+            {plan.state === 'open' ? (
+                <Turnout plan={plan} />
+            ) : (
+                <Notice
+                    icon="scale-balance"
+                    title="No place yet"
+                    message={plan.isOrganiser ? 'Pick where to go.' : 'The organiser will pick.'}
+                />
+            )}
+            <LinkNotice plan={plan} />
+            {offersTimes(plan) ? (
+                <TimeBallot plan={plan} />
+            ) : (
+                <>
+                    <ActionHeader title="When">
+                        {mayChange(plan) && <HeaderAction title="Change" aria-label="Change the time" onPress={edit} />}
+                    </ActionHeader>
+                    <Row icon="clock-outline" title={formatMealTime(plan, now)} />
+                </>
+            )}
+            {plan.note ? <Row icon="note-text-outline" title={plan.note} /> : null}
+            {plan.state === 'open' ? <Ballot plan={plan} /> : <Standings plan={plan} />}
         </>
     );
 }

@@ -1,11 +1,14 @@
 import {formatTally, VOTES, type Tally} from '@sevenish/contract';
 import {View} from 'react-native';
 import {themedStyles} from '../../hooks/theme/themedStyles';
+import Icon from '../Icon';
 import Text from '../Text';
 
 interface Props {
     tally: Tally;
     voterCount: number;
+    /** It would win now. */
+    leads?: boolean;
 }
 
 const useStyles = themedStyles(colors => ({
@@ -26,7 +29,7 @@ const useStyles = themedStyles(colors => ({
     counts: {minWidth: 112, textAlign: 'right'},
 }));
 
-export default function TallyBar({tally, voterCount}: Props) {
+export default function TallyBar({tally, voterCount, leads}: Props) {
     const styles = useStyles();
     return (
         <View style={styles.line}>
@@ -42,7 +45,12 @@ export default function TallyBar({tally, voterCount}: Props) {
                     />
                 ))}
             </View>
-            <Text variant="secondary" style={styles.counts}>
+            <Text
+                variant={leads ? 'secondaryBold' : 'secondary'}
+                color={leads ? 'open' : 'muted'}
+                style={styles.counts}>
+                {leads && <Icon name="trophy-outline" size={14} color="open" />}
+                {leads && ' '}
                 {formatTally(tally)}
             </Text>
         </View>

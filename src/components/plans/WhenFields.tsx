@@ -1,49 +1,71 @@
-import {addDays, PLAN_LIMITS, type PlanForm} from '@sevenish/contract';
-import {DateTime} from 'luxon';
-import {useController, type Control} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
-import DateTimeInput from '../form/DateTimeInput';
+import {formatMinuteOfDay, PLAN_LIMITS} from '@sevenish/contract';
+import {isEqual} from 'es-toolkit';
+import {useController, type Control, type FieldPath} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
+import {anHourAfter, type TimeChoice} from '../../entities/planTimes';
+import type {MealTimes} from '../../hooks/plans/useMealTimes';
+import Button from '../Button';
+import ChipGroup from '../ChipGroup';
 import Field from '../form/Field';
+import TimeInputs from './TimeInputs';
 
-interface Props {
-    control: Control<PlanForm>;
+interface Props<Values extends {times: TimeChoice[]}> {
+    control: Control<Values>;
+    when: MealTimes;
+    /** The fields whose errors another time may mend. */
+    affects: FieldPath<Values>[];
+    /** The time is settled, and can only be moved. */
+    single?: boolean;
 }
 
 const styles = StyleSheet.create({
-    inputs: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-    day: {flexGrow: 3, flexBasis: 200},
-    time: {flexGrow: 1, flexBasis: 125},
+    another: {alignSelf: 'flex-start', marginLeft: -14, marginBottom: -8},
 });
 
-export default function WhenFields({control}: Props) {
-    // A refusal of the time may be mended by another day.
-    const day = useController({control, name: 'date', rules: {deps: ['time', 'closesMinutesBefore', 'restaurantIds']}});
-    const time = useController({control, name: 'time', rules: {deps: ['closesMinutesBefore', 'restaurantIds']}});
-    const error = day.fieldState.error ?? time.fieldState.error;
-    const today = DateTime.now().toISODate();
+export default function WhenFields<Values extends {times: TimeChoice[]}>(props: Props<Values>) {
+    const {control, when, affects, single} = props;
+    const {now, times, shortcuts, resolve} = when;
+    const {field, fieldState} = useController({control, name: 'times' as FieldPath<Values>, rules: {deps: affects}});
+    const choices = field.value as TimeChoice[];
+    const replace = (index: number, ...by: TimeChoice[]) =>
+        field.onChange(choices.flatMap((choice, at) => (at === index ? by : [choice])));
+    const clock = `${now.toFormat('cccc')}, ${formatMinuteOfDay(now.hour * 60 + now.minute)}`;
+    const isElsewhere = now.offset !== now.toLocal().offset;
     return (
-        <Field label="When" error={error?.message}>
-            <View style={styles.inputs}>
-                <View style={styles.day}>
-                    <DateTimeInput
-                        mode="date"
-                        label="Day"
-                        min={today}
-                        max={addDays(today, PLAN_LIMITS.daysAhead - 1)}
-                        value={day.field.value}
-                        onChange={day.field.onChange}
-                    />
-                </View>
-                <View style={styles.time}>
-                    <DateTimeInput
-                        mode="time"
-                        label="Time"
-                        value={time.field.value}
-                        onChange={time.field.onChange}
-                        invalid={time.fieldState.invalid}
-                    />
-                </View>
-            </View>
+        <Field
+            label={times.length > 1 ? 'Times to choose from' : 'When'}
+            error={fieldState.error?.message}
+            hint={isElsewhere ? `By the place’s clock, where it is now ${clock}.` : undefined}>
+            {times.length === 1 && (
+                <ChipGroup
+                    label="When"
+                    role="radio"
+                    options={shortcuts.map(value => ({value, title: value}))}
+                    selected={shortcuts.filter(word => isEqual(resolve(word), times[0]))}
+                    onPress={word => replace(0, word)}
+                />
+            )}
+            {times.map((time, index) => (
+                <TimeInputs
+                    key={index}
+                    value={time}
+                    number={times.length > 1 ? index + 1 : undefined}
+                    today={now.toISODate()!}
+                    invalid={fieldState.invalid}
+                    onChange={changed => replace(index, changed)}
+                    onRemove={() => replace(index)}
+                />
+            ))}
+            {!single && times.length < PLAN_LIMITS.times && (
+                <Button
+                    compact
+                    kind="plain"
+                    icon="plus"
+                    title="Offer another time"
+                    onPress={() => field.onChange([...choices, anHourAfter(times.at(-1)!)])}
+                    style={styles.another}
+                />
+            )}
         </Field>
     );
 }

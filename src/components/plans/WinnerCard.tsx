@@ -1,45 +1,93 @@
-import {photoPath, type BallotPlace} from '@sevenish/contract';
+import {formatMealTime, planLink, type BallotPlace, type Plan} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
-import {spokenMealPlace} from '../../entities/planWording';
-import {useDistance} from '../../hooks/location/useDistance';
-import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
+import {streetOf} from '../../entities/placeWording';
+import {mayChange} from '../../entities/planWording';
+import {toPlanEntry} from '../../factories/calendarEntry';
+import {useCalendarButton} from '../../hooks/calendar/useCalendar';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useDirections} from '../../hooks/places/useDirections';
 import {useOpenPlace} from '../../hooks/places/usePlace';
-import CuisineTile from '../places/CuisineTile';
-import PlaceFacts from '../places/PlaceFacts';
-import PlacePhoto from '../places/PlacePhoto';
+import {useMinute} from '../../hooks/time/useMinute';
+import {FIXED_COLORS, GUTTER} from '../../styles/tokens';
+import Gradient from '../Gradient';
+import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
-import MealLabels from './MealLabels';
+import CardButton from './CardButton';
+import Headcount from './Headcount';
 
 interface Props {
+    plan: Plan;
     place: BallotPlace;
 }
 
-const TILE_HEIGHT = 120;
+const STOPS = FIXED_COLORS.dusk.map((color, offset) => ({color, offset}));
 
 const styles = StyleSheet.create({
-    photo: {height: 168, borderRadius: 16},
-    tile: {borderRadius: 16},
-    words: {gap: 2, paddingTop: 12},
+    card: {gap: 6, padding: GUTTER, borderRadius: 18, overflow: 'hidden', backgroundColor: FIXED_COLORS.dusk[0]},
+    kicker: {color: FIXED_COLORS.haze, textTransform: 'uppercase', paddingRight: 28},
+    words: {color: FIXED_COLORS.white},
+    name: {color: FIXED_COLORS.white, paddingRight: 20},
+    note: {color: FIXED_COLORS.haze, marginTop: 2},
+    edit: {position: 'absolute', top: 2, right: 2, alignItems: 'center', justifyContent: 'center'},
+    actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
 });
 
-export default function WinnerCard({place}: Props) {
-    const distance = useDistance(place);
+function kickerOf({over, winnerPicked}: Plan): string {
+    if (over) {
+        return 'This plan is over';
+    }
+    return winnerPicked ? 'The organiser’s pick' : 'It’s decided';
+}
+
+export default function WinnerCard({plan, place}: Props) {
+    const navigation = useNavigation();
     const openPlace = useOpenPlace();
-    const [photo] = useShownPhotos(place.photos);
+    const openDirections = useDirections();
+    const entry = toPlanEntry(plan, place);
+    const calendarButton = useCalendarButton({kind: 'plan', id: plan.id, link: planLink(plan.id), entry});
+    const [kicker, when, street] = [kickerOf(plan), formatMealTime(plan, useMinute()), streetOf(place)];
+    const notes = compact([plan.note, !plan.over && place.special]);
     return (
-        <Touchable aria-label={spokenMealPlace(place, distance, 'Winner')} onPress={() => openPlace(place)}>
-            {photo ? (
-                <PlacePhoto photo={photo} url={photoPath(photo.id, 'medium')} style={styles.photo} />
-            ) : (
-                <CuisineTile cuisines={place.cuisines} height={TILE_HEIGHT} style={styles.tile} />
+        <View style={styles.card}>
+            <Gradient stops={STOPS} slanted />
+            <Touchable
+                aria-label={`${kicker}: ${compact([place.name, when, street, ...notes]).join(', ')}`}
+                onPress={() => openPlace(place)}>
+                <Text variant="captionBold" style={styles.kicker}>
+                    {kicker}
+                </Text>
+                <Text variant="title" numberOfLines={3} style={styles.name}>
+                    {place.name}
+                </Text>
+                <Text style={styles.words}>
+                    <Text variant="bodyBold" style={styles.words}>
+                        {when}
+                    </Text>
+                    {street && ` · ${street}`}
+                </Text>
+                {notes.map(note => (
+                    <Text key={note} variant="secondary" style={styles.note}>
+                        {note}
+                    </Text>
+                ))}
+            </Touchable>
+            {mayChange(plan) && (
+                <Touchable
+                    aria-label="Edit the plan"
+                    onPress={() => navigation.openModal('Plans/Edit', {planId: plan.id})}
+                    style={styles.edit}>
+                    <Icon name="pencil-outline" size={20} style={styles.words} />
+                </Touchable>
             )}
-            <View style={styles.words}>
-                <Text variant="title">{place.name}</Text>
-                <PlaceFacts complete place={place} note={distance} />
-                {place.address ? <Text variant="secondary">{place.address}</Text> : null}
-                <MealLabels place={place} />
-            </View>
-        </Touchable>
+            <Headcount plan={plan} />
+            {!plan.over && (
+                <View style={styles.actions}>
+                    <CardButton main icon="directions" title="Directions" onPress={() => openDirections(place)} />
+                    <CardButton {...calendarButton} />
+                </View>
+            )}
+        </View>
     );
 }

@@ -1,11 +1,15 @@
-import type {MealTime} from '@sevenish/contract';
+import type {Box, MealTime} from '@sevenish/contract';
 
 export interface PlansRoutes {
     /** `openAtLocal` is the time that the places were searched for, as 2027-01-15T19:00 on their clock. */
     'Plans/New': {placeIds?: string[]; openAtLocal?: string};
-    'Plans/FindPlace': MealTime & {chosenIds: string[]};
+    'Plans/FindPlace': {times: MealTime[]; chosenIds: string[]; near?: Box};
     'Plans/Show': {planId: string; chat?: boolean};
+    'Plans/Edit': {planId: string};
+    'Plans/Places': {planId: string};
     'Plans/Suggest': {planId: string};
     'Plans/Voters': {planId: string};
     'Plans/Invite': {planId: string};
+    /** The token of a guest link. */
+    'Plans/Join': {token: string};
 }

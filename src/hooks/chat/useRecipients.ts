@@ -16,7 +16,7 @@ type Attempt = Exclude<Recipient['progress'], 'sent'>;
 export function useRecipients() {
     const {chat, notices} = useServices();
     const friends = useFriends();
-    const unsent = useStore(chat.outbox.store, state => state.messages);
+    const unsent = useStore(chat.outbox.store, state => state.items);
     const [attempts, setAttempts] = useState<Record<string, Attempt>>({});
 
     async function send(place: PlaceCard, friend: Person) {

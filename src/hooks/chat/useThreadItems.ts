@@ -10,7 +10,7 @@ import {useServices} from '../useServices';
 export function useThreadItems(id: string): PagedQuery<ThreadItem> & {completeSeq: number} {
     const {threads, outbox} = useServices().chat;
     const {data: tail, error, refetch} = useQuery(threads.tailQuery(id));
-    const unsent = useStore(outbox.store, state => state.messages);
+    const unsent = useStore(outbox.store, state => state.items);
 
     const beforeSeq = tail?.hasOlder ? tail.messages[0]?.seq : undefined;
     const [wantedBefore, setWantedBefore] = useState(0);

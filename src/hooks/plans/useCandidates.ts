@@ -1,22 +1,20 @@
-import {MAX_NAMED_CANDIDATES, type MealTime} from '@sevenish/contract';
-import {keepPreviousData} from '@tanstack/react-query';
-import {union} from 'es-toolkit';
-import {useEffect, useEffectEvent, useState} from 'react';
-import {useApiQuery} from '../api/useApiQuery';
+import type {MealTime} from '@sevenish/contract';
+import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {toCandidates} from '../../entities/planCandidates';
 import {useServices} from '../useServices';
 
-/** The places that a new plan offers: those it began with, those found by search, then the saved ones. */
-export function useCandidates(when: MealTime, firstIds: string[], onFound: (placeId: string) => void) {
-    const {foundPlaces} = useServices();
-    const [placeIds, setPlaceIds] = useState(firstIds);
-    const add = useEffectEvent((placeId: string) => {
-        setPlaceIds(ids => union(ids, [placeId]).slice(-MAX_NAMED_CANDIDATES));
-        onFound(placeId);
+/** These places, and the saved ones if asked, with their hours at these times. */
+export function useCandidates(times: MealTime[], which: {restaurantIds?: string[]; withSaved?: boolean}) {
+    const {api} = useServices();
+    return useQuery({
+        queryKey: ['getPlanCandidates', which, times],
+        async queryFn({signal}) {
+            const ask = async (when: MealTime) =>
+                (await api.call('getPlanCandidates', {...when, ...which}, {signal})).places;
+            return toCandidates(times, await Promise.all(times.map(ask)));
+        },
+        placeholderData: keepPreviousData,
+        ...(which.withSaved && {staleTime: 0}),
+        meta: {persist: false},
     });
-    useEffect(() => foundPlaces.receive(placeId => add(placeId)), [foundPlaces]);
-    return useApiQuery(
-        'getPlanCandidates',
-        {...when, restaurantIds: placeIds, withSaved: true},
-        {select: ({places}) => places, placeholderData: keepPreviousData, staleTime: 0, meta: {persist: false}},
-    );
 }

@@ -10,18 +10,19 @@ export function useGuests(id: string) {
     const {confirm} = useDialogs();
     const open = useApiMutation('openGuestLink', RELOADS_PLANS);
     const revoke = useApiMutation('revokeGuestLink', RELOADS_PLANS);
+    const admit = useApiMutation('admitPlanGuest', RELOADS_PLANS);
     const remove = useApiMutation('removePlanGuest', RELOADS_PLANS);
 
     return {
         shareLink({title, state}: Plan) {
-            const message = `${title}: ${state === 'open' ? 'vote on where we eat' : 'see where we’re going'}. No app needed.`;
+            const message = `${title}: ${state === 'open' ? 'have your say' : 'say if you’re in'}. No app needed.`;
             open.mutateAsync({id})
                 .then(({url}) => platform.share.link({message, url}))
                 .catch(notices.toastError);
         },
 
-        async revokeLink({state, voterCount, votedCount, guests}: Plan) {
-            const onlyGuestsAwaited = voterCount - votedCount === guests.filter(({hasVoted}) => !hasVoted).length;
+        async revokeLink({state, members}: Plan) {
+            const onlyGuestsAwaited = members.every(({hasVoted}) => hasVoted);
             const ending =
                 state === 'open' && onlyGuestsAwaited ? ' Every member has answered, so voting will close too.' : '';
             const agreed = await confirm({
@@ -35,10 +36,21 @@ export function useGuests(id: string) {
             }
         },
 
+        async admitGuest(guest: PlanVoter) {
+            const agreed = await confirm({
+                title: `Let ${guest.displayName} into the chat?`,
+                message: 'Anyone with the link can give any name. They’ll read what is written from now on.',
+                confirmTitle: 'Let in',
+            });
+            if (agreed) {
+                admit.mutate({id, guestId: guest.id});
+            }
+        },
+
         async removeGuest(guest: PlanVoter) {
             const agreed = await confirm({
                 title: `Remove ${guest.displayName}?`,
-                message: 'Their votes go too. To keep them from joining again, turn off the guest link.',
+                message: 'Their answers go too. To keep them from joining again, turn off the guest link.',
                 confirmTitle: 'Remove',
                 destructive: true,
             });

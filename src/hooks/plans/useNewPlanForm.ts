@@ -1,61 +1,59 @@
-import {planFormSchema, Refusal, type PlanForm} from '@sevenish/contract';
-import {mapKeys} from 'es-toolkit';
+import {Refusal} from '@sevenish/contract';
+import {uniq} from 'es-toolkit';
 import {useEffect, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {blankPlan, suggestedTitle} from '../../entities/planDefaults';
+import type {PlansRoutes} from '../../definitions/routes/Plans';
+import {blankPlan, deadlineFor, inFormTerms, planFormSchema, type PlanForm} from '../../entities/planForm';
+import {suggestedTitle, toInstant} from '../../entities/planTimes';
 import {useSchemaForm} from '../forms/useSchemaForm';
 import {useNavigation} from '../navigation/useNavigation';
 import {useServices} from '../useServices';
+import {useShortlist} from './useShortlist';
 import {useStartPlan} from './useStartPlan';
 
-const MINUTE_MS = 60_000;
-const FORM_FIELDS: Record<string, keyof PlanForm> = {startsAt: 'time', closesAt: 'closesMinutesBefore'};
-
-function inFormTerms(error: unknown): unknown {
-    return error instanceof Refusal && error.fields
-        ? new Refusal(
-              error.code,
-              error.message,
-              mapKeys(error.fields, (_message, name) => FORM_FIELDS[name] ?? name),
-          )
-        : error;
-}
-
-export function useNewPlanForm(placeIds: string[]) {
-    const {api} = useServices();
+export function useNewPlanForm({placeIds = [], openAtLocal}: PlansRoutes['Plans/New']) {
+    const {api, answers} = useServices();
     const navigation = useNavigation();
     const startPlan = useStartPlan();
-    const [defaultValues] = useState(() => blankPlan(placeIds));
-
-    async function start({date, time, closesMinutesBefore, ...choices}: PlanForm) {
-        // 7 PM means 7 PM at the place, and only the server knows its time zone.
-        const {places} = await api.call('getPlanCandidates', {date, time, restaurantIds: choices.restaurantIds});
-        const startsAt = places[0]?.startsAt;
-        if (!startsAt) {
-            throw Refusal.ofField('restaurantIds', 'Those places are no longer listed. Choose others.');
-        }
-        const closesAt = new Date(Date.parse(startsAt) - closesMinutesBefore * MINUTE_MS).toISOString();
-        const planId = await startPlan({...choices, startsAt, closesAt});
-        await navigation.showInTab('People', {route: 'Plans/Show', params: {planId}});
-    }
-
+    const [defaultValues] = useState(() => blankPlan(placeIds, openAtLocal));
     const form = useSchemaForm({
         schema: planFormSchema,
         defaultValues,
-        onSubmit: values => start(values).catch(error => Promise.reject(inFormTerms(error))),
+        onSubmit: values => start(values).catch(inFormTerms),
     });
-    const {control, getValues, setValue} = form;
-    const [date, time] = useWatch({control, name: ['date', 'time']});
+    const {control, getValues, setValue, resetField} = form;
+    const [choices, chosenIds] = useWatch({control, name: ['times', 'restaurantIds']});
+    const {when, places} = useShortlist(choices, chosenIds, ids =>
+        setValue('restaurantIds', ids, {shouldDirty: true, shouldValidate: form.invalid}),
+    );
+    const needsVote = chosenIds.length !== 1 || when.instants.length > 1;
+
+    async function start({closesMinutesBefore, ...values}: PlanForm): Promise<void> {
+        // The list may have failed to load, and with it the first place's time zone.
+        const listed = await api.call('getPlanCandidates', {...when.times[0]!, restaurantIds: values.restaurantIds});
+        const timeZone = listed.places[0]?.timeZone;
+        if (!timeZone) {
+            throw Refusal.ofField('restaurantIds', 'Those places are no longer listed. Choose others.');
+        }
+        const times = uniq(when.times.map(time => toInstant(time, timeZone)));
+        const closesAt = needsVote ? deadlineFor(times, closesMinutesBefore) : undefined;
+        const planId = await startPlan({...values, startsAt: times[0]!, times, closesAt});
+        if (!needsVote) {
+            // Whoever asks who else is in is going.
+            answers.give({id: planId, title: values.title}, {kind: 'rsvp', answer: 'going', extra: 0});
+        }
+        await navigation.showInTab('People', {route: 'Plans/Show', params: {planId}});
+    }
 
     // The title follows the day and the time, until the person writes their own.
-    const suggestion = suggestedTitle({date, time});
-    const lastSuggestion = useRef(suggestion);
+    const suggestion = suggestedTitle(when.times);
+    const lastSuggestion = useRef(defaultValues.title);
     useEffect(() => {
         if (getValues('title') === lastSuggestion.current) {
-            setValue('title', suggestion);
+            resetField('title', {defaultValue: suggestion});
         }
         lastSuggestion.current = suggestion;
-    }, [suggestion, getValues, setValue]);
+    }, [suggestion, getValues, resetField]);
 
-    return {form, when: {date, time}};
+    return {form, when, places, needsVote};
 }

@@ -1,46 +1,40 @@
-import {isOverdue, type CastVote, type EndpointName, type InputOf} from '@sevenish/contract';
-import {useMutationState, useQueryClient} from '@tanstack/react-query';
-import {useEffect} from 'react';
-import {withVote} from '../../entities/planVotes';
+import {isOverdue, type EndpointName, type Plan} from '@sevenish/contract';
+import {useEffect, useMemo} from 'react';
+import {useStore} from 'zustand';
+import {withAnswer, type UnsentAnswer} from '../../entities/planAnswers';
+import {hasEnded} from '../../entities/planWording';
 import {isWithdrawn} from '../../services/api/errors';
-import {invalidate, queryKey} from '../../services/api/keys';
-import {useApiMutation} from '../api/useApiMutation';
 import {useApiQuery} from '../api/useApiQuery';
 import {useMinute} from '../time/useMinute';
+import {useServices} from '../useServices';
 
 export const RELOADS_PLANS: {invalidates: EndpointName[]} = {invalidates: ['getPlan', 'listPlans']};
 
-/** Votes that are on their way show at once, and reach the stored plan only when the server has them. */
-export function usePlan(planId: string) {
-    const now = useMinute();
-    const {data: stored, dataUpdatedAt, error, refetch} = useApiQuery('getPlan', {id: planId}, {staleTime: 0});
-    const unconfirmed = useMutationState({
-        filters: {mutationKey: ['voteInPlan', planId], status: 'pending'},
-        select: ({state}) => state.variables as InputOf<'voteInPlan'>,
-    });
-    const data = stored && !isWithdrawn(error) ? unconfirmed.reduce(withVote, stored) : undefined;
-    // If the server still called it open after the deadline, it is this phone's clock that is wrong.
-    const overdue = data !== undefined && isOverdue(data, now) && !isOverdue(data, new Date(dataUpdatedAt));
-    useEffect(() => {
-        if (overdue) {
-            void refetch();
-        }
-    }, [overdue, refetch]);
-    return {data, overdue, error, refetch};
+export function useUnsentAnswers(planId: string): UnsentAnswer[] {
+    const {items} = useStore(useServices().answers.store);
+    return useMemo(() => items.filter(item => item.planId === planId), [items, planId]);
 }
 
-export function useVote(planId: string): (vote: CastVote) => void {
-    const queries = useQueryClient();
-    const {mutate} = useApiMutation('voteInPlan', {
-        ...RELOADS_PLANS,
-        mutationKey: ['voteInPlan', planId],
-        // In turn, so that the last tap is the one that stands.
-        scope: {id: planId},
-        onSuccess: (_reply, vote) =>
-            queries.setQueryData(queryKey('getPlan', {id: planId}), plan => plan && withVote(plan, vote)),
-        onError() {
-            void invalidate(queries, 'getPlan');
-        },
-    });
-    return vote => mutate({id: planId, ...vote});
+/** Answers that are on their way show at once, and reach the stored plan only when the server has them. */
+export function usePlan(planId: string) {
+    const now = useMinute();
+    const {data, dataUpdatedAt, error, refetch} = useApiQuery('getPlan', {id: planId}, {staleTime: 0});
+    const unsent = useUnsentAnswers(planId);
+    const stored = isWithdrawn(error) ? undefined : data;
+
+    // If the server didn't say so when it was last asked, it is this phone's clock that is wrong.
+    const hasBecome = (isSo: (plan: Plan, at: Date) => boolean) =>
+        stored !== undefined && isSo(stored, now) && !isSo(stored, new Date(dataUpdatedAt));
+    const [overdue, justEnded] = [hasBecome(isOverdue), hasBecome(hasEnded)];
+    useEffect(() => {
+        if (overdue || justEnded) {
+            void refetch();
+        }
+    }, [overdue, justEnded, refetch]);
+
+    const plan = useMemo(() => {
+        const answers = unsent.filter(({refusal}) => !refusal).map(({answer}) => answer);
+        return stored && answers.reduce(withAnswer, justEnded ? {...stored, over: true, canNudge: false} : stored);
+    }, [stored, unsent, justEnded]);
+    return {data: plan, overdue, error, refetch};
 }

@@ -1,17 +1,20 @@
-import {leaderOf, type BallotPlace, type Plan} from '@sevenish/contract';
+import type {BallotPlace, Plan} from '@sevenish/contract';
+import {outcomeIfClosed, toBeNudged} from '../../entities/planWording';
 import type {Confirmation} from '../../services/navigation/dialogs';
 import {useApiMutation} from '../api/useApiMutation';
 import {useDialogs} from '../navigation/useDialogs';
 import {useNavigation} from '../navigation/useNavigation';
+import {useServices} from '../useServices';
 import {RELOADS_PLANS} from './usePlan';
 
-/** The changes to a plan that affect everyone in it, so each asks first. */
+/** The changes to a plan that affect everyone in it, so all but a nudge ask first. */
 export function usePlanActions(id: string) {
+    const {notices} = useServices();
     const {confirm} = useDialogs();
     const navigation = useNavigation();
     const close = useApiMutation('closePlan', RELOADS_PLANS);
     const cancel = useApiMutation('cancelPlan', RELOADS_PLANS);
-    const pick = useApiMutation('pickPlanWinner', RELOADS_PLANS);
+    const nudge = useApiMutation('nudgePlan', RELOADS_PLANS);
     const remove = useApiMutation('removePlanPlace', RELOADS_PLANS);
     const leave = useApiMutation('leavePlan', {invalidates: ['listPlans'], onSuccess: () => navigation.close()});
 
@@ -22,16 +25,18 @@ export function usePlanActions(id: string) {
     return {
         closing: close.isPending,
 
-        closeVoting({places}: Plan) {
-            const leader = leaderOf(places);
-            const message = leader ? `${leader.name} is leading.` : 'No place has a Yes or a Fine, so you would pick.';
+        closeVoting(plan: Plan) {
+            const message = outcomeIfClosed(plan, new Date());
             ask({title: 'Close voting now?', message, confirmTitle: 'Close voting'}, () => close.mutate({id}));
         },
 
-        pickWinner: (place: BallotPlace) =>
-            ask({title: `Go to ${place.name}?`, message: 'Everyone will be told.', confirmTitle: 'Go there'}, () =>
-                pick.mutate({id, restaurantId: place.id}),
-            ),
+        nudge(plan: Plan) {
+            if (!nudge.isPending) {
+                nudge
+                    .mutateAsync({id})
+                    .then(() => notices.toast(`You nudged ${toBeNudged(plan)}.`), notices.toastError);
+            }
+        },
 
         removePlace: (place: BallotPlace) =>
             ask(
@@ -56,11 +61,11 @@ export function usePlanActions(id: string) {
                 () => cancel.mutate({id}),
             ),
 
-        leave: () =>
+        leave: ({state}: Plan) =>
             ask(
                 {
                     title: 'Leave this plan?',
-                    message: 'Your votes will be removed. Only the organiser can invite you back.',
+                    message: `You’ll leave its chat too${state === 'open' ? ', and your votes will go' : ''}.`,
                     confirmTitle: 'Leave',
                     destructive: true,
                 },

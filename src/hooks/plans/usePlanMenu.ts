@@ -1,40 +1,50 @@
 import type {Plan} from '@sevenish/contract';
+import {mayChange, toBeNudged} from '../../entities/planWording';
+import {useGroupMenu} from '../chat/useGroupMenu';
 import {useMenu} from '../navigation/useMenu';
 import {useNavigation} from '../navigation/useNavigation';
 import {useReport} from '../reports/useReport';
 import {usePlanActions} from './usePlanActions';
 
-export function usePlanMenu(planId: string): (plan: Plan) => void {
+export function usePlanMenu(planId: string, conversationId: string | undefined): (plan: Plan) => void {
     const showMenu = useMenu();
     const navigation = useNavigation();
     const report = useReport();
-    const {removePlace, cancel, leave} = usePlanActions(planId);
+    const chatActions = useGroupMenu(conversationId);
+    const {removePlace, nudge, cancel, leave} = usePlanActions(planId);
 
-    return ({title, state, isOrganiser, places}) => {
-        const isOn = state !== 'cancelled';
+    return plan => {
+        const {title, state, isOrganiser, places} = plan;
         const removals = places
             .filter(({removable}) => removable)
             .map(place => ({title: place.name, value: () => removePlace(place)}));
+        const showPlaces = () => navigation.push('Plans/Places', {planId});
+        const hasTally = state === 'decided' && plan.votedCount > 0;
         showMenu(title, [
-            isOn && {
+            mayChange(plan) && {
+                title: 'Change the time or details',
+                icon: 'pencil-outline',
+                value: () => navigation.openModal('Plans/Edit', {planId}),
+            },
+            mayChange(plan) && plan.winnerId
+                ? {title: 'Change the place', icon: 'swap-horizontal', value: showPlaces}
+                : hasTally && {title: 'See the votes', icon: 'vote-outline', value: showPlaces},
+            state !== 'cancelled' && {
                 title: isOrganiser ? 'People and guest link' : 'People in this plan',
                 icon: 'account-multiple-outline',
                 value: () => navigation.push('Plans/Voters', {planId}),
             },
+            plan.canNudge && {title: `Nudge ${toBeNudged(plan)}`, icon: 'bell-ring-outline', value: () => nudge(plan)},
             removals.length > 0 && {
                 title: 'Remove a place',
                 icon: 'minus-circle-outline',
                 value: () => showMenu('Remove which place?', removals),
             },
+            ...chatActions,
             !isOrganiser && {title: 'Report this plan', icon: 'flag-outline', value: () => report('plan', planId)},
-            isOn && !isOrganiser && {title: 'Leave this plan', icon: 'exit-to-app', destructive: true, value: leave},
-            isOn &&
-                isOrganiser && {
-                    title: 'Cancel this plan',
-                    icon: 'calendar-remove-outline',
-                    destructive: true,
-                    value: cancel,
-                },
+            mayChange(plan)
+                ? {title: 'Cancel this plan', icon: 'calendar-remove-outline', destructive: true, value: cancel}
+                : {title: 'Leave this plan', icon: 'exit-to-app', destructive: true, value: () => leave(plan)},
         ]);
     };
 }

@@ -1,10 +1,11 @@
 import type {Plan} from '@sevenish/contract';
+import {mayChange} from '../../entities/planWording';
 import {useTopBar} from '../navigation/useTopBar';
 import {useGuests} from './useGuests';
 import {usePlanMenu} from './usePlanMenu';
 
 export function usePlanTopBar(planId: string, loaded: Plan | undefined): void {
-    const showMenu = usePlanMenu(planId);
+    const showMenu = usePlanMenu(planId, loaded?.conversationId);
     const {shareLink} = useGuests(planId);
 
     function buttonsFor(plan: Plan) {
@@ -15,10 +16,7 @@ export function usePlanTopBar(planId: string, loaded: Plan | undefined): void {
             icon: 'link-variant',
             onPress: () => shareLink(plan),
         } as const;
-        if (!plan.isOrganiser) {
-            return [more];
-        }
-        return plan.state === 'cancelled' ? [] : [more, link];
+        return mayChange(plan) ? [more, link] : [more];
     }
 
     useTopBar({title: loaded?.title, right: loaded ? buttonsFor(loaded) : []});

@@ -27,7 +27,7 @@ export default function List() {
     const requests = useWholeList('listFriendRequests');
     const conversations = useWholeList('listConversations');
     const friends = useFriends();
-    const unsent = useStore(chat.outbox.store, state => state.messages);
+    const unsent = useStore(chat.outbox.store, state => state.items);
     const rows = useMemo(
         () =>
             requests.data &&

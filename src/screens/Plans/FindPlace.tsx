@@ -1,21 +1,35 @@
-import {closedForMealMessage, Refusal, type PlaceCard} from '@sevenish/contract';
+import {PLAN_LIMITS, type PlaceCard} from '@sevenish/contract';
+import {xor} from 'es-toolkit';
+import {useState} from 'react';
 import MealPlacePicker from '../../components/plans/MealPlacePicker';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useTopBar} from '../../hooks/navigation/useTopBar';
 import {useServices} from '../../hooks/useServices';
 
-export const options: ScreenOptions = {topBar: {title: 'Find a place'}};
+const TITLE = 'Find places';
 
-export default function FindPlace({date, time, chosenIds}: PlansRoutes['Plans/FindPlace']) {
-    const {api, foundPlaces} = useServices();
+export const options: ScreenOptions = {topBar: {title: TITLE}};
 
-    async function add(place: PlaceCard) {
-        const {places} = await api.call('getPlanCandidates', {date, time, restaurantIds: [place.id]});
-        if (places[0]?.mealHours === 'closed') {
-            throw new Refusal('INVALID_INPUT', closedForMealMessage(place));
+/** Each tick reaches the form at once, so Back and Done do the same. */
+export default function FindPlace({times, chosenIds, near}: PlansRoutes['Plans/FindPlace']) {
+    const {foundPlaces, notices} = useServices();
+    const navigation = useNavigation();
+    const [tickedIds, setTickedIds] = useState(chosenIds);
+    useTopBar({
+        title: tickedIds.length > 0 ? `${tickedIds.length} chosen` : TITLE,
+        right: [{id: 'done', label: 'Done', onPress: navigation.close}],
+    });
+
+    function toggle({id}: PlaceCard) {
+        const ids = xor(tickedIds, [id]);
+        if (ids.length > PLAN_LIMITS.places) {
+            return notices.toast(`A plan takes ${PLAN_LIMITS.places} places. Untick one first.`);
         }
-        foundPlaces.give(place.id);
+        setTickedIds(ids);
+        foundPlaces.give(ids);
     }
 
-    return <MealPlacePicker when={{date, time}} excludedIds={chosenIds} add={add} />;
+    return <MealPlacePicker times={times} near={near} tickedIds={tickedIds} onPick={toggle} />;
 }

@@ -11,16 +11,16 @@ import {useNewPlanForm} from '../../hooks/plans/useNewPlanForm';
 
 export const options: ScreenOptions = {topBar: {title: 'New plan'}};
 
-export default function New({placeIds = []}: PlansRoutes['Plans/New']) {
-    const {form, when} = useNewPlanForm(placeIds);
+export default function New(start: PlansRoutes['Plans/New']) {
+    const {form, when, places, needsVote} = useNewPlanForm(start);
     const {control} = form;
     return (
-        <FormScreen form={form} submitTitle="Start the vote">
-            <WhenFields control={control} />
-            <PlaceChoices control={control} when={when} />
+        <FormScreen form={form} submitTitle={needsVote ? 'Start the vote' : 'Ask who’s in'}>
+            <WhenFields control={control} when={when} affects={['closesMinutesBefore', 'restaurantIds']} />
+            <PlaceChoices control={control} shortlist={places} times={when.times} />
             <FriendChoices control={control} />
             <TextField control={control} name="title" label="Title" limit={PLAN_LIMITS.title} returnKeyType="done" />
-            <DeadlineField control={control} />
+            {needsVote && <DeadlineField control={control} when={when} />}
         </FormScreen>
     );
 }

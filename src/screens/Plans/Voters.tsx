@@ -1,5 +1,6 @@
 import OfflineBanner from '../../components/OfflineBanner';
-import VoterList from '../../components/plans/VoterList';
+import GuestList from '../../components/plans/GuestList';
+import MemberList from '../../components/plans/MemberList';
 import QueryState from '../../components/QueryState';
 import ScrollPage from '../../components/ScrollPage';
 import SkeletonRows from '../../components/SkeletonRows';
@@ -7,7 +8,7 @@ import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
 import {usePlan} from '../../hooks/plans/usePlan';
 
-export const options: ScreenOptions = {topBar: {title: 'Who’s in'}};
+export const options: ScreenOptions = {topBar: {title: 'Who’s in'}, hidesTabs: true};
 
 export default function Voters({planId}: PlansRoutes['Plans/Voters']) {
     const query = usePlan(planId);
@@ -17,7 +18,8 @@ export default function Voters({planId}: PlansRoutes['Plans/Voters']) {
             <QueryState query={query} skeleton={<SkeletonRows leading="avatar" />}>
                 {plan => (
                     <ScrollPage onRefresh={query.refetch}>
-                        <VoterList plan={plan} />
+                        <MemberList plan={plan} />
+                        <GuestList plan={plan} />
                     </ScrollPage>
                 )}
             </QueryState>

@@ -7,7 +7,7 @@ import type {SocketClient} from '../socket/socketClient';
 const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
     friends: [['listFriends'], ['listFriendRequests'], ['getInvitation'], ['getMyInvite']],
     conversations: [['listConversations'], ['getConversation']],
-    plans: [['listPlans'], ['getPlan']],
+    plans: [['listPlans'], ['getPlan'], ['getPlanLink']],
     edits: [['listMyEdits'], ['getRestaurant']],
     posts: [['listHappening'], ['listComingPosts']],
     // Every query, since a person can appear almost anywhere.

@@ -1,5 +1,5 @@
-import {createStore} from 'zustand/vanilla';
 import type {UnsentMessage} from '../../entities/thread';
+import {createUnsentList} from '../session/unsentList';
 import type {StoredValue} from '../session/userStorage';
 
 /** Holds each message that would overtake one that isn't sent, and lets go of those that no longer would. */
@@ -17,16 +17,10 @@ function inTurn(messages: UnsentMessage[]): UnsentMessage[] {
 
 /** The messages that have no ack yet, in the order in which they were written. */
 export function createOutbox(onSaveFailure: () => void) {
-    const store = createStore<{messages: UnsentMessage[]}>(() => ({messages: []}));
-    const all = () => store.getState().messages;
+    const list = createUnsentList<UnsentMessage>(onSaveFailure);
+    const {store, all, close} = list;
     const find = (clientId: string) => all().find(message => message.clientId === clientId);
-    let stored: StoredValue<UnsentMessage[]> | undefined;
-
-    function keep(changed: UnsentMessage[]) {
-        const messages = inTurn(changed);
-        stored?.write(messages).catch(onSaveFailure);
-        store.setState({messages});
-    }
+    const keep = (changed: UnsentMessage[]) => list.keep(inTurn(changed));
 
     function mark(which: (message: UnsentMessage) => boolean, state: UnsentMessage['state'], reason?: string) {
         keep(all().map(message => (which(message) ? {...message, state, reason} : message)));
@@ -51,18 +45,8 @@ export function createOutbox(onSaveFailure: () => void) {
             }
         },
 
-        async open(storage: StoredValue<UnsentMessage[]>) {
-            stored = storage;
-            const messages = inTurn((await storage.read()) ?? []);
-            if (stored === storage) {
-                store.setState({messages});
-            }
-        },
-
-        close() {
-            stored = undefined;
-            store.setState({messages: []});
-        },
+        open: (storage: StoredValue<UnsentMessage[]>) => list.open(storage, inTurn),
+        close,
     };
 }
 

@@ -1,4 +1,4 @@
-import {array, boolean, number, object, type InferType} from 'yup';
+import {array, boolean, object, type InferType} from 'yup';
 import {calendarDate, choice, clockTime, id, instant, line, wholeNumber} from '../../fields';
 import {TOO_YOUNG_MESSAGE} from '../accounts';
 import {PLAN_LIMITS} from './plan';
@@ -39,16 +39,6 @@ export const mealTimeSchema = object({
     time: clockTime().required('Choose a time.'),
 });
 export type MealTime = InferType<typeof mealTimeSchema>;
-
-export const planFormSchema = planChoicesSchema
-    .concat(mealTimeSchema)
-    .shape({closesMinutesBefore: number().required()})
-    .test('company', ({friendIds, withGuestLink}, {createError}) =>
-        withGuestLink || friendIds?.length
-            ? true
-            : createError({path: 'friendIds', message: 'Choose a friend, or invite guests with a link.'}),
-    );
-export type PlanForm = InferType<typeof planFormSchema>;
 
 export const planChangesSchema = object({
     title: title.min(1, NO_TITLE),

@@ -1,0 +1,47 @@
+import {formatHeadcount, type Plan} from '@sevenish/contract';
+import {StyleSheet, View} from 'react-native';
+import {peopleOf} from '../../entities/planWording';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {FIXED_COLORS} from '../../styles/tokens';
+import Avatar from '../Avatar';
+import Text from '../Text';
+import Touchable from '../Touchable';
+
+interface Props {
+    plan: Plan;
+}
+
+const MOST_FACES = 4;
+
+const styles = StyleSheet.create({
+    line: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 16},
+    faces: {flexDirection: 'row'},
+    face: {marginRight: -6, borderRadius: 17, borderWidth: 2, borderColor: FIXED_COLORS.white},
+    count: {flexShrink: 1, color: FIXED_COLORS.white},
+});
+
+/** On the result's card: the faces of those who are going, and how many to book for. */
+export default function Headcount({plan}: Props) {
+    const navigation = useNavigation();
+    const going = peopleOf(plan).filter(({rsvp}) => rsvp?.answer === 'going');
+    const count = formatHeadcount(plan);
+    return (
+        <Touchable
+            aria-label={`${count}. Show people`}
+            onPress={() => navigation.push('Plans/Voters', {planId: plan.id})}
+            style={styles.line}>
+            {going.length > 0 && (
+                <View style={styles.faces}>
+                    {going.slice(0, MOST_FACES).map(person => (
+                        <View key={person.id} style={styles.face}>
+                            <Avatar person={person} size={30} />
+                        </View>
+                    ))}
+                </View>
+            )}
+            <Text variant="secondary" style={styles.count}>
+                {count}
+            </Text>
+        </Touchable>
+    );
+}

@@ -1,0 +1,31 @@
+import type {PlaceCard, Plan} from '@sevenish/contract';
+import {StyleSheet} from 'react-native';
+import {useProposePlace} from '../../hooks/plans/useProposePlace';
+import {useServices} from '../../hooks/useServices';
+import Button from '../Button';
+
+interface Props {
+    plan: Plan;
+    place: PlaceCard;
+    title: string;
+}
+
+const styles = StyleSheet.create({
+    button: {alignSelf: 'flex-start'},
+});
+
+export default function ProposeButton({plan, place, title}: Props) {
+    const {notices} = useServices();
+    const {propose, busy} = useProposePlace(plan);
+    return (
+        <Button
+            compact
+            kind="tinted"
+            title={title}
+            label={`${title}: ${place.name}`}
+            busy={busy}
+            onPress={() => propose(place).catch(notices.toastError)}
+            style={styles.button}
+        />
+    );
+}

@@ -1,0 +1,44 @@
+import {rankByVotes, type Plan} from '@sevenish/contract';
+import {sortBy, sum} from 'es-toolkit';
+import {mayChange} from '../../entities/planWording';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import MenuRow from '../MenuRow';
+import SectionHeader from '../SectionHeader';
+import StatusLabel from '../StatusLabel';
+import BallotRow from './BallotRow';
+import ProposeButton from './ProposeButton';
+
+interface Props {
+    plan: Plan;
+}
+
+/** The places as the vote left them, the winner first. The organiser can make any of them the winner. */
+export default function Standings({plan}: Props) {
+    const navigation = useNavigation();
+    const places = sortBy(rankByVotes(plan.places), [({id}) => id !== plan.winnerId]);
+    const hasVotes = places.some(({tally}) => sum(Object.values(tally)) > 0);
+    return (
+        <>
+            <SectionHeader title="Where" />
+            {places.map(place => (
+                <BallotRow key={place.id} plan={plan} place={place} withTally={hasVotes}>
+                    {place.id === plan.winnerId && <StatusLabel title="Chosen" tone="open" />}
+                    {place.id !== plan.winnerId && mayChange(plan) && (
+                        <ProposeButton
+                            plan={plan}
+                            place={place}
+                            title={plan.winnerId ? 'Switch to this place' : 'Pick this place'}
+                        />
+                    )}
+                </BallotRow>
+            ))}
+            {mayChange(plan) && (
+                <MenuRow
+                    icon="magnify"
+                    title="Go somewhere else"
+                    onPress={() => navigation.openModal('Plans/Suggest', {planId: plan.id})}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,41 @@
+import {nearbySearchBox, takesSuggestions, type PlaceCard, type Plan} from '@sevenish/contract';
+import {useRef, useState} from 'react';
+import {mealTimesOf} from '../../entities/planTimes';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useTopBar} from '../../hooks/navigation/useTopBar';
+import {useProposePlace} from '../../hooks/plans/useProposePlace';
+import {useServices} from '../../hooks/useServices';
+import MealPlacePicker from './MealPlacePicker';
+
+interface Props {
+    plan: Plan;
+}
+
+/** Fills a screen, which closes once a place is added. A place that is refused leaves it open for another try. */
+export default function SuggestionPicker({plan}: Props) {
+    const {notices} = useServices();
+    const navigation = useNavigation();
+    const {propose} = useProposePlace(plan);
+    const [near] = useState(() => plan.places[0] && nearbySearchBox(plan.places[0]));
+    const underWay = useRef(false);
+    useTopBar({title: takesSuggestions(plan) ? undefined : 'Go somewhere else'});
+
+    async function pick(place: PlaceCard) {
+        if (!underWay.current) {
+            underWay.current = true;
+            if (await propose(place).catch(notices.toastError)) {
+                await navigation.close();
+            }
+            underWay.current = false;
+        }
+    }
+
+    return (
+        <MealPlacePicker
+            times={mealTimesOf(plan)}
+            near={near}
+            excludedIds={plan.places.map(({id}) => id)}
+            onPick={pick}
+        />
+    );
+}

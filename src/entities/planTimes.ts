@@ -1,0 +1,65 @@
+import {defaultTitle, localStartOf, offersTimes, type MealTime, type Plan} from '@sevenish/contract';
+import {capitalize} from 'es-toolkit';
+import {DateTime} from 'luxon';
+
+const DINNER_HOUR = 19;
+const LATEST_USUAL_HOUR = 21;
+const NOTICE_MINUTES = {now: 15, tonight: 40};
+const SHORTCUTS = ['Now', 'Tonight', 'Tomorrow'] as const;
+
+export type Shortcut = (typeof SHORTCUTS)[number];
+
+/** A form keeps the word, since which clock it is read on is known only once a place has been chosen. */
+export type TimeChoice = MealTime | Shortcut | 'Next dinner';
+
+export function toMealTime(local: DateTime): MealTime {
+    return {date: local.toFormat('yyyy-MM-dd'), time: local.toFormat('HH:mm')};
+}
+
+export const toLocalText = ({date, time}: MealTime): string => `${date}T${time}`;
+
+export function toInstant(when: MealTime, timeZone: string): string {
+    return DateTime.fromISO(toLocalText(when), {zone: timeZone}).toJSDate().toISOString();
+}
+
+function roundUp(moment: DateTime, minutes: number): DateTime {
+    return moment.startOf('hour').plus({minutes: Math.ceil(moment.minute / minutes) * minutes});
+}
+
+function momentOf(word: Exclude<TimeChoice, MealTime>, now: DateTime): DateTime {
+    const dinner = now.startOf('day').set({hour: DINNER_HOUR});
+    const tonight = DateTime.max(dinner, roundUp(now.plus({minutes: NOTICE_MINUTES.tonight}), 30));
+    const tomorrow = dinner.plus({days: 1});
+    return {
+        Now: roundUp(now.plus({minutes: NOTICE_MINUTES.now}), 5),
+        Tonight: tonight,
+        Tomorrow: tomorrow,
+        'Next dinner': tonight <= dinner.set({hour: LATEST_USUAL_HOUR}) ? tonight : tomorrow,
+    }[word];
+}
+
+/** Both moments are on the place's clock. Only Now moves on while the form is open. */
+export function resolveTime(choice: TimeChoice, openedAt: DateTime, now = openedAt): MealTime {
+    return typeof choice === 'string' ? toMealTime(momentOf(choice, choice === 'Now' ? now : openedAt)) : choice;
+}
+
+/** Late in the evening there is no Tonight left. */
+export function shortcutsAt(now: DateTime): Shortcut[] {
+    return SHORTCUTS.filter(word => word !== 'Tonight' || momentOf(word, now).hasSame(now, 'day'));
+}
+
+export function anHourAfter(when: MealTime): MealTime {
+    return toMealTime(DateTime.fromISO(toLocalText(when), {zone: 'utc'}).plus({hours: 1}));
+}
+
+/** The times at which the plan may take place. */
+export function mealTimesOf(plan: Plan): MealTime[] {
+    return (offersTimes(plan) ? plan.times : [plan]).map(start => toMealTime(localStartOf(start)));
+}
+
+/** "Friday dinner", or "Dinner" while the day is to be chosen. */
+export function suggestedTitle(times: MealTime[]): string {
+    const first = times[0]!;
+    const title = defaultTitle({startsAt: toInstant(first, 'utc'), utcOffset: 0});
+    return times.every(({date}) => date === first.date) ? title : capitalize(title.split(' ').at(-1)!);
+}

@@ -1,0 +1,28 @@
+import {takesSuggestions, type PlaceCard, type Plan} from '@sevenish/contract';
+import {useApiMutation} from '../api/useApiMutation';
+import {useDialogs} from '../navigation/useDialogs';
+import {RELOADS_PLANS} from './usePlan';
+
+/** Puts a place to the vote or, once the place is settled, makes it the winner. False if the organiser thinks again. */
+export function useProposePlace(plan: Plan) {
+    const {confirm} = useDialogs();
+    const suggest = useApiMutation('suggestPlanPlace', RELOADS_PLANS);
+    const pick = useApiMutation('pickPlanWinner', RELOADS_PLANS);
+
+    async function propose({id: restaurantId, name}: PlaceCard): Promise<boolean> {
+        const picks = !takesSuggestions(plan);
+        const question = {title: `Go to ${name}?`, message: 'Everyone will be told.', confirmTitle: 'Go there'};
+        if (picks && !(await confirm(question))) {
+            return false;
+        }
+        if (!plan.places.some(({id}) => id === restaurantId)) {
+            await suggest.mutateAsync({id: plan.id, restaurantId});
+        }
+        if (picks) {
+            await pick.mutateAsync({id: plan.id, restaurantId});
+        }
+        return true;
+    }
+
+    return {propose, busy: suggest.isPending || pick.isPending};
+}
