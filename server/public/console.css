@@ -758,6 +758,16 @@ main > .action {
     margin: 0 0 0.25rem;
 }
 
+/* Most visits change one day at the top of this long form. */
+.trading + .submit {
+    position: sticky;
+    bottom: 1rem;
+}
+
+:root:has(.trading) {
+    scroll-padding-bottom: 5rem;
+}
+
 /* One empty line shows, and typing in it brings the next. */
 .special-day:has(.field:first-child :placeholder-shown) + .special-day:not(:has(.field input:not(:placeholder-shown))),
 .trading:not(:has([value='paused']:checked)) [data-for='paused'],
