@@ -73,13 +73,17 @@ export type Cuisine = keyof typeof CUISINE_LABELS;
 export const CUISINES = Object.keys(CUISINE_LABELS) as Cuisine[];
 
 const ALSO_CALLED: Partial<Record<Cuisine, string[]>> = {
+    bakery: ['pastry', 'pastries', 'patisserie'],
     barbecue: ['bbq', 'barbeque'],
     bubble_tea: ['boba'],
     burger: ['hamburger'],
     coffee: ['cafe', 'café'],
     donuts: ['doughnut'],
+    ice_cream: ['gelato'],
+    latin_american: ['latin'],
+    pizza: ['pizzeria'],
     spanish: ['tapas'],
-    steak: ['steakhouse'],
+    steak: ['steak house'],
 };
 
 export function namesOfCuisine(cuisine: Cuisine): string[] {

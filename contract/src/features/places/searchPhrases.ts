@@ -23,6 +23,12 @@ const AMENITY_PHRASES: Partial<Record<Amenity, string>> = {
         'outdoor, outdoors, outdoor seating, outdoor seats, outdoor dining, outside, outside seating, patio, terrace',
     good_for_groups: 'groups, big groups, large groups, big group, large group, for a group, group friendly',
     reservations: 'reservations, reservation, bookings, takes bookings',
+    cards: 'cards, credit cards, takes credit cards, accepts cards',
+    vegetarian_only: 'vegetarian only, only vegetarian, fully vegetarian',
+    vegan_only: 'vegan only, only vegan, fully vegan',
+    gluten_free_only: 'gluten free only, fully gluten free',
+    halal_only: 'halal only',
+    kosher_only: 'kosher only',
     takeaway: 'takeaway, carryout, to go',
     delivery: 'delivers',
     alcohol: 'alcohol',
@@ -58,7 +64,7 @@ export const MEANINGS: Meaning[] = [
 
 /** Words that join others, and go with a chip when it is removed. */
 export const LINKING_WORDS = new Set(
-    'the a an and or with that which is are has have for of in on at near around'.split(' '),
+    'the a an and n or with that which is are has have for of in on at near around'.split(' '),
 );
 
 /** What people say of any place to eat. Alone, one of these asks for them all. */

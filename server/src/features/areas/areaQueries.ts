@@ -3,6 +3,7 @@ import type {Knex} from 'knex';
 import {string} from 'yup';
 import {readPage} from '../../platform/database/paging';
 import {nameKey} from '../../platform/text/foldName';
+import {nameFitter} from '../../platform/text/nameFit';
 
 export const AREA_FIELDS = ['id', 'name', 'bbox', 'timeZone'] as const;
 
@@ -40,13 +41,27 @@ function touching(query: Knex.QueryBuilder, [west, south, east, north]: Box): vo
     );
 }
 
-export function listAreas(db: Knex, {q, bbox, ...paging}: InputOf<'listAreas'>): Promise<Page<Area>> {
+export function listAreas(db: Knex, {q, bbox, ...paging}: InputOf<'listAreas'>, ids?: string[]): Promise<Page<Area>> {
     const query = db('areas').select(...AREA_FIELDS);
     if (q) {
         query.whereRaw('strpos(folded_name, ?) > 0', [nameKey(q)]);
+    }
+    if (ids) {
+        query.whereIn('id', ids);
     }
     if (bbox) {
         touching(query, bbox);
     }
     return readPage(query, {direction: 'asc', columns: {name: string()}}, paging);
+}
+
+/** When no name holds `q`, lists those that it misspells or adds a state to. */
+export async function listAreasForgivingly(db: Knex, {q, ...rest}: InputOf<'listAreas'>): Promise<Page<Area>> {
+    const page = await listAreas(db, {q, ...rest});
+    if (!q || page.items.length > 0) {
+        return page;
+    }
+    const fitOf = nameFitter(q);
+    const ids = (await allAreas(db)).filter(area => fitOf(area.name)).map(area => area.id);
+    return listAreas(db, rest, ids);
 }

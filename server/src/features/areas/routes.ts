@@ -1,4 +1,4 @@
 import type {Handlers} from '../../platform/http/endpoints';
-import {listAreas} from './areaQueries';
+import {listAreasForgivingly} from './areaQueries';
 
-export const handlers: Partial<Handlers> = {listAreas: ({db}, _actor, input) => listAreas(db, input)};
+export const handlers: Partial<Handlers> = {listAreas: ({db}, _actor, input) => listAreasForgivingly(db, input)};

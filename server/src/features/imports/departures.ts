@@ -1,9 +1,9 @@
 import {boxContains, type Point} from '@sevenish/contract';
 import {chunk, difference, groupBy, partition, uniqBy} from 'es-toolkit';
 import type {Knex} from 'knex';
+import {boxRound} from '../areas';
 import {fileAutomaticReports, withdrawAutomaticReports} from '../moderation';
 import {copyOfPlace, outranks, placesByIds, updatePlaces, type DataSource} from '../places';
-import {boxRound} from './coverArea';
 import {BATCH_SIZE, type Earlier, type Run} from './importQueries';
 import type {ImportReport} from './report';
 

@@ -1,7 +1,7 @@
 import {partition, pick} from 'es-toolkit';
 import type {Context} from '../../platform/context';
 import {advisoryLock} from '../../platform/database/advisoryLock';
-import {findArea} from '../areas';
+import {findArea, storeNeighbourhoods} from '../areas';
 import {placesRound, refreshOutdatedPlaces} from '../places';
 import {sortArrivals} from './arrivals';
 import {createAreaRound, requireNearArea, widenArea} from './coverArea';
@@ -9,6 +9,7 @@ import {hideClosedDown, noteDeparture, reportToModerators, settleAbsent, withdra
 import {openFile, type ReadOptions} from './formats/openFile';
 import {earlierImports, inStorageOrder, storeRows, type Run} from './importQueries';
 import {matchEarlier} from './matching';
+import {assignNeighbourhoods, outlineNeighbourhoods, type NeighbourhoodPoint} from './normalisers/localities';
 import {readSourcePlaces} from './readSourcePlaces';
 import {emptyReport, explainNoPlaces, type ImportReport} from './report';
 import type {SourcePlace} from './sourcePlace';
@@ -89,10 +90,15 @@ export async function importFile(
         ...options,
         onRead: (bytes, total) => onProgress?.((READING_SHARE * bytes) / total),
     });
-    const sourcePlaces = await readSourcePlaces(file, report, now);
-    if (sourcePlaces.length === 0) {
+    const points: NeighbourhoodPoint[] = [];
+    const sourcePlaces = await readSourcePlaces(file, report, now, point => points.push(point));
+    const addsOnlyNeighbourhoods = sourcePlaces.length === 0;
+    if (addsOnlyNeighbourhoods && !(points.length > 0 && (await findArea(db, {name: area})))) {
         throw new UnreadableFile(explainNoPlaces(report, file.source));
     }
+
+    const details = sourcePlaces.map(sourcePlace => sourcePlace.details);
+    assignNeighbourhoods(details, points);
 
     let stored = 0;
     const onStored = (count: number) => {
@@ -102,7 +108,10 @@ export async function importFile(
     await db.transaction(async trx => {
         // Two imports at once would each miss what the other adds.
         await advisoryLock(trx, IMPORT_LOCK);
-        await merge({trx, features, source: file.source, now, dryRun, report, onStored}, sourcePlaces, area);
+        await (addsOnlyNeighbourhoods
+            ? requireNearArea(trx, area, points)
+            : merge({trx, features, source: file.source, now, dryRun, report, onStored}, sourcePlaces, area));
+        await storeNeighbourhoods(trx, area, outlineNeighbourhoods(details, points));
         if (dryRun) {
             await trx.rollback();
         } else {

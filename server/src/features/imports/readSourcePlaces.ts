@@ -6,10 +6,12 @@ import {PHONE_TAGS, WEBSITE_TAGS} from './normalisers/contacts';
 import {readDate} from './normalisers/dates';
 import {classifyFoodPlace, isClosedDown, withoutClosedNote, yearInspected} from './normalisers/eligibility';
 import {CHECKED_TAGS} from './normalisers/facts';
+import {readNeighbourhoodPoint, type NeighbourhoodPoint} from './normalisers/localities';
 import type {Verdict} from './normalisers/permitNames';
 import {areSwapped, isOnEarth, spansSeveralTowns, strayTest} from './normalisers/positions';
+import {tidy} from './normalisers/tidy';
 import {noteRow, type ImportReport, type SkipReason} from './report';
-import {tidy, toSourcePlace, type SourcePlace} from './sourcePlace';
+import {toSourcePlace, type SourcePlace} from './sourcePlace';
 import {UnreadableFile, type SourceRecord} from './sourceRecord';
 
 // What fits the heap that `npm run admin` allows.
@@ -45,8 +47,13 @@ function skipReason(
     return faults.find(([, applies]) => applies)?.[0];
 }
 
-/** Gives the file's records their meaning, and enters in the report each row that is left out. */
-export async function readSourcePlaces(file: SourceFile, report: ImportReport, now: Date): Promise<SourcePlace[]> {
+/** Gives the file's records their meaning, and enters in the report each row that is not a place. */
+export async function readSourcePlaces(
+    file: SourceFile,
+    report: ImportReport,
+    now: Date,
+    onNeighbourhood?: (point: NeighbourhoodPoint) => void,
+): Promise<SourcePlace[]> {
     const fromOsm = !isTable(file.source);
     const today = now.toISOString();
     const sourcePlaces = new Map<string, SourcePlace>();
@@ -63,6 +70,12 @@ export async function readSourcePlaces(file: SourceFile, report: ImportReport, n
             throw new UnreadableFile(
                 `A file can have at most ${MAX_ROWS.toLocaleString('en-US')} rows. Split it by area.`,
             );
+        }
+        const neighbourhood = reason === 'notFood' && readNeighbourhoodPoint(record);
+        if (neighbourhood) {
+            noteRow(report.skipped, 'neighbourhood', row);
+            onNeighbourhood?.(neighbourhood);
+            continue;
         }
         const year = yearInspected(tags);
         const lastYear = lastInspections.get(key)?.year ?? 0;

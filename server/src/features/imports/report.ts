@@ -9,6 +9,7 @@ const SKIP_REASONS = {
     notFood: 'not a food place',
     paused: 'closed for now',
     unconfirmed: 'doubtful, by Overture’s own confidence',
+    neighbourhood: 'naming a neighbourhood, which is kept for search',
     unnamed: 'without a name',
     nameTooLong: 'with a name that is too long',
     noPosition: 'without a believable position',

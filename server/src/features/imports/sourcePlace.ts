@@ -1,13 +1,15 @@
-import {PLACE_LIMITS, plainText, textLength, type Point} from '@sevenish/contract';
+import {PLACE_LIMITS, textLength, type Point} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {nameKey} from '../../platform/text/foldName';
 import type {NamedPoint, PlaceChanges} from '../places';
-import {readableCase} from './normalisers/capitals';
 import {PHONE_TAGS, readPhone, readWebsite, WEBSITE_TAGS} from './normalisers/contacts';
 import {readCuisines} from './normalisers/cuisines';
 import {CHECKED_TAGS, FACT_TAGS, readCheckedOn, readFacts} from './normalisers/facts';
 import {readHappyHours, readHours} from './normalisers/hours';
+import {NEIGHBOURHOOD_TAGS, readNeighbourhood} from './normalisers/localities';
+import {readKind, readOtherNames} from './normalisers/names';
 import {readPriceLevel} from './normalisers/price';
+import {tidy} from './normalisers/tidy';
 import type {SourceRecord, Tags} from './sourceRecord';
 
 /** A place as the file describes it. */
@@ -18,16 +20,6 @@ export interface SourcePlace extends NamedPoint {
     /** A doubtful one may be a shop. One that has closed down is kept only to hide a place imported earlier. */
     standing: 'open' | 'doubtful' | 'closedDown';
     hasUnreadableFact: boolean;
-}
-
-export function tidy(text = ''): string {
-    return readableCase(
-        plainText(text.replace(/\0/g, ' '))
-            .replace(/[\s\p{Cs}]+/gu, ' ')
-            .replace(/(?<=\p{L})[`´]/gu, "'")
-            .trim()
-            .normalize(),
-    );
 }
 
 function readAddress(tags: Tags): string | null {
@@ -54,6 +46,9 @@ export function toSourcePlace(
         lat,
         lng,
         address: told(readAddress(tags), 'addr:full', 'addr:street'),
+        neighbourhood: told(readNeighbourhood(tags), ...NEIGHBOURHOOD_TAGS),
+        otherNames: told(readOtherNames(tags, name)),
+        kind: told(readKind(tags), 'amenity', 'kind'),
         cuisines: told(readCuisines(tags).slice(0, PLACE_LIMITS.cuisines), 'cuisine'),
         amenities: told(amenities, ...FACT_TAGS),
         lacks: told(lacks, ...FACT_TAGS),

@@ -54,8 +54,20 @@ export {comparePlaces, LIKENESS, likenessOf, type Listing} from './samePlace/com
 export {Lookalikes, placesRound, type Neighbour} from './samePlace/lookalikes';
 export {cellsCovering} from './searchRow/cells';
 export {reindex} from './searchRow/reindexService';
+export {leadingPair, leadingWord, wholeWord} from './searchRow/searchableWords';
 export {sphereBounds, spherePoint} from './searchRow/sphere';
-export {amenityTag, characterTags, cuisineTag, priceTag, ratingTagsFrom} from './searchRow/tags';
+export {
+    amenityTag,
+    characterTags,
+    cuisineTag,
+    GRADE_TAGS,
+    kindTag,
+    lackTag,
+    NO_PRICE_TAG,
+    NO_RATING_TAG,
+    priceTag,
+    ratingTagsFrom,
+} from './searchRow/tags';
 export {describeSource, isTable, OSM_SOURCE, outranks, OVERTURE_SOURCE, type DataSource, type Editor} from './sources';
 export type {PlaceRow, StoredCard} from './tables';
 

@@ -65,10 +65,13 @@ export interface SearchRow extends StoredCard, HoursColumns {
     lat: number;
     lng: number;
     ratingAvg: number;
+    ratingScore: number;
     featured: boolean;
     point: string;
     foldedName: string;
     indexedName: string;
+    words: string;
+    wordKeys: string;
     tags: string[];
     cells: number[];
 }

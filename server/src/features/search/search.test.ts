@@ -69,7 +69,7 @@ test('a cuisine’s name finds its places', async () => {
     ]);
     assert.deepEqual(await names({q: 'lebanese'}), ['Cedar House', 'Lebanese Corner']);
     assert.deepEqual(await names({q: 'Leban'}), ['Cedar House', 'Lebanese Corner']);
-    assert.deepEqual(await names({q: 'Lebanese food near me'}), ['Cedar House']);
+    assert.deepEqual(await names({q: 'Lebanese food near me'}), ['Cedar House', 'Lebanese Corner']);
     assert.deepEqual(await names({q: 'ice cream shop'}), ['Scoop']);
     assert.deepEqual(await names({q: 'BBQ'}), ['Smoke']);
 });
@@ -167,6 +167,8 @@ test('bad input is refused with the field that is wrong', async () => {
         openNow: ['maybe'],
         openAt: ['tonight', '2027-02-30T10:00:00Z'],
         openAtLocal: ['19:00', '2027-01-08T20:00Z'],
+        sort: ['price'],
+        unknown: ['cuisine'],
         limit: [0, 201],
         cursor: ['nonsense', btoa('{"distance":-1}')],
         q: ['x'.repeat(121), 'a\0b'],

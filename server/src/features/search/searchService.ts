@@ -1,65 +1,92 @@
-import {boxCenter, id, PAGE_SIZE, promoteFeatured, type PlaceSearch} from '@sevenish/contract';
-import {DateTime} from 'luxon';
-import {boolean, number, object} from 'yup';
+import {id, PAGE_SIZE, promoteFeatured, THIN_RESULT, withTypedFilters, type PlaceSearch} from '@sevenish/contract';
+import {number, object, type InferType} from 'yup';
 import type {Context} from '../../platform/context';
 import {readCursor, writeCursor} from '../../platform/database/paging';
 import type {JsonText} from '../../platform/http/endpoints';
-import {timeZoneAt} from '../../platform/time/timeZoneAt';
 import {cardPage} from '../places';
-import {refinements, type Filter} from './filters';
-import {nameFilter} from './nameFilter';
-import {findNearest, type Found} from './nearestQueries';
-import {typoFilter} from './typoFilter';
+import {findBestRated} from './bestRatedQueries';
+import {findLeftOut} from './leftOutQueries';
+import {findWhereToGo, findWhereToSearch} from './localityService';
+import {findNearest, isCitySized, type Found, type Position} from './nearestQueries';
+import {filtersOf, isFiltered, questionOf, unfiltered, type Question} from './question';
+import {TEXT_FILTERS} from './text/textFilters';
 
 const cursorSchema = object({
     distance: number().min(0).max(3).required(),
     id: id().required(),
-    approximate: boolean().required(),
+    score: number().min(1).max(5),
+    level: number().integer().min(0).lessThan(TEXT_FILTERS.length).required(),
 });
 
-function timeAskedAbout({bbox, openAt, openAtLocal}: PlaceSearch): Date | undefined {
-    if (openAtLocal) {
-        return DateTime.fromISO(openAtLocal, {zone: timeZoneAt(boxCenter(bbox))}).toJSDate();
-    }
-    return openAt ? new Date(openAt) : undefined;
-}
+/** `level` says which of TEXT_FILTERS found them. */
+type Matches = Found & {level: number};
 
-/** Forgives a typo only when nothing at all matches the text as it was typed. Later pages keep to the first's choice. */
-async function findMatches(
+const isByRating = ({search, chips}: Question) => withTypedFilters(search, chips).sort === 'rating';
+
+async function findAt(
     context: Context,
-    search: PlaceSearch,
-    openAt: Date | undefined,
+    question: Question,
+    level: number,
     count: number,
-): Promise<Found & {approximate: boolean}> {
-    const {bbox, q, cursor} = search;
-    const after = cursor ? readCursor(cursorSchema, cursor) : undefined;
-    const find = (...byName: Filter[]) =>
-        findNearest(context, {box: bbox, filters: [...byName, ...refinements(search, openAt)], after, count});
-
-    const exact: Found = after?.approximate ? {hits: []} : await (q ? find(nameFilter(q)) : find());
-    const nothingMatches = after ? after.approximate : exact.hits.length === 0 && !exact.stoppedAt;
-    const nearMiss = q && nothingMatches && typoFilter(q);
-    if (!nearMiss) {
-        return {...exact, approximate: false};
-    }
-    const {hits} = await find(nearMiss);
-    return {hits, approximate: hits.length > 0};
+    after?: Position,
+): Promise<Matches> {
+    const filters = filtersOf(question, level);
+    const find = isByRating(question) ? findBestRated : findNearest;
+    const {hits, stoppedAt}: Found = filters
+        ? await find(context, {box: question.search.bbox, filters, after, count})
+        : {hits: []};
+    // A guess isn't worth going on with.
+    return {hits, stoppedAt: level === 0 ? stoppedAt : undefined, level};
 }
 
-/** Pages are cut in pure distance order and promoted afterwards, so paging loses and repeats nothing. */
-export async function searchPlaces(context: Context, search: PlaceSearch): Promise<JsonText> {
-    const {openNow, limit = PAGE_SIZE.usual} = search;
-    const now = context.clock.now();
-    const then = timeAskedAbout(search);
-    const {hits, stoppedAt, approximate} = await findMatches(
-        context,
-        search,
-        then ?? (openNow ? now : undefined),
-        limit + 1,
-    );
+/** Forgives more only while nothing matches the words. What the filters hide is explained, and not guessed round. */
+async function findFirstPage(context: Context, question: Question, count: number): Promise<Matches> {
+    for (const level of TEXT_FILTERS.keys()) {
+        const found = await findAt(context, question, level, count);
+        const isAnswer =
+            found.hits.length > 0 ||
+            found.stoppedAt ||
+            question.words.length === 0 ||
+            (isFiltered(question) && (await findAt(context, unfiltered(question), level, 1)).hits.length > 0);
+        if (isAnswer) {
+            return found;
+        }
+    }
+    return {hits: [], level: 0};
+}
 
+function findPage(context: Context, question: Question, count: number, after?: InferType<typeof cursorSchema>) {
+    return after ? findAt(context, question, after.level, count, after) : findFirstPage(context, question, count);
+}
+
+async function explanationOf(context: Context, question: Question, {hits, level}: Matches, isWhole: boolean) {
+    const isThin = isWhole && hits.length < THIN_RESULT && isFiltered(question) && isCitySized(question.search.bbox);
+    return {
+        goTo: await findWhereToGo(context, question, hits),
+        leftOut: isThin ? await findLeftOut(context, question, level, hits.length) : undefined,
+    };
+}
+
+/** Pages are cut in pure order and promoted afterwards, so paging loses and repeats nothing. */
+export async function searchPlaces(context: Context, search: PlaceSearch): Promise<JsonText> {
+    const {cursor, explain, limit = PAGE_SIZE.usual} = search;
+    const after = cursor ? readCursor(cursorSchema, cursor) : undefined;
+    const now = context.clock.now();
+    const asked = questionOf(search, now);
+    const within = asked.where && (await findWhereToSearch(context, asked));
+    const question = within ? questionOf({...search, bbox: within.bbox, q: asked.where?.rest}, now) : asked;
+    const matches = await findPage(context, question, limit + 1, after);
+
+    const {hits, stoppedAt, level} = matches;
     const page = hits.slice(0, limit);
     const end = hits.length > limit ? page.at(-1) : stoppedAt;
-    const nextCursor = end ? writeCursor({distance: end.distance, id: end.id, approximate}) : null;
-    return cardPage({items: promoteFeatured(page), nextCursor, approximate, cut: stoppedAt !== undefined}, now, then);
+    const results = {
+        items: isByRating(question) ? page : promoteFeatured(page),
+        nextCursor: end ? writeCursor({distance: end.distance, id: end.id, score: end.score, level}) : null,
+        approximate: level > 0 && hits.length > 0,
+        cut: stoppedAt !== undefined,
+        within,
+        ...(explain && !after && (await explanationOf(context, question, matches, !end))),
+    };
+    return cardPage(results, now, question.times.then);
 }

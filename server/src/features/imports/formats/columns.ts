@@ -15,6 +15,7 @@ const HEADINGS = {
         'address streetaddress fulladdress businessaddress facilityaddress siteaddress addressline1 address1 addr addrfull adresse direccion',
     number: 'addrhousenumber housenumber streetnumber building',
     street: 'addrstreet street streetname',
+    neighbourhood: 'neighbourhood neighborhood suburb addrsuburb',
     cuisine: 'cuisine cuisines cuisinedescription cuisinetype foodtype kuche cocina',
     kind: 'facilitytype businesstype establishmenttype type category categories kind',
     amenity: 'amenity',

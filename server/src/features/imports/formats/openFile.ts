@@ -9,6 +9,7 @@ import iconv from 'iconv-lite';
 import {chardet} from 'jschardet';
 import {OSM_SOURCE, OVERTURE_SOURCE, type DataSource} from '../../places';
 import {FOOD_AMENITIES} from '../normalisers/eligibility';
+import {NEIGHBOURHOOD_KINDS} from '../normalisers/localities';
 import {UnreadableFile, type SourceRecord} from '../sourceRecord';
 import type {ColumnNames} from './columns';
 import {readJsonItems, RECORD_SEPARATOR} from './json';
@@ -41,7 +42,7 @@ function osmiumAdvice(path: string): string {
     const argument = /^[\w./-]+$/.test(path) ? path : `'${path.replaceAll("'", `'\\''`)}'`;
     return [
         'This is raw OpenStreetMap data. Convert it with osmium, then import city.geojson:',
-        `  osmium tags-filter ${argument} nwr/amenity=${FOOD_AMENITIES.join(',')} -o food.osm.pbf`,
+        `  osmium tags-filter ${argument} nwr/amenity=${FOOD_AMENITIES.join(',')} nwr/place=${NEIGHBOURHOOD_KINDS} -o food.osm.pbf`,
         '  osmium export food.osm.pbf -a type,id --geometry-types=point,polygon -o city.geojson',
     ].join('\n');
 }

@@ -18,6 +18,7 @@ const TAG_COLUMNS = Object.entries<Column>({
     'addr:full': 'address',
     'addr:housenumber': 'number',
     'addr:street': 'street',
+    'addr:suburb': 'neighbourhood',
     cuisine: 'cuisine',
     kind: 'kind',
     amenity: 'amenity',

@@ -5,10 +5,12 @@ import type {StoredCard} from '../tables';
 import {fieldsNow, stateThen} from './openStates';
 
 /** Escaped to ASCII: one wider character would double a whole reply in memory, and slow its encoding. */
-export function writeCard(card: Omit<PlaceCard, 'openState'>): string {
+function asciiJson(value: object): string {
     const escape = (unit: string) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
-    return JSON.stringify(card).replace(/[^ -~]/g, escape);
+    return JSON.stringify(value).replace(/[^ -~]/g, escape);
 }
+
+export const writeCard: (card: Omit<PlaceCard, 'openState'>) => string = asciiJson;
 
 /** The whole card as JSON, made without parsing the stored part. */
 function cardJson({card, schedule}: StoredCard, now: Date, then?: Date): string {
@@ -26,14 +28,14 @@ function asciiBytes(texts: string[]): Buffer {
     return bytes;
 }
 
-/** A page of whole cards. Like them, its other fields must be ASCII, which is copied out with no encoding. */
+/** A page of whole cards. It is all ASCII, which is copied out with no encoding. */
 export function cardPage(
     {items, ...fields}: Page<StoredCard> & Partial<Omit<SearchResults, 'items'>>,
     now: Date,
     then?: Date,
 ): JsonText {
     const cards = items.map((item, index) => (index === 0 ? '' : ',') + cardJson(item, now, then));
-    return new JsonText(asciiBytes(['{"items":[', ...cards, `],${JSON.stringify(fields).slice(1)}`]));
+    return new JsonText(asciiBytes(['{"items":[', ...cards, `],${asciiJson(fields).slice(1)}`]));
 }
 
 export interface ItemAtPlace {

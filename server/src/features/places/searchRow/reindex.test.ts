@@ -67,17 +67,26 @@ test('a search row changes only together with its version', async () => {
     assert.deepEqual(
         {...omit(row, ['point']), card: JSON.parse(row.card)},
         {
-            version: 2,
+            version: 3,
             id,
             lat: 40.7,
             lng: -73.95,
             ratingAvg: 13 / 3,
+            ratingScore: 3.8125,
             featured: false,
             foldedName: 'cafe bar  cafe and bar',
             indexedName: ' cafe bar  cafe and bar  cafebar  cafeandbar ',
+            words: "'1bar' '1kaf' '2bar_kaf' 'w1' 'walder' 'wbar' 'wcafe' 'wstreet'",
+            wordKeys:
+                "'bald' 'bbar' 'bcaf' 'bstr' 'h3b' 'h4ca' 'h5al' 'h6str' " +
+                "'s1' 'salder' 'sbar' 'skaf' 'sstrit' 't3ar' 't4fe' 't5der' 't6eet'",
             timeZone: 'America/New_York',
             openMinutes: '{[2520,3000)}',
-            tags: ['cthai', 'awifi', 'p2', 'r8', 'n&'],
+            happyMinutes: null,
+            datedHours: null,
+            holidayCountry: null,
+            closedForGood: false,
+            tags: ['cthai', 'awifi', 'p2', 'r8', 'g4', 'n&'],
             cells: [1390038648, 86881182, 5430503, 339257, 21198, 1331, 22],
             schedule: '["America/New_York",[2520,3000]]',
             card: {
@@ -92,6 +101,7 @@ test('a search row changes only together with its version', async () => {
                 ratingCount: 3,
                 featured: false,
                 fromOsm: false,
+                facts: ['wifi'],
                 photos: [],
             },
         },

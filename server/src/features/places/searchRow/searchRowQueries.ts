@@ -1,4 +1,4 @@
-import {PHOTOS_PER_CARD} from '@sevenish/contract';
+import {PHOTOS_PER_CARD, ratingScore} from '@sevenish/contract';
 import {chunk, partition, shuffle, sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {insertRows, updateRows} from '../../../platform/database/bulkRows';
@@ -11,11 +11,12 @@ import {placesWithHours, type PlaceWithHours} from '../placeQueries';
 import type {SearchRow} from '../tables';
 import {cellsAt} from './cells';
 import {searchableName} from './searchableName';
+import {searchableWords} from './searchableWords';
 import {spherePoint} from './sphere';
 import {tagsOf} from './tags';
 
 /** Raise it with any change to what `toSearchRow` gives. Servers then rebuild the older rows while they serve. */
-export const SEARCH_ROW_VERSION = 2;
+export const SEARCH_ROW_VERSION = 3;
 
 const PLACES_PER_BATCH = 10_000;
 const NEIGHBOURS_PER_GROUP = 16;
@@ -24,17 +25,20 @@ type Source = PlaceWithHours & {photos: StoredPhoto[]; hasSearchRow: boolean};
 
 function toSearchRow(place: Source): SearchRow {
     const {id, name, lat, lng, ratingAvg, featured} = place;
+    const names = searchableName([name, ...place.otherNames]);
     return {
         id,
         version: SEARCH_ROW_VERSION,
         lat,
         lng,
         ratingAvg,
+        ratingScore: ratingScore(place),
         featured,
         point: spherePoint(place),
-        ...searchableName(name),
+        ...names,
+        ...searchableWords(place),
         ...hoursColumns(place),
-        tags: tagsOf(place),
+        tags: tagsOf(place, names.foldedName),
         cells: cellsAt(place),
         card: writeCard({...cardFacts(place), photos: place.photos.map(toPhotoSummary)}),
     };

@@ -1,5 +1,5 @@
 import {CUISINES, namesOfCuisine, type Cuisine} from '@sevenish/contract';
-import {nameKey} from '../../platform/text/foldName';
+import {nameKey} from '../../../platform/text/foldName';
 
 const MIN_PREFIX_LENGTH = 4;
 const FILLER_AT_THE_END = /( (food|cuisine|restaurants?|places?|shops?|near me))+$/i;

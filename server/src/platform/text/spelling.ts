@@ -1,0 +1,77 @@
+const LATIN = /^[a-z]+$/;
+const SHORTEST_TO_SLIP = 3;
+const START = /^([a-z\d]{3}|[a-z\d]{0,2}[^a-z\d])/u;
+
+// Vowels stay, unlike in Metaphone, under which any invented name sounds like some real one.
+const SOUNDS: [RegExp, string][] = [
+    [/^[kgp](?=n)|^w(?=r)|(?<=ou)gh/g, ''],
+    [/ight/g, 'ite'],
+    [/ph/g, 'f'],
+    [/[st]?ch|sh/g, 'S'],
+    [/c+(?=[eiy])|z/g, 's'],
+    [/c|qu?|kw/g, 'k'],
+    [/x/g, 'ks'],
+    [/e[eay]|ie|y/g, 'i'],
+    [/o[ou]|ew|ue/g, 'u'],
+    [/(?<=[^aeiou])h|(?<=.)h$|(.)(?=\1)/g, ''],
+    [/(?<=..)e?s?$/, ''],
+];
+
+/** What spellings of a folded word by ear share: "nite" and "night", "krispy" and "crispy", "tony" and "tonys". */
+export function soundOf(word: string): string {
+    return LATIN.test(word) ? SOUNDS.reduce((sound, [letters, as]) => sound.replace(letters, as), word) : word;
+}
+
+export const swapped = (word: string, at: number) =>
+    word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2);
+
+/** What may have been meant, with `_` for any letter: one was wrong, extra, missed, or swapped with the next. */
+export function corrections(word: string): string[] {
+    return [...word].flatMap((letter, at) => {
+        const [before, after] = [word.slice(0, at), word.slice(at + 1)];
+        // Pier 38 is not a misspelling of Pier 39.
+        return /\d/.test(letter)
+            ? []
+            : [`${before}_${after}`, before + after, `${before}_${letter}${after}`, swapped(word, at)];
+    });
+}
+
+export const canSlip = (word: string) => word.length >= SHORTEST_TO_SLIP && LATIN.test(word);
+
+export function isOneSlipFrom(typed: string, word: string): boolean {
+    if (Math.abs(typed.length - word.length) > 1) {
+        return false;
+    }
+    let at = 0;
+    while (at < typed.length && typed[at] === word[at]) {
+        at += 1;
+    }
+    const restsAgree = (skipTyped: number, skip: number) => typed.slice(at + skipTyped) === word.slice(at + skip);
+    const isNear = restsAgree(1, 1) || restsAgree(1, 0) || restsAgree(0, 1) || swapped(typed, at) === word;
+    return isNear && canSlip(typed) && canSlip(word);
+}
+
+export const soundKey = (word: string) => `s${soundOf(word)}`;
+
+/** Shared by the words that begin alike. One or two Latin letters are too few to have one. */
+export const startKeys = (word: string) =>
+    START.exec(word)
+        ?.slice(0, 1)
+        .map(start => `b${start}`) ?? [];
+
+function halfKeys(word: string, length: number): string[] {
+    const half = Math.floor(length / 2);
+    return [`h${length}${word.slice(0, half)}`, `t${length}${word.slice(half - length)}`];
+}
+
+/** The keys under which an index holds a word. */
+export function keysOf(word: string): string[] {
+    return [soundKey(word), ...startKeys(word), ...(canSlip(word) ? halfKeys(word, word.length) : [])];
+}
+
+/** Any word one slip away has one of these keys: a slip leaves a half whole, unless it swaps the letters between them. */
+export function slipKeys(typed: string): string[] {
+    const lengths = [typed.length - 1, typed.length, typed.length + 1].filter(length => length >= SHORTEST_TO_SLIP);
+    const acrossTheMiddle = swapped(typed, Math.floor(typed.length / 2) - 1);
+    return canSlip(typed) ? [...lengths.flatMap(length => halfKeys(typed, length)), soundKey(acrossTheMiddle)] : [];
+}
