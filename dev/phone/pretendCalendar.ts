@@ -1,5 +1,4 @@
 import type {Calendar, EntryToWrite, FoundEntry} from '../../src/definitions/Calendar';
-import {newId} from '../../src/utils/newId';
 
 type KeptEntry = EntryToWrite & {id: string; repeats?: boolean};
 
@@ -32,7 +31,7 @@ export function pretendCalendar(store: Store): Calendar {
         requestAccess: hasAccess,
         hasAccess,
         async add(entry) {
-            const id = newId();
+            const id = crypto.randomUUID();
             store.setState({calendar: [...entries(), {...entry, id}]});
             return id;
         },
