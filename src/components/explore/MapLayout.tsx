@@ -1,3 +1,4 @@
+import {creditsFor} from '@sevenish/contract';
 import {useMemo, type ComponentType, type ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import type {MapProps} from '../../definitions/Views';
@@ -83,9 +84,11 @@ export default function MapLayout({Map, explore, stop, onStop, controls, locateB
                 rider={
                     <>
                         <View style={styles.locate}>{locateButton}</View>
-                        {places.some(({fromOsm}) => fromOsm) && (
+                        {creditsFor(places).length > 0 && (
                             <Text variant="caption" allowFontScaling={false} style={styles.credit}>
-                                © OpenStreetMap
+                                {creditsFor(places)
+                                    .map(({name}) => `© ${name}`)
+                                    .join(' ')}
                             </Text>
                         )}
                     </>

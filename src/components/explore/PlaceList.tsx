@@ -66,7 +66,7 @@ export default function PlaceList({
             ListFooterComponent={
                 <>
                     {footer}
-                    {places.some(({fromOsm}) => fromOsm) && <MapDataCredit />}
+                    <MapDataCredit places={places} />
                 </>
             }
             {...list}

@@ -37,14 +37,14 @@ export default function FeedList({feed, today, empty, onDayInView, ref}: Props) 
         );
     }
 
-    const needsCredit = feed.data?.some(row => row.type === 'item' && row.item.place.fromOsm);
+    const places = feed.data?.flatMap(row => (row.type === 'item' ? [row.item.place] : []));
     return (
         <PagedList
             ref={ref}
             query={feed}
             empty={empty}
             skeleton={<FeedSkeleton />}
-            footer={needsCredit ? <MapDataCredit /> : undefined}
+            footer={<MapDataCredit places={places} />}
             keyExtractor={row => row.key}
             getItemType={rowType}
             renderItem={renderRow}

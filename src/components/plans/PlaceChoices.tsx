@@ -61,7 +61,7 @@ export default function PlaceChoices({control, shortlist, times}: Props) {
                     navigation.push('Plans/FindPlace', {times, chosenIds, near: first && nearbySearchBox(first)})
                 }
             />
-            {places.some(({fromOsm}) => fromOsm) && <MapDataCredit />}
+            <MapDataCredit places={places} />
         </ChoiceList>
     );
 }

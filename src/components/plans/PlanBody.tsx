@@ -33,7 +33,7 @@ export default function PlanBody({plan, overdue, onRefresh}: Props) {
     return (
         <>
             <PlanStage plan={plan} />
-            {plan.places.some(({fromOsm}) => fromOsm) && <MapDataCredit />}
+            <MapDataCredit places={plan.places} />
         </>
     );
 }

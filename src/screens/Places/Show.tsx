@@ -91,7 +91,7 @@ export default function Show({placeId}: Props) {
                                 {place && <ClaimRow place={place} />}
                             </>
                         )}
-                        {known.fromOsm && <MapDataCredit />}
+                        <MapDataCredit places={[known]} />
                     </ScrollPage>
                 )}
             </QueryState>

@@ -1,4 +1,4 @@
-import {ACCOUNT_PAGES} from '@sevenish/contract';
+import {ACCOUNT_PAGES, DATA_CREDITS} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import Logo from '../../components/auth/Logo';
 import LinkRow from '../../components/LinkRow';
@@ -13,12 +13,12 @@ import {useServices} from '../../hooks/useServices';
 export const options: ScreenOptions = {topBar: {title: 'About'}};
 
 const CREDITS = [
-    {
-        icon: 'map-outline',
-        title: 'Place data',
-        subtitle: '© OpenStreetMap contributors, ODbL',
-        address: 'https://www.openstreetmap.org/copyright',
-    },
+    ...DATA_CREDITS.map(({name, authors, licence, address}) => ({
+        icon: 'map-outline' as const,
+        title: `Places from ${name}`,
+        subtitle: `© ${authors}, ${licence}`,
+        address,
+    })),
     {
         icon: 'format-font',
         title: 'Figtree',

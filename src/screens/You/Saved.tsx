@@ -29,7 +29,7 @@ export default function Saved() {
                     data?.length ? <StartPlanRow subtitle="Let friends vote on some of these" /> : null
                 }
                 skeleton={<SkeletonRows leading="thumbnail" />}
-                footer={data?.some(place => place.fromOsm) ? <MapDataCredit /> : undefined}
+                footer={<MapDataCredit places={data} />}
                 empty={
                     <EmptyState
                         icon="bookmark-outline"

@@ -1,4 +1,4 @@
-import {ACCOUNT_PAGES, type PlaceCard} from '@sevenish/contract';
+import {ACCOUNT_PAGES, creditsFor, type PlaceCard} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 
 export function Footer({places}: {places: PlaceCard[]}): ReactElement {
@@ -8,9 +8,11 @@ export function Footer({places}: {places: PlaceCard[]}): ReactElement {
                 A guest’s name, answers and messages are erased a day after the meal.{' '}
                 <a href={ACCOUNT_PAGES.privacy}>Privacy</a>
             </p>
-            {places.some(({fromOsm}) => fromOsm) && (
-                <a href="https://www.openstreetmap.org/copyright">Place data © OpenStreetMap contributors</a>
-            )}
+            {creditsFor(places).map(({authors, address}) => (
+                <p key={address}>
+                    <a href={address}>Place data © {authors}</a>
+                </p>
+            ))}
         </footer>
     );
 }

@@ -47,9 +47,10 @@ export function Terms({operator}: {operator: Operator}): ReactElement {
             <h2>Restaurants</h2>
             <p>
                 Hours, prices, menus and other details come from owners, diners and open data, including{' '}
-                <a href="https://www.openstreetmap.org/copyright">OpenStreetMap</a>. They can be wrong or out of date.
-                Ask the restaurant about anything that matters, above all allergies and access. Featured places and
-                sponsored cards are promoted, and are always labelled.
+                <a href="https://www.openstreetmap.org/copyright">OpenStreetMap</a> and{' '}
+                <a href="https://docs.overturemaps.org/attribution/">Overture Maps</a>. They can be wrong or out of
+                date. Ask the restaurant about anything that matters, above all allergies and access. Featured places
+                and sponsored cards are promoted, and are always labelled.
             </p>
 
             <h2>The service</h2>
