@@ -8,7 +8,7 @@ import {createAreaRound, requireNearArea, widenArea} from './coverArea';
 import {hideClosedDown, noteDeparture, reportToModerators, settleAbsent, withdrawReports} from './departures';
 import {openFile, type ReadOptions} from './formats/openFile';
 import {earlierImports, inStorageOrder, storeRows, type Run} from './importQueries';
-import {matchEarlier} from './matching';
+import {matchEarlier, ofThisSource} from './matching';
 import {assignNeighbourhoods, outlineNeighbourhoods, type NeighbourhoodPoint} from './normalisers/localities';
 import {readSourcePlaces} from './readSourcePlaces';
 import {emptyReport, explainNoPlaces, type ImportReport} from './report';
@@ -33,7 +33,7 @@ export interface ImportOptions extends Omit<ReadOptions, 'onRead'> {
 async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): Promise<void> {
     const {trx, source} = run;
     await requireNearArea(trx, areaName, sourcePlaces);
-    const earlier = await earlierImports(run, sourcePlaces);
+    const earlier = ofThisSource(sourcePlaces, await earlierImports(run, sourcePlaces), source);
     const [closedDown, open] = partition(sourcePlaces, sourcePlace => sourcePlace.standing === 'closedDown');
     run.onStored(closedDown.length);
 
@@ -67,12 +67,7 @@ async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): P
     await withdrawReports(trx, returned);
     await reportToModerators(run, 'closedDown', keptListed);
     if (area) {
-        // A table that was renamed still answers for the places that it brought under its old name.
-        const sources = new Set([source]);
-        matches.forEach((place, {sourceId}) => place.sourceId === sourceId && sources.add(place.source));
-        const absent = missing.filter(
-            place => sources.has(place.source) && place.areaId === area.id && !closed.has(place),
-        );
+        const absent = missing.filter(place => place.areaId === area.id && !closed.has(place));
         await settleAbsent(run, absent, [...matches.keys()]);
         await widenArea(run, area.id, fresh);
     }

@@ -1,5 +1,5 @@
 import {metersBetween} from '@sevenish/contract';
-import {groupBy, minBy} from 'es-toolkit';
+import {groupBy, minBy, once} from 'es-toolkit';
 import {nameKey} from '../../platform/text/foldName';
 import {comparePlaces, isSameName, isTable, Lookalikes, NAMESAKE_METERS, type DataSource} from '../places';
 import type {SourcePlace} from './sourcePlace';
@@ -10,45 +10,56 @@ const SAME_SPOT_METERS = 1;
 const ACROSS_TOWN_METERS = 30_000;
 
 /** A reason to take a row of the file for one that was imported earlier. */
-type Sign = (row: SourcePlace, earlier: ImportedPlaceRow, sameSource: boolean) => boolean;
+type Sign = (row: SourcePlace, earlier: ImportedPlaceRow) => boolean;
 
-const sameId = (row: SourcePlace, earlier: ImportedPlaceRow) =>
-    row.sourceId !== null && row.sourceId === earlier.sourceId;
+const sameId: Sign = (row, earlier) => row.sourceId !== null && row.sourceId === earlier.sourceId;
 
 /** Word for word, which is surer than the same name. */
-function sameWordsWithin(meters: number, row: SourcePlace, earlier: ImportedPlaceRow): boolean {
-    return (
-        metersBetween(row, earlier) <= meters &&
-        (row.name === earlier.name || nameKey(row.name) === nameKey(earlier.name))
-    );
-}
+const sameWords = (one: string, other: string) => one === other || nameKey(one) === nameKey(other);
 
-const couldBe = (row: SourcePlace, earlier: ImportedPlaceRow) => comparePlaces(row.details, earlier) !== 'different';
+const repeats: Sign = ({details}, earlier) =>
+    metersBetween(details, earlier) <= SAME_SPOT_METERS &&
+    sameWords(details.name, earlier.name) &&
+    (!details.address || !earlier.address || sameWords(details.address, earlier.address));
 
 const UNDER_A_NEW_ID: Sign[] = [
-    (row, earlier, sameSource) => sameSource && sameWordsWithin(NAMESAKE_METERS, row, earlier) && couldBe(row, earlier),
-    (row, earlier, sameSource) => sameSource && comparePlaces(row.details, earlier) === 'sure',
+    (row, earlier) =>
+        metersBetween(row, earlier) <= NAMESAKE_METERS &&
+        sameWords(row.name, earlier.name) &&
+        comparePlaces(row.details, earlier) !== 'different',
+    (row, earlier) => comparePlaces(row.details, earlier) === 'sure',
 ];
 
 /** A new id is a point that a mapper redrew as its building. */
 const MAP_SIGNS: Sign[] = [sameId, ...UNDER_A_NEW_ID];
 
-/** A table's id alone proves nothing: it may be a row number, or belong to another table. */
+/** A table's id alone proves nothing: it may be a row number. */
 const TABLE_SIGNS: Sign[] = [
-    (row, earlier) =>
-        sameId(row, earlier) &&
-        sameWordsWithin(SAME_SPOT_METERS, row, earlier) &&
-        (row.details.address === earlier.address || couldBe(row, earlier)),
-    (row, earlier, sameSource) =>
-        (sameSource || !row.sourceId || !earlier.sourceId) &&
-        sameWordsWithin(SAME_SPOT_METERS, row, earlier) &&
-        couldBe(row, earlier),
+    (row, earlier) => sameId(row, earlier) && repeats(row, earlier),
+    repeats,
     ...UNDER_A_NEW_ID,
-    (row, earlier, sameSource) =>
-        sameSource &&
+    (row, earlier) =>
         sameId(row, earlier) &&
         metersBetween(row, earlier) <= (isSameName(row.name, earlier.name) ? ACROSS_TOWN_METERS : NAMESAKE_METERS),
 ];
+
+/** What this data set said before. A table that largely repeats an earlier one is that one under a new file name. */
+export function ofThisSource<Earlier extends ImportedPlaceRow>(
+    rows: SourcePlace[],
+    earlier: Earlier[],
+    source: DataSource,
+): Earlier[] {
+    const inFile = once(() => new Lookalikes(rows, row => row.details));
+    const isRepeated = (place: Earlier) =>
+        inFile()
+            .of(place)
+            .some(row => repeats(row, place));
+    const isRenamed = (places: Earlier[]) =>
+        2 * places.filter(isRepeated).length >= Math.min(places.length, rows.length);
+    return Object.values(groupBy(earlier, place => place.source))
+        .filter(places => places[0]!.source === source || isRenamed(places))
+        .flat();
+}
 
 /** Pairs each row of the file with what it was imported as before. Surer signs come first, over the whole file. */
 export function matchEarlier<Earlier extends ImportedPlaceRow>(
@@ -58,31 +69,24 @@ export function matchEarlier<Earlier extends ImportedPlaceRow>(
 ): Map<SourcePlace, Earlier> {
     const matches = new Map<SourcePlace, Earlier>();
     const left = new Set(earlier);
-    // A file that repeats a row of an earlier one, id and all, is that data set under a new file name.
-    const ownSources = new Set([source]);
+    const unmatched = () => (left.size > 0 ? rows.filter(row => !matches.has(row)) : []);
 
     function matchBy(sign: Sign, candidatesFor: (row: SourcePlace) => Earlier[]): void {
-        for (const row of left.size > 0 ? rows.filter(other => !matches.has(other)) : []) {
-            const fitting = candidatesFor(row).filter(
-                place => left.has(place) && sign(row, place, ownSources.has(place.source)),
-            );
-            const own = fitting.filter(place => place.source === source);
-            const match = minBy(own.length > 0 ? own : fitting, place => metersBetween(row, place));
+        for (const row of unmatched()) {
+            const fitting = candidatesFor(row).filter(place => left.has(place) && sign(row, place));
+            const match = minBy(fitting, place => metersBetween(row, place));
             if (match) {
                 matches.set(row, match);
                 left.delete(match);
-                if (match.sourceId === row.sourceId) {
-                    ownSources.add(match.source);
-                }
             }
         }
     }
 
-    const byId = new Map(Object.entries(groupBy(earlier, place => `id ${place.sourceId}`)));
-    const withItsId = (row: SourcePlace) => (row.sourceId && byId.get(`id ${row.sourceId}`)) || [];
+    const byId = groupBy(earlier, place => `id ${place.sourceId}`);
+    const withItsId = (row: SourcePlace) => (row.sourceId && byId[`id ${row.sourceId}`]) || [];
+    const lookalikes = once(() => new Lookalikes(left, place => place));
     const [surest, ...signs] = isTable(source) ? TABLE_SIGNS : MAP_SIGNS;
     matchBy(surest!, withItsId);
-    const lookalikes = new Lookalikes(left, place => place);
-    signs.forEach(sign => matchBy(sign, row => [...withItsId(row), ...lookalikes.of(row.details)]));
+    signs.forEach(sign => matchBy(sign, row => [...withItsId(row), ...lookalikes().of(row.details)]));
     return matches;
 }

@@ -12,7 +12,7 @@ import {areSwapped, isOnEarth, spansSeveralTowns, strayTest} from './normalisers
 import {tidy} from './normalisers/tidy';
 import {noteRow, type ImportReport, type SkipReason} from './report';
 import {toSourcePlace, type SourcePlace} from './sourcePlace';
-import {UnreadableFile, type SourceRecord} from './sourceRecord';
+import {UnreadableFile, type SourceRecord, type Tags} from './sourceRecord';
 
 // What fits the heap that `npm run admin` allows.
 const MAX_ROWS = 1_200_000;
@@ -27,6 +27,9 @@ const FALLIBLE = [
     ['website', 'website', WEBSITE_TAGS],
     ['checked', 'checkedOn', CHECKED_TAGS],
 ] as const;
+
+// A geocoder may put the branches along one street at one point.
+const houseNumberOf = (tags: Tags) => /\d+/.exec(tags['addr:housenumber'] ?? tags['addr:full'] ?? '')?.[0];
 
 function skipReason(
     {tags, position, overflows}: SourceRecord,
@@ -63,7 +66,7 @@ export async function readSourcePlaces(
         const {row, id, tags, position} = record;
         const name = tidy(tags.name);
         // A table of inspections has a row for each visit, and osmium can write a building as both line and polygon.
-        const key = fromOsm && id ? id : [id, name, position?.lat, position?.lng].join('\n');
+        const key = fromOsm && id ? id : [id, name, houseNumberOf(tags), position?.lat, position?.lng].join('\n');
         const isFood = classifyFoodPlace(tags, fromOsm);
         const reason = skipReason(record, name, isFood, today) ?? (sourcePlaces.has(key) ? 'repeated' : undefined);
         if (++report.rows > MAX_ROWS) {

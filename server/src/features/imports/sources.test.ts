@@ -98,6 +98,19 @@ test('of two branches beside a place with no address, only the nearer is that pl
     ]);
 });
 
+test('a table that repeats only a little of another is a source of its own', async () => {
+    const files = {
+        'permits.csv': table('Alba,40.7,12 Pier St,,1', 'Birch,40.71,1 Elm St', 'Cedar,40.72'),
+        'guide.csv': table('Alba,40.7,12 Pier St,,3', 'Birch,40.71,9 Dock Rd', 'Dune,40.73'),
+    };
+    const outcomes = [];
+    for (const name of ['permits.csv', 'guide.csv', 'permits.csv', 'guide.csv']) {
+        outcomes.push(counts(await load(files[name], {name})));
+    }
+    assert.deepEqual(outcomes, [{added: 3}, {added: 1, merged: 1, held: 1}, {unchanged: 3}, {unchanged: 3}]);
+    assert.deepEqual([(await places('priceLevel'))[0].priceLevel, await reported()], [1, []]);
+});
+
 test('a doubtful match waits for a moderator, once, and so does a sure one with a hidden place', async () => {
     await load(map());
     const [alba, birch] = await places('id');
@@ -122,7 +135,7 @@ test('a lesser source that calls a place closed has it reported, and a better on
     await load(table('Alba,40.7'));
     await load(map());
     await load(table('Alba,40.7,,,,closed'));
-    assert.deepEqual([await statusOf('Alba'), await reported()], ['live', ['Alba']]);
+    assert.deepEqual([await statusOf('Alba'), await reported()], ['live', ['Alba\n12 Pier Street']]);
     await load(table('Alba,40.7'));
     await load(map({disused: 'yes'}));
     assert.deepEqual([await statusOf('Alba'), await reported()], ['hidden', []]);

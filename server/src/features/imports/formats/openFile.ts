@@ -14,7 +14,7 @@ import {UnreadableFile, type SourceRecord} from '../sourceRecord';
 import type {ColumnNames} from './columns';
 import {readJsonItems, RECORD_SEPARATOR} from './json';
 import {fromOsmJson} from './osmJson';
-import {fromOverture, isOverture} from './overture';
+import {fromOverture, isOverture, isOvertureTable} from './overture';
 import {readParquet} from './parquet';
 import {readTable} from './table';
 
@@ -88,7 +88,7 @@ function openJson(items: AsyncGenerator<{properties?: object}>): Promise<SourceF
 
 function openTable(records: AsyncGenerator<SourceRecord>, path: string): Promise<SourceFile> {
     return byFirstItem(records, first =>
-        isOverture(Object.keys(first?.tags ?? {}))
+        first && isOvertureTable(first)
             ? [OVERTURE_SOURCE, record => ({...record, ...fromOverture(record.row, record.tags, record.position)})]
             : [tableSource(path), record => record],
     );

@@ -19,7 +19,7 @@ const ALBA = {
     lon: -73.99,
     lat: 40.7,
 };
-const DENTIST = {...ALBA, id: 'd1', name: 'Harbor Dental', category: 'dentist'};
+const DENTIST = {...ALBA, id: 'd1'.repeat(16), name: 'Harbor Dental', category: 'dentist'};
 
 const nested = ({id, name, category, confidence, address, phone, website}) => ({
     id,
@@ -104,6 +104,11 @@ test('what is closed or doubtful is skipped and counted, and a place that has cl
     assert.deepEqual(report.skipped, {closedDown: [1], paused: [2], unconfirmed: [3]});
     assert.match(describeReport(report).join('\n'), /3 skipped\n.*1 closed down.*\n.*1 closed for now.*\n.*1 doubtful/);
     assert.deepEqual(await db('restaurants').orderBy('lat').pluck('status'), ['hidden', 'live']);
+});
+
+test('an ordinary table with a category and a confidence is not taken for Overture’s', async () => {
+    await load('id,name,lat,lng,category,confidence\n1,Alba,40.7,-73.99,Full service,0.4\n');
+    assert.deepEqual(await places('source'), [{name: 'Alba', source: 'table:places'}]);
 });
 
 test('a card credits each source that gave it something', async () => {

@@ -1,5 +1,5 @@
 import type {Point} from '@sevenish/contract';
-import {attempt, compact, memoize, snakeCase} from 'es-toolkit';
+import {attempt, compact, memoize, snakeCase, without} from 'es-toolkit';
 import type {SourceRecord, Tags} from '../sourceRecord';
 import {readPosition} from './coordinates';
 import {cuisineOfCategory, dietOfCategory, kindOfCategory} from './overtureCategories';
@@ -53,6 +53,13 @@ export function isOverture(columns: string[]): boolean {
         (has(/^(names(_primary)?|basic_category|(taxonomy|categories)_primary)$/) ||
             (has(/^confidence$/) && has(/categor/)))
     );
+}
+
+/** Any table may have a category and its geocoder's confidence, but not also one of Overture's long ids. */
+export function isOvertureTable({id = '', tags}: SourceRecord): boolean {
+    const columns = Object.keys(tags);
+    const hasItsId = /^[\da-f]{32}$/.test(id.replaceAll('-', ''));
+    return isOverture(hasItsId ? columns : without(columns, 'confidence', 'names'));
 }
 
 function positionOf(fields: Fields, first: (...paths: string[]) => string | undefined): Point | undefined {
