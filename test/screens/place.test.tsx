@@ -68,9 +68,15 @@ test('a Premium place leads to its menu, phone and links, each named for where i
 });
 
 test('an imported place says what is unknown, invents nothing and carries its credit', async () => {
-    await open(aPlace({fromOsm: true}));
+    await open(aPlace({fromOsm: true, fromOverture: true}));
 
-    for (const words of ['Hours unknown', 'No hours listed', 'No street address listed', /OpenStreetMap/]) {
+    for (const words of [
+        'Hours unknown',
+        'No hours listed',
+        'No street address listed',
+        /OpenStreetMap/,
+        /Overture Maps/,
+    ]) {
         await screen.findByText(words);
     }
     expect(screen.queryByText(/\$|Good to know|Checked in|From the restaurant/)).toBeNull();

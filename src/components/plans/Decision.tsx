@@ -27,7 +27,7 @@ export default function Decision({plan, winner}: Props) {
                 )}
                 {!plan.over && <RsvpControl plan={plan} />}
             </View>
-            {winner.fromOsm && <MapDataCredit />}
+            <MapDataCredit places={[winner]} />
         </>
     );
 }

@@ -35,7 +35,7 @@ export default function Places({planId}: PlansRoutes['Plans/Places']) {
                                 ))}
                             </>
                         )}
-                        {plan.places.some(({fromOsm}) => fromOsm) && <MapDataCredit />}
+                        <MapDataCredit places={plan.places} />
                     </ScrollPage>
                 )}
             </QueryState>

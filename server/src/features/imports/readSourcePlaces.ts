@@ -57,7 +57,7 @@ export async function readSourcePlaces(
     now: Date,
     onNeighbourhood?: (point: NeighbourhoodPoint) => void,
 ): Promise<SourcePlace[]> {
-    const fromOsm = !isTable(file.source);
+    const fromMap = !isTable(file.source);
     const today = now.toISOString();
     const sourcePlaces = new Map<string, SourcePlace>();
     const closedDown: SourcePlace[] = [];
@@ -66,8 +66,8 @@ export async function readSourcePlaces(
         const {row, id, tags, position} = record;
         const name = tidy(tags.name);
         // A table of inspections has a row for each visit, and osmium can write a building as both line and polygon.
-        const key = fromOsm && id ? id : [id, name, houseNumberOf(tags), position?.lat, position?.lng].join('\n');
-        const isFood = classifyFoodPlace(tags, fromOsm);
+        const key = fromMap && id ? id : [id, name, houseNumberOf(tags), position?.lat, position?.lng].join('\n');
+        const isFood = classifyFoodPlace(tags, fromMap);
         const reason = skipReason(record, name, isFood, today) ?? (sourcePlaces.has(key) ? 'repeated' : undefined);
         if (++report.rows > MAX_ROWS) {
             throw new UnreadableFile(
@@ -88,11 +88,11 @@ export async function readSourcePlaces(
         if (reason) {
             noteRow(report.skipped, reason, row);
             if (reason === 'closedDown' && isOnEarth(position)) {
-                closedDown.push(toSourcePlace(record, withoutClosedNote(name), fromOsm, 'closedDown', today));
+                closedDown.push(toSourcePlace(record, withoutClosedNote(name), fromMap, 'closedDown', today));
             }
             continue;
         }
-        const sourcePlace = toSourcePlace(record, name, fromOsm, isFood === 'yes' ? 'open' : 'doubtful', today);
+        const sourcePlace = toSourcePlace(record, name, fromMap, isFood === 'yes' ? 'open' : 'doubtful', today);
         sourcePlaces.set(key, sourcePlace);
         if (tags.opening_hours && !sourcePlace.details.hours?.length && !sourcePlace.details.hoursRules?.length) {
             noteRow(report.doubts, 'hours', row);
@@ -123,10 +123,10 @@ export async function readSourcePlaces(
     }
 
     const open = [...sourcePlaces.values()];
-    if (!fromOsm && areSwapped(open)) {
+    if (!fromMap && areSwapped(open)) {
         throw new UnreadableFile(SWAPPED);
     }
-    const [strays, believable] = partition(open, fromOsm ? () => false : strayTest(open));
+    const [strays, believable] = partition(open, fromMap ? () => false : strayTest(open));
     strays.forEach(({row}) => noteRow(report.skipped, 'noPosition', row));
     report.spansSeveralTowns = spansSeveralTowns(believable);
     return [...believable, ...closedDown];

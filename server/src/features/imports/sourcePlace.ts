@@ -31,14 +31,14 @@ function readAddress(tags: Tags): string | null {
 export function toSourcePlace(
     {row, id, tags, position}: SourceRecord,
     name: string,
-    fromOsm: boolean,
+    fromMap: boolean,
     standing: SourcePlace['standing'],
     today: string,
 ): SourcePlace {
     const {lat, lng} = position!;
     // A table says nothing of a detail that it has no column for, so that one is left as it is stored.
     const told = <T extends string | number | unknown[] | null>(value: T, ...keys: string[]) =>
-        fromOsm || (Array.isArray(value) ? value.length : value) || keys.some(key => key in tags) ? value : undefined;
+        fromMap || (Array.isArray(value) ? value.length : value) || keys.some(key => key in tags) ? value : undefined;
     const {hours, hoursRules} = readHours(tags.opening_hours);
     const {amenities, lacks, unreadable} = readFacts(tags);
     const details = {

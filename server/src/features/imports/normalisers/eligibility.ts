@@ -31,12 +31,12 @@ const CLOSED_NOTE = /[([](now )?closed\b[^)\]]*[)\]]|[-–] closed$|permanently 
 // Further into a remark, the words may be about a patio or an earlier tenant.
 const CLOSED_REMARK = /^(permanently closed|closed (permanently|for good))\b(?!\?)/i;
 
-/** OpenStreetMap says what each thing is. A table of restaurants usually doesn't, and is believed unless it objects. */
+/** A map says what each thing is. A table of restaurants usually doesn't, and is believed unless it objects. */
 export function classifyFoodPlace(
     {amenity, access = '', cuisine, kind = '', name = ''}: Tags,
-    fromOsm: boolean,
+    fromMap: boolean,
 ): Verdict {
-    if (fromOsm || amenity) {
+    if (fromMap || amenity) {
         const isFood = (value: string) => FOOD_AMENITIES.includes(value.trim().replace(' ', '_').replace('é', 'e'));
         return amenity?.toLowerCase().split(';').some(isFood) && !NOT_PUBLIC.test(access) ? 'yes' : 'no';
     }
