@@ -2,7 +2,7 @@ import {DateTime} from 'luxon';
 import {array, number, object, string, type Schema} from 'yup';
 import {plainText} from './plainText';
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const DATE = /^(19|2\d)\d\d-\d\d-\d\d$/;
 const INSTANT = /^(19|2\d)\d\d-\d\d-\d\dT([01]\d|2[0-3]):\d\d(:\d\d(\.\d{1,6})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 const SECURE_ADDRESS =

@@ -1,8 +1,9 @@
 import {object, string, type InferType} from 'yup';
 import type {ErrorCode} from '../../errors';
-import {id} from '../../fields';
+import {id, UUID} from '../../fields';
+import {parse} from '../../parse';
 import type {LiveSubject, Notice} from '../notifications';
-import {messageBody, type Message} from './messages';
+import {isBlankMessage, MAX_MESSAGE_LENGTH, messageBody, type Message} from './messages';
 
 export const SOCKET_PATH = '/ws';
 /** Room for the longest message with every character written as a JSON escape. */
@@ -18,6 +19,24 @@ export const outgoingMessageSchema = object({
     placeId: id(),
 });
 export type OutgoingMessage = InferType<typeof outgoingMessageSchema>;
+
+const PLAIN_CLIENT_ID = new RegExp(`^[\\w-]{1,${MAX_CLIENT_ID_LENGTH}}$`);
+const PLAIN_BODY = /^[^\0\ud800-\udfff]+$/u;
+
+const matches = (value: unknown, shape: RegExp): value is string => typeof value === 'string' && shape.test(value);
+
+/** As `parse` with the schema. That costs as much as inserting the message, so a frame that is plainly right skips it. */
+export function readOutgoingMessage(frame: Partial<Record<keyof OutgoingMessage, unknown>>): OutgoingMessage {
+    const {clientId, conversationId, body, placeId} = frame;
+    return placeId === undefined &&
+        matches(clientId, PLAIN_CLIENT_ID) &&
+        matches(conversationId, UUID) &&
+        matches(body, PLAIN_BODY) &&
+        body.length <= MAX_MESSAGE_LENGTH &&
+        !isBlankMessage(body)
+        ? {clientId, conversationId, body: body.trim()}
+        : parse(outgoingMessageSchema, frame);
+}
 
 export type ClientFrame = ({type: 'message'} & OutgoingMessage) | {type: 'ping'};
 export const clientFrames = {message: outgoingMessageSchema, ping: object()} satisfies Record<

@@ -1,4 +1,4 @@
-import {outgoingMessageSchema, parse} from '@sevenish/contract';
+import {readOutgoingMessage} from '@sevenish/contract';
 import type {Feature} from '../../platform/feature';
 import {remindOwner} from './inbox/ownerReminder';
 import {chatData} from './personalData';
@@ -31,8 +31,7 @@ export {eraseMembers as eraseGuests} from './threads/leavingQueries';
 export const chat: Feature = {
     handlers,
     frames: {
-        message: (context, connection, frame) =>
-            messageQueue(context).add(connection, parse(outgoingMessageSchema, frame)),
+        message: (context, connection, frame) => messageQueue(context).add(connection, readOutgoingMessage(frame)),
     },
     hooks: {
         friendshipBegan: reserveThread,
