@@ -32,8 +32,8 @@ it('names each sender once for a run, and shows changes and quick replies as lin
         cast.sam.writes('Cards only?');
     });
     await screen.findByRole('button', {name: 'Sam · guest: Cards only?'});
+    await screen.findByText('Alex moved it from 7 PM to 8 PM');
     expect(screen.getAllByText('Mara')).toHaveLength(1);
-    expect(screen.getByText('Alex moved it from 7 PM to 8 PM')).toBeOnTheScreen();
 
     await act(async () => mara.writes('Running late'));
     await screen.findByText('Mara is running late');

@@ -53,10 +53,15 @@ export function createThreadCache(
         }
     }
 
-    /** What the list previews must be readable when its thread is first opened offline. */
+    /** What the list previews must be readable when its thread is first opened offline. An open one loads itself. */
     function loadAhead(conversations: Conversation[]) {
         for (const {id, lastMessage} of conversations.slice(0, THREADS_LOADED_AHEAD)) {
-            if ((tailOf(id)?.completeSeq ?? 0) < (lastMessage?.seq ?? 0)) {
+            const isOpen = () =>
+                queries
+                    .getQueryCache()
+                    .find({queryKey: [TAILS, id]})
+                    ?.isActive();
+            if ((tailOf(id)?.completeSeq ?? 0) < (lastMessage?.seq ?? 0) && !isOpen()) {
                 void queries.prefetchQuery(tailQuery(id));
             }
         }

@@ -243,7 +243,7 @@ for (const leaver of ['guest', 'owner']) {
         await owner.call('sendReport', {targetType: 'message', targetId: id, reason: 'offensive'});
         await setBlocked(true);
         await thread[leaver].call('deleteAccount');
-        const blocks = await server.db('conversationSides').where({restaurantId, blocksGuest: true});
+        const blocks = await server.db('conversations').where({restaurantId}).whereNotNull('guestBlockedAt');
         assert.deepEqual(blocks, []);
         await server.advance({days: DELETION_DAYS});
         assert.deepEqual(await tracesOf(server, thread[leaver].id), []);

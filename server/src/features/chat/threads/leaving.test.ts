@@ -51,10 +51,10 @@ async function sellTo(restaurantId) {
 }
 
 describe('a deleted account', () => {
-    for (const side of ['a', 'b']) {
-        it(`on side ${side} leaves the friend their own messages in a closed thread, after the purge too`, async () => {
+    for (const half of ['first', 'second']) {
+        it(`that is ${half} of its pair leaves the friend their own messages in a closed thread, after the purge too`, async () => {
             const {ana, ben, id} = await addPair(server);
-            const [leaver, friend] = ana.id < ben.id === (side === 'a') ? [ana, ben] : [ben, ana];
+            const [leaver, friend] = ana.id < ben.id === (half === 'first') ? [ana, ben] : [ben, ana];
             const [leaversPhone, phone] = [await connectAs(server, leaver), await connectAs(server, friend)];
             await leaversPhone.say(id, `First of ${leaver.id}`);
             await phone.say(id, 'My recipe');
