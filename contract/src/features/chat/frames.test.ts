@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import {MAX_CLIENT_ID_LENGTH, MAX_MESSAGE_LENGTH, outgoingMessageSchema, parse, readOutgoingMessage} from '../..';
 
 const around = (limit, unit) => fc.integer({min: limit - 1, max: limit + 1}).map(length => unit.repeat(length));
-const awkward = fc.constantFrom('a', ' ', '\n', '\0', '\u200b', '\ud83c', '🍜');
+const awkward = fc.constantFrom('a', ' ', '\n', '\0', '\u200b', '\u202e', '\x1b', '\ud83c', '🍜');
 const text = fc.array(awkward, {maxLength: 4}).map(units => units.join(''));
 const mostly = (...usual) =>
     fc.oneof({weight: 6, arbitrary: fc.oneof(...usual)}, text, fc.constantFrom(undefined, null, 7, ['a'], {}));

@@ -21,20 +21,20 @@ export const outgoingMessageSchema = object({
 export type OutgoingMessage = InferType<typeof outgoingMessageSchema>;
 
 const PLAIN_CLIENT_ID = new RegExp(`^[\\w-]{1,${MAX_CLIENT_ID_LENGTH}}$`);
-const PLAIN_BODY = /^[^\0\ud800-\udfff]+$/u;
+const STORABLE = /^[^\0\ud800-\udfff]+$/u;
 
 const matches = (value: unknown, shape: RegExp): value is string => typeof value === 'string' && shape.test(value);
 
 /** As `parse` with the schema. That costs as much as inserting the message, so a frame that is plainly right skips it. */
 export function readOutgoingMessage(frame: Partial<Record<keyof OutgoingMessage, unknown>>): OutgoingMessage {
-    const {clientId, conversationId, body, placeId} = frame;
+    const {clientId, conversationId, placeId} = frame;
+    const body = matches(frame.body, STORABLE) ? messageBody.cast(frame.body) : '';
     return placeId === undefined &&
         matches(clientId, PLAIN_CLIENT_ID) &&
         matches(conversationId, UUID) &&
-        matches(body, PLAIN_BODY) &&
         body.length <= MAX_MESSAGE_LENGTH &&
         !isBlankMessage(body)
-        ? {clientId, conversationId, body: body.trim()}
+        ? {clientId, conversationId, body}
         : parse(outgoingMessageSchema, frame);
 }
 
