@@ -109,8 +109,8 @@ async function chat({server, call, ana, ben, regularIds}: Tour) {
     await call('getConversation', {id});
     await call('listMessages', {id});
     await call('markConversationRead', {id, seq: 3});
-    const group = {id: await addGroup(server, [ana, ben]), guestId: randomUUID()};
-    await addToGroup(server.db, group.id, [{id: group.guestId, guestName: 'Sam'}]);
+    const group = {id: await addGroup(server.context, [ana, ben]), guestId: randomUUID()};
+    await addToGroup(server.context.db, group.id, [{id: group.guestId, guestName: 'Sam'}]);
     await call('muteConversation', {id: group.id});
     await call('unmuteConversation', {id: group.id});
     await call('getGroupMembers', {id: group.id});

@@ -2,6 +2,7 @@ import {readOutgoingMessage} from '@sevenish/contract';
 import type {Feature} from '../../platform/feature';
 import {remindOwner} from './inbox/ownerReminder';
 import {chatData} from './personalData';
+import {placeData} from './placeData';
 import {messageTarget} from './reportTarget';
 import {handlers} from './routes';
 import {pushWhatWasMissed} from './sending/messagePushes';
@@ -43,5 +44,6 @@ export const chat: Feature = {
     },
     jobs: [remindOwner],
     personalData: chatData,
+    placeData,
     reportTargets: {message: messageTarget},
 };

@@ -1,6 +1,7 @@
 import type {Feature} from '../../platform/feature';
 import {leaveOutBlockers} from './blocks/blockQueries';
 import {friendsData} from './personalData';
+import {placeData} from './placeData';
 import {handlers} from './routes';
 
 export {blockExists, hasBlocked} from './blocks/blockQueries';
@@ -12,5 +13,6 @@ export {limitChanges} from './limits';
 export const friends: Feature = {
     handlers,
     personalData: friendsData,
+    placeData,
     hooks: {beforeNotice: leaveOutBlockers},
 };
