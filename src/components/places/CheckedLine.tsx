@@ -12,8 +12,9 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-    // The button brings most of its own margin.
-    line: {paddingLeft: GUTTER, paddingRight: 2},
+    line: {paddingHorizontal: GUTTER},
+    // Its words, and not its unseen edges, line up with the page.
+    button: {marginHorizontal: -14},
 });
 
 /** How fresh the details are, beside the way to correct them. */
@@ -21,7 +22,7 @@ export default function CheckedLine({place: {id, checkedOn}}: Props) {
     const suggestEdit = useSuggestEdit(id);
     return (
         <WithAside
-            aside={<Button compact kind="plain" title="Suggest an edit" onPress={suggestEdit} />}
+            aside={<Button compact kind="plain" title="Suggest an edit" onPress={suggestEdit} style={styles.button} />}
             style={styles.line}>
             {checkedOn ? (
                 <Text variant="secondary">{`Checked in ${DateTime.fromISO(checkedOn).toFormat('MMMM yyyy')}`}</Text>

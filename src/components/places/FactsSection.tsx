@@ -20,7 +20,15 @@ const LONGEST_FACT_WIDTH = 135;
 
 const styles = StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: GUTTER, paddingVertical: 8},
-    fact: {width: '50%', flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4, paddingRight: 4},
+    fact: {
+        width: '50%',
+        flexGrow: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 8,
+        paddingVertical: 4,
+        paddingRight: 4,
+    },
     label: {flex: 1},
 });
 

@@ -1,9 +1,8 @@
 import {openStatusOf, streetOf, type Amenity, type PlaceCard} from '@sevenish/contract';
-import {compact} from 'es-toolkit';
 import {memo} from 'react';
-import {View} from 'react-native';
-import {chipsOf} from '../../entities/placeChips';
-import {priceAndCuisines, spokenPlace} from '../../entities/placeWording';
+import {useWindowDimensions, View} from 'react-native';
+import {chipsOf, chipsThatFit} from '../../entities/placeChips';
+import {afterOpenStatus, spokenPlace} from '../../entities/placeWording';
 import {useTap} from '../../hooks/gestures/useTap';
 import {useDistance} from '../../hooks/location/useDistance';
 import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
@@ -54,13 +53,16 @@ export function placeRowType({photos}: Pick<PlaceCard, 'photos'>): 'carousel' | 
 /** What a place lacks takes no room: with no photo the picture is small, and with no rating either, a line is saved. */
 function PlaceRow({place, onPress, then, wanted}: Props) {
     const styles = useStyles();
+    const {width, fontScale} = useWindowDimensions();
     const now = useMinute();
     const distance = useDistance(place);
     const photos = useShownPhotos(place.photos);
     const tap = useTap(() => onPress(place));
     const chips = chipsOf(place, now, wanted);
-    const label = spokenPlace(place, openStatusOf(place, now, then), distance, chips);
+    const status = openStatusOf(place, now, then);
+    const label = spokenPlace(place, status, distance, chips);
     const side = photos.length > 0 ? PHOTO_SIDE : TILE_SIDE;
+    const room = (width - 2 * GUTTER - side - GAP) / fontScale;
     const street = place.ratingCount === 0 && place.address ? streetOf(place.address) : undefined;
     const isDense = photos.length === 0 && place.ratingCount === 0;
     return (
@@ -80,9 +82,9 @@ function PlaceRow({place, onPress, then, wanted}: Props) {
                 <OpenStatus
                     place={place}
                     then={then}
-                    note={isDense ? compact([...priceAndCuisines(place), street]).join(' · ') : undefined}
+                    note={isDense ? afterOpenStatus(place, status, street, room) : undefined}
                 />
-                <FactChips chips={chips} inset={2 * GUTTER + side + GAP} />
+                <FactChips chips={chipsThatFit(chips, room)} />
             </View>
         </Touchable>
     );

@@ -80,7 +80,9 @@ export function wordFor(topic: Topic, facts: readonly Fact[]): string | undefine
 
 /** The first answer to each topic, in the topics' order. Those that only a newer server knows are left out. */
 export function oneForEachTopic(facts: readonly Fact[]): Fact[] {
-    return facts.length === 0 ? [] : TOPICS.map(topic => answerTo(topic, facts)).filter(fact => fact !== undefined);
+    return facts
+        .filter((fact, at) => topicOf(fact) && facts.findIndex(other => topicOf(other) === topicOf(fact)) === at)
+        .sort((a, b) => TOPICS.indexOf(topicOf(a)) - TOPICS.indexOf(topicOf(b)));
 }
 
 export function factsOf({amenities = [], lacks = []}: Partial<FactLists>): Fact[] {

@@ -20,7 +20,7 @@ const AYE = 'yes|y|true|t|1|x|[✓✔✅]|ja|oui|s[ií]|only|designated|availabl
 const WHEN = '(mo|tu|we|th|fr|sa|su)([a-z]*days?|[ndeuit])?|\\d\\d?:\\d\\d|24/7|daily|nightly|weekends?';
 const WHERE = [
     'sidewalk|pavement|street|parklet|pedestrian|(beer.?)?garden|patio|terrace|balcony|roof(top)?|veranda|porch|deck',
-    '(back|court)?yard|beach|covered|heated|separate|limited|seasonal|summer',
+    '(back|court)?yard|atrium|bench|beach|covered|heated|separate|limited|seasonal|summer',
 ].join('|');
 const HOW_MANY = '[1-9]\\d*';
 const DRINK = 'served|draught|draft|tap|bottled?|can(ned)?|full|beer|wine|sake|cocktails|licen[sc]ed';
@@ -104,24 +104,38 @@ const readList = listReader(FACT_LABELS, {
 const DRINKING_PLACE = /(^|; *)(bar|pub|biergarten)(;|$)/i;
 
 /** `unreadable` says that some value meant nothing to us, and so left its topic unknown. */
-export function readFacts(tags: Tags): FactLists & {unreadable: boolean} {
+type Reading = FactLists & {unreadable: boolean};
+
+function interpret(tags: Tags): Reading {
     const given = RULE_KEYS.filter(key => tags[key]);
     const fits = ([, keys, value]: Rule, key: string) => keys.includes(key) && value.test(tags[key]!);
-    const fitting = given.length > 0 ? RULES.filter(rule => given.some(key => fits(rule, key))) : [];
+    const fitting = RULES.filter(rule => given.some(key => fits(rule, key)));
     const facts = oneForEachTopic(
         compact<Fact | false>([
             ...fitting.map(([fact]) => fact),
-            ...(tags.amenities ? readList(tags.amenities) : []),
+            ...readList(tags.amenities),
             BOTH_CARDS.every(key => NO.test(tags[key] ?? '')) && 'no_cards',
             DRINKING_PLACE.test(tags.amenity ?? tags.kind ?? '') && 'alcohol',
         ]),
     );
-    if (facts.length === 0 && given.length === 0) {
-        return {amenities: [], lacks: [], unreadable: false};
-    }
     const isUnderstood = (key: string) =>
         fitting.some(rule => fits(rule, key)) || NO.test(tags[key]!) || VAGUE.test(tags[key]!);
     return {...fromFacts(difference(facts, findContradiction(facts) ?? [])), unreadable: !given.every(isUnderstood)};
+}
+
+const TELLING_TAGS = new Set(['amenity', 'kind', ...FACT_TAGS]);
+const MOST_REMEMBERED = 10_000;
+// Most places of a large file give the same few answers.
+const readings = new Map<string, Reading>();
+
+export function readFacts(tags: Tags): Reading {
+    const telling = Object.keys(tags).filter(tag => TELLING_TAGS.has(tag) && tags[tag]);
+    const key = JSON.stringify(telling.map(tag => [tag, tags[tag]]));
+    const reading = readings.get(key) ?? interpret(tags);
+    if (readings.size < MOST_REMEMBERED) {
+        readings.set(key, reading);
+    }
+    return reading;
 }
 
 export const CHECKED_TAGS = ['check_date', 'check_date:opening_hours', 'survey:date'];
