@@ -35,7 +35,7 @@ export function toCandidates(times: MealTime[], answers: PlanCandidate[][]): Can
 }
 
 /** The places that were asked for, then the saved ones within a drive of the first, or of the person, nearest first. */
-export function shortlist(places: Candidate[], namedIds: string[], chosenIds: string[], home?: Point): Candidate[] {
+export function placesToOffer(places: Candidate[], namedIds: string[], chosenIds: string[], home?: Point): Candidate[] {
     const [named, saved] = partition(places, ({id}) => namedIds.includes(id));
     const center = named[0] ?? home;
     const meters = (place: Candidate) => (center ? metersBetween(center, place) : 0);

@@ -7,15 +7,17 @@ import HeaderAction from './HeaderAction';
 
 interface Props {
     plan: Plan;
+    /** No segment names the chat, so the header shows even with nobody to let in. */
+    always: boolean;
 }
 
-/** Tells the organiser of guests who can't read the chat. Under the Chat segment it has nothing else to say. */
-export default function ChatHeader({plan}: Props) {
+/** Tells the organiser of guests who can't read the chat. */
+export default function ChatHeader({plan, always}: Props) {
     const navigation = useNavigation();
     const {admitGuest} = useGuests(plan.id);
     const outside = plan.guests.filter(({inThread}) => !inThread && mayChange(plan));
     const [first, second] = outside;
-    return first || plan.state === 'decided' ? (
+    return first || always ? (
         <ActionHeader title="Chat">
             {first && (
                 <HeaderAction

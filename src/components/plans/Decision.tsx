@@ -14,13 +14,14 @@ interface Props {
 
 const styles = StyleSheet.create({
     result: {gap: 10, paddingHorizontal: GUTTER, paddingVertical: 10},
+    aboveCredit: {paddingBottom: 0},
 });
 
 export default function Decision({plan, winner}: Props) {
     return (
         <>
             <LinkNotice plan={plan} />
-            <View style={styles.result}>
+            <View style={[styles.result, winner.fromOsm && styles.aboveCredit]}>
                 <WinnerCard plan={plan} place={winner} />
                 {!plan.over && winner.mealHours === 'closed' && (
                     <Notice rounded icon="clock-alert-outline" message={closedForMealMessage(winner)} />

@@ -1,11 +1,13 @@
 import {decidingFacts, FACT_LABELS} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
+import type {PlaceChip} from '../../entities/placeChips';
 import {spokenMealPlace, type PlaceAtMeal} from '../../entities/planWording';
 import {useDistance} from '../../hooks/location/useDistance';
+import {GUTTER} from '../../styles/tokens';
+import FactChips from '../places/FactChips';
 import PlaceFacts from '../places/PlaceFacts';
 import PlaceThumbnail from '../places/PlaceThumbnail';
-import StatusLabel from '../StatusLabel';
 import Text from '../Text';
 import Touchable, {type TouchableProps} from '../Touchable';
 import WithAside from '../WithAside';
@@ -17,13 +19,14 @@ interface Props extends TouchableProps {
 }
 
 const MOST_FACTS = 2;
+const THUMBNAIL = 44;
+const GAP = 12;
 const TONES = {open: 'open', closed: 'danger', unknown: 'neutral'} as const;
 
 const styles = StyleSheet.create({
-    place: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
+    place: {flexDirection: 'row', alignItems: 'flex-start', gap: GAP},
     words: {flex: 1},
     heading: {alignItems: 'flex-start'},
-    labels: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 4, marginTop: 3},
 });
 
 /** What decides a dinner. Whether the place is open right now, or featured, is no part of that. */
@@ -33,27 +36,25 @@ export default function MealPlace({place, standing, style, ...touchable}: Props)
     const facts = decidingFacts(place.facts)
         .slice(0, MOST_FACTS)
         .map(fact => FACT_LABELS[fact]);
+    const chips = compact<PlaceChip | undefined>([
+        hours && {title: hours.label, tone: TONES[hours.hours], needed: true},
+        special ? {title: special, tone: 'notice', needed: true} : undefined,
+        ...facts.map((title, index): PlaceChip => ({title, tone: 'neutral', needed: index === 0})),
+    ]);
     return (
         <Touchable
             aria-label={spokenMealPlace(place, distance, ...compact([special, ...facts, standing]))}
             style={[styles.place, style]}
             {...touchable}>
-            <PlaceThumbnail place={place} size={44} />
+            <PlaceThumbnail place={place} size={THUMBNAIL} />
             <View style={styles.words}>
                 <WithAside aside={distance && <Text variant="secondary">{distance}</Text>} style={styles.heading}>
                     <Text variant="rowTitle" numberOfLines={2}>
                         {place.name}
                     </Text>
                 </WithAside>
-                <PlaceFacts
-                    complete
-                    place={{...place, cuisines: place.cuisines.slice(0, 1)}}
-                    note={facts.join(' · ')}
-                />
-                <View style={styles.labels}>
-                    {hours && <StatusLabel title={hours.label} tone={TONES[hours.hours]} />}
-                    {special ? <StatusLabel title={special} tone="notice" /> : null}
-                </View>
+                <PlaceFacts complete place={{...place, cuisines: place.cuisines.slice(0, 1)}} />
+                <FactChips chips={chips} inset={2 * GUTTER + THUMBNAIL + GAP} />
             </View>
         </Touchable>
     );

@@ -16,7 +16,7 @@ export default function MealPlacePicker({times, ...picker}: Props) {
             <OfflineBanner message="Reconnect to add a place." />
             <PlacePicker
                 {...picker}
-                openAtLocal={times.length === 1 ? toLocalText(times[0]!) : undefined}
+                openAtLocal={toLocalText(times[0]!)}
                 renderRow={(place, rows) => (
                     <FoundPlaceRow place={place} among={rows} times={times} onPress={() => picker.onPick(place)} />
                 )}

@@ -26,7 +26,9 @@ export default function MemberList({plan}: Props) {
     const unnamed = unnamedMembers(plan);
     return (
         <>
-            {plan.state === 'decided' && <Notice tone="brand" icon="table-chair" message={formatHeadcount(plan)} />}
+            {plan.state === 'decided' && (
+                <Notice tone="brand" icon="account-group-outline" message={formatHeadcount(plan)} />
+            )}
             {requests.length > 0 && <SectionHeader title="Asking to join" />}
             {requests.map(request => (
                 <Row

@@ -3,7 +3,7 @@ import {xor} from 'es-toolkit';
 import {useController, type Control} from 'react-hook-form';
 import type {PlanForm} from '../../entities/planForm';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
-import type {Shortlist} from '../../hooks/plans/useShortlist';
+import type {OfferedPlaces} from '../../hooks/plans/useOfferedPlaces';
 import MenuRow from '../MenuRow';
 import Notice from '../Notice';
 import IconAvatar from '../people/IconAvatar';
@@ -16,15 +16,15 @@ import ShortList from './ShortList';
 
 interface Props {
     control: Control<PlanForm>;
-    shortlist: Shortlist;
+    offered: OfferedPlaces;
     times: MealTime[];
 }
 
-export default function PlaceChoices({control, shortlist, times}: Props) {
+export default function PlaceChoices({control, offered, times}: Props) {
     const navigation = useNavigation();
     const {field, fieldState} = useController({control, name: 'restaurantIds'});
     const chosenIds = field.value;
-    const places = shortlist.data ?? [];
+    const places = offered.data ?? [];
     const first = places.find(({id}) => id === chosenIds[0]);
     const isChosen = ({id}: {id: string}) => chosenIds.includes(id);
     const closed = places.find(place => isChosen(place) && place.hours.hours === 'closed');
@@ -38,7 +38,7 @@ export default function PlaceChoices({control, shortlist, times}: Props) {
             limit={PLAN_LIMITS.places}
             error={fieldState.error?.message}>
             {closed && <Notice message={`${closed.name} isn’t open for that meal. Change the time, or untick it.`} />}
-            <SectionState query={shortlist} skeleton={<SkeletonRows count={3} leading="avatar" />}>
+            <SectionState query={offered} skeleton={<SkeletonRows count={3} leading="avatar" />}>
                 {() => (
                     <ShortList items={places} length={shownAtFirst} noun="places">
                         {place => (
@@ -56,7 +56,7 @@ export default function PlaceChoices({control, shortlist, times}: Props) {
             <MenuRow
                 leading={<IconAvatar icon="magnify" />}
                 title="Search for a place"
-                subtitle={shortlist.data?.length === 0 ? 'Places that you save nearby show here.' : undefined}
+                subtitle={offered.data?.length === 0 ? 'Places that you save nearby show here.' : undefined}
                 onPress={() =>
                     navigation.push('Plans/FindPlace', {times, chosenIds, near: first && nearbySearchBox(first)})
                 }

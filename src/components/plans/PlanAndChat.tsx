@@ -1,6 +1,6 @@
 import type {PlaceCard, Plan} from '@sevenish/contract';
 import {useCallback, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useUnreadCount} from '../../hooks/chat/useUnreadCount';
 import {GUTTER} from '../../styles/tokens';
 import GroupThread from '../chat/GroupThread';
@@ -19,15 +19,21 @@ interface Props {
     onRefresh(): Promise<unknown>;
 }
 
+const HEIGHT_FOR_BOTH = 660;
+
 const styles = StyleSheet.create({
     segments: {marginHorizontal: GUTTER, marginTop: 8, marginBottom: 4},
 });
 
-/** Side by side while there is a vote. Once it is decided, the result sits above the chat. */
+/** Side by side while there is a vote. Once it is decided, the result sits above the chat, if there is room for both. */
 export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Props) {
     const [onChat, setOnChat] = useState(opensOnChat);
+    const {height, fontScale} = useWindowDimensions();
+    const hasRoom = height / fontScale >= HEIGHT_FOR_BOTH;
     const unread = useUnreadCount(plan.conversationId);
     const winner = plan.state === 'decided' ? plan.places.find(({id}) => id === plan.winnerId) : undefined;
+    const result = winner && <Decision plan={plan} winner={winner} />;
+    const stacked = result !== undefined && hasRoom;
     const placeAction = useCallback((place: PlaceCard) => <PlaceCardAction plan={plan} place={place} />, [plan]);
     const news = unread > 0 && !onChat && {label: `Chat, ${unread} unread`, mark: <UnreadCount count={unread} />};
     const segments = [
@@ -36,7 +42,7 @@ export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Pro
     ];
     return (
         <>
-            {!winner && (
+            {!stacked && (
                 <SegmentedControl
                     label="Show"
                     options={segments}
@@ -45,13 +51,13 @@ export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Pro
                     style={styles.segments}
                 />
             )}
-            {winner || onChat ? (
+            {stacked || onChat ? (
                 <GroupThread
                     conversationId={plan.conversationId}
                     header={
                         <>
-                            {winner && <Decision plan={plan} winner={winner} />}
-                            <ChatHeader plan={plan} />
+                            {stacked && result}
+                            <ChatHeader plan={plan} always={stacked} />
                         </>
                     }
                     quickReplies={winner && !plan.over}
@@ -60,7 +66,7 @@ export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Pro
             ) : (
                 // A new stage starts at its top, wherever the ballot was scrolled to.
                 <ScrollPage key={plan.state} onRefresh={onRefresh}>
-                    <PlanBody plan={plan} overdue={overdue} onRefresh={onRefresh} />
+                    {result ?? <PlanBody plan={plan} overdue={overdue} onRefresh={onRefresh} />}
                 </ScrollPage>
             )}
         </>

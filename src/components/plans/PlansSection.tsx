@@ -21,7 +21,7 @@ export default function PlansSection() {
                     </ShortList>
                 )}
             </SectionState>
-            <StartPlanRow subtitle="Pick a few places, and let friends vote" />
+            <StartPlanRow subtitle="Vote on when and where, or ask who’s in" />
         </>
     );
 }

@@ -8,7 +8,7 @@ import {suggestedTitle, toInstant} from '../../entities/planTimes';
 import {useSchemaForm} from '../forms/useSchemaForm';
 import {useNavigation} from '../navigation/useNavigation';
 import {useServices} from '../useServices';
-import {useShortlist} from './useShortlist';
+import {useOfferedPlaces} from './useOfferedPlaces';
 import {useStartPlan} from './useStartPlan';
 
 export function useNewPlanForm({placeIds = [], openAtLocal}: PlansRoutes['Plans/New']) {
@@ -23,7 +23,7 @@ export function useNewPlanForm({placeIds = [], openAtLocal}: PlansRoutes['Plans/
     });
     const {control, getValues, setValue, resetField} = form;
     const [choices, chosenIds] = useWatch({control, name: ['times', 'restaurantIds']});
-    const {when, places} = useShortlist(choices, chosenIds, ids =>
+    const {when, places} = useOfferedPlaces(choices, chosenIds, ids =>
         setValue('restaurantIds', ids, {shouldDirty: true, shouldValidate: form.invalid}),
     );
     const needsVote = chosenIds.length !== 1 || when.instants.length > 1;

@@ -17,7 +17,7 @@ export default function New(start: PlansRoutes['Plans/New']) {
     return (
         <FormScreen form={form} submitTitle={needsVote ? 'Start the vote' : 'Ask who’s in'}>
             <WhenFields control={control} when={when} affects={['closesMinutesBefore', 'restaurantIds']} />
-            <PlaceChoices control={control} shortlist={places} times={when.times} />
+            <PlaceChoices control={control} offered={places} times={when.times} />
             <FriendChoices control={control} />
             <TextField control={control} name="title" label="Title" limit={PLAN_LIMITS.title} returnKeyType="done" />
             {needsVote && <DeadlineField control={control} when={when} />}

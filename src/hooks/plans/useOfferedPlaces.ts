@@ -1,7 +1,7 @@
 import {boxCenter, MAX_NAMED_CANDIDATES} from '@sevenish/contract';
 import {union} from 'es-toolkit';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {shortlist} from '../../entities/planCandidates';
+import {placesToOffer} from '../../entities/planCandidates';
 import type {TimeChoice} from '../../entities/planTimes';
 import {useAreaTime} from '../areas/useAreaTime';
 import {useDefaultScope} from '../location/useDefaultScope';
@@ -13,7 +13,7 @@ import {useMealTimes} from './useMealTimes';
 import {useOnlyOffered} from './useOnlyOffered';
 
 /** The places that a new plan offers, and its times on the first chosen one's clock, or until then on the area's. */
-export function useShortlist(choices: TimeChoice[], chosenIds: string[], choose: (placeIds: string[]) => void) {
+export function useOfferedPlaces(choices: TimeChoice[], chosenIds: string[], choose: (placeIds: string[]) => void) {
     const {foundPlaces} = useServices();
     const {homeAreaBBox} = useAccount();
     const home = usePosition() ?? (homeAreaBBox ? boxCenter(homeAreaBBox) : undefined);
@@ -36,7 +36,7 @@ export function useShortlist(choices: TimeChoice[], chosenIds: string[], choose:
     useEffect(() => foundPlaces.receive(placeIds => onFound(placeIds)), [foundPlaces]);
     useOnlyOffered(isPlaceholderData ? undefined : data, chosenIds, choose);
 
-    return {when, places: {data: data && shortlist(data, namedIds, chosenIds, home), error, refetch}};
+    return {when, places: {data: data && placesToOffer(data, namedIds, chosenIds, home), error, refetch}};
 }
 
-export type Shortlist = ReturnType<typeof useShortlist>['places'];
+export type OfferedPlaces = ReturnType<typeof useOfferedPlaces>['places'];
