@@ -16,7 +16,7 @@ export function priceAndCuisines(place: DescribedPlace, mostCuisines = 1): strin
     return compact([place.priceLevel && formatPriceLevel(place.priceLevel), describeFood(place), ...further]);
 }
 
-export function streetOf({address}: Pick<PlaceCard, 'address'>): string | undefined {
+export function firstAddressLine({address}: Pick<PlaceCard, 'address'>): string | undefined {
     return address?.split(',')[0];
 }
 

@@ -129,7 +129,7 @@ test('the chip and today follow the place’s clock, and offline the chip claims
     jest.setSystemTime(new Date('2027-01-09T00:59Z'));
     await pass(60_000);
     expect(screen.getByText(/^Open until 10 PM/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Today, Friday, Noon – 2:30 PM, 6 PM – 10 PM')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Today, Friday, Noon – 2:30 PM, 6 – 10 PM')).toBeOnTheScreen();
 
     jest.setSystemTime(new Date('2027-01-08T23:59-05:00'));
     await pass(60_000);

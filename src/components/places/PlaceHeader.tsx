@@ -1,7 +1,7 @@
 import type {Place, PlaceCard} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {streetOf} from '../../entities/placeWording';
+import {firstAddressLine} from '../../entities/placeWording';
 import {useDistance} from '../../hooks/location/useDistance';
 import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
 import {GUTTER} from '../../styles/tokens';
@@ -33,7 +33,7 @@ export default function PlaceHeader({place}: Props) {
     const borrowed = useShownPhotos(place.photos).slice(0, MOST_BORROWED_PHOTOS);
     const photos = place.headerPhotos?.length ? place.headerPhotos : borrowed;
     // The address takes the room of a rating that isn't there.
-    const [address, rated] = [streetOf(place), place.ratingCount > 0];
+    const [address, rated] = [firstAddressLine(place), place.ratingCount > 0];
     return (
         <>
             {photos.length > 0 && <HeaderPhotos placeId={place.id} photos={photos} />}

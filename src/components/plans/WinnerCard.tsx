@@ -1,7 +1,7 @@
 import {formatMealTime, planLink, type BallotPlace, type Plan} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
-import {streetOf} from '../../entities/placeWording';
+import {firstAddressLine} from '../../entities/placeWording';
 import {mayChange} from '../../entities/planWording';
 import {toPlanEntry} from '../../factories/calendarEntry';
 import {useCalendarButton} from '../../hooks/calendar/useCalendar';
@@ -47,7 +47,7 @@ export default function WinnerCard({plan, place}: Props) {
     const openDirections = useDirections();
     const entry = toPlanEntry(plan, place);
     const calendarButton = useCalendarButton({kind: 'plan', id: plan.id, link: planLink(plan.id), entry});
-    const [kicker, when, street] = [kickerOf(plan), formatMealTime(plan, useMinute()), streetOf(place)];
+    const [kicker, when, street] = [kickerOf(plan), formatMealTime(plan, useMinute()), firstAddressLine(place)];
     const notes = compact([plan.note, !plan.over && place.special]);
     return (
         <View style={styles.card}>

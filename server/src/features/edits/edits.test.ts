@@ -7,7 +7,7 @@ import {signInModerator, signInOwner, submit} from '../../../test/console';
 import {addPerson, MODERATOR} from '../../../test/people';
 import {addPlace, changePlace, everyDay, metersNorth} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {updatePlaces} from '../places';
+import {mergePlaces, updatePlaces} from '../places';
 import {countWaiting} from '../stats';
 import {decideEdit, decideOwnEdit, listOwnEdits} from './reviewService';
 
@@ -161,6 +161,17 @@ test('an owner is mailed once and decides, but reads no note, moves no pin and h
     const approve = ({id}) => decideOwnEdit(context, owner, place.id, {editId: id, state: 'approved'});
     await assert.rejects(approve(move), {code: 'FORBIDDEN'});
     await assert.rejects(approve(elsewhere), {code: 'CONFLICT'});
+});
+
+test('an edit follows its place into a merge, and shows what differs in the place that is kept', async () => {
+    const {ana, id: goneId, suggest} = await fixture({priceLevel: 1});
+    const {id: keptId} = await addPlace(server, {priceLevel: 3});
+    const edit = await suggest({priceLevel: 2});
+    await mergePlaces(context, MODERATOR, {keptId, goneId});
+    assert.deepEqual((await decide(edit)).differences, [
+        {label: 'Price', before: '$$$', after: '$$', changedSince: true},
+    ]);
+    assert.equal((await ana.call('getRestaurant', {id: keptId})).priceLevel, 2);
 });
 
 test('deleting an account takes its edits away, and leaves the place as it was corrected', async () => {

@@ -101,6 +101,26 @@ test('a table erases a detail with an empty cell, but not by having no column fo
     assert.deepEqual(await details(), [{...before, priceLevel: null}]);
 });
 
+test('a table gives facts and contacts, and the summary counts those that can’t be read', async () => {
+    const rows = [
+        'Name,Lat,Lng,Phone Number,Web address,Wheelchair accessible,Cash only,Last checked',
+        'Alba,40.7,-73.9,(718) 555-0123,www.alba.example,No,Yes,2024-11-05',
+        'Birch,40.71,-73.9,call us,ftp://birch.example,ask,,someday',
+    ];
+    const {doubts} = await load(rows.join('\n'));
+    assert.deepEqual(await places('contactPhone', 'website', 'lacks', 'checkedOn'), [
+        {
+            name: 'Alba',
+            contactPhone: '+17185550123',
+            website: 'https://www.alba.example',
+            lacks: ['cards', 'step_free'],
+            checkedOn: '2024-11-05',
+        },
+        {name: 'Birch', contactPhone: null, website: null, lacks: [], checkedOn: null},
+    ]);
+    assert.deepEqual(doubts, {phone: [3], website: [3], checked: [3], fact: [3]});
+});
+
 test('with no ids, a corrected position moves the place at that address, and a new branch is added', async () => {
     const list = (...rows) => ['name,address,lat,lng', ...rows.map(row => `Alba,${row},-73.9`)].join('\n');
     await load(list('1 Pier St,40.7'));

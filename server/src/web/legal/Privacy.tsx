@@ -27,6 +27,8 @@ const STORED = {
         ask to join through such a link in the app, the organiser sees your name and photo.`,
     'Surveys, claims and added places': `A restaurant sees its survey’s totals, and not who answered. Moderators see the
         places that you add, and the name, role and business address in a claim.`,
+    'Suggested edits': `Moderators see each edit, your note and that it is yours. The place’s owner sees the edit alone.
+        What an approved edit changed stays with the place.`,
     Reports: `Your reason and note, with a copy of what you reported, and which moderator decided it. The person
         reported isn’t told who you are.`,
     'Moderators’ decisions': `A log of what was decided about your account and what you sent in. It holds none of your
