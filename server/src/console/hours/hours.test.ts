@@ -5,9 +5,11 @@ import {range} from 'es-toolkit';
 import fc from 'fast-check';
 import {SEEDED} from '../../../test/arbitraries';
 import {fieldErrors, signInModerator, signInOwner, submit} from '../../../test/console';
+import {addLonePremiumPlace, addPost, addSponsoredCard} from '../../../test/happening';
 import {HOURS_SAMPLES} from '../../../test/hoursSamples';
 import {addPerson} from '../../../test/people';
 import {changePlace} from '../../../test/places';
+import {addPlan, listenAs} from '../../../test/plans';
 import {startTestServer} from '../../../test/server';
 import {readHours} from '../../features/imports/normalisers/hours';
 import {readDaySpans} from '../parsers/times';
@@ -180,4 +182,31 @@ test('a moderator has the same page, and the log names the change', async () => 
     assert.equal(await chip(), 'Closed for good');
     await dana.open(`${server.url}/console/log`);
     assert.match(dana.text, /Changed closed for good/);
+});
+
+test('a place that is closed for good leaves Happening', async () => {
+    const {area, premiumPlace} = await addLonePremiumPlace(server, {lat: 42, lng: -75});
+    await addPost(server, premiumPlace);
+    await addSponsoredCard(server, premiumPlace);
+    const counts = async () => [
+        (await diner.call('listHappening', {area})).items.length,
+        (await diner.call('listComingPosts', {id: premiumPlace.id})).items.length,
+    ];
+    assert.deepEqual(await counts(), [2, 1]);
+    await changePlace(server, premiumPlace.id, {closedForGood: true});
+    assert.deepEqual(await counts(), [0, 0]);
+});
+
+test('an owner’s closure tells the plan that falls on it, and no other', async () => {
+    await openWith('Mo-Su 12:00-22:00');
+    const planOn = day => addPlan(server, {startsAt: `2027-01-${day}T19:00:00-05:00`, restaurantIds: [place.id]});
+    const [hit, spared] = [await planOn(15), await planOn(16)];
+    const told = await listenAs(server, hit.ben);
+    await submit(browser, 'Save', {days1: 'Jan 15', hours1: 'closed'});
+    await server.finishJobs();
+    await server.advance({seconds: 31});
+
+    const news = [`${place.name} won’t be open for the whole meal.`];
+    assert.deepEqual([await told(), await hit.lines(hit.ben), await spared.lines(spared.ben)], [news, news, []]);
+    assert.equal((await hit.read()).places[0].mealHours, 'closed');
 });

@@ -14,7 +14,7 @@ import {
     type Hours,
     type PlaceStatus,
 } from '@sevenish/contract';
-import {compact, round, uniq} from 'es-toolkit';
+import {compact, round} from 'es-toolkit';
 import type {ReactElement, ReactNode} from 'react';
 import {describeSource, STATUS_LABELS, type PlaceWithHours} from '../../features/places';
 import {formatRuleDays, formatRuleHours} from '../hours/dayWording';

@@ -16,7 +16,7 @@ const COMING_POSTS = `
         select id, restaurant_id, kind, date, rank, starts_at, ends_at from feed_entries
         where post_id = post.id and ends_at > :now order by ends_at limit 1
     ) as entry
-    where place.id = :restaurantId and place.status = 'live' and ${POST_IS_SHOWN}
+    where place.id = :restaurantId and place.status = 'live' and not place.closed_for_good and ${POST_IS_SHOWN}
         and post.last_date >= cast(:now as date) - 3 and ${afterPosition()}
     order by ${ENTRY_ORDER} limit :count`;
 
