@@ -143,6 +143,11 @@ footer {
     background: var(--line);
 }
 
+.tally span {
+    min-width: 8.75em;
+    text-align: end;
+}
+
 .tally .yes {
     fill: var(--open);
 }

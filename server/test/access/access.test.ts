@@ -154,7 +154,11 @@ describe('pages', () => {
                 const response = await visit(person, server.url + path);
                 return {admitted: response.ok, reply: await response.text()};
             };
-            await tryAsEveryone(allowed, attempt, path === guest.path ? [path, SECRETS.plan.text] : []);
+            await tryAsEveryone(
+                allowed,
+                attempt,
+                `${path}/`.startsWith(`${guest.path}/`) ? [guest.path, SECRETS.plan.text] : [],
+            );
         });
     }
 });

@@ -15,7 +15,7 @@ function TallyBar({tally, voterCount}: {tally: Tally; voterCount: number}): Reac
                 <rect className="fine" x={yes} width={fine} height={1} />
                 <rect className="no" x={yes + fine} width={no} height={1} />
             </svg>
-            {formatTally(tally)}
+            <span>{formatTally(tally)}</span>
         </div>
     );
 }

@@ -3,11 +3,15 @@ import type {ReactElement} from 'react';
 import {Field} from '../../platform/html/Field';
 import type {PartProps} from './partProps';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const alternatives = new Intl.ListFormat('en', {type: 'disjunction'});
 
 function Invitation({plan, organiserName, now}: PartProps): ReactElement {
     const times = offersTimes(plan) && (
-        <strong>{alternatives.format(plan.times.map(time => formatTimeChoice(time, now)))}</strong>
+        <strong>
+            {alternatives.format(plan.times.map(time => formatTimeChoice(time, now).replaceAll(' ', NO_BREAK_SPACE)))}
+        </strong>
     );
     if (!takesSuggestions(plan)) {
         return (

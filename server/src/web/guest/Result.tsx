@@ -38,7 +38,7 @@ export function Winner({path, plan, now}: PartProps): ReactElement | undefined {
 
 export function FinalTally({plan}: PartProps): ReactElement {
     return (
-        <Section id="tally" title={`How it went · ${plan.votedCount} of ${plan.voterCount} voted`}>
+        <Section id="tally" title={`The vote · ${plan.votedCount} of ${plan.voterCount} voted`}>
             {rankByVotes(plan.places).map(place => (
                 <div key={place.id} className="row">
                     <PlaceSummary place={place} />

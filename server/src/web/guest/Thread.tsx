@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {formatMealClock, QUICK_REPLIES, takesSuggestions} from '@sevenish/contract';
+import {formatMealClock, formatMealDate, localStartOf, QUICK_REPLIES, takesSuggestions} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import type {GuestViewMessage} from '../../features/chat';
 import {AddPlaceForm} from './AddPlaceForm';
@@ -7,9 +7,15 @@ import type {PartProps} from './partProps';
 import {PlaceSummary} from './PlaceSummary';
 import {Section} from './Section';
 
-function Entry({message, path, plan}: PartProps & {message: GuestViewMessage}): ReactElement {
+function formatSentAt(sentAt: string, utcOffset: number, now: Date): string {
+    const sent = {startsAt: sentAt, utcOffset};
+    const isToday = localStartOf(sent).hasSame(localStartOf({startsAt: now.toISOString(), utcOffset}), 'day');
+    return isToday ? formatMealClock(sent) : formatMealDate(sent);
+}
+
+function Entry({message, path, plan, now}: PartProps & {message: GuestViewMessage}): ReactElement {
     const {seq, mine, sender, line, body, place, removed, sentAt} = message;
-    const sent = <time dateTime={sentAt}>{formatMealClock({startsAt: sentAt, utcOffset: plan.utcOffset})}</time>;
+    const sent = <time dateTime={sentAt}>{formatSentAt(sentAt, plan.utcOffset, now)}</time>;
     if (line) {
         return (
             <li id={`message-${seq}`} className="line">

@@ -157,7 +157,7 @@ test('a guest ticks times one by one, and brings extra people', async () => {
     const {url, ana, read} = await addLinkedPlan({startsAt: times[0], times});
     const [guest, told] = [await openAsGuest(url), await listenAs(server, ana)];
     const counts = async () => (await read()).times.map(({count}) => count);
-    assert.match(guest.text, /Tonight 7 PM or Tonight 8 PM/);
+    assert.match(guest.text, /Tonight\s7\sPM or Tonight\s8\sPM/);
     await guest.press('Join and vote', {displayName: 'Sam', oldEnough: 'true'});
     await guest.press('Tonight 7 PM 0 can');
     await guest.press('Tonight 8 PM 0 can');

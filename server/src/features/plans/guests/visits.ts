@@ -42,7 +42,8 @@ function requireLinked<P extends PlanRow>(context: Context, plan: P | undefined,
 
 /** Takes the plan's own token, which gives an empty secret, or a personal one. */
 export async function followLink(context: Context, given: string): Promise<Visit> {
-    const [token, secret] = [given.slice(0, TOKEN_LENGTH), given.slice(TOKEN_LENGTH)];
+    const isPersonal = given.length === 2 * TOKEN_LENGTH;
+    const [token, secret] = isPersonal ? [given.slice(0, TOKEN_LENGTH), given.slice(TOKEN_LENGTH)] : [given, ''];
     const plan = await readWholePlan(context, 'guestLinkHash', guestLinkHash(context, token), null);
     return {token, secret, plan: requireLinked(context, plan, token)};
 }
