@@ -167,7 +167,7 @@ test('every kind of search pages through the brute-force answer, at poles, ties 
     const property = fc.asyncProperty(anySearch, async search => {
         await assertPagesAreRight(places, search);
     });
-    await fc.assert(property, {...SEEDED, numRuns: 200, endOnFailure: true});
+    await fc.assert(property, {...SEEDED, numRuns: 250, endOnFailure: true});
 });
 
 test('straight after each kind of write, every kind of search shows it', async () => {

@@ -123,7 +123,7 @@ export async function findNearest(context: Context, query: NearestQuery): Promis
     if (!lookup) {
         return walk(context, query, LONGEST_WALK);
     }
-    if (inCity && lookup.gives !== 'many') {
+    if (inCity ? lookup.gives !== 'many' : lookup.gives === 'few' && filters.length === 1) {
         return lookUp(context, query, lookup, after);
     }
     // A short walk often fills the page. If not, it shows how wide to make the rings where places are far apart.

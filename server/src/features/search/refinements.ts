@@ -16,6 +16,7 @@ import {
 } from '../places';
 import type {Demand, Filter} from './filters';
 import {happyHourFilter, HOURS_UNKNOWN, openAtFilter, openLateFilter} from './hoursFilter';
+import {cuisinesNamed} from './text/cuisinesNamed';
 
 export interface Times {
     now: Date;
@@ -42,14 +43,15 @@ const allDemands = (demands: Demand[]): Demand => ({
     keys: allOf(demands.map(demand => demand.keys)),
 });
 
-/** What the chips ask of a place's tags. One with a chip's words in its name is excused: Cheap Charlie's. */
+/** What the chips ask of a place's tags. One whose name or cuisine has a chip's words is excused: Cheap Charlie's. */
 export function typedDemand(search: PlaceSearch, chips: SearchChip[]): Demand {
-    const demands = chips.flatMap(({filter, phrase}) =>
-        tagDemands(filter, search).map(({test, keys}) => ({
-            test: anyOf([test, allOf(wordsOf(phrase).map(wholeWord))]),
-            keys: keys && anyOf([keys, allOf(wordsOf(phrase).map(soundKey))]),
-        })),
-    );
+    const demands = chips.flatMap(({filter, phrase}) => {
+        const [words, cuisines] = [wordsOf(phrase), cuisinesNamed(phrase).map(cuisineTag)];
+        return tagDemands(filter, search).map(({test, keys}) => ({
+            test: anyOf([test, ...cuisines, allOf(words.map(wholeWord))]),
+            keys: keys && anyOf([keys, ...cuisines, allOf(words.map(soundKey))]),
+        }));
+    });
     return allDemands(demands);
 }
 

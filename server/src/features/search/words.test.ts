@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, beforeEach, test} from 'node:test';
-import {boxAround, boxContains} from '@sevenish/contract';
+import {boxAround, boxContains, searchText} from '@sevenish/contract';
+import fc from 'fast-check';
+import {SEEDED} from '../../../test/arbitraries';
 import {addPerson} from '../../../test/people';
 import {addArea, addPlaces, everyDay, metersNorth, TOWN} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
@@ -124,9 +126,10 @@ test('words that name a filter apply it, and still find a place that is named so
         'The Patio': {lacks: ['outdoor_seating']},
         'Cheap Charlie’s': {priceLevel: 3, amenities: ['wifi']},
         'Open Late Deli': {},
+        Sprout: {cuisines: ['vegan']},
     });
     const expected = {
-        vegan: ['Greenhouse', 'Beans'],
+        vegan: ['Greenhouse', 'Beans', 'Sprout'],
         'gluten free': ['Greenhouse'],
         'coffee with wifi': ['Beans'],
         'vegan with a patio': ['Greenhouse'],
@@ -214,7 +217,25 @@ test('an area or a neighbourhood is offered, also misspelt, and "in" searches th
     assert.deepEqual([items.length, items[0].name], [1, 'There']);
     assert.deepEqual(within, {kind: 'neighbourhood', areaName: 'Alderport', ...parkSlope});
     assert.deepEqual(await names('ramen near aldreport'), ['There', 'Past There']);
+    await assertFinds({Here: ['ramen in greenpoint']}, true);
     assert.deepEqual(await names('made in fernhill'), ['Made in Fernhill']);
+});
+
+test('whatever a name holds, it finds its place, and a slip in it breaks nothing', async () => {
+    const anyPart = fc.oneof(
+        fc.constantFrom(' ', ' in ', 'the ', ' vegan ', 'open now', 'best ', 'st', '5', 'a', "'", '\\', ':*', '&', '-'),
+        fc.string({unit: 'grapheme', maxLength: 3}),
+        fc.string({maxLength: 5}),
+    );
+    const texts = fc
+        .sample(fc.array(anyPart, {minLength: 1, maxLength: 5}), {...SEEDED, numRuns: 60})
+        .map(parts => searchText().cast(parts.join('')))
+        .filter(Boolean);
+    await addInOrder(Object.fromEntries(texts.map(text => [text, {address: text}])));
+    for (const text of texts) {
+        assert.ok((await names(text, {limit: 200})).includes(text), text);
+        await search(`${text}x zzyzx`, {explain: true});
+    }
 });
 
 test('a row that has yet to be rebuilt is found by its name and its cuisine', async () => {

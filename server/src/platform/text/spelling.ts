@@ -39,7 +39,8 @@ export function corrections(word: string): string[] {
 export const canSlip = (word: string) => word.length >= SHORTEST_TO_SLIP && LATIN.test(word);
 
 export function isOneSlipFrom(typed: string, word: string): boolean {
-    if (Math.abs(typed.length - word.length) > 1) {
+    const sharesAnEnd = typed[0] === word[0] || typed[typed.length - 1] === word[word.length - 1];
+    if (!sharesAnEnd || Math.abs(typed.length - word.length) > 1) {
         return false;
     }
     let at = 0;

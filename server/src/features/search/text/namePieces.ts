@@ -45,12 +45,13 @@ export function slippedPiece(text: string): NamePiece {
     }
     const edge = key.length < MIN_PARTIAL_LENGTH ? ' ' : '';
     const middle = Math.floor(key.length / 2);
+    // A slip leaves one half whole, unless it swaps the letters between them.
+    const pieces = [edge + key.slice(0, middle), key.slice(middle) + edge, swapped(key, middle - 1)].map(byItsEnds);
     return {
         // `is true` keeps the planner from looking up every correction in the index too.
-        sql: '(indexed_name like any (:corrections)) is true',
-        values: {corrections: corrections(key).map(correction => `%${edge}${correction}${edge}%`)},
+        sql: '(indexed_name like any (:wholeParts) and indexed_name like any (:corrections)) is true',
+        values: {wholeParts: pieces, corrections: corrections(key).map(correction => `%${edge}${correction}${edge}%`)},
         keys: '',
-        // A slip leaves one half whole, unless it swaps the letters between them.
-        pieces: [edge + key.slice(0, middle), key.slice(middle) + edge, swapped(key, middle - 1)].map(byItsEnds),
+        pieces,
     };
 }

@@ -1,4 +1,5 @@
-import {uniq} from 'es-toolkit';
+import {readSearchText} from '@sevenish/contract';
+import {sumBy, uniq} from 'es-toolkit';
 import {allOf, anyOf} from '../../../platform/database/tsquery';
 import {foldName} from '../../../platform/text/foldName';
 import {corrections, slipKeys, soundKey, soundOf, startKeys} from '../../../platform/text/spelling';
@@ -8,17 +9,21 @@ import {cuisinesNamed} from './cuisinesNamed';
 import {exactPiece, NO_PIECE, slippedPiece, type NamePiece} from './namePieces';
 import {termsOf, type Term} from './terms';
 
-const PASSES_TEST = `(${KEYS} || words) @@ :wordTest::tsquery`;
 const UNMATCHED_TERMS = `(
     select count(*) from unnest(:alike::tsquery[], :patterns::text[]) as term (alike, patterns)
     where not (${KEYS} @@ alike or words::text like any (patterns::text[])))`;
-const TELLING_LENGTH = 5;
+/** From this many letters on, a word is in few names. */
+const TELLING_LENGTH = {exact: 5, misspelt: 8};
 
 /** What was typed: all of it, its telling words, and what its chips ask of a place's tags. */
 export interface Typed {
     text: string;
     words: string[];
     demand: Demand;
+}
+
+function isName(terms: Term[], tellingLength: number): boolean {
+    return terms.some(term => term.isDistinctive) && sumBy(terms, term => term.word.length) >= tellingLength;
 }
 
 /** Empty for a prefix that is too short to look up. */
@@ -43,13 +48,13 @@ function exactFilter({text, words, demand}: Typed): Filter | undefined {
     const wordTest = allOf([...terms.map(exactTest), demand.test]);
     const wordKeys = allOf([...terms.map(exactKeys), demand.keys]);
     const isIndexed = (wordKeys || !wordTest) && (piece.keys || piece.pieces.length > 0);
-    const isName = terms.some(term => term.isDistinctive && (terms.length > 1 || term.word.length >= TELLING_LENGTH));
+    const asksForTags = demand.test || cuisines.length > 0 || terms.some(term => term.tags.length > 0);
+    const tested = asksForTags ? '(array_to_tsvector(tags) || words)' : 'words';
+    const gives = isName(terms, TELLING_LENGTH.exact) ? 'few' : 'some';
     return {
-        sql: wordTest ? `(${piece.sql} or ${PASSES_TEST})` : piece.sql,
+        sql: wordTest ? `(${piece.sql} or ${tested} @@ :wordTest::tsquery)` : piece.sql,
         values: {...piece.values, wordTest: anyOf([wordTest, ...cuisines])},
-        lookup: isIndexed
-            ? {keys: anyOf([wordKeys, ...cuisines, piece.keys]), pieces: piece.pieces, gives: isName ? 'few' : 'some'}
-            : undefined,
+        lookup: isIndexed ? {keys: anyOf([wordKeys, ...cuisines, piece.keys]), pieces: piece.pieces, gives} : undefined,
     };
 }
 
@@ -67,7 +72,7 @@ function slipPatterns({word, isPrefix, maySlip}: Term): string {
 
 function forgivingFilter(terms: Term[], {keys, test}: Demand, piece: NamePiece, spareWords: number): Filter {
     return {
-        sql: `(${PASSES_TEST} and ${UNMATCHED_TERMS} <= :spareWords or ${piece.sql})`,
+        sql: `((${KEYS} || words) @@ :wordTest::tsquery and ${UNMATCHED_TERMS} <= :spareWords or ${piece.sql})`,
         values: {
             ...piece.values,
             wordTest: test,
@@ -75,7 +80,7 @@ function forgivingFilter(terms: Term[], {keys, test}: Demand, piece: NamePiece, 
             patterns: terms.map(slipPatterns),
             spareWords,
         },
-        lookup: {keys, pieces: piece.pieces, gives: 'guesses'},
+        lookup: {keys, pieces: piece.pieces, gives: isName(terms, TELLING_LENGTH.misspelt) ? 'few' : 'guesses'},
     };
 }
 
@@ -90,6 +95,14 @@ function misspeltFilter({text, words, demand}: Typed): Filter | undefined {
     );
     const asked = {keys: allOf([keys, demand.keys]), test: allOf([keys, demand.test])};
     return keys ? forgivingFilter(terms, asked, slippedPiece(text), 0) : undefined;
+}
+
+/** "Ramen in greenpoint" lists the ramen in the box, when Greenpoint is nowhere that search knows. */
+function anywhereFilter({text, demand}: Typed): Filter | undefined {
+    const rest = readSearchText(text).where?.rest ?? '';
+    const {words} = readSearchText(rest);
+    const isSortOfPlace = termsOf(rest, words, false).every(term => term.tags.length > 0);
+    return rest && isSortOfPlace ? exactFilter({text: rest, words, demand}) : undefined;
 }
 
 /**
@@ -115,4 +128,4 @@ function spareWordFilter({text, words, demand}: Typed): Filter | undefined {
 }
 
 /** The ways of matching a text, the strictest first. */
-export const TEXT_FILTERS = [exactFilter, misspeltFilter, spareWordFilter];
+export const TEXT_FILTERS = [exactFilter, misspeltFilter, anywhereFilter, spareWordFilter];
