@@ -262,7 +262,7 @@ test('a reported plan can be hidden from everyone, and restored', async () => {
 });
 
 test('a deleted member’s votes go at once', async () => {
-    const {id, ana, ben, cleo, vote, read} = await addPlan(server);
+    const {ana, ben, cleo, vote, read} = await addPlan(server);
     await vote(ana, 'fine', 'yes', 'no');
     await vote(ben, 'fine', 'yes', 'no');
     await vote(cleo, 'yes', 'no');

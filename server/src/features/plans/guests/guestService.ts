@@ -22,7 +22,7 @@ import {guestsOf, requireStillOn} from '../rules';
 import {castVote, tickTimes} from '../voting/answerService';
 import {suggestPlace} from '../voting/ballotService';
 import {guestNamed} from './names';
-import {changeByLink, guestKeyOf, guestOf, type Visit} from './visits';
+import {changeByLink, guestKeyOf, guestOf, hasBecomeMember, type Visit} from './visits';
 
 export function requireGuest(context: Context, visit: Visit, plan?: PlanRow): Voter {
     const guest = guestOf(context, visit, plan);
@@ -48,7 +48,7 @@ export async function joinAsGuest(context: Context, visit: Visit, form: unknown,
     requireShowableName(guestName);
     await changeByLink(context, visit, async locked => {
         const {trx, plan} = locked;
-        if (guestOf(context, visit, plan)) {
+        if (guestOf(context, visit, plan) || hasBecomeMember(context, visit)) {
             return;
         }
         requireStillOn(context, plan);

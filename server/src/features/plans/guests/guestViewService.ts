@@ -20,7 +20,7 @@ import {limitPlanChanges} from '../limits';
 import {isAwaited, questionOf} from '../rules';
 import {toPlan} from '../views';
 import {requireGuest} from './guestService';
-import {guestKeyOf, guestOf, organiserNameOf, type Visit} from './visits';
+import {guestOf, hasBecomeMember, organiserNameOf, type Visit} from './visits';
 
 const PLACES_FOUND = 6;
 
@@ -30,7 +30,6 @@ export interface GuestView {
     organiserName: string;
     /** Undefined until they have joined. */
     guest: {name: string; isNudged: boolean} | undefined;
-    /** They began here, and have since joined in the app. */
     isMember: boolean;
     /** Undefined until the organiser has let them in. */
     inside: {messages: Page<GuestViewMessage>; people: {name: string; rsvp: Rsvp | null}[]} | undefined;
@@ -42,7 +41,6 @@ export type FoundPlace = PlaceCard & Pick<BallotPlace, 'mealHours' | 'hoursByTim
 export async function readGuestView(context: Context, visit: Visit, cursor?: string): Promise<GuestView> {
     const {plan} = visit;
     const guest = guestOf(context, visit);
-    const guestKey = guestKeyOf(context, visit);
     const messages = guest?.inThread
         ? await readGroupAsGuest(context, {conversationId: plan.id, guestId: guest.id, cursor})
         : undefined;
@@ -54,7 +52,7 @@ export async function readGuestView(context: Context, visit: Visit, cursor?: str
             name: firstNameOf(guest),
             isNudged: guest.nudgedAbout === questionOf(plan) && isAwaited(plan, guest),
         },
-        isMember: plan.voters.some(({formerGuestKey}) => formerGuestKey === guestKey),
+        isMember: hasBecomeMember(context, visit),
         inside: messages && {
             messages,
             people: plan.voters.map(voter => ({name: firstNameOf(voter), rsvp: voter.rsvp})),

@@ -54,6 +54,12 @@ export function guestOf(context: Context, visit: Visit, plan: PlanRow = visit.pl
     return plan.voters.find(voter => voter.guestKey === guestKey);
 }
 
+/** They began as a guest, and have since joined in the app. */
+export function hasBecomeMember(context: Context, visit: Visit): boolean {
+    const guestKey = guestKeyOf(context, visit);
+    return visit.plan.voters.some(({formerGuestKey}) => formerGuestKey === guestKey);
+}
+
 export function organiserNameOf(plan: PlanRow): string {
     const organiser = memberOf(plan, plan.organiserId);
     return organiser ? firstNameOf(organiser) : 'The organiser';

@@ -105,7 +105,7 @@ test('a guest who has the app joins as themselves once the organiser agrees, and
         [4, [], 1, 'yes', 1],
     );
     assert.deepEqual([await anaTold(), await samTold()], [['Sam Whitfield asks to join.'], ['Ana Silva let you in.']]);
-    await guest.open(url);
+    await guest.join('Sammy');
     assert.match(guest.text, /in this plan as yourself now/);
 });
 
@@ -160,6 +160,15 @@ test('when the organiser deletes their account, the member whom nobody has block
     );
     assert.deepEqual([await tracesOf(server, 'Quillon'), await server.db('conversations').where(alone)], [[], []]);
     await cleo.call('removePlanMember', {id, userId: (await read(cleo)).members[0].id});
+});
+
+test('where every member has been blocked, the new organiser’s blocker leaves', async () => {
+    const {ana, ben, cleo, read} = await addPlan(server);
+    await cleo.call('blockPerson', {userId: ben.id});
+    await ben.call('blockPerson', {userId: cleo.id});
+    await ana.call('deleteAccount');
+    const {isOrganiser, members} = await read(ben);
+    assert.deepEqual([isOrganiser, names(members)], [true, ['Ben Okafor']]);
 });
 
 test('a deletion or a block waits its turn behind a change that has yet to write its line', async () => {
