@@ -1,8 +1,19 @@
-import {boxAround, boxCenter, boxWidth, toRadians, wrapLongitude, type Box, type Point} from '@sevenish/contract';
+import {
+    boxAround,
+    boxCenter,
+    boxWidth,
+    SEARCH_GRID_DEGREES,
+    toRadians,
+    wrapLongitude,
+    type Box,
+    type Point,
+} from '@sevenish/contract';
 import type {SearchResults} from './searchResults';
 import type {SearchScope} from './searchScope';
 
 const FEW_BLOCKS_DEGREES = 0.004;
+// Also holds the blocks round someone who stands at the edge of their grid cell.
+const NEARBY_DEGREES = FEW_BLOCKS_DEGREES + SEARCH_GRID_DEGREES;
 const PLACES_FRAMED = {nearby: 8, area: 15, widened: 3};
 // Keeps whole pins inside the edges.
 const MARGIN = 1.25;
@@ -48,7 +59,7 @@ export function frameFor({kind, box}: SearchScope, results?: SearchResults): Box
         return box;
     }
     if (kind === 'nearby') {
-        return frameAround(boxCenter(box), results?.places.slice(0, PLACES_FRAMED.nearby) ?? [], FEW_BLOCKS_DEGREES);
+        return frameAround(boxCenter(box), results?.places.slice(0, PLACES_FRAMED.nearby) ?? [], NEARBY_DEGREES);
     }
     return results ? frameOfPlaces(results) : box;
 }

@@ -38,8 +38,12 @@ export function reasonFor({search, places, cut, leftOut, within, goTo = []}: Sea
     if (!named) {
         return 'Nothing is listed right here. To look somewhere else, type its name.';
     }
-    const advice = within || goTo.length > 0 ? '' : ' Check the spelling, or try fewer words.';
-    return `No place ${within ? '' : 'around here '}matches “${search.q}”.${advice}`;
+    if (within) {
+        return `No place matches “${search.q}”.`;
+    }
+    return goTo.length > 0
+        ? undefined
+        : `No place around here matches “${search.q}”. Check the spelling, or try fewer words.`;
 }
 
 /** For an empty or thin result, the smallest change first. */

@@ -73,12 +73,16 @@ export function headline(results: SearchResults, scope: SearchScope | undefined)
     return `${length === 0 ? `No ${many}` : count} ${qualifier(results, scope)}`;
 }
 
-/** Says why the places are not quite what was typed, when they aren't. */
+/** Says why the places are not quite what was asked for, when they aren't. */
 export function caveat({search, places, approximate, widened}: SearchResults): string | undefined {
     if (approximate && places.length > 0) {
         return `Nothing matches “${search.q}” exactly, so these results are approximate.`;
     }
-    return widened ? `No “${search.q}” was in view, so we looked farther.` : undefined;
+    if (widened) {
+        return `No “${search.q}” was in view, so we looked farther.`;
+    }
+    const unrated = withTypedFilters(search).sort === 'rating' && places.length > 1 && places[0]!.ratingCount === 0;
+    return unrated ? 'None of these has a rating yet, so the nearest come first.' : undefined;
 }
 
 /** Every cuisine, those that most of these places serve first. */

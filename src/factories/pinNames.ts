@@ -19,6 +19,8 @@ export interface Patch {
 
 const SQUARE_POINTS_PER_NAME = 16_000;
 const POSITION_DOT = 24;
+/** The locate button and the credit, at the bottom right. */
+const CORNER = {width: 108, height: 72};
 
 /** In ems, a little generously. A marker is laid out before any text can be measured. */
 const LETTER_WIDTHS: [RegExp, number][] = [
@@ -72,7 +74,8 @@ export function namePins<T extends Point>(
         2 * Math.abs(patch.x - width / 2) + patch.width <= width &&
         2 * Math.abs(patch.y - height / 2) + patch.height <= height;
     const dots = bestFirst.map(pin => squareAt(pin, PIN.dot));
-    const you = position && squareAt(position, POSITION_DOT);
+    const corner = {x: width - CORNER.width / 2, y: height - CORNER.height / 2, ...CORNER};
+    const keptClear = position ? [corner, squareAt(position, POSITION_DOT)] : [corner];
     const taken: Patch[] = [];
     const isFree = (patch: Patch) => !taken.some(other => overlap(patch, other));
     const names = new Map<T, PinName>();
@@ -87,7 +90,7 @@ export function namePins<T extends Point>(
         const sides = [
             {side: 'right' as const, x: disc.x + reach, ...size},
             {side: 'left' as const, x: disc.x - reach, ...size},
-        ].filter(patch => isInView(patch) && isFree(patch) && !(you && overlap(patch, you)));
+        ].filter(patch => isInView(patch) && isFree(patch) && !keptClear.some(other => overlap(patch, other)));
         const best = minBy(sides, patch => dots.filter(dot => overlap(patch, dot)).length);
         if (best) {
             taken.push(disc, best);

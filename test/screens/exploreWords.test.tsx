@@ -86,6 +86,12 @@ test('Best rated puts forty ratings of 4.7 before one of five, chosen or typed',
     expect(field()).toHaveDisplayValue('house');
 });
 
+test('Best rated says so when nothing has a rating', async () => {
+    await openExplore(PLACES.map(place => ({...place, ratingAvg: 0, ratingCount: 0})));
+    await type('best');
+    expect(await screen.findByText(/None of these has a rating yet/)).toBeOnTheScreen();
+});
+
 describe('a thin or empty result', () => {
     test('offers the places that the filters hide, and adding a place last', async () => {
         await openExplore();

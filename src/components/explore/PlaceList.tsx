@@ -41,7 +41,9 @@ export default function PlaceList({
 }: Props) {
     const renderItem = useCallback(
         ({item}: {item: PlaceCard}) => {
-            const row = renderRow?.(item, places) ?? <PlaceRow place={item} {...{then, wanted, onPress}} />;
+            const row = renderRow?.(item, places) ?? (
+                <PlaceRow place={item} then={then} wanted={wanted} onPress={onPress} />
+            );
             return tickedIds ? (
                 <TickRow label={item.name} ticked={tickedIds.includes(item.id)} onPress={() => onPress(item)}>
                     {row}

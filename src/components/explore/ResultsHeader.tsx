@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
 import {headline} from '../../entities/searchResults';
 import type {Search} from '../../hooks/explore/useSearch';
-import {GUTTER, TOUCH_TARGET} from '../../styles/tokens';
+import {themedStyles} from '../../hooks/theme/themedStyles';
+import {GUTTER} from '../../styles/tokens';
 import Text from '../Text';
 import WithAside from '../WithAside';
 import SortButton from './SortButton';
@@ -15,9 +15,10 @@ interface Props {
     action?: ReactNode;
 }
 
-const styles = StyleSheet.create({
-    header: {minHeight: TOUCH_TARGET, alignContent: 'center', paddingHorizontal: GUTTER},
-});
+const useStyles = themedStyles(colors => ({
+    header: {paddingHorizontal: GUTTER, borderBottomWidth: 1, borderColor: colors.line},
+    title: {marginVertical: 11},
+}));
 
 function titleOf({results, showsLast, scope, error}: Search): string {
     if (results) {
@@ -27,9 +28,11 @@ function titleOf({results, showsLast, scope, error}: Search): string {
 }
 
 export default function ResultsHeader({search, title = titleOf(search), action}: Props) {
+    const styles = useStyles();
+    const sorts = !search.showsLast && search.results?.places.length !== 0;
     return (
-        <WithAside aside={action ?? (!search.showsLast && <SortButton search={search} />)} style={styles.header}>
-            <Text role="heading" aria-live="polite" variant="rowTitle" numberOfLines={2}>
+        <WithAside aside={action ?? (sorts && <SortButton search={search} />)} style={styles.header}>
+            <Text role="heading" aria-live="polite" variant="rowTitle" numberOfLines={2} style={styles.title}>
                 {title}
             </Text>
         </WithAside>

@@ -18,7 +18,7 @@ const useStyles = themedStyles(colors => ({
     line: {flexDirection: 'row'},
     tick: {
         marginRight: -6,
-        justifyContent: 'center',
+        paddingTop: 19,
         paddingLeft: GUTTER,
         borderBottomWidth: 1,
         borderColor: colors.line,

@@ -21,7 +21,8 @@ export function useSearch(start: {scope?: SearchScope; filters?: Filters} = {}) 
     const query = usePlaceSearch(scope && {bbox: snapBoxOutward(scope.box), q: words || undefined, sort, ...filters});
 
     // Left in, "in park slope" would take the search straight back there.
-    const anywhere = {words: (query.data?.within && readSearchText(words).where?.rest) ?? words};
+    const where = query.data?.within && readSearchText(words).where;
+    const anywhere = where ? {words: where.rest} : {};
     return {
         ...state,
         ...query,

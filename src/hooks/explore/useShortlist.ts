@@ -1,11 +1,13 @@
 import {PLAN_LIMITS, type PlaceCard} from '@sevenish/contract';
 import {xor} from 'es-toolkit';
 import {useCallback, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {useNavigation} from '../navigation/useNavigation';
 import {useServices} from '../useServices';
+import type {Search} from './useSearch';
 
 /** Vote on some: the results that are ticked for a new plan. They stay ticked from one search to the next. */
-export function useShortlist(openAtLocal: string | undefined) {
+export function useShortlist({filters: {openAtLocal}, noteEditing}: Search) {
     const {notices} = useServices();
     const navigation = useNavigation();
     const [ids, setIds] = useState<string[]>();
@@ -26,10 +28,14 @@ export function useShortlist(openAtLocal: string | undefined) {
         /** Undefined while nothing is being ticked. */
         ids,
         toggle,
-        begin: () => setIds([]),
+        begin() {
+            Keyboard.dismiss();
+            noteEditing(false);
+            setIds([]);
+        },
         cancel: () => setIds(undefined),
         startPlan() {
-            void navigation.openModal('Plans/New', {placeIds: ids, ...(openAtLocal && {openAtLocal})});
+            void navigation.openModal('Plans/New', {placeIds: ids, openAtLocal});
             setIds(undefined);
         },
     };

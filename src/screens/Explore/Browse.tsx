@@ -28,7 +28,7 @@ export default function Browse() {
     const openPlace = useOpenPlace();
     const explore = useExplore();
     const {trips, noteEditing} = explore;
-    const shortlist = useShortlist(explore.filters.openAtLocal);
+    const shortlist = useShortlist(explore);
     const locateMe = useLocateMe(explore.searchNearby);
     const [stop, setStop] = useState<PanelStop>('middle');
     const [voteButtonHeight, measureVoteButton] = useMeasuredHeight(64);
@@ -72,7 +72,7 @@ export default function Browse() {
             search={explore}
             onPress={shortlist.ids ? shortlist.toggle : openPlace}
             tickedIds={shortlist.ids}
-            notice={explore.answer && !explore.words ? <LocationTrouble onLocate={locateMe} /> : undefined}
+            notice={explore.data && !explore.words ? <LocationTrouble onLocate={locateMe} /> : undefined}
             onSubmit={() => movePanel('middle')}
             onAddPlace={() => navigation.openModal('Contribute/AddPlace')}
             roomBelow={voteButtonHeight}
