@@ -3,12 +3,21 @@ import type {CalendarAddition, Outing} from './calendarAdditions';
 
 // Signing out leaves nothing on the phone, so the last line of an entry's notes says what it is for, and whose it is.
 const LEAD = 'Kept up to date by Sevenish:';
-const MARK = new RegExp(String.raw`\s*${LEAD} (sevenish://\w+/([\w-]+))\?ref=(\w+)(?:\.([\w-]+))?`);
+const MARK = new RegExp(String.raw`\s*${LEAD} (sevenish://\w+/([\w-]+))\?ref=(\w+)-(\w+)-(\w+)(?:\.([\w-]+))?`);
+
+// The largest prime that takes three characters.
+const CHECKSUMS = 46_649;
 
 const tagOf = (userId: string) => userId.slice(0, 8);
 
-export function withMark(entry: CalendarEntry, {kind, id, link}: Outing, userId: string): CalendarEntry {
-    const mark = `${LEAD} ${link}?ref=${tagOf(userId)}${kind === 'post' ? `.${id}` : ''}`;
+/** Tells later whether a text is still the one that the app wrote. */
+function checksum(text: string): string {
+    return [...text].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)!) % CHECKSUMS, 0).toString(36);
+}
+
+export function withMark(entry: CalendarEntry, {kind, id, link, entry: ours}: Outing, userId: string): CalendarEntry {
+    const ref = [tagOf(userId), checksum(ours.title), checksum(ours.notes)].join('-');
+    const mark = `${LEAD} ${link}?ref=${ref}${kind === 'post' ? `.${id}` : ''}`;
     return {...entry, notes: `${entry.notes}\n\n${mark}`.trimStart()};
 }
 
@@ -20,11 +29,13 @@ export const isMarked = ({notes}: CalendarEntry): boolean => MARK.test(notes);
 
 /** Undefined for any entry that the app didn't make for this person, such as a partner's in a shared calendar. */
 export function recognise(found: FoundEntry, userId: string): CalendarAddition | undefined {
-    const [, link, linkedId, tag, postId] = MARK.exec(found.notes) ?? [];
+    const [, link, linkedId, tag, titleSum, notesSum, postId] = MARK.exec(found.notes) ?? [];
     if (!link || !linkedId || tag !== tagOf(userId) || found.repeats) {
         return undefined;
     }
-    // Which notes the app wrote is no longer known, so any that it wouldn't write now count as the person's.
-    const entry = {...withoutMark(found), notes: ''};
+    const {title, notes, ...facts} = withoutMark(found);
+    // Where the person has changed a text, what the app had written is no longer known.
+    const ifOurs = (text: string, sum?: string) => (checksum(text) === sum ? text : '');
+    const entry = {...facts, title: ifOurs(title, titleSum), notes: ifOurs(notes, notesSum)};
     return {kind: postId ? 'post' : 'plan', id: postId ?? linkedId, link, entry, entryId: found.id};
 }

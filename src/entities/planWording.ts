@@ -29,7 +29,7 @@ export function hasEnded(plan: PlanSummary, now: Date): boolean {
     return plan.over || (!asksWhen(plan) && isOver(plan, now));
 }
 
-export const isAhead = ({state, over}: PlanSummary): boolean => state !== 'cancelled' && !over;
+const isAhead = ({state, over}: PlanSummary): boolean => state !== 'cancelled' && !over;
 
 export const mayChange = (plan: PlanSummary): boolean => plan.isOrganiser && isAhead(plan);
 

@@ -114,13 +114,18 @@ describe('a plan in the calendar', () => {
 
     it('is known again after signing out and in, and follows what changed meanwhile', async () => {
         const {app, plan, calendar} = await addDecidedPlan();
+        plan.note = 'Booked for 4';
+        await returnTo(app);
+        calendar.edit({title: 'Mara’s birthday'});
         await signOutAndIn(app);
-        Object.assign(plan, moved);
+        Object.assign(plan, moved, {note: 'Booked for 6'});
         await app.push('Plans/Show', {planId: plan.id});
         await returnTo(app);
         await press(/^In your calendar/);
         await screen.findByText('This is already in your calendar.');
-        expect(calendar.entries()).toMatchObject([moved]);
+        expect(calendar.entries()).toMatchObject([
+            {...moved, title: 'Mara’s birthday', notes: expect.stringMatching(/^Booked for 6\n/)},
+        ]);
     });
 
     it('isn’t doubled after signing out and in when its notes have no mark', async () => {

@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import type {PlaceChip} from '../../entities/placeChips';
 import {spokenMealPlace, type PlaceAtMeal} from '../../entities/planWording';
 import {useDistance} from '../../hooks/location/useDistance';
-import {GUTTER} from '../../styles/tokens';
 import FactChips from '../places/FactChips';
 import PlaceFacts from '../places/PlaceFacts';
 import PlaceThumbnail from '../places/PlaceThumbnail';
@@ -19,12 +18,10 @@ interface Props extends TouchableProps {
 }
 
 const MOST_FACTS = 2;
-const THUMBNAIL = 44;
-const GAP = 12;
 const TONES = {open: 'open', closed: 'danger', unknown: 'neutral'} as const;
 
 const styles = StyleSheet.create({
-    place: {flexDirection: 'row', alignItems: 'flex-start', gap: GAP},
+    place: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
     words: {flex: 1},
     heading: {alignItems: 'flex-start'},
 });
@@ -39,14 +36,14 @@ export default function MealPlace({place, standing, style, ...touchable}: Props)
     const chips = compact<PlaceChip | undefined>([
         hours && {title: hours.label, tone: TONES[hours.hours], needed: true},
         special ? {title: special, tone: 'notice', needed: true} : undefined,
-        ...facts.map((title, index): PlaceChip => ({title, tone: 'neutral', needed: index === 0})),
+        ...facts.map((title): PlaceChip => ({title, tone: 'neutral', needed: true})),
     ]);
     return (
         <Touchable
             aria-label={spokenMealPlace(place, distance, ...compact([special, ...facts, standing]))}
             style={[styles.place, style]}
             {...touchable}>
-            <PlaceThumbnail place={place} size={THUMBNAIL} />
+            <PlaceThumbnail place={place} size={44} />
             <View style={styles.words}>
                 <WithAside aside={distance && <Text variant="secondary">{distance}</Text>} style={styles.heading}>
                     <Text variant="rowTitle" numberOfLines={2}>
@@ -54,7 +51,7 @@ export default function MealPlace({place, standing, style, ...touchable}: Props)
                     </Text>
                 </WithAside>
                 <PlaceFacts complete place={{...place, cuisines: place.cuisines.slice(0, 1)}} />
-                <FactChips chips={chips} inset={2 * GUTTER + THUMBNAIL + GAP} />
+                <FactChips chips={chips} />
             </View>
         </Touchable>
     );

@@ -62,7 +62,7 @@ export function createCalendarService({platform: {calendar}, session}: Core) {
     async function rewrite(addition: CalendarAddition, found: FoundEntry, latest: CalendarEntry): Promise<boolean> {
         const merged = mergeEntry(withoutMark(found), addition.entry, latest);
         const alert = !isMarked(found) && !found.hasAlert && {alertMinutes: alertMinutesFor(merged)};
-        await calendar.update(found.id, {...withMark(merged, addition, userId), ...alert});
+        await calendar.update(found.id, {...withMark(merged, {...addition, entry: latest}, userId), ...alert});
         return !isEqual(merged, withoutMark(found));
     }
 
@@ -92,7 +92,8 @@ export function createCalendarService({platform: {calendar}, session}: Core) {
         if (earlier) {
             await forget(earlier);
         }
-        const entryId = await calendar.add({...withMark(entry, outing, userId), alertMinutes: alertMinutesFor(entry)});
+        const marked = withMark(entry, {...outing, entry}, userId);
+        const entryId = await calendar.add({...marked, alertMinutes: alertMinutesFor(entry)});
         await adopt([{...outing, entry, entryId}]);
         return 'added';
     }

@@ -1,5 +1,5 @@
 import type {QueryKey} from '@tanstack/react-query';
-import {groupBy, isEqual, uniqBy} from 'es-toolkit';
+import {compact, groupBy, isEqual, uniqBy} from 'es-toolkit';
 import {isComing, isFollowed, type CalendarAddition, type Outing} from '../../entities/calendarAdditions';
 import {cancelledLine, changedLine} from '../../entities/calendarWording';
 import {isTemporary} from '../api/errors';
@@ -37,7 +37,7 @@ function describe(changes: Change[]) {
     const reason = verdict === 'gone' ? 'No longer in your plans' : cancelledLine(entries);
     return {
         title: done ? 'Removed from calendar' : 'Still in your calendar',
-        body: `${reason}: ${addition.entry.title}`,
+        body: compact([reason, addition.entry.title]).join(': '),
     };
 }
 
