@@ -127,13 +127,13 @@ test('a long thread opens at its end, pages back to its start, and holds its pla
             server.context,
             bodies.map(body => ({conversationId: id, senderId: ben.id, clientId: body, body})),
         );
-    await benWrites(range(1, 501).map(number => `Number ${number}`));
+    await benWrites(range(1, 901).map(number => `Number ${number}`));
     const phone = await openPhone(ana);
     const message = (body: string) => phone.screen.getByText(body, {exact: true});
     await openThread(phone, 'Ben Okafor');
-    await expect(message('Number 500')).toBeInViewport();
+    await expect(message('Number 900')).toBeInViewport();
     const readSeq = async () => (await ben.call('getConversation', {id})).partyReadSeq;
-    await expect.poll(readSeq).toBe(500);
+    await expect.poll(readSeq).toBe(900);
 
     await phone.mouse.move(200, 400);
     async function scrollUp() {
@@ -149,10 +149,10 @@ test('a long thread opens at its end, pages back to its start, and holds its pla
     await button(phone, '1 new message').waitFor();
     await settle(phone);
     await expect(message('Number 1')).toBeInViewport();
-    expect(await readSeq()).toBe(500);
+    expect(await readSeq()).toBe(900);
     await button(phone, '1 new message').click();
     await expect(message('Newest')).toBeInViewport();
-    await expect.poll(readSeq).toBe(501);
+    await expect.poll(readSeq).toBe(901);
     await expect(button(phone, '1 new message')).toHaveCount(0);
 
     await scrollUp();

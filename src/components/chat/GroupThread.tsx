@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView} from 'react-native';
 import {useConversation} from '../../hooks/chat/useConversation';
 import {useKeyboardShown} from '../../hooks/layout/useKeyboardShown';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import QueryState from '../QueryState';
 import AboveKeyboard from './AboveKeyboard';
 import Composer from './Composer';
@@ -17,13 +18,14 @@ interface Props {
     placeAction?: PlaceAction;
 }
 
-const styles = StyleSheet.create({
-    header: {flexGrow: 0, flexShrink: 0, maxHeight: '55%'},
+const useStyles = themedStyles(colors => ({
+    header: {flexGrow: 0, flexShrink: 0, maxHeight: '55%', borderBottomWidth: 1, borderColor: colors.line},
     folded: {display: 'none'},
-});
+}));
 
 /** A group's thread, for the screen of whatever the group belongs to. It fills the room that it is given. */
 export default function GroupThread({conversationId, header, quickReplies, placeAction}: Props) {
+    const styles = useStyles();
     const query = useConversation(conversationId, {isGroup: true});
     const typing = useKeyboardShown();
     return (

@@ -92,6 +92,7 @@ export default function MessageList({conversation, items, history, placeAction}:
 
     const hasEarlier = start > 0 || history.hasMore;
     const earlierFailed = start === 0 && history.moreFailed;
+    const nearTop = hasEarlier && !earlierFailed ? showEarlier : undefined;
     return (
         <View style={styles.fill}>
             <FlashList
@@ -101,8 +102,10 @@ export default function MessageList({conversation, items, history, placeAction}:
                 getItemType={typeOf}
                 renderItem={({item, index}) => renderRow(item, items[start + index - 1])}
                 maintainVisibleContentPosition={reachesEnd ? FOLLOW_BOTTOM : STAY_PUT}
-                onStartReached={hasEarlier && !earlierFailed ? showEarlier : undefined}
+                onStartReached={nearTop}
                 onStartReachedThreshold={1.5}
+                // A fling can reach the new top before the list has noticed leaving the old one.
+                onViewableItemsChanged={({viewableItems}) => viewableItems[0]?.index === 0 && nearTop?.()}
                 onEndReached={moveDown}
                 onEndReachedThreshold={1.5}
                 ListHeaderComponent={

@@ -15,8 +15,17 @@ export function useListedItems(items: ThreadItem[]) {
     const wanted = fromSeq === Infinity ? -1 : items.findIndex(item => seqOf(item) >= fromSeq);
     const reachesEnd = wanted < 0 || wanted >= lastStart;
     const start = reachesEnd ? lastStart : wanted;
+
+    // FlashList keeps the reader's place only if the number of items changes, so no two parts in a row are as long.
+    const firstSeq = items[start] && seqOf(items[start]);
+    const [part, setPart] = useState({firstSeq, length: LENGTH - 1});
+    if (part.firstSeq !== firstSeq) {
+        setPart({firstSeq, length: part.length === LENGTH - 1 ? LENGTH - 2 : LENGTH - 1});
+    }
+    const end = reachesEnd ? undefined : start + part.length;
+
     return {
-        listed: useMemo(() => items.slice(start, reachesEnd ? undefined : start + LENGTH), [items, start, reachesEnd]),
+        listed: useMemo(() => items.slice(start, end), [items, start, end]),
         start,
         reachesEnd,
         // From 0, it takes in the next page as soon as that has loaded.
