@@ -647,8 +647,8 @@ main > .action {
     table-layout: fixed;
 }
 
-.differences tr > :first-child {
-    width: 24%;
+.differences thead th:first-child {
+    width: 8rem;
 }
 
 .differences p {
@@ -1031,6 +1031,16 @@ progress::-moz-progress-bar {
 
     td {
         padding: 0;
+    }
+
+    .differences td {
+        padding: 0.375rem 0.75rem;
+    }
+
+    .differences td::before {
+        content: attr(data-heading);
+        font-size: 0.8125rem;
+        font-weight: 700;
     }
 }
 

@@ -38,11 +38,11 @@ export function EditCard({edit, canApprove = true, children}: Props): ReactEleme
                         {differences.map(({label, before, after, changedSince}) => (
                             <tr key={label}>
                                 <th scope="row">{label}</th>
-                                <td>
+                                <td data-heading="Now">
                                     <p>{before}</p>
                                     {changedSince && <span className="chip special">Changed since</span>}
                                 </td>
-                                <td>
+                                <td data-heading="Suggested">
                                     <p>{after}</p>
                                     {label === PIN_LABEL && (
                                         <small>{formatDistance(metersBetween(place, changes as Point))} away</small>
