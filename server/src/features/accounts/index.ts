@@ -12,7 +12,7 @@ import {forgetExpired} from './signIn/forgetExpired';
 import {revokeProviderToken} from './signIn/providerTokens';
 
 export {codeRoutes} from './codes/codeRoutes';
-export {DELETED_NAME, firstNameOf, requireShowableName} from './profile/displayName';
+export {DELETED_NAME, requireShowableName} from './profile/displayName';
 export {decideSuspension, findAccounts, getAnyAccount, refuseOwnSuspension} from './profile/suspensionService';
 export {lockUsers, requireUser, setProfilePhotos, toPerson} from './profile/userQueries';
 export {authenticate} from './sessions/accessTokens';

@@ -1,5 +1,6 @@
 import {randomInt} from 'node:crypto';
 import {
+    firstNameOf,
     INVITE_CODE_LENGTH,
     Refusal,
     type InputOf,
@@ -11,7 +12,7 @@ import type {Actor, Context} from '../../platform/context';
 import {invitePath, publicAddress} from '../../platform/http/addresses';
 import type {Exchange} from '../../platform/http/endpoints';
 import {networkOf} from '../../platform/http/network';
-import {firstNameOf, toPerson, type PersonRow} from '../accounts';
+import {toPerson, type PersonRow} from '../accounts';
 import {hasBlocked} from './blocks/blockQueries';
 import {friendshipBetween} from './friendQueries';
 import {limitInviteLookups, limitRequests} from './limits';

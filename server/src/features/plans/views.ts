@@ -1,4 +1,5 @@
 import {
+    firstNameOf,
     headcountOf,
     isOver,
     rankByVotes,
@@ -10,7 +11,7 @@ import {
 } from '@sevenish/contract';
 import {keyBy, partition} from 'es-toolkit';
 import type {Context} from '../../platform/context';
-import {firstNameOf, toPerson, type PersonRow} from '../accounts';
+import {toPerson, type PersonRow} from '../accounts';
 import {toPlaceCard, type CardRow} from '../places';
 import {guestNamed} from './guests/names';
 import type {PlanRow, Voter} from './planQueries';

@@ -1,8 +1,7 @@
-import {paging, parse, Refusal, takesSuggestions} from '@sevenish/contract';
+import {firstNameOf, paging, parse, Refusal, takesSuggestions} from '@sevenish/contract';
 import cookieParser from 'cookie-parser';
 import {Router, type Request, type RequestHandler} from 'express';
 import {object} from 'yup';
-import {firstNameOf} from '../../features/accounts';
 import {
     followLink,
     giveRsvpAsGuest,

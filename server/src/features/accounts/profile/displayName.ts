@@ -9,8 +9,3 @@ export function requireShowableName(displayName: string | undefined): void {
         throw Refusal.ofField('displayName', 'Sorry, our word filter stops this name. Try a nickname or an initial.');
     }
 }
-
-/** For pages that anyone who holds a link can read. */
-export function firstNameOf({displayName}: {displayName: string}): string {
-    return displayName.replace(/ .*/, '');
-}

@@ -1,4 +1,5 @@
 import {
+    firstNameOf,
     mealHoursOf,
     nearbySearchBox,
     parse,
@@ -12,7 +13,6 @@ import {
 } from '@sevenish/contract';
 import {omit} from 'es-toolkit';
 import type {Context} from '../../../platform/context';
-import {firstNameOf} from '../../accounts';
 import {readGroupAsGuest, type GuestViewMessage} from '../../chat';
 import {schedulesByIds} from '../../places';
 import {searchPlaces} from '../../search';

@@ -1,6 +1,5 @@
-import {PEOPLE_LINK, PLAN_LIMITS, Refusal, type InputOf, type PlanLink} from '@sevenish/contract';
+import {firstNameOf, PEOPLE_LINK, PLAN_LIMITS, Refusal, type InputOf, type PlanLink} from '@sevenish/contract';
 import type {Actor, Context} from '../../../platform/context';
-import {firstNameOf} from '../../accounts';
 import {hasBlocked} from '../../friends';
 import {announceChange} from '../../notifications';
 import {changeAsOrganiser} from '../changeService';

@@ -1,4 +1,4 @@
-import {firstNameOf} from '../../accounts';
+import {firstNameOf} from '@sevenish/contract';
 import type {PlanRow, Voter} from '../planQueries';
 import {guestsOf} from '../rules';
 

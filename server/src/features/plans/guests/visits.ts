@@ -1,7 +1,6 @@
-import {Refusal} from '@sevenish/contract';
+import {firstNameOf, Refusal} from '@sevenish/contract';
 import type {Context} from '../../../platform/context';
 import {keyedHash, randomToken} from '../../../platform/crypto/secrets';
-import {firstNameOf} from '../../accounts';
 import {concludeChange} from '../changeService';
 import type {LockedPlan, PlanRow, Voter} from '../planQueries';
 import {readWholePlan} from '../readingService';
