@@ -1,5 +1,6 @@
 import {lineOf, senderLabel, type Conversation} from '@sevenish/contract';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {takeRightWhile} from 'es-toolkit';
 import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -44,7 +45,8 @@ export default function MessageList({conversation, items, history, placeAction}:
     const {listed, start, reachesEnd, moveUp, moveDown, moveToEnd} = useListedItems(items);
 
     const {seenSeq, watchers} = useSeenSeq(list, listed);
-    const unseen = items.filter(item => !isUnsent(item) && item.seq > seenSeq && isFromOthers(item, me?.id));
+    const below = takeRightWhile(items, item => isUnsent(item) || item.seq > seenSeq);
+    const unseen = below.filter(item => !isUnsent(item) && isFromOthers(item, me?.id));
     const newCount = seenSeq > 0 ? Math.min(unseen.length, unreadCount) : 0;
     useMarkRead(conversation, Math.min(seenSeq, history.completeSeq), unseen.length);
 

@@ -27,11 +27,12 @@ export function useThreadItems(id: string): PagedQuery<ThreadItem> & {completeSe
         [threads, id],
     );
 
+    const earlier = useMemo<ThreadItem[]>(() => [...(older.data ?? [])].reverse(), [older.data]);
     const data = useMemo(() => {
         const own = unsent.filter(({conversationId}) => conversationId === id);
         const isKnown = tail !== undefined || own.length > 0;
-        return isKnown ? [...[...(older.data ?? [])].reverse(), ...(tail?.messages ?? []), ...own] : undefined;
-    }, [id, older.data, tail, unsent]);
+        return isKnown ? earlier.concat(tail?.messages ?? [], own) : undefined;
+    }, [id, earlier, tail, unsent]);
 
     function loadMore() {
         if (!tail) {
