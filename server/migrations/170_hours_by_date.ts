@@ -29,11 +29,12 @@ export async function up(db: Knex): Promise<void> {
                 if (
                     select opens @> slot
                     from jsonb_to_recordset(layers)
-                        as layer (days int4multirange, holidays boolean, decides int4multirange, opens int4multirange)
+                        as layer (days int4multirange, holiday integer, decides int4multirange, opens int4multirange)
                     where decides @> slot
                         and (days is null or days && (day_codes::int4multirange[])[opening_day])
-                        and (holidays is null
-                            or (select true from public_holidays where country = in_country and day = opening_day limit 1))
+                        and (holiday is null or (
+                            select true from public_holidays where country = in_country and day = opening_day - holiday limit 1
+                        ))
                     limit 1
                 ) then
                     return true;

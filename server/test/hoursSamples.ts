@@ -13,5 +13,6 @@ export const HOURS_SAMPLES = [
     'Nov-Feb: Fr-Su 17:00-01:00; May Mo[-1]-Sep Mo[1] 11:00-23:00; Tu off',
     'Mo-Sa 11:00-14:00, Jul-Aug Fr,Sa 18:00-02:00; PH unknown',
     'Mo "by appointment"; Tu-Sa 17:00-22:00; 2027 Dec 20-2028 Feb 10 off; 2027 Jul 04 off',
+    'Su-Th 17:00-01:00; Fr,Sa,PH -1 day 17:00-05:00; PH +1 day off',
     'closed "for renovation"',
 ];

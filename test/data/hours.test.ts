@@ -48,7 +48,7 @@ function explain(text, at, weSayOpen) {
     if (weSayOpen && at.getHours() + at.getMinutes() === 0 && text.includes(';')) {
         return 'a night runs into the next rule’s day';
     }
-    return day === '12/31' && !weSayOpen && text.includes('PH') ? 'New Year is observed early' : text;
+    return text;
 }
 
 /** Both sides are steady between their changes, so comparing at each of those compares every minute of the year. */
@@ -73,7 +73,6 @@ test('a year of open states agrees with the opening_hours library, but for what 
     assert.deepEqual(uniq(samples.flatMap(({hours}) => disagreements(hours))).sort(), [
         'Mo-Fr 11:00-16:00 "cafe"||Mo-Tu 17:00-23:00; We-Th 17:00-24:00; Fr-Sa 17:00-02:00; Su 16:00-22:00 "bar"',
         LONE_SPAN,
-        'New Year is observed early',
         'We; Th; Fr; Sa',
         'a night runs into the next rule’s day',
         'open; 2022 Jul off',

@@ -2,7 +2,7 @@ import {array, object, string, type InferType} from 'yup';
 import {choice, clockTime} from '../../fields';
 import {hasOpeningTimes, haveSameSittings, hoursOn, isWeekly, toSpan, type HoursRule} from './hoursRules';
 import {coversDay, dateOfDay, lengthOfDates} from './namedDays';
-import {placeDay, type Schedule} from './openState';
+import {areHoursUnknown, placeDay, type Schedule} from './openState';
 
 const DAYS_WARNED_OF = 14;
 // Hours that hold for this long are a place's usual ones while they last.
@@ -18,7 +18,8 @@ export const comingDaySchema = object({
 export type ComingDay = InferType<typeof comingDaySchema>;
 
 /** From yesterday, whose night may still be running. Undefined for a place whose every week is the same. */
-export function comingDaysAt({timeZone, dated}: Schedule, at: Date): ComingDay[] | undefined {
+export function comingDaysAt(schedule: Schedule, at: Date): ComingDay[] | undefined {
+    const {timeZone, dated} = schedule;
     if (!dated) {
         return undefined;
     }
@@ -27,10 +28,11 @@ export function comingDaysAt({timeZone, dated}: Schedule, at: Date): ComingDay[]
         dates && !holidays && lengthOfDates(dates) >= SETTLED_DAYS && dates.from && coversDay(dates, today);
     const usualRules = dated.hoursRules.filter(rule => isWeekly(rule) || isSettled(rule));
     const usual = {...dated, hoursRules: usualRules.map(rule => ({...rule, dates: undefined}))};
+    const isUnknown = !hasOpeningTimes(dated) || areHoursUnknown(schedule, at);
     return Array.from({length: DAYS_WARNED_OF + 2}, (_, index) => {
         const day = today - 1 + index;
         const [hours, usualHours] = [hoursOn(dated, day), hoursOn(usual, day)];
-        if (!hasOpeningTimes(dated)) {
+        if (isUnknown) {
             return {date: dateOfDay(day), ...(hours.shut && {spans: [], exception: 'different'})};
         }
         const exception = hours.doubt ?? (haveSameSittings(hours, usualHours) ? undefined : 'different');

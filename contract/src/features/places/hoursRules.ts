@@ -17,11 +17,15 @@ export interface Span {
 export interface HoursRule {
     dates?: Dates;
     holidays?: boolean;
+    /** With `holidays`: -1 picks the day before each one instead, and 1 the day after. */
+    holidayShift?: number;
     weekdays?: number[];
     /** The spans replace the day's, join them, or are taken out of them. `vary` only says that the hours may differ. */
     effect: 'set' | 'add' | 'cut' | 'vary';
     spans: Span[];
 }
+
+export type RuleDays = Omit<HoursRule, 'effect' | 'spans'>;
 
 /** The week, and the rules that are applied to it in order. */
 export interface Hours {
@@ -30,7 +34,7 @@ export interface Hours {
 }
 
 export interface DatedHours extends Hours {
-    /** `perhaps` is a public holiday that only some regions keep, or only for part of the day. */
+    /** `perhaps` is a public holiday that only some regions or trades keep, or only for part of the day. */
     holidayOn(day: number): 'yes' | 'perhaps' | undefined;
 }
 
@@ -93,12 +97,12 @@ export function cutOut(sittings: Sitting[], gap: Sitting): Sitting[] {
         .filter(({start, end}) => start < end);
 }
 
-function applyRules({hours, hoursRules}: Hours, day: number, isHoliday: boolean): HoursOfDay {
+function applyRules({hours, hoursRules}: Hours, day: number, isItsHoliday: (rule: HoursRule) => boolean): HoursOfDay {
     const weekday = weekdayOfDay(day);
     let result: HoursOfDay = {sittings: hours.filter(row => row.weekday === weekday).map(toSitting), shut: false};
     for (const rule of hoursRules) {
         const {dates, holidays, weekdays = EVERY_WEEKDAY, effect} = rule;
-        if (!weekdays.includes(weekday) || (holidays && !isHoliday) || (dates && !coversDay(dates, day))) {
+        if (!weekdays.includes(weekday) || (holidays && !isItsHoliday(rule)) || (dates && !coversDay(dates, day))) {
             continue;
         }
         const sittings = rule.spans.map(toSitting);
@@ -121,9 +125,10 @@ export function haveSameSittings(a: HoursOfDay, b: HoursOfDay): boolean {
 
 /** What opens on that day. A night belongs to the day on which it starts, whatever the next day's rules say. */
 export function hoursOn(dated: DatedHours, day: number): HoursOfDay {
-    const holiday = dated.holidayOn(day);
-    const hours = applyRules(dated, day, holiday === 'yes');
-    const ifKept = holiday === 'perhaps' && applyRules(dated, day, true);
+    const holidayOf = ({holidays, holidayShift = 0}: HoursRule) => holidays && dated.holidayOn(day - holidayShift);
+    const hours = applyRules(dated, day, rule => holidayOf(rule) === 'yes');
+    const isUnsure = dated.hoursRules.some(rule => holidayOf(rule) === 'perhaps');
+    const ifKept = isUnsure && applyRules(dated, day, rule => Boolean(holidayOf(rule)));
     return ifKept && (ifKept.doubt || !haveSameSittings(hours, ifKept)) ? {...hours, doubt: 'holiday'} : hours;
 }
 

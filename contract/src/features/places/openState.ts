@@ -2,7 +2,7 @@ import {DateTime} from 'luxon';
 import {array, boolean, object, string, type InferType} from 'yup';
 import {choice, instant} from '../../fields';
 import {MINUTES_PER_DAY, MINUTES_PER_WEEK, type WeekSpan} from './hours';
-import {hasOpeningTimes, hoursOn} from './hoursRules';
+import {hoursOn} from './hoursRules';
 import {formatMinuteOfDay, WEEKDAY_NAMES} from './hoursWording';
 import {dateOfDay, weekdayOfDay} from './namedDays';
 import {dayOfMinute, isoText, localMinuteAt, minuteOf, minuteOfWeek} from './placeClock';
@@ -103,9 +103,10 @@ export function isOpenFor(schedule: Schedule, from: Date, minutes: number): bool
     return isOpenIn(schedule, start) && nextChange(schedule, start) >= start + minutes;
 }
 
+/** Hours that ran out, such as those of one past summer, are unknown too. */
 export function areHoursUnknown(schedule: Schedule, at: Date): boolean {
-    const {spans, dated} = schedule;
-    return !(dated ? hasOpeningTimes(dated) : spans.length > 0) && !closureAt(schedule, at);
+    const minute = minuteOf(at);
+    return !closureAt(schedule, at) && !isOpenIn(schedule, minute) && nextChange(schedule, minute) === Infinity;
 }
 
 /** `isOpenFor` as a promise, which a guess can't support. */

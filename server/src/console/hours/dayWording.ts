@@ -57,11 +57,14 @@ function formatWeekdays(weekdays: number[]): string {
         .join(', ');
 }
 
+const formatHolidays = (shift?: number) =>
+    shift ? `Day ${shift < 0 ? 'before' : 'after'} a public holiday` : PUBLIC_HOLIDAYS;
+
 /** The days of a rule, in words that `readRuleDays` reads back. */
-export function formatRuleDays({dates, holidays, weekdays}: HoursRule): string {
+export function formatRuleDays({dates, holidays, holidayShift, weekdays}: HoursRule): string {
     const days = weekdays && formatWeekdays(weekdays);
     return holidays || dates
-        ? upperFirst(compact([holidays && PUBLIC_HOLIDAYS, dates && formatDates(dates), days]).join(', '))
+        ? upperFirst(compact([holidays && formatHolidays(holidayShift), dates && formatDates(dates), days]).join(', '))
         : `Every ${days ?? 'day'}`;
 }
 

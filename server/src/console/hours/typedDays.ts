@@ -4,8 +4,8 @@ import {
     WEEKDAY_NAMES,
     yearOfDay,
     type Dates,
-    type HoursRule,
     type NamedDay,
+    type RuleDays,
 } from '@sevenish/contract';
 import {range, uniq} from 'es-toolkit';
 import {readDate} from '../parsers/dates';
@@ -30,6 +30,9 @@ const DAYS_BEFORE = new RegExp(`^(?<days>${DAY_LIST}) (?:in|from|during) (?<date
 const NTH_WEEKDAY = new RegExp(
     `^(?:(${ORDINALS.join('|')}|[1-5](?:st|nd|rd|th)) )?(last )?(${WEEKDAY}) (?:of|in) (.+)$`,
 );
+
+const HOLIDAYS = String.raw`(?:days? (before|after) )?(?:all |a )?(?:public |bank |federal )?holidays?\b`;
+const HOLIDAYS_AND_DATES = new RegExp(`^(?:every day$)?(${HOLIDAYS})?,? ?(?:in )?(.*)$`);
 
 const FEASTS: [RegExp, NamedDay][] = [
     [/^new years?( day)?$/, {month: 1, day: 1}],
@@ -164,11 +167,7 @@ function readDates(text: string, yearly: boolean, whereabouts: Whereabouts): Dat
 }
 
 /** Days as people type them: "Dec 25", "Aug 1-15", "May to September, Mon-Fri", "Good Friday", "public holidays". */
-export function readRuleDays(
-    typed: string,
-    yearly: boolean,
-    whereabouts: Whereabouts,
-): Pick<HoursRule, 'dates' | 'holidays' | 'weekdays'> {
+export function readRuleDays(typed: string, yearly: boolean, whereabouts: Whereabouts): RuleDays {
     if (typed.length > MAX_LENGTH) {
         throw unreadable(HOW_TO_WRITE);
     }
@@ -180,11 +179,11 @@ export function readRuleDays(
         .replace(new RegExp(`['’]|(?<=[a-z])\\.|\\bthe |(?<=\\d)(?:st|nd|rd|th)\\b(?! (?:last |${WEEKDAY}))`, 'g'), '')
         .trim();
     const {dates: rest = text, days} = (DAYS_AFTER.exec(text) ?? DAYS_BEFORE.exec(text))?.groups ?? {};
-    const [, holidays, dates] =
-        /^(?:every day$)?((?:all )?(?:public |bank |federal )?holidays?\b)?,? ?(?:in )?(.*)$/.exec(rest)!;
+    const [, holidays, side, dates] = HOLIDAYS_AND_DATES.exec(rest)!;
     return {
         ...(dates && {dates: readDates(dates, yearly, whereabouts)}),
         ...(holidays && {holidays: true}),
+        ...(side && {holidayShift: side === 'before' ? -1 : 1}),
         ...(days && {weekdays: readWeekdays(days)}),
     };
 }

@@ -14,11 +14,12 @@ import {
     toSpan,
     type Hours,
     type HoursRule,
+    type RuleDays,
     type Sitting,
     type Span,
 } from '@sevenish/contract';
 import {difference, intersection, isSubset} from 'es-toolkit';
-import type {Selector, WrittenRule} from './hoursSyntax';
+import type {WrittenRule} from './hoursSyntax';
 
 type Week = Sitting[][];
 type Effect = HoursRule['effect'];
@@ -26,7 +27,7 @@ type Effect = HoursRule['effect'];
 const emptyWeek = (): Week => EVERY_WEEKDAY.map(() => []);
 
 /** Nobody writes a lunch only to cancel all of it with the next rule, as in "Mo-Fr 11:30-14:30; Mo-Su 17:00-22:00". */
-function isLaterSitting(week: Week, before: Selector[], days: number[], sittings: Sitting[]): boolean {
+function isLaterSitting(week: Week, before: RuleDays[], days: number[], sittings: Sitting[]): boolean {
     const daysBefore = before.filter(isWeekly).flatMap(({weekdays = EVERY_WEEKDAY}) => weekdays);
     const isOverFirst = ({end}: Sitting) => sittings.every(({start}) => end <= start);
     return daysBefore.length > 0 && isSubset(days, daysBefore) && days.every(day => week[day]!.every(isOverFirst));
@@ -65,6 +66,13 @@ function addTo(rule: HoursRule, days: number[], spans: Span[]): HoursRule[] {
     return isSeason(rule) && rule.effect === 'set' ? [rule, {...rule, weekdays, effect: 'add', spans}] : [rule];
 }
 
+/** Nobody means "Dec 25 off; PH 12:00-22:00" to open at Christmas, so holiday hours go ahead of closed dates. */
+function withRule(rules: HoursRule[], rule: HoursRule): HoursRule[] {
+    const lastOfHolidays = rules.findLastIndex(({holidays}) => holidays);
+    const closure = rules.findIndex((other, index) => index > lastOfHolidays && closesDay(other));
+    return rule.holidays && !closesDay(rule) && closure >= 0 ? rules.toSpliced(closure, 0, rule) : [...rules, rule];
+}
+
 function tidy({weekdays, ...rule}: HoursRule): HoursRule[] {
     if (!weekdays || weekdays.length === EVERY_WEEKDAY.length) {
         return [rule];
@@ -77,7 +85,7 @@ export function meaningOf(written: WrittenRule[]): Hours | undefined {
     // What follows "||" is a week of its own, which adds to the one before.
     const weeks = [emptyWeek()];
     let rules: HoursRule[] = [];
-    let before: Selector[] = [{}];
+    let before: RuleDays[] = [{}];
     for (const rule of written) {
         const {separator, spans, state} = rule;
         const namesDays = rule.selectors.length > 0;
@@ -102,7 +110,7 @@ export function meaningOf(written: WrittenRule[]): Hours | undefined {
         for (const selector of selectors) {
             const days = selector.weekdays ?? EVERY_WEEKDAY;
             if (!isWeekly(selector) || effect === 'vary') {
-                rules.push({...selector, effect, spans: effect === 'vary' ? [] : spans});
+                rules = withRule(rules, {...selector, effect, spans: effect === 'vary' ? [] : spans});
             } else if (effect === 'cut') {
                 days.forEach(day => (week[day] = sittings.reduce(cutOut, week[day]!)));
             } else {

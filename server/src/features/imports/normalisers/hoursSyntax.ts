@@ -3,20 +3,18 @@ import {
     toSitting,
     toSpan,
     type Dates,
-    type HoursRule,
     type NamedDay,
+    type RuleDays,
     type Span,
 } from '@sevenish/contract';
 import {range, uniq} from 'es-toolkit';
 import {LRUCache} from 'lru-cache';
 
-export type Selector = Pick<HoursRule, 'dates' | 'holidays' | 'weekdays'>;
-
 /** One rule of an `opening_hours` value, as written. */
 export interface WrittenRule {
     separator: string;
     /** Any of them picks a day. None were written if it is empty. */
-    selectors: Selector[];
+    selectors: RuleDays[];
     spans: Span[];
     /** A comment with no times is `unknown` too. */
     state: 'open' | 'closed' | 'unknown';
@@ -32,10 +30,11 @@ const MONTH = `(?:${MONTHS.join('|')})`;
 const DAY_OF_MONTH = String.raw`(?:0?[1-9]|[12]\d|3[01])(?!\d|:\d)`;
 const NAMED_DAY = String.raw`(?:20\d\d )?(?:easter|${MONTH}(?: ${DAY_OF_MONTH}| ${DAY}\[-?[1-5]\])?)(?: [+-]\d\d? days?)?`;
 const END = `(?:${NAMED_DAY}|${DAY_OF_MONTH})`;
-const WEEKDAYS = String.raw`(?:${DAY}(?:-${DAY}|\[${listOf('-?[1-5]')}\])?|PH|SH)`;
+const WEEKDAYS = String.raw`(?:${DAY}(?:-${DAY}|\[${listOf('-?[1-5]')}\])?|PH(?: [+-]1 days?)?|SH)`;
 const SPAN = String.raw`\d\d?:[0-5]\d(?:-\d\d?:[0-5]\d\+?|\+)`;
 const RULE = new RegExp(
-    `^(?:(?<dates>${listOf(`${END}(?: ?- ?${END})?`)}):? ?)?(?<onHolidays>PH (?=${DAY}))?(?<days>${listOf(WEEKDAYS)})? ?` +
+    `^(?:(?<holidaysFirst>PH, ?)?(?<dates>${listOf(`${END}(?: ?- ?${END})?`)})(?<holidaysLast>, ?PH)?:? ?)?` +
+        `(?:(?<onlyOn>PH|SH) (?=${DAY}))?(?<days>${listOf(WEEKDAYS)})? ?` +
         `(?<spans>${listOf(SPAN)})? ?(?<state>open|off|closed|unknown)? ?(?<comment>"")?$`,
 );
 // "Apr-Oct Su[1]" is not the days from April to October's first Sunday.
@@ -103,7 +102,7 @@ function readDates(list: string): Dates[] {
 }
 
 /** "Su[1]" is the first Sunday of every month, or of each month of "Apr-Oct". */
-function nthWeekdays(weekday: number, nth: number, dates?: Dates): Selector[] {
+function nthWeekdays(weekday: number, nth: number, dates?: Dates): RuleDays[] {
     if (!dates) {
         return [{dates: {from: {weekday, nth}}}];
     }
@@ -116,13 +115,17 @@ function nthWeekdays(weekday: number, nth: number, dates?: Dates): Selector[] {
 }
 
 /** School holidays (SH) pick no day, since nobody publishes them for the world. */
-function readDays(list: string, onHolidays: boolean, dates?: Dates): Selector[] {
-    const selectors: Selector[] = [];
+function readDays(list: string, onlyOn?: string, dates?: Dates): RuleDays[] {
+    if (onlyOn === 'SH') {
+        return [{weekdays: []}];
+    }
+    const selectors: RuleDays[] = [];
     const weekdays: number[] = [];
     for (const [item] of list.matchAll(new RegExp(WEEKDAYS, 'g'))) {
         const [first = -1, last = first] = (item.match(/[A-Z][a-z]/g) ?? []).map(day => DAYS.indexOf(day));
-        if (item === 'PH') {
-            selectors.push({...(dates && {dates}), holidays: true});
+        if (item.startsWith('PH')) {
+            const shift = item.split(' ')[1];
+            selectors.push({...(dates && {dates}), holidays: true, ...(shift && {holidayShift: Number(shift)})});
         } else if (item.endsWith(']')) {
             selectors.push(...item.match(/-?\d/g)!.flatMap(nth => nthWeekdays(first, Number(nth), dates)));
         } else if (first >= 0) {
@@ -130,20 +133,21 @@ function readDays(list: string, onHolidays: boolean, dates?: Dates): Selector[] 
         }
     }
     const all = [{...(dates && {dates}), weekdays: uniq(weekdays).sort()}, ...selectors];
-    return onHolidays ? all.map(selector => ({...selector, holidays: true})) : all;
+    return onlyOn ? all.map(selector => ({...selector, holidays: true})) : all;
 }
 
 function readRule(text: string): Omit<WrittenRule, 'separator'> {
-    const {dates, onHolidays, days, spans, state, comment} = RULE.exec(text)?.groups ?? {};
+    const {holidaysFirst, dates, holidaysLast, onlyOn, days, spans, state, comment} = RULE.exec(text)?.groups ?? {};
     if (!spans && !state && !comment) {
         throw new Unreadable();
     }
     const periods = dates ? readDates(dates) : [];
     const isUnknown = state === 'unknown' || (!state && !spans);
+    const selectors = days
+        ? (dates ? periods : [undefined]).flatMap(period => readDays(days, onlyOn, period))
+        : periods.map(period => ({dates: period}));
     return {
-        selectors: days
-            ? (dates ? periods : [undefined]).flatMap(period => readDays(days, Boolean(onHolidays), period))
-            : periods.map(period => ({dates: period})),
+        selectors: holidaysFirst || holidaysLast ? [...readDays(days ?? 'PH', 'PH'), ...selectors] : selectors,
         spans: spans?.split(/, ?/).map(readSpan) ?? [],
         state: state === 'off' || state === 'closed' ? 'closed' : isUnknown ? 'unknown' : 'open',
     };
@@ -158,6 +162,7 @@ export function readWrittenRules(text: string): WrittenRule[] | undefined {
         .replace(/"[^"]*"/g, '""')
         .replace(MONTHS_BEFORE_NTH, '$&:')
         .replace('24/7', '00:00-24:00')
+        .replace(/00:00-24:00 (?=off|closed)/g, '')
         .split(RULE_SEPARATOR);
     try {
         return parts.flatMap((part, index) =>

@@ -1,5 +1,5 @@
 import {iso1A2Code} from '@rapideditor/country-coder';
-import {MINUTES_PER_DAY, yearOfDay, type DatedHours, type Point} from '@sevenish/contract';
+import {MINUTES_PER_DAY, weekdayOfDay, yearOfDay, type DatedHours, type Point} from '@sevenish/contract';
 // Imported, and not required on first use, because its CommonJS build fails on lunar calendars.
 import Holidays from 'date-holidays';
 import {memoize, once} from 'es-toolkit';
@@ -9,6 +9,7 @@ import {IANAZone} from 'luxon';
 const MS_PER_DAY = MINUTES_PER_DAY * 60_000;
 // A holiday that ends at sunset still takes up its day.
 const SUNSET = 18 / 24;
+const FRIDAY = 5;
 // In UTC, the library's instants read as the place's own clock.
 const OPTIONS = {types: ['public' as const], timezone: 'UTC'};
 
@@ -44,10 +45,12 @@ const regionalCalendar = memoize((countryAndZone: string) => {
 
 function daysIn(calendar: Holidays, year: number): {whole: number[]; touched: number[]} {
     const [whole, touched]: [number[], number[]] = [[], []];
-    for (const {date, start, end} of calendar.getHolidays(year)) {
+    for (const {date, start, end, substitute} of calendar.getHolidays(year)) {
         const [from, to] = [start.getTime() / MS_PER_DAY, end.getTime() / MS_PER_DAY];
         for (let day = Date.parse(date.slice(0, 10)) / MS_PER_DAY; day < to; day++) {
-            (from <= day && day + SUNSET <= to ? whole : touched).push(day);
+            // Offices take that Friday off, but no bar shuts on New Year's Eve because the next day is a Saturday.
+            const isBroughtForward = substitute && weekdayOfDay(day) === FRIDAY;
+            (from <= day && day + SUNSET <= to && !isBroughtForward ? whole : touched).push(day);
         }
     }
     return {whole, touched};

@@ -18,6 +18,7 @@ import {refreshHolidays} from './holidayQueries';
 
 const BERLIN = {lat: 52.52, lng: 13.4};
 const SEOUL = {lat: 37.57, lng: 126.98};
+const TOKYO = {lat: 35.68, lng: 139.7};
 const AUCKLAND = {lat: -36.85, lng: 174.76};
 const HONOLULU = {lat: 21.31, lng: -157.86};
 
@@ -83,6 +84,42 @@ test('public holidays are those of the place’s country, and a regional one may
     await newYork.expect('2027-06-11T19:00', 'Open, until 10 PM', 'open');
     await seoul.expect('2027-09-16T19:00', 'Closed, opens at 10 AM', 'closed');
     await (await placeWith('Mo-Su,PH 10:00-22:00', BERLIN)).expect('2027-01-06T19:00', 'Open, until 10 PM', 'open');
+});
+
+test('a Saturday’s holiday does not shut a bar on the Friday that offices take off', async () => {
+    const bar = await placeWith('Mo-Su 17:00-04:00; PH off');
+    await bar.expect('2027-12-31T21:00', 'Holiday hours may differ', 'unknown');
+    await bar.expect('2028-01-01T21:00', 'Closed, opens Sun at 5 PM', 'closed');
+    await bar.expect('2027-07-05T21:00', 'Closed, opens Tue at 5 PM', 'closed');
+    await bar.expect('2026-12-25T21:00', 'Closed, opens Sat at 5 PM', 'closed');
+});
+
+test('the eve of a holiday, and the day after one, can have hours of their own', async () => {
+    const bar = await placeWith('Su-Th 17:00-01:00; Fr,Sa,PH -1 day 17:00-05:00', BERLIN);
+    await bar.expect('2027-03-26T02:00', 'Open, until 5 AM', 'open');
+    await bar.expect('2027-03-25T02:00', 'Closed, opens at 5 PM', 'closed');
+    await bar.expect('2027-01-05T19:00', 'Holiday hours may differ', 'unknown');
+    const noodles = await placeWith('11:00-22:00; PH +1 day off', TOKYO);
+    await noodles.expect('2027-02-11T19:00', 'Open, until 10 PM', 'open');
+    await noodles.expect('2027-02-12T19:00', 'Closed, opens at 11 AM', 'closed');
+});
+
+test('Christmas stays closed, however that is written', async () => {
+    for (const rest of [
+        'Dec 25 off; PH 18:00-22:00',
+        'Dec 25 off; PH "call us"',
+        'PH,Dec 31 off',
+        'Dec 31,PH off',
+        'PH 00:00-24:00 off',
+        'SH Mo-Fr 10:00-14:00; PH off',
+    ]) {
+        const place = await placeWith(`Mo-Sa 18:00-02:00; ${rest}`, HONOLULU);
+        await place.expect('2027-12-25T19:00', 'Closed, opens Mon at 6 PM', 'closed');
+    }
+});
+
+test('hours that ran out are unknown, to a plan too', async () => {
+    await (await placeWith('2020 Jun-Sep 10:00-22:00')).expect('2027-08-10T19:00', 'Hours unknown', 'unknown');
 });
 
 test('“PH Su closed” closes only a holiday that is a Sunday', async () => {

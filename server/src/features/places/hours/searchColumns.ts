@@ -23,7 +23,8 @@ const SLOTS_PER_WEEKDAY = 2 * MINUTES_PER_DAY;
 /** A rule as `is_open_by_date` reads it. The first layer that covers a day and `decides` a slot says whether it is open. */
 interface Layer {
     days?: string;
-    holidays?: true;
+    /** It covers only the days that lie this many after a public holiday. */
+    holiday?: number;
     decides: string;
     opens: string;
 }
@@ -51,14 +52,14 @@ function slotsOf(rows: (Span & {weekday: number})[]): string {
 }
 
 function toLayer(rule: HoursRule): Layer {
-    const {dates, holidays, weekdays = EVERY_WEEKDAY, effect} = rule;
+    const {dates, holidays, holidayShift = 0, weekdays = EVERY_WEEKDAY, effect} = rule;
     const slots = slotsOf(rowsOfRule(rule));
     const wholeDays = multirange(
         weekdays.map(weekday => [weekday * SLOTS_PER_WEEKDAY, (weekday + 1) * SLOTS_PER_WEEKDAY]),
     );
     return {
         days: dates && multirange(codesOfDates(dates).map(([first, last]) => [first, last + 1])),
-        holidays: holidays || undefined,
+        holiday: holidays ? holidayShift : undefined,
         decides: effect === 'set' ? wholeDays : slots,
         opens: effect === 'cut' ? '{}' : slots,
     };
