@@ -32,12 +32,12 @@ test('no name or disc touches another or a dot, and no name leaves the view, at 
 });
 
 test('the best results get the names, on the side where there is room', () => {
-    const view = boxAround({lat: 41, lng: -74}, 0.003, 0.02);
+    const view = boxAround({lat: 41, lng: -74}, 0.006, 0.02);
     const pins = [
-        {name: 'At the east edge', lat: 41, lng: -73.9905},
+        {name: 'At the east edge', lat: 41.002, lng: -73.991},
         {name: 'Out of view', lat: 41.01, lng: -74},
         {name: 'In the west', lat: 41, lng: -74.009},
-        {name: 'One too many', lat: 41.001, lng: -74},
+        {name: 'By the locate button', lat: 40.998, lng: -73.991},
     ];
     expect(namePins(pins, {view, width: WIDTH, textOf}).map(({name}) => name?.side)).toEqual([
         'left',

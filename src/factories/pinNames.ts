@@ -82,7 +82,7 @@ export function namePins<T extends Point>(
 
     for (const pin of bestFirst) {
         const disc = squareAt(pin, PIN.disc + PIN.gap);
-        if (names.size * SQUARE_POINTS_PER_NAME >= width * height || !isInView(squareAt(pin, 0)) || !isFree(disc)) {
+        if (names.size * SQUARE_POINTS_PER_NAME >= width * height || !isInView(disc) || !isFree(disc)) {
             continue;
         }
         const size = {y: disc.y, width: widthOf(textOf(pin)), height: PIN.nameHeight};

@@ -25,7 +25,7 @@ test('check 3: a place open 18:00 to 02:00 is found by Open now at 01:00', async
     const phone = await openPhone(await addPerson(server));
     await expect(rows(phone)).toHaveText([
         /Night Owl Noodles520 ft/,
-        /Early Bird0.1 mi.*Closedopens at 7 AM/,
+        /Early Bird0.1 mi.*Closed · opens at 7 AM/,
         /Mystery Grill.*Hours unknown/,
     ]);
 
@@ -36,7 +36,7 @@ test('check 3: a place open 18:00 to 02:00 is found by Open now at 01:00', async
 
     await button(phone, 'Pin: Night Owl Noodles').click();
     await expect(phone.getByRole('listitem', {name: 'Today, Saturday, Closed'})).toBeVisible();
-    await expect(phone.getByRole('listitem', {name: 'Friday, 6 PM – 2 AM'})).toBeVisible();
+    await expect(phone.getByRole('listitem', {name: 'Friday night, 6 PM – 2 AM'})).toBeVisible();
 });
 
 test('two people in one grid cell send the same requests and see their own distances', async ({server, openPhone}) => {
@@ -140,7 +140,7 @@ test('Refine narrows by price, cuisine, amenity and a time on the restaurant’s
     }
     await button(phone, 'Show places').click();
     await expect(panel(phone)).toContainText('1 place open Fri 8 PM');
-    await expect(rows(phone)).toHaveText([/Just Right.*Open thenuntil 10 PM/]);
+    await expect(rows(phone)).toHaveText([/Just Right.*Open then until 10 PM/]);
 
     await settle(phone);
     await button(phone, 'Rating').click();

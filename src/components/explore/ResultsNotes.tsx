@@ -19,17 +19,19 @@ const ICONS = {
 } as const;
 
 /** Before the first place: where the words may mean to go, and why the places are not quite what was typed. */
-export default function ResultsNotes({search: {words, goTo}, results}: Props) {
+export default function ResultsNotes({search: {words, scope, goTo}, results}: Props) {
     const note = caveat(results);
+    const offers = results.goTo?.filter(({name}) => !(scope?.kind === 'street' && scope.name === name));
 
     function go(locality: Locality) {
         Keyboard.dismiss();
-        goTo(scopeOf(locality), {words: wordsOnArrival(words)});
+        // A street's box holds other streets too, so its name stays in the search.
+        goTo(scopeOf(locality), {words: locality.kind === 'street' ? words : wordsOnArrival(words)});
     }
 
     return (
         <>
-            {results.goTo?.map(locality => (
+            {offers?.map(locality => (
                 <MenuRow
                     key={[locality.name, locality.bbox].join()}
                     icon={ICONS[locality.kind]}
