@@ -35,6 +35,7 @@ const useStyles = themedStyles(colors => ({
     featured: {backgroundColor: FIXED_COLORS.amber},
     onFeatured: {color: FIXED_COLORS.ink},
     words: {flexDirection: 'row', gap: PIN.gap},
+    wordsBeforeDisc: {justifyContent: 'flex-end'},
     shortened: {flexShrink: 1},
     name: {
         fontSize: PIN.fontSize,
@@ -68,7 +69,7 @@ export default function Pin({places, name: {side, width}, saved}: Props) {
                     style={place.featured && styles.onFeatured}
                 />
             </View>
-            <View style={[styles.words, {width, justifyContent: side === 'right' ? 'flex-start' : 'flex-end'}]}>
+            <View style={[styles.words, side === 'left' && styles.wordsBeforeDisc, {width}]}>
                 <Text
                     variant="secondaryBold"
                     numberOfLines={1}
