@@ -122,7 +122,6 @@ const planTimeSchema = mealStartSchema.shape({
     count: number().required(),
     suitsMe: boolean().required(),
 });
-export type PlanTime = InferType<typeof planTimeSchema>;
 
 export const planSummarySchema = mealStartSchema.shape({
     id: id().required(),

@@ -32,8 +32,6 @@ export const MEAL_HOURS_LABELS: Record<MealHours, string> = {
     unknown: 'Hours unknown',
 };
 
-export const ALL_OPEN_LABEL = 'All open for the whole meal';
-
 export const PICKED_LABEL = 'The organiser picked this place.';
 
 export function closedForMealMessage({name}: {name: string}): string {
