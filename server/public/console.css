@@ -245,7 +245,9 @@ kbd {
 
 .tabs {
     display: flex;
-    max-width: 24rem;
+    flex-wrap: wrap;
+    width: fit-content;
+    min-width: min(24rem, 100%);
     margin-bottom: 1rem;
     padding: 3px;
     border-radius: var(--radius);
@@ -254,11 +256,12 @@ kbd {
 
 .tabs a {
     display: flex;
-    flex: 1;
+    flex: auto;
     align-items: center;
     justify-content: center;
     gap: 0.5rem;
     min-height: 44px;
+    padding: 0 0.875rem;
     border-radius: 10px;
     color: var(--muted);
     text-decoration: none;

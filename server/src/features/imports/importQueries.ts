@@ -1,10 +1,12 @@
 import {hash} from 'node:crypto';
+import type {Area} from '@sevenish/contract';
 import {chunk, countBy, groupBy, maxBy, minBy, partition, sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
 import {insertRows, updateRows} from '../../platform/database/bulkRows';
 import {
-    createPlaces,
+    insertPlaces,
+    settleSearchIndex,
     updatePlaces,
     withBlanksFilled,
     type DataSource,
@@ -25,6 +27,8 @@ export interface Run extends Pick<Context, 'features'> {
     source: DataSource;
     now: Date;
     dryRun?: boolean;
+    /** Searches must then stay quick throughout. Alone, it is cheaper to settle their index once, at the end. */
+    besideServers: boolean;
     report: ImportReport;
     onStored(count: number): void;
 }
@@ -90,13 +94,23 @@ async function update(run: Run, source: DataSource, places: RowsOfPlace[]): Prom
     run.onStored(places.flat().length);
 }
 
-async function add(run: Run, areaId: string, places: Arrival[][]): Promise<void> {
+async function add(run: Run, area: Area, places: Arrival[][]): Promise<void> {
     const rows = places.map((arrivals): NewPlaceRow => {
         const {restaurantId, outcome, possibleDuplicateOf} = arrivals[0]!;
         const status = outcome === 'added' ? 'live' : 'pending';
-        return {...detailsOf(arrivals), id: restaurantId, status, possibleDuplicateOf, areaId, source: run.source};
+        return {
+            ...detailsOf(arrivals),
+            id: restaurantId,
+            status,
+            possibleDuplicateOf,
+            areaId: area.id,
+            source: run.source,
+        };
     });
-    await createPlaces(run.trx, rows, run.now);
+    await insertPlaces(run.trx, rows, run.now, [area]);
+    if (run.besideServers) {
+        await settleSearchIndex(run.trx);
+    }
     await remember(run, places.flat());
     run.onStored(places.flat().length);
 }
@@ -129,7 +143,7 @@ export function inStorageOrder(sourcePlaces: SourcePlace[]): SourcePlace[] {
 }
 
 /** Writes the places of which the file has news, and counts each row. There is an area if any place is new. */
-export async function storeRows(run: Run, known: Known[], arrivals: Arrival[], areaId?: string): Promise<void> {
+export async function storeRows(run: Run, known: Known[], arrivals: Arrival[], area?: Area): Promise<void> {
     const rows = [...sortBy(known, [row => row.earlier.id]), ...arrivals];
     const changedIds = new Set(rows.filter(isNews).map(row => row.restaurantId));
     const changed = rows.filter(row => changedIds.has(row.restaurantId));
@@ -144,7 +158,7 @@ export async function storeRows(run: Run, known: Known[], arrivals: Arrival[], a
     for (const [source, places] of Object.entries(bySource)) {
         await inBatches(places, batch => update(run, source as DataSource, batch));
     }
-    await inBatches(added, batch => add(run, areaId!, batch));
+    await inBatches(added, batch => add(run, area!, batch));
     run.report.unchanged = known.length - run.report.updated;
     countArrivals(run.report, arrivals);
 }

@@ -1,8 +1,9 @@
 import {partition, pick} from 'es-toolkit';
 import type {Context} from '../../platform/context';
 import {advisoryLock} from '../../platform/database/advisoryLock';
+import {isAnyoneListening} from '../../platform/realtime/events';
 import {findArea, storeNeighbourhoods} from '../areas';
-import {placesRound, refreshOutdatedPlaces} from '../places';
+import {placesRound, refreshOutdatedPlaces, settleSearchIndex} from '../places';
 import {sortArrivals} from './arrivals';
 import {createAreaRound, requireNearArea, widenArea} from './coverArea';
 import {hideClosedDown, noteDeparture, reportToModerators, settleAbsent, withdrawReports} from './departures';
@@ -49,7 +50,8 @@ async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): P
     if (fresh.length > 0) {
         area ??= await createAreaRound(trx, areaName, fresh);
     }
-    await storeRows(run, known, arrivals, area?.id);
+    await storeRows(run, known, arrivals, area);
+    await settleSearchIndex(trx);
 
     // Open rows choose first, since a permit list often keeps a place's old, closed permit beside its new one.
     const stillOpen = new Set(matches.values());
@@ -60,7 +62,7 @@ async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): P
     const keptListed = await hideClosedDown(run, [...closed]);
     if (!run.dryRun) {
         // The first searches shouldn't wait for autovacuum to learn the tables' sizes.
-        await trx.raw('analyze restaurants, opening_hours, search_rows');
+        await trx.raw('set local default_statistics_target = 25; analyze restaurants, opening_hours, search_rows');
     }
 
     // Last, because the rest locks rows that diners wait for: reports, the area, and the people whose home it is.
@@ -103,9 +105,17 @@ export async function importFile(
     await db.transaction(async trx => {
         // Two imports at once would each miss what the other adds.
         await advisoryLock(trx, IMPORT_LOCK);
+        const besideServers = await isAnyoneListening(trx);
+        if (!besideServers) {
+            await trx.raw(`set local gin_pending_list_limit = '8MB'; set local work_mem = '64MB'`);
+        }
         await (addsOnlyNeighbourhoods
             ? requireNearArea(trx, area, points)
-            : merge({trx, features, source: file.source, now, dryRun, report, onStored}, sourcePlaces, area));
+            : merge(
+                  {trx, features, source: file.source, now, dryRun, besideServers, report, onStored},
+                  sourcePlaces,
+                  area,
+              ));
         await storeNeighbourhoods(trx, area, outlineNeighbourhoods(details, points));
         if (dryRun) {
             await trx.rollback();

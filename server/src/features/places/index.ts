@@ -17,6 +17,7 @@ export {
     createPlace,
     createPlaces,
     deletePendingPlaces,
+    insertPlaces,
     updatePlace,
     updatePlaces,
     type NewPlaceRow,
@@ -54,6 +55,7 @@ export {comparePlaces, LIKENESS, likenessOf, type Listing} from './samePlace/com
 export {Lookalikes, placesRound, type Neighbour} from './samePlace/lookalikes';
 export {cellsCovering} from './searchRow/cells';
 export {reindex} from './searchRow/reindexService';
+export {settleSearchIndex} from './searchRow/searchRowQueries';
 export {leadingPair, leadingWord, wholeWord} from './searchRow/searchableWords';
 export {sphereBounds, spherePoint} from './searchRow/sphere';
 export {

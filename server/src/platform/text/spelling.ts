@@ -1,3 +1,5 @@
+import {LRUCache} from 'lru-cache';
+
 const LATIN = /^[a-z]+$/;
 const SHORTEST_TO_SLIP = 3;
 const START = /^([a-z\d]{3}|[a-z\d]{0,2}[^a-z\d])/u;
@@ -17,9 +19,14 @@ const SOUNDS: [RegExp, string][] = [
     [/(?<=..)e?s?$/, ''],
 ];
 
+const sounds = new LRUCache<string, string>({
+    max: 20_000,
+    memoMethod: word => SOUNDS.reduce((sound, [letters, as]) => sound.replace(letters, as), word),
+});
+
 /** What spellings of a folded word by ear share: "nite" and "night", "krispy" and "crispy", "tony" and "tonys". */
 export function soundOf(word: string): string {
-    return LATIN.test(word) ? SOUNDS.reduce((sound, [letters, as]) => sound.replace(letters, as), word) : word;
+    return LATIN.test(word) ? sounds.memo(word) : word;
 }
 
 export const swapped = (word: string, at: number) =>

@@ -15,7 +15,14 @@ const broken = (cause: string) => new UnreadableFile(`The JSON is broken or trun
 const parseLine = (line: string) => attempt<unknown, Error>(() => JSON.parse(line.replace(RECORD_SEPARATOR, '')));
 
 function hasItemPerLine(opening: string): boolean {
-    const keys = Object.keys(parseLine(opening.trimStart().split('\n', 1).join())[1] ?? {});
+    const keys = Object.keys(
+        parseLine(
+            opening
+                .trimStart()
+                .split(/[\r\n]/, 1)
+                .join(),
+        )[1] ?? {},
+    );
     return keys.some(key => /^(geometry|properties|names?|lat|latitude)$/.test(key)) && !keys.includes('features');
 }
 
@@ -34,7 +41,11 @@ async function* itemsOfLines(text: AsyncIterable<string>): AsyncGenerator<object
 }
 
 function isWanted([key, index]: (string | number | null)[]): boolean {
-    return key === 'remark' || ((key === 'elements' || key === 'features') && typeof index === 'number');
+    return (
+        key === 'remark' ||
+        typeof key === 'number' ||
+        ((key === 'elements' || key === 'features') && typeof index === 'number')
+    );
 }
 
 async function* wantedValues(text: AsyncIterable<string>): AsyncGenerator<{value: unknown}> {
@@ -67,7 +78,7 @@ async function* itemsOfList(text: AsyncIterable<string>): AsyncGenerator<object>
     }
 }
 
-/** Overpass's elements or GeoJSON's features, one at a time, from one document or from a line each. */
+/** Overpass's elements or GeoJSON's features, one at a time, from one document, a bare list or from a line each. */
 export function readJsonItems(text: AsyncIterable<string>, opening: string): AsyncGenerator<object> {
     return hasItemPerLine(opening) ? itemsOfLines(text) : itemsOfList(text);
 }

@@ -11,7 +11,7 @@ import {allAreas} from '../../areas';
 import {lockFreeRows, lockPlaces, lockRowsForImport} from '../lockQueries';
 import {placeNotFound, placesWithHours, type PlaceWithHours} from '../placeQueries';
 import {ratingFigures} from '../refreshQueries';
-import {writeFirstSearchRows, writeSearchRows} from '../searchRow/searchRowQueries';
+import {settleSearchIndex, writeFirstSearchRows, writeSearchRows} from '../searchRow/searchRowQueries';
 import {isEditor, type Editor, type Source} from '../sources';
 import {withChanges} from './fieldSources';
 
@@ -93,22 +93,47 @@ function withDerivedFields(place: Omit<Stored, 'foldedName'>, areas: Area[]): St
 }
 
 const columnsOf = (place: Stored) => omit(place, ['hours']);
-const hoursRowsOf = ({id, hours}: Stored) => hours.map(row => ({restaurantId: id, ...row}));
 
-/** Adds places whose details are already checked, and gives their ids in the same order. */
-export async function createPlaces(trx: Knex.Transaction, given: NewPlaceRow[], now: Date): Promise<string[]> {
-    const areas = await allAreas(trx);
-    const createdAt = now.toISOString();
-    const places = given.map(({id = randomUUID(), name, lat, lng, status, ...rest}) =>
-        withDerivedFields({id, name, lat, lng, status, createdAt, ...BLANK, ...tidy(rest)}, areas),
+/** Each week travels as one short text, since a JSON object for each day takes longer to read than to store. */
+async function insertHours(trx: Knex.Transaction, places: Stored[]): Promise<void> {
+    const weeks = places.map(({hours}) => hours.map(row => `${row.weekday}${row.opens}${row.closes}`).join());
+    if (!weeks.some(Boolean)) {
+        return;
+    }
+    await trx.raw(
+        `insert into opening_hours (restaurant_id, weekday, opens, closes)
+        select id, left(span, 1)::smallint, substr(span, 2, 5), substr(span, 7)
+        from unnest(?::uuid[], ?::text[]) as place (id, week), string_to_table(week, ',') as span`,
+        [places.map(place => place.id), weeks],
     );
+}
+
+/** As `createPlaces`, for an import, which has read the areas once and calls `settleSearchIndex` when it sees fit. */
+export async function insertPlaces(
+    trx: Knex.Transaction,
+    given: NewPlaceRow[],
+    now: Date,
+    areas: Area[],
+): Promise<string[]> {
+    const createdAt = now.toISOString();
+    const places = given.map(place => {
+        const {id = randomUUID(), name, lat, lng, status} = place;
+        return withDerivedFields({...BLANK, id, name, lat, lng, status, createdAt, ...tidy(place)}, areas);
+    });
     await insertRows(trx, 'restaurants', places.map(columnsOf));
-    await insertRows(trx, 'openingHours', places.flatMap(hoursRowsOf));
+    await insertHours(trx, places);
     await writeFirstSearchRows(
         trx,
         places.map(place => ({...place, ...ratingFigures(place.starCounts)})),
     );
     return places.map(place => place.id);
+}
+
+/** Adds places whose details are already checked, and gives their ids in the same order. */
+export async function createPlaces(trx: Knex.Transaction, given: NewPlaceRow[], now: Date): Promise<string[]> {
+    const ids = await insertPlaces(trx, given, now, await allAreas(trx));
+    await settleSearchIndex(trx);
+    return ids;
 }
 
 export async function createPlace(trx: Knex.Transaction, place: NewPlaceRow, now: Date): Promise<string> {
@@ -166,7 +191,7 @@ export async function rewritePlaces(
     await lockRelocated(trx, stored, places);
     await updateRows(trx, 'restaurants', places.map(columnsOf));
     await trx('openingHours').whereRaw('restaurant_id = any(?)', [changedIds]).delete();
-    await insertRows(trx, 'openingHours', places.flatMap(hoursRowsOf));
+    await insertHours(trx, places);
     await writeSearchRows(trx, changedIds);
     await runHooks(context, 'placesChanged', trx, changedIds);
     return changedIds;

@@ -77,10 +77,10 @@ export async function writeSearchRows(trx: Knex.Transaction, ids: string[]): Pro
     for (const batch of chunk(ids, PLACES_PER_BATCH)) {
         await refreshBatch(trx, batch);
     }
-    await settleIndex(trx);
+    await settleSearchIndex(trx);
 }
 
-/** The same for places that were just added, without reading them back. */
+/** The same for places that were just added, without reading them back. The caller settles the index. */
 export async function writeFirstSearchRows(trx: Knex.Transaction, places: PlaceWithHours[]): Promise<void> {
     for (const batch of chunk(places, PLACES_PER_BATCH)) {
         await storeBatch(
@@ -88,10 +88,9 @@ export async function writeFirstSearchRows(trx: Knex.Transaction, places: PlaceW
             batch.map(place => ({...place, photos: [], hasSearchRow: false})),
         );
     }
-    await settleIndex(trx);
 }
 
 /** The index takes new entries into a list, which halves the cost of a large write but which every search must read. */
-async function settleIndex(trx: Knex.Transaction): Promise<void> {
+export async function settleSearchIndex(trx: Knex.Transaction): Promise<void> {
     await trx.raw(`select gin_clean_pending_list('search_rows_matching')`);
 }
