@@ -23,6 +23,9 @@ interface Pair<Other> {
     meters: number;
 }
 
+// Node gives a UUID in some twenty pieces, which take eight times the memory until something joins them.
+const newId = () => randomUUID().toLowerCase();
+
 const likeliestFirst = <Other>(pairs: Pair<Other>[]) => orderBy(pairs, ['likeness', 'meters'], ['desc', 'asc']);
 
 function pairsOf<Other>(sourcePlace: SourcePlace, others: Other[], listingOf: (other: Other) => Listing & Point) {
@@ -63,7 +66,7 @@ function arrive(sourcePlace: SourcePlace, rival: Neighbour | undefined, twins: P
     );
     return {
         sourcePlace,
-        restaurantId: randomUUID(),
+        restaurantId: newId(),
         outcome: rival ? 'held' : sourcePlace.standing === 'doubtful' ? 'doubtful' : 'added',
         possibleDuplicateOf: rival?.id ?? twin?.other.restaurantId,
     };

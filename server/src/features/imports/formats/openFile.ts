@@ -6,7 +6,6 @@ import {pipeline, type Readable} from 'node:stream';
 import {text} from 'node:stream/consumers';
 import {noop} from 'es-toolkit';
 import iconv from 'iconv-lite';
-import {chardet} from 'jschardet';
 import {OSM_SOURCE, OVERTURE_SOURCE, type DataSource} from '../../places';
 import {FOOD_AMENITIES} from '../normalisers/eligibility';
 import {NEIGHBOURHOOD_KINDS} from '../normalisers/localities';
@@ -55,8 +54,8 @@ function tableSource(path: string): DataSource {
 }
 
 /** Text in UTF-16 may be valid UTF-8 too, but has zeros. */
-function detectEncoding(bytes: Buffer): string | null {
-    return isUtf8(bytes) && !bytes.includes(0) ? 'utf-8' : chardet.detect(bytes, DETECTION).encoding;
+async function detectEncoding(bytes: Buffer): Promise<string | null> {
+    return isUtf8(bytes) && !bytes.includes(0) ? 'utf-8' : (await import('jschardet')).chardet.detect(bytes, DETECTION).encoding;
 }
 
 /** The first item tells whose data a file holds, and so how to read them all. */
@@ -111,7 +110,7 @@ export async function openFile(path: string, {columns = {}, encoding, onRead}: R
         return {source: OVERTURE_SOURCE, records: readParquet(path, onRead)};
     }
 
-    const charset = encoding ?? detectEncoding(await readFile(path));
+    const charset = encoding ?? (await detectEncoding(await readFile(path)));
     if (!charset) {
         throw new UnreadableFile('This file is not text. Unpack an archive first, or save a workbook as CSV.');
     }

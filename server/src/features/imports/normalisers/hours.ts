@@ -1,6 +1,6 @@
 import {createRequire} from 'node:module';
 import {MAX_HOURS_ROWS, MAX_HOURS_RULES, type Hours, type HoursRow} from '@sevenish/contract';
-import {once} from 'es-toolkit';
+import {memoize, once} from 'es-toolkit';
 import {LRUCache} from 'lru-cache';
 import type OsmHours from 'opening_hours';
 import {meaningOf} from './hoursMeaning';
@@ -34,6 +34,8 @@ function respell(text: string): string {
     }
 }
 
+const sharedRow = memoize((row: HoursRow) => row, {getCacheKey: row => `${row.weekday}${row.opens}${row.closes}`});
+
 const remembered = new LRUCache<string, Hours>({
     max: 10_000,
     memoMethod(value) {
@@ -44,14 +46,15 @@ const remembered = new LRUCache<string, Hours>({
             .replace(/\s+/g, ' ');
         const read = meaningOf(readWrittenRules(text) ?? readWrittenRules(respell(text)) ?? []);
         return read && read.hours.length <= MAX_HOURS_ROWS && read.hoursRules.length <= MAX_HOURS_RULES
-            ? read
+            ? {...read, hours: read.hours.map(row => sharedRow(row))}
             : UNKNOWN;
     },
 });
 
 /** What an `opening_hours` value says. Empty, which means unknown, rather than wrong. */
 export function readHours(text = ''): Hours {
-    return text && text.length <= MAX_LENGTH ? remembered.memo(text) : UNKNOWN;
+    // A copy is remembered, since the text is a slice that would keep its whole chunk of the file in memory.
+    return text && text.length <= MAX_LENGTH ? (remembered.get(text) ?? remembered.memo(structuredClone(text))) : UNKNOWN;
 }
 
 /** A `happy_hours` value, in the same notation. Only its ordinary week is kept. */

@@ -118,7 +118,7 @@ export async function insertPlaces(
     const createdAt = now.toISOString();
     const places = given.map(place => {
         const {id = randomUUID(), name, lat, lng, status} = place;
-        return withDerivedFields({...BLANK, id, name, lat, lng, status, createdAt, ...tidy(place)}, areas);
+        return withDerivedFields({id, name, lat, lng, status, createdAt, ...BLANK, ...tidy(place)}, areas);
     });
     await insertRows(trx, 'restaurants', places.map(columnsOf));
     await insertHours(trx, places);

@@ -1,5 +1,6 @@
 import {sortBy} from 'es-toolkit';
 import {distance} from 'fastest-levenshtein';
+import {LRUCache} from 'lru-cache';
 import {isOwnWord, isSameName, readName} from '../namesakes/sameName';
 
 /** `within` is a name with words added or a letter wrong, and `alike` one that shares a word of its own. */
@@ -53,11 +54,15 @@ export function compareNames(one: string, other: string): NameMatch {
     return sharesWord ? 'alike' : 'unrelated';
 }
 
+const clues = new LRUCache<string, string[]>({
+    max: 1_000,
+    memoMethod(name) {
+        const {key, words, ownWord} = readName(name);
+        const fromOwnWord = (ownWord ? words.slice(words.indexOf(ownWord)) : words.toSorted()).join('');
+        const texts = [words.join('') || key, fromOwnWord, ownWord, ...words.filter(isTelling)];
+        return texts.map(text => text.slice(0, CLUE_LETTERS));
+    },
+});
+
 /** Names that are worth comparing share one of these. */
-export function nameClues(name: string): string[] {
-    const {key, words, ownWord} = readName(name);
-    const fromOwnWord = (ownWord ? words.slice(words.indexOf(ownWord)) : words.toSorted()).join('');
-    return [words.join('') || key, fromOwnWord, ownWord, ...words.filter(isTelling)].map(text =>
-        text.slice(0, CLUE_LETTERS),
-    );
-}
+export const nameClues = (name: string): string[] => clues.memo(name);
