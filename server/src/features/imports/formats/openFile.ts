@@ -55,7 +55,9 @@ function tableSource(path: string): DataSource {
 
 /** Text in UTF-16 may be valid UTF-8 too, but has zeros. */
 async function detectEncoding(bytes: Buffer): Promise<string | null> {
-    return isUtf8(bytes) && !bytes.includes(0) ? 'utf-8' : (await import('jschardet')).chardet.detect(bytes, DETECTION).encoding;
+    return isUtf8(bytes) && !bytes.includes(0)
+        ? 'utf-8'
+        : (await import('jschardet')).chardet.detect(bytes, DETECTION).encoding;
 }
 
 /** The first item tells whose data a file holds, and so how to read them all. */

@@ -11,7 +11,9 @@ const joined = (parts: string[]) => parts.map(part => part.padStart(2, '0')).joi
 /** The day and the month come in either order, so they count only where a name or their size tells which is which. */
 function withYearLast([one = '', other = '', year = '']: string[]): string {
     const named = MONTHS.findIndex(name => `${one} ${other}`.toLowerCase().includes(name)) + 1;
-    const [month = 0, day = 0] = named ? [named, Number(one) || Number(other)] : [one, other].map(Number).sort((a, b) => a - b);
+    const [month = 0, day = 0] = named
+        ? [named, Number(one) || Number(other)]
+        : [one, other].map(Number).sort((a, b) => a - b);
     return named || day > MONTHS.length || day === month ? joined([year, String(month), String(day)]) : year;
 }
 

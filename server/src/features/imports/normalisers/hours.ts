@@ -54,7 +54,9 @@ const remembered = new LRUCache<string, Hours>({
 /** What an `opening_hours` value says. Empty, which means unknown, rather than wrong. */
 export function readHours(text = ''): Hours {
     // A copy is remembered, since the text is a slice that would keep its whole chunk of the file in memory.
-    return text && text.length <= MAX_LENGTH ? (remembered.get(text) ?? remembered.memo(structuredClone(text))) : UNKNOWN;
+    return text && text.length <= MAX_LENGTH
+        ? (remembered.get(text) ?? remembered.memo(structuredClone(text)))
+        : UNKNOWN;
 }
 
 /** A `happy_hours` value, in the same notation. Only its ordinary week is kept. */

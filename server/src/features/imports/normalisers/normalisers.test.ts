@@ -175,14 +175,7 @@ test('a date is read as far as it is certain, however a spreadsheet or a portal 
         ],
         '2025-07-30': ['July 30, 2025', '30JUL2025', '30 July 2025', '7/30/2025', '30.07.2025'],
         '2025-06': ['2025-06'],
-        '2025': [
-            '2025',
-            '01/02/2025',
-            '6/30/25 9:00',
-            '12/30/25',
-            '30.6.25',
-            '30-Jun-25',
-        ],
+        '2025': ['2025', '01/02/2025', '6/30/25 9:00', '12/30/25', '30.6.25', '30-Jun-25'],
         unknown: ['25/06/30', 'last June', '0', ''],
     };
     for (const [date, texts] of Object.entries(spellings)) {
