@@ -144,12 +144,14 @@ export function inStorageOrder(sourcePlaces: SourcePlace[]): SourcePlace[] {
 
 /** Writes the places of which the file has news, and counts each row. There is an area if any place is new. */
 export async function storeRows(run: Run, known: Known[], arrivals: Arrival[], area?: Area): Promise<void> {
-    const rows = [...sortBy(known, [row => row.earlier.id]), ...arrivals];
-    const changedIds = new Set(rows.filter(isNews).map(row => row.restaurantId));
-    const changed = rows.filter(row => changedIds.has(row.restaurantId));
-    run.onStored(rows.length - changed.length);
+    const rowsByPlace = new Map<string, RowsOfPlace>();
+    for (const row of [...sortBy(known, [({earlier}) => earlier.id]), ...arrivals]) {
+        rowsByPlace.set(row.restaurantId, rowsByPlace.get(row.restaurantId)?.concat(row) ?? [row]);
+    }
+    const [changed, unchanged] = partition([...rowsByPlace.values()], rows => rows.some(isNews));
+    run.onStored(unchanged.flat().length);
     const [added, updated] = partition(
-        Object.values(groupBy(changed, row => row.restaurantId)),
+        changed,
         (place): place is Arrival[] => !isKnown(place[0]!) && place[0]!.outcome !== 'merged',
     );
 

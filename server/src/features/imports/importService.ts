@@ -1,4 +1,4 @@
-import {partition, pick} from 'es-toolkit';
+import {partition} from 'es-toolkit';
 import type {Context} from '../../platform/context';
 import {advisoryLock} from '../../platform/database/advisoryLock';
 import {isAnyoneListening} from '../../platform/realtime/events';
