@@ -33,6 +33,12 @@ test('a name, title or note loses what would reverse or garble the text round it
     assert.throws(() => parse(line('The name', 40).required('Enter a name.'), '\u202e'), {message: 'Enter a name.'});
 });
 
+test('a name, title or note that draws nothing is empty', () => {
+    for (const blank of ['\u200b', '\u3164 \u2800', '\x1b[0m\u200d\ufe0f']) {
+        assert.equal(parse(text('The note', 40), blank), '');
+    }
+});
+
 test('Arabic, Hebrew and emoji sequences stay whole among any such codes', () => {
     const whole = ['مطعم', 'می\u200cخواهم', 'שָׁלוֹם!\u200f', '👩‍👩‍👧', '🏴󠁧󠁢󠁳󠁣󠁴󠁿', '❤️', '1️⃣', '[31m'];
     const codes = ['\u202e', '\u202b', '\u2068', '\x1b[31m', '\x9b0m', '\x08'];

@@ -3,8 +3,16 @@
 const TERMINAL_CODES = /(\x1b\[|\x9b)[0-?]*[ -/]*[@-~]|\x1b\][^\x07\x1b]*(\x07|\x1b\\)/g;
 // All but white space. The rest set the direction of whatever follows, even past the end of the text.
 const CONTROLS = /[\0-\x08\x0e-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]/g;
+// U+2800 is the empty braille cell.
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 /** Text that can't reverse or garble what stands round it. The joiners and marks of Arabic, Hebrew and emoji stay. */
 export function plainText(text: string): string {
-    return text.replace(TERMINAL_CODES, '').replace(CONTROLS, '');
+    const plain = text.replace(TERMINAL_CODES, '').replace(CONTROLS, '');
+    return isBlank(plain) ? '' : plain;
+}
+
+/** True of text that draws nothing, such as a zero-width space. */
+export function isBlank(text: string): boolean {
+    return !VISIBLE.test(text);
 }

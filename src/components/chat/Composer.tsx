@@ -1,4 +1,4 @@
-import {isBlankMessage, MAX_MESSAGE_LENGTH, textLength, type Conversation} from '@sevenish/contract';
+import {isBlank, MAX_MESSAGE_LENGTH, textLength, type Conversation} from '@sevenish/contract';
 import {useState, type ReactNode} from 'react';
 import {TextInput, View} from 'react-native';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
@@ -90,7 +90,7 @@ export default function Composer({conversation: {id: conversationId, kind}, chil
                     icon="arrow-up"
                     color="onBrand"
                     label="Send"
-                    disabled={isBlankMessage(body) || left < 0}
+                    disabled={isBlank(body) || left < 0}
                     onPress={send}
                     style={styles.send}
                 />

@@ -21,16 +21,9 @@ export type User = InferType<typeof userSchema>;
 
 const NAME_MISSING = 'Enter the name that your friends know you by.';
 const TERMS_NOT_ACCEPTED = 'Accept the terms to continue.';
-// Spaces, control characters, and the marks and fillers that draw nothing.
-const DRAWS_SOMETHING =
-    /[^\s\0-\x20\x7f-\xa0\xad\u115f\u1160\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0]/;
 
 export const displayNameField = () =>
-    line('Your name', MAX_DISPLAY_NAME_LENGTH).test(
-        'visible',
-        NAME_MISSING,
-        value => value === undefined || DRAWS_SOMETHING.test(value),
-    );
+    line('Your name', MAX_DISPLAY_NAME_LENGTH).test('visible', NAME_MISSING, value => value !== '');
 
 export const displayNameSchema = object({displayName: displayNameField().required(NAME_MISSING)});
 

@@ -3,7 +3,7 @@ import type {ErrorCode} from '../../errors';
 import {id, UUID} from '../../fields';
 import {parse} from '../../parse';
 import type {LiveSubject, Notice} from '../notifications';
-import {isBlankMessage, MAX_MESSAGE_LENGTH, messageBody, type Message} from './messages';
+import {MAX_MESSAGE_LENGTH, messageBody, type Message} from './messages';
 
 export const SOCKET_PATH = '/ws';
 /** Room for the longest message with every character written as a JSON escape. */
@@ -33,7 +33,7 @@ export function readOutgoingMessage(frame: Partial<Record<keyof OutgoingMessage,
         matches(clientId, PLAIN_CLIENT_ID) &&
         matches(conversationId, UUID) &&
         body.length <= MAX_MESSAGE_LENGTH &&
-        !isBlankMessage(body)
+        body !== ''
         ? {clientId, conversationId, body}
         : parse(outgoingMessageSchema, frame);
 }

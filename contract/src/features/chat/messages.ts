@@ -4,18 +4,7 @@ import {placeCardSchema} from '../places';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
-const NOTHING_WRITTEN = 'Write a message first.';
-// U+2800 is the empty braille cell.
-const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
-
-/** True of text that would make an empty bubble, such as a zero-width space. */
-export function isBlankMessage(body: string): boolean {
-    return !VISIBLE.test(body);
-}
-
-export const messageBody = text('A message', MAX_MESSAGE_LENGTH)
-    .required(NOTHING_WRITTEN)
-    .test('visible', NOTHING_WRITTEN, body => !body || !isBlankMessage(body));
+export const messageBody = text('A message', MAX_MESSAGE_LENGTH).required('Write a message first.');
 
 /** A message's position in its thread. It is committed before any message with a higher number. */
 export const messageSeq = wholeNumber('seq', 1, 2 ** 31 - 1);

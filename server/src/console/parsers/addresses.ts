@@ -1,6 +1,6 @@
 import type {Point} from '@sevenish/contract';
 import {readPosition} from '../../features/imports';
-import {plainText} from '../../platform/text/pasted';
+import {tidyPasted} from '../../platform/text/pasted';
 import {unreadable} from './values';
 
 // In this order, because a comma can also be a decimal mark and a space can stand before N or W.
@@ -8,7 +8,7 @@ const COORDINATE_SEPARATORS = [';', ', ', /(?<=[\dns]) (?=[-+\d])/i, ','];
 
 /** Latitude and then longitude, as a map app copies them. */
 export function readPoint(typed: string): Point {
-    const text = plainText(typed).replace(/[()]/g, '').replace(/\s+/g, ' ');
+    const text = tidyPasted(typed).replace(/[()]/g, '').replace(/\s+/g, ' ');
     const [lat, lng] = COORDINATE_SEPARATORS.map(mark => text.split(mark)).find(parts => parts.length === 2) ?? [];
     const point = readPosition({lat, lng});
     if (!point) {

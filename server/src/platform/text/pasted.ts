@@ -1,5 +1,5 @@
 /** Text copied from a contact card or a web page brings invisible marks and typographic dashes. */
-export function plainText(typed: string): string {
+export function tidyPasted(typed: string): string {
     return typed
         .normalize('NFKC')
         .replace(/\p{Cf}/gu, '')
@@ -8,7 +8,7 @@ export function plainText(typed: string): string {
 }
 
 export function tidyPhone(typed: string): string {
-    return plainText(typed).replace(/^(tel|phone)[.:]* */i, '');
+    return tidyPasted(typed).replace(/^(tel|phone)[.:]* */i, '');
 }
 
 /** Adds the scheme that people leave out. Anything else is left for the schema to explain. */
