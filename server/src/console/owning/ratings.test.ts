@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {fieldErrors, formBehind, signInOwner, submit} from '../../../test/console';
 import {addPerson, MODERATOR} from '../../../test/people';
+import {listenAs} from '../../../test/plans';
 import {startTestServer} from '../../../test/server';
 import {releasePlaces} from '../../features/places';
 import {decideReports} from '../../features/reports/decisionService';
@@ -52,6 +53,8 @@ test('a rating has one reply, which its owner can replace or remove, but not fro
     assert.equal((await seenBy(ben)).text, 'Sorry. We were a cook short.');
     assert.equal((await ana.call('getRatingSummary', {id: place.id})).mine.reply.state, 'shown');
 
+    await reply('\u200b');
+    assert.deepEqual(Object.values(fieldErrors(browser)), ['Write a reply first.']);
     await reply('x'.repeat(501));
     assert.deepEqual(Object.values(fieldErrors(browser)), ['Your reply can be at most 500 characters.']);
     await openReply();
@@ -71,6 +74,16 @@ test('an offensive reply waits for a moderator, and one that they hide stays hid
     await reply('Never come back, ever');
     assert.match(browser.text, /A moderator has hidden this reply/);
     assert.equal(await seenBy(ben), undefined);
+});
+
+test('the diner is told of a reply once, when it first shows', async () => {
+    const {ana, reply} = await ratedPlace();
+    const told = await listenAs(server, ana);
+    await reply('That was a shit night, sorry');
+    assert.deepEqual(await told(), []);
+    await decide('dismiss');
+    await reply('That was a bad night, sorry');
+    assert.deepEqual(await told(), ['The owner replied to your rating.']);
 });
 
 test('a reply is kept from whoever blocked its author, and goes when the owner does', async () => {

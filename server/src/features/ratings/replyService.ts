@@ -1,13 +1,12 @@
-import {placeLink, Refusal, type Page, type Paging, type Rating} from '@sevenish/contract';
+import {Refusal, type Page, type Paging, type Rating} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
 import {readPage} from '../../platform/database/paging';
 import type {Precondition} from '../../platform/database/types';
 import {defineLimit} from '../../platform/rateLimit';
-import {hasBlocked} from '../friends';
 import {holdForReview, isOffensive, withdrawHold} from '../moderation';
-import {notify} from '../notifications';
 import {lockPlaces, requireOwner, type Owner} from '../places';
+import {tellOfReply} from './replyNotice';
 import {copyOfReply} from './reportTarget';
 import {LATEST_FIRST, signedRatings, toRating, type SignedRow} from './signedRatingQueries';
 
@@ -80,16 +79,8 @@ export async function replyToRating(
         const target = {targetType: 'reply', targetId: reply!.id} as const;
         const copy = copyOfReply({...reply!, restaurantId: place.id});
         await (held ? holdForReview(context, trx, target, copy) : withdrawHold(trx, target));
-
-        const isNews = !held && rating.reply?.state !== 'shown' && place.status === 'live';
-        if (isNews && !(await hasBlocked(trx, rating.author.id, place.id, 'venue'))) {
-            await notify(context, trx, [rating.author.id], {
-                title: place.name,
-                body: 'The owner replied to your rating.',
-                link: placeLink(place.id),
-                kind: 'reply',
-                from: [owner.id],
-            });
+        if (!held && rating.reply?.state !== 'shown') {
+            await tellOfReply(context, trx, reply!);
         }
         return {held};
     });

@@ -1,5 +1,6 @@
 import type {PresentTarget, ReportedCopy, ReportTarget} from '../../platform/reportTarget';
 import {changeRatings} from './ratingQueries';
+import {tellOfReply} from './replyNotice';
 import type {Moderated, RatingRow, ReplyRow} from './tables';
 
 export function copyOfRating(rating: Pick<RatingRow, 'stars' | 'text' | 'userId' | 'restaurantId'>): ReportedCopy {
@@ -51,7 +52,11 @@ export const replyReports: ReportTarget = {
         return replies.map(reply => ({id: reply.id, state: stateOf(reply), text: reply.text}));
     },
 
-    async setHidden(_context, trx, id, hidden) {
+    async setHidden(context, trx, id, hidden) {
+        const before = await trx('ratingReplies').where({id}).forUpdate().first();
         await trx('ratingReplies').where({id}).update({hidden, held: false});
+        if (before?.held && !hidden) {
+            await tellOfReply(context, trx, before);
+        }
     },
 };
