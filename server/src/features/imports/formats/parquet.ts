@@ -1,6 +1,4 @@
 import {mapValues} from 'es-toolkit';
-import {asyncBufferFromFile, parquetMetadataAsync, parquetReadObjects, parquetSchema} from 'hyparquet';
-import {compressors} from 'hyparquet-compressors';
 import {UnreadableFile, type SourceRecord} from '../sourceRecord';
 import {fromOverture, OVERTURE_COLUMN} from './overture';
 
@@ -19,6 +17,9 @@ function decoded(value: unknown, column: string): unknown {
 }
 
 async function* rowsOf(path: string, onRead?: (rows: number, total: number) => void): AsyncGenerator<object[]> {
+    // Loaded here, so that the server and every other import start without them.
+    const {asyncBufferFromFile, parquetMetadataAsync, parquetReadObjects, parquetSchema} = await import('hyparquet');
+    const {compressors} = await import('hyparquet-compressors');
     const file = await asyncBufferFromFile(path);
     const metadata = await parquetMetadataAsync(file);
     const names = parquetSchema(metadata).children.map(child => child.element.name);
