@@ -1,5 +1,5 @@
 import {CLOSURE_LABELS, DOUBT_LABELS, formatSpanBriefly, type ComingDay} from '@sevenish/contract';
-import {uniq} from 'es-toolkit';
+import {sortBy, uniq} from 'es-toolkit';
 import {DateTime} from 'luxon';
 import {daysFromYesterday, type PlaceHours} from './placeWeek';
 
@@ -57,6 +57,8 @@ function when({kind, first, last}: Run, days: Day[]): string {
 /** How the next two weeks differ from the usual, soonest first: "Closed on Monday, January 18". */
 export function hoursWarnings(place: PlaceHours, now: Date): string[] {
     const days = daysFromYesterday(place, now).slice(1);
-    const warnings = runsIn(days).map(run => `${whatHappens(run, days)} ${when(run, days)}`);
-    return warnings.length === 0 && place.closure ? [CLOSURE_LABELS[place.closure]] : warnings.slice(0, MOST_WARNINGS);
+    // Other regions' holidays must not crowd out a closure.
+    const surest = sortBy(runsIn(days), [({kind}) => kind in DOUBT_LABELS, 'first']).slice(0, MOST_WARNINGS);
+    const warnings = sortBy(surest, ['first']).map(run => `${whatHappens(run, days)} ${when(run, days)}`);
+    return warnings.length === 0 && place.closure ? [CLOSURE_LABELS[place.closure]] : warnings;
 }

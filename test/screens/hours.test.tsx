@@ -77,3 +77,9 @@ test.each([
 ])('the next two weeks call for the warnings %j', (warnings, exception) => {
     expect(hoursWarnings(placeAt(FRIDAY, WEEK, [exception]), FRIDAY)).toEqual(warnings);
 });
+
+test('days that only may differ leave room for a closure', () => {
+    const unsure = [10, 12, 14].map(day => ({...rule({dates: january(day)}), effect: 'vary'}));
+    const warnings = hoursWarnings(placeAt(FRIDAY, WEEK, [...unsure, rule({dates: january(19)})]), FRIDAY);
+    expect(warnings.slice(1)).toEqual(['Hours may differ on Tuesday, January 12', 'Closed on Tuesday, January 19']);
+});
