@@ -14,5 +14,6 @@ export const HOURS_SAMPLES = [
     'Mo-Sa 11:00-14:00, Jul-Aug Fr,Sa 18:00-02:00; PH unknown',
     'Mo "by appointment"; Tu-Sa 17:00-22:00; 2027 Dec 20-2028 Feb 10 off; 2027 Jul 04 off',
     'Su-Th 17:00-01:00; Fr,Sa,PH -1 day 17:00-05:00; PH +1 day off',
+    'Sa 12:00-22:00; May-Sep Su,PH 10:00-22:00',
     'closed "for renovation"',
 ];

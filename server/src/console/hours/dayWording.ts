@@ -63,9 +63,8 @@ const formatHolidays = (shift?: number) =>
 /** The days of a rule, in words that `readRuleDays` reads back. */
 export function formatRuleDays({dates, holidays, holidayShift, weekdays}: HoursRule): string {
     const days = weekdays && formatWeekdays(weekdays);
-    return holidays || dates
-        ? upperFirst(compact([holidays && formatHolidays(holidayShift), dates && formatDates(dates), days]).join(', '))
-        : `Every ${days ?? 'day'}`;
+    const which = compact([holidays && formatHolidays(holidayShift), dates && formatDates(dates)]).join(' in ');
+    return which ? upperFirst(compact([which, days]).join(', ')) : `Every ${days ?? 'day'}`;
 }
 
 /** Its hours, in words that `readRuleHours` reads back. */

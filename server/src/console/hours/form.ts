@@ -19,7 +19,7 @@ import {
     type HoursRule,
     type Span,
 } from '@sevenish/contract';
-import {compact, range} from 'es-toolkit';
+import {range} from 'es-toolkit';
 import {DateTime} from 'luxon';
 import {formatDate} from '../../platform/time/formatDate';
 import {readDate} from '../parsers/dates';
@@ -71,20 +71,20 @@ function readRuleHours(typed: string): Pick<HoursRule, 'effect' | 'spans'> {
     return {effect: also ? 'add' : closed ? 'cut' : 'set', spans: readDaySpans(times.replace(/^closed all day$/i, ''))};
 }
 
-function readLine(form: Values, index: number, whereabouts: Whereabouts): HoursRule | undefined {
+function readLine(form: Values, index: number, whereabouts: Whereabouts): HoursRule[] {
     const [daysField, hoursField] = [`days${index}`, `hours${index}`];
     const typedDays = textOf(form, daysField).trim();
     if (/^((as )?usual)?$/i.test(textOf(form, hoursField).trim()) && ['', PUBLIC_HOLIDAYS].includes(typedDays)) {
-        return undefined;
+        return [];
     }
     const [days, hours] = readAll(
         () => readField(form, daysField, typed => readRuleDays(typed, Boolean(form[`yearly${index}`]), whereabouts)),
         () => readField(form, hoursField, readRuleHours),
     );
-    if (isWeekly(days) && (!typedDays || hours.effect !== 'vary')) {
+    if (days.some(isWeekly) && (!typedDays || hours.effect !== 'vary')) {
         throw Refusal.ofField(daysField, 'Enter the dates that these hours are for. The usual week goes above.');
     }
-    return {...days, ...hours};
+    return days.map(each => ({...each, ...hours}));
 }
 
 function readPause(typed: string, today: string): HoursRule {
@@ -120,13 +120,16 @@ export function allHoursForm(whereabouts: Whereabouts): PlaceForm {
             const trading = parse(choice(Object.keys(TRADING_LABELS)).label('Open or closed').required(), form.trading);
             const [week, lines, happyWeek, pause] = readAll(
                 () => hoursOfWeek(readWeek(form, readDaySpans)),
-                () => readAll(...range(MAX_LINES).map(index => () => readLine(form, index, whereabouts))),
+                () => readAll(...range(MAX_LINES).map(index => () => readLine(form, index, whereabouts))).flat(),
                 () => hoursOfWeek(readWeek(form, readDayHours, 'happy')),
                 () => (trading === 'paused' ? [readField(form, 'reopensOn', typed => readPause(typed, today))] : []),
             );
+            if (lines.length > MAX_HOURS_RULES) {
+                throw new Refusal('INVALID_INPUT', `A place can have at most ${MAX_HOURS_RULES} dates and seasons.`);
+            }
             return {
                 hours: parse(weeklyHours(), week.hours),
-                hoursRules: [...week.hoursRules, ...seasonsFirst(compact(lines)), ...pause],
+                hoursRules: [...week.hoursRules, ...seasonsFirst(lines), ...pause],
                 happyHours: parse(weeklyHours(), happyWeek.hours),
                 closedForGood: trading === 'closed',
             };

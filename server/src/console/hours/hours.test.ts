@@ -36,8 +36,9 @@ async function openWith(text) {
     await browser.open(at('hours'));
 }
 
+const readBack = (typed, yearly) => readRuleDays(typed, yearly, HERE).map(formatRuleDays).join('; ');
+
 test('days are read as people type them', () => {
-    const read = (typed, yearly) => formatRuleDays(readRuleDays(typed, yearly, HERE));
     for (const [typed, once, yearly] of [
         ['Dec. 25th', 'Dec 25, 2027', 'Dec 25'],
         ['12/25', 'Dec 25, 2027', 'Dec 25'],
@@ -54,9 +55,14 @@ test('days are read as people type them', () => {
         ['the 4th Thursday in November', 'Fourth Thursday of Nov 2027', 'Fourth Thursday of Nov'],
         ['day after Thanksgiving', '1 day after fourth Thursday of Nov 2027', '1 day after fourth Thursday of Nov'],
         ['last Monday of the month', 'Last Monday of each month', 'Last Monday of each month'],
+        ['Labor Day', 'First Monday of Sep 2027', 'First Monday of Sep'],
+        ['Dec 24, 25 and 31', 'Dec 24, 2027; Dec 25, 2027; Dec 31, 2027', 'Dec 24; Dec 25; Dec 31'],
+        ['24 & 25 Dec, 1 Jan', 'Dec 24, 2027; Dec 25, 2027; Jan 1, 2028', 'Dec 24; Dec 25; Jan 1'],
+        ['Good Friday, Easter Monday', 'Good Friday 2027; Easter Monday 2027', 'Good Friday; Easter Monday'],
+        ['holidays, Dec 24', 'Public holidays; Dec 24, 2027', 'Public holidays; Dec 24'],
         ['bank holidays', 'Public holidays', 'Public holidays'],
     ]) {
-        assert.deepEqual([read(typed, false), read(typed, true)], [once, yearly], typed);
+        assert.deepEqual([readBack(typed, false), readBack(typed, true)], [once, yearly], typed);
     }
     for (const [typed, message] of [
         ['3/4', /either number could be the month/],
@@ -66,7 +72,7 @@ test('days are read as people type them', () => {
         ['summer', /Enter days such as/],
         ['Fridays', /Enter days such as/],
     ]) {
-        assert.throws(() => read(typed, false), message, typed);
+        assert.throws(() => readBack(typed, false), message, typed);
     }
 });
 
@@ -92,7 +98,7 @@ test('any jumble of words gives days or a refusal', () => {
     ];
     const property = fc.property(fc.array(fc.constantFrom(...words), {maxLength: 5}), fc.boolean(), (typed, yearly) => {
         try {
-            assert.doesNotMatch(formatRuleDays(readRuleDays(typed.join(' '), yearly, HERE)), /NaN|undefined/);
+            assert.doesNotMatch(readBack(typed.join(' '), yearly), /NaN|undefined/);
         } catch (error) {
             assert.ok(error instanceof Refusal, error);
         }

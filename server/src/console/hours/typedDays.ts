@@ -31,8 +31,12 @@ const NTH_WEEKDAY = new RegExp(
     `^(?:(${ORDINALS.join('|')}|[1-5](?:st|nd|rd|th)) )?(last )?(${WEEKDAY}) (?:of|in) (.+)$`,
 );
 
+// The commas of "Friday, Dec 24, 2027" part no dates.
+const BETWEEN_DATES = new RegExp(
+    String.raw`,? and | ?[&;] ?|(?<!(?<!good |easter )${WEEKDAY}),(?! ?\d{4}(?![-/.]\d)) ?`,
+);
 const HOLIDAYS = String.raw`(?:days? (before|after) )?(?:all |a )?(?:public |bank |federal )?holidays?\b`;
-const HOLIDAYS_AND_DATES = new RegExp(`^(?:every day$)?(${HOLIDAYS})?,? ?(?:in )?(.*)$`);
+const HOLIDAYS_AND_DATES = new RegExp(`^(?:every day$)?(${HOLIDAYS})? ?(?:in )?(.*)$`);
 
 const FEASTS: [RegExp, NamedDay][] = [
     [/^new years?( day)?$/, {month: 1, day: 1}],
@@ -44,9 +48,18 @@ const FEASTS: [RegExp, NamedDay][] = [
     [/^boxing day$/, {month: 12, day: 26}],
     [/^new years? eve$/, {month: 12, day: 31}],
 ];
-const THANKSGIVING: Record<string, NamedDay> = {
-    US: {month: 11, weekday: 4, nth: 4},
-    CA: {month: 10, weekday: 1, nth: 2},
+const NATIONAL_FEASTS: Record<string, typeof FEASTS> = {
+    US: [
+        [/^memorial day$/, {month: 5, weekday: 1, nth: -1}],
+        [/^(independence day|fourth of july)$/, {month: 7, day: 4}],
+        [/^labou?r day$/, {month: 9, weekday: 1, nth: 1}],
+        [/^thanksgiving( day)?$/, {month: 11, weekday: 4, nth: 4}],
+    ],
+    CA: [
+        [/^canada day$/, {month: 7, day: 1}],
+        [/^labou?r day$/, {month: 9, weekday: 1, nth: 1}],
+        [/^thanksgiving( day)?$/, {month: 10, weekday: 1, nth: 2}],
+    ],
 };
 
 const indexIn = (names: readonly string[], start: string) =>
@@ -83,9 +96,7 @@ function readYearlyDay(text: string, isEnd: boolean, country: string | null): Na
         }
         return {month, day};
     }
-    return /^thanksgiving( day)?$/.test(text)
-        ? THANKSGIVING[country ?? '']
-        : FEASTS.find(([name]) => name.test(text))?.[1];
+    return [...FEASTS, ...(NATIONAL_FEASTS[country ?? ''] ?? [])].find(([name]) => name.test(text))?.[1];
 }
 
 function readNamedDay(text: string, isEnd: boolean, {today, country}: Whereabouts): NamedDay {
@@ -117,6 +128,16 @@ function endsOf(text: string): string[] {
         throw unreadable(HOW_TO_WRITE);
     }
     return monthOf(text.replace(/,? \d{4}$/, '')) ? [text, text] : ends;
+}
+
+/** Each of "Dec 24, 25 and 31" or "24 & 25 Dec", with its month. */
+function datesListed(text: string): string[] {
+    const items = text.replace(/[,;]$/, '').split(BETWEEN_DATES);
+    const months = items.map(item => item.match(/[a-z]+/g)?.findLast(word => monthOf(word)));
+    return items.map((item, index) => {
+        const month = /^\d/.test(text) ? months.slice(index).find(Boolean) : months.slice(0, index).findLast(Boolean);
+        return month && /^\d\d?( ?- ?\d\d?)?(,? \d{4})?$/.test(item) ? `${month} ${item}` : item;
+    });
 }
 
 const inYear = (day: NamedDay, year?: number): NamedDay => {
@@ -166,8 +187,8 @@ function readDates(text: string, yearly: boolean, whereabouts: Whereabouts): Dat
     return yearly ? {from: inYear(from), ...(to && {to: inYear(to)})} : settleYears(from, to, whereabouts.today);
 }
 
-/** Days as people type them: "Dec 25", "Aug 1-15", "May to September, Mon-Fri", "Good Friday", "public holidays". */
-export function readRuleDays(typed: string, yearly: boolean, whereabouts: Whereabouts): RuleDays {
+/** Days as people type them: "Dec 24, 25", "Aug 1-15", "May to September, Mon-Fri", "Good Friday", "public holidays". */
+export function readRuleDays(typed: string, yearly: boolean, whereabouts: Whereabouts): RuleDays[] {
     if (typed.length > MAX_LENGTH) {
         throw unreadable(HOW_TO_WRITE);
     }
@@ -179,11 +200,13 @@ export function readRuleDays(typed: string, yearly: boolean, whereabouts: Wherea
         .replace(new RegExp(`['’]|(?<=[a-z])\\.|\\bthe |(?<=\\d)(?:st|nd|rd|th)\\b(?! (?:last |${WEEKDAY}))`, 'g'), '')
         .trim();
     const {dates: rest = text, days} = (DAYS_AFTER.exec(text) ?? DAYS_BEFORE.exec(text))?.groups ?? {};
-    const [, holidays, side, dates] = HOLIDAYS_AND_DATES.exec(rest)!;
-    return {
-        ...(dates && {dates: readDates(dates, yearly, whereabouts)}),
-        ...(holidays && {holidays: true}),
-        ...(side && {holidayShift: side === 'before' ? -1 : 1}),
-        ...(days && {weekdays: readWeekdays(days)}),
-    };
+    return datesListed(rest).map(item => {
+        const [, holidays, side, dates] = HOLIDAYS_AND_DATES.exec(item)!;
+        return {
+            ...(dates && {dates: readDates(dates, yearly, whereabouts)}),
+            ...(holidays && {holidays: true}),
+            ...(side && {holidayShift: side === 'before' ? -1 : 1}),
+            ...(days && {weekdays: readWeekdays(days)}),
+        };
+    });
 }
