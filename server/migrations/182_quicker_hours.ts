@@ -1,7 +1,7 @@
 import type {Knex} from 'knex';
 
 export async function up(db: Knex): Promise<void> {
-    // A place's hours are only ever written with the place. Checking each day's row was a sixth of an import's work.
+    // A place's hours are only ever written with the place. Checking each row cost more than storing it.
     await db.raw(`
         alter table opening_hours drop constraint opening_hours_restaurant_id_fkey;
 

@@ -4,6 +4,8 @@ import {after, test} from 'node:test';
 import {promisify} from 'node:util';
 import {ROOT} from '../../../dev/folders';
 import {recordingPath} from '../../../test/upgrade/recording';
+import {importFile} from '../../src/features/imports';
+import {placesWithHours} from '../../src/features/places';
 import {befriend, bodiesFor, connectAs} from '../chat';
 import {submit} from '../console';
 import {signInByEmail} from '../signIn';
@@ -98,15 +100,26 @@ test('a moderator decides what was waiting, and restores what was hidden', async
     assert.deepEqual((await ben.call('getRatingSummary', {id: places.nightOwl})).starCounts, [1, 1, 0, 1, 1]);
 });
 
-test('importing the same file again changes nothing', async () => {
+test('importing the same file again adds what 1.0.0 did not read, and after that changes nothing', async () => {
+    await server.finishJobs();
+    const file = recordingPath('1.0.0', 'places.json');
+    const imported = () => placesWithHours(server.db).where({source: 'osm'}).orderBy('id');
+    const old = await imported();
+    await importFile(server.context, file, {area: 'Testville', now: server.clock.now()});
+    const enriched = await imported();
+    assert.ok(enriched.every(place => place.kind));
+    assert.deepEqual(
+        enriched.map(place => ({...place, kind: null})),
+        old,
+    );
+
     await server.finishJobs();
     const rowsOfPlaces = async () => (await tracesOf(server, ...Object.values(places))).sort();
     const before = await rowsOfPlaces();
-    const {stdout} = await promisify(execFile)(
-        'npm',
-        ['run', 'admin', '--', 'import', recordingPath('1.0.0', 'places.json'), '--area', 'Testville'],
-        {cwd: ROOT, env: {...process.env, DATABASE_URL: server.database.url}},
-    );
+    const {stdout} = await promisify(execFile)('npm', ['run', 'admin', '--', 'import', file, '--area', 'Testville'], {
+        cwd: ROOT,
+        env: {...process.env, DATABASE_URL: server.database.url},
+    });
 
     assert.match(stdout, /0 added\s+0 updated\s+5 unchanged/);
     assert.deepEqual(await rowsOfPlaces(), before);
