@@ -10,6 +10,7 @@ import {createPeopleBadge} from './notifications/peopleBadge';
 import {createPhotoService} from './photos/createPhotoService';
 import {createPlaceHandoff} from './placeHandoff';
 import {createAnswerQueue} from './plans/createAnswerQueue';
+import {keepComingPlans} from './plans/keepComingPlans';
 import {createSearches} from './searches';
 
 export function createServices(platform: Platform) {
@@ -17,6 +18,7 @@ export function createServices(platform: Platform) {
     const calendar = createCalendarService(core);
     const notifications = createNotifications(core);
     core.session.join(keepSavedPlaces(core));
+    core.session.join(keepComingPlans(core));
     core.session.join(followOutings(core, calendar));
     core.session.join(notifications);
     core.session.join(createPeopleBadge(core));
