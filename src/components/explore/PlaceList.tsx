@@ -10,7 +10,7 @@ export interface RowChoices {
     onPress(place: PlaceCard): void;
     /** Given, each row has a checkbox, and `onPress` is for ticking and unticking alike. */
     tickedIds?: readonly string[];
-    /** In place of the usual row. */
+    /** In place of the usual row and its checkbox. */
     renderRow?(place: PlaceCard, rows: readonly PlaceCard[]): ReactElement;
     /** The height of whatever covers the end of the list. */
     roomBelow: number;
@@ -41,9 +41,10 @@ export default function PlaceList({
 }: Props) {
     const renderItem = useCallback(
         ({item}: {item: PlaceCard}) => {
-            const row = renderRow?.(item, places) ?? (
-                <PlaceRow place={item} then={then} wanted={wanted} onPress={onPress} />
-            );
+            if (renderRow) {
+                return renderRow(item, places);
+            }
+            const row = <PlaceRow place={item} then={then} wanted={wanted} onPress={onPress} />;
             return tickedIds ? (
                 <TickRow label={item.name} ticked={tickedIds.includes(item.id)} onPress={() => onPress(item)}>
                     {row}

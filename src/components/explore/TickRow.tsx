@@ -9,6 +9,7 @@ import Touchable from '../Touchable';
 interface Props {
     label: string;
     ticked: boolean;
+    disabled?: boolean;
     onPress(): void;
     /** A row that is a control itself, and so stands beside the checkbox and not inside it. */
     children: ReactNode;
@@ -26,12 +27,18 @@ const useStyles = themedStyles(colors => ({
     row: {flex: 1},
 }));
 
-export default function TickRow({label, ticked, onPress, children}: Props) {
+export default function TickRow({label, ticked, disabled, onPress, children}: Props) {
     const styles = useStyles();
     const tap = useTap(onPress);
     return (
         <View style={styles.line}>
-            <Touchable role="checkbox" aria-label={label} aria-checked={ticked} style={styles.tick} {...tap}>
+            <Touchable
+                role="checkbox"
+                aria-label={label}
+                aria-checked={ticked}
+                disabled={disabled}
+                style={styles.tick}
+                {...tap}>
                 <Icon
                     name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'}
                     size={24}

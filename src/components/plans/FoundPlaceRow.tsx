@@ -3,6 +3,7 @@ import {chunk} from 'es-toolkit';
 import {useCandidates} from '../../hooks/plans/useCandidates';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
+import TickRow from '../explore/TickRow';
 import MealPlace from './MealPlace';
 
 interface Props {
@@ -10,6 +11,8 @@ interface Props {
     /** The whole list. Neighbours ask about the same batch, so they share one request. */
     among: readonly PlaceCard[];
     times: MealTime[];
+    /** Undefined for a row with no checkbox. */
+    ticked?: boolean;
     onPress(): void;
 }
 
@@ -24,17 +27,18 @@ const useStyles = themedStyles(colors => ({
     },
 }));
 
-export default function FoundPlaceRow({place, among, times, onPress}: Props) {
+export default function FoundPlaceRow({place, among, times, ticked, onPress}: Props) {
     const styles = useStyles();
     const ids = among.map(({id}) => id);
     const restaurantIds = chunk(ids, MAX_NAMED_CANDIDATES).find(batch => batch.includes(place.id));
     const hours = useCandidates(times, {restaurantIds}).data?.find(({id}) => id === place.id)?.hours;
-    return (
-        <MealPlace
-            place={{...place, hours}}
-            disabled={hours?.hours === 'closed'}
-            onPress={onPress}
-            style={styles.row}
-        />
+    const disabled = !ticked && hours?.hours === 'closed';
+    const row = <MealPlace place={{...place, hours}} disabled={disabled} onPress={onPress} style={styles.row} />;
+    return ticked === undefined ? (
+        row
+    ) : (
+        <TickRow label={place.name} ticked={ticked} disabled={disabled} onPress={onPress}>
+            {row}
+        </TickRow>
     );
 }

@@ -18,7 +18,13 @@ export default function MealPlacePicker({times, ...picker}: Props) {
                 {...picker}
                 openAtLocal={toLocalText(times[0]!)}
                 renderRow={(place, rows) => (
-                    <FoundPlaceRow place={place} among={rows} times={times} onPress={() => picker.onPick(place)} />
+                    <FoundPlaceRow
+                        place={place}
+                        among={rows}
+                        times={times}
+                        ticked={picker.tickedIds?.includes(place.id)}
+                        onPress={() => picker.onPick(place)}
+                    />
                 )}
             />
         </>
