@@ -14,5 +14,8 @@ export function changedLine(before: CalendarEntry, after: CalendarEntry): string
     if (before.startsAt !== after.startsAt) {
         return `Moved to ${start.toFormat('ccc, LLL d')}, ${formatMinuteOfDay(start.hour * 60 + start.minute)}`;
     }
-    return before.location === after.location ? 'New details' : 'New place';
+    if (before.location !== after.location) {
+        return after.location ? 'New place' : 'No place yet';
+    }
+    return 'New details';
 }

@@ -12,17 +12,18 @@ interface Occasion {
     body?: string;
 }
 
-export function toCalendarEntry(occasion: Occasion, place: Pick<PlaceCard, 'name' | 'address'>): CalendarEntry {
+export function toCalendarEntry(occasion: Occasion, place?: Pick<PlaceCard, 'name' | 'address'>): CalendarEntry {
     const {title, startsAt, endsAt, body = ''} = occasion;
     return {
-        title: `${title} at ${place.name}`,
+        title: place ? `${title} at ${place.name}` : title,
         startsAt: new Date(startsAt).toISOString(),
         endsAt: new Date(endsAt ?? Date.parse(startsAt) + USUAL_LENGTH_MS).toISOString(),
-        location: compact([place.name, place.address]).join(', '),
+        location: compact([place?.name, place?.address]).join(', '),
         notes: body,
     };
 }
 
-export function toPlanEntry(plan: Plan, winner: PlaceCard): CalendarEntry {
+/** A plan that has lost its winner keeps its time, and must lead nobody to the old address. */
+export function toPlanEntry(plan: Plan, winner: PlaceCard | undefined): CalendarEntry {
     return toCalendarEntry({...plan, endsAt: mealEndsAt(plan).toISOString(), body: plan.note ?? ''}, winner);
 }

@@ -175,9 +175,9 @@ describe('a plan in the calendar', () => {
     it('stays while the plan has lost its winner, and goes at the launch after it is cancelled', async () => {
         const {calendar, comeBackTo} = await addDecidedPlan();
         await returnTo(await comeBackTo({state: 'undecided', winnerId: null}));
-        expect(calendar.entries().length).toBe(1);
+        expect(calendar.entries()).toMatchObject([{title: 'Friday dinner', location: ''}]);
         await comeBackTo({state: 'cancelled'});
-        await banner('Removed from calendar: Cancelled for Jan 7: Friday dinner at Night Owl');
+        await banner('Removed from calendar: Cancelled for Jan 7: Friday dinner');
         expect([calendar.entries().length, screen.queryByText(/still in your calendar/)]).toEqual([0, null]);
     });
 

@@ -1,4 +1,3 @@
-import {mealEndsAt} from '@sevenish/contract';
 import {minBy} from 'es-toolkit';
 import type {CalendarEntry} from '../../definitions/Calendar';
 import {canMoveTo, shiftTo, type CalendarAddition, type Outing} from '../../entities/calendarAdditions';
@@ -23,14 +22,12 @@ function nullIfGone(error: unknown): null {
 export const LOOK_UP: Record<Outing['kind'], LookUp> = {
     async plan(api, id) {
         const plan = await api.call('getPlan', {id}).catch(nullIfGone);
-        return ({entry}) => {
+        return () => {
             if (!plan || plan.state === 'cancelled') {
                 return plan ? 'cancelled' : 'gone';
             }
             const winner = plan.places.find(place => place.id === plan.winnerId);
-            return winner
-                ? toPlanEntry(plan, winner)
-                : {...entry, startsAt: plan.startsAt, endsAt: mealEndsAt(plan).toISOString()};
+            return toPlanEntry(plan, winner);
         };
     },
 
