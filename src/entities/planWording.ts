@@ -33,9 +33,13 @@ const isAhead = ({state, over}: PlanSummary): boolean => state !== 'cancelled' &
 
 export const mayChange = (plan: PlanSummary): boolean => plan.isOrganiser && isAhead(plan);
 
+/** Nobody waits for the vote of someone who can't come. */
+const owesVote = ({hasVoted, myRsvp}: PlanSummary) => !hasVoted && myRsvp?.answer !== 'no';
+
 /** The others wait for the viewer to vote, to pick as the organiser, or to say whether they are coming. */
-export function awaitsViewer({state, over, hasVoted, isOrganiser, myRsvp}: PlanSummary): boolean {
-    return !over && {open: !hasVoted, undecided: isOrganiser, decided: !myRsvp, cancelled: false}[state];
+export function awaitsViewer(plan: PlanSummary): boolean {
+    const {state, over, isOrganiser, myRsvp} = plan;
+    return !over && {open: owesVote(plan), undecided: isOrganiser, decided: !myRsvp, cancelled: false}[state];
 }
 
 /** The label on a plan's row. */
@@ -60,13 +64,15 @@ export function whenAndWhere(plan: PlanSummary, now: Date): string {
 
 /** "Waiting for you, Ana Adler and 2 others". Someone behind a block is only ever among the others. */
 export function waitingLine(plan: Plan, myId: string): string {
-    const others = peopleOf(plan).filter(({id, hasVoted}) => !hasVoted && id !== myId);
-    const known = compact([!plan.hasVoted && 'you', ...others.map(({displayName}) => displayName)]);
+    const silent = peopleOf(plan).filter(({hasVoted}) => !hasVoted);
+    const others = silent.filter(({id, awaited}) => awaited && id !== myId);
+    const unseen = Math.max(0, plan.voterCount - plan.votedCount - silent.length);
+    const known = compact([owesVote(plan) && 'you', ...others.map(({displayName}) => displayName)]);
     const names = known.slice(0, MOST_NAMED);
-    const unnamed = Math.max(known.length, plan.voterCount - plan.votedCount) - names.length;
+    const unnamed = known.length + unseen - names.length;
     const awaited = compact([...names, unnamed > 0 && countOf(unnamed, 'other')]);
     const last = awaited.pop();
-    return last ? `Waiting for ${compact([awaited.join(', '), last]).join(' and ')}` : 'Everyone has voted';
+    return last ? `Waiting for ${compact([awaited.join(', '), last]).join(' and ')}` : 'Everyone has answered';
 }
 
 /** "Ana", or "3 people". */
@@ -81,9 +87,9 @@ export function toBeNudged(plan: Plan): string {
 
 /** The line under a name in the list of people. */
 export function standingOf({hasVoted, rsvp, awaited, nudged}: PlanVoter, {state}: Plan): string {
-    const voting = hasVoted ? 'Voted' : 'Yet to vote';
-    const coming = rsvp ? formatRsvp(rsvp) : 'Not answered';
-    return compact([state === 'open' ? voting : coming, awaited && nudged && 'nudged']).join(' · ');
+    const voting = state === 'open' && (hasVoted ? 'Voted' : awaited && 'Yet to vote');
+    const coming = rsvp ? formatRsvp(rsvp) : state !== 'open' && 'Not answered';
+    return compact([voting, coming, awaited && nudged && 'nudged']).join(' · ');
 }
 
 /** How many members the viewer has blocked. The count of voters gives that only until voting closes. */

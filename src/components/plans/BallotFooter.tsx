@@ -6,14 +6,15 @@ import {usePlanActions} from '../../hooks/plans/usePlanActions';
 import {GUTTER} from '../../styles/tokens';
 import Button from '../Button';
 import Text from '../Text';
+import RsvpSection from './RsvpSection';
 
 interface Props {
     plan: Plan;
 }
 
 const styles = StyleSheet.create({
-    suggest: {alignSelf: 'flex-start', marginBottom: -12},
-    ending: {gap: 12, paddingHorizontal: GUTTER, paddingTop: GUTTER},
+    suggest: {alignSelf: 'flex-start'},
+    ending: {gap: 12, paddingHorizontal: GUTTER, paddingTop: 4},
 });
 
 export default function BallotFooter({plan}: Props) {
@@ -30,6 +31,7 @@ export default function BallotFooter({plan}: Props) {
                     style={styles.suggest}
                 />
             )}
+            <RsvpSection plan={plan} />
             <View style={styles.ending}>
                 {plan.isOrganiser && (
                     <Button

@@ -8,6 +8,7 @@ import ActionHeader from './ActionHeader';
 import Ballot from './Ballot';
 import HeaderAction from './HeaderAction';
 import LinkNotice from './LinkNotice';
+import RsvpSection from './RsvpSection';
 import Standings from './Standings';
 import TimeBallot from './TimeBallot';
 import Turnout from './Turnout';
@@ -44,6 +45,7 @@ export default function PlanStage({plan}: Props) {
                 </>
             )}
             {plan.note ? <Row icon="note-text-outline" title={plan.note} /> : null}
+            {plan.state !== 'open' && <RsvpSection plan={plan} />}
             {plan.state === 'open' ? <Ballot plan={plan} /> : <Standings plan={plan} />}
         </>
     );
