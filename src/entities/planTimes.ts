@@ -39,8 +39,8 @@ function momentOf(word: Exclude<TimeChoice, MealTime>, now: DateTime): DateTime 
 }
 
 /** Both moments are on the place's clock. Only Now moves on while the form is open. */
-export function resolveTime(choice: TimeChoice, openedAt: DateTime, now = openedAt): MealTime {
-    return typeof choice === 'string' ? toMealTime(momentOf(choice, choice === 'Now' ? now : openedAt)) : choice;
+export function resolveTime(choice: TimeChoice, chosenAt: DateTime, now = chosenAt): MealTime {
+    return typeof choice === 'string' ? toMealTime(momentOf(choice, choice === 'Now' ? now : chosenAt)) : choice;
 }
 
 /** Late in the evening there is no Tonight left. */

@@ -116,6 +116,28 @@ describe('a new plan', () => {
         ]);
     });
 
+    it('keeps its words true while it lies open, and offers no deadline that has passed', async () => {
+        const dawdleUntil = instant => (jest.setSystemTime(Date.parse(instant) - 60_000), pass(60_000));
+        // 11:50 PM on Friday at the place.
+        jest.setSystemTime(new Date('2027-01-16T07:50:00Z'));
+        const app = await start(aPlan(), routes);
+        await app.openModal('Plans/New', {placeIds: [cards[0].id, cards[1].id]});
+        await screen.findByText(/it is now Friday, 11:50 PM/);
+        expect(screen.getByRole('radio', {name: 'Tomorrow'})).toBeChecked();
+        expect(screen.queryAllByText(/^(Tonight|1 day before)$/)).toEqual([]);
+
+        await dawdleUntil('2027-01-16T08:10:00Z');
+        screen.getByLabelText('Day, Sat, Jan 16');
+        expect(screen.getByRole('radio', {name: 'Tonight'})).toBeChecked();
+        await dawdleUntil('2027-01-17T03:10:00Z');
+        await press('Tonight', 'radio');
+        screen.getByLabelText(/^Time, 8:00\sPM/);
+        await press('Now', 'radio');
+        await dawdleUntil('2027-01-17T03:15:00Z');
+        screen.getByLabelText(/^Time, 7:30\sPM/);
+        expect(screen.queryAllByText(/ before$/)).toEqual([]);
+    });
+
     it('starts at the time that was searched for, and offers up to six', async () => {
         const plan = aPlan();
         const app = await start(plan, {...routes, createPlan: () => ({id: plan.id})});
@@ -193,6 +215,7 @@ describe('a new plan', () => {
         await press('Search for a place');
         await press('Saved', 'radio');
         expect(await screen.findByRole('button', {name: /^Early Bird.*Not open for the whole meal/})).toBeDisabled();
+        expect(screen.getByRole('checkbox', {name: 'Early Bird'})).toBeDisabled();
         await press(/^Casa Colibrí/);
         await press('Done');
         expect(await screen.findByRole('checkbox', {name: 'Casa Colibrí'})).toBeChecked();
@@ -264,6 +287,35 @@ describe('the ballot', () => {
         await screen.findByRole('checkbox', {name: 'Tonight, 8 PM, 2 can'});
         expect(app.server.inputsOf('voteInPlan')).toMatchObject([{vote: 'fine'}]);
         expect(app.server.inputsOf('setPlanAvailability')).toEqual([{id: plan.id, times: [times[1].startsAt]}]);
+    });
+
+    it('can be answered offline, as it last was, by someone who only saw it in the list', async () => {
+        const plan = aPlan();
+        let app = await start(plan);
+        await pass(5000);
+        Object.assign(plan, {note: 'Bring cash', revision: 1});
+        await app.announce('plans');
+        await pass(5000);
+        await app.announce('plans');
+        await pass(5000);
+        expect(app.server.inputsOf('getPlan')).toHaveLength(2);
+
+        await app.setOnline(false);
+        app = await app.restart();
+        await app.push('Plans/Show', {planId: plan.id});
+        await screen.findByText('Bring cash');
+        await answer('Night Owl', 'Yes');
+        await app.setOnline(true);
+        await waitFor(() => expect(plan.places[0].myVote).toBe('yes'));
+    });
+
+    it.each(['open', 'undecided'])('takes Can’t while the plan is %s, and then asks for no vote', async state => {
+        const plan = aPlan({state});
+        const app = await show(plan);
+        await press('Can’t', 'radio');
+        await waitFor(() => expect(plan.myRsvp).toEqual({answer: 'no', extra: 0}));
+        await pass(5000);
+        expect([screen.queryByText(/Waiting for you|other$/), app.badges().People]).toEqual([null, 0]);
     });
 
     it('waits out a failing server, and says until it is read that a vote came too late', async () => {

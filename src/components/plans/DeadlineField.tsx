@@ -21,7 +21,9 @@ export default function DeadlineField<Values extends {closesMinutesBefore: numbe
     const {field, fieldState} = useController({control, name: 'closesMinutesBefore' as FieldPath<Values>});
     const earliest = earliestOf(when.instants);
     const chosen: number = field.value ?? minutesBetween(defaultDeadline(earliest, when.now.toJSDate()), earliest);
-    const [offered] = useState(() => union(MINUTES_BEFORE, [chosen]).sort((a, b) => a - b));
+    const [all] = useState(() => union(MINUTES_BEFORE, [chosen]).sort((a, b) => a - b));
+    const minutesLeft = minutesBetween(when.now.toISO()!, earliest);
+    const offered = all.filter(minutes => minutes < minutesLeft || minutes === chosen);
     return (
         <Field
             label={LABEL}

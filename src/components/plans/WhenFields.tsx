@@ -1,5 +1,5 @@
 import {formatMinuteOfDay, PLAN_LIMITS} from '@sevenish/contract';
-import {isEqual} from 'es-toolkit';
+import {compact} from 'es-toolkit';
 import {useController, type Control, type FieldPath} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {anHourAfter, type TimeChoice} from '../../entities/planTimes';
@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
 
 export default function WhenFields<Values extends {times: TimeChoice[]}>(props: Props<Values>) {
     const {control, when, affects, single} = props;
-    const {now, times, shortcuts, resolve} = when;
+    const {now, times, shortcuts, chosenShortcut, readWordsAnew} = when;
     const {field, fieldState} = useController({control, name: 'times' as FieldPath<Values>, rules: {deps: affects}});
     const choices = field.value as TimeChoice[];
     const replace = (index: number, ...by: TimeChoice[]) =>
@@ -41,8 +41,11 @@ export default function WhenFields<Values extends {times: TimeChoice[]}>(props: 
                     label="When"
                     role="radio"
                     options={shortcuts.map(value => ({value, title: value}))}
-                    selected={shortcuts.filter(word => isEqual(resolve(word), times[0]))}
-                    onPress={word => replace(0, word)}
+                    selected={compact([chosenShortcut])}
+                    onPress={word => {
+                        readWordsAnew();
+                        replace(0, word);
+                    }}
                 />
             )}
             {times.map((time, index) => (

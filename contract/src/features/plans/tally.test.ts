@@ -61,6 +61,9 @@ test('a meal’s day and time are the place’s', () => {
     assert.equal(inLosAngeles('2027-01-16T03:00Z', '2027-01-15T07:59Z'), 'Tomorrow (Fri), 7 PM');
     assert.equal(inLosAngeles('2027-01-15T20:00Z', '2027-01-16T00:30Z'), 'Today, noon');
     assert.equal(inLosAngeles('2027-01-16T03:00Z', '2027-01-12T12:00Z'), 'Fri, Jan 15, 7 PM');
+    assert.equal(inLosAngeles('2027-01-16T08:05Z', '2027-01-16T07:50Z'), 'Tonight, 12:05 AM');
+    assert.equal(inLosAngeles('2027-01-16T08:05Z', '2027-01-15T09:00Z'), 'Tomorrow (Sat), 12:05 AM');
+    assert.equal(defaultTitle({startsAt: '2027-01-16T08:05Z', utcOffset: -480}), 'Friday late dinner');
 });
 
 test('times on offer, moves and hours name their days', () => {

@@ -14,9 +14,11 @@ import {
 import type {Rsvp, RsvpAnswer} from './rsvp';
 import {isClosedThroughout, VOTES, type MealHours, type Tally, type Vote} from './tally';
 
+const MORNING_HOUR = 5;
 const EVENING_HOUR = 17;
-const DAYTIME_MEALS: [name: string, fromHour: number, untilHour: number][] = [
-    ['breakfast', 5, 11],
+const OTHER_MEALS: [name: string, fromHour: number, untilHour: number][] = [
+    ['late dinner', 0, MORNING_HOUR],
+    ['breakfast', MORNING_HOUR, 11],
     ['lunch', 11, 16],
 ];
 const DATE_FORMAT = 'ccc, MMM d';
@@ -65,7 +67,15 @@ function daysUntil(meal: DateTime, now: Date): number {
     return meal.startOf('day').diff(DateTime.fromJSDate(now, {zone: meal.zone}).startOf('day'), 'days').days;
 }
 
-const nameToday = (meal: DateTime) => (meal.hour >= EVENING_HOUR ? 'Tonight' : DAY_LABELS.today);
+/** Undefined for a meal on another day. One just after the coming midnight is still tonight. */
+function nameToday(meal: DateTime, now: Date): string | undefined {
+    const days = daysUntil(meal, now);
+    if (days === 0) {
+        return meal.hour >= EVENING_HOUR ? 'Tonight' : DAY_LABELS.today;
+    }
+    const lastNightIsOver = DateTime.fromJSDate(now, {zone: meal.zone}).hour >= MORNING_HOUR;
+    return days === 1 && meal.hour < MORNING_HOUR && lastNightIsOver ? 'Tonight' : undefined;
+}
 
 /** "7:15 PM". Like all of these, it is by the places' clock wherever the reader is. */
 export function formatMealClock(start: MealStart): string {
@@ -85,17 +95,18 @@ export function formatMove(from: MealStart, to: MealStart): string {
     return `from ${format(from)} to ${format(to)}`;
 }
 
-/** "Friday dinner". */
+/** "Friday dinner". The small hours belong to the evening before. */
 export function defaultTitle(start: MealStart): string {
     const meal = localStartOf(start);
-    const [name = 'dinner'] = DAYTIME_MEALS.find(([, from, until]) => meal.hour >= from && meal.hour < until) ?? [];
-    return `${meal.toFormat('cccc')} ${name}`;
+    const [name = 'dinner'] = OTHER_MEALS.find(([, from, until]) => meal.hour >= from && meal.hour < until) ?? [];
+    return `${meal.minus({hours: MORNING_HOUR}).toFormat('cccc')} ${name}`;
 }
 
 /** "Tonight, 7:15 PM", "Tomorrow (Sat), 7 PM". */
 export function formatMealTime(start: MealStart, now: Date): string {
     const meal = localStartOf(start);
-    const nearDay = [nameToday(meal), `${DAY_LABELS.tomorrow} (${meal.toFormat('ccc')})`][daysUntil(meal, now)];
+    const tomorrow = daysUntil(meal, now) === 1 && `${DAY_LABELS.tomorrow} (${meal.toFormat('ccc')})`;
+    const nearDay = nameToday(meal, now) ?? tomorrow;
     return nearDay ? `${nearDay}, ${formatMealClock(start)}` : formatMealDate(start);
 }
 
@@ -103,7 +114,7 @@ export function formatMealTime(start: MealStart, now: Date): string {
 export function formatTimeChoice(start: MealStart, now: Date): string {
     const meal = localStartOf(start);
     const days = daysUntil(meal, now);
-    const day = days === 0 ? nameToday(meal) : meal.toFormat(days > 0 && days < 7 ? 'ccc' : `${DATE_FORMAT},`);
+    const day = nameToday(meal, now) ?? meal.toFormat(days > 0 && days < 7 ? 'ccc' : `${DATE_FORMAT},`);
     return `${day} ${formatMealClock(start)}`;
 }
 
