@@ -1,7 +1,7 @@
 import {DAY_LABELS, lineOf, senderLabel, type Conversation, type Party, type Person} from '@sevenish/contract';
 import {DateTime} from 'luxon';
 
-const PAUSE_MINUTES = 60;
+const PAUSE_MS = 60 * 60_000;
 const WEEK_DAYS = 7;
 const EXCERPT_LENGTH = 100;
 const TIME = 'h:mm a';
@@ -41,8 +41,9 @@ export function needsSeparator(sentAt: string, previousSentAt: string | undefine
     if (!previousSentAt) {
         return true;
     }
-    const [time, previous] = [DateTime.fromISO(sentAt), DateTime.fromISO(previousSentAt)];
-    return !time.hasSame(previous, 'day') || time.diff(previous).as('minutes') >= PAUSE_MINUTES;
+    // Plain dates, since this runs for every mounted row whenever a message comes.
+    const [time, previous] = [new Date(sentAt), new Date(previousSentAt)];
+    return time.getDate() !== previous.getDate() || time.getTime() - previous.getTime() >= PAUSE_MS;
 }
 
 type Words = NonNullable<Conversation['lastMessage']>;

@@ -1,7 +1,7 @@
 import {lineOf, senderLabel, type Conversation} from '@sevenish/contract';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {FlashList, type FlashListRef, type ListRenderItemInfo} from '@shopify/flash-list';
 import {takeRightWhile} from 'es-toolkit';
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {dayAndTime, needsSeparator} from '../../entities/chatWording';
@@ -74,23 +74,29 @@ export default function MessageList({conversation, items, history, placeAction}:
         }
     }
 
-    const senderOf = (item: ThreadItem) => (isUnsent(item) ? me?.id : item.senderId);
-    // An ack doesn't repeat one's own name.
-    const lineIn = (item: ThreadItem) =>
-        kind === 'group' && !isUnsent(item) ? lineOf({senderName: me?.displayName, ...item}) : undefined;
+    const senderOf = useCallback((item: ThreadItem) => (isUnsent(item) ? me?.id : item.senderId), [me]);
 
-    function renderRow(item: ThreadItem, above: ThreadItem | undefined) {
-        const separator = needsSeparator(item.sentAt, above?.sentAt) ? dayAndTime(item.sentAt, now) : undefined;
-        const row = {item, separator, line: lineIn(item), actions, placeAction};
-        if (isUnsent(item) || item.senderId === me?.id) {
-            return <MessageRow {...row} delivery={deliveryOf(item, {isLast: item === last, partyReadSeq, offline})} />;
-        }
-        if (kind !== 'group') {
-            return <MessageRow {...row} senderName={party.name} />;
-        }
-        const goesOn = above && !separator && senderOf(above) === item.senderId && !lineIn(above);
-        return <MessageRow {...row} senderName={senderLabel(item)} showsName={!goesOn} />;
-    }
+    // Kept while a message is counted, seen and marked as read, or each of those would render every cell again.
+    const renderItem = useCallback(
+        ({item, index}: ListRenderItemInfo<ThreadItem>) => {
+            // An ack doesn't repeat one's own name.
+            const lineIn = (each: ThreadItem) =>
+                kind === 'group' && !isUnsent(each) ? lineOf({senderName: me?.displayName, ...each}) : undefined;
+            const above = items[start + index - 1];
+            const separator = needsSeparator(item.sentAt, above?.sentAt) ? dayAndTime(item.sentAt, now) : undefined;
+            const row = {item, separator, line: lineIn(item), actions, placeAction};
+            if (isUnsent(item) || item.senderId === me?.id) {
+                const isLast = item === items.at(-1);
+                return <MessageRow {...row} delivery={deliveryOf(item, {isLast, partyReadSeq, offline})} />;
+            }
+            if (kind !== 'group') {
+                return <MessageRow {...row} senderName={party.name} />;
+            }
+            const goesOn = above && !separator && senderOf(above) === item.senderId && !lineIn(above);
+            return <MessageRow {...row} senderName={senderLabel(item)} showsName={!goesOn} />;
+        },
+        [items, start, kind, party.name, partyReadSeq, me, senderOf, now, offline, actions, placeAction],
+    );
 
     const hasEarlier = start > 0 || history.hasMore;
     const earlierFailed = start === 0 && history.moreFailed;
@@ -102,7 +108,7 @@ export default function MessageList({conversation, items, history, placeAction}:
                 data={listed}
                 keyExtractor={item => `${senderOf(item)} ${item.clientId}`}
                 getItemType={typeOf}
-                renderItem={({item, index}) => renderRow(item, items[start + index - 1])}
+                renderItem={renderItem}
                 maintainVisibleContentPosition={reachesEnd ? FOLLOW_BOTTOM : STAY_PUT}
                 onStartReached={nearTop}
                 onStartReachedThreshold={1.5}

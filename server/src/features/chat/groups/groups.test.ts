@@ -24,7 +24,7 @@ import {messageTarget} from '../reportTarget';
 import {sendMessages} from '../sending/sendingService';
 
 const pushes = [];
-const server = await startTestServer({push: {send: async push => void pushes.push(push)}});
+const server = await startTestServer({push: {send: async push => pushes.push(push)}});
 const {context} = server;
 after(server.stop);
 
