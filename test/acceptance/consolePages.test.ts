@@ -93,14 +93,15 @@ test('markup typed into every field stays text on every page', async ({server, p
         expect([200, 403], url).toContain((await page.goto(url)).status());
         await expectText(url);
         const fields = page.locator('main :is(input:not([type]), [type=tel], [type=search], textarea):visible');
-        if (await fields.count()) {
+        const typed = await fields.count();
+        if (typed > 0) {
             await fields.evaluateAll((all, text) => all.forEach(field => (field.value = text)), MARKUP);
             await Promise.all([page.waitForEvent('load'), fields.first().evaluate(({form}) => form.requestSubmit())]);
             await expectText(url);
             if (await page.locator('.refused').count()) {
-                expect(new Set(await fields.evaluateAll(all => all.map(({value}) => value))), url).toEqual(
-                    new Set([MARKUP]),
-                );
+                // A form with rows may have gained an empty one.
+                const kept = await fields.evaluateAll(all => all.map(({value}) => value).filter(Boolean));
+                expect(kept, url).toEqual(Array(typed).fill(MARKUP));
             }
         }
     }
