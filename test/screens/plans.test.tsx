@@ -413,7 +413,7 @@ describe('the organiser', () => {
 
     it('invites a forgotten friend, for as long as there is room', async () => {
         // Room for one more, and most of them behind a block.
-        const plan = aPlan({isOrganiser: true, voterCount: 29});
+        const plan = aPlan({isOrganiser: true, voterCount: 30});
         const app = await show(plan, {inviteToPlan: () => Promise.reject(new Refusal('CONFLICT', 'Not now.'))});
         const [mara, dev] = ['Mara', 'Dev', 'Eli'].map(name => aVoter(app.chat.addFriend(name).person));
         plan.members[0] = mara;
@@ -428,13 +428,13 @@ describe('the organiser', () => {
         await press('Invite');
         await screen.findByText('Not now.');
 
-        app.server.routes.inviteToPlan = () => Object.assign(plan, {members: [...plan.members, dev], voterCount: 30});
+        app.server.routes.inviteToPlan = () => Object.assign(plan, {members: [...plan.members, dev], voterCount: 31});
         await press('Invite');
         await waitFor(() => expect(app.shown().route).toBe('Plans/Voters'));
         await screen.findByText('Dev');
         expect(app.server.inputsOf('inviteToPlan')[1]).toEqual({id: plan.id, friendIds: [dev.id]});
         await press('Invite more friends');
-        await screen.findByText('A plan takes 29 friends');
+        await screen.findByText('A plan takes 30 friends');
     });
 
     it('sends only what was edited, on the place’s clock, and keeps it all through a refusal', async () => {

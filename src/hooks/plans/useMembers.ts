@@ -16,9 +16,9 @@ export function useMembers({id, state, guests}: Plan) {
             title: `Yes, as ${guest.displayName}`,
             value: {guestId: guest.id},
         }));
-        return choose<{guestId?: string}>(
+        return choose<{guestId: string | null}>(
             `Is ${displayName} already a guest?`,
-            [{title: 'No, someone new', value: {}}, ...options],
+            [{title: 'No, someone new', value: {guestId: null}}, ...options],
             'If so, they take over that guest’s answers and count once.',
         );
     }

@@ -214,9 +214,9 @@ export const plansEndpoints = {
     acceptPlanRequest: {
         method: 'PUT',
         path: '/plans/:id/requests/:userId',
-        summary: 'Makes a member of someone who asked, as the organiser. guestId names a guest who is the same person',
+        summary: 'Makes a member of someone who asked, as the organiser. guestId is the guest that they were, or null',
         access: 'signedIn',
-        input: onePerson.shape({guestId: id()}),
+        input: onePerson.shape({guestId: id().nullable()}),
     },
     declinePlanRequest: {
         method: 'DELETE',

@@ -13,9 +13,9 @@ export const PLAN_LIMITS = {
     fewestPlaces: 1,
     places: 8,
     times: 6,
-    members: 30,
+    members: 31,
     /** The members besides the organiser. */
-    friends: 29,
+    friends: 30,
     guests: 30,
     extra: 10,
     guestName: 20,
@@ -105,7 +105,7 @@ const planGuestSchema = planVoterSchema.shape({inThread: boolean().required()});
 export type PlanGuest = InferType<typeof planGuestSchema>;
 
 const joinRequestSchema = personSchema.shape({
-    /** A guest with the same first name, who may be the same person. */
+    /** A guest who may be the same person: the one whose personal link they opened, or else a namesake. */
     likelyGuestId: id().nullable().defined(),
 });
 export type JoinRequest = InferType<typeof joinRequestSchema>;

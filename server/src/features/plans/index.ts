@@ -18,7 +18,7 @@ export {
     writeAsGuest,
 } from './guests/guestService';
 export {readGuestView, searchAsGuest, type FoundPlace, type GuestView} from './guests/guestViewService';
-export {followLink, guestOf, personalTokenOf, type Visit} from './guests/visits';
+export {followLink, guestOf, hasBecomeMember, personalTokenOf, type Visit} from './guests/visits';
 
 export const plans: Feature = {
     handlers,

@@ -31,6 +31,8 @@ interface PlanNotice {
     aboutId?: string;
     /** For someone who can't open the plan. */
     link?: string;
+    /** It holds none of the organiser's words, so it also reaches someone who has blocked them. */
+    impersonal?: boolean;
 }
 
 export function asGroupMember({id, userId, displayName}: Pick<Voter, 'id' | 'userId' | 'displayName'>): GroupMember {
@@ -45,7 +47,7 @@ export function addLine({context, trx, plan}: LockedPlan, text: string, about?: 
 /** Each notice is also from the organiser, who wrote the title. */
 export async function tellMembers(
     {context, trx, plan}: LockedPlan,
-    {kind, body, by, aboutId, link = planLink(plan.id)}: PlanNotice,
+    {kind, body, by, aboutId, impersonal, link = planLink(plan.id)}: PlanNotice,
     members: Member[] = plan.voters,
 ): Promise<void> {
     const userIds = userIdsOf(members);
@@ -54,7 +56,7 @@ export async function tellMembers(
             title: offersTimes(plan) ? plan.title : `${plan.title} · ${formatMealTime(plan, context.clock.now())}`,
             body,
             link,
-            from: compact([plan.organiserId, by?.userId]),
+            from: impersonal ? [] : compact([plan.organiserId, by?.userId]),
             subject: compact([planLink(plan.id), aboutId]).join(' '),
             kind,
             pressing: IS_PRESSING[kind],

@@ -90,8 +90,9 @@ export function stillToNudge(plan: PlanRow): Voter[] {
 
 /** Live while voting is open, and afterwards as it was at the close. */
 export function countOf({finalCount, voters, places, times}: PlanRow): Count {
+    const choices = times.length > 1 ? times : [];
     const isCounted = ({votes, availability}: Voter) =>
-        places.some(({id}) => id in votes) || times.some(({startsAt}) => startsAt in availability);
+        places.some(({id}) => id in votes) || choices.some(({startsAt}) => startsAt in availability);
     const suitedBy = (time: string) => voters.filter(({availability}) => availability[time]).length;
     return (
         finalCount ?? {

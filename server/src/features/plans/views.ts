@@ -83,8 +83,7 @@ function toBallot(plan: PlanWithCards, viewer: Voter | undefined, now: Date): Ba
 }
 
 function toJoinRequest(plan: PlanRow, asker: Asker): JoinRequest {
-    const namesake = asker.guestId ? undefined : guestNamed(plan, firstNameOf(asker));
-    return {...toPerson(asker), likelyGuestId: namesake?.id ?? null};
+    return {...toPerson(asker), likelyGuestId: asker.guestId ?? guestNamed(plan, firstNameOf(asker))?.id ?? null};
 }
 
 /** The viewer is undefined for someone who holds the guest link and hasn't joined. */

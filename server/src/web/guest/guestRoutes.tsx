@@ -6,6 +6,7 @@ import {
     followLink,
     giveRsvpAsGuest,
     guestOf,
+    hasBecomeMember,
     joinAsGuest,
     personalTokenOf,
     readGuestView,
@@ -109,7 +110,7 @@ function openPersonalLink(context: Context, exchange: Exchange, linked: Visit, o
         const names = {linkName: firstNameOf(owner), browserName: firstNameOf(present)};
         return sendPage(response, <SwitchGuestPage path={path} {...names} />);
     }
-    if (owner) {
+    if (owner || (!present && hasBecomeMember(context, linked))) {
         rememberGuest(context, exchange, linked);
     }
     response.redirect(303, path);

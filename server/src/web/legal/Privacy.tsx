@@ -24,7 +24,8 @@ const STORED = {
     'Guests in a plan': `Anyone with a plan’s guest link sees its title, places and times and the organiser’s first name
         and, once they join, its note and the counts. A guest reads the chat only from when the organiser lets them in,
         and then learns first names alone. A guest’s name, answers and messages are erased a day after the meal. If you
-        ask to join through such a link in the app, the organiser sees your name and photo.`,
+        ask to join through such a link in the app, the organiser sees your name and photo. Once you are in, what you
+        wrote as a guest stays, as yours.`,
     'Events in your calendar': `When you add a restaurant’s event, we keep its date until it has passed, to tell you if
         it changes. The restaurant isn’t told, and nothing else in your calendar leaves your phone.`,
     'Surveys, claims and added places': `A restaurant sees its survey’s totals, and not who answered. Moderators see the

@@ -72,7 +72,10 @@ test('invitations sent at once don’t pass the limit, which counts neither gues
     await ana.call('inviteToPlan', inviting(...rest));
     const replies = await Promise.all([one, other].map(friend => ana.send('inviteToPlan', inviting(friend))));
     assert.deepEqual(replies.map(({status}) => status).sort(), [204, 409]);
-    assert.match((await ana.refusal('inviteToPlan', inviting(dev))).message, /takes 30 members, and this one has 30/);
+    assert.match(
+        (await ana.refusal('inviteToPlan', inviting(dev))).message,
+        /takes 30 members besides you, and this one has 30/,
+    );
 
     await ben.call('leavePlan', {id});
     await ana.call('inviteToPlan', inviting(dev));

@@ -1,5 +1,6 @@
 import {firstNameOf, PEOPLE_LINK, PLAN_LIMITS, Refusal, type InputOf, type PlanLink} from '@sevenish/contract';
 import type {Actor, Context} from '../../../platform/context';
+import {passGuestToMember} from '../../chat';
 import {hasBlocked} from '../../friends';
 import {announceChange} from '../../notifications';
 import {changeAsOrganiser} from '../changeService';
@@ -8,7 +9,6 @@ import {addLine, tellMembers, tellOrganiser} from '../notices';
 import {addMembers} from '../people/membership';
 import type {LockedPlan, Voter} from '../planQueries';
 import {guestsOf, memberOf, requireStillOn} from '../rules';
-import {deleteGuests} from './forgetting';
 import {changeByLink, followLink, guestOf, organiserNameOf} from './visits';
 
 /** Makes one person of the two. Where both have answered, the member's answer stands. */
@@ -28,7 +28,8 @@ async function foldGuestInto(locked: LockedPlan, guest: Voter, userId: string): 
         [member.id, guest.id],
     );
     await trx('planPlaces').where({suggestedBy: guest.id}).update({suggestedBy: member.id});
-    await deleteGuests(locked, [guest]);
+    await trx('planVoters').where({id: guest.id}).delete();
+    await passGuestToMember(trx, {id: plan.id, guestId: guest.id, userId});
 }
 
 export async function getPlanLink(context: Context, actor: Actor, {token}: InputOf<'getPlanLink'>): Promise<PlanLink> {
@@ -53,7 +54,7 @@ async function storeRequest(locked: LockedPlan, userId: string, guestId: string 
     }
     const requests = await trx('planRequests').where({planId: plan.id});
     const earlier = requests.find(request => request.userId === userId);
-    if (!earlier && requests.filter(({declined}) => !declined).length >= PLAN_LIMITS.members) {
+    if (!earlier && requests.filter(({declined}) => !declined).length >= PLAN_LIMITS.friends) {
         throw new Refusal('CONFLICT', 'Too many people are waiting to join this plan. Try again later.');
     }
     await trx('planRequests')
@@ -105,12 +106,15 @@ export function acceptPlanRequest(
         const request = await trx('planRequests')
             .where({planId: id, userId, declined: false})
             .whereExists(trx('users').where({id: userId, status: 'active'}))
+            .forUpdate()
             .first();
         if (!request || (await hasBlocked(trx, userId, actor.id))) {
             throw new Refusal('NOT_FOUND', 'This person is no longer asking to join.');
         }
         await addMembers(change, [userId]);
-        const guest = guestsOf(plan).find(voter => voter.id === (request.guestId ?? guestId));
+        // A personal link may have been passed on, so the organiser has the last word.
+        const sameId = guestId === undefined ? request.guestId : guestId;
+        const guest = guestsOf(plan).find(voter => voter.id === sameId);
         if (guest) {
             await foldGuestInto(change, guest, userId);
         }

@@ -7,9 +7,6 @@ import {isOrganiser, isStillOn, memberOf, requireStillOn} from '../rules';
 import {removeMember} from './membership';
 
 const ORGANISER_STAYS = 'You’re the organiser, so cancel the plan instead.';
-const JOINED_OR_ASKED = `
-    select plan_id from plan_voters where user_id = :userId
-    union select plan_id from plan_requests where user_id = :userId`;
 
 /** Leaving a plan that is off or over only tidies one's list, so nobody gets a banner for it. */
 export async function leave(change: PlanChange, userId: string): Promise<void> {
@@ -50,11 +47,15 @@ export function removePlanMember(
 }
 
 /** To the others it looks as if the blocker had left each plan by hand. */
-export const leavePlansOfBlocked: Hooks['personBlocked'] = (context, trx, userId, blockedId) => {
-    const plans = trx('plans').where({organiserId: blockedId}).whereRaw(`id in (${JOINED_OR_ASKED})`, {userId});
-    return changeComingPlans(context, trx, plans, locked => {
+export const leavePlansOfBlocked: Hooks['personBlocked'] = async (context, trx, userId, blockedId) => {
+    const theirs = () => trx('plans').where({organiserId: blockedId});
+    // With no lock on the plan, since an invitation to it holds that while it waits for this friendship.
+    await trx('planRequests').where({userId, declined: false}).whereIn('planId', theirs().select('id')).delete();
+    const joined = theirs().whereIn('id', trx('planVoters').where({userId}).select('planId'));
+    await changeComingPlans(context, trx, joined, async locked => {
         const me = memberOf(locked.plan, userId);
-        const request = {planId: locked.plan.id, userId, declined: false};
-        return me ? leave({...locked, me}, userId) : trx('planRequests').where(request).delete();
+        if (me) {
+            await leave({...locked, me}, userId);
+        }
     });
 };

@@ -9,7 +9,7 @@ export async function addMembers({trx, plan}: LockedPlan, userIds: string[]): Pr
     const {id: planId, startsAt} = plan;
     const present = userIdsOf(plan.voters).length;
     if (present + userIds.length > PLAN_LIMITS.members) {
-        const message = `A plan takes ${PLAN_LIMITS.members} members, and this one has ${present}.`;
+        const message = `A plan takes ${PLAN_LIMITS.friends} members besides you, and this one has ${present - 1}.`;
         throw new Refusal('CONFLICT', message, {friendIds: message});
     }
     await trx('planVoters').insert(userIds.map(userId => ({planId, userId, startsAt})));

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {formatMealDate} from '@sevenish/contract';
 import {pick} from 'es-toolkit';
 import {befriend, connectAs} from '../../../../test/chat';
 import {untilWaiting} from '../../../../test/database';
@@ -7,6 +8,7 @@ import {addPerson} from '../../../../test/people';
 import {addPlan, listenAs, openAsGuest, planOf} from '../../../../test/plans';
 import {startTestServer} from '../../../../test/server';
 import {tracesOf} from '../../../../test/traces';
+import {fromNow} from '../../../platform/time/fromNow';
 
 const server = await startTestServer({now: '2027-01-15T21:00:00Z'});
 after(server.stop);
@@ -107,6 +109,40 @@ test('a guest who has the app joins as themselves once the organiser agrees, and
     assert.deepEqual([await anaTold(), await samTold()], [['Sam Whitfield asks to join.'], ['Ana Silva let you in.']]);
     await guest.join('Sammy');
     assert.match(guest.text, /in this plan as yourself now/);
+    assert.match((await openAsGuest(new URL(personalLink.token, url).href)).text, /in this plan as yourself now/);
+});
+
+test('a guest who becomes a member keeps what they wrote and could read, and gains nothing else', async () => {
+    const {id, url, ana, ben, cleo, guest, personalLink, read, lines} = await addPlanWithGuest('Sammy');
+    const sam = await addPerson(server, 'Sam Whitfield');
+    const guestId = (await read()).guests[0].id;
+    const say = async (person, body) => (await connectAs(server, person)).say(id, body);
+    await say(ana, 'Before');
+    await ana.call('admitPlanGuest', {id, guestId});
+    await guest.open(url, {body: 'I can book', clientId: 'first'});
+    await ben.call('blockGroupGuest', {id, guestId});
+    await sam.call('blockPerson', {userId: cleo.id});
+    await Promise.all([say(ben, 'Not for the guest'), say(cleo, 'Not for Sam'), say(ana, 'Please do')]);
+    await sam.call('askToJoinPlan', personalLink);
+    await ana.call('acceptPlanRequest', {id, userId: sam.id});
+
+    assert.deepEqual(await lines(sam), ['Sam joined the chat as a guest', 'I can book', 'Please do', 'Sam joined']);
+    const kept = (await ana.call('listMessages', {id})).items.find(({body}) => body === 'I can book');
+    assert.deepEqual([kept.senderId, kept.senderRole, (await read(sam)).unreadCount], [sam.id, 'user', 0]);
+    await sam.call('deleteAccount');
+    assert.deepEqual(await tracesOf(server, 'I can book'), []);
+});
+
+test('a personal link that was passed on costs its guest nothing, if the organiser says it is someone new', async () => {
+    const {id, ana, personalLink, read} = await addPlanWithGuest('Sam');
+    const dev = await addPerson(server, 'Dev Rao');
+    await dev.call('askToJoinPlan', personalLink);
+    const {guests, joinRequests} = await read();
+    assert.equal(joinRequests[0].likelyGuestId, guests[0].id);
+
+    await ana.call('acceptPlanRequest', {id, userId: dev.id, guestId: null});
+    const plan = await read(dev);
+    assert.deepEqual([plan.guests, plan.places[0].myVote], [guests, null]);
 });
 
 test('the organiser can match a request to a guest of that name, and a member can claim their own guest', async () => {
@@ -153,7 +189,10 @@ test('when the organiser deletes their account, the member whom nobody has block
         [plan.organiserId, plan.title, plan.state, plan.places[0].tally.yes],
         [cleo.id, 'Friday dinner', 'open', 1],
     );
-    assert.deepEqual(await lines(ben), ['Cleo is the organiser now, since the last one left Sevenish']);
+    assert.deepEqual(await lines(ben), [
+        'Cleo is the organiser now, since the last one left Sevenish',
+        `The plan is now “Friday dinner”, ${formatMealDate(plan)}`,
+    ]);
     assert.deepEqual(
         [await benTold(), await cleoTold()],
         [['Cleo Marsh is the organiser now.'], ['The organiser left Sevenish, so this plan is yours now.']],
@@ -162,11 +201,13 @@ test('when the organiser deletes their account, the member whom nobody has block
     await cleo.call('removePlanMember', {id, userId: (await read(cleo)).members[0].id});
 });
 
-test('where every member has been blocked, the new organiser’s blocker leaves', async () => {
+test('where every member has been blocked, the new organiser’s blocker leaves, and hears why', async () => {
     const {ana, ben, cleo, read} = await addPlan(server);
     await cleo.call('blockPerson', {userId: ben.id});
     await ben.call('blockPerson', {userId: cleo.id});
+    const told = await listenAs(server, cleo);
     await ana.call('deleteAccount');
+    assert.match(String(await told()), /^You’re no longer in this plan.*took over\.$/);
     const {isOrganiser, members} = await read(ben);
     assert.deepEqual([isOrganiser, names(members)], [true, ['Ben Okafor']]);
 });
@@ -187,6 +228,32 @@ test('a deletion or a block waits its turn behind a change that has yet to write
         await Promise.all([answering, interrupting]);
         assert.deepEqual(names((await plan.read()).members), ['Ana Silva', 'Cleo Marsh']);
     }
+});
+
+test('an invitation waits for a block by someone who had asked to join, and is then refused', async () => {
+    const {id, url, ana, read} = await addPlanWithGuest('Sam');
+    const dev = await addPerson(server);
+    await befriend(ana, dev);
+    await dev.call('askToJoinPlan', linkOf(url));
+    const gate = await server.db.transaction();
+    await gate('conversations').whereRaw('? = any(pair)', [dev.id]).forUpdate();
+    const blocking = dev.call('blockPerson', {userId: ana.id});
+    await untilWaiting(server.db, 1);
+    const inviting = ana.refusal('inviteToPlan', {id, friendIds: [dev.id]});
+    await untilWaiting(server.db, 2);
+    await gate.commit();
+    await blocking;
+    assert.deepEqual([(await inviting).code, (await read()).joinRequests], ['NOT_FRIENDS', []]);
+});
+
+test('once the time is settled, the turnout leaves out those who had only ticked times', async () => {
+    const times = [3, 4].map(hours => fromNow(server.context, {hours}).toISOString());
+    const {id, ana, ben, cleo, vote, read} = await addPlan(server, {startsAt: times[0], times});
+    await ben.call('setPlanAvailability', {id, times});
+    await vote(cleo, 'yes');
+    assert.equal((await read()).votedCount, 2);
+    await ana.call('updatePlan', {id, startsAt: times[1]});
+    assert.equal((await read()).votedCount, 1);
 });
 
 test('a closed tally and its turnout stay as they were, whoever comes, goes or is erased', async () => {

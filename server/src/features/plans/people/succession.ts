@@ -1,12 +1,13 @@
-import {defaultTitle} from '@sevenish/contract';
+import {defaultTitle, formatMealDate, offersTimes, PEOPLE_LINK} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {RawResult} from '../../../platform/database/types';
 import {changeGroup, deleteGroups} from '../../chat';
 import {blockExists} from '../../friends';
 import {savePlan} from '../editing/savePlan';
 import {addLine, asGroupMember, tellMembers, withdrawFromMembers} from '../notices';
-import type {LockedPlan} from '../planQueries';
-import {memberOf} from '../rules';
+import type {LockedPlan, PlanRow} from '../planQueries';
+import {memberOf, placeIn} from '../rules';
 import {leave} from './leavingService';
 
 const PAST_PLAN_TITLE = 'A meal together';
@@ -21,6 +22,12 @@ const SUCCESSOR = `(
         coalesce(heir.rsvp ->> 'answer' = 'no', false), heir.position
     limit 1
 )`;
+
+/** The lines that told of the organiser's changes go with their account, so the thread needs the outcome again. */
+function restate(plan: PlanRow): string {
+    const facts = [`“${plan.title}”`, placeIn(plan, plan.winnerId)?.name, !offersTimes(plan) && formatMealDate(plan)];
+    return `The plan is now ${compact(facts).join(', ')}`;
+}
 
 /** Hands a coming plan on from an organiser who has been taken out of it. The title and the note go with their author. */
 export async function handOver(locked: LockedPlan): Promise<void> {
@@ -46,8 +53,11 @@ export async function handOver(locked: LockedPlan): Promise<void> {
     }
     for (const userId of blockerIds) {
         await leave({...saved, me: memberOf(plan, userId)!}, userId);
+        const body = 'You’re no longer in this plan: its organiser left, and someone you’ve blocked took over.';
+        await tellMembers(saved, {kind: 'change', body, link: PEOPLE_LINK, impersonal: true}, [{userId}]);
     }
     await addLine(saved, 'is the organiser now, since the last one left Sevenish', asGroupMember(heir));
+    await addLine(saved, restate(saved.plan));
     await tellMembers(saved, {kind: 'change', body: 'The organiser left Sevenish, so this plan is yours now.'}, [heir]);
     const others = staying.filter(voter => voter !== heir);
     await tellMembers(saved, {kind: 'change', body: `${heir.displayName} is the organiser now.`}, others);

@@ -1,0 +1,37 @@
+import type {Knex} from 'knex';
+import {blockExists} from '../../friends';
+import {recount, removeMembers} from '../threads/leavingQueries';
+import {lockThreads} from '../threads/threadQueries';
+
+// They had the earlier part on their page, so none of it is unread.
+const EXTEND_HISTORY = `
+    with earlier as (
+        select guest.since_seq as after, own.since_seq as until
+        from conversation_members as guest join conversation_members as own using (conversation_id)
+        where conversation_id = :id and guest.member_id = :guestId and own.member_id = :userId
+            and guest.since_seq < own.since_seq
+    ), withheld as (
+        update messages set withheld_from = array_append(withheld_from, :userId) from earlier
+        where conversation_id = :id and seq > after and seq <= until
+            and (:guestId = any(withheld_from) or ${blockExists(':userId', 'messages.sender_id')})
+    )
+    update conversation_members set since_seq = after, read_seq = greatest(read_seq, until) from earlier
+    where conversation_id = :id and member_id = :userId`;
+
+// It counts as an erasure, so that phones drop their copies, which name the guest.
+const SIGN_AGAIN = `
+    with signed as (
+        update messages set sender_id = :userId, guest_name = null, client_id = id,
+            sender_role = case sender_role when 'guest' then 'user' else sender_role end
+        where conversation_id = :id and sender_id = :guestId
+    )
+    update conversations set erasures = erasures + 1 where id = :id`;
+
+/** Gives a person in the group all that a guest wrote and could read there, and removes the guest. */
+export async function passGuestToMember(trx: Knex, ids: {id: string; guestId: string; userId: string}): Promise<void> {
+    await lockThreads(trx, [ids.id]);
+    await trx.raw(EXTEND_HISTORY, ids);
+    await trx.raw(SIGN_AGAIN, ids);
+    await removeMembers(trx, [ids.id], [ids.guestId]);
+    await recount(trx, [ids.id]);
+}
