@@ -85,6 +85,7 @@ export function pageRules({photos, invite, guest}: Fixture): Record<string, stri
         [`/invite/${invite.code}`]: ROLES,
         [guest.path]: ROLES,
         [`${guest.path}/suggest`]: [],
+        [`${guest.path}/safety`]: [],
         [`${guest.path}x`]: [],
         [`${guest.path}x/plan.ics`]: [],
         [photoPath(photos.approved.id, 'full')]: ROLES,

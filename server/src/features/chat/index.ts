@@ -18,6 +18,7 @@ export {
     removeFromGroup,
     type GroupMember,
 } from './groups/groupQueries';
+export {blockSenderAsGuest, readOthersAsGuest, type OthersMessage} from './groups/guestBlockService';
 export {passGuestToMember} from './groups/guestQueries';
 export {readGroupAsGuest, sendAsGuest, type GuestViewMessage} from './groups/guestService';
 export {writeLine} from './groups/lineService';

@@ -33,6 +33,7 @@ export interface MemberRow {
     readSeq: number;
     unreadCount: number;
     muted: boolean;
+    /** A guest has no account to keep blocks in, so theirs also holds people. */
     blockedGuestIds: string[] | null;
 }
 

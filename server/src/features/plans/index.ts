@@ -12,6 +12,7 @@ export {guestsKeptUntil} from './guests/forgetting';
 export {
     giveRsvpAsGuest,
     joinAsGuest,
+    requireGuest,
     suggestAsGuest,
     tickTimeAsGuest,
     voteAsGuest,

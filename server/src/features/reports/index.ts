@@ -11,6 +11,6 @@ export {
     type FiledReport,
     type ReportGroup,
 } from './queueService';
-export {sendReport} from './reportService';
+export {reportAsGuest, sendReport} from './reportService';
 
 export const reports: Feature = {handlers};

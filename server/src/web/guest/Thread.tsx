@@ -106,6 +106,9 @@ export function Thread(props: PartProps & {showsEarlier: boolean}): ReactElement
                 </ol>
             </div>
             <Composer {...props} />
+            <a className="action" href={`${path}/safety`}>
+                Report or block
+            </a>
         </Section>
     );
 }

@@ -227,6 +227,41 @@ test('a guest reads and writes the thread only from being let in, and learns fir
     assert.doesNotMatch(guest.text, /Welcome/);
 });
 
+test('a guest reports a message that they can read, and blocks and unblocks its sender', async () => {
+    const {id, url, ana, ben, read, lines} = await addLinkedPlan();
+    const [guest, phone] = [await openAsGuest(url), await connectAs(server, ben)];
+    await guest.join('Sam');
+    const unseen = await phone.say(id, 'Before Sam');
+    await ana.call('admitPlanGuest', {id, guestId: (await read()).guests[0].id});
+    await phone.say(id, 'Something rude');
+    for (const deed of ['report', 'block']) {
+        await guest.open(`${url}/safety`, {deed, messageId: unseen.id});
+        assert.equal(guest.status, 404);
+    }
+
+    await guest.open(`${url}/safety`);
+    for (const button of ['Report', 'Report', 'Block the sender']) {
+        await guest.press(button);
+    }
+    assert.doesNotMatch(guest.page.toString(), RegExp(`Okafor|${ben.id}`));
+    assert.deepEqual(await server.db('reports').where({authorId: ben.id}).select('copyText'), [
+        {copyText: 'Something rude'},
+    ]);
+    await phone.say(id, 'Ruder still');
+    await guest.open(url, {body: 'Not for Ben', clientId: 'one'});
+    await guest.open(`${url}/safety`);
+    await guest.press('Unblock the sender');
+    await phone.say(id, 'Sorry');
+    await guest.open(url);
+    assert.deepEqual(
+        [guest.page.querySelectorAll('.bubble').map(({text}) => text), (await lines(ben)).slice(-2)],
+        [
+            ['Something rude', 'Not for Ben', 'Sorry'],
+            ['Ruder still', 'Sorry'],
+        ],
+    );
+});
+
 test('a personal link brings a guest’s answers to another browser, and asks before replacing someone', async () => {
     const {url, places, read} = await addLinkedPlan();
     const [sam, tia] = [await openAsGuest(url), await openAsGuest(url)];

@@ -27,6 +27,7 @@ import {calendarFile} from './calendarFile';
 import {asThisBrowser, rememberGuest} from './guestCookie';
 import {GuestPage} from './GuestPage';
 import type {Attempt, PartProps} from './partProps';
+import {showSafety, takeSafetyForm} from './safety';
 import {SuggestPage} from './SuggestPage';
 import {SwitchGuestPage} from './SwitchGuestPage';
 
@@ -134,6 +135,8 @@ export function guestRoutes(context: Context): Router {
         .get('/:token', visiting(showPlan))
         .post('/:token', visiting(takeForm))
         .get('/:token/suggest', visiting(showSearch))
+        .get('/:token/safety', visiting(showSafety))
+        .post('/:token/safety', visiting(takeSafetyForm))
         .get('/:token/plan.ics', visiting(sendCalendarFile));
     return Router().use(GUEST_PATH, pages);
 }

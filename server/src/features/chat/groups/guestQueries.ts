@@ -1,6 +1,7 @@
 import type {Knex} from 'knex';
 import {blockExists} from '../../friends';
 import {recount, removeMembers} from '../threads/leavingQueries';
+import type {MembershipKey} from '../threads/membershipQueries';
 import {lockThreads} from '../threads/threadQueries';
 
 // They had the earlier part on their page, so none of it is unread.
@@ -34,4 +35,17 @@ export async function passGuestToMember(trx: Knex, ids: {id: string; guestId: st
     await trx.raw(SIGN_AGAIN, ids);
     await removeMembers(trx, [ids.id], [ids.guestId]);
     await recount(trx, [ids.id]);
+}
+
+/** A guest exists in one group only, so that is where a block on them, or by them, is kept. */
+export async function storeGroupBlock(
+    trx: Knex,
+    {id, memberId}: MembershipKey,
+    otherId: string,
+    blocked: boolean,
+): Promise<void> {
+    // So that no message that is being stored can land after the block.
+    await lockThreads(trx, [id]);
+    const ids = trx.raw('array_remove(blocked_guest_ids, ?) || ?::uuid[]', [otherId, blocked ? [otherId] : []]);
+    await trx('conversationMembers').where({conversationId: id, memberId}).update({blockedGuestIds: ids});
 }

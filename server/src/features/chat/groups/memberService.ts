@@ -5,7 +5,7 @@ import type {RawResult} from '../../../platform/database/types';
 import {toPerson, type PersonRow} from '../../accounts';
 import {limitChanges} from '../../friends';
 import {memberBlocks, requireMembership, threadNotFound} from '../threads/membershipQueries';
-import {lockThreads} from '../threads/threadQueries';
+import {storeGroupBlock} from './guestQueries';
 
 type GuestKey = InputOf<'blockGroupGuest'>;
 
@@ -39,17 +39,13 @@ async function requireGuest(db: Knex, {id, guestId}: GuestKey): Promise<void> {
     }
 }
 
-/** A guest exists in one group only, so that is where a block on them is kept. */
 async function setGuestBlocked(context: Context, actor: Actor, key: GuestKey, blocked: boolean): Promise<void> {
     const {id, guestId} = key;
     await limitChanges(context, actor.id);
     await context.db.transaction(async trx => {
         await requireMembership(trx, {id, memberId: actor.id});
         await requireGuest(trx, key);
-        // So that no message that is being stored can land after the block.
-        await lockThreads(trx, [id]);
-        const ids = trx.raw('array_remove(blocked_guest_ids, ?) || ?::uuid[]', [guestId, blocked ? [guestId] : []]);
-        await trx('conversationMembers').where({conversationId: id, memberId: actor.id}).update({blockedGuestIds: ids});
+        await storeGroupBlock(trx, {id, memberId: actor.id}, guestId, blocked);
     });
 }
 
