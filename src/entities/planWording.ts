@@ -1,5 +1,6 @@
 import {
     bestTime,
+    closedForMealMessage,
     countOf,
     firstNameOf,
     formatMealTime,
@@ -113,6 +114,16 @@ export function outcomeIfClosed(plan: Plan, now: Date): string {
     return place
         ? `The result would be ${place.name}. ${formatMealTime(bestTime(plan.times, place.hoursByTime) ?? plan, now)}.`
         : 'No open place has a Yes or a Fine, so you would pick.';
+}
+
+/** What making this place the winner would bring. */
+export function outcomeIfPicked({places, times}: Plan, placeId: string): string {
+    const closed = places.find(({id, mealHours}) => id === placeId && mealHours === 'closed');
+    return compact([
+        closed && closedForMealMessage(closed),
+        closed && times.length > 1 && 'The meal may move to another of the times that were offered.',
+        'Everyone will be told.',
+    ]).join(' ');
 }
 
 /** What someone who is invited now comes into. */

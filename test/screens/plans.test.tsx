@@ -494,7 +494,7 @@ describe('the organiser', () => {
     it('shares the guest link, lets a guest into the chat, removes them and turns the link off', async () => {
         const url = 'https://sevenish.test/guest/abc';
         const plan = aPlan({isOrganiser: true, voterCount: 3, guests: [aVoter(aPerson('Sam'), {inThread: false})]});
-        plan.members.forEach(member => (member.hasVoted = true));
+        plan.members.forEach(member => Object.assign(member, {hasVoted: true, awaited: false}));
         const app = await show(plan, {
             openGuestLink: () => Object.assign(plan, {hasGuestLink: true}) && {url},
             admitPlanGuest: () => (plan.guests[0].inThread = true),
@@ -534,6 +534,17 @@ describe('a decided plan', () => {
         await screen.findByText('0 going · 3 maybe · 1 not answered');
         await press('Can’t', 'radio');
         await waitFor(() => expect(plan.myRsvp).toEqual({answer: 'no', extra: 0}));
+    });
+
+    it('warns before a switch to a place that is closed then', async () => {
+        const plan = aDecidedPlan({isOrganiser: true});
+        plan.times.push({...plan.times[0], startsAt: '2027-01-08T12:00:00.000Z'});
+        plan.places[1].mealHours = 'closed';
+        await show(plan);
+        for (const name of ['More', 'Change the place', 'Switch to this place: Casa Colibrí']) {
+            await press(name);
+        }
+        await screen.findByText(/^Casa Colibrí isn’t open .* The meal may move/);
     });
 
     it('says that it is over and offers no change, also offline', async () => {

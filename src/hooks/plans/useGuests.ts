@@ -22,7 +22,7 @@ export function useGuests(id: string) {
         },
 
         async revokeLink({state, members}: Plan) {
-            const onlyGuestsAwaited = members.every(({hasVoted}) => hasVoted);
+            const onlyGuestsAwaited = members.every(({awaited}) => !awaited);
             const ending =
                 state === 'open' && onlyGuestsAwaited ? ' Every member has answered, so voting will close too.' : '';
             const agreed = await confirm({

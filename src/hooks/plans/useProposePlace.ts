@@ -1,4 +1,5 @@
 import {takesSuggestions, type PlaceCard, type Plan} from '@sevenish/contract';
+import {outcomeIfPicked} from '../../entities/planWording';
 import {useApiMutation} from '../api/useApiMutation';
 import {useDialogs} from '../navigation/useDialogs';
 import {RELOADS_PLANS} from './usePlan';
@@ -11,7 +12,11 @@ export function useProposePlace(plan: Plan) {
 
     async function propose({id: restaurantId, name}: PlaceCard): Promise<boolean> {
         const picks = !takesSuggestions(plan);
-        const question = {title: `Go to ${name}?`, message: 'Everyone will be told.', confirmTitle: 'Go there'};
+        const question = {
+            title: `Go to ${name}?`,
+            message: outcomeIfPicked(plan, restaurantId),
+            confirmTitle: 'Go there',
+        };
         if (picks && !(await confirm(question))) {
             return false;
         }
