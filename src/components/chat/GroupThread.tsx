@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useConversation} from '../../hooks/chat/useConversation';
 import {useKeyboardShown} from '../../hooks/layout/useKeyboardShown';
 import {themedStyles} from '../../hooks/theme/themedStyles';
@@ -14,23 +14,27 @@ interface Props {
     conversationId: string;
     /** Stands above the messages, and gives way to the keyboard. */
     header?: ReactNode;
+    /** Comes under the header, and stays in view however tall that is. */
+    strip?: ReactNode;
     quickReplies?: boolean;
     placeAction?: PlaceAction;
 }
 
 const useStyles = themedStyles(colors => ({
-    header: {flexGrow: 0, flexShrink: 0, maxHeight: '55%', borderBottomWidth: 1, borderColor: colors.line},
+    header: {flexGrow: 0, flexShrink: 0, maxHeight: '55%'},
+    strip: {zIndex: 1, borderBottomWidth: 1, borderColor: colors.line},
     folded: {display: 'none'},
 }));
 
 /** A group's thread, for the screen of whatever the group belongs to. It fills the room that it is given. */
-export default function GroupThread({conversationId, header, quickReplies, placeAction}: Props) {
+export default function GroupThread({conversationId, header, strip, quickReplies, placeAction}: Props) {
     const styles = useStyles();
     const query = useConversation(conversationId, {isGroup: true});
     const typing = useKeyboardShown();
     return (
         <AboveKeyboard>
             {header && <ScrollView style={[styles.header, typing && styles.folded]}>{header}</ScrollView>}
+            <View style={[styles.strip, typing && styles.folded]}>{strip}</View>
             <QueryState query={query}>
                 {conversation => (
                     <>

@@ -1,8 +1,9 @@
 import {PLAN_LIMITS, takesSuggestions, type Plan} from '@sevenish/contract';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {closingRule, peopleOf} from '../../entities/planWording';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {usePlanActions} from '../../hooks/plans/usePlanActions';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import Button from '../Button';
 import Text from '../Text';
@@ -12,12 +13,13 @@ interface Props {
     plan: Plan;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
     suggest: {alignSelf: 'flex-start'},
-    ending: {gap: 12, paddingHorizontal: GUTTER, paddingTop: 4},
-});
+    ending: {gap: 12, paddingHorizontal: GUTTER, paddingTop: GUTTER, borderTopWidth: 1, borderColor: colors.line},
+}));
 
 export default function BallotFooter({plan}: Props) {
+    const styles = useStyles();
     const navigation = useNavigation();
     const {closeVoting, closing} = usePlanActions(plan.id);
     return (
@@ -35,7 +37,7 @@ export default function BallotFooter({plan}: Props) {
             <View style={styles.ending}>
                 {plan.isOrganiser && (
                     <Button
-                        kind={peopleOf(plan).every(({hasVoted}) => hasVoted) ? 'primary' : 'tinted'}
+                        kind={peopleOf(plan).some(({awaited}) => awaited) ? 'tinted' : 'primary'}
                         title="Close voting now"
                         busy={closing}
                         onPress={() => closeVoting(plan)}

@@ -12,7 +12,8 @@ interface Props {
     onPress(): void;
 }
 
-const LEAST_WIDTH = 145;
+// Two fit side by side on a phone that is 360 wide.
+const LEAST_WIDTH = 144;
 
 const styles = StyleSheet.create({
     button: {

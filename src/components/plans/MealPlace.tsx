@@ -18,7 +18,7 @@ interface Props extends TouchableProps {
 }
 
 const MOST_FACTS = 2;
-const TONES = {open: 'open', closed: 'danger', unknown: 'neutral'} as const;
+const TONES = {open: 'open', closed: 'danger', unknown: 'notice'} as const;
 
 const styles = StyleSheet.create({
     place: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},

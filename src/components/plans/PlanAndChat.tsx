@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useUnreadCount} from '../../hooks/chat/useUnreadCount';
 import {GUTTER} from '../../styles/tokens';
 import GroupThread from '../chat/GroupThread';
+import QuickReplies from '../chat/QuickReplies';
 import ScrollPage from '../ScrollPage';
 import SegmentedControl from '../SegmentedControl';
 import UnreadCount from '../chat/UnreadCount';
@@ -19,7 +20,7 @@ interface Props {
     onRefresh(): Promise<unknown>;
 }
 
-const HEIGHT_FOR_BOTH = 660;
+const HEIGHT_FOR_BOTH = 760;
 
 const styles = StyleSheet.create({
     segments: {marginHorizontal: GUTTER, marginTop: 8, marginBottom: 4},
@@ -33,6 +34,7 @@ export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Pro
     const unread = useUnreadCount(plan.conversationId);
     const winner = plan.state === 'decided' ? plan.places.find(({id}) => id === plan.winnerId) : undefined;
     const result = winner && <Decision plan={plan} winner={winner} />;
+    const isOn = winner && !plan.over;
     const stacked = result !== undefined && hasRoom;
     const placeAction = useCallback((place: PlaceCard) => <PlaceCardAction plan={plan} place={place} />, [plan]);
     const news = unread > 0 && !onChat && {label: `Chat, ${unread} unread`, mark: <UnreadCount count={unread} />};
@@ -54,19 +56,16 @@ export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Pro
             {stacked || onChat ? (
                 <GroupThread
                     conversationId={plan.conversationId}
-                    header={
-                        <>
-                            {stacked && result}
-                            <ChatHeader plan={plan} always={stacked} />
-                        </>
-                    }
-                    quickReplies={winner && !plan.over}
+                    header={stacked && result}
+                    strip={<ChatHeader plan={plan} always={stacked} />}
+                    quickReplies={isOn}
                     placeAction={placeAction}
                 />
             ) : (
                 // A new stage starts at its top, wherever the ballot was scrolled to.
                 <ScrollPage key={plan.state} onRefresh={onRefresh}>
                     {result ?? <PlanBody plan={plan} overdue={overdue} onRefresh={onRefresh} />}
+                    {isOn && <QuickReplies conversationId={plan.conversationId} onSent={() => setOnChat(true)} />}
                 </ScrollPage>
             )}
         </>

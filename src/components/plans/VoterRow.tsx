@@ -20,7 +20,7 @@ export default function VoterRow({plan, voter, aside, onRemove}: Props) {
         <Row
             leading={<Avatar person={voter} />}
             title={isMe ? `${name} (you)` : name}
-            subtitle={standingOf(voter, plan)}
+            subtitle={standingOf(isMe ? {...voter, rsvp: plan.myRsvp} : voter, plan)}
             aside={aside}
             trailing={
                 mayChange(plan) &&
