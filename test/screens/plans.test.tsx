@@ -117,7 +117,10 @@ describe('a new plan', () => {
     });
 
     it('keeps its words true while it lies open, and offers no deadline that has passed', async () => {
-        const dawdleUntil = instant => (jest.setSystemTime(Date.parse(instant) - 60_000), pass(60_000));
+        function dawdleUntil(instant) {
+            jest.setSystemTime(Date.parse(instant) - 60_000);
+            return pass(60_000);
+        }
         // 11:50 PM on Friday at the place.
         jest.setSystemTime(new Date('2027-01-16T07:50:00Z'));
         const app = await start(aPlan(), routes);
