@@ -1,5 +1,6 @@
 import {MAX_COUNTED, pluralise, THIN_RESULT, withTypedFilters, type Detail} from '@sevenish/contract';
-import {countFilters, toggled} from './filters';
+import {isEqual} from 'es-toolkit';
+import {countFilters, formatOpenAt, toggled, withFilters} from './filters';
 import {deservesWiderLook, hasWordsToMatch, type SearchResults} from './searchResults';
 import {widerBox, type SearchScope} from './searchScope';
 import {filtersInForce, withFiltersInForce, type SearchTerms} from './searchTerms';
@@ -13,13 +14,14 @@ export const UNKNOWN_WORDING: Record<Detail, {lack: string; noneKnown: string}> 
 
 /** A change of terms or of scope that would list more places. */
 export type Cure = {title: string} & (
-    {kind: 'unknown' | 'filters'; terms: Partial<SearchTerms>} | {kind: 'wider'; scope: SearchScope}
+    {kind: 'unknown' | 'later' | 'filters'; terms: Partial<SearchTerms>} | {kind: 'wider'; scope: SearchScope}
 );
 
 const counted = (count: number) => `${count.toLocaleString('en-US')}${count >= MAX_COUNTED ? '+' : ''}`;
 
 /** Why there are no places, or no more. */
-export function reasonFor({search, places, cut, leftOut, within, goTo = []}: SearchResults): string | undefined {
+export function reasonFor(results: SearchResults, terms: SearchTerms): string | undefined {
+    const {search, places, cut, leftOut, within, goTo = []} = results;
     const named = hasWordsToMatch(search);
     const lacking = leftOut?.unknown.find(({noneKnown}) => noneKnown);
     if (lacking) {
@@ -33,7 +35,9 @@ export function reasonFor({search, places, cut, leftOut, within, goTo = []}: Sea
         return undefined;
     }
     if (leftOut) {
-        return `There ${pluralise(leftOut.count, 'is', 'are')} ${counted(leftOut.count)} more without your filters.`;
+        return !named && isEqual(filtersInForce(terms), {happyHour: true})
+            ? 'We know of no happy hour here right now.'
+            : `Your filters hide ${counted(leftOut.count)} ${pluralise(leftOut.count, 'place')}.`;
     }
     if (!named) {
         return 'Nothing is listed right here. To look somewhere else, type its name.';
@@ -59,6 +63,16 @@ export function curesFor(results: SearchResults, terms: SearchTerms): Cure[] {
         }));
 
     const unfiltered = {kind: 'filters', terms: withFiltersInForce(terms, {})} as const;
+    if (leftOut?.later) {
+        const {count, openAtLocal} = leftOut.later;
+        const then = withFilters(filtersInForce(terms), {openNow: false, openAtLocal});
+        cures.push({
+            kind: 'later',
+            title: `Show ${counted(count)} with happy hour ${formatOpenAt(openAtLocal)}`,
+            // Typed filters become chosen ones, so that the field stops saying "now".
+            terms: withFiltersInForce(unfiltered.terms, then),
+        });
+    }
     if (places.length === 0 && countFilters(filtersInForce(terms)) > 0) {
         cures.push({...unfiltered, title: 'No places match — clear filters'});
     } else if (leftOut) {

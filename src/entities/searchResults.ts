@@ -65,10 +65,9 @@ function qualifier({search, within, widened}: SearchResults, scope: SearchScope 
 /** Such as "42 places open now". */
 export function headline(results: SearchResults, scope: SearchScope | undefined): string {
     const {length} = results.places;
-    const [one, many] =
-        hasWordsToMatch(results.search) && !(results.approximate && length > 0)
-            ? ['match', 'matches']
-            : ['place', 'places'];
+    const named = hasWordsToMatch(results.search);
+    const countsMatches = length > 0 ? named && !results.approximate : named || results.leftOut;
+    const [one, many] = countsMatches ? ['match', 'matches'] : ['place', 'places'];
     const count = results.cut ? `${length}+ ${many}` : `${length} ${pluralise(length, one, many)}`;
     return `${length === 0 ? `No ${many}` : count} ${qualifier(results, scope)}`;
 }

@@ -111,6 +111,21 @@ describe('a thin or empty result', () => {
         await screen.findByText('1 place open now');
     });
 
+    test('says that no happy hour is on, and offers the time when some are', async () => {
+        const app = await openExplore();
+        const later = {openAtLocal: '2099-01-16T17:00', count: 12};
+        const nothing = {...onePage([]), approximate: false, cut: false, leftOut: {count: 40, unknown: [], later}};
+        app.server.routes.searchRestaurants = () => nothing;
+        await type('happy hour now');
+        await screen.findByText('We know of no happy hour here right now.');
+        expect(screen.getByText('No matches nearby')).toBeOnTheScreen();
+
+        await press('Show 12 with happy hour Fri 5 PM');
+        const asked = () => app.server.inputsOf('searchRestaurants').at(-1);
+        await waitFor(() => expect(asked()).toMatchObject({happyHour: true, openAtLocal: later.openAtLocal}));
+        expect(field()).toHaveDisplayValue('');
+    });
+
     test('says that nobody has a price, and clearing the filters cuts the typed one', async () => {
         await openExplore();
         await type('cheap');

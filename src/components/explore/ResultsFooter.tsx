@@ -11,11 +11,16 @@ interface Props {
     onAddPlace?(): void;
 }
 
-const ICONS = {unknown: 'help-circle-outline', filters: 'filter-remove-outline', wider: 'map-search-outline'} as const;
+const ICONS = {
+    unknown: 'help-circle-outline',
+    later: 'clock-outline',
+    filters: 'filter-remove-outline',
+    wider: 'map-search-outline',
+} as const;
 
 /** After the last place, or in place of them all: why there are no more, and what to do about it. */
 export default function ResultsFooter({search, results, onAddPlace}: Props) {
-    const reason = reasonFor(results);
+    const reason = reasonFor(results, search);
 
     function apply(cure: Cure) {
         Keyboard.dismiss();

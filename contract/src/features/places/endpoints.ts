@@ -82,6 +82,8 @@ export const leftOutSchema = object({
             noneKnown: boolean().required(),
         }),
     ).required(),
+    /** A search for a happy hour now would list more at this time. `count` is how many in all. */
+    later: object({openAtLocal: string().required(), count: number().required()}).optional().default(undefined),
 });
 export type LeftOut = InferType<typeof leftOutSchema>;
 

@@ -77,8 +77,10 @@ function hoursFilters(search: PlaceSearch, chips: SearchChip[], {now, then}: Tim
 
     function excusing(name: 'openNow' | 'openLate' | 'happyHour', {sql, values}: Filter, isChosen = search[name]) {
         const chip = isChosen ? undefined : chips.find(({filter}) => filter[name]);
+        // Most places have no happy hour, so unknown opening hours are no reason to expect one.
+        const isUntold = name === 'happyHour' ? 'false' : `:unknownHours and ${HOURS_UNKNOWN}`;
         return {
-            sql: `(${sql} or :unknownHours and ${HOURS_UNKNOWN} or strpos(indexed_name, :${name}Phrase) > 0)`,
+            sql: `(${sql} or ${isUntold} or strpos(indexed_name, :${name}Phrase) > 0)`,
             values: {
                 ...values,
                 unknownHours: Boolean(search.unknown?.includes('hours')),

@@ -182,6 +182,16 @@ test('a thin result counts what the filters hide, and the unknown can be asked f
     assert.equal((await names(undefined, {price: [2], minRating: 4, unknown: ['price', 'rating']})).length, 3);
 });
 
+test('with no happy hour on, the next 5 PM is offered, and places with unknown hours are not', async () => {
+    await addInOrder({Early: {hours: everyDay('12:00', '22:00'), happyHours: everyDay('16:45', '17:15')}, Untold: {}});
+    const {items, leftOut} = await search('happy hour now', {explain: true});
+    assert.deepEqual([items, leftOut.unknown, leftOut.later.count], [[], [], 1]);
+    assert.equal(leftOut.later.openAtLocal, '2027-01-09T17:00');
+    assert.deepEqual(await names('happy hour', {openAtLocal: leftOut.later.openAtLocal, unknown: ['hours']}), [
+        'Early',
+    ]);
+});
+
 test('an area or a neighbourhood is offered, also misspelt, and "in" searches there', async () => {
     const center = {lat: 45.5, lng: -122.6};
     await addArea(server, {name: 'Fernhill', bbox: boxAround({lat: 44, lng: -123}, 0.2, 0.2)});
