@@ -1,4 +1,5 @@
 import {Refusal} from '@sevenish/contract';
+import type {Knex} from 'knex';
 import {tryToShareLock} from '../../platform/database/advisoryLock';
 import type {PlaceData} from '../../platform/feature';
 import {IMPORT_LOCK} from './importService';
@@ -15,3 +16,9 @@ export const placeData: PlaceData = {
             .update({restaurantId: keptId, id: trx.raw('default')});
     },
 };
+
+/** Has the next import apply the place's rows even if they are the same. One that holds them now is doing so already. */
+export async function forgetFingerprints(trx: Knex.Transaction, restaurantId: string): Promise<void> {
+    const free = trx('importedPlaces').where({restaurantId}).select('id').forUpdate().skipLocked();
+    await trx('importedPlaces').whereIn('id', free).update({fingerprint: ''});
+}

@@ -1,12 +1,16 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {fieldErrors, formBehind, signInOwner, submit} from '../../../test/console';
-import {addPerson} from '../../../test/people';
-import {addPlace, TOWN} from '../../../test/places';
+import {importWorkshop, osmNode, overpass} from '../../../test/imports';
+import {addPerson, MODERATOR} from '../../../test/people';
+import {addPlace, changePlace, TOWN} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
+import {removeOwner} from '../claims';
+import {importFile} from '../imports';
 
 const server = await startTestServer();
 after(() => server.stop());
+const {save} = await importWorkshop();
 const ana = await addPerson(server);
 const IMPORTED = {source: 'osm', contactPhone: '+17185550123', website: 'http://owl.example'};
 
@@ -29,7 +33,25 @@ test('imported contacts show from Basic, and below it only with PUBLIC_CONTACTS'
     assert.deepEqual(await Promise.all(places.map(contactsOf)), [shown, shown, shown]);
 });
 
-test('they fill in the owner’s form, which takes only a web address', async () => {
+test('an owner’s own number always needs Basic, and the same file brings the imported one back after them', async t => {
+    server.context.settings.PUBLIC_CONTACTS = true;
+    t.after(() => (server.context.settings.PUBLIC_CONTACTS = false));
+    const file = await save(
+        overpass(osmNode(1, 'Alba', {phone: IMPORTED.contactPhone, website: 'http://alba.example'})),
+    );
+    const load = () => importFile(server.context, file, {area: 'Harbourside', now: server.clock.now()});
+    await load();
+    const place = await server.db('restaurants').where({name: 'Alba'}).first();
+    await changePlace(server, place.id, {ownerUserId: ana.id, tier: 'free', contactPhone: '718 555 0199'});
+    assert.deepEqual(await contactsOf(place), [undefined, place.website]);
+
+    await removeOwner(server.context, MODERATOR, place.id, ana.id);
+    assert.deepEqual(await contactsOf(place), [undefined, place.website]);
+    await load();
+    assert.deepEqual(await contactsOf(place), ['+1 718 555 0123', place.website]);
+});
+
+test('imported contacts fill in the owner’s form, which takes only a web address', async () => {
     const {browser, at, place} = await signInOwner(server, {...IMPORTED, tier: 'basic'});
     await browser.open(at('contact'));
     assert.equal(formBehind(browser, 'Save').fields.get('website'), IMPORTED.website);

@@ -17,7 +17,7 @@ const EXPORTED_FIELDS = [
     'priceLevel',
 ];
 const REJECTION_COLUMN = '(select reason from addition_rejections where restaurant_id = id) as rejection_reason';
-const OWNER_FIELDS = ['tier', 'contactPhone', 'socials', 'menuUrl', 'cameraStreamUrl'];
+const OWNER_FIELDS = ['tier', 'contactPhone', 'website', 'socials', 'menuUrl', 'cameraStreamUrl'];
 
 export const personalData: PersonalData = {
     tables: ['restaurants'],

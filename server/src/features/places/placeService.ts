@@ -12,6 +12,7 @@ import {
     toPlacePhoto,
     type StoredPhoto,
 } from './cards/photoQueries';
+import {isTyped, type ContactField} from './editing/ownership';
 import {scheduleOf} from './hours/schedules';
 import {HOURS_COLUMN, ownerIsActiveColumn, placeNotFound, type PlaceWithHours} from './placeQueries';
 
@@ -44,7 +45,11 @@ function toPlace(row: ShownPlaceRow, now: Date, publicContacts: boolean): Place 
     const {status, areaName, amenities, timeZone, hours, starCounts, tier, ownerIsActive} = row;
     const under = <T>(perk: Perk, value: T | null) => (tierAllows(tier, perk) ? (value ?? undefined) : undefined);
     const schedule = scheduleOf(row);
-    const contact = (value: string | null) => (publicContacts ? (value ?? undefined) : under('contactDetails', value));
+    // The setting opens up open data, and what an owner types is still what Basic adds.
+    const contact = (field: ContactField) =>
+        publicContacts && !(row.ownerUserId && isTyped(row, field))
+            ? (row[field] ?? undefined)
+            : under('contactDetails', row[field]);
     return {
         ...cardFacts(row),
         ...pick(row, ['neighbourhood', 'otherNames', 'lacks', 'checkedOn']),
@@ -64,8 +69,8 @@ function toPlace(row: ShownPlaceRow, now: Date, publicContacts: boolean): Place 
         claimed: row.ownerUserId !== null,
         tier,
         takesMessages: takesMessages({tier, placeStatus: status, ownerIsActive}),
-        contactPhone: spaced(contact(row.contactPhone)),
-        website: contact(row.website),
+        contactPhone: spaced(contact('contactPhone')),
+        website: contact('website'),
         socials: under('contactDetails', row.socials),
         menuUrl: under('menu', row.menuUrl),
         cameraStreamUrl: under('camera', row.cameraStreamUrl),

@@ -14,9 +14,17 @@ export const UNCLAIMED = {
     cameraStreamUrl: null,
 } satisfies PlaceChanges;
 
+const CONTACT_FIELDS = ['contactPhone', 'website'] as const;
+export type ContactField = (typeof CONTACT_FIELDS)[number];
+
+/** Whether a person gave it, and not an import. */
+export function isTyped(place: Stored, field: ContactField): boolean {
+    return isEditor(sourceOf(place, field) ?? 'staff');
+}
+
 /** The next owner must not inherit this one's phone number and links. Those from open data stay, or may come back. */
 function released(place: Stored): Stored {
-    const typed = ['contactPhone', 'website'].filter(field => isEditor(sourceOf(place, field) ?? 'staff'));
+    const typed = CONTACT_FIELDS.filter(field => isTyped(place, field));
     const erased = Object.fromEntries(typed.map(field => [field, null]));
     return {...place, ...UNCLAIMED, ...erased, fieldSources: omit(place.fieldSources, typed)};
 }
