@@ -482,12 +482,16 @@ summary {
 }
 
 .tiles.figures {
-    grid-template-columns: repeat(auto-fit, minmax(6rem, 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(5.25rem, 1fr));
     margin-bottom: 1.25rem;
 }
 
 .figures li {
     align-content: start;
+}
+
+.figures strong {
+    color: var(--text);
 }
 
 .verdict small {
