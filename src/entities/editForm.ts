@@ -6,9 +6,10 @@ import {
     suggestionSchema,
     type Editable,
     type Fact,
+    type HoursRow,
     type Place,
 } from '@sevenish/contract';
-import {pick} from 'es-toolkit';
+import {pick, range} from 'es-toolkit';
 import {mixed, type InferType} from 'yup';
 import {hoursRowsOf, hoursSetsOf} from './hoursSets';
 import {hoursSetsField} from './newPlaceForm';
@@ -44,18 +45,35 @@ export function schemaFor(subject: EditSubject) {
     return editFormSchema.pick([...EDIT_SUBJECTS[subject].fields, 'note']);
 }
 
+/** The week that Place shows, which may be a season's and have open ends, without its exceptions. */
+function usualWeek({hours, comingDays = []}: Place): HoursRow[] {
+    const usualDays = comingDays.slice(1).filter(({exception}) => exception !== 'different');
+    const week = range(7).flatMap(weekday => {
+        const spans = usualDays.find(({date}) => new Date(date).getUTCDay() === weekday)?.spans;
+        return (
+            spans?.map(({opens, closes}) => ({weekday, opens, closes: closes ?? ''})) ??
+            hours.filter(row => row.weekday === weekday)
+        );
+    });
+    return week.length > 0 ? week : hours;
+}
+
 export function fillEditForm(place: Place): EditForm {
     return {
         ...pick(place, ['name', 'lat', 'lng', 'cuisines', 'priceLevel']),
         address: place.address ?? '',
         closure: place.closure ?? null,
-        hours: hoursSetsOf(place.hours),
+        hours: hoursSetsOf(usualWeek(place)),
         facts: factsOf(place),
         note: '',
     };
 }
 
 /** Only what the person changed, so that an edit can't undo another that was approved meanwhile. */
-export function changesIn({hours, facts, ...fields}: EditForm, place: Place): Editable {
-    return changesTo(place, {...fields, hours: hoursRowsOf(hours), ...fromFacts(facts)});
+export function changesIn({hours, facts, ...fields}: EditForm, place: Place, subject: EditSubject): Editable {
+    return changesTo(place, {
+        ...fields,
+        hours: subject === 'hours' ? hoursRowsOf(hours) : undefined,
+        ...fromFacts(facts),
+    });
 }

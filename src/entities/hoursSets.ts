@@ -1,7 +1,7 @@
 import {describeOverlap, findOverlaps, type HoursRow} from '@sevenish/contract';
 import {difference, groupBy, range} from 'es-toolkit';
 
-/** One pair of times and the days that keep it, as a sign on a door gives them. */
+/** One pair of times and the days that keep it, as a sign on a door gives them. An open end's `closes` is empty. */
 export interface HoursSet extends Omit<HoursRow, 'weekday'> {
     weekdays: number[];
 }
@@ -36,6 +36,10 @@ export function problemWith(sets: HoursSet[]): {at: number; message: string} | u
     const dayless = sets.findIndex(set => set.weekdays.length === 0);
     if (dayless !== -1) {
         return {at: dayless, message: 'Choose a day for these hours, or remove them.'};
+    }
+    const endless = sets.findIndex(set => !set.closes);
+    if (endless !== -1) {
+        return {at: endless, message: 'Choose when it usually closes.'};
     }
     const [overlap] = findOverlaps(sets.flatMap((set, at) => hoursRowsOf([set]).map(row => ({...row, at}))));
     return overlap && {at: Math.max(overlap.earlier.at, overlap.later.at), message: describeOverlap(overlap)};

@@ -24,8 +24,8 @@ function anEdit(fields) {
     };
 }
 
-async function openForm(subject, suggestEdit = () => anEdit()) {
-    const app = await startApp({routes: {...placeRoutes([PLACE]), suggestAddresses: () => onePage([]), suggestEdit}});
+async function openForm(subject, suggestEdit = () => anEdit(), place = PLACE) {
+    const app = await startApp({routes: {...placeRoutes([place]), suggestAddresses: () => onePage([]), suggestEdit}});
     await app.openModal('Contribute/Edit', {placeId: PLACE.id, subject});
     return app;
 }
@@ -40,6 +40,15 @@ test('the hours start as they are listed', async () => {
     const app = await openForm('hours');
     await pick('Closes', '02:00');
     await expectToSend(app, {hours: PLACE.hours.map(row => ({...row, closes: '02:00'}))});
+});
+
+test('a day with an open end is in the form, and needs a closing time', async () => {
+    const comingDays = [{date: '2027-01-16'}, {date: '2027-01-17', spans: [{opens: '17:00', closes: null}]}];
+    const app = await openForm('hours', undefined, {...PLACE, hours: [], comingDays});
+    await press('Submit for review');
+    await screen.findByText('Choose when it usually closes.');
+    await pick('Closes', '23:00');
+    await expectToSend(app, {hours: [{weekday: 0, opens: '17:00', closes: '23:00'}]});
 });
 
 test('a fact can be changed, added or taken back', async () => {

@@ -28,7 +28,8 @@ export default function SuggestionForm({place: latest, subject}: Props) {
     const form = useSchemaForm({
         schema: schemaFor(subject),
         defaultValues: fillEditForm(place),
-        onSubmit: values => suggestion.mutateAsync({id: place.id, ...changesIn(values, place), note: values.note}),
+        onSubmit: values =>
+            suggestion.mutateAsync({id: place.id, ...changesIn(values, place, subject), note: values.note}),
     });
 
     if (suggestion.data) {

@@ -17,6 +17,11 @@ export const comingDaySchema = object({
 });
 export type ComingDay = InferType<typeof comingDaySchema>;
 
+/** Whether these are the place's usual hours for the time being. */
+export function isSettledOn(day: number, {dates, holidays}: HoursRule): boolean {
+    return Boolean(dates?.from && !holidays && lengthOfDates(dates) >= SETTLED_DAYS && coversDay(dates, day));
+}
+
 /** From yesterday, whose night may still be running. Undefined for a place whose every week is the same. */
 export function comingDaysAt(schedule: Schedule, at: Date): ComingDay[] | undefined {
     const {timeZone, dated} = schedule;
@@ -24,9 +29,7 @@ export function comingDaysAt(schedule: Schedule, at: Date): ComingDay[] | undefi
         return undefined;
     }
     const today = placeDay(timeZone, at);
-    const isSettled = ({dates, holidays}: HoursRule) =>
-        dates && !holidays && lengthOfDates(dates) >= SETTLED_DAYS && dates.from && coversDay(dates, today);
-    const usualRules = dated.hoursRules.filter(rule => isWeekly(rule) || isSettled(rule));
+    const usualRules = dated.hoursRules.filter(rule => isWeekly(rule) || isSettledOn(today, rule));
     const usual = {...dated, hoursRules: usualRules.map(rule => ({...rule, dates: undefined}))};
     const isUnknown = !hasOpeningTimes(dated) || areHoursUnknown(schedule, at);
     return Array.from({length: DAYS_WARNED_OF + 2}, (_, index) => {

@@ -9,13 +9,17 @@ import {
     findOverlaps,
     formatDistance,
     fromFacts,
+    isSeason,
+    isSettledOn,
     metersBetween,
+    placeDay,
     Refusal,
     rulesBesideNewWeek,
     topicOf,
     TOPICS,
     type Editable,
     type FactLists,
+    type HoursRule,
 } from '@sevenish/contract';
 import {compact, isEqual, pick, uniq} from 'es-toolkit';
 import {isOffensive} from '../moderation';
@@ -93,13 +97,15 @@ export function remainingChanges(place: PlaceWithHours, edit: EditRow): Editable
     return changesTo(editableOf(place), {...edit.changes, ...factsOnTopOf(place, edit)});
 }
 
-/** A new week leaves holidays and dates as they are. */
-export function toPlaceChanges(place: PlaceWithHours, {closure, ...changes}: Editable): PlaceChanges {
+/** A new week leaves holidays and dates as they are, but for a running season, which would hide it. */
+export function toPlaceChanges(place: PlaceWithHours, {closure, ...changes}: Editable, now: Date): PlaceChanges {
     if (!changes.hours && closure === undefined) {
         return changes;
     }
     const standing = closure === undefined ? editableOf(place).closure : closure;
-    const rules = (changes.hours ? rulesBesideNewWeek(place) : place.hoursRules).filter(rule => !isClosedForNow(rule));
+    const isRunningSeason = (rule: HoursRule) => isSeason(rule) && isSettledOn(placeDay(place.timeZone, now), rule);
+    const kept = changes.hours ? rulesBesideNewWeek(place).filter(rule => !isRunningSeason(rule)) : place.hoursRules;
+    const rules = kept.filter(rule => !isClosedForNow(rule));
     return {
         ...changes,
         closedForGood: standing === 'permanent',

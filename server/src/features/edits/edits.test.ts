@@ -7,6 +7,7 @@ import {signInModerator, signInOwner, submit} from '../../../test/console';
 import {addPerson, MODERATOR} from '../../../test/people';
 import {addPlace, changePlace, everyDay, metersNorth} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
+import {readHours} from '../imports/normalisers/hours';
 import {mergePlaces, updatePlaces} from '../places';
 import {countWaiting} from '../stats';
 import {decideEdit, decideOwnEdit, listOwnEdits} from './reviewService';
@@ -50,6 +51,13 @@ test('an edit keeps only what differs, changes nothing until it is approved, and
     assert.deepEqual(await db('moderationLog').where({restaurantId: id}).select('action', 'detail', 'personId'), [
         {action: 'Approved an edit', detail: 'Name, Address, Pin, Cuisine, Hours', personId: ana.id},
     ]);
+});
+
+test('approved hours show at once, also while a season’s were in force', async () => {
+    const {suggest, shown} = await fixture(readHours('Mo-Su 11:00-15:00; May-Sep Mo-Su 09:00-16:00'));
+    await decide(await suggest({hours: DINNER}));
+    const {hours, comingDays} = await shown();
+    assert.deepEqual([hours, comingDays], [DINNER, undefined]);
 });
 
 test('a declined edit changes nothing, and no import undoes an approved one', async () => {

@@ -113,7 +113,7 @@ async function close(
 
 /** Others who suggested the same were right too, and nobody need be asked about theirs. */
 async function approve(context: Context, trx: Knex.Transaction, {place, ...edit}: EditToReview): Promise<void> {
-    const changes = toPlaceChanges(place, remainingChanges(place, edit));
+    const changes = toPlaceChanges(place, remainingChanges(place, edit), context.clock.now());
     // A pin that leaves every area's box keeps the place's area, so it needs none chosen.
     await beginEdit(trx, place.id, {changes: omit(changes, ['lat', 'lng'])});
     await updatePlace(context, trx, place.id, withCheckDate(context, place, changes), 'diner');
