@@ -34,9 +34,9 @@ function detailsAskedAbout({search, chips, times}: Question): Partial<Record<Det
     };
 }
 
-async function countMatches(context: Context, question: Question, level: number, ...more: Filter[]): Promise<number> {
+async function countMatches(context: Context, question: Question, level: number, more: Filter[] = [], atMost = MAX_COUNTED): Promise<number> {
     const filters = [...(filtersOf(question, level) ?? []), ...more];
-    const query = {box: question.search.bbox, filters, count: MAX_COUNTED};
+    const query = {box: question.search.bbox, filters, count: atMost};
     const {inScope, matches, values} = scopeOf(query);
     const lookup = lookupFor(query);
     const sql = `select count(*) from (
@@ -83,7 +83,7 @@ export async function findLeftOut(
     for (const detail of DETAILS.filter(one => tells[one] && !search.unknown?.includes(one))) {
         const lenient = {...question, search: {...search, unknown: [...(search.unknown ?? []), detail]}};
         const count = (await countMatches(context, lenient, level)) - listed;
-        const noneKnown = (await countMatches(context, unfiltered(question), level, tells[detail]!)) === 0;
+        const noneKnown = (await countMatches(context, unfiltered(question), level, [tells[detail]!], 1)) === 0;
         if (count > 0 || noneKnown) {
             unknown.push({detail, count, noneKnown});
         }

@@ -15,7 +15,7 @@ export const LOOKED_UP = `(${KEYS} @@ :keys::tsquery or indexed_name like any (:
 const TRIAL_STEPS_PER_RESULT = 16;
 const CITY_DEGREES = 3;
 const KILOMETER = 1_000 / EARTH_RADIUS_METERS;
-const FIRST_RING_KM = {few: 30, guesses: 30, some: 1, many: 1};
+const FIRST_RING_KM = {few: 30, guesses: 30, some: 1, many: 0.2};
 
 /** A place in the order of a search. Distances are chords of the unit sphere, from the box's centre. */
 export interface Position {

@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import {allOf, quoted} from '../../../platform/database/tsquery';
 import {foldName, nameKey} from '../../../platform/text/foldName';
 import {corrections, swapped} from '../../../platform/text/spelling';
@@ -37,6 +38,18 @@ export function exactPiece(text: string): NamePiece {
 
 export const NO_PIECE: NamePiece = {sql: 'false', values: {}, keys: '', pieces: []};
 
+/** A slip is in the first few letters, in the last few or between them, unless it swaps two where those parts meet. */
+function partsLeftWhole(key: string, edge: string, few: number): string[] {
+    const head = Math.min(few, Math.floor(key.length / 2));
+    const tail = key.length - head;
+    return uniq([
+        key.slice(head) + edge,
+        edge + key.slice(0, tail),
+        ...(head < tail ? [`${edge}${key.slice(0, head)}%${key.slice(tail)}${edge}`] : []),
+        ...[head, tail].map(at => swapped(key, at - 1)),
+    ]).map(byItsEnds);
+}
+
 /** The same but for one slip, unless the text is too short to guess from. */
 export function slippedPiece(text: string): NamePiece {
     const key = nameKey(text);
@@ -44,14 +57,12 @@ export function slippedPiece(text: string): NamePiece {
         return NO_PIECE;
     }
     const edge = key.length < MIN_PARTIAL_LENGTH ? ' ' : '';
-    const middle = Math.floor(key.length / 2);
-    // A slip leaves one half whole, unless it swaps the letters between them.
-    const pieces = [edge + key.slice(0, middle), key.slice(middle) + edge, swapped(key, middle - 1)].map(byItsEnds);
     return {
         // `is true` keeps the planner from looking up every correction in the index too.
         sql: '(indexed_name like any (:wholeParts) and indexed_name like any (:corrections)) is true',
-        values: {wholeParts: pieces, corrections: corrections(key).map(correction => `%${edge}${correction}${edge}%`)},
+        values: {wholeParts: partsLeftWhole(key, edge, 2), corrections: corrections(key).map(correction => `%${edge}${correction}${edge}%`)},
         keys: '',
-        pieces,
+        // The index needs a trigram in each part.
+        pieces: partsLeftWhole(key, edge, 3),
     };
 }
