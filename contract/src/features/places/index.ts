@@ -1,6 +1,7 @@
 export * from './amenities';
 export * from './credits';
 export * from './cuisines';
+export * from './cuisineVarieties';
 export * from './details';
 export * from './distance';
 export * from './endpoints';

@@ -76,5 +76,5 @@ export const ANY_PLACE = [
 /** Words that tell nothing beside others. Alone, they may be a name: The Spot. */
 export const FILLER_WORDS = new Set([
     ...LINKING_WORDS,
-    ...'place spot spots shop shops joint cuisine open please'.split(' '),
+    ...'place spot spots shop shops joint cuisine open please lunch dinner today tonight'.split(' '),
 ]);

@@ -11,6 +11,7 @@ const spelling = (phrase: string) => phrase.toLowerCase().replace(/[\s'’+-]|\.
 
 const MEANING_OF = new Map(MEANINGS.flatMap(meaning => meaning.phrases.map(phrase => [spelling(phrase), meaning])));
 const MEANS_ANY_PLACE = new Set(ANY_PLACE.map(spelling));
+const PHRASES = [...ANY_PLACE, ...FILLER_WORDS, ...MEANINGS.flatMap(meaning => meaning.phrases)];
 
 interface Span {
     start: number;
@@ -119,6 +120,18 @@ export function readSearchText(text: string): SearchReading {
         words: (isAllFiller ? parts : parts.filter(isTelling)).map(typed),
         where: localityIn(text, parts),
     };
+}
+
+/** "Thai resta" and "gluten fr", with the filler or the filter's phrase that they stop in typed to its end. */
+export function withPhraseFinished(text: string): string {
+    for (const {start} of wordsIn(text).slice(-LONGEST_PHRASE)) {
+        const begun = spelling(text.slice(start));
+        const phrases = PHRASES.filter(phrase => spelling(phrase).startsWith(begun));
+        if (phrases.length > 0) {
+            return phrases.map(spelling).includes(begun) ? text : text.slice(0, start) + phrases[0];
+        }
+    }
+    return text;
 }
 
 /** The text that is left when the chips with these labels are removed, or all of them. */

@@ -34,8 +34,14 @@ function detailsAskedAbout({search, chips, times}: Question): Partial<Record<Det
     };
 }
 
-async function countMatches(context: Context, question: Question, level: number, more: Filter[] = [], atMost = MAX_COUNTED): Promise<number> {
-    const filters = [...(filtersOf(question, level) ?? []), ...more];
+async function countMatches(
+    context: Context,
+    question: Question,
+    level: number,
+    more: Filter[] = [],
+    atMost = MAX_COUNTED,
+): Promise<number> {
+    const filters = [...((await filtersOf(context, question, level)) ?? []), ...more];
     const query = {box: question.search.bbox, filters, count: atMost};
     const {inScope, matches, values} = scopeOf(query);
     const lookup = lookupFor(query);

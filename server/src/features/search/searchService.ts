@@ -8,8 +8,7 @@ import {findBestRated} from './bestRatedQueries';
 import {findLeftOut} from './leftOutQueries';
 import {findWhereToGo, findWhereToSearch} from './localityService';
 import {findNearest, isCitySized, type Found, type Position} from './nearestQueries';
-import {filtersOf, isFiltered, questionOf, unfiltered, type Question} from './question';
-import {TEXT_FILTERS} from './text/textFilters';
+import {filtersOf, isFiltered, questionOf, TEXT_FILTERS, unfiltered, type Question} from './question';
 
 const cursorSchema = object({
     distance: number().min(0).max(3).required(),
@@ -30,7 +29,7 @@ async function findAt(
     count: number,
     after?: Position,
 ): Promise<Matches> {
-    const filters = filtersOf(question, level);
+    const filters = await filtersOf(context, question, level);
     const find = isByRating(question) ? findBestRated : findNearest;
     const {hits, stoppedAt}: Found = filters
         ? await find(context, {box: question.search.bbox, filters, after, count})

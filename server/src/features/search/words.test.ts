@@ -52,6 +52,9 @@ const KNOWN_PLACES = {
     'L’Artusi': {},
     Oaxaca: {cuisines: ['mexican'], amenities: ['delivery']},
     'The Grill': {},
+    'Leo’s Kitchen': {address: '8 03rd St, 2nd Floor'},
+    Oasis: {cuisines: ['middle_eastern', 'ice_cream'], amenities: ['gluten_free']},
+    北京烤鸭餐厅: {},
     'Harbor Bar & Grill': {},
 };
 
@@ -60,7 +63,7 @@ test('words match in any order, over names, cuisine, kind, street and neighbourh
     const texts = {
         'Tony’s Famous Pizza': ['tonys pizza', 'pizza tonys', 'famous tony', 'tony piz'],
         Subway: ['fast food subway', 'subway sandwich', 'sandwiches near me'],
-        'Half Moon Cookie Company': ['half moon bakery', 'cookie co', 'bakeries red hook'],
+        'Half Moon Cookie Company': ['half moon bakery', 'cookie co', 'bakeries red hook', 'halfmoon bakery'],
         'Five Leaves': ['the five leaves', 'five leaves restaurant', '5 leaves'],
         'St. Anselm': ['saint anselm', 'saint'],
         金龍: ['golden dragon', 'kam lung', '金龍 restaurant'],
@@ -68,6 +71,8 @@ test('words match in any order, over names, cuisine, kind, street and neighbourh
         'Joe’s Pizza of Park Slope': ['joes pizza park slope', '5th avenue', 'fifth ave', '5 av joes'],
         'Dunkin’': ['dunkin donuts', 'doughnuts dunkin'],
         'L’Artusi': ['artusi restaurant'],
+        'Leo’s Kitchen': ['leos 03rd st', 'leos third street'],
+        北京烤鸭餐厅: ['北京烤鸭 near me', '餐厅 北京'],
     };
     await assertFinds(texts, false);
 });
@@ -75,13 +80,15 @@ test('words match in any order, over names, cuisine, kind, street and neighbourh
 test('only when nothing matches is a slip, a spelling by ear or a spare word forgiven', async () => {
     await addInOrder(KNOWN_PLACES);
     const texts = {
-        'Five Leaves': ['fiv leavs', 'five leaves greenpoint'],
+        'Five Leaves': ['fiv leavs', 'five leaves greenpoint', 'leaves five resta'],
         'Night Owl Noodles': ['nite owl', 'night owl ramen', 'nite owl ramen', 'nodles nigth'],
         'Trattoria Nonna Pia': ['tratoria nona pia'],
         'Krispy Krunchy Chicken': ['crispy crunchy chicken'],
         'Tony’s Famous Pizza': ['tonys diner'],
         'Joe’s Pizza of Park Slope': ['fith avenu'],
-        Oaxaca: ['mexcan', 'delivrey'],
+        Oaxaca: ['mexcan', 'delivrey', 'tex mex', `mexican ${TOWN.name}, NY`],
+        'Leo’s Kitchen': ['leos kitchen roseville', 'leos 3rd st 2nd floor', 'leos 3rd st ste 28'],
+        Oasis: ['falafel', 'oasis frozen yogurt', 'gluten', 'gluten fr'],
     };
     await assertFinds(texts, true);
     for (const q of ['zzyzx grill', 'zzyzx bar and grill', 'golden zzyzx', 'zzyzx trattoria', 'sushi alder', 'deli']) {
@@ -258,8 +265,8 @@ test('a row that has yet to be rebuilt is found by its name and its cuisine', as
 
 test('each level of forgiveness is one statement, and too many words are refused before any', async () => {
     await addInOrder(KNOWN_PLACES);
-    for (const [index, q] of ['owl night', 'nite owl', 'night owl ramen'].entries()) {
-        assert.equal((await statementsDuring(() => search(q))).length, index + 1);
+    for (const [q, count] of Object.entries({'owl night': 1, 'nite owl': 2, 'night owl ramen': 4})) {
+        assert.equal((await statementsDuring(() => search(q))).length, count);
     }
     const refused = await statementsDuring(async () => {
         const {fields} = await diner.refusal('searchRestaurants', {bbox: TOWN.bbox, q: 'ab,'.repeat(21)});

@@ -5,6 +5,9 @@ const BETWEEN_WORDS = /[,;:!?()"“”/&+_|·–—-]/g;
 // Longer than any real word, and short enough for an index.
 const WORD = /(?<!\S)\S{1,40}/gu;
 
+/** Scripts in which a name's words are written together. */
+export const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
+
 /** The folded words of a text. Apostrophes and full stops don't part them. */
 export function wordsOf(text: string): string[] {
     return foldName(text.replace(BETWEEN_WORDS, ' ')).match(WORD) ?? [];
@@ -24,7 +27,7 @@ const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth ten
 
 const STREET_TYPES = groups(`street st, avenue ave av, road rd, boulevard blvd bd, drive dr, lane ln, place pl,
     square sq, court ct, highway hwy, parkway pkwy, terrace ter, crescent cres, alley aly, strasse str, avenida av,
-    north n, south s, east e, west w, northeast ne, northwest nw, southeast se, southwest sw`);
+    circle cir, way wy, north n, south s, east e, west w, northeast ne, northwest nw, southeast se, southwest sw`);
 
 const EQUIVALENTS = [
     ...STREET_TYPES,

@@ -76,10 +76,10 @@ test('a search row changes only together with its version', async () => {
             featured: false,
             foldedName: 'cafe bar  cafe and bar',
             indexedName: ' cafe bar  cafe and bar  cafebar  cafeandbar ',
-            words: "'1bar' '1kaf' '2bar_kaf' 'w1' 'walder' 'wbar' 'wcafe' 'wstreet'",
+            words: "'1bar' '1kaf' '2bar_kaf' 'w1' 'walder' 'wbar' 'wcafe' 'wcafebar' 'wstreet'",
             wordKeys:
                 "'bald' 'bbar' 'bcaf' 'bstr' 'h3b' 'h4ca' 'h5al' 'h6str' " +
-                "'s1' 'salder' 'sbar' 'skaf' 'sstrit' 't3ar' 't4fe' 't5der' 't6eet'",
+                "'s1' 'salder' 'sbar' 'skaf' 'skafebar' 'sstrit' 't3ar' 't4fe' 't5der' 't6eet'",
             timeZone: 'America/New_York',
             openMinutes: '{[2520,3000)}',
             happyMinutes: null,

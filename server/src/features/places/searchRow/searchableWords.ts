@@ -1,7 +1,7 @@
 import {isFillerWord, streetOf} from '@sevenish/contract';
-import {uniq} from 'es-toolkit';
-import {keysOf, soundOf} from '../../../platform/text/spelling';
-import {wordsOf} from '../../../platform/text/words';
+import {compact, uniq} from 'es-toolkit';
+import {keysOf, soundKey, soundOf, startKeys} from '../../../platform/text/spelling';
+import {UNSPACED, wordsOf} from '../../../platform/text/words';
 import type {PlaceRow, SearchRow} from '../tables';
 
 export const wholeWord = (word: string) => `w${word}`;
@@ -10,10 +10,21 @@ export const leadingWord = (sound: string) => `1${sound}`;
 /** Both, in any order. A name of one word has an empty second. */
 export const leadingPair = (one: string, other: string) => `2${[one, other].sort().join('_')}`;
 
-/** L’Artusi is also typed "artusi", and Chick-fil-A "chickfila". */
+const segmenter = new Intl.Segmenter('en', {granularity: 'word'});
+
+/** L’Artusi is also typed "artusi", Chick-fil-A "chickfila", and 金龍餐廳 "餐廳". */
 function otherCuts(name: string): string[] {
-    const parted = /['’.]\p{L}{2}/u.test(name) ? wordsOf(name.replace(/['’.]/g, ' ')) : [];
-    return name.includes('-') ? [...parted, ...wordsOf(name.replaceAll('-', ''))] : parted;
+    return compact([
+        /['’.]\p{L}{2}/u.test(name) && name.replace(/['’.]/g, ' '),
+        name.includes('-') && name.replaceAll('-', ''),
+        UNSPACED.test(name) && Array.from(segmenter.segment(name), ({segment}) => segment).join(' '),
+    ]).flatMap(wordsOf);
+}
+
+/** Shake Shack is also typed "shakeshack". */
+function runTogether(words: string[]): string[] {
+    const [first, second] = words.filter(word => !isFillerWord(word));
+    return second ? [first + second] : [];
 }
 
 /** The house number and the street. "St" is spelled out there, or "saint" would find every street. */
@@ -40,8 +51,9 @@ export function searchableWords(place: PlaceRow): Pick<SearchRow, 'words' | 'wor
         ...(address ? addressWords(address) : []),
         ...(neighbourhood ? wordsOf(neighbourhood) : []),
     ]);
+    const joined = inNames.flatMap(runTogether);
     return {
-        words: [...words.map(wholeWord), ...inNames.flatMap(leadingWords)].join(' '),
-        wordKeys: words.flatMap(keysOf).join(' '),
+        words: [...[...words, ...joined].map(wholeWord), ...inNames.flatMap(leadingWords)].join(' '),
+        wordKeys: [...words.flatMap(keysOf), ...joined.map(soundKey), ...joined.flatMap(startKeys)].join(' '),
     };
 }

@@ -60,7 +60,10 @@ export function slippedPiece(text: string): NamePiece {
     return {
         // `is true` keeps the planner from looking up every correction in the index too.
         sql: '(indexed_name like any (:wholeParts) and indexed_name like any (:corrections)) is true',
-        values: {wholeParts: partsLeftWhole(key, edge, 2), corrections: corrections(key).map(correction => `%${edge}${correction}${edge}%`)},
+        values: {
+            wholeParts: partsLeftWhole(key, edge, 2),
+            corrections: corrections(key).map(correction => `%${edge}${correction}${edge}%`),
+        },
         keys: '',
         // The index needs a trigram in each part.
         pieces: partsLeftWhole(key, edge, 3),

@@ -1,7 +1,7 @@
 import {MAX_SEARCH_WORDS} from '@sevenish/contract';
 import {uniq} from 'es-toolkit';
 import {canSlip} from '../../../platform/text/spelling';
-import {ordinal, SPELLINGS, STREET_WORDS, wordsOf} from '../../../platform/text/words';
+import {ordinal, SPELLINGS, STREET_WORDS, UNSPACED, wordsOf} from '../../../platform/text/words';
 import {isUsualWord, knownWordsBegunBy, knownWordsMisspeltAs, tagsNamedBy} from './vocabulary';
 
 const LONG_WORD = 4;
@@ -33,10 +33,12 @@ export function termsOf(text: string, typed: string[], forgiving: boolean): Term
     const isLongText = words.join('').length >= LONG_TEXT;
     const read = words.map((word, index) => {
         const next = words[index + 1];
-        const isPrefix = !next && (word.length >= LONG_WORD || text.endsWith(typed.at(-1)!));
+        const isUnfinished = !next && (word.length >= LONG_WORD || text.endsWith(typed.at(-1)!));
+        const isPrefix = isUnfinished || UNSPACED.test(word);
         const maySlip = canSlip(word) && (word.length >= LONG_WORD || isLongText);
         const forms = [
             ...inBothNumbers(word),
+            word.replace(/^0+(?=\d)/, ''),
             ...(/^\d{1,3}$/.test(word) && next && STREET_WORDS.has(next) ? [ordinal(Number(word))] : []),
             ...(isPrefix ? knownWordsBegunBy(word) : []),
             ...(forgiving && maySlip ? knownWordsMisspeltAs(word) : []),
@@ -45,7 +47,7 @@ export function termsOf(text: string, typed: string[], forgiving: boolean): Term
     });
     const allSpellings = read.flatMap(term => term.spellings);
     return read.map(({word, isPrefix, maySlip, spellings}) => {
-        const tags = uniq(spellings.flatMap(spelling => tagsNamedBy(spelling, allSpellings)));
+        const tags = uniq(spellings.flatMap(spelling => tagsNamedBy(spelling, allSpellings, forgiving)));
         return {
             word,
             isPrefix,

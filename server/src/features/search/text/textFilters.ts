@@ -1,4 +1,3 @@
-import {readSearchText} from '@sevenish/contract';
 import {sumBy, uniq} from 'es-toolkit';
 import {allOf, anyOf} from '../../../platform/database/tsquery';
 import {foldName} from '../../../platform/text/foldName';
@@ -38,7 +37,7 @@ function exactTest({word, spellings, tags, isPrefix}: Term): string {
 }
 
 /** Every word matches, or the text names a cuisine or is a piece of a name. Undefined when any place will do. */
-function exactFilter({text, words, demand}: Typed): Filter | undefined {
+export function exactFilter({text, words, demand}: Typed): Filter | undefined {
     const terms = termsOf(text, words, false);
     if (terms.length === 0 && !demand.test && (!text || foldName(text))) {
         return undefined;
@@ -85,7 +84,7 @@ function forgivingFilter(terms: Term[], {keys, test}: Demand, piece: NamePiece, 
 }
 
 /** Each word may have a slip, or be spelled by ear. */
-function misspeltFilter({text, words, demand}: Typed): Filter | undefined {
+export function misspeltFilter({text, words, demand}: Typed): Filter | undefined {
     const terms = termsOf(text, words, true);
     const keys = allOf(
         terms.map((term, index) => {
@@ -97,19 +96,11 @@ function misspeltFilter({text, words, demand}: Typed): Filter | undefined {
     return keys ? forgivingFilter(terms, asked, slippedPiece(text), 0) : undefined;
 }
 
-/** "Ramen in greenpoint" lists the ramen in the box, when Greenpoint is nowhere that search knows. */
-function anywhereFilter({text, demand}: Typed): Filter | undefined {
-    const rest = readSearchText(text).where?.rest ?? '';
-    const {words} = readSearchText(rest);
-    const isSortOfPlace = termsOf(rest, words, false).every(term => term.tags.length > 0);
-    return rest && isSortOfPlace ? exactFilter({text: rest, words, demand}) : undefined;
-}
-
 /**
  * One word may match nothing, if a distinctive one is among the first two of the place's name. A spare word that is
  * distinctive itself may belong to another name, so then both of those two must have been typed.
  */
-function spareWordFilter({text, words, demand}: Typed): Filter | undefined {
+export function spareWordFilter({text, words, demand}: Typed): Filter | undefined {
     const terms = termsOf(text, words, true);
     const distinctive = terms.filter(term => term.isDistinctive);
     if (terms.length < 2 || distinctive.length === 0) {
@@ -126,6 +117,3 @@ function spareWordFilter({text, words, demand}: Typed): Filter | undefined {
     const keys = allOf([anyOf(distinctive.flatMap(term => term.spellings).map(soundKey)), demand.keys]);
     return forgivingFilter(terms, {keys, test}, NO_PIECE, 1);
 }
-
-/** The ways of matching a text, the strictest first. */
-export const TEXT_FILTERS = [exactFilter, misspeltFilter, anywhereFilter, spareWordFilter];
