@@ -55,7 +55,7 @@ function checkMerge(kept: PlaceRow, gone: PlaceRow): void {
 
 /** The row that goes keeps its own hours and lock, and loses its search row as it is hidden. */
 export const placeData: PlaceData = {
-    tables: ['restaurants', 'place_locks', 'search_rows'],
+    tables: ['restaurants', 'opening_hours', 'place_locks', 'search_rows'],
     async merge(context, trx, {keptId, goneId}) {
         await trx('restaurants').where({possibleDuplicateOf: goneId}).update({possibleDuplicateOf: keptId});
         const earlier = await trx('restaurants').where({mergedInto: goneId}).update({mergedInto: keptId}, ['id']);
