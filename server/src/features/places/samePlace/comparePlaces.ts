@@ -19,12 +19,16 @@ export const SAME_PLACE_METERS = 300;
 const NAME_POINTS: Record<NameMatch, number> = {same: 10, within: 7, alike: 2, unrelated: -5};
 const ADDRESS_POINTS: Record<AddressMatch, number> = {
     same: 9,
+    otherUnit: 0,
     sameStreet: 2,
     sameNumber: 2,
     unknown: 0,
     otherStreet: 0,
     otherNumber: -6,
 };
+const AGREEING = new Set<AddressMatch>(['same', 'sameStreet', 'unknown']);
+// The most for one address without being next door: a mall or an airport may have two of a chain.
+const ACROSS_A_MALL = 7;
 const NEXT_DOOR = {meters: 50, points: 6};
 const DISTANCE_POINTS = [
     NEXT_DOOR,
@@ -65,26 +69,27 @@ function websitePoints(one: Listing, other: Listing): number {
 const hasPosition = (listing: Listing): listing is Listing & Point =>
     listing.lat !== undefined && listing.lng !== undefined;
 
-function distancePoints(one: Listing, other: Listing): number {
+/** Being close adds nothing to being at one address, as the stalls of a food court are. */
+function locationPoints(one: Listing, other: Listing, address: AddressMatch): number {
     if (!hasPosition(one) || !hasPosition(other)) {
-        return 0;
+        return ADDRESS_POINTS[address];
     }
     const apart = metersBetween(one, other);
-    return DISTANCE_POINTS.find(({meters}) => apart <= meters)?.points ?? -Infinity;
+    const points = DISTANCE_POINTS.find(({meters}) => apart <= meters)?.points ?? -Infinity;
+    return Math.min(ADDRESS_POINTS[address] + points, apart <= NEXT_DOOR.meters ? ADDRESS_POINTS.same : ACROSS_A_MALL);
 }
 
 /** The evidence that two listings are of one place. What either leaves out counts neither way. */
 export function likenessOf(one: Listing, other: Listing): number {
+    const name = compareNames(one.name, other.name);
     const address = compareAddresses(one.address, other.address);
-    // Being close adds nothing to being at one address, as the stalls of a food court are.
-    const location = Math.min(ADDRESS_POINTS[address] + distancePoints(one, other), ADDRESS_POINTS.same);
-    const points = NAME_POINTS[compareNames(one.name, other.name)] + location + phonePoints(one, other);
-    const withWebsite = points + websitePoints(one, other);
-    // The branches of a chain can share all but their address.
-    if (address === 'otherNumber' || address === 'otherStreet') {
-        return Math.min(address === 'otherNumber' ? points : withWebsite, LIKENESS.sure - 1);
-    }
-    return withWebsite;
+    const phone = phonePoints(one, other);
+    const website = address === 'otherNumber' ? 0 : websitePoints(one, other);
+    const points = NAME_POINTS[name] + locationPoints(one, other, address) + phone + website;
+    // A hotel's bars can share all but their names, and a chain's branches all but their addresses.
+    const namesAgree = name === 'same' || name === 'within';
+    const addressesAgree = AGREEING.has(address) || (address === 'sameNumber' && phone > 0);
+    return namesAgree && addressesAgree ? points : Math.min(points, LIKENESS.sure - 1);
 }
 
 /** Without positions, two listings are different only if they would be so even next door to each other. */

@@ -9,6 +9,7 @@ export type NameMatch = 'same' | 'within' | 'alike' | 'unrelated';
 const SHORTEST_WITH_A_SLIP = 6;
 const STEM_LETTERS = 6;
 const CLUE_LETTERS = 4;
+const BEFORE_WHEREABOUTS = / (?:at|in|inside|[@|\p{Pd}]) |[(,]/iu;
 
 export function isSameWord(one: string, other: string): boolean {
     return (
@@ -28,7 +29,7 @@ function isWithin(part: string[], whole: string[]): boolean {
     const joined = part.join('');
     return (
         (part.some(isTelling) && part.filter(word => word !== 'restaurant').every(isAmong(whole))) ||
-        whole.some((_, index) => isSameWord(joined, whole.slice(0, index + 1).join(''))) ||
+        whole.some((_, index) => joined === whole.slice(0, index + 1).join('')) ||
         (!/[a-z\d]/.test(joined) && whole.join('').includes(joined))
     );
 }
@@ -36,6 +37,12 @@ function isWithin(part: string[], whole: string[]): boolean {
 function haveOtherNumbers(one: string[], other: string[]): boolean {
     const [a, b] = [one, other].map(words => words.filter(word => /^\d+$/.test(word)).map(Number));
     return a!.length > 0 && b!.length > 0 && !a!.some(number => b!.includes(number));
+}
+
+/** "Birch Bar at The Alba" and "Birch (Alba Market)" only stand in the place that they name last. */
+function isTenantOf(name: string, host: string[]): boolean {
+    const [own, where] = name.split(BEFORE_WHEREABOUTS);
+    return Boolean(own && where) && !readName(own!).words.some(isAmong(host)) && !readName(own!).key.includes(host[0]!);
 }
 
 export function compareNames(one: string, other: string): NameMatch {
@@ -47,11 +54,14 @@ export function compareNames(one: string, other: string): NameMatch {
         return 'unrelated';
     }
     const [shorter, longer] = sortBy([a, b], [words => words.join('').length, String]) as [string[], string[]];
-    if ((shorter.length > 1 || shorter.some(isOwnWord)) && isWithin(shorter, longer)) {
-        return 'within';
+    const isAName = shorter.length > 1 || shorter.some(isOwnWord);
+    if (isAName && isWithin(shorter, longer)) {
+        return isTenantOf(longer === a ? one : other, shorter) ? 'alike' : 'within';
     }
+    // A letter that is wrong in a short word makes another name, as in Terminal A and Terminal B.
+    const startsAlike = longer.some((_, index) => isSameWord(shorter.join(''), longer.slice(0, index + 1).join('')));
     const sharesWord = shorter.filter(isTelling).some(word => longer.some(its => stemOf(its) === stemOf(word)));
-    return sharesWord ? 'alike' : 'unrelated';
+    return sharesWord || (isAName && startsAlike) ? 'alike' : 'unrelated';
 }
 
 const clues = new LRUCache<string, string[]>({
