@@ -56,6 +56,16 @@ function mergeWithStored(pairs: Pair<Neighbour>[], spokenFor: Set<string>): Map<
     return merged;
 }
 
+/** The live places from other sources that a file surely means by rows that were closed before it ever listed them. */
+export function findClosedElsewhere(closedDown: SourcePlace[], neighbours: Neighbour[], ownIds: string[]): Arrival[] {
+    const live = new Lookalikes(
+        neighbours.filter(({status}) => status === 'live'),
+        place => place,
+    );
+    const pairs = closedDown.flatMap(row => pairsOf(row, live.of(row.details), place => place).slice(0, 1));
+    return [...mergeWithStored(pairs, new Set(ownIds)).values()];
+}
+
 /** A doubt about another source's place holds the row back. One about a row of the same file only flags it. */
 function arrive(sourcePlace: SourcePlace, rival: Neighbour | undefined, twins: Pair<Placed>[]): Arrival {
     if (twins[0] && twins[0].likeness >= LIKENESS.sureWithinSource) {

@@ -3,9 +3,11 @@ import {chunk, difference, groupBy, partition, uniqBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {boxRound} from '../areas';
 import {fileAutomaticReports, withdrawAutomaticReports} from '../moderation';
-import {copyOfPlace, outranks, placesByIds, updatePlaces, type DataSource} from '../places';
-import {BATCH_SIZE, type Earlier, type Run} from './importQueries';
+import {copyOfPlace, outranks, placesByIds, placesRound, updatePlaces, type DataSource} from '../places';
+import {findClosedElsewhere, type Placed} from './arrivals';
+import {BATCH_SIZE, earlierImports, remember, type Earlier, type Run} from './importQueries';
 import type {ImportReport} from './report';
+import type {SourcePlace} from './sourcePlace';
 
 const NOTES = {
     absent: 'From an import: its source no longer lists it, so it may have closed.',
@@ -16,7 +18,7 @@ const NOTES = {
 const FEW = 10;
 const MOST_THAT_CLOSE = 0.25;
 
-const idsOf = (places: Earlier[]) => places.map(place => place.restaurantId);
+const idsOf = (places: Pick<Placed, 'restaurantId'>[]) => places.map(place => place.restaurantId);
 
 function noteNames({report}: Run, key: keyof ImportReport['departed'], places: Earlier[]): void {
     if (places.length > 0) {
@@ -61,6 +63,23 @@ export async function reportToModerators(run: Run, departure: keyof typeof NOTES
 /** Takes back what an import told the moderators about places that are in the file again. */
 export async function withdrawReports(trx: Knex.Transaction, returned: Earlier[]): Promise<void> {
     await withdrawAutomaticReports(trx, {targetType: 'place', targetIds: idsOf(returned)}, Object.values(NOTES));
+}
+
+/** Makes closed rows this source's word on the places that only others have brought. `own` are those that it lists. */
+export async function adoptClosed(
+    run: Run,
+    closedDown: SourcePlace[],
+    own: Pick<Placed, 'restaurantId'>[],
+): Promise<Earlier[]> {
+    const named = closedDown.filter(row => row.name);
+    const found = named.length > 0 ? findClosedElsewhere(named, await placesRound(run.trx, named), idsOf(own)) : [];
+    if (found.length === 0) {
+        return [];
+    }
+    await remember(run, found);
+    const ids = new Set(idsOf(found));
+    const listings = await earlierImports(run, named);
+    return listings.filter(({source, restaurantId}) => source === run.source && ids.has(restaurantId));
 }
 
 /**

@@ -71,7 +71,7 @@ function listingOf({sourcePlace, restaurantId}: Placed) {
     return {restaurantId, sourceId, name, lat, lng, address, contactPhone, fingerprint: fingerprintOf(sourcePlace)};
 }
 
-async function remember({trx, source}: Run, rows: (Known | Arrival)[]): Promise<void> {
+export async function remember({trx, source}: Run, rows: (Known | Arrival)[]): Promise<void> {
     const [known, arrivals] = partition(rows, isKnown);
     await updateRows(
         trx,

@@ -6,7 +6,14 @@ import {findArea, storeNeighbourhoods} from '../areas';
 import {placesRound, refreshOutdatedPlaces, settleSearchIndex} from '../places';
 import {sortArrivals} from './arrivals';
 import {createAreaRound, requireNearArea, widenArea} from './coverArea';
-import {hideClosedDown, noteDeparture, reportToModerators, settleAbsent, withdrawReports} from './departures';
+import {
+    adoptClosed,
+    hideClosedDown,
+    noteDeparture,
+    reportToModerators,
+    settleAbsent,
+    withdrawReports,
+} from './departures';
 import {openFile, type ReadOptions} from './formats/openFile';
 import {earlierImports, inStorageOrder, storeRows, type Run} from './importQueries';
 import {matchEarlier, ofThisSource} from './matching';
@@ -57,7 +64,9 @@ async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): P
     const stillOpen = new Set(matches.values());
     const returned = [...stillOpen].filter(place => place.departure);
     const missing = earlier.filter(place => !stillOpen.has(place));
-    const closed = new Set(matchEarlier(closedDown, missing, source).values());
+    const closures = matchEarlier(closedDown, missing, source);
+    const neverListed = closedDown.filter(sourcePlace => !closures.has(sourcePlace));
+    const closed = new Set([...closures.values(), ...(await adoptClosed(run, neverListed, [...earlier, ...arrivals]))]);
     await noteDeparture(trx, returned, null);
     const keptListed = await hideClosedDown(run, [...closed]);
     if (!run.dryRun) {

@@ -8,6 +8,8 @@ import type {ImportedPlaceRow} from './tables';
 // A spreadsheet may round a position when it saves.
 const SAME_SPOT_METERS = 1;
 const ACROSS_TOWN_METERS = 30_000;
+// So few may all have changed since the last download.
+const FEW_ROWS = 10;
 
 /** A reason to take a row of the file for one that was imported earlier. */
 type Sign = (row: SourcePlace, earlier: ImportedPlaceRow) => boolean;
@@ -43,6 +45,8 @@ const TABLE_SIGNS: Sign[] = [
         metersBetween(row, earlier) <= (isSameName(row.name, earlier.name) ? ACROSS_TOWN_METERS : NAMESAKE_METERS),
 ];
 
+const unnumbered = (source: DataSource) => source.replace(/\d/g, '');
+
 /** What this data set said before. A table that largely repeats an earlier one is that one under a new file name. */
 export function ofThisSource<Earlier extends ImportedPlaceRow>(
     rows: SourcePlace[],
@@ -54,8 +58,11 @@ export function ofThisSource<Earlier extends ImportedPlaceRow>(
         inFile()
             .of(place)
             .some(row => repeats(row, place));
-    const isRenamed = (places: Earlier[]) =>
-        2 * places.filter(isRepeated).length >= Math.min(places.length, rows.length);
+    function isRenamed(places: Earlier[]): boolean {
+        const size = Math.min(places.length, rows.length);
+        const isRenumbered = size <= FEW_ROWS && unnumbered(places[0]!.source) === unnumbered(source);
+        return isRenumbered || 2 * places.filter(isRepeated).length >= size;
+    }
     return Object.values(groupBy(earlier, place => place.source))
         .filter(places => places[0]!.source === source || isRenamed(places))
         .flat();

@@ -30,7 +30,8 @@ const DOUBTS = {
 
 const DEPARTURES = {
     hidden: 'now closed down, so hidden',
-    closedDown: 'now closed down but kept listed by an owner or moderator, so reported to the moderators',
+    closedDown:
+        'now closed down but kept listed by an owner, a moderator or another source, so reported to the moderators',
     absent: 'no longer in the file, so reported to the moderators',
     uncovered: 'not in this file, which seems to cover only part of the area, so left as they are',
 };

@@ -111,6 +111,21 @@ test('a table that repeats only a little of another is a source of its own', asy
     assert.deepEqual([(await places('priceLevel'))[0].priceLevel, await reported()], [1, []]);
 });
 
+test('tables whose file names differ by a number are two sources, unless one repeats the other', async () => {
+    const stalls = (name, lat) =>
+        ['id,name,lat,lng', ...range(12).map(n => `${n},${name},${lat + n / 100},-73.99`)].join('\n');
+    await load(stalls('Alba', 40.7), {name: 'list1.csv'});
+    assert.deepEqual(counts(await load(stalls('Birch', 40.7001), {name: 'list2.csv'})), {added: 12});
+    assert.deepEqual(counts(await load(stalls('Alba', 40.7), {name: 'list3.csv'})), {unchanged: 12});
+    assert.deepEqual(counts(await load(stalls('Cedar', 40.7), {name: '2027-02 list1 (2).csv'})), {updated: 12});
+});
+
+test('one file’s two branches at either end of a mall stay two', async () => {
+    const tags = {'addr:full': '1 Mall Way'};
+    const report = await load(overpass(osmNode(1, 'Starbucks', tags, 40.7), osmNode(2, 'Starbucks', tags, 40.7007)));
+    assert.deepEqual(counts(report), {added: 2});
+});
+
 test('a doubtful match waits for a moderator, once, and so does a sure one with a hidden place', async () => {
     await load(map());
     const [alba, birch] = await places('id');
@@ -139,6 +154,18 @@ test('a lesser source that calls a place closed has it reported, and a better on
     await load(table('Alba,40.7'));
     await load(map({disused: 'yes'}));
     assert.deepEqual([await statusOf('Alba'), await reported()], ['hidden', []]);
+});
+
+test('a source is heard, once, on a closed place that it never listed as open', async () => {
+    await load(map());
+    const permits = table('Alba,40.7,,,,closed', 'Birch,40.7207,,,,closed');
+    assert.deepEqual([(await load(permits)).departed, (await load(permits)).departed], [{closedDown: ['Alba']}, {}]);
+    assert.equal(await statusOf('Alba'), 'live');
+
+    await empty();
+    await load(table('Alba,40.7'));
+    assert.deepEqual((await load(map({disused: 'yes'}))).departed, {hidden: ['Alba']});
+    assert.equal(await statusOf('Alba'), 'hidden');
 });
 
 test('a place with two permits stays open while either does', async () => {

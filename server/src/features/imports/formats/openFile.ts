@@ -46,11 +46,11 @@ function osmiumAdvice(path: string): string {
     ].join('\n');
 }
 
-/** "Permits 2027-01 (2).csv" and "permits.csv" are downloads of one table. */
+/** "Permits 2027-01 (2).csv" and "permits.csv" are downloads of one table, but "ward1.csv" and "ward2.csv" may not be. */
 function tableSource(path: string): DataSource {
     return `table:${basename(path)
         .toLowerCase()
-        .replace(/\.\w+$|\P{L}/gu, '')}`;
+        .replace(/\.\w+$|\(\d+\)|\d([-_. ]?\d){3,}|[^\p{L}\d]/gu, '')}`;
 }
 
 /** Text in UTF-16 may be valid UTF-8 too, but has zeros. */

@@ -140,3 +140,9 @@ test('a broken file changes nothing, and the message names the cause', async () 
     }
     assert.deepEqual([await places(), await db('areas')], [[], []]);
 });
+
+test('a file may open with a row that has no name or category, and a name in brackets is no list', async () => {
+    const bare = features([ALBA], () => ({confidence: 0.3, sources: []}));
+    await load(lines([...bare, ...features([{...ALBA, name: '[B] Bar [NYC]'}], nested)]));
+    assert.deepEqual(await places('source'), [{name: '[B] Bar [NYC]', source: 'overture'}]);
+});

@@ -14,6 +14,8 @@ export const OVERTURE_COLUMN =
 /** Each value under its path without the lists' indexes, so `addresses[0].freeform` is under `addresses_freeform`. */
 type Fields = Map<string, string[]>;
 
+const NAME_PATH = /(name|primary|value|common_\w+)$/;
+
 const pathOf = memoize((key: string) => snakeCase(key.replace(/[._[]\d+\b|_\d+(?=_)/g, '')));
 
 /** Exporters write a nested value as it is, as JSON in a string, or a map as a list of pairs. */
@@ -25,7 +27,8 @@ function unwrapped(value: unknown): unknown {
 }
 
 function flatten(fields: Fields, path: string, given: unknown): void {
-    const value = unwrapped(given) ?? '';
+    const isBracketedName = NAME_PATH.test(path) && typeof given === 'string' && given.startsWith('[');
+    const value = isBracketedName ? given : (unwrapped(given) ?? '');
     if (Array.isArray(value)) {
         value.forEach(item => flatten(fields, path, item));
     } else if (typeof value === 'object') {
@@ -51,7 +54,7 @@ export function isOverture(columns: string[]): boolean {
     return (
         !has(/^amenity$/) &&
         (has(/^(names(_primary)?|basic_category|(taxonomy|categories)_primary)$/) ||
-            (has(/^confidence$/) && has(/categor/)))
+            (has(/^confidence$/) && has(/categor|^sources$/)))
     );
 }
 
