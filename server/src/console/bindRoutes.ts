@@ -9,6 +9,7 @@ import type {Context} from '../platform/context';
 import {formBody, readUpload} from '../platform/http/bodies';
 import type {Exchange} from '../platform/http/endpoints';
 import {asksForFile, shares, type SHARES} from '../platform/http/shares';
+import {withCurrentIds} from '../platform/movedIds';
 import {defineLimit} from '../platform/rateLimit';
 import {leaveWantedPage} from './cookies';
 import {keepDraft, takeDraft} from './drafts';
@@ -59,7 +60,8 @@ async function admit(
         throw new Refusal('FORBIDDEN', 'This page is for the place’s owner.');
     }
     const owner = {id: actor.userId};
-    return {...admitted, owner, place: await requireOwner(context.db, owner, params.placeId!)};
+    const {placeId} = withCurrentIds(context, params);
+    return {...admitted, owner, place: await requireOwner(context.db, owner, placeId!)};
 }
 
 async function submit(

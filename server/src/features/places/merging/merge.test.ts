@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {difference, pick} from 'es-toolkit';
-import {signInModerator, submit} from '../../../../test/console';
+import {signInModerator, signInOwner, submit} from '../../../../test/console';
 import {eventually} from '../../../../test/eventually';
 import {addPost, addSponsoredCard} from '../../../../test/happening';
 import {importWorkshop, osmNode, overpass} from '../../../../test/imports';
 import {addPerson, MODERATOR} from '../../../../test/people';
 import {cameraPhoto, decidePhotos} from '../../../../test/photos';
 import {addPlace, changePlace, metersNorth} from '../../../../test/places';
+import {addPlan, openAsGuest} from '../../../../test/plans';
 import {startTestServer} from '../../../../test/server';
 import {tracesOf} from '../../../../test/traces';
 import {importFile} from '../../imports';
@@ -104,6 +105,20 @@ test('an old id leads to the kept place, after a second merge too, on running se
     await assert.rejects(changePlace(server, first.id, {status: 'live'}), /was merged into another place/);
 });
 
+test('a ballot with both places is left with one, which takes the votes from screens and pages that are behind', async () => {
+    const {id, ana: organiser, ben: friend, places, vote, read} = await addPlan(server);
+    const guest = await openAsGuest((await organiser.call('openGuestLink', {id})).url);
+    await guest.join('Gus');
+    await vote(organiser, 'yes', 'yes');
+    await merge(places[1], places[0]);
+    await vote(friend, 'yes');
+    await guest.vote(places[0], 'yes');
+    assert.deepEqual(
+        (await read()).places.map(({name, tally}) => `${name} ${tally.yes}`),
+        ['Yard Pizza 3', 'Zest 0'],
+    );
+});
+
 test('a merge is refused, and changes nothing, where it would take something from someone or is out of date', async () => {
     const [anas, bens] = [await addPlace(server, {ownerUserId: ana.id}), await addPlace(server, {ownerUserId: ben.id})];
     const [one, other, hidden] = [
@@ -148,4 +163,11 @@ test('a moderator finds a live place’s double, sees them side by side and keep
     await submit(dana, 'Keep this one');
     assert.match(dana.text, /Juniper is now one place.*Merged two places/s);
     assert.equal((await ana.call('getRestaurant', gone)).id, kept.id);
+});
+
+test('an owner’s link to the place that went opens the one that stayed', async () => {
+    const {browser, place} = await signInOwner(server);
+    await merge(await addPlace(server, {name: 'Larch'}), place);
+    await browser.open(`/console/my/${place.id}`);
+    assert.match(browser.text, /Larch/);
 });

@@ -10,6 +10,7 @@ import {
 } from '@sevenish/contract';
 import {boolean, object, type InferType, type Schema} from 'yup';
 import type {Context} from '../../../platform/context';
+import {withCurrentIds} from '../../../platform/movedIds';
 import {requireShowableName} from '../../accounts';
 import {sendAsGuest} from '../../chat';
 import type {PlanChange} from '../changeService';
@@ -67,7 +68,7 @@ export async function joinAsGuest(context: Context, visit: Visit, form: unknown,
 function asGuest<S extends Schema>(schema: S, act: (change: PlanChange, input: InferType<S>) => Promise<void>) {
     return async (context: Context, visit: Visit, form: unknown): Promise<void> => {
         await limitPlanChanges(context, requireGuest(context, visit).id);
-        const input = parse(schema, form);
+        const input = withCurrentIds(context, parse(schema, form));
         await changeByLink(context, visit, locked =>
             act({...locked, me: requireGuest(context, visit, locked.plan)}, input),
         );
