@@ -116,15 +116,19 @@ export function describeContradiction(facts: readonly Fact[]): string | undefine
 
 /** What goes without saying, once the key is said. */
 const IMPLIED: Partial<Record<Fact, Fact[]>> = {
-    vegan_only: ['vegetarian', 'vegetarian_only'],
+    vegan_only: ['vegetarian_only', 'vegetarian'],
     vegan: ['vegetarian'],
     no_vegetarian: ['no_vegan'],
     no_cards: ['cash'],
     no_cash: ['cards'],
 };
 
+export function impliedBy(facts: readonly Fact[]): Fact[] {
+    return facts.flatMap(fact => IMPLIED[fact] ?? []);
+}
+
 export function withoutImplied(facts: readonly Fact[]): Fact[] {
-    const implied = facts.flatMap(fact => IMPLIED[fact] ?? []);
+    const implied = impliedBy(facts);
     return facts.filter(fact => !implied.includes(fact));
 }
 

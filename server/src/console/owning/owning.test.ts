@@ -40,7 +40,7 @@ test('details, hours, contact and links reach diners', async () => {
         ...seen,
         name: 'Night Owl',
         cuisines: ['ramen', 'bar'],
-        amenities: ['vegan', 'vegan_only', 'wifi'],
+        amenities: ['cards', 'vegan', 'vegan_only', 'vegetarian', 'vegetarian_only', 'wifi'],
         lacks: ['cash'],
         priceLevel: 2,
         hours: [

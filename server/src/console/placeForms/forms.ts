@@ -4,6 +4,7 @@ import {
     FACTS,
     factsOf,
     fromFacts,
+    impliedBy,
     id,
     ownerDetailsSchema,
     parse,
@@ -49,7 +50,7 @@ export const basicsForm: PlaceForm = {
             facts: listOf(form, 'facts'),
             priceLevel: form.priceLevel || null,
         });
-        return {...basics, ...fromFacts(facts)};
+        return {...basics, ...fromFacts([...facts, ...impliedBy(facts)])};
     },
 };
 

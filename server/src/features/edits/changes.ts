@@ -9,6 +9,7 @@ import {
     findOverlaps,
     formatDistance,
     fromFacts,
+    impliedBy,
     isSeason,
     isSettledOn,
     metersBetween,
@@ -21,7 +22,7 @@ import {
     type FactLists,
     type HoursRule,
 } from '@sevenish/contract';
-import {compact, isEqual, pick, uniq} from 'es-toolkit';
+import {compact, difference, isEqual, pick, uniq} from 'es-toolkit';
 import {isOffensive} from '../moderation';
 import type {PlaceChanges, PlaceWithHours} from '../places';
 import type {EditRow} from './tables';
@@ -42,7 +43,8 @@ function readFacts(place: FactLists, {amenities, lacks}: Editable): FactLists {
         throw Refusal.ofField('lacks', 'A place can’t both have an amenity and lack it.');
     }
     const kept = {amenities: amenities ? [] : place.amenities, lacks: lacks ? [] : place.lacks};
-    const lists = fromFacts([...factsOf({amenities, lacks}), ...factsOf(kept)]);
+    const given = factsOf({amenities, lacks});
+    const lists = fromFacts([...given, ...factsOf(kept), ...impliedBy(difference(given, factsOf(place)))]);
     const contradiction = describeContradiction(factsOf(lists));
     if (contradiction) {
         throw Refusal.ofField('lacks', contradiction);

@@ -47,7 +47,10 @@ test('a section of several batches has each row once, though all were made in on
 
     const exported = (await exportOf(person)).ratings;
     assert.deepEqual(exported.map(({restaurantId}) => restaurantId).sort(), ids.sort());
-    assert.equal(Object.keys(exported[0]).join(), 'restaurantId,placeName,stars,text,hidden,createdAt,updatedAt');
+    assert.equal(
+        Object.keys(exported[0]).join(),
+        'restaurantId,placeName,stars,text,priceLevel,hidden,createdAt,updatedAt',
+    );
 });
 
 test('a second export is refused, and not counted, until the first has ended or its process has died', async t => {
