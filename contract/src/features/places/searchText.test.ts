@@ -15,6 +15,8 @@ test('words that name a filter or the order become chips, and filler is left out
         'gluten-free, open after midnight': [['Gluten-free options', 'Open late'], []],
         'happy hour now': [['Happy hour'], []],
         'the best pizza 4+ stars': [['Best rated', '4+ stars'], ['pizza']],
+        'A&W restaurant': [[], ['A', 'W']],
+        'a pizza for dinner tonight': [[], ['pizza']],
         'the patio': [[], ['patio']],
         'no alcohol': [[], ['no', 'alcohol']],
         'restaurants near me': [[], []],

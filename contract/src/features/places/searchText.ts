@@ -4,6 +4,7 @@ import {ANY_PLACE, FILLER_WORDS, LINKING_WORDS, MEANINGS, type Meaning, type Typ
 const WORD = /[^\s,;:!?()"“”/&+–—-]+/g;
 const LONGEST_PHRASE = 4;
 const NEGATIONS = ['no', 'not', 'non', 'without'];
+const AFTER_AN_INITIAL = /^(\s*[&+-]| and )/i;
 const BEFORE_A_LOCALITY = ['in', 'near', 'around'];
 
 // Without spaces, so that "wifi", "wi fi" and "Wi-Fi" are one phrase.
@@ -112,12 +113,14 @@ export function isFillerWord(word: string): boolean {
 export function readSearchText(text: string): SearchReading {
     const parts = partsOf(text);
     const typed = ({start, end}: Span) => text.slice(start, end);
+    // A&W has no article.
+    const isInitial = ({key, end}: Part) => key === 'a' && AFTER_AN_INITIAL.test(text.slice(end));
     const isAllFiller = parts.every(({key}) => FILLER_WORDS.has(key));
     return {
         chips: parts.flatMap(({meaning, start, end}) =>
             meaning ? {label: meaning.label, filter: meaning.filter, phrase: typed({start, end}), start, end} : [],
         ),
-        words: (isAllFiller ? parts : parts.filter(isTelling)).map(typed),
+        words: (isAllFiller ? parts : parts.filter(part => isTelling(part) || isInitial(part))).map(typed),
         where: localityIn(text, parts),
     };
 }
