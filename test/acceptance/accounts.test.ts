@@ -83,7 +83,7 @@ for (const timezoneId of ['Europe/Berlin', 'Pacific/Honolulu']) {
         await expect(button(phone, `Home area, ${TOWN.name}`)).toBeVisible();
         await button(phone, 'Start exploring').click();
 
-        await expect(phone.screen.getByText(place.name)).toBeVisible();
+        await expect(phone.getByRole('region', {name: 'Results'}).getByText(place.name)).toBeVisible();
         await expect
             .poll(() => server.db('users'))
             .toMatchObject([{displayName: 'Noor Haddad', birthDate: '2012-01-07', homeAreaName: TOWN.name}]);

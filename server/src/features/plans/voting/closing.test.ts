@@ -7,6 +7,7 @@ import {createClient} from '../../../../test/client';
 import {untilWaiting} from '../../../../test/database';
 import {addOpenPlaces, addPlan, listenAs, openAsGuest, planOf} from '../../../../test/plans';
 import {startTestServer} from '../../../../test/server';
+import {fromNow} from '../../../platform/time/fromNow';
 import {closeWhenDue} from './closingService';
 
 let server, second;
@@ -153,6 +154,8 @@ test('the deadline closes a plan that nobody reads, once, after the server that 
     await second.stop();
     second = await startTestServer({database: server.database, now: server.clock.now().toISOString()});
     assert.equal(await storedState(id), 'open');
+    // Either server may take the job.
+    second.clock.set(fromNow(server.context, {hours: 2}));
     await server.advance({hours: 2});
     assert.deepEqual([await storedState(id), await told()], ['closed', ['It’s decided: Zest']]);
 });
