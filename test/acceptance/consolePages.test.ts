@@ -1,4 +1,5 @@
 import {consoleRoutes} from '../../server/src/console/routes';
+import {replyToRating} from '../../server/src/features/ratings';
 import {saveSurvey} from '../../server/src/features/surveys/ownerService';
 import {connectAs} from '../../server/test/chat';
 import {addPost, addSponsoredCard} from '../../server/test/happening';
@@ -34,7 +35,8 @@ async function fillWithMarkup(server, owner) {
     await saveSurvey(server.context, owner, place.id, Array(3).fill({prompt: MARKUP, choices: [MARKUP, 'No']}));
 
     const critic = await addPerson(server);
-    await critic.call('rateRestaurant', {id: place.id, stars: 4, text: MARKUP});
+    const {mine: answered} = await critic.call('rateRestaurant', {id: place.id, stars: 4, text: MARKUP});
+    await replyToRating(server.context, owner, {restaurantId: place.id, ratingId: answered.id, text: MARKUP});
     for (const [targetType, targetId] of Object.entries({
         rating: rating.id,
         photo: decidedIds[0],
@@ -54,6 +56,7 @@ async function fillWithMarkup(server, owner) {
         areas: area.id,
         sponsored: card.id,
         posts: post.id,
+        ratings: answered.id,
         inbox: thread.id,
     };
 }
