@@ -34,7 +34,7 @@ test('npm run dev seeds a new database, and one click signs in each tab as its o
             await page.goto(dev.url);
             await page.getByRole('button', {name}).click();
             await expect(phone.getByRole('tab', {name: 'Explore', selected: true})).toBeVisible();
-            await expect(phone.getByText('Night Owl Noodles')).toBeVisible();
+            await expect(phone.getByRole('region', {name: 'Results'}).getByText('Night Owl Noodles')).toBeVisible();
             tabs.push({name, page, phone});
         }
 

@@ -43,7 +43,7 @@ export async function failover(bench: Bench) {
     async function losePrimary() {
         // From here on the primary holds commits that the standby never gets. None of them may be acknowledged.
         replication.stall();
-        crowd.phones.forEach(phone => phone.write('Are you still there?'));
+        crowd.phones.forEach(crowd.write);
         await crowd.until(() => primary.sql(`select 1 from pg_stat_activity where wait_event = 'SyncRep'`));
         await primary.kill();
         replication.refuse();

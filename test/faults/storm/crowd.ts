@@ -58,12 +58,16 @@ export async function gatherCrowd(bench: Bench, cluster: Cluster, pairs: number)
     }
     let copiesDue = 0;
 
+    function write(phone: Phone) {
+        const id = random.pick([...phone.threads.keys()]);
+        copiesDue += phones.filter(({threads}) => threads.has(id)).length;
+        phone.write(id, `Telltale message ${phone.written.length}`);
+    }
+
     async function chat(phone: Phone, messages: number) {
         for (let left = messages; left > 0; left--) {
             await delay(random.below(LONGEST_PAUSE_MS));
-            const id = random.pick([...phone.threads.keys()]);
-            copiesDue += phones.filter(({threads}) => threads.has(id)).length;
-            phone.write(id, `Telltale message ${phone.written.length}`);
+            write(phone);
         }
     }
 
@@ -107,6 +111,7 @@ export async function gatherCrowd(bench: Bench, cluster: Cluster, pairs: number)
         acknowledged,
         until,
         upload,
+        write,
         written,
 
         /** Strikes while everybody is busy, and then waits until every write is acknowledged and every message seen. */

@@ -18,7 +18,11 @@ import {SHARES} from './shares';
 const EXCESS = 3;
 
 // Filling a network's real lines would take thousands of connections.
-[SHARES.signedOut, SHARES.files, SHARES.handshakes].forEach(share => (share.waiting = 20));
+for (const share of new Set([SHARES.signedOut, SHARES.files, SHARES.handshakes])) {
+    const {waiting} = share;
+    share.waiting = 20;
+    after(() => (share.waiting = waiting));
+}
 
 const server = await startTestServer();
 // The server's own connections may all be waiting for the lock.
