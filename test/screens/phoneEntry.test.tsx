@@ -41,6 +41,8 @@ function everyParameter() {
         number: 0,
         boolean: false,
         ReportTargetType: 'place',
+        EditSubject: 'hours',
+        'MealTime[]': [{date: '2027-01-08', time: '19:00'}],
     };
     const fields = declarations.join().matchAll(/(\w+): ([\w[\]]+)/g);
     return Object.fromEntries([...fields].map(([, name, type]) => [name, samples[type]]));
