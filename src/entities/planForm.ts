@@ -1,15 +1,8 @@
-import {
-    offersTimes,
-    planChangesSchema,
-    planChoicesSchema,
-    Refusal,
-    type Plan,
-    type PlanChanges,
-} from '@sevenish/contract';
+import {planChangesSchema, planChoicesSchema, Refusal, type Plan, type PlanChanges} from '@sevenish/contract';
 import {mapKeys, xor} from 'es-toolkit';
 import {DateTime} from 'luxon';
 import {mixed, number, type InferType} from 'yup';
-import {mealTimesOf, toMealTime, type TimeChoice} from './planTimes';
+import {mealTimesOf, startsOf, toMealTime, type TimeChoice} from './planTimes';
 
 const MINUTE_MS = 60_000;
 
@@ -64,7 +57,7 @@ export function blankPlan(placeIds: string[], openAtLocal: string | undefined): 
     };
 }
 
-const instantsOf = (plan: Plan) => (offersTimes(plan) ? plan.times : [plan]).map(({startsAt}) => startsAt);
+const instantsOf = (plan: Plan) => startsOf(plan).map(({startsAt}) => startsAt);
 
 export function toPlanEdit(plan: Plan): PlanEdit {
     const closesMinutesBefore = minutesBetween(plan.closesAt, earliestOf(instantsOf(plan)));

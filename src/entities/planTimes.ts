@@ -53,8 +53,11 @@ export function anHourAfter(when: MealTime): MealTime {
 }
 
 /** The times at which the plan may take place. */
+export const startsOf = (plan: Plan): Pick<Plan, 'startsAt' | 'utcOffset'>[] =>
+    offersTimes(plan) ? plan.times : [plan];
+
 export function mealTimesOf(plan: Plan): MealTime[] {
-    return (offersTimes(plan) ? plan.times : [plan]).map(start => toMealTime(localStartOf(start)));
+    return startsOf(plan).map(start => toMealTime(localStartOf(start)));
 }
 
 /** "Friday dinner", or "Dinner" while the day is to be chosen. */

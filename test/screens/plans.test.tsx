@@ -223,10 +223,41 @@ describe('a new plan', () => {
         await press('Done');
         expect(await screen.findByRole('checkbox', {name: 'Casa Colibrí'})).toBeChecked();
 
-        await screen.findByText('1/29');
+        await screen.findByText('1/30');
         app.chat.friends.pop();
         await app.announce('friends');
-        await screen.findByText('0/29');
+        await screen.findByText('0/30');
+    });
+
+    it('never tells the server which of the listed places is nearest', async () => {
+        const [far, near] = [0.0009, 0.0001].map((north, index) =>
+            aCard({...POSITION, id: `0000000${index}-0000-4000-8000-000000000000`, lat: POSITION.lat + north}),
+        );
+        const asked = [];
+        const app = await start(aPlan(), {
+            ...routes,
+            ...placeRoutes([far, near]),
+            searchRestaurants: () => ({...onePage([far, near]), approximate: false, cut: false}),
+            listSavedPlaces: () => onePage([near, far]),
+            getPlanCandidates: ({restaurantIds}) => asked.push(restaurantIds) && {places: []},
+        });
+        await app.push('Plans/FindPlace', {times: [{date: '2027-01-08', time: '19:00'}], chosenIds: []});
+        await waitFor(() => expect(asked).not.toEqual([]));
+        await press('Saved', 'radio');
+        await pass(1000);
+        expect(asked).toEqual(asked.map(() => [far.id, near.id]));
+    });
+
+    it('starts at the right moment in a zone that the phone doesn’t know', async () => {
+        const createPlan = jest.fn(() => ({id: aPlan().id}));
+        const getPlanCandidates = input => ({
+            places: routes.getPlanCandidates(input).places.map(place => ({...place, timeZone: 'America/Elsewhere'})),
+        });
+        const app = await start(aPlan(), {...routes, getPlanCandidates, createPlan});
+        await app.openModal('Plans/New', {placeIds: [cards[0].id, cards[1].id], openAtLocal: '2027-01-15T19:00'});
+        await press('Guests, with a link', 'checkbox');
+        await press('Start the vote');
+        await waitFor(() => expect(createPlan.mock.calls[0][0].startsAt).toBe('2027-01-16T03:00:00.000Z'));
     });
 });
 

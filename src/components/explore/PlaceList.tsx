@@ -11,7 +11,7 @@ export interface RowChoices {
     /** Given, each row has a checkbox, and `onPress` is for ticking and unticking alike. */
     tickedIds?: readonly string[];
     /** In place of the usual row and its checkbox. */
-    renderRow?(place: PlaceCard, rows: readonly PlaceCard[]): ReactElement;
+    renderRow?(place: PlaceCard): ReactElement;
     /** The height of whatever covers the end of the list. */
     roomBelow: number;
 }
@@ -42,7 +42,7 @@ export default function PlaceList({
     const renderItem = useCallback(
         ({item}: {item: PlaceCard}) => {
             if (renderRow) {
-                return renderRow(item, places);
+                return renderRow(item);
             }
             const row = <PlaceRow place={item} then={then} wanted={wanted} onPress={onPress} />;
             return tickedIds ? (
@@ -53,7 +53,7 @@ export default function PlaceList({
                 row
             );
         },
-        [places, then, wanted, onPress, tickedIds, renderRow],
+        [then, wanted, onPress, tickedIds, renderRow],
     );
     return (
         <FlashList

@@ -1,5 +1,6 @@
 import type {Box, PlaceCard} from '@sevenish/contract';
-import {useState} from 'react';
+import {sortBy} from 'es-toolkit';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePickerSearch} from '../../hooks/explore/usePickerSearch';
@@ -11,7 +12,9 @@ import ResultsList from '../explore/ResultsList';
 import SearchControls from '../explore/SearchControls';
 import SegmentedControl from '../SegmentedControl';
 
-interface Props extends Pick<RowChoices, 'tickedIds' | 'renderRow'> {
+interface Props extends Pick<RowChoices, 'tickedIds'> {
+    /** `among` is the whole list, in an order that may be sent: the shown one would give the position away. */
+    renderRow?(place: PlaceCard, among: readonly PlaceCard[]): ReactElement;
     onPick(place: PlaceCard): void;
     excludedIds?: readonly string[];
     /** Such as 2027-01-15T19:00, on the places' clock. Places with unknown hours stay listed. */
@@ -30,14 +33,20 @@ const styles = StyleSheet.create({
 });
 
 /** Explore's search without the map, and the saved places, for choosing a place. It fills a screen. */
-export default function PlacePicker({onPick, excludedIds = [], openAtLocal, near, ...choices}: Props) {
+export default function PlacePicker({onPick, excludedIds = [], openAtLocal, near, tickedIds, renderRow}: Props) {
     const {bottom} = useSafeAreaInsets();
     const {search, saved} = usePickerSearch({excludedIds, openAtLocal, near});
     const [chosen, setChosen] = useState<(typeof SOURCES)[number]['value']>();
     // The saved places are on the phone, so they can still be picked offline.
     const cannotSearch = !search.results && !search.editing && !search.words && isTemporary(search.error);
     const source = saved.length === 0 ? 'search' : (chosen ?? (cannotSearch ? 'saved' : 'search'));
-    const rows = {...choices, onPress: onPick, roomBelow: bottom};
+    const among = source === 'saved' ? sortBy(saved, ['id']) : (search.results?.places ?? []);
+    const rows = {
+        tickedIds,
+        renderRow: renderRow && ((place: PlaceCard) => renderRow(place, among)),
+        onPress: onPick,
+        roomBelow: bottom,
+    };
     return (
         <>
             {saved.length > 0 && (

@@ -1,4 +1,4 @@
-import {PLAN_LIMITS, type Plan} from '@sevenish/contract';
+import {localStartOf, PLAN_LIMITS, type Plan} from '@sevenish/contract';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {changesTo, inFormTerms, planEditSchema, toPlanEdit, type PlanEdit} from '../../entities/planForm';
@@ -23,7 +23,7 @@ export default function EditForm(props: Props) {
     const update = useApiMutation('updatePlan', RELOADS_PLANS);
     const form = useSchemaForm({schema: planEditSchema, defaultValues: toPlanEdit(plan), onSubmit: save});
     const {control} = form;
-    const when = useMealTimes(useWatch({control, name: 'times'}), plan.timeZone);
+    const when = useMealTimes(useWatch({control, name: 'times'}), plan.timeZone, localStartOf(plan).zone.name);
 
     function save(edit: PlanEdit): Promise<void> {
         const changes = changesTo(plan, edit, when.instants);

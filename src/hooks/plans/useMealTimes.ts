@@ -1,11 +1,12 @@
 import {isEqual, uniq} from 'es-toolkit';
-import {DateTime} from 'luxon';
+import {DateTime, IANAZone} from 'luxon';
 import {useState} from 'react';
 import {resolveTime, shortcutsAt, toInstant, type Shortcut, type TimeChoice} from '../../entities/planTimes';
 import {useMinute} from '../time/useMinute';
 
-/** A form's choices of time, read on the place's clock. */
-export function useMealTimes(choices: TimeChoice[], timeZone: string) {
+/** A form's choices of time, read on the place's clock. Hermes refuses some zones, and `standIn` is then used. */
+export function useMealTimes(choices: TimeChoice[], placeZone: string, standIn = 'system') {
+    const timeZone = IANAZone.create(placeZone).isValid ? placeZone : standIn;
     const minute = useMinute();
     const [chosenMinute, setChosenMinute] = useState(minute);
     const now = DateTime.fromJSDate(minute, {zone: timeZone});

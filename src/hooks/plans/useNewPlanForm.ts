@@ -1,10 +1,10 @@
-import {Refusal} from '@sevenish/contract';
+import {Refusal, type MealTime} from '@sevenish/contract';
 import {uniq} from 'es-toolkit';
 import {useEffect, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
 import {blankPlan, deadlineFor, inFormTerms, planFormSchema, type PlanForm} from '../../entities/planForm';
-import {suggestedTitle, toInstant} from '../../entities/planTimes';
+import {suggestedTitle} from '../../entities/planTimes';
 import {useSchemaForm} from '../forms/useSchemaForm';
 import {useNavigation} from '../navigation/useNavigation';
 import {useServices} from '../useServices';
@@ -28,14 +28,17 @@ export function useNewPlanForm({placeIds = [], openAtLocal}: PlansRoutes['Plans/
     );
     const needsVote = chosenIds.length !== 1 || when.instants.length > 1;
 
-    async function start({closesMinutesBefore, ...values}: PlanForm): Promise<void> {
-        // The list may have failed to load, and with it the first place's time zone.
-        const listed = await api.call('getPlanCandidates', {...when.times[0]!, restaurantIds: values.restaurantIds});
-        const timeZone = listed.places[0]?.timeZone;
-        if (!timeZone) {
+    // The list may have failed to load, and with it the first place's time zone.
+    async function instantOf(time: MealTime, restaurantIds: string[]): Promise<string> {
+        const [first] = (await api.call('getPlanCandidates', {...time, restaurantIds})).places;
+        if (!first) {
             throw Refusal.ofField('restaurantIds', 'Those places are no longer listed. Choose others.');
         }
-        const times = uniq(when.times.map(time => toInstant(time, timeZone)));
+        return first.startsAt;
+    }
+
+    async function start({closesMinutesBefore, ...values}: PlanForm): Promise<void> {
+        const times = uniq(await Promise.all(when.times.map(time => instantOf(time, values.restaurantIds))));
         const closesAt = needsVote ? deadlineFor(times, closesMinutesBefore) : undefined;
         const planId = await startPlan({...values, startsAt: times[0]!, times, closesAt});
         if (!needsVote) {
