@@ -8,6 +8,12 @@ export async function up(db: Knex): Promise<void> {
     await db.raw(`
         alter table restaurants add field_sources jsonb not null default '{}';
 
+        -- What went with a former owner was erased by nobody, so an import may fill it.
+        update restaurants set edited_fields = array(
+            select unnest(edited_fields) except select unnest('{contactPhone,socials,menuUrl,cameraStreamUrl}'::text[])
+        )
+        where owner_user_id is null and contact_phone is null and 'ownerUserId' = any(edited_fields);
+
         update restaurants set field_sources = (
             select jsonb_object_agg(part, 'staff')
             from unnest(edited_fields) as field, unnest(case field

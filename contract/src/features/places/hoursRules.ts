@@ -186,3 +186,8 @@ export function seasonsFirst(rules: HoursRule[]): HoursRule[] {
 export function rulesBesideNewWeek({hours, hoursRules}: Hours): HoursRule[] {
     return hoursRules.filter(rule => !isWeekly(rule) && !(hours.length === 0 && isSeason(rule)));
 }
+
+/** Closed for now, or until a day. */
+export function isPause(rule: HoursRule): boolean {
+    return closesDay(rule) && !rule.dates?.from && !rule.holidays && !rule.weekdays;
+}

@@ -2,11 +2,11 @@ import {
     addsToWeek,
     choice,
     CLOSED_FOR_NOW,
-    closesDay,
     dateOfDay,
     describeWeek,
     hoursOfWeek,
     isOneOff,
+    isPause,
     isWeekly,
     MAX_HOURS_RULES,
     parse,
@@ -35,7 +35,6 @@ export const MAX_LINES = MAX_HOURS_RULES + 1;
 const SPARE_LINES = 12;
 
 const lastDayOf = ({dates}: HoursRule) => (dates && isOneOff(dates) ? periodsFrom(dates, 0)[0]![1] : undefined);
-const isPause = (rule: HoursRule) => closesDay(rule) && !rule.dates?.from && !rule.holidays && !rule.weekdays;
 
 function fillWeek(rows: (Span & {weekday: number})[], prefix = ''): Values {
     return Object.fromEntries(describeWeek(rows).map(({name, spans}) => [prefix + name, spans.join(', ')]));

@@ -38,7 +38,7 @@ test('bad times, counts and titles are refused by field', async () => {
         [{times: range(3, 10).map(inHours)}, /at most 6/],
         [{restaurantIds: manyIds(9)}, /at most 8/],
         [{restaurantIds: manyIds(2)}, /no longer listed/],
-        [{friendIds: manyIds(30)}, /at most 29/],
+        [{friendIds: manyIds(31)}, /at most 30/],
         [{title: ' '}, /title/],
         [{title: 'x'.repeat(61)}, /at most 60/],
         [{title: 'Fucking dinner'}, /word filter/],

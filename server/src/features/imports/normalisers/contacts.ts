@@ -18,7 +18,7 @@ function firstReadable(texts: (string | undefined)[], read: (text: string) => st
 }
 
 /** The first number in the text, as E.164. One with no country code can be read only when the country is given. */
-export function normalisePhone(text: string, country?: string | null): string | null {
+function normalisePhone(text: string, country?: string | null): string | null {
     const defaultCountry = country && isSupportedCountry(country) ? country : undefined;
     return firstReadable(ROUNDED.test(text) ? [] : text.split(BETWEEN_PHONES), part => {
         const phone = parsePhoneNumberFromString(tidyPhone(part).replace(DECIMAL_ZERO, ''), {defaultCountry});

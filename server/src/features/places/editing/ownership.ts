@@ -26,7 +26,12 @@ export function isTyped(place: Stored, field: ContactField): boolean {
 function released(place: Stored): Stored {
     const typed = CONTACT_FIELDS.filter(field => isTyped(place, field));
     const erased = Object.fromEntries(typed.map(field => [field, null]));
-    return {...place, ...UNCLAIMED, ...erased, fieldSources: omit(place.fieldSources, typed)};
+    return {
+        ...place,
+        ...UNCLAIMED,
+        ...erased,
+        fieldSources: omit(place.fieldSources, [...typed, ...Object.keys(UNCLAIMED)]),
+    };
 }
 
 /** Leaves the places free to be claimed. */

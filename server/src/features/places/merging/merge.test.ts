@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {CLOSED_FOR_NOW} from '@sevenish/contract';
 import {difference, pick} from 'es-toolkit';
 import {signInModerator, signInOwner, submit} from '../../../../test/console';
 import {eventually} from '../../../../test/eventually';
@@ -13,6 +14,7 @@ import {startTestServer} from '../../../../test/server';
 import {tracesOf} from '../../../../test/traces';
 import {importFile} from '../../imports';
 import {saveSurvey} from '../../surveys';
+import {releasePlaces} from '../editing/ownership';
 import {mergePlaces} from './mergeService';
 
 const server = await startTestServer();
@@ -170,4 +172,22 @@ test('an owner’s link to the place that went opens the one that stayed', async
     await merge(await addPlace(server, {name: 'Larch'}), place);
     await browser.open(`/console/my/${place.id}`);
     assert.match(browser.text, /Larch/);
+});
+
+test('the kept place stays open with its week, though its duplicate was called closed', async () => {
+    const hours = [{weekday: 1, opens: '09:00', closes: '17:00'}];
+    const [kept, gone] = [await addPlace(server, {hours, source: 'osm'}), await addPlace(server, {source: 'osm'})];
+    await changePlace(server, gone.id, {closedForGood: true, hoursRules: [CLOSED_FOR_NOW]});
+    await merge(kept, gone);
+    const place = await ana.call('getRestaurant', {id: kept.id});
+    assert.deepEqual([place.hours, place.closure], [hours, undefined]);
+});
+
+test('an owner’s links survive a merge into a place whose own owner was removed', async () => {
+    const [kept, gone] = [await addPlace(server), await addPlace(server)];
+    await changePlace(server, kept.id, {ownerUserId: ben.id, tier: 'premium', menuUrl: 'https://former.test/'});
+    await changePlace(server, gone.id, {ownerUserId: owner.id, tier: 'premium', menuUrl: 'https://owl.test/'});
+    await db.transaction(trx => releasePlaces(context, trx, [kept.id]));
+    await merge(kept, gone);
+    assert.equal((await ana.call('getRestaurant', {id: kept.id})).menuUrl, 'https://owl.test/');
 });

@@ -1,4 +1,4 @@
-import {Refusal, TIERS} from '@sevenish/contract';
+import {isPause, Refusal, TIERS} from '@sevenish/contract';
 import {maxBy, omit, orderBy, uniqBy} from 'es-toolkit';
 import type {Context} from '../../../platform/context';
 import type {PlaceData, PlaceMerge} from '../../../platform/feature';
@@ -22,14 +22,16 @@ const LOOKALIKES_SHOWN = 10;
 const NOT_DETAILS = [
     'id', 'name', 'foldedName', 'otherNames', 'lat', 'lng', 'timeZone', 'areaId', 'status', 'source', 'fieldSources',
     'createdBy', 'createdAt', 'possibleDuplicateOf', 'mergedInto', 'ownerUserId', 'tier', 'featured',
-    'starCounts', 'ratingAvg', 'ratingCount', 'dinersPrice',
+    'starCounts', 'ratingAvg', 'ratingCount', 'dinersPrice', 'closedForGood',
 ] as const;
 
 function combined(kept: Stored, gone: Stored & PlaceRow): Stored {
     const isUnchecked = gone.status !== 'live' && !gone.source;
     const names = [kept.name, ...kept.otherNames, ...(isUnchecked ? [] : [gone.name, ...gone.otherNames])];
+    // Someone may have called it closed only because it was the duplicate.
+    const closure = gone.hoursRules.some(isPause) ? (['hours', 'hoursRules'] as const) : [];
     return {
-        ...withBestOf(kept, gone, omit(gone, NOT_DETAILS), {onlyBlanks: isUnchecked}),
+        ...withBestOf(kept, gone, omit(gone, [...NOT_DETAILS, ...closure]), {onlyBlanks: isUnchecked}),
         otherNames: uniqBy(names, nameKey).slice(1),
         ownerUserId: kept.ownerUserId ?? gone.ownerUserId,
         tier: maxBy([kept.tier, gone.tier], tier => TIERS.indexOf(tier)),
