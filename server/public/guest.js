@@ -39,7 +39,8 @@ function patchChildren(node, next) {
 
 /** Changes only what differs, so that no button is taken from under a thumb, and no field loses its text or the focus. */
 function patch(node, next) {
-    if (node.id === 'problem' || node.isEqualNode(next)) {
+    const holdsRefusal = node.id === 'problem' || (node.id === 'join' && node.querySelector('.error'));
+    if (holdsRefusal || node.isEqualNode(next)) {
         return;
     }
     if (!node.attributes) {

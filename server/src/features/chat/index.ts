@@ -1,5 +1,6 @@
 import {readOutgoingMessage} from '@sevenish/contract';
 import type {Feature} from '../../platform/feature';
+import {liftCarriedBlock} from './groups/guestQueries';
 import {remindOwner} from './inbox/ownerReminder';
 import {chatData} from './personalData';
 import {placeData} from './placeData';
@@ -40,6 +41,7 @@ export const chat: Feature = {
         friendshipBegan: reserveThread,
         friendshipEnded: releaseThread,
         beforeBlock: lockThreadsWith,
+        personUnblocked: liftCarriedBlock,
         ownerRemoved: (_context, trx, placeId) => leaveAsOwner(trx, placeId),
         socketsLost: pushWhatWasMissed,
         beforeSocketsClose: context => messageQueue(context).finish(),

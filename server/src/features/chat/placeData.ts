@@ -15,6 +15,11 @@ const JOIN_TWINS = `
         where gone.restaurant_id = :goneId
     ), moved as (
         update messages set conversation_id = kept_id, seq = seq + last_seq from twins where conversation_id = gone_id
+    ), caught_up as (
+        update conversation_members as own set read_seq = was.read_seq + twins.last_seq
+        from twins, conversation_members as was
+        where own.conversation_id = kept_id and was.conversation_id = gone_id
+            and was.role = own.role and own.unread_count = 0
     ), deleted as (
         delete from conversations using twins where id = gone_id
     )

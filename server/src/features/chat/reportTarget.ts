@@ -6,8 +6,8 @@ import {messagesByReader, placeCardsFor, toMessage, type NamedMessage} from './t
 // What 1.0.0 left of a deleted owner's replies.
 const EMPTIED = {body: ''};
 
-// A guest has no account to name as the author.
-const COPY = `coalesce(messages.guest_name || ' (guest): ', '') || body as text,
+// A guest has no account to name as the author, and the copy would outlast their name's erasure.
+const COPY = `case when sender_role = 'guest' then 'A guest: ' else '' end || body as text,
     case when sender_role <> 'guest' then sender_id end as author_id, thread.restaurant_id`;
 
 export const messageTarget: ReportTarget = {

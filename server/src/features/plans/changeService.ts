@@ -15,7 +15,7 @@ export interface PlanChange extends LockedPlan {
 
 type Change<T> = (change: PlanChange) => Promise<T>;
 
-export interface Ending {
+interface Ending {
     /** More of the same answer may follow, so the voting doesn't close on it at once. */
     mayContinue?: boolean;
 }

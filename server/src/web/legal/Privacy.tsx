@@ -23,7 +23,8 @@ const STORED = {
         without your title and note. The counts of a closed vote stay, and name nobody.`,
     'Guests in a plan': `Anyone with a plan’s guest link sees its title, places and times and the organiser’s first name
         and, once they join, its note and the counts. A guest reads the chat only from when the organiser lets them in,
-        and then learns first names alone. A guest’s name, answers and messages are erased a day after the meal. If you
+        and then learns first names alone. A guest’s name, answers and messages are erased a day after the meal, but
+        for a report’s copy of a message. If you
         ask to join through such a link in the app, the organiser sees your name and photo. Once you are in, what you
         wrote as a guest stays, as yours.`,
     'Events in your calendar': `When you add a restaurant’s event, we keep its date until it has passed, to tell you if

@@ -22,6 +22,7 @@ import {startTestServer} from '../../../../test/server';
 import {chatData} from '../personalData';
 import {messageTarget} from '../reportTarget';
 import {sendMessages} from '../sending/sendingService';
+import {passGuestToMember, storeGroupBlock} from './guestQueries';
 
 const pushes = [];
 const server = await startTestServer({push: {send: async push => pushes.push(push)}});
@@ -150,7 +151,7 @@ test('a guest’s message can be reported, and removed for everyone', async () =
     const {id: targetId} = await write(sam, id, 'Rude');
     const report = await ana.call('sendReport', {targetType: 'message', targetId, reason: 'offensive'});
     assert.deepEqual(await server.db('reports').where({id: report.id}).first('copyText', 'authorId'), {
-        copyText: 'Sam Lee (guest): Rude',
+        copyText: 'A guest: Rude',
         authorId: null,
     });
 
@@ -319,4 +320,19 @@ test('whatever happens, each member’s history, preview and unread count are th
         );
     }
     await fc.assert(fc.asyncProperty(steps, play), {seed: 13, numRuns: 3, endOnFailure: true});
+});
+
+test('blocks on a guest and by them hold once they are a member, until they are lifted', async () => {
+    const {ana, ben, cleo, id} = await addTrio();
+    const [guest, sam] = [aGuest(), await addPerson(server)];
+    await change(trx => addToGroup(trx, id, [guest, sam]));
+    await ana.call('blockGroupGuest', {id, guestId: guest.id});
+    await change(trx => storeGroupBlock(trx, {id, memberId: guest.id}, ben.id, true));
+    await change(trx => passGuestToMember(trx, {id, guestId: guest.id, userId: sam.id}));
+    await write(sam, id, 'Back again');
+    assert.deepEqual(await Promise.all([ana, ben, cleo].map(one => bodiesFor(one, id))), [[], [], ['Back again']]);
+
+    await ana.call('unblockPerson', {userId: sam.id});
+    await write(sam, id, 'Sorry');
+    assert.deepEqual(await bodiesFor(ana, id), ['Sorry']);
 });

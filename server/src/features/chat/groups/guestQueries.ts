@@ -28,11 +28,20 @@ const SIGN_AGAIN = `
     )
     update conversations set erasures = erasures + 1 where id = :id`;
 
+const CARRY_BLOCKS = `
+    update conversation_members as own set blocked_guest_ids = array_remove(
+        array_replace(own.blocked_guest_ids, :guestId, :userId)
+            || case when own.member_id = :userId then guest.blocked_guest_ids end,
+        own.member_id)
+    from conversation_members as guest
+    where own.conversation_id = :id and guest.conversation_id = :id and guest.member_id = :guestId`;
+
 /** Gives a person in the group all that a guest wrote and could read there, and removes the guest. */
 export async function passGuestToMember(trx: Knex, ids: {id: string; guestId: string; userId: string}): Promise<void> {
     await lockThreads(trx, [ids.id]);
     await trx.raw(EXTEND_HISTORY, ids);
     await trx.raw(SIGN_AGAIN, ids);
+    await trx.raw(CARRY_BLOCKS, ids);
     await removeMembers(trx, [ids.id], [ids.guestId]);
     await recount(trx, [ids.id]);
 }
@@ -48,4 +57,12 @@ export async function storeGroupBlock(
     await lockThreads(trx, [id]);
     const ids = trx.raw('array_remove(blocked_guest_ids, ?) || ?::uuid[]', [otherId, blocked ? [otherId] : []]);
     await trx('conversationMembers').where({conversationId: id, memberId}).update({blockedGuestIds: ids});
+}
+
+/** Lifts a block that began while one of these two people was a guest. */
+export async function liftCarriedBlock(trx: Knex, blockerId: string, blockedId: string): Promise<void> {
+    await trx('conversationMembers')
+        .where({memberId: blockerId})
+        .whereRaw('? = any(blocked_guest_ids)', [blockedId])
+        .update({blockedGuestIds: trx.raw('array_remove(blocked_guest_ids, ?)', [blockedId])});
 }

@@ -58,7 +58,10 @@ export function blockPerson(context: Context, actor: Actor, {userId}: InputOf<'b
 }
 
 export function unblockPerson(context: Context, actor: Actor, {userId}: InputOf<'unblockPerson'>): Promise<void> {
-    return changeBlocks(context, actor, trx => trx('blocks').where({blockerId: actor.id, blockedId: userId}).delete());
+    return changeBlocks(context, actor, async trx => {
+        await trx('blocks').where({blockerId: actor.id, blockedId: userId}).delete();
+        await runHooks(context, 'personUnblocked', trx, actor.id, userId);
+    });
 }
 
 export function blockPlace(context: Context, actor: Actor, {restaurantId}: InputOf<'blockVenue'>): Promise<void> {
