@@ -10,8 +10,9 @@ const FEATURE_ROWS = [
     ['friends'],
     ['places'],
     ['search', 'photos', 'ratings', 'happening', 'lists', 'surveys', 'chat'],
+    ['crews', 'matches'],
     ['plans', 'claims', 'additions', 'edits', 'imports', 'reports'],
-    ['stats', 'consoleAccess'],
+    ['suggestions', 'memories', 'mailings', 'stats', 'consoleAccess'],
 ];
 
 const inServer = (...paths) => paths.map(path => `./server/src/${path}`);
