@@ -10,6 +10,10 @@ export interface Notice {
     link: string;
 }
 
+/** What a person can choose to get by e-mail. */
+export const MAIL_TOPICS = ['invitations', 'outcomes', 'unread'] as const;
+export type MailTopic = (typeof MAIL_TOPICS)[number];
+
 /** What a phone can be told to read again. */
 export type LiveSubject = 'friends' | 'blocks' | 'conversations' | 'plans' | 'edits' | 'posts';
 

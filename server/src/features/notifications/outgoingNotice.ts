@@ -1,4 +1,4 @@
-import type {Notice} from '@sevenish/contract';
+import type {MailTopic, Notice} from '@sevenish/contract';
 
 /** A notice, with what decides who gets it and when. */
 export interface OutgoingNotice extends Notice {
@@ -10,4 +10,6 @@ export interface OutgoingNotice extends Notice {
     kind?: string;
     /** It would do harm to come late, so a repeat waits only briefly. */
     pressing?: boolean;
+    /** Also mails it, under this choice in Settings, to whoever it reaches in no other way. */
+    mail?: MailTopic;
 }
