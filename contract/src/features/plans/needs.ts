@@ -1,0 +1,56 @@
+import {array, object, type InferType} from 'yup';
+import {choice} from '../../fields';
+import {formatPriceLevel, PRICE_LEVELS, priceLevel, type Topic} from '../places';
+
+export const NEED_LABELS = {
+    vegetarian: 'Vegetarian',
+    vegan: 'Vegan',
+    gluten_free: 'Gluten-free',
+    halal: 'Halal',
+    kosher: 'Kosher',
+    step_free: 'Step-free',
+} as const satisfies Partial<Record<Topic, string>>;
+
+export type NeedTopic = keyof typeof NEED_LABELS;
+
+export const NEED_TOPICS = Object.keys(NEED_LABELS) as NeedTopic[];
+
+/** The dearest level would rule nothing out. */
+export const PRICE_CEILINGS: number[] = PRICE_LEVELS.slice(0, -1);
+
+export const ALLERGY_WARNING =
+    'This is no guide for allergies. What we know of a place can be wrong or out of date, so ask its staff.';
+
+export const GUESSING_WARNING =
+    'The others see what a place has or lacks, never whose need it is. A small group may still guess.';
+
+const neededTopics = array(choice(NEED_TOPICS).required()).max(NEED_TOPICS.length, 'Give each need only once.');
+
+export const needsSchema = object({amenities: neededTopics.required(), maxPrice: priceLevel().nullable().defined()});
+export type Needs = InferType<typeof needsSchema>;
+
+export const needsFormSchema = object({amenities: neededTopics, maxPrice: priceLevel().nullable()});
+export type NeedsForm = InferType<typeof needsFormSchema>;
+
+export const NO_NEEDS: Needs = {amenities: [], maxPrice: null};
+
+export function hasNeeds(needs: Needs | null | undefined): boolean {
+    return Boolean(needs?.amenities.length || needs?.maxPrice);
+}
+
+/** What a place must meet to suit them all. It keeps no trace of who gave what, in which order, or how many did. */
+export function poolNeeds(all: readonly (NeedsForm | null | undefined)[]): Needs {
+    return {
+        amenities: NEED_TOPICS.filter(topic => all.some(needs => needs?.amenities?.includes(topic))),
+        maxPrice: PRICE_CEILINGS.find(ceiling => all.some(needs => needs?.maxPrice === ceiling)) ?? null,
+    };
+}
+
+export function formatCeiling(maxPrice: number | null): string {
+    return maxPrice ? `Up to ${formatPriceLevel(maxPrice)}` : 'Any price';
+}
+
+/** "Vegan · Step-free · Up to $$", for their owner's eyes alone. */
+export function formatNeeds({amenities, maxPrice}: Needs): string {
+    return [...amenities.map(topic => NEED_LABELS[topic]), ...(maxPrice ? [formatCeiling(maxPrice)] : [])].join(' · ');
+}
