@@ -186,7 +186,7 @@ test('Vote on some ticks places from several searches into a new plan, up to its
     for (const {name} of stalls) {
         await press(name, 'checkbox');
     }
-    await screen.findByText(`A plan has room for ${PLAN_LIMITS.places} places.`);
+    await screen.findByText(`A plan takes ${PLAN_LIMITS.places} places. Untick one first.`);
     await press(`Vote on these ${PLAN_LIMITS.places}`);
 
     const placeIds = [PLACES[2], ...stalls.slice(0, -1)].map(({id}) => id);
