@@ -22,3 +22,18 @@ test('every link that is built reads back', () => {
     fc.assert(property, {seed: 15});
     assert.deepEqual(parseLink(PEOPLE_LINK, SERVER), {kind: 'people'});
 });
+
+test('the server’s pages read as the links that they stand for, whatever a chat app adds', () => {
+    for (const [path, link] of Object.entries({
+        '/p/a': {kind: 'place', id: 'a'},
+        '/P/a/?utm_source=chat': {kind: 'place', id: 'a'},
+        '/guest/t': {kind: 'guest', id: 't'},
+        '/open/plan/b#chat': {kind: 'plan', id: 'b', chat: true},
+        '/open/people': {kind: 'people'},
+        '/guest/t/plan.ics': undefined,
+        '/unsubscribe/t': undefined,
+        '/privacy': undefined,
+    })) {
+        assert.deepEqual(parseLink(SERVER + path, SERVER), link, path);
+    }
+});

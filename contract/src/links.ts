@@ -20,14 +20,22 @@ export const threadLink = (conversationId: string): string => linkTo('thread', c
 export const inviteLink = (code: string): string => linkTo('invite', code);
 export const guestLink = (token: string): string => linkTo('guest', token);
 
+/** The server's pages that open in the app, where it is installed. After `open` comes any link of the app's scheme. */
+export const APP_PATHS = {place: '/p', invite: '/invite', guest: '/guest', open: '/open'} as const;
+
+export const placePagePath = (placeId: string): string => `${APP_PATHS.place}/${placeId}`;
+/** The app claims nothing beneath a guest link, so the last slash keeps the page in the browser. */
+export const guestBrowserPath = (token: string): string => `${APP_PATHS.guest}/${token}/`;
+
 /** Reads a link on the app's scheme or on its server. Any other link gives nothing. */
 export function parseLink(url: string, serverUrl: string): AppLink | undefined {
-    const prefix = [PREFIX, `${serverUrl}/`].find(start => url.toLowerCase().startsWith(start.toLowerCase()));
+    const prefixes = [PREFIX, `${serverUrl}${APP_PATHS.open}/`, `${serverUrl}/`];
+    const prefix = prefixes.find(start => url.toLowerCase().startsWith(start.toLowerCase()));
     const [, word, id] = (prefix && PATH.exec(url.slice(prefix.length))) || [];
     const name = word?.toLowerCase();
     if (id === undefined) {
         return name === 'people' ? {kind: name} : undefined;
     }
-    const kind = KINDS_WITH_ID.find(known => known === name);
+    const kind = `/${name}` === APP_PATHS.place ? 'place' : KINDS_WITH_ID.find(known => known === name);
     return kind && {kind, id, ...(url.endsWith(TO_CHAT) && {chat: true})};
 }
