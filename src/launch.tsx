@@ -1,3 +1,4 @@
+import {set24HourClock} from '@sevenish/contract';
 import {Settings} from 'luxon';
 import ScreenFrame from './components/frame/ScreenFrame';
 import type {MountedProps, RegisteredScreen} from './definitions/Navigator';
@@ -28,6 +29,8 @@ async function restore({preferences, links, session}: Services) {
 export function launch(platform: Platform): Services {
     // The app's words are English, so its dates are too, whatever the phone's language.
     Settings.defaultLocale = 'en-US';
+    // The setting can change only while the person is in another app.
+    platform.foreground.watch(() => set24HourClock(platform.uses24HourClock()));
     const services = createServices(platform);
     for (const [route, load] of Object.entries(SCREENS) as [Route, () => ScreenModule<object>][]) {
         platform.navigator.register(route, () => frame(services, route, load()));

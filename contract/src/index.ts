@@ -1,3 +1,4 @@
+export * from './clockWording';
 import './messages';
 
 export * from './endpoint';

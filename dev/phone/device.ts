@@ -21,6 +21,7 @@ export interface DeviceState extends CalendarState {
     cameraAllowed: boolean;
     online: boolean;
     foreground: boolean;
+    uses24HourClock: boolean;
     /** The text size setting, where 1 is the usual size. */
     fontScale: number;
     keychain: string | null;
@@ -37,6 +38,7 @@ export const device = createStore<DeviceState>()(
             cameraAllowed: true,
             online: true,
             foreground: true,
+            uses24HourClock: false,
             fontScale: 1,
             keychain: null,
             pushes: [],

@@ -1,6 +1,6 @@
 import manifest from '../../package.json';
 import type {Platform} from '../../src/definitions/Platform';
-import {signalOf} from './device';
+import {device, signalOf} from './device';
 import {navigator} from './navigator/navigator';
 import {openSocket, transport} from './network';
 import {photos} from './photos';
@@ -20,6 +20,7 @@ export const browserPlatform: Platform = {
     openSocket,
     online: signalOf('online'),
     foreground: signalOf('foreground'),
+    uses24HourClock: () => device.getState().uses24HourClock,
     signIn,
     secrets,
     locator,

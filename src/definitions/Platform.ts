@@ -17,6 +17,7 @@ export interface Platform {
     openSocket: OpenSocket;
     online: Signal;
     foreground: Signal;
+    uses24HourClock(): boolean;
     signIn: SignIn;
     secrets: Secrets;
     locator: Locator;

@@ -1,10 +1,17 @@
-import {DAY_LABELS, lineOf, senderLabel, type Conversation, type Party, type Person} from '@sevenish/contract';
+import {
+    clockFormat,
+    DAY_LABELS,
+    lineOf,
+    senderLabel,
+    type Conversation,
+    type Party,
+    type Person,
+} from '@sevenish/contract';
 import {DateTime} from 'luxon';
 
 const PAUSE_MS = 60 * 60_000;
 const WEEK_DAYS = 7;
 const EXCERPT_LENGTH = 100;
-const TIME = 'h:mm a';
 
 export const REMOVED_MESSAGE = 'This message was removed';
 
@@ -27,13 +34,13 @@ function dayName(time: DateTime, now: Date): string {
 /** Such as "Today 6:31 PM". */
 export function dayAndTime(instant: string, now: Date): string {
     const time = DateTime.fromISO(instant);
-    return `${dayName(time, now)} ${time.toFormat(TIME)}`;
+    return `${dayName(time, now)} ${time.toFormat(clockFormat())}`;
 }
 
 /** The time for today, and otherwise the day. */
 export function dayOrTime(instant: string, now: Date): string {
     const time = DateTime.fromISO(instant);
-    return time.hasSame(DateTime.fromJSDate(now), 'day') ? time.toFormat(TIME) : dayName(time, now);
+    return time.hasSame(DateTime.fromJSDate(now), 'day') ? time.toFormat(clockFormat()) : dayName(time, now);
 }
 
 /** A message gets a separator when it is the first of its day, or follows a pause. */

@@ -1,5 +1,6 @@
 // Expo replaces globals such as URL when it loads. Loading it first keeps them the same for the whole run.
 import 'expo';
+import {uses24HourClock} from 'react-native-localize';
 import type {Platform} from '../definitions/Platform';
 import {xhrTransport} from '../services/api/xhrTransport';
 import {openWebSocket} from '../services/socket/webSocket';
@@ -35,6 +36,7 @@ export function createNativePlatform(): Platform {
         openSocket: openWebSocket,
         online,
         foreground,
+        uses24HourClock,
         secrets,
         links: createLinks(navigator),
         signIn: provider => load.signIn().signIn(settings.serverUrl, provider),

@@ -6,11 +6,12 @@ import {createStore} from 'zustand/vanilla';
 export interface Preferences {
     /** Off, the position is never asked for. */
     usesLocation: boolean;
+    usesKilometres: boolean;
 }
 
 export function createPreferences() {
     return createStore<Preferences>()(
-        persist((): Preferences => ({usesLocation: true}), {
+        persist((): Preferences => ({usesLocation: true, usesKilometres: false}), {
             name: 'preferences',
             version: 1,
             storage: createJSONStorage(() => AsyncStorage),

@@ -86,6 +86,7 @@ export function createTestDevice() {
         openSocket: () => ({send() {}, close() {}}),
         online: settable(true),
         foreground: settable(true),
+        uses24HourClock: () => false,
         signIn: jest.fn(async () => unsignedToken({email: 'ada@example.com'})),
         secrets: memorySecrets(),
         locator: {locate: jest.fn(async () => ({status: 'found', position: POSITION}))},

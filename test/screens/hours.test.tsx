@@ -1,8 +1,9 @@
 import {closureAt, comingDaysAt, dayOf, openStateAt, placeToday, weekSpans} from '@sevenish/contract';
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {hoursWarnings} from '../../src/entities/hoursWarnings';
 import {weekFromToday} from '../../src/entities/placeWeek';
-import {startApp} from '../app/startApp';
+import {POSITION} from '../app/platform';
+import {startApp, toggle} from '../app/startApp';
 import {fakeContributions} from '../fakeRoutes/contributions';
 import {onePage} from '../fakeRoutes/fakeServer';
 import {aPlace, placeRoutes} from '../fakeRoutes/places';
@@ -82,4 +83,24 @@ test('days that only may differ leave room for a closure', () => {
     const unsure = [10, 12, 14].map(day => ({...rule({dates: january(day)}), effect: 'vary'}));
     const warnings = hoursWarnings(placeAt(FRIDAY, WEEK, [...unsure, rule({dates: january(19)})]), FRIDAY);
     expect(warnings.slice(1)).toEqual(['Hours may differ on Tuesday, January 12', 'Closed on Tuesday, January 19']);
+});
+
+test('Place follows the phone’s clock, which is read again on coming back, and the choice of kilometres', async () => {
+    jest.setSystemTime(FRIDAY);
+    const place = {...placeAt(FRIDAY, WEEK), lat: POSITION.lat + 0.004, lng: POSITION.lng};
+    const uses24HourClock = jest.fn(() => false);
+    const app = await startApp({
+        routes: {...fakeContributions({place}).routes, ...placeRoutes([place]), listComingPosts: () => onePage([])},
+        platform: {uses24HourClock},
+    });
+    await act(app.services.location.locate);
+    await app.push('Settings/List');
+    await toggle('Use kilometres');
+    uses24HourClock.mockReturnValue(true);
+    await act(async () => app.platform.foreground.set(true));
+    await app.push('Places/Show', {placeId: place.id});
+
+    await screen.findByLabelText('Today, Friday, 16:00 – 22:00');
+    expect(screen.getByText(/until 22:00/)).toBeOnTheScreen();
+    expect(screen.getByText(/440\sm$/)).toBeOnTheScreen();
 });

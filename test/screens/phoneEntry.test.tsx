@@ -26,6 +26,7 @@ jest.mock('expo-file-system', () => require('../app/fileSystem'));
 jest.mock('react-native-app-auth', () => ({authorize: async () => ({idToken: 'identity'})}));
 jest.mock('react-native-calendar-events');
 jest.mock('react-native-config', () => ({Config: {SERVER_URL: 'https://sevenish.test'}}));
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
 jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
 jest.mock('react-native-keychain', () => require('../app/keychain').createKeychain());
 jest.mock('react-native-maps', () => require('../app/maps'));

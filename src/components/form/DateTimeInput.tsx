@@ -1,3 +1,4 @@
+import {clockFormat} from '@sevenish/contract';
 import {DateTime} from 'luxon';
 import {useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
@@ -9,8 +10,8 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 
 const MODES = {
-    date: {icon: 'calendar-blank-outline', prompt: 'Choose a date', stored: 'yyyy-MM-dd', shown: 'MMMM d, yyyy'},
-    time: {icon: 'clock-outline', prompt: 'Choose a time', stored: 'HH:mm', shown: 'h:mm a'},
+    date: {icon: 'calendar-blank-outline', prompt: 'Choose a date', stored: 'yyyy-MM-dd', shown: () => 'MMMM d, yyyy'},
+    time: {icon: 'clock-outline', prompt: 'Choose a time', stored: 'HH:mm', shown: clockFormat},
 } as const;
 
 export interface DateTimeInputProps extends Pick<DatePickerProps, 'mode' | 'min' | 'max'> {
@@ -43,7 +44,7 @@ export default function DateTimeInput({
     const {DatePicker} = useServices().platform.views;
     const [picking, setPicking] = useState(false);
     const {icon, prompt, stored, shown} = MODES[picker.mode];
-    const wording = value ? DateTime.fromISO(value, {zone: 'utc'}).toFormat(format ?? shown) : prompt;
+    const wording = value ? DateTime.fromISO(value, {zone: 'utc'}).toFormat(format ?? shown()) : prompt;
     return (
         <>
             <Touchable

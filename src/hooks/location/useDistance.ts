@@ -1,5 +1,6 @@
 import {formatDistance, metersBetween, type Point} from '@sevenish/contract';
 import {useStore} from 'zustand';
+import {usePreference} from '../settings/usePreference';
 import {useServices} from '../useServices';
 
 /** The exact position, if it is already known. It is for showing and sorting, never for sending or storing. */
@@ -10,5 +11,6 @@ export function usePosition(): Point | undefined {
 /** Such as "320 ft". Undefined while the position is not known. */
 export function useDistance(place: Point): string | undefined {
     const position = usePosition();
-    return position && formatDistance(metersBetween(position, place));
+    const metric = usePreference('usesKilometres');
+    return position && formatDistance(metersBetween(position, place), {metric});
 }

@@ -4,6 +4,7 @@ import Row from '../../components/Row';
 import ScrollPage from '../../components/ScrollPage';
 import SectionHeader from '../../components/SectionHeader';
 import HomeAreaRows from '../../components/settings/HomeAreaRows';
+import KilometresRow from '../../components/settings/KilometresRow';
 import LocationRows from '../../components/settings/LocationRows';
 import SwitchRow from '../../components/SwitchRow';
 import type {ScreenOptions} from '../../definitions/Navigator';
@@ -25,6 +26,7 @@ export default function List() {
             <ScrollPage>
                 <SectionHeader title="Location" />
                 <LocationRows />
+                <KilometresRow />
                 <HomeAreaRows
                     consent={account.homeAreaConsent}
                     areaName={account.homeAreaName}

@@ -1,4 +1,4 @@
-import type {Notice} from '@sevenish/contract';
+import {onReadersClock, type Notice} from '@sevenish/contract';
 import {noop} from 'es-toolkit';
 import type {PushGateway} from '../../definitions/PushGateway';
 import type {Unsubscribe} from '../../definitions/System';
@@ -12,7 +12,12 @@ export function createNotifications({platform, api, connection, session, socket,
     /** A banner that the notifications setting doesn't silence. */
     function warn({title, body, link}: Notice) {
         if (!linksOnScreen.has(link)) {
-            notices.banner({title, body, link, onPress: () => links.follow(link)});
+            notices.banner({
+                title: onReadersClock(title),
+                body: onReadersClock(body),
+                link,
+                onPress: () => links.follow(link),
+            });
         }
     }
 

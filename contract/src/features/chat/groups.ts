@@ -1,4 +1,5 @@
 import {array, boolean, object, string, type InferType} from 'yup';
+import {onReadersClock} from '../../clockWording';
 import type {Endpoint} from '../../endpoint';
 import {choice, id} from '../../fields';
 import {firstNameOf} from '../../names';
@@ -25,7 +26,7 @@ export function senderLabel({senderRole, senderName = ''}: Signed): string {
 /** The sentence that a group shows in place of a bubble, if the message has one. */
 export function lineOf({senderRole, senderName, body}: Signed & Pick<Message, 'body'>): string | undefined {
     if (senderRole === 'system') {
-        return body;
+        return onReadersClock(body);
     }
     const status = STATUSES.get(body);
     if (status && senderName) {

@@ -1,8 +1,13 @@
 const METERS_PER_MILE = 1609.344;
 const FEET_PER_MILE = 5280;
 
-/** Feet to the nearest ten under a tenth of a mile, and otherwise miles to one decimal. */
-export function formatDistance(meters: number): string {
+const toTens = (value: number) => Math.round(value / 10) * 10;
+
+/** Tens of feet under a tenth of a mile, or tens of metres under a kilometre. Beyond that, one decimal. */
+export function formatDistance(meters: number, {metric = false} = {}): string {
+    if (metric) {
+        return toTens(meters) < 1000 ? `${toTens(meters)} m` : `${(meters / 1000).toFixed(1)} km`;
+    }
     const miles = meters / METERS_PER_MILE;
-    return miles < 0.1 ? `${Math.round((miles * FEET_PER_MILE) / 10) * 10} ft` : `${miles.toFixed(1)} mi`;
+    return miles < 0.1 ? `${toTens(miles * FEET_PER_MILE)} ft` : `${miles.toFixed(1)} mi`;
 }

@@ -1,7 +1,7 @@
 import {object, string, type InferType} from 'yup';
+import {formatMinuteOfDay, onReadersClock} from '../../clockWording';
 import {instant} from '../../fields';
 import {MINUTES_PER_DAY} from './hours';
-import {formatMinuteOfDay} from './hoursWording';
 import {areHoursUnknown} from './openState';
 import {isoText, localMinuteAt, minuteOf, minuteOfWeek, MS_PER_MINUTE} from './placeClock';
 import {isOpenIn, nextChange, type Schedule} from './schedule';
@@ -42,6 +42,6 @@ export function happyHourAt(schedule: Schedule, at: Date): HappyHour | undefined
 export function describeHappyHour({happyHour}: {happyHour?: HappyHour}, now: Date): string | undefined {
     const hasPassed = (moment?: string) => !moment || Date.parse(moment) <= now.getTime();
     return happyHour && hasPassed(happyHour.startsAt) && !hasPassed(happyHour.endsAt)
-        ? `Happy hour until ${happyHour.until.replace(' PM', '')}`
+        ? `Happy hour until ${onReadersClock(happyHour.until).replace(' PM', '')}`
         : undefined;
 }

@@ -1,18 +1,10 @@
+import {formatMinuteOfDay} from '../../clockWording';
 import {minuteOfDay} from './hours';
 import type {Span} from './hoursRules';
 
 export const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'] as const;
 
-/** "6 PM", "6:30 PM", "noon" or "midnight". */
-export function formatMinuteOfDay(minutes: number): string {
-    const [hour, minute] = [Math.floor(minutes / 60), minutes % 60];
-    if (minute === 0 && hour % 12 === 0) {
-        return hour === 0 ? 'midnight' : 'noon';
-    }
-    return `${hour % 12 || 12}${minute ? `:${String(minute).padStart(2, '0')}` : ''} ${hour < 12 ? 'AM' : 'PM'}`;
-}
-
-/** The same for an HH:mm time. */
+/** Words an HH:mm time. */
 export function formatClockTime(time: string): string {
     return formatMinuteOfDay(minuteOfDay(time));
 }

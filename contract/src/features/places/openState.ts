@@ -1,9 +1,10 @@
 import {DateTime} from 'luxon';
 import {array, boolean, object, string, type InferType} from 'yup';
+import {formatMinuteOfDay} from '../../clockWording';
 import {choice, instant} from '../../fields';
 import {MINUTES_PER_DAY, MINUTES_PER_WEEK, type WeekSpan} from './hours';
 import {hoursOn} from './hoursRules';
-import {formatMinuteOfDay, WEEKDAY_NAMES} from './hoursWording';
+import {WEEKDAY_NAMES} from './hoursWording';
 import {dateOfDay, weekdayOfDay} from './namedDays';
 import {dayOfMinute, isoText, localMinuteAt, minuteOf, minuteOfWeek} from './placeClock';
 import {isOpenIn, nextChange, sittingsRound, type Schedule} from './schedule';

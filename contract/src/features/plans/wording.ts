@@ -1,6 +1,6 @@
 import {DateTime} from 'luxon';
+import {formatMinuteOfDay} from '../../clockWording';
 import {DAY_LABELS} from '../../wording';
-import {formatMinuteOfDay} from '../places';
 import {MS_PER_MINUTE} from '../places/placeClock';
 import {
     localStartOf,

@@ -56,8 +56,9 @@ function checkPin(place: PlaceWithHours, {lat, lng}: Editable): void {
     if ((lat === undefined) !== (lng === undefined)) {
         throw Refusal.ofField(lat === undefined ? 'lat' : 'lng', 'Give both the latitude and the longitude.');
     }
-    if (metersBetween(place, {lat: lat ?? place.lat, lng: lng ?? place.lng}) > EDIT_LIMITS.moveMeters) {
-        const farthest = formatDistance(EDIT_LIMITS.moveMeters);
+    const {moveMeters} = EDIT_LIMITS;
+    if (metersBetween(place, {lat: lat ?? place.lat, lng: lng ?? place.lng}) > moveMeters) {
+        const farthest = `${formatDistance(moveMeters)} (${formatDistance(moveMeters, {metric: true})})`;
         throw new Refusal('INVALID_INPUT', `A pin can move at most ${farthest}. Add the place anew instead.`);
     }
 }
