@@ -4,6 +4,7 @@ import {additionsEndpoints} from './features/additions';
 import {areasEndpoints} from './features/areas';
 import {chatEndpoints} from './features/chat';
 import {claimsEndpoints} from './features/claims';
+import {crewsEndpoints} from './features/crews';
 import {editsEndpoints} from './features/edits';
 import {friendsEndpoints} from './features/friends';
 import {happeningEndpoints} from './features/happening';
@@ -32,6 +33,7 @@ export const endpoints = {
     ...reportsEndpoints,
     ...friendsEndpoints,
     ...chatEndpoints,
+    ...crewsEndpoints,
     ...notificationsEndpoints,
     ...happeningEndpoints,
     ...plansEndpoints,

@@ -17,6 +17,7 @@ export * from './features/additions';
 export * from './features/areas';
 export * from './features/chat';
 export * from './features/claims';
+export * from './features/crews';
 export * from './features/edits';
 export * from './features/friends';
 export * from './features/happening';

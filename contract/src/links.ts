@@ -3,11 +3,11 @@ export const LINK_SCHEME = 'sevenish';
 const PREFIX = `${LINK_SCHEME}://`;
 const PATH = /^([a-z]+)(?:\/([\w-]{1,64}))?\/?(?:[?#]|$)/i;
 const TO_CHAT = '#chat';
-const KINDS_WITH_ID = ['place', 'plan', 'thread', 'invite', 'guest'] as const;
+const KINDS_WITH_ID = ['place', 'plan', 'crew', 'thread', 'invite', 'guest'] as const;
 
 type KindWithId = (typeof KINDS_WITH_ID)[number];
 
-/** `chat` asks for a plan's thread. An invite's id is its code, and a guest link's its token. */
+/** `chat` asks for a plan's or a crew's thread. An invite's id is its code, and a guest link's its token. */
 export type AppLink = {kind: 'people'} | {kind: KindWithId; id: string; chat?: true};
 
 const linkTo = (kind: KindWithId, id: string) => `${PREFIX}${kind}/${id}`;
@@ -16,6 +16,8 @@ export const PEOPLE_LINK = `${PREFIX}people`;
 export const placeLink = (placeId: string): string => linkTo('place', placeId);
 export const planLink = (planId: string): string => linkTo('plan', planId);
 export const planChatLink = (planId: string): string => planLink(planId) + TO_CHAT;
+export const crewLink = (crewId: string): string => linkTo('crew', crewId);
+export const crewChatLink = (crewId: string): string => crewLink(crewId) + TO_CHAT;
 export const threadLink = (conversationId: string): string => linkTo('thread', conversationId);
 export const inviteLink = (code: string): string => linkTo('invite', code);
 export const guestLink = (token: string): string => linkTo('guest', token);

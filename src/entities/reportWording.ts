@@ -9,6 +9,7 @@ export const REPORTED_THINGS: Record<ReportTargetType, string> = {
     ad: 'ad',
     place: 'place',
     plan: 'plan',
+    crew: 'crew’s name',
     reply: 'reply',
 };
 

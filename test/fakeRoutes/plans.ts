@@ -33,6 +33,7 @@ export function aPlan(changes: Partial<Plan> = {}): Plan {
     return {
         id,
         conversationId: id,
+        crew: null,
         title: 'Friday dinner',
         startsAt: inHours(3),
         closesAt: inHours(2),

@@ -13,6 +13,7 @@ export const REPORT_TARGET_TYPES = [
     'ad',
     'place',
     'plan',
+    'crew',
     'reply',
 ] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];

@@ -5,6 +5,7 @@ import {areas} from './areas';
 import {chat} from './chat';
 import {claims} from './claims';
 import {consoleAccess} from './consoleAccess';
+import {crews} from './crews';
 import {edits} from './edits';
 import {friends} from './friends';
 import {happening} from './happening';
@@ -29,6 +30,8 @@ export const features: Feature[] = [
     consoleAccess,
     edits,
     friends,
+    // Before lists and plans, since a crew is locked before what belongs to it.
+    crews,
     happening,
     imports,
     lists,

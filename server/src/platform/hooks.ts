@@ -12,6 +12,8 @@ export interface Hooks {
     beforeBlock(trx: Knex.Transaction, blockerId: string, blocked: Pick<Party, 'kind' | 'id'>): Promise<void>;
     personBlocked(context: Context, trx: Knex.Transaction, blockerId: string, blockedId: string): Promise<void>;
     personUnblocked(trx: Knex, blockerId: string, blockedId: string): Promise<void>;
+    personSuspended(context: Context, trx: Knex.Transaction, userId: string): Promise<void>;
+    crewMadeFromPlan(trx: Knex.Transaction, ids: {crewId: string; planId: string; makerId: string}): Promise<void>;
     /** Takes out of `audience` those who must not hear from one of these people. */
     beforeNotice(trx: Knex, senderIds: string[], audience: Set<string>): Promise<void>;
     /** What was published in the place's name must go, or the next owner's tier would bring it back. */

@@ -1,11 +1,14 @@
 import type {EndpointName, LiveSubject} from '@sevenish/contract';
 import type {QueryClient, QueryKey} from '@tanstack/react-query';
+import {uniqBy} from 'es-toolkit';
 import {reload} from '../api/keys';
 import type {SocketClient} from '../socket/socketClient';
 
 /** The queries that a `changed` frame puts out of date, by how their keys start. */
 const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
     friends: [['listFriends'], ['listFriendRequests'], ['getInvitation'], ['getMyInvite']],
+    // A plan names its crew.
+    crews: [['listCrews'], ['getCrew'], ['listPlans'], ['getPlan']],
     conversations: [['listConversations'], ['getConversation']],
     plans: [['listPlans'], ['getPlan'], ['getPlanLink']],
     edits: [['listMyEdits'], ['getRestaurant']],
@@ -17,12 +20,12 @@ const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
 export async function reloadSubjects(queries: QueryClient, ...subjects: LiveSubject[]): Promise<void> {
     // A newer server may name a subject that this build doesn't know.
     const keys = subjects.flatMap(subject => KEYS_BY_SUBJECT[subject] ?? []);
-    await Promise.all(keys.map(key => reload(queries, key)));
+    await Promise.all(uniqBy(keys, String).map(key => reload(queries, key)));
 }
 
 /** All that other people can change. */
 export function reloadPeople(queries: QueryClient): Promise<void> {
-    return reloadSubjects(queries, 'friends', 'conversations', 'plans');
+    return reloadSubjects(queries, 'friends', 'conversations', 'crews', 'plans');
 }
 
 /** Reloads what the server says has changed, and on connecting, whatever may have changed unheard. */

@@ -29,7 +29,9 @@ export const planChoicesSchema = object({
         .min(PLAN_LIMITS.fewestPlaces, TOO_FEW_PLACES)
         .max(PLAN_LIMITS.places, 'Choose at most ${max} places.')
         .required(TOO_FEW_PLACES),
+    /** With a crew, these may also be its members, and leaving them out invites all of it. */
     friendIds: invitedIds,
+    crewId: id(),
     withGuestLink: boolean(),
 });
 

@@ -135,6 +135,8 @@ export const planSummarySchema = mealStartSchema.shape({
     /** Rises with every change that a calendar entry would show. */
     revision: number().required(),
     conversationId: id().required(),
+    /** The crew whose plan it is, if the viewer is in that crew. */
+    crew: object({id: id().required(), name: string().required()}).nullable().defined(),
     /** Those who are going, with the people whom they bring. */
     headcount: number().required(),
     /** A plan that began with one place has it from the start, also while its time is voted on. */

@@ -1,5 +1,5 @@
 import type {Knex} from 'knex';
-import {advisoryLock} from '../../platform/database/advisoryLock';
+import {advisoryLock, shareLocks} from '../../platform/database/advisoryLock';
 import type {Query} from '../../platform/database/types';
 import type {PersonRow} from '../accounts';
 
@@ -16,9 +16,16 @@ export function friendshipBetween(db: Knex, oneId: string, ...otherIds: string[]
     );
 }
 
+const pairName = (oneId: string, otherId: string) => [oneId, otherId].sort().join();
+
 /** Makes requests and blocks between two people take turns, also while there is no row to lock. */
 export async function lockPair(trx: Knex.Transaction, oneId: string, otherId: string): Promise<void> {
-    await advisoryLock(trx, [oneId, otherId].sort().join());
+    await advisoryLock(trx, pairName(oneId, otherId));
+}
+
+/** Makes a block wait until `trx` ends, also between people who aren't friends. */
+export function holdOffBlocks(trx: Knex.Transaction, userId: string, otherIds: string[]): Promise<void> {
+    return shareLocks(trx, otherIds.map(otherId => pairName(userId, otherId)).sort());
 }
 
 /** Makes a block or a removal wait until `trx` ends, so that it finds whatever was started between these friends. */

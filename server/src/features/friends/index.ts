@@ -5,8 +5,10 @@ import {placeData} from './placeData';
 import {handlers} from './routes';
 
 export {blockExists, hasBlocked} from './blocks/blockQueries';
+export {findHeir, heirAmong, type Heir} from './blocks/heirQueries';
 export {toParty, type PartyRow} from './blocks/parties';
-export {areFriends, friendsAmong, holdFriendships} from './friendQueries';
+export {areFriends, friendsAmong, holdFriendships, holdOffBlocks} from './friendQueries';
+export {requireFriends} from './invitees';
 export {getInviter} from './inviteService';
 export {limitChanges} from './limits';
 

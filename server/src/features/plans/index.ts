@@ -1,6 +1,8 @@
 import type {Feature} from '../../platform/feature';
+import {becomeFirstOfCrew} from './creating/firstOfCrew';
 import {forgetGuests} from './guests/forgetting';
 import {leavePlansOfBlocked} from './people/leavingService';
+import {replaceSuspendedOrganiser} from './people/succession';
 import {plansData} from './personalData';
 import {placeData} from './placeData';
 import {reviewPlansAtPlaces, reviewPlansLater} from './places/reviewService';
@@ -23,7 +25,12 @@ export {followLink, guestOf, hasBecomeMember, personalTokenOf, type Visit} from 
 
 export const plans: Feature = {
     handlers,
-    hooks: {personBlocked: leavePlansOfBlocked, placesChanged: reviewPlansLater},
+    hooks: {
+        crewMadeFromPlan: becomeFirstOfCrew,
+        personBlocked: leavePlansOfBlocked,
+        personSuspended: replaceSuspendedOrganiser,
+        placesChanged: reviewPlansLater,
+    },
     jobs: [closeWhenDue, forgetGuests, reviewPlansAtPlaces],
     personalData: plansData,
     placeData,

@@ -1,8 +1,9 @@
-import type {PlanState, VotesByPlace} from '@sevenish/contract';
+import type {PlanState, PlanSummary, VotesByPlace} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
 import type {RawResult} from '../../platform/database/types';
 import type {PersonRow} from '../accounts';
+import {crewNamedFor} from '../crews';
 import {blockExists} from '../friends';
 import type {StoredPlan, Trouble, VoterRow} from './tables';
 
@@ -32,6 +33,7 @@ export interface PlanRow extends Omit<StoredPlan, 'clientId' | 'state' | 'guestL
     newlyUnlisted: Pick<PlanPlace, 'id' | 'name'>[];
     /** Of the one for whom the plan was read. */
     unreadCount: number | null;
+    crew: PlanSummary['crew'];
 }
 
 /** A plan whose row this transaction has locked. */
@@ -77,6 +79,7 @@ export function selectPlans(condition: string, ...moreColumns: string[]): string
         select plan.id, organiser_id, title, note, starts_at, closes_at, utc_offset, plan.time_zone, times, hidden,
             case when state <> 'closed' then state when winner.id is null then 'undecided' else 'decided' end as state,
             winner.id as winner_id, winner_picked, final_count, revision, guest_link_hash,
+            plan.crew_id, ${crewNamedFor('plan.crew_id', ':viewerId')} as crew,
             (select unread_count ${threadMember(':viewerId')}), ${[...lists, ...moreColumns].join(', ')}
         from plans as plan left join restaurants as winner on winner.id = winner_id and winner.status = 'live'
         where ${condition}`;

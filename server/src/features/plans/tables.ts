@@ -14,6 +14,7 @@ export interface StoredPlan {
     id: string;
     organiserId: string;
     clientId: string | null;
+    crewId: string | null;
     title: string;
     note: string | null;
     timeZone: string;

@@ -53,6 +53,7 @@ export function toPlanSummary({clock}: Context, plan: PlanRow, viewer: Voter | u
         over: isOver(plan, clock.now()),
         revision,
         conversationId: id,
+        crew: plan.crew,
         headcount: headcountOf(plan.voters),
         winnerId,
         winnerName: placeIn(plan, winnerId)?.name ?? null,

@@ -2,6 +2,7 @@ import {id, Refusal, type Page, type Paging} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import {readPage} from '../../../platform/database/paging';
+import {runHooks} from '../../../platform/hooks';
 import {
     alreadyDecided,
     moderate,
@@ -28,6 +29,7 @@ export async function setSuspended(
     await setProfilePhotos(trx, [userId]);
     if (suspended) {
         await endSessions(context, trx, {userId});
+        await runHooks(context, 'personSuspended', context, trx, userId);
     }
 }
 

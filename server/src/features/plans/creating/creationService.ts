@@ -2,7 +2,6 @@ import {defaultDeadline, planChatLink, type InputOf, type OutputOf} from '@seven
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
 import {createGroup} from '../../chat';
-import {holdFriendships} from '../../friends';
 import {announceChange} from '../../notifications';
 import {inOrder, inUtc, requireSensibleDeadline, requireSensibleTimes, startIn} from '../editing/times';
 import {requireShowableWords} from '../editing/words';
@@ -13,7 +12,8 @@ import {requireMember} from '../rules';
 import type {StoredPlan} from '../tables';
 import {closeOnTime} from '../voting/closingService';
 import {requireFitForMeal} from './candidateService';
-import {requireFriends, tellInvited} from './invitationService';
+import {tellInvited} from './invitationService';
+import {inviteesOf} from './invitees';
 
 type NewPlan = InputOf<'createPlan'>;
 type Started = OutputOf<'createPlan'>;
@@ -40,7 +40,7 @@ function votingOf(
 }
 
 export async function createPlan(context: Context, actor: Actor, input: NewPlan): Promise<Started> {
-    const {title, restaurantIds, friendIds = [], clientId = null} = input;
+    const {title, restaurantIds, crewId, clientId = null} = input;
     const startsAt = inUtc(input.startsAt);
     const times = inOrder(input.times?.length ? input.times : [startsAt]);
     const attempt = {organiserId: actor.id, clientId};
@@ -55,8 +55,7 @@ export async function createPlan(context: Context, actor: Actor, input: NewPlan)
     requireShowableWords({title});
 
     return context.db.transaction(async trx => {
-        await holdFriendships(trx, actor.id, friendIds);
-        await requireFriends(trx, actor, friendIds);
+        const friendIds = await inviteesOf(trx, actor.id, input);
         const {timeZone} = (await requireFitForMeal(trx, restaurantIds, times, 'restaurantIds'))[0]!;
         const when = {
             ...startIn(timeZone, startsAt),
@@ -64,7 +63,7 @@ export async function createPlan(context: Context, actor: Actor, input: NewPlan)
             times: JSON.stringify(times.map(time => startIn(timeZone, time))),
         };
         const [created] = await trx('plans')
-            .insert({...attempt, ...when, ...voting, title, createdAt: context.clock.now()}, ['id'])
+            .insert({...attempt, ...when, ...voting, title, crewId, createdAt: context.clock.now()}, ['id'])
             .onConflict(['organiserId', 'clientId'])
             .ignore();
         if (!created) {

@@ -1,20 +1,11 @@
-import {offersTimes, Refusal, type InputOf} from '@sevenish/contract';
+import {offersTimes, type InputOf} from '@sevenish/contract';
 import {difference} from 'es-toolkit';
-import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
-import {friendsAmong, holdFriendships} from '../../friends';
 import {changeAsOrganiser, type PlanChange} from '../changeService';
 import {addLine, tellMembers} from '../notices';
 import {addMembers} from '../people/membership';
 import {placeIn, requireStillOn, userIdsOf} from '../rules';
-
-/** A stranger, a made-up id and someone who blocked the organiser all get the same answer. */
-export async function requireFriends(db: Knex, actor: Actor, friendIds: string[]): Promise<void> {
-    if ((await friendsAmong(db, actor.id, friendIds)).length < friendIds.length) {
-        const message = 'You can invite only your friends.';
-        throw new Refusal('NOT_FRIENDS', message, {friendIds: message});
-    }
-}
+import {inviteesOf} from './invitees';
 
 function invitationTo({plan, me}: PlanChange): string {
     const winner = placeIn(plan, plan.winnerId);
@@ -35,9 +26,8 @@ export function inviteToPlan(context: Context, actor: Actor, {id, friendIds}: In
     return changeAsOrganiser(context, actor, id, async change => {
         const {trx, plan} = change;
         requireStillOn(context, plan);
-        const newIds = difference(friendIds, userIdsOf(plan.voters));
-        await holdFriendships(trx, actor.id, newIds);
-        await requireFriends(trx, actor, friendIds);
+        const invitation = {crewId: plan.crew?.id, friendIds: difference(friendIds, userIdsOf(plan.voters))};
+        const newIds = await inviteesOf(trx, actor.id, invitation);
         if (newIds.length === 0) {
             return;
         }

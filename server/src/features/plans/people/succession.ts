@@ -1,9 +1,10 @@
 import {defaultTitle, formatMealDate, offersTimes, PEOPLE_LINK} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
-import type {RawResult} from '../../../platform/database/types';
+import type {Hooks} from '../../../platform/hooks';
 import {changeGroup, deleteGroups} from '../../chat';
-import {blockExists} from '../../friends';
+import {findHeir, heirAmong, type Heir} from '../../friends';
+import {changeComingPlans} from '../changeService';
 import {savePlan} from '../editing/savePlan';
 import {addLine, asGroupMember, tellMembers, withdrawFromMembers} from '../notices';
 import type {LockedPlan, PlanRow} from '../planQueries';
@@ -12,16 +13,25 @@ import {leave} from './leavingService';
 
 const PAST_PLAN_TITLE = 'A meal together';
 
-// Whoever has blocked the new organiser must leave, so the one whom the fewest have blocked comes first.
-const SUCCESSOR = `(
-    select heir.user_id from plan_voters as heir join users on users.id = heir.user_id
-    where heir.plan_id = plans.id and heir.user_id <> plans.organiser_id
-    order by users.status <> 'active',
-        (select count(*) from plan_voters as other
-            where other.plan_id = plans.id and ${blockExists('other.user_id', 'heir.user_id')}),
-        coalesce(heir.rsvp ->> 'answer' = 'no', false), heir.position
-    limit 1
-)`;
+/** Those who can come have their turn first. */
+const othersIn = (planId: string, organiserId: string) => `
+    select user_id, (coalesce(rsvp ->> 'answer' = 'no', false), position) as turn
+    from plan_voters where plan_id = ${planId} and user_id <> ${organiserId}`;
+
+const SUCCESSOR = heirAmong(othersIn('plans.id', 'plans.organiser_id'));
+
+// Nobody is told of a suspension.
+const WORDING = {
+    deleted: {
+        line: 'is the organiser now, since the last one left Sevenish',
+        toHeir: 'The organiser left Sevenish, so this plan is yours now.',
+    },
+    suspended: {line: 'is the organiser now', toHeir: 'The organiser is away, so this plan is yours now.'},
+};
+
+function heirOf({trx, plan: {id, organiserId}}: LockedPlan): Promise<Heir | undefined> {
+    return findHeir(trx, othersIn(':id', ':organiserId'), {id, organiserId});
+}
 
 /** The lines that told of the organiser's changes go with their account, so the thread needs the outcome again. */
 function restate(plan: PlanRow): string {
@@ -29,21 +39,10 @@ function restate(plan: PlanRow): string {
     return `The plan is now ${compact(facts).join(', ')}`;
 }
 
-/** Hands a coming plan on from an organiser who has been taken out of it. The title and the note go with their author. */
-export async function handOver(locked: LockedPlan): Promise<void> {
-    const {trx, plan} = locked;
-    const {rows} = await trx.raw<RawResult<{heirId: string; blockerIds: string[]}>>(
-        `select heir_id, array(
-            select user_id from plan_voters where plan_id = :id and ${blockExists('plan_voters.user_id', 'heir_id')}
-        ) as blocker_ids
-        from (select ${SUCCESSOR} as heir_id from plans where id = :id) as chosen`,
-        {id: plan.id},
-    );
-    const {heirId, blockerIds} = rows[0]!;
-    const heir = heirId && memberOf(plan, heirId);
-    if (!heir) {
-        return;
-    }
+/** The title and the note go with their author, since a report of them would be held against the heir. */
+async function passTo(locked: LockedPlan, {id: heirId, blockerIds}: Heir, why: keyof typeof WORDING): Promise<void> {
+    const {plan} = locked;
+    const heir = memberOf(plan, heirId)!;
     await withdrawFromMembers(locked);
     const staying = plan.voters.filter(({userId}) => userId !== plan.organiserId && !blockerIds.includes(userId!));
     const changes = {organiserId: heirId, clientId: null, title: defaultTitle(plan), note: null};
@@ -56,12 +55,29 @@ export async function handOver(locked: LockedPlan): Promise<void> {
         const body = 'You’re no longer in this plan: its organiser left, and someone you’ve blocked took over.';
         await tellMembers(saved, {kind: 'change', body, link: PEOPLE_LINK, impersonal: true}, [{userId}]);
     }
-    await addLine(saved, 'is the organiser now, since the last one left Sevenish', asGroupMember(heir));
+    await addLine(saved, WORDING[why].line, asGroupMember(heir));
     await addLine(saved, restate(saved.plan));
-    await tellMembers(saved, {kind: 'change', body: 'The organiser left Sevenish, so this plan is yours now.'}, [heir]);
+    await tellMembers(saved, {kind: 'change', body: WORDING[why].toHeir}, [heir]);
     const others = staying.filter(voter => voter !== heir);
     await tellMembers(saved, {kind: 'change', body: `${heir.displayName} is the organiser now.`}, others);
 }
+
+/** Hands a coming plan on from an organiser who has been taken out of it. */
+export async function handOver(locked: LockedPlan): Promise<void> {
+    const heir = await heirOf(locked);
+    if (heir) {
+        await passTo(locked, heir, 'deleted');
+    }
+}
+
+/** They stay as a member, since a suspension can be lifted. */
+export const replaceSuspendedOrganiser: Hooks['personSuspended'] = (context, trx, organiserId) =>
+    changeComingPlans(context, trx, trx('plans').where({organiserId}).whereNot({state: 'cancelled'}), async locked => {
+        const heir = await heirOf(locked);
+        if (heir?.active) {
+            await passTo(locked, heir, 'suspended');
+        }
+    });
 
 /** The rest of someone's plans: those that are over pass on in silence, and those with no other member go. */
 export async function handOverTheRest(trx: Knex.Transaction, organiserId: string): Promise<void> {

@@ -1,0 +1,60 @@
+import type {Knex} from 'knex';
+import type {Context} from '../../platform/context';
+import type {RawResult} from '../../platform/database/types';
+import type {PersonRow} from '../accounts';
+import {blockExists} from '../friends';
+import type {StoredCrew} from './tables';
+
+export interface Member extends PersonRow {
+    /** The one for whom the crew was read has blocked this member. */
+    blocked: boolean;
+    /** That person may invite them: they aren't suspended, and neither has blocked the other. No reply holds this. */
+    reachable: boolean;
+}
+
+export interface CrewRow extends Pick<StoredCrew, 'id' | 'name' | 'leaderId' | 'namedBy' | 'hiddenName'> {
+    /** In the order in which they joined. */
+    members: Member[];
+}
+
+/** A crew whose row this transaction has locked. */
+export interface LockedCrew {
+    context: Context;
+    trx: Knex.Transaction;
+    crew: CrewRow;
+}
+
+const MEMBERS = `
+    select users.id, display_name as "displayName", photo_id as "photoId", blocked,
+        users.status = 'active' and not blocked and not ${blockExists('users.id', ':viewerId')} as reachable
+    from crew_members join users on users.id = user_id,
+        lateral (select ${blockExists(':viewerId', 'users.id')} as blocked) as standing
+    where crew_id = crew.id order by position`;
+
+/** Selects the CrewRows that have these `:ids`, for `:viewerId`. */
+export const CREWS = `
+    select id, name, leader_id, named_by, hidden_name, to_json(array(select member from (${MEMBERS}) as member)) as members
+    from crews as crew where id = any(:ids) order by array_position(:ids, id)`;
+
+export async function loadCrews(db: Knex, ids: string[], viewerId: string | null = null): Promise<CrewRow[]> {
+    return ids.length > 0 ? (await db.raw<RawResult<CrewRow>>(CREWS, {ids, viewerId})).rows : [];
+}
+
+/** Locks the crews that a query selects. Every change takes this lock, and before those of the list and the thread. */
+export async function lockCrews(trx: Knex.Transaction, crews: Knex.QueryBuilder): Promise<CrewRow[]> {
+    // In a statement of its own: one that waited for the lock would still see the members as they were before.
+    return loadCrews(trx, await crews.orderBy('id').forNoKeyUpdate().pluck('id'));
+}
+
+export function crewsOf(db: Knex, userId: string): Knex.QueryBuilder {
+    return db('crews').whereIn('id', db('crewMembers').where({userId}).select('crewId'));
+}
+
+/** SQL for a crew's `{id, name}`, which is null unless the viewer is in it now. */
+export function crewNamedFor(crewId: string, viewerId: string): string {
+    return `(
+        select json_build_object('id', named.id, 'name', named.name) from crews as named
+        join crew_members as viewer on viewer.crew_id = named.id and viewer.user_id = ${viewerId}
+        where named.id = ${crewId}
+    )`;
+}

@@ -1,0 +1,55 @@
+import {CREW_LIMITS, Refusal, type InputOf, type OutputOf} from '@sevenish/contract';
+import type {Actor, Context} from '../../platform/context';
+import {runHooks} from '../../platform/hooks';
+import {lockUsers, requireUser} from '../accounts';
+import {requireFriends} from '../friends';
+import {addMembers, openBelongings, saveName} from './belongings';
+import {changeAsLeader} from './changeService';
+import {limitNewCrews} from './limits';
+import {addLine, tellAdded} from './notices';
+import {requireShowableName} from './rules';
+
+export async function createCrew(
+    context: Context,
+    actor: Actor,
+    {name, friendIds = [], planId, clientId}: InputOf<'createCrew'>,
+): Promise<OutputOf<'createCrew'>> {
+    await limitNewCrews(context, actor.id);
+    return context.db.transaction(async trx => {
+        // A person's tries take turns, so a resend finds the first, and the count holds.
+        await lockUsers(trx, [actor.id]);
+        const own = await trx('crews').where({leaderId: actor.id}).select('id', 'clientId');
+        const earlier = own.find(crew => crew.clientId === clientId);
+        if (earlier) {
+            return {id: earlier.id, conversationId: earlier.id, repeated: true};
+        }
+        if (own.length >= CREW_LIMITS.runByOne) {
+            throw new Refusal('CONFLICT', `You run ${CREW_LIMITS.runByOne} crews. Leave one to make another.`);
+        }
+        requireShowableName(name);
+        await requireFriends(trx, actor.id, friendIds);
+
+        const values = {name, clientId, leaderId: actor.id, namedBy: actor.id, createdAt: context.clock.now()};
+        const [crew] = await trx('crews').insert(values, '*');
+        const {id} = crew!;
+        const locked = {context, trx, crew: {...crew!, members: []}};
+        if (planId) {
+            await runHooks(context, 'crewMadeFromPlan', trx, {crewId: id, planId, makerId: actor.id});
+        }
+        await openBelongings(locked);
+        await addMembers(locked, [actor.id, ...friendIds]);
+        await tellAdded(locked, await requireUser(trx, actor.id), friendIds);
+        return {id, conversationId: id};
+    });
+}
+
+export function renameCrew(context: Context, actor: Actor, {id, name}: InputOf<'renameCrew'>): Promise<void> {
+    return changeAsLeader(context, actor, id, async locked => {
+        if (name !== locked.crew.name) {
+            requireShowableName(name);
+            await saveName(locked, {name, namedBy: actor.id, hiddenName: null});
+            // Without the name, which a moderator may have to take away.
+            await addLine(locked, actor.id, 'renamed the crew');
+        }
+    });
+}
