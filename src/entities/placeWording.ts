@@ -1,20 +1,7 @@
-import {
-    CUISINE_LABELS,
-    describeFood,
-    formatPriceLevel,
-    formatRating,
-    type OpenStatus,
-    type PlaceCard,
-} from '@sevenish/contract';
+import {formatRating, priceAndCuisines, type OpenStatus, type PlaceCard} from '@sevenish/contract';
 import {compact, uniq} from 'es-toolkit';
 
 export type DescribedPlace = Pick<PlaceCard, 'ratingAvg' | 'ratingCount' | 'priceLevel' | 'cuisines' | 'kind'>;
-
-/** The price and the first cuisines, as far as they are known. */
-export function priceAndCuisines(place: DescribedPlace, mostCuisines = 1): string[] {
-    const further = place.cuisines.slice(1, mostCuisines).map(cuisine => CUISINE_LABELS[cuisine]);
-    return compact([place.priceLevel && formatPriceLevel(place.priceLevel), describeFood(place), ...further]);
-}
 
 export function firstAddressLine({address}: Pick<PlaceCard, 'address'>): string | undefined {
     return address?.split(',')[0];

@@ -1,7 +1,14 @@
-import {closureAt, comingDaysAt, dayOf, openStateAt, placeToday, weekSpans} from '@sevenish/contract';
+import {
+    closureAt,
+    comingDaysAt,
+    dayOf,
+    hoursWarnings,
+    openStateAt,
+    placeToday,
+    weekFromToday,
+    weekSpans,
+} from '@sevenish/contract';
 import {act, screen} from '@testing-library/react-native';
-import {hoursWarnings} from '../../src/entities/hoursWarnings';
-import {weekFromToday} from '../../src/entities/placeWeek';
 import {POSITION} from '../app/platform';
 import {startApp, toggle} from '../app/startApp';
 import {fakeContributions} from '../fakeRoutes/contributions';

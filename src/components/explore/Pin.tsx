@@ -1,7 +1,6 @@
-import type {PlaceCard} from '@sevenish/contract';
+import {cuisineLook, type PlaceCard} from '@sevenish/contract';
 import {View} from 'react-native';
 import type {MapMarker} from '../../definitions/Views';
-import {cuisineLook} from '../../entities/cuisineLook';
 import {PIN, type PinName} from '../../factories/pinNames';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {FIXED_COLORS, SHADOW, TOUCH_TARGET} from '../../styles/tokens';

@@ -1,13 +1,11 @@
 import {useTheme} from '@rneui/themed';
-import {metersBetween, type Box, type PlaceCard} from '@sevenish/contract';
+import {cuisineLook, metersBetween, priceAndCuisines, type Box, type PlaceCard} from '@sevenish/contract';
 import {skipToken} from '@tanstack/react-query';
 import {sortBy} from 'es-toolkit';
 import {useMemo, type ComponentType} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {MapMarker, MapProps} from '../../definitions/Views';
-import {cuisineLook} from '../../entities/cuisineLook';
 import {frameHolding} from '../../entities/mapFrames';
-import {priceAndCuisines} from '../../entities/placeWording';
 import {groupPins, type PinGroup} from '../../factories/pinGroups';
 import {namePins} from '../../factories/pinNames';
 import {useApiQuery} from '../../hooks/api/useApiQuery';

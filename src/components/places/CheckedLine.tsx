@@ -1,5 +1,4 @@
-import type {Place} from '@sevenish/contract';
-import {DateTime} from 'luxon';
+import {formatCheckedOn, type Place} from '@sevenish/contract';
 import {StyleSheet} from 'react-native';
 import {useSuggestEdit} from '../../hooks/contribute/useSuggestEdit';
 import {GUTTER} from '../../styles/tokens';
@@ -24,9 +23,7 @@ export default function CheckedLine({place: {id, checkedOn}}: Props) {
         <WithAside
             aside={<Button compact kind="plain" title="Suggest an edit" onPress={suggestEdit} style={styles.button} />}
             style={styles.line}>
-            {checkedOn ? (
-                <Text variant="secondary">{`Checked in ${DateTime.fromISO(checkedOn).toFormat('MMMM yyyy')}`}</Text>
-            ) : null}
+            {checkedOn ? <Text variant="secondary">{formatCheckedOn(checkedOn)}</Text> : null}
         </WithAside>
     );
 }

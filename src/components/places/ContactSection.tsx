@@ -1,6 +1,5 @@
-import {isWebAddress, type Place} from '@sevenish/contract';
+import {callLink, describeLink, isWebAddress, whereaboutsOf, type Place} from '@sevenish/contract';
 import {compact, uniq} from 'es-toolkit';
-import {describeLink} from '../../entities/socialLinks';
 import {useOpenAddress} from '../../hooks/links/useOpenAddress';
 import {useDirections, useMapsLookUp} from '../../hooks/places/useDirections';
 import LinkRow from '../LinkRow';
@@ -15,19 +14,18 @@ interface Props {
 const MOST_OTHER_NAMES = 3;
 
 export default function ContactSection({place}: Props) {
-    const {address, neighbourhood, areaName, contactPhone, website, socials = [], otherNames = []} = place;
+    const {address, contactPhone, website, socials = [], otherNames = []} = place;
     const openDirections = useDirections();
     const lookUp = useMapsLookUp();
     const open = useOpenAddress();
     const links = uniq(compact([website, ...socials]));
-    const whereabouts = uniq(compact([neighbourhood, areaName])).filter(name => !address?.includes(`, ${name}`));
     return (
         <>
             <SectionHeader title={contactPhone || links.length > 0 ? 'Address and contact' : 'Address'} />
             <MenuRow
                 icon="map-marker-outline"
                 title={address ?? 'No street address listed'}
-                subtitle={whereabouts.join(', ')}
+                subtitle={whereaboutsOf(place)}
                 accessory="directions"
                 onPress={() => openDirections(place)}
             />
@@ -36,7 +34,7 @@ export default function ContactSection({place}: Props) {
                     icon="phone-outline"
                     title={`Call ${contactPhone}`}
                     accessory={null}
-                    onPress={() => open(`tel:${contactPhone.replace(/[^\d+]/g, '')}`)}
+                    onPress={() => open(callLink(contactPhone))}
                 />
             ) : null}
             {links.filter(isWebAddress).map(url => (

@@ -1,8 +1,6 @@
 import {useTheme} from '@rneui/themed';
-import type {Cuisine} from '@sevenish/contract';
+import {cuisineLook, TILE_TINTS, type Cuisine} from '@sevenish/contract';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {cuisineLook} from '../../entities/cuisineLook';
-import {TILE_TINTS} from '../../styles/placeColors';
 import Icon from '../Icon';
 
 interface Props {

@@ -1,5 +1,4 @@
-import {FACT_LABELS, factsOf, verdictOf, withoutImplied, type Place} from '@sevenish/contract';
-import {sortBy} from 'es-toolkit';
+import {FACT_LABELS, goodToKnow, type Place} from '@sevenish/contract';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GUTTER} from '../../styles/tokens';
 import Icon from '../Icon';
@@ -32,16 +31,16 @@ const styles = StyleSheet.create({
     label: {flex: 1},
 });
 
-/** What the place is known to have, and then to lack. An unknown takes no room. */
+/** An unknown takes no room. */
 export default function FactsSection({place}: Props) {
     const minWidth = LONGEST_FACT_WIDTH * useWindowDimensions().fontScale;
-    const facts = withoutImplied(factsOf(place)).map(fact => ({fact, verdict: verdictOf(fact)}));
+    const facts = goodToKnow(place);
     return (
         facts.length > 0 && (
             <>
                 <SectionHeader title="Good to know" />
                 <View style={styles.grid}>
-                    {sortBy(facts, [({verdict}) => verdict === 'no']).map(({fact, verdict}) => (
+                    {facts.map(({fact, verdict}) => (
                         <View key={fact} style={[styles.fact, {minWidth}]}>
                             <Icon {...MARKS[verdict]} size={18} />
                             <Text style={styles.label}>{FACT_LABELS[fact]}</Text>

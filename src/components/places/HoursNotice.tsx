@@ -1,6 +1,5 @@
+import {hoursWarnings, type PlaceHours} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
-import {hoursWarnings} from '../../entities/hoursWarnings';
-import type {PlaceHours} from '../../entities/placeWeek';
 import {useMinute} from '../../hooks/time/useMinute';
 import {GUTTER} from '../../styles/tokens';
 import Notice from '../Notice';

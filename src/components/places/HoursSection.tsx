@@ -1,7 +1,6 @@
-import {foldWeek, type Place} from '@sevenish/contract';
+import {happyHourLines, weekFromToday, WITHOUT_HOURS, type Place, type PlaceHours} from '@sevenish/contract';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {weekFromToday, type PlaceHours} from '../../entities/placeWeek';
 import {useMinute} from '../../hooks/time/useMinute';
 import {GUTTER} from '../../styles/tokens';
 import Row from '../Row';
@@ -14,17 +13,11 @@ interface Props {
     footer?: ReactNode;
 }
 
-const WITHOUT_HOURS = {
-    unknown: {title: 'No hours listed', subtitle: 'Check with the restaurant before you go.'},
-    temporary: {title: 'No reopening time listed', subtitle: 'Check with the restaurant before you go.'},
-    permanent: {title: 'This place no longer opens'},
-};
-
 const styles = StyleSheet.create({subheading: {paddingHorizontal: GUTTER, paddingTop: 6}});
 
 export default function HoursSection({place, footer}: Props) {
     const week = weekFromToday(place, useMinute());
-    const happyLines = place.closure ? [] : foldWeek(place.happyHours ?? []).filter(({spans}) => spans.length > 0);
+    const happyLines = happyHourLines(place);
     return (
         <>
             <SectionHeader title="Hours" />

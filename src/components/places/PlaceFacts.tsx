@@ -1,7 +1,7 @@
-import {formatRating} from '@sevenish/contract';
+import {formatRating, priceAndCuisines} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {priceAndCuisines, type DescribedPlace} from '../../entities/placeWording';
+import type {DescribedPlace} from '../../entities/placeWording';
 import Icon from '../Icon';
 import Text from '../Text';
 

@@ -1,7 +1,7 @@
 import {comingDaysAt, takesMessages, tierAllows, placeToday, type Perk, type Place} from '@sevenish/contract';
 import {pick} from 'es-toolkit';
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
-import type {Actor, Context} from '../../platform/context';
+import type {Context} from '../../platform/context';
 import {runPrepared} from '../../platform/database/preparedReads';
 import {cardFacts} from './cards/cardFacts';
 import {timedFields} from './cards/openStates';
@@ -77,10 +77,11 @@ function toPlace(row: ShownPlaceRow, now: Date, publicContacts: boolean): Place 
     };
 }
 
-export async function getPlace(context: Context, actor: Pick<Actor, 'id'>, {id}: {id: string}): Promise<Place> {
+/** A viewer with no id is the public. */
+export async function getPlace(context: Context, viewer: {id: string | null}, {id}: {id: string}): Promise<Place> {
     const [row] = await runPrepared<ShownPlaceRow>(context, PLACE, {
         id,
-        ...photosColumnValues(PHOTOS_PER_PLACE, actor.id),
+        ...photosColumnValues(PHOTOS_PER_PLACE, viewer.id),
     });
     if (!row) {
         throw placeNotFound();

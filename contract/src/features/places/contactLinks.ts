@@ -1,8 +1,6 @@
-import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
-
 interface Site {
     title: string;
-    icon: MaterialDesignIconsIconName;
+    icon: 'web' | 'facebook' | 'instagram' | 'music-note' | 'at' | 'youtube';
 }
 
 const SITES = new Map<string, Site>([
@@ -18,4 +16,8 @@ export function describeLink(url: string): Site & {subtitle: string} {
     const subtitle = url.replace(/^https?:\/\/(www\.)?|\/$/gi, '');
     const [host = ''] = subtitle.toLowerCase().split(/[/?#]/);
     return {title: 'Website', icon: 'web', ...SITES.get(host), subtitle};
+}
+
+export function callLink(phone: string): string {
+    return `tel:${phone.replace(/[^\d+]/g, '')}`;
 }

@@ -1,12 +1,21 @@
-import type {MaterialDesignIconsIconName} from '@react-native-vector-icons/material-design-icons/static';
-import type {Cuisine} from '@sevenish/contract';
-import type {TileTint} from '../styles/placeColors';
+import type {Cuisine} from './cuisines';
 
-type Look = [icon: MaterialDesignIconsIconName, tint: TileTint];
+/** The tiles of places that have no photo. They tell neighbouring rows apart and mean nothing more. */
+export const TILE_TINTS = {
+    violet: {light: {ink: '#5B45C2', ground: '#ECE8FB'}, dark: {ink: '#B9ABFF', ground: '#2B2450'}},
+    peach: {light: {ink: '#B4501A', ground: '#FFEADB'}, dark: {ink: '#FFB68A', ground: '#40261A'}},
+    teal: {light: {ink: '#147A73', ground: '#DDF3F0'}, dark: {ink: '#7FD8CE', ground: '#143534'}},
+    rose: {light: {ink: '#A8366F', ground: '#FBE6F0'}, dark: {ink: '#F7A8CF', ground: '#3F1D31'}},
+    sky: {light: {ink: '#2F5DB3', ground: '#E2ECFC'}, dark: {ink: '#A3C3FA', ground: '#1B2B4B'}},
+    sand: {light: {ink: '#8A5A1E', ground: '#F6EDDC'}, dark: {ink: '#E6C48C', ground: '#362B1A'}},
+} as const;
 
-const ANY_FOOD: Look = ['silverware-fork-knife', 'violet'];
+/** The icon is one of Material Design Icons, by name. */
+type Look = readonly [icon: string, tint: keyof typeof TILE_TINTS];
 
-const LOOKS: Record<Cuisine, Look> = {
+const ANY_FOOD = ['silverware-fork-knife', 'violet'] as const satisfies Look;
+
+const LOOKS = {
     african: ['pot-steam', 'peach'],
     american: ['hamburger', 'sky'],
     asian: ['rice', 'teal'],
@@ -71,7 +80,7 @@ const LOOKS: Record<Cuisine, Look> = {
     vegan: ['sprout', 'teal'],
     vegetarian: ['carrot', 'teal'],
     vietnamese: ['noodles', 'teal'],
-};
+} as const satisfies Record<Cuisine, Look>;
 
 /** A place is drawn by its first cuisine. */
 export function cuisineLook([cuisine]: readonly Cuisine[]) {

@@ -1,20 +1,21 @@
-import {
-    DAY_LABELS,
-    describeOpenState,
-    foldDays,
-    formatSpanBriefly,
-    MINUTES_PER_DAY,
-    toSitting,
-    WEEKDAY_NAMES,
-    type ComingDay,
-    type HoursLine,
-    type Place,
-} from '@sevenish/contract';
-import {range, sortBy} from 'es-toolkit';
+import {DAY_LABELS} from '../../wording';
+import {MINUTES_PER_DAY} from './hours';
+import type {ComingDay} from './hoursAhead';
+import {toSitting} from './hoursRules';
+import {foldDays, foldWeek, formatSpanBriefly, WEEKDAY_NAMES, type HoursLine} from './hoursWording';
+import {describeOpenState} from './openStatus';
+import type {Place} from './place';
 
 export type PlaceHours = Pick<Place, 'hours' | 'today' | 'comingDays' | 'openState' | 'closure'>;
 
 type Day = Partial<ComingDay> & {name: string};
+
+/** What stands in place of the week, by the reason that there is none. */
+export const WITHOUT_HOURS = {
+    unknown: {title: 'No hours listed', subtitle: 'Check with the restaurant before you go.'},
+    temporary: {title: 'No reopening time listed', subtitle: 'Check with the restaurant before you go.'},
+    permanent: {title: 'This place no longer opens', subtitle: undefined},
+};
 
 const MINUTE_MS = 60_000;
 // The phone has no time zones, so its reading of the place's clock is this far out on the night when the clocks change.
@@ -30,11 +31,12 @@ export function daysFromYesterday(place: PlaceHours, now: Date): Day[] {
     const daysPassed = Math.floor(minutesPassed(place, now) / MINUTES_PER_DAY);
     const weekdayAt = (index: number) => (place.today.weekday + daysPassed + index + 6) % 7;
     const usualOn = (weekday: number) =>
-        sortBy(
-            place.hours.filter(row => row.weekday === weekday),
-            ['opens'],
-        );
-    const days = place.comingDays?.slice(daysPassed) ?? range(8).map(index => ({spans: usualOn(weekdayAt(index))}));
+        place.hours
+            .filter(row => row.weekday === weekday)
+            .sort((one, other) => toSitting(one).start - toSitting(other).start);
+    const days =
+        place.comingDays?.slice(daysPassed) ??
+        Array.from({length: 8}, (_, index) => ({spans: usualOn(weekdayAt(index))}));
     return days.map((day, index) => ({...day, name: WEEKDAY_NAMES[weekdayAt(index)]!}));
 }
 
@@ -67,4 +69,8 @@ export function weekFromToday(place: PlaceHours, now: Date): HoursLine[] {
         {...toLine(today), name: `${DAY_LABELS.today}, ${today.name}`},
         ...foldDays(later.map(toLine)),
     ];
+}
+
+export function happyHourLines({closure, happyHours = []}: Pick<Place, 'closure' | 'happyHours'>): HoursLine[] {
+    return closure ? [] : foldWeek(happyHours).filter(({spans}) => spans.length > 0);
 }

@@ -1,6 +1,7 @@
-import {CLOSURE_LABELS, DOUBT_LABELS, formatSpanBriefly, type ComingDay} from '@sevenish/contract';
-import {sortBy, uniq} from 'es-toolkit';
 import {DateTime} from 'luxon';
+import type {ComingDay} from './hoursAhead';
+import {formatSpanBriefly} from './hoursWording';
+import {CLOSURE_LABELS, DOUBT_LABELS} from './openStatus';
 import {daysFromYesterday, type PlaceHours} from './placeWeek';
 
 const MOST_WARNINGS = 3;
@@ -34,7 +35,7 @@ function whatHappens({kind, first, last}: Run, days: Day[]): string {
     if (kind === 'holiday' || kind === 'varies') {
         return DOUBT_LABELS[kind];
     }
-    const [times, other] = uniq(
+    const [times, other] = new Set(
         days.slice(first, last + 1).map(({spans = []}) => spans.map(formatSpanBriefly).join(', ')),
     );
     return other === undefined ? (times ? `Open ${times.replace(/^Open /, '')}` : 'Closed') : 'Different hours';
@@ -58,7 +59,11 @@ function when({kind, first, last}: Run, days: Day[]): string {
 export function hoursWarnings(place: PlaceHours, now: Date): string[] {
     const days = daysFromYesterday(place, now).slice(1);
     // Other regions' holidays must not crowd out a closure.
-    const surest = sortBy(runsIn(days), [({kind}) => kind in DOUBT_LABELS, 'first']).slice(0, MOST_WARNINGS);
-    const warnings = sortBy(surest, ['first']).map(run => `${whatHappens(run, days)} ${when(run, days)}`);
+    const doubtOf = ({kind}: Run) => Number(kind in DOUBT_LABELS);
+    const warnings = runsIn(days)
+        .sort((one, other) => doubtOf(one) - doubtOf(other) || one.first - other.first)
+        .slice(0, MOST_WARNINGS)
+        .sort((one, other) => one.first - other.first)
+        .map(run => `${whatHappens(run, days)} ${when(run, days)}`);
     return warnings.length === 0 && place.closure ? [CLOSURE_LABELS[place.closure]] : warnings;
 }
