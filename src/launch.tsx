@@ -21,7 +21,7 @@ function frame(services: Services, route: Route, {default: Screen, options}: Scr
 }
 
 async function restore({preferences, links, session}: Services) {
-    await Promise.all([preferences.persist.rehydrate(), links.invite.restore()]);
+    await Promise.all([preferences.persist.rehydrate(), links.restore()]);
     await session.restore();
 }
 

@@ -26,8 +26,8 @@ export const guestLink = (token: string): string => linkTo('guest', token);
 export const APP_PATHS = {place: '/p', invite: '/invite', guest: '/guest', open: '/open'} as const;
 
 export const placePagePath = (placeId: string): string => `${APP_PATHS.place}/${placeId}`;
-/** The app claims nothing beneath a guest link, so the last slash keeps the page in the browser. */
-export const guestBrowserPath = (token: string): string => `${APP_PATHS.guest}/${token}/`;
+/** The app claims nothing beneath these pages, so the last slash keeps them in the browser. */
+export const browserPathOf = (kind: 'place' | 'guest', id: string): string => `${APP_PATHS[kind]}/${id}/`;
 
 /** Reads a link on the app's scheme or on its server. Any other link gives nothing. */
 export function parseLink(url: string, serverUrl: string): AppLink | undefined {

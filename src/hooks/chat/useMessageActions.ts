@@ -1,19 +1,16 @@
 import type {Message, PlaceCard} from '@sevenish/contract';
-import {compact, uniqBy} from 'es-toolkit';
+import {compact} from 'es-toolkit';
 import {setStringAsync} from 'expo-clipboard';
 import {useEffect, useMemo, useRef} from 'react';
 import {dayAndTime} from '../../entities/chatWording';
-import {linksIn} from '../../entities/messageLinks';
 import {fellowIn, isUnsent, type ThreadItem, type UnsentMessage} from '../../entities/thread';
 import {useBlocking} from '../friends/useBlocking';
-import {useOpenAddress} from '../links/useOpenAddress';
+import {useLinkActions} from '../links/useLinkActions';
 import {useDialogs} from '../navigation/useDialogs';
 import type {MenuAction} from '../navigation/useMenu';
 import {useOpenPlace} from '../places/usePlace';
 import {useReport} from '../reports/useReport';
 import {useServices} from '../useServices';
-
-const MOST_LINKS = 5;
 
 export interface MessageActions {
     openPlace(place: PlaceCard): void;
@@ -29,7 +26,7 @@ export function useMessageActions(inGroup = false): MessageActions {
         notices,
     } = useServices();
     const {choose} = useDialogs();
-    const openAddress = useOpenAddress();
+    const linkActions = useLinkActions();
     const openPlace = useOpenPlace();
     const report = useReport();
     const blocking = useBlocking();
@@ -41,13 +38,7 @@ export function useMessageActions(inGroup = false): MessageActions {
         const copy = (text: string) => setStringAsync(text).then(() => notices.toast('Copied.'), notices.toastError);
 
         const forText = (text: string): MenuAction[] => [
-            ...uniqBy(linksIn(text), ({address}) => address)
-                .slice(0, MOST_LINKS)
-                .map(({address, host}, at, all): MenuAction => ({
-                    title: all.length > 1 ? `Open link ${at + 1}, ${host}` : `Open ${host}`,
-                    icon: 'open-in-new',
-                    value: () => openAddress(address),
-                })),
+            ...linkActions(text),
             {title: 'Copy', icon: 'content-copy', value: () => copy(text)},
         ];
 
@@ -88,5 +79,5 @@ export function useMessageActions(inGroup = false): MessageActions {
                 run?.();
             },
         };
-    }, [inGroup, outbox, connection, notices, choose, openAddress, openPlace, report]);
+    }, [inGroup, outbox, connection, notices, choose, linkActions, openPlace, report]);
 }

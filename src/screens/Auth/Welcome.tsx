@@ -2,9 +2,9 @@ import {ACCOUNT_PAGES} from '@sevenish/contract';
 import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import EveningSky from '../../components/auth/EveningSky';
-import InvitedBy from '../../components/auth/InvitedBy';
 import Logo from '../../components/auth/Logo';
 import ProviderButton from '../../components/auth/ProviderButton';
+import WaitingLink from '../../components/auth/WaitingLink';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import TextLink from '../../components/TextLink';
@@ -46,7 +46,7 @@ export default function Welcome() {
                             Sevenish
                         </Text>
                         <Text style={styles.line}>Find a place. Agree on it. Go.</Text>
-                        <InvitedBy />
+                        <WaitingLink />
                     </View>
                     <View style={styles.actions}>
                         {trouble && <Notice rounded {...trouble} />}

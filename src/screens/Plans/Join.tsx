@@ -1,13 +1,15 @@
-import {formatMealTime, type PlanLink} from '@sevenish/contract';
+import {browserPathOf, formatMealTime, type PlanLink} from '@sevenish/contract';
 import {useEffect, useEffectEvent} from 'react';
 import EmptyState from '../../components/EmptyState';
 import OfflineBanner from '../../components/OfflineBanner';
 import QueryState from '../../components/QueryState';
 import ScrollPage from '../../components/ScrollPage';
+import TextLink from '../../components/TextLink';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
 import {useApiMutation} from '../../hooks/api/useApiMutation';
 import {useApiQuery} from '../../hooks/api/useApiQuery';
+import {useOpenAddress} from '../../hooks/links/useOpenAddress';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useScreenVisible} from '../../hooks/navigation/useScreenVisible';
 import {useMinute} from '../../hooks/time/useMinute';
@@ -41,6 +43,7 @@ export default function Join({token}: PlansRoutes['Plans/Join']) {
     const navigation = useNavigation();
     const visible = useScreenVisible();
     const now = useMinute();
+    const openAddress = useOpenAddress();
     const query = useApiQuery('getPlanLink', {token}, {staleTime: 0, gcTime: 0, meta: {persist: false}});
     const ask = useApiMutation('askToJoinPlan', {
         invalidates: ['getPlanLink', 'getPlan'],
@@ -73,6 +76,12 @@ export default function Join({token}: PlansRoutes['Plans/Join']) {
                                 message={`${formatMealTime(link, now)}\n${message}`}
                                 action={action && {title: action, onPress: () => ask.mutate({token})}}
                             />
+                            {['outside', 'asked'].includes(link.standing) && (
+                                <TextLink
+                                    title="Answer now as a guest, in the browser"
+                                    onPress={() => openAddress(browserPathOf('guest', token))}
+                                />
+                            )}
                         </ScrollPage>
                     );
                 }}
