@@ -70,6 +70,8 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'You/Edits': undefined,
         'You/Photos': undefined,
         'You/Saved': undefined,
+        'Share/InviteCode': undefined,
+        'Share/GuestCode': {planId},
         'Settings/List': undefined,
         'Settings/HomeArea': undefined,
         'Settings/Blocked': undefined,

@@ -7,6 +7,7 @@ import {peopleScreens} from './People/routes';
 import {placesScreens} from './Places/routes';
 import {plansScreens} from './Plans/routes';
 import {settingsScreens} from './Settings/routes';
+import {shareScreens} from './Share/routes';
 import {youScreens} from './You/routes';
 import type {ScreenTable} from './ScreenTable';
 
@@ -19,5 +20,6 @@ export const SCREENS: ScreenTable<RouteParameters> = {
     ...placesScreens,
     ...plansScreens,
     ...settingsScreens,
+    ...shareScreens,
     ...youScreens,
 };

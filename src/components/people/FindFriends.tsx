@@ -24,6 +24,12 @@ export default function FindFriends() {
                 accessory="export-variant"
                 onPress={invite.share}
             />
+            <MenuRow
+                leading={<IconAvatar icon="qrcode" />}
+                title="Show your QR code"
+                subtitle="For friends at the same table"
+                onPress={() => navigation.openViewer('Share/InviteCode')}
+            />
         </>
     );
 }

@@ -1,5 +1,6 @@
 import type {Plan} from '@sevenish/contract';
 import {mayChange} from '../../entities/planWording';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useGuests} from '../../hooks/plans/useGuests';
 import Button from '../Button';
 import MenuRow from '../MenuRow';
@@ -14,6 +15,7 @@ interface Props {
 
 export default function GuestList({plan}: Props) {
     const {shareLink, revokeLink, admitGuest, removeGuest} = useGuests(plan.id);
+    const navigation = useNavigation();
     return (
         <>
             {(mayChange(plan) || plan.guests.length > 0) && <SectionHeader title="Guests" />}
@@ -45,6 +47,14 @@ export default function GuestList({plan}: Props) {
                     subtitle="For friends without the app"
                     accessory="export-variant"
                     onPress={() => shareLink(plan)}
+                />
+            )}
+            {mayChange(plan) && (
+                <MenuRow
+                    leading={<IconAvatar icon="qrcode" />}
+                    title="Show the guest QR code"
+                    subtitle="For friends at the same table"
+                    onPress={() => navigation.openViewer('Share/GuestCode', {planId: plan.id})}
                 />
             )}
             {plan.isOrganiser && plan.hasGuestLink && (

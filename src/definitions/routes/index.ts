@@ -6,6 +6,7 @@ import type {PeopleRoutes} from './People';
 import type {PlacesRoutes} from './Places';
 import type {PlansRoutes} from './Plans';
 import type {SettingsRoutes} from './Settings';
+import type {ShareRoutes} from './Share';
 import type {YouRoutes} from './You';
 
 /** What each screen is opened with: ids and plain values, never an entity. */
@@ -17,6 +18,7 @@ export type RouteParameters = AuthRoutes &
     PlacesRoutes &
     PlansRoutes &
     SettingsRoutes &
+    ShareRoutes &
     YouRoutes;
 
 export type Route = keyof RouteParameters;

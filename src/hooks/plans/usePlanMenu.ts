@@ -34,6 +34,11 @@ export function usePlanMenu(planId: string, conversationId: string | undefined):
                 icon: 'account-multiple-outline',
                 value: () => navigation.push('Plans/Voters', {planId}),
             },
+            mayChange(plan) && {
+                title: 'Show the guest QR code',
+                icon: 'qrcode',
+                value: () => navigation.openViewer('Share/GuestCode', {planId}),
+            },
             plan.canNudge && {title: `Nudge ${toBeNudged(plan)}`, icon: 'bell-ring-outline', value: () => nudge(plan)},
             removals.length > 0 && {
                 title: 'Remove a place',

@@ -1,0 +1,4 @@
+export interface ShareRoutes {
+    'Share/InviteCode': undefined;
+    'Share/GuestCode': {planId: string};
+}

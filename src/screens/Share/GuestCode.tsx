@@ -1,0 +1,29 @@
+import {noop} from 'es-toolkit';
+import {useCallback, useEffect} from 'react';
+import QrPage from '../../components/share/QrPage';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import type {ShareRoutes} from '../../definitions/routes/Share';
+import {nameFew} from '../../entities/planWording';
+import {useApiMutation} from '../../hooks/api/useApiMutation';
+import {useGuests} from '../../hooks/plans/useGuests';
+import {RELOADS_PLANS, usePlan} from '../../hooks/plans/usePlan';
+
+export const options: ScreenOptions = {topBar: {title: 'Guest QR code'}};
+
+export default function GuestCode({planId}: ShareRoutes['Share/GuestCode']) {
+    const {data: plan} = usePlan(planId);
+    const {shareLink} = useGuests(planId);
+    // No query, since reloading one would turn on a link that has been turned off meanwhile.
+    const {data, error, mutateAsync} = useApiMutation('openGuestLink', RELOADS_PLANS);
+    const open = useCallback(() => void mutateAsync({id: planId}).catch(noop), [mutateAsync, planId]);
+    useEffect(open, [open]);
+    return (
+        <QrPage
+            link={{data, error, refetch: open}}
+            title={plan?.title}
+            advice="Friends scan this with their phone’s camera to answer as guests. They need no app and no account."
+            note={plan?.guests.length ? `${nameFew(plan.guests, 'guests')} joined` : undefined}
+            onShare={() => plan && shareLink(plan)}
+        />
+    );
+}
