@@ -13,6 +13,7 @@ const BAR_ICON_PATHS: Record<BarIcon, string> = {
     'calendar-month-outline': mdi.mdiCalendarMonthOutline,
     'calendar-star': mdi.mdiCalendarStar,
     'dots-horizontal': mdi.mdiDotsHorizontal,
+    'export-variant': mdi.mdiExportVariant,
     'link-variant': mdi.mdiLinkVariant,
     'map-search-outline': mdi.mdiMapSearchOutline,
 };

@@ -13,6 +13,7 @@ export type BarIcon =
     | 'account-plus-outline'
     | 'calendar-month-outline'
     | 'dots-horizontal'
+    | 'export-variant'
     | 'link-variant';
 
 export interface Tab {

@@ -5,6 +5,7 @@ import accountPlusOutline from '../../../assets/icons/account-plus-outline.png';
 import calendarMonthOutline from '../../../assets/icons/calendar-month-outline.png';
 import calendarStar from '../../../assets/icons/calendar-star.png';
 import dotsHorizontal from '../../../assets/icons/dots-horizontal.png';
+import exportVariant from '../../../assets/icons/export-variant.png';
 import linkVariant from '../../../assets/icons/link-variant.png';
 import mapSearchOutline from '../../../assets/icons/map-search-outline.png';
 import type {BarIcon} from '../../definitions/Navigator';
@@ -16,6 +17,7 @@ export const BAR_ICONS: Record<BarIcon, ImageRequireSource> = {
     'calendar-month-outline': calendarMonthOutline,
     'calendar-star': calendarStar,
     'dots-horizontal': dotsHorizontal,
+    'export-variant': exportVariant,
     'link-variant': linkVariant,
     'map-search-outline': mapSearchOutline,
 };

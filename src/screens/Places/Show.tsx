@@ -21,6 +21,7 @@ import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlacesRoutes} from '../../definitions/routes/Places';
 import {useSuggestEdit} from '../../hooks/contribute/useSuggestEdit';
+import {useSharePlace} from '../../hooks/links/useSharePlace';
 import {useMenu} from '../../hooks/navigation/useMenu';
 import {useTopBar} from '../../hooks/navigation/useTopBar';
 import {usePlace} from '../../hooks/places/usePlace';
@@ -35,6 +36,7 @@ export default function Show({placeId}: Props) {
     const pending = place?.status === 'pending';
     const showMenu = useMenu();
     const report = useReport();
+    const share = useSharePlace();
     const suggestEdit = useSuggestEdit(placeId);
 
     function showOptions(name: string) {
@@ -53,7 +55,10 @@ export default function Show({placeId}: Props) {
         title: card?.name,
         right:
             card && !pending
-                ? [{id: 'more', label: 'More', icon: 'dots-horizontal', onPress: () => showOptions(card.name)}]
+                ? [
+                      {id: 'more', label: 'More', icon: 'dots-horizontal', onPress: () => showOptions(card.name)},
+                      {id: 'share', label: 'Share', icon: 'export-variant', onPress: () => share(card)},
+                  ]
                 : [],
     });
 
