@@ -2,6 +2,7 @@ import {
     answerTo,
     changesTo,
     CLOSED_FOR_NOW,
+    coversDay,
     describeContradiction,
     describeOverlap,
     EDIT_LIMITS,
@@ -10,6 +11,7 @@ import {
     formatDistance,
     fromFacts,
     impliedBy,
+    isPause,
     isSeason,
     isSettledOn,
     metersBetween,
@@ -22,15 +24,14 @@ import {
     type FactLists,
     type HoursRule,
 } from '@sevenish/contract';
-import {compact, difference, isEqual, pick, uniq} from 'es-toolkit';
+import {compact, difference, pick, uniq} from 'es-toolkit';
 import {isOffensive} from '../moderation';
 import type {PlaceChanges, PlaceWithHours} from '../places';
 import type {EditRow} from './tables';
 
-const isClosedForNow = (rule: unknown) => isEqual(rule, CLOSED_FOR_NOW);
-
-export function editableOf(place: PlaceWithHours): Required<Editable> {
-    const pause = place.hoursRules.some(isClosedForNow) ? 'temporary' : null;
+export function editableOf(place: PlaceWithHours, now: Date): Required<Editable> {
+    const isRunning = ({dates}: HoursRule) => !dates || coversDay(dates, placeDay(place.timeZone, now));
+    const pause = place.hoursRules.filter(isPause).some(isRunning) ? 'temporary' : null;
     return {
         ...pick(place, ['name', 'address', 'lat', 'lng', 'cuisines', 'priceLevel', 'hours', 'amenities', 'lacks']),
         closure: place.closedForGood ? 'permanent' : pause,
@@ -64,9 +65,9 @@ function checkPin(place: PlaceWithHours, {lat, lng}: Editable): void {
 }
 
 /** What the given fields would change, if that is fit to be reviewed. */
-export function readChanges(place: PlaceWithHours, given: Editable): Editable {
+export function readChanges(place: PlaceWithHours, given: Editable, now: Date): Editable {
     checkPin(place, given);
-    const changes = changesTo(editableOf(place), {
+    const changes = changesTo(editableOf(place, now), {
         ...given,
         cuisines: given.cuisines && uniq(given.cuisines),
         ...((given.amenities || given.lacks) && readFacts(place, given)),
@@ -96,8 +97,8 @@ function factsOnTopOf(place: FactLists, {changes, previous}: EditRow): FactLists
 }
 
 /** What an edit would change in the place as it is now. */
-export function remainingChanges(place: PlaceWithHours, edit: EditRow): Editable {
-    return changesTo(editableOf(place), {...edit.changes, ...factsOnTopOf(place, edit)});
+export function remainingChanges(place: PlaceWithHours, edit: EditRow, now: Date): Editable {
+    return changesTo(editableOf(place, now), {...edit.changes, ...factsOnTopOf(place, edit)});
 }
 
 /** A new week leaves holidays and dates as they are, but for a running season, which would hide it. */
@@ -105,13 +106,19 @@ export function toPlaceChanges(place: PlaceWithHours, {closure, ...changes}: Edi
     if (!changes.hours && closure === undefined) {
         return changes;
     }
-    const standing = closure === undefined ? editableOf(place).closure : closure;
     const isRunningSeason = (rule: HoursRule) => isSeason(rule) && isSettledOn(placeDay(place.timeZone, now), rule);
     const kept = changes.hours ? rulesBesideNewWeek(place).filter(rule => !isRunningSeason(rule)) : place.hoursRules;
-    const rules = kept.filter(rule => !isClosedForNow(rule));
+    if (closure === undefined) {
+        return {
+            ...changes,
+            closedForGood: place.closedForGood,
+            hoursRules: uniq([...kept, ...place.hoursRules.filter(isPause)]),
+        };
+    }
+    const rules = kept.filter(rule => !isPause(rule));
     return {
         ...changes,
-        closedForGood: standing === 'permanent',
-        hoursRules: standing === 'temporary' ? [...rules, CLOSED_FOR_NOW] : rules,
+        closedForGood: closure === 'permanent',
+        hoursRules: closure === 'temporary' ? [...rules, CLOSED_FOR_NOW] : rules,
     };
 }

@@ -95,6 +95,17 @@ test('a place can be closed for now or for good and opened again, and new hours 
     assert.deepEqual((await shown()).hours, DINNER);
 });
 
+test('a place that is closed until a day stays so through new hours, and can be reopened early', async () => {
+    const until = {effect: 'set', spans: [], dates: {to: {year: 2027, month: 12, day: 1}}};
+    const {id, suggest, shown} = await fixture({hours: LUNCH, hoursRules: [until]});
+    await decide(await suggest({hours: DINNER}));
+    assert.deepEqual((await db('restaurants').where({id}).first()).hoursRules, [until]);
+
+    await decide(await suggest({closure: null}));
+    const place = await shown();
+    assert.deepEqual([place.closure, place.openState.changes[0].time], [undefined, '5 PM']);
+});
+
 test('a resend is one edit, a correction replaces it, and approval settles everyone’s like it', async () => {
     const {ana, id, suggest} = await fixture();
     const [first, resent] = await Promise.all([suggest({hours: LUNCH}), suggest({hours: LUNCH})]);

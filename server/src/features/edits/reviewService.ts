@@ -50,41 +50,41 @@ const OUTCOMES = {
     rejected: {action: 'Declined an edit', notice: 'Your edit wasn’t approved.'},
 };
 
-function toReview(edit: EditRow, place: PlaceWithHours): EditToReview {
-    const changes = remainingChanges(place, edit);
-    const since = differencesFrom(edit.previous, editableOf(place)).map(({label}) => label);
-    const differences = differencesFrom({...editableOf(place), hours: weekOf(place)}, changes).map(difference => ({
+function toReview(edit: EditRow, place: PlaceWithHours, now: Date): EditToReview {
+    const changes = remainingChanges(place, edit, now);
+    const since = differencesFrom(edit.previous, editableOf(place, now)).map(({label}) => label);
+    const differences = differencesFrom({...editableOf(place, now), hours: weekOf(place)}, changes).map(difference => ({
         ...difference,
         changedSince: since.includes(difference.label),
     }));
     return {...edit, place, differences, movesPin: 'lat' in changes};
 }
 
-async function readQueue(db: Knex, edits: Query<EditRow>, paging: Paging): Promise<Page<EditToReview>> {
+async function readQueue({db, clock}: Context, edits: Query<EditRow>, paging: Paging): Promise<Page<EditToReview>> {
     const page = await readPage<EditRow>(edits, {direction: 'asc', columns: {createdAt: instant(), id: id()}}, paging);
     const placeIds = page.items.map(edit => edit.restaurantId);
     const places = keyBy(await placesWithHours(db).whereRaw('id = any(?)', [placeIds]), place => place.id);
-    return {...page, items: page.items.map(edit => toReview(edit, places[edit.restaurantId]!))};
+    return {...page, items: page.items.map(edit => toReview(edit, places[edit.restaurantId]!, clock.now()))};
 }
 
 /** What waits for a moderator, oldest first. */
 export async function listPendingEdits(
-    {db}: Context,
+    context: Context,
     actor: ConsoleActor,
     paging: Paging,
 ): Promise<Page<EditToReview>> {
     requireModerator(actor);
-    return readQueue(db, pendingEdits(db), paging);
+    return readQueue(context, pendingEdits(context.db), paging);
 }
 
 export async function listOwnEdits(
-    {db}: Context,
+    context: Context,
     owner: Owner,
     placeId: string,
     paging: Paging,
 ): Promise<Page<EditToReview>> {
-    await requireOwner(db, owner, placeId);
-    return readQueue(db, pendingForOwner(db, owner.id, placeId), paging);
+    await requireOwner(context.db, owner, placeId);
+    return readQueue(context, pendingForOwner(context.db, owner.id, placeId), paging);
 }
 
 /** The caller has checked the owner. */
@@ -113,13 +113,16 @@ async function close(
 
 /** Others who suggested the same were right too, and nobody need be asked about theirs. */
 async function approve(context: Context, trx: Knex.Transaction, {place, ...edit}: EditToReview): Promise<void> {
-    const changes = toPlaceChanges(place, remainingChanges(place, edit), context.clock.now());
+    const now = context.clock.now();
+    const changes = toPlaceChanges(place, remainingChanges(place, edit, now), now);
     // A pin that leaves every area's box keeps the place's area, so it needs none chosen.
     await beginEdit(trx, place.id, {changes: omit(changes, ['lat', 'lng'])});
     await updatePlace(context, trx, place.id, withCheckDate(context, place, changes), 'diner');
     const after = await requirePlaceWithHours(trx, place.id);
     const waiting = await pendingEdits(trx).where({restaurantId: place.id});
-    const fulfilled = waiting.filter(other => other.id === edit.id || toReview(other, after).differences.length === 0);
+    const fulfilled = waiting.filter(
+        other => other.id === edit.id || toReview(other, after, now).differences.length === 0,
+    );
     await close(context, trx, after, fulfilled, 'approved');
 }
 
@@ -135,7 +138,7 @@ async function decide(
     if (!row) {
         throw alreadyDecided();
     }
-    const edit = toReview(row, await requirePlaceWithHours(trx, row.restaurantId));
+    const edit = toReview(row, await requirePlaceWithHours(trx, row.restaurantId), context.clock.now());
     if (state === 'approved') {
         check?.(edit);
         await approve(context, trx, edit);

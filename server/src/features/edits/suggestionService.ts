@@ -69,8 +69,8 @@ export async function suggestEdit(
         if (!place) {
             throw placeNotFound();
         }
-        const changes = readChanges(place, given);
-        const previous = pick(editableOf(place), Object.keys(changes) as (keyof Editable)[]);
+        const changes = readChanges(place, given, context.clock.now());
+        const previous = pick(editableOf(place, context.clock.now()), Object.keys(changes) as (keyof Editable)[]);
         const edit = {restaurantId, userId: actor.id, changes, previous, note: note || null};
         const earlier = await pendingEdits(trx).where({restaurantId, userId: actor.id});
         let row = earlier.find(other => isEqual([other.changes, other.note], [changes, edit.note]));
