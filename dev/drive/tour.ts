@@ -61,6 +61,7 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'Plans/Suggest': {planId},
         'Plans/Voters': {planId},
         'Plans/Invite': {planId},
+        'Plans/Needs': {},
         'Plans/Edit': {planId},
         'Plans/Places': {planId: decided.id},
         'Plans/Join': {token: await guestTokenFrom(context, priya, placeId, startsAt)},

@@ -223,6 +223,27 @@ footer {
     transform: translateY(-0.25em) rotate(-45deg);
 }
 
+.pills {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 0.375rem;
+}
+
+.pills p {
+    width: 100%;
+}
+
+.pills button {
+    padding-inline: 0.75rem;
+    border-radius: 22px;
+    font-size: 0.875rem;
+}
+
+.pills [aria-pressed='false'] {
+    background: var(--raised);
+    color: var(--text);
+}
+
 .extras {
     display: flex;
     align-items: center;
@@ -271,6 +292,10 @@ footer {
 .winner .details {
     color: inherit;
     font-size: 1rem;
+}
+
+.winner .chips + .details {
+    margin-top: 0.5rem;
 }
 
 .winner .buttons {

@@ -6,7 +6,6 @@ import {
     type Plan,
     type Rsvp,
     type RsvpAnswer,
-    type Vote,
 } from '@sevenish/contract';
 import type {Tone} from '../styles/tones';
 
@@ -53,17 +52,24 @@ export function refusalLine(refused: UnsentAnswer[]): string {
     return `Your ${noun}${refused.length > 1 ? 's' : ''} ${fate}. ${refusal?.message}`;
 }
 
-function withMyVote(place: BallotPlace, vote: Vote): BallotPlace {
-    const tally = {...place.tally};
-    if (place.myVote) {
-        tally[place.myVote]--;
-    }
-    tally[vote]++;
-    return {...place, tally, myVote: vote};
+/** The counts after one person has gone from one answer to another. */
+function moveOne<C extends Partial<Record<string, number>>>(counts: C, from: string | null, to: string | null): C {
+    const add = (before: C, answer: string | null, step: number) =>
+        answer ? {...before, [answer]: (before[answer] ?? 0) + step} : before;
+    return add(add(counts, from, -1), to, 1);
 }
 
-function withVote(plan: Plan, {restaurantId, vote}: CastVote): Plan {
-    return {...plan, places: plan.places.map(place => (place.id === restaurantId ? withMyVote(place, vote) : place))};
+function withMyVote(place: BallotPlace, {vote, reason = null}: CastVote): BallotPlace {
+    const tally = moveOne(place.tally, place.myVote, vote);
+    const reasonCounts = moveOne(place.reasonCounts, place.myReason, reason);
+    return {...place, tally, reasonCounts, myVote: vote, myReason: reason};
+}
+
+function withVote(plan: Plan, vote: CastVote): Plan {
+    return {
+        ...plan,
+        places: plan.places.map(place => (place.id === vote.restaurantId ? withMyVote(place, vote) : place)),
+    };
 }
 
 function withTimes(plan: Plan, {times: suiting}: Availability): Plan {

@@ -8,6 +8,9 @@ import {
     isOver,
     isOverdue,
     leaderOf,
+    passedOverIn,
+    unsuitedMessage,
+    type FitNote,
     type MealHours,
     type PlaceCard,
     type Plan,
@@ -111,15 +114,19 @@ export function closingRule({hasGuestLink, isOrganiser, winnerId, timeCount}: Pl
 /** What closing the vote now would give. */
 export function outcomeIfClosed(plan: Plan, now: Date): string {
     const place = plan.places.find(({id}) => id === plan.winnerId) ?? leaderOf(plan.places);
-    return place
+    const passedOver = !plan.winnerId && passedOverIn(plan.places);
+    const outcome = place
         ? `The result would be ${place.name}. ${formatMealTime(bestTime(plan.times, place.hoursByTime) ?? plan, now)}.`
-        : 'No open place has a Yes or a Fine, so you would pick.';
+        : `No ${passedOver ? 'suitable' : 'open'} place has a Yes or a Fine, so you would pick.`;
+    return compact([passedOver && unsuitedMessage(passedOver), outcome]).join(' ');
 }
 
 /** What making this place the winner would bring. */
 export function outcomeIfPicked({places, times}: Plan, placeId: string): string {
-    const closed = places.find(({id, mealHours}) => id === placeId && mealHours === 'closed');
+    const place = places.find(({id}) => id === placeId);
+    const closed = place?.mealHours === 'closed' && place;
     return compact([
+        place && unsuitedMessage(place),
         closed && closedForMealMessage(closed),
         closed && times.length > 1 && 'The meal may move to another of the times that were offered.',
         'Everyone will be told.',
@@ -139,7 +146,7 @@ export interface HoursAtMeal {
 }
 
 /** The hours are left out until they are known. */
-export type PlaceAtMeal = PlaceCard & {hours?: HoursAtMeal; special?: string | null};
+export type PlaceAtMeal = PlaceCard & {hours?: HoursAtMeal; special?: string | null; fitNotes?: FitNote[]};
 
 /** All that a plan shows of a place, for a screen reader. */
 export function spokenMealPlace(place: PlaceAtMeal, distance: string | undefined, ...more: (string | undefined)[]) {

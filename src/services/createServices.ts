@@ -5,6 +5,7 @@ import {followOutings} from './calendar/followOutings';
 import {createChatService} from './chat/createChatService';
 import {createCore} from './createCore';
 import {createLocationService} from './location/createLocationService';
+import {createNeeds} from './needs';
 import {createNotifications} from './notifications/createNotifications';
 import {createPeopleBadge} from './notifications/peopleBadge';
 import {createPhotoService} from './photos/createPhotoService';
@@ -26,6 +27,7 @@ export function createServices(platform: Platform) {
         ...core,
         location: createLocationService(core),
         searches: createSearches(core),
+        needs: createNeeds(core),
         photos: createPhotoService(core),
         chat: createChatService(core, notifications),
         answers: createAnswerQueue(core, notifications),

@@ -4,6 +4,7 @@ import {withAnswer} from '../../src/entities/planAnswers';
 import {ME} from './accounts';
 import {aPerson} from './chat';
 import {onePage, type FakeRoutes} from './fakeServer';
+import {needsRoutes} from './needs';
 import {aCard} from './places';
 
 const inHours = (hours: number) => new Date(Date.now() + hours * 3_600_000).toISOString();
@@ -16,7 +17,11 @@ export function aBallotPlace(name: string, changes: Partial<BallotPlace> = {}): 
         hoursByTime: ['open'],
         special: null,
         tally,
+        fit: 'yes',
+        fitNotes: [],
+        reasonCounts: {},
         myVote: null,
+        myReason: null,
         removable: false,
         ...changes,
     };
@@ -57,6 +62,8 @@ export function aPlan(changes: Partial<Plan> = {}): Plan {
         winnerName: null,
         winnerPicked: false,
         runnerUpId: null,
+        passedOverId: null,
+        myNeeds: null,
         voterCount: 2,
         votedCount: 0,
         isOrganiser: false,
@@ -73,6 +80,7 @@ export function aPlan(changes: Partial<Plan> = {}): Plan {
 /** Serves one plan, which a test may change in place. */
 export function planRoutes(plan: Plan): FakeRoutes {
     return {
+        ...needsRoutes(plan),
         getPlan: () => plan,
         listPlans: () => onePage([planSummarySchema.cast(plan, {stripUnknown: true})]),
         voteInPlan: vote => Object.assign(plan, withAnswer(plan, {kind: 'vote', ...vote})),

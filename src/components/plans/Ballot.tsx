@@ -1,11 +1,15 @@
-import {leaderOf, takesSuggestions, VOTE_LABELS, VOTES, type Plan} from '@sevenish/contract';
+import {hasNeeds, leaderOf, passedOverIn, takesSuggestions, VOTE_LABELS, VOTES, type Plan} from '@sevenish/contract';
+import {useState} from 'react';
 import {isWaiting} from '../../entities/planAnswers';
+import {useMyNeeds} from '../../hooks/needs/useMyNeeds';
 import {useUnsentAnswers} from '../../hooks/plans/usePlan';
 import {useServices} from '../../hooks/useServices';
+import PlanNeedsRow from '../needs/PlanNeedsRow';
 import SectionHeader from '../SectionHeader';
 import AnswerControl from './AnswerControl';
 import BallotFooter from './BallotFooter';
 import BallotRow from './BallotRow';
+import ReasonChips from './ReasonChips';
 
 interface Props {
     plan: Plan;
@@ -19,12 +23,22 @@ export default function Ballot({plan}: Props) {
     const unsent = useUnsentAnswers(plan.id);
     const asksWhere = takesSuggestions(plan);
     const leader = asksWhere && leaderOf(plan.places);
+    const passedOver = asksWhere && passedOverIn(plan.places);
     const places = plan.places.filter(({id}) => asksWhere || id === plan.winnerId);
+    // Needs that are yet to be applied come first, since the last vote may close the plan.
+    const [needsFirst] = useState(hasNeeds(useMyNeeds()) && !plan.myNeeds);
     return (
         <>
             <SectionHeader title={asksWhere ? 'Where?' : 'Where'} />
+            {needsFirst && <PlanNeedsRow plan={plan} />}
             {places.map(place => (
-                <BallotRow key={place.id} plan={plan} place={place} leads={place === leader} withTally={asksWhere}>
+                <BallotRow
+                    key={place.id}
+                    plan={plan}
+                    place={place}
+                    leads={place === leader}
+                    passedOver={place === passedOver}
+                    withTally={asksWhere}>
                     {asksWhere && (
                         <AnswerControl
                             label={`Your vote for ${place.name}`}
@@ -34,9 +48,17 @@ export default function Ballot({plan}: Props) {
                             onChange={vote => answers.give(plan, {kind: 'vote', restaurantId: place.id, vote})}
                         />
                     )}
+                    {asksWhere && place.myVote === 'no' && (
+                        <ReasonChips
+                            place={place}
+                            onChange={reason =>
+                                answers.give(plan, {kind: 'vote', restaurantId: place.id, vote: 'no', reason})
+                            }
+                        />
+                    )}
                 </BallotRow>
             ))}
-            <BallotFooter plan={plan} />
+            <BallotFooter plan={plan} withNeeds={!needsFirst} />
         </>
     );
 }

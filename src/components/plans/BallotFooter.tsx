@@ -6,11 +6,13 @@ import {usePlanActions} from '../../hooks/plans/usePlanActions';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import Button from '../Button';
+import PlanNeedsRow from '../needs/PlanNeedsRow';
 import Text from '../Text';
 import RsvpSection from './RsvpSection';
 
 interface Props {
     plan: Plan;
+    withNeeds: boolean;
 }
 
 const useStyles = themedStyles(colors => ({
@@ -18,7 +20,7 @@ const useStyles = themedStyles(colors => ({
     ending: {gap: 12, paddingHorizontal: GUTTER, paddingTop: GUTTER, borderTopWidth: 1, borderColor: colors.line},
 }));
 
-export default function BallotFooter({plan}: Props) {
+export default function BallotFooter({plan, withNeeds}: Props) {
     const styles = useStyles();
     const navigation = useNavigation();
     const {closeVoting, closing} = usePlanActions(plan.id);
@@ -33,6 +35,7 @@ export default function BallotFooter({plan}: Props) {
                     style={styles.suggest}
                 />
             )}
+            {withNeeds && <PlanNeedsRow plan={plan} />}
             <RsvpSection plan={plan} />
             <View style={styles.ending}>
                 {plan.isOrganiser && (

@@ -1,6 +1,15 @@
-import {closedForMealMessage, type BallotPlace, type Plan} from '@sevenish/contract';
+import {
+    closedForMealMessage,
+    explainResult,
+    hasNeeds,
+    unsuitedMessage,
+    type BallotPlace,
+    type Plan,
+} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
+import {useMyNeeds} from '../../hooks/needs/useMyNeeds';
 import {GUTTER} from '../../styles/tokens';
+import PlanNeedsRow from '../needs/PlanNeedsRow';
 import Notice from '../Notice';
 import MapDataCredit from '../places/MapDataCredit';
 import LinkNotice from './LinkNotice';
@@ -18,6 +27,9 @@ const styles = StyleSheet.create({
 });
 
 export default function Decision({plan, winner}: Props) {
+    const fitNews = unsuitedMessage(winner) ?? explainResult(plan);
+    // A plan with no vote had no ballot on which to apply them.
+    const offersNeeds = (hasNeeds(useMyNeeds()) || hasNeeds(plan.myNeeds)) && plan.votedCount === 0 && !plan.over;
     return (
         <>
             <LinkNotice plan={plan} />
@@ -26,8 +38,10 @@ export default function Decision({plan, winner}: Props) {
                 {!plan.over && winner.mealHours === 'closed' && (
                     <Notice rounded icon="clock-alert-outline" message={closedForMealMessage(winner)} />
                 )}
+                {fitNews && <Notice rounded icon="account-heart-outline" message={fitNews} />}
                 {!plan.over && <RsvpControl plan={plan} />}
             </View>
+            {offersNeeds && <PlanNeedsRow plan={plan} />}
             <MapDataCredit places={[winner]} />
         </>
     );

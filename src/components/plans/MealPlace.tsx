@@ -1,6 +1,7 @@
 import {decidingFacts, FACT_LABELS} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
+import {fitChips} from '../../entities/needsWording';
 import type {PlaceChip} from '../../entities/placeChips';
 import {spokenMealPlace, type PlaceAtMeal} from '../../entities/planWording';
 import {useDistance} from '../../hooks/location/useDistance';
@@ -30,17 +31,21 @@ const styles = StyleSheet.create({
 export default function MealPlace({place, standing, style, ...touchable}: Props) {
     const distance = useDistance(place);
     const {hours, special} = place;
+    const fit = fitChips(place.fitNotes);
+    const fitLabels = fit.map(({title}) => title);
     const facts = decidingFacts(place.facts)
         .slice(0, MOST_FACTS)
-        .map(fact => FACT_LABELS[fact]);
+        .map(fact => FACT_LABELS[fact])
+        .filter(label => !fitLabels.includes(label));
     const chips = compact<PlaceChip | undefined>([
+        ...fit,
         hours && {title: hours.label, tone: TONES[hours.hours], needed: true},
         special ? {title: special, tone: 'notice', needed: true} : undefined,
         ...facts.map((title): PlaceChip => ({title, tone: 'neutral', needed: true})),
     ]);
     return (
         <Touchable
-            aria-label={spokenMealPlace(place, distance, ...compact([special, ...facts, standing]))}
+            aria-label={spokenMealPlace(place, distance, ...compact([...fitLabels, special, ...facts, standing]))}
             style={[styles.place, style]}
             {...touchable}>
             <PlaceThumbnail place={place} size={44} />

@@ -3,6 +3,7 @@ import {sortBy, sum} from 'es-toolkit';
 import {mayChange} from '../../entities/planWording';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import MenuRow from '../MenuRow';
+import PlanNeedsRow from '../needs/PlanNeedsRow';
 import SectionHeader from '../SectionHeader';
 import StatusLabel from '../StatusLabel';
 import BallotRow from './BallotRow';
@@ -21,7 +22,12 @@ export default function Standings({plan}: Props) {
         <>
             <SectionHeader title="Where" />
             {places.map(place => (
-                <BallotRow key={place.id} plan={plan} place={place} withTally={hasVotes}>
+                <BallotRow
+                    key={place.id}
+                    plan={plan}
+                    place={place}
+                    passedOver={place.id === plan.passedOverId}
+                    withTally={hasVotes}>
                     {place.id === plan.winnerId && <StatusLabel title="Chosen" tone="open" />}
                     {place.id !== plan.winnerId && mayChange(plan) && (
                         <ProposeButton
@@ -39,6 +45,7 @@ export default function Standings({plan}: Props) {
                     onPress={() => navigation.openModal('Plans/Suggest', {planId: plan.id})}
                 />
             )}
+            {!plan.over && plan.state !== 'cancelled' && <PlanNeedsRow plan={plan} />}
         </>
     );
 }

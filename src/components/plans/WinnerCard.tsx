@@ -48,7 +48,8 @@ export default function WinnerCard({plan, place}: Props) {
     const entry = toPlanEntry(plan, place);
     const calendarButton = useCalendarButton({kind: 'plan', id: plan.id, link: planLink(plan.id), entry});
     const [kicker, when, street] = [kickerOf(plan), formatMealTime(plan, useMinute()), firstAddressLine(place)];
-    const notes = compact([plan.note, !plan.over && place.special]);
+    const fit = place.fit !== 'no' && place.fitNotes.map(({label}) => label).join(' · ');
+    const notes = compact([fit, plan.note, !plan.over && place.special]);
     return (
         <View style={styles.card}>
             <Gradient stops={STOPS} slanted />

@@ -10,6 +10,8 @@ export interface PlansRoutes {
     'Plans/Suggest': {planId: string};
     'Plans/Voters': {planId: string};
     'Plans/Invite': {planId: string};
+    /** `askerId` names the row that will apply them once they are saved. */
+    'Plans/Needs': {askerId?: string};
     /** The token of a guest link. */
     'Plans/Join': {token: string};
 }

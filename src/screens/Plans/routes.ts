@@ -8,6 +8,7 @@ export const plansScreens: ScreenTable<PlansRoutes> = {
     'Plans/Suggest': () => require('./Suggest') as typeof import('./Suggest'),
     'Plans/Voters': () => require('./Voters') as typeof import('./Voters'),
     'Plans/Invite': () => require('./Invite') as typeof import('./Invite'),
+    'Plans/Needs': () => require('./Needs') as typeof import('./Needs'),
     'Plans/Edit': () => require('./Edit') as typeof import('./Edit'),
     'Plans/Places': () => require('./Places') as typeof import('./Places'),
     'Plans/Join': () => require('./Join') as typeof import('./Join'),

@@ -17,7 +17,12 @@ const NOT_SAVED = 'Your answer couldn’t be saved on this phone. Keep the app o
 function request(api: Api, {planId: id, answer}: UnsentAnswer) {
     switch (answer.kind) {
         case 'vote':
-            return api.call('voteInPlan', {id, restaurantId: answer.restaurantId, vote: answer.vote});
+            return api.call('voteInPlan', {
+                id,
+                restaurantId: answer.restaurantId,
+                vote: answer.vote,
+                reason: answer.reason,
+            });
         case 'times':
             return api.call('setPlanAvailability', {id, times: answer.times});
         case 'rsvp':

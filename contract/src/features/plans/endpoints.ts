@@ -12,6 +12,8 @@ import {
     rsvpFormSchema,
     voteSchema,
 } from './forms';
+import {needsFormSchema} from './needs';
+import {needsEndpoints} from './needsEndpoints';
 import {planCandidateSchema, planLinkSchema, planSchema, planSummarySchema} from './plan';
 
 export const MAX_NAMED_CANDIDATES = 50;
@@ -27,6 +29,7 @@ const oneLink = object({
 });
 
 export const plansEndpoints = {
+    ...needsEndpoints,
     getPlanCandidates: {
         method: 'GET',
         path: '/plan-candidates',
@@ -50,6 +53,8 @@ export const plansEndpoints = {
             times: mealTimes,
             closesAt: instant(),
             clientId: id(),
+            /** The organiser's own. */
+            needs: needsFormSchema.optional().default(undefined),
         }),
         output: onePlan.shape({
             /** The plan is that of an earlier request with this clientId, and the rest of the input was not used. */
@@ -98,7 +103,7 @@ export const plansEndpoints = {
     setPlanAvailability: {
         method: 'PUT',
         path: '/plans/:id/availability',
-        summary: 'Says which of the times on offer suit you',
+        summary: 'Says which of the times on offer suit you. Any that are no longer on offer are passed over',
         access: 'signedIn',
         input: onePlan.concat(availabilitySchema),
     },

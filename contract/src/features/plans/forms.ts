@@ -2,6 +2,7 @@ import {array, boolean, object, type InferType} from 'yup';
 import {calendarDate, choice, clockTime, id, instant, line, wholeNumber} from '../../fields';
 import {TOO_YOUNG_MESSAGE} from '../accounts';
 import {PLAN_LIMITS} from './plan';
+import {VOTE_REASONS} from './reasons';
 import {RSVP_ANSWERS} from './rsvp';
 import {VOTES} from './tally';
 
@@ -56,6 +57,8 @@ export const planInvitationSchema = object({friendIds: invitedIds.min(1, NOBODY_
 export const voteSchema = object({
     restaurantId: id().required(),
     vote: choice(VOTES).required('Answer Yes, Fine or No.'),
+    /** Kept only with a No. */
+    reason: choice(VOTE_REASONS).nullable(),
 });
 export type CastVote = InferType<typeof voteSchema>;
 

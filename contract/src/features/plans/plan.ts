@@ -4,6 +4,9 @@ import {choice, id, instant} from '../../fields';
 import {personSchema} from '../../person';
 import {hoursDuring, placeCardSchema, type Schedule} from '../places';
 import {MS_PER_MINUTE} from '../places/placeClock';
+import {fitFields} from './fit';
+import {needsSchema} from './needs';
+import {reasonCountsSchema, VOTE_REASONS} from './reasons';
 import {rsvpSchema} from './rsvp';
 import {MEAL_HOURS, tallySchema, VOTES, type MealHours} from './tally';
 
@@ -83,8 +86,11 @@ const ballotPlaceSchema = mealPlaceSchema.shape({
     hoursByTime: array(choice(MEAL_HOURS).required()).required(),
     /** The title of a special that is on during the meal. */
     special: string().nullable().defined(),
+    ...fitFields,
     tally: tallySchema.required(),
+    reasonCounts: reasonCountsSchema.required(),
     myVote: choice(VOTES).nullable().defined(),
+    myReason: choice(VOTE_REASONS).nullable().defined(),
     /** Whether the viewer may take it off the ballot. */
     removable: boolean().required(),
 });
@@ -180,6 +186,10 @@ export const planSchema = planSummarySchema.shape({
     /** The organiser chose the winner, so the tally may favour another place. */
     winnerPicked: boolean().required(),
     runnerUpId: id().nullable().defined(),
+    /** It led when voting closed, but was known not to suit someone. Null once the organiser has picked. */
+    passedOverId: id().nullable().defined(),
+    /** Those that the viewer applied to this plan, or else to its crew. */
+    myNeeds: needsSchema.nullable().defined(),
 });
 export type Plan = InferType<typeof planSchema>;
 

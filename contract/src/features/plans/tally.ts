@@ -1,4 +1,5 @@
 import {number, object, type InferType} from 'yup';
+import type {Fit} from './fit';
 
 export const VOTES = ['yes', 'fine', 'no'] as const;
 export type Vote = (typeof VOTES)[number];
@@ -34,9 +35,32 @@ export function isClosedThroughout(hoursByTime: readonly MealHours[]): boolean {
     return hoursByTime.every(hours => hours === 'closed');
 }
 
-/** The place that would win now. It must suit somebody, and not be known to be closed at every time on offer. */
-export function leaderOf<T extends {tally: Tally; hoursByTime: MealHours[]}>(places: readonly T[]): T | undefined {
-    return rankByVotes(places).find(({tally, hoursByTime}) => suited(tally) > 0 && !isClosedThroughout(hoursByTime));
+interface Contender {
+    tally: Tally;
+    hoursByTime: MealHours[];
+    fit: Fit;
+}
+
+const isLiked = ({tally}: Contender) => suited(tally) > 0;
+
+function rankOpen<T extends Contender>(places: readonly T[]): T[] {
+    return rankByVotes(places).filter(({hoursByTime}) => !isClosedThroughout(hoursByTime));
+}
+
+/**
+ * The place that would win now. It has a Yes or a Fine, and isn't known to be closed at every time on offer. One that is
+ * known not to suit someone comes last, and can't win beside one that suits everyone, even if nobody likes that.
+ */
+export function leaderOf<T extends Contender>(places: readonly T[]): T | undefined {
+    const open = rankOpen(places);
+    const liked = open.filter(isLiked);
+    return liked.find(({fit}) => fit !== 'no') ?? (open.some(({fit}) => fit === 'yes') ? undefined : liked[0]);
+}
+
+/** The place that would win but for someone's needs. */
+export function passedOverIn<T extends Contender>(places: readonly T[]): T | undefined {
+    const favourite = rankOpen(places).find(isLiked);
+    return favourite === leaderOf(places) ? undefined : favourite;
 }
 
 /** The time that suits the most, then the earliest, leaving out those at which the place is known to be closed. */

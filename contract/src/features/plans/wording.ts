@@ -36,6 +36,21 @@ export const MEAL_HOURS_LABELS: Record<MealHours, string> = {
 
 export const PICKED_LABEL = 'The organiser picked this place.';
 
+export const PASSED_OVER_LABEL =
+    'It has the best votes, but doesn’t suit everyone, so it wins only if the organiser picks it.';
+
+/** Why the vote's leader didn't win. */
+export function explainResult({places, passedOverId}: Pick<Plan, 'places' | 'passedOverId'>): string | undefined {
+    const place = places.find(({id}) => id === passedOverId);
+    return place && `${place.name} led the vote, but didn’t suit everyone.`;
+}
+
+/** "Zest doesn’t suit everyone: not step-free, over budget." Undefined unless that is known. */
+export function unsuitedMessage({name, fit, fitNotes}: BallotPlace): string | undefined {
+    const lacks = fitNotes.map(({label}) => label.toLowerCase());
+    return fit === 'no' ? `${name} doesn’t suit everyone: ${lacks.join(', ')}.` : undefined;
+}
+
 export function closedForMealMessage({name}: {name: string}): string {
     return `${name} isn’t open for ${MEAL_MINUTES} minutes from the plan’s time.`;
 }

@@ -12,6 +12,7 @@ import {closeWhenDue} from './voting/closingService';
 
 export {guestsKeptUntil} from './guests/forgetting';
 export {
+    giveNeedsAsGuest,
     giveRsvpAsGuest,
     joinAsGuest,
     requireGuest,
@@ -22,6 +23,7 @@ export {
 } from './guests/guestService';
 export {readGuestView, searchAsGuest, type FoundPlace, type GuestView} from './guests/guestViewService';
 export {followLink, guestOf, hasBecomeMember, personalTokenOf, type Visit} from './guests/visits';
+export {pooledCrewNeeds, pooledNeedsOf} from './needs/pooling';
 
 export const plans: Feature = {
     handlers,

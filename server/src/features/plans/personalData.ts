@@ -3,6 +3,7 @@ import {eachBatch} from '../../platform/database/batches';
 import type {RawResult} from '../../platform/database/types';
 import type {PersonalData} from '../../platform/feature';
 import {changeComingPlans} from './changeService';
+import {appliedInCrews} from './needs/appliedQueries';
 import {addLine, tellOthers} from './notices';
 import {removeMember} from './people/membership';
 import {handOver, handOverTheRest} from './people/succession';
@@ -27,10 +28,12 @@ function toExported(plan: PlanRow, userId: string) {
         note: plan.organiserId === userId ? plan.note : null,
         timesThatSuit: me?.availability ?? {},
         rsvp: me?.rsvp ?? null,
+        needs: me?.needs ?? null,
         winner: placeIn(plan, plan.winnerId)?.name ?? null,
         places: plan.places.map(({id, name, suggestedBy}) => ({
             name,
             vote: me?.votes[id] ?? null,
+            reason: me?.reasons[id] ?? null,
             suggestedByYou: suggestedBy === me?.id,
         })),
     };
@@ -75,10 +78,14 @@ function requestsOf(db: Knex, userId: string) {
 }
 
 export const plansData: PersonalData = {
-    tables: ['plans', 'plan_voters', 'plan_requests'],
+    tables: ['plans', 'plan_voters', 'plan_requests', 'crew_needs'],
 
     export: async ({db}, userId) => ({
-        sections: {plans: eachPlan(db, userId), planRequests: await requestsOf(db, userId)},
+        sections: {
+            plans: eachPlan(db, userId),
+            planRequests: await requestsOf(db, userId),
+            needsInCrews: await appliedInCrews(db, userId),
+        },
     }),
 
     hide: withdraw,

@@ -7,14 +7,17 @@ const MOVES = [
     select plan_id, :keptId, position, suggested_by, trouble from plan_places where restaurant_id = :goneId
     on conflict do nothing`,
 
-    `insert into plan_votes (voter_id, plan_id, restaurant_id, vote)
-    select voter_id, plan_id, :keptId, vote from plan_votes join plan_places using (plan_id, restaurant_id)
+    `insert into plan_votes (voter_id, plan_id, restaurant_id, vote, reason)
+    select voter_id, plan_id, :keptId, vote, reason from plan_votes join plan_places using (plan_id, restaurant_id)
     where restaurant_id = :goneId on conflict do nothing`,
 
     `update plans
     set final_count = jsonb_set(final_count, array['tallies', :keptId], final_count #> array['tallies', :goneId])
     where id = any(:planIds) and final_count #> array['tallies', :goneId] is not null
         and (winner_id = :goneId or final_count #> array['tallies', :keptId] is null)`,
+
+    `update plans set final_count = final_count || jsonb_build_object('passedOverId', cast(:keptId as text))
+    where id = any(:planIds) and final_count ->> 'passedOverId' = :goneId`,
 
     'update plans set winner_id = :keptId where winner_id = :goneId',
 

@@ -1,4 +1,4 @@
-import type {PlanState, PlanSummary, VotesByPlace} from '@sevenish/contract';
+import type {KnownOfPlace, Needs, PlanState, PlanSummary, ReasonsByPlace, VotesByPlace} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
 import type {RawResult} from '../../platform/database/types';
@@ -10,12 +10,15 @@ import type {StoredPlan, Trouble, VoterRow} from './tables';
 /** A member or, with no `userId`, a guest. */
 export interface Voter extends PersonRow, Omit<VoterRow, 'planId' | 'position' | 'guestName' | 'startsAt'> {
     votes: VotesByPlace;
+    reasons: ReasonsByPlace;
+    /** Those that they applied to the plan's crew. */
+    crewNeeds: Needs | null;
     /** The one for whom the plan was read has blocked this member. */
     blocked: boolean;
     inThread: boolean;
 }
 
-export interface PlanPlace {
+export interface PlanPlace extends KnownOfPlace {
     id: string;
     name: string;
     schedule: string;
@@ -51,14 +54,19 @@ const VOTERS = `
         photo_id as "photoId", coalesce(display_name, guest_name) as "displayName",
         availability, rsvp, nudged_about as "nudgedAbout",
         (select coalesce(json_object_agg(restaurant_id, vote), '{}') from plan_votes where voter_id = voter.id) as votes,
+        (select coalesce(json_object_agg(restaurant_id, reason), '{}') from plan_votes
+            where voter_id = voter.id and reason is not null) as reasons,
+        voter.needs, (select needs from crew_needs where crew_id = plan.crew_id and user_id = voter.user_id) as "crewNeeds",
         ${blockExists(':viewerId', 'voter.user_id')} as blocked,
         user_id is not null or exists (select ${threadMember('voter.id')}) as "inThread"
     from plan_voters as voter left join users on users.id = user_id
     where plan_id = plan.id order by position`;
 
 const PLACES = `
-    select place.id, place.name, schedule, suggested_by as "suggestedBy", trouble
-    from plan_places join restaurants as place on place.id = restaurant_id join search_rows using (id)
+    select place.id, place.name, schedule, suggested_by as "suggestedBy", trouble,
+        coalesce(known.facts, '[]') as facts, known."priceLevel"
+    from plan_places join restaurants as place on place.id = restaurant_id join search_rows using (id),
+        json_to_record(cast(card as json)) as known (facts json, "priceLevel" integer)
     where plan_id = plan.id and place.status = 'live' order by plan_places.position`;
 
 const NEWLY_UNLISTED = `

@@ -5,6 +5,8 @@ import {inviteToPlan} from './creating/invitationService';
 import {updatePlan} from './editing/editService';
 import {admitPlanGuest, openGuestLink, removePlanGuest, revokeGuestLink} from './guests/guestLinkService';
 import {acceptPlanRequest, askToJoinPlan, declinePlanRequest, getPlanLink} from './guests/joinRequestService';
+import {getAppliedNeeds, replaceAppliedNeeds, setCrewNeeds} from './needs/appliedService';
+import {setPlanNeeds} from './needs/planNeedsService';
 import {leavePlan, removePlanMember} from './people/leavingService';
 import {nudgePlan} from './people/nudgeService';
 import {setPlanRsvp} from './people/rsvpService';
@@ -23,6 +25,10 @@ export const handlers: Partial<Handlers> = {
     removePlanMember,
     setPlanAvailability,
     setPlanRsvp,
+    setPlanNeeds,
+    setCrewNeeds,
+    getAppliedNeeds,
+    replaceAppliedNeeds,
     nudgePlan,
     voteInPlan,
     suggestPlanPlace,

@@ -1,18 +1,21 @@
 import {
+    describeFit,
     isOver,
     mealHoursOf,
     offersTimes,
     Refusal,
+    tallyReasons,
     tallyVotes,
     type MealHours,
     type MealStart,
 } from '@sevenish/contract';
 import type {Context} from '../../platform/context';
 import {readSchedule} from '../places';
+import {pooledNeedsOf} from './needs/pooling';
 import type {PlanPlace, PlanRow, Voter} from './planQueries';
 import type {Count} from './tables';
 
-const NO_VOTES = {yes: 0, fine: 0, no: 0};
+const NO_VOTES = {yes: 0, fine: 0, no: 0, reasons: {}};
 
 export function memberOf({voters}: PlanRow, userId: string): Voter | undefined {
     return voters.find(voter => voter.userId === userId);
@@ -94,9 +97,10 @@ export function countOf({finalCount, voters, places, times}: PlanRow): Count {
     const isCounted = ({votes, availability}: Voter) =>
         places.some(({id}) => id in votes) || choices.some(({startsAt}) => startsAt in availability);
     const suitedBy = (time: string) => voters.filter(({availability}) => availability[time]).length;
+    const tallyOf = (id: string) => ({...tallyVotes(voters, id), reasons: tallyReasons(voters, id)});
     return (
         finalCount ?? {
-            tallies: Object.fromEntries(places.map(({id}) => [id, tallyVotes(voters, id)])),
+            tallies: Object.fromEntries(places.map(({id}) => [id, tallyOf(id)])),
             suited: Object.fromEntries(times.map(({startsAt}) => [startsAt, suitedBy(startsAt)])),
             votedCount: voters.filter(isCounted).length,
             voterCount: voters.length,
@@ -114,13 +118,12 @@ export function possibleTimes(plan: PlanRow): MealStart[] {
     return offersTimes(plan) ? plan.times : [plan];
 }
 
-export function talliedPlaces(plan: PlanRow) {
+export function talliedPlaces(plan: PlanRow, needs = pooledNeedsOf(plan)) {
     const {tallies} = countOf(plan);
-    return plan.places.map(place => ({
-        ...place,
-        tally: tallies[place.id] ?? NO_VOTES,
-        hoursByTime: hoursAt(place, plan.times),
-    }));
+    return plan.places.map(place => {
+        const {reasons: reasonCounts = {}, ...tally} = tallies[place.id] ?? NO_VOTES;
+        return {...place, ...describeFit(place, needs), tally, reasonCounts, hoursByTime: hoursAt(place, plan.times)};
+    });
 }
 
 export function countedTimes(plan: PlanRow) {

@@ -1,13 +1,15 @@
-import type {CastVote, MealStart, Rsvp, Tally} from '@sevenish/contract';
+import type {CastVote, MealStart, Needs, ReasonCounts, Rsvp, Tally} from '@sevenish/contract';
 import type {Table} from '../../platform/database/types';
 
 export interface Count {
     /** By the place's id. */
-    tallies: Partial<Record<string, Tally>>;
+    tallies: Partial<Record<string, Tally & {reasons?: ReasonCounts}>>;
     /** How many people each time suits. */
     suited: Partial<Record<string, number>>;
     votedCount: number;
     voterCount: number;
+    /** The place that would have won but for someone's needs. It is erased with them. */
+    passedOverId?: string;
 }
 
 export interface StoredPlan {
@@ -47,6 +49,8 @@ export interface VoterRow {
     availability: Partial<Record<string, boolean>>;
     rsvp: Rsvp | null;
     nudgedAbout: 'vote' | 'rsvp' | null;
+    /** For this plan. Even when empty, they take the place of those for its crew. */
+    needs: Needs | null;
 }
 
 export type Trouble = 'closed' | 'unlisted';
@@ -73,6 +77,12 @@ interface VoteRow extends CastVote {
     planId: string;
 }
 
+interface CrewNeedsRow {
+    crewId: string;
+    userId: string;
+    needs: Needs;
+}
+
 declare module 'knex/types/tables' {
     interface Tables {
         plans: Table<StoredPlan, {times: string}>;
@@ -80,5 +90,6 @@ declare module 'knex/types/tables' {
         planVoters: Table<VoterRow>;
         planPlaces: Table<PlanPlaceRow>;
         planVotes: Table<VoteRow>;
+        crewNeeds: Table<CrewNeedsRow>;
     }
 }

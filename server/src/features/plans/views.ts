@@ -2,9 +2,11 @@ import {
     firstNameOf,
     headcountOf,
     isOver,
+    NO_NEEDS,
     rankByVotes,
     type BallotPlace,
     type JoinRequest,
+    type Needs,
     type Plan,
     type PlanSummary,
     type PlanVoter,
@@ -14,6 +16,7 @@ import type {Context} from '../../platform/context';
 import {toPerson, type PersonRow} from '../accounts';
 import {toPlaceCard, type CardRow} from '../places';
 import {guestNamed} from './guests/names';
+import {needsOf, pooledNeedsOf} from './needs/pooling';
 import type {PlanRow, Voter} from './planQueries';
 import {
     countedTimes,
@@ -66,21 +69,31 @@ export function toPlanSummary({clock}: Context, plan: PlanRow, viewer: Voter | u
     };
 }
 
-function toBallot(plan: PlanWithCards, viewer: Voter | undefined, now: Date): BallotPlace[] {
+function toBallot(plan: PlanWithCards, viewer: Voter | undefined, needs: Needs, now: Date): BallotPlace[] {
     const cards = keyBy(plan.cards, ({facts}) => facts.id);
     const chosenTime = plan.times.findIndex(({startsAt}) => startsAt === plan.startsAt);
-    return talliedPlaces(plan).map(place => {
+    return talliedPlaces(plan, needs).map(place => {
         const stored = cards[place.id]!;
         return {
             ...toPlaceCard(stored, now),
             mealHours: place.hoursByTime[chosenTime] ?? hoursAt(place, [plan])[0]!,
             hoursByTime: place.hoursByTime,
             special: stored.special,
+            fit: place.fit,
+            fitNotes: place.fitNotes,
             tally: place.tally,
+            reasonCounts: place.reasonCounts,
             myVote: viewer?.votes[place.id] ?? null,
+            myReason: viewer?.reasons[place.id] ?? null,
             removable: hasPlaceToSpare(plan) && viewer !== undefined && mayRemovePlace(plan, viewer, place),
         };
     });
+}
+
+/** A merge may since have made one place of it and the winner. */
+function passedOverIdOf({finalCount, winnerId, winnerPicked}: PlanRow): string | null {
+    const id = finalCount?.passedOverId ?? null;
+    return winnerPicked || id === winnerId ? null : id;
 }
 
 function toJoinRequest(plan: PlanRow, asker: Asker): JoinRequest {
@@ -101,7 +114,9 @@ export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | un
     // An organiser must see whom they have blocked, or they couldn't remove them.
     const visible = plan.voters.filter(({blocked}) => !blocked || summary.isOrganiser);
     const [members, guests] = partition(visible, ({userId}) => userId !== null);
-    const places = toBallot(plan, viewer, context.clock.now());
+    // A crew's needs outlast its plans, and mustn't go on showing in them.
+    const showsNeeds = isOn && viewer !== undefined;
+    const places = toBallot(plan, viewer, showsNeeds ? pooledNeedsOf(plan) : NO_NEEDS, context.clock.now());
     return {
         ...summary,
         note: plan.note,
@@ -119,5 +134,7 @@ export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | un
         places,
         winnerPicked: plan.winnerPicked,
         runnerUpId: (plan.winnerId && rankByVotes(places).find(({id}) => id !== plan.winnerId)?.id) ?? null,
+        passedOverId: showsNeeds ? passedOverIdOf(plan) : null,
+        myNeeds: showsNeeds ? needsOf(viewer) : null,
     };
 }

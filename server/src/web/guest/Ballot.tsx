@@ -1,4 +1,18 @@
-import {describeMealHours, formatTally, leaderOf, PLAN_LIMITS, VOTE_LABELS, type Tally} from '@sevenish/contract';
+import {
+    describeMealHours,
+    formatReasons,
+    formatTally,
+    leaderOf,
+    PASSED_OVER_LABEL,
+    passedOverIn,
+    PLAN_LIMITS,
+    REASON_LABELS,
+    REASON_QUESTION,
+    VOTE_LABELS,
+    VOTE_REASONS,
+    type BallotPlace,
+    type Tally,
+} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import type {PartProps} from './partProps';
 import {PlaceSummary} from './PlaceSummary';
@@ -20,27 +34,61 @@ function TallyBar({tally, voterCount}: {tally: Tally; voterCount: number}): Reac
     );
 }
 
-export function Ballot({path, plan, now}: PartProps): ReactElement {
-    const leader = leaderOf(plan.places);
+/** The chosen one sends no reason, which takes it back. */
+function Reasons({path, place: {id, name, myReason}}: {path: string; place: BallotPlace}): ReactElement {
+    return (
+        <form
+            id={`why-${id}`}
+            method="post"
+            action={path}
+            aria-label={`Why not ${name}?`}
+            className="pills"
+            data-sends="reason">
+            <p className="details">{REASON_QUESTION}</p>
+            <input type="hidden" name="restaurantId" value={id} />
+            <input type="hidden" name="vote" value="no" />
+            {VOTE_REASONS.map(reason => (
+                <button
+                    key={reason}
+                    id={`${reason}-${id}`}
+                    name={reason === myReason ? undefined : 'reason'}
+                    value={reason}
+                    aria-pressed={reason === myReason}>
+                    {REASON_LABELS[reason]}
+                </button>
+            ))}
+        </form>
+    );
+}
+
+export function Ballot({path, plan, takesNeeds, now}: PartProps): ReactElement {
+    const [leader, passedOver] = [leaderOf(plan.places), passedOverIn(plan.places)];
     return (
         <Section id="where" title="Where?">
             {plan.places.map(place => (
-                <form key={place.id} id={place.id} method="post" action={path} className="row" data-sends="vote">
+                <div key={place.id} id={place.id} className="row">
                     <PlaceSummary
                         place={place}
                         hours={describeMealHours(place, plan, now)}
                         leading={place === leader}
                     />
                     <TallyBar tally={place.tally} voterCount={plan.voterCount} />
-                    <input type="hidden" name="restaurantId" value={place.id} />
-                    <Segments
-                        id={place.id}
-                        name="vote"
-                        label={`Your vote for ${place.name}`}
-                        choices={VOTE_LABELS}
-                        chosen={place.myVote}
-                    />
-                </form>
+                    <form id={`vote-${place.id}`} method="post" action={path} data-sends="vote">
+                        <input type="hidden" name="restaurantId" value={place.id} />
+                        <Segments
+                            id={place.id}
+                            name="vote"
+                            label={`Your vote for ${place.name}`}
+                            choices={VOTE_LABELS}
+                            chosen={place.myVote}
+                        />
+                    </form>
+                    {place.myVote === 'no' && takesNeeds && <Reasons path={path} place={place} />}
+                    {formatReasons(place.reasonCounts) && (
+                        <p className="details">{formatReasons(place.reasonCounts)}</p>
+                    )}
+                    {place === passedOver && <p className="details">{PASSED_OVER_LABEL}</p>}
+                </div>
             ))}
             {plan.places.length > 0 && plan.places.length < PLAN_LIMITS.places && (
                 <a id="suggest" className="action" href={`${path}/suggest`}>

@@ -5,6 +5,7 @@ import {Ballot} from './Ballot';
 import {Footer} from './Footer';
 import {Headcount} from './Headcount';
 import {JoinForm} from './JoinForm';
+import {Needs} from './Needs';
 import type {PartProps} from './partProps';
 import {PersonalLink} from './PersonalLink';
 import {FinalTally, Winner} from './Result';
@@ -53,6 +54,7 @@ function Joined(props: Props & {name: string}): ReactElement {
         <>
             {plan.state === 'open' && <Questions {...props} />}
             {isOn(plan) && <Headcount {...props} />}
+            {isOn(plan) && props.takesNeeds && <Needs {...props} />}
             {(isOn(plan) || inside) && <Thread {...props} />}
             {['decided', 'undecided'].includes(plan.state) && plan.votedCount > 0 && plan.places.length > 1 && (
                 <FinalTally {...props} />

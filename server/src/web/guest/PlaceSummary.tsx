@@ -4,6 +4,7 @@ import {
     FACT_LABELS,
     formatPriceLevel,
     formatRating,
+    type FitNote,
     type MealHours,
     type PlaceCard,
     type Point,
@@ -12,12 +13,13 @@ import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 
 interface Props {
-    place: PlaceCard & {special?: string | null};
+    place: PlaceCard & {special?: string | null; fitNotes?: FitNote[]};
     hours?: {hours: MealHours; label: string};
     leading?: boolean;
 }
 
 const HOURS_CLASSES = {open: 'chip', closed: 'chip closed', unknown: 'chip special'};
+const FIT_CLASSES = {yes: 'chip good', unknown: 'chip special', no: 'chip closed'};
 const FACTS_SHOWN = 4;
 
 export function mapLink({lat, lng}: Point): string {
@@ -25,7 +27,7 @@ export function mapLink({lat, lng}: Point): string {
 }
 
 export function PlaceFacts({place, hours, leading}: Props): ReactElement {
-    const {ratingAvg, ratingCount, priceLevel, address, facts = [], special} = place;
+    const {ratingAvg, ratingCount, priceLevel, address, facts = [], fitNotes = [], special} = place;
     const details = compact([
         describeFood(place),
         priceLevel && formatPriceLevel(priceLevel),
@@ -37,10 +39,16 @@ export function PlaceFacts({place, hours, leading}: Props): ReactElement {
             {details.length > 0 && <p className="details">{details.join(' · ')}</p>}
             <p className="chips">
                 {leading && <span className="chip good">Leading</span>}
+                {fitNotes.map(({fit, label}) => (
+                    <span key={label} className={FIT_CLASSES[fit]}>
+                        {label}
+                    </span>
+                ))}
                 {hours && <span className={HOURS_CLASSES[hours.hours]}>{hours.label}</span>}
                 {special && <span className="chip special">{special}</span>}
                 {decidingFacts(facts)
                     .slice(0, FACTS_SHOWN)
+                    .filter(fact => fitNotes.every(({label}) => label !== FACT_LABELS[fact]))
                     .map(fact => (
                         <span key={fact} className="chip">
                             {FACT_LABELS[fact]}

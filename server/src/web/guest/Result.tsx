@@ -1,4 +1,13 @@
-import {describeMealHours, formatMealTime, formatTally, PICKED_LABEL, rankByVotes} from '@sevenish/contract';
+import {
+    describeMealHours,
+    explainResult,
+    formatMealTime,
+    formatReasons,
+    formatTally,
+    PASSED_OVER_LABEL,
+    PICKED_LABEL,
+    rankByVotes,
+} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import type {PartProps} from './partProps';
 import {mapLink, PlaceFacts, PlaceSummary} from './PlaceSummary';
@@ -13,6 +22,7 @@ function headingOf({state, over}: PartProps['plan']): string {
 
 export function Winner({path, plan, now}: PartProps): ReactElement | undefined {
     const winner = plan.places.find(({id}) => id === plan.winnerId);
+    const explanation = explainResult(plan);
     const hasTime = plan.state === 'decided';
     return (
         winner && (
@@ -21,6 +31,7 @@ export function Winner({path, plan, now}: PartProps): ReactElement | undefined {
                 <h3>{winner.name}</h3>
                 {hasTime && <p className="when">{formatMealTime(plan, now)}</p>}
                 <PlaceFacts place={winner} hours={plan.over ? undefined : describeMealHours(winner, plan, now)} />
+                {explanation && <p className="details">{explanation}</p>}
                 <div className="buttons">
                     <a className="button" href={mapLink(winner)} rel="noreferrer" target="_blank">
                         Open the map
@@ -43,6 +54,10 @@ export function FinalTally({plan}: PartProps): ReactElement {
                 <div key={place.id} className="row">
                     <PlaceSummary place={place} />
                     <p className="tally">{formatTally(place.tally)}</p>
+                    {formatReasons(place.reasonCounts) && (
+                        <p className="details">{formatReasons(place.reasonCounts)}</p>
+                    )}
+                    {place.id === plan.passedOverId && <p className="details">{PASSED_OVER_LABEL}</p>}
                     {plan.winnerPicked && place.id === plan.winnerId && <p className="details">{PICKED_LABEL}</p>}
                 </div>
             ))}

@@ -4,6 +4,7 @@ import {Router, type Request, type RequestHandler} from 'express';
 import {object} from 'yup';
 import {
     followLink,
+    giveNeedsAsGuest,
     giveRsvpAsGuest,
     guestOf,
     hasBecomeMember,
@@ -39,6 +40,8 @@ const FORMS = [
     {field: 'restaurantId', submit: suggestAsGuest, section: undefined},
     {field: 'suits', submit: tickTimeAsGuest, section: 'when'},
     {field: 'answer', submit: giveRsvpAsGuest, section: 'who'},
+    {field: 'need', submit: giveNeedsAsGuest, section: 'needs'},
+    {field: 'maxPrice', submit: giveNeedsAsGuest, section: 'needs'},
     {field: 'body', submit: writeAsGuest, section: 'chat'},
 ];
 const threadPageSchema = object(paging).pick(['cursor']);

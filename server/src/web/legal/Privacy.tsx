@@ -27,6 +27,11 @@ const STORED = {
         for a report’s copy of a message. If you
         ask to join through such a link in the app, the organiser sees your name and photo. Once you are in, what you
         wrote as a guest stays, as yours.`,
+    'Your needs': `A diet, step-free access and a price limit stay on your phone until you apply them to a plan or a
+        crew. The others then see what a place has or lacks, and never whose need it is or how many have needs. A
+        small group may still guess. A plan’s are erased a day after the meal, or when it is cancelled or you leave it.
+        A crew’s stay until you withdraw them or leave. A guest’s are treated in the same way. The reason for a No is
+        kept with the vote, and others see it only as a count.`,
     'Events in your calendar': `When you add a restaurant’s event, we keep its date until it has passed, to tell you if
         it changes. The restaurant isn’t told, and nothing else in your calendar leaves your phone.`,
     'Surveys, claims and added places': `A restaurant sees its survey’s totals, and not who answered. Moderators see the

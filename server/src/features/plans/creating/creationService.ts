@@ -7,6 +7,7 @@ import {inOrder, inUtc, requireSensibleDeadline, requireSensibleTimes, startIn} 
 import {requireShowableWords} from '../editing/words';
 import {issueGuestLink} from '../guests/guestLinkService';
 import {limitNewPlans} from '../limits';
+import {giveNeeds} from '../needs/planNeedsService';
 import {loadPlan} from '../planQueries';
 import {requireMember} from '../rules';
 import type {StoredPlan} from '../tables';
@@ -78,6 +79,9 @@ export async function createPlan(context: Context, actor: Actor, input: NewPlan)
         const change = {context, trx, ...requireMember(await loadPlan(trx, planId), actor.id)};
         if (voting.state === 'open') {
             await closeOnTime(change);
+        }
+        if (input.needs) {
+            await giveNeeds(change, input.needs);
         }
         if (input.withGuestLink) {
             await issueGuestLink(change);

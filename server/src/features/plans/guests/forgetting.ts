@@ -1,6 +1,7 @@
 import {Duration} from 'luxon';
 import {enqueue, type Job} from '../../../platform/jobs/queue';
 import {eraseGuests} from '../../chat';
+import {eraseNeeds} from '../needs/erasing';
 import {lockPlan, type LockedPlan, type PlanRow, type Voter} from '../planQueries';
 import {guestsOf} from '../rules';
 
@@ -19,6 +20,7 @@ export async function deleteGuests({trx}: LockedPlan, guests: Voter[]): Promise<
     await eraseGuests(trx, ids);
 }
 
+/** Erases all that a plan keeps only until a day after the meal: its link, requests, needs and guests. */
 export const forgetGuests: Job<{planId: string}> = {
     name: 'forget_plan_guests',
     // Months of retries, since the queue forgets a job that gives up.
@@ -31,6 +33,7 @@ export const forgetGuests: Job<{planId: string}> = {
             } else if (plan) {
                 await trx('plans').where({id: planId}).update(NO_LINK);
                 await trx('planRequests').where({planId}).delete();
+                await eraseNeeds({context, trx, plan});
                 await deleteGuests({context, trx, plan}, guestsOf(plan));
             }
         }),

@@ -1,9 +1,13 @@
 import {
+    choice,
     guestFormSchema,
     instant,
+    NEED_TOPICS,
+    NO_NEEDS,
     outgoingMessageSchema,
     parse,
     PLAN_LIMITS,
+    priceLevel,
     Refusal,
     rsvpFormSchema,
     voteSchema,
@@ -16,6 +20,7 @@ import {sendAsGuest} from '../../chat';
 import type {PlanChange} from '../changeService';
 import {inUtc} from '../editing/times';
 import {limitGuestJoins, limitPlanChanges} from '../limits';
+import {giveNeeds} from '../needs/planNeedsService';
 import {addLine, tellOrganiser} from '../notices';
 import {giveRsvp} from '../people/rsvpService';
 import type {PlanRow, Voter} from '../planQueries';
@@ -75,7 +80,10 @@ function asGuest<S extends Schema>(schema: S, act: (change: PlanChange, input: I
     };
 }
 
-export const voteAsGuest = asGuest(voteSchema, castVote);
+/** A member's link may have been forwarded, so it neither shows nor changes their reason. */
+export const voteAsGuest = asGuest(voteSchema, (change, vote) =>
+    castVote(change, change.me.userId ? {...vote, reason: change.me.reasons[vote.restaurantId]} : vote),
+);
 export const giveRsvpAsGuest = asGuest(rsvpFormSchema, giveRsvp);
 export const suggestAsGuest = asGuest(voteSchema.pick(['restaurantId']), suggestPlace);
 
@@ -87,6 +95,19 @@ export const tickTimeAsGuest = asGuest(
         const answers = time ? {...me.availability, [inUtc(time)]: suits} : {};
         const asked = [...plan.times.map(({startsAt}) => startsAt), ...(time ? [inUtc(time)] : [])];
         return tickTimes(change, {times: asked.filter(one => answers[one])});
+    },
+);
+
+/** One need at a tap, as with times. */
+export const giveNeedsAsGuest = asGuest(
+    object({need: choice(NEED_TOPICS), needed: boolean(), maxPrice: priceLevel()}),
+    (change, {need, needed, maxPrice}) => {
+        if (change.me.userId) {
+            throw new Refusal('FORBIDDEN', 'Give your needs in the app.');
+        }
+        const before = change.me.needs ?? NO_NEEDS;
+        const amenities = NEED_TOPICS.filter(topic => (topic === need ? needed : before.amenities.includes(topic)));
+        return giveNeeds(change, {amenities, maxPrice: maxPrice ?? before.maxPrice});
     },
 );
 

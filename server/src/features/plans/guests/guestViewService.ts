@@ -17,6 +17,7 @@ import {readGroupAsGuest, type GuestViewMessage} from '../../chat';
 import {schedulesByIds} from '../../places';
 import {searchPlaces} from '../../search';
 import {limitPlanChanges} from '../limits';
+import {withoutMembersNeeds} from '../needs/pooling';
 import {isAwaited, questionOf} from '../rules';
 import {toPlan} from '../views';
 import {requireGuest} from './guestService';
@@ -31,6 +32,8 @@ export interface GuestView {
     /** Undefined until they have joined. */
     guest: {name: string; isNudged: boolean} | undefined;
     isMember: boolean;
+    /** They may give needs here, and reasons for a No. */
+    takesNeeds: boolean;
     /** Undefined until the organiser has let them in. */
     inside: {messages: Page<GuestViewMessage>; people: {name: string; rsvp: Rsvp | null}[]} | undefined;
 }
@@ -44,7 +47,12 @@ export async function readGuestView(context: Context, visit: Visit, cursor?: str
     const messages = guest?.inThread
         ? await readGroupAsGuest(context, {conversationId: plan.id, guestId: guest.id, cursor})
         : undefined;
-    const shown = omit(toPlan(context, plan, guest), ['members', 'guests', 'organiserId', 'joinRequests']);
+    const shown = omit(toPlan(context, plan, withoutMembersNeeds(guest)), [
+        'members',
+        'guests',
+        'organiserId',
+        'joinRequests',
+    ]);
     return {
         plan: {...shown, note: guest ? plan.note : null},
         organiserName: organiserNameOf(plan),
@@ -52,6 +60,7 @@ export async function readGuestView(context: Context, visit: Visit, cursor?: str
             name: firstNameOf(guest),
             isNudged: guest.nudgedAbout === questionOf(plan) && isAwaited(plan, guest),
         },
+        takesNeeds: guest?.userId === null,
         isMember: hasBecomeMember(context, visit),
         inside: messages && {
             messages,

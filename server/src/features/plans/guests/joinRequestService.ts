@@ -19,12 +19,13 @@ async function foldGuestInto(locked: LockedPlan, guest: Voter, userId: string): 
         .update({
             availability: {...guest.availability, ...memberOf(plan, userId)?.availability},
             rsvp: memberOf(plan, userId)?.rsvp ?? guest.rsvp,
+            needs: memberOf(plan, userId)?.needs ?? guest.needs,
             formerGuestKey: guest.guestKey,
         })
         .returning('id')) as [{id: string}];
     await trx.raw(
-        `insert into plan_votes (voter_id, plan_id, restaurant_id, vote)
-        select ?, plan_id, restaurant_id, vote from plan_votes where voter_id = ? on conflict do nothing`,
+        `insert into plan_votes (voter_id, plan_id, restaurant_id, vote, reason)
+        select ?, plan_id, restaurant_id, vote, reason from plan_votes where voter_id = ? on conflict do nothing`,
         [member.id, guest.id],
     );
     await trx('planPlaces').where({suggestedBy: guest.id}).update({suggestedBy: member.id});

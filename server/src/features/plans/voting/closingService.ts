@@ -1,4 +1,12 @@
-import {bestTime, formatMealDate, isOverdue, leaderOf, offersTimes, takesSuggestions} from '@sevenish/contract';
+import {
+    bestTime,
+    formatMealDate,
+    isOverdue,
+    leaderOf,
+    offersTimes,
+    passedOverIn,
+    takesSuggestions,
+} from '@sevenish/contract';
 import {partition} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
@@ -6,6 +14,7 @@ import {enqueue, type Job} from '../../../platform/jobs/queue';
 import {fromNow} from '../../../platform/time/fromNow';
 import {announceChange} from '../../notifications';
 import {savePlan} from '../editing/savePlan';
+import {forgetGuestsLater} from '../guests/forgetting';
 import {addLine, tellMembers} from '../notices';
 import {loadPlan, lockPlan, type LockedPlan, type PlanRow} from '../planQueries';
 import {countedTimes, countOf, isAwaited, isOrganiser, talliedPlaces, userIdsOf} from '../rules';
@@ -29,14 +38,20 @@ export async function closeVoting(locked: LockedPlan): Promise<void> {
     }
     const places = talliedPlaces(plan);
     const winner = places.find(({id}) => id === plan.winnerId) ?? leaderOf(places);
+    const passedOverId = plan.winnerId ? undefined : passedOverIn(places)?.id;
     const times = countedTimes(plan);
     const {startsAt, utcOffset} = bestTime(times, winner?.hoursByTime) ?? bestTime(times)!;
-    const result = {winnerId: winner?.id ?? null, startsAt, utcOffset, finalCount: countOf(plan)};
+    const result = {winnerId: winner?.id ?? null, startsAt, utcOffset, finalCount: {...countOf(plan), passedOverId}};
     const closed = await savePlan(locked, {state: 'closed', ...result});
     await announceChange(trx, userIdsOf(plan.voters), 'plans');
+    if (passedOverId) {
+        await forgetGuestsLater(closed);
+    }
     if (!winner) {
         const isAnyLiked = places.some(({tally}) => tally.yes + tally.fine > 0);
-        return tellOfNoWinner(closed, `No ${isAnyLiked ? 'open ' : ''}place got a Yes or a Fine`);
+        const unliked = `No ${isAnyLiked ? 'open ' : ''}place got a Yes or a Fine`;
+        // The thread outlasts the needs, so it says nothing of them.
+        return tellOfNoWinner(closed, passedOverId ? 'The vote didn’t settle on a place' : unliked);
     }
     await addLine(closed, `It’s decided: ${winner.name}, ${formatMealDate(closed.plan)}`);
     await tellMembers(closed, {kind: 'result', body: `It’s decided: ${winner.name}`});

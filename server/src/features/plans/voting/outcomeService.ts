@@ -11,6 +11,7 @@ import {
 import type {Actor, Context} from '../../../platform/context';
 import {changeAsOrganiser} from '../changeService';
 import {savePlan} from '../editing/savePlan';
+import {eraseNeeds} from '../needs/erasing';
 import {addLine, asGroupMember, tellMembers, tellOthers} from '../notices';
 import type {PlanPlace, PlanRow} from '../planQueries';
 import {getPlan} from '../readingService';
@@ -78,6 +79,7 @@ export function cancelPlan(context: Context, actor: Actor, {id}: InputOf<'cancel
         if (plan.state !== 'cancelled') {
             requireStillOn(context, plan);
             await savePlan(change, {state: 'cancelled', winnerId: null, finalCount: countOf(plan)});
+            await eraseNeeds(change);
             await addLine(change, 'cancelled the plan', asGroupMember(me));
             await tellOthers(change, {kind: 'cancellation', body: 'This plan was cancelled.'});
         }

@@ -1,0 +1,13 @@
+import type {LockedPlan} from '../planQueries';
+
+/** With the note of which place was passed over, since what that place lacks would give a need away. */
+export async function eraseNeeds({trx, plan}: LockedPlan): Promise<void> {
+    if (plan.voters.some(({needs}) => needs)) {
+        await trx('planVoters').where({planId: plan.id}).whereNotNull('needs').update({needs: null});
+    }
+    if (plan.finalCount?.passedOverId) {
+        await trx('plans')
+            .where({id: plan.id})
+            .update({finalCount: {...plan.finalCount, passedOverId: undefined}});
+    }
+}

@@ -1,0 +1,92 @@
+import {
+    ALLERGY_WARNING,
+    formatCeiling,
+    GUESSING_WARNING,
+    hasNeeds,
+    NEED_LABELS,
+    NEED_TOPICS,
+    needsSchema,
+    poolNeeds,
+    PRICE_CEILINGS,
+    type AppliedNeeds,
+    type NeedTopic,
+} from '@sevenish/contract';
+import {partition, xor} from 'es-toolkit';
+import {useController} from 'react-hook-form';
+import {whereApplied} from '../../entities/needsWording';
+import {useSchemaForm} from '../../hooks/forms/useSchemaForm';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useReplaceNeeds} from '../../hooks/needs/useAppliedNeeds';
+import {useMyNeeds} from '../../hooks/needs/useMyNeeds';
+import {useServices} from '../../hooks/useServices';
+import ChipGroup from '../ChipGroup';
+import FactList from '../FactList';
+import Field from '../form/Field';
+import FormScreen from '../form/FormScreen';
+import Notice from '../Notice';
+
+interface Props {
+    applied: AppliedNeeds;
+    askerId?: string;
+}
+
+const [ACCESS, DIETS] = partition(
+    NEED_TOPICS.map(value => ({value, title: NEED_LABELS[value]})),
+    ({value}) => value === 'step_free',
+);
+const CEILINGS = [...PRICE_CEILINGS, null].map(value => ({value, title: formatCeiling(value)}));
+
+export default function NeedsForm({applied, askerId}: Props) {
+    const services = useServices();
+    const navigation = useNavigation();
+    const onPhone = useMyNeeds();
+    const replaceApplied = useReplaceNeeds();
+    const form = useSchemaForm({
+        schema: needsSchema,
+        // A sign-out wipes the phone's, and leaves those that were applied.
+        defaultValues: hasNeeds(onPhone) ? onPhone : applied.needs,
+        async onSubmit(chosen) {
+            const needs = poolNeeds([chosen]);
+            await replaceApplied(needs);
+            await services.needs.save(needs, askerId);
+            await navigation.close();
+        },
+    });
+    const {field: topics} = useController({control: form.control, name: 'amenities'});
+    const {field: ceiling} = useController({control: form.control, name: 'maxPrice'});
+    const ticking = {
+        selected: topics.value,
+        onPress: (topic: NeedTopic) => topics.onChange(xor(topics.value, [topic])),
+    };
+    const where = whereApplied(applied);
+    const effect = hasNeeds({amenities: topics.value, maxPrice: ceiling.value}) ? 'changes' : 'withdraws';
+    const keeping = where
+        ? `They count in ${where}. Saving ${effect} them there too.`
+        : 'They leave it only for a plan or a crew that you apply them to.';
+    return (
+        <FormScreen form={form} submitTitle={askerId ? 'Save and apply' : 'Save'}>
+            <Field label="Food">
+                <ChipGroup label="Food" role="checkbox" options={DIETS} {...ticking} />
+                <Notice rounded icon="alert-outline" message={ALLERGY_WARNING} />
+            </Field>
+            <Field label="Getting in">
+                <ChipGroup label="Getting in" role="checkbox" options={ACCESS} {...ticking} />
+            </Field>
+            <Field label="Price">
+                <ChipGroup
+                    label="Price"
+                    role="radio"
+                    options={CEILINGS}
+                    selected={[ceiling.value]}
+                    onPress={ceiling.onChange}
+                />
+            </Field>
+            <FactList
+                facts={[
+                    {icon: 'cellphone-lock', title: 'Kept on this phone', detail: keeping},
+                    {icon: 'account-eye-outline', title: 'Never with your name', detail: GUESSING_WARNING},
+                ]}
+            />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,18 @@
+import {countOf, type AppliedNeeds, type Fit, type FitNote} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import type {Tone} from '../styles/tones';
+import type {PlaceChip} from './placeChips';
+
+export const KINDS_OF_NEED = 'Diet, step-free access or a price limit';
+
+const FIT_TONES: Record<Fit, Tone> = {yes: 'open', unknown: 'notice', no: 'danger'};
+
+export function fitChips(fitNotes: readonly FitNote[] = []): PlaceChip[] {
+    return fitNotes.map(({fit, label}) => ({title: label, tone: FIT_TONES[fit], needed: true}));
+}
+
+/** "Friday crew and 2 plans". Empty if they count nowhere. */
+export function whereApplied({crews, planCount}: AppliedNeeds): string {
+    const inCrews = crews.length > 1 ? countOf(crews.length, 'crew') : crews[0]?.name;
+    return compact([inCrews, planCount > 0 && countOf(planCount, 'plan')]).join(' and ');
+}
