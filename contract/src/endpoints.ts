@@ -9,6 +9,7 @@ import {editsEndpoints} from './features/edits';
 import {friendsEndpoints} from './features/friends';
 import {happeningEndpoints} from './features/happening';
 import {healthEndpoints} from './features/health';
+import {listsEndpoints} from './features/lists';
 import {notificationsEndpoints} from './features/notifications';
 import {photosEndpoints} from './features/photos';
 import {placesEndpoints} from './features/places';
@@ -26,6 +27,7 @@ export const endpoints = {
     ...photosEndpoints,
     ...ratingsEndpoints,
     ...savesEndpoints,
+    ...listsEndpoints,
     ...additionsEndpoints,
     ...editsEndpoints,
     ...claimsEndpoints,

@@ -22,6 +22,7 @@ export * from './features/edits';
 export * from './features/friends';
 export * from './features/happening';
 export * from './features/health';
+export * from './features/lists';
 export * from './features/notifications';
 export * from './features/photos';
 export * from './features/places';

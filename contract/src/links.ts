@@ -3,7 +3,7 @@ export const LINK_SCHEME = 'sevenish';
 const PREFIX = `${LINK_SCHEME}://`;
 const PATH = /^([a-z]+)(?:\/([\w-]{1,64}))?\/?(?:[?#]|$)/i;
 const TO_CHAT = '#chat';
-const KINDS_WITH_ID = ['place', 'plan', 'crew', 'thread', 'invite', 'guest'] as const;
+const KINDS_WITH_ID = ['place', 'plan', 'crew', 'thread', 'invite', 'guest', 'list'] as const;
 
 type KindWithId = (typeof KINDS_WITH_ID)[number];
 
@@ -19,6 +19,7 @@ export const planChatLink = (planId: string): string => planLink(planId) + TO_CH
 export const crewLink = (crewId: string): string => linkTo('crew', crewId);
 export const crewChatLink = (crewId: string): string => crewLink(crewId) + TO_CHAT;
 export const threadLink = (conversationId: string): string => linkTo('thread', conversationId);
+export const listLink = (listId: string): string => linkTo('list', listId);
 export const inviteLink = (code: string): string => linkTo('invite', code);
 export const guestLink = (token: string): string => linkTo('guest', token);
 

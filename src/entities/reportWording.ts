@@ -11,6 +11,8 @@ export const REPORTED_THINGS: Record<ReportTargetType, string> = {
     plan: 'plan',
     crew: 'crew’s name',
     reply: 'reply',
+    list: 'list',
+    note: 'note',
 };
 
 const WAYS_TO_BE_WRONG: Partial<Record<ReportTargetType, string>> = {

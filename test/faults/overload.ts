@@ -67,7 +67,7 @@ async function floodOfCalls(bench: Bench, server: ServerProcess, nextToken: () =
         await send(endpointCall('getAccount', undefined, nextToken()));
     }
     const listSaved = () => endpointCall('listSavedPlaces', {}, nextToken());
-    await burst(bench, server, 'savedPlaces', CAPACITY.calls, callers, listSaved);
+    await burst(bench, server, 'listEntries', CAPACITY.calls, callers, listSaved);
 
     const replies = [];
     let left = (bench.quick ? 2 : 10) * CALLERS;

@@ -15,7 +15,7 @@ export const MAIL_TOPICS = ['invitations', 'outcomes', 'unread'] as const;
 export type MailTopic = (typeof MAIL_TOPICS)[number];
 
 /** What a phone can be told to read again. */
-export type LiveSubject = 'friends' | 'blocks' | 'conversations' | 'plans' | 'crews' | 'edits' | 'posts';
+export type LiveSubject = 'friends' | 'blocks' | 'conversations' | 'plans' | 'crews' | 'edits' | 'posts' | 'lists';
 
 export const notificationsEndpoints = {
     setPushToken: {

@@ -15,6 +15,8 @@ export const REPORT_TARGET_TYPES = [
     'plan',
     'crew',
     'reply',
+    'list',
+    'note',
 ] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 

@@ -8,7 +8,13 @@ const ROWS = [
     `insert into photos (restaurant_id, uploader_id, source, key, width, height, placeholder, state, created_at, approved_at)
     select place, person, 'community', id, 2048, 1536, 'mFkKFYR4d4iPh3eAeHiIeHh/h/d3', 'approved', at, at from pairs`,
 
-    'insert into saved_places (user_id, restaurant_id, saved_at) select person, place, at from pairs',
+    `insert into lists (id, owner_id, kind, name, changed_at, place_count)
+    select person, person, 'saved', 'Saved places', max(at), count(*) from pairs group by person
+    on conflict (id) do update set place_count = lists.place_count + excluded.place_count`,
+
+    'insert into list_members select person, person, min(at) from pairs group by person on conflict do nothing',
+
+    'insert into list_entries (list_id, added_by, restaurant_id, added_at) select person, person, place, at from pairs',
 
     `insert into friendships (requester_id, addressee_id, state, created_at)
     select person, friend, 'accepted', at from pairs`,

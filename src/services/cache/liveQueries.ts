@@ -13,6 +13,7 @@ const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
     plans: [['listPlans'], ['getPlan'], ['getPlanLink']],
     edits: [['listMyEdits'], ['getRestaurant']],
     posts: [['listHappening'], ['listComingPosts']],
+    lists: [['listLists'], ['getList'], ['listListPlaces'], ['listListNames'], ['getListPins'], ['getListedPlaces']],
     // Every query, since a person can appear almost anywhere.
     blocks: [[]],
 };

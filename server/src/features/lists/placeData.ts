@@ -1,10 +1,62 @@
+import {groupBy, union} from 'es-toolkit';
+import type {Knex} from 'knex';
 import type {PlaceData} from '../../platform/feature';
+import type {Hooks} from '../../platform/hooks';
+import {requireLivePlace} from '../places';
+import {lockLists, recount} from './listQueries';
+import type {EntryRow} from './tables';
+import {joinNotes, wordColumns} from './words';
+
+/** Locks the lists that hold these entries, and counts them again after the change. */
+async function changeEntries(trx: Knex, entries: Knex.QueryBuilder, change: () => PromiseLike<unknown>): Promise<void> {
+    const listIds = (await lockLists(trx, entries.select('listId'))).map(list => list.id);
+    if (listIds.length > 0) {
+        await change();
+        await recount(trx, listIds);
+    }
+}
+
+/** Makes one entry of two in a list, and loses no note. Two people's notes can't be joined, so one stays as a name. */
+async function joinEntries(trx: Knex, [first, second]: EntryRow[], placeName: string): Promise<void> {
+    const [stays, goes] = first!.note || !second!.note ? [first!, second!] : [second!, first!];
+    const entry = ({id}: EntryRow) => trx('listEntries').where({id});
+    if (goes.note && goes.addedBy !== stays.addedBy) {
+        await entry(goes).update({restaurantId: null, takenDown: false, ...wordColumns({...goes, name: placeName})});
+        return;
+    }
+    await entry(goes).delete();
+    await entry(stays).update({
+        ...wordColumns({note: joinNotes([stays.note, goes.note])}),
+        hidden: stays.hidden || goes.hidden,
+        importKeys: union(stays.importKeys ?? [], goes.importKeys ?? []),
+    });
+}
 
 export const placeData: PlaceData = {
-    tables: ['saved_places'],
+    tables: ['list_entries'],
     async merge(_context, trx, {keptId, goneId}) {
-        const savedBoth = trx('savedPlaces').where({restaurantId: keptId}).select('userId');
-        await trx('savedPlaces').where({restaurantId: goneId}).whereIn('userId', savedBoth).delete();
-        await trx('savedPlaces').where({restaurantId: goneId}).update({restaurantId: keptId});
+        const moving = () => trx('listEntries').where({restaurantId: goneId});
+        await changeEntries(trx, moving(), async () => {
+            const {name} = await requireLivePlace(trx, keptId);
+            const entries = await trx('listEntries')
+                .whereIn('restaurantId', [keptId, goneId])
+                .whereIn('listId', moving().select('listId'))
+                .orderBy('addedAt');
+            for (const inOneList of Object.values(groupBy(entries, entry => entry.listId))) {
+                if (inOneList.length > 1) {
+                    await joinEntries(trx, inOneList, name);
+                }
+            }
+            await moving().update({restaurantId: keptId, takenDown: false});
+        });
     },
+};
+
+/** A place that is taken down drops off its lists, and comes back with its notes when it is restored. */
+export const followPlaces: Hooks['placesChanged'] = (trx, placeIds) => {
+    const outdated = () =>
+        trx('listEntries')
+            .whereRaw('restaurant_id = any(?)', [placeIds])
+            .whereRaw(`taken_down = (select status = 'live' from restaurants where id = restaurant_id)`);
+    return changeEntries(trx, outdated(), () => outdated().update({takenDown: trx.raw('not taken_down')}));
 };

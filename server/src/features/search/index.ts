@@ -2,6 +2,7 @@ import {replica} from '../../platform/database/replica';
 import type {Feature} from '../../platform/feature';
 import {handlers} from './routes';
 
+export {HOURS_UNKNOWN, IN_BUSINESS, openAtFilter} from './hoursFilter';
 export {searchPlaces} from './searchService';
 
 export const search: Feature = {

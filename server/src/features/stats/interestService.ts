@@ -9,7 +9,7 @@ export async function countInterest(
 ): Promise<{saves: number; plansWon: number}> {
     await requireOwner(db, owner, placeId);
     return db.first(
-        db('savedPlaces').where({restaurantId: placeId}).count().as('saves'),
+        db('listEntries').where({restaurantId: placeId}).countDistinct('addedBy').as('saves'),
         db('plans').where({winnerId: placeId, hidden: false}).whereNot({state: 'cancelled'}).count().as('plansWon'),
     );
 }

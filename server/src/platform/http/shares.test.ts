@@ -48,14 +48,14 @@ async function whileLocked(table, work) {
 test('a person past their share holds two connections, and is alone in being refused', async () => {
     const [greedy, bystander] = [await addPerson(server), await addPerson(server)];
     const outcomes = [];
-    await whileLocked('savedPlaces', async () => {
+    await whileLocked('listEntries', async () => {
         for (let sent = 0; sent < roomIn(SHARES.calls) + EXCESS; sent++) {
             outcome(greedy.send('listSavedPlaces')).then(result => outcomes.push(result));
         }
         await eventually(() => outcomes.length >= EXCESS);
         await untilWaiting(outside, SHARES.calls.atOnce);
         await bystander.call('getAccount');
-        const waiting = outside('pg_locks').whereRaw(`not granted and relation = 'saved_places'::regclass`);
+        const waiting = outside('pg_locks').whereRaw(`not granted and relation = 'list_entries'::regclass`);
         const here = outside('pg_database').where({datname: server.database.name}).select('oid');
         assert.equal((await waiting.whereIn('database', here)).length, SHARES.calls.atOnce);
     });

@@ -1,0 +1,65 @@
+import {Readable} from 'node:stream';
+import {pipeline} from 'node:stream/promises';
+import type {InputOf} from '@sevenish/contract';
+import Papa from 'papaparse';
+import type {Actor, Context} from '../../../platform/context';
+import {eachBatch} from '../../../platform/database/batches';
+import type {Exchange} from '../../../platform/http/endpoints';
+import {countExport} from '../limits';
+import {requireList} from '../listQueries';
+import {ENTRY_COLUMNS, WORDS_SHOW, type ShownEntry} from './readingQueries';
+
+// Without it, Excel takes the file for the computer's old code page.
+const BYTE_ORDER_MARK = '\ufeff';
+const HEADINGS = ['Title', 'Note', 'Address', 'Latitude', 'Longitude', 'URL', 'Added by'];
+// Papaparse's own pattern misses a formula that has a second line.
+const FORMULA = /^[=+\-@\t\r]/;
+
+interface ExportedEntry extends ShownEntry {
+    restaurantId: string | null;
+    name: string;
+    address: string | null;
+    lat: number | null;
+    lng: number | null;
+}
+
+// Every text is quoted, or a spreadsheet that parts cells at semicolons could find a formula inside one.
+const csvLines = (rows: unknown[][]) =>
+    `${Papa.unparse(rows, {escapeFormulae: FORMULA, quotes: (cell: unknown) => typeof cell === 'string'})}\r\n`;
+
+async function* csvOf({db, settings}: Context, userId: string, listId: string): AsyncGenerator<string> {
+    const entries = db('listEntries as entry')
+        .leftJoin('restaurants as place', 'place.id', 'restaurantId')
+        .where({listId, takenDown: false})
+        .whereRaw(`(restaurant_id is not null or ${WORDS_SHOW})`, {userId})
+        .select('restaurantId', 'lat', 'lng', db.raw(ENTRY_COLUMNS, {userId}))
+        .select(db.raw('coalesce(place.name, entry.name) as name, coalesce(place.address, entry.address) as address'));
+    const cellsOf = ({name, note, address, lat, lng, restaurantId, adder}: ExportedEntry) => {
+        const url = restaurantId && `${settings.PUBLIC_URL}/p/${restaurantId}`;
+        return [name, note, address, lat, lng, url, adder?.displayName];
+    };
+
+    yield BYTE_ORDER_MARK + csvLines([HEADINGS]);
+    for await (const rows of eachBatch<ExportedEntry>(entries, ['entry.addedAt', 'entry.id'])) {
+        if (rows.length > 0) {
+            yield csvLines(rows.map(cellsOf));
+        }
+    }
+}
+
+export async function exportList(
+    context: Context,
+    actor: Actor,
+    {id}: InputOf<'exportList'>,
+    {response}: Exchange,
+): Promise<void> {
+    await countExport(context, actor.id);
+    const {name} = await requireList(context.db, actor.id, id);
+    response.attachment(`${name.replace(/[/\\]/g, '-')}.csv`);
+    await pipeline(Readable.from(csvOf(context, actor.id, id), {objectMode: false}), response).catch(error => {
+        // The phone hung up, which is no fault.
+        if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+            throw error;
+        }
+    });
+}

@@ -1,0 +1,78 @@
+import type {ImportedEntry} from '@sevenish/contract';
+import {groupBy, partition, union, uniq} from 'es-toolkit';
+import {nameKey} from '../../../platform/text/foldName';
+import type {EntryRow} from '../tables';
+import {joinNotes} from '../words';
+
+const MAX_IMPORT_KEYS = 10;
+
+export type NewEntry = Pick<EntryRow, 'restaurantId' | 'name' | 'address' | 'note' | 'importKeys' | 'hidden'>;
+
+export interface ImportSteps {
+    added: NewEntry[];
+    /** Stored entries, as they are to be. */
+    changed: EntryRow[];
+    /** Stored names that a place now stands for. */
+    resolvedIds: string[];
+    /** How many of `added` only replace such a name. */
+    replacements: number;
+}
+
+export const importKey = ({name, address}: ImportedEntry): string => `${nameKey(name)} ${nameKey(address ?? '')}`;
+
+const isKnownAs = (entry: EntryRow | undefined, key: string) => Boolean(entry?.importKeys?.includes(key));
+
+function placeSteps(steps: ImportSteps, items: ImportedEntry[], stored: EntryRow[], userId: string): void {
+    const restaurantId = items[0]!.restaurantId!;
+    const entry = stored.find(other => other.restaurantId === restaurantId);
+    const keys = uniq(items.map(importKey)).filter(key => !isKnownAs(entry, key));
+    if (keys.length === 0) {
+        return;
+    }
+    const isMine = !entry || entry.addedBy === userId;
+    // A note can't join someone else's entry, so there its name stays.
+    const names = stored
+        .filter(other => other.name && other.addedBy === userId && !steps.resolvedIds.includes(other.id))
+        .filter(name => keys.some(key => isKnownAs(name, key)) && (isMine || !name.note));
+    steps.resolvedIds.push(...names.map(name => name.id));
+
+    const earlier = entry ? [entry, ...names] : names;
+    const merged = {
+        note: joinNotes(earlier.map(({note}) => note)) || (isMine ? joinNotes(items.map(({note}) => note)) : ''),
+        hidden: earlier.some(({hidden}) => hidden),
+        importKeys: union(entry?.importKeys ?? [], keys).slice(-MAX_IMPORT_KEYS),
+    };
+    if (entry) {
+        steps.changed.push({...entry, ...merged});
+    } else {
+        steps.added.push({restaurantId, name: null, address: null, ...merged});
+        steps.replacements += Math.min(names.length, 1);
+    }
+}
+
+/**
+ * What importing these items does to a list. `stored` has its entries that share a place or a key with one of them.
+ * A place remembers its keys, so the same file adds nothing in an area where that place isn't found.
+ */
+export function importSteps(items: ImportedEntry[], stored: EntryRow[], userId: string): ImportSteps {
+    const steps: ImportSteps = {added: [], changed: [], resolvedIds: [], replacements: 0};
+    const [found, unfound] = partition(items, item => Boolean(item.restaurantId));
+    for (const repeats of Object.values(groupBy(found, item => item.restaurantId!))) {
+        placeSteps(steps, repeats, stored, userId);
+    }
+    for (const [key, repeats] of Object.entries(groupBy(unfound, importKey))) {
+        if (!stored.some(entry => isKnownAs(entry, key))) {
+            const {name, address} = repeats[0]!;
+            const note = joinNotes(repeats.map(item => item.note));
+            steps.added.push({
+                restaurantId: null,
+                name,
+                address: address || null,
+                note,
+                importKeys: [key],
+                hidden: false,
+            });
+        }
+    }
+    return steps;
+}
