@@ -10,6 +10,7 @@ import {friendsEndpoints} from './features/friends';
 import {happeningEndpoints} from './features/happening';
 import {healthEndpoints} from './features/health';
 import {listsEndpoints} from './features/lists';
+import {memoriesEndpoints} from './features/memories';
 import {notificationsEndpoints} from './features/notifications';
 import {photosEndpoints} from './features/photos';
 import {placesEndpoints} from './features/places';
@@ -17,6 +18,7 @@ import {plansEndpoints} from './features/plans';
 import {ratingsEndpoints} from './features/ratings';
 import {reportsEndpoints} from './features/reports';
 import {savesEndpoints} from './features/saves';
+import {suggestionsEndpoints} from './features/suggestions';
 import {surveysEndpoints} from './features/surveys';
 
 export const endpoints = {
@@ -37,6 +39,8 @@ export const endpoints = {
     ...chatEndpoints,
     ...crewsEndpoints,
     ...notificationsEndpoints,
+    ...suggestionsEndpoints,
+    ...memoriesEndpoints,
     ...happeningEndpoints,
     ...plansEndpoints,
 };

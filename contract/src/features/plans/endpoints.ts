@@ -65,9 +65,9 @@ export const plansEndpoints = {
     listPlans: {
         method: 'GET',
         path: '/plans',
-        summary: 'Your plans that are not over, soonest first',
+        summary: 'Your coming plans, soonest first, or with `past` the earlier ones, latest first. Or only a crew’s',
         access: 'signedIn',
-        input: object(paging),
+        input: object({past: boolean(), crewId: id(), ...paging}),
         output: pageOf(planSummarySchema),
     },
     getPlan: {

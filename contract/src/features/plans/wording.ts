@@ -14,9 +14,12 @@ import {
 import type {Rsvp, RsvpAnswer} from './rsvp';
 import {isClosedThroughout, VOTES, type MealHours, type Tally, type Vote} from './tally';
 
-const MORNING_HOUR = 5;
+export type MealName = 'breakfast' | 'lunch' | 'dinner' | 'late dinner';
+
+/** The small hours belong to the evening before. */
+export const MORNING_HOUR = 5;
 const EVENING_HOUR = 17;
-const OTHER_MEALS: [name: string, fromHour: number, untilHour: number][] = [
+const OTHER_MEALS: [name: MealName, fromHour: number, untilHour: number][] = [
     ['late dinner', 0, MORNING_HOUR],
     ['breakfast', MORNING_HOUR, 11],
     ['lunch', 11, 16],
@@ -110,11 +113,14 @@ export function formatMove(from: MealStart, to: MealStart): string {
     return `from ${format(from)} to ${format(to)}`;
 }
 
-/** "Friday dinner". The small hours belong to the evening before. */
+export function mealAtHour(hour: number): MealName {
+    return OTHER_MEALS.find(([, from, until]) => hour >= from && hour < until)?.[0] ?? 'dinner';
+}
+
+/** "Friday dinner". */
 export function defaultTitle(start: MealStart): string {
     const meal = localStartOf(start);
-    const [name = 'dinner'] = OTHER_MEALS.find(([, from, until]) => meal.hour >= from && meal.hour < until) ?? [];
-    return `${meal.minus({hours: MORNING_HOUR}).toFormat('cccc')} ${name}`;
+    return `${meal.minus({hours: MORNING_HOUR}).toFormat('cccc')} ${mealAtHour(meal.hour)}`;
 }
 
 /** "Tonight, 7:15 PM", "Tomorrow (Sat), 7 PM". */

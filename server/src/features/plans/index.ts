@@ -10,6 +10,7 @@ import {planReports} from './reportTarget';
 import {handlers} from './routes';
 import {closeWhenDue} from './voting/closingService';
 
+export {momentOf} from './creating/candidateService';
 export {guestsKeptUntil} from './guests/forgetting';
 export {
     giveNeedsAsGuest,
@@ -24,6 +25,9 @@ export {
 export {readGuestView, searchAsGuest, type FoundPlace, type GuestView} from './guests/guestViewService';
 export {followLink, guestOf, hasBecomeMember, personalTokenOf, type Visit} from './guests/visits';
 export {pooledCrewNeeds, pooledNeedsOf} from './needs/pooling';
+export {jsonRows, loadPlan} from './planQueries';
+export {pastBefore} from './readingService';
+export {possibleTimes, requireMember, userIdsOf} from './rules';
 
 export const plans: Feature = {
     handlers,

@@ -1,13 +1,4 @@
-import {
-    id,
-    instant,
-    MEAL_MINUTES,
-    type InputOf,
-    type Page,
-    type Paging,
-    type Plan,
-    type PlanSummary,
-} from '@sevenish/contract';
+import {id, instant, MEAL_MINUTES, type InputOf, type Page, type Plan, type PlanSummary} from '@sevenish/contract';
 import {keyBy} from 'es-toolkit';
 import type {Actor, Context} from '../../platform/context';
 import {readPage, type PageOrder} from '../../platform/database/paging';
@@ -41,7 +32,10 @@ const WHOLE_PLAN_BY = {
     guestLinkHash: selectPlans('guest_link_hash = :key', CARDS_COLUMN),
 };
 const LISTED_PLANS = selectPlans('plan.id = any(:ids) and not hidden');
-const SOONEST_FIRST: PageOrder = {direction: 'asc', columns: {startsAt: instant(), planId: id()}};
+const BY_START = {startsAt: instant(), planId: id()};
+
+/** Plans that started by this moment have left the list of coming ones. */
+export const pastBefore = (context: Context): Date => fromNow(context, {hours: -LISTED_HOURS_AFTER_START});
 
 /** One statement. */
 export async function readWholePlan(
@@ -60,13 +54,27 @@ export async function getPlan(context: Context, actor: Actor, input: InputOf<'ge
     return toPlan(context, plan, me);
 }
 
-export async function listPlans(context: Context, actor: Actor, paging: Paging): Promise<Page<PlanSummary>> {
-    const memberships = context
-        .db('planVoters')
-        .where({userId: actor.id})
-        .where('startsAt', '>', fromNow(context, {hours: -LISTED_HOURS_AFTER_START}))
+/** The person's coming or past plans, as rows of `plan_voters`. One that was called off is nobody's past. */
+function membershipsOf(context: Context, userId: string, {past, crewId}: InputOf<'listPlans'>) {
+    const {db} = context;
+    const memberships = db('planVoters')
+        .where({userId})
+        .where('startsAt', past ? '<=' : '>', pastBefore(context))
         .select('startsAt', 'planId');
-    const page = await readPage<{planId: string}>(memberships, SOONEST_FIRST, paging);
+    const itsPlan = () => db('plans').whereRaw('plans.id = plan_id');
+    if (past) {
+        memberships.whereExists(itsPlan().where({hidden: false}).whereNot({state: 'cancelled'}));
+    }
+    return crewId ? memberships.whereExists(itsPlan().where('crewId', crewId)) : memberships;
+}
+
+export async function listPlans(
+    context: Context,
+    actor: Actor,
+    input: InputOf<'listPlans'>,
+): Promise<Page<PlanSummary>> {
+    const order: PageOrder = {direction: input.past ? 'desc' : 'asc', columns: BY_START};
+    const page = await readPage<{planId: string}>(membershipsOf(context, actor.id, input), order, input);
     const ids = page.items.map(({planId}) => planId);
     const read = () => runPrepared<PlanRow>(context, LISTED_PLANS, {ids, viewerId: actor.id});
     const plans = keyBy(ids.length > 0 ? await readCurrent(context, read) : [], plan => plan.id);

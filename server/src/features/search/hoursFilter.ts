@@ -43,6 +43,14 @@ const NEXT_MIDNIGHT = `((${localMinute('tonight')} - ${NIGHT_ENDS}) / ${MINUTES_
 
 export const openAtFilter = filterAt('openAt', isOpen('openAt'));
 
+const openLaterFilter = filterAt('openLater', isOpen('openLater'));
+
+/** Open at both moments, though perhaps not all the while. */
+export function openAtBothFilter(first: Date, last: Date) {
+    const [early, late] = [openAtFilter(first), openLaterFilter(last)];
+    return {sql: `(${early.sql} and ${late.sql})`, values: {...early.values, ...late.values}};
+}
+
 /** Open once midnight has struck tonight. In the small hours, that is open now. */
 export const openLateFilter = filterAt(
     'tonight',

@@ -17,7 +17,7 @@ import type {Actor, Context} from '../../../platform/context';
 import {savedPlaceIds} from '../../lists';
 import {cardsByIds, requireLivePlace, schedulesByIds} from '../../places';
 
-function momentOf({date, time}: MealTime, zone: string): string {
+export function momentOf({date, time}: MealTime, zone: string): string {
     const moment = DateTime.fromISO(`${date}T${time}`, {zone}).toJSDate().toISOString();
     // A zone can carry the first or last date that the API takes into a year that it doesn't.
     if (!instant().isValidSync(moment)) {
