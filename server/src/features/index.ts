@@ -11,6 +11,7 @@ import {friends} from './friends';
 import {happening} from './happening';
 import {imports} from './imports';
 import {lists} from './lists';
+import {memories} from './memories';
 import {moderation} from './moderation';
 import {notifications} from './notifications';
 import {photos} from './photos';
@@ -20,6 +21,7 @@ import {ratings} from './ratings';
 import {reports} from './reports';
 import {search} from './search';
 import {stats} from './stats';
+import {suggestions} from './suggestions';
 import {surveys} from './surveys';
 
 export const features: Feature[] = [
@@ -35,6 +37,7 @@ export const features: Feature[] = [
     happening,
     imports,
     lists,
+    memories,
     moderation,
     notifications,
     photos,
@@ -44,6 +47,7 @@ export const features: Feature[] = [
     reports,
     search,
     stats,
+    suggestions,
     surveys,
     // Last, since whatever owns a group locks its own rows before the thread, and may write of someone who is leaving.
     chat,

@@ -6,6 +6,7 @@ import {ratingReports, replyReports} from './reportTarget';
 import {handlers} from './routes';
 
 export {getOwnRating, listOwnRatings, removeReply, replyToRating} from './replyService';
+export {signedRatings, toRating} from './signedRatingQueries';
 export type {RatingRow} from './tables';
 
 export const ratings: Feature = {

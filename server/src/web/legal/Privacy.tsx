@@ -32,6 +32,9 @@ const STORED = {
         small group may still guess. A plan’s are erased a day after the meal, or when it is cancelled or you leave it.
         A crew’s stay until you withdraw them or leave. A guest’s are treated in the same way. The reason for a No is
         kept with the vote, and others see it only as a count.`,
+    'Past plans and suggestions': `A plan stays with its members after the meal, until they leave it. We note the last
+        meal that we asked you to rate. Your friends see your ratings first, and your ratings count when places are
+        suggested to a group that you are in. Your own lists never do. The part of town that you ask about isn’t kept.`,
     'Events in your calendar': `When you add a restaurant’s event, we keep its date until it has passed, to tell you if
         it changes. The restaurant isn’t told, and nothing else in your calendar leaves your phone.`,
     'Surveys, claims and added places': `A restaurant sees its survey’s totals, and not who answered. Moderators see the

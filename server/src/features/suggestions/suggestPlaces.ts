@@ -1,0 +1,106 @@
+import {
+    checkNeeds,
+    fitOf,
+    MEAL_HOURS_LABELS,
+    mealHoursOf,
+    metersBetween,
+    ratingScore,
+    SUGGESTION_COUNT,
+    type Fit,
+    type MealHours,
+    type MealName,
+    type Needs,
+    type PlaceCard,
+    type PlaceKind,
+    type Point,
+    type Schedule,
+} from '@sevenish/contract';
+import {countBy, maxBy} from 'es-toolkit';
+import {isSameName} from '../places';
+import {BREAKFAST_CUISINES, cookAlike, servesMeal} from './food';
+import {reasonsFor} from './reasons';
+import {fondnessOf, type Tastes} from './taste';
+
+/** A place with its `kind`, whether or not it has a cuisine. */
+export type Candidate = PlaceCard & {schedule: Schedule};
+
+export interface Occasion {
+    meal: MealName;
+    /** The instants at which it may start. */
+    times: string[];
+    center: Point;
+    needs: Needs;
+    tastes: Tastes;
+    ballotIds: string[];
+}
+
+// A point is worth a kilometre's walk, as in taste.ts.
+const KIND_POINTS: Partial<Record<PlaceKind, number>> = {restaurant: 1, fast_food: -2, food_court: -2, bar: -2};
+const POINTS = {servesBreakfast: 3, chain: -2, notForGroups: -3, eachStar: 2, cuisineRepeated: -100};
+const MIDDLING_STARS = 3.5;
+
+/** Closed if it is closed at any of the times, and open only if it is open at them all. */
+function hoursAt(times: string[], {schedule}: Candidate): MealHours {
+    const hours = times.map(time => mealHoursOf(schedule, time));
+    return (['closed', 'unknown'] as const).find(worse => hours.includes(worse)) ?? 'open';
+}
+
+function appealOf(place: Candidate, {meal, center, tastes}: Occasion, isChain: boolean): number {
+    const servesBreakfast = place.cuisines.some(cuisine => BREAKFAST_CUISINES.includes(cuisine));
+    return (
+        fondnessOf(tastes.get(place.id)) +
+        ((place.kind && KIND_POINTS[place.kind]) ?? 0) +
+        (meal === 'breakfast' && servesBreakfast ? POINTS.servesBreakfast : 0) +
+        (place.ratingCount > 0 ? (ratingScore(place) - MIDDLING_STARS) * POINTS.eachStar : 0) +
+        (place.facts?.includes('no_good_for_groups') ? POINTS.notForGroups : 0) +
+        (isChain ? POINTS.chain : 0) -
+        metersBetween(center, place) / 1000
+    );
+}
+
+/** The rule. Being featured or sponsored is no part of it. */
+export function suggestPlaces(candidates: Candidate[], occasion: Occasion) {
+    const {meal, times, needs, tastes, ballotIds} = occasion;
+    const branches = countBy(candidates, ({name}) => name);
+    const notesOn = (place: Candidate, fit: Fit) =>
+        checkNeeds(place, needs).flatMap(note => (note.fit === fit ? note.label : []));
+
+    // Leave out whatever is known not to do.
+    let left = candidates
+        .filter(place => servesMeal(place, meal) && fitOf(place, needs) !== 'no' && !tastes.get(place.id)?.justWent)
+        .map(place => ({place, hours: hoursAt(times, place)}))
+        .filter(({hours}) => hours !== 'closed')
+        .map(({place, hours}) => ({
+            place,
+            hours,
+            // Hours are easier to find out than whether someone can eat or get in.
+            doubt: 2 * notesOn(place, 'unknown').length + (hours === 'unknown' ? 1 : 0),
+            appeal: appealOf(place, occasion, branches[place.name]! > 1),
+        }));
+
+    // Take one at a time: the least in doubt, then a cuisine that isn't on offer yet, then the most appealing.
+    const onOffer = candidates.filter(({id}) => ballotIds.includes(id));
+    const picks: typeof left = [];
+    while (picks.length < SUGGESTION_COUNT) {
+        left = left.filter(({place}) => !onOffer.some(({name}) => isSameName(name, place.name)));
+        const leastDoubt = Math.min(...left.map(({doubt}) => doubt));
+        const repeats = (place: Candidate) => onOffer.filter(other => cookAlike(place, other)).length;
+        const next = maxBy(
+            left.filter(({doubt}) => doubt === leastDoubt),
+            ({place, appeal}) => appeal + repeats(place) * POINTS.cuisineRepeated,
+        );
+        if (!next) {
+            break;
+        }
+        picks.push(next);
+        onOffer.push(next.place);
+    }
+
+    return picks.map(({place, hours}) => ({
+        ...place,
+        mealHours: hours,
+        fit: fitOf(place, needs),
+        reasons: reasonsFor(place, hours, notesOn(place, 'yes'), tastes.get(place.id)),
+        unknowns: [...notesOn(place, 'unknown'), ...(hours === 'unknown' ? [MEAL_HOURS_LABELS.unknown] : [])],
+    }));
+}

@@ -1,0 +1,67 @@
+import {
+    boxCenter,
+    localStartOf,
+    mealAtHour,
+    poolNeeds,
+    type Box,
+    type InputOf,
+    type Page,
+    type Suggestion,
+} from '@sevenish/contract';
+import {difference, intersection} from 'es-toolkit';
+import type {Actor, Context} from '../../platform/context';
+import {timeZoneAt} from '../../platform/time/timeZoneAt';
+import {requireCrew} from '../crews';
+import {friendsAmong} from '../friends';
+import {loadPlan, momentOf, pooledCrewNeeds, pooledNeedsOf, possibleTimes, requireMember, userIdsOf} from '../plans';
+import {findCandidates} from './candidateQueries';
+import {suggestPlaces, type Occasion} from './suggestPlaces';
+import {readTastes, type Group} from './tasteQueries';
+
+type Meal = Omit<Occasion, 'center' | 'tastes'>;
+
+async function suggestFor(context: Context, group: Group, meal: Meal, box: Box): Promise<Page<Suggestion>> {
+    const startsAt = meal.times[0]!;
+    const occasion = {...meal, center: boxCenter(box), tastes: await readTastes(context, group, startsAt)};
+    const picks = suggestPlaces(await findCandidates(context, box, occasion), occasion);
+    const items = picks.map(({schedule: {timeZone}, ...place}) => ({...place, startsAt, timeZone}));
+    return {items, nextCursor: null};
+}
+
+export async function getPlanSuggestions(
+    context: Context,
+    actor: Actor,
+    {id, bbox}: InputOf<'getPlanSuggestions'>,
+): Promise<Page<Suggestion>> {
+    const {plan} = requireMember(await loadPlan(context.db, id, actor.id), actor.id);
+    const coming = plan.voters.filter(({rsvp}) => rsvp?.answer !== 'no');
+    const starts = possibleTimes(plan);
+    const meal: Meal = {
+        meal: mealAtHour(localStartOf(plan).hour),
+        times: starts.map(({startsAt}) => startsAt),
+        needs: pooledNeedsOf(plan),
+        ballotIds: plan.places.map(place => place.id),
+    };
+    return suggestFor(context, {askerId: actor.id, memberIds: userIdsOf(coming), crewId: plan.crew?.id}, meal, bbox);
+}
+
+/** Anyone named who is neither a friend nor in the crew is passed over, so the reply tells nothing of them. */
+export async function getGroupSuggestions(
+    context: Context,
+    actor: Actor,
+    {date, time, bbox, crewId, friendIds, needs}: InputOf<'getGroupSuggestions'>,
+): Promise<Page<Suggestion>> {
+    const {db} = context;
+    const inCrew = crewId ? (await requireCrew(db, crewId, actor.id)).members.map(({id}) => id) : [];
+    const named = friendIds ?? inCrew;
+    const outsiders = difference(named, inCrew);
+    const friends = outsiders.length > 0 ? await friendsAmong(db, actor.id, outsiders) : [];
+    const meal: Meal = {
+        meal: mealAtHour(parseInt(time, 10)),
+        times: [momentOf({date, time}, timeZoneAt(boxCenter(bbox)))],
+        needs: poolNeeds([needs, crewId ? await pooledCrewNeeds(db, crewId) : null]),
+        ballotIds: [],
+    };
+    const memberIds = [...intersection(named, inCrew), ...friends];
+    return suggestFor(context, {askerId: actor.id, memberIds, crewId}, meal, bbox);
+}

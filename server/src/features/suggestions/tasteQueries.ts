@@ -1,0 +1,102 @@
+import {firstNameOf, rankByVotes, type Tally} from '@sevenish/contract';
+import {without} from 'es-toolkit';
+import {Duration} from 'luxon';
+import type {Context} from '../../platform/context';
+import {runPrepared} from '../../platform/database/preparedReads';
+import {blockExists} from '../friends';
+import {jsonRows} from '../plans';
+import type {Taste, Tastes} from './taste';
+
+/** Those whose tastes count. */
+export interface Group {
+    askerId: string;
+    memberIds: string[];
+    /** Only a crew that the asker is in. */
+    crewId?: string;
+}
+
+interface History {
+    listed: string[];
+    members: {id: string; displayName: string; starsByPlace: Record<string, number> | null}[];
+    plans: PastPlan[];
+}
+
+interface PastPlan {
+    winnerId: string;
+    /** Lately, and not declined. */
+    justWent: boolean;
+    /** Only where another of the group was in the plan too. */
+    ballot: {id: string; tally: Tally}[] | null;
+}
+
+// Only the latest count, so that a long history costs no more than a short one.
+const LATEST = {listed: 200, ratings: 180, plans: 8};
+const JUST_WENT = Duration.fromObject({weeks: 3});
+
+// The plans are the asker's own: nobody learns where the others went without them.
+const HISTORY = `select
+    to_json(array(
+        select restaurant_id from list_entries
+        where list_id = (select crews.list_id from crews where id = :crewId) and restaurant_id is not null
+        order by added_at desc limit ${LATEST.listed})) as listed,
+    ${jsonRows(`
+        select id, display_name as "displayName", (
+            select json_object_agg(restaurant_id, stars) from (
+                select restaurant_id, stars from ratings where user_id = users.id and not hidden
+                order by updated_at desc limit :ratingsEach
+            ) as latest
+        ) as "starsByPlace"
+        from users
+        where id = any(:memberIds) and status = 'active' and not ${blockExists(':askerId', 'users.id')}`)} as members,
+    ${jsonRows(`
+        select winner_id as "winnerId",
+            me.starts_at > :lately and me.rsvp ->> 'answer' is distinct from 'no' as "justWent",
+            case when exists (select from plan_voters where plan_id = plan.id and user_id = any(:otherIds))
+            then ${jsonRows(`
+                select restaurant_id as id, final_count -> 'tallies' -> restaurant_id::text as tally from plan_places
+                where plan_id = plan.id and final_count -> 'tallies' -> restaurant_id::text is not null
+                order by position`)} end as ballot
+        from plan_voters as me join plans as plan on plan.id = me.plan_id
+        where me.user_id = :askerId and me.starts_at < :startsAt
+            and state = 'closed' and winner_id is not null and not hidden
+        order by me.starts_at desc limit ${LATEST.plans}`)} as plans`;
+
+function runnerUpOf({winnerId, ballot}: PastPlan): string | undefined {
+    return rankByVotes(ballot ?? []).find(({id, tally}) => id !== winnerId && tally.yes + tally.fine > tally.no)?.id;
+}
+
+/** What the group has made of places before a meal at that time, in one statement. Nobody's own lists are read. */
+export async function readTastes(context: Context, group: Group, startsAt: string): Promise<Tastes> {
+    const {askerId, crewId} = group;
+    const otherIds = without(group.memberIds, askerId);
+    const memberIds = [askerId, ...otherIds];
+    const [history] = await runPrepared<History>(context, HISTORY, {
+        askerId,
+        otherIds,
+        crewId,
+        startsAt,
+        memberIds,
+        ratingsEach: Math.ceil(LATEST.ratings / memberIds.length),
+        lately: new Date(Date.parse(startsAt) - JUST_WENT.toMillis()),
+    });
+    const {listed, members, plans} = history!;
+
+    const tastes = new Map<string, Taste>();
+    const note = (placeId: string, taste: Taste) => tastes.set(placeId, {...tastes.get(placeId), ...taste});
+    listed.forEach(placeId => note(placeId, {onCrewList: true}));
+    for (const member of members) {
+        const by = member.id === askerId ? 'You' : firstNameOf(member);
+        for (const [placeId, stars] of Object.entries(member.starsByPlace ?? {})) {
+            note(placeId, {ratings: [...(tastes.get(placeId)?.ratings ?? []), {by, stars}]});
+        }
+    }
+    // Earliest first, so that a runner-up which has won since is one no longer.
+    for (const plan of plans.toReversed()) {
+        const runnerUpId = runnerUpOf(plan);
+        note(plan.winnerId, {runnerUp: false, ...(plan.justWent && {justWent: true})});
+        if (runnerUpId) {
+            note(runnerUpId, {runnerUp: true});
+        }
+    }
+    return tastes;
+}
