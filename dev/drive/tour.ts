@@ -59,6 +59,8 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'Plans/FindPlace': {times: [{date, time: '19:00'}], chosenIds: []},
         'Plans/Show': {planId},
         'Plans/Suggest': {planId},
+        'Plans/Suggestions': {planId},
+        'Plans/Past': {},
         'Plans/Voters': {planId},
         'Plans/Invite': {planId},
         'Plans/Needs': {},

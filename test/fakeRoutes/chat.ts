@@ -113,6 +113,7 @@ export function fakeChat() {
         createSocketTicket: () => ({token: randomUUID()}),
         setPushToken() {},
         listPlans: () => onePage([]),
+        getRatingPrompt: () => ({prompt: null}),
         getMyInvite: () => MY_INVITE,
         listFriends: () => onePage(friends.filter(({id}) => !blockedIds.has(id))),
         listFriendRequests: () => onePage(requests.filter(({person}) => !blockedIds.has(person?.id))),

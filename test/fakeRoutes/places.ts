@@ -48,6 +48,8 @@ export function placeRoutes(places: Place[]): FakeRoutes {
             const {items, ...reply} = searchAmong(places, input);
             return {items: items.map(aCard), ...reply};
         },
+        getFriendStars: () => ({places: []}),
+        getPlaceMemories: () => ({ratings: [], meals: []}),
         getRestaurant({id}) {
             const place = places.find(each => each.id === id);
             if (!place) {

@@ -5,6 +5,7 @@ import {chipsOf, chipsThatFit} from '../../entities/placeChips';
 import {afterOpenStatus, spokenPlace} from '../../entities/placeWording';
 import {useTap} from '../../hooks/gestures/useTap';
 import {useDistance} from '../../hooks/location/useDistance';
+import {useFriendChips} from '../../hooks/memories/useFriendChips';
 import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {useMinute} from '../../hooks/time/useMinute';
@@ -58,7 +59,7 @@ function PlaceRow({place, onPress, then, wanted}: Props) {
     const distance = useDistance(place);
     const photos = useShownPhotos(place.photos);
     const tap = useTap(() => onPress(place));
-    const chips = chipsOf(place, now, wanted);
+    const chips = [...useFriendChips(place.id), ...chipsOf(place, now, wanted)];
     const status = openStatusOf(place, now, then);
     const label = spokenPlace(place, status, distance, chips);
     const side = photos.length > 0 ? PHOTO_SIDE : TILE_SIDE;

@@ -1,4 +1,6 @@
 import type {PlaceCard} from '@sevenish/contract';
+import {differenceBy} from 'es-toolkit';
+import {usePlaceMemories} from '../../hooks/memories/usePlaceMemories';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useRatingMenu, useRatings} from '../../hooks/ratings/useRatings';
 import MenuRow from '../MenuRow';
@@ -18,6 +20,8 @@ export default function RatingsSection({place: {id: placeId}}: Props) {
     const navigation = useNavigation();
     const query = useRatings(placeId);
     const showMenu = useRatingMenu(placeId);
+    // These are further up the screen.
+    const friendsRatings = usePlaceMemories(placeId).ratings;
     return (
         <>
             <SectionHeader title="Ratings" />
@@ -25,14 +29,16 @@ export default function RatingsSection({place: {id: placeId}}: Props) {
                 {ratings => (
                     <>
                         <RatingBars summary={query.summary} />
-                        {ratings.slice(0, SHOWN).map(rating => (
-                            <RatingRow
-                                key={rating.id}
-                                rating={rating}
-                                isMine={rating === query.summary?.mine}
-                                onMenu={showMenu}
-                            />
-                        ))}
+                        {differenceBy(ratings, friendsRatings, ({id}) => id)
+                            .slice(0, SHOWN)
+                            .map(rating => (
+                                <RatingRow
+                                    key={rating.id}
+                                    rating={rating}
+                                    isMine={rating === query.summary?.mine}
+                                    onMenu={showMenu}
+                                />
+                            ))}
                         {ratings.length === 0 && (
                             <MenuRow
                                 icon="star-outline"

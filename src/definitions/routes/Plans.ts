@@ -8,6 +8,9 @@ export interface PlansRoutes {
     'Plans/Edit': {planId: string};
     'Plans/Places': {planId: string};
     'Plans/Suggest': {planId: string};
+    'Plans/Suggestions': {planId: string};
+    /** All of the person's, or those with one crew. */
+    'Plans/Past': {crewId?: string};
     'Plans/Voters': {planId: string};
     'Plans/Invite': {planId: string};
     /** `askerId` names the row that will apply them once they are saved. */

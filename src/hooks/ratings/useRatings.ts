@@ -13,6 +13,7 @@ import {useServices} from '../useServices';
 
 const SHOWING_RATINGS: EndpointName[] = [
     'listRatings',
+    'getRatingPrompt',
     'getRestaurant',
     'searchRestaurants',
     'listSavedPlaces',

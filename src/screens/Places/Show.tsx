@@ -1,5 +1,6 @@
 import ClaimRow from '../../components/contribute/ClaimRow';
 import ComingPosts from '../../components/happening/ComingPosts';
+import YourPeople from '../../components/memories/YourPeople';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import PhotosSection from '../../components/photos/PhotosSection';
@@ -85,6 +86,7 @@ export default function Show({placeId}: Props) {
                                     <ComingPosts place={whole} />
                                     <FactsSection place={whole} />
                                     <HoursSection place={whole} footer={!pending && <CheckedLine place={whole} />} />
+                                    {!pending && <YourPeople placeId={whole.id} />}
                                     <ContactSection place={whole} />
                                 </>
                             )}

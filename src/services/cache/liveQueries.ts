@@ -6,7 +6,14 @@ import type {SocketClient} from '../socket/socketClient';
 
 /** The queries that a `changed` frame puts out of date, by how their keys start. */
 const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
-    friends: [['listFriends'], ['listFriendRequests'], ['getInvitation'], ['getMyInvite']],
+    friends: [
+        ['listFriends'],
+        ['listFriendRequests'],
+        ['getInvitation'],
+        ['getMyInvite'],
+        ['getFriendStars'],
+        ['getPlaceMemories'],
+    ],
     // A plan names its crew.
     crews: [['listCrews'], ['getCrew'], ['listPlans'], ['getPlan']],
     conversations: [['listConversations'], ['getConversation']],

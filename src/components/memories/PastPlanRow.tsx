@@ -1,0 +1,45 @@
+import type {PlanSummary} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import {StyleSheet, View} from 'react-native';
+import {formatMealDay} from '../../entities/memoryWording';
+import {useUnreadCount} from '../../hooks/chat/useUnreadCount';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useMinute} from '../../hooks/time/useMinute';
+import UnreadCount from '../chat/UnreadCount';
+import IconAvatar from '../people/IconAvatar';
+import PersonRow from '../people/PersonRow';
+import Text from '../Text';
+
+interface Props {
+    plan: PlanSummary;
+    /** Names the plan's crew, in a list that isn't one crew's. */
+    withCrew?: boolean;
+}
+
+const styles = StyleSheet.create({
+    aside: {alignItems: 'flex-end', gap: 4},
+});
+
+/** People remember an evening by its place, so that comes first. */
+export default function PastPlanRow({plan, withCrew}: Props) {
+    const navigation = useNavigation();
+    const day = formatMealDay(plan, useMinute());
+    const unread = useUnreadCount(plan.conversationId);
+    const title = plan.winnerName ?? plan.title;
+    const line = compact([plan.winnerName ? plan.title : 'No place chosen', withCrew && plan.crew?.name]).join(' · ');
+    return (
+        <PersonRow
+            avatar={<IconAvatar icon="history" />}
+            title={title}
+            subtitle={line}
+            label={compact([title, line, day, unread && `${unread} unread`]).join(', ')}
+            aside={
+                <View style={styles.aside}>
+                    <Text variant="secondary">{day}</Text>
+                    <UnreadCount count={unread} />
+                </View>
+            }
+            onPress={() => navigation.push('Plans/Show', {planId: plan.id})}
+        />
+    );
+}
