@@ -2,7 +2,7 @@ import type {Knex} from 'knex';
 
 export async function up(db: Knex): Promise<void> {
     await db.raw(`
-        -- Its thread and its list have the same id.
+        -- Its thread has the same id.
         create table crews (
             id uuid primary key default gen_random_uuid(),
             leader_id uuid not null references users,

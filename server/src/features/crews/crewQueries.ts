@@ -12,7 +12,7 @@ export interface Member extends PersonRow {
     reachable: boolean;
 }
 
-export interface CrewRow extends Pick<StoredCrew, 'id' | 'name' | 'leaderId' | 'namedBy' | 'hiddenName'> {
+export interface CrewRow extends Omit<StoredCrew, 'clientId' | 'createdAt'> {
     /** In the order in which they joined. */
     members: Member[];
 }
@@ -33,7 +33,8 @@ const MEMBERS = `
 
 /** Selects the CrewRows that have these `:ids`, for `:viewerId`. */
 export const CREWS = `
-    select id, name, leader_id, named_by, hidden_name, to_json(array(select member from (${MEMBERS}) as member)) as members
+    select id, name, leader_id, list_id, named_by, hidden_name,
+        to_json(array(select member from (${MEMBERS}) as member)) as members
     from crews as crew where id = any(:ids) order by array_position(:ids, id)`;
 
 export async function loadCrews(db: Knex, ids: string[], viewerId: string | null = null): Promise<CrewRow[]> {

@@ -3,7 +3,7 @@ import type {Actor, Context} from '../../platform/context';
 import {runHooks} from '../../platform/hooks';
 import {lockUsers, requireUser} from '../accounts';
 import {requireFriends} from '../friends';
-import {addMembers, openBelongings, saveName} from './belongings';
+import {addMembers, insertCrew, saveName} from './belongings';
 import {changeAsLeader} from './changeService';
 import {limitNewCrews} from './limits';
 import {addLine, tellAdded} from './notices';
@@ -29,14 +29,11 @@ export async function createCrew(
         requireShowableName(name);
         await requireFriends(trx, actor.id, friendIds);
 
-        const values = {name, clientId, leaderId: actor.id, namedBy: actor.id, createdAt: context.clock.now()};
-        const [crew] = await trx('crews').insert(values, '*');
-        const {id} = crew!;
-        const locked = {context, trx, crew: {...crew!, members: []}};
+        const locked = await insertCrew(context, trx, {name, leaderId: actor.id, clientId: clientId ?? null});
+        const {id} = locked.crew;
         if (planId) {
             await runHooks(context, 'crewMadeFromPlan', trx, {crewId: id, planId, makerId: actor.id});
         }
-        await openBelongings(locked);
         await addMembers(locked, [actor.id, ...friendIds]);
         await tellAdded(locked, await requireUser(trx, actor.id), friendIds);
         return {id, conversationId: id};

@@ -9,13 +9,13 @@ import {memberOf, requireMember} from './rules';
 const LATEST_FIRST: PageOrder = {direction: 'desc', columns: {joinedAt: instant(), crewId: id()}};
 
 function toCrew(crew: CrewRow, viewerId: string): Crew {
-    const {name, leaderId, members} = crew;
+    const {name, listId, leaderId, members} = crew;
     const isLeader = leaderId === viewerId;
     return {
         id: crew.id,
         name,
         conversationId: crew.id,
-        listId: crew.id,
+        listId,
         leaderId,
         isLeader,
         members: members

@@ -4,6 +4,7 @@ export interface StoredCrew {
     id: string;
     leaderId: string;
     clientId: string | null;
+    listId: string;
     name: string;
     /** Null once that person has deleted their account. */
     namedBy: string | null;
