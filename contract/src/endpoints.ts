@@ -11,6 +11,7 @@ import {happeningEndpoints} from './features/happening';
 import {healthEndpoints} from './features/health';
 import {listsEndpoints} from './features/lists';
 import {memoriesEndpoints} from './features/memories';
+import {matchesEndpoints} from './features/matches';
 import {notificationsEndpoints} from './features/notifications';
 import {photosEndpoints} from './features/photos';
 import {placesEndpoints} from './features/places';
@@ -30,6 +31,7 @@ export const endpoints = {
     ...ratingsEndpoints,
     ...savesEndpoints,
     ...listsEndpoints,
+    ...matchesEndpoints,
     ...additionsEndpoints,
     ...editsEndpoints,
     ...claimsEndpoints,

@@ -24,6 +24,7 @@ export * from './features/happening';
 export * from './features/health';
 export * from './features/lists';
 export * from './features/memories';
+export * from './features/matches';
 export * from './features/notifications';
 export * from './features/photos';
 export * from './features/places';

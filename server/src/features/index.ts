@@ -12,6 +12,7 @@ import {happening} from './happening';
 import {imports} from './imports';
 import {lists} from './lists';
 import {memories} from './memories';
+import {matches} from './matches';
 import {moderation} from './moderation';
 import {notifications} from './notifications';
 import {photos} from './photos';
@@ -38,6 +39,7 @@ export const features: Feature[] = [
     imports,
     lists,
     memories,
+    matches,
     moderation,
     notifications,
     photos,

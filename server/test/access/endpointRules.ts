@@ -53,6 +53,7 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
         getRestaurant:        [[SIGNED_IN, premiumPlace], [ANA, unlisted]],
         addRestaurant:        [[SIGNED_IN, {...NEW_PLACE, name: 'Telltale Grill', hours: everyDay('09:00', '17:00')}]],
         suggestAddresses:     [[SIGNED_IN, {q: 'Telltale', bbox: TOWN.bbox}]],
+        matchPlaces:          [[SIGNED_IN, {area: TOWN.name, items: [{name: addition.name}, {name: 'Telltale', address: '1 Telltale Street', bbox: TOWN.bbox}]}]],
         listNamesakes:        [[SIGNED_IN, {name: 'Zest', ...TOWN_CENTER}], [SIGNED_IN, {...NEW_PLACE, name: addition.name}]],
         listMyAdditions:      [[SIGNED_IN]],
         suggestEdit:          aboutPlace({...NEW_PLACE, name: 'Telltale Grill', hours: everyDay('09:00', '17:00'), amenities: ['wifi'], lacks: ['cash'], closure: 'temporary', note: 'Telltale sign'}),

@@ -9,6 +9,7 @@ export const BUDGETS: Record<EndpointName, [statements: number, kilobytes?: numb
     listAreas: [1],
     searchRestaurants: [1, 14],
     suggestAddresses: [4],
+    matchPlaces: [5],
     listNamesakes: [2],
     getRestaurant: [1, 6],
     listPlacePhotos: [3, 25],

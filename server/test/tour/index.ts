@@ -41,6 +41,7 @@ async function browse({call, premiumPlace: {id}}: Tour) {
         listAreas: {bbox},
         searchRestaurants: {bbox, limit: PAGE_SIZE.most},
         suggestAddresses: {q: '1 Alder', bbox},
+        matchPlaces: {area, items: [{name: 'Kitchen 1'}, {name: 'Nowhere Much'}]},
         listNamesakes: {name: 'Kitchen 1', ...TOWN_CENTER},
         getRestaurant: {id},
         listPlacePhotos: {id},

@@ -36,7 +36,7 @@ export {multirange} from './hours/searchColumns';
 export {lockPlaces} from './lockQueries';
 export {listLookalikes, mergePlaces} from './merging/mergeService';
 export {areNamesakes, findNamesakes, NAMESAKE_METERS, stripsRound, type NamedPoint} from './namesakes/namesakeQueries';
-export {isSameName} from './namesakes/sameName';
+export {isSameName, sharedPart} from './namesakes/sameName';
 export {requireOwner, requireTier, type Owner} from './permissions';
 export {
     ownerIsActiveColumn,

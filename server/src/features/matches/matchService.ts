@@ -1,0 +1,48 @@
+import type {InputOf, OutputOf} from '@sevenish/contract';
+import {compact, uniq} from 'es-toolkit';
+import type {Actor, Context} from '../../platform/context';
+import {defineLimit} from '../../platform/rateLimit';
+import {requireArea} from '../areas';
+import {cardsByIds} from '../places';
+import {findCandidates, type Inquiry} from './candidateQueries';
+import {keysOfName} from './nameKeys';
+import {judge, type Verdict} from './verdicts';
+
+// The largest import, five times over.
+const countBatch = defineLimit({
+    name: 'place matches',
+    times: 500,
+    perSeconds: 3600,
+    message: 'That was a lot of places to look for. Please try again in an hour.',
+});
+
+export async function matchPlaces(
+    context: Context,
+    actor: Actor,
+    {area, items}: InputOf<'matchPlaces'>,
+): Promise<OutputOf<'matchPlaces'>> {
+    await countBatch(context, actor.id);
+    const {bbox: wholeArea} = await requireArea(context.db, {name: area});
+    const inquiries = items.map(({name, address, bbox}): Inquiry & Verdict => ({
+        name,
+        address,
+        box: bbox ?? wholeArea,
+        keys: keysOfName(name),
+        match: 'none',
+        places: [],
+    }));
+
+    for (const reach of ['narrow', 'wide'] as const) {
+        const open = inquiries.filter(({match, keys}) => match === 'none' && keys[reach]);
+        const found = await findCandidates(context, open, reach);
+        open.forEach((inquiry, at) => Object.assign(inquiry, judge(inquiry, found[at]!)));
+    }
+
+    const cards = await cardsByIds(context, uniq(inquiries.flatMap(({places}) => places.map(({id}) => id))));
+    return {
+        items: inquiries.map(({match, places}) => {
+            const stillLive = compact(places.map(({id}) => cards.get(id)));
+            return {match: stillLive.length > 0 ? match : 'none', places: stillLive};
+        }),
+    };
+}
