@@ -1,6 +1,7 @@
 import manifest from '../../package.json';
 import type {Platform} from '../../src/definitions/Platform';
 import {device, signalOf} from './device';
+import {pickFiles} from './files';
 import {navigator} from './navigator/navigator';
 import {openSocket, transport} from './network';
 import {photos} from './photos';
@@ -25,6 +26,7 @@ export const browserPlatform: Platform = {
     secrets,
     locator,
     photos,
+    pickFiles,
     calendar,
     share,
     links,

@@ -1,4 +1,5 @@
 import type {Calendar} from './Calendar';
+import type {PickFiles} from './FilePicker';
 import type {Locator} from './Locator';
 import type {Navigator} from './Navigator';
 import type {PhotoTools} from './PhotoTools';
@@ -22,6 +23,7 @@ export interface Platform {
     secrets: Secrets;
     locator: Locator;
     photos: PhotoTools;
+    pickFiles: PickFiles;
     calendar: Calendar;
     share: Share;
     links: Links;

@@ -18,6 +18,7 @@ const load = {
     pick: (): typeof import('./photos/pick') => require('./photos/pick'),
     compress: (): typeof import('./photos/compress') => require('./photos/compress'),
     files: (): typeof import('./photos/files') => require('./photos/files'),
+    pickFiles: (): typeof import('./pickFiles') => require('./pickFiles'),
     calendar: (): typeof import('./calendar') => require('./calendar'),
     share: (): typeof import('./share') => require('./share'),
     map: (): typeof import('./views/NativeMap') => require('./views/NativeMap'),
@@ -46,6 +47,7 @@ export function createNativePlatform(): Platform {
             compress: (uri, maxSide) => load.compress().compress(uri, maxSide),
             files: deferred(() => load.files().files),
         },
+        pickFiles: maxBytes => load.pickFiles().pickFiles(maxBytes),
         calendar: deferred(() => load.calendar().calendar),
         share: deferred(() => load.share().share),
         views: {

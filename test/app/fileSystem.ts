@@ -7,9 +7,11 @@ export const Paths = {cache: {uri: 'file:///cache'}, document: {uri: 'file:///do
 class Entry {
     uri: string;
     folder: string;
+    name: string;
 
     constructor(parent: {uri: string}, name: string) {
         this.folder = parent.uri;
+        this.name = name;
         this.uri = `${parent.uri}/${name}`;
     }
 
@@ -26,7 +28,15 @@ class Entry {
 }
 
 export class Directory extends Entry {
-    create({idempotent = false} = {}) {
+    list() {
+        const inside = [...disk.keys()].filter(uri => uri.startsWith(`${this.uri}/`));
+        return inside.map(uri => new File(this, uri.slice(this.uri.length + 1)));
+    }
+
+    create({idempotent = false, overwrite = false} = {}) {
+        if (this.exists && overwrite) {
+            this.delete();
+        }
         if (this.exists && !idempotent) {
             throw new Error(`${this.uri} already exists`);
         }
@@ -39,6 +49,19 @@ export class File extends Entry {
         file.write(url);
         return file;
     });
+
+    static pickFileAsync = jest.fn(async () => ({canceled: true, result: null}));
+
+    /** What Android's storage provider calls a document. */
+    displayName?: string;
+
+    async bytes() {
+        return disk.get(this.uri);
+    }
+
+    async copy(folder: Directory) {
+        new File(folder, this.displayName ?? this.name).write(disk.get(this.uri));
+    }
 
     write(content: unknown) {
         if (!disk.has(this.folder)) {

@@ -91,6 +91,7 @@ export function createTestDevice() {
         secrets: memorySecrets(),
         locator: {locate: jest.fn(async () => ({status: 'found', position: POSITION}))},
         photos: {pick: jest.fn(async () => ({status: 'cancelled'})), compress: jest.fn(), files: memoryFiles()},
+        pickFiles: jest.fn(async () => ({status: 'cancelled'})),
         calendar: memoryCalendar(),
         share: {link: jest.fn(async () => {}), download: jest.fn(async () => {}), deleteCopies: jest.fn()},
         links: {

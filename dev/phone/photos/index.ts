@@ -1,5 +1,6 @@
 import type {PhotoFiles, PhotoSource, PhotoTools, PickResult} from '../../../src/definitions/PhotoTools';
 import {device} from '../device';
+import {chooseFiles} from '../files';
 import {phoneId} from '../tabStorage';
 import {withExifOf} from './exif';
 
@@ -9,14 +10,7 @@ async function pick(source: PhotoSource): Promise<PickResult> {
     if (source === 'camera' && !device.getState().cameraAllowed) {
         return {status: 'denied'};
     }
-    const input = Object.assign(document.createElement('input'), {type: 'file', accept: 'image/*', hidden: true});
-    document.body.append(input);
-    await new Promise(resolve => {
-        input.onchange = input.oncancel = resolve;
-        input.click();
-    });
-    input.remove();
-    const file = input.files?.[0];
+    const [file] = await chooseFiles({accept: 'image/*'});
     return file ? {status: 'picked', uri: URL.createObjectURL(file)} : {status: 'cancelled'};
 }
 
