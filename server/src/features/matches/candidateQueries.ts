@@ -1,4 +1,4 @@
-import {MATCH_LIMITS, type Box, type Point} from '@sevenish/contract';
+import {MATCH_LIMITS, type Box, type Point, type SoughtPlace} from '@sevenish/contract';
 import type {Context} from '../../platform/context';
 import {runOnReplica} from '../../platform/database/replica';
 import {anyOf} from '../../platform/database/tsquery';
@@ -30,9 +30,7 @@ const CANDIDATES = `
 
 export type Candidate = Pick<PlaceRow, 'id' | 'name' | 'otherNames' | 'address'> & Point;
 
-export interface Inquiry {
-    name: string;
-    address?: string | null;
+export interface Inquiry extends SoughtPlace {
     box: Box;
     keys: NameKeys;
 }

@@ -1,6 +1,7 @@
-import {MATCH_LIMITS, type PlaceMatch} from '@sevenish/contract';
+import type {PlaceMatch, SoughtPlace} from '@sevenish/contract';
 import {maxBy, orderBy} from 'es-toolkit';
-import {comparePlaces, likenessOf, type Listing} from '../places';
+import {nameKey} from '../../platform/text/foldName';
+import {comparePlaces, likenessOf} from '../places';
 import type {Candidate} from './candidateQueries';
 
 export interface Verdict {
@@ -8,31 +9,32 @@ export interface Verdict {
     places: Candidate[];
 }
 
-function weigh({name, address}: Listing, place: Candidate) {
-    const saved = {name, address};
-    const asNamed = [place.name, ...place.otherNames].map(itsName => ({...place, name: itsName}));
-    const {listing, likeness} = maxBy(
-        asNamed.map(named => ({listing: named, likeness: likenessOf(saved, named)})),
-        weighed => weighed.likeness,
+/** The place under whichever of its names fits best. */
+function weigh(sought: SoughtPlace, place: Candidate) {
+    const asNamed = [place.name, ...place.otherNames].map(name => ({...place, name}));
+    const best = maxBy(
+        asNamed.map(named => ({...named, likeness: likenessOf(sought, named)})),
+        named => named.likeness,
     )!;
-    return {place, listing, likeness, sameness: comparePlaces(saved, listing)};
+    return {...best, sameness: comparePlaces(sought, best)};
+}
+
+/** A bare name may be from any city, so it must be spelled alike: "Cafe Muse" there is not the "Muse" here. */
+function isSureAsTheOnlyOne(sought: SoughtPlace, place: Candidate): boolean {
+    const isRoundHere = sought.bbox !== undefined || nameKey(sought.name) === nameKey(place.name);
+    return isRoundHere && comparePlaces({...sought, lat: place.lat, lng: place.lng}, place) === 'sure';
 }
 
 /**
  * A saved place comes with no position. It is sure when its address settles the matter, or when only one place could
  * be meant and the two would be the same if they stood together.
  */
-export function judge(saved: Listing, candidates: Candidate[]): Verdict {
-    const possible = candidates.map(place => weigh(saved, place)).filter(({sameness}) => sameness !== 'different');
+export function judge(sought: SoughtPlace, candidates: Candidate[]): Verdict {
+    const possible = candidates.map(place => weigh(sought, place)).filter(({sameness}) => sameness !== 'different');
     const sure = possible.filter(
-        ({sameness, listing}) =>
-            sameness === 'sure' ||
-            (possible.length === 1 &&
-                comparePlaces({...saved, lat: listing.lat, lng: listing.lng}, listing) === 'sure'),
+        place => place.sameness === 'sure' || (possible.length === 1 && isSureAsTheOnlyOne(sought, place)),
     );
-    if (sure.length === 1) {
-        return {match: 'sure', places: [sure[0]!.place]};
-    }
-    const likeliest = orderBy(possible, ['likeness'], ['desc']).slice(0, MATCH_LIMITS.places);
-    return {match: possible.length > 0 ? 'choose' : 'none', places: likeliest.map(({place}) => place)};
+    return sure.length === 1
+        ? {match: 'sure', places: sure}
+        : {match: possible.length > 0 ? 'choose' : 'none', places: orderBy(possible, ['likeness'], ['desc'])};
 }
