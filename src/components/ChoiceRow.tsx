@@ -12,15 +12,17 @@ interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'leading'
     selected: boolean;
     onPress(): void;
     disabled?: boolean;
+    /** What a screen reader says, when the title alone is not enough. */
+    label?: string;
 }
 
 /** One of a list of options. */
-export default function ChoiceRow({role, selected, onPress, disabled, ...row}: Props) {
+export default function ChoiceRow({role, selected, onPress, disabled, label, ...row}: Props) {
     const mark = <Icon name={MARKS[role][selected ? 'on' : 'off']} size={24} color={selected ? 'brand' : 'outline'} />;
     return (
         <Touchable
             role={role}
-            aria-label={row.title}
+            aria-label={label ?? row.title}
             aria-checked={selected}
             disabled={disabled}
             onPress={() => onPress()}>
