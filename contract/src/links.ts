@@ -1,4 +1,5 @@
 export const LINK_SCHEME = 'sevenish';
+export const ANDROID_PACKAGE = 'app.sevenish';
 
 const PREFIX = `${LINK_SCHEME}://`;
 const PATH = /^([a-z]+)(?:\/([\w-]{1,64}))?\/?(?:[?#]|$)/i;

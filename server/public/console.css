@@ -32,13 +32,6 @@ small {
     font-size: 0.875rem;
 }
 
-.icon {
-    flex: none;
-    width: 1.375rem;
-    height: 1.375rem;
-    fill: currentColor;
-}
-
 .unseen {
     position: absolute;
     width: 1px;

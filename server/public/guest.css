@@ -65,14 +65,6 @@ button:disabled {
     cursor: default;
 }
 
-.strip {
-    margin: 0 -1rem;
-    padding: 0.3125rem 1rem;
-    background: var(--raised);
-    color: var(--muted);
-    font-size: 0.875rem;
-}
-
 .row {
     display: grid;
     grid-template-columns: minmax(0, 1fr);

@@ -104,6 +104,21 @@ a {
     font-weight: 800;
 }
 
+.icon {
+    flex: none;
+    width: 1.375rem;
+    height: 1.375rem;
+    fill: currentColor;
+}
+
+.strip {
+    margin: 0 -1rem;
+    padding: 0.3125rem 1rem;
+    background: var(--raised);
+    color: var(--muted);
+    font-size: 0.875rem;
+}
+
 .muted,
 .hint {
     color: var(--muted);
@@ -231,4 +246,22 @@ button,
 
 .wide {
     width: 100%;
+}
+
+.stores {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 0.5rem;
+    margin: 1rem 0;
+    font-size: 1rem;
+}
+
+.stores:last-child {
+    margin-bottom: 0;
+}
+
+.stores .button {
+    flex: 1 0 8.5rem;
+    gap: 0.375rem;
+    padding-inline: 0.5rem;
 }

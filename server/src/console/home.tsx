@@ -1,10 +1,11 @@
 import {readLog} from '../features/moderation';
 import {listOwnPlaces} from '../features/places';
+import {Icon} from '../platform/html/Icon';
 import {ownerPath} from '../platform/http/addresses';
 import {LogTable} from './moderating/logPage';
 import {queueLinks} from './moderating/menu';
 import {countUnread} from './owning/menu';
-import {Count, formatCount, Icon, TierChip} from './parts/labels';
+import {Count, formatCount, TierChip} from './parts/labels';
 import {Pager, Row} from './parts/lists';
 import {Screen} from './parts/Screen';
 import type {Reply, RequestContext} from './requestContext';

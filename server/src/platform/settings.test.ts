@@ -5,6 +5,7 @@ import {join} from 'node:path';
 import {test} from 'node:test';
 import {fileURLToPath} from 'node:url';
 import {noop} from 'es-toolkit';
+import fc from 'fast-check';
 import pg from 'pg';
 import {quietPort} from '../../test/ports';
 import {readSettings} from './settings';
@@ -45,6 +46,31 @@ test('other spellings of a setting mean the same', () => {
     );
 });
 
+test('the apps’ ids are taken as their tools print them', () => {
+    const {IOS_APP_ID} = readSettings({...GOOD, IOS_APP_ID: ' a1b2c3d4e5.app.sevenish\n'});
+    assert.equal(IOS_APP_ID, 'A1B2C3D4E5.app.sevenish');
+
+    const fingerprint = fc
+        .uint8Array({minLength: 32, maxLength: 32})
+        .map(bytes => Buffer.from(bytes).toString('hex').match(/../g));
+    const printed = fc.constantFrom(
+        pairs => pairs.join(':').toUpperCase(),
+        pairs => ` SHA256: ${pairs.join(':').toUpperCase()}`,
+        pairs => `SHA-256 digest: ${pairs.join('')}`,
+        pairs => `"${pairs.join(' ')}"`,
+    );
+    const property = fc.property(
+        fc.array(fingerprint, {minLength: 1, maxLength: 3}),
+        printed,
+        fc.constantFrom(',', ', ', ' ', ';', '\n'),
+        (all, print, between) => {
+            const {ANDROID_CERT_SHA256} = readSettings({...GOOD, ANDROID_CERT_SHA256: all.map(print).join(between)});
+            assert.equal(ANDROID_CERT_SHA256, all.map(pairs => pairs.join(':').toUpperCase()).join(','));
+        },
+    );
+    fc.assert(property, {seed: 23});
+});
+
 test('all missing settings are named at once', () => {
     assert.deepEqual(
         complaintsAbout({}),
@@ -73,6 +99,11 @@ test('a bad setting is named, and its value is not repeated', () => {
         ['LOG_LEVEL', 'loud'],
         ['PUBLIC_CONTACTS', 'sometimes'],
         ['OPERATOR_EMAIL', 'nobody'],
+        ['APP_STORE_URL', 'itms-apps://apple.test/id1'],
+        ['IOS_APP_ID', 'com.example.eat'],
+        ['ANDROID_CERT_SHA256', Array(20).fill('AB').join(':')],
+        ['ANDROID_CERT_SHA256', `${'ab'.repeat(32)}, ${'cd'.repeat(31)}`],
+        ['ANDROID_CERT_SHA256', Array(33).fill('AB').join(':')],
     ]) {
         const complaint = complaintsAbout({...GOOD, [name]: value})[name];
         assert.ok(complaint.startsWith(name) && !complaint.includes(value), complaint);

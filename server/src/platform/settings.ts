@@ -4,6 +4,7 @@ import {pathToFileURL} from 'node:url';
 import {choice, parse, secureAddress, wholeNumber} from '@sevenish/contract';
 import {pickBy} from 'es-toolkit';
 import {boolean, object, string, type InferType} from 'yup';
+import {APP_SETTINGS} from './appSettings';
 
 const MISSING = '${path} is not set.';
 
@@ -58,6 +59,7 @@ const settingsSchema = object({
     PUBLIC_CONTACTS: boolean().default(false),
     OPERATOR_NAME: string(),
     OPERATOR_EMAIL: string().trim().email('OPERATOR_EMAIL must be an e-mail address.'),
+    ...APP_SETTINGS,
     GOOGLE_CLIENT_ID: string(),
     GOOGLE_CLIENT_SECRET: requiredWith('GOOGLE_CLIENT_ID'),
     APPLE_CLIENT_ID: string(),

@@ -1,10 +1,17 @@
 import {Router} from 'express';
 import type {Feature} from '../platform/feature';
+import {associationRoutes} from './associationRoutes';
+import {cardRoutes} from './cards/cardRoutes';
 import {guestRoutes} from './guest/guestRoutes';
 import {inviteRoutes} from './inviteRoutes';
 import {legalRoutes} from './legal/legalRoutes';
+import {pageLocals} from './pageLocals';
+import {placeRoutes} from './place/placeRoutes';
 
 /** The pages that anyone can open. */
 export const web: Feature = {
-    pages: context => Router().use(legalRoutes(context), inviteRoutes(context), guestRoutes(context)),
+    pages: context =>
+        Router()
+            .use(pageLocals(context), associationRoutes(context), cardRoutes(), placeRoutes(context))
+            .use(legalRoutes(context), inviteRoutes(context), guestRoutes(context)),
 };

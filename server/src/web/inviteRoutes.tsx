@@ -5,11 +5,17 @@ import {getInviter} from '../features/friends';
 import type {Context} from '../platform/context';
 import {Page, sendPage} from '../platform/html/Page';
 import {invitePath} from '../platform/http/addresses';
+import {cardPicture} from './cards/cardRoutes';
+import {StoreLinks} from './StoreLinks';
+
+const PITCH = 'Find a place that’s open, agree on it with your friends, and go. It’s free, and it has no trackers.';
+
+const titleFor = (firstName: string) => `${firstName} invited you to Sevenish`;
 
 function InvitePage({firstName, code}: {firstName: string; code: string}): ReactElement {
     return (
-        <Page title={`${firstName} invited you to Sevenish`}>
-            <p>Find a place that’s open, agree on it with your friends, and go. It’s free, and it has no trackers.</p>
+        <Page title={titleFor(firstName)}>
+            <p>{PITCH}</p>
             <p>
                 <a className="button wide" href={inviteLink(code)}>
                     Open in Sevenish
@@ -21,6 +27,7 @@ function InvitePage({firstName, code}: {firstName: string; code: string}): React
                 <li>Come back to this page and tap Open in Sevenish.</li>
                 <li>{`Sign up, and ${firstName}’s invite will be waiting.`}</li>
             </ol>
+            <StoreLinks />
         </Page>
     );
 }
@@ -29,6 +36,7 @@ export function inviteRoutes(context: Context): Router {
     return Router().get(invitePath(':code'), async (request, response) => {
         const {code} = parse(inviteCodeSchema, request.params);
         const {firstName} = await getInviter(context, {code}, {request, response});
+        response.locals.card = {title: titleFor(firstName), description: PITCH, image: cardPicture(context, 'app')};
         sendPage(response, <InvitePage firstName={firstName} code={code} />);
     });
 }

@@ -76,13 +76,15 @@ export function consoleRules({cast: {ana}, photos, post, card, ...fixture}: Fixt
 }
 
 /** The pages and files outside the console, and who gets each. */
-export function pageRules({photos, invite, guest}: Fixture): Record<string, string[]> {
+export function pageRules({cast, addition, photos, invite, guest}: Fixture): Record<string, string[]> {
     return {
         ...Object.fromEntries(Object.values(ACCOUNT_PAGES).map(path => [path, ROLES])),
         '/': ROLES,
         '/console/sign-in': ROLES,
         '/console/sign-in-again': ROLES,
         [`/invite/${invite.code}`]: ROLES,
+        [`/p/${cast.ana.premiumPlace.id}`]: ROLES,
+        [`/p/${addition.id}`]: [],
         [guest.path]: ROLES,
         [`${guest.path}/suggest`]: [],
         [`${guest.path}/safety`]: [],

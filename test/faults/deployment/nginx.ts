@@ -13,7 +13,7 @@ import {formatNumber} from '../../../bench/harness/table';
 import {socketAddress} from '../../../server/test/chat';
 import {addPerson, type TestPerson} from '../../../server/test/people';
 import {cameraPhoto} from '../../../server/test/photos';
-import {TOWN} from '../../../server/test/places';
+import {addPlace, TOWN} from '../../../server/test/places';
 import {quietPort} from '../../../server/test/ports';
 import {signInPatiently} from '../harness/signIn';
 import {repeatDuring} from '../harness/traffic';
@@ -27,6 +27,8 @@ const CALLERS = 16;
 const LARGE_UPLOAD_BYTES = 14_000_000;
 // The server's own ways to say "later", which a slow machine can bring about.
 const REFUSALS = [429, 503];
+const APP_IDS = {IOS_APP_ID: 'A1B2C3D4E5.app.sevenish', ANDROID_CERT_SHA256: 'AB'.repeat(32)};
+const LINK_FILES = ['/.well-known/apple-app-site-association', '/.well-known/assetlinks.json', '/static/cards/app.png'];
 
 function trustInFetch(bench: Bench, ca: Buffer) {
     const usual = getGlobalDispatcher();
@@ -72,13 +74,20 @@ export async function nginx(bench: Bench) {
     assert.equal((await fetch(`${proxy.url}/telltale?q=telltale`)).status, 502);
 
     const site = await prepareSite(bench);
-    const start = (port: number) => startInstance(bench, port, {...site.environment, PUBLIC_URL: proxy.url});
+    const start = (port: number) =>
+        startInstance(bench, port, {...site.environment, ...APP_IDS, PUBLIC_URL: proxy.url});
     const instances = await Promise.all(ports.map(start));
     const front = {...site, url: proxy.url, context: await seedingContext(bench, site, proxy.url)};
 
     const newcomer = await signInPatiently(front);
     const photo = Buffer.concat([await cameraPhoto()], LARGE_UPLOAD_BYTES);
     assert.equal((await despiteOutages(() => newcomer.call('uploadProfilePhoto', {photo}))).state, 'pending');
+
+    for (const path of [...LINK_FILES, `/p/${(await addPlace(front)).id}`]) {
+        const response = await fetch(proxy.url + path, {redirect: 'manual'});
+        await response.arrayBuffer();
+        assert.equal(response.status, 200, path);
+    }
 
     const people = await Promise.all(range(size.people).map(() => addPerson(front)));
     const phones = await openSockets(proxy, people);

@@ -17,6 +17,7 @@ export * from './hoursRules';
 export * from './hoursWarnings';
 export * from './hoursWording';
 export * from './kinds';
+export * from './mapLinks';
 export * from './namedDays';
 export * from './openState';
 export * from './openStatus';

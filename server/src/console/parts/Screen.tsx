@@ -1,8 +1,9 @@
 import {mdiChevronLeft} from '@mdi/js';
 import type {ReactElement, ReactNode} from 'react';
+import {Icon} from '../../platform/html/Icon';
 import {Document} from '../../platform/html/Page';
 import {useFrame} from './frame';
-import {Count, Icon} from './labels';
+import {Count} from './labels';
 import {Sidebar} from './Sidebar';
 
 interface Link {

@@ -1,12 +1,13 @@
 import {mdiLockOutline} from '@mdi/js';
 import {maxBy} from 'es-toolkit';
 import type {ReactElement} from 'react';
+import {Icon} from '../../platform/html/Icon';
 import {Brand} from '../../platform/html/Page';
 import {CONSOLE_PATH} from '../../platform/http/addresses';
 import {SIGN_OUT_PATH} from '../paths';
 import {Action} from './Form';
 import {useFrame} from './frame';
-import {Count, Icon} from './labels';
+import {Count} from './labels';
 
 function Navigation(): ReactElement {
     const {menu, requestContext} = useFrame();

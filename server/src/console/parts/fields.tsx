@@ -1,8 +1,8 @@
 import {mdiCalendarMonthOutline} from '@mdi/js';
 import type {InputHTMLAttributes, ReactElement, ReactNode, TextareaHTMLAttributes} from 'react';
 import {Field, Labelled, type ControlProps} from '../../platform/html/Field';
+import {Icon} from '../../platform/html/Icon';
 import {useField} from './Form';
-import {Icon} from './labels';
 
 interface Props {
     name: string;

@@ -20,14 +20,6 @@ export function describeAverage({ratingAvg, ratingCount}: PlaceRow): string | un
     return ratingCount > 0 ? `${formatRating(ratingAvg)} from ${countOf(ratingCount, 'rating')}` : undefined;
 }
 
-export function Icon({path}: {path: string}): ReactElement {
-    return (
-        <svg className="icon" viewBox="0 0 24 24" aria-hidden>
-            <path d={path} />
-        </svg>
-    );
-}
-
 export function Count({value, meaning = 'waiting'}: {value?: number; meaning?: string}): ReactElement | null {
     return value ? (
         <span className="count">

@@ -1,8 +1,8 @@
 import {mdiCheckAll, mdiChevronRight, mdiPageLast} from '@mdi/js';
 import type {Page} from '@sevenish/contract';
 import {Fragment, type ReactElement, type ReactNode} from 'react';
+import {Icon} from '../../platform/html/Icon';
 import {useFrame} from './frame';
-import {Icon} from './labels';
 
 export function Empty({
     icon = mdiCheckAll,

@@ -1,6 +1,17 @@
 import type {Response} from 'express';
-import type {ReactElement, ReactNode} from 'react';
+import {createContext, use, type ReactElement, type ReactNode} from 'react';
 import {renderToStaticMarkup} from 'react-dom/server';
+import type {Settings} from '../settings';
+import {PreviewTags, type PreviewCard} from './PreviewTags';
+
+interface Locals {
+    /** Its title is the document's too, since some chat apps read only that. */
+    card?: PreviewCard;
+    stores?: Pick<Settings, 'APP_STORE_URL' | 'PLAY_STORE_URL'>;
+}
+
+/** What routes have put in `response.locals`, for any part of the page. */
+export const PageLocals = createContext<Locals>({});
 
 interface Props {
     title: string;
@@ -11,13 +22,15 @@ interface Props {
 }
 
 export function Document({title, styles = [], scripts = [], children}: Props): ReactElement {
+    const {card} = use(PageLocals);
     return (
         <html lang="en">
             <head>
                 <meta charSet="utf-8" />
                 <meta name="viewport" content="width=device-width, initial-scale=1" />
                 <meta name="robots" content="noindex" />
-                <title>{`${title} · Sevenish`}</title>
+                <title>{`${card?.title ?? title} · Sevenish`}</title>
+                {card && <PreviewTags {...card} />}
                 <link rel="icon" href="/static/logo.svg" />
                 {['site.css', ...styles].map(file => (
                     <link key={file} rel="stylesheet" href={`/static/${file}`} />
@@ -56,5 +69,8 @@ export function Page({children, ...head}: Props): ReactElement {
 }
 
 export function sendPage(response: Response, page: ReactElement): void {
-    response.type('html').send(`<!doctype html>${renderToStaticMarkup(page)}`);
+    const {card, stores}: Locals = response.locals;
+    const locals = {stores, card: response.statusCode === 404 ? undefined : card};
+    const markup = renderToStaticMarkup(<PageLocals value={locals}>{page}</PageLocals>);
+    response.type('html').send(`<!doctype html>${markup}`);
 }

@@ -1,5 +1,7 @@
-import {ACCOUNT_PAGES, creditsFor, type PlaceCard} from '@sevenish/contract';
+import {ACCOUNT_PAGES, type PlaceCard} from '@sevenish/contract';
 import type {ReactElement} from 'react';
+import {Credits} from '../Credits';
+import {StoreLinks} from '../StoreLinks';
 
 export function Footer({places}: {places: PlaceCard[]}): ReactElement {
     return (
@@ -8,11 +10,8 @@ export function Footer({places}: {places: PlaceCard[]}): ReactElement {
                 A guest’s name, answers, needs and messages are erased a day after the meal, but for a reported message.{' '}
                 <a href={ACCOUNT_PAGES.privacy}>Privacy</a>
             </p>
-            {creditsFor(places).map(({authors, address}) => (
-                <p key={address}>
-                    <a href={address}>Place data © {authors}</a>
-                </p>
-            ))}
+            <StoreLinks />
+            <Credits places={places} />
         </footer>
     );
 }

@@ -12,7 +12,7 @@ const STORED = {
         on our server for up to a day. A phone is signed out after ${SESSION_IDLE_DAYS} days without use.`,
     'Ratings and photos': `Shown to others with your name. Camera data, including where a photo was taken, is removed
         before it leaves your phone. Until a photo is approved, only you and the moderators see it. Afterwards anyone
-        with its link can.`,
+        with its link can. A place’s public page shows its approved photos and average rating, with no names or reviews.`,
     'Friends, blocks and saved places': `Kept for your own lists, with your invite link and how often it was used.
         Nobody is told that you blocked them.`,
     Messages: `Stored on our server, and not end-to-end encrypted. Moderators are shown only messages that someone

@@ -1,0 +1,19 @@
+import {pick} from 'es-toolkit';
+import {Router, type RequestHandler} from 'express';
+import type {Context} from '../platform/context';
+import {GUEST_PATH} from '../platform/http/addresses';
+import {planCard} from './cards/cardRoutes';
+
+function provide(locals: object): RequestHandler {
+    return (_request, response, next) => {
+        Object.assign(response.locals, locals);
+        next();
+    };
+}
+
+/** Comes before the pages, so that no page of a plan can forget the card that keeps its title out of chat apps. */
+export function pageLocals(context: Context): Router {
+    return Router()
+        .use(provide({stores: pick(context.settings, ['APP_STORE_URL', 'PLAY_STORE_URL'])}))
+        .use([GUEST_PATH, '/member'], provide({card: planCard(context)}));
+}
