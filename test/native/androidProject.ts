@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {existsSync} from 'node:fs';
 import {basename, dirname, parse} from 'node:path';
-import {LINK_SCHEME, SIGN_IN} from '@sevenish/contract';
+import {ANDROID_PACKAGE, LINK_SCHEME, SIGN_IN} from '@sevenish/contract';
 import {difference, uniq} from 'es-toolkit';
 import {globSync} from 'glob';
 import {APP_ID, assertNone, readText, readXml} from './project';
@@ -61,14 +61,14 @@ export function checkAndroidProject(): string[] {
     );
     const filters = application.activity.flatMap(activity => activity['intent-filter']);
     assert.deepEqual(
-        filters.flatMap(({data = []}) => data),
-        [{scheme: LINK_SCHEME}],
+        filters.flatMap(({data = []}) => data).flatMap(({scheme}) => scheme ?? []),
+        [LINK_SCHEME, 'https'],
     );
     assert.match(application.usesCleartextTraffic, /^\$\{\w+\}$/, 'Only a debug build may allow plain HTTP');
 
     const gradle = readText('android/app/build.gradle');
     assertNone(
-        [`applicationId "${APP_ID}"`, `appAuthRedirectScheme: "${SIGN_IN.redirectUri.split(':')[0]}"`].filter(
+        [`applicationId "${ANDROID_PACKAGE}"`, `appAuthRedirectScheme: "${SIGN_IN.redirectUri.split(':')[0]}"`].filter(
             line => !gradle.includes(line),
         ),
         'Missing from build.gradle',

@@ -36,7 +36,7 @@ function readXcodeProject() {
 function checkFiles({paths, compiled, resources, appSettings}: ReturnType<typeof readXcodeProject>): void {
     const named = [
         // CocoaPods writes the others.
-        ...paths.filter(path => !path.startsWith('Target Support Files/')),
+        ...paths.filter(path => !path.endsWith('.xcconfig')),
         ...appSettings.flatMap(settings => [settings.INFOPLIST_FILE, settings.SWIFT_OBJC_BRIDGING_HEADER]),
     ].map(path => join('ios', unquoted(path)));
     const pictures = globSync(`${SOURCES}/Images.xcassets/**/Contents.json`).flatMap(entry =>

@@ -4,6 +4,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {checkAndroidProject} from './androidProject';
+import {checkAndroidLinks, checkIosLinks} from './appLinks';
 import {checkBundle} from './bundles';
 import {checkIosProject} from './iosProject';
 import {checkLibraries, checkPatches} from './libraries';
@@ -22,6 +23,8 @@ const checks = {
     Patches: checkPatches,
     'iOS project': checkIosProject,
     'Android project': checkAndroidProject,
+    'iOS links': () => checkIosLinks(scratch),
+    'Android links': checkAndroidLinks,
     'iOS libraries': () => checkLibraries('ios', scratch),
     'Android libraries': () => checkLibraries('android', scratch),
     'iOS bundle': () => checkBundle('ios', scratch),

@@ -50,6 +50,19 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="sevenish" />
             </intent-filter>
+            <intent-filter android:autoVerify="true">
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="https" />
+                <data android:host="${serverHost}" />
+                <data android:pathPrefix="/invite/" />
+                <data android:pathPrefix="/open/" />
+                <!-- A dot for each character of an id, a guest link and a personal one. Pages beneath stay in the browser. -->
+                <data android:pathPattern="/p/...................................." />
+                <data android:pathPattern="/guest/................................" />
+                <data android:pathPattern="/guest/................................................................" />
+            </intent-filter>
         </activity>
     </application>
 </manifest>
