@@ -395,7 +395,7 @@ describe('the ballot', () => {
             removePlanPlace: () => plan.places.pop(),
             leavePlan: done,
         });
-        await press('Suggest another place');
+        await press('Search for a place');
         await press('Saved', 'radio');
         await press(/^Wok/);
         await screen.findByLabelText('Your vote for Wok');

@@ -1,12 +1,12 @@
-import {PLAN_LIMITS, takesSuggestions, type Plan} from '@sevenish/contract';
+import type {Plan} from '@sevenish/contract';
 import {View} from 'react-native';
 import {closingRule, peopleOf} from '../../entities/planWording';
-import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {usePlanActions} from '../../hooks/plans/usePlanActions';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import Button from '../Button';
 import PlanNeedsRow from '../needs/PlanNeedsRow';
+import SuggestRow from '../suggestions/SuggestRow';
 import Text from '../Text';
 import RsvpSection from './RsvpSection';
 
@@ -16,25 +16,15 @@ interface Props {
 }
 
 const useStyles = themedStyles(colors => ({
-    suggest: {alignSelf: 'flex-start'},
     ending: {gap: 12, paddingHorizontal: GUTTER, paddingTop: GUTTER, borderTopWidth: 1, borderColor: colors.line},
 }));
 
 export default function BallotFooter({plan, withNeeds}: Props) {
     const styles = useStyles();
-    const navigation = useNavigation();
     const {closeVoting, closing} = usePlanActions(plan.id);
     return (
         <>
-            {takesSuggestions(plan) && plan.places.length < PLAN_LIMITS.places && (
-                <Button
-                    kind="plain"
-                    icon="plus"
-                    title="Suggest another place"
-                    onPress={() => navigation.openModal('Plans/Suggest', {planId: plan.id})}
-                    style={styles.suggest}
-                />
-            )}
+            <SuggestRow plan={plan} />
             {withNeeds && <PlanNeedsRow plan={plan} />}
             <RsvpSection plan={plan} />
             <View style={styles.ending}>

@@ -34,6 +34,7 @@ export default function Profile() {
                 </SectionState>
                 <SectionHeader title="Yours" />
                 <MenuRow icon="bookmark-outline" title="Saved places" onPress={() => push('You/Saved')} />
+                <MenuRow icon="history" title="Past plans" onPress={() => push('Plans/Past', {})} />
                 <MenuRow icon="image-multiple-outline" title="My photos" onPress={() => push('You/Photos')} />
                 <MenuRow
                     icon="map-marker-plus-outline"
