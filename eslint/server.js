@@ -8,7 +8,7 @@ const FEATURE_ROWS = [
     ['areas'],
     ['accounts'],
     ['friends'],
-    ['places'],
+    ['places', 'recentNotices'],
     ['search', 'photos', 'ratings', 'happening', 'surveys', 'chat'],
     ['lists'],
     ['crews', 'matches'],

@@ -1,6 +1,6 @@
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
-import {simpleParser} from 'mailparser';
+import {simpleParser, type ParsedMail} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 import type {Mail} from '../../server/src/adapters/mailer';
 import {postfixRefusal, type RelayRules} from './postfixReplies';
@@ -15,6 +15,15 @@ export interface Inbox {
     rules: RelayRules;
     latestTo(address: string): Mail | undefined;
     close(): Promise<void>;
+}
+
+/** Gives an unsubscribe address only where the headers offer it for one click, as a mail program would. */
+function contentsOf({subject = '', text = '', html, attachments, headerLines}: ParsedMail): Omit<Mail, 'to'> {
+    const headers = headerLines.map(({line}) => line).join('\n');
+    const isOneClick = /^List-Unsubscribe-Post: List-Unsubscribe=One-Click$/m.test(headers);
+    const unsubscribeUrl = isOneClick && /^List-Unsubscribe: <(.+)>$/m.exec(headers)?.[1];
+    const calendar = attachments.find(({contentType}) => contentType === 'text/calendar')?.content.toString();
+    return {subject, text, ...(html && {html}), ...(calendar && {calendar}), ...(unsubscribeUrl && {unsubscribeUrl})};
 }
 
 /** A real SMTP server on loopback that keeps what it receives. */
@@ -32,8 +41,8 @@ export async function startInbox(): Promise<Inbox> {
             done(postfixRefusal(rules, {greeting, from: mailFrom ? mailFrom.address : '', to}));
         },
         onData(stream, {envelope}, done) {
-            simpleParser(stream).then(({subject = '', text = ''}) => {
-                mails.push(...envelope.rcptTo.map(({address}) => ({to: address, subject, text})));
+            simpleParser(stream).then(parsed => {
+                mails.push(...envelope.rcptTo.map(({address}) => ({to: address, ...contentsOf(parsed)})));
                 done();
             }, done);
         },

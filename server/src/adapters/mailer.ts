@@ -1,12 +1,14 @@
 import {isIP} from 'node:net';
 import {domainToASCII} from 'node:url';
-import {createTransport, type NodemailerError} from 'nodemailer';
+import {createTransport, type NodemailerError, type SendMailOptions} from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
+import {encodeWord} from 'nodemailer/lib/mime-funcs';
 import type {Settings} from '../platform/settings';
 
 const SMTP_TIMEOUT_MS = 8_000;
 const TIMEOUTS = {connectionTimeout: SMTP_TIMEOUT_MS, greetingTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS};
 const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
+const ENCODED_WORD_LENGTH = 52;
 const STATUS = /^\d{3}([ -]\d\.\d+\.\d+)?/;
 // RFC 3463 and 7505. The other x.1.x codes can mean the sender's address.
 const BAD_RECIPIENT = /\.1\.(1|2|3|6|10)$/;
@@ -17,6 +19,11 @@ export interface Mail {
     to: string;
     subject: string;
     text: string;
+    html?: string;
+    /** An iCalendar file to attach. */
+    calendar?: string;
+    /** A POST to it stops mail like this. */
+    unsubscribeUrl?: string;
 }
 
 export interface MailRefusal {
@@ -46,6 +53,24 @@ function greetingName({PUBLIC_URL, MAIL_FROM}: MailSettings): string {
     return hostname.includes('.') && !isIP(hostname) ? hostname : domainToASCII(sender.replace(/.*@/, ''));
 }
 
+function toMessage({to, subject, text, html, calendar, unsubscribeUrl}: Mail): SendMailOptions {
+    const listHeaders = {
+        // Prepared, or it would be folded before the address, which some mail programs then miss.
+        'List-Unsubscribe': {prepared: true, value: `<${unsubscribeUrl}>`},
+        'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+        'Auto-Submitted': 'auto-generated',
+    };
+    return {
+        to: {name: '', address: to},
+        // Left as it is, a title that looks like an encoded word would be decoded by the reader.
+        subject: subject.includes('=?') ? encodeWord(subject, 'B', ENCODED_WORD_LENGTH) : subject,
+        text,
+        html,
+        headers: unsubscribeUrl ? listHeaders : {},
+        attachments: calendar ? [{filename: 'plan.ics', content: calendar}] : [],
+    };
+}
+
 export function createMailer(settings: MailSettings): Mailer {
     const url = new URL(settings.SMTP_URL);
     // Sign-in codes and the password cross no network in clear. A relay on this machine is usually self-signed.
@@ -55,9 +80,9 @@ export function createMailer(settings: MailSettings): Mailer {
     }
     const transport = createTransport(url.href, {from: settings.MAIL_FROM});
     return {
-        async send({to, subject, text}) {
+        async send(mail) {
             try {
-                await transport.sendMail({to: {name: '', address: to}, subject, text});
+                await transport.sendMail(toMessage(mail));
                 return undefined;
             } catch (error) {
                 const refusal = mailRefusalIn(error);

@@ -13,12 +13,14 @@ import {imports} from './imports';
 import {lists} from './lists';
 import {memories} from './memories';
 import {matches} from './matches';
+import {mailings} from './mailings';
 import {moderation} from './moderation';
 import {notifications} from './notifications';
 import {photos} from './photos';
 import {places} from './places';
 import {plans} from './plans';
 import {ratings} from './ratings';
+import {recentNotices} from './recentNotices';
 import {reports} from './reports';
 import {search} from './search';
 import {stats} from './stats';
@@ -40,12 +42,14 @@ export const features: Feature[] = [
     lists,
     memories,
     matches,
+    mailings,
     moderation,
     notifications,
     photos,
     places,
     plans,
     ratings,
+    recentNotices,
     reports,
     search,
     stats,

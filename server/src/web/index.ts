@@ -5,6 +5,7 @@ import {cardRoutes} from './cards/cardRoutes';
 import {guestRoutes} from './guest/guestRoutes';
 import {inviteRoutes} from './inviteRoutes';
 import {legalRoutes} from './legal/legalRoutes';
+import {mailRoutes} from './mail';
 import {pageLocals} from './pageLocals';
 import {placeRoutes} from './place/placeRoutes';
 
@@ -13,5 +14,5 @@ export const web: Feature = {
     pages: context =>
         Router()
             .use(pageLocals(context), associationRoutes(context), cardRoutes(), placeRoutes(context))
-            .use(legalRoutes(context), inviteRoutes(context), guestRoutes(context)),
+            .use(legalRoutes(context), inviteRoutes(context), guestRoutes(context), mailRoutes(context)),
 };

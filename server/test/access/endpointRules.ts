@@ -47,6 +47,10 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
         checkDeletion:        [[ROLES, {accessToken: fixture.idToken}]],
         exportAccount:        [[SIGNED_IN]],
         setPushToken:         [[SIGNED_IN, {token: 'Telltale-token', platform: 'ios'}]],
+        listNotices:          [[SIGNED_IN], [SIGNED_IN, {unseen: true}]],
+        markNoticesSeen:      [[SIGNED_IN, {ids: [clientId]}]],
+        getMailSettings:      [[SIGNED_IN]],
+        updateMailSettings:   [[SIGNED_IN, {invitations: false, outcomes: true, unread: false}]],
 
         listAreas:            [[SIGNED_IN], [SIGNED_IN, {bbox: TOWN.bbox}]],
         searchRestaurants:    [[SIGNED_IN, {bbox: TOWN.bbox}], [SIGNED_IN, {bbox: TOWN.bbox, q: 'Telltale', ...filters}]],

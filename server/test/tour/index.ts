@@ -119,6 +119,10 @@ async function chat({server, call, ana, ben, regularIds}: Tour) {
     await call('unblockGroupGuest', group);
     await call('createSocketTicket');
     await call('setPushToken', {token: randomUUID(), platform: 'ios'});
+    const notices = await call('listNotices', {});
+    await call('markNoticesSeen', {ids: notices.items.map(notice => notice.id)});
+    await call('getMailSettings');
+    await call('updateMailSettings', {unread: false});
 }
 
 async function plan({server, call, ben, premiumPlace, placeIds}: Tour) {

@@ -31,6 +31,7 @@ export {
     setGuestBlocked,
 } from './inbox/inboxService';
 export {eraseMembers as eraseGuests} from './threads/leavingQueries';
+export {selectUnreadThreads, type UnreadThread} from './threads/unreadQueries';
 
 export const chat: Feature = {
     handlers,

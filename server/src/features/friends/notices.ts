@@ -40,6 +40,7 @@ export async function tellBoth(
             from: [actor.id],
             subject: subjectOf(actor.id, otherId),
             kind,
+            mail: kind === 'request' ? 'unread' : undefined,
         });
     }
 }

@@ -6,6 +6,7 @@ import {deliver} from '../../platform/realtime/deliveries';
 import {willingToHear} from './audience';
 import type {OutgoingNotice} from './outgoingNotice';
 import {queuePushes} from './pushService';
+import {recordNotice} from './recordQueries';
 import {holdRepeats, takeWaiting} from './repeatQueries';
 
 async function send(
@@ -34,16 +35,17 @@ export const sendHeldNotice: Job<{userId: string; topic: string}> = {
 };
 
 /**
- * When `trx` commits: a banner on each phone that has the app open, and a push to each that hasn't. A notice from
- * people skips whoever blocked one of them, and its repeats are merged into the latest.
+ * When `trx` commits: an entry in each person's list, a banner on each phone that has the app open, and a push to each
+ * that hasn't. A notice from people skips whoever blocked one of them, and its repeats are merged into the latest.
  */
 export async function notify(context: Context, trx: Knex, userIds: string[], notice: OutgoingNotice): Promise<void> {
-    if (notice.from.length === 0) {
-        return send(context, trx, userIds, notice);
-    }
     const audience = await willingToHear(context, trx, userIds, notice.from);
     if (audience.length === 0) {
         return;
+    }
+    await recordNotice(context, trx, audience, notice);
+    if (notice.from.length === 0) {
+        return send(context, trx, audience, notice);
     }
     const {dueIds, held} = await holdRepeats(context, trx, audience, notice);
     await send(context, trx, dueIds, notice);

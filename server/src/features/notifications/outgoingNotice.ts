@@ -4,6 +4,10 @@ import type {MailTopic, Notice} from '@sevenish/contract';
 export interface OutgoingNotice extends Notice {
     /** Whoever caused it, and anyone whose words it carries. Empty when it is Sevenish's own, or a moderator's. */
     from: string[];
+    /** The title for whoever reads it on another day, where that differs. */
+    lastingTitle?: string;
+    /** Whoever it names, who may be a guest. It is erased when they are. */
+    aboutId?: string;
     /** What it is about, where the link doesn't say. A newer notice on a subject replaces any that is still waiting. */
     subject?: string;
     /** Another of the same kind and subject is a repeat. The first of each kind never waits. */

@@ -3,7 +3,9 @@ import type {Knex} from 'knex';
 import type {Push} from '../../adapters/push';
 import type {Context} from '../../platform/context';
 import type {Job} from '../../platform/jobs/queue';
+import {queueEach} from '../../platform/jobs/queueEach';
 import {willingToHear} from './audience';
+import {SESSION_HAS_SOCKET} from './reach';
 
 interface OutgoingPush {
     userId: string;
@@ -36,37 +38,22 @@ export const sendPush: Job<{sessionId: string; notice: Notice; from?: string[]}>
 };
 
 // All in one call, since a call for each push would cost several times as much as storing its message.
-// A job_spec is a task, a payload, a queue, a time, a number of attempts, a key, a priority and flags.
-const QUEUE_PUSHES = `
-    with due as (
-        select distinct on (key) concat_ws(' ', 'push', sessions.id, notice ->> 'link') as key,
-            json_build_object('sessionId', sessions.id, 'notice', notice, 'from', "from") as payload
-        from json_to_recordset(:pushes) as wanted("userId" uuid, notice json, "from" json)
-        join users on users.id = wanted."userId" and users.notifications_on
-        join sessions on sessions.user_id = users.id
-        join push_tokens on push_tokens.session_id = sessions.id
-        where not exists (
-            select from sockets
-            where sockets.session_id = sessions.id and ticket_hash is null and sockets.expires_at > :now
-        )
-    )
-    select count(*) from (
-        select array_agg((:job, payload, null, null, :attempts, key, null, array[:lane])::graphile_worker.job_spec)
-            as specs
-        from due having count(*) > 0
-    ) as batch, graphile_worker.add_jobs(specs)`;
+const QUEUE_PUSHES = queueEach(
+    sendPush,
+    `select distinct on (key) concat_ws(' ', 'push', sessions.id, notice ->> 'link') as key,
+        json_build_object('sessionId', sessions.id, 'notice', notice, 'from', "from") as payload
+    from json_to_recordset(:pushes) as wanted("userId" uuid, notice json, "from" json)
+    join users on users.id = wanted."userId" and users.notifications_on
+    join sessions on sessions.user_id = users.id
+    join push_tokens on push_tokens.session_id = sessions.id
+    where not ${SESSION_HAS_SOCKET}`,
+);
 
 /** Queues a push for each of these people's phones that has no socket open. A waiting one with the same link is replaced. */
 export async function queuePushes({push, clock}: Context, trx: Knex, pushes: OutgoingPush[]): Promise<void> {
     if (!push || pushes.length === 0) {
         return;
     }
-    const values = {
-        job: sendPush.name,
-        lane: sendPush.lane,
-        attempts: sendPush.maxAttempts,
-        pushes: JSON.stringify(pushes),
-        now: clock.now(),
-    };
+    const values = {pushes: JSON.stringify(pushes), now: clock.now()};
     await trx.raw(QUEUE_PUSHES, values).options({name: 'queue pushes'});
 }

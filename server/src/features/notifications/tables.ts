@@ -1,3 +1,4 @@
+import type {MailTopic, Notice} from '@sevenish/contract';
 import type {Push} from '../../adapters/push';
 import type {Table} from '../../platform/database/types';
 import type {OutgoingNotice} from './outgoingNotice';
@@ -19,8 +20,24 @@ export interface NoticeRun {
     waiting: OutgoingNotice | null;
 }
 
+/** A notice in one person's list. */
+export interface NoticeRow extends Notice {
+    id: string;
+    userId: string;
+    subject: string;
+    kind: string;
+    senderIds: string[];
+    /** Null once it has been seen or mailed, or never will be mailed. */
+    mail: MailTopic | null;
+    /** No banner told of it, as far as the server knows. */
+    awaitsMail: boolean;
+    seen: boolean;
+    createdAt: string;
+}
+
 declare module 'knex/types/tables' {
     interface Tables {
+        notices: Table<NoticeRow>;
         noticeRuns: Table<NoticeRun>;
         pushTokens: Table<PushTokenRow>;
     }

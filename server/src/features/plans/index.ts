@@ -11,6 +11,8 @@ import {handlers} from './routes';
 import {closeWhenDue} from './voting/closingService';
 
 export {momentOf} from './creating/candidateService';
+export {startIn} from './editing/times';
+export {calendarFile} from './guests/calendarFile';
 export {guestsKeptUntil} from './guests/forgetting';
 export {
     giveNeedsAsGuest,
@@ -23,11 +25,13 @@ export {
     writeAsGuest,
 } from './guests/guestService';
 export {readGuestView, searchAsGuest, type FoundPlace, type GuestView} from './guests/guestViewService';
+export {followMemberLink, visitAsMember} from './guests/memberLinkService';
 export {followLink, guestOf, hasBecomeMember, personalTokenOf, type Visit} from './guests/visits';
 export {pooledCrewNeeds, pooledNeedsOf} from './needs/pooling';
 export {jsonRows, loadPlan} from './planQueries';
 export {pastBefore} from './readingService';
 export {possibleTimes, requireMember, userIdsOf} from './rules';
+export type {PlanNoticeKind} from './notices';
 
 export const plans: Feature = {
     handlers,

@@ -7,23 +7,29 @@ import {userIdsOf} from './rules';
 
 type Member = Pick<Voter, 'userId'>;
 
-/** Whether each kind would do harm by coming late. */
-const IS_PRESSING = {
-    invitation: false,
-    suggestion: false,
-    nudge: false,
-    arrival: false,
-    departure: false,
-    request: false,
-    result: true,
-    switch: true,
-    change: true,
-    trouble: true,
-    cancellation: true,
+const INVITING = {mail: 'invitations'} as const;
+const OUTCOME = {pressing: true, mail: 'outcomes'} as const;
+
+/** Whether each kind would do harm by coming late, and whether it is mailed. */
+const KINDS = {
+    invitation: INVITING,
+    nudge: INVITING,
+    suggestion: {},
+    arrival: {},
+    departure: {},
+    request: {},
+    change: {pressing: true},
+    result: OUTCOME,
+    switch: OUTCOME,
+    move: OUTCOME,
+    trouble: OUTCOME,
+    cancellation: OUTCOME,
 };
 
+export type PlanNoticeKind = keyof typeof KINDS;
+
 interface PlanNotice {
-    kind: keyof typeof IS_PRESSING;
+    kind: PlanNoticeKind;
     body: string;
     /** The member who did it, if not the organiser. A result is the whole plan's, whoever cast the last vote. */
     by?: Member;
@@ -54,12 +60,14 @@ export async function tellMembers(
     if (!plan.hidden && userIds.length > 0) {
         await notify(context, trx, userIds, {
             title: offersTimes(plan) ? plan.title : `${plan.title} · ${formatMealTime(plan, context.clock.now())}`,
+            lastingTitle: plan.title,
             body,
             link,
             from: impersonal ? [] : compact([plan.organiserId, by?.userId]),
             subject: compact([planLink(plan.id), aboutId]).join(' '),
             kind,
-            pressing: IS_PRESSING[kind],
+            aboutId,
+            ...KINDS[kind],
         });
     }
 }

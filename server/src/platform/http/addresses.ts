@@ -1,12 +1,19 @@
+import {APP_PATHS, LINK_SCHEME} from '@sevenish/contract';
 import type {Context} from '../context';
 
 // The pages that mail and replies link to.
 
 export const CONSOLE_PATH = '/console';
 export const GUEST_PATH = '/guest';
+export const MEMBER_PATH = '/member';
 
 export const guestPath = (token: string): string => `${GUEST_PATH}/${token}`;
 export const invitePath = (code: string): string => `/invite/${code}`;
+export const memberPath = (token: string): string => `${MEMBER_PATH}/${token}`;
+export const unsubscribePath = (token: string): string => `/unsubscribe/${token}`;
+
+/** Stands for a link into the app, whose scheme mail programs won't open. */
+export const openPath = (link: string): string => link.replace(`${LINK_SCHEME}:/`, APP_PATHS.open);
 
 /** A page of the owners' portal. */
 export function ownerPath(place: {id: string}, ...rest: string[]): string {

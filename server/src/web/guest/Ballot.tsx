@@ -61,7 +61,7 @@ function Reasons({path, place: {id, name, myReason}}: {path: string; place: Ball
     );
 }
 
-export function Ballot({path, plan, takesNeeds, now}: PartProps): ReactElement {
+export function Ballot({path, plan, guest, takesNeeds, now}: PartProps): ReactElement {
     const [leader, passedOver] = [leaderOf(plan.places), passedOverIn(plan.places)];
     return (
         <Section id="where" title="Where?">
@@ -90,7 +90,7 @@ export function Ballot({path, plan, takesNeeds, now}: PartProps): ReactElement {
                     {place === passedOver && <p className="details">{PASSED_OVER_LABEL}</p>}
                 </div>
             ))}
-            {plan.places.length > 0 && plan.places.length < PLAN_LIMITS.places && (
+            {!guest?.byMail && plan.places.length > 0 && plan.places.length < PLAN_LIMITS.places && (
                 <a id="suggest" className="action" href={`${path}/suggest`}>
                     Suggest a place
                 </a>

@@ -3,11 +3,13 @@ import type {ReactElement} from 'react';
 import {Credits} from '../Credits';
 import {StoreLinks} from '../StoreLinks';
 
-export function Footer({places}: {places: PlaceCard[]}): ReactElement {
+export function Footer({places, forMember}: {places: PlaceCard[]; forMember?: boolean}): ReactElement {
     return (
         <footer id="footer" className="muted">
             <p>
-                A guest’s name, answers, needs and messages are erased a day after the meal, but for a reported message.{' '}
+                {forMember
+                    ? 'This link stops working a day after the meal, or when you leave the plan.'
+                    : 'A guest’s name, answers, needs and messages are erased a day after the meal, but for a reported message.'}{' '}
                 <a href={ACCOUNT_PAGES.privacy}>Privacy</a>
             </p>
             <StoreLinks />

@@ -5,6 +5,7 @@ import {Ballot} from './Ballot';
 import {Footer} from './Footer';
 import {Headcount} from './Headcount';
 import {JoinForm} from './JoinForm';
+import {MemberNote} from './MemberNote';
 import {Needs} from './Needs';
 import type {PartProps} from './partProps';
 import {PersonalLink} from './PersonalLink';
@@ -49,17 +50,21 @@ function Questions(props: Props & {name: string}): ReactElement {
 }
 
 function Joined(props: Props & {name: string}): ReactElement {
-    const {plan, name, link, inside} = props;
+    const {plan, name, link, guest, inside} = props;
     return (
         <>
             {plan.state === 'open' && <Questions {...props} />}
             {isOn(plan) && <Headcount {...props} />}
             {isOn(plan) && props.takesNeeds && <Needs {...props} />}
-            {(isOn(plan) || inside) && <Thread {...props} />}
+            {!guest?.byMail && (isOn(plan) || inside) && <Thread {...props} />}
             {['decided', 'undecided'].includes(plan.state) && plan.votedCount > 0 && plan.places.length > 1 && (
                 <FinalTally {...props} />
             )}
-            <PersonalLink name={name} url={link.url} appLink={isOn(plan) ? guestLink(link.token) : undefined} />
+            {guest?.byMail ? (
+                <MemberNote name={name} planId={plan.id} />
+            ) : (
+                <PersonalLink name={name} url={link.url} appLink={isOn(plan) ? guestLink(link.token) : undefined} />
+            )}
         </>
     );
 }
@@ -103,7 +108,7 @@ export function GuestPage(props: Props): ReactElement {
                 </p>
             )}
             {guest ? <Joined {...props} name={guest.name} /> : <Outside {...props} />}
-            <Footer places={[...plan.places, ...sharedPlaces]} />
+            <Footer places={[...plan.places, ...sharedPlaces]} forMember={guest?.byMail} />
         </Page>
     );
 }

@@ -37,7 +37,7 @@ function MessageRow({id, sender, body, removed, senderBlocked}: OthersMessage): 
 export function SafetyPage({path, messages: {items, nextCursor}, confirmation}: Props): ReactElement {
     return (
         <Page title="Report or block" styles={['guest.css']}>
-            <a className="action" href={`${path}#chat`}>
+            <a className="action" href={`${path}/#chat`}>
                 ‹ Back to the plan
             </a>
             {confirmation && (

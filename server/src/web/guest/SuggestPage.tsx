@@ -16,7 +16,7 @@ interface Props extends PartProps {
 export function SuggestPage({path, plan, now, q, found, attempt}: Props): ReactElement {
     return (
         <Page title="Suggest a place" styles={['guest.css']}>
-            <a className="action" href={path}>
+            <a className="action" href={`${path}/`}>
                 ‹ Back to the plan
             </a>
             <form role="search" className="composer">

@@ -88,7 +88,7 @@ export function Thread(props: PartProps & {showsEarlier: boolean}): ReactElement
                 <ol>
                     {nextCursor && (
                         <li id="earlier" className="line">
-                            <a className="action" href={`${path}?cursor=${encodeURIComponent(nextCursor)}#chat`}>
+                            <a className="action" href={`${path}/?cursor=${encodeURIComponent(nextCursor)}#chat`}>
                                 Earlier messages
                             </a>
                         </li>
@@ -98,7 +98,7 @@ export function Thread(props: PartProps & {showsEarlier: boolean}): ReactElement
                     ))}
                     {showsEarlier && (
                         <li id="latest" className="line">
-                            <a className="action" href={`${path}#chat`}>
+                            <a className="action" href={`${path}/#chat`}>
                                 Latest messages
                             </a>
                         </li>

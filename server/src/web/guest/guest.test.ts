@@ -273,7 +273,7 @@ test('a personal link brings a guest’s answers to another browser, and asks be
     const laptop = await openAsGuest(personalLink);
     assert.deepEqual(
         [laptop.url.href, laptop.page.querySelector('[aria-pressed=true]').id],
-        [url, `yes-${places[0].id}`],
+        [`${url}/`, `yes-${places[0].id}`],
     );
     await laptop.press('No');
     assert.deepEqual((await read()).places[0].tally, {yes: 0, fine: 0, no: 1});

@@ -1,9 +1,12 @@
 import {firstNameOf, paging, parse, Refusal, takesSuggestions} from '@sevenish/contract';
 import cookieParser from 'cookie-parser';
+import {pick} from 'es-toolkit';
 import {Router, type Request, type RequestHandler} from 'express';
 import {object} from 'yup';
 import {
+    calendarFile,
     followLink,
+    followMemberLink,
     giveNeedsAsGuest,
     giveRsvpAsGuest,
     guestOf,
@@ -20,11 +23,10 @@ import {
 } from '../../features/plans';
 import type {Context} from '../../platform/context';
 import {sendPage} from '../../platform/html/Page';
-import {GUEST_PATH, guestPath, publicAddress} from '../../platform/http/addresses';
+import {GUEST_PATH, guestPath, MEMBER_PATH, memberPath, publicAddress} from '../../platform/http/addresses';
 import {formBody, formFields} from '../../platform/http/bodies';
 import type {Exchange} from '../../platform/http/endpoints';
 import {networkOf} from '../../platform/http/network';
-import {calendarFile} from './calendarFile';
 import {asThisBrowser, rememberGuest} from './guestCookie';
 import {GuestPage} from './GuestPage';
 import type {Attempt, PartProps} from './partProps';
@@ -44,9 +46,14 @@ const FORMS = [
     {field: 'maxPrice', submit: giveNeedsAsGuest, section: 'needs'},
     {field: 'body', submit: writeAsGuest, section: 'chat'},
 ];
+/** All that a member's link may send, since it may have been forwarded: a vote, a time, and whether they are coming. */
+const MEMBER_FORMS = {vote: ['restaurantId'], suits: ['time'], answer: ['extra']};
 const threadPageSchema = object(paging).pick(['cursor']);
 
 const tokenOf = (request: Request) => String(request.params.token);
+const pathOf = ({token, memberId}: Visit) => (memberId ? memberPath : guestPath)(token);
+/** The app claims no address that ends in a slash, so a redirect to this stays in the browser. */
+const pageOf = (visit: Visit) => `${pathOf(visit)}/`;
 
 function asRefusal(error: unknown): Refusal {
     if (error instanceof Refusal) {
@@ -56,7 +63,7 @@ function asRefusal(error: unknown): Refusal {
 }
 
 async function readParts(context: Context, visit: Visit, cursor?: string): Promise<PartProps> {
-    return {...(await readGuestView(context, visit, cursor)), path: guestPath(visit.token), now: context.clock.now()};
+    return {...(await readGuestView(context, visit, cursor)), path: pathOf(visit), now: context.clock.now()};
 }
 
 async function showPlan(context: Context, {request, response}: Exchange, visit: Visit, attempt?: Attempt) {
@@ -74,19 +81,29 @@ const takeForm: Answer = async (context, exchange, visit) => {
     const form = FORMS.find(({field}) => field in typed);
     try {
         await (form ? form.submit(context, visit, typed) : joinAsGuest(context, visit, typed, networkOf(request)));
-        response.redirect(303, guestPath(visit.token) + (form ? `#${form.section ?? typed.restaurantId}` : ''));
+        response.redirect(303, pageOf(visit) + (form ? `#${form.section ?? typed.restaurantId}` : ''));
     } catch (error) {
         const refusal = asRefusal(error);
-        const {plan} = await followLink(context, visit.token);
+        const {plan} = await (visit.memberId ? followMemberLink : followLink)(context, visit.token);
         response.status(refusal.status);
         await showPlan(context, exchange, {...visit, plan}, {refusal, typed});
     }
 };
 
+const takeMemberForm: Answer = (context, exchange, visit) => {
+    const typed = formFields(exchange.request);
+    const form = Object.entries(MEMBER_FORMS).find(([field]) => field in typed);
+    if (!form) {
+        throw new Refusal('FORBIDDEN', 'This link is for voting and answering. Do anything else in the app.');
+    }
+    exchange.request.body = pick(typed, form.flat());
+    return takeForm(context, exchange, visit);
+};
+
 const showSearch: Answer = async (context, {request, response}, visit) => {
     const parts = await readParts(context, visit);
     if (!parts.guest || !takesSuggestions(parts.plan)) {
-        return response.redirect(303, parts.path);
+        return response.redirect(303, pageOf(visit));
     }
     const q = String(request.query.q ?? '');
     try {
@@ -109,7 +126,7 @@ const sendCalendarFile: Answer = async (context, {response}, visit) => {
 /** It leads on to the plan's own address, so that whoever passes the page on doesn't give their answers away. */
 function openPersonalLink(context: Context, exchange: Exchange, linked: Visit, own: Visit): void {
     const {request, response} = exchange;
-    const [owner, present, path] = [guestOf(context, linked), guestOf(context, own), guestPath(linked.token)];
+    const [owner, present, path] = [guestOf(context, linked), guestOf(context, own), pageOf(linked)];
     if (owner && present && owner !== present && request.method !== 'POST') {
         const names = {linkName: firstNameOf(owner), browserName: firstNameOf(present)};
         return sendPage(response, <SwitchGuestPage path={path} {...names} />);
@@ -118,6 +135,26 @@ function openPersonalLink(context: Context, exchange: Exchange, linked: Visit, o
         rememberGuest(context, exchange, linked);
     }
     response.redirect(303, path);
+}
+
+const unindexed: RequestHandler = (_request, response, next) => {
+    response.setHeader('X-Robots-Tag', 'noindex, nofollow');
+    next();
+};
+
+/** The same page for the link in a member's mail. It sets no cookie, and opening it changes nothing. */
+export function memberRoutes(context: Context): Router {
+    const visiting =
+        (answer: Answer): RequestHandler =>
+        async (request, response) =>
+            answer(context, {request, response}, await followMemberLink(context, tokenOf(request)));
+
+    const pages = Router()
+        .use(formBody, unindexed)
+        .get('/:token', visiting(showPlan))
+        .post('/:token', visiting(takeMemberForm))
+        .get('/:token/plan.ics', visiting(sendCalendarFile));
+    return Router().use(MEMBER_PATH, pages);
 }
 
 export function guestRoutes(context: Context): Router {
@@ -131,10 +168,7 @@ export function guestRoutes(context: Context): Router {
         };
 
     const pages = Router()
-        .use(cookieParser(), formBody, (_request, response, next) => {
-            response.setHeader('X-Robots-Tag', 'noindex, nofollow');
-            next();
-        })
+        .use(cookieParser(), formBody, unindexed)
         .get('/:token', visiting(showPlan))
         .post('/:token', visiting(takeForm))
         .get('/:token/suggest', visiting(showSearch))

@@ -23,7 +23,7 @@ const formSchema = object({messageId: id().required(), deed: deed.required()});
 export async function showSafety(context: Context, {request, response}: Exchange, visit: Visit): Promise<void> {
     const [guest, path] = [guestOf(context, visit), guestPath(visit.token)];
     if (!guest?.inThread) {
-        return response.redirect(303, path);
+        return response.redirect(303, `${path}/`);
     }
     const {cursor, done} = parse(querySchema, request.query);
     const messages = await readOthersAsGuest(context, {id: visit.plan.id, memberId: guest.id}, cursor);

@@ -1,4 +1,4 @@
-import {ACCOUNT_PAGES, DELETION_DAYS, MINIMUM_AGE} from '@sevenish/contract';
+import {ACCOUNT_PAGES, DELETION_DAYS, MINIMUM_AGE, NOTICE_DAYS} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {SESSION_IDLE_DAYS} from '../../features/accounts';
 import type {Operator} from '../../platform/operator';
@@ -8,8 +8,14 @@ const STORED = {
     'Your account': `Your e-mail address, date of birth and settings, and the id that Apple or Google gives you if you
         sign in with them. Other diners see only your name and profile photo. Someone who already knows your address
         can learn that it has an account by sending it a friend request.`,
-    'Your phones': `When each one signed in, and its notification token if it has one. A notification may wait
-        on our server for up to a day. A phone is signed out after ${SESSION_IDLE_DAYS} days without use.`,
+    'Your phones': `When each one signed in, and its push token if it has one. A phone is signed out after
+        ${SESSION_IDLE_DAYS} days without use.`,
+    Notifications: `Your list of them, for ${NOTICE_DAYS} days, with whether you have seen each. Only you see it.`,
+    'E-mail': `While the app is closed and no push can reach you, we e-mail invitations, a plan’s result and changes,
+        and who has written to you, never what they wrote. Choose which in Settings, or unsubscribe from any of them.
+        They load no pictures, and we don’t record whether you open one. For about a day we keep when each was sent and
+        what about. Whoever has the link in a plan’s e-mail can see that plan and your answers, and change them, until a day after the
+        meal. It gives them no chat and nothing else of your account.`,
     'Ratings and photos': `Shown to others with your name. Camera data, including where a photo was taken, is removed
         before it leaves your phone. Until a photo is approved, only you and the moderators see it. Afterwards anyone
         with its link can. A place’s public page shows its approved photos and average rating, with no names or reviews.`,
@@ -49,7 +55,7 @@ const STORED = {
         day, and show it only to them.`,
 };
 
-export function Privacy({operator}: {operator: Operator}): ReactElement {
+export function Privacy({operator, sendsPushes}: {operator: Operator; sendsPushes: boolean}): ReactElement {
     return (
         <LegalPage title="Privacy" operator={operator}>
             <p className="notice good">
@@ -87,7 +93,11 @@ export function Privacy({operator}: {operator: Operator}): ReactElement {
                 </li>
                 <li>If you sign in with Apple or Google, they learn that you use Sevenish.</li>
                 <li>Our hosting and e-mail providers carry data for us.</li>
-                <li>Push notifications pass through Apple or Google, without the text of your messages.</li>
+                <li>
+                    {sendsPushes
+                        ? 'If your app takes push notifications, they pass through Apple or Google, without the text of your messages.'
+                        : 'We send no push notifications, so none passes through Apple or Google.'}
+                </li>
                 <li>
                     A menu, a social link or a live camera loads from its own site, which sees your network address.
                 </li>

@@ -12,5 +12,7 @@ export function legalRoutes(context: Context): Router {
     return Router()
         .get('/', (_, response) => sendPage(response, <Home operator={operator} />))
         .get(ACCOUNT_PAGES.terms, (_, response) => sendPage(response, <Terms operator={operator} />))
-        .get(ACCOUNT_PAGES.privacy, (_, response) => sendPage(response, <Privacy operator={operator} />));
+        .get(ACCOUNT_PAGES.privacy, (_, response) =>
+            sendPage(response, <Privacy operator={operator} sendsPushes={Boolean(context.push)} />),
+        );
 }

@@ -115,6 +115,6 @@ export function updatePlan(context: Context, actor: Actor, input: InputOf<'updat
         }
         const deeds = allOf.format(edits.map(({deed}) => deed));
         await addLine(saved, deeds, asGroupMember(me));
-        await tellOthers(saved, {kind: 'change', body: `${me.displayName} ${deeds}`});
+        await tellOthers(saved, {kind: retimed ? 'move' : 'change', body: `${me.displayName} ${deeds}`});
     });
 }

@@ -1,6 +1,7 @@
 import {Duration} from 'luxon';
 import {enqueue, type Job} from '../../../platform/jobs/queue';
 import {eraseGuests} from '../../chat';
+import {eraseNoticesFrom} from '../../notifications';
 import {eraseNeeds} from '../needs/erasing';
 import {lockPlan, type LockedPlan, type PlanRow, type Voter} from '../planQueries';
 import {guestsOf} from '../rules';
@@ -13,11 +14,12 @@ export function guestsKeptUntil({startsAt}: PlanRow): Date {
     return new Date(Date.parse(startsAt) + GUESTS_KEPT_MS);
 }
 
-/** With their answers, their messages and the lines that name them. */
+/** With their answers, their messages and the lines and notices that name them. */
 export async function deleteGuests({trx}: LockedPlan, guests: Voter[]): Promise<void> {
     const ids = guests.map(({id}) => id);
     await trx('planVoters').whereIn('id', ids).delete();
     await eraseGuests(trx, ids);
+    await eraseNoticesFrom(trx, ids);
 }
 
 /** Erases all that a plan keeps only until a day after the meal: its link, requests, needs and guests. */

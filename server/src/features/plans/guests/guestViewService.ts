@@ -29,8 +29,8 @@ const PLACES_FOUND = 6;
 export interface GuestView {
     plan: Omit<Plan, 'members' | 'guests' | 'organiserId' | 'joinRequests'>;
     organiserName: string;
-    /** Undefined until they have joined. */
-    guest: {name: string; isNudged: boolean} | undefined;
+    /** Undefined until they have joined. `byMail` marks a member's link, which anyone may have been forwarded. */
+    guest: {name: string; isNudged: boolean; byMail: boolean} | undefined;
     isMember: boolean;
     /** They may give needs here, and reasons for a No. */
     takesNeeds: boolean;
@@ -40,13 +40,18 @@ export interface GuestView {
 
 export type FoundPlace = PlaceCard & Pick<BallotPlace, 'mealHours' | 'hoursByTime'>;
 
+/** In a small plan, what a place lacks and why it got a No would tell of the member whose link was forwarded. */
+const withoutNeeds = (place: BallotPlace): BallotPlace => ({...place, fitNotes: [], reasonCounts: {}});
+
 /** `cursor` asks for earlier messages. */
 export async function readGuestView(context: Context, visit: Visit, cursor?: string): Promise<GuestView> {
     const {plan} = visit;
     const guest = guestOf(context, visit);
-    const messages = guest?.inThread
-        ? await readGroupAsGuest(context, {conversationId: plan.id, guestId: guest.id, cursor})
-        : undefined;
+    const byMail = Boolean(visit.memberId);
+    const messages =
+        guest?.inThread && !byMail
+            ? await readGroupAsGuest(context, {conversationId: plan.id, guestId: guest.id, cursor})
+            : undefined;
     const shown = omit(toPlan(context, plan, withoutMembersNeeds(guest)), [
         'members',
         'guests',
@@ -54,11 +59,16 @@ export async function readGuestView(context: Context, visit: Visit, cursor?: str
         'joinRequests',
     ]);
     return {
-        plan: {...shown, note: guest ? plan.note : null},
+        plan: {
+            ...shown,
+            note: guest ? plan.note : null,
+            places: byMail ? shown.places.map(withoutNeeds) : shown.places,
+        },
         organiserName: organiserNameOf(plan),
         guest: guest && {
             name: firstNameOf(guest),
             isNudged: guest.nudgedAbout === questionOf(plan) && isAwaited(plan, guest),
+            byMail,
         },
         takesNeeds: guest?.userId === null,
         isMember: hasBecomeMember(context, visit),

@@ -2,7 +2,7 @@ import {firstNameOf, PEOPLE_LINK, PLAN_LIMITS, Refusal, type InputOf, type PlanL
 import type {Actor, Context} from '../../../platform/context';
 import {passGuestToMember} from '../../chat';
 import {hasBlocked} from '../../friends';
-import {announceChange} from '../../notifications';
+import {announceChange, eraseNoticesFrom} from '../../notifications';
 import {changeAsOrganiser} from '../changeService';
 import {limitPlanChanges} from '../limits';
 import {addLine, tellMembers, tellOrganiser} from '../notices';
@@ -31,6 +31,7 @@ async function foldGuestInto(locked: LockedPlan, guest: Voter, userId: string): 
     await trx('planPlaces').where({suggestedBy: guest.id}).update({suggestedBy: member.id});
     await trx('planVoters').where({id: guest.id}).delete();
     await passGuestToMember(trx, {id: plan.id, guestId: guest.id, userId});
+    await eraseNoticesFrom(trx, [guest.id]);
 }
 
 export async function getPlanLink(context: Context, actor: Actor, {token}: InputOf<'getPlanLink'>): Promise<PlanLink> {

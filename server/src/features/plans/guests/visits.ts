@@ -1,4 +1,4 @@
-import {firstNameOf, Refusal} from '@sevenish/contract';
+import {firstNameOf, offersTimes, Refusal} from '@sevenish/contract';
 import type {Context} from '../../../platform/context';
 import {keyedHash, randomToken} from '../../../platform/crypto/secrets';
 import {concludeChange} from '../changeService';
@@ -11,12 +11,14 @@ import {guestsKeptUntil} from './forgetting';
 
 const TOKEN_LENGTH = randomToken().length;
 
-/** Someone who has opened a guest link. */
+/** Someone who has opened a guest link, or the link in a member's mail. */
 export interface Visit {
     token: string;
     plan: PlanWithCards;
     /** Stands for them, in this plan alone. Their browser keeps it, and their personal link ends with it. */
     secret: string;
+    /** The voter whose mail the link is from. Such a visit has no secret. */
+    memberId?: string;
 }
 
 export function guestLinkHash(context: Context, token: string): string {
@@ -31,10 +33,24 @@ export function personalTokenOf({token, secret}: Visit): string {
     return token + encodeURIComponent(secret);
 }
 
-function requireLinked<P extends PlanRow>(context: Context, plan: P | undefined, token: string): P {
-    const linked = plan?.guestLinkHash === guestLinkHash(context, token);
-    if (!linked || plan.hidden || guestsKeptUntil(plan) <= context.clock.now()) {
-        throw new Refusal('NOT_FOUND', 'This link no longer works. If the plan is still on, ask for a new one.');
+export function deadLink(): Refusal {
+    return new Refusal('NOT_FOUND', 'This link no longer works. If the plan is still on, ask for a new one.');
+}
+
+export function takesVisits({clock}: Context, plan: PlanRow): boolean {
+    return !plan.hidden && guestsKeptUntil(plan) > clock.now();
+}
+
+function requireLinked<P extends PlanRow>(
+    context: Context,
+    plan: P | undefined,
+    {token, memberId}: Pick<Visit, 'token' | 'memberId'>,
+): P {
+    const linked = memberId
+        ? plan?.voters.some(({id}) => id === memberId)
+        : plan?.guestLinkHash === guestLinkHash(context, token);
+    if (!plan || !linked || !takesVisits(context, plan)) {
+        throw deadLink();
     }
     return plan;
 }
@@ -44,13 +60,13 @@ export async function followLink(context: Context, given: string): Promise<Visit
     const isPersonal = given.length === 2 * TOKEN_LENGTH;
     const [token, secret] = isPersonal ? [given.slice(0, TOKEN_LENGTH), given.slice(TOKEN_LENGTH)] : [given, ''];
     const plan = await readWholePlan(context, 'guestLinkHash', guestLinkHash(context, token), null);
-    return {token, secret, plan: requireLinked(context, plan, token)};
+    return {token, secret, plan: requireLinked(context, plan, {token})};
 }
 
-/** `plan` may be a later reading than the visit's. */
+/** The voter whom the visit answers for. `plan` may be a later reading than the visit's. */
 export function guestOf(context: Context, visit: Visit, plan: PlanRow = visit.plan): Voter | undefined {
     const guestKey = guestKeyOf(context, visit);
-    return plan.voters.find(voter => voter.guestKey === guestKey);
+    return plan.voters.find(voter => (visit.memberId ? voter.id === visit.memberId : voter.guestKey === guestKey));
 }
 
 /** They began as a guest, and have since joined in the app. */
@@ -71,8 +87,8 @@ export function changeByLink(
     change: (locked: LockedPlan) => Promise<void>,
 ): Promise<void> {
     return context.db.transaction(async trx => {
-        const plan = requireLinked(context, await lockCurrentPlan(context, trx, visit.plan.id), visit.token);
+        const plan = requireLinked(context, await lockCurrentPlan(context, trx, visit.plan.id), visit);
         await change({context, trx, plan});
-        await concludeChange({context, trx, plan});
+        await concludeChange({context, trx, plan}, {mayContinue: offersTimes(plan)});
     });
 }

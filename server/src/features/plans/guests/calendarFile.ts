@@ -1,7 +1,7 @@
 import {mealEndsAt, Refusal} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import ical, {ICalAlarmType, ICalEventStatus, type ICalEventData} from 'ical-generator';
-import type {GuestView} from '../../features/plans';
+import type {GuestView} from './guestViewService';
 
 const ALERT_SECONDS_BEFORE = 3600;
 

@@ -1,0 +1,73 @@
+import {describeFood, formatMealDate, MEAL_HOURS_LABELS, offersTimes, takesSuggestions} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import type {Context} from '../../../platform/context';
+import {memberPath, publicAddress} from '../../../platform/http/addresses';
+import type {NoticeRow} from '../../notifications';
+import {calendarFile, readGuestView, startIn, visitAsMember, type GuestView, type PlanNoticeKind} from '../../plans';
+import type {Letter} from './Letter';
+import {planNews} from './planNews';
+
+type Plan = GuestView['plan'];
+
+const LINK_WARNING = 'The link is yours alone: whoever has it can answer for you in this plan.';
+const CALENDAR_HINTS: Partial<Record<Plan['state'], string>> = {
+    decided: 'The attached file adds this to your calendar, or brings it up to date.',
+    cancelled: 'If this is in your calendar, the attached file marks it as cancelled.',
+};
+
+// A mail may be read on another day, so it gives dates and never says "tonight".
+
+function highlightOf(plan: Plan): Letter['highlight'] {
+    const winner = plan.places.find(({id}) => id === plan.winnerId);
+    const when = offersTimes(plan)
+        ? []
+        : [formatMealDate(plan), winner?.mealHours === 'closed' && MEAL_HOURS_LABELS.closed];
+    return winner && {title: winner.name, lines: compact([...when, winner.address])};
+}
+
+function sectionsOf(plan: Plan): Letter['sections'] {
+    const times = offersTimes(plan) ? plan.times : compact([!plan.winnerId && plan]);
+    const places = (takesSuggestions(plan) ? plan.places : []).map(place => ({
+        title: place.name,
+        detail: compact([describeFood(place), place.address]).join(' · '),
+    }));
+    const deadline = plan.state === 'open' && {title: formatMealDate(startIn(plan.timeZone, plan.closesAt))};
+    return [
+        {title: 'When', rows: times.map(time => ({title: formatMealDate(time)}))},
+        {title: 'Where', rows: places},
+        {title: 'Voting closes', rows: compact([deadline])},
+        {title: 'Note', rows: plan.note ? [{title: plan.note}] : []},
+    ].filter(({rows}) => rows.length > 0);
+}
+
+function actionLabel({state, hasVoted, myRsvp}: Plan): string {
+    if (state === 'open' && !hasVoted) {
+        return 'Vote now';
+    }
+    return state === 'cancelled' || myRsvp ? 'See the plan' : 'Say if you’re coming';
+}
+
+/** It is made from what the personal link shows, so a forwarded mail gives away no more than that. */
+export async function planLetter(context: Context, planId: string, notices: NoticeRow[]): Promise<Letter | undefined> {
+    const {userId, link} = notices[0]!;
+    const visit = await visitAsMember(context, planId, userId);
+    const view = visit && (await readGuestView(context, visit));
+    const kinds = notices.map(({kind}) => kind as PlanNoticeKind);
+    const news = view && planNews(view, kinds);
+    if (!news) {
+        return undefined;
+    }
+    const {plan} = view;
+    const calendarHint = CALENDAR_HINTS[plan.state];
+    return {
+        ...news,
+        link,
+        senderId: visit.plan.organiserId,
+        heading: plan.title,
+        highlight: highlightOf(plan),
+        sections: news.cancels ? [] : sectionsOf(plan),
+        action: {label: actionLabel(plan), url: publicAddress(context, memberPath(visit.token))},
+        smallPrint: compact([calendarHint, !news.cancels && LINK_WARNING]).join(' '),
+        calendar: calendarHint && calendarFile(plan, context.clock.now()),
+    };
+}

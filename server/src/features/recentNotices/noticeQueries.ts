@@ -1,0 +1,12 @@
+import type {Knex} from 'knex';
+import {blockExists} from '../friends';
+
+/** Whether one of `notices` is still for its reader's eyes. Asked at each reading, since a block may come at any time. */
+export const NOTICE_IS_SHOWN = `not exists (
+    select from users as sender where sender.id = any(notices.sender_ids) and (
+        sender.status <> 'active' or ${blockExists('notices.user_id', 'sender.id')}
+        or ${blockExists('notices.user_id', `substring(notices.link from '/place/(.{36})$')::uuid`, 'venue')}))`;
+
+export function noticesShownTo(db: Knex, userId: string) {
+    return db('notices').where({userId}).whereRaw(NOTICE_IS_SHOWN);
+}
