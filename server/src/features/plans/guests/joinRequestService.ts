@@ -1,32 +1,46 @@
-import {firstNameOf, PEOPLE_LINK, PLAN_LIMITS, Refusal, type InputOf, type PlanLink} from '@sevenish/contract';
+import {
+    firstNameOf,
+    PEOPLE_LINK,
+    PLAN_LIMITS,
+    poolNeeds,
+    Refusal,
+    type InputOf,
+    type PlanLink,
+} from '@sevenish/contract';
 import type {Actor, Context} from '../../../platform/context';
 import {passGuestToMember} from '../../chat';
 import {hasBlocked} from '../../friends';
 import {announceChange, eraseNoticesFrom} from '../../notifications';
 import {changeAsOrganiser} from '../changeService';
 import {limitPlanChanges} from '../limits';
+import {needsOf} from '../needs/pooling';
 import {addLine, tellMembers, tellOrganiser} from '../notices';
 import {addMembers} from '../people/membership';
 import type {LockedPlan, Voter} from '../planQueries';
 import {guestsOf, memberOf, requireStillOn} from '../rules';
 import {changeByLink, followLink, guestOf, organiserNameOf} from './visits';
 
-/** Makes one person of the two. Where both have answered, the member's answer stands. */
-async function foldGuestInto(locked: LockedPlan, guest: Voter, userId: string): Promise<void> {
+/**
+ * Makes one person of the two. Where both have answered, the member's answer stands. Needs and reasons pass only to
+ * someone who holds the guest's personal link, since on the organiser's word alone they could reach anybody.
+ */
+async function foldGuestInto(locked: LockedPlan, guest: Voter, userId: string, holdsLink: boolean): Promise<void> {
     const {trx, plan} = locked;
+    const own = memberOf(plan, userId);
     const [member] = (await trx('planVoters')
         .where({planId: plan.id, userId})
         .update({
-            availability: {...guest.availability, ...memberOf(plan, userId)?.availability},
-            rsvp: memberOf(plan, userId)?.rsvp ?? guest.rsvp,
-            needs: memberOf(plan, userId)?.needs ?? guest.needs,
+            availability: {...guest.availability, ...own?.availability},
+            rsvp: own?.rsvp ?? guest.rsvp,
+            ...(holdsLink && guest.needs && {needs: poolNeeds([guest.needs, own && needsOf(own)])}),
             formerGuestKey: guest.guestKey,
         })
         .returning('id')) as [{id: string}];
     await trx.raw(
         `insert into plan_votes (voter_id, plan_id, restaurant_id, vote, reason)
-        select ?, plan_id, restaurant_id, vote, reason from plan_votes where voter_id = ? on conflict do nothing`,
-        [member.id, guest.id],
+        select ?, plan_id, restaurant_id, vote, case when ? then reason end from plan_votes
+        where voter_id = ? on conflict do nothing`,
+        [member.id, holdsLink, guest.id],
     );
     await trx('planPlaces').where({suggestedBy: guest.id}).update({suggestedBy: member.id});
     await trx('planVoters').where({id: guest.id}).delete();
@@ -87,7 +101,7 @@ export async function askToJoinPlan(
         if (!memberOf(locked.plan, actor.id)) {
             await storeRequest(locked, actor.id, guest?.id);
         } else if (guest) {
-            await foldGuestInto(locked, guest, actor.id);
+            await foldGuestInto(locked, guest, actor.id, true);
             await addLine(locked, 'had also joined as a guest, and now counts once', {id: actor.id});
         }
     });
@@ -118,7 +132,7 @@ export function acceptPlanRequest(
         const sameId = guestId === undefined ? request.guestId : guestId;
         const guest = guestsOf(plan).find(voter => voter.id === sameId);
         if (guest) {
-            await foldGuestInto(change, guest, userId);
+            await foldGuestInto(change, guest, userId, guest.id === request.guestId);
         }
         await addLine(change, 'joined', {id: userId});
         await tellMembers(change, {kind: 'invitation', body: `${change.me.displayName} let you in.`}, [{userId}]);
