@@ -20,6 +20,14 @@ test('an old plan’s turnout takes in everyone who is in a count, and a closed 
     assert.deepEqual(await countOf(plans.decided), [2, 2, [1, 1]]);
 });
 
+test('an old plan has no needs or reasons, and takes them', async () => {
+    const {places, passedOverId} = await ben.call('getPlan', {id: plans.decided});
+    assert.deepEqual([places[0].fitNotes, places[0].reasonCounts, passedOverId], [[], {}, null]);
+
+    await ben.call('setPlanNeeds', {id: plans.open, amenities: ['kosher']});
+    assert.equal((await ana.call('getPlan', {id: plans.open})).places[0].fit, 'unknown');
+});
+
 test('an old plan has a thread of its members, and its guest a personal link', async () => {
     const {conversationId, times, timeZone, guests} = await ana.call('getPlan', {id: plans.open});
     await (await connectAs(server, ben)).say(conversationId, 'Still on?');

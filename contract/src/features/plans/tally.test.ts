@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {bestTime, leaderOf, MEAL_HOURS, rankByVotes} from './tally';
+import {FITS} from './fit';
+import {bestTime, leaderOf, MEAL_HOURS, passedOverIn, rankByVotes} from './tally';
 import {
     defaultTitle,
     describeMealHours,
@@ -27,6 +28,31 @@ test('the winner suits the most, then has the fewest No, then the most Yes, then
 
 test('a place that is closed at every time on offer can’t win', () => {
     assert.equal(leaderOf(placesOf([3, 0, 0, ['closed', 'closed']], [1, 0, 2, ['closed', 'unknown']])).index, 1);
+});
+
+test('a place known not to suit someone never wins by itself over one that does, and the votes settle the rest', () => {
+    const aPlace = fc.record({
+        tally: fc.record({yes: fc.nat(2), fine: fc.nat(1), no: fc.nat(2)}),
+        hoursByTime: fc.tuple(fc.constantFrom(...MEAL_HOURS)),
+        fit: fc.constantFrom(...FITS),
+    });
+    fc.assert(
+        fc.property(fc.array(aPlace, {maxLength: 6}), places => {
+            const open = places.filter(({hoursByTime}) => hoursByTime[0] !== 'closed');
+            const liked = rankByVotes(open.filter(({tally}) => tally.yes + tally.fine > 0));
+            const maySuit = liked.filter(({fit}) => fit !== 'no');
+            const winner = leaderOf(places);
+            if (maySuit.length > 0 || open.some(({fit}) => fit === 'yes')) {
+                assert.notEqual(winner?.fit, 'no');
+                assert.equal(winner, maySuit[0]);
+            } else {
+                assert.equal(winner, liked[0]);
+            }
+            assert.equal(passedOverIn(places) ?? winner, liked[0]);
+            assert.equal(passedOverIn(places)?.fit ?? 'no', 'no');
+        }),
+        {seed: 22, numRuns: 1000},
+    );
 });
 
 test('no time at which the place may be open suits more than the best, or as many and comes earlier', () => {

@@ -42,6 +42,20 @@ test('the time that suits most wins, then the earliest, among those at which the
     }
 });
 
+test('ticks that waited while a time was withdrawn count for the times that are left', async () => {
+    const {id, ana, ben, read} = await addPlan(server, {...EVENING, times: [SIX, SEVEN, NINE]});
+    await ana.call('updatePlan', {id, times: [SIX, SEVEN]});
+    await ben.call('setPlanAvailability', {id, times: [SEVEN, NINE]});
+    assert.deepEqual(
+        (await read(ben)).times.map(({suitsMe}) => suitsMe),
+        [false, true],
+    );
+
+    await ana.call('closePlan', {id});
+    await ben.call('setPlanAvailability', {id, times: [SEVEN, NINE]});
+    assert.equal((await read()).startsAt, SEVEN);
+});
+
 test('one place is decided at once, and with several times only they are asked about', async () => {
     const restaurantIds = [(await addEarlyBird()).id];
     const {read} = await addPlan(server, {restaurantIds, startsAt: SEVEN, closesAt: inHours(-1)});

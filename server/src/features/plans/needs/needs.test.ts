@@ -1,0 +1,234 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {uniqWith, isEqual} from 'es-toolkit';
+import {pino} from 'pino';
+import {connectAs} from '../../../../test/chat';
+import {assertDiscreet} from '../../../../test/logs';
+import {addPerson} from '../../../../test/people';
+import {addPlaces, everyDay} from '../../../../test/places';
+import {addPlan, openAsGuest, planOf} from '../../../../test/plans';
+import {startTestServer} from '../../../../test/server';
+import {tracesOf} from '../../../../test/traces';
+import {unzip} from '../../../../test/unzip';
+import {fromNow} from '../../../platform/time/fromNow';
+import {placeData} from '../placeData';
+
+const logged = [];
+const server = await startTestServer({log: pino({}, {write: line => logged.push(line)})});
+after(server.stop);
+
+const [STEP_FREE, VEGAN] = [{amenities: ['step_free']}, {amenities: ['vegan']}];
+const hours = everyDay('00:00', '00:00');
+const restaurantIds = await addPlaces(server, [
+    {name: 'The Cellar', hours, amenities: ['vegan'], lacks: ['step_free'], priceLevel: 3},
+    {name: 'Corner Diner', hours, amenities: ['vegan']},
+    {name: 'Greenhouse', hours, amenities: ['vegan', 'step_free'], priceLevel: 2},
+]);
+const [cellar, diner, greenhouse] = restaurantIds;
+
+const fitsIn = ({places}) => places.map(({fit}) => fit);
+const labelsIn = ({places}) => places.map(({fitNotes}) => fitNotes.map(({label}) => label).join(', '));
+const exportOf = async person => JSON.parse((await unzip(await person.send('exportAccount')))['data.json']);
+
+async function addDinner() {
+    const dinner = await addPlan(server, {restaurantIds});
+    const {id, ana} = dinner;
+    return {
+        ...dinner,
+        vote: (voter, restaurantId, vote, reason?) => voter.call('voteInPlan', {id, restaurantId, vote, reason}),
+        async addGuest(name) {
+            const {url} = await ana.call('openGuestLink', {id});
+            const browser = await openAsGuest(url);
+            await browser.join(name);
+            return Object.assign(browser, {send: (form?) => browser.open(url, form)});
+        },
+    };
+}
+
+test('each place says how it fits the needs of the members and guests who may come', async () => {
+    const {id, ben, cleo, read, addGuest} = await addDinner();
+    assert.deepEqual(labelsIn(await read()), ['', '', '']);
+
+    const gus = await addGuest('Gus');
+    await ben.call('setPlanNeeds', {id, ...VEGAN});
+    await cleo.call('setPlanNeeds', {id, ...STEP_FREE});
+    await gus.send({maxPrice: '2'});
+    assert.deepEqual(fitsIn(await read()), ['no', 'unknown', 'yes']);
+    assert.deepEqual(labelsIn(await read()), [
+        'Not step-free, Over budget',
+        'Vegan options, Step-free unknown, Price unknown',
+        'Suits everyone',
+    ]);
+    assert.match(gus.text, /Not step-free.*Suits everyone.*no guide for allergies/s);
+    assert.deepEqual([(await read()).myNeeds, (await read(ben)).myNeeds], [null, {...VEGAN, maxPrice: null}]);
+
+    await cleo.call('setPlanRsvp', {id, answer: 'no'});
+    await ben.call('setPlanNeeds', {id});
+    await gus.send({need: 'halal', needed: 'true'});
+    assert.deepEqual(labelsIn(await read()), [
+        'Over budget',
+        'Halal unknown, Price unknown',
+        'Halal unknown, Within budget',
+    ]);
+    await gus.send({need: 'halal', needed: 'false'});
+    await gus.send({maxPrice: '4'});
+    assert.deepEqual(labelsIn(await read()), ['', '', '']);
+    assert.match((await ben.refusal('setPlanNeeds', {id, amenities: ['nut_free']})).message, /must be one of/);
+});
+
+test('the leader is passed over if it doesn’t suit someone, and the organiser can still pick it', async () => {
+    const {id, ana, ben, cleo, vote, read} = await addDinner();
+    await cleo.call('setPlanNeeds', {id, ...STEP_FREE});
+    await Promise.all([vote(ana, cellar, 'yes'), vote(ben, cellar, 'yes'), vote(cleo, greenhouse, 'fine')]);
+    const closed = await ana.call('closePlan', {id});
+    assert.deepEqual([closed.winnerId, closed.passedOverId], [greenhouse, cellar]);
+
+    await ana.call('pickPlanWinner', {id, restaurantId: cellar});
+    const picked = await read(ben);
+    assert.deepEqual([picked.winnerId, picked.passedOverId, picked.places[0].fit], [cellar, null, 'no']);
+});
+
+test('the organiser picks when only a place that doesn’t suit someone is liked', async () => {
+    const {id, ana, cleo, vote, lines} = await addDinner();
+    await cleo.call('setPlanNeeds', {id, ...STEP_FREE});
+    await vote(ana, cellar, 'yes');
+    const {state, passedOverId} = await ana.call('closePlan', {id});
+    assert.deepEqual([state, passedOverId], ['undecided', cellar]);
+    assert.deepEqual(await lines(), ['The vote didn’t settle on a place, so the organiser will pick.']);
+});
+
+test('a crew’s needs count in its plans for those who are in them, and follow a change', async () => {
+    const {id: other, ana, ben, cleo} = await addDinner();
+    const crew = await ana.call('createCrew', {name: 'Friday crew', friendIds: [ben.id, cleo.id]});
+    const planWith = (friends, fields?) =>
+        ana.call('createPlan', planOf(server, [], friends, {restaurantIds, crewId: crew.id, ...fields}));
+    const atCellar = async ({id}) => labelsIn(await ana.call('getPlan', {id}))[0];
+    await ben.call('setCrewNeeds', {id: crew.id, ...STEP_FREE});
+    const plans = [await planWith([ben]), await planWith([ben]), await planWith([cleo], {needs: VEGAN}), {id: other}];
+    const labels = () => Promise.all(plans.map(atCellar));
+    await ben.call('setPlanNeeds', plans[1]);
+    assert.deepEqual(await labels(), ['Not step-free', '', 'Suits everyone', '']);
+
+    await ben.call('setPlanNeeds', {id: other, ...STEP_FREE});
+    await ben.call('replaceAppliedNeeds', {maxPrice: 1});
+    const needs = {amenities: [], maxPrice: 1};
+    const crews = [{id: crew.id, name: 'Friday crew', needs}];
+    assert.deepEqual(await labels(), ['Over budget', '', 'Suits everyone', 'Over budget']);
+    assert.deepEqual(await ben.call('getAppliedNeeds'), {needs, planCount: 1, crews});
+    const exported = await exportOf(ben);
+    assert.deepEqual([exported.needsInCrews, exported.plans[0].needs], [crews, needs]);
+
+    await ben.call('leaveCrew', {id: crew.id});
+    assert.deepEqual(await labels(), ['', '', 'Suits everyone', 'Over budget']);
+    await ben.call('replaceAppliedNeeds', {});
+    assert.equal(await atCellar({id: other}), '');
+});
+
+test('nothing that another person can read depends on who gave a need, or on how many did', async () => {
+    const {id, ana, ben, cleo, addGuest} = await addDinner();
+    const crew = await ana.call('createCrew', {name: 'Friday crew', planId: id, friendIds: [ben.id, cleo.id]});
+    const [gus, watcher] = [await addGuest('Gus'), await addGuest('Wren')];
+    const phone = await connectAs(server, ana);
+    async function allThatIsSeen() {
+        const {plans, needsInCrews, crews} = await exportOf(ana);
+        await watcher.send();
+        const replies = await Promise.all([
+            ...['getPlan', 'listMessages', 'getGroupMembers'].map(name => ana.call(name, {id})),
+            ...['getCrew', 'listMessages'].map(name => ana.call(name, {id: crew.id})),
+            ...['listPlans', 'listCrews', 'getAppliedNeeds'].map(name => ana.call(name)),
+        ]);
+        return {replies, exported: {plans, needsInCrews, crews}, page: watcher.text.replace(/closes in \d+ min/, '')};
+    }
+
+    await ben.call('setPlanNeeds', {id, amenities: ['vegan', 'step_free'], maxPrice: 2});
+    const fromOne = await allThatIsSeen();
+    await ben.call('setPlanNeeds', {id, maxPrice: 3});
+    await cleo.call('setCrewNeeds', {id: crew.id, ...STEP_FREE, maxPrice: 2});
+    await gus.send({need: 'vegan', needed: 'true'});
+
+    assert.deepEqual(await allThatIsSeen(), fromOne);
+    assert.deepEqual(fitsIn(fromOne.replies[0]), ['no', 'unknown', 'yes']);
+    assert.doesNotMatch(JSON.stringify(await exportOf(ana)), /vegan|step_free|maxPrice/);
+    await phone.waitFor('changed', 4);
+    assert.deepEqual(uniqWith(phone.frames, isEqual), [{type: 'changed', subject: 'plans'}]);
+    assert.ok(assertDiscreet(logged.join('')) > 0);
+});
+
+test('a guest’s needs pass to an account only through their personal link, and show to nobody outside', async () => {
+    const {id, ana, vote, read, addGuest} = await addDinner();
+    const {url} = await ana.call('openGuestLink', {id});
+    async function becomeMember(name, linkOf) {
+        const [guest, person] = [await addGuest(name), await addPerson(server, name)];
+        await guest.send({need: 'step_free', needed: 'true'});
+        await guest.send({restaurantId: cellar, vote: 'no', reason: 'too_dear'});
+        await person.call('askToJoinPlan', {token: linkOf(guest).split('/').at(-1)});
+        await ana.call('acceptPlanRequest', {id, userId: person.id, guestId: (await read()).guests[0].id});
+        const {myNeeds, places} = await read(person);
+        return [myNeeds?.amenities, places[0].myVote, places[0].myReason];
+    }
+    const personalLinkOf = ({page}) => page.querySelector('#personal-link').getAttribute('value');
+    assert.deepEqual(await becomeMember('Gus', () => url), [undefined, 'no', null]);
+    assert.deepEqual(await becomeMember('Hal', personalLinkOf), [['step_free'], 'no', 'too_dear']);
+
+    await Promise.all([vote(ana, cellar, 'yes'), vote(ana, diner, 'yes')]);
+    await ana.call('closePlan', {id});
+    const {text} = await openAsGuest(url);
+    assert.match(text, /It’s decided.*Corner Diner/s);
+    assert.doesNotMatch(text, /Step-free unknown|suit/);
+});
+
+test('a reason goes with a No, shows as a count, and stays as it was at the close', async () => {
+    const {id, ana, ben, cleo, vote, read, addGuest} = await addDinner();
+    const gus = await addGuest('Gus');
+    await gus.send({restaurantId: cellar, vote: 'no', reason: 'too_dear'});
+    await vote(ben, cellar, 'no');
+    await vote(ben, cellar, 'no', 'too_dear');
+    await vote(cleo, cellar, 'no', 'too_far');
+    await vote(cleo, cellar, 'yes', 'too_far');
+    await vote(ana, cellar, 'no');
+    await ana.call('closePlan', {id});
+    assert.equal((await read(ben)).places[0].myReason, 'too_dear');
+
+    await vote(ana, cellar, 'no', 'nothing_for_me');
+    await ben.call('leavePlan', {id});
+    await gus.send();
+    const [{tally, reasonCounts, myReason}] = (await read()).places;
+    assert.deepEqual([tally, reasonCounts, myReason], [{yes: 1, fine: 0, no: 3}, {too_dear: 2}, null]);
+    assert.match(gus.text, /Too dear \(2\)/);
+});
+
+test('a merge keeps the reasons, and which place was passed over', async () => {
+    const [goneId] = await addPlaces(server, [{name: 'Cellar Bar', hours, lacks: ['step_free']}]);
+    const {id, ana, ben, read} = await addPlan(server, {restaurantIds: [goneId, greenhouse], needs: STEP_FREE});
+    await ana.call('voteInPlan', {id, restaurantId: goneId, vote: 'no', reason: 'too_far'});
+    await ben.call('voteInPlan', {id, restaurantId: goneId, vote: 'yes'});
+    await ana.call('closePlan', {id});
+    await server.db.transaction(trx => placeData.merge(server.context, trx, {keptId: cellar, goneId}));
+    const {places, passedOverId} = await read();
+    assert.deepEqual([places[0].reasonCounts, places[0].myReason, passedOverId], [{too_far: 1}, 'too_far', cellar]);
+});
+
+test('needs go on leaving, cancelling and deleting, and a day after the meal wherever that has moved', async () => {
+    const [moved, cancelled] = [await addDinner(), await addDinner()];
+    const {id, ana, ben, cleo} = moved;
+    const crew = await cancelled.ana.call('createCrew', {name: 'Lunch', friendIds: [cancelled.ben.id]});
+    const kosher = {amenities: ['kosher', 'step_free']};
+    const copies = async () => (await tracesOf(server, 'kosher')).length;
+    await Promise.all([ben, cleo].map(person => person.call('setPlanNeeds', {id, ...kosher})));
+    await cancelled.ben.call('setPlanNeeds', {id: cancelled.id, ...kosher});
+    await cancelled.ben.call('setCrewNeeds', {id: crew.id, ...kosher});
+    assert.equal(await copies(), 4);
+
+    await ben.call('leavePlan', {id});
+    await cancelled.ana.call('cancelPlan', {id: cancelled.id});
+    assert.equal(await copies(), 2);
+    await cancelled.ben.call('deleteAccount');
+    assert.equal(await copies(), 1);
+
+    await moved.vote(ana, cellar, 'yes');
+    await ana.call('updatePlan', {id, startsAt: fromNow(server.context, {hours: 10}).toISOString()});
+    await server.advance({hours: 33});
+    assert.deepEqual([await copies(), (await tracesOf(server, 'passedOverId')).length], [1, 1]);
+    await server.advance({hours: 1, minutes: 1});
+    assert.deepEqual(await tracesOf(server, 'kosher', 'passedOverId'), []);
+});
