@@ -5,6 +5,7 @@ import {fromNow} from '../../../platform/time/fromNow';
 import {requireCrew} from '../../crews';
 import {announceChange} from '../../notifications';
 import {limitPlanChanges} from '../limits';
+import {userIdsOf} from '../rules';
 import {appliedInCrews, appliedInPlans} from './appliedQueries';
 
 /** A meal that began before this is over. */
@@ -12,8 +13,8 @@ const earliestComing = (context: Context) => fromNow(context, {minutes: -MEAL_MI
 
 async function refreshBallots(trx: Knex, planIds: string[]): Promise<void> {
     if (planIds.length > 0) {
-        const members = trx('planVoters').whereIn('planId', planIds).whereNotNull('userId');
-        await announceChange(trx, (await members.distinct().pluck('userId')) as string[], 'plans');
+        const voters = await trx('planVoters').whereIn('planId', planIds).distinct('userId');
+        await announceChange(trx, userIdsOf(voters), 'plans');
     }
 }
 

@@ -225,7 +225,7 @@ test('needs go on leaving, cancelling and deleting, and a day after the meal whe
     await cancelled.ben.call('deleteAccount');
     assert.equal(await copies(), 1);
 
-    await moved.vote(ana, cellar, 'yes');
+    await Promise.all([moved.vote(ana, cellar, 'yes'), moved.vote(ana, diner, 'fine')]);
     await ana.call('updatePlan', {id, startsAt: fromNow(server.context, {hours: 10}).toISOString()});
     await server.advance({hours: 33});
     assert.deepEqual([await copies(), (await tracesOf(server, 'passedOverId')).length], [1, 1]);
