@@ -24,7 +24,7 @@ export async function insertCrew(
 }
 
 async function shareListWithMembers({context, trx, crew}: LockedCrew): Promise<void> {
-    const memberIds = await trx('crewMembers').where({crewId: crew.id}).pluck('userId');
+    const memberIds = await trx('crewMembers').where({crewId: crew.id}).pluck('user_id');
     await changeCrewList(context, trx, crew.listId, {memberIds});
 }
 

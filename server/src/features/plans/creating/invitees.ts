@@ -11,7 +11,7 @@ interface Invitation {
 }
 
 function othersIn(trx: Knex, crewId: string, userId: string): Promise<string[]> {
-    return trx('crewMembers').where({crewId}).whereNot({userId}).orderBy('position').pluck('userId');
+    return trx('crewMembers').where({crewId}).whereNot({userId}).orderBy('position').pluck('user_id');
 }
 
 /**
