@@ -55,6 +55,10 @@ export class File extends Entry {
     /** What Android's storage provider calls a document. */
     displayName?: string;
 
+    get size() {
+        return (disk.get(this.uri) as Uint8Array).length;
+    }
+
     async bytes() {
         return disk.get(this.uri);
     }

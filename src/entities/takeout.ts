@@ -1,0 +1,47 @@
+import {MAX_LISTED_PLACES, MAX_LISTS, type Box, type ListSummary, type PlaceMatch} from '@sevenish/contract';
+
+export const MEGABYTE = 1_000_000;
+export const TAKEOUT_LIMITS = {fileMegabytes: 50, textMegabytes: 20, entries: MAX_LISTED_PLACES, lists: MAX_LISTS};
+
+/** A saved place, with nothing left in it that must stay on the phone. */
+export interface SavedEntry {
+    list: string;
+    name: string;
+    address?: string;
+    note?: string;
+    bbox?: Box;
+    /** "390 Social" and "12 Saddle Ridge" look alike, so it is sent only if the person says that it is a business. */
+    mayBePrivate?: boolean;
+}
+
+/** What was read from some files, or from pasted text. */
+export interface Takeout {
+    entries: SavedEntry[];
+    /** How many addresses, pins and the like were left out. */
+    withheld: number;
+    shortenedNotes: number;
+    /** The files in a zip that were opened, and were no list of places. */
+    otherFiles: string[];
+}
+
+export interface Finding extends PlaceMatch {
+    entry: SavedEntry;
+    /** The places to save. With none, the entry is kept as a name. */
+    chosenIds: string[];
+}
+
+export const isSameListName = (one: string, other: string) => one.toLowerCase() === other.toLowerCase();
+
+/** The list that an import of that name adds to, rather than making a new one. */
+export function ownListNamed(lists: ListSummary[], name: string): ListSummary | undefined {
+    return lists.find(list => list.mine && isSameListName(list.name, name));
+}
+
+/** Its message is fit to show. */
+export class Unreadable extends Error {
+    override readonly name = 'Unreadable';
+}
+
+export function tooLarge(what: string, megabytes: number): Unreadable {
+    return new Unreadable(`${what} more than ${megabytes} MB. Export only Saved and Maps (your places) from Takeout.`);
+}

@@ -1,0 +1,67 @@
+import {SAVED_LIST_NAME} from '@sevenish/contract';
+import {attempt} from 'es-toolkit';
+import type {PickedFile} from '../../definitions/FilePicker';
+import {MEGABYTE, TAKEOUT_LIMITS, tooLarge, Unreadable, type Takeout} from '../../entities/takeout';
+import {collect, type RawList} from './collect';
+import {csvEntries} from './csvEntries';
+import {jsonEntries} from './jsonEntries';
+import {isZip, unpack} from './unpack';
+
+const WORKBOOK = /\.(xlsx?|ods|numbers)$/i;
+
+/** A second download is "Brunch (1).csv". */
+function listNameOf(fileName: string): string {
+    const name = fileName.replace(/( ?\(\d\))?\.\w+$/, '');
+    return /^(saved|starred) places$/i.test(name) ? SAVED_LIST_NAME : name;
+}
+
+function readList({name, bytes}: PickedFile): RawList {
+    const [, text] = attempt(() => new TextDecoder('utf-8', {fatal: true}).decode(bytes));
+    if (text === null) {
+        throw new Unreadable(`“${name}” isn’t a zip or UTF-8 text. In a spreadsheet, save a list as CSV UTF-8.`);
+    }
+    if (!text.trim()) {
+        throw new Unreadable(`“${name}” is empty. Download it again.`);
+    }
+    const isJson = /^\s*\{\s*"/.test(text) || /json$/i.test(name);
+    const entries = (isJson ? jsonEntries : csvEntries)(name, text);
+    if (!entries) {
+        throw new Unreadable(
+            `“${name}” isn’t a list from Google Takeout or Sevenish. You can paste its names instead.`,
+        );
+    }
+    return {list: isJson ? SAVED_LIST_NAME : listNameOf(name), entries};
+}
+
+/** Reads Takeout's zips, CSV and JSON files, and Sevenish's own CSV. It gives all of them, or throws `Unreadable`. */
+export function readFiles(files: PickedFile[]): Takeout {
+    const lists: RawList[] = [];
+    const otherFiles: string[] = [];
+    let room = TAKEOUT_LIMITS.textMegabytes * MEGABYTE;
+
+    function admit(size: number) {
+        room -= size;
+        if (room < 0) {
+            throw tooLarge('The CSV and JSON files come to', TAKEOUT_LIMITS.textMegabytes);
+        }
+    }
+
+    for (const file of files) {
+        if (WORKBOOK.test(file.name)) {
+            throw new Unreadable(`“${file.name}” is a workbook. Save it as CSV UTF-8 first.`);
+        }
+        if (!isZip(file)) {
+            admit(file.bytes.length);
+            lists.push(readList(file));
+            continue;
+        }
+        for (const packed of unpack(file, admit)) {
+            try {
+                lists.push(readList(packed));
+            } catch {
+                otherFiles.push(packed.name);
+            }
+        }
+    }
+    return collect(lists, otherFiles);
+}

@@ -1,0 +1,32 @@
+import {MAX_ENTRIES_AT_ONCE, type ImportedEntry} from '@sevenish/contract';
+import {uniq} from 'es-toolkit';
+import {ownListNamed, type Finding} from '../../entities/takeout';
+import type {Api} from '../api/createApi';
+import {inBatches, type Run} from './batches';
+
+/** The name and address go with a place too, since the server knows an entry again by them. */
+function itemsOf({entry: {name, address, note}, chosenIds}: Finding): ImportedEntry[] {
+    const item = {name, address, note};
+    return chosenIds.length > 0 ? chosenIds.map(restaurantId => ({...item, restaurantId})) : [item];
+}
+
+/**
+ * Saves each finding in the person's list of its name, or all of them in `listId`, and gives how many were new. It
+ * can be run again after any failure.
+ */
+export async function saveFindings(api: Api, findings: Finding[], run: Run, listId?: string): Promise<number> {
+    const options = {signal: run.signal};
+    const lists = listId ? [] : (await api.call('listLists', {}, options)).items;
+    let [done, added] = [0, 0];
+    for (const name of uniq(findings.map(({entry}) => entry.list))) {
+        const inList = findings.filter(({entry}) => entry.list === name);
+        const id = listId ?? (ownListNamed(lists, name) ?? (await api.call('createList', {name}, options))).id;
+        for (const items of inBatches(inList.flatMap(itemsOf), MAX_ENTRIES_AT_ONCE)) {
+            const reply = await api.call('addListEntries', {id, items}, options);
+            added += reply.added + reply.resolved;
+            done += items.length;
+            run.onProgress(Math.min(1, done / findings.length));
+        }
+    }
+    return added;
+}
