@@ -48,6 +48,8 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'Contribute/Ratings': {placeId},
         'Contribute/Report': {targetType: 'place', targetId: placeId},
         'Contribute/Survey': {placeId},
+        'Takeout/Import': {},
+        'Takeout/Retry': {listId: alex.id},
         'Happening/Feed': undefined,
         'People/List': undefined,
         'People/AddFriend': undefined,

@@ -8,6 +8,7 @@ import {placesScreens} from './Places/routes';
 import {plansScreens} from './Plans/routes';
 import {settingsScreens} from './Settings/routes';
 import {shareScreens} from './Share/routes';
+import {takeoutScreens} from './Takeout/routes';
 import {youScreens} from './You/routes';
 import type {ScreenTable} from './ScreenTable';
 
@@ -21,5 +22,6 @@ export const SCREENS: ScreenTable<RouteParameters> = {
     ...plansScreens,
     ...settingsScreens,
     ...shareScreens,
+    ...takeoutScreens,
     ...youScreens,
 };

@@ -7,6 +7,7 @@ import type {PlacesRoutes} from './Places';
 import type {PlansRoutes} from './Plans';
 import type {SettingsRoutes} from './Settings';
 import type {ShareRoutes} from './Share';
+import type {TakeoutRoutes} from './Takeout';
 import type {YouRoutes} from './You';
 
 /** What each screen is opened with: ids and plain values, never an entity. */
@@ -19,6 +20,7 @@ export type RouteParameters = AuthRoutes &
     PlansRoutes &
     SettingsRoutes &
     ShareRoutes &
+    TakeoutRoutes &
     YouRoutes;
 
 export type Route = keyof RouteParameters;

@@ -1,0 +1,92 @@
+import {countOf} from '@sevenish/contract';
+import {FlashList} from '@shopify/flash-list';
+import {compact} from 'es-toolkit';
+import {ownListNamed, type Takeout} from '../../entities/takeout';
+import {describeIncoming, describeLeftOut} from '../../entities/takeoutWording';
+import {useApiQuery} from '../../hooks/api/useApiQuery';
+import type {EntrySelection} from '../../hooks/takeout/useEntrySelection';
+import Button from '../Button';
+import ChoiceRow from '../ChoiceRow';
+import MenuRow from '../MenuRow';
+import SectionHeader from '../SectionHeader';
+import Explanation from './Explanation';
+import StepFooter from './StepFooter';
+
+interface Props {
+    takeout: Takeout;
+    selection: EntrySelection;
+    area?: string | null;
+    failure?: string | null;
+    onChangeArea(): void;
+    onFind(): void;
+}
+
+/** What is about to be sent, before any of it is. */
+export default function ImportSummary({takeout, selection, area, failure, onChangeArea, onFind}: Props) {
+    const {lists, doubtful, businesses, entries, toggleList, toggleBusinesses} = selection;
+    const own = useApiQuery('listLists', {}).data?.items;
+    const leftOut = describeLeftOut(takeout);
+    const unticked = doubtful.filter(entry => !businesses.has(entry));
+    const tickAll =
+        unticked.length > 0
+            ? {title: 'Tick all', onPress: () => toggleBusinesses(unticked)}
+            : {title: 'Untick all', onPress: () => toggleBusinesses(doubtful)};
+    const header = (
+        <>
+            <SectionHeader title="Where to look" />
+            <MenuRow
+                icon="city-variant-outline"
+                title={area ?? 'Choose an area'}
+                subtitle="You can try other areas afterwards"
+                onPress={onChangeArea}
+            />
+            <SectionHeader title={countOf(lists.length, 'list')} />
+            {lists.map(({name, size, ticked}) => (
+                <ChoiceRow
+                    key={name}
+                    role="checkbox"
+                    icon="format-list-bulleted"
+                    title={name}
+                    subtitle={own ? describeIncoming(size, ownListNamed(own, name)) : countOf(size, 'place')}
+                    selected={ticked}
+                    onPress={() => toggleList(name)}
+                />
+            ))}
+            {leftOut ? <Explanation text={leftOut} /> : null}
+            {doubtful.length > 0 && (
+                <>
+                    <SectionHeader title="Business or private address?" />
+                    <Explanation
+                        text="These stay on this phone, unless you tick them as businesses."
+                        action={doubtful.length > 1 ? tickAll : undefined}
+                    />
+                </>
+            )}
+        </>
+    );
+    return (
+        <>
+            <FlashList
+                data={doubtful}
+                maintainVisibleContentPosition={{disabled: true}}
+                ListHeaderComponent={header}
+                renderItem={({item: entry}) => (
+                    <ChoiceRow
+                        role="checkbox"
+                        title={entry.name}
+                        subtitle={compact([entry.address, entry.list]).join(' · ')}
+                        selected={businesses.has(entry)}
+                        onPress={() => toggleBusinesses([entry])}
+                    />
+                )}
+            />
+            <StepFooter failure={failure}>
+                <Button
+                    title={`Find ${countOf(entries.length, 'place')}`}
+                    disabled={entries.length === 0}
+                    onPress={onFind}
+                />
+            </StepFooter>
+        </>
+    );
+}

@@ -1,0 +1,4 @@
+export interface TakeoutRoutes {
+    'Takeout/Import': Record<string, never>;
+    'Takeout/Retry': {listId: string};
+}

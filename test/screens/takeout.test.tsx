@@ -1,0 +1,87 @@
+import {randomUUID} from 'node:crypto';
+import {Refusal} from '@sevenish/contract';
+import {screen} from '@testing-library/react-native';
+import {fill, press, startApp} from '../app/startApp';
+import {areaRoutes} from '../fakeRoutes/areas';
+import {onePage} from '../fakeRoutes/fakeServer';
+import {matchRoutes} from '../fakeRoutes/matches';
+import {aCard} from '../fakeRoutes/places';
+import {fileOf, listCsv} from '../support/takeoutFiles';
+
+const [forno, greenhouse, barista, otherBarista] = [
+    aCard({name: 'Forno Nove'}),
+    aCard({name: 'Greenhouse'}),
+    aCard({name: 'Barista', address: '12 Bedford Avenue'}),
+    aCard({name: 'Barista', address: '80 Alder Street'}),
+];
+const EMPTY_LIST = {kind: 'named', owner: null, mine: true, placeCount: 0, nameCount: 0, memberCount: 1, hidden: false};
+
+async function openImport() {
+    const lists = [];
+    const routes = {
+        ...areaRoutes,
+        matchPlaces: jest.fn(matchRoutes({Brooklyn: [forno, barista, otherBarista], Austin: [greenhouse]}).matchPlaces),
+        listLists: () => onePage(lists),
+        createList({name}) {
+            lists.push({...EMPTY_LIST, id: randomUUID(), name, changedAt: new Date().toISOString()});
+            return {id: lists.at(-1).id};
+        },
+        addListEntries: jest.fn(({items}) => ({added: items.length, resolved: 0, skipped: 0})),
+    };
+    const app = await startApp({routes});
+    await app.push('Takeout/Import', {});
+    async function choose(outcome) {
+        app.platform.pickFiles.mockResolvedValueOnce(outcome);
+        await press('Choose files');
+    }
+    return {...routes, lists, choose};
+}
+
+const brunch = (...names) => ({
+    status: 'picked',
+    files: [fileOf('Brunch.csv', listCsv(names.map(name => ({name, note: 'Go'}))))],
+});
+
+test('only what is sure or ticked is saved as a place, and a failed save keeps the choices', async () => {
+    const {choose, matchPlaces, addListEntries, lists} = await openImport();
+    await choose(brunch('Forno Nove', 'Barista', '390 Social', '12 Saddle Ridge', '1 Example Street'));
+    await press('390 Social', 'checkbox');
+    await screen.findByText('Brooklyn');
+    await press('Find 3 places');
+    await press(/80 Alder Street/, 'checkbox');
+    expect(matchPlaces.mock.lastCall[0].items).toEqual([{name: 'Forno Nove'}, {name: 'Barista'}, {name: '390 Social'}]);
+
+    addListEntries.mockImplementationOnce(() => {
+        throw new Refusal('RATE_LIMITED', 'Not now.');
+    });
+    await press('Save 2 places and 1 name');
+    expect(await screen.findByText(/^Not now\. Saving again/)).toBeVisible();
+    await press('Save 2 places and 1 name');
+
+    expect(await screen.findByText('Saved to “Brunch”')).toBeVisible();
+    expect(lists).toHaveLength(1);
+    expect(addListEntries.mock.lastCall[0].items).toEqual([
+        {name: 'Forno Nove', note: 'Go', restaurantId: forno.id},
+        {name: 'Barista', note: 'Go', restaurantId: otherBarista.id},
+        {name: '390 Social', note: 'Go'},
+    ]);
+});
+
+test('a refused file sends nothing, and names can then be pasted and looked for in another area', async () => {
+    const {choose, matchPlaces} = await openImport();
+    await choose({status: 'tooLarge'});
+    expect(await screen.findByText(/^That is more than 50 MB/)).toBeVisible();
+
+    await press('Paste names instead', 'link');
+    await fill('Places', '1 Example Street');
+    await press('Continue');
+    expect(await screen.findByText(/only addresses and dropped pins/)).toBeVisible();
+    expect(matchPlaces).not.toHaveBeenCalled();
+
+    await fill('Places', 'Greenhouse');
+    await press('Continue');
+    await press(/^Brooklyn/);
+    await press('Austin', 'radio');
+    await press('Find 1 place');
+    expect(await screen.findByRole('checkbox', {name: /^Greenhouse/})).toBeChecked();
+});
