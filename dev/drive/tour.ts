@@ -31,6 +31,11 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
     const {id: planId, startsAt} = (await db('plans').where({organiserId: alex.id}).first('id', 'startsAt'))!;
     const decided = (await db('plans').where({organiserId: mara.id}).first('id'))!;
     const {conversationId} = (await db('messages').where({senderId: mara.id}).first('conversationId'))!;
+    const {id: listId} = (await db('lists')
+        .where({ownerId: alex.id})
+        .whereIn('id', db('listMembers').where({userId: mara.id}).select('listId'))
+        .first('id'))!;
+    const notFound = (await db('listEntries').where({addedBy: alex.id, restaurantId: null}).first('id', 'listId'))!;
     const priya = await actorAt(db, TEST_LOGINS.priya.email);
     const {code} = await getMyInvite(context, priya);
     const date = DateTime.fromJSDate(clock.now()).plus({days: 2}).toFormat('yyyy-MM-dd');
@@ -51,6 +56,16 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'Takeout/Import': {},
         'Takeout/Retry': {listId: alex.id},
         'Happening/Feed': undefined,
+        'Lists/All': undefined,
+        'Lists/Show': {listId},
+        'Lists/AddPlaces': {listId},
+        'Lists/Members': {listId},
+        'Lists/New': {},
+        'Lists/Rename': {listId},
+        'Lists/Save': {placeId},
+        'Lists/Note': {listId, placeId},
+        'Lists/NotFound': {listId: notFound.listId},
+        'Lists/NameNote': {listId: notFound.listId, entryId: notFound.id},
         'People/List': undefined,
         'People/AddFriend': undefined,
         'People/Invite': {code},

@@ -16,6 +16,8 @@ const CHIP_MARGINS = 22;
 
 const notice = (title: string): PlaceChip => ({title, tone: 'notice', needed: true});
 
+export const SAVED_CHIP: PlaceChip = {title: 'Saved', tone: 'brand', needed: true};
+
 /** Featured, then the facts that were searched for, a running happy hour, and the other deciding facts. */
 export function chipsOf(place: PlaceCard, now: Date, wanted: readonly Amenity[] = []): PlaceChip[] {
     const facts = decidingFacts(place.facts, wanted).map((fact): PlaceChip => ({

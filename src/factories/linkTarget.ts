@@ -17,6 +17,8 @@ export function targetOf(url: string, serverUrl: string): LinkTarget | undefined
             return {tab: 'Explore', destination: {route: 'Places/Show', params: {placeId: link.id}}};
         case 'plan':
             return {tab: 'People', destination: {route: 'Plans/Show', params: {planId: link.id, chat: link.chat}}};
+        case 'list':
+            return {tab: 'You', destination: {route: 'Lists/Show', params: {listId: link.id}}};
         case 'thread':
             return {tab: 'People', destination: {route: 'People/Thread', params: {conversationId: link.id}}};
         case 'guest':

@@ -10,6 +10,8 @@ const TILE_POINTS = 256;
 const GROUPING = {extent: TILE_POINTS, radius: 16, maxZoom: 22};
 /** Pins just beyond the edges are there already when a pan brings them in. */
 const VIEWS_DRAWN = 3;
+/** Each marker is a native view. Past this many, pins are grouped more coarsely. */
+const MOST_PINS = 400;
 
 /** Gives the pins for a view that is drawn `width` points wide. */
 export function groupPins<T extends Point>(places: readonly T[]): (view: Box, width: number) => PinGroup<T>[] {
@@ -25,7 +27,11 @@ export function groupPins<T extends Point>(places: readonly T[]): (view: Box, wi
     return (view, width) => {
         const zoom = Math.round(Math.log2((360 * width) / (TILE_POINTS * boxWidth(view))));
         const drawn = boxAround(boxCenter(view), VIEWS_DRAWN * (view[3] - view[1]), VIEWS_DRAWN * boxWidth(view));
-        return index.getClusters(drawn, zoom).map(({geometry, properties}) => {
+        let clusters = index.getClusters(drawn, zoom);
+        for (let coarser = zoom - 1; clusters.length > MOST_PINS && coarser >= 0; coarser -= 1) {
+            clusters = index.getClusters(drawn, coarser);
+        }
+        return clusters.map(({geometry, properties}) => {
             const [lng, lat] = geometry.coordinates as [number, number];
             return {lat, lng, places: 'cluster' in properties ? members(properties.cluster_id) : [properties.place]};
         });

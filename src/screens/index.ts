@@ -3,6 +3,7 @@ import {authScreens} from './Auth/routes';
 import {contributeScreens} from './Contribute/routes';
 import {exploreScreens} from './Explore/routes';
 import {happeningScreens} from './Happening/routes';
+import {listsScreens} from './Lists/routes';
 import {peopleScreens} from './People/routes';
 import {placesScreens} from './Places/routes';
 import {plansScreens} from './Plans/routes';
@@ -17,6 +18,7 @@ export const SCREENS: ScreenTable<RouteParameters> = {
     ...contributeScreens,
     ...exploreScreens,
     ...happeningScreens,
+    ...listsScreens,
     ...peopleScreens,
     ...placesScreens,
     ...plansScreens,

@@ -1,9 +1,9 @@
 import type {Platform} from '../definitions/Platform';
-import {keepSavedPlaces} from './cache/keepSavedPlaces';
 import {createCalendarService} from './calendar/createCalendarService';
 import {followOutings} from './calendar/followOutings';
 import {createChatService} from './chat/createChatService';
 import {createCore} from './createCore';
+import {createListService} from './lists/createListService';
 import {createLocationService} from './location/createLocationService';
 import {createNeeds} from './needs';
 import {createNotifications} from './notifications/createNotifications';
@@ -18,7 +18,6 @@ export function createServices(platform: Platform) {
     const core = createCore(platform);
     const calendar = createCalendarService(core);
     const notifications = createNotifications(core);
-    core.session.join(keepSavedPlaces(core));
     core.session.join(keepComingPlans(core));
     core.session.join(followOutings(core, calendar));
     core.session.join(notifications);
@@ -26,6 +25,7 @@ export function createServices(platform: Platform) {
     return {
         ...core,
         location: createLocationService(core),
+        lists: createListService(core, notifications),
         searches: createSearches(core),
         needs: createNeeds(core),
         photos: createPhotoService(core),

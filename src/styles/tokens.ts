@@ -14,6 +14,8 @@ const light = {
     danger: '#B3261E',
     dangerGround: '#FCE9E7',
     stars: '#F59E0B',
+    /** The pin of a saved place. */
+    saved: '#B45309',
     /** Whatever floats over the screen: sheets, dialogs, controls on the map. */
     floating: '#FFFFFF',
     /** The chosen part of a segmented control. */
@@ -40,6 +42,7 @@ const dark: Palette = {
     danger: '#FFB4AB',
     dangerGround: '#44191A',
     stars: '#F59E0B',
+    saved: '#FF9F5A',
     floating: '#1C182C',
     thumb: '#38305F',
     outline: '#7A7494',

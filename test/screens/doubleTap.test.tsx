@@ -50,9 +50,9 @@ it('a double tap doesn’t close the sheet that it opened', async () => {
 
 it('a quick second tap undoes a toggle, though its label has changed', async () => {
     const place = aPlace();
-    const app = await startApp({routes: {...placeRoutes([place]), savePlace() {}, unsavePlace() {}}});
+    const app = await startApp({routes: {...placeRoutes([place]), putListPlace() {}, removeListPlace() {}}});
     await app.push('Places/Show', {placeId: place.id});
     await tap('Save', {timestamp: 50_000});
     await tap('Saved', {timestamp: 50_200});
-    expect(app.server.inputsOf('unsavePlace')).toEqual([{restaurantId: place.id}]);
+    expect(app.server.inputsOf('removeListPlace')).toMatchObject([{restaurantId: place.id}]);
 });

@@ -43,7 +43,14 @@ const rows = () =>
 const searches = app => app.server.inputsOf('searchRestaurants');
 
 describe('what is kept for offline use', () => {
-    const KEPT = ['listSavedPlaces', 'listConversations', 'listFriendRequests', 'listPlans', 'listFriends'];
+    const KEPT = [
+        'listLists',
+        'getListedPlaces',
+        'listConversations',
+        'listFriendRequests',
+        'listPlans',
+        'listFriends',
+    ];
     const loaded = app => KEPT.filter(name => app.server.inputsOf(name).length > 0);
 
     test('loads as soon as the first rows show, and no sooner', async () => {

@@ -6,6 +6,7 @@ import {fill, press, startApp} from '../app/startApp';
 import {storedText} from '../app/storedText';
 import {areaRoutes} from '../fakeRoutes/areas';
 import {onePage} from '../fakeRoutes/fakeServer';
+import {fakeLists} from '../fakeRoutes/lists';
 import {aCard, aPlace, placeRoutes} from '../fakeRoutes/places';
 
 const north = meters => ({lat: POSITION.lat + meters / 111_195});
@@ -196,9 +197,9 @@ test('Vote on some ticks places from several searches into a new plan, up to its
 
 describe('the place picker', () => {
     async function openPicker(prepare = async _app => {}) {
-        const listSavedPlaces = () => onePage([PLACES[3], PLACES[2]].map(aCard));
+        const lists = fakeLists({saved: [PLACES[3], PLACES[2]].map(aCard)});
         const places = PLACES.map(place => ({...place, featured: place.name === 'Night Owl'}));
-        const app = await startApp({routes: {...areaRoutes, ...placeRoutes(places), listSavedPlaces}});
+        const app = await startApp({routes: {...areaRoutes, ...placeRoutes(places), ...lists.routes}});
         await prepare(app);
         await app.openModal('People/PickPlace', {conversationId: PLACES[0].id});
     }

@@ -5,6 +5,7 @@ import {fill, pass, pick, press, startApp} from '../app/startApp';
 import {areaRoutes} from '../fakeRoutes/areas';
 import {aPerson, fakeChat} from '../fakeRoutes/chat';
 import {onePage} from '../fakeRoutes/fakeServer';
+import {fakeLists} from '../fakeRoutes/lists';
 import {aCard, placeRoutes} from '../fakeRoutes/places';
 import {aBallotPlace, aPlan, aVoter, planRoutes} from '../fakeRoutes/plans';
 
@@ -35,7 +36,7 @@ describe('a new plan', () => {
     const cards = ['Night Owl', 'Casa Colibrí', 'Early Bird'].map(name => aCard({name}));
     const routes = {
         ...areaRoutes,
-        listSavedPlaces: () => onePage(cards),
+        ...fakeLists({saved: cards}).routes,
         // The places are in Los Angeles, and Early Bird closes before dinner.
         getPlanCandidates: ({date, time, restaurantIds = [], withSaved}) => ({
             places: cards
@@ -238,7 +239,7 @@ describe('a new plan', () => {
             ...routes,
             ...placeRoutes([far, near]),
             searchRestaurants: () => ({...onePage([far, near]), approximate: false, cut: false}),
-            listSavedPlaces: () => onePage([near, far]),
+            ...fakeLists({saved: [near, far]}).routes,
             getPlanCandidates: ({restaurantIds}) => asked.push(restaurantIds) && {places: []},
         });
         await app.push('Plans/FindPlace', {times: [{date: '2027-01-08', time: '19:00'}], chosenIds: []});
@@ -389,7 +390,7 @@ describe('the ballot', () => {
     it('lets a member suggest a place, remove their own, report and leave', async () => {
         const [plan, wok] = [aPlan(), aBallotPlace('Wok', {removable: true})];
         const app = await show(plan, {
-            listSavedPlaces: () => onePage([aCard(wok)]),
+            ...fakeLists({saved: [aCard(wok)]}).routes,
             ...areaRoutes,
             suggestPlanPlace: () => plan.places.push(wok),
             removePlanPlace: () => plan.places.pop(),

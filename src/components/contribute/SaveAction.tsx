@@ -1,5 +1,5 @@
 import type {PlaceCard} from '@sevenish/contract';
-import {useSaveToggle} from '../../hooks/saves/useSaved';
+import {useSaveToggle} from '../../hooks/lists/useSaveToggle';
 import PlaceAction from '../places/PlaceAction';
 
 interface Props {
@@ -7,14 +7,14 @@ interface Props {
 }
 
 export default function SaveAction({place}: Props) {
-    const {saved, setSaved} = useSaveToggle(place);
+    const {saved, toggle} = useSaveToggle(place);
     return (
         <PlaceAction
             toggles
             icon={saved ? 'bookmark' : 'bookmark-outline'}
             label={saved ? 'Saved' : 'Save'}
             selected={saved}
-            onPress={() => setSaved(!saved)}
+            onPress={toggle}
         />
     );
 }

@@ -4,6 +4,7 @@ import {themedStyles} from '../../hooks/theme/themedStyles';
 
 interface Props {
     several: boolean;
+    saved: boolean;
 }
 
 const LARGER = PIN.dot + 4;
@@ -19,15 +20,16 @@ const useStyles = themedStyles(colors => ({
         borderColor: colors.background,
         backgroundColor: colors.brand,
     },
+    saved: {backgroundColor: colors.saved},
     several: {width: LARGER, height: LARGER},
 }));
 
 /** A result that has no name on the map, or several that are too close together to draw apart. */
-export default function Dot({several}: Props) {
+export default function Dot({several, saved}: Props) {
     const styles = useStyles();
     return (
         <View style={styles.target}>
-            <View style={[styles.dot, several && styles.several]} />
+            <View style={[styles.dot, several && styles.several, saved && styles.saved]} />
         </View>
     );
 }

@@ -7,9 +7,12 @@ import {FIXED_COLORS, SHADOW, TOUCH_TARGET} from '../../styles/tokens';
 import Icon from '../Icon';
 import Text from '../Text';
 
+export type PinnedPlace = Pick<PlaceCard, 'id' | 'name' | 'lat' | 'lng'> &
+    Partial<Pick<PlaceCard, 'cuisines' | 'featured'>>;
+
 interface Props {
     /** The first is named, and the others are counted. */
-    places: readonly PlaceCard[];
+    places: readonly PinnedPlace[];
     name: PinName;
     saved: boolean;
 }
@@ -31,6 +34,7 @@ const useStyles = themedStyles(colors => ({
         backgroundColor: colors.brand,
         boxShadow: SHADOW,
     },
+    saved: {backgroundColor: colors.saved},
     featured: {backgroundColor: FIXED_COLORS.amber},
     onFeatured: {color: FIXED_COLORS.ink},
     words: {flexDirection: 'row', gap: PIN.gap},
@@ -60,9 +64,9 @@ export default function Pin({places, name: {side, width}, saved}: Props) {
     const place = places[0]!;
     return (
         <View style={[styles.target, styles[side]]}>
-            <View style={[styles.disc, place.featured && styles.featured]}>
+            <View style={[styles.disc, saved && styles.saved, place.featured && styles.featured]}>
                 <Icon
-                    name={saved ? 'bookmark' : cuisineLook(place.cuisines).icon}
+                    name={saved ? 'bookmark' : cuisineLook(place.cuisines ?? []).icon}
                     size={16}
                     color="onBrand"
                     style={place.featured && styles.onFeatured}

@@ -16,7 +16,8 @@ export interface RowChoices {
     roomBelow: number;
 }
 
-interface Props extends RowChoices, Pick<FlashListProps<PlaceCard>, 'ListHeaderComponent' | 'ListEmptyComponent'> {
+interface Props
+    extends RowChoices, Pick<FlashListProps<PlaceCard>, 'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached'> {
     places: readonly PlaceCard[];
     /** Rows speak of the time that the search asked about. */
     then?: boolean;

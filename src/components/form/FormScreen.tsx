@@ -11,6 +11,8 @@ import Text from '../Text';
 interface Props {
     form: Submission;
     submitTitle: string;
+    /** For a form that works offline. */
+    offlineMessage?: string;
     children: ReactNode;
 }
 
@@ -22,7 +24,7 @@ const styles = StyleSheet.create({
 });
 
 /** The fields, then the failure if any, then the one button. Cancel asks first once anything has been changed. */
-export default function FormScreen({form, submitTitle, children}: Props) {
+export default function FormScreen({form, submitTitle, offlineMessage = 'Reconnect to send this.', children}: Props) {
     const page = useRef<ScrollView>(null);
     useDiscardGuard(form.dirty);
 
@@ -36,7 +38,7 @@ export default function FormScreen({form, submitTitle, children}: Props) {
 
     return (
         <>
-            <OfflineBanner message="Reconnect to send this." />
+            <OfflineBanner message={offlineMessage} />
             <ScrollPage ref={page} padded>
                 {children}
                 <View style={styles.footer}>

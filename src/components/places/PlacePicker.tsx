@@ -1,15 +1,16 @@
 import type {Box, PlaceCard} from '@sevenish/contract';
-import {sortBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePickerSearch} from '../../hooks/explore/usePickerSearch';
+import {useLists} from '../../hooks/lists/useLists';
 import {isTemporary} from '../../services/api/errors';
 import {GUTTER} from '../../styles/tokens';
-import PlaceList, {type RowChoices} from '../explore/PlaceList';
+import type {RowChoices} from '../explore/PlaceList';
 import ResultsHeader from '../explore/ResultsHeader';
 import ResultsList from '../explore/ResultsList';
 import SearchControls from '../explore/SearchControls';
+import ListPicker from '../lists/ListPicker';
 import SegmentedControl from '../SegmentedControl';
 
 interface Props extends Pick<RowChoices, 'tickedIds'> {
@@ -32,24 +33,24 @@ const styles = StyleSheet.create({
     sources: {marginHorizontal: GUTTER, marginTop: 8, marginBottom: 4},
 });
 
-/** Explore's search without the map, and the saved places, for choosing a place. It fills a screen. */
+/** Explore's search without the map, and the person's lists, for choosing a place. It fills a screen. */
 export default function PlacePicker({onPick, excludedIds = [], openAtLocal, near, tickedIds, renderRow}: Props) {
     const {bottom} = useSafeAreaInsets();
-    const {search, saved} = usePickerSearch({excludedIds, openAtLocal, near});
+    const {search, nearness, offered} = usePickerSearch({excludedIds, openAtLocal, near});
+    const lists = useLists().data?.filter(({placeCount}) => placeCount > 0) ?? [];
     const [chosen, setChosen] = useState<(typeof SOURCES)[number]['value']>();
     // The saved places are on the phone, so they can still be picked offline.
     const cannotSearch = !search.results && !search.editing && !search.words && isTemporary(search.error);
-    const source = saved.length === 0 ? 'search' : (chosen ?? (cannotSearch ? 'saved' : 'search'));
-    const among = source === 'saved' ? sortBy(saved, ['id']) : (search.results?.places ?? []);
-    const rows = {
+    const source = lists.length === 0 ? 'search' : (chosen ?? (cannotSearch ? 'saved' : 'search'));
+    const rowsAmong = (among: readonly PlaceCard[]): RowChoices => ({
         tickedIds,
-        renderRow: renderRow && ((place: PlaceCard) => renderRow(place, among)),
+        renderRow: renderRow && (place => renderRow(place, among)),
         onPress: onPick,
         roomBelow: bottom,
-    };
+    });
     return (
         <>
-            {saved.length > 0 && (
+            {lists.length > 0 && (
                 <SegmentedControl
                     label="Places"
                     options={SOURCES}
@@ -59,12 +60,12 @@ export default function PlacePicker({onPick, excludedIds = [], openAtLocal, near
                 />
             )}
             {source === 'saved' ? (
-                <PlaceList places={saved} {...rows} />
+                <ListPicker lists={lists} near={nearness} offered={offered} rowsAmong={rowsAmong} />
             ) : (
                 <>
                     <SearchControls search={search} />
                     <ResultsHeader search={search} />
-                    <ResultsList search={search} {...rows} />
+                    <ResultsList search={search} {...rowsAmong(search.results?.places ?? [])} />
                 </>
             )}
         </>

@@ -1,15 +1,18 @@
 import {openStatusOf, streetOf, type Amenity, type PlaceCard} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
 import {memo} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {chipsOf, chipsThatFit} from '../../entities/placeChips';
+import {chipsOf, chipsThatFit, SAVED_CHIP} from '../../entities/placeChips';
 import {afterOpenStatus, spokenPlace} from '../../entities/placeWording';
 import {useTap} from '../../hooks/gestures/useTap';
+import {useListIdsOf} from '../../hooks/lists/useListChanges';
 import {useDistance} from '../../hooks/location/useDistance';
 import {useFriendChips} from '../../hooks/memories/useFriendChips';
 import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {useMinute} from '../../hooks/time/useMinute';
 import {GUTTER, RADIUS} from '../../styles/tokens';
+import EntryWords from '../lists/EntryWords';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import WithAside from '../WithAside';
@@ -26,11 +29,14 @@ interface Props {
     then?: boolean;
     /** The amenities that were searched for, whose facts come first. */
     wanted?: readonly Amenity[];
+    /** In a list, where it goes without saying that the place is saved. */
+    entry?: {note: string; byline: string};
 }
 
 const PHOTO_SIDE = 88;
 const TILE_SIDE = 44;
 const GAP = 12;
+const NOTE_LINES = 3;
 
 const useStyles = themedStyles(colors => ({
     row: {
@@ -52,16 +58,21 @@ export function placeRowType({photos}: Pick<PlaceCard, 'photos'>): 'carousel' | 
 }
 
 /** What a place lacks takes no room: with no photo the picture is small, and with no rating either, a line is saved. */
-function PlaceRow({place, onPress, then, wanted}: Props) {
+function PlaceRow({place, onPress, then, wanted, entry}: Props) {
     const styles = useStyles();
     const {width, fontScale} = useWindowDimensions();
     const now = useMinute();
     const distance = useDistance(place);
     const photos = useShownPhotos(place.photos);
     const tap = useTap(() => onPress(place));
-    const chips = [...useFriendChips(place.id), ...chipsOf(place, now, wanted)];
+    const isSaved = useListIdsOf(place.id).length > 0;
+    const chips = compact([
+        isSaved && !entry && SAVED_CHIP,
+        ...useFriendChips(place.id),
+        ...chipsOf(place, now, wanted),
+    ]);
     const status = openStatusOf(place, now, then);
-    const label = spokenPlace(place, status, distance, chips);
+    const label = compact([spokenPlace(place, status, distance, chips), entry?.note, entry?.byline]).join(', ');
     const side = photos.length > 0 ? PHOTO_SIDE : TILE_SIDE;
     const room = (width - 2 * GUTTER - side - GAP) / fontScale;
     const street = place.ratingCount === 0 && place.address ? streetOf(place.address) : undefined;
@@ -86,6 +97,7 @@ function PlaceRow({place, onPress, then, wanted}: Props) {
                     note={isDense ? afterOpenStatus(place, status, street, room) : undefined}
                 />
                 <FactChips chips={chipsThatFit(chips, room)} />
+                {entry && <EntryWords {...entry} lines={NOTE_LINES} />}
             </View>
         </Touchable>
     );

@@ -2,6 +2,7 @@ import type {AuthRoutes} from './Auth';
 import type {ContributeRoutes} from './Contribute';
 import type {ExploreRoutes} from './Explore';
 import type {HappeningRoutes} from './Happening';
+import type {ListsRoutes} from './Lists';
 import type {PeopleRoutes} from './People';
 import type {PlacesRoutes} from './Places';
 import type {PlansRoutes} from './Plans';
@@ -15,6 +16,7 @@ export type RouteParameters = AuthRoutes &
     ContributeRoutes &
     ExploreRoutes &
     HappeningRoutes &
+    ListsRoutes &
     PeopleRoutes &
     PlacesRoutes &
     PlansRoutes &

@@ -1,14 +1,12 @@
 import type {InputOf, OutputOf, Page} from '@sevenish/contract';
 import {useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryOptions} from '@tanstack/react-query';
+import {noop} from 'es-toolkit';
 import {useMemo} from 'react';
-import {pagedKey} from '../../services/api/keys';
-import type {ItemOf, ListName} from '../../services/api/queries';
-import type {Send} from '../../services/api/send';
+import {pagedQuery, type Cursor, type ItemOf, type ListName} from '../../services/api/queries';
 import {useNoteOutdated} from '../connection/useOutdated';
 import {useServices} from '../useServices';
 import {useReloadOnReturn} from './useReloadOnReturn';
 
-type Cursor = string | null;
 type Options<Reply> = Omit<
     UseInfiniteQueryOptions<Reply, Error, InfiniteData<Reply>, QueryKey, Cursor>,
     'queryKey' | 'queryFn' | 'initialPageParam' | 'getNextPageParam'
@@ -24,19 +22,17 @@ export interface PagedQuery<Item> {
     refetch(): Promise<unknown>;
 }
 
+/** For `PagedList`, of a list that comes whole. */
+export function asOnePage<Item>(query: Pick<PagedQuery<Item>, 'data' | 'error' | 'refetch'>): PagedQuery<Item> {
+    return {...query, hasMore: false, moreFailed: false, loadMore: noop};
+}
+
 const asPage = <N extends ListName>(reply: unknown) => reply as Page<ItemOf<N>>;
 
 export function usePagedQuery<N extends ListName>(name: N, input: InputOf<N>, options?: Options<OutputOf<N>>) {
-    const call = useServices().api.call as Send;
-    const queryKey: QueryKey = pagedKey(name, input);
-    const query = useInfiniteQuery({
-        ...options,
-        queryKey,
-        queryFn: ({pageParam, signal}) => call(name, Object.assign({}, input, {cursor: pageParam}), {signal}),
-        initialPageParam: null as Cursor,
-        getNextPageParam: page => asPage<N>(page).nextCursor,
-    });
-    useReloadOnReturn(queryKey);
+    const paged = pagedQuery(useServices().api, name, input);
+    const query = useInfiniteQuery({...options, ...paged});
+    useReloadOnReturn(paged.queryKey);
     useNoteOutdated(query.isRefetchError, query.error);
     const pages = query.data?.pages;
 

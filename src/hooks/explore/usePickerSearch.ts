@@ -1,9 +1,8 @@
-import {boxCenter, boxContains, metersBetween, type Box, type PlaceCard} from '@sevenish/contract';
-import {sortBy} from 'es-toolkit';
+import {boxCenter, boxContains, snapBoxOutward, type Box, type PlaceCard} from '@sevenish/contract';
+import type {Nearness} from '../lists/useListPlaces';
 import {usePosition} from '../location/useDistance';
 import {useRankedPlaces} from '../places/usePlaceSearch';
-import {useSavedPlaces} from '../saves/useSaved';
-import {useSearch, type Search} from './useSearch';
+import {useSearch} from './useSearch';
 import {useStillOpen} from './useStillOpen';
 
 interface Choice {
@@ -12,8 +11,8 @@ interface Choice {
     near?: Box;
 }
 
-/** What the place picker offers: a search and the saved places, each nearest first. Being featured is no help here. */
-export function usePickerSearch({excludedIds, openAtLocal, near}: Choice): {search: Search; saved: PlaceCard[]} {
+/** What the place picker offers: a search, and where its lists are ordered from. Being featured is no help here. */
+export function usePickerSearch({excludedIds, openAtLocal, near}: Choice) {
     const search = useSearch({
         scope: near && {kind: 'view', box: near},
         filters: openAtLocal ? {openAtLocal, unknown: ['hours']} : {},
@@ -28,9 +27,7 @@ export function usePickerSearch({excludedIds, openAtLocal, near}: Choice): {sear
     // For a meal in another town, the side that faces the person is no nearer than the middle.
     const position = usePosition();
     const from = position && (!near || boxContains(near, position)) ? position : undefined;
-    const origin = from ?? (search.scope && boxCenter(search.scope.box));
-    return {
-        search: {...search, results, places: useRankedPlaces(results, from)},
-        saved: sortBy(offered(useSavedPlaces().data ?? []), [place => origin && metersBetween(origin, place)]),
-    };
+    const box = search.scope && snapBoxOutward(search.scope.box);
+    const nearness: Nearness | undefined = box && {box, from: from ?? boxCenter(box)};
+    return {search: {...search, results, places: useRankedPlaces(results, from)}, nearness, offered};
 }

@@ -1,5 +1,6 @@
 import ClaimRow from '../../components/contribute/ClaimRow';
 import ComingPosts from '../../components/happening/ComingPosts';
+import PlaceListings from '../../components/lists/PlaceListings';
 import YourPeople from '../../components/memories/YourPeople';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -78,6 +79,7 @@ export default function Show({placeId}: Props) {
                         )}
                         <PlaceHeader place={known} />
                         <PlaceActions place={known} pending={pending} />
+                        <PlaceListings place={known} />
                         <SectionState query={{data: place, error, refetch}} skeleton={<SkeletonRows />}>
                             {whole => (
                                 <>

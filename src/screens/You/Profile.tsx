@@ -34,7 +34,9 @@ export default function Profile() {
                 </SectionState>
                 <SectionHeader title="Yours" />
                 <MenuRow icon="bookmark-outline" title="Saved places" onPress={() => push('You/Saved')} />
+                <MenuRow icon="format-list-bulleted" title="Lists" onPress={() => push('Lists/All')} />
                 <MenuRow icon="history" title="Past plans" onPress={() => push('Plans/Past', {})} />
+                <SectionHeader title="Your contributions" />
                 <MenuRow icon="image-multiple-outline" title="My photos" onPress={() => push('You/Photos')} />
                 <MenuRow
                     icon="map-marker-plus-outline"

@@ -1,22 +1,15 @@
-import {
-    MAX_SAVED_PLACES,
-    PAGE_SIZE,
-    type EndpointName,
-    type InputOf,
-    type OutputOf,
-    type Page,
-} from '@sevenish/contract';
+import {PAGE_SIZE, type EndpointName, type InputOf, type OutputOf, type Page} from '@sevenish/contract';
 import {queryOptions, type QueryKey} from '@tanstack/react-query';
 import type {Api} from './createApi';
-import {queryKey} from './keys';
+import {pagedKey, queryKey} from './keys';
 import type {Send} from './send';
 
 export type ListName = {[N in EndpointName]: OutputOf<N> extends Page<unknown> ? N : never}[EndpointName];
 export type ItemOf<N extends ListName> = OutputOf<N> extends Page<infer Item> ? Item : never;
+export type Cursor = string | null;
 export type ShortListName = 'listConversations' | 'listFriends' | 'listFriendRequests';
 
 // A screen finds the offline copy of a list only if it asks with the same input.
-export const ALL_SAVED_PLACES = {limit: MAX_SAVED_PLACES};
 export const COMING_PLANS = {limit: PAGE_SIZE.most};
 
 /** The key and the function, as `fetchQuery` and `useQueries` take them. */
@@ -24,6 +17,17 @@ export function apiQuery<N extends EndpointName>(api: Api, name: N, input: Input
     return {
         queryKey: queryKey(name, input) as QueryKey,
         queryFn: ({signal}: {signal: AbortSignal}) => (api.call as Send)(name, input, {signal}),
+    };
+}
+
+/** The same for a list that comes a page at a time. */
+export function pagedQuery<N extends ListName>(api: Api, name: N, input: InputOf<N>) {
+    return {
+        queryKey: pagedKey(name, input) as QueryKey,
+        queryFn: ({pageParam, signal}: {pageParam: Cursor; signal: AbortSignal}) =>
+            (api.call as Send)(name, Object.assign({}, input, {cursor: pageParam}), {signal}),
+        initialPageParam: null as Cursor,
+        getNextPageParam: (page: unknown) => (page as Page<unknown>).nextCursor,
     };
 }
 

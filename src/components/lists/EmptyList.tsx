@@ -1,0 +1,38 @@
+import type {ListView} from '../../hooks/lists/useListView';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useAccount} from '../../hooks/session/useAccount';
+import EmptyState from '../EmptyState';
+
+interface Props {
+    listId: string;
+    view: ListView;
+}
+
+export default function EmptyList({listId, view: {filters, clearFilters}}: Props) {
+    const navigation = useNavigation();
+    const me = useAccount();
+    if (filters.q || filters.openNow) {
+        return (
+            <EmptyState
+                icon="magnify"
+                title={filters.q ? 'Nothing in this list matches' : 'None is known to be open now'}
+                action={{title: 'Show the whole list', onPress: clearFilters}}
+            />
+        );
+    }
+    return listId === me.id ? (
+        <EmptyState
+            icon="bookmark-outline"
+            title="Nothing saved yet"
+            message="Tap Save on a place to keep it here, even offline."
+            action={{title: 'Explore places', onPress: () => navigation.showInTab('Explore')}}
+        />
+    ) : (
+        <EmptyState
+            icon="playlist-plus"
+            title="No places yet"
+            message="Search for some, or pick from the ones that you have saved."
+            action={{title: 'Find places', onPress: () => navigation.push('Lists/AddPlaces', {listId})}}
+        />
+    );
+}

@@ -1,0 +1,30 @@
+import {View} from 'react-native';
+import {themedStyles} from '../../hooks/theme/themedStyles';
+import Text from '../Text';
+
+interface Props {
+    note: string;
+    /** Whose entry it is, or in which list. */
+    byline: string;
+    /** All of them, unless told. */
+    lines?: number;
+}
+
+const useStyles = themedStyles(colors => ({
+    words: {marginTop: 4, gap: 1},
+    quoted: {paddingLeft: 8, borderLeftWidth: 2, borderColor: colors.brand},
+}));
+
+export default function EntryWords({note, byline, lines}: Props) {
+    const styles = useStyles();
+    return note || byline ? (
+        <View style={[styles.words, note !== '' && styles.quoted]}>
+            {note ? (
+                <Text variant="secondary" color="text" numberOfLines={lines}>
+                    {note}
+                </Text>
+            ) : null}
+            {byline ? <Text variant="caption">{byline}</Text> : null}
+        </View>
+    ) : null;
+}

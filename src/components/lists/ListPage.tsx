@@ -1,0 +1,113 @@
+import {listLink} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import {View} from 'react-native';
+import {isOwnNamed} from '../../entities/listWording';
+import {useShortlist} from '../../hooks/explore/useShortlist';
+import {useMeasuredHeight} from '../../hooks/layout/useMeasuredHeight';
+import {useListMenu} from '../../hooks/lists/useListMenu';
+import {useListPlaces} from '../../hooks/lists/useListPlaces';
+import {useList} from '../../hooks/lists/useLists';
+import {useListView} from '../../hooks/lists/useListView';
+import {useBackButton} from '../../hooks/navigation/useBackButton';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useTopBar} from '../../hooks/navigation/useTopBar';
+import {useMuteBanners} from '../../hooks/notifications/useMuteBanners';
+import {useServices} from '../../hooks/useServices';
+import {reloadLists} from '../../services/lists/listCache';
+import VoteButton from '../explore/VoteButton';
+import OfflineBanner from '../OfflineBanner';
+import PagedList from '../PagedList';
+import MapDataCredit from '../places/MapDataCredit';
+import {placeRowType} from '../places/PlaceRow';
+import SkeletonRows from '../SkeletonRows';
+import EmptyList from './EmptyList';
+import ListControls from './ListControls';
+import ListedPlaceRow from './ListedPlaceRow';
+import ListHeader from './ListHeader';
+import ListNotices from './ListNotices';
+import ListOnMap from './ListOnMap';
+import RefusedChange from './RefusedChange';
+
+interface Props {
+    listId: string;
+}
+
+/** Any list, as rows or on the map. It fills a screen. */
+export default function ListPage({listId}: Props) {
+    const {platform, queries} = useServices();
+    const {Map} = platform.views;
+    const navigation = useNavigation();
+    const list = useList(listId);
+    const view = useListView();
+    const {filters, near, onMap} = view;
+    const rows = useListPlaces(listId, filters, near);
+    const shortlist = useShortlist();
+    const showMenu = useListMenu();
+    const [voteButtonHeight, measureVoteButton] = useMeasuredHeight(64);
+    const isFiltered = Boolean(filters.q ?? filters.openNow);
+    const isEmpty = !isFiltered && !view.words && rows.data?.length === 0 && !list?.placeCount;
+
+    useMuteBanners(listLink(listId));
+    useBackButton(shortlist.ids && shortlist.cancel);
+    useTopBar(
+        shortlist.ids
+            ? {
+                  title: shortlist.ids.length > 0 ? `${shortlist.ids.length} ticked` : 'Tick places',
+                  right: [{id: 'cancel', label: 'Cancel', onPress: shortlist.cancel}],
+              }
+            : {
+                  title: list?.name,
+                  right: compact([
+                      list &&
+                          isOwnNamed(list) && {
+                              id: 'share',
+                              label: 'Share this list',
+                              icon: 'account-plus-outline' as const,
+                              onPress: () => navigation.push('Lists/Members', {listId}),
+                          },
+                      list && {
+                          id: 'more',
+                          label: 'List options',
+                          icon: 'dots-horizontal' as const,
+                          onPress: () => showMenu(list),
+                      },
+                  ]),
+              },
+    );
+
+    const empty = <EmptyList listId={listId} view={view} />;
+    return (
+        <>
+            <OfflineBanner message="Your changes are sent when you reconnect." />
+            <RefusedChange listId={listId} />
+            {!isEmpty && (list ?? !rows.error) && <ListControls view={view} hasMap={Boolean(Map) && !shortlist.ids} />}
+            <ListNotices rows={rows} view={view} />
+            {Map && onMap && !isEmpty ? (
+                <ListOnMap {...{Map, listId, filters, rows, empty}} />
+            ) : (
+                <>
+                    <PagedList
+                        // Another search or order starts at the top.
+                        key={JSON.stringify([filters, Boolean(near)])}
+                        query={{...rows, refetch: () => reloadLists(queries)}}
+                        keyExtractor={place => place.id}
+                        getItemType={placeRowType}
+                        renderItem={({item}) => <ListedPlaceRow place={item} {...{listId, list, shortlist}} />}
+                        keyboardDismissMode="on-drag"
+                        ListHeaderComponent={list && !isFiltered ? <ListHeader list={list} /> : null}
+                        skeleton={<SkeletonRows leading="thumbnail" />}
+                        empty={empty}
+                        footer={
+                            <View style={{paddingBottom: voteButtonHeight}}>
+                                <MapDataCredit places={rows.data} />
+                            </View>
+                        }
+                    />
+                    {(shortlist.ids ?? (list && (rows.data?.length ?? 0) > 1)) && (
+                        <VoteButton shortlist={shortlist} onLayout={measureVoteButton} />
+                    )}
+                </>
+            )}
+        </>
+    );
+}

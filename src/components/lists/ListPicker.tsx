@@ -1,0 +1,79 @@
+import {MAX_LIST_SEARCH_LENGTH, type ListSummary, type PlaceCard} from '@sevenish/contract';
+import {sortBy} from 'es-toolkit';
+import {useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useListPlaces, type Nearness} from '../../hooks/lists/useListPlaces';
+import {useDebounced} from '../../hooks/time/useDebounced';
+import {GUTTER} from '../../styles/tokens';
+import Chip from '../Chip';
+import EmptyState from '../EmptyState';
+import PlaceList, {type RowChoices} from '../explore/PlaceList';
+import QueryState from '../QueryState';
+import SearchField from '../SearchField';
+
+interface Props {
+    /** At least one. */
+    lists: ListSummary[];
+    near: Nearness | undefined;
+    /** Those of a list's places that can be picked. */
+    offered(places: PlaceCard[]): PlaceCard[];
+    rowsAmong(places: readonly PlaceCard[]): RowChoices;
+}
+
+const styles = StyleSheet.create({
+    controls: {gap: 4, paddingVertical: 4},
+    search: {marginHorizontal: GUTTER},
+    lists: {gap: 8, paddingHorizontal: GUTTER},
+});
+
+/** The place picker's other half: the person's lists, nearest first. */
+export default function ListPicker({lists, near, offered, rowsAmong}: Props) {
+    // Adding to a list moves it up the server's order, and the chips must hold still.
+    const [firstLists] = useState(lists);
+    const [listId, setListId] = useState(lists[0]!.id);
+    const [words, setWords] = useState('');
+    const rows = useListPlaces(listId, {q: useDebounced(words.trim()) || undefined}, near);
+    return (
+        <>
+            <View style={styles.controls}>
+                <SearchField
+                    label="Search places and notes"
+                    value={words}
+                    onChangeText={setWords}
+                    maxLength={MAX_LIST_SEARCH_LENGTH}
+                    style={styles.search}
+                />
+                {firstLists.length > 1 && (
+                    <ScrollView
+                        horizontal
+                        role="radiogroup"
+                        aria-label="List"
+                        showsHorizontalScrollIndicator={false}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.lists}>
+                        {firstLists.map(({id, name}) => (
+                            <Chip
+                                key={id}
+                                role="radio"
+                                title={name}
+                                selected={id === listId}
+                                onPress={() => setListId(id)}
+                            />
+                        ))}
+                    </ScrollView>
+                )}
+            </View>
+            <QueryState query={{...rows, data: rows.data && offered(rows.data)}}>
+                {places => (
+                    <PlaceList
+                        key={listId}
+                        places={places}
+                        onEndReached={rows.loadMore}
+                        ListEmptyComponent={<EmptyState icon="magnify" title="Nothing here to pick" />}
+                        {...rowsAmong(sortBy(places, ['id']))}
+                    />
+                )}
+            </QueryState>
+        </>
+    );
+}

@@ -1,0 +1,48 @@
+import type {ListEntry, ListSummary, PlaceCard} from '@sevenish/contract';
+import {useDialogs} from '../navigation/useDialogs';
+import {useNavigation} from '../navigation/useNavigation';
+import {cardKey} from '../places/usePlace';
+import {useServices} from '../useServices';
+
+/** What can be done to an entry of a list, and by whom. */
+export function useEntryActions() {
+    const {lists, queries, session} = useServices();
+    const navigation = useNavigation();
+    const {confirm} = useDialogs();
+    const myId = session.store.getState().user?.id ?? '';
+    /** The phone knows of an entry that it doesn't hold only if it is the person's own. */
+    const isMine = (entry?: ListEntry) => !entry || entry.addedBy?.id === myId;
+
+    /** Asks first, unless it is known that no note would be lost. */
+    async function confirmRemoval(name: string, entry: Pick<ListEntry, 'note'> | undefined): Promise<boolean> {
+        const message = entry ? 'Its note goes with it.' : 'Any note on it goes too.';
+        return (
+            entry?.note === '' ||
+            confirm({title: `Remove ${name}?`, message, confirmTitle: 'Remove', destructive: true})
+        );
+    }
+
+    /** With the card at hand, the next screen works offline. */
+    function handOver(place: PlaceCard): string {
+        queries.setQueryData(cardKey(place.id), place);
+        return place.id;
+    }
+
+    return {
+        myId,
+        isMine,
+        mayRemove: (list: ListSummary | undefined, entry?: ListEntry) =>
+            isMine(entry) || Boolean(list?.mine) || list?.kind === 'crew',
+        confirmRemoval,
+
+        async remove(listId: string, place: PlaceCard, entry: Pick<ListEntry, 'note'> | undefined) {
+            if (await confirmRemoval(place.name, entry)) {
+                lists.change(listId, place, {kind: 'remove'});
+            }
+        },
+
+        editNote: (listId: string, place: PlaceCard) =>
+            navigation.openModal('Lists/Note', {listId, placeId: handOver(place)}),
+        chooseLists: (place: PlaceCard) => navigation.openViewer('Lists/Save', {placeId: handOver(place)}),
+    };
+}

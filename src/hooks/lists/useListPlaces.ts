@@ -1,0 +1,65 @@
+import {metersBetween, type Box, type Point} from '@sevenish/contract';
+import {keepPreviousData} from '@tanstack/react-query';
+import {sortBy, uniqBy} from 'es-toolkit';
+import {useMemo} from 'react';
+import {pagesAfter} from '../../entities/listChanges';
+import {hasHours, hasWords, type ListFilters} from '../../entities/listFilters';
+import {isTemporary} from '../../services/api/errors';
+import {plainList, storedPages} from '../../services/lists/listCache';
+import {usePagedQuery} from '../api/usePagedQuery';
+import {useMinute} from '../time/useMinute';
+import {useServices} from '../useServices';
+import {useListChanges} from './useListChanges';
+
+/** The server orders by the centre of a box on the grid, and the phone then by a point that it never sends. */
+export interface Nearness {
+    box: Box;
+    from: Point;
+}
+
+/** A list's places, a page at a time: the last added first, or the nearest. Offline, the phone's copy is searched. */
+export function useListPlaces(listId: string, {q, openNow, withUnknownHours}: ListFilters, near?: Nearness) {
+    const {queries} = useServices();
+    const now = useMinute();
+    const changes = useListChanges({listId});
+    const isPlain = !q && !openNow && !near;
+    const query = usePagedQuery(
+        'listListPlaces',
+        isPlain ? plainList(listId) : {...plainList(listId), q, openNow, withUnknownHours, bbox: near?.box},
+        // Stored, the boxes would add up to a trail of where someone has been.
+        {placeholderData: keepPreviousData, meta: {persist: isPlain}},
+    );
+    const usesCopy = !query.pages && isTemporary(query.error);
+    const pages = usesCopy ? storedPages(queries, listId) : query.pages;
+    const {lat, lng} = near?.from ?? {};
+
+    const matches = useMemo(() => {
+        if (!pages && !(usesCopy && changes.length > 0)) {
+            return undefined;
+        }
+        const rows = changes.reduce(pagesAfter, pages?.map(({items}) => items) ?? []).flat();
+        const isAdded = (id: string) => changes.some(({kind, place}) => kind === 'add' && place.id === id);
+        const found = uniqBy(rows, ({id}) => id).filter(
+            row => !q || !(usesCopy || isAdded(row.id)) || hasWords(row, {q}),
+        );
+        return lat === undefined || lng === undefined ? found : sortBy(found, [row => metersBetween({lat, lng}, row)]);
+    }, [pages, usesCopy, changes, q, lat, lng]);
+    const data = useMemo(
+        () => matches?.filter(row => hasHours(row, {openNow, withUnknownHours}, now)),
+        [matches, openNow, withUnknownHours, now],
+    );
+
+    const leftOutOfCopy = () =>
+        (matches ?? []).filter(row => hasHours(row, {openNow, withUnknownHours: true}, now)).length -
+        (data?.length ?? 0);
+    return {
+        ...query,
+        data,
+        /** How many places Open now leaves out because nobody knows their hours. */
+        unknownHours: usesCopy ? leftOutOfCopy() : (pages?.[0]?.unknownHours ?? 0),
+        /** The rows come from a copy that lacks some of the list. */
+        partial: usesCopy && pages?.at(-1)?.nextCursor !== null,
+    };
+}
+
+export type ListPlaces = ReturnType<typeof useListPlaces>;

@@ -1,0 +1,32 @@
+import EmptyState from '../../components/EmptyState';
+import NoteForm from '../../components/lists/NoteForm';
+import QueryState from '../../components/QueryState';
+import Text from '../../components/Text';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import type {ListsRoutes} from '../../definitions/routes/Lists';
+import {useApiMutation} from '../../hooks/api/useApiMutation';
+import {usePagedQuery} from '../../hooks/api/usePagedQuery';
+import {useList} from '../../hooks/lists/useLists';
+
+export const options: ScreenOptions = {topBar: {title: 'Note'}};
+
+/** It opens over the names that weren't found, and so finds its own among their pages. */
+export default function NameNote({listId: id, entryId}: ListsRoutes['Lists/NameNote']) {
+    const list = useList(id);
+    const names = usePagedQuery('listListNames', {id}, {refetchOnMount: false});
+    const edit = useApiMutation('editListName', {invalidates: ['listListNames']});
+    const entry = names.data?.find(each => each.entryId === entryId);
+    return (
+        <QueryState query={names}>
+            {() =>
+                entry ? (
+                    <NoteForm list={list} note={entry.note} onSave={note => edit.mutateAsync({id, entryId, note})}>
+                        <Text variant="rowTitle">{entry.name}</Text>
+                    </NoteForm>
+                ) : (
+                    <EmptyState icon="map-marker-question-outline" title="This name has left the list" />
+                )
+            }
+        </QueryState>
+    );
+}

@@ -1,0 +1,44 @@
+import FormSubject from '../../components/contribute/FormSubject';
+import NoteForm from '../../components/lists/NoteForm';
+import QueryState from '../../components/QueryState';
+import type {ScreenOptions} from '../../definitions/Navigator';
+import type {ListsRoutes} from '../../definitions/routes/Lists';
+import {entryAfter} from '../../entities/listChanges';
+import {useFreshQuery} from '../../hooks/forms/useFreshQuery';
+import {useListChanges} from '../../hooks/lists/useListChanges';
+import {useLists} from '../../hooks/lists/useLists';
+import {NOT_STORED} from '../../hooks/lists/usePlaceLists';
+import {usePlace} from '../../hooks/places/usePlace';
+import {useServices} from '../../hooks/useServices';
+import {cachedEntry} from '../../services/lists/listCache';
+
+export const options: ScreenOptions = {topBar: {title: 'Note'}};
+
+/** The form opens only once the present note is known, so that none is written over unseen. */
+export default function Note({listId, placeId}: ListsRoutes['Lists/Note']) {
+    const {lists, queries} = useServices();
+    const {card, error, refetch} = usePlace(placeId);
+    const list = useLists().data?.find(({id}) => id === listId);
+    const answer = useFreshQuery('listLists', {restaurantId: placeId}, NOT_STORED);
+    const entry = useListChanges({listId, placeId}).reduce(entryAfter, cachedEntry(queries, listId, placeId));
+    const isKnown = answer.data ?? (answer.error && entry);
+    const query = {
+        data: isKnown ? card : undefined,
+        error: card ? answer.error : error,
+        refetch: () => Promise.all([answer.refetch(), refetch()]),
+    };
+
+    return (
+        <QueryState query={query}>
+            {place => (
+                <NoteForm
+                    list={list}
+                    note={entry?.note ?? ''}
+                    offlineMessage="Your note is sent when you reconnect."
+                    onSave={note => lists.change(listId, place, {kind: 'note', note})}>
+                    <FormSubject placeId={placeId} />
+                </NoteForm>
+            )}
+        </QueryState>
+    );
+}

@@ -1,0 +1,74 @@
+import {countOf, listLink, placeCardSchema, type PlaceCard} from '@sevenish/contract';
+import {pick, without} from 'es-toolkit';
+import type {ListChange, ListEdit} from '../../entities/listChanges';
+import {refusalTitle} from '../../entities/listWording';
+import type {Api} from '../api/createApi';
+import {messageOf} from '../api/errors';
+import type {Core} from '../createCore';
+import type {Notifications} from '../notifications/createNotifications';
+import {createQueueSender} from '../session/queueSender';
+import {createUnsentList} from '../session/unsentList';
+import {keepLists} from './keepLists';
+import {cacheChange, reloadLists} from './listCache';
+
+const NOT_STORED = 'This change couldn’t be stored on this phone. Keep the app open until it is sent.';
+
+function request(api: Api, change: ListChange) {
+    const entry = {id: change.listId, restaurantId: change.place.id};
+    return change.kind === 'remove'
+        ? api.call('removeListPlace', entry)
+        : api.call('putListPlace', change.kind === 'note' ? {...entry, note: change.note} : entry);
+}
+
+/** Saves, notes and removals. They show at once, go in order, and stay on the phone until they have gone. */
+export function createListService(core: Core, notifications: Notifications) {
+    const {api, queries, connection, session, notices} = core;
+    const queue = createUnsentList<ListChange>(() => notices.toast(NOT_STORED));
+    const toSend = () => queue.all().filter(({refusal}) => !refusal);
+
+    const {sendAll, stop} = createQueueSender(connection, {
+        toSend,
+        request: change => request(api, change),
+        onSent(change) {
+            // If it is gone, so is the session, and the cache may be someone else's.
+            if (queue.all().includes(change)) {
+                cacheChange(queries, change);
+                queue.keep(without(queue.all(), change));
+            }
+        },
+        onRefused(change, error) {
+            const refusal = messageOf(error);
+            queue.keep(queue.all().map(each => (each === change ? {...change, refusal} : each)));
+            notifications.warn({title: refusalTitle(change), body: refusal, link: listLink(change.listId)});
+        },
+        onEmptied: () => void reloadLists(queries),
+    });
+
+    session.join({
+        async start({storage}) {
+            await queue.open(storage.unsentValue('listChanges', 1), changes => changes);
+            sendAll();
+        },
+        unsent: () => (toSend().length > 0 ? `${countOf(toSend().length, 'change')} to your lists` : null),
+        wipe() {
+            stop();
+            queue.close();
+        },
+    });
+
+    return {
+        changes: queue.store,
+        /** As the server last gave it, without the changes that wait. */
+        listed: keepLists(core),
+
+        change(listId: string, card: PlaceCard, edit: ListEdit) {
+            // What is handed in may be a whole place, or a row with another list's note.
+            const place = placeCardSchema.cast(card, {stripUnknown: true});
+            const by = pick(session.store.getState().user!, ['id', 'displayName', 'photoUrl']);
+            queue.keep([...queue.all(), {...edit, listId, place, by, madeAt: new Date().toISOString()}]);
+            sendAll();
+        },
+
+        dismiss: (refused: ListChange) => queue.keep(without(queue.all(), refused)),
+    };
+}

@@ -1,0 +1,53 @@
+import {noop} from 'es-toolkit';
+import {createStore} from 'zustand/vanilla';
+import {listIdsByPlace, type ListedIds} from '../../entities/listChanges';
+import {apiQuery, pagedQuery} from '../api/queries';
+import {MOST_STORED_PAGES} from '../cache/persistCache';
+import type {Core} from '../createCore';
+import type {StoredValue} from '../session/userStorage';
+import {plainList} from './listCache';
+
+const FRESH_MS = 10 * 60_000;
+
+/** Holds ready for offline use: the lists, the newest of Saved places, and which lists each place was put in. */
+export function keepLists({api, queries, offlineCopies, session}: Core) {
+    const store = createStore(() => ({listIdsOf: new Map<string, string[]>()}));
+
+    /** Ten thousand ids would crowd the other answers out of the stored cache, so they are stored apart. */
+    async function keepIds(stored: StoredValue<ListedIds>) {
+        const query = {...apiQuery(api, 'getListedPlaces', undefined), staleTime: FRESH_MS, meta: {persist: false}};
+        let known: ListedIds | undefined;
+        const observer = offlineCopies.keep(query, ({data}) => {
+            if (data && data !== known) {
+                known = data;
+                store.setState({listIdsOf: listIdsByPlace(data)});
+                stored.write(data).catch(noop);
+            }
+        });
+        const earlier = await stored.read();
+        if (!known && observer.hasListeners()) {
+            queries.setQueryData(query.queryKey, earlier ?? {lists: []}, {updatedAt: 0});
+        }
+    }
+
+    function loadSavedAhead(userId: string) {
+        const query = pagedQuery(api, 'listListPlaces', plainList(userId));
+        if (!queries.getQueryCache().find(query)?.isActive()) {
+            void queries.prefetchInfiniteQuery({...query, pages: MOST_STORED_PAGES, staleTime: FRESH_MS});
+        }
+    }
+
+    session.join({
+        start({userId, storage}) {
+            offlineCopies.keep(apiQuery(api, 'listLists', {}), ({isEnabled, isSuccess, isFetching}) => {
+                if (isEnabled && isSuccess && !isFetching) {
+                    loadSavedAhead(userId);
+                }
+            });
+            return keepIds(storage.value('listedPlaces', 1));
+        },
+        wipe: () => store.setState({listIdsOf: new Map()}),
+    });
+
+    return store;
+}
