@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {openUserStorage} from '../../src/services/session/userStorage';
-import {press, startApp} from '../app/startApp';
+import {pass, press, startApp} from '../app/startApp';
 import {ME} from '../fakeRoutes/accounts';
 import {fakeChat} from '../fakeRoutes/chat';
 import {aBallotPlace, aPlan, planRoutes} from '../fakeRoutes/plans';
@@ -82,6 +82,7 @@ test('a No that was queued before reasons existed can be given one offline', asy
     const plan = aDinner();
     const no = {restaurantId: plan.places[0].id, vote: 'no'};
     const {app: first, sentTo} = await show(plan);
+    await pass(2000);
     await first.setOnline(false);
     const queued = {planId: plan.id, planTitle: plan.title, answer: {kind: 'vote', ...no}, givenAt: 1, waiting: true};
     await openUserStorage(ME.id).unsentValue('answers', 1).write([queued]);
