@@ -5,6 +5,7 @@ import {CLAIM, NEW_PLACE, SECRETS} from '../fixture/things';
 import {ONBOARDING} from '../people';
 import {everyDay, TOWN, TOWN_CENTER} from '../places';
 import {planOf} from '../plans';
+import {suggestionRules} from './suggestionRules';
 
 const ANA = ['ana'];
 const ANA_AND_FRIEND = ['ana', 'friend'];
@@ -140,7 +141,8 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
             [['friend'], planOf(fixture.server, places, [ana])],
             [[], planOf(fixture.server, [premiumPlace, unlisted], [friend])],
         ],
-        listPlans:            [[SIGNED_IN]],
+        ...suggestionRules(fixture),
+        listPlans:            [[SIGNED_IN], [SIGNED_IN, {past: true, crewId: plan.id}]],
         getPlan:              [[ANA_AND_FRIEND, plan], ...afterLeaving()],
         updatePlan:           [[ANA, {...plan, title: 'Telltale supper', note: 'Telltale booking'}]],
         removePlanMember:     [[ANA, {...plan, userId: friend.id}], [[], {...plan, userId: ana.id}]],

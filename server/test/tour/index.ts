@@ -12,12 +12,13 @@ import {addPerson, newAddress, ONBOARDING, type TestPerson} from '../people';
 import {addPlace, metersNorth, TOWN, TOWN_CENTER} from '../places';
 import {openAsGuest, planOf} from '../plans';
 import {addOutings, type Outing} from './history';
+import {rememberAndSuggest} from './suggestions';
 import type {Town} from './town';
 
 /** Makes one call of the tour, measures it, and gives the reply's text. */
 export type Meter = (name: EndpointName, call: () => Promise<string>) => Promise<string>;
 
-interface Tour extends Town {
+export interface Tour extends Town {
     ana: TestPerson;
     ben: TestPerson;
     /** A measured call, which is Ana's unless another caller is given. */
@@ -206,7 +207,7 @@ export async function tourEveryRoute(town: Town, meter: Meter): Promise<void> {
         const text = await meter(name, () => caller.send(name, input).then(replyText));
         return 'output' in endpoints[name] ? JSON.parse(text) : undefined;
     };
-    for (const leg of [browse, contribute, makeFriends, chat, plan, part]) {
+    for (const leg of [browse, contribute, makeFriends, chat, plan, rememberAndSuggest, part]) {
         await leg({...town, ana, ben, call});
     }
 }

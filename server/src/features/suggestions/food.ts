@@ -17,7 +17,7 @@ export const NO_MEAL: Record<MealName, {cuisines: Cuisine[]; kinds: PlaceKind[]}
     'late dinner': {cuisines: [...TREATS, ...DAYTIME], kinds: ['ice_cream', 'cafe']},
 };
 
-export const BREAKFAST_CUISINES: Cuisine[] = ['breakfast', 'diner'];
+export const BREAKFAST_CUISINES: Cuisine[] = [...DAYTIME, 'crepes', 'diner'];
 
 export function servesMeal({cuisines: [main], kind}: Eatery, meal: MealName): boolean {
     return main ? !NO_MEAL[meal].cuisines.includes(main) : !kind || !NO_MEAL[meal].kinds.includes(kind);

@@ -36,7 +36,7 @@ export interface Occasion {
 
 // A point is worth a kilometre's walk, as in taste.ts.
 const KIND_POINTS: Partial<Record<PlaceKind, number>> = {restaurant: 1, fast_food: -2, food_court: -2, bar: -2};
-const POINTS = {servesBreakfast: 3, chain: -2, notForGroups: -3, eachStar: 2, cuisineRepeated: -100};
+const POINTS = {servesBreakfast: 4, chain: -2, notForGroups: -3, eachStar: 2, cuisineRepeated: -100};
 const MIDDLING_STARS = 3.5;
 
 /** Closed if it is closed at any of the times, and open only if it is open at them all. */
