@@ -30,7 +30,10 @@ export interface Finding extends PlaceMatch {
     chosenIds: string[];
 }
 
-export const isSameListName = (one: string, other: string) => one.toLowerCase() === other.toLowerCase();
+const spelling = (name: string) => name.toLowerCase().replace(/[\s\p{P}]/gu, '');
+
+/** A file's name has lost some of its list's: "Want to go" is exported as want-to-go.csv. */
+export const isSameListName = (one: string, other: string) => spelling(one) === spelling(other);
 
 /** The list that an import of that name adds to, rather than making a new one. */
 export function ownListNamed(lists: ListSummary[], name: string): ListSummary | undefined {

@@ -34,9 +34,9 @@ export function describeChosen(findings: Finding[]): string {
 
 export function describeSaved(findings: Finding[], added: number): {title: string; message: string} {
     const lists = uniq(findings.map(({entry}) => entry.list));
-    const where = lists.length === 1 ? `“${lists[0]}”` : countOf(lists.length, 'list');
-    const next = countNames(findings) > 0 ? ' From a list, you can look for its names in another area.' : '';
+    const where = lists.length === 1 ? `“${lists[0]}”` : 'your lists';
+    const next = countNames(findings) > 0 ? ' Open a list to look for its names in another area.' : '';
     return added > 0
-        ? {title: `Saved to ${where}`, message: `That is ${describeChosen(findings)}.${next}`}
-        : {title: 'Nothing new', message: `All of these were already in ${where}.${next}`};
+        ? {title: `${describeChosen(findings)} saved`, message: `Look in ${where}, under You.${next}`}
+        : {title: 'Nothing new', message: `All of these were already in ${where}.`};
 }

@@ -58,7 +58,7 @@ test('only what is sure or ticked is saved as a place, and a failed save keeps t
     expect(await screen.findByText(/^Not now\. Saving again/)).toBeVisible();
     await press('Save 2 places and 1 name');
 
-    expect(await screen.findByText('Saved to “Brunch”')).toBeVisible();
+    expect(await screen.findByText('2 places and 1 name saved')).toBeVisible();
     expect(lists).toHaveLength(1);
     expect(addListEntries.mock.lastCall[0].items).toEqual([
         {name: 'Forno Nove', note: 'Go', restaurantId: forno.id},

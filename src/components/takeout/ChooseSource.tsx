@@ -30,7 +30,7 @@ const STEPS: Fact[] = [
     {
         icon: 'numeric-3-circle-outline',
         title: 'Choose it here',
-        detail: `The zip, up to ${TAKEOUT_LIMITS.fileMegabytes} MB, or the CSV and JSON files in it.`,
+        detail: `The zip, up to ${TAKEOUT_LIMITS.fileMegabytes} MB, or its CSV and JSON files.`,
     },
 ];
 
@@ -42,8 +42,8 @@ export default function ChooseSource({onRead, onPaste}: Props) {
             <OfflineBanner message="Reconnect to look for your places." />
             <ScrollPage padded>
                 <PageIntro
-                    title="Bring your lists from Google Maps"
-                    message="Your notes come too. The file is read on this phone, and home addresses and dropped pins stay here."
+                    title="Move in from Google Maps"
+                    message="Bring your lists and notes. The file is read on this phone, and home addresses and dropped pins stay here."
                 />
                 <FactList facts={STEPS} />
                 <Button

@@ -10,7 +10,9 @@ import {useImport} from '../../hooks/takeout/useImport';
 import {messageOf} from '../../services/api/errors';
 import AreaPicker from '../areas/AreaPicker';
 import Receipt from '../contribute/Receipt';
+import Notice from '../Notice';
 import OfflineBanner from '../OfflineBanner';
+import SectionHeader from '../SectionHeader';
 import ImportProgress from './ImportProgress';
 import ImportSummary from './ImportSummary';
 import Review from './Review';
@@ -23,25 +25,45 @@ interface Props {
 
 /** From what was read to saved lists: the area, the search, the review and the receipt. */
 export default function ImportSteps({takeout, listId}: Props) {
-    const {findings, progress, finding, saving, toggle} = useImport(listId);
+    const isRetry = listId !== undefined;
+    const {findings, progress, finding, saving, toggle, startOver} = useImport(listId);
     const selection = useEntrySelection(takeout.entries);
     const nearby = useCurrentArea().area?.name;
     const {homeAreaName} = useAccount();
     const [pickedArea, setPickedArea] = useState<string>();
-    const [pickingArea, setPickingArea] = useState(false);
+    const [pickingArea, setPickingArea] = useState(isRetry);
     const area = pickedArea ?? nearby ?? homeAreaName;
-    useDiscardGuard(!saving.isSuccess && (!listId || findings !== undefined));
+    const toSave = findings?.filter(({chosenIds}) => !isRetry || chosenIds.length > 0) ?? [];
+    const findIn = (name: string) => finding.mutate({area: name, entries: selection.entries});
+    const findFailure = finding.error && messageOf(finding.error);
+    useDiscardGuard(!saving.isSuccess && (!isRetry || toSave.length > 0));
 
-    if (findings && saving.isSuccess) {
-        return <Receipt {...describeSaved(findings, saving.data)} />;
+    function changeArea() {
+        startOver();
+        setPickingArea(true);
     }
-    if (findings && saving.isPending) {
-        return <ImportProgress icon="bookmark-outline" title={`Saving ${describeChosen(findings)}`} share={progress} />;
+
+    function pickArea(name: string) {
+        setPickedArea(name);
+        setPickingArea(false);
+    }
+
+    if (saving.isSuccess) {
+        return <Receipt {...describeSaved(toSave, saving.data)} />;
+    }
+    if (saving.isPending) {
+        return <ImportProgress icon="bookmark-outline" title={`Saving ${describeChosen(toSave)}`} share={progress} />;
     }
     if (findings) {
-        const failure = saving.error && `${messageOf(saving.error)} Saving again adds only what is missing.`;
         return (
-            <Review findings={findings} failure={failure} onToggle={toggle} onSave={() => saving.mutate(findings)} />
+            <Review
+                findings={findings}
+                toSave={toSave}
+                failure={saving.error && `${messageOf(saving.error)} Saving again adds only what is missing.`}
+                onToggle={toggle}
+                onSave={() => saving.mutate(toSave)}
+                onChangeArea={changeArea}
+            />
         );
     }
     if (finding.isPending) {
@@ -52,21 +74,19 @@ export default function ImportSteps({takeout, listId}: Props) {
         <>
             <OfflineBanner message="Reconnect to look for your places." />
             {pickingArea ? (
-                <AreaPicker
-                    selectedName={area}
-                    onPick={({name}) => {
-                        setPickedArea(name);
-                        setPickingArea(false);
-                    }}
-                />
+                <>
+                    {findFailure ? <Notice tone="danger" icon="alert-circle-outline" message={findFailure} /> : null}
+                    <SectionHeader title={`Where to look for ${countOf(selection.entries.length, 'place')}`} />
+                    <AreaPicker selectedName={isRetry ? null : area} onPick={({name}) => (isRetry ? findIn : pickArea)(name)} />
+                </>
             ) : (
                 <ImportSummary
                     takeout={takeout}
                     selection={selection}
                     area={area}
-                    failure={finding.error && messageOf(finding.error)}
-                    onChangeArea={() => setPickingArea(true)}
-                    onFind={() => (area ? finding.mutate({area, entries: selection.entries}) : setPickingArea(true))}
+                    failure={findFailure}
+                    onChangeArea={changeArea}
+                    onFind={() => (area ? findIn(area) : changeArea())}
                 />
             )}
         </>

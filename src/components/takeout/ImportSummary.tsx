@@ -1,13 +1,15 @@
 import {countOf} from '@sevenish/contract';
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {compact} from 'es-toolkit';
-import {ownListNamed, type Takeout} from '../../entities/takeout';
+import {useRef} from 'react';
+import {ownListNamed, type SavedEntry, type Takeout} from '../../entities/takeout';
 import {describeIncoming, describeLeftOut} from '../../entities/takeoutWording';
 import {useApiQuery} from '../../hooks/api/useApiQuery';
 import type {EntrySelection} from '../../hooks/takeout/useEntrySelection';
 import Button from '../Button';
 import ChoiceRow from '../ChoiceRow';
 import MenuRow from '../MenuRow';
+import Notice from '../Notice';
 import SectionHeader from '../SectionHeader';
 import Explanation from './Explanation';
 import StepFooter from './StepFooter';
@@ -25,6 +27,7 @@ interface Props {
 export default function ImportSummary({takeout, selection, area, failure, onChangeArea, onFind}: Props) {
     const {lists, doubtful, businesses, entries, toggleList, toggleBusinesses} = selection;
     const own = useApiQuery('listLists', {}).data?.items;
+    const page = useRef<FlashListRef<SavedEntry>>(null);
     const leftOut = describeLeftOut(takeout);
     const unticked = doubtful.filter(entry => !businesses.has(entry));
     const tickAll =
@@ -66,7 +69,7 @@ export default function ImportSummary({takeout, selection, area, failure, onChan
     );
     return (
         <>
-            <FlashList
+            <FlashList ref={page}
                 data={doubtful}
                 maintainVisibleContentPosition={{disabled: true}}
                 ListHeaderComponent={header}
@@ -81,6 +84,9 @@ export default function ImportSummary({takeout, selection, area, failure, onChan
                 )}
             />
             <StepFooter failure={failure}>
+{unticked.length > 0 && (
+<Notice rounded message={`${countOf(unticked.length, 'name is', 'names are')} held back.`} action={{title: 'Show', onPress: () => page.current?.scrollToIndex({index: 0, viewPosition: 0.5, animated: true})}} />
+)}
                 <Button
                     title={`Find ${countOf(entries.length, 'place')}`}
                     disabled={entries.length === 0}

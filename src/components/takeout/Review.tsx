@@ -17,9 +17,12 @@ import StepFooter from './StepFooter';
 
 interface Props {
     findings: Finding[];
+    /** Those that saving would send. */
+    toSave: Finding[];
     failure?: string | null;
     onToggle(index: number, placeId: string): void;
     onSave(): void;
+    onChangeArea(): void;
 }
 
 type Part = PlaceMatch['match'];
@@ -44,7 +47,7 @@ const styles = StyleSheet.create({
     parts: {marginHorizontal: GUTTER, marginTop: 12, marginBottom: 4},
 });
 
-export default function Review({findings, failure, onToggle, onSave}: Props) {
+export default function Review({findings, toSave, failure, onToggle, onSave, onChangeArea}: Props) {
     const counts: Partial<Record<Part, number>> = countBy(findings, ({match}) => match);
     const [part, setPart] = useState(OPENING_ORDER.find(each => counts[each]) ?? 'sure');
     const [expanded, setExpanded] = useState<number[]>([]);
@@ -72,7 +75,8 @@ export default function Review({findings, failure, onToggle, onSave}: Props) {
                 )}
             />
             <StepFooter failure={failure}>
-                <Button title={`Save ${describeChosen(findings)}`} onPress={onSave} />
+                {toSave.length > 0 && <Button title={`Save ${describeChosen(toSave)}`} onPress={onSave} />}
+{findings.every(({chosenIds}) => chosenIds.length === 0) && <Button kind="tinted" title="Try another area" onPress={onChangeArea} />}
             </StepFooter>
         </>
     );

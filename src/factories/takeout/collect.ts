@@ -11,7 +11,7 @@ import {
 import {compact, sumBy, uniqBy} from 'es-toolkit';
 import {isSameListName, TAKEOUT_LIMITS, Unreadable, type SavedEntry, type Takeout} from '../../entities/takeout';
 import {readMapsLink} from './mapsLink';
-import {isPrivate, mayBePrivate} from './privacy';
+import {isPrivate, mayBePrivate, mayNameItsAddress} from './privacy';
 import type {RawEntry} from './rawEntry';
 
 export interface RawList {
@@ -38,6 +38,7 @@ function fitToSend(list: string, raw: RawEntry): SavedEntry | undefined {
     if (!name || isPrivate(name) || isPrivate(subject) || `${address},`.startsWith(`${name},`)) {
         return undefined;
     }
+    const isDoubtful = raw.isBusiness ? mayNameItsAddress(name, address) : [name, subject, address].some(mayBePrivate);
     const position = raw.position ?? link.position;
     return {
         list,
@@ -45,7 +46,7 @@ function fitToSend(list: string, raw: RawEntry): SavedEntry | undefined {
         address: address || undefined,
         note: tidy(raw.note ?? '', MAX_LIST_NOTE_LENGTH).replaceAll('\u00a0', ' ') || undefined,
         bbox: position && soughtBox(position),
-        mayBePrivate: (!raw.isBusiness && [name, subject, address].some(mayBePrivate)) || undefined,
+        mayBePrivate: isDoubtful || undefined,
     };
 }
 

@@ -40,3 +40,10 @@ export const isPrivate = (text: string) => ADDRESS_OR_PIN.test(text.normalize('N
 
 /** No list of street words covers the world, so any number may be that of a house. */
 export const mayBePrivate = (text: string) => LABEL.test(text) || (NUMBER.test(text) && !NAMES_AN_EATERY.test(text));
+
+const numbersIn = (text: string): string[] => text.match(/\p{Nd}+/gu) ?? [];
+
+/** Google may give a house a name, as "12 Saddle Ridge" at 12 Saddle Rdg. "Pier 39" at 2 Beach St is no house. */
+export function mayNameItsAddress(name: string, address: string): boolean {
+    return mayBePrivate(name) && numbersIn(name).every(number => !address || numbersIn(address).includes(number));
+}

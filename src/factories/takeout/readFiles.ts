@@ -12,7 +12,7 @@ const WORKBOOK = /\.(xlsx?|ods|numbers)$/i;
 /** A second download is "Brunch (1).csv". */
 function listNameOf(fileName: string): string {
     const name = fileName.replace(/( ?\(\d\))?\.\w+$/, '');
-    return /^(saved|starred) places$/i.test(name) ? SAVED_LIST_NAME : name;
+    return /^(saved|starred)[ -]places$/i.test(name) ? SAVED_LIST_NAME : name;
 }
 
 function readList({name, bytes}: PickedFile): RawList {

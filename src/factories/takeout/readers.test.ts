@@ -114,6 +114,10 @@ test('a name that could be an address waits for the person’s word, and no othe
     const {entries} = readCsv(listCsv([...DOUBTFUL, ...BUSINESSES].map(name => ({name}))));
     expect(namesIn({entries: entries.filter(entry => entry.mayBePrivate)})).toEqual(DOUBTFUL);
     expect(namesIn({entries: entries.filter(entry => !entry.mayBePrivate)})).toEqual(BUSINESSES);
+
+    const starred = ['9 Alder Rise', 'Home', 'Pier 39'].map(name => ({...FORNO, name}));
+    const doubts = readFiles([fileOf('a.json', starredJson(starred))]).entries.map(entry => entry.mayBePrivate);
+    expect(doubts).toEqual([true, true, undefined]);
 });
 
 test('a zip gives its lists and starred places, with a box for a position, and nothing else', () => {

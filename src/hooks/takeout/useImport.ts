@@ -43,5 +43,5 @@ export function useImport(listId?: string) {
         );
     }
 
-    return {findings, progress, finding, saving, toggle};
+    return {findings, progress, finding, saving, toggle, startOver: () => setFindings(undefined)};
 }
