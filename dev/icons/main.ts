@@ -10,6 +10,8 @@ const BAR_ICON_PATHS: Record<BarIcon, string> = {
     'account-circle-outline': mdi.mdiAccountCircleOutline,
     'account-multiple-outline': mdi.mdiAccountMultipleOutline,
     'account-plus-outline': mdi.mdiAccountPlusOutline,
+    'bell-badge': mdi.mdiBellBadge,
+    'bell-outline': mdi.mdiBellOutline,
     'calendar-month-outline': mdi.mdiCalendarMonthOutline,
     'calendar-star': mdi.mdiCalendarStar,
     'dots-horizontal': mdi.mdiDotsHorizontal,

@@ -11,6 +11,8 @@ export type BarIcon =
     | 'account-multiple-outline'
     | 'account-circle-outline'
     | 'account-plus-outline'
+    | 'bell-badge'
+    | 'bell-outline'
     | 'calendar-month-outline'
     | 'dots-horizontal'
     | 'export-variant'

@@ -1,5 +1,6 @@
 export interface PeopleRoutes {
     'People/List': undefined;
+    'People/Notifications': undefined;
     'People/AddFriend': undefined;
     'People/Invite': {code: string};
     'People/Thread': {conversationId: string};

@@ -16,6 +16,7 @@ import {useFriends} from '../../hooks/friends/useFriends';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useTopBar} from '../../hooks/navigation/useTopBar';
 import {useMuteBanners} from '../../hooks/notifications/useMuteBanners';
+import {useNotificationsButton} from '../../hooks/notifications/useNotificationsButton';
 import {useServices} from '../../hooks/useServices';
 import {reloadPeople} from '../../services/cache/liveQueries';
 
@@ -45,6 +46,7 @@ export default function List() {
                 icon: 'account-plus-outline',
                 onPress: () => navigation.openModal('People/AddFriend'),
             },
+            useNotificationsButton(),
         ],
     });
 

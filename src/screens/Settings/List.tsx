@@ -6,7 +6,7 @@ import SectionHeader from '../../components/SectionHeader';
 import HomeAreaRows from '../../components/settings/HomeAreaRows';
 import KilometresRow from '../../components/settings/KilometresRow';
 import LocationRows from '../../components/settings/LocationRows';
-import SwitchRow from '../../components/SwitchRow';
+import NotificationRows from '../../components/settings/NotificationRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useAccountSettings} from '../../hooks/session/useAccountSettings';
@@ -34,11 +34,8 @@ export default function List() {
                     onChoose={() => push('Settings/HomeArea')}
                 />
                 <SectionHeader title="Friends and messages" />
-                <SwitchRow
-                    icon="bell-outline"
-                    title="Notifications"
-                    subtitle="For messages, friend requests and plans."
-                    value={account.notificationsOn}
+                <NotificationRows
+                    notificationsOn={account.notificationsOn}
                     onChange={notificationsOn => change({notificationsOn})}
                 />
                 <MenuRow icon="cancel" title="Blocked people and venues" onPress={() => push('Settings/Blocked')} />

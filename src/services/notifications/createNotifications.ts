@@ -3,10 +3,13 @@ import {noop} from 'es-toolkit';
 import type {PushGateway} from '../../definitions/PushGateway';
 import type {Unsubscribe} from '../../definitions/System';
 import type {Core} from '../createCore';
+import {createUnseenNotices} from './unseenNotices';
 
-/** Banners while the app is open, and the phone's side of pushes. */
-export function createNotifications({platform, api, connection, session, socket, notices, links}: Core) {
+/** Banners while the app is open, the notices that wait unseen, and the phone's side of pushes. */
+export function createNotifications(core: Core) {
+    const {platform, api, connection, session, socket, notices, links} = core;
     const linksOnScreen = new Set<string>();
+    const unseen = createUnseenNotices(core, linksOnScreen);
     let needsRegistering = false;
 
     /** A banner that the notifications setting doesn't silence. */
@@ -43,10 +46,12 @@ export function createNotifications({platform, api, connection, session, socket,
     return {
         warn,
         show,
+        unseen,
 
-        /** Keeps the banners that lead to a link away, one that is showing included. */
+        /** Keeps the banners that lead to a link away, one that is showing included, and counts its notices as seen. */
         mute(link: string): Unsubscribe {
             linksOnScreen.add(link);
+            unseen.markThoseOnScreen();
             if (link === notices.store.getState().banner?.link) {
                 notices.dismissBanner();
             }
@@ -58,9 +63,11 @@ export function createNotifications({platform, api, connection, session, socket,
         start() {
             needsRegistering = true;
             register();
+            unseen.start();
         },
 
         wipe() {
+            unseen.wipe();
             needsRegistering = false;
         },
     };

@@ -1,0 +1,54 @@
+import {PAGE_SIZE, type RecentNotice} from '@sevenish/contract';
+import {createStore} from 'zustand';
+import {invalidate, queryKey, reload} from '../api/keys';
+import {apiQuery} from '../api/queries';
+import type {Core} from '../createCore';
+
+const UNSEEN = {unseen: true, limit: PAGE_SIZE.most};
+const NONE: RecentNotice[] = [];
+
+/** Knows which notices wait unseen, and tells the server of those whose subject is on screen, so that none is mailed. */
+export function createUnseenNotices({api, queries, socket, offlineCopies}: Core, linksOnScreen: ReadonlySet<string>) {
+    const store = createStore(() => ({items: NONE}));
+    const reported = new Set<string>();
+
+    function markSeen(notices: RecentNotice[]) {
+        const ids = notices.map(({id}) => id).filter(id => !reported.has(id));
+        if (ids.length > 0) {
+            ids.forEach(id => reported.add(id));
+            api.call('markNoticesSeen', {ids}).then(
+                () => reload(queries, queryKey('listNotices', UNSEEN)),
+                // They stay unseen, and are reported the next time that they are shown.
+                () => ids.forEach(id => reported.delete(id)),
+            );
+        }
+    }
+
+    function markThoseOnScreen() {
+        markSeen(store.getState().items.filter(({link, shownAtLink}) => shownAtLink && linksOnScreen.has(link)));
+    }
+
+    const readAgain = () => invalidate(queries, 'listNotices');
+    socket.on('connected', readAgain);
+    socket.on('notice', readAgain);
+    // A request that is taken back takes its notice with it.
+    socket.on('changed', ({subject}) => subject === 'friends' && readAgain());
+
+    return {
+        store,
+        markSeen,
+        markThoseOnScreen,
+
+        start() {
+            offlineCopies.keep(apiQuery(api, 'listNotices', UNSEEN), ({data}) => {
+                store.setState({items: data?.items ?? NONE});
+                markThoseOnScreen();
+            });
+        },
+
+        wipe() {
+            store.setState({items: NONE});
+            reported.clear();
+        },
+    };
+}
