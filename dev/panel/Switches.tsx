@@ -15,6 +15,7 @@ const SWITCHES = [
     {label: 'Allow the calendar', name: 'calendarAllowed', onMeans: true},
     {label: 'Allow the camera', name: 'cameraAllowed', onMeans: true},
     {label: '24-hour clock (after a restart)', name: 'uses24HourClock', onMeans: true},
+    {label: 'Push (restart, then sign in)', name: 'hasPushGateway', onMeans: true},
 ] as const;
 
 const FONT_SCALES = [1, 1.25, 1.5, 2];

@@ -25,6 +25,8 @@ export interface DeviceState extends CalendarState {
     /** The text size setting, where 1 is the usual size. */
     fontScale: number;
     keychain: string | null;
+    /** Read at launch. The shipped app has none. */
+    hasPushGateway: boolean;
     pushes: ReceivedPush[];
     handoffs: Handoff[];
 }
@@ -41,6 +43,7 @@ export const device = createStore<DeviceState>()(
             uses24HourClock: false,
             fontScale: 1,
             keychain: null,
+            hasPushGateway: true,
             pushes: [],
             calendar: [],
             handoffs: [],

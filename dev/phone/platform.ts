@@ -31,5 +31,5 @@ export const browserPlatform: Platform = {
     share,
     links,
     views: {Map: LeafletMap, Video, DatePicker},
-    push,
+    push: device.getState().hasPushGateway ? push : undefined,
 };
