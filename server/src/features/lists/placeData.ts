@@ -5,7 +5,7 @@ import type {Hooks} from '../../platform/hooks';
 import {requireLivePlace} from '../places';
 import {lockLists, recount} from './listQueries';
 import type {EntryRow} from './tables';
-import {joinNotes, wordColumns} from './words';
+import {joinNotes, notesFit, wordColumns} from './words';
 
 /** Locks the lists that hold these entries, and counts them again after the change. */
 async function changeEntries(trx: Knex, entries: Knex.QueryBuilder, change: () => PromiseLike<unknown>): Promise<void> {
@@ -16,17 +16,17 @@ async function changeEntries(trx: Knex, entries: Knex.QueryBuilder, change: () =
     }
 }
 
-/** Makes one entry of two in a list, and loses no note. Two people's notes can't be joined, so one stays as a name. */
+/** Makes one entry of two in a list, and loses no note: one that can't join the other stays under the place's name. */
 async function joinEntries(trx: Knex, [first, second]: EntryRow[], placeName: string): Promise<void> {
     const [stays, goes] = first!.note || !second!.note ? [first!, second!] : [second!, first!];
     const entry = ({id}: EntryRow) => trx('listEntries').where({id});
-    if (goes.note && goes.addedBy !== stays.addedBy) {
+    if (goes.note && (goes.addedBy !== stays.addedBy || !notesFit([stays, goes]))) {
         await entry(goes).update({restaurantId: null, takenDown: false, ...wordColumns({...goes, name: placeName})});
         return;
     }
     await entry(goes).delete();
     await entry(stays).update({
-        ...wordColumns({note: joinNotes([stays.note, goes.note])}),
+        ...wordColumns({note: joinNotes([stays, goes])}),
         hidden: stays.hidden || goes.hidden,
         importKeys: union(stays.importKeys ?? [], goes.importKeys ?? []),
     });

@@ -1,4 +1,4 @@
-import {Refusal} from '@sevenish/contract';
+import {MAX_LIST_NOTE_LENGTH, Refusal, textLength} from '@sevenish/contract';
 import {compact, uniq} from 'es-toolkit';
 import {wordsOf} from '../../platform/text/words';
 import {isOffensive, isOffensiveName} from '../moderation';
@@ -18,8 +18,15 @@ export function wordColumns({name = null, address = null, note = ''}: Partial<Wo
     };
 }
 
-export function joinNotes(notes: (string | null | undefined)[]): string {
-    return uniq(compact(notes)).join('\n\n');
+type Noted = {note?: string | null};
+
+const allNotes = (entries: Noted[]) => uniq(compact(entries.map(({note}) => note))).join('\n\n');
+
+export const notesFit = (entries: Noted[]): boolean => textLength(allNotes(entries)) <= MAX_LIST_NOTE_LENGTH;
+
+/** Cuts off what doesn't fit, so ask that first of notes that are stored. */
+export function joinNotes(entries: Noted[]): string {
+    return Array.from(allNotes(entries)).slice(0, MAX_LIST_NOTE_LENGTH).join('');
 }
 
 /** A private list may be called anything. */

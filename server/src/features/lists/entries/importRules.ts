@@ -1,8 +1,9 @@
+import {createHash} from 'node:crypto';
 import type {ImportedEntry} from '@sevenish/contract';
 import {groupBy, partition, union, uniq} from 'es-toolkit';
 import {nameKey} from '../../../platform/text/foldName';
 import type {EntryRow} from '../tables';
-import {joinNotes} from '../words';
+import {joinNotes, notesFit} from '../words';
 
 const MAX_IMPORT_KEYS = 10;
 
@@ -18,7 +19,13 @@ export interface ImportSteps {
     replacements: number;
 }
 
-export const importKey = ({name, address}: ImportedEntry): string => `${nameKey(name)} ${nameKey(address ?? '')}`;
+/** A digest, since it may be kept on someone else's entry. */
+export function importKey({name, address}: ImportedEntry): string {
+    return createHash('sha256')
+        .update(`${nameKey(name)} ${nameKey(address ?? '')}`)
+        .digest('base64url')
+        .slice(0, 16);
+}
 
 const isKnownAs = (entry: EntryRow | undefined, key: string) => Boolean(entry?.importKeys?.includes(key));
 
@@ -30,23 +37,28 @@ function placeSteps(steps: ImportSteps, items: ImportedEntry[], stored: EntryRow
         return;
     }
     const isMine = !entry || entry.addedBy === userId;
-    // A note can't join someone else's entry, so there its name stays.
-    const names = stored
-        .filter(other => other.name && other.addedBy === userId && !steps.resolvedIds.includes(other.id))
-        .filter(name => keys.some(key => isKnownAs(name, key)) && (isMine || !name.note));
-    steps.resolvedIds.push(...names.map(name => name.id));
+    const earlier = entry ? [entry] : [];
+    const names = stored.filter(
+        other => other.name && other.addedBy === userId && !steps.resolvedIds.includes(other.id),
+    );
+    for (const name of names.filter(other => keys.some(key => isKnownAs(other, key)))) {
+        // A name stays if the place can't take its note.
+        if (isMine ? notesFit([...earlier, name]) : !name.note) {
+            earlier.push(name);
+            steps.resolvedIds.push(name.id);
+        }
+    }
 
-    const earlier = entry ? [entry, ...names] : names;
     const merged = {
-        note: joinNotes(earlier.map(({note}) => note)) || (isMine ? joinNotes(items.map(({note}) => note)) : ''),
-        hidden: earlier.some(({hidden}) => hidden),
+        note: joinNotes(earlier) || (isMine ? joinNotes(items) : ''),
+        hidden: isMine ? earlier.some(({hidden}) => hidden) : entry.hidden,
         importKeys: union(entry?.importKeys ?? [], keys).slice(-MAX_IMPORT_KEYS),
     };
     if (entry) {
         steps.changed.push({...entry, ...merged});
     } else {
         steps.added.push({restaurantId, name: null, address: null, ...merged});
-        steps.replacements += Math.min(names.length, 1);
+        steps.replacements += Math.min(earlier.length, 1);
     }
 }
 
@@ -63,7 +75,7 @@ export function importSteps(items: ImportedEntry[], stored: EntryRow[], userId: 
     for (const [key, repeats] of Object.entries(groupBy(unfound, importKey))) {
         if (!stored.some(entry => isKnownAs(entry, key))) {
             const {name, address} = repeats[0]!;
-            const note = joinNotes(repeats.map(item => item.note));
+            const note = joinNotes(repeats);
             steps.added.push({
                 restaurantId: null,
                 name,
