@@ -19,8 +19,11 @@ const STORED = {
     'Ratings and photos': `Shown to others with your name. Camera data, including where a photo was taken, is removed
         before it leaves your phone. Until a photo is approved, only you and the moderators see it. Afterwards anyone
         with its link can. A place’s public page shows its approved photos and average rating, with no names or reviews.`,
-    'Friends, blocks and saved places': `Kept for your own lists, with your invite link and how often it was used.
-        Nobody is told that you blocked them.`,
+    'Friends and blocks': `Kept for your own use, with your invite link and how often it was used. Nobody is told that
+        you blocked them.`,
+    'Saved places and lists': `Private, with their notes, until you share a list. Its members then see each other’s
+        names, what each added, and the notes. What you added stays if you leave a list, and goes with your account.
+        Moderators are shown only a list’s name or a note that someone reported.`,
     Messages: `Stored on our server, and not end-to-end encrypted. Moderators are shown only messages that someone
         reported. A restaurant that you write to sees your name. If it gets a new owner, they see nothing that you
         wrote before.`,
