@@ -7,12 +7,13 @@ import {seedContributions} from './contributions';
 import {ALDERPORT, boxOf, FERNHILL, type Town} from './geography';
 import {seedHappening} from './happening';
 import {seedHeaderPhotos} from './headerPhotos';
+import {seedLists} from './lists';
 import {seedPeople} from './people';
 import {seedPlaces} from './places';
 import {seedPlans} from './plans';
 import {KNOWN_PLACES} from './sketches';
 
-const SEEDS = [seedHeaderPhotos, seedContributions, seedPeople, seedHappening, seedPlans, seedConsole];
+const SEEDS = [seedHeaderPhotos, seedContributions, seedPeople, seedLists, seedHappening, seedPlans, seedConsole];
 
 /** Fills an empty database with two invented towns, through the server's own services. */
 export async function seedDemo(context: Context): Promise<void> {
