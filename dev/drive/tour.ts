@@ -89,6 +89,7 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'You/AddedPlaces': undefined,
         'You/EditName': undefined,
         'You/Edits': undefined,
+        'You/Ratings': undefined,
         'You/Photos': undefined,
         'You/Saved': undefined,
         'Share/InviteCode': undefined,

@@ -79,6 +79,10 @@ export function fakeContributions({place, ratings = [], photos = [], saved = []}
     const routes: FakeRoutes = {
         getRatingSummary: summary,
         listRatings: () => onePage(held.ratings.filter(rating => rating.state === 'shown')),
+        listMyRatings() {
+            const {mine} = summary();
+            return onePage(mine ? [{...mine, place: {id: place.id, name: place.name, listed: true}}] : []);
+        },
         removeRating,
         rateRestaurant({stars, text, priceLevel, replaces}) {
             const {mine} = summary();

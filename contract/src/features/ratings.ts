@@ -1,4 +1,4 @@
-import {array, number, object, string, type InferType} from 'yup';
+import {array, boolean, number, object, string, type InferType} from 'yup';
 import type {Endpoint} from '../endpoint';
 import {choice, id, instant, line, pageOf, paging, text, wholeNumber} from '../fields';
 import {personSchema} from '../person';
@@ -42,6 +42,11 @@ export const ratingSchema = object({
 });
 export type Rating = InferType<typeof ratingSchema>;
 
+const myRatingSchema = ratingSchema.shape({
+    place: object({id: id().required(), name: string().required(), listed: boolean().required()}).required(),
+});
+export type MyRating = InferType<typeof myRatingSchema>;
+
 export const ratingSummarySchema = object({
     ratingAvg: number().required(),
     ratingCount: number().required(),
@@ -72,6 +77,14 @@ export const ratingsEndpoints = {
         summary: 'Removes your rating of a place',
         access: 'signedIn',
         input: object(place),
+    },
+    listMyRatings: {
+        method: 'GET',
+        path: '/me/ratings',
+        summary: 'Your ratings, newest first',
+        access: 'signedIn',
+        input: object(paging),
+        output: pageOf(myRatingSchema),
     },
     getRatingSummary: {
         method: 'GET',

@@ -1,13 +1,10 @@
 import type {Rating} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
-import {formatDayShared} from '../../entities/contributionWording';
 import Avatar from '../Avatar';
 import ContributionRow from '../contribute/ContributionRow';
 import IconButton from '../IconButton';
-import StatusLabel from '../StatusLabel';
 import Text from '../Text';
-import OwnersReply from './OwnersReply';
-import Stars from './Stars';
+import RatingWords from './RatingWords';
 
 interface Props {
     rating: Rating;
@@ -15,32 +12,20 @@ interface Props {
     onMenu(rating: Rating): void;
 }
 
-const WITHHELD = {
-    held: {title: 'Only you see this until it’s reviewed', tone: 'notice'},
-    hidden: {title: 'Hidden by a moderator', tone: 'danger'},
-} as const;
-
 const styles = StyleSheet.create({
     words: {flex: 1, gap: 4, marginLeft: 12},
-    verdict: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
 });
 
 export default function RatingRow({rating, isMine, onMenu}: Props) {
-    const {author, stars, text, state, reply, updatedAt} = rating;
+    const {author} = rating;
     return (
         <ContributionRow>
             <Avatar person={author} size={40} />
             <View accessible style={styles.words}>
-                <View>
-                    <Text variant="bodyBold">{isMine ? 'Your rating' : author.displayName}</Text>
-                    <View style={styles.verdict}>
-                        <Stars stars={stars} />
-                        <Text variant="secondary">{formatDayShared(updatedAt)}</Text>
-                    </View>
-                </View>
-                {text ? <Text>{text}</Text> : null}
-                {state !== 'shown' && <StatusLabel {...WITHHELD[state]} />}
-                {reply && <OwnersReply reply={reply} />}
+                <RatingWords
+                    rating={rating}
+                    heading={<Text variant="bodyBold">{isMine ? 'Your rating' : author.displayName}</Text>}
+                />
             </View>
             <IconButton
                 icon="dots-horizontal"

@@ -1,18 +1,20 @@
 import type {OutputOf} from '@sevenish/contract';
 import {View} from 'react-native';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER, RADIUS} from '../../styles/tokens';
 import Text from '../Text';
+import Touchable from '../Touchable';
 
 interface Props {
     /** Absent while they load. */
     counts?: OutputOf<'getMyStats'>;
 }
 
-const LABELS = [
-    ['placesRated', 'Places rated'],
-    ['photosShared', 'Photos shared'],
-    ['placesSaved', 'Places saved'],
+const COUNTS = [
+    ['placesRated', 'Places rated', 'You/Ratings'],
+    ['photosShared', 'Photos shared', 'You/Photos'],
+    ['placesSaved', 'Places saved', 'You/Saved'],
 ] as const;
 
 const useStyles = themedStyles(colors => ({
@@ -30,13 +32,13 @@ const useStyles = themedStyles(colors => ({
 
 export default function Stats({counts}: Props) {
     const styles = useStyles();
+    const {push} = useNavigation();
     return (
         <View style={styles.stats}>
-            {LABELS.map(([name, label]) => (
-                <View
+            {COUNTS.map(([name, label, route]) => (
+                <Touchable
                     key={name}
-                    accessible
-                    role="group"
+                    onPress={() => push(route)}
                     aria-label={`${label}: ${counts?.[name] ?? 'loading'}`}
                     style={styles.stat}>
                     <Text variant="title" color="brand">
@@ -45,7 +47,7 @@ export default function Stats({counts}: Props) {
                     <Text variant="captionBold" color="brand" style={styles.label}>
                         {label}
                     </Text>
-                </View>
+                </Touchable>
             ))}
         </View>
     );

@@ -13,6 +13,7 @@ import {useServices} from '../useServices';
 
 const SHOWING_RATINGS: EndpointName[] = [
     'listRatings',
+    'listMyRatings',
     'getRatingPrompt',
     'getRestaurant',
     'searchRestaurants',
@@ -47,7 +48,7 @@ export function useRate() {
     });
 }
 
-export function useRatingMenu(placeId: string): (rating: Rating) => void {
+export function useRatingMenu(placeId: string, {listed} = {listed: true}): (rating: Rating) => void {
     const me = useAccount();
     const navigation = useNavigation();
     const {confirm} = useDialogs();
@@ -62,6 +63,11 @@ export function useRatingMenu(placeId: string): (rating: Rating) => void {
         }
     }
 
+    const edit: MenuAction = {
+        title: 'Edit rating',
+        icon: 'pencil-outline',
+        value: () => navigation.openModal('Contribute/Rate', {placeId}),
+    };
     const againstReply = (reply: Rating['reply']): MenuAction[] =>
         reply
             ? [{title: 'Report the owner’s reply', icon: 'flag-outline', value: () => report('reply', reply.id)}]
@@ -70,11 +76,7 @@ export function useRatingMenu(placeId: string): (rating: Rating) => void {
     return ({id, author, reply}) =>
         author.id === me.id
             ? showMenu('Your rating', [
-                  {
-                      title: 'Edit rating',
-                      icon: 'pencil-outline',
-                      value: () => navigation.openModal('Contribute/Rate', {placeId}),
-                  },
+                  ...(listed ? [edit] : []),
                   ...againstReply(reply),
                   {title: 'Remove rating', icon: 'trash-can-outline', destructive: true, value: remove},
               ])

@@ -25,13 +25,16 @@ const replyColumn = (isShown: string) => `(
 const DINER_SEES_REPLY = `not hidden and not ${blockExists(':dinerId', 'rating_replies.author_id')}
     and not ${blockExists(':dinerId', 'r.restaurant_id', 'venue')}`;
 
-/** A place's ratings with their authors, and with the replies that the diner may see. The owner sees every reply. */
-export function signedRatings(db: Knex, restaurantId: string, dinerId?: string): Query<SignedRow> {
+/** Ratings with their authors, and with the replies that the diner may see. The owner sees every reply. */
+export function allSignedRatings(db: Knex, dinerId?: string): Query<SignedRow> {
     return db('ratings as r')
         .join('users as u', 'u.id', 'r.userId')
-        .where({restaurantId})
         .select(db.raw(SIGNED_COLUMNS))
         .select(dinerId ? db.raw(replyColumn(DINER_SEES_REPLY), {dinerId}) : db.raw(replyColumn('true')));
+}
+
+export function signedRatings(db: Knex, restaurantId: string, dinerId?: string): Query<SignedRow> {
+    return allSignedRatings(db, dinerId).where({restaurantId});
 }
 
 function stateOf({hidden, held}: Moderated): Rating['state'] {
