@@ -91,7 +91,7 @@ describe('endpoints', () => {
                     const response = await person.send(name, input);
                     const refusals = SIGNED_IN.includes(role) ? [400, 403, 404, 409] : [401];
                     assert.ok(response.ok || refusals.includes(response.status), `${role} got ${response.status}`);
-                    const isZip = response.ok && endpoints[name].download;
+                    const isZip = response.ok && endpoints[name].download === 'application/zip';
                     return {
                         admitted: response.ok,
                         reply: isZip ? Object.entries(await unzip(response)).join() : await response.text(),

@@ -6,6 +6,7 @@ import {ONBOARDING} from '../people';
 import {everyDay, TOWN, TOWN_CENTER} from '../places';
 import {planOf} from '../plans';
 import {suggestionRules} from './suggestionRules';
+import {listRules} from './listRules';
 
 const ANA = ['ana'];
 const ANA_AND_FRIEND = ['ana', 'friend'];
@@ -75,6 +76,7 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
         savePlace:            [[SIGNED_IN, atVenue], [[], atUnlisted]],
         unsavePlace:          [[SIGNED_IN, {restaurantId: places[0].id}]],
         listSavedPlaces:      [[SIGNED_IN]],
+        ...listRules(fixture),
 
         uploadPhoto:          [[SIGNED_IN, {...atVenue, clientId, photo: jpeg}], [[], {...atUnlisted, photo: jpeg}]],
         uploadProfilePhoto:   [[SIGNED_IN, {clientId, photo: jpeg}]],
@@ -94,6 +96,9 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
             [['ana', 'friend', 'blocked'], report('message', group.messageIds.guest)],
             [['friend'], report('plan', plan.id)],
             [allBut('ana'), report('user', ana.id)],
+            [['friend'], report('list', fixture.lists.shared.id)],
+            [[], report('list', fixture.lists.own.id)],
+            [['friend'], report('note', fixture.lists.entryId)],
             [allBut('ana'), report('post', fixture.post.id)],
             [SIGNED_IN, report('ad', fixture.card.id)],
             [SIGNED_IN, report('place', places[0].id)],

@@ -13,6 +13,7 @@ import {addPlace, metersNorth, TOWN, TOWN_CENTER} from '../places';
 import {openAsGuest, planOf} from '../plans';
 import {addOutings, type Outing} from './history';
 import {rememberAndSuggest} from './suggestions';
+import {keepLists} from './lists';
 import type {Town} from './town';
 
 /** Makes one call of the tour, measures it, and gives the reply's text. */
@@ -207,7 +208,7 @@ export async function tourEveryRoute(town: Town, meter: Meter): Promise<void> {
         const text = await meter(name, () => caller.send(name, input).then(replyText));
         return 'output' in endpoints[name] ? JSON.parse(text) : undefined;
     };
-    for (const leg of [browse, contribute, makeFriends, chat, plan, rememberAndSuggest, part]) {
+    for (const leg of [browse, contribute, makeFriends, keepLists, chat, plan, rememberAndSuggest, part]) {
         await leg({...town, ana, ben, call});
     }
 }
