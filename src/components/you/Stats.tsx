@@ -14,7 +14,7 @@ interface Props {
 const COUNTS = [
     ['placesRated', 'Places rated', 'You/Ratings'],
     ['photosShared', 'Photos shared', 'You/Photos'],
-    ['placesSaved', 'Places saved', 'You/Saved'],
+    ['placesSaved', 'Places saved', 'Lists/All'],
 ] as const;
 
 const useStyles = themedStyles(colors => ({
