@@ -1,7 +1,8 @@
-import {planChangesSchema, planChoicesSchema, Refusal, type Plan, type PlanChanges} from '@sevenish/contract';
+import {id, planChangesSchema, planChoicesSchema, Refusal, type Plan, type PlanChanges} from '@sevenish/contract';
 import {mapKeys, xor} from 'es-toolkit';
 import {DateTime} from 'luxon';
 import {mixed, number, type InferType} from 'yup';
+import type {PlansRoutes} from '../definitions/routes/Plans';
 import {mealTimesOf, startsOf, toMealTime, type TimeChoice} from './planTimes';
 
 const MINUTE_MS = 60_000;
@@ -13,7 +14,7 @@ const whenFields = {
 };
 
 export const planFormSchema = planChoicesSchema
-    .shape(whenFields)
+    .shape({...whenFields, crewId: id().nullable().defined()})
     .test('company', ({friendIds, withGuestLink}, {createError}) =>
         withGuestLink || friendIds?.length
             ? true
@@ -46,13 +47,14 @@ export function deadlineFor(instants: string[], minutesBefore: number | null): s
         : new Date(Date.parse(earliestOf(instants)) - minutesBefore * MINUTE_MS).toISOString();
 }
 
-export function blankPlan(placeIds: string[], openAtLocal: string | undefined): PlanForm {
+export function startingPlan({placeIds = [], openAtLocal, crewId, friendIds = []}: PlansRoutes['Plans/New']): PlanForm {
     return {
         title: '',
         times: [openAtLocal ? toMealTime(DateTime.fromISO(openAtLocal, {zone: 'utc'})) : 'Next dinner'],
         closesMinutesBefore: null,
         restaurantIds: placeIds,
-        friendIds: [],
+        crewId: crewId ?? null,
+        friendIds,
         withGuestLink: false,
     };
 }

@@ -1,4 +1,4 @@
-import {defaultTitle, localStartOf, offersTimes, type MealTime, type Plan} from '@sevenish/contract';
+import {defaultTitle, localStartOf, offersTimes, type MealStart, type MealTime, type Plan} from '@sevenish/contract';
 import {capitalize} from 'es-toolkit';
 import {DateTime} from 'luxon';
 
@@ -52,6 +52,14 @@ export function anHourAfter(when: MealTime): MealTime {
     return toMealTime(DateTime.fromISO(toLocalText(when), {zone: 'utc'}).plus({hours: 1}));
 }
 
+/** The next meal on the same weekday and at the same time of day that leaves room for a vote. */
+export function nextLike(last: MealStart, now: Date): MealTime {
+    const meal = localStartOf(last);
+    const earliest = DateTime.fromJSDate(now).plus({minutes: NOTICE_MINUTES.tonight});
+    const weeks = Math.ceil(earliest.diff(meal).as('weeks'));
+    return toMealTime(meal.plus({weeks: Math.max(weeks, 0)}));
+}
+
 /** The times at which the plan may take place. */
 export const startsOf = (plan: Plan): Pick<Plan, 'startsAt' | 'utcOffset'>[] =>
     offersTimes(plan) ? plan.times : [plan];
@@ -60,9 +68,13 @@ export function mealTimesOf(plan: Plan): MealTime[] {
     return startsOf(plan).map(start => toMealTime(localStartOf(start)));
 }
 
-/** "Friday dinner", or "Dinner" while the day is to be chosen. */
-export function suggestedTitle(times: MealTime[]): string {
+/** "Friday dinner", "Dinner" while the day is to be chosen, or "Book club dinner" for that crew. */
+export function suggestedTitle(times: MealTime[], crewName?: string): string {
     const first = times[0]!;
     const title = defaultTitle({startsAt: toInstant(first, 'utc'), utcOffset: 0});
-    return times.every(({date}) => date === first.date) ? title : capitalize(title.split(' ').at(-1)!);
+    const meal = title.split(' ').at(-1)!;
+    if (crewName) {
+        return `${crewName} ${meal}`;
+    }
+    return times.every(({date}) => date === first.date) ? title : capitalize(meal);
 }

@@ -19,6 +19,8 @@ export function targetOf(url: string, serverUrl: string): LinkTarget | undefined
             return {tab: 'People', destination: {route: 'Plans/Show', params: {planId: link.id, chat: link.chat}}};
         case 'list':
             return {tab: 'You', destination: {route: 'Lists/Show', params: {listId: link.id}}};
+        case 'crew':
+            return {tab: 'People', destination: {route: 'Crews/Show', params: {crewId: link.id, chat: link.chat}}};
         case 'thread':
             return {tab: 'People', destination: {route: 'People/Thread', params: {conversationId: link.id}}};
         case 'guest':

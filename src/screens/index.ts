@@ -1,6 +1,7 @@
 import type {RouteParameters} from '../definitions/routes';
 import {authScreens} from './Auth/routes';
 import {contributeScreens} from './Contribute/routes';
+import {crewsScreens} from './Crews/routes';
 import {exploreScreens} from './Explore/routes';
 import {happeningScreens} from './Happening/routes';
 import {listsScreens} from './Lists/routes';
@@ -16,6 +17,7 @@ import type {ScreenTable} from './ScreenTable';
 export const SCREENS: ScreenTable<RouteParameters> = {
     ...authScreens,
     ...contributeScreens,
+    ...crewsScreens,
     ...exploreScreens,
     ...happeningScreens,
     ...listsScreens,

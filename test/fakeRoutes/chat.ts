@@ -114,6 +114,7 @@ export function fakeChat() {
         setPushToken() {},
         listPlans: () => onePage([]),
         getRatingPrompt: () => ({prompt: null}),
+        listCrews: () => onePage([]),
         getMyInvite: () => MY_INVITE,
         listFriends: () => onePage(friends.filter(({id}) => !blockedIds.has(id))),
         listFriendRequests: () => onePage(requests.filter(({person}) => !blockedIds.has(person?.id))),

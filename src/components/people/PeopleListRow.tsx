@@ -1,4 +1,6 @@
 import type {PeopleRow} from '../../factories/peopleRows';
+import CrewRow from '../crews/CrewRow';
+import CrewsHeader from '../crews/CrewsHeader';
 import SectionHeader from '../SectionHeader';
 import ConversationRow from './ConversationRow';
 import FriendRow from './FriendRow';
@@ -18,6 +20,10 @@ export default function PeopleListRow({row}: Props) {
             return <UnsentRow message={row.message} recipient={row.recipient} />;
         case 'incoming':
             return <IncomingRequestRow requestId={row.key} person={row.person} />;
+        case 'crewsHeader':
+            return <CrewsHeader hasCrews={row.hasCrews} />;
+        case 'crew':
+            return <CrewRow crew={row.crew} conversation={row.conversation} />;
         case 'conversation':
             return <ConversationRow conversation={row.conversation} />;
         case 'friend':

@@ -13,6 +13,7 @@ import PlanNeedsRow from '../needs/PlanNeedsRow';
 import Notice from '../Notice';
 import MapDataCredit from '../places/MapDataCredit';
 import LinkNotice from './LinkNotice';
+import PlanAgain from './PlanAgain';
 import RsvpControl from './RsvpControl';
 import WinnerCard from './WinnerCard';
 
@@ -39,7 +40,7 @@ export default function Decision({plan, winner}: Props) {
                     <Notice rounded icon="clock-alert-outline" message={closedForMealMessage(winner)} />
                 )}
                 {fitNews && <Notice rounded icon="account-heart-outline" message={fitNews} />}
-                {!plan.over && <RsvpControl plan={plan} />}
+                {plan.over ? <PlanAgain plan={plan} /> : <RsvpControl plan={plan} />}
             </View>
             {offersNeeds && <PlanNeedsRow plan={plan} />}
             <MapDataCredit places={[winner]} />

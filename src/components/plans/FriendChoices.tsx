@@ -1,7 +1,7 @@
 import {PLAN_LIMITS} from '@sevenish/contract';
-import {useController, type Control} from 'react-hook-form';
+import {useController, useWatch, type Control} from 'react-hook-form';
 import type {PlanForm} from '../../entities/planForm';
-import {useFriends} from '../../hooks/friends/useFriends';
+import {useInvitable} from '../../hooks/plans/useInvitable';
 import ChoiceRow from '../ChoiceRow';
 import IconAvatar from '../people/IconAvatar';
 import SectionState from '../SectionState';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export default function FriendChoices({control}: Props) {
-    const friends = useFriends();
+    const friends = useInvitable(useWatch({control, name: 'crewId'}) ?? undefined);
     const {field, fieldState} = useController({control, name: 'friendIds'});
     const link = useController({control, name: 'withGuestLink', rules: {deps: 'friendIds'}}).field;
     const chosenIds = field.value ?? [];

@@ -1,9 +1,9 @@
 import {formatHeadcount, type Plan} from '@sevenish/contract';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {peopleOf} from '../../entities/planWording';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {FIXED_COLORS} from '../../styles/tokens';
-import Avatar from '../Avatar';
+import Faces from '../Faces';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
@@ -15,8 +15,6 @@ const MOST_FACES = 4;
 
 const styles = StyleSheet.create({
     line: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 16},
-    faces: {flexDirection: 'row'},
-    face: {marginRight: -6, borderRadius: 17, borderWidth: 2, borderColor: FIXED_COLORS.white},
     count: {flexShrink: 1, color: FIXED_COLORS.white},
 });
 
@@ -30,15 +28,7 @@ export default function Headcount({plan}: Props) {
             aria-label={`${count}. Show people`}
             onPress={() => navigation.push('Plans/Voters', {planId: plan.id})}
             style={styles.line}>
-            {going.length > 0 && (
-                <View style={styles.faces}>
-                    {going.slice(0, MOST_FACES).map(person => (
-                        <View key={person.id} style={styles.face}>
-                            <Avatar person={person} size={30} />
-                        </View>
-                    ))}
-                </View>
-            )}
+            {going.length > 0 && <Faces people={going.slice(0, MOST_FACES)} size={30} ring={FIXED_COLORS.white} />}
             <Text variant="secondary" style={styles.count}>
                 {count}
             </Text>

@@ -1,13 +1,10 @@
 import type {PlaceCard, Plan} from '@sevenish/contract';
 import {useCallback, useState} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
-import {useUnreadCount} from '../../hooks/chat/useUnreadCount';
-import {GUTTER} from '../../styles/tokens';
+import {useWindowDimensions} from 'react-native';
+import ChatSegments from '../chat/ChatSegments';
 import GroupThread from '../chat/GroupThread';
 import QuickReplies from '../chat/QuickReplies';
 import ScrollPage from '../ScrollPage';
-import SegmentedControl from '../SegmentedControl';
-import UnreadCount from '../chat/UnreadCount';
 import ChatHeader from './ChatHeader';
 import Decision from './Decision';
 import PlaceCardAction from './PlaceCardAction';
@@ -22,36 +19,20 @@ interface Props {
 
 const HEIGHT_FOR_BOTH = 760;
 
-const styles = StyleSheet.create({
-    segments: {marginHorizontal: GUTTER, marginTop: 8, marginBottom: 4},
-});
-
 /** Side by side while there is a vote. Once it is decided, the result sits above the chat, if there is room for both. */
 export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Props) {
     const [onChat, setOnChat] = useState(opensOnChat);
     const {height, fontScale} = useWindowDimensions();
     const hasRoom = height / fontScale >= HEIGHT_FOR_BOTH;
-    const unread = useUnreadCount(plan.conversationId);
     const winner = plan.state === 'decided' ? plan.places.find(({id}) => id === plan.winnerId) : undefined;
     const result = winner && <Decision plan={plan} winner={winner} />;
     const isOn = winner && !plan.over;
     const stacked = result !== undefined && hasRoom;
     const placeAction = useCallback((place: PlaceCard) => <PlaceCardAction plan={plan} place={place} />, [plan]);
-    const news = unread > 0 && !onChat && {label: `Chat, ${unread} unread`, mark: <UnreadCount count={unread} />};
-    const segments = [
-        {value: false, title: 'Plan'},
-        {value: true, title: 'Chat', ...news},
-    ];
     return (
         <>
             {!stacked && (
-                <SegmentedControl
-                    label="Show"
-                    options={segments}
-                    value={onChat}
-                    onChange={setOnChat}
-                    style={styles.segments}
-                />
+                <ChatSegments title="Plan" conversationId={plan.conversationId} onChat={onChat} onChange={setOnChat} />
             )}
             {stacked || onChat ? (
                 <GroupThread

@@ -1,5 +1,6 @@
 import type {AuthRoutes} from './Auth';
 import type {ContributeRoutes} from './Contribute';
+import type {CrewsRoutes} from './Crews';
 import type {ExploreRoutes} from './Explore';
 import type {HappeningRoutes} from './Happening';
 import type {ListsRoutes} from './Lists';
@@ -14,6 +15,7 @@ import type {YouRoutes} from './You';
 /** What each screen is opened with: ids and plain values, never an entity. */
 export type RouteParameters = AuthRoutes &
     ContributeRoutes &
+    CrewsRoutes &
     ExploreRoutes &
     HappeningRoutes &
     ListsRoutes &

@@ -22,7 +22,7 @@ interface Options<N extends EndpointName, Context, Done> extends Omit<
 
 /** For `whenResendRefused`, where the write takes something away. */
 export async function doneIfGone(refusal: Refusal): Promise<undefined> {
-    if (refusal.code !== 'NOT_FOUND') {
+    if (refusal.status !== 404) {
         throw refusal;
     }
 }

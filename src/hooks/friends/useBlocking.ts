@@ -6,7 +6,7 @@ import {useServices} from '../useServices';
 
 const CONSEQUENCES = {
     person:
-        'Any friendship between you ends, and you leave their plans. ' +
+        'Any friendship between you ends, and you leave their plans and crews. ' +
         'You won’t get their messages or requests, or see their ratings and photos. They won’t be told.',
     venue: 'You won’t get messages from this place. It won’t be told.',
     guest: 'You won’t get each other’s messages in this chat. They won’t be told.',

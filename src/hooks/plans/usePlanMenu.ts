@@ -5,6 +5,7 @@ import {useMenu} from '../navigation/useMenu';
 import {useNavigation} from '../navigation/useNavigation';
 import {useReport} from '../reports/useReport';
 import {usePlanActions} from './usePlanActions';
+import {usePlanAgain} from './usePlanAgain';
 
 export function usePlanMenu(planId: string, conversationId: string | undefined): (plan: Plan) => void {
     const showMenu = useMenu();
@@ -12,9 +13,10 @@ export function usePlanMenu(planId: string, conversationId: string | undefined):
     const report = useReport();
     const chatActions = useGroupMenu(conversationId);
     const {removePlace, nudge, cancel, leave} = usePlanActions(planId);
+    const {repeat, makeCrew} = usePlanAgain();
 
     return plan => {
-        const {title, state, isOrganiser, places} = plan;
+        const {title, state, isOrganiser, places, crew} = plan;
         const removals = places
             .filter(({removable}) => removable)
             .map(place => ({title: place.name, value: () => removePlace(place)}));
@@ -45,6 +47,18 @@ export function usePlanMenu(planId: string, conversationId: string | undefined):
                 icon: 'minus-circle-outline',
                 value: () => showMenu('Remove which place?', removals),
             },
+            (plan.over || state === 'cancelled') && {title: 'Plan again', icon: 'repeat', value: () => repeat(plan)},
+            crew
+                ? {
+                      title: `Go to ${crew.name}`,
+                      icon: 'account-group-outline',
+                      value: () => navigation.showInTab('People', {route: 'Crews/Show', params: {crewId: crew.id}}),
+                  }
+                : plan.members.length > 1 && {
+                      title: 'Make a crew of these people',
+                      icon: 'account-group-outline',
+                      value: () => makeCrew(plan),
+                  },
             ...chatActions,
             !isOrganiser && {title: 'Report this plan', icon: 'flag-outline', value: () => report('plan', planId)},
             mayChange(plan)

@@ -28,14 +28,16 @@ export default function List() {
     const requests = useWholeList('listFriendRequests');
     const conversations = useWholeList('listConversations');
     const friends = useFriends();
+    const crews = useWholeList('listCrews');
     const unsent = useStore(chat.outbox.store, state => state.items);
     const rows = useMemo(
         () =>
             requests.data &&
             conversations.data &&
             friends.data &&
-            toPeopleRows(requests.data, conversations.data, friends.data, unsent),
-        [requests.data, conversations.data, friends.data, unsent],
+            crews.data &&
+            toPeopleRows(requests.data, conversations.data, friends.data, crews.data, unsent),
+        [requests.data, conversations.data, friends.data, crews.data, unsent],
     );
     useMuteBanners(PEOPLE_LINK);
     useTopBar({
@@ -56,7 +58,7 @@ export default function List() {
             <PagedList
                 query={{
                     data: rows,
-                    error: requests.error ?? conversations.error ?? friends.error,
+                    error: requests.error ?? conversations.error ?? friends.error ?? crews.error,
                     refetch: () => reloadPeople(queries),
                     hasMore: false,
                     moreFailed: false,

@@ -7,7 +7,7 @@ import type {Send} from './send';
 export type ListName = {[N in EndpointName]: OutputOf<N> extends Page<unknown> ? N : never}[EndpointName];
 export type ItemOf<N extends ListName> = OutputOf<N> extends Page<infer Item> ? Item : never;
 export type Cursor = string | null;
-export type ShortListName = 'listConversations' | 'listFriends' | 'listFriendRequests';
+export type ShortListName = 'listConversations' | 'listCrews' | 'listFriends' | 'listFriendRequests';
 
 // A screen finds the offline copy of a list only if it asks with the same input.
 export const COMING_PLANS = {limit: PAGE_SIZE.most};

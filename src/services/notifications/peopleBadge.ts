@@ -20,6 +20,7 @@ export function createPeopleBadge({platform: {navigator}, api, offlineCopies}: C
             }
             // Kept current, so that the tab is whole if it is first opened offline.
             offlineCopies.keep(wholeList(api, 'listFriends'));
+            offlineCopies.keep(wholeList(api, 'listCrews'));
         },
 
         wipe: () => navigator.setBadge('People', 0),

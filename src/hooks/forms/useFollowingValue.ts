@@ -1,0 +1,21 @@
+import {isEqual} from 'es-toolkit';
+import {useEffect, useRef} from 'react';
+import type {FieldPath, FieldPathValue, FieldValues, UseFormReturn} from 'react-hook-form';
+
+/** A field that is `blank` takes the suggested value, and each later one, until the person gives it their own. */
+export function useFollowingValue<Values extends FieldValues, Name extends FieldPath<Values>>(
+    {getValues, resetField}: Pick<UseFormReturn<Values>, 'getValues' | 'resetField'>,
+    name: Name,
+    {blank, suggested}: {blank: FieldPathValue<Values, Name>; suggested: FieldPathValue<Values, Name> | undefined},
+): void {
+    const last = useRef(blank);
+    useEffect(() => {
+        if (suggested === undefined || isEqual(suggested, last.current)) {
+            return;
+        }
+        if (isEqual(getValues(name), last.current)) {
+            resetField(name, {defaultValue: suggested});
+        }
+        last.current = suggested;
+    }, [suggested, name, getValues, resetField]);
+}
