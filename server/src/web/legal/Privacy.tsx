@@ -27,6 +27,8 @@ const STORED = {
     Messages: `Stored on our server, and not end-to-end encrypted. Moderators are shown only messages that someone
         reported. A restaurant that you write to sees your name. If it gets a new owner, they see nothing that you
         wrote before.`,
+    Crews: `The name, members, chat and list. Only members see them, and someone who joins later sees no earlier plan or
+        message. If you delete your account, another member takes over a crew that you ran, and it keeps its name.`,
     Plans: `The title, note, places, times, members, answers and chat. Members see who is in the plan, who has voted,
         who is coming and the counts. If you delete your account, another member takes over a plan that you organised,
         without your title and note. The counts of a closed vote stay, and name nobody.`,
