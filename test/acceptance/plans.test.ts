@@ -6,6 +6,7 @@ import {addPerson} from '../../server/test/people';
 import {addPlace, everyDay, metersNorth} from '../../server/test/places';
 import {addPlan} from '../../server/test/plans';
 import {expect, test, type Phone} from '../support/browser';
+import {countTaps} from '../support/countTaps';
 import {withClockHeld} from '../support/heldClock';
 import {settle} from '../support/settle';
 
@@ -27,17 +28,6 @@ async function tick(phone: Phone, ...times: string[]) {
     for (const name of times) {
         await phone.getByRole('checkbox', {name}).click();
     }
-}
-
-/** Counts in the page, so that no tap can go uncounted. */
-async function countTaps(phone: Phone, steps: () => Promise<void>) {
-    const counter = await phone.evaluateHandle(() => {
-        const taps = {count: 0};
-        window.addEventListener('pointerdown', () => taps.count++, {capture: true});
-        return taps;
-    });
-    await steps();
-    return (await counter.jsonValue()).count;
 }
 
 async function calendarFileOf(guest: Page): Promise<string[]> {

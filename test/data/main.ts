@@ -9,9 +9,11 @@ if (!folder || !existsSync(folder)) {
     process.exit(1);
 }
 
-const {status} = spawnSync(
-    process.execPath,
-    ['--import', 'tsx', '--test', '--test-reporter=spec', ...globSync('test/data/*.test.ts')],
-    {stdio: 'inherit', env: {...process.env, DATA_FOLDER: resolve(folder)}},
-);
-process.exit(status ?? 1);
+const env = {...process.env, DATA_FOLDER: resolve(folder)};
+const run = (command: string, ...words: string[]) => spawnSync(command, words, {stdio: 'inherit', env}).status;
+
+const statuses = [
+    run(process.execPath, '--import', 'tsx', '--test', '--test-reporter=spec', ...globSync('test/data/*.test.ts')),
+    run('playwright', 'test', '--config', 'test/data'),
+];
+process.exit(statuses.every(status => status === 0) ? 0 : 1);

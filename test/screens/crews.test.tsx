@@ -1,0 +1,132 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {fill, press, startApp} from '../app/startApp';
+import {aPerson, fakeChat} from '../fakeRoutes/chat';
+import {fakeCrews} from '../fakeRoutes/crews';
+import {onePage} from '../fakeRoutes/fakeServer';
+import {aCard} from '../fakeRoutes/places';
+import {aPlan, aVoter} from '../fakeRoutes/plans';
+
+// A Saturday. The tests' clock stands on the Thursday after.
+const LAST_MEAL = '2027-01-02T20:30:00.000Z';
+
+const idsOf = things => things.map(({id}) => id);
+
+async function start() {
+    const chat = fakeChat();
+    const [mara, jonah] = ['Mara Okafor', 'Jonah Tran'].map(name => chat.addFriend(name).person);
+    const stranger = aPerson('Sam Reyes');
+    const fake = fakeCrews(chat.friends);
+    const crew = fake.add('Friday crew', [mara, stranger]);
+    const thread = chat.addGroup({id: crew.id, title: crew.name});
+    thread.add(mara.displayName).writes('Where next?');
+
+    const past = aPlan({state: 'decided', over: true, startsAt: LAST_MEAL});
+    Object.assign(past, {winnerId: past.places[0].id, members: [past.members[1], aVoter(jonah), aVoter(stranger)]});
+    const places = ['Alder', 'Birch', 'Cedar', 'Damson'].map(name => aCard({name}));
+    const at = ({date, time}) =>
+        places.map(place => ({...place, mealHours: 'open', timeZone: 'UTC', startsAt: `${date}T${time}:00.000Z`}));
+    const routes = {
+        ...chat.routes,
+        ...fake.routes,
+        listPlans: input => onePage(input.past ? [past] : []),
+        getPlan: () => past,
+        createPlan: () => ({id: past.id}),
+        getPlanCandidates: input => at(input).filter(({id}) => input.restaurantIds?.includes(id)),
+        getGroupSuggestions: input =>
+            onePage(at(input).map(place => ({...place, fit: 'yes', reasons: ['Step-free'], unknowns: []}))),
+    };
+    const app = await startApp({routes, platform: {openSocket: chat.sockets.openSocket}});
+    await app.push('People/List');
+    return {app, chat, crews: fake.crews, crew, past, places, mara, jonah, stranger};
+}
+
+const ticked = (name: string) => screen.findByRole('checkbox', {name, checked: true});
+
+it('lists a crew once, and plans again in three taps, on the weekday and at the time of its last meal', async () => {
+    const {app, crew, places, mara, stranger} = await start();
+    expect(await screen.findAllByText('Friday crew')).toHaveLength(1);
+    await press(/^Friday crew, 1 unread/);
+    await screen.findByText('Past plans');
+    await press('Plan again');
+    await ticked('Alder');
+    await press('Start the vote');
+
+    await waitFor(() => expect(app.server.inputsOf('createPlan')).toHaveLength(1));
+    expect(app.server.inputsOf('createPlan')[0]).toMatchObject({
+        title: 'Friday crew dinner',
+        crewId: crew.id,
+        startsAt: '2027-01-09T20:30:00.000Z',
+        friendIds: idsOf([mara, stranger]),
+        restaurantIds: idsOf(places.slice(0, 3)),
+    });
+});
+
+it('ticks each new set of suggestions until the person ticks for themselves, and asks only friends', async () => {
+    const {app, past, places, jonah} = await start();
+    const [, , cedar, damson] = places;
+    await app.push('Plans/Show', {planId: past.id});
+    await press('Plan again');
+    await ticked('Alder');
+    places.reverse();
+    await press('Tomorrow', 'radio');
+    await ticked('Damson');
+
+    await press('Birch', 'checkbox');
+    app.server.routes.getGroupSuggestions = () => onePage([]);
+    await press('Tonight', 'radio');
+    await screen.findByText(/nothing to suggest/);
+    await press('Start the vote');
+
+    await waitFor(() => expect(app.server.inputsOf('createPlan')).toHaveLength(1));
+    const [{restaurantIds, friendIds, crewId}] = app.server.inputsOf('createPlan');
+    expect([restaurantIds, friendIds, crewId]).toEqual([idsOf([damson, cedar]), [jonah.id], undefined]);
+});
+
+it('makes a crew of the friends in a plan', async () => {
+    const {app, past, jonah} = await start();
+    await app.push('Plans/Show', {planId: past.id});
+    await press('Make a crew');
+    await press('Make the crew');
+    await screen.findByText('Give the crew a name.');
+    await fill('Name', 'Supper club');
+    await press('Make the crew');
+    await screen.findByRole('button', {name: 'You and Jonah. Show people'});
+    expect(app.server.inputsOf('createCrew')).toMatchObject([{planId: past.id, friendIds: [jonah.id]}]);
+});
+
+it('lets whoever runs a crew rename it, add and remove people, and leave', async () => {
+    const {app, crews, crew} = await start();
+    await press(/^Friday crew/);
+    await press('More');
+    await press('Rename');
+    await fill('Name', 'Supper club');
+    await press('Save');
+    await press('You, Mara and Sam. Show people');
+    await press('Remove Sam Reyes');
+    await press('Remove');
+    await press('Add friends');
+    expect(screen.queryByRole('checkbox', {name: 'Mara Okafor'})).toBeNull();
+    await press('Jonah Tran', 'checkbox');
+    await press('Add to the crew');
+    await screen.findByRole('button', {name: 'Remove Jonah Tran'});
+    await press('Back');
+    await screen.findByText('You, Mara and Jonah');
+    expect(crew.name).toBe('Supper club');
+
+    await press('More');
+    await press('Leave this crew');
+    await screen.findByText(/Someone else will run it/);
+    await press('Leave');
+    await screen.findByText('For the friends you often eat with');
+    expect([crews, app.server.inputsOf('leaveCrew')]).toEqual([[], [{id: crew.id}]]);
+});
+
+it('takes a crew off the screen of someone who is removed from it', async () => {
+    const {chat, crews} = await start();
+    await press(/^Friday crew/);
+    await screen.findByText('You, Mara and Sam');
+    crews.length = 0;
+    await act(async () => chat.sockets.push({type: 'changed', subject: 'crews'}));
+    await screen.findByText('This crew is no longer here, or you aren’t in it.');
+    expect(screen.queryByText('You, Mara and Sam')).toBeNull();
+});
