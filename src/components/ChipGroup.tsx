@@ -19,9 +19,9 @@ const styles = StyleSheet.create({
 export default function ChipGroup<T>({label, role, options, selected, onPress, children}: Props<T>) {
     return (
         <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.group}>
-            {options.map(({value, ...words}) => (
+            {options.map(({value, ...words}, index) => (
                 <Chip
-                    key={words.title}
+                    key={index}
                     {...words}
                     role={role}
                     selected={selected.includes(value)}

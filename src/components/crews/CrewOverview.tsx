@@ -29,7 +29,7 @@ export default function CrewOverview({crew}: Props) {
     const navigation = useNavigation();
     const {planWith} = usePlanAgain();
     const coming = useComingPlans().data?.filter(plan => plan.crew?.id === crew.id) ?? [];
-    const past = useApiQuery('listPlans', {crewId: crew.id, past: true, limit: 1}).data?.items;
+    const past = useApiQuery('listPlans', {past: true, crewId: crew.id, limit: 1}).data?.items;
     const isNew = past?.length === 0 && coming.length === 0;
     return (
         <ScrollPage onRefresh={() => reloadSubjects(queries, 'crews')}>

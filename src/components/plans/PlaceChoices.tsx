@@ -3,7 +3,7 @@ import {xor} from 'es-toolkit';
 import {useController, type Control} from 'react-hook-form';
 import type {PlanForm} from '../../entities/planForm';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
-import type {OfferedPlaces} from '../../hooks/plans/useOfferedPlaces';
+import type {GroupSuggestions, OfferedPlaces} from '../../hooks/plans/useOfferedPlaces';
 import MenuRow from '../MenuRow';
 import Notice from '../Notice';
 import IconAvatar from '../people/IconAvatar';
@@ -13,14 +13,16 @@ import SkeletonRows from '../SkeletonRows';
 import CandidateRow from './CandidateRow';
 import ChoiceList from './ChoiceList';
 import ShortList from './ShortList';
+import SuggestionControls from './SuggestionControls';
 
 interface Props {
     control: Control<PlanForm>;
     offered: OfferedPlaces;
+    suggestions: GroupSuggestions | undefined;
     times: MealTime[];
 }
 
-export default function PlaceChoices({control, offered, times}: Props) {
+export default function PlaceChoices({control, offered, suggestions, times}: Props) {
     const navigation = useNavigation();
     const {field, fieldState} = useController({control, name: 'restaurantIds'});
     const chosenIds = field.value;
@@ -37,6 +39,7 @@ export default function PlaceChoices({control, offered, times}: Props) {
             chosen={chosenIds.length}
             limit={PLAN_LIMITS.places}
             error={fieldState.error?.message}>
+            {suggestions && <SuggestionControls control={control} suggestions={suggestions} />}
             {closed && <Notice message={`${closed.name} isn’t open for that meal. Change the time, or untick it.`} />}
             <SectionState query={offered} skeleton={<SkeletonRows count={3} leading="avatar" />}>
                 {() => (
@@ -45,6 +48,7 @@ export default function PlaceChoices({control, offered, times}: Props) {
                             <CandidateRow
                                 key={place.id}
                                 place={place}
+                                suggestion={suggestions?.data?.find(({id}) => id === place.id)}
                                 selected={isChosen(place)}
                                 full={full}
                                 onPress={() => field.onChange(xor(chosenIds, [place.id]))}

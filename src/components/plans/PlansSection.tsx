@@ -1,4 +1,5 @@
 import {useComingPlans} from '../../hooks/plans/useComingPlans';
+import HowWasItCard from '../memories/HowWasItCard';
 import SectionHeader from '../SectionHeader';
 import SectionState from '../SectionState';
 import SkeletonRows from '../SkeletonRows';
@@ -13,6 +14,7 @@ export default function PlansSection() {
     const plans = useComingPlans();
     return (
         <>
+            <HowWasItCard />
             <SectionHeader title="Plans" />
             <SectionState query={plans} skeleton={<SkeletonRows count={1} leading="avatar" />}>
                 {items => (

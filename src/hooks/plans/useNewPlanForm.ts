@@ -1,29 +1,45 @@
 import {Refusal, type MealTime} from '@sevenish/contract';
 import {uniq} from 'es-toolkit';
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
-import {blankPlan, deadlineFor, inFormTerms, planFormSchema, type PlanForm} from '../../entities/planForm';
+import {deadlineFor, inFormTerms, planFormSchema, startingPlan, type PlanForm} from '../../entities/planForm';
 import {suggestedTitle} from '../../entities/planTimes';
+import {useListedCrew} from '../crews/useCrew';
+import {useFollowingValue} from '../forms/useFollowingValue';
 import {useSchemaForm} from '../forms/useSchemaForm';
 import {useNavigation} from '../navigation/useNavigation';
 import {useServices} from '../useServices';
 import {useOfferedPlaces} from './useOfferedPlaces';
 import {useStartPlan} from './useStartPlan';
 
-export function useNewPlanForm({placeIds = [], openAtLocal}: PlansRoutes['Plans/New']) {
+const TICKED_SUGGESTIONS = 3;
+
+export function useNewPlanForm(given: PlansRoutes['Plans/New']) {
     const {api, answers} = useServices();
     const navigation = useNavigation();
     const startPlan = useStartPlan();
-    const [defaultValues] = useState(() => blankPlan(placeIds, openAtLocal));
+    const [defaultValues] = useState(() => startingPlan(given));
     const form = useSchemaForm({
         schema: planFormSchema,
         defaultValues,
         onSubmit: values => start(values).catch(inFormTerms),
     });
-    const {control, getValues, setValue, resetField} = form;
-    const [choices, chosenIds] = useWatch({control, name: ['times', 'restaurantIds']});
-    const {when, places} = useOfferedPlaces(choices, chosenIds, ids =>
+    const {control, setValue} = form;
+    const [choices, chosenIds, chosenCrewId, friendIds, needs] = useWatch({
+        control,
+        name: ['times', 'restaurantIds', 'crewId', 'friendIds', 'needs'],
+    });
+    const crewId = chosenCrewId ?? undefined;
+    const crew = useListedCrew(crewId);
+
+    // Places are suggested when the people come first. Someone who starts from a place has no use for more.
+    const [suggesting, setSuggesting] = useState(given.friendIds !== undefined);
+    if (crewId && !suggesting) {
+        setSuggesting(true);
+    }
+    const group = suggesting ? {...(crewId ? {crewId} : {friendIds}), needs} : undefined;
+    const {when, places, suggestions, suggestedIds} = useOfferedPlaces({times: choices, chosenIds, group}, ids =>
         setValue('restaurantIds', ids, {shouldDirty: true, shouldValidate: form.invalid}),
     );
     const needsVote = chosenIds.length !== 1 || when.instants.length > 1;
@@ -40,7 +56,7 @@ export function useNewPlanForm({placeIds = [], openAtLocal}: PlansRoutes['Plans/
     async function start({closesMinutesBefore, ...values}: PlanForm): Promise<void> {
         const times = uniq(await Promise.all(when.times.map(time => instantOf(time, values.restaurantIds))));
         const closesAt = needsVote ? deadlineFor(times, closesMinutesBefore) : undefined;
-        const planId = await startPlan({...values, startsAt: times[0]!, times, closesAt});
+        const planId = await startPlan({...values, crewId, startsAt: times[0]!, times, closesAt});
         if (!needsVote) {
             // Whoever asks who else is in is going.
             answers.give({id: planId, title: values.title}, {kind: 'rsvp', answer: 'going', extra: 0});
@@ -48,15 +64,8 @@ export function useNewPlanForm({placeIds = [], openAtLocal}: PlansRoutes['Plans/
         await navigation.showInTab('People', {route: 'Plans/Show', params: {planId}});
     }
 
-    // The title follows the day and the time, until the person writes their own.
-    const suggestion = suggestedTitle(when.times);
-    const lastSuggestion = useRef(defaultValues.title);
-    useEffect(() => {
-        if (getValues('title') === lastSuggestion.current) {
-            resetField('title', {defaultValue: suggestion});
-        }
-        lastSuggestion.current = suggestion;
-    }, [suggestion, getValues, resetField]);
+    useFollowingValue(form, 'title', {blank: '', suggested: suggestedTitle(when.times, crew?.name)});
+    useFollowingValue(form, 'restaurantIds', {blank: [], suggested: suggestedIds?.slice(0, TICKED_SUGGESTIONS)});
 
-    return {form, when, places, needsVote};
+    return {form, when, places, suggestions, needsVote};
 }

@@ -1,32 +1,49 @@
 import {boxCenter, MAX_NAMED_CANDIDATES} from '@sevenish/contract';
 import {union} from 'es-toolkit';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {placesToOffer} from '../../entities/planCandidates';
+import {placesToOffer, type Candidate} from '../../entities/planCandidates';
 import type {TimeChoice} from '../../entities/planTimes';
 import {useAreaTime} from '../areas/useAreaTime';
 import {useDefaultScope} from '../location/useDefaultScope';
 import {usePosition} from '../location/useDistance';
 import {useAccount} from '../session/useAccount';
+import {useGroupSuggestions} from '../suggestions/useGroupSuggestions';
 import {useServices} from '../useServices';
 import {useCandidates} from './useCandidates';
 import {useMealTimes} from './useMealTimes';
 import {useOnlyOffered} from './useOnlyOffered';
 
+interface Choices {
+    times: TimeChoice[];
+    chosenIds: string[];
+    /** The people to suggest places for, if any. */
+    group: Parameters<typeof useGroupSuggestions>[0];
+}
+
 /** The places that a new plan offers, and its times on the first chosen one's clock, or until then on the area's. */
-export function useOfferedPlaces(choices: TimeChoice[], chosenIds: string[], choose: (placeIds: string[]) => void) {
+export function useOfferedPlaces({times, chosenIds, group}: Choices, choose: (placeIds: string[]) => void) {
     const {foundPlaces} = useServices();
     const {homeAreaBBox} = useAccount();
     const home = usePosition() ?? (homeAreaBBox ? boxCenter(homeAreaBBox) : undefined);
     const areaZone = useAreaTime(useDefaultScope()?.box).zone.name;
     const [placeZone, setPlaceZone] = useState<string>();
+    const [startingId] = useState(chosenIds[0]);
+    const [landmark, setLandmark] = useState<Candidate>();
     const [namedIds, setNamedIds] = useState(chosenIds);
-    const when = useMealTimes(choices, placeZone ?? areaZone);
-    const candidates = useCandidates(when.times, {restaurantIds: namedIds, withSaved: true});
-    const {data, error, refetch, isPlaceholderData} = candidates;
+    const when = useMealTimes(times, placeZone ?? areaZone);
+    const suggestions = useGroupSuggestions(group, when.times[0]!, landmark);
+    const suggestedIds = suggestions.data?.map(({id}) => id) ?? [];
+    const listedIds = union(namedIds, suggestedIds);
+    // A suggestion that is ticked stays when the next ones come.
+    const restaurantIds = group ? union(listedIds, chosenIds).slice(-MAX_NAMED_CANDIDATES) : namedIds;
+    const {data, error, refetch, isPlaceholderData} = useCandidates(when.times, {restaurantIds, withSaved: true});
 
     const first = data?.find(({id}) => id === chosenIds[0]);
     if (first && first.timeZone !== placeZone) {
         setPlaceZone(first.timeZone);
+    }
+    if (first && first.id === startingId && !landmark) {
+        setLandmark(first);
     }
 
     const onFound = useEffectEvent((placeIds: string[]) => {
@@ -36,7 +53,16 @@ export function useOfferedPlaces(choices: TimeChoice[], chosenIds: string[], cho
     useEffect(() => foundPlaces.receive(placeIds => onFound(placeIds)), [foundPlaces]);
     useOnlyOffered(isPlaceholderData ? undefined : data, chosenIds, choose);
 
-    return {when, places: {data: data && placesToOffer(data, namedIds, chosenIds, home), error, refetch}};
+    const hasRows = data && !isPlaceholderData && suggestions.data;
+    return {
+        when,
+        places: {data: data && placesToOffer(data, listedIds, chosenIds, home), error, refetch},
+        suggestions: group && suggestions,
+        /** The suggestions, best first, once each has its row. */
+        suggestedIds: hasRows ? suggestedIds : undefined,
+    };
 }
 
-export type OfferedPlaces = ReturnType<typeof useOfferedPlaces>['places'];
+type Offer = ReturnType<typeof useOfferedPlaces>;
+export type OfferedPlaces = Offer['places'];
+export type GroupSuggestions = NonNullable<Offer['suggestions']>;

@@ -28,7 +28,7 @@ export function useStartPlan(): (plan: NewPlan) => Promise<string> {
         tries.current ??= {clientId: newId(), inDoubt: []};
         const {clientId, inDoubt} = tries.current;
         const {id, repeated} = await create.mutateAsync({...plan, clientId}).catch(error => {
-            if (!isRefusal(error, 'INVALID_INPUT', 'NOT_FRIENDS')) {
+            if (!isRefusal(error, 'INVALID_INPUT', 'NOT_FRIENDS', 'UNKNOWN_CREW')) {
                 inDoubt.push(plan);
             }
             throw error;

@@ -1,0 +1,35 @@
+import {useController, useWatch, type Control} from 'react-hook-form';
+import type {PlanForm} from '../../entities/planForm';
+import {useCrewNeeds} from '../../hooks/needs/useAppliedNeeds';
+import type {GroupSuggestions} from '../../hooks/plans/useOfferedPlaces';
+import NeedsRow from '../needs/NeedsRow';
+import Notice from '../Notice';
+import SectionState from '../SectionState';
+import SkeletonRows from '../SkeletonRows';
+import PartOfTownRow from '../suggestions/PartOfTownRow';
+
+interface Props {
+    control: Control<PlanForm>;
+    suggestions: GroupSuggestions;
+}
+
+/** What a new plan's suggestions depend on besides its time and its people, and word of them while there are none. */
+export default function SuggestionControls({control, suggestions}: Props) {
+    const needs = useController({control, name: 'needs'}).field;
+    const inCrew = useCrewNeeds(useWatch({control, name: 'crewId'}) ?? undefined);
+    return (
+        <>
+            <NeedsRow applied={needs.value ?? inCrew} onChange={needs.onChange} />
+            <PartOfTownRow where={suggestions.where} />
+            {suggestions.where.chosen && (
+                <SectionState query={suggestions} skeleton={<SkeletonRows count={3} leading="avatar" />}>
+                    {({length}) =>
+                        length === 0 && (
+                            <Notice message="There’s nothing to suggest here at that time. Try another time or part of town." />
+                        )
+                    }
+                </SectionState>
+            )}
+        </>
+    );
+}
