@@ -7,6 +7,7 @@ import {everyDay, TOWN, TOWN_CENTER} from '../places';
 import {planOf} from '../plans';
 import {suggestionRules} from './suggestionRules';
 import {listRules} from './listRules';
+import {crewRules} from './crewRules';
 
 const ANA = ['ana'];
 const ANA_AND_FRIEND = ['ana', 'friend'];
@@ -38,6 +39,7 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
     const aboutGroupGuest = [[IN_GROUP, {id: group.id, guestId: group.guestId}], [[], {id: group.id, guestId: friend.id}]];
 
     return {
+        ...crewRules(fixture),
         checkHealth:          [[ROLES]],
         describeService:      [[ROLES]],
         startSession:         [[ROLES, {idToken: fixture.idToken, ...ONBOARDING}]],

@@ -11,6 +11,7 @@ import type {Client} from '../client';
 import {addPerson, newAddress, ONBOARDING, type TestPerson} from '../people';
 import {addPlace, metersNorth, TOWN, TOWN_CENTER} from '../places';
 import {openAsGuest, planOf} from '../plans';
+import {runCrew} from './crews';
 import {addOutings, type Outing} from './history';
 import {rememberAndSuggest} from './suggestions';
 import {keepLists} from './lists';
@@ -208,7 +209,7 @@ export async function tourEveryRoute(town: Town, meter: Meter): Promise<void> {
         const text = await meter(name, () => caller.send(name, input).then(replyText));
         return 'output' in endpoints[name] ? JSON.parse(text) : undefined;
     };
-    for (const leg of [browse, contribute, makeFriends, keepLists, chat, plan, rememberAndSuggest, part]) {
+    for (const leg of [browse, contribute, makeFriends, keepLists, chat, runCrew, plan, rememberAndSuggest, part]) {
         await leg({...town, ana, ben, call});
     }
 }

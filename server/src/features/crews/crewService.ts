@@ -42,6 +42,9 @@ export async function createCrew(
 
 export function renameCrew(context: Context, actor: Actor, {id, name}: InputOf<'renameCrew'>): Promise<void> {
     return changeAsLeader(context, actor, id, async locked => {
+        if (name === locked.crew.hiddenName) {
+            throw Refusal.ofField('name', 'A moderator removed that name. Choose another.');
+        }
         if (name !== locked.crew.name) {
             requireShowableName(name);
             await saveName(locked, {name, namedBy: actor.id, hiddenName: null});
