@@ -4,6 +4,7 @@ import type {Context} from '../../server/src/platform/context';
 import {seedCast} from './cast';
 import {seedConsole} from './console';
 import {seedContributions} from './contributions';
+import {seedCrews} from './crews';
 import {ALDERPORT, boxOf, FERNHILL, type Town} from './geography';
 import {seedHappening} from './happening';
 import {seedHeaderPhotos} from './headerPhotos';
@@ -13,7 +14,7 @@ import {seedPlaces} from './places';
 import {seedPlans} from './plans';
 import {KNOWN_PLACES} from './sketches';
 
-const SEEDS = [seedHeaderPhotos, seedContributions, seedPeople, seedLists, seedHappening, seedPlans, seedConsole];
+const SEEDS = [seedHeaderPhotos, seedContributions, seedPeople, seedLists, seedHappening, seedPlans, seedCrews, seedConsole];
 
 /** Fills an empty database with two invented towns, through the server's own services. */
 export async function seedDemo(context: Context): Promise<void> {

@@ -18,6 +18,22 @@ async function befriend(context: Context, one: DemoPerson, other: DemoPerson): P
     await acceptFriendRequest(context, other, await sendFriendRequest(context, one, other));
 }
 
+export async function writeLines(
+    context: Context,
+    conversationId: string,
+    lines: Line[],
+    speaksForPlace?: (sender: DemoPerson) => boolean,
+): Promise<void> {
+    for (const [minutesAgo, sender, said] of lines) {
+        const clock = {now: () => fromNow(context, {minutes: -minutesAgo})};
+        const content = typeof said === 'string' ? {body: said} : {body: said.name, placeId: said.id};
+        const senderRole = speaksForPlace?.(sender) ? 'venue' : 'user';
+        await sendMessages({...context, clock}, [
+            {...content, conversationId, clientId: randomUUID(), senderId: sender.id, senderRole},
+        ]);
+    }
+}
+
 /** Writes a thread in the past, and marks all but the last `unread` lines as read. */
 async function converse(
     context: Context,
@@ -28,19 +44,7 @@ async function converse(
 ): Promise<void> {
     const isPlace = !('email' in party);
     const {id} = await startConversation(context, diner, isPlace ? {restaurantId: party.id} : {userId: party.id});
-    for (const [minutesAgo, sender, said] of lines) {
-        const clock = {now: () => fromNow(context, {minutes: -minutesAgo})};
-        const content = typeof said === 'string' ? {body: said} : {body: said.name, placeId: said.id};
-        await sendMessages({...context, clock}, [
-            {
-                ...content,
-                conversationId: id,
-                clientId: randomUUID(),
-                senderId: sender.id,
-                senderRole: isPlace && sender !== diner ? 'venue' : 'user',
-            },
-        ]);
-    }
+    await writeLines(context, id, lines, sender => isPlace && sender !== diner);
     for (const memberId of [diner.id, party.id]) {
         await markRead(context, {id, memberId}, lines.length - unread);
     }

@@ -30,7 +30,7 @@ async function idsOf({db}: Context, places: {name: string}[]): Promise<string[]>
 }
 
 /** What members do in one plan. Votes go to its places in order. */
-function actingIn(context: Context, id: string, restaurantIds: string[]) {
+export function actingIn(context: Context, id: string, restaurantIds: string[]) {
     return {
         async vote(voter: Actor, ...votes: Vote[]) {
             for (const [index, vote] of votes.entries()) {

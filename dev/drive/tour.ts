@@ -28,14 +28,15 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         .where({restaurantId: placeId, state: 'approved'})
         .orderBy('createdAt', 'desc')
         .first('id'))!;
-    const {id: planId, startsAt} = (await db('plans').where({organiserId: alex.id}).first('id', 'startsAt'))!;
-    const decided = (await db('plans').where({organiserId: mara.id}).first('id'))!;
+    const {id: planId, startsAt} = (await db('plans').where({organiserId: alex.id, crewId: null}).first('id', 'startsAt'))!;
+    const decided = (await db('plans').where({organiserId: mara.id, crewId: null}).first('id'))!;
     const {conversationId} = (await db('messages').where({senderId: mara.id}).first('conversationId'))!;
     const {id: listId} = (await db('lists')
         .where({ownerId: alex.id})
         .whereIn('id', db('listMembers').where({userId: mara.id}).select('listId'))
         .first('id'))!;
     const notFound = (await db('listEntries').where({addedBy: alex.id, restaurantId: null}).first('id', 'listId'))!;
+    const {id: crewId} = (await db('crews').where({leaderId: alex.id}).first('id'))!;
     const priya = await actorAt(db, TEST_LOGINS.priya.email);
     const {code} = await getMyInvite(context, priya);
     const date = DateTime.fromJSDate(clock.now()).plus({days: 2}).toFormat('yyyy-MM-dd');
@@ -55,6 +56,11 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'Contribute/Survey': {placeId},
         'Takeout/Import': {},
         'Takeout/Retry': {listId: alex.id},
+        'Crews/New': {},
+        'Crews/Show': {crewId},
+        'Crews/Members': {crewId},
+        'Crews/Add': {crewId},
+        'Crews/Rename': {crewId},
         'Happening/Feed': undefined,
         'Lists/All': undefined,
         'Lists/Show': {listId},
@@ -101,6 +107,6 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'Settings/DeleteAccount': undefined,
         'Settings/About': undefined,
     };
-    const otherStates = [['Plans/Show', {planId: decided.id}] as const];
+    const otherStates = [['Plans/New', {crewId, friendIds: [mara.id]}] as const, ['Plans/Show', {planId: decided.id}] as const];
     return [...Object.entries(stops), ...otherStates].map(([route, params]) => ({route, params}) as Destination);
 }
