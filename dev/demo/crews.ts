@@ -4,7 +4,7 @@ import {createCrew} from '../../server/src/features/crews/crewService';
 import {getCrew} from '../../server/src/features/crews/readingService';
 import {putListPlace} from '../../server/src/features/lists/entries/entryService';
 import {createPlan} from '../../server/src/features/plans/creating/creationService';
-import {setCrewNeeds} from '../../server/src/features/plans/needs/needsService';
+import {setCrewNeeds} from '../../server/src/features/plans/needs/appliedService';
 import {setPlanRsvp} from '../../server/src/features/plans/people/rsvpService';
 import type {Context} from '../../server/src/platform/context';
 import type {DemoPerson} from './cast';
@@ -53,9 +53,9 @@ export async function seedCrews({context, cast, areas, known}: Demo): Promise<vo
         friendIds: [mara, jonah, ana, ben].map(({id}) => id),
     });
     const dinners = [
-        {party: [alex, mara, jonah, ana, ben], ballot: [known.greenhouse, known.nightOwl]},
-        {party: [jonah, alex, mara, ana, ben], ballot: [known.casaColibri, known.greenhouse]},
-        {party: [mara, alex, jonah, ana, ben], ballot: [known.fornoNove, known.casaColibri]},
+        {party: [alex, mara, jonah, ana, ben], ballot: [known.casaColibri, known.nightOwl]},
+        {party: [jonah, alex, mara, ana, ben], ballot: [known.fornoNove, known.greenhouse]},
+        {party: [mara, alex, jonah, ana, ben], ballot: [known.greenhouse, known.casaColibri]},
     ];
     for (const [weeks, dinner] of [...dinners.entries()].reverse()) {
         await dine(context, {...dinner, crewId, start: lastFriday.minus({weeks})});

@@ -28,7 +28,9 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         .where({restaurantId: placeId, state: 'approved'})
         .orderBy('createdAt', 'desc')
         .first('id'))!;
-    const {id: planId, startsAt} = (await db('plans').where({organiserId: alex.id, crewId: null}).first('id', 'startsAt'))!;
+    const {id: planId, startsAt} = (await db('plans')
+        .where({organiserId: alex.id, crewId: null})
+        .first('id', 'startsAt'))!;
     const decided = (await db('plans').where({organiserId: mara.id, crewId: null}).first('id'))!;
     const {conversationId} = (await db('messages').where({senderId: mara.id}).first('conversationId'))!;
     const {id: listId} = (await db('lists')
@@ -107,6 +109,9 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'Settings/DeleteAccount': undefined,
         'Settings/About': undefined,
     };
-    const otherStates = [['Plans/New', {crewId, friendIds: [mara.id]}] as const, ['Plans/Show', {planId: decided.id}] as const];
+    const otherStates = [
+        ['Plans/New', {crewId, friendIds: [mara.id]}] as const,
+        ['Plans/Show', {planId: decided.id}] as const,
+    ];
     return [...Object.entries(stops), ...otherStates].map(([route, params]) => ({route, params}) as Destination);
 }

@@ -1,4 +1,4 @@
-import {id, planChangesSchema, planChoicesSchema, Refusal, type Plan, type PlanChanges} from '@sevenish/contract';
+import {id, needsSchema, planChangesSchema, planChoicesSchema, Refusal, type Plan, type PlanChanges} from '@sevenish/contract';
 import {mapKeys, xor} from 'es-toolkit';
 import {DateTime} from 'luxon';
 import {mixed, number, type InferType} from 'yup';
@@ -14,7 +14,7 @@ const whenFields = {
 };
 
 export const planFormSchema = planChoicesSchema
-    .shape({...whenFields, crewId: id().nullable().defined()})
+    .shape({...whenFields, crewId: id().nullable().defined(), needs: needsSchema.optional().default(undefined)})
     .test('company', ({friendIds, withGuestLink}, {createError}) =>
         withGuestLink || friendIds?.length
             ? true

@@ -19,7 +19,12 @@ function section(title: string, rows: PeopleRow[]): PeopleRow[] {
 
 function crewSection(crews: Crew[], conversations: Conversation[]): PeopleRow[] {
     const rows = crews.map((crew): PeopleRow => {
-        return {kind: 'crew', key: crew.id, crew, conversation: conversations.find(({id}) => id === crew.conversationId)};
+        return {
+            kind: 'crew',
+            key: crew.id,
+            crew,
+            conversation: conversations.find(({id}) => id === crew.conversationId),
+        };
     });
     return [{kind: 'crewsHeader', key: 'Crews', hasCrews: crews.length > 0}, ...rows];
 }

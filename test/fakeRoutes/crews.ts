@@ -23,7 +23,15 @@ export function fakeCrews(friends: Person[]) {
     function add(name: string, others: Person[], leaderId = ME.id) {
         const id = randomUUID();
         const members = [{...aPerson(ME.displayName), id: ME.id}, ...others].map(asMember);
-        crews.push({id, name, conversationId: id, listId: randomUUID(), leaderId, isLeader: leaderId === ME.id, members});
+        crews.push({
+            id,
+            name,
+            conversationId: id,
+            listId: randomUUID(),
+            leaderId,
+            isLeader: leaderId === ME.id,
+            members,
+        });
         return crewWith(id);
     }
 

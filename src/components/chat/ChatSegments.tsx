@@ -24,5 +24,7 @@ export default function ChatSegments({title, conversationId, onChat, onChange}: 
         {value: false, title},
         {value: true, title: 'Chat', ...news},
     ];
-    return <SegmentedControl label="Show" options={segments} value={onChat} onChange={onChange} style={styles.segments} />;
+    return (
+        <SegmentedControl label="Show" options={segments} value={onChat} onChange={onChange} style={styles.segments} />
+    );
 }

@@ -14,7 +14,9 @@ export default function CrewsHeader({hasCrews}: Props) {
     const makeCrew = () => navigation.openModal('Crews/New', {});
     return (
         <>
-            <ActionHeader title="Crews">{hasCrews && <HeaderAction title="Make a crew" onPress={makeCrew} />}</ActionHeader>
+            <ActionHeader title="Crews">
+                {hasCrews && <HeaderAction title="Make a crew" onPress={makeCrew} />}
+            </ActionHeader>
             {!hasCrews && (
                 <MenuRow
                     leading={<IconAvatar icon="account-group-outline" />}

@@ -17,7 +17,11 @@ interface Props<Values extends {friendIds: string[]}> {
     alreadyIn?: Person[];
 }
 
-export default function FriendsField<Values extends {friendIds: string[]}>({control, room, alreadyIn = []}: Props<Values>) {
+export default function FriendsField<Values extends {friendIds: string[]}>({
+    control,
+    room,
+    alreadyIn = [],
+}: Props<Values>) {
     const friends = useFriends();
     const invite = useInviteLink();
     const {field, fieldState} = useController({control, name: 'friendIds' as FieldPath<Values>});

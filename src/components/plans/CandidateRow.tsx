@@ -16,7 +16,7 @@ interface Props {
 }
 
 export default function CandidateRow({place, suggestion, selected, full, onPress}: Props) {
-    const notes = suggestion ? union(suggestion.reasons, suggestion.unknowns, [place.hours.label]) : [place.hours.label];
+    const notes = union(suggestion ? [...suggestion.reasons, ...suggestion.unknowns] : [], [place.hours.label]);
     return (
         <ChoiceRow
             role="checkbox"

@@ -24,7 +24,11 @@ function AdditionForm({crew}: {crew: Crew}) {
     return (
         <FormScreen form={form} submitTitle="Add to the crew">
             <Text color="muted">They get the crew’s list, and its chat and plans from now on.</Text>
-            <FriendsField control={form.control} room={CREW_LIMITS.members - crew.memberCount} alreadyIn={crew.members} />
+            <FriendsField
+                control={form.control}
+                room={CREW_LIMITS.members - crew.memberCount}
+                alreadyIn={crew.members}
+            />
         </FormScreen>
     );
 }

@@ -36,8 +36,8 @@ export default function New({planId, friendIds = []}: CrewsRoutes['Crews/New']) 
     return (
         <FormScreen form={form} submitTitle="Make the crew">
             <Text color="muted">
-                A crew shares a chat and a list of places. It remembers where you’ve been, and anyone in it can start the
-                next plan.
+                A crew shares a chat and a list of places. It remembers where you’ve been, and anyone in it can start
+                the next plan.
             </Text>
             <TextField
                 control={form.control}

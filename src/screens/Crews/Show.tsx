@@ -31,7 +31,12 @@ export default function Show({crewId, chat = false}: CrewsRoutes['Crews/Show']) 
             <QueryState query={query} skeleton={<SkeletonRows count={4} leading="avatar" />}>
                 {crew => (
                     <>
-                        <ChatSegments title="Crew" conversationId={crew.conversationId} onChat={onChat} onChange={setOnChat} />
+                        <ChatSegments
+                            title="Crew"
+                            conversationId={crew.conversationId}
+                            onChat={onChat}
+                            onChange={setOnChat}
+                        />
                         {onChat ? <GroupThread conversationId={crew.conversationId} /> : <CrewOverview crew={crew} />}
                     </>
                 )}

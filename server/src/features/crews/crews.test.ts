@@ -188,7 +188,11 @@ test('a moderator hides a reported name everywhere, and the crew goes on', async
     const setHidden = hidden => server.db.transaction(trx => crewReports.setHidden(server.context, trx, id, hidden));
     async function namesShown() {
         const {name, listId} = await ben.call('getCrew', {id});
-        return [name, (await ben.call('getConversation', {id})).party.name, (await ben.call('getList', {id: listId})).name];
+        return [
+            name,
+            (await ben.call('getConversation', {id})).party.name,
+            (await ben.call('getList', {id: listId})).name,
+        ];
     }
     const report = {targetType: 'crew', targetId: id, reason: 'offensive'};
     await ben.call('sendReport', report);
