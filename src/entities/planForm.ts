@@ -1,4 +1,12 @@
-import {id, needsSchema, planChangesSchema, planChoicesSchema, Refusal, type Plan, type PlanChanges} from '@sevenish/contract';
+import {
+    id,
+    needsSchema,
+    planChangesSchema,
+    planChoicesSchema,
+    Refusal,
+    type Plan,
+    type PlanChanges,
+} from '@sevenish/contract';
 import {mapKeys, xor} from 'es-toolkit';
 import {DateTime} from 'luxon';
 import {mixed, number, type InferType} from 'yup';

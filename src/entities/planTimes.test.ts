@@ -1,5 +1,5 @@
 import {DateTime} from 'luxon';
-import {resolveTime, shortcutsAt, suggestedTitle, toInstant, toLocalText} from './planTimes';
+import {nextLike, resolveTime, shortcutsAt, suggestedTitle, toInstant, toLocalText} from './planTimes';
 
 const ZONE = 'America/New_York';
 const at = local => DateTime.fromISO(local, {zone: ZONE});
@@ -33,4 +33,15 @@ it('names a plan after its day and meal', () => {
     const titles = ['08:30', '11:00', '19:00'].map(time => suggestedTitle([{date: '2027-01-15', time}]));
     expect(titles).toEqual(['Friday breakfast', 'Friday lunch', 'Friday dinner']);
     expect(suggestedTitle(['2027-01-15', '2027-01-16'].map(date => ({date, time: '19:00'})))).toBe('Dinner');
+});
+
+it.each([
+    ['2027-01-08T22:00', '2027-01-15T19:30'],
+    ['2027-01-15T18:50', '2027-01-15T19:30'],
+    ['2027-01-15T18:51', '2027-01-22T19:30'],
+    ['2027-07-06T12:00', '2027-07-09T19:30'],
+    ['2027-07-09T19:35', '2027-07-16T19:30'],
+    ['2026-12-20T12:00', '2027-01-08T19:30'],
+])('at %s, a dinner like that of Friday 8 January at 19:30 is next on %s', (now, expected) => {
+    expect(toLocalText(nextLike({startsAt: '2027-01-09T00:30:00Z', utcOffset: -300}, at(now)))).toBe(expected);
 });

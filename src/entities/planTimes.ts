@@ -53,11 +53,10 @@ export function anHourAfter(when: MealTime): MealTime {
 }
 
 /** The next meal on the same weekday and at the same time of day that leaves room for a vote. */
-export function nextLike(last: MealStart, now: Date): MealTime {
-    const meal = localStartOf(last);
-    const earliest = DateTime.fromJSDate(now).plus({minutes: NOTICE_MINUTES.tonight});
-    const weeks = Math.ceil(earliest.diff(meal).as('weeks'));
-    return toMealTime(meal.plus({weeks: Math.max(weeks, 0)}));
+export function nextLike(last: MealStart, now: DateTime): MealTime {
+    const meal = localStartOf(last).setZone(now.zone, {keepLocalTime: true});
+    const {weeks} = now.plus({minutes: NOTICE_MINUTES.tonight}).diff(meal, 'weeks');
+    return toMealTime(meal.plus({weeks: Math.max(Math.ceil(weeks), 0)}));
 }
 
 /** The times at which the plan may take place. */

@@ -49,3 +49,10 @@ test('an old plan that is postponed isn’t closed, and loses no guest, by its o
     const {state, guests} = await ana.call('getPlan', {id: plans.open});
     assert.deepEqual([state, guests.length], ['open', 1]);
 });
+
+test('an old plan has no crew, and can become the first of one', async () => {
+    assert.equal((await ana.call('getPlan', {id: plans.open})).crew, null);
+    const {id} = await ana.call('createCrew', {name: 'Friday crew', friendIds: [ben.id], planId: plans.open});
+
+    assert.deepEqual((await ana.call('getPlan', {id: plans.open})).crew, {id, name: 'Friday crew'});
+});

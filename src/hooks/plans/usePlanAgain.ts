@@ -1,4 +1,5 @@
 import type {Crew, MealStart, Plan} from '@sevenish/contract';
+import {DateTime} from 'luxon';
 import {crewmatesOf} from '../../entities/crews';
 import {nextLike, toLocalText} from '../../entities/planTimes';
 import {useNavigation} from '../navigation/useNavigation';
@@ -11,7 +12,7 @@ export function usePlanAgain() {
     const idsOfOthers = (people: {id: string}[]) => people.map(({id}) => id).filter(id => id !== myId);
 
     function open(crewId: string | undefined, people: {id: string}[], last: MealStart | undefined) {
-        const openAtLocal = last && toLocalText(nextLike(last, new Date()));
+        const openAtLocal = last && toLocalText(nextLike(last, DateTime.now()));
         return navigation.openModal('Plans/New', {crewId, friendIds: idsOfOthers(people), openAtLocal});
     }
 
