@@ -14,7 +14,16 @@ import {seedPlaces} from './places';
 import {seedPlans} from './plans';
 import {KNOWN_PLACES} from './sketches';
 
-const SEEDS = [seedHeaderPhotos, seedContributions, seedPeople, seedLists, seedHappening, seedPlans, seedCrews, seedConsole];
+const SEEDS = [
+    seedHeaderPhotos,
+    seedContributions,
+    seedPeople,
+    seedLists,
+    seedHappening,
+    seedPlans,
+    seedCrews,
+    seedConsole,
+];
 
 /** Fills an empty database with two invented towns, through the server's own services. */
 export async function seedDemo(context: Context): Promise<void> {

@@ -22,6 +22,7 @@ async function start() {
 
     const past = aPlan({state: 'decided', over: true, startsAt: LAST_MEAL});
     Object.assign(past, {winnerId: past.places[0].id, members: [past.members[1], aVoter(jonah), aVoter(stranger)]});
+    chat.addGroup(past);
     const places = ['Alder', 'Birch', 'Cedar', 'Damson'].map(name => aCard({name}));
     const at = ({date, time}) =>
         places.map(place => ({...place, mealHours: 'open', timeZone: 'UTC', startsAt: `${date}T${time}:00.000Z`}));
@@ -31,7 +32,7 @@ async function start() {
         listPlans: input => onePage(input.past ? [past] : []),
         getPlan: () => past,
         createPlan: () => ({id: past.id}),
-        getPlanCandidates: input => at(input).filter(({id}) => input.restaurantIds?.includes(id)),
+        getPlanCandidates: input => ({places: at(input).filter(({id}) => input.restaurantIds?.includes(id))}),
         getGroupSuggestions: input =>
             onePage(at(input).map(place => ({...place, fit: 'yes', reasons: ['Step-free'], unknowns: []}))),
     };
@@ -109,7 +110,7 @@ it('lets whoever runs a crew rename it, add and remove people, and leave', async
     await press('Jonah Tran', 'checkbox');
     await press('Add to the crew');
     await screen.findByRole('button', {name: 'Remove Jonah Tran'});
-    await press('Back');
+    await app.back();
     await screen.findByText('You, Mara and Jonah');
     expect(crew.name).toBe('Supper club');
 
