@@ -48,6 +48,9 @@ const STORED = {
         suggested to a group that you are in. Your own lists never do. The part of town that you ask about isn’t kept.`,
     'Events in your calendar': `When you add a restaurant’s event, we keep its date until it has passed, to tell you if
         it changes. The restaurant isn’t told, and nothing else in your calendar leaves your phone.`,
+    'Places that you import': `The file is read on your phone, where home addresses and dropped pins stay. We get each
+        business’s name and address, and a map area of about a kilometre round it, which we don’t keep. Your notes
+        reach us when you save.`,
     'Surveys, claims and added places': `A restaurant sees its survey’s totals, and not who answered. Moderators see the
         places that you add, and the name, role and business address in a claim.`,
     'Suggested edits': `Moderators see each edit, your note and that it is yours. The place’s owner sees the edit alone.
