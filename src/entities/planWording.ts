@@ -102,13 +102,17 @@ export function unnamedMembers(plan: Plan): number {
 }
 
 /** How the vote will end. */
-export function closingRule({hasGuestLink, isOrganiser, winnerId, timeCount}: Plan): string {
+export function closingRule({hasGuestLink, isOrganiser, winnerId, timeCount, places}: Plan): string {
     const subject = compact([!winnerId && 'place', timeCount > 1 && 'time']);
     const wins = subject.length > 1 ? 'suit the most people win' : 'suits the most people wins';
     const ending = hasGuestLink
         ? `Guests can still join, so voting runs to the deadline unless ${isOrganiser ? 'you close' : 'the organiser closes'} it.`
         : 'Voting closes as soon as everyone has answered.';
-    return `The ${subject.join(' and the ')} that ${wins}, and everyone sees the counts. ${ending}`;
+    return compact([
+        `The ${subject.join(' and the ')} that ${wins}, and everyone sees the counts.`,
+        !winnerId && places.some(({fit}) => fit === 'no') && 'A place that fails someone’s need comes last.',
+        ending,
+    ]).join(' ');
 }
 
 /** What closing the vote now would give. */

@@ -42,7 +42,7 @@ test('needs stay on the phone until one tap applies them, and signing out wipes 
     expect([...sentTo('setPlanNeeds'), ...sentTo('replaceAppliedNeeds')]).toEqual([]);
     await press('Apply your needs');
     expect(await screen.findByLabelText(/^Greenhouse.*Suits everyone.*Leading/)).toBeVisible();
-    expect(screen.getByText(/wins only if the organiser picks it/)).toBeVisible();
+    expect(screen.getByText(/fails someone’s need comes last/)).toBeVisible();
     await press('Withdraw your needs');
     await waitFor(() => expect(screen.queryByText('Suits everyone')).toBeNull());
 
@@ -91,11 +91,11 @@ test('a No that was queued before reasons existed can be given one offline', asy
 
     await press('Too far', 'checkbox');
     await press('Too dear', 'checkbox');
-    expect(screen.getByText('Too dear (1)')).toBeVisible();
+    expect(screen.getByText('Why not: too dear (1)')).toBeVisible();
     await app.setOnline(true);
     await waitFor(() => expect(sentTo('voteInPlan')).toEqual([{id: plan.id, ...no, reason: 'too_dear'}]));
 
     const votes = within(screen.getByLabelText('Your vote for The Cellar'));
     await act(async () => fireEvent.press(votes.getByRole('radio', {name: 'Yes'})));
-    expect(screen.queryByText(/Too dear/)).toBeNull();
+    expect(screen.queryByText(/too dear/i)).toBeNull();
 });

@@ -1,6 +1,7 @@
 import {
     ALLERGY_WARNING,
     formatCeiling,
+    formatPriceLevel,
     GUESSING_WARNING,
     hasNeeds,
     NEED_LABELS,
@@ -24,6 +25,7 @@ import FactList from '../FactList';
 import Field from '../form/Field';
 import FormScreen from '../form/FormScreen';
 import Notice from '../Notice';
+import SegmentedControl from '../SegmentedControl';
 
 interface Props {
     applied: AppliedNeeds;
@@ -34,7 +36,11 @@ const [ACCESS, DIETS] = partition(
     NEED_TOPICS.map(value => ({value, title: NEED_LABELS[value]})),
     ({value}) => value === 'step_free',
 );
-const CEILINGS = [...PRICE_CEILINGS, null].map(value => ({value, title: formatCeiling(value)}));
+const CEILINGS = [...PRICE_CEILINGS, null].map(value => ({
+    value,
+    title: value ? formatPriceLevel(value) : 'Any',
+    label: formatCeiling(value),
+}));
 
 export default function NeedsForm({applied, askerId}: Props) {
     const services = useServices();
@@ -72,13 +78,12 @@ export default function NeedsForm({applied, askerId}: Props) {
             <Field label="Getting in">
                 <ChipGroup label="Getting in" role="checkbox" options={ACCESS} {...ticking} />
             </Field>
-            <Field label="Price">
-                <ChipGroup
-                    label="Price"
-                    role="radio"
+            <Field label="Highest price">
+                <SegmentedControl
+                    label="Highest price"
                     options={CEILINGS}
-                    selected={[ceiling.value]}
-                    onPress={ceiling.onChange}
+                    value={ceiling.value}
+                    onChange={ceiling.onChange}
                 />
             </Field>
             <FactList

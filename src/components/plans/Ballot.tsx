@@ -1,4 +1,4 @@
-import {hasNeeds, leaderOf, passedOverIn, takesSuggestions, VOTE_LABELS, VOTES, type Plan} from '@sevenish/contract';
+import {hasNeeds, leaderOf, takesSuggestions, VOTE_LABELS, VOTES, type Plan} from '@sevenish/contract';
 import {useState} from 'react';
 import {isWaiting} from '../../entities/planAnswers';
 import {useMyNeeds} from '../../hooks/needs/useMyNeeds';
@@ -23,7 +23,6 @@ export default function Ballot({plan}: Props) {
     const unsent = useUnsentAnswers(plan.id);
     const asksWhere = takesSuggestions(plan);
     const leader = asksWhere && leaderOf(plan.places);
-    const passedOver = asksWhere && passedOverIn(plan.places);
     const places = plan.places.filter(({id}) => asksWhere || id === plan.winnerId);
     // Needs that are yet to be applied come first, since the last vote may close the plan.
     const [needsFirst] = useState(hasNeeds(useMyNeeds()) && !plan.myNeeds);
@@ -32,13 +31,7 @@ export default function Ballot({plan}: Props) {
             <SectionHeader title={asksWhere ? 'Where?' : 'Where'} />
             {needsFirst && <PlanNeedsRow plan={plan} />}
             {places.map(place => (
-                <BallotRow
-                    key={place.id}
-                    plan={plan}
-                    place={place}
-                    leads={place === leader}
-                    passedOver={place === passedOver}
-                    withTally={asksWhere}>
+                <BallotRow key={place.id} plan={plan} place={place} leads={place === leader} withTally={asksWhere}>
                     {asksWhere && (
                         <AnswerControl
                             label={`Your vote for ${place.name}`}

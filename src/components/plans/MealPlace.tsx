@@ -1,4 +1,4 @@
-import {decidingFacts, FACT_LABELS} from '@sevenish/contract';
+import {decidingFacts, FACT_LABELS, NEED_LABELS, topicOf} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {fitChips} from '../../entities/needsWording';
@@ -20,6 +20,7 @@ interface Props extends TouchableProps {
 
 const MOST_FACTS = 2;
 const TONES = {open: 'open', closed: 'danger', unknown: 'notice'} as const;
+const TONES_BESIDE_FIT = {...TONES, open: 'neutral'} as const;
 
 const styles = StyleSheet.create({
     place: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
@@ -33,13 +34,16 @@ export default function MealPlace({place, standing, style, ...touchable}: Props)
     const {hours, special} = place;
     const fit = fitChips(place.fitNotes);
     const fitLabels = fit.map(({title}) => title);
+    // Where there are needs, their labels speak for diet and access, and have the green to themselves.
+    const hasFit = fit.length > 0;
+    const tones = hasFit ? TONES_BESIDE_FIT : TONES;
     const facts = decidingFacts(place.facts)
-        .slice(0, MOST_FACTS)
-        .map(fact => FACT_LABELS[fact])
-        .filter(label => !fitLabels.includes(label));
+        .filter(fact => !(hasFit && topicOf(fact) in NEED_LABELS))
+        .slice(0, hasFit ? 1 : MOST_FACTS)
+        .map(fact => FACT_LABELS[fact]);
     const chips = compact<PlaceChip | undefined>([
         ...fit,
-        hours && {title: hours.label, tone: TONES[hours.hours], needed: true},
+        hours && {title: hours.label, tone: tones[hours.hours], needed: true},
         special ? {title: special, tone: 'notice', needed: true} : undefined,
         ...facts.map((title): PlaceChip => ({title, tone: 'neutral', needed: true})),
     ]);

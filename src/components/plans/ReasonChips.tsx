@@ -1,5 +1,5 @@
 import {REASON_LABELS, REASON_QUESTION, VOTE_REASONS, type BallotPlace, type VoteReason} from '@sevenish/contract';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import ChipGroup from '../ChipGroup';
 import Text from '../Text';
 
@@ -10,10 +10,14 @@ interface Props {
 
 const REASONS = VOTE_REASONS.map(value => ({value, title: REASON_LABELS[value]}));
 
+const styles = StyleSheet.create({
+    reasons: {marginTop: 4},
+});
+
 /** Follows a No, which already counts without a reason. */
 export default function ReasonChips({place: {name, myReason}, onChange}: Props) {
     return (
-        <View>
+        <View style={styles.reasons}>
             <Text variant="caption" color="muted">
                 {REASON_QUESTION}
             </Text>

@@ -7,7 +7,7 @@ export type VoteReason = keyof typeof REASON_LABELS;
 
 export const VOTE_REASONS = Object.keys(REASON_LABELS) as VoteReason[];
 
-export const REASON_QUESTION = 'Why not, if you like? It shows only as a count.';
+export const REASON_QUESTION = 'Say why, if you like. The others see only a count.';
 
 /** One person's reasons, by the place's id. */
 export type ReasonsByPlace = Partial<Record<string, VoteReason>>;
@@ -24,8 +24,9 @@ export function tallyReasons(voters: readonly {reasons: ReasonsByPlace}[], place
     return counts;
 }
 
-/** "Too far (2) · Too dear (1)", or nothing. */
+/** "Why not: too far (2), too dear (1)", or nothing. */
 export function formatReasons(counts: ReasonCounts): string {
     const given = VOTE_REASONS.filter(reason => counts[reason]);
-    return given.map(reason => `${REASON_LABELS[reason]} (${counts[reason]})`).join(' · ');
+    const parts = given.map(reason => `${REASON_LABELS[reason].toLowerCase()} (${counts[reason]})`);
+    return parts.length > 0 ? `Why not: ${parts.join(', ')}` : '';
 }

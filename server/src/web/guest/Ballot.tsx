@@ -3,8 +3,6 @@ import {
     formatReasons,
     formatTally,
     leaderOf,
-    PASSED_OVER_LABEL,
-    passedOverIn,
     PLAN_LIMITS,
     REASON_LABELS,
     REASON_QUESTION,
@@ -62,7 +60,7 @@ function Reasons({path, place: {id, name, myReason}}: {path: string; place: Ball
 }
 
 export function Ballot({path, plan, guest, takesNeeds, now}: PartProps): ReactElement {
-    const [leader, passedOver] = [leaderOf(plan.places), passedOverIn(plan.places)];
+    const leader = leaderOf(plan.places);
     return (
         <Section id="where" title="Where?">
             {plan.places.map(place => (
@@ -87,7 +85,6 @@ export function Ballot({path, plan, guest, takesNeeds, now}: PartProps): ReactEl
                     {formatReasons(place.reasonCounts) && (
                         <p className="details">{formatReasons(place.reasonCounts)}</p>
                     )}
-                    {place === passedOver && <p className="details">{PASSED_OVER_LABEL}</p>}
                 </div>
             ))}
             {!guest?.byMail && plan.places.length > 0 && plan.places.length < PLAN_LIMITS.places && (

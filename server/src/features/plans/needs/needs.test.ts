@@ -194,7 +194,7 @@ test('a reason goes with a No, shows as a count, and stays as it was at the clos
     await gus.send();
     const [{tally, reasonCounts, myReason}] = (await read()).places;
     assert.deepEqual([tally, reasonCounts, myReason], [{yes: 1, fine: 0, no: 3}, {too_dear: 2}, null]);
-    assert.match(gus.text, /Too dear \(2\)/);
+    assert.match(gus.text, /too dear \(2\)/);
 });
 
 test('a merge keeps the reasons, and which place was passed over', async () => {
