@@ -52,10 +52,11 @@ export async function seedCrews({context, cast, areas, known}: Demo): Promise<vo
         name: 'Friday crew',
         friendIds: [mara, jonah, ana, ben].map(({id}) => id),
     });
+    // None of these closes on a holiday, which a past Friday may have been.
     const dinners = [
         {party: [alex, mara, jonah, ana, ben], ballot: [known.casaColibri, known.nightOwl]},
-        {party: [jonah, alex, mara, ana, ben], ballot: [known.fornoNove, known.greenhouse]},
-        {party: [mara, alex, jonah, ana, ben], ballot: [known.greenhouse, known.casaColibri]},
+        {party: [jonah, alex, mara, ana, ben], ballot: [known.fornoNove, known.casaColibri]},
+        {party: [mara, alex, jonah, ana, ben], ballot: [known.nightOwl, known.fornoNove]},
     ];
     for (const [weeks, dinner] of [...dinners.entries()].reverse()) {
         await dine(context, {...dinner, crewId, start: lastFriday.minus({weeks})});
@@ -64,7 +65,7 @@ export async function seedCrews({context, cast, areas, known}: Demo): Promise<vo
     await setCrewNeeds(context, mara, {id: crewId, amenities: ['vegetarian']});
     await setCrewNeeds(context, ben, {id: crewId, amenities: ['step_free']});
     const {listId} = await getCrew(context, alex, {id: crewId});
-    await putListPlace(context, mara, {id: listId, restaurantId: known.nightOwl.id, note: 'The big table seats eight'});
+    await putListPlace(context, mara, {id: listId, restaurantId: known.greenhouse.id, note: 'The long table seats ten'});
     await putListPlace(context, ben, {id: listId, restaurantId: known.cedarHouse.id});
     await writeLines(context, crewId, [
         [190, ana, 'Where to next? I’ve had enough pizza for a while'],
