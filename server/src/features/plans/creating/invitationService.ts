@@ -1,5 +1,5 @@
 import {offersTimes, type InputOf} from '@sevenish/contract';
-import {difference} from 'es-toolkit';
+import {difference, without} from 'es-toolkit';
 import type {Actor, Context} from '../../../platform/context';
 import {changeAsOrganiser, type PlanChange} from '../changeService';
 import {addLine, tellMembers} from '../notices';
@@ -26,7 +26,8 @@ export function inviteToPlan(context: Context, actor: Actor, {id, friendIds}: In
     return changeAsOrganiser(context, actor, id, async change => {
         const {trx, plan} = change;
         requireStillOn(context, plan);
-        const invitation = {crewId: plan.crew?.id, friendIds: difference(friendIds, userIdsOf(plan.voters))};
+        const alreadyIn = without(userIdsOf(plan.voters), actor.id);
+        const invitation = {crewId: plan.crew?.id, friendIds: difference(friendIds, alreadyIn)};
         const newIds = await inviteesOf(trx, actor.id, invitation);
         if (newIds.length === 0) {
             return;
