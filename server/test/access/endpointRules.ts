@@ -5,6 +5,7 @@ import {CLAIM, NEW_PLACE, SECRETS} from '../fixture/things';
 import {ONBOARDING} from '../people';
 import {everyDay, TOWN, TOWN_CENTER} from '../places';
 import {planOf} from '../plans';
+import {needsRules} from './needsRules';
 import {suggestionRules} from './suggestionRules';
 import {listRules} from './listRules';
 import {crewRules} from './crewRules';
@@ -148,6 +149,7 @@ export function endpointRules(fixture: Fixture): Record<string, Rule[]> {
             [['friend'], planOf(fixture.server, places, [ana])],
             [[], planOf(fixture.server, [premiumPlace, unlisted], [friend])],
         ],
+        ...needsRules(fixture),
         ...suggestionRules(fixture),
         listPlans:            [[SIGNED_IN], [SIGNED_IN, {past: true, crewId: plan.id}]],
         getPlan:              [[ANA_AND_FRIEND, plan], ...afterLeaving()],

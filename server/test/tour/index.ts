@@ -143,6 +143,9 @@ async function plan({server, call, ben, premiumPlace, placeIds}: Tour) {
     await ben.call('voteInPlan', {...second, vote: 'fine'});
     await call('setPlanAvailability', {id, times});
     await call('setPlanRsvp', {id, answer: 'going', extra: 1});
+    await call('setPlanNeeds', {id, amenities: ['vegan']});
+    await call('getAppliedNeeds');
+    await call('replaceAppliedNeeds', {amenities: ['step_free'], maxPrice: 2});
     await call('nudgePlan', {id});
 
     const {url} = await call('openGuestLink', {id});
