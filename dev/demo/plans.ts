@@ -6,6 +6,7 @@ import {followLink, giveRsvpAsGuest, joinAsGuest, writeAsGuest} from '../../serv
 import {createPlan} from '../../server/src/features/plans/creating/creationService';
 import {updatePlan} from '../../server/src/features/plans/editing/editService';
 import {admitPlanGuest, openGuestLink} from '../../server/src/features/plans/guests/guestLinkService';
+import {setPlanNeeds} from '../../server/src/features/plans/needs/planNeedsService';
 import {setPlanRsvp} from '../../server/src/features/plans/people/rsvpService';
 import {getPlan} from '../../server/src/features/plans/readingService';
 import {setPlanAvailability, voteInPlan} from '../../server/src/features/plans/voting/answerService';
@@ -56,7 +57,10 @@ async function holdVote(context: Context, {alex, mara, jonah, ana}: Party, dinne
     await setPlanAvailability(context, alex, {id, times: times.slice(0, 2)});
     await setPlanAvailability(context, mara, {id, times: times.slice(1)});
     await setPlanAvailability(context, jonah, {id, times: times.slice(1)});
-    await vote(alex, 'yes', 'fine', 'no');
+    await setPlanNeeds(context, alex, {id, maxPrice: 2});
+    await setPlanNeeds(context, mara, {id, amenities: ['vegetarian']});
+    await vote(alex, 'yes', 'fine');
+    await voteInPlan(context, alex, {id, restaurantId: restaurantIds[2]!, vote: 'no', reason: 'too_far'});
     await vote(mara, 'yes', 'yes', 'fine');
     await vote(jonah, 'yes', 'fine', 'yes');
     await say(mara, 'I’m at work until half seven, so eight is safer');

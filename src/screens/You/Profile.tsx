@@ -1,5 +1,6 @@
 import {countOf} from '@sevenish/contract';
 import MenuRow from '../../components/MenuRow';
+import MyNeedsRow from '../../components/needs/MyNeedsRow';
 import OfflineBanner from '../../components/OfflineBanner';
 import UploadList from '../../components/photos/UploadList';
 import ScrollPage from '../../components/ScrollPage';
@@ -35,6 +36,7 @@ export default function Profile() {
                 <SectionHeader title="Yours" />
                 <MenuRow icon="bookmark-outline" title="Saved places" onPress={() => push('You/Saved')} />
                 <MenuRow icon="format-list-bulleted" title="Lists" onPress={() => push('Lists/All')} />
+                <MyNeedsRow />
                 <MenuRow icon="history" title="Past plans" onPress={() => push('Plans/Past', {})} />
                 <SectionHeader title="Your contributions" />
                 <MenuRow icon="image-multiple-outline" title="My photos" onPress={() => push('You/Photos')} />

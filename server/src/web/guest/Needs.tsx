@@ -14,6 +14,7 @@ import {Section} from './Section';
 
 const ANY_PRICE = PRICE_LEVELS.length;
 
+/** Each tap is saved, and a second takes it back. */
 export function Needs({path, plan}: PartProps): ReactElement {
     const {amenities, maxPrice} = plan.myNeeds ?? NO_NEEDS;
     const sending = {method: 'post', action: path, 'data-sends': 'need'};
@@ -35,12 +36,12 @@ export function Needs({path, plan}: PartProps): ReactElement {
                     ))}
                 </div>
                 <form id="ceiling" aria-label="Price" className="pills" {...sending}>
-                    {[...PRICE_CEILINGS, null].map(ceiling => (
+                    {PRICE_CEILINGS.map(ceiling => (
                         <button
                             key={ceiling}
-                            id={`ceiling-${ceiling ?? ANY_PRICE}`}
+                            id={`ceiling-${ceiling}`}
                             name="maxPrice"
-                            value={ceiling ?? ANY_PRICE}
+                            value={ceiling === maxPrice ? ANY_PRICE : ceiling}
                             aria-pressed={ceiling === maxPrice}>
                             {formatCeiling(ceiling)}
                         </button>
