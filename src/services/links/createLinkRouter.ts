@@ -1,7 +1,6 @@
 import {inviteLink, parseLink} from '@sevenish/contract';
-import {compact} from 'es-toolkit';
 import type {Platform} from '../../definitions/Platform';
-import {targetOf} from '../../factories/linkTarget';
+import {targetOf, type LinkTarget} from '../../factories/linkTarget';
 import {createRepeatFilter} from '../../utils/repeats';
 import {createHeldValue} from './heldValue';
 
@@ -16,13 +15,29 @@ export function createLinkRouter({navigator, links, settings}: Pick<Platform, 'n
     const heldLink = createHeldValue('link');
     let tabsShowing = false;
 
+    async function show(target: LinkTarget | undefined) {
+        if (target && !isRepeat(target)) {
+            await navigator.showInTab(target.tab, target.destination);
+        }
+    }
+
+    async function showHeld() {
+        const code = heldInviteCode.take();
+        const invite = targetOf(code ? inviteLink(code) : '', settings.serverUrl);
+        const other = targetOf(heldLink.take() ?? '', settings.serverUrl);
+        if (invite?.destination && other?.destination) {
+            // In one tab, the second would take the place of the first.
+            await show(other);
+            await navigator.openModal(invite.destination, 'Close');
+        } else {
+            await show(invite ?? other);
+        }
+    }
+
     function follow(url: string) {
         const link = parseLink(url, settings.serverUrl);
         if (tabsShowing) {
-            const target = targetOf(url, settings.serverUrl);
-            if (target && !isRepeat(target)) {
-                void navigator.showInTab(target.tab, target.destination);
-            }
+            void show(targetOf(url, settings.serverUrl));
         } else if (link?.kind === 'invite') {
             heldInviteCode.hold(link.id);
         } else if (link) {
@@ -41,8 +56,7 @@ export function createLinkRouter({navigator, links, settings}: Pick<Platform, 'n
         setTabsShowing(showing: boolean) {
             tabsShowing = showing;
             if (showing) {
-                const code = heldInviteCode.take();
-                compact([code && inviteLink(code), heldLink.take()]).forEach(follow);
+                void showHeld();
             }
         },
     };

@@ -6,6 +6,7 @@ const SERVER = 'https://sevenish.test';
 
 test.each([
     ['sevenish://place/p-1', 'Explore', 'Places/Show', {placeId: 'p-1'}],
+    ['https://sevenish.test/p/p-1', 'Explore', 'Places/Show', {placeId: 'p-1'}],
     ['sevenish://plan/p-2/', 'People', 'Plans/Show', {planId: 'p-2'}],
     ['Sevenish://Thread/c-3#last', 'People', 'People/Thread', {conversationId: 'c-3'}],
     ['https://sevenish.test/invite/K7M2QX9P?from=mail', 'People', 'People/Invite', {code: 'K7M2QX9P'}],
@@ -40,4 +41,20 @@ test('a link that fires twice at launch is followed once', () => {
     router.follow('sevenish://place/1');
     router.follow('sevenish://people');
     expect(showInTab.mock.calls.map(([tab]) => tab)).toEqual(['Explore', 'People']);
+});
+
+test('an invite and a guest link that both waited for a sign-in are both shown', async () => {
+    const showInTab = jest.fn();
+    const onTop = await new Promise(openModal => {
+        const router = createLinkRouter({
+            navigator: {showInTab, openModal},
+            links: {watch() {}},
+            settings: {serverUrl: SERVER},
+        });
+        router.follow(`${SERVER}/invite/K7M2QX9P`);
+        router.follow(`${SERVER}/guest/t-1`);
+        router.setTabsShowing(true);
+    });
+    expect(showInTab.mock.calls).toEqual([['People', {route: 'Plans/Join', params: {token: 't-1'}}]]);
+    expect(onTop).toEqual({route: 'People/Invite', params: {code: 'K7M2QX9P'}});
 });
