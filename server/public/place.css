@@ -206,7 +206,14 @@ h3 {
 
 .line span {
     flex: 1;
+    min-width: 0;
     color: var(--text);
+}
+
+a.line small {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
 }
 
 .line span + .icon {
@@ -238,6 +245,7 @@ footer {
     justify-content: center;
     column-gap: 1.25rem;
     font-size: 0.8125rem;
+    text-align: center;
 }
 
 footer p {
@@ -264,6 +272,10 @@ footer a {
         padding-inline: 0;
         border-radius: var(--radius);
         scroll-padding: 0;
+    }
+
+    .photos li {
+        flex-basis: 45%;
     }
 
     section[id] {

@@ -1,7 +1,7 @@
 import {pick} from 'es-toolkit';
 import {Router, type RequestHandler} from 'express';
 import type {Context} from '../platform/context';
-import {GUEST_PATH} from '../platform/http/addresses';
+import {GUEST_PATH, MEMBER_PATH} from '../platform/http/addresses';
 import {planCard} from './cards/cardRoutes';
 
 function provide(locals: object): RequestHandler {
@@ -15,5 +15,5 @@ function provide(locals: object): RequestHandler {
 export function pageLocals(context: Context): Router {
     return Router()
         .use(provide({stores: pick(context.settings, ['APP_STORE_URL', 'PLAY_STORE_URL'])}))
-        .use([GUEST_PATH, '/member'], provide({card: planCard(context)}));
+        .use([GUEST_PATH, MEMBER_PATH], provide({card: planCard(context)}));
 }

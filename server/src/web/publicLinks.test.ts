@@ -61,7 +61,7 @@ test('a place’s page has its hours, facts, approved photos and average, and no
     await decidePhotos(server, approved);
 
     const {text, page, html, tag, links, header} = await open(`/p/${id}`);
-    assert.deepEqual(text('.heading p'), ['4.0 (1 rating) · Ramen · Testville', 'Open until 10 PM']);
+    assert.deepEqual(text('.heading p'), ['4.0 (1 rating) · Ramen', 'Open until 10 PM']);
     assert.deepEqual(text('.week dt, .week dd'), ['Today, Friday', '4 – 10 PM', 'Saturday to Thursday', '4 – 10 PM']);
     assert.deepEqual(text('.facts li'), ['Outdoor seats', 'No reservations']);
     assert.match(text('footer')[0], /© OpenStreetMap contributors/);

@@ -26,7 +26,7 @@ const CODE_SHARE = 29 / 37;
 
 const styles = StyleSheet.create({
     middle: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20},
-    words: {alignSelf: 'stretch', gap: 6},
+    words: {width: '100%', maxWidth: LARGEST_SIDE, gap: 6},
     centred: {textAlign: 'center'},
     // Dark on white in either theme, since many cameras can't read a code the other way round.
     ground: {

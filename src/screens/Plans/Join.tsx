@@ -1,10 +1,10 @@
 import {browserPathOf, formatMealTime, type PlanLink} from '@sevenish/contract';
 import {useEffect, useEffectEvent} from 'react';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import OfflineBanner from '../../components/OfflineBanner';
 import QueryState from '../../components/QueryState';
 import ScrollPage from '../../components/ScrollPage';
-import TextLink from '../../components/TextLink';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
 import {useApiMutation} from '../../hooks/api/useApiMutation';
@@ -77,8 +77,10 @@ export default function Join({token}: PlansRoutes['Plans/Join']) {
                                 action={action && {title: action, onPress: () => ask.mutate({token})}}
                             />
                             {['outside', 'asked'].includes(link.standing) && (
-                                <TextLink
-                                    title="Answer now as a guest, in the browser"
+                                <Button
+                                    kind="plain"
+                                    icon="open-in-new"
+                                    title="Answer now as a guest"
                                     onPress={() => openAddress(browserPathOf('guest', token))}
                                 />
                             )}

@@ -5,6 +5,7 @@ import type {ScreenOptions} from '../../definitions/Navigator';
 import type {ShareRoutes} from '../../definitions/routes/Share';
 import {nameFew} from '../../entities/planWording';
 import {useApiMutation} from '../../hooks/api/useApiMutation';
+import {useOffline} from '../../hooks/connection/useOffline';
 import {useGuests} from '../../hooks/plans/useGuests';
 import {RELOADS_PLANS, usePlan} from '../../hooks/plans/usePlan';
 
@@ -16,12 +17,17 @@ export default function GuestCode({planId}: ShareRoutes['Share/GuestCode']) {
     // No query, since reloading one would turn on a link that has been turned off meanwhile.
     const {data, error, mutateAsync} = useApiMutation('openGuestLink', RELOADS_PLANS);
     const open = useCallback(() => void mutateAsync({id: planId}).catch(noop), [mutateAsync, planId]);
-    useEffect(open, [open]);
+    const offline = useOffline();
+    useEffect(() => {
+        if (!data) {
+            open();
+        }
+    }, [data, offline, open]);
     return (
         <QrPage
             link={{data, error, refetch: open}}
             title={plan?.title}
-            advice="Friends scan this with their phone’s camera to answer as guests. They need no app and no account."
+            advice="Friends point their camera at this to answer as guests. No app needed."
             note={plan?.guests.length ? `${nameFew(plan.guests, 'guests')} joined` : undefined}
             onShare={() => plan && shareLink(plan)}
         />

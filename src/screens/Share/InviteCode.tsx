@@ -14,7 +14,7 @@ export default function InviteCode() {
         <QrPage
             link={invite}
             title={displayName}
-            advice="Friends scan this with their phone’s camera to add you. They don’t need the app yet."
+            advice="Friends point their camera at this to add you on Sevenish."
             onShare={share}
         />
     );

@@ -19,7 +19,7 @@ export const options: ScreenOptions = {topBar: {title: 'You'}};
 
 export default function Profile() {
     const {queries} = useServices();
-    const {push} = useNavigation();
+    const {push, openViewer} = useNavigation();
     const stats = useApiQuery('getMyStats');
     const invite = useInviteLink();
 
@@ -54,6 +54,7 @@ export default function Profile() {
                     accessory="export-variant"
                     onPress={invite.share}
                 />
+                <MenuRow icon="qrcode" title="Your QR code" onPress={() => openViewer('Share/InviteCode')} />
                 <MenuRow icon="cog-outline" title="Settings" onPress={() => push('Settings/List')} />
             </ScrollPage>
         </>

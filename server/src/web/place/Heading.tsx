@@ -34,7 +34,7 @@ export function Heading({place, now}: {place: Place; now: Date}): ReactElement {
     const details = compact([
         ratingCount > 0 && ` (${countOf(ratingCount, 'rating')})`,
         ...priceAndCuisines(place, Infinity),
-        neighbourhood ?? areaName,
+        ratingCount === 0 && (neighbourhood ?? areaName),
     ]);
     return (
         <div className="heading">
