@@ -41,7 +41,7 @@ export default function Stats({counts}: Props) {
                     onPress={() => push(route)}
                     aria-label={`${label}: ${counts?.[name] ?? 'loading'}`}
                     style={styles.stat}>
-                    <Text variant="title" color="brand">
+                    <Text variant="title" color="brand" numberOfLines={1} adjustsFontSizeToFit>
                         {counts?.[name] ?? '–'}
                     </Text>
                     <Text variant="captionBold" color="brand" style={styles.label}>

@@ -21,7 +21,7 @@ export default function Ratings() {
                     <EmptyState
                         icon="star-outline"
                         title="No ratings yet"
-                        message="Open a place where you’ve eaten and tap Rate."
+                        message="Open a place where you’ve eaten and tap Rate. Your ratings are kept here."
                         action={{title: 'Explore places', onPress: () => navigation.showInTab('Explore')}}
                     />
                 }
