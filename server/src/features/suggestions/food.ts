@@ -1,5 +1,5 @@
 import {CUISINE_VARIETIES, CUISINES, type Cuisine, type MealName, type PlaceKind} from '@sevenish/contract';
-import {intersection, memoize} from 'es-toolkit';
+import {memoize} from 'es-toolkit';
 
 interface Eatery {
     cuisines: Cuisine[];
@@ -29,5 +29,5 @@ const familiesOf = memoize((cuisine: Cuisine) =>
 );
 
 export function cookAlike({cuisines: [one]}: Eatery, {cuisines: [other]}: Eatery): boolean {
-    return one !== undefined && other !== undefined && intersection(familiesOf(one), familiesOf(other)).length > 0;
+    return one && other ? familiesOf(one).some(family => familiesOf(other).includes(family)) : false;
 }

@@ -3,7 +3,8 @@ import {partition, range} from 'es-toolkit';
 import {allOf, anyOf} from '../../platform/database/tsquery';
 import {amenityTag, lackTag, priceTag} from '../places';
 
-export const noneOf = (keys: string[]): string => (keys.length > 0 ? `!${anyOf(keys)}` : '');
+// An empty `tsquery` would match nothing, so with no keys it refuses a tag that no place has.
+const noneOf = (keys: string[]): string => `!${anyOf(keys) || '_'}`;
 
 function atLeast(count: number, keys: string[]): string {
     if (count === 0 || count === keys.length) {
@@ -19,10 +20,11 @@ export function needKeys({amenities, maxPrice}: Needs) {
     const met = [...amenities.map(amenityTag), ...(maxPrice ? [anyOf(within.map(priceTag))] : [])];
     return {
         failsNone: noneOf([...amenities.map(lackTag), ...over.map(priceTag)]),
-        /** Places known to meet every need, then all but one, and so on down to none. No place is in two. */
-        grades: range(met.length, -1, -1).map(count => ({
+        meetsNone: noneOf(met),
+        /** Places known to meet every need, then all but one, and so on down to one. No place is in two. */
+        grades: range(met.length, 0, -1).map(count => ({
             keys: atLeast(count, met),
-            noBetter: count < met.length ? noneOf([atLeast(count + 1, met)]) : '',
+            noBetter: noneOf(count < met.length ? [atLeast(count + 1, met)] : []),
         })),
     };
 }

@@ -26,7 +26,12 @@ function praiseOf({ratings = []}: Taste): string | undefined {
 }
 
 /** The needs that it meets, then what ties the group to it. If that is little, what would speak for it to anyone. */
-export function reasonsFor(place: PlaceCard, hours: MealHours, needsMet: string[], taste: Taste = {}): string[] {
+export function reasonsFor(
+    place: Pick<PlaceCard, 'facts' | 'ratingAvg' | 'ratingCount'>,
+    hours: MealHours,
+    needsMet: string[],
+    taste: Taste = {},
+): string[] {
     const theirs = compact([
         ...needsMet,
         taste.onCrewList && 'On your crew’s list',

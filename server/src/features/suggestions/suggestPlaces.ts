@@ -15,14 +15,14 @@ import {
     type Point,
     type Schedule,
 } from '@sevenish/contract';
-import {countBy, maxBy} from 'es-toolkit';
+import {countBy} from 'es-toolkit';
 import {isSameName} from '../places';
 import {BREAKFAST_CUISINES, cookAlike, servesMeal} from './food';
 import {reasonsFor} from './reasons';
 import {fondnessOf, type Tastes} from './taste';
 
 /** A place with its `kind`, whether or not it has a cuisine. */
-export type Candidate = PlaceCard & {schedule: Schedule};
+export type Candidate = Omit<PlaceCard, 'openState'> & {schedule: Schedule};
 
 export interface Occasion {
     meal: MealName;
@@ -79,21 +79,16 @@ export function suggestPlaces(candidates: Candidate[], occasion: Occasion) {
         }));
 
     // Take one at a time: the least in doubt, then a cuisine that isn't on offer yet, then the most appealing.
-    const onOffer = candidates.filter(({id}) => ballotIds.includes(id));
+    function offer(offered: Candidate): void {
+        left = left.filter(({place}) => !isSameName(offered.name, place.name));
+        left.filter(({place}) => cookAlike(offered, place)).forEach(alike => (alike.appeal += POINTS.cuisineRepeated));
+    }
+    candidates.filter(({id}) => ballotIds.includes(id)).forEach(offer);
     const picks: typeof left = [];
-    while (picks.length < SUGGESTION_COUNT) {
-        left = left.filter(({place}) => !onOffer.some(({name}) => isSameName(name, place.name)));
-        const leastDoubt = Math.min(...left.map(({doubt}) => doubt));
-        const repeats = (place: Candidate) => onOffer.filter(other => cookAlike(place, other)).length;
-        const next = maxBy(
-            left.filter(({doubt}) => doubt === leastDoubt),
-            ({place, appeal}) => appeal + repeats(place) * POINTS.cuisineRepeated,
-        );
-        if (!next) {
-            break;
-        }
+    while (picks.length < SUGGESTION_COUNT && left.length > 0) {
+        const next = left.sort((a, b) => a.doubt - b.doubt || b.appeal - a.appeal)[0]!;
         picks.push(next);
-        onOffer.push(next.place);
+        offer(next.place);
     }
 
     return picks.map(({place, hours}) => ({

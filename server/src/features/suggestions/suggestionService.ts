@@ -13,6 +13,7 @@ import type {Actor, Context} from '../../platform/context';
 import {timeZoneAt} from '../../platform/time/timeZoneAt';
 import {requireCrew} from '../crews';
 import {friendsAmong} from '../friends';
+import {timedFields} from '../places';
 import {loadPlan, momentOf, pooledCrewNeeds, pooledNeedsOf, possibleTimes, requireMember, userIdsOf} from '../plans';
 import {findCandidates} from './candidateQueries';
 import {suggestPlaces, type Occasion} from './suggestPlaces';
@@ -24,7 +25,13 @@ async function suggestFor(context: Context, group: Group, meal: Meal, box: Box):
     const startsAt = meal.times[0]!;
     const occasion = {...meal, center: boxCenter(box), tastes: await readTastes(context, group, startsAt)};
     const picks = suggestPlaces(await findCandidates(context, box, occasion), occasion);
-    const items = picks.map(({schedule: {timeZone}, ...place}) => ({...place, startsAt, timeZone}));
+    const now = context.clock.now();
+    const items = picks.map(({schedule, ...place}) => ({
+        ...place,
+        ...timedFields(schedule, now),
+        startsAt,
+        timeZone: schedule.timeZone,
+    }));
     return {items, nextCursor: null};
 }
 

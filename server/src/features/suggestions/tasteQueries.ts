@@ -30,7 +30,7 @@ interface PastPlan {
 }
 
 // Only the latest count, so that a long history costs no more than a short one.
-const LATEST = {listed: 200, ratings: 180, plans: 8};
+const LATEST = {listed: 100, ratings: 120, plans: 8};
 const JUST_WENT = Duration.fromObject({weeks: 3});
 
 // The plans are the asker's own: nobody learns where the others went without them.
@@ -51,7 +51,7 @@ const HISTORY = `select
     ${jsonRows(`
         select winner_id as "winnerId",
             me.starts_at > :lately and me.rsvp ->> 'answer' is distinct from 'no' as "justWent",
-            case when exists (select from plan_voters where plan_id = plan.id and user_id = any(:otherIds))
+            case when array(select user_id from plan_voters where plan_id = plan.id) && :otherIds
             then ${jsonRows(`
                 select restaurant_id as id, final_count -> 'tallies' -> restaurant_id::text as tally from plan_places
                 where plan_id = plan.id and final_count -> 'tallies' -> restaurant_id::text is not null
@@ -82,7 +82,8 @@ export async function readTastes(context: Context, group: Group, startsAt: strin
     const {listed, members, plans} = history!;
 
     const tastes = new Map<string, Taste>();
-    const note = (placeId: string, taste: Taste) => tastes.set(placeId, {...tastes.get(placeId), ...taste});
+    const note = (placeId: string, taste: Taste) =>
+        tastes.set(placeId, Object.assign(tastes.get(placeId) ?? {}, taste));
     listed.forEach(placeId => note(placeId, {onCrewList: true}));
     for (const member of members) {
         const by = member.id === askerId ? 'You' : firstNameOf(member);
