@@ -53,7 +53,7 @@ test('it looks round the ballot, then wherever is picked, and sends only boxes o
 
     app.server.routes.getPlanSuggestions = () => onePage([]);
     await press('Near you, Change');
-    await fill('Street, district or town', 'smith st');
+    await fill('Street or area', 'smith st');
     await press('Smith Street');
     await screen.findByText('Nothing more to suggest here');
     expect(app.server.inputsOf('getPlanSuggestions').map(({bbox}) => bbox)).toEqual(

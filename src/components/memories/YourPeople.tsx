@@ -1,12 +1,9 @@
-import {formatMealDay, wentWith} from '../../entities/memoryWording';
 import {usePlaceMemories} from '../../hooks/memories/usePlaceMemories';
-import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useRatingMenu} from '../../hooks/ratings/useRatings';
-import {useMinute} from '../../hooks/time/useMinute';
-import MenuRow from '../MenuRow';
 import ShortList from '../plans/ShortList';
 import RatingRow from '../ratings/RatingRow';
 import SectionHeader from '../SectionHeader';
+import PastMealRow from './PastMealRow';
 
 interface Props {
     placeId: string;
@@ -16,8 +13,6 @@ const SHOWN_AT_FIRST = 2;
 
 /** What friends made of a place, and the meals that the person has had there. */
 export default function YourPeople({placeId}: Props) {
-    const navigation = useNavigation();
-    const now = useMinute();
     const showMenu = useRatingMenu(placeId);
     const {ratings, meals} = usePlaceMemories(placeId);
     return (
@@ -27,13 +22,7 @@ export default function YourPeople({placeId}: Props) {
                 {rating => <RatingRow key={rating.id} rating={rating} isMine={false} onMenu={showMenu} />}
             </ShortList>
             {meals.map(meal => (
-                <MenuRow
-                    key={meal.planId}
-                    icon="history"
-                    title={wentWith(meal)}
-                    value={formatMealDay(meal, now)}
-                    onPress={() => navigation.push('Plans/Show', {planId: meal.planId})}
-                />
+                <PastMealRow key={meal.planId} meal={meal} />
             ))}
         </>
     );

@@ -31,7 +31,7 @@ export default function PartOfTownPicker({chosen, offered, onPick}: Props) {
     return (
         <>
             <SearchField
-                label="Street, district or town"
+                label="Street or area"
                 value={typed}
                 onChangeText={setTyped}
                 maxLength={MAX_AREA_NAME_LENGTH}

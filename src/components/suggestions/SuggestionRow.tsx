@@ -2,7 +2,7 @@ import {describeFood, type Suggestion} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {suggestionLine} from '../../entities/suggestionWording';
+import {inOneLine, suggestionLine} from '../../entities/suggestionWording';
 import {useDistance} from '../../hooks/location/useDistance';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {themedStyles} from '../../hooks/theme/themedStyles';
@@ -42,9 +42,9 @@ export default function SuggestionRow({place, children}: Props) {
                     <Text variant="rowTitle" numberOfLines={2}>
                         {place.name}
                     </Text>
-                    <PlaceFacts place={place} note={distance} />
+                    <PlaceFacts complete place={{...place, cuisines: place.cuisines.slice(0, 1)}} note={distance} />
                     <Text variant="secondary" color="open">
-                        {place.reasons.join(' · ')}
+                        {inOneLine(place.reasons)}
                     </Text>
                     <FactChips chips={place.unknowns.map(title => ({title, tone: 'notice', needed: true}))} />
                 </View>
