@@ -1,10 +1,7 @@
 import {object} from 'yup';
 import type {Endpoint} from '../endpoint';
-import {id, PAGE_SIZE, pageOf, paging} from '../fields';
+import {id, pageOf, paging} from '../fields';
 import {placeCardSchema} from './places';
-
-/** One page holds them all, so the app knows of any place whether it is saved, offline too. */
-export const MAX_SAVED_PLACES = PAGE_SIZE.most;
 
 export const savesEndpoints = {
     savePlace: {
