@@ -45,7 +45,9 @@ export async function beginSignIn(
 }
 
 export function latestCode(inbox: Inbox, email: string): string {
-    return inbox.latestTo(email)?.subject.match(/\d{6,}/)?.[0] ?? '';
+    // A notification may have come since.
+    const mail = inbox.mails.findLast(({to, unsubscribeUrl}) => to === email && !unsubscribeUrl);
+    return mail?.subject.match(/\d{6,}/)?.[0] ?? '';
 }
 
 /** Walks the real e-mail sign-in over HTTP, and gives the identity token for `POST /auth/session`. */
