@@ -16,7 +16,9 @@ export default function GuestCode({planId}: ShareRoutes['Share/GuestCode']) {
     const {shareLink} = useGuests(planId);
     // No query, since reloading one would turn on a link that has been turned off meanwhile.
     const {data, error, mutateAsync} = useApiMutation('openGuestLink', RELOADS_PLANS);
-    const open = useCallback(() => void mutateAsync({id: planId}).catch(noop), [mutateAsync, planId]);
+    const open = useCallback(() => {
+        mutateAsync({id: planId}).catch(noop);
+    }, [mutateAsync, planId]);
     const offline = useOffline();
     useEffect(() => {
         if (!data) {
