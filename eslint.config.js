@@ -15,7 +15,7 @@ const forbidPackages = (regex, message) => ({'no-restricted-imports': ['error', 
 const TESTS = ['**/*.test.*', 'server/test/**'];
 
 module.exports = [
-    {ignores: ['android/', 'ios/', '.dev/', 'coverage/', 'test-results/', 'playwright-report/']},
+    {ignores: ['android/', 'ios/*/', '.dev/', 'coverage/', 'test-results/', 'playwright-report/']},
     ...reactNative,
     {
         rules: {
