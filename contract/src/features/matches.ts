@@ -1,23 +1,28 @@
 import {array, object, type InferType} from 'yup';
 import type {Endpoint} from '../endpoint';
 import {choice, line} from '../fields';
-import {boundingBox, type Box, type Point} from '../geometry';
+import {boundingBox, boxAround, boxWidth, type Box, type Point} from '../geometry';
 import {areaNameField} from './areas';
-import {nearbySearchBox, placeCardSchema} from './places';
+import {nearestGridPoint, placeCardSchema, snapBoxOutward} from './places';
 
 export const MATCH_LIMITS = {items: 100, name: 200, address: 300, places: 12} as const;
 
 // About a kilometre, which leaves room for two maps to disagree.
-const SOUGHT_BOX_DEGREES = 0.01;
+const SOUGHT_BOX_DEGREES = {height: 0.01, width: 0.015};
 
 /** What the server is told of where a saved place is. */
-export const soughtBox = (position: Point): Box => nearbySearchBox(position, SOUGHT_BOX_DEGREES);
+export const soughtBox = (position: Point): Box =>
+    snapBoxOutward(boxAround(nearestGridPoint(position), SOUGHT_BOX_DEGREES.height, SOUGHT_BOX_DEGREES.width));
 
 const soughtPlaceSchema = object({
     name: line('A place’s name', MATCH_LIMITS.name).required('Give each place a name.'),
     address: line('An address', MATCH_LIMITS.address).nullable(),
     /** Where to look instead of the area. */
-    bbox: boundingBox(),
+    bbox: boundingBox().test(
+        'size',
+        'The box round a place can be at most a degree across.',
+        box => !box || Math.max(boxWidth(box), box[3] - box[1]) <= 1,
+    ),
 });
 export type SoughtPlace = InferType<typeof soughtPlaceSchema>;
 

@@ -9,6 +9,8 @@ import {KEYS} from '../search';
 import type {NameKeys} from './nameKeys';
 
 const MOST_RANKED_WORDS = 12;
+// A name that more places in one city share is a word such as "pizza".
+const MOST_BRANCHES = 750;
 
 // The order brings the branch at the right address, and then the shortest names, within the limit.
 const CANDIDATES = `
@@ -16,13 +18,16 @@ const CANDIDATES = `
         at int, cover int[], box float8[], keys tsquery, "everyWord" tsquery, "leadsWithOne" tsquery,
         "leadsWithTwo" tsquery, spelling text, ranked tsquery
     ), lateral (
-        select id from search_rows
-        where cells && cover and ${KEYS} @@ keys and lat between box[2] and box[4]
-            and (lng >= box[1])::int + (lng <= box[3])::int + (box[1] > box[3])::int >= 2
-            and (
-                strpos(indexed_name, spelling) > 0 or words @@ "leadsWithTwo"
-                or word_keys @@ "everyWord" and words @@ "leadsWithOne"
-            )
+        select id from (
+            select id, words, folded_name from search_rows
+            where cells && cover and ${KEYS} @@ keys and lat between box[2] and box[4]
+                and (lng >= box[1])::int + (lng <= box[3])::int + (box[1] > box[3])::int >= 2
+                and (
+                    strpos(indexed_name, spelling) > 0 or words @@ "leadsWithTwo"
+                    or word_keys @@ "everyWord" and words @@ "leadsWithOne"
+                )
+            limit ${MOST_BRANCHES}
+        ) as named
         order by ts_rank(words, ranked) desc, length(folded_name), id limit ${MATCH_LIMITS.places}
     ) as found, lateral (
         select id, name, other_names, address, lat, lng from restaurants where id = found.id offset 0

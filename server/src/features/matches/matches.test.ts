@@ -74,5 +74,10 @@ test('a full batch costs as many statements as one name, and a larger one is ref
     assert.equal(await costOf(MATCH_LIMITS.items), await costOf(1));
     const tooMany = await ana.refusal('matchPlaces', {area: TOWN.name, items: names(MATCH_LIMITS.items + 1)});
     assert.match(tooMany.message, /at most 100 names/);
+    const tooWide = await ana.refusal('matchPlaces', {
+        area: TOWN.name,
+        items: [{name: 'Pizza', bbox: [-80, 40, -70, 41]}],
+    });
+    assert.match(tooWide.message, /at most a degree/);
     assert.equal((await ana.refusal('matchPlaces', {area: 'Atlantis', items: names(1)})).code, 'UNKNOWN_AREA');
 });
