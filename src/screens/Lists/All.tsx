@@ -3,8 +3,6 @@ import MenuRow from '../../components/MenuRow';
 import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
 import IconAvatar from '../../components/people/IconAvatar';
-import PersonRow from '../../components/people/PersonRow';
-import Icon from '../../components/Icon';
 import SectionHeader from '../../components/SectionHeader';
 import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
@@ -25,17 +23,21 @@ export default function All() {
                 query={asOnePage(useLists())}
                 keyExtractor={list => list.id}
                 renderItem={({item: list}) => (
-                    <PersonRow
-                        avatar={<IconAvatar icon={iconOfList(list)} />}
+                    <MenuRow
+                        leading={<IconAvatar icon={iconOfList(list)} />}
                         title={list.name}
                         subtitle={describeList(list)}
-                        aside={<Icon name="chevron-right" size={20} color="muted" />}
                         onPress={() => push('Lists/Show', {listId: list.id})}
                     />
                 )}
                 ListHeaderComponent={
                     <>
                         <MenuRow icon="plus" title="New list" onPress={() => openModal('Lists/New', {})} />
+                        <MenuRow
+                            icon="import"
+                            title="Import from Google Maps"
+                            onPress={() => openModal('Takeout/Import', {})}
+                        />
                         <SectionHeader title="Your lists" />
                     </>
                 }

@@ -26,6 +26,11 @@ export default function NotFound({listId}: ListsRoutes['Lists/NotFound']) {
                 ListHeaderComponent={
                     names.data?.length ? (
                         <>
+                            <MenuRow
+                                icon="map-search-outline"
+                                title="Look for these in another area"
+                                onPress={() => navigation.openModal('Takeout/Retry', {listId})}
+                            />
                             <SectionHeader title="Kept as names" />
                         </>
                     ) : null

@@ -12,6 +12,7 @@ import type {ScreenOptions} from '../../definitions/Navigator';
 import {useApiQuery} from '../../hooks/api/useApiQuery';
 import {useInviteLink} from '../../hooks/friends/useInviteLink';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useTopBar} from '../../hooks/navigation/useTopBar';
 import {useServices} from '../../hooks/useServices';
 import {invalidate} from '../../services/api/keys';
 
@@ -22,6 +23,7 @@ export default function Profile() {
     const {push, openViewer} = useNavigation();
     const stats = useApiQuery('getMyStats');
     const invite = useInviteLink();
+    useTopBar({right: [{id: 'settings', label: 'Settings', onPress: () => push('Settings/List')}]});
 
     return (
         <>
@@ -33,10 +35,13 @@ export default function Profile() {
                 <SectionState query={stats} skeleton={<Stats />}>
                     {counts => <Stats counts={counts} />}
                 </SectionState>
-                <SectionHeader title="Yours" />
                 <MenuRow icon="bookmark-outline" title="Saved places" onPress={() => push('You/Saved')} />
-                <MenuRow icon="format-list-bulleted" title="Lists" onPress={() => push('Lists/All')} />
-                <MyNeedsRow />
+                <MenuRow
+                    icon="format-list-bulleted"
+                    title="Lists"
+                    subtitle="Make, share or import them"
+                    onPress={() => push('Lists/All')}
+                />
                 <MenuRow icon="history" title="Past plans" onPress={() => push('Plans/Past', {})} />
                 <SectionHeader title="Your contributions" />
                 <MenuRow icon="image-multiple-outline" title="My photos" onPress={() => push('You/Photos')} />
@@ -47,6 +52,7 @@ export default function Profile() {
                 />
                 <MenuRow icon="pencil-outline" title="Edits I suggested" onPress={() => push('You/Edits')} />
                 <SectionHeader title="More" />
+                <MyNeedsRow />
                 <MenuRow
                     icon="account-plus-outline"
                     title="Invite link"
@@ -55,7 +61,6 @@ export default function Profile() {
                     onPress={invite.share}
                 />
                 <MenuRow icon="qrcode" title="Your QR code" onPress={() => openViewer('Share/InviteCode')} />
-                <MenuRow icon="cog-outline" title="Settings" onPress={() => push('Settings/List')} />
             </ScrollPage>
         </>
     );
