@@ -1,10 +1,10 @@
-import type {MealTime} from '@sevenish/contract';
+import type {InputOf, MealTime} from '@sevenish/contract';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {toCandidates} from '../../entities/planCandidates';
 import {useServices} from '../useServices';
 
-/** These places, and the saved ones if asked, with their hours at these times. */
-export function useCandidates(times: MealTime[], which: {restaurantIds?: string[]; withSaved?: boolean}) {
+/** These places, and the nearest saved ones if asked, with their hours at these times. */
+export function useCandidates(times: MealTime[], which: Omit<InputOf<'getPlanCandidates'>, keyof MealTime>) {
     const {api} = useServices();
     return useQuery({
         queryKey: ['getPlanCandidates', which, times],

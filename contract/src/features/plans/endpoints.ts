@@ -1,6 +1,7 @@
 import {array, boolean, object, string} from 'yup';
 import type {Endpoint} from '../../endpoint';
 import {id, instant, pageOf, paging} from '../../fields';
+import {boundingBox} from '../../geometry';
 import {
     availabilitySchema,
     distinctIds,
@@ -38,6 +39,8 @@ export const plansEndpoints = {
         input: mealTimeSchema.shape({
             restaurantIds: distinctIds().max(MAX_NAMED_CANDIDATES, 'Ask about at most ${max} places.'),
             withSaved: boolean(),
+            /** Given, those are the 200 in any of your lists that are nearest the first named place, or else its centre. */
+            bbox: boundingBox(),
         }),
         output: object({places: array(planCandidateSchema).required()}),
     },

@@ -1,6 +1,7 @@
-import {MAX_LISTED_PLACES, PAGE_SIZE} from '@sevenish/contract';
+import {MAX_LISTED_PLACES, PAGE_SIZE, type Point} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Query} from '../../../platform/database/types';
+import {spherePoint} from '../../places';
 import {listsOf} from '../listQueries';
 import type {EntryRow} from '../tables';
 
@@ -24,4 +25,17 @@ export function placeIdsInList(db: Knex, listId: string, limit = MAX_LISTED_PLAC
 /** A page of the latest. */
 export function savedPlaceIds(db: Knex, userId: string): Promise<string[]> {
     return placeIdsInList(db, userId, PAGE_SIZE.most);
+}
+
+/** A page of the places that they added to any list: the nearest to that place, or without one, to that point. */
+export function listedPlaceIdsNear(db: Knex, userId: string, point: Point, placeId?: string): Promise<string[]> {
+    const center = 'coalesce((select point from search_rows where id = ?), ?)';
+    return (
+        db('searchRows')
+            .whereIn('id', entriesAddedBy(db, userId).select('restaurantId'))
+            // Adding zero keeps the planner from walking the index of every place in search of these few.
+            .orderByRaw(`(point <-> ${center}) + 0, id`, [placeId ?? null, spherePoint(point)])
+            .limit(PAGE_SIZE.most)
+            .pluck('id')
+    );
 }

@@ -1,4 +1,5 @@
 import {
+    boxCenter,
     closedForMealMessage,
     instant,
     isClosedThroughout,
@@ -14,7 +15,7 @@ import {memoize, union} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {DateTime} from 'luxon';
 import type {Actor, Context} from '../../../platform/context';
-import {savedPlaceIds} from '../../lists';
+import {listedPlaceIdsNear, savedPlaceIds} from '../../lists';
 import {cardsByIds, requireLivePlace, schedulesByIds} from '../../places';
 
 export function momentOf({date, time}: MealTime, zone: string): string {
@@ -29,10 +30,12 @@ export function momentOf({date, time}: MealTime, zone: string): string {
 export async function getPlanCandidates(
     context: Context,
     actor: Actor,
-    {date, time, restaurantIds = [], withSaved}: InputOf<'getPlanCandidates'>,
+    {date, time, restaurantIds = [], withSaved, bbox}: InputOf<'getPlanCandidates'>,
 ): Promise<OutputOf<'getPlanCandidates'>> {
     const {db} = context;
-    const savedIds = withSaved ? await savedPlaceIds(db, actor.id) : [];
+    const readSavedIds = () =>
+        bbox ? listedPlaceIdsNear(db, actor.id, boxCenter(bbox), restaurantIds[0]) : savedPlaceIds(db, actor.id);
+    const savedIds = withSaved ? await readSavedIds() : [];
     const ids = union(restaurantIds, savedIds);
     const [cards, schedules] = await Promise.all([cardsByIds(context, ids), schedulesByIds(db, ids)]);
     const startIn = memoize((zone: string) => momentOf({date, time}, zone));
