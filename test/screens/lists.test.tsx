@@ -54,7 +54,7 @@ async function open(list) {
 }
 
 async function narrowDown() {
-    await fill('Search places and notes', 'terrace');
+    await fill('Search this list', 'terrace');
     await shows('Cedar House');
     await press('Clear search');
     await pressAll('Sort by: Newest', 'Nearest');
@@ -94,11 +94,11 @@ test('a list of 5,000 opens on one page, and its search reaches them all', async
     const {app} = await open(aList('Everything', {places: many}));
     expect(await screen.findByText('5,000 places')).toBeVisible();
     expect(app.server.inputsOf('listListPlaces')).toHaveLength(1);
-    await fill('Search places and notes', 'stall 4999');
+    await fill('Search this list', 'stall 4999');
     await shows('Stall 4999');
 
     await app.setOnline(false);
-    await fill('Search places and notes', 'stall 49');
+    await fill('Search this list', 'stall 49');
     await shows('Stall 49');
     expect(screen.getByText('Only the newest of this list are on your phone.')).toBeVisible();
 });
@@ -141,6 +141,10 @@ test('a member sees who added what, changes only their own, reports and leaves',
     const list = aList('Fridays', {owner: MARA, places: THREE});
     const {app} = await open(list);
     expect(await screen.findByRole('button', {name: /^Night Owl.*Spicy miso, Added by Mara$/})).toBeVisible();
+    await press(/^Night Owl/);
+    expect(await screen.findByText('In Fridays')).toBeVisible();
+    expect(screen.getByText('Spicy miso')).toBeVisible();
+    await app.back();
     await pressAll('Options for Lone Star', 'Remove from this list');
     await shows('Cedar House', 'Night Owl');
 

@@ -23,7 +23,7 @@ interface Props<T> extends Pick<MapProps, 'initialBox' | 'padding' | 'onSettle'>
     places: readonly T[];
     /** The same in the list's order, which decides who gets a name. */
     ranked: readonly T[];
-    /** A saved place is named before the others, and shows a bookmark. */
+    /** A saved place is named before any but the first, and shows a bookmark. */
     isSaved(place: T): boolean;
     /** Its line in the choice between places that share a spot. */
     describe(place: T): SheetAction;
@@ -56,7 +56,7 @@ export default function PlacesMap<T extends PinnedPlace>(props: Props<T>) {
 
         const you: MapMarker[] = position ? [{...position, key: 'you', label: 'You', element: <PositionDot />}] : [];
         const ranks = Object.fromEntries(
-            ranked.map((place, rank) => [place.id, isSaved(place) ? rank - ranked.length : rank]),
+            ranked.map((place, rank) => [place.id, isSaved(place) ? rank / ranked.length : rank]),
         );
         const rankOf = ({id}: T) => ranks[id];
         const pins = pinsIn(view, width).map(pin => ({...pin, places: sortBy(pin.places, [rankOf])}));

@@ -35,7 +35,7 @@ export default function ListControls({view, hasMap}: Props) {
     return (
         <View style={styles.controls}>
             <SearchField
-                label="Search places and notes"
+                label="Search this list"
                 value={view.words}
                 onChangeText={view.setWords}
                 maxLength={MAX_LIST_SEARCH_LENGTH}

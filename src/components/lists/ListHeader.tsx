@@ -43,7 +43,7 @@ export default function ListHeader({list}: Props) {
     return (
         <>
             <WithAside
-                room={180}
+                room={isShared(list) ? 180 : undefined}
                 style={styles.header}
                 aside={<Button compact kind="tinted" icon="plus" title="Add" label="Add places" onPress={add} />}>
                 {isShared(list) ? (

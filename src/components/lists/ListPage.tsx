@@ -1,16 +1,13 @@
 import {listLink} from '@sevenish/contract';
-import {compact} from 'es-toolkit';
 import {View} from 'react-native';
-import {isOwnNamed} from '../../entities/listWording';
+import {isShared} from '../../entities/listWording';
 import {useShortlist} from '../../hooks/explore/useShortlist';
 import {useMeasuredHeight} from '../../hooks/layout/useMeasuredHeight';
-import {useListMenu} from '../../hooks/lists/useListMenu';
 import {useListPlaces} from '../../hooks/lists/useListPlaces';
 import {useList} from '../../hooks/lists/useLists';
+import {useListTopBar} from '../../hooks/lists/useListTopBar';
 import {useListView} from '../../hooks/lists/useListView';
 import {useBackButton} from '../../hooks/navigation/useBackButton';
-import {useNavigation} from '../../hooks/navigation/useNavigation';
-import {useTopBar} from '../../hooks/navigation/useTopBar';
 import {useMuteBanners} from '../../hooks/notifications/useMuteBanners';
 import {useServices} from '../../hooks/useServices';
 import {reloadLists} from '../../services/lists/listCache';
@@ -36,44 +33,19 @@ interface Props {
 export default function ListPage({listId}: Props) {
     const {platform, queries} = useServices();
     const {Map} = platform.views;
-    const navigation = useNavigation();
     const list = useList(listId);
     const view = useListView();
     const {filters, near, onMap} = view;
     const rows = useListPlaces(listId, filters, near);
     const shortlist = useShortlist();
-    const showMenu = useListMenu();
     const [voteButtonHeight, measureVoteButton] = useMeasuredHeight(64);
     const isFiltered = Boolean(filters.q ?? filters.openNow);
     const isEmpty = !isFiltered && !view.words && rows.data?.length === 0 && !list?.placeCount;
+    const hasHeader = list && !isFiltered && (!isEmpty || list.nameCount > 0 || isShared(list));
 
     useMuteBanners(listLink(listId));
     useBackButton(shortlist.ids && shortlist.cancel);
-    useTopBar(
-        shortlist.ids
-            ? {
-                  title: shortlist.ids.length > 0 ? `${shortlist.ids.length} ticked` : 'Tick places',
-                  right: [{id: 'cancel', label: 'Cancel', onPress: shortlist.cancel}],
-              }
-            : {
-                  title: list?.name,
-                  right: compact([
-                      list &&
-                          isOwnNamed(list) && {
-                              id: 'share',
-                              label: 'Share this list',
-                              icon: 'account-plus-outline' as const,
-                              onPress: () => navigation.push('Lists/Members', {listId}),
-                          },
-                      list && {
-                          id: 'more',
-                          label: 'List options',
-                          icon: 'dots-horizontal' as const,
-                          onPress: () => showMenu(list),
-                      },
-                  ]),
-              },
-    );
+    useListTopBar(list, shortlist);
 
     const empty = <EmptyList listId={listId} view={view} />;
     return (
@@ -94,7 +66,7 @@ export default function ListPage({listId}: Props) {
                         getItemType={placeRowType}
                         renderItem={({item}) => <ListedPlaceRow place={item} {...{listId, list, shortlist}} />}
                         keyboardDismissMode="on-drag"
-                        ListHeaderComponent={list && !isFiltered ? <ListHeader list={list} /> : null}
+                        ListHeaderComponent={hasHeader ? <ListHeader list={list} /> : null}
                         skeleton={<SkeletonRows leading="thumbnail" />}
                         empty={empty}
                         footer={

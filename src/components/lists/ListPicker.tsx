@@ -37,7 +37,7 @@ export default function ListPicker({lists, near, offered, rowsAmong}: Props) {
         <>
             <View style={styles.controls}>
                 <SearchField
-                    label="Search places and notes"
+                    label="Search this list"
                     value={words}
                     onChangeText={setWords}
                     maxLength={MAX_LIST_SEARCH_LENGTH}

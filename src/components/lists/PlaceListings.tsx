@@ -1,7 +1,8 @@
 import {countOf, SAVED_LIST_NAME, type PlaceCard} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {View} from 'react-native';
-import {bylineOf} from '../../entities/listWording';
+import {bylineOf, isShared} from '../../entities/listWording';
+import {useApiQuery} from '../../hooks/api/useApiQuery';
 import {useEntryActions} from '../../hooks/lists/useEntryActions';
 import {useListIdsOf} from '../../hooks/lists/useListChanges';
 import {usePlaceLists} from '../../hooks/lists/usePlaceLists';
@@ -36,6 +37,10 @@ function Listings({place, listIds}: Props & {listIds: string[]}) {
     const noted = own.find(({entry}) => entry?.note);
     const names = listings.map(({list}) => list.name);
     const untilLoaded = listIds.includes(myId) ? SAVED_LIST_NAME : 'your lists';
+    const noteListId = (noted ?? own[0])?.list.id ?? listIds[0];
+    if (listings.length === 0 && listIds.length === 0) {
+        return null;
+    }
 
     return (
         <View style={styles.card}>
@@ -54,13 +59,15 @@ function Listings({place, listIds}: Props & {listIds: string[]}) {
                 )}
             </View>
             <View style={styles.actions}>
-                <Button
-                    compact
-                    kind="plain"
-                    icon="note-edit-outline"
-                    title={noted ? 'Edit note' : 'Add a note'}
-                    onPress={() => editNote((noted ?? own[0])?.list.id ?? listIds[0]!, place)}
-                />
+                {noteListId && (
+                    <Button
+                        compact
+                        kind="plain"
+                        icon="note-edit-outline"
+                        title={noted ? 'Edit note' : 'Add a note'}
+                        onPress={() => editNote(noteListId, place)}
+                    />
+                )}
                 <Button
                     compact
                     kind="plain"
@@ -73,8 +80,9 @@ function Listings({place, listIds}: Props & {listIds: string[]}) {
     );
 }
 
-/** On a saved place's screen: its lists and notes, and the offer of more. Any other place costs no request. */
+/** On a place's screen: the lists that hold it, their notes, and the offer of more. It asks only if some list may. */
 export default function PlaceListings({place}: Props) {
     const listIds = useListIdsOf(place.id);
-    return listIds.length > 0 && <Listings place={place} listIds={listIds} />;
+    const sharesLists = useApiQuery('listLists', {}, {enabled: false}).data?.items.some(isShared);
+    return listIds.length > 0 || sharesLists ? <Listings place={place} listIds={listIds} /> : null;
 }

@@ -37,6 +37,8 @@ const PHOTO_SIDE = 88;
 const TILE_SIDE = 44;
 const GAP = 12;
 const NOTE_LINES = 3;
+/** What a list's checkbox or options button takes of the row. */
+const CONTROL_WIDTH = 34;
 
 const useStyles = themedStyles(colors => ({
     row: {
@@ -74,7 +76,7 @@ function PlaceRow({place, onPress, then, wanted, entry}: Props) {
     const status = openStatusOf(place, now, then);
     const label = compact([spokenPlace(place, status, distance, chips), entry?.note, entry?.byline]).join(', ');
     const side = photos.length > 0 ? PHOTO_SIDE : TILE_SIDE;
-    const room = (width - 2 * GUTTER - side - GAP) / fontScale;
+    const room = (width - 2 * GUTTER - side - GAP - (entry ? CONTROL_WIDTH : 0)) / fontScale;
     const street = place.ratingCount === 0 && place.address ? streetOf(place.address) : undefined;
     const isDense = photos.length === 0 && place.ratingCount === 0;
     return (

@@ -1,12 +1,13 @@
-import {metersBetween, type Box, type Point} from '@sevenish/contract';
+import {endsNearCenter, metersBetween, type Box, type Point} from '@sevenish/contract';
 import {keepPreviousData} from '@tanstack/react-query';
 import {sortBy, uniqBy} from 'es-toolkit';
-import {useMemo} from 'react';
+import {useEffect, useEffectEvent, useMemo} from 'react';
 import {pagesAfter} from '../../entities/listChanges';
 import {hasHours, hasWords, type ListFilters} from '../../entities/listFilters';
 import {isTemporary} from '../../services/api/errors';
 import {plainList, storedPages} from '../../services/lists/listCache';
 import {usePagedQuery} from '../api/usePagedQuery';
+import {useOffline} from '../connection/useOffline';
 import {useMinute} from '../time/useMinute';
 import {useServices} from '../useServices';
 import {useListChanges} from './useListChanges';
@@ -21,6 +22,7 @@ export interface Nearness {
 export function useListPlaces(listId: string, {q, openNow, withUnknownHours}: ListFilters, near?: Nearness) {
     const {queries} = useServices();
     const now = useMinute();
+    const offline = useOffline();
     const changes = useListChanges({listId});
     const isPlain = !q && !openNow && !near;
     const query = usePagedQuery(
@@ -32,6 +34,16 @@ export function useListPlaces(listId: string, {q, openNow, withUnknownHours}: Li
     const usesCopy = !query.pages && isTemporary(query.error);
     const pages = usesCopy ? storedPages(queries, listId) : query.pages;
     const {lat, lng} = near?.from ?? {};
+    const lastPage = pages?.at(-1);
+
+    // In a dense street, the person's own nearest place may be on the next page.
+    const closeCursor = near && lastPage && endsNearCenter(near.box, lastPage.items) ? lastPage.nextCursor : null;
+    const loadMore = useEffectEvent(query.loadMore);
+    useEffect(() => {
+        if (closeCursor) {
+            loadMore();
+        }
+    }, [closeCursor]);
 
     const matches = useMemo(() => {
         if (!pages && !(usesCopy && changes.length > 0)) {
@@ -58,7 +70,7 @@ export function useListPlaces(listId: string, {q, openNow, withUnknownHours}: Li
         /** How many places Open now leaves out because nobody knows their hours. */
         unknownHours: usesCopy ? leftOutOfCopy() : (pages?.[0]?.unknownHours ?? 0),
         /** The rows come from a copy that lacks some of the list. */
-        partial: usesCopy && pages?.at(-1)?.nextCursor !== null,
+        partial: (usesCopy || offline) && lastPage?.nextCursor !== null,
     };
 }
 
