@@ -25,7 +25,8 @@ export function useOfferedPlaces({times, chosenIds, group}: Choices, choose: (pl
     const {foundPlaces} = useServices();
     const {homeAreaBBox} = useAccount();
     const home = usePosition() ?? (homeAreaBBox ? boxCenter(homeAreaBBox) : undefined);
-    const areaZone = useAreaTime(useDefaultScope()?.box).zone.name;
+    const bbox = useDefaultScope()?.box;
+    const areaZone = useAreaTime(bbox).zone.name;
     const [placeZone, setPlaceZone] = useState<string>();
     const [startingId] = useState(chosenIds[0]);
     const [landmark, setLandmark] = useState<Candidate>();
@@ -36,7 +37,7 @@ export function useOfferedPlaces({times, chosenIds, group}: Choices, choose: (pl
     const listedIds = union(namedIds, suggestedIds);
     // A suggestion that is ticked stays when the next ones come.
     const restaurantIds = group ? union(listedIds, chosenIds).slice(-MAX_NAMED_CANDIDATES) : namedIds;
-    const {data, error, refetch, isPlaceholderData} = useCandidates(when.times, {restaurantIds, withSaved: true});
+    const {data, error, refetch, isPlaceholderData} = useCandidates(when.times, {restaurantIds, withSaved: true, bbox});
 
     const first = data?.find(({id}) => id === chosenIds[0]);
     if (first && first.timeZone !== placeZone) {
