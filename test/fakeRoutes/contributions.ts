@@ -46,12 +46,11 @@ interface Held {
     place?: PlaceCard;
     ratings?: Rating[];
     photos?: Photo[];
-    saved?: PlaceCard[];
 }
 
 /** What diners have contributed to one place, which `held` lets a test inspect. */
-export function fakeContributions({place, ratings = [], photos = [], saved = []}: Held = {}) {
-    const held = {ratings, photos, saved};
+export function fakeContributions({place, ratings = [], photos = []}: Held = {}) {
+    const held = {ratings, photos};
     const isMine = person => person?.id === ME.id;
     const myPhotos = () => held.photos.filter(photo => photo.place && isMine(photo.uploader));
 
@@ -99,17 +98,10 @@ export function fakeContributions({place, ratings = [], photos = [], saved = []}
         removePhoto({id}) {
             held.photos = held.photos.filter(photo => photo.id !== id);
         },
-        listSavedPlaces: () => onePage(held.saved),
-        savePlace() {
-            held.saved = [place, ...held.saved];
-        },
-        unsavePlace({restaurantId}) {
-            held.saved = held.saved.filter(({id}) => id !== restaurantId);
-        },
         getMyStats: () => ({
             placesRated: summary().mine ? 1 : 0,
             photosShared: myPhotos().length,
-            placesSaved: held.saved.length,
+            placesSaved: 0,
             placesAdded: 0,
         }),
         getClaimStanding: () => ({standing: 'unclaimed'}),
