@@ -1,6 +1,7 @@
 import {Readable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import type {InputOf} from '@sevenish/contract';
+import type {Knex} from 'knex';
 import Papa from 'papaparse';
 import type {Actor, Context} from '../../../platform/context';
 import {eachBatch} from '../../../platform/database/batches';
@@ -27,20 +28,26 @@ interface ExportedEntry extends ShownEntry {
 const csvLines = (rows: unknown[][]) =>
     `${Papa.unparse(rows, {escapeFormulae: FORMULA, quotes: (cell: unknown) => typeof cell === 'string'})}\r\n`;
 
-async function* csvOf({db, settings}: Context, userId: string, listId: string): AsyncGenerator<string> {
+/** The places and then the names, each along its own index. */
+async function* batchesOf(db: Knex, userId: string, listId: string): AsyncGenerator<ExportedEntry[]> {
     const entries = db('listEntries as entry')
         .leftJoin('restaurants as place', 'place.id', 'restaurantId')
         .where({listId, takenDown: false})
-        .whereRaw(`(restaurant_id is not null or ${WORDS_SHOW})`, {userId})
         .select('restaurantId', 'lat', 'lng', db.raw(ENTRY_COLUMNS, {userId}))
         .select(db.raw('coalesce(place.name, entry.name) as name, coalesce(place.address, entry.address) as address'));
+    const names = entries.clone().whereNull('restaurantId').whereRaw(WORDS_SHOW, {userId});
+    yield* eachBatch<ExportedEntry>(entries.whereNotNull('restaurantId'), ['entry.addedAt', 'restaurantId']);
+    yield* eachBatch<ExportedEntry>(names, ['entry.addedAt', 'entry.id']);
+}
+
+async function* csvOf({db, settings}: Context, userId: string, listId: string): AsyncGenerator<string> {
     const cellsOf = ({name, note, address, lat, lng, restaurantId, adder}: ExportedEntry) => {
         const url = restaurantId && `${settings.PUBLIC_URL}/p/${restaurantId}`;
         return [name, note, address, lat, lng, url, adder?.displayName];
     };
 
     yield BYTE_ORDER_MARK + csvLines([HEADINGS]);
-    for await (const rows of eachBatch<ExportedEntry>(entries, ['entry.addedAt', 'entry.id'])) {
+    for await (const rows of batchesOf(db, userId, listId)) {
         if (rows.length > 0) {
             yield csvLines(rows.map(cellsOf));
         }
