@@ -1,5 +1,5 @@
 import {PAGE_SIZE, type RecentNotice} from '@sevenish/contract';
-import {createStore} from 'zustand';
+import {createStore} from 'zustand/vanilla';
 import {invalidate, queryKey, reload} from '../api/keys';
 import {apiQuery} from '../api/queries';
 import type {Core} from '../createCore';

@@ -26,7 +26,10 @@ test('in any day, other mail keeps to the cap, and an outcome that is relied on 
             }
         }
         const others = sent.filter(({isReliedOn}) => !isReliedOn);
-        const {null: _digests, ...bySender} = countBy(others, ({senderId}) => senderId);
+        const bySender = countBy(
+            others.flatMap(({senderId}) => senderId ?? []),
+            String,
+        );
         assert.ok(others.length <= MAIL_CAP.aDay);
         assert.ok(Object.values(bySender).every(count => count <= MAIL_CAP.fromOnePerson));
     });

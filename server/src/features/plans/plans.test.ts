@@ -283,6 +283,8 @@ test('the list is paged soonest first, drops what is over, and reads take a fixe
         [titles(first), titles(await ana.call('listPlans', {cursor: first.nextCursor}))],
         [['3', '10', '20'], ['30']],
     );
+    // Lets the invitations' mail go first.
+    await server.advance({minutes: 1});
     assert.equal((await statementsDuring(() => ana.call('getPlan', {id}))).length, 1);
     assert.equal((await statementsDuring(() => ana.call('listPlans'))).length, 2);
     await server.advance({hours: 9});
