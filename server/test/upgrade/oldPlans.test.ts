@@ -56,3 +56,11 @@ test('an old plan has no crew, and can become the first of one', async () => {
 
     assert.deepEqual((await ana.call('getPlan', {id: plans.open})).crew, {id, name: 'Friday crew'});
 });
+
+test('an old plan becomes a past one, which its place remembers', async () => {
+    await server.advance({days: 5});
+    await ben.renew();
+    const {winnerId} = (await ben.call('listPlans', {past: true})).items.find(({id}) => id === plans.decided);
+
+    assert.equal((await ben.call('getPlaceMemories', {id: winnerId})).meals[0].planId, plans.decided);
+});
