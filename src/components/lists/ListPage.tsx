@@ -1,6 +1,7 @@
 import {listLink} from '@sevenish/contract';
 import {View} from 'react-native';
 import {isShared} from '../../entities/listWording';
+import {useCrewOfList} from '../../hooks/crews/useCrew';
 import {useShortlist} from '../../hooks/explore/useShortlist';
 import {useMeasuredHeight} from '../../hooks/layout/useMeasuredHeight';
 import {useListPlaces} from '../../hooks/lists/useListPlaces';
@@ -37,7 +38,7 @@ export default function ListPage({listId}: Props) {
     const view = useListView();
     const {filters, near, onMap} = view;
     const rows = useListPlaces(listId, filters, near);
-    const shortlist = useShortlist();
+    const shortlist = useShortlist(undefined, useCrewOfList(listId));
     const [voteButtonHeight, measureVoteButton] = useMeasuredHeight(64);
     const isFiltered = Boolean(filters.q ?? filters.openNow);
     const isEmpty = !isFiltered && !view.words && rows.data?.length === 0 && !list?.placeCount;

@@ -1,7 +1,9 @@
 import type {Crew, EndpointName} from '@sevenish/contract';
+import {crewmatesOf} from '../../entities/crews';
 import {isWithdrawn} from '../../services/api/errors';
 import {useApiQuery} from '../api/useApiQuery';
 import {useWholeList} from '../api/useWholeList';
+import {useAccount} from '../session/useAccount';
 
 export const RELOADS_CREWS: {invalidates: EndpointName[]} = {invalidates: ['getCrew', 'listCrews']};
 
@@ -9,7 +11,14 @@ export function useListedCrew(crewId: string | undefined): Crew | undefined {
     return useWholeList('listCrews').data?.find(({id}) => id === crewId);
 }
 
-/** The list's copy shows at once, and offline too. */
+/** The people for a plan that starts from this list, if it is a crew's. */
+export function useCrewOfList(listId: string) {
+    const myId = useAccount().id;
+    const crew = useWholeList('listCrews').data?.find(each => each.listId === listId);
+    return crew && {crewId: crew.id, friendIds: crewmatesOf(crew, myId).map(({id}) => id)};
+}
+
+/** The copy in People shows at once, and offline too. */
 export function useCrew(crewId: string) {
     const listed = useListedCrew(crewId);
     const {data = listed, error, refetch} = useApiQuery('getCrew', {id: crewId}, {meta: {persist: false}});

@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
+import type {PlansRoutes} from '../../definitions/routes/Plans';
 import {useNavigation} from '../navigation/useNavigation';
 import {useTickedPlaces} from '../plans/useTickedPlaces';
 import type {Search} from './useSearch';
 
 /** Vote on some: the rows that are ticked for a new plan. They stay ticked from one search to the next. */
-export function useShortlist(search?: Search) {
+export function useShortlist(search?: Search, people?: Pick<PlansRoutes['Plans/New'], 'crewId' | 'friendIds'>) {
     const navigation = useNavigation();
     const [ticking, setTicking] = useState(false);
     const {ids, toggle, clear} = useTickedPlaces([]);
@@ -22,7 +23,7 @@ export function useShortlist(search?: Search) {
         },
         cancel: () => setTicking(false),
         startPlan() {
-            void navigation.openModal('Plans/New', {placeIds: ids, openAtLocal: search?.filters.openAtLocal});
+            void navigation.openModal('Plans/New', {...people, placeIds: ids, openAtLocal: search?.filters.openAtLocal});
             setTicking(false);
         },
     };
