@@ -34,6 +34,8 @@ async function dine(present: Context, {crewId, party, ballot, start}: Dinner): P
     const {vote} = actingIn(context, id, restaurantIds);
     for (const member of party) {
         await vote(member, 'yes', 'fine');
+    }
+    for (const member of party) {
         await setPlanRsvp(context, member, {id, answer: 'going'});
     }
 }

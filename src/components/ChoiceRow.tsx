@@ -23,6 +23,7 @@ export default function ChoiceRow({role, selected, onPress, disabled, label, ...
         <Touchable
             role={role}
             aria-label={label ?? row.title}
+            accessibilityHint={row.subtitle}
             aria-checked={selected}
             disabled={disabled}
             onPress={() => onPress()}>

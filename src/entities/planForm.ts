@@ -63,6 +63,8 @@ export function startingPlan({placeIds = [], openAtLocal, crewId, friendIds = []
         restaurantIds: placeIds,
         crewId: crewId ?? null,
         friendIds,
+        // A field that the starting values don't name counts as changed.
+        needs: undefined,
         withGuestLink: false,
     };
 }

@@ -30,6 +30,11 @@ async function start() {
         ...chat.routes,
         ...fake.routes,
         listPlans: input => onePage(input.past ? [past] : []),
+        createCrew(input) {
+            const made = fake.routes.createCrew(input);
+            chat.addGroup({id: made.id, title: made.name});
+            return made;
+        },
         getPlan: () => past,
         createPlan: () => ({id: past.id}),
         getPlanCandidates: input => ({places: at(input).filter(({id}) => input.restaurantIds?.includes(id))}),
@@ -47,10 +52,14 @@ it('lists a crew once, and plans again in three taps, on the weekday and at the 
     const {app, crew, places, mara, stranger} = await start();
     expect(await screen.findAllByText('Friday crew')).toHaveLength(1);
     await press(/^Friday crew, 1 unread/);
-    await screen.findByText('Past plans');
+    await screen.findByText('Plan again');
     await press('Plan again');
     await ticked('Alder');
-    await press('Start the vote');
+    // Nothing has been entered, so closing it asks nothing.
+    await press('Cancel');
+    await press('Plan again');
+    await ticked('Alder');
+    await press('Send');
 
     await waitFor(() => expect(app.server.inputsOf('createPlan')).toHaveLength(1));
     expect(app.server.inputsOf('createPlan')[0]).toMatchObject({

@@ -29,8 +29,8 @@ export default function CrewOverview({crew}: Props) {
     const navigation = useNavigation();
     const {planWith} = usePlanAgain();
     const coming = useComingPlans().data?.filter(plan => plan.crew?.id === crew.id) ?? [];
-    const past = useApiQuery('listPlans', {past: true, crewId: crew.id, limit: 1}).data?.items;
-    const isNew = past?.length === 0 && coming.length === 0;
+    const {data: past, isLoading} = useApiQuery('listPlans', {past: true, crewId: crew.id, limit: 1});
+    const isNew = past?.items.length === 0 && coming.length === 0;
     return (
         <ScrollPage onRefresh={() => reloadSubjects(queries, 'crews')}>
             <View style={styles.top}>
@@ -38,7 +38,8 @@ export default function CrewOverview({crew}: Props) {
                 <Button
                     icon={isNew ? 'plus' : 'repeat'}
                     title={isNew ? 'Start a plan' : 'Plan again'}
-                    onPress={() => planWith(crew, past?.[0])}
+                    busy={isLoading}
+                    onPress={() => planWith(crew, past?.items[0])}
                 />
             </View>
             {coming.length > 0 && <SectionHeader title="Coming up" />}

@@ -25,13 +25,14 @@ export default function FriendsField<Values extends {friendIds: string[]}>({
     const friends = useFriends();
     const invite = useInviteLink();
     const {field, fieldState} = useController({control, name: 'friendIds' as FieldPath<Values>});
+    const others = friends.data && differenceBy(friends.data, alreadyIn, ({id}) => id);
     const chosenIds = field.value as string[];
     return (
         <ChoiceList label="Friends" chosen={chosenIds.length} limit={room} error={fieldState.error?.message}>
-            <SectionState query={friends} skeleton={<SkeletonRows count={3} leading="avatar" />}>
+            <SectionState query={{...friends, data: others}} skeleton={<SkeletonRows count={3} leading="avatar" />}>
                 {people => (
                     <FriendRows
-                        friends={differenceBy(people, alreadyIn, ({id}) => id)}
+                        friends={people}
                         chosenIds={chosenIds}
                         room={room}
                         onChange={field.onChange}
@@ -40,8 +41,8 @@ export default function FriendsField<Values extends {friendIds: string[]}>({
             </SectionState>
             <MenuRow
                 leading={<IconAvatar icon="link-variant" />}
-                title="Someone missing?"
-                subtitle="Send your invite link to become friends first"
+                title={others?.length === 0 ? 'No friends left to add' : 'Someone missing?'}
+                subtitle="Share your invite link"
                 accessory="export-variant"
                 onPress={invite.share}
             />

@@ -1,5 +1,5 @@
 import type {Suggestion} from '@sevenish/contract';
-import {compact, union} from 'es-toolkit';
+import {compact, difference} from 'es-toolkit';
 import type {Candidate} from '../../entities/planCandidates';
 import {useDistance} from '../../hooks/location/useDistance';
 import ChoiceRow from '../ChoiceRow';
@@ -16,13 +16,14 @@ interface Props {
 }
 
 export default function CandidateRow({place, suggestion, selected, full, onPress}: Props) {
-    const notes = union(suggestion ? [...suggestion.reasons, ...suggestion.unknowns] : [], [place.hours.label]);
+    const where = compact([useDistance(place), place.hours.label]);
+    const why = suggestion ? difference([...suggestion.reasons, ...suggestion.unknowns], where) : [];
     return (
         <ChoiceRow
             role="checkbox"
             leading={<PlaceThumbnail place={place} size={44} />}
             title={place.name}
-            subtitle={compact([useDistance(place), ...notes]).join(' · ')}
+            subtitle={compact([where.join(' · '), why.join(' · ')]).join('\n')}
             selected={selected}
             disabled={!selected && (full || place.hours.hours === 'closed')}
             onPress={onPress}
