@@ -67,7 +67,11 @@ export async function seedCrews({context, cast, areas, known}: Demo): Promise<vo
     await setCrewNeeds(context, mara, {id: crewId, amenities: ['vegetarian']});
     await setCrewNeeds(context, ben, {id: crewId, amenities: ['step_free']});
     const {listId} = await getCrew(context, alex, {id: crewId});
-    await putListPlace(context, mara, {id: listId, restaurantId: known.greenhouse.id, note: 'The long table seats ten'});
+    await putListPlace(context, mara, {
+        id: listId,
+        restaurantId: known.greenhouse.id,
+        note: 'The long table seats ten',
+    });
     await putListPlace(context, ben, {id: listId, restaurantId: known.cedarHouse.id});
     await writeLines(context, crewId, [
         [190, ana, 'Where to next? I’ve had enough pizza for a while'],

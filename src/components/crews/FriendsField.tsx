@@ -30,14 +30,7 @@ export default function FriendsField<Values extends {friendIds: string[]}>({
     return (
         <ChoiceList label="Friends" chosen={chosenIds.length} limit={room} error={fieldState.error?.message}>
             <SectionState query={{...friends, data: others}} skeleton={<SkeletonRows count={3} leading="avatar" />}>
-                {people => (
-                    <FriendRows
-                        friends={people}
-                        chosenIds={chosenIds}
-                        room={room}
-                        onChange={field.onChange}
-                    />
-                )}
+                {people => <FriendRows friends={people} chosenIds={chosenIds} room={room} onChange={field.onChange} />}
             </SectionState>
             <MenuRow
                 leading={<IconAvatar icon="link-variant" />}

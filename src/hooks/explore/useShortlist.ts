@@ -23,7 +23,11 @@ export function useShortlist(search?: Search, people?: Pick<PlansRoutes['Plans/N
         },
         cancel: () => setTicking(false),
         startPlan() {
-            void navigation.openModal('Plans/New', {...people, placeIds: ids, openAtLocal: search?.filters.openAtLocal});
+            void navigation.openModal('Plans/New', {
+                ...people,
+                placeIds: ids,
+                openAtLocal: search?.filters.openAtLocal,
+            });
             setTicking(false);
         },
     };
