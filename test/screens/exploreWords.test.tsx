@@ -197,9 +197,9 @@ test('Vote on some ticks places from several searches into a new plan, up to its
 
 describe('the place picker', () => {
     async function openPicker(prepare = async _app => {}) {
-        const lists = fakeLists({saved: [PLACES[3], PLACES[2]].map(aCard)});
+        const {routes} = fakeLists({saved: [PLACES[3], PLACES[2]].map(aCard)});
         const places = PLACES.map(place => ({...place, featured: place.name === 'Night Owl'}));
-        const app = await startApp({routes: {...areaRoutes, ...placeRoutes(places), ...lists.routes}});
+        const app = await startApp({routes: {...areaRoutes, ...placeRoutes(places), ...routes}});
         await prepare(app);
         await app.openModal('People/PickPlace', {conversationId: PLACES[0].id});
     }

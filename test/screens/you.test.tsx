@@ -1,4 +1,4 @@
-import {ADDITION_REJECTIONS, PHOTO_REJECTIONS, Refusal} from '@sevenish/contract';
+import {ADDITION_REJECTIONS, PHOTO_REJECTIONS} from '@sevenish/contract';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {fill, pass, press, startApp} from '../app/startApp';
 import {ME} from '../fakeRoutes/accounts';

@@ -1,4 +1,4 @@
-import {countOf, listLink, placeCardSchema, type PlaceCard} from '@sevenish/contract';
+import {countOf, listLink, PHOTOS_PER_CARD, placeCardSchema, type PlaceCard} from '@sevenish/contract';
 import {pick, without} from 'es-toolkit';
 import type {ListChange, ListEdit} from '../../entities/listChanges';
 import {refusalTitle} from '../../entities/listWording';
@@ -41,7 +41,7 @@ export function createListService(core: Core, notifications: Notifications) {
             queue.keep(queue.all().map(each => (each === change ? {...change, refusal} : each)));
             notifications.warn({title: refusalTitle(change), body: refusal, link: listLink(change.listId)});
         },
-        onEmptied: () => void reloadLists(queries),
+        onEmptied: () => reloadLists(queries),
     });
 
     session.join({
@@ -63,7 +63,8 @@ export function createListService(core: Core, notifications: Notifications) {
 
         change(listId: string, card: PlaceCard, edit: ListEdit) {
             // What is handed in may be a whole place, or a row with another list's note.
-            const place = placeCardSchema.cast(card, {stripUnknown: true});
+            const photos = card.photos.slice(0, PHOTOS_PER_CARD);
+            const place = placeCardSchema.cast({...card, photos}, {stripUnknown: true});
             const by = pick(session.store.getState().user!, ['id', 'displayName', 'photoUrl']);
             queue.keep([...queue.all(), {...edit, listId, place, by, madeAt: new Date().toISOString()}]);
             sendAll();

@@ -54,7 +54,7 @@ export function createAnswerQueue(core: Core, notifications: Notifications) {
         onSent,
         onRefused,
         onStalled: () => list.keep(list.all().map(each => ({...each, waiting: !each.refusal}))),
-        onEmptied: () => void reloadSubjects(queries, 'plans'),
+        onEmptied: () => reloadSubjects(queries, 'plans'),
     });
 
     session.join({

@@ -14,7 +14,7 @@ interface Queue<T> {
     onRefused(item: T, error: unknown): void;
     /** The rest will have to wait. */
     onStalled?(): void;
-    onEmptied(): void;
+    onEmptied(): unknown;
 }
 
 /** Sends a queue's writes one at a time, and tries again until the server has taken or refused each. */
