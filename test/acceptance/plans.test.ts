@@ -215,7 +215,7 @@ test('the guest page takes back “wasn’t saved” when the vote turns out to 
     await yes.waitFor();
     await page.waitForLoadState();
 
-    await page.route(url, async route => {
+    await page.route(page.url(), async route => {
         if (route.request().method() === 'GET') {
             return route.fulfill({status: 429, contentType: 'text/html', body: '<main>Too many requests</main>'});
         }
@@ -224,10 +224,10 @@ test('the guest page takes back “wasn’t saved” when the vote turns out to 
     });
     await yes.click();
     await expect(page.getByRole('alert')).toContainText('That vote wasn’t saved');
-    await (await page.waitForResponse(url)).finished();
+    await (await page.waitForResponse(page.url())).finished();
     await expect(yes).toHaveAttribute('aria-pressed', 'false');
 
-    await page.unroute(url);
+    await page.unroute(page.url());
     await expect(yes).toHaveAttribute('aria-pressed', 'true');
     await expect(page.getByText('That vote wasn’t saved')).toBeHidden();
 });
