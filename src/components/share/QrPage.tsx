@@ -1,5 +1,4 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {useColors} from '../../hooks/theme/useColors';
 import {FIXED_COLORS, GUTTER} from '../../styles/tokens';
 import Button from '../Button';
@@ -9,6 +8,7 @@ import QueryState from '../QueryState';
 import ScrollPage from '../ScrollPage';
 import SkeletonShape from '../SkeletonShape';
 import Text from '../Text';
+import QrCode from './QrCode';
 
 interface Props {
     link: {data: {url: string} | undefined; error: unknown; refetch(): unknown};
@@ -21,8 +21,7 @@ interface Props {
 
 const LARGEST_SIDE = 300;
 const CORNER = 24;
-// A reader needs four clear modules on each side, and a link's code is at least 29 wide.
-const CODE_SHARE = 29 / 37;
+const BORDER = 2;
 
 const styles = StyleSheet.create({
     middle: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20},
@@ -33,7 +32,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: CORNER,
-        borderWidth: 2,
+        borderWidth: BORDER,
         backgroundColor: FIXED_COLORS.white,
     },
 });
@@ -57,7 +56,7 @@ export default function QrPage({link, title, advice, note, onShare}: Props) {
                     <ScrollPage padded>
                         <View style={styles.middle}>
                             <View accessible role="img" aria-label="QR code" style={[styles.ground, frame]}>
-                                <QRCode value={url} size={Math.floor(side * CODE_SHARE)} color={FIXED_COLORS.ink} />
+                                <QrCode text={url} side={side - 2 * BORDER} />
                             </View>
                             <View style={styles.words}>
                                 <Text variant="title" style={styles.centred}>
