@@ -1,5 +1,14 @@
 // These ship as ES modules or as JSX, which Jest has to compile.
-const UNCOMPILED = ['@?react-native[^/]*', '@rneui', '@shopify/flash-list', 'expo[^/]*', 'supercluster', 'kdbush'];
+const UNCOMPILED = [
+    '@?react-native[^/]*',
+    '@rneui',
+    '@shopify/flash-list',
+    'expo[^/]*',
+    'supercluster',
+    'kdbush',
+    'ensure-string',
+    '@exodus/bytes',
+];
 const COMPILED_RENDERER = 'react-native/Libraries/Renderer/implementations/';
 
 process.env.TZ = 'UTC';

@@ -1,5 +1,6 @@
 import {disk, File} from '../../test/app/fileSystem';
 import {runOn} from '../../test/app/runOn';
+import {readFiles} from '../factories/takeout/readFiles';
 import {pickFiles} from './pickFiles';
 
 jest.mock('expo-file-system', () => require('../../test/app/fileSystem'));
@@ -33,4 +34,13 @@ test('on Android a file has the name that the person knows, and only the origina
     willPick('content://downloads/document', 'msf:31');
     expect(await pickFiles(3)).toEqual(PICKED);
     expect([...disk.keys()]).toEqual(['content://downloads/document/msf:31']);
+});
+
+test.each([
+    ['Windows-1252', Buffer.from('Title;Note\r\nAl Di Là;Früh, at Jo\x92s table\r\n', 'latin1')],
+    ['UTF-16', Buffer.from('\ufeffTitle\tNote\r\nAl Di Là\tFrüh, at Jo’s table\r\n', 'utf16le')],
+])('the phone reads a list that was saved as %s', (_encoding, saved) => {
+    expect(readFiles([{name: 'Brunch.csv', bytes: Uint8Array.from(saved)}]).entries).toEqual([
+        {list: 'Brunch', name: 'Al Di Là', note: 'Früh, at Jo’s table'},
+    ]);
 });

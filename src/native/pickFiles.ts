@@ -1,7 +1,11 @@
+import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import {sumBy} from 'es-toolkit';
 import {Directory, File, Paths} from 'expo-file-system';
 import {Platform} from 'react-native';
 import type {PickedFile, PickFiles} from '../definitions/FilePicker';
+
+// Expo's decoder knows only UTF-8, and a picked file may have been saved on Windows.
+Object.assign(globalThis, {TextDecoder});
 
 const copies = new Directory(Paths.cache, 'picked');
 

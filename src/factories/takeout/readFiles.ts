@@ -1,5 +1,5 @@
 import {SAVED_LIST_NAME} from '@sevenish/contract';
-import {attempt} from 'es-toolkit';
+import {ensureString} from 'ensure-string';
 import type {PickedFile} from '../../definitions/FilePicker';
 import {MEGABYTE, TAKEOUT_LIMITS, tooLarge, Unreadable, type Takeout} from '../../entities/takeout';
 import {collect, type RawList} from './collect';
@@ -16,10 +16,7 @@ function listNameOf(fileName: string): string {
 }
 
 function readList({name, bytes}: PickedFile): RawList {
-    const [, text] = attempt(() => new TextDecoder('utf-8', {fatal: true}).decode(bytes));
-    if (text === null) {
-        throw new Unreadable(`“${name}” isn’t a zip or UTF-8 text. In a spreadsheet, save a list as CSV UTF-8.`);
-    }
+    const text = ensureString(bytes);
     if (!text.trim()) {
         throw new Unreadable(`“${name}” is empty. Download it again.`);
     }
@@ -48,7 +45,7 @@ export function readFiles(files: PickedFile[]): Takeout {
 
     for (const file of files) {
         if (WORKBOOK.test(file.name)) {
-            throw new Unreadable(`“${file.name}” is a workbook. Save it as CSV UTF-8 first.`);
+            throw new Unreadable(`“${file.name}” is a workbook. Save it as CSV first.`);
         }
         if (!isZip(file)) {
             admit(file.bytes.length);
