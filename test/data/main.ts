@@ -14,6 +14,6 @@ const run = (command: string, ...words: string[]) => spawnSync(command, words, {
 
 const statuses = [
     run(process.execPath, '--import', 'tsx', '--test', '--test-reporter=spec', ...globSync('test/data/*.test.ts')),
-    run('playwright', 'test', '--config', 'test/data'),
+    run('playwright', 'test', '--config', 'playwright.data.config.ts'),
 ];
 process.exit(statuses.every(status => status === 0) ? 0 : 1);
