@@ -87,7 +87,7 @@ test('a place says what it has and lacks and when that was checked, and without 
     const place = aPlace({...facts, kind: 'cafe', checkedOn: '2026-11-01'});
     const app = await open(place);
 
-    for (const words of ['All vegan', 'Partly step-free', 'Cash only', /^Café/, 'Checked in November 2026']) {
+    for (const words of ['All vegan', 'Partly step-free', 'No cards, cash only', /^Café/, 'Checked in November 2026']) {
         await screen.findByText(words);
     }
     expect(screen.queryByText(/options|reservations/)).toBeNull();

@@ -1,4 +1,4 @@
-import {FACT_LABELS, goodToKnow, type Place} from '@sevenish/contract';
+import {goodToKnow, type Place} from '@sevenish/contract';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GUTTER} from '../../styles/tokens';
 import Icon from '../Icon';
@@ -40,10 +40,10 @@ export default function FactsSection({place}: Props) {
             <>
                 <SectionHeader title="Good to know" />
                 <View style={styles.grid}>
-                    {facts.map(({fact, verdict}) => (
+                    {facts.map(({fact, label, verdict}) => (
                         <View key={fact} style={[styles.fact, {minWidth}]}>
                             <Icon {...MARKS[verdict]} size={18} />
-                            <Text style={styles.label}>{FACT_LABELS[fact]}</Text>
+                            <Text style={styles.label}>{label}</Text>
                         </View>
                     ))}
                 </View>

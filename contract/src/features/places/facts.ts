@@ -46,6 +46,9 @@ export const FACT_LABELS = {
     ...Object.fromEntries(TOPICS.map(topic => [lackOf(topic), QUESTIONS[topic].no])),
 } as Record<Fact, string>;
 
+/** For where a fact stands beside a tick or a cross. A cross beside "Cash only" would read as its opposite. */
+export const MARKED_FACT_LABELS: Record<Fact, string> = {...FACT_LABELS, no_cards: 'No cards, cash only'};
+
 export const FACTS = Object.keys(FACT_LABELS) as Fact[];
 
 /** A topic as a form asks about it. Leaving it unanswered is the remaining choice. */

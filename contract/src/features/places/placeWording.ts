@@ -1,7 +1,7 @@
 import {DateTime} from 'luxon';
 import {CUISINE_LABELS} from './cuisines';
 import {formatPriceLevel} from './details';
-import {factsOf, verdictOf, withoutImplied} from './facts';
+import {factsOf, MARKED_FACT_LABELS, verdictOf, withoutImplied} from './facts';
 import {PLACE_KIND_LABELS} from './kinds';
 import type {Place, PlaceCard} from './place';
 
@@ -27,7 +27,11 @@ export function whereaboutsOf({address, neighbourhood, areaName}: Place): string
 
 /** What the place is known to have, and then to lack. */
 export function goodToKnow(place: Pick<Place, 'amenities' | 'lacks'>) {
-    const facts = withoutImplied(factsOf(place)).map(fact => ({fact, verdict: verdictOf(fact)}));
+    const facts = withoutImplied(factsOf(place)).map(fact => ({
+        fact,
+        label: MARKED_FACT_LABELS[fact],
+        verdict: verdictOf(fact),
+    }));
     return [...facts.filter(({verdict}) => verdict !== 'no'), ...facts.filter(({verdict}) => verdict === 'no')];
 }
 

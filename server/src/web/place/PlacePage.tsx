@@ -1,13 +1,5 @@
 import {mdiCalendarAlert, mdiCheck, mdiCircleHalfFull, mdiClose, mdiDirections} from '@mdi/js';
-import {
-    ACCOUNT_PAGES,
-    directionsTo,
-    FACT_LABELS,
-    goodToKnow,
-    hoursWarnings,
-    placeLink,
-    type Place,
-} from '@sevenish/contract';
+import {ACCOUNT_PAGES, directionsTo, goodToKnow, hoursWarnings, placeLink, type Place} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {Icon} from '../../platform/html/Icon';
 import {Brand, Document} from '../../platform/html/Page';
@@ -46,10 +38,10 @@ function Facts({place}: {place: Place}): ReactElement | false {
         facts.length > 0 && (
             <Section id="known" title="Good to know">
                 <ul className="facts">
-                    {facts.map(({fact, verdict}) => (
+                    {facts.map(({fact, label, verdict}) => (
                         <li key={fact} className={verdict}>
                             <Icon path={MARKS[verdict]} />
-                            {FACT_LABELS[fact]}
+                            {label}
                         </li>
                     ))}
                 </ul>
