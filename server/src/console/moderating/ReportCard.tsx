@@ -6,6 +6,7 @@ import type {FiledReport, ReportGroup} from '../../features/reports';
 import {Decisions, type Choice} from '../parts/Form';
 import {Ago, REASON_LABELS} from '../parts/labels';
 import {AccountLink, PlaceLink} from './links';
+import {ShownWording} from './ShownWording';
 import {holdsNextRating, isRestoredElsewhere, reportedPhotoId, SinceReported} from './SinceReported';
 
 const ORIGINS = {held: 'Held for review', noticed: 'Noticed by a moderator'};
@@ -99,6 +100,7 @@ export function ReportCard({group}: {group: ReportGroup}): ReactElement {
             {choices && (
                 <Decisions itemId={group.id} choices={choices}>
                     {photoId && <input type="hidden" name="photo" value={photoId} />}
+                    {choices.restore && <ShownWording wording={group.present?.text} />}
                 </Decisions>
             )}
         </li>

@@ -7,9 +7,9 @@ export function isReworded({present, reports}: ReportGroup): boolean {
     return present?.text !== undefined && reports.some(({copyText}) => copyText !== present.text);
 }
 
-/** Hidden text that its author can still reword is restored from the place's list, which has its latest wording. */
+/** A hidden rating or post that was reworded is restored from the place's list, which has its latest wording. */
 export function isRestoredElsewhere(group: ReportGroup): boolean {
-    return isReworded(group) && group.targetType !== 'reply';
+    return isReworded(group) && ['rating', 'post'].includes(group.targetType);
 }
 
 /** The photo that a reported account shows, if it is one that a reporter saw. */

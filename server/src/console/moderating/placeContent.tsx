@@ -7,7 +7,7 @@ import {getAnyPlace} from '../../features/places';
 import type {RatingRow} from '../../features/ratings';
 import {findContent, setContentHidden, type Authored, type ContentType} from '../../features/reports';
 import {describePost} from '../owning/posts';
-import {textOf, versionOf} from '../parsers/values';
+import {textOf} from '../parsers/values';
 import {Select, TextField} from '../parts/fields';
 import {Decisions, readDecision, SearchForm, type Choice} from '../parts/Form';
 import {Ago} from '../parts/labels';
@@ -16,6 +16,7 @@ import {asLogged, type Outcome, type RequestContext} from '../requestContext';
 import {AccountLink} from './links';
 import {WholePhoto} from './PhotoGrid';
 import {PlaceScreen} from './PlaceScreen';
+import {ShownWording, wordingShownIn} from './ShownWording';
 
 const searchText = line('The search', 140);
 
@@ -78,7 +79,7 @@ function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Au
                             <li className={type === 'photo' ? undefined : 'row'}>
                                 <div className="words">{draw(item)}</div>
                                 <Decisions itemId={item.id} choices={choices}>
-                                    <input type="hidden" name="version" value={versionOf({wording: item.wording})} />
+                                    <ShownWording wording={item.wording} />
                                 </Decisions>
                             </li>
                         )}
@@ -89,7 +90,7 @@ function contentPage<Row>(type: ContentType, icon: string, draw: (item: Row & Au
 
         async decide({context, actor, id: restaurantId, form}: RequestContext): Promise<Outcome> {
             const {itemId: id, decision} = readDecision(form, ['hide', 'restore']);
-            const wasRead = (wording: string) => versionOf({wording}) === textOf(form, 'version');
+            const wasRead = wordingShownIn(form);
             return asLogged(
                 await setContentHidden(context, actor, {type, restaurantId, id, hidden: decision === 'hide'}, wasRead),
             );

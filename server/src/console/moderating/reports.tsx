@@ -15,6 +15,7 @@ import {Screen, Tabs} from '../parts/Screen';
 import {asLogged, type Outcome, type RequestContext} from '../requestContext';
 import {requireJpeg} from './photos';
 import {ReportCard} from './ReportCard';
+import {wordingShownIn} from './ShownWording';
 
 const TABS = [
     {href: '/console/reports', label: 'Open'},
@@ -74,5 +75,5 @@ export async function decide({context, actor, form}: RequestContext): Promise<Ou
         const photoId = parse(idField().label('The photo').required(), form.photo);
         return asLogged(await hideReportedPhoto(context, actor, itemId, photoId));
     }
-    return asLogged(await decideReports(context, actor, itemId, decision));
+    return asLogged(await decideReports(context, actor, itemId, decision, wordingShownIn(form)));
 }

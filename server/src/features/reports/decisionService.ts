@@ -10,6 +10,7 @@ import {
     type DecidedGroup,
     type Logged,
     type ReportDecision,
+    type WordingCheck,
 } from '../moderation';
 import {hideTarget} from './unreported';
 
@@ -36,10 +37,11 @@ export function decideReports(
     actor: ConsoleActor,
     groupId: string,
     decision: ReportDecision | 'restore',
+    wasRead?: WordingCheck,
 ): Promise<Logged> {
     return moderate(context, actor, async trx => {
         const group = await (decision === 'restore'
-            ? restoreGroup(context, trx, groupId)
+            ? restoreGroup(context, trx, groupId, wasRead)
             : closeGroup(context, trx, groupId, decision));
         if (decision === 'hide' && group.targetType === 'user') {
             refuseOwnSuspension(actor, group.targetId);

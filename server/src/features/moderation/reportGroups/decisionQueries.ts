@@ -115,10 +115,16 @@ export async function restoreTarget(
     return present ? undefined : 'deleted';
 }
 
-/** Brings back what a group's decision hid, if it still reads as in each of the group's reports. */
-export async function restoreGroup(context: Context, trx: Knex.Transaction, groupId: string): Promise<DecidedGroup> {
+/** Brings back what a group's decision hid, if it reads as in each of the group's reports, or as the moderator saw. */
+export async function restoreGroup(
+    context: Context,
+    trx: Knex.Transaction,
+    groupId: string,
+    wasRead?: WordingCheck,
+): Promise<DecidedGroup> {
     const group = await requireGroup(trx, {id: groupId, targetHidden: true});
     const reports = await trx('reports').where({groupId}).distinct('copyText');
-    const already = await restoreTarget(context, trx, group, text => reports.every(({copyText}) => copyText === text));
+    const isKnown = (text: string) => wasRead?.(text) || reports.every(({copyText}) => copyText === text);
+    const already = await restoreTarget(context, trx, group, isKnown);
     return {...group, targetHidden: false, already};
 }
