@@ -20,7 +20,15 @@ const KEYS_BY_SUBJECT: Record<LiveSubject, [EndpointName?][]> = {
     plans: [['listPlans'], ['getPlan'], ['getPlanLink']],
     edits: [['listMyEdits'], ['getRestaurant']],
     posts: [['listHappening'], ['listComingPosts']],
-    lists: [['listLists'], ['getList'], ['listListPlaces'], ['listListNames'], ['getListPins'], ['getListedPlaces']],
+    lists: [
+        ['listLists'],
+        ['getList'],
+        ['listListPlaces'],
+        ['listListNames'],
+        ['getListPins'],
+        ['getListedPlaces'],
+        ['getMyStats'],
+    ],
     // Every query, since a person can appear almost anywhere.
     blocks: [[]],
 };

@@ -60,3 +60,18 @@ test('Saved places is a list under the person’s own id, which can’t be renam
     }
     assert.equal((await ben.refusal('getList', {id})).status, 404);
 });
+
+test('You counts each place that a person saved once, in whoever’s list, and none that a friend added', async () => {
+    const [ana, ben] = [await addPerson(server), await addPerson(server)];
+    await befriend(ana, ben);
+    const [twice, bens] = await addPlaces(server, [{}, {}]);
+    const {id} = await ana.call('createList', {name: 'Pizza'});
+    await ana.call('addListMember', {id, userId: ben.id});
+    await ana.call('savePlace', {restaurantId: twice});
+    await ana.call('addListEntries', {id, items: [{name: 'Twice', restaurantId: twice}, {name: 'Not found'}]});
+    await ben.call('putListPlace', {id, restaurantId: bens});
+
+    for (const person of [ana, ben]) {
+        assert.equal((await person.call('getMyStats')).placesSaved, 1);
+    }
+});

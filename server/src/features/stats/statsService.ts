@@ -1,6 +1,6 @@
 import type {OutputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
-import {listsOf} from '../lists';
+import {entriesAddedBy} from '../lists';
 import {sharedBy} from '../photos';
 import {placesAddedBy} from '../places';
 
@@ -9,7 +9,7 @@ export function getMyStats({db}: Context, {id: userId}: Actor): Promise<OutputOf
     return db.first(
         db('ratings').where({userId}).whereRaw('(held or not hidden)').count().as('placesRated'),
         sharedBy(db('photos as p'), userId).whereNot({state: 'rejected'}).count().as('photosShared'),
-        listsOf(db, userId).where({ownerId: userId}).select(db.raw('coalesce(sum(place_count), 0)')).as('placesSaved'),
+        entriesAddedBy(db, userId).countDistinct('restaurantId').as('placesSaved'),
         placesAddedBy(db, userId).whereNot({status: 'hidden'}).count().as('placesAdded'),
     );
 }
