@@ -19,7 +19,7 @@ export function usePhotoMenu(): (photo: Photo) => void {
             'getMyStats',
             'getRestaurant',
             'searchRestaurants',
-            'listSavedPlaces',
+            'listListPlaces',
         ],
     });
 

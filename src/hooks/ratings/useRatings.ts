@@ -17,7 +17,7 @@ const SHOWING_RATINGS: EndpointName[] = [
     'getRatingPrompt',
     'getRestaurant',
     'searchRestaurants',
-    'listSavedPlaces',
+    'listListPlaces',
     'getMyStats',
 ];
 
