@@ -1,6 +1,7 @@
 import type {InputOf, OutputOf} from '@sevenish/contract';
 import type {Context} from '../../../platform/context';
 import {advisoryLock} from '../../../platform/database/advisoryLock';
+import {retriedTransaction} from '../../../platform/database/retriedTransaction';
 import {enqueue, type Job} from '../../../platform/jobs/queue';
 import {fromNow} from '../../../platform/time/fromNow';
 import {DELETED_NAME} from '../profile/displayName';
@@ -41,7 +42,7 @@ export const purgeAccount: Job<{userId: string}> = {
 
 /** The address is free for a new account as soon as this returns. */
 export function deleteAccount(context: Context, {id: userId}: {id: string}): Promise<void> {
-    return context.db.transaction(async trx => {
+    return retriedTransaction(context.db, async trx => {
         const account = () => trx('users').where({id: userId}).whereNot({status: 'deleted'});
         const user = await account().first('email');
         if (!user) {
