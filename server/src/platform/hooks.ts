@@ -7,7 +7,7 @@ export interface Hooks {
     /** `after` is null when the area is about to be deleted. */
     areaChanged(trx: Knex.Transaction, before: Area, after: Area | null): Promise<void>;
     friendshipBegan(trx: Knex, oneId: string, otherId: string): Promise<void>;
-    friendshipEnded(trx: Knex, oneId: string, otherId: string): Promise<void>;
+    friendshipEnded(context: Context, trx: Knex, oneId: string, otherId: string): Promise<void>;
     /** The last hook before a block commits, so that threads are locked after whatever owns them. */
     beforeBlock(trx: Knex.Transaction, blockerId: string, blocked: Pick<Party, 'kind' | 'id'>): Promise<void>;
     personBlocked(context: Context, trx: Knex.Transaction, blockerId: string, blockedId: string): Promise<void>;

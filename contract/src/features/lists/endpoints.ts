@@ -78,7 +78,7 @@ export const listsEndpoints = {
     deleteList: {
         method: 'DELETE',
         path: '/lists/:id',
-        summary: 'Deletes a list of yours, for its members too',
+        summary: 'Deletes a list of yours. If other members have added to it, they keep it with what they added',
         access: 'signedIn',
         input: object(list),
     },

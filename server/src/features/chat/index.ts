@@ -40,7 +40,7 @@ export const chat: Feature = {
     },
     hooks: {
         friendshipBegan: reserveThread,
-        friendshipEnded: releaseThread,
+        friendshipEnded: (_context, trx, oneId, otherId) => releaseThread(trx, oneId, otherId),
         beforeBlock: lockThreadsWith,
         personUnblocked: liftCarriedBlock,
         ownerRemoved: (_context, trx, placeId) => leaveAsOwner(trx, placeId),

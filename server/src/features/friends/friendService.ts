@@ -1,6 +1,7 @@
 import {id, instant, type Friend, type InputOf, type Page, type Paging} from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
 import {readPage} from '../../platform/database/paging';
+import {retriedTransaction} from '../../platform/database/retriedTransaction';
 import {runHooks} from '../../platform/hooks';
 import {toPerson, type PersonRow} from '../accounts';
 import {announceChange} from '../notifications';
@@ -26,10 +27,10 @@ export async function listFriends(context: Context, actor: Actor, paging: Paging
 
 export async function removeFriend(context: Context, actor: Actor, {userId}: InputOf<'removeFriend'>): Promise<void> {
     await limitChanges(context, actor.id);
-    await context.db.transaction(async trx => {
+    await retriedTransaction(context.db, async trx => {
         await lockPair(trx, actor.id, userId);
         if (await friendshipBetween(trx, actor.id, userId).where({state: 'accepted'}).delete()) {
-            await runHooks(context, 'friendshipEnded', trx, actor.id, userId);
+            await runHooks(context, 'friendshipEnded', context, trx, actor.id, userId);
             await withdrawRequestNotices(context, trx, actor.id, userId);
             await announceChange(trx, [actor.id, userId], 'friends');
         }

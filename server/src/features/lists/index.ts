@@ -5,7 +5,7 @@ import {followPlaces, placeData} from './placeData';
 import {listReports, noteReports} from './reportTargets';
 import {handlers} from './routes';
 
-export {entriesAddedBy, listedPlaceIdsNear, placeIdsInList, savedPlaceIds} from './entries/entryQueries';
+export {entriesAddedBy, listedPlaceIdsNear, savedPlaceIds} from './entries/entryQueries';
 export {listsOf, requireList} from './listQueries';
 export {changeCrewList, createCrewList, deleteCrewList} from './members/crewListService';
 

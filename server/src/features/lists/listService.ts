@@ -1,10 +1,11 @@
 import {MAX_LISTS, Refusal, type InputOf, type OutputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
 import {lockUsers} from '../accounts';
-import {changeList, requireOwner} from './changeList';
+import {changeList, requireOwner, type ListChange} from './changeList';
 import {countChange} from './limits';
-import {insertMembers} from './listQueries';
-import {withdrawListNotices} from './notices';
+import {insertMembers, lockList} from './listQueries';
+import {withdrawFromLists} from './members/heirQueries';
+import {tellOfWithdrawal, withdrawListNotices} from './notices';
 import {requireShareableName} from './words';
 
 export async function createList(
@@ -42,11 +43,22 @@ export async function renameList(context: Context, actor: Actor, {id, name}: Inp
     });
 }
 
+/** What the others added isn't the owner's to delete with one tap. */
+async function leaveToMembers(change: ListChange): Promise<void> {
+    const {context, trx, actor, list} = change;
+    await withdrawFromLists(trx, actor.id, [list.id]);
+    await withdrawListNotices(context, trx, list);
+    const passed = await lockList(trx, list.id);
+    if (passed) {
+        await tellOfWithdrawal({...change, list: passed});
+    }
+}
+
 export async function deleteList(context: Context, actor: Actor, {id}: InputOf<'deleteList'>): Promise<void> {
     await countChange(context, actor.id);
     await changeList(context, actor, {id}, async change => {
         requireOwner(change, 'deleted');
-        await change.trx('lists').where({id}).delete();
-        await withdrawListNotices(context, change.trx, id, change.list.memberIds);
+        const {trx, list} = change;
+        await (list.memberIds.length > 1 ? leaveToMembers(change) : trx('lists').where({id}).delete());
     });
 }

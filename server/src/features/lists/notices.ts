@@ -5,6 +5,7 @@ import type {Context} from '../../platform/context';
 import {requireUser} from '../accounts';
 import {notify, withdrawNotices} from '../notifications';
 import type {ListChange} from './changeList';
+import type {LockedList} from './listQueries';
 
 async function tell(change: ListChange, userIds: string[], kind: string, deed: string): Promise<void> {
     const {context, trx, actor, list} = change;
@@ -17,6 +18,10 @@ export function tellOfSharing(change: ListChange, friendId: string): Promise<voi
     return tell(change, [friendId], 'shared', 'shared this list with you');
 }
 
+export function tellOfWithdrawal(change: ListChange): Promise<void> {
+    return tell(change, change.list.memberIds, 'withdrawn', 'left this list, and took their own places out');
+}
+
 /** A crew's list is quiet, since its members may have muted the crew. */
 export async function tellOfAddition(change: ListChange, what: string): Promise<void> {
     const {list, actor} = change;
@@ -26,7 +31,11 @@ export async function tellOfAddition(change: ListChange, what: string): Promise<
 }
 
 /** For people who can no longer open the list. */
-export function withdrawListNotices(context: Context, trx: Knex, listId: string, userIds: string[]): Promise<void> {
-    const outdated = userIds.map(userId => ({userId, subject: listLink(listId)}));
+export function withdrawListNotices(
+    context: Context,
+    trx: Knex,
+    ...lost: Pick<LockedList, 'id' | 'memberIds'>[]
+): Promise<void> {
+    const outdated = lost.flatMap(({id, memberIds}) => memberIds.map(userId => ({userId, subject: listLink(id)})));
     return withdrawNotices(context, trx, outdated);
 }

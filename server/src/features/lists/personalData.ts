@@ -1,8 +1,10 @@
+import {without} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {eachRow} from '../../platform/database/batches';
 import type {PersonalData} from '../../platform/feature';
 import {announceChange} from '../notifications';
-import {listsOf, lockLists, membersOfLists, recount} from './listQueries';
+import {listsOf, lockLists, membersOfLists} from './listQueries';
+import {withdrawFromLists} from './members/heirQueries';
 
 function entriesOf(db: Knex, userId: string): Knex.QueryBuilder {
     return db('listEntries as entry')
@@ -29,21 +31,13 @@ export const personalData: PersonalData = {
         };
     },
 
-    /** A shared list passes to its longest-standing member, with all that the others added. */
     async hide(_context, trx, userId) {
-        const entries = () => trx('listEntries').where({addedBy: userId});
-        const memberships = () => trx('listMembers').where({userId});
-        const touched = trx.union([memberships().select('listId'), entries().select('listId')]);
+        const touched = trx.union([
+            trx('listMembers').where({userId}).select('listId'),
+            trx('listEntries').where({addedBy: userId}).select('listId'),
+        ]);
         const listIds = (await lockLists(trx, touched)).map(list => list.id);
-        await entries().delete();
-        await memberships().delete();
-
-        const heir = trx('listMembers').whereRaw('list_id = lists.id').orderBy('joinedAt').limit(1).select('userId');
-        await trx('lists').where({ownerId: userId}).whereNotExists(heir).delete();
-        await trx('lists')
-            .where({ownerId: userId})
-            .update({ownerId: trx.raw('?', [heir]), clientId: null});
-        await recount(trx, listIds);
-        await announceChange(trx, await membersOfLists(trx, listIds), 'lists');
+        await announceChange(trx, without(await membersOfLists(trx, listIds), userId), 'lists');
+        await withdrawFromLists(trx, userId, listIds);
     },
 };

@@ -27,7 +27,7 @@ async function joinEntries(trx: Knex, [first, second]: EntryRow[], placeName: st
     await entry(goes).delete();
     await entry(stays).update({
         ...wordColumns({note: joinNotes([stays, goes])}),
-        hidden: stays.hidden || goes.hidden,
+        hidden: stays.hidden || (goes.hidden && Boolean(goes.note)),
         importKeys: union(stays.importKeys ?? [], goes.importKeys ?? []),
     });
 }

@@ -25,7 +25,7 @@ export const listReports: ReportTarget = {
         const list = await lockList(trx, id);
         if (list) {
             await trx('lists').where({id}).update({hidden});
-            await withdrawListNotices(context, trx, id, list.memberIds);
+            await withdrawListNotices(context, trx, list);
             await announceChange(trx, list.memberIds, 'lists');
         }
     },

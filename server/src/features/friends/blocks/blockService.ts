@@ -2,6 +2,7 @@ import {id, instant, Refusal, type InputOf, type Page, type Paging, type Party} 
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
 import {readPage} from '../../../platform/database/paging';
+import {retriedTransaction} from '../../../platform/database/retriedTransaction';
 import {runHooks} from '../../../platform/hooks';
 import {announceChange} from '../../notifications';
 import {endFriendship, lockPair} from '../friendQueries';
@@ -25,7 +26,7 @@ async function changeBlocks(
     change: (trx: Knex.Transaction) => Promise<unknown>,
 ): Promise<void> {
     await limitChanges(context, actor.id);
-    await context.db.transaction(async trx => {
+    await retriedTransaction(context.db, async trx => {
         await change(trx);
         await announceChange(trx, [actor.id], 'blocks');
     });
@@ -48,7 +49,7 @@ export function blockPerson(context: Context, actor: Actor, {userId}: InputOf<'b
         // The other person hears exactly what a removal or a declined request would tell them.
         const ended = await endFriendship(trx, actor.id, userId);
         await withdrawRequestNotices(context, trx, actor.id, userId);
-        await runHooks(context, 'friendshipEnded', trx, actor.id, userId);
+        await runHooks(context, 'friendshipEnded', context, trx, actor.id, userId);
         await runHooks(context, 'personBlocked', context, trx, actor.id, userId);
         await runHooks(context, 'beforeBlock', trx, actor.id, {kind: 'person', id: userId});
         if (ended && !(await hasBlocked(trx, userId, actor.id))) {

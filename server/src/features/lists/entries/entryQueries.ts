@@ -1,4 +1,4 @@
-import {MAX_LISTED_PLACES, PAGE_SIZE, type Point} from '@sevenish/contract';
+import {PAGE_SIZE, type Point} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Query} from '../../../platform/database/types';
 import {spherePoint} from '../../places';
@@ -12,19 +12,14 @@ export function entriesAddedBy(db: Knex, userId: string): Query<EntryRow> {
         .whereIn('listEntries.listId', listsOf(db, userId).select('lists.id'));
 }
 
-/** Its live places, the last added first. */
-export function placeIdsInList(db: Knex, listId: string, limit = MAX_LISTED_PLACES): Promise<string[]> {
+/** A page of Saved places, the last added first. */
+export function savedPlaceIds(db: Knex, userId: string): Promise<string[]> {
     return db('listEntries')
-        .where({listId, takenDown: false})
+        .where({listId: userId, takenDown: false})
         .whereNotNull('restaurantId')
         .orderBy('addedAt', 'desc')
-        .limit(limit)
+        .limit(PAGE_SIZE.most)
         .pluck('restaurant_id');
-}
-
-/** A page of the latest. */
-export function savedPlaceIds(db: Knex, userId: string): Promise<string[]> {
-    return placeIdsInList(db, userId, PAGE_SIZE.most);
 }
 
 /** A page of the places that they added to any list: the nearest to that place, or without one, to that point. */

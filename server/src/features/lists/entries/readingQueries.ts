@@ -1,4 +1,5 @@
 import {CUISINES, type ListEntry} from '@sevenish/contract';
+import {uniq} from 'es-toolkit';
 import {isoText} from '../../../platform/database/isoText';
 import {anyOf, quoted} from '../../../platform/database/tsquery';
 import {wordsOf} from '../../../platform/text/words';
@@ -50,7 +51,7 @@ function placeQuery(word: string): string {
 
 /** The parameters of the two tests above. */
 export function typedWords(q = ''): {words: string[]; queries: string[]} {
-    const folded = wordsOf(q);
+    const folded = uniq(wordsOf(q));
     const words = q && folded.length === 0 ? [q] : folded;
     return {words, queries: words.map(placeQuery)};
 }

@@ -61,12 +61,12 @@ export async function removeListMember(
             throw new Refusal('FORBIDDEN', 'You can’t leave your own list.');
         }
         await trx('listMembers').where({listId: id, userId}).delete();
-        await withdrawListNotices(context, trx, id, [userId]);
+        await withdrawListNotices(context, trx, {id, memberIds: [userId]});
     });
 }
 
 /** A block ends the friendship too, so the two look alike from the other side. */
-export const leaveEachOthersLists: Hooks['friendshipEnded'] = async (trx, oneId, otherId) => {
+export const leaveEachOthersLists: Hooks['friendshipEnded'] = async (context, trx, oneId, otherId) => {
     const memberships = () =>
         trx('listMembers')
             .whereIn('userId', [oneId, otherId])
@@ -78,5 +78,7 @@ export const leaveEachOthersLists: Hooks['friendshipEnded'] = async (trx, oneId,
         const listIds = lists.map(list => list.id);
         await announceChange(trx, await membersOfLists(trx, listIds), 'lists');
         await memberships().delete();
+        const lost = lists.map(({id, ownerId}) => ({id, memberIds: [ownerId === oneId ? otherId : oneId]}));
+        await withdrawListNotices(context, trx, ...lost);
     }
 };

@@ -4,6 +4,8 @@ import {after, test} from 'node:test';
 import {DELETION_DAYS, listLink} from '@sevenish/contract';
 import {omit} from 'es-toolkit';
 import {addPair, befriend, connectAs} from '../../../../test/chat';
+import {signInModerator, submit} from '../../../../test/console';
+import {untilWaiting} from '../../../../test/database';
 import {sectionsOf} from '../../../../test/exports';
 import {addPerson, MODERATOR} from '../../../../test/people';
 import {addPlaces} from '../../../../test/places';
@@ -67,6 +69,9 @@ test('whoever leaves, or is no longer the owner’s friend, loses the list, and 
 
     assert.deepEqual([await opens(ben), await opens(cy), await seenBy(ana)], [false, false, [ANAS, BENS, CYS]]);
     assert.deepEqual(await ben.call('getListedPlaces'), {lists: []});
+    for (const person of [ben, cy]) {
+        assert.doesNotMatch(JSON.stringify(await person.call('listNotices', {})), /Date nights/);
+    }
 });
 
 test('between two members, a block hides the other’s name and words, and changes nothing for that other', async () => {
@@ -121,6 +126,75 @@ test('a moderator hides a reported note or list from all but its writer, and can
     await restoreNote();
     await restoreList();
     assert.deepEqual(await seenBy(ben), [ANAS, BENS, CYS]);
+});
+
+test('the console restores a hidden list or note that was reworded, in the wording that it shows', async () => {
+    const moderator = await signInModerator(server);
+    for (const targetType of ['list', 'note']) {
+        const {ana, ben, id, placeIds, seenBy} = await aSharedList();
+        const {entryId} = (await ben.call('listListPlaces', {id})).items.find(({name}) => name === 'A');
+        const reword = words =>
+            targetType === 'list'
+                ? ana.call('renameList', {id, name: words})
+                : ana.call('putListPlace', {id, restaurantId: placeIds[0], note: words});
+        await ben.call('sendReport', {targetType, targetId: targetType === 'list' ? id : entryId, reason: 'spam'});
+        await moderator.open('/console/reports');
+        await submit(moderator, `Hide ${targetType}`);
+        await reword('Sorry');
+        await moderator.open('/console/reports/decided');
+        await reword('Buy knives');
+        await submit(moderator, `Restore ${targetType}`);
+        assert.equal(moderator.status, 409);
+        assert.match(moderator.text, /It now reads.*Buy knives/s);
+
+        await submit(moderator, `Restore ${targetType}`);
+        assert.equal((await seenBy(ben))[0], targetType === 'list' ? ANAS : 'A|Buy knives|Ana Silva');
+    }
+});
+
+test('deleting a shared list takes only the owner’s places, and ends it if nobody else added any', async () => {
+    const {ana, ben, cy, id, placeIds, seenBy, opens} = await aSharedList();
+    await ana.call('deleteList', {id});
+    const {mine, placeCount} = await ben.call('getList', {id});
+    assert.deepEqual([await opens(ana), mine, placeCount, await seenBy(cy)], [false, true, 2, [BENS, CYS]]);
+    assert.match((await cy.call('listNotices', {})).items[0].body, /^Ana Silva left this list/);
+
+    await cy.call('removeListPlace', {id, restaurantId: placeIds[2]});
+    await ben.call('deleteList', {id});
+    assert.deepEqual(await db('lists').where({id}), []);
+});
+
+test('nobody inherits a hidden name, or is left in the list of someone they have blocked', async () => {
+    const oneWay = await aSharedList();
+    await oneWay.cy.call('blockPerson', {userId: oneWay.ben.id});
+    await db('lists').where({id: oneWay.id}).update({hidden: true});
+    await oneWay.ana.call('deleteAccount');
+    const {name, owner} = await oneWay.ben.call('getList', {id: oneWay.id});
+    assert.deepEqual([name, owner.displayName], ['Our list', 'Cy']);
+
+    const {ana, ben, cy, opens} = await aSharedList();
+    await cy.call('blockPerson', {userId: ben.id});
+    await ben.call('blockPerson', {userId: cy.id});
+    await ana.call('deleteAccount');
+    assert.deepEqual([await opens(ben), await opens(cy)], [true, false]);
+});
+
+test('a deletion and a block that need a crew and a list in opposite orders both go through', async () => {
+    const {ana, ben, cy, id} = await aSharedList();
+    const crew = await ana.call('createCrew', {name: 'Supper club', friendIds: [ben.id, cy.id]});
+    const gate = await db.transaction();
+    await gate('crews').where({id: crew.id}).forUpdate();
+    const deleting = cy.call('deleteAccount');
+    await untilWaiting(db, 1);
+    const blocking = ben.call('blockPerson', {userId: ana.id});
+    await untilWaiting(db, 2).finally(() => gate.commit());
+    await Promise.all([deleting, blocking]);
+
+    const groups = [await ana.call('getList', {id}), await ana.call('getCrew', {id: crew.id})];
+    assert.deepEqual(
+        groups.map(({members}) => members.length),
+        [1, 1],
+    );
 });
 
 test('merging two places in one list loses no note', async () => {
