@@ -13,7 +13,7 @@ export async function up(db: Knex): Promise<void> {
             -- People and guests: whoever caused it or is named in it.
             sender_ids uuid[] not null,
             mail text check (mail in ('invitations', 'outcomes', 'unread')),
-            awaits_mail boolean not null,
+            banner text not null check (banner in ('none', 'sent', 'shown')),
             seen boolean not null default false,
             created_at timestamptz(3) not null,
             unique (user_id, subject, kind)

@@ -14,9 +14,12 @@ async function start({push, getsPushes = false} = {}) {
         platform: {openSocket: chat.sockets.openSocket, push},
     });
     app.services.offlineCopies.load();
-    async function notify(fields) {
+    async function notify(fields, straightAfter = () => {}) {
         const notice = notifications.add({link: PEOPLE_LINK, ...fields});
-        await act(async () => chat.sockets.push({type: 'notice', ...notice}));
+        await act(async () => {
+            chat.sockets.push({type: 'notice', ...notice});
+            straightAfter();
+        });
         return notice;
     }
     return {app, notify, mail: notifications.mail};
@@ -35,6 +38,23 @@ test('a notice is seen once its subject or the list has shown it, and the bell c
     expect(screen.getByLabelText(/^New, Lunch, You’re no longer/)).toBeVisible();
     await press(/^Zoe Park, Sent you/);
     expect(await screen.findByLabelText('Notifications')).toBeVisible();
+});
+
+test('a subject counts as shown while any part shows it, and not while the app is in the background', async () => {
+    const {app, notify} = await start();
+    const {mute, unseen} = app.services.notifications;
+    await app.push('People/List');
+    mute(PEOPLE_LINK)();
+    const first = await notify({title: 'Zoe Park', body: 'Sent you a friend request'});
+    await waitFor(() => expect(first.seen).toBe(true));
+
+    const second = await notify({title: 'Ravi Rao', body: 'Sent you a friend request'}, () =>
+        app.platform.foreground.set(false),
+    );
+    await waitFor(() => expect(unseen.store.getState().items).toMatchObject([{id: second.id}]));
+    expect(second.seen).toBe(false);
+    await act(async () => app.platform.foreground.set(true));
+    await waitFor(() => expect(second.seen).toBe(true));
 });
 
 test.each([

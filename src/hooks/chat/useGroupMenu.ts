@@ -26,7 +26,7 @@ export function useGroupMenu(id: string | undefined): MenuAction[] {
     const toggleMute = async () => {
         await api.call(muted ? 'unmuteConversation' : 'muteConversation', {id});
         chat.conversations.update(id, {muted: !muted});
-        notices.toast(muted ? 'Chat unmuted.' : 'Chat muted.');
+        notices.toast(muted ? 'Chat unmuted.' : 'Chat muted. News of plans will still reach you.');
     };
 
     const chooseSomeone = async () => {

@@ -30,7 +30,7 @@ const TOPIC_ROWS: Record<MailTopic, RowProps> = {
     unread: {
         icon: 'message-outline',
         title: 'Messages and requests',
-        subtitle: 'Gathered into one. It says who wrote, never what.',
+        subtitle: 'Gathered into one, without their text. Muted chats are left out.',
     },
 };
 

@@ -8,13 +8,14 @@ import {createUnseenNotices} from './unseenNotices';
 /** Banners while the app is open, the notices that wait unseen, and the phone's side of pushes. */
 export function createNotifications(core: Core) {
     const {platform, api, connection, session, socket, notices, links} = core;
-    const linksOnScreen = new Set<string>();
+    // A link is here twice while a plan and its chat both show it.
+    const linksOnScreen: string[] = [];
     const unseen = createUnseenNotices(core, linksOnScreen);
     let needsRegistering = false;
 
     /** A banner that the notifications setting doesn't silence. */
     function warn({title, body, link}: Notice) {
-        if (!linksOnScreen.has(link)) {
+        if (!linksOnScreen.includes(link)) {
             notices.banner({
                 title: onReadersClock(title),
                 body: onReadersClock(body),
@@ -50,13 +51,13 @@ export function createNotifications(core: Core) {
 
         /** Keeps the banners that lead to a link away, one that is showing included, and counts its notices as seen. */
         mute(link: string): Unsubscribe {
-            linksOnScreen.add(link);
+            linksOnScreen.push(link);
             unseen.markThoseOnScreen();
             if (link === notices.store.getState().banner?.link) {
                 notices.dismissBanner();
             }
             return () => {
-                linksOnScreen.delete(link);
+                linksOnScreen.splice(linksOnScreen.indexOf(link), 1);
             };
         },
 

@@ -8,9 +8,11 @@ const UNSEEN = {unseen: true, limit: PAGE_SIZE.most};
 const NONE: RecentNotice[] = [];
 
 /** Knows which notices wait unseen, and tells the server of those whose subject is on screen, so that none is mailed. */
-export function createUnseenNotices({api, queries, socket, offlineCopies}: Core, linksOnScreen: ReadonlySet<string>) {
+export function createUnseenNotices(core: Core, linksOnScreen: readonly string[]) {
+    const {platform, api, queries, socket, offlineCopies} = core;
     const store = createStore(() => ({items: NONE}));
     const reported = new Set<string>();
+    let isInForeground = false;
 
     function markSeen(notices: RecentNotice[]) {
         const ids = notices.map(({id}) => id).filter(id => !reported.has(id));
@@ -25,8 +27,17 @@ export function createUnseenNotices({api, queries, socket, offlineCopies}: Core,
     }
 
     function markThoseOnScreen() {
-        markSeen(store.getState().items.filter(({link, shownAtLink}) => shownAtLink && linksOnScreen.has(link)));
+        if (isInForeground) {
+            markSeen(
+                store.getState().items.filter(({link, shownAtLink}) => shownAtLink && linksOnScreen.includes(link)),
+            );
+        }
     }
+
+    platform.foreground.watch(foreground => {
+        isInForeground = foreground;
+        markThoseOnScreen();
+    });
 
     const readAgain = () => invalidate(queries, 'listNotices');
     socket.on('connected', readAgain);

@@ -29,7 +29,7 @@ export const mailDigest: Job<{userId: string}> = {
     async run(context, {userId}) {
         const {db} = context;
         const recipient = await findRecipient(context, userId);
-        if (!recipient?.needsMail || !recipient.unread) {
+        if (!recipient?.takesMail || recipient.hasAppOpen || !recipient.unread) {
             return;
         }
         const {rows: threads} = await db.raw<RawResult<UnreadThread>>(
@@ -59,7 +59,7 @@ const QUEUE_DIGESTS = queueEach(
             select user_id from (${UNTOLD_THREADS}) as untold where first_sent_at <= :ripeBefore
             union select user_id from notices
             where mail = 'unread' and created_at > :staleBefore and created_at <= :ripeBefore and ${NOTICE_IS_SHOWN}))
-        and needs_mail and unread
+        and takes_mail and not has_app_open and unread
         and not exists (select from sent_mails where user_id = recipient.id and link = :link and sent_at > :quietSince)`,
     {yields: true},
 );

@@ -1,13 +1,23 @@
 import {parseLink} from '@sevenish/contract';
+import {partition} from 'es-toolkit';
 import type {Context} from '../../platform/context';
 import {enqueue, type Job} from '../../platform/jobs/queue';
-import {MAIL_NOTICES_JOB, settleMail, type NoticeRow} from '../notifications';
+import {fromNow} from '../../platform/time/fromNow';
+import {MAIL_NOTICES_JOB, markBannerShown, settleMail, type NoticeRow} from '../notifications';
 import {noticesShownTo} from '../recentNotices';
 import type {Letter} from './letters/Letter';
 import {noticeLetter} from './letters/noticeLetter';
 import {planLetter} from './letters/planLetter';
 import {findRecipient} from './recipientQueries';
 import {sendWithinCap} from './sendingQueries';
+
+// About 21 hours. The queue's own pauses grow so fast that a mail could come 50 minutes after a half-hour outage.
+const MOST_TRIES = 100;
+const SECONDS_ADDED_TO_EACH_PAUSE = 15;
+
+type Due = Pick<NoticeRow, 'userId' | 'link'>;
+
+const idsOf = (notices: NoticeRow[]) => notices.map(({id}) => id);
 
 /** The notices are one person's, with one link, newest first. */
 async function letterFor(context: Context, notices: NoticeRow[]): Promise<Letter | undefined> {
@@ -16,23 +26,46 @@ async function letterFor(context: Context, notices: NoticeRow[]): Promise<Letter
     return target?.kind === 'plan' ? planLetter(context, target.id, notices) : latest && noticeLetter(context, latest);
 }
 
-/** Everything is read only now, since it may have been seen, undone or turned off while the job waited. */
-export const mailNotices: Job<{userId: string; link: string}> = {
+/**
+ * Gives the time to try again, if any. Everything is read only now, since it may have been seen, undone or turned off
+ * while the job waited.
+ */
+async function tryToMail(context: Context, {userId, link}: Due, nextTry: Date): Promise<Date | undefined> {
+    const {db, log} = context;
+    const recipient = await findRecipient(context, userId);
+    const unseen = await noticesShownTo(db, userId)
+        .where({link})
+        .whereNot({mail: 'unread'})
+        .whereNot({banner: 'shown'})
+        .orderBy(['createdAt', 'id'].map(column => ({column, order: 'desc'})));
+    if (recipient?.takesMail && recipient.hasAppOpen) {
+        const [bannered, untold] = partition(unseen, ({banner}) => banner === 'sent');
+        await markBannerShown(db, userId, idsOf(bannered));
+        return untold.length > 0 ? nextTry : undefined;
+    }
+    const wanted = unseen.filter(({mail}) => recipient?.takesMail && recipient[mail!]);
+    const letter = await letterFor(context, wanted);
+    const waitUntil =
+        letter &&
+        (await sendWithinCap(context, recipient!, letter, wanted[0]!.id).catch(err => {
+            log.error({err}, 'Could not send a mail');
+            return nextTry;
+        }));
+    if (!waitUntil) {
+        await settleMail(db, userId, idsOf(unseen));
+    }
+    return waitUntil;
+}
+
+export const mailNotices: Job<Due & {tries?: number}> = {
     ...MAIL_NOTICES_JOB,
-    async run(context, {userId, link}) {
-        const {db} = context;
-        const recipient = await findRecipient(context, userId);
-        const unseen = await noticesShownTo(db, userId)
-            .where({link, awaitsMail: true})
-            .whereNot({mail: 'unread'})
-            .orderBy('createdAt', 'desc');
-        const wanted = unseen.filter(({mail}) => recipient?.needsMail && recipient[mail!]);
-        const letter = await letterFor(context, wanted);
-        const runAt = letter && (await sendWithinCap(context, recipient!, letter));
-        if (runAt) {
-            return enqueue(context, db, mailNotices, {userId, link}, {runAt, key: `capped mail ${userId} ${link}`});
+    async run(context, {userId, link, tries = 1}) {
+        const nextTry = fromNow(context, {seconds: tries * SECONDS_ADDED_TO_EACH_PAUSE});
+        const runAt = await tryToMail(context, {userId, link}, nextTry);
+        if (runAt && tries < MOST_TRIES) {
+            // Under a key of its own, so that newer news doesn't wait with it.
+            const key = `mail ${userId} ${link} again`;
+            await enqueue(context, context.db, mailNotices, {userId, link, tries: tries + 1}, {runAt, key});
         }
-        const ids = unseen.map(({id}) => id);
-        await settleMail(db, userId, ids);
     },
 };

@@ -17,6 +17,7 @@ import {MAIL_CAP} from './dailyCap';
 const AT_SEVEN = {startsAt: '2026-06-12T23:00:00Z', closesAt: '2026-06-12T22:00:00Z'};
 const AT_EIGHT = '2026-06-13T00:00:00Z';
 const INVITATION = 'Ana invites you: Friday dinner, Fri, Jun 12, 7 PM';
+const CANCELLATION = 'Cancelled: Friday dinner, Fri, Jun 12, 7 PM';
 
 let server;
 before(async () => (server = await startTestServer()));
@@ -75,7 +76,11 @@ test('whatever makes a mail needless or unwelcome while it waits stops it', asyn
         seen: async ({ben}) =>
             ben.call('markNoticesSeen', {ids: (await ben.call('listNotices', {})).items.map(({id}) => id)}),
         answered: ({ben, vote}) => vote(ben, 'yes'),
-        appOpened: ({ben}) => connectAs(server, ben),
+        async appKeptOpen({ben}) {
+            await connectAs(server, ben);
+            // No heartbeat comes while the clock jumps.
+            await server.db('sockets').where({sessionId: ben.actor.sessionId}).update({expiresAt: AT_EIGHT});
+        },
         notificationsOff: ({ben}) => ben.call('updateAccount', {notificationsOn: false}),
         invitationsOff: ({ben}) => ben.call('updateMailSettings', {invitations: false}),
         blocked: ({ana, ben}) => ben.call('blockPerson', {userId: ana.id}),
@@ -102,19 +107,64 @@ test('a push token replaces mail only where the server has a relay', async t => 
     assert.deepEqual(await state(), [true, []]);
 });
 
-test('what a banner told is not mailed, unless its socket turns out to have been dead', async () => {
-    const {id, ana, ben, cleo} = await addPlan(server, AT_SEVEN);
-    await mailFor(server, ben);
-    await mailFor(server, cleo);
-    const [bens, cleos] = [await connectAs(server, ben), await connectAs(server, cleo)];
-    await ana.call('cancelPlan', {id});
-    bens.socket.close(1000);
-    cleos.socket.terminate();
-    await Promise.all([ben, cleo].map(socketsClosed));
-    await eventually(() => server.db('notices').where({userId: cleo.id, awaitsMail: true}).first());
+test('a banner replaces the mail only if the app stayed open to show it', async () => {
+    const leave = ({socket}) => socket.close(1000);
+    const linger = () => server.advance({seconds: 25});
+    const evenings = {
+        async stayedToRead(connect, cancel) {
+            const phone = await connect();
+            await cancel().then(linger);
+            leave(phone);
+        },
+        async closedJustAfter(connect, cancel) {
+            const phone = await connect();
+            await cancel();
+            leave(phone);
+        },
+        async openedLaterForSomethingElse(connect, cancel) {
+            const phone = await cancel().then(connect);
+            await linger();
+            leave(phone);
+        },
+        async socketWasDead(connect, cancel, userId) {
+            const phone = await connect();
+            await cancel().then(linger);
+            phone.socket.terminate();
+            await eventually(() => server.db('notices').where({userId, kind: 'cancellation', banner: 'none'}).first());
+        },
+    };
+    for (const [name, live] of Object.entries(evenings)) {
+        const {id, ana, ben} = await addPlan(server, AT_SEVEN);
+        await mailFor(server, ben);
+        await live(
+            () => connectAs(server, ben),
+            () => ana.call('cancelPlan', {id}),
+            ben.id,
+        );
+        await socketsClosed(ben);
+        assert.deepEqual(await subjectsFor(server, ben), name === 'stayedToRead' ? [] : [CANCELLATION], name);
+    }
+});
 
-    assert.deepEqual(await subjectsFor(server, ben), []);
-    assert.deepEqual(await subjectsFor(server, cleo), ['Cancelled: Friday dinner, Fri, Jun 12, 7 PM']);
+test('neither a muted chat nor a place taken off the ballot stops word of a new time', async () => {
+    const {id, ana, ben, places, vote} = await addPlan(server, AT_SEVEN);
+    await vote(ben, 'yes', 'fine', 'no');
+    await ben.call('muteConversation', {id});
+    await ana.call('updatePlan', {id, startsAt: AT_EIGHT});
+    await ana.call('removePlanPlace', {id, restaurantId: places[2].id});
+
+    assert.deepEqual(await subjectsFor(server, ben), ['New time: Friday dinner, Fri, Jun 12, 8 PM']);
+    const {items} = await ben.call('listNotices', {});
+    assert.equal(items.filter(({title}) => title === 'Friday dinner').length, 2);
+});
+
+test('an organiser who must pick the place is led to the app, where she can', async () => {
+    const {id, ana} = await addPlan(server, AT_SEVEN);
+    await server.advance({hours: 6});
+    const [{subject, text}] = await mailFor(server, ana);
+
+    assert.equal(subject, 'No place yet: Friday dinner, Fri, Jun 12, 7 PM');
+    assert.ok(text.includes(`Pick a place:\n${server.url}/open/plan/${id}`));
 });
 
 test('an invitation to a crew is mailed, with a page that leads into the app', async () => {
@@ -190,6 +240,27 @@ test('one click unsubscribes, opening the address only asks, and Settings undoes
     await ben.call('updateMailSettings', {outcomes: true});
     await ana.call('cancelPlan', {id});
     assert.equal((await mailFor(server, ben)).length, 1);
+});
+
+test('within minutes of an outage’s end, one mail gives the plan as it is by then', async t => {
+    t.mock.method(server.context.log, 'error', () => {});
+    const {id, ana, ben} = await addPlan(server, AT_SEVEN);
+    server.inbox.rules.refusals.set(ben.email, 'lookupFailed');
+    for (const minutes of [1, 1, 1, 1, 1, 3, 7, 19]) {
+        await server.advance({minutes});
+    }
+    server.inbox.rules.refusals.delete(ben.email);
+    await server.advance({minutes: 2});
+    assert.deepEqual(await subjectsFor(server, ben), [INVITATION]);
+
+    // The next try of one change and the first try of another fall due together.
+    server.inbox.rules.refusals.set(ben.email, 'lookupFailed');
+    await ana.call('updatePlan', {id, startsAt: AT_EIGHT});
+    await server.advance({minutes: 1});
+    await ana.call('cancelPlan', {id});
+    server.inbox.rules.refusals.delete(ben.email);
+    await server.advance({minutes: 1});
+    assert.deepEqual(await subjectsFor(server, ben), ['Cancelled: Friday dinner, Fri, Jun 12, 8 PM']);
 });
 
 test('a backlog at a hanging mail server delays no request, deadline or sign-in code, and is sent later', async t => {

@@ -6,8 +6,9 @@ import {hasAppOpen, hasPushToken} from '../notifications';
 export interface Recipient extends MailSettings {
     id: string;
     email: string;
-    /** They take notifications, and nothing but mail reaches them now. */
-    needsMail: boolean;
+    /** They take notifications, and no push reaches them. */
+    takesMail: boolean;
+    hasAppOpen: boolean;
 }
 
 // A token is of no use to a server that has no relay.
@@ -16,7 +17,7 @@ const GETS_PUSHES = `(:hasRelay and ${hasPushToken('users.id')})`;
 /** Selects everyone as a Recipient, given `reachValues`. */
 export const RECIPIENTS = `
     select users.id, email, ${MAIL_TOPICS.map(topic => `${topic} is not false as ${topic}`)}, ${GETS_PUSHES} as gets_pushes,
-        status = 'active' and notifications_on and not ${GETS_PUSHES} and not ${hasAppOpen('users.id')} as needs_mail
+        status = 'active' and notifications_on and not ${GETS_PUSHES} as takes_mail, ${hasAppOpen('users.id')} as has_app_open
     from users left join mail_recipients on user_id = users.id`;
 
 export const reachValues = ({push, clock}: Context) => ({hasRelay: Boolean(push), now: clock.now()});

@@ -13,21 +13,34 @@ import type {Letter} from './letters/Letter';
 import type {Recipient} from './recipientQueries';
 import {unsubscribeToken} from './settingsService';
 
+// After this, whoever began to send a mail and didn't settle it is taken to have died.
+const LONGEST_SENDING_MS = 60_000;
+
 const aDayAgo = (context: Context) => fromNow(context, {days: -1});
 
 /** Counts the mail if it may go now. One person's mails take turns here, and hold no lock while they are sent. */
-function claimTurn(context: Context, userId: string, claim: Claim): Promise<{id?: string; waitUntil?: Date}> {
+function claimTurn(
+    context: Context,
+    userId: string,
+    id: string,
+    claim: Claim,
+): Promise<{isDue?: boolean; waitUntil?: Date}> {
     return context.db.transaction(async trx => {
         await advisoryLock(trx, `mail to ${userId}`);
         const sentAt = context.clock.now();
         const sent = await trx('sentMails').where({userId}).where('sentAt', '>', aDayAgo(context));
-        const earliest = earliestSending(claim, sent, sentAt);
+        const begun = sent.find(mail => mail.id === id);
+        const earliest = begun
+            ? new Date(Date.parse(begun.sentAt) + LONGEST_SENDING_MS)
+            : earliestSending(claim, sent, sentAt);
         if (!earliest || earliest > sentAt) {
             return {waitUntil: earliest};
         }
-        const id = randomUUID();
-        await trx('sentMails').insert({id, userId, senderId: claim.senderId, link: claim.link, sentAt});
-        return {id};
+        await trx('sentMails')
+            .insert({id, userId, senderId: claim.senderId, link: claim.link, sentAt})
+            .onConflict('id')
+            .merge();
+        return {isDue: true};
     });
 }
 
@@ -43,10 +56,18 @@ function toMail(context: Context, {id, email}: Recipient, letter: Letter): Mail 
     };
 }
 
-/** Sends it if the day's cap lets it go now. Gives a time if it must wait until then, and nothing if it is done with. */
-export async function sendWithinCap(context: Context, recipient: Recipient, letter: Letter): Promise<Date | undefined> {
-    const {id, waitUntil} = await claimTurn(context, recipient.id, letter);
-    if (id) {
+/**
+ * Sends it if the day's cap lets it go now. Gives a time if it must wait until then, and nothing if it is done with.
+ * Of two jobs that bring the same `id` at once, one waits.
+ */
+export async function sendWithinCap(
+    context: Context,
+    recipient: Recipient,
+    letter: Letter,
+    id: string = randomUUID(),
+): Promise<Date | undefined> {
+    const {isDue, waitUntil} = await claimTurn(context, recipient.id, id, letter);
+    if (isDue) {
         await mailNow(context, toMail(context, recipient, letter)).catch(async error => {
             await context.db('sentMails').where({id}).delete();
             throw error;

@@ -9,7 +9,7 @@ import {handlers} from './routes';
 export {announceChange, notify} from './noticeService';
 export {queuePushes} from './pushService';
 export {hasAppOpen, hasPushToken} from './reach';
-export {eraseNoticesFrom, MAIL_NOTICES_JOB, markSeen, settleMail} from './recordQueries';
+export {eraseNoticesFrom, MAIL_NOTICES_JOB, markBannerShown, markSeen, settleMail} from './recordQueries';
 export {withdrawNotices} from './repeatQueries';
 export type {NoticeRow} from './tables';
 

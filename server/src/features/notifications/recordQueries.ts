@@ -10,38 +10,38 @@ import type {OutgoingNotice} from './outgoingNotice';
 import {hasAppOpen} from './reach';
 import type {NoticeRow} from './tables';
 
-/** Queued here, for one person and link, and run by the feature that writes mail. It is tried for about four hours. */
+/** Queued here, for one person and link, and run by the feature that writes mail. */
 export const MAIL_NOTICES_JOB = {name: 'mail_notices', lane: 'mail', maxAttempts: 10} as const;
 
-// Long enough to make one mail of a slip and its correction.
+// Long enough to make one mail of a slip and its correction, and to read a banner.
 const GATHERING_SECONDS = 20;
 
 const QUEUE_MAIL = queueEach(
     MAIL_NOTICES_JOB,
     `select concat_ws(' ', 'mail', user_id, link) as key, json_build_object('userId', user_id, 'link', link) as payload
-    from changed where awaits_mail and mail <> 'unread' group by user_id, link`,
+    from changed where mail <> 'unread' group by user_id, link`,
     {delaySeconds: GATHERING_SECONDS},
 );
 
 // A repeat gets a new id, so that whoever is marking the earlier one as seen or mailed leaves it alone.
 const RECORD = `
     with changed as (
-        insert into notices (user_id, subject, kind, title, body, link, sender_ids, mail, awaits_mail, created_at)
+        insert into notices (user_id, subject, kind, title, body, link, sender_ids, mail, banner, created_at)
         select id, :subject, coalesce(:kind, md5(:body)), :title, :body, :link, :senderIds, :mail,
-            :isMailed and not ${hasAppOpen('users.id')}, :now
+            case when ${hasAppOpen('users.id')} then 'sent' else 'none' end, :now
         from users where id = any(:userIds) order by id
         on conflict (user_id, subject, kind) do update
-        set (id, title, body, link, sender_ids, mail, awaits_mail, seen, created_at) = (
+        set (id, title, body, link, sender_ids, mail, banner, seen, created_at) = (
             excluded.id, excluded.title, excluded.body, excluded.link, excluded.sender_ids, excluded.mail,
-            excluded.awaits_mail, false, excluded.created_at)
-        returning user_id, link, mail, awaits_mail
+            excluded.banner, false, excluded.created_at)
+        returning user_id, link, mail
     ) ${QUEUE_MAIL}`;
 
-/** Puts it in each person's list, in place of one that it repeats, and queues mail for those who get no banner. */
+/** Puts it in each person's list, in place of one that it repeats, and queues its mail. */
 export async function recordNotice({clock}: Context, trx: Knex, userIds: string[], notice: OutgoingNotice) {
     const {title, lastingTitle = title, body, link, subject = link, kind = null, mail = null} = notice;
     const senderIds = compact([...notice.from, notice.aboutId]);
-    const values = {userIds, subject, kind, title: lastingTitle, body, link, senderIds, mail, isMailed: mail !== null};
+    const values = {userIds, subject, kind, title: lastingTitle, body, link, senderIds, mail};
     await trx.raw(RECORD, {...values, now: clock.now()}).options({name: 'record notice'});
 }
 
@@ -50,11 +50,11 @@ export const mailWhatWasMissed: Hooks['socketsLost'] = async ({db}, silences) =>
     if (silences.length > 0) {
         await db.raw(
             `with changed as (
-                update notices set awaits_mail = true where id in (
+                update notices set banner = 'none' where id in (
                     select id from notices join json_to_recordset(?) as silence("userId" uuid, since timestamptz)
                         on user_id = silence."userId" and created_at >= since
                     where mail is not null and not seen for update of notices skip locked)
-                returning user_id, link, mail, awaits_mail
+                returning user_id, link, mail
             ) ${QUEUE_MAIL}`,
             [JSON.stringify(silences)],
         );
@@ -66,16 +66,17 @@ const unlocked = (db: Knex, notices: Knex.QueryBuilder) =>
     db('notices').whereIn('id', notices.select('id').forUpdate().skipLocked());
 
 async function change(db: Knex, userId: string, ids: string[], changes: Partial<NoticeRow>): Promise<void> {
-    await unlocked(db, db('notices').where({userId}).whereIn('id', ids)).update(changes);
+    if (ids.length > 0) {
+        await unlocked(db, db('notices').where({userId}).whereIn('id', ids)).update(changes);
+    }
 }
 
-const NOT_TO_BE_MAILED = {mail: null, awaitsMail: false};
+export const markSeen = (db: Knex, userId: string, ids: string[]) => change(db, userId, ids, {mail: null, seen: true});
 
-export const markSeen = (db: Knex, userId: string, ids: string[]) =>
-    change(db, userId, ids, {...NOT_TO_BE_MAILED, seen: true});
+export const markBannerShown = (db: Knex, userId: string, ids: string[]) => change(db, userId, ids, {banner: 'shown'});
 
 /** They have been mailed, or never will be. */
-export const settleMail = (db: Knex, userId: string, ids: string[]) => change(db, userId, ids, NOT_TO_BE_MAILED);
+export const settleMail = (db: Knex, userId: string, ids: string[]) => change(db, userId, ids, {mail: null});
 
 /** From everyone's list: whatever these people or guests caused, or are named in. */
 export async function eraseNoticesFrom(trx: Knex, senderIds: string[]): Promise<void> {

@@ -27,17 +27,20 @@ const WITHDRAW = `
     with unlisted as (
         delete from notices using json_to_recordset(:outdated) as outdated("userId" uuid, subject text)
         where user_id = outdated."userId" and starts_with(notices.subject, outdated.subject)
+            and kind = coalesce(:kind, kind)
     )
-    update notice_runs set waiting = null where topic = any(:topics) and waiting is not null`;
+    update notice_runs set waiting = null
+    where topic = any(:topics) and kind = coalesce(:kind, kind) and waiting is not null`;
 
 /** Drops what each person has yet to be told about a subject, and what their list says of it: it is no longer true. */
 export async function withdrawNotices(
     context: Context,
     trx: Knex,
     outdated: {userId: string; subject: string}[],
+    onlyKind?: string,
 ): Promise<void> {
     const topics = outdated.map(({userId, subject}) => topicOf(context, userId, subject));
-    await trx.raw(WITHDRAW, {outdated: JSON.stringify(outdated), topics});
+    await trx.raw(WITHDRAW, {outdated: JSON.stringify(outdated), topics, kind: onlyKind ?? null});
 }
 
 /** Counts the notice as sent to those who may have it now, and leaves it waiting for the others. */

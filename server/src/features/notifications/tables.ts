@@ -29,8 +29,8 @@ export interface NoticeRow extends Notice {
     senderIds: string[];
     /** Null once it has been seen or mailed, or never will be mailed. */
     mail: MailTopic | null;
-    /** No banner told of it, as far as the server knows. */
-    awaitsMail: boolean;
+    /** One that was sent counts as shown if the app is still open when the mail falls due. */
+    banner: 'none' | 'sent' | 'shown';
     seen: boolean;
     createdAt: string;
 }

@@ -81,7 +81,11 @@ export function tellOthers(change: LockedPlan & {me: Member}, notice: PlanNotice
     return tellMembers(change, notice, others);
 }
 
-export function withdrawFromMembers({context, trx, plan}: LockedPlan, members: Member[] = plan.voters): Promise<void> {
+export function withdrawFromMembers(
+    {context, trx, plan}: LockedPlan,
+    members: Member[] = plan.voters,
+    onlyKind?: PlanNoticeKind,
+): Promise<void> {
     const outdated = userIdsOf(members).map(userId => ({userId, subject: planLink(plan.id)}));
-    return withdrawNotices(context, trx, outdated);
+    return withdrawNotices(context, trx, outdated, onlyKind);
 }

@@ -26,9 +26,10 @@ function standingOf({plan, guest, organiserName}: Props): string | undefined {
         return 'This plan was cancelled.';
     }
     if (plan.state === 'undecided') {
-        return plan.over
-            ? 'This plan is over.'
-            : `There is no place yet. ${organiserName} will pick one, and it will show here.`;
+        const next = plan.isOrganiser
+            ? 'Pick one in the app.'
+            : `${organiserName} will pick one, and it will show here.`;
+        return plan.over ? 'This plan is over.' : `There is no place yet. ${next}`;
     }
     return guest?.isNudged && !plan.over ? `${organiserName} is waiting for your answer.` : undefined;
 }

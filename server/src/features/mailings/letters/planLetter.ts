@@ -5,6 +5,7 @@ import {memberPath, publicAddress} from '../../../platform/http/addresses';
 import type {NoticeRow} from '../../notifications';
 import {calendarFile, readGuestView, startIn, visitAsMember, type GuestView, type PlanNoticeKind} from '../../plans';
 import type {Letter} from './Letter';
+import {openingInApp} from './noticeLetter';
 import {planNews} from './planNews';
 
 type Plan = GuestView['plan'];
@@ -59,6 +60,8 @@ export async function planLetter(context: Context, planId: string, notices: Noti
     }
     const {plan} = view;
     const calendarHint = CALENDAR_HINTS[plan.state];
+    // A personal link has none of an organiser's powers.
+    const mustPick = plan.isOrganiser && plan.state === 'undecided';
     return {
         ...news,
         link,
@@ -66,8 +69,10 @@ export async function planLetter(context: Context, planId: string, notices: Noti
         heading: plan.title,
         highlight: highlightOf(plan),
         sections: news.cancels ? [] : sectionsOf(plan),
-        action: {label: actionLabel(plan), url: publicAddress(context, memberPath(visit.token))},
-        smallPrint: compact([calendarHint, !news.cancels && LINK_WARNING]).join(' '),
+        action: mustPick
+            ? {...openingInApp(context, link), label: 'Pick a place'}
+            : {label: actionLabel(plan), url: publicAddress(context, memberPath(visit.token))},
+        smallPrint: compact([calendarHint, !news.cancels && !mustPick && LINK_WARNING]).join(' '),
         calendar: calendarHint && calendarFile(plan, context.clock.now()),
     };
 }

@@ -1,9 +1,10 @@
+import {Refusal} from '@sevenish/contract';
 import type {Context} from '../../../platform/context';
 import {idIn, isSignedFor, signedId} from '../../../platform/crypto/signedId';
 import type {Voter} from '../planQueries';
 import {readWholePlan} from '../readingService';
 import {memberOf} from '../rules';
-import {deadLink, takesVisits, type Visit} from './visits';
+import {takesVisits, type Visit} from './visits';
 
 // Whoever comes back to a plan is a new voter, so the link of someone who has left never works again.
 const purposeOf = (member: Pick<Voter, 'id'>) => `link of member ${member.id}`;
@@ -29,7 +30,10 @@ export async function followMemberLink(context: Context, token: string): Promise
     const member = members.find(one => isSignedFor(context, purposeOf(one), token));
     const visit = member && (await visitAsMember(context, planId!, member.userId!));
     if (!visit || visit.memberId !== member.id) {
-        throw deadLink();
+        throw new Refusal(
+            'NOT_FOUND',
+            'This link no longer works. If you’re still in the plan, you’ll find it in the app.',
+        );
     }
     return visit;
 }

@@ -76,6 +76,6 @@ export function removePlanPlace(
         await addLine(change, `took ${place.name} off the ballot`, asGroupMember(me));
         const without = {...plan, places: plan.places.filter(other => other !== place)};
         const finished = plan.voters.filter(voter => hasVoted(without, voter));
-        await withdrawFromMembers(change, finished);
+        await withdrawFromMembers(change, finished, 'suggestion');
     });
 }
