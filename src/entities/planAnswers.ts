@@ -1,5 +1,6 @@
 import {
     headcountOf,
+    moveOne,
     type Availability,
     type BallotPlace,
     type CastVote,
@@ -52,13 +53,6 @@ export function refusalLine(refused: UnsentAnswer[]): string {
     return `Your ${noun}${refused.length > 1 ? 's' : ''} ${fate}. ${refusal?.message}`;
 }
 
-/** The counts after one person has gone from one answer to another. */
-function moveOne<C extends Partial<Record<string, number>>>(counts: C, from: string | null, to: string | null): C {
-    const add = (before: C, answer: string | null, step: number) =>
-        answer ? {...before, [answer]: (before[answer] ?? 0) + step} : before;
-    return add(add(counts, from, -1), to, 1);
-}
-
 function withMyVote(place: BallotPlace, {vote, reason = null}: CastVote): BallotPlace {
     const tally = moveOne(place.tally, place.myVote, vote);
     const reasonCounts = moveOne(place.reasonCounts, place.myReason, reason);
@@ -97,8 +91,10 @@ export function withAnswer(plan: Plan, answer: Answer): Plan {
     if (answer.kind === 'rsvp') {
         return withRsvp(plan, answer);
     }
-    if (plan.state !== 'open') {
-        return plan;
+    const isOpen = plan.state === 'open';
+    if (answer.kind === 'times') {
+        return isOpen ? withTimes(plan, answer) : plan;
     }
-    return answer.kind === 'vote' ? withVote(plan, answer) : withTimes(plan, answer);
+    const onlyGivesReason = plan.places.some(({id, myVote}) => id === answer.restaurantId && myVote === answer.vote);
+    return isOpen || onlyGivesReason ? withVote(plan, answer) : plan;
 }

@@ -17,6 +17,10 @@ interface Props {
 
 const ANSWERS = VOTES.map(value => ({value, title: VOTE_LABELS[value]}));
 
+function isLastToVote({hasGuestLink, hasVoted, members}: Plan): boolean {
+    return !hasGuestLink && !hasVoted && members.filter(({awaited}) => awaited).length === 1;
+}
+
 /** The places keep their order, so that none moves under a thumb as the votes come in. */
 export default function Ballot({plan}: Props) {
     const {answers} = useServices();
@@ -25,7 +29,7 @@ export default function Ballot({plan}: Props) {
     const leader = asksWhere && leaderOf(plan.places);
     const places = plan.places.filter(({id}) => asksWhere || id === plan.winnerId);
     // Needs that are yet to be applied come first, since the last vote may close the plan.
-    const [needsFirst] = useState(hasNeeds(useMyNeeds()) && !plan.myNeeds);
+    const [needsFirst] = useState((hasNeeds(useMyNeeds()) || isLastToVote(plan)) && !plan.myNeeds);
     return (
         <>
             <SectionHeader title={asksWhere ? 'Where?' : 'Where'} />
@@ -41,14 +45,7 @@ export default function Ballot({plan}: Props) {
                             onChange={vote => answers.give(plan, {kind: 'vote', restaurantId: place.id, vote})}
                         />
                     )}
-                    {asksWhere && place.myVote === 'no' && (
-                        <ReasonChips
-                            place={place}
-                            onChange={reason =>
-                                answers.give(plan, {kind: 'vote', restaurantId: place.id, vote: 'no', reason})
-                            }
-                        />
-                    )}
+                    {asksWhere && place.myVote === 'no' && <ReasonChips plan={plan} place={place} />}
                 </BallotRow>
             ))}
             <BallotFooter plan={plan} withNeeds={!needsFirst} />

@@ -1,6 +1,7 @@
 import type {PlaceCard, Plan} from '@sevenish/contract';
 import {useCallback, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
+import {useClosingNo} from '../../hooks/plans/useClosingNo';
 import ChatSegments from '../chat/ChatSegments';
 import GroupThread from '../chat/GroupThread';
 import QuickReplies from '../chat/QuickReplies';
@@ -9,6 +10,7 @@ import ChatHeader from './ChatHeader';
 import Decision from './Decision';
 import PlaceCardAction from './PlaceCardAction';
 import PlanBody from './PlanBody';
+import ReasonChips from './ReasonChips';
 
 interface Props {
     plan: Plan;
@@ -18,14 +20,22 @@ interface Props {
 }
 
 const HEIGHT_FOR_BOTH = 760;
+const HEIGHT_OF_REASONS = 80;
 
 /** Side by side while there is a vote. Once it is decided, the result sits above the chat, if there is room for both. */
 export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Props) {
     const [onChat, setOnChat] = useState(opensOnChat);
     const {height, fontScale} = useWindowDimensions();
-    const hasRoom = height / fontScale >= HEIGHT_FOR_BOTH;
+    const closingNo = useClosingNo(plan);
+    const reasons = closingNo && <ReasonChips alone plan={plan} place={closingNo} />;
+    const hasRoom = height / fontScale >= HEIGHT_FOR_BOTH + (reasons ? HEIGHT_OF_REASONS : 0);
     const winner = plan.state === 'decided' ? plan.places.find(({id}) => id === plan.winnerId) : undefined;
-    const result = winner && <Decision plan={plan} winner={winner} />;
+    const result = winner && (
+        <>
+            <Decision plan={plan} winner={winner} />
+            {reasons}
+        </>
+    );
     const isOn = winner && !plan.over;
     const stacked = result !== undefined && hasRoom;
     const placeAction = useCallback((place: PlaceCard) => <PlaceCardAction plan={plan} place={place} />, [plan]);
@@ -45,6 +55,7 @@ export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Pro
             ) : (
                 // A new stage starts at its top, wherever the ballot was scrolled to.
                 <ScrollPage key={plan.state} onRefresh={onRefresh}>
+                    {!result && reasons}
                     {result ?? <PlanBody plan={plan} overdue={overdue} onRefresh={onRefresh} />}
                     {isOn && <QuickReplies conversationId={plan.conversationId} onSent={() => setOnChat(true)} />}
                 </ScrollPage>

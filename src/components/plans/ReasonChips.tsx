@@ -1,32 +1,41 @@
-import {REASON_LABELS, REASON_QUESTION, VOTE_REASONS, type BallotPlace, type VoteReason} from '@sevenish/contract';
+import {REASON_LABELS, REASON_QUESTION, VOTE_REASONS, type BallotPlace, type Plan} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
+import {useServices} from '../../hooks/useServices';
+import {GUTTER} from '../../styles/tokens';
 import ChipGroup from '../ChipGroup';
 import Text from '../Text';
 
 interface Props {
+    plan: Plan;
     place: BallotPlace;
-    onChange(reason: VoteReason | undefined): void;
+    /** It isn't in the place's row, so it names the place. */
+    alone?: boolean;
 }
 
 const REASONS = VOTE_REASONS.map(value => ({value, title: REASON_LABELS[value]}));
 
 const styles = StyleSheet.create({
-    reasons: {marginTop: 4},
+    inRow: {marginTop: 4},
+    alone: {paddingHorizontal: GUTTER, paddingVertical: 6},
 });
 
 /** Follows a No, which already counts without a reason. */
-export default function ReasonChips({place: {name, myReason}, onChange}: Props) {
+export default function ReasonChips({plan, place: {id, name, myReason}, alone}: Props) {
+    const {answers} = useServices();
+    const question = `Why not ${name}?`;
+    const no = {kind: 'vote', restaurantId: id, vote: 'no'} as const;
     return (
-        <View style={styles.reasons}>
+        <View style={alone ? styles.alone : styles.inRow}>
+            {alone && <Text variant="bodyBold">{question}</Text>}
             <Text variant="caption" color="muted">
                 {REASON_QUESTION}
             </Text>
             <ChipGroup
-                label={`Why not ${name}?`}
+                label={question}
                 role="checkbox"
                 options={REASONS}
                 selected={myReason ? [myReason] : []}
-                onPress={reason => onChange(reason === myReason ? undefined : reason)}
+                onPress={reason => answers.give(plan, reason === myReason ? no : {...no, reason})}
             />
         </View>
     );

@@ -24,6 +24,17 @@ export function tallyVotes(voters: readonly {votes: VotesByPlace}[], placeId: st
     return tally;
 }
 
+/** The counts after one person has gone from one answer to another. */
+export function moveOne<C extends Partial<Record<string, number>>>(
+    counts: C,
+    from: string | null,
+    to: string | null,
+): C {
+    const add = (before: C, answer: string | null, step: number) =>
+        answer ? {...before, [answer]: (before[answer] ?? 0) + step} : before;
+    return add(add(counts, from, -1), to, 1);
+}
+
 const suited = ({yes, fine}: Tally) => yes + fine;
 
 /** Best first. Pass the places in the order in which they were added, since that settles a tie. */

@@ -1,17 +1,33 @@
-import {Refusal, type Availability, type CastVote, type InputOf} from '@sevenish/contract';
+import {moveOne, Refusal, type Availability, type CastVote, type InputOf, type VoteReason} from '@sevenish/contract';
+import {pickBy} from 'es-toolkit';
 import type {Actor, Context} from '../../../platform/context';
 import {changeAsMember, type PlanChange} from '../changeService';
 import {inOrder} from '../editing/times';
-import {placeIn, requireOpen} from '../rules';
+import {isStillOn, placeIn, requireOpen} from '../rules';
 
 // These serve members and guests alike. An answer that is already stored is never late: only its reply was lost.
 
-export async function castVote({trx, plan, me}: PlanChange, given: CastVote): Promise<void> {
+/** A reason changes no result, so it may follow the close, which its own No may have brought about. */
+async function changeReason({trx, plan, me}: PlanChange, restaurantId: string, reason: VoteReason | null) {
+    await trx('planVotes').where({voterId: me.id, restaurantId}).update({reason});
+    const finalCount = structuredClone(plan.finalCount);
+    const tally = finalCount?.tallies[restaurantId];
+    if (tally) {
+        const moved = moveOne(tally.reasons ?? {}, me.reasons[restaurantId] ?? null, reason);
+        tally.reasons = pickBy(moved, (count = 0) => count > 0);
+        await trx('plans').where({id: plan.id}).update({finalCount});
+    }
+}
+
+export async function castVote(change: PlanChange, given: CastVote): Promise<void> {
+    const {context, trx, plan, me} = change;
     const {restaurantId, vote} = given;
     const reason = vote === 'no' ? (given.reason ?? null) : null;
-    // A reason that comes after the close is let go, since refusing it would say that the vote didn't count.
-    const isNewReason = plan.state === 'open' && reason !== (me.reasons[restaurantId] ?? null);
-    if (me.votes[restaurantId] === vote && !isNewReason) {
+    if (me.votes[restaurantId] === vote) {
+        // Once the plan is over the reason is let go, since a refusal would say that the vote didn't count.
+        if (reason !== (me.reasons[restaurantId] ?? null) && isStillOn(context, plan)) {
+            await changeReason(change, restaurantId, reason);
+        }
         return;
     }
     requireOpen(plan);
