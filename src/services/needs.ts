@@ -1,6 +1,7 @@
 import {NO_NEEDS, type Needs} from '@sevenish/contract';
+import {noop} from 'es-toolkit';
 import {createStore} from 'zustand/vanilla';
-import type {Session} from './session/createSession';
+import type {Core} from './createCore';
 import type {StoredValue} from './session/userStorage';
 
 interface OwnNeeds {
@@ -10,23 +11,42 @@ interface OwnNeeds {
 }
 
 /** The person's needs, which this phone keeps and their account doesn't. */
-export function createNeeds({session}: {session: Pick<Session, 'join'>}) {
+export function createNeeds({api, session}: Pick<Core, 'api' | 'session'>) {
     const store = createStore<OwnNeeds>(() => ({needs: NO_NEEDS}));
     let stored: StoredValue<Needs> | undefined;
+
+    async function save(needs: Needs, savedFor?: string) {
+        const target = stored;
+        await target?.write(needs);
+        if (stored === target) {
+            store.setState({needs, savedFor});
+        }
+    }
+
+    /** A phone that has just signed in starts from those that the person has applied, unless they save others first. */
+    async function startFromApplied() {
+        const before = store.getState();
+        const {needs} = await api.call('getAppliedNeeds');
+        if (store.getState() === before) {
+            await save(needs);
+        }
+    }
 
     session.join({
         async start({storage}) {
             stored = storage.unsentValue('needs', 1);
-            store.setState({needs: (await stored.read()) ?? NO_NEEDS}, true);
+            const needs = await stored.read();
+            store.setState({needs: needs ?? NO_NEEDS}, true);
+            if (!needs) {
+                // If it fails, the next launch tries again.
+                startFromApplied().catch(noop);
+            }
         },
-        wipe: () => store.setState({needs: NO_NEEDS}, true),
+        wipe() {
+            stored = undefined;
+            store.setState({needs: NO_NEEDS}, true);
+        },
     });
 
-    return {
-        store,
-        async save(needs: Needs, savedFor?: string) {
-            await stored?.write(needs);
-            store.setState({needs, savedFor});
-        },
-    };
+    return {store, save};
 }

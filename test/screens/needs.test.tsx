@@ -99,3 +99,41 @@ test('a No that was queued before reasons existed can be given one offline', asy
     await act(async () => fireEvent.press(votes.getByRole('radio', {name: 'Yes'})));
     expect(screen.queryByText(/too dear/i)).toBeNull();
 });
+
+test('a No that closes the vote can still be given its reason', async () => {
+    const plan = aDinner();
+    const [cellar, greenhouse] = plan.places;
+    const {app} = await show(plan);
+    const {voteInPlan} = app.server.routes;
+    app.server.routes.voteInPlan = input => {
+        plan.state = 'open';
+        voteInPlan(input);
+        Object.assign(plan, {state: 'decided', winnerId: greenhouse.id, votedCount: 3});
+    };
+    const votes = within(screen.getByLabelText('Your vote for The Cellar'));
+    await act(async () => fireEvent.press(votes.getByRole('radio', {name: 'No'})));
+    await screen.findByText('It’s decided');
+    expect(screen.getByText('Why not The Cellar?')).toBeVisible();
+
+    await app.setOnline(false);
+    await press('Too dear', 'checkbox');
+    expect(screen.getByRole('checkbox', {name: 'Too dear'})).toBeChecked();
+    await app.setOnline(true);
+    const sent = {id: plan.id, restaurantId: cellar.id, vote: 'no', reason: 'too_dear'};
+    await waitFor(() => expect(app.server.inputsOf('voteInPlan').at(-1)).toEqual(sent));
+});
+
+test('a second phone starts from the applied needs, offers them where the winner fails them, and sees a change', async () => {
+    const plan = aDinner({myNeeds: {amenities: ['step_free'], maxPrice: null}});
+    const {app: first} = await show(plan);
+    Object.assign(plan, {myNeeds: null, state: 'decided', winnerId: plan.places[0].id, votedCount: 3});
+    const app = await first.restart();
+    await app.push('Plans/Show', {planId: plan.id});
+    await screen.findByText('It’s decided');
+    expect(screen.getByRole('button', {name: /^Count your needs here\?, Step-free,/})).toBeVisible();
+
+    plan.myNeeds = {amenities: ['vegan'], maxPrice: null};
+    await app.openModal('Plans/Needs', {});
+    expect(await screen.findByRole('checkbox', {name: 'Vegan'})).toBeChecked();
+    expect(screen.getByRole('checkbox', {name: 'Step-free'})).not.toBeChecked();
+});

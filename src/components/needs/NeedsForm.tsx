@@ -49,8 +49,8 @@ export default function NeedsForm({applied, askerId}: Props) {
     const replaceApplied = useReplaceNeeds();
     const form = useSchemaForm({
         schema: needsSchema,
-        // A sign-out wipes the phone's, and leaves those that were applied.
-        defaultValues: hasNeeds(onPhone) ? onPhone : applied.needs,
+        // Another phone may have changed them since this one did.
+        defaultValues: hasNeeds(applied.needs) ? applied.needs : onPhone,
         async onSubmit(chosen) {
             const needs = poolNeeds([chosen]);
             await replaceApplied(needs);

@@ -1,11 +1,13 @@
 import {
     closedForMealMessage,
     explainResult,
+    fitOf,
     hasNeeds,
     unsuitedMessage,
     type BallotPlace,
     type Plan,
 } from '@sevenish/contract';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useMyNeeds} from '../../hooks/needs/useMyNeeds';
 import {GUTTER} from '../../styles/tokens';
@@ -29,8 +31,11 @@ const styles = StyleSheet.create({
 
 export default function Decision({plan, winner}: Props) {
     const fitNews = unsuitedMessage(winner) ?? explainResult(plan);
-    // A plan with no vote had no ballot on which to apply them.
-    const offersNeeds = (hasNeeds(useMyNeeds()) || hasNeeds(plan.myNeeds)) && plan.votedCount === 0 && !plan.over;
+    const onPhone = useMyNeeds();
+    // Held, so that the row is still there to show that they were applied.
+    const [failsUnapplied] = useState(!plan.myNeeds && fitOf(winner, onPhone) === 'no');
+    const hadNoBallot = plan.votedCount === 0 && (hasNeeds(onPhone) || hasNeeds(plan.myNeeds));
+    const offersNeeds = (failsUnapplied || hadNoBallot) && !plan.over;
     return (
         <>
             <LinkNotice plan={plan} />

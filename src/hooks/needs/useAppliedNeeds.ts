@@ -4,7 +4,7 @@ import {useApiMutation} from '../api/useApiMutation';
 import {useApiQuery} from '../api/useApiQuery';
 import {useServices} from '../useServices';
 
-const FOLLOW_NEEDS: EndpointName[] = ['getAppliedNeeds', 'getPlan'];
+const FOLLOW_NEEDS: EndpointName[] = ['getAppliedNeeds', 'getPlan', 'getPlanSuggestions', 'getGroupSuggestions'];
 
 /** Those that the person applied to this crew. */
 export function useCrewNeedsQuery(crewId: string | undefined) {
