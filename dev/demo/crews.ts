@@ -4,7 +4,7 @@ import {createCrew} from '../../server/src/features/crews/crewService';
 import {getCrew} from '../../server/src/features/crews/readingService';
 import {putListPlace} from '../../server/src/features/lists/entries/entryService';
 import {createPlan} from '../../server/src/features/plans/creating/creationService';
-import {setCrewNeeds} from '../../server/src/features/plans/needs/appliedService';
+import {setCrewNeeds} from '../../server/src/features/plans/needs/crewNeedsService';
 import {setPlanRsvp} from '../../server/src/features/plans/people/rsvpService';
 import type {Context} from '../../server/src/platform/context';
 import type {DemoPerson} from './cast';

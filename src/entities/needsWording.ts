@@ -5,6 +5,8 @@ import type {PlaceChip} from './placeChips';
 
 export const KINDS_OF_NEED = 'Diet, step-free access or a price limit';
 
+export const NEEDS_STAY = 'Any needs that they gave still count.';
+
 const FIT_TONES: Record<Fit, Tone> = {yes: 'open', unknown: 'notice', no: 'danger'};
 
 export function fitChips(fitNotes: readonly FitNote[] = []): PlaceChip[] {
@@ -13,6 +15,7 @@ export function fitChips(fitNotes: readonly FitNote[] = []): PlaceChip[] {
 
 /** "Friday crew and 2 plans". Empty if they count nowhere. */
 export function whereApplied({crews, planCount}: AppliedNeeds): string {
-    const inCrews = crews.length > 1 ? countOf(crews.length, 'crew') : crews[0]?.name;
+    const names = crews.map(({name}) => name ?? 'a former crew');
+    const inCrews = names.length > 1 ? countOf(names.length, 'crew') : names[0];
     return compact([inCrews, planCount > 0 && countOf(planCount, 'plan')]).join(' and ');
 }

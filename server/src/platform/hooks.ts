@@ -14,6 +14,11 @@ export interface Hooks {
     personUnblocked(trx: Knex, blockerId: string, blockedId: string): Promise<void>;
     personSuspended(context: Context, trx: Knex.Transaction, userId: string): Promise<void>;
     crewMadeFromPlan(trx: Knex.Transaction, ids: {crewId: string; planId: string; makerId: string}): Promise<void>;
+    crewMemberGone(
+        context: Context,
+        trx: Knex.Transaction,
+        departure: {crewId: string; userId: string; byLeader: boolean},
+    ): Promise<void>;
     /** Takes out of `audience` those who must not hear from one of these people. */
     beforeNotice(trx: Knex, senderIds: string[], audience: Set<string>): Promise<void>;
     /** What was published in the place's name must go, or the next owner's tier would bring it back. */

@@ -1,4 +1,5 @@
 import type {Plan, PlanVoter} from '@sevenish/contract';
+import {NEEDS_STAY} from '../../entities/needsWording';
 import {useApiMutation} from '../api/useApiMutation';
 import {useDialogs} from '../navigation/useDialogs';
 import {useServices} from '../useServices';
@@ -50,7 +51,7 @@ export function useGuests(id: string) {
         async removeGuest(guest: PlanVoter) {
             const agreed = await confirm({
                 title: `Remove ${guest.displayName}?`,
-                message: 'Their answers go too. To keep them from joining again, turn off the guest link.',
+                message: `Their answers go too. ${NEEDS_STAY} To keep them from joining again, turn off the guest link.`,
                 confirmTitle: 'Remove',
                 destructive: true,
             });

@@ -1,5 +1,6 @@
 import type {JoinRequest, Plan, PlanVoter} from '@sevenish/contract';
 import {sortBy} from 'es-toolkit';
+import {NEEDS_STAY} from '../../entities/needsWording';
 import {useApiMutation} from '../api/useApiMutation';
 import {useDialogs} from '../navigation/useDialogs';
 import {RELOADS_PLANS} from './usePlan';
@@ -36,7 +37,7 @@ export function useMembers({id, state, guests}: Plan) {
         async removeMember(member: PlanVoter) {
             const agreed = await confirm({
                 title: `Remove ${member.displayName}?`,
-                message: `They lose the plan and its chat${state === 'open' ? ', and their votes go' : ''}.`,
+                message: `They lose the plan and its chat${state === 'open' ? ', and their votes go' : ''}. ${NEEDS_STAY}`,
                 confirmTitle: 'Remove',
                 destructive: true,
             });

@@ -18,6 +18,9 @@ export const NEED_TOPICS = Object.keys(NEED_LABELS) as NeedTopic[];
 /** The dearest level would rule nothing out. */
 export const PRICE_CEILINGS: number[] = PRICE_LEVELS.slice(0, -1);
 
+/** How long a crew keeps the needs of someone whom its leader removed. */
+export const NEEDS_OUTLAST_REMOVAL_DAYS = 14;
+
 export const ALLERGY_WARNING =
     'This is no guide for allergies. What we know of a place can be wrong or out of date, so ask its staff.';
 

@@ -8,7 +8,10 @@ const appliedNeedsSchema = object({
     needs: needsSchema.required(),
     /** The coming plans to which they were applied one by one. */
     planCount: number().required(),
-    crews: array(object({id: id().required(), name: string().required(), needs: needsSchema.required()})).required(),
+    /** `name` is null for a crew from which the person was lately removed. */
+    crews: array(
+        object({id: id().required(), name: string().nullable().defined(), needs: needsSchema.required()}),
+    ).required(),
 });
 export type AppliedNeeds = InferType<typeof appliedNeedsSchema>;
 

@@ -1,6 +1,7 @@
 import {crewChatLink} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
+import {runHooks} from '../../platform/hooks';
 import {addToGroup, changeGroup, createGroup, deleteGroups, removeFromGroup} from '../chat';
 import {changeCrewList, createCrewList, deleteCrewList} from '../lists';
 import {announceChange} from '../notifications';
@@ -42,9 +43,10 @@ export async function addMembers(locked: LockedCrew, userIds: string[]): Promise
     await announceChange(trx, userIds, 'crews');
 }
 
-export async function removeMember(locked: LockedCrew, userId: string): Promise<void> {
-    const {trx, crew} = locked;
+export async function removeMember(locked: LockedCrew, userId: string, {byLeader = false} = {}): Promise<void> {
+    const {context, trx, crew} = locked;
     await trx('crewMembers').where({crewId: crew.id, userId}).delete();
+    await runHooks(context, 'crewMemberGone', context, trx, {crewId: crew.id, userId, byLeader});
     await shareListWithMembers(locked);
     await removeFromGroup(trx, crew.id, [userId]);
     await withdrawFrom(locked, [userId]);

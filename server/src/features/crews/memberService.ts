@@ -37,7 +37,7 @@ export function removeCrewMember(
             throw new Refusal('CONFLICT', 'To take yourself out, leave the crew.');
         }
         if (memberOf(locked.crew, userId)) {
-            await removeMember(locked, userId);
+            await removeMember(locked, userId, {byLeader: true});
             await addLine(locked, userId, 'was removed');
             await tellRemoved(locked, userId, {body: 'You’re no longer in this crew.', from: [actor.id]});
         }

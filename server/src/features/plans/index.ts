@@ -1,6 +1,7 @@
 import type {Feature} from '../../platform/feature';
 import {becomeFirstOfCrew} from './creating/firstOfCrew';
 import {forgetGuests} from './guests/forgetting';
+import {forgetRemovedNeeds, releaseCrewNeeds} from './needs/crewNeedsService';
 import {leavePlansOfBlocked} from './people/leavingService';
 import {replaceSuspendedOrganiser} from './people/succession';
 import {plansData} from './personalData';
@@ -37,11 +38,12 @@ export const plans: Feature = {
     handlers,
     hooks: {
         crewMadeFromPlan: becomeFirstOfCrew,
+        crewMemberGone: releaseCrewNeeds,
         personBlocked: leavePlansOfBlocked,
         personSuspended: replaceSuspendedOrganiser,
         placesChanged: reviewPlansLater,
     },
-    jobs: [closeWhenDue, forgetGuests, reviewPlansAtPlaces],
+    jobs: [closeWhenDue, forgetGuests, forgetRemovedNeeds, reviewPlansAtPlaces],
     personalData: plansData,
     placeData,
     reportTargets: {plan: planReports},

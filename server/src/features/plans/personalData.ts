@@ -3,7 +3,7 @@ import {eachBatch} from '../../platform/database/batches';
 import type {RawResult} from '../../platform/database/types';
 import type {PersonalData} from '../../platform/feature';
 import {changeComingPlans} from './changeService';
-import {appliedInCrews} from './needs/appliedQueries';
+import {readCopiesOf} from './needs/appliedQueries';
 import {addLine, tellOthers} from './notices';
 import {removeMember} from './people/membership';
 import {handOver, handOverTheRest} from './people/succession';
@@ -28,7 +28,6 @@ function toExported(plan: PlanRow, userId: string) {
         note: plan.organiserId === userId ? plan.note : null,
         timesThatSuit: me?.availability ?? {},
         rsvp: me?.rsvp ?? null,
-        needs: me?.needs ?? null,
         winner: placeIn(plan, plan.winnerId)?.name ?? null,
         places: plan.places.map(({id, name, suggestedBy}) => ({
             name,
@@ -71,20 +70,26 @@ const withdraw: PersonalData['hide'] = async (context, trx, userId) => {
     await changeComingPlans(context, trx, own, locked => takeOut(locked, userId));
     await handOverTheRest(trx, userId);
     await trx('planVoters').where({userId}).delete();
+    await trx('appliedNeeds').where({ownerId: userId}).delete();
 };
+
+async function exportedNeeds(db: Knex, userId: string) {
+    const copies = await readCopiesOf(db, userId);
+    return copies.map(({needs, crew, planStartsAt}) => ({...needs, crew: crew?.name ?? null, planStartsAt}));
+}
 
 function requestsOf(db: Knex, userId: string) {
     return db('planRequests').join('plans', 'id', 'planId').where({userId}).select('startsAt', 'declined');
 }
 
 export const plansData: PersonalData = {
-    tables: ['plans', 'plan_voters', 'plan_requests', 'crew_needs'],
+    tables: ['plans', 'plan_voters', 'plan_requests', 'applied_needs'],
 
     export: async ({db}, userId) => ({
         sections: {
             plans: eachPlan(db, userId),
             planRequests: await requestsOf(db, userId),
-            needsInCrews: await appliedInCrews(db, userId),
+            needs: await exportedNeeds(db, userId),
         },
     }),
 

@@ -11,8 +11,6 @@ import type {StoredPlan, Trouble, VoterRow} from './tables';
 export interface Voter extends PersonRow, Omit<VoterRow, 'planId' | 'position' | 'guestName' | 'startsAt'> {
     votes: VotesByPlace;
     reasons: ReasonsByPlace;
-    /** Those that they applied to the plan's crew. */
-    crewNeeds: Needs | null;
     /** The one for whom the plan was read has blocked this member. */
     blocked: boolean;
     inThread: boolean;
@@ -30,6 +28,9 @@ export interface PlanPlace extends KnownOfPlace {
 export interface PlanRow extends Omit<StoredPlan, 'clientId' | 'state' | 'guestLinkSealed' | 'createdAt'> {
     state: PlanState;
     voters: Voter[];
+    /** These two are by their owner's id, who need not be in the plan. */
+    planNeeds: Partial<Record<string, Needs>>;
+    crewNeeds: Partial<Record<string, Needs>>;
     /** Those that are still listed, in the order in which they were added. */
     places: PlanPlace[];
     /** The winner, or places on an open ballot, that have been unlisted since the plan was last told. */
@@ -56,7 +57,6 @@ const VOTERS = `
         (select coalesce(json_object_agg(restaurant_id, vote), '{}') from plan_votes where voter_id = voter.id) as votes,
         (select coalesce(json_object_agg(restaurant_id, reason), '{}') from plan_votes
             where voter_id = voter.id and reason is not null) as reasons,
-        voter.needs, (select needs from crew_needs where crew_id = plan.crew_id and user_id = voter.user_id) as "crewNeeds",
         ${blockExists(':viewerId', 'voter.user_id')} as blocked,
         user_id is not null or exists (select ${threadMember('voter.id')}) as "inThread"
     from plan_voters as voter left join users on users.id = user_id
@@ -74,6 +74,9 @@ const NEWLY_UNLISTED = `
     where plan_id = plan.id and status <> 'live' and trouble is distinct from 'unlisted'
         and (plan.state = 'open' or id = plan.winner_id)`;
 
+const needsByOwner = (condition: string) =>
+    `(select coalesce(json_object_agg(owner_id, needs), '{}') from applied_needs as applied where ${condition})`;
+
 export const jsonRows = (query: string) => `to_json(array(select item from (${query}) as item))`;
 
 /** Selects PlanRows for `:viewerId`. A winner that is no longer listed leaves its plan undecided. */
@@ -82,6 +85,8 @@ export function selectPlans(condition: string, ...moreColumns: string[]): string
         `${jsonRows(VOTERS)} as voters`,
         `${jsonRows(PLACES)} as places`,
         `${jsonRows(NEWLY_UNLISTED)} as newly_unlisted`,
+        `${needsByOwner('applied.plan_id = plan.id')} as plan_needs`,
+        `${needsByOwner('applied.crew_id = plan.crew_id')} as crew_needs`,
     ];
     return `
         select plan.id, organiser_id, title, note, starts_at, closes_at, utc_offset, plan.time_zone, times, hidden,

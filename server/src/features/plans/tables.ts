@@ -49,8 +49,6 @@ export interface VoterRow {
     availability: Partial<Record<string, boolean>>;
     rsvp: Rsvp | null;
     nudgedAbout: 'vote' | 'rsvp' | null;
-    /** For this plan. Even when empty, they take the place of those for its crew. */
-    needs: Needs | null;
 }
 
 export type Trouble = 'closed' | 'unlisted';
@@ -77,9 +75,13 @@ interface VoteRow extends CastVote {
     planId: string;
 }
 
-interface CrewNeedsRow {
-    crewId: string;
-    userId: string;
+/** For a plan or for a crew. */
+export interface NeedsCopy {
+    /** A user's id, or a guest's. */
+    ownerId: string;
+    planId: string | null;
+    crewId: string | null;
+    /** Empty ones are stored only to keep a crew's out of one plan. */
     needs: Needs;
 }
 
@@ -90,6 +92,6 @@ declare module 'knex/types/tables' {
         planVoters: Table<VoterRow>;
         planPlaces: Table<PlanPlaceRow>;
         planVotes: Table<VoteRow>;
-        crewNeeds: Table<CrewNeedsRow>;
+        appliedNeeds: Table<NeedsCopy>;
     }
 }

@@ -16,7 +16,7 @@ import type {Context} from '../../platform/context';
 import {toPerson, type PersonRow} from '../accounts';
 import {toPlaceCard, type CardRow} from '../places';
 import {guestNamed} from './guests/names';
-import {needsOf, pooledNeedsOf} from './needs/pooling';
+import {needsOf, ownerIdOf, pooledNeedsOf} from './needs/pooling';
 import type {PlanRow, Voter} from './planQueries';
 import {
     countedTimes,
@@ -135,6 +135,6 @@ export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | un
         winnerPicked: plan.winnerPicked,
         runnerUpId: (plan.winnerId && rankByVotes(places).find(({id}) => id !== plan.winnerId)?.id) ?? null,
         passedOverId: showsNeeds ? passedOverIdOf(plan) : null,
-        myNeeds: showsNeeds ? needsOf(viewer) : null,
+        myNeeds: showsNeeds ? needsOf(plan, ownerIdOf(viewer)) : null,
     };
 }

@@ -1,4 +1,4 @@
-import {ACCOUNT_PAGES, DELETION_DAYS, MINIMUM_AGE, NOTICE_DAYS} from '@sevenish/contract';
+import {ACCOUNT_PAGES, DELETION_DAYS, MINIMUM_AGE, NEEDS_OUTLAST_REMOVAL_DAYS, NOTICE_DAYS} from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import {SESSION_IDLE_DAYS} from '../../features/accounts';
 import type {Operator} from '../../platform/operator';
@@ -41,8 +41,10 @@ const STORED = {
     'Your needs': `A diet, step-free access and a price limit stay on your phone until you apply them to a plan or a
         crew. The others then see what a place has or lacks, and never whose need it is or how many have needs. A
         small group may still guess. A plan’s are erased a day after the meal, or when it is cancelled or you leave it.
-        A crew’s stay until you withdraw them or leave. A guest’s are treated in the same way. The reason for a No is
-        kept with the vote, and others see it only as a count.`,
+        A crew’s count in all its plans, until you withdraw them or leave. If you are removed they stay, so that nobody
+        sees what went with you: in a plan until it erases them, and in a crew for ${NEEDS_OUTLAST_REMOVAL_DAYS} days.
+        Saving your needs again erases them there. A guest’s are kept like any plan’s. The reason for a No is kept with
+        the vote, and others see it only as a count.`,
     'Past plans and suggestions': `A plan stays with its members after the meal, until they leave it. We note the last
         meal that we asked you to rate. Your friends see your ratings first, and your ratings count when places are
         suggested to a group that you are in. Your own lists never do. The part of town that you ask about isn’t kept.`,

@@ -5,6 +5,7 @@ import {randomToken} from '../../../platform/crypto/secrets';
 import {guestPath, publicAddress} from '../../../platform/http/addresses';
 import {addToGroup} from '../../chat';
 import {changeAsOrganiser} from '../changeService';
+import {keepFitAsItIs} from '../needs/storing';
 import {addLine, asGroupMember} from '../notices';
 import type {LockedPlan, PlanRow} from '../planQueries';
 import {guestsOf, requireStillOn} from '../rules';
@@ -47,6 +48,7 @@ export function removePlanGuest(context: Context, actor: Actor, input: InputOf<'
     return changeAsOrganiser(context, actor, input.id, async change => {
         const guest = guestWithId(change.plan, input.guestId);
         if (guest) {
+            await keepFitAsItIs(change, guest);
             await deleteGuests(change, [guest]);
             await addLine(change, 'removed a guest', asGroupMember(change.me));
         }

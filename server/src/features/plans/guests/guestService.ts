@@ -105,7 +105,7 @@ export const giveNeedsAsGuest = asGuest(
         if (change.me.userId) {
             throw new Refusal('FORBIDDEN', 'Give your needs in the app.');
         }
-        const before = change.me.needs ?? NO_NEEDS;
+        const before = change.plan.planNeeds[change.me.id] ?? NO_NEEDS;
         const amenities = NEED_TOPICS.filter(topic => (topic === need ? needed : before.amenities.includes(topic)));
         return giveNeeds(change, {amenities, maxPrice: maxPrice ?? before.maxPrice});
     },

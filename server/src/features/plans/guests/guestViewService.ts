@@ -17,7 +17,6 @@ import {readGroupAsGuest, type GuestViewMessage} from '../../chat';
 import {schedulesByIds} from '../../places';
 import {searchPlaces} from '../../search';
 import {limitPlanChanges} from '../limits';
-import {withoutMembersNeeds} from '../needs/pooling';
 import {isAwaited, questionOf} from '../rules';
 import {toPlan} from '../views';
 import {requireGuest} from './guestService';
@@ -41,7 +40,10 @@ export interface GuestView {
 export type FoundPlace = PlaceCard & Pick<BallotPlace, 'mealHours' | 'hoursByTime'>;
 
 /** In a small plan, what a place lacks and why it got a No would tell of the member whose link was forwarded. */
-const withoutNeeds = (place: BallotPlace): BallotPlace => ({...place, fitNotes: [], reasonCounts: {}});
+function withoutNeeds(plan: GuestView['plan']): GuestView['plan'] {
+    const places = plan.places.map(place => ({...place, fitNotes: [], reasonCounts: {}, myReason: null}));
+    return {...plan, places, passedOverId: null, myNeeds: null};
+}
 
 /** `cursor` asks for earlier messages. */
 export async function readGuestView(context: Context, visit: Visit, cursor?: string): Promise<GuestView> {
@@ -52,18 +54,9 @@ export async function readGuestView(context: Context, visit: Visit, cursor?: str
         guest?.inThread && !byMail
             ? await readGroupAsGuest(context, {conversationId: plan.id, guestId: guest.id, cursor})
             : undefined;
-    const shown = omit(toPlan(context, plan, withoutMembersNeeds(guest)), [
-        'members',
-        'guests',
-        'organiserId',
-        'joinRequests',
-    ]);
+    const shown = omit(toPlan(context, plan, guest), ['members', 'guests', 'organiserId', 'joinRequests']);
     return {
-        plan: {
-            ...shown,
-            note: guest ? plan.note : null,
-            places: byMail ? shown.places.map(withoutNeeds) : shown.places,
-        },
+        plan: {...(byMail ? withoutNeeds(shown) : shown), note: guest ? plan.note : null},
         organiserName: organiserNameOf(plan),
         guest: guest && {
             name: firstNameOf(guest),

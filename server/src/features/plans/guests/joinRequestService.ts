@@ -13,16 +13,26 @@ import {hasBlocked} from '../../friends';
 import {announceChange, eraseNoticesFrom} from '../../notifications';
 import {changeAsOrganiser} from '../changeService';
 import {limitPlanChanges} from '../limits';
-import {needsOf} from '../needs/pooling';
+import {isAbsent, needsOf} from '../needs/pooling';
+import {keepFitAsItIs, storeNeeds, withdrawNeeds} from '../needs/storing';
 import {addLine, tellMembers, tellOrganiser} from '../notices';
 import {addMembers} from '../people/membership';
 import type {LockedPlan, Voter} from '../planQueries';
 import {guestsOf, memberOf, requireStillOn} from '../rules';
 import {changeByLink, followLink, guestOf, organiserNameOf} from './visits';
 
+async function passNeeds(locked: LockedPlan, guest: Voter, userId: string): Promise<void> {
+    const given = needsOf(locked.plan, guest.id);
+    if (given) {
+        await storeNeeds(locked, userId, poolNeeds([given, needsOf(locked.plan, userId)]));
+        await withdrawNeeds(locked, guest);
+    }
+}
+
 /**
  * Makes one person of the two. Where both have answered, the member's answer stands. Needs and reasons pass only to
  * someone who holds the guest's personal link, since on the organiser's word alone they could reach anybody.
+ * So does a Can't, which would take the member's needs out of the plan.
  */
 async function foldGuestInto(locked: LockedPlan, guest: Voter, userId: string, holdsLink: boolean): Promise<void> {
     const {trx, plan} = locked;
@@ -31,8 +41,7 @@ async function foldGuestInto(locked: LockedPlan, guest: Voter, userId: string, h
         .where({planId: plan.id, userId})
         .update({
             availability: {...guest.availability, ...own?.availability},
-            rsvp: own?.rsvp ?? guest.rsvp,
-            ...(holdsLink && guest.needs && {needs: poolNeeds([guest.needs, own && needsOf(own)])}),
+            rsvp: own?.rsvp ?? (holdsLink || !isAbsent(guest) ? guest.rsvp : null),
             formerGuestKey: guest.guestKey,
         })
         .returning('id')) as [{id: string}];
@@ -42,6 +51,7 @@ async function foldGuestInto(locked: LockedPlan, guest: Voter, userId: string, h
         where voter_id = ? on conflict do nothing`,
         [member.id, holdsLink, guest.id],
     );
+    await (holdsLink ? passNeeds(locked, guest, userId) : keepFitAsItIs(locked, guest));
     await trx('planPlaces').where({suggestedBy: guest.id}).update({suggestedBy: member.id});
     await trx('planVoters').where({id: guest.id}).delete();
     await passGuestToMember(trx, {id: plan.id, guestId: guest.id, userId});

@@ -1,17 +1,23 @@
-import {NO_NEEDS, type AppliedNeeds} from '@sevenish/contract';
+import {NO_NEEDS, type PlanSummary} from '@sevenish/contract';
 import type {Knex} from 'knex';
+import {crewNamedFor} from '../../crews';
+import type {NeedsCopy} from '../tables';
 
-/** The person's rows in the plans to which they applied needs one by one. */
-export function appliedInPlans(db: Knex, userId: string) {
-    return db('planVoters')
-        .where({userId})
+interface OwnCopy extends Pick<NeedsCopy, 'needs' | 'crewId'>, Pick<PlanSummary, 'crew'> {
+    planStartsAt: string | null;
+}
+
+/** Without the empty ones, which only keep a crew's out of a plan. */
+export function copiesOf(db: Knex, ownerId: string) {
+    return db('appliedNeeds')
+        .where({ownerId})
         .whereRaw('needs <> cast(? as jsonb)', [JSON.stringify(NO_NEEDS)]);
 }
 
-export function appliedInCrews(db: Knex, userId: string): Promise<AppliedNeeds['crews']> {
-    return db('crewNeeds')
-        .join('crews', 'crews.id', 'crewId')
-        .where({userId})
-        .orderBy('name')
-        .select('id', 'name', 'needs');
+export function readCopiesOf(db: Knex, ownerId: string): Promise<OwnCopy[]> {
+    const crew = db.raw(`${crewNamedFor('applied_needs.crew_id', 'owner_id')} as crew`);
+    return copiesOf(db, ownerId)
+        .leftJoin('plans', 'plans.id', 'planId')
+        .orderBy(['startsAt', 'appliedNeeds.crewId'])
+        .select('needs', 'appliedNeeds.crewId', crew, 'startsAt as planStartsAt');
 }

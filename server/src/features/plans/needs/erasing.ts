@@ -2,8 +2,8 @@ import type {LockedPlan} from '../planQueries';
 
 /** With the note of which place was passed over, since what that place lacks would give a need away. */
 export async function eraseNeeds({trx, plan}: LockedPlan): Promise<void> {
-    if (plan.voters.some(({needs}) => needs)) {
-        await trx('planVoters').where({planId: plan.id}).whereNotNull('needs').update({needs: null});
+    if (Object.keys(plan.planNeeds).length > 0) {
+        await trx('appliedNeeds').where({planId: plan.id}).delete();
     }
     if (plan.finalCount?.passedOverId) {
         await trx('plans')

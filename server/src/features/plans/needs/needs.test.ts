@@ -29,6 +29,8 @@ const [cellar, diner, greenhouse] = restaurantIds;
 const fitsIn = ({places}) => places.map(({fit}) => fit);
 const labelsIn = ({places}) => places.map(({fitNotes}) => fitNotes.map(({label}) => label).join(', '));
 const exportOf = async person => JSON.parse((await unzip(await person.send('exportAccount')))['data.json']);
+const warningsOf = async person =>
+    (await person.call('listNotices')).items.map(({body}) => body).filter(body => body.includes('suit'));
 
 async function addDinner() {
     const dinner = await addPlan(server, {restaurantIds});
@@ -97,31 +99,87 @@ test('the organiser picks when only a place that doesn’t suit someone is liked
     assert.deepEqual(await lines(), ['The vote didn’t settle on a place, so the organiser will pick.']);
 });
 
-test('a crew’s needs count in its plans for those who are in them, and follow a change', async () => {
-    const {id: other, ana, ben, cleo} = await addDinner();
-    const crew = await ana.call('createCrew', {name: 'Friday crew', friendIds: [ben.id, cleo.id]});
-    const planWith = (friends, fields?) =>
-        ana.call('createPlan', planOf(server, [], friends, {restaurantIds, crewId: crew.id, ...fields}));
-    const atCellar = async ({id}) => labelsIn(await ana.call('getPlan', {id}))[0];
-    await ben.call('setCrewNeeds', {id: crew.id, ...STEP_FREE});
+async function addCrew() {
+    const dinner = await addDinner();
+    const {ana, ben, cleo} = dinner;
+    const {id: crewId} = await ana.call('createCrew', {name: 'Friday crew', friendIds: [ben.id, cleo.id]});
+    return {
+        ...dinner,
+        crewId,
+        planWith: (friends, fields?) =>
+            ana.call('createPlan', planOf(server, [], friends, {restaurantIds, crewId, ...fields})),
+        atCellar: async ({id}) => labelsIn(await ana.call('getPlan', {id}))[0],
+    };
+}
+
+test('a crew’s needs count in its plans whoever is invited, and follow their owner’s changes', async () => {
+    const {id: other, crewId, ana, ben, cleo, planWith, atCellar} = await addCrew();
+    await ben.call('setCrewNeeds', {id: crewId, ...STEP_FREE});
     const plans = [await planWith([ben]), await planWith([ben]), await planWith([cleo], {needs: VEGAN}), {id: other}];
     const labels = () => Promise.all(plans.map(atCellar));
     await ben.call('setPlanNeeds', plans[1]);
-    assert.deepEqual(await labels(), ['Not step-free', '', 'Suits everyone', '']);
+    assert.deepEqual(await labels(), ['Not step-free', '', 'Not step-free', '']);
 
+    const phone = await connectAs(server, ana);
+    await ben.call('replaceAppliedNeeds', {maxPrice: 2});
+    await phone.waitFor('changed', 1);
     await ben.call('setPlanNeeds', {id: other, ...STEP_FREE});
     await ben.call('replaceAppliedNeeds', {maxPrice: 1});
     const needs = {amenities: [], maxPrice: 1};
-    const crews = [{id: crew.id, name: 'Friday crew', needs}];
-    assert.deepEqual(await labels(), ['Over budget', '', 'Suits everyone', 'Over budget']);
+    const crews = [{id: crewId, name: 'Friday crew', needs}];
+    assert.deepEqual(await labels(), ['Over budget', '', 'Over budget', 'Over budget']);
     assert.deepEqual(await ben.call('getAppliedNeeds'), {needs, planCount: 1, crews});
-    const exported = await exportOf(ben);
-    assert.deepEqual([exported.needsInCrews, exported.plans[0].needs], [crews, needs]);
+    assert.deepEqual((await exportOf(ben)).needs, [
+        {...needs, crew: null, planStartsAt: (await ben.call('getPlan', {id: other})).startsAt},
+        {...needs, crew: 'Friday crew', planStartsAt: null},
+    ]);
 
-    await ben.call('leaveCrew', {id: crew.id});
+    await ben.call('leavePlan', plans[0]);
+    assert.deepEqual(await labels(), ['', '', 'Over budget', 'Over budget']);
+    await ben.call('leaveCrew', {id: crewId});
     assert.deepEqual(await labels(), ['', '', 'Suits everyone', 'Over budget']);
     await ben.call('replaceAppliedNeeds', {});
     assert.equal(await atCellar({id: other}), '');
+});
+
+test('removing a member or a guest, or inviting them again, changes no label', async () => {
+    const {id, crewId, ana, ben, read, addGuest, planWith, atCellar} = await addCrew();
+    await ben.call('setCrewNeeds', {id: crewId, ...STEP_FREE});
+    for (const [endpoint, input, label] of [
+        ['setPlanRsvp', {answer: 'going'}, 'Not step-free'],
+        ['setPlanRsvp', {answer: 'no'}, ''],
+        ['setPlanNeeds', {maxPrice: 1}, 'Over budget'],
+        ['setPlanNeeds', {}, ''],
+    ]) {
+        const plan = await planWith([ben]);
+        await ben.call(endpoint, {...plan, ...input});
+        const seen = [await atCellar(plan)];
+        await ana.call('removePlanMember', {...plan, userId: ben.id});
+        seen.push(await atCellar(plan));
+        await ana.call('inviteToPlan', {...plan, friendIds: [ben.id]});
+        assert.deepEqual([...seen, await atCellar(plan)], [label, label, label]);
+    }
+
+    const [gus, hal] = [await addGuest('Gus'), await addGuest('Hal')];
+    await gus.send({maxPrice: '1'});
+    await hal.send({need: 'step_free', needed: 'true'});
+    await hal.send({answer: 'no'});
+    for (const {id: guestId} of (await read()).guests) {
+        await ana.call('removePlanGuest', {id, guestId});
+    }
+    assert.deepEqual([(await read()).guests, await atCellar({id})], [[], 'Over budget']);
+});
+
+test('the organiser hears once, with no name, that the winner has come not to suit someone', async () => {
+    const {id, ana, ben, cleo, vote, read} = await addDinner();
+    await vote(ana, cellar, 'yes');
+    await ana.call('closePlan', {id});
+    await ben.call('setPlanNeeds', {id, ...VEGAN});
+    assert.deepEqual(await warningsOf(ana), []);
+    await cleo.call('setPlanNeeds', {id, ...STEP_FREE});
+    await ben.call('setPlanNeeds', {id, maxPrice: 1});
+    assert.deepEqual(await warningsOf(ana), ['The Cellar doesn’t suit everyone. You can still switch.']);
+    assert.deepEqual([await warningsOf(ben), (await read()).winnerId], [[], cellar]);
 });
 
 test('nothing that another person can read depends on who gave a need, or on how many did', async () => {
@@ -130,14 +188,14 @@ test('nothing that another person can read depends on who gave a need, or on how
     const [gus, watcher] = [await addGuest('Gus'), await addGuest('Wren')];
     const phone = await connectAs(server, ana);
     async function allThatIsSeen() {
-        const {plans, needsInCrews, crews} = await exportOf(ana);
+        const {plans, needs, crews} = await exportOf(ana);
         await watcher.send();
         const replies = await Promise.all([
             ...['getPlan', 'listMessages', 'getGroupMembers'].map(name => ana.call(name, {id})),
             ...['getCrew', 'listMessages'].map(name => ana.call(name, {id: crew.id})),
             ...['listPlans', 'listCrews', 'getAppliedNeeds'].map(name => ana.call(name)),
         ]);
-        return {replies, exported: {plans, needsInCrews, crews}, page: watcher.text.replace(/closes in \d+ min/, '')};
+        return {replies, exported: {plans, needs, crews}, page: watcher.text.replace(/closes in \d+ min/, '')};
     }
 
     await ben.call('setPlanNeeds', {id, amenities: ['vegan', 'step_free'], maxPrice: 2});
@@ -168,6 +226,7 @@ test('a guest’s needs pass to an account only through their personal link, and
     }
     const personalLinkOf = ({page}) => page.querySelector('#personal-link').getAttribute('value');
     assert.deepEqual(await becomeMember('Gus', () => url), [undefined, 'no', null]);
+    assert.equal(labelsIn(await read())[0], 'Not step-free');
     assert.deepEqual(await becomeMember('Hal', personalLinkOf), [['step_free'], 'no', 'too_dear']);
 
     await Promise.all([vote(ana, cellar, 'yes'), vote(ana, diner, 'yes')]);
@@ -177,7 +236,7 @@ test('a guest’s needs pass to an account only through their personal link, and
     assert.doesNotMatch(text, /Step-free unknown|suit/);
 });
 
-test('a reason goes with a No, shows as a count, and stays as it was at the close', async () => {
+test('a reason goes with a No, shows as a count, and may follow the close', async () => {
     const {id, ana, ben, cleo, vote, read, addGuest} = await addDinner();
     const gus = await addGuest('Gus');
     await gus.send({restaurantId: cellar, vote: 'no', reason: 'too_dear'});
@@ -189,11 +248,16 @@ test('a reason goes with a No, shows as a count, and stays as it was at the clos
     await ana.call('closePlan', {id});
     assert.equal((await read(ben)).places[0].myReason, 'too_dear');
 
-    await vote(ana, cellar, 'no', 'nothing_for_me');
+    for (const reason of ['too_far', 'nothing_for_me', 'nothing_for_me']) {
+        await vote(ana, cellar, 'no', reason);
+    }
     await ben.call('leavePlan', {id});
     await gus.send();
     const [{tally, reasonCounts, myReason}] = (await read()).places;
-    assert.deepEqual([tally, reasonCounts, myReason], [{yes: 1, fine: 0, no: 3}, {too_dear: 2}, null]);
+    assert.deepEqual(
+        [tally, reasonCounts, myReason],
+        [{yes: 1, fine: 0, no: 3}, {too_dear: 2, nothing_for_me: 1}, 'nothing_for_me'],
+    );
     assert.match(gus.text, /too dear \(2\)/);
 });
 
@@ -230,5 +294,23 @@ test('needs go on leaving, cancelling and deleting, and a day after the meal whe
     await server.advance({hours: 33});
     assert.deepEqual([await copies(), (await tracesOf(server, 'passedOverId')).length], [1, 1]);
     await server.advance({hours: 1, minutes: 1});
-    assert.deepEqual(await tracesOf(server, 'kosher', 'passedOverId'), []);
+    assert.deepEqual(await tracesOf(server, 'kosher', 'passedOverId', 'suit everyone'), []);
+});
+
+test('the needs of someone who is removed from a crew count for two more weeks, unless they withdraw them', async () => {
+    const {crewId: id, ana, ben, cleo, planWith, atCellar} = await addCrew();
+    const plan = await planWith([ben], {startsAt: fromNow(server.context, {days: 40}).toISOString()});
+    await ben.call('setCrewNeeds', {id, ...STEP_FREE});
+    await cleo.call('setCrewNeeds', {id, maxPrice: 1});
+    await Promise.all([ben, cleo].map(({id: userId}) => ana.call('removeCrewMember', {id, userId})));
+    await server.advance({days: 13});
+    assert.equal(await atCellar(plan), 'Not step-free, Over budget');
+    assert.equal((await ben.call('getAppliedNeeds')).crews[0].name, null);
+
+    await ana.call('addCrewMembers', {id, friendIds: [cleo.id]});
+    await server.advance({days: 1, minutes: 1});
+    assert.equal(await atCellar(plan), 'Over budget');
+    await ana.call('removeCrewMember', {id, userId: cleo.id});
+    await cleo.call('replaceAppliedNeeds', STEP_FREE);
+    assert.equal(await atCellar(plan), '');
 });

@@ -1,24 +1,26 @@
 import {hasNeeds, poolNeeds, type Needs} from '@sevenish/contract';
+import {omit} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {PlanRow, Voter} from '../planQueries';
 
+// A pool never depends on who is named, invited or removed: whoever could choose that could ask about one person.
+
+export const ownerIdOf = ({id, userId}: Voter): string => userId ?? id;
+
+export const isAbsent = ({rsvp}: Voter): boolean => rsvp?.answer === 'no';
+
 /** Those that the person gave for this plan, or else for its crew. */
-export function needsOf({needs, crewNeeds}: Voter): Needs | null {
-    const given = needs ?? crewNeeds;
-    return hasNeeds(given) ? given : null;
+export function needsOf({planNeeds, crewNeeds}: PlanRow, ownerId: string): Needs | null {
+    const given = planNeeds[ownerId] ?? crewNeeds[ownerId];
+    return given && hasNeeds(given) ? given : null;
 }
 
-/** For a web page, whose link a member may have forwarded. */
-export function withoutMembersNeeds(voter: Voter | undefined): Voter | undefined {
-    return voter?.userId ? {...voter, needs: null, crewNeeds: null, reasons: {}} : voter;
+/** All that were given for the plan or its crew, but for those of people who have said that they can't come. */
+export function pooledNeedsOf({voters, planNeeds, crewNeeds}: PlanRow): Needs {
+    const counted = omit({...crewNeeds, ...planNeeds}, voters.filter(isAbsent).map(ownerIdOf));
+    return poolNeeds(Object.values(counted));
 }
 
-/** Of everyone who hasn't said that they can't come. */
-export function pooledNeedsOf({voters}: Pick<PlanRow, 'voters'>): Needs {
-    return poolNeeds(voters.filter(({rsvp}) => rsvp?.answer !== 'no').map(needsOf));
-}
-
-/** Always of the whole crew: whoever could name some of its members could ask about one. */
 export async function pooledCrewNeeds(db: Knex, crewId: string): Promise<Needs> {
-    return poolNeeds(await db('crewNeeds').where({crewId}).pluck('needs'));
+    return poolNeeds(await db('appliedNeeds').where({crewId}).pluck('needs'));
 }

@@ -38,7 +38,7 @@ export function removePlanMember(
             throw new Refusal('CONFLICT', ORGANISER_STAYS);
         }
         if (memberOf(change.plan, userId)) {
-            await removeMember(change, userId);
+            await removeMember(change, userId, {byOrganiser: true});
             await addLine(change, 'was removed', {id: userId});
             const body = 'You’re no longer in this plan.';
             await tellMembers(change, {kind: 'departure', body, link: PEOPLE_LINK}, [{userId}]);

@@ -1,8 +1,9 @@
 import {PLAN_LIMITS, Refusal} from '@sevenish/contract';
 import {addToGroup, removeFromGroup} from '../../chat';
+import {keepFitAsItIs, withdrawNeeds} from '../needs/storing';
 import {withdrawFromMembers} from '../notices';
 import type {LockedPlan} from '../planQueries';
-import {userIdsOf} from '../rules';
+import {memberOf, userIdsOf} from '../rules';
 
 /** None of them is in the plan yet. */
 export async function addMembers({trx, plan}: LockedPlan, userIds: string[]): Promise<void> {
@@ -21,8 +22,12 @@ export async function addMembers({trx, plan}: LockedPlan, userIds: string[]): Pr
     );
 }
 
-export async function removeMember(locked: LockedPlan, userId: string): Promise<void> {
+export async function removeMember(locked: LockedPlan, userId: string, {byOrganiser = false} = {}): Promise<void> {
     const {trx, plan} = locked;
+    const member = memberOf(plan, userId);
+    if (member) {
+        await (byOrganiser ? keepFitAsItIs : withdrawNeeds)(locked, member);
+    }
     await trx('planVoters').where({planId: plan.id, userId}).delete();
     await removeFromGroup(trx, plan.id, [userId]);
     await withdrawFromMembers(locked, [{userId}]);
