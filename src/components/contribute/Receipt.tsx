@@ -1,5 +1,5 @@
 import {noop} from 'es-toolkit';
-import {useEffect} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useTopBar} from '../../hooks/navigation/useTopBar';
@@ -11,10 +11,12 @@ interface Props {
     title: string;
     /** What happens next. */
     message: string;
+    /** Another way on, above Done. */
+    children?: ReactNode;
 }
 
 /** Takes the place of a modal's form once that is sent. */
-export default function Receipt({title, message}: Props) {
+export default function Receipt({title, message, children}: Props) {
     const navigation = useNavigation();
     // There is nothing left to cancel. The screen's frame still answers the button.
     useTopBar({left: {id: 'close', label: 'Close', onPress: noop}});
@@ -24,6 +26,7 @@ export default function Receipt({title, message}: Props) {
     return (
         <ScrollPage padded>
             <EmptyState icon="check" title={title} message={message} />
+            {children}
             <Button title="Done" onPress={navigation.close} />
         </ScrollPage>
     );
