@@ -30,10 +30,17 @@ const CANDIDATES = `
         ) as named
         order by ts_rank(words, ranked) desc, length(folded_name), id limit ${MATCH_LIMITS.places}
     ) as found, lateral (
-        select id, name, other_names, address, lat, lng from restaurants where id = found.id offset 0
+        select id, name, other_names, address, lat, lng, exists (
+            select from restaurants as other
+            where other.folded_name = restaurants.folded_name and other.id <> found.id and other.status = 'live'
+        ) as has_namesake
+        from restaurants where id = found.id offset 0
     ) as place`;
 
-export type Candidate = Pick<PlaceRow, 'id' | 'name' | 'otherNames' | 'address'> & Point;
+export interface Candidate extends Pick<PlaceRow, 'id' | 'name' | 'otherNames' | 'address'>, Point {
+    /** Another live place has its name, in any city. */
+    hasNamesake: boolean;
+}
 
 export interface Inquiry extends SoughtPlace {
     box: Box;

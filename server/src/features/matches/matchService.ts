@@ -23,7 +23,13 @@ export async function matchPlaces(
 ): Promise<OutputOf<'matchPlaces'>> {
     await countBatch(context, actor.id);
     const {bbox: wholeArea} = await requireArea(context.db, {name: area});
-    const inquiries = items.map((item): Inquiry & Verdict => ({...item, box: item.bbox ?? wholeArea, keys: keysOfName(item.name), match: 'none', places: []}));
+    const inquiries = items.map((item): Inquiry & Verdict => ({
+        ...item,
+        box: item.bbox ?? wholeArea,
+        keys: keysOfName(item.name),
+        match: 'none',
+        places: [],
+    }));
 
     for (const reach of ['narrow', 'wide'] as const) {
         const open = inquiries.filter(({match, keys}) => match === 'none' && keys[reach]);

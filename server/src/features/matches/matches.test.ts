@@ -24,7 +24,10 @@ await addPlaces(server, [
     {name: 'The Place'},
     {name: 'Secret Supper', status: 'pending'},
     {name: 'Chez Odile', ...FAR_AWAY},
-    {name: 'Barista', address: '1 Summit Road', ...NORTH_END},
+    {name: 'Mura'},
+    {name: 'Mura', ...FAR_AWAY},
+    {name: 'Wren', address: null, ...NORTH_END},
+    {name: 'Barista', address: null, ...NORTH_END},
     ...range(1, 40).map(house => ({name: 'Barista', address: `${house} Bedford Avenue`})),
 ]);
 
@@ -42,6 +45,10 @@ test('names are answered in order, and only one that can mean nothing else is su
         [{name: 'Colibri Rooftop'}, 'choose', 'Colibrí'],
         [{name: 'Colibri Rooftop', address: '8 Union St, Testville, NY 11215'}, 'sure', 'Colibrí'],
         [{name: 'Night Owl Noodles', address: '9 Elm Street'}, 'choose', 'Night Owl Noodles'],
+        [{name: 'Mura'}, 'choose', 'Mura'],
+        [{name: 'Wren', address: '4 Summit Road', bbox: soughtBox(NORTH_END)}, 'sure', 'Wren'],
+        [{name: 'Wren Bistro', address: '4 Summit Road', bbox: soughtBox(NORTH_END)}, 'choose', 'Wren'],
+        [{name: 'Wren', address: '8 rue des Lilas, Paris'}, 'choose', 'Wren'],
         [{name: 'Union Cafe'}, 'none'],
         [{name: 'Sam’s Grill'}, 'none'],
         [{name: 'Secret Supper'}, 'none'],
@@ -57,15 +64,16 @@ test('names are answered in order, and only one that can mean nothing else is su
     );
 });
 
-test('a chain’s branch is chosen by the person, unless an address or a box names it', async () => {
+test('a chain’s branch is chosen by the person, unless its address names it', async () => {
     const [bare, byAddress, byBox] = await match([
         {name: 'Barista'},
         {name: 'Barista', address: '37 Bedford Ave, Testville'},
-        {name: 'Barista', bbox: soughtBox(NORTH_END)},
+        {name: 'Barista', address: '1 Summit Road', bbox: soughtBox(NORTH_END)},
     ]);
     assert.deepEqual([bare.match, bare.places.length], ['choose', MATCH_LIMITS.places]);
     assert.deepEqual([byAddress.match, byAddress.places[0].address], ['sure', '37 Bedford Avenue']);
-    assert.deepEqual([byBox.match, byBox.places[0].address], ['sure', '1 Summit Road']);
+    // The map may lack the branch that was saved.
+    assert.deepEqual(inShort(byBox), ['choose', 'Barista']);
 });
 
 test('a full batch costs as many statements as one name, and a larger one is refused', async () => {

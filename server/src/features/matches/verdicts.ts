@@ -19,20 +19,21 @@ function weigh(sought: SoughtPlace, place: Candidate) {
     return {...best, sameness: comparePlaces(sought, best)};
 }
 
-/** A bare name may be from any city, so it must be spelled alike: "Cafe Muse" there is not the "Muse" here. */
-function isSureAsTheOnlyOne(sought: SoughtPlace, place: Candidate): boolean {
-    const isRoundHere = sought.bbox !== undefined || nameKey(sought.name) === nameKey(place.name);
-    return isRoundHere && comparePlaces({...sought, lat: place.lat, lng: place.lng}, place) === 'sure';
+/** With no address to go by, the name must settle it: "Cafe Muse" may not be "Muse", nor one "Mura" the other. */
+function isSureByName(sought: SoughtPlace, place: Candidate): boolean {
+    const mayStandElsewhere = place.hasNamesake || Boolean(sought.address && !sought.bbox);
+    return (
+        !mayStandElsewhere &&
+        nameKey(sought.name) === nameKey(place.name) &&
+        comparePlaces({...sought, lat: place.lat, lng: place.lng}, place) === 'sure'
+    );
 }
 
-/**
- * A saved place comes with no position. It is sure when its address settles the matter, or when only one place could
- * be meant and the two would be the same if they stood together.
- */
+/** A saved place has no position, so it is sure by its address, or by a name that can mean no other place. */
 export function judge(sought: SoughtPlace, candidates: Candidate[]): Verdict {
     const possible = candidates.map(place => weigh(sought, place)).filter(({sameness}) => sameness !== 'different');
     const sure = possible.filter(
-        place => place.sameness === 'sure' || (possible.length === 1 && isSureAsTheOnlyOne(sought, place)),
+        place => place.sameness === 'sure' || (possible.length === 1 && isSureByName(sought, place)),
     );
     return sure.length === 1
         ? {match: 'sure', places: sure}
