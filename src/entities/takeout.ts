@@ -10,6 +10,8 @@ export interface SavedEntry {
     address?: string;
     note?: string;
     bbox?: Box;
+    /** Sevenish's own export says which place it is. */
+    placeId?: string;
     /** "390 Social" and "12 Saddle Ridge" look alike, so it is sent only if the person says that it is a business. */
     mayBePrivate?: boolean;
 }
@@ -22,6 +24,18 @@ export interface Takeout {
     shortenedNotes: number;
     /** The files in a zip that were opened, and were no list of places. */
     otherFiles: string[];
+    /** The person named the list, and no file did. */
+    isListChosen?: boolean;
+}
+
+/** One list of an import. */
+export interface IncomingList {
+    name: string;
+    /** How many of its entries may be sent. */
+    size: number;
+    ticked: boolean;
+    /** The person's list that it would add to. */
+    joins?: ListSummary;
 }
 
 export interface Finding extends PlaceMatch {

@@ -1,9 +1,10 @@
-import {countOf, MAX_LIST_NOTE_LENGTH, type ListSummary} from '@sevenish/contract';
+import {countOf, MAX_LIST_NOTE_LENGTH, MAX_LISTED_PLACES, MAX_LISTS, type ListSummary} from '@sevenish/contract';
 import {compact, sumBy, uniq} from 'es-toolkit';
-import type {Finding, Takeout} from './takeout';
+import type {Finding, IncomingList, Takeout} from './takeout';
 
 const FILES_NAMED = 5;
 
+const sizeOf = (list: ListSummary) => list.placeCount + list.nameCount;
 const countPlaces = (findings: Finding[]) => sumBy(findings, ({chosenIds}) => chosenIds.length);
 const countNames = (findings: Finding[]) => findings.filter(({chosenIds}) => chosenIds.length === 0).length;
 
@@ -19,11 +20,27 @@ export function describeLeftOut({withheld, shortenedNotes, otherFiles}: Takeout)
     ]).join(' ');
 }
 
-/** Notes that go into a shared list are read by others, which the person must know beforehand. */
-export function describeIncoming(size: number, existing?: ListSummary): string {
-    const others = (existing?.memberCount ?? 1) - 1;
-    const joins = others > 0 ? `joins the list that you share with ${countOf(others, 'friend')}` : 'joins your list';
-    return `${countOf(size, 'place')} · ${existing ? joins : 'a new, private list'}`;
+export function describeIncoming({size, joins}: IncomingList): string {
+    const others = (joins?.memberCount ?? 1) - 1;
+    const joining = others > 0 ? `joins the list that you share with ${countOf(others, 'friend')}` : 'joins your list';
+    return `${countOf(size, 'place')} · ${joins ? joining : 'a new, private list'}`;
+}
+
+/** Why the ticked lists can't fit, even if all that the lists they join already hold is among them. */
+export function describeLackOfRoom(incoming: IncomingList[], existing: ListSummary[]): string | undefined {
+    const ticked = incoming.filter(list => list.ticked && list.size > 0);
+    const own = existing.filter(({mine}) => mine);
+    const lists = own.filter(({kind}) => kind === 'named').length + ticked.filter(({joins}) => !joins).length;
+    // What a shared list holds may be its other members'.
+    const held = sumBy(own, list => (list.memberCount === 1 ? sizeOf(list) : 0));
+    const places = held + sumBy(ticked, ({size, joins}) => Math.max(0, size - (joins ? sizeOf(joins) : 0)));
+    return describeExcess(lists, MAX_LISTS, 'list') ?? describeExcess(places, MAX_LISTED_PLACES, 'place');
+}
+
+function describeExcess(count: number, most: number, noun: string): string | undefined {
+    return count > most
+        ? `You can keep ${countOf(most, noun)}, and this would be ${countOf(count - most, noun)} too many. Untick some lists.`
+        : undefined;
 }
 
 /** "12 places and 3 names". */
@@ -35,8 +52,10 @@ export function describeChosen(findings: Finding[]): string {
 export function describeSaved(findings: Finding[], added: number): {title: string; message: string} {
     const lists = uniq(findings.map(({entry}) => entry.list));
     const where = lists.length === 1 ? `“${lists[0]}”` : 'your lists';
-    const next = countNames(findings) > 0 ? ' Open a list to look for its names in another area.' : '';
-    return added > 0
-        ? {title: `${describeChosen(findings)} saved`, message: `Look in ${where}, under You.${next}`}
-        : {title: 'Nothing new', message: `All of these were already in ${where}.`};
+    if (added === 0) {
+        return {title: 'Nothing new', message: `All of these were already in ${where}.`};
+    }
+    return added < countPlaces(findings) + countNames(findings)
+        ? {title: `${countOf(added, 'new entry', 'new entries')} saved`, message: `The rest were already in ${where}.`}
+        : {title: `${describeChosen(findings)} saved`, message: `Look in ${where}, under You.`};
 }

@@ -28,6 +28,10 @@ async function importCity(file, area) {
 const brooklyn = await importCity('brooklyn.overpass.json', 'Brooklyn');
 const sanFrancisco = await importCity('san-francisco.osmium.geojson', 'San Francisco');
 const inBrooklyn = entries => findMatches(api, 'Brooklyn', entries, run);
+const download = async ({id, name}) => ({
+    name: `${name}.csv`,
+    bytes: new Uint8Array(await (await diner.send('exportList', {id})).arrayBuffer()),
+});
 
 const takeout = readFiles(
     readdirSync(inData('takeout')).map(name => ({name, bytes: readFileSync(inData('takeout', name))})),
@@ -66,10 +70,6 @@ test('lists keep their notes, and neither a second import nor a list’s own exp
     assert.deepEqual(notes.sort(), ['Früh reservieren', 'Go at 4, cash only,\nBring wine']);
     assert.equal(await saveFindings(api, findings, run), 0);
 
-    const download = async ({id, name}) => ({
-        name: `${name}.csv`,
-        bytes: new Uint8Array(await (await diner.send('exportList', {id})).arrayBuffer()),
-    });
     const exported = readFiles(await Promise.all(lists.map(download)));
     assert.equal(exported.entries.length, 8);
     assert.equal(await saveFindings(api, await inBrooklyn(exported.entries), run), 0);
@@ -91,12 +91,26 @@ test('Brooklyn’s own places are all found, and none is surely taken for anothe
     }
 });
 
-test('another city’s names are sure in Brooklyn only where they are spelled alike', async t => {
-    const results = await inBrooklyn(sanFrancisco.map(({name}) => ({name})));
-    t.diagnostic(JSON.stringify(countBy(results, ({match}) => match)));
-    const sure = results.filter(({match}) => match === 'sure');
-    assert.deepEqual(
-        sure.map(({places}) => places[0].name),
-        sure.map(({entry}) => entry.name),
-    );
+test('a list of all Brooklyn is read back from its export as the same places', async () => {
+    const {id} = await diner.call('createList', {name: 'All'});
+    const filling = brooklyn.map(place => ({
+        entry: {list: 'All', name: place.id, note: '=1+1\n- go'},
+        chosenIds: [place.id],
+    }));
+    await saveFindings(api, filling, run);
+    const {entries} = readFiles([await download({id, name: 'All'})]);
+    const again = await inBrooklyn(entries.filter(({note, mayBePrivate}) => note === '=1+1\n- go' && !mayBePrivate));
+    assert.deepEqual(again.flatMap(({chosenIds}) => chosenIds).sort(), brooklyn.map(place => place.id).sort());
+    assert.equal(await saveFindings(api, again, run), 0);
+});
+
+test('no place of one city is sure in the other, with or without its address', async () => {
+    for (const [area, places] of Object.entries({Brooklyn: sanFrancisco, 'San Francisco': brooklyn})) {
+        const entries = places.flatMap(({name, address}) => [{name}, {name, address}]);
+        const results = await findMatches(api, area, entries, run);
+        assert.deepEqual(
+            results.filter(({match}) => match === 'sure').map(({entry}) => entry),
+            [],
+        );
+    }
 });

@@ -30,7 +30,8 @@ export default function FindingRow({row, onToggle, onExpand}: Props) {
     if (row.kind === 'place') {
         const {place} = row;
         const facts = compact([describeFood(place), firstAddressLine(place)]).join(' · ');
-        const savedAs = match === 'sure' && entry.name.toLowerCase() !== place.name.toLowerCase() && `For “${entry.name}”`;
+        const savedAs =
+            match === 'sure' && entry.name.toLowerCase() !== place.name.toLowerCase() && `For “${entry.name}”`;
         return (
             <ChoiceRow
                 role="checkbox"

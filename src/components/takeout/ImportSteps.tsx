@@ -2,6 +2,7 @@ import {countOf} from '@sevenish/contract';
 import {useState} from 'react';
 import type {Takeout} from '../../entities/takeout';
 import {describeChosen, describeSaved} from '../../entities/takeoutWording';
+import {useApiQuery} from '../../hooks/api/useApiQuery';
 import {useCurrentArea} from '../../hooks/areas/useCurrentArea';
 import {useDiscardGuard} from '../../hooks/navigation/useDiscardGuard';
 import {useAccount} from '../../hooks/session/useAccount';
@@ -9,9 +10,11 @@ import {useEntrySelection} from '../../hooks/takeout/useEntrySelection';
 import {useImport} from '../../hooks/takeout/useImport';
 import {messageOf} from '../../services/api/errors';
 import AreaPicker from '../areas/AreaPicker';
+import Button from '../Button';
 import Receipt from '../contribute/Receipt';
 import Notice from '../Notice';
 import OfflineBanner from '../OfflineBanner';
+import QueryState from '../QueryState';
 import SectionHeader from '../SectionHeader';
 import ImportProgress from './ImportProgress';
 import ImportSummary from './ImportSummary';
@@ -25,16 +28,21 @@ interface Props {
 
 /** From what was read to saved lists: the area, the search, the review and the receipt. */
 export default function ImportSteps({takeout, listId}: Props) {
-    const isRetry = listId !== undefined;
+    // Entries that are saved as names already. Looking for them again needs only an area.
+    const [unfound, setUnfound] = useState(listId ? takeout.entries : undefined);
+    const isRetry = unfound !== undefined;
     const {findings, progress, finding, saving, toggle, startOver} = useImport(listId);
-    const selection = useEntrySelection(takeout.entries);
+    const existing = useApiQuery('listLists', {});
+    const selection = useEntrySelection(takeout, existing.data?.items);
+    const entries = unfound ?? selection.entries;
     const nearby = useCurrentArea().area?.name;
     const {homeAreaName} = useAccount();
     const [pickedArea, setPickedArea] = useState<string>();
     const [pickingArea, setPickingArea] = useState(isRetry);
     const area = pickedArea ?? nearby ?? homeAreaName;
     const toSave = findings?.filter(({chosenIds}) => !isRetry || chosenIds.length > 0) ?? [];
-    const findIn = (name: string) => finding.mutate({area: name, entries: selection.entries});
+    const mayBeElsewhere = findings?.filter(({chosenIds, entry}) => chosenIds.length === 0 && !entry.bbox) ?? [];
+    const findIn = (name: string) => finding.mutate({area: name, entries});
     const findFailure = finding.error && messageOf(finding.error);
     useDiscardGuard(!saving.isSuccess && (!isRetry || toSave.length > 0));
 
@@ -48,8 +56,19 @@ export default function ImportSteps({takeout, listId}: Props) {
         setPickingArea(false);
     }
 
+    function lookElsewhere() {
+        setUnfound(mayBeElsewhere.map(({entry}) => entry));
+        changeArea();
+    }
+
     if (saving.isSuccess) {
-        return <Receipt {...describeSaved(toSave, saving.data)} />;
+        return (
+            <Receipt {...describeSaved(toSave, saving.data)}>
+                {mayBeElsewhere.length > 0 && (
+                    <Button kind="tinted" title="Look for the rest in another area" onPress={lookElsewhere} />
+                )}
+            </Receipt>
+        );
     }
     if (saving.isPending) {
         return <ImportProgress icon="bookmark-outline" title={`Saving ${describeChosen(toSave)}`} share={progress} />;
@@ -59,7 +78,9 @@ export default function ImportSteps({takeout, listId}: Props) {
             <Review
                 findings={findings}
                 toSave={toSave}
-                failure={saving.error && `${messageOf(saving.error)} Saving again adds only what is missing.`}
+                failure={
+                    saving.error && `${messageOf(saving.error)} What was saved stays, and saving again adds the rest.`
+                }
                 onToggle={toggle}
                 onSave={() => saving.mutate(toSave)}
                 onChangeArea={changeArea}
@@ -67,7 +88,7 @@ export default function ImportSteps({takeout, listId}: Props) {
         );
     }
     if (finding.isPending) {
-        const title = `Looking for ${countOf(selection.entries.length, 'place')}`;
+        const title = `Looking for ${countOf(entries.length, 'place')}`;
         return <ImportProgress icon="map-search-outline" title={title} share={progress} />;
     }
     return (
@@ -76,18 +97,26 @@ export default function ImportSteps({takeout, listId}: Props) {
             {pickingArea ? (
                 <>
                     {findFailure ? <Notice tone="danger" icon="alert-circle-outline" message={findFailure} /> : null}
-                    <SectionHeader title={`Where to look for ${countOf(selection.entries.length, 'place')}`} />
-                    <AreaPicker selectedName={isRetry ? null : area} onPick={({name}) => (isRetry ? findIn : pickArea)(name)} />
+                    <SectionHeader title={`Where to look for ${countOf(entries.length, 'place')}`} />
+                    <AreaPicker
+                        selectedName={isRetry ? null : area}
+                        onPick={({name}) => (isRetry ? findIn : pickArea)(name)}
+                    />
                 </>
             ) : (
-                <ImportSummary
-                    takeout={takeout}
-                    selection={selection}
-                    area={area}
-                    failure={findFailure}
-                    onChangeArea={changeArea}
-                    onFind={() => (area ? findIn(area) : changeArea())}
-                />
+                <QueryState query={existing}>
+                    {({items}) => (
+                        <ImportSummary
+                            existing={items}
+                            takeout={takeout}
+                            selection={selection}
+                            area={area}
+                            failure={findFailure}
+                            onChangeArea={changeArea}
+                            onFind={() => (area ? findIn(area) : changeArea())}
+                        />
+                    )}
+                </QueryState>
             )}
         </>
     );

@@ -1,10 +1,9 @@
-import {countOf} from '@sevenish/contract';
+import {countOf, type ListSummary} from '@sevenish/contract';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {compact} from 'es-toolkit';
 import {useRef} from 'react';
-import {ownListNamed, type SavedEntry, type Takeout} from '../../entities/takeout';
-import {describeIncoming, describeLeftOut} from '../../entities/takeoutWording';
-import {useApiQuery} from '../../hooks/api/useApiQuery';
+import type {SavedEntry, Takeout} from '../../entities/takeout';
+import {describeIncoming, describeLackOfRoom, describeLeftOut} from '../../entities/takeoutWording';
 import type {EntrySelection} from '../../hooks/takeout/useEntrySelection';
 import Button from '../Button';
 import ChoiceRow from '../ChoiceRow';
@@ -17,6 +16,7 @@ import StepFooter from './StepFooter';
 interface Props {
     takeout: Takeout;
     selection: EntrySelection;
+    existing: ListSummary[];
     area?: string | null;
     failure?: string | null;
     onChangeArea(): void;
@@ -24,9 +24,9 @@ interface Props {
 }
 
 /** What is about to be sent, before any of it is. */
-export default function ImportSummary({takeout, selection, area, failure, onChangeArea, onFind}: Props) {
+export default function ImportSummary({takeout, selection, existing, area, failure, onChangeArea, onFind}: Props) {
     const {lists, doubtful, businesses, entries, toggleList, toggleBusinesses} = selection;
-    const own = useApiQuery('listLists', {}).data?.items;
+    const lackOfRoom = describeLackOfRoom(lists, existing);
     const page = useRef<FlashListRef<SavedEntry>>(null);
     const leftOut = describeLeftOut(takeout);
     const unticked = doubtful.filter(entry => !businesses.has(entry));
@@ -44,15 +44,15 @@ export default function ImportSummary({takeout, selection, area, failure, onChan
                 onPress={onChangeArea}
             />
             <SectionHeader title={countOf(lists.length, 'list')} />
-            {lists.map(({name, size, ticked}) => (
+            {lists.map(list => (
                 <ChoiceRow
-                    key={name}
+                    key={list.name}
                     role="checkbox"
                     icon="format-list-bulleted"
-                    title={name}
-                    subtitle={own ? describeIncoming(size, ownListNamed(own, name)) : countOf(size, 'place')}
-                    selected={ticked}
-                    onPress={() => toggleList(name)}
+                    title={list.name}
+                    subtitle={describeIncoming(list)}
+                    selected={list.ticked}
+                    onPress={() => toggleList(list.name)}
                 />
             ))}
             {leftOut ? <Explanation text={leftOut} /> : null}
@@ -69,7 +69,8 @@ export default function ImportSummary({takeout, selection, area, failure, onChan
     );
     return (
         <>
-            <FlashList ref={page}
+            <FlashList
+                ref={page}
                 data={doubtful}
                 maintainVisibleContentPosition={{disabled: true}}
                 ListHeaderComponent={header}
@@ -83,13 +84,20 @@ export default function ImportSummary({takeout, selection, area, failure, onChan
                     />
                 )}
             />
-            <StepFooter failure={failure}>
-{unticked.length > 0 && (
-<Notice rounded message={`${countOf(unticked.length, 'name is', 'names are')} held back.`} action={{title: 'Show', onPress: () => page.current?.scrollToIndex({index: 0, viewPosition: 0.5, animated: true})}} />
-)}
+            <StepFooter failure={lackOfRoom ?? failure}>
+                {unticked.length > 0 && (
+                    <Notice
+                        rounded
+                        message={`${countOf(unticked.length, 'name is', 'names are')} held back.`}
+                        action={{
+                            title: 'Show',
+                            onPress: () => page.current?.scrollToIndex({index: 0, viewPosition: 0.5, animated: true}),
+                        }}
+                    />
+                )}
                 <Button
                     title={`Find ${countOf(entries.length, 'place')}`}
-                    disabled={entries.length === 0}
+                    disabled={entries.length === 0 || lackOfRoom !== undefined}
                     onPress={onFind}
                 />
             </StepFooter>

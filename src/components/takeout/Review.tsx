@@ -76,7 +76,9 @@ export default function Review({findings, toSave, failure, onToggle, onSave, onC
             />
             <StepFooter failure={failure}>
                 {toSave.length > 0 && <Button title={`Save ${describeChosen(toSave)}`} onPress={onSave} />}
-{findings.every(({chosenIds}) => chosenIds.length === 0) && <Button kind="tinted" title="Try another area" onPress={onChangeArea} />}
+                {findings.every(({chosenIds}) => chosenIds.length === 0) && (
+                    <Button kind="tinted" title="Try another area" onPress={onChangeArea} />
+                )}
             </StepFooter>
         </>
     );

@@ -20,6 +20,7 @@ export interface RawList {
 }
 
 const HALF_A_CHARACTER = /[\ud800-\udfff]/gu;
+const DIVIDING_LINE = /^[-—=_*~`]{3,}$/;
 
 /** As the server would store it, so that no one entry can get its whole batch refused. */
 function tidy(text: string, maxLength: number): string {
@@ -35,7 +36,10 @@ function fitToSend(list: string, raw: RawEntry): SavedEntry | undefined {
     const subject = tidyLine(link.subject, MATCH_LIMITS.name);
     const name = tidyLine(raw.name, MATCH_LIMITS.name) || subject;
     const address = tidyLine(raw.address ?? '', MATCH_LIMITS.address);
-    if (!name || isPrivate(name) || isPrivate(subject) || `${address},`.startsWith(`${name},`)) {
+    const isAddress = isPrivate(name) || isPrivate(subject) || `${address},`.startsWith(`${name},`);
+    // A place that Sevenish lists is public, even one that is named for its address.
+    const isListed = raw.placeId !== undefined;
+    if (!name || (isAddress && !isListed)) {
         return undefined;
     }
     const isDoubtful = raw.isBusiness ? mayNameItsAddress(name, address) : [name, subject, address].some(mayBePrivate);
@@ -46,7 +50,8 @@ function fitToSend(list: string, raw: RawEntry): SavedEntry | undefined {
         address: address || undefined,
         note: tidy(raw.note ?? '', MAX_LIST_NOTE_LENGTH).replaceAll('\u00a0', ' ') || undefined,
         bbox: position && soughtBox(position),
-        mayBePrivate: isDoubtful || undefined,
+        placeId: raw.placeId,
+        mayBePrivate: (isDoubtful && !isListed) || undefined,
     };
 }
 
@@ -58,7 +63,11 @@ function requireAtMost(most: number, count: number, noun: string): void {
     }
 }
 
-export function collect(lists: RawList[], otherFiles: string[] = []): Takeout {
+export function collect(sources: RawList[], otherFiles: string[] = []): Takeout {
+    const lists = sources.map(({list, entries}) => ({
+        list,
+        entries: entries.filter(({name}) => !DIVIDING_LINE.test(name)),
+    }));
     const raw = lists.flatMap(({entries}) => entries);
     requireAtMost(TAKEOUT_LIMITS.entries, raw.length, 'place');
     const names = lists.map(({list}) => tidyLine(list, MAX_LIST_NAME_LENGTH) || SAVED_LIST_NAME);

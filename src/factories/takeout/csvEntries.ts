@@ -1,3 +1,4 @@
+import {APP_PATHS} from '@sevenish/contract';
 import {compact, mapValues} from 'es-toolkit';
 import Papa from 'papaparse';
 import {Unreadable} from '../../entities/takeout';
@@ -9,6 +10,7 @@ const DELIMITERS = [',', ';', '\t'];
 const OPENING_ROWS = 30;
 // Papa takes a quotation mark after a space for part of the text.
 const QUOTED_CELL = /(^|[,;\t]) *("[^"]*(?:""[^"]*)*")/gm;
+const PLACE_PAGE = new RegExp(`${APP_PATHS.place}/([\\da-f-]{36})$`);
 
 const HEADINGS = {
     title: /^(title|name|titel|titre|título|titolo|tytuł|název|название|タイトル|제목|标题|標題)$/i,
@@ -65,7 +67,8 @@ function entryOf(row: string[], columns: Layout['columns']): RawEntry | undefine
     const note = compact([cells.note, cells.comment]).join('\n');
     if (columns.address >= 0) {
         const position = positionOf(cells.lat, cells.lng);
-        return name ? {name, address, note, position, isBusiness: Boolean(link)} : undefined;
+        const placeId = PLACE_PAGE.exec(link)?.[1];
+        return name ? {name, address, note, position, placeId, isBusiness: Boolean(link)} : undefined;
     }
     // Takeout's lists also hold web pages and pictures.
     return (link ? isMapsLink(link) : name) ? {name, note, link} : undefined;
@@ -73,7 +76,7 @@ function entryOf(row: string[], columns: Layout['columns']): RawEntry | undefine
 
 /** Reads a list from Takeout or from Sevenish. Undefined for any other text. */
 export function csvEntries(fileName: string, written: string): RawEntry[] | undefined {
-    const text = written.replace(/\r\n?/g, '\n').replace(/^```.*$/gm, '').replace(QUOTED_CELL, '$1$2');
+    const text = written.replace(/\r\n?/g, '\n').replace(QUOTED_CELL, '$1$2');
     const layout = findLayout(text);
     if (!layout) {
         return undefined;

@@ -10,6 +10,7 @@ export interface RawEntry {
     link?: string;
     /** The source tells businesses from addresses, and says that this is one. */
     isBusiness?: boolean;
+    placeId?: string;
 }
 
 const degrees = (value: unknown) => Number(String(value).replace(/^'/, '').replace(',', '.') || NaN);

@@ -7,7 +7,10 @@ import {csvEntries} from './csvEntries';
 import {jsonEntries} from './jsonEntries';
 import {isZip, unpack} from './unpack';
 
-const WORKBOOK = /\.(xlsx?|ods|numbers)$/i;
+const OTHER_FORMATS = [
+    {ending: /\.(xlsx?|ods|numbers)$/i, advice: 'is a workbook. Save it as CSV first.'},
+    {ending: /\.tgz$/i, advice: 'is a .tgz file. In Takeout, choose the file type .zip.'},
+];
 
 /** A second download is "Brunch (1).csv". */
 function listNameOf(fileName: string): string {
@@ -44,8 +47,9 @@ export function readFiles(files: PickedFile[]): Takeout {
     }
 
     for (const file of files) {
-        if (WORKBOOK.test(file.name)) {
-            throw new Unreadable(`“${file.name}” is a workbook. Save it as CSV first.`);
+        const otherFormat = OTHER_FORMATS.find(({ending}) => ending.test(file.name));
+        if (otherFormat) {
+            throw new Unreadable(`“${file.name}” ${otherFormat.advice}`);
         }
         if (!isZip(file)) {
             admit(file.bytes.length);

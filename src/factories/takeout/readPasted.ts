@@ -1,6 +1,7 @@
 import {compact} from 'es-toolkit';
-import type {Takeout} from '../../entities/takeout';
+import {Unreadable, type Takeout} from '../../entities/takeout';
 import {collect} from './collect';
+import {readMapsLink} from './mapsLink';
 import {isPrivate} from './privacy';
 import type {RawEntry} from './rawEntry';
 
@@ -18,5 +19,10 @@ function entryOf(line: string): RawEntry {
 /** One name on each line, perhaps after a bullet or before an address. */
 export function readPasted(list: string, text: string): Takeout {
     const lines = compact(text.split(/[\r\n\u2028]+/).map(line => line.replace(BULLET, '').trim()));
-    return collect([{list, entries: lines.map(entryOf)}]);
+    // Google Maps shares a place as its name, and a short link on the next line.
+    const entries = lines.map(entryOf).filter(({name, link}) => name || readMapsLink(link).subject);
+    if (entries.length === 0) {
+        throw new Unreadable('There are no names in that. Sevenish doesn’t open links, so paste each place’s name.');
+    }
+    return {...collect([{list, entries}]), isListChosen: true};
 }

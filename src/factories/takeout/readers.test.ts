@@ -1,5 +1,5 @@
 import {endpoints, parse, soughtBox} from '@sevenish/contract';
-import {attempt, range} from 'es-toolkit';
+import {attempt, chunk, range} from 'es-toolkit';
 import fc from 'fast-check';
 import {fileOf, linkTo, listCsv, starredJson, zipOf} from '../../../test/support/takeoutFiles';
 import {Unreadable} from '../../entities/takeout';
@@ -37,7 +37,7 @@ const namesIn = ({entries}) => entries.map(entry => entry.name);
 
 test('a list reads alike however it was saved, and in any language', () => {
     const note = fc
-        .array(fc.constantFrom('go', 'é', ',', ';', ', ', '"', '\t', '\n', '🍕'))
+        .array(fc.constantFrom('go', 'é', ',', ';', ', ', '"', '\t', '\n', '\n```', '🍕'))
         .map(parts => `a${parts.join('')}z`);
     const places = fc.uniqueArray(fc.record({name: fc.constantFrom(...BUSINESSES, 'Salt, Fat; "Heat"'), note}), {
         minLength: 1,
@@ -89,7 +89,7 @@ test('whatever a file holds, it is refused in words or gives requests that the s
         fc.property(file, picked => {
             const [error, takeout] = attempt(() => readFiles([picked]));
             expect(error ?? new Unreadable()).toBeInstanceOf(Unreadable);
-            for (const items of inBatches(takeout?.entries ?? [], 100)) {
+            for (const items of inBatches(chunk(takeout?.entries ?? [], 7), 100)) {
                 expect(Buffer.byteLength(JSON.stringify({items}))).toBeLessThan(64_000);
                 parse(endpoints.matchPlaces.input, {area: 'Alderport', items});
                 parse(endpoints.addListEntries.input.omit(['id']), {items});
@@ -149,16 +149,32 @@ test('a zip gives its lists and starred places, with a box for a position, and n
 });
 
 test('pasted lines lose their bullets and links', () => {
-    const text = `1. Greenhouse\r\n\n - [x] Cedar House https://example.com/a\n${linkTo('Casa Colibrí')}\nBarista, 12 Bedford Ave`;
+    const text = `1. Greenhouse\r\n-----\n\n - [x] Cedar House https://example.com/a\n${linkTo('Casa Colibrí')}\nBarista, 12 Bedford Ave`;
     expect(readPasted('Brunch', text).entries).toEqual([
         ...['Greenhouse', 'Cedar House', 'Casa Colibrí'].map(name => ({list: 'Brunch', name})),
         {list: 'Brunch', name: 'Barista', address: '12 Bedford Ave', mayBePrivate: true},
     ]);
 });
 
+test('a short link is neither a name nor a withheld address', () => {
+    const link = 'https://maps.app.goo.gl/Xy12';
+    expect(readPasted('Brunch', `Greenhouse\n${link}`)).toMatchObject({entries: [{name: 'Greenhouse'}], withheld: 0});
+    expect(() => readPasted('Brunch', link)).toThrow(/paste each place’s name/);
+});
+
+test('an exported place keeps its id and its guarded note, even if it is named for its address', () => {
+    const placeId = '0b1f6c52-3c1e-4f0a-9d57-6a2f1e8c4b33';
+    const row = (name: string) =>
+        `"${name}","'- go early","${name}, Alderport",40.7,-73.9,https://a.example/p/${placeId}`;
+    const names = ['15 Romolo', '701 Broadway'];
+    const {entries} = readCsv(['Title,Note,Address,Latitude,Longitude,URL', ...names.map(row)].join('\r\n'));
+    expect(entries).toMatchObject(names.map(name => ({name, placeId, note: '- go early', mayBePrivate: undefined})));
+});
+
 test.each([
     [/“a.png” isn’t a list/, () => [{name: 'a.png', bytes: Buffer.from('\x89PNG\r\n\x1a\n\0\0\0\rIHDR', 'latin1')}]],
     [/workbook/, () => [{...zipOf({'xl/workbook.xml': ''}), name: 'Brunch.xlsx'}]],
+    [/file type \.zip/, () => [fileOf('takeout.tgz', 'packed')]],
     [/“bank.csv” isn’t a list/, () => [fileOf('a.csv', listCsv([FORNO])), fileOf('bank.csv', 'Date,Amount\n1,2')]],
     [/Row 2 .* quotation mark/, () => [fileOf('a.csv', 'Title,Note,URL\nLucali,"Go early,\n1 Example Street,,')]],
     [/no saved places/, () => [zipOf({'Takeout/Mail/All.mbox': ''})]],

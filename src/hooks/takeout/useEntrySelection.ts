@@ -1,25 +1,33 @@
-import {xor} from 'es-toolkit';
+import type {ListSummary} from '@sevenish/contract';
+import {uniq, xor} from 'es-toolkit';
 import {useMemo, useState} from 'react';
-import type {SavedEntry} from '../../entities/takeout';
+import {ownListNamed, type IncomingList, type SavedEntry, type Takeout} from '../../entities/takeout';
 
 /** Which entries may be sent: those of the ticked lists, and of the doubtful ones only those that are vouched for. */
-export function useEntrySelection(all: SavedEntry[]) {
-    const [untickedLists, setUntickedLists] = useState<string[]>([]);
+export function useEntrySelection({entries: all, isListChosen = false}: Takeout, existing?: ListSummary[]) {
+    const [listTicks, setListTicks] = useState<ReadonlyMap<string, boolean>>(new Map());
     const [businesses, setBusinesses] = useState<ReadonlySet<SavedEntry>>(new Set());
 
     return useMemo(() => {
+        const cleared = all.filter(entry => !entry.mayBePrivate || businesses.has(entry));
         const sizes = new Map<string, number>();
-        all.forEach(({list}) => sizes.set(list, (sizes.get(list) ?? 0) + 1));
-        const inTickedLists = all.filter(({list}) => !untickedLists.includes(list));
+        cleared.forEach(({list}) => sizes.set(list, (sizes.get(list) ?? 0) + 1));
+        const lists = uniq(all.map(({list}) => list)).map((name): IncomingList => {
+            const joins = ownListNamed(existing ?? [], name);
+            // Friends would read the notes of a file that only happens to have a shared list's name.
+            const startsTicked = isListChosen || !joins || joins.memberCount === 1;
+            return {name, joins, size: sizes.get(name) ?? 0, ticked: listTicks.get(name) ?? startsTicked};
+        });
+        const tickedNames = new Set(lists.filter(({ticked}) => ticked).map(({name}) => name));
         return {
-            lists: Array.from(sizes, ([name, size]) => ({name, size, ticked: !untickedLists.includes(name)})),
-            doubtful: inTickedLists.filter(entry => entry.mayBePrivate),
+            lists,
+            doubtful: all.filter(entry => entry.mayBePrivate && tickedNames.has(entry.list)),
             businesses,
-            entries: inTickedLists.filter(entry => !entry.mayBePrivate || businesses.has(entry)),
-            toggleList: (name: string) => setUntickedLists(xor(untickedLists, [name])),
+            entries: cleared.filter(({list}) => tickedNames.has(list)),
+            toggleList: (name: string) => setListTicks(new Map(listTicks).set(name, !tickedNames.has(name))),
             toggleBusinesses: (entries: SavedEntry[]) => setBusinesses(new Set(xor([...businesses], entries))),
         };
-    }, [all, untickedLists, businesses]);
+    }, [all, isListChosen, existing, listTicks, businesses]);
 }
 
 export type EntrySelection = ReturnType<typeof useEntrySelection>;

@@ -43,5 +43,10 @@ export function useImport(listId?: string) {
         );
     }
 
-    return {findings, progress, finding, saving, toggle, startOver: () => setFindings(undefined)};
+    function startOver() {
+        setFindings(undefined);
+        saving.reset();
+    }
+
+    return {findings, progress, finding, saving, toggle, startOver};
 }

@@ -1,3 +1,5 @@
+import {chunk} from 'es-toolkit';
+
 // The server takes a body of 64 kB, and no unit of a string is more than three bytes.
 const MOST_UNITS = 20_000;
 
@@ -7,17 +9,20 @@ export interface Run {
     onProgress(share: number): void;
 }
 
-/** Cuts items into batches that each fit in one request. */
-export function inBatches<Item>(items: Item[], most: number): Item[][] {
+const sizeOf = (items: unknown[]) => JSON.stringify(items).length;
+
+/** Fills batches that each fit in one request. A group is split only if no batch could hold it. */
+export function inBatches<Item>(groups: Item[][], most: number): Item[][] {
+    const fits = (group: Item[]) => group.length <= most && sizeOf(group) <= MOST_UNITS;
     const batches: Item[][] = [];
     let room = 0;
-    for (const item of items) {
-        const size = JSON.stringify(item).length + 1;
-        if (size > room || batches.at(-1)!.length === most) {
+    for (const items of groups.flatMap(group => (fits(group) ? [group] : chunk(group, 1)))) {
+        const size = sizeOf(items);
+        if (size > room || batches.at(-1)!.length + items.length > most) {
             batches.push([]);
             room = MOST_UNITS;
         }
-        batches.at(-1)!.push(item);
+        batches.at(-1)!.push(...items);
         room -= size;
     }
     return batches;

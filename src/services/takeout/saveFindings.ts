@@ -1,5 +1,5 @@
 import {MAX_ENTRIES_AT_ONCE, type ImportedEntry} from '@sevenish/contract';
-import {uniq} from 'es-toolkit';
+import {groupBy, uniq} from 'es-toolkit';
 import {ownListNamed, type Finding} from '../../entities/takeout';
 import type {Api} from '../api/createApi';
 import {inBatches, type Run} from './batches';
@@ -8,6 +8,11 @@ import {inBatches, type Run} from './batches';
 function itemsOf({entry: {name, address, note}, chosenIds}: Finding): ImportedEntry[] {
     const item = {name, address, note};
     return chosenIds.length > 0 ? chosenIds.map(restaurantId => ({...item, restaurantId})) : [item];
+}
+
+/** Namesakes go in one request. In a later one they would pass for imported already, and lose their notes. */
+function byName(items: ImportedEntry[]): ImportedEntry[][] {
+    return Object.values(groupBy(items, ({name, address}) => JSON.stringify([name, address]).toLowerCase()));
 }
 
 /**
@@ -21,7 +26,7 @@ export async function saveFindings(api: Api, findings: Finding[], run: Run, list
     for (const name of uniq(findings.map(({entry}) => entry.list))) {
         const inList = findings.filter(({entry}) => entry.list === name);
         const id = listId ?? (ownListNamed(lists, name) ?? (await api.call('createList', {name}, options))).id;
-        for (const items of inBatches(inList.flatMap(itemsOf), MAX_ENTRIES_AT_ONCE)) {
+        for (const items of inBatches(byName(inList.flatMap(itemsOf)), MAX_ENTRIES_AT_ONCE)) {
             const reply = await api.call('addListEntries', {id, items}, options);
             added += reply.added + reply.resolved;
             done += items.length;
