@@ -25,20 +25,29 @@ export function formatMinuteOfDay(minutes: number): string {
     return `${hour % 12 || 12}${minute ? `:${twoDigits(minute)}` : ''} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-const TIME = String.raw`(\d\d?)(?::(\d\d))? ([AP])M|noon`;
-// Only where our own sentences put a time, so that "Cafe 7 AM" and a title in quotes stay as they were written.
-const TIME_IN_SENTENCE = new RegExp(
-    String.raw`“[^”]*”|(?<=^|, |\bfrom |\bto )(?:${TIME})(?=$|[.,]| (?:to|and|or) )`,
-    'g',
-);
+const TIME = /(\d\d?)(?::(\d\d))? ([AP])M|noon/g;
 
-/** The server words times on the 12-hour clock. This puts such a time, or a sentence of ours, on the reader's. */
-export function onReadersClock(words: string): string {
+/** The server words times on the 12-hour clock. This puts one on the reader's. */
+export function timeOnReadersClock(time: string): string {
     if (!is24Hour) {
-        return words;
+        return time;
     }
-    return words.replace(TIME_IN_SENTENCE, (whole, hour?: string, minute?: string, half?: string) => {
-        const hourOfDay = (Number(hour ?? 12) % 12) + (half === 'A' ? 0 : 12);
-        return whole.startsWith('“') ? whole : formatMinuteOfDay(hourOfDay * 60 + Number(minute ?? 0));
-    });
+    return time.replace(TIME, (_time, hour = '12', minute = '0', half = 'P') =>
+        formatMinuteOfDay(((Number(hour) % 12) + (half === 'P' ? 12 : 0)) * 60 + Number(minute)),
+    );
+}
+
+const ANY_TIME = `(?:${TIME.source}|midnight)`;
+/** What `formatMealDate` and `formatMove` write, and `formatMealTime` after a notice's title. */
+const OUR_PHRASES = [
+    String.raw`\b[A-Z][a-z]{2}, [A-Z][a-z]{2} \d\d?, ${ANY_TIME}`,
+    String.raw`move[ds] it from ${ANY_TIME} to ${ANY_TIME}`,
+    String.raw` · (?:Today|Tonight|Tomorrow \(\w{3}\)), ${ANY_TIME}$`,
+];
+// To the last closing mark, since a note may hold quotes of its own.
+const QUOTE_OR_PHRASE = new RegExp(['“[^]*”', ...OUR_PHRASES].join('|'), 'g');
+
+/** The same for a thread's line or a notice. The names, titles and notes in it stay as they were typed. */
+export function onReadersClock(sentence: string): string {
+    return sentence.replace(QUOTE_OR_PHRASE, found => (found.startsWith('“') ? found : timeOnReadersClock(found)));
 }

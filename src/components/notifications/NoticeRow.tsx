@@ -43,8 +43,8 @@ export default function NoticeRow({notice}: Props) {
     const styles = useStyles();
     const {navigator, settings} = useServices().platform;
     const {componentId} = useScreen();
-    const {link, seen} = notice;
-    const [title, body] = [onReadersClock(notice.title), onReadersClock(notice.body)];
+    const {title, link, seen} = notice;
+    const body = onReadersClock(notice.body);
     const when = dayOrTime(notice.createdAt, useMinute());
     const kind = parseLink(link, settings.serverUrl)?.kind;
 

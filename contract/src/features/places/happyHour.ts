@@ -1,5 +1,5 @@
 import {object, string, type InferType} from 'yup';
-import {formatMinuteOfDay, onReadersClock} from '../../clockWording';
+import {formatMinuteOfDay, timeOnReadersClock} from '../../clockWording';
 import {instant} from '../../fields';
 import {MINUTES_PER_DAY} from './hours';
 import {areHoursUnknown} from './openState';
@@ -42,6 +42,6 @@ export function happyHourAt(schedule: Schedule, at: Date): HappyHour | undefined
 export function describeHappyHour({happyHour}: {happyHour?: HappyHour}, now: Date): string | undefined {
     const hasPassed = (moment?: string) => !moment || Date.parse(moment) <= now.getTime();
     return happyHour && hasPassed(happyHour.startsAt) && !hasPassed(happyHour.endsAt)
-        ? `Happy hour until ${onReadersClock(happyHour.until).replace(' PM', '')}`
+        ? `Happy hour until ${timeOnReadersClock(happyHour.until).replace(' PM', '')}`
         : undefined;
 }

@@ -1,4 +1,4 @@
-import {onReadersClock} from '../../clockWording';
+import {timeOnReadersClock} from '../../clockWording';
 import type {Closure, OpenState} from './openState';
 import type {PlaceCard} from './place';
 import {MS_PER_MINUTE} from './placeClock';
@@ -32,13 +32,13 @@ function describeSureState(state: OpenState, at: Date, soonMinutes: number): Ope
     }
     const minutesLeft = Math.ceil((Date.parse(next.at) - at.getTime()) / MS_PER_MINUTE);
     const day = minutesLeft > NAME_THE_DAY_MINUTES ? `${next.day} ` : '';
-    const time = onReadersClock(next.time);
+    const time = timeOnReadersClock(next.time);
     const isOpen = changesPassed % 2 === 0 ? state.isOpen : !state.isOpen;
     if (!isOpen) {
         return {kind: 'closed', label: 'Closed', detail: `opens ${day}at ${time}`};
     }
     if (next.openFrom) {
-        return {kind: 'open', label: 'Open', detail: `from ${onReadersClock(next.openFrom)}`};
+        return {kind: 'open', label: 'Open', detail: `from ${timeOnReadersClock(next.openFrom)}`};
     }
     return minutesLeft <= soonMinutes
         ? {kind: 'open', label: 'Closes soon', detail: time, warns: true}
