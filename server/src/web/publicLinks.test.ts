@@ -99,6 +99,7 @@ test('contacts and the menu follow the tier and PUBLIC_CONTACTS', async () => {
     assert.deepEqual(await shownBy(server), basic);
     await changePlace(server, id, {tier: 'premium'});
     assert.ok((await shownBy(server)).includes(contacts.menuUrl));
+    assert.deepEqual((await open(`/p/${id}`)).text('#contact small'), ['Testville', 'owl.test']);
 });
 
 test('a merged place leads to the kept one, and every place that isn’t listed is the same 404', async () => {

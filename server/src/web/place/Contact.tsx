@@ -22,7 +22,7 @@ export function Contact({place}: {place: Place}): ReactElement {
             {contactPhone && (
                 <Line icon={mdiPhoneOutline} title={`Call ${contactPhone}`} href={callLink(contactPhone)} />
             )}
-            {menuUrl && <Line {...describeLink(menuUrl)} icon={mdiBookOpenOutline} title="Menu" href={menuUrl} />}
+            {menuUrl && <Line icon={mdiBookOpenOutline} title="Menu" href={menuUrl} />}
             {links.map(url => {
                 const {icon, ...words} = describeLink(url);
                 return <Line key={url} {...words} icon={iconPath(icon)} href={url} />;
