@@ -10,7 +10,13 @@ interface Props {
 }
 
 const useStyles = themedStyles(colors => ({
-    credit: {...TYPOGRAPHY.caption, paddingHorizontal: GUTTER, textAlign: 'center', color: colors.muted},
+    credit: {
+        ...TYPOGRAPHY.caption,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 8,
+        textAlign: 'center',
+        color: colors.muted,
+    },
 }));
 
 /** Goes under anything that shows places, and credits the open data that they draw on. */
