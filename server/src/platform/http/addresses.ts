@@ -4,11 +4,11 @@ import type {Context} from '../context';
 // The pages that mail and replies link to.
 
 export const CONSOLE_PATH = '/console';
-export const GUEST_PATH = '/guest';
+export const GUEST_PATH = APP_PATHS.guest;
 export const MEMBER_PATH = '/member';
 
 export const guestPath = (token: string): string => `${GUEST_PATH}/${token}`;
-export const invitePath = (code: string): string => `/invite/${code}`;
+export const invitePath = (code: string): string => `${APP_PATHS.invite}/${code}`;
 export const memberPath = (token: string): string => `${MEMBER_PATH}/${token}`;
 export const unsubscribePath = (token: string): string => `/unsubscribe/${token}`;
 
