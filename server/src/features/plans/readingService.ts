@@ -54,18 +54,18 @@ export async function getPlan(context: Context, actor: Actor, input: InputOf<'ge
     return toPlan(context, plan, me);
 }
 
-/** The person's coming or past plans, as rows of `plan_voters`. One that was called off is nobody's past. */
+// The subqueries are scalar, as PostgreSQL would turn `exists` into a join, and sort a whole history for one page.
+const IS_KEPT = `(select not hidden and state <> 'cancelled' from plans where id = plan_id)`;
+const HAS_MEMBER = '(select true from plan_voters where plan_id = plans.id and user_id = ?)';
+
+/** The person's coming or past plans. One that was called off is nobody's past. */
 function membershipsOf(context: Context, userId: string, {past, crewId}: InputOf<'listPlans'>) {
     const {db} = context;
-    const memberships = db('planVoters')
-        .where({userId})
-        .where('startsAt', past ? '<=' : '>', pastBefore(context))
-        .select('startsAt', 'planId');
-    const itsPlan = () => db('plans').whereRaw('plans.id = plan_id');
-    if (past) {
-        memberships.whereExists(itsPlan().where({hidden: false}).whereNot({state: 'cancelled'}));
-    }
-    return crewId ? memberships.whereExists(itsPlan().where('crewId', crewId)) : memberships;
+    const theirs = crewId
+        ? db('plans').where({crewId}).whereRaw(HAS_MEMBER, [userId]).select('startsAt', 'id as planId')
+        : db('planVoters').where({userId}).select('startsAt', 'planId');
+    const listed = db.from(theirs.as('theirs')).where('startsAt', past ? '<=' : '>', pastBefore(context));
+    return past ? listed.whereRaw(IS_KEPT) : listed;
 }
 
 export async function listPlans(
