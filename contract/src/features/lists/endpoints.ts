@@ -49,7 +49,12 @@ export const listsEndpoints = {
         path: '/me/listed-places',
         summary: 'The ids of all the places that you have saved or added to a list',
         access: 'signedIn',
-        output: object({lists: array(object({...list, placeIds: array(id().required()).required()})).required()}),
+        input: object({checksum: number()}),
+        output: object({
+            lists: array(object({...list, placeIds: array(id().required()).required()})).required(),
+            /** Set, with no lists, when `checksum` is what `checksumOfLists` gives for them. */
+            unchanged: boolean(),
+        }),
     },
     createList: {
         method: 'POST',
@@ -113,7 +118,11 @@ export const listsEndpoints = {
         path: '/lists/:id/places/:restaurantId',
         summary: 'Takes a place off a list',
         access: 'signedIn',
-        input: object(place),
+        input: object({
+            ...place,
+            /** For a removal that the person wasn't asked about, since their phone's copy may be out of date. */
+            onlyOwnWithoutNote: boolean(),
+        }),
     },
     listListNames: {
         method: 'GET',

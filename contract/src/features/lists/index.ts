@@ -1,2 +1,3 @@
+export * from './checksum';
 export * from './endpoints';
 export * from './list';

@@ -10,6 +10,7 @@ import {wordColumns} from '../words';
 import {entriesAddedBy} from './entryQueries';
 
 type WhichEntry = {restaurantId: string} | {id: string; restaurantId: null};
+type Removal = Omit<InputOf<'removeListPlace'>, 'restaurantId'>;
 
 const MOST = MAX_LISTED_PLACES.toLocaleString('en-US');
 
@@ -82,7 +83,12 @@ export async function editListName(
     });
 }
 
-async function removeEntry(context: Context, actor: Actor, id: string, which: WhichEntry): Promise<void> {
+async function removeEntry(
+    context: Context,
+    actor: Actor,
+    {id, onlyOwnWithoutNote}: Removal,
+    which: WhichEntry,
+): Promise<void> {
     await countChange(context, actor.id);
     await changeList(context, actor, {id}, async change => {
         const {trx, list} = change;
@@ -93,15 +99,19 @@ async function removeEntry(context: Context, actor: Actor, id: string, which: Wh
         if (list.kind !== 'crew' && actor.id !== entry.addedBy && actor.id !== list.ownerId) {
             throw new Refusal('FORBIDDEN', 'Only whoever added this place, or the list’s owner, can remove it.');
         }
+        if (onlyOwnWithoutNote && (entry.addedBy !== actor.id || entry.note)) {
+            const reason = entry.addedBy === actor.id ? 'It has a note' : 'Someone else added it';
+            throw new Refusal('CONFLICT', `${reason}, which your phone didn’t know.`);
+        }
         await trx('listEntries').where({id: entry.id}).delete();
         await recount(trx, [id], context.clock.now());
     });
 }
 
 export function removeListPlace(context: Context, actor: Actor, input: InputOf<'removeListPlace'>): Promise<void> {
-    return removeEntry(context, actor, input.id, {restaurantId: input.restaurantId});
+    return removeEntry(context, actor, input, {restaurantId: input.restaurantId});
 }
 
 export function removeListName(context: Context, actor: Actor, input: InputOf<'removeListName'>): Promise<void> {
-    return removeEntry(context, actor, input.id, {id: input.entryId, restaurantId: null});
+    return removeEntry(context, actor, input, {id: input.entryId, restaurantId: null});
 }

@@ -1,4 +1,13 @@
-import {boxCenter, id, instant, type InputOf, type ListedName, type OutputOf, type Page} from '@sevenish/contract';
+import {
+    boxCenter,
+    checksumOfLists,
+    id,
+    instant,
+    type InputOf,
+    type ListedName,
+    type OutputOf,
+    type Page,
+} from '@sevenish/contract';
 import {compact, pick} from 'es-toolkit';
 import {number, object} from 'yup';
 import type {Actor, Context} from '../../../platform/context';
@@ -108,11 +117,14 @@ export async function listListNames(
     return {items: items.map(row => ({name: row.name, address: row.address, ...toEntry(row)})), nextCursor};
 }
 
-export async function getListedPlaces({db}: Context, actor: Actor): Promise<OutputOf<'getListedPlaces'>> {
-    return {
-        lists: await entriesAddedBy(db, actor.id)
-            .whereNotNull('restaurantId')
-            .groupBy('listId')
-            .select<{id: string; placeIds: string[]}[]>('listId as id', db.raw('json_agg(restaurant_id) as place_ids')),
-    };
+export async function getListedPlaces(
+    {db}: Context,
+    actor: Actor,
+    {checksum}: InputOf<'getListedPlaces'>,
+): Promise<OutputOf<'getListedPlaces'>> {
+    const lists = await entriesAddedBy(db, actor.id)
+        .whereNotNull('restaurantId')
+        .groupBy('listId')
+        .select<{id: string; placeIds: string[]}[]>('listId as id', db.raw('json_agg(restaurant_id) as place_ids'));
+    return checksum === checksumOfLists(lists) ? {lists: [], unchanged: true} : {lists};
 }

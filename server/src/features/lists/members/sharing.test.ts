@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
-import {DELETION_DAYS, listLink} from '@sevenish/contract';
+import {checksumOfLists, DELETION_DAYS, listLink} from '@sevenish/contract';
 import {omit} from 'es-toolkit';
 import {addPair, befriend, connectAs} from '../../../../test/chat';
 import {signInModerator, submit} from '../../../../test/console';
@@ -72,6 +72,30 @@ test('whoever leaves, or is no longer the owner’s friend, loses the list, and 
     for (const person of [ben, cy]) {
         assert.doesNotMatch(JSON.stringify(await person.call('listNotices', {})), /Date nights/);
     }
+});
+
+test('a removal that the person wasn’t asked about takes no note, and nobody else’s place', async () => {
+    const {ana, ben, id, placeIds, seenBy} = await aSharedList();
+    const [own, bens] = placeIds.map(restaurantId => ({id, restaurantId}));
+    const unasked = entry => ({...entry, onlyOwnWithoutNote: true});
+    await ben.call('putListPlace', {...bens, note: ''});
+    assert.match((await ana.refusal('removeListPlace', unasked(own))).message, /has a note/);
+    assert.match((await ana.refusal('removeListPlace', unasked(bens))).message, /Someone else/);
+
+    await ana.call('putListPlace', {...own, note: ''});
+    await ana.call('removeListPlace', unasked(own));
+    assert.deepEqual(await seenBy(ana), ['B||Ben Okafor', CYS]);
+});
+
+test('the ids of someone’s places are sent again only when their phone’s copy is wrong', async () => {
+    const {ana, ben, id, placeIds} = await aSharedList();
+    const restaurantId = placeIds[1];
+    const checksum = checksumOfLists([{id, placeIds: [restaurantId]}]);
+    assert.deepEqual(await ben.call('getListedPlaces', {checksum}), {lists: [], unchanged: true});
+
+    await ana.call('removeListPlace', {id, restaurantId});
+    await ben.call('savePlace', {restaurantId});
+    assert.deepEqual(await ben.call('getListedPlaces', {checksum}), {lists: [{id: ben.id, placeIds: [restaurantId]}]});
 });
 
 test('between two members, a block hides the other’s name and words, and changes nothing for that other', async () => {
