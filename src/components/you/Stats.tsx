@@ -1,5 +1,5 @@
 import type {OutputOf} from '@sevenish/contract';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER, RADIUS} from '../../styles/tokens';
@@ -17,8 +17,12 @@ const COUNTS = [
     ['placesSaved', 'Places saved', 'Lists/All'],
 ] as const;
 
+/** A tile takes a line of its own before its count is cut short. */
+const DIGIT_WIDTH = 17;
+const LEAST_DIGITS = 3;
+
 const useStyles = themedStyles(colors => ({
-    stats: {flexDirection: 'row', gap: 8, padding: GUTTER},
+    stats: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: GUTTER},
     stat: {
         flex: 1,
         alignItems: 'center',
@@ -33,6 +37,9 @@ const useStyles = themedStyles(colors => ({
 export default function Stats({counts}: Props) {
     const styles = useStyles();
     const {push} = useNavigation();
+    const {fontScale} = useWindowDimensions();
+    const textOf = (count?: number) => count?.toLocaleString('en-US') ?? '–';
+    const widthOf = (count?: number) => Math.max(textOf(count).length, LEAST_DIGITS) * DIGIT_WIDTH * fontScale;
     return (
         <View style={styles.stats}>
             {COUNTS.map(([name, label, route]) => (
@@ -40,9 +47,9 @@ export default function Stats({counts}: Props) {
                     key={name}
                     onPress={() => push(route)}
                     aria-label={`${label}: ${counts?.[name] ?? 'loading'}`}
-                    style={styles.stat}>
+                    style={[styles.stat, {minWidth: widthOf(counts?.[name])}]}>
                     <Text variant="title" color="brand" numberOfLines={1} adjustsFontSizeToFit>
-                        {counts?.[name] ?? '–'}
+                        {textOf(counts?.[name])}
                     </Text>
                     <Text variant="captionBold" color="brand" style={styles.label}>
                         {label}

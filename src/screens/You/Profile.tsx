@@ -42,17 +42,8 @@ export default function Profile() {
                     subtitle="Make, share or import them"
                     onPress={() => push('Lists/All')}
                 />
-                <MenuRow icon="history" title="Past plans" onPress={() => push('Plans/Past', {})} />
-                <SectionHeader title="Your contributions" />
                 <MenuRow icon="image-multiple-outline" title="My photos" onPress={() => push('You/Photos')} />
-                <MenuRow
-                    icon="map-marker-plus-outline"
-                    title="Places I added"
-                    onPress={() => push('You/AddedPlaces')}
-                />
-                <MenuRow icon="pencil-outline" title="Edits I suggested" onPress={() => push('You/Edits')} />
-                <SectionHeader title="More" />
-                <MyNeedsRow />
+                <SectionHeader title="With friends" />
                 <MenuRow
                     icon="account-plus-outline"
                     title="Invite link"
@@ -61,6 +52,15 @@ export default function Profile() {
                     onPress={invite.share}
                 />
                 <MenuRow icon="qrcode" title="Your QR code" onPress={() => openViewer('Share/InviteCode')} />
+                <MenuRow icon="history" title="Past plans" onPress={() => push('Plans/Past', {})} />
+                <MyNeedsRow />
+                <SectionHeader title="Your contributions" />
+                <MenuRow
+                    icon="map-marker-plus-outline"
+                    title="Places I added"
+                    onPress={() => push('You/AddedPlaces')}
+                />
+                <MenuRow icon="pencil-outline" title="Edits I suggested" onPress={() => push('You/Edits')} />
             </ScrollPage>
         </>
     );
