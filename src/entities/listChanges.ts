@@ -1,7 +1,8 @@
 import type {ListedPlace, ListEntry, OutputOf, Person, PlaceCard} from '@sevenish/contract';
 import {sumBy, union, without} from 'es-toolkit';
 
-export type ListEdit = {kind: 'add'} | {kind: 'remove'} | {kind: 'note'; note: string};
+/** A removal that isn't `confirmed` takes only the person's own entry, and only if it has no note. */
+export type ListEdit = {kind: 'add'} | {kind: 'remove'; confirmed?: boolean} | {kind: 'note'; note: string};
 
 /** It holds the whole card, so that a place that was saved offline can be shown in its list. */
 export type ListChange = ListEdit & {listId: string; place: PlaceCard; by: Person; madeAt: string; refusal?: string};

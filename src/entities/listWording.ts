@@ -27,11 +27,14 @@ export function whoShares({kind, mine, owner, memberCount, hidden}: ListSummary)
     return memberCount > 1 ? `Shared with ${countOf(memberCount - 1, 'friend')}` : 'Private';
 }
 
-export const describeList = (list: ListSummary) => `${countOf(list.placeCount, 'place')} · ${whoShares(list)}`;
+export function describeList(list: ListSummary): string {
+    const notFound = list.nameCount > 0 && `${countOf(list.nameCount, 'name')} not found`;
+    return compact([countOf(list.placeCount, 'place'), notFound, whoShares(list)]).join(' · ');
+}
 
-/** Who added an entry, which only a shared list says. */
+/** Who added an entry, unless it is the person's own in a private list. */
 export function bylineOf({addedBy, withheld}: ListEntry, list: ListSummary | undefined, myId: string): string {
-    if (!list || !isShared(list)) {
+    if (!list || (!isShared(list) && addedBy?.id === myId)) {
         return '';
     }
     const adder = addedBy && `Added by ${addedBy.id === myId ? 'you' : firstNameOf(addedBy)}`;

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {boxCenter, metersBetween, Refusal, SAVED_LIST_NAME} from '@sevenish/contract';
+import {boxCenter, checksumOfLists, metersBetween, Refusal, SAVED_LIST_NAME} from '@sevenish/contract';
 import {pick, sortBy} from 'es-toolkit';
 import {ME} from './accounts';
 import {onePage, type FakeRoutes} from './fakeServer';
@@ -57,12 +57,13 @@ export function fakeLists({saved = [], lists = [], cards = []} = {}) {
                     .filter(({members}) => members.some(({id}) => id === ME.id))
                     .map(list => ({...detailsOf(list), entry: list.places.find(({id}) => id === restaurantId)})),
             ),
-        getListedPlaces: () => ({
-            lists: held.lists.map(({id, places}) => ({
+        getListedPlaces({checksum}) {
+            const lists = held.lists.map(({id, places}) => ({
                 id,
                 placeIds: places.filter(({addedBy}) => addedBy.id === ME.id).map(place => place.id),
-            })),
-        }),
+            }));
+            return checksum === checksumOfLists(lists) ? {lists: [], unchanged: true} : {lists};
+        },
         getList: input => detailsOf(find(input)),
         createList({name}) {
             held.lists.push(aList(name));
@@ -93,7 +94,8 @@ export function fakeLists({saved = [], lists = [], cards = []} = {}) {
         removeListPlace(input) {
             find(input).places = find(input).places.filter(({id}) => id !== input.restaurantId);
         },
-        listListNames: input => onePage(find(input).names),
+        listListNames: ({q = '', ...input}) =>
+            onePage(find(input).names.filter(({name}) => name.toLowerCase().includes(q))),
         editListName(input) {
             find(input).names.find(({entryId}) => entryId === input.entryId).note = input.note;
         },

@@ -41,13 +41,15 @@ async function pressAll(...names) {
     }
 }
 
-async function open(list) {
+async function open(list, otherRoutes = {}) {
     const {routes, held} = fakeLists({lists: [list], cards: [greenhouse]});
     const friends = {
         listFriends: () => onePage([MARA]),
         addListMember: () => list.members.push(MARA),
     };
-    const app = await startApp({routes: {...areaRoutes, ...placeRoutes(PLACES), ...routes, ...friends}});
+    const app = await startApp({
+        routes: {...areaRoutes, ...placeRoutes(PLACES), ...routes, ...friends, ...otherRoutes},
+    });
     await app.push('Lists/All');
     await press(new RegExp(`^${list.name}`));
     return {app, held};
@@ -167,4 +169,46 @@ test('a name that wasn’t found takes a note, and can be removed', async () => 
     expect(await screen.findByText('Book ahead')).toBeVisible();
     await pressAll('Options for O Velho Eurico', 'Remove from this list', 'Remove');
     expect(await screen.findByText('No names are left to find')).toBeVisible();
+});
+
+test('a search finds the names too, and the list of lists counts them', async () => {
+    const names = ['O Velho Eurico', 'Prado'].map(name => ({name, address: null}));
+    const {app} = await open(aList('Lisbon', {places: [star], names}));
+    await fill('Search this list', 'eurico');
+    await press('O Velho Eurico, Among the names not found');
+    await shows('O Velho Eurico');
+    await pressAll('Options for O Velho Eurico', 'Add a note');
+    await fill('Your note', 'Book ahead');
+    await press('Save note');
+    expect(await screen.findByText('Book ahead')).toBeVisible();
+    await app.push('Lists/All');
+    expect(await screen.findByText('1 place · 2 names not found · Private')).toBeVisible();
+});
+
+test('a place that a friend left behind says so, and goes only after a question', async () => {
+    const {app} = await open(aList('Fridays', {places: [star, {...owl, addedBy: MARA}]}));
+    expect(await screen.findByText('Added by Mara')).toBeVisible();
+    await pressAll('Options for Night Owl', 'Remove from this list', 'Remove', 'Add places');
+    await press('Greenhouse', 'checkbox');
+    await pass(1000);
+    await press('Greenhouse', 'checkbox');
+    await pass(1000);
+    expect(app.server.inputsOf('removeListPlace')).toMatchObject([
+        {restaurantId: owl.id, onlyOwnWithoutNote: false},
+        {restaurantId: greenhouse.id, onlyOwnWithoutNote: true},
+    ]);
+    expect(app.server.inputsOf('getListPins')).toHaveLength(1);
+});
+
+test('picking from a list for a plan asks for hours in the server’s order, whichever place is nearest', async () => {
+    // The last for the server is the first for the person.
+    const places = range(100).map(index => aCard({name: `Stall ${index}`, ...at(-50 + index / 2)}));
+    const {app} = await open(aList('Market', {places}), {getPlanCandidates: () => ({places: []})});
+    await app.push('Plans/FindPlace', {times: [{date: '2027-01-15', time: '19:00'}], chosenIds: []});
+    await pass(1000);
+    const askedBefore = app.server.inputsOf('getPlanCandidates').length;
+    await press('Saved', 'radio');
+    await screen.findByRole('checkbox', {name: 'Stall 99'});
+    const asked = app.server.inputsOf('getPlanCandidates').slice(askedBefore);
+    expect(asked.flatMap(({restaurantIds}) => restaurantIds)).toEqual(places.map(({id}) => id));
 });

@@ -1,6 +1,6 @@
-import {Refusal} from '@sevenish/contract';
+import {checksumOfLists, Refusal} from '@sevenish/contract';
 import {screen, waitFor} from '@testing-library/react-native';
-import {range} from 'es-toolkit';
+import {delay, range} from 'es-toolkit';
 import {randomUUID} from 'node:crypto';
 import {POSITION} from '../app/platform';
 import {fill, pass, press, startApp} from '../app/startApp';
@@ -81,6 +81,62 @@ test('a refused save undoes itself, and the list says why until that is dismisse
     expect(await screen.findByText('Night Owl wasn’t saved')).toBeVisible();
     await press('Dismiss');
     expect(screen.queryByText('Night Owl wasn’t saved')).toBeNull();
+});
+
+test('a refused save that is tried again and taken is no longer said to have failed', async () => {
+    const putListPlace = jest.fn().mockRejectedValueOnce(new Refusal('CONFLICT', 'Your lists are full.'));
+    const {app} = await start({}, {routes: {putListPlace}});
+    await openPlace(app);
+    await press('Save');
+    await screen.findByText('Your lists are full.');
+    await press('Save');
+    await pass(20_000);
+    await app.push('You/Saved');
+    await screen.findByText('Nothing saved yet');
+    expect(screen.queryByText('Night Owl wasn’t saved')).toBeNull();
+});
+
+test('a note that is being typed offline is still there when the connection returns', async () => {
+    const {app, held} = await start({saved: [aCard(place)]});
+    await app.setOnline(false);
+    await app.push('You/Saved');
+    await press('Options for Night Owl');
+    await press('Add a note');
+    await fill('Your note', 'Sit at the counter');
+    const {listLists} = app.server.routes;
+    app.server.routes.listLists = input => delay(500).then(() => listLists(input));
+    await app.setOnline(true);
+    await pass(100);
+    await pass(2000);
+    await press('Save note');
+    await waitFor(() => expect(held.saved.places).toMatchObject([{note: 'Sit at the counter'}]));
+});
+
+test('Saved places stays on the phone however many lists are opened after it', async () => {
+    const places = range(50).map(index => ({...aCard({name: `Stall ${index}`}), note: 'Good. '.repeat(300)}));
+    const lists = range(3).map(index => aList(`Trip ${index}`, {places}));
+    const {app} = await start({saved: [aCard(place)], lists});
+    for (const {id} of lists) {
+        await app.push('Lists/Show', {listId: id});
+        await pass(2000);
+        await app.back();
+    }
+    await app.setOnline(false);
+    await (await app.restart()).push('You/Saved');
+    expect(await screen.findByRole('button', {name: 'Options for Night Owl'})).toBeVisible();
+});
+
+test('at launch the phone shows that its marks are right, its own last save included, and keeps them', async () => {
+    const {app} = await start({saved: [aCard(other)]});
+    await openPlace(app);
+    await press('Save');
+    await pass(2000);
+    const askedBefore = app.server.inputsOf('getListedPlaces').length;
+    await openPlace(await app.restart());
+    await pass(5000);
+    const checksum = checksumOfLists([{id: ME.id, placeIds: [place.id, other.id]}]);
+    expect(app.server.inputsOf('getListedPlaces').slice(askedBefore)).toEqual([{checksum}]);
+    expect(screen.getByRole('button', {name: 'Saved'})).toBeVisible();
 });
 
 test('unsaving asks first when a note would go with it', async () => {

@@ -42,6 +42,10 @@ export default function PlacesMap<T extends PinnedPlace>(props: Props<T>) {
     const {choose} = useDialogs();
     const position = usePosition();
     const pinsIn = useMemo(() => groupPins(places), [places]);
+    const ranks = useMemo(
+        () => Object.fromEntries(ranked.map((place, rank) => [place.id, isSaved(place) ? rank / ranked.length : rank])),
+        [ranked, isSaved],
+    );
 
     const markers = useMemo(() => {
         async function press(pin: PinGroup<T>) {
@@ -55,9 +59,6 @@ export default function PlacesMap<T extends PinnedPlace>(props: Props<T>) {
         }
 
         const you: MapMarker[] = position ? [{...position, key: 'you', label: 'You', element: <PositionDot />}] : [];
-        const ranks = Object.fromEntries(
-            ranked.map((place, rank) => [place.id, isSaved(place) ? rank / ranked.length : rank]),
-        );
         const rankOf = ({id}: T) => ranks[id];
         const pins = pinsIn(view, width).map(pin => ({...pin, places: sortBy(pin.places, [rankOf])}));
         const bestFirst = sortBy(pins, [pin => rankOf(pin.places[0]!)]);
@@ -81,7 +82,7 @@ export default function PlacesMap<T extends PinnedPlace>(props: Props<T>) {
                 };
             }),
         );
-    }, [pinsIn, ranked, isSaved, describe, view, width, position, mode, map, choose, onOpen]);
+    }, [pinsIn, ranks, isSaved, describe, view, width, position, mode, map, choose, onOpen]);
 
     return <Map ref={map} markers={markers} style={StyleSheet.absoluteFill} {...mapProps} />;
 }

@@ -15,7 +15,7 @@ export default function EmptyList({listId, view: {filters, clearFilters}}: Props
         return (
             <EmptyState
                 icon="magnify"
-                title={filters.q ? 'Nothing in this list matches' : 'None is known to be open now'}
+                title={filters.q ? 'No place in this list matches' : 'None is known to be open now'}
                 action={{title: 'Show the whole list', onPress: clearFilters}}
             />
         );

@@ -1,11 +1,10 @@
-import {MAX_LIST_SEARCH_LENGTH} from '@sevenish/contract';
 import {Keyboard, ScrollView, View} from 'react-native';
 import type {ListView} from '../../hooks/lists/useListView';
 import {useMenu} from '../../hooks/navigation/useMenu';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import Chip from '../Chip';
-import SearchField from '../SearchField';
+import ListSearchField from './ListSearchField';
 
 interface Props {
     view: ListView;
@@ -13,8 +12,7 @@ interface Props {
 }
 
 const useStyles = themedStyles(colors => ({
-    controls: {paddingTop: 8, paddingBottom: 4, gap: 4, borderBottomWidth: 1, borderColor: colors.line},
-    search: {marginHorizontal: GUTTER},
+    controls: {paddingVertical: 4, borderBottomWidth: 1, borderColor: colors.line},
     chips: {gap: 8, paddingHorizontal: GUTTER},
 }));
 
@@ -34,13 +32,7 @@ export default function ListControls({view, hasMap}: Props) {
 
     return (
         <View style={styles.controls}>
-            <SearchField
-                label="Search this list"
-                value={view.words}
-                onChangeText={view.setWords}
-                maxLength={MAX_LIST_SEARCH_LENGTH}
-                style={styles.search}
-            />
+            <ListSearchField words={view.words} onChange={view.setWords} />
             <ScrollView
                 horizontal
                 showsHorizontalScrollIndicator={false}

@@ -11,7 +11,7 @@ import {useListView} from '../../hooks/lists/useListView';
 import {useBackButton} from '../../hooks/navigation/useBackButton';
 import {useMuteBanners} from '../../hooks/notifications/useMuteBanners';
 import {useServices} from '../../hooks/useServices';
-import {reloadLists} from '../../services/lists/listCache';
+import {reloadSubjects} from '../../services/cache/liveQueries';
 import VoteButton from '../explore/VoteButton';
 import OfflineBanner from '../OfflineBanner';
 import PagedList from '../PagedList';
@@ -24,6 +24,7 @@ import ListedPlaceRow from './ListedPlaceRow';
 import ListHeader from './ListHeader';
 import ListNotices from './ListNotices';
 import ListOnMap from './ListOnMap';
+import MatchingNames from './MatchingNames';
 import RefusedChange from './RefusedChange';
 
 interface Props {
@@ -48,6 +49,7 @@ export default function ListPage({listId}: Props) {
     useBackButton(shortlist.ids && shortlist.cancel);
     useListTopBar(list, shortlist);
 
+    const matchingNames = filters.q && list?.nameCount ? <MatchingNames listId={listId} q={filters.q} /> : null;
     const empty = <EmptyList listId={listId} view={view} />;
     return (
         <>
@@ -62,12 +64,12 @@ export default function ListPage({listId}: Props) {
                     <PagedList
                         // Another search or order starts at the top.
                         key={JSON.stringify([filters, Boolean(near)])}
-                        query={{...rows, refetch: () => reloadLists(queries)}}
+                        query={{...rows, refetch: () => reloadSubjects(queries, 'lists')}}
                         keyExtractor={place => place.id}
                         getItemType={placeRowType}
                         renderItem={({item}) => <ListedPlaceRow place={item} {...{listId, list, shortlist}} />}
                         keyboardDismissMode="on-drag"
-                        ListHeaderComponent={hasHeader ? <ListHeader list={list} /> : null}
+                        ListHeaderComponent={hasHeader ? <ListHeader list={list} /> : matchingNames}
                         skeleton={<SkeletonRows leading="thumbnail" />}
                         empty={empty}
                         footer={

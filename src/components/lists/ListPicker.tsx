@@ -1,5 +1,4 @@
-import {MAX_LIST_SEARCH_LENGTH, type ListSummary, type PlaceCard} from '@sevenish/contract';
-import {sortBy} from 'es-toolkit';
+import type {ListSummary, PlaceCard} from '@sevenish/contract';
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useListPlaces, type Nearness} from '../../hooks/lists/useListPlaces';
@@ -9,7 +8,7 @@ import Chip from '../Chip';
 import EmptyState from '../EmptyState';
 import PlaceList, {type RowChoices} from '../explore/PlaceList';
 import QueryState from '../QueryState';
-import SearchField from '../SearchField';
+import ListSearchField from './ListSearchField';
 
 interface Props {
     /** At least one. */
@@ -21,8 +20,7 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-    controls: {gap: 4, paddingVertical: 4},
-    search: {marginHorizontal: GUTTER},
+    controls: {paddingBottom: 4},
     lists: {gap: 8, paddingHorizontal: GUTTER},
 });
 
@@ -33,16 +31,11 @@ export default function ListPicker({lists, near, offered, rowsAmong}: Props) {
     const [listId, setListId] = useState(lists[0]!.id);
     const [words, setWords] = useState('');
     const rows = useListPlaces(listId, {q: useDebounced(words.trim()) || undefined}, near);
+    const inServerOrder = rows.pages?.flatMap(({items}) => items) ?? [];
     return (
         <>
             <View style={styles.controls}>
-                <SearchField
-                    label="Search this list"
-                    value={words}
-                    onChangeText={setWords}
-                    maxLength={MAX_LIST_SEARCH_LENGTH}
-                    style={styles.search}
-                />
+                <ListSearchField words={words} onChange={setWords} />
                 {firstLists.length > 1 && (
                     <ScrollView
                         horizontal
@@ -70,7 +63,7 @@ export default function ListPicker({lists, near, offered, rowsAmong}: Props) {
                         places={places}
                         onEndReached={rows.loadMore}
                         ListEmptyComponent={<EmptyState icon="magnify" title="Nothing here to pick" />}
-                        {...rowsAmong(sortBy(places, ['id']))}
+                        {...rowsAmong(inServerOrder)}
                     />
                 )}
             </QueryState>

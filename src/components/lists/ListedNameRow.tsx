@@ -16,6 +16,8 @@ interface Props {
     listId: string;
     list: ListSummary | undefined;
     entry: ListedName;
+    /** The search that found it. */
+    q: string | undefined;
 }
 
 const useStyles = themedStyles(colors => ({
@@ -24,7 +26,7 @@ const useStyles = themedStyles(colors => ({
 }));
 
 /** An entry that is only a name, because an import found no place for it. */
-export default function ListedNameRow({listId, list, entry}: Props) {
+export default function ListedNameRow({listId, list, entry, q}: Props) {
     const styles = useStyles();
     const navigation = useNavigation();
     const showMenu = useMenu();
@@ -42,7 +44,7 @@ export default function ListedNameRow({listId, list, entry}: Props) {
                 ? {
                       title: note ? 'Edit note' : 'Add a note',
                       icon: 'note-edit-outline',
-                      value: () => navigation.openModal('Lists/NameNote', {listId, entryId}),
+                      value: () => navigation.openModal('Lists/NameNote', {listId, entryId, q}),
                   }
                 : {title: 'Report', icon: 'flag-outline', value: () => report('note', entryId)},
             mayRemove(list, entry) && {

@@ -1,4 +1,5 @@
 import type {ListedPlace, ListSummary} from '@sevenish/contract';
+import {useMemo} from 'react';
 import {View} from 'react-native';
 import {bylineOf} from '../../entities/listWording';
 import {useSendPlace} from '../../hooks/chat/useSendPlace';
@@ -35,7 +36,8 @@ export default function ListedPlaceRow({listId, list, place, shortlist: {ids: ti
     const showMenu = useMenu();
     const report = useReport();
     const {myId, isMine, mayRemove, remove, editNote, chooseLists} = useEntryActions();
-    const entry = {note: place.note, byline: bylineOf(place, list, myId)};
+    const byline = bylineOf(place, list, myId);
+    const entry = useMemo(() => ({note: place.note, byline}), [place.note, byline]);
 
     if (tickedIds) {
         return (

@@ -4,6 +4,11 @@ import {useNavigation} from '../navigation/useNavigation';
 import {cardKey} from '../places/usePlace';
 import {useServices} from '../useServices';
 
+interface KnownEntry {
+    note: string;
+    addedBy: {id: string} | null;
+}
+
 /** What can be done to an entry of a list, and by whom. */
 export function useEntryActions() {
     const {lists, queries, session} = useServices();
@@ -11,13 +16,16 @@ export function useEntryActions() {
     const {confirm} = useDialogs();
     const myId = session.store.getState().user?.id ?? '';
     /** The phone knows of an entry that it doesn't hold only if it is the person's own. */
-    const isMine = (entry?: ListEntry) => !entry || entry.addedBy?.id === myId;
+    const isMine = (entry?: KnownEntry) => !entry || entry.addedBy?.id === myId;
 
-    /** Asks first, unless it is known that no note would be lost. */
-    async function confirmRemoval(name: string, entry: Pick<ListEntry, 'note'> | undefined): Promise<boolean> {
-        const message = entry ? 'Its note goes with it.' : 'Any note on it goes too.';
+    const losesNothing = (entry?: KnownEntry) => entry?.note === '' && isMine(entry);
+
+    /** Asks first, unless the entry is known to be the person's own and to have no note. */
+    async function confirmRemoval(name: string, entry: KnownEntry | undefined): Promise<boolean> {
+        const ownLoss = entry ? 'Its note goes with it.' : 'Any note on it goes too.';
+        const message = isMine(entry) ? ownLoss : 'Someone else added it. It goes for everyone, with any note.';
         return (
-            entry?.note === '' ||
+            losesNothing(entry) ||
             confirm({title: `Remove ${name}?`, message, confirmTitle: 'Remove', destructive: true})
         );
     }
@@ -35,9 +43,9 @@ export function useEntryActions() {
             isMine(entry) || Boolean(list?.mine) || list?.kind === 'crew',
         confirmRemoval,
 
-        async remove(listId: string, place: PlaceCard, entry: Pick<ListEntry, 'note'> | undefined) {
+        async remove(listId: string, place: PlaceCard, entry: KnownEntry | undefined) {
             if (await confirmRemoval(place.name, entry)) {
-                lists.change(listId, place, {kind: 'remove'});
+                lists.change(listId, place, {kind: 'remove', confirmed: !losesNothing(entry)});
             }
         },
 

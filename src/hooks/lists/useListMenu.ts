@@ -28,8 +28,9 @@ export function useListMenu(): (list: ListSummary) => void {
     const leaving = useApiMutation('removeListMember', goes);
 
     async function remove(list: ListSummary) {
-        const contents = `The list, with its ${countOf(list.placeCount + list.nameCount, 'place')} and any notes,`;
-        const message = `${contents} goes for good${isShared(list) ? ', for your friends too' : ''}.`;
+        const message = isShared(list)
+            ? 'The places and notes that you added go for good. If friends added any, they keep the list with those.'
+            : `The list, with its ${countOf(list.placeCount + list.nameCount, 'place')} and any notes, goes for good.`;
         if (await confirm({title: `Delete ${list.name}?`, message, confirmTitle: 'Delete', destructive: true})) {
             deletion.mutate({id: list.id});
         }

@@ -11,6 +11,7 @@ import {useOffline} from '../connection/useOffline';
 import {useMinute} from '../time/useMinute';
 import {useServices} from '../useServices';
 import {useListChanges} from './useListChanges';
+import {NOT_STORED} from './usePlaceLists';
 
 /** The server orders by the centre of a box on the grid, and the phone then by a point that it never sends. */
 export interface Nearness {
@@ -29,7 +30,7 @@ export function useListPlaces(listId: string, {q, openNow, withUnknownHours}: Li
         'listListPlaces',
         isPlain ? plainList(listId) : {...plainList(listId), q, openNow, withUnknownHours, bbox: near?.box},
         // Stored, the boxes would add up to a trail of where someone has been.
-        {placeholderData: keepPreviousData, meta: {persist: isPlain}},
+        {placeholderData: keepPreviousData, ...(!isPlain && NOT_STORED)},
     );
     const usesCopy = !query.pages && isTemporary(query.error);
     const pages = usesCopy ? storedPages(queries, listId) : query.pages;

@@ -20,7 +20,7 @@ export function useSaveToggle(place: PlaceCard) {
             return lists.change(myId, place, {kind: 'add'});
         }
         const known = changes.reduce(entryAfter, cachedEntry(queries, myId, place.id));
-        const entry = known ?? (savedHere.current ? {note: ''} : undefined);
+        const entry = known ?? (savedHere.current ? {note: '', addedBy: {id: myId}} : undefined);
         return listIds.some(id => id !== myId) ? chooseLists(place) : remove(myId, place, entry);
     }
 

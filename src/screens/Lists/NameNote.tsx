@@ -5,15 +5,15 @@ import Text from '../../components/Text';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {ListsRoutes} from '../../definitions/routes/Lists';
 import {useApiMutation} from '../../hooks/api/useApiMutation';
-import {usePagedQuery} from '../../hooks/api/usePagedQuery';
+import {useListNames} from '../../hooks/lists/useListNames';
 import {useList} from '../../hooks/lists/useLists';
 
 export const options: ScreenOptions = {topBar: {title: 'Note'}};
 
 /** It opens over the names that weren't found, and so finds its own among their pages. */
-export default function NameNote({listId: id, entryId}: ListsRoutes['Lists/NameNote']) {
+export default function NameNote({listId: id, entryId, q}: ListsRoutes['Lists/NameNote']) {
     const list = useList(id);
-    const names = usePagedQuery('listListNames', {id}, {refetchOnMount: false});
+    const names = useListNames(id, q);
     const edit = useApiMutation('editListName', {invalidates: ['listListNames']});
     const entry = names.data?.find(each => each.entryId === entryId);
     return (

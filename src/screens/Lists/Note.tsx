@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import FormSubject from '../../components/contribute/FormSubject';
 import NoteForm from '../../components/lists/NoteForm';
 import QueryState from '../../components/QueryState';
@@ -21,7 +22,11 @@ export default function Note({listId, placeId}: ListsRoutes['Lists/Note']) {
     const list = useLists().data?.find(({id}) => id === listId);
     const answer = useFreshQuery('listLists', {restaurantId: placeId}, NOT_STORED);
     const entry = useListChanges({listId, placeId}).reduce(entryAfter, cachedEntry(queries, listId, placeId));
-    const isKnown = answer.data ?? (answer.error && entry);
+    // It stays open through a reload, which clears the error, or what was typed would be lost.
+    const [isKnown, setKnown] = useState(false);
+    if (!isKnown && (answer.data ?? (answer.error && entry))) {
+        setKnown(true);
+    }
     const query = {
         data: isKnown ? card : undefined,
         error: card ? answer.error : error,

@@ -38,15 +38,22 @@ function thoseThatFit<T extends {queryKey: QueryKey}>(queries: T[]): T[] {
 
 /** Each answer is stored as a stale success, so it shows at once and is then reloaded. */
 function serialize(client: PersistedClient): string {
-    const newestFirst = orderBy(client.clientState.queries, [query => query.state.dataUpdatedAt], ['desc']);
-    const answers = newestFirst.map(({state, ...query}) => ({
+    const inTurn = orderBy(
+        client.clientState.queries,
+        [({meta}) => Boolean(meta?.storeFirst), ({state}) => state.dataUpdatedAt],
+        ['desc', 'desc'],
+    );
+    const answers = inTurn.map(({state, ...query}) => ({
         ...query,
         state: {...state, data: firstPages(state.data), status: 'success', error: null, isInvalidated: true},
     }));
     return JSON.stringify({...client, clientState: {queries: thoseThatFit(answers), mutations: []}});
 }
 
-/** Keeps the signed-in person's answers across restarts. A query opts out with `meta: {persist: false}`. */
+/**
+ * Keeps the signed-in person's newest answers across restarts. A query opts out with `meta: {persist: false}`, and goes
+ * before newer ones with `meta: {storeFirst: true}`.
+ */
 export function persistCache(queries: QueryClient, {version, build}: AppSettings): SessionMember {
     let stop = noop;
     return {

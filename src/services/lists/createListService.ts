@@ -9,16 +9,19 @@ import type {Notifications} from '../notifications/createNotifications';
 import {createQueueSender} from '../session/queueSender';
 import {createUnsentList} from '../session/unsentList';
 import {keepLists} from './keepLists';
-import {cacheChange, reloadLists} from './listCache';
+import {cacheChange, reloadAfterChanges} from './listCache';
 
 const NOT_STORED = 'This change couldn’t be stored on this phone. Keep the app open until it is sent.';
 
 function request(api: Api, change: ListChange) {
     const entry = {id: change.listId, restaurantId: change.place.id};
     return change.kind === 'remove'
-        ? api.call('removeListPlace', entry)
+        ? api.call('removeListPlace', {...entry, onlyOwnWithoutNote: !change.confirmed})
         : api.call('putListPlace', change.kind === 'note' ? {...entry, note: change.note} : entry);
 }
+
+const isRetryOf = ({refusal, kind, listId, place}: ListChange, change: ListChange) =>
+    Boolean(refusal) && kind === change.kind && listId === change.listId && place.id === change.place.id;
 
 /** Saves, notes and removals. They show at once, go in order, and stay on the phone until they have gone. */
 export function createListService(core: Core, notifications: Notifications) {
@@ -41,7 +44,7 @@ export function createListService(core: Core, notifications: Notifications) {
             queue.keep(queue.all().map(each => (each === change ? {...change, refusal} : each)));
             notifications.warn({title: refusalTitle(change), body: refusal, link: listLink(change.listId)});
         },
-        onEmptied: () => reloadLists(queries),
+        onEmptied: () => reloadAfterChanges(queries),
     });
 
     session.join({
@@ -66,7 +69,8 @@ export function createListService(core: Core, notifications: Notifications) {
             const photos = card.photos.slice(0, PHOTOS_PER_CARD);
             const place = placeCardSchema.cast({...card, photos}, {stripUnknown: true});
             const by = pick(session.store.getState().user!, ['id', 'displayName', 'photoUrl']);
-            queue.keep([...queue.all(), {...edit, listId, place, by, madeAt: new Date().toISOString()}]);
+            const change = {...edit, listId, place, by, madeAt: new Date().toISOString()};
+            queue.keep([...queue.all().filter(earlier => !isRetryOf(earlier, change)), change]);
             sendAll();
         },
 

@@ -1,6 +1,8 @@
+import {checksumOfLists} from '@sevenish/contract';
 import {noop} from 'es-toolkit';
 import {createStore} from 'zustand/vanilla';
 import {listIdsByPlace, type ListedIds} from '../../entities/listChanges';
+import {pagedKey, queryKey} from '../api/keys';
 import {apiQuery, pagedQuery} from '../api/queries';
 import {MOST_STORED_PAGES} from '../cache/persistCache';
 import type {Core} from '../createCore';
@@ -8,14 +10,22 @@ import type {StoredValue} from '../session/userStorage';
 import {plainList} from './listCache';
 
 const FRESH_MS = 10 * 60_000;
+const IDS_KEY = queryKey('getListedPlaces');
+const NO_IDS: ListedIds = {lists: []};
 
 /** Holds ready for offline use: the lists, the newest of Saved places, and which lists each place was put in. */
 export function keepLists({api, queries, offlineCopies, session}: Core) {
     const store = createStore(() => ({listIdsOf: new Map<string, string[]>()}));
 
+    async function loadIds({signal}: {signal: AbortSignal}): Promise<ListedIds> {
+        const held = queries.getQueryData(IDS_KEY) ?? NO_IDS;
+        const reply = await api.call('getListedPlaces', {checksum: checksumOfLists(held.lists)}, {signal});
+        return reply.unchanged ? held : reply;
+    }
+
     /** Ten thousand ids would crowd the other answers out of the stored cache, so they are stored apart. */
     async function keepIds(stored: StoredValue<ListedIds>) {
-        const query = {...apiQuery(api, 'getListedPlaces', undefined), staleTime: FRESH_MS, meta: {persist: false}};
+        const query = {queryKey: IDS_KEY, queryFn: loadIds, staleTime: FRESH_MS, meta: {persist: false}};
         let known: ListedIds | undefined;
         const observer = offlineCopies.keep(query, ({data}) => {
             if (data && data !== known) {
@@ -24,9 +34,12 @@ export function keepLists({api, queries, offlineCopies, session}: Core) {
                 stored.write(data).catch(noop);
             }
         });
-        const earlier = await stored.read();
+        const earlier = (await stored.read()) ?? NO_IDS;
         if (!known && observer.hasListeners()) {
-            queries.setQueryData(query.queryKey, earlier ?? {lists: []}, {updatedAt: 0});
+            // Known already, so that it isn't written back.
+            known = earlier;
+            store.setState({listIdsOf: listIdsByPlace(earlier)});
+            queries.setQueryData(IDS_KEY, earlier, {updatedAt: 0});
         }
     }
 
@@ -39,6 +52,7 @@ export function keepLists({api, queries, offlineCopies, session}: Core) {
 
     session.join({
         start({userId, storage}) {
+            queries.setQueryDefaults(pagedKey('listListPlaces', plainList(userId)), {meta: {storeFirst: true}});
             offlineCopies.keep(apiQuery(api, 'listLists', {}), ({isEnabled, isSuccess, isFetching}) => {
                 if (isEnabled && isSuccess && !isFetching) {
                     loadSavedAhead(userId);

@@ -8,6 +8,7 @@ import {
     type ListChange,
     type ListedIds,
 } from '../../entities/listChanges';
+import type {ListFilters} from '../../entities/listFilters';
 import {invalidate, pagedKey, queryKey} from '../api/keys';
 import {patch} from '../cache/liveQueries';
 
@@ -58,7 +59,12 @@ export function cacheChange(queries: QueryClient, change: ListChange): void {
     }
 }
 
-/** Leaves out the ids of the listed places, which are many, and which `cacheChange` keeps right. */
-export function reloadLists(queries: QueryClient): Promise<void> {
-    return invalidate(queries, 'listLists', 'getList', 'listListPlaces', 'getListPins', 'getMyStats');
+/** Leaves out a whole list's pins, which are many, and which `cacheChange` keeps right. */
+export function reloadAfterChanges(queries: QueryClient): void {
+    const isFiltered = ({q, openNow}: ListFilters) => Boolean(q ?? openNow);
+    void queries.invalidateQueries({
+        queryKey: ['getListPins'],
+        predicate: query => isFiltered(query.queryKey[1] as ListFilters),
+    });
+    void invalidate(queries, 'listLists', 'getList', 'listListPlaces', 'getListedPlaces', 'getMyStats');
 }
