@@ -12,7 +12,7 @@ interface Props {
 }
 
 const useStyles = themedStyles(colors => ({
-    controls: {paddingVertical: 4, borderBottomWidth: 1, borderColor: colors.line},
+    controls: {paddingBottom: 4, borderBottomWidth: 1, borderColor: colors.line},
     chips: {gap: 8, paddingHorizontal: GUTTER},
 }));
 

@@ -10,7 +10,7 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-    field: {marginHorizontal: GUTTER, marginVertical: 4},
+    field: {marginHorizontal: GUTTER, marginTop: 8, marginBottom: 4},
 });
 
 export default function ListSearchField({label = 'Search this list', words, onChange}: Props) {

@@ -32,7 +32,7 @@ export default function NotFound({listId, q: firstWords = ''}: ListsRoutes['List
                 keyExtractor={({entryId}) => entryId}
                 renderItem={({item}) => <ListedNameRow listId={listId} list={list} entry={item} q={q} />}
                 ListHeaderComponent={
-                    names.data?.length ? (
+                    !q && names.data?.length ? (
                         <>
                             <MenuRow
                                 icon="map-search-outline"
