@@ -103,6 +103,11 @@ test('importing again adds nothing and overwrites no note, and a name that is fo
     assert.deepEqual(await notes('listListPlaces'), {Lucali: 'Cards now', 'al di la Trattoria': 'Mine'});
     const {placeCount, nameCount} = await ana.call('getList', {id});
     assert.deepEqual([placeCount, nameCount], [2, 0]);
+
+    for (const name of ['Lucali Pizza', 'Lucali Pizza', 'Lucali Brooklyn']) {
+        await add({name, restaurantId: lucali, note: 'Bring wine'});
+    }
+    assert.equal((await notes('listListPlaces')).Lucali, 'Cards now\n\nBring wine');
 });
 
 test('requests at the same moment fill a person’s lists and places to their limits, and no further', async () => {

@@ -29,6 +29,14 @@ export function importKey({name, address}: ImportedEntry): string {
 
 const isKnownAs = (entry: EntryRow | undefined, key: string) => Boolean(entry?.importKeys?.includes(key));
 
+/** A note that comes under a new name follows the stored ones, which are never cut or replaced. */
+function notesAfterImport(earlier: EntryRow[], items: ImportedEntry[]): string {
+    const stored = joinNotes(earlier);
+    const isNew = (item: ImportedEntry) =>
+        !earlier.some(entry => isKnownAs(entry, importKey(item))) && !stored.includes(item.note ?? '');
+    return joinNotes([{note: stored}, ...(stored ? items.filter(isNew) : items)]);
+}
+
 function placeSteps(steps: ImportSteps, items: ImportedEntry[], stored: EntryRow[], userId: string): void {
     const restaurantId = items[0]!.restaurantId!;
     const entry = stored.find(other => other.restaurantId === restaurantId);
@@ -50,7 +58,7 @@ function placeSteps(steps: ImportSteps, items: ImportedEntry[], stored: EntryRow
     }
 
     const merged = {
-        note: joinNotes(earlier) || (isMine ? joinNotes(items) : ''),
+        note: isMine ? notesAfterImport(earlier, items) : entry.note,
         hidden: isMine ? earlier.some(({hidden}) => hidden) : entry.hidden,
         importKeys: union(entry?.importKeys ?? [], keys).slice(-MAX_IMPORT_KEYS),
     };
