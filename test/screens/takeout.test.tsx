@@ -97,7 +97,7 @@ test('what one area lacks is looked for in the next, and the receipt counts only
     await press('Save 1 place and 1 name');
     expect(await screen.findByText('1 new entry saved')).toBeVisible();
 
-    await press('Look for the rest in another area');
+    await press('Try 1 name in another area');
     await press('Austin', 'radio');
     await press('Save 1 place');
     expect(await screen.findByText('1 place saved')).toBeVisible();

@@ -65,7 +65,11 @@ export default function ImportSteps({takeout, listId}: Props) {
         return (
             <Receipt {...describeSaved(toSave, saving.data)}>
                 {mayBeElsewhere.length > 0 && (
-                    <Button kind="tinted" title="Look for the rest in another area" onPress={lookElsewhere} />
+                    <Button
+                        kind="tinted"
+                        title={`Try ${countOf(mayBeElsewhere.length, 'name')} in another area`}
+                        onPress={lookElsewhere}
+                    />
                 )}
             </Receipt>
         );
