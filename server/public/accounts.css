@@ -52,8 +52,15 @@ main li + li {
     margin-top: 0.5rem;
 }
 
+dl {
+    margin: 0;
+}
+
 dl > div {
     padding: 0.75rem 0;
+}
+
+dl > div + div {
     border-top: 1px solid var(--line);
 }
 

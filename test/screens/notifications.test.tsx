@@ -14,12 +14,9 @@ async function start({push, getsPushes = false} = {}) {
         platform: {openSocket: chat.sockets.openSocket, push},
     });
     app.services.offlineCopies.load();
-    async function notify(fields, straightAfter = () => {}) {
+    async function notify(fields) {
         const notice = notifications.add({link: PEOPLE_LINK, ...fields});
-        await act(async () => {
-            chat.sockets.push({type: 'notice', ...notice});
-            straightAfter();
-        });
+        await act(async () => chat.sockets.push({type: 'notice', ...notice}));
         return notice;
     }
     return {app, notify, mail: notifications.mail};
@@ -48,9 +45,9 @@ test('a subject counts as shown while any part shows it, and not while the app i
     const first = await notify({title: 'Zoe Park', body: 'Sent you a friend request'});
     await waitFor(() => expect(first.seen).toBe(true));
 
-    const second = await notify({title: 'Ravi Rao', body: 'Sent you a friend request'}, () =>
-        app.platform.foreground.set(false),
-    );
+    app.services.socket.keepOpenInBackground(true);
+    await act(async () => app.platform.foreground.set(false));
+    const second = await notify({title: 'Ravi Rao', body: 'Sent you a friend request'});
     await waitFor(() => expect(unseen.store.getState().items).toMatchObject([{id: second.id}]));
     expect(second.seen).toBe(false);
     await act(async () => app.platform.foreground.set(true));
