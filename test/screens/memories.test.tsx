@@ -63,3 +63,9 @@ test('past plans are listed by their place, and open', async () => {
     expect(app.server.inputsOf('listPlans')).toContainEqual({past: true});
     await waitFor(() => expect(app.shown().params).toEqual({planId: plan.id}));
 });
+
+test('a past plan whose place is no longer listed isn’t said to have had none', async () => {
+    const app = await startApp({routes: planRoutes({...plan, state: 'undecided', winnerId: null, winnerName: null})});
+    await app.push('Plans/Past', {});
+    expect(await screen.findByRole('button', {name: `${plan.title}, Dec 4, 2026`})).toBeVisible();
+});

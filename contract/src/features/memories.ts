@@ -9,7 +9,7 @@ const pastMealSchema = planSummarySchema.pick(['startsAt', 'utcOffset']).shape({
     planId: id().required(),
     /** Null unless the plan was a crew's, and the viewer is still in that crew. */
     crewName: string().nullable().defined(),
-    /** The first names of the other members who didn't decline. */
+    /** The first names of the other members who went. */
     companions: array(string().required()).required(),
 });
 export type PastMeal = InferType<typeof pastMealSchema>;

@@ -26,12 +26,13 @@ export default function PastPlanRow({plan, withCrew}: Props) {
     const day = formatMealDay(plan, useMinute());
     const unread = useUnreadCount(plan.conversationId);
     const title = plan.winnerName ?? plan.title;
-    const line = compact([plan.winnerName ? plan.title : 'No place chosen', withCrew && plan.crew?.name]).join(' · ');
+    // With no name, either no place was chosen or it is no longer listed.
+    const line = compact([plan.winnerName && plan.title, withCrew && plan.crew?.name]).join(' · ');
     return (
         <PersonRow
             avatar={<IconAvatar icon="history" />}
             title={title}
-            subtitle={line}
+            subtitle={line || undefined}
             label={compact([title, line, day, unread && `${unread} unread`]).join(', ')}
             aside={
                 <View style={styles.aside}>

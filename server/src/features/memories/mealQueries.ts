@@ -1,26 +1,25 @@
 import {firstNameOf, type PastMeal} from '@sevenish/contract';
 import {crewNamedFor} from '../crews';
 import {blockExists} from '../friends';
+import {wentToMeal} from '../plans';
 
 export interface MealRow extends Pick<PastMeal, 'planId' | 'startsAt' | 'utcOffset'> {
     crew: {name: string} | null;
     displayNames: string[];
 }
 
-const didNotDecline = (voter: string) => `${voter}.rsvp ->> 'answer' is distinct from 'no'`;
-
-/** Selects MealRows, latest first, for the decided plans up to `:until` that `:viewerId` didn't decline. */
+/** Selects MealRows, latest first, for the decided plans up to `:until` that `:viewerId` went to. */
 export function selectMeals(condition: string, count: number): string {
     return `
         select plan.id as plan_id, winner_id, plan.starts_at, utc_offset,
             ${crewNamedFor('plan.crew_id', ':viewerId')} as crew,
             array(
                 select display_name from plan_voters as other join users on users.id = other.user_id
-                where other.plan_id = plan.id and users.id <> :viewerId and ${didNotDecline('other')}
+                where other.plan_id = plan.id and users.id <> :viewerId and ${wentToMeal('other')}
                     and not ${blockExists(':viewerId', 'users.id')}
                 order by other.position) as display_names
         from plan_voters as me join plans as plan on plan.id = me.plan_id
-        where me.user_id = :viewerId and me.starts_at <= :until and ${didNotDecline('me')}
+        where me.user_id = :viewerId and me.starts_at <= :until and ${wentToMeal('me')}
             and plan.state = 'closed' and not plan.hidden and ${condition}
         order by me.starts_at desc limit ${count}`;
 }

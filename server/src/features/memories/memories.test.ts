@@ -3,8 +3,9 @@ import {after, test} from 'node:test';
 import {addDecidedPlan, passHours} from '../../../test/meals';
 import {addPerson} from '../../../test/people';
 import {changePlace} from '../../../test/places';
-import {planOf} from '../../../test/plans';
+import {addPlan, planOf} from '../../../test/plans';
 import {startTestServer} from '../../../test/server';
+import {fromNow} from '../../platform/time/fromNow';
 import {setSuspended} from '../accounts/profile/suspensionService';
 
 const server = await startTestServer();
@@ -32,10 +33,25 @@ test('those who didn’t decline are asked the next morning, until they rate it 
     assert.deepEqual(await asked(), [undefined, undefined, undefined]);
 });
 
+test('whoever ignored the invitation, or couldn’t make its time, isn’t said to have gone', async () => {
+    const times = [3, 4].map(hours => fromNow(server.context, {hours}).toISOString());
+    const {id, ana, ben, cleo, places, vote} = await addPlan(server, {startsAt: times[0], times});
+    await vote(ben, 'yes');
+    await ben.call('setPlanAvailability', {id, times: []});
+    await ana.call('closePlan', {id});
+    passHours(server, 36);
+
+    const company = async viewer =>
+        (await viewer.call('getPlaceMemories', places[0])).meals.map(meal => meal.companions);
+    assert.deepEqual(await Promise.all([ana, ben, cleo].map(company)), [[[]], [], []]);
+    assert.deepEqual(await Promise.all([ana, ben, cleo].map(askedOf)), ['Xi’an House', undefined, undefined]);
+});
+
 test('only the latest meal is asked about, for a week, while its place is listed', async () => {
     const {id, ana, ben, places} = await addDecidedPlan(server);
     passHours(server, 24);
     const later = await ana.call('createPlan', planOf(server, [places[2]], [ben]));
+    await ben.call('setPlanRsvp', {id: later.id, answer: 'going'});
     passHours(server, 48);
     assert.equal(await askedOf(ana), 'Zest');
     await ana.call('dismissRatingPrompt', later);
@@ -56,6 +72,7 @@ test('a plan is either coming or past, and past ones come latest first, without 
         return (await ana.call('createPlan', planOf(server, [places[0]], [ben], {crewId}))).id;
     };
     const ofCrew = await start();
+    await ben.call('setPlanRsvp', {id: ofCrew, answer: 'maybe'});
     await ana.call('cancelPlan', {id: await start()});
     const coming = await start();
     const list = async (input, viewer = ana) => (await viewer.call('listPlans', input)).items.map(plan => plan.id);

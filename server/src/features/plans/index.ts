@@ -29,9 +29,10 @@ export {readGuestView, searchAsGuest, type FoundPlace, type GuestView} from './g
 export {followMemberLink, visitAsMember} from './guests/memberLinkService';
 export {followLink, guestOf, hasBecomeMember, personalTokenOf, type Visit} from './guests/visits';
 export {pooledCrewNeeds, pooledNeedsOf} from './needs/pooling';
+export {wentToMeal} from './people/attendance';
 export {jsonRows, loadPlan} from './planQueries';
 export {pastBefore} from './readingService';
-export {possibleTimes, requireMember, userIdsOf} from './rules';
+export {possibleTimes, requireMember, requireStillOn, userIdsOf} from './rules';
 export type {PlanNoticeKind} from './notices';
 
 export const plans: Feature = {
