@@ -10,13 +10,16 @@ import {startTestServer} from '../../server/test/server';
 const server = await startTestServer();
 after(server.stop);
 const diner = await addPerson(server);
-const file = join(process.env.DATA_FOLDER, 'brooklyn.overpass.json');
-await importFile(server.context, file, {area: 'Brooklyn', now: server.clock.now()});
+const FILES = {Brooklyn: 'brooklyn.overpass.json', 'San Francisco': 'san-francisco.osmium.geojson'};
+for (const [area, file] of Object.entries(FILES)) {
+    await importFile(server.context, join(process.env.DATA_FOLDER, file), {area, now: server.clock.now()});
+}
 
 const PARK_SLOPE = nearbySearchBox({lat: 40.6745, lng: -73.981});
+const UNION_SQUARE = nearbySearchBox({lat: 37.788, lng: -122.4075});
 
-async function suggest(t, time, needs) {
-    const {items} = await diner.call('getGroupSuggestions', {date: '2026-06-19', time, bbox: PARK_SLOPE, needs});
+async function suggest(t, time, needs, bbox = PARK_SLOPE) {
+    const {items} = await diner.call('getGroupSuggestions', {date: '2026-06-19', time, bbox, needs});
     t.diagnostic(`${time} ${JSON.stringify(needs ?? {})}`);
     for (const place of items) {
         t.diagnostic(`  ${[place.name, describeFood(place), ...place.reasons, ...place.unknowns].join(' · ')}`);
@@ -51,4 +54,12 @@ test('the few halal or kosher places come first', async t => {
         const [first] = await suggest(t, '19:00', {amenities: [need]});
         assert.equal(first.fit, 'yes', need);
     }
+});
+
+test('where most hours are unknown, breakfast is still breakfast, and 1 AM starts with what is open', async t => {
+    const breakfasts = await suggest(t, '09:00', undefined, UNION_SQUARE);
+    assert.doesNotMatch(breakfasts.map(({name}) => name).join(), /Ramen|Steak|Sushi/);
+    const late = await suggest(t, '01:00', {amenities: ['vegan', 'step_free']}, UNION_SQUARE);
+    assert.ok(late.slice(0, 3).every(({mealHours}) => mealHours === 'open'));
+    assert.deepEqual([breakfasts.length, late.length], [SUGGESTION_COUNT, SUGGESTION_COUNT]);
 });

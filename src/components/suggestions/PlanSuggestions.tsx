@@ -48,7 +48,7 @@ export default function PlanSuggestions({plan}: Props) {
                         <EmptyState
                             icon="map-search-outline"
                             title="Nothing more to suggest here"
-                            message="No other place here is open then and right for this group. Try another part of town."
+                            message="Try another part of town. Places that are closed then, don’t suit someone or that you just went to are left out."
                             action={hasRoomOnBallot(plan) ? search : undefined}
                         />
                     )

@@ -4,7 +4,7 @@ import type {Context} from '../../platform/context';
 import {runOnReplica} from '../../platform/database/replica';
 import {CARD_COLUMNS, cuisineTag, kindTag, readSchedule, sphereBounds, type CardRow} from '../places';
 import {HOURS_UNKNOWN, KEYS, openAtBothFilter, ringsOf, scopeOf} from '../search';
-import {NO_MEAL} from './food';
+import {NO_MEAL, USUALLY_OPEN, type Sorts} from './food';
 import {needKeys} from './needKeys';
 import type {Candidate, Occasion} from './suggestPlaces';
 import {fondnessOf, type Tastes} from './taste';
@@ -12,6 +12,8 @@ import {fondnessOf, type Tastes} from './taste';
 const MOST = {favourites: 12, others: 28};
 const FIRST_RING = 500 / EARTH_RADIUS_METERS;
 const KINDS_BY_TAG = new Map(PLACE_KINDS.map(kind => [kindTag(kind), kind]));
+
+const tagsOf = ({cuisines, kinds}: Sorts): string[] => [...cuisines.map(cuisineTag), ...kinds.map(kindTag)];
 
 function favouritesOf(tastes: Tastes): string[] {
     return Array.from(tastes, ([id, taste]) => ({id, fondness: taste.justWent ? 0 : fondnessOf(taste)}))
@@ -37,7 +39,10 @@ function stepsOf(box: Box, grades: ReturnType<typeof needKeys>['grades']) {
 function selectCandidates(inScope: string, isOpen: string): string {
     // A row's first tag is its main cuisine or, if it has none, its kind.
     const mayDo = `tags[1] <> all(:noMeal) and array_to_tsvector(tags) @@ :failsNone::tsquery`;
-    const hasStepsHours = `case when step.open then ${isOpen} else ${HOURS_UNKNOWN} end`;
+    const hasStepsHours = `case when step.open then ${isOpen}
+        else ${HOURS_UNKNOWN} and coalesce(tags && :usuallyOpen::text[], true) = pass.likely end`;
+    // A second pass takes the long shots. Where nothing is usually open, that is every place with no hours.
+    const isInPass = `step.open = pass.likely or (pass.likely and :usuallyOpen::text[] is distinct from '{}')`;
 
     const favourites = `
         select found.* from unnest(:favouriteIds::uuid[]) as favourite (place_id), lateral (
@@ -55,19 +60,21 @@ function selectCandidates(inScope: string, isOpen: string): string {
                 and case when cube_distance(point, :center) < furthest and cube_distance(point, :center) >= nearest
                     then ${hasStepsHours} and ${mayDo} and array_to_tsvector(tags) @@ (select test::tsquery) end
             order by cube_distance(point, :center), id limit :count
-        ) as found`;
+        ) as found where ${isInPass}`;
     const theRest = `
         select found.* from unnest(array[true, false]) as step (open), lateral (
             select card, schedule, tags from search_rows
             where point <@ :bounds and ${inScope} and ${hasStepsHours} and ${mayDo}
                 and array_to_tsvector(tags) @@ :meetsNone::tsquery
             order by point <-> :center limit :count
-        ) as found`;
+        ) as found where ${isInPass}`;
     return `
         select ${CARD_COLUMNS}, to_json(tags) as tags from (
             select card, schedule, tags from search_rows where id = any(:ballotIds)
             union all (${favourites})
-            union all (${meetingNeeds} union all ${theRest} limit :count)
+            union all (
+                select found.* from unnest(array[true, false]) as pass (likely),
+                lateral (${meetingNeeds} union all ${theRest}) as found limit :count)
         ) as candidate`;
 }
 
@@ -90,7 +97,8 @@ export async function findCandidates(context: Context, box: Box, occasion: Occas
         meetsNone,
         bounds: sphereBounds(box),
         favouriteIds: `{${favouritesOf(tastes)}}`,
-        noMeal: [...NO_MEAL[meal].cuisines.map(cuisineTag), ...NO_MEAL[meal].kinds.map(kindTag)],
+        noMeal: tagsOf(NO_MEAL[meal]),
+        usuallyOpen: USUALLY_OPEN[meal] ? tagsOf(USUALLY_OPEN[meal]) : null,
     });
     return uniqBy(rows, ({facts}) => facts.id).map(({facts, tags, schedule}) =>
         Object.assign(facts, {

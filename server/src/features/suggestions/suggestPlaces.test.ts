@@ -36,7 +36,10 @@ const anyPlace = fc
         featured: fc.boolean(),
         hours: fc.oneof(anyHours, fc.constantFrom([], ALWAYS)),
         timeZone: anyTimeZone,
-        taste: fc.record({onCrewList: fc.boolean(), runnerUp: fc.boolean(), justWent: fc.boolean()}, {requiredKeys: []}),
+        taste: fc.record(
+            {onCrewList: fc.boolean(), runnerUp: fc.boolean(), justWent: fc.boolean()},
+            {requiredKeys: []},
+        ),
     })
     .map(fields => aPlace(fields.name, fields));
 const anyNeeds = fc.record({
@@ -62,7 +65,9 @@ test('no suggestion breaks a known need or is known to be closed, however fond o
             for (const {facts, priceLevel, hours, schedule, taste, reasons, unknowns} of picks) {
                 assert.ok(!needs.amenities.some(need => facts.includes(`no_${need}`)));
                 assert.ok((priceLevel ?? 0) <= (needs.maxPrice ?? 4));
-                const meal = moments.flatMap(start => [0, 30, 60, 89].map(minutes => new Date(+start + minutes * 60_000)));
+                const meal = moments.flatMap(start =>
+                    [0, 30, 60, 89].map(minutes => new Date(+start + minutes * 60_000)),
+                );
                 assert.ok(hours.length === 0 || meal.every(at => isOpenByTheRows(hours, schedule.timeZone, at)));
                 assert.equal(unknowns.includes('Hours unknown'), hours.length === 0);
                 assert.ok(reasons.length > 0 && !taste.justWent);
@@ -90,6 +95,29 @@ test('each cuisine comes once before any comes twice, counting the ballot and a 
     assert.deepEqual(namesFor(places, {ballotIds: ['Alba']}), ['Cedar', 'Elm', 'Birch', 'Dune']);
 });
 
+test('two places are alike if each cooks the other’s main cuisine, or if only a name says so', () => {
+    const cuisines = {
+        Alba: ['italian', 'pizza'],
+        Birch: ['pizza', 'italian'],
+        Cedar: ['steak'],
+        'Tad’s Steaks': [],
+        Elm: [],
+    };
+    const places = Object.keys(cuisines).map((name, index) =>
+        aPlace(name, {cuisines: cuisines[name], ...metersNorth(100 * index)}),
+    );
+    assert.deepEqual(namesFor(places), ['Alba', 'Cedar', 'Elm', 'Birch', 'Tad’s Steaks']);
+});
+
+test('two favourites that are in doubt follow the sure places, however many those are', () => {
+    const sure = ['Alba', 'Birch', 'Cedar', 'Dune', 'Elm', 'Fig'];
+    const listed = ['Gorse', 'Heath', 'Iris'];
+    const places = [...listed.map(name => aPlace(name, {hours: []})), ...sure.map(name => aPlace(name))];
+    const tastes = new Map(listed.map(id => [id, {onCrewList: true}]));
+    assert.deepEqual(namesFor(places, {tastes}), [...sure.slice(0, 4), 'Gorse', 'Heath']);
+    assert.deepEqual(namesFor(places, {tastes, meal: 'late dinner'}), sure);
+});
+
 test('a meal gets places that serve it, and a table before a counter or a chain', () => {
     const places = [
         aPlace('Scoops', {cuisines: ['ice_cream'], kind: 'cafe'}),
@@ -101,4 +129,6 @@ test('a meal gets places that serve it, and a table before a counter or a chain'
     ];
     assert.deepEqual(namesFor(places), ['Alba', 'Slice', 'Patty']);
     assert.deepEqual(namesFor(places, {meal: 'breakfast'}).slice(0, 2), ['Alba', 'Beans']);
+    const sushi = aPlace('Sushi', {cuisines: ['sushi'], kind: 'restaurant'});
+    assert.deepEqual(namesFor([sushi, places[2]], {meal: 'breakfast'}), ['Beans', 'Sushi']);
 });

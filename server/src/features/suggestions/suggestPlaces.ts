@@ -15,9 +15,9 @@ import {
     type Point,
     type Schedule,
 } from '@sevenish/contract';
-import {countBy} from 'es-toolkit';
+import {countBy, sortBy} from 'es-toolkit';
 import {isSameName} from '../places';
-import {BREAKFAST_CUISINES, cookAlike, servesMeal} from './food';
+import {cookAlike, cookingOf, isUsuallyOpen, servesMeal} from './food';
 import {reasonsFor} from './reasons';
 import {fondnessOf, type Tastes} from './taste';
 
@@ -36,8 +36,14 @@ export interface Occasion {
 
 // A point is worth a kilometre's walk, as in taste.ts.
 const KIND_POINTS: Partial<Record<PlaceKind, number>> = {restaurant: 1, fast_food: -2, food_court: -2, bar: -2};
-const POINTS = {servesBreakfast: 4, chain: -2, notForGroups: -3, eachStar: 2, cuisineRepeated: -100};
+const POINTS = {servesBreakfast: 4, chain: -2, notForGroups: -3, eachStar: 2};
+// A second café makes a better breakfast than a first oyster bar.
+const CUISINE_REPEATED = {atBreakfast: -1.5, otherwise: -100};
 const MIDDLING_STARS = 3.5;
+// Hours are easier to find out than whether someone can eat or get in. But at 1 AM a place with none is a long shot.
+const DOUBT = {eachNeed: 2, hours: 1, longShot: 100};
+// Little is known of most places, so those that a group is fond of would otherwise hardly ever get a turn.
+const KEPT_FOR_FAVOURITES = 2;
 
 /** Closed if it is closed at any of the times, and open only if it is open at them all. */
 function hoursAt(times: string[], {schedule}: Candidate): MealHours {
@@ -45,12 +51,17 @@ function hoursAt(times: string[], {schedule}: Candidate): MealHours {
     return (['closed', 'unknown'] as const).find(worse => hours.includes(worse)) ?? 'open';
 }
 
+function doubtOf(place: Candidate, hours: MealHours, {meal, needs}: Occasion): number {
+    const unknownNeeds = checkNeeds(place, needs).filter(({fit}) => fit === 'unknown');
+    const unknownHours = isUsuallyOpen(place, meal) ? DOUBT.hours : DOUBT.longShot;
+    return unknownNeeds.length * DOUBT.eachNeed + (hours === 'unknown' ? unknownHours : 0);
+}
+
 function appealOf(place: Candidate, {meal, center, tastes}: Occasion, isChain: boolean): number {
-    const servesBreakfast = place.cuisines.some(cuisine => BREAKFAST_CUISINES.includes(cuisine));
     return (
         fondnessOf(tastes.get(place.id)) +
         ((place.kind && KIND_POINTS[place.kind]) ?? 0) +
-        (meal === 'breakfast' && servesBreakfast ? POINTS.servesBreakfast : 0) +
+        (meal === 'breakfast' && isUsuallyOpen(place, meal) ? POINTS.servesBreakfast : 0) +
         (place.ratingCount > 0 ? (ratingScore(place) - MIDDLING_STARS) * POINTS.eachStar : 0) +
         (place.facts?.includes('no_good_for_groups') ? POINTS.notForGroups : 0) +
         (isChain ? POINTS.chain : 0) -
@@ -62,6 +73,7 @@ function appealOf(place: Candidate, {meal, center, tastes}: Occasion, isChain: b
 export function suggestPlaces(candidates: Candidate[], occasion: Occasion) {
     const {meal, times, needs, tastes, ballotIds} = occasion;
     const branches = countBy(candidates, ({name}) => name);
+    const repeatPoints = meal === 'breakfast' ? CUISINE_REPEATED.atBreakfast : CUISINE_REPEATED.otherwise;
     const notesOn = (place: Candidate, fit: Fit) =>
         checkNeeds(place, needs).flatMap(note => (note.fit === fit ? note.label : []));
 
@@ -73,25 +85,31 @@ export function suggestPlaces(candidates: Candidate[], occasion: Occasion) {
         .map(({place, hours}) => ({
             place,
             hours,
-            // Hours are easier to find out than whether someone can eat or get in.
-            doubt: 2 * notesOn(place, 'unknown').length + (hours === 'unknown' ? 1 : 0),
+            cooking: cookingOf(place),
+            isFavourite: fondnessOf(tastes.get(place.id)) > 0,
+            doubt: doubtOf(place, hours, occasion),
             appeal: appealOf(place, occasion, branches[place.name]! > 1),
         }));
 
     // Take one at a time: the least in doubt, then a cuisine that isn't on offer yet, then the most appealing.
     function offer(offered: Candidate): void {
         left = left.filter(({place}) => !isSameName(offered.name, place.name));
-        left.filter(({place}) => cookAlike(offered, place)).forEach(alike => (alike.appeal += POINTS.cuisineRepeated));
+        const taken = cookingOf(offered);
+        left.filter(({cooking}) => cookAlike(taken, cooking)).forEach(alike => (alike.appeal += repeatPoints));
     }
     candidates.filter(({id}) => ballotIds.includes(id)).forEach(offer);
     const picks: typeof left = [];
     while (picks.length < SUGGESTION_COUNT && left.length > 0) {
-        const next = left.sort((a, b) => a.doubt - b.doubt || b.appeal - a.appeal)[0]!;
+        left.sort((a, b) => a.doubt - b.doubt || b.appeal - a.appeal);
+        const favourite = left.find(
+            ({isFavourite, doubt, appeal}) => isFavourite && doubt < DOUBT.longShot && appeal > 0,
+        );
+        const next = favourite && picks.length >= SUGGESTION_COUNT - KEPT_FOR_FAVOURITES ? favourite : left[0]!;
         picks.push(next);
         offer(next.place);
     }
 
-    return picks.map(({place, hours}) => ({
+    return sortBy(picks, ['doubt']).map(({place, hours}) => ({
         ...place,
         mealHours: hours,
         fit: fitOf(place, needs),

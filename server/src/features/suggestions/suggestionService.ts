@@ -1,7 +1,6 @@
 import {
     boxCenter,
     localStartOf,
-    mealAtHour,
     poolNeeds,
     type Box,
     type InputOf,
@@ -14,8 +13,18 @@ import {timeZoneAt} from '../../platform/time/timeZoneAt';
 import {requireCrew} from '../crews';
 import {friendsAmong} from '../friends';
 import {timedFields} from '../places';
-import {loadPlan, momentOf, pooledCrewNeeds, pooledNeedsOf, possibleTimes, requireMember, userIdsOf} from '../plans';
+import {
+    loadPlan,
+    momentOf,
+    pooledCrewNeeds,
+    pooledNeedsOf,
+    possibleTimes,
+    requireMember,
+    requireStillOn,
+    userIdsOf,
+} from '../plans';
 import {findCandidates} from './candidateQueries';
+import {mealServedAt} from './food';
 import {suggestPlaces, type Occasion} from './suggestPlaces';
 import {readTastes, type Group} from './tasteQueries';
 
@@ -41,10 +50,12 @@ export async function getPlanSuggestions(
     {id, bbox}: InputOf<'getPlanSuggestions'>,
 ): Promise<Page<Suggestion>> {
     const {plan} = requireMember(await loadPlan(context.db, id, actor.id), actor.id);
+    // The reasons name needs, and a crew's outlast its plans.
+    requireStillOn(context, plan);
     const coming = plan.voters.filter(({rsvp}) => rsvp?.answer !== 'no');
     const starts = possibleTimes(plan);
     const meal: Meal = {
-        meal: mealAtHour(localStartOf(plan).hour),
+        meal: mealServedAt(localStartOf(plan).hour),
         times: starts.map(({startsAt}) => startsAt),
         needs: pooledNeedsOf(plan),
         ballotIds: plan.places.map(place => place.id),
@@ -64,7 +75,7 @@ export async function getGroupSuggestions(
     const outsiders = difference(named, inCrew);
     const friends = outsiders.length > 0 ? await friendsAmong(db, actor.id, outsiders) : [];
     const meal: Meal = {
-        meal: mealAtHour(parseInt(time, 10)),
+        meal: mealServedAt(parseInt(time, 10)),
         times: [momentOf({date, time}, timeZoneAt(boxCenter(bbox)))],
         needs: poolNeeds([needs, crewId ? await pooledCrewNeeds(db, crewId) : null]),
         ballotIds: [],

@@ -79,7 +79,8 @@ test('the crew’s list and members’ ratings count, and nobody’s saves, hidd
     await ana.call('rateRestaurant', {id: panned, stars: 1});
     await stranger.call('rateRestaurant', {id: plain, stars: 4});
     const firstReasons = ({items}) => items.map(({name, reasons}) => `${name}: ${reasons[0]}`.replace(/: Open.*/, ''));
-    const ask = async (asker, group) => firstReasons(await asker.call('getGroupSuggestions', {...DINNER, bbox, ...group}));
+    const ask = async (asker, group) =>
+        firstReasons(await asker.call('getGroupSuggestions', {...DINNER, bbox, ...group}));
 
     const rest = ['Plain', 'Saved', 'Withheld', 'Panned'];
     const forTheCrew = ['Listed: On your crew’s list', 'Liked: Ben gave it 5 stars', ...rest];
@@ -113,20 +114,53 @@ test('a crew’s needs count whole, whichever of its members are named', async (
     assert.deepEqual(await ask({friendIds: [ben.id]}), await ask({}));
 });
 
-test('the runner-up comes first next time, and the winner returns after three weeks', async () => {
-    const {ana, ben, places} = await addDecidedPlan(server);
+test('a plan that is over or cancelled says nothing more of its crew’s needs', async () => {
+    const {bbox} = await addDistrict([{name: 'Greens'}]);
+    const [over, cancelled] = [await addDecidedPlan(server), await addPlan(server)];
+    await cancelled.ana.call('cancelPlan', {id: cancelled.id});
+    await assert.rejects(cancelled.ben.call('getPlanSuggestions', {id: cancelled.id, bbox}), /VOTING_CLOSED/);
+    passHours(server, 5);
+    await assert.rejects(over.ben.call('getPlanSuggestions', {id: over.id, bbox}), /PLAN_OVER/);
+});
+
+test('early and late, a place that is unlikely to be open comes after any that is', async () => {
+    const unlikely = {name: 'Greens', amenities: ['vegan'], kind: 'restaurant', hours: []};
+    const {bbox} = await addDistrict([
+        ...range(30).map(() => unlikely),
+        {...unlikely, name: 'Toast', cuisines: ['diner']},
+        {name: 'Owl'},
+    ]);
+    const diner = await addPerson(server);
+    const namesAt = async time => {
+        const {items} = await diner.call('getGroupSuggestions', {...DINNER, time, bbox, needs: {amenities: ['vegan']}});
+        return items.map(({name}) => name);
+    };
+    assert.deepEqual(await namesAt('09:00'), ['Toast', 'Owl', 'Greens']);
+    assert.equal((await namesAt('21:30'))[0], 'Greens');
+    assert.deepEqual(await namesAt('22:00'), ['Owl', 'Greens']);
+    assert.deepEqual(await namesAt('01:00'), ['Owl', 'Greens']);
+});
+
+test('the runner-up comes first next time and what was voted down last, and the winner returns after three weeks', async () => {
+    const {id: planId, ana, ben, cleo, places} = await addDecidedPlan(server);
     const center = metersNorth(-5_000, TOWN_CENTER);
     for (const [index, {id}] of places.entries()) {
         await changePlace(server, id, metersNorth(300 + 100 * index, center));
     }
+    await addPlaces(server, [{name: 'Untried', hours, ...metersNorth(900, center)}]);
+    await cleo.call('setPlanRsvp', {id: planId, answer: 'no'});
     passHours(server, 24);
-    const ask = async (date, friendIds) =>
-        linesOf(await ana.call('getGroupSuggestions', {...DINNER, date, friendIds, bbox: nearbySearchBox(center)}));
+    const ask = async (date, friendIds, asker = ana) =>
+        linesOf(await asker.call('getGroupSuggestions', {...DINNER, date, friendIds, bbox: nearbySearchBox(center)}));
 
     assert.deepEqual(await ask('2026-06-19', [ben.id]), [
         'Yard Pizza · A past runner-up · Open for the whole meal',
+        'Untried · Open for the whole meal',
         'Zest · Open for the whole meal',
     ]);
     assert.doesNotMatch((await ask('2026-06-19', [])).join(), /runner-up/);
     assert.match((await ask('2026-07-10', [ben.id]))[1], /^Xi’an House/);
+    // Cleo didn't go, but Ana did.
+    assert.doesNotMatch((await ask('2026-06-19', [ana.id], cleo)).join(), /Xi’an House/);
+    assert.match((await ask('2026-06-19', [], cleo))[0], /^Xi’an House/);
 });

@@ -4,7 +4,7 @@ import {Duration} from 'luxon';
 import type {Context} from '../../platform/context';
 import {runPrepared} from '../../platform/database/preparedReads';
 import {blockExists} from '../friends';
-import {jsonRows} from '../plans';
+import {jsonRows, wentToMeal} from '../plans';
 import type {Taste, Tastes} from './taste';
 
 /** Those whose tastes count. */
@@ -23,7 +23,7 @@ interface History {
 
 interface PastPlan {
     winnerId: string;
-    /** Lately, and not declined. */
+    /** Lately, and any of the group. */
     justWent: boolean;
     /** Only where another of the group was in the plan too. */
     ballot: {id: string; tally: Tally}[] | null;
@@ -50,7 +50,10 @@ const HISTORY = `select
         where id = any(:memberIds) and status = 'active' and not ${blockExists(':askerId', 'users.id')}`)} as members,
     ${jsonRows(`
         select winner_id as "winnerId",
-            me.starts_at > :lately and me.rsvp ->> 'answer' is distinct from 'no' as "justWent",
+            me.starts_at > :lately and exists (
+                select from plan_voters as diner
+                where diner.plan_id = plan.id and diner.user_id = any(:memberIds) and ${wentToMeal('diner')}
+            ) as "justWent",
             case when array(select user_id from plan_voters where plan_id = plan.id) && :otherIds
             then ${jsonRows(`
                 select restaurant_id as id, final_count -> 'tallies' -> restaurant_id::text as tally from plan_places
@@ -61,8 +64,10 @@ const HISTORY = `select
             and state = 'closed' and winner_id is not null and not hidden
         order by me.starts_at desc limit ${LATEST.plans}`)} as plans`;
 
+const supportOf = ({yes, fine, no}: Tally): number => yes + fine - no;
+
 function runnerUpOf({winnerId, ballot}: PastPlan): string | undefined {
-    return rankByVotes(ballot ?? []).find(({id, tally}) => id !== winnerId && tally.yes + tally.fine > tally.no)?.id;
+    return rankByVotes(ballot ?? []).find(({id, tally}) => id !== winnerId && supportOf(tally) > 0)?.id;
 }
 
 /** What the group has made of places before a meal at that time, in one statement. Nobody's own lists are read. */
@@ -91,13 +96,11 @@ export async function readTastes(context: Context, group: Group, startsAt: strin
             note(placeId, {ratings: [...(tastes.get(placeId)?.ratings ?? []), {by, stars}]});
         }
     }
-    // Earliest first, so that a runner-up which has won since is one no longer.
+    // Earliest first, so that a place's latest ballot is the one that counts.
     for (const plan of plans.toReversed()) {
         const runnerUpId = runnerUpOf(plan);
+        plan.ballot?.forEach(({id, tally}) => note(id, {runnerUp: id === runnerUpId, votedDown: supportOf(tally) < 0}));
         note(plan.winnerId, {runnerUp: false, ...(plan.justWent && {justWent: true})});
-        if (runnerUpId) {
-            note(runnerUpId, {runnerUp: true});
-        }
     }
     return tastes;
 }
