@@ -1,4 +1,4 @@
-import type {Conversation, Crew, Friend, FriendRequest, Person} from '@sevenish/contract';
+import type {Conversation, Crew, Friend, FriendRequest, Person, PlanSummary} from '@sevenish/contract';
 import {partition} from 'es-toolkit';
 import type {UnsentMessage} from '../entities/thread';
 
@@ -12,6 +12,24 @@ export type PeopleRow = {key: string} & (
     | {kind: 'conversation'; conversation: Conversation}
     | {kind: 'friend'; friend: Person}
 );
+
+interface Sources {
+    requests: FriendRequest[];
+    conversations: Conversation[];
+    friends: Friend[];
+    crews: Crew[];
+    /** Those that are listed above these rows. */
+    plans: PlanSummary[];
+    unsent: UnsentMessage[];
+}
+
+const WEEK_MS = 7 * 24 * 3_600_000;
+
+/** A crew that meets every week would otherwise gain a row every week. The thread stays with its past plan. */
+function hasDiedDown({kind, unreadCount, muted, lastMessageAt}: Conversation, now: Date): boolean {
+    const isQuiet = !lastMessageAt || now.getTime() - Date.parse(lastMessageAt) > WEEK_MS;
+    return kind === 'group' && isQuiet && (unreadCount === 0 || Boolean(muted));
+}
 
 function section(title: string, rows: PeopleRow[]): PeopleRow[] {
     return rows.length > 0 ? [{kind: 'header', key: title}, ...rows] : [];
@@ -31,15 +49,13 @@ function crewSection(crews: Crew[], conversations: Conversation[]): PeopleRow[] 
 
 /** The People tab as one list, with what waits for an answer first. */
 export function toPeopleRows(
-    requests: FriendRequest[],
-    conversations: Conversation[],
-    friends: Friend[],
-    crews: Crew[],
-    unsent: UnsentMessage[],
+    {requests, conversations, friends, crews, plans, unsent}: Sources,
+    now: Date,
 ): PeopleRow[] {
     const [incoming, outgoing] = partition(requests, ({direction}) => direction === 'incoming');
     const [waiting, notSent] = partition(unsent, ({state}) => state === 'waiting');
-    const threads = conversations.filter(({id}) => !crews.some(crew => crew.conversationId === id));
+    const withOwnRow = new Set([...crews, ...plans].map(({conversationId}) => conversationId));
+    const threads = conversations.filter(thread => !withOwnRow.has(thread.id) && !hasDiedDown(thread, now));
     const recipientOf = ({conversationId}: UnsentMessage) =>
         conversations.find(({id}) => id === conversationId)?.party.name ??
         crews.find(crew => crew.conversationId === conversationId)?.name ??

@@ -17,6 +17,8 @@ import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useTopBar} from '../../hooks/navigation/useTopBar';
 import {useMuteBanners} from '../../hooks/notifications/useMuteBanners';
 import {useNotificationsButton} from '../../hooks/notifications/useNotificationsButton';
+import {useComingPlans} from '../../hooks/plans/useComingPlans';
+import {useMinute} from '../../hooks/time/useMinute';
 import {useServices} from '../../hooks/useServices';
 import {reloadPeople} from '../../services/cache/liveQueries';
 
@@ -29,6 +31,8 @@ export default function List() {
     const conversations = useWholeList('listConversations');
     const friends = useFriends();
     const crews = useWholeList('listCrews');
+    const plans = useComingPlans();
+    const now = useMinute();
     const unsent = useStore(chat.outbox.store, state => state.items);
     const rows = useMemo(
         () =>
@@ -36,8 +40,18 @@ export default function List() {
             conversations.data &&
             friends.data &&
             crews.data &&
-            toPeopleRows(requests.data, conversations.data, friends.data, crews.data, unsent),
-        [requests.data, conversations.data, friends.data, crews.data, unsent],
+            toPeopleRows(
+                {
+                    requests: requests.data,
+                    conversations: conversations.data,
+                    friends: friends.data,
+                    crews: crews.data,
+                    plans: plans.data ?? [],
+                    unsent,
+                },
+                now,
+            ),
+        [requests.data, conversations.data, friends.data, crews.data, plans.data, unsent, now],
     );
     useMuteBanners(PEOPLE_LINK);
     useTopBar({
