@@ -18,7 +18,11 @@ function closure(now: Date, fromDays: number, toDays = fromDays): HoursRule {
 
 export function specialHours({name, hours, facts}: Sketch, index: number, now: Date): PlaceChanges {
     if (name === KNOWN_PLACES.greenhouse.name) {
-        return {hoursRules: [...HOLIDAYS, closure(now, 9)]};
+        return {hoursRules: [closure(now, 9)]};
+    }
+    // No demo plan goes there, so the town can be seeded for a holiday too.
+    if (name === KNOWN_PLACES.sushiKaze.name) {
+        return {hoursRules: HOLIDAYS};
     }
     if (name === KNOWN_PLACES.cedarHouse.name) {
         return {hoursRules: [closure(now, 10, 12)]};
