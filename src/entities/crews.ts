@@ -1,4 +1,4 @@
-import {countOf, firstNameOf, type Crew, type Person} from '@sevenish/contract';
+import {countOf, firstNameOf, type Crew, type Person, type PlanSummary} from '@sevenish/contract';
 
 const MOST_NAMED = 4;
 
@@ -14,6 +14,13 @@ export function namesIn(crew: Crew, myId: string): string {
         names.push(countOf(crew.memberCount - names.length, 'other'));
     }
     return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : 'Only you';
+}
+
+/** The meal that the next one is modelled on: the last that the crew had, or else the first that it will have. */
+export function usualMealOf(coming: PlanSummary[], past: PlanSummary[]): PlanSummary | undefined {
+    const held = coming.filter(({state}) => state !== 'cancelled');
+    // For some hours after it is over, a plan is still among the coming ones.
+    return held.filter(({over}) => over).at(-1) ?? past[0] ?? held[0];
 }
 
 export function leavingWarning({isLeader, memberCount}: Crew): string {

@@ -55,7 +55,8 @@ export function deadlineFor(instants: string[], minutesBefore: number | null): s
         : new Date(Date.parse(earliestOf(instants)) - minutesBefore * MINUTE_MS).toISOString();
 }
 
-export function startingPlan({placeIds = [], openAtLocal, crewId, friendIds = []}: PlansRoutes['Plans/New']): PlanForm {
+export function startingPlan(given: PlansRoutes['Plans/New']): PlanForm {
+    const {placeIds = [], openAtLocal, crewId, friendIds = [], withGuestLink = false} = given;
     return {
         title: '',
         times: [openAtLocal ? toMealTime(DateTime.fromISO(openAtLocal, {zone: 'utc'})) : 'Next dinner'],
@@ -65,7 +66,7 @@ export function startingPlan({placeIds = [], openAtLocal, crewId, friendIds = []
         friendIds,
         // A field that the starting values don't name counts as changed.
         needs: undefined,
-        withGuestLink: false,
+        withGuestLink,
     };
 }
 

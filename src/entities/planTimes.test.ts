@@ -45,3 +45,10 @@ it.each([
 ])('at %s, a dinner like that of Friday 8 January at 19:30 is next on %s', (now, expected) => {
     expect(toLocalText(nextLike({startsAt: '2027-01-09T00:30:00Z', utcOffset: -300}, at(now)))).toBe(expected);
 });
+
+it.each([
+    ['Book club', 'Book club dinner'],
+    ['Friday Dinners', 'Friday Dinners'],
+])('a dinner of the crew %s is called %s', (crewName, expected) => {
+    expect(suggestedTitle([{date: '2027-01-15', time: '19:00'}], crewName)).toBe(expected);
+});

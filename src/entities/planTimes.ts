@@ -52,11 +52,16 @@ export function anHourAfter(when: MealTime): MealTime {
     return toMealTime(DateTime.fromISO(toLocalText(when), {zone: 'utc'}).plus({hours: 1}));
 }
 
-/** The next meal on the same weekday and at the same time of day that leaves room for a vote. */
-export function nextLike(last: MealStart, now: DateTime): MealTime {
+/** The next meal at the same weekday and time that leaves room for a vote, on a day with none `planned`. */
+export function nextLike(last: MealStart, now: DateTime, planned: MealStart[] = []): MealTime {
     const meal = localStartOf(last).setZone(now.zone, {keepLocalTime: true});
     const {weeks} = now.plus({minutes: NOTICE_MINUTES.tonight}).diff(meal, 'weeks');
-    return toMealTime(meal.plus({weeks: Math.max(Math.ceil(weeks), 0)}));
+    const takenDays = planned.map(start => localStartOf(start).toISODate());
+    let next = meal.plus({weeks: Math.max(Math.ceil(weeks), 0)});
+    while (takenDays.includes(next.toISODate())) {
+        next = next.plus({weeks: 1});
+    }
+    return toMealTime(next);
 }
 
 /** The times at which the plan may take place. */
@@ -73,7 +78,7 @@ export function suggestedTitle(times: MealTime[], crewName?: string): string {
     const title = defaultTitle({startsAt: toInstant(first, 'utc'), utcOffset: 0});
     const meal = title.split(' ').at(-1)!;
     if (crewName) {
-        return `${crewName} ${meal}`;
+        return crewName.toLowerCase().includes(meal) ? crewName : `${crewName} ${meal}`;
     }
     return times.every(({date}) => date === first.date) ? title : capitalize(meal);
 }

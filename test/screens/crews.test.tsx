@@ -3,6 +3,7 @@ import {fill, press, startApp} from '../app/startApp';
 import {aPerson, fakeChat} from '../fakeRoutes/chat';
 import {fakeCrews} from '../fakeRoutes/crews';
 import {onePage} from '../fakeRoutes/fakeServer';
+import {aList, fakeLists} from '../fakeRoutes/lists';
 import {aCard} from '../fakeRoutes/places';
 import {aPlan, aVoter} from '../fakeRoutes/plans';
 
@@ -23,13 +24,15 @@ async function start() {
     const past = aPlan({state: 'decided', over: true, startsAt: LAST_MEAL});
     Object.assign(past, {winnerId: past.places[0].id, members: [past.members[1], aVoter(jonah), aVoter(stranger)]});
     chat.addGroup(past);
+    const coming = [];
     const places = ['Alder', 'Birch', 'Cedar', 'Damson'].map(name => aCard({name}));
     const at = ({date, time}) =>
         places.map(place => ({...place, mealHours: 'open', timeZone: 'UTC', startsAt: `${date}T${time}:00.000Z`}));
     const routes = {
         ...chat.routes,
         ...fake.routes,
-        listPlans: input => onePage(input.past ? [past] : []),
+        ...fakeLists({lists: [aList(crew.name, {id: crew.listId, kind: 'crew', places})]}).routes,
+        listPlans: input => onePage(input.past ? [past] : coming),
         createCrew(input) {
             const made = fake.routes.createCrew(input);
             chat.addGroup({id: made.id, title: made.name});
@@ -43,13 +46,26 @@ async function start() {
     };
     const app = await startApp({routes, platform: {openSocket: chat.sockets.openSocket}});
     await app.push('People/List');
-    return {app, chat, crews: fake.crews, crew, past, places, mara, jonah, stranger};
+
+    async function addComing(changes) {
+        coming.push(aPlan(changes));
+        const group = chat.addGroup(coming.at(-1));
+        await act(async () => chat.sockets.push({type: 'changed', subject: 'plans'}));
+        return group;
+    }
+
+    async function sentPlan() {
+        await waitFor(() => expect(app.server.inputsOf('createPlan')).toHaveLength(1));
+        return app.server.inputsOf('createPlan')[0];
+    }
+
+    return {app, chat, crews: fake.crews, crew, past, places, mara, jonah, stranger, addComing, sentPlan};
 }
 
 const ticked = (name: string) => screen.findByRole('checkbox', {name, checked: true});
 
 it('lists a crew once, and plans again in three taps, on the weekday and at the time of its last meal', async () => {
-    const {app, crew, places, mara, stranger} = await start();
+    const {sentPlan, crew, places, mara, stranger} = await start();
     expect(await screen.findAllByText('Friday crew')).toHaveLength(1);
     await press(/^Friday crew, 1 unread/);
     await screen.findByText('Plan again');
@@ -61,8 +77,7 @@ it('lists a crew once, and plans again in three taps, on the weekday and at the 
     await ticked('Alder');
     await press('Send');
 
-    await waitFor(() => expect(app.server.inputsOf('createPlan')).toHaveLength(1));
-    expect(app.server.inputsOf('createPlan')[0]).toMatchObject({
+    expect(await sentPlan()).toMatchObject({
         title: 'Friday crew dinner',
         crewId: crew.id,
         startsAt: '2027-01-09T20:30:00.000Z',
@@ -72,11 +87,12 @@ it('lists a crew once, and plans again in three taps, on the weekday and at the 
 });
 
 it('ticks each new set of suggestions until the person ticks for themselves, and asks only friends', async () => {
-    const {app, past, places, jonah} = await start();
+    const {app, sentPlan, past, places, jonah} = await start();
     const [, , cedar, damson] = places;
     await app.push('Plans/Show', {planId: past.id});
     await press('Plan again');
     await ticked('Alder');
+    expect(screen.getByText(/^This leaves out 1 person from that plan/)).toBeVisible();
     places.reverse();
     await press('Tomorrow', 'radio');
     await ticked('Damson');
@@ -87,15 +103,98 @@ it('ticks each new set of suggestions until the person ticks for themselves, and
     await screen.findByText(/nothing to suggest/);
     await press('Start the vote');
 
-    await waitFor(() => expect(app.server.inputsOf('createPlan')).toHaveLength(1));
-    const [{restaurantIds, friendIds, crewId}] = app.server.inputsOf('createPlan');
+    const {restaurantIds, friendIds, crewId} = await sentPlan();
     expect([restaurantIds, friendIds, crewId]).toEqual([idsOf([damson, cedar]), [jonah.id], undefined]);
+});
+
+it('repeats a crew’s plan with the crew as it is now, in the first week that has no plan yet', async () => {
+    const {app, addComing, sentPlan, crew, past, mara, stranger} = await start();
+    past.crew = {id: crew.id, name: crew.name};
+    await addComing({crew: past.crew, startsAt: '2027-01-09T19:00:00.000Z'});
+    await addComing({crew: past.crew, startsAt: '2027-01-16T20:30:00.000Z', state: 'cancelled'});
+    await screen.findByText('Cancelled');
+    await app.push('Plans/Show', {planId: past.id});
+    await press('Plan again');
+    await ticked('Alder');
+    await press('Send');
+    expect(await sentPlan()).toMatchObject({startsAt: '2027-01-16T20:30:00.000Z', friendIds: idsOf([mara, stranger])});
+});
+
+it('repeats a plan that had only guests', async () => {
+    const {app, sentPlan, past} = await start();
+    past.members.length = 1;
+    await app.push('Plans/Show', {planId: past.id});
+    await press('Plan again');
+    await ticked('Alder');
+    await press('Send');
+    expect(await sentPlan()).toMatchObject({friendIds: [], withGuestLink: true});
+});
+
+it('holds Send back while the ticked places are those that were suggested before a change', async () => {
+    const {app, sentPlan, crew, places} = await start();
+    await app.push('Plans/New', {crewId: crew.id});
+    await ticked('Alder');
+    const {getGroupSuggestions} = app.server.routes;
+    let answer;
+    const answered = new Promise(resolve => (answer = resolve));
+    app.server.routes.getGroupSuggestions = input => answered.then(() => getGroupSuggestions(input));
+    await press('Tomorrow', 'radio');
+    await waitFor(() => expect(app.server.inputsOf('getGroupSuggestions').at(-1).date).toBe('2027-01-08'));
+    expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+
+    places.reverse();
+    answer();
+    await ticked('Damson');
+    await waitFor(() => expect(screen.getByRole('button', {name: 'Send'})).toBeEnabled());
+    await press('Send');
+    expect((await sentPlan()).restaurantIds).toEqual(idsOf(places.slice(0, 3)));
+});
+
+it('suggests places to someone with no crew in mind, once they ask', async () => {
+    const {app, sentPlan, places} = await start();
+    await press(/^Start a plan/);
+    await press(/^Guests, with a link/, 'checkbox');
+    expect(app.server.inputsOf('getGroupSuggestions')).toEqual([]);
+    await press('Suggest places');
+    await ticked('Alder');
+    await press('Start the vote');
+    expect((await sentPlan()).restaurantIds).toEqual(idsOf(places.slice(0, 3)));
+});
+
+it('makes a vote that starts from a crew’s list that crew’s plan, on the ticked places alone', async () => {
+    const {sentPlan, crew, places, mara, stranger} = await start();
+    await press(/^Friday crew/);
+    await press(/^The crew’s list/);
+    await press('Vote on some');
+    await press('Birch', 'checkbox');
+    await press('Damson', 'checkbox');
+    await press('Vote on these 2');
+    await screen.findAllByText(/Step-free/);
+    await press('Send');
+    expect(await sentPlan()).toMatchObject({
+        crewId: crew.id,
+        friendIds: idsOf([mara, stranger]),
+        restaurantIds: idsOf([places[1], places[3]]),
+    });
+});
+
+it('lists a coming plan once, with its unread messages, however many plans come before it', async () => {
+    const {addComing, mara} = await start();
+    for (const title of ['One', 'Two', 'Three', 'Four', 'Five']) {
+        await addComing({title});
+    }
+    const thread = await addComing({title: 'Birthday'});
+    await screen.findByText('Show all 6 plans');
+    await act(async () => thread.add(mara.displayName).writes('Cake?'));
+    await screen.findByRole('button', {name: /^Birthday, .*Vote now, 1 unread$/});
+    expect(screen.queryByRole('button', {name: /^Birthday, 1 unread/})).toBeNull();
 });
 
 it('makes a crew of the friends in a plan', async () => {
     const {app, past, jonah} = await start();
     await app.push('Plans/Show', {planId: past.id});
     await press('Make a crew');
+    await screen.findByText(/^This leaves out 1 person from that plan/);
     await press('Make the crew');
     await screen.findByText('Give the crew a name.');
     await fill('Name', 'Supper club');

@@ -1,6 +1,7 @@
 import type {Crew} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
-import {useApiQuery} from '../../hooks/api/useApiQuery';
+import {usualMealOf} from '../../entities/crews';
+import {useLatestPastPlans} from '../../hooks/crews/useCrew';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useComingPlans} from '../../hooks/plans/useComingPlans';
 import {usePlanAgain} from '../../hooks/plans/usePlanAgain';
@@ -29,8 +30,9 @@ export default function CrewOverview({crew}: Props) {
     const navigation = useNavigation();
     const {planWith} = usePlanAgain();
     const coming = useComingPlans().data?.filter(plan => plan.crew?.id === crew.id) ?? [];
-    const {data: past, isLoading} = useApiQuery('listPlans', {past: true, crewId: crew.id, limit: 1});
-    const isNew = past?.items.length === 0 && coming.length === 0;
+    const {data: past, isLoading} = useLatestPastPlans(crew.id);
+    const usualMeal = usualMealOf(coming, past?.items ?? []);
+    const isNew = past && !usualMeal;
     return (
         <ScrollPage onRefresh={() => reloadSubjects(queries, 'crews')}>
             <View style={styles.top}>
@@ -39,7 +41,7 @@ export default function CrewOverview({crew}: Props) {
                     icon={isNew ? 'plus' : 'repeat'}
                     title={isNew ? 'Start a plan' : 'Plan again'}
                     busy={isLoading}
-                    onPress={() => planWith(crew, past?.items[0])}
+                    onPress={() => planWith({crewId: crew.id}, usualMeal)}
                 />
             </View>
             {coming.length > 0 && <SectionHeader title="Coming up" />}

@@ -1,4 +1,4 @@
-import {useApiQuery} from '../../hooks/api/useApiQuery';
+import {useLatestPastPlans} from '../../hooks/crews/useCrew';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import MenuRow from '../MenuRow';
 import SectionHeader from '../SectionHeader';
@@ -10,11 +10,9 @@ interface Props {
     crewId: string;
 }
 
-const SHOWN = 3;
-
 export default function PastPlansSection({crewId}: Props) {
     const navigation = useNavigation();
-    const plans = useApiQuery('listPlans', {past: true, crewId, limit: SHOWN});
+    const plans = useLatestPastPlans(crewId);
     return (
         plans.data?.items.length !== 0 && (
             <>

@@ -19,10 +19,11 @@ interface Props {
     control: Control<PlanForm>;
     offered: OfferedPlaces;
     suggestions: GroupSuggestions | undefined;
+    onSuggest?(): void;
     times: MealTime[];
 }
 
-export default function PlaceChoices({control, offered, suggestions, times}: Props) {
+export default function PlaceChoices({control, offered, suggestions, onSuggest, times}: Props) {
     const navigation = useNavigation();
     const {field, fieldState} = useController({control, name: 'restaurantIds'});
     const chosenIds = field.value;
@@ -40,6 +41,9 @@ export default function PlaceChoices({control, offered, suggestions, times}: Pro
             limit={PLAN_LIMITS.places}
             error={fieldState.error?.message}>
             {suggestions && <SuggestionControls control={control} suggestions={suggestions} />}
+            {!suggestions && onSuggest && (
+                <MenuRow leading={<IconAvatar icon="auto-fix" />} title="Suggest places" onPress={onSuggest} />
+            )}
             {closed && <Notice message={`${closed.name} isn’t open for that meal. Change the time, or untick it.`} />}
             <SectionState query={offered} skeleton={<SkeletonRows count={3} leading="avatar" />}>
                 {() => (

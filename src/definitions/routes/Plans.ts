@@ -2,7 +2,13 @@ import type {Box, MealTime} from '@sevenish/contract';
 
 export interface PlansRoutes {
     /** What the form starts with. `openAtLocal` is the time, as 2027-01-15T19:00 on the places' clock. */
-    'Plans/New': {placeIds?: string[]; openAtLocal?: string; crewId?: string; friendIds?: string[]};
+    'Plans/New': {
+        placeIds?: string[];
+        openAtLocal?: string;
+        crewId?: string;
+        friendIds?: string[];
+        withGuestLink?: boolean;
+    };
     'Plans/FindPlace': {times: MealTime[]; chosenIds: string[]; near?: Box};
     'Plans/Show': {planId: string; chat?: boolean};
     'Plans/Edit': {planId: string};

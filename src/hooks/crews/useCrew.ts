@@ -1,9 +1,9 @@
 import type {Crew, EndpointName} from '@sevenish/contract';
-import {crewmatesOf} from '../../entities/crews';
 import {isWithdrawn} from '../../services/api/errors';
 import {useApiQuery} from '../api/useApiQuery';
 import {useWholeList} from '../api/useWholeList';
-import {useAccount} from '../session/useAccount';
+
+const LATEST_PLANS = 3;
 
 export const RELOADS_CREWS: {invalidates: EndpointName[]} = {invalidates: ['getCrew', 'listCrews']};
 
@@ -13,9 +13,12 @@ export function useListedCrew(crewId: string | undefined): Crew | undefined {
 
 /** The people for a plan that starts from this list, if it is a crew's. */
 export function useCrewOfList(listId: string) {
-    const myId = useAccount().id;
     const crew = useWholeList('listCrews').data?.find(each => each.listId === listId);
-    return crew && {crewId: crew.id, friendIds: crewmatesOf(crew, myId).map(({id}) => id)};
+    return crew && {crewId: crew.id};
+}
+
+export function useLatestPastPlans(crewId: string) {
+    return useApiQuery('listPlans', {past: true, crewId, limit: LATEST_PLANS});
 }
 
 /** The copy in People shows at once, and offline too. */

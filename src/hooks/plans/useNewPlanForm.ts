@@ -1,14 +1,16 @@
 import {Refusal, type MealTime} from '@sevenish/contract';
-import {uniq} from 'es-toolkit';
+import {isEqual, uniq} from 'es-toolkit';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
+import {crewmatesOf} from '../../entities/crews';
 import {deadlineFor, inFormTerms, planFormSchema, startingPlan, type PlanForm} from '../../entities/planForm';
 import {suggestedTitle} from '../../entities/planTimes';
 import {useListedCrew} from '../crews/useCrew';
 import {useFollowingValue} from '../forms/useFollowingValue';
 import {useSchemaForm} from '../forms/useSchemaForm';
 import {useNavigation} from '../navigation/useNavigation';
+import {useAccount} from '../session/useAccount';
 import {useServices} from '../useServices';
 import {useOfferedPlaces} from './useOfferedPlaces';
 import {useStartPlan} from './useStartPlan';
@@ -18,6 +20,7 @@ const TICKED_SUGGESTIONS = 3;
 export function useNewPlanForm(given: PlansRoutes['Plans/New']) {
     const {api, answers} = useServices();
     const navigation = useNavigation();
+    const myId = useAccount().id;
     const startPlan = useStartPlan();
     const [defaultValues] = useState(() => startingPlan(given));
     const form = useSchemaForm({
@@ -33,7 +36,7 @@ export function useNewPlanForm(given: PlansRoutes['Plans/New']) {
     const crewId = chosenCrewId ?? undefined;
     const crew = useListedCrew(crewId);
 
-    // Places are suggested when the people come first. Someone who starts from a place has no use for more.
+    // Places are suggested when the people come first, and otherwise only on request.
     const [suggesting, setSuggesting] = useState(given.friendIds !== undefined);
     if (crewId && !suggesting) {
         setSuggesting(true);
@@ -66,6 +69,21 @@ export function useNewPlanForm(given: PlansRoutes['Plans/New']) {
 
     useFollowingValue(form, 'title', {blank: '', suggested: suggestedTitle(when.times, crew?.name)});
     useFollowingValue(form, 'restaurantIds', {blank: [], suggested: suggestedIds?.slice(0, TICKED_SUGGESTIONS)});
+    useFollowingValue(form, 'friendIds', {blank: [], suggested: crew && crewmatesOf(crew, myId).map(({id}) => id)});
 
-    return {form, when, places, suggestions, needsVote};
+    const bestIds = suggestions?.data?.slice(0, TICKED_SUGGESTIONS).map(({id}) => id);
+    const hasLatest = !suggestions?.isPlaceholderData && isEqual(chosenIds, bestIds);
+    const hasOwnPlaces = given.placeIds !== undefined || Boolean(form.formState.dirtyFields.restaurantIds);
+
+    return {
+        form,
+        when,
+        places,
+        suggestions,
+        needsVote,
+        /** Someone who starts from a place has no use for more. */
+        suggest: given.placeIds ? undefined : () => setSuggesting(true),
+        /** The ticked places were suggested for another time, or before some needs were applied. */
+        awaitsSuggestions: suggesting && !hasLatest && !hasOwnPlaces,
+    };
 }

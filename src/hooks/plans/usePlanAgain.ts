@@ -1,25 +1,42 @@
-import type {Crew, MealStart, Plan} from '@sevenish/contract';
+import type {MealStart, OutputOf, Plan} from '@sevenish/contract';
 import {DateTime} from 'luxon';
-import {crewmatesOf} from '../../entities/crews';
+import type {PlansRoutes} from '../../definitions/routes/Plans';
 import {nextLike, toLocalText} from '../../entities/planTimes';
+import {apiQuery, COMING_PLANS} from '../../services/api/queries';
 import {useNavigation} from '../navigation/useNavigation';
 import {useAccount} from '../session/useAccount';
+import {useServices} from '../useServices';
+
+type Company = Pick<PlansRoutes['Plans/New'], 'crewId' | 'friendIds' | 'withGuestLink'>;
 
 /** Ways to go on with the same people. */
 export function usePlanAgain() {
+    const {api, queries} = useServices();
     const navigation = useNavigation();
     const myId = useAccount().id;
-    const idsOfOthers = (people: {id: string}[]) => people.map(({id}) => id).filter(id => id !== myId);
+    const othersIn = ({members}: Plan) => members.map(({id}) => id).filter(id => id !== myId);
 
-    function open(crewId: string | undefined, people: {id: string}[], last: MealStart | undefined) {
-        const openAtLocal = last && toLocalText(nextLike(last, DateTime.now()));
-        return navigation.openModal('Plans/New', {crewId, friendIds: idsOfOthers(people), openAtLocal});
+    function planWith(company: Company, last: MealStart | undefined) {
+        const {queryKey} = apiQuery(api, 'listPlans', COMING_PLANS);
+        const coming = queries.getQueryData<OutputOf<'listPlans'>>(queryKey)?.items;
+        const planned = coming?.filter(({crew, state}) => crew && crew.id === company.crewId && state !== 'cancelled');
+        const openAtLocal = last && toLocalText(nextLike(last, DateTime.now(), planned));
+        return navigation.openModal('Plans/New', {...company, openAtLocal});
+    }
+
+    /** A crew is asked as it is now, whoever was in it then. */
+    function companyOf(plan: Plan): Company {
+        const hadGuests = plan.guests.length > 0;
+        const friendIds = othersIn(plan);
+        // Guests are erased after a day, so a plan that seems to have had nobody else had them.
+        return plan.crew
+            ? {crewId: plan.crew.id, withGuestLink: hadGuests}
+            : {friendIds, withGuestLink: hadGuests || friendIds.length === 0};
     }
 
     return {
-        planWith: (crew: Crew, last: MealStart | undefined) => open(crew.id, crewmatesOf(crew, myId), last),
-        repeat: (plan: Plan) => open(plan.crew?.id, plan.members, plan),
-        makeCrew: (plan: Plan) =>
-            navigation.openModal('Crews/New', {planId: plan.id, friendIds: idsOfOthers(plan.members)}),
+        planWith,
+        repeat: (plan: Plan) => planWith(companyOf(plan), plan),
+        makeCrew: (plan: Plan) => navigation.openModal('Crews/New', {planId: plan.id, friendIds: othersIn(plan)}),
     };
 }

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import FriendsField from '../../components/crews/FriendsField';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
+import LeftOutNotice from '../../components/people/LeftOutNotice';
 import Text from '../../components/Text';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {CrewsRoutes} from '../../definitions/routes/Crews';
@@ -47,6 +48,7 @@ export default function New({planId, friendIds = []}: CrewsRoutes['Crews/New']) 
                 limit={CREW_LIMITS.name}
                 returnKeyType="done"
             />
+            <LeftOutNotice personIds={friendIds} />
             <FriendsField control={form.control} room={CREW_LIMITS.members - 1} />
         </FormScreen>
     );
