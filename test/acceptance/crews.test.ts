@@ -1,18 +1,27 @@
 import {range} from 'es-toolkit';
 import {addPlaces, everyDay, metersNorth, TOWN_CENTER} from '../../server/test/places';
+import {expect} from '../support/browser';
 import {testCrewDinner} from '../support/crewDinner';
 
 const hours = everyDay('11:00', '23:00');
-const amenities = ['vegan', 'gluten_free', 'step_free'];
+const suits = {hours, amenities: ['vegan', 'step_free'], priceLevel: 2};
 
-// No ratings or prices, and the two that will do are the farthest.
+// Nothing has a rating, and the three that will do are the farthest.
 const PLACES = [
-    {name: 'Cellar Steps', hours, amenities: ['vegan', 'gluten_free'], lacks: ['step_free']},
-    {name: 'Chop House', hours, amenities: ['step_free'], lacks: ['vegan']},
-    {name: 'Morning Bowl', hours: everyDay('08:00', '15:00'), amenities},
+    {name: 'Cellar Steps', hours, amenities: ['vegan'], lacks: ['step_free']},
+    {name: 'Chop House', cuisines: ['american'], hours, amenities: ['step_free'], lacks: ['vegan']},
+    {name: 'Gilded Leaf', cuisines: ['french'], ...suits, priceLevel: 4},
+    {name: 'Morning Bowl', ...suits, hours: everyDay('08:00', '15:00')},
     ...range(12).map(index => ({name: `Corner ${index}`, hours: index % 2 ? hours : []})),
-    {name: 'Greenhouse', cuisines: ['mediterranean'], hours, amenities},
-    {name: 'Lemongrass', cuisines: ['thai'], hours, amenities},
+    {name: 'Greenhouse', cuisines: ['mediterranean'], ...suits},
+    {name: 'Lemongrass', cuisines: ['thai'], ...suits},
+    {name: 'Masa', cuisines: ['mexican'], ...suits},
 ].map((place, index) => ({...place, ...metersNorth(30 * index)}));
 
-testCrewDinner('a sparse town', TOWN_CENTER, server => addPlaces(server, PLACES));
+testCrewDinner({
+    name: 'a sparse town',
+    position: TOWN_CENTER,
+    needs: ['Step-free', 'Vegan', 'Up to $$'],
+    suitable: {facts: expect.arrayContaining(suits.amenities), priceLevel: 2},
+    addPlaces: server => addPlaces(server, PLACES),
+});

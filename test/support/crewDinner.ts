@@ -5,20 +5,24 @@ import {expect, test, type Phone} from './browser';
 import {countTaps} from './countTaps';
 import {settle} from './settle';
 
-const NEEDS = {
-    'Ana Silva': 'Step-free',
-    'Ben Okafor': 'Vegan',
-    'Cleo Marsh': 'Gluten-free',
-    'Dev Patel': 'Vegan',
-    'Elif Kaya': undefined,
-};
+interface Town {
+    name: string;
+    position: Point;
+    /** As the form for needs names them. */
+    needs: [string, string, string];
+    /** What the winner's card must say, if it meets them. */
+    suitable: object;
+    addPlaces(server): Promise<unknown>;
+}
+
+const NAMES = ['Ana Silva', 'Ben Okafor', 'Cleo Marsh', 'Dev Patel', 'Elif Kaya'];
 
 const tap = (phone: Phone, name: string | RegExp, role = 'button') =>
     phone.getByRole(role, {name, exact: true}).click();
 
 async function setNeed(phone: Phone, need: string) {
     await phone.jumpTo({route: 'Plans/Needs', params: {}});
-    await tap(phone, need, 'checkbox');
+    await tap(phone, need, need.startsWith('Up to') ? 'radio' : 'checkbox');
     await tap(phone, 'Save');
     await settle(phone);
 }
@@ -29,7 +33,7 @@ async function applyNeeds(phone: Phone) {
     await settle(phone);
 }
 
-async function vote(phone: Phone, ...answers: string[]) {
+async function vote(phone: Phone, answers: string[]) {
     for (const [index, name] of answers.entries()) {
         await phone.getByRole('radiogroup', {name: 'Your vote for'}).nth(index).getByRole('radio', {name}).click();
     }
@@ -37,10 +41,10 @@ async function vote(phone: Phone, ...answers: string[]) {
 }
 
 /**
- * Five people with three different needs settle on Friday's dinner. Not counted are the things that are done once:
- * making the crew, and telling one's own phone one's needs.
+ * Five people with three different needs settle on Friday's dinner. Every tap from the People tab to the result is
+ * counted. Not counted are scrolling, making the crew, and telling one's own phone one's needs.
  */
-export function testCrewDinner(town: string, position: Point, addPlaces: (server) => Promise<unknown>) {
+export function testCrewDinner({name: town, position, needs, suitable, addPlaces}: Town) {
     test(`a crew with three needs decides on a place that suits everyone, in a few taps, in ${town}`, async ({
         server,
         openPhone,
@@ -48,18 +52,21 @@ export function testCrewDinner(town: string, position: Point, addPlaces: (server
         test.slow();
         server.clock.set('2027-01-15T20:00:00Z');
         await addPlaces(server);
-        const people = await Promise.all(Object.keys(NEEDS).map(name => addPerson(server, name)));
+        const people = await Promise.all(NAMES.map(name => addPerson(server, name)));
         const [organiser, ...friends] = people;
         await Promise.all(friends.map(friend => befriend(organiser, friend)));
+        // Dev has the same need as Ben, and Elif has none.
+        const needOfEach = [...needs, needs[1]];
         const phones = await Promise.all(
-            people.map(async person => {
+            people.map(async (person, index) => {
                 const phone = await openPhone(person, {device: {position}});
-                await (NEEDS[person.displayName] && setNeed(phone, NEEDS[person.displayName]));
+                await (needOfEach[index] && setNeed(phone, needOfEach[index]));
                 await phone.openTab('People');
                 return phone;
             }),
         );
-        const [anas, bens, cleos, devs, elifs] = phones;
+        const [anas, ...invited] = phones;
+        const [bens, cleos, devs] = invited;
 
         await tap(anas, /^Make a crew/);
         await anas.getByRole('textbox', {name: 'Name'}).fill('Friday crew');
@@ -76,36 +83,48 @@ export function testCrewDinner(town: string, position: Point, addPlaces: (server
             actors.forEach((phone, index) => taps.set(phone, taps.get(phone) + counts[index]));
         }
 
-        await counting([bens, cleos], async phone => {
-            await tap(phone, /^Friday crew, You/);
-            await applyNeeds(phone);
-        });
         await counting([anas], async phone => {
             await tap(phone, /^Friday crew, You/);
             await tap(phone, 'Start a plan');
-            await applyNeeds(phone);
+            await tap(phone, 'Apply your needs');
             await tap(phone, 'Send');
         });
         expect(taps.get(anas)).toBe(4);
 
-        await counting([bens, cleos, devs, elifs], phone => tap(phone, /^Friday crew dinner, Tonight/));
-        await counting([devs], applyNeeds);
-        await expect(devs.screen.getByText('Suits everyone').first()).toBeVisible();
-        await counting([devs, elifs], phone => vote(phone, 'Fine', 'Yes', 'Fine'));
-        await counting([bens, cleos], phone => vote(phone, 'Fine', 'Yes'));
-        await counting([anas], async phone => {
-            await tap(phone, 'Close voting now');
-            await tap(phone, 'Close voting');
-        });
-        expect([...taps.values()]).toEqual([6, 5, 5, 5, 4]);
+        await counting(invited, phone => tap(phone, /^Friday crew dinner, Tonight/));
+        await counting([bens, cleos, devs], applyNeeds);
+        for (const phone of phones) {
+            await expect(phone.screen.getByText('Suits everyone').first()).toBeVisible();
+        }
+        const latestPlan = async () =>
+            organiser.call('getPlan', {id: (await organiser.call('listPlans')).items.at(-1).id});
+        const answers = (await latestPlan()).places.map(({fit}) => (fit === 'yes' ? 'Yes' : 'Fine'));
+        expect(answers).toHaveLength(3);
+        await counting(phones, phone => vote(phone, answers));
+        expect([...taps.values()]).toEqual([4 + 3, 5, 5, 5, 4]);
 
         await expect(anas.screen.getByText('It’s decided', {exact: true})).toBeVisible();
-        const [{id}] = (await organiser.call('listPlans')).items;
-        const {winnerId, places} = await organiser.call('getPlan', {id});
-        expect(places[1]).toMatchObject({id: winnerId, mealHours: 'open', fit: 'yes'});
-        expect(places[1].facts).toEqual(expect.arrayContaining(['vegan', 'gluten_free', 'step_free']));
+        const {winnerId, places} = await latestPlan();
+        const winner = places.find(({id}) => id === winnerId);
+        expect(winner).toMatchObject({mealHours: 'open', fit: 'yes', tally: {yes: 5}, ...suitable});
         for (const phone of phones) {
-            await expect(phone.getByRole('button', {name: `It’s decided: ${places[1].name}, Tonight`})).toBeVisible();
+            await expect(phone.getByRole('button', {name: `It’s decided: ${winner.name}, Tonight`})).toBeVisible();
         }
+
+        // Needs that are applied to the crew, once, shape the suggestions for all its later plans.
+        for (const phone of [anas, bens, cleos]) {
+            await phone.back();
+            await tap(phone, /^Friday crew, You/);
+            await applyNeeds(phone);
+        }
+        await anas.back();
+        const tapsToPlanAgain = await countTaps(anas, async () => {
+            await tap(anas, /^Friday crew, You/);
+            await tap(anas, 'Plan again');
+            await tap(anas, 'Send');
+        });
+        expect(tapsToPlanAgain).toBe(3);
+        await expect(bens.getByRole('button', {name: /^Friday crew dinner, Fri, Jan 22, 7\sPM/})).toBeVisible();
+        expect((await latestPlan()).places.map(({fit}) => fit).join()).toMatch(/^yes,yes,(yes|unknown)$/);
     });
 }
