@@ -1,6 +1,6 @@
 import {listLink, nearbySearchBox} from '@sevenish/contract';
 import {screen, waitFor} from '@testing-library/react-native';
-import {range, sortBy} from 'es-toolkit';
+import {chunk, range, sortBy} from 'es-toolkit';
 import {POSITION} from '../app/platform';
 import {fill, pass, press, startApp} from '../app/startApp';
 import {storedText} from '../app/storedText';
@@ -200,7 +200,7 @@ test('a place that a friend left behind says so, and goes only after a question'
     expect(app.server.inputsOf('getListPins')).toHaveLength(1);
 });
 
-test('picking from a list for a plan asks for hours in the server’s order, whichever place is nearest', async () => {
+test('picking from a list for a plan asks for hours page by page, whichever place is nearest', async () => {
     // The last for the server is the first for the person.
     const places = range(100).map(index => aCard({name: `Stall ${index}`, ...at(-50 + index / 2)}));
     const {app} = await open(aList('Market', {places}), {getPlanCandidates: () => ({places: []})});
@@ -210,5 +210,6 @@ test('picking from a list for a plan asks for hours in the server’s order, whi
     await press('Saved', 'radio');
     await screen.findByRole('checkbox', {name: 'Stall 99'});
     const asked = app.server.inputsOf('getPlanCandidates').slice(askedBefore);
-    expect(asked.flatMap(({restaurantIds}) => restaurantIds)).toEqual(places.map(({id}) => id));
+    const pages = chunk(places, 50).map(page => page.map(({id}) => id).sort());
+    expect(asked.map(({restaurantIds}) => restaurantIds)).toEqual(pages);
 });

@@ -1,4 +1,5 @@
 import type {ListSummary, PlaceCard} from '@sevenish/contract';
+import {sortBy} from 'es-toolkit';
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useListPlaces, type Nearness} from '../../hooks/lists/useListPlaces';
@@ -31,7 +32,8 @@ export default function ListPicker({lists, near, offered, rowsAmong}: Props) {
     const [listId, setListId] = useState(lists[0]!.id);
     const [words, setWords] = useState('');
     const rows = useListPlaces(listId, {q: useDebounced(words.trim()) || undefined}, near);
-    const inServerOrder = rows.pages?.flatMap(({items}) => items) ?? [];
+    // Page by page, so that a new page leaves the earlier ones' requests as they were.
+    const inNeutralOrder = rows.pages?.flatMap(({items}) => sortBy(items, ['id'])) ?? [];
     return (
         <>
             <View style={styles.controls}>
@@ -63,7 +65,7 @@ export default function ListPicker({lists, near, offered, rowsAmong}: Props) {
                         places={places}
                         onEndReached={rows.loadMore}
                         ListEmptyComponent={<EmptyState icon="magnify" title="Nothing here to pick" />}
-                        {...rowsAmong(inServerOrder)}
+                        {...rowsAmong(inNeutralOrder)}
                     />
                 )}
             </QueryState>
