@@ -56,8 +56,8 @@ test('a friend’s rating is on the place’s row, and once on its screen, with 
     expect(screen.getAllByText('Ask for the long table')).toHaveLength(1);
 });
 
-test('past plans are listed by their place, and open', async () => {
-    const app = await startApp({routes: planRoutes(plan)});
+test('past plans are listed by their place, name their crew once, and open', async () => {
+    const app = await startApp({routes: planRoutes({...plan, crew: {id: place.id, name: plan.title}})});
     await app.push('Plans/Past', {});
     await press(`Greenhouse, ${plan.title}, Dec 4, 2026`);
     expect(app.server.inputsOf('listPlans')).toContainEqual({past: true});

@@ -26,8 +26,9 @@ export default function PastPlanRow({plan, withCrew}: Props) {
     const day = formatMealDay(plan, useMinute());
     const unread = useUnreadCount(plan.conversationId);
     const title = plan.winnerName ?? plan.title;
+    const crewName = withCrew && plan.crew && !plan.title.includes(plan.crew.name) && plan.crew.name;
     // With no name, either no place was chosen or it is no longer listed.
-    const line = compact([plan.winnerName && plan.title, withCrew && plan.crew?.name]).join(' · ');
+    const line = compact([plan.winnerName && plan.title, crewName]).join(' · ');
     return (
         <PersonRow
             avatar={<IconAvatar icon="history" />}
