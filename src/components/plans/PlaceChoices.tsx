@@ -42,7 +42,12 @@ export default function PlaceChoices({control, offered, suggestions, onSuggest, 
             error={fieldState.error?.message}>
             {suggestions && <SuggestionControls control={control} suggestions={suggestions} />}
             {!suggestions && onSuggest && (
-                <MenuRow leading={<IconAvatar icon="auto-fix" />} title="Suggest places" onPress={onSuggest} />
+                <MenuRow
+                    leading={<IconAvatar icon="auto-fix" />}
+                    title="Suggest places"
+                    accessory="chevron-down"
+                    onPress={onSuggest}
+                />
             )}
             {closed && <Notice message={`${closed.name} isn’t open for that meal. Change the time, or untick it.`} />}
             <SectionState query={offered} skeleton={<SkeletonRows count={3} leading="avatar" />}>
