@@ -1,19 +1,20 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {addDecidedPlan, passHours} from '../../../test/meals';
-import {addPerson} from '../../../test/people';
+import {addPerson, MODERATOR} from '../../../test/people';
 import {changePlace} from '../../../test/places';
-import {addPlan, planOf} from '../../../test/plans';
+import {addOpenPlaces, addPlan, planOf} from '../../../test/plans';
 import {startTestServer} from '../../../test/server';
 import {fromNow} from '../../platform/time/fromNow';
 import {setSuspended} from '../accounts/profile/suspensionService';
+import {mergePlaces} from '../places';
 
 const server = await startTestServer();
 after(server.stop);
 
 const askedOf = async person => (await person.call('getRatingPrompt')).prompt?.place.name;
 
-test('those who didn’t decline are asked the next morning, until they rate it or dismiss it', async () => {
+test('those who went are asked the next morning, until they rate it or dismiss it', async () => {
     // The meal is at 3 PM in New York.
     const {id, ana, ben, cleo, places} = await addDecidedPlan(server);
     const rating = {id: places[0].id, stars: 4};
@@ -62,6 +63,19 @@ test('only the latest meal is asked about, for a week, while its place is listed
     assert.equal(await askedOf(ben), 'Xi’an House');
     passHours(server, 5 * 24);
     assert.equal(await askedOf(ben), undefined);
+});
+
+test('a meal and a friend’s rating follow their place into a merge', async () => {
+    const {ana, ben, places} = await addDecidedPlan(server);
+    const [kept] = await addOpenPlaces(server, ['Xi’an Kitchen']);
+    passHours(server, 24);
+    await ben.call('rateRestaurant', {id: places[0].id, stars: 5});
+    await mergePlaces(server.context, MODERATOR, {keptId: kept.id, goneId: places[0].id});
+
+    const {meals, ratings} = await ana.call('getPlaceMemories', kept);
+    assert.deepEqual([meals[0].companions, ratings[0].stars], [['Ben', 'Cleo'], 5]);
+    assert.equal(await askedOf(ana), 'Xi’an Kitchen');
+    assert.equal((await ana.call('listPlans', {past: true})).items[0].winnerName, 'Xi’an Kitchen');
 });
 
 test('a plan is either coming or past, and past ones come latest first, without the cancelled', async () => {
