@@ -72,6 +72,13 @@ test('needs that are added from a plan count there, and a change follows them or
     expect(plan.myNeeds).toEqual({amenities: ['vegan'], maxPrice: 1});
 });
 
+test('the last to vote is asked for their needs before the places', async () => {
+    const plan = aDinner();
+    await show({...plan, members: plan.members.map(member => ({...member, awaited: member.id === ME.id}))});
+    const [first] = screen.getAllByText(/^(Add your needs|The Cellar)$/);
+    expect(first).toHaveTextContent('Add your needs');
+});
+
 test('the result says why the leader didn’t win', async () => {
     const plan = aDinner({state: 'decided', votedCount: 2});
     await show(Object.assign(plan, {winnerId: plan.places[1].id, passedOverId: plan.places[0].id}));

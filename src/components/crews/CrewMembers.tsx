@@ -1,4 +1,4 @@
-import {CREW_LIMITS, countOf, type Crew, type CrewMember} from '@sevenish/contract';
+import {CREW_LIMITS, countOf, NEEDS_OUTLAST_REMOVAL_DAYS, type Crew, type CrewMember} from '@sevenish/contract';
 import {useApiMutation} from '../../hooks/api/useApiMutation';
 import {RELOADS_CREWS} from '../../hooks/crews/useCrew';
 import {useDialogs} from '../../hooks/navigation/useDialogs';
@@ -22,7 +22,7 @@ export default function CrewMembers({crew: {id, members, memberCount, leaderId, 
     async function remove(member: CrewMember) {
         const agreed = await confirm({
             title: `Remove ${member.displayName}?`,
-            message: 'They lose the crew’s chat and list, and are told. They stay in the plans that they’re in.',
+            message: `They lose the crew’s chat and list, and are told. They stay in the plans that they’re in, and any needs that they gave count for ${NEEDS_OUTLAST_REMOVAL_DAYS} more days.`,
             confirmTitle: 'Remove',
             destructive: true,
         });

@@ -20,7 +20,6 @@ interface Props {
 }
 
 const HEIGHT_FOR_BOTH = 760;
-const HEIGHT_OF_REASONS = 80;
 
 /** Side by side while there is a vote. Once it is decided, the result sits above the chat, if there is room for both. */
 export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Props) {
@@ -28,14 +27,9 @@ export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Pro
     const {height, fontScale} = useWindowDimensions();
     const closingNo = useClosingNo(plan);
     const reasons = closingNo && <ReasonChips alone plan={plan} place={closingNo} />;
-    const hasRoom = height / fontScale >= HEIGHT_FOR_BOTH + (reasons ? HEIGHT_OF_REASONS : 0);
+    const hasRoom = height / fontScale >= HEIGHT_FOR_BOTH;
     const winner = plan.state === 'decided' ? plan.places.find(({id}) => id === plan.winnerId) : undefined;
-    const result = winner && (
-        <>
-            <Decision plan={plan} winner={winner} />
-            {reasons}
-        </>
-    );
+    const result = winner && <Decision plan={plan} winner={winner} />;
     const isOn = winner && !plan.over;
     const stacked = result !== undefined && hasRoom;
     const placeAction = useCallback((place: PlaceCard) => <PlaceCardAction plan={plan} place={place} />, [plan]);
@@ -47,7 +41,14 @@ export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Pro
             {stacked || onChat ? (
                 <GroupThread
                     conversationId={plan.conversationId}
-                    header={stacked && result}
+                    header={
+                        stacked && (
+                            <>
+                                {reasons}
+                                {result}
+                            </>
+                        )
+                    }
                     strip={<ChatHeader plan={plan} always={stacked} />}
                     quickReplies={isOn}
                     placeAction={placeAction}
@@ -55,7 +56,7 @@ export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Pro
             ) : (
                 // A new stage starts at its top, wherever the ballot was scrolled to.
                 <ScrollPage key={plan.state} onRefresh={onRefresh}>
-                    {!result && reasons}
+                    {reasons}
                     {result ?? <PlanBody plan={plan} overdue={overdue} onRefresh={onRefresh} />}
                     {isOn && <QuickReplies conversationId={plan.conversationId} onSent={() => setOnChat(true)} />}
                 </ScrollPage>

@@ -16,7 +16,7 @@ const REASONS = VOTE_REASONS.map(value => ({value, title: REASON_LABELS[value]})
 
 const styles = StyleSheet.create({
     inRow: {marginTop: 4},
-    alone: {paddingHorizontal: GUTTER, paddingVertical: 6},
+    alone: {paddingHorizontal: GUTTER, paddingTop: 8},
 });
 
 /** Follows a No, which already counts without a reason. */

@@ -170,6 +170,20 @@ test('removing a member or a guest, or inviting them again, changes no label', a
     assert.deepEqual([(await read()).guests, await atCellar({id})], [[], 'Over budget']);
 });
 
+test('a guest’s Can’t doesn’t pass to a crew member on the organiser’s word', async () => {
+    const {crewId, ana, ben, cleo, planWith, atCellar} = await addCrew();
+    await ben.call('setCrewNeeds', {id: crewId, ...STEP_FREE});
+    const plan = await planWith([cleo]);
+    const {url} = await ana.call('openGuestLink', plan);
+    const guest = await openAsGuest(url);
+    await guest.join('Gus');
+    await guest.open(url, {answer: 'no'});
+    await ben.call('askToJoinPlan', {token: url.split('/').at(-1)});
+    const [{id: guestId, rsvp}] = (await ana.call('getPlan', plan)).guests;
+    await ana.call('acceptPlanRequest', {...plan, userId: ben.id, guestId});
+    assert.deepEqual([rsvp.answer, await atCellar(plan)], ['no', 'Not step-free']);
+});
+
 test('the organiser hears once, with no name, that the winner has come not to suit someone', async () => {
     const {id, ana, ben, cleo, vote, read} = await addDinner();
     await vote(ana, cellar, 'yes');
