@@ -45,3 +45,16 @@ test('whoever imports what, no place is there twice, nobody loses a note, and a 
     });
     fc.assert(holds, {seed: 21, numRuns: 500});
 });
+
+test('a note on what a friend has already added is kept on a name', () => {
+    for (const restaurantId of ['a', null]) {
+        const lucali = note => [{name: 'Lucali', note, restaurantId}];
+        const bens = imported([], lucali('Cash only'), 'ben');
+        const afterAnas = note => imported(bens, lucali(note), 'ana').map(entry => [entry.addedBy, entry.note]);
+        assert.deepEqual(afterAnas('Go at 4'), [
+            ['ben', 'Cash only'],
+            ['ana', 'Go at 4'],
+        ]);
+        assert.deepEqual([...afterAnas(null), ...afterAnas('Cash only')], Array(2).fill(['ben', 'Cash only']));
+    }
+});

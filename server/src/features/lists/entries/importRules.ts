@@ -76,12 +76,20 @@ function placeSteps(steps: ImportSteps, items: ImportedEntry[], stored: EntryRow
  */
 export function importSteps(items: ImportedEntry[], stored: EntryRow[], userId: string): ImportSteps {
     const steps: ImportSteps = {added: [], changed: [], resolvedIds: [], replacements: 0};
-    const [found, unfound] = partition(items, item => Boolean(item.restaurantId));
+    // Only its adder writes on an entry, so a note that a friend's entry can't take is kept on a name.
+    const canStandFor = (entry: EntryRow, {note}: ImportedEntry) =>
+        !note || note === entry.note || (entry.addedBy === userId && !steps.resolvedIds.includes(entry.id));
+    const [found, unfound] = partition(
+        items,
+        item =>
+            Boolean(item.restaurantId) &&
+            stored.every(entry => entry.restaurantId !== item.restaurantId || canStandFor(entry, item)),
+    );
     for (const repeats of Object.values(groupBy(found, item => item.restaurantId!))) {
         placeSteps(steps, repeats, stored, userId);
     }
     for (const [key, repeats] of Object.entries(groupBy(unfound, importKey))) {
-        if (!stored.some(entry => isKnownAs(entry, key))) {
+        if (!stored.some(entry => isKnownAs(entry, key) && repeats.every(item => canStandFor(entry, item)))) {
             const {name, address} = repeats[0]!;
             const note = joinNotes(repeats);
             steps.added.push({
