@@ -17,7 +17,7 @@ export const LIST_BUDGETS = {
     listListNames: [2],
     editListName: [9],
     removeListName: [10],
-    exportList: [3, 7],
+    exportList: [4, 7],
     removeListMember: [9],
     deleteList: [8],
 } satisfies Partial<Record<EndpointName, [statements: number, kilobytes?: number]>>;
