@@ -25,9 +25,10 @@ const PLACES = {
         including where a photo was taken, is removed before it leaves your phone. Until a photo is approved, only you
         and the moderators see it. Afterwards anyone with its link can. A place’s public page shows its approved photos
         and average rating, with no names or reviews.`,
-    'Saved places and lists': `Private, with their notes, unless you share a list or it is a crew’s. Its members then see
-        each other’s names, what each added, and the notes. What you added stays if you leave a list, and is erased with
-        your account. Moderators are shown only a list’s name or a note that someone reported.`,
+    'Saved places and lists': `Private, with their notes, unless you share a list or it is a crew’s. Its members then
+        see each other’s names, what each added, and the notes. What you added stays if you leave a list, and is erased
+        with your account. A list of yours that others added to then passes to one of them, and keeps its name.
+        Moderators are shown only a list’s name or a note that someone reported.`,
     'Places that you import': `The file is read on your phone, where home addresses and dropped pins stay. To look for
         a business we get its name and address, and a map area of about a kilometre round it. We never keep the area.
         When you save, the name, the address and your note are kept in your list, also if we didn’t find the place.`,
@@ -41,8 +42,9 @@ const PEOPLE = {
     Messages: `Stored on our server, and not end-to-end encrypted. Moderators are shown only messages that someone
         reported. A restaurant that you write to sees your name. If it gets a new owner, they see nothing that you
         wrote before.`,
-    Crews: `The name, members, chat and list. Only members see them, and someone who joins later sees no earlier plan or
-        message. If you delete your account, another member takes over a crew that you ran, and it keeps its name.`,
+    Crews: `The name, members, chat and list. Only members see them, but a plan’s suggested title holds the crew’s name,
+        and moderators see what is reported. Someone who joins later sees no earlier plan or message. If you delete your
+        account, another member takes over a crew that you ran, and it keeps its name.`,
     Plans: `The title, note, places, times, members, answers and chat. Members see who is in the plan, who has voted,
         who is coming and the counts. If you delete your account, another member takes over a plan that you organised,
         without your title and note. The counts of a closed vote stay, and name nobody.`,

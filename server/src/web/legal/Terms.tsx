@@ -40,7 +40,8 @@ export function Terms({operator}: {operator: Operator}): ReactElement {
             <h2>What you share</h2>
             <p>
                 Your ratings, photos and messages stay yours. You allow us to store them, resize them and show them in
-                Sevenish until you remove them or delete your account. The details of a place that you add stay in
+                Sevenish until you remove them or delete your account. Approved photos also show on a place’s public
+                page and in previews of its link, which other apps may keep. The details of a place that you add stay in
                 Sevenish afterwards, without your name.
             </p>
 
