@@ -25,6 +25,7 @@ export interface Hooks {
     ownerRemoved(context: Context, trx: Knex.Transaction, placeId: string): Promise<void>;
     /** A person or an import changed these places' details, hours or status. */
     placesChanged(trx: Knex.Transaction, placeIds: string[]): Promise<void>;
+    placeStatusesChanged(trx: Knex.Transaction, placeIds: string[]): Promise<void>;
     placePhotosChanged(trx: Knex.Transaction, placeIds: string[]): Promise<void>;
     /** These people's sockets looked open, but frames sent since then may not have arrived. */
     socketsLost(context: Context, lost: {userId: string; since: Date}[]): Promise<void>;

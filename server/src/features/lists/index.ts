@@ -1,17 +1,18 @@
 import type {Feature} from '../../platform/feature';
+import {reviewListsLater, reviewListsWithPlaces} from './entries/takedownService';
 import {leaveEachOthersLists} from './members/memberService';
 import {personalData} from './personalData';
-import {followPlaces, placeData} from './placeData';
+import {placeData} from './placeData';
 import {listReports, noteReports} from './reportTargets';
 import {handlers} from './routes';
 
 export {entriesAddedBy, listedPlaceIdsNear, savedPlaceIds} from './entries/entryQueries';
-export {listsOf, requireList} from './listQueries';
 export {changeCrewList, createCrewList, deleteCrewList} from './members/crewListService';
 
 export const lists: Feature = {
     handlers,
-    hooks: {friendshipEnded: leaveEachOthersLists, placesChanged: followPlaces},
+    hooks: {friendshipEnded: leaveEachOthersLists, placeStatusesChanged: reviewListsLater},
+    jobs: [reviewListsWithPlaces],
     personalData,
     placeData,
     reportTargets: {list: listReports, note: noteReports},

@@ -75,3 +75,16 @@ export async function recount(trx: Knex, listIds: string[], changedAt: Date | nu
         [changedAt, listIds],
     );
 }
+
+/** Locks the lists that hold these entries, and counts them again after the change. */
+export async function changeEntries(
+    trx: Knex,
+    entries: Knex.QueryBuilder,
+    change: () => PromiseLike<unknown>,
+): Promise<void> {
+    const listIds = (await lockLists(trx, entries.select('listId'))).map(list => list.id);
+    if (listIds.length > 0) {
+        await change();
+        await recount(trx, listIds);
+    }
+}

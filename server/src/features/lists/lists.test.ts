@@ -4,9 +4,11 @@ import {after, test} from 'node:test';
 import {MAX_LISTED_PLACES, MAX_LISTS, nearbySearchBox} from '@sevenish/contract';
 import {range} from 'es-toolkit';
 import Papa from 'papaparse';
+import {untilWaiting} from '../../../test/database';
 import {addPerson} from '../../../test/people';
 import {addPlaces, changePlace, everyDay, metersNorth, TOWN_CENTER} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
+import {updatePlaces} from '../places';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -73,9 +75,39 @@ test('a place that is taken down neither shows nor counts, and comes back with i
         (await ana.call('getListedPlaces')).lists[0].placeIds.length,
     ];
     await changePlace(server, placeIds[0], {status: 'hidden'});
+    await server.finishJobs();
     assert.deepEqual(await seen(), [{Zest: ''}, 1, 1, 1]);
     await changePlace(server, placeIds[0], {status: 'live'});
+    await server.finishJobs();
     assert.deepEqual(await seen(), [{Zest: '', Lucali: 'Cash only'}, 2, 2, 2]);
+});
+
+test('an import that takes places down locks no list, and what is saved while it runs drops off too', async () => {
+    const {ana, id, placeIds} = await aList([[{name: 'Lucali', source: 'osm'}], [{name: 'Zest'}]]);
+    const [unsaved] = await addPlaces(server, [{source: 'osm'}]);
+    await server.db.transaction(async trx => {
+        const changes = [placeIds[0], unsaved].map(placeId => ({id: placeId, status: 'hidden' as const}));
+        await updatePlaces(server.context, trx, changes, 'osm');
+        await server.db('lists').where({id}).forUpdate().noWait();
+        await ana.call('putListPlace', {id, restaurantId: unsaved});
+    });
+    await server.finishJobs();
+    assert.equal((await ana.call('getList', {id})).placeCount, 1);
+});
+
+test('a save that began before a takedown and ends after it stops counting', async () => {
+    const {ana, id} = await aList();
+    const [restaurantId] = await addPlaces(server, [{}]);
+    const gate = await server.db.transaction();
+    await gate.raw('lock table list_entries in share mode');
+    const saving = ana.call('putListPlace', {id, restaurantId});
+    await untilWaiting(server.db, 1);
+    await changePlace(server, restaurantId, {status: 'hidden'});
+    await server.finishJobs().finally(() => gate.commit());
+    await saving;
+
+    await server.advance({minutes: 1});
+    assert.equal((await ana.call('getList', {id})).placeCount, 0);
 });
 
 test('importing again adds nothing and overwrites no note, and a name that is found becomes its place', async () => {

@@ -1,20 +1,10 @@
 import {groupBy, union} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {PlaceData} from '../../platform/feature';
-import type {Hooks} from '../../platform/hooks';
 import {requireLivePlace} from '../places';
-import {lockLists, recount} from './listQueries';
+import {changeEntries} from './listQueries';
 import type {EntryRow} from './tables';
 import {joinNotes, notesFit, wordColumns} from './words';
-
-/** Locks the lists that hold these entries, and counts them again after the change. */
-async function changeEntries(trx: Knex, entries: Knex.QueryBuilder, change: () => PromiseLike<unknown>): Promise<void> {
-    const listIds = (await lockLists(trx, entries.select('listId'))).map(list => list.id);
-    if (listIds.length > 0) {
-        await change();
-        await recount(trx, listIds);
-    }
-}
 
 /** Makes one entry of two in a list, and loses no note: one that can't join the other stays under the place's name. */
 async function joinEntries(trx: Knex, [first, second]: EntryRow[], placeName: string): Promise<void> {
@@ -50,13 +40,4 @@ export const placeData: PlaceData = {
             await moving().update({restaurantId: keptId, takenDown: false});
         });
     },
-};
-
-/** A place that is taken down drops off its lists, and comes back with its notes when it is restored. */
-export const followPlaces: Hooks['placesChanged'] = (trx, placeIds) => {
-    const outdated = () =>
-        trx('listEntries')
-            .whereRaw('restaurant_id = any(?)', [placeIds])
-            .whereRaw(`taken_down = (select status = 'live' from restaurants where id = restaurant_id)`);
-    return changeEntries(trx, outdated(), () => outdated().update({takenDown: trx.raw('not taken_down')}));
 };

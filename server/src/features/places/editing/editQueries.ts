@@ -194,6 +194,8 @@ export async function rewritePlaces(
     await insertHours(trx, places);
     await writeSearchRows(trx, changedIds);
     await runHooks(context, 'placesChanged', trx, changedIds);
+    const withNewStatus = differenceBy(places, stored, ({id, status}) => id + status).map(place => place.id);
+    await runHooks(context, 'placeStatusesChanged', trx, withNewStatus);
     return changedIds;
 }
 
