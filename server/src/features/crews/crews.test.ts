@@ -159,6 +159,24 @@ for (const [goes, go] of Object.entries(WAYS_TO_GO)) {
     });
 }
 
+test('a suspended leader stays in the crew, unless it passes to someone they have blocked', async () => {
+    const ana = await addPerson(server, 'Ana Silva');
+    const [finn, gus] = [await addFriendOf(ana), await addFriendOf(ana, 'Gus Lind')];
+    const pair = await ana.call('createCrew', {name: 'Pair', friendIds: [finn.id]});
+    const trio = await ana.call('createCrew', {name: 'Trio', friendIds: [finn.id, gus.id]});
+    await ana.call('blockPerson', {userId: finn.id});
+    await decideSuspension(server.context, MODERATOR, ana.id, true);
+
+    const crews = await Promise.all([pair, trio].map(({id}) => finn.call('getCrew', {id})));
+    assert.deepEqual(
+        crews.map(crew => [crew.leaderId, firstNames(crew)]),
+        [
+            [finn.id, 'Finn'],
+            [gus.id, 'Ana Finn Gus'],
+        ],
+    );
+});
+
 test('a suspended organiser’s plan passes on with no word of why, and they stay as a member', async () => {
     const {ana, ben, read, lines} = await addPlan(server, {title: 'Ana’s own words'});
     await decideSuspension(server.context, MODERATOR, ana.id, true);

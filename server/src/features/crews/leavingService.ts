@@ -8,10 +8,11 @@ import {crewsOf, type LockedCrew, type Member} from './crewQueries';
 import {addLine, tell, tellRemoved} from './notices';
 import {memberOf} from './rules';
 
-const OTHERS = 'select user_id, position as turn from crew_members where crew_id = :id and user_id <> :leaderId';
+// A suspended leader is still among them, so their blocks count as anyone's do.
+const MEMBERS = 'select user_id, position as turn from crew_members where crew_id = :id';
 
-function heirOf({trx, crew: {id, leaderId}}: LockedCrew): Promise<Heir | undefined> {
-    return findHeir(trx, OTHERS, {id, leaderId});
+function heirOf({trx, crew: {id}}: LockedCrew): Promise<Heir | undefined> {
+    return findHeir(trx, MEMBERS, {id});
 }
 
 async function handOver(locked: LockedCrew, heir: Heir): Promise<void> {
