@@ -3,6 +3,7 @@ import type {Knex} from 'knex';
 import type {Actor, Context} from '../../platform/context';
 import type {Query} from '../../platform/database/types';
 import {requireUser, toPerson, type PersonRow} from '../accounts';
+import {blockExists} from '../friends';
 import {ENTRY_COLUMNS, toEntry, type ShownEntry} from './entries/readingQueries';
 import {listNotFound, listsOf} from './listQueries';
 
@@ -73,6 +74,8 @@ export async function getList({db}: Context, actor: Actor, {id}: InputOf<'getLis
     const members: PersonRow[] = await db('listMembers')
         .join('users', 'users.id', 'userId')
         .where({listId: id})
+        // The owner must see someone to be able to remove them.
+        .whereRaw(`(? or not ${blockExists('?', 'users.id')})`, [row.ownerId === actor.id, actor.id])
         .orderByRaw('user_id = ? desc, joined_at, user_id', [row.ownerId])
         .select('users.id', 'displayName', 'photoId');
     return {...toSummary(row, actor), members: members.map(toPerson)};
