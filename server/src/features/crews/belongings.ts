@@ -17,7 +17,7 @@ export async function insertCrew(
     trx: Knex.Transaction,
     {name, leaderId, clientId}: Pick<StoredCrew, 'name' | 'leaderId' | 'clientId'>,
 ): Promise<LockedCrew> {
-    const listId = await createCrewList(context, trx, {name, memberIds: []});
+    const listId = await createCrewList(context, trx, name);
     const values = {name, leaderId, clientId, listId, namedBy: leaderId, createdAt: context.clock.now()};
     const crew = (await trx('crews').insert(values, '*'))[0]!;
     await createGroup(trx, {id: crew.id, title: name, link: crewChatLink(crew.id), userIds: []});

@@ -1,10 +1,11 @@
 import {Readable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
-import type {InputOf} from '@sevenish/contract';
+import {placePagePath, type InputOf} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import Papa from 'papaparse';
 import type {Actor, Context} from '../../../platform/context';
 import {eachBatch} from '../../../platform/database/batches';
+import {publicAddress} from '../../../platform/http/addresses';
 import type {Exchange} from '../../../platform/http/endpoints';
 import {countExport} from '../limits';
 import {requireList} from '../listQueries';
@@ -40,14 +41,14 @@ async function* batchesOf(db: Knex, userId: string, listId: string): AsyncGenera
     yield* eachBatch<ExportedEntry>(names, ['entry.addedAt', 'entry.id']);
 }
 
-async function* csvOf({db, settings}: Context, userId: string, listId: string): AsyncGenerator<string> {
+async function* csvOf(context: Context, userId: string, listId: string): AsyncGenerator<string> {
     const cellsOf = ({name, note, address, lat, lng, restaurantId, adder}: ExportedEntry) => {
-        const url = restaurantId && `${settings.PUBLIC_URL}/p/${restaurantId}`;
+        const url = restaurantId && publicAddress(context, placePagePath(restaurantId));
         return [name, note, address, lat, lng, url, adder?.displayName];
     };
 
     yield BYTE_ORDER_MARK + csvLines([HEADINGS]);
-    for await (const rows of batchesOf(db, userId, listId)) {
+    for await (const rows of batchesOf(context.db, userId, listId)) {
         if (rows.length > 0) {
             yield csvLines(rows.map(cellsOf));
         }

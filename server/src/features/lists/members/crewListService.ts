@@ -4,17 +4,14 @@ import type {Context} from '../../../platform/context';
 import {announceChange} from '../../notifications';
 import {insertMembers, lockList} from '../listQueries';
 
-interface CrewList {
-    name: string;
-    memberIds: string[];
+interface CrewListChanges {
+    name?: string;
+    memberIds?: string[];
 }
 
 /** The crew has checked permission, here and below. */
-export async function createCrewList({clock}: Context, trx: Knex, {name, memberIds}: CrewList): Promise<string> {
-    const changedAt = clock.now();
-    const [list] = await trx('lists').insert({kind: 'crew', name, changedAt}, ['id']);
-    await insertMembers(trx, list!.id, memberIds, changedAt);
-    await announceChange(trx, memberIds, 'lists');
+export async function createCrewList({clock}: Context, trx: Knex, name: string): Promise<string> {
+    const [list] = await trx('lists').insert({kind: 'crew', name, changedAt: clock.now()}, ['id']);
     return list!.id;
 }
 
@@ -23,14 +20,14 @@ export async function changeCrewList(
     {clock}: Context,
     trx: Knex,
     listId: string,
-    {name, hidden, memberIds}: Partial<CrewList> & {hidden?: boolean},
+    {name, memberIds}: CrewListChanges,
 ): Promise<void> {
     const list = await lockList(trx, listId);
     if (!list) {
         return;
     }
-    if (name !== undefined || hidden !== undefined) {
-        await trx('lists').where({id: listId}).update({name, hidden});
+    if (name !== undefined) {
+        await trx('lists').where({id: listId}).update({name});
     }
     if (memberIds) {
         await trx('listMembers').where({listId}).whereNotIn('userId', memberIds).delete();

@@ -111,6 +111,8 @@ test('between two members, a block hides the other’s name and words, and chang
         ],
     );
     assert.deepEqual((await ben.call('listListNames', {id})).items, []);
+    const {members, memberCount} = await ben.call('getList', {id});
+    assert.deepEqual([members.map(({displayName}) => displayName), memberCount], [['Ana Silva', 'Ben Okafor'], 3]);
     assert.doesNotMatch(await (await ben.send('exportList', {id})).text(), /Cy|Tip 2|Call me/);
     assert.deepEqual([await seenBy(cy), (await cy.call('getList', {id})).members.length], [[ANAS, BENS, CYS], 3]);
 });
@@ -237,7 +239,8 @@ test('merging two places in one list loses no note', async () => {
 
 test('a crew’s list follows the crew, and any member can remove a place', async () => {
     const {ana, ben, cy, placeIds} = await aSharedList();
-    const id = await createCrewList(context, db, {name: 'Supper club', memberIds: [ana.id, ben.id]});
+    const id = await createCrewList(context, db, 'Supper club');
+    await changeCrewList(context, db, id, {memberIds: [ana.id, ben.id]});
     await ana.call('putListPlace', {id, restaurantId: placeIds[0]});
     await changeCrewList(context, db, id, {name: 'Lunch club', memberIds: [ben.id, cy.id]});
     await cy.call('removeListPlace', {id, restaurantId: placeIds[0]});
