@@ -33,7 +33,7 @@ export async function matchPlaces(
 
     for (const reach of ['narrow', 'wide'] as const) {
         const open = inquiries.filter(({match, keys}) => match === 'none' && keys[reach]);
-        const found = await findCandidates(context, open, reach);
+        const found = open.length > 0 ? await findCandidates(context, open, reach) : [];
         open.forEach((inquiry, at) => Object.assign(inquiry, judge(inquiry, found[at]!)));
     }
 

@@ -76,10 +76,11 @@ test('a chain’s branch is chosen by the person, unless its address names it', 
     assert.deepEqual(inShort(byBox), ['choose', 'Barista']);
 });
 
-test('a full batch costs as many statements as one name, and a larger one is refused', async () => {
+test('a full batch costs as many statements as three names, a sure name fewer, and a larger batch is refused', async () => {
     const names = count => range(count).map(at => ({name: ['Barista', 'Colibri Rooftop', `Nowhere ${at}`][at % 3]}));
     const costOf = async count => (await statementsDuring(() => match(names(count)))).length;
-    assert.equal(await costOf(MATCH_LIMITS.items), await costOf(1));
+    assert.equal(await costOf(MATCH_LIMITS.items), await costOf(3));
+    assert.equal(await costOf(1), (await costOf(3)) - 1);
     const tooMany = await ana.refusal('matchPlaces', {area: TOWN.name, items: names(MATCH_LIMITS.items + 1)});
     assert.match(tooMany.message, /at most 100 names/);
     const tooWide = await ana.refusal('matchPlaces', {
