@@ -44,7 +44,11 @@ export interface Finding extends PlaceMatch {
     chosenIds: string[];
 }
 
-const spelling = (name: string) => name.toLowerCase().replace(/[\s\p{P}]/gu, '');
+/** Leaves out whatever a file's name or address can't hold, so a list's name can't be taken for a path. */
+const partsOf = (name: string) => name.toLowerCase().match(/[^\s\p{P}<>|^`]+/gu) ?? [];
+const spelling = (name: string) => partsOf(name).join('');
+
+export const csvNameOf = (listName: string) => `${partsOf(listName).join('-') || 'list'}.csv`;
 
 /** A file's name has lost some of its list's: "Want to go" is exported as want-to-go.csv. */
 export const isSameListName = (one: string, other: string) => spelling(one) === spelling(other);

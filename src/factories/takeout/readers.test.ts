@@ -2,7 +2,7 @@ import {endpoints, parse, soughtBox} from '@sevenish/contract';
 import {attempt, chunk, range} from 'es-toolkit';
 import fc from 'fast-check';
 import {fileOf, linkTo, listCsv, starredJson, zipOf} from '../../../test/support/takeoutFiles';
-import {Unreadable} from '../../entities/takeout';
+import {csvNameOf, isSameListName, Unreadable} from '../../entities/takeout';
 import {inBatches} from '../../services/takeout/batches';
 import {readFiles} from './readFiles';
 import {readPasted} from './readPasted';
@@ -183,4 +183,14 @@ test.each([
     [/201 lists/, () => range(201).map(at => fileOf(`List ${at}.csv`, listCsv([FORNO])))],
 ])('a refusal says %s', (message, files) => {
     expect(() => readFiles(files())).toThrow(message);
+});
+
+test('an exported file is read as the list that it came from, and as no other', () => {
+    const names = ['Pizza', 'Pizza 🍕', '🍕', '🍣', '❤️ 👩‍🍳', 'Cheap $', 'Cheap $$', 'खाना', '../Tea <3 | Café'];
+    const listsMatching = (name: string) => {
+        const [{list}] = readFiles([fileOf(csvNameOf(name), listCsv([FORNO]))]).entries;
+        return names.filter(other => isSameListName(other, list));
+    };
+    expect(names.map(listsMatching)).toEqual(names.map(name => [name]));
+    expect(csvNameOf('../Tea <3 | Café')).toBe('tea-3-café.csv');
 });

@@ -1,6 +1,6 @@
 import {countOf, endpoints, type ListSummary} from '@sevenish/contract';
-import {kebabCase} from 'es-toolkit';
 import {isOwnNamed, isShared} from '../../entities/listWording';
+import {csvNameOf} from '../../entities/takeout';
 import {doneIfGone, useApiMutation} from '../api/useApiMutation';
 import {useDownload} from '../api/useDownload';
 import {useDialogs} from '../navigation/useDialogs';
@@ -8,9 +8,6 @@ import {useMenu} from '../navigation/useMenu';
 import {useNavigation} from '../navigation/useNavigation';
 import {useReport} from '../reports/useReport';
 import {useAccount} from '../session/useAccount';
-
-/** Only letters and digits reach the file's name, so a list's name can't be taken for a path. */
-const fileNameOf = ({name}: ListSummary) => `${kebabCase(name.replace(/[^\p{L}\p{N}]+/gu, ' ')) || 'list'}.csv`;
 
 export function useListMenu(): (list: ListSummary) => void {
     const me = useAccount();
@@ -45,7 +42,7 @@ export function useListMenu(): (list: ListSummary) => void {
 
     function exportAsCsv(list: ListSummary) {
         const {path, download: type} = endpoints.exportList;
-        download.mutate({path: path.replace(':id', list.id), name: fileNameOf(list), type});
+        download.mutate({path: path.replace(':id', list.id), name: csvNameOf(list.name), type});
     }
 
     return list => {
