@@ -1,5 +1,6 @@
+import {Refusal} from '@sevenish/contract';
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {fill, press, startApp} from '../app/startApp';
+import {fill, pass, press, startApp} from '../app/startApp';
 import {aPerson, fakeChat} from '../fakeRoutes/chat';
 import {fakeCrews} from '../fakeRoutes/crews';
 import {onePage} from '../fakeRoutes/fakeServer';
@@ -130,7 +131,7 @@ it('repeats a plan that had only guests', async () => {
     expect(await sentPlan()).toMatchObject({friendIds: [], withGuestLink: true});
 });
 
-it('holds Send back while the ticked places are those that were suggested before a change', async () => {
+it('holds both buttons back while the ticked places are those that were suggested before a change', async () => {
     const {app, sentPlan, crew, places} = await start();
     await app.push('Plans/New', {crewId: crew.id});
     await ticked('Alder');
@@ -141,6 +142,7 @@ it('holds Send back while the ticked places are those that were suggested before
     await press('Tomorrow', 'radio');
     await waitFor(() => expect(app.server.inputsOf('getGroupSuggestions').at(-1).date).toBe('2027-01-08'));
     expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+    expect(screen.getByRole('button', {name: 'Start the vote'})).toBeDisabled();
 
     places.reverse();
     answer();
@@ -148,6 +150,36 @@ it('holds Send back while the ticked places are those that were suggested before
     await waitFor(() => expect(screen.getByRole('button', {name: 'Send'})).toBeEnabled());
     await press('Send');
     expect((await sentPlan()).restaurantIds).toEqual(idsOf(places.slice(0, 3)));
+});
+
+it.each([
+    ['getGroupSuggestions', 'Send'],
+    ['getPlanCandidates', 'Start the vote'],
+])('stops waiting when %s fails, so that %s works', async (endpoint, button) => {
+    const {app, sentPlan, crew, places} = await start();
+    await app.push('Plans/New', {crewId: crew.id});
+    await ticked('Alder');
+    const tickedIds = idsOf(places.slice(0, 3));
+    const working = app.server.routes[endpoint];
+    app.server.routes[endpoint] = () => Promise.reject(new Refusal('CONFLICT', 'Not now.'));
+    places.reverse();
+    await press('Tomorrow', 'radio');
+    await pass(500);
+    expect(screen.getByText(/Not now/)).toBeVisible();
+    app.server.routes[endpoint] = working;
+    await press(button);
+    expect((await sentPlan()).restaurantIds).toEqual(tickedIds);
+});
+
+it('leaves the form’s button free when there is nothing to suggest', async () => {
+    const {app, crew} = await start();
+    await app.push('Plans/New', {crewId: crew.id});
+    await ticked('Alder');
+    app.server.routes.getGroupSuggestions = () => onePage([]);
+    await press('Tomorrow', 'radio');
+    await pass(500);
+    expect(screen.queryByRole('checkbox', {name: 'Alder', checked: true})).toBeNull();
+    expect(screen.getByRole('button', {name: 'Start the vote'})).toBeEnabled();
 });
 
 it('suggests places to someone with no crew in mind, once they ask', async () => {

@@ -11,6 +11,8 @@ import Text from '../Text';
 interface Props {
     form: Submission;
     submitTitle: string;
+    /** Holds the button back while the form is still filling itself in. */
+    waiting?: boolean;
     /** For a form that works offline. */
     offlineMessage?: string;
     children: ReactNode;
@@ -24,7 +26,13 @@ const styles = StyleSheet.create({
 });
 
 /** The fields, then the failure if any, then the one button. Cancel asks first once anything has been changed. */
-export default function FormScreen({form, submitTitle, offlineMessage = 'Reconnect to send this.', children}: Props) {
+export default function FormScreen({
+    form,
+    submitTitle,
+    waiting,
+    offlineMessage = 'Reconnect to send this.',
+    children,
+}: Props) {
     const page = useRef<ScrollView>(null);
     useDiscardGuard(form.dirty);
 
@@ -48,7 +56,7 @@ export default function FormScreen({form, submitTitle, offlineMessage = 'Reconne
                             <Notice rounded tone="danger" icon="alert-circle-outline" message={form.failure} />
                         </View>
                     ) : null}
-                    <Button title={submitTitle} busy={form.submitting} onPress={form.submit} />
+                    <Button title={submitTitle} busy={form.submitting} disabled={waiting} onPress={form.submit} />
                     {form.invalid && (
                         // The field itself may have scrolled out of view.
                         <Text variant="secondary" style={styles.reminder}>

@@ -72,7 +72,7 @@ export function useNewPlanForm(given: PlansRoutes['Plans/New']) {
     useFollowingValue(form, 'friendIds', {blank: [], suggested: crew && crewmatesOf(crew, myId).map(({id}) => id)});
 
     const bestIds = suggestions?.data?.slice(0, TICKED_SUGGESTIONS).map(({id}) => id);
-    const hasLatest = !suggestions?.isPlaceholderData && isEqual(chosenIds, bestIds);
+    const awaitsRows = bestIds !== undefined && !suggestedIds && !places.error && !isEqual(chosenIds, bestIds);
     const hasOwnPlaces = given.placeIds !== undefined || Boolean(form.formState.dirtyFields.restaurantIds);
 
     return {
@@ -83,7 +83,7 @@ export function useNewPlanForm(given: PlansRoutes['Plans/New']) {
         needsVote,
         /** Someone who starts from a place has no use for more. */
         suggest: given.placeIds ? undefined : () => setSuggesting(true),
-        /** The ticked places were suggested for another time, or before some needs were applied. */
-        awaitsSuggestions: suggesting && !hasLatest && !hasOwnPlaces,
+        /** The ticks were suggested for another time or other needs, and new ones are coming. A failure ends the wait. */
+        awaitsSuggestions: !hasOwnPlaces && (suggestions?.isPlaceholderData || awaitsRows),
     };
 }

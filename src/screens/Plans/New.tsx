@@ -28,7 +28,7 @@ export default function New(start: PlansRoutes['Plans/New']) {
     const opensFilledIn = start.crewId ?? start.friendIds;
     useTopBar({right: opensFilledIn ? [{id: 'send', label: 'Send', disabled, onPress: form.submit}] : []});
     return (
-        <FormScreen form={form} submitTitle={needsVote ? 'Start the vote' : 'Ask who’s in'}>
+        <FormScreen form={form} waiting={awaitsSuggestions} submitTitle={needsVote ? 'Start the vote' : 'Ask who’s in'}>
             {start.friendIds && <LeftOutNotice personIds={start.friendIds} />}
             <CrewChoice control={control} />
             <WhenFields control={control} when={when} affects={['closesMinutesBefore', 'restaurantIds']} />
