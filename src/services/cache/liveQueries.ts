@@ -39,7 +39,7 @@ export async function reloadSubjects(queries: QueryClient, ...subjects: LiveSubj
     await Promise.all(uniqBy(keys, String).map(key => reload(queries, key)));
 }
 
-/** All that other people can change. */
+/** All that the People tab shows. */
 export function reloadPeople(queries: QueryClient): Promise<void> {
     return reloadSubjects(queries, 'friends', 'conversations', 'crews', 'plans');
 }
@@ -48,6 +48,11 @@ export function reloadPeople(queries: QueryClient): Promise<void> {
 export function reloadOnChanges(queries: QueryClient, socket: Pick<SocketClient, 'on'>): void {
     socket.on('changed', ({subject}) => reloadSubjects(queries, subject));
     socket.on('connected', () => reloadPeople(queries));
+
+    // Lists are large, and a launch loads them anyway.
+    let wasCutOff = false;
+    socket.on('disconnected', () => (wasCutOff = true));
+    socket.on('connected', () => wasCutOff && reloadSubjects(queries, 'lists'));
 }
 
 /** Applies an event to a cached answer, without making one that was out of date pass for fresh. */
