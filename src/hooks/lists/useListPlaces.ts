@@ -1,5 +1,5 @@
 import {endsNearCenter, metersBetween, type Box, type Point} from '@sevenish/contract';
-import {keepPreviousData} from '@tanstack/react-query';
+import {partialMatchKey} from '@tanstack/react-query';
 import {sortBy, uniqBy} from 'es-toolkit';
 import {useEffect, useEffectEvent, useMemo} from 'react';
 import {pagesAfter} from '../../entities/listChanges';
@@ -29,8 +29,13 @@ export function useListPlaces(listId: string, {q, openNow, withUnknownHours}: Li
     const query = usePagedQuery(
         'listListPlaces',
         isPlain ? plainList(listId) : {...plainList(listId), q, openNow, withUnknownHours, bbox: near?.box},
-        // Stored, the boxes would add up to a trail of where someone has been.
-        {placeholderData: keepPreviousData, ...(!isPlain && NOT_STORED)},
+        {
+            // The rows stay while a search of the same list loads.
+            placeholderData: (rows, earlier) =>
+                earlier && partialMatchKey(earlier.queryKey, ['listListPlaces', {id: listId}]) ? rows : undefined,
+            // Stored, the boxes would add up to a trail of where someone has been.
+            ...(!isPlain && NOT_STORED),
+        },
     );
     const usesCopy = !query.pages && isTemporary(query.error);
     const pages = usesCopy ? storedPages(queries, listId) : query.pages;
