@@ -18,7 +18,8 @@ export const anEntry = <T extends object>(fields: T) => ({
 export function aList(name: string, {places = [], names = [], owner = MYSELF, friends = [], ...changes} = {}) {
     const members = [...new Set([owner, MYSELF, ...friends])];
     const entries = {places: places.map(anEntry), names: names.map(anEntry)};
-    return {id: randomUUID(), kind: 'named', name, owner, members, ...entries, ...changes};
+    const changedAt = new Date().toISOString();
+    return {id: randomUUID(), kind: 'named', name, owner, members, changedAt, ...entries, ...changes};
 }
 
 const detailsOf = ({places, names, ...list}) => ({
@@ -28,7 +29,6 @@ const detailsOf = ({places, names, ...list}) => ({
     nameCount: names.length,
     memberCount: list.members.length,
     hidden: false,
-    changedAt: new Date().toISOString(),
 });
 
 /** Saved places and any other lists, which `held` lets a test inspect. `cards` are the places that can be added. */
@@ -58,11 +58,11 @@ export function fakeLists({saved = [], lists = [], cards = []} = {}) {
                     .map(list => ({...detailsOf(list), entry: list.places.find(({id}) => id === restaurantId)})),
             ),
         getListedPlaces({checksum}) {
-            const lists = held.lists.map(({id, places}) => ({
+            const own = held.lists.map(({id, places}) => ({
                 id,
                 placeIds: places.filter(({addedBy}) => addedBy.id === ME.id).map(place => place.id),
             }));
-            return checksum === checksumOfLists(lists) ? {lists: [], unchanged: true} : {lists};
+            return checksum === checksumOfLists(own) ? {lists: [], unchanged: true} : {lists: own};
         },
         getList: input => detailsOf(find(input)),
         createList({name}) {

@@ -28,10 +28,14 @@ export function createListService(core: Core, notifications: Notifications) {
     const {api, queries, connection, session, notices} = core;
     const queue = createUnsentList<ListChange>(() => notices.toast(NOT_STORED));
     const toSend = () => queue.all().filter(({refusal}) => !refusal);
+    const changedListIds = new Set<string>();
 
     const {sendAll, stop} = createQueueSender(connection, {
         toSend,
-        request: change => request(api, change),
+        request(change) {
+            changedListIds.add(change.listId);
+            return request(api, change);
+        },
         onSent(change) {
             // If it is gone, so is the session, and the cache may be someone else's.
             if (queue.all().includes(change)) {
@@ -44,7 +48,10 @@ export function createListService(core: Core, notifications: Notifications) {
             queue.keep(queue.all().map(each => (each === change ? {...change, refusal} : each)));
             notifications.warn({title: refusalTitle(change), body: refusal, link: listLink(change.listId)});
         },
-        onEmptied: () => reloadAfterChanges(queries),
+        onEmptied() {
+            reloadAfterChanges(queries, changedListIds);
+            changedListIds.clear();
+        },
     });
 
     session.join({

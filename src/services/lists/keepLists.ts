@@ -1,5 +1,5 @@
-import {checksumOfLists} from '@sevenish/contract';
-import {noop} from 'es-toolkit';
+import {checksumOfLists, type ListSummary} from '@sevenish/contract';
+import {isEqual, noop} from 'es-toolkit';
 import {createStore} from 'zustand/vanilla';
 import {listIdsByPlace, type ListedIds} from '../../entities/listChanges';
 import {pagedKey, queryKey} from '../api/keys';
@@ -16,6 +16,7 @@ const NO_IDS: ListedIds = {lists: []};
 /** Holds ready for offline use: the lists, the newest of Saved places, and which lists each place was put in. */
 export function keepLists({api, queries, offlineCopies, session}: Core) {
     const store = createStore(() => ({listIdsOf: new Map<string, string[]>()}));
+    let savedWhenLoaded: ListSummary | undefined;
 
     async function loadIds({signal}: {signal: AbortSignal}): Promise<ListedIds> {
         const held = queries.getQueryData(IDS_KEY) ?? NO_IDS;
@@ -43,9 +44,14 @@ export function keepLists({api, queries, offlineCopies, session}: Core) {
         }
     }
 
-    function loadSavedAhead(userId: string) {
+    /** Word that some list has changed marks them all as stale, so this goes by the list's own summary and by age. */
+    function loadSavedAhead(userId: string, lists: ListSummary[]) {
+        const saved = lists.find(({id}) => id === userId);
         const query = pagedQuery(api, 'listListPlaces', plainList(userId));
-        if (!queries.getQueryCache().find(query)?.isActive()) {
+        const copy = queries.getQueryCache().find(query);
+        const isCurrent = copy && isEqual(saved, savedWhenLoaded) && Date.now() - copy.state.dataUpdatedAt < FRESH_MS;
+        if (!isCurrent && !copy?.isActive()) {
+            savedWhenLoaded = saved;
             void queries.prefetchInfiniteQuery({...query, pages: MOST_STORED_PAGES, staleTime: FRESH_MS});
         }
     }
@@ -53,9 +59,9 @@ export function keepLists({api, queries, offlineCopies, session}: Core) {
     session.join({
         start({userId, storage}) {
             queries.setQueryDefaults(pagedKey('listListPlaces', plainList(userId)), {meta: {storeFirst: true}});
-            offlineCopies.keep(apiQuery(api, 'listLists', {}), ({isEnabled, isSuccess, isFetching}) => {
+            offlineCopies.keep(apiQuery(api, 'listLists', {}), ({data, isEnabled, isSuccess, isFetching}) => {
                 if (isEnabled && isSuccess && !isFetching) {
-                    loadSavedAhead(userId);
+                    loadSavedAhead(userId, data.items);
                 }
             });
             return keepIds(storage.value('listedPlaces', 1));

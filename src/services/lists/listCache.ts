@@ -9,7 +9,7 @@ import {
     type ListedIds,
 } from '../../entities/listChanges';
 import type {ListFilters} from '../../entities/listFilters';
-import {invalidate, pagedKey, queryKey} from '../api/keys';
+import {invalidate, pagedKey, queryKey, reload} from '../api/keys';
 import {patch} from '../cache/liveQueries';
 
 const PAGE_LENGTH = 50;
@@ -60,11 +60,15 @@ export function cacheChange(queries: QueryClient, change: ListChange): void {
 }
 
 /** Leaves out a whole list's pins, which are many, and which `cacheChange` keeps right. */
-export function reloadAfterChanges(queries: QueryClient): void {
+export function reloadAfterChanges(queries: QueryClient, listIds: Iterable<string>): void {
     const isFiltered = ({q, openNow}: ListFilters) => Boolean(q ?? openNow);
-    void queries.invalidateQueries({
-        queryKey: ['getListPins'],
-        predicate: query => isFiltered(query.queryKey[1] as ListFilters),
-    });
-    void invalidate(queries, 'listLists', 'getList', 'listListPlaces', 'getListedPlaces', 'getMyStats');
+    for (const id of listIds) {
+        void queries.invalidateQueries({
+            queryKey: queryKey('getListPins', {id}),
+            predicate: query => isFiltered(query.queryKey[1] as ListFilters),
+        });
+        void reload(queries, queryKey('getList', {id}));
+        void reload(queries, queryKey('listListPlaces', {id}));
+    }
+    void invalidate(queries, 'listLists', 'getListedPlaces', 'getMyStats');
 }
