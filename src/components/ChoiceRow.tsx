@@ -12,7 +12,7 @@ interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'leading'
     selected: boolean;
     onPress(): void;
     disabled?: boolean;
-    /** What a screen reader says, when the title alone is not enough. */
+    /** What a screen reader says in place of the title and the subtitle. */
     label?: string;
 }
 
@@ -23,7 +23,7 @@ export default function ChoiceRow({role, selected, onPress, disabled, label, ...
         <Touchable
             role={role}
             aria-label={label ?? row.title}
-            accessibilityHint={row.subtitle}
+            accessibilityHint={label ? undefined : row.subtitle}
             aria-checked={selected}
             disabled={disabled}
             onPress={() => onPress()}>
