@@ -5,7 +5,7 @@ import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
 import {usePlan} from '../../hooks/plans/usePlan';
 
-export const options: ScreenOptions = {topBar: {title: 'Places for this group'}};
+export const options: ScreenOptions = {topBar: {title: 'Places for this group'}, hidesTabs: true};
 
 export default function Suggestions({planId}: PlansRoutes['Plans/Suggestions']) {
     return (
