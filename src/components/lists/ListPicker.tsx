@@ -1,6 +1,6 @@
 import type {ListSummary, PlaceCard} from '@sevenish/contract';
 import {sortBy} from 'es-toolkit';
-import {useState} from 'react';
+import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useListPlaces, type Nearness} from '../../hooks/lists/useListPlaces';
 import {useDebounced} from '../../hooks/time/useDebounced';
@@ -18,6 +18,7 @@ interface Props {
     /** Those of a list's places that can be picked. */
     offered(places: PlaceCard[]): PlaceCard[];
     rowsAmong(places: readonly PlaceCard[]): RowChoices;
+    renderLoader?(among: readonly PlaceCard[]): ReactElement;
 }
 
 const styles = StyleSheet.create({
@@ -26,7 +27,7 @@ const styles = StyleSheet.create({
 });
 
 /** The place picker's other half: the person's lists, nearest first. */
-export default function ListPicker({lists, near, offered, rowsAmong}: Props) {
+export default function ListPicker({lists, near, offered, rowsAmong, renderLoader}: Props) {
     // Adding to a list moves it up the server's order, and the chips must hold still.
     const [firstLists] = useState(lists);
     const [listId, setListId] = useState(lists[0]!.id);
@@ -69,6 +70,7 @@ export default function ListPicker({lists, near, offered, rowsAmong}: Props) {
                     />
                 )}
             </QueryState>
+            {renderLoader?.(inNeutralOrder)}
         </>
     );
 }

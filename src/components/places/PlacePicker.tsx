@@ -16,6 +16,8 @@ import SegmentedControl from '../SegmentedControl';
 interface Props extends Pick<RowChoices, 'tickedIds'> {
     /** `among` is the whole list, in an order that may be sent: the shown one would give the position away. */
     renderRow?(place: PlaceCard, among: readonly PlaceCard[]): ReactElement;
+    /** Rendered once for the whole list, to load what its rows share. */
+    renderLoader?(among: readonly PlaceCard[]): ReactElement;
     onPick(place: PlaceCard): void;
     excludedIds?: readonly string[];
     /** Such as 2027-01-15T19:00, on the places' clock. Places with unknown hours stay listed. */
@@ -34,7 +36,15 @@ const styles = StyleSheet.create({
 });
 
 /** Explore's search without the map, and the person's lists, for choosing a place. It fills a screen. */
-export default function PlacePicker({onPick, excludedIds = [], openAtLocal, near, tickedIds, renderRow}: Props) {
+export default function PlacePicker({
+    onPick,
+    excludedIds = [],
+    openAtLocal,
+    near,
+    tickedIds,
+    renderRow,
+    renderLoader,
+}: Props) {
     const {bottom} = useSafeAreaInsets();
     const {search, nearness, offered} = usePickerSearch({excludedIds, openAtLocal, near});
     const lists = useLists().data?.filter(({placeCount}) => placeCount > 0) ?? [];
@@ -42,6 +52,7 @@ export default function PlacePicker({onPick, excludedIds = [], openAtLocal, near
     // The saved places are on the phone, so they can still be picked offline.
     const cannotSearch = !search.results && !search.editing && !search.words && isTemporary(search.error);
     const source = lists.length === 0 ? 'search' : (chosen ?? (cannotSearch ? 'saved' : 'search'));
+    const found = search.results?.places ?? [];
     const rowsAmong = (among: readonly PlaceCard[]): RowChoices => ({
         tickedIds,
         renderRow: renderRow && (place => renderRow(place, among)),
@@ -60,12 +71,19 @@ export default function PlacePicker({onPick, excludedIds = [], openAtLocal, near
                 />
             )}
             {source === 'saved' ? (
-                <ListPicker lists={lists} near={nearness} offered={offered} rowsAmong={rowsAmong} />
+                <ListPicker
+                    lists={lists}
+                    near={nearness}
+                    offered={offered}
+                    rowsAmong={rowsAmong}
+                    renderLoader={renderLoader}
+                />
             ) : (
                 <>
                     <SearchControls search={search} />
                     <ResultsHeader search={search} />
-                    <ResultsList search={search} {...rowsAmong(search.results?.places ?? [])} />
+                    <ResultsList search={search} {...rowsAmong(found)} />
+                    {renderLoader?.(found)}
                 </>
             )}
         </>

@@ -1,16 +1,13 @@
-import {MAX_NAMED_CANDIDATES, type MealTime, type PlaceCard} from '@sevenish/contract';
-import {useQueries} from '@tanstack/react-query';
-import {chunk} from 'es-toolkit';
-import {candidatesQuery} from '../../hooks/plans/useCandidates';
+import type {MealTime, PlaceCard} from '@sevenish/contract';
+import {useMealHours} from '../../hooks/plans/useMealHours';
 import {themedStyles} from '../../hooks/theme/themedStyles';
-import {useServices} from '../../hooks/useServices';
 import {GUTTER} from '../../styles/tokens';
 import TickRow from '../explore/TickRow';
 import MealPlace from './MealPlace';
 
 interface Props {
     place: PlaceCard;
-    /** The whole list. Rows share its requests, since asking only about those in view would give the position away. */
+    /** The whole list, as its `HoursLoader` has it. */
     among: readonly PlaceCard[];
     times: MealTime[];
     /** Undefined for a row with no checkbox. */
@@ -31,12 +28,7 @@ const useStyles = themedStyles(colors => ({
 
 export default function FoundPlaceRow({place, among, times, ticked, onPress}: Props) {
     const styles = useStyles();
-    const ids = among.map(({id}) => id);
-    const {api} = useServices();
-    const batches = useQueries({
-        queries: chunk(ids, MAX_NAMED_CANDIDATES).map(restaurantIds => candidatesQuery(api, times, {restaurantIds})),
-    });
-    const hours = batches.flatMap(({data}) => data ?? []).find(({id}) => id === place.id)?.hours;
+    const hours = useMealHours(place.id, among, times);
     const disabled = !ticked && hours?.hours === 'closed';
     const row = <MealPlace place={{...place, hours}} disabled={disabled} onPress={onPress} style={styles.row} />;
     return ticked === undefined ? (

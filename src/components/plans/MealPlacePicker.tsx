@@ -4,6 +4,7 @@ import {toLocalText} from '../../entities/planTimes';
 import OfflineBanner from '../OfflineBanner';
 import PlacePicker from '../places/PlacePicker';
 import FoundPlaceRow from './FoundPlaceRow';
+import HoursLoader from './HoursLoader';
 
 interface Props extends ComponentProps<typeof PlacePicker> {
     times: MealTime[];
@@ -17,6 +18,7 @@ export default function MealPlacePicker({times, ...picker}: Props) {
             <PlacePicker
                 {...picker}
                 openAtLocal={toLocalText(times[0]!)}
+                renderLoader={rows => <HoursLoader places={rows} times={times} />}
                 renderRow={(place, rows) => (
                     <FoundPlaceRow
                         place={place}
