@@ -4,9 +4,10 @@ import {isShared, whoShares} from '../../entities/listWording';
 import type {KnownList} from '../../hooks/lists/useLists';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {themedStyles} from '../../hooks/theme/themedStyles';
+import {useColors} from '../../hooks/theme/useColors';
 import {GUTTER} from '../../styles/tokens';
-import Avatar from '../Avatar';
 import Button from '../Button';
+import Faces from '../Faces';
 import MenuRow from '../MenuRow';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -20,15 +21,14 @@ const MOST_FACES = 3;
 
 const useStyles = themedStyles(colors => ({
     header: {paddingHorizontal: GUTTER, paddingVertical: 8, borderBottomWidth: 1, borderColor: colors.line},
-    about: {flexDirection: 'row', alignItems: 'center', gap: 18},
-    faces: {flexDirection: 'row'},
-    face: {marginRight: -8, borderRadius: 18, borderWidth: 2, borderColor: colors.background},
+    about: {flexDirection: 'row', alignItems: 'center', gap: 16},
     words: {flex: 1},
 }));
 
 /** A list's size, who shares it, and the ways to add to it. */
 export default function ListHeader({list}: Props) {
     const styles = useStyles();
+    const colors = useColors();
     const {push} = useNavigation();
     const listId = list.id;
     const size = countOf(list.placeCount, 'place');
@@ -52,13 +52,7 @@ export default function ListHeader({list}: Props) {
                         onPress={() => push('Lists/Members', {listId})}
                         style={styles.about}>
                         {list.members && (
-                            <View style={styles.faces}>
-                                {list.members.slice(0, MOST_FACES).map(member => (
-                                    <View key={member.id} style={styles.face}>
-                                        <Avatar person={member} size={32} />
-                                    </View>
-                                ))}
-                            </View>
+                            <Faces people={list.members.slice(0, MOST_FACES)} size={32} ring={colors.background} />
                         )}
                         {words}
                     </Touchable>

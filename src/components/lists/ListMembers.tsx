@@ -2,9 +2,7 @@ import type {ListDetails, Person} from '@sevenish/contract';
 import {isOwnNamed} from '../../entities/listWording';
 import {useApiMutation} from '../../hooks/api/useApiMutation';
 import {useDialogs} from '../../hooks/navigation/useDialogs';
-import Avatar from '../Avatar';
-import IconButton from '../IconButton';
-import Row from '../Row';
+import MemberRow from '../people/MemberRow';
 import SectionHeader from '../SectionHeader';
 import StatusLabel from '../StatusLabel';
 
@@ -26,28 +24,15 @@ export default function ListMembers({list}: Props) {
     return (
         <>
             <SectionHeader title="In this list" />
-            {list.members.map(member => {
-                const isOwner = member.id === list.owner?.id;
-                return (
-                    <Row
-                        key={member.id}
-                        leading={<Avatar person={member} />}
-                        title={member.displayName}
-                        aside={isOwner && <StatusLabel title="Owner" tone="brand" />}
-                        trailing={
-                            isOwnNamed(list) &&
-                            !isOwner && (
-                                <IconButton
-                                    icon="close"
-                                    color="muted"
-                                    label={`Remove ${member.displayName}`}
-                                    onPress={() => remove(member)}
-                                />
-                            )
-                        }
-                    />
-                );
-            })}
+            {list.members.map(member => (
+                <MemberRow
+                    key={member.id}
+                    person={member}
+                    aside={member.id === list.owner?.id && <StatusLabel title="Owner" tone="brand" />}
+                    removable={isOwnNamed(list)}
+                    onRemove={() => remove(member)}
+                />
+            ))}
         </>
     );
 }
