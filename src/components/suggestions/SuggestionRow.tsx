@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {inOneLine, suggestionLine} from '../../entities/suggestionWording';
 import {useDistance} from '../../hooks/location/useDistance';
-import {useNavigation} from '../../hooks/navigation/useNavigation';
+import {useOpenPlace} from '../../hooks/places/usePlace';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import FactChips from '../places/FactChips';
@@ -29,13 +29,13 @@ const useStyles = themedStyles(colors => ({
 
 export default function SuggestionRow({place, children}: Props) {
     const styles = useStyles();
-    const navigation = useNavigation();
+    const openPlace = useOpenPlace();
     const distance = useDistance(place);
     return (
         <WithAside aside={<View style={styles.control}>{children}</View>} room={170} style={styles.row}>
             <Touchable
                 aria-label={compact([place.name, describeFood(place), distance, suggestionLine(place)]).join(', ')}
-                onPress={() => navigation.push('Places/Show', {placeId: place.id})}
+                onPress={() => openPlace(place)}
                 style={styles.place}>
                 <PlaceThumbnail place={place} size={44} />
                 <View style={styles.words}>

@@ -1,5 +1,4 @@
 import {PEOPLE_LINK} from '@sevenish/contract';
-import {noop} from 'es-toolkit';
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import EmptyState from '../../components/EmptyState';
@@ -11,6 +10,7 @@ import PlansSection from '../../components/plans/PlansSection';
 import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import {toPeopleRows} from '../../factories/peopleRows';
+import {asOnePage} from '../../hooks/api/usePagedQuery';
 import {useWholeList} from '../../hooks/api/useWholeList';
 import {useFriends} from '../../hooks/friends/useFriends';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
@@ -70,14 +70,11 @@ export default function List() {
         <>
             <OfflineBanner />
             <PagedList
-                query={{
+                query={asOnePage({
                     data: rows,
                     error: requests.error ?? conversations.error ?? friends.error ?? crews.error,
                     refetch: () => reloadPeople(queries),
-                    hasMore: false,
-                    moreFailed: false,
-                    loadMore: noop,
-                }}
+                })}
                 ListHeaderComponent={PlansSection}
                 keyExtractor={({key}) => key}
                 getItemType={({kind}) => kind}

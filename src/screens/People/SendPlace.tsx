@@ -1,4 +1,3 @@
-import {noop} from 'es-toolkit';
 import PlaceToSend from '../../components/chat/PlaceToSend';
 import RecipientRow from '../../components/chat/RecipientRow';
 import EmptyState from '../../components/EmptyState';
@@ -9,6 +8,7 @@ import QueryState from '../../components/QueryState';
 import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PeopleRoutes} from '../../definitions/routes/People';
+import {asOnePage} from '../../hooks/api/usePagedQuery';
 import {useRecipients} from '../../hooks/chat/useRecipients';
 import {usePlace} from '../../hooks/places/usePlace';
 
@@ -26,7 +26,7 @@ export default function SendPlace({placeId}: PeopleRoutes['People/SendPlace']) {
                     <>
                         <PlaceToSend place={place} />
                         <PagedList
-                            query={{...recipients, hasMore: false, moreFailed: false, loadMore: noop}}
+                            query={asOnePage(recipients)}
                             keyExtractor={({id}) => id}
                             renderItem={({item}) => <RecipientRow recipient={item} onSend={() => send(place, item)} />}
                             skeleton={skeleton}
