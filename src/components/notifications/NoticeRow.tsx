@@ -3,7 +3,7 @@ import {compact} from 'es-toolkit';
 import {View} from 'react-native';
 import {dayOrTime} from '../../entities/chatWording';
 import {targetOf} from '../../factories/linkTarget';
-import {useScreen} from '../../hooks/navigation/useScreen';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {useMinute} from '../../hooks/time/useMinute';
 import {useServices} from '../../hooks/useServices';
@@ -41,8 +41,8 @@ const useStyles = themedStyles(colors => ({
 
 export default function NoticeRow({notice}: Props) {
     const styles = useStyles();
-    const {navigator, settings} = useServices().platform;
-    const {componentId} = useScreen();
+    const {settings} = useServices().platform;
+    const navigation = useNavigation();
     const {title, link, seen} = notice;
     const body = onReadersClock(notice.body);
     const when = dayOrTime(notice.createdAt, useMinute());
@@ -51,7 +51,7 @@ export default function NoticeRow({notice}: Props) {
     // Pushed, so that Back returns to the list. A link with no screen of its own is to People, which lies beneath.
     function open() {
         const destination = targetOf(link, settings.serverUrl)?.destination;
-        void (destination ? navigator.push(componentId, destination) : navigator.close(componentId));
+        void (destination ? navigation.pushDestination(destination) : navigation.close());
     }
 
     return (

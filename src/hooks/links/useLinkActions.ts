@@ -4,7 +4,7 @@ import {useCallback} from 'react';
 import {linksIn} from '../../entities/messageLinks';
 import {targetOf} from '../../factories/linkTarget';
 import type {MenuAction} from '../navigation/useMenu';
-import {useScreen} from '../navigation/useScreen';
+import {useNavigation} from '../navigation/useNavigation';
 import {useServices} from '../useServices';
 import {useOpenAddress} from './useOpenAddress';
 
@@ -17,8 +17,8 @@ const SUBJECTS: Partial<Record<AppLink['kind'], string>> = {
 
 /** An action for each web address in a text. One of our own opens its screen over this one, so Back returns here. */
 export function useLinkActions(): (text: string) => MenuAction[] {
-    const {navigator, settings} = useServices().platform;
-    const {componentId} = useScreen();
+    const {settings} = useServices().platform;
+    const navigation = useNavigation();
     const openAddress = useOpenAddress();
     return useCallback(
         text =>
@@ -31,9 +31,9 @@ export function useLinkActions(): (text: string) => MenuAction[] {
                     return {
                         title: all.length > 1 ? `Open link ${at + 1}, ${subject}` : `Open ${subject}`,
                         icon: destination ? 'arrow-right' : 'open-in-new',
-                        value: () => (destination ? navigator.push(componentId, destination) : openAddress(address)),
+                        value: () => (destination ? navigation.pushDestination(destination) : openAddress(address)),
                     };
                 }),
-        [navigator, settings, componentId, openAddress],
+        [navigation, settings, openAddress],
     );
 }

@@ -12,8 +12,11 @@ function opener(show: (destination: Destination) => Promise<void>): Open {
 
 /** The ways out of one screen. */
 export function createNavigation(navigator: Navigator, componentId: string) {
+    const pushDestination = (destination: Destination) => navigator.push(componentId, destination);
     return {
-        push: opener(destination => navigator.push(componentId, destination)),
+        push: opener(pushDestination),
+        /** For a screen that a link names. */
+        pushDestination,
         /** For creating something: Cancel is on the left. */
         openModal: opener(destination => navigator.openModal(destination, 'Cancel')),
         /** For looking at something: Close is on the left. */
