@@ -25,7 +25,8 @@ const ICONS: Record<PlanState, IconName> = {
 };
 
 const styles = StyleSheet.create({
-    aside: {alignItems: 'flex-end', gap: 4},
+    aside: {flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%'},
+    mark: {flexShrink: 1},
 });
 
 export default function PlanRow({plan}: Props) {
@@ -42,7 +43,9 @@ export default function PlanRow({plan}: Props) {
             label={compact([plan.title, line, mark.title, unread && `${unread} unread`]).join(', ')}
             aside={
                 <View style={styles.aside}>
-                    <StatusLabel {...mark} />
+                    <View style={styles.mark}>
+                        <StatusLabel {...mark} />
+                    </View>
                     <UnreadCount count={unread} />
                 </View>
             }
