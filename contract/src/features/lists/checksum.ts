@@ -1,8 +1,13 @@
-const numberOf = (uuid: string) => parseInt(uuid.slice(-8), 16);
+const PRIME = 4_294_967_291;
+
+const lastDigits = (uuid: string, count: number) => parseInt(uuid.slice(-count), 16);
+
+// Thirteen hexadecimal digits are as many as a number holds exactly.
+const termOf = (listId: string, placeId: string) => (lastDigits(listId, 5) + 1) * lastDigits(placeId, 8);
 
 /** Stands for which places are in which lists, in any order, so that a phone can ask whether its copy is still right. */
 export function checksumOfLists(lists: {id: string; placeIds: string[]}[]): number {
     return lists
-        .flatMap(({id, placeIds}) => placeIds.map(placeId => Math.imul(numberOf(id) | 1, numberOf(placeId))))
-        .reduce((sum, term) => (sum + term) >>> 0, 0);
+        .flatMap(({id, placeIds}) => placeIds.map(placeId => termOf(id, placeId)))
+        .reduce((sum, term) => (sum + term) % PRIME, 0);
 }
