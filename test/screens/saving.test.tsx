@@ -152,7 +152,7 @@ test('unsaving asks first when a note would go with it', async () => {
 });
 
 test('offline, a note that isn’t on the phone can’t be written over', async () => {
-    const newer = range(150).map(index => aCard({name: `Place ${index}`}));
+    const newer = range(200).map(index => aCard({name: `Place ${index}`}));
     const {app} = await start({saved: [...newer, {...aCard(place), note: 'Cash only'}]});
     await app.push('Contribute/Rate', {placeId: place.id});
     await pass(1000);

@@ -36,7 +36,7 @@ test('only the newest answers that fit are stored, and only the first pages of a
     queries.setQueryData(['list'], {pages: range(10), pageParams: range(10)});
     const restored = await launchAs('ada');
     expect(range(3).filter(age => restored.getQueryData([age]))).toEqual([0, 1]);
-    expect(restored.getQueryData(['list'])).toEqual({pages: [0, 1, 2], pageParams: [0, 1, 2]});
+    expect(restored.getQueryData(['list'])).toEqual({pages: [0, 1, 2, 3], pageParams: [0, 1, 2, 3]});
 });
 
 test('many large searches leave room for an older answer of another kind', async () => {

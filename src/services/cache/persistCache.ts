@@ -8,7 +8,7 @@ import type {SessionMember} from '../session/members';
 // Android reads at most 2 MB of one stored value, and a character can take three bytes.
 export const MOST_STORED_CHARACTERS = 650_000;
 const ENDPOINT_SHARE = MOST_STORED_CHARACTERS / 4;
-export const MOST_STORED_PAGES = 3;
+export const MOST_STORED_PAGES = 4;
 const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
