@@ -14,12 +14,7 @@ export function pagedKey<N extends EndpointName>(name: N, input?: InputOf<N>) {
 /** Reloads what is on screen of the queries whose keys start so, and marks the rest as stale. */
 export async function reload(queries: QueryClient, keyStart: QueryKey): Promise<void> {
     // A first load that is under way would not start again, and its old answer would pass for fresh.
-    // A static query is never reloaded, so its first load must be left to finish.
-    await queries.cancelQueries({
-        queryKey: keyStart,
-        type: 'active',
-        predicate: query => query.state.data === undefined && !query.isStatic(),
-    });
+    await queries.cancelQueries({queryKey: keyStart, type: 'active', predicate: ({state}) => state.data === undefined});
     await queries.invalidateQueries({queryKey: keyStart});
 }
 
