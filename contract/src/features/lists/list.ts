@@ -10,14 +10,14 @@ export const MAX_LISTS = 200;
 export const MAX_LIST_MEMBERS = 50;
 export const MAX_LIST_NAME_LENGTH = 60;
 export const MAX_LIST_NOTE_LENGTH = 2000;
-export const MAX_LISTED_NAME_LENGTH = 200;
-export const MAX_LISTED_ADDRESS_LENGTH = 300;
+const MAX_LISTED_NAME_LENGTH = 200;
+const MAX_LISTED_ADDRESS_LENGTH = 300;
 export const MAX_ENTRIES_AT_ONCE = 200;
 
 /** Everyone has this list, under the id of their own account. */
 export const SAVED_LIST_NAME = 'Saved places';
 
-export const LIST_KINDS = ['saved', 'named', 'crew'] as const;
+const LIST_KINDS = ['saved', 'named', 'crew'] as const;
 export type ListKind = (typeof LIST_KINDS)[number];
 
 export const listFormSchema = object({name: line('The name', MAX_LIST_NAME_LENGTH).required('Give the list a name.')});

@@ -5,6 +5,7 @@ import {toSitting} from './hoursRules';
 import {foldDays, foldWeek, formatSpanBriefly, WEEKDAY_NAMES, type HoursLine} from './hoursWording';
 import {describeOpenState} from './openStatus';
 import type {Place} from './place';
+import {MS_PER_MINUTE} from './placeClock';
 
 export type PlaceHours = Pick<Place, 'hours' | 'today' | 'comingDays' | 'openState' | 'closure'>;
 
@@ -17,13 +18,12 @@ export const WITHOUT_HOURS = {
     permanent: {title: 'This place no longer opens', subtitle: undefined},
 };
 
-const MINUTE_MS = 60_000;
 // The phone has no time zones, so its reading of the place's clock is this far out on the night when the clocks change.
 const CLOCK_CHANGE_MINUTES = 60;
 
 /** Since the start of the day on which the place was loaded, which may be days ago. */
 function minutesPassed({today}: PlaceHours, now: Date): number {
-    return Math.max(0, MINUTES_PER_DAY + (now.getTime() - Date.parse(today.endsAt)) / MINUTE_MS);
+    return Math.max(0, MINUTES_PER_DAY + (now.getTime() - Date.parse(today.endsAt)) / MS_PER_MINUTE);
 }
 
 /** Yesterday, today and the days that follow, as far as they are known. */

@@ -28,7 +28,7 @@ export {
 export {readGuestView, searchAsGuest, type FoundPlace, type GuestView} from './guests/guestViewService';
 export {followMemberLink, visitAsMember} from './guests/memberLinkService';
 export {followLink, guestOf, hasBecomeMember, personalTokenOf, type Visit} from './guests/visits';
-export {pooledCrewNeeds, pooledNeedsOf} from './needs/pooling';
+export {isAbsent, pooledCrewNeeds, pooledNeedsOf} from './needs/pooling';
 export {wentToMeal} from './people/attendance';
 export {jsonRows, loadPlan} from './planQueries';
 export {pastBefore} from './readingService';

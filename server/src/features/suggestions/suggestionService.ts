@@ -14,6 +14,7 @@ import {requireCrew} from '../crews';
 import {friendsAmong} from '../friends';
 import {timedFields} from '../places';
 import {
+    isAbsent,
     loadPlan,
     momentOf,
     pooledCrewNeeds,
@@ -52,7 +53,7 @@ export async function getPlanSuggestions(
     const {plan} = requireMember(await loadPlan(context.db, id, actor.id), actor.id);
     // The reasons name needs, and a crew's outlast its plans.
     requireStillOn(context, plan);
-    const coming = plan.voters.filter(({rsvp}) => rsvp?.answer !== 'no');
+    const coming = plan.voters.filter(voter => !isAbsent(voter));
     const starts = possibleTimes(plan);
     const meal: Meal = {
         meal: mealServedAt(localStartOf(plan).hour),

@@ -33,7 +33,7 @@ export function personalTokenOf({token, secret}: Visit): string {
     return token + encodeURIComponent(secret);
 }
 
-export function deadLink(): Refusal {
+function deadLink(): Refusal {
     return new Refusal('NOT_FOUND', 'This link no longer works. If the plan is still on, ask for a new one.');
 }
 
