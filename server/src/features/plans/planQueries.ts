@@ -25,7 +25,10 @@ export interface PlanPlace extends KnownOfPlace {
     trouble: Trouble | null;
 }
 
-export interface PlanRow extends Omit<StoredPlan, 'clientId' | 'state' | 'guestLinkSealed' | 'createdAt'> {
+export interface PlanRow extends Omit<
+    StoredPlan,
+    'clientId' | 'state' | 'guestLinkSealed' | 'inherited' | 'createdAt'
+> {
     state: PlanState;
     voters: Voter[];
     /** These two are by their owner's id, who need not be in the plan. */
@@ -54,12 +57,13 @@ const VOTERS = `
     select voter.id, user_id as "userId", guest_key as "guestKey", former_guest_key as "formerGuestKey",
         photo_id as "photoId", coalesce(display_name, guest_name) as "displayName",
         availability, rsvp, nudged_about as "nudgedAbout",
-        (select coalesce(json_object_agg(restaurant_id, vote), '{}') from plan_votes where voter_id = voter.id) as votes,
-        (select coalesce(json_object_agg(restaurant_id, reason), '{}') from plan_votes
-            where voter_id = voter.id and reason is not null) as reasons,
+        coalesce(ballot.votes, '{}') as votes, coalesce(ballot.reasons, '{}') as reasons,
         ${blockExists(':viewerId', 'voter.user_id')} as blocked,
         user_id is not null or exists (select ${threadMember('voter.id')}) as "inThread"
-    from plan_voters as voter left join users on users.id = user_id
+    from plan_voters as voter left join users on users.id = user_id, lateral (
+        select json_object_agg(restaurant_id, vote) as votes,
+            json_object_agg(restaurant_id, reason) filter (where reason is not null) as reasons
+        from plan_votes where voter_id = voter.id) as ballot
     where plan_id = plan.id order by position`;
 
 const PLACES = `
