@@ -6,6 +6,7 @@ import {bestTime, leaderOf, MEAL_HOURS, passedOverIn, rankByVotes} from './tally
 import {
     defaultTitle,
     describeMealHours,
+    formatHeadcount,
     formatMealTime,
     formatMove,
     formatTally,
@@ -123,4 +124,15 @@ test('the tally and the time left are put in few words', () => {
         lines,
         ['1 min', '12 min', '3 hours', '3 days'].map(left => `3 of 4 voted · closes in ${left}`),
     );
+});
+
+test('the headcount of a plan that is over says what people answered, and not who went', () => {
+    for (const [over, headcount, maybeCount, unansweredCount, words] of [
+        [false, 0, 0, 5, '0 going · 5 not answered'],
+        [true, 0, 0, 5, '5 didn’t answer'],
+        [true, 3, 1, 2, '3 planned to go · 1 maybe · 2 didn’t answer'],
+        [true, 0, 0, 0, 'Nobody planned to go'],
+    ]) {
+        assert.equal(formatHeadcount({over, headcount, maybeCount, unansweredCount}), words);
+    }
 });

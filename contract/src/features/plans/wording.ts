@@ -69,16 +69,15 @@ export function formatRsvp({answer, extra}: Rsvp): string {
     return extra > 0 ? `${RSVP_LABELS[answer]} +${extra}` : RSVP_LABELS[answer];
 }
 
-/** "5 going · 1 maybe · 1 not answered". */
-export function formatHeadcount(plan: Pick<Plan, 'headcount' | 'maybeCount' | 'unansweredCount'>): string {
-    const {headcount, maybeCount, unansweredCount} = plan;
-    return [
-        `${headcount} going`,
+/** "5 going · 1 maybe · 1 not answered". Afterwards it says what people answered, since nobody knows who went. */
+export function formatHeadcount(plan: Pick<Plan, 'headcount' | 'maybeCount' | 'unansweredCount' | 'over'>): string {
+    const {headcount, maybeCount, unansweredCount, over} = plan;
+    const counts = [
+        over ? headcount && `${headcount} planned to go` : `${headcount} going`,
         maybeCount && `${maybeCount} maybe`,
-        unansweredCount && `${unansweredCount} not answered`,
-    ]
-        .filter(Boolean)
-        .join(' · ');
+        unansweredCount && `${unansweredCount} ${over ? 'didn’t answer' : 'not answered'}`,
+    ];
+    return counts.filter(Boolean).join(' · ') || 'Nobody planned to go';
 }
 
 function daysUntil(meal: DateTime, now: Date): number {
