@@ -60,7 +60,8 @@ function Reasons({path, place: {id, name, myReason}}: {path: string; place: Ball
 }
 
 export function Ballot({path, plan, guest, takesNeeds, now}: PartProps): ReactElement {
-    const leader = leaderOf(plan.places);
+    // Which place leads depends on needs, and a member's link shows nothing of those.
+    const leader = guest?.byMail ? undefined : leaderOf(plan.places);
     return (
         <Section id="where" title="Where?">
             {plan.places.map(place => (

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {connectAs} from '../../../test/chat';
 import {mailFor, personalLinkIn} from '../../../test/mail';
+import {addPlaces} from '../../../test/places';
 import {addOpenPlaces, addPlan, openAsGuest, planOf} from '../../../test/plans';
 import {startTestServer} from '../../../test/server';
 import {dumpEverything} from '../../../test/traces';
@@ -84,6 +85,23 @@ test('forwarded, even the organiser’s link gives nothing beyond answering in t
     assert.deepEqual(await Promise.all(beyond.map(statusOf)), [404, 404, 404, 404, 404]);
     const asSession = await fetch(`${server.url}/me`, {headers: {authorization: `Bearer ${url.split('/').at(-1)}`}});
     assert.equal(asSession.status, 401);
+});
+
+test('answering Can’t on a forwarded link shows nothing of the member’s needs', async () => {
+    const restaurantIds = await addPlaces(server, [{name: 'The Cellar', lacks: ['step_free']}, {name: 'Greenhouse'}]);
+    const {id, ana, ben} = await addPlan(server, {restaurantIds});
+    const url = await linkOf(ben);
+    await ben.call('setPlanNeeds', {id, amenities: ['step_free']});
+    for (const restaurantId of restaurantIds) {
+        await ana.call('voteInPlan', {id, restaurantId, vote: 'yes'});
+    }
+    const holder = await openAsGuest(url);
+    const ballot = () => restaurantIds.map(placeId => holder.page.getElementById(placeId).toString());
+    const withNeeds = ballot();
+    await holder.open(url, {answer: 'no'});
+
+    assert.deepEqual(ballot(), withNeeds);
+    assert.doesNotMatch(holder.text, /Leading/);
 });
 
 test('a link dies for good when its member leaves, and otherwise a day after the meal', async () => {

@@ -1,7 +1,9 @@
 import {
+    describeFit,
     firstNameOf,
     mealHoursOf,
     nearbySearchBox,
+    NO_NEEDS,
     parse,
     placeSearchSchema,
     type BallotPlace,
@@ -41,7 +43,12 @@ export type FoundPlace = PlaceCard & Pick<BallotPlace, 'mealHours' | 'hoursByTim
 
 /** In a small plan, what a place lacks and why it got a No would tell of the member whose link was forwarded. */
 function withoutNeeds(plan: GuestView['plan']): GuestView['plan'] {
-    const places = plan.places.map(place => ({...place, fitNotes: [], reasonCounts: {}, myReason: null}));
+    const places = plan.places.map(place => ({
+        ...place,
+        ...describeFit(place, NO_NEEDS),
+        reasonCounts: {},
+        myReason: null,
+    }));
     return {...plan, places, passedOverId: null, myNeeds: null};
 }
 
