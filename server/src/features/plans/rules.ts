@@ -1,6 +1,7 @@
 import {
     describeFit,
     isOver,
+    MEAL_MINUTES,
     mealHoursOf,
     offersTimes,
     Refusal,
@@ -10,6 +11,7 @@ import {
     type MealStart,
 } from '@sevenish/contract';
 import type {Context} from '../../platform/context';
+import {fromNow} from '../../platform/time/fromNow';
 import {readSchedule} from '../places';
 import {pooledNeedsOf} from './needs/pooling';
 import type {PlanPlace, PlanRow, Voter} from './planQueries';
@@ -45,6 +47,9 @@ export function requireMember<P extends PlanRow>(plan: P | undefined, userId: st
     }
     return {plan, me};
 }
+
+/** A meal that began before this is over. */
+export const earliestComing = (context: Context): Date => fromNow(context, {minutes: -MEAL_MINUTES});
 
 export function isStillOn({clock}: Context, plan: PlanRow): boolean {
     return plan.state !== 'cancelled' && !isOver(plan, clock.now());

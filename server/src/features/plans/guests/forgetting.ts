@@ -36,7 +36,6 @@ export const forgetGuests: Job<{planId: string}> = {
                 await trx('plans').where({id: planId}).update(NO_LINK);
                 await trx('planRequests').where({planId}).delete();
                 await eraseNeeds({context, trx, plan});
-                await eraseNoticesFrom(trx, [planId]);
                 await deleteGuests({context, trx, plan}, guestsOf(plan));
             }
         }),

@@ -1,21 +1,18 @@
-import {hasNeeds, MEAL_MINUTES, poolNeeds, type AppliedNeeds, type NeedsForm} from '@sevenish/contract';
+import {hasNeeds, poolNeeds, type AppliedNeeds, type NeedsForm} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
-import {fromNow} from '../../../platform/time/fromNow';
 import {announceChange} from '../../notifications';
 import {limitPlanChanges} from '../limits';
-import {userIdsOf} from '../rules';
+import {earliestComing, userIdsOf} from '../rules';
 import type {NeedsCopy} from '../tables';
 import {copiesOf, readCopiesOf} from './appliedQueries';
+import {changeWithWarnings} from './warning';
 
 const OWNER_TAKES_PART = `(
     crew_id in (select crew_id from crew_members where user_id = :userId)
     or plan_id in (select plan_id from plan_voters where user_id = :userId and starts_at > :earliest)
 )`;
-
-/** A meal that began before this is over. */
-const earliestComing = (context: Context) => fromNow(context, {minutes: -MEAL_MINUTES});
 
 /** Has the apps read again in every coming plan in which these copies count. */
 export async function refreshBallots(context: Context, trx: Knex, changed: Partial<NeedsCopy>[]): Promise<void> {
@@ -40,7 +37,7 @@ export async function getAppliedNeeds(context: Context, actor: Actor): Promise<A
 export async function replaceAppliedNeeds(context: Context, actor: Actor, form: NeedsForm): Promise<void> {
     const needs = poolNeeds([form]);
     await limitPlanChanges(context, actor.id);
-    await context.db.transaction(async trx => {
+    await changeWithWarnings(context, {userId: actor.id}, async trx => {
         const unwanted = copiesOf(trx, actor.id);
         if (hasNeeds(needs)) {
             unwanted.whereRaw(`${OWNER_TAKES_PART} is not true`, {userId: actor.id, earliest: earliestComing(context)});

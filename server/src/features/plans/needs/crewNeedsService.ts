@@ -7,6 +7,7 @@ import {fromNow} from '../../../platform/time/fromNow';
 import {requireCrew} from '../../crews';
 import {limitPlanChanges} from '../limits';
 import {refreshBallots} from './appliedService';
+import {changeWithWarnings} from './warning';
 
 interface Membership {
     crewId: string;
@@ -23,7 +24,7 @@ export async function setCrewNeeds(context: Context, actor: Actor, input: InputO
     const [member, needs] = [{crewId: input.id, userId: actor.id}, poolNeeds([input])];
     await limitPlanChanges(context, actor.id);
     await requireCrew(context.db, input.id, actor.id);
-    await context.db.transaction(async trx => {
+    await changeWithWarnings(context, member, async trx => {
         if (!hasNeeds(needs)) {
             return withdraw(context, trx, member);
         }

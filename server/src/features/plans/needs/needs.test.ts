@@ -196,6 +196,26 @@ test('the organiser hears once, with no name, that the winner has come not to su
     assert.deepEqual([await warningsOf(ben), (await read()).winnerId], [[], cellar]);
 });
 
+test('needs that are edited or given to the crew warn the organiser too, until the plan is cancelled or past', async () => {
+    const {id, crewId, ana, ben, cleo, vote, planWith} = await addCrew();
+    const warned = async () =>
+        (await ana.call('listNotices')).items.flatMap(({body, link}) => (body.includes('suit') ? link.slice(-36) : []));
+    await vote(ana, cellar, 'yes');
+    await ana.call('closePlan', {id});
+    const ofCrew = await planWith([ben], {restaurantIds: [cellar]});
+    await ben.call('setPlanNeeds', {id, ...VEGAN});
+    await cleo.call('setCrewNeeds', {id: crewId, ...VEGAN});
+    assert.deepEqual(await warned(), []);
+
+    await ben.call('replaceAppliedNeeds', STEP_FREE);
+    assert.deepEqual(await warned(), [id]);
+    await ana.call('cancelPlan', {id});
+    await cleo.call('setCrewNeeds', {id: crewId, ...STEP_FREE});
+    assert.deepEqual(await warned(), [ofCrew.id]);
+    await server.advance({hours: 28});
+    assert.deepEqual(await warned(), []);
+});
+
 test('nothing that another person can read depends on who gave a need, or on how many did', async () => {
     const {id, ana, ben, cleo, addGuest} = await addDinner();
     const crew = await ana.call('createCrew', {name: 'Friday crew', planId: id, friendIds: [ben.id, cleo.id]});
