@@ -7,7 +7,7 @@ export type VoteReason = keyof typeof REASON_LABELS;
 
 export const VOTE_REASONS = Object.keys(REASON_LABELS) as VoteReason[];
 
-export const REASON_QUESTION = 'Say why, if you like. The others see only a count.';
+export const REASON_QUESTION = 'Say why, if you like. Others see a count, and may guess it’s you.';
 
 /** One person's reasons, by the place's id. */
 export type ReasonsByPlace = Partial<Record<string, VoteReason>>;

@@ -59,7 +59,7 @@ const PEOPLE = {
         A crew’s count in all its plans, until you withdraw them or leave. If you are removed they stay, so that nobody
         sees what went with you: in a plan until it erases them, and in a crew for ${NEEDS_OUTLAST_REMOVAL_DAYS} days.
         Saving your needs again erases them there. A guest’s are kept like any plan’s. The reason for a No is kept with
-        the vote, and others see it only as a count.`,
+        the vote, and others see it as a live count, from which they may guess whose it is.`,
     'Past plans and suggestions': `A plan stays with its members after the meal, until they leave it. We note the last
         meal that we asked you to rate. When places are suggested to a group that you are in, your ratings and the crew’s
         list count, and none of your other lists. The part of town that you ask about isn’t kept.`,
