@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {down, up} from '../../migrations/242_inherited_plans';
 import {connectAs} from '../chat';
 import {openAsGuest} from '../plans';
 import {startUpgradedServer} from './upgradedServer';
@@ -63,4 +64,12 @@ test('an old plan becomes a past one, which its place remembers', async () => {
     const {winnerId} = (await ben.call('listPlans', {past: true})).items.find(({id}) => id === plans.decided);
 
     assert.equal((await ben.call('getPlaceMemories', {id: winnerId})).meals[0].planId, plans.decided);
+});
+
+test('an old plan counts as inherited only if it had passed on', async () => {
+    await down(server.db);
+    await server.db('plans').where({id: plans.decided}).update({title: 'A meal together', clientId: null});
+    await up(server.db);
+
+    assert.deepEqual(await server.db('plans').where({inherited: true}).pluck('id'), [plans.decided]);
 });

@@ -48,6 +48,20 @@ test('whoever ignored the invitation, or couldn’t make its time, isn’t said 
     assert.deepEqual(await Promise.all([ana, ben, cleo].map(askedOf)), ['Xi’an House', undefined, undefined]);
 });
 
+test('inheriting a plan, before the meal or after it, isn’t going to it', async () => {
+    for (const hours of [0, 24]) {
+        const {id, ana, ben, places, vote, read} = await addPlan(server);
+        await vote(ana, 'yes');
+        await ana.call('closePlan', {id});
+        passHours(server, hours);
+        await ana.call('deleteAccount');
+        passHours(server, 48 - hours);
+
+        const {meals} = await ben.call('getPlaceMemories', places[0]);
+        assert.deepEqual([(await read(ben)).isOrganiser, meals, await askedOf(ben)], [true, [], undefined]);
+    }
+});
+
 test('only the latest meal is asked about, for a week, while its place is listed', async () => {
     const {id, ana, ben, places} = await addDecidedPlan(server);
     passHours(server, 24);

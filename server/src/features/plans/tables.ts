@@ -15,6 +15,8 @@ export interface Count {
 export interface StoredPlan {
     id: string;
     organiserId: string;
+    /** It passed to its organiser from another. */
+    inherited: boolean;
     clientId: string | null;
     crewId: string | null;
     title: string;

@@ -5,4 +5,5 @@
 export const wentToMeal = (voter: string): string => `coalesce(
     ${voter}.rsvp ->> 'answer' <> 'no',
     (select bool_or(value = 'true') from jsonb_each_text(${voter}.availability) where key::timestamptz = plan.starts_at),
-    ${voter}.user_id = plan.organiser_id or exists (select from plan_votes where voter_id = ${voter}.id offset 0))`;
+    (${voter}.user_id = plan.organiser_id and not plan.inherited)
+        or exists (select from plan_votes where voter_id = ${voter}.id offset 0))`;
