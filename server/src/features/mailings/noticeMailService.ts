@@ -15,14 +15,14 @@ import {sendWithinCap} from './sendingQueries';
 const MOST_TRIES = 100;
 const SECONDS_ADDED_TO_EACH_PAUSE = 15;
 
-type Due = Pick<NoticeRow, 'userId' | 'link'>;
+type Due = Pick<NoticeRow, 'userId' | 'subject'>;
 
 const idsOf = (notices: NoticeRow[]) => notices.map(({id}) => id);
 
-/** The notices are one person's, with one link, newest first. */
+/** The notices are one person's, on one subject, newest first. */
 async function letterFor(context: Context, notices: NoticeRow[]): Promise<Letter | undefined> {
     const [latest] = notices;
-    const target = latest && parseLink(latest.link, context.settings.PUBLIC_URL);
+    const target = latest && parseLink(latest.subject, context.settings.PUBLIC_URL);
     return target?.kind === 'plan' ? planLetter(context, target.id, notices) : latest && noticeLetter(context, latest);
 }
 
@@ -30,11 +30,11 @@ async function letterFor(context: Context, notices: NoticeRow[]): Promise<Letter
  * Gives the time to try again, if any. Everything is read only now, since it may have been seen, undone or turned off
  * while the job waited.
  */
-async function tryToMail(context: Context, {userId, link}: Due, nextTry: Date): Promise<Date | undefined> {
+async function tryToMail(context: Context, {userId, subject}: Due, nextTry: Date): Promise<Date | undefined> {
     const {db, log} = context;
     const recipient = await findRecipient(context, userId);
     const unseen = await noticesShownTo(db, userId)
-        .where({link})
+        .where({subject})
         .whereNot({mail: 'unread'})
         .whereNot({banner: 'shown'})
         .orderBy(['createdAt', 'id'].map(column => ({column, order: 'desc'})));
@@ -59,13 +59,13 @@ async function tryToMail(context: Context, {userId, link}: Due, nextTry: Date): 
 
 export const mailNotices: Job<Due & {tries?: number}> = {
     ...MAIL_NOTICES_JOB,
-    async run(context, {userId, link, tries = 1}) {
+    async run(context, {userId, subject, tries = 1}) {
         const nextTry = fromNow(context, {seconds: tries * SECONDS_ADDED_TO_EACH_PAUSE});
-        const runAt = await tryToMail(context, {userId, link}, nextTry);
+        const runAt = await tryToMail(context, {userId, subject}, nextTry);
         if (runAt && tries < MOST_TRIES) {
             // Under a key of its own, so that newer news doesn't wait with it.
-            const key = `mail ${userId} ${link} again`;
-            await enqueue(context, context.db, mailNotices, {userId, link, tries: tries + 1}, {runAt, key});
+            const key = `mail ${userId} ${subject} again`;
+            await enqueue(context, context.db, mailNotices, {userId, subject, tries: tries + 1}, {runAt, key});
         }
     },
 };

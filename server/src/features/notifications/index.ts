@@ -12,6 +12,7 @@ export {hasAppOpen, hasPushToken} from './reach';
 export {eraseNoticesFrom, MAIL_NOTICES_JOB, markBannerShown, markSeen, settleMail} from './recordQueries';
 export {withdrawNotices} from './repeatQueries';
 export type {NoticeRow} from './tables';
+export {isUntold, putBackUnmailed, takeUnmailed} from './waitingMailQueries';
 
 export const notifications: Feature = {
     handlers,

@@ -10,7 +10,7 @@ import type {OutgoingNotice} from './outgoingNotice';
 import {hasAppOpen} from './reach';
 import type {NoticeRow} from './tables';
 
-/** Queued here, for one person and link, and run by the feature that writes mail. */
+/** Queued here, for one person and subject, and run by the feature that writes mail. */
 export const MAIL_NOTICES_JOB = {name: 'mail_notices', lane: 'mail', maxAttempts: 10} as const;
 
 // Long enough to make one mail of a slip and its correction, and to read a banner.
@@ -18,8 +18,8 @@ const GATHERING_SECONDS = 20;
 
 const QUEUE_MAIL = queueEach(
     MAIL_NOTICES_JOB,
-    `select concat_ws(' ', 'mail', user_id, link) as key, json_build_object('userId', user_id, 'link', link) as payload
-    from changed where mail <> 'unread' group by user_id, link`,
+    `select concat_ws(' ', 'mail', user_id, subject) as key, json_build_object('userId', user_id, 'subject', subject) as payload
+    from changed where mail <> 'unread' group by user_id, subject`,
     {delaySeconds: GATHERING_SECONDS},
 );
 
@@ -34,7 +34,7 @@ const RECORD = `
         set (id, title, body, link, sender_ids, mail, banner, seen, created_at) = (
             excluded.id, excluded.title, excluded.body, excluded.link, excluded.sender_ids, excluded.mail,
             excluded.banner, false, excluded.created_at)
-        returning user_id, link, mail
+        returning user_id, subject, mail
     ) ${QUEUE_MAIL}`;
 
 /** Puts it in each person's list, in place of one that it repeats, and queues its mail. */
@@ -54,7 +54,7 @@ export const mailWhatWasMissed: Hooks['socketsLost'] = async ({db}, silences) =>
                     select id from notices join json_to_recordset(?) as silence("userId" uuid, since timestamptz)
                         on user_id = silence."userId" and created_at >= since
                     where mail is not null and not seen for update of notices skip locked)
-                returning user_id, link, mail
+                returning user_id, subject, mail
             ) ${QUEUE_MAIL}`,
             [JSON.stringify(silences)],
         );

@@ -1,7 +1,7 @@
 import {formatMealTime, offersTimes, planLink} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {writeLine, type GroupMember} from '../chat';
-import {notify, withdrawNotices} from '../notifications';
+import {notify, putBackUnmailed, takeUnmailed, withdrawNotices} from '../notifications';
 import type {LockedPlan, Voter} from './planQueries';
 import {userIdsOf} from './rules';
 
@@ -24,9 +24,26 @@ const KINDS = {
     move: OUTCOME,
     trouble: OUTCOME,
     cancellation: OUTCOME,
+    // The first is for someone who may have been coming, and the second for one who only knew of the plan.
+    removal: {mail: OUTCOME.mail},
+    disinvitation: {mail: OUTCOME.mail},
 };
 
 export type PlanNoticeKind = keyof typeof KINDS;
+
+export const NO_LONGER_IN = 'You’re no longer in this plan.';
+
+/** The mail that outlasts an organiser, in words that hold nothing of theirs. */
+const IMPERSONAL_BODIES: Partial<Record<string, string>> = {
+    invitation: 'You’re invited.',
+    result: 'Voting has closed.',
+    switch: 'The place has changed.',
+    move: 'The time has changed.',
+    trouble: 'There is news of a place in this plan.',
+    cancellation: 'This plan was cancelled.',
+    removal: NO_LONGER_IN,
+    disinvitation: NO_LONGER_IN,
+} satisfies Partial<Record<PlanNoticeKind, string>>;
 
 interface PlanNotice {
     kind: PlanNoticeKind;
@@ -88,4 +105,16 @@ export function withdrawFromMembers(
 ): Promise<void> {
     const outdated = userIdsOf(members).map(userId => ({userId, subject: planLink(plan.id)}));
     return withdrawNotices(context, trx, outdated, onlyKind);
+}
+
+/** For a plan that is passing on. What has yet to be mailed still goes, from nobody and under the new title. */
+export async function withdrawOrganisersWords(locked: LockedPlan, title: string): Promise<void> {
+    const {trx, plan} = locked;
+    const unmailed = await takeUnmailed(trx, userIdsOf(plan.voters), planLink(plan.id));
+    const reworded = unmailed.flatMap(notice => {
+        const body = IMPERSONAL_BODIES[notice.kind];
+        return body ? {...notice, title, body} : [];
+    });
+    await withdrawFromMembers(locked);
+    await putBackUnmailed(trx, reworded);
 }

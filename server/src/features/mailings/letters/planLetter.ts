@@ -3,9 +3,9 @@ import {compact} from 'es-toolkit';
 import type {Context} from '../../../platform/context';
 import {memberPath, publicAddress} from '../../../platform/http/addresses';
 import type {NoticeRow} from '../../notifications';
-import {calendarFile, readGuestView, startIn, visitAsMember, type GuestView, type PlanNoticeKind} from '../../plans';
+import {calendarFile, readGuestView, startIn, visitAsMember, type GuestView} from '../../plans';
 import type {Letter} from './Letter';
-import {openingInApp} from './noticeLetter';
+import {noticeLetter, openingInApp} from './noticeLetter';
 import {planNews} from './planNews';
 
 type Plan = GuestView['plan'];
@@ -48,13 +48,29 @@ function actionLabel({state, hasVoted, myRsvp}: Plan): string {
     return state === 'cancelled' || myRsvp ? 'See the plan' : 'Say if you’re coming';
 }
 
+/** It reads nothing of the plan, which is no longer theirs to see. */
+function removalLetter(context: Context, notices: NoticeRow[]): Letter | undefined {
+    const notice = notices.find(({kind}) => kind === 'removal' || kind === 'disinvitation');
+    return (
+        notice && {
+            ...noticeLetter(context, notice),
+            // Counted as the plan's mail. Under the link that it opens, it would pass for a digest and put the next one off.
+            link: notice.subject,
+            isReliedOn: notice.kind === 'removal',
+            smallPrint: 'If you put this plan in your calendar, take it out.',
+        }
+    );
+}
+
 /** It is made from what the personal link shows, so a forwarded mail gives away no more than that. */
 export async function planLetter(context: Context, planId: string, notices: NoticeRow[]): Promise<Letter | undefined> {
-    const {userId, link} = notices[0]!;
+    const {userId, subject: link} = notices[0]!;
     const visit = await visitAsMember(context, planId, userId);
-    const view = visit && (await readGuestView(context, visit));
-    const kinds = notices.map(({kind}) => kind as PlanNoticeKind);
-    const news = view && planNews(view, kinds);
+    if (!visit) {
+        return removalLetter(context, notices);
+    }
+    const view = await readGuestView(context, visit);
+    const news = planNews(view, notices);
     if (!news) {
         return undefined;
     }

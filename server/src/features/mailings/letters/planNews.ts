@@ -1,12 +1,17 @@
 import {formatMealDate, offersTimes} from '@sevenish/contract';
+import type {NoticeRow} from '../../notifications';
 import type {GuestView, PlanNoticeKind} from '../../plans';
 import type {Letter} from './Letter';
 
 type News = Pick<Letter, 'subject' | 'lead' | 'isReliedOn' | 'cancels'>;
 type Plan = GuestView['plan'];
 
-function mayCome({myRsvp, isOrganiser, hasAnsweredTimes, places}: Plan): boolean {
-    return myRsvp ? myRsvp.answer !== 'no' : isOrganiser || hasAnsweredTimes || places.some(({myVote}) => myVote);
+function hasAnswered({myRsvp, hasAnsweredTimes, places}: Plan): boolean {
+    return myRsvp !== null || hasAnsweredTimes || places.some(({myVote}) => myVote);
+}
+
+function mayCome(plan: Plan): boolean {
+    return plan.myRsvp?.answer !== 'no' && (plan.isOrganiser || hasAnswered(plan));
 }
 
 /** "Friday dinner at Zest, Fri, Jan 15, 7 PM", with as much as is settled. */
@@ -15,12 +20,11 @@ function describe(plan: Plan): string {
     return plan.title + where + (offersTimes(plan) ? '' : `, ${formatMealDate(plan)}`);
 }
 
-function invitation({plan, organiserName}: GuestView): News {
+/** One from nobody has outlasted the organiser who sent it. */
+function invitation({plan, organiserName}: GuestView, {senderIds}: NoticeRow): News {
     const question = plan.state === 'open' ? 'Have your say before voting closes.' : 'Can you come?';
-    return {
-        subject: `${organiserName} invites you: ${describe(plan)}`,
-        lead: `${organiserName} invites you. ${question}`,
-    };
+    const opening = senderIds.length > 0 ? `${organiserName} invites you` : 'You’re invited';
+    return {subject: `${opening}: ${describe(plan)}`, lead: `${opening}. ${question}`};
 }
 
 function nudge({plan, organiserName}: GuestView): News {
@@ -53,20 +57,21 @@ function outcome({plan, organiserName}: GuestView, kinds: PlanNoticeKind[]): [la
     return undefined;
 }
 
-/** The weightiest of these kinds of notice that still holds, worded for the plan as it is now. */
-export function planNews(view: GuestView, kinds: PlanNoticeKind[]): News | undefined {
+/** The weightiest of these notices that still holds, worded for the plan as it is now. */
+export function planNews(view: GuestView, notices: NoticeRow[]): News | undefined {
     const {plan, guest} = view;
     const isReliedOn = mayCome(plan);
-    const isFirstWord = kinds.includes('invitation') && !isReliedOn && !plan.myRsvp;
-    if (plan.over || (plan.state === 'cancelled' && (isFirstWord || !kinds.includes('cancellation')))) {
+    const kinds = notices.map(({kind}) => kind as PlanNoticeKind);
+    const firstWord = !hasAnswered(plan) && notices.find(({kind}) => kind === 'invitation');
+    if (plan.over || (plan.state === 'cancelled' && (firstWord || !kinds.includes('cancellation')))) {
         return undefined;
     }
     if (plan.state === 'cancelled') {
         const lead = `This plan, for ${formatMealDate(plan)}, was cancelled.`;
         return {subject: `Cancelled: ${describe(plan)}`, lead, isReliedOn, cancels: true};
     }
-    if (isFirstWord) {
-        return invitation(view);
+    if (firstWord) {
+        return invitation(view, firstWord);
     }
     const [label, lead] = outcome(view, kinds) ?? [];
     if (lead) {

@@ -1,8 +1,11 @@
-import {PEOPLE_LINK, Refusal, type InputOf} from '@sevenish/contract';
+import {PEOPLE_LINK, planLink, Refusal, type InputOf} from '@sevenish/contract';
 import type {Actor, Context} from '../../../platform/context';
 import type {Hooks} from '../../../platform/hooks';
+import {isUntold} from '../../notifications';
 import {changeAsMember, changeAsOrganiser, changeComingPlans, type PlanChange} from '../changeService';
-import {addLine, asGroupMember, tellMembers, tellOthers} from '../notices';
+import {isAbsent} from '../needs/pooling';
+import {addLine, asGroupMember, NO_LONGER_IN, tellMembers, tellOthers, type PlanNoticeKind} from '../notices';
+import type {LockedPlan, Voter} from '../planQueries';
 import {isOrganiser, isStillOn, memberOf, requireStillOn} from '../rules';
 import {removeMember} from './membership';
 
@@ -27,6 +30,16 @@ export function leavePlan(context: Context, actor: Actor, {id}: InputOf<'leavePl
     });
 }
 
+/** How to tell a member who is about to be put out. One who has yet to hear of the plan needs no mail. */
+export async function removalKindFor({trx, plan}: LockedPlan, member: Voter): Promise<PlanNoticeKind> {
+    const {userId, rsvp, votes, availability} = member;
+    if (rsvp ? !isAbsent(member) : Object.keys({...votes, ...availability}).length > 0) {
+        return 'removal';
+    }
+    const invitation = {userId: userId!, subject: planLink(plan.id), kind: 'invitation'};
+    return (await isUntold(trx, invitation)) ? 'departure' : 'disinvitation';
+}
+
 export function removePlanMember(
     context: Context,
     actor: Actor,
@@ -37,11 +50,12 @@ export function removePlanMember(
         if (userId === actor.id) {
             throw new Refusal('CONFLICT', ORGANISER_STAYS);
         }
-        if (memberOf(change.plan, userId)) {
+        const member = memberOf(change.plan, userId);
+        if (member) {
+            const kind = await removalKindFor(change, member);
             await removeMember(change, userId, {byOrganiser: true});
             await addLine(change, 'was removed', {id: userId});
-            const body = 'You’re no longer in this plan.';
-            await tellMembers(change, {kind: 'departure', body, link: PEOPLE_LINK}, [{userId}]);
+            await tellMembers(change, {kind, body: NO_LONGER_IN, link: PEOPLE_LINK}, [{userId}]);
         }
     });
 }

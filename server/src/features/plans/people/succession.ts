@@ -6,19 +6,20 @@ import {changeGroup, deleteGroups} from '../../chat';
 import {findHeir, heirAmong, type Heir} from '../../friends';
 import {changeComingPlans} from '../changeService';
 import {savePlan} from '../editing/savePlan';
-import {addLine, asGroupMember, tellMembers, withdrawFromMembers} from '../notices';
+import {addLine, asGroupMember, tellMembers, withdrawOrganisersWords} from '../notices';
 import type {LockedPlan, PlanRow} from '../planQueries';
 import {memberOf, placeIn} from '../rules';
-import {leave} from './leavingService';
+import {leave, removalKindFor} from './leavingService';
 
 const PAST_PLAN_TITLE = 'A meal together';
+const PASSED_ON = {inherited: true, clientId: null, note: null};
 
 /** Those who can come have their turn first. */
-const othersIn = (planId: string, organiserId: string) => `
+const membersOf = (planId: string) => `
     select user_id, (coalesce(rsvp ->> 'answer' = 'no', false), position) as turn
-    from plan_voters where plan_id = ${planId} and user_id <> ${organiserId}`;
+    from plan_voters where plan_id = ${planId} and user_id is not null`;
 
-const SUCCESSOR = heirAmong(othersIn('plans.id', 'plans.organiser_id'));
+const SUCCESSOR = heirAmong(`${membersOf('plans.id')} and user_id <> plans.organiser_id`);
 
 // Nobody is told of a suspension.
 const WORDING = {
@@ -29,8 +30,9 @@ const WORDING = {
     suspended: {line: 'is the organiser now', toHeir: 'The organiser is away, so this plan is yours now.'},
 };
 
-function heirOf({trx, plan: {id, organiserId}}: LockedPlan): Promise<Heir | undefined> {
-    return findHeir(trx, othersIn(':id', ':organiserId'), {id, organiserId});
+/** A suspended organiser is still a member, so their blocks count as anyone's do. */
+function heirOf({trx, plan: {id}}: LockedPlan): Promise<Heir | undefined> {
+    return findHeir(trx, membersOf(':id'), {id});
 }
 
 /** The lines that told of the organiser's changes go with their account, so the thread needs the outcome again. */
@@ -43,17 +45,20 @@ function restate(plan: PlanRow): string {
 async function passTo(locked: LockedPlan, {id: heirId, blockerIds}: Heir, why: keyof typeof WORDING): Promise<void> {
     const {plan} = locked;
     const heir = memberOf(plan, heirId)!;
-    await withdrawFromMembers(locked);
+    const title = defaultTitle(plan);
+    await withdrawOrganisersWords(locked, title);
     const staying = plan.voters.filter(({userId}) => userId !== plan.organiserId && !blockerIds.includes(userId!));
-    const changes = {organiserId: heirId, clientId: null, title: defaultTitle(plan), note: null};
+    const changes = {...PASSED_ON, organiserId: heirId, title};
     const saved = await savePlan({...locked, plan: {...plan, voters: staying}}, changes);
     if (plan.state === 'cancelled') {
         return;
     }
     for (const userId of blockerIds) {
-        await leave({...saved, me: memberOf(plan, userId)!}, userId);
+        const me = memberOf(plan, userId)!;
+        const kind = await removalKindFor(saved, me);
+        await leave({...saved, plan: {...saved.plan, voters: [...staying, me]}, me}, userId);
         const body = 'You’re no longer in this plan: its organiser left, and someone you’ve blocked took over.';
-        await tellMembers(saved, {kind: 'change', body, link: PEOPLE_LINK, impersonal: true}, [{userId}]);
+        await tellMembers(saved, {kind, body, link: PEOPLE_LINK, impersonal: true}, [{userId}]);
     }
     await addLine(saved, WORDING[why].line, asGroupMember(heir));
     await addLine(saved, restate(saved.plan));
@@ -70,9 +75,9 @@ export async function handOver(locked: LockedPlan): Promise<void> {
     }
 }
 
-/** They stay as a member, since a suspension can be lifted. */
+/** They stay as a member, since a suspension can be lifted. A cancelled plan passes on too, or its mail would be lost. */
 export const replaceSuspendedOrganiser: Hooks['personSuspended'] = (context, trx, organiserId) =>
-    changeComingPlans(context, trx, trx('plans').where({organiserId}).whereNot({state: 'cancelled'}), async locked => {
+    changeComingPlans(context, trx, trx('plans').where({organiserId}), async locked => {
         const heir = await heirOf(locked);
         if (heir?.active) {
             await passTo(locked, heir, 'suspended');
@@ -84,7 +89,7 @@ export async function handOverTheRest(trx: Knex.Transaction, organiserId: string
     const own = () => trx('plans').where({organiserId});
     const idsOf = (rows: {id: string}[]) => rows.map(({id}) => id);
     const deleted = await own().whereRaw(`${SUCCESSOR} is null`).delete(['id']);
-    const changes = {organiserId: trx.raw(SUCCESSOR), clientId: null, title: PAST_PLAN_TITLE, note: null};
+    const changes = {...PASSED_ON, organiserId: trx.raw(SUCCESSOR), title: PAST_PLAN_TITLE};
     const kept = await own().update(changes, ['id']);
     await deleteGroups(trx, idsOf(deleted));
     await changeGroup(trx, idsOf(kept), {title: PAST_PLAN_TITLE});
