@@ -74,7 +74,8 @@ export function toPeopleRows(
             'Friend requests',
             incoming.flatMap(({id, person}) => (person ? {kind: 'incoming', key: id, person} : [])),
         ),
-        ...(crews.length > 0 || friends.length > 0 ? crewSection(crews, conversations) : []),
+        // With one friend, their thread is all the crew that anyone needs.
+        ...(crews.length > 0 || friends.length > 1 ? crewSection(crews, conversations) : []),
         ...section(
             'Messages',
             threads.map(conversation => ({kind: 'conversation', key: conversation.id, conversation})),
