@@ -15,7 +15,7 @@ const FIELDS = {
     job: /^[a-z_]+$/,
     requestId: /^[\da-f-]{36}$/,
     method: /^[A-Z]+$/,
-    route: /^(\/(:\w+|[a-z.-]*))*$/,
+    route: /^(\/(:\w+|[a-z.-]*))*(\{\/:\w+\})?$/,
     status: /^\d{3}$/,
     ms: /^\d+$/,
     type: /^[A-Za-z]+$/,

@@ -25,7 +25,7 @@ for (const [what, file, code, expected] of [
     ],
     ['a feature imports its own row', 'features/ratings/index.ts', importing('photos', '../photos'), PATHS],
     ['a feature imports a row below', 'features/ratings/index.ts', importing('plans', '../plans'), PATHS],
-    ['a feature imports the console', 'features/search/index.ts', importing('consoleFeature', '../../console'), PATHS],
+    ['a feature imports the console', 'features/matches/index.ts', importing('consoleFeature', '../../console'), PATHS],
     ['the platform imports a feature', 'platform/builtIns.ts', importing('accounts', '../features/accounts'), PATHS],
     [
         'the console goes past an index',
