@@ -82,6 +82,8 @@ test('the kept place gains all that the other had, and nothing else refers to th
     const tables = ['posts', 'feedEntries', 'sponsoredCards', 'surveys', 'claims', 'reports'];
     assert.deepEqual(await Promise.all(tables.map(countOn)), [1, 2, 1, 1, 1, 2]);
     await server.finishJobs();
+    // Lists look at the place once more, a minute later.
+    await server.advance({minutes: 1});
     const left = (await tracesOf(server, gone.id)).map(line => line.split(' ')[0]);
     assert.deepEqual(difference(left, ['public.restaurants', 'public.place_locks', 'public.addition_rejections']), []);
 });
