@@ -1,10 +1,9 @@
-import {MEAL_MINUTES} from '@sevenish/contract';
 import type {RawResult} from '../../../platform/database/types';
 import type {Hooks} from '../../../platform/hooks';
 import {enqueue, type Job} from '../../../platform/jobs/queue';
-import {fromNow} from '../../../platform/time/fromNow';
 import {changeComingPlans} from '../changeService';
 import {savePlan} from '../editing/savePlan';
+import {earliestComing} from '../rules';
 
 /** Every change to a plan ends by telling it of its places' troubles, so an empty one does that too. */
 export const reviewPlansAtPlaces: Job<{placeIds: string[]}> = {
@@ -13,7 +12,7 @@ export const reviewPlansAtPlaces: Job<{placeIds: string[]}> = {
         const {db} = context;
         const planIds = await db('plans')
             .whereIn('id', db('planPlaces').whereIn('restaurantId', placeIds).select('planId'))
-            .where('startsAt', '>', fromNow(context, {minutes: -MEAL_MINUTES}))
+            .where('startsAt', '>', earliestComing(context))
             .whereNot({state: 'cancelled'})
             .pluck('id');
         for (const id of planIds) {
