@@ -1,5 +1,6 @@
 import {
     id,
+    MS_PER_MINUTE,
     needsSchema,
     planChangesSchema,
     planChoicesSchema,
@@ -12,8 +13,6 @@ import {DateTime} from 'luxon';
 import {mixed, number, type InferType} from 'yup';
 import type {PlansRoutes} from '../definitions/routes/Plans';
 import {mealTimesOf, startsOf, toMealTime, type TimeChoice} from './planTimes';
-
-const MINUTE_MS = 60_000;
 
 const whenFields = {
     times: mixed<TimeChoice[]>().required(),
@@ -47,12 +46,12 @@ export function inFormTerms(error: unknown): never {
 export const earliestOf = (instants: string[]): string => instants.reduce((a, b) => (a < b ? a : b));
 
 export const minutesBetween = (from: string, to: string): number =>
-    Math.round((Date.parse(to) - Date.parse(from)) / MINUTE_MS);
+    Math.round((Date.parse(to) - Date.parse(from)) / MS_PER_MINUTE);
 
 export function deadlineFor(instants: string[], minutesBefore: number | null): string | undefined {
     return minutesBefore === null
         ? undefined
-        : new Date(Date.parse(earliestOf(instants)) - minutesBefore * MINUTE_MS).toISOString();
+        : new Date(Date.parse(earliestOf(instants)) - minutesBefore * MS_PER_MINUTE).toISOString();
 }
 
 export function startingPlan(given: PlansRoutes['Plans/New']): PlanForm {

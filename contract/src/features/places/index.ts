@@ -23,6 +23,7 @@ export * from './openState';
 export * from './openStatus';
 export * from './photoSummary';
 export * from './place';
+export {MS_PER_MINUTE} from './placeClock';
 export * from './placeWeek';
 export * from './placeWording';
 export * from './ranking';
