@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {array, boolean, object} from 'yup';
+import {array, boolean, object, string} from 'yup';
 import {Refusal} from './errors';
 import {calendarDate, emailAddress, id, instant, line, secureAddress, wholeNumber} from './fields';
 import {boundingBox} from './geometry';
@@ -58,6 +58,37 @@ test('each bad value is refused under its own field', () => {
             `${field}=${value}`,
         );
     }
+});
+
+test('a field that was left out still has its rules, whichever others were sent', () => {
+    const related = object({
+        free: string(),
+        needed: string().required(),
+        preset: string().default('usual'),
+        nested: object({inner: string().default('deep')}),
+        conditional: string().when('free', ([free], field) => (free ? field.required() : field)),
+        peeking: string().test('peek', 'Needed too.', (value, {parent}) => parent.free !== 'b' || Boolean(value)),
+        either: string(),
+    }).test('one', 'Give one.', ({free, either}) => Boolean(free ?? either));
+    const filling = related.shape({free: string().oneOf(['a'])}).transform(value => ({free: value.either, ...value}));
+    const names = ['free', 'needed', 'preset', 'conditional', 'peeking', 'either'];
+    function outcome(read) {
+        try {
+            return read();
+        } catch (error) {
+            return error.fields ? Object.keys(error.fields) : error.inner.map(({path}) => path);
+        }
+    }
+    const someFields = fc.dictionary(fc.constantFrom(...names), fc.constantFrom('a', 'b'));
+    fc.assert(
+        fc.property(fc.constantFrom(related, filling), someFields, (whole, input) =>
+            assert.deepEqual(
+                outcome(() => parse(whole, input)),
+                outcome(() => whole.validateSync(input, {abortEarly: false})),
+            ),
+        ),
+        {seed: 7, numRuns: 300},
+    );
 });
 
 test('any JSON is either read or refused with a message', () => {

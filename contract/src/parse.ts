@@ -1,5 +1,6 @@
 import {ArraySchema, ObjectSchema, ValidationError, type InferType, type Schema} from 'yup';
 import {Refusal, type FieldErrors} from './errors';
+import {narrowedFor} from './parseNarrowing';
 
 const MAX_LIST_LENGTH = 500;
 // NUL and half of a surrogate pair, neither of which PostgreSQL can store.
@@ -56,7 +57,8 @@ function refusalOf(error: ValidationError): Refusal {
 /** Reads untrusted input, or throws a Refusal that names each bad field. A list may come as comma-separated text. */
 export function parse<S extends Schema>(schema: S, value: unknown): InferType<S> {
     try {
-        return schema.validateSync(declaredPart(schema, value, ''), {abortEarly: false, disableStackTrace: true});
+        const declared = declaredPart(schema, value, '');
+        return narrowedFor(schema, declared).validateSync(declared, {abortEarly: false, disableStackTrace: true});
     } catch (error) {
         throw ValidationError.isError(error) ? refusalOf(error) : error;
     }
