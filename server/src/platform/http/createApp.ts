@@ -1,19 +1,15 @@
 import {fileURLToPath} from 'node:url';
-import {constants} from 'node:zlib';
 import {Refusal} from '@sevenish/contract';
-import compression from 'compression';
 import express, {type Express} from 'express';
 import type {Context} from '../context';
 import {pageHeaders} from '../html/headers';
 import {admitPages, refuseWhenFull} from './capacity';
+import {compress} from './compress';
 import {endpointRouter} from './endpoints';
 import {answerError} from './errors';
 import {appBehindProxies} from './network';
 import {logRequests} from './requestLog';
 import {sharePages} from './shares';
-
-// At their usual levels, gzip and brotli cost more than the search whose reply they shrink.
-const LIGHT_COMPRESSION = {level: 3, chunkSize: 65_536, brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}}};
 
 function staticFiles(folder: string): express.Handler {
     return express.static(fileURLToPath(new URL(folder, import.meta.url)), {
@@ -29,9 +25,9 @@ export async function createApp(context: Context): Promise<Express> {
         response.setHeader('Cache-Control', 'no-store').setHeader('X-Content-Type-Options', 'nosniff');
         next();
     });
-    app.use(refuseWhenFull(context), compression(LIGHT_COMPRESSION), endpointRouter(context));
+    app.use(refuseWhenFull(context), endpointRouter(context));
 
-    app.use(pageHeaders(), sharePages(context), admitPages(context));
+    app.use(compress, pageHeaders(), sharePages(context), admitPages(context));
     app.use('/static/fonts', staticFiles('../../../../assets/fonts'));
     app.use('/static', staticFiles('../../../public'), staticFiles('../../../../assets/brand'));
     for (const feature of context.features) {

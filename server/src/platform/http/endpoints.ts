@@ -8,14 +8,15 @@ import {
     type InputOf,
     type OutputOf,
 } from '@sevenish/contract';
-import {mapValues, omitBy} from 'es-toolkit';
-import {Router, type Request, type Response} from 'express';
-import {ArraySchema, MixedSchema} from 'yup';
+import {noop} from 'es-toolkit';
+import {Router, type Request, type RequestHandler, type Response} from 'express';
+import {ArraySchema, isSchema, MixedSchema} from 'yup';
 import {perServer, type Actor, type Context} from '../context';
 import {withCurrentIds} from '../movedIds';
 import {RateLimited} from '../rateLimit';
 import {readJsonBody, readUpload} from './bodies';
 import {withinCapacity} from './capacity';
+import {compress, SMALLEST_COMPRESSED_BYTES} from './compress';
 import {networkOf} from './network';
 import {shares, type SHARES} from './shares';
 
@@ -46,13 +47,19 @@ type AnyHandler = (context: Context, ...rest: unknown[]) => Promise<unknown>;
 
 const authenticator = perServer(({features}) => features.find(feature => feature.authenticate)!.authenticate!);
 
+const takesSeveral = (field: unknown) => field instanceof ArraySchema || field instanceof MixedSchema;
+
 /** An empty value counts as not given. A list or a box may repeat its name in place of commas. */
 function queryFields({input}: Endpoint, {query}: Request): object {
-    const takesSeveral = (name: string) => [ArraySchema, MixedSchema].some(kind => input?.fields[name] instanceof kind);
-    const joined = mapValues(query, (value, name) =>
-        Array.isArray(value) && takesSeveral(String(name)) ? value.join() : value,
-    );
-    return omitBy(joined, value => value === '');
+    const fields: Record<string, unknown> = {};
+    for (const [name, given] of Object.entries(query)) {
+        const field = input!.fields[name];
+        const value = Array.isArray(given) && takesSeveral(field) ? given.join() : given;
+        if (isSchema(field) && value !== '') {
+            fields[name] = value;
+        }
+    }
+    return fields;
 }
 
 function inputOf(context: Context, endpoint: Endpoint, request: Request): unknown {
@@ -97,12 +104,21 @@ function shareFor(endpoint: Endpoint, actor: Actor | undefined): keyof typeof SH
     return endpoint.download ? 'downloads' : 'calls';
 }
 
-function sendReply({output, status, download}: Endpoint, response: Response, reply: unknown): void {
+function sendJson({request, response}: Exchange, status: number, json: string | Buffer): void {
+    const bytes = Buffer.byteLength(json);
+    // The middleware costs about as much as routing does, even when it then leaves the reply alone.
+    if (bytes >= SMALLEST_COMPRESSED_BYTES && request.headers['accept-encoding']) {
+        compress(request, response, noop);
+    }
+    response.status(status).setHeader('Content-Type', 'application/json; charset=utf-8');
+    response.setHeader('Content-Length', bytes).end(json);
+}
+
+function sendReply({output, status, download}: Endpoint, exchange: Exchange, reply: unknown): void {
     if (output) {
-        response.status(status ?? 200).setHeader('Content-Type', 'application/json; charset=utf-8');
-        response.end(reply instanceof JsonText ? reply.text : JSON.stringify(reply));
+        sendJson(exchange, status ?? 200, reply instanceof JsonText ? reply.text : JSON.stringify(reply));
     } else if (!download) {
-        response.status(204).end();
+        exchange.response.status(204).end();
     }
 }
 
@@ -123,28 +139,42 @@ async function answer(context: Context, endpoint: Endpoint, handler: AnyHandler,
         if (endpoint.upload) {
             await readUpload(context, endpoint.upload, exchange);
         }
+        if (endpoint.download) {
+            compress(request, response, noop);
+        }
         const call = () => handler(context, ...(actor ? [actor] : []), inputOf(context, endpoint, request), exchange);
         const resource = endpoint.download ? 'downloads' : 'calls';
         const reply = await (endpoint === endpoints.checkHealth ? call() : withinCapacity(context, call, resource));
-        sendReply(endpoint, response, reply);
+        sendReply(endpoint, exchange, reply);
     });
 }
 
-/** Binds each endpoint of the contract to the handler of the same name. */
-export function endpointRouter(context: Context): Router {
+const firstSegmentOf = (path: string) => path.split('/', 2)[1]?.toLowerCase();
+
+/**
+ * Binds each endpoint of the contract to the handler of the same name. A router tries its routes one by one, so each
+ * first segment of a path has its own.
+ */
+export function endpointRouter(context: Context): RequestHandler {
     const handlers: Record<string, AnyHandler> = Object.assign(
         {},
         ...context.features.map(feature => feature.handlers),
     );
-    const router = Router();
+    const routers = new Map<string | undefined, Router>();
     for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
         const handler = handlers[name];
         if (handler) {
+            const segment = firstSegmentOf(endpoint.path);
+            const router = routers.get(segment) ?? Router();
             const method = endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
             router[method](endpoint.path, (request, response) =>
                 answer(context, endpoint, handler, {request, response}),
             );
+            routers.set(segment, router);
         }
     }
-    return router;
+    return (request, response, next) => {
+        const router = routers.get(firstSegmentOf(request.path));
+        return router ? router(request, response, next) : next();
+    };
 }

@@ -68,6 +68,21 @@ test('a list or a box may repeat its name in a query, and a single value may not
     assert.deepEqual(await found(`${box}&limit=1&limit=2`), ['limit']);
 });
 
+test('a long reply or page is compressed for a caller that takes it, and reads the same', async () => {
+    const authorization = `Bearer ${await (await addPerson(server)).accessToken()}`;
+    await Promise.all(range(8).map(n => addPlace(server, {name: `Café 🍜 ${n}`})));
+    async function read(path, encoding) {
+        const reply = await fetch(server.url + path, {headers: {authorization, 'accept-encoding': encoding}});
+        return {encoding: reply.headers.get('content-encoding'), text: await reply.text()};
+    }
+    for (const path of [`/restaurants?bbox=${TOWN.bbox}`, '/privacy']) {
+        const plain = await read(path, 'identity');
+        assert.equal(plain.encoding, null);
+        assert.deepEqual(await read(path, 'gzip'), {encoding: 'gzip', text: plain.text});
+    }
+    assert.equal((await read('/Health/', 'gzip')).text, '{"status":"ok"}');
+});
+
 test('slow downloads leave room for other requests', async t => {
     const people = await Promise.all(range(CAPACITY.downloads).map(() => addPerson(server)));
     const stalled = [];
