@@ -40,7 +40,7 @@ async function greedySearches(bench: Bench) {
     assert.deepEqual(Object.keys(flood.statuses), ['200', '429']);
 
     // Every connection that the account can get now stops here, and can be counted.
-    const lock = await hold(bench, server, trx => trx.raw('lock table search_rows'));
+    const lock = await hold(bench, server, trx => trx.raw('lock table search_changes'));
     const refusedBefore = flood.statuses[429];
     await eventually(() => flood.statuses[429] > refusedBefore + IN_FLIGHT.searches, HANG_LIMIT_MS);
     const connections = await eventually(lock.waiting, HANG_LIMIT_MS);

@@ -7,7 +7,7 @@ import {formatNumber} from '../../../bench/harness/table';
 import {connect, POOL_SIZES} from '../../../server/src/platform/database/connect';
 import {eventually} from '../../../server/test/eventually';
 import {addPerson, type TestPerson} from '../../../server/test/people';
-import {addPlace, TOWN} from '../../../server/test/places';
+import {addPlace} from '../../../server/test/places';
 import {runAdmin} from '../harness/admin';
 import {followManual} from '../harness/manual';
 import {prepareSiteOn, startPostgres} from '../harness/postgres';
@@ -37,7 +37,7 @@ export async function connections(bench: Bench) {
     }
     const callers = people.flatMap(person => [
         () => call(person, 'rateRestaurant', {id: place.id, stars: 4}),
-        () => call(person, 'searchRestaurants', {bbox: TOWN.bbox}),
+        () => call(person, 'listSavedPlaces', {}),
     ]);
 
     async function countEach(condition = 'true') {

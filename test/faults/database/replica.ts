@@ -4,7 +4,7 @@ import {HANG_LIMIT_MS} from '../../../bench/harness/patience';
 import {formatNumber} from '../../../bench/harness/table';
 import {eventually} from '../../../server/test/eventually';
 import {addPerson} from '../../../server/test/people';
-import {addPlace, TOWN} from '../../../server/test/places';
+import {addArea, TOWN} from '../../../server/test/places';
 import {migrate} from '../../../server/src/platform/database/migrate';
 import {prepareSiteOn, startPostgres, startStandby} from '../harness/postgres';
 import {proxyTo} from '../harness/proxy';
@@ -26,16 +26,18 @@ export async function replica(bench: Bench) {
         onOutput: text => (log += text),
     });
     const person = await addPerson(server);
-    const first = await addPlace(server);
+    const addTown = (name: string) => addArea(server, {name: `Port ${name}`, bbox: TOWN.bbox});
+    const first = await addTown('Royal');
 
-    async function finds({id}: {id: string}) {
+    // Places come from memory. What a search reads from the replica is the areas that it offers to go to.
+    async function finds({name}: {name: string}) {
         await delay(SEARCH_PAUSE_MS);
-        const {items} = await person.call('searchRestaurants', {bbox: TOWN.bbox});
-        return items.some(item => item.id === id);
+        const {goTo} = await person.call('searchRestaurants', {bbox: TOWN.bbox, q: name, explain: true});
+        return goTo.some(area => area.name === name);
     }
     const untilReplicaServes = () =>
         eventually(
-            async () => !(await toPrimary.carries(first.id, () => eventually(() => finds(first), HANG_LIMIT_MS))),
+            async () => !(await toPrimary.carries(first.name, () => eventually(() => finds(first), HANG_LIMIT_MS))),
             HANG_LIMIT_MS,
         );
 
@@ -55,11 +57,11 @@ export async function replica(bench: Bench) {
     for (const [fault, [strike, mend]] of Object.entries(faults)) {
         await strike();
         // Only the primary can answer with this one.
-        const newest = await addPlace(server);
+        const newest = await addTown(fault);
         const addedAt = performance.now();
         await eventually(() => finds(newest), HANG_LIMIT_MS);
         figures.push(
-            `With the replica ${fault}, a new place was found after ${formatNumber((performance.now() - addedAt) / 1000)} s`,
+            `With the replica ${fault}, a new area was found after ${formatNumber((performance.now() - addedAt) / 1000)} s`,
         );
         await mend();
         await untilReplicaServes();

@@ -38,6 +38,11 @@ export function happyHourAt(schedule: Schedule, at: Date): HappyHour | undefined
     return {...(opens > minuteOf(at) && {startsAt: isoText(opens)}), endsAt: isoText(end), until};
 }
 
+export function isHappyHour(schedule: Schedule, at: Date): boolean {
+    const happyHour = happyHourAt(schedule, at);
+    return happyHour !== undefined && !happyHour.startsAt;
+}
+
 /** "Happy hour until 7", while it runs. */
 export function describeHappyHour({happyHour}: {happyHour?: HappyHour}, now: Date): string | undefined {
     const hasPassed = (moment?: string) => !moment || Date.parse(moment) <= now.getTime();

@@ -160,7 +160,7 @@ export function weekOf({hours, hoursRules}: Hours): (Span & {weekday: number})[]
     return [...hours, ...hoursRules.filter(addsToWeek).flatMap(rowsOfRule)];
 }
 
-export function rowsOfRule({weekdays = EVERY_WEEKDAY, spans}: HoursRule): (Span & {weekday: number})[] {
+function rowsOfRule({weekdays = EVERY_WEEKDAY, spans}: HoursRule): (Span & {weekday: number})[] {
     return weekdays.flatMap(weekday => spans.map(span => ({weekday, ...span})));
 }
 

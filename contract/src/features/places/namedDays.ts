@@ -65,7 +65,7 @@ export function periodsFrom({from, to}: Dates, year: number): Period[] {
 }
 
 /** The days of that year that the dates cover. */
-export function periodsWithin(dates: Dates, year: number): Period[] {
+function periodsWithin(dates: Dates, year: number): Period[] {
     const [newYear, lastDay] = [dayOf(year, 1, 1), dayOf(year, 12, 31)];
     return (isOneOff(dates) ? [year] : [year - 1, year, year + 1])
         .flatMap(each => periodsFrom(dates, each))

@@ -7,13 +7,15 @@ import {hoursOn} from './hoursRules';
 import {WEEKDAY_NAMES} from './hoursWording';
 import {dateOfDay, weekdayOfDay} from './namedDays';
 import {dayOfMinute, isoText, localMinuteAt, minuteOf, minuteOfWeek} from './placeClock';
-import {isOpenIn, nextChange, sittingsRound, type Schedule} from './schedule';
+import {isOpenAtLocal, isOpenIn, nextChange, sittingsRound, type Schedule} from './schedule';
 
 export type {Schedule};
 
 const CHANGES_SENT = 2;
 // A place with no closing time is surely open for its first hours, and may be until the next morning.
 const OPEN_END = {sureMinutes: 4 * 60, latestMinute: 28 * 60};
+// Until this time, "tonight" is the night that is running.
+const NIGHT_ENDS = 5 * 60;
 
 export const CLOSURES = ['temporary', 'permanent'] as const;
 export type Closure = (typeof CLOSURES)[number];
@@ -96,6 +98,15 @@ export function closureAt({timeZone, dated, closedForGood}: Schedule, at: Date):
         return 'permanent';
     }
     return dated && hoursOn(dated, placeDay(timeZone, at)).shut ? 'temporary' : undefined;
+}
+
+export const isOpenAt = (schedule: Schedule, at: Date) => isOpenIn(schedule, minuteOf(at));
+
+/** Open at midnight tonight. In the small hours, that means open now. */
+export function isOpenLate(schedule: Schedule, at: Date): boolean {
+    const local = localMinuteAt(schedule.timeZone, minuteOf(at));
+    const midnight = (dayOfMinute(local - NIGHT_ENDS) + 1) * MINUTES_PER_DAY;
+    return isOpenAtLocal(schedule, Math.max(local, midnight));
 }
 
 /** Whether the place is open at `from` and stays so for that many minutes. False when the hours are unknown. */

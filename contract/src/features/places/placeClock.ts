@@ -10,26 +10,40 @@ export const MS_PER_MINUTE = 60_000;
 export const minuteOf = (at: Date) => Math.floor(at.getTime() / MS_PER_MINUTE);
 export const isoText = (minute: number) => new Date(minute * MS_PER_MINUTE).toISOString();
 
-// A look-up goes through Intl, which costs more than all the rest of a search result. Null marks a day on which the
-// zone's clocks change.
-const offsetsByZoneAndDay = new Map<string, Map<number, number | null>>();
+type OffsetOf = (timeZone: string, minute: number) => number;
+
+// A look-up goes through Intl, which costs more than all the rest of a search result, so each day's are remembered.
+const offsetsByZoneAndDay = new Map<string, Map<number, {before: number; changesAt: number; after: number}>>();
 
 function lookUpOffset(timeZone: string, minute: number): number {
     return Math.round(IANAZone.create(timeZone).offset(minute * MS_PER_MINUTE));
 }
 
+function firstChange(offsetOf: OffsetOf, timeZone: string, from: number, to: number): number {
+    const offset = offsetOf(timeZone, from);
+    let [before, after] = [from, to];
+    while (after - before > 1 && offsetOf(timeZone, after) !== offset) {
+        const middle = Math.floor((before + after) / 2);
+        [before, after] = offsetOf(timeZone, middle) === offset ? [middle, after] : [before, middle];
+    }
+    return after;
+}
+
 function offsetAt(timeZone: string, minute: number): number {
-    let offsets = offsetsByZoneAndDay.get(timeZone);
-    if (!offsets || offsets.size > MAX_REMEMBERED_DAYS) {
-        offsets = new Map();
-        offsetsByZoneAndDay.set(timeZone, offsets);
+    let days = offsetsByZoneAndDay.get(timeZone);
+    if (!days || days.size > MAX_REMEMBERED_DAYS) {
+        days = new Map();
+        offsetsByZoneAndDay.set(timeZone, days);
     }
     const day = Math.floor(minute / MINUTES_PER_DAY);
-    if (!offsets.has(day)) {
-        const atStart = lookUpOffset(timeZone, day * MINUTES_PER_DAY);
-        offsets.set(day, atStart === lookUpOffset(timeZone, (day + 1) * MINUTES_PER_DAY) ? atStart : null);
+    let offsets = days.get(day);
+    if (!offsets) {
+        const start = day * MINUTES_PER_DAY;
+        const changesAt = firstChange(lookUpOffset, timeZone, start, start + MINUTES_PER_DAY);
+        offsets = {before: lookUpOffset(timeZone, start), changesAt, after: lookUpOffset(timeZone, changesAt)};
+        days.set(day, offsets);
     }
-    return offsets.get(day) ?? lookUpOffset(timeZone, minute);
+    return minute < offsets.changesAt ? offsets.before : offsets.after;
 }
 
 /** What the place's clock and calendar show, in minutes since 1 January 1970. */
@@ -47,11 +61,5 @@ export function minuteOfWeek(local: number): number {
 
 /** The minute after `from` at which the clocks are put forward or back, or `to` if that comes first. */
 export function steadyUntil(timeZone: string, from: number, to: number): number {
-    const offset = offsetAt(timeZone, from);
-    let [before, after] = [from, to];
-    while (after - before > 1 && offsetAt(timeZone, after) !== offset) {
-        const middle = Math.floor((before + after) / 2);
-        [before, after] = offsetAt(timeZone, middle) === offset ? [middle, after] : [before, middle];
-    }
-    return after;
+    return firstChange(offsetAt, timeZone, from, to);
 }

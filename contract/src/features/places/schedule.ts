@@ -32,7 +32,10 @@ export function sittingsRound({dated}: Schedule, local: number): Sitting[] {
 }
 
 export function isOpenIn(schedule: Schedule, minute: number): boolean {
-    const local = localMinuteAt(schedule.timeZone, minute);
+    return isOpenAtLocal(schedule, localMinuteAt(schedule.timeZone, minute));
+}
+
+export function isOpenAtLocal(schedule: Schedule, local: number): boolean {
     if (schedule.dated) {
         return sittingsRound(schedule, local).some(({start, end}) => start <= local && local < end);
     }

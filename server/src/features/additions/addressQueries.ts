@@ -1,10 +1,11 @@
-import {boxCenter, type AddressSuggestion, type Box} from '@sevenish/contract';
+import {boxAround, boxCenter, type AddressSuggestion, type Box} from '@sevenish/contract';
 import {sortBy} from 'es-toolkit';
 import type {Knex} from 'knex';
+import type {Context} from '../../platform/context';
 import type {Query} from '../../platform/database/types';
-import {spherePoint} from '../places';
+import {currentIndex, findNearest, IN_BUSINESS} from '../search';
 
-const NEAREST_PLACES = 3000;
+const NEAREST = {places: 3000, degrees: 30};
 const CANDIDATES = 60;
 const MOST_WORDS = 6;
 const HOUSE_NUMBER = /^\d+[a-z]?\s+(?=\S)/i;
@@ -32,18 +33,19 @@ function addressesWith(db: Knex, text: string): Query<Known> {
     return query;
 }
 
-async function findAddresses(db: Knex, text: string, bbox?: Box): Promise<Known[]> {
+async function nearestIds(context: Context, bbox: Box): Promise<string[]> {
+    const box = boxAround(boxCenter(bbox), NEAREST.degrees, NEAREST.degrees);
+    const {hits} = await findNearest(await currentIndex(context), {box, filter: IN_BUSINESS, count: NEAREST.places});
+    return hits.map(hit => hit.id);
+}
+
+async function findAddresses(db: Knex, text: string, nearIds: string[]): Promise<Known[]> {
     if (!INDEXABLE.test(text)) {
         return [];
     }
-    const nearby = bbox
-        ? await addressesWith(db, text)
-              .joinRaw(
-                  'join (select id, point <-> ?::cube as distance from search_rows order by 2 limit ?) near on near.id = place.id',
-                  [spherePoint(boxCenter(bbox)), NEAREST_PLACES],
-              )
-              .orderBy('distance')
-        : [];
+    const nearby = await addressesWith(db, text)
+        .joinRaw('join unnest(?::uuid[]) with ordinality as near (id, rank) on near.id = place.id', [`{${nearIds}}`])
+        .orderBy('rank');
     return nearby.length > 0 ? nearby : addressesWith(db, text);
 }
 
@@ -57,12 +59,13 @@ function streetPartOf(typed: string): string {
  * Addresses of listed places. A missing place rarely shares one, so a typed house number is also put on each matching
  * street, at the position of its closest neighbour by number.
  */
-export async function knownAddresses(db: Knex, typed: string, bbox?: Box): Promise<AddressSuggestion[]> {
+export async function knownAddresses(context: Context, typed: string, bbox?: Box): Promise<AddressSuggestion[]> {
     const beforeTown = streetPartOf(typed);
     const [houseNumber] = HOUSE_NUMBER.exec(beforeTown) ?? [];
+    const nearIds = bbox ? await nearestIds(context, bbox) : [];
     const [exact, neighbours] = await Promise.all([
-        findAddresses(db, beforeTown, bbox),
-        houseNumber ? findAddresses(db, beforeTown.slice(houseNumber.length), bbox) : [],
+        findAddresses(context.db, beforeTown, nearIds),
+        houseNumber ? findAddresses(context.db, beforeTown.slice(houseNumber.length), nearIds) : [],
     ]);
     const numbersApart = ({label}: Known) => Math.abs((parseInt(label, 10) || 0) - parseInt(beforeTown, 10));
     return [

@@ -36,7 +36,7 @@ export async function suggestAddresses(context: Context, actor: Actor, query: Qu
     }
     await countLookUp(context, actor.id);
     const [known, found, areas] = await Promise.all([
-        knownAddresses(context.db, q, bbox),
+        knownAddresses(context, q, bbox),
         geocoded(context, query),
         listAreas(context.db, {q: q.split(',').at(-1)?.trim() || q, limit: MOST_AREAS}),
     ]);

@@ -6,7 +6,6 @@ import type {Context} from '../../platform/context';
 import {insertRows, updateRows} from '../../platform/database/bulkRows';
 import {
     insertPlaces,
-    settleSearchIndex,
     updatePlaces,
     withBlanksFilled,
     type DataSource,
@@ -27,8 +26,6 @@ export interface Run extends Pick<Context, 'features'> {
     source: DataSource;
     now: Date;
     dryRun?: boolean;
-    /** Searches must then stay quick throughout. Alone, it is cheaper to settle their index once, at the end. */
-    besideServers: boolean;
     report: ImportReport;
     onStored(count: number): void;
 }
@@ -108,9 +105,6 @@ async function add(run: Run, area: Area, places: Arrival[][]): Promise<void> {
         };
     });
     await insertPlaces(run.trx, rows, run.now, [area]);
-    if (run.besideServers) {
-        await settleSearchIndex(run.trx);
-    }
     await remember(run, places.flat());
     run.onStored(places.flat().length);
 }
@@ -136,7 +130,7 @@ function countArrivals(report: ImportReport, arrivals: Arrival[]): void {
         .forEach(({sourcePlace}) => noteRow(report.doubts, 'twin', sourcePlace.row));
 }
 
-/** Neighbours that are stored together are read together by a search. */
+/** Neighbours are stored together, since they are read together. */
 export function inStorageOrder(sourcePlaces: SourcePlace[]): SourcePlace[] {
     const rowOf = ({lat}: SourcePlace) => Math.floor(lat * CELLS_PER_DEGREE);
     return sourcePlaces.toSorted((a, b) => rowOf(a) - rowOf(b) || a.lng - b.lng);

@@ -1,9 +1,9 @@
 import {partition} from 'es-toolkit';
 import type {Context} from '../../platform/context';
 import {advisoryLock} from '../../platform/database/advisoryLock';
-import {isAnyoneListening} from '../../platform/realtime/events';
 import {findArea, storeNeighbourhoods} from '../areas';
-import {placesRound, refreshOutdatedPlaces, settleSearchIndex} from '../places';
+import {placesRound, refreshOutdatedPlaces} from '../places';
+import {announceManyChanges} from '../search';
 import {sortArrivals} from './arrivals';
 import {createAreaRound, requireNearArea, widenArea} from './coverArea';
 import {
@@ -58,7 +58,7 @@ async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): P
         area ??= await createAreaRound(trx, areaName, fresh);
     }
     await storeRows(run, known, arrivals, area);
-    await settleSearchIndex(trx);
+    await announceManyChanges(trx);
 
     // Open rows choose first, since a permit list often keeps a place's old, closed permit beside its new one.
     const stillOpen = new Set(matches.values());
@@ -70,7 +70,7 @@ async function merge(run: Run, sourcePlaces: SourcePlace[], areaName: string): P
     await noteDeparture(trx, returned, null);
     const keptListed = await hideClosedDown(run, [...closed]);
     if (!run.dryRun) {
-        // The first searches shouldn't wait for autovacuum to learn the tables' sizes.
+        // The first requests shouldn't wait for autovacuum to learn the tables' sizes.
         await trx.raw('set local default_statistics_target = 25; analyze restaurants, opening_hours, search_rows');
     }
 
@@ -114,17 +114,9 @@ export async function importFile(
     await db.transaction(async trx => {
         // Two imports at once would each miss what the other adds.
         await advisoryLock(trx, IMPORT_LOCK);
-        const besideServers = await isAnyoneListening(trx);
-        if (!besideServers) {
-            await trx.raw(`set local gin_pending_list_limit = '8MB'; set local work_mem = '64MB'`);
-        }
         await (addsOnlyNeighbourhoods
             ? requireNearArea(trx, area, points)
-            : merge(
-                  {trx, features, source: file.source, now, dryRun, besideServers, report, onStored},
-                  sourcePlaces,
-                  area,
-              ));
+            : merge({trx, features, source: file.source, now, dryRun, report, onStored}, sourcePlaces, area));
         await storeNeighbourhoods(trx, area, outlineNeighbourhoods(details, points));
         if (dryRun) {
             await trx.rollback();

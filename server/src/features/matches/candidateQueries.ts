@@ -1,41 +1,20 @@
 import {MATCH_LIMITS, type Box, type Point, type SoughtPlace} from '@sevenish/contract';
+import {compact, keyBy, sortBy, sumBy, uniq} from 'es-toolkit';
 import type {Context} from '../../platform/context';
 import {runOnReplica} from '../../platform/database/replica';
-import {anyOf} from '../../platform/database/tsquery';
-import {nameKey} from '../../platform/text/foldName';
 import {wordsOf} from '../../platform/text/words';
-import {cellsCovering, wholeWord, type PlaceRow} from '../places';
-import {KEYS} from '../search';
-import type {NameKeys} from './nameKeys';
+import type {PlaceRow} from '../places';
+import {inBox, passing, type Filter} from '../search';
 
-const MOST_RANKED_WORDS = 12;
 // A name that more places in one city share is a word such as "pizza".
 const MOST_BRANCHES = 750;
 
-// The order brings the branch at the right address, and then the shortest names, within the limit.
 const CANDIDATES = `
-    select sought.at, place.* from json_to_recordset(:sought::json) as sought (
-        at int, cover int[], box float8[], keys tsquery, "everyWord" tsquery, "leadsWithOne" tsquery,
-        "leadsWithTwo" tsquery, spelling text, ranked tsquery
-    ), lateral (
-        select id from (
-            select id, words, folded_name from search_rows
-            where cells && cover and ${KEYS} @@ keys and lat between box[2] and box[4]
-                and (lng >= box[1])::int + (lng <= box[3])::int + (box[1] > box[3])::int >= 2
-                and (
-                    strpos(indexed_name, spelling) > 0 or words @@ "leadsWithTwo"
-                    or word_keys @@ "everyWord" and words @@ "leadsWithOne"
-                )
-            limit ${MOST_BRANCHES}
-        ) as named
-        order by ts_rank(words, ranked) desc, length(folded_name), id limit ${MATCH_LIMITS.places}
-    ) as found, lateral (
-        select id, name, other_names, address, lat, lng, exists (
-            select from restaurants as other
-            where other.folded_name = restaurants.folded_name and other.id <> found.id and other.status = 'live'
-        ) as has_namesake
-        from restaurants where id = found.id offset 0
-    ) as place`;
+    select id, name, to_json(other_names) as other_names, address, lat, lng, exists (
+        select from restaurants as other
+        where other.folded_name = place.folded_name and other.id <> place.id and other.status = 'live'
+    ) as has_namesake
+    from restaurants as place where id = any(:ids)`;
 
 export interface Candidate extends Pick<PlaceRow, 'id' | 'name' | 'otherNames' | 'address'>, Point {
     /** Another live place has its name, in any city. */
@@ -44,30 +23,31 @@ export interface Candidate extends Pick<PlaceRow, 'id' | 'name' | 'otherNames' |
 
 export interface Inquiry extends SoughtPlace {
     box: Box;
-    keys: NameKeys;
+    /** To be tried in turn. */
+    filters: Filter[];
 }
 
-/** The live places that are worth comparing with each inquiry, in one statement. */
-export async function findCandidates(
-    context: Context,
-    inquiries: Inquiry[],
-    reach: 'narrow' | 'wide',
-): Promise<Candidate[][]> {
-    const sought = inquiries.map(({name, address, box, keys}, at) => ({
-        ...keys,
-        at,
-        box,
-        cover: cellsCovering(box),
-        keys: keys[reach],
-        spelling: ` ${nameKey(name)} `,
-        ranked: anyOf(
-            wordsOf(`${name} ${address ?? ''}`)
-                .slice(0, MOST_RANKED_WORDS)
-                .map(wholeWord),
-        ),
+/** The order brings the branch at the right address, and then the shortest names, within the limit. */
+async function likeliestIds({name, address, box}: Inquiry, filter: Filter): Promise<string[]> {
+    const written = new Set(wordsOf(`${name} ${address ?? ''}`));
+    const places = await passing(inBox(box, filter.among!), filter, MOST_BRANCHES);
+    const weighed = places.map(({id, words, foldedNames}) => ({
+        id,
+        unlike: -sumBy(words, word => Number(written.has(word))),
+        length: foldedNames.length,
     }));
-    const rows = await runOnReplica<Candidate & {at: number}>(context, CANDIDATES, {sought: JSON.stringify(sought)});
-    const found = inquiries.map((): Candidate[] => []);
-    rows.forEach(row => found[row.at]!.push(row));
-    return found;
+    return sortBy(weighed, ['unlike', 'length', 'id'])
+        .slice(0, MATCH_LIMITS.places)
+        .map(({id}) => id);
+}
+
+/** The live places that are worth comparing with each inquiry, by its filter for that attempt. */
+export async function findCandidates(context: Context, inquiries: Inquiry[], attempt: number): Promise<Candidate[][]> {
+    const found = [];
+    for (const inquiry of inquiries) {
+        found.push(await likeliestIds(inquiry, inquiry.filters[attempt]!));
+    }
+    const rows = await runOnReplica<Candidate>(context, CANDIDATES, {ids: uniq(found.flat())});
+    const byId = keyBy(rows, row => row.id);
+    return found.map(ids => compact(ids.map(id => byId[id])));
 }

@@ -4,8 +4,9 @@ import type {Actor, Context} from '../../platform/context';
 import {defineLimit} from '../../platform/rateLimit';
 import {requireArea} from '../areas';
 import {cardsByIds} from '../places';
+import {currentIndex} from '../search';
 import {findCandidates, type Inquiry} from './candidateQueries';
-import {keysOfName} from './nameKeys';
+import {nameFilters} from './nameFilters';
 import {judge, type Verdict} from './verdicts';
 
 // The largest import, five times over.
@@ -23,17 +24,18 @@ export async function matchPlaces(
 ): Promise<OutputOf<'matchPlaces'>> {
     await countBatch(context, actor.id);
     const {bbox: wholeArea} = await requireArea(context.db, {name: area});
+    const index = await currentIndex(context);
     const inquiries = items.map((item): Inquiry & Verdict => ({
         ...item,
         box: item.bbox ?? wholeArea,
-        keys: keysOfName(item.name),
+        filters: nameFilters(index, item.name),
         match: 'none',
         places: [],
     }));
 
-    for (const reach of ['narrow', 'wide'] as const) {
-        const open = inquiries.filter(({match, keys}) => match === 'none' && keys[reach]);
-        const found = open.length > 0 ? await findCandidates(context, open, reach) : [];
+    for (const attempt of [0, 1]) {
+        const open = inquiries.filter(({match, filters}) => match === 'none' && filters[attempt]);
+        const found = open.length > 0 ? await findCandidates(context, open, attempt) : [];
         open.forEach((inquiry, at) => Object.assign(inquiry, judge(inquiry, found[at]!)));
     }
 

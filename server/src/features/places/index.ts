@@ -1,6 +1,5 @@
 import type {Feature} from '../../platform/feature';
 import {keepAreaWithLivePlaces} from './editing/editRules';
-import {refreshHolidays} from './hours/holidayQueries';
 import {placeData} from './merging/mergeService';
 import {followMerges} from './merging/oldIds';
 import {personalData} from './personalData';
@@ -9,6 +8,7 @@ import {placeReportTarget} from './reportTarget';
 import {handlers} from './routes';
 import {rebuildIfOutdated, rebuildOutdatedRows} from './searchRow/reindexService';
 
+export {priceOf} from './cards/cardFacts';
 export {CARD_COLUMNS, cardsByIds, schedulesByIds, toPlaceCard, type CardRow} from './cards/cardQueries';
 export {timedFields} from './cards/openStates';
 export {toPhotoSummary, type StoredPhoto} from './cards/photoQueries';
@@ -29,10 +29,8 @@ export {findPlaces, placeFinderSchema} from './editing/finderService';
 export {editAnyPlace, getAnyPlace, STATUS_LABELS} from './editing/moderatorService';
 export {editOwnPlace, getOwnPlace, listOwnPlaces} from './editing/ownerService';
 export {releasePlaces} from './editing/ownership';
-export {codesOfDay} from './hours/dayCodes';
 export {holidayCountryAt} from './hours/holidays';
 export {readSchedule, scheduleOf} from './hours/schedules';
-export {multirange} from './hours/searchColumns';
 export {lockPlaces} from './lockQueries';
 export {listLookalikes, mergePlaces} from './merging/mergeService';
 export {areNamesakes, findNamesakes, NAMESAKE_METERS, stripsRound, type NamedPoint} from './namesakes/namesakeQueries';
@@ -53,30 +51,14 @@ export {recountRatings, refreshOutdatedPlaces, refreshSearchRows, requireRatingF
 export {copyOfPlace} from './reportTarget';
 export {comparePlaces, LIKENESS, likenessOf, type Listing} from './samePlace/comparePlaces';
 export {Lookalikes, placesRound, type Neighbour} from './samePlace/lookalikes';
-export {cellsCovering} from './searchRow/cells';
 export {reindex} from './searchRow/reindexService';
-export {settleSearchIndex} from './searchRow/searchRowQueries';
-export {leadingPair, leadingWord, wholeWord} from './searchRow/searchableWords';
-export {sphereBounds, spherePoint} from './searchRow/sphere';
-export {
-    amenityTag,
-    characterTags,
-    cuisineTag,
-    GRADE_TAGS,
-    kindTag,
-    lackTag,
-    NO_PRICE_TAG,
-    NO_RATING_TAG,
-    priceTag,
-    ratingTagsFrom,
-} from './searchRow/tags';
 export {describeSource, isTable, OSM_SOURCE, outranks, OVERTURE_SOURCE, type DataSource, type Editor} from './sources';
 export type {PlaceRow, StoredCard} from './tables';
 
 export const places: Feature = {
     handlers,
     start: context => Promise.all([rebuildIfOutdated(context), followMerges(context)]),
-    jobs: [rebuildOutdatedRows, refreshAfterImport, refreshHolidays],
+    jobs: [rebuildOutdatedRows, refreshAfterImport],
     hooks: {areaChanged: keepAreaWithLivePlaces},
     personalData,
     placeData,

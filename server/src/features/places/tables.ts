@@ -1,7 +1,6 @@
 import type {Amenity, Cuisine, HoursRow, HoursRule, PlaceKind, PlaceStatus, Tier, Topic} from '@sevenish/contract';
 import type {Table} from '../../platform/database/types';
 import type {DataSource, Source} from './sources';
-import type {HoursColumns} from './hours/searchColumns';
 
 export interface PlaceRow {
     id: string;
@@ -58,29 +57,17 @@ export interface StoredCard {
     schedule: string;
 }
 
-/** All that a search reads of one live place. */
-export interface SearchRow extends StoredCard, HoursColumns {
+/** Only a live place has one. */
+export interface SearchRow extends StoredCard {
     id: string;
     version: number;
-    lat: number;
-    lng: number;
-    ratingAvg: number;
-    ratingScore: number;
-    featured: boolean;
-    point: string;
-    foldedName: string;
-    indexedName: string;
-    words: string;
-    wordKeys: string;
-    tags: string[];
-    cells: number[];
+    closedForGood: boolean;
 }
 
 declare module 'knex/types/tables' {
     interface Tables {
         restaurants: Table<PlaceRow>;
         openingHours: Table<HoursRow & {restaurantId: string}>;
-        publicHolidays: Table<{country: string; day: number}>;
         placeLocks: Table<{id: string; outdated: boolean}>;
         searchRows: Table<SearchRow>;
     }

@@ -1,14 +1,22 @@
 import {replica} from '../../platform/database/replica';
 import type {Feature} from '../../platform/feature';
+import {loadIndex} from './placeIndex/indexService';
 import {handlers} from './routes';
 
-export {KEYS} from './filters';
-export {HOURS_UNKNOWN, IN_BUSINESS, openAtBothFilter, openAtFilter} from './hoursFilter';
-export {scopeOf} from './nearestQueries';
-export {ringsOf} from './rings';
+export {allOf, anyOf, atLeast, NO_PLACE, not, passing, type Filter} from './filters';
+export {openAtFilter, unknownHoursFilter} from './hoursFilters';
+export {findNearest, IN_BUSINESS, inBox} from './nearest';
+export {firstHits, hitAt} from './order';
+export type {IndexedPlace} from './placeIndex/IndexedPlace';
+export {announceManyChanges, currentIndex} from './placeIndex/indexService';
+export type {PlaceIndex} from './placeIndex/PlaceIndex';
+export {amenityTag, cuisineTag, kindTag, lackTag, priceTag} from './placeIndex/tags';
 export {searchPlaces} from './searchService';
 
 export const search: Feature = {
     handlers,
-    start: replica,
+    async start(context) {
+        replica(context);
+        await loadIndex(context);
+    },
 };

@@ -1,15 +1,18 @@
 import {boxCenter, readSearchText, withoutChips, type PlaceSearch, type SearchReading} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
 import {DateTime} from 'luxon';
 import type {Context} from '../../platform/context';
 import {timeZoneAt} from '../../platform/time/timeZoneAt';
 import {allAreas} from '../areas';
-import type {Filter} from './filters';
-import {refinements, typedDemand, type Times} from './refinements';
+import {allOf, type Filter} from './filters';
+import type {PlaceIndex} from './placeIndex/PlaceIndex';
+import {chipFilters, refinements, type Times} from './refinements';
 import {reworded} from './text/rewording';
 import {exactFilter, misspeltFilter, spareWordFilter, type Typed} from './text/textFilters';
 
 /** A search with its text read and its times worked out. */
 export interface Question extends SearchReading {
+    index: PlaceIndex;
     search: PlaceSearch;
     times: Times;
 }
@@ -21,38 +24,35 @@ function timeAskedAbout({bbox, openAt, openAtLocal}: PlaceSearch): Date | undefi
     return openAt ? new Date(openAt) : undefined;
 }
 
-export function questionOf(search: PlaceSearch, now: Date): Question {
+export function questionOf(index: PlaceIndex, search: PlaceSearch, now: Date): Question {
     const {chips, words, where} = readSearchText(search.q ?? '');
-    return {search, chips, words, where, times: {now, then: timeAskedAbout(search)}};
+    return {index, search, chips, words, where, times: {now, then: timeAskedAbout(search)}};
 }
 
-function typedOf(text: string, search: PlaceSearch, {words, chips}: SearchReading): Typed {
-    return {text, words, demand: typedDemand(search, chips)};
+function typedOf({index, search}: Question, text: string, {words, chips}: SearchReading): Typed {
+    return {index, text, words, ofChips: chipFilters(index, search, chips)};
 }
 
-async function rewordedFilter({text}: Typed, context: Context, search: PlaceSearch): Promise<Filter | undefined> {
-    const meant = reworded(text, search.bbox, await allAreas(context.db));
-    return meant ? exactFilter(typedOf(meant, search, readSearchText(meant))) : undefined;
+async function rewordedFilter({text}: Typed, context: Context, question: Question): Promise<Filter | undefined> {
+    const meant = reworded(text, question.search.bbox, await allAreas(context.db));
+    return meant ? exactFilter(typedOf(question, meant, readSearchText(meant))) : undefined;
 }
 
 /** The ways of matching a text, the strictest first. */
 export const TEXT_FILTERS = [exactFilter, misspeltFilter, rewordedFilter, spareWordFilter];
 
 /** `level` indexes TEXT_FILTERS. Undefined when the text gives that level nothing to forgive. */
-export async function filtersOf(context: Context, question: Question, level: number): Promise<Filter[] | undefined> {
-    const {search, chips, times} = question;
-    const byText = search.q && (await TEXT_FILTERS[level]!(typedOf(search.q, search, question), context, search));
-    if (byText) {
-        return [byText, ...refinements(search, chips, times)];
-    }
-    return level === 0 ? refinements(search, chips, times) : undefined;
+export async function filterOf(context: Context, question: Question, level: number): Promise<Filter | undefined> {
+    const {index, search, chips, times} = question;
+    const byText = search.q && (await TEXT_FILTERS[level]!(typedOf(question, search.q, question), context, question));
+    return byText || level === 0 ? allOf(compact([byText, ...refinements(index, search, chips, times)])) : undefined;
 }
 
-export function isFiltered({search, chips, times}: Question): boolean {
-    return chips.some(chip => !chip.filter.sort) || refinements(search, [], times).length > 0;
+export function isFiltered({index, search, chips, times}: Question): boolean {
+    return chips.some(chip => !chip.filter.sort) || refinements(index, search, [], times).length > 0;
 }
 
 /** The same words in the same box. */
-export function unfiltered({search: {bbox, q}, times}: Question): Question {
-    return questionOf({bbox, q: q && withoutChips(q)}, times.now);
+export function unfiltered({index, search: {bbox, q}, times}: Question): Question {
+    return questionOf(index, {bbox, q: q && withoutChips(q)}, times.now);
 }

@@ -1,17 +1,30 @@
-import {id, PAGE_SIZE, promoteFeatured, THIN_RESULT, withTypedFilters, type PlaceSearch} from '@sevenish/contract';
+import {
+    boxWidth,
+    id,
+    PAGE_SIZE,
+    promoteFeatured,
+    THIN_RESULT,
+    withTypedFilters,
+    type Box,
+    type PlaceSearch,
+} from '@sevenish/contract';
 import {number, object, type InferType} from 'yup';
 import type {Context} from '../../platform/context';
 import {readCursor, writeCursor} from '../../platform/database/paging';
 import type {JsonText} from '../../platform/http/endpoints';
 import {cardPage} from '../places';
-import {findBestRated} from './bestRatedQueries';
-import {findLeftOut} from './leftOutQueries';
+import {findBestRated} from './bestRated';
+import {findLeftOut} from './leftOut';
 import {findWhereToGo, findWhereToSearch} from './localityService';
-import {findNearest, isCitySized, type Found, type Position} from './nearestQueries';
-import {filtersOf, isFiltered, questionOf, TEXT_FILTERS, unfiltered, type Question} from './question';
+import {findNearest, type Found} from './nearest';
+import type {Position} from './order';
+import {currentIndex} from './placeIndex/indexService';
+import {filterOf, isFiltered, questionOf, TEXT_FILTERS, unfiltered, type Question} from './question';
+
+const CITY_DEGREES = 3;
 
 const cursorSchema = object({
-    distance: number().min(0).max(3).required(),
+    distance: number().min(0).required(),
     id: id().required(),
     score: number().min(1).max(5),
     level: number().integer().min(0).lessThan(TEXT_FILTERS.length).required(),
@@ -20,6 +33,7 @@ const cursorSchema = object({
 /** `level` says which of TEXT_FILTERS found them. */
 type Matches = Found & {level: number};
 
+const isCitySized = (box: Box) => Math.max(box[3] - box[1], boxWidth(box)) <= CITY_DEGREES;
 const isByRating = ({search, chips}: Question) => withTypedFilters(search, chips).sort === 'rating';
 
 async function findAt(
@@ -29,10 +43,10 @@ async function findAt(
     count: number,
     after?: Position,
 ): Promise<Matches> {
-    const filters = await filtersOf(context, question, level);
+    const filter = await filterOf(context, question, level);
     const find = isByRating(question) ? findBestRated : findNearest;
-    const {hits, stoppedAt}: Found = filters
-        ? await find(context, {box: question.search.bbox, filters, after, count})
+    const {hits, stoppedAt}: Found = filter
+        ? await find(question.index, {box: question.search.bbox, filter, after, count})
         : {hits: []};
     // A guess isn't worth going on with.
     return {hits, stoppedAt: level === 0 ? stoppedAt : undefined, level};
@@ -59,10 +73,11 @@ function findPage(context: Context, question: Question, count: number, after?: I
 }
 
 async function explanationOf(context: Context, question: Question, {hits, level}: Matches, isWhole: boolean) {
+    const places = hits.map(hit => hit.place);
     const isThin = isWhole && hits.length < THIN_RESULT && isFiltered(question) && isCitySized(question.search.bbox);
     return {
-        goTo: await findWhereToGo(context, question, hits),
-        leftOut: isThin ? await findLeftOut(context, question, level, hits.length) : undefined,
+        goTo: await findWhereToGo(context, question, places),
+        leftOut: isThin ? await findLeftOut(context, question, level, places) : undefined,
     };
 }
 
@@ -70,15 +85,15 @@ async function explanationOf(context: Context, question: Question, {hits, level}
 export async function searchPlaces(context: Context, search: PlaceSearch): Promise<JsonText> {
     const {cursor, explain, limit = PAGE_SIZE.usual} = search;
     const after = cursor ? readCursor(cursorSchema, cursor) : undefined;
-    const now = context.clock.now();
-    const asked = questionOf(search, now);
+    const [index, now] = [await currentIndex(context), context.clock.now()];
+    const asked = questionOf(index, search, now);
     const within = asked.where && (await findWhereToSearch(context, asked));
-    const question = within ? questionOf({...search, bbox: within.bbox, q: asked.where?.rest}, now) : asked;
+    const question = within ? questionOf(index, {...search, bbox: within.bbox, q: asked.where?.rest}, now) : asked;
     const matches = await findPage(context, question, limit + 1, after);
 
     const {hits, stoppedAt, level} = matches;
-    const page = hits.slice(0, limit);
-    const end = hits.length > limit ? page.at(-1) : stoppedAt;
+    const page = hits.slice(0, limit).map(hit => hit.place);
+    const end = hits.length > limit ? hits[limit - 1] : stoppedAt;
     const results = {
         items: isByRating(question) ? page : promoteFeatured(page),
         nextCursor: end ? writeCursor({distance: end.distance, id: end.id, score: end.score, level}) : null,

@@ -24,7 +24,8 @@ import {
     requireStillOn,
     userIdsOf,
 } from '../plans';
-import {findCandidates} from './candidateQueries';
+import {currentIndex} from '../search';
+import {findCandidates} from './candidates';
 import {mealServedAt} from './food';
 import {suggestPlaces, type Occasion} from './suggestPlaces';
 import {readTastes, type Group} from './tasteQueries';
@@ -33,8 +34,9 @@ type Meal = Omit<Occasion, 'center' | 'tastes'>;
 
 async function suggestFor(context: Context, group: Group, meal: Meal, box: Box): Promise<Page<Suggestion>> {
     const startsAt = meal.times[0]!;
-    const occasion = {...meal, center: boxCenter(box), tastes: await readTastes(context, group, startsAt)};
-    const picks = suggestPlaces(await findCandidates(context, box, occasion), occasion);
+    const [tastes, index] = await Promise.all([readTastes(context, group, startsAt), currentIndex(context)]);
+    const occasion = {...meal, center: boxCenter(box), tastes};
+    const picks = suggestPlaces(await findCandidates(index, box, occasion), occasion);
     const now = context.clock.now();
     const items = picks.map(({schedule, ...place}) => ({
         ...place,

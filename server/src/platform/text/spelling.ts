@@ -32,20 +32,10 @@ export function soundOf(word: string): string {
 export const swapped = (word: string, at: number) =>
     word.slice(0, at) + word.charAt(at + 1) + word.charAt(at) + word.slice(at + 2);
 
-/** What may have been meant, with `_` for any letter: one was wrong, extra, missed, or swapped with the next. */
-export function corrections(word: string): string[] {
-    return [...word].flatMap((letter, at) => {
-        const [before, after] = [word.slice(0, at), word.slice(at + 1)];
-        // Pier 38 is not a misspelling of Pier 39.
-        return /\d/.test(letter)
-            ? []
-            : [`${before}_${after}`, before + after, `${before}_${letter}${after}`, swapped(word, at)];
-    });
-}
-
 export const canSlip = (word: string) => word.length >= SHORTEST_TO_SLIP && LATIN.test(word);
 
-export function isOneSlipFrom(typed: string, word: string): boolean {
+/** A slip is a letter that is wrong, extra, missing or swapped with the next. */
+export function differsBySlip(typed: string, word: string): boolean {
     const sharesAnEnd = typed[0] === word[0] || typed[typed.length - 1] === word[word.length - 1];
     if (!sharesAnEnd || Math.abs(typed.length - word.length) > 1) {
         return false;
@@ -56,7 +46,12 @@ export function isOneSlipFrom(typed: string, word: string): boolean {
     }
     const restsAgree = (skipTyped: number, skip: number) => typed.slice(at + skipTyped) === word.slice(at + skip);
     const isNear = restsAgree(1, 1) || restsAgree(1, 0) || restsAgree(0, 1) || swapped(typed, at) === word;
-    return isNear && canSlip(typed) && canSlip(word);
+    // Pier 38 is not a misspelling of Pier 39.
+    return isNear && !/\d/.test(typed.charAt(at));
+}
+
+export function isOneSlipFrom(typed: string, word: string): boolean {
+    return differsBySlip(typed, word) && canSlip(typed) && canSlip(word);
 }
 
 export const soundKey = (word: string) => `s${soundOf(word)}`;

@@ -1,7 +1,9 @@
 import {PAGE_SIZE, type Point} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
+import type {Context} from '../../../platform/context';
 import type {Query} from '../../../platform/database/types';
-import {spherePoint} from '../../places';
+import {currentIndex, firstHits, hitAt} from '../../search';
 import {listsOf} from '../listQueries';
 import type {EntryRow} from '../tables';
 
@@ -23,14 +25,17 @@ export function savedPlaceIds(db: Knex, userId: string): Promise<string[]> {
 }
 
 /** A page of the places that they added to any list: the nearest to that place, or without one, to that point. */
-export function listedPlaceIdsNear(db: Knex, userId: string, point: Point, placeId?: string): Promise<string[]> {
-    const center = 'coalesce((select point from search_rows where id = ?), ?)';
-    return (
-        db('searchRows')
-            .whereIn('id', entriesAddedBy(db, userId).select('restaurantId'))
-            // Adding zero keeps the planner from walking the index of every place in search of these few.
-            .orderByRaw(`(point <-> ${center}) + 0, id`, [placeId ?? null, spherePoint(point)])
-            .limit(PAGE_SIZE.most)
-            .pluck('id')
-    );
+export async function listedPlaceIdsNear(
+    context: Context,
+    userId: string,
+    point: Point,
+    placeId = '',
+): Promise<string[]> {
+    const [entries, index] = await Promise.all([
+        entriesAddedBy(context.db, userId).whereNotNull('restaurantId').distinct('restaurantId'),
+        currentIndex(context),
+    ]);
+    const center = index.get(placeId) ?? point;
+    const hits = compact(entries.map(entry => index.get(entry.restaurantId!))).map(place => hitAt(center, place));
+    return firstHits(hits, PAGE_SIZE.most).map(hit => hit.id);
 }

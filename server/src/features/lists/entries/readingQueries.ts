@@ -1,11 +1,9 @@
-import {CUISINES, type ListEntry} from '@sevenish/contract';
+import type {ListEntry} from '@sevenish/contract';
 import {uniq} from 'es-toolkit';
 import {isoText} from '../../../platform/database/isoText';
-import {anyOf, quoted} from '../../../platform/database/tsquery';
 import {wordsOf} from '../../../platform/text/words';
 import {toPerson, type PersonRow} from '../../accounts';
 import {blockExists} from '../../friends';
-import {cuisineTag, wholeWord} from '../../places';
 
 // Pieces of SQL on `list_entries as entry`, for the list `:listId` as `:userId` sees it.
 
@@ -33,25 +31,12 @@ export function toEntry({entryId, note, addedAt, withheld, adder}: ShownEntry): 
     return {entryId, note, addedAt, addedBy: adder && toPerson(adder), withheld: withheld || undefined};
 }
 
-const everyWord = (isFound: string) =>
-    `not exists (select from unnest(:words::text[], :queries::tsquery[]) as typed (word, query) where not (${isFound}))`;
 // The note itself has the emoji that folding drops.
-const IN_ENTRY = `strpos(folded_words || ' ' || note, word) > 0`;
+export const ENTRY_WORDS = `folded_words || ' ' || note`;
 
-export const NAME_HAS_WORDS = everyWord(IN_ENTRY);
-export const PLACE_HAS_WORDS = everyWord(
-    `place.words @@ query or array_to_tsvector(tags) @@ query or (${IN_ENTRY} and ${WORDS_SHOW})`,
-);
+export const NAME_HAS_WORDS = `not exists (select from unnest(:words::text[]) as word where strpos(${ENTRY_WORDS}, word) = 0)`;
 
-/** A word matches the start of one in a place's names, street, neighbourhood or cuisines. */
-function placeQuery(word: string): string {
-    const cuisines = CUISINES.filter(cuisine => wordsOf(cuisine).some(part => part.startsWith(word)));
-    return anyOf([`${quoted(wholeWord(word))}:*`, ...cuisines.map(cuisineTag).map(quoted)]);
-}
-
-/** The parameters of the two tests above. */
-export function typedWords(q = ''): {words: string[]; queries: string[]} {
+export function typedWords(q = ''): string[] {
     const folded = uniq(wordsOf(q));
-    const words = q && folded.length === 0 ? [q] : folded;
-    return {words, queries: words.map(placeQuery)};
+    return q && folded.length === 0 ? [q] : folded;
 }

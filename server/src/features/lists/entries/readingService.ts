@@ -7,23 +7,23 @@ import {
     type ListedName,
     type OutputOf,
     type Page,
+    type Point,
 } from '@sevenish/contract';
-import {compact, pick} from 'es-toolkit';
+import {pick} from 'es-toolkit';
 import {number, object} from 'yup';
 import type {Actor, Context} from '../../../platform/context';
 import {readPageWith} from '../../../platform/database/paging';
 import {runPrepared} from '../../../platform/database/preparedReads';
-import {JsonText} from '../../../platform/http/endpoints';
-import {CARD_COLUMNS, spherePoint, toPlaceCard, type CardRow} from '../../places';
-import {HOURS_UNKNOWN, IN_BUSINESS, openAtFilter} from '../../search';
+import {CARD_COLUMNS, toPlaceCard, type CardRow} from '../../places';
+import {firstHits, hitAt} from '../../search';
 import {requireList} from '../listQueries';
 import {entriesAddedBy} from './entryQueries';
+import {filterList} from './filtering';
 import {
     ENTRY_COLUMNS,
     NAME_ENTRIES,
     NAME_HAS_WORDS,
     PLACE_ENTRIES,
-    PLACE_HAS_WORDS,
     toEntry,
     typedWords,
     type ShownEntry,
@@ -38,64 +38,70 @@ export const LAST_ADDED = {
     after: `(entry.added_at, restaurant_id) < (:addedAt, :id) order by entry.added_at desc, restaurant_id desc`,
 };
 
-const NEAREST = {
-    schema: object({distance: number().min(0).max(3).required(), id: id().required()}),
-    start: {distance: -1, id: NO_ID},
-    key: 'restaurant_id as id, point <-> :center as distance',
-    after: `(point <-> :center, restaurant_id) > (:distance, :id) order by distance, restaurant_id`,
-};
+const nearestCursorSchema = object({distance: number().min(0).required(), id: id().required()});
 
-type PlaceEntryRow = ShownEntry & CardRow & {id: string; distance?: number};
+const ROWS = `select ${LAST_ADDED.key}, ${ENTRY_COLUMNS}, ${CARD_COLUMNS} from ${PLACE_ENTRIES}`;
+const LAST_ADDED_ROWS = `${ROWS} and ${LAST_ADDED.after} limit :count`;
+const CHOSEN_ROWS = `select chosen.* from unnest(:ids::uuid[]) as place_id, lateral (${ROWS} and restaurant_id = place_id limit 1) as chosen`;
 
-/** The rows that a search and Open now keep, and those that the latter leaves out for lack of hours. */
-function filteredPlaces({clock}: Context, actor: Actor, input: InputOf<'getListPins'>) {
-    const {id: listId, q, openNow, withUnknownHours} = input;
-    const open = openAtFilter(clock.now());
-    const rowsWith = (hours?: string) =>
-        compact([PLACE_ENTRIES, q && PLACE_HAS_WORDS, hours && `${IN_BUSINESS} and ${hours}`]).join(' and ');
-    const wantedHours = withUnknownHours ? `(${open.sql} or ${HOURS_UNKNOWN})` : open.sql;
-    return {
-        kept: rowsWith(openNow ? wantedHours : undefined),
-        leftOut: openNow && !withUnknownHours ? rowsWith(HOURS_UNKNOWN) : undefined,
-        values: {listId, userId: actor.id, ...open.values, ...typedWords(q)},
-    };
+type PlaceEntryRow = ShownEntry & CardRow & {id: string};
+type PlacesInput = InputOf<'listListPlaces'>;
+type PlacesPage = Page<PlaceEntryRow> & {unknownHours?: number};
+
+function rowsOf(context: Context, userId: string, listId: string, places: {id: string}[]): Promise<PlaceEntryRow[]> {
+    return runPrepared(context, CHOSEN_ROWS, {userId, listId, ids: places.map(place => place.id)});
+}
+
+async function lastAddedPage(context: Context, userId: string, input: PlacesInput): Promise<PlacesPage> {
+    let unknownHours: number | undefined;
+    async function read(after = LAST_ADDED.start, count: number): Promise<PlaceEntryRow[]> {
+        if (!input.q && !input.openNow) {
+            return runPrepared(context, LAST_ADDED_ROWS, {userId, listId: input.id, ...after, count});
+        }
+        const filtered = await filterList(context, userId, input, after);
+        unknownHours = filtered.unknownHours;
+        return rowsOf(context, userId, input.id, filtered.kept.slice(0, count));
+    }
+    const page = await readPageWith(read, {schema: LAST_ADDED.schema, of: row => pick(row, ['addedAt', 'id'])}, input);
+    return {...page, unknownHours};
+}
+
+async function nearestPage(context: Context, userId: string, input: PlacesInput, center: Point): Promise<PlacesPage> {
+    const {kept, unknownHours} = await filterList(context, userId, input, LAST_ADDED.start);
+    const hits = kept.map(place => hitAt(center, place));
+    const {items, nextCursor} = await readPageWith(
+        async (after, count) => firstHits(hits, count, after),
+        {schema: nearestCursorSchema, of: hit => pick(hit, ['distance', 'id'])},
+        input,
+    );
+    return {items: await rowsOf(context, userId, input.id, items), nextCursor, unknownHours};
 }
 
 export async function listListPlaces(
     context: Context,
     actor: Actor,
-    input: InputOf<'listListPlaces'>,
+    input: PlacesInput,
 ): Promise<OutputOf<'listListPlaces'>> {
     await requireList(context.db, actor.id, input.id);
-    const {kept, leftOut, values} = filteredPlaces(context, actor, input);
-    const center = input.bbox && spherePoint(boxCenter(input.bbox));
-    const {schema, start, key, after} = center ? NEAREST : LAST_ADDED;
-    const sql = `select ${key}, ${ENTRY_COLUMNS}, ${CARD_COLUMNS} from ${kept} and ${after} limit :count`;
-    const {items, nextCursor} = await readPageWith(
-        (position, count) =>
-            runPrepared<PlaceEntryRow>(context, sql, {...values, ...(position ?? start), center, count}),
-        {schema, of: row => pick(row, [center ? 'distance' : 'addedAt', 'id'])},
-        input,
-    );
-    const [counted] =
-        leftOut && !input.cursor
-            ? await runPrepared<{unknownHours: number}>(
-                  context,
-                  `select count(*) as unknown_hours from ${leftOut}`,
-                  values,
-              )
-            : [];
+    const {items, nextCursor, unknownHours} = await (input.bbox
+        ? nearestPage(context, actor.id, input, boxCenter(input.bbox))
+        : lastAddedPage(context, actor.id, input));
     const now = context.clock.now();
-    return {items: items.map(row => ({...toPlaceCard(row, now), ...toEntry(row)})), nextCursor, ...counted};
+    return {
+        items: items.map(row => ({...toPlaceCard(row, now), ...toEntry(row)})),
+        nextCursor,
+        unknownHours: input.cursor ? undefined : unknownHours,
+    };
 }
 
-export async function getListPins(context: Context, actor: Actor, input: InputOf<'getListPins'>): Promise<JsonText> {
+export async function getListPins(
+    context: Context,
+    actor: Actor,
+    input: InputOf<'getListPins'>,
+): Promise<OutputOf<'getListPins'>> {
     await requireList(context.db, actor.id, input.id);
-    const {kept, values} = filteredPlaces(context, actor, input);
-    const sql = `select coalesce(array_to_json(array_agg(pin)), '[]')::text as pins from (
-        select place.id, (select name from restaurants where id = place.id), lat, lng from ${kept}) as pin`;
-    const [row] = await runPrepared<{pins: string}>(context, sql, values);
-    return new JsonText(`{"pins":${row!.pins}}`);
+    const {kept} = await filterList(context, actor.id, input, LAST_ADDED.start);
+    return {pins: kept.map(place => pick(place, ['id', 'name', 'lat', 'lng']))};
 }
 
 export async function listListNames(
@@ -106,7 +112,7 @@ export async function listListNames(
     await requireList(context.db, actor.id, listId);
     const sql = `select name, address, ${ENTRY_COLUMNS} from ${NAME_ENTRIES} and ${NAME_HAS_WORDS}
         and (entry.added_at, entry.id) < (:addedAt, :id) order by entry.added_at desc, entry.id desc limit :count`;
-    const values = {listId, userId: actor.id, ...typedWords(q)};
+    const values = {listId, userId: actor.id, words: typedWords(q)};
     const read = (position = LAST_ADDED.start, count: number) =>
         runPrepared<ShownEntry & Pick<ListedName, 'name' | 'address'>>(context, sql, {...values, ...position, count});
     const {items, nextCursor} = await readPageWith(

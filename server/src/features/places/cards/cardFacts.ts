@@ -3,7 +3,7 @@ import {creditFlags} from '../sources';
 import type {PlaceRow} from '../tables';
 
 /** The price that diners see and search by. */
-export function priceOf({priceLevel, dinersPrice}: PlaceRow): number | null {
+export function priceOf({priceLevel, dinersPrice}: Pick<PlaceRow, 'priceLevel' | 'dinersPrice'>): number | null {
     return priceLevel ?? dinersPrice;
 }
 

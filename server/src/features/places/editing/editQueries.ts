@@ -11,7 +11,7 @@ import {allAreas} from '../../areas';
 import {lockFreeRows, lockPlaces, lockRowsForImport} from '../lockQueries';
 import {placeNotFound, placesWithHours, type PlaceWithHours} from '../placeQueries';
 import {ratingFigures} from '../refreshQueries';
-import {settleSearchIndex, writeFirstSearchRows, writeSearchRows} from '../searchRow/searchRowQueries';
+import {writeFirstSearchRows, writeSearchRows} from '../searchRow/searchRowQueries';
 import {isEditor, type Editor, type Source} from '../sources';
 import {withChanges} from './fieldSources';
 
@@ -108,7 +108,7 @@ async function insertHours(trx: Knex.Transaction, places: Stored[]): Promise<voi
     );
 }
 
-/** As `createPlaces`, for an import, which has read the areas once and calls `settleSearchIndex` when it sees fit. */
+/** As `createPlaces`, for an import, which has read the areas once. */
 export async function insertPlaces(
     trx: Knex.Transaction,
     given: NewPlaceRow[],
@@ -131,9 +131,7 @@ export async function insertPlaces(
 
 /** Adds places whose details are already checked, and gives their ids in the same order. */
 export async function createPlaces(trx: Knex.Transaction, given: NewPlaceRow[], now: Date): Promise<string[]> {
-    const ids = await insertPlaces(trx, given, now, await allAreas(trx));
-    await settleSearchIndex(trx);
-    return ids;
+    return insertPlaces(trx, given, now, await allAreas(trx));
 }
 
 export async function createPlace(trx: Knex.Transaction, place: NewPlaceRow, now: Date): Promise<string> {

@@ -56,10 +56,6 @@ function daysIn(calendar: Holidays, year: number): {whole: number[]; touched: nu
     return {whole, touched};
 }
 
-export function nationalHolidays(country: string, year: number): number[] {
-    return daysIn(nationalCalendar(country), year).whole;
-}
-
 const years = new LRUCache<string, Map<number, Keeping>>({
     max: 2_000,
     memoMethod(key) {

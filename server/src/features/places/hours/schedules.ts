@@ -1,4 +1,5 @@
 import {weekSpans, type Hours, type HoursRow, type Point, type Schedule, type WeekSpan} from '@sevenish/contract';
+import {LRUCache} from 'lru-cache';
 import {holidayCountryAt, holidaysOf} from './holidays';
 
 export interface ScheduledPlace extends Hours, Point {
@@ -8,9 +9,9 @@ export interface ScheduledPlace extends Hours, Point {
 }
 
 /** A schedule that names its holidays' country, and so can be written down. */
-export type StoredSchedule = Omit<Schedule, 'dated'> & {dated?: Hours & {country: string | null}};
+type StoredSchedule = Omit<Schedule, 'dated'> & {dated?: Hours & {country: string | null}};
 
-export function storedScheduleOf(place: ScheduledPlace): StoredSchedule {
+function storedScheduleOf(place: ScheduledPlace): StoredSchedule {
     const {timeZone, hours, hoursRules, happyHours, closedForGood} = place;
     if (closedForGood) {
         return {timeZone, spans: [], closedForGood};
@@ -32,11 +33,16 @@ export function scheduleOf(place: ScheduledPlace): Schedule {
 }
 
 /** The zone and the spans in one list, as most places have no more. The rest follows as one object. */
-export function writeSchedule({timeZone, spans, ...rest}: StoredSchedule): string {
+export function writeSchedule(place: ScheduledPlace): string {
+    const {timeZone, spans, ...rest} = storedScheduleOf(place);
     return JSON.stringify([timeZone, ...spans, ...(Object.keys(rest).length > 0 ? [rest] : [])]);
 }
 
-export function readSchedule(text: string): Schedule {
+function parseSchedule(text: string): Schedule {
     const [timeZone, ...spans] = JSON.parse(text) as [string, ...WeekSpan[]];
     return text.endsWith('}]') ? withHolidays({...(spans.pop() as object), timeZone, spans}) : {timeZone, spans};
 }
+
+const schedules = new LRUCache<string, Schedule>({max: 50_000, memoMethod: parseSchedule});
+
+export const readSchedule = (text: string): Schedule => schedules.memo(text);

@@ -34,7 +34,7 @@ export async function getPlanCandidates(
 ): Promise<OutputOf<'getPlanCandidates'>> {
     const {db} = context;
     const readSavedIds = () =>
-        bbox ? listedPlaceIdsNear(db, actor.id, boxCenter(bbox), restaurantIds[0]) : savedPlaceIds(db, actor.id);
+        bbox ? listedPlaceIdsNear(context, actor.id, boxCenter(bbox), restaurantIds[0]) : savedPlaceIds(db, actor.id);
     const savedIds = withSaved ? await readSavedIds() : [];
     const ids = union(restaurantIds, savedIds);
     const [cards, schedules] = await Promise.all([cardsByIds(context, ids), schedulesByIds(db, ids)]);

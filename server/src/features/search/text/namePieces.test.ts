@@ -1,16 +1,31 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {range} from 'es-toolkit';
+import fc from 'fast-check';
+import {SEEDED} from '../../../../test/arbitraries';
+import {indexOf} from '../../../../test/placeIndex';
+import {swapped} from '../../../platform/text/spelling';
 import {slippedPiece} from './namePieces';
 
-const isLikeAny = (text, patterns) => patterns.some(pattern => new RegExp(pattern.replaceAll('%', '.*')).test(text));
+function isFound(name, typed) {
+    const {among = [], passes} = slippedPiece(indexOf([{id: 'a', name}]), typed);
+    return among.flat().some(passes);
+}
 
-test('whatever a text with a slip may mean, it has one of the parts that are looked for first', () => {
-    for (const length of range(4, 17)) {
-        const {pieces, values} = slippedPiece('abcdefghijklmnop'.slice(0, length));
-        for (const correction of values.corrections) {
-            const name = correction.replace(/[%_]/g, 'z');
-            assert.ok(isLikeAny(name, pieces) && isLikeAny(name, values.wholeParts), name);
+test('any piece of a name is found with any one slip, and not with two', () => {
+    const letters = (minLength, maxLength) => fc.string({unit: fc.constantFrom(...'abcde'), minLength, maxLength});
+    const property = fc.property(letters(0, 3), letters(7, 16), letters(0, 3), fc.nat(), (before, piece, rest, n) => {
+        const at = n % piece.length;
+        const [head, tail, name] = [piece.slice(0, at), piece.slice(at + 1), before + piece + rest];
+        for (const typed of [head + tail, `${head}z${tail}`, `${head}z${piece.slice(at)}`, swapped(piece, at)]) {
+            assert.deepEqual([isFound(name, typed), isFound(name, `y${typed}y`)], [true, false], typed);
         }
-    }
+    });
+    fc.assert(property, SEEDED);
+});
+
+test('a slip may cross a space, but a digit never slips', () => {
+    assert.deepEqual(
+        ['pier39gril', 'pier38grill'].map(typed => isFound('Pier 39 Grill', typed)),
+        [true, false],
+    );
 });

@@ -1,71 +1,60 @@
-import {uniq} from 'es-toolkit';
-import {allOf, quoted} from '../../../platform/database/tsquery';
+import {once} from 'es-toolkit';
 import {foldName, nameKey} from '../../../platform/text/foldName';
-import {corrections, swapped} from '../../../platform/text/spelling';
-import {characterTags} from '../../places';
-import type {Filter, Lookup} from '../filters';
+import {differsBySlip, swapped} from '../../../platform/text/spelling';
+import {anyOf, NO_PLACE, type Filter} from '../filters';
+import type {PlaceIndex} from '../placeIndex/PlaceIndex';
 
-/** A test for the whole text as one piece of a name, as "burger" is of Smashburger. */
-export type NamePiece = Pick<Filter, 'sql' | 'values'> & Pick<Lookup, 'keys' | 'pieces'>;
+// One slip turns a shorter text into a piece of almost any name.
+const FORGIVABLE = /^[a-z\d]{6,40}$/;
 
-const TRIGRAM = /[a-z\d]{3}/;
-const FORGIVABLE = /^[a-z\d]{4,40}$/;
-// One slip turns a shorter text into a piece of almost any name, so it has to be a whole word.
-const MIN_PARTIAL_LENGTH = 6;
-
-/** Each trigram costs a look in the index, and those at the two ends tell enough. */
-const byItsEnds = (piece: string) => `%${piece.replace(/^([a-z\d]{4}).*([a-z\d]{4})$/, '$1%$2')}%`;
-
-// The name's spaces may be left out only from the start of a word: "innout" finds In N Out, "pho" not Chop House.
-function spacingPattern(folded: string, key: string): string {
-    return `(?:^| )${[...key].join(' ?')}|${folded.replaceAll(' ', ' ?')}`;
-}
-
-/** Folding leaves no wildcard to escape. A text of symbols alone is looked for as it is. */
-export function exactPiece(text: string): NamePiece {
+/** The whole text is a piece of a name, as "burger" is of Smashburger. Symbols alone are looked for as they are. */
+export function exactPiece(index: PlaceIndex, text: string): Filter {
     const folded = foldName(text);
+    if (!folded) {
+        return {among: index.mayHaveInName(text), passes: place => place.name.includes(text)};
+    }
     const key = folded.replaceAll(' ', '');
-    const keys = allOf(characterTags(folded || text).map(quoted));
+    // A name's spaces may be left out only from the start of a word: "innout" finds In N Out, "pho" not Chop House.
+    // Folding leaves nothing to escape.
+    const spacing = once(() => new RegExp(`(?:^| )${[...key].join(' ?')}|${folded.replaceAll(' ', ' ?')}`));
     return {
-        sql: folded
-            ? `strpos(indexed_name, :key) > 0 and (strpos(folded_name, :folded) > 0 or folded_name ~ :spacing)`
-            : `strpos(card::json ->> 'name', :text) > 0`,
-        values: {text, folded, key, spacing: spacingPattern(folded, key)},
-        keys,
-        pieces: !keys && TRIGRAM.test(key) ? [byItsEnds(key)] : [],
+        among: index.mayHaveInName(key),
+        passes: ({joinedNames, foldedNames}) =>
+            joinedNames.includes(key) && (foldedNames.includes(folded) || spacing().test(foldedNames)),
     };
 }
 
-export const NO_PIECE: NamePiece = {sql: 'false', values: {}, keys: '', pieces: []};
-
-/** A slip is in the first few letters, in the last few or between them, unless it swaps two where those parts meet. */
-function partsLeftWhole(key: string, edge: string, few: number): string[] {
-    const head = Math.min(few, Math.floor(key.length / 2));
-    const tail = key.length - head;
-    return uniq([
-        key.slice(head) + edge,
-        edge + key.slice(0, tail),
-        ...(head < tail ? [`${edge}${key.slice(0, head)}%${key.slice(tail)}${edge}`] : []),
-        ...[head, tail].map(at => swapped(key, at - 1)),
-    ]).map(byItsEnds);
+/** Whether `isWanted` holds for any position at which the text has that part. */
+function anywhere(text: string, part: string, isWanted: (at: number) => boolean): boolean {
+    let at = text.indexOf(part);
+    while (at >= 0 && !isWanted(at)) {
+        at = text.indexOf(part, at + 1);
+    }
+    return at >= 0;
 }
 
-/** The same but for one slip, unless the text is too short to guess from. */
-export function slippedPiece(text: string): NamePiece {
+/** The same but for one slip, which leaves one half of the text whole unless it swaps the letters in the middle. */
+export function slippedPiece(index: PlaceIndex, text: string): Filter {
     const key = nameKey(text);
     if (!FORGIVABLE.test(key)) {
-        return NO_PIECE;
+        return NO_PLACE;
     }
-    const edge = key.length < MIN_PARTIAL_LENGTH ? ' ' : '';
-    return {
-        // `is true` keeps the planner from looking up every correction in the index too.
-        sql: '(indexed_name like any (:wholeParts) and indexed_name like any (:corrections)) is true',
-        values: {
-            wholeParts: partsLeftWhole(key, edge, 2),
-            corrections: corrections(key).map(correction => `%${edge}${correction}${edge}%`),
-        },
-        keys: '',
-        // The index needs a trigram in each part.
-        pieces: partsLeftWhole(key, edge, 3),
-    };
+    const middle = Math.floor(key.length / 2);
+    const lengths = [key.length - 1, key.length, key.length + 1];
+    const isMeant = (piece: string) => !piece.includes(' ') && differsBySlip(key, piece);
+
+    function withWhole(part: string, startOf: (at: number, length: number) => number): Filter {
+        const isRound = (names: string, at: number) =>
+            lengths.some(length => isMeant(names.substring(startOf(at, length), startOf(at, length) + length)));
+        return {
+            among: index.mayHaveInName(part),
+            passes: ({joinedNames}) => anywhere(joinedNames, part, at => isRound(joinedNames, at)),
+        };
+    }
+
+    return anyOf([
+        withWhole(key.slice(0, middle), at => at),
+        withWhole(key.slice(middle), (at, length) => at + key.length - middle - length),
+        withWhole(swapped(key, middle - 1), at => at),
+    ]);
 }

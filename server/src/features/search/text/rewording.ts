@@ -10,7 +10,7 @@ import {
 import {nameFitter} from '../../../platform/text/nameFit';
 import {wordsOf} from '../../../platform/text/words';
 import {termsOf} from './terms';
-import {tagsNamedBy} from './vocabulary';
+import {tagsNamedBy} from './knownWords';
 
 /** "Ramen in greenpoint" asks for the ramen in the box, when Greenpoint is nowhere that search knows. */
 function withoutUnknownLocality(text: string): string {

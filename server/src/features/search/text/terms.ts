@@ -2,7 +2,7 @@ import {MAX_SEARCH_WORDS} from '@sevenish/contract';
 import {uniq} from 'es-toolkit';
 import {canSlip} from '../../../platform/text/spelling';
 import {ordinal, SPELLINGS, STREET_WORDS, UNSPACED, wordsOf} from '../../../platform/text/words';
-import {isUsualWord, knownWordsBegunBy, knownWordsMisspeltAs, tagsNamedBy} from './vocabulary';
+import {isUsualWord, knownWordsBegunBy, knownWordsMisspeltAs, tagsNamedBy} from './knownWords';
 
 const LONG_WORD = 4;
 // With fewer letters in all, a slip in a short word leaves too little to go by.

@@ -10,7 +10,7 @@ import {
 import {uniq} from 'es-toolkit';
 import {isOneSlipFrom, soundOf} from '../../../platform/text/spelling';
 import {SPELLINGS, STREET_WORDS, wordsOf} from '../../../platform/text/words';
-import {amenityTag, cuisineTag, kindTag} from '../../places';
+import {amenityTag, cuisineTag, kindTag} from '../placeIndex/tags';
 
 const MIN_PREFIX_LENGTH = 4;
 

@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {boxCenter, boxContains, metersBetween} from '@sevenish/contract';
+import {sortBy} from 'es-toolkit';
+import fc from 'fast-check';
+import {anyBox, anyPoint, SEEDED} from '../../../../test/arbitraries';
+import {indexedPlace, indexOf} from '../../../../test/placeIndex';
+import {findBestRated} from '../bestRated';
+import {atLeast} from '../filters';
+import {findNearest} from '../nearest';
+import {cuisineTag} from './tags';
+
+const CUISINES = ['pizza', 'thai', 'ramen'];
+const WORDS = ['golden', 'owl', 'zinc'];
+
+const anyDetails = fc.record({
+    name: fc.subarray(WORDS, {minLength: 1}).map(words => words.join(' ')),
+    cuisines: fc.subarray(CUISINES),
+    ratingAvg: fc.constantFrom(1, 3.5, 4.2, 5),
+    ratingCount: fc.nat(3),
+});
+const anyPlace = fc.tuple(anyPoint, anyDetails).map(([point, details]) => ({...point, ...details}));
+
+const idsOf = places => places.map(place => place.id);
+
+test('after any changes, each key lists the places that have it, once', () => {
+    const anyChange = fc.tuple(fc.constantFrom('a', 'b', 'c'), fc.option(anyPlace));
+    const property = fc.property(fc.array(anyChange, {maxLength: 20}), changes => {
+        const index = indexOf([]);
+        changes.forEach(([id, place]) => (place ? index.put(indexedPlace({id, ...place})) : index.remove(id)));
+        const having = isWanted => [...new Map(changes)].flatMap(([id, place]) => (place && isWanted(place) ? id : []));
+        const assertLists = (lists, isWanted) => assert.deepEqual(idsOf(lists.flat()).sort(), having(isWanted).sort());
+
+        assertLists([...index.nearestFirst([-180, -90, 180, 90])], () => true);
+        assertLists(index.withTag([cuisineTag('thai')]).among, place => place.cuisines.includes('thai'));
+        assertLists(index.withWord(['owl']).among, place => place.name.includes('owl'));
+        assertLists(index.mayHaveInName('inc'), place => place.name.includes('zinc'));
+    });
+    fc.assert(property, SEEDED);
+});
+
+test('among thousands of places, a page from any cursor is the brute-force one, in either order', async () => {
+    const index = indexOf(
+        fc.sample(anyPlace, {...SEEDED, numRuns: 4_000}).map((place, at) => ({id: `${at}`, ...place})),
+    );
+    const places = index.ids().map(id => index.get(id));
+    const anyQuery = fc.record({box: anyBox, least: fc.nat(3), byRating: fc.boolean(), skip: fc.nat()});
+
+    const property = fc.asyncProperty(anyQuery, async ({box, least, byRating, skip}) => {
+        const matching = places
+            .filter(place => boxContains(box, place) && place.tags.filter(tag => tag[0] === 'c').length >= least)
+            .map(place => ({
+                id: place.id,
+                score: byRating ? place.score : 0,
+                distance: metersBetween(boxCenter(box), place),
+            }));
+        const expected = sortBy(matching, [({score}) => -score, 'distance', 'id']);
+        const start = skip % (expected.length + 1);
+        const filter = atLeast(
+            least,
+            CUISINES.map(cuisine => index.withTag([cuisineTag(cuisine)])),
+        );
+
+        const find = byRating ? findBestRated : findNearest;
+        const {hits} = await find(index, {box, filter, after: expected[start - 1], count: 5});
+        assert.deepEqual(idsOf(hits), idsOf(expected.slice(start, start + 5)));
+    });
+    await fc.assert(property, {...SEEDED, numRuns: 200});
+});
