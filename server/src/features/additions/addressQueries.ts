@@ -5,7 +5,7 @@ import type {Context} from '../../platform/context';
 import type {Query} from '../../platform/database/types';
 import {currentIndex, findNearest, IN_BUSINESS} from '../search';
 
-const NEAREST = {places: 3000, degrees: 30};
+const NEAREST_PLACES = 3000;
 const CANDIDATES = 60;
 const MOST_WORDS = 6;
 const HOUSE_NUMBER = /^\d+[a-z]?\s+(?=\S)/i;
@@ -34,8 +34,10 @@ function addressesWith(db: Knex, text: string): Query<Known> {
 }
 
 async function nearestIds(context: Context, bbox: Box): Promise<string[]> {
-    const box = boxAround(boxCenter(bbox), NEAREST.degrees, NEAREST.degrees);
-    const {hits} = await findNearest(await currentIndex(context), {box, filter: IN_BUSINESS, count: NEAREST.places});
+    const center = boxCenter(bbox);
+    // The widest box that keeps this centre.
+    const box = boxAround(center, 2 * (90 - Math.abs(center.lat)), 359);
+    const {hits} = await findNearest(await currentIndex(context), {box, filter: IN_BUSINESS, count: NEAREST_PLACES});
     return hits.map(hit => hit.id);
 }
 

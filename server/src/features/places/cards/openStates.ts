@@ -1,9 +1,8 @@
-import {closureAt, happyHourAt, openStateAt, type PlaceCard, type Schedule} from '@sevenish/contract';
+import {closureAt, happyHourAt, MS_PER_MINUTE, openStateAt, type PlaceCard, type Schedule} from '@sevenish/contract';
 import {LRUCache} from 'lru-cache';
 import {readSchedule} from '../hours/schedules';
 
 const MAX_REMEMBERED_STATES = 50_000;
-const MS_PER_MINUTE = 60_000;
 
 type TimedFields = Pick<PlaceCard, 'openState' | 'closure' | 'happyHour'>;
 
