@@ -4,7 +4,7 @@ import type {Actor, Context} from '../../platform/context';
 import type {Query} from '../../platform/database/types';
 import {requireUser, toPerson, type PersonRow} from '../accounts';
 import {blockExists} from '../friends';
-import {ENTRY_COLUMNS, toEntry, type ShownEntry} from './entries/readingQueries';
+import {ENTRY_COLUMNS, toEntry, WORDS_SHOW, type ShownEntry} from './entries/readingQueries';
 import {listNotFound, listsOf} from './listQueries';
 
 type SummaryRow = Omit<ListSummary, 'owner' | 'mine'> &
@@ -13,10 +13,15 @@ type SummaryRow = Omit<ListSummary, 'owner' | 'mine'> &
 const ENTRY_OF_PLACE = `(select to_json(shown) from (select ${ENTRY_COLUMNS} from list_entries as entry
     where list_id = lists.id and restaurant_id = :restaurantId) as shown) as entry`;
 
+/** The stored count includes names that are hidden from this reader. */
+const SHOWN_NAME_COUNT = `case when name_count = 0 then 0 else (select count(*) from list_entries as entry
+    where list_id = lists.id and restaurant_id is null and ${WORDS_SHOW}) end as name_count`;
+
 function summariesOf(db: Knex, userId: string): Query<SummaryRow> {
     return listsOf(db, userId)
         .leftJoin('users as owner', 'owner.id', 'ownerId')
-        .select('lists.id', 'kind', 'name', 'placeCount', 'nameCount', 'hidden', 'changedAt')
+        .select('lists.id', 'kind', 'name', 'placeCount', 'hidden', 'changedAt')
+        .select(db.raw(SHOWN_NAME_COUNT, {userId}))
         .select('ownerId', 'displayName', 'photoId')
         .select<SummaryRow[]>(db.raw('(select count(*) from list_members where list_id = lists.id) as member_count'));
 }

@@ -111,7 +111,8 @@ test('between two members, a block hides the other’s name and words, and chang
         ],
     );
     assert.deepEqual((await ben.call('listListNames', {id})).items, []);
-    const {members, memberCount} = await ben.call('getList', {id});
+    const {members, memberCount, nameCount} = await ben.call('getList', {id});
+    assert.deepEqual([nameCount, (await cy.call('getList', {id})).nameCount], [0, 1]);
     assert.deepEqual([members.map(({displayName}) => displayName), memberCount], [['Ana Silva', 'Ben Okafor'], 3]);
     assert.doesNotMatch(await (await ben.send('exportList', {id})).text(), /Cy|Tip 2|Call me/);
     assert.deepEqual([await seenBy(cy), (await cy.call('getList', {id})).members.length], [[ANAS, BENS, CYS], 3]);
