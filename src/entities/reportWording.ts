@@ -11,7 +11,7 @@ export const REPORTED_THINGS: Record<ReportTargetType, string> = {
     plan: 'plan',
     crew: 'crew’s name',
     reply: 'reply',
-    list: 'list',
+    list: 'list’s name',
     note: 'note',
 };
 

@@ -61,7 +61,7 @@ export function useListMenu(): (list: ListSummary) => void {
                 value: () => navigation.openModal('Lists/Rename', {listId}),
             },
             {title: 'Export as CSV', icon: 'export-variant', value: () => exportAsCsv(list)},
-            isGuest && {title: 'Report list', icon: 'flag-outline', value: () => report('list', listId)},
+            isGuest && {title: 'Report the list’s name', icon: 'flag-outline', value: () => report('list', listId)},
             isGuest && {title: 'Leave list', icon: 'exit-to-app', destructive: true, value: () => leave(list)},
             isOwnNamed(list) && {
                 title: 'Delete list',
