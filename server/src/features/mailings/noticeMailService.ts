@@ -1,7 +1,7 @@
 import {parseLink} from '@sevenish/contract';
 import {partition} from 'es-toolkit';
 import type {Context} from '../../platform/context';
-import {enqueue, type Job} from '../../platform/jobs/queue';
+import {enqueue, retryKey, type Job} from '../../platform/jobs/queue';
 import {fromNow} from '../../platform/time/fromNow';
 import {MAIL_NOTICES_JOB, markBannerShown, settleMail, type NoticeRow} from '../notifications';
 import {noticesShownTo} from '../recentNotices';
@@ -17,6 +17,11 @@ const SECONDS_ADDED_TO_EACH_PAUSE = 15;
 
 type Due = Pick<NoticeRow, 'userId' | 'subject'>;
 
+interface NextTry {
+    runAt: Date;
+    afterFailure?: boolean;
+}
+
 const idsOf = (notices: NoticeRow[]) => notices.map(({id}) => id);
 
 /** The notices are one person's, on one subject, newest first. */
@@ -30,7 +35,7 @@ async function letterFor(context: Context, notices: NoticeRow[]): Promise<Letter
  * Gives the time to try again, if any. Everything is read only now, since it may have been seen, undone or turned off
  * while the job waited.
  */
-async function tryToMail(context: Context, {userId, subject}: Due, nextTry: Date): Promise<Date | undefined> {
+async function tryToMail(context: Context, {userId, subject}: Due, nextTry: Date): Promise<NextTry | undefined> {
     const {db, log} = context;
     const recipient = await findRecipient(context, userId);
     const unseen = await noticesShownTo(db, userId)
@@ -41,31 +46,33 @@ async function tryToMail(context: Context, {userId, subject}: Due, nextTry: Date
     if (recipient?.takesMail && recipient.hasAppOpen) {
         const [bannered, untold] = partition(unseen, ({banner}) => banner === 'sent');
         await markBannerShown(db, userId, idsOf(bannered));
-        return untold.length > 0 ? nextTry : undefined;
+        return untold.length > 0 ? {runAt: nextTry} : undefined;
     }
     const wanted = unseen.filter(({mail}) => recipient?.takesMail && recipient[mail!]);
     const letter = await letterFor(context, wanted);
-    const waitUntil =
-        letter &&
-        (await sendWithinCap(context, recipient!, letter, wanted[0]!.id).catch(err => {
-            log.error({err}, 'Could not send a mail');
-            return nextTry;
-        }));
-    if (!waitUntil) {
-        await settleMail(db, userId, idsOf(unseen));
+    try {
+        const runAt = letter && (await sendWithinCap(context, recipient!, letter, wanted[0]!.id));
+        if (runAt) {
+            return {runAt};
+        }
+    } catch (err) {
+        log.error({err}, 'Could not send a mail');
+        return {runAt: nextTry, afterFailure: true};
     }
-    return waitUntil;
+    await settleMail(db, userId, idsOf(unseen));
+    return undefined;
 }
 
 export const mailNotices: Job<Due & {tries?: number}> = {
     ...MAIL_NOTICES_JOB,
     async run(context, {userId, subject, tries = 1}) {
         const nextTry = fromNow(context, {seconds: tries * SECONDS_ADDED_TO_EACH_PAUSE});
-        const runAt = await tryToMail(context, {userId, subject}, nextTry);
-        if (runAt && tries < MOST_TRIES) {
+        const next = await tryToMail(context, {userId, subject}, nextTry);
+        if (next && tries < MOST_TRIES) {
             // Under a key of its own, so that newer news doesn't wait with it.
             const key = `mail ${userId} ${subject} again`;
-            await enqueue(context, context.db, mailNotices, {userId, subject, tries: tries + 1}, {runAt, key});
+            const options = {runAt: next.runAt, key: next.afterFailure ? retryKey(key) : key};
+            await enqueue(context, context.db, mailNotices, {userId, subject, tries: tries + 1}, options);
         }
     },
 };

@@ -23,6 +23,9 @@ export interface Job<Payload = void> {
 
 const laneOf = ({lane = 'database'}: Job<never>) => lane;
 
+/** The key for a job that schedules its own retry after a failure. The metrics count it as behind. */
+export const retryKey = (key: string): string => `retry ${key}`;
+
 /** Inside a transaction, the job exists only if that commits. A job with the same `key` is replaced. */
 export async function enqueue<Payload>(
     {clock}: Pick<Context, 'clock'>,

@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {addPerson} from '../../../test/people';
 import {addPlace, TOWN} from '../../../test/places';
+import {addPlan} from '../../../test/plans';
 import {quietPort} from '../../../test/ports';
 import {startTestServer} from '../../../test/server';
 
@@ -29,6 +30,18 @@ test('requests are counted by their route’s pattern, and nothing of an address
         'sevenish_request_seconds_count{method="GET",route="/console/",status="200"} 1',
         'sevenish_request_seconds_count{method="GET",route="/sign-in/",status="400"} 1',
     ]);
+});
+
+test('a plan’s mail shows as behind between its tries', async t => {
+    t.mock.method(server.context.log, 'error', () => {});
+    const {ben} = await addPlan(server);
+    server.inbox.rules.refusals.set(ben.email, 'lookupFailed');
+    await server.advance({minutes: 1});
+    assert.match(await scrape(), /^sevenish_jobs_behind 1$/m);
+
+    server.inbox.rules.refusals.delete(ben.email);
+    await server.advance({minutes: 2});
+    assert.match(await scrape(), /^sevenish_jobs_behind 0$/m);
 });
 
 test('a job that nobody takes shows as behind', async () => {

@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import express from 'express';
 import {collectDefaultMetrics, Gauge, Histogram, Registry} from 'prom-client';
 import {perServer, type Context} from '../context';
+import {retryKey} from '../jobs/queue';
 
 const registry = perServer(() => new Registry());
 
@@ -27,7 +28,9 @@ export async function serveMetrics(context: Context, port: number): Promise<void
             help: 'Jobs that are due or have failed before; NaN while the database is down',
             registers: [],
             async collect() {
-                const behind = context.db('graphile_worker.jobs').whereRaw('run_at <= now() or attempts > 0');
+                const behind = context
+                    .db('graphile_worker.jobs')
+                    .whereRaw('run_at <= now() or attempts > 0 or key like ?', [retryKey('%')]);
                 const row = await behind
                     .count()
                     .first()
