@@ -19,4 +19,4 @@ export interface Letter extends Claim {
     calendar?: string;
 }
 
-export const WHY_MAILED = 'You get this because the Sevenish app was closed. Choose what is e-mailed in its Settings.';
+export const WHY_MAILED = 'We e-mail you when the Sevenish app is closed. Choose which e-mails you get in Settings.';

@@ -45,7 +45,7 @@ function Contents({heading, lead, highlight, action, sections, smallPrint}: Lett
             </a>
             {sections.map(({title, rows}) => (
                 <div key={title}>
-                    <h2 className="strip muted" style={STYLES.strip}>
+                    <h2 className="label muted" style={STYLES.label}>
                         {title}
                     </h2>
                     {rows.map((row, index) => (

@@ -1,14 +1,13 @@
 import type {CSSProperties} from 'react';
 
 // The colours of site.css. Mail programs load no stylesheet and know no variables, and some drop all but inline styles.
-const [BRAND, TEXT, MUTED, RAISED, LINE, WHITE] = ['#3d2c8d', '#1c1830', '#625e73', '#f4f2f9', '#e6e3ee', '#ffffff'];
+const [BRAND, TEXT, MUTED, LINE, WHITE] = ['#3d2c8d', '#1c1830', '#625e73', '#e6e3ee', '#ffffff'];
 
 export const DARK_STYLES = `@media (prefers-color-scheme: dark) {
     body, .page {background: #14111f !important; color: #f2f0fa !important}
     .brand {color: #b9abff !important}
     .muted {color: #a9a4bd !important}
-    .strip {background: #221e35 !important}
-    .row {border-color: #2f2a45 !important}
+    .label {border-color: #2f2a45 !important}
     .button {background: #b9abff !important; color: #14111f !important}
 }`;
 
@@ -39,8 +38,8 @@ export const STYLES = {
         textAlign: 'center',
         textDecoration: 'none',
     },
-    strip: {margin: '20px 0 0', padding: '5px 12px', borderRadius: 6, background: RAISED, color: MUTED, fontSize: 14},
-    row: {padding: '10px 12px', borderBottom: `1px solid ${LINE}`, whiteSpace: 'pre-line'},
+    label: {margin: '16px 0 0', paddingTop: 14, borderTop: `1px solid ${LINE}`, color: MUTED, fontSize: 14},
+    row: {marginTop: 6, whiteSpace: 'pre-line'},
     link: {color: BRAND, fontWeight: 700},
     detail: {color: MUTED, fontSize: 14},
     smallPrint: {margin: '16px 0 0', color: MUTED, fontSize: 14},

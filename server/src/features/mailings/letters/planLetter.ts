@@ -10,9 +10,9 @@ import {planNews} from './planNews';
 
 type Plan = GuestView['plan'];
 
-const LINK_WARNING = 'The link is yours alone: whoever has it can answer for you in this plan.';
+const LINK_WARNING = 'Don’t forward this e-mail: anyone with its link can answer for you.';
 const CALENDAR_HINTS: Partial<Record<Plan['state'], string>> = {
-    decided: 'The attached file adds this to your calendar, or brings it up to date.',
+    decided: 'Open the attached file to add or update this in your calendar.',
     cancelled: 'If this is in your calendar, the attached file marks it as cancelled.',
 };
 

@@ -20,7 +20,7 @@ function describe(plan: Plan): string {
     return plan.title + where + (offersTimes(plan) ? '' : `, ${formatMealDate(plan)}`);
 }
 
-/** One from nobody has outlasted the organiser who sent it. */
+/** An invitation has no sender once that organiser’s account is deleted. */
 function invitation({plan, organiserName}: GuestView, {senderIds}: NoticeRow): News {
     const question = plan.state === 'open' ? 'Have your say before voting closes.' : 'Can you come?';
     const opening = senderIds.length > 0 ? `${organiserName} invites you` : 'You’re invited';
@@ -57,7 +57,7 @@ function outcome({plan, organiserName}: GuestView, kinds: PlanNoticeKind[]): [la
     return undefined;
 }
 
-/** The weightiest of these notices that still holds, worded for the plan as it is now. */
+/** Describes the most important notice that is still true of the plan. */
 export function planNews(view: GuestView, notices: NoticeRow[]): News | undefined {
     const {plan, guest} = view;
     const isReliedOn = mayCome(plan);
