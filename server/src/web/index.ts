@@ -9,10 +9,10 @@ import {mailRoutes} from './mail';
 import {pageLocals} from './pageLocals';
 import {placeRoutes} from './place/placeRoutes';
 
-/** The pages that anyone can open. */
+/** The pages that anyone can open. The busiest come first, as passing a router takes a turn of the event loop. */
 export const web: Feature = {
     pages: context =>
         Router()
-            .use(pageLocals(context), associationRoutes(context), cardRoutes(), placeRoutes(context))
-            .use(legalRoutes(context), inviteRoutes(context), guestRoutes(context), mailRoutes(context)),
+            .use(pageLocals(context), placeRoutes(context), guestRoutes(context), mailRoutes(context))
+            .use(legalRoutes(context), inviteRoutes(context), cardRoutes(), associationRoutes(context)),
 };

@@ -40,7 +40,7 @@ export function mealHoursOf(schedule: Schedule, startsAt: string): MealHours {
 
 /** The meal's start on the places' clock. A fixed offset needs no time zone data, so the phone can do this too. */
 export function localStartOf({startsAt, utcOffset}: {startsAt: string; utcOffset: number}): DateTime {
-    return DateTime.fromISO(startsAt, {zone: FixedOffsetZone.instance(utcOffset), locale: 'en-US'});
+    return DateTime.fromMillis(Date.parse(startsAt), {zone: FixedOffsetZone.instance(utcOffset), locale: 'en-US'});
 }
 
 export function mealEndsAt({startsAt}: {startsAt: string}): Date {

@@ -1,7 +1,8 @@
 import {DateTime} from 'luxon';
 import {formatMinuteOfDay} from '../../clockWording';
 import {DAY_LABELS} from '../../wording';
-import {MS_PER_MINUTE} from '../places/placeClock';
+import {MINUTES_PER_DAY} from '../places/hours';
+import {dayOfMinute, minuteOf, MS_PER_MINUTE} from '../places/placeClock';
 import {
     localStartOf,
     MEAL_MINUTES,
@@ -80,8 +81,11 @@ export function formatHeadcount(plan: Pick<Plan, 'headcount' | 'maybeCount' | 'u
     return counts.filter(Boolean).join(' · ') || 'Nobody planned to go';
 }
 
+/** By the meal's clock, in minutes since 1 January 1970. */
+const localMinuteOf = (at: Date, meal: DateTime) => minuteOf(at) + meal.offset;
+
 function daysUntil(meal: DateTime, now: Date): number {
-    return meal.startOf('day').diff(DateTime.fromJSDate(now, {zone: meal.zone}).startOf('day'), 'days').days;
+    return dayOfMinute(localMinuteOf(meal.toJSDate(), meal)) - dayOfMinute(localMinuteOf(now, meal));
 }
 
 /** Undefined for a meal on another day. One just after the coming midnight is still tonight. */
@@ -90,7 +94,7 @@ function nameToday(meal: DateTime, now: Date): string | undefined {
     if (days === 0) {
         return meal.hour >= EVENING_HOUR ? 'Tonight' : DAY_LABELS.today;
     }
-    const lastNightIsOver = DateTime.fromJSDate(now, {zone: meal.zone}).hour >= MORNING_HOUR;
+    const lastNightIsOver = localMinuteOf(now, meal) % MINUTES_PER_DAY >= MORNING_HOUR * 60;
     return days === 1 && meal.hour < MORNING_HOUR && lastNightIsOver ? 'Tonight' : undefined;
 }
 

@@ -1,5 +1,6 @@
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
+import {jsonRows} from '../../platform/database/preparedReads';
 import type {RawResult} from '../../platform/database/types';
 import type {PersonRow} from '../accounts';
 import {blockExists} from '../friends';
@@ -31,11 +32,10 @@ const MEMBERS = `
         lateral (select ${blockExists(':viewerId', 'users.id')} as blocked) as standing
     where crew_id = crew.id order by position`;
 
-/** Selects the CrewRows that have these `:ids`, for `:viewerId`. */
-export const CREWS = `
-    select id, name, leader_id, list_id, named_by, hidden_name,
-        to_json(array(select member from (${MEMBERS}) as member)) as members
-    from crews as crew where id = any(:ids) order by array_position(:ids, id)`;
+/** Selects a CrewRow from `crews as crew`, for `:viewerId`. */
+export const CREW_COLUMNS = `crew.id, name, leader_id, list_id, named_by, hidden_name, ${jsonRows(MEMBERS)} as members`;
+
+const CREWS = `select ${CREW_COLUMNS} from crews as crew where id = any(:ids) order by array_position(:ids, id)`;
 
 export async function loadCrews(db: Knex, ids: string[], viewerId: string | null = null): Promise<CrewRow[]> {
     return ids.length > 0 ? (await db.raw<RawResult<CrewRow>>(CREWS, {ids, viewerId})).rows : [];

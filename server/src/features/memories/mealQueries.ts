@@ -1,4 +1,5 @@
 import {firstNameOf, type PastMeal} from '@sevenish/contract';
+import {isoText} from '../../platform/database/isoText';
 import {crewNamedFor} from '../crews';
 import {blockExists} from '../friends';
 import {wentToMeal} from '../plans';
@@ -11,13 +12,13 @@ export interface MealRow extends Pick<PastMeal, 'planId' | 'startsAt' | 'utcOffs
 /** Selects MealRows, latest first, for the decided plans up to `:until` that `:viewerId` went to. */
 export function selectMeals(condition: string, count: number): string {
     return `
-        select plan.id as plan_id, winner_id, plan.starts_at, utc_offset,
+        select plan.id as "planId", winner_id, ${isoText('plan.starts_at')} as "startsAt", utc_offset as "utcOffset",
             ${crewNamedFor('plan.crew_id', ':viewerId')} as crew,
             array(
                 select display_name from plan_voters as other join users on users.id = other.user_id
                 where other.plan_id = plan.id and users.id <> :viewerId and ${wentToMeal('other')}
                     and not ${blockExists(':viewerId', 'users.id')}
-                order by other.position) as display_names
+                order by other.position) as "displayNames"
         from plan_voters as me join plans as plan on plan.id = me.plan_id
         where me.user_id = :viewerId and me.starts_at <= :until and ${wentToMeal('me')}
             and plan.state = 'closed' and not plan.hidden and ${condition}

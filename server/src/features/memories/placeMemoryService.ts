@@ -1,24 +1,34 @@
 import {firstNameOf, type InputOf, type OutputOf} from '@sevenish/contract';
 import {sortBy, uniqBy} from 'es-toolkit';
 import type {Actor, Context} from '../../platform/context';
-import {preparedReadPool, runPrepared} from '../../platform/database/preparedReads';
-import {requireLivePlace} from '../places';
+import {jsonRows, runPrepared} from '../../platform/database/preparedReads';
+import {placeNotFound} from '../places';
 import {pastBefore} from '../plans';
-import {signedRatings, toRating} from '../ratings';
+import {selectSignedRatings, toRating, type SignedRow} from '../ratings';
 import {selectMeals, toPastMeal, type MealRow} from './mealQueries';
 
 const MOST = {ratings: 10, meals: 3, starredPlaces: 300, starsOfOneFriend: 50};
 
 // A block ends a friendship, so none of these is blocked.
-const FRIEND_IDS = `
-    select friend_id from friends join users on users.id = friend_id
+const FRIENDS = `
+    select friend_id, display_name from friends join users on users.id = friend_id
     where friends.user_id = :viewerId and users.status = 'active'`;
 
-const MEALS_AT_PLACE = selectMeals('winner_id = :placeId', MOST.meals);
+// The inner limit keeps PostgreSQL to one look-up for each friend. It would otherwise walk all of the place's ratings.
+const FRIENDS_RATING_IDS = `
+    select theirs.id from (${FRIENDS}) as friend, lateral (
+        select id, hidden, updated_at from ratings where user_id = friend_id and restaurant_id = :placeId limit 1
+    ) as theirs
+    where not hidden order by updated_at desc limit ${MOST.ratings}`;
+
+const MEMORIES = `
+    select ${jsonRows(`${selectSignedRatings(`r.id = any(array(${FRIENDS_RATING_IDS}))`)} order by r.updated_at desc`)} as ratings,
+        ${jsonRows(selectMeals('winner_id = :placeId', MOST.meals))} as meals
+    from restaurants where id = :placeId and status = 'live'`;
 
 const LATEST_STARS = `
-    select restaurant_id, stars, (select display_name from users where id = friend_id)
-    from (${FRIEND_IDS}) as friend, lateral (
+    select restaurant_id, stars, display_name
+    from (${FRIENDS}) as friend, lateral (
         select restaurant_id, stars, updated_at from ratings where user_id = friend_id and not hidden
         order by updated_at desc limit ${MOST.starsOfOneFriend}
     ) as theirs
@@ -29,19 +39,15 @@ export async function getPlaceMemories(
     {id: viewerId}: Actor,
     {id: placeId}: InputOf<'getPlaceMemories'>,
 ): Promise<OutputOf<'getPlaceMemories'>> {
-    await requireLivePlace(context.db, placeId);
-    // Sorted here, or PostgreSQL would walk all of the place's ratings in order, looking for friends.
-    const ratings = await signedRatings(preparedReadPool(context), placeId, viewerId)
-        .whereRaw(`not r.hidden and r.user_id = any(array(${FRIEND_IDS}))`, {viewerId})
-        .options({name: 'friends’ ratings'});
-    const meals = await runPrepared<MealRow>(context, MEALS_AT_PLACE, {viewerId, placeId, until: pastBefore(context)});
-    return {
-        ratings: sortBy(ratings, ['updatedAt']).reverse().slice(0, MOST.ratings).map(toRating),
-        meals: meals.map(toPastMeal),
-    };
+    const values = {viewerId, placeId, until: pastBefore(context)};
+    const [row] = await runPrepared<{ratings: SignedRow[]; meals: MealRow[]}>(context, MEMORIES, values);
+    if (!row) {
+        throw placeNotFound();
+    }
+    return {ratings: row.ratings.map(toRating), meals: row.meals.map(toPastMeal)};
 }
 
-/** Apart from any search, which thus stays the same for everyone and costs no more. */
+/** A request of its own, so that a search's results stay the same for everyone. */
 export async function getFriendStars(context: Context, {id: viewerId}: Actor): Promise<OutputOf<'getFriendStars'>> {
     type Row = {restaurantId: string; stars: number; displayName: string};
     const latest = uniqBy(await runPrepared<Row>(context, LATEST_STARS, {viewerId}), row => row.restaurantId);

@@ -50,7 +50,7 @@ export function placesByIds(db: Knex, ids: string[]): Promise<PlaceRow[]> {
 }
 
 export function placesAddedBy(db: Knex, userId: string): Query<PlaceRow> {
-    return db('restaurants').where({createdBy: userId});
+    return db<PlaceRow, PlaceRow[]>('restaurants').where({createdBy: userId});
 }
 
 export function requireLivePlace(db: Knex, id: string): Promise<PlaceRow> {

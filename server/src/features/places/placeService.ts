@@ -1,8 +1,7 @@
 import {comingDaysAt, takesMessages, tierAllows, placeToday, type Perk, type Place} from '@sevenish/contract';
-import {pick} from 'es-toolkit';
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
 import type {Context} from '../../platform/context';
-import {runPrepared} from '../../platform/database/preparedReads';
+import {asFields, runPreparedAsJson} from '../../platform/database/preparedReads';
 import {cardFacts} from './cards/cardFacts';
 import {timedFields} from './cards/openStates';
 import {
@@ -18,16 +17,21 @@ import {HOURS_COLUMN, ownerIsActiveColumn, placeNotFound, type PlaceWithHours} f
 
 const PHOTOS_PER_PLACE = 10;
 
-// Columns are named, since a migration would break a prepared `select *` in the processes that are still running.
+const STORED_FIELDS = [
+    ['id', 'name', 'otherNames', 'kind', 'cuisines', 'amenities', 'lacks', 'priceLevel', 'dinersPrice'],
+    ['lat', 'lng', 'address', 'neighbourhood', 'timeZone', 'hoursRules', 'happyHours', 'closedForGood'],
+    ['starCounts', 'ratingAvg', 'ratingCount', 'status', 'source', 'fieldSources', 'checkedOn'],
+    ['tier', 'featured', 'ownerUserId', 'contactPhone', 'website', 'socials', 'menuUrl', 'cameraStreamUrl'],
+].flat();
+
 const PLACE = `
-    select id, name, lat, lng, address, price_level, diners_price, cuisines, amenities, star_counts, rating_avg, rating_count,
-        featured, source, status, time_zone, tier, owner_user_id, contact_phone, socials, menu_url, camera_stream_url,
-        kind, neighbourhood, other_names, lacks, checked_on, website,
-        (select name from areas where id = area_id) as area_name, ${HOURS_COLUMN}, ${PHOTOS_COLUMN},
-        hours_rules, happy_hours, closed_for_good, field_sources,
-        ${PENDING_PHOTOS_COLUMN}, ${ownerIsActiveColumn('restaurants')}
-    from restaurants
-    where id = :id and (status = 'live' or (status = 'pending' and created_by = :viewerId))`;
+    select ${asFields('place', [...STORED_FIELDS, 'areaName', 'hours', 'photos', 'pendingPhotos', 'ownerIsActive'])}
+    from (
+        select *, (select name from areas where id = area_id) as area_name,
+            ${HOURS_COLUMN}, ${PHOTOS_COLUMN}, ${PENDING_PHOTOS_COLUMN}, ${ownerIsActiveColumn('restaurants')}
+        from restaurants
+        where id = :id and (status = 'live' or (status = 'pending' and created_by = :viewerId))
+    ) as place`;
 
 type ShownPlaceRow = PlaceWithHours & {
     areaName: string | null;
@@ -51,8 +55,10 @@ function toPlace(row: ShownPlaceRow, now: Date, publicContacts: boolean): Place 
             ? (row[field] ?? undefined)
             : under('contactDetails', row[field]);
     return {
-        ...cardFacts(row),
-        ...pick(row, ['neighbourhood', 'otherNames', 'lacks', 'checkedOn']),
+        neighbourhood: row.neighbourhood,
+        otherNames: row.otherNames,
+        lacks: row.lacks,
+        checkedOn: row.checkedOn,
         kind: row.kind ?? undefined,
         status,
         areaName,
@@ -61,7 +67,6 @@ function toPlace(row: ShownPlaceRow, now: Date, publicContacts: boolean): Place 
         hours,
         comingDays: comingDaysAt(schedule, now),
         happyHours: row.happyHours.length > 0 ? row.happyHours : undefined,
-        ...timedFields(schedule, now),
         today: placeToday(timeZone, now),
         photos: [...row.photos, ...row.pendingPhotos].map(toPlacePhoto),
         headerPhotos: row.photos.filter(photo => photo.source === 'owner').map(toPlacePhoto),
@@ -74,12 +79,14 @@ function toPlace(row: ShownPlaceRow, now: Date, publicContacts: boolean): Place 
         socials: under('contactDetails', row.socials),
         menuUrl: under('menu', row.menuUrl),
         cameraStreamUrl: under('camera', row.cameraStreamUrl),
+        ...cardFacts(row),
+        ...timedFields(schedule, now),
     };
 }
 
 /** A viewer with no id is the public. */
 export async function getPlace(context: Context, viewer: {id: string | null}, {id}: {id: string}): Promise<Place> {
-    const [row] = await runPrepared<ShownPlaceRow>(context, PLACE, {
+    const [row] = await runPreparedAsJson<ShownPlaceRow>(context, PLACE, {
         id,
         ...photosColumnValues(PHOTOS_PER_PLACE, viewer.id),
     });

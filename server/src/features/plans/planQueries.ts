@@ -1,6 +1,8 @@
 import type {KnownOfPlace, Needs, PlanState, PlanSummary, ReasonsByPlace, VotesByPlace} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../platform/context';
+import {isoText} from '../../platform/database/isoText';
+import {asFields, jsonRows} from '../../platform/database/preparedReads';
 import type {RawResult} from '../../platform/database/types';
 import type {PersonRow} from '../accounts';
 import {crewNamedFor} from '../crews';
@@ -81,23 +83,23 @@ const NEWLY_UNLISTED = `
 const needsByOwner = (condition: string) =>
     `(select coalesce(json_object_agg(owner_id, needs), '{}') from applied_needs as applied where ${condition})`;
 
-export const jsonRows = (query: string) => `to_json(array(select item from (${query}) as item))`;
+export {jsonRows};
+
+const PLAN_COLUMNS = `
+    ${asFields('plan', ['id', 'organiserId', 'crewId', 'title', 'note', 'utcOffset', 'timeZone', 'times', 'hidden'])},
+    ${asFields('plan', ['winnerPicked', 'finalCount', 'revision', 'guestLinkHash'])},
+    ${isoText('starts_at')} as "startsAt", ${isoText('closes_at')} as "closesAt", winner.id as "winnerId",
+    case when state <> 'closed' then state when winner.id is null then 'undecided' else 'decided' end as state,
+    ${crewNamedFor('plan.crew_id', ':viewerId')} as crew,
+    (select unread_count ${threadMember(':viewerId')}) as "unreadCount",
+    ${jsonRows(VOTERS)} as voters, ${jsonRows(PLACES)} as places, ${jsonRows(NEWLY_UNLISTED)} as "newlyUnlisted",
+    ${needsByOwner('applied.plan_id = plan.id')} as "planNeeds",
+    ${needsByOwner('applied.crew_id = plan.crew_id')} as "crewNeeds"`;
 
 /** Selects PlanRows for `:viewerId`. A winner that is no longer listed leaves its plan undecided. */
 export function selectPlans(condition: string, ...moreColumns: string[]): string {
-    const lists = [
-        `${jsonRows(VOTERS)} as voters`,
-        `${jsonRows(PLACES)} as places`,
-        `${jsonRows(NEWLY_UNLISTED)} as newly_unlisted`,
-        `${needsByOwner('applied.plan_id = plan.id')} as plan_needs`,
-        `${needsByOwner('applied.crew_id = plan.crew_id')} as crew_needs`,
-    ];
     return `
-        select plan.id, organiser_id, title, note, starts_at, closes_at, utc_offset, plan.time_zone, times, hidden,
-            case when state <> 'closed' then state when winner.id is null then 'undecided' else 'decided' end as state,
-            winner.id as winner_id, winner_picked, final_count, revision, guest_link_hash,
-            plan.crew_id, ${crewNamedFor('plan.crew_id', ':viewerId')} as crew,
-            (select unread_count ${threadMember(':viewerId')}), ${[...lists, ...moreColumns].join(', ')}
+        select ${[PLAN_COLUMNS, ...moreColumns].join(', ')}
         from plans as plan left join restaurants as winner on winner.id = winner_id and winner.status = 'live'
         where ${condition}`;
 }

@@ -286,7 +286,7 @@ test('the list is paged soonest first, drops what is over, and reads take a fixe
     // Lets the invitations' mail go first.
     await server.advance({minutes: 1});
     assert.equal((await statementsDuring(() => ana.call('getPlan', {id}))).length, 1);
-    assert.equal((await statementsDuring(() => ana.call('listPlans'))).length, 2);
+    assert.equal((await statementsDuring(() => ana.call('listPlans'))).length, 1);
     await server.advance({hours: 9});
     assert.deepEqual(titles(await ana.call('listPlans')), ['10', '20', '30']);
 });

@@ -1,13 +1,12 @@
 import {id, instant, MEAL_MINUTES, type InputOf, type Page, type Plan, type PlanSummary} from '@sevenish/contract';
-import {keyBy} from 'es-toolkit';
 import type {Actor, Context} from '../../platform/context';
-import {readPage, type PageOrder} from '../../platform/database/paging';
-import {runPrepared} from '../../platform/database/preparedReads';
+import {readPageBySql, type PageOrder} from '../../platform/database/paging';
+import {jsonRows, runPreparedAsJson} from '../../platform/database/preparedReads';
 import {fromNow} from '../../platform/time/fromNow';
 import {blockExists} from '../friends';
 import {specialDuring, TIER_VALUES} from '../happening';
 import {CARD_COLUMNS} from '../places';
-import {jsonRows, selectPlans, type PlanRow} from './planQueries';
+import {selectPlans, type PlanRow} from './planQueries';
 import {memberOf, requireMember} from './rules';
 import {toPlan, toPlanSummary, type PlanWithCards} from './views';
 import {readCurrent} from './voting/closingService';
@@ -27,11 +26,14 @@ const REQUESTS_COLUMN = `${jsonRows(`
         and not ${blockExists('plan.organiser_id', 'users.id')}
     order by position`)} as requests`;
 
+const PLAN_OF_ACTIVE_MEMBER = `
+    select plan_id from plan_voters join users on users.id = user_id where plan_voters.id = :key and status = 'active'`;
+
 const WHOLE_PLAN_BY = {
     id: selectPlans('plan.id = :key', REQUESTS_COLUMN, CARDS_COLUMN),
     guestLinkHash: selectPlans('guest_link_hash = :key', CARDS_COLUMN),
+    memberId: selectPlans(`plan.id = (${PLAN_OF_ACTIVE_MEMBER})`, CARDS_COLUMN),
 };
-const LISTED_PLANS = selectPlans('plan.id = any(:ids) and not hidden');
 const BY_START = {startsAt: instant(), planId: id()};
 
 /** Plans that started by this moment have left the list of coming ones. */
@@ -45,7 +47,9 @@ export async function readWholePlan(
     viewerId: string | null,
 ): Promise<PlanWithCards | undefined> {
     const values = {key, viewerId, ...TIER_VALUES};
-    const [plan] = await readCurrent(context, () => runPrepared<PlanWithCards>(context, WHOLE_PLAN_BY[by], values));
+    const [plan] = await readCurrent(context, () =>
+        runPreparedAsJson<PlanWithCards>(context, WHOLE_PLAN_BY[by], values),
+    );
     return plan;
 }
 
@@ -55,31 +59,29 @@ export async function getPlan(context: Context, actor: Actor, input: InputOf<'ge
 }
 
 // The subqueries are scalar, as PostgreSQL would turn `exists` into a join, and sort a whole history for one page.
-const IS_KEPT = `(select not hidden and state <> 'cancelled' from plans where id = plan_id)`;
-const HAS_MEMBER = '(select true from plan_voters where plan_id = plans.id and user_id = ?)';
-
-/** The person's coming or past plans. One that was called off is nobody's past. */
-function membershipsOf(context: Context, userId: string, {past, crewId}: InputOf<'listPlans'>) {
-    const {db} = context;
-    const theirs = crewId
-        ? db('plans').where({crewId}).whereRaw(HAS_MEMBER, [userId]).select('startsAt', 'id as planId')
-        : db('planVoters').where({userId}).select('startsAt', 'planId');
-    const listed = db.from(theirs.as('theirs')).where('startsAt', past ? '<=' : '>', pastBefore(context));
-    return past ? listed.whereRaw(IS_KEPT) : listed;
-}
+const OWN_PLANS = 'select starts_at, plan_id from plan_voters where user_id = :viewerId';
+const OWN_PLANS_OF_CREW = `
+    select starts_at, id as plan_id from plans
+    where crew_id = :crewId and (select true from plan_voters where plan_id = plans.id and user_id = :viewerId)`;
+const IS_COMING = 'starts_at > :pastBefore and (select not hidden from plans where id = plan_id)';
+// One that was called off is nobody's past.
+const IS_PAST = `starts_at <= :pastBefore and (select not hidden and state <> 'cancelled' from plans where id = plan_id)`;
 
 export async function listPlans(
     context: Context,
-    actor: Actor,
-    input: InputOf<'listPlans'>,
+    {id: viewerId}: Actor,
+    {past, crewId, ...paging}: InputOf<'listPlans'>,
 ): Promise<Page<PlanSummary>> {
-    const order: PageOrder = {direction: input.past ? 'desc' : 'asc', columns: BY_START};
-    const page = await readPage<{planId: string}>(membershipsOf(context, actor.id, input), order, input);
-    const ids = page.items.map(({planId}) => planId);
-    const read = () => runPrepared<PlanRow>(context, LISTED_PLANS, {ids, viewerId: actor.id});
-    const plans = keyBy(ids.length > 0 ? await readCurrent(context, read) : [], plan => plan.id);
-    const items = ids
-        .flatMap(planId => plans[planId] ?? [])
-        .map(plan => toPlanSummary(context, plan, memberOf(plan, actor.id)));
-    return {...page, items};
+    const order: PageOrder = {direction: past ? 'desc' : 'asc', columns: BY_START};
+    const ids = `select plan_id from (${crewId ? OWN_PLANS_OF_CREW : OWN_PLANS}) as own where ${past ? IS_PAST : IS_COMING}`;
+
+    function read(page: string, pageValues: object): Promise<PlanRow[]> {
+        const sql = `${selectPlans(`plan.id = any(array(${ids} ${page}))`, 'plan.id as "planId"')}
+            order by starts_at ${order.direction}, plan.id ${order.direction}`;
+        const values = {viewerId, crewId, pastBefore: pastBefore(context), ...pageValues};
+        return readCurrent(context, () => runPreparedAsJson<PlanRow>(context, sql, values));
+    }
+
+    const {items, nextCursor} = await readPageBySql(read, order, paging);
+    return {items: items.map(plan => toPlanSummary(context, plan, memberOf(plan, viewerId))), nextCursor};
 }

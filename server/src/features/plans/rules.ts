@@ -96,21 +96,28 @@ export function stillToNudge(plan: PlanRow): Voter[] {
     );
 }
 
-/** Live while voting is open, and afterwards as it was at the close. */
-export function countOf({finalCount, voters, places, times}: PlanRow): Count {
+function liveTallies({voters, places}: PlanRow): Count['tallies'] {
+    return Object.fromEntries(
+        places.map(({id}) => [id, {reasons: tallyReasons(voters, id), ...tallyVotes(voters, id)}]),
+    );
+}
+
+function liveSuited({voters, times}: PlanRow): Count['suited'] {
+    return Object.fromEntries(
+        times.map(({startsAt}) => [startsAt, voters.filter(({availability}) => availability[startsAt]).length]),
+    );
+}
+
+export function turnoutOf({finalCount, voters, places, times}: PlanRow): Pick<Count, 'votedCount' | 'voterCount'> {
     const choices = times.length > 1 ? times : [];
     const isCounted = ({votes, availability}: Voter) =>
         places.some(({id}) => id in votes) || choices.some(({startsAt}) => startsAt in availability);
-    const suitedBy = (time: string) => voters.filter(({availability}) => availability[time]).length;
-    const tallyOf = (id: string) => ({...tallyVotes(voters, id), reasons: tallyReasons(voters, id)});
-    return (
-        finalCount ?? {
-            tallies: Object.fromEntries(places.map(({id}) => [id, tallyOf(id)])),
-            suited: Object.fromEntries(times.map(({startsAt}) => [startsAt, suitedBy(startsAt)])),
-            votedCount: voters.filter(isCounted).length,
-            voterCount: voters.length,
-        }
-    );
+    return finalCount ?? {votedCount: voters.filter(isCounted).length, voterCount: voters.length};
+}
+
+/** Live while voting is open, and afterwards as it was at the close. */
+export function countOf(plan: PlanRow): Count {
+    return plan.finalCount ?? {tallies: liveTallies(plan), suited: liveSuited(plan), ...turnoutOf(plan)};
 }
 
 export function hoursAt({schedule}: PlanPlace, times: Pick<MealStart, 'startsAt'>[]): MealHours[] {
@@ -124,14 +131,15 @@ export function possibleTimes(plan: PlanRow): MealStart[] {
 }
 
 export function talliedPlaces(plan: PlanRow, needs = pooledNeedsOf(plan)) {
-    const {tallies} = countOf(plan);
+    const tallies = plan.finalCount?.tallies ?? liveTallies(plan);
     return plan.places.map(place => {
-        const {reasons: reasonCounts = {}, ...tally} = tallies[place.id] ?? NO_VOTES;
-        return {...place, ...describeFit(place, needs), tally, reasonCounts, hoursByTime: hoursAt(place, plan.times)};
+        const {yes, fine, no, reasons = {}} = tallies[place.id] ?? NO_VOTES;
+        const hoursByTime = hoursAt(place, plan.times);
+        return {tally: {yes, fine, no}, reasonCounts: reasons, hoursByTime, ...describeFit(place, needs), ...place};
     });
 }
 
 export function countedTimes(plan: PlanRow) {
-    const {suited} = countOf(plan);
-    return plan.times.map(time => ({...time, count: suited[time.startsAt] ?? 0}));
+    const suited = plan.finalCount?.suited ?? liveSuited(plan);
+    return plan.times.map(({startsAt, utcOffset}) => ({startsAt, utcOffset, count: suited[startsAt] ?? 0}));
 }

@@ -20,7 +20,6 @@ import {needsOf, ownerIdOf, pooledNeedsOf} from './needs/pooling';
 import type {PlanRow, Voter} from './planQueries';
 import {
     countedTimes,
-    countOf,
     hasAnsweredTimes,
     hasVoted,
     hoursAt,
@@ -31,6 +30,7 @@ import {
     questionOf,
     stillToNudge,
     talliedPlaces,
+    turnoutOf,
 } from './rules';
 import {hasPlaceToSpare, mayRemovePlace} from './voting/ballotService';
 
@@ -44,7 +44,7 @@ export interface PlanWithCards extends PlanRow {
 
 export function toPlanSummary({clock}: Context, plan: PlanRow, viewer: Voter | undefined): PlanSummary {
     const {id, title, startsAt, closesAt, utcOffset, state, revision, winnerId} = plan;
-    const {voterCount, votedCount} = countOf(plan);
+    const {voterCount, votedCount} = turnoutOf(plan);
     return {
         id,
         title,
@@ -72,22 +72,19 @@ export function toPlanSummary({clock}: Context, plan: PlanRow, viewer: Voter | u
 function toBallot(plan: PlanWithCards, viewer: Voter | undefined, needs: Needs, now: Date): BallotPlace[] {
     const cards = keyBy(plan.cards, ({facts}) => facts.id);
     const chosenTime = plan.times.findIndex(({startsAt}) => startsAt === plan.startsAt);
-    return talliedPlaces(plan, needs).map(place => {
-        const stored = cards[place.id]!;
-        return {
-            ...toPlaceCard(stored, now),
-            mealHours: place.hoursByTime[chosenTime] ?? hoursAt(place, [plan])[0]!,
-            hoursByTime: place.hoursByTime,
-            special: stored.special,
-            fit: place.fit,
-            fitNotes: place.fitNotes,
-            tally: place.tally,
-            reasonCounts: place.reasonCounts,
-            myVote: viewer?.votes[place.id] ?? null,
-            myReason: viewer?.reasons[place.id] ?? null,
-            removable: hasPlaceToSpare(plan) && viewer !== undefined && mayRemovePlace(plan, viewer, place),
-        };
-    });
+    return talliedPlaces(plan, needs).map(place => ({
+        mealHours: place.hoursByTime[chosenTime] ?? hoursAt(place, [plan])[0]!,
+        hoursByTime: place.hoursByTime,
+        special: cards[place.id]!.special,
+        fit: place.fit,
+        fitNotes: place.fitNotes,
+        tally: place.tally,
+        reasonCounts: place.reasonCounts,
+        myVote: viewer?.votes[place.id] ?? null,
+        myReason: viewer?.reasons[place.id] ?? null,
+        removable: hasPlaceToSpare(plan) && viewer !== undefined && mayRemovePlace(plan, viewer, place),
+        ...toPlaceCard(cards[place.id]!, now),
+    }));
 }
 
 /** A merge may since have made one place of it and the winner. */
@@ -105,11 +102,11 @@ export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | un
     const summary = toPlanSummary(context, plan, viewer);
     const isOn = isStillOn(context, plan);
     const toVoter = (voter: Voter): PlanVoter => ({
-        ...toPerson({...voter, id: voter.userId ?? voter.id}),
         hasVoted: hasVoted(plan, voter),
         rsvp: voter.rsvp,
         awaited: isOn && isAwaited(plan, voter),
         nudged: voter.nudgedAbout === questionOf(plan),
+        ...toPerson({id: voter.userId ?? voter.id, displayName: voter.displayName, photoId: voter.photoId}),
     });
     // An organiser must see whom they have blocked, or they couldn't remove them.
     const visible = plan.voters.filter(({blocked}) => !blocked || summary.isOrganiser);
@@ -118,7 +115,6 @@ export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | un
     const showsNeeds = isOn && viewer !== undefined;
     const places = toBallot(plan, viewer, showsNeeds ? pooledNeedsOf(plan) : NO_NEEDS, context.clock.now());
     return {
-        ...summary,
         note: plan.note,
         timeZone: plan.timeZone,
         times: countedTimes(plan).map(time => ({...time, suitsMe: viewer?.availability[time.startsAt] ?? false})),
@@ -127,7 +123,7 @@ export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | un
         unansweredCount: plan.voters.filter(({rsvp}) => !rsvp).length,
         organiserId: members.find(member => isOrganiser(plan, member))?.userId ?? null,
         members: members.map(toVoter),
-        guests: guests.map(guest => ({...toVoter(guest), inThread: guest.inThread})),
+        guests: guests.map(guest => ({inThread: guest.inThread, ...toVoter(guest)})),
         joinRequests: isOn && plan.requests ? plan.requests.map(asker => toJoinRequest(plan, asker)) : [],
         canNudge: summary.isOrganiser && isOn && stillToNudge(plan).length > 0,
         hasGuestLink: plan.guestLinkHash !== null,
@@ -136,5 +132,6 @@ export function toPlan(context: Context, plan: PlanWithCards, viewer: Voter | un
         runnerUpId: (plan.winnerId && rankByVotes(places).find(({id}) => id !== plan.winnerId)?.id) ?? null,
         passedOverId: showsNeeds ? passedOverIdOf(plan) : null,
         myNeeds: showsNeeds ? needsOf(plan, ownerIdOf(viewer)) : null,
+        ...summary,
     };
 }

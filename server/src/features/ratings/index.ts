@@ -6,7 +6,7 @@ import {ratingReports, replyReports} from './reportTarget';
 import {handlers} from './routes';
 
 export {getOwnRating, listOwnRatings, removeReply, replyToRating} from './replyService';
-export {signedRatings, toRating} from './signedRatingQueries';
+export {selectSignedRatings, toRating, type SignedRow} from './signedRatingQueries';
 export type {RatingRow} from './tables';
 
 export const ratings: Feature = {

@@ -1,36 +1,48 @@
 import type {InputOf, Page, Rating, RatingSummary} from '@sevenish/contract';
 import type {Actor, Context} from '../../platform/context';
-import {readPage} from '../../platform/database/paging';
-import {preparedReadPool} from '../../platform/database/preparedReads';
+import {readPageBySql} from '../../platform/database/paging';
+import {runPrepared} from '../../platform/database/preparedReads';
 import {blockExists} from '../friends';
-import {requireLivePlace, requireRatingFigures} from '../places';
-import {LATEST_FIRST, signedRatings, toRating, type SignedRow} from './signedRatingQueries';
+import {placeNotFound, requireLivePlace, requireRatingFigures} from '../places';
+import {LATEST_FIRST, selectSignedRatings, toRating, type SignedRow} from './signedRatingQueries';
+
+const SUMMARY = `
+    select rating_avg, rating_count, star_counts, (select outdated from place_locks where id = :placeId),
+        (select to_json(own) from (${selectSignedRatings('r.restaurant_id = :placeId and r.user_id = :viewerId')}) as own) as mine
+    from restaurants where id = :placeId and status = 'live'`;
+
+const SHOWN_RATINGS = selectSignedRatings(`
+    r.restaurant_id = :placeId and not r.hidden and not ${blockExists(':viewerId', 'r.user_id')}
+    and exists (select from restaurants where id = :placeId and status = 'live')`);
+
+interface SummaryRow extends Omit<RatingSummary, 'mine'> {
+    /** An import has kept the stored figures from being written. */
+    outdated: boolean | null;
+    mine: SignedRow | null;
+}
 
 export async function getRatingSummary(context: Context, actor: Actor, place: {id: string}): Promise<RatingSummary> {
-    const {ratingAvg, ratingCount, starCounts} = await requireRatingFigures(context.db, place.id);
-    const mine = await signedRatings(context.db, place.id, actor.id).where({userId: actor.id}).first();
-    return {
-        ratingAvg,
-        ratingCount,
-        starCounts,
-        mine: mine ? {...toRating(mine), priceLevel: mine.priceLevel ?? undefined} : null,
-    };
+    const [row] = await runPrepared<SummaryRow>(context, SUMMARY, {placeId: place.id, viewerId: actor.id});
+    if (!row) {
+        throw placeNotFound();
+    }
+    const {ratingAvg, ratingCount, starCounts} = row.outdated ? await requireRatingFigures(context.db, place.id) : row;
+    const mine = row.mine && {priceLevel: row.mine.priceLevel ?? undefined, ...toRating(row.mine)};
+    return {ratingAvg, ratingCount, starCounts, mine};
 }
 
 export async function listRatings(
     context: Context,
-    actor: Actor,
-    {id: restaurantId, ...paging}: InputOf<'listRatings'>,
+    {id: viewerId}: Actor,
+    {id: placeId, ...paging}: InputOf<'listRatings'>,
 ): Promise<Page<Rating>> {
-    const db = preparedReadPool(context);
-    const shown = signedRatings(db, restaurantId, actor.id)
-        .where({hidden: false})
-        .whereExists(db('restaurants').where({id: restaurantId, status: 'live'}))
-        .whereRaw(`not ${blockExists('?', 'r.user_id')}`, [actor.id])
-        .options({name: paging.cursor ? 'more ratings' : 'first ratings'});
-    const page = await readPage<SignedRow>(shown, LATEST_FIRST, paging);
-    if (page.items.length === 0) {
-        await requireLivePlace(context.db, restaurantId);
+    const {items, nextCursor} = await readPageBySql(
+        (page, values) => runPrepared<SignedRow>(context, `${SHOWN_RATINGS} ${page}`, {placeId, viewerId, ...values}),
+        LATEST_FIRST,
+        paging,
+    );
+    if (items.length === 0) {
+        await requireLivePlace(context.db, placeId);
     }
-    return {...page, items: page.items.map(toRating)};
+    return {items: items.map(toRating), nextCursor};
 }

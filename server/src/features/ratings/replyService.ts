@@ -8,7 +8,7 @@ import {holdForReview, isOffensive, withdrawHold} from '../moderation';
 import {lockPlaces, requireOwner, type Owner} from '../places';
 import {tellOfReply} from './replyNotice';
 import {copyOfReply} from './reportTarget';
-import {LATEST_FIRST, signedRatings, toRating, type SignedRow} from './signedRatingQueries';
+import {LATEST_FIRST, publishedRatings, toRating, type SignedRow} from './signedRatingQueries';
 
 interface OwnRating {
     restaurantId: string;
@@ -21,8 +21,6 @@ const countReply = defineLimit({
     perSeconds: 3600,
     message: 'You’ve written a lot of replies. Please try again in an hour.',
 });
-
-const publishedRatings = (db: Knex, restaurantId: string) => signedRatings(db, restaurantId).where('r.hidden', false);
 
 async function requireRating(db: Knex, {restaurantId, ratingId}: OwnRating): Promise<Rating> {
     const row = await publishedRatings(db, restaurantId).where('r.id', ratingId).first();

@@ -1,6 +1,7 @@
 import {id, instant, type Rating} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import {isoText} from '../../platform/database/isoText';
+import {asFields} from '../../platform/database/preparedReads';
 import type {Query} from '../../platform/database/types';
 import {toPerson} from '../accounts';
 import {blockExists} from '../friends';
@@ -14,27 +15,31 @@ export interface SignedRow extends Omit<RatingRow, 'restaurantId'> {
 
 export const LATEST_FIRST = {direction: 'desc', columns: {'r.updatedAt': instant(), 'r.id': id()}} as const;
 
-const SIGNED_COLUMNS = `r.id, r.user_id, r.stars, r.text, r.price_level, r.hidden, r.held, u.display_name, u.photo_id,
-    ${isoText('r.created_at')} as created_at, ${isoText('r.updated_at')} as updated_at`;
+const signedColumns = (replyIsShown: string) => `
+    ${asFields('r', ['id', 'userId', 'stars', 'text', 'priceLevel', 'hidden', 'held'])},
+    ${asFields('u', ['displayName', 'photoId'])},
+    ${isoText('r.created_at')} as "createdAt", ${isoText('r.updated_at')} as "updatedAt",
+    (
+        select json_build_object('id', id, 'text', text, 'hidden', hidden, 'held', held, 'updatedAt', ${isoText('updated_at')})
+        from rating_replies where rating_id = r.id and ${replyIsShown}
+    ) as reply`;
 
-const replyColumn = (isShown: string) => `(
-    select json_build_object('id', id, 'text', text, 'hidden', hidden, 'held', held, 'updatedAt', ${isoText('updated_at')})
-    from rating_replies where rating_id = r.id and ${isShown}
-) as reply`;
+const VIEWER_SEES_REPLY = `not hidden and not ${blockExists(':viewerId', 'rating_replies.author_id')}
+    and not ${blockExists(':viewerId', 'r.restaurant_id', 'venue')}`;
 
-const DINER_SEES_REPLY = `not hidden and not ${blockExists(':dinerId', 'rating_replies.author_id')}
-    and not ${blockExists(':dinerId', 'r.restaurant_id', 'venue')}`;
-
-/** Ratings with their authors, and with the replies that the diner may see. The owner sees every reply. */
-export function allSignedRatings(db: Knex, dinerId?: string): Query<SignedRow> {
-    return db('ratings as r')
-        .join('users as u', 'u.id', 'r.userId')
-        .select(db.raw(SIGNED_COLUMNS))
-        .select(dinerId ? db.raw(replyColumn(DINER_SEES_REPLY), {dinerId}) : db.raw(replyColumn('true')));
+/** Selects a SignedRow for each rating `r`, with the reply if `:viewerId` may see it. */
+export function selectSignedRatings(condition: string, ...moreColumns: string[]): string {
+    return `
+        select ${[signedColumns(VIEWER_SEES_REPLY), ...moreColumns].join(', ')}
+        from ratings as r join users as u on u.id = r.user_id where ${condition}`;
 }
 
-export function signedRatings(db: Knex, restaurantId: string, dinerId?: string): Query<SignedRow> {
-    return allSignedRatings(db, dinerId).where({restaurantId});
+/** A place's published ratings as its owner sees them, with every reply. */
+export function publishedRatings(db: Knex, restaurantId: string): Query<SignedRow> {
+    return db('ratings as r')
+        .join('users as u', 'u.id', 'r.userId')
+        .where({restaurantId, 'r.hidden': false})
+        .select(db.raw(signedColumns('true')));
 }
 
 function stateOf({hidden, held}: Moderated): Rating['state'] {
@@ -43,10 +48,10 @@ function stateOf({hidden, held}: Moderated): Rating['state'] {
 }
 
 export function toRating(row: SignedRow): Rating {
-    const {stars, text, reply, createdAt, updatedAt} = row;
+    const {userId, displayName, photoId, stars, text, reply, createdAt, updatedAt} = row;
     return {
         id: row.id,
-        author: toPerson({...row, id: row.userId}),
+        author: toPerson({id: userId, displayName, photoId}),
         stars,
         text,
         state: stateOf(row),

@@ -24,7 +24,7 @@ types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 
 const fieldName = memoize((column: string) => camelCase(column));
-const columnName = memoize((field: string) => field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`));
+export const columnName = memoize((field: string) => field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`));
 
 /** All rows of a result have the same columns, so the first gives their names. */
 function withFieldNames(rows: Record<string, unknown>[]): unknown[] {

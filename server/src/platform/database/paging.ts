@@ -1,6 +1,7 @@
 import {PAGE_SIZE, parse, Refusal, type Page, type Paging} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import {object, type InferType, type Schema} from 'yup';
+import {columnName} from './connect';
 
 export function writeCursor(position: object): string {
     return Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -50,26 +51,15 @@ export async function readPageWith<Row, S extends Schema>(
     };
 }
 
-/** The same for a query that Knex builds. */
-export function readPage<Row extends object>(
-    query: Knex.QueryBuilder,
-    {direction, columns}: PageOrder,
+const fieldOf = (column: string) => column.replace(/.*\./, '');
+
+/** `read` gets the values of the order's columns in the last row of the page before. */
+function readPageInOrder<Row>(
+    read: (after: Knex.Value[] | undefined, count: number) => PromiseLike<Row[]>,
+    {columns}: PageOrder,
     paging: Paging,
 ): Promise<Page<Row>> {
-    const keys = Object.entries(columns).map(([column, schema]) => ({
-        column,
-        schema,
-        field: column.replace(/.*\./, ''),
-    }));
-
-    function read(after: Record<string, Knex.Value> | undefined, count: number): PromiseLike<Row[]> {
-        if (after) {
-            const values = keys.map(key => after[key.field]!);
-            whereAfter(query, direction, Object.keys(columns), values);
-        }
-        return query.orderBy(keys.map(({column}) => ({column, order: direction}))).limit(count);
-    }
-
+    const keys = Object.entries(columns).map(([column, schema]) => ({field: fieldOf(column), schema}));
     const positions = {
         // A first page has no cursor to check.
         get schema() {
@@ -77,5 +67,40 @@ export function readPage<Row extends object>(
         },
         of: (row: Row) => Object.fromEntries(keys.map(({field}) => [field, row[field as keyof Row]])),
     };
-    return readPageWith(read, positions, paging);
+    return readPageWith((after, count) => read(after && keys.map(({field}) => after[field]), count), positions, paging);
+}
+
+/** One page of a query that Knex builds. */
+export function readPage<Row extends object>(
+    query: Knex.QueryBuilder,
+    order: PageOrder,
+    paging: Paging,
+): Promise<Page<Row>> {
+    const columns = Object.keys(order.columns);
+    query.orderBy(columns.map(column => ({column, order: order.direction})));
+    return readPageInOrder<Row>(
+        (after, count) => (after ? whereAfter(query, order.direction, columns, after) : query).limit(count),
+        order,
+        paging,
+    );
+}
+
+/** One page of a prepared read. `read` puts `pageClauses` at the end of its `where`, and binds `pageValues`. */
+export function readPageBySql<Row>(
+    read: (pageClauses: string, pageValues: Record<string, Knex.Value>) => PromiseLike<Row[]>,
+    order: PageOrder,
+    paging: Paging,
+): Promise<Page<Row>> {
+    const columns = Object.keys(order.columns).map(column => columnName(column));
+    const follows = `(${columns}) ${order.direction === 'asc' ? '>' : '<'} (${columns.map((_, n) => `:after${n}`)})`;
+    const ending = `order by ${columns.map(column => `${column} ${order.direction}`)} limit :pageSize`;
+    return readPageInOrder(
+        (after = [], pageSize) =>
+            read(after.length > 0 ? `and ${follows} ${ending}` : ending, {
+                pageSize,
+                ...Object.fromEntries(after.map((value, n) => [`after${n}`, value])),
+            }),
+        order,
+        paging,
+    );
 }

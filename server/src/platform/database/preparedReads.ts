@@ -1,7 +1,7 @@
 import {compact, memoize, uniq} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {perServer, type Context} from '../context';
-import {connect, POOL_SIZES} from './connect';
+import {columnName, connect, POOL_SIZES} from './connect';
 import type {RawResult} from './types';
 
 // Each statement is written for one plan. These settings keep the planner on it, and from planning it twice.
@@ -48,4 +48,24 @@ export async function runPreparedOn<Row>(db: Knex, sql: string, values: Record<s
 /** Runs SQL with `:name` parameters as a prepared statement. Each distinct text is kept, so values never go in it. */
 export function runPrepared<Row>(context: Context, sql: string, values: Record<string, unknown>): Promise<Row[]> {
     return runPreparedOn(preparedReadPool(context), sql, values);
+}
+
+/** A select list in which each column has its field's name, for rows that become JSON. */
+export function asFields(table: string, fields: string[]): string {
+    return fields.map(field => `${table}.${columnName(field)} as "${field}"`).join(', ');
+}
+
+/** SQL for a query's rows as one JSON list. */
+export const jsonRows = (query: string): string => `to_json(array(select item from (${query}) as item))`;
+
+const asJson = memoize((sql: string) => `select ${jsonRows(sql)} as items`);
+
+/** `runPrepared` for rows of many columns, which the driver reads faster as JSON. Use `asFields` and `isoText`. */
+export async function runPreparedAsJson<Row>(
+    context: Context,
+    sql: string,
+    values: Record<string, unknown>,
+): Promise<Row[]> {
+    const [result] = await runPrepared<{items: Row[]}>(context, asJson(sql), values);
+    return result!.items;
 }

@@ -63,7 +63,7 @@ function asRefusal(error: unknown): Refusal {
 }
 
 async function readParts(context: Context, visit: Visit, cursor?: string): Promise<PartProps> {
-    return {...(await readGuestView(context, visit, cursor)), path: pathOf(visit), now: context.clock.now()};
+    return {path: pathOf(visit), now: context.clock.now(), ...(await readGuestView(context, visit, cursor))};
 }
 
 async function showPlan(context: Context, {request, response}: Exchange, visit: Visit, attempt?: Attempt) {
@@ -71,7 +71,7 @@ async function showPlan(context: Context, {request, response}: Exchange, visit: 
     const parts = await readParts(context, visit, cursor);
     const token = parts.guest ? personalTokenOf(visit) : visit.token;
     const link = {token, url: publicAddress(context, guestPath(token))};
-    sendPage(response, <GuestPage {...parts} link={link} showsEarlier={Boolean(cursor)} attempt={attempt} />);
+    sendPage(response, <GuestPage link={link} showsEarlier={Boolean(cursor)} attempt={attempt} {...parts} />);
 }
 
 /** A refusal shows on the page as it is by then, which may be the result. */

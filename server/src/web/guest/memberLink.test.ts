@@ -5,6 +5,7 @@ import {mailFor, personalLinkIn} from '../../../test/mail';
 import {addPlaces} from '../../../test/places';
 import {addOpenPlaces, addPlan, openAsGuest, planOf} from '../../../test/plans';
 import {startTestServer} from '../../../test/server';
+import {statementsDuring} from '../../../test/statements';
 import {dumpEverything} from '../../../test/traces';
 import {fromNow} from '../../platform/time/fromNow';
 
@@ -75,10 +76,11 @@ test('forwarded, even the organiser’s link gives nothing beyond answering in t
     }
     assert.deepEqual(await read(), unchanged);
 
+    const voterIn = async planId => (await server.db('planVoters').where({planId, userId: ana.id}).first()).id;
     const beyond = [
         `${url}/safety`,
         `${url}/suggest`,
-        url.replace(id, other.id),
+        url.replace(await voterIn(id), await voterIn(other.id)),
         url.replace('member', 'guest'),
         `${url}é`,
     ];
@@ -102,6 +104,14 @@ test('answering Can’t on a forwarded link shows nothing of the member’s need
 
     assert.deepEqual(ballot(), withNeeds);
     assert.doesNotMatch(holder.text, /Leading/);
+});
+
+test('a link is read in one statement, and stops working while its member is suspended', async () => {
+    const {ben} = await addPlan(server);
+    const url = await linkOf(ben);
+    assert.equal((await statementsDuring(async () => assert.equal(await statusOf(url), 200))).length, 1);
+    await server.db('users').where({id: ben.id}).update({status: 'suspended'});
+    assert.equal(await statusOf(url), 404);
 });
 
 test('a link dies for good when its member leaves, and otherwise a day after the meal', async () => {

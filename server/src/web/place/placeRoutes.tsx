@@ -1,9 +1,9 @@
 import {
     countOf,
     formatRating,
-    id,
     placePagePath,
     priceAndCuisines,
+    UUID,
     whereaboutsOf,
     type Place,
 } from '@sevenish/contract';
@@ -23,7 +23,6 @@ import {PlacePage} from './PlacePage';
 export const PLACE_PAGES_AN_HOUR = 3000;
 
 const THE_PUBLIC = {id: null};
-const placeId = id().required();
 
 const limitPlacePages = defineLimit({
     name: 'place page',
@@ -55,7 +54,7 @@ function cardOf(context: Context, place: Place): PreviewCard {
 export function placeRoutes(context: Context): Router {
     return Router().get(placePagePath(':id'), async (request, response) => {
         const asked = String(request.params.id).toLowerCase();
-        if (!placeId.isValidSync(asked)) {
+        if (!UUID.test(asked)) {
             throw placeNotFound();
         }
         await limitPlacePages(context, networkOf(request));

@@ -65,14 +65,18 @@ export async function followLink(context: Context, given: string): Promise<Visit
 
 /** The voter whom the visit answers for. `plan` may be a later reading than the visit's. */
 export function guestOf(context: Context, visit: Visit, plan: PlanRow = visit.plan): Voter | undefined {
+    if (visit.memberId) {
+        return plan.voters.find(({id}) => id === visit.memberId);
+    }
     const guestKey = guestKeyOf(context, visit);
-    return plan.voters.find(voter => (visit.memberId ? voter.id === visit.memberId : voter.guestKey === guestKey));
+    return plan.voters.find(voter => voter.guestKey === guestKey);
 }
 
 /** They began as a guest, and have since joined in the app. */
 export function hasBecomeMember(context: Context, visit: Visit): boolean {
-    const guestKey = guestKeyOf(context, visit);
-    return visit.plan.voters.some(({formerGuestKey}) => formerGuestKey === guestKey);
+    return visit.plan.voters.some(
+        ({formerGuestKey}) => formerGuestKey && formerGuestKey === guestKeyOf(context, visit),
+    );
 }
 
 export function organiserNameOf(plan: PlanRow): string {
