@@ -1,6 +1,5 @@
 import {emailAddress, parse} from '@sevenish/contract';
 import {Command} from 'commander';
-import {removeModerator} from '../features/consoleAccess';
 import {addModerator, listModerators} from '../features/moderation';
 import type {WithDatabase} from './main';
 
@@ -21,6 +20,8 @@ export function moderatorCommand(withDatabase: WithDatabase): Command {
         .description('end a moderator’s access at once')
         .argument('<email>', 'the moderator’s address', readAddress)
         .action(async (email: string) => {
+            // It loads the places feature, which the other commands don't need.
+            const {removeModerator} = await import('../features/consoleAccess');
             if (!(await withDatabase(db => removeModerator(db, email)))) {
                 throw new Error(`${email} is not a moderator.`);
             }

@@ -1,4 +1,6 @@
 const INDENT = '  ';
+// Each piece costs the zip a trip to a worker thread.
+const PIECE_LENGTH = 32_768;
 
 function lineBreak(depth: number): string {
     return `\n${INDENT.repeat(depth)}`;
@@ -21,12 +23,24 @@ async function* listPieces(items: AsyncIterable<unknown>): AsyncGenerator<string
     yield isEmpty ? '[]' : `${lineBreak(1)}]`;
 }
 
-/** An object as indented JSON, in which a field that is an async iterable becomes a list, an item at a time. */
-export async function* jsonPieces(sections: Record<string, unknown>): AsyncGenerator<string> {
+async function* objectPieces(sections: Record<string, unknown>): AsyncGenerator<string> {
     yield '{';
     for (const [index, [name, section]] of Object.entries(sections).entries()) {
         yield `${index > 0 ? ',' : ''}${lineBreak(1)}${JSON.stringify(name)}: `;
         yield* comesInPieces(section) ? listPieces(section) : [indented(section, 1)];
     }
     yield '\n}';
+}
+
+/** An object as indented JSON, in which a field that is an async iterable becomes a list, read as it is needed. */
+export async function* jsonPieces(sections: Record<string, unknown>): AsyncGenerator<string> {
+    let gathered = '';
+    for await (const piece of objectPieces(sections)) {
+        if (gathered.length >= PIECE_LENGTH) {
+            yield gathered;
+            gathered = '';
+        }
+        gathered += piece;
+    }
+    yield gathered;
 }
