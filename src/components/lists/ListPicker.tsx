@@ -17,8 +17,8 @@ interface Props {
     near: Nearness | undefined;
     /** Those of a list's places that can be picked. */
     offered(places: PlaceCard[]): PlaceCard[];
-    rowsAmong(places: readonly PlaceCard[]): RowChoices;
-    renderLoader?(among: readonly PlaceCard[]): ReactElement;
+    rowChoices: RowChoices;
+    wrapList(list: ReactElement, places: readonly PlaceCard[]): ReactElement;
 }
 
 const styles = StyleSheet.create({
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
 });
 
 /** The place picker's other half: the person's lists, nearest first. */
-export default function ListPicker({lists, near, offered, rowsAmong, renderLoader}: Props) {
+export default function ListPicker({lists, near, offered, rowChoices, wrapList}: Props) {
     // Adding to a list moves it up the server's order, and the chips must hold still.
     const [firstLists] = useState(lists);
     const [listId, setListId] = useState(lists[0]!.id);
@@ -59,18 +59,20 @@ export default function ListPicker({lists, near, offered, rowsAmong, renderLoade
                     </ScrollView>
                 )}
             </View>
-            <QueryState query={{...rows, data: rows.data && offered(rows.data)}}>
-                {places => (
-                    <PlaceList
-                        key={listId}
-                        places={places}
-                        onEndReached={rows.loadMore}
-                        ListEmptyComponent={<EmptyState icon="magnify" title="Nothing here to pick" />}
-                        {...rowsAmong(inNeutralOrder)}
-                    />
-                )}
-            </QueryState>
-            {renderLoader?.(inNeutralOrder)}
+            {wrapList(
+                <QueryState query={{...rows, data: rows.data && offered(rows.data)}}>
+                    {places => (
+                        <PlaceList
+                            key={listId}
+                            places={places}
+                            onEndReached={rows.loadMore}
+                            ListEmptyComponent={<EmptyState icon="magnify" title="Nothing here to pick" />}
+                            {...rowChoices}
+                        />
+                    )}
+                </QueryState>,
+                inNeutralOrder,
+            )}
         </>
     );
 }

@@ -13,11 +13,9 @@ import SearchControls from '../explore/SearchControls';
 import ListPicker from '../lists/ListPicker';
 import SegmentedControl from '../SegmentedControl';
 
-interface Props extends Pick<RowChoices, 'tickedIds'> {
-    /** `among` is the whole list, in an order that may be sent: the shown one would give the position away. */
-    renderRow?(place: PlaceCard, among: readonly PlaceCard[]): ReactElement;
-    /** Rendered once for the whole list, to load what its rows share. */
-    renderLoader?(among: readonly PlaceCard[]): ReactElement;
+interface Props extends Pick<RowChoices, 'tickedIds' | 'renderRow'> {
+    /** Loads what the rows share. `places` is in an order that is safe to send: the shown one reveals the position. */
+    wrapList?(list: ReactElement, places: readonly PlaceCard[]): ReactElement;
     onPick(place: PlaceCard): void;
     excludedIds?: readonly string[];
     /** Such as 2027-01-15T19:00, on the places' clock. Places with unknown hours stay listed. */
@@ -38,12 +36,12 @@ const styles = StyleSheet.create({
 /** Explore's search without the map, and the person's lists, for choosing a place. It fills a screen. */
 export default function PlacePicker({
     onPick,
-    excludedIds = [],
+    excludedIds,
     openAtLocal,
     near,
     tickedIds,
     renderRow,
-    renderLoader,
+    wrapList = list => list,
 }: Props) {
     const {bottom} = useSafeAreaInsets();
     const {search, nearness, offered} = usePickerSearch({excludedIds, openAtLocal, near});
@@ -52,13 +50,7 @@ export default function PlacePicker({
     // The saved places are on the phone, so they can still be picked offline.
     const cannotSearch = !search.results && !search.editing && !search.words && isTemporary(search.error);
     const source = lists.length === 0 ? 'search' : (chosen ?? (cannotSearch ? 'saved' : 'search'));
-    const found = search.results?.places ?? [];
-    const rowsAmong = (among: readonly PlaceCard[]): RowChoices => ({
-        tickedIds,
-        renderRow: renderRow && (place => renderRow(place, among)),
-        onPress: onPick,
-        roomBelow: bottom,
-    });
+    const rowChoices = {tickedIds, renderRow, onPress: onPick, roomBelow: bottom};
     return (
         <>
             {lists.length > 0 && (
@@ -75,15 +67,14 @@ export default function PlacePicker({
                     lists={lists}
                     near={nearness}
                     offered={offered}
-                    rowsAmong={rowsAmong}
-                    renderLoader={renderLoader}
+                    rowChoices={rowChoices}
+                    wrapList={wrapList}
                 />
             ) : (
                 <>
                     <SearchControls search={search} />
                     <ResultsHeader search={search} />
-                    <ResultsList search={search} {...rowsAmong(found)} />
-                    {renderLoader?.(found)}
+                    {wrapList(<ResultsList search={search} {...rowChoices} />, search.results?.places ?? [])}
                 </>
             )}
         </>

@@ -1,4 +1,4 @@
-import type {MealTime, PlaceCard} from '@sevenish/contract';
+import type {PlaceCard} from '@sevenish/contract';
 import {useMealHours} from '../../hooks/plans/useMealHours';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
@@ -7,9 +7,6 @@ import MealPlace from './MealPlace';
 
 interface Props {
     place: PlaceCard;
-    /** The whole list, as its `HoursLoader` has it. */
-    among: readonly PlaceCard[];
-    times: MealTime[];
     /** Undefined for a row with no checkbox. */
     ticked?: boolean;
     onPress(): void;
@@ -26,9 +23,9 @@ const useStyles = themedStyles(colors => ({
     },
 }));
 
-export default function FoundPlaceRow({place, among, times, ticked, onPress}: Props) {
+export default function FoundPlaceRow({place, ticked, onPress}: Props) {
     const styles = useStyles();
-    const hours = useMealHours(place.id, among, times);
+    const hours = useMealHours(place.id);
     const disabled = !ticked && hours?.hours === 'closed';
     const row = <MealPlace place={{...place, hours}} disabled={disabled} onPress={onPress} style={styles.row} />;
     return ticked === undefined ? (

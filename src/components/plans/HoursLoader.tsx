@@ -1,13 +1,14 @@
 import type {MealTime, PlaceCard} from '@sevenish/contract';
-import {useLoadHours} from '../../hooks/plans/useMealHours';
+import type {ReactNode} from 'react';
+import {MealHoursContext, useLoadHours} from '../../hooks/plans/useMealHours';
 
 interface Props {
     places: readonly PlaceCard[];
     times: MealTime[];
+    children: ReactNode;
 }
 
-/** Loads what a list's `FoundPlaceRow`s show. */
-export default function HoursLoader({places, times}: Props) {
-    useLoadHours(places, times);
-    return null;
+/** Loads the hours for the `FoundPlaceRow`s inside it. */
+export default function HoursLoader({places, times, children}: Props) {
+    return <MealHoursContext value={useLoadHours(places, times)}>{children}</MealHoursContext>;
 }

@@ -18,12 +18,15 @@ export default function MealPlacePicker({times, ...picker}: Props) {
             <PlacePicker
                 {...picker}
                 openAtLocal={toLocalText(times[0]!)}
-                renderLoader={rows => <HoursLoader places={rows} times={times} />}
-                renderRow={(place, rows) => (
+                wrapList={(list, places) => (
+                    <HoursLoader places={places} times={times}>
+                        {list}
+                    </HoursLoader>
+                )}
+                renderRow={place => (
                     <FoundPlaceRow
                         place={place}
-                        among={rows}
-                        times={times}
+
                         ticked={picker.tickedIds?.includes(place.id)}
                         onPress={() => picker.onPick(place)}
                     />

@@ -1,5 +1,5 @@
 import {nearbySearchBox, takesSuggestions, type PlaceCard, type Plan} from '@sevenish/contract';
-import {useRef, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {mealTimesOf} from '../../entities/planTimes';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useTopBar} from '../../hooks/navigation/useTopBar';
@@ -17,6 +17,7 @@ export default function SuggestionPicker({plan}: Props) {
     const navigation = useNavigation();
     const {propose} = useProposePlace(plan);
     const [near] = useState(() => plan.places[0] && nearbySearchBox(plan.places[0]));
+    const excludedIds = useMemo(() => plan.places.map(({id}) => id), [plan.places]);
     const underWay = useRef(false);
     useTopBar({title: takesSuggestions(plan) ? undefined : 'Go somewhere else'});
 
@@ -30,12 +31,5 @@ export default function SuggestionPicker({plan}: Props) {
         }
     }
 
-    return (
-        <MealPlacePicker
-            times={mealTimesOf(plan)}
-            near={near}
-            excludedIds={plan.places.map(({id}) => id)}
-            onPick={pick}
-        />
-    );
+    return <MealPlacePicker times={mealTimesOf(plan)} near={near} excludedIds={excludedIds} onPick={pick} />;
 }
