@@ -62,7 +62,8 @@ export function markOf(plan: PlanSummary, now: Date): {title: string; tone: Tone
 }
 
 export function whenAndWhere(plan: PlanSummary, now: Date): string {
-    const when = asksWhen(plan) ? `${plan.timeCount} times on offer` : formatMealTime(plan, now);
+    const others = asksWhen(plan) && countOf(plan.timeCount - 1, 'other time');
+    const when = compact([formatMealTime(plan, now), others]).join(' or ');
     return compact([when, plan.winnerName]).join(' · ');
 }
 

@@ -7,7 +7,7 @@ export type PeopleRow = {key: string} & (
     | {kind: 'unsent'; message: UnsentMessage; recipient: string | undefined}
     | {kind: 'incoming'; person: Person}
     | {kind: 'outgoing'; request: FriendRequest}
-    | {kind: 'crewsHeader'; hasCrews: boolean}
+    | {kind: 'crewsHeader'; isEmpty: boolean}
     | {kind: 'crew'; crew: Crew; conversation: Conversation | undefined}
     | {kind: 'conversation'; conversation: Conversation}
     | {kind: 'friend'; friend: Person}
@@ -25,7 +25,7 @@ interface Sources {
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 
-/** A crew that meets every week would otherwise gain a row every week. The thread stays with its past plan. */
+/** A past plan's thread leaves the tab after a quiet week. It stays in Past plans. */
 function hasDiedDown({kind, unreadCount, muted, lastMessageAt}: Conversation, now: Date): boolean {
     const isQuiet = !lastMessageAt || now.getTime() - Date.parse(lastMessageAt) > WEEK_MS;
     return kind === 'group' && isQuiet && (unreadCount === 0 || Boolean(muted));
@@ -33,18 +33,6 @@ function hasDiedDown({kind, unreadCount, muted, lastMessageAt}: Conversation, no
 
 function section(title: string, rows: PeopleRow[]): PeopleRow[] {
     return rows.length > 0 ? [{kind: 'header', key: title}, ...rows] : [];
-}
-
-function crewSection(crews: Crew[], conversations: Conversation[]): PeopleRow[] {
-    const rows = crews.map((crew): PeopleRow => {
-        return {
-            kind: 'crew',
-            key: crew.id,
-            crew,
-            conversation: conversations.find(({id}) => id === crew.conversationId),
-        };
-    });
-    return [{kind: 'crewsHeader', key: 'Crews', hasCrews: crews.length > 0}, ...rows];
 }
 
 /** The People tab as one list, with what waits for an answer first. */
@@ -66,6 +54,14 @@ export function toPeopleRows(
         message,
         recipient: recipientOf(message),
     });
+    const threadOf = ({conversationId}: Crew) => conversations.find(({id}) => id === conversationId);
+    const chats = [
+        ...crews.map((crew): PeopleRow => ({kind: 'crew', key: crew.id, crew, conversation: threadOf(crew)})),
+        ...threads.map((conversation): PeopleRow => ({kind: 'conversation', key: conversation.id, conversation})),
+    ];
+    // Someone with one friend has no use for a crew.
+    const offersCrew = crews.length > 0 || friends.length > 1;
+    const crewsHeader: PeopleRow = {kind: 'crewsHeader', key: 'Crews and chats', isEmpty: chats.length === 0};
     return [
         // A message's thread may be gone or hidden, and then this is the only place that shows it.
         ...section('Not sent', notSent.map(toUnsentRow)),
@@ -74,19 +70,10 @@ export function toPeopleRows(
             'Friend requests',
             incoming.flatMap(({id, person}) => (person ? {kind: 'incoming', key: id, person} : [])),
         ),
-        // With one friend, their thread is all the crew that anyone needs.
-        ...(crews.length > 0 || friends.length > 1 ? crewSection(crews, conversations) : []),
-        ...section(
-            'Messages',
-            threads.map(conversation => ({kind: 'conversation', key: conversation.id, conversation})),
-        ),
-        ...section(
-            'Friends',
-            friends.map(friend => ({kind: 'friend', key: friend.id, friend})),
-        ),
-        ...section(
-            'Requests you sent',
-            outgoing.map(request => ({kind: 'outgoing', key: request.id, request})),
-        ),
+        ...(offersCrew ? [crewsHeader, ...chats] : section('Chats', chats)),
+        ...section('Friends', [
+            ...friends.map((friend): PeopleRow => ({kind: 'friend', key: friend.id, friend})),
+            ...outgoing.map((request): PeopleRow => ({kind: 'outgoing', key: request.id, request})),
+        ]),
     ];
 }

@@ -87,7 +87,7 @@ test('three members and a guest go from no plan to the same time, place, headcou
     await expect(button(bens, /^Casa Colibrí, 0\.5 mi/)).toBeVisible();
     await expect(button(anas, /^Casa Colibrí, 330 ft/)).toBeVisible();
     await cleos.openTab('People');
-    await button(cleos, 'Friday dinner, 2 times on offer, Vote now').click();
+    await button(cleos, 'Friday dinner, Tonight, 7 PM or 1 other time, Vote now').click();
 
     await tick(anas, 'Tonight, 7 PM', 'Tonight, 8 PM');
     await vote(anas, 'Yes', 'Fine', 'No');

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import Text from '../Text';
 
@@ -8,10 +8,10 @@ interface Props {
 }
 
 const MOST_COUNTED = 99;
+const DIAMETER = 20;
 
 const useStyles = themedStyles(colors => ({
     count: {
-        minWidth: 20,
         alignItems: 'center',
         paddingHorizontal: 6,
         paddingVertical: 2,
@@ -23,8 +23,9 @@ const useStyles = themedStyles(colors => ({
 
 export default function UnreadCount({count, muted}: Props) {
     const styles = useStyles();
+    const minWidth = DIAMETER * useWindowDimensions().fontScale;
     return count > 0 ? (
-        <View style={[styles.count, muted && styles.muted]}>
+        <View style={[styles.count, muted && styles.muted, {minWidth}]}>
             <Text variant="captionBold" color="onBrand">
                 {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
             </Text>

@@ -1,6 +1,5 @@
 import type {RatingPrompt} from '@sevenish/contract';
 import {View} from 'react-native';
-import {wentWith} from '../../entities/memoryWording';
 import {useRatingPrompt} from '../../hooks/memories/useRatingPrompt';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {themedStyles} from '../../hooks/theme/themedStyles';
@@ -14,15 +13,15 @@ import Touchable from '../Touchable';
 const useStyles = themedStyles(colors => ({
     card: {
         flexDirection: 'row',
-        alignItems: 'flex-start',
+        alignItems: 'center',
         marginHorizontal: GUTTER,
         marginVertical: 12,
         borderRadius: RADIUS,
         backgroundColor: colors.tint,
     },
-    question: {flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 12, paddingRight: 0},
+    question: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, paddingRight: 0},
     words: {flex: 1, gap: 2},
-    invitation: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, marginTop: 2},
+    invitation: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
 }));
 
 /** Asks once, the day after a meal. Rating and dismissing both count as the answer. */
@@ -46,7 +45,6 @@ export default function HowWasItCard() {
                 <PlaceThumbnail place={prompt.place} size={44} />
                 <View style={styles.words}>
                     <Text variant="rowTitle">{question}</Text>
-                    <Text variant="secondary">{wentWith(prompt)}</Text>
                     <View style={styles.invitation}>
                         <Stars stars={0} />
                         <Text variant="secondaryBold" color="brand">

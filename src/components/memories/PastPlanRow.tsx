@@ -1,6 +1,5 @@
 import type {PlanSummary} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
-import {StyleSheet, View} from 'react-native';
 import {formatMealDay} from '../../entities/memoryWording';
 import {useUnreadCount} from '../../hooks/chat/useUnreadCount';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
@@ -15,10 +14,6 @@ interface Props {
     /** Names the plan's crew, in a list that isn't one crew's. */
     withCrew?: boolean;
 }
-
-const styles = StyleSheet.create({
-    aside: {alignItems: 'flex-end', gap: 4},
-});
 
 /** People remember an evening by its place, so that comes first. */
 export default function PastPlanRow({plan, withCrew}: Props) {
@@ -35,12 +30,8 @@ export default function PastPlanRow({plan, withCrew}: Props) {
             title={title}
             subtitle={line || undefined}
             label={compact([title, line, day, unread && `${unread} unread`]).join(', ')}
-            aside={
-                <View style={styles.aside}>
-                    <Text variant="secondary">{day}</Text>
-                    <UnreadCount count={unread} />
-                </View>
-            }
+            aside={<Text variant="caption">{day}</Text>}
+            marks={<UnreadCount count={unread} />}
             onPress={() => navigation.push('Plans/Show', {planId: plan.id})}
         />
     );

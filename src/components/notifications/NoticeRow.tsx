@@ -7,11 +7,10 @@ import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {useMinute} from '../../hooks/time/useMinute';
 import {useServices} from '../../hooks/useServices';
-import {GUTTER} from '../../styles/tokens';
 import type {IconName} from '../Icon';
 import IconAvatar from '../people/IconAvatar';
+import PersonRow from '../people/PersonRow';
 import Text from '../Text';
-import Touchable from '../Touchable';
 
 interface Props {
     notice: RecentNotice;
@@ -26,17 +25,7 @@ const ICONS: Partial<Record<AppLink['kind'], IconName>> = {
 };
 
 const useStyles = themedStyles(colors => ({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'flex-start',
-        gap: 12,
-        paddingHorizontal: GUTTER,
-        paddingVertical: 10,
-        borderBottomWidth: 1,
-        borderColor: colors.line,
-    },
-    words: {flex: 1},
-    dot: {alignSelf: 'center', width: 10, height: 10, borderRadius: 5, backgroundColor: colors.brand},
+    dot: {width: 10, height: 10, borderRadius: 5, backgroundColor: colors.brand},
 }));
 
 export default function NoticeRow({notice}: Props) {
@@ -48,28 +37,23 @@ export default function NoticeRow({notice}: Props) {
     const when = dayOrTime(notice.createdAt, useMinute());
     const kind = parseLink(link, settings.serverUrl)?.kind;
 
-    // Pushed, so that Back returns to the list. A link with no screen of its own is to People, which lies beneath.
+    // Pushed, so that Back returns to the list. A link to People closes this screen instead.
     function open() {
         const destination = targetOf(link, settings.serverUrl)?.destination;
         void (destination ? navigation.pushDestination(destination) : navigation.close());
     }
 
     return (
-        <Touchable
-            aria-label={compact([!seen && 'New', title, body, when]).join(', ')}
+        <PersonRow
+            avatar={<IconAvatar icon={(kind && ICONS[kind]) ?? 'bell-outline'} />}
+            title={title}
+            subtitle={body}
+            subtitleLines={4}
+            emphasized={!seen}
+            label={compact([!seen && 'New', title, body, when]).join(', ')}
+            aside={<Text variant="caption">{when}</Text>}
+            marks={!seen && <View style={styles.dot} />}
             onPress={open}
-            style={styles.row}>
-            <IconAvatar icon={(kind && ICONS[kind]) ?? 'bell-outline'} />
-            <View style={styles.words}>
-                <Text variant="rowTitle" numberOfLines={2}>
-                    {title}
-                </Text>
-                <Text variant={seen ? 'secondary' : 'secondaryBold'} color="text" numberOfLines={4}>
-                    {body}
-                </Text>
-                <Text variant="secondary">{when}</Text>
-            </View>
-            {!seen && <View style={styles.dot} />}
-        </Touchable>
+        />
     );
 }

@@ -4,13 +4,12 @@ import MenuRow from '../MenuRow';
 import SectionHeader from '../SectionHeader';
 import IconAvatar from './IconAvatar';
 
-/** The two ways to a new friend. */
 export default function FindFriends() {
     const navigation = useNavigation();
     const invite = useInviteLink();
     return (
         <>
-            <SectionHeader title="Find friends" />
+            <SectionHeader title="Add friends" />
             <MenuRow
                 leading={<IconAvatar icon="account-plus-outline" />}
                 title="Add by e-mail"
@@ -20,7 +19,7 @@ export default function FindFriends() {
             <MenuRow
                 leading={<IconAvatar icon="link-variant" />}
                 title="Share your invite link"
-                subtitle="For everyone else"
+                subtitle="For friends who don’t have it yet"
                 accessory="export-variant"
                 onPress={invite.share}
             />

@@ -16,7 +16,7 @@ export default function OutgoingRequestRow({request: {id, person, email}}: Props
         <Row
             leading={person ? <Avatar person={person} /> : <IconAvatar icon="email-outline" />}
             title={name}
-            subtitle="Waiting for an answer"
+            subtitle="Request sent"
             aside={
                 <Button
                     compact

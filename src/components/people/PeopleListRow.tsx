@@ -21,7 +21,7 @@ export default function PeopleListRow({row}: Props) {
         case 'incoming':
             return <IncomingRequestRow requestId={row.key} person={row.person} />;
         case 'crewsHeader':
-            return <CrewsHeader hasCrews={row.hasCrews} />;
+            return <CrewsHeader title={row.key} isEmpty={row.isEmpty} />;
         case 'crew':
             return <CrewRow crew={row.crew} conversation={row.conversation} />;
         case 'conversation':

@@ -10,13 +10,16 @@ interface Props {
     avatar: ReactNode;
     title: string;
     subtitle?: string;
+    subtitleLines?: number;
     /** Makes the subtitle stand out, as for something unread. */
     emphasized?: boolean;
     label?: string;
     onPress(): void;
-    /** Shown at the end of the part that is pressed. */
+    /** Shown after the title. */
     aside?: ReactNode;
-    /** Controls of their own, beside that part. */
+    /** Shown after the subtitle. */
+    marks?: ReactNode;
+    /** Separate controls, at the end of the row. */
     children?: ReactNode;
 }
 
@@ -31,10 +34,22 @@ const useStyles = themedStyles(colors => ({
         paddingVertical: 10,
     },
     words: {flex: 1},
+    secondLine: {flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 6},
     controls: {flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', marginVertical: 4},
 }));
 
-export default function PersonRow({avatar, title, subtitle, emphasized, label, onPress, aside, children}: Props) {
+export default function PersonRow({
+    avatar,
+    title,
+    subtitle,
+    subtitleLines = 1,
+    emphasized,
+    label,
+    onPress,
+    aside,
+    marks,
+    children,
+}: Props) {
     const styles = useStyles();
     return (
         <WithAside aside={<View style={styles.controls}>{children}</View>} room={130} style={styles.row}>
@@ -43,16 +58,24 @@ export default function PersonRow({avatar, title, subtitle, emphasized, label, o
                 onPress={() => onPress()}
                 style={styles.main}>
                 {avatar}
-                <WithAside aside={aside} room={88} style={styles.words}>
-                    <Text variant="rowTitle" numberOfLines={2}>
-                        {title}
-                    </Text>
-                    {subtitle ? (
-                        <Text variant={emphasized ? 'secondaryBold' : 'secondary'} numberOfLines={1}>
-                            {subtitle}
+                <View style={styles.words}>
+                    <WithAside aside={aside} room={88}>
+                        <Text variant="rowTitle" numberOfLines={2}>
+                            {title}
                         </Text>
-                    ) : null}
-                </WithAside>
+                    </WithAside>
+                    <View style={styles.secondLine}>
+                        {subtitle ? (
+                            <Text
+                                variant={emphasized ? 'secondaryBold' : 'secondary'}
+                                numberOfLines={subtitleLines}
+                                style={styles.words}>
+                                {subtitle}
+                            </Text>
+                        ) : null}
+                        {marks}
+                    </View>
+                </View>
             </Touchable>
         </WithAside>
     );

@@ -1,7 +1,6 @@
 import type {Conversation} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {dayOrTime, previewOf} from '../../entities/chatWording';
 import {useMinute} from '../../hooks/time/useMinute';
 import {useServices} from '../../hooks/useServices';
@@ -15,11 +14,6 @@ interface Props {
     avatar: ReactNode;
     onPress(): void;
 }
-
-const styles = StyleSheet.create({
-    aside: {alignSelf: 'stretch', alignItems: 'flex-end', gap: 4, paddingTop: 3},
-    marks: {flexDirection: 'row', alignItems: 'center', gap: 4},
-});
 
 /** A thread's name and last message, with when it came and how many are unread. */
 export default function ThreadRow({conversation, avatar, onPress}: Props) {
@@ -37,14 +31,12 @@ export default function ThreadRow({conversation, avatar, onPress}: Props) {
             emphasized={unreadCount > 0 && !muted}
             label={spoken.join(', ')}
             onPress={onPress}
-            aside={
-                <View style={styles.aside}>
-                    <Text variant="caption">{when}</Text>
-                    <View style={styles.marks}>
-                        {muted && <Icon name="bell-off-outline" size={16} color="muted" />}
-                        <UnreadCount count={unreadCount} muted={muted} />
-                    </View>
-                </View>
+            aside={<Text variant="caption">{when}</Text>}
+            marks={
+                <>
+                    {muted && <Icon name="bell-off-outline" size={16} color="muted" />}
+                    <UnreadCount count={unreadCount} muted={muted} />
+                </>
             }
         />
     );

@@ -1,6 +1,5 @@
 import type {PlanState, PlanSummary} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
-import {StyleSheet, View} from 'react-native';
 import {markOfUnsent} from '../../entities/planAnswers';
 import {markOf, whenAndWhere} from '../../entities/planWording';
 import {useUnreadCount} from '../../hooks/chat/useUnreadCount';
@@ -24,11 +23,6 @@ const ICONS: Record<PlanState, IconName> = {
     cancelled: 'calendar-remove-outline',
 };
 
-const styles = StyleSheet.create({
-    aside: {flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%'},
-    mark: {flexShrink: 1},
-});
-
 export default function PlanRow({plan}: Props) {
     const navigation = useNavigation();
     const now = useMinute();
@@ -40,15 +34,10 @@ export default function PlanRow({plan}: Props) {
             avatar={<IconAvatar icon={ICONS[plan.state]} />}
             title={plan.title}
             subtitle={line}
+            subtitleLines={2}
             label={compact([plan.title, line, mark.title, unread && `${unread} unread`]).join(', ')}
-            aside={
-                <View style={styles.aside}>
-                    <View style={styles.mark}>
-                        <StatusLabel {...mark} />
-                    </View>
-                    <UnreadCount count={unread} />
-                </View>
-            }
+            aside={<StatusLabel {...mark} />}
+            marks={<UnreadCount count={unread} />}
             onPress={() => navigation.push('Plans/Show', {planId: plan.id})}
         />
     );

@@ -2,6 +2,7 @@ import {PEOPLE_LINK} from '@sevenish/contract';
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import EmptyState from '../../components/EmptyState';
+import HowWasItCard from '../../components/memories/HowWasItCard';
 import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
 import FindFriends from '../../components/people/FindFriends';
@@ -53,6 +54,8 @@ export default function List() {
             ),
         [requests.data, conversations.data, friends.data, crews.data, plans.data, unsent, now],
     );
+    const isNewcomer = rows?.length === 0 && plans.data?.length === 0;
+
     useMuteBanners(PEOPLE_LINK);
     useTopBar({
         right: [
@@ -75,17 +78,27 @@ export default function List() {
                     error: requests.error ?? conversations.error ?? friends.error ?? crews.error,
                     refetch: () => reloadPeople(queries),
                 })}
-                ListHeaderComponent={PlansSection}
+                ListHeaderComponent={
+                    <>
+                        <HowWasItCard />
+                        {!isNewcomer && <PlansSection />}
+                    </>
+                }
                 keyExtractor={({key}) => key}
                 getItemType={({kind}) => kind}
                 renderItem={({item}) => <PeopleListRow row={item} />}
                 skeleton={<SkeletonRows leading="avatar" />}
                 empty={
-                    <EmptyState
-                        icon="account-multiple-outline"
-                        title="Dinner’s better with company"
-                        message="Add a friend to send each other places and agree on where to go."
-                    />
+                    isNewcomer ? (
+                        <EmptyState
+                            icon="account-multiple-outline"
+                            title="Dinner’s better with company"
+                            message="Pick a few places and let your friends vote. They don’t need the app."
+                            action={{title: 'Start a plan', onPress: () => navigation.openModal('Plans/New', {})}}
+                        />
+                    ) : (
+                        <></>
+                    )
                 }
                 footer={<FindFriends />}
             />

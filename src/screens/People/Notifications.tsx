@@ -18,7 +18,7 @@ export default function Notifications() {
     const notices = usePagedQuery('listNotices', {}, {staleTime: 0});
     const unseen = useUnseenNotices();
     const visible = useScreenVisible();
-    // Only once the newest is in the list, which then keeps its marks until it is next read.
+    // Wait until the newest is listed. The rows stay marked as new until the list reloads.
     const showsThem = visible && notices.data?.some(({id}) => id === unseen[0]?.id);
     useEffect(() => {
         if (showsThem) {
@@ -37,8 +37,8 @@ export default function Notifications() {
                 empty={
                     <EmptyState
                         icon="bell-outline"
-                        title="You haven’t missed anything"
-                        message={`Invitations, results and requests stay here for ${NOTICE_DAYS} days. Start a plan from People to get things going.`}
+                        title="No notifications"
+                        message={`Start a plan or add a friend. Invitations, results and requests show here for ${NOTICE_DAYS} days.`}
                     />
                 }
             />
