@@ -61,15 +61,15 @@ await runCommand(async () => {
         await phone.openTab('Happening');
         await save(phone, 'happening');
         await phone.openTab('People');
+        await save(phone, 'people');
         await press(phone, /^\w+ dinner/);
         await save(phone, 'plan');
         await phone.back();
         await phone.emulateMedia({colorScheme: 'dark'});
-        await press(phone, /^Mara Okafor/);
-        await phone.screen.getByRole('textbox', {name: 'Message'}).fill('Perfect, I’ll ask the others');
-        await press(phone, 'Send');
-        await phone.screen.getByText('Sent', {exact: true}).waitFor();
-        await save(phone, 'chat');
+        await phone.openTab('You');
+        await phone.jumpTo({route: 'Lists/All', params: undefined});
+        await press(phone, /^Cheap and cheerful/);
+        await save(phone, 'list');
     }, url);
 
     await closeServer();
