@@ -6,6 +6,7 @@ import {useOffline} from '../../hooks/connection/useOffline';
 import {useServices} from '../../hooks/useServices';
 import Avatar from '../Avatar';
 import Button from '../Button';
+import CrewAvatar from '../crews/CrewAvatar';
 import Row from '../Row';
 import StatusLabel from '../StatusLabel';
 import {DELIVERY_NOTES} from './DeliveryNote';
@@ -45,10 +46,10 @@ function Progress({recipient: {displayName, progress}, onSend}: Props) {
 }
 
 export default function RecipientRow({recipient, onSend}: Props) {
-    const {displayName, progress} = recipient;
+    const {displayName, crew, progress} = recipient;
     return (
         <Row
-            leading={<Avatar person={recipient} />}
+            leading={crew ? <CrewAvatar crew={crew} /> : <Avatar person={recipient} />}
             title={displayName}
             subtitle={typeof progress === 'object' ? obstacleOf(progress) : undefined}
             trailing={
