@@ -23,12 +23,17 @@ import type {Tone} from '../styles/tones';
 import {spokenPlace} from './placeWording';
 
 const MOST_NAMED = 2;
+const SOON_MS = 12 * 3_600_000;
 
 export const peopleOf = ({members, guests}: Plan): PlanVoter[] => [...members, ...guests];
 
 const asksWhen = ({state, timeCount}: PlanSummary) => state === 'open' && timeCount > 1;
 
-/** Also of a copy that was loaded earlier. */
+/** Near enough for "On my way" to make sense. */
+export const startsSoon = ({startsAt}: PlanSummary, now: Date): boolean =>
+    Date.parse(startsAt) - now.getTime() <= SOON_MS;
+
+/** Checks the clock too, since the plan may have been loaded a while ago. */
 export function hasEnded(plan: PlanSummary, now: Date): boolean {
     return plan.over || (!asksWhen(plan) && isOver(plan, now));
 }
@@ -92,8 +97,8 @@ export function toBeNudged(plan: Plan): string {
 
 /** The line under a name in the list of people. */
 export function standingOf({hasVoted, rsvp, awaited, nudged}: PlanVoter, {state}: Plan): string {
-    const voting = state === 'open' && (hasVoted ? 'Voted' : awaited && 'Yet to vote');
-    const coming = rsvp ? formatRsvp(rsvp) : state !== 'open' && 'Not answered';
+    const voting = state === 'open' && (hasVoted ? 'Voted' : awaited && 'Hasn’t voted');
+    const coming = rsvp ? formatRsvp(rsvp) : state !== 'open' && 'Hasn’t answered';
     return compact([voting, coming, awaited && nudged && 'nudged']).join(' · ');
 }
 

@@ -1,4 +1,5 @@
-import type {Suggestion} from '@sevenish/contract';
+import {MEAL_HOURS_LABELS, type Suggestion} from '@sevenish/contract';
+import {without} from 'es-toolkit';
 
 /** Each dot keeps to the word before it, so that none starts a line. */
 export const inOneLine = (phrases: string[]): string => phrases.join('\u00a0· ');
@@ -7,3 +8,6 @@ export const inOneLine = (phrases: string[]): string => phrases.join('\u00a0· '
 export function suggestionLine({reasons, unknowns}: Suggestion): string {
     return inOneLine([...reasons, ...unknowns]);
 }
+
+/** Nearly every place that is offered is open for the meal, so a row mentions only other hours. */
+export const withoutPlainOpen = (phrases: string[]): string[] => without(phrases, MEAL_HOURS_LABELS.open);

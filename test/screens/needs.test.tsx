@@ -32,13 +32,13 @@ test('needs stay on the phone until one tap applies them, and signing out wipes 
     await press(/^Add your needs/);
     await press('Cancel');
     await first.openModal('Plans/Needs', {});
-    expect(await screen.findByText(/no guide for allergies/)).toBeVisible();
+    expect(await screen.findByText(/For allergies/)).toBeVisible();
     await press('Step-free', 'checkbox');
     await press('Save');
 
     const app = await first.restart();
     await app.push('Plans/Show', {planId: plan.id});
-    expect(await screen.findByText('Unnamed, but a small group may guess')).toBeVisible();
+    expect(await screen.findByText('Anonymous, but others may guess')).toBeVisible();
     expect([...sentTo('setPlanNeeds'), ...sentTo('replaceAppliedNeeds')]).toEqual([]);
     await press('Apply your needs');
     expect(await screen.findByLabelText(/^Greenhouse.*Suits everyone.*Leading/)).toBeVisible();
@@ -57,10 +57,10 @@ test('needs that are added from a plan count there, and a change follows them or
     await press(/^Add your needs/);
     await press('Vegan', 'checkbox');
     await press('Save and apply');
-    await screen.findByText('Your needs count here');
+    await screen.findByText('Your needs apply here');
 
     await app.openModal('Plans/Needs', {});
-    await screen.findByText('They count in 1 plan. Saving changes them there too.');
+    await screen.findByText('Used in 1 plan. Saving changes them there too.');
     await press('Up to $', 'radio');
     await app.setOnline(false);
     await press('Save');
@@ -68,7 +68,7 @@ test('needs that are added from a plan count there, and a change follows them or
     expect(app.services.needs.store.getState().needs.maxPrice).toBeNull();
     await app.setOnline(true);
     await press('Save');
-    expect(await screen.findByRole('button', {name: /^Your needs count here, Vegan · Up to \$,/})).toBeVisible();
+    expect(await screen.findByRole('button', {name: /^Your needs apply here, Vegan · Up to \$,/})).toBeVisible();
     expect(plan.myNeeds).toEqual({amenities: ['vegan'], maxPrice: 1});
 });
 
@@ -97,14 +97,14 @@ test('a No that was queued before reasons existed can be given one offline', asy
     await app.push('Plans/Show', {planId: plan.id});
 
     await press('Too far', 'checkbox');
-    await press('Too dear', 'checkbox');
-    expect(screen.getByText('Why not: too dear (1)')).toBeVisible();
+    await press('Too pricey', 'checkbox');
+    expect(screen.getByText('Why not: too pricey (1)')).toBeVisible();
     await app.setOnline(true);
     await waitFor(() => expect(sentTo('voteInPlan')).toEqual([{id: plan.id, ...no, reason: 'too_dear'}]));
 
     const votes = within(screen.getByLabelText('Your vote for The Cellar'));
     await act(async () => fireEvent.press(votes.getByRole('radio', {name: 'Yes'})));
-    expect(screen.queryByText(/too dear/i)).toBeNull();
+    expect(screen.queryByText(/too pricey/i)).toBeNull();
 });
 
 test('a No that closes the vote can still be given its reason', async () => {
@@ -123,8 +123,8 @@ test('a No that closes the vote can still be given its reason', async () => {
     expect(screen.getByText('Why not The Cellar?')).toBeVisible();
 
     await app.setOnline(false);
-    await press('Too dear', 'checkbox');
-    expect(screen.getByRole('checkbox', {name: 'Too dear'})).toBeChecked();
+    await press('Too pricey', 'checkbox');
+    expect(screen.getByRole('checkbox', {name: 'Too pricey'})).toBeChecked();
     await app.setOnline(true);
     const sent = {id: plan.id, restaurantId: cellar.id, vote: 'no', reason: 'too_dear'};
     await waitFor(() => expect(app.server.inputsOf('voteInPlan').at(-1)).toEqual(sent));
@@ -137,7 +137,7 @@ test('a second phone starts from the applied needs, offers them where the winner
     const app = await first.restart();
     await app.push('Plans/Show', {planId: plan.id});
     await screen.findByText('It’s decided');
-    expect(screen.getByRole('button', {name: /^Count your needs here\?, Step-free,/})).toBeVisible();
+    expect(screen.getByRole('button', {name: /^Use your needs here\?, Step-free,/})).toBeVisible();
 
     plan.myNeeds = {amenities: ['vegan'], maxPrice: null};
     await app.openModal('Plans/Needs', {});

@@ -3,6 +3,7 @@ import {Refusal, threadLink} from '@sevenish/contract';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {fill, press, startApp} from '../app/startApp';
 import {aPerson, fakeChat, MY_INVITE} from '../fakeRoutes/chat';
+import {fakeCrews} from '../fakeRoutes/crews';
 import {aPlace, placeRoutes} from '../fakeRoutes/places';
 
 async function start(chat, {routes = {}, platform = {}, ...setup} = {}) {
@@ -110,7 +111,7 @@ describe('Add by e-mail', () => {
         expect(app.platform.share.link).toHaveBeenCalledTimes(1);
         await ask('ben@sevenish.test');
         await screen.findByText('You’ve already sent them a request.');
-        await gone('Nobody here uses that address');
+        await gone('No account has that address');
         await ask(' Ana@Sevenish.TEST ');
         await screen.findByRole('button', {name: 'Cancel the request to ana@sevenish.test'});
     });
@@ -169,4 +170,17 @@ it('sends a place to friends, and says so when one of those messages fails', asy
     await press('Send to Ben');
     await screen.findByText('Message not sent');
     expect([ana.bodies(), ben.bodies()]).toEqual([[place.name], []]);
+});
+
+it('sends a place to a crew', async () => {
+    const chat = fakeChat();
+    const crews = fakeCrews(chat.friends);
+    const crew = crews.add('Friday crew', [chat.addFriend('Ana').person]);
+    const thread = chat.addGroup({id: crew.id, title: crew.name});
+    const place = aPlace();
+    const app = await start(chat, {routes: {...crews.routes, ...placeRoutes([place])}});
+    await app.openModal('People/SendPlace', {placeId: place.id});
+    await press('Send to Friday crew');
+    await screen.findByText('Sent');
+    expect(thread.bodies()).toEqual([place.name]);
 });

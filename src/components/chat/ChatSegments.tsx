@@ -1,5 +1,6 @@
-import {StyleSheet} from 'react-native';
+import {View} from 'react-native';
 import {useUnreadCount} from '../../hooks/chat/useUnreadCount';
+import {themedStyles} from '../../hooks/theme/themedStyles';
 import {GUTTER} from '../../styles/tokens';
 import SegmentedControl from '../SegmentedControl';
 import UnreadCount from './UnreadCount';
@@ -12,12 +13,13 @@ interface Props {
     onChange(onChat: boolean): void;
 }
 
-const styles = StyleSheet.create({
-    segments: {marginHorizontal: GUTTER, marginTop: 8, marginBottom: 4},
-});
+const useStyles = themedStyles(colors => ({
+    bar: {paddingHorizontal: GUTTER, paddingVertical: 6, borderBottomWidth: 1, borderColor: colors.line},
+}));
 
 /** Switches between whatever a group belongs to and its thread. */
 export default function ChatSegments({title, conversationId, onChat, onChange}: Props) {
+    const styles = useStyles();
     const unread = useUnreadCount(conversationId);
     const news = unread > 0 && !onChat && {label: `Chat, ${unread} unread`, mark: <UnreadCount count={unread} />};
     const segments = [
@@ -25,6 +27,8 @@ export default function ChatSegments({title, conversationId, onChat, onChange}: 
         {value: true, title: 'Chat', ...news},
     ];
     return (
-        <SegmentedControl label="Show" options={segments} value={onChat} onChange={onChange} style={styles.segments} />
+        <View style={styles.bar}>
+            <SegmentedControl label="Show" options={segments} value={onChat} onChange={onChange} />
+        </View>
     );
 }

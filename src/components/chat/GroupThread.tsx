@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useConversation} from '../../hooks/chat/useConversation';
 import {useKeyboardShown} from '../../hooks/layout/useKeyboardShown';
-import {themedStyles} from '../../hooks/theme/themedStyles';
 import QueryState from '../QueryState';
 import AboveKeyboard from './AboveKeyboard';
 import Composer from './Composer';
@@ -20,15 +19,14 @@ interface Props {
     placeAction?: PlaceAction;
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
     header: {flexGrow: 0, flexShrink: 0, maxHeight: '55%'},
-    strip: {zIndex: 1, borderBottomWidth: 1, borderColor: colors.line},
+    strip: {zIndex: 1},
     folded: {display: 'none'},
-}));
+});
 
 /** A group's thread, for the screen of whatever the group belongs to. It fills the room that it is given. */
 export default function GroupThread({conversationId, header, strip, quickReplies, placeAction}: Props) {
-    const styles = useStyles();
     const query = useConversation(conversationId, {isGroup: true});
     const typing = useKeyboardShown();
     return (

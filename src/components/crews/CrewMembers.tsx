@@ -38,7 +38,7 @@ export default function CrewMembers({crew: {id, members, memberCount, leaderId, 
                     key={member.id}
                     person={member}
                     subtitle={member.blocked ? 'Blocked' : undefined}
-                    aside={member.id === leaderId && <StatusLabel title="Runs it" tone="brand" />}
+                    aside={member.id === leaderId && <StatusLabel title="Leader" tone="brand" />}
                     removable={isLeader}
                     onRemove={() => remove(member)}
                 />

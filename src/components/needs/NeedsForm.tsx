@@ -67,16 +67,16 @@ export default function NeedsForm({applied, askerId}: Props) {
     const where = whereApplied(applied);
     const effect = hasNeeds({amenities: topics.value, maxPrice: ceiling.value}) ? 'changes' : 'withdraws';
     const keeping = where
-        ? `They count in ${where}. Saving ${effect} them there too.`
-        : 'They leave it only for a plan or a crew that you apply them to.';
+        ? `Used in ${where}. Saving ${effect} them there too.`
+        : 'They’re sent only when you apply them to a plan or a crew.';
     return (
         <FormScreen form={form} submitTitle={askerId ? 'Save and apply' : 'Save'}>
             <Field label="Food">
                 <ChipGroup label="Food" role="checkbox" options={DIETS} {...ticking} />
                 <Notice rounded icon="alert-outline" message={ALLERGY_WARNING} />
             </Field>
-            <Field label="Getting in">
-                <ChipGroup label="Getting in" role="checkbox" options={ACCESS} {...ticking} />
+            <Field label="Access">
+                <ChipGroup label="Access" role="checkbox" options={ACCESS} {...ticking} />
             </Field>
             <Field label="Highest price">
                 <SegmentedControl
@@ -89,7 +89,7 @@ export default function NeedsForm({applied, askerId}: Props) {
             <FactList
                 facts={[
                     {icon: 'cellphone-lock', title: 'Kept on this phone', detail: keeping},
-                    {icon: 'account-eye-outline', title: 'Never with your name', detail: GUESSING_WARNING},
+                    {icon: 'account-eye-outline', title: 'Shown without your name', detail: GUESSING_WARNING},
                 ]}
             />
         </FormScreen>

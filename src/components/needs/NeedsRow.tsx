@@ -22,12 +22,13 @@ interface Props {
     absent?: boolean;
 }
 
-const CAVEAT = 'Unnamed, but a small group may guess';
+const CAVEAT = 'Anonymous, but others may guess';
 
 const useStyles = themedStyles(colors => ({
     row: {paddingHorizontal: GUTTER, paddingVertical: 10, borderBottomWidth: 1, borderColor: colors.line},
     summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
     words: {flex: 1},
+    control: {marginLeft: 'auto'},
 }));
 
 /** Applies the person's needs to a plan or a crew with one tap, and withdraws them with another. */
@@ -41,8 +42,8 @@ export default function NeedsRow({applied, onChange, busy, absent}: Props) {
     if (!summary) {
         return <MenuRow icon="lock-outline" title="Add your needs" subtitle={KINDS_OF_NEED} onPress={askForNeeds} />;
     }
-    const counting = absent ? 'Your needs count if you come' : 'Your needs count here';
-    const [title, deed] = isApplied ? [counting, 'Withdraw'] : ['Count your needs here?', 'Apply'];
+    const counting = absent ? 'Your needs apply if you come' : 'Your needs apply here';
+    const [title, deed] = isApplied ? [counting, 'Withdraw'] : ['Use your needs here?', 'Apply'];
     const button = (
         <Button
             compact
@@ -54,7 +55,7 @@ export default function NeedsRow({applied, onChange, busy, absent}: Props) {
         />
     );
     return (
-        <WithAside aside={button} room={170} style={styles.row}>
+        <WithAside aside={<View style={styles.control}>{button}</View>} room={170} style={styles.row}>
             <Touchable
                 aria-label={`${title}, ${summary}, ${CAVEAT}. Change them`}
                 onPress={() => (isApplied ? askForNeeds() : navigation.openModal('Plans/Needs', {}))}

@@ -17,7 +17,7 @@ export default function InviteOffer() {
     return (
         <View style={styles.offer}>
             <View accessible role="alert" aria-live="polite" style={styles.words}>
-                <Text variant="rowTitle">Nobody here uses that address</Text>
+                <Text variant="rowTitle">No account has that address</Text>
                 <Text variant="secondary">
                     Your invite link works for newcomers, and for friends who signed up with another address.
                 </Text>

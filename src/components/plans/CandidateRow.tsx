@@ -1,6 +1,7 @@
-import type {Suggestion} from '@sevenish/contract';
+import {describeFood, type Suggestion} from '@sevenish/contract';
 import {compact, difference} from 'es-toolkit';
 import type {Candidate} from '../../entities/planCandidates';
+import {inOneLine, withoutPlainOpen} from '../../entities/suggestionWording';
 import {useDistance} from '../../hooks/location/useDistance';
 import ChoiceRow from '../ChoiceRow';
 import PlaceThumbnail from '../places/PlaceThumbnail';
@@ -16,14 +17,15 @@ interface Props {
 }
 
 export default function CandidateRow({place, suggestion, selected, full, onPress}: Props) {
-    const where = compact([useDistance(place), place.hours.label]);
-    const why = suggestion ? difference([...suggestion.reasons, ...suggestion.unknowns], where) : [];
+    const what = compact([describeFood(place), useDistance(place), place.hours.label]);
+    const why = suggestion ? difference([...suggestion.reasons, ...suggestion.unknowns], what) : [];
+    const lines = [what, why].map(withoutPlainOpen).map(inOneLine);
     return (
         <ChoiceRow
             role="checkbox"
             leading={<PlaceThumbnail place={place} size={44} />}
             title={place.name}
-            subtitle={compact([where.join(' · '), why.join(' · ')]).join('\n')}
+            subtitle={compact(lines).join('\n')}
             selected={selected}
             disabled={!selected && (full || place.hours.hours === 'closed')}
             onPress={onPress}

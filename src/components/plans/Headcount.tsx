@@ -14,7 +14,15 @@ interface Props {
 const MOST_FACES = 4;
 
 const styles = StyleSheet.create({
-    line: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 16},
+    line: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        alignContent: 'center',
+        justifyContent: 'space-between',
+        columnGap: 16,
+        rowGap: 4,
+    },
     count: {flexShrink: 1, color: FIXED_COLORS.white},
 });
 

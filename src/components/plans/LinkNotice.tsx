@@ -26,7 +26,7 @@ export default function LinkNotice({plan}: Props) {
         <Notice
             tone="brand"
             icon="link-variant"
-            message="Guests can answer with the link."
+            message="Send the link to invite guests."
             action={{title: 'Share', onPress: () => shareLink(plan)}}
         />
     ) : null;

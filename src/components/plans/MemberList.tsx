@@ -69,7 +69,7 @@ export default function MemberList({plan}: Props) {
                 <MenuRow
                     leading={<IconAvatar icon="bell-ring-outline" />}
                     title={`Nudge ${toBeNudged(plan)}`}
-                    subtitle="One reminder to answer"
+                    subtitle="Sends one reminder"
                     accessory={null}
                     onPress={() => nudge(plan)}
                 />

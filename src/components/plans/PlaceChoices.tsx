@@ -34,13 +34,22 @@ export default function PlaceChoices({control, offered, suggestions, onSuggest, 
     const full = chosenIds.length >= PLAN_LIMITS.places;
     const shownAtFirst = Math.max(PLAN_LIMITS.places, places.map(isChosen).lastIndexOf(true) + 1);
 
+    const search = (
+        <MenuRow
+            leading={<IconAvatar icon="magnify" />}
+            title="Search for a place"
+            onPress={() =>
+                navigation.push('Plans/FindPlace', {times, chosenIds, near: first && nearbySearchBox(first)})
+            }
+        />
+    );
     return (
         <ChoiceList
-            label={chosenIds.length > 1 ? 'Places to vote on' : 'Where: one place, or a few to vote on'}
+            label={chosenIds.length > 1 ? 'Places to vote on' : 'Pick a place, or a few to vote on'}
             chosen={chosenIds.length}
             limit={PLAN_LIMITS.places}
             error={fieldState.error?.message}>
-            {suggestions && <SuggestionControls control={control} suggestions={suggestions} />}
+            {suggestions ? <SuggestionControls control={control} suggestions={suggestions} /> : search}
             {!suggestions && onSuggest && (
                 <MenuRow
                     leading={<IconAvatar icon="auto-fix" />}
@@ -66,14 +75,7 @@ export default function PlaceChoices({control, offered, suggestions, onSuggest, 
                     </ShortList>
                 )}
             </SectionState>
-            <MenuRow
-                leading={<IconAvatar icon="magnify" />}
-                title="Search for a place"
-                subtitle={offered.data?.length === 0 ? 'Places that you save nearby show here.' : undefined}
-                onPress={() =>
-                    navigation.push('Plans/FindPlace', {times, chosenIds, near: first && nearbySearchBox(first)})
-                }
-            />
+            {suggestions && search}
             <MapDataCredit places={places} />
         </ChoiceList>
     );

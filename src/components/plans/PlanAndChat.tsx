@@ -1,7 +1,9 @@
 import type {PlaceCard, Plan} from '@sevenish/contract';
 import {useCallback, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
+import {startsSoon} from '../../entities/planWording';
 import {useClosingNo} from '../../hooks/plans/useClosingNo';
+import {useMinute} from '../../hooks/time/useMinute';
 import ChatSegments from '../chat/ChatSegments';
 import GroupThread from '../chat/GroupThread';
 import QuickReplies from '../chat/QuickReplies';
@@ -30,7 +32,8 @@ export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Pro
     const hasRoom = height / fontScale >= HEIGHT_FOR_BOTH;
     const winner = plan.state === 'decided' ? plan.places.find(({id}) => id === plan.winnerId) : undefined;
     const result = winner && <Decision plan={plan} winner={winner} />;
-    const isOn = winner && !plan.over;
+    const now = useMinute();
+    const isOn = winner && !plan.over && startsSoon(plan, now);
     const stacked = result !== undefined && hasRoom;
     const placeAction = useCallback((place: PlaceCard) => <PlaceCardAction plan={plan} place={place} />, [plan]);
     return (

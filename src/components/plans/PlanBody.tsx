@@ -21,7 +21,7 @@ export default function PlanBody({plan, overdue, onRefresh}: Props) {
             <EmptyState
                 icon="timer-sand-complete"
                 title="Voting has closed"
-                message="The result hasn’t reached this phone yet."
+                message="The result hasn’t loaded yet."
                 action={{title: 'Get the result', onPress: onRefresh}}
             />
         );

@@ -1,11 +1,11 @@
 import {rankByVotes, type Plan} from '@sevenish/contract';
 import {sortBy, sum} from 'es-toolkit';
+import {Fragment} from 'react';
 import {mayChange} from '../../entities/planWording';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import MenuRow from '../MenuRow';
 import PlanNeedsRow from '../needs/PlanNeedsRow';
 import SectionHeader from '../SectionHeader';
-import StatusLabel from '../StatusLabel';
 import BallotRow from './BallotRow';
 import ProposeButton from './ProposeButton';
 
@@ -18,25 +18,26 @@ export default function Standings({plan}: Props) {
     const navigation = useNavigation();
     const places = sortBy(rankByVotes(plan.places), [({id}) => id !== plan.winnerId]);
     const hasVotes = places.some(({tally}) => sum(Object.values(tally)) > 0);
+    const headers = places[0]?.id === plan.winnerId ? ['Chosen', 'Other places'] : ['Where'];
     return (
         <>
-            <SectionHeader title="Where" />
-            {places.map(place => (
-                <BallotRow
-                    key={place.id}
-                    plan={plan}
-                    place={place}
-                    passedOver={place.id === plan.passedOverId}
-                    withTally={hasVotes}>
-                    {place.id === plan.winnerId && <StatusLabel title="Chosen" tone="open" />}
-                    {place.id !== plan.winnerId && mayChange(plan) && (
-                        <ProposeButton
-                            plan={plan}
-                            place={place}
-                            title={plan.winnerId ? 'Switch to this place' : 'Pick this place'}
-                        />
-                    )}
-                </BallotRow>
+            {places.map((place, index) => (
+                <Fragment key={place.id}>
+                    {headers[index] && <SectionHeader title={headers[index]} />}
+                    <BallotRow
+                        plan={plan}
+                        place={place}
+                        passedOver={place.id === plan.passedOverId}
+                        withTally={hasVotes}>
+                        {place.id !== plan.winnerId && mayChange(plan) && (
+                            <ProposeButton
+                                plan={plan}
+                                place={place}
+                                title={plan.winnerId ? 'Switch to this place' : 'Pick this place'}
+                            />
+                        )}
+                    </BallotRow>
+                </Fragment>
             ))}
             {mayChange(plan) && (
                 <MenuRow

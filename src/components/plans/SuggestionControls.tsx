@@ -13,7 +13,7 @@ interface Props {
     suggestions: GroupSuggestions;
 }
 
-/** What a new plan's suggestions depend on besides its time and its people, and word of them while there are none. */
+/** The needs and the part of town for a new plan's suggestions, with their loading and empty states. */
 export default function SuggestionControls({control, suggestions}: Props) {
     const needs = useController({control, name: 'needs'}).field;
     const inCrew = useCrewNeeds(useWatch({control, name: 'crewId'}) ?? undefined);

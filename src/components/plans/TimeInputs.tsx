@@ -17,8 +17,8 @@ interface Props {
 const WIDTHS = {day: 150, time: 128};
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center'},
-    inputs: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+    row: {flexDirection: 'row', alignItems: 'center', marginBottom: 6},
+    inputs: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4},
     input: {flexGrow: 1, flexShrink: 1},
     remove: {marginRight: -10},
 });

@@ -19,7 +19,7 @@ interface Props<Values extends {times: TimeChoice[]}> {
 }
 
 const styles = StyleSheet.create({
-    another: {alignSelf: 'flex-start', marginLeft: -14, marginBottom: -8},
+    another: {alignSelf: 'flex-start', marginLeft: -14, marginTop: -6, marginBottom: -8},
 });
 
 export default function WhenFields<Values extends {times: TimeChoice[]}>(props: Props<Values>) {
@@ -35,7 +35,7 @@ export default function WhenFields<Values extends {times: TimeChoice[]}>(props: 
         <Field
             label={times.length > 1 ? 'Times to choose from' : 'When'}
             error={fieldState.error?.message}
-            hint={isElsewhere ? `By the place’s clock, where it is now ${clock}.` : undefined}>
+            hint={isElsewhere ? `Local time at the place, where it is now ${clock}.` : undefined}>
             {times.length === 1 && (
                 <ChipGroup
                     label="When"

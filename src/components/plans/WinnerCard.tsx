@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     kicker: {color: FIXED_COLORS.haze, textTransform: 'uppercase', paddingRight: 28},
     words: {color: FIXED_COLORS.white},
     name: {color: FIXED_COLORS.white, paddingRight: 20},
+    whenAndWhere: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
     note: {color: FIXED_COLORS.haze, marginTop: 2},
     edit: {position: 'absolute', top: 2, right: 2, alignItems: 'center', justifyContent: 'center'},
     actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
@@ -62,12 +63,12 @@ export default function WinnerCard({plan, place}: Props) {
                 <Text variant="title" numberOfLines={3} style={styles.name}>
                     {place.name}
                 </Text>
-                <Text style={styles.words}>
+                <View style={styles.whenAndWhere}>
                     <Text variant="bodyBold" style={styles.words}>
                         {when}
                     </Text>
-                    {street && ` · ${street}`}
-                </Text>
+                    {street ? <Text style={styles.words}>{street}</Text> : null}
+                </View>
                 {notes.map(note => (
                     <Text key={note} variant="secondary" style={styles.note}>
                         {note}

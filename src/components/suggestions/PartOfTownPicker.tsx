@@ -51,7 +51,7 @@ export default function PartOfTownPicker({chosen, offered, onPick}: Props) {
                                     />
                                 ))
                             ) : (
-                                <Row title="Nowhere by that name" subtitle="Try a main street, or the town." />
+                                <Row title="No street or area found" subtitle="Try a main street, or the town." />
                             )
                         }
                     </SectionState>

@@ -17,7 +17,6 @@ export default function PartOfTownRow({where: {chosen, offered, pick}}: Props) {
                     icon="map-marker-radius-outline"
                     title={chosen.title}
                     value="Change"
-                    accessory={null}
                     onPress={() => setPicking(true)}
                 />
                 <Sheet visible={picking} title="Which part of town?" onClose={() => setPicking(false)}>

@@ -30,7 +30,7 @@ export default function PlanSuggestions({plan}: Props) {
     const noRoom = takesSuggestions(plan)
         ? `The ballot is full, at ${PLAN_LIMITS.places} places.`
         : 'Voting has closed.';
-    const open = offersTimes(plan) ? 'Open at every time on offer' : `Open · ${formatMealTime(plan, now)}`;
+    const open = offersTimes(plan) ? 'Open at all of the plan’s times' : `Open · ${formatMealTime(plan, now)}`;
     return (
         <ScrollPage onRefresh={suggestions.refetch}>
             {!hasRoomOnBallot(plan) && <Notice icon="vote-outline" message={noRoom} />}
@@ -48,7 +48,7 @@ export default function PlanSuggestions({plan}: Props) {
                         <EmptyState
                             icon="map-search-outline"
                             title="Nothing more to suggest here"
-                            message="Try another part of town. Places that are closed then, don’t suit someone or that you just went to are left out."
+                            message="Try another part of town. We skip places that are closed, don’t suit someone or were visited recently."
                             action={hasRoomOnBallot(plan) ? search : undefined}
                         />
                     )

@@ -2,7 +2,7 @@ import {describeFood, type Suggestion} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {inOneLine, suggestionLine} from '../../entities/suggestionWording';
+import {inOneLine, suggestionLine, withoutPlainOpen} from '../../entities/suggestionWording';
 import {useDistance} from '../../hooks/location/useDistance';
 import {useOpenPlace} from '../../hooks/places/usePlace';
 import {themedStyles} from '../../hooks/theme/themedStyles';
@@ -31,6 +31,7 @@ export default function SuggestionRow({place, children}: Props) {
     const styles = useStyles();
     const openPlace = useOpenPlace();
     const distance = useDistance(place);
+    const reasons = inOneLine(withoutPlainOpen(place.reasons));
     return (
         <WithAside aside={<View style={styles.control}>{children}</View>} room={170} style={styles.row}>
             <Touchable
@@ -43,9 +44,11 @@ export default function SuggestionRow({place, children}: Props) {
                         {place.name}
                     </Text>
                     <PlaceFacts complete place={{...place, cuisines: place.cuisines.slice(0, 1)}} note={distance} />
-                    <Text variant="secondary" color="open">
-                        {inOneLine(place.reasons)}
-                    </Text>
+                    {reasons ? (
+                        <Text variant="secondary" color="open">
+                            {reasons}
+                        </Text>
+                    ) : null}
                     <FactChips chips={place.unknowns.map(title => ({title, tone: 'notice', needed: true}))} />
                 </View>
             </Touchable>

@@ -12,6 +12,7 @@ import {useSchemaForm} from '../forms/useSchemaForm';
 import {useNavigation} from '../navigation/useNavigation';
 import {useAccount} from '../session/useAccount';
 import {useServices} from '../useServices';
+import {useInvitable} from './useInvitable';
 import {useOfferedPlaces} from './useOfferedPlaces';
 import {useStartPlan} from './useStartPlan';
 
@@ -36,6 +37,7 @@ export function useNewPlanForm(given: PlansRoutes['Plans/New']) {
     const crewId = chosenCrewId ?? undefined;
     const crew = useListedCrew(crewId);
 
+    const invitable = useInvitable(crewId).data;
     // Places are suggested when the people come first, and otherwise only on request.
     const [suggesting, setSuggesting] = useState(given.friendIds !== undefined);
     if (crewId && !suggesting) {
@@ -70,6 +72,9 @@ export function useNewPlanForm(given: PlansRoutes['Plans/New']) {
     useFollowingValue(form, 'title', {blank: '', suggested: suggestedTitle(when.times, crew?.name)});
     useFollowingValue(form, 'restaurantIds', {blank: [], suggested: suggestedIds?.slice(0, TICKED_SUGGESTIONS)});
     useFollowingValue(form, 'friendIds', {blank: [], suggested: crew && crewmatesOf(crew, myId).map(({id}) => id)});
+
+    // With no friends yet, the guest link is the only way to invite anyone.
+    useFollowingValue(form, 'withGuestLink', {blank: false, suggested: invitable?.length === 0});
 
     const bestIds = suggestions?.data?.slice(0, TICKED_SUGGESTIONS).map(({id}) => id);
     const awaitsRows = bestIds !== undefined && !suggestedIds && !places.error && !isEqual(chosenIds, bestIds);

@@ -41,7 +41,13 @@ export function usePlanMenu(planId: string, conversationId: string | undefined):
                 icon: 'qrcode',
                 value: () => navigation.openViewer('Share/GuestCode', {planId}),
             },
-            plan.canNudge && {title: `Nudge ${toBeNudged(plan)}`, icon: 'bell-ring-outline', value: () => nudge(plan)},
+            // An open vote has its own Nudge button.
+            plan.canNudge &&
+                state !== 'open' && {
+                    title: `Nudge ${toBeNudged(plan)}`,
+                    icon: 'bell-ring-outline',
+                    value: () => nudge(plan),
+                },
             removals.length > 0 && {
                 title: 'Remove a place',
                 icon: 'minus-circle-outline',

@@ -24,9 +24,8 @@ export default function New(start: PlansRoutes['Plans/New']) {
     });
     const isComplete = placeIds.length > 0 && (withGuests || Boolean(friendIds?.length));
     const disabled = form.submitting || awaitsSuggestions || !isComplete;
-    // A form that opens filled in can be sent without scrolling to its end.
-    const opensFilledIn = start.crewId ?? start.friendIds;
-    useTopBar({right: opensFilledIn ? [{id: 'send', label: 'Send', disabled, onPress: form.submit}] : []});
+    // The form is long, so it can also be sent from the top bar.
+    useTopBar({right: [{id: 'send', label: 'Send', disabled, onPress: form.submit}]});
     return (
         <FormScreen form={form} waiting={awaitsSuggestions} submitTitle={needsVote ? 'Start the vote' : 'Ask who’s in'}>
             {start.friendIds && <LeftOutNotice personIds={start.friendIds} />}

@@ -21,11 +21,10 @@ export const PRICE_CEILINGS: number[] = PRICE_LEVELS.slice(0, -1);
 /** How long a crew keeps the needs of someone whom its leader removed. */
 export const NEEDS_OUTLAST_REMOVAL_DAYS = 14;
 
-export const ALLERGY_WARNING =
-    'This is no guide for allergies. What we know of a place can be wrong or out of date, so ask its staff.';
+export const ALLERGY_WARNING = 'Details can be wrong or out of date. For allergies, always ask the restaurant.';
 
 export const GUESSING_WARNING =
-    'The others see what a place has or lacks, never whose need it is. A small group may still guess.';
+    'Others see what a place has or lacks, but not who asked. In a small group they may guess.';
 
 const neededTopics = array(choice(NEED_TOPICS).required()).max(NEED_TOPICS.length, 'Give each need only once.');
 

@@ -61,7 +61,7 @@ test('each place says how it fits the needs of the members and guests who may co
         'Vegan options, Step-free unknown, Price unknown',
         'Suits everyone',
     ]);
-    assert.match(gus.text, /Not step-free.*Suits everyone.*no guide for allergies/s);
+    assert.match(gus.text, /Not step-free.*Suits everyone.*For allergies/s);
     assert.deepEqual([(await read()).myNeeds, (await read(ben)).myNeeds], [null, {...VEGAN, maxPrice: null}]);
 
     await cleo.call('setPlanRsvp', {id, answer: 'no'});
@@ -292,7 +292,7 @@ test('a reason goes with a No, shows as a count, and may follow the close', asyn
         [tally, reasonCounts, myReason],
         [{yes: 1, fine: 0, no: 3}, {too_dear: 2, nothing_for_me: 1}, 'nothing_for_me'],
     );
-    assert.match(gus.text, /too dear \(2\)/);
+    assert.match(gus.text, /too pricey \(2\)/);
 });
 
 test('a merge keeps the reasons, and which place was passed over', async () => {
