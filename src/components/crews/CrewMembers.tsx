@@ -22,7 +22,7 @@ export default function CrewMembers({crew: {id, members, memberCount, leaderId, 
     async function remove(member: CrewMember) {
         const agreed = await confirm({
             title: `Remove ${member.displayName}?`,
-            message: `They lose the crew’s chat and list, and are told. They stay in the plans that they’re in, and any needs that they gave count for ${NEEDS_OUTLAST_REMOVAL_DAYS} more days.`,
+            message: `They’ll be told, and will lose the crew’s chat and list. They stay in their current plans, and any needs that they gave count for ${NEEDS_OUTLAST_REMOVAL_DAYS} more days.`,
             confirmTitle: 'Remove',
             destructive: true,
         });

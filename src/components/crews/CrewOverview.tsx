@@ -48,7 +48,7 @@ export default function CrewOverview({crew}: Props) {
             {coming.map(plan => (
                 <PlanRow key={plan.id} plan={plan} />
             ))}
-            <SectionHeader title="For next time" />
+            <SectionHeader title="Places and needs" />
             <MenuRow
                 icon="bookmark-multiple-outline"
                 title="The crew’s list"

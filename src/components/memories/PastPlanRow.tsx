@@ -15,7 +15,7 @@ interface Props {
     withCrew?: boolean;
 }
 
-/** People remember an evening by its place, so that comes first. */
+/** Titled by the place, which people remember better than the plan's name. */
 export default function PastPlanRow({plan, withCrew}: Props) {
     const navigation = useNavigation();
     const day = formatMealDay(plan, useMinute());

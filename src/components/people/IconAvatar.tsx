@@ -17,7 +17,7 @@ const useStyles = themedStyles(colors => ({
     },
 }));
 
-/** Stands where a person's avatar would, in a row that is about no person. */
+/** An icon in the size and shape of an avatar. */
 export default function IconAvatar({icon}: Props) {
     const styles = useStyles();
     return (

@@ -19,7 +19,7 @@ export default function InviteOffer() {
             <View accessible role="alert" aria-live="polite" style={styles.words}>
                 <Text variant="rowTitle">No account has that address</Text>
                 <Text variant="secondary">
-                    Your invite link works for newcomers, and for friends who signed up with another address.
+                    Send them your invite link instead. It also works if they signed up with another address.
                 </Text>
             </View>
             <Button kind="tinted" icon="export-variant" title="Share your invite link" onPress={invite.share} />

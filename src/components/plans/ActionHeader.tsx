@@ -20,7 +20,7 @@ const useStyles = themedStyles(colors => ({
         zIndex: 1,
     },
     title: {flexShrink: 1},
-    // The action keeps a thumb's height, and the strip its own.
+    // The action stays 44 points tall without making the header taller.
     action: {flexShrink: 1, marginVertical: -7, paddingHorizontal: GUTTER},
 }));
 

@@ -7,7 +7,7 @@ import HeaderAction from './HeaderAction';
 
 interface Props {
     plan: Plan;
-    /** No segment names the chat, so the header shows even with nobody to let in. */
+    /** Shows the header even when no guest is waiting to be let in. */
     always: boolean;
 }
 

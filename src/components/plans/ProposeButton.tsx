@@ -1,5 +1,4 @@
 import type {PlaceCard, Plan} from '@sevenish/contract';
-import {StyleSheet} from 'react-native';
 import {useProposePlace} from '../../hooks/plans/useProposePlace';
 import {useServices} from '../../hooks/useServices';
 import Button from '../Button';
@@ -9,10 +8,6 @@ interface Props {
     place: PlaceCard;
     title: string;
 }
-
-const styles = StyleSheet.create({
-    button: {alignSelf: 'flex-start'},
-});
 
 export default function ProposeButton({plan, place, title}: Props) {
     const {notices} = useServices();
@@ -25,7 +20,6 @@ export default function ProposeButton({plan, place, title}: Props) {
             label={`${title}: ${place.name}`}
             busy={busy}
             onPress={() => propose(place).catch(notices.toastError)}
-            style={styles.button}
         />
     );
 }
