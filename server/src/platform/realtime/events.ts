@@ -34,7 +34,10 @@ export const bus = perServer(({settings, log, onClose}) => {
 
     async function listen(): Promise<void> {
         client = new pg.Client(clientConfig(settings.DATABASE_URL, {serving: true}));
-        const join = createJoiner(text => events.emit(...(JSON.parse(text) as [string, unknown])));
+        const join = createJoiner(text => {
+            const nameEnd = text.indexOf('\t');
+            events.emit(text.slice(0, nameEnd), text.slice(nameEnd + 1));
+        });
         client.on('notification', ({payload = ''}) => join(payload));
         client.on('error', err => log.warn({err}, 'Lost the database listener'));
         client.once('end', () => {
@@ -69,17 +72,23 @@ export interface Topic<T> {
     subscribe(context: Context, listener: (event: T) => void): void;
 }
 
-export function defineTopic<T>(name: string): Topic<T> {
+/** How a topic's events are written as one line of text, and read back. */
+interface Format<T> {
+    stringify(event: T): string;
+    parse(line: string): T;
+}
+
+export function defineTopic<T>(name: string, format: Format<T> = JSON): Topic<T> {
     return {
         async publish(db, event) {
-            const pieces = cutUp(JSON.stringify([name, event]));
+            const pieces = cutUp(`${name}\t${format.stringify(event)}`);
             // As lines, because an array would need each of JSON's quotes escaped.
             await db
                 .raw('select pg_notify(?, piece) from string_to_table(?, ?) piece', [CHANNEL, pieces.join('\n'), '\n'])
                 .options({name: 'publish'});
         },
         subscribe(context, listener) {
-            bus(context).events.on(name, listener);
+            bus(context).events.on(name, line => listener(format.parse(line)));
         },
     };
 }

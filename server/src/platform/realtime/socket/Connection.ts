@@ -40,12 +40,12 @@ export class Connection {
         this.sendText(JSON.stringify(frame));
     }
 
-    /** For a frame that many sockets get. */
     sendText(frame: string): void {
         if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) {
             this.socket.terminate();
         } else if (this.isOpen) {
-            this.socket.send(frame);
+            // A copy, since a waiting slice would keep the text of its whole batch in memory.
+            this.socket.send(Buffer.from(frame), {binary: false});
         }
     }
 

@@ -38,11 +38,10 @@ export const hub = perServer(context => {
     }
 
     onDelivery(context, ({userIds, frame, exceptSocketId}) => {
-        let text: string | undefined;
         for (const userId of userIds) {
             for (const connection of byPerson.get(userId) ?? []) {
                 if (connection.id !== exceptSocketId) {
-                    connection.sendText((text ??= JSON.stringify(frame)));
+                    connection.sendText(frame);
                 }
             }
         }
