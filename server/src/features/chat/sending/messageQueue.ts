@@ -8,6 +8,8 @@ import type {Draft} from './sendingQueries';
 import {sendMessages, sendUnlessBusy} from './sendingService';
 
 const MESSAGES_PER_COMMIT = 500;
+// With fewer waiting, a second transaction would cost more than it saves.
+const MIN_FOR_SECOND_COMMIT = 50;
 const MAX_WAITING = 10_000;
 // Two servers' large batches nearly always share a thread, and would take turns if each waited for all of its own.
 // So a message whose thread is busy is put off until the next batch, though only this often.
@@ -55,13 +57,16 @@ export const messageQueue = perServer(context => {
         }
     }
 
-    const batcher = createBatcher(MESSAGES_PER_COMMIT, commit);
+    const batcher = createBatcher(MESSAGES_PER_COMMIT, commit, {
+        minWaiting: MIN_FOR_SECOND_COMMIT,
+        keyOf: ({draft}) => draft.conversationId,
+    });
     return {
         add(connection: Connection, message: OutgoingMessage): void {
             if (batcher.waiting() >= MAX_WAITING) {
                 turnAway(connection);
             } else if (!finishing) {
-                const draft = {...message, senderId: connection.actor.id, socketId: connection.id};
+                const draft = {senderId: connection.actor.id, socketId: connection.id, ...message};
                 batcher.add({connection, draft, timesPutOff: 0});
             }
         },
