@@ -9,9 +9,10 @@ import {requireOwner, requireTier, type Owner} from '../../places';
 import {sendMessage} from '../sending/sendingService';
 import {LATEST_FIRST} from '../threads/conversationService';
 import {
-    membershipsWithLastMessage,
+    LAST_MESSAGE_COLUMNS,
     requireMembership,
     threadEnded,
+    WITH_LAST_MESSAGE,
     type LastMessageRow,
 } from '../threads/membershipQueries';
 import {readHistory} from '../threads/messageQueries';
@@ -55,10 +56,13 @@ export async function listGuestThreads(
     {restaurantId, blocked = false, ...paging}: {restaurantId: string; blocked?: boolean} & Paging,
 ): Promise<Page<GuestThread>> {
     await requireInbox(context, owner, restaurantId);
-    const threads = membershipsWithLastMessage(context.db)
+    const threads = context.db
+        .fromRaw(WITH_LAST_MESSAGE)
         .where('own.memberId', restaurantId)
         .whereRaw(blocked ? 'guest_blocked_at is not null' : 'guest_blocked_at is null and own.last_seq > 0')
-        .select(context.db.raw('coalesce(users.display_name, ?) as guest_name', [DELETED_NAME]));
+        .select(
+            context.db.raw(`${LAST_MESSAGE_COLUMNS}, coalesce(users.display_name, ?) as guest_name`, [DELETED_NAME]),
+        );
     const page = await readPage<LastMessageRow & Omit<GuestThread, 'answered' | 'lastBody'>>(
         threads,
         LATEST_FIRST,

@@ -12,8 +12,8 @@ import {
 } from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Actor, Context} from '../../../platform/context';
-import {readPage, type PageOrder} from '../../../platform/database/paging';
-import type {Query} from '../../../platform/database/types';
+import {readPageBySql, type PageOrder} from '../../../platform/database/paging';
+import {runPrepared} from '../../../platform/database/preparedReads';
 import {defineLimit} from '../../../platform/rateLimit';
 import {DELETED_NAME} from '../../accounts';
 import {areFriends, toParty, type PartyRow} from '../../friends';
@@ -23,12 +23,13 @@ import {
     findMembership,
     HAS_ENDED,
     isClosed,
-    membershipsWithLastMessage,
+    LAST_MESSAGE_COLUMNS,
     PARTY_IS_BLOCKED,
     PLACE_STANDING,
     placeTakesNoMessages,
     senderNameOf,
     threadNotFound,
+    WITH_LAST_MESSAGE,
     type LastMessageRow,
     type Membership,
 } from './membershipQueries';
@@ -37,7 +38,7 @@ import {addThread, findThread, type Pair} from './threadQueries';
 
 interface ConversationRow
     extends
-        Membership,
+        Pick<Membership, 'id' | 'kind' | 'restaurantId' | 'ended' | 'lastSeq'>,
         LastMessageRow,
         PartyRow,
         PlaceStanding,
@@ -61,24 +62,31 @@ const limitStarts = defineLimit({
 });
 
 // Nothing of a deleted account is kept, so its thread lends it an id.
-const CONVERSATION_COLUMNS = `${PLACE_STANDING}, users.photo_id, thread.link, thread.erasures, own.muted,
+const CONVERSATION_COLUMNS = `${LAST_MESSAGE_COLUMNS}, thread.kind, thread.restaurant_id, ${HAS_ENDED} as ended,
+    ${PLACE_STANDING}, own.last_seq, users.photo_id, thread.link, thread.erasures, own.muted,
     case thread.kind when 'friend' then 'person' else thread.kind end as party_kind,
     coalesce(other.member_id, thread.restaurant_id, thread.id) as party_id,
     coalesce(thread.title, users.display_name, place.name, '${DELETED_NAME}') as party_name,
     coalesce(other.read_seq, 0) as party_read_seq,
     case thread.kind when 'group' then ${senderNameOf('last')} end as sender_name`;
 
-function conversationsOf(db: Knex, userId: string): Query<ConversationRow> {
-    return membershipsWithLastMessage(db)
-        .leftJoin('restaurants as place', 'place.id', 'thread.restaurantId')
-        .where('own.memberId', userId)
-        .select(db.raw(CONVERSATION_COLUMNS));
-}
+const OWN_CONVERSATIONS = `${WITH_LAST_MESSAGE} left join restaurants as place on place.id = thread.restaurant_id
+    where own.member_id = :userId`;
+
+const ONE_CONVERSATION = `
+    select ${CONVERSATION_COLUMNS}, ${PARTY_IS_BLOCKED} as blocked from ${OWN_CONVERSATIONS} and thread.id = :id`;
+
+const selectOpenConversations = (pageClauses: string) => `
+    select ${CONVERSATION_COLUMNS} from ${OWN_CONVERSATIONS}
+        and own.last_message_at is not null and not ${PARTY_IS_BLOCKED}
+        and case thread.kind when 'group' then :groups
+            when 'venue' then ${HAS_ENDED} or (place.status = 'live' and place.tier = any(:tiers)) else true end
+        ${pageClauses}`;
 
 function lastMessageOf(row: ConversationRow): Conversation['lastMessage'] {
-    const {senderId, body, removed, ...signature} = wordsOf(row, row);
+    const {senderId, body, removed, senderRole, senderName} = wordsOf(row, row);
     const message = {seq: row.lastSeq, senderId, body, removed};
-    return row.kind === 'group' ? {...message, ...signature} : message;
+    return row.kind === 'group' ? {senderRole, senderName, ...message} : message;
 }
 
 function toConversation(row: ConversationRow): Conversation {
@@ -104,21 +112,23 @@ export async function listConversations(
     actor: Actor,
     {groups = false, ...paging}: InputOf<'listConversations'>,
 ): Promise<Page<Conversation>> {
-    const open = conversationsOf(context.db, actor.id).whereRaw(
-        `own.last_message_at is not null and not ${PARTY_IS_BLOCKED} and case thread.kind when 'group' then ?
-            when 'venue' then ${HAS_ENDED} or (place.status = 'live' and place.tier = any(?)) else true end`,
-        [groups, tiersWith('messages')],
+    const tiers = tiersWith('messages');
+    const page = await readPageBySql(
+        (clauses, values) =>
+            runPrepared<ConversationRow>(context, selectOpenConversations(clauses), {
+                userId: actor.id,
+                groups,
+                tiers,
+                ...values,
+            }),
+        LATEST_FIRST,
+        paging,
     );
-    // Named, because planning these joins takes ten times as long as running them.
-    const name = paging.cursor ? 'more conversations' : 'first conversations';
-    const page = await readPage<ConversationRow>(open.options({name}), LATEST_FIRST, paging);
     return {...page, items: page.items.map(toConversation)};
 }
 
 export async function getConversation(context: Context, actor: Actor, input: {id: string}): Promise<Conversation> {
-    const row = await conversationsOf(context.db, actor.id)
-        .where('thread.id', input.id)
-        .first<ConversationRow | undefined>(context.db.raw(`${PARTY_IS_BLOCKED} as blocked`));
+    const [row] = await runPrepared<ConversationRow>(context, ONE_CONVERSATION, {userId: actor.id, id: input.id});
     if (!row) {
         throw threadNotFound();
     }
@@ -183,9 +193,10 @@ export async function listMessages(
     actor: Actor,
     {id: conversationId, ...paging}: InputOf<'listMessages'>,
 ): Promise<Page<Message>> {
-    const own = await findMembership(context, {id: conversationId, memberId: actor.id});
-    if (!own) {
+    const key = {id: conversationId, memberId: actor.id};
+    const page = await readHistory(context, key, paging);
+    if (page.items.length === 0 && !(await findMembership(context, key))) {
         throw threadNotFound();
     }
-    return readHistory(context, own, paging);
+    return page;
 }

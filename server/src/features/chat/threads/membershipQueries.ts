@@ -1,6 +1,7 @@
 import {PLACE_TAKES_NO_MESSAGES, Refusal, takesMessages, type PlaceStanding} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
+import {isoText} from '../../../platform/database/isoText';
 import {runPrepared} from '../../../platform/database/preparedReads';
 import type {RawResult} from '../../../platform/database/types';
 import {blockExists} from '../../friends';
@@ -32,9 +33,12 @@ export const LAST_SEQ =
 export const MEMBERSHIP_COLUMNS = `thread.id, thread.kind, thread.restaurant_id, ${HAS_ENDED} as ended,
     own.member_id, own.role, own.since_seq, own.last_seq, own.read_seq, other.member_id as other_id`;
 
-/** Each member as `own`, with their `thread` and, unless that is a group, its `other` member. */
-export const MEMBERSHIPS = `conversation_members as own
-    join conversations as thread on thread.id = own.conversation_id and not thread.hidden
+/** Each member as `own`, with their `thread`. */
+export const OWN_THREADS = `conversation_members as own
+    join conversations as thread on thread.id = own.conversation_id and not thread.hidden`;
+
+/** The same with the thread's `other` member, unless it is a group. */
+export const MEMBERSHIPS = `${OWN_THREADS}
     left join conversation_members as other
         on other.conversation_id = case when thread.kind <> 'group' then thread.id end
         and other.member_id <> own.member_id`;
@@ -96,14 +100,10 @@ export async function requireMembership(db: Knex, {id, memberId}: MembershipKey)
 export type LastMessageRow = Pick<MessageRow, 'senderId' | 'senderRole' | 'body' | 'removed'> &
     Pick<MemberRow, 'lastMessageAt' | 'unreadCount'>;
 
-const WITH_LAST_MESSAGE = `${MEMBERSHIPS} left join users on users.id = other.member_id
+/** Memberships with their `last` message, and the person at the other end as `users`. */
+export const WITH_LAST_MESSAGE = `${MEMBERSHIPS} left join users on users.id = other.member_id
     left join messages as last on last.conversation_id = own.conversation_id and last.seq = own.last_seq`;
 
 // Columns are named, since a migration would break a prepared `own.*` in the processes that are still running.
-const LAST_MESSAGE_COLUMNS = `${MEMBERSHIP_COLUMNS}, own.last_message_at, own.unread_count,
+export const LAST_MESSAGE_COLUMNS = `thread.id, ${isoText('own.last_message_at')} as last_message_at, own.unread_count,
     last.sender_id, last.sender_role, last.removed, case when last.removed then '' else last.body end as body`;
-
-/** Selects memberships with their `last` message, and joins the person at the other end as `users`. */
-export function membershipsWithLastMessage(db: Knex): Knex.QueryBuilder {
-    return db.fromRaw(WITH_LAST_MESSAGE).select(db.raw(LAST_MESSAGE_COLUMNS));
-}

@@ -3,14 +3,17 @@ import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import {isoText} from '../../../platform/database/isoText';
-import {readPage} from '../../../platform/database/paging';
-import {preparedReadPool} from '../../../platform/database/preparedReads';
+import {readPageBySql, type PageOrder} from '../../../platform/database/paging';
+import {runPrepared} from '../../../platform/database/preparedReads';
 import {cardsByIds} from '../../places';
 import type {MessageRow} from '../tables';
-import {MEMBERSHIPS, senderNameOf, type Membership} from './membershipQueries';
+import {MEMBERSHIPS, OWN_THREADS, senderNameOf, type Membership, type MembershipKey} from './membershipQueries';
 
 type Thread = Pick<Membership, 'id' | 'kind' | 'restaurantId'>;
-export type NamedMessage = Omit<MessageRow, 'guestName' | 'withheldFrom'> & {senderName: string | null};
+export type NamedMessage = Omit<MessageRow, 'conversationId' | 'guestName' | 'withheldFrom'> & {
+    senderName: string | null;
+};
+type HistoryRow = NamedMessage & Omit<Thread, 'id'>;
 type Words = 'senderId' | 'senderRole' | 'senderName' | 'body' | 'removed';
 
 /** Whether one of `messages` is there for the member `own` to read. */
@@ -20,9 +23,18 @@ export const IS_SHOWN = '(messages.seq > own.since_seq and own.member_id = any(m
 export const IS_FROM_OTHERS = `case messages.sender_role
     when 'system' then false when 'venue' then own.role <> 'venue' else messages.sender_id <> own.member_id end`;
 
-const MESSAGE_COLUMNS = `id, conversation_id, seq, sender_id, sender_role, client_id, body, place_id, removed,
-    ${isoText('sent_at')} as sent_at, ${isoText('read_at')} as read_at,
-    case when ? then ${senderNameOf('messages')} end as sender_name`;
+const selectHistory = (pageClauses: string) => `
+    select thread.kind, thread.restaurant_id, page.* from ${OWN_THREADS} cross join lateral (
+        select id, seq, sender_id, sender_role, client_id, body, place_id, removed,
+            ${isoText('sent_at')} as sent_at, ${isoText('read_at')} as read_at,
+            case thread.kind when 'group' then ${senderNameOf('messages')} end as sender_name
+        from messages
+        where conversation_id = thread.id and seq < least(own.last_seq + 1, :beforeSeq) and ${IS_SHOWN}
+        ${pageClauses}
+    ) as page
+    where thread.id = :id and own.member_id = :memberId order by seq desc`;
+
+const NEWEST_FIRST: PageOrder = {direction: 'desc', columns: {seq: messageSeq}};
 
 export function placeCardsFor(
     context: Pick<Context, 'db' | 'clock'>,
@@ -48,7 +60,7 @@ export function wordsOf(row: Pick<NamedMessage, Words>, {id, kind, restaurantId}
 export function toMessage(row: NamedMessage, thread: Thread, cards: Map<string, PlaceCard>): Message {
     return {
         id: row.id,
-        conversationId: row.conversationId,
+        conversationId: thread.id,
         seq: row.seq,
         clientId: row.clientId,
         place: row.placeId && !row.removed ? (cards.get(row.placeId) ?? null) : null,
@@ -67,23 +79,21 @@ export function messagesByReader(db: Knex): Knex.QueryBuilder {
         .whereRaw(IS_SHOWN);
 }
 
+/** The newest first. The page is empty for someone who isn't in the thread. */
 export async function readHistory(
     context: Context,
-    own: Membership,
-    {beforeSeq = Infinity, ...paging}: Paging & {beforeSeq?: number},
+    {id, memberId}: MembershipKey,
+    {beforeSeq, ...paging}: Paging & {beforeSeq?: number},
 ): Promise<Page<Message>> {
-    // On this pool the planner walks the index. Elsewhere it may take a long thread for a short one, and sort it all.
-    const db = preparedReadPool(context);
-    const shown = db('messages')
-        .select(db.raw(MESSAGE_COLUMNS, [own.kind === 'group']))
-        .options({name: paging.cursor ? 'more messages' : 'first messages'})
-        .joinRaw(`join (select ?::uuid as member_id, ?::integer as since_seq) as own on ${IS_SHOWN}`, [
-            own.memberId,
-            own.sinceSeq,
-        ])
-        .where({conversationId: own.id})
-        .where('seq', '<=', Math.min(own.lastSeq, beforeSeq - 1));
-    const page = await readPage<NamedMessage>(shown, {direction: 'desc', columns: {seq: messageSeq}}, paging);
-    const cards = await placeCardsFor(context, page.items);
-    return {...page, items: page.items.map(row => toMessage(row, own, cards))};
+    const {items, nextCursor} = await readPageBySql(
+        (clauses, values) =>
+            runPrepared<HistoryRow>(context, selectHistory(clauses), {id, memberId, beforeSeq, ...values}),
+        NEWEST_FIRST,
+        paging,
+    );
+    const cards = await placeCardsFor(context, items);
+    return {
+        items: items.map(row => toMessage(row, {id, kind: row.kind, restaurantId: row.restaurantId}, cards)),
+        nextCursor,
+    };
 }
