@@ -15,9 +15,11 @@ const MINUTES_TO_READ = 15;
 const HOURS_BETWEEN_DIGESTS = 6;
 const DAYS_THAT_NEWS_LASTS = 2;
 
-const UNTOLD_THREADS = `${selectUnreadThreads(
-    'greatest(:staleBefore, (select messages_told_at from mail_recipients where user_id = own.member_id))',
-)} and own.last_message_at > :staleBefore`;
+const TOLD = 'from mail_recipients where user_id = own.member_id';
+
+// The last two conditions rule out most threads before any message is read.
+const UNTOLD_THREADS = `${selectUnreadThreads(`greatest(:staleBefore, (select messages_told_at ${TOLD}))`)}
+    and own.last_message_at > :staleBefore and not exists (select ${TOLD} and messages_told_at >= own.last_message_at)`;
 
 const staleBefore = (context: Context) => fromNow(context, {days: -DAYS_THAT_NEWS_LASTS});
 

@@ -26,6 +26,5 @@ export function selectUnreadThreads(since: string): string {
                 and ${IS_SHOWN} and ${IS_FROM_OTHERS} and not ${memberBlocks('own', 'messages.sender_id')}
                 and not exists (select from users where users.id = messages.sender_id and status <> 'active')
         ) as unread
-        where own.role = 'user' and own.unread_count > 0 and not own.muted and own.last_message_at > ${since}
-            and unread.count > 0`;
+        where own.role = 'user' and own.unread_count > 0 and not own.muted and unread.count > 0`;
 }
