@@ -30,7 +30,7 @@ const useStyles = themedStyles(colors => ({
         gap: 5,
         paddingHorizontal: 14,
         borderRadius: 18,
-        backgroundColor: colors.raised,
+        backgroundColor: colors.chip,
     },
     floating: {backgroundColor: colors.floating, boxShadow: SHADOW},
     selected: {backgroundColor: colors.brand},

@@ -16,6 +16,7 @@ const styles = StyleSheet.create({
     state: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16, padding: 32},
     words: {gap: 6, maxWidth: 320},
     centered: {textAlign: 'center'},
+    action: {minWidth: 180, marginTop: 4},
 });
 
 export default function EmptyState({icon, title, message, action}: Props) {
@@ -32,7 +33,7 @@ export default function EmptyState({icon, title, message, action}: Props) {
                     </Text>
                 ) : null}
             </View>
-            {action && <Button kind="tinted" {...action} />}
+            {action && <Button kind="tinted" {...action} style={styles.action} />}
         </View>
     );
 }

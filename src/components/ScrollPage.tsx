@@ -1,10 +1,10 @@
 import type {ReactNode, Ref} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePullToRefresh} from '../hooks/gestures/usePullToRefresh';
 import {GUTTER} from '../styles/tokens';
 
-interface Props {
+interface Props extends Pick<ScrollViewProps, 'onScroll'> {
     ref?: Ref<ScrollView>;
     children: ReactNode;
     /** Adds the gutter, and space between the children. Rows bring their own. */
@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
 });
 
 /** A screen's scrolling body, kept clear of the home bar and the keyboard. */
-export default function ScrollPage({ref, children, padded, onRefresh}: Props) {
+export default function ScrollPage({ref, children, padded, onRefresh, onScroll}: Props) {
     const {bottom} = useSafeAreaInsets();
     return (
         <ScrollView
@@ -26,6 +26,8 @@ export default function ScrollPage({ref, children, padded, onRefresh}: Props) {
             automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
+            onScroll={onScroll}
+            scrollEventThrottle={16}
             refreshControl={usePullToRefresh(onRefresh)}
             contentContainerStyle={[styles.content, padded && styles.padded, {paddingBottom: bottom + GUTTER}]}>
             {children}

@@ -1,4 +1,5 @@
 import {TextInput, View, type StyleProp, type TextInputProps, type ViewStyle} from 'react-native';
+import {useCramped} from '../hooks/layout/useCramped';
 import {themedStyles} from '../hooks/theme/themedStyles';
 import {useColors} from '../hooks/theme/useColors';
 import {FONTS, TOUCH_TARGET} from '../styles/tokens';
@@ -7,7 +8,7 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 
 interface Props extends Omit<TextInputProps, 'style'> {
-    /** Also the placeholder. */
+    /** Also the placeholder, unless large text would cut it short. */
     label: string;
     value: string;
     onChangeText(text: string): void;
@@ -38,13 +39,14 @@ const useStyles = themedStyles(colors => ({
 export default function SearchField({label, style, ...input}: Props) {
     const styles = useStyles();
     const colors = useColors();
+    const isCramped = useCramped();
     return (
         <View style={[styles.field, style]}>
             <Icon name="magnify" color="muted" />
             <TextInput
                 role="searchbox"
                 aria-label={label}
-                placeholder={label}
+                placeholder={isCramped ? 'Search' : label}
                 placeholderTextColor={colors.muted}
                 maxFontSizeMultiplier={LARGEST_FONT_SCALE}
                 autoCorrect={false}

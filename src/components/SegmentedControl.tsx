@@ -16,7 +16,7 @@ interface Props<T> {
     style?: StyleProp<ViewStyle>;
 }
 
-const WIDTH_FOR_BODY_TEXT = 300;
+const WIDTH_FOR_BODY_TEXT = 320;
 
 const useStyles = themedStyles(colors => ({
     track: {flexDirection: 'row', borderRadius: RADIUS, backgroundColor: colors.raised},

@@ -9,7 +9,7 @@ export const UNKNOWN_WORDING: Record<Detail, {lack: string; noneKnown: string}> 
     hours: {lack: 'unknown hours', noneKnown: 'lists its hours'},
     price: {lack: 'unknown prices', noneKnown: 'has a price'},
     rating: {lack: 'no rating yet', noneKnown: 'has a rating'},
-    amenities: {lack: 'unknown amenities', noneKnown: 'tells us about that amenity'},
+    amenities: {lack: 'unknown amenities', noneKnown: 'lists that amenity'},
 };
 
 /** A change of terms or of scope that would list more places. */
@@ -75,7 +75,7 @@ export function curesFor(results: SearchResults, terms: SearchTerms): Cure[] {
     }
     if (places.length === 0 && countFilters(filtersInForce(terms)) > 0) {
         cures.push({...unfiltered, title: 'No places match — clear filters'});
-    } else if (leftOut) {
+    } else if (leftOut && !leftOut.unknown.some(({count}) => count === leftOut.count)) {
         cures.push({...unfiltered, title: `${counted(leftOut.count)} more without your filters`});
     }
 

@@ -22,7 +22,8 @@ export function describeLeftOut({withheld, shortenedNotes, otherFiles}: Takeout)
 
 export function describeIncoming({size, joins}: IncomingList): string {
     const others = (joins?.memberCount ?? 1) - 1;
-    const joining = others > 0 ? `joins the list that you share with ${countOf(others, 'friend')}` : 'joins your list';
+    const joining =
+        others > 0 ? `adds to the list that you share with ${countOf(others, 'friend')}` : 'adds to your list';
     return `${countOf(size, 'place')} · ${joins ? joining : 'a new, private list'}`;
 }
 
@@ -57,5 +58,5 @@ export function describeSaved(findings: Finding[], added: number): {title: strin
     }
     return added < countPlaces(findings) + countNames(findings)
         ? {title: `${countOf(added, 'new entry', 'new entries')} saved`, message: `The rest were already in ${where}.`}
-        : {title: `${describeChosen(findings)} saved`, message: `Look in ${where}, under You.`};
+        : {title: `${describeChosen(findings)} saved`, message: `Open ${where} from the You tab.`};
 }

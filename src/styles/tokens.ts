@@ -20,6 +20,8 @@ const light = {
     floating: '#FFFFFF',
     /** The chosen part of a segmented control. */
     thumb: '#FFFFFF',
+    /** A chip that isn't chosen. In the dark it must stand out on a sheet too. */
+    chip: '#F4F2F9',
     outline: '#8B86A0',
     scrim: 'rgba(20, 17, 31, 0.5)',
 };
@@ -45,6 +47,7 @@ const dark: Palette = {
     saved: '#FF9F5A',
     floating: '#1C182C',
     thumb: '#38305F',
+    chip: '#2C2743',
     outline: '#7A7494',
     scrim: 'rgba(0, 0, 0, 0.65)',
 };

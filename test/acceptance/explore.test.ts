@@ -31,7 +31,7 @@ test('check 3: a place open 18:00 to 02:00 is found by Open now at 01:00', async
 
     await phone.getByRole('checkbox', {name: 'Open now'}).click();
 
-    await expect(rows(phone)).toHaveText([/Night Owl Noodles.*until 2 AM/]);
+    await expect(rows(phone)).toHaveText([/Night Owl Noodles.*until 2\sAM/]);
     await expect(rows(phone).getByText('Open', {exact: true})).toBeVisible();
 
     await button(phone, 'Pin: Night Owl Noodles').click();
@@ -140,7 +140,7 @@ test('Refine narrows by price, cuisine, amenity and a time on the restaurant’s
     }
     await button(phone, 'Show places').click();
     await expect(panel(phone)).toContainText('1 place open Fri 8 PM');
-    await expect(rows(phone)).toHaveText([/Just Right.*Open then until 10 PM/]);
+    await expect(rows(phone)).toHaveText([/Just Right.*Open then until 10\sPM/]);
 
     await settle(phone);
     await button(phone, 'Rating').click();
@@ -167,7 +167,7 @@ test('typed words become chips, a thin result is cured, a slip is forgiven, and 
     await field.press('Enter');
     await expect(rows(phone)).toHaveText([/Greenhouse/]);
     await expect(button(phone, 'Pin: Greenhouse')).toContainText('Greenhouse');
-    await expect(button(phone, '2 more without your filters')).toBeVisible();
+    await expect(button(phone, 'Show 2 places with unknown amenities')).toBeVisible();
     expect(requests.searches()).toHaveLength(1);
 
     await field.fill('fiv leavs');
@@ -182,7 +182,7 @@ test('typed words become chips, a thin result is cured, a slip is forgiven, and 
     await button(phone, 'vegan with a patio').click();
     await phone.getByRole('button', {name: /^Remove Outdoor seat/}).click();
     await expect(field).toHaveValue('vegan');
-    await button(phone, 'Vote on some').click();
+    await button(phone, 'Start a vote').click();
     await phone.getByRole('checkbox', {name: 'Greenhouse'}).click();
     await rows(phone).last().click();
     await settle(phone);

@@ -85,7 +85,7 @@ test('with no push, a member whose app is closed goes from the invitation to a c
         await expect.poll(async () => (await ben.call('listNotices', {unseen: true})).items).toEqual([]);
 
         await bens.jumpTo({route: 'Settings/List'});
-        await expect(bens.screen.getByText(/can’t alert this phone/)).toBeVisible();
+        await expect(bens.screen.getByText(/only while the app is open/)).toBeVisible();
         await expect(bens.getByRole('button', {name: 'E-mail me what I miss, Off'})).toBeVisible();
     });
 });

@@ -104,7 +104,7 @@ test('a zip of 1,000 entries becomes lists to share and plan from, and nothing p
     await settle(phone);
     await phone.back();
 
-    await tap(phone, 'Vote on some');
+    await tap(phone, 'Start a vote');
     const lastImported = phone.screen.getByRole('checkbox', {name: /^Chez rum/});
     await lastImported.nth(0).click();
     await lastImported.nth(1).click();

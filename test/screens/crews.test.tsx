@@ -197,7 +197,7 @@ it('makes a vote that starts from a crew’s list that crew’s plan, on the tic
     const {sentPlan, crew, places, mara, stranger} = await start();
     await press(/^Friday crew/);
     await press(/^The crew’s list/);
-    await press('Vote on some');
+    await press('Start a vote');
     await press('Birch', 'checkbox');
     await press('Damson', 'checkbox');
     await press('Vote on these 2');

@@ -94,14 +94,13 @@ test('Best rated says so when nothing has a rating', async () => {
 });
 
 describe('a thin or empty result', () => {
-    test('offers the places that the filters hide, and adding a place last', async () => {
+    test('offers the places that the filters hide once, and adding a place last', async () => {
         await openExplore();
         await press('Open now', 'checkbox');
         await lists('Greenhouse');
         const offers = screen.getAllByRole('button', {name: /unknown hours|filters|wider|missing/});
         expect(offers.map(({props}) => props.accessibilityLabel)).toEqual([
             'Show 2 places with unknown hours',
-            '2 more without your filters',
             'Search a wider area',
             'Add a missing place',
         ]);
@@ -175,11 +174,11 @@ test('a search that was sent is offered again after a restart, until it is clear
     expect(await storedText()).not.toContain('zzyzx');
 });
 
-test('Vote on some ticks places from several searches into a new plan, up to its limit', async () => {
+test('Start a vote ticks places from several searches into a new plan, up to its limit', async () => {
     const stalls = range(PLAN_LIMITS.places).map(index => aPlace({name: `Stall ${index}`, ...north(index)}));
     const app = await openExplore([...stalls, ...PLACES]);
     const openModal = jest.spyOn(app.platform.navigator, 'openModal').mockResolvedValue();
-    await press('Vote on some');
+    await press('Start a vote');
     await type('ramen');
     await lists('Night Owl');
     await press(/^Night Owl, /);

@@ -151,6 +151,8 @@ test('outside every area there is a way on, and a failed or empty feed says what
     Object.assign(app.server.routes, happeningRoutes([]));
     await press('Try again');
     await heading('Nothing on yet');
+    expect(screen.queryByRole('radio', {name: /^Today/})).toBeNull();
+    await press('Calendar');
     await screen.findByRole('radio', {name: 'Today · Friday, January 15'});
 });
 

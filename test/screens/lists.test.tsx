@@ -102,12 +102,12 @@ test('a list of 5,000 opens on one page, and its search reaches them all', async
     await app.setOnline(false);
     await fill('Search this list', 'stall 49');
     await shows('Stall 49');
-    expect(screen.getByText('Only the newest of this list are on your phone.')).toBeVisible();
+    expect(screen.getByText('Only this list’s newest places are available offline.')).toBeVisible();
 });
 
 test('ticked places start a plan', async () => {
     const {app} = await open(aList('Fridays', {places: THREE}));
-    await press('Vote on some');
+    await press('Start a vote');
     await press('Night Owl', 'checkbox');
     await press('Lone Star', 'checkbox');
     await press('Vote on these 2');

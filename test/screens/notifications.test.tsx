@@ -55,10 +55,10 @@ test('a subject counts as shown while any part shows it, and not while the app i
 });
 
 test.each([
-    ['no gateway', {}, /can’t alert this phone/, 'On'],
-    ['a gateway, and no relay', {push: GATEWAY}, /can’t alert this phone/, 'On'],
-    ['pushes on another phone', {getsPushes: true}, /can’t alert this phone/, 'Not needed'],
-    ['a gateway and a relay', {push: GATEWAY, getsPushes: true}, /pushes while it’s closed/, 'Not needed'],
+    ['no gateway', {}, /only while the app is open/, 'On'],
+    ['a gateway, and no relay', {push: GATEWAY}, /only while the app is open/, 'On'],
+    ['pushes on another phone', {getsPushes: true}, /only while the app is open/, 'Not needed'],
+    ['a gateway and a relay', {push: GATEWAY, getsPushes: true}, /even while the app is closed/, 'Not needed'],
 ])('with %s, Settings says what reaches a closed app', async (_name, setup, promise, mail) => {
     const {app} = await start(setup);
     await app.push('Settings/List');

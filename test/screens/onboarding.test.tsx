@@ -168,7 +168,7 @@ test('a restart returns to the step that was reached, and to the tabs once all a
     app = await app.restart();
     await screen.findByText('Find places near you');
     await press('Continue');
-    await screen.findByText('Keep up with home');
+    await screen.findByText('Set a home area');
     app = await app.restart();
     await press('Start exploring');
     app = await app.restart();

@@ -52,7 +52,7 @@ test('a photo goes out bare, shows its progress, and then shows as pending', asy
 
 test('a photo added offline outlasts a restart, and goes by itself on reconnecting', async () => {
     const {app, held} = await openPlace();
-    await screen.findByText('No photos yet');
+    await screen.findByText('Hours');
     await app.setOnline(false);
     await addPhoto();
     expect(await screen.findByRole('button', {name: 'Retry'})).toBeVisible();
@@ -100,7 +100,7 @@ test('a link that drops every upload is tried three times and no more', async ()
 
 test('signing out warns of queued photos and removes them, even one still being prepared', async () => {
     const {app, files} = await openPlace();
-    await screen.findByText('No photos yet');
+    await screen.findByText('Hours');
     await app.setOnline(false);
     await addPhoto();
     await screen.findByText('Not uploaded');

@@ -79,7 +79,20 @@ test('an imported place says what is unknown, invents nothing and carries its cr
     ]) {
         await screen.findByText(words);
     }
-    expect(screen.queryByText(/\$|Good to know|Checked in|From the restaurant/)).toBeNull();
+    expect(screen.queryByText(/\$|Good to know|Checked in|From the restaurant|Photos|Ratings/)).toBeNull();
+    await press('Add opening hours');
+    expect(await screen.findByText('Opening hours')).toBeVisible();
+});
+
+test('the top bar takes the name only once the header has scrolled away', async () => {
+    await open(aPlace({name: 'Miatzil'}));
+    const name = await screen.findByText('Miatzil');
+    fireEvent(name, 'layout', {nativeEvent: {layout: {y: 0, height: 100}}});
+    const namesAt = (y: number) => {
+        fireEvent.scroll(name, {nativeEvent: {contentOffset: {y}}});
+        return screen.getAllByText('Miatzil').length;
+    };
+    expect([20, 100, 0].map(namesAt)).toEqual([1, 2, 1]);
 });
 
 test('a place says what it has and lacks and when that was checked, and without contacts leads to Maps', async () => {

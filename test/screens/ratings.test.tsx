@@ -16,7 +16,7 @@ async function openPlace(ratings) {
 test('a rating needs stars and a line that fits, and a refusal keeps what was typed', async () => {
     const {app, held} = await openPlace([aRating({stars: 5})]);
     await press('Rate');
-    await fill(/In one line/, '🍜'.repeat(141));
+    await fill(/^Comment/, '🍜'.repeat(141));
     await press('Submit rating');
     expect(screen.getByText('Choose from one to five stars.')).toBeVisible();
     expect(screen.getByText('141/140')).toBeVisible();
@@ -24,7 +24,7 @@ test('a rating needs stars and a line that fits, and a refusal keeps what was ty
     const {rateRestaurant} = app.server.routes;
     app.server.routes.rateRestaurant = () => Promise.reject(new Refusal('RATE_LIMITED', 'Slow down a little.'));
     await press('4 stars', 'radio');
-    await fill(/In one line/, '🍜'.repeat(140));
+    await fill(/^Comment/, '🍜'.repeat(140));
     await press('Submit rating');
     expect(await screen.findByText('Slow down a little.')).toBeVisible();
 
@@ -47,7 +47,7 @@ test('one’s own held rating is marked, opens filled in, and can be removed', a
     await press('Options for your rating');
     await press('Remove rating');
     await press('Remove');
-    expect(await screen.findByText('Been here?')).toBeVisible();
+    expect(await screen.findByText('Be the first to rate it')).toBeVisible();
     expect(held.ratings).toEqual([]);
 });
 
@@ -115,7 +115,7 @@ test('any rating can be reported, and its author reported or blocked', async () 
 });
 
 test('ratings that fail to load leave the place readable, and can be tried again', async () => {
-    const place = aPlace();
+    const place = aPlace({ratingCount: 1, ratingAvg: 5});
     const {routes} = fakeContributions({place, ratings: [aRating({text: 'Lovely'})]});
     const listRatings = () => Promise.reject(new Refusal('RATE_LIMITED', 'Busy just now.'));
     const app = await startApp({routes: {...placeRoutes([place]), ...routes, listRatings}});
@@ -131,7 +131,7 @@ const fromOtherPhone = () => aRating({author: MYSELF, stars: 4, text: 'Good for 
 
 test('Rate starts from a rating that another phone gave while the place was open', async () => {
     const {held} = await openPlace([]);
-    await screen.findByText('Been here?');
+    await screen.findByText('Be the first to rate it');
     held.ratings = [fromOtherPhone()];
     await press('Rate');
     expect(await screen.findByDisplayValue('Good for groups')).toBeVisible();
@@ -141,7 +141,7 @@ test('a rating that another phone gave while the form was open is replaced only 
     const {held} = await openPlace([]);
     await press('Rate');
     await press('2 stars', 'radio');
-    await fill(/In one line/, 'Slow tonight');
+    await fill(/^Comment/, 'Slow tonight');
     held.ratings = [fromOtherPhone()];
     await press('Submit rating');
     expect(await screen.findByText(/4 stars.*“Good for groups”/)).toBeVisible();
@@ -172,7 +172,7 @@ test('a rating that is corrected after a lost reply replaces the first try witho
 
 test('Rate opens on the phone’s copy when the server is slow, and still asks before replacing', async () => {
     const {app, held} = await openPlace([]);
-    await screen.findByText('Been here?');
+    await screen.findByText('Be the first to rate it');
     const {getRatingSummary} = app.server.routes;
     let answer;
     const slowly = new Promise(resolve => (answer = resolve));
@@ -180,7 +180,7 @@ test('Rate opens on the phone’s copy when the server is slow, and still asks b
     held.ratings = [fromOtherPhone()];
     await press('Rate');
     await pass(1000);
-    expect(screen.getByLabelText(/In one line/)).toBeVisible();
+    expect(screen.getByLabelText(/^Comment/)).toBeVisible();
     await press('2 stars', 'radio');
 
     answer();

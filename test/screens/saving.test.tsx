@@ -37,7 +37,7 @@ test('one tap saves, and then a note and a new list are on offer', async () => {
     await press('Add to a list');
     await press('New list');
     await fill('Name', 'Late nights');
-    await press('Make list');
+    await press('Create list');
     expect(await screen.findByRole('checkbox', {name: 'Late nights', checked: true})).toBeVisible();
     await press('Close');
 

@@ -39,7 +39,7 @@ test('a saved place can be sent to a friend or start a plan', async () => {
 
     await press('Close');
     await press('Options for Night Owl Noodles');
-    await press('Start a plan with it');
+    await press('Start a plan here');
     await waitFor(() => expect(app.shown()).toMatchObject({route: 'Plans/New', params: {placeIds: [place.id]}}));
 });
 

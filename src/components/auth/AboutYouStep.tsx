@@ -31,7 +31,7 @@ export default function AboutYouStep({suggestedName, onSubmit}: Props) {
     });
     return (
         <FormScreen form={form} submitTitle="Create account">
-            <PageIntro title="Pull up a chair" message="Tell us who’s coming to dinner." />
+            <PageIntro title="Create your account" message="We only need your name and date of birth." />
             <TextField
                 control={form.control}
                 name="displayName"

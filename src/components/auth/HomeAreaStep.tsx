@@ -35,8 +35,8 @@ export default function HomeAreaStep({onDone}: Props) {
             <ScrollPage padded>
                 <PageIntro
                     icon="home-city-outline"
-                    title="Keep up with home"
-                    message="With a home area, Happening can show what’s on there even while you’re away."
+                    title="Set a home area"
+                    message="See your city’s specials and events, even while you’re away."
                 />
                 <View style={styles.rows}>
                     {status === 'looking' ? (

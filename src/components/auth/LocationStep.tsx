@@ -12,7 +12,7 @@ const FACTS: Fact[] = [
         title: 'Your exact position stays on this phone',
         detail: 'A search sends only a rough area, which our server never stores.',
     },
-    {icon: 'toggle-switch-outline', title: 'Yours to turn off', detail: 'Everything else works without it.'},
+    {icon: 'toggle-switch-outline', title: 'You can turn it off', detail: 'Everything else works without it.'},
 ];
 
 interface Props {

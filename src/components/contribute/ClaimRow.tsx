@@ -4,7 +4,6 @@ import {useApiQuery} from '../../hooks/api/useApiQuery';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import MenuRow from '../MenuRow';
 import Row from '../Row';
-import SectionHeader from '../SectionHeader';
 
 interface Props {
     place: Place;
@@ -26,18 +25,13 @@ export default function ClaimRow({place: {id, claimed}}: Props) {
     if (standing === 'claimed' || standing === 'yours') {
         return null;
     }
-    return (
-        <>
-            <SectionHeader title="For owners" />
-            {standing === 'unclaimed' ? (
-                <MenuRow
-                    icon="storefront-outline"
-                    title="Own this place? Claim it"
-                    onPress={() => navigation.openModal('Contribute/Claim', {placeId: id})}
-                />
-            ) : (
-                <Row icon="clock-outline" {...PENDING[standing]} />
-            )}
-        </>
+    return standing === 'unclaimed' ? (
+        <MenuRow
+            icon="storefront-outline"
+            title="Own this place? Claim it"
+            onPress={() => navigation.openModal('Contribute/Claim', {placeId: id})}
+        />
+    ) : (
+        <Row icon="clock-outline" {...PENDING[standing]} />
     );
 }

@@ -25,7 +25,7 @@ export default function HoursEditor({label}: Props) {
     return (
         <Field
             label={label}
-            hint={sets.length > 0 ? 'A closing time before the opening time means after midnight.' : undefined}
+            hint={sets.length > 0 ? 'Closing times can be after midnight.' : undefined}
             error={problem ? undefined : fieldState.error?.message}>
             {sets.map((set, at) => (
                 <HoursSetFields

@@ -1,6 +1,7 @@
 import {WEEKDAY_NAMES} from '@sevenish/contract';
 import {xor} from 'es-toolkit';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
+import {useCramped} from '../../hooks/layout/useCramped';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {RADIUS} from '../../styles/tokens';
 import Text from '../Text';
@@ -25,13 +26,11 @@ const useStyles = themedStyles(colors => ({
     },
     inTwoRows: {flexGrow: 0, flexBasis: '23.9%'},
     chosen: {backgroundColor: colors.brand},
-    closed: {textDecorationLine: 'line-through'},
 }));
 
 export default function WeekdayPicker({weekdays, onChange}: Props) {
     const styles = useStyles();
-    const {width, fontScale} = useWindowDimensions();
-    const isNarrow = width / fontScale < WIDTH_FOR_ONE_ROW;
+    const isNarrow = useCramped(WIDTH_FOR_ONE_ROW);
     return (
         <View role="group" aria-label="Days" style={styles.week}>
             {WEEKDAY_NAMES.map((name, weekday) => {
@@ -44,10 +43,7 @@ export default function WeekdayPicker({weekdays, onChange}: Props) {
                         aria-checked={chosen}
                         onPress={() => onChange(xor(weekdays, [weekday]))}
                         style={[styles.day, isNarrow && styles.inTwoRows, chosen && styles.chosen]}>
-                        <Text
-                            variant="secondaryBold"
-                            color={chosen ? 'onBrand' : 'muted'}
-                            style={!chosen && styles.closed}>
+                        <Text variant={chosen ? 'secondaryBold' : 'secondary'} color={chosen ? 'onBrand' : 'text'}>
                             {name.slice(0, 3)}
                         </Text>
                     </Touchable>

@@ -19,7 +19,7 @@ export default function ExploreHeader({search, shortlist: {ids, cancel}}: Props)
         <>
             <ResultsHeader
                 search={search}
-                title={ids && (ids.length > 0 ? `${ids.length} ticked` : 'Tick places to vote on')}
+                title={ids && (ids.length > 0 ? `${ids.length} selected` : 'Choose places to vote on')}
                 action={ids && <Button kind="plain" compact title="Cancel" onPress={cancel} style={styles.cancel} />}
             />
             {search.results && (

@@ -45,7 +45,15 @@ export default function PlaceList({
             if (renderRow) {
                 return renderRow(item);
             }
-            const row = <PlaceRow place={item} then={then} wanted={wanted} onPress={onPress} />;
+            const row = (
+                <PlaceRow
+                    place={item}
+                    then={then}
+                    wanted={wanted}
+                    besideControl={Boolean(tickedIds)}
+                    onPress={onPress}
+                />
+            );
             return tickedIds ? (
                 <TickRow label={item.name} ticked={tickedIds.includes(item.id)} onPress={() => onPress(item)}>
                     {row}

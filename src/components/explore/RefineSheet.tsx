@@ -53,7 +53,8 @@ export default function RefineSheet({topic, filters, places, box, onApply, onClo
                 <View style={styles.buttons}>
                     <Button
                         kind="tinted"
-                        title={topic ? 'Clear' : 'Clear all'}
+                        title="Clear"
+                        label={topic ? undefined : 'Clear all'}
                         onPress={() => apply(topic ? withoutTopic(draft, topic) : {})}
                         style={styles.clear}
                     />

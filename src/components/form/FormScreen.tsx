@@ -18,7 +18,7 @@ interface Props {
     children: ReactNode;
 }
 
-const REMINDER = 'Something above needs another look.';
+const REMINDER = 'Check the fields marked above.';
 
 const styles = StyleSheet.create({
     footer: {gap: 12, marginTop: 4},

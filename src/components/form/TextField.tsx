@@ -12,9 +12,11 @@ interface Props<V extends FieldValues> extends Omit<TextInputProps, 'value' | 'm
     name: FieldPath<V>;
     label: string;
     hint?: string;
-    /** Shows a counter. Longer text is kept and refused, never cut. */
+    /** Shows a counter once the text nears it. Longer text is kept and refused, never cut. */
     limit?: number;
 }
+
+const NEAR_LIMIT = 0.7;
 
 export default function TextField<V extends FieldValues>({control, name, label, hint, limit, ...input}: Props<V>) {
     const styles = useInputStyles();
@@ -22,7 +24,8 @@ export default function TextField<V extends FieldValues>({control, name, label, 
     const [focused, setFocused] = useState(false);
     const {field, fieldState} = useController({control, name});
     const value: string = field.value ?? '';
-    const counter = limit === undefined ? undefined : {length: textLength(value.trim()), limit};
+    const length = textLength(value.trim());
+    const counter = limit && length >= NEAR_LIMIT * limit ? {length, limit} : undefined;
     return (
         <Field label={label} hint={hint} error={fieldState.error?.message} counter={counter}>
             <TextInput

@@ -28,6 +28,7 @@ export default function AreaFeed({areaName, scope, keptOffline, calendarOpen, on
     const list = useRef<FlashListRef<FeedRow>>(null);
     const [dayInView, setDayInView] = useState<string>();
     const selected = dayInView && firstDay && dayInView > firstDay ? dayInView : firstDay;
+    const isEmpty = days.data?.markedDays.length === 0 && firstDay === today && !feed.data?.length;
 
     function showDay(date: string) {
         pickDay(date);
@@ -39,7 +40,7 @@ export default function AreaFeed({areaName, scope, keptOffline, calendarOpen, on
     return (
         <>
             {tonight.length > 0 && <Ticker specials={tonight} />}
-            {days.data && <DayStrip {...days.data} selected={selected} onPick={showDay} />}
+            {days.data && !isEmpty && <DayStrip {...days.data} selected={selected} onPick={showDay} />}
             {!days.data && !days.error && <DayStripSkeleton />}
             <FeedList
                 ref={list}

@@ -2,7 +2,7 @@ import {PAGE_SIZE, tierAllows, type Place} from '@sevenish/contract';
 import {skipToken} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useApiQuery} from '../../hooks/api/useApiQuery';
-import Button from '../Button';
+import MenuRow from '../MenuRow';
 import SectionHeader from '../SectionHeader';
 import SectionState from '../SectionState';
 import SkeletonRows from '../SkeletonRows';
@@ -32,10 +32,8 @@ export default function ComingPosts({place}: Props) {
                             <ComingPostRow key={post.id} post={post} place={place} />
                         ))}
                         {!showsAll && items.length > SHOWN_AT_FIRST && (
-                            <Button
-                                compact
-                                kind="plain"
-                                icon="chevron-down"
+                            <MenuRow
+                                accessory="chevron-down"
                                 title={`Show ${items.length - SHOWN_AT_FIRST} more`}
                                 onPress={() => setShowsAll(true)}
                             />

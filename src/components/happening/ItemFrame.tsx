@@ -22,7 +22,7 @@ interface Props {
 const useStyles = themedStyles(colors => ({
     frame: {paddingHorizontal: GUTTER, paddingVertical: 12, gap: 4, borderBottomWidth: 1, borderColor: colors.line},
     options: {position: 'absolute', right: 4},
-    details: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center', columnGap: 12},
+    details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12},
 }));
 
 /** What the feed and Place put round an item: its options, its description, and Add to calendar for an event. */

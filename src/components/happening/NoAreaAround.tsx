@@ -40,7 +40,7 @@ export default function NoAreaAround({around, onChooseArea}: Props) {
         unavailable: {
             icon: 'crosshairs-question',
             title: 'Can’t find you',
-            message: 'The phone has no position right now. Check that its location services are on.',
+            message: 'Check that your phone’s location services are on.',
             action: {title: 'Try again', onPress: location.locate},
         },
         outside: {

@@ -15,7 +15,7 @@ export default function EmptyList({listId, view: {filters, clearFilters}}: Props
         return (
             <EmptyState
                 icon="magnify"
-                title={filters.q ? 'No place in this list matches' : 'None is known to be open now'}
+                title={filters.q ? 'No place in this list matches' : 'No place here is known to be open'}
                 action={{title: 'Show the whole list', onPress: clearFilters}}
             />
         );
@@ -24,14 +24,14 @@ export default function EmptyList({listId, view: {filters, clearFilters}}: Props
         <EmptyState
             icon="bookmark-outline"
             title="Nothing saved yet"
-            message="Tap Save on a place to keep it here, even offline."
+            message="Tap Save on any place. Your saved places also work offline."
             action={{title: 'Explore places', onPress: () => navigation.showInTab('Explore')}}
         />
     ) : (
         <EmptyState
             icon="playlist-plus"
             title="No places yet"
-            message="Search for some, or pick from the ones that you have saved."
+            message="Search for places, or pick from your saved ones."
             action={{title: 'Find places', onPress: () => navigation.push('Lists/AddPlaces', {listId})}}
         />
     );

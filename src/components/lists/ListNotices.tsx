@@ -13,7 +13,9 @@ export default function ListNotices({rows: {data, partial, unknownHours}, view: 
     const hidesUnknown = filters.openNow && !filters.withUnknownHours && unknownHours > 0;
     return (
         <>
-            {data && partial && <Notice tone="neutral" message="Only the newest of this list are on your phone." />}
+            {data && partial && (
+                <Notice tone="neutral" message="Only this list’s newest places are available offline." />
+            )}
             {hidesUnknown && (
                 <Notice
                     tone="neutral"

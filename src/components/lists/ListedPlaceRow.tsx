@@ -57,7 +57,7 @@ export default function ListedPlaceRow({listId, list, place, shortlist: {ids: ti
             {title: 'Add to a list', icon: 'playlist-plus', value: () => chooseLists(place)},
             {title: 'Send to a friend', icon: 'send-outline', value: () => sendPlace(place)},
             {
-                title: 'Start a plan with it',
+                title: 'Start a plan here',
                 icon: 'vote-outline',
                 value: () => navigation.openModal('Plans/New', {placeIds: [place.id]}),
             },

@@ -8,7 +8,7 @@ export default function MyNeedsRow() {
     const navigation = useNavigation();
     return (
         <MenuRow
-            icon="lock-outline"
+            icon="food-apple-outline"
             title="My needs"
             subtitle={formatNeeds(useMyNeeds()) || KINDS_OF_NEED}
             onPress={() => navigation.openModal('Plans/Needs', {})}

@@ -44,7 +44,7 @@ export default function ContactSection({place}: Props) {
                 <MenuRow
                     icon="map-search-outline"
                     title="Look up in Maps"
-                    subtitle="It may have a phone number and website."
+                    subtitle="For a phone number or website"
                     accessory="open-in-new"
                     onPress={() => lookUp(place)}
                 />

@@ -15,10 +15,17 @@ const HIGHLIGHTED = {variant: 'bodyBold', color: 'brand'} as const;
 
 const useStyles = themedStyles(colors => ({
     list: {paddingBottom: 4},
-    line: {flexDirection: 'row', flexWrap: 'wrap', columnGap: GUTTER, paddingHorizontal: GUTTER, paddingVertical: 7},
+    line: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: GUTTER,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 7,
+    },
     highlighted: {paddingVertical: 8, marginBottom: 2, backgroundColor: colors.tint},
     days: {flexShrink: 1},
-    spans: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
+    spans: {flexShrink: 1, textAlign: 'right'},
 }));
 
 export default function HoursLines({label, lines, highlightsFirst}: Props) {

@@ -1,6 +1,7 @@
 import {openStatusOf, type PlaceCard} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import {useMinute} from '../../hooks/time/useMinute';
+import {keepUnits} from '../../utils/keepUnits';
 import StatusLabel from '../StatusLabel';
 import Text from '../Text';
 
@@ -33,7 +34,7 @@ export default function OpenStatus({place, then, featured, note}: Props) {
         <View style={styles.line}>
             <Text variant="secondary" style={styles.words}>
                 <Text {...LOOKS[warns ? 'warning' : kind]}>{label}</Text>
-                {detail && (kind === 'closed' ? ` · ${detail}` : ` ${detail}`)}
+                {detail && keepUnits(kind === 'closed' ? ` · ${detail}` : ` ${detail}`)}
                 {note && ` · ${note}`}
             </Text>
             {featured && <StatusLabel title="Featured" tone="notice" />}

@@ -1,4 +1,5 @@
 import {useWindowDimensions} from 'react-native';
+import {useCramped} from '../../hooks/layout/useCramped';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import {RADIUS, TOUCH_TARGET} from '../../styles/tokens';
 import Icon, {type IconName} from '../Icon';
@@ -19,7 +20,7 @@ const WIDTH_FOR_ONE_ROW = 370;
 const useStyles = themedStyles(colors => ({
     tile: {
         flexGrow: 1,
-        flexBasis: 60,
+        flexBasis: 56,
         alignItems: 'center',
         justifyContent: 'center',
         gap: 2,
@@ -29,7 +30,7 @@ const useStyles = themedStyles(colors => ({
         borderColor: 'transparent',
         backgroundColor: colors.tint,
     },
-    primary: {backgroundColor: colors.brand},
+    primary: {flexBasis: 74, backgroundColor: colors.brand},
     wholeRow: {flexBasis: '100%', flexDirection: 'row', gap: 8, minHeight: 48},
     selected: {borderColor: colors.brand},
     label: {textAlign: 'center'},
@@ -38,8 +39,8 @@ const useStyles = themedStyles(colors => ({
 /** One of the tiles under a place's name. Where five don't fit side by side, the main one takes a row of its own. */
 export default function PlaceAction({icon, label, onPress, primary, selected, ...touchable}: Props) {
     const styles = useStyles();
-    const {width, fontScale} = useWindowDimensions();
-    const alone = primary && width / fontScale < WIDTH_FOR_ONE_ROW;
+    const {fontScale} = useWindowDimensions();
+    const alone = useCramped(WIDTH_FOR_ONE_ROW) && primary;
     const ink = primary ? 'onBrand' : 'brand';
     return (
         <Touchable

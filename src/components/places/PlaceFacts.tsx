@@ -2,6 +2,7 @@ import {formatRating, priceAndCuisines} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {DescribedPlace} from '../../entities/placeWording';
+import {keepUnits} from '../../utils/keepUnits';
 import Icon from '../Icon';
 import Text from '../Text';
 
@@ -34,7 +35,7 @@ export default function PlaceFacts({place, note, complete}: Props) {
                 {rated && <Icon name="star" size={16} color="stars" style={styles.star} />}
                 <Text variant="secondary" numberOfLines={complete ? undefined : lines} style={styles.words}>
                     {rated && <Text variant="secondaryBold">{formatRating(place.ratingAvg)}</Text>}
-                    {facts.join(' · ')}
+                    {keepUnits(facts.join(' · '))}
                 </Text>
             </View>
         )

@@ -1,7 +1,8 @@
 import type {Place, PlaceCard} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {firstAddressLine} from '../../entities/placeWording';
+import {useCramped} from '../../hooks/layout/useCramped';
 import {useDistance} from '../../hooks/location/useDistance';
 import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
 import {GUTTER} from '../../styles/tokens';
@@ -17,17 +18,15 @@ interface Props {
 
 const MOST_BORROWED_PHOTOS = 5;
 const TILE_SIDE = 64;
-// With less than this at the usual text size, the words move under the tile.
-const ROOM_FOR_WORDS = 190;
 
 const styles = StyleSheet.create({
-    summary: {flexDirection: 'row', flexWrap: 'wrap', gap: 14, paddingHorizontal: GUTTER, paddingVertical: 14},
-    words: {flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 2},
+    summary: {flexDirection: 'row', gap: 14, paddingHorizontal: GUTTER, paddingVertical: 14},
+    words: {flex: 1, justifyContent: 'center', gap: 2},
 });
 
 /** All that a row already knows of a place, so it needs no request. */
 export default function PlaceHeader({place}: Props) {
-    const {fontScale} = useWindowDimensions();
+    const isCramped = useCramped();
     const distance = useDistance(place);
     // Diners' photos stand in until the place adds its own.
     const borrowed = useShownPhotos(place.photos).slice(0, MOST_BORROWED_PHOTOS);
@@ -38,9 +37,9 @@ export default function PlaceHeader({place}: Props) {
         <>
             {photos.length > 0 && <HeaderPhotos placeId={place.id} photos={photos} />}
             <View style={styles.summary}>
-                {photos.length === 0 && <PlaceThumbnail place={place} size={TILE_SIDE} />}
-                <View style={[styles.words, {flexBasis: ROOM_FOR_WORDS * fontScale}]}>
-                    <Text variant="title" selectable>
+                {photos.length === 0 && !isCramped && <PlaceThumbnail place={place} size={TILE_SIDE} />}
+                <View style={styles.words}>
+                    <Text role="heading" variant="title" selectable>
                         {place.name}
                     </Text>
                     <PlaceFacts place={place} note={compact([!rated && address, distance]).join(' · ')} complete />

@@ -5,6 +5,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {chipsOf, chipsThatFit, SAVED_CHIP} from '../../entities/placeChips';
 import {afterOpenStatus, spokenPlace} from '../../entities/placeWording';
 import {useTap} from '../../hooks/gestures/useTap';
+import {useCramped} from '../../hooks/layout/useCramped';
 import {useListIdsOf} from '../../hooks/lists/useListChanges';
 import {useDistance} from '../../hooks/location/useDistance';
 import {useFriendChips} from '../../hooks/memories/useFriendChips';
@@ -31,13 +32,14 @@ interface Props {
     wanted?: readonly Amenity[];
     /** In a list, where it goes without saying that the place is saved. */
     entry?: {note: string; byline: string};
+    /** A checkbox or an options button takes some of its width. */
+    besideControl?: boolean;
 }
 
 const PHOTO_SIDE = 88;
 const TILE_SIDE = 44;
 const GAP = 12;
 const NOTE_LINES = 3;
-/** What a list's checkbox or options button takes of the row. */
 const CONTROL_WIDTH = 34;
 
 const useStyles = themedStyles(colors => ({
@@ -60,9 +62,10 @@ export function placeRowType({photos}: Pick<PlaceCard, 'photos'>): 'carousel' | 
 }
 
 /** What a place lacks takes no room: with no photo the picture is small, and with no rating either, a line is saved. */
-function PlaceRow({place, onPress, then, wanted, entry}: Props) {
+function PlaceRow({place, onPress, then, wanted, entry, besideControl = Boolean(entry)}: Props) {
     const styles = useStyles();
     const {width, fontScale} = useWindowDimensions();
+    const isCramped = useCramped();
     const now = useMinute();
     const distance = useDistance(place);
     const photos = useShownPhotos(place.photos);
@@ -75,13 +78,13 @@ function PlaceRow({place, onPress, then, wanted, entry}: Props) {
     ]);
     const status = openStatusOf(place, now, then);
     const label = compact([spokenPlace(place, status, distance, chips), entry?.note, entry?.byline]).join(', ');
-    const side = photos.length > 0 ? PHOTO_SIDE : TILE_SIDE;
-    const room = (width - 2 * GUTTER - side - GAP - (entry ? CONTROL_WIDTH : 0)) / fontScale;
+    const side = photos.length > 0 && !isCramped ? PHOTO_SIDE : TILE_SIDE;
+    const room = (width - 2 * GUTTER - side - GAP - (besideControl ? CONTROL_WIDTH : 0)) / fontScale;
     const street = place.ratingCount === 0 && place.address ? streetOf(place.address) : undefined;
     const isDense = photos.length === 0 && place.ratingCount === 0;
     return (
         <Touchable aria-label={label} style={styles.row} {...tap}>
-            {placeRowType({photos}) === 'carousel' ? (
+            {placeRowType({photos}) === 'carousel' && !isCramped ? (
                 <PhotoCarousel photos={photos} size="thumbnail" width={side} height={side} style={styles.carousel} />
             ) : (
                 <PlaceThumbnail place={place} size={side} />

@@ -58,7 +58,7 @@ export default function RatingForm({placeId, earlier}: Props) {
             <TextField
                 control={form.control}
                 name="text"
-                label="In one line (optional)"
+                label="Comment (optional)"
                 placeholder="What should others know?"
                 hint="Anyone can see your rating, with your name."
                 limit={MAX_RATING_LENGTH}

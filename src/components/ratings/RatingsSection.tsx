@@ -16,12 +16,15 @@ interface Props {
 
 const SHOWN = 3;
 
-export default function RatingsSection({place: {id: placeId}}: Props) {
+export default function RatingsSection({place: {id: placeId, ratingCount}}: Props) {
     const navigation = useNavigation();
     const query = useRatings(placeId);
     const showMenu = useRatingMenu(placeId);
     // These are further up the screen.
     const friendsRatings = usePlaceMemories(placeId).ratings;
+    if ((query.data?.length ?? 0) === 0 && ratingCount === 0) {
+        return null;
+    }
     return (
         <>
             <SectionHeader title="Ratings" />
@@ -39,14 +42,6 @@ export default function RatingsSection({place: {id: placeId}}: Props) {
                                     onMenu={showMenu}
                                 />
                             ))}
-                        {ratings.length === 0 && (
-                            <MenuRow
-                                icon="star-outline"
-                                title="Been here?"
-                                subtitle="Give it stars and a line."
-                                onPress={() => navigation.openModal('Contribute/Rate', {placeId})}
-                            />
-                        )}
                         {ratings.length > SHOWN && (
                             <MenuRow
                                 icon="star-outline"

@@ -14,7 +14,7 @@ export default function HomeAreaRows({consent, areaName, onConsent, onChoose}: P
             <SwitchRow
                 icon="home-outline"
                 title="Remember my home area"
-                subtitle="Only the city, and only while this is on."
+                subtitle="Only the city is stored."
                 value={consent}
                 onChange={onConsent}
             />

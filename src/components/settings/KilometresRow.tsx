@@ -8,7 +8,7 @@ export default function KilometresRow() {
         <SwitchRow
             icon="map-marker-distance"
             title="Use kilometres"
-            subtitle="In place of miles and feet."
+            subtitle="Instead of miles and feet."
             value={usePreference('usesKilometres')}
             onChange={usesKilometres => preferences.setState({usesKilometres})}
         />

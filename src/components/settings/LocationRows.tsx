@@ -12,7 +12,7 @@ export default function LocationRows() {
             <SwitchRow
                 icon="map-marker-outline"
                 title="Use my location"
-                subtitle="Finds what’s near. It’s never stored."
+                subtitle="Shows places near you. Never stored."
                 value={usePreference('usesLocation')}
                 onChange={usesLocation => preferences.setState({usesLocation})}
             />

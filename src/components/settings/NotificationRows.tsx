@@ -13,9 +13,9 @@ interface Props {
 /** A push needs a gateway in this build and a relay on the server. */
 function describeAlerts(hasGateway: boolean, mail: MailSettings | undefined): string {
     if (!hasGateway || mail?.getsPushes === false) {
-        return 'Banners while the app is open. It can’t alert this phone while it’s closed.';
+        return 'Alerts only while the app is open.';
     }
-    return mail ? 'Banners while the app is open, and pushes while it’s closed.' : 'Banners while the app is open.';
+    return mail ? 'Alerts even while the app is closed.' : 'Alerts while the app is open.';
 }
 
 function summarise(mail: MailSettings): string {

@@ -19,13 +19,13 @@ const TAKEOUT_ADDRESS = 'https://takeout.google.com/';
 const STEPS: Fact[] = [
     {
         icon: 'numeric-1-circle-outline',
-        title: 'Ask Google for your places',
+        title: 'Select your places',
         detail: 'In Google Takeout, tap Deselect all, then tick “Maps (your places)” and “Saved”.',
     },
     {
         icon: 'numeric-2-circle-outline',
         title: 'Download the zip',
-        detail: 'Create the export. Google mails you a link when it is ready.',
+        detail: 'Create the export. Google e-mails you a link.',
     },
     {
         icon: 'numeric-3-circle-outline',
@@ -42,7 +42,7 @@ export default function ChooseSource({onRead, onPaste}: Props) {
             <OfflineBanner message="Reconnect to look for your places." />
             <ScrollPage padded>
                 <PageIntro
-                    title="Move in from Google Maps"
+                    title="Import from Google Maps"
                     message="Bring your lists and notes. The file is read on this phone, and home addresses and dropped pins stay here."
                 />
                 <FactList facts={STEPS} />

@@ -28,10 +28,10 @@ interface Props {
 type Part = PlaceMatch['match'];
 
 const PARTS = {
-    sure: {title: 'Sure', about: 'Untick any that is wrong, and only its name is kept.', empty: 'No sure matches'},
+    sure: {title: 'Found', about: 'Untick any wrong match. Its name stays in the list.', empty: 'No exact matches'},
     choose: {
         title: 'Choose',
-        about: 'Tick the place that you meant. If you tick none, its name is kept.',
+        about: 'Tick the place that you meant. If you tick none, only the name is saved.',
         empty: 'Nothing to choose',
     },
     none: {

@@ -1,4 +1,5 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useCramped} from '../../hooks/layout/useCramped';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useProfilePhoto} from '../../hooks/photos/useProfilePhoto';
 import {useAccount} from '../../hooks/session/useAccount';
@@ -38,12 +39,12 @@ const useStyles = themedStyles(colors => ({
 export default function ProfileHeader() {
     const styles = useStyles();
     const navigation = useNavigation();
-    const {width, fontScale} = useWindowDimensions();
+    const isCramped = useCramped(WIDTH_FOR_ONE_ROW);
     const me = useAccount();
     const {photo, change, discard} = useProfilePhoto();
     return (
         <View style={styles.header}>
-            <View style={[styles.identity, width / fontScale < WIDTH_FOR_ONE_ROW && styles.stacked]}>
+            <View style={[styles.identity, isCramped && styles.stacked]}>
                 <Touchable aria-label="Change profile photo" onPress={change}>
                     <Avatar person={me} size={AVATAR_SIZE} />
                     <View style={[StyleSheet.absoluteFill, styles.photo]}>

@@ -5,7 +5,7 @@ import {useNavigation} from '../navigation/useNavigation';
 import {useTickedPlaces} from '../plans/useTickedPlaces';
 import type {Search} from './useSearch';
 
-/** Vote on some: the rows that are ticked for a new plan. They stay ticked from one search to the next. */
+/** The rows that are ticked for a new plan. They stay ticked from one search to the next. */
 export function useShortlist(search?: Search, people?: Pick<PlansRoutes['Plans/New'], 'crewId' | 'friendIds'>) {
     const navigation = useNavigation();
     const [ticking, setTicking] = useState(false);

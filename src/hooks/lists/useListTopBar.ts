@@ -30,7 +30,7 @@ export function useListTopBar(list: ListSummary | undefined, {ids, cancel}: Shor
     useTopBar(
         ids
             ? {
-                  title: ids.length > 0 ? `${ids.length} ticked` : 'Tick places',
+                  title: ids.length > 0 ? `${ids.length} selected` : 'Tick places',
                   right: [{id: 'cancel', label: 'Cancel', onPress: cancel}],
               }
             : {title: list?.name, right: list ? actionsOf(list) : []},

@@ -42,7 +42,7 @@ export default function AddPlace() {
     });
 
     if (addition.data?.status === 'live') {
-        const outcome = `Your earlier try arrived, and ${addition.data.name} is on the map as you sent it then.`;
+        const outcome = `${addition.data.name} is already on the map, as you first sent it.`;
         return <Receipt title="Approved" message={`${outcome} If a detail is wrong, report it from its page.`} />;
     }
     if (addition.data) {

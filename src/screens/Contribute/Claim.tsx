@@ -57,7 +57,7 @@ export default function Claim({placeId}: Props) {
                 control={form.control}
                 name="businessEmail"
                 label="Business e-mail"
-                hint="An address at the restaurant’s own domain is the easiest to check."
+                hint="If you can, use the restaurant’s own domain."
                 inputMode="email"
                 autoComplete="email"
                 autoCapitalize="none"

@@ -23,7 +23,7 @@ export default function Members({listId}: ListsRoutes['Lists/Members']) {
                         <Notice
                             tone="brand"
                             icon="lock-outline"
-                            message={`Only the people in ${list.name} see its places and notes. Each can add more.`}
+                            message={`Only the people in ${list.name} see its places and notes. They can all add places.`}
                         />
                         <ListMembers list={list} />
                         {isOwnNamed(list) && !list.hidden && <ShareWithFriends list={list} />}

@@ -24,7 +24,7 @@ export default function NameNote({listId: id, entryId, q}: ListsRoutes['Lists/Na
                         <Text variant="rowTitle">{entry.name}</Text>
                     </NoteForm>
                 ) : (
-                    <EmptyState icon="map-marker-question-outline" title="This name has left the list" />
+                    <EmptyState icon="map-marker-question-outline" title="This name was removed from the list" />
                 )
             }
         </QueryState>

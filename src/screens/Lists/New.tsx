@@ -35,5 +35,5 @@ export default function New({placeId}: ListsRoutes['Lists/New']) {
         return navigation.close();
     }
 
-    return <ListNameForm hint="Only you see a list, until you share it." submitTitle="Make list" onSubmit={create} />;
+    return <ListNameForm hint="A list is private until you share it." submitTitle="Create list" onSubmit={create} />;
 }

@@ -1,11 +1,12 @@
+import {View} from 'react-native';
 import ClaimRow from '../../components/contribute/ClaimRow';
+import ContributeSection from '../../components/contribute/ContributeSection';
 import ComingPosts from '../../components/happening/ComingPosts';
 import PlaceListings from '../../components/lists/PlaceListings';
 import YourPeople from '../../components/memories/YourPeople';
 import Notice from '../../components/Notice';
 import OfflineBanner from '../../components/OfflineBanner';
 import PhotosSection from '../../components/photos/PhotosSection';
-import CheckedLine from '../../components/places/CheckedLine';
 import ContactSection from '../../components/places/ContactSection';
 import FactsSection from '../../components/places/FactsSection';
 import HoursNotice from '../../components/places/HoursNotice';
@@ -23,6 +24,7 @@ import SkeletonRows from '../../components/SkeletonRows';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlacesRoutes} from '../../definitions/routes/Places';
 import {useSuggestEdit} from '../../hooks/contribute/useSuggestEdit';
+import {useScrolledPast} from '../../hooks/layout/useScrolledPast';
 import {useSharePlace} from '../../hooks/links/useSharePlace';
 import {useMenu} from '../../hooks/navigation/useMenu';
 import {useTopBar} from '../../hooks/navigation/useTopBar';
@@ -31,7 +33,10 @@ import {useReport} from '../../hooks/reports/useReport';
 
 type Props = PlacesRoutes['Places/Show'];
 
-export const options: ScreenOptions = {topBar: {title: 'Place'}};
+/** The height of the header's lines under the name. */
+const UNDER_NAME = 60;
+
+export const options: ScreenOptions = {topBar: {title: ''}};
 
 export default function Show({placeId}: Props) {
     const {card, place, error, refetch} = usePlace(placeId);
@@ -40,6 +45,7 @@ export default function Show({placeId}: Props) {
     const report = useReport();
     const share = useSharePlace();
     const suggestEdit = useSuggestEdit(placeId);
+    const header = useScrolledPast(UNDER_NAME);
 
     function showOptions(name: string) {
         showMenu(name, [
@@ -54,7 +60,7 @@ export default function Show({placeId}: Props) {
     }
 
     useTopBar({
-        title: card?.name,
+        title: card && header.isPast ? card.name : '',
         right:
             card && !pending
                 ? [
@@ -69,7 +75,7 @@ export default function Show({placeId}: Props) {
             <OfflineBanner />
             <QueryState query={{data: card, error, refetch}} skeleton={<PlaceSkeleton />}>
                 {known => (
-                    <ScrollPage onRefresh={refetch}>
+                    <ScrollPage onRefresh={refetch} onScroll={header.onScroll}>
                         {pending && (
                             <Notice
                                 icon="clock-outline"
@@ -77,7 +83,9 @@ export default function Show({placeId}: Props) {
                                 message="Only you can see this place for now."
                             />
                         )}
-                        <PlaceHeader place={known} />
+                        <View onLayout={header.onLayout}>
+                            <PlaceHeader place={known} />
+                        </View>
                         <PlaceActions place={known} pending={pending} />
                         <PlaceListings place={known} />
                         <SectionState query={{data: place, error, refetch}} skeleton={<SkeletonRows />}>
@@ -87,7 +95,7 @@ export default function Show({placeId}: Props) {
                                     <PremiumSection place={whole} />
                                     <ComingPosts place={whole} />
                                     <FactsSection place={whole} />
-                                    <HoursSection place={whole} footer={!pending && <CheckedLine place={whole} />} />
+                                    <HoursSection place={whole} editable={!pending} />
                                     {!pending && <YourPeople placeId={whole.id} />}
                                     <ContactSection place={whole} />
                                 </>
@@ -95,8 +103,9 @@ export default function Show({placeId}: Props) {
                         </SectionState>
                         {(place ? !pending : !error) && (
                             <>
-                                <PhotosSection place={known} />
                                 <RatingsSection place={known} />
+                                <PhotosSection place={known} />
+                                <ContributeSection place={known} />
                                 {place && <ClaimRow place={place} />}
                             </>
                         )}

@@ -4,7 +4,7 @@ import type {ScreenOptions} from '../../definitions/Navigator';
 import type {PlansRoutes} from '../../definitions/routes/Plans';
 import {useFreshQuery} from '../../hooks/forms/useFreshQuery';
 
-export const options: ScreenOptions = {topBar: {title: 'Your needs'}};
+export const options: ScreenOptions = {topBar: {title: 'My needs'}};
 
 export default function Needs({askerId}: PlansRoutes['Plans/Needs']) {
     const query = useFreshQuery('getAppliedNeeds', undefined);

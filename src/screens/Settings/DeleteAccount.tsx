@@ -57,7 +57,7 @@ export default function DeleteAccount() {
         <>
             <OfflineBanner message="Reconnect to delete your account." />
             <ScrollPage padded>
-                <PageIntro title="Before you go" message="A deleted account can’t be brought back." />
+                <PageIntro title="Before you go" message="Deleting your account is permanent." />
                 <FactList facts={FACTS} />
                 <View style={styles.buttons}>
                     <Button

@@ -43,7 +43,7 @@ export default function List() {
                 <MenuRow
                     icon="tray-arrow-down"
                     title="Export my data"
-                    subtitle="Everything held about you, in one file."
+                    subtitle="Download all your data in one file."
                     accessory={null}
                     busy={exportData.isPending}
                     onPress={exportData.mutate}

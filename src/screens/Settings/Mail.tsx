@@ -20,17 +20,17 @@ const TOPIC_ROWS: Record<MailTopic, RowProps> = {
     invitations: {
         icon: 'email-open-outline',
         title: 'Invitations',
-        subtitle: 'To a plan or a crew, and a nudge if your answer is awaited.',
+        subtitle: 'To plans and crews, and reminders to answer.',
     },
     outcomes: {
         icon: 'calendar-check-outline',
         title: 'Results and changes',
-        subtitle: 'Where and when to go, or that it’s cancelled, with a calendar file.',
+        subtitle: 'When a plan is decided, changed or cancelled.',
     },
     unread: {
         icon: 'message-outline',
         title: 'Messages and requests',
-        subtitle: 'Gathered into one, without their text. Muted chats are left out.',
+        subtitle: 'One summary, without the messages’ text. Muted chats are left out.',
     },
 };
 
@@ -54,7 +54,7 @@ export default function Mail() {
                             />
                         )}
                         {account.notificationsOn && settings.getsPushes && (
-                            <Notice message="A phone of yours gets pushes, so nothing is e-mailed while it’s signed in." />
+                            <Notice message="You get push notifications, so no e-mails are sent." />
                         )}
                         <SectionHeader title="While the app is closed" />
                         {MAIL_TOPICS.map(topic => (

@@ -4,7 +4,7 @@ import {useApiQuery} from '../../hooks/api/useApiQuery';
 import {useInviteLink} from '../../hooks/friends/useInviteLink';
 import {useAccount} from '../../hooks/session/useAccount';
 
-export const options: ScreenOptions = {topBar: {title: 'Your QR code'}};
+export const options: ScreenOptions = {topBar: {title: 'My QR code'}};
 
 export default function InviteCode() {
     const invite = useApiQuery('getMyInvite');

@@ -20,7 +20,7 @@ export default function Retry({listId}: Props) {
                     <EmptyState
                         icon="check"
                         title="Nothing to look for"
-                        message="Every name that you added to this list has its place."
+                        message="Every name that you added to this list has been found."
                     />
                 )
             }

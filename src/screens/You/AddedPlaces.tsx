@@ -1,11 +1,9 @@
 import type {Addition} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
+import ReviewedRow from '../../components/contribute/ReviewedRow';
 import EmptyState from '../../components/EmptyState';
-import MenuRow from '../../components/MenuRow';
 import OfflineBanner from '../../components/OfflineBanner';
 import PagedList from '../../components/PagedList';
-import Row from '../../components/Row';
-import StatusLabel from '../../components/StatusLabel';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import {ADDITION_MARKS, REVIEW_MARKS} from '../../entities/contributionWording';
 import {usePagedQuery} from '../../hooks/api/usePagedQuery';
@@ -21,15 +19,13 @@ export default function AddedPlaces() {
     useTopBar({right: [{id: 'add', label: 'Add', onPress: add}]});
 
     function rowOf({id, name, address, status, rejectionReason}: Addition) {
-        const row = {
-            title: name,
-            subtitle: compact([address, rejectionReason]).join('\n'),
-            aside: <StatusLabel {...(rejectionReason ? REVIEW_MARKS.rejected : ADDITION_MARKS[status])} />,
-        };
-        return status === 'live' ? (
-            <MenuRow {...row} onPress={() => navigation.push('Places/Show', {placeId: id})} />
-        ) : (
-            <Row {...row} />
+        return (
+            <ReviewedRow
+                placeName={name}
+                mark={rejectionReason ? REVIEW_MARKS.rejected : ADDITION_MARKS[status]}
+                lines={compact([address, rejectionReason])}
+                onPress={status === 'live' ? () => navigation.push('Places/Show', {placeId: id}) : undefined}
+            />
         );
     }
 

@@ -32,7 +32,7 @@ function NameForm({displayName}: {displayName: string}) {
                 control={form.control}
                 name="displayName"
                 label="Display name"
-                hint="Friends see it, and it stands beside your ratings and photos."
+                hint="Shown to friends, and beside your ratings and photos."
                 limit={MAX_DISPLAY_NAME_LENGTH}
                 autoFocus
                 autoComplete="name"

@@ -20,7 +20,7 @@ export default function Edits() {
                     <EmptyState
                         icon="pencil-outline"
                         title="Seen something wrong?"
-                        message="Open the place and tap Suggest an edit. What becomes of it shows here."
+                        message="Open a place and tap Suggest an edit. You can follow your edits here."
                     />
                 }
             />

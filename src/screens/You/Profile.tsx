@@ -10,6 +10,7 @@ import ProfileHeader from '../../components/you/ProfileHeader';
 import Stats from '../../components/you/Stats';
 import type {ScreenOptions} from '../../definitions/Navigator';
 import {useApiQuery} from '../../hooks/api/useApiQuery';
+import {useOffline} from '../../hooks/connection/useOffline';
 import {useInviteLink} from '../../hooks/friends/useInviteLink';
 import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useTopBar} from '../../hooks/navigation/useTopBar';
@@ -22,6 +23,7 @@ export default function Profile() {
     const {queries} = useServices();
     const {push, openViewer} = useNavigation();
     const stats = useApiQuery('getMyStats');
+    const offline = useOffline();
     const invite = useInviteLink();
     useTopBar({right: [{id: 'settings', label: 'Settings', onPress: () => push('Settings/List')}]});
 
@@ -32,17 +34,16 @@ export default function Profile() {
                 onRefresh={() => invalidate(queries, 'getMyStats', 'getAccount', 'getProfilePhoto', 'getMyInvite')}>
                 <ProfileHeader />
                 <UploadList only={upload => !upload.place} />
-                <SectionState query={stats} skeleton={<Stats />}>
+                <SectionState query={{...stats, error: offline ? null : stats.error}} skeleton={<Stats />}>
                     {counts => <Stats counts={counts} />}
                 </SectionState>
                 <MenuRow icon="bookmark-outline" title="Saved places" onPress={() => push('You/Saved')} />
                 <MenuRow
                     icon="format-list-bulleted"
                     title="Lists"
-                    subtitle="Make, share or import them"
+                    subtitle="Create, share or import"
                     onPress={() => push('Lists/All')}
                 />
-                <MenuRow icon="image-multiple-outline" title="My photos" onPress={() => push('You/Photos')} />
                 <SectionHeader title="With friends" />
                 <MenuRow
                     icon="account-plus-outline"
@@ -51,10 +52,12 @@ export default function Profile() {
                     accessory="export-variant"
                     onPress={invite.share}
                 />
-                <MenuRow icon="qrcode" title="Your QR code" onPress={() => openViewer('Share/InviteCode')} />
+                <MenuRow icon="qrcode" title="My QR code" onPress={() => openViewer('Share/InviteCode')} />
                 <MenuRow icon="history" title="Past plans" onPress={() => push('Plans/Past', {})} />
                 <MyNeedsRow />
-                <SectionHeader title="Your contributions" />
+                <SectionHeader title="Contributions" />
+                <MenuRow icon="star-outline" title="My ratings" onPress={() => push('You/Ratings')} />
+                <MenuRow icon="image-multiple-outline" title="My photos" onPress={() => push('You/Photos')} />
                 <MenuRow
                     icon="map-marker-plus-outline"
                     title="Places I added"
