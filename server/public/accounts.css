@@ -12,7 +12,7 @@ input[aria-invalid='true'] {
 }
 
 input.code {
-    font-size: 1.625rem;
+    font-size: var(--title);
     font-weight: 700;
     font-variant-numeric: tabular-nums;
     letter-spacing: 0.35em;
@@ -26,16 +26,16 @@ input.code.long {
 
 .actions {
     display: grid;
-    gap: 0.75rem;
-    margin-top: 1.25rem;
+    gap: 12px;
+    margin-top: 20px;
 }
 
 .alternatives {
     display: flex;
     flex-wrap: wrap;
     justify-content: space-between;
-    column-gap: 1rem;
-    margin-top: 0.75rem;
+    column-gap: 16px;
+    margin-top: 12px;
 }
 
 :is(button, .button).plain {
@@ -45,30 +45,91 @@ input.code.long {
 }
 
 main ul {
-    padding-left: 1.25rem;
+    padding-left: 1.25em;
 }
 
 main li + li {
-    margin-top: 0.5rem;
+    margin-top: 8px;
 }
 
-dl {
-    margin: 0;
+/* Privacy */
+
+.strip {
+    margin-top: 12px;
 }
 
-dl > div {
-    padding: 0.75rem 0;
-}
-
-dl > div + div {
+details + details {
     border-top: 1px solid var(--line);
 }
 
-dt {
+summary {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    gap: 8px;
+    padding: 12px 0;
     font-weight: 700;
+    cursor: pointer;
 }
 
-dd {
-    margin: 0;
+summary::-webkit-details-marker {
+    display: none;
+}
+
+summary .icon {
     color: var(--muted);
+}
+
+[open] > summary .icon {
+    rotate: 180deg;
+}
+
+details ul {
+    margin: 0 0 16px;
+}
+
+@media print {
+    ::details-content {
+        content-visibility: visible;
+    }
+}
+
+/* Home */
+
+main .features {
+    margin: 24px 0;
+    padding: 0;
+}
+
+.features li {
+    display: flex;
+    gap: 14px;
+    margin-top: 16px;
+    color: var(--muted);
+}
+
+.features strong {
+    display: block;
+}
+
+.features .icon {
+    width: 44px;
+    height: 44px;
+    padding: 10px;
+    border-radius: var(--radius);
+    background: var(--tint);
+    color: var(--brand);
+}
+
+main footer {
+    margin-top: 32px;
+    border-top: 1px solid var(--line);
+    color: var(--muted);
+    font-size: 0.875rem;
+}
+
+footer .alternatives {
+    justify-content: start;
+    column-gap: 20px;
+    margin-top: -8px;
 }

@@ -13,7 +13,7 @@
 
 main {
     max-width: 50rem;
-    padding: 1rem 1rem 3rem;
+    padding: 16px 16px 48px;
 }
 
 main.broad {
@@ -44,7 +44,7 @@ small {
     display: grid;
     grid-template-columns: 1fr auto;
     align-items: center;
-    padding: 0.5rem 1rem;
+    padding: 8px 16px;
     background: var(--raised);
 }
 
@@ -52,7 +52,7 @@ small {
     position: relative;
     display: flex;
     align-items: center;
-    gap: 0.625rem;
+    gap: 10px;
     min-height: 44px;
     color: inherit;
     text-decoration: none;
@@ -61,8 +61,8 @@ small {
 .sidebar nav {
     display: flex;
     grid-area: 2 / 1 / 3 / 3;
-    margin: 0.25rem -1rem 0;
-    padding: 0 1rem;
+    margin: 4px -16px 0;
+    padding: 0 16px;
     overflow-x: auto;
     scrollbar-width: none;
 }
@@ -73,7 +73,7 @@ small {
 
 .sidebar nav p {
     display: none;
-    margin: 1rem 0.75rem 0.25rem;
+    margin: 16px 12px 4px;
     color: var(--muted);
     font-size: 0.8125rem;
     font-weight: 700;
@@ -81,7 +81,7 @@ small {
 
 .sidebar nav a {
     flex: none;
-    padding: 0 0.75rem;
+    padding: 0 12px;
     border-radius: var(--radius);
     outline-offset: -3px;
     white-space: nowrap;
@@ -121,7 +121,7 @@ small {
     display: inline-flex;
     align-items: center;
     min-height: 44px;
-    margin: -0.5rem 0 0 -0.375rem;
+    margin: -8px 0 0 -6px;
     font-weight: 700;
     text-decoration: none;
 }
@@ -131,8 +131,8 @@ small {
     flex-wrap: wrap;
     align-items: center;
     justify-content: space-between;
-    gap: 0.375rem 1rem;
-    margin-bottom: 1.25rem;
+    gap: 6px 16px;
+    margin-bottom: 20px;
 }
 
 .heading > * {
@@ -153,11 +153,11 @@ small {
 }
 
 h2 .chip {
-    margin-left: 0.25rem;
+    margin-left: 4px;
 }
 
 .heading .chip {
-    margin-right: 0.25rem;
+    margin-right: 4px;
 }
 
 :is(.chip, .notice).tier {
@@ -190,8 +190,8 @@ main:has(.decisions, .reply) > .notice[role] {
 .count {
     flex: none;
     min-width: 1.375rem;
-    padding: 0 0.375rem;
-    border-radius: 1rem;
+    padding: 0 6px;
+    border-radius: 16px;
     background: var(--brand);
     color: var(--on-brand);
     font-size: 0.75rem;
@@ -201,7 +201,7 @@ main:has(.decisions, .reply) > .notice[role] {
 }
 
 kbd {
-    padding: 0 0.375rem;
+    padding: 0 6px;
     border: 1px solid;
     border-radius: 5px;
     font: inherit;
@@ -211,14 +211,14 @@ kbd {
 
 .empty {
     max-width: 26rem;
-    margin: 3rem auto;
+    margin: 48px auto;
     text-align: center;
 }
 
 .empty > .icon {
-    width: 4.5rem;
-    height: 4.5rem;
-    padding: 1.125rem;
+    width: 72px;
+    height: 72px;
+    padding: 18px;
     border-radius: 50%;
     background: var(--tint);
     color: var(--brand);
@@ -226,7 +226,7 @@ kbd {
 }
 
 .empty h2 {
-    margin: 0.75rem 0 0.25rem;
+    margin: 12px 0 4px;
 }
 
 .empty p {
@@ -241,7 +241,7 @@ kbd {
     flex-wrap: wrap;
     width: fit-content;
     min-width: min(24rem, 100%);
-    margin-bottom: 1rem;
+    margin-bottom: 16px;
     padding: 3px;
     border-radius: var(--radius);
     background: var(--raised);
@@ -252,9 +252,9 @@ kbd {
     flex: auto;
     align-items: center;
     justify-content: center;
-    gap: 0.5rem;
+    gap: 8px;
     min-height: 44px;
-    padding: 0 0.875rem;
+    padding: 0 14px;
     border-radius: 10px;
     color: var(--muted);
     text-decoration: none;
@@ -273,15 +273,15 @@ kbd {
 .row {
     display: flex;
     align-items: center;
-    gap: 0.5rem;
-    padding: 0.625rem 0;
+    gap: 4px 8px;
+    padding: 10px 0;
     color: inherit;
     text-decoration: none;
 }
 
 a.row {
-    margin: 0 -0.5rem;
-    padding-inline: 0.5rem;
+    margin: 0 -8px;
+    padding-inline: 8px;
     border-radius: var(--radius);
 }
 
@@ -300,7 +300,7 @@ a.row:is(:hover, :active) {
 }
 
 .row > .icon:first-child {
-    margin-right: 0.375rem;
+    margin-right: 6px;
     color: var(--brand);
 }
 
@@ -314,7 +314,7 @@ a.row:is(:hover, :active) {
 }
 
 .byline a {
-    margin-right: 0.25rem;
+    margin-right: 4px;
 }
 
 .photos .byline time {
@@ -327,11 +327,11 @@ a.row:is(:hover, :active) {
 }
 
 .dates .row {
-    padding: 0.125rem 0;
+    padding: 2px 0;
 }
 
 summary {
-    padding: 0.625rem 0;
+    padding: 10px 0;
     color: var(--brand);
     font-weight: 700;
     cursor: pointer;
@@ -339,8 +339,8 @@ summary {
 
 .cards > li,
 .panel {
-    margin-bottom: 1rem;
-    padding: 1rem;
+    margin-bottom: 16px;
+    padding: 16px;
     border: 1px solid var(--line);
     border-radius: var(--radius);
 }
@@ -359,9 +359,9 @@ summary {
 
 .facts {
     display: grid;
-    grid-template-columns: max-content 1fr;
-    gap: 0.125rem 1rem;
-    margin: 0.625rem 0 0;
+    grid-template-columns: 6.25rem minmax(0, 1fr);
+    gap: 2px 12px;
+    margin: 10px 0 0;
     font-size: 0.9375rem;
 }
 
@@ -374,13 +374,26 @@ summary {
 }
 
 .facts .facts {
+    display: block;
     white-space: pre-line;
+}
+
+/* A day's hours follow its name, or drop below it where they don't fit. */
+.facts .facts dt {
+    float: left;
+    clear: left;
+    margin: 0 8px 0 0;
+}
+
+.facts .facts dd {
+    display: flow-root;
+    min-width: fit-content;
 }
 
 .twin,
 .copy {
-    margin: 0.75rem 0 0;
-    padding: 0.75rem 1rem;
+    margin: 12px 0 0;
+    padding: 12px 16px;
     border-radius: var(--radius);
     background: var(--raised);
 }
@@ -423,13 +436,13 @@ summary {
     display: flex;
     flex-wrap: wrap;
     grid-column: 1 / -1;
-    gap: 0.5rem;
-    margin-top: 0.875rem;
+    gap: 8px;
+    margin-top: 14px;
 }
 
 .empty + .pager {
     justify-content: center;
-    margin-top: -1.5rem;
+    margin-top: -24px;
 }
 
 .verdicts {
@@ -437,16 +450,21 @@ summary {
     flex-wrap: wrap;
     grid-column: 1 / -1;
     justify-content: space-between;
-    column-gap: 1.5rem;
+    column-gap: 24px;
+}
+
+.verdicts > * {
+    min-width: 0;
 }
 
 .verdicts select {
     width: auto;
-    padding-right: 2rem;
+    max-width: 100%;
+    padding-right: 32px;
 }
 
 .aside {
-    margin: 0.75rem 0 0;
+    margin: 12px 0 0;
     color: var(--muted);
     font-size: 0.9375rem;
 }
@@ -457,17 +475,15 @@ summary {
 
 .tiles {
     display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(9.75rem, 1fr));
-    gap: 0.75rem;
+    grid-template-columns: repeat(auto-fit, minmax(max(8.5rem, 30%), 1fr));
+    gap: 12px;
 }
 
 .tiles a,
 .figures li {
-    display: flex;
-    flex-wrap: wrap;
-    align-items: center;
-    gap: 0.5rem;
-    padding: 1rem 0.75rem;
+    display: block;
+    height: 100%;
+    padding: 12px;
     border-radius: var(--radius);
     background: var(--raised);
     color: var(--muted);
@@ -475,12 +491,13 @@ summary {
 }
 
 .tiles.figures {
-    grid-template-columns: repeat(auto-fit, minmax(5.25rem, 1fr));
-    margin-bottom: 1.25rem;
+    grid-template-columns: repeat(auto-fit, minmax(min(5.25rem, 100%), 1fr));
+    margin-bottom: 20px;
 }
 
-.figures li {
-    align-content: start;
+.tiles .icon {
+    float: right;
+    margin-top: 8px;
 }
 
 .figures strong {
@@ -496,7 +513,7 @@ summary {
 }
 
 .verdict p {
-    margin: 0.375rem 0 0;
+    margin: 6px 0 0;
 }
 
 .tiles .waiting {
@@ -505,7 +522,7 @@ summary {
 }
 
 .tiles strong {
-    width: 100%;
+    display: block;
     font-size: 2rem;
     font-weight: 800;
     line-height: 1.2;
@@ -519,7 +536,7 @@ table {
 
 th,
 td {
-    padding: 0.5rem 0.75rem;
+    padding: 8px 12px;
     text-align: left;
     vertical-align: top;
 }
@@ -563,7 +580,7 @@ fieldset:disabled :is(input, textarea) {
 }
 
 select {
-    padding-right: 2rem;
+    padding-right: 32px;
     background-image:
         linear-gradient(45deg, transparent 50%, currentColor 50%),
         linear-gradient(135deg, currentColor 50%, transparent 50%);
@@ -587,8 +604,8 @@ input[type='file'] {
 
 ::file-selector-button {
     min-height: 44px;
-    margin-right: 0.75rem;
-    padding: 0 1.25rem;
+    margin-right: 12px;
+    padding: 0 20px;
     border: 0;
     border-radius: var(--radius);
     background: var(--tint);
@@ -606,23 +623,27 @@ input[type='file'] {
 
 .submit {
     display: flex;
-    min-width: 9rem;
-    margin-top: 1rem;
+    min-width: 144px;
+    margin-top: 16px;
 }
 
 main > .action {
-    margin-top: 2rem;
+    margin-top: 32px;
 }
 
 .pair,
 .slots {
     display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(16rem, 1fr));
-    column-gap: 1rem;
+    grid-template-columns: repeat(auto-fit, minmax(min(16rem, 100%), 1fr));
+    column-gap: 16px;
 }
 
 .pair > .field {
     margin-top: 0;
+}
+
+.pair > div:has(+ :is(.verdicts, .decisions)):first-child {
+    grid-column: 1 / -1;
 }
 
 .pair + :is(.field, h2) {
@@ -634,8 +655,8 @@ main > .action {
 }
 
 .slots {
-    grid-template-columns: repeat(auto-fill, minmax(10rem, 1fr));
-    gap: 0.5rem;
+    grid-template-columns: repeat(auto-fill, minmax(min(10rem, 100%), 1fr));
+    gap: 8px;
 }
 
 .slots :has([value='']:checked) + :has([value='']:checked) {
@@ -643,7 +664,7 @@ main > .action {
 }
 
 .differences {
-    margin-top: 0.75rem;
+    margin-top: 12px;
     table-layout: fixed;
 }
 
@@ -662,8 +683,8 @@ main > .action {
 
 .answers {
     display: grid;
-    grid-template-columns: repeat(auto-fill, minmax(15rem, 1fr));
-    gap: 0.5rem 2rem;
+    grid-template-columns: repeat(auto-fill, minmax(min(15rem, 100%), 1fr));
+    gap: 8px 32px;
 }
 
 .answers label {
@@ -682,8 +703,8 @@ main > .action {
     display: flex;
     flex-wrap: wrap;
     align-items: end;
-    gap: 0.75rem;
-    margin-bottom: 1rem;
+    gap: 12px;
+    margin-bottom: 16px;
 }
 
 .search .field {
@@ -694,15 +715,15 @@ main > .action {
 .chips {
     display: flex;
     flex-wrap: wrap;
-    gap: 0.5rem;
+    gap: 8px;
 }
 
 .chips label {
     display: flex;
     align-items: center;
-    gap: 0.5rem;
+    gap: 8px;
     min-height: 44px;
-    padding: 0 0.875rem 0 0.75rem;
+    padding: 0 14px 0 12px;
     border: 1px solid var(--line);
     border-radius: 22px;
     font-size: 0.9375rem;
@@ -711,7 +732,7 @@ main > .action {
 
 .chips.stacked label {
     width: 100%;
-    padding-block: 0.5rem;
+    padding-block: 8px;
     border-radius: var(--radius);
     white-space: pre-wrap;
 }
@@ -732,7 +753,11 @@ main > .action {
     display: grid;
     grid-template-columns: 5.75rem 1fr;
     align-items: baseline;
-    margin: 0.5rem 0;
+    margin: 8px 0;
+}
+
+.hours > .hint {
+    margin-top: 0;
 }
 
 .hours .field > p {
@@ -743,25 +768,30 @@ main > .action {
     display: flex;
     flex-wrap: wrap;
     align-items: start;
-    column-gap: 0.75rem;
-    padding: 0.5rem 0;
+    column-gap: 12px;
+    padding: 8px 0;
     border-bottom: 1px solid var(--line);
 }
 
 .special-day .field {
     flex: 1 1 14rem;
-    margin: 0 0 0.25rem;
+    margin: 0 0 4px;
 }
 
 .special-day .check {
     align-self: end;
-    margin: 0 0 0.25rem;
+    margin: 0 0 4px;
 }
 
 /* Most visits change one day at the top of this long form. */
 .trading + .submit {
     position: sticky;
-    bottom: 1rem;
+    bottom: 12px;
+    /* A band in the page's colour, so that the fields scroll away behind the button. */
+    box-shadow: 0 0 0 50rem var(--background);
+    clip-path: inset(-12px -50rem -12px -8px);
+    filter: none;
+    opacity: 1;
 }
 
 :root:has(.trading) {
@@ -795,7 +825,7 @@ main > .action {
 }
 
 .reveals .field {
-    margin-top: 0.25rem;
+    margin-top: 4px;
 }
 
 .reveals:not(:has(:checked)) .field {
@@ -806,8 +836,8 @@ main > .action {
 
 .photos {
     display: grid;
-    grid-template-columns: repeat(auto-fill, minmax(9.5rem, 1fr));
-    gap: 1rem 0.75rem;
+    grid-template-columns: repeat(auto-fill, minmax(min(9.5rem, 100%), 1fr));
+    gap: 16px 12px;
 }
 
 .photos li {
@@ -821,7 +851,7 @@ main > .action {
     display: block;
     width: 100%;
     aspect-ratio: 1;
-    margin-bottom: 0.375rem;
+    margin-bottom: 6px;
     border-radius: var(--radius);
     background: var(--raised);
     object-fit: contain;
@@ -841,12 +871,12 @@ main > .action {
 }
 
 .photos :is(select, p) {
-    margin: 0.25rem 0 0;
+    margin: 4px 0 0;
 }
 
 .photos .decisions {
     display: grid;
-    margin-top: 0.375rem;
+    margin-top: 6px;
 }
 
 .headers img {
@@ -882,27 +912,27 @@ main > .action {
     display: flex;
     align-items: center;
     justify-content: space-between;
-    gap: 1rem;
-    margin: -0.5rem -0.5rem 0.5rem;
-    padding: 0.5rem;
+    gap: 16px;
+    margin: -8px -8px 8px;
+    padding: 8px;
     background: var(--background);
 }
 
 .toolbar button {
     flex: none;
-    gap: 0.625rem;
+    gap: 10px;
 }
 
 .keys {
     display: flex;
     flex-wrap: wrap;
-    gap: 0.25rem 0.875rem;
+    gap: 4px 14px;
     margin: 0;
     font-size: 0.875rem;
 }
 
 .undo {
-    margin: -0.75rem 0 0.5rem;
+    margin: -12px 0 8px;
 }
 
 dialog {
@@ -926,8 +956,8 @@ dialog::backdrop {
 .total {
     display: grid;
     grid-template-columns: 1fr auto;
-    gap: 0.125rem 1rem;
-    margin-top: 0.625rem;
+    gap: 2px 16px;
+    margin-top: 10px;
 }
 
 progress {
@@ -936,7 +966,7 @@ progress {
     height: 0.5rem;
     overflow: hidden;
     border: 0;
-    border-radius: 0.25rem;
+    border-radius: 4px;
     background: var(--line);
     appearance: none;
 }
@@ -956,21 +986,21 @@ progress::-moz-progress-bar {
 .thread li {
     display: grid;
     justify-items: start;
-    gap: 0.125rem;
-    margin-top: 0.75rem;
+    gap: 2px;
+    margin-top: 12px;
 }
 
 .thread p {
     max-width: 85%;
     margin: 0;
-    padding: 0.5rem 0.875rem;
+    padding: 8px 14px;
     border-radius: 18px;
     background: var(--raised);
     white-space: pre-wrap;
 }
 
 .thread small {
-    padding: 0 0.375rem;
+    padding: 0 6px;
     font-size: 0.75rem;
 }
 
@@ -992,9 +1022,9 @@ progress::-moz-progress-bar {
     display: flex;
     flex-wrap: wrap;
     justify-content: space-between;
-    column-gap: 1rem;
-    margin-top: 1.25rem;
-    padding-top: 0.375rem;
+    column-gap: 16px;
+    margin-top: 20px;
+    padding-top: 6px;
     border-top: 1px solid var(--line);
 }
 
@@ -1007,15 +1037,15 @@ progress::-moz-progress-bar {
 
     .heading:has(> p) > .button {
         order: 1;
-        margin-top: 0.375rem;
-    }
-
-    .facts .facts {
-        display: block;
+        margin-top: 6px;
     }
 
     .decisions > * {
-        padding-inline: 0.75rem;
+        padding-inline: 12px;
+    }
+
+    .tabs a {
+        padding-inline: 8px;
     }
 
     thead,
@@ -1026,7 +1056,7 @@ progress::-moz-progress-bar {
 
     tr {
         display: grid;
-        padding: 0.625rem 0;
+        padding: 10px 0;
     }
 
     td {
@@ -1034,13 +1064,46 @@ progress::-moz-progress-bar {
     }
 
     .differences td {
-        padding: 0.375rem 0.75rem;
+        padding: 6px 12px;
     }
 
     .differences td::before {
         content: attr(data-heading);
         font-size: 0.8125rem;
         font-weight: 700;
+    }
+}
+
+/* Large text on a phone leaves room for one column. */
+@media (width < 19rem) {
+    .facts,
+    .answers label,
+    .hours .field,
+    .pair.tight {
+        display: block;
+    }
+
+    .row {
+        flex-wrap: wrap;
+    }
+
+    .row .words,
+    .decisions > * {
+        flex-basis: 100%;
+    }
+
+    .facts dt,
+    .answers label {
+        margin-top: 8px;
+    }
+
+    .row > .icon {
+        display: none;
+    }
+
+    .toolbar,
+    main:has(.decisions, .reply) > .notice[role] {
+        position: static;
     }
 }
 
@@ -1059,7 +1122,7 @@ progress::-moz-progress-bar {
     }
 
     main {
-        padding: 1.75rem 2.5rem 4rem;
+        padding: 28px 40px 64px;
         background: var(--background);
     }
 
@@ -1070,19 +1133,19 @@ progress::-moz-progress-bar {
         flex-direction: column;
         align-items: stretch;
         height: 100vh;
-        padding: 1.25rem 0.75rem 0.5rem;
+        padding: 20px 12px 8px;
         overflow-y: auto;
     }
 
     .sidebar > a,
     .visitor {
-        padding-inline: 0.75rem;
+        padding-inline: 12px;
     }
 
     .sidebar nav {
         flex: none;
         flex-direction: column;
-        margin: 1rem 0;
+        margin: 16px 0;
         padding: 0;
     }
 
@@ -1096,5 +1159,12 @@ progress::-moz-progress-bar {
 
     .pair > .twin {
         margin-top: 0;
+    }
+}
+
+/* The whole menu then fits on a laptop. */
+@media (width >= 56rem) and (pointer: fine) {
+    .sidebar nav a {
+        min-height: 36px;
     }
 }

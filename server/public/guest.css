@@ -1,9 +1,9 @@
 h1 {
-    margin-bottom: 0.25rem;
+    margin-bottom: 4px;
 }
 
 main.column {
-    padding-top: 0.25rem;
+    padding-top: 4px;
 }
 
 .when {
@@ -22,7 +22,11 @@ main.column {
 #facts:not(:empty),
 #progress,
 [role='search'] {
-    margin-bottom: 1rem;
+    margin-bottom: 16px;
+}
+
+#instructions {
+    margin-block: 12px 16px;
 }
 
 #problem {
@@ -37,14 +41,24 @@ main.column {
 }
 
 .invitation {
-    margin: 1rem 0;
-    padding: 0.75rem 1rem;
+    margin: 16px 0;
+    padding: 12px 16px;
     border-radius: var(--radius);
     background: var(--tint);
 }
 
-.invitation p {
-    margin: 0.25rem 0;
+.invitation dt {
+    margin-top: 8px;
+    color: var(--muted);
+    font-size: 0.875rem;
+}
+
+.invitation :is(dl, dd) {
+    margin: 0;
+}
+
+.invitation dd {
+    font-weight: 700;
 }
 
 .action {
@@ -54,6 +68,10 @@ main.column {
     min-height: 44px;
     font-weight: 700;
     text-decoration: none;
+}
+
+.add {
+    font-size: 0.875rem;
 }
 
 button:disabled,
@@ -68,9 +86,9 @@ button:disabled {
 .row {
     display: grid;
     grid-template-columns: minmax(0, 1fr);
-    gap: 0.5rem;
-    margin: 0 -1rem;
-    padding: 0.75rem 1rem;
+    gap: 8px;
+    margin: 0 -16px;
+    padding: 12px 16px;
 }
 
 .row:not(:last-child) {
@@ -82,13 +100,21 @@ footer {
     font-size: 0.875rem;
 }
 
+footer p {
+    margin: 12px 0;
+}
+
+footer p a {
+    color: inherit;
+}
+
 /* Places */
 
 .summary {
     display: grid;
     grid-template-columns: 1fr auto;
     align-items: start;
-    column-gap: 0.5rem;
+    column-gap: 8px;
 }
 
 .summary h3 {
@@ -98,7 +124,7 @@ footer {
 
 .summary .action {
     justify-content: end;
-    margin: -0.5625rem 0;
+    margin: -9px 0;
     font-size: 0.875rem;
 }
 
@@ -109,8 +135,8 @@ footer {
 .chips {
     display: flex;
     flex-wrap: wrap;
-    gap: 0.25rem 0.375rem;
-    margin: 0.25rem 0 0;
+    gap: 4px 6px;
+    margin: 4px 0 0;
 }
 
 .chips:empty {
@@ -123,12 +149,13 @@ footer {
 
 .tally {
     display: flex;
+    flex-wrap: wrap;
     align-items: center;
-    gap: 0.75rem;
+    gap: 0 12px;
 }
 
 .tally svg {
-    flex: 1;
+    flex: 1 1 4rem;
     min-width: 0;
     height: 6px;
     border-radius: 3px;
@@ -138,6 +165,7 @@ footer {
 .tally span {
     min-width: 8.75em;
     text-align: end;
+    margin-left: auto;
 }
 
 .tally .yes {
@@ -156,35 +184,41 @@ footer {
 
 .segments {
     display: flex;
+    flex-wrap: wrap;
     border-radius: var(--radius);
     background: var(--raised);
 }
 
 .segments button {
     flex: 1;
-    padding: 0.25rem;
+    min-width: fit-content;
+    padding: 4px 0;
     border: 3px solid transparent;
     background-clip: padding-box;
 }
 
 .segments [aria-pressed='false'] {
     background: none;
-    color: var(--muted);
+    color: var(--text);
     font-weight: 400;
 }
 
 .times {
-    display: grid;
-    grid-template-columns: repeat(auto-fill, minmax(8.5rem, 1fr));
-    gap: 0.5rem;
-    margin: 0.75rem 0;
+    display: flex;
+    flex-wrap: wrap;
+    gap: 8px;
+    margin: 12px 0;
+}
+
+.times form {
+    flex: 1 1 8.5rem;
 }
 
 .times button {
     flex-direction: column;
     width: 100%;
     height: 100%;
-    padding: 0.375rem 0.5rem;
+    padding: 6px 8px;
     border: 1px solid var(--line);
     background: none;
     color: var(--text);
@@ -218,7 +252,7 @@ footer {
 .pills {
     display: flex;
     flex-wrap: wrap;
-    gap: 0.375rem;
+    gap: 6px;
 }
 
 .pills p {
@@ -226,7 +260,7 @@ footer {
 }
 
 .pills button {
-    padding-inline: 0.75rem;
+    padding-inline: 12px;
     border-radius: 22px;
     font-size: 0.875rem;
 }
@@ -260,9 +294,9 @@ footer {
 /* The result keeps its colours in the dark, as in the app. */
 
 .winner {
-    margin: 0.75rem 0 1rem;
-    padding: 1rem;
-    border-radius: 1rem;
+    margin: 12px 0 16px;
+    padding: 16px;
+    border-radius: 16px;
     background: linear-gradient(135deg, #3d2c8d, #5b43c4) #3d2c8d;
     color: #ffffff;
 }
@@ -275,8 +309,8 @@ footer {
 }
 
 .winner h3 {
-    margin: 0.125rem 0;
-    font-size: 1.625rem;
+    margin: 2px 0;
+    font-size: var(--title);
     font-weight: 800;
     line-height: 1.2;
 }
@@ -287,19 +321,19 @@ footer {
 }
 
 .winner .chips + .details {
-    margin-top: 0.5rem;
+    margin-top: 8px;
 }
 
 .winner .buttons {
     display: flex;
     flex-wrap: wrap;
-    gap: 0.5rem;
-    margin-top: 0.875rem;
+    gap: 8px;
+    margin-top: 14px;
 }
 
 .winner .button {
-    flex: 1 0 8rem;
-    padding-inline: 0.375rem;
+    flex: 1 1 8rem;
+    padding-inline: 6px;
     outline-color: #ffffff;
     background: #ffffff;
     color: #3d2c8d;
@@ -316,16 +350,16 @@ footer {
     display: flex;
     flex-direction: column-reverse;
     max-height: 60vh;
-    margin: 0 -1rem;
+    margin: 0 -16px;
     overflow-y: auto;
     outline-offset: -3px;
 }
 
 .messages ol {
     display: grid;
-    gap: 0.5rem;
+    gap: 8px;
     margin: 0;
-    padding: 0.75rem 1rem;
+    padding: 12px 16px;
     list-style: none;
 }
 
@@ -348,7 +382,7 @@ footer {
 
 .line,
 .sender {
-    padding: 0 0.625rem;
+    padding: 0 10px;
     color: var(--muted);
     font-size: 0.8125rem;
 }
@@ -360,8 +394,8 @@ time {
 .bubble,
 .card {
     margin: 0;
-    padding: 0.5rem 0.875rem;
-    border-radius: 1.125rem;
+    padding: 8px 14px;
+    border-radius: 18px;
 }
 
 .bubble {
@@ -376,30 +410,30 @@ time {
 
 .card {
     display: grid;
-    gap: 0.5rem;
+    gap: 8px;
     width: 100%;
-    padding-block: 0.75rem;
+    padding-block: 12px;
     border: 1px solid var(--line);
 }
 
 .quick,
 .composer {
     display: flex;
-    gap: 0.5rem;
+    gap: 8px;
 }
 
 #chat > form {
-    margin-bottom: 0.75rem;
+    margin-bottom: 12px;
 }
 
 .quick {
     flex-wrap: wrap;
-    gap: 0.375rem;
+    gap: 6px;
 }
 
 .quick button {
     flex: 1 0 auto;
-    padding-inline: 0.375rem;
+    padding-inline: 6px;
     border: 1px solid var(--line);
     border-radius: 22px;
     background: none;
@@ -418,7 +452,7 @@ time {
 
 .composer button {
     flex: none;
-    padding-inline: 1rem;
+    padding-inline: 16px;
 }
 
 body:not(.scripted) #copy {

@@ -6,6 +6,10 @@ main.column {
     padding-block: 0;
 }
 
+.strip {
+    border-radius: 0;
+}
+
 ul {
     margin: 0;
     padding: 0;
@@ -14,9 +18,9 @@ ul {
 
 .photos {
     display: flex;
-    gap: 0.5rem;
-    margin: 0 -1rem 0.5rem;
-    padding-inline: 1rem;
+    gap: 8px;
+    margin: 0 -16px 8px;
+    padding-inline: 16px;
     overflow-x: auto;
     scroll-padding: 1rem;
     scroll-snap-type: x mandatory;
@@ -44,8 +48,8 @@ ul {
 .heading {
     display: flex;
     flex-wrap: wrap;
-    gap: 0.875rem;
-    padding-top: 0.5rem;
+    gap: 14px;
+    padding-top: 8px;
 }
 
 .heading > div {
@@ -53,7 +57,7 @@ ul {
 }
 
 h1 {
-    margin-bottom: 0.125rem;
+    margin-bottom: 2px;
 }
 
 .heading p {
@@ -63,9 +67,9 @@ h1 {
 }
 
 .tile {
-    width: 4.75rem;
-    height: 4.75rem;
-    border-radius: 1rem;
+    width: 76px;
+    height: 76px;
+    border-radius: 16px;
 }
 
 @media (prefers-color-scheme: light) {
@@ -86,7 +90,8 @@ h1 {
 
 .rating .icon {
     width: 1.125rem;
-    margin-right: 0.125rem;
+    height: 1.375rem;
+    margin-right: 2px;
     color: var(--stars);
     vertical-align: top;
 }
@@ -113,19 +118,19 @@ h1 {
 .actions {
     display: flex;
     flex-wrap: wrap;
-    gap: 0.5rem;
+    gap: 8px;
 }
 
 .actions .button {
-    flex: 1 0 8.5rem;
-    gap: 0.375rem;
-    min-height: 3rem;
-    padding-inline: 0.5rem;
+    flex: 1 1 8.5rem;
+    gap: 6px;
+    min-height: 48px;
+    padding-inline: 8px;
 }
 
 .notice {
     display: flex;
-    gap: 0.625rem;
+    gap: 10px;
     font-size: 0.875rem;
     font-weight: 700;
     white-space: pre-line;
@@ -133,15 +138,15 @@ h1 {
 
 .facts {
     display: grid;
-    grid-template-columns: repeat(auto-fill, minmax(min(10.5rem, 100%), 1fr));
-    gap: 0.5rem;
-    padding-block: 0.75rem;
+    grid-template-columns: repeat(auto-fill, minmax(min(10.375rem, 100%), 1fr));
+    gap: 8px;
+    padding-block: 12px;
 }
 
 .facts li {
     display: flex;
     align-items: center;
-    gap: 0.5rem;
+    gap: 8px;
 }
 
 .facts .icon {
@@ -149,14 +154,14 @@ h1 {
 }
 
 .hours {
-    margin: 0 -1rem 0.25rem;
+    margin: 0 -16px 4px;
 }
 
 .hours div {
     display: flex;
     flex-wrap: wrap;
-    column-gap: 1rem;
-    padding: 0.4375rem 1rem;
+    column-gap: 16px;
+    padding: 7px 16px;
 }
 
 .hours dd {
@@ -176,13 +181,13 @@ h1 {
 }
 
 h3 {
-    margin: 0.5rem 0 0;
+    margin: 8px 0 0;
     color: var(--notice);
     font-size: 0.875rem;
 }
 
 .checked {
-    margin: 0.5rem 0 0.75rem;
+    margin: 8px 0 12px;
 }
 
 .checked,
@@ -192,12 +197,13 @@ h3 {
     font-size: 0.875rem;
 }
 
-.line {
+.line,
+.strip + .line {
     display: flex;
     align-items: center;
-    gap: 0.75rem;
-    margin: 0 -1rem;
-    padding: 0.75rem 1rem;
+    gap: 12px;
+    margin: 0 -16px;
+    padding: 12px 16px;
     border-bottom: 1px solid var(--line);
     color: var(--brand);
     outline-offset: -3px;
@@ -225,10 +231,10 @@ a.line:is(:hover, :active) {
 }
 
 .pitch {
-    margin-top: 1.5rem;
-    padding: 1rem;
+    margin-top: 24px;
+    padding: 16px;
     border: 1px solid var(--line);
-    border-radius: 1rem;
+    border-radius: 16px;
 }
 
 .pitch :is(h2, p) {
@@ -243,7 +249,7 @@ footer {
     display: flex;
     flex-wrap: wrap;
     justify-content: center;
-    column-gap: 1.25rem;
+    column-gap: 20px;
     font-size: 0.8125rem;
     text-align: center;
 }
@@ -264,7 +270,8 @@ footer a {
     .photos,
     .strip,
     .hours,
-    .line {
+    .line,
+    .strip + .line {
         margin-inline: 0;
     }
 
@@ -279,16 +286,16 @@ footer a {
     }
 
     section[id] {
-        margin-top: 1rem;
+        margin-top: 16px;
         overflow: hidden;
         border: 1px solid var(--line);
-        border-radius: 1rem;
+        border-radius: 16px;
     }
 
     .facts,
     .checked,
     h3 {
-        padding-inline: 1rem;
+        padding-inline: 16px;
     }
 
     .line:last-child {

@@ -1,3 +1,5 @@
+/* In every stylesheet, text is sized in rem and spacing in px, so that large text keeps the room it needs. */
+
 @font-face {
     font-family: Figtree;
     font-weight: 400;
@@ -34,6 +36,7 @@
     --danger: #b3261e;
     --stars: #f59e0b;
     --radius: 12px;
+    --title: min(1.625rem, 13vw);
 }
 
 @media (prefers-color-scheme: dark) {
@@ -70,15 +73,19 @@ body {
 }
 
 h1 {
-    margin: 0 0 0.75rem;
-    font-size: 1.625rem;
+    margin: 0 0 12px;
+    font-size: var(--title);
     font-weight: 800;
     line-height: 1.2;
 }
 
 h2 {
-    margin: 1.75rem 0 0.5rem;
+    margin: 28px 0 8px;
     font-size: 1.125rem;
+}
+
+h2 + p {
+    margin-top: 0;
 }
 
 a {
@@ -93,30 +100,34 @@ a {
 .column {
     max-width: 34rem;
     margin: 0 auto;
-    padding: 1rem;
+    padding: 16px;
 }
 
 .brand {
     display: inline-flex;
     align-items: center;
-    gap: 0.625rem;
-    font-size: 1.25rem;
+    gap: 10px;
+    font-size: 20px;
     font-weight: 800;
 }
 
 .icon {
     flex: none;
-    width: 1.375rem;
-    height: 1.375rem;
+    width: 22px;
+    height: 22px;
     fill: currentColor;
 }
 
 .strip {
-    margin: 0 -1rem;
-    padding: 0.3125rem 1rem;
+    margin: 0 -16px;
+    padding: 5px 16px;
     background: var(--raised);
     color: var(--muted);
     font-size: 0.875rem;
+}
+
+.strip + p {
+    margin-top: 12px;
 }
 
 .muted,
@@ -129,14 +140,14 @@ a {
 }
 
 .notice {
-    padding: 0.75rem 1rem;
+    padding: 12px 16px;
     border-radius: var(--radius);
     background: var(--notice-ground);
     color: var(--notice);
 }
 
 .chip {
-    padding: 0.125rem 0.5rem;
+    padding: 2px 8px;
     border-radius: 6px;
     background: var(--raised);
     color: var(--muted);
@@ -156,26 +167,26 @@ a {
 }
 
 .field {
-    margin: 1rem 0;
+    margin: 16px 0;
 }
 
 .field > label,
 legend {
     display: block;
-    margin-bottom: 0.25rem;
+    margin-bottom: 4px;
     padding: 0;
     font-size: 0.875rem;
     font-weight: 700;
 }
 
 .field > p {
-    margin: 0.25rem 0 0;
+    margin: 4px 0 0;
     font-size: 0.875rem;
 }
 
 fieldset {
     min-width: 0;
-    margin: 1rem 0;
+    margin: 16px 0;
     padding: 0;
     border: 0;
 }
@@ -185,7 +196,7 @@ select,
 textarea {
     width: 100%;
     min-height: 44px;
-    padding: 0.5rem 0.75rem;
+    padding: 8px 12px;
     border: 1px solid var(--muted);
     border-radius: var(--radius);
     background: var(--background);
@@ -209,7 +220,7 @@ input:is([type='checkbox'], [type='radio']) {
 .check {
     display: flex;
     align-items: center;
-    gap: 0.625rem;
+    gap: 10px;
     min-height: 44px;
 }
 
@@ -219,15 +230,23 @@ button,
     align-items: center;
     justify-content: center;
     min-height: 44px;
-    padding: 0.5rem 1.25rem;
+    padding: 8px 20px;
     border: 0;
     border-radius: var(--radius);
     background: var(--brand);
     color: var(--on-brand);
     font: inherit;
     font-weight: 700;
+    line-height: 1.25;
+    text-align: center;
     text-decoration: none;
     cursor: pointer;
+}
+
+@media (hover: hover) {
+    :is(button:enabled, .button):hover {
+        filter: brightness(0.94);
+    }
 }
 
 :is(button, .button):active {
@@ -251,8 +270,8 @@ button,
 .stores {
     display: flex;
     flex-wrap: wrap;
-    gap: 0.5rem;
-    margin: 1rem 0;
+    gap: 8px;
+    margin: 16px 0;
     font-size: 1rem;
 }
 
@@ -261,7 +280,13 @@ button,
 }
 
 .stores .button {
-    flex: 1 0 8.5rem;
-    gap: 0.375rem;
-    padding-inline: 0.5rem;
+    flex: 1 1 8.5rem;
+    gap: 6px;
+    padding-inline: 8px;
+}
+
+@media (width > 34rem) {
+    .strip {
+        border-radius: 8px;
+    }
 }

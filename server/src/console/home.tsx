@@ -25,7 +25,7 @@ async function moderatorsPart(requestContext: RequestContext) {
                     <li key={href}>
                         <a href={href} className={count ? 'waiting' : undefined}>
                             <Icon path={icon} />
-                            {label} <strong>{formatCount(count)}</strong>
+                            <strong>{formatCount(count)}</strong> {label}
                         </a>
                     </li>
                 ))}

@@ -1,6 +1,7 @@
 import {mdiAlertCircleOutline} from '@mdi/js';
 import type {Refusal} from '@sevenish/contract';
 import {isValidElement, type ReactElement} from 'react';
+import {errorTitle} from '../platform/html/ErrorPage';
 import {sendPage} from '../platform/html/Page';
 import {CONSOLE_PATH} from '../platform/http/addresses';
 import {leaveConfirmation, takeConfirmation} from './cookies';
@@ -47,7 +48,7 @@ export async function sendReply(requestContext: RequestContext, reply: Reply, re
 
 function problemPage({status, message}: Refusal): ReactElement {
     return (
-        <Screen title={status === 404 ? 'Nothing here' : 'That didn’t work'}>
+        <Screen title={errorTitle(status)}>
             <Empty icon={mdiAlertCircleOutline} title={message}>
                 <a href={CONSOLE_PATH}>Go to the start page</a>
             </Empty>

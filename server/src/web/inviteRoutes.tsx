@@ -22,11 +22,7 @@ function InvitePage({firstName, code}: {firstName: string; code: string}): React
                 </a>
             </p>
             <h2>Don’t have the app yet?</h2>
-            <ol>
-                <li>Get Sevenish from the App Store or Google Play.</li>
-                <li>Come back to this page and tap Open in Sevenish.</li>
-                <li>{`Sign up, and ${firstName}’s invite will be waiting.`}</li>
-            </ol>
+            <p>{`Install Sevenish, then come back here and tap the button. You can add ${firstName} once you’ve signed up.`}</p>
             <StoreLinks />
         </Page>
     );

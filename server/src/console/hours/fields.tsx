@@ -27,14 +27,14 @@ export function AllHoursFields(): ReactElement {
         <>
             <h2>The usual week</h2>
             <WeekFields empty="Closed">
-                Write them as on the door: 11:30am–2:30pm, 5pm–1am, or “from 5pm” with no closing time. An empty day is
+                For example 11:30am–2:30pm, 5pm–1am, or “from 5pm” with no closing time. Leave a day empty if it’s
                 closed. If every day is empty, the hours show as unknown.
             </WeekFields>
 
             <h2>Holidays, dates and seasons</h2>
             <p className="hint">
-                Such as Dec 25, Aug 1–15, Good Friday, last Monday of May, or “May–Sep, Fri–Sun”. Where two lines cover
-                a day, a date wins over a season, and otherwise the lower line. Empty a line to remove it.
+                Such as Dec 25, Aug 1–15, Good Friday, last Monday of May, or “May–Sep, Fri–Sun”. If two lines cover the
+                same day, a date overrides a season. Otherwise the lower line is used. Clear a line to remove it.
             </p>
             <input type="hidden" name="lines" value={lineCount} />
             {range(lineCount).map(index => (

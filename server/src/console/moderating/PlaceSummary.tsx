@@ -16,6 +16,7 @@ import {
 } from '@sevenish/contract';
 import {compact, round} from 'es-toolkit';
 import type {ReactElement, ReactNode} from 'react';
+import {mapLink} from '../../platform/html/mapLink';
 import {describeSource, STATUS_LABELS, type PlaceWithHours} from '../../features/places';
 import {formatRuleDays, formatRuleHours} from '../hours/dayWording';
 import {formatPoint} from '../parsers/addresses';
@@ -57,7 +58,11 @@ export function PlaceFacts({place, areas}: Props): ReactElement {
             .map(fact => FACT_LABELS[fact])
             .join(', '),
         Hours: place.closedForGood ? CLOSURE_LABELS.permanent : hasHours(place) && <HoursFacts place={place} />,
-        Position: formatPoint({lat: round(place.lat, 5), lng: round(place.lng, 5)}),
+        Position: (
+            <a href={mapLink(place)} target="_blank" rel="noreferrer">
+                {formatPoint({lat: round(place.lat, 5), lng: round(place.lng, 5)})}
+            </a>
+        ),
         Phone: place.contactPhone,
         Website: place.website,
         Rated: describeAverage(place),

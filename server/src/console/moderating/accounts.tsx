@@ -70,7 +70,7 @@ export async function finder({context, actor, query, paging}: RequestContext): P
         <Empty title="Nobody is suspended">Search for an account, or open one from a report.</Empty>
     );
     return (
-        <Screen title="Accounts" lead="Find an account to suspend it. Suspended accounts are listed until you search.">
+        <Screen title="Accounts" lead="Search for any account. Suspended accounts are listed below.">
             <SearchForm>
                 <TextField name="who" label="Name or e-mail address" type="search" />
             </SearchForm>

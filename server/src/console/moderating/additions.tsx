@@ -115,13 +115,13 @@ export async function queue(requestContext: RequestContext): Promise<ReactElemen
     const empty = (
         <Empty title="No places are waiting">Places that diners add, or an import holds back, arrive here.</Empty>
     );
-    const lead = 'A diner sees why you reject the place that they added.';
+    const lead = 'If you reject a diner’s place, they see your reason.';
     return queuePage(requestContext, page, empty, place => <PendingDecisions place={place} />, lead);
 }
 
 export async function duplicates(requestContext: RequestContext): Promise<ReactElement> {
     const page = await listDuplicates(requestContext.context, requestContext.actor, requestContext.paging);
-    const empty = <Empty title="No duplicates to check">An import flags neighbours that may be one place.</Empty>;
+    const empty = <Empty title="No duplicates to check">Imported places that may be listed twice appear here.</Empty>;
     const lead = 'Diners see these places until you merge or hide them.';
     return queuePage(requestContext, page, empty, place => <Decisions itemId={place.id} choices={SETTLE} />, lead);
 }

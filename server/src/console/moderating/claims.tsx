@@ -24,6 +24,8 @@ function AddressProof({claim: {accountEmail, businessEmail}}: {claim: PendingCla
 function ClaimCard({claim}: {claim: PendingClaim}): ReactElement {
     const facts = {
         Address: claim.placeAddress,
+        Phone: claim.placePhone,
+        Website: claim.placeWebsite,
         Claimant: (
             <>
                 <AccountLink id={claim.userId} name={claim.name} />{' '}
@@ -58,7 +60,7 @@ export async function queue({context, actor, paging}: RequestContext): Promise<R
     return (
         <Screen
             title="Claims"
-            lead="Check with the restaurant before you approve. The claimant is mailed your decision.">
+            lead="Check with the restaurant before you approve. We e-mail your decision to the claimant.">
             <PagedList page={await listPendingClaims(context, actor, paging)} look="cards" empty={empty}>
                 {claim => <ClaimCard claim={claim} />}
             </PagedList>

@@ -50,9 +50,9 @@ async function sideBySide({context, actor}: RequestContext, place: PlaceWithHour
     return (
         <>
             <p className="hint">
-                These are {formatDistance(metersBetween(place, other))} apart. The one that you keep has its own name
-                and pin, and the better of each other detail. It gains the other’s ratings, photos, saves, plans, posts
-                and owner, and old links lead to it.
+                These are {formatDistance(metersBetween(place, other))} apart. The place you choose keeps its name and
+                pin, and takes each other detail from the more reliable source. It gains the other’s ratings, photos,
+                saves, plans, posts and owner, and old links lead to it.
             </p>
             <div className="pair">
                 <Candidate place={place} other={other} areas={areas} />

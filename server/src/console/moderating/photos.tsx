@@ -34,7 +34,7 @@ export async function queue({context, actor, paging}: RequestContext): Promise<R
         <>
             Oldest first. Uploaders see why you reject a photo.{' '}
             <span className="wide-only">
-                A click or the arrows pick one, <kbd>Space</kbd> enlarges it and <kbd>U</kbd> undoes.
+                Click a photo or use the arrow keys. <kbd>Space</kbd> enlarges it, and <kbd>U</kbd> undoes.
             </span>
         </>
     );

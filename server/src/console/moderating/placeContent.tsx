@@ -48,7 +48,7 @@ function Nothing({
         <Empty title={`No hidden ${type}s`}>Those that a moderator hides can be restored here.</Empty>
     ) : (
         <Empty icon={icon} title={`No published ${type}s`}>
-            Any that wait for review are in their queue.
+            Items waiting for review aren’t listed here.
         </Empty>
     );
 }

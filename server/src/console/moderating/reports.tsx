@@ -31,9 +31,11 @@ function Groups({page, empty}: {page: Page<ReportGroup>; empty: ReactElement}): 
 }
 
 export async function queue({context, actor, paging}: RequestContext): Promise<ReactElement> {
-    const empty = <Empty title="No reports are waiting">Whatever diners and owners report arrives here.</Empty>;
+    const empty = <Empty title="No reports are waiting">Reports from diners and owners appear here.</Empty>;
     return (
-        <Screen title="Reports" lead="Each is shown as it was when reported. One decision closes all its reports.">
+        <Screen
+            title="Reports"
+            lead="Each item is shown as it was when reported. Your decision closes all reports of it.">
             <Tabs tabs={TABS} />
             <Groups page={await listOpenReports(context, actor, 'reported', paging)} empty={empty} />
         </Screen>
@@ -47,7 +49,7 @@ export async function decided({context, actor, paging}: RequestContext): Promise
         </Empty>
     );
     return (
-        <Screen title="Reports" lead="Latest first. Whatever was hidden can be restored.">
+        <Screen title="Reports" lead="Latest first. You can restore anything that was hidden.">
             <Tabs tabs={TABS} />
             <Groups page={await listDecidedReports(context, actor, paging)} empty={empty} />
         </Screen>
@@ -59,7 +61,7 @@ export async function held({context, actor, paging}: RequestContext): Promise<Re
     return (
         <Screen
             title="Held text"
-            lead="The filter stopped these, or they replace a hidden rating. Only their authors see them until you publish them.">
+            lead="Text caught by the word filter, and ratings that replace a hidden one. Only the author sees it until you publish it.">
             <Groups page={await listOpenReports(context, actor, 'held', paging)} empty={empty} />
         </Screen>
     );

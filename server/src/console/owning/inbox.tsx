@@ -18,7 +18,7 @@ const BLOCK_QUESTION = 'Block this guest? They won’t be told, and you will nev
 
 const LISTS = {
     open: {
-        lead: 'We e-mail you when a message waits unread.',
+        lead: 'We e-mail you if a message stays unread.',
         empty: (
             <Empty icon={mdiMessageOutline} title="No messages yet">
                 Diners can write to you from your page in the app.

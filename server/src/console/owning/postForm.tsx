@@ -63,7 +63,7 @@ export function PostFields(): ReactElement {
             <TextArea name="body" label="Description (optional)" hint={`Up to ${POST_LIMITS.body} characters.`} />
             <DateField name="date" label="Day" hint="Such as today, Friday or Jan 15." />
             <div className="pair tight">
-                <TextField name="startTime" label="Starts" hint="Such as 5 PM. An event needs one." />
+                <TextField name="startTime" label="Starts" hint="Such as 5 PM. Required for events." />
                 <TextField name="endTime" label="Ends" hint="Optional." />
             </div>
             <div className="reveals">

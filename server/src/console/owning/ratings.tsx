@@ -25,8 +25,8 @@ import {backToPlace} from './menu';
 
 const REPLY_HEADINGS: Record<Rating['state'], string> = {
     shown: 'Your reply',
-    held: 'Your reply, which waits for a moderator',
-    hidden: 'Your reply, which a moderator has hidden',
+    held: 'Your reply (waiting for review)',
+    hidden: 'Your reply (hidden by a moderator)',
 };
 
 const fill = ({reply}: Rating): Values => ({text: reply?.text ?? ''});

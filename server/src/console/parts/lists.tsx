@@ -59,7 +59,7 @@ interface PagedProps extends PagerProps {
 export function Paged({empty, children, ...pager}: PagedProps): ReactElement {
     const nothing = useFrame().requestContext.paging.cursor ? (
         <Empty icon={mdiPageLast} title="This is the end of the list">
-            Whatever you passed over is on the earlier pages.
+            Anything you skipped is on the earlier pages.
         </Empty>
     ) : (
         empty

@@ -89,8 +89,8 @@ export function WeekFields({prefix = '', label, empty, children}: WeekProps): Re
 export function HoursFields(): ReactElement {
     return (
         <WeekFields empty="Closed">
-            Write them as on the door: 11:30am–2:30pm, 5pm–1am. An empty day is closed. If every day is empty, the hours
-            show as unknown.
+            For example 11:30am–2:30pm, 5pm–1am. Leave a day empty if it’s closed. If every day is empty, the hours show
+            as unknown.
         </WeekFields>
     );
 }

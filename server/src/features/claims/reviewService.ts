@@ -17,6 +17,8 @@ export interface PendingClaim extends ClaimRow {
     placeName: string;
     placeStatus: PlaceStatus;
     placeAddress: string | null;
+    placePhone: string | null;
+    placeWebsite: string | null;
     tier: Tier;
     ownerUserId: string | null;
 }
@@ -27,6 +29,7 @@ function pendingClaims(db: Knex): Query<PendingClaim> {
         .join('users', 'users.id', 'userId')
         .where({state: 'pending'})
         .select('claims.*', 'email as accountEmail', 'place.name as placeName', 'address as placeAddress')
+        .select('contactPhone as placePhone', 'website as placeWebsite')
         .select('tier', 'ownerUserId', 'place.status as placeStatus')
         .select(db.raw(`users.status = 'suspended' as is_suspended`));
 }

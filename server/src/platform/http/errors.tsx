@@ -1,7 +1,8 @@
 import {Refusal, type ErrorBody} from '@sevenish/contract';
 import type {ErrorRequestHandler, Request, Response} from 'express';
 import type {Context} from '../context';
-import {Page, sendPage} from '../html/Page';
+import {ErrorPage} from '../html/ErrorPage';
+import {sendPage} from '../html/Page';
 import {RateLimited} from '../rateLimit';
 import {isOutage} from './outage';
 
@@ -28,12 +29,7 @@ export function sendRefusal(request: Request, response: Response, refusal: Refus
     const {status, code, message, fields} = refusal;
     response.status(status).setHeader('Cache-Control', 'no-store');
     if (request.accepts('json', 'html') === 'html') {
-        sendPage(
-            response,
-            <Page title={status === 404 ? 'Nothing here' : 'That didn’t work'}>
-                <p>{message}</p>
-            </Page>,
-        );
+        sendPage(response, <ErrorPage status={status} message={message} />);
     } else {
         response.type('json').json({code, message, fields, requestId} satisfies ErrorBody);
     }

@@ -9,7 +9,7 @@ export function AddPlaceForm({path, plan, place}: Pick<PartProps, 'path' | 'plan
     return (
         <form method="post" action={path}>
             <button
-                className="quiet wide"
+                className="quiet add"
                 name="restaurantId"
                 value={place.id}
                 aria-label={`Add to the vote: ${place.name}`}>

@@ -1,7 +1,6 @@
 import {
     describeMealHours,
     formatReasons,
-    formatTally,
     leaderOf,
     PLAN_LIMITS,
     REASON_LABELS,
@@ -9,30 +8,15 @@ import {
     VOTE_LABELS,
     VOTE_REASONS,
     type BallotPlace,
-    type Tally,
 } from '@sevenish/contract';
 import type {ReactElement} from 'react';
 import type {PartProps} from './partProps';
 import {PlaceSummary} from './PlaceSummary';
 import {Section} from './Section';
 import {Segments} from './Segments';
+import {TallyBar} from './TallyBar';
 
-/** Drawn with attributes, since the page allows no inline style. */
-function TallyBar({tally, voterCount}: {tally: Tally; voterCount: number}): ReactElement {
-    const {yes, fine, no} = tally;
-    return (
-        <div className="tally">
-            <svg viewBox={`0 0 ${voterCount} 1`} preserveAspectRatio="none" aria-hidden>
-                <rect className="yes" width={yes} height={1} />
-                <rect className="fine" x={yes} width={fine} height={1} />
-                <rect className="no" x={yes + fine} width={no} height={1} />
-            </svg>
-            <span>{formatTally(tally)}</span>
-        </div>
-    );
-}
-
-/** The chosen one sends no reason, which takes it back. */
+/** Tapping the chosen reason again sends none, which clears it. */
 function Reasons({path, place: {id, name, myReason}}: {path: string; place: BallotPlace}): ReactElement {
     return (
         <form

@@ -9,7 +9,7 @@ export function Footer({places, forMember}: {places: PlaceCard[]; forMember?: bo
             <p>
                 {forMember
                     ? 'This link stops working a day after the meal, or when you leave the plan.'
-                    : 'A guest’s name, answers, needs and messages are erased a day after the meal, but for a reported message.'}{' '}
+                    : 'Your name, answers, needs and messages are erased a day after the meal. We keep a copy of any reported message.'}{' '}
                 <a href={ACCOUNT_PAGES.privacy}>Privacy</a>
             </p>
             <StoreLinks />

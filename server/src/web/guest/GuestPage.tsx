@@ -36,16 +36,17 @@ function standingOf({plan, guest, organiserName}: Props): string | undefined {
 
 function Questions(props: Props & {name: string}): ReactElement {
     const {plan, name} = props;
-    const asked = takesSuggestions(plan) ? 'Answer for each place' : 'Tick the times that suit you';
+    const asked = takesSuggestions(plan) ? 'Answer for each place' : 'Pick the times that suit you';
     return (
         <>
+            <p id="instructions">{`${asked}, ${name}. Your answers save as you tap, and everyone sees the totals.`}</p>
             {offersTimes(plan) && <Times {...props} />}
             {takesSuggestions(plan) && <Ballot {...props} />}
-            <p id="progress" className={plan.hasVoted ? 'notice good' : 'details'}>
-                {plan.hasVoted
-                    ? `Thanks, ${name}. Your votes are in, and the result will show here.`
-                    : `${asked}, ${name}. Every tap is saved, and everyone sees the counts.`}
-            </p>
+            {plan.hasVoted && (
+                <p
+                    id="progress"
+                    className="notice good">{`Thanks, ${name}. Your votes are in, and the result will show here.`}</p>
+            )}
         </>
     );
 }
@@ -75,7 +76,7 @@ function Outside(props: Props): ReactElement | false {
     if (isMember) {
         return (
             <p id="member" className="invitation">
-                You’re in this plan as yourself now, with your answers.{' '}
+                You’re in this plan as yourself now, and your answers are kept.{' '}
                 <a href={planLink(plan.id)}>Open it in the app</a>
             </p>
         );

@@ -3,31 +3,27 @@ import type {ReactElement} from 'react';
 import {Field} from '../../platform/html/Field';
 import type {PartProps} from './partProps';
 
-const NO_BREAK_SPACE = '\u00a0';
-
-const alternatives = new Intl.ListFormat('en', {type: 'disjunction'});
+function Options({label, options}: {label: string; options: string[]}): ReactElement {
+    return (
+        <>
+            <dt>{label}</dt>
+            {options.map((option, index) => (
+                <dd key={index}>{option}</dd>
+            ))}
+        </>
+    );
+}
 
 function Invitation({plan, organiserName, now}: PartProps): ReactElement {
-    const times = offersTimes(plan) && (
-        <strong>
-            {alternatives.format(plan.times.map(time => formatTimeChoice(time, now).replaceAll(' ', NO_BREAK_SPACE)))}
-        </strong>
-    );
-    if (!takesSuggestions(plan)) {
-        return (
-            <div className="invitation">
-                {`${organiserName} asks ${times ? 'when you can make it: ' : 'whether you’re coming.'}`}
-                {times}
-            </div>
-        );
-    }
     return (
         <div className="invitation">
-            <p>
-                {`${organiserName} asks where you’d like to eat: `}
-                <strong>{alternatives.format(plan.places.map(({name}) => name))}</strong>
-            </p>
-            {times && <p>And when: {times}</p>}
+            {`${organiserName} ${plan.state === 'open' ? 'invites you to vote' : 'asks whether you’re coming'}.`}
+            <dl>
+                {takesSuggestions(plan) && <Options label="Where" options={plan.places.map(({name}) => name)} />}
+                {offersTimes(plan) && (
+                    <Options label="When" options={plan.times.map(time => formatTimeChoice(time, now))} />
+                )}
+            </dl>
         </div>
     );
 }
@@ -40,7 +36,7 @@ export function JoinForm(props: PartProps & {appLink: string}): ReactElement {
             <Invitation {...props} />
             <Field
                 label="Your first name"
-                hint="The people in this plan will see it. You need no account."
+                hint="Shown to the group. No account needed."
                 error={errors.displayName}
                 name="displayName"
                 defaultValue={attempt?.typed.displayName}

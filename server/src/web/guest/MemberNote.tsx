@@ -7,8 +7,8 @@ export function MemberNote({name, planId}: {name: string; planId: string}): Reac
         <Section id="you" title={`You’re here as ${name}`}>
             <div className="row">
                 <p className="details">
-                    Whoever has this link can answer for you in this plan, so keep it to yourself. The chat, and who
-                    else is coming, are in the app.
+                    Anyone with this link can answer for you, so don’t share it. Open the app to chat and see who’s
+                    coming.
                 </p>
                 <a className="button quiet" href={planLink(planId)}>
                     Open in Sevenish

@@ -13,7 +13,7 @@ export function PersonalLink({name, url, appLink}: Props): ReactElement {
         <Section id="you" title={`You’re here as ${name}`}>
             <div className="row">
                 <label htmlFor="personal-link" className="details">
-                    <strong>Your personal link</strong> brings your answers back in any browser. Keep it to yourself.
+                    <strong>Your personal link</strong> opens your answers in any browser. Don’t share it.
                 </label>
                 <div className="composer">
                     <input id="personal-link" value={url} readOnly />
@@ -23,7 +23,7 @@ export function PersonalLink({name, url, appLink}: Props): ReactElement {
                 </div>
                 {appLink && (
                     <p className="details">
-                        Have Sevenish? <a href={appLink}>Join as yourself in the app</a>, and your answers come along.
+                        Have Sevenish? <a href={appLink}>Join as yourself in the app</a> and keep your answers.
                     </p>
                 )}
             </div>

@@ -7,10 +7,10 @@ import {
     type FitNote,
     type MealHours,
     type PlaceCard,
-    type Point,
 } from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
+import {mapLink} from '../../platform/html/mapLink';
 
 interface Props {
     place: PlaceCard & {special?: string | null; fitNotes?: FitNote[]};
@@ -21,10 +21,6 @@ interface Props {
 const HOURS_CLASSES = {open: 'chip', closed: 'chip closed', unknown: 'chip special'};
 const FIT_CLASSES = {yes: 'chip good', unknown: 'chip special', no: 'chip closed'};
 const FACTS_SHOWN = 4;
-
-export function mapLink({lat, lng}: Point): string {
-    return `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=17/${lat}/${lng}`;
-}
 
 export function PlaceFacts({place, hours, leading}: Props): ReactElement {
     const {ratingAvg, ratingCount, priceLevel, address, facts = [], fitNotes = [], special} = place;

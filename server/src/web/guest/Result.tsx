@@ -3,15 +3,16 @@ import {
     explainResult,
     formatMealTime,
     formatReasons,
-    formatTally,
     PASSED_OVER_LABEL,
     PICKED_LABEL,
     rankByVotes,
 } from '@sevenish/contract';
 import type {ReactElement} from 'react';
+import {mapLink} from '../../platform/html/mapLink';
 import type {PartProps} from './partProps';
-import {mapLink, PlaceFacts, PlaceSummary} from './PlaceSummary';
+import {PlaceFacts, PlaceSummary} from './PlaceSummary';
 import {Section} from './Section';
+import {TallyBar} from './TallyBar';
 
 function headingOf({state, over}: PartProps['plan']): string {
     if (state === 'open') {
@@ -53,7 +54,7 @@ export function FinalTally({plan}: PartProps): ReactElement {
             {rankByVotes(plan.places).map(place => (
                 <div key={place.id} className="row">
                     <PlaceSummary place={place} />
-                    <p className="tally">{formatTally(place.tally)}</p>
+                    <TallyBar tally={place.tally} voterCount={plan.voterCount} />
                     {formatReasons(place.reasonCounts) && (
                         <p className="details">{formatReasons(place.reasonCounts)}</p>
                     )}

@@ -49,7 +49,7 @@ export function SafetyPage({path, messages: {items, nextCursor}, confirmation}: 
                 {items.map(message => (
                     <MessageRow key={message.id} {...message} />
                 ))}
-                {items.length === 0 && <p className="muted">Nobody else has written in this part of the chat.</p>}
+                {items.length === 0 && <p className="muted">No messages from others here.</p>}
                 {nextCursor && (
                     <a className="action" href={`?cursor=${encodeURIComponent(nextCursor)}`}>
                         Earlier messages

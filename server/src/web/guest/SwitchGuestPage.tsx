@@ -11,7 +11,7 @@ interface Props {
 export function SwitchGuestPage({path, linkName, browserName}: Props): ReactElement {
     return (
         <Page title={`This is ${linkName}’s personal link`}>
-            <p>{`This browser has joined as ${browserName}. If you switch, only ${browserName}’s own link leads back.`}</p>
+            <p>{`This browser has joined as ${browserName}. If you switch, you’ll need ${browserName}’s personal link to switch back.`}</p>
             <p>
                 <a className="button wide" href={path}>{`Stay as ${browserName}`}</a>
             </p>

@@ -15,18 +15,18 @@ function formatSentAt(sentAt: string, utcOffset: number, now: Date): string {
 
 function Entry({message, path, plan, now}: PartProps & {message: GuestViewMessage}): ReactElement {
     const {seq, mine, sender, line, body, place, removed, sentAt} = message;
-    const sent = <time dateTime={sentAt}>{formatSentAt(sentAt, plan.utcOffset, now)}</time>;
     if (line) {
         return (
             <li id={`message-${seq}`} className="line">
-                <bdi>{line}</bdi> · {sent}
+                <bdi>{line}</bdi>
             </li>
         );
     }
     return (
         <li id={`message-${seq}`} className={mine ? 'mine' : undefined}>
             <span className="sender">
-                <bdi>{mine ? 'You' : sender}</bdi> · {sent}
+                <bdi>{mine ? 'You' : sender}</bdi> ·{' '}
+                <time dateTime={sentAt}>{formatSentAt(sentAt, plan.utcOffset, now)}</time>
             </span>
             {place ? (
                 <div className="card">

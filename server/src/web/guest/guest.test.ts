@@ -22,7 +22,7 @@ test('a guest joins, votes, and later gets the result with a map link and a cale
     const {id, url, ana, ben, places, read} = await addLinkedPlan({title, startsAt: '2027-01-16T00:00:00Z'});
     const guest = await openAsGuest(url);
     const pages = [guest.page.toString()];
-    assert.match(guest.text, /^Tacos; <b>maybe<\/b>, ok\nTonight, 7 PM[^]*Ana asks/);
+    assert.match(guest.text, /^Tacos; <b>maybe<\/b>, ok\nTonight, 7 PM[^]*Ana invites you to vote/);
 
     await guest.join('Sam Whitfield');
     await guest.vote(places[1], 'no');
@@ -157,7 +157,7 @@ test('a guest ticks times one by one, and brings extra people', async () => {
     const {url, ana, read} = await addLinkedPlan({startsAt: times[0], times});
     const [guest, told] = [await openAsGuest(url), await listenAs(server, ana)];
     const counts = async () => (await read()).times.map(({count}) => count);
-    assert.match(guest.text, /Tonight\s7\sPM or Tonight\s8\sPM/);
+    assert.match(guest.text, /Tonight\s7\sPM\nTonight\s8\sPM/);
     await guest.press('Join and vote', {displayName: 'Sam', oldEnough: 'true'});
     await guest.press('Tonight 7 PM 0 can');
     await guest.press('Tonight 8 PM 0 can');

@@ -12,7 +12,7 @@ import {SafetyPage} from './SafetyPage';
 
 const CONFIRMATIONS = {
     report: 'Thank you. A moderator will look at that message.',
-    block: 'From now on, neither of you gets what the other writes here. They aren’t told.',
+    block: 'Blocked. You won’t see each other’s new messages here, and they aren’t told.',
     unblock: 'You’ve unblocked them.',
 };
 

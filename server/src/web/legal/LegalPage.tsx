@@ -13,22 +13,23 @@ export function LegalPage({title, operator, children}: Props): ReactElement {
     return (
         <Page title={title} styles={['accounts.css']}>
             {children}
-            <h2>Contact</h2>
-            <p>
-                This service is run by {operator.name}. Write to{' '}
-                <a href={`mailto:${operator.email}`}>{operator.email}</a> with any question, complaint or request.
-            </p>
-            <nav className="alternatives" aria-label="Related pages">
-                <a className="button plain" href={ACCOUNT_PAGES.terms}>
-                    Terms of use
-                </a>
-                <a className="button plain" href={ACCOUNT_PAGES.privacy}>
-                    Privacy
-                </a>
-                <a className="button plain" href={ACCOUNT_PAGES.deletion}>
-                    Delete account
-                </a>
-            </nav>
+            <footer>
+                <p>
+                    This service is run by {operator.name}. Write to{' '}
+                    <a href={`mailto:${operator.email}`}>{operator.email}</a> with any question, complaint or request.
+                </p>
+                <nav className="alternatives" aria-label="Related pages">
+                    <a className="button plain" href={ACCOUNT_PAGES.terms}>
+                        Terms of use
+                    </a>
+                    <a className="button plain" href={ACCOUNT_PAGES.privacy}>
+                        Privacy
+                    </a>
+                    <a className="button plain" href={ACCOUNT_PAGES.deletion}>
+                        Delete account
+                    </a>
+                </nav>
+            </footer>
         </Page>
     );
 }

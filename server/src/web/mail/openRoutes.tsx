@@ -8,8 +8,8 @@ import {StoreLinks} from '../StoreLinks';
 
 function OpenPage({link}: {link: string}): ReactElement {
     return (
-        <Page title="This is waiting in the app">
-            <p>Open it on the phone where you’re signed in to Sevenish.</p>
+        <Page title="Open this in the app">
+            <p>Use the phone where you’re signed in to Sevenish.</p>
             <p>
                 <a className="button wide" href={link}>
                     Open in Sevenish

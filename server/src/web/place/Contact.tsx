@@ -2,7 +2,7 @@ import {mdiBookOpenOutline, mdiMapMarkerOutline, mdiPhoneOutline} from '@mdi/js'
 import {callLink, describeLink, isWebAddress, whereaboutsOf, type Place} from '@sevenish/contract';
 import {compact, uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {mapLink} from '../guest/PlaceSummary';
+import {mapLink} from '../../platform/html/mapLink';
 import {Section} from '../guest/Section';
 import {iconPath} from '../iconPath';
 import {Line} from './Line';

@@ -15,9 +15,7 @@ export function StartAgain(): ReactElement {
 export function BackToApp({signedIn, href}: {signedIn: boolean; href: string}): ReactElement {
     return (
         <Page title={signedIn ? 'One more tap' : 'Sign-in cancelled'}>
-            <p className="muted">
-                {signedIn ? 'We know it’s you. Head back to the app.' : 'Nothing was shared with Sevenish.'}
-            </p>
+            <p className="muted">{signedIn ? 'Continue to finish signing in.' : 'Nothing was shared with Sevenish.'}</p>
             <a className="button wide" href={href}>
                 {signedIn ? 'Continue' : 'Back to Sevenish'}
             </a>

@@ -22,7 +22,7 @@ function Confirmation({email, permit}: {email: string; permit: string}): ReactEl
     return (
         <Page title="Delete this account for good?" styles={STYLES}>
             <p className="muted">
-                This is the account of <strong>{email}</strong>.
+                This deletes the account for <strong>{email}</strong>.
             </p>
             <ul>
                 <li>You are signed out on every phone, and your ratings, photos and messages disappear at once.</li>
