@@ -387,7 +387,7 @@ summary {
 
 .facts .facts dd {
     display: flow-root;
-    min-width: fit-content;
+    min-width: min(9rem, 100%);
 }
 
 .twin,

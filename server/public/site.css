@@ -77,6 +77,7 @@ h1 {
     font-size: var(--title);
     font-weight: 800;
     line-height: 1.2;
+    text-wrap: balance;
 }
 
 h2 {
