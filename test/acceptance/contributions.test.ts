@@ -39,7 +39,7 @@ test('check 4: a rating changes the average and the count, and rating again repl
     async function rate(stars, text, submitTitle) {
         await button(screen, 'Rate').click();
         await screen.getByRole('radio', {name: `${stars} stars`}).click();
-        await screen.getByLabel('In one line').fill(text);
+        await screen.getByLabel('Comment').fill(text);
         await button(screen, submitTitle).click();
     }
     await screen.getByRole('button', {name: /^Night Owl Noodles.*rated 5.0 by 1/}).click();

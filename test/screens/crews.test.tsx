@@ -258,7 +258,7 @@ it('lets whoever runs a crew rename it, add and remove people, and leave', async
     await press('Leave this crew');
     await screen.findByText(/Someone else will run it/);
     await press('Leave');
-    await screen.findByText('For the friends you often eat with');
+    await screen.findByRole('button', {name: /^Make a crew/});
     expect([crews, app.server.inputsOf('leaveCrew')]).toEqual([[], [{id: crew.id}]]);
 });
 
