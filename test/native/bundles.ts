@@ -1,8 +1,9 @@
 import {groupBy, sumBy} from 'es-toolkit';
 import assert from 'node:assert/strict';
+import {checkBuiltIns} from './hermes';
 import {assertNone} from './project';
-import {buildReleaseBundle, type BundledModule} from './releaseBundle';
-import {loadedAtStartUp} from './startUp';
+import {buildReleaseBundle, type BundledModule, packageOf} from './releaseBundle';
+import {runStartUp} from './startUp';
 
 const BUDGET_KB = {bytecode: 7000, assets: 300, startUp: 1500};
 
@@ -28,8 +29,7 @@ const LOADED_ON_FIRST_USE = [
 ];
 
 const kilobytes = (bytes: number) => Math.round(bytes / 1000);
-const sizeOf = (modules: BundledModule[]) => kilobytes(sumBy(modules, ({bytes}) => bytes));
-const packageOf = ({path}: BundledModule) => path.match(/^(?:.*node_modules\/)?((?:@[^/]+\/)?[^/]+)/)![1];
+const sizeOf = (modules: BundledModule[]) => kilobytes(sumBy(modules, ({code}) => Buffer.byteLength(code)));
 
 function describe(modules: BundledModule[]): string {
     const largest = Object.entries(groupBy(modules, packageOf))
@@ -48,7 +48,9 @@ export async function checkBundle(platform: string, scratch: string): Promise<st
     );
     assertNone(code.match(TEST_LOGIN) ?? [], 'Test logins');
 
-    const loaded = loadedAtStartUp(code);
+    const {loaded, globalNames} = runStartUp(code);
+    checkBuiltIns(modules, globalNames);
+
     const atStartUp = modules.filter(({id}) => loaded.has(id));
     assert.ok(
         atStartUp.some(({path}) => path === 'src/launch.tsx'),

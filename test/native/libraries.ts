@@ -1,7 +1,7 @@
 import {difference} from 'es-toolkit';
 import {globSync} from 'glob';
 import {join} from 'node:path';
-import {assertNone, readJson, run, runNode} from './project';
+import {assertNone, PATCHES, readJson, run, runNode} from './project';
 
 const listLinked = async (command: string, platform: string) =>
     JSON.parse(await runNode('node_modules/expo/bin/autolinking', command, '--json', '--platform', platform));
@@ -40,10 +40,9 @@ export async function checkLibraries(platform: 'ios' | 'android', scratch: strin
 }
 
 export async function checkPatches(): Promise<string[]> {
-    const patches = globSync('patches/*.patch').sort();
     // A patch can be undone only if it has been applied.
-    await run('git', 'apply', '--reverse', '--check', ...patches).catch(cause => {
+    await run('git', 'apply', '--reverse', '--check', ...PATCHES).catch(cause => {
         throw new Error('A patch is not applied. Run `npx patch-package`.', {cause});
     });
-    return patches;
+    return PATCHES;
 }

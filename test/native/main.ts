@@ -3,12 +3,16 @@ import assert from 'node:assert/strict';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {inspect, parseArgs} from 'node:util';
 import {checkAndroidProject} from './androidProject';
 import {checkAndroidLinks, checkIosLinks} from './appLinks';
 import {checkBundle} from './bundles';
 import {checkIosProject} from './iosProject';
 import {checkLibraries, checkPatches} from './libraries';
 import {readJson} from './project';
+import {RELEASE_CHECKS} from './release';
+import {checkSyntax} from './syntax';
+import {checkUnwanted} from './unwanted';
 
 function checkVersion(): string[] {
     const {version} = readJson('package.json');
@@ -16,11 +20,15 @@ function checkVersion(): string[] {
     return [version];
 }
 
+const {values: options} = parseArgs({options: {release: {type: 'boolean'}}});
 const scratch = mkdtempSync(join(tmpdir(), 'sevenish-native-'));
 
 const checks = {
+    ...(options.release && RELEASE_CHECKS),
     Version: checkVersion,
     Patches: checkPatches,
+    'Copyleft and trackers': checkUnwanted,
+    'Swift and Kotlin': checkSyntax,
     'iOS project': checkIosProject,
     'Android project': checkAndroidProject,
     'iOS links': () => checkIosLinks(scratch),
@@ -35,7 +43,9 @@ for (const [name, check] of Object.entries(checks)) {
     try {
         console.log([`✔ ${name}`, ...(await check())].join('\n    '));
     } catch (error) {
-        console.error(`✖ ${name}\n`, error);
+        const reason =
+            error instanceof assert.AssertionError && !error.generatedMessage ? error.message : inspect(error);
+        console.error(`✖ ${name}\n${reason}`.replaceAll('\n', '\n    '));
         process.exitCode = 1;
     }
 }

@@ -3,8 +3,11 @@ import {execFile} from 'node:child_process';
 import {readFileSync} from 'node:fs';
 import {promisify} from 'node:util';
 import {XMLParser, XMLValidator} from 'fast-xml-parser';
+import {globSync} from 'glob';
 
 export const APP_ID = 'app.sevenish';
+
+export const PATCHES = globSync('patches/*.patch').sort();
 
 export const readText = (path: string) => readFileSync(path, 'utf8');
 

@@ -8,8 +8,10 @@ import {readJson, readText, run, runNode} from './project';
 export interface BundledModule {
     id: number;
     path: string;
-    bytes: number;
+    code: string;
 }
+
+export const packageOf = ({path}: BundledModule) => path.match(/^(?:.*node_modules\/)?((?:@[^/]+\/)?[^/]+)/)![1];
 
 const HERMESC = `node_modules/hermes-compiler/hermesc/${{darwin: 'osx', win32: 'win64'}[process.platform] ?? 'linux64'}-bin/hermesc`;
 
@@ -21,7 +23,7 @@ function splitIntoModules(code: string, sources: string[]): BundledModule[] {
     return texts.map((text, index) => ({
         id: Number(text.match(/,(\d+),\[[\w,]*\]\);$/m)![1]),
         path: paths[index],
-        bytes: Buffer.byteLength(text),
+        code: text,
     }));
 }
 

@@ -1,6 +1,7 @@
-import {runInNewContext} from 'node:vm';
+import {createContext, runInContext} from 'node:vm';
+import {MISSING_BUILT_INS} from './hermes';
 
-/** Answers every question with itself, and so stands for any native module, or for a promise that never settles. */
+/** Stands in for any native module: each property and call gives another such object. Awaiting it never ends. */
 function anything(known: Record<PropertyKey, unknown> = {}): any {
     const answers = {[Symbol.toPrimitive]: () => '', [Symbol.iterator]: () => [].values(), ...known};
     return new Proxy(function () {}, {
@@ -9,8 +10,8 @@ function anything(known: Record<PropertyKey, unknown> = {}): any {
     });
 }
 
-/** Runs a release bundle up to where it waits for the native side to ask for a screen. Gives the modules that loaded. */
-export function loadedAtStartUp(code: string): Set<number> {
+/** Runs a release bundle, without the built-ins that Hermes lacks, until it waits to be asked for a screen. */
+export function runStartUp(code: string): {loaded: Set<number>; globalNames: string[]} {
     const loaded = new Set<number>();
     let defineModule: Function;
     const nativeModules = anything({
@@ -32,10 +33,14 @@ export function loadedAtStartUp(code: string): Set<number> {
         __workletsModuleProxy: anything(),
         __reanimatedModuleProxy: anything(),
         ...Object.fromEntries(
-            ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'requestAnimationFrame'].map(name => [
-                name,
-                () => 0,
-            ]),
+            [
+                'setTimeout',
+                'clearTimeout',
+                'setInterval',
+                'clearInterval',
+                'requestAnimationFrame',
+                'cancelAnimationFrame',
+            ].map(name => [name, () => 0]),
         ),
         set __d(define: Function) {
             defineModule = define;
@@ -57,6 +62,8 @@ export function loadedAtStartUp(code: string): Set<number> {
             }
         },
     };
-    runInNewContext(code, phone, {filename: 'bundle', displayErrors: false});
-    return loaded;
+    const context = createContext(phone);
+    runInContext(MISSING_BUILT_INS.map(builtIn => `delete ${builtIn};`).join(''), context);
+    runInContext(code, context, {filename: 'bundle', displayErrors: false});
+    return {loaded, globalNames: runInContext('Object.getOwnPropertyNames(globalThis)', context)};
 }
