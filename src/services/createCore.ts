@@ -9,6 +9,7 @@ import {reloadOnChanges} from './cache/liveQueries';
 import {persistCache} from './cache/persistCache';
 import {createConnection} from './connection/createConnection';
 import {createLinkRouter} from './links/createLinkRouter';
+import {closingPopupsFirst, createPopups} from './navigation/popups';
 import {createNotices} from './notices';
 import {createPreferences} from './preferences';
 import {createSession} from './session/createSession';
@@ -19,7 +20,9 @@ async function forgetPictures() {
 }
 
 /** The services that belong to no feature. Each feature's own are built on these. */
-export function createCore(platform: Platform) {
+export function createCore(device: Platform) {
+    const popups = createPopups();
+    const platform: Platform = {...device, navigator: closingPopupsFirst(device.navigator, popups)};
     const connection = createConnection(platform, createSend(platform));
     const session = createSession(platform, connection);
     const api = createApi(platform.settings.serverUrl, connection.send, session);
@@ -42,6 +45,7 @@ export function createCore(platform: Platform) {
         queries,
         offlineCopies,
         notices,
+        popups,
         api,
         socket,
         preferences: createPreferences(),

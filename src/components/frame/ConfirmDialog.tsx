@@ -1,10 +1,8 @@
-import {Dialog} from '@rneui/themed';
 import {ScrollView, View} from 'react-native';
-import {useBackdrop} from '../../hooks/gestures/useBackdrop';
 import {themedStyles} from '../../hooks/theme/themedStyles';
 import type {Confirmation} from '../../services/navigation/dialogs';
-import AfterClosing from '../AfterClosing';
 import Button from '../Button';
+import Popup from '../Popup';
 import Text from '../Text';
 
 interface Props extends Confirmation {
@@ -14,26 +12,23 @@ interface Props extends Confirmation {
 }
 
 const useStyles = themedStyles(colors => ({
-    backdrop: {backgroundColor: colors.scrim},
-    dialog: {width: '86%', maxWidth: 340, maxHeight: '86%', borderRadius: 20, backgroundColor: colors.floating},
+    dialog: {
+        width: '86%',
+        maxWidth: 340,
+        maxHeight: '86%',
+        padding: 20,
+        borderRadius: 20,
+        backgroundColor: colors.floating,
+    },
     content: {gap: 8},
     buttons: {gap: 8, marginTop: 12},
 }));
 
 export default function ConfirmDialog({visible, onAnswer, onClosed, ...question}: Props) {
     const styles = useStyles();
-    const backdrop = useBackdrop(() => onAnswer(false));
     const {title, message, confirmTitle, cancelTitle = 'Cancel', destructive} = question;
     return (
-        <Dialog
-            isVisible={visible}
-            aria-label={title}
-            animationType="fade"
-            statusBarTranslucent
-            navigationBarTranslucent
-            {...backdrop}
-            backdropStyle={styles.backdrop}
-            overlayStyle={styles.dialog}>
+        <Popup {...{visible, title, onClosed}} onClose={() => onAnswer(false)} style={styles.dialog}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
                 <Text role="heading" variant="heading">
                     {title}
@@ -48,7 +43,6 @@ export default function ConfirmDialog({visible, onAnswer, onClosed, ...question}
                     <Button kind="tinted" title={cancelTitle} onPress={() => onAnswer(false)} />
                 </View>
             </ScrollView>
-            <AfterClosing run={onClosed} />
-        </Dialog>
+        </Popup>
     );
 }

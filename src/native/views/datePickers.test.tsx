@@ -2,6 +2,8 @@ import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {ThemeProvider} from '@rneui/themed';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Settings} from 'luxon';
+import {ServicesContext} from '../../hooks/useServices';
+import {createPopups} from '../../services/navigation/popups';
 import {THEMES} from '../../styles/theme';
 import DateDialog from './DateDialog';
 import DateSheet from './DateSheet';
@@ -51,7 +53,9 @@ test('Android’s clock is held to the limits', () => {
 test('iOS’s wheels choose nothing until Done, and can be closed', () => {
     render(
         <ThemeProvider theme={THEMES.light}>
-            <DateSheet {...BIRTHDAY} />
+            <ServicesContext value={{popups: createPopups()}}>
+                <DateSheet {...BIRTHDAY} />
+            </ServicesContext>
         </ThemeProvider>,
     );
     fireEvent(screen.UNSAFE_getByType('Wheels'), 'valueChange', {}, new Date(1994, 2, 9));
