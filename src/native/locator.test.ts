@@ -42,6 +42,18 @@ test('on Android an approximate grant is enough, and is not asked about again', 
     expect(Geolocation.getCurrentPosition.mock.lastCall[2]).toMatchObject({enableHighAccuracy: false, timeout: 10_000});
 });
 
+test.each([
+    ['will do under an approximate', [ACCESS_COARSE_LOCATION], FOUND],
+    ['is too old under a precise', [ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION], {status: 'unavailable'}],
+])('on Android a position from nine minutes ago %s grant', async (_, granted, result) => {
+    runOn('android');
+    jest.spyOn(PermissionsAndroid, 'check').mockImplementation(async name => granted.includes(name));
+    Geolocation.getCurrentPosition.mockImplementationOnce((found, fail, {maximumAge}) =>
+        maximumAge > 9 * 60_000 ? found({coords: {latitude: 40.7, longitude: -73.9}}) : fail({code: 3}),
+    );
+    expect(await locator.locate()).toEqual(result);
+});
+
 test.each(['denied', 'never_ask_again'])('on Android the answer %s reads no position', async answer => {
     answerOnAndroid(answer);
     expect(await locator.locate()).toEqual({status: 'denied'});

@@ -6,7 +6,11 @@ import type {LocateResult, Locator} from '../definitions/Locator';
 const PERMISSION_DENIED = 1;
 
 // High accuracy fails under an approximate grant, and the library's own timeout is ten minutes.
-const OPTIONS = {enableHighAccuracy: false, timeout: 10_000, maximumAge: 60_000};
+const OPTIONS = {enableHighAccuracy: false, timeout: 10_000};
+
+const MAX_AGE_MS = 60_000;
+// Android renews an approximate position only about every ten minutes, so waiting for a fresher one times out.
+const MAX_APPROXIMATE_AGE_MS = 15 * 60_000;
 
 Geolocation.setRNConfiguration({
     // On Android the library would ask again at every use after an approximate grant.
@@ -30,12 +34,12 @@ const awaitAnswerOnIos = once(
     () => new Promise(answer => Geolocation.requestAuthorization(() => answer(null), answer)),
 );
 
-function readPosition(): Promise<LocateResult> {
+function readPosition(maximumAge: number): Promise<LocateResult> {
     return new Promise(resolve =>
         Geolocation.getCurrentPosition(
             ({coords}) => resolve({status: 'found', position: {lat: coords.latitude, lng: coords.longitude}}),
             ({code}) => resolve({status: code === PERMISSION_DENIED ? 'denied' : 'unavailable'}),
-            OPTIONS,
+            {...OPTIONS, maximumAge},
         ),
     );
 }
@@ -44,9 +48,12 @@ export const locator: Locator = {
     async locate() {
         if (Platform.OS === 'ios') {
             await awaitAnswerOnIos();
-        } else if (!(await askOnAndroid())) {
+            return readPosition(MAX_AGE_MS);
+        }
+        if (!(await askOnAndroid())) {
             return {status: 'denied'};
         }
-        return readPosition();
+        const precise = await PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.ACCESS_FINE_LOCATION);
+        return readPosition(precise ? MAX_AGE_MS : MAX_APPROXIMATE_AGE_MS);
     },
 };

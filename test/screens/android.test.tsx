@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {POSITION} from '../app/platform';
 import {runOn} from '../app/runOn';
 import {press, startApp} from '../app/startApp';
 import {areaRoutes} from '../fakeRoutes/areas';
@@ -34,4 +35,17 @@ test.each([
     await screen.findByLabelText('Message');
 
     expect(screen.UNSAFE_queryAllByType(KeyboardProvider)).toHaveLength(count);
+});
+
+test.each([
+    ['a failed fix keeps a recent position', 'unavailable', 59, {status: 'found', position: POSITION}],
+    ['a failed fix drops a position that is an hour old', 'unavailable', 60, {status: 'unavailable'}],
+    ['a refusal drops the position at once', 'denied', 1, {status: 'denied'}],
+])('%s', async (_, status, minutes, expected) => {
+    const {services, platform} = await startApp();
+    await services.location.locate();
+    jest.setSystemTime(Date.now() + minutes * 60_000);
+    platform.locator.locate.mockResolvedValue({status});
+
+    expect(await services.location.locate()).toEqual(expected);
 });
