@@ -1,10 +1,14 @@
-import {useImperativeHandle, useRef, useState} from 'react';
-import {View} from 'react-native';
-import MapView, {Marker, type MapStyleElement} from 'react-native-maps';
+import {useCallback, useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {Platform, View} from 'react-native';
+import MapView, {Marker, type MapStyleElement, type Region} from 'react-native-maps';
 import type {MapProps} from '../../definitions/Views';
+import {useKeyboardShown} from '../../hooks/layout/useKeyboardShown';
+import {useDebounced} from '../../hooks/time/useDebounced';
 import {toBox, toRegion} from './regions';
 
 const MOVE_MS = 350;
+// Time for the map to regain its size and padding after the keyboard has gone. New padding cuts a move short.
+const RESIZE_MS = 200;
 
 // The map's own place pins would look like results that cannot be opened.
 const WITHOUT_BUSINESSES: MapStyleElement[] = [{featureType: 'poi.business', stylers: [{visibility: 'off'}]}];
@@ -12,29 +16,26 @@ const WITHOUT_BUSINESSES: MapStyleElement[] = [{featureType: 'poi.business', sty
 export default function NativeMap({ref, initialBox, markers, padding, onSettle, style}: MapProps) {
     const map = useRef<MapView>(null);
     const [initialRegion] = useState(() => toRegion(initialBox));
-    // Android drops a move that is asked for before the map is ready.
-    const isReady = useRef(false);
-    const awaitedRegion = useRef(initialRegion);
+    const [isReady, setReady] = useState(false);
+    const keyboardShown = useKeyboardShown();
+    const keyboardWasShown = useDebounced(keyboardShown, RESIZE_MS);
+    // Android drops a move until the map is ready. Its keyboard shrinks the map, so a move would zoom far out.
+    const canMove = isReady && !(Platform.OS === 'android' && (keyboardShown || keyboardWasShown));
+    const awaitedRegion = useRef<Region>(undefined);
 
-    useImperativeHandle(
-        ref,
-        () => ({
-            show(box) {
-                awaitedRegion.current = toRegion(box);
-                if (isReady.current) {
-                    map.current?.animateToRegion(awaitedRegion.current, MOVE_MS);
-                }
-            },
-        }),
-        [],
-    );
-
-    function catchUp() {
-        if (!isReady.current && awaitedRegion.current !== initialRegion) {
+    const catchUp = useCallback(() => {
+        if (canMove && awaitedRegion.current) {
             map.current?.animateToRegion(awaitedRegion.current, MOVE_MS);
+            awaitedRegion.current = undefined;
         }
-        isReady.current = true;
-    }
+    }, [canMove]);
+    useEffect(catchUp, [catchUp]);
+    useImperativeHandle(ref, () => ({
+        show(box) {
+            awaitedRegion.current = toRegion(box);
+            catchUp();
+        },
+    }));
 
     return (
         <MapView
@@ -48,8 +49,9 @@ export default function NativeMap({ref, initialBox, markers, padding, onSettle, 
             pitchEnabled={false}
             toolbarEnabled={false}
             moveOnMarkerPress={false}
-            onMapReady={catchUp}
-            onRegionChangeComplete={region => onSettle?.(toBox(region))}>
+            onMapReady={() => setReady(true)}
+            // While a move waits, a rest at the old place would pass for a pan.
+            onRegionChangeComplete={region => !awaitedRegion.current && onSettle?.(toBox(region))}>
             {markers?.map(({key, lat, lng, label, element, anchor, onPress}) => (
                 <Marker
                     key={key}
