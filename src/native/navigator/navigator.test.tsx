@@ -26,11 +26,11 @@ const navigator = createNavigator();
 const [pressButton] = presses.mock.lastCall;
 
 const loaded = [];
-for (const route of ['map', 'friends', 'place', 'form']) {
+for (const route of ['map', 'friends', 'place', 'form', 'thread']) {
     navigator.register(route, () => {
         loaded.push(route);
         const Component = props => <Text testID="content" route={route} {...props} />;
-        return {Component, options: {topBar: {title: `The ${route}`}}};
+        return {Component, options: {topBar: {title: `The ${route}`}, hidesTabs: route === 'thread'}};
     });
 }
 
@@ -57,6 +57,15 @@ test('the keyboard does not follow into the next screen', async () => {
     const dismiss = jest.spyOn(Keyboard, 'dismiss');
     await settle(() => navigator.push(shown().componentId, {route: 'place', params: {placeId: '8'}}));
     expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+    ['thread', {drawBehind: true}],
+    ['form', undefined],
+])('only a screen that hides the tabs pads itself for Android’s navigation bar: %s', async (route, navigationBar) => {
+    const push = jest.spyOn(Navigation, 'push');
+    await settle(() => navigator.push(shown().componentId, {route, params: {id: '9'}}));
+    expect(push.mock.lastCall[1].component.options.navigationBar).toEqual(navigationBar);
 });
 
 test('a double tap opens one screen', async () => {

@@ -94,7 +94,9 @@ export function toOptions({topBar, hidesTabs, lightStatusBar}: ScreenOptions): O
             ...(topBar.hidden && {drawBehind: true, backgroundColor: themed('background', CLEAR)}),
             ...(lightStatusBar && {style: 'light'}),
         },
-        ...(hidesTabs && {bottomTabs: {visible: false}}),
+        // With the tab bar hidden, Android would pad both the tabs and the screen for its navigation bar.
+        // Drawn behind that bar, the screen is padded once, by its own safe area, as on iOS.
+        ...(hidesTabs && {bottomTabs: {visible: false}, navigationBar: {drawBehind: true}}),
     };
 }
 
