@@ -1,9 +1,10 @@
 import type {SignInProvider} from '@sevenish/contract';
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {ActivityIndicator, Image, StyleSheet} from 'react-native';
 import {FIXED_COLORS, GUTTER, RADIUS} from '../../styles/tokens';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
+import {PROVIDER_ARTWORK} from './providerArtwork';
 
 const {amber, black, ink, white} = FIXED_COLORS;
 
@@ -31,13 +32,31 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS,
     },
     title: {flexShrink: 1},
+    logo: {width: 20, height: 20},
+    // Apple's file includes its own margins, and must be as tall as the button.
+    appleLogo: {width: 37, height: 52, marginVertical: -8, marginHorizontal: -8},
 });
 
+function Mark({provider}: Pick<Props, 'provider'>) {
+    const {icon, color} = LOOKS[provider];
+    const artwork = PROVIDER_ARTWORK[provider];
+    return artwork ? (
+        <Image
+            aria-hidden
+            source={artwork}
+            resizeMode="contain"
+            style={provider === 'apple' ? styles.appleLogo : styles.logo}
+        />
+    ) : (
+        <Icon name={icon} style={{color}} />
+    );
+}
+
 export default function ProviderButton({provider, busy, onPress}: Props) {
-    const {title, icon, color, backgroundColor} = LOOKS[provider];
+    const {title, color, backgroundColor} = LOOKS[provider];
     return (
         <Touchable aria-label={title} aria-busy={busy} onPress={onPress} style={[styles.button, {backgroundColor}]}>
-            {busy ? <ActivityIndicator color={color} aria-hidden /> : <Icon name={icon} style={{color}} />}
+            {busy ? <ActivityIndicator color={color} aria-hidden /> : <Mark provider={provider} />}
             <Text variant="rowTitle" style={[styles.title, {color}]}>
                 {title}
             </Text>
