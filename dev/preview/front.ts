@@ -33,12 +33,14 @@ export function createFront({app, routes, push, basemap}: Parts): Express {
         .use(routes)
         .use(files('dev/public'))
         .use('/leaflet', files('node_modules/leaflet/dist'))
+        .use('/hls', files('node_modules/hls.js/dist'))
         .use('/icons', files('node_modules/@react-native-vector-icons/material-design-icons/fonts'))
         .get('/feeds/basemap', (_request, response) => response.json(basemap))
         .get('/feeds/pushes', (request, response) => response.json(push.collect(String(request.query.token))));
     return express()
         .disable('x-powered-by')
         .use(PREVIEW_PATH, preview)
+        .use('/assets/assets', files('assets'))
         .get('/', (_request, response) => response.redirect(`${PREVIEW_PATH}/`))
         .use(allowOwnFrames, (request, response) => app(request, response));
 }

@@ -1,21 +1,19 @@
-import {noop} from 'es-toolkit';
-import {useEffect, useRef} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {View} from 'react-native';
 import type {VideoProps} from '../../../src/definitions/Views';
 import {DEMO_CAMERA_PATH} from '../../preview/api';
 import {filmDiningRoom} from './diningRoom';
+import {playStream} from './playStream';
 
 export default function Video({url, paused, onProgress, onError, style}: VideoProps) {
     const player = useRef<HTMLVideoElement>(null);
-    const isDemo = url.endsWith(DEMO_CAMERA_PATH);
+    const fail = useEffectEvent(onError);
 
-    useEffect(() => (isDemo && player.current ? filmDiningRoom(player.current) : undefined), [isDemo]);
     useEffect(() => {
-        if (paused) {
-            player.current?.pause();
-        } else {
-            // A stream that can't play also raises the error event.
-            player.current?.play().catch(noop);
+        if (player.current && !paused) {
+            return url.endsWith(DEMO_CAMERA_PATH)
+                ? filmDiningRoom(player.current)
+                : playStream(player.current, url, () => fail());
         }
     }, [url, paused]);
 
@@ -23,7 +21,7 @@ export default function Video({url, paused, onProgress, onError, style}: VideoPr
         <View style={style}>
             <video
                 ref={player}
-                src={isDemo ? undefined : url}
+                autoPlay
                 muted
                 playsInline
                 onTimeUpdate={() => onProgress()}
