@@ -33,6 +33,7 @@ export default function Popup({visible, title, onClose, onClosed, style, childre
     const noteGone = useTrackedPopup(visible, onClose);
     // A tap outside closes it, but not the second half of the double tap that opened it.
     const {onPress, onPressIn} = useAimedPress({onPress: () => onClose()});
+    const backdrop = {accessible: false, tabIndex: -1, onPress} as const;
     return (
         <Overlay
             isVisible={visible}
@@ -43,7 +44,7 @@ export default function Popup({visible, title, onClose, onClosed, style, childre
             onBackdropPress={onClose}
             // Overlay hands this to its Pressable, though its type leaves the event out.
             onPressIn={onPressIn as () => void}
-            pressableProps={{accessible: false, tabIndex: -1, onPress}}
+            pressableProps={backdrop}
             backdropStyle={styles.backdrop}
             overlayStyle={style}>
             {children}
