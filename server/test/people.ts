@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {memoize} from 'es-toolkit';
 import {createUser} from '../src/features/accounts/profile/userQueries';
 import {signAccessToken} from '../src/features/accounts/sessions/accessTokens';
 import type {ConsoleActor} from '../src/features/moderation/moderator';
@@ -24,7 +25,9 @@ export async function addPerson(
     });
     const [session] = await context.db('sessions').insert({userId: id, createdAt}, ['id']);
     const actor = {id, sessionId: session!.id};
-    const accessToken = () => signAccessToken(context, actor);
+    // Tokens that are signed in the same second are identical.
+    const tokenAt = memoize((_second: number) => signAccessToken(context, actor));
+    const accessToken = () => tokenAt(Math.floor(context.clock.now().getTime() / 1000));
     return {id, email, displayName, actor, accessToken, ...createClient(url, accessToken)};
 }
 

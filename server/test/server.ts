@@ -27,6 +27,10 @@ export const TEST_ENVIRONMENT = {
 /** A Friday, hours from midnight in London, New York and Los Angeles. */
 const USUAL_START = '2026-06-12T16:00:00Z';
 
+const DUE_JOBS = `
+    select from graphile_worker.jobs
+    where task_identifier = any(?) and (locked_at is not null or (run_at <= now() and attempts < max_attempts))`;
+
 const marks = defineTopic<string>('marks');
 
 interface Options extends Partial<Omit<ServerParts, 'clock'>> {
@@ -90,12 +94,7 @@ export async function startTestServer({
 
     /** Waits until no job is due or running. */
     async function finishJobs() {
-        await eventually(async () => {
-            const due = await db('graphile_worker.jobs')
-                .whereIn('taskIdentifier', jobNames)
-                .whereRaw('(locked_at is not null or (run_at <= now() and attempts < max_attempts))');
-            return due.length === 0;
-        });
+        await eventually(async () => (await db.raw(DUE_JOBS, [jobNames]).options({name: 'due jobs'})).rowCount === 0);
     }
 
     const marksHeard = new Set<string>();
