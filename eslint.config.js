@@ -31,10 +31,24 @@ module.exports = [
         },
     },
     {
+        // No rule here reads JSDoc or needs the names of built-in types.
+        files: ['**/*.{ts,tsx}'],
+        languageOptions: {parserOptions: {jsDocParsingMode: 'none', lib: []}},
+    },
+    {
+        // These rules are slow, and look only at JSX.
+        files: ['**/*.ts'],
+        rules: {'react/no-unstable-nested-components': 'off', 'react-native/no-inline-styles': 'off'},
+    },
+    {
         files: ['**/*.{js,ts,tsx}'],
         ignores: TESTS,
         plugins: {import: importPlugin},
-        settings: {'import/resolver': {node: {extensions: ['.js', '.ts', '.tsx']}}},
+        settings: {
+            // Otherwise the search for cycles parses every library.
+            'import/ignore': ['node_modules'],
+            'import/resolver': {node: {extensions: ['.js', '.ts', '.tsx']}},
+        },
         rules: {'import/no-restricted-paths': ['error', {zones}]},
     },
     {
