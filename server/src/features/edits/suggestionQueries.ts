@@ -13,7 +13,7 @@ export function editsBy(db: Knex, userId: string): Query<Edit> {
 }
 
 export function pendingEdits(db: Knex): Query<EditRow> {
-    return db('placeEdits').where({state: 'pending'});
+    return db<EditRow, EditRow[]>('placeEdits').where({state: 'pending'});
 }
 
 /** An owner is shown nothing from a person whom they blocked, or who is suspended. Moderators decide those. */
