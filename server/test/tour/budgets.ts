@@ -56,7 +56,7 @@ export const BUDGETS: Record<EndpointName, [statements: number, kilobytes?: numb
     acceptFriendRequest: [15],
     startConversation: [8],
     getConversation: [1],
-    listMessages: [2, 13],
+    listMessages: [1, 13],
     markConversationRead: [9],
     muteConversation: [8],
     unmuteConversation: [8],

@@ -16,7 +16,7 @@ import {withCurrentIds} from '../movedIds';
 import {RateLimited} from '../rateLimit';
 import {readJsonBody, readUpload} from './bodies';
 import {withinCapacity} from './capacity';
-import {compress, SMALLEST_COMPRESSED_BYTES} from './compress';
+import {compress, sendWhole} from './compress';
 import {networkOf} from './network';
 import {shares, type SHARES} from './shares';
 
@@ -69,8 +69,13 @@ function inputOf(context: Context, endpoint: Endpoint, request: Request): unknow
 
 /** Whose token it is isn't known until it is checked, so the checks take turns by the token itself. */
 function identify(context: Context, {headers: {authorization}}: Request): Promise<Actor> {
-    const check = () => authenticator(context)(context, authorization);
-    return authorization ? shares(context).tokenChecks(authorization, () => withinCapacity(context, check)) : check();
+    const authenticate = authenticator(context);
+    if (!authorization) {
+        return authenticate(context);
+    }
+    return shares(context).tokenChecks(authorization, () =>
+        withinCapacity(context, () => authenticate(context, authorization)),
+    );
 }
 
 interface Arrival {
@@ -104,21 +109,12 @@ function shareFor(endpoint: Endpoint, actor: Actor | undefined): keyof typeof SH
     return endpoint.download ? 'downloads' : 'calls';
 }
 
-function sendJson({request, response}: Exchange, status: number, json: string | Buffer): void {
-    const bytes = Buffer.byteLength(json);
-    // The middleware costs about as much as routing does, even when it then leaves the reply alone.
-    if (bytes >= SMALLEST_COMPRESSED_BYTES && request.headers['accept-encoding']) {
-        compress(request, response, noop);
-    }
-    response.status(status).setHeader('Content-Type', 'application/json; charset=utf-8');
-    response.setHeader('Content-Length', bytes).end(json);
-}
-
-function sendReply({output, status, download}: Endpoint, exchange: Exchange, reply: unknown): void {
+function sendReply({output, status, download}: Endpoint, response: Response, reply: unknown): void {
     if (output) {
-        sendJson(exchange, status ?? 200, reply instanceof JsonText ? reply.text : JSON.stringify(reply));
+        const json = reply instanceof JsonText ? reply.text : JSON.stringify(reply);
+        sendWhole(response.status(status ?? 200), 'application/json', json);
     } else if (!download) {
-        exchange.response.status(204).end();
+        response.status(204).end();
     }
 }
 
@@ -142,10 +138,11 @@ async function answer(context: Context, endpoint: Endpoint, handler: AnyHandler,
         if (endpoint.download) {
             compress(request, response, noop);
         }
-        const call = () => handler(context, ...(actor ? [actor] : []), inputOf(context, endpoint, request), exchange);
-        const resource = endpoint.download ? 'downloads' : 'calls';
-        const reply = await (endpoint === endpoints.checkHealth ? call() : withinCapacity(context, call, resource));
-        sendReply(endpoint, exchange, reply);
+        const given = [...(actor ? [actor] : []), inputOf(context, endpoint, request), exchange];
+        const reply = await (endpoint === endpoints.checkHealth
+            ? handler(context, ...given)
+            : withinCapacity(context, () => handler(context, ...given), endpoint.download ? 'downloads' : 'calls'));
+        sendReply(endpoint, response, reply);
     });
 }
 

@@ -1,7 +1,7 @@
 import {pino, type DestinationStream, type Logger} from 'pino';
 
 // One write for many lines. Pino flushes what is left as the process exits.
-const BUFFERED = {sync: false, minLength: 4096, periodicFlush: 250};
+const BUFFERED = {sync: false, minLength: 12_288, periodicFlush: 250};
 
 /** Database and mail errors quote the values that they refuse, so an error's message never reaches the log. */
 function withoutMessage(thrown: unknown): object {
