@@ -108,6 +108,8 @@ export async function listTourStops(context: Context): Promise<Destination[]> {
         'Settings/Blocked': undefined,
         'Settings/DeleteAccount': undefined,
         'Settings/About': undefined,
+        'Settings/Licences': undefined,
+        'Settings/Licence': {name: 'react'},
     };
     const otherStates = [
         ['Plans/New', {crewId, friendIds: [mara.id]}] as const,

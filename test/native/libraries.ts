@@ -1,10 +1,8 @@
 import {difference} from 'es-toolkit';
 import {globSync} from 'glob';
 import {join} from 'node:path';
+import {listLinked} from '../../dev/licences/autolinking';
 import {assertNone, PATCHES, readJson, run, runNode} from './project';
-
-const listLinked = async (command: string, platform: string) =>
-    JSON.parse(await runNode('node_modules/expo/bin/autolinking', command, '--json', '--platform', platform));
 
 /** Runs the autolinking and the code generator that CocoaPods and Gradle run. */
 export async function checkLibraries(platform: 'ios' | 'android', scratch: string): Promise<string[]> {
@@ -12,9 +10,8 @@ export async function checkLibraries(platform: 'ios' | 'android', scratch: strin
     const withNativeCode = Object.keys(readJson('package.json').dependencies).filter(
         name => globSync(`node_modules/${name}/${buildFiles}`).length > 0,
     );
-    const {dependencies} = await listLinked('react-native-config', platform);
-    const {modules} = await listLinked('resolve', platform === 'ios' ? 'apple' : platform);
-    const linked = ['react-native', ...Object.keys(dependencies), ...modules.map(({packageName}) => packageName)];
+    const {libraries, expoModules} = await listLinked(platform);
+    const linked = ['react-native', ...libraries, ...expoModules];
     assertNone(difference(withNativeCode, linked), 'Not linked');
 
     const output = join(scratch, `codegen-${platform}`);
@@ -27,7 +24,7 @@ export async function checkLibraries(platform: 'ios' | 'android', scratch: strin
         '-o',
         output,
     );
-    const specs = Object.keys(dependencies)
+    const specs = libraries
         .flatMap(name => readJson(`node_modules/${name}/package.json`).codegenConfig ?? [])
         .filter(({includesGeneratedCode}) => !includesGeneratedCode)
         .flatMap(config => config.libraries ?? config)

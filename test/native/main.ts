@@ -9,6 +9,7 @@ import {checkAndroidLinks, checkIosLinks} from './appLinks';
 import {checkBundle} from './bundles';
 import {checkIosProject} from './iosProject';
 import {checkLibraries, checkPatches} from './libraries';
+import {checkLicences} from './licences';
 import {readJson} from './project';
 import {RELEASE_CHECKS} from './release';
 import {checkSyntax} from './syntax';
@@ -37,6 +38,7 @@ const checks = {
     'Android libraries': () => checkLibraries('android', scratch),
     'iOS bundle': () => checkBundle('ios', scratch),
     'Android bundle': () => checkBundle('android', scratch),
+    Licences: () => checkLicences(scratch),
 };
 
 for (const [name, check] of Object.entries(checks)) {

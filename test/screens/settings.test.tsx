@@ -187,3 +187,12 @@ test('About gives the version, and opens the contact, terms and privacy', async 
         'https://sevenish.test/privacy',
     ]);
 });
+
+test('About leads to the licences, each with its copyright line and its text', async () => {
+    await openSettings();
+    await press('About Sevenish');
+    await press(/^Open-source licences/);
+    await press('Figtree, OFL-1.1');
+    expect(screen.getByText(/^Copyright .* The Figtree Project Authors/)).toBeVisible();
+    expect(screen.getByText(/THE FONT SOFTWARE IS PROVIDED "AS IS"/)).toBeVisible();
+});

@@ -5,4 +5,6 @@ export interface SettingsRoutes {
     'Settings/Blocked': undefined;
     'Settings/DeleteAccount': undefined;
     'Settings/About': undefined;
+    'Settings/Licences': undefined;
+    'Settings/Licence': {name: string};
 }

@@ -2,36 +2,17 @@ import {ACCOUNT_PAGES, DATA_CREDITS} from '@sevenish/contract';
 import {StyleSheet, View} from 'react-native';
 import Logo from '../../components/auth/Logo';
 import LinkRow from '../../components/LinkRow';
+import MenuRow from '../../components/MenuRow';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScrollPage from '../../components/ScrollPage';
 import SectionHeader from '../../components/SectionHeader';
 import ContactRow from '../../components/settings/ContactRow';
 import Text from '../../components/Text';
 import type {ScreenOptions} from '../../definitions/Navigator';
+import {useNavigation} from '../../hooks/navigation/useNavigation';
 import {useServices} from '../../hooks/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'About'}};
-
-const CREDITS = [
-    ...DATA_CREDITS.map(({name, authors, licence, address}) => ({
-        icon: 'map-outline' as const,
-        title: `Places from ${name}`,
-        subtitle: `© ${authors}, ${licence}`,
-        address,
-    })),
-    {
-        icon: 'format-font',
-        title: 'Figtree',
-        subtitle: 'The Figtree Project Authors, OFL',
-        address: 'https://github.com/erikdkennedy/figtree',
-    },
-    {
-        icon: 'shape-outline',
-        title: 'Material Design Icons',
-        subtitle: 'Pictogrammers, Apache 2.0',
-        address: 'https://pictogrammers.com/library/mdi/',
-    },
-] as const;
 
 const styles = StyleSheet.create({
     brand: {alignItems: 'center', gap: 2, padding: 24},
@@ -41,6 +22,7 @@ const styles = StyleSheet.create({
 
 export default function About() {
     const {version, build} = useServices().platform.settings;
+    const navigation = useNavigation();
     return (
         <>
             <OfflineBanner />
@@ -58,9 +40,21 @@ export default function About() {
                 <LinkRow icon="file-document-outline" title="Terms of use" address={ACCOUNT_PAGES.terms} />
                 <LinkRow icon="shield-lock-outline" title="Privacy policy" address={ACCOUNT_PAGES.privacy} />
                 <SectionHeader title="Credits" />
-                {CREDITS.map(credit => (
-                    <LinkRow key={credit.title} {...credit} />
+                {DATA_CREDITS.map(({name, authors, licence, address}) => (
+                    <LinkRow
+                        key={name}
+                        icon="map-outline"
+                        title={`Places from ${name}`}
+                        subtitle={`© ${authors}, ${licence}`}
+                        address={address}
+                    />
                 ))}
+                <MenuRow
+                    icon="code-braces"
+                    title="Open-source licences"
+                    subtitle="Fonts, icons and libraries"
+                    onPress={() => navigation.push('Settings/Licences')}
+                />
             </ScrollPage>
         </>
     );

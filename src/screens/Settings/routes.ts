@@ -8,4 +8,6 @@ export const settingsScreens: ScreenTable<SettingsRoutes> = {
     'Settings/Blocked': () => require('./Blocked') as typeof import('./Blocked'),
     'Settings/DeleteAccount': () => require('./DeleteAccount') as typeof import('./DeleteAccount'),
     'Settings/About': () => require('./About') as typeof import('./About'),
+    'Settings/Licences': () => require('./Licences') as typeof import('./Licences'),
+    'Settings/Licence': () => require('./Licence') as typeof import('./Licence'),
 };
