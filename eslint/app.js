@@ -22,6 +22,11 @@ const NOT_ON_A_PHONE = {
     regex: '^(@sevenish/server|react-native-web|react-dom|node:)',
     message: 'A phone cannot load this.',
 };
+const MODAL = {
+    regex: '^(react-native|@rneui/.+)$',
+    importNames: ['Modal', 'Overlay', 'Dialog', 'BottomSheet', 'Tooltip'],
+    message: 'Use Popup, Sheet or useDialogs, which close before the app shows another screen.',
+};
 const REACT = [
     {
         regex: '^(react|zustand)$',
@@ -50,7 +55,7 @@ module.exports = [
         rules: {
             'import/no-cycle': ['error', {ignoreExternal: true}],
             'import/no-restricted-paths': ['error', {zones}],
-            'no-restricted-imports': ['error', {patterns: [NOT_ON_A_PHONE]}],
+            'no-restricted-imports': ['error', {patterns: [NOT_ON_A_PHONE, MODAL]}],
             'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'sessionStorage', 'crypto'],
         },
     },

@@ -1,3 +1,4 @@
+// eslint-disable-next-line no-restricted-imports -- This is the app's only Modal.
 import {Overlay} from '@rneui/themed';
 import {useEffect, useEffectEvent, type ReactNode} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
