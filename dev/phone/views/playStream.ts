@@ -23,5 +23,5 @@ export function playStream(player: HTMLVideoElement, url: string, onError: () =>
         return hls;
     });
     playing.catch(onError);
-    return () => void playing.then(hls => hls.destroy(), noop);
+    return () => playing.then(hls => hls.destroy(), noop);
 }
