@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 
 export default defineConfig({
@@ -5,7 +6,7 @@ export default defineConfig({
     globalSetup: './test/support/prepareOnce.ts',
     fullyParallel: true,
     // Each worker runs a whole server, and a stock PostgreSQL takes 100 connections.
-    workers: 2,
+    workers: availableParallelism() < 4 ? 2 : 3,
     forbidOnly: Boolean(process.env.CI),
     reporter: 'list',
     // These only stop a hang: they measure nothing.

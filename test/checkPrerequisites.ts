@@ -1,10 +1,13 @@
 import {findChromium} from '../dev/drive/chromium';
-import {createTestDatabase} from '../server/test/database';
+import {administer} from '../dev/server/localDatabase';
 
-try {
-    findChromium();
-    await (await createTestDatabase({empty: true})).drop();
-} catch (error) {
-    console.error((error as Error).message);
-    process.exit(1);
+/** Ends the process with one line of advice if PostgreSQL or Chromium can't be used. */
+export async function checkPrerequisites(): Promise<void> {
+    try {
+        findChromium();
+        await administer(async () => undefined);
+    } catch (error) {
+        console.error((error as Error).message);
+        process.exit(1);
+    }
 }

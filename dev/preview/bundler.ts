@@ -1,4 +1,5 @@
 import {mkdir} from 'node:fs/promises';
+import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import {getDefaultConfig, mergeConfig} from '@react-native/metro-config';
 import {escapeRegExp} from 'es-toolkit';
@@ -11,6 +12,8 @@ const UNBUNDLED_FOLDERS = ['.git', '.dev', 'android', 'ios', 'media', 'test-resu
 
 const config = mergeConfig(getDefaultConfig(ROOT), {
     watchFolders: [ROOT],
+    // Metro's default uses only one of two cores.
+    maxWorkers: availableParallelism(),
     // A failed build is reported by whoever asked for it.
     reporter: {update: () => undefined},
     resolver: {

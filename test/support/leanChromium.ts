@@ -1,8 +1,8 @@
 import {chromium} from '@playwright/test';
 import {findChromium} from '../../dev/drive/chromium';
 
-// Even headless, each new window spends half a second building its address bar's pop-ups as web pages.
-const UNSEEN_FEATURES = 'WebUIOmniboxPopup,WebUIOmniboxAimPopup';
+// Even headless, each new window builds its address bar's pop-ups as web pages, and starts a spare renderer process.
+const UNSEEN_FEATURES = 'WebUIOmniboxPopup,WebUIOmniboxAimPopup,SpareRendererForSitePerProcess';
 
 /** Launch options. Chromium heeds only the last list of disabled features, so this one has to repeat Playwright's. */
 export async function leanChromium() {

@@ -1,9 +1,10 @@
-import '../checkPrerequisites';
 import {BUNDLE_FOLDER} from '../../dev/folders';
 import {buildPhoneBundle} from '../../dev/preview/bundler';
 import {keepTemplate} from '../../server/test/database';
+import {checkPrerequisites} from '../checkPrerequisites';
 
 export default async function prepareOnce() {
+    await checkPrerequisites();
     await buildPhoneBundle(BUNDLE_FOLDER);
     return keepTemplate();
 }
