@@ -4,7 +4,7 @@ import type {Context} from '../../platform/context';
 import {runOnReplica} from '../../platform/database/replica';
 import {wordsOf} from '../../platform/text/words';
 import type {PlaceRow} from '../places';
-import {inBox, passing, type Filter} from '../search';
+import {allOf, passing, within, type Filter, type PlaceIndex} from '../search';
 
 // A name that more places in one city share is a word such as "pizza".
 const MOST_BRANCHES = 750;
@@ -28,9 +28,13 @@ export interface Inquiry extends SoughtPlace {
 }
 
 /** The order brings the branch at the right address, and then the shortest names, within the limit. */
-async function likeliestIds({name, address, box}: Inquiry, filter: Filter): Promise<string[]> {
+async function likeliestIds(index: PlaceIndex, {name, address, box}: Inquiry, filter: Filter): Promise<string[]> {
     const written = new Set(wordsOf(`${name} ${address ?? ''}`));
-    const places = await passing(inBox(box, filter.among!), filter, MOST_BRANCHES);
+    const places = await passing(
+        index.placesAt(filter.among!.slotsIn(box)),
+        allOf([filter, within(box)]),
+        MOST_BRANCHES,
+    );
     const weighed = places.map(({id, words, foldedNames}) => ({
         id,
         unlike: -sumBy(words, word => Number(written.has(word))),
@@ -42,10 +46,15 @@ async function likeliestIds({name, address, box}: Inquiry, filter: Filter): Prom
 }
 
 /** The live places that are worth comparing with each inquiry, by its filter for that attempt. */
-export async function findCandidates(context: Context, inquiries: Inquiry[], attempt: number): Promise<Candidate[][]> {
+export async function findCandidates(
+    context: Context,
+    index: PlaceIndex,
+    inquiries: Inquiry[],
+    attempt: number,
+): Promise<Candidate[][]> {
     const found = [];
     for (const inquiry of inquiries) {
-        found.push(await likeliestIds(inquiry, inquiry.filters[attempt]!));
+        found.push(await likeliestIds(index, inquiry, inquiry.filters[attempt]!));
     }
     const rows = await runOnReplica<Candidate>(context, CANDIDATES, {ids: uniq(found.flat())});
     const byId = keyBy(rows, row => row.id);

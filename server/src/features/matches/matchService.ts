@@ -35,7 +35,7 @@ export async function matchPlaces(
 
     for (const attempt of [0, 1]) {
         const open = inquiries.filter(({match, filters}) => match === 'none' && filters[attempt]);
-        const found = open.length > 0 ? await findCandidates(context, open, attempt) : [];
+        const found = open.length > 0 ? await findCandidates(context, index, open, attempt) : [];
         open.forEach((inquiry, at) => Object.assign(inquiry, judge(inquiry, found[at]!)));
     }
 

@@ -4,7 +4,7 @@ import {nameKey} from '../../platform/text/foldName';
 import {soundOf} from '../../platform/text/spelling';
 import {wordsOf} from '../../platform/text/words';
 import {sharedPart} from '../places';
-import {allOf, anyOf, type Filter, type IndexedPlace, type PlaceIndex} from '../search';
+import {allOf, anyOf, where, type Filter, type IndexedPlace, type PlaceIndex} from '../search';
 
 const MOST_WORDS = 6;
 
@@ -25,10 +25,9 @@ export function nameFilters(index: PlaceIndex, name: string): Filter[] {
     // Addresses have words too, and "Union Cafe" is not every café on Union Street.
     const leadsAlike = (lead: string[], place: IndexedPlace) =>
         lead.some(isTyped) ? lead.every(isTyped) || withEveryWord.passes(place) : lead.join() === soundOf(joined);
-    const named: Filter = {
-        passes: place =>
-            place.leads.some(lead => leadsAlike(lead, place)) || place.joinedNames.split(' ').includes(key),
-    };
+    const named = where(
+        place => place.leads.some(lead => leadsAlike(lead, place)) || place.joinedNames.split(' ').includes(key),
+    );
 
     return compact([
         joined && anyOf([allOf((own.length > 0 ? own : words).map(withSound)), withSound(joined)]),

@@ -1,23 +1,31 @@
 import {boxCenter} from '@sevenish/contract';
-import {allOf, not, passing, type Filter} from './filters';
-import {findNearest, IN_BUSINESS, inBox, type Found, type PlaceQuery} from './nearest';
+import {allOf, IN_BUSINESS, not, passing, where, within} from './filters';
+import {findNearest, type Found, type PlaceQuery} from './nearest';
 import {firstHits, hitAt, type Hit} from './order';
 import type {PlaceIndex} from './placeIndex/PlaceIndex';
-import {GRADE_TAGS} from './placeIndex/tags';
+import {gradeTagsFrom} from './placeIndex/tags';
 
-const MOST_SORTED = 500;
-const RATED: Filter = {passes: place => place.score > 0};
+const MOST_SORTED = 1_000;
+const RATED = where(place => place.score > 0);
 
-/** A few matches are sorted. Many are taken from the index's grades, from the top until the page is full. */
+/** A few candidates are sorted. Many are taken from the index grade by grade, from the top, until the page is full. */
 async function findRated(index: PlaceIndex, {box, filter, after, count}: PlaceQuery): Promise<Hit[]> {
-    const nearest = await findNearest(index, {box, filter, count: MOST_SORTED});
-    const hasAll = nearest.hits.length < MOST_SORTED && !nearest.stoppedAt;
-    const grades = hasAll ? [nearest.hits.map(hit => hit.place)] : index.withTag(GRADE_TAGS).among;
-    const [wanted, center] = [allOf([RATED, filter, IN_BUSINESS]), boxCenter(box)];
+    const [wanted, center] = [allOf([RATED, within(box), filter, IN_BUSINESS]), boxCenter(box)];
     const hits: Hit[] = [];
-    for (const grade of grades) {
-        const ofGrade = (await passing(inBox(box, [grade]), wanted)).map(place => hitAt(center, place, place.score));
-        if (hits.push(...firstHits(ofGrade, count - hits.length, after)) === count) {
+
+    async function addBestOf(slots: number[]): Promise<Hit[]> {
+        const rated = (await passing(index.placesAt(slots), wanted)).map(place => hitAt(center, place, place.score));
+        hits.push(...firstHits(rated, count - hits.length, after));
+        return hits;
+    }
+
+    const candidates = filter.among?.slotsIn(box);
+    if (candidates && candidates.length <= MOST_SORTED) {
+        return addBestOf(candidates);
+    }
+    for (const grade of gradeTagsFrom(after?.score)) {
+        const slots = index.withTag([grade]).among!.slotsIn(box);
+        if (slots.length > 0 && (await addBestOf(slots)).length === count) {
             break;
         }
     }

@@ -1,5 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
-import {sumBy} from 'es-toolkit';
+import {boxContains, type Box} from '@sevenish/contract';
+import {compact} from 'es-toolkit';
+import {inAll, inAny, type Lookup} from './lookups';
 import type {IndexedPlace} from './placeIndex/IndexedPlace';
 
 /** A long search lets other requests run after testing this many places. */
@@ -7,12 +9,23 @@ const TESTS_PER_TURN = 250;
 
 export interface Filter {
     passes(place: IndexedPlace): boolean;
-    /** Lists from the index that between them hold every place that passes. Without them, any place may. */
-    among?: IndexedPlace[][];
+    /** Without one, any place may pass. */
+    among?: Lookup;
 }
 
+export const where = (passes: Filter['passes'], among?: Lookup): Filter => ({passes, among});
+
 /** How many places pass at most. */
-export const reachOf = ({among}: Filter) => (among ? sumBy(among, places => places.length) : Infinity);
+export const reachOf = ({among}: Filter) => among?.reach ?? Infinity;
+
+function lookupFor(narrowestFirst: Filter[], mayFail: number): Lookup | undefined {
+    const lookups = compact(narrowestFirst.map(filter => filter.among));
+    if (mayFail === 0) {
+        return inAll(lookups);
+    }
+    // A place that fails no more than that many passes one of these.
+    return lookups.length > mayFail ? inAny(lookups.filter((_, at) => at <= mayFail)) : undefined;
+}
 
 export function atLeast(count: number, filters: Filter[]): Filter {
     const narrowestFirst = filters.filter(reachOf).sort((a, b) => reachOf(a) - reachOf(b));
@@ -20,24 +33,26 @@ export function atLeast(count: number, filters: Filter[]): Filter {
         return narrowestFirst[0]!;
     }
     const mayFail = narrowestFirst.length - count;
-    // A place that passes enough of the filters passes one of these.
-    const enough = narrowestFirst.slice(0, Math.max(0, mayFail + 1));
-    return {
-        among: count > 0 && enough.every(({among}) => among) ? enough.flatMap(({among}) => among!) : undefined,
-        passes(place) {
+    return where(
+        place => {
             let passed = 0;
             for (let tried = 0; passed < count && tried - passed <= mayFail; tried++) {
                 passed += Number(narrowestFirst[tried]!.passes(place));
             }
             return passed >= count;
         },
-    };
+        lookupFor(narrowestFirst, mayFail),
+    );
 }
 
 export const allOf = (filters: Filter[]) => atLeast(filters.length, filters);
 export const anyOf = (filters: Filter[]) => atLeast(1, filters);
-export const not = (filter: Filter): Filter => ({passes: place => !filter.passes(place)});
+export const not = (filter: Filter) => where(place => !filter.passes(place));
+export const within = (box: Box) => where(place => boxContains(box, place));
+
 export const NO_PLACE = anyOf([]);
+/** A place that has closed for good stays in the index, for the lists that hold it. */
+export const IN_BUSINESS = where(place => !place.closedForGood);
 
 /** The first `count` places that pass, each once. */
 export async function passing(places: Iterable<IndexedPlace>, filter: Filter, count = Infinity) {

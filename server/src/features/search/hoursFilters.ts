@@ -1,9 +1,9 @@
 import {areHoursUnknown, isHappyHour, isOpenAt, isOpenLate, type Schedule} from '@sevenish/contract';
 import {readSchedule} from '../places';
-import type {Filter} from './filters';
+import {where, type Filter} from './filters';
 
 function hoursFilter(test: (schedule: Schedule, at: Date) => boolean): (at: Date) => Filter {
-    return at => ({passes: place => test(readSchedule(place.schedule), at)});
+    return at => where(place => test((place.hours ??= readSchedule(place.schedule)), at));
 }
 
 export const openAtFilter = hoursFilter(isOpenAt);

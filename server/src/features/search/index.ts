@@ -3,9 +3,9 @@ import type {Feature} from '../../platform/feature';
 import {loadIndex} from './placeIndex/indexService';
 import {handlers} from './routes';
 
-export {allOf, anyOf, atLeast, NO_PLACE, not, passing, type Filter} from './filters';
+export {allOf, anyOf, atLeast, IN_BUSINESS, NO_PLACE, not, passing, where, within, type Filter} from './filters';
 export {openAtFilter, unknownHoursFilter} from './hoursFilters';
-export {findNearest, IN_BUSINESS, inBox} from './nearest';
+export {findNearest} from './nearest';
 export {firstHits, hitAt} from './order';
 export type {IndexedPlace} from './placeIndex/IndexedPlace';
 export {announceManyChanges, currentIndex} from './placeIndex/indexService';

@@ -1,17 +1,12 @@
-import {boxCenter, boxContains, type Box} from '@sevenish/contract';
-import {allOf, passing, reachOf, type Filter} from './filters';
+import {boxCenter, type Box} from '@sevenish/contract';
+import {allOf, IN_BUSINESS, passing, reachOf, within, type Filter} from './filters';
 import {firstHits, hitAt, type Hit, type Position} from './order';
-import type {IndexedPlace} from './placeIndex/IndexedPlace';
 import type {PlaceIndex} from './placeIndex/PlaceIndex';
 
-/** The most places that one search tests when the index can't narrow them down. */
+/** The most places that a search tests, nearest first, when the index can't narrow them down to MOST_LOOKED_UP. */
 export const LONGEST_WALK = 5_000;
-const MOST_LOOKED_UP = 100_000;
-/** One step of a walk costs as much as looking at this many places in the index's lists. */
-const LOOKS_PER_STEP = 40;
-
-/** A place that has closed for good stays in the index, for the lists that hold it. */
-export const IN_BUSINESS: Filter = {passes: place => !place.closedForGood};
+const MOST_LOOKED_UP = 10_000;
+const SHORT_WALK_PER_HIT = 8;
 
 export interface PlaceQuery {
     box: Box;
@@ -26,49 +21,48 @@ export interface Found {
     stoppedAt?: Position;
 }
 
-export function inBox(box: Box, lists: IndexedPlace[][]): IndexedPlace[] {
-    const inside = [];
-    for (const places of lists) {
-        for (const place of places) {
-            if (boxContains(box, place)) {
-                inside.push(place);
-            }
-        }
-    }
-    return inside;
-}
+/** Tests the nearest places one by one. Each call goes on until the page is full or it has taken that many steps in all. */
+function walker(index: PlaceIndex, {box, filter, after, count}: PlaceQuery): (steps: number) => Promise<Found> {
+    const [nearest, center] = [index.nearestFirst(box, after), boxCenter(box)];
+    const hits: Hit[] = [];
+    let last: Hit | undefined;
+    let taken = 0;
 
-/** Tests the nearest places one by one, for at most that many steps. */
-async function walk(index: PlaceIndex, {box, filter, after, count}: PlaceQuery, steps: number): Promise<Found> {
-    let stoppedAt: Position | undefined;
-    function* nearest() {
-        for (const hit of index.nearestFirst(box, after)) {
-            yield hit.place;
-            if (--steps <= 0) {
-                stoppedAt = hit;
-                return;
-            }
+    function* placesUpTo(steps: number) {
+        for (; taken < steps && (last = nearest.next().value); taken++) {
+            yield last.place;
         }
     }
-    const places = await passing(nearest(), filter, count);
-    const center = boxCenter(box);
-    return {hits: places.map(place => hitAt(center, place)), stoppedAt};
+
+    return async steps => {
+        for (const place of await passing(placesUpTo(steps), filter, count - hits.length)) {
+            hits.push(hitAt(center, place));
+        }
+        return {hits, stoppedAt: hits.length < count ? last : undefined};
+    };
 }
 
 /** The first `count` places in business that pass the filter, in order of distance and id. */
 export async function findNearest(index: PlaceIndex, {box, after, count, ...asked}: PlaceQuery): Promise<Found> {
     const filter = allOf([asked.filter, IN_BUSINESS]);
-    const query = {box, filter, after, count};
-    const reach = reachOf(filter);
-    if (reach > MOST_LOOKED_UP) {
-        return walk(index, query, LONGEST_WALK);
+    const walk = walker(index, {box, filter, after, count});
+
+    // Where many places pass, a walk fills the page before the index's lists could be read, or their places tested.
+    let walked = reachOf(filter) * SHORT_WALK_PER_HIT > index.size && (await walk(count * SHORT_WALK_PER_HIT));
+    if (walked && !walked.stoppedAt) {
+        return walked;
     }
-    // Where many places pass, a short walk fills the page sooner than reading the lists.
-    const trial = reach > count * LOOKS_PER_STEP && (await walk(index, query, reach / LOOKS_PER_STEP));
-    if (trial && !trial.stoppedAt) {
-        return trial;
+    const slots = filter.among?.slotsIn(box);
+    if (!slots || slots.length > MOST_LOOKED_UP) {
+        return walk(LONGEST_WALK);
     }
+    walked = slots.length > count * SHORT_WALK_PER_HIT && (await walk(slots.length / 2));
+    if (walked && !walked.stoppedAt) {
+        return walked;
+    }
+
     const center = boxCenter(box);
-    const hits = (await passing(inBox(box, filter.among!), filter)).map(place => hitAt(center, place));
+    const places = await passing(index.placesAt(slots), allOf([filter, within(box)]));
+    const hits = places.map(place => hitAt(center, place));
     return {hits: firstHits(hits, count, after)};
 }

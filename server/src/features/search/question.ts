@@ -8,7 +8,7 @@ import {allOf, type Filter} from './filters';
 import type {PlaceIndex} from './placeIndex/PlaceIndex';
 import {chipFilters, refinements, type Times} from './refinements';
 import {reworded} from './text/rewording';
-import {exactFilter, misspeltFilter, spareWordFilter, type Typed} from './text/textFilters';
+import {exactFilter, misspeltFilter, misspeltPieceFilter, spareWordFilter, type Typed} from './text/textFilters';
 
 /** A search with its text read and its times worked out. */
 export interface Question extends SearchReading {
@@ -39,7 +39,7 @@ async function rewordedFilter({text}: Typed, context: Context, question: Questio
 }
 
 /** The ways of matching a text, the strictest first. */
-export const TEXT_FILTERS = [exactFilter, misspeltFilter, rewordedFilter, spareWordFilter];
+export const TEXT_FILTERS = [exactFilter, misspeltFilter, misspeltPieceFilter, rewordedFilter, spareWordFilter];
 
 /** `level` indexes TEXT_FILTERS. Undefined when the text gives that level nothing to forgive. */
 export async function filterOf(context: Context, question: Question, level: number): Promise<Filter | undefined> {

@@ -13,6 +13,7 @@ import {
     openAtFilter,
     passing,
     unknownHoursFilter,
+    where,
     type Filter,
     type IndexedPlace,
     type PlaceIndex,
@@ -62,7 +63,8 @@ export async function findCandidates(index: PlaceIndex, box: Box, occasion: Occa
     const {open, likely, unlikely} = hoursFilters(index, occasion);
     const {failsNone, grades} = needFilters(index, needs);
     const noMeal = new Set(tagsOf(NO_MEAL[meal]));
-    const mayDo = allOf([{passes: ({tags: [mainSort]}) => !noMeal.has(mainSort!)}, failsNone]);
+    // A place's first tag is its main cuisine or its kind.
+    const mayDo = allOf([where(place => !noMeal.has(place.tags[0]!)), failsNone]);
     const placesOf = (ids: string[]) => compact(ids.map(id => index.get(id)));
 
     const favourites = await passing(

@@ -9,7 +9,7 @@ import type {EntryRow} from '../tables';
 
 /** Leaves out the lists that they have left, and places that were taken down, since they can't remove those. */
 export function entriesAddedBy(db: Knex, userId: string): Query<EntryRow> {
-    return db('listEntries')
+    return db<EntryRow, EntryRow[]>('listEntries')
         .where({addedBy: userId, takenDown: false})
         .whereIn('listEntries.listId', listsOf(db, userId).select('lists.id'));
 }

@@ -1,4 +1,4 @@
-import {ratingScore, type Point} from '@sevenish/contract';
+import {ratingScore, type Point, type Schedule} from '@sevenish/contract';
 import type {StoredCard} from '../../places';
 import type {PlaceSource} from './indexQueries';
 import {searchableName, type SearchableName} from './searchableName';
@@ -14,6 +14,8 @@ export interface IndexedPlace extends Point, StoredCard, SearchableName, Searcha
     ratingAvg: number;
     score: number;
     tags: string[];
+    /** Its schedule, once a search has needed it. */
+    hours: Schedule | undefined;
 }
 
 export function toIndexedPlace(source: PlaceSource): IndexedPlace {
@@ -38,5 +40,6 @@ export function toIndexedPlace(source: PlaceSource): IndexedPlace {
         joinedNames,
         card,
         schedule,
+        hours: undefined,
     };
 }

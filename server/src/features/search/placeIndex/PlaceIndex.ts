@@ -1,25 +1,36 @@
 import type {Box} from '@sevenish/contract';
 import {quadtree} from 'd3-quadtree';
-import {minBy} from 'es-toolkit';
-import type {Filter} from '../filters';
+import {uniq} from 'es-toolkit';
+import {where, type Filter} from '../filters';
+import {inAll, inLists, type Lookup} from '../lookups';
 import type {Hit, Position} from '../order';
+import {entryOf} from './entries';
 import type {IndexedPlace} from './IndexedPlace';
 import {nearestFirst} from './nearestFirst';
-import {PlacesByKey} from './PlacesByKey';
-import {piecesOf} from './searchableName';
+import {PlacesByKey, type Listing} from './PlacesByKey';
+import {piecesOf, symbolsOf} from './searchableName';
 import {Vocabulary} from './Vocabulary';
 
-type Keyed = Pick<IndexedPlace, 'tags' | 'words' | 'name' | 'joinedNames'>;
+const UNLISTED: Listing = {entry: NaN, keys: []};
 
-const NO_KEYS: Keyed = {tags: [], words: [], name: '', joinedNames: ''};
-
-// The name itself has the symbols that folding drops.
-const piecesOfNames = ({name, joinedNames}: Keyed) => piecesOf(`${name.replace(/[a-z]/g, '')} ${joinedNames}`);
+function listingsOf(slot: number, place?: IndexedPlace): Record<'tags' | 'words' | 'pieces', Listing> {
+    if (!place) {
+        return {tags: UNLISTED, words: UNLISTED, pieces: UNLISTED};
+    }
+    const entry = entryOf(slot, place);
+    return {
+        tags: {entry, keys: uniq(place.tags)},
+        words: {entry, keys: uniq(place.words)},
+        // The name itself has the symbols that folding drops.
+        pieces: {entry, keys: piecesOf(place.joinedNames + symbolsOf(place.name).join(''))},
+    };
+}
 
 /** Every live place, by position, tag, word and piece of its name. */
 export class PlaceIndex {
     readonly vocabulary = new Vocabulary();
-    private readonly byId = new Map<string, IndexedPlace>();
+    private readonly slotsById = new Map<string, number>();
+    private readonly bySlot: (IndexedPlace | undefined)[] = [];
     private readonly byTag = new PlacesByKey();
     private readonly byWord = new PlacesByKey(word => this.vocabulary.add(word));
     private readonly byPiece = new PlacesByKey();
@@ -29,74 +40,73 @@ export class PlaceIndex {
         .cover(-180, -90)
         .cover(180, 90);
 
-    get(id: string): IndexedPlace | undefined {
-        return this.byId.get(id);
+    /** Like `ids`, it takes in the places that have been removed. */
+    get size(): number {
+        return this.slotsById.size;
     }
 
     ids(): string[] {
-        return [...this.byId.keys()];
+        return [...this.slotsById.keys()];
     }
 
-    /** A known place keeps its object, so that only the lists of the keys that changed are touched. */
-    put(latest: IndexedPlace): void {
-        const known = this.byId.get(latest.id);
-        const place = known ?? latest;
-        const keys = this.moveKeys(place, known ?? NO_KEYS, latest);
-        if (known) {
-            this.byPosition.remove(known);
-            Object.assign(known, latest);
-        }
-        this.byId.set(place.id, Object.assign(place, keys));
+    get(id: string): IndexedPlace | undefined {
+        return this.bySlot[this.slotsById.get(id) ?? this.size];
+    }
+
+    placesAt(slots: number[]): IndexedPlace[] {
+        return slots.map(slot => this.bySlot[slot]).filter(place => place !== undefined);
+    }
+
+    put(place: IndexedPlace): void {
+        const slot = this.slotsById.get(place.id) ?? this.size;
+        this.slotsById.set(place.id, slot);
+        Object.assign(place, this.replace(slot, place));
         this.byPosition.add(place);
     }
 
     remove(id: string): void {
-        const known = this.byId.get(id);
-        if (known) {
-            this.moveKeys(known, known, NO_KEYS);
-            this.byPosition.remove(known);
-            this.byId.delete(id);
+        if (this.get(id)) {
+            this.replace(this.slotsById.get(id)!, undefined);
         }
     }
 
-    nearestFirst(box: Box, after?: Position): Generator<Hit> {
+    nearestFirst(box: Box, after?: Position): Generator<Hit, undefined> {
         return nearestFirst(this.byPosition, box, after);
     }
 
     /** Any of these. */
-    withTag(tags: string[]): Required<Filter> {
+    withTag(tags: string[]): Filter {
         const wanted = new Set(tags);
-        return {among: tags.map(tag => this.byTag.get(tag)), passes: place => place.tags.some(tag => wanted.has(tag))};
+        return where(place => place.tags.some(tag => wanted.has(tag)), inLists(this.byTag.listsOf(tags)));
     }
 
     /** Any of these. */
-    withWord(words: string[]): Required<Filter> {
+    withWord(words: string[]): Filter {
         const wanted = new Set(words);
-        return {
-            among: words.map(word => this.byWord.get(word)),
-            passes: place => place.words.some(word => wanted.has(word)),
-        };
+        return where(place => place.words.some(word => wanted.has(word)), inLists(this.byWord.listsOf(words)));
     }
 
     withWordBegun(typed: string): Filter {
-        return {
-            among: this.vocabulary.begunBy(typed)?.map(word => this.byWord.get(word)),
-            passes: place => place.words.some(word => word.startsWith(typed)),
-        };
+        const begun = this.vocabulary.begunBy(typed);
+        return where(
+            place => place.words.some(word => word.startsWith(typed)),
+            begun && inLists(this.byWord.listsOf(begun)),
+        );
     }
 
-    /** The places with the rarest piece of this text in a name. Undefined if the text is too short to have a piece. */
-    mayHaveInName(text: string): Filter['among'] {
-        const lists = piecesOf(text).map(piece => this.byPiece.get(piece));
-        const rarest = minBy(lists, places => places.length);
-        return rarest && [rarest];
+    /** Undefined if the text is too short to look up. */
+    mayHaveInName(text: string): Lookup | undefined {
+        return inAll(piecesOf(text).map(piece => inLists(this.byPiece.listsOf([piece]))));
     }
 
-    private moveKeys(place: IndexedPlace, before: Keyed, after: Keyed): Pick<Keyed, 'tags' | 'words'> {
-        this.byPiece.move(place, piecesOfNames(before), piecesOfNames(after));
-        return {
-            tags: this.byTag.move(place, before.tags, after.tags),
-            words: this.byWord.move(place, before.words, after.words),
-        };
+    private replace(slot: number, place: IndexedPlace | undefined): Pick<IndexedPlace, 'tags' | 'words'> {
+        const before = this.bySlot[slot];
+        this.bySlot[slot] = place;
+        if (before) {
+            this.byPosition.remove(before);
+        }
+        const [from, to] = [listingsOf(slot, before), listingsOf(slot, place)];
+        this.byPiece.move(from.pieces, to.pieces);
+        return {tags: this.byTag.move(from.tags, to.tags), words: this.byWord.move(from.words, to.words)};
     }
 }

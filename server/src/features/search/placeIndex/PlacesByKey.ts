@@ -1,35 +1,40 @@
-import {uniq} from 'es-toolkit';
-import type {IndexedPlace} from './IndexedPlace';
+import {intersection} from 'es-toolkit';
 
-/** For each key, such as a word, the places that have it. */
+/** A place's entry, and the keys that it is listed under, each once. */
+export interface Listing {
+    entry: number;
+    keys: string[];
+}
+
+/** For each key, such as a word, the entries of the places that have it. */
 export class PlacesByKey {
-    private readonly entries = new Map<string, {key: string; places: IndexedPlace[]}>();
+    private readonly lists = new Map<string, {key: string; entries: number[]}>();
     private readonly onNewKey?: (key: string) => void;
 
     constructor(onNewKey?: (key: string) => void) {
         this.onNewKey = onNewKey;
     }
 
-    get(key: string): IndexedPlace[] {
-        return this.entries.get(key)?.places ?? [];
+    listsOf(keys: string[]): number[][] {
+        return keys.map(key => this.lists.get(key)?.entries).filter(entries => entries !== undefined);
     }
 
-    /** Moves a place from its old keys to its new ones. Gives those as the strings that all places share. */
-    move(place: IndexedPlace, before: string[], after: string[]): string[] {
-        for (const key of uniq(before).filter(old => !after.includes(old))) {
-            const places = this.get(key);
-            places.splice(places.indexOf(place), 1);
+    /** Touches only the lists that differ. Gives the new keys as the strings that all places share. */
+    move(before: Listing, after: Listing): string[] {
+        const kept = before.entry === after.entry ? intersection(before.keys, after.keys) : [];
+        for (const entries of this.listsOf(before.keys.filter(key => !kept.includes(key)))) {
+            entries.splice(entries.indexOf(before.entry), 1);
         }
-        return uniq(after).map(key => (before.includes(key) ? this.entries.get(key)!.key : this.add(key, place)));
+        return after.keys.map(key => kept.find(shared => shared === key) ?? this.add(key, after.entry));
     }
 
-    private add(key: string, place: IndexedPlace): string {
-        const entry = this.entries.get(key);
-        if (entry) {
-            entry.places.push(place);
-            return entry.key;
+    private add(key: string, entry: number): string {
+        const list = this.lists.get(key);
+        if (list) {
+            list.entries.push(entry);
+            return list.key;
         }
-        this.entries.set(key, {key, places: [place]});
+        this.lists.set(key, {key, entries: [entry]});
         this.onNewKey?.(key);
         return key;
     }

@@ -25,7 +25,7 @@ function touches(box: Box, west: number, south: number, size: number): boolean {
 }
 
 /** The places in a box that follow the cursor, from its centre outward. */
-export function* nearestFirst(tree: Quadtree<IndexedPlace>, box: Box, after?: Position): Generator<Hit> {
+export function* nearestFirst(tree: Quadtree<IndexedPlace>, box: Box, after?: Position): Generator<Hit, undefined> {
     const center = boxCenter(box);
     const queue = new TinyQueue<Hit | Square>([], byPosition);
 

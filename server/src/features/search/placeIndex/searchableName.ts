@@ -17,13 +17,16 @@ export function searchableName(names: string[]): SearchableName {
     };
 }
 
-/** Each run of three Latin letters or digits, and each symbol or character of another script. */
+/** Its symbols, and its characters in scripts other than Latin. */
+export const symbolsOf = (text: string): string[] => text.match(/[^\p{Script=Latin}\d\s]/gu) ?? [];
+
+/** Each of those, and each run of three Latin letters or digits. */
 export function piecesOf(text: string): string[] {
-    const pieces: string[] = text.match(/[^\p{Script=Latin}\d\s]/gu) ?? [];
+    const pieces = symbolsOf(text);
     for (const run of text.match(/[a-z\d]{3,}/g) ?? []) {
         for (let end = 3; end <= run.length; end++) {
             pieces.push(run.slice(end - 3, end));
         }
     }
-    return pieces;
+    return uniq(pieces);
 }

@@ -4,6 +4,9 @@ import {soundOf} from '../../../platform/text/spelling';
 import {UNSPACED, wordsOf} from '../../../platform/text/words';
 import type {PlaceSource} from './indexQueries';
 
+/** Marks a name's first two words as one, since Shake Shack is also typed "shakeshack". */
+export const RUN_TOGETHER = '+';
+
 export interface SearchableWords {
     /** Those of its names, street and neighbourhood. */
     words: string[];
@@ -38,8 +41,7 @@ export function searchableWords({name, otherNames, address, neighbourhood}: Plac
         words: compact([
             ...inNames.flat(),
             ...names.flatMap(otherCuts),
-            // Shake Shack is also typed "shakeshack".
-            ...leads.map(lead => lead.join('')),
+            ...leads.map(([first, second]) => second && RUN_TOGETHER + first + second),
             ...(address ? addressWords(address) : []),
             ...(neighbourhood ? wordsOf(neighbourhood) : []),
         ]),

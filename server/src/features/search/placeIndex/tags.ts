@@ -18,11 +18,12 @@ export const ratingTagsFrom = (stars: number) => range(halfStars(stars), halfSta
 export const NO_PRICE_TAG = priceTag(0);
 export const NO_RATING_TAG = ratingTag(0);
 
-const GRADES_PER_STAR = 50;
+const GRADES_PER_STAR = 20;
+const gradeOf = (score: number) => Math.floor(score * GRADES_PER_STAR);
 const gradeTag = (grade: number) => `g${grade}`;
 
-/** Narrow bands of `ratingScore`, the best first. An unrated place is in none. */
-export const GRADE_TAGS = range(MAX_STARS * GRADES_PER_STAR, 0, -1).map(gradeTag);
+/** Narrow bands of `ratingScore`, from this score downward. An unrated place is in none. */
+export const gradeTagsFrom = (score = MAX_STARS) => range(gradeOf(score), gradeOf(1) - 1, -1).map(gradeTag);
 
 /** The first is the place's main cuisine or, if it has none, its kind. */
 export function tagsOf(place: PlaceSource): string[] {
@@ -35,6 +36,6 @@ export function tagsOf(place: PlaceSource): string[] {
         ...lacks.map(lackTag),
         priceTag(priceOf(place) ?? 0),
         ratingTag(halfStars(ratingAvg)),
-        ...(score ? [gradeTag(Math.floor(score * GRADES_PER_STAR))] : []),
+        ...(score ? [gradeTag(gradeOf(score))] : []),
     ];
 }

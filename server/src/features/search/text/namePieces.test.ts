@@ -2,13 +2,14 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {SEEDED} from '../../../../test/arbitraries';
-import {indexOf} from '../../../../test/placeIndex';
+import {indexOf, lookedUp} from '../../../../test/placeIndex';
 import {swapped} from '../../../platform/text/spelling';
 import {slippedPiece} from './namePieces';
 
 function isFound(name, typed) {
-    const {among = [], passes} = slippedPiece(indexOf([{id: 'a', name}]), typed);
-    return among.flat().some(passes);
+    const index = indexOf([{id: 'a', name}]);
+    const {among, passes} = slippedPiece(index, typed);
+    return lookedUp(index, among).some(passes);
 }
 
 test('any piece of a name is found with any one slip, and not with two', () => {

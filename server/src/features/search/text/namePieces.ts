@@ -1,7 +1,7 @@
 import {once} from 'es-toolkit';
 import {foldName, nameKey} from '../../../platform/text/foldName';
 import {differsBySlip, swapped} from '../../../platform/text/spelling';
-import {anyOf, NO_PLACE, type Filter} from '../filters';
+import {anyOf, NO_PLACE, where, type Filter} from '../filters';
 import type {PlaceIndex} from '../placeIndex/PlaceIndex';
 
 // One slip turns a shorter text into a piece of almost any name.
@@ -11,17 +11,17 @@ const FORGIVABLE = /^[a-z\d]{6,40}$/;
 export function exactPiece(index: PlaceIndex, text: string): Filter {
     const folded = foldName(text);
     if (!folded) {
-        return {among: index.mayHaveInName(text), passes: place => place.name.includes(text)};
+        return where(place => place.name.includes(text), index.mayHaveInName(text));
     }
     const key = folded.replaceAll(' ', '');
     // A name's spaces may be left out only from the start of a word: "innout" finds In N Out, "pho" not Chop House.
     // Folding leaves nothing to escape.
     const spacing = once(() => new RegExp(`(?:^| )${[...key].join(' ?')}|${folded.replaceAll(' ', ' ?')}`));
-    return {
-        among: index.mayHaveInName(key),
-        passes: ({joinedNames, foldedNames}) =>
+    return where(
+        ({joinedNames, foldedNames}) =>
             joinedNames.includes(key) && (foldedNames.includes(folded) || spacing().test(foldedNames)),
-    };
+        index.mayHaveInName(key),
+    );
 }
 
 /** Whether `isWanted` holds for any position at which the text has that part. */
@@ -46,10 +46,10 @@ export function slippedPiece(index: PlaceIndex, text: string): Filter {
     function withWhole(part: string, startOf: (at: number, length: number) => number): Filter {
         const isRound = (names: string, at: number) =>
             lengths.some(length => isMeant(names.substring(startOf(at, length), startOf(at, length) + length)));
-        return {
-            among: index.mayHaveInName(part),
-            passes: ({joinedNames}) => anywhere(joinedNames, part, at => isRound(joinedNames, at)),
-        };
+        return where(
+            ({joinedNames}) => anywhere(joinedNames, part, at => isRound(joinedNames, at)),
+            index.mayHaveInName(part),
+        );
     }
 
     return anyOf([

@@ -1,8 +1,9 @@
 import {foldName} from '../../../platform/text/foldName';
 import {soundOf} from '../../../platform/text/spelling';
-import {allOf, anyOf, atLeast, NO_PLACE, type Filter} from '../filters';
+import {allOf, anyOf, atLeast, NO_PLACE, where, type Filter} from '../filters';
 import type {IndexedPlace} from '../placeIndex/IndexedPlace';
 import type {PlaceIndex} from '../placeIndex/PlaceIndex';
+import {RUN_TOGETHER} from '../placeIndex/searchableWords';
 import {cuisineTag} from '../placeIndex/tags';
 import {cuisinesNamed} from './cuisinesNamed';
 import {exactPiece, slippedPiece} from './namePieces';
@@ -16,6 +17,8 @@ export interface Typed {
     ofChips: Filter[];
 }
 
+const written = ({spellings}: Term) => [...spellings, ...spellings.map(spelling => RUN_TOGETHER + spelling)];
+
 const hasTerm = (index: PlaceIndex, {tags}: Term, words: string[]) =>
     anyOf([index.withWord(words), index.withTag(tags)]);
 
@@ -27,7 +30,7 @@ export function exactFilter({index, text, words, ofChips}: Typed): Filter | unde
     if (terms.length + ofChips.length === 0) {
         return text && !foldName(text) ? exactPiece(index, text) : undefined;
     }
-    const ofTerms = terms.map(term => anyOf([hasTerm(index, term, term.spellings), beginsTerm(index, term)]));
+    const ofTerms = terms.map(term => anyOf([hasTerm(index, term, written(term)), beginsTerm(index, term)]));
     const cuisines = ofChips.length > 0 ? [] : cuisinesNamed(text);
     return anyOf([allOf([...ofTerms, ...ofChips]), index.withTag(cuisines.map(cuisineTag)), exactPiece(index, text)]);
 }
@@ -52,10 +55,10 @@ function nearlyMatching(index: PlaceIndex, terms: Term[]): Filter[] {
 /** Each word may have a slip, or be spelled by ear. One or two letters alone are too few to guess from. */
 export function misspeltFilter({index, text, words, ofChips}: Typed): Filter | undefined {
     const ofTerms = nearlyMatching(index, termsOf(text, words, true));
-    return ofTerms.some(({among}) => among)
-        ? anyOf([allOf([...ofTerms, ...ofChips]), slippedPiece(index, text)])
-        : undefined;
+    return ofTerms.some(({among}) => among) ? allOf([...ofTerms, ...ofChips]) : undefined;
 }
+
+export const misspeltPieceFilter = ({index, text}: Typed) => slippedPiece(index, text);
 
 const soundsOf = (terms: Term[]) => new Set(terms.flatMap(term => term.spellings).map(soundOf));
 
@@ -74,9 +77,7 @@ export function spareWordFilter({index, text, words, ofChips}: Typed): Filter | 
     const isMeant = (lead: string[], place: IndexedPlace) =>
         lead.some(sound => telling.has(sound)) &&
         (lead.every(sound => typed.has(sound)) || withEveryDistinctive.passes(place));
-    const byLead: Filter = {
-        among: index.withWord(index.vocabulary.soundingLike(distinctive.flatMap(term => term.spellings))).among,
-        passes: place => place.leads.some(lead => isMeant(lead, place)),
-    };
+    const {among} = index.withWord(index.vocabulary.soundingLike(distinctive.flatMap(term => term.spellings)));
+    const byLead = where(place => place.leads.some(lead => isMeant(lead, place)), among);
     return allOf([byLead, atLeast(terms.length - 1, nearlyMatching(index, terms)), ...ofChips]);
 }
