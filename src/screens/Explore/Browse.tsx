@@ -22,7 +22,7 @@ import {useServices} from '../../hooks/useServices';
 export const options: ScreenOptions = {topBar: {title: 'Explore', hidden: true}};
 
 export default function Browse() {
-    const {platform, offlineCopies} = useServices();
+    const {platform, offlineCopies, socket} = useServices();
     const {Map} = platform.views;
     const navigation = useNavigation();
     const openPlace = useOpenPlace();
@@ -33,12 +33,13 @@ export default function Browse() {
     const [stop, setStop] = useState<PanelStop>('middle');
     const [voteButtonHeight, measureVoteButton] = useMeasuredHeight(64);
 
-    const awaitsRows = !explore.results && !explore.error;
+    const awaitsRows = !explore.data && !explore.error;
     useEffect(() => {
         if (!awaitsRows) {
-            offlineCopies.load();
+            // Loaded before the socket opens, they would all be loaded again.
+            socket.afterAttempt(offlineCopies.load);
         }
-    }, [offlineCopies, awaitsRows]);
+    }, [offlineCopies, socket, awaitsRows]);
 
     // The keyboard would hide a panel at any stop but the highest.
     const movePanel = useCallback(

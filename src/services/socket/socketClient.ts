@@ -27,6 +27,8 @@ export function createSocketClient({openSocket, fetchAddress}: Options) {
     const listeners: ((event: SocketEvent) => void)[] = [];
     let wanted = false;
     let current: {socket?: Socket} | undefined;
+    /** Undefined unless an attempt to connect is under way. */
+    let awaitingAttempt: (() => void)[] | undefined;
     let retryMs = FIRST_RETRY_MS;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -38,7 +40,14 @@ export function createSocketClient({openSocket, fetchAddress}: Options) {
         timer = setTimeout(step, delayMs);
     }
 
+    function endAttempt() {
+        // A moment later, when the listeners have marked what is out of date.
+        awaitingAttempt?.forEach(run => setTimeout(run, 0));
+        awaitingAttempt = undefined;
+    }
+
     function close() {
+        endAttempt();
         clearTimeout(timer);
         current?.socket?.close();
         current = undefined;
@@ -58,6 +67,7 @@ export function createSocketClient({openSocket, fetchAddress}: Options) {
     }
 
     function onOpen() {
+        endAttempt();
         ping();
         emit({type: 'connected'});
     }
@@ -75,6 +85,7 @@ export function createSocketClient({openSocket, fetchAddress}: Options) {
     async function connect() {
         const own: typeof current = {};
         current = own;
+        awaitingAttempt = [];
         try {
             const address = await fetchAddress();
             if (current === own) {
@@ -95,6 +106,15 @@ export function createSocketClient({openSocket, fetchAddress}: Options) {
 
         on<Type extends SocketEvent['type']>(type: Type, listener: (event: EventOf<Type>) => void) {
             listeners.push(event => event.type === type && listener(event as EventOf<Type>));
+        },
+
+        /** Runs once the present attempt to connect has worked or failed, or at once if there is none. */
+        afterAttempt(run: () => void) {
+            if (awaitingAttempt) {
+                awaitingAttempt.push(run);
+            } else {
+                run();
+            }
         },
 
         setWanted(value: boolean) {
