@@ -5,7 +5,7 @@ import Avatar from './Avatar';
 interface Props {
     people: Person[];
     size: number;
-    /** The colour of the ring that parts each face from the one under it. */
+    /** The colour of the ring that separates each face from the one under it. */
     ring: string;
 }
 

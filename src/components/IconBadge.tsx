@@ -17,7 +17,7 @@ const useStyles = themedStyles(colors => ({
     },
 }));
 
-/** The picture at the head of a page that has only words. */
+/** A large icon in a circle, for the top of a page. */
 export default function IconBadge({icon}: Props) {
     const styles = useStyles();
     return (

@@ -9,7 +9,7 @@ interface Props extends RowProps {
     onPress(): void;
     /** The present choice, shown before the chevron. */
     value?: string;
-    /** A chevron unless told. Null suits a row that acts at once. */
+    /** Defaults to a chevron. Pass null for a row that acts at once. */
     accessory?: IconName | null;
     busy?: boolean;
     disabled?: boolean;

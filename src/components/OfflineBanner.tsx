@@ -7,7 +7,7 @@ interface Props {
     message?: string;
 }
 
-/** Draws nothing while the server can be reached and what the screen shows is its latest answer. */
+/** Shows only while the app is offline or a reload has failed. */
 export default function OfflineBanner({message = 'This updates when you reconnect.'}: Props) {
     const offline = useOffline();
     const outdated = useOutdated();

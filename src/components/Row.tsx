@@ -33,7 +33,7 @@ const useStyles = themedStyles(colors => ({
     words: {flex: 1, paddingVertical: 12},
 }));
 
-/** A divided row that is no control itself, so `aside` or `trailing` may hold one. */
+/** A divided row. It isn't pressable, so `aside` or `trailing` may hold a control. */
 export default function Row({title, subtitle, icon, leading, aside, trailing, destructive}: RowProps) {
     const styles = useStyles();
     return (

@@ -3,7 +3,7 @@ import {StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle} f
 
 interface Props {
     aside: ReactNode;
-    /** The least room that the children need at the usual text size. One long word's, unless told. */
+    /** The least width that the children need at the usual text size. Defaults to one long word's. */
     room?: number;
     style?: StyleProp<ViewStyle>;
     children: ReactNode;

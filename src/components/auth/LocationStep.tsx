@@ -19,7 +19,7 @@ interface Props {
     onDone(): void;
 }
 
-/** Has one button, as Apple asks: the place to say no is the phone's own prompt, which follows. */
+/** Has no "Not now" button, as Apple requires. The phone's own prompt follows, and can be refused. */
 export default function LocationStep({onDone}: Props) {
     const {location, preferences} = useServices();
     const prompt = useMutation({

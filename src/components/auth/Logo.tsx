@@ -5,7 +5,7 @@ const {brand, background, line, stars} = PALETTES.light;
 
 interface Props {
     size: number;
-    /** On its square, as the app's icon is. */
+    /** Draws the app icon's square behind it. */
     tiled?: boolean;
 }
 

@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     action: {textAlign: 'center', color: FIXED_COLORS.white},
 });
 
-/** What the link that opened the app leads to after signing in, and the way to its web page, which needs no account. */
+/** Says where the link that opened the app leads, and offers its web page, which needs no account. */
 export default function WaitingLink() {
     const {links, platform} = useServices();
     const openAddress = useOpenAddress();

@@ -11,7 +11,7 @@ interface Props {
     title: string;
     /** What happens next. */
     message: string;
-    /** Another way on, above Done. */
+    /** A second button, above Done. */
     children?: ReactNode;
 }
 

@@ -7,7 +7,7 @@ const styles = StyleSheet.create({
     backdrop: {position: 'absolute', top: 0, left: 0, right: 0, bottom: -20, pointerEvents: 'none'},
 });
 
-/** Fades the map behind the status bar and the controls, where its pins would fight with their words. */
+/** Fades the map behind the status bar and the controls, so that they stay readable. */
 export default function ControlsBackdrop() {
     const {line: haze} = useColors();
     const fade = useId();

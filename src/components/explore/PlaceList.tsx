@@ -8,7 +8,7 @@ import TickRow from './TickRow';
 
 export interface RowChoices {
     onPress(place: PlaceCard): void;
-    /** Given, each row has a checkbox, and `onPress` is for ticking and unticking alike. */
+    /** When set, each row has a checkbox, which `onPress` toggles. */
     tickedIds?: readonly string[];
     /** In place of the usual row and its checkbox. */
     renderRow?(place: PlaceCard): ReactElement;
@@ -19,7 +19,7 @@ export interface RowChoices {
 interface Props
     extends RowChoices, Pick<FlashListProps<PlaceCard>, 'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached'> {
     places: readonly PlaceCard[];
-    /** Rows speak of the time that the search asked about. */
+    /** Rows show the opening status at the time searched for. */
     then?: boolean;
     wanted?: Amenity[];
     footer?: ReactElement;

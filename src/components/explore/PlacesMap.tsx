@@ -19,9 +19,9 @@ interface Props<T> extends Pick<MapProps, 'initialBox' | 'padding' | 'onSettle'>
     map: RefObject<MapHandle | null>;
     /** Where the map last came to rest. */
     view: Box;
-    /** In the server's order, pins group alike for everyone, and so a tap on one gives nothing away. */
+    /** In the server's order, so that the grouping of pins doesn't reveal the person's position. */
     places: readonly T[];
-    /** The same in the list's order, which decides who gets a name. */
+    /** The same places in the list's order, which decides which pins are labelled. */
     ranked: readonly T[];
     /** A saved place is named before any but the first, and shows a bookmark. */
     isSaved(place: T): boolean;
@@ -30,7 +30,7 @@ interface Props<T> extends Pick<MapProps, 'initialBox' | 'padding' | 'onSettle'>
     onOpen(place: T): void;
 }
 
-/** No zoom draws these apart, as in a food hall. */
+/** Too close together to separate by zooming, as in a food hall. */
 const SAME_SPOT_METERS = 15;
 const CLOSEST_VIEW_DEGREES = 0.0006;
 

@@ -16,7 +16,7 @@ import Text from '../Text';
 import FilterChoices from './FilterChoices';
 
 interface Props {
-    /** Every topic, unless told. */
+    /** Defaults to every topic. */
     topic?: FilterTopic;
     filters: Filters;
     places: readonly PlaceCard[];

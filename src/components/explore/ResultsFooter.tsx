@@ -18,7 +18,7 @@ const ICONS = {
     wider: 'map-search-outline',
 } as const;
 
-/** After the last place, or in place of them all: why there are no more, and what to do about it. */
+/** Explains empty or thin results, and offers ways to find more. */
 export default function ResultsFooter({search, results, onAddPlace}: Props) {
     const reason = reasonFor(results, search);
 

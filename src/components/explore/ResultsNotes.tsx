@@ -18,7 +18,7 @@ const ICONS = {
     street: 'road-variant',
 } as const;
 
-/** Before the first place: where the words may mean to go, and why the places are not quite what was typed. */
+/** Above the results: areas and streets that match the words, and a note when the matches are inexact. */
 export default function ResultsNotes({search: {words, scope, goTo}, results}: Props) {
     const note = caveat(results);
     const offers = results.goTo?.filter(({name}) => !(scope?.kind === 'street' && scope.name === name));

@@ -19,7 +19,7 @@ export interface DateTimeInputProps extends Pick<DatePickerProps, 'mode' | 'min'
     /** YYYY-MM-DD or HH:mm. It stays text, so no time zone can shift it. */
     value: string | undefined;
     onChange(value: string): void;
-    /** Where the picker opens while there is no value. Now, unless told. */
+    /** Where the picker opens while there is no value. Defaults to now. */
     startAt?: string;
     invalid?: boolean;
     /** How the value is shown, in luxon's tokens. */

@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     track: {flexDirection: 'row'},
 });
 
-/** Two laps slide by, so the end of one meets the start of the next. The scroll view only frees their width. */
+/** Two copies slide by, so the loop has no gap. The scroll view only lets them be wider than the screen. */
 export default function MovingSpecials({specials}: Props) {
     const [room, setRoom] = useState(0);
     const [lap, setLap] = useState(0);

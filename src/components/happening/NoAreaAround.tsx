@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     alternative: {alignSelf: 'center', marginTop: -24},
 });
 
-/** Why there is nothing to show around the person, and the two ways on: mend that, or name an area. */
+/** Why there is nothing to show around the person, with a way to fix it or to choose an area. */
 export default function NoAreaAround({around, onChooseArea}: Props) {
     const {location} = useServices();
     const navigation = useNavigation();

@@ -7,7 +7,7 @@ import Touchable from '../Touchable';
 
 interface Props {
     specials: TonightSpecial[];
-    /** A copy for the eye, which screen readers and keyboards pass over. */
+    /** A visual copy, which screen readers and keyboards skip. */
     repeated?: boolean;
     onHold?(held: boolean): void;
 }

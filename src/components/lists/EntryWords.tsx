@@ -6,7 +6,7 @@ interface Props {
     note: string;
     /** Whose entry it is, or in which list. */
     byline: string;
-    /** All of them, unless told. */
+    /** Defaults to no limit. */
     lines?: number;
 }
 

@@ -18,7 +18,7 @@ interface Props {
     empty: ReactElement;
 }
 
-/** The pins are the rows themselves, when the phone has them all or can get no more. */
+/** Uses the loaded rows as pins when they are complete, or when no more can be loaded. */
 export default function ListOnMap({Map, listId, filters, rows, empty}: Props) {
     const needsPins = rows.hasMore || rows.partial;
     const all = useApiQuery(

@@ -80,7 +80,7 @@ function Listings({place, listIds}: Props & {listIds: string[]}) {
     );
 }
 
-/** On a place's screen: the lists that hold it, their notes, and the offer of more. It asks only if some list may. */
+/** The lists that hold a place, with their notes. It makes no request when no list can hold the place. */
 export default function PlaceListings({place}: Props) {
     const listIds = useListIdsOf(place.id);
     const sharesLists = useApiQuery('listLists', {}, {enabled: false}).data?.items.some(isShared);

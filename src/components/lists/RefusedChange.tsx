@@ -5,7 +5,7 @@ import {useServices} from '../../hooks/useServices';
 import Notice from '../Notice';
 
 interface Props {
-    /** Any list's, unless told. */
+    /** Defaults to every list. */
     listId?: string;
 }
 

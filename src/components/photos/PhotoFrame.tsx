@@ -4,7 +4,7 @@ import {themedStyles} from '../../hooks/theme/themedStyles';
 import {RADIUS} from '../../styles/tokens';
 
 interface Props {
-    /** As wide as its parent, unless told. */
+    /** Defaults to its parent's width. */
     side?: number;
     children?: ReactNode;
 }

@@ -10,7 +10,7 @@ const styles = StyleSheet.create({
     chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 4, marginTop: 2},
 });
 
-/** What may decide for or against a place. */
+/** A place's key facts, as small labels. */
 export default function FactChips({chips}: Props) {
     return (
         chips.length > 0 && (

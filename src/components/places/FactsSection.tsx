@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     label: {flex: 1},
 });
 
-/** An unknown takes no room. */
+/** Lists only the facts that are known. */
 export default function FactsSection({place}: Props) {
     const minWidth = LONGEST_FACT_WIDTH * useWindowDimensions().fontScale;
     const facts = goodToKnow(place);

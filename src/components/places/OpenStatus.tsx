@@ -7,7 +7,7 @@ import Text from '../Text';
 
 interface Props {
     place: Pick<PlaceCard, 'openState' | 'openStateThen' | 'closure'>;
-    /** Speaks of the time that a search asked about, and not of now. */
+    /** Shows the status at the time searched for. */
     then?: boolean;
     featured?: boolean;
     /** Follows the detail, as a street does. */

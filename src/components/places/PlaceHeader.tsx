@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
     words: {flex: 1, justifyContent: 'center', gap: 2},
 });
 
-/** All that a row already knows of a place, so it needs no request. */
+/** Uses only the place's card, so it shows before the place has loaded. */
 export default function PlaceHeader({place}: Props) {
     const isCramped = useCramped();
     const distance = useDistance(place);

@@ -5,7 +5,7 @@ import Picture from '../Picture';
 
 interface Props {
     photo: PhotoSummary;
-    /** The thumbnail, unless told. */
+    /** Defaults to the thumbnail. */
     url?: string;
     style: StyleProp<ImageStyle>;
 }

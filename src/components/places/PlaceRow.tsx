@@ -26,11 +26,11 @@ import PlaceThumbnail from './PlaceThumbnail';
 interface Props {
     place: PlaceCard;
     onPress(place: PlaceCard): void;
-    /** The chip speaks of the time that the search asked about. */
+    /** Shows the opening status at the time searched for. */
     then?: boolean;
     /** The amenities that were searched for, whose facts come first. */
     wanted?: readonly Amenity[];
-    /** In a list, where it goes without saying that the place is saved. */
+    /** Set in a list, where the Saved chip is left out. */
     entry?: {note: string; byline: string};
     /** A checkbox or an options button takes some of its width. */
     besideControl?: boolean;

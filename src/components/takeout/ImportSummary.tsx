@@ -23,7 +23,7 @@ interface Props {
     onFind(): void;
 }
 
-/** What is about to be sent, before any of it is. */
+/** Shows what will be sent to the server, for the person to confirm. */
 export default function ImportSummary({takeout, selection, existing, area, failure, onChangeArea, onFind}: Props) {
     const {lists, doubtful, businesses, entries, toggleList, toggleBusinesses} = selection;
     const lackOfRoom = describeLackOfRoom(lists, existing);

@@ -18,7 +18,7 @@ import {newId} from '../../utils/newId';
 
 export const options: ScreenOptions = {topBar: {title: 'Add a place'}};
 
-/** A try that got no reply may have arrived, so the next names the same form and says whether it was corrected. */
+/** An unanswered request may have arrived, so a retry has the same id and says whether the form changed. */
 function nextTry(place: NewPlace, lastTry: InputOf<'addRestaurant'> = place): InputOf<'addRestaurant'> {
     const {clientId = newId(), revision = 0, ...before} = lastTry;
     return {...place, clientId, revision: isEqual(place, before) ? revision : revision + 1};

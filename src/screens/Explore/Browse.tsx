@@ -53,7 +53,7 @@ export default function Browse() {
         [noteEditing],
     );
 
-    // Whoever goes somewhere wants to see the map.
+    // Lower the panel when the search moves to another area, so that the map shows.
     useEffect(() => setStop(current => (current === 'high' ? 'middle' : current)), [trips]);
     useBackButton(Map && stop === 'high' ? () => movePanel('middle') : shortlist.ids && shortlist.cancel);
 
