@@ -48,7 +48,8 @@ export async function lockCrews(trx: Knex.Transaction, crews: Knex.QueryBuilder)
 }
 
 export function crewsOf(db: Knex, userId: string): Knex.QueryBuilder {
-    return db('crews').whereIn('id', db('crewMembers').where({userId}).select('crewId'));
+    // With `in`, a caller's `orWhere` would make PostgreSQL read every crew.
+    return db('crews').whereRaw('id = any(array(select crew_id from crew_members where user_id = ?))', [userId]);
 }
 
 /** SQL for a crew's `{id, name}`, which is null unless the viewer is in it now. */
