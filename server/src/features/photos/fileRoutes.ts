@@ -20,12 +20,14 @@ async function findForViewer(
     if (!photoId.isValidSync(request.params.id)) {
         return undefined;
     }
-    const {rows} = await context.db.raw<RawResult<{key: string; uploaderId: string | null; isPublic: boolean}>>(
-        `select key, uploader_id, state = 'approved'
+    const {rows} = await context.db
+        .raw<RawResult<{key: string; uploaderId: string | null; isPublic: boolean}>>(
+            `select key, uploader_id, state = 'approved'
             and (restaurant_id is not null or exists (select from users where photo_id = photos.id)) as is_public
          from photos where id = ?`,
-        [request.params.id],
-    );
+            [request.params.id],
+        )
+        .options({name: 'photo file'});
     const [photo] = rows;
     return photo && (photo.isPublic || photo.uploaderId === (await viewerId(context, request))) ? photo : undefined;
 }

@@ -1,6 +1,7 @@
 import type {Response} from 'express';
 import {createContext, use, type ReactElement, type ReactNode} from 'react';
 import {renderToStaticMarkup} from 'react-dom/server';
+import {sendWhole} from '../http/compress';
 import type {Settings} from '../settings';
 import {PreviewTags, type PreviewCard} from './PreviewTags';
 
@@ -72,5 +73,5 @@ export function sendPage(response: Response, page: ReactElement): void {
     const {card, stores}: Locals = response.locals;
     const locals = {stores, card: response.statusCode === 404 ? undefined : card};
     const markup = renderToStaticMarkup(<PageLocals value={locals}>{page}</PageLocals>);
-    response.type('html').send(`<!doctype html>${markup}`);
+    sendWhole(response, 'text/html', `<!doctype html>${markup}`);
 }

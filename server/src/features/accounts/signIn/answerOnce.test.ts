@@ -11,11 +11,11 @@ let server;
 before(async () => (server = await startTestServer()));
 after(() => server.stop());
 
-async function atCodePage() {
+async function atCodePage(wrongCode) {
     const {browser, code} = await askForCode(server);
     const action = browser.page.querySelector('form').getAttribute('action');
     const post = (visitor = browser, {url} = server) =>
-        visit({browser: visitor}, url + action, {body: new URLSearchParams({code})});
+        visit({browser: visitor}, url + action, {body: new URLSearchParams({code: wrongCode ?? code})});
     return {browser, post};
 }
 
@@ -28,6 +28,13 @@ test('taps that reach two processes at once get the same reply', async t => {
     const [first, ...rest] = replies.map(({headers}) => headers.get('location'));
     assert.match(first, /oidc\/auth/);
     assert.deepEqual(rest, [first, first, first]);
+});
+
+test('a page is repeated whole', async () => {
+    const {post} = await atCodePage('1');
+    const page = await (await post()).text();
+    assert.match(page, /^<!doctype html>.{1024,}<\/html>$/s);
+    assert.equal(await (await post()).text(), page);
 });
 
 test('a reply is repeated only to its own browser, for half a minute, and is stored encrypted', async () => {

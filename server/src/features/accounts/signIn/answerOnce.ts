@@ -50,6 +50,8 @@ export function answerOnce(
             }
             await delay(POLL_MS);
         }
+        // The reply is kept as text, so it mustn't be compressed first.
+        delete request.headers['accept-encoding'];
         beforeReplying(response, reply =>
             answers.upsert(key, {reply}, KEPT_SECONDS).catch(err => context.log.warn({err}, 'A reply wasn’t kept')),
         );
