@@ -2,8 +2,7 @@ import {MAX_STARS, PRICE_ANSWERS_NEEDED, type RatingSummary} from '@sevenish/con
 import {chunk, difference, range, sum, sumBy} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {RawResult} from '../../platform/database/types';
-import {enqueue, type Job} from '../../platform/jobs/queue';
-import {fromNow} from '../../platform/time/fromNow';
+import {addJob, type Job} from '../../platform/jobs/queue';
 import {lockFreeRows, lockPlaces} from './lockQueries';
 import {placeNotFound} from './placeQueries';
 import {writeSearchRows} from './searchRow/searchRowQueries';
@@ -12,7 +11,7 @@ import type {PlaceRow} from './tables';
 // Each batch is a transaction of its own, and few enough that a rating of one of its places barely waits.
 export const PLACES_PER_COMMIT = 200;
 
-const RETRY_AFTER = {seconds: 5};
+const RETRY_AFTER_MS = 5_000;
 const BY_STAR = range(1, MAX_STARS + 1).map(stars => `count(*) filter (where stars = ${stars})`);
 const STAR_COUNTS = `(select array[${BY_STAR.join()}]::int[] from ratings where restaurant_id = restaurants.id and not hidden)`;
 const DINERS_PRICE = `(
@@ -28,11 +27,7 @@ async function lockOrPutOff(trx: Knex.Transaction, ids: string[]): Promise<strin
         await trx('placeLocks')
             .whereRaw('id = any(?)', [difference(ids, free)])
             .update({outdated: true});
-        const clock = {now: () => new Date()};
-        await enqueue({clock}, trx, refreshAfterImport, undefined, {
-            runAt: fromNow({clock}, RETRY_AFTER),
-            key: refreshAfterImport.name,
-        });
+        await addJob(trx, refreshAfterImport, undefined, {delayMs: RETRY_AFTER_MS, key: refreshAfterImport.name});
     }
     return free;
 }

@@ -27,20 +27,28 @@ const laneOf = ({lane = 'database'}: Job<never>) => lane;
 export const retryKey = (key: string): string => `retry ${key}`;
 
 /** Inside a transaction, the job exists only if that commits. A job with the same `key` is replaced. */
-export async function enqueue<Payload>(
+export async function addJob<Payload>(
+    db: Knex,
+    job: Job<Payload>,
+    payload: Payload,
+    {delayMs = 0, key}: {delayMs?: number; key?: string} = {},
+): Promise<void> {
+    await db.raw(
+        `select graphile_worker.add_job(?, ?::json,
+            run_at => now() + ? * interval '1 millisecond', job_key => ?, max_attempts => ?, flags => array[?])`,
+        [job.name, JSON.stringify(payload ?? {}), delayMs, key ?? null, job.maxAttempts ?? null, laneOf(job)],
+    );
+}
+
+/** The same, for a time on the server's clock. It becomes a delay, because the queue keeps the database's time. */
+export function enqueue<Payload>(
     {clock}: Pick<Context, 'clock'>,
     db: Knex,
     job: Job<Payload>,
     payload: Payload,
     {runAt, key}: {runAt?: Date; key?: string} = {},
 ): Promise<void> {
-    // A delay, because the queue keeps the database's time and not the server's.
-    const delayMs = runAt ? runAt.getTime() - clock.now().getTime() : 0;
-    await db.raw(
-        `select graphile_worker.add_job(?, ?::json,
-            run_at => now() + ? * interval '1 millisecond', job_key => ?, max_attempts => ?, flags => array[?])`,
-        [job.name, JSON.stringify(payload ?? {}), delayMs, key ?? null, job.maxAttempts ?? null, laneOf(job)],
-    );
+    return addJob(db, job, payload, {delayMs: runAt && runAt.getTime() - clock.now().getTime(), key});
 }
 
 export async function startJobs(context: Context): Promise<void> {

@@ -1,6 +1,6 @@
 import type {Knex} from 'knex';
 import type {Hooks} from '../../../platform/hooks';
-import {enqueue, type Job} from '../../../platform/jobs/queue';
+import {addJob, enqueue, type Job} from '../../../platform/jobs/queue';
 import {fromNow} from '../../../platform/time/fromNow';
 import {changeEntries} from '../listQueries';
 
@@ -32,6 +32,6 @@ export const reviewListsWithPlaces: Job<{placeIds: string[]; isRepeat?: boolean}
 /** Leaves the work to a job, since an import would hold each list's lock for as long as it runs. */
 export const reviewListsLater: Hooks['placeStatusesChanged'] = async (trx, placeIds) => {
     if (placeIds.length > 0) {
-        await enqueue({clock: {now: () => new Date()}}, trx, reviewListsWithPlaces, {placeIds});
+        await addJob(trx, reviewListsWithPlaces, {placeIds});
     }
 };

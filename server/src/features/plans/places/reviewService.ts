@@ -1,6 +1,6 @@
 import type {RawResult} from '../../../platform/database/types';
 import type {Hooks} from '../../../platform/hooks';
-import {enqueue, type Job} from '../../../platform/jobs/queue';
+import {addJob, type Job} from '../../../platform/jobs/queue';
 import {changeComingPlans} from '../changeService';
 import {savePlan} from '../editing/savePlan';
 import {earliestComing} from '../rules';
@@ -38,7 +38,6 @@ export const reviewPlansLater: Hooks['placesChanged'] = async (trx, changedIds) 
         [changedIds],
     );
     if (rows.length > 0) {
-        const clock = {now: () => new Date()};
-        await enqueue({clock}, trx, reviewPlansAtPlaces, {placeIds: rows.map(({id}) => id)});
+        await addJob(trx, reviewPlansAtPlaces, {placeIds: rows.map(({id}) => id)});
     }
 };
