@@ -2,9 +2,9 @@ import {firstNameOf, rankByVotes, type Tally} from '@sevenish/contract';
 import {without} from 'es-toolkit';
 import {Duration} from 'luxon';
 import type {Context} from '../../platform/context';
-import {runPrepared} from '../../platform/database/preparedReads';
+import {jsonRows, runPrepared} from '../../platform/database/preparedReads';
 import {blockExists} from '../friends';
-import {jsonRows, wentToMeal} from '../plans';
+import {wentToMeal} from '../plans';
 import type {Taste, Tastes} from './taste';
 
 /** Those whose tastes count. */
