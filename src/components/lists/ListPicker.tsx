@@ -18,7 +18,7 @@ interface Props {
     /** Those of a list's places that can be picked. */
     offered(places: PlaceCard[]): PlaceCard[];
     rowChoices: RowChoices;
-    wrapList(list: ReactElement, places: readonly PlaceCard[]): ReactElement;
+    renderList(list: ReactElement, places: readonly PlaceCard[]): ReactElement;
 }
 
 const styles = StyleSheet.create({
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
 });
 
 /** The place picker's other half: the person's lists, nearest first. */
-export default function ListPicker({lists, near, offered, rowChoices, wrapList}: Props) {
+export default function ListPicker({lists, near, offered, rowChoices, renderList}: Props) {
     // Adding to a list moves it up the server's order, and the chips must hold still.
     const [firstLists] = useState(lists);
     const [listId, setListId] = useState(lists[0]!.id);
@@ -59,7 +59,7 @@ export default function ListPicker({lists, near, offered, rowChoices, wrapList}:
                     </ScrollView>
                 )}
             </View>
-            {wrapList(
+            {renderList(
                 <QueryState query={{...rows, data: rows.data && offered(rows.data)}}>
                     {places => (
                         <PlaceList

@@ -15,7 +15,7 @@ import SegmentedControl from '../SegmentedControl';
 
 interface Props extends Pick<RowChoices, 'tickedIds' | 'renderRow'> {
     /** Loads what the rows share. `places` is in an order that is safe to send: the shown one reveals the position. */
-    wrapList?(list: ReactElement, places: readonly PlaceCard[]): ReactElement;
+    renderList?(list: ReactElement, places: readonly PlaceCard[]): ReactElement;
     onPick(place: PlaceCard): void;
     excludedIds?: readonly string[];
     /** Such as 2027-01-15T19:00, on the places' clock. Places with unknown hours stay listed. */
@@ -41,7 +41,7 @@ export default function PlacePicker({
     near,
     tickedIds,
     renderRow,
-    wrapList = list => list,
+    renderList = list => list,
 }: Props) {
     const {bottom} = useSafeAreaInsets();
     const {search, nearness, offered} = usePickerSearch({excludedIds, openAtLocal, near});
@@ -68,13 +68,13 @@ export default function PlacePicker({
                     near={nearness}
                     offered={offered}
                     rowChoices={rowChoices}
-                    wrapList={wrapList}
+                    renderList={renderList}
                 />
             ) : (
                 <>
                     <SearchControls search={search} />
                     <ResultsHeader search={search} />
-                    {wrapList(<ResultsList search={search} {...rowChoices} />, search.results?.places ?? [])}
+                    {renderList(<ResultsList search={search} {...rowChoices} />, search.results?.places ?? [])}
                 </>
             )}
         </>

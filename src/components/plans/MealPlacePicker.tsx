@@ -18,7 +18,7 @@ export default function MealPlacePicker({times, ...picker}: Props) {
             <PlacePicker
                 {...picker}
                 openAtLocal={toLocalText(times[0]!)}
-                wrapList={(list, places) => (
+                renderList={(list, places) => (
                     <HoursLoader places={places} times={times}>
                         {list}
                     </HoursLoader>
