@@ -68,7 +68,7 @@ await runCommand(async () => {
         await phone.emulateMedia({colorScheme: 'dark'});
         await phone.openTab('You');
         await phone.jumpTo({route: 'Lists/All', params: undefined});
-        await press(phone, /^Cheap and cheerful/);
+        await press(phone, /^Date nights/);
         await save(phone, 'list');
     }, url);
 
