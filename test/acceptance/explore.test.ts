@@ -25,7 +25,7 @@ test('check 3: a place open 18:00 to 02:00 is found by Open now at 01:00', async
     const phone = await openPhone(await addPerson(server));
     await expect(rows(phone)).toHaveText([
         /Night Owl Noodles520 ft/,
-        /Early Bird0.1 mi.*Closed · opens at 7 AM/,
+        /Early Bird0.1 mi.*Closed · opens at 7\sAM/,
         /Mystery Grill.*Hours unknown/,
     ]);
 
