@@ -7,9 +7,9 @@ import type {Connection} from '../../../platform/realtime/socket/Connection';
 import type {Draft} from './sendingQueries';
 import {sendMessages, sendUnlessBusy} from './sendingService';
 
-const MESSAGES_PER_COMMIT = 500;
+const MESSAGES_PER_COMMIT = 250;
 // With fewer waiting, a second transaction would cost more than it saves.
-const MIN_FOR_SECOND_COMMIT = 50;
+const MIN_FOR_SECOND_COMMIT = 250;
 const MAX_WAITING = 10_000;
 // Two servers' large batches nearly always share a thread, and would take turns if each waited for all of its own.
 // So a message whose thread is busy is put off until the next batch, though only this often.
