@@ -30,7 +30,7 @@ export {followMemberLink, visitAsMember} from './guests/memberLinkService';
 export {followLink, guestOf, hasBecomeMember, personalTokenOf, type Visit} from './guests/visits';
 export {isAbsent, pooledCrewNeeds, pooledNeedsOf} from './needs/pooling';
 export {wentToMeal} from './people/attendance';
-export {jsonRows, loadPlan} from './planQueries';
+export {loadPlan} from './planQueries';
 export {pastBefore} from './readingService';
 export {possibleTimes, requireMember, requireStillOn, userIdsOf} from './rules';
 export type {PlanNoticeKind} from './notices';

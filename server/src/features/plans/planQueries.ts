@@ -83,8 +83,6 @@ const NEWLY_UNLISTED = `
 const needsByOwner = (condition: string) =>
     `(select coalesce(json_object_agg(owner_id, needs), '{}') from applied_needs as applied where ${condition})`;
 
-export {jsonRows};
-
 const PLAN_COLUMNS = `
     ${asFields('plan', ['id', 'organiserId', 'crewId', 'title', 'note', 'utcOffset', 'timeZone', 'times', 'hidden'])},
     ${asFields('plan', ['winnerPicked', 'finalCount', 'revision', 'guestLinkHash'])},
