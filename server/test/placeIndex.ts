@@ -17,4 +17,4 @@ export function indexOf(places: Partial<PlaceSource>[]): PlaceIndex {
     return index;
 }
 
-export const lookedUp = (index: PlaceIndex, lookup: Lookup) => index.placesAt(lookup.slotsIn(WORLD));
+export const lookedUp = (index: PlaceIndex, lookup: Lookup) => index.lookUp(WORLD, lookup);

@@ -64,7 +64,7 @@ function streetPartOf(typed: string): string {
 export async function knownAddresses(context: Context, typed: string, bbox?: Box): Promise<AddressSuggestion[]> {
     const beforeTown = streetPartOf(typed);
     const [houseNumber] = HOUSE_NUMBER.exec(beforeTown) ?? [];
-    const nearIds = bbox ? await nearestIds(context, bbox) : [];
+    const nearIds = bbox && INDEXABLE.test(beforeTown) ? await nearestIds(context, bbox) : [];
     const [exact, neighbours] = await Promise.all([
         findAddresses(context.db, beforeTown, nearIds),
         houseNumber ? findAddresses(context.db, beforeTown.slice(houseNumber.length), nearIds) : [],

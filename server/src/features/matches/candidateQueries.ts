@@ -4,10 +4,11 @@ import type {Context} from '../../platform/context';
 import {runOnReplica} from '../../platform/database/replica';
 import {wordsOf} from '../../platform/text/words';
 import type {PlaceRow} from '../places';
-import {allOf, passing, within, type Filter, type PlaceIndex} from '../search';
+import {allOf, inBox, passing, type Filter, type PlaceIndex} from '../search';
 
 // A name that more places in one city share is a word such as "pizza".
 const MOST_BRANCHES = 750;
+const MOST_TESTED = 3_000;
 
 const CANDIDATES = `
     select id, name, to_json(other_names) as other_names, address, lat, lng, exists (
@@ -30,11 +31,8 @@ export interface Inquiry extends SoughtPlace {
 /** The order brings the branch at the right address, and then the shortest names, within the limit. */
 async function likeliestIds(index: PlaceIndex, {name, address, box}: Inquiry, filter: Filter): Promise<string[]> {
     const written = new Set(wordsOf(`${name} ${address ?? ''}`));
-    const places = await passing(
-        index.placesAt(filter.among!.slotsIn(box)),
-        allOf([filter, within(box)]),
-        MOST_BRANCHES,
-    );
+    const candidates = index.lookUp(box, filter.among!).slice(0, MOST_TESTED);
+    const places = await passing(candidates, allOf([filter, inBox(box)]), MOST_BRANCHES);
     const weighed = places.map(({id, words, foldedNames}) => ({
         id,
         unlike: -sumBy(words, word => Number(written.has(word))),

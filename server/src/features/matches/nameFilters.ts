@@ -4,7 +4,7 @@ import {nameKey} from '../../platform/text/foldName';
 import {soundOf} from '../../platform/text/spelling';
 import {wordsOf} from '../../platform/text/words';
 import {sharedPart} from '../places';
-import {allOf, anyOf, where, type Filter, type IndexedPlace, type PlaceIndex} from '../search';
+import {allOf, anyOf, filterBy, type Filter, type IndexedPlace, type PlaceIndex} from '../search';
 
 const MOST_WORDS = 6;
 
@@ -25,7 +25,7 @@ export function nameFilters(index: PlaceIndex, name: string): Filter[] {
     // Addresses have words too, and "Union Cafe" is not every café on Union Street.
     const leadsAlike = (lead: string[], place: IndexedPlace) =>
         lead.some(isTyped) ? lead.every(isTyped) || withEveryWord.passes(place) : lead.join() === soundOf(joined);
-    const named = where(
+    const named = filterBy(
         place => place.leads.some(lead => leadsAlike(lead, place)) || place.joinedNames.split(' ').includes(key),
     );
 

@@ -1,31 +1,36 @@
 import {boxCenter} from '@sevenish/contract';
-import {allOf, IN_BUSINESS, not, passing, where, within} from './filters';
+import {unionBy} from 'es-toolkit';
+import {allOf, filterBy, IN_BUSINESS, inBox, not, passing} from './filters';
 import {findNearest, type Found, type PlaceQuery} from './nearest';
 import {firstHits, hitAt, type Hit} from './order';
+import type {IndexedPlace} from './placeIndex/IndexedPlace';
 import type {PlaceIndex} from './placeIndex/PlaceIndex';
 import {gradeTagsFrom} from './placeIndex/tags';
 
 const MOST_SORTED = 1_000;
-const RATED = where(place => place.score > 0);
+const RATED = filterBy(place => place.score > 0);
 
-/** A few candidates are sorted. Many are taken from the index grade by grade, from the top, until the page is full. */
-async function findRated(index: PlaceIndex, {box, filter, after, count}: PlaceQuery): Promise<Hit[]> {
-    const [wanted, center] = [allOf([RATED, within(box), filter, IN_BUSINESS]), boxCenter(box)];
-    const hits: Hit[] = [];
-
-    async function addBestOf(slots: number[]): Promise<Hit[]> {
-        const rated = (await passing(index.placesAt(slots), wanted)).map(place => hitAt(center, place, place.score));
-        hits.push(...firstHits(rated, count - hits.length, after));
-        return hits;
-    }
-
-    const candidates = filter.among?.slotsIn(box);
+/** A few candidates come as one group. Many come grade by grade, so that only the best have to be tested. */
+function* groupsFromTheTop(index: PlaceIndex, {box, filter, after}: PlaceQuery): Generator<IndexedPlace[]> {
+    const candidates = filter.among && index.lookUp(box, filter.among);
     if (candidates && candidates.length <= MOST_SORTED) {
-        return addBestOf(candidates);
+        yield candidates;
+    } else {
+        for (const grade of gradeTagsFrom(after?.score)) {
+            yield index.lookUp(box, allOf([index.withTag([grade]), filter]).among!);
+        }
     }
-    for (const grade of gradeTagsFrom(after?.score)) {
-        const slots = index.withTag([grade]).among!.slotsIn(box);
-        if (slots.length > 0 && (await addBestOf(slots)).length === count) {
+}
+
+async function findRated(index: PlaceIndex, query: PlaceQuery): Promise<Hit[]> {
+    const {box, filter, after, count} = query;
+    const [wanted, center] = [allOf([RATED, inBox(box), filter, IN_BUSINESS]), boxCenter(box)];
+    let hits: Hit[] = [];
+    for (const places of groupsFromTheTop(index, query)) {
+        const rated = (await passing(places, wanted)).map(place => hitAt(center, place, place.score));
+        // A place that is rated during the search can be in two grades.
+        hits = unionBy(hits, firstHits(rated, count - hits.length, after), hit => hit.id);
+        if (hits.length === count) {
             break;
         }
     }

@@ -13,7 +13,7 @@ export interface Filter {
     among?: Lookup;
 }
 
-export const where = (passes: Filter['passes'], among?: Lookup): Filter => ({passes, among});
+export const filterBy = (passes: Filter['passes'], among?: Lookup): Filter => ({passes, among});
 
 /** How many places pass at most. */
 export const reachOf = ({among}: Filter) => among?.reach ?? Infinity;
@@ -33,7 +33,7 @@ export function atLeast(count: number, filters: Filter[]): Filter {
         return narrowestFirst[0]!;
     }
     const mayFail = narrowestFirst.length - count;
-    return where(
+    return filterBy(
         place => {
             let passed = 0;
             for (let tried = 0; passed < count && tried - passed <= mayFail; tried++) {
@@ -47,12 +47,12 @@ export function atLeast(count: number, filters: Filter[]): Filter {
 
 export const allOf = (filters: Filter[]) => atLeast(filters.length, filters);
 export const anyOf = (filters: Filter[]) => atLeast(1, filters);
-export const not = (filter: Filter) => where(place => !filter.passes(place));
-export const within = (box: Box) => where(place => boxContains(box, place));
+export const not = (filter: Filter) => filterBy(place => !filter.passes(place));
+export const inBox = (box: Box) => filterBy(place => boxContains(box, place));
 
 export const NO_PLACE = anyOf([]);
 /** A place that has closed for good stays in the index, for the lists that hold it. */
-export const IN_BUSINESS = where(place => !place.closedForGood);
+export const IN_BUSINESS = filterBy(place => !place.closedForGood);
 
 /** The first `count` places that pass, each once. */
 export async function passing(places: Iterable<IndexedPlace>, filter: Filter, count = Infinity) {

@@ -3,7 +3,7 @@ import type {Feature} from '../../platform/feature';
 import {loadIndex} from './placeIndex/indexService';
 import {handlers} from './routes';
 
-export {allOf, anyOf, atLeast, IN_BUSINESS, NO_PLACE, not, passing, where, within, type Filter} from './filters';
+export {allOf, anyOf, atLeast, filterBy, IN_BUSINESS, inBox, NO_PLACE, not, passing, type Filter} from './filters';
 export {openAtFilter, unknownHoursFilter} from './hoursFilters';
 export {findNearest} from './nearest';
 export {firstHits, hitAt} from './order';
@@ -12,6 +12,7 @@ export {announceManyChanges, currentIndex} from './placeIndex/indexService';
 export type {PlaceIndex} from './placeIndex/PlaceIndex';
 export {amenityTag, cuisineTag, kindTag, lackTag, priceTag} from './placeIndex/tags';
 export {searchPlaces} from './searchService';
+export {longPiece} from './text/namePieces';
 
 export const search: Feature = {
     handlers,

@@ -67,7 +67,7 @@ export async function findLeftOut(
     const unknown: LeftOut['unknown'] = [];
     for (const detail of DETAILS.filter(one => tells[one] && !search.unknown?.includes(one))) {
         const count = await countIf(hidden, {search: {...search, unknown: [...(search.unknown ?? []), detail]}});
-        const noneKnown = ![...listed, ...hidden].some(tells[detail]!.passes);
+        const noneKnown = (await passing([...listed, ...hidden], tells[detail]!, 1)).length === 0;
         if (count > 0 || noneKnown) {
             unknown.push({detail, count, noneKnown});
         }

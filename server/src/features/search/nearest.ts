@@ -1,5 +1,5 @@
 import {boxCenter, type Box} from '@sevenish/contract';
-import {allOf, IN_BUSINESS, passing, reachOf, within, type Filter} from './filters';
+import {allOf, IN_BUSINESS, inBox, passing, reachOf, type Filter} from './filters';
 import {firstHits, hitAt, type Hit, type Position} from './order';
 import type {PlaceIndex} from './placeIndex/PlaceIndex';
 
@@ -52,17 +52,17 @@ export async function findNearest(index: PlaceIndex, {box, after, count, ...aske
     if (walked && !walked.stoppedAt) {
         return walked;
     }
-    const slots = filter.among?.slotsIn(box);
-    if (!slots || slots.length > MOST_LOOKED_UP) {
+    const candidates = filter.among && index.lookUp(box, filter.among);
+    if (!candidates || candidates.length > MOST_LOOKED_UP) {
         return walk(LONGEST_WALK);
     }
-    walked = slots.length > count * SHORT_WALK_PER_HIT && (await walk(slots.length / 2));
+    walked = candidates.length > count * SHORT_WALK_PER_HIT && (await walk(candidates.length / 2));
     if (walked && !walked.stoppedAt) {
         return walked;
     }
 
     const center = boxCenter(box);
-    const places = await passing(index.placesAt(slots), allOf([filter, within(box)]));
+    const places = await passing(candidates, allOf([filter, inBox(box)]));
     const hits = places.map(place => hitAt(center, place));
     return {hits: firstHits(hits, count, after)};
 }

@@ -1,7 +1,7 @@
 import {topicOf, withTypedFilters, type PlaceSearch, type SearchChip, type TypedFilter} from '@sevenish/contract';
-import {compact} from 'es-toolkit';
+import {compact, uniq} from 'es-toolkit';
 import {wordsOf} from '../../platform/text/words';
-import {allOf, anyOf, NO_PLACE, not, where, type Filter} from './filters';
+import {allOf, anyOf, filterBy, NO_PLACE, not, type Filter} from './filters';
 import {happyHourFilter, openAtFilter, openLateFilter, unknownHoursFilter} from './hoursFilters';
 import type {PlaceIndex} from './placeIndex/PlaceIndex';
 import {
@@ -24,7 +24,7 @@ export interface Times {
 
 // Tags tell ratings apart only by half stars.
 function ratedFrom(index: PlaceIndex, stars: number): Filter {
-    return where(place => place.ratingAvg >= stars, index.withTag(ratingTagsFrom(stars)).among);
+    return filterBy(place => place.ratingAvg >= stars, index.withTag(ratingTagsFrom(stars)).among);
 }
 
 function detailFilters(index: PlaceIndex, asked: TypedFilter, {unknown = []}: PlaceSearch): Filter[] {
@@ -33,7 +33,7 @@ function detailFilters(index: PlaceIndex, asked: TypedFilter, {unknown = []}: Pl
         price?.length && index.withTag([...price.map(priceTag), ...(unknown.includes('price') ? [NO_PRICE_TAG] : [])]),
         minRating &&
             anyOf([ratedFrom(index, minRating), index.withTag(unknown.includes('rating') ? [NO_RATING_TAG] : [])]),
-        ...amenities.map(amenity =>
+        ...uniq(amenities).map(amenity =>
             unknown.includes('amenities')
                 ? not(index.withTag([lackTag(topicOf(amenity))]))
                 : index.withTag([amenityTag(amenity)]),

@@ -255,6 +255,13 @@ test('whatever a name holds, it finds its place, and a slip in it breaks nothing
     }
 });
 
+test('a name that is run together may be unfinished, or have a slip', async () => {
+    await addInOrder({'Pok Pok': {}, 'Wo Hop': {}, 'Shake Shack': {address: '1 Bedford Avenue'}});
+    for (const [q, name] of Object.entries({pokpk: 'Pok Pok', wohpo: 'Wo Hop', 'bedford shakesh': 'Shake Shack'})) {
+        assert.deepEqual(await names(q), [name], q);
+    }
+});
+
 test('too many words are refused before any statement', async () => {
     const refused = await statementsDuring(async () => {
         const {fields} = await diner.refusal('searchRestaurants', {bbox: TOWN.bbox, q: 'ab,'.repeat(21)});

@@ -5,6 +5,7 @@ import {
     allOf,
     anyOf,
     cuisineTag,
+    filterBy,
     findNearest,
     IN_BUSINESS,
     kindTag,
@@ -13,7 +14,6 @@ import {
     openAtFilter,
     passing,
     unknownHoursFilter,
-    where,
     type Filter,
     type IndexedPlace,
     type PlaceIndex,
@@ -64,7 +64,7 @@ export async function findCandidates(index: PlaceIndex, box: Box, occasion: Occa
     const {failsNone, grades} = needFilters(index, needs);
     const noMeal = new Set(tagsOf(NO_MEAL[meal]));
     // A place's first tag is its main cuisine or its kind.
-    const mayDo = allOf([where(place => !noMeal.has(place.tags[0]!)), failsNone]);
+    const mayDo = allOf([filterBy(place => !noMeal.has(place.tags[0]!)), failsNone]);
     const placesOf = (ids: string[]) => compact(ids.map(id => index.get(id)));
 
     const favourites = await passing(

@@ -8,10 +8,11 @@ import {
     anyOf,
     cuisineTag,
     currentIndex,
+    filterBy,
+    longPiece,
     openAtFilter,
     passing,
     unknownHoursFilter,
-    where,
     type Filter,
     type IndexedPlace,
     type PlaceIndex,
@@ -34,9 +35,8 @@ type Notes = Record<string, string> | null;
 /** A word matches a piece of the note, or the start of a word in the place's names, street, neighbourhood or cuisines. */
 function wordFilter(index: PlaceIndex, notes: Notes, typed: string): Filter {
     const cuisines = CUISINE_WORDS.filter(({word}) => word.startsWith(typed)).map(({tag}) => tag);
-    const inNote = where(place => Boolean(notes?.[place.id]?.includes(typed)));
-    const runTogether = where(place => place.joinedNames.startsWith(typed));
-    return anyOf([index.withWordBegun(typed), runTogether, index.withTag(cuisines), inNote]);
+    const inNote = filterBy(place => Boolean(notes?.[place.id]?.includes(typed)));
+    return anyOf([index.withWordBegun(typed), longPiece(index, typed), index.withTag(cuisines), inNote]);
 }
 
 /** The list's places that a search and Open now keep, the last added first, and how many lack the hours for that. */

@@ -42,14 +42,21 @@ const nearestCursorSchema = object({distance: number().min(0).required(), id: id
 
 const ROWS = `select ${LAST_ADDED.key}, ${ENTRY_COLUMNS}, ${CARD_COLUMNS} from ${PLACE_ENTRIES}`;
 const LAST_ADDED_ROWS = `${ROWS} and ${LAST_ADDED.after} limit :count`;
-const CHOSEN_ROWS = `select chosen.* from unnest(:ids::uuid[]) as place_id, lateral (${ROWS} and restaurant_id = place_id limit 1) as chosen`;
+const CHOSEN_ROWS = `select chosen.* from unnest(:ids::uuid[]) as place_id,
+    lateral (${ROWS} and restaurant_id = place_id limit 1) as chosen limit :count`;
 
 type PlaceEntryRow = ShownEntry & CardRow & {id: string};
 type PlacesInput = InputOf<'listListPlaces'>;
 type PlacesPage = Page<PlaceEntryRow> & {unknownHours?: number};
 
-function rowsOf(context: Context, userId: string, listId: string, places: {id: string}[]): Promise<PlaceEntryRow[]> {
-    return runPrepared(context, CHOSEN_ROWS, {userId, listId, ids: places.map(place => place.id)});
+function rowsOf(
+    context: Context,
+    userId: string,
+    listId: string,
+    places: {id: string}[],
+    count = places.length,
+): Promise<PlaceEntryRow[]> {
+    return runPrepared(context, CHOSEN_ROWS, {userId, listId, count, ids: `{${places.map(place => place.id)}}`});
 }
 
 async function lastAddedPage(context: Context, userId: string, input: PlacesInput): Promise<PlacesPage> {
@@ -60,7 +67,7 @@ async function lastAddedPage(context: Context, userId: string, input: PlacesInpu
         }
         const filtered = await filterList(context, userId, input, after);
         unknownHours = filtered.unknownHours;
-        return rowsOf(context, userId, input.id, filtered.kept.slice(0, count));
+        return rowsOf(context, userId, input.id, filtered.kept, count);
     }
     const page = await readPageWith(read, {schema: LAST_ADDED.schema, of: row => pick(row, ['addedAt', 'id'])}, input);
     return {...page, unknownHours};

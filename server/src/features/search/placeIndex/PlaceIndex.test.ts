@@ -69,3 +69,20 @@ test('among thousands of places, a page from any cursor is the brute-force one, 
     });
     await fc.assert(property, {...SEEDED, numRuns: 200});
 });
+
+test('a place is looked up once, however many of a filter’s lists it is in', () => {
+    const index = indexOf([{id: 'a', name: 'Ramen Ya', cuisines: ['ramen']}]);
+    const tags = ['ramen', 'ramen'].map(cuisineTag);
+    const {among} = atLeast(1, [index.withTag(tags), index.withWord(['ramen', 'ya'])]);
+    assert.deepEqual([index.withTag(tags).among.reach, idsOf(lookedUp(index, among))], [1, ['a']]);
+});
+
+test('a walk that has paused still finds the places that were rated meanwhile', () => {
+    const places = fc.sample(anyPlace, {...SEEDED, numRuns: 300}).map((place, at) => ({id: `${at}`, ...place}));
+    const index = indexOf(places);
+    const expected = idsOf([...index.nearestFirst(WORLD)]);
+    const walk = index.nearestFirst(WORLD);
+    const first = walk.next().value;
+    places.forEach(place => index.put(indexedPlace({...place, ratingCount: 9})));
+    assert.deepEqual(idsOf([first, ...walk]), expected);
+});

@@ -1,10 +1,10 @@
 import type {Box} from '@sevenish/contract';
 import {quadtree} from 'd3-quadtree';
 import {uniq} from 'es-toolkit';
-import {where, type Filter} from '../filters';
+import {filterBy, type Filter} from '../filters';
 import {inAll, inLists, type Lookup} from '../lookups';
 import type {Hit, Position} from '../order';
-import {entryOf} from './entries';
+import {distinctSlots, entryOf} from './entries';
 import type {IndexedPlace} from './IndexedPlace';
 import {nearestFirst} from './nearestFirst';
 import {PlacesByKey, type Listing} from './PlacesByKey';
@@ -34,13 +34,13 @@ export class PlaceIndex {
     private readonly byTag = new PlacesByKey();
     private readonly byWord = new PlacesByKey(word => this.vocabulary.add(word));
     private readonly byPiece = new PlacesByKey();
-    private readonly byPosition = quadtree<IndexedPlace>()
+    private readonly tree = quadtree<IndexedPlace>()
         .x(place => place.lng)
         .y(place => place.lat)
         .cover(-180, -90)
         .cover(180, 90);
 
-    /** Like `ids`, it takes in the places that have been removed. */
+    /** This and `ids` include removed places. */
     get size(): number {
         return this.slotsById.size;
     }
@@ -53,42 +53,56 @@ export class PlaceIndex {
         return this.bySlot[this.slotsById.get(id) ?? this.size];
     }
 
-    placesAt(slots: number[]): IndexedPlace[] {
-        return slots.map(slot => this.bySlot[slot]).filter(place => place !== undefined);
+    /** Some may lie just outside the box. */
+    lookUp(box: Box, lookup: Lookup): IndexedPlace[] {
+        return distinctSlots(lookup.slotsIn(box)).map(slot => this.bySlot[slot]!);
     }
 
-    put(place: IndexedPlace): void {
-        const slot = this.slotsById.get(place.id) ?? this.size;
-        this.slotsById.set(place.id, slot);
-        Object.assign(place, this.replace(slot, place));
-        this.byPosition.add(place);
+    put(latest: IndexedPlace): void {
+        const slot = this.slotsById.get(latest.id) ?? this.size;
+        this.slotsById.set(latest.id, slot);
+        if (this.bySlot[slot]?.lat !== latest.lat || this.bySlot[slot].lng !== latest.lng) {
+            this.remove(latest.id);
+        }
+        const known = this.bySlot[slot];
+        Object.assign(latest, this.relist(slot, known, latest));
+        if (known) {
+            // The tree keeps the same object, so that a search that has paused still finds it.
+            Object.assign(known, latest);
+        } else {
+            this.bySlot[slot] = latest;
+            this.tree.add(latest);
+        }
     }
 
     remove(id: string): void {
-        if (this.get(id)) {
-            this.replace(this.slotsById.get(id)!, undefined);
+        const [slot, known] = [this.slotsById.get(id)!, this.get(id)];
+        if (known) {
+            this.relist(slot, known, undefined);
+            this.bySlot[slot] = undefined;
+            this.tree.remove(known);
         }
     }
 
     nearestFirst(box: Box, after?: Position): Generator<Hit, undefined> {
-        return nearestFirst(this.byPosition, box, after);
+        return nearestFirst(this.tree, box, after);
     }
 
     /** Any of these. */
     withTag(tags: string[]): Filter {
         const wanted = new Set(tags);
-        return where(place => place.tags.some(tag => wanted.has(tag)), inLists(this.byTag.listsOf(tags)));
+        return filterBy(place => place.tags.some(tag => wanted.has(tag)), inLists(this.byTag.listsOf(tags)));
     }
 
     /** Any of these. */
     withWord(words: string[]): Filter {
         const wanted = new Set(words);
-        return where(place => place.words.some(word => wanted.has(word)), inLists(this.byWord.listsOf(words)));
+        return filterBy(place => place.words.some(word => wanted.has(word)), inLists(this.byWord.listsOf(words)));
     }
 
     withWordBegun(typed: string): Filter {
         const begun = this.vocabulary.begunBy(typed);
-        return where(
+        return filterBy(
             place => place.words.some(word => word.startsWith(typed)),
             begun && inLists(this.byWord.listsOf(begun)),
         );
@@ -99,13 +113,8 @@ export class PlaceIndex {
         return inAll(piecesOf(text).map(piece => inLists(this.byPiece.listsOf([piece]))));
     }
 
-    private replace(slot: number, place: IndexedPlace | undefined): Pick<IndexedPlace, 'tags' | 'words'> {
-        const before = this.bySlot[slot];
-        this.bySlot[slot] = place;
-        if (before) {
-            this.byPosition.remove(before);
-        }
-        const [from, to] = [listingsOf(slot, before), listingsOf(slot, place)];
+    private relist(slot: number, before?: IndexedPlace, after?: IndexedPlace): Pick<IndexedPlace, 'tags' | 'words'> {
+        const [from, to] = [listingsOf(slot, before), listingsOf(slot, after)];
         this.byPiece.move(from.pieces, to.pieces);
         return {tags: this.byTag.move(from.tags, to.tags), words: this.byWord.move(from.words, to.words)};
     }

@@ -1,4 +1,4 @@
-import {intersection} from 'es-toolkit';
+import {intersection, uniq} from 'es-toolkit';
 
 /** A place's entry, and the keys that it is listed under, each once. */
 export interface Listing {
@@ -16,14 +16,17 @@ export class PlacesByKey {
     }
 
     listsOf(keys: string[]): number[][] {
-        return keys.map(key => this.lists.get(key)?.entries).filter(entries => entries !== undefined);
+        return uniq(keys)
+            .map(key => this.lists.get(key)?.entries)
+            .filter(entries => entries !== undefined);
     }
 
     /** Touches only the lists that differ. Gives the new keys as the strings that all places share. */
     move(before: Listing, after: Listing): string[] {
         const kept = before.entry === after.entry ? intersection(before.keys, after.keys) : [];
         for (const entries of this.listsOf(before.keys.filter(key => !kept.includes(key)))) {
-            entries.splice(entries.indexOf(before.entry), 1);
+            entries[entries.indexOf(before.entry)] = entries.at(-1)!;
+            entries.pop();
         }
         return after.keys.map(key => kept.find(shared => shared === key) ?? this.add(key, after.entry));
     }

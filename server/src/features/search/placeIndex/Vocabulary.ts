@@ -4,19 +4,28 @@ import {RUN_TOGETHER} from './searchableWords';
 
 /** Many words share their first three letters, so longer starts have keys too. */
 const LONGER_STARTS = [4, 5];
+const SHORT_RUN = 6;
 
 const longerStartKeys = (word: string) =>
     LONGER_STARTS.filter(length => length <= word.length).map(length => `${length}${word.slice(0, length)}`);
+
+const unmarked = (word: string) => (word.startsWith(RUN_TOGETHER) ? word.slice(RUN_TOGETHER.length) : word);
+
+function keysFor(word: string): string[] {
+    const letters = unmarked(word);
+    if (letters === word) {
+        return [...keysOf(word), ...longerStartKeys(word)];
+    }
+    // Almost every place has run-together words of its own, and longer ones are found as pieces of its name.
+    return letters.length <= SHORT_RUN ? keysOf(letters) : [soundKey(letters)];
+}
 
 /** Every word that any place has, and which of them a typed word may stand for. */
 export class Vocabulary {
     private readonly wordsByKey = new Map<string, string[]>();
 
     add(word: string): void {
-        const keys = word.startsWith(RUN_TOGETHER)
-            ? [soundKey(word.slice(RUN_TOGETHER.length))]
-            : [...keysOf(word), ...longerStartKeys(word)];
-        for (const key of keys) {
+        for (const key of keysFor(word)) {
             if (!this.wordsByKey.get(key)?.push(word)) {
                 this.wordsByKey.set(key, [word]);
             }
@@ -34,7 +43,7 @@ export class Vocabulary {
     }
 
     oneSlipFrom(typed: string): string[] {
-        return uniq(this.under(slipKeys(typed)).filter(word => isOneSlipFrom(typed, word)));
+        return uniq(this.under(slipKeys(typed)).filter(word => isOneSlipFrom(typed, unmarked(word))));
     }
 
     private under(keys: string[]): string[] {

@@ -30,9 +30,21 @@ export function slotsIn(box: Box, lists: number[][]): number[] {
     return slots;
 }
 
+// Marking slots in this array is several times faster than a Set. Each function leaves it cleared.
 const marks = new Uint8Array(SLOTS);
 
-/** Marking slots in one array is several times faster than a Set. */
+export function distinctSlots(slots: number[]): number[] {
+    const distinct = [];
+    for (const slot of slots) {
+        if (!marks[slot]) {
+            marks[slot] = 1;
+            distinct.push(slot);
+        }
+    }
+    distinct.forEach(slot => (marks[slot] = 0));
+    return distinct;
+}
+
 export function slotsInBoth(some: number[], others: number[]): number[] {
     others.forEach(slot => (marks[slot] = 1));
     const shared = some.filter(slot => marks[slot]);

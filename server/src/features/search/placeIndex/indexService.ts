@@ -1,13 +1,15 @@
-import {difference, noop, union} from 'es-toolkit';
+import {setImmediate} from 'node:timers/promises';
+import {chunk, keyBy, noop, union} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {perServer, type Context} from '../../../platform/context';
-import {bus, defineTopic, onBusGap} from '../../../platform/realtime/events';
+import {defineTopic, onBusGap} from '../../../platform/realtime/events';
 import {shareRuns} from '../../../platform/shareRuns';
 import {toIndexedPlace} from './IndexedPlace';
 import {liveIds, readChanges, readSources} from './indexQueries';
 import {PlaceIndex} from './PlaceIndex';
 
 const PLACES_PER_READ = 250;
+const PLACES_PER_TURN = 25;
 /** A search waits for this many changed places. After a larger import, it answers while the rest are being read. */
 export const MOST_WAITED_FOR = 10_000;
 
@@ -19,18 +21,30 @@ const follower = perServer(context => {
     let snapshot: string | undefined;
     /** The ids still to be read. They are taken from the end, so that a new change doesn't wait behind an import. */
     let unread: string[] = [];
+    /** How often every place was asked for, and how many of those requests have been added to `unread`. */
+    const fullReads = {asked: 0, begun: 0};
+
+    async function noteChanges(): Promise<void> {
+        const {asked, begun} = fullReads;
+        const changes = await readChanges(context, snapshot);
+        // The snapshot comes first, so that no change falls between it and the ids.
+        if (asked > begun) {
+            unread = union(index.ids(), await liveIds(context));
+        }
+        changes.ids.forEach(id => unread.push(id));
+        [snapshot, fullReads.begun] = [changes.snapshot, asked];
+    }
 
     async function read(ids: string[]): Promise<void> {
-        const places = (await readSources(context, ids)).map(toIndexedPlace);
-        const stillLive = places.map(place => place.id);
-        places.forEach(place => index.put(place));
-        difference(ids, stillLive).forEach(id => index.remove(id));
+        const live = keyBy(await readSources(context, ids), source => source.id);
+        for (const some of chunk(ids, PLACES_PER_TURN)) {
+            some.forEach(id => (live[id] ? index.put(toIndexedPlace(live[id])) : index.remove(id)));
+            await setImmediate();
+        }
     }
 
     const advance = shareRuns(async () => {
-        const changes = await readChanges(context, snapshot);
-        snapshot = changes.snapshot;
-        changes.ids.forEach(id => unread.push(id));
+        await noteChanges();
         const ids = unread.slice(-PLACES_PER_READ);
         if (ids.length > 0) {
             await read(ids);
@@ -49,12 +63,9 @@ const follower = perServer(context => {
         return index;
     }
 
-    async function readAll(): Promise<void> {
-        // The snapshot comes first, so that no change falls between it and the ids.
-        await advance();
-        const live = await liveIds(context);
-        unread = union(index.ids(), live).concat(unread);
-        await catchUp(Infinity);
+    function readAll(): Promise<PlaceIndex> {
+        fullReads.asked++;
+        return catchUp(Infinity);
     }
 
     return {advance, catchUp, readAll};
@@ -69,11 +80,7 @@ export async function loadIndex(context: Context): Promise<void> {
     const {advance, readAll} = follower(context);
     manyChanges.subscribe(context, () => advance().catch(noop));
     // A database that comes back from a crash or a failover may have lost commits that the index has.
-    onBusGap(context, () => {
-        if (bus(context).isListening()) {
-            readAll().catch(err => context.log.warn({err}, 'Could not read the places again'));
-        }
-    });
+    onBusGap(context, () => readAll().catch(noop));
     await readAll();
 }
 

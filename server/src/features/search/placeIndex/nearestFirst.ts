@@ -18,9 +18,9 @@ interface Square extends Position {
 }
 
 function touches(box: Box, west: number, south: number, size: number): boolean {
-    const startsInTime = west <= box[2];
-    const endsInTime = west + size >= box[0];
-    const sharesLongitudes = box[0] <= box[2] ? startsInTime && endsInTime : startsInTime || endsInTime;
+    const reachesWest = west <= box[2];
+    const reachesEast = west + size >= box[0];
+    const sharesLongitudes = box[0] <= box[2] ? reachesWest && reachesEast : reachesWest || reachesEast;
     return sharesLongitudes && south <= box[3] && south + size >= box[1];
 }
 

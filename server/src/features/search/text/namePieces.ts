@@ -1,28 +1,33 @@
 import {once} from 'es-toolkit';
 import {foldName, nameKey} from '../../../platform/text/foldName';
 import {differsBySlip, swapped} from '../../../platform/text/spelling';
-import {anyOf, NO_PLACE, where, type Filter} from '../filters';
+import {anyOf, filterBy, NO_PLACE, type Filter} from '../filters';
 import type {PlaceIndex} from '../placeIndex/PlaceIndex';
 
 // One slip turns a shorter text into a piece of almost any name.
 const FORGIVABLE = /^[a-z\d]{6,40}$/;
+const LONG_PIECE = 6;
 
 /** The whole text is a piece of a name, as "burger" is of Smashburger. Symbols alone are looked for as they are. */
 export function exactPiece(index: PlaceIndex, text: string): Filter {
     const folded = foldName(text);
     if (!folded) {
-        return where(place => place.name.includes(text), index.mayHaveInName(text));
+        return filterBy(place => place.name.includes(text), index.mayHaveInName(text));
     }
     const key = folded.replaceAll(' ', '');
     // A name's spaces may be left out only from the start of a word: "innout" finds In N Out, "pho" not Chop House.
     // Folding leaves nothing to escape.
     const spacing = once(() => new RegExp(`(?:^| )${[...key].join(' ?')}|${folded.replaceAll(' ', ' ?')}`));
-    return where(
+    return filterBy(
         ({joinedNames, foldedNames}) =>
             joinedNames.includes(key) && (foldedNames.includes(folded) || spacing().test(foldedNames)),
         index.mayHaveInName(key),
     );
 }
+
+/** The same for one word among others, as "shakesh" in "bedford shakesh". A short one is in too many names. */
+export const longPiece = (index: PlaceIndex, word: string) =>
+    word.length < LONG_PIECE ? NO_PLACE : exactPiece(index, word);
 
 /** Whether `isWanted` holds for any position at which the text has that part. */
 function anywhere(text: string, part: string, isWanted: (at: number) => boolean): boolean {
@@ -46,7 +51,7 @@ export function slippedPiece(index: PlaceIndex, text: string): Filter {
     function withWhole(part: string, startOf: (at: number, length: number) => number): Filter {
         const isRound = (names: string, at: number) =>
             lengths.some(length => isMeant(names.substring(startOf(at, length), startOf(at, length) + length)));
-        return where(
+        return filterBy(
             ({joinedNames}) => anywhere(joinedNames, part, at => isRound(joinedNames, at)),
             index.mayHaveInName(part),
         );

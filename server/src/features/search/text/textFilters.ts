@@ -1,12 +1,12 @@
 import {foldName} from '../../../platform/text/foldName';
 import {soundOf} from '../../../platform/text/spelling';
-import {allOf, anyOf, atLeast, NO_PLACE, where, type Filter} from '../filters';
+import {allOf, anyOf, atLeast, filterBy, NO_PLACE, type Filter} from '../filters';
 import type {IndexedPlace} from '../placeIndex/IndexedPlace';
 import type {PlaceIndex} from '../placeIndex/PlaceIndex';
 import {RUN_TOGETHER} from '../placeIndex/searchableWords';
 import {cuisineTag} from '../placeIndex/tags';
 import {cuisinesNamed} from './cuisinesNamed';
-import {exactPiece, slippedPiece} from './namePieces';
+import {exactPiece, longPiece, slippedPiece} from './namePieces';
 import {termsOf, type Term} from './terms';
 
 /** What was typed: all of it, its telling words, and what its chips ask of a place's details. */
@@ -48,7 +48,7 @@ function nearlyMatching(index: PlaceIndex, terms: Term[]): Filter[] {
     return soundingLike(index, terms).map((alike, at) => {
         const term = terms[at]!;
         const slipped = term.maySlip ? index.vocabulary.oneSlipFrom(term.word) : [];
-        return anyOf([alike, beginsTerm(index, term), index.withWord(slipped)]);
+        return anyOf([alike, beginsTerm(index, term), index.withWord(slipped), longPiece(index, term.word)]);
     });
 }
 
@@ -78,6 +78,6 @@ export function spareWordFilter({index, text, words, ofChips}: Typed): Filter | 
         lead.some(sound => telling.has(sound)) &&
         (lead.every(sound => typed.has(sound)) || withEveryDistinctive.passes(place));
     const {among} = index.withWord(index.vocabulary.soundingLike(distinctive.flatMap(term => term.spellings)));
-    const byLead = where(place => place.leads.some(lead => isMeant(lead, place)), among);
+    const byLead = filterBy(place => place.leads.some(lead => isMeant(lead, place)), among);
     return allOf([byLead, atLeast(terms.length - 1, nearlyMatching(index, terms)), ...ofChips]);
 }
