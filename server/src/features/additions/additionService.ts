@@ -41,7 +41,7 @@ const countAddition = defineLimit({
 
 type Added = Pick<PlaceRow, 'id' | 'lat' | 'lng' | 'status' | 'possibleDuplicateOf'>;
 
-/** The same for a resend, and nothing that a sender could choose, but for the revision at its end. */
+/** Hashed, so that a resend gets the same id and no sender can choose one. The last four digits are the revision. */
 function placeIdOf(actor: Actor, clientId: string, revision: number): string {
     const digits = createHash('sha256').update(`${actor.id} ${clientId}`).digest('hex');
     return digits.replace(/^(.{8})(.{4})(.{4})(.{4})(.{8}).*/, '$1-$2-$3-$4-$5') + String(revision).padStart(4, '0');
@@ -57,7 +57,7 @@ async function keepLatest(
     const idOf = (number: number) => placeIdOf(actor, clientId, number);
     const ofThisForm = () => trx('restaurants').whereBetween('id', [idOf(0), idOf(LAST_REVISION)]);
     await advisoryLock(trx, `add place ${idOf(0)}`);
-    // Neighbours take turns, so the second of two namesakes that arrive together is still flagged.
+    // Nearby additions take turns, so that of two simultaneous ones with the same name, the second is flagged.
     const strips = compact([place, await ofThisForm().first()]).flatMap(stripsRound);
     for (const {band} of sortBy(
         uniqBy(strips, strip => strip.band),

@@ -47,7 +47,7 @@ async function lockPending(trx: Knex.Transaction, placeId: string): Promise<Plac
     return place;
 }
 
-/** Gives the place as it was. */
+/** Gives the place as it was before the rejection. */
 export async function turnDownAddition(
     context: Context,
     trx: Knex.Transaction,

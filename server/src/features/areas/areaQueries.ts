@@ -32,7 +32,7 @@ export async function requireArea(db: Knex, key: {id: string} | {name: string}):
     return area;
 }
 
-// Two spans of longitude touch when each starts before the other ends. Crossing the date line excuses one of the two.
+// Two spans of longitude touch when each starts before the other ends. Across the date line, one of these is enough.
 function touching(query: Knex.QueryBuilder, [west, south, east, north]: Box): void {
     query.whereRaw(
         `bbox[2] <= :north and bbox[4] >= :south

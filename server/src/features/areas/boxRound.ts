@@ -3,7 +3,7 @@ import {round} from 'es-toolkit';
 
 const BOX_DECIMALS = 4;
 
-/** The narrower of the two ways round the globe, so that a city on the date line gets a small box. */
+/** Takes the shorter way around the globe, so that a city on the date line gets a small box. */
 export function boxRound(points: Point[], margin: number): Box {
     const extent = (values: number[]) =>
         [values.reduce((a, b) => Math.min(a, b)) - margin, values.reduce((a, b) => Math.max(a, b)) + margin] as const;

@@ -21,7 +21,7 @@ export interface FittingLocality {
     fit: Fit;
 }
 
-/** The areas and neighbourhoods that a text may name: the best fit first, and of equals the nearest to the point. */
+/** The areas and neighbourhoods that a text may name, best match first. Ties go to the one nearest the point. */
 export async function findLocalities(context: Context, text: string, near: Point): Promise<FittingLocality[]> {
     const [first = '', ...others] = spokenWords(text);
     const names = (SPELLINGS.get(first) ?? [first]).map(spelling => spelling + others.join(''));

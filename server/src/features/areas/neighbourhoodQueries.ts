@@ -14,7 +14,7 @@ export const TOWN_METERS = 8_000;
 
 export type Neighbourhood = Pick<NeighbourhoodRow, 'name' | 'bbox'>;
 
-/** One that the area has already grows to take in the new box, since each file shows only its own places. */
+/** An existing neighbourhood grows to include the new box, since each file covers only its own places. */
 export async function storeNeighbourhoods(
     trx: Knex.Transaction,
     areaName: string,

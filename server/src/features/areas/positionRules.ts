@@ -10,7 +10,7 @@ import {
 } from '@sevenish/contract';
 
 const HALF_THE_GLOBE = 180;
-// Nearer than this, either sign may be meant, as round Greenwich or on the equator.
+// Nearer than this, either sign may be meant, as near Greenwich or the equator.
 const DOUBTFUL_METERS = 200_000;
 const TIMES_NEARER = 10;
 const FARTHEST_METERS = 1_000_000;

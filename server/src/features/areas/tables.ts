@@ -10,7 +10,7 @@ export interface NeighbourhoodRow {
     areaId: string;
     name: string;
     bbox: Box;
-    /** Those of its name run together, the sound first, and those of its first word. */
+    /** Lookup keys for the whole name without spaces and for its first word. The first key is phonetic. */
     keys: string[];
 }
 

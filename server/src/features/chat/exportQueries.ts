@@ -76,7 +76,7 @@ function oneToOneMessages(db: Knex, userId: string): AsyncGenerator<object> {
     return eachMessage(db, threadsOf(db, userId).whereNot({kind: 'group'}).select('id'), messages);
 }
 
-/** Of a group that they have left, or that is hidden, only what is their own, and not its title. */
+/** From a group that the person has left, or that is hidden, only their own messages are exported, with no title. */
 function groupMessages(db: Knex, userId: string): AsyncGenerator<object> {
     const messages = db('messages')
         .join('conversations as thread', 'thread.id', 'messages.conversationId')

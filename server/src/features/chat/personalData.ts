@@ -10,6 +10,6 @@ export const chatData: PersonalData = {
     export: exportMessages,
 
     hide: erase,
-    // Again, for a thread that they were being added to as the account was deleted.
+    // Runs again at the purge, in case the person was being added to a thread as the account was deleted.
     purge: erase,
 };

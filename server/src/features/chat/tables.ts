@@ -25,20 +25,20 @@ export interface MemberRow {
     memberId: string;
     role: 'user' | 'venue' | 'guest';
     guestName: string | null;
-    /** They read only what comes after this. */
+    /** The member can read only the messages after this number. */
     sinceSeq: number;
     lastSeq: number;
-    /** Null until they have more to read than lines from the system. */
+    /** Null until the member has a message that isn't a system line. */
     lastMessageAt: string | null;
     readSeq: number;
     unreadCount: number;
     muted: boolean;
-    /** A guest has no account to keep blocks in, so theirs also holds people. */
+    /** A guest has no account to keep blocks in, so a guest's list also holds the users whom they blocked. */
     blockedGuestIds: string[] | null;
 }
 
 export interface MessageRow extends Omit<Message, 'senderId' | 'senderName' | 'place'> {
-    /** For a place, whoever wrote in its name. For a line, whoever it is about. */
+    /** For a place's message, the owner who wrote it. For a system line, the person it is about. */
     senderId: string | null;
     guestName: string | null;
     placeId: string | null;

@@ -6,7 +6,7 @@ import {requireUser} from '../accounts';
 import {alreadyDecided, moderate, type ConsoleActor, type Logged} from '../moderation';
 import {lockPlaces, placesByIds, releasePlaces} from '../places';
 
-/** Leaves the place free to be claimed, and tells its former owner. */
+/** Leaves the place free to be claimed, and notifies its former owner. */
 export function removeOwner(
     context: Context,
     actor: ConsoleActor,

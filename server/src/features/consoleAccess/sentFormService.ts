@@ -13,8 +13,8 @@ const ABANDONED_AFTER_SECONDS = 10;
 type Result<T> = {first: T} | {repeat: {next?: string}};
 
 /**
- * Runs `work` at most once for a form, on any server. A repeat waits for the first try. That is noted before its work
- * begins, so one that was cut short leaves a doubt, which its sender is told of, and never a second copy.
+ * Runs `work` at most once for a form, on any server. A repeat waits for the first try. The try is recorded before the
+ * work begins, so after a crash the sender sees that the outcome is unknown, and the work isn't done twice.
  */
 export async function carryOutOnce<T extends {next?: string}>(
     context: Context,

@@ -38,7 +38,7 @@ export function userOfConsoleSession(context: Context, token: string): Promise<C
     return findConsoleUser(context.db, session.select('email'));
 }
 
-/** Takes an address that has been proven, and gives its token, unless it has no business in the console. */
+/** Gives a session token for a verified address, or nothing if it is neither a moderator's nor an owner's. */
 export async function startConsoleSession(context: Context, email: string): Promise<string | undefined> {
     if (!(await findConsoleUser(context.db, email))) {
         return undefined;
@@ -53,7 +53,7 @@ export async function endConsoleSession(context: Context, token: string): Promis
     await sessionOf(context, token).delete();
 }
 
-/** Signs them out too. False when they weren't one. */
+/** Also ends their console sessions. False when the address wasn't a moderator's. */
 export function removeModerator(db: Knex, email: string): Promise<boolean> {
     return db.transaction(async trx => {
         const removed = await deleteModerator(trx, email);

@@ -11,7 +11,7 @@ import type {StoredCrew} from './tables';
 
 // Every write that the crew's thread and list must follow goes through this file.
 
-/** It has no members yet. */
+/** Creates the crew with no members. */
 export async function insertCrew(
     context: Context,
     trx: Knex.Transaction,
@@ -29,7 +29,7 @@ async function shareListWithMembers({context, trx, crew}: LockedCrew): Promise<v
     await changeCrewList(context, trx, crew.listId, {memberIds});
 }
 
-/** None of them is in the crew yet. */
+/** The caller has checked that none of these people is in the crew. */
 export async function addMembers(locked: LockedCrew, userIds: string[]): Promise<void> {
     const {context, trx, crew} = locked;
     const joinedAt = context.clock.now();

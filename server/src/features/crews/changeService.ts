@@ -8,7 +8,7 @@ import {memberIdsOf, requireMember} from './rules';
 
 type Change = (locked: LockedCrew, me: Member) => Promise<void>;
 
-/** Locks the crews that a query selects, changes each, and has their members' apps read again. */
+/** Locks the crews that a query selects, changes each, and makes their members' apps refresh. */
 export async function changeCrews(
     context: Context,
     trx: Knex.Transaction,

@@ -7,9 +7,9 @@ import {blockExists} from '../friends';
 import type {StoredCrew} from './tables';
 
 export interface Member extends PersonRow {
-    /** The one for whom the crew was read has blocked this member. */
+    /** The viewer has blocked this member. */
     blocked: boolean;
-    /** That person may invite them: they aren't suspended, and neither has blocked the other. No reply holds this. */
+    /** The viewer may invite this member, who is active, with no block either way. Never sent to a client. */
     reachable: boolean;
 }
 
@@ -41,9 +41,9 @@ export async function loadCrews(db: Knex, ids: string[], viewerId: string | null
     return ids.length > 0 ? (await db.raw<RawResult<CrewRow>>(CREWS, {ids, viewerId})).rows : [];
 }
 
-/** Locks the crews that a query selects. Every change takes this lock, and before those of the list and the thread. */
+/** Locks the crews that a query selects. Every change takes this lock before those of the list and the thread. */
 export async function lockCrews(trx: Knex.Transaction, crews: Knex.QueryBuilder): Promise<CrewRow[]> {
-    // In a statement of its own: one that waited for the lock would still see the members as they were before.
+    // The lock has its own statement: a read that waited for the lock would see the members as they were before.
     return loadCrews(trx, await crews.orderBy('id').forNoKeyUpdate().pluck('id'));
 }
 

@@ -16,7 +16,7 @@ export async function createCrew(
 ): Promise<OutputOf<'createCrew'>> {
     await limitNewCrews(context, actor.id);
     return context.db.transaction(async trx => {
-        // A person's tries take turns, so a resend finds the first, and the count holds.
+        // The lock lets a resend find the first try, and keeps simultaneous requests within the limit.
         await lockUsers(trx, [actor.id]);
         const own = await trx('crews').where({leaderId: actor.id}).select('id', 'clientId');
         const earlier = own.find(crew => crew.clientId === clientId);
@@ -48,7 +48,7 @@ export function renameCrew(context: Context, actor: Actor, {id, name}: InputOf<'
         if (name !== locked.crew.name) {
             requireShowableName(name);
             await saveName(locked, {name, namedBy: actor.id, hiddenName: null});
-            // Without the name, which a moderator may have to take away.
+            // The line leaves out the new name, since a moderator may have to hide it.
             await addLine(locked, actor.id, 'renamed the crew');
         }
     });

@@ -8,7 +8,7 @@ import {crewsOf, type LockedCrew, type Member} from './crewQueries';
 import {addLine, tell, tellRemoved} from './notices';
 import {memberOf} from './rules';
 
-// A suspended leader is still among them, so their blocks count as anyone's do.
+// A suspended leader is still a member, so their blocks count as anyone's do.
 const MEMBERS = 'select user_id, position as turn from crew_members where crew_id = :id';
 
 function heirOf({trx, crew: {id}}: LockedCrew): Promise<Heir | undefined> {
@@ -55,7 +55,7 @@ export const leaveCrewsOfBlocked: Hooks['personBlocked'] = (context, trx, userId
         }
     });
 
-/** They stay as a member, since a suspension can be lifted. */
+/** The suspended leader stays a member, since a suspension can be lifted. */
 export const replaceSuspendedLeader: Hooks['personSuspended'] = (context, trx, leaderId) =>
     changeCrews(context, trx, trx('crews').where({leaderId}), async locked => {
         const heir = await heirOf(locked);

@@ -7,13 +7,13 @@ import type {LockedCrew} from './crewQueries';
 interface CrewNotice {
     kind: 'invitation' | 'departure' | 'change';
     body: string;
-    /** Whoever did it, or nobody when it follows from a rule. */
+    /** Who made the change. Empty when it happened automatically. */
     from: string[];
-    /** For someone who can't open the crew. */
+    /** Replaces the link to the crew, for someone who can't open it. */
     link?: string;
 }
 
-/** A line in the thread, which follows that person's name. */
+/** Adds a system line to the crew's thread. The text follows that person's name. */
 export function addLine({context, trx, crew}: LockedCrew, userId: string, text: string): Promise<void> {
     return writeLine(context, trx, crew.id, {text, about: {id: userId}});
 }

@@ -29,6 +29,6 @@ export const crewsData: PersonalData = {
     },
 
     hide: withdraw,
-    // Again, for a crew that they were being added to as the account was deleted.
+    // Runs again at the purge, in case the person was being added to a crew as the account was deleted.
     purge: withdraw,
 };

@@ -6,7 +6,7 @@ export interface StoredCrew {
     clientId: string | null;
     listId: string;
     name: string;
-    /** Null once that person has deleted their account. */
+    /** Who chose the name. Null once they have deleted their account. */
     namedBy: string | null;
     /** The name that a moderator took away. */
     hiddenName: string | null;

@@ -38,7 +38,7 @@ export function editableOf(place: PlaceWithHours, now: Date): Required<Editable>
     };
 }
 
-/** Either list may come alone, and then takes its topics from the other. */
+/** Either list may be given alone. Its answers then override the place's other list. */
 function readFacts(place: FactLists, {amenities, lacks}: Editable): FactLists {
     if (amenities?.some(amenity => lacks?.includes(topicOf(amenity)))) {
         throw Refusal.ofField('lacks', 'A place can’t both have an amenity and lack it.');
@@ -101,7 +101,7 @@ export function remainingChanges(place: PlaceWithHours, edit: EditRow, now: Date
     return changesTo(editableOf(place, now), {...edit.changes, ...factsOnTopOf(place, edit)});
 }
 
-/** A new week leaves holidays and dates as they are, but for a running season, which would hide it. */
+/** New weekly hours keep the holiday and date rules, except a season in progress, which would override them. */
 export function toPlaceChanges(place: PlaceWithHours, {closure, ...changes}: Editable, now: Date): PlaceChanges {
     if (!changes.hours && closure === undefined) {
         return changes;

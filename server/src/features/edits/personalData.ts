@@ -7,7 +7,7 @@ export const personalData: PersonalData = {
     async export({db}, userId) {
         return {sections: {suggestedEdits: eachRow(editsBy(db, userId), ['edit.createdAt', 'edit.id'])}};
     },
-    // What was approved is the place's by now, and stays with it.
+    // Approved edits are part of the place's details, and stay.
     async hide(_context, trx, userId) {
         await trx('placeEdits').where({userId}).delete();
     },

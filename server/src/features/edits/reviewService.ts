@@ -41,7 +41,7 @@ export interface EditToReview extends EditRow {
 export interface EditDecision {
     editId: string;
     state: 'approved' | 'rejected';
-    /** Refuses an approval of anything but what was read. */
+    /** Refuses the approval if the edit differs from what the reviewer saw. */
     check?: Precondition<EditToReview>;
 }
 
@@ -111,7 +111,7 @@ async function close(
     });
 }
 
-/** Others who suggested the same were right too, and nobody need be asked about theirs. */
+/** Also approves other people's identical suggestions, so that nobody has to review those. */
 async function approve(context: Context, trx: Knex.Transaction, {place, ...edit}: EditToReview): Promise<void> {
     const now = context.clock.now();
     const changes = toPlaceChanges(place, remainingChanges(place, edit, now), now);

@@ -5,7 +5,7 @@ import type {PersonRow} from '../accounts';
 
 export const DECLINED = {state: 'declined', typedEmail: null, followsDecline: false} as const;
 
-/** The one row that a person can have with each of the others, whoever asked. */
+/** The friendship rows between one person and some others. Each pair has at most one, whoever asked. */
 export function friendshipBetween(db: Knex, oneId: string, ...otherIds: string[]) {
     return db('friendships').whereIn(
         ['requesterId', 'addresseeId'],

@@ -2,7 +2,7 @@ import {defineLimit} from '../../platform/rateLimit';
 
 const HOUR = 3600;
 
-/** A request tells whether an address has an account, so this is what stops someone from testing a list. */
+/** A request reveals whether an address has an account, so this limit stops someone from testing a list of them. */
 export const limitRequests = defineLimit({
     name: 'friend request',
     times: 30,

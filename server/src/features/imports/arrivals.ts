@@ -23,7 +23,7 @@ interface Pair<Other> {
     meters: number;
 }
 
-// Node gives a UUID in some twenty pieces, which take eight times the memory until something joins them.
+// Node builds a UUID from about twenty strings. `toLowerCase` flattens them into one, at an eighth of the memory.
 const newId = () => randomUUID().toLowerCase();
 
 const likeliestFirst = <Other>(pairs: Pair<Other>[]) => orderBy(pairs, ['likeness', 'meters'], ['desc', 'asc']);
@@ -43,7 +43,7 @@ const takesMerges = ({status, source}: Neighbour) => status === 'live' || (statu
 
 const detailsOf = ({sourcePlace}: Placed) => sourcePlace.details;
 
-/** A place goes to the likeliest of the rows that are sure of it, since the others may be its neighbouring branches. */
+/** When several rows surely match a stored place, only the best is merged. The others may be nearby branches. */
 function mergeWithStored(pairs: Pair<Neighbour>[], spokenFor: Set<string>): Map<SourcePlace, Arrival> {
     const merged = new Map<SourcePlace, Arrival>();
     const sure = pairs.filter(({likeness, other}) => likeness >= LIKENESS.sure && takesMerges(other));
@@ -56,7 +56,7 @@ function mergeWithStored(pairs: Pair<Neighbour>[], spokenFor: Set<string>): Map<
     return merged;
 }
 
-/** The live places from other sources that a file surely means by rows that were closed before it ever listed them. */
+/** The live places from other sources that surely match closed rows which this source never listed as open. */
 export function findClosedElsewhere(closedDown: SourcePlace[], neighbours: Neighbour[], ownIds: string[]): Arrival[] {
     const live = new Lookalikes(
         neighbours.filter(({status}) => status === 'live'),
@@ -66,7 +66,7 @@ export function findClosedElsewhere(closedDown: SourcePlace[], neighbours: Neigh
     return [...mergeWithStored(pairs, new Set(ownIds)).values()];
 }
 
-/** A doubt about another source's place holds the row back. One about a row of the same file only flags it. */
+/** A possible duplicate of another source's place waits for a moderator. Within one file it is only flagged. */
 function arrive(sourcePlace: SourcePlace, rival: Neighbour | undefined, twins: Pair<Placed>[]): Arrival {
     if (twins[0] && twins[0].likeness >= LIKENESS.sureWithinSource) {
         return {sourcePlace, restaurantId: twins[0].other.restaurantId, outcome: 'merged'};

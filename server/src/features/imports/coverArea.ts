@@ -21,7 +21,7 @@ function usualZone(points: Point[]): string | undefined {
     return maxBy(Object.entries(counts), ([, count]) => count)?.[0];
 }
 
-/** One city's file under another's name would stretch that area, and its people's home area, over all between. */
+/** Importing one city's file under another's name would stretch that area to cover both cities. */
 export async function requireNearArea(trx: Knex.Transaction, name: string, points: Point[]): Promise<void> {
     const area = await findArea(trx, {name});
     const isNear = ({bbox}: Area, point: Point) =>

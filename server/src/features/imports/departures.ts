@@ -14,7 +14,7 @@ const NOTES = {
     closedDown: 'From an import: its source says that it has closed down.',
 };
 
-// So few cost the moderators little, even if the file was only a part.
+// Reporting this many missing places costs the moderators little, even if the file was partial.
 const FEW = 10;
 const MOST_THAT_CLOSE = 0.25;
 
@@ -34,7 +34,7 @@ export async function noteDeparture(trx: Knex, places: Earlier[], departure: Ear
         .update({departure});
 }
 
-/** Notes that these rows have left their source, and tells which sources still list each one's place as open. */
+/** Records that these rows have left their source, and gives the sources that still list each one's place as open. */
 async function depart(
     trx: Knex,
     places: Earlier[],
@@ -48,7 +48,7 @@ async function depart(
     return ({restaurantId}) => byPlace[restaurantId]?.map(listing => listing.source) ?? [];
 }
 
-/** Puts each in the queue of reports, beside any that diners have sent about it. It stays listed meanwhile. */
+/** Files a report on each place, beside any that diners have sent. The place stays listed meanwhile. */
 export async function reportToModerators(run: Run, departure: keyof typeof NOTES, places: Earlier[]): Promise<void> {
     const listed = await placesByIds(run.trx, idsOf(places));
     await fileAutomaticReports(
@@ -60,12 +60,12 @@ export async function reportToModerators(run: Run, departure: keyof typeof NOTES
     noteNames(run, departure, places);
 }
 
-/** Takes back what an import told the moderators about places that are in the file again. */
+/** Withdraws an import's reports on places that are in the file again. */
 export async function withdrawReports(trx: Knex.Transaction, returned: Earlier[]): Promise<void> {
     await withdrawAutomaticReports(trx, {targetType: 'place', targetIds: idsOf(returned)}, Object.values(NOTES));
 }
 
-/** Makes closed rows this source's word on the places that only others have brought. `own` are those that it lists. */
+/** Links the file's closed rows to places that only other sources have listed. `own` are this source's places. */
 export async function adoptClosed(
     run: Run,
     closedDown: SourcePlace[],
@@ -83,8 +83,8 @@ export async function adoptClosed(
 }
 
 /**
- * Gives those to report instead: an owner, a moderator who listed the place, or a source that is no lesser may know
- * better than this one.
+ * Hides the places that have closed down, and gives those to report instead. An owner, a moderator who listed the
+ * place, or an equally trusted source may know better than this file.
  */
 export async function hideClosedDown(run: Run, rows: Earlier[]): Promise<Earlier[]> {
     const stillListing = await depart(run.trx, rows, 'closedDown');
@@ -105,7 +105,10 @@ export async function hideClosedDown(run: Run, rows: Earlier[]): Promise<Earlier
     return kept.filter(({status, departure}) => status === 'live' && departure !== 'closedDown');
 }
 
-/** A file says nothing of what lies beyond its edges, and one that lacks too much within them is a selection. */
+/**
+ * If more than a few places are missing, only those within the file's bounds count as gone. If too many of those are
+ * missing, the file is taken to be partial, and none counts.
+ */
 function likelyGone(absent: Earlier[], found: Point[]): Earlier[] {
     if (found.length === 0) {
         return [];

@@ -37,7 +37,7 @@ export interface Known extends Placed {
     earlier: Earlier;
 }
 
-/** All that the file says of one place, the row that is believed first. */
+/** All of the file's rows about one place, the most trusted first. */
 type RowsOfPlace = (Known | Arrival)[];
 
 const isKnown = (row: Known | Arrival) => 'earlier' in row;
@@ -50,7 +50,7 @@ const isNews = (row: Known | Arrival) => !isKnown(row) || row.earlier.fingerprin
 
 const detailsOf = (rows: RowsOfPlace) => rows.map(row => row.sourcePlace.details).reduce(withBlanksFilled);
 
-/** What this kind of source said before, round these places. Any table may be this one under an older name. */
+/** Earlier rows from this kind of source near these places. All tables count, since this one may have been renamed. */
 export function earlierImports({trx, source}: Run, sourcePlaces: SourcePlace[]): Promise<Earlier[]> {
     const south = minBy(sourcePlaces, sourcePlace => sourcePlace.lat)!.lat - LATITUDE_REACH;
     const north = maxBy(sourcePlaces, sourcePlace => sourcePlace.lat)!.lat + LATITUDE_REACH;
@@ -109,7 +109,7 @@ async function add(run: Run, area: Area, places: Arrival[][]): Promise<void> {
     run.onStored(places.flat().length);
 }
 
-/** Two at a time, so that Node prepares one's rows while PostgreSQL stores the other's. Their statements take turns. */
+/** Two batches at a time, so that Node prepares one while PostgreSQL stores the other. Their statements take turns. */
 async function inBatches<Item>(items: Item[], store: (batch: Item[]) => Promise<void>): Promise<void> {
     const batches = chunk(items, BATCH_SIZE).values();
     async function storeWhatIsLeft(): Promise<void> {
@@ -136,7 +136,7 @@ export function inStorageOrder(sourcePlaces: SourcePlace[]): SourcePlace[] {
     return sourcePlaces.toSorted((a, b) => rowOf(a) - rowOf(b) || a.lng - b.lng);
 }
 
-/** Writes the places of which the file has news, and counts each row. There is an area if any place is new. */
+/** Writes the places that are new or changed, and counts each row. `area` is given if any place is new. */
 export async function storeRows(run: Run, known: Known[], arrivals: Arrival[], area?: Area): Promise<void> {
     const rowsByPlace = new Map<string, RowsOfPlace>();
     for (const row of [...sortBy(known, [({earlier}) => earlier.id]), ...arrivals]) {
@@ -149,7 +149,7 @@ export async function storeRows(run: Run, known: Known[], arrivals: Arrival[], a
         (place): place is Arrival[] => !isKnown(place[0]!) && place[0]!.outcome !== 'merged',
     );
 
-    // A table that was renamed speaks under the name that it had when it brought each place.
+    // If a table's file was renamed, each place keeps the source name under which it was first imported.
     const bySource = groupBy(updated, ([first]) => (isKnown(first!) ? first.earlier.source : run.source));
     for (const [source, places] of Object.entries(bySource)) {
         await inBatches(places, batch => update(run, source as DataSource, batch));

@@ -8,7 +8,7 @@ import type {ImportedPlaceRow} from './tables';
 // A spreadsheet may round a position when it saves.
 const SAME_SPOT_METERS = 1;
 const ACROSS_TOWN_METERS = 30_000;
-// So few may all have changed since the last download.
+// In a table this small, every row may have changed since the last download.
 const FEW_ROWS = 10;
 
 /** A reason to take a row of the file for one that was imported earlier. */
@@ -16,7 +16,7 @@ type Sign = (row: SourcePlace, earlier: ImportedPlaceRow) => boolean;
 
 const sameId: Sign = (row, earlier) => row.sourceId !== null && row.sourceId === earlier.sourceId;
 
-/** Word for word, which is surer than the same name. */
+/** An exact match of the words, which is stronger evidence than `isSameName`. */
 const sameWords = (one: string, other: string) => one === other || nameKey(one) === nameKey(other);
 
 const repeats: Sign = ({details}, earlier) =>
@@ -32,7 +32,7 @@ const UNDER_A_NEW_ID: Sign[] = [
     (row, earlier) => comparePlaces(row.details, earlier) === 'sure',
 ];
 
-/** A new id is a point that a mapper redrew as its building. */
+/** A place gets a new id when a mapper redraws its point as a building. */
 const MAP_SIGNS: Sign[] = [sameId, ...UNDER_A_NEW_ID];
 
 /** A table's id alone proves nothing: it may be a row number. */

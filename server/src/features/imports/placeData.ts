@@ -10,14 +10,17 @@ export const placeData: PlaceData = {
         if (!(await tryToShareLock(trx, IMPORT_LOCK))) {
             throw new Refusal('UNAVAILABLE', 'An import is running. Please try again in a minute.');
         }
-        // New ids put them after the kept place's own rows.
+        // New ids sort these rows after the kept place's own.
         await trx('importedPlaces')
             .where({restaurantId: goneId})
             .update({restaurantId: keptId, id: trx.raw('default')});
     },
 };
 
-/** Has the next import apply the place's rows even if they are the same. One that holds them now is doing so already. */
+/**
+ * Makes the next import apply the place's rows even if they are unchanged. Rows that an import has locked are skipped,
+ * since it is already applying them.
+ */
 export async function forgetFingerprints(trx: Knex.Transaction, restaurantId: string): Promise<void> {
     const free = trx('importedPlaces').where({restaurantId}).select('id').forUpdate().skipLocked();
     await trx('importedPlaces').whereIn('id', free).update({fingerprint: ''});

@@ -38,7 +38,7 @@ const DEPARTURES = {
 
 export type SkipReason = keyof typeof SKIP_REASONS;
 
-/** Row numbers by what befell them. */
+/** Row numbers, grouped by what happened to the row. */
 export type RowsBy<Key extends string> = Partial<Record<Key, number[]>>;
 
 export interface ImportReport {

@@ -1,7 +1,7 @@
 import type {Table} from '../../platform/database/types';
 import type {DataSource, PlaceRow} from '../places';
 
-/** What a source last said of a place, by which it is known again. People's later edits don't touch it. */
+/** What a source last said about a place, used to recognise it in the next import. People's edits don't change it. */
 export interface ImportedPlaceRow extends Pick<PlaceRow, 'name' | 'lat' | 'lng' | 'address' | 'contactPhone'> {
     id: number;
     restaurantId: string;

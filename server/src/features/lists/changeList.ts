@@ -14,7 +14,7 @@ export interface ListChange {
     list: LockedList;
 }
 
-/** Runs a member's change with the list locked, and has the other members' phones read it again. */
+/** Runs a member's change with the list locked, and makes the other members' apps refresh it. */
 export function changeList<Result>(
     context: Context,
     actor: Actor,

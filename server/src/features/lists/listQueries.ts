@@ -8,7 +8,7 @@ export interface LockedList extends ListRow {
     memberIds: string[];
 }
 
-/** Also for a list that is somebody else's, so that nobody can learn of it. */
+/** Also used for somebody else's list, so that its existence isn't revealed. */
 export function listNotFound(): Refusal {
     return new Refusal('NOT_FOUND', 'This list was deleted, or isn’t shared with you.');
 }
@@ -51,7 +51,7 @@ export async function lockList(trx: Knex, id: string): Promise<LockedList | unde
     return list && {...list, memberIds: await members.pluck('user_id')};
 }
 
-/** Makes its row too, if this is the person's first save. */
+/** Creates the list's row if this is the person's first save. */
 export async function lockSavedList(trx: Knex, userId: string, now: Date): Promise<LockedList> {
     const [list] = await trx('lists')
         .with('joined', trx('listMembers').insert({listId: userId, userId, joinedAt: now}).onConflict().ignore())

@@ -6,7 +6,7 @@ import {changeEntries} from './listQueries';
 import type {EntryRow} from './tables';
 import {joinNotes, notesFit, wordColumns} from './words';
 
-/** Makes one entry of two in a list, and loses no note: one that can't join the other stays under the place's name. */
+/** Merges two entries of a list. A note that can't be joined is kept as an entry with the place's name. */
 async function joinEntries(trx: Knex, [first, second]: EntryRow[], placeName: string): Promise<void> {
     const [stays, goes] = first!.note || !second!.note ? [first!, second!] : [second!, first!];
     const entry = ({id}: EntryRow) => trx('listEntries').where({id});

@@ -6,7 +6,7 @@ import type {EntryRow} from './tables';
 
 type Words = Pick<EntryRow, 'name' | 'address' | 'note'>;
 
-/** An entry's words and what follows from them. The filter refuses none, since most are for their writer alone. */
+/** An entry's text and the columns derived from it. The filter refuses none of it, since most lists are private. */
 export function wordColumns({name = null, address = null, note = ''}: Partial<Words>) {
     const label = compact([name, address]).join(' ');
     return {
@@ -24,7 +24,7 @@ const allNotes = (entries: Noted[]) => uniq(compact(entries.map(({note}) => note
 
 export const notesFit = (entries: Noted[]): boolean => textLength(allNotes(entries)) <= MAX_LIST_NOTE_LENGTH;
 
-/** Cuts off what doesn't fit, so ask that first of notes that are stored. */
+/** Cuts off what doesn't fit. For stored notes, check first that they fit. */
 export function joinNotes(entries: Noted[]): string {
     return Array.from(allNotes(entries)).slice(0, MAX_LIST_NOTE_LENGTH).join('');
 }

@@ -5,14 +5,15 @@ export const MAIL_CAP = {aDay: 20, fromOnePerson: 10, outcomesAnHourBeyond: 2};
 const HOUR_MS = 3_600_000;
 
 export interface Claim extends Pick<SentMail, 'senderId' | 'link'> {
-    /** It says where or when to go, or not to, and the reader has said that they may. */
+    /** The mail says where, when or whether to go, and its reader may be going. */
     isReliedOn?: boolean;
     cancels?: boolean;
 }
 
 /**
- * When a mail may go, given the last day's, or undefined for never. The cap must not leave someone at the wrong door,
- * so past it an outcome that they rely on only waits, and a cancellation of anything that they know of goes at once.
+ * The earliest time at which a mail may be sent, given the last day's mails, or undefined for never. Nobody should go
+ * to the wrong place because of the cap. So over the cap, a mail that its reader relies on is only delayed, and the
+ * cancellation of a plan that they know of is sent at once.
  */
 export function earliestSending(claim: Claim, sent: SentMail[], now: Date): Date | undefined {
     const fromSender = sent.filter(({senderId}) => senderId && senderId === claim.senderId);

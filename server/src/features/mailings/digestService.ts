@@ -26,7 +26,7 @@ const staleBefore = (context: Context) => fromNow(context, {days: -DAYS_THAT_NEW
 export const mailDigest: Job<{userId: string}> = {
     name: 'mail_digest',
     lane: 'mail',
-    // The next search queues it again.
+    // No retries: the next run of `queueDigests` queues it again.
     maxAttempts: 1,
     async run(context, {userId}) {
         const {db} = context;

@@ -69,7 +69,7 @@ export const mailNotices: Job<Due & {tries?: number}> = {
         const nextTry = fromNow(context, {seconds: tries * SECONDS_ADDED_TO_EACH_PAUSE});
         const next = await tryToMail(context, {userId, subject}, nextTry);
         if (next && tries < MOST_TRIES) {
-            // Under a key of its own, so that newer news doesn't wait with it.
+            // The retry has its own key, so that a newer notice doesn't wait for it.
             const key = `mail ${userId} ${subject} again`;
             const options = {runAt: next.runAt, key: next.afterFailure ? retryKey(key) : key};
             await enqueue(context, context.db, mailNotices, {userId, subject, tries: tries + 1}, options);

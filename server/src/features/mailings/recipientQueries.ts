@@ -6,7 +6,7 @@ import {hasAppOpen, hasPushToken} from '../notifications';
 export interface Recipient extends MailSettings {
     id: string;
     email: string;
-    /** They take notifications, and no push reaches them. */
+    /** The person has notifications on, and no push can reach them. */
     takesMail: boolean;
     hasAppOpen: boolean;
 }

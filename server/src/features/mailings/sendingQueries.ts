@@ -13,7 +13,7 @@ import type {Letter} from './letters/Letter';
 import type {Recipient} from './recipientQueries';
 import {unsubscribeToken} from './settingsService';
 
-// After this, whoever began to send a mail and didn't settle it is taken to have died.
+// After this long, a process that began to send a mail and didn't finish is assumed to have died.
 const LONGEST_SENDING_MS = 60_000;
 
 const aDayAgo = (context: Context) => fromNow(context, {days: -1});
@@ -57,8 +57,8 @@ function toMail(context: Context, {id, email}: Recipient, letter: Letter): Mail 
 }
 
 /**
- * Sends it if the day's cap lets it go now. Gives a time if it must wait until then, and nothing if it is done with.
- * Of two jobs that bring the same `id` at once, one waits.
+ * Sends the letter if the daily cap allows. Gives a time if it must wait until then, and otherwise nothing. If two jobs
+ * pass the same `id` at once, one of them waits.
  */
 export async function sendWithinCap(
     context: Context,

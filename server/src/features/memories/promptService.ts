@@ -8,7 +8,7 @@ import {selectMeals, toPastMeal, type MealRow} from './mealQueries';
 
 const ASKS_FOR_DAYS = 7;
 
-/** The date by the plan's clock, on which a day begins in the morning. */
+/** SQL for an instant's date in the plan's time zone. A day begins at `MORNING_HOUR`. */
 const dayOf = (instant: string) =>
     `((${instant} at time zone 'utc') + make_interval(hours => -${MORNING_HOUR}, mins => utc_offset))::date`;
 
@@ -33,7 +33,7 @@ export async function getRatingPrompt(context: Context, actor: Actor): Promise<O
     return {prompt: meal ? {...toPastMeal(meal), place: toPlaceCard(meal, now)} : null};
 }
 
-/** It covers the earlier meals too, so that questions never queue up. */
+/** Also dismisses the prompts for earlier meals, so that they never pile up. */
 export async function dismissRatingPrompt(
     context: Context,
     actor: Actor,

@@ -43,7 +43,7 @@ export async function moderate<T extends {log: Decision | null}>(
     });
 }
 
-/** What the second of two moderators on one item is told. */
+/** The refusal for a moderator whose item another has just decided. */
 export function alreadyDecided(): Refusal {
     return new Refusal('CONFLICT', 'This was decided or withdrawn in the meantime, so nothing was changed.');
 }

@@ -1,12 +1,12 @@
 import type {Knex} from 'knex';
 
-/** False when they were one already. */
+/** False when the address is already a moderator's. */
 export async function addModerator(db: Knex, email: string): Promise<boolean> {
     const added = await db('moderators').insert({email}, ['email']).onConflict().ignore();
     return added.length > 0;
 }
 
-/** False when they weren't one. */
+/** False when the address wasn't a moderator's. */
 export async function deleteModerator(db: Knex, email: string): Promise<boolean> {
     return (await db('moderators').where({email}).delete()) > 0;
 }

@@ -54,7 +54,7 @@ export async function notify(context: Context, trx: Knex, userIds: string[], not
     }
 }
 
-/** When `trx` commits, these people's open apps read the subject again. */
+/** When `trx` commits, these people's open apps refresh the subject. */
 export function announceChange(trx: Knex, userIds: string[], subject: LiveSubject): Promise<void> {
     return deliver(trx, [{userIds, frame: {type: 'changed', subject}}]);
 }

@@ -12,8 +12,8 @@ export interface OutgoingNotice extends Notice {
     subject?: string;
     /** Another of the same kind and subject is a repeat. The first of each kind never waits. */
     kind?: string;
-    /** It would do harm to come late, so a repeat waits only briefly. */
+    /** The notice is urgent, so a repeat is delayed only briefly. */
     pressing?: boolean;
-    /** Also mails it, under this choice in Settings, to whoever it reaches in no other way. */
+    /** The mail setting under which the notice is mailed to anyone whom no banner or push reaches. */
     mail?: MailTopic;
 }

@@ -21,7 +21,7 @@ export const sendPush: Job<{sessionId: string; notice: Notice; from?: string[]}>
     maxAttempts: 8,
     async run(context, {sessionId, notice, from = []}) {
         const {db, push} = context;
-        // Read only now: since the job was queued, the phone may have changed hands, or a sender been blocked.
+        // Read at sending time: since the job was queued, the phone may have changed hands or a sender been blocked.
         const phone = await db('pushTokens')
             .join('sessions', 'sessions.id', 'sessionId')
             .join('users', 'users.id', 'sessions.userId')

@@ -1,4 +1,4 @@
-// Each is SQL, for a statement that has `:now`.
+// SQL fragments for a statement that binds `:now`.
 
 export const SESSION_HAS_SOCKET = `exists (
     select from sockets where sockets.session_id = sessions.id and ticket_hash is null and sockets.expires_at > :now)`;

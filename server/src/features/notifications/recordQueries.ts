@@ -37,7 +37,7 @@ const RECORD = `
         returning user_id, subject, mail
     ) ${QUEUE_MAIL}`;
 
-/** Puts it in each person's list, in place of one that it repeats, and queues its mail. */
+/** Adds the notice to each person's list, replacing any that it repeats, and queues its mail. */
 export async function recordNotice({clock}: Context, trx: Knex, userIds: string[], notice: OutgoingNotice) {
     const {title, lastingTitle = title, body, link, subject = link, kind = null, mail = null} = notice;
     const senderIds = compact([...notice.from, notice.aboutId]);
@@ -75,10 +75,10 @@ export const markSeen = (db: Knex, userId: string, ids: string[]) => change(db, 
 
 export const markBannerShown = (db: Knex, userId: string, ids: string[]) => change(db, userId, ids, {banner: 'shown'});
 
-/** They have been mailed, or never will be. */
+/** Marks these notices as needing no more mail. */
 export const settleMail = (db: Knex, userId: string, ids: string[]) => change(db, userId, ids, {mail: null});
 
-/** From everyone's list: whatever these people or guests caused, or are named in. */
+/** Deletes from everyone's list the notices that these people or guests caused or are named in. */
 export async function eraseNoticesFrom(trx: Knex, senderIds: string[]): Promise<void> {
     await trx('notices').whereRaw('sender_ids && ?', [senderIds]).delete();
 }

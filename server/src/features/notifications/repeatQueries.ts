@@ -7,7 +7,7 @@ import {fromNow} from '../../platform/time/fromNow';
 import type {OutgoingNotice} from './outgoingNotice';
 import type {NoticeRun} from './tables';
 
-/** The least time since the notice before, by how many of a run have been sent. The last one goes on applying. */
+/** The least time between two notices, indexed by how many of the run were sent. The last gap applies from then on. */
 const GAP_SECONDS = [0, 0, 10, 60, 600, 3600, 6 * 3600];
 const LONGEST_PRESSING_GAP_SECONDS = 30;
 
@@ -32,7 +32,7 @@ const WITHDRAW = `
     update notice_runs set waiting = null
     where topic = any(:topics) and kind = coalesce(:kind, kind) and waiting is not null`;
 
-/** Drops what each person has yet to be told about a subject, and what their list says of it: it is no longer true. */
+/** Drops each person's waiting and listed notices about a subject, because they have become untrue. */
 export async function withdrawNotices(
     context: Context,
     trx: Knex,

@@ -3,7 +3,7 @@ import type {NoticeRow} from './tables';
 
 const awaitingMail = (trx: Knex) => trx('notices').whereNotNull('mail');
 
-/** Whether it has reached them by neither banner nor mail, nor been seen. */
+/** Whether the person has yet to get this notice by banner or mail, or to see it in the app. */
 export async function isUntold(trx: Knex, notice: Pick<NoticeRow, 'userId' | 'subject' | 'kind'>): Promise<boolean> {
     return Boolean(
         await awaitingMail(trx)
@@ -20,7 +20,7 @@ export function takeUnmailed(trx: Knex, userIds: string[], subject: string): Pro
         .delete('*');
 }
 
-/** As Sevenish's own. They keep their ids and their jobs, so a mail that is being sent this instant isn't sent again. */
+/** Puts the notices back with no sender. They keep their ids and jobs, so that no mail is sent twice. */
 export async function putBackUnmailed(trx: Knex, notices: NoticeRow[]): Promise<void> {
     if (notices.length > 0) {
         await trx('notices').insert(notices.map(notice => ({...notice, senderIds: []})));

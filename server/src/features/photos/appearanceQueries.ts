@@ -6,7 +6,7 @@ import {setProfilePhotos} from '../accounts';
 import {lockPlaces, refreshSearchRows} from '../places';
 import type {PhotoRow} from './tables';
 
-/** Comes before any change to these photos. Whoever holds a place may want its photos next, and the two would deadlock. */
+/** Call it before changing these photos. Places are always locked before their photos, to avoid deadlocks. */
 export function lockPlacesOf(trx: Knex.Transaction, photos: Knex.QueryBuilder): Promise<void> {
     return lockPlaces(trx, photos.clone().select('restaurantId'));
 }

@@ -16,7 +16,7 @@ export async function addHeaderPhoto(
     await countUpload(context, owner.id);
     requireTier(await requireOwner(context.db, owner, restaurantId), 'headerPhotos');
     return storePhoto(context, {restaurantId, uploaderId: owner.id, source: 'owner'}, bytes, async trx => {
-        // Again, since they may have lost the place while the photo was being encoded.
+        // Checked again, since the owner may have lost the place while the photo was being encoded.
         await requireOwner(trx, owner, restaurantId);
         const ids = await trx('photos').where({restaurantId, source: 'owner'}).pluck('id');
         if (ids.length > PHOTO_LIMITS.headerPhotos) {

@@ -26,6 +26,6 @@ export const personalData: PersonalData = {
     },
 
     hide: deleteAll,
-    // Again, for an upload that was being encoded as the account was deleted.
+    // Runs again at the purge, in case an upload was being encoded as the account was deleted.
     purge: deleteAll,
 };

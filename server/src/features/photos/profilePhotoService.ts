@@ -46,7 +46,7 @@ export async function discardUnusedProfilePhotos(context: Context, actor: Actor)
     await context.db.transaction(trx => deletePhotos(context, trx, unusedProfilePhotos(trx, actor.id)));
 }
 
-/** Also when it has been hidden since, or its account suspended. */
+/** Finds the photo even if it has since been hidden, or its account suspended. */
 export async function getLastShownProfilePhoto(
     {db}: Context,
     actor: ConsoleActor,

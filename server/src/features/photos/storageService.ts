@@ -31,7 +31,7 @@ async function insertPhoto(context: Context, photo: NewPhoto, bytes: Buffer, fol
     const createdAt = clock.now();
     const review = photo.source === 'owner' ? {state: 'approved' as const, approvedAt: createdAt} : {};
 
-    // The files' removal is booked before they are written and called off by the row's commit, so a crash strands none.
+    // The files' removal is queued before they are written and cancelled when the row commits, so a crash leaves none.
     const leftovers = {keys: mediaKeys(key)};
     await enqueue(context, db, removeMedia, leftovers, {key, runAt: fromNow(context, ABANDONED_AFTER)});
     try {

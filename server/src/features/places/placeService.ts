@@ -49,7 +49,7 @@ function toPlace(row: ShownPlaceRow, now: Date, publicContacts: boolean): Place 
     const {status, areaName, amenities, timeZone, hours, starCounts, tier, ownerIsActive} = row;
     const under = <T>(perk: Perk, value: T | null) => (tierAllows(tier, perk) ? (value ?? undefined) : undefined);
     const schedule = scheduleOf(row);
-    // The setting opens up open data, and what an owner types is still what Basic adds.
+    // `publicContacts` shows imported contacts at any tier. Those that an owner typed still need Basic.
     const contact = (field: ContactField) =>
         publicContacts && !(row.ownerUserId && isTyped(row, field))
             ? (row[field] ?? undefined)

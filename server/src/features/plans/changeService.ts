@@ -16,11 +16,11 @@ export interface PlanChange extends LockedPlan {
 type Change<T> = (change: PlanChange) => Promise<T>;
 
 interface Ending {
-    /** More of the same answer may follow, so the voting doesn't close on it at once. */
+    /** The voter may tick more times next, so voting doesn't close at once. */
     mayContinue?: boolean;
 }
 
-/** Follows every write: closes the voting if no answer is awaited any more, and has the members' apps read again. */
+/** Runs after every write: closes the voting if no answer is awaited, and makes the members' apps refresh. */
 export async function concludeChange({context, trx, plan: before}: LockedPlan, ending: Ending = {}): Promise<void> {
     const plan = await loadPlan(trx, before.id);
     if (plan) {

@@ -10,7 +10,7 @@ type Member = Pick<Voter, 'userId'>;
 const INVITING = {mail: 'invitations'} as const;
 const OUTCOME = {pressing: true, mail: 'outcomes'} as const;
 
-/** Whether each kind would do harm by coming late, and whether it is mailed. */
+/** Whether each kind of notice is urgent, and whether it is mailed. */
 const KINDS = {
     invitation: INVITING,
     nudge: INVITING,
@@ -24,7 +24,7 @@ const KINDS = {
     move: OUTCOME,
     trouble: OUTCOME,
     cancellation: OUTCOME,
-    // The first is for someone who may have been coming, and the second for one who only knew of the plan.
+    // `removal` is for someone who may have been coming, and `disinvitation` for one who only knew of the plan.
     removal: {mail: OUTCOME.mail},
     disinvitation: {mail: OUTCOME.mail},
 };
@@ -33,7 +33,7 @@ export type PlanNoticeKind = keyof typeof KINDS;
 
 export const NO_LONGER_IN = 'You’re no longer in this plan.';
 
-/** The mail that outlasts an organiser, in words that hold nothing of theirs. */
+/** Bodies for mail that is sent after the organiser has gone. They hold nothing that the organiser wrote. */
 const IMPERSONAL_BODIES: Partial<Record<string, string>> = {
     invitation: 'You’re invited.',
     result: 'Voting has closed.',
@@ -50,11 +50,11 @@ interface PlanNotice {
     body: string;
     /** The member who did it, if not the organiser. A result is the whole plan's, whoever cast the last vote. */
     by?: Member;
-    /** Makes it news of one person, which neither waits for other news of the plan nor replaces any. */
+    /** Makes the notice about one person, so that it neither waits for the plan's other notices nor replaces them. */
     aboutId?: string;
-    /** For someone who can't open the plan. */
+    /** Replaces the link to the plan, for someone who can't open it. */
     link?: string;
-    /** It holds none of the organiser's words, so it also reaches someone who has blocked them. */
+    /** The notice holds none of the organiser's words, so it also reaches someone who has blocked them. */
     impersonal?: boolean;
 }
 
@@ -107,7 +107,7 @@ export function withdrawFromMembers(
     return withdrawNotices(context, trx, outdated, onlyKind);
 }
 
-/** For a plan that is passing on. What has yet to be mailed still goes, from nobody and under the new title. */
+/** For a plan that gets a new organiser. Waiting mail is still sent, with no sender and under the new title. */
 export async function withdrawOrganisersWords(locked: LockedPlan, title: string): Promise<void> {
     const {trx, plan} = locked;
     const unmailed = await takeUnmailed(trx, userIdsOf(plan.voters), planLink(plan.id));

@@ -94,6 +94,6 @@ export const plansData: PersonalData = {
     }),
 
     hide: withdraw,
-    // Again, for an invitation that was on its way as the account was deleted.
+    // Runs again at the purge, in case an invitation was being stored as the account was deleted.
     purge: withdraw,
 };

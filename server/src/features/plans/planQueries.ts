@@ -13,7 +13,7 @@ import type {StoredPlan, Trouble, VoterRow} from './tables';
 export interface Voter extends PersonRow, Omit<VoterRow, 'planId' | 'position' | 'guestName' | 'startsAt'> {
     votes: VotesByPlace;
     reasons: ReasonsByPlace;
-    /** The one for whom the plan was read has blocked this member. */
+    /** The viewer has blocked this member. */
     blocked: boolean;
     inThread: boolean;
 }
@@ -33,14 +33,14 @@ export interface PlanRow extends Omit<
 > {
     state: PlanState;
     voters: Voter[];
-    /** These two are by their owner's id, who need not be in the plan. */
+    /** Both maps are keyed by the id of the person who gave the needs, who need not be in the plan. */
     planNeeds: Partial<Record<string, Needs>>;
     crewNeeds: Partial<Record<string, Needs>>;
     /** Those that are still listed, in the order in which they were added. */
     places: PlanPlace[];
-    /** The winner, or places on an open ballot, that have been unlisted since the plan was last told. */
+    /** The winner, or places on an open ballot, that were unlisted and that the members haven't been notified of. */
     newlyUnlisted: Pick<PlanPlace, 'id' | 'name'>[];
-    /** Of the one for whom the plan was read. */
+    /** The viewer's unread messages in the plan's thread. */
     unreadCount: number | null;
     crew: PlanSummary['crew'];
 }
@@ -112,7 +112,7 @@ export async function loadPlan(db: Knex, id: string, viewerId: string | null = n
 
 /** Every write to a plan takes this lock, so they take turns on any number of servers. */
 export async function lockPlan(trx: Knex.Transaction, id: string, viewerId?: string): Promise<PlanRow | undefined> {
-    // In a statement of its own: one that waited for the lock would still see the votes as they were before.
+    // The lock has its own statement: a read that waited for the lock would see the votes as they were before.
     await trx('plans').where({id}).forUpdate().select('id');
     return loadPlan(trx, id, viewerId);
 }

@@ -39,7 +39,6 @@ const BY_START = {startsAt: instant(), planId: id()};
 /** Plans that started by this moment have left the list of coming ones. */
 export const pastBefore = (context: Context): Date => fromNow(context, {hours: -LISTED_HOURS_AFTER_START});
 
-/** One statement. */
 export async function readWholePlan(
     context: Context,
     by: keyof typeof WHOLE_PLAN_BY,
@@ -64,7 +63,7 @@ const OWN_PLANS_OF_CREW = `
     select starts_at, id as plan_id from plans
     where crew_id = :crewId and (select true from plan_voters where plan_id = plans.id and user_id = :viewerId)`;
 const IS_COMING = 'starts_at > :pastBefore and (select not hidden from plans where id = plan_id)';
-// One that was called off is nobody's past.
+// A cancelled plan isn't listed among the past ones.
 const IS_PAST = `starts_at <= :pastBefore and (select not hidden and state <> 'cancelled' from plans where id = plan_id)`;
 
 export async function listPlans(

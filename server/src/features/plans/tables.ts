@@ -15,7 +15,7 @@ export interface Count {
 export interface StoredPlan {
     id: string;
     organiserId: string;
-    /** It passed to its organiser from another. */
+    /** The organiser took the plan over from someone else. */
     inherited: boolean;
     clientId: string | null;
     crewId: string | null;
@@ -83,7 +83,7 @@ export interface NeedsCopy {
     ownerId: string;
     planId: string | null;
     crewId: string | null;
-    /** Empty ones are stored only to keep a crew's out of one plan. */
+    /** Empty needs are stored only to keep the person's crew needs out of one plan. */
     needs: Needs;
 }
 

@@ -87,7 +87,7 @@ function toBallot(plan: PlanWithCards, viewer: Voter | undefined, needs: Needs, 
     }));
 }
 
-/** A merge may since have made one place of it and the winner. */
+/** The place that was passed over may since have been merged with the winner. */
 function passedOverIdOf({finalCount, winnerId, winnerPicked}: PlanRow): string | null {
     const id = finalCount?.passedOverId ?? null;
     return winnerPicked || id === winnerId ? null : id;

@@ -23,6 +23,6 @@ export const personalData: PersonalData = {
     },
 
     hide: deleteAll,
-    // Again, for a rating that was on its way as the account was deleted.
+    // Runs again at the purge, in case a rating was being stored as the account was deleted.
     purge: deleteAll,
 };

@@ -5,7 +5,7 @@ import {blockExists} from '../friends';
 import {notify} from '../notifications';
 import type {ReplyRow} from './tables';
 
-/** Tells the diner, when a reply to their rating is first shown. */
+/** Notifies the diner when a reply to their rating is first shown. */
 export async function tellOfReply(context: Context, trx: Knex.Transaction, reply: ReplyRow): Promise<void> {
     const rated = await trx('ratings as r')
         .join('restaurants as place', 'place.id', 'r.restaurantId')

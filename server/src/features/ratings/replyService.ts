@@ -99,7 +99,7 @@ export function removeReply(
     });
 }
 
-/** The next owner must not seem to have written them. */
+/** The next owner must not seem to have written these replies. */
 export async function removeRepliesOf(_context: Context, trx: Knex.Transaction, restaurantId: string): Promise<void> {
     await trx('ratingReplies').whereIn('ratingId', trx('ratings').where({restaurantId}).select('id')).delete();
 }

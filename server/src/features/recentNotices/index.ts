@@ -4,5 +4,5 @@ import {handlers} from './routes';
 
 export {NOTICE_IS_SHOWN, noticesShownTo} from './noticeQueries';
 
-/** Reads what notifications records. It is a feature of its own because it must know of blocks, which that one can't. */
+/** Reads what `notifications` records. It is separate because it needs blocks, which that feature can't import. */
 export const recentNotices: Feature = {handlers, personalData};

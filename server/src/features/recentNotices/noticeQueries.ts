@@ -1,7 +1,7 @@
 import type {Knex} from 'knex';
 import {blockExists} from '../friends';
 
-/** Whether one of `notices` is still for its reader's eyes. Asked at each reading, since a block may come at any time. */
+/** Whether a row of `notices` may still be shown. Checked at each read, since a block can come at any time. */
 export const NOTICE_IS_SHOWN = `not exists (
     select from users as sender where sender.id = any(notices.sender_ids) and (
         sender.status <> 'active' or ${blockExists('notices.user_id', 'sender.id')}

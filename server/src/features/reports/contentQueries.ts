@@ -18,7 +18,7 @@ interface Source {
     /** What waits for a moderator is neither published nor hidden, and stays in its queue. */
     published: string;
     hidden: string;
-    /** As in the index that serves the place's list elsewhere. */
+    /** Matches the index that already serves this list for a place. */
     order: PageOrder['columns'];
 }
 
@@ -61,7 +61,7 @@ export interface ContentSearch extends Paging {
     type: ContentType;
     restaurantId: string;
     hidden: boolean;
-    /** Looked for in its words and its author's name. */
+    /** Searched for in the item's text and its author's name. */
     text?: string;
 }
 

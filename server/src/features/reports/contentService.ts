@@ -44,7 +44,7 @@ export function setContentHidden(
     return moderate(context, actor, async trx => {
         const target = {targetType: type, targetId: id};
         await (hidden ? hideTarget(context, trx, target) : restoreTarget(context, trx, target, wasRead));
-        // Read last, when nobody can delete it any more.
+        // The item is read last, when nobody can delete it any more.
         const item = await contentOf(trx, type, restaurantId).where('item.id', id).first();
         if (!item) {
             throw alreadyDecided();

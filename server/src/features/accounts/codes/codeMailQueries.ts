@@ -8,8 +8,8 @@ import {fromNow} from '../../../platform/time/fromNow';
 import type {CodeMailRow} from '../tables';
 
 /*
- * What may be mailed to one address. Any count that refuses a stranger would refuse the owner too, so none does: past
- * the day's codes, all who ask share one spare code, and once that is guessed at, it is too long to guess.
+ * Limits on the codes mailed to one address. A hard limit would let a stranger lock the owner out. So once the day's
+ * codes are used up, all requests share one spare code, which becomes too long to guess after wrong guesses.
  */
 
 export const CODE_DIGITS = 6;
@@ -18,7 +18,7 @@ export const CODE_MINUTES = 10;
 export const SPARE_CODE_MINUTES = 40;
 export const MAX_TRIES = 5;
 const OWN_CODES_A_DAY = 10;
-// Should its sender die, a spare code holds the next one back for only a minute.
+// If the server dies while sending a spare code, the next one is delayed by only a minute.
 const UNSENT_SPARE_MINUTES = CODE_MINUTES + 1;
 const ENDED = {spareEndsAt: new Date(0)};
 
@@ -30,7 +30,7 @@ export interface ReservedCode {
 
 export interface SpareCode {
     digits: number;
-    /** The next is due when this one would leave someone who asks less time than any code gives. */
+    /** A new spare code is due when this one has less time left than an ordinary code lasts. */
     minutesUntilNext: number;
 }
 
@@ -61,12 +61,12 @@ async function readDay(context: Context, db: Knex, email: string) {
 
 const lockCodes = (trx: Knex.Transaction, email: string) => advisoryLock(trx, `codes ${email}`);
 
-/** The latest that still works. */
+/** The latest spare code that still works. */
 export async function findSpareCode(context: Context, email: string): Promise<SpareCode | undefined> {
     return (await readDay(context, context.db, email)).latestSpare;
 }
 
-/** Gives the code to mail, or nothing where the spare code that is in the mailbox will do. */
+/** Gives the code to mail, or nothing if the spare code that was already mailed can still be used. */
 export function reserveCode(context: Context, requestId: string, email: string): Promise<ReservedCode | undefined> {
     return context.db.transaction(async trx => {
         await lockCodes(trx, email);
@@ -97,13 +97,13 @@ export async function markSent(context: Context, {id, isSpare}: ReservedCode): P
     }
 }
 
-/** For a code that never left. Guesses that were made at it meanwhile still count. */
+/** For a code whose mail couldn't be sent. Wrong guesses at it still count. */
 export async function withdrawCode({db}: Context, {id}: ReservedCode): Promise<void> {
     await db('codeMails').where({id, wrongGuesses: 0}).delete();
     await db('codeMails').where({id}).update(ENDED);
 }
 
-/** A browser's own code that was used gave no stranger a guess, so it doesn't count against the address. */
+/** A code that its own browser used successfully doesn't count against the address's daily limit. */
 export async function refundCode(context: Context, email: string, codeHash: string): Promise<void> {
     const addressHash = addressHashOf(context, email);
     await context.db('codeMails').where({addressHash, codeHash}).delete();

@@ -100,7 +100,7 @@ export function codeRoutes(context: Context, flow: CodeFlow): Router {
             try {
                 await step(codeRequest, exchange);
             } catch (error) {
-                // Any other refusal is nothing that the form could mend, and gets a page of its own.
+                // Editing the form can't fix any other refusal, so those get an error page.
                 const mendable = ['INVALID_INPUT', 'RATE_LIMITED', 'UNAVAILABLE'];
                 if (!showRefusal || !(error instanceof Refusal) || !mendable.includes(error.code)) {
                     throw error;

@@ -28,7 +28,7 @@ const limitNetwork = defineLimit({
     message: 'Too many codes were asked for from this network. Try again in an hour.',
 });
 
-/** One browser's attempt at one thing. Its own code is good for no other. */
+/** One browser's request for a code, for one purpose. Its code works for no other request. */
 export interface CodeRequest {
     /** A secret that only that browser holds. */
     id: string;
@@ -71,7 +71,7 @@ async function sendIfDue(
     return reserved;
 }
 
-/** Replaces the request's earlier code. False when no mail went, because the mailbox holds a spare code that will do. */
+/** Replaces the request's earlier code. False when no mail was sent, because a mailed spare code still works. */
 export async function mailCode(context: Context, request: CodeRequest, email: string): Promise<boolean> {
     const sent = await sendIfDue(context, request, email);
     const codeHash = sent && !sent.isSpare ? codeHashOf(context, request.id, sent.code) : null;

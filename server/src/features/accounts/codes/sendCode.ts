@@ -5,7 +5,7 @@ import {mailNow} from '../../../platform/mail/mailNow';
 import {operatorOf} from '../../../platform/operator';
 import {CODE_DIGITS, CODE_MINUTES, SPARE_CODE_MINUTES, type ReservedCode} from './codeMailQueries';
 
-/** By these words in its subject, the owner tells this mail from those that a stranger asked for. */
+/** Goes in the subject, so that the address's owner can pick this mail out from those that a stranger caused. */
 export const SPARE_CODE_NAME = 'spare Sevenish code';
 
 const WHY_SPARE =
@@ -24,12 +24,12 @@ function wordingOf({code, isSpare}: ReservedCode, purpose: string): Omit<Mail, '
     };
 }
 
-/** At once and not queued, since someone is waiting for it. A failure is thrown in words for that person. */
+/** Sends at once and not through the queue, since someone is waiting. A failure is thrown as a readable refusal. */
 export async function sendCode(context: Context, to: string, code: ReservedCode, purpose: string): Promise<void> {
     const refusal = await mailNow(context, {to, ...wordingOf(code, purpose)}).catch(err => {
         const {status, blamesAddress} = mailRefusalIn(err) ?? {};
         context.log.warn({err, status}, 'A code could not be mailed');
-        // Postfix only puts off mail to a domain that doesn't exist.
+        // Postfix reports a domain that doesn't exist as a temporary failure.
         throw blamesAddress
             ? Refusal.ofField('email', 'We couldn’t reach this address. Check its spelling, or try again in a minute.')
             : new Refusal('UNAVAILABLE', 'We couldn’t send the e-mail just now. Try again in a minute.');

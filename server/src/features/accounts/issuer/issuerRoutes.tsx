@@ -35,7 +35,7 @@ export function issuerRoutes(context: Context): Router {
 
     const prepare: RequestHandler = async (request, _response, next) => {
         await limitSteps(context, networkOf(request));
-        // The issuer builds its addresses and secures its cookies by these, whatever a proxy or a caller sent.
+        // The issuer builds its URLs and secures its cookies from these headers, so a caller mustn't set them.
         request.headers['x-forwarded-proto'] = publicUrl.protocol.replace(':', '');
         request.headers['x-forwarded-host'] = publicUrl.host;
         next();

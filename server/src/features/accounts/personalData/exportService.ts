@@ -41,7 +41,7 @@ async function* filesOf({media}: Context, exportedAt: string, parts: ExportedDat
         for await (const name of mediaKeys) {
             const bytes = await media.get(name);
             if (bytes) {
-                // The zip keeps every stream until it ends, and this kind lets go of its bytes once they are read.
+                // The zip keeps every stream until it ends. A PassThrough frees its bytes once they are read.
                 yield {name, content: new PassThrough().end(bytes), compress: false};
             }
         }
@@ -51,12 +51,12 @@ async function* filesOf({media}: Context, exportedAt: string, parts: ExportedDat
 /** Reads no faster than the phone does, and stops when it hangs up. */
 async function addFiles(zip: ZipFile, files: AsyncIterable<ExportedFile>, response: Response): Promise<void> {
     const hangUp = new AbortController();
-    // It fails only when the phone hangs up, which is no fault.
+    // The pipeline fails only when the phone hangs up, which isn't an error.
     pipeline(zip.outputStream, response).catch(() => hangUp.abort());
     try {
         for await (const {name, content, compress} of files) {
             zip.addReadStream(content, name, {compress});
-            // A batch may yet fail after the phone has gone.
+            // A batch of rows may still fail after the phone has hung up.
             await finished(content.on('error', noop), {signal: hangUp.signal});
         }
     } catch (error) {
@@ -81,6 +81,6 @@ export async function exportAccount(
         const files = filesOf(context, exportedAt, await gather(context, actor.id));
         await addFiles(zip, files, response.attachment(`sevenish-${exportedAt.slice(0, 10)}.zip`));
     });
-    // Only now, so that whoever has the whole file may ask for another at once.
+    // The zip ends last, so that whoever has the whole file may ask for another export at once.
     zip.end();
 }

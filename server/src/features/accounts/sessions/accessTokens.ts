@@ -39,7 +39,7 @@ async function verify(context: Context, accessToken: string): Promise<Bearer> {
     return bearer;
 }
 
-/** Whom this server gave the token to, however long ago. It proves no session. */
+/** The user whom this server gave the token to, even if it has expired. This doesn't prove that they are signed in. */
 export function formerHolderOf(context: Context, accessToken: string): Promise<string | undefined> {
     return compactVerify(accessToken, signingKey(context), {algorithms: [ALGORITHM]}).then(
         () => decodeJwt(accessToken).sub,

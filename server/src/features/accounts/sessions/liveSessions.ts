@@ -23,7 +23,7 @@ const memory = perServer(context => {
     return state;
 });
 
-/** Answers from memory for as long as the bus would have told of the session's end. */
+/** Answers from memory while the event bus is connected, since the bus reports every session that ends. */
 export async function isSessionLive(context: Context, id: string): Promise<boolean> {
     const known = memory(context);
     if (known.live.get(id)) {
@@ -47,6 +47,6 @@ export async function endSessions(
     const ended: {id: string}[] = await trx('sessions').where(which).delete('id');
     const ids = ended.map(({id}) => id);
     await sessionsEnded.publish(trx, {sessionIds: ids});
-    // The caller's next request can reach this process before its own notice does.
+    // The caller's next request can reach this process before the bus's event does.
     trx.executionPromise.then(() => memory(context).forget(ids), noop);
 }

@@ -6,7 +6,7 @@ import {recordsOf} from './recordQueries';
 
 const KEPT_SECONDS = 30;
 const POLL_MS = 100;
-// A page can quote what was posted, and nobody signs in with this much.
+// A stored reply can quote what was posted, so its size is bounded. No real sign-in is this long.
 const MAX_REQUEST_LENGTH = 8_192;
 
 interface Reply {

@@ -14,7 +14,7 @@ export function recordsOf<Payload extends object>(context: Context, kind: string
         return row && {...(await unseal<Payload>(context, row.sealedPayload)), consumed: row.consumedAt ?? undefined};
     }
 
-    /** False when a record is in the way that lasts beyond `replaceableUntil`. */
+    /** False when a record with this id exists and expires after `replaceableUntil`. */
     async function write(id: string, payload: Payload & {grantId?: string}, seconds: number, replaceableUntil?: Date) {
         const sealedPayload = await seal(context, payload);
         const expiresAt = fromNow(context, {seconds});
@@ -30,17 +30,17 @@ export function recordsOf<Payload extends object>(context: Context, kind: string
         async upsert(id: string, payload: Payload, seconds: number): Promise<void> {
             await write(id, payload, seconds);
         },
-        /** Writes it for one caller only, until it expires. */
+        /** Writes the record unless an unexpired one exists, so only one caller succeeds. */
         claim: (id: string, payload: Payload, seconds: number) => write(id, payload, seconds, context.clock.now()),
         async find(id: string): Promise<Payload | undefined> {
             return open(await current(id).first());
         },
-        /** Finds it for one caller only. */
+        /** Reads and deletes the record, so only one caller gets it. */
         async take(id: string): Promise<Payload | undefined> {
             const [row] = await current(id).delete('*');
             return open(row);
         },
-        /** True for one caller only. */
+        /** Marks the record as used. Only the first caller gets true. */
         async consume(id: string): Promise<boolean> {
             return (await current(id).whereNull('consumedAt').update({consumedAt: context.clock.now()})) > 0;
         },

@@ -10,13 +10,13 @@ import {revokeProviderTokens} from './providerTokens';
 export const SIGN_IN_MINUTES = 30;
 
 export interface ProvenIdentity extends Identity {
-    /** Known to be theirs. */
+    /** An address that has been verified. */
     email: string;
     name?: string;
     refreshToken?: string;
 }
 
-/** The id that this gives is the identity token's subject. The token works only while the row exists. */
+/** Gives the row's id, which becomes the identity token's subject. The token works only while the row exists. */
 export async function recordSignIn(context: Context, {refreshToken, ...identity}: ProvenIdentity): Promise<string> {
     const [signIn] = await context.db('signIns').insert(
         {

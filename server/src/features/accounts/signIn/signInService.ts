@@ -131,7 +131,7 @@ function redeem(context: Context, signIn: SignInRow, thisTry: Try): Promise<Sess
     return erasingChild(context, thisTry, () => db.transaction(enter), erase);
 }
 
-/** To the person, the first try failed, so it is the answers of this one that count. */
+/** The person believes that their first try failed, so this try's answers replace the earlier ones. */
 function correctAnswers(context: Context, actor: Actor, thisTry: Try): Promise<User> {
     async function correct() {
         const {displayName, birthDate} = checkAnswers(thisTry);
@@ -141,7 +141,7 @@ function correctAnswers(context: Context, actor: Actor, thisTry: Try): Promise<U
     return erasingChild(context, thisTry, correct, () => deleteAccount(context, actor));
 }
 
-/** Gives the session or the refusal again whose reply was lost. */
+/** Repeats the session or refusal of an earlier try whose reply was lost. */
 async function resume(context: Context, thisTry: Try): Promise<Session> {
     const {refreshToken, earlierTries, answers} = thisTry;
     const since = fromNow(context, {minutes: -SIGN_IN_MINUTES});

@@ -72,7 +72,7 @@ const ADD = `
     select count(*) filter (where role = 'user') as people, count(*) filter (where role = 'guest') as guests
     from (select role from added union all select role from conversation_members where conversation_id = :id) as everyone`;
 
-/** Each reads only what is written from now on. Whoever is already in stays as they are. */
+/** New members can read only what is written from now on. Existing members are left unchanged. */
 export async function addToGroup(trx: Knex, id: string, members: GroupMember[]): Promise<void> {
     await lockThreads(trx, [id]);
     const {rows} = await trx.raw<RawResult<{people: number; guests: number}>>(ADD, {
@@ -82,7 +82,7 @@ export async function addToGroup(trx: Knex, id: string, members: GroupMember[]):
     requireRoom(rows[0]!);
 }
 
-/** They can read nothing in it any more. What they wrote stays. */
+/** Removed members can read nothing in the group. Their messages stay. */
 export async function removeFromGroup(trx: Knex, id: string, memberIds: string[]): Promise<void> {
     await lockThreads(trx, [id]);
     await removeMembers(trx, [id], memberIds);

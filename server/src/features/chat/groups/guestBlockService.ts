@@ -5,7 +5,7 @@ import {requireMembership, type MembershipKey} from '../threads/membershipQuerie
 import {messagesByReader, readHistory} from '../threads/messageQueries';
 import {storeGroupBlock} from './guestQueries';
 
-/** A guest knows nobody's id, so they point at a person through one of these. */
+/** A guest knows nobody's id, so they identify a person by one of that person's messages. */
 export interface OthersMessage extends Pick<Message, 'id' | 'body' | 'removed'> {
     sender: string;
     senderBlocked: boolean;

@@ -4,7 +4,7 @@ import {recount, removeMembers} from '../threads/leavingQueries';
 import type {MembershipKey} from '../threads/membershipQueries';
 import {lockThreads} from '../threads/threadQueries';
 
-// They had the earlier part on their page, so none of it is unread.
+// The person saw the earlier messages as a guest, so none of them counts as unread.
 const EXTEND_HISTORY = `
     with earlier as (
         select guest.since_seq as after, own.since_seq as until
@@ -19,7 +19,7 @@ const EXTEND_HISTORY = `
     update conversation_members set since_seq = after, read_seq = greatest(read_seq, until) from earlier
     where conversation_id = :id and member_id = :userId`;
 
-// It counts as an erasure, so that phones drop their copies, which name the guest.
+// Counts as an erasure, so that phones drop their cached messages, which carry the guest's name.
 const SIGN_AGAIN = `
     with signed as (
         update messages set sender_id = :userId, guest_name = null, client_id = id,

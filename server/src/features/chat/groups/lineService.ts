@@ -6,13 +6,13 @@ import {lockThreads} from '../threads/threadQueries';
 import type {GroupMember} from './groupQueries';
 
 interface Line {
-    /** It never holds a name, which would outlive its bearer's account. */
+    /** Must not contain a name, which would outlive that person's account. */
     text: string;
-    /** Their first name is put before the text, and whoever has blocked them doesn't get the line. */
+    /** This member's first name is put before the text. Anyone who has blocked them doesn't get the line. */
     about?: GroupMember;
 }
 
-/** Tells a group what changed, when `trx` commits. A hidden group gets no line, and a deleted account has none. */
+/** Adds a system line to a group when `trx` commits. None is written in a hidden group or about a deleted account. */
 export async function writeLine(
     context: Context,
     trx: Knex,

@@ -70,7 +70,7 @@ export const messageQueue = perServer(context => {
                 batcher.add({connection, draft, timesPutOff: 0});
             }
         },
-        /** Takes no more, and answers those that wait. */
+        /** Stops taking messages, and resolves once the waiting ones are answered. */
         finish(): Promise<void> {
             finishing = true;
             return batcher.drained();

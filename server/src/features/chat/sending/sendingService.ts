@@ -27,11 +27,11 @@ function mayWrite({senderRole = 'user', senderId, guestName}: Draft, facts: Draf
     if (senderRole === 'system') {
         return facts.kind === 'group' && Boolean(!senderId || guestName || facts.senderName);
     }
-    // A place only ever answers.
+    // A place can reply, but can't start a conversation.
     return facts.memberRole === senderRole && (senderRole !== 'venue' || facts.lastSeq > 0);
 }
 
-/** A blocked sender is never refused, since that would tell them: the message is withheld. */
+/** A refusal would reveal the block, so a blocked sender's message is accepted and withheld. */
 function refusalOf(draft: Draft, facts: DraftFacts, cards: Cards): Refusal | undefined {
     if (!mayWrite(draft, facts)) {
         return threadNotFound();

@@ -40,7 +40,7 @@ function pushesOf({facts, row: {senderRole, senderId}}: Accepted) {
     return facts.listenerIds.map(userId => ({userId, notice, from}));
 }
 
-/** Tells everyone of these messages when `trx` commits: by a frame, by a push, or by mail to a place's owner. */
+/** Delivers these messages when `trx` commits: by a socket frame, by a push, or by mail to a place's owner. */
 export async function spread(context: Context, trx: Knex, accepted: Accepted[], cards: Cards): Promise<void> {
     await deliver(
         trx,

@@ -61,7 +61,7 @@ const limitStarts = defineLimit({
     message: 'You’ve started a lot of conversations. Try again in a while.',
 });
 
-// Nothing of a deleted account is kept, so its thread lends it an id.
+// Nothing of a deleted account is kept, so the thread's id stands in for the account's.
 const CONVERSATION_COLUMNS = `${LAST_MESSAGE_COLUMNS}, thread.kind, thread.restaurant_id, ${HAS_ENDED} as ended,
     ${PLACE_STANDING}, own.last_seq, users.photo_id, thread.link, thread.erasures, own.muted,
     case thread.kind when 'friend' then 'person' else thread.kind end as party_kind,
@@ -172,7 +172,7 @@ async function threadWithPlace(context: Context, actor: Actor, restaurantId: str
     }
     await limitStarts(context, actor.id);
     return db.transaction(async trx => {
-        // Again under the lock, or the removal of its owner could miss this thread.
+        // Checked again under the lock, or removing the place's owner could miss this thread.
         await lockPlaces(trx, [restaurantId]);
         await requireTakingMessages(trx, restaurantId);
         return addThread(trx, pair);

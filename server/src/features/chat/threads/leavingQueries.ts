@@ -6,7 +6,7 @@ import {lockThreadsIn} from './threadQueries';
 
 export const MEMBERS_THREADS = 'select conversation_id from conversation_members where member_id = any(:memberIds)';
 
-/** The threads that they are in, and those that they wrote in before they left. */
+/** The threads that `:memberIds` are in, and those that they wrote in before they left. */
 export const THREADS_WITH_TRACES = `${MEMBERS_THREADS}
     union select conversation_id from messages where sender_id = any(:memberIds)`;
 
@@ -45,7 +45,7 @@ const RECOUNT = `
     )
     select distinct member_id from counted where role = 'user'`;
 
-/** Runs a statement that selects the people whose threads it changed, and tells them. */
+/** Runs a statement that selects the people whose threads it changed, and notifies their apps. */
 export async function changeThreads(trx: Knex, statement: string, values: Knex.ValueDict): Promise<void> {
     const {rows} = await trx.raw<RawResult<{memberId: string}>>(statement, values);
     const userIds = rows.map(({memberId}) => memberId);
@@ -63,7 +63,7 @@ export function removeMembers(trx: Knex, threadIds: string[], memberIds: string[
     return changeThreads(trx, REMOVE, {threadIds, memberIds});
 }
 
-/** Takes them out of every thread, with all that they wrote and the lines about them. */
+/** Removes these members from every thread, with their messages and the system lines about them. */
 export async function eraseMembers(trx: Knex, memberIds: string[]): Promise<void> {
     const threadIds = await lockThreadsIn(trx, THREADS_WITH_TRACES, {memberIds});
     if (threadIds.length > 0) {

@@ -37,7 +37,7 @@ export const MEMBERSHIP_COLUMNS = `thread.id, thread.kind, thread.restaurant_id,
 export const OWN_THREADS = `conversation_members as own
     join conversations as thread on thread.id = own.conversation_id and not thread.hidden`;
 
-/** The same with the thread's `other` member, unless it is a group. */
+/** `OWN_THREADS` with the thread's `other` member, unless it is a group. */
 export const MEMBERSHIPS = `${OWN_THREADS}
     left join conversation_members as other
         on other.conversation_id = case when thread.kind <> 'group' then thread.id end

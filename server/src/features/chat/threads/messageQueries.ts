@@ -43,7 +43,7 @@ export function placeCardsFor(
     return cardsByIds(context, compact(messages.map(({placeId}) => placeId)));
 }
 
-/** Who said what, as members are told. That leaves out who wrote for a place. */
+/** A message's sender and text as members see them. The person who wrote for a place isn't revealed. */
 export function wordsOf(row: Pick<NamedMessage, Words>, {id, kind, restaurantId}: Thread): Pick<Message, Words> {
     const {senderRole, senderName, removed} = row;
     if (senderRole === 'system') {

@@ -10,7 +10,7 @@ export interface Pair {
 
 const idsOf = ({userId, otherId}: Pair) => [userId, otherId].sort();
 
-/** Their one thread that hasn't ended. */
+/** The pair's current thread. A pair has at most one that hasn't ended. */
 function threadOf(db: Knex, pair: Pair) {
     return db('conversations')
         .where({kind: pair.kind})
@@ -64,7 +64,7 @@ export async function lockThreads(trx: Knex, ids: string[]): Promise<void> {
         .options({name: 'lock threads'});
 }
 
-/** The same for the threads whose ids a query selects, which it gives. */
+/** Locks the threads whose ids a query selects, and gives those ids. */
 export function lockThreadsIn(trx: Knex, selectIds: string, values: Knex.ValueDict): Promise<string[]> {
     return trx('conversations')
         .whereRaw(`id = any(array(${selectIds}))`, values)

@@ -7,7 +7,7 @@ import {announceChange, notify} from '../../notifications';
 import type {PlaceRow} from '../../places';
 import type {PostRow} from '../tables';
 
-// Only starts that the post has are kept, which bounds what one person can store.
+// Only the post's real start times are stored, which bounds what one person can store.
 const REPLACE_DATES = `
     with dropped as (
         delete from followed_dates

@@ -8,7 +8,7 @@ export interface DueCard {
     headline: string;
 }
 
-/** How many of each the earlier pages held. */
+/** How many entries and sponsored cards the earlier pages held. */
 export interface Progress {
     entries: number;
     cards: number;

@@ -1,6 +1,6 @@
 import anyAscii from 'any-ascii';
 
-/** The columns that are read, each with its usual headings, the most telling first. */
+/** The columns that are read, each with its usual headings in order of preference. */
 const HEADINGS = {
     name: `dba dbaname doingbusinessas tradename tradingname restaurantname name businessname establishmentname facilityname
         placename venuename premisesname premisename storename restaurant establishment business venue place title nom nombre`,

@@ -19,10 +19,10 @@ import {readTable} from './table';
 
 const PARQUET_MARK = 'PAR1';
 const OPENING_BYTES = 256 * 1024;
-// Small, so that what is parsed from a chunk is collected while it is still young.
+// Small, so that the objects parsed from a chunk are freed by V8's cheap young-generation collection.
 const CHUNK_BYTES = 32 * 1024;
 
-// The whole file counts, since its only accent may be in the last row.
+// The encoding is detected from the whole file, since its only accent may be in the last row.
 const DETECTION = {includeEncodings: ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'], maxBytes: Number.MAX_SAFE_INTEGER};
 
 export interface ReadOptions {
@@ -60,7 +60,7 @@ async function detectEncoding(bytes: Buffer): Promise<string | null> {
         : (await import('jschardet')).chardet.detect(bytes, DETECTION).encoding;
 }
 
-/** The first item tells whose data a file holds, and so how to read them all. */
+/** The first item shows which source the file is from, and so how to read the rest. */
 async function byFirstItem<Item>(
     items: AsyncGenerator<Item>,
     choose: (first?: Item) => [DataSource, (item: Item, number: number) => SourceRecord],
@@ -95,7 +95,7 @@ function openTable(records: AsyncGenerator<SourceRecord>, path: string): Promise
     );
 }
 
-/** Tells the format by the content, since downloads are named in every way. */
+/** Detects the format from the content, since file names are unreliable. */
 export async function openFile(path: string, {columns = {}, encoding, onRead}: ReadOptions): Promise<SourceFile> {
     if (/\.(pbf|osm\.(gz|bz2))$/i.test(path)) {
         throw new UnreadableFile(osmiumAdvice(path));

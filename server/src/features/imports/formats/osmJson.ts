@@ -28,7 +28,7 @@ function textTags(properties: object): Tags {
     return Object.fromEntries(entries.map(([key, value]) => [key, String(value)]));
 }
 
-/** The middle of the box round a flat list of longitudes and latitudes. */
+/** The middle of the box around a flat list of longitudes and latitudes. */
 function middleOf(given: unknown[]): Point | undefined {
     // JSON that was converted from a table has its numbers in quotes.
     const numbers = given.map(value => (typeof value === 'string' ? readCoordinate(value) : value));

@@ -152,7 +152,7 @@ export async function* readTable(
             yield toRecord(row, cells, keys, header.indexes);
         }
     }
-    // Some programs leave out every row's empty last cells. A lone short row with no line end after it is a cut.
+    // Some programs omit every row's empty last cells. A single short row with no line end means the file was cut off.
     if (unfinishedRow && shortRows === 1) {
         throw new UnreadableFile(`The file ends in the middle of row ${unfinishedRow}: it is truncated.`);
     }

@@ -8,7 +8,7 @@ const MONTH = `(${MONTHS.join('|')})[a-z]*`;
 
 const joined = (parts: string[]) => parts.map(part => part.padStart(2, '0')).join('-');
 
-/** The day and the month come in either order, so they count only where a name or their size tells which is which. */
+/** Day and month come in either order, so they are used only if a month's name or a number over 12 settles it. */
 function withYearLast([one = '', other = '', year = '']: string[]): string {
     const named = MONTHS.findIndex(name => `${one} ${other}`.toLowerCase().includes(name)) + 1;
     const [month = 0, day = 0] = named

@@ -31,7 +31,7 @@ const CLOSED_NOTE = /[([](now )?closed\b[^)\]]*[)\]]|[-–] closed$|permanently 
 // Further into a remark, the words may be about a patio or an earlier tenant.
 const CLOSED_REMARK = /^(permanently closed|closed (permanently|for good))\b(?!\?)/i;
 
-/** A map says what each thing is. A table of restaurants usually doesn't, and is believed unless it objects. */
+/** A map gives each thing's kind. A table usually doesn't, so its rows count as restaurants by default. */
 export function classifyFoodPlace(
     {amenity, access = '', cuisine, kind = '', name = ''}: Tags,
     fromMap: boolean,

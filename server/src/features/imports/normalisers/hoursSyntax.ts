@@ -13,7 +13,7 @@ import {LRUCache} from 'lru-cache';
 /** One rule of an `opening_hours` value, as written. */
 export interface WrittenRule {
     separator: string;
-    /** Any of them picks a day. None were written if it is empty. */
+    /** The rule applies on a day that any of these matches. Empty when the rule names no days. */
     selectors: RuleDays[];
     spans: Span[];
     /** A comment with no times is `unknown` too. */
@@ -153,7 +153,7 @@ function readRule(text: string): Omit<WrittenRule, 'separator'> {
     };
 }
 
-// Far fewer rules are in use than values.
+// Cached by rule, since many different values share the same rules.
 const remembered = new LRUCache<string, ReturnType<typeof readRule>>({max: 10_000, memoMethod: text => readRule(text)});
 
 /** The rules of a value in the standard spelling. Undefined if any of them can't be read, or follows the sun. */

@@ -63,14 +63,14 @@ export function assignNeighbourhoods(places: Located[], points: NeighbourhoodPoi
     }
 }
 
-/** The inner half of its reach, which belongs to it whatever places are there. */
+/** The inner half of a neighbourhood's reach, which belongs to it even where there are no places. */
 function heartOf(point: NeighbourhoodPoint): Located[] {
     const height = point.reachMeters / METERS_PER_DEGREE;
     const box = boxAround(point, height, height / Math.cos(toRadians(point.lat)));
     return outline(box).map(corner => ({...corner, neighbourhood: point.name}));
 }
 
-/** Each neighbourhood that a point or a place names, with the box round its middle and its places. */
+/** Each neighbourhood that a point or a place names, with the box around its middle and its places. */
 export function outlineNeighbourhoods(places: Located[], points: NeighbourhoodPoint[]): Neighbourhood[] {
     const namesakes = new Map<string, Located[][]>();
     for (const mark of [...points.flatMap(heartOf), ...places.filter(place => place.neighbourhood)]) {

@@ -33,8 +33,8 @@ function mendings({lat, lng}: Point): Point[] {
 }
 
 /**
- * Finds the rows of a table whose sign was lost, whose cells were swapped, or that a geocoder sent abroad. Far rows that
- * have company are another town, unless they share one position, as those do for which a geocoder found only a country.
+ * Finds the rows of a table whose sign was lost, whose cells were swapped, or that a geocoder sent abroad. A cluster of
+ * distant rows is another town, unless they share one position, which means that a geocoder found only the country.
  */
 export function strayTest(points: Point[]): (point: Point) => boolean {
     const middle = medianPoint(points);
@@ -58,7 +58,7 @@ export function spansSeveralTowns(points: Point[]): boolean {
 
 const isInhabited = (point: Point) => isOnEarth(point) && point.lat > -60 && !timeZoneAt(point).startsWith('Etc/');
 
-/** Whether the places lie on the high seas or in Antarctica, and would be on land the other way round. */
+/** Whether the places lie at sea or in Antarctica, and would be on land with latitude and longitude swapped. */
 export function areSwapped(points: Point[]): boolean {
     const {lat, lng} = medianPoint(points);
     return !isInhabited({lat, lng}) && isInhabited({lat: lng, lng: lat});

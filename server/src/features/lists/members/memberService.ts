@@ -43,7 +43,7 @@ export async function addListMember(
     });
 }
 
-/** What they added stays. */
+/** The removed member's entries stay in the list. */
 export async function removeListMember(
     context: Context,
     actor: Actor,

@@ -48,13 +48,13 @@ function actionLabel({state, hasVoted, myRsvp}: Plan): string {
     return state === 'cancelled' || myRsvp ? 'See the plan' : 'Say if you’re coming';
 }
 
-/** It reads nothing of the plan, which is no longer theirs to see. */
+/** Uses nothing from the plan, which a removed member may not see. */
 function removalLetter(context: Context, notices: NoticeRow[]): Letter | undefined {
     const notice = notices.find(({kind}) => kind === 'removal' || kind === 'disinvitation');
     return (
         notice && {
             ...noticeLetter(context, notice),
-            // Counted as the plan's mail. Under the link that it opens, it would pass for a digest and put the next one off.
+            // Counted under the plan's link. Under its button's, it would look like a digest and delay the next one.
             link: notice.subject,
             isReliedOn: notice.kind === 'removal',
             smallPrint: 'If you put this plan in your calendar, take it out.',
@@ -62,7 +62,7 @@ function removalLetter(context: Context, notices: NoticeRow[]): Letter | undefin
     );
 }
 
-/** It is made from what the personal link shows, so a forwarded mail gives away no more than that. */
+/** Made only from what the member's link shows, so a forwarded mail reveals no more than that. */
 export async function planLetter(context: Context, planId: string, notices: NoticeRow[]): Promise<Letter | undefined> {
     const {userId, subject: link} = notices[0]!;
     const visit = await visitAsMember(context, planId, userId);

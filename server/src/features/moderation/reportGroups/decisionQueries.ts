@@ -13,11 +13,11 @@ import {presentTargets, reportTarget} from './targets';
  */
 export type ReportDecision = 'hide' | 'resolve' | 'dismiss';
 
-/** Whether the moderator had this wording before them. */
+/** Whether this is the wording that the moderator saw. */
 export type WordingCheck = (text: string) => boolean;
 
 export interface DecidedGroup extends ReportGroupRow {
-    /** What the target was beforehand, if that left the decision nothing to change. */
+    /** Set when the target was already deleted or hidden, so that the decision changed nothing. */
     already?: 'deleted' | 'hidden';
 }
 
@@ -115,7 +115,7 @@ export async function restoreTarget(
     return present ? undefined : 'deleted';
 }
 
-/** Brings back what a group's decision hid, if it reads as in each of the group's reports, or as the moderator saw. */
+/** Restores what a group's decision hid, if its wording matches all the reports or what the moderator saw. */
 export async function restoreGroup(
     context: Context,
     trx: Knex.Transaction,

@@ -80,7 +80,7 @@ export async function fileAutomaticReports(
     await insertRows(trx, 'reports', reports);
 }
 
-/** Takes back the undecided ones that have one of these notes. What people have reported stays. */
+/** Withdraws the undecided automatic reports that have one of these notes. People's reports stay. */
 export async function withdrawAutomaticReports(
     trx: Knex.Transaction,
     {targetType, targetIds}: Targets,

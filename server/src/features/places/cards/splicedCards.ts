@@ -18,7 +18,7 @@ function cardJson({card, schedule}: StoredCard, now: Date, then?: Date): string 
     return `${card.slice(0, -1)},${fieldsNow(schedule, now).json.slice(1, -1)}${later}}`;
 }
 
-/** Writes each in turn. Joined first, a long page would be a string so large that V8 maps new memory for it. */
+/** Writes the texts one by one. Joining them first would make a string so large that V8 maps new memory for it. */
 function asciiBytes(texts: string[]): Buffer {
     const bytes = Buffer.allocUnsafe(sumBy(texts, text => text.length));
     let written = 0;

@@ -9,7 +9,7 @@ type Sourced = Pick<PlaceRow, 'source' | 'fieldSources'> & Answers;
 /** What has one source: a field, some fields that only make sense together, or the answer about one amenity. */
 type Part = Record<string, unknown>;
 
-/** Fields that are in the part of another. */
+/** Fields that share the source of another field. */
 const GOES_WITH: Partial<Record<string, string>> = {
     lng: 'lat',
     hoursRules: 'hours',

@@ -8,7 +8,7 @@ export interface ScheduledPlace extends Hours, Point {
     closedForGood: boolean;
 }
 
-/** A schedule that names its holidays' country, and so can be written down. */
+/** A schedule with a country in place of its holidays, so that it can be stored as JSON. */
 type StoredSchedule = Omit<Schedule, 'dated'> & {dated?: Hours & {country: string | null}};
 
 function storedScheduleOf(place: ScheduledPlace): StoredSchedule {

@@ -17,7 +17,7 @@ import {announceMerge} from './oldIds';
 
 const LOOKALIKES_SHOWN = 10;
 
-/** What is not simply taken from whichever listing knows it better. */
+/** The fields that a merge doesn't simply take from the listing with the better source. */
 // prettier-ignore
 const NOT_DETAILS = [
     'id', 'name', 'foldedName', 'otherNames', 'lat', 'lng', 'timeZone', 'areaId', 'status', 'source', 'fieldSources',
@@ -55,7 +55,7 @@ function checkMerge(kept: PlaceRow, gone: PlaceRow): void {
     }
 }
 
-/** The row that goes keeps its own hours and lock, and loses its search row as it is hidden. */
+/** The merged-away place keeps its own hours and lock, and loses its search row when it is hidden. */
 export const placeData: PlaceData = {
     tables: ['restaurants', 'opening_hours', 'place_locks', 'search_rows'],
     async merge(context, trx, {keptId, goneId}) {
@@ -80,7 +80,7 @@ export function mergePlaces(
         for (const feature of context.features) {
             await feature.placeData?.merge(context, trx, places);
         }
-        // Last, or its plans would be told that it has shut.
+        // Hidden last, or the plans that hold it would get a notice that it has closed.
         await updatePlace(context, trx, goneId, {
             ...UNCLAIMED,
             contactPhone: null,

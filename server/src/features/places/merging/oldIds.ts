@@ -27,13 +27,13 @@ async function learnAll(context: Context): Promise<void> {
 /** Only a moderator's merge leaves an old id, so they are few enough for each server to hold them all. */
 export async function followMerges(context: Context): Promise<void> {
     placesMerged.subscribe(context, move => learn(context, move));
-    // A gap is announced again as it ends, when the database can answer.
+    // A failure is ignored: the gap is announced again when it ends and the database can answer.
     onBusGap(context, () => learnAll(context).catch(noop));
     await learnAll(context);
 }
 
 export async function announceMerge(context: Context, trx: Knex.Transaction, move: Move): Promise<void> {
     await placesMerged.publish(trx, move);
-    // The next request can reach this process before its own notice does.
+    // The next request can reach this process before the bus's event does.
     trx.executionPromise.then(() => learn(context, move), noop);
 }

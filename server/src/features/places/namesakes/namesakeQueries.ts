@@ -19,7 +19,7 @@ export function areNamesakes(one: NamedPoint, other: NamedPoint): boolean {
 
 const bandOf = (lat: number): number => Math.floor(lat * BANDS_PER_DEGREE);
 
-/** The one or two strips of latitude in which a place's namesakes lie. At the date line they go right round. */
+/** The one or two strips of latitude in which a place's namesakes lie. At the date line they span all longitudes. */
 export function stripsRound({lat, lng}: Point): {band: number; west: number; east: number}[] {
     const reach = REACH_DEGREES / Math.cos(toRadians(lat));
     const [west, east] = Math.abs(lng) + reach > 180 ? [-180, 180] : [lng - reach, lng + reach];

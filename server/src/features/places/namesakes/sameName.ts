@@ -30,7 +30,7 @@ const KINDS = new Set(
     ].flatMap(wordsOf),
 );
 
-/** As opposed to one that gives the kind of place or the number of the branch. */
+/** False for a word that only gives the kind of place or the number of the branch. */
 export const isOwnWord = (word: string): boolean => !KINDS.has(word) && !/^\d+[a-z]?$/.test(word);
 
 interface Reading {

@@ -52,7 +52,7 @@ function wordsOf(street: string): string[] {
 
 function tellingWords(words: string[]): string[] {
     const telling = words.filter(word => !COMMON_WORDS.has(word));
-    // West Street and Avenue N have no others. Their initials survive abbreviation.
+    // West Street and Avenue N have only common words, so their initials are used, which survive abbreviation.
     return telling.length > 0 || words.length === 0 ? telling : [words.map(word => word[0]).join('')];
 }
 
@@ -106,7 +106,7 @@ function isSameHouse(one: number[], other: number[]): boolean {
     return one.join('') === other.join('') || takesIn(one, other) || takesIn(other, one);
 }
 
-/** Whether both say something, and nothing in common. */
+/** Whether both lists have words and share none. */
 const clash = (one: string[], other: string[]) =>
     one.length > 0 && other.length > 0 && !one.some(word => other.includes(word));
 

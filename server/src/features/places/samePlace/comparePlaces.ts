@@ -27,7 +27,7 @@ const ADDRESS_POINTS: Record<AddressMatch, number> = {
     otherNumber: -6,
 };
 const AGREEING = new Set<AddressMatch>(['same', 'sameStreet', 'unknown']);
-// The most for one address without being next door: a mall or an airport may have two of a chain.
+// The most points for a shared address when the two aren't next door: a mall or an airport may have two of a chain.
 const ACROSS_A_MALL = 7;
 const NEXT_DOOR = {meters: 50, points: 6};
 const DISTANCE_POINTS = [
@@ -40,10 +40,10 @@ const DISTANCE_POINTS = [
 const PHONE_POINTS = {same: 5, other: -2};
 const WEBSITE_POINTS = {samePage: 3, sameSite: 1};
 
-/** The points that each verdict needs. A source that lists a place twice must itself be overruled, which takes most. */
+/** The points that each verdict needs. Two rows that one source lists separately need the most. */
 export const LIKENESS = {doubtful: 9, sure: 16, sureWithinSource: 19};
 
-// What is left without any country's or area's prefix.
+// The digits of a phone number that follow its country and area codes.
 const PHONE_DIGITS = 7;
 
 const phoneEnding = ({contactPhone}: Listing) => contactPhone?.replace(/\D/g, '').slice(-PHONE_DIGITS);

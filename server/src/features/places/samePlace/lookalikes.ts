@@ -62,7 +62,7 @@ export class Lookalikes<Item> {
 
 export type Neighbour = Pick<PlaceRow, 'id' | 'status' | 'source' | keyof Listing>;
 
-/** Places of any status, among which are all that could be the same as one at these points. */
+/** Places of any status near these points, including every one that could be a duplicate. */
 export async function placesRound(db: Knex, points: Point[]): Promise<Neighbour[]> {
     const cells = [...new Set(points.flatMap(cellsRound))].map(cell => ({
         band: Math.floor(cell / COLUMNS) * BANDS_PER_CELL - 90 * BANDS_PER_DEGREE,

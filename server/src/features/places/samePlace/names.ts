@@ -24,7 +24,7 @@ const isTelling = (word: string) => !/^[a-z]{1,2}$/.test(word) && isOwnWord(word
 const stemOf = (word: string) => word.slice(0, STEM_LETTERS);
 const isAmong = (words: string[]) => (word: string) => words.some(other => isSameWord(word, other));
 
-/** Also where it is spaced differently, or written in a script that has no spaces. */
+/** Also matches a name that is spaced differently, or written in a script that has no spaces. */
 function isWithin(part: string[], whole: string[]): boolean {
     const joined = part.join('');
     return (
@@ -39,7 +39,7 @@ function haveOtherNumbers(one: string[], other: string[]): boolean {
     return a!.length > 0 && b!.length > 0 && !a!.some(number => b!.includes(number));
 }
 
-/** "Birch Bar at The Alba" and "Birch (Alba Market)" only stand in the place that they name last. */
+/** "Birch Bar at The Alba" and "Birch (Alba Market)" are only tenants of the place that they name last. */
 function isTenantOf(name: string, host: string[]): boolean {
     const [own, where] = name.split(BEFORE_WHEREABOUTS);
     return Boolean(own && where) && !readName(own!).words.some(isAmong(host)) && !readName(own!).key.includes(host[0]!);

@@ -45,7 +45,7 @@ export async function writeSearchRows(trx: Knex.Transaction, ids: string[]): Pro
     }
 }
 
-/** The same for places that were just added, without reading them back. */
+/** `writeSearchRows` for places that were just added, without reading them back. */
 export async function writeFirstSearchRows(trx: Knex.Transaction, places: PlaceWithHours[]): Promise<void> {
     for (const batch of chunk(places, PLACES_PER_BATCH)) {
         await storeBatch(trx, batch);

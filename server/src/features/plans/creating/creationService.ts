@@ -45,7 +45,7 @@ export async function createPlan(context: Context, actor: Actor, input: NewPlan)
     const startsAt = inUtc(input.startsAt);
     const times = inOrder(input.times?.length ? input.times : [startsAt]);
     const attempt = {organiserId: actor.id, clientId};
-    // Before the checks: one that fails by now would have the organiser believe that there is no plan.
+    // A resend is answered before the checks. If one failed, the organiser would think that no plan was made.
     const earlier = clientId && (await findEarlier(context.db, attempt));
     if (earlier) {
         return earlier;

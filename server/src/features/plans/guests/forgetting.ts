@@ -14,7 +14,7 @@ export function guestsKeptUntil({startsAt}: PlanRow): Date {
     return new Date(Date.parse(startsAt) + GUESTS_KEPT_MS);
 }
 
-/** With their answers, their messages and the lines and notices that name them. */
+/** Also deletes the guests' answers and messages, and the lines and notices that name them. */
 export async function deleteGuests({trx}: LockedPlan, guests: Voter[]): Promise<void> {
     const ids = guests.map(({id}) => id);
     await trx('planVoters').whereIn('id', ids).delete();

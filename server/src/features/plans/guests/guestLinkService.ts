@@ -43,7 +43,7 @@ export function revokeGuestLink(context: Context, actor: Actor, {id}: InputOf<'r
     });
 }
 
-/** Also when the plan is over, since its thread goes on. */
+/** Works after the plan is over too, since its thread stays open. */
 export function removePlanGuest(context: Context, actor: Actor, input: InputOf<'removePlanGuest'>): Promise<void> {
     return changeAsOrganiser(context, actor, input.id, async change => {
         const guest = guestWithId(change.plan, input.guestId);

@@ -38,7 +38,7 @@ export function requireGuest(context: Context, visit: Visit, plan?: PlanRow): Vo
     return guest;
 }
 
-/** Members' names are left out of this, or the link would tell who is in the plan across a block. */
+/** Members' names aren't checked, or someone blocked could use the link to find out who is in the plan. */
 function requireNewName(plan: PlanRow, name: string): void {
     if (guestNamed(plan, name)) {
         throw Refusal.ofField(
@@ -87,7 +87,7 @@ export const voteAsGuest = asGuest(voteSchema, (change, vote) =>
 export const giveRsvpAsGuest = asGuest(rsvpFormSchema, giveRsvp);
 export const suggestAsGuest = asGuest(voteSchema.pick(['restaurantId']), suggestPlace);
 
-/** One time at a tap, so that a page that is behind undoes no other tick. With no time, none of them suits. */
+/** Each request changes one time, so that a stale page undoes no other tick. No time means that none suits. */
 export const tickTimeAsGuest = asGuest(
     object({time: instant(), suits: boolean().required()}),
     (change, {time, suits}) => {
@@ -98,7 +98,7 @@ export const tickTimeAsGuest = asGuest(
     },
 );
 
-/** One need at a tap, as with times. */
+/** Each request changes one need, so that a stale page undoes no other. */
 export const giveNeedsAsGuest = asGuest(
     object({need: choice(NEED_TOPICS), needed: boolean(), maxPrice: priceLevel()}),
     (change, {need, needed, maxPrice}) => {

@@ -41,7 +41,7 @@ export interface GuestView {
 
 export type FoundPlace = PlaceCard & Pick<BallotPlace, 'mealHours' | 'hoursByTime'>;
 
-/** In a small plan, what a place lacks and why it got a No would tell of the member whose link was forwarded. */
+/** A member's link may be forwarded. In a small plan, a place's fit and reasons would reveal their answers. */
 function withoutNeeds(plan: GuestView['plan']): GuestView['plan'] {
     const places = plan.places.map(place => ({
         ...place,
@@ -79,7 +79,7 @@ export async function readGuestView(context: Context, visit: Visit, cursor?: str
     };
 }
 
-/** The app's own search, round the plan's first place. */
+/** The app's own search, around the plan's first place. */
 export async function searchAsGuest(context: Context, visit: Visit, q: string): Promise<FoundPlace[]> {
     const {plan} = visit;
     await limitPlanChanges(context, requireGuest(context, visit).id);

@@ -5,7 +5,7 @@ import {readWholePlan} from '../readingService';
 import {memberOf} from '../rules';
 import {takesVisits, type Visit} from './visits';
 
-// A token names a voter. Whoever comes back to a plan is a new one, so the link of someone who has left stays dead.
+// A token holds a voter's id. Someone who rejoins a plan gets a new id, so their old link stays dead.
 const PURPOSE = 'link of member';
 
 /** The visit that a member's link would make. Its token goes in their mail. */

@@ -15,7 +15,7 @@ const TOKEN_LENGTH = randomToken().length;
 export interface Visit {
     token: string;
     plan: PlanWithCards;
-    /** Stands for them, in this plan alone. Their browser keeps it, and their personal link ends with it. */
+    /** Identifies the guest, in this plan only. Their browser keeps it, and their personal link ends with it. */
     secret: string;
     /** The voter whose mail the link is from. Such a visit has no secret. */
     memberId?: string;
@@ -72,7 +72,7 @@ export function guestOf(context: Context, visit: Visit, plan: PlanRow = visit.pl
     return plan.voters.find(voter => voter.guestKey === guestKey);
 }
 
-/** They began as a guest, and have since joined in the app. */
+/** Whether the visitor began as a guest and has since joined in the app. */
 export function hasBecomeMember(context: Context, visit: Visit): boolean {
     return visit.plan.voters.some(
         ({formerGuestKey}) => formerGuestKey && formerGuestKey === guestKeyOf(context, visit),

@@ -7,7 +7,7 @@ interface OwnCopy extends Pick<NeedsCopy, 'needs' | 'crewId'>, Pick<PlanSummary,
     planStartsAt: string | null;
 }
 
-/** Without the empty ones, which only keep a crew's out of a plan. */
+/** Leaves out empty needs, which are stored only to keep crew needs out of a plan. */
 export function copiesOf(db: Knex, ownerId: string) {
     return db('appliedNeeds')
         .where({ownerId})

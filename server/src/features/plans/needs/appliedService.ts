@@ -14,7 +14,7 @@ const OWNER_TAKES_PART = `(
     or plan_id in (select plan_id from plan_voters where user_id = :userId and starts_at > :earliest)
 )`;
 
-/** Has the apps read again in every coming plan in which these copies count. */
+/** Makes members' apps refresh every coming plan to which these needs apply. */
 export async function refreshBallots(context: Context, trx: Knex, changed: Partial<NeedsCopy>[]): Promise<void> {
     if (changed.length > 0) {
         const ids = [compact(changed.map(({planId}) => planId)), compact(changed.map(({crewId}) => crewId))];
@@ -33,7 +33,7 @@ export async function getAppliedNeeds(context: Context, actor: Actor): Promise<A
     return {needs: poolNeeds([...inPlans, ...crews].map(({needs}) => needs)), planCount: inPlans.length, crews};
 }
 
-/** A plan that is over just loses the old ones, and so does a group in which the person has no say any more. */
+/** The old needs are removed and not replaced in a plan that is over, and in a group that the person is out of. */
 export async function replaceAppliedNeeds(context: Context, actor: Actor, form: NeedsForm): Promise<void> {
     const needs = poolNeeds([form]);
     await limitPlanChanges(context, actor.id);

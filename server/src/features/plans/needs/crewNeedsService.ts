@@ -28,7 +28,7 @@ export async function setCrewNeeds(context: Context, actor: Actor, input: InputO
         if (!hasNeeds(needs)) {
             return withdraw(context, trx, member);
         }
-        // From the membership, so that someone who left this instant leaves nothing behind.
+        // Selected from the membership row, so that nothing is stored for someone who has just left.
         await trx.raw(
             `insert into applied_needs (owner_id, crew_id, needs)
             select user_id, crew_id, :needs from crew_members where crew_id = :crewId and user_id = :userId for key share
@@ -52,7 +52,7 @@ export const forgetRemovedNeeds: Job<Membership> = {
         }),
 };
 
-/** If they went at once, a leader could remove someone, see what changed, and add them again. */
+/** If a removed member's needs went at once, a leader could remove someone, see what changed, and add them again. */
 export const releaseCrewNeeds: Hooks['crewMemberGone'] = async (context, trx, {byLeader, ...member}) => {
     if (!byLeader) {
         await withdraw(context, trx, member);

@@ -1,7 +1,7 @@
 import {eraseNoticesFrom} from '../../notifications';
 import type {LockedPlan} from '../planQueries';
 
-/** With the organiser's warning and the note of which place was passed over: what a place lacks would give a need away. */
+/** Also erases the organiser's warning and which place was passed over, since those would reveal a need. */
 export async function eraseNeeds({trx, plan}: LockedPlan): Promise<void> {
     if (Object.keys(plan.planNeeds).length > 0) {
         await trx('appliedNeeds').where({planId: plan.id}).delete();

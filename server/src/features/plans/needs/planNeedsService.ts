@@ -6,7 +6,7 @@ import {ownerIdOf} from './pooling';
 import {storeNeeds} from './storing';
 import {warnIfWinnerFails} from './warning';
 
-/** For members and guests alike. It writes no line, which would say whose they are. */
+/** For members and guests alike. No line is added to the thread, since it would reveal whose needs these are. */
 export async function giveNeeds(change: PlanChange, form: NeedsForm): Promise<void> {
     const {context, plan, me} = change;
     const needs = poolNeeds([form]);

@@ -9,13 +9,13 @@ export const ownerIdOf = ({id, userId}: Voter): string => userId ?? id;
 
 export const isAbsent = ({rsvp}: Voter): boolean => rsvp?.answer === 'no';
 
-/** Those that the person gave for this plan, or else for its crew. */
+/** The needs that the person gave for this plan, or else for its crew. */
 export function needsOf({planNeeds, crewNeeds}: PlanRow, ownerId: string): Needs | null {
     const given = planNeeds[ownerId] ?? crewNeeds[ownerId];
     return given && hasNeeds(given) ? given : null;
 }
 
-/** All that were given for the plan or its crew, but for those of people who have said that they can't come. */
+/** All needs given for the plan or its crew, except those of people who can't come. */
 export function pooledNeedsOf({voters, planNeeds, crewNeeds}: PlanRow): Needs {
     const counted = omit({...crewNeeds, ...planNeeds}, voters.filter(isAbsent).map(ownerIdOf));
     return poolNeeds(Object.values(counted));

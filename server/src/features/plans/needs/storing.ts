@@ -22,12 +22,15 @@ export async function storeNeeds(locked: LockedPlan, ownerId: string, given: Nee
     }
 }
 
-/** Also keeps out of this plan those that they gave its crew. */
+/** Also stops the voter's crew needs from applying to this plan. */
 export function withdrawNeeds(locked: LockedPlan, voter: Voter): Promise<void> {
     return storeNeeds(locked, ownerIdOf(voter), NO_NEEDS);
 }
 
-/** For someone whom the organiser takes out. Their needs stay, unless a Can't that goes with them was holding them back. */
+/**
+ * For someone whom the organiser removes. Their needs go on counting. If they had answered Can't, their needs weren't
+ * counted, and are withdrawn so that they don't start to.
+ */
 export async function keepFitAsItIs(locked: LockedPlan, voter: Voter): Promise<void> {
     if (isAbsent(voter)) {
         await withdrawNeeds(locked, voter);

@@ -24,7 +24,7 @@ export async function warnIfWinnerFails(changed: LockedPlan, before: PlanRow): P
     const winner = unsuitedWinner(changed.plan);
     if (winner && !unsuitedWinner(before)) {
         const body = `${winner.name} doesn’t suit everyone. You can still switch.`;
-        // By this id it is erased with the needs.
+        // `aboutId` lets the warning be erased with the needs.
         await tellOrganiser(changed, {kind: 'change', body, aboutId: before.id});
         await forgetGuestsLater(changed);
     }

@@ -5,7 +5,7 @@ import {withdrawFromMembers} from '../notices';
 import type {LockedPlan} from '../planQueries';
 import {memberOf, userIdsOf} from '../rules';
 
-/** None of them is in the plan yet. */
+/** The caller has checked that none of these people is in the plan. */
 export async function addMembers({trx, plan}: LockedPlan, userIds: string[]): Promise<void> {
     const {id: planId, startsAt} = plan;
     const present = userIdsOf(plan.voters).length;

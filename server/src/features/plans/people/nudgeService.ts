@@ -6,7 +6,7 @@ import {questionOf, requireStillOn, stillToNudge} from '../rules';
 
 const NUDGES = {vote: 'is waiting for your vote.', rsvp: 'asks whether you’re coming.'};
 
-/** Guests see it on their page. */
+/** Guests see the nudge on their web page. */
 export function nudgePlan(context: Context, actor: Actor, {id}: InputOf<'nudgePlan'>): Promise<void> {
     return changeAsOrganiser(context, actor, id, async change => {
         const {trx, plan, me} = change;

@@ -21,7 +21,7 @@ const membersOf = (planId: string) => `
 
 const SUCCESSOR = heirAmong(`${membersOf('plans.id')} and user_id <> plans.organiser_id`);
 
-// Nobody is told of a suspension.
+// The wording never reveals a suspension.
 const WORDING = {
     deleted: {
         line: 'is the organiser now, since the last one left Sevenish',
@@ -35,7 +35,7 @@ function heirOf({trx, plan: {id}}: LockedPlan): Promise<Heir | undefined> {
     return findHeir(trx, membersOf(':id'), {id});
 }
 
-/** The lines that told of the organiser's changes go with their account, so the thread needs the outcome again. */
+/** The lines about the organiser's changes are erased with their account, so the thread needs the outcome again. */
 function restate(plan: PlanRow): string {
     const facts = [`“${plan.title}”`, placeIn(plan, plan.winnerId)?.name, !offersTimes(plan) && formatMealDate(plan)];
     return `The plan is now ${compact(facts).join(', ')}`;
@@ -75,7 +75,10 @@ export async function handOver(locked: LockedPlan): Promise<void> {
     }
 }
 
-/** They stay as a member, since a suspension can be lifted. A cancelled plan passes on too, or its mail would be lost. */
+/**
+ * The organiser stays a member, since a suspension can be lifted. A cancelled plan gets a new organiser too, or its
+ * mail would be lost.
+ */
 export const replaceSuspendedOrganiser: Hooks['personSuspended'] = (context, trx, organiserId) =>
     changeComingPlans(context, trx, trx('plans').where({organiserId}), async locked => {
         const heir = await heirOf(locked);

@@ -20,7 +20,7 @@ function newsOf(plan: PlanRow, place: PlanPlace): News[] {
     return [{placeId: place.id, trouble, words: `${place.name} ${trouble ? closed : mended}.`}];
 }
 
-/** Tells the plan, once, of each place that has been shut or unlisted or is back. After the vote, only the winner matters. */
+/** Announces once each place that has closed, been unlisted or come back. After the vote, only the winner matters. */
 export async function tellOfTroubles(locked: LockedPlan): Promise<void> {
     const {context, trx, plan} = locked;
     const remedy = plan.state === 'undecided' ? ', so the organiser will pick another place' : '';

@@ -7,7 +7,7 @@ import {isStillOn, placeIn, requireOpen} from '../rules';
 
 // These serve members and guests alike. An answer that is already stored is never late: only its reply was lost.
 
-/** A reason changes no result, so it may follow the close, which its own No may have brought about. */
+/** A reason changes no result, so it is accepted after voting closes. Its own No may have been the last vote. */
 async function changeReason({trx, plan, me}: PlanChange, restaurantId: string, reason: VoteReason | null) {
     await trx('planVotes').where({voterId: me.id, restaurantId}).update({reason});
     const finalCount = structuredClone(plan.finalCount);
@@ -24,7 +24,7 @@ export async function castVote(change: PlanChange, given: CastVote): Promise<voi
     const {restaurantId, vote} = given;
     const reason = vote === 'no' ? (given.reason ?? null) : null;
     if (me.votes[restaurantId] === vote) {
-        // Once the plan is over the reason is let go, since a refusal would say that the vote didn't count.
+        // Once the plan is over the reason is ignored, since a refusal would suggest that the vote didn't count.
         if (reason !== (me.reasons[restaurantId] ?? null) && isStillOn(context, plan)) {
             await changeReason(change, restaurantId, reason);
         }

@@ -26,7 +26,7 @@ export async function suggestPlace(change: PlanChange, {restaurantId}: {restaura
     const {name} = await requireLivePlace(trx, restaurantId);
     const times = possibleTimes(plan).map(({startsAt}) => startsAt);
     await requireFitForMeal(trx, [restaurantId], times, 'restaurantId');
-    // A place that was unlisted gives up its slot, and its win with it, or its return could make a ninth.
+    // An unlisted place loses its slot and any win. Otherwise its return could overfill the ballot.
     const listedIds = plan.places.map(place => place.id);
     if (await trx('planPlaces').where({planId: plan.id}).whereNotIn('restaurantId', listedIds).delete()) {
         await trx('plans').where({id: plan.id}).update({winnerId: plan.winnerId});
@@ -34,7 +34,7 @@ export async function suggestPlace(change: PlanChange, {restaurantId}: {restaura
     await trx('planPlaces').insert({planId: plan.id, restaurantId, suggestedBy: me.id});
     await addLine(change, `${takesSuggestions(plan) ? 'suggested' : 'added'} ${name}`, asGroupMember(me));
     if (takesSuggestions(plan)) {
-        // The others have yet to come back to the plan anyway.
+        // Only those who have finished voting are notified. The others will see the place when they vote.
         const finished = plan.voters.filter(voter => voter !== me && hasVoted(plan, voter));
         const body = `${name} was suggested. Yes, Fine or No?`;
         await tellMembers(change, {kind: 'suggestion', body, by: me}, finished);

@@ -57,7 +57,7 @@ export async function closeVoting(locked: LockedPlan): Promise<void> {
     await tellMembers(closed, {kind: 'result', body: `It’s decided: ${winner.name}`});
 }
 
-/** Nothing is left to ask, or nobody. With a guest link, someone may always be yet to come. */
+/** Whether there is nothing left to ask, or nobody left to answer. With a guest link, someone may still join. */
 export function isComplete(plan: PlanRow): boolean {
     const asksSomething = takesSuggestions(plan) || offersTimes(plan);
     const awaitsSomeone = plan.guestLinkHash || plan.voters.some(voter => voter.userId && isAwaited(plan, voter));
@@ -79,7 +79,7 @@ export async function lockCurrentPlan(
     return loadPlan(trx, id, viewerId);
 }
 
-/** Since it was queued, the deadline may have moved or another friend been invited. */
+/** Since the job was queued, the deadline may have moved or another friend been invited. */
 export const closeWhenDue: Job<{planId: string}> = {
     name: 'close_plan',
     run: (context, {planId}) =>

@@ -26,7 +26,7 @@ export async function closePlan(context: Context, actor: Actor, {id}: InputOf<'c
     return getPlan(context, actor, {id});
 }
 
-/** The plan's time, unless the vote chose it and this place is closed then: the best of the others takes over. */
+/** The plan's time. If the vote chose that time and this place is closed then, the best of the other times. */
 function timeFor({clock}: Context, plan: PlanRow, place: PlanPlace): MealStart {
     const wasVotedFor = plan.state !== 'open' && plan.times.some(({startsAt}) => startsAt === plan.startsAt);
     if (!wasVotedFor || !hoursAt(place, [plan]).includes('closed')) {
