@@ -17,6 +17,19 @@ after(fixture.server.stop);
 const {server, cast} = fixture;
 const [{counts}] = (await server.db.raw(ROW_COUNTS)).rows;
 
+test('the fixture sees a change, and undoes it and all that followed from it', async () => {
+    const rowCounts = async () => (await server.db.raw(`select ${counts}`)).rows;
+    const before = await rowCounts();
+    await server.db('users').update({displayName: server.db.ref('displayName')});
+    assert.deepEqual(await fixture.changedTables(), []);
+    await server.db('users').update({displayName: 'Sam'});
+    assert.deepEqual(await fixture.changedTables(), ['users']);
+    await server.db('plans').delete();
+
+    await fixture.restore();
+    assert.deepEqual([await fixture.changedTables(), await rowCounts()], [[], before]);
+});
+
 // deploy/nginx.conf relies on this.
 for (const [name, rules] of Object.entries(endpointRules(fixture))) {
     const endpoint = endpoints[name];
