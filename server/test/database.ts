@@ -1,4 +1,5 @@
 import {randomBytes} from 'node:crypto';
+import {setTimeout as pause} from 'node:timers/promises';
 import knex, {type Knex} from 'knex';
 import {administer, databaseUrl, dropDatabase} from '../../dev/server/localDatabase';
 import {connect} from '../src/platform/database/connect';
@@ -9,6 +10,7 @@ import {forbidSecondConnections} from './secondConnections';
 const PATIENCE_MS = 120_000;
 // A test shares the pool with its servers.
 const POOL_SIZE = 10;
+const SWEEP_PAUSE_MS = 500;
 
 /** The server's own pool turns away whoever waits long for a connection, which in a crowd would measure the machine. */
 export function connectPatiently(url: string): Knex {
@@ -43,7 +45,10 @@ export async function createTestDatabase({empty = false, durable = true} = {}) {
         db,
         async drop() {
             await db.destroy();
-            await administer(admin => dropDatabase(admin, name));
+            const label = process.env.TEST_DROP_LABEL;
+            await administer(admin =>
+                label ? admin.raw(`comment on database ?? is '${label}'`, [name]) : dropDatabase(admin, name),
+            );
         },
     };
 }
@@ -57,6 +62,30 @@ export async function keepTemplate(): Promise<() => Promise<void>> {
     return () => {
         delete process.env.TEST_TEMPLATE;
         return drop();
+    };
+}
+
+/**
+ * A drop waits for a checkpoint, which can take seconds. So child processes only label the databases that they have
+ * finished with, and this process drops them. Gives the function that ends this.
+ */
+export function dropForChildren(): () => Promise<void> {
+    const label = randomBytes(6).toString('hex');
+    process.env.TEST_DROP_LABEL = label;
+    const admin = connectPatiently(databaseUrl('postgres'));
+    async function sweep() {
+        for (let isLastSweep = false; !isLastSweep; await pause(SWEEP_PAUSE_MS)) {
+            isLastSweep = !process.env.TEST_DROP_LABEL;
+            const labelled = admin('pg_database').whereRaw(`shobj_description(oid, 'pg_database') = ?`, [label]);
+            for (const name of await labelled.pluck('datname')) {
+                await dropDatabase(admin, name);
+            }
+        }
+    }
+    const sweeping = sweep().finally(() => admin.destroy());
+    return () => {
+        delete process.env.TEST_DROP_LABEL;
+        return sweeping;
     };
 }
 

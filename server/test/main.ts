@@ -7,7 +7,7 @@ import {describe} from 'node:test';
 import {pathToFileURL} from 'node:url';
 import {range} from 'es-toolkit';
 import {globSync} from 'glob';
-import {keepTemplate} from './database';
+import {dropForChildren, keepTemplate} from './database';
 
 // The longest files are in the first folder, and the shortest in the last, so the workers end together.
 const FOLDERS = ['server/test', 'server/src', 'contract/src'];
@@ -59,6 +59,12 @@ if (named.includes('--worker')) {
     const files = named.length > 0 ? named : FOLDERS.flatMap(folder => globSync(`${folder}/**/*.test.{ts,tsx}`).sort());
     const workers = Math.min(MAX_WORKERS, availableParallelism(), Math.floor(files.length / MIN_FILES_PER_WORKER));
     const dropTemplate = await keepTemplate();
-    await (workers > 1 ? Promise.all(range(workers).map(() => runInWorker(files))) : runHere(files));
+    if (workers > 1) {
+        const finishDropping = dropForChildren();
+        await Promise.all(range(workers).map(() => runInWorker(files)));
+        await finishDropping();
+    } else {
+        await runHere(files);
+    }
     await dropTemplate();
 }
