@@ -11,12 +11,14 @@ export interface StoredPhoto {
     height: number;
 }
 
-const photosOfPlace = (state: ReviewState) => `
-    select id, source, state, placeholder, width, height, uploader_id as "uploaderId" from photos
-    where restaurant_id = restaurants.id and state = '${state}'`;
+const STORED_COLUMNS = 'id, source, state, placeholder, width, height, uploader_id as "uploaderId"';
 
-const newest = (condition: string) =>
-    `${photosOfPlace('approved')} and ${condition} order by approved_at desc, id desc limit :count`;
+const newest = (condition: string) => `
+    select ${STORED_COLUMNS} from photos where restaurant_id = restaurants.id and state = 'approved' and ${condition}
+    order by approved_at desc, id desc limit :count`;
+
+// `offset 0` hides the outer query's filter and order, for which PostgreSQL would walk the whole moderation queue.
+const VIEWERS_PHOTOS = 'select * from photos where restaurant_id = restaurants.id and uploader_id = :viewerId offset 0';
 
 const UPLOADER_BLOCKED = blockExists(':viewerId', 'photos.uploader_id');
 
@@ -35,7 +37,8 @@ export const PHOTOS_COLUMN = `(
 /** A `pendingPhotos` column, with the same values: the viewer's own that wait for a moderator. */
 export const PENDING_PHOTOS_COLUMN = `(
     select coalesce(json_agg(photo), '[]') from (
-        ${photosOfPlace('pending')} and uploader_id = :viewerId order by created_at desc limit :count
+        select ${STORED_COLUMNS} from (${VIEWERS_PHOTOS}) as own
+        where state = 'pending' order by created_at desc limit :count
     ) as photo
 ) as pending_photos`;
 

@@ -9,8 +9,10 @@ import {addPlace, addPlaces, changePlace, everyDay, metersNorth, TOWN} from '../
 import {startTestServer} from '../../../../test/server';
 import {statementsDuring} from '../../../../test/statements';
 import {insertRows} from '../../../platform/database/bulkRows';
+import {preparedReadPool, runPreparedOn} from '../../../platform/database/preparedReads';
 import {refreshSearchRows} from '../refreshQueries';
 import {cardsByIds} from './cardQueries';
+import {PENDING_PHOTOS_COLUMN, photosColumnValues} from './photoQueries';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -92,4 +94,21 @@ test('the fullest cards and place keep within their bytes, at one statement each
 
     assert.equal((await statementsDuring(() => diner.call('getRestaurant', {id: ids[0]}))).length, 1);
     assert.equal((await statementsDuring(() => cardsByIds(context, ids))).length, 1);
+});
+
+test('a viewer’s pending photos are found without reading the moderators’ queue', async () => {
+    const [id, otherId] = await addPlaces(server, [{name: 'Quiet Corner'}, {name: 'Busy Hall'}]);
+    const stranger = await addPerson(server);
+    const own = await addPhotos(range(3).map(() => ({restaurantId: id, state: 'pending'})));
+    await addPhotos(range(200).map(() => ({restaurantId: otherId, uploaderId: stranger.id, state: 'pending'})));
+
+    await preparedReadPool(context).transaction(async trx => {
+        const rowsRead = async () =>
+            Number((await trx('pg_stat_xact_user_tables').where({relname: 'photos'}).first()).idxTupFetch);
+        const before = await rowsRead();
+        const sql = `select ${PENDING_PHOTOS_COLUMN} from restaurants where id = :id`;
+        const [{pendingPhotos}] = await runPreparedOn(trx, sql, {id, ...photosColumnValues(2, diner.id)});
+        assert.deepEqual(idsOf(pendingPhotos), [own[2], own[1]]);
+        assert.equal((await rowsRead()) - before, own.length);
+    });
 });
