@@ -47,12 +47,18 @@ export {
     type PlaceWithHours,
 } from './placeQueries';
 export {getPlace} from './placeService';
-export {recountRatings, refreshOutdatedPlaces, refreshSearchRows, requireRatingFigures} from './refreshQueries';
+export {
+    ratingFigures,
+    recountRatings,
+    refreshOutdatedPlaces,
+    refreshSearchRows,
+    STAR_COUNTS_COLUMN,
+} from './refreshQueries';
 export {copyOfPlace} from './reportTarget';
 export {comparePlaces, LIKENESS, likenessOf, type Listing} from './samePlace/comparePlaces';
 export {Lookalikes, placesRound, type Neighbour} from './samePlace/lookalikes';
 export {reindex} from './searchRow/reindexService';
-export {describeSource, isTable, OSM_SOURCE, outranks, OVERTURE_SOURCE, type DataSource, type Editor} from './sources';
+export {describeSource, isTable, OSM_SOURCE, outranks, OVERTURE_SOURCE, type DataSource} from './sources';
 export type {PlaceRow, StoredCard} from './tables';
 
 export const places: Feature = {

@@ -1,12 +1,9 @@
 import {MAX_STARS, PRICE_ANSWERS_NEEDED, type RatingSummary} from '@sevenish/contract';
 import {chunk, difference, range, sum, sumBy} from 'es-toolkit';
 import type {Knex} from 'knex';
-import type {RawResult} from '../../platform/database/types';
 import {addJob, type Job} from '../../platform/jobs/queue';
 import {lockFreeRows, lockPlaces} from './lockQueries';
-import {placeNotFound} from './placeQueries';
 import {writeSearchRows} from './searchRow/searchRowQueries';
-import type {PlaceRow} from './tables';
 
 // Each batch is a transaction of its own, and few enough that a rating of one of its places barely waits.
 export const PLACES_PER_COMMIT = 200;
@@ -68,18 +65,9 @@ export async function refreshOutdatedPlaces(db: Knex): Promise<void> {
 /** An import does this itself as it ends, unless it is killed. */
 export const refreshAfterImport: Job = {name: 'refresh_after_import', run: ({db}) => refreshOutdatedPlaces(db)};
 
-/** A live place's rating figures, counted afresh while an import keeps the stored ones from being written. */
-export async function requireRatingFigures(db: Knex, id: string): Promise<Omit<RatingSummary, 'mine'>> {
-    const {rows} = await db.raw<RawResult<Pick<PlaceRow, 'starCounts'>>>(
-        `select case when outdated then ${STAR_COUNTS} else star_counts end as star_counts
-        from restaurants left join place_locks using (id) where id = ? and status = 'live'`,
-        [id],
-    );
-    if (!rows[0]) {
-        throw placeNotFound();
-    }
-    return ratingFigures(rows[0].starCounts);
-}
+/** A `starCounts` column for a query on `restaurants`. It is counted afresh while an import holds the place's row. */
+export const STAR_COUNTS_COLUMN = `case when (select outdated from place_locks where id = restaurants.id)
+    then ${STAR_COUNTS} else star_counts end as star_counts`;
 
 export function ratingFigures(starCounts: number[]): Omit<RatingSummary, 'mine'> {
     const ratingCount = sum(starCounts);

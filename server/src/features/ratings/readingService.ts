@@ -3,21 +3,21 @@ import type {Actor, Context} from '../../platform/context';
 import {readPageBySql} from '../../platform/database/paging';
 import {runPrepared} from '../../platform/database/preparedReads';
 import {blockExists} from '../friends';
-import {placeNotFound, requireLivePlace, requireRatingFigures} from '../places';
+import {placeNotFound, ratingFigures, requireLivePlace, STAR_COUNTS_COLUMN} from '../places';
 import {LATEST_FIRST, selectSignedRatings, toRating, type SignedRow} from './signedRatingQueries';
 
+const OWN_RATING = selectSignedRatings('r.restaurant_id = :placeId and r.user_id = :viewerId');
+
 const SUMMARY = `
-    select rating_avg, rating_count, star_counts, (select outdated from place_locks where id = :placeId),
-        (select to_json(own) from (${selectSignedRatings('r.restaurant_id = :placeId and r.user_id = :viewerId')}) as own) as mine
+    select ${STAR_COUNTS_COLUMN}, (select to_json(own) from (${OWN_RATING}) as own) as mine
     from restaurants where id = :placeId and status = 'live'`;
 
 const SHOWN_RATINGS = selectSignedRatings(`
     r.restaurant_id = :placeId and not r.hidden and not ${blockExists(':viewerId', 'r.user_id')}
     and exists (select from restaurants where id = :placeId and status = 'live')`);
 
-interface SummaryRow extends Omit<RatingSummary, 'mine'> {
-    /** An import has kept the stored figures from being written. */
-    outdated: boolean | null;
+interface SummaryRow {
+    starCounts: number[];
     mine: SignedRow | null;
 }
 
@@ -26,9 +26,8 @@ export async function getRatingSummary(context: Context, actor: Actor, place: {i
     if (!row) {
         throw placeNotFound();
     }
-    const {ratingAvg, ratingCount, starCounts} = row.outdated ? await requireRatingFigures(context.db, place.id) : row;
     const mine = row.mine && {priceLevel: row.mine.priceLevel ?? undefined, ...toRating(row.mine)};
-    return {ratingAvg, ratingCount, starCounts, mine};
+    return {mine, ...ratingFigures(row.starCounts)};
 }
 
 export async function listRatings(
