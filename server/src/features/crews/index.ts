@@ -4,7 +4,7 @@ import {crewsData} from './personalData';
 import {crewReports} from './reportTarget';
 import {handlers} from './routes';
 
-export {crewNamedFor, type CrewRow} from './crewQueries';
+export {crewNamedFor} from './crewQueries';
 export {requireCrew} from './rules';
 
 export const crews: Feature = {

@@ -21,9 +21,11 @@ const FRIENDS_RATING_IDS = `
     ) as theirs
     where not hidden order by updated_at desc limit ${MOST.ratings}`;
 
+const FRIENDS_RATINGS = `${selectSignedRatings(`r.id = any(array(${FRIENDS_RATING_IDS}))`)} order by r.updated_at desc`;
+const MEALS_AT_PLACE = selectMeals('winner_id = :placeId', MOST.meals);
+
 const MEMORIES = `
-    select ${jsonRows(`${selectSignedRatings(`r.id = any(array(${FRIENDS_RATING_IDS}))`)} order by r.updated_at desc`)} as ratings,
-        ${jsonRows(selectMeals('winner_id = :placeId', MOST.meals))} as meals
+    select ${jsonRows(FRIENDS_RATINGS)} as ratings, ${jsonRows(MEALS_AT_PLACE)} as meals
     from restaurants where id = :placeId and status = 'live'`;
 
 const LATEST_STARS = `

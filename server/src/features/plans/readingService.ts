@@ -64,7 +64,8 @@ const OWN_PLANS_OF_CREW = `
     where crew_id = :crewId and (select true from plan_voters where plan_id = plans.id and user_id = :viewerId)`;
 const IS_COMING = 'starts_at > :pastBefore and (select not hidden from plans where id = plan_id)';
 // A cancelled plan isn't listed among the past ones.
-const IS_PAST = `starts_at <= :pastBefore and (select not hidden and state <> 'cancelled' from plans where id = plan_id)`;
+const IS_PAST = `
+    starts_at <= :pastBefore and (select not hidden and state <> 'cancelled' from plans where id = plan_id)`;
 
 export async function listPlans(
     context: Context,
@@ -72,7 +73,8 @@ export async function listPlans(
     {past, crewId, ...paging}: InputOf<'listPlans'>,
 ): Promise<Page<PlanSummary>> {
     const order: PageOrder = {direction: past ? 'desc' : 'asc', columns: BY_START};
-    const ids = `select plan_id from (${crewId ? OWN_PLANS_OF_CREW : OWN_PLANS}) as own where ${past ? IS_PAST : IS_COMING}`;
+    const ownPlans = crewId ? OWN_PLANS_OF_CREW : OWN_PLANS;
+    const ids = `select plan_id from (${ownPlans}) as own where ${past ? IS_PAST : IS_COMING}`;
 
     function read(page: string, pageValues: object): Promise<PlanRow[]> {
         const sql = `${selectPlans(`plan.id = any(array(${ids} ${page}))`, 'plan.id as "planId"')}
