@@ -5,7 +5,7 @@ import {globSync} from 'glob';
 
 const folder = process.argv[2];
 if (!folder || !existsSync(folder)) {
-    console.error('Name the folder of real data: npm run test:data -- DIR (doc/import.md lists its files).');
+    console.error('Name the folder of real data: npm run test:data -- DIR (doc/development.md lists its files).');
     process.exit(1);
 }
 
