@@ -9,7 +9,7 @@ core:
     shutdown_timeout: 30
     # Four for each server process.
     worker_num: 24
-    # Without this and the local queue, gorush reports no failure, so no push is tried again and no token is forgotten.
+    # Without sync and the local queue, gorush reports no failures, so pushes aren't retried and dead tokens stay.
     sync: true
 
 queue:

@@ -5,7 +5,7 @@ export function set24HourClock(on: boolean): void {
     is24Hour = on;
 }
 
-/** A time that always has its minutes, in luxon's tokens. */
+/** The luxon format for a time that always shows its minutes. */
 export const clockFormat = (): string => (is24Hour ? 'HH:mm' : 'h:mm a');
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
@@ -27,7 +27,7 @@ export function formatMinuteOfDay(minutes: number): string {
 
 const TIME = /(\d\d?)(?::(\d\d))? ([AP])M|noon/g;
 
-/** The server words times on the 12-hour clock. This puts one on the reader's. */
+/** The server writes times on the 12-hour clock. This converts such a time to the reader's clock format. */
 export function timeOnReadersClock(time: string): string {
     if (!is24Hour) {
         return time;
@@ -38,16 +38,16 @@ export function timeOnReadersClock(time: string): string {
 }
 
 const ANY_TIME = `(?:${TIME.source}|midnight)`;
-/** What `formatMealDate` and `formatMove` write, and `formatMealTime` after a notice's title. */
+/** Matches the times that `formatMealDate`, `formatMove` and (after a notice's title) `formatMealTime` write. */
 const OUR_PHRASES = [
     String.raw`\b[A-Z][a-z]{2}, [A-Z][a-z]{2} \d\d?, ${ANY_TIME}`,
     String.raw`move[ds] it from ${ANY_TIME} to ${ANY_TIME}`,
     String.raw` · (?:Today|Tonight|Tomorrow \(\w{3}\)), ${ANY_TIME}$`,
 ];
-// To the last closing mark, since a note may hold quotes of its own.
+// A quote runs to the last closing mark, because a note may contain quotes of its own.
 const QUOTE_OR_PHRASE = new RegExp(['“[^]*”', ...OUR_PHRASES].join('|'), 'g');
 
-/** The same for a thread's line or a notice. The names, titles and notes in it stay as they were typed. */
+/** Converts the times in a system line or a notice. Names, titles and notes stay as they were typed. */
 export function onReadersClock(sentence: string): string {
     return sentence.replace(QUOTE_OR_PHRASE, found => (found.startsWith('“') ? found : timeOnReadersClock(found)));
 }

@@ -5,7 +5,7 @@ export interface Point {
     lng: number;
 }
 
-/** West above east crosses the date line. */
+/** A box whose west is greater than its east crosses the date line. */
 export type Box = [west: number, south: number, east: number, north: number];
 
 export const EARTH_RADIUS_METERS = 6_371_008.8;

@@ -24,11 +24,11 @@ export const listLink = (listId: string): string => linkTo('list', listId);
 export const inviteLink = (code: string): string => linkTo('invite', code);
 export const guestLink = (token: string): string => linkTo('guest', token);
 
-/** The server's pages that open in the app, where it is installed. After `open` comes any link of the app's scheme. */
+/** The server's pages that open in the app if it is installed. `open` is followed by the path of any app link. */
 export const APP_PATHS = {place: '/p', invite: '/invite', guest: '/guest', open: '/open'} as const;
 
 export const placePagePath = (placeId: string): string => `${APP_PATHS.place}/${placeId}`;
-/** The app claims nothing beneath these pages, so the last slash keeps them in the browser. */
+/** The app doesn't claim paths below these pages, so a trailing slash keeps a page in the browser. */
 export const browserPathOf = (kind: 'place' | 'guest', id: string): string => `${APP_PATHS[kind]}/${id}/`;
 
 /** Reads a link on the app's scheme or on its server. Any other link gives nothing. */

@@ -2,7 +2,7 @@ import {setLocale} from 'yup';
 
 const NEEDED = '${path} can’t be empty.';
 
-// For rules with no message of their own, since yup's are not fit to show. A schema takes these as it is built.
+// Default messages, because yup's own aren't fit to show. Schemas read them when they are built.
 setLocale({
     mixed: {
         default: '${path} is not valid.',

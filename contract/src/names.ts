@@ -1,4 +1,4 @@
-/** All that is shown to someone who holds only a link. */
+/** People who only have a link see first names, never full names. */
 export function firstNameOf({displayName}: {displayName: string}): string {
     return displayName.replace(/ .*/, '');
 }

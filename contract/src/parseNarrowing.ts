@@ -1,17 +1,17 @@
 import {ObjectSchema, type AnyObjectSchema, type Schema} from 'yup';
 
-// Callers choose which fields they send.
+// Bounds the cache, because callers choose which fields they send.
 const MAX_VARIANTS = 200;
 
 interface Variants {
     skippable: string[];
-    /** By the names of the fields left out. */
+    /** Keyed by the names of the missing fields. */
     schemas: Map<string, Schema>;
 }
 
 const variantsBySchema = new WeakMap<Schema, Variants>();
 
-/** False for a field that is required, has a default, or has a rule that looks at other fields. */
+/** False if the field is required, has a default or depends on others. A test that reads `parent` throws here. */
 function isSkippable(field: Schema): boolean {
     try {
         return field.deps.length === 0 && field.validateSync(undefined, {disableStackTrace: true}) === undefined;
@@ -30,7 +30,7 @@ function variantsOf(schema: AnyObjectSchema): Variants {
     return variants;
 }
 
-/** The schema without the optional fields that `value` lacks. Yup takes as long over those as over given ones. */
+/** The schema without the optional fields that `value` lacks. Yup spends as long on absent fields as on others. */
 export function narrowedFor(schema: Schema, value: unknown): Schema {
     // A transform of the whole object may fill in any field.
     if (!(schema instanceof ObjectSchema) || schema.transforms.length > 0 || typeof value !== 'object' || !value) {

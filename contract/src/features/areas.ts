@@ -28,7 +28,7 @@ export const areaSchema = object({
 });
 export type Area = InferType<typeof areaSchema>;
 
-/** The box in which to ask for the areas round a position. It places someone to within about 10 km. */
+/** The box in which to ask for nearby areas. It reveals a position only to about 10 km. */
 export function nearbyAreasBox(position: Point): Box {
     const size = 2 * AREA_GRID_DEGREES;
     return snapBoxOutward(boxAround(nearestGridPoint(position, AREA_GRID_DEGREES), size, size), AREA_GRID_DEGREES);

@@ -6,7 +6,7 @@ import {distinctIds, PLAN_LIMITS} from './plans';
 
 export const CREW_LIMITS = {
     name: 40,
-    /** As many as a plan takes, so that a whole crew always fits in one. */
+    /** Equal to a plan's limit, so that a whole crew always fits in a plan. */
     members: PLAN_LIMITS.members,
     /** Someone who runs this many can't make another. */
     runByOne: 50,
@@ -20,7 +20,7 @@ export const crewNameSchema = object({name: line('The name', CREW_LIMITS.name).r
 export const crewAdditionSchema = object({friendIds: friendIds.min(1, NOBODY_CHOSEN).required(NOBODY_CHOSEN)});
 
 const crewMemberSchema = personSchema.shape({
-    /** By the viewer. Only whoever runs the crew is shown such a member, so that they can remove them. */
+    /** The viewer has blocked this member. Only the leader sees such a member, in order to remove them. */
     blocked: boolean().required(),
 });
 export type CrewMember = InferType<typeof crewMemberSchema>;
@@ -30,7 +30,6 @@ export const crewSchema = object({
     name: string().required(),
     conversationId: id().required(),
     listId: id().required(),
-    /** Whoever runs it. */
     leaderId: id().required(),
     isLeader: boolean().required(),
     /** In the order in which they joined, the viewer among them. */
@@ -50,12 +49,12 @@ export const crewsEndpoints = {
         access: 'signedIn',
         input: crewNameSchema.shape({
             friendIds,
-            /** A plan that you are in. It becomes the crew's first, unless it has a crew already. */
+            /** A plan that you are in. It becomes the crew's first plan, unless it already has a crew. */
             planId: id(),
             clientId: id(),
         }),
         output: crewSchema.pick(['id', 'conversationId']).shape({
-            /** The crew is that of an earlier request with this clientId, and the rest of the input was not used. */
+            /** An earlier request with this clientId already made the crew. The rest of the input was ignored. */
             repeated: boolean(),
         }),
         status: 201,

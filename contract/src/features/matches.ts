@@ -10,7 +10,7 @@ export const MATCH_LIMITS = {items: 100, name: 200, address: 300, places: 12} as
 // About a kilometre, which leaves room for two maps to disagree.
 const SOUGHT_BOX_DEGREES = {height: 0.01, width: 0.015};
 
-/** What the server is told of where a saved place is. */
+/** The rough area that is sent to the server instead of a saved place's position. */
 export const soughtBox = (position: Point): Box =>
     snapBoxOutward(boxAround(nearestGridPoint(position), SOUGHT_BOX_DEGREES.height, SOUGHT_BOX_DEGREES.width));
 
@@ -28,7 +28,7 @@ export type SoughtPlace = InferType<typeof soughtPlaceSchema>;
 
 const placeMatchSchema = object({
     match: choice(['sure', 'choose', 'none']).required(),
-    /** The one that is sure, or those to choose from, likeliest first. */
+    /** One certain match, or several candidates with the likeliest first. */
     places: array(placeCardSchema).required(),
 });
 export type PlaceMatch = InferType<typeof placeMatchSchema>;

@@ -18,7 +18,7 @@ export const recentNoticeSchema = object({
     title: string().defined(),
     body: string().defined(),
     link: string().defined(),
-    /** Whether the link's screen shows what it says. It doesn't for a plan that one is no longer in. */
+    /** Whether the linked screen shows this news. False for a plan that the person has left. */
     shownAtLink: boolean().required(),
     seen: boolean().required(),
     createdAt: instant().required(),
@@ -44,7 +44,7 @@ export const mailSettingsSchema = mailChoicesSchema.shape({
 });
 export type MailSettings = InferType<typeof mailSettingsSchema>;
 
-/** What a phone can be told to read again. */
+/** The kinds of data that the server can ask a phone to reload. */
 export type LiveSubject = 'friends' | 'blocks' | 'conversations' | 'plans' | 'crews' | 'edits' | 'posts' | 'lists';
 
 export const notificationsEndpoints = {

@@ -9,13 +9,13 @@ export const MAX_RATING_LENGTH = 140;
 export const MAX_REPLY_LENGTH = 500;
 /** With this many diners' answers, a place with no price takes their median. */
 export const PRICE_ANSWERS_NEEDED = 3;
-/** What the app asks for. The first page loads with every place, so it is short. */
+/** The app's page size. It is small because the first page loads with every place. */
 export const RATINGS_PER_PAGE = 10;
 
 export const ratingFormSchema = object({
     stars: wholeNumber('Stars', 1, MAX_STARS).required('Choose from one to five stars.'),
     text: line('Your line', MAX_RATING_LENGTH).nullable(),
-    /** What it cost. Left out, an earlier answer stays. */
+    /** What the meal cost. If left out, the earlier answer is kept. */
     priceLevel: priceLevel().nullable(),
 });
 
@@ -33,7 +33,7 @@ export const ratingSchema = object({
     stars: number().required(),
     text: string().defined(),
     state,
-    /** The owner's. */
+    /** The owner's reply. */
     reply: replySchema.optional().default(undefined),
     /** Only on your own rating. */
     priceLevel: priceLevel(),

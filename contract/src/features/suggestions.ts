@@ -44,7 +44,7 @@ export const suggestionsEndpoints = {
         input: mealTimeSchema.concat(planChoicesSchema.pick(['friendIds'])).shape({
             bbox: partOfTown,
             crewId: id(),
-            /** Your own, besides any that the crew has. */
+            /** Your own needs, in addition to the crew's. */
             needs: needsFormSchema.optional().default(undefined),
         }),
         output: pageOf(suggestionSchema),

@@ -12,7 +12,7 @@ export interface FoundAddress extends Point {
 }
 
 export interface Geocoder {
-    /** Those near the box come first. Rejects when the service is down, slow or answers nonsense. */
+    /** Addresses near the box come first. Rejects when the service is down, slow or sends an invalid reply. */
     suggest(query: {q: string; bbox?: Box; limit: number}): Promise<FoundAddress[]>;
 }
 

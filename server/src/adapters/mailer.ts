@@ -22,7 +22,7 @@ export interface Mail {
     html?: string;
     /** An iCalendar file to attach. */
     calendar?: string;
-    /** A POST to it stops mail like this. */
+    /** A POST to this address unsubscribes the recipient. */
     unsubscribeUrl?: string;
 }
 
@@ -39,14 +39,14 @@ export interface Mailer {
     check(): Promise<unknown>;
 }
 
-/** Undefined where the connection or the login failed, which says nothing of this one mail. */
+/** Undefined if the connection or the login failed, because that isn't a refusal of this mail. */
 export function mailRefusalIn(error: unknown): MailRefusal | undefined {
     const {code, response} = error as NodemailerError;
     const status = (code === 'EENVELOPE' || code === 'EMESSAGE') && response?.match(STATUS)?.[0];
     return status ? {status, blamesAddress: BAD_RECIPIENT.test(status)} : undefined;
 }
 
-/** Left to itself, nodemailer greets as [127.0.0.1] from a machine whose name has no dot, and relays refuse that. */
+/** By default, nodemailer greets as [127.0.0.1] if the machine's name has no dot, and relays refuse that. */
 function greetingName({PUBLIC_URL, MAIL_FROM}: MailSettings): string {
     const {hostname} = new URL(PUBLIC_URL);
     const sender = addressparser(MAIL_FROM, {flatten: true})[0]?.address ?? '';
@@ -55,14 +55,14 @@ function greetingName({PUBLIC_URL, MAIL_FROM}: MailSettings): string {
 
 function toMessage({to, subject, text, html, calendar, unsubscribeUrl}: Mail): SendMailOptions {
     const listHeaders = {
-        // Prepared, or it would be folded before the address, which some mail programs then miss.
+        // `prepared` stops the line from being folded before the address, which some mail programs can't read.
         'List-Unsubscribe': {prepared: true, value: `<${unsubscribeUrl}>`},
         'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
         'Auto-Submitted': 'auto-generated',
     };
     return {
         to: {name: '', address: to},
-        // Left as it is, a title that looks like an encoded word would be decoded by the reader.
+        // Encode a subject that looks like an encoded word, or the mail program would decode it.
         subject: subject.includes('=?') ? encodeWord(subject, 'B', ENCODED_WORD_LENGTH) : subject,
         text,
         html,
@@ -73,7 +73,7 @@ function toMessage({to, subject, text, html, calendar, unsubscribeUrl}: Mail): S
 
 export function createMailer(settings: MailSettings): Mailer {
     const url = new URL(settings.SMTP_URL);
-    // Sign-in codes and the password cross no network in clear. A relay on this machine is usually self-signed.
+    // Sign-in codes and the password must be encrypted on any network. A local relay is usually self-signed.
     const encryption = THIS_MACHINE.includes(url.hostname) ? {'tls.rejectUnauthorized': false} : {requireTLS: true};
     for (const [option, value] of Object.entries({...TIMEOUTS, ...encryption, name: greetingName(settings)})) {
         url.searchParams.set(option, url.searchParams.get(option) ?? String(value));

@@ -7,7 +7,7 @@ const BUNDLE_ID = 'app.sevenish';
 const RELAY_ADDRESSING = {ios: {platform: 1, topic: BUNDLE_ID, sound: 'default'}, android: {platform: 2}};
 // How Apple and Google say that the app is gone from a phone.
 const DEAD_TOKEN = /unregistered|not.?registered|entity was not found/i;
-// Apple says this of a good token too, when the relay asks its sandbox, as gorush does by default.
+// Apple also says this about a valid token when the relay uses the sandbox, as gorush does by default.
 const UNKNOWN_TOKEN = 'BadDeviceToken';
 
 export interface Push {

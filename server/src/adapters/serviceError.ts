@@ -1,4 +1,4 @@
-/** The log leaves out an error's message, so the code is what tells the operator the cause. */
+/** The log omits error messages, so the operator needs a code to see the cause. */
 export function serviceError(code: string, message = code): Error {
     return Object.assign(new Error(message), {code});
 }

@@ -20,7 +20,7 @@ export function moderatorCommand(withDatabase: WithDatabase): Command {
         .description('end a moderator’s access at once')
         .argument('<email>', 'the moderator’s address', readAddress)
         .action(async (email: string) => {
-            // It loads the places feature, which the other commands don't need.
+            // Imported here because it loads the places feature, which the other subcommands don't need.
             const {removeModerator} = await import('../features/consoleAccess');
             if (!(await withDatabase(db => removeModerator(db, email)))) {
                 throw new Error(`${email} is not a moderator.`);

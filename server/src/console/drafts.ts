@@ -13,7 +13,7 @@ export async function keepDraft(context: Context, {request}: Exchange, page: str
     return email ? storeDraft(context, email, page, {postedTo: request.path, form}) : false;
 }
 
-/** Hands over, once, what the person left on this page. A background refresh doesn't count as opening it. */
+/** Returns the draft that the person left on this page, once. A background refresh doesn't use it up. */
 export async function takeDraft(
     requestContext: RequestContext,
 ): Promise<Pick<RequestContext, 'form' | 'postedTo'> | undefined> {

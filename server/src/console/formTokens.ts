@@ -26,9 +26,9 @@ const csrf = perServer(context =>
 );
 
 /**
- * Only the first part, which ends with the session, lets a form be carried out. The second outlives it and says whom
- * the form was drawn for, so that what they typed can be given back, while another site still can't fill in a form.
- * Its random id lets `actOnce` tell a repeat from a fresh form with the same values.
+ * The first part ends with the session, and authorises the form. The second lasts longer and names the form's author,
+ * so that their input can be restored after signing in without letting another site fill in a form.
+ * Its random id lets `actOnce` distinguish a repeat from a new form with the same values.
  */
 export async function issueFormToken({context, exchange: {request, response}, actor}: RequestContext): Promise<string> {
     const author = await new SignJWT({sub: actor.email, jti: randomToken()})
@@ -38,7 +38,7 @@ export async function issueFormToken({context, exchange: {request, response}, ac
     return csrf(context).generateCsrfToken(request, response) + SEPARATOR + author;
 }
 
-/** The address of the person whom the posted form was drawn for. */
+/** The e-mail address of the person for whom the posted form was rendered. */
 export async function authorOfForm(context: Context, request: Request): Promise<string | undefined> {
     const verified = await jwtVerify(partsOf(request)[1] ?? '', authorKey(context), {
         algorithms: [ALGORITHM],
@@ -47,7 +47,7 @@ export async function authorOfForm(context: Context, request: Request): Promise<
     return verified?.payload.sub;
 }
 
-/** It may come from another site, so what it holds is never drawn. */
+/** The form may come from another site, so its values are never shown. */
 export const FOREIGN_FORM = new Refusal(
     'FORBIDDEN',
     'This form is out of date, so nothing was changed. Open its page again.',

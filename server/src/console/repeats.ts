@@ -5,7 +5,7 @@ import type {Outcome, RequestContext} from './requestContext';
 // The first try's own confirmation may no longer be true.
 const ALREADY_SENT = 'This form had already been sent, so nothing was done twice.';
 
-/** A reload or a second press posts the same values with the same token, which no other drawing of the page has. */
+/** Detects a reload or a second press, which posts the same values and token. Each render has a new token. */
 export async function actOnce(
     requestContext: RequestContext,
     act: (requestContext: RequestContext) => Promise<Outcome>,

@@ -14,7 +14,7 @@ export function signedInUser(context: Context, {request}: Exchange): Promise<Con
     return userOfConsoleSession(context, readCookie(request, SESSION_COOKIE));
 }
 
-/** False when the address has no business in the console. */
+/** False when the address belongs to neither a moderator nor an owner. */
 export async function openSession(context: Context, {response}: Exchange, email: string): Promise<boolean> {
     const token = await startConsoleSession(context, email);
     if (token) {

@@ -25,7 +25,7 @@ export const APP_SETTINGS = {
             /^[A-Z0-9]{10}(\.[A-Za-z0-9-]+){2,}$/,
             'IOS_APP_ID must be the team id, a dot and the bundle id, like A1B2C3D4E5.app.sevenish.',
         ),
-    /** With commas between them. */
+    /** A comma-separated list of fingerprints. */
     ANDROID_CERT_SHA256: string()
         .transform(tidyFingerprints)
         .matches(

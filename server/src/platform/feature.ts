@@ -9,13 +9,13 @@ import {Connection} from './realtime/socket/Connection';
 import type {ReportTarget} from './reportTarget';
 
 export interface ExportedData {
-    /** The parts of data.json, by name. One that can grow without bound is an async iterable, as `eachRow` gives. */
+    /** The sections of data.json, by name. Use an async iterable, as from `eachRow`, for one of unbounded size. */
     sections: Record<string, unknown>;
     /** The files that go with them. */
     mediaKeys?: Iterable<string> | AsyncIterable<string>;
 }
 
-/** A feature's share of exporting and deleting an account. */
+/** A feature's part in exporting and deleting an account. */
 export interface PersonalData {
     /** Its tables that refer to users. A test fails for such a table that no feature names. */
     tables: string[];
@@ -31,7 +31,7 @@ export interface PlaceMerge {
     goneId: string;
 }
 
-/** A feature's share of merging two listings of one place. */
+/** A feature's part in merging two listings of one place. */
 export interface PlaceData {
     /** Its tables that refer to restaurants. A test fails for such a table that no feature names. */
     tables: string[];
@@ -49,7 +49,7 @@ export interface Feature {
     pages?(context: Context): Router | Promise<Router>;
     /** The frames that it takes from a phone's socket, by their type. */
     frames?: Record<string, FrameHandler>;
-    /** Tells who sent a request from its Authorization header. One feature has this. */
+    /** Identifies a request's sender from its Authorization header. Only one feature has this. */
     authenticate?(context: Context, authorization?: string): Promise<Actor>;
     hooks?: Partial<Hooks>;
     /** Runs after the migrations and before the first request. */

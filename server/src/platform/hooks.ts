@@ -2,7 +2,7 @@ import type {Area, Party} from '@sevenish/contract';
 import type {Knex} from 'knex';
 import type {Context} from './context';
 
-/** How a feature reaches those that depend on it, which it may not import. A hook can refuse by throwing. */
+/** Hooks let a feature call the features that depend on it without importing them. A hook refuses by throwing. */
 export interface Hooks {
     /** `after` is null when the area is about to be deleted. */
     areaChanged(trx: Knex.Transaction, before: Area, after: Area | null): Promise<void>;
@@ -19,7 +19,7 @@ export interface Hooks {
         trx: Knex.Transaction,
         departure: {crewId: string; userId: string; byLeader: boolean},
     ): Promise<void>;
-    /** Takes out of `audience` those who must not hear from one of these people. */
+    /** Removes from `audience` the people who must not be notified about one of these senders. */
     beforeNotice(trx: Knex, senderIds: string[], audience: Set<string>): Promise<void>;
     /** What was published in the place's name must go, or the next owner's tier would bring it back. */
     ownerRemoved(context: Context, trx: Knex.Transaction, placeId: string): Promise<void>;

@@ -3,23 +3,23 @@ import {delay, noop} from 'es-toolkit';
 import type {Context} from './context';
 import {RateLimited, storedKey} from './rateLimit';
 
-// So long does the work of a process that died stand in the way.
+// How long a lease stays taken after its process dies.
 const LIFE_MS = 60_000;
 const RENEW_EVERY_MS = LIFE_MS / 4;
-// Lets a holder that was just cancelled finish, and keeps whoever asks again at once from doing so without pause.
+// Gives a cancelled holder time to finish, and slows down callers that retry at once.
 const SECOND_TRY_AFTER_MS = 100;
 const RETRY_SECONDS = 10;
 
 interface Lease {
     key: string;
-    /** For whoever finds it taken. */
+    /** The error message when the lease is already taken. */
     message: string;
 }
 
-/** Runs work of which all processes together allow one at a time. Unlike a lock, it holds no connection meanwhile. */
+/** Runs `work` for one caller at a time per key, across all processes. Unlike a lock, it holds no connection. */
 export async function withLease<T>(context: Context, {key, message}: Lease, work: () => Promise<T>): Promise<T> {
     const {db} = context;
-    // A row among the rate limits, which expire by the real clock. Its points tell one holder from the next.
+    // Stored with the rate limits, whose rows expire by the real clock. The random `points` identify the holder.
     const held = {key: `lease:${storedKey(context, key)}`, points: randomInt(2 ** 31)};
     async function take(): Promise<boolean> {
         const taken = await db('rateLimits')

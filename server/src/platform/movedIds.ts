@@ -1,12 +1,12 @@
 import {isPlainObject, mapValues, uniq} from 'es-toolkit';
 import {perServer, type Context} from './context';
 
-/** For each id that now stands for another, that other. Links, phones' queues and open screens still hold the old one. */
+/** Maps an old id to the id that replaced it. Links, offline queues and open screens may still hold the old id. */
 export const movedIds = perServer(() => new Map<unknown, string>());
 
 const ID_FIELD = /(^i|I)ds?$/;
 
-/** A request's input or a frame, as if its sender had known of every move. */
+/** Replaces the old ids in a request's input or a frame with the current ones. */
 export function withCurrentIds<Input>(context: Context, input: Input): Input {
     const moved = movedIds(context);
     if (moved.size === 0 || !isPlainObject(input)) {

@@ -3,7 +3,7 @@ import {isEqual} from 'es-toolkit';
 
 interface Replacement<T> {
     stored: T | null | undefined;
-    /** What the sender's form started from: null for nothing, and undefined from a sender that doesn't say. */
+    /** The value that the sender's form started from: null if there was none, undefined if the sender didn't say. */
     replaces: T | null | undefined;
     sent: T;
 }

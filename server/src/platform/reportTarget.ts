@@ -12,9 +12,9 @@ export interface ReportedCopy {
 /** A target as it is now, which may be long after its report. */
 export interface PresentTarget {
     id: string;
-    /** `waiting` in one of the moderators' other queues. */
+    /** `waiting` means that it is in one of the moderators' other queues. */
     state: 'shown' | 'waiting' | 'hidden';
-    /** As in its copy, where its author can reword it. */
+    /** The current text, for a target that its author can edit. */
     text?: string;
     /** The photo that an account shows. */
     photoId?: string | null;
@@ -23,7 +23,7 @@ export interface PresentTarget {
 export interface ReportTarget {
     /** Undefined when the target doesn't exist or the reporter can't see it. */
     copy(context: Context, reporter: Pick<Actor, 'id'>, id: string): Promise<ReportedCopy | undefined>;
-    /** Leaves out those that are deleted. */
+    /** Leaves out deleted targets. */
     present(db: Knex, ids: string[]): Promise<PresentTarget[]>;
     setHidden(context: Context, trx: Knex.Transaction, id: string, hidden: boolean): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {noop} from 'es-toolkit';
 
-/** Each call waits for a run of `work` that starts after it. Runs never overlap, and calls that wait together share one. */
+/** Each call waits for a run of `work` that starts after it. Runs never overlap, and waiting calls share a run. */
 export function shareRuns(work: () => Promise<void>): () => Promise<void> {
     let previous: Promise<void> | undefined;
     let next: Promise<void> | undefined;

@@ -8,14 +8,14 @@ const LONGEST_REFUSAL_MS = 5_000;
 
 const TOO_MANY = new RateLimited('That’s too many requests at once. Please try again in a moment.', 1);
 
-/** What one caller may have of one process. */
+/** How much of one process a single caller may use. */
 export interface Share {
     atOnce: number;
-    /** How many more may wait for their turn, which is more than any real burst. The rest are refused. */
+    /** How many more calls may wait. It is above any real burst, and further calls are refused. */
     waiting: number;
     /**
-     * For work that is slow only when it waits for something outside. No turn, with its rest, lasts longer than
-     * `afterMs`, and `atOnce` may go on without one.
+     * For work that is slow only while it waits for another service. A call gives up its turn after `afterMs` and
+     * carries on. Up to `atOnce` calls may be unfinished.
      */
     slow?: {afterMs: number; atOnce: number};
 }
@@ -25,7 +25,7 @@ interface Line {
     turnsTaken: number;
     unfinished: number;
     waiting: (() => void)[];
-    /** How many have come since it was last empty. */
+    /** How many calls have had to wait since the queue was last empty. */
     arrivals: number;
     lastRefusalAt: number;
 }
@@ -36,7 +36,7 @@ interface Turn {
     ended: boolean;
 }
 
-/** Spaced out, or a caller that asks again at once would keep the process busy with saying no. */
+/** Refusals are spaced out, so that a caller that retries at once can't keep the process busy. */
 async function refuse(line: Line): Promise<never> {
     const now = performance.now();
     line.lastRefusalAt = clamp(line.lastRefusalAt + REFUSAL_GAP_MS, now, now + LONGEST_REFUSAL_MS);
@@ -46,7 +46,7 @@ async function refuse(line: Line): Promise<never> {
 
 export type InTurn = <T>(caller: string, work: () => Promise<T>) => Promise<T>;
 
-/** Gives each caller a line of their own, so that whoever asks too much waits only behind themselves. */
+/** Gives each caller their own queue, so that a caller who sends too much delays nobody else. */
 export function createTurns({atOnce, waiting, slow}: Share): InTurn {
     const lines = new Map<string, Line>();
     let lastServed: string | undefined;
@@ -81,12 +81,12 @@ export function createTurns({atOnce, waiting, slow}: Share): InTurn {
         const {line, startedAt} = turn;
         turn.ended = true;
         if (line.arrivals > waiting) {
-            // A flood and no burst, so it gets only a part of the time.
+            // This is a sustained flood, so pause between its calls to leave time for others.
             const workedMs = performance.now() - startedAt;
             const longestRestMs = slow ? Math.max(0, slow.afterMs - workedMs) : LONGEST_REST_MS;
             setTimeout(passTurn, Math.min(REST_PER_WORK * workedMs, longestRestMs), line);
         } else if (line.caller === lastServed) {
-            // Or work that never waits would never form a line. Doing so for everyone would slow every request.
+            // Yield, or work that never waits would never queue. Yielding for every caller would slow all requests.
             setImmediate(passTurn, line);
         } else {
             passTurn(line);

@@ -2,7 +2,7 @@ import {ANDROID_PACKAGE, APP_PATHS} from '@sevenish/contract';
 import {Router, type RequestHandler} from 'express';
 import type {Context} from '../platform/context';
 
-/** The first that matches decides. Android's equivalent is in its manifest. */
+/** The first matching rule applies. Android's rules are in its manifest. */
 export const IOS_PATH_RULES = [
     ...[APP_PATHS.place, APP_PATHS.guest].map(path => ({'/': `${path}/*/*`, exclude: true})),
     ...Object.values(APP_PATHS).map(path => ({'/': `${path}/*`})),

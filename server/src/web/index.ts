@@ -9,7 +9,7 @@ import {mailRoutes} from './mail';
 import {pageLocals} from './pageLocals';
 import {placeRoutes} from './place/placeRoutes';
 
-/** The pages that anyone can open. The busiest come first, as passing a router takes a turn of the event loop. */
+/** The public pages. The busiest come first, because each router that is passed costs a turn of the event loop. */
 export const web: Feature = {
     pages: context =>
         Router()

@@ -11,7 +11,7 @@ function provide(locals: object): RequestHandler {
     };
 }
 
-/** Comes before the pages, so that no page of a plan can forget the card that keeps its title out of chat apps. */
+/** Runs before the pages, so that every plan page gets the preview card that keeps its title out of chat apps. */
 export function pageLocals(context: Context): Router {
     return Router()
         .use(provide({stores: pick(context.settings, ['APP_STORE_URL', 'PLAY_STORE_URL'])}))

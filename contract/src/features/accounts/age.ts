@@ -3,7 +3,7 @@ import {DateTime} from 'luxon';
 export const MINIMUM_AGE = 13;
 export const TOO_YOUNG_MESSAGE = `You must be ${MINIMUM_AGE} or older`;
 
-/** The date that a person says it is, if it is that date somewhere on Earth, and otherwise the earliest there is. */
+/** The claimed date if it is today somewhere on Earth. Otherwise, today in the westernmost time zone. */
 export function ownDate(now: Date, claimed?: string): string {
     const dateIn = (zone: string) => DateTime.fromJSDate(now, {zone}).toISODate()!;
     const [earliest, latest] = [dateIn('UTC-12'), dateIn('UTC+14')];

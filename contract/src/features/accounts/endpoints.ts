@@ -7,7 +7,7 @@ import {displayNameField, onboardingSchema, userSchema} from './user';
 const MAX_TOKEN_LENGTH = 4096;
 const MAX_HOME_AREA_LENGTH = 200;
 
-/** The app needs these words too, since the phone's downloader gives it a refusal's status and not its body. */
+/** Shared with the app, because the phone's downloader reports an error's status but not its body. */
 export const TOO_MANY_EXPORTS_MESSAGE = 'An export is under way, or you have made several this hour. Try again later.';
 
 const token = () => string().max(MAX_TOKEN_LENGTH, '${path} is too long.').required('${path} is missing.');
@@ -39,9 +39,9 @@ export const accountsEndpoints = {
             idToken: token(),
             /** The date where the person is, on which their age is counted. */
             today: calendarDate(),
-            /** Random, and the same on each try with one token. It shows a repeat to come from the first sender. */
+            /** A random id, reused for every try with one token. It proves that a retry is from the same sender. */
             attemptId: id(),
-            /** How often this token has been sent before. A try that arrives late then undoes no correction. */
+            /** How often this token was sent before, so that a delayed try can't undo a later correction. */
             earlierTries: wholeNumber('The number of tries', 0, 9999),
         }),
         output: sessionTokensSchema.shape({user: userSchema.required()}),
@@ -53,7 +53,7 @@ export const accountsEndpoints = {
         access: 'anyone',
         input: object({
             refreshToken: token(),
-            /** Random, and kept until a reply arrives. It shows a repeat to be a retry, however late it comes. */
+            /** A random id that is kept until a reply arrives. It marks a repeated request as a retry. */
             attemptId: id(),
         }),
         output: sessionTokensSchema,

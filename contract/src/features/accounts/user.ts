@@ -7,7 +7,7 @@ export const MAX_DISPLAY_NAME_LENGTH = 40;
 /** A deleted account's rows and files are gone within this many days. */
 export const DELETION_DAYS = 30;
 
-/** A person as only they see themselves. */
+/** A person's own account, which nobody else sees. */
 export const userSchema = personSchema.shape({
     email: string().required(),
     birthDate: calendarDate().required(),
@@ -27,7 +27,7 @@ export const displayNameField = () =>
 
 export const displayNameSchema = object({displayName: displayNameField().required(NAME_MISSING)});
 
-/** Age is left to the server, which must hear of a refusal in order to forget the sign-in. */
+/** The server checks the age, because it has to discard the sign-in of someone who is too young. */
 export const onboardingSchema = displayNameSchema.shape({
     birthDate: calendarDate().label('Your date of birth').required('Choose your date of birth.'),
     acceptsTerms: boolean().oneOf([true], TERMS_NOT_ACCEPTED).required(TERMS_NOT_ACCEPTED),

@@ -23,11 +23,11 @@ export function takesMessages({tier, placeStatus, ownerIsActive}: PlaceStanding)
 export const conversationSchema = object({
     id: id().required(),
     kind: choice(['friend', 'venue', 'group']).required(),
-    /** A group stands here with the thread's id, and its title as the name. */
+    /** For a group, the id is the thread's id and the name is the group's title. */
     party: partySchema.shape({kind: choice(['person', 'venue', 'group']).required()}).required(),
     /** `blocked`: the caller blocked the other party. `closed`: the place takes no messages, or `partyLeft`. */
     state: choice(['open', 'blocked', 'closed']).required(),
-    /** Set once it is closed for good: the person deleted their account, or the place lost the owner that it had. */
+    /** The thread is closed for good: the person deleted their account, or the place lost its owner. */
     partyLeft: boolean(),
     /** The sender's role and name are given in a group. */
     lastMessage: messageSchema
@@ -40,7 +40,7 @@ export const conversationSchema = object({
     /** How far the other party has read. Always 0 in a group. */
     partyReadSeq: number().integer().required(),
     muted: boolean(),
-    /** Leads to whatever a group belongs to. */
+    /** A link to the plan or crew that a group belongs to. */
     link: string(),
     /** Rises whenever someone's messages are erased from a group, so that a client knows to drop its copies. */
     erasures: number().integer(),

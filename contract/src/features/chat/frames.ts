@@ -11,11 +11,11 @@ export const MAX_FRAME_BYTES = 32 * 1024;
 export const MAX_CLIENT_ID_LENGTH = 64;
 
 export const outgoingMessageSchema = object({
-    /** Chosen by the sender. The same one again is answered with the first ack, and stores nothing. */
+    /** Chosen by the sender. A repeated id gets the first ack again, and nothing new is stored. */
     clientId: string().max(MAX_CLIENT_ID_LENGTH).required(),
     conversationId: id().required(),
     body: messageBody,
-    /** A place to show as a card. Its name then makes a fitting body. */
+    /** A place to show as a card. Send the place's name as the body. */
     placeId: id(),
 });
 export type OutgoingMessage = InferType<typeof outgoingMessageSchema>;
@@ -25,7 +25,7 @@ const STORABLE = /^[^\0\ud800-\udfff]+$/u;
 
 const matches = (value: unknown, shape: RegExp): value is string => typeof value === 'string' && shape.test(value);
 
-/** As `parse` with the schema. That costs as much as inserting the message, so a frame that is plainly right skips it. */
+/** Like `parse` with the schema, but a clearly valid frame skips it: parsing costs as much as the insert. */
 export function readOutgoingMessage(frame: Partial<Record<keyof OutgoingMessage, unknown>>): OutgoingMessage {
     const {clientId, conversationId, placeId} = frame;
     const body = matches(frame.body, STORABLE) ? messageBody.cast(frame.body) : '';
@@ -48,7 +48,7 @@ export type Ack = Pick<Message, 'clientId' | 'id' | 'seq' | 'sentAt'>;
 
 export type ServerFrame =
     | ({type: 'ack'} & Ack)
-    /** To the recipients, and to the sender's other phones. One who has muted the thread gets it as `muted`. */
+    /** Sent to the recipients and the sender's other phones. `muted` is set for those who muted the thread. */
     | ({type: 'message'; senderName: string; group?: {title: string; link: string}; muted?: true} & Message)
     /** To the reader's own phones. */
     | {type: 'read'; conversationId: string; unreadCount: number}

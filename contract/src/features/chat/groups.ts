@@ -13,12 +13,12 @@ const STATUSES = new Map([
     ['I’m here', 'is here'],
 ]);
 
-/** Ordinary messages, which a group shows as lines. */
+/** These are sent as ordinary messages. A group shows them as status lines instead of bubbles. */
 export const QUICK_REPLIES = [...STATUSES.keys()];
 
 type Signed = Partial<Pick<Message, 'senderRole' | 'senderName'>>;
 
-/** What stands over someone's message in a group. */
+/** The label above a message in a group. */
 export function senderLabel({senderRole, senderName = ''}: Signed): string {
     return firstNameOf({displayName: senderName}) + (senderRole === 'guest' ? ' · guest' : '');
 }
@@ -40,7 +40,7 @@ const groupMemberSchema = object({
     role: choice(['user', 'guest']).required(),
     displayName: string().required(),
     photoUrl: string().nullable().defined(),
-    /** By the caller. */
+    /** Whether the caller has blocked this member. */
     blocked: boolean().required(),
 });
 export type FellowMember = InferType<typeof groupMemberSchema>;

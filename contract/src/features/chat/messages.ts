@@ -16,11 +16,11 @@ export const messageSchema = object({
     conversationId: id().required(),
     seq: messageSeq.required(),
     clientId: string().required(),
-    /** A place writes under its own id, and the system under the thread's. */
+    /** A place's messages carry the place's id, and system messages carry the thread's id. */
     senderId: id().required(),
     /** Only groups have guests, and lines from the `system` that say what changed. */
     senderRole: senderRole.required(),
-    /** In a group, unless the system wrote it. */
+    /** Set in groups, except on system messages. */
     senderName: string(),
     /** Empty once the message is removed. */
     body: string().defined(),

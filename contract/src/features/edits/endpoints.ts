@@ -6,13 +6,13 @@ import {CLOSURES, cuisineChoice, PLACE_LIMITS, placeDetailsSchema, reviewState} 
 
 export const EDIT_LIMITS = {note: 200, perDay: 30, moveMeters: 25_000} as const;
 
-/** What a diner can suggest, under the place's own names. A list is given whole, as the place should have it. */
+/** The fields that a diner can suggest changing. A list, such as the hours, replaces the whole stored list. */
 export const editableSchema = placeDetailsSchema.pick(['address', 'priceLevel', 'hours', 'amenities', 'lacks']).shape({
     name: line('The name', PLACE_LIMITS.name).min(1, 'Enter the place’s name.'),
     lat: latitude(),
     lng: longitude(),
     cuisines: array(cuisineChoice()).max(PLACE_LIMITS.cuisines, 'Choose at most ${max} cuisines.'),
-    /** Null says that it is open again. */
+    /** Null means that the place has reopened. */
     closure: choice(CLOSURES).nullable(),
 });
 export type Editable = InferType<typeof editableSchema>;

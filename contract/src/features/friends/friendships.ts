@@ -24,7 +24,7 @@ export type FriendRequest = InferType<typeof friendRequestSchema>;
 export const sentRequestSchema = object({id: id().required(), state: choice(['pending', 'accepted']).required()});
 export type SentRequest = InferType<typeof sentRequestSchema>;
 
-/** As an address comes out of a contact card, a link, or a keyboard that puts a space after each dot. */
+/** Extracts the address from a pasted contact or link, and removes spaces that a keyboard adds after dots. */
 function bareAddress(typed: string): string {
     return typed
         .replace(/^[^<>]*<([^<>]*)>$|^mailto:/, '$1')

@@ -12,9 +12,9 @@ export const feedItemSchema = postSchema.shape({
     kind: choice([...POST_KINDS, 'photos', 'sponsored']).required(),
     areaName: string().required(),
     place: placeCardSchema.required(),
-    /** A sponsored card's, and the same as its title. */
+    /** Set on sponsored cards only, where it equals the title. */
     headline: string(),
-    /** The newest few of `photoCount`. The item's id is the first one's. */
+    /** The newest few of `photoCount` photos. The item's id is the first photo's id. */
     photos: array(photoSummarySchema),
     photoCount: number(),
 });
@@ -23,7 +23,7 @@ export type FeedItem = InferType<typeof feedItemSchema>;
 export const tonightSpecialSchema = object({
     id: id().required(),
     title: string().required(),
-    /** The end of its day, when it names no end. */
+    /** The end of the day if the special has no end time. */
     endsAt: instant().required(),
     place: placeCardSchema.required(),
 });
@@ -32,7 +32,7 @@ export type TonightSpecial = InferType<typeof tonightSpecialSchema>;
 export const happeningOverviewSchema = object({
     /** On the area's clock. */
     today: object({date: calendarDate().required(), endsAt: instant().required()}).required(),
-    /** Today and the coming days, where they have something. */
+    /** The days, from today on, that have something in the feed. */
     markedDays: array(calendarDate().required()).required(),
     tonight: array(tonightSpecialSchema).required(),
 });
@@ -40,7 +40,7 @@ export type HappeningOverview = InferType<typeof happeningOverviewSchema>;
 
 const MOST_WEEKLY_DATES = 53;
 
-/** What a calendar entry holds of an event. */
+/** The details of an event that go into a calendar entry. */
 const scheduledEventSchema = postSchema.pick(['title', 'body']).shape({
     place: placeCardSchema.pick(['name', 'address']).required(),
     dates: array(object({startsAt: instant().required(), endsAt: instant().nullable().defined()})).required(),
@@ -83,11 +83,11 @@ export const happeningEndpoints = {
         access: 'signedIn',
         input: object({id: id().required()}),
         output: object({
-            /** Null when the post is held, hidden or unknown, which doesn't say that the place has called it off. */
+            /** Null when the post is held, hidden or unknown. That doesn't mean it was cancelled. */
             schedule: object({weekly: boolean().required(), starts: array(instant().required()).required()})
                 .nullable()
                 .defined(),
-            /** Null unless the post is an event that is on. */
+            /** Null unless the post is an event that is still going ahead. */
             event: scheduledEventSchema.nullable().defined(),
         }),
     },

@@ -3,7 +3,7 @@ import {calendarDate, id, line} from '../../fields';
 
 export const MAX_HEADLINE_LENGTH = 80;
 
-/** What a moderator fills in. Both dates count, on the area's clock. */
+/** What a moderator fills in. Both dates are inclusive, on the area's clock. */
 export const sponsoredCardFormSchema = object({
     restaurantId: id().label('The place').required('Choose a place.'),
     areaId: id().label('The area').required('Choose an area.'),

@@ -120,7 +120,7 @@ export const listsEndpoints = {
         access: 'signedIn',
         input: object({
             ...place,
-            /** For a removal that the person wasn't asked about, since their phone's copy may be out of date. */
+            /** Guards a removal made without confirmation, because the phone's copy may be out of date. */
             onlyOwnWithoutNote: boolean(),
         }),
     },

@@ -3,9 +3,9 @@ import {choice, id, instant, line, text} from '../../fields';
 import {personSchema} from '../../person';
 import {placeCardSchema} from '../places';
 
-/** What one person can add to all their lists together, and what one list can hold. Names count too. */
+/** The limit for one list, and for all that one person adds to lists. Unmatched imported names count too. */
 export const MAX_LISTED_PLACES = 10_000;
-/** Besides Saved places. As many again can be shared with a person. */
+/** Not counting Saved places. The same number again can be shared with a person. */
 export const MAX_LISTS = 200;
 export const MAX_LIST_MEMBERS = 50;
 export const MAX_LIST_NAME_LENGTH = 60;
@@ -14,7 +14,7 @@ const MAX_LISTED_NAME_LENGTH = 200;
 const MAX_LISTED_ADDRESS_LENGTH = 300;
 export const MAX_ENTRIES_AT_ONCE = 200;
 
-/** Everyone has this list, under the id of their own account. */
+/** Everyone has this list. Its id is their account's id. */
 export const SAVED_LIST_NAME = 'Saved places';
 
 const LIST_KINDS = ['saved', 'named', 'crew'] as const;
@@ -27,14 +27,14 @@ export const listSummarySchema = object({
     id: id().required(),
     kind: choice(LIST_KINDS).required(),
     name: string().required(),
-    /** A crew's list has none. */
+    /** Null for a crew's list. */
     owner: personSchema.nullable().defined(),
     mine: boolean().required(),
     placeCount: number().required(),
     nameCount: number().required(),
     /** 1 for a private list. */
     memberCount: number().required(),
-    /** By a moderator. Only its owner still sees it. */
+    /** A moderator has hidden the list, so only its owner sees it. */
     hidden: boolean().required(),
     changedAt: instant().required(),
 });
@@ -57,7 +57,7 @@ export type ListEntry = InferType<typeof listEntrySchema>;
 export const listedPlaceSchema = placeCardSchema.concat(listEntrySchema);
 export type ListedPlace = InferType<typeof listedPlaceSchema>;
 
-/** What an import didn't find. */
+/** An imported entry that matched no place. */
 export const listedNameSchema = listEntrySchema.shape({
     name: string().required(),
     address: string().nullable().defined(),
@@ -67,7 +67,7 @@ export type ListedName = InferType<typeof listedNameSchema>;
 export const listPinSchema = placeCardSchema.pick(['id', 'name', 'lat', 'lng']);
 export type ListPin = InferType<typeof listPinSchema>;
 
-/** Its name and address are as the imported file has them, since they tell whether it was imported before. */
+/** The name and address are kept as in the file, because they identify an entry that was imported before. */
 export const importedEntrySchema = listNoteFormSchema.shape({
     name: line('The name', MAX_LISTED_NAME_LENGTH).required('Each entry needs a name.'),
     address: line('The address', MAX_LISTED_ADDRESS_LENGTH).nullable(),

@@ -24,7 +24,7 @@ export type Topic = keyof typeof TOPIC_LABELS;
 
 export const TOPICS = Object.keys(TOPIC_LABELS) as Topic[];
 
-/** Each topic, and the answers that say more than yes. */
+/** Labels for each topic, and for the answers that are more specific than yes. */
 export const AMENITY_LABELS = {
     ...TOPIC_LABELS,
     vegetarian_only: 'All vegetarian',

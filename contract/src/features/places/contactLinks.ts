@@ -11,7 +11,7 @@ const SITES = new Map<string, Site>([
     ['youtube.com', {title: 'YouTube', icon: 'youtube'}],
 ]);
 
-/** The address is always shown too, so nobody is sent somewhere unawares. */
+/** The address is always shown too, so that people see where a link leads. */
 export function describeLink(url: string): Site & {subtitle: string} {
     const subtitle = url.replace(/^https?:\/\/(www\.)?|\/$/gi, '');
     const [host = ''] = subtitle.toLowerCase().split(/[/?#]/);

@@ -1,6 +1,6 @@
 import type {PlaceCard} from './place';
 
-/** Open data whose licence asks for credit wherever it is shown, with the flag that a card then has. */
+/** Open data whose licence requires credit, each with the card field that marks its use. */
 export const DATA_CREDITS = [
     {
         flag: 'fromOsm',

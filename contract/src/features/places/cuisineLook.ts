@@ -1,6 +1,6 @@
 import type {Cuisine} from './cuisines';
 
-/** The tiles of places that have no photo. They tell neighbouring rows apart and mean nothing more. */
+/** Tile colours for places with no photo. They only make neighbouring rows easier to distinguish. */
 export const TILE_TINTS = {
     violet: {light: {ink: '#5B45C2', ground: '#ECE8FB'}, dark: {ink: '#B9ABFF', ground: '#2B2450'}},
     peach: {light: {ink: '#B4501A', ground: '#FFEADB'}, dark: {ink: '#FFB68A', ground: '#40261A'}},

@@ -2,7 +2,7 @@ const METERS_PER_MILE = 1609.344;
 const FEET_PER_MILE = 5280;
 
 const toTens = (value: number) => Math.round(value / 10) * 10;
-// Every row of a list comes here, which is too often for Intl on a phone. Nowhere is far enough for a second comma.
+// Intl is too slow on a phone to call for every row. No distance is long enough to need a second comma.
 const toTenths = (value: number) => value.toFixed(1).replace(/\B(?=\d{3}\.)/, ',');
 
 /** Tens of feet under a tenth of a mile, or tens of metres under a kilometre. Beyond that, one decimal. */

@@ -14,10 +14,10 @@ const RATING_RANGE = 'The minimum rating must be a number from 1 to 5.';
 export const MAX_SEARCH_WORDS = 20;
 /** A search that finds fewer places than this says what its filters left out. */
 export const THIN_RESULT = 10;
-/** The most places that it counts for that. */
+/** The cap on the count of places that filters left out. */
 export const MAX_COUNTED = 5_000;
 
-/** What a filter can ask about, and a place may not tell. */
+/** The details that a filter can ask about and that may be unknown for a place. */
 export const DETAILS = ['hours', 'price', 'rating', 'amenities'] as const;
 export type Detail = (typeof DETAILS)[number];
 
@@ -25,7 +25,7 @@ export const searchText = () => line('A search', PLACE_LIMITS.name);
 
 export const placeSearchSchema = object({
     bbox: boundingBox().required('Say which map area to search, as west,south,east,north.'),
-    /** As people type it. Words that name a filter or the order count as one. */
+    /** The search text as typed. Words that name a filter or a sort order are applied as such. */
     q: searchText().test(
         'maxWords',
         `A search can have at most ${MAX_SEARCH_WORDS} words.`,
@@ -35,7 +35,7 @@ export const placeSearchSchema = object({
     openNow: boolean(),
     /** Takes the place of `openNow`. */
     openAt: instant(),
-    /** The same, as the clocks show it at the box's centre, for a caller that can't work with time zones. */
+    /** Like `openAt`, in local time at the box's centre, for callers that have no time zone data. */
     openAtLocal: string().test(
         'local time',
         '${path} must be a local time such as 2027-01-15T19:00.',
@@ -52,7 +52,7 @@ export const placeSearchSchema = object({
     cuisine: array(cuisineChoice()),
     /** All of these. */
     amenities: array(choice(AMENITIES).trim().lowercase().label('An amenity').required()),
-    /** Places that don't tell these details pass the filters on them. */
+    /** A place for which these details are unknown passes the filters on them. */
     unknown: array(choice(DETAILS).label('An unknown detail').required()),
     /** Asks for `goTo` and `leftOut` on the first page. */
     explain: boolean(),
@@ -78,7 +78,7 @@ export const leftOutSchema = object({
             detail: choice(DETAILS).required(),
             /** How many more would be listed with this detail in `unknown`. */
             count: number().required(),
-            /** None of the places that match the words tells this detail. */
+            /** This detail is unknown for every place that matches the words. */
             noneKnown: boolean().required(),
         }),
     ).required(),

@@ -12,7 +12,7 @@ export interface FactLists {
 interface Question {
     /** Names the topic in a form. */
     title: string;
-    /** The answer that says more than yes, and its word in a form. */
+    /** An answer that is more specific than yes, and its label in a form. */
     finer?: [fact: Amenity, word: string];
     /** The label of a place that lacks it. */
     no: string;
@@ -46,7 +46,7 @@ export const FACT_LABELS = {
     ...Object.fromEntries(TOPICS.map(topic => [lackOf(topic), QUESTIONS[topic].no])),
 } as Record<Fact, string>;
 
-/** For where a fact stands beside a tick or a cross. A cross beside "Cash only" would read as its opposite. */
+/** Labels to show beside a tick or a cross. A cross beside "Cash only" would mean the opposite. */
 export const MARKED_FACT_LABELS: Record<Fact, string> = {...FACT_LABELS, no_cards: 'No cards, cash only'};
 
 export const FACTS = Object.keys(FACT_LABELS) as Fact[];
@@ -76,7 +76,7 @@ export function answerTo(topic: Topic, facts: readonly Fact[]): Fact | undefined
     return facts.find(fact => topicOf(fact) === topic);
 }
 
-/** That answer as a form gives it, such as "Only". */
+/** The form's label for the answer to a topic, such as "Only". */
 export function wordFor(topic: Topic, facts: readonly Fact[]): string | undefined {
     return questionOn(topic).answers.find(([fact]) => fact === answerTo(topic, facts))?.[1];
 }
@@ -117,7 +117,7 @@ export function describeContradiction(facts: readonly Fact[]): string | undefine
     return one && `“${one}” and “${other}” can’t both be true.`;
 }
 
-/** What goes without saying, once the key is said. */
+/** The facts that each fact implies, which needn't be shown beside it. */
 const IMPLIED: Partial<Record<Fact, Fact[]>> = {
     vegan_only: ['vegetarian_only', 'vegetarian'],
     vegan: ['vegetarian'],
@@ -135,7 +135,7 @@ export function withoutImplied(facts: readonly Fact[]): Fact[] {
     return facts.filter(fact => !implied.includes(fact));
 }
 
-/** What most often settles whether a group can go, the most telling first. */
+/** The facts that most often decide whether a group can go, most important first. */
 const DECIDING: Fact[] = [
     'vegan_only',
     'vegetarian_only',
@@ -163,7 +163,7 @@ const DECIDING: Fact[] = [
     'wifi',
 ];
 
-/** What a row says of a place: its answers to the amenities that were asked for, then whatever else may decide. */
+/** The facts to show in a row: answers to the requested amenities first, then other deciding facts. */
 export function decidingFacts(facts: readonly Fact[] = [], wanted: readonly Amenity[] = []): Fact[] {
     const asked = wanted.flatMap(amenity => answerTo(topicOf(amenity), facts) ?? []);
     const told = withoutImplied(facts);

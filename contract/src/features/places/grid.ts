@@ -1,13 +1,13 @@
 import {boxAround, boxCenter, boxWidth, metersBetween, toRadians, type Box, type Point} from '../../geometry';
 
-/** About 250 m: the finest thing that the server learns of where someone is. */
+/** About 250 m. The server never learns a more precise position than this. */
 export const SEARCH_GRID_DEGREES = 0.0025;
 
 const NEARBY_HEIGHT_DEGREES = 0.03;
 // Further than anyone stands from their nearest grid point.
 const NEARBY_METERS = 300;
 
-// Binary fractions leave dust such as 40.712500000000006, which would tell apart two people in one cell.
+// Floating-point noise such as 40.712500000000006 would distinguish two people in one cell.
 const withoutDust = (value: number) => Number(value.toFixed(6)) + 0;
 
 function snap(degrees: number, step: number, round: (steps: number) => number): number {
@@ -25,7 +25,7 @@ export function snapBoxOutward(box: Box, step = SEARCH_GRID_DEGREES): Box {
     return edgesMetRoundTheGlobe ? [-180, snapped[1], 180, snapped[3]] : snapped;
 }
 
-/** The box to search round a position: square on the ground, and the same for everyone in one grid cell. */
+/** The box to search around a position. It is square on the ground, and equal for everyone in a grid cell. */
 export function nearbySearchBox(position: Point, heightDegrees = NEARBY_HEIGHT_DEGREES): Box {
     const center = nearestGridPoint(position);
     return snapBoxOutward(boxAround(center, heightDegrees, heightDegrees / Math.cos(toRadians(center.lat))));

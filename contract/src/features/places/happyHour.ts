@@ -20,7 +20,7 @@ function stretchFrom(schedule: Schedule, minute: number): [start: number, end: n
     return [start, start < Infinity ? nextChange(schedule, start) : Infinity];
 }
 
-/** The running or next happy hour, as far as the place is not closed for it. */
+/** The current or next happy hour, cut to the time when the place is open. */
 export function happyHourAt(schedule: Schedule, at: Date): HappyHour | undefined {
     const {timeZone, happySpans} = schedule;
     if (!happySpans?.length) {

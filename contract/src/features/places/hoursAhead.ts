@@ -5,14 +5,14 @@ import {coversDay, dateOfDay, lengthOfDates} from './namedDays';
 import {areHoursUnknown, placeDay, type Schedule} from './openState';
 
 const DAYS_WARNED_OF = 14;
-// Hours that hold for this long are a place's usual ones while they last.
+// A season of at least this many days counts as the place's usual hours while it lasts.
 const SETTLED_DAYS = 28;
 
 export const comingDaySchema = object({
     date: string().required(),
     /** Null `closes` is an open end. Left out when the day's hours are unknown. */
     spans: array(object({opens: clockTime().required(), closes: clockTime().nullable().defined()})),
-    /** `different` from the usual for that weekday; or perhaps so, for a `holiday` or because it `varies`. */
+    /** `different`: not the weekday's usual hours. `holiday` and `varies`: the hours may differ. */
     exception: choice(['different', 'holiday', 'varies']),
 });
 export type ComingDay = InferType<typeof comingDaySchema>;
@@ -22,7 +22,7 @@ export function isSettledOn(day: number, {dates, holidays}: HoursRule): boolean 
     return Boolean(dates?.from && !holidays && lengthOfDates(dates) >= SETTLED_DAYS && coversDay(dates, day));
 }
 
-/** From yesterday, whose night may still be running. Undefined for a place whose every week is the same. */
+/** Starts with yesterday, whose hours may run past midnight. Undefined if every week is the same. */
 export function comingDaysAt(schedule: Schedule, at: Date): ComingDay[] | undefined {
     const {timeZone, dated} = schedule;
     if (!dated) {

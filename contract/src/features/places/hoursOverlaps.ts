@@ -12,7 +12,7 @@ function opensDuring(later: HoursRow, earlier: HoursRow): boolean {
     return spansOfRow(earlier).some(([start, end]) => start <= opening && opening < end);
 }
 
-/** For hours that a person types, where an overlap is a slip. Open data has overlaps too, which `weekSpans` joins. */
+/** For typed hours, where an overlap is a mistake. Overlaps in open data are joined by `weekSpans` instead. */
 export function findOverlaps<Row extends HoursRow>(hours: readonly Row[]): Overlap<Row>[] {
     return hours.flatMap((earlier, at) =>
         hours.filter((later, other) => other !== at && opensDuring(later, earlier)).map(later => ({earlier, later})),

@@ -48,7 +48,7 @@ export interface Sitting {
 
 export interface HoursOfDay {
     sittings: Sitting[];
-    /** A rule closes the whole day, which is known even where the week isn't. */
+    /** A rule closes the whole day. This can be known even when the weekly hours aren't. */
     shut: boolean;
     doubt?: 'holiday' | 'varies';
 }
@@ -169,7 +169,7 @@ export function isSeason(rule: HoursRule): boolean {
     return opensPlace(rule) && !rule.holidays && rule.dates !== undefined && lengthOfDates(rule.dates) > 7;
 }
 
-/** A later rule wins, but nobody means winter hours to undo Christmas: a season moves ahead of what it would hide. */
+/** Later rules win, so a season is moved before the rules that it would override, such as Christmas Day. */
 export function seasonsFirst(rules: HoursRule[]): HoursRule[] {
     const ordered: HoursRule[] = [];
     for (const rule of rules) {
@@ -182,7 +182,7 @@ export function seasonsFirst(rules: HoursRule[]): HoursRule[] {
     return ordered;
 }
 
-/** The rules that still hold once somebody has given a whole new week, and nothing else. */
+/** The rules to keep when someone replaces only the weekly hours. */
 export function rulesBesideNewWeek({hours, hoursRules}: Hours): HoursRule[] {
     return hoursRules.filter(rule => !isWeekly(rule) && !(hours.length === 0 && isSeason(rule)));
 }

@@ -4,7 +4,7 @@ import type {Span} from './hoursRules';
 
 export const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'] as const;
 
-/** Words an HH:mm time. */
+/** Formats an HH:mm time for display. */
 export function formatClockTime(time: string): string {
     return formatMinuteOfDay(minuteOfDay(time));
 }
@@ -19,7 +19,7 @@ export function formatHoursRow({opens, closes}: Span): string {
     return opens === '00:00' ? 'Open 24 hours' : `24 hours from ${formatClockTime(opens)}`;
 }
 
-/** The same with one AM or PM where both ends share it: "4 – 10 PM". */
+/** Like `formatHoursRow`, with a single AM or PM if both ends share it: "4 – 10 PM". */
 export function formatSpanBriefly(span: Span): string {
     const text = formatHoursRow(span);
     return span.closes && span.opens < span.closes ? text.replace(/ ([AP]M)(?= – .* \1$)/, '') : text;
@@ -65,7 +65,7 @@ export function foldDays(days: readonly HoursLine[]): HoursLine[] {
     });
 }
 
-/** From Monday. */
+/** The week's lines, starting on Monday. */
 export function foldWeek(hours: WeekRows): HoursLine[] {
     const [sunday, ...otherDays] = describeWeek(hours, formatSpanBriefly);
     return foldDays([...otherDays, sunday!]);

@@ -6,7 +6,7 @@ const pointOf = ({lat, lng}: Point) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
 // In a geo: link brackets mark a label, and encodeURIComponent leaves them.
 const inLink = (name: string) => encodeURIComponent(name.replace(/[()]/g, ''));
 
-/** The way to a place, for each kind of maps app. None of them says where from. */
+/** A directions link for each kind of maps app. None includes a starting point. */
 export function directionsTo(place: NamedPoint) {
     const point = pointOf(place);
     return {
@@ -17,7 +17,7 @@ export function directionsTo(place: NamedPoint) {
     };
 }
 
-/** A search for a place's name, round its position. */
+/** Links that search for a place's name near its position. */
 export function mapSearchFor(place: NamedPoint) {
     const [point, name] = [pointOf(place), inLink(place.name)];
     return {apple: `https://maps.apple.com/?q=${name}&sll=${point}`, geo: `geo:${point}?q=${name}`};

@@ -33,7 +33,7 @@ export function easterIn(year: number): number {
     return fullMoon + 7 - weekdayOfDay(fullMoon);
 }
 
-/** The day twice over. One that its month lacks, such as February 30, gives a period that ends before it starts. */
+/** A period of one day. A day that doesn't exist, such as February 30, gives one that ends before it starts. */
 function findDay(named: NamedDay, inYear: number, inMonth = 1): Period {
     const {year = inYear, shift = 0} = named;
     if ('easter' in named) {
@@ -81,7 +81,7 @@ const periodsByYear = new WeakMap<Dates, {year: number; periods: Period[]}>();
 
 export function coversDay(dates: Dates, day: number): boolean {
     const year = yearOfDay(day);
-    // Looking for the end of a season asks about each day in turn.
+    // Cached, because finding the end of a season calls this for each day in turn.
     if (periodsByYear.get(dates)?.year !== year) {
         periodsByYear.set(dates, {year, periods: periodsWithin(dates, year)});
     }

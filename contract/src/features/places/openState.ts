@@ -22,7 +22,7 @@ export type Closure = (typeof CLOSURES)[number];
 
 export const openStateSchema = object({
     isOpen: boolean().required(),
-    /** The next moments at which that flips. None if it never closes. */
+    /** The next times at which the place opens or closes. Empty if it never closes. */
     changes: array(
         object({
             at: instant().required(),
@@ -30,7 +30,7 @@ export const openStateSchema = object({
             day: string().required(),
             /** "2 AM", or "late" where the place names no closing time and `at` is a guess. */
             time: string().required(),
-            /** With such a guess, the time at which the place opens. */
+            /** The opening time. Set only when the closing time is a guess. */
             openFrom: string(),
         }),
     ).required(),
@@ -92,7 +92,7 @@ export function openStateAt(schedule: Schedule, at: Date): OpenState | null {
     return doubt ? {...state, doubt} : state;
 }
 
-/** Tells a closure from unknown hours, for a place that has no open state. */
+/** Distinguishes a closure from unknown hours, for a place that has no open state. */
 export function closureAt({timeZone, dated, closedForGood}: Schedule, at: Date): Closure | undefined {
     if (closedForGood) {
         return 'permanent';
@@ -121,7 +121,7 @@ export function areHoursUnknown(schedule: Schedule, at: Date): boolean {
     return !closureAt(schedule, at) && !isOpenIn(schedule, minute) && nextChange(schedule, minute) === Infinity;
 }
 
-/** `isOpenFor` as a promise, which a guess can't support. */
+/** Like `isOpenFor`, but returns `unknown` when the hours are missing or uncertain. */
 export function hoursDuring(schedule: Schedule, from: Date, minutes: number): 'open' | 'closed' | 'unknown' {
     const [first, last] = [minuteOf(from), minuteOf(from) + minutes - 1];
     const inDoubt = doubtAt(schedule, first) || (isOpenIn(schedule, first) && doubtAt(schedule, last));

@@ -15,7 +15,7 @@ export interface OpenStatus {
     kind: 'open' | 'closed' | 'unknown' | 'outdated';
     /** The chip's words. */
     label: string;
-    /** What follows them: "until 2 AM", "from 5 PM", "opens at 5 PM", "opens Tue at 5 PM", "opens May 1 at noon". */
+    /** Follows the label: "until 2 AM", "from 5 PM", "opens at 5 PM", "opens Tue at 5 PM", "opens May 1 at noon". */
     detail?: string;
     /** The label is a caution, and neither a plain yes nor a plain no. */
     warns?: boolean;
@@ -61,7 +61,7 @@ export function describeOpenState(state: OpenState | null, at: Date, soonMinutes
     return {kind: status.kind, label: DOUBT_LABELS[reason], warns: true};
 }
 
-/** With `then`, it speaks of the time that a search asked about, where the card has an answer for one. */
+/** With `then`, describes the time that the search asked about, if the card has a state for it. */
 export function openStatusOf(
     {openState, openStateThen, closure}: Pick<PlaceCard, 'openState' | 'openStateThen' | 'closure'>,
     now: Date,

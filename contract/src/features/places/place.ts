@@ -35,9 +35,9 @@ export const placeCardSchema = object({
     ratingAvg: number().required(),
     ratingCount: number().required(),
     featured: boolean().required(),
-    /** Whether showing it calls for OpenStreetMap's credit. */
+    /** Whether OpenStreetMap must be credited where the place is shown. */
     fromOsm: boolean().required(),
-    /** Likewise for Overture's. Left out when it doesn't. */
+    /** Whether Overture must be credited. Left out when false. */
     fromOverture: boolean(),
     /** The owner's first, then the newest from diners. */
     photos: array(photoSummarySchema).required(),
@@ -45,7 +45,7 @@ export const placeCardSchema = object({
     openState: openStateSchema.nullable().defined(),
     /** Set when the place is closed with no known time of reopening. */
     closure: choice(CLOSURES),
-    /** The one that is running, or else the next. */
+    /** The current happy hour, or else the next. */
     happyHour: happyHourSchema.optional().default(undefined),
     /** As of the time that was asked about, if any. */
     openStateThen: openStateSchema.nullable().optional().default(undefined),

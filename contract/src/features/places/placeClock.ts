@@ -12,7 +12,7 @@ export const isoText = (minute: number) => new Date(minute * MS_PER_MINUTE).toIS
 
 type OffsetOf = (timeZone: string, minute: number) => number;
 
-// A look-up goes through Intl, which costs more than all the rest of a search result, so each day's are remembered.
+// Offsets are cached by day, because a look-up through Intl costs more than the rest of a search result.
 const offsetsByZoneAndDay = new Map<string, Map<number, {before: number; changesAt: number; after: number}>>();
 
 function lookUpOffset(timeZone: string, minute: number): number {

@@ -11,14 +11,14 @@ export type PlaceHours = Pick<Place, 'hours' | 'today' | 'comingDays' | 'openSta
 
 type Day = Partial<ComingDay> & {name: string};
 
-/** What stands in place of the week, by the reason that there is none. */
+/** What to show instead of the weekly hours, for each reason that there are none. */
 export const WITHOUT_HOURS = {
     unknown: {title: 'No hours listed', subtitle: 'Check with the restaurant before you go.'},
     temporary: {title: 'No reopening time listed', subtitle: 'Check with the restaurant before you go.'},
     permanent: {title: 'This place no longer opens', subtitle: undefined},
 };
 
-// The phone has no time zones, so its reading of the place's clock is this far out on the night when the clocks change.
+// The phone has no time zone data, so its idea of the place's time can be off by this much when clocks change.
 const CLOCK_CHANGE_MINUTES = 60;
 
 /** Since the start of the day on which the place was loaded, which may be days ago. */

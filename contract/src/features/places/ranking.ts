@@ -36,7 +36,7 @@ export function promoteFeatured<T extends {featured: boolean}>(nearestFirst: rea
     return ranked.map(({place}) => place);
 }
 
-/** Nearest first, ties by id, and then featured places promoted. By rating, the nearer of equals, and none promoted. */
+/** By distance: ties go by id, and featured places are promoted. By rating: ties go to the nearer place. */
 export function rankPlaces<T extends Point & Rated & {id: string; featured: boolean}>(
     places: readonly T[],
     from: Point,

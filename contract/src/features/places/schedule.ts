@@ -2,7 +2,7 @@ import {MINUTES_PER_DAY, MINUTES_PER_WEEK, type WeekSpan} from './hours';
 import {hoursOn, type DatedHours, type Sitting} from './hoursRules';
 import {dayOfMinute, localMinuteAt, minuteOfWeek, steadyUntil} from './placeClock';
 
-// Whatever comes every year comes within this many days, Easter too.
+// Every yearly date, even Easter, recurs within this many days.
 const DAYS_IN_SIGHT = 400;
 
 /** When a place is open. The functions that take one work with time zones, so only the server calls them. */
@@ -26,7 +26,7 @@ function sittingsOn(dated: DatedHours, day: number): Sitting[] {
     }));
 }
 
-/** Those that open on the day of a local minute, or on the day before. */
+/** The sittings that start on the day of `local` or the day before. */
 export function sittingsRound({dated}: Schedule, local: number): Sitting[] {
     return dated ? [-1, 0].flatMap(days => sittingsOn(dated, dayOfMinute(local) + days)) : [];
 }

@@ -67,13 +67,13 @@ export const LINKING_WORDS = new Set(
     'the a an and n or with that which is are has have for of in on at near around'.split(' '),
 );
 
-/** What people say of any place to eat. Alone, one of these asks for them all. */
+/** General words for any place to eat. A search for one of them alone lists every place. */
 export const ANY_PLACE = [
     ...'restaurant restaurants food places somewhere nearby'.split(' '),
     ...['near me', 'near here', 'around me', 'around here', 'close to me', 'close by', 'to eat'],
 ];
 
-/** Words that tell nothing beside others. Alone, they may be a name: The Spot. */
+/** Words that are ignored beside other words. On their own they may be a name, such as The Spot. */
 export const FILLER_WORDS = new Set([
     ...LINKING_WORDS,
     ...'place spot spots shop shops joint cuisine open please lunch dinner today tonight'.split(' '),

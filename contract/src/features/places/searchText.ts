@@ -65,7 +65,7 @@ function partsOf(text: string): Part[] {
         const key = keyOf(length);
         const meaning = MEANING_OF.get(key);
         const before = parts[parts.length - 1]?.key ?? '';
-        // "The Patio" is a name, and "no alcohol" doesn't ask for it.
+        // "The Patio" is a name and "no alcohol" is a negation, so neither sets a filter.
         const isMeant = !NEGATIONS.includes(before) && !(before === 'the' && meaning?.filter.amenities);
         const words = left.splice(0, length);
         parts.push({key, start: words[0]!.start, end: words[length - 1]!.end, meaning: isMeant ? meaning : undefined});
@@ -73,7 +73,7 @@ function partsOf(text: string): Part[] {
     return parts;
 }
 
-/** The linking words before each part go with it, and so do any that would be left at the start. */
+/** Also removes the linking words before each removed part, and any that would be left at the start. */
 function textWithout(text: string, parts: Part[], isCut: (part: Part) => boolean): string {
     const cut = parts.map(isCut);
     const links = (index: number) => LINKING_WORDS.has(parts[index]?.key ?? '');
@@ -109,11 +109,11 @@ export function isFillerWord(word: string): boolean {
     return !isTelling({key: word});
 }
 
-/** The one reading of what someone typed, for the server and every search field. */
+/** Parses search text. The server and every search field share it, so that they agree. */
 export function readSearchText(text: string): SearchReading {
     const parts = partsOf(text);
     const typed = ({start, end}: Span) => text.slice(start, end);
-    // A&W has no article.
+    // The A in "A&W" is not an article.
     const isInitial = ({key, end}: Part) => key === 'a' && AFTER_AN_INITIAL.test(text.slice(end));
     const isAllFiller = parts.every(({key}) => FILLER_WORDS.has(key));
     return {
@@ -125,7 +125,7 @@ export function readSearchText(text: string): SearchReading {
     };
 }
 
-/** "Thai resta" and "gluten fr", with the filler or the filter's phrase that they stop in typed to its end. */
+/** Completes a half-typed filler word or filter phrase at the end of the text: "Thai resta", "gluten fr". */
 export function withPhraseFinished(text: string): string {
     for (const {start} of wordsIn(text).slice(-LONGEST_PHRASE)) {
         const begun = spelling(text.slice(start));
@@ -144,7 +144,7 @@ export function withoutChips(text: string, labels?: readonly string[]): string {
     );
 }
 
-/** Adds the filters and the order that the text names. Amenities add up, and otherwise what was chosen outright wins. */
+/** Adds the filters and sort order that the text names. Amenities are combined; otherwise explicit choices win. */
 export function withTypedFilters<S extends TypedFilter & Pick<PlaceSearch, 'q'>>(
     search: S,
     chips = readSearchText(search.q ?? '').chips,

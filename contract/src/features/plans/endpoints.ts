@@ -39,7 +39,7 @@ export const plansEndpoints = {
         input: mealTimeSchema.shape({
             restaurantIds: distinctIds().max(MAX_NAMED_CANDIDATES, 'Ask about at most ${max} places.'),
             withSaved: boolean(),
-            /** Given, those are the 200 in any of your lists that are nearest the first named place, or else its centre. */
+            /** If set, "saved" means your 200 listed places nearest the first named place, or the box's centre. */
             bbox: boundingBox(),
         }),
         output: object({places: array(planCandidateSchema).required()}),
@@ -52,15 +52,15 @@ export const plansEndpoints = {
         access: 'signedIn',
         input: planChoicesSchema.shape({
             startsAt: instant().required('Choose a time.'),
-            /** Those to choose from, `startsAt` among them. */
+            /** The times to choose from, including `startsAt`. */
             times: mealTimes,
             closesAt: instant(),
             clientId: id(),
-            /** The organiser's own. */
+            /** The organiser's own needs. */
             needs: needsFormSchema.optional().default(undefined),
         }),
         output: onePlan.shape({
-            /** The plan is that of an earlier request with this clientId, and the rest of the input was not used. */
+            /** An earlier request with this clientId already made the plan. The rest of the input was ignored. */
             repeated: boolean(),
         }),
         status: 201,

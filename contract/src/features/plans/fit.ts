@@ -24,7 +24,7 @@ function checkTopic({facts = []}: KnownOfPlace, topic: NeedTopic): FitNote {
         return {fit: 'unknown', label: `${NEED_LABELS[topic]} unknown`};
     }
     const verdict = verdictOf(answer);
-    // One step stops some wheelchairs and not others.
+    // Partial access counts as unknown, because one step stops some wheelchairs but not others.
     return {fit: verdict === 'partly' ? 'unknown' : verdict, label: FACT_LABELS[answer]};
 }
 

@@ -10,7 +10,7 @@ const TOO_FEW_PLACES = 'Choose a place.';
 const NO_TITLE = 'Give the plan a title.';
 const NOBODY_CHOSEN = 'Choose a friend to invite.';
 
-// A list's transform runs before its items have been put in small letters.
+// Yup runs a list's transform before it lower-cases the items.
 const withoutRepeats = (ids: unknown[]) => [...new Set(ids.map(given => String(given).toLowerCase()))];
 
 export function distinctIds() {

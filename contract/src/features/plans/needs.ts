@@ -15,7 +15,7 @@ export type NeedTopic = keyof typeof NEED_LABELS;
 
 export const NEED_TOPICS = Object.keys(NEED_LABELS) as NeedTopic[];
 
-/** The dearest level would rule nothing out. */
+/** The highest price level is left out, because it would exclude nothing. */
 export const PRICE_CEILINGS: number[] = PRICE_LEVELS.slice(0, -1);
 
 /** How long a crew keeps the needs of someone whom its leader removed. */
@@ -40,7 +40,7 @@ export function hasNeeds(needs: Needs | null | undefined): boolean {
     return Boolean(needs?.amenities.length || needs?.maxPrice);
 }
 
-/** What a place must meet to suit them all. It keeps no trace of who gave what, in which order, or how many did. */
+/** Combines everyone's needs. The result doesn't reveal who gave which, in what order, or how many people did. */
 export function poolNeeds(all: readonly (NeedsForm | null | undefined)[]): Needs {
     return {
         amenities: NEED_TOPICS.filter(topic => all.some(needs => needs?.amenities?.includes(topic))),
@@ -52,7 +52,7 @@ export function formatCeiling(maxPrice: number | null): string {
     return maxPrice ? `Up to ${formatPriceLevel(maxPrice)}` : 'Any price';
 }
 
-/** "Vegan · Step-free · Up to $$", for their owner's eyes alone. */
+/** "Vegan · Step-free · Up to $$". Show it only to the person whose needs these are. */
 export function formatNeeds({amenities, maxPrice}: Needs): string {
     return [...amenities.map(topic => NEED_LABELS[topic]), ...(maxPrice ? [formatCeiling(maxPrice)] : [])].join(' · ');
 }

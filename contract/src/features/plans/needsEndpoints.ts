@@ -4,11 +4,11 @@ import {id} from '../../fields';
 import {needsFormSchema, needsSchema} from './needs';
 
 const appliedNeedsSchema = object({
-    /** All of them together, since two phones may have applied different ones. */
+    /** All applied needs combined, because two phones may have applied different ones. */
     needs: needsSchema.required(),
-    /** The coming plans to which they were applied one by one. */
+    /** The number of upcoming plans to which needs were applied directly. */
     planCount: number().required(),
-    /** `name` is null for a crew from which the person was lately removed. */
+    /** `name` is null for a crew from which the person was recently removed. */
     crews: array(
         object({id: id().required(), name: string().nullable().defined(), needs: needsSchema.required()}),
     ).required(),

@@ -102,7 +102,7 @@ const planVoterSchema = personSchema.shape({
     rsvp: rsvpSchema.nullable().defined(),
     /** Has yet to vote or, once voting has closed, to say whether they are coming. */
     awaited: boolean().required(),
-    /** Has been nudged about that. */
+    /** Has been nudged for the answer that is awaited. */
     nudged: boolean().required(),
 });
 export type PlanVoter = InferType<typeof planVoterSchema>;
@@ -111,7 +111,7 @@ const planGuestSchema = planVoterSchema.shape({inThread: boolean().required()});
 export type PlanGuest = InferType<typeof planGuestSchema>;
 
 const joinRequestSchema = personSchema.shape({
-    /** A guest who may be the same person: the one whose personal link they opened, or else a namesake. */
+    /** A guest who may be the same person: the one whose personal link they opened, or one with the same name. */
     likelyGuestId: id().nullable().defined(),
 });
 export type JoinRequest = InferType<typeof joinRequestSchema>;
@@ -145,14 +145,14 @@ export const planSummarySchema = mealStartSchema.shape({
     crew: object({id: id().required(), name: string().required()}).nullable().defined(),
     /** Those who are going, with the people whom they bring. */
     headcount: number().required(),
-    /** A plan that began with one place has it from the start, also while its time is voted on. */
+    /** Set from the start in a plan that began with one place, even while its time is being voted on. */
     winnerId: id().nullable().defined(),
     winnerName: string().nullable().defined(),
-    /** Everyone, also guests and the members whom the viewer has blocked, who aren't in `members`. */
+    /** Counts everyone, including guests and blocked members, who aren't in `members`. */
     voterCount: number().required(),
-    /** Those who are in any count. Like the counts, these two stay as they were when voting closed. */
+    /** How many people have a vote in any tally. This and `voterCount` are frozen when voting closes. */
     votedCount: number().required(),
-    /** These four speak of the viewer. */
+    /** This field and the next three describe the viewer. */
     isOrganiser: boolean().required(),
     hasVoted: boolean().required(),
     myRsvp: rsvpSchema.nullable().defined(),
@@ -162,11 +162,11 @@ export type PlanSummary = InferType<typeof planSummarySchema>;
 
 export const planSchema = planSummarySchema.shape({
     note: string().nullable().defined(),
-    /** That of the place with which the plan began. */
+    /** The time zone of the place with which the plan began. */
     timeZone: string().required(),
-    /** Those on offer, earliest first. Once voting has closed, the plan may be moved to any other. */
+    /** The times on offer, earliest first. After voting closes, the plan may be moved to any other time. */
     times: array(planTimeSchema).required(),
-    /** Also when none of them suits the viewer. */
+    /** True even if the viewer answered that no time suits them. */
     hasAnsweredTimes: boolean().required(),
     /** Those who may come, with the people whom they would bring. */
     maybeCount: number().required(),
@@ -186,9 +186,9 @@ export const planSchema = planSummarySchema.shape({
     /** The organiser chose the winner, so the tally may favour another place. */
     winnerPicked: boolean().required(),
     runnerUpId: id().nullable().defined(),
-    /** It led when voting closed, but was known not to suit someone. Null once the organiser has picked. */
+    /** The place that led the vote but didn't meet someone's needs. Null once the organiser has picked. */
     passedOverId: id().nullable().defined(),
-    /** Those that the viewer applied to this plan, or else to its crew. */
+    /** The needs that the viewer applied to this plan, or else to its crew. */
     myNeeds: needsSchema.nullable().defined(),
 });
 export type Plan = InferType<typeof planSchema>;

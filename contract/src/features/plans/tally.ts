@@ -59,8 +59,8 @@ function rankOpen<T extends Contender>(places: readonly T[]): T[] {
 }
 
 /**
- * The place that would win now. It has a Yes or a Fine, and isn't known to be closed at every time on offer. One that is
- * known not to suit someone comes last, and can't win beside one that suits everyone, even if nobody likes that.
+ * The place that would win now. It needs a Yes or a Fine, and must not be closed at every time on offer. A place that
+ * fails someone's needs ranks last, and can't win while another suits everyone, even one that nobody voted for.
  */
 export function leaderOf<T extends Contender>(places: readonly T[]): T | undefined {
     const open = rankOpen(places);
@@ -68,7 +68,7 @@ export function leaderOf<T extends Contender>(places: readonly T[]): T | undefin
     return liked.find(({fit}) => fit !== 'no') ?? (open.some(({fit}) => fit === 'yes') ? undefined : liked[0]);
 }
 
-/** The place that would win but for someone's needs. */
+/** The place that would win if nobody had needs. */
 export function passedOverIn<T extends Contender>(places: readonly T[]): T | undefined {
     const favourite = rankOpen(places).find(isLiked);
     return favourite === leaderOf(places) ? undefined : favourite;

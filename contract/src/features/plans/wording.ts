@@ -88,7 +88,7 @@ function daysUntil(meal: DateTime, now: Date): number {
     return dayOfMinute(localMinuteOf(meal.toJSDate(), meal)) - dayOfMinute(localMinuteOf(now, meal));
 }
 
-/** Undefined for a meal on another day. One just after the coming midnight is still tonight. */
+/** Undefined for a meal on another day. A meal just after the coming midnight still counts as tonight. */
 function nameToday(meal: DateTime, now: Date): string | undefined {
     const days = daysUntil(meal, now);
     if (days === 0) {
@@ -98,7 +98,7 @@ function nameToday(meal: DateTime, now: Date): string | undefined {
     return days === 1 && meal.hour < MORNING_HOUR && lastNightIsOver ? 'Tonight' : undefined;
 }
 
-/** "7:15 PM". Like all of these, it is by the places' clock wherever the reader is. */
+/** "7:15 PM". Meal times are always in the places' time zone, wherever the reader is. */
 export function formatMealClock(start: MealStart): string {
     const {hour, minute} = localStartOf(start);
     return formatMinuteOfDay(hour * 60 + minute);
@@ -142,7 +142,7 @@ export function formatTimeChoice(start: MealStart, now: Date): string {
     return `${day} ${formatMealClock(start)}`;
 }
 
-/** A place's hours for the meal, or for all the times while there is a choice. Open at only some counts as unknown. */
+/** A place's hours for the meal, or for every time on offer. Open at only some times counts as unknown. */
 export function describeMealHours(
     {mealHours, hoursByTime}: Pick<BallotPlace, 'mealHours' | 'hoursByTime'>,
     plan: Pick<Plan, 'state' | 'times'>,

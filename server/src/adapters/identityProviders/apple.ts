@@ -17,7 +17,7 @@ function readPrivateKey(pem = ''): KeyObject {
     return key;
 }
 
-/** Apple's client secret is a token that we sign. A new one for each call means that none ever runs out. */
+/** Apple's client secret is a token that we sign. Each call signs a new one, so it never expires in use. */
 function signedSecret({APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY}: AppleSettings): ClientAuth {
     const key = readPrivateKey(APPLE_PRIVATE_KEY);
     return async ({issuer}, {client_id}, body) => {

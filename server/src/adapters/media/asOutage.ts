@@ -1,6 +1,6 @@
 /**
- * A write that fails is the store's fault and never the photo's. So its error, which keeps its code and message, is
- * marked as the S3 client marks a store that is unavailable, and the phone is told to try again later.
+ * A failed write is the store's fault, not the photo's. This marks the error as the S3 client marks an outage, so
+ * that the phone is asked to try again later.
  */
 export function asOutage(error: Error): never {
     throw Object.assign(error, {$metadata: {httpStatusCode: 503}});

@@ -4,7 +4,7 @@ import {dirname, join} from 'node:path';
 import type {MediaStore} from '.';
 import {asOutage} from './asOutage';
 
-// Photos that wait or were rejected are not for the machine's other users.
+// Other users of the machine must not read pending or rejected photos.
 const PRIVATE = 0o750;
 
 function unlessMissing<T>(reading: Promise<T>): Promise<T | undefined> {

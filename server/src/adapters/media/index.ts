@@ -6,7 +6,7 @@ export interface MediaStore {
     /** Resolves once the whole file is durable. */
     put(key: string, bytes: Buffer): Promise<void>;
     get(key: string): Promise<Buffer | undefined>;
-    /** Removing what is not there is no error. */
+    /** Succeeds even if the file doesn't exist. */
     remove(key: string): Promise<void>;
 }
 

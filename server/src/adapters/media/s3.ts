@@ -13,13 +13,13 @@ function ifDenied<T>(recover: () => Promise<T>) {
     return (error: Error) => (error.name === 'AccessDenied' ? recover() : Promise.reject(error));
 }
 
-/** `s3://[KEY:SECRET@]bucket[/prefix][?endpoint=URL&region=NAME]`; without a key or region, the AWS_* variables serve. */
+/** `s3://[KEY:SECRET@]bucket[/prefix][?endpoint=URL&region=NAME]`. The key and region default to AWS_* variables. */
 export function createS3Store({hostname, pathname, username, password, searchParams}: URL): MediaStore {
     const endpoint = searchParams.get('endpoint') ?? undefined;
     const client = new S3({
         endpoint,
         forcePathStyle: Boolean(endpoint),
-        // The client reads its variable only when it is given no fallback.
+        // The client ignores AWS_REGION once it is given a region, so read the variable here.
         region: searchParams.get('region') || process.env.AWS_REGION || 'us-east-1',
         followRegionRedirects: true,
         credentials: username
@@ -47,7 +47,7 @@ export function createS3Store({hostname, pathname, username, password, searchPar
         }
     }
 
-    /** To whoever may not list the bucket, a missing file is denied too. Only a file that exists tells the two apart. */
+    /** Without list permission, S3 reports a missing file as denied. Reading a file that exists shows which it is. */
     async function requireReadAccess(): Promise<undefined> {
         await read(PROBE_KEY).catch(ifDenied(() => put(PROBE_KEY, Buffer.from(PROBE_KEY)).then(() => read(PROBE_KEY))));
     }
@@ -68,7 +68,7 @@ export function createS3Store({hostname, pathname, username, password, searchPar
         put,
         get: key => read(key).catch(ifDenied(requireReadAccess)),
         async remove(key) {
-            // A versioned bucket only covers the file with a marker.
+            // A versioned bucket keeps the file and only adds a delete marker.
             const {DeleteMarker} = await client.deleteObject(locate(key), deadline());
             if (DeleteMarker) {
                 await eraseVersions(key).catch(

@@ -31,7 +31,7 @@ const NTH_WEEKDAY = new RegExp(
     `^(?:(${ORDINALS.join('|')}|[1-5](?:st|nd|rd|th)) )?(last )?(${WEEKDAY}) (?:of|in) (.+)$`,
 );
 
-// The commas of "Friday, Dec 24, 2027" part no dates.
+// The commas in "Friday, Dec 24, 2027" don't separate dates.
 const BETWEEN_DATES = new RegExp(
     String.raw`,? and | ?[&;] ?|(?<!(?<!good |easter )${WEEKDAY}),(?! ?\d{4}(?![-/.]\d)) ?`,
 );
@@ -148,7 +148,7 @@ const inYear = (day: NamedDay, year?: number): NamedDay => {
     return dated;
 };
 
-/** With no year typed, they are the ones that are running or come next. */
+/** Dates without a year mean the current or next occurrence. */
 function settleYears(from: NamedDay, to: NamedDay | undefined, today: string): Dates {
     const lastDayFrom = (year: number) => periodsFrom({from: inYear(from), to: to && inYear(to)}, year)[0]![1];
     const thisYear = Number(today.slice(0, 4));
@@ -187,7 +187,7 @@ function readDates(text: string, yearly: boolean, whereabouts: Whereabouts): Dat
     return yearly ? {from: inYear(from), ...(to && {to: inYear(to)})} : settleYears(from, to, whereabouts.today);
 }
 
-/** Days as people type them: "Dec 24, 25", "Aug 1-15", "May to September, Mon-Fri", "Good Friday", "public holidays". */
+/** Reads typed days: "Dec 24, 25", "Aug 1-15", "May to September, Mon-Fri", "Good Friday", "public holidays". */
 export function readRuleDays(typed: string, yearly: boolean, whereabouts: Whereabouts): RuleDays[] {
     if (typed.length > MAX_LENGTH) {
         throw unreadable(HOW_TO_WRITE);

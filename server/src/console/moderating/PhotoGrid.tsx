@@ -35,7 +35,7 @@ function Tile({photo}: {photo: Photo}): ReactElement {
     );
 }
 
-/** console.js gives it its keys. */
+/** console.js adds the keyboard shortcuts. */
 export function PhotoGrid({photos}: {photos: Photo[]}): ReactElement {
     return (
         <Form className="photo-queue">

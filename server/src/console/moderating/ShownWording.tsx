@@ -3,7 +3,7 @@ import type {WordingCheck} from '../../features/moderation';
 import {textOf, versionOf} from '../parsers/values';
 import type {RequestContext} from '../requestContext';
 
-/** Has a form say which wording its moderator had before them. */
+/** A hidden field that records which version of the text the moderator saw. */
 export function ShownWording({wording}: {wording?: string}): ReactElement {
     return <input type="hidden" name="version" value={versionOf({wording})} />;
 }

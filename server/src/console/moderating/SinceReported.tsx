@@ -18,7 +18,7 @@ export function reportedPhotoId({present, reports}: ReportGroup): string | undef
     return photoId && reports.some(({copyPhotoKey}) => copyPhotoKey === copyKey(photoId)) ? photoId : undefined;
 }
 
-/** A decision to hide a rating outlasts it, and holds its author's next one. */
+/** If a hidden rating is deleted, its author's next rating of the place is held for review. */
 export function holdsNextRating({present, targetType, targetHidden}: ReportGroup): boolean {
     return !present && targetHidden && targetType === 'rating';
 }

@@ -58,7 +58,7 @@ function Joined({user}: {user: UserRow}): ReactElement {
     );
 }
 
-/** An address finds its account, but none is shown: moderators have no need to browse them. */
+/** Moderators can search by e-mail address, but addresses are never shown. */
 export async function finder({context, actor, query, paging}: RequestContext): Promise<ReactElement> {
     const text = parse(searchText, textOf(query, 'who'));
     const page = await findAccounts(context, actor, text, paging);

@@ -12,7 +12,7 @@ const REJECT = {rejected: {label: 'Reject', look: 'danger'}} as const;
 
 const domainOf = (email: string) => email.split('@').at(-1);
 
-/** The account's address is the only proven one, and stays private, so moderators are told how the two compare. */
+/** Only the account's address is verified, and it is private, so moderators see only how the two compare. */
 function AddressProof({claim: {accountEmail, businessEmail}}: {claim: PendingClaim}): ReactElement {
     if (accountEmail === businessEmail) {
         return <span className="chip good">Verified</span>;

@@ -15,7 +15,7 @@ const OPEN_END =
 type Role = 'start' | 'end';
 
 const twinOf = (minute: number) => (minute + NOON) % MINUTES_PER_DAY;
-/** As an end, the hour after midnight comes last. */
+/** As an end time, midnight to 1 AM counts as the end of the day. */
 const asEnd = (minute: number) => (minute < ONE_AM ? minute + MINUTES_PER_DAY : minute);
 
 /** The minutes of the day that a typed time may mean, the literal reading first. */
@@ -46,7 +46,7 @@ export function readTime(text: string): TypedTime {
         : {text, readings: [literal, twinOf(literal)]};
 }
 
-/** In "17:00–10:30" and "05:00–10 PM" the writer may have changed clocks half-way. */
+/** Handles spans that mix the 12-hour and 24-hour clocks, such as "17:00–10:30" and "05:00–10 PM". */
 function readingsAcrossClocks({readings: [literal], clock}: TypedTime, role: Role, known: number): number[] {
     const twin = twinOf(literal);
     const twinFits = role === 'start' ? clock === 24 && twin < known : literal < known && asEnd(twin) > known;
@@ -76,7 +76,7 @@ function mayMixUpTwelves({isTwelveSharp, readings: [minute]}: TypedTime, role: R
     return Boolean(isTwelveSharp && isOddEnd && other?.readings.some(reading => reading > NOON));
 }
 
-/** Gives HH:mm. The span's other end can tell morning from evening, as in "5–10 PM" or "11:00–22:00". */
+/** Returns HH:mm. The span's other end can decide between AM and PM, as in "5–10 PM" or "11:00–22:00". */
 export function settleTime(time: TypedTime, role: Role, other?: TypedTime): string {
     if (mayMixUpTwelves(time, role, other)) {
         throw unreadable(`“${time.text.trim()}” could be noon or midnight. Write “noon” or “midnight”.`);
@@ -116,7 +116,7 @@ export function readDayHours(typed: string): ClosingSpan[] {
     return spansIn(typed).map(readSpan);
 }
 
-/** The same, with open ends too: "from 5pm", "5pm till late", "17:00+". */
+/** Like `readDayHours`, but also accepts open ends: "from 5pm", "5pm till late", "17:00+". */
 export function readDaySpans(typed: string): Span[] {
     return spansIn(typed.replace(/\+$/, ' onwards')).map(text => {
         const [, from, time = '', open] = OPEN_END.exec(text) ?? [];

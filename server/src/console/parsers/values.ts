@@ -59,7 +59,7 @@ export function versionOf(stored: Values): string {
     return createHash('sha256').update(JSON.stringify(stored)).digest('base64url');
 }
 
-/** Refuses a form that was drawn from other values than those stored now. */
+/** Refuses a form if the stored values have changed since it was rendered. */
 export function sameVersion<Row>(form: Values, fill: (stored: Row) => Values): Precondition<Row> {
     return stored => {
         if (textOf(form, 'version') !== versionOf(fill(stored))) {

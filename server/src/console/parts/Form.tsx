@@ -15,7 +15,7 @@ export function useField(name: string): {value: string; chosen: string[]; error?
 interface FormProps {
     /** By default, the page's own address. */
     to?: string;
-    /** The values that the form replaces. Their version is posted too, and its route must check it with `sameVersion`. */
+    /** The values that the form replaces. Their version is posted too, for the route to check with `sameVersion`. */
     stored?: Values;
     /** What a form that creates something starts from. */
     defaults?: Values;
@@ -61,7 +61,7 @@ export function SearchForm({children}: {children: ReactNode}): ReactElement {
 export interface Choice {
     label: string;
     look?: 'quiet' | 'danger' | 'plain';
-    /** Asked first, for what can't be undone. */
+    /** A confirmation question, for actions that can't be undone. */
     question?: string;
 }
 

@@ -55,7 +55,7 @@ interface PagedProps extends PagerProps {
     children: ReactNode;
 }
 
-/** One page of a list. Only a first page can tell that the whole list is `empty`. */
+/** One page of a list. `empty` is shown only on the first page. */
 export function Paged({empty, children, ...pager}: PagedProps): ReactElement {
     const nothing = useFrame().requestContext.paging.cursor ? (
         <Empty icon={mdiPageLast} title="This is the end of the list">

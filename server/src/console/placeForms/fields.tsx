@@ -58,7 +58,7 @@ export function BasicsFields(): ReactElement {
 }
 
 interface WeekProps {
-    /** Tells the fields' names, and their labels, from those of another week in the form. */
+    /** `prefix` and `label` distinguish these fields from another week's in the same form. */
     prefix?: string;
     label?: string;
     /** What an empty day means. */

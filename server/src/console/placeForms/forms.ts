@@ -20,7 +20,7 @@ import {formatPoint, readPoint} from '../parsers/addresses';
 import {readDayHours} from '../parsers/times';
 import {listOf, readAll, readField, sameVersion, textOf, type Values} from '../parsers/values';
 
-/** Some of a place's fields, there and back. */
+/** Converts some of a place's fields to form values and back. */
 export interface PlaceForm {
     fill(place: PlaceWithHours): Values;
     read(form: Values): PlaceChanges;
@@ -101,7 +101,7 @@ export function joinForms(...forms: PlaceForm[]): PlaceForm {
     };
 }
 
-/** The posted changes, to be refused if someone else has changed that form's fields since it was drawn. */
+/** The posted changes, with a check that nobody has changed those fields since the form was rendered. */
 export function readEdit({read, fill}: PlaceForm, posted: Values): PlaceEdit {
     return {changes: read(posted), check: sameVersion(posted, fill)};
 }

@@ -5,12 +5,12 @@ import {keyedHash} from './secrets';
 
 const ID_LENGTH = 36;
 
-/** A token for a link, which names an id and serves one purpose. Nothing of it is stored. */
+/** A link token that holds an id and is valid for one purpose. It isn't stored. */
 export function signedId(context: Context, purpose: string, id: string): string {
     return id + keyedHash(context, purpose, id);
 }
 
-/** The id that a token claims to be for. That proves nothing. */
+/** The id in a token, without checking the signature. */
 export function idIn(token: string): string | undefined {
     return UUID.exec(token.slice(0, ID_LENGTH))?.[0];
 }

@@ -25,7 +25,7 @@ export async function* eachBatch<Row extends object>(
     } while (rows.length === BATCH_SIZE);
 }
 
-/** The same, a row at a time. */
+/** Like `eachBatch`, but yields one row at a time. */
 export async function* eachRow<Row extends object, Item = Row>(
     query: Knex.QueryBuilder,
     columns: string[],

@@ -37,7 +37,7 @@ function refusePooler(loss: string): never {
     );
 }
 
-/** Proves that a connection is a session of its own. Otherwise all looks well, but no live message or sign-out is heard. */
+/** Checks that each connection is its own session. Without that, live messages and sign-outs are silently lost. */
 export async function checkDatabase(databaseUrl: string): Promise<void> {
     const clients: pg.Client[] = [];
     async function openClient(): Promise<pg.Client> {

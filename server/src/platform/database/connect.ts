@@ -4,12 +4,12 @@ import {camelCase, isPlainObject, memoize, noop} from 'es-toolkit';
 import knex, {type Knex} from 'knex';
 import pg from 'pg';
 
-/** With 3 for jobs and a listener, a process has 15. Six of them, the admin command and a backup fit the stock 100. */
+/** With 3 for jobs and a listener, a process has 15 connections. Six processes fit PostgreSQL's default of 100. */
 export const POOL_SIZES = {general: 6, preparedReads: 5};
 const CONNECT_TIMEOUT_MS = 5_000;
 export const SILENCE_LIMIT_MS = 20_000;
 const IDLE_LIMIT_MS = 15_000;
-// The second frees the rows that a vanished server had locked.
+// The idle timeout frees the rows that a crashed server had locked.
 const SERVING_SETTINGS = {statement_timeout: '15s', idle_in_transaction_session_timeout: '15s'};
 export const SET_UP_SESSION = 'select set_config(key, value, false) from json_each_text($1)';
 
@@ -43,7 +43,7 @@ function withFieldNames(rows: Record<string, unknown>[]): unknown[] {
     });
 }
 
-/** After a failover the old connections are dead but look open, and TCP takes a quarter of an hour to say so. */
+/** After a failover, old connections are dead but look open, and TCP takes 15 minutes to notice. */
 function impatientSocket(): Socket {
     const socket = new Socket();
     return socket.setTimeout(SILENCE_LIMIT_MS, () => socket.destroy());
@@ -56,7 +56,7 @@ interface Options {
     sessionSettings?: Record<string, string>;
 }
 
-/** Not in the start-up `options`, which PgBouncer drops and which those in an address would replace. */
+/** Not set through start-up `options`: PgBouncer drops those, and options in the URL would replace them. */
 async function setUpSession(client: pg.ClientBase, {serving, sessionSettings}: Options): Promise<void> {
     // No statement here runs long enough to repay compiling it.
     const settings = {jit: 'off', ...(serving && SERVING_SETTINGS), ...sessionSettings};
@@ -78,7 +78,7 @@ export function clientConfig(databaseUrl: string, options: Options): pg.PoolConf
 export function connect(databaseUrl: string, options: Options = {}): Knex {
     const afterCreate = callbackify((client: pg.Client) =>
         setUpSession(client, options).catch(async error => {
-            // Knex would leave it open.
+            // Knex would leave the connection open.
             await client.end();
             throw error;
         }),

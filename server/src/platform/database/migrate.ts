@@ -21,7 +21,7 @@ export async function lockMigrations(trx: Knex.Transaction): Promise<void> {
 }
 
 async function migrateIn(trx: Knex.Transaction, databaseUrl: string, limits: Knex.MigratorConfig): Promise<void> {
-    // Whatever limits the role or the address has are meant for other work.
+    // Timeouts set on the role or in the URL aren't meant for migrations.
     await trx.raw('set local statement_timeout = 0; set local lock_timeout = 0');
     await lockMigrations(trx);
     await runMigrations({connectionString: databaseUrl, logger: new Logger(() => noop)});

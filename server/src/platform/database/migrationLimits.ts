@@ -3,14 +3,14 @@ import type {Knex} from 'knex';
 import {isAnyoneListening} from '../realtime/events';
 import type {RawResult} from './types';
 
-// Requests queue behind a migration that waits. Over a second, because only then does autovacuum give way.
+// Short, because requests queue behind a waiting migration, but over the second that autovacuum takes to yield.
 const LOCK_WAIT_MS = 2_000;
 // The pause lets those requests through.
 const RETRIES = {retries: 2, delay: 2_000};
-// Far under the second after which PostgreSQL ends one side of a deadlock, which could be a request.
+// Well under PostgreSQL's one-second deadlock timeout, which could otherwise abort a request.
 const BRIEF_WAIT_MS = 100;
 const BRIEF_RETRIES = {retries: 9, delay: BRIEF_WAIT_MS};
-// Under the five seconds for which a search waits.
+// Under a search's five-second timeout.
 const BESIDE_SERVERS_MS = 4_000;
 const LOCK_TIMEOUT_OR_DEADLOCK = ['55P03', '40P01'];
 
@@ -21,7 +21,7 @@ const OWN_TABLES = `
         and relkind in ('r', 'v') and pg_has_role(relowner, 'usage')
         and oid not in (select objid from pg_depend where deptype = 'e')`;
 
-/** A supervisor must not simply try again, since each try holds the site up. */
+/** A supervisor must not restart the process after this, because each try blocks the site. */
 export class MigrationGaveUp extends Error {
     constructor(reason: string, advice: string) {
         super(`The database’s upgrade gave up and changed nothing, because ${reason}. ${advice}`);
@@ -48,14 +48,14 @@ export async function retryForLocks(attempt: () => Promise<void>): Promise<void>
     });
 }
 
-/** Locks that were taken as each migration needs them would deadlock with requests that had got in between. */
+/** Locks everything first. Taking locks as each migration needs them could deadlock with requests. */
 async function lockEveryTable(batch: Knex, waitMs: number): Promise<void> {
     const {rows} = await batch.raw<RawResult<{names: string}>>(OWN_TABLES);
-    // In a savepoint, so that a failure lets go of those that it had.
+    // A savepoint releases the locks already taken if a later one fails.
     await batch.transaction(attempt => attempt.raw(`set local lock_timeout = ${waitMs}; lock table ${rows[0]!.names}`));
 }
 
-/** Migrations keep their locks until they commit. So beside running servers they must be short, and alone they need not. */
+/** Migrations hold their locks until they commit, so they get a time limit while servers are running. */
 export async function withinLimits(
     db: Knex,
     run: (limits: Knex.MigratorConfigWithLifecycleHooks) => Promise<void>,
@@ -66,7 +66,7 @@ export async function withinLimits(
     /** Knex calls this only if there is something to run. */
     async function beforeAll(batch: Knex): Promise<void> {
         if (await isAnyoneListening(batch)) {
-            // PostgreSQL limits a whole transaction only from version 17. These two are for when this process vanishes.
+            // These timeouts apply if this process dies. Only PostgreSQL 17 and later can limit a transaction.
             await batch.raw(`set local statement_timeout = ${2 * BESIDE_SERVERS_MS}`);
             await batch.raw(`set local idle_in_transaction_session_timeout = ${2 * BESIDE_SERVERS_MS}`);
             const {rows} = await batch.raw<RawResult<{pid: number}>>('select pg_backend_pid() as pid');
@@ -75,13 +75,13 @@ export async function withinLimits(
                 overdue = true;
                 db.raw('select pg_terminate_backend(?)', [rows[0]!.pid]).catch(noop);
             }, BESIDE_SERVERS_MS);
-            // It waits only if every brief try failed.
+            // This waits only if every brief try failed.
             await lockEveryTable(batch, LOCK_WAIT_MS);
         }
         await batch.raw(`set local lock_timeout = ${LOCK_WAIT_MS}`);
     }
 
-    /** So that the connection is never ended during the commit, whose outcome would then be unknown. */
+    /** Cancels the deadline, because ending the connection during the commit would leave the outcome unknown. */
     async function afterAll(): Promise<void> {
         clearTimeout(deadline);
         if (overdue) {

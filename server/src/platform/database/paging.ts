@@ -53,7 +53,7 @@ export async function readPageWith<Row, S extends Schema>(
 
 const fieldOf = (column: string) => column.replace(/.*\./, '');
 
-/** `read` gets the values of the order's columns in the last row of the page before. */
+/** `read` is given the sort values of the previous page's last row. */
 function readPageInOrder<Row>(
     read: (after: Knex.Value[] | undefined, count: number) => PromiseLike<Row[]>,
     {columns}: PageOrder,
@@ -61,7 +61,7 @@ function readPageInOrder<Row>(
 ): Promise<Page<Row>> {
     const keys = Object.entries(columns).map(([column, schema]) => ({field: fieldOf(column), schema}));
     const positions = {
-        // A first page has no cursor to check.
+        // Built lazily, because a first page has no cursor to check.
         get schema() {
             return object(Object.fromEntries(keys.map(key => [key.field, key.schema.required()])));
         },

@@ -6,7 +6,7 @@ import type {RawResult} from './types';
 
 // The time that a replica gets to replay what the primary had written.
 const CHECK_MS = 1_000;
-// The oldest that a result can be, also when a check gets no answer.
+// The maximum age of a result, even when a check gets no answer.
 const OLDEST_MS = 4_000;
 const STATEMENT_TIMEOUT = '57014';
 
@@ -69,7 +69,7 @@ function watchReplica(context: Context, url: string) {
         }
     }
 
-    /** Gives undefined if the replica fails or loses trust first. What ran too long there would do so anywhere. */
+    /** Undefined if the replica fails or falls behind. A timeout is thrown, because the primary would time out too. */
     function attempt<T>(read: (db: Knex) => Promise<T>): Promise<T | undefined> {
         return new Promise((resolve, reject) => {
             underWay.add(resolve);

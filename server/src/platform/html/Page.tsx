@@ -6,7 +6,7 @@ import type {Settings} from '../settings';
 import {PreviewTags, type PreviewCard} from './PreviewTags';
 
 interface Locals {
-    /** Its title is the document's too, since some chat apps read only that. */
+    /** The card's title is also the document's title, because some chat apps read only that. */
     card?: PreviewCard;
     stores?: Pick<Settings, 'APP_STORE_URL' | 'PLAY_STORE_URL'>;
 }

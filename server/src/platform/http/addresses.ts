@@ -12,7 +12,7 @@ export const invitePath = (code: string): string => `${APP_PATHS.invite}/${code}
 export const memberPath = (token: string): string => `${MEMBER_PATH}/${token}`;
 export const unsubscribePath = (token: string): string => `/unsubscribe/${token}`;
 
-/** Stands for a link into the app, whose scheme mail programs won't open. */
+/** The web path for an app link, because mail programs won't open the app's own scheme. */
 export const openPath = (link: string): string => link.replace(`${LINK_SCHEME}:/`, APP_PATHS.open);
 
 /** A page of the owners' portal. */

@@ -5,7 +5,7 @@ import {perServer, type Context} from '../context';
 import {sendRefusal} from './errors';
 import {asksForFile} from './shares';
 
-/** What one process takes on at once. Past it, a quick refusal serves people better than a queue that only grows. */
+/** How much one process handles at once. Beyond this it refuses quickly instead of building up a queue. */
 export const CAPACITY = {calls: 256, downloads: 32, pages: 512, photos: 512, uploadBytes: 200_000_000};
 const BUSY = new Refusal('UNAVAILABLE', 'Sevenish is very busy. Please try again in a moment.');
 
@@ -13,7 +13,7 @@ type Resource = keyof typeof CAPACITY;
 
 const inUse = perServer((): Record<Resource, number> => mapValues(CAPACITY, () => 0));
 
-/** Takes a share or refuses, and gives the function that returns it. */
+/** Reserves capacity or throws. Returns a function that releases it. */
 function reserve(context: Context, resource: Resource, amount = 1): () => void {
     const used = inUse(context);
     if (used[resource] + amount > CAPACITY[resource]) {
@@ -53,7 +53,7 @@ export function admitPages(context: Context): RequestHandler {
     };
 }
 
-/** Comes before routing, so that turning a flood away costs a fraction of serving it. */
+/** Runs before routing, so that refusing a flood of requests is cheap. */
 export function refuseWhenFull(context: Context): RequestHandler {
     return (request, response, next) =>
         inUse(context).calls < CAPACITY.calls || request.path === endpoints.checkHealth.path

@@ -67,7 +67,7 @@ function inputOf(context: Context, endpoint: Endpoint, request: Request): unknow
     return endpoint.input && withCurrentIds(context, parse(endpoint.input, {...fields, ...request.params}));
 }
 
-/** Whose token it is isn't known until it is checked, so the checks take turns by the token itself. */
+/** The token's owner is unknown until it is checked, so the checks queue by the token itself. */
 function identify(context: Context, {headers: {authorization}}: Request): Promise<Actor> {
     const authenticate = authenticator(context);
     if (!authorization) {
@@ -83,7 +83,7 @@ interface Arrival {
     fault?: unknown;
 }
 
-/** What comes before a request's turn. A JSON body does, so that a slow connection holds up no other. */
+/** The work before a request queues. The JSON body is read here, so a slow connection blocks no other request. */
 async function receive(context: Context, endpoint: Endpoint, exchange: Exchange): Promise<Arrival> {
     const arrival: Arrival = {};
     try {
@@ -125,7 +125,7 @@ async function answer(context: Context, endpoint: Endpoint, handler: AnyHandler,
         throw fault;
     }
     await shares(context)[shareFor(endpoint, actor)](actor?.id ?? networkOf(request), async () => {
-        // A bad request takes its turn like any other, or there would be no limit to them.
+        // Bad requests queue like any other, so that they are limited too.
         if (fault) {
             throw fault;
         }
@@ -149,8 +149,8 @@ async function answer(context: Context, endpoint: Endpoint, handler: AnyHandler,
 const firstSegmentOf = (path: string) => path.split('/', 2)[1]?.toLowerCase();
 
 /**
- * Binds each endpoint of the contract to the handler of the same name. A router tries its routes one by one, so each
- * first segment of a path has its own.
+ * Binds each endpoint of the contract to the handler of the same name. Express tries routes one by one, so each
+ * first path segment gets its own router.
  */
 export function endpointRouter(context: Context): RequestHandler {
     const handlers: Record<string, AnyHandler> = Object.assign(

@@ -18,7 +18,7 @@ function refusalFor(error: unknown): Refusal | undefined {
     return status < 500 ? new Refusal('INVALID_INPUT', 'This request could not be read.') : undefined;
 }
 
-/** In the one error shape, or as a page when a browser asked for one. */
+/** Sends the standard JSON error, or an error page if a browser asked for HTML. */
 export function sendRefusal(request: Request, response: Response, refusal: Refusal): void {
     if (refusal instanceof RateLimited) {
         response.setHeader('Retry-After', refusal.retryAfterSeconds);

@@ -8,7 +8,7 @@ const KEEP_ALIVE_MS = 65_000;
 const REQUEST_TIMEOUT_MS = 120_000;
 const DRAIN_CHECK_MS = 50;
 
-/** Serves on HOST and PORT. The function returned stops accepting, and resolves once every request has its answer. */
+/** Serves on HOST and PORT. Returns a function that stops accepting and waits for open requests to finish. */
 export async function listen({context, app, upgrade}: Server): Promise<() => Promise<void>> {
     const {HOST, PORT} = context.settings;
     let unanswered = 0;
@@ -34,7 +34,7 @@ export async function listen({context, app, upgrade}: Server): Promise<() => Pro
         if (response.socket) {
             serve(request, response);
         } else {
-            // It is pipelined behind another. Until it has the socket, no hang-up closes it and frees what it took.
+            // A pipelined request waits for the socket. Until then, a hang-up wouldn't release what it reserved.
             response.once('socket', () => serve(request, response));
         }
     });
@@ -47,7 +47,7 @@ export async function listen({context, app, upgrade}: Server): Promise<() => Pro
         while (unanswered > 0) {
             await new Promise(resolve => setTimeout(resolve, DRAIN_CHECK_MS));
         }
-        // A proxy would send more on those that it keeps alive. Sockets are not among them.
+        // A proxy would keep sending on keep-alive connections. This doesn't close WebSockets.
         listener.closeAllConnections();
     };
 }

@@ -20,7 +20,7 @@ export function networkOf({ip = ''}: Pick<Request, 'ip'>): string {
 
 const handshakeApp = perServer(appBehindProxies);
 
-/** The same for a socket's handshake, which Node doesn't hand to Express. */
+/** `networkOf` for a WebSocket handshake, which Node doesn't pass to Express. */
 export function networkOfHandshake(context: Context, request: IncomingMessage): string {
     return networkOf(Object.setPrototypeOf(request, handshakeApp(context).request));
 }

@@ -1,4 +1,4 @@
-// The classes for a lost connection, a lack of resources and a shutdown or timeout; a deadlock; a standby; a stall.
+// Lost connection, lack of resources, shutdown or timeout, deadlock, read-only standby, idle transaction.
 const PASSING_SQL_STATES = /^(08...|53...|57...|40P01|25006|25P03)$/;
 const PASSING_SYSTEM_CODES = /^(ECONN\w+|ETIMEDOUT|EPIPE|ENOSPC)$/;
 const NETWORK_CALLS = /^(connect|getaddrinfo)$/;
@@ -8,7 +8,7 @@ const PASSING_FAULTS = /TimeoutError|AbortError|Connection (terminated|ended)|no
 interface Failure {
     code?: unknown;
     syscall?: unknown;
-    /** The S3 client's. */
+    /** Set by the S3 client. */
     $metadata?: {httpStatusCode?: number};
 }
 

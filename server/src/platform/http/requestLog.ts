@@ -3,7 +3,7 @@ import type {Request, RequestHandler} from 'express';
 import type {Context} from '../context';
 import {requestSeconds} from '../monitoring/metrics';
 
-/** Of the path that a router is mounted at, only the first part is fixed. The rest can hold a token. */
+/** Keeps only the first segment of a router's mount path, because the rest can hold a token. */
 function patternOf({baseUrl, route}: Request): string {
     return baseUrl.split('/', 2).join('/').toLowerCase() + (route?.path ?? '');
 }

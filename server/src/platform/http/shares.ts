@@ -10,7 +10,7 @@ const TRANSFERS = {atOnce: 2, waiting: 32};
 // A whole campus may be one network.
 const LOOK_UPS = {atOnce: 2, waiting: 1024, slow: {afterMs: 4, atOnce: 64}};
 
-/** Each kind has its own lines, so that a slow upload or a stalled media store holds up nothing else. */
+/** Each kind of request has its own queues, so that a slow upload or a stalled media store blocks nothing else. */
 export const SHARES = {
     tokenChecks: OF_A_PERSON,
     calls: OF_A_PERSON,
@@ -23,13 +23,13 @@ export const SHARES = {
     health: LOOK_UPS,
 } satisfies Record<string, Share>;
 
-// A page's work goes on when its caller hangs up, and nothing tells when it ends.
+// A page's work continues after its caller hangs up, and no event marks its end.
 const ABANDONED_PAGE_MS = 250;
 
-/** A person's by their id, and otherwise a network's. Each process counts for itself, in memory. */
+/** Queues are keyed by a person's id, or else by network. Each process keeps its own, in memory. */
 export const shares = perServer(() => mapValues(SHARES, share => createTurns(share)));
 
-/** One of the media store's. */
+/** Whether the request is for a file in the media store. */
 export function asksForFile({path}: Request): boolean {
     return path.endsWith('.jpg');
 }

@@ -6,7 +6,7 @@ export const forgetRateLimits: Job = {
     run: ({db}) => db('rateLimits').where('expire', '<', Date.now()).delete(),
 };
 
-/** The queue keeps a job that used up its attempts, and with it the names and addresses in its payload. */
+/** The queue would keep failed jobs for ever, along with the names and addresses in their payloads. */
 export const forgetFailedJobs: Job = {
     name: 'forget_failed_jobs',
     schedule: '7 * * * *',

@@ -6,7 +6,7 @@ const ABANDONED_AFTER = '1 minute';
 // After an outage every lock is old, and the other processes need time to renew theirs.
 const RENEWALS_BEFORE_FREEING = 3;
 
-// The queue's own functions can't renew a lock, and free all of a process's locks or none.
+// The queue's API can't renew a lock, and can only free all of a process's locks at once.
 const changeLocks = (change: string, condition: string) => `
     update graphile_worker._private_jobs set ${change}
     where id in (select id from graphile_worker._private_jobs where ${condition} for update skip locked)`;

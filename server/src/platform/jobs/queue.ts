@@ -7,13 +7,13 @@ import {clientConfig} from '../database/connect';
 import {divideWorkers, type Lane} from './lanes';
 import {tendLocks} from './locks';
 
-// One listens, one takes jobs and one records their ends. A job's own queries go through the server's pool.
+// One connection listens, one takes jobs and one records results. A job's own queries use the server's pool.
 const CONNECTIONS = 3;
 
 /** Work that outlives the process. A job can run twice, so `run` must be safe to repeat; throwing retries it. */
 export interface Job<Payload = void> {
     name: string;
-    /** The outside service that it calls, if any. When that hangs, it holds up no job of another lane. */
+    /** The outside service that the job calls, if any. If that service hangs, jobs in other lanes still run. */
     lane?: Lane;
     /** Makes it recur, in crontab's notation. */
     schedule?: string;
@@ -40,7 +40,7 @@ export async function addJob<Payload>(
     );
 }
 
-/** The same, for a time on the server's clock. It becomes a delay, because the queue keeps the database's time. */
+/** Like `addJob`, with a time on the server's clock. It is sent as a delay, as the queue uses the database's clock. */
 export function enqueue<Payload>(
     {clock}: Pick<Context, 'clock'>,
     db: Knex,
@@ -83,7 +83,7 @@ export async function startJobs(context: Context): Promise<void> {
     const stopTending = tendLocks(pool, context.log, lanes.runningJobIds);
     context.onClose(async () => {
         await runner.stop().finally(stopTending);
-        // The record of the last jobs may still be in line for a connection, and an ending pool drops the line.
+        // The last jobs' results may still be waiting for a connection, and `end` would drop them.
         await pool.query('select').catch(noop);
         await pool.end();
     });

@@ -1,9 +1,9 @@
 import type {Job} from './queue';
 
 interface Timing {
-    /** Counted from the first job of a key, so that those that replace it can't put it off for ever. */
+    /** Counted from the first job with a key, so that replacing the job can't postpone it for ever. */
     delaySeconds?: number;
-    /** It lets every other job of its lane go first. */
+    /** Lets every other job in the lane go first. */
     yields?: boolean;
 }
 

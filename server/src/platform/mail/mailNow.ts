@@ -1,7 +1,7 @@
 import type {Mail, MailRefusal} from '../../adapters/mailer';
 import type {Context} from '../context';
 
-/** The mailer's `send`, with a refusal logged: as an error, unless it is the address that is wrong. */
+/** Sends a mail and logs any refusal. A refusal is logged as an error unless the recipient's address is at fault. */
 export async function mailNow({mailer, log}: Context, mail: Mail): Promise<MailRefusal | undefined> {
     const refusal = await mailer.send(mail);
     if (refusal) {

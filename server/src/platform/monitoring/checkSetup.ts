@@ -21,7 +21,7 @@ async function tryStore(media: MediaStore): Promise<void> {
     await media.get(key).finally(() => media.remove(key));
 }
 
-/** Finds at start-up what would otherwise fail for the first diner. Without mail or photos, the rest still serves. */
+/** Checks the services at start-up, before a user hits a fault. The server still runs without mail or photos. */
 export async function checkSetup({
     db,
     log,
@@ -29,7 +29,7 @@ export async function checkSetup({
     media,
 }: Pick<Context, 'db' | 'log' | 'mailer' | 'media'>): Promise<void> {
     await requireUtf8(db);
-    // These errors can be quoted, since nobody's data took part.
+    // These messages are safe to log, because they hold no user data.
     const complainOf = (setting: string) => (error: NodeJS.ErrnoException) =>
         log.error({setting, reason: error.message || error.code}, 'A service does not work');
     await Promise.all([mailer.check().catch(complainOf('SMTP_URL')), tryStore(media).catch(complainOf('MEDIA_URL'))]);

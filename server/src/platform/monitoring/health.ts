@@ -2,7 +2,7 @@ import {Refusal, type OutputOf} from '@sevenish/contract';
 import type {Context} from '../context';
 import {bus} from '../realtime/events';
 
-/** While every pooled connection is taken, the one that listens for events tells, so that the check waits for nobody. */
+/** When the pool is full, uses the event listener's state instead, so that the check never waits for a connection. */
 async function databaseAnswers(context: Context): Promise<boolean> {
     const {pool} = context.db.client;
     if (pool.numUsed() + pool.numPendingAcquires() >= pool.max) {

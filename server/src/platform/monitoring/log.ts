@@ -19,7 +19,7 @@ export function createLog(level: string, destination: DestinationStream = pino.d
     return pino({level, serializers: {err: withoutMessage}}, destination);
 }
 
-/** Node would print these whole, with whatever they quote. */
+/** Node would print uncaught errors in full, including any personal data in their messages. */
 export function logStrayErrors(log: Logger): void {
     // Not fatal: the job queue leaves one behind when its connection drops just as a job ends.
     process.on('unhandledRejection', err => log.error({err}, 'Background work failed'));

@@ -1,11 +1,11 @@
 import {remove} from 'es-toolkit';
 
-// While the database works on one batch, this process can prepare or answer the other.
+// While the database writes one batch, this process can prepare or acknowledge another.
 const WRITES_AT_ONCE = 2;
 
 export interface Batcher<T> {
     add(item: T): void;
-    /** Called during a write, it puts these at the front of the queue. */
+    /** Returns items to the front of the queue. Call it only during a write. */
     putBack(items: T[]): void;
     waiting(): number;
     /** Resolves once nothing waits and nothing is being written. */
@@ -49,7 +49,7 @@ export function createBatcher<T>(
     return {
         add(item) {
             queue.push(item);
-            // Not for each item, which would search a long queue again and again when all of it has to wait.
+            // Checking after every item would rescan a long queue of items that all have to wait.
             if (writes.size === 0 || queue.length % minWaiting === 0) {
                 writeWhatIsDue();
             }

@@ -10,8 +10,8 @@ export interface Delivery<Frame = ServerFrame> {
     exceptSocketId?: string;
 }
 
-// Every server hears every frame, so a frame travels as the text that its sockets get, and no server parses it.
-// Tabs separate the fields, because JSON escapes its own.
+// Every server receives every frame, so frames travel as ready-made text that no server has to parse.
+// Tabs separate the fields. JSON never contains a raw tab.
 const frames = defineTopic<Delivery<string>[]>('frames', {
     stringify: deliveries =>
         deliveries.map(({userIds, exceptSocketId = '', frame}) => `${userIds}\t${exceptSocketId}\t${frame}`).join('\t'),

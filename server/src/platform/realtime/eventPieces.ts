@@ -19,7 +19,7 @@ export function cutUp(text: string): string[] {
     return parts.map((part, index) => `${textsCut} ${index + 1}/${parts.length} ${part}`);
 }
 
-/** Takes pieces as they arrive: together and in order, though a new listener may have missed a text's first ones. */
+/** Joins pieces back into texts. They arrive together and in order, but a new listener may miss the first few. */
 export function createJoiner(onWhole: (text: string) => void): (piece: string) => void {
     let parts: string[] = [];
     return piece => {

@@ -11,7 +11,7 @@ const RECONNECT_DELAY_MS = 500;
 const PULSE_MS = SILENCE_LIMIT_MS / 4;
 const GAP = Symbol('gap');
 
-/** The one connection on which a server hears every process, itself included. */
+/** The connection on which a server receives events from every process, including itself. */
 export const bus = perServer(({settings, log, onClose}) => {
     const events = new EventEmitter();
     let client: pg.Client;
@@ -25,7 +25,7 @@ export const bus = perServer(({settings, log, onClose}) => {
         }
     }
 
-    /** Repeated, so that a live connection is never silent and a dead one is found out. */
+    /** LISTEN is repeated as a heartbeat, so that a dead connection is detected. */
     async function keepListening(connection: pg.Client): Promise<void> {
         await connection.query(`listen ${CHANNEL}`);
         setListening(true);
@@ -56,7 +56,7 @@ export const bus = perServer(({settings, log, onClose}) => {
     return {events, connected: listen(), isListening: () => listening};
 });
 
-/** Whether any process serves from this database. A listener that has gone silent belongs to a dead one. */
+/** Whether any process is serving from this database. A silent listener counts as dead. */
 export async function isAnyoneListening(db: Knex): Promise<boolean> {
     const {rowCount} = await db.raw<RawResult>(
         `select from pg_stat_activity
@@ -82,7 +82,7 @@ export function defineTopic<T>(name: string, format: Format<T> = JSON): Topic<T>
     return {
         async publish(db, event) {
             const pieces = cutUp(`${name}\t${format.stringify(event)}`);
-            // As lines, because an array would need each of JSON's quotes escaped.
+            // The pieces are sent as lines, because an array would need every quote in the JSON escaped.
             await db
                 .raw('select pg_notify(?, piece) from string_to_table(?, ?) piece', [CHANNEL, pieces.join('\n'), '\n'])
                 .options({name: 'publish'});

@@ -12,11 +12,11 @@ const DEPARTURES_PER_BATCH = 1000;
 
 interface Departure {
     connection: Connection;
-    /** It ended with no goodbye, so the last frames may never have arrived. */
+    /** The socket ended without a close frame, so the last frames may not have arrived. */
     vanished: boolean;
 }
 
-/** Keeps the `sockets` table true, so that every server knows which phones need a push. */
+/** Keeps the `sockets` table up to date, so that every server knows which phones need a push. */
 export const presence = perServer(context => {
     const sockets = (connections: Connection[]) =>
         context.db('sockets').whereRaw('id = any(?)', [connections.map(({id}) => id)]);
@@ -43,7 +43,7 @@ export const presence = perServer(context => {
     };
 });
 
-/** A server that died held pushes back for its sockets until they expired, so those go out now. */
+/** A dead server's sockets suppress pushes until they expire. This removes them and sends those pushes. */
 export const forgetSockets: Job = {
     name: 'forget_sockets',
     schedule: '* * * * *',

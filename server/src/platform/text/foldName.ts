@@ -2,12 +2,12 @@ import anyAscii from 'any-ascii';
 
 const ALPHABETS = /(?![a-z])[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}]/gu;
 const NOT_SPELLING = /[^\p{L}\p{N}\p{M}\s]|[\p{Diacritic}\p{Variation_Selector}]/gu;
-// Most names need none of that.
+// A fast path for names that are already plain ASCII words.
 const PLAIN = /^[a-z\d]+( [a-z\d]+)*$/i;
 
 /**
  * A name without case, accents or punctuation, with one space between its words. Greek and Cyrillic become Latin
- * letters. Other scripts stay themselves, since words that they tell apart would be spelled alike.
+ * letters. Other scripts are kept, because transliteration would make different words look the same.
  */
 export function foldName(name: string): string {
     if (PLAIN.test(name)) {

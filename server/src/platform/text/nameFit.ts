@@ -1,14 +1,14 @@
 import {isOneSlipFrom, soundOf} from './spelling';
 import {SPELLINGS, wordsOf} from './words';
 
-/** How well a text names somewhere, the best first. */
+/** How well a text matches a locality's name, best first. */
 export const FITS = ['same', 'misspelt', 'begun'] as const;
 export type Fit = (typeof FITS)[number];
 
 const LEFT_UNSAID = new Set(['the', 'district', 'neighborhood', 'neighbourhood', 'city']);
 const SHORTEST = {misspelt: 5, begun: 3};
 
-/** What people say of a name: "mission" for The Mission District, and "portland" for Portland, OR. */
+/** The words that people use for a name: "mission" for The Mission District, "portland" for Portland, OR. */
 export function spokenWords(name: string): string[] {
     const words = wordsOf(name.split(',')[0]!);
     const spoken = words.filter(word => !LEFT_UNSAID.has(word));
@@ -24,7 +24,7 @@ function agree(typed: string[], words: string[], alike: typeof isSame): boolean 
     return typed.length > 0 && (byWord || alike(typed.join(''), words.join('')));
 }
 
-/** Gives the test of how well this text fits the name of an area, a neighbourhood or a street. */
+/** Returns a function that rates how well this text matches the name of an area, neighbourhood or street. */
 export function nameFitter(text: string): (name: string) => Fit | undefined {
     const typed = spokenWords(text);
     const key = typed.join('');

@@ -24,7 +24,7 @@ const sounds = new LRUCache<string, string>({
     memoMethod: word => SOUNDS.reduce((sound, [letters, as]) => sound.replace(letters, as), word),
 });
 
-/** What spellings of a folded word by ear share: "nite" and "night", "krispy" and "crispy", "tony" and "tonys". */
+/** A key shared by words that sound alike: "nite" and "night", "krispy" and "crispy", "tony" and "tonys". */
 export function soundOf(word: string): string {
     return LATIN.test(word) ? sounds.memo(word) : word;
 }
@@ -34,7 +34,7 @@ export const swapped = (word: string, at: number) =>
 
 export const canSlip = (word: string) => word.length >= SHORTEST_TO_SLIP && LATIN.test(word);
 
-/** A slip is a letter that is wrong, extra, missing or swapped with the next. */
+/** A slip is a one-letter typo: a letter that is wrong, extra, missing or swapped with the next. */
 export function differsBySlip(typed: string, word: string): boolean {
     const sharesAnEnd = typed[0] === word[0] || typed[typed.length - 1] === word[word.length - 1];
     if (!sharesAnEnd || Math.abs(typed.length - word.length) > 1) {
@@ -56,7 +56,7 @@ export function isOneSlipFrom(typed: string, word: string): boolean {
 
 export const soundKey = (word: string) => `s${soundOf(word)}`;
 
-/** Shared by the words that begin alike. One or two Latin letters are too few to have one. */
+/** A key shared by words with the same start. A word of one or two Latin letters has none. */
 export const startKeys = (word: string) =>
     START.exec(word)
         ?.slice(0, 1)
@@ -72,7 +72,7 @@ export function keysOf(word: string): string[] {
     return [soundKey(word), ...startKeys(word), ...(canSlip(word) ? halfKeys(word, word.length) : [])];
 }
 
-/** Any word one slip away has one of these keys: a slip leaves a half whole, unless it swaps the letters between them. */
+/** Any word one typo away has one of these keys: a typo leaves one half intact, unless it swaps the middle letters. */
 export function slipKeys(typed: string): string[] {
     const lengths = [typed.length - 1, typed.length, typed.length + 1].filter(length => length >= SHORTEST_TO_SLIP);
     const acrossTheMiddle = swapped(typed, Math.floor(typed.length / 2) - 1);

@@ -8,7 +8,7 @@ const WORD = /(?<!\S)\S{1,40}/gu;
 /** Scripts in which a name's words are written together. */
 export const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
 
-/** The folded words of a text. Apostrophes and full stops don't part them. */
+/** The folded words of a text. Apostrophes and full stops don't split words. */
 export function wordsOf(text: string): string[] {
     return foldName(text.replace(BETWEEN_WORDS, ' ')).match(WORD) ?? [];
 }
@@ -39,7 +39,7 @@ const EQUIVALENTS = [
     ]),
 ];
 
-/** What many addresses share. */
+/** Words for kinds of street, which many addresses share. */
 export const STREET_WORDS = new Set(STREET_TYPES.flat());
 
 /** For each word that has other spellings, all of them: "st" is also "street" and "saint". */

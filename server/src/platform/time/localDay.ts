@@ -6,7 +6,7 @@ export interface LocalDay {
     endsAt: Date;
 }
 
-// Zone sums go through Intl, which is slow, and nearly every caller asks about today.
+// Cached, because time zone arithmetic through Intl is slow and nearly every caller asks about today.
 const latestByZone = new Map<string, LocalDay>();
 
 /** The day on that zone's calendar at that moment. */

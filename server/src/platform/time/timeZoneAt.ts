@@ -3,10 +3,10 @@ import {find, setCache} from 'geo-tz/all';
 import {LRUCache} from 'lru-cache';
 import {IANAZone} from 'luxon';
 
-// Left alone, the library keeps every border that it has read, and callers choose the points.
+// By default the library caches every border that it reads, so callers could fill the memory.
 setCache({store: new LRUCache({max: 500})});
 
-/** The IANA zone of a point. One that is newer than this Node's zone data gives way to the longitude's own hour. */
+/** The IANA zone of a point. Falls back to an offset by longitude if this version of Node doesn't know the zone. */
 export function timeZoneAt({lat, lng}: Point): string {
     const hoursWest = -Math.round(lng / 15);
     return (

@@ -19,7 +19,7 @@ export function cardPicture(context: Context, name: 'app' | 'place' | Cuisine): 
     return {url: publicAddress(context, picturePath(name)), ...PICTURE_SIZE};
 }
 
-/** Whatever fetches a preview may keep it, and shows it to a whole chat. So this says nothing of the plan. */
+/** Says nothing about the plan, because chat apps may keep a preview and show it to everyone in the chat. */
 export function planCard(context: Context): PreviewCard {
     return {
         title: 'You’re invited to a meal',

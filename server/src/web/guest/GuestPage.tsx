@@ -14,7 +14,7 @@ import {Thread} from './Thread';
 import {Times} from './Times';
 
 interface Props extends PartProps {
-    /** The plan's own until they have joined, and then their personal one. */
+    /** The plan's guest link until the guest has joined, and then their personal link. */
     link: {token: string; url: string};
     showsEarlier: boolean;
 }

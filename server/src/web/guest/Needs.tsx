@@ -14,7 +14,7 @@ import {Section} from './Section';
 
 const ANY_PRICE = PRICE_LEVELS.length;
 
-/** Each tap is saved, and a second takes it back. */
+/** Each tap is saved at once. Tapping again undoes it. */
 export function Needs({path, plan}: PartProps): ReactElement {
     const {amenities, maxPrice} = plan.myNeeds ?? NO_NEEDS;
     const sending = {method: 'post', action: path, 'data-sends': 'need'};

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 interface Props {
-    /** Tells these buttons from any others of the same name. */
+    /** Distinguishes these buttons from others with the same name. */
     id: string;
     name: string;
     label: string;

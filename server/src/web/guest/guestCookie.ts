@@ -7,7 +7,7 @@ import {privateCookie} from '../../platform/http/privateCookie';
 
 const ROOM_TO_POSTPONE_MS = Duration.fromObject({days: 30}).toMillis();
 
-/** One for each plan, so that a guest of two plans is two strangers. */
+/** Each plan has its own cookie, so that a guest can't be tracked from one plan to another. */
 function cookieOf({clock}: Context, {plan}: Visit) {
     const maxAge = guestsKeptUntil(plan).getTime() - clock.now().getTime() + ROOM_TO_POSTPONE_MS;
     return {name: `guest-${plan.id}`, maxAge};

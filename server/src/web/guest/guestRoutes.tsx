@@ -36,7 +36,7 @@ import {SwitchGuestPage} from './SwitchGuestPage';
 
 type Answer = (context: Context, exchange: Exchange, visit: Visit) => Promise<void>;
 
-/** The first whose field was sent is the form. Without a script, the page comes back at its section. */
+/** The posted form is the first one whose field was sent. Without scripts, the page reloads at that section. */
 const FORMS = [
     {field: 'vote', submit: voteAsGuest, section: undefined},
     {field: 'restaurantId', submit: suggestAsGuest, section: undefined},
@@ -46,7 +46,7 @@ const FORMS = [
     {field: 'maxPrice', submit: giveNeedsAsGuest, section: 'needs'},
     {field: 'body', submit: writeAsGuest, section: 'chat'},
 ];
-/** All that a member's link may send, since it may have been forwarded: a vote, a time, and whether they are coming. */
+/** A member's link may have been forwarded, so it can only send a vote, a time and whether they are coming. */
 const MEMBER_FORMS = {vote: ['restaurantId'], suits: ['time'], answer: ['extra']};
 const threadPageSchema = object(paging).pick(['cursor']);
 
@@ -74,7 +74,7 @@ async function showPlan(context: Context, {request, response}: Exchange, visit: 
     sendPage(response, <GuestPage link={link} showsEarlier={Boolean(cursor)} attempt={attempt} {...parts} />);
 }
 
-/** A refusal shows on the page as it is by then, which may be the result. */
+/** A refusal is shown on the plan's current page, which may already be the result. */
 const takeForm: Answer = async (context, exchange, visit) => {
     const {request, response} = exchange;
     const typed = formFields(request);
@@ -123,7 +123,7 @@ const sendCalendarFile: Answer = async (context, {response}, visit) => {
     response.attachment('plan.ics').send(file);
 };
 
-/** It leads on to the plan's own address, so that whoever passes the page on doesn't give their answers away. */
+/** Redirects to the plan's shared address, so that sharing the page doesn't give away the personal link. */
 function openPersonalLink(context: Context, exchange: Exchange, linked: Visit, own: Visit): void {
     const {request, response} = exchange;
     const [owner, present, path] = [guestOf(context, linked), guestOf(context, own), pageOf(linked)];
@@ -142,7 +142,7 @@ const unindexed: RequestHandler = (_request, response, next) => {
     next();
 };
 
-/** The same page for the link in a member's mail. It sets no cookie, and opening it changes nothing. */
+/** The guest page, for the link in a member's mail. It sets no cookie, and opening it changes nothing. */
 export function memberRoutes(context: Context): Router {
     const visiting =
         (answer: Answer): RequestHandler =>

@@ -20,7 +20,7 @@ function OpenPage({link}: {link: string}): ReactElement {
     );
 }
 
-/** Where a mail's link lands when the app didn't take it. It looks nothing up, so it tells nothing. */
+/** The page for a mail's link when the app didn't open it. It looks nothing up, so it reveals nothing. */
 export function openRoutes({settings}: Context): Router {
     return Router().get(`${APP_PATHS.open}/:kind{/:id}`, ({params}, response, next) => {
         const link = `${LINK_SCHEME}://${compact([params.kind, params.id]).map(encodeURIComponent).join('/')}`;

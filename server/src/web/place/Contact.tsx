@@ -7,7 +7,7 @@ import {Section} from '../guest/Section';
 import {iconPath} from '../iconPath';
 import {Line} from './Line';
 
-/** The place comes without whatever its tier does not allow. */
+/** Fields that the place's tier doesn't allow have already been removed. */
 export function Contact({place}: {place: Place}): ReactElement {
     const {address, contactPhone, website, socials = [], menuUrl} = place;
     const links = uniq(compact([website, ...socials])).filter(isWebAddress);

@@ -44,7 +44,7 @@ export class Connection {
         if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) {
             this.socket.terminate();
         } else if (this.isOpen) {
-            // A copy, since a waiting slice would keep the text of its whole batch in memory.
+            // Copied, because a queued substring would keep its whole batch's text in memory.
             this.socket.send(Buffer.from(frame), {binary: false});
         }
     }

@@ -53,7 +53,7 @@ export const hub = perServer(context => {
             .forEach(connection => connection.close(CLOSE_CODES.sessionEnded)),
     );
 
-    // Frames and sign-outs go unheard in a gap. Connecting again proves the session and fetches what was missed.
+    // Frames and sign-outs are missed during a gap. Reconnecting rechecks the session and fetches what was missed.
     onBusGap(context, () => all().forEach(connection => connection.close(CLOSE_CODES.restarting)));
 
     const renewal = setInterval(() => presence(context).renew(all()), HEARTBEAT_MS);

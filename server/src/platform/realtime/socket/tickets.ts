@@ -17,7 +17,7 @@ const limitTickets = defineLimit({
 
 const hashTicket = (context: Context, token: string) => keyedHash(context, 'socket ticket', token);
 
-/** A socket's address ends up in proxies' logs, so it carries this and never the access token. */
+/** A socket's URL ends up in proxy logs, so it carries a one-time ticket instead of the access token. */
 export async function createSocketTicket(context: Context, {id, sessionId}: Actor): Promise<{token: string}> {
     await limitTickets(context, id);
     const token = randomToken();
@@ -36,7 +36,7 @@ export interface Ticket {
     actor: Actor;
 }
 
-/** Spends a ticket. Its row replaces any that the phone's last socket left behind, as on a server that died. */
+/** Uses up a ticket. The new socket's row replaces any that the phone's last socket left behind. */
 export async function redeemTicket(context: Context, token: string): Promise<Ticket | undefined> {
     const {
         rows: [row],
