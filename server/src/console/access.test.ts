@@ -88,7 +88,7 @@ test('no form is taken without its session’s token, and none fails on empty fi
             assert.equal(await statusOf(browser, route, place, ''), 403, route.path);
             assert.equal(await statusOf(browser, route, place, tokenOf(colleague)), 403, route.path);
             assert.ok([400, 404, 409].includes(await statusOf(browser, route, place, tokenOf(otherSession))));
-            assert.match(browser.text, /Your session had ended|Nothing here|Choose a place first/, route.path);
+            assert.match(browser.text, /Your session had ended|Page not found|Choose a place first/, route.path);
         }
         if (!route.path.endsWith('sign-out')) {
             assert.ok([200, 400, 404, 409].includes(await statusOf(browser, route, place)), route.path);

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Page} from './Page';
 
-export const errorTitle = (status: number): string => (status === 404 ? 'Nothing here' : 'That didn’t work');
+export const errorTitle = (status: number): string => (status === 404 ? 'Page not found' : 'That didn’t work');
 
 export function ErrorPage({status, message}: {status: number; message: string}): ReactElement {
     return (

@@ -21,6 +21,7 @@ test('a body of any length arrives whole in each encoding, with or without the m
                 const url = `http://127.0.0.1:${listener.address().port}/${kind}/${length}`;
                 const reply = await fetch(url, {headers: {'accept-encoding': accepted}});
                 assert.equal(reply.headers.get('content-encoding'), length > 10 ? encoding : null, url);
+                assert.equal(reply.headers.get('vary'), 'Accept-Encoding', url);
                 assert.ok((await reply.text()) === bodyOf(length), `${url} as ${accepted}`);
             }
         }

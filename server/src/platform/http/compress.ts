@@ -18,6 +18,7 @@ export function sendWhole(response: Response, type: 'application/json' | 'text/h
     const {req: request} = response;
     const bytes = Buffer.byteLength(body);
     response.setHeader('Content-Type', `${type}; charset=utf-8`).setHeader('Content-Length', bytes);
+    response.vary('Accept-Encoding');
     if (bytes < SMALLEST_COMPRESSED_BYTES || !request.headers['accept-encoding']) {
         response.end(body);
     } else if (bytes < SMALLEST_STREAMED_BYTES && request.acceptsEncodings('gzip')) {

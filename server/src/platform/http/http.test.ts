@@ -25,7 +25,7 @@ test('an unknown address gets the one error shape, and a browser gets a page', a
     assert.deepEqual(Object.keys(await reply.json()), ['code', 'message', 'requestId']);
 
     const page = await fetch(`${server.url}/nowhere`, {headers: {accept: 'text/html'}});
-    assert.match(await page.text(), /<h1>Nothing here<\/h1>/);
+    assert.match(await page.text(), /<h1>Page not found<\/h1>/);
 });
 
 test('the log names the route and holds nothing of the address', async () => {
@@ -81,6 +81,14 @@ test('a long reply or page is compressed for a caller that takes it, and reads t
         assert.deepEqual(await read(path, 'gzip'), {encoding: 'gzip', text: plain.text});
     }
     assert.equal((await read('/Health/', 'gzip')).text, '{"status":"ok"}');
+});
+
+test('an endpoint answers HEAD and OPTIONS, and has no other methods', async () => {
+    const send = method => fetch(`${server.url}/health`, {method});
+    const [head, options, put] = await Promise.all(['HEAD', 'OPTIONS', 'PUT'].map(send));
+    assert.deepEqual([head.status, head.headers.get('content-length'), await head.text()], [200, '15', '']);
+    assert.equal(options.headers.get('allow'), 'GET, HEAD');
+    assert.equal(put.status, 404);
 });
 
 test('slow downloads leave room for other requests', async t => {
