@@ -44,10 +44,11 @@ function describeExcess(count: number, most: number, noun: string): string | und
         : undefined;
 }
 
-/** "12 places and 3 names". */
+/** "15 places (3 by name only)". */
 export function describeChosen(findings: Finding[]): string {
     const [places, names] = [countPlaces(findings), countNames(findings)];
-    return compact([places && countOf(places, 'place'), names && countOf(names, 'name')]).join(' and ');
+    const unmatched = places > 0 ? `(${names.toLocaleString('en-US')} by name only)` : 'by name only';
+    return compact([countOf(places + names, 'place'), names && unmatched]).join(' ');
 }
 
 export function describeSaved(findings: Finding[], added: number): {title: string; message: string} {
@@ -58,5 +59,5 @@ export function describeSaved(findings: Finding[], added: number): {title: strin
     }
     return added < countPlaces(findings) + countNames(findings)
         ? {title: `${countOf(added, 'new entry', 'new entries')} saved`, message: `The rest were already in ${where}.`}
-        : {title: `${describeChosen(findings)} saved`, message: `Open ${where} from the You tab.`};
+        : {title: `Saved ${describeChosen(findings)}`, message: `Open ${where} from the You tab.`};
 }

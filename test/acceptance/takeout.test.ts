@@ -76,11 +76,11 @@ test('a zip of 1,000 entries becomes lists to share and plan from, and nothing p
     await importZip(phone);
     await tap(phone, /80 Union Street/, 'checkbox');
     expect(await findFlaws(phone)).toEqual([]);
-    await tap(phone, 'Save 901 places and 95 names');
+    await tap(phone, 'Save 996 places (95 by name only)');
     await tap(phone, 'Done');
 
     await importZip(phone);
-    await tap(phone, 'Save 900 places and 96 names');
+    await tap(phone, 'Save 996 places (96 by name only)');
     await expect(phone.screen.getByText('Nothing new')).toBeVisible();
     await tap(phone, 'Done');
     expect(await listsOf(ana)).toEqual([

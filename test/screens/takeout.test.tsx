@@ -56,11 +56,11 @@ test('only what is sure or ticked is saved as a place, and a failed save keeps t
     addListEntries.mockImplementationOnce(() => {
         throw new Refusal('RATE_LIMITED', 'Not now.');
     });
-    await press('Save 2 places and 1 name');
+    await press('Save 3 places (1 by name only)');
     expect(await screen.findByText(/^Not now\. What was saved stays/)).toBeVisible();
-    await press('Save 2 places and 1 name');
+    await press('Save 3 places (1 by name only)');
 
-    expect(await screen.findByText('2 places and 1 name saved')).toBeVisible();
+    expect(await screen.findByText('Saved 3 places (1 by name only)')).toBeVisible();
     expect(lists).toHaveLength(1);
     expect(addListEntries.mock.lastCall[0].items).toEqual([
         {name: 'Forno Nove', note: 'Go', restaurantId: forno.id},
@@ -94,13 +94,13 @@ test('what one area lacks is looked for in the next, and the receipt counts only
     await screen.findByText('Brooklyn');
     await press('Find 2 places');
     addListEntries.mockReturnValueOnce({added: 1, resolved: 0, skipped: 1});
-    await press('Save 1 place and 1 name');
+    await press('Save 2 places (1 by name only)');
     expect(await screen.findByText('1 new entry saved')).toBeVisible();
 
     await press('Try 1 name in another area');
     await press('Austin', 'radio');
     await press('Save 1 place');
-    expect(await screen.findByText('1 place saved')).toBeVisible();
+    expect(await screen.findByText('Saved 1 place')).toBeVisible();
     expect(matchPlaces.mock.lastCall[0]).toEqual({area: 'Austin', items: [{name: 'Greenhouse'}]});
     expect(addListEntries.mock.lastCall[0]).toMatchObject({id: lists[0].id, items: [{restaurantId: greenhouse.id}]});
     expect(screen.queryByText(/another area/)).toBeNull();
@@ -129,8 +129,8 @@ test('two entries of one name are saved in one request, however far apart in the
     await choose(brunch('Starling', ...range(MAX_ENTRIES_AT_ONCE).map(at => `Cafe ${at}`), 'STARLING'));
     await screen.findByText('Brooklyn');
     await press('Find 202 places');
-    await press('Save 202 names');
-    await screen.findByText('202 names saved');
+    await press('Save 202 places by name only');
+    await screen.findByText('Saved 202 places by name only');
     const starlings = addListEntries.mock.calls.map(([{items}]) => items.filter(({name}) => /starling/i.test(name)));
     expect(starlings.map(items => items.length)).toEqual([2, 0]);
 });
