@@ -15,6 +15,8 @@ export interface RowProps {
     leading?: ReactNode;
     /** A label or a button, which moves under the words when large text needs the room. */
     aside?: ReactNode;
+    /** The least width that the words need beside `aside`, at the usual text size. */
+    room?: number;
     trailing?: ReactNode;
     destructive?: boolean;
 }
@@ -34,14 +36,14 @@ const useStyles = themedStyles(colors => ({
 }));
 
 /** A divided row. It isn't pressable, so `aside` or `trailing` may hold a control. */
-export default function Row({title, subtitle, icon, leading, aside, trailing, destructive}: RowProps) {
+export default function Row({title, subtitle, icon, leading, aside, room, trailing, destructive}: RowProps) {
     const styles = useStyles();
     return (
         <ListItem pad={0} containerStyle={styles.row}>
             <>
                 {icon && <Icon name={icon} color={destructive ? 'danger' : 'brand'} />}
                 {leading && <View style={styles.leading}>{leading}</View>}
-                <WithAside aside={aside} style={styles.words}>
+                <WithAside aside={aside} room={room} style={styles.words}>
                     <Text color={destructive ? 'danger' : 'text'}>{title}</Text>
                     {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
                 </WithAside>

@@ -10,6 +10,8 @@ interface Props<T> {
     children(data: T): ReactNode;
 }
 
+const SENTENCE_WIDTH = 180;
+
 /** `QueryState` for one part of a screen, where a failure takes a row and not the page. */
 export default function SectionState<T>({query, skeleton, children}: Props<T>) {
     const offline = useOffline();
@@ -18,7 +20,11 @@ export default function SectionState<T>({query, skeleton, children}: Props<T>) {
     }
     const retry = <Button compact kind="tinted" title="Try again" onPress={() => query.refetch()} />;
     if (offline && query.error instanceof Unreachable) {
-        return <Row icon="cloud-off-outline" title="Not available offline" aside={retry} />;
+        return <Row icon="cloud-off-outline" title="Not available offline" aside={retry} room={SENTENCE_WIDTH} />;
     }
-    return query.error ? <Row title="This didn’t load" subtitle={messageOf(query.error)} aside={retry} /> : skeleton;
+    return query.error ? (
+        <Row title="This didn’t load" subtitle={messageOf(query.error)} aside={retry} room={SENTENCE_WIDTH} />
+    ) : (
+        skeleton
+    );
 }

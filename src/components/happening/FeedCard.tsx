@@ -6,6 +6,7 @@ import {useDistance} from '../../hooks/location/useDistance';
 import {useShownPhotos} from '../../hooks/photos/useShownPhotos';
 import {useOpenPlace} from '../../hooks/places/usePlace';
 import {RADIUS} from '../../styles/tokens';
+import {keepUnits} from '../../utils/keepUnits';
 import PlacePhoto from '../places/PlacePhoto';
 import PlaceThumbnail from '../places/PlaceThumbnail';
 import Touchable from '../Touchable';
@@ -40,7 +41,7 @@ function FeedCard({item}: Props) {
                 {banner && <PlacePhoto photo={banner} url={photoPath(banner.id, 'medium')} style={styles.banner} />}
                 <View style={styles.summary}>
                     {!banner && !photos && <PlaceThumbnail place={place} size={64} />}
-                    <ItemWords kind={kind} title={title} when={formatPostTimes(item)} where={where} />
+                    <ItemWords kind={kind} title={title} when={formatPostTimes(item)} where={keepUnits(where)} />
                 </View>
                 {photos && (
                     <View style={styles.photos}>

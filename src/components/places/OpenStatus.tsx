@@ -35,7 +35,7 @@ export default function OpenStatus({place, then, featured, note}: Props) {
             <Text variant="secondary" style={styles.words}>
                 <Text {...LOOKS[warns ? 'warning' : kind]}>{label}</Text>
                 {detail && keepUnits(kind === 'closed' ? ` · ${detail}` : ` ${detail}`)}
-                {note && ` · ${note}`}
+                {note && keepUnits(` · ${note}`)}
             </Text>
             {featured && <StatusLabel title="Featured" tone="notice" />}
         </View>

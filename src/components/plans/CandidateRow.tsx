@@ -3,6 +3,7 @@ import {compact, difference} from 'es-toolkit';
 import type {Candidate} from '../../entities/planCandidates';
 import {inOneLine, withoutPlainOpen} from '../../entities/suggestionWording';
 import {useDistance} from '../../hooks/location/useDistance';
+import {keepUnits} from '../../utils/keepUnits';
 import ChoiceRow from '../ChoiceRow';
 import PlaceThumbnail from '../places/PlaceThumbnail';
 
@@ -25,7 +26,7 @@ export default function CandidateRow({place, suggestion, selected, full, onPress
             role="checkbox"
             leading={<PlaceThumbnail place={place} size={44} />}
             title={place.name}
-            subtitle={compact(lines).join('\n')}
+            subtitle={keepUnits(compact(lines).join('\n'))}
             selected={selected}
             disabled={!selected && (full || place.hours.hours === 'closed')}
             onPress={onPress}
