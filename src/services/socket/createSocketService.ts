@@ -11,7 +11,7 @@ interface Presence {
     foreground: boolean;
 }
 
-export function isPresent({userId, online, foreground}: Presence): boolean {
+function isPresent({userId, online, foreground}: Presence): boolean {
     return userId !== null && online && foreground;
 }
 
