@@ -1,3 +1,4 @@
+import {useNoteFailure} from '../hooks/connection/useFailures';
 import {useOffline} from '../hooks/connection/useOffline';
 import {isWithdrawn, messageOf, Unreachable} from '../services/api/errors';
 import EmptyState from './EmptyState';
@@ -10,6 +11,7 @@ interface Props {
 
 export default function ErrorState({error, onRetry}: Props) {
     const unreachable = useOffline() && error instanceof Unreachable;
+    useNoteFailure('unreachable', unreachable);
     if (isWithdrawn(error)) {
         return (
             <ScrollPage>

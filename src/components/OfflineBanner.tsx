@@ -1,5 +1,5 @@
+import {useShowsFailure} from '../hooks/connection/useFailures';
 import {useOffline} from '../hooks/connection/useOffline';
-import {useOutdated} from '../hooks/connection/useOutdated';
 import Notice from './Notice';
 
 interface Props {
@@ -8,11 +8,17 @@ interface Props {
 }
 
 /** Shows only while the app is offline or a reload has failed. */
-export default function OfflineBanner({message = 'This updates when you reconnect.'}: Props) {
+export default function OfflineBanner({message}: Props) {
     const offline = useOffline();
-    const outdated = useOutdated();
+    const outdated = useShowsFailure('outdated');
+    const pageSaysOffline = useShowsFailure('unreachable');
+    if (pageSaysOffline && !message) {
+        return null;
+    }
     if (offline) {
-        return <Notice icon="cloud-off-outline" title="Offline" message={message} />;
+        return (
+            <Notice icon="cloud-off-outline" title="Offline" message={message ?? 'This updates when you reconnect.'} />
+        );
     }
     return outdated ? (
         <Notice icon="alert-circle-outline" title="Couldn’t update" message="We’ll keep trying." />

@@ -42,6 +42,14 @@ test('offline, the last rows stay under the banner, and reload by themselves aft
     expect(screen.queryByText('Offline')).toBeNull();
 });
 
+test('offline with no rows, the page says so and the banner does not repeat it', async () => {
+    const app = await startApp({routes: {listBlocks: () => pageWith('Rex')}});
+    app.server.reachable = false;
+    await app.push('Settings/Blocked');
+    await screen.findByText('No connection');
+    expect(screen.queryByText('Offline')).toBeNull();
+});
+
 test('a stale list reloads when the person comes back to it', async () => {
     const app = await openList(() => pageWith('Rex'));
     await app.push('Settings/About');

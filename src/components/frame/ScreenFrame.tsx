@@ -5,7 +5,7 @@ import {StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
-import {createOutdatedCount, OutdatedContext} from '../../hooks/connection/useOutdated';
+import {createFailureCounts, FailuresContext} from '../../hooks/connection/useFailures';
 import {ScreenContext} from '../../hooks/navigation/useScreen';
 import {ServicesContext} from '../../hooks/useServices';
 import type {Services} from '../../services/createServices';
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
 export default function ScreenFrame({services, componentId, needsUser, children}: Props) {
     const mode = useColorScheme() === 'dark' ? 'dark' : 'light';
     const [screen] = useState(() => createScreen(services.platform.navigator, componentId));
-    const [outdatedCount] = useState(createOutdatedCount);
+    const [failureCounts] = useState(createFailureCounts);
     const allowed = useStore(services.session.store, state => !needsUser || state.user !== null);
     useEffect(() => screen.watch(), [screen]);
     return (
@@ -43,7 +43,7 @@ export default function ScreenFrame({services, componentId, needsUser, children}
                         <SafeAreaProvider>
                             <ScreenContext value={screen}>
                                 <CrashBoundary onRetry={() => services.queries.removeQueries({type: 'inactive'})}>
-                                    <OutdatedContext value={outdatedCount}>{allowed && children}</OutdatedContext>
+                                    <FailuresContext value={failureCounts}>{allowed && children}</FailuresContext>
                                 </CrashBoundary>
                                 <NoticeHost />
                                 <DialogHost />

@@ -2,7 +2,7 @@ import type {EndpointName, InputOf, OutputOf} from '@sevenish/contract';
 import {skipToken, useQuery, type SkipToken, type UseQueryOptions} from '@tanstack/react-query';
 import type {InputThen} from '../../services/api/createApi';
 import {apiQuery} from '../../services/api/queries';
-import {useNoteOutdated} from '../connection/useOutdated';
+import {useNoteOutdated} from '../connection/useFailures';
 import {useServices} from '../useServices';
 import {useReloadOnReturn} from './useReloadOnReturn';
 

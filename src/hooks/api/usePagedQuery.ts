@@ -3,7 +3,7 @@ import {useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQuer
 import {noop} from 'es-toolkit';
 import {useMemo} from 'react';
 import {pagedQuery, type Cursor, type ItemOf, type ListName} from '../../services/api/queries';
-import {useNoteOutdated} from '../connection/useOutdated';
+import {useNoteOutdated} from '../connection/useFailures';
 import {useServices} from '../useServices';
 import {useReloadOnReturn} from './useReloadOnReturn';
 

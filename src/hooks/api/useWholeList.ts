@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {wholeList, type ShortListName} from '../../services/api/queries';
-import {useNoteOutdated} from '../connection/useOutdated';
+import {useNoteOutdated} from '../connection/useFailures';
 import {useServices} from '../useServices';
 import {useReloadOnReturn} from './useReloadOnReturn';
 

@@ -3,7 +3,7 @@ import {useStore} from 'zustand';
 import {frameFor, frameOfPlaces} from '../../entities/mapFrames';
 import {filtersInForce} from '../../entities/searchTerms';
 import {isTemporary} from '../../services/api/errors';
-import {useNoteOutdated} from '../connection/useOutdated';
+import {useNoteOutdated} from '../connection/useFailures';
 import {usePosition} from '../location/useDistance';
 import {useRankedPlaces} from '../places/usePlaceSearch';
 import {useServices} from '../useServices';

@@ -12,7 +12,7 @@ import type {SearchResults} from '../../entities/searchResults';
 import {findPlaces} from '../../services/api/findPlaces';
 import {queryKey} from '../../services/api/keys';
 import {useReloadOnReturn} from '../api/useReloadOnReturn';
-import {useNoteOutdated} from '../connection/useOutdated';
+import {useNoteOutdated} from '../connection/useFailures';
 import {useDebounced} from '../time/useDebounced';
 import {useServices} from '../useServices';
 
