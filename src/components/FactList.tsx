@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
     words: {flex: 1},
 });
 
-/** What someone should know before they decide. It takes the page's spare height, so the button sits at the foot. */
+/** Points to read before deciding. The list fills the spare height, which keeps the page's button at the bottom. */
 export default function FactList({facts}: Props) {
     return (
         <View style={styles.list}>

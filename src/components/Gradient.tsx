@@ -4,11 +4,11 @@ import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 interface Props {
     stops: {offset: number; color: string}[];
-    /** From corner to corner, and not straight down. */
+    /** Runs from corner to corner instead of top to bottom. */
     slanted?: boolean;
 }
 
-/** Fills its parent, behind what follows it. */
+/** Fills its parent, behind its later siblings. */
 export default function Gradient({stops, slanted}: Props) {
     const id = useId();
     return (

@@ -13,7 +13,7 @@ interface Props {
     style?: StyleProp<ViewStyle>;
 }
 
-/** Pulses the skeleton shapes inside it as one, and announces them as one. */
+/** Pulses the skeleton shapes inside it together. A screen reader announces them once. */
 export default function Loading({children, style}: Props) {
     const opacity = useSharedValue(1);
     const pulse = useAnimatedStyle(() => ({opacity: opacity.get()}));

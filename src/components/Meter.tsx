@@ -14,7 +14,7 @@ const useStyles = themedStyles(colors => ({
     fill: {height: '100%', borderRadius: 3},
 }));
 
-/** A thin bar that is filled in part. Words beside it must say the same. */
+/** A thin, partly filled bar. Put the same value in words beside it. */
 export default function Meter({share, color}: Props) {
     const styles = useStyles();
     const colors = useColors();

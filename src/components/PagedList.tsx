@@ -18,7 +18,7 @@ interface Props<T> extends Omit<FlashListProps<T>, 'data' | 'ListEmptyComponent'
     ref?: Ref<FlashListRef<T>>;
 }
 
-// FlashList otherwise holds its place, which leaves a new first row out of sight.
+// By default FlashList keeps its scroll position, which hides a row added at the top.
 const FOLLOW_TOP = {disabled: true};
 
 const styles = StyleSheet.create({

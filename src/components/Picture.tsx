@@ -2,7 +2,7 @@ import {Image, type ImageProps} from 'expo-image';
 import {useServices} from '../hooks/useServices';
 
 interface Props extends Omit<ImageProps, 'source'> {
-    /** A whole address, or a path on the server. */
+    /** A full URL, or a path on the server. */
     url: string;
     headers?: Record<string, string>;
 }

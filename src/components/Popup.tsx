@@ -9,9 +9,9 @@ import {themedStyles} from '../hooks/theme/themedStyles';
 export interface PopupProps {
     visible: boolean;
     title: string;
-    /** The person asks to close it, or the app is about to show another screen. */
+    /** Called when the person dismisses the popup, or the app is about to show another screen. */
     onClose(): void;
-    /** It has left the screen, so another sheet, a modal or a system picker can open. */
+    /** Called once the popup has left the screen, when another sheet, modal or system picker can open. */
     onClosed?(): void;
     style: StyleProp<ViewStyle>;
     children: ReactNode;
@@ -32,7 +32,7 @@ function AfterClosing({run}: {run(): void}) {
 export default function Popup({visible, title, onClose, onClosed, style, children}: PopupProps) {
     const styles = useStyles();
     const noteGone = useTrackedPopup(visible, onClose);
-    // A tap outside closes it, but not the second half of the double tap that opened it.
+    // A tap outside closes the popup, unless it is the second half of the double tap that opened it.
     const {onPress, onPressIn} = useAimedPress({onPress: () => onClose()});
     const backdrop = {accessible: false, tabIndex: -1, onPress} as const;
     return (

@@ -9,7 +9,7 @@ interface Props<T> {
     children(data: T): ReactNode;
 }
 
-/** Shows the last data through a failed reload, unless the server says that it is gone or no longer ours to see. */
+/** Keeps showing the last data after a failed reload, unless the server says that it is gone or forbidden. */
 export default function QueryState<T>({query, skeleton = <SkeletonRows />, children}: Props<T>) {
     if (query.data !== undefined && !isWithdrawn(query.error)) {
         return children(query.data);

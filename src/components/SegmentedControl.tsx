@@ -8,7 +8,7 @@ import Touchable from './Touchable';
 
 interface Props<T> {
     label: string;
-    /** A `mark` follows the title, and `label` then speaks for both. */
+    /** A `mark` is drawn after the title. `label` is what a screen reader says for both. */
     options: readonly {value: T; title: string; mark?: ReactNode; label?: string}[];
     value: T | null | undefined;
     onChange(value: T): void;

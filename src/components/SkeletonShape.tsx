@@ -7,7 +7,7 @@ interface Props {
     radius?: number;
 }
 
-/** One grey shape inside `Loading`. React Native Elements' Skeleton won't do: its animation outlives it. */
+/** One grey shape inside `Loading`. React Native Elements' Skeleton keeps animating after it unmounts. */
 export default function SkeletonShape({width = '100%', height, radius = 6}: Props) {
     const shape = {width, height, borderRadius: radius, backgroundColor: useColors().line};
     return <View style={shape} />;

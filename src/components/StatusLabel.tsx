@@ -9,12 +9,12 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-    // The outer row keeps the label as wide as its text, in a column as in a row.
+    // The outer row stops the label from stretching when its parent is a column.
     frame: {flexDirection: 'row', maxWidth: '100%'},
     label: {flexShrink: 1, paddingHorizontal: 8, paddingVertical: 2, borderRadius: 6},
 });
 
-/** A word on a tinted ground, such as Open or Featured. */
+/** A word on a tinted background, such as Open or Featured. */
 export default function StatusLabel({title, tone = 'neutral'}: Props) {
     const colors = useColors();
     const {ink, ground} = TONES[tone];

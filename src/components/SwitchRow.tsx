@@ -14,7 +14,7 @@ interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon'> {
 
 const useStyles = themedStyles(colors => ({
     pressed: {backgroundColor: colors.background, opacity: 0.4},
-    // iOS's switch sticks to the top of its row unless told.
+    // By default, iOS aligns a switch to the top of its row.
     control: {alignSelf: 'center'},
 }));
 

@@ -5,7 +5,7 @@ import {LARGEST_FONT_SCALE, TYPOGRAPHY, type TextVariant} from '../styles/typogr
 
 interface Props extends TextProps {
     variant?: TextVariant;
-    /** Secondary text and captions are muted unless told otherwise. */
+    /** Secondary text and captions are muted by default. */
     color?: keyof Palette;
 }
 

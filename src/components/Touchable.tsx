@@ -4,7 +4,7 @@ import {TOUCH_TARGET} from '../styles/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
     style?: StyleProp<ViewStyle>;
-    /** Its label follows its own state, so a quick second tap is still meant for it. */
+    /** Set for a control whose label changes when pressed, so that a quick second tap still counts. */
     toggles?: boolean;
 }
 

@@ -15,11 +15,11 @@ export interface FoundEntry extends CalendarEntry {
 }
 
 export interface EntryToWrite extends CalendarEntry {
-    /** How long before the start to ring. Left out, the entry keeps the alerts that it has. */
+    /** How long before the start to alert. If omitted, the entry keeps its alerts. */
     alertMinutes?: number;
 }
 
-/** Without access, all but the first two reject. */
+/** Without calendar access, every method but the first two rejects. */
 export interface Calendar {
     /** Shows the system's permission prompt the first time. */
     requestAccess(): Promise<boolean>;
@@ -29,7 +29,7 @@ export interface Calendar {
     /** Null once the person has deleted that entry. */
     read(entryId: string): Promise<FoundEntry | null>;
     list(from: Date, to: Date): Promise<FoundEntry[]>;
-    /** Only for an entry that is there and doesn't repeat. A series would be moved to this one date. */
+    /** Only for an existing entry that doesn't repeat. A series would be moved to this one date. */
     update(entryId: string, entry: EntryToWrite): Promise<void>;
     /** Does nothing when the entry is gone already. */
     remove(entryId: string): Promise<void>;

@@ -5,5 +5,5 @@ export interface PickedFile {
 
 export type FilesPicked = {status: 'picked'; files: PickedFile[]} | {status: 'cancelled' | 'tooLarge'};
 
-/** The system's picker. Files that together pass `maxBytes` are not read, and no copy of any is left behind. */
+/** The system's picker. Files that total over `maxBytes` are not read. No copies are left behind. */
 export type PickFiles = (maxBytes: number) => Promise<FilesPicked>;

@@ -34,7 +34,7 @@ export interface BarButton {
 
 export interface TopBar {
     title?: string;
-    /** The screen then draws under the status bar and minds the safe area itself. */
+    /** The screen then draws under the status bar, and handles the safe area itself. */
     hidden?: boolean;
     left?: BarButton;
     right?: BarButton[];
@@ -47,7 +47,7 @@ export interface ScreenOptions {
     lightStatusBar?: boolean;
 }
 
-/** A navigator mounts each screen with the id that names it from then on. */
+/** The navigator gives each mounted screen an id. */
 export interface MountedProps {
     componentId: string;
     params?: object;
@@ -59,7 +59,7 @@ export interface RegisteredScreen {
 }
 
 export interface ScreenEvents {
-    /** A covered screen stays mounted. A listener added late hears at once that its screen is showing. */
+    /** A covered screen stays mounted. A listener added late is called at once if its screen is showing. */
     onVisible?(visible: boolean): void;
     onButton?(buttonId: string): void;
 }
@@ -69,7 +69,7 @@ export interface Navigator {
     register(route: Route, load: () => RegisteredScreen): void;
     /** Fires again when Android recreates the activity, and a root must then be shown again. */
     onLaunch(listener: () => void): void;
-    /** Both roots close every modal. */
+    /** Showing either root closes every modal. */
     showAlone(destination: Destination): Promise<void>;
     showTabs(tabs: readonly Tab[]): Promise<void>;
     /** Closes the modals, selects the tab, goes back to its first screen and pushes the destination, if any. */

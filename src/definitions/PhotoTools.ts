@@ -2,14 +2,14 @@ export type PhotoSource = 'library' | 'camera';
 
 export type PickResult = {status: 'picked'; uri: string} | {status: 'cancelled' | 'denied' | 'unavailable'};
 
-/** Files that outlast a restart. They go by name, because iOS moves the folder when the app updates. */
+/** Files that survive a restart. They are identified by name, because iOS moves the folder when the app updates. */
 export interface PhotoFiles {
     write(name: string, bytes: Uint8Array): Promise<void>;
     /** An address that an image view can show. */
     uri(name: string): Promise<string>;
     /** Adds the file to a multipart form. */
     attach(form: FormData, field: string, name: string): Promise<void>;
-    /** Removing what is not there is no error. */
+    /** Removing a missing file is not an error. */
     remove(name: string): Promise<void>;
 }
 

@@ -28,6 +28,6 @@ export interface Platform {
     share: Share;
     links: Links;
     views: Views;
-    /** Absent until a store build takes a push vendor. */
+    /** Absent unless the build includes a push vendor. */
     push?: PushGateway;
 }

@@ -6,7 +6,7 @@ export interface SocketEvents {
 }
 
 export interface Socket {
-    /** Gives no sign when the text is lost: only an ack shows that it arrived. */
+    /** Fails silently. Only an ack shows that the text arrived. */
     send(text: string): void;
     close(): void;
 }

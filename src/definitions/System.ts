@@ -10,7 +10,7 @@ export interface AppSettings {
     os: 'ios' | 'android';
 }
 
-/** A yes or no that changes. The listener hears the present value too, as soon as that is known. */
+/** A boolean that changes. The listener also gets the current value, as soon as it is known. */
 export interface Signal {
     watch(listener: (value: boolean) => void): Unsubscribe;
 }
@@ -34,9 +34,9 @@ export interface Share {
 export interface Links {
     open(url: string): Promise<void>;
     openDirections(place: Point & {name: string}): Promise<void>;
-    /** Searches the maps app for that name, round that position. */
+    /** Searches the maps app for that name, near that position. */
     lookUp(place: Point & {name: string}): Promise<void>;
     openPhoneSettings(): Promise<void>;
-    /** Hears each link into the app, the one that launched it included. */
+    /** Reports each link into the app, including the link that launched it. */
     watch(listener: (url: string) => void): Unsubscribe;
 }

@@ -32,7 +32,7 @@ export interface MapProps {
 export interface VideoProps {
     url: string;
     paused: boolean;
-    /** Fires while the picture moves. A stall raises no error, so silence is the only sign of one. */
+    /** Fires while the video plays. A stall raises no error, and shows only as a gap in these calls. */
     onProgress(): void;
     onError(): void;
     style?: StyleProp<ViewStyle>;

@@ -19,11 +19,11 @@ export interface Outing {
 /** An outing as this app last wrote it to the calendar. */
 export interface CalendarAddition extends Outing {
     entryId: string;
-    /** The person has been told that it is off, and that its entry could not be removed. */
+    /** The person has been told that the outing is cancelled, and that its entry could not be removed. */
     warned?: boolean;
-    /** A change that couldn't be written unasked, and of which the person has been told. */
+    /** A change that couldn't be written automatically. The person has been told about it. */
     missed?: CalendarEntry;
-    /** The server has been asked since it ended, so it wasn't moved while the phone was away. */
+    /** The server was checked after the outing ended, so it wasn't moved while the phone was offline. */
     settled?: boolean;
 }
 
@@ -53,7 +53,7 @@ export function isAsWritten(found: CalendarEntry, written: CalendarEntry): boole
     return agreeOn(['title', 'startsAt', 'location', 'notes'], found, written);
 }
 
-/** The person's own title and notes always stay. Their own time or place stays until the outing's changes. */
+/** Keeps the person's edits to the title and notes. An edited time or place stays until the outing's own changes. */
 export function mergeEntry(found: CalendarEntry, written: CalendarEntry, latest: CalendarEntry): CalendarEntry {
     const {title} = agreeOn(['title'], found, written) ? latest : found;
     const {notes} = agreeOn(['notes'], found, written) ? latest : found;
@@ -65,7 +65,7 @@ export function mergeEntry(found: CalendarEntry, written: CalendarEntry, latest:
 export const shiftTo = ({entry}: CalendarAddition, startsAt: string): number =>
     Math.abs(Date.parse(entry.startsAt) - Date.parse(startsAt));
 
-/** A weekly post has an entry for each week, so each stands only for a start that is near its own. */
+/** A weekly post has an entry for each week, so an entry matches only a start near its own. */
 export function canMoveTo(made: CalendarAddition, startsAt: string, weekly?: boolean): boolean {
     return !(weekly || made.weekly) || shiftTo(made, startsAt) <= HALF_A_WEEK_MS;
 }
@@ -75,7 +75,7 @@ export function additionFor(
     additions: CalendarAddition[],
     {id, weekly, entry: {startsAt}}: Outing,
 ): CalendarAddition | undefined {
-    // One that is over is the person's record of an evening, even if the place uses its post again.
+    // A past entry is left as the person's record, even if the place reuses the post.
     const canFollow = (made: CalendarAddition) => isComing(made) && canMoveTo(made, startsAt, weekly);
     return minBy(
         additions.filter(made => made.id === id && (shiftTo(made, startsAt) === 0 || canFollow(made))),

@@ -1,7 +1,7 @@
 import type {CalendarEntry, FoundEntry} from '../definitions/Calendar';
 import type {CalendarAddition, Outing} from './calendarAdditions';
 
-// Signing out leaves nothing on the phone, so the last line of an entry's notes says what it is for, and whose it is.
+// Signing out wipes the app's storage, so the last line of an entry's notes identifies its outing and its owner.
 const LEAD = 'Kept up to date by Sevenish:';
 const MARK = new RegExp(String.raw`\s*${LEAD} (sevenish://\w+/([\w-]+))\?ref=(\w+)-(\w+)-(\w+)(?:\.([\w-]+))?`);
 
@@ -10,7 +10,7 @@ const CHECKSUMS = 46_649;
 
 const tagOf = (userId: string) => userId.slice(0, 8);
 
-/** Tells later whether a text is still the one that the app wrote. */
+/** A checksum, to detect later whether the person has edited a text. */
 function checksum(text: string): string {
     return [...text].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)!) % CHECKSUMS, 0).toString(36);
 }

@@ -55,7 +55,7 @@ export function needsSeparator(sentAt: string, previousSentAt: string | undefine
 
 type Words = NonNullable<Conversation['lastMessage']>;
 
-/** A group's message, for a place where no name stands over it. */
+/** A group's message, for use where the sender's name isn't shown above it. */
 export function signedWords(message: Words): string {
     return lineOf(message) ?? `${senderLabel(message)}: ${message.body}`;
 }

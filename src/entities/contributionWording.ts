@@ -36,7 +36,7 @@ export function describeEdit({previous, changes}: Edit): string[] {
     });
 }
 
-/** "Jan 7", with the year once it is another one. */
+/** "Jan 7", with the year unless it is this year. */
 export function formatDayShared(instant: string): string {
     const day = DateTime.fromISO(instant);
     return day.toFormat(day.hasSame(DateTime.now(), 'year') ? 'MMM d' : 'MMM d, yyyy');

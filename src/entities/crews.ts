@@ -2,7 +2,7 @@ import {countOf, firstNameOf, type Crew, type Person, type PlanSummary} from '@s
 
 const MOST_NAMED = 4;
 
-/** Those whom the viewer would ask along. */
+/** The members whom the viewer would invite. */
 export function crewmatesOf({members}: Crew, myId: string): Person[] {
     return members.filter(({id, blocked}) => id !== myId && !blocked);
 }
@@ -16,7 +16,7 @@ export function namesIn(crew: Crew, myId: string): string {
     return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : 'Only you';
 }
 
-/** The meal that the next one is modelled on: the last that the crew had, or else the first that it will have. */
+/** The meal that a new plan is based on: the crew's last meal, or else its first coming one. */
 export function usualMealOf(coming: PlanSummary[], past: PlanSummary[]): PlanSummary | undefined {
     const held = coming.filter(({state}) => state !== 'cancelled');
     // For some hours after it is over, a plan is still among the coming ones.

@@ -25,7 +25,7 @@ const editFormSchema = suggestionSchema.omit(['hours', 'amenities', 'lacks']).sh
 });
 export type EditForm = InferType<typeof editFormSchema>;
 
-/** Each is a short form of its own, so that one wrong detail takes no scrolling past the rest. */
+/** Each subject has its own short form, so fixing one detail needs no scrolling. */
 export const EDIT_SUBJECTS = {
     hours: {title: 'Hours', icon: 'clock-outline', fields: ['hours']},
     closure: {title: 'Closed or reopened', icon: 'store-off-outline', fields: ['closure']},
@@ -40,7 +40,7 @@ export const EDIT_SUBJECTS = {
 
 export type EditSubject = keyof typeof EDIT_SUBJECTS;
 
-/** Only what shows is checked, since an imported place may hold what a person couldn't enter. */
+/** Only the fields shown are validated, since an imported place may hold values that the form would refuse. */
 export function schemaFor(subject: EditSubject) {
     return editFormSchema.pick([...EDIT_SUBJECTS[subject].fields, 'note']);
 }

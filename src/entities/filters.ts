@@ -60,7 +60,7 @@ export function countFilters(filters: Filters): number {
     return Object.keys(omit(filters, ['unknown'])).length;
 }
 
-/** What a place has to tell of itself to pass these filters. */
+/** The details that must be known about a place for it to pass these filters. */
 export function detailsAskedBy(filters: Filters): Detail[] {
     const {price, minRating: rating, amenities} = filters;
     const asked = {hours: HOURS_FILTERS.some(name => filters[name]), price, rating, amenities};
@@ -83,7 +83,7 @@ export function withTime(openAtLocal: string, time: string, now: DateTime): stri
     return hasPassed(chosen, now) ? `${now.plus({days: 1}).toISODate()}T${time}` : chosen;
 }
 
-/** A time that is over on that day gives way to the next half hour. */
+/** A time that has passed on that day becomes the next half hour. */
 export function withDay(openAtLocal: string, day: string, now: DateTime): string {
     const chosen = `${day}T${openAtLocal.split('T')[1]}`;
     const nextHalfHour = now.plus({minutes: 30 - (now.minute % 30)});

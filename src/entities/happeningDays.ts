@@ -12,7 +12,7 @@ export function comingDays(today: string): string[] {
     return range(FEED_LIMITS.days).map(days => addDays(today, days));
 }
 
-/** A date is the place's, so the phone's zone has no say in how it reads. */
+/** Dates are local to the place, so the phone's time zone is ignored. */
 export function formatDate(date: string, format: string): string {
     return DateTime.fromISO(date, {zone: 'utc'}).toFormat(format);
 }

@@ -1,7 +1,7 @@
 import {describeOverlap, findOverlaps, type HoursRow} from '@sevenish/contract';
 import {difference, groupBy, range} from 'es-toolkit';
 
-/** One pair of times and the days that keep it, as a sign on a door gives them. An open end's `closes` is empty. */
+/** An opening and a closing time, and the days that they apply to. `closes` is empty for an open end. */
 export interface HoursSet extends Omit<HoursRow, 'weekday'> {
     weekdays: number[];
 }
@@ -31,7 +31,7 @@ export function hoursSetsOf(rows: HoursRow[]): HoursSet[] {
     }));
 }
 
-/** The first thing wrong with these sets, and the position of the one to show it beside. */
+/** The first error in these sets, and the index of the set to show it beside. */
 export function problemWith(sets: HoursSet[]): {at: number; message: string} | undefined {
     const dayless = sets.findIndex(set => set.weekdays.length === 0);
     if (dayless !== -1) {

@@ -12,7 +12,7 @@ export type ListedIds = OutputOf<'getListedPlaces'>;
 
 const COUNT_STEPS = {add: 1, remove: -1, note: 0};
 
-/** What a change makes of its place's entry. Undefined stands for no entry. */
+/** A place's entry after a change. Undefined means no entry. */
 export function entryAfter(entry: ListEntry | undefined, change: ListChange): ListEntry | undefined {
     if (change.kind === 'remove') {
         return undefined;

@@ -4,7 +4,7 @@ import type {ListChange} from './listChanges';
 
 export const isShared = ({kind, memberCount}: ListSummary) => kind === 'crew' || memberCount > 1;
 
-/** Only such a list can be renamed, shared or deleted. */
+/** Only the person's own named lists can be renamed, shared or deleted. */
 export const isOwnNamed = ({kind, mine}: ListSummary) => kind === 'named' && mine;
 
 export function iconOfList(list: ListSummary) {

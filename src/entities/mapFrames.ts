@@ -12,7 +12,7 @@ import type {SearchResults} from './searchResults';
 import type {SearchScope} from './searchScope';
 
 const FEW_BLOCKS_DEGREES = 0.004;
-// Also holds the blocks round someone who stands at the edge of their grid cell.
+// Large enough to include the blocks around someone at the edge of their grid cell.
 const NEARBY_DEGREES = FEW_BLOCKS_DEGREES + SEARCH_GRID_DEGREES;
 const PLACES_FRAMED = {nearby: 8, area: 15, widened: 3};
 // Keeps whole pins inside the edges.

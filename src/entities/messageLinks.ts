@@ -8,7 +8,7 @@ export interface MessageLink {
     start: number;
     end: number;
     address: string;
-    /** Where it truly leads, whatever stands before an @ sign. */
+    /** Where the link really leads, ignoring anything before an @ sign. */
     host: string;
 }
 

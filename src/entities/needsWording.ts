@@ -13,7 +13,7 @@ export function fitChips(fitNotes: readonly FitNote[] = []): PlaceChip[] {
     return fitNotes.map(({fit, label}) => ({title: label, tone: FIT_TONES[fit], needed: true}));
 }
 
-/** "Friday crew and 2 plans". Empty if they count nowhere. */
+/** "Friday crew and 2 plans". Empty if the needs aren't applied anywhere. */
 export function whereApplied({crews, planCount}: AppliedNeeds): string {
     const names = crews.map(({name}) => name ?? 'a former crew');
     const inCrews = names.length > 1 ? countOf(names.length, 'crew') : names[0];

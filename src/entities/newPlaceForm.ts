@@ -2,7 +2,7 @@ import {newPlaceSchema} from '@sevenish/contract';
 import {mixed, type InferType} from 'yup';
 import {problemWith, type HoursSet} from './hoursSets';
 
-/** A form holds hours as the sets that it shows, since a set with no day makes no row that could be refused. */
+/** The form validates hours as sets. Converted to rows, a set with no days would vanish without an error. */
 export const hoursSetsField = () =>
     mixed<HoursSet[]>()
         .required()

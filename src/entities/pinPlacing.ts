@@ -1,13 +1,13 @@
 import {boxAround, boxCenter, metersBetween, type AddressSuggestion, type Box, type Point} from '@sevenish/contract';
 
-/** Where the map opens, and the position that holds until it is moved, if there is one. */
+/** Where the map opens, and the pin's position, if any, until the map is moved. */
 export interface PinStart {
     box: Box;
     position?: Point;
 }
 
 const VIEW_DEGREES = {address: 0.002, street: 0.003, area: 0.03};
-// From further out than this, a pin can't be meant for any one door.
+// Zoomed out further than this, a pin is too imprecise to mark one door.
 const WIDEST_VIEW_DEGREES = 1;
 // A map settles within a point or two of where it was sent: about a hundredth of its height.
 const SLACK_METERS_PER_DEGREE = 1_100;

@@ -5,7 +5,7 @@ import type {Tone} from '../styles/tones';
 export interface PlaceChip {
     title: string;
     tone: Tone;
-    /** It shows even if that takes another line. */
+    /** The chip shows even if it needs another line. */
     needed: boolean;
 }
 

@@ -18,9 +18,9 @@ export interface UnsentAnswer {
     planTitle: string;
     answer: Answer;
     givenAt: number;
-    /** It has met no connection or a failing server, and will be tried again. */
+    /** Sending failed on the connection or the server, and will be tried again. */
     waiting?: boolean;
-    /** It will never count. It is kept until the person has read why. */
+    /** The server refused the answer. It is kept until the person has read why. */
     refusal?: {late: boolean; message: string};
 }
 
@@ -86,7 +86,7 @@ function withRsvp(plan: Plan, {answer, extra}: Rsvp): Plan {
     };
 }
 
-/** The plan with this answer of the viewer's counted. Counting it again changes nothing, and a closed tally stays. */
+/** The plan with the viewer's answer counted. Safe to apply twice. A closed vote's tally doesn't change. */
 export function withAnswer(plan: Plan, answer: Answer): Plan {
     if (answer.kind === 'rsvp') {
         return withRsvp(plan, answer);

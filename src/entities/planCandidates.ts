@@ -18,7 +18,7 @@ export interface Candidate extends PlaceCard {
     hours: HoursAtMeal;
 }
 
-/** Joins the answers about each of the times. */
+/** Combines the server's replies, one for each time, into one list of places. */
 export function toCandidates(times: MealTime[], answers: PlanCandidate[][]): Candidate[] {
     return (answers[0] ?? []).map(place => {
         const visits = answers.map(places => places.find(({id}) => id === place.id) ?? place);

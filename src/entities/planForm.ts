@@ -16,7 +16,7 @@ import {mealTimesOf, startsOf, toMealTime, type TimeChoice} from './planTimes';
 
 const whenFields = {
     times: mixed<TimeChoice[]>().required(),
-    /** Null leaves it to the usual rule. */
+    /** Null means the default. */
     closesMinutesBefore: number().nullable().defined(),
 };
 

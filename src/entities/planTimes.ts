@@ -9,7 +9,7 @@ const SHORTCUTS = ['Now', 'Tonight', 'Tomorrow'] as const;
 
 export type Shortcut = (typeof SHORTCUTS)[number];
 
-/** A form keeps the word, since which clock it is read on is known only once a place has been chosen. */
+/** The form stores the shortcut instead of a time, since the time zone is unknown until a place is chosen. */
 export type TimeChoice = MealTime | Shortcut | 'Next dinner';
 
 export function toMealTime(local: DateTime): MealTime {

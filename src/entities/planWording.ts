@@ -29,7 +29,7 @@ export const peopleOf = ({members, guests}: Plan): PlanVoter[] => [...members, .
 
 const asksWhen = ({state, timeCount}: PlanSummary) => state === 'open' && timeCount > 1;
 
-/** Near enough for "On my way" to make sense. */
+/** Whether the meal is soon enough for "On my way" to make sense. */
 export const startsSoon = ({startsAt}: PlanSummary, now: Date): boolean =>
     Date.parse(startsAt) - now.getTime() <= SOON_MS;
 
@@ -72,7 +72,7 @@ export function whenAndWhere(plan: PlanSummary, now: Date): string {
     return compact([when, plan.winnerName]).join(' · ');
 }
 
-/** "Waiting for you, Ana Adler and 2 others". Someone behind a block is only ever among the others. */
+/** "Waiting for you, Ana Adler and 2 others". Blocked people are counted, but never named. */
 export function waitingLine(plan: Plan, myId: string): string {
     const silent = peopleOf(plan).filter(({hasVoted}) => !hasVoted);
     const others = silent.filter(({id, awaited}) => awaited && id !== myId);
@@ -121,7 +121,7 @@ export function closingRule({hasGuestLink, isOrganiser, winnerId, timeCount, pla
     ]).join(' ');
 }
 
-/** What closing the vote now would give. */
+/** The result if the vote closed now. */
 export function outcomeIfClosed(plan: Plan, now: Date): string {
     const place = plan.places.find(({id}) => id === plan.winnerId) ?? leaderOf(plan.places);
     const passedOver = !plan.winnerId && passedOverIn(plan.places);
@@ -131,7 +131,7 @@ export function outcomeIfClosed(plan: Plan, now: Date): string {
     return compact([passedOver && unsuitedMessage(passedOver), outcome]).join(' ');
 }
 
-/** What making this place the winner would bring. */
+/** The consequences of making this place the winner. */
 export function outcomeIfPicked({places, times}: Plan, placeId: string): string {
     const place = places.find(({id}) => id === placeId);
     const closed = place?.mealHours === 'closed' && place;
@@ -143,7 +143,7 @@ export function outcomeIfPicked({places, times}: Plan, placeId: string): string 
     ]).join(' ');
 }
 
-/** What someone who is invited now comes into. */
+/** The state of the plan for someone who is invited now. */
 export function invitationRule({state, winnerName}: Plan): string {
     return state === 'open'
         ? 'They can still vote, and the votes so far stay.'

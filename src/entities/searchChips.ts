@@ -6,11 +6,11 @@ import {reconcile, type SearchTerms} from './searchTerms';
 
 interface RemovableChip {
     title: string;
-    /** The search that is left when it is removed. */
+    /** The search that is left when the chip is removed. */
     rest: SearchTerms;
 }
 
-/** What the words name, and the filters that no topic's chip tells of. */
+/** Chips for typed filters, and for chosen filters that no topic's chip shows. */
 export function removableChips({words, filters, sort}: SearchTerms, within: Locality | undefined) {
     const {chips, where} = readSearchText(words);
     const cutting = (title: string, rest: string): RemovableChip => ({

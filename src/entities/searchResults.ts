@@ -34,7 +34,7 @@ export function deservesWiderLook({search, places, approximate, within, leftOut}
     return hasWordsToMatch(search) && !within && (approximate || (places.length === 0 && !leftOut));
 }
 
-/** Drops the places whose opening, the one that the search asked about, is over. */
+/** Drops the places that were open at the time searched for, but have closed since. */
 export function withoutClosed(results: SearchResults, now: Date): SearchResults {
     const {openNow} = withTypedFilters(results.search);
     const places = results.places.filter(({openState, openStateThen}) => {

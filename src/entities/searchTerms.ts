@@ -32,7 +32,7 @@ function keepingChips(words: string, keeps: (filter: TypedFilter) => boolean): s
         : words;
 }
 
-/** Typed and chosen together, as Refine shows them. */
+/** The typed and the chosen filters together, as Refine shows them. */
 export function filtersInForce({words, filters}: SearchTerms): Filters {
     return omit(withTypedFilters(filters, readSearchText(words).chips), ['sort']);
 }
@@ -48,7 +48,7 @@ export function reconcile({words, filters, sort}: SearchTerms): SearchTerms {
     return {words, filters: chosen, sort: typedSort ? undefined : sort};
 }
 
-/** Makes these the filters in force, and cuts the words that say otherwise. */
+/** Applies these filters, and removes any typed words that contradict them. */
 export function withFiltersInForce({words, sort}: SearchTerms, filters: Filters): SearchTerms {
     const agrees = (typed: TypedFilter) =>
         typed.amenities
@@ -61,7 +61,7 @@ export function sortInForce({words, sort}: SearchTerms): Sort {
     return typedIn(words).sort ?? sort ?? 'distance';
 }
 
-/** Nearest is left unsaid, so that equal choices make equal requests. */
+/** The default order, Nearest, is omitted, so that equal choices make equal requests. */
 export function withSort({words, filters}: SearchTerms, sort: Sort): SearchTerms {
     return {words: keepingChips(words, typed => !typed.sort), filters, sort: sort === 'distance' ? undefined : sort};
 }

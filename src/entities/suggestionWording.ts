@@ -1,7 +1,7 @@
 import {MEAL_HOURS_LABELS, type Suggestion} from '@sevenish/contract';
 import {without} from 'es-toolkit';
 
-/** Each dot keeps to the word before it, so that none starts a line. */
+/** A no-break space before each dot keeps it from starting a line. */
 export const inOneLine = (phrases: string[]): string => phrases.join('\u00a0· ');
 
 /** "Vegan options · On your crew’s list · Step-free unknown". */

@@ -3,7 +3,7 @@ import {MAX_LISTED_PLACES, MAX_LISTS, type Box, type ListSummary, type PlaceMatc
 export const MEGABYTE = 1_000_000;
 export const TAKEOUT_LIMITS = {fileMegabytes: 50, textMegabytes: 20, entries: MAX_LISTED_PLACES, lists: MAX_LISTS};
 
-/** A saved place, with nothing left in it that must stay on the phone. */
+/** A saved place, stripped of anything that must not leave the phone. */
 export interface SavedEntry {
     list: string;
     name: string;
@@ -22,9 +22,9 @@ export interface Takeout {
     /** How many addresses, pins and the like were left out. */
     withheld: number;
     shortenedNotes: number;
-    /** The files in a zip that were opened, and were no list of places. */
+    /** The files in a zip that were opened but held no list of places. */
     otherFiles: string[];
-    /** The person named the list, and no file did. */
+    /** The list's name came from the person instead of a file. */
     isListChosen?: boolean;
 }
 
@@ -44,13 +44,13 @@ export interface Finding extends PlaceMatch {
     chosenIds: string[];
 }
 
-/** Leaves out whatever a file's name or address can't hold, so a list's name can't be taken for a path. */
+/** Drops characters that a file name or URL can't hold, so a list's name can't be mistaken for a path. */
 const partsOf = (name: string) => name.toLowerCase().match(/[^\s\p{P}<>|^`]+/gu) ?? [];
 const spelling = (name: string) => partsOf(name).join('');
 
 export const csvNameOf = (listName: string) => `${partsOf(listName).join('-') || 'list'}.csv`;
 
-/** A file's name has lost some of its list's: "Want to go" is exported as want-to-go.csv. */
+/** File names lose some characters: "Want to go" is exported as want-to-go.csv. */
 export const isSameListName = (one: string, other: string) => spelling(one) === spelling(other);
 
 /** The list that an import of that name adds to, rather than making a new one. */
@@ -58,7 +58,7 @@ export function ownListNamed(lists: ListSummary[], name: string): ListSummary | 
     return lists.find(list => list.mine && isSameListName(list.name, name));
 }
 
-/** Its message is fit to show. */
+/** An error whose message can be shown to the person. */
 export class Unreadable extends Error {
     override readonly name = 'Unreadable';
 }

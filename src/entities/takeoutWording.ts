@@ -27,12 +27,12 @@ export function describeIncoming({size, joins}: IncomingList): string {
     return `${countOf(size, 'place')} · ${joins ? joining : 'a new, private list'}`;
 }
 
-/** Why the ticked lists can't fit, even if all that the lists they join already hold is among them. */
+/** Why the ticked lists exceed the limits, even if they repeat every place in the lists that they add to. */
 export function describeLackOfRoom(incoming: IncomingList[], existing: ListSummary[]): string | undefined {
     const ticked = incoming.filter(list => list.ticked && list.size > 0);
     const own = existing.filter(({mine}) => mine);
     const lists = own.filter(({kind}) => kind === 'named').length + ticked.filter(({joins}) => !joins).length;
-    // What a shared list holds may be its other members'.
+    // A shared list's entries may belong to its other members.
     const held = sumBy(own, list => (list.memberCount === 1 ? sizeOf(list) : 0));
     const places = held + sumBy(ticked, ({size, joins}) => Math.max(0, size - (joins ? sizeOf(joins) : 0)));
     return describeExcess(lists, MAX_LISTS, 'list') ?? describeExcess(places, MAX_LISTED_PLACES, 'place');

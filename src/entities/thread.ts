@@ -13,7 +13,7 @@ export interface UnsentMessage extends OutgoingMessage {
     place: Message['place'];
     /** By the phone's clock, which never decides the order. */
     sentAt: string;
-    /** `held`: it waits behind one of its thread that failed or was refused. */
+    /** `held` means waiting behind an earlier message in the thread that failed or was refused. */
     state: 'waiting' | 'held' | 'failed' | 'refused';
     /** The server's reason for refusing it. */
     reason?: string;
@@ -29,7 +29,7 @@ export function isWithDeletedAccount({kind, partyLeft}: Conversation): boolean {
     return kind === 'friend' && Boolean(partyLeft);
 }
 
-/** Only such a message is ever unread, or raises a banner. */
+/** Only messages from other people count as unread or raise a banner. */
 export function isFromOthers({senderId, senderRole}: Message, userId: string | null | undefined): boolean {
     return senderId !== userId && senderRole !== 'system';
 }
@@ -81,7 +81,7 @@ export function withMessage(tail: ThreadTail, message: Message): ThreadTail {
     return {...tail, completeSeq, messages: inOrder([message], tail.messages)};
 }
 
-/** Adds the server's newest page. Messages that it doesn't reach back to are dropped, so no gap is ever kept. */
+/** Adds the server's newest page. Older messages are dropped if there would be a gap before the page. */
 export function withNewestPage(tail: ThreadTail | undefined, {items, nextCursor}: Page<Message>): ThreadTail {
     const oldestSeq = items.at(-1)?.seq ?? 0;
     const completeSeq = items[0]?.seq ?? 0;
@@ -97,7 +97,7 @@ export function withNewestPage(tail: ThreadTail | undefined, {items, nextCursor}
     });
 }
 
-/** Drops what the page shows to be deleted: messages that it lacks, though they were known before it was asked for. */
+/** Drops deleted messages: those that were known before the page was requested, but are missing from it. */
 export function withoutDeleted(tail: ThreadTail, {items, nextCursor}: Page<Message>, knownSeq: number): ThreadTail {
     const oldestSeq = (nextCursor && items.at(-1)?.seq) || 0;
     const isDeleted = ({seq}: Message) => seq >= oldestSeq && seq <= knownSeq && !items.some(item => item.seq === seq);

@@ -7,7 +7,7 @@ const USUAL_LENGTH_MS = 2 * 3_600_000;
 interface Occasion {
     title: string;
     startsAt: string;
-    /** Two hours on, when there is none. */
+    /** Defaults to two hours after the start. */
     endsAt?: string | null;
     body?: string;
 }

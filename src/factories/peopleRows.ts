@@ -18,7 +18,7 @@ interface Sources {
     conversations: Conversation[];
     friends: Friend[];
     crews: Crew[];
-    /** Those that are listed above these rows. */
+    /** The plans that are listed above these rows. */
     plans: PlanSummary[];
     unsent: UnsentMessage[];
 }

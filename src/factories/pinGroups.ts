@@ -8,7 +8,7 @@ export interface PinGroup<T> extends Point {
 
 const TILE_POINTS = 256;
 const GROUPING = {extent: TILE_POINTS, radius: 16, maxZoom: 22};
-/** Pins just beyond the edges are there already when a pan brings them in. */
+/** Pins just outside the view are drawn too, so they are ready when the map pans. */
 const VIEWS_DRAWN = 3;
 /** Each marker is a native view. Past this many, pins are grouped more coarsely. */
 const MOST_PINS = 400;

@@ -9,7 +9,7 @@ export interface PinName {
     width: number;
 }
 
-/** On the screen, in points, by its middle. */
+/** A rectangle on the screen, in points, positioned by its centre. */
 export interface Patch {
     x: number;
     y: number;
@@ -43,7 +43,7 @@ export function overlap(one: Patch, other: Patch): boolean {
     );
 }
 
-/** Where a Mercator map that shows `view` across `width` points draws a square round a point. */
+/** Where a square around a point is drawn on a Mercator map that shows `view` across `width` points. */
 export function projection(view: Box, width: number) {
     const northing = (lat: number) => Math.asinh(Math.tan(toRadians(lat)));
     const scale = width / toRadians(boxWidth(view));

@@ -2,7 +2,7 @@ import {Platform} from 'react-native';
 import CalendarEvents, {type CalendarEventReadable} from 'react-native-calendar-events';
 import type {Calendar, EntryToWrite, FoundEntry} from '../definitions/Calendar';
 
-/** Left to itself, the library writes to Android's calendar number 1, which may be absent or read-only. */
+/** By default the library writes to Android's calendar number 1, which may be absent or read-only. */
 async function findWritableCalendarId(): Promise<string> {
     const writable = (await CalendarEvents.findCalendars()).filter(({allowsModifications}) => allowsModifications);
     const chosen = writable.find(({isPrimary}) => isPrimary) ?? writable[0];
@@ -14,7 +14,7 @@ async function findWritableCalendarId(): Promise<string> {
 
 function toDetails({startsAt, endsAt, location, notes, alertMinutes}: EntryToWrite) {
     return {
-        // Android parses this one spelling of an instant.
+        // Android parses only this date format.
         startDate: new Date(startsAt).toISOString(),
         endDate: new Date(endsAt).toISOString(),
         location,

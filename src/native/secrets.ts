@@ -10,7 +10,7 @@ import type {Secrets} from '../definitions/System';
 
 const service = 'app.sevenish.session';
 
-// iOS keeps the keychain when the app is removed, but not this storage: an entry without its mark is a former owner's.
+// iOS keeps the keychain after an uninstall, but not this mark. An entry without it is from an earlier install.
 const installation = createAsyncStorage('installation');
 const WROTE_ENTRY = 'wroteKeychainEntry';
 
@@ -24,7 +24,7 @@ export const secrets: Secrets = {
             await clear();
             return null;
         }
-        // Android's keystore can lose its key, and signing in again is then the only way on.
+        // Android's keystore can lose its key, and the person must then sign in again.
         const entry = await getGenericPassword({service}).catch(() => null);
         return entry ? entry.password : null;
     },

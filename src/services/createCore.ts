@@ -19,7 +19,7 @@ async function forgetPictures() {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
-/** The services that belong to no feature. Each feature's own are built on these. */
+/** The shared services, on which each feature's services are built. */
 export function createCore(device: Platform) {
     const popups = createPopups();
     const platform: Platform = {...device, navigator: closingPopupsFirst(device.navigator, popups)};

@@ -6,11 +6,11 @@ import type {StoredValue} from './session/userStorage';
 
 interface OwnNeeds {
     needs: Needs;
-    /** The row that opened the form in order to apply them. */
+    /** The row that opened the form, and will apply the needs. */
     savedFor?: string;
 }
 
-/** The person's needs, which this phone keeps and their account doesn't. */
+/** The person's needs, which are stored on this phone and not in their account. */
 export function createNeeds({api, session}: Pick<Core, 'api' | 'session'>) {
     const store = createStore<OwnNeeds>(() => ({needs: NO_NEEDS}));
     let stored: StoredValue<Needs> | undefined;
@@ -23,7 +23,7 @@ export function createNeeds({api, session}: Pick<Core, 'api' | 'session'>) {
         }
     }
 
-    /** A phone that has just signed in starts from those that the person has applied, unless they save others first. */
+    /** After signing in, starts from the needs that the person has applied, unless they save others first. */
     async function startFromApplied() {
         const before = store.getState();
         const {needs} = await api.call('getAppliedNeeds');

@@ -37,7 +37,7 @@ export function createNotices() {
     }
 
     function dismissBanner() {
-        // One that another banner has replaced is still in line, and so shows again.
+        // A queued banner that was replaced stays in the queue, and shows again.
         if (store.getState().banner === inLine[0]) {
             inLine.shift();
         }

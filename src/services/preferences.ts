@@ -4,7 +4,7 @@ import {createStore} from 'zustand/vanilla';
 
 /** Settings of this phone, which outlast a sign-out. */
 export interface Preferences {
-    /** Off, the position is never asked for. */
+    /** When false, the app never asks for the position. */
     usesLocation: boolean;
     usesKilometres: boolean;
 }

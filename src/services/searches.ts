@@ -8,9 +8,9 @@ import type {StoredValue} from './session/userStorage';
 const MOST_RECENT = 5;
 
 interface Searches {
-    /** The words alone, newest first. With their boxes, they would be a trail of where someone has been. */
+    /** Only the words, newest first. Storing the boxes would leave a trail of where someone has been. */
     recent: string[];
-    /** What another screen wants Explore to search for. Without a scope, it is round the person. */
+    /** What another screen wants Explore to search for. The scope defaults to around the person. */
     requested?: {words: string; scope?: SearchScope};
 }
 
@@ -32,7 +32,7 @@ export function createSearches({session}: {session: Pick<Session, 'join' | 'stor
         wipe: () => store.setState({recent: [], requested: undefined}),
     });
 
-    // As with stored answers, nothing goes on naming a former home area.
+    // As with stored answers, drop anything that names a former home area.
     session.store.subscribe(({user}, {user: before}) => {
         const home = before?.homeAreaName;
         if (user && home && home !== user.homeAreaName) {

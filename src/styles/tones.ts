@@ -1,6 +1,6 @@
 import type {Palette} from './tokens';
 
-/** Pairs of text and ground that keep their contrast in both themes. */
+/** Pairs of text and background colours that keep their contrast in both themes. */
 export const TONES = {
     brand: {ink: 'brand', ground: 'tint'},
     open: {ink: 'open', ground: 'openGround'},

@@ -1,6 +1,6 @@
 import {isEqual} from 'es-toolkit';
 
-/** Gives a test that is true of a value equal to the last one let through, within the window. */
+/** Returns a function that says whether a value repeats the last accepted one within the time window. */
 export function createRepeatFilter(windowMs: number): (value: unknown) => boolean {
     let last: {value: unknown; at: number} | undefined;
     return value => {

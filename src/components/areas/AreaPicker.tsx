@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
     search: {marginHorizontal: GUTTER, marginVertical: 12},
 });
 
-/** Fills a screen with the server's areas, the one that the person is in first. */
+/** A full-screen list of the server's areas, starting with the person's current area. */
 export default function AreaPicker({selectedName, onPick}: Props) {
     const [typed, setTyped] = useState('');
     const q = useDebounced(typed.trim());

@@ -16,7 +16,7 @@ export default function AboveKeyboard({children}: Props) {
     const {bottom} = useSafeAreaInsets();
     const content = <View style={[styles.fill, {paddingBottom: bottom}]}>{children}</View>;
 
-    // Android's navigator already ends each screen at the keyboard, and the provider would inset its window for good.
+    // Android's navigator already ends each screen at the keyboard, and KeyboardProvider's insets would stay.
     if (Platform.OS === 'android') {
         return content;
     }

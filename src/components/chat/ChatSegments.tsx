@@ -17,7 +17,7 @@ const useStyles = themedStyles(colors => ({
     bar: {paddingHorizontal: GUTTER, paddingVertical: 6, borderBottomWidth: 1, borderColor: colors.line},
 }));
 
-/** Switches between whatever a group belongs to and its thread. */
+/** Switches between a plan or crew and its chat. */
 export default function ChatSegments({title, conversationId, onChat, onChange}: Props) {
     const styles = useStyles();
     const unread = useUnreadCount(conversationId);

@@ -12,7 +12,7 @@ import Text from '../Text';
 
 interface Props {
     conversation: Pick<Conversation, 'id' | 'kind'>;
-    /** Stands above the field. */
+    /** Shown above the field. */
     children?: ReactNode;
 }
 
@@ -41,7 +41,7 @@ const useStyles = themedStyles(colors => ({
     send: {borderRadius: TOUCH_TARGET / 2, backgroundColor: colors.brand},
 }));
 
-/** Holds the text itself, so that typing renders nothing else. Text past the limit is kept and refused, never cut. */
+/** Holds its own text, so typing renders nothing else. Text over the limit can't be sent, but is never cut. */
 export default function Composer({conversation: {id: conversationId, kind}, children}: Props) {
     const styles = useStyles();
     const colors = useColors();

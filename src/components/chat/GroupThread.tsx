@@ -11,9 +11,9 @@ import ThreadMessages from './ThreadMessages';
 
 interface Props {
     conversationId: string;
-    /** Stands above the messages, and gives way to the keyboard. */
+    /** Shown above the messages, except while the keyboard is open. */
     header?: ReactNode;
-    /** Comes under the header, and stays in view however tall that is. */
+    /** Shown under the header, and stays in view however tall the header is. */
     strip?: ReactNode;
     quickReplies?: boolean;
     placeAction?: PlaceAction;
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     folded: {display: 'none'},
 });
 
-/** A group's thread, for the screen of whatever the group belongs to. It fills the room that it is given. */
+/** The chat of a plan or a crew. It fills its parent. */
 export default function GroupThread({conversationId, header, strip, quickReplies, placeAction}: Props) {
     const query = useConversation(conversationId, {isGroup: true});
     const typing = useKeyboardShown();

@@ -4,7 +4,7 @@ import Touchable from '../Touchable';
 
 interface Props {
     line: string;
-    /** Given when a person sent it, so that it can be reported. */
+    /** Set when a person sent the line, so that it can be reported. */
     onPress?(): void;
 }
 
@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
     line: {textAlign: 'center', paddingVertical: 7, paddingHorizontal: 16},
 });
 
-/** What changed, or where someone is, across the middle of a group's thread. */
+/** A centred line in a group's thread, saying what changed or where someone is. */
 export default function MessageLine({line, onPress}: Props) {
     const words = (
         <Text variant="secondary" style={styles.line}>

@@ -76,10 +76,10 @@ export default function MessageList({conversation, items, history, placeAction}:
 
     const senderOf = useCallback((item: ThreadItem) => (isUnsent(item) ? me?.id : item.senderId), [me]);
 
-    // Kept while a message is counted, seen and marked as read, or each of those would render every cell again.
+    // Memoised, so that counting a message, seeing it and marking it as read don't each render every cell again.
     const renderItem = useCallback(
         ({item, index}: ListRenderItemInfo<ThreadItem>) => {
-            // An ack doesn't repeat one's own name.
+            // The ack of one's own message has no sender name.
             const lineIn = (each: ThreadItem) =>
                 kind === 'group' && !isUnsent(each) ? lineOf({senderName: me?.displayName, ...each}) : undefined;
             const above = items[start + index - 1];
@@ -112,7 +112,7 @@ export default function MessageList({conversation, items, history, placeAction}:
                 maintainVisibleContentPosition={reachesEnd ? FOLLOW_BOTTOM : STAY_PUT}
                 onStartReached={nearTop}
                 onStartReachedThreshold={1.5}
-                // A fling can reach the new top before the list has noticed leaving the old one.
+                // After a fling, the list can reach the new top without reporting that it left the old top.
                 onViewableItemsChanged={({viewableItems}) => viewableItems[0]?.index === 0 && nearTop?.()}
                 onEndReached={moveDown}
                 onEndReachedThreshold={1.5}

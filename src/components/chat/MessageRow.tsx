@@ -13,7 +13,7 @@ import Bubble from './Bubble';
 import DeliveryNote, {DELIVERY_NOTES} from './DeliveryNote';
 import MessageLine from './MessageLine';
 
-/** Gives what is drawn under a place's card. */
+/** Renders what goes under a place's card. */
 export type PlaceAction = (place: PlaceCard) => ReactNode;
 
 interface Props {
@@ -47,7 +47,7 @@ function MessageRow({item, senderName, showsName, line, separator, delivery, act
     const text = removed ? REMOVED_MESSAGE : item.body;
     const showsText = text !== item.place?.name;
     const showOptions = () => actions.showOptions(item, side);
-    // A refused message holds up its thread and may never go, so a tap on it offers Delete too.
+    // A refused message blocks later ones and may never be sent, so tapping it offers Delete too.
     const retry = unsent?.state === 'failed' ? () => actions.retry(unsent) : undefined;
 
     const part = {

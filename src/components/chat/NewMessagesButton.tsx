@@ -9,7 +9,7 @@ interface Props {
     onPress(): void;
 }
 
-// Longer than a list that is at its end takes to bring a new message into view.
+// Longer than the list takes to scroll to a new message by itself.
 const SHOW_AFTER_MS = 700;
 
 const styles = StyleSheet.create({

@@ -16,7 +16,7 @@ import MenuRow from '../MenuRow';
 import PinMap from './PinMap';
 
 interface Props {
-    /** Where a listed place stands. Its pin starts there, and stays while the address is retyped. */
+    /** An existing place's position. The pin starts there, and stays while the address is retyped. */
     listedAt?: Point;
 }
 
@@ -33,7 +33,7 @@ const useStyles = themedStyles(colors => ({
     suggestions: {overflow: 'hidden', borderRadius: RADIUS, backgroundColor: colors.raised},
 }));
 
-/** The address and its pin. The pin starts at the chosen address, never at the person, and goes when that is retyped. */
+/** The address and its pin. The pin starts at the chosen address, never at the person. Retyping clears it. */
 export default function AddressFields({listedAt}: Props) {
     const {control} = useFormContext<NewPlaceForm>();
     const styles = useStyles();

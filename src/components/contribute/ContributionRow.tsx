@@ -19,7 +19,7 @@ const useStyles = themedStyles(colors => ({
     },
 }));
 
-/** A divided row of any height, whose picture and closing icon button stay at the top. */
+/** A divided row of any height. Its picture and trailing button stay at the top. */
 export default function ContributionRow({children}: Props) {
     return <View style={useStyles().row}>{children}</View>;
 }

@@ -15,10 +15,10 @@ interface Props {
     children?: ReactNode;
 }
 
-/** Takes the place of a modal's form once that is sent. */
+/** Replaces a modal's form after it is sent. */
 export default function Receipt({title, message, children}: Props) {
     const navigation = useNavigation();
-    // There is nothing left to cancel. The screen's frame still answers the button.
+    // Renames Cancel to Close. The screen's frame handles the press.
     useTopBar({left: {id: 'close', label: 'Close', onPress: noop}});
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(title);

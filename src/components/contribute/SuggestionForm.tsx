@@ -22,7 +22,7 @@ interface Props {
 }
 
 export default function SuggestionForm({place: latest, subject}: Props) {
-    // Changes are counted from what the person saw, whatever loads while they type.
+    // Edits are compared with the place as first shown, even if it reloads while the person types.
     const [place] = useState(latest);
     const suggestion = useApiMutation('suggestEdit', {invalidates: ['listMyEdits']});
     const form = useSchemaForm({

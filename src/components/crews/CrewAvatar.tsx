@@ -24,7 +24,7 @@ const useStyles = themedStyles(colors => ({
     },
 }));
 
-/** Two of its faces, in the room of one avatar. */
+/** Two members' faces in the space of one avatar. */
 export default function CrewAvatar({crew}: Props) {
     const styles = useStyles();
     const me = useAccount();

@@ -9,7 +9,7 @@ import CrewAvatar from './CrewAvatar';
 
 interface Props {
     crew: Crew;
-    /** Its thread, once someone has written there. */
+    /** The crew's thread, once it has a message. */
     conversation: Conversation | undefined;
 }
 

@@ -8,7 +8,7 @@ import ChipGroup from '../ChipGroup';
 interface Props {
     selected: Cuisine[] | undefined;
     onChange(cuisines: Cuisine[]): void;
-    /** Their commonest cuisines are offered before the whole list. */
+    /** The commonest cuisines among these places are offered first. */
     places: readonly PlaceCard[];
 }
 

@@ -10,7 +10,7 @@ interface Props {
 const LARGER = PIN.dot + 4;
 
 const useStyles = themedStyles(colors => ({
-    // Any larger, and it would take the taps that are meant for the next dot.
+    // A larger target would catch taps meant for the next dot.
     target: {width: 28, height: 28, alignItems: 'center', justifyContent: 'center'},
     dot: {
         width: PIN.dot,

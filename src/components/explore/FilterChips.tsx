@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
     chips: {gap: 8, paddingHorizontal: GUTTER, paddingVertical: 6},
 });
 
-/** What was typed comes first. Open now takes one tap, and the others open their own part of the Refine sheet. */
+/** Typed filters come first. Open now toggles at once, and the other chips open their part of the Refine sheet. */
 export default function FilterChips({search, floating, onRefine}: Props) {
     const {filters, data, refine} = search;
     const inForce = filtersInForce(search);
@@ -55,7 +55,7 @@ export default function FilterChips({search, floating, onRefine}: Props) {
     );
     return (
         <ScrollView
-            // A new strip starts at its left end, where a newly typed chip is.
+            // Remounting scrolls the strip back to the left, where a newly typed chip is.
             key={typed.length}
             horizontal
             showsHorizontalScrollIndicator={false}

@@ -15,14 +15,14 @@ interface Props {
     tops: PanelTops;
     stop: PanelStop;
     onStop(stop: PanelStop): void;
-    /** Rides above the panel's right corner, until the panel rises over it. */
+    /** Floats above the panel's right corner, until the panel rises over it. */
     rider: ReactNode;
     header: ReactNode;
     onHeaderLayout(event: LayoutChangeEvent): void;
     children: ReactNode;
 }
 
-/** Tapping the handle goes round every stop, for those who can't drag. */
+/** Tapping the handle cycles through the stops, for people who can't drag. */
 const HANDLE = {
     low: {label: 'Show the list', next: 'middle'},
     middle: {label: 'Expand the list', next: 'high'},
@@ -54,7 +54,7 @@ export default function Panel({screenHeight, tops, stop, onStop, rider, header, 
     const list = useMemo(() => ({listDrag, onListAtTop}), [listDrag]);
     const tap = useTap(() => onStop(HANDLE[stop].next));
 
-    // At rest it ends with the screen, so its last row can be reached. Moving, it keeps one height and needs no layout.
+    // At rest the panel fits the screen, so its last row is reachable. While moving, a fixed height avoids layout.
     const placement = useAnimatedStyle(() => ({
         height: screenHeight - (top.get() === tops[stop] ? tops[stop] : tops.high),
         transform: [{translateY: top.get()}],

@@ -8,7 +8,7 @@ interface Props extends ScrollViewProps {
 
 export const PanelContext = createContext<{listDrag?: PanGesture; onListAtTop?(atTop: boolean): void}>({});
 
-/** Inside the panel, it scrolls only with the drags that the panel turns down. Elsewhere it is an ordinary one. */
+/** Inside the panel, scrolls only on drags that the panel doesn't take. Elsewhere it is a plain ScrollView. */
 export default function PanelScrollView({onScroll, ...props}: Props) {
     const {listDrag, onListAtTop} = useContext(PanelContext);
     const scrolling = useMemo(

@@ -11,7 +11,7 @@ export type PinnedPlace = Pick<PlaceCard, 'id' | 'name' | 'lat' | 'lng'> &
     Partial<Pick<PlaceCard, 'cuisines' | 'featured'>>;
 
 interface Props {
-    /** The first is named, and the others are counted. */
+    /** The pin names the first place, and counts the others. */
     places: readonly PinnedPlace[];
     name: PinName;
     saved: boolean;

@@ -10,7 +10,7 @@ export interface RowChoices {
     onPress(place: PlaceCard): void;
     /** When set, each row has a checkbox, which `onPress` toggles. */
     tickedIds?: readonly string[];
-    /** In place of the usual row and its checkbox. */
+    /** Replaces the usual row and its checkbox. */
     renderRow?(place: PlaceCard): ReactElement;
     /** The height of whatever covers the end of the list. */
     roomBelow: number;

@@ -23,9 +23,9 @@ interface Props<T> extends Pick<MapProps, 'initialBox' | 'padding' | 'onSettle'>
     places: readonly T[];
     /** The same places in the list's order, which decides which pins are labelled. */
     ranked: readonly T[];
-    /** A saved place is named before any but the first, and shows a bookmark. */
+    /** Saved places show a bookmark, and get labels ahead of all but the first result. */
     isSaved(place: T): boolean;
-    /** Its line in the choice between places that share a spot. */
+    /** A place's row in the sheet that chooses between places at one spot. */
     describe(place: T): SheetAction;
     onOpen(place: T): void;
 }

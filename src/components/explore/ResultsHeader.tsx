@@ -9,9 +9,9 @@ import SortButton from './SortButton';
 
 interface Props {
     search: Search;
-    /** In place of the count. */
+    /** Replaces the count. */
     title?: string;
-    /** In place of the choice of order. */
+    /** Replaces the sort control. */
     action?: ReactNode;
 }
 

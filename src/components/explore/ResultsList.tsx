@@ -46,7 +46,7 @@ export default function ResultsList({search, notice, onPress, onSubmit, onAddPla
 
     return (
         <PlaceList
-            // Each search starts at the top, with its rows in reading order and not in the order of their reuse.
+            // Remounting starts each search at the top, and puts recycled rows back in reading order.
             key={places.length > 0 ? JSON.stringify(results?.search) : undefined}
             {...rows}
             places={places}

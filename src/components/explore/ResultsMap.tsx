@@ -15,7 +15,7 @@ function describe(place: PlaceCard) {
     return {title: place.name, subtitle: priceAndCuisines(place).join(' · '), icon: cuisineLook(place.cuisines).icon};
 }
 
-/** The map of a search, which follows it from place to place. */
+/** The map of a search's results. It moves when the search does. */
 export default function ResultsMap({search, ...map}: Props) {
     const framing = useMapFraming(search, map.initialBox);
     return <PlacesMap {...map} {...framing} isSaved={useIsSaved()} describe={describe} onOpen={useOpenPlace()} />;

@@ -11,7 +11,7 @@ import Text from '../Text';
 interface Props {
     words: string;
     floating?: boolean;
-    /** Keep it the same between renders. It is called when the typing pauses, so a keystroke renders only this bar. */
+    /** Must be stable between renders. Called when typing pauses, so a keystroke renders only this bar. */
     onSearch(change: {words: string}): void;
     onFocus(): void;
     onSubmit(words: string): void;

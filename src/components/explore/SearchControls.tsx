@@ -12,7 +12,7 @@ import SearchBar from './SearchBar';
 
 interface Props {
     search: Search;
-    /** At the top of the screen and over a map, and not under a top bar. */
+    /** Set when the controls float over a map, with no top bar above them. */
     floating?: boolean;
     onFocus?(): void;
     onSubmit?(): void;

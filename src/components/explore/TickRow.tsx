@@ -11,7 +11,7 @@ interface Props {
     ticked: boolean;
     disabled?: boolean;
     onPress(): void;
-    /** A row that is a control itself, and so stands beside the checkbox and not inside it. */
+    /** The row is a control too, so it is rendered beside the checkbox instead of inside it. */
     children: ReactNode;
 }
 

@@ -5,7 +5,7 @@ import Text from '../Text';
 interface Props {
     label?: string;
     hint?: string;
-    /** Takes the hint's place. */
+    /** Replaces the hint. */
     error?: string;
     counter?: {length: number; limit: number};
     children: ReactNode;
@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
     label: {flex: 1},
 });
 
-/** The label, hint and error round any input. */
+/** The label, hint and error around any input. */
 export default function Field({label, hint, error, counter, children}: Props) {
     return (
         <View style={styles.field}>

@@ -11,7 +11,7 @@ import Text from '../Text';
 interface Props {
     form: Submission;
     submitTitle: string;
-    /** Holds the button back while the form is still filling itself in. */
+    /** Disables the submit button. */
     waiting?: boolean;
     /** For a form that works offline. */
     offlineMessage?: string;
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     reminder: {textAlign: 'center'},
 });
 
-/** The fields, then the failure if any, then the one button. Cancel asks first once anything has been changed. */
+/** The fields, any failure, and the submit button. Cancel asks for confirmation once anything has changed. */
 export default function FormScreen({
     form,
     submitTitle,
@@ -51,7 +51,7 @@ export default function FormScreen({
                 {children}
                 <View style={styles.footer}>
                     {form.failure ? (
-                        // On a long form it would push the button out of view, and be cut off itself.
+                        // Scroll down, since on a long form the notice would push the button out of view.
                         <View onLayout={() => page.current?.scrollToEnd()}>
                             <Notice rounded tone="danger" icon="alert-circle-outline" message={form.failure} />
                         </View>

@@ -12,7 +12,7 @@ interface Props<V extends FieldValues> extends Omit<TextInputProps, 'value' | 'm
     name: FieldPath<V>;
     label: string;
     hint?: string;
-    /** Shows a counter once the text nears it. Longer text is kept and refused, never cut. */
+    /** A counter shows as the text nears this limit. Longer text is an error, and is never cut. */
     limit?: number;
 }
 

@@ -47,7 +47,7 @@ function Asking({question}: {question: Question}) {
     );
 }
 
-/** Draws the screen's questions, one at a time. */
+/** Shows the screen's dialogs, one at a time. */
 export default function DialogHost() {
     const question = useStore(useScreen().dialogs.store, state => state.questions[0]);
     return question ? <Asking key={question.id} question={question} /> : null;

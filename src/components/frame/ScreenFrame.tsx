@@ -19,7 +19,7 @@ import NoticeHost from './NoticeHost';
 interface Props {
     services: Services;
     componentId: string;
-    /** Such a screen empties the moment its person signs out, so it never renders without one. */
+    /** When set, the screen empties at sign-out, so it never renders without an account. */
     needsUser: boolean;
     children: ReactNode;
 }

@@ -5,7 +5,7 @@ import {RADIUS} from '../../styles/tokens';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-/** What the day strip and the month calendar both take. */
+/** The props that the day strip and the month calendar share. */
 export interface DayChoice {
     today: string;
     markedDays: string[];

@@ -25,7 +25,7 @@ const useStyles = themedStyles(colors => ({
     details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12},
 }));
 
-/** What the feed and Place put round an item: its options, its description, and Add to calendar for an event. */
+/** Wraps an item in the feed or on Place with its options, its description, and Add to calendar for an event. */
 export default function ItemFrame({item, place, optionsTop, folded, children}: Props) {
     const styles = useStyles();
     const showMenu = useItemMenu();

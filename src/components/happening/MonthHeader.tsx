@@ -6,7 +6,7 @@ import Text from '../Text';
 import {MOST_TEXT_SCALE} from './Day';
 
 interface Props {
-    /** Each month is its first day. */
+    /** A month is given as its first day. */
     month: string;
     months: string[];
     onChange(month: string): void;

@@ -7,13 +7,13 @@ import MenuRow from '../MenuRow';
 import SectionHeader from '../SectionHeader';
 
 interface Props {
-    /** The feed's area, unless that is the one round the person. */
+    /** The feed's area, unless the feed is Around me. */
     scope: SearchScope | undefined;
     /** Given when the feed starts on a later day. */
     onBackToToday?(): void;
 }
 
-/** Each is typed into Explore as it stands. */
+/** Each of these is used unchanged as Explore's search text. */
 const SEARCHES = [
     {words: 'Happy hour now', icon: 'glass-cocktail'},
     {words: 'Open after midnight', icon: 'weather-night'},

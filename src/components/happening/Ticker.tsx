@@ -18,7 +18,7 @@ const useStyles = themedStyles(colors => ({
     title: {marginRight: 8, textTransform: 'uppercase'},
 }));
 
-/** While it stands still, it scrolls by hand, so every special stays within reach. */
+/** When not animating, the ticker scrolls by hand, so every special can be reached. */
 export default function Ticker({specials}: Props) {
     const styles = useStyles();
     const reducedMotion = useReducedMotion();

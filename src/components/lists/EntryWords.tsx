@@ -4,7 +4,7 @@ import Text from '../Text';
 
 interface Props {
     note: string;
-    /** Whose entry it is, or in which list. */
+    /** Who added the entry, or which list it is in. */
     byline: string;
     /** Defaults to no limit. */
     lines?: number;

@@ -15,7 +15,7 @@ interface Props {
     /** At least one. */
     lists: ListSummary[];
     near: Nearness | undefined;
-    /** Those of a list's places that can be picked. */
+    /** Filters a list down to the places that can be picked. */
     offered(places: PlaceCard[]): PlaceCard[];
     rowChoices: RowChoices;
     renderList(list: ReactElement, places: readonly PlaceCard[]): ReactElement;
@@ -26,14 +26,14 @@ const styles = StyleSheet.create({
     lists: {gap: 8, paddingHorizontal: GUTTER},
 });
 
-/** The place picker's other half: the person's lists, nearest first. */
+/** The place picker's view of the person's lists, with the nearest places first. */
 export default function ListPicker({lists, near, offered, rowChoices, renderList}: Props) {
-    // Adding to a list moves it up the server's order, and the chips must hold still.
+    // Adding to a list moves it up in the server's order, but the chips must not move.
     const [firstLists] = useState(lists);
     const [listId, setListId] = useState(lists[0]!.id);
     const [words, setWords] = useState('');
     const rows = useListPlaces(listId, {q: useDebounced(words.trim()) || undefined}, near);
-    // Page by page, so that a new page leaves the earlier ones' requests as they were.
+    // Sorted within each page, so that a new page doesn't change the requests for earlier pages.
     const inNeutralOrder = rows.pages?.flatMap(({items}) => sortBy(items, ['id'])) ?? [];
     return (
         <>

@@ -9,7 +9,7 @@ interface Props {
 
 const MOST_NAMED = 3;
 
-/** What a list's search finds among the names that an import left. */
+/** The name-only entries, left by an import, that match a list's search. */
 export default function MatchingNames({listId, q}: Props) {
     const {push} = useNavigation();
     const names = useListNames(listId, q).data?.map(({name}) => name);

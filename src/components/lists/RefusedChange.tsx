@@ -9,7 +9,7 @@ interface Props {
     listId?: string;
 }
 
-/** The oldest change that the server turned down. It stays until it is dismissed, and a note is shown before it goes. */
+/** The oldest change that the server refused. It stays until dismissed. Discarding a note asks first. */
 export default function RefusedChange({listId}: Props) {
     const {lists} = useServices();
     const {confirm} = useDialogs();

@@ -11,7 +11,7 @@ interface Props {
 
 const SHOWN_AT_FIRST = 2;
 
-/** What friends made of a place, and the meals that the person has had there. */
+/** Friends' ratings of a place, and the person's past meals there. */
 export default function YourPeople({placeId}: Props) {
     const showMenu = useRatingMenu(placeId);
     const {ratings, meals} = usePlaceMemories(placeId);

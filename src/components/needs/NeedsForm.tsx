@@ -49,7 +49,7 @@ export default function NeedsForm({applied, askerId}: Props) {
     const replaceApplied = useReplaceNeeds();
     const form = useSchemaForm({
         schema: needsSchema,
-        // Another phone may have changed them since this one did.
+        // Prefer the applied needs, since another phone may have changed them.
         defaultValues: hasNeeds(applied.needs) ? applied.needs : onPhone,
         async onSubmit(chosen) {
             const needs = poolNeeds([chosen]);

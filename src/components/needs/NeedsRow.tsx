@@ -13,9 +13,9 @@ import Touchable from '../Touchable';
 import WithAside from '../WithAside';
 
 interface Props {
-    /** Those that count here. */
+    /** The needs that are applied to this plan or crew. */
     applied: Needs | null;
-    /** Gets the phone's needs, or none when they are withdrawn. */
+    /** Called with the phone's needs, or with none when they are withdrawn. */
     onChange(needs: Needs): void;
     busy?: boolean;
     /** The person can't come, so whatever they applied doesn't count. */

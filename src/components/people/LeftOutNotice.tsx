@@ -3,7 +3,7 @@ import {useFriends} from '../../hooks/friends/useFriends';
 import Notice from '../Notice';
 
 interface Props {
-    /** The others in the plan that the form starts from. */
+    /** The other members of the plan that the form is based on. */
     personIds: string[];
 }
 

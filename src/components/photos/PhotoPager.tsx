@@ -13,7 +13,7 @@ interface Props {
     onTurn(index: number): void;
 }
 
-// The carousel's paging mode drops a slow drag, however far it went. This much momentum lets a flick turn one page.
+// The carousel's paging mode ignores a slow drag, however long. This momentum lets a flick turn one page.
 const FLING_SECONDS = 0.15;
 
 function oneFingerOnly(pan: CarouselPanGesture) {

@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
     tile: {alignItems: 'center', justifyContent: 'center'},
 });
 
-/** Stands where the photo would, for a place that has none. */
+/** Shown instead of a photo, for a place that has none. */
 export default function CuisineTile({cuisines, height, style}: Props) {
     const {icon, tint} = cuisineLook(cuisines);
     const {ink, ground} = TILE_TINTS[tint][useTheme().theme.mode];

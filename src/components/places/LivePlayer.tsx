@@ -8,7 +8,7 @@ import StatusLabel from '../StatusLabel';
 interface Props {
     url: string;
     paused: boolean;
-    /** An error or a stall. Keep it the same between renders. */
+    /** Called on an error or a stall. Must be stable between renders. */
     onFail(): void;
 }
 

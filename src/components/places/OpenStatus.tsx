@@ -10,7 +10,7 @@ interface Props {
     /** Shows the status at the time searched for. */
     then?: boolean;
     featured?: boolean;
-    /** Follows the detail, as a street does. */
+    /** Text after the status, such as a street. */
     note?: string;
 }
 
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     words: {flexShrink: 1},
 });
 
-/** "Open until 10 PM". It follows the clock, so an old card never claims more than it knows. */
+/** "Open until 10 PM". It updates every minute, so a cached place doesn't show an old status. */
 export default function OpenStatus({place, then, featured, note}: Props) {
     const {kind, label, detail, warns} = openStatusOf(place, useMinute(), then);
     return (

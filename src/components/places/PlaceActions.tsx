@@ -10,7 +10,7 @@ import PlaceAction from './PlaceAction';
 
 interface Props {
     place: PlaceCard;
-    /** A place that waits for review can only be visited. */
+    /** A place that is pending review offers only Directions. */
     pending: boolean;
 }
 

@@ -31,7 +31,7 @@ export default function PlaceHeader({place}: Props) {
     // Diners' photos stand in until the place adds its own.
     const borrowed = useShownPhotos(place.photos).slice(0, MOST_BORROWED_PHOTOS);
     const photos = place.headerPhotos?.length ? place.headerPhotos : borrowed;
-    // The address takes the room of a rating that isn't there.
+    // With no rating, the line has room for the address.
     const [address, rated] = [firstAddressLine(place), place.ratingCount > 0];
     return (
         <>

@@ -14,13 +14,13 @@ import ListPicker from '../lists/ListPicker';
 import SegmentedControl from '../SegmentedControl';
 
 interface Props extends Pick<RowChoices, 'tickedIds' | 'renderRow'> {
-    /** Loads what the rows share. `places` is in an order that is safe to send: the shown one reveals the position. */
+    /** Loads data for all rows. `places` is in an order that is safe to send. The order shown reveals the position. */
     renderList?(list: ReactElement, places: readonly PlaceCard[]): ReactElement;
     onPick(place: PlaceCard): void;
     excludedIds?: readonly string[];
     /** Such as 2027-01-15T19:00, on the places' clock. Places with unknown hours stay listed. */
     openAtLocal?: string;
-    /** Where to search. Round the person, unless told. */
+    /** Where to search. Defaults to around the person. */
     near?: Box;
 }
 

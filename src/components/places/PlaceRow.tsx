@@ -32,7 +32,7 @@ interface Props {
     wanted?: readonly Amenity[];
     /** Set in a list, where the Saved chip is left out. */
     entry?: {note: string; byline: string};
-    /** A checkbox or an options button takes some of its width. */
+    /** Set when a checkbox or an options button takes some of the row's width. */
     besideControl?: boolean;
 }
 
@@ -56,12 +56,12 @@ const useStyles = themedStyles(colors => ({
     heading: {alignItems: 'baseline'},
 }));
 
-/** For FlashList's `getItemType`: a carousel is costly to mount, so such a row is reused only for another. */
+/** For FlashList's `getItemType`. A carousel is costly to mount, so rows that have one are recycled separately. */
 export function placeRowType({photos}: Pick<PlaceCard, 'photos'>): 'carousel' | 'still' {
     return photos.length > 1 ? 'carousel' : 'still';
 }
 
-/** What a place lacks takes no room: with no photo the picture is small, and with no rating either, a line is saved. */
+/** The row shrinks to fit what is known: with no photo the picture is small, and with no rating a line is dropped. */
 function PlaceRow({place, onPress, then, wanted, entry, besideControl = Boolean(entry)}: Props) {
     const styles = useStyles();
     const {width, fontScale} = useWindowDimensions();

@@ -10,7 +10,7 @@ interface Props {
     planId: string;
 }
 
-/** The Offline strip, with what has become of the answers that the server doesn't have. */
+/** The Offline banner, with the state of any unsent or refused answers. */
 export default function AnswerNotices({planId}: Props) {
     const {answers} = useServices();
     const offline = useOffline();

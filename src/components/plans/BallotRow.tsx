@@ -13,10 +13,10 @@ interface Props {
     plan: Plan;
     place: BallotPlace;
     leads?: boolean;
-    /** It would win, but for someone's needs. */
+    /** The place would win if it met everyone's needs. */
     passedOver?: boolean;
     withTally: boolean;
-    /** What the viewer can do about it. */
+    /** The viewer's controls for this place. */
     children?: ReactNode;
 }
 

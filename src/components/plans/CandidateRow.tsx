@@ -9,10 +9,10 @@ import PlaceThumbnail from '../places/PlaceThumbnail';
 
 interface Props {
     place: Candidate;
-    /** Why it is offered, if it was suggested. */
+    /** Why the place was suggested, if it was. */
     suggestion?: Suggestion;
     selected: boolean;
-    /** The plan has no room for another. */
+    /** The plan has as many places as it can take. */
     full: boolean;
     onPress(): void;
 }

@@ -13,7 +13,7 @@ interface Props {
     control: Control<PlanForm>;
 }
 
-/** One tap makes it a crew's plan, and ticks the crew's people. */
+/** Tapping a crew makes this the crew's plan, and ticks its members. */
 export default function CrewChoice({control}: Props) {
     const myId = useAccount().id;
     const crews = useWholeList('listCrews').data;

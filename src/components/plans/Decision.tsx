@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
 export default function Decision({plan, winner}: Props) {
     const fitNews = unsuitedMessage(winner) ?? explainResult(plan);
     const onPhone = useMyNeeds();
-    // Held, so that the row is still there to show that they were applied.
+    // Computed once, so that the row stays to show that the needs were applied.
     const [failsUnapplied] = useState(!plan.myNeeds && fitOf(winner, onPhone) === 'no');
     const hadNoBallot = plan.votedCount === 0 && (hasNeeds(onPhone) || hasNeeds(plan.myNeeds));
     const offersNeeds = (failsUnapplied || hadNoBallot) && !plan.over;

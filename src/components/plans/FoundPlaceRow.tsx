@@ -13,7 +13,7 @@ interface Props {
 }
 
 const useStyles = themedStyles(colors => ({
-    // As tall as it will be once its hours have loaded.
+    // Reserves the height that the row will have once its hours load.
     row: {
         minHeight: 86,
         paddingHorizontal: GUTTER,

@@ -17,7 +17,7 @@ const SHOWN_AT_FIRST = 12;
 
 export default function FriendRows({friends, chosenIds, room, onChange}: Props) {
     useOnlyOffered(friends, chosenIds, onChange);
-    // Nobody is ticked out of sight.
+    // A ticked friend is never hidden behind Show all.
     const lastChosen = friends.map(({id}) => chosenIds.includes(id)).lastIndexOf(true);
     return (
         <ShortList items={friends} length={Math.max(SHOWN_AT_FIRST, lastChosen + 1)} noun="friends">

@@ -8,7 +8,7 @@ interface Props {
     plan: Plan;
 }
 
-/** What the organiser has yet to do about the guest link: share it, or answer those who came by it. */
+/** Reminds the organiser to share the guest link, or to answer the guests who used it. */
 export default function LinkNotice({plan}: Props) {
     const navigation = useNavigation();
     const {shareLink} = useGuests(plan.id);

@@ -20,7 +20,7 @@ interface Props extends TouchableProps {
 }
 
 const MOST_FACTS = 2;
-// These can spoil a meal, so they show even when the line is full.
+// These facts could rule a place out, so they show even when the line is full.
 const WARNINGS: Fact[] = ['reservations_required', 'no_cards', 'no_step_free'];
 const THUMBNAIL = 44;
 const GAP = 12;

@@ -23,7 +23,7 @@ interface Props {
 
 const HEIGHT_FOR_BOTH = 760;
 
-/** Side by side while there is a vote. Once it is decided, the result sits above the chat, if there is room for both. */
+/** Plan and Chat are two segments during the vote. Afterwards the result sits above the chat, if both fit. */
 export default function PlanAndChat({plan, overdue, opensOnChat, onRefresh}: Props) {
     const [onChat, setOnChat] = useState(opensOnChat);
     const {height, fontScale} = useWindowDimensions();

@@ -8,7 +8,7 @@ import Text from '../Text';
 interface Props {
     plan: Plan;
     place: BallotPlace;
-    /** It isn't in the place's row, so it names the place. */
+    /** Set when the chips are outside the place's row, and so must name the place. */
     alone?: boolean;
 }
 
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     alone: {paddingHorizontal: GUTTER, paddingTop: 8},
 });
 
-/** Follows a No, which already counts without a reason. */
+/** Optional reasons, offered after a No vote. */
 export default function ReasonChips({plan, place: {id, name, myReason}, alone}: Props) {
     const {answers} = useServices();
     const question = `Why not ${name}?`;

@@ -11,7 +11,7 @@ interface Props {
     plan: Plan;
 }
 
-/** Fills a screen, which closes once a place is added. A place that is refused leaves it open for another try. */
+/** A full-screen picker that closes once a place is added, and stays open if the server refuses the place. */
 export default function SuggestionPicker({plan}: Props) {
     const {notices} = useServices();
     const navigation = useNavigation();

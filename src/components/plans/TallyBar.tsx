@@ -7,7 +7,7 @@ import Text from '../Text';
 interface Props {
     tally: Tally;
     voterCount: number;
-    /** It would win now. */
+    /** This option would win if the vote closed now. */
     leads?: boolean;
 }
 

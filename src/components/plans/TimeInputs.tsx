@@ -6,7 +6,7 @@ import IconButton from '../IconButton';
 
 interface Props {
     value: MealTime;
-    /** Its place among several, any of which can be removed. */
+    /** Which of several times this is. Any of them can be removed. */
     number: number | undefined;
     today: string;
     invalid: boolean;

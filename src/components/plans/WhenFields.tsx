@@ -12,7 +12,7 @@ import TimeInputs from './TimeInputs';
 interface Props<Values extends {times: TimeChoice[]}> {
     control: Control<Values>;
     when: MealTimes;
-    /** The fields whose errors another time may mend. */
+    /** The fields whose errors a different time may fix. */
     affects: FieldPath<Values>[];
     /** The time is settled, and can only be moved. */
     single?: boolean;

@@ -20,7 +20,7 @@ export default function RatingsSection({place: {id: placeId, ratingCount}}: Prop
     const navigation = useNavigation();
     const query = useRatings(placeId);
     const showMenu = useRatingMenu(placeId);
-    // These are further up the screen.
+    // Friends' ratings are already shown further up the screen.
     const friendsRatings = usePlaceMemories(placeId).ratings;
     if ((query.data?.length ?? 0) === 0 && ratingCount === 0) {
         return null;

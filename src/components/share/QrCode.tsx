@@ -3,7 +3,7 @@ import Svg, {Path} from 'react-native-svg';
 import {encode} from 'uqr';
 import {FIXED_COLORS} from '../../styles/tokens';
 
-// What a reader needs on each side.
+// The blank margin that a scanner needs on each side.
 const CLEAR_MODULES = 4;
 
 function draw(text: string) {

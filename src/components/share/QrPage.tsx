@@ -14,7 +14,7 @@ interface Props {
     link: {data: {url: string} | undefined; error: unknown; refetch(): unknown};
     title: string | undefined;
     advice: string;
-    /** Who has come by the link so far. */
+    /** Who has used the link so far. */
     note?: string;
     onShare(): void;
 }
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     middle: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20},
     words: {width: '100%', maxWidth: LARGEST_SIDE, gap: 6},
     centred: {textAlign: 'center'},
-    // Dark on white in either theme, since many cameras can't read a code the other way round.
+    // Dark on white in either theme, since many cameras can't read an inverted code.
     ground: {
         alignItems: 'center',
         justifyContent: 'center',

@@ -13,7 +13,7 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-    // The same for the button and the label, so that the words beside them don't wrap anew.
+    // The button and the label share a size, so the text beside them doesn't reflow.
     slot: {minWidth: 64, minHeight: TOUCH_TARGET, alignItems: 'flex-end', justifyContent: 'center'},
 });
 

@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
     words: {paddingHorizontal: GUTTER, paddingVertical: 12},
 });
 
-/** A quiet sentence between rows. */
+/** A line of secondary text between rows. */
 export default function Explanation({text, action}: Props) {
     return (
         <WithAside aside={action && <Button compact kind="tinted" {...action} />} style={styles.words}>

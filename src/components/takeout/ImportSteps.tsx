@@ -22,13 +22,13 @@ import Review from './Review';
 
 interface Props {
     takeout: Takeout;
-    /** Set when the entries are that list's own names. */
+    /** Set when retrying that list's name-only entries. */
     listId?: string;
 }
 
-/** From what was read to saved lists: the area, the search, the review and the receipt. */
+/** The steps after reading a file: choose the area, search, review and save. */
 export default function ImportSteps({takeout, listId}: Props) {
-    // Entries that are saved as names already. Looking for them again needs only an area.
+    // Entries that are already saved as names. Retrying them needs only an area.
     const [unfound, setUnfound] = useState(listId ? takeout.entries : undefined);
     const isRetry = unfound !== undefined;
     const {findings, progress, finding, saving, toggle, startOver} = useImport(listId);

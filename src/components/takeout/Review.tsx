@@ -17,7 +17,7 @@ import StepFooter from './StepFooter';
 
 interface Props {
     findings: Finding[];
-    /** Those that saving would send. */
+    /** The findings that Save would send. */
     toSave: Finding[];
     failure?: string | null;
     onToggle(index: number, placeId: string): void;

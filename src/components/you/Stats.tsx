@@ -7,7 +7,7 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 
 interface Props {
-    /** Absent while they load. */
+    /** Undefined while the stats load. */
     counts?: OutputOf<'getMyStats'>;
 }
 
@@ -17,7 +17,7 @@ const COUNTS = [
     ['placesSaved', 'Places saved', 'Lists/All'],
 ] as const;
 
-/** A tile takes a line of its own before its count is cut short. */
+/** A tile wraps to its own line rather than cut its count short. */
 const DIGIT_WIDTH = 17;
 const LEAST_DIGITS = 3;
 

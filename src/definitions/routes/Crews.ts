@@ -1,5 +1,5 @@
 export interface CrewsRoutes {
-    /** From a plan, which becomes the crew's first, with its people ticked. */
+    /** Given a plan, the form ticks its members, and the plan becomes the crew's first. */
     'Crews/New': {planId?: string; friendIds?: string[]};
     'Crews/Show': {crewId: string; chat?: boolean};
     'Crews/Members': {crewId: string};

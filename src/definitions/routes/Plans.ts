@@ -15,11 +15,11 @@ export interface PlansRoutes {
     'Plans/Places': {planId: string};
     'Plans/Suggest': {planId: string};
     'Plans/Suggestions': {planId: string};
-    /** All of the person's, or those with one crew. */
+    /** All of the person's past plans, or only one crew's. */
     'Plans/Past': {crewId?: string};
     'Plans/Voters': {planId: string};
     'Plans/Invite': {planId: string};
-    /** `askerId` names the row that will apply them once they are saved. */
+    /** `askerId` identifies the row that will apply the needs once they are saved. */
     'Plans/Needs': {askerId?: string};
     /** The token of a guest link. */
     'Plans/Join': {token: string};

@@ -22,7 +22,7 @@ export interface RawList {
 const HALF_A_CHARACTER = /[\ud800-\udfff]/gu;
 const DIVIDING_LINE = /^[-—=_*~`]{3,}$/;
 
-/** As the server would store it, so that no one entry can get its whole batch refused. */
+/** Cleans the text as the server would, so that one bad entry can't get its whole batch refused. */
 function tidy(text: string, maxLength: number): string {
     const plain = plainText(text.slice(0, 4 * maxLength).replace(HALF_A_CHARACTER, ''));
     return plainText(Array.from(plain.normalize().trim()).slice(0, maxLength).join('')).trim();
@@ -30,7 +30,7 @@ function tidy(text: string, maxLength: number): string {
 
 const tidyLine = (text: string, maxLength: number) => tidy(text, maxLength).replace(/\s+/g, ' ');
 
-/** The one gate between what a source holds and what may be sent. */
+/** Every entry passes through here, which decides what may be sent. */
 function fitToSend(list: string, raw: RawEntry): SavedEntry | undefined {
     const link = readMapsLink(raw.link);
     const subject = tidyLine(link.subject, MATCH_LIMITS.name);

@@ -24,13 +24,13 @@ const HEADINGS = {
 
 interface Layout {
     firstRow: number;
-    /** -1 for one that is missing. */
+    /** Each column's index, or -1 if it is missing. */
     columns: Record<keyof typeof HEADINGS, number>;
 }
 
 const columnsOf = (row: string[]) => mapValues(HEADINGS, heading => row.findIndex(cell => heading.test(cell)));
 
-/** A table with addresses but no links is an address book, and no export of ours. */
+/** A table with addresses but no links is an address book, not a Sevenish export. */
 function byHeadings(rows: string[][]): Layout | undefined {
     return rows
         .map((row, at) => ({firstRow: at + 1, columns: columnsOf(row)}))

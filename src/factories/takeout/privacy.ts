@@ -38,7 +38,7 @@ const NAMES_AN_EATERY = new RegExp(`^${EATERY} | ${EATERY}$`, 'i');
 /** An address with no business's name, or a position. Neither ever leaves the phone. */
 export const isPrivate = (text: string) => ADDRESS_OR_PIN.test(text.normalize('NFKC'));
 
-/** No list of street words covers the world, so any number may be that of a house. */
+/** No list of street words covers the world, so any number may be a house number. */
 export const mayBePrivate = (text: string) => LABEL.test(text) || (NUMBER.test(text) && !NAMES_AN_EATERY.test(text));
 
 const numbersIn = (text: string): string[] => text.match(/\p{Nd}+/gu) ?? [];

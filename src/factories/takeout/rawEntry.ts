@@ -8,7 +8,7 @@ export interface RawEntry {
     note?: string;
     position?: Point;
     link?: string;
-    /** The source tells businesses from addresses, and says that this is one. */
+    /** The source says that this is a business rather than an address. */
     isBusiness?: boolean;
     placeId?: string;
 }

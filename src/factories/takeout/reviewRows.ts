@@ -3,7 +3,7 @@ import type {Finding} from '../../entities/takeout';
 
 const FIRST_CHOICES = 3;
 
-/** `index` is the finding's among them all. */
+/** `index` is the finding's position among all the findings. */
 export type ReviewRow = {key: string; index: number; finding: Finding} & (
     {kind: 'name' | 'question'} | {kind: 'place'; place: PlaceCard} | {kind: 'more'; count: number}
 );

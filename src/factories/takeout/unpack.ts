@@ -8,7 +8,7 @@ const ZIP_MARK = [0x50, 0x4b, 3, 4];
 
 export const isZip = ({bytes}: PickedFile) => ZIP_MARK.every((byte, at) => bytes[at] === byte);
 
-/** Gives the files that may hold places, and leaves the rest packed. `admit` hears each one's size first. */
+/** Unpacks only the files that may hold places. `admit` is called with each file's size first. */
 export function unpack({name, bytes}: PickedFile, admit: (size: number) => void): PickedFile[] {
     try {
         const files = unzipSync(bytes, {

@@ -12,11 +12,11 @@ interface Options<N extends EndpointName, Context, Done> extends Omit<
     UseMutationOptions<OutputOf<N> | NoInfer<Done>, Error, Variables<N>, Context>,
     'mutationFn'
 > {
-    /** The endpoints whose answers a success puts out of date. */
+    /** The endpoints to reload after a success. */
     invalidates?: EndpointName[];
-    /** A write that got no reply may have worked, and be refused when it is sent again. Resolves if so. */
+    /** A write whose reply was lost may be refused when resent. Resolve if the refusal shows that it worked. */
     whenResendRefused?(refusal: Refusal, input: Variables<N>): Promise<Done>;
-    /** Takes any try for a resend, where the form may have been edited, or closed and opened again, since the first. */
+    /** Treats every try as a possible resend, for a form that may have been edited or reopened since the first. */
     mayHaveBeenSent?: boolean;
 }
 

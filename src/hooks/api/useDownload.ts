@@ -17,7 +17,7 @@ export function useDownload(tooManyMessage: string) {
     const {api, platform, notices} = useServices();
     return useMutation({
         async mutationFn({path, name, type}: {path: string; name: string; type: string}) {
-            // The platform downloads by itself, so a stale token or a lost connection has to be found out first.
+            // The download bypasses our API client, so check the token and the connection first.
             await api.call('getAccount');
             await platform.share.download({url: api.resolve(path), headers: await api.headers(), name, type});
         },

@@ -22,7 +22,7 @@ export interface PagedQuery<Item> {
     refetch(): Promise<unknown>;
 }
 
-/** For `PagedList`, of a list that comes whole. */
+/** Adapts a list that has no pages for `PagedList`. */
 export function asOnePage<Item>(query: Pick<PagedQuery<Item>, 'data' | 'error' | 'refetch'>): PagedQuery<Item> {
     return {...query, hasMore: false, moreFailed: false, loadMore: noop};
 }
@@ -38,7 +38,7 @@ export function usePagedQuery<N extends ListName>(name: N, input: InputOf<N>, op
 
     async function loadMore() {
         const result = await query.fetchNextPage({cancelRefetch: false});
-        // That call may only have joined a reload that was under way.
+        // The call above may have joined a running reload instead of fetching a page.
         if (result.isSuccess && result.hasNextPage && result.data.pages.length === pages?.length) {
             await result.fetchNextPage({cancelRefetch: false});
         }

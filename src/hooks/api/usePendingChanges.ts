@@ -1,7 +1,7 @@
 import type {EndpointName} from '@sevenish/contract';
 import {useMutationState} from '@tanstack/react-query';
 
-/** The fields of an endpoint's writes that are under way, the latest on top. */
+/** The merged fields of an endpoint's pending writes. The latest write wins. */
 export function usePendingChanges(name: EndpointName): object {
     const changes = useMutationState({
         filters: {mutationKey: [name], status: 'pending'},

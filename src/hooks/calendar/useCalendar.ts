@@ -60,7 +60,7 @@ export function useCalendarButton(outing: Outing) {
         }
     }, [calendar, visible, isAdded]);
 
-    // Either this screen or the calendar is behind, and the server knows which.
+    // Either this screen or the calendar is out of date, so ask the server.
     useEffect(() => {
         if (news) {
             void reload(queries, CALENDAR_CHECKS[outing.kind]);

@@ -7,16 +7,16 @@ const LENGTH = 2 * STEP;
 
 const seqOf = (item: ThreadItem) => (isUnsent(item) ? Infinity : item.seq);
 
-/** The part of a long thread that the list is given, since it lays out every item again whenever one is added. */
+/** A window on a long thread, since the list lays out every item again whenever one is added. */
 export function useListedItems(items: ThreadItem[]) {
     const [fromSeq, setFromSeq] = useState(Infinity);
-    // In whole steps, so that a new message seldom moves the others.
+    // The window moves in whole steps, so that a new message seldom shifts it.
     const lastStart = Math.max(0, Math.floor((items.length - LENGTH) / STEP) * STEP);
     const wanted = fromSeq === Infinity ? -1 : items.findIndex(item => seqOf(item) >= fromSeq);
     const reachesEnd = wanted < 0 || wanted >= lastStart;
     const start = reachesEnd ? lastStart : wanted;
 
-    // FlashList keeps the reader's place only if the number of items changes, so no two parts in a row are as long.
+    // FlashList keeps its scroll position only if the item count changes, so consecutive windows differ in length.
     const firstSeq = items[start] && seqOf(items[start]);
     const [part, setPart] = useState({firstSeq, length: LENGTH - 1});
     if (part.firstSeq !== firstSeq) {
@@ -28,7 +28,7 @@ export function useListedItems(items: ThreadItem[]) {
         listed: useMemo(() => items.slice(start, end), [items, start, end]),
         start,
         reachesEnd,
-        // From 0, it takes in the next page as soon as that has loaded.
+        // A window that starts at 0 includes the next page as soon as it loads.
         moveUp: () => setFromSeq(start > STEP ? seqOf(items[start - STEP]!) : 0),
         moveDown: () => setFromSeq(reachesEnd ? Infinity : seqOf(items[start + STEP]!)),
         moveToEnd: useCallback(() => setFromSeq(Infinity), []),

@@ -4,7 +4,7 @@ import {useStore} from 'zustand';
 import {useScreenVisible} from '../navigation/useScreenVisible';
 import {useServices} from '../useServices';
 
-/** Marks a thread as read up to `seq`, while the person has it in front of them. */
+/** Marks a thread as read up to `seq`, while it is on screen. */
 export function useMarkRead({id, unreadCount}: Conversation, seq: number, unseenCount: number): void {
     const {chat, socket} = useServices();
     const visible = useScreenVisible();

@@ -18,7 +18,7 @@ export interface MessageActions {
     showOptions(item: ThreadItem, side: 'mine' | 'theirs'): void;
 }
 
-/** The same object for as long as the screen lasts, so that no row renders again because of it. */
+/** The result is stable for the life of the screen, so it never makes a row render again. */
 export function useMessageActions(inGroup = false): MessageActions {
     const {
         chat: {outbox},

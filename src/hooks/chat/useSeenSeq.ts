@@ -2,7 +2,7 @@ import type {FlashListRef, ViewToken} from '@shopify/flash-list';
 import {useEffect, useState, type RefObject} from 'react';
 import {isUnsent, type ThreadItem} from '../../entities/thread';
 
-// The second is for a message too tall for half of it to fit.
+// The second rule covers a message so tall that half of it never fits.
 const IN_VIEW = [{itemVisiblePercentThreshold: 50}, {viewAreaCoveragePercentThreshold: 50}];
 
 const seqOf = (item: ThreadItem | undefined) => (item && !isUnsent(item) ? item.seq : 0);
@@ -15,7 +15,7 @@ export function useSeenSeq(list: RefObject<FlashListRef<ThreadItem> | null>, ite
         setSeenSeq(before => Math.max(before, ...viewableItems.map(({item}) => seqOf(item))));
     }
 
-    // The list watches positions, and says nothing when other messages come to fill the same ones.
+    // The list tracks indexes, and doesn't report new messages that take the same indexes.
     useEffect(() => list.current?.recomputeViewableItems(), [list, items]);
 
     return {seenSeq, watchers: IN_VIEW.map(viewabilityConfig => ({viewabilityConfig, onViewableItemsChanged}))};

@@ -1,7 +1,7 @@
 import {useApiMutation} from '../api/useApiMutation';
 import {useServices} from '../useServices';
 
-/** One's own pending claim is no obstacle: it means that this one arrived before, and its reply was lost. */
+/** Finding one's own pending claim counts as success: an earlier try arrived, and its reply was lost. */
 export function useClaim() {
     const {api} = useServices();
     const isPending = async (id: string) => (await api.call('getClaimStanding', {id})).standing === 'yourClaimPending';

@@ -9,7 +9,7 @@ import {keepPreviousData, skipToken} from '@tanstack/react-query';
 import {useApiQuery} from '../api/useApiQuery';
 import {useDebounced} from '../time/useDebounced';
 
-// Hints are a help and no more: one that fails to load is left out, and none is kept.
+// Hints are optional, so a failure is ignored and nothing is cached.
 const FLEETING = {gcTime: 0, meta: {persist: false}};
 
 export function useAddressSuggestions(typed: string, bbox: Box | undefined): AddressSuggestion[] {

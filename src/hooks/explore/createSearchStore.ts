@@ -11,7 +11,7 @@ export interface SearchState extends SearchTerms {
     trips: number;
     /** What the map shows, once the person has moved it away from the search. */
     pannedTo?: Box;
-    /** From a tap on the field until the search is sent. A blur comes too early, before the tap that causes it. */
+    /** True from a tap on the field until the search is sent. Blur fires too early, before the tap that causes it. */
     editing: boolean;
     /** Searches wherever the map now is. */
     refine(change: Partial<SearchTerms>): void;

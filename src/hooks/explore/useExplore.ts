@@ -28,7 +28,7 @@ export function useExplore() {
     const showsLast = !data && (error ? isTemporary(error) : last.fromEarlierLaunch);
     useNoteOutdated(showsLast, error);
     const stillOpen = useStillOpen(showsLast ? last.results : data);
-    // The last results can outlast their Open now, as after a restart, and are then shown whole.
+    // The last results may show when Open now is off, as after a restart. Closed places then stay listed.
     const results = showsLast && !filtersInForce(search).openNow ? last.results : stillOpen;
 
     // After a launch the map stays with the last results until there are new ones, or the person goes elsewhere.

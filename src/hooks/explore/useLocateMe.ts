@@ -1,7 +1,7 @@
 import {useDialogs} from '../navigation/useDialogs';
 import {useServices} from '../useServices';
 
-/** What the locate button does: finds the person, or offers the way past whatever prevents that. */
+/** The locate button's action: finds the person, or offers a way to turn location on. */
 export function useLocateMe(onFound: () => void): () => Promise<void> {
     const {location, preferences, notices} = useServices();
     const {confirm} = useDialogs();

@@ -10,13 +10,13 @@ export type FramedSearch = Pick<Explore, 'scope' | 'chosenScope' | 'frame' | 'an
 /** The app's last move of the map. */
 interface Move {
     frame: Box;
-    /** The view in which it came to rest. */
+    /** The view in which the move ended. */
     endedAt?: Box;
     /** Where the person has taken the map since. */
     pannedTo?: Box;
 }
 
-/** Moves the map to each search. A map can't say who moved it, so a pan is any rest away from where ours ended. */
+/** Moves the map to each search. The map can't say who moved it, so stopping anywhere else counts as a pan. */
 export function useMapFraming({scope, chosenScope, frame, answer, trips, notePan}: FramedSearch, initialBox: Box) {
     const map = useRef<MapHandle>(null);
     const [view, setView] = useState(initialBox);
@@ -24,7 +24,7 @@ export function useMapFraming({scope, chosenScope, frame, answer, trips, notePan
 
     const showFrame = useEffectEvent(({asked}: {asked: boolean}) => {
         const {frame: previous, endedAt, pannedTo} = lastMove.current;
-        // Only the person undoes their pan: not a new position, nor an answer that comes late.
+        // A new position or a late answer must not undo the person's pan.
         if (!frame || (endedAt && pannedTo && !asked)) {
             return;
         }

@@ -14,7 +14,7 @@ interface Options {
 
 const SPRING = {mass: 1, stiffness: 380, damping: 36, overshootClamping: true};
 
-/** The panel's position and the drags that move it, all on the UI thread. React hears only of the stop. */
+/** The panel's position and drag gestures, all on the UI thread. React gets only the final stop. */
 export function usePanelDrag({tops, stop, onStop, listAtTop}: Options) {
     const restingTop = tops[stop];
     const top = useSharedValue(restingTop);

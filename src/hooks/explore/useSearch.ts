@@ -20,7 +20,7 @@ export function useSearch(start: {scope?: SearchScope; filters?: Filters} = {}) 
     const {words, filters, sort} = reconcile({...state, filters: filtersAt(state.filters, now)});
     const query = usePlaceSearch(scope && {bbox: snapBoxOutward(scope.box), q: words || undefined, sort, ...filters});
 
-    // Left in, "in park slope" would take the search straight back there.
+    // Remove words such as "in park slope", which would move the search straight back there.
     const where = query.data?.within && readSearchText(words).where;
     const anywhere = where ? {words: where.rest} : {};
     return {
@@ -34,7 +34,7 @@ export function useSearch(start: {scope?: SearchScope; filters?: Filters} = {}) 
     };
 }
 
-/** A search with what its screen makes of the answer. */
+/** A search, with its results as the screen shows them. */
 export interface Search extends ReturnType<typeof useSearch> {
     results: SearchResults | undefined;
     /** The results in the order shown. */

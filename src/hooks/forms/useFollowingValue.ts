@@ -2,7 +2,7 @@ import {isEqual} from 'es-toolkit';
 import {useEffect, useRef} from 'react';
 import type {FieldPath, FieldPathValue, FieldValues, UseFormReturn} from 'react-hook-form';
 
-/** A field that is `blank` takes the suggested value, and each later one, until the person gives it their own. */
+/** A field that is `blank` follows the suggested value until the person edits it. */
 export function useFollowingValue<Values extends FieldValues, Name extends FieldPath<Values>>(
     {getValues, resetField}: Pick<UseFormReturn<Values>, 'getValues' | 'resetField'>,
     name: Name,

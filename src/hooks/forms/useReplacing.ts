@@ -30,7 +30,7 @@ export function useReplacing<N extends EndpointName, Values>(
     const {api, queries} = useServices();
     const {confirm} = useDialogs();
     const [startedFrom] = useState(setup.startedFrom);
-    // Any of these may have been stored with its reply lost, and replacing one needs no question.
+    // Any earlier try may have been stored with its reply lost, so replacing it needs no confirmation.
     const [tries] = useState<Values[]>([]);
 
     async function mayReplace(stored: Values) {

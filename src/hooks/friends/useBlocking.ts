@@ -14,7 +14,7 @@ const CONSEQUENCES = {
 
 const BLOCK = {title: 'Block', icon: 'cancel', destructive: true, value: 'block'} as const;
 const AND_REPORT = {...BLOCK, title: 'Block and report a message', icon: 'flag-outline', value: 'report'} as const;
-// Last, where a late second tap on the menu's Block would fall.
+// Cancel comes last, where a late second tap on the menu's Block would land.
 const CANCEL = {title: 'Cancel', icon: 'close', value: undefined} as const;
 
 const ENDPOINTS = {
@@ -22,7 +22,7 @@ const ENDPOINTS = {
     unblock: {person: 'unblockPerson', venue: 'unblockVenue', guest: 'unblockGroupGuest'},
 } as const;
 
-/** Both give whether it was done, and show a failure themselves. `block` asks first. */
+/** Both actions return whether they worked, and show their own errors. `block` asks for confirmation. */
 export function useBlocking(): Record<keyof typeof ENDPOINTS, (party: Sender) => Promise<boolean>> {
     const {api, chat, queries, notices} = useServices();
     const {choose} = useDialogs();

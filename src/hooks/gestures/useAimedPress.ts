@@ -16,9 +16,9 @@ function wasMeantForAnother(touch: Touch, before: Touch): boolean {
     );
 }
 
-/** Press handlers that ignore the second half of a double tap on a control whose place this one has taken. */
+/** Press handlers that ignore the second half of a double tap whose first half hit a different control. */
 export function useAimedPress(props: Pick<PressableProps, 'onPress' | 'onPressIn'>, label?: string) {
-    // The label too, since a list reuses a row's controls for another row.
+    // The label is part of the identity, since a list reuses a row's controls for another row.
     const control = `${useId()} ${label}`;
     const underWay = useRef<Touch>(undefined);
     return {

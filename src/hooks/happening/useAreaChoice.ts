@@ -24,7 +24,7 @@ export function useAreaChoice() {
         around,
         offersHome: homeAreaConsent,
         areaName: {around: around.area?.name, home: homeAreaName ?? undefined, elsewhere: elsewhere?.name}[choice],
-        /** Undefined round the person. */
+        /** Undefined for Around me. */
         scope: away && scopeOf(away),
         visit: setElsewhere,
 

@@ -11,7 +11,7 @@ import {useReloadOnReturn} from '../api/useReloadOnReturn';
 import {useMinute} from '../time/useMinute';
 import {useServices} from '../useServices';
 
-/** What today's feed already holds of a later day, for when that day's own can't be loaded. */
+/** A later day's items from today's feed, as a fallback when that day's feed can't be loaded. */
 function knownItems(queries: QueryClient, area: string, from: string): FeedItem[] | undefined {
     const pages = queries.getQueryData(pagedKey('listHappening', {area}))?.pages ?? [];
     const items = pages.flatMap(page => page.items).filter(item => item.date >= from && item.kind !== 'sponsored');

@@ -3,7 +3,7 @@ import type {LayoutChangeEvent} from 'react-native';
 
 export function useMeasuredHeight(guess: number) {
     const [height, setHeight] = useState(guess);
-    // A hidden screen can measure as nothing.
+    // A hidden screen can report a height of zero.
     const measure = ({nativeEvent: {layout}}: LayoutChangeEvent) => setHeight(last => layout.height || last);
     return [height, measure] as const;
 }

@@ -15,7 +15,7 @@ export function useEntryActions() {
     const navigation = useNavigation();
     const {confirm} = useDialogs();
     const myId = session.store.getState().user?.id ?? '';
-    /** The phone knows of an entry that it doesn't hold only if it is the person's own. */
+    /** An entry that is known to exist, but isn't loaded, is always the person's own. */
     const isMine = (entry?: KnownEntry) => !entry || entry.addedBy?.id === myId;
 
     const losesNothing = (entry?: KnownEntry) => entry?.note === '' && isMine(entry);
@@ -30,7 +30,7 @@ export function useEntryActions() {
         );
     }
 
-    /** With the card at hand, the next screen works offline. */
+    /** Passing the place's card lets the next screen work offline. */
     function handOver(place: PlaceCard): string {
         queries.setQueryData(cardKey(place.id), place);
         return place.id;

@@ -4,7 +4,7 @@ import {listIdsAfter} from '../../entities/listChanges';
 import {useServices} from '../useServices';
 import {useListChanges} from './useListChanges';
 
-/** Tells of any place whether the person has put it in a list. */
+/** Returns a function that says whether the person has put a place in any list. */
 export function useIsSaved(): (place: {id: string}) => boolean {
     const {listIdsOf} = useStore(useServices().lists.listed);
     const changes = useListChanges();

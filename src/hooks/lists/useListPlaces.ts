@@ -33,7 +33,7 @@ export function useListPlaces(listId: string, {q, openNow, withUnknownHours}: Li
             // The rows stay while a search of the same list loads.
             placeholderData: (rows, earlier) =>
                 earlier && partialMatchKey(earlier.queryKey, ['listListPlaces', {id: listId}]) ? rows : undefined,
-            // Stored, the boxes would add up to a trail of where someone has been.
+            // Storing the boxes would leave a trail of where someone has been.
             ...(!isPlain && NOT_STORED),
         },
     );

@@ -13,7 +13,7 @@ export function useLists() {
     return {data: data?.items.map(list => withCountAfter(list, changes)), error, refetch};
 }
 
-/** Until its members have loaded, and offline, a list is what the list of lists says of it. */
+/** Falls back on the list's summary while its members load, and offline. */
 export function useList(listId: string): KnownList | undefined {
     const {data: details, error} = useApiQuery('getList', {id: listId});
     const {data: all} = useApiQuery('listLists', {}, {refetchOnMount: false});

@@ -7,7 +7,7 @@ import {useLocationState} from './useLocationState';
 
 const EVERYWHERE: Box = [-180, -60, 180, 75];
 
-/** Round the person, else their home area, else the server's first area. Its box is safe to send. */
+/** Around the person, else their home area, else the server's first area. Its box is safe to send. */
 export function useDefaultScope(): SearchScope | undefined {
     const locationState = useLocationState();
     const {homeAreaName, homeAreaBBox} = useAccount();

@@ -10,7 +10,7 @@ export function useFriendChips(placeId: string): PlaceChip[] {
     const {data} = useQuery({
         ...apiQuery(useServices().api, 'getFriendStars', undefined),
         staleTime: FRESH_MS,
-        // Or each row that scrolled into view would ask a failing server again.
+        // Otherwise each row that scrolled into view would ask a failing server again.
         retryOnMount: false,
         select: ({places}) => places.find(({restaurantId}) => restaurantId === placeId),
     });

@@ -1,7 +1,7 @@
 import type {Screen} from '../../services/navigation/screen';
 import {useScreen} from './useScreen';
 
-/** The same object for as long as the screen lasts. */
+/** The result is stable for the life of the screen. */
 export function useNavigation(): Screen['navigation'] {
     return useScreen().navigation;
 }

@@ -17,7 +17,7 @@ interface Bar {
 export function useTopBar(bar: Bar): void {
     const {navigator} = useServices().platform;
     const {componentId} = useScreen();
-    // As text the bar loses its handlers and compares by value.
+    // Serialising drops the handlers, and lets the bar be compared by value.
     const look = JSON.stringify(bar);
     const press = useEffectEvent((buttonId: string) => {
         const actions = compact([bar.left, ...(bar.right ?? [])]);

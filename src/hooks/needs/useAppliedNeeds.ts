@@ -6,7 +6,7 @@ import {useServices} from '../useServices';
 
 const FOLLOW_NEEDS: EndpointName[] = ['getAppliedNeeds', 'getPlan', 'getPlanSuggestions', 'getGroupSuggestions'];
 
-/** Those that the person applied to this crew. */
+/** The needs that the person applied to this crew. */
 export function useCrewNeedsQuery(crewId: string | undefined) {
     return useApiQuery('getAppliedNeeds', undefined, {
         enabled: crewId !== undefined,
@@ -14,19 +14,19 @@ export function useCrewNeedsQuery(crewId: string | undefined) {
     });
 }
 
-/** Also null while they load. */
+/** Null if no needs are applied, and while they load. */
 export function useCrewNeeds(crewId: string | undefined): Needs | null {
     return useCrewNeedsQuery(crewId).data?.applied ?? null;
 }
 
-/** It stays busy until the screen shows the outcome. */
+/** The action stays busy until the screen shows the outcome. */
 export function useSendNeeds(endpoint: 'setPlanNeeds' | 'setCrewNeeds', id: string) {
     const {queries} = useServices();
     const {mutate, isPending} = useApiMutation(endpoint, {onSuccess: () => invalidate(queries, ...FOLLOW_NEEDS)});
     return {onChange: (needs: Needs) => mutate({id, ...needs}), busy: isPending};
 }
 
-/** Changes them wherever they count. It asks first, so that needs which count nowhere aren't sent. */
+/** Updates the needs wherever they are applied. It checks first, so needs applied nowhere aren't sent. */
 export function useReplaceNeeds(): (needs: Needs) => Promise<void> {
     const {api} = useServices();
     const replace = useApiMutation('replaceAppliedNeeds', {invalidates: FOLLOW_NEEDS});

@@ -4,12 +4,12 @@ import {useStore} from 'zustand';
 import {useNavigation} from '../navigation/useNavigation';
 import {useServices} from '../useServices';
 
-/** Those on this phone, whether or not they are applied anywhere. */
+/** The needs stored on this phone, whether or not they are applied anywhere. */
 export function useMyNeeds(): Needs {
     return useStore(useServices().needs.store, ({needs}) => needs);
 }
 
-/** Gives a function that opens the form. `onSaved` hears of that form alone, not of one opened from elsewhere. */
+/** Returns a function that opens the form. `onSaved` is called only for a form opened that way. */
 export function useAskForNeeds(onSaved: (needs: Needs) => void): () => void {
     const {store} = useServices().needs;
     const navigation = useNavigation();

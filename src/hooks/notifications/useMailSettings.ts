@@ -5,7 +5,7 @@ import {useApiQuery} from '../api/useApiQuery';
 import {usePendingChanges} from '../api/usePendingChanges';
 import {useServices} from '../useServices';
 
-/** Always read afresh, since a mail's unsubscribe link changes them outside the app. */
+/** Always reloaded, since a mail's unsubscribe link changes the settings outside the app. */
 export function useMailSettings() {
     const {queries} = useServices();
     const {data: saved, error, refetch} = useApiQuery('getMailSettings', undefined, {staleTime: 0});

@@ -2,7 +2,7 @@ import type {Photo} from '@sevenish/contract';
 import {useQuery} from '@tanstack/react-query';
 import {useServices} from '../useServices';
 
-/** A photo that is not approved loads only with its uploader's access token, and can't be asked for until that is ready. */
+/** An unapproved photo needs its uploader's access token, so it can't load until the token is ready. */
 export function usePhotoHeaders({state}: Photo): {ready: boolean; headers?: Record<string, string>} {
     const {api} = useServices();
     const isPrivate = state !== 'approved';

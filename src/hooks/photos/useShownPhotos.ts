@@ -12,7 +12,7 @@ export function useShownPhotos<P extends PhotoSummary>(photos: P[]): P[] {
     const {data: blocked} = useQuery({
         ...apiQuery(useServices().api, 'listBlocks', {limit: PAGE_SIZE.most}),
         enabled: photos.some(photo => photo.uploaderId),
-        // Blocking or unblocking reloads it.
+        // Blocking or unblocking reloads this query.
         staleTime: Infinity,
     });
     return useMemo(

@@ -26,7 +26,7 @@ export function usePlaceSearch(search: PlaceSearch | undefined) {
         queryKey: key,
         queryFn: search ? ({signal}) => findPlaces(api, search, signal) : skipToken,
         placeholderData: keepPreviousData,
-        // Stored, one search after another would add up to a trail of where someone has been.
+        // Storing each search would leave a trail of where someone has been.
         meta: {persist: false},
     });
     useReloadOnReturn(key);
@@ -34,7 +34,7 @@ export function usePlaceSearch(search: PlaceSearch | undefined) {
     const slow = useDebounced(query.isPlaceholderData, SLOW_MS) && query.isPlaceholderData;
     return {
         data: slow ? undefined : query.data,
-        /** The results of this very search, once they are in. */
+        /** The current search's results, once they have loaded. */
         answer: query.isPlaceholderData ? undefined : query.data,
         error: query.error,
         refetch: query.refetch,

@@ -25,7 +25,7 @@ export function useLoadHours(places: readonly PlaceCard[], times: MealTime[]): H
     });
 }
 
-/** One place's hours, once the `HoursLoader` round its list has them. */
+/** One place's hours, once the `HoursLoader` around its list has them. */
 export function useMealHours(placeId: string): HoursAtMeal | undefined {
     return use(MealHoursContext)[placeId];
 }

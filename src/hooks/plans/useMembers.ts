@@ -5,7 +5,7 @@ import {useApiMutation} from '../api/useApiMutation';
 import {useDialogs} from '../navigation/useDialogs';
 import {RELOADS_PLANS} from './usePlan';
 
-/** The organiser's say in who is a member. */
+/** The organiser's actions on a plan's members. */
 export function useMembers({id, state, guests}: Plan) {
     const {confirm, choose} = useDialogs();
     const remove = useApiMutation('removePlanMember', RELOADS_PLANS);

@@ -63,7 +63,7 @@ export function useNewPlanForm(given: PlansRoutes['Plans/New']) {
         const closesAt = needsVote ? deadlineFor(times, closesMinutesBefore) : undefined;
         const planId = await startPlan({...values, crewId, startsAt: times[0]!, times, closesAt});
         if (!needsVote) {
-            // Whoever asks who else is in is going.
+            // An organiser who asks "Who's in?" counts as going.
             answers.give({id: planId, title: values.title}, {kind: 'rsvp', answer: 'going', extra: 0});
         }
         await navigation.showInTab('People', {route: 'Plans/Show', params: {planId}});
@@ -86,7 +86,7 @@ export function useNewPlanForm(given: PlansRoutes['Plans/New']) {
         places,
         suggestions,
         needsVote,
-        /** Someone who starts from a place has no use for more. */
+        /** A plan that starts from a place offers no suggestions. */
         suggest: given.placeIds ? undefined : () => setSuggesting(true),
         /** The ticks were suggested for another time or other needs, and new ones are coming. A failure ends the wait. */
         awaitsSuggestions: !hasOwnPlaces && (suggestions?.isPlaceholderData || awaitsRows),

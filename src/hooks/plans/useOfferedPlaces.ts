@@ -20,7 +20,7 @@ interface Choices {
     group: Parameters<typeof useGroupSuggestions>[0];
 }
 
-/** The places that a new plan offers, and its times on the first chosen one's clock, or until then on the area's. */
+/** The places that a new plan offers. Its times use the first chosen place's zone, or until then the area's. */
 export function useOfferedPlaces({times, chosenIds, group}: Choices, choose: (placeIds: string[]) => void) {
     const {foundPlaces} = useServices();
     const {homeAreaBBox} = useAccount();

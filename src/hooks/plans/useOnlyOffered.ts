@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
 
-/** Unticks whatever has left the list, such as someone who is no longer a friend, since no row is left to do it with. */
+/** Unticks anything that has left the list, such as a former friend, since it has no row to untick. */
 export function useOnlyOffered(
     offered: readonly {id: string}[] | undefined,
     chosenIds: string[],

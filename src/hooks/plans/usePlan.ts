@@ -22,7 +22,7 @@ export function usePlan(planId: string) {
     const unsent = useUnsentAnswers(planId);
     const stored = isWithdrawn(error) ? undefined : data;
 
-    // If the server didn't say so when it was last asked, it is this phone's clock that is wrong.
+    // Count only what has passed since the last load. Any earlier disagreement means that the phone's clock is wrong.
     const hasBecome = (isSo: (plan: Plan, at: Date) => boolean) =>
         stored !== undefined && isSo(stored, now) && !isSo(stored, new Date(dataUpdatedAt));
     const [overdue, justEnded] = [hasBecome(isOverdue), hasBecome(hasEnded)];

@@ -24,11 +24,11 @@ export function usePlanAgain() {
         return navigation.openModal('Plans/New', {...company, openAtLocal});
     }
 
-    /** A crew is asked as it is now, whoever was in it then. */
+    /** A crew's current members are invited, even if they differ from the old plan's. */
     function companyOf(plan: Plan): Company {
         const hadGuests = plan.guests.length > 0;
         const friendIds = othersIn(plan);
-        // Guests are erased after a day, so a plan that seems to have had nobody else had them.
+        // Guests are erased after a day, so a plan with no other members must have had guests.
         return plan.crew
             ? {crewId: plan.crew.id, withGuestLink: hadGuests}
             : {friendIds, withGuestLink: hadGuests || friendIds.length === 0};

@@ -4,7 +4,7 @@ import {useApiMutation} from '../api/useApiMutation';
 import {useDialogs} from '../navigation/useDialogs';
 import {RELOADS_PLANS} from './usePlan';
 
-/** Puts a place to the vote or, once the place is settled, makes it the winner. False if the organiser thinks again. */
+/** Adds a place to the vote or, in a decided plan, makes it the winner. False if the organiser cancels. */
 export function useProposePlace(plan: Plan) {
     const {confirm} = useDialogs();
     const suggest = useApiMutation('suggestPlanPlace', RELOADS_PLANS);

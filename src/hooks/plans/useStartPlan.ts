@@ -17,7 +17,7 @@ const OFFER_TO_REPLACE = {
     destructive: true,
 };
 
-/** Gives the plan's id. However often a form is sent, and whichever replies are lost, it has one plan running. */
+/** Returns the plan's id. Resending the form, even after a lost reply, never leaves two plans running. */
 export function useStartPlan(): (plan: NewPlan) => Promise<string> {
     const {confirm} = useDialogs();
     const create = useApiMutation('createPlan', {invalidates: ['listPlans']});

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {partOfScope, partRound, type Landmark, type PartOfTown} from '../../entities/partOfTown';
 import {useDefaultScope} from '../location/useDefaultScope';
 
-/** Round the landmark or, with none, where Explore would open, until the person picks somewhere else. */
+/** Defaults to around the landmark, or else to where Explore would open. */
 export function usePartOfTown(landmark?: Landmark) {
     const scope = useDefaultScope();
     const [picked, pick] = useState<PartOfTown>();

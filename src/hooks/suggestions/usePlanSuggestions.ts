@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useApiQuery} from '../api/useApiQuery';
 import {usePartOfTown} from './usePartOfTown';
 
-/** Fresh on each visit and then still, so that no row moves under a thumb. The box is never stored. */
+/** Loaded once for each visit, so that no row moves under a thumb. The box is never stored. */
 export const ASKED_ONCE = {staleTime: Infinity, gcTime: 0, meta: {persist: false}};
 
 export function usePlanSuggestions(plan: Plan) {

@@ -3,7 +3,7 @@ import {uniq, xor} from 'es-toolkit';
 import {useMemo, useState} from 'react';
 import {ownListNamed, type IncomingList, type SavedEntry, type Takeout} from '../../entities/takeout';
 
-/** Which entries may be sent: those of the ticked lists, and of the doubtful ones only those that are vouched for. */
+/** The entries that may be sent: those in ticked lists, except doubtful ones that the person hasn't confirmed. */
 export function useEntrySelection({entries: all, isListChosen = false}: Takeout, existing?: ListSummary[]) {
     const [listTicks, setListTicks] = useState<ReadonlyMap<string, boolean>>(new Map());
     const [businesses, setBusinesses] = useState<ReadonlySet<SavedEntry>>(new Set());
@@ -14,7 +14,7 @@ export function useEntrySelection({entries: all, isListChosen = false}: Takeout,
         cleared.forEach(({list}) => sizes.set(list, (sizes.get(list) ?? 0) + 1));
         const lists = uniq(all.map(({list}) => list)).map((name): IncomingList => {
             const joins = ownListNamed(existing ?? [], name);
-            // Friends would read the notes of a file that only happens to have a shared list's name.
+            // A file may happen to have the same name as a shared list, and friends would then see its notes.
             const startsTicked = isListChosen || !joins || joins.memberCount === 1;
             return {name, joins, size: sizes.get(name) ?? 0, ticked: listTicks.get(name) ?? startsTicked};
         });

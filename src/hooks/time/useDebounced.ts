@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 
 export const TYPING_PAUSE_MS = 300;
 
-/** Follows `value`, but only once it has stood still for that long. */
+/** Follows `value`, but only once it has stayed the same for that long. */
 export function useDebounced<T>(value: T, milliseconds = TYPING_PAUSE_MS): T {
     const [debounced, setDebounced] = useState(value);
     useEffect(() => {

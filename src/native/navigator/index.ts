@@ -47,7 +47,7 @@ export function createNavigator(): Navigator {
 
     async function replaceRoot(root: Layout): Promise<void> {
         hasTabs = false;
-        // On iOS a new root empties the modals but leaves them standing.
+        // On iOS a new root empties the modals but doesn't dismiss them.
         await Navigation.dismissAllModals();
         hasTabs = Boolean(root.bottomTabs);
         await Navigation.setRoot({root});
@@ -88,7 +88,7 @@ export function createNavigator(): Navigator {
         async showInTab(tab, destination) {
             Keyboard.dismiss();
             await Navigation.dismissAllModals();
-            // First, because Android never answers a command to a stack that it has not yet shown.
+            // Select the tab first, because Android never answers a command to a stack that it has not yet shown.
             Navigation.mergeOptions(TABS_ID, {bottomTabs: {currentTabId: stackOfTab(tab)}});
             await Navigation.popToRoot(stackOfTab(tab));
             if (destination) {
@@ -97,7 +97,7 @@ export function createNavigator(): Navigator {
         },
         async push(fromId, destination) {
             if (!isDoubleTap(destination)) {
-                // Android would leave it open over the next screen, still typing into this one.
+                // Android would leave the keyboard open over the next screen, still typing into this one.
                 Keyboard.dismiss();
                 await Navigation.push(fromId, {component: toComponent(destination)});
             }

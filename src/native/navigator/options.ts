@@ -55,7 +55,7 @@ export const SHARED_OPTIONS: Options = {
 export const TABS_OPTIONS: Options = {hardwareBackButton: {bottomTabsOnPress: 'first'}};
 
 export const MODAL_OPTIONS: Options = {
-    // Under iOS's usual card, the covered screen never hears that it is covered, or that it is back.
+    // Under iOS's default card style, the covered screen gets no appear or disappear events.
     modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
     // The screen is asked first, since it may hold typed text.
     hardwareBackButton: {dismissModalOnPress: false},
@@ -76,7 +76,7 @@ function toButtonOptions({id, label, icon, disabled}: BarButton): OptionsTopBarB
     };
 }
 
-/** Names only what the bar names, so that the rest stays as it is when merged. */
+/** Sets only the options that were given, so that merging leaves the rest unchanged. */
 export function toTopBarOptions({title, hidden, left, right}: TopBar): OptionsTopBar {
     return {
         ...(title !== undefined && {title: {text: title}}),
@@ -103,7 +103,7 @@ export function toOptions({topBar, hidesTabs, lightStatusBar}: ScreenOptions): O
 export function toBadgeOptions(count: number): OptionsBottomTab {
     return {
         badge: count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : String(count || ''),
-        // The digits are always white, which the dark theme's pale red would not carry.
+        // The digits are always white, which would be unreadable on the dark theme's pale red.
         badgeColor: PALETTES.light.danger,
     };
 }

@@ -7,7 +7,7 @@ export const pick: PhotoTools['pick'] = async (source, maxSide) => {
         maxWidth: maxSide,
         maxHeight: maxSide,
         quality: 0.9,
-        // Has iOS turn HEIC into JPEG.
+        // Makes iOS convert HEIC to JPEG.
         assetRepresentationMode: 'compatible',
     });
     const uri = assets?.[0]?.uri;

@@ -50,7 +50,7 @@ export default function NativeMap({ref, initialBox, markers, padding, onSettle, 
             toolbarEnabled={false}
             moveOnMarkerPress={false}
             onMapReady={() => setReady(true)}
-            // While a move waits, a rest at the old place would pass for a pan.
+            // While a move is waiting, reporting the old region would look like a pan by the person.
             onRegionChangeComplete={region => !awaitedRegion.current && onSettle?.(toBox(region))}>
             {markers?.map(({key, lat, lng, label, element, anchor, onPress}) => (
                 <Marker

@@ -22,7 +22,7 @@ export default function NativeVideo({url, paused, onProgress, onError, style}: V
             style={style}
             paused={paused}
             resizeMode="contain"
-            // A view of the room: it neither plays what guests say nor stops the person's music.
+            // Muted, so that it neither plays what diners say nor stops the person's music.
             muted
             disableFocus
             mixWithOthers="mix"

@@ -3,7 +3,7 @@ import type {DatePickerProps} from '../../definitions/Views';
 
 type Values = Pick<DatePickerProps, 'mode' | 'value' | 'min' | 'max'>;
 
-// The pickers deal in instants of the phone's zone. Noon, and a day in mid-January, lie clear of every clock change.
+// The pickers use Dates in the phone's zone. Noon and mid-January avoid every daylight saving change.
 function toInstant(mode: Values['mode'], text: string): Date {
     return DateTime.fromISO(mode === 'date' ? `${text}T12:00` : `2020-01-15T${text}`).toJSDate();
 }

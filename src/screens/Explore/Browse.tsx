@@ -36,7 +36,7 @@ export default function Browse() {
     const awaitsRows = !explore.data && !explore.error;
     useEffect(() => {
         if (!awaitsRows) {
-            // Loaded before the socket opens, they would all be loaded again.
+            // Wait for the socket, since opening it would reload every copy.
             socket.afterAttempt(offlineCopies.load);
         }
     }, [offlineCopies, socket, awaitsRows]);

@@ -12,7 +12,7 @@ import {useServices} from '../../hooks/useServices';
 
 export const options: ScreenOptions = {topBar: {title: 'Add places'}};
 
-/** Each tick counts at once. Only a tick made here can be taken back here, since an older entry may have a note. */
+/** Each tick is saved at once. Only places ticked here can be unticked, since an older entry may have a note. */
 export default function AddPlaces({listId}: ListsRoutes['Lists/AddPlaces']) {
     const {lists, notices} = useServices();
     const navigation = useNavigation();

@@ -10,7 +10,7 @@ import {useList} from '../../hooks/lists/useLists';
 
 export const options: ScreenOptions = {topBar: {title: 'Note'}};
 
-/** It opens over the names that weren't found, and so finds its own among their pages. */
+/** Opens over the list of names that weren't found, and reads its entry from that list's loaded pages. */
 export default function NameNote({listId: id, entryId, q}: ListsRoutes['Lists/NameNote']) {
     const list = useList(id);
     const names = useListNames(id, q);

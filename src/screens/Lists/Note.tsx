@@ -15,14 +15,14 @@ import {cachedEntry} from '../../services/lists/listCache';
 
 export const options: ScreenOptions = {topBar: {title: 'Note'}};
 
-/** The form opens only once the present note is known, so that none is written over unseen. */
+/** The form opens only once the current note has loaded, so that no note is overwritten unseen. */
 export default function Note({listId, placeId}: ListsRoutes['Lists/Note']) {
     const {lists, queries} = useServices();
     const {card, error, refetch} = usePlace(placeId);
     const list = useLists().data?.find(({id}) => id === listId);
     const answer = useFreshQuery('listLists', {restaurantId: placeId}, NOT_STORED);
     const entry = useListChanges({listId, placeId}).reduce(entryAfter, cachedEntry(queries, listId, placeId));
-    // It stays open through a reload, which clears the error, or what was typed would be lost.
+    // A reload clears the error. The form must stay open through that, or the typed text would be lost.
     const [isKnown, setKnown] = useState(false);
     if (!isKnown && (answer.data ?? (answer.error && entry))) {
         setKnown(true);

@@ -17,7 +17,7 @@ import {usePlace} from '../../hooks/places/usePlace';
 
 export const options: ScreenOptions = {topBar: {title: 'Add to a list'}};
 
-/** Each tick counts at once, so there is nothing to confirm. */
+/** Each tick is saved at once, so there is nothing to confirm. */
 export default function Save({placeId}: ListsRoutes['Lists/Save']) {
     const navigation = useNavigation();
     const {card, error, refetch} = usePlace(placeId);

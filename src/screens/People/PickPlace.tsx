@@ -13,7 +13,7 @@ export const options: ScreenOptions = {topBar: {title: 'Send a place'}};
 export default function PickPlace({conversationId}: PeopleRoutes['People/PickPlace']) {
     const {chat} = useServices();
     const navigation = useNavigation();
-    // Once, because a row can still be tapped while the screen slides away.
+    // Send only once, because a row can still be tapped while the screen slides away.
     const [send] = useState(() =>
         once((place: PlaceCard) => {
             chat.sendPlace(conversationId, place);

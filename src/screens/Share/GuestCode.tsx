@@ -14,7 +14,7 @@ export const options: ScreenOptions = {topBar: {title: 'Guest QR code'}};
 export default function GuestCode({planId}: ShareRoutes['Share/GuestCode']) {
     const {data: plan} = usePlan(planId);
     const {shareLink} = useGuests(planId);
-    // No query, since reloading one would turn on a link that has been turned off meanwhile.
+    // This isn't a query, since a reload would turn the link back on after the organiser turned it off.
     const {data, error, mutateAsync} = useApiMutation('openGuestLink', RELOADS_PLANS);
     const open = useCallback(() => {
         mutateAsync({id: planId}).catch(noop);

@@ -21,7 +21,7 @@ export function createApi(serverUrl: string, send: Send, {authorized}: Pick<Sess
         /** For the requests that the platform makes by itself: downloads and private images. */
         headers: () => authorized(async accessToken => bearer(accessToken)),
 
-        /** Makes a path on the server a whole address. Any other address passes through. */
+        /** Turns a path on the server into a full URL. Other URLs are unchanged. */
         resolve: (address: string) => (address.startsWith('/') ? serverUrl + address : address),
     };
 }

@@ -36,7 +36,7 @@ export function isTemporary(error: unknown): boolean {
     return error instanceof Unreachable || isRefusal(error, 'RATE_LIMITED', 'INTERNAL', 'UNAVAILABLE');
 }
 
-/** Words fit to show, for any error. */
+/** A message that can be shown to the person, for any error. */
 export function messageOf(error: unknown): string {
     return error instanceof Refusal || error instanceof Unreachable ? error.message : UNEXPECTED_FAILURE;
 }

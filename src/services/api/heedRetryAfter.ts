@@ -10,7 +10,7 @@ export function heedRetryAfter(transport: Transport) {
 
     return async (name: EndpointName, request: HttpRequest): Promise<HttpReply> => {
         const pause = pauses.get(name);
-        // The distance either way, since the phone's clock can be put back.
+        // Use the absolute difference, since the phone's clock can be put back.
         if (pause && Math.abs(Date.now() - pause.since) < pause.seconds * 1000) {
             return pause.reply;
         }

@@ -11,9 +11,9 @@ export function pagedKey<N extends EndpointName>(name: N, input?: InputOf<N>) {
     return key as DataTag<readonly unknown[], InfiniteData<OutputOf<N>, string | null>>;
 }
 
-/** Reloads what is on screen of the queries whose keys start so, and marks the rest as stale. */
+/** Reloads the active queries whose keys have this prefix, and marks the inactive ones as stale. */
 export async function reload(queries: QueryClient, keyStart: QueryKey): Promise<void> {
-    // A first load that is under way would not start again, and its old answer would pass for fresh.
+    // Invalidating doesn't restart a running first load, whose old answer would then count as fresh.
     await queries.cancelQueries({queryKey: keyStart, type: 'active', predicate: ({state}) => state.data === undefined});
     await queries.invalidateQueries({queryKey: keyStart});
 }

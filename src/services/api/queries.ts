@@ -20,7 +20,7 @@ export function apiQuery<N extends EndpointName>(api: Api, name: N, input: Input
     };
 }
 
-/** The same for a list that comes a page at a time. */
+/** The query options for a list that comes a page at a time. */
 export function pagedQuery<N extends ListName>(api: Api, name: N, input: InputOf<N>) {
     return {
         queryKey: pagedKey(name, input) as QueryKey,

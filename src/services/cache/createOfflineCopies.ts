@@ -20,7 +20,7 @@ export function createOfflineCopies(queries: QueryClient) {
     return {
         load: loadLater.flush,
 
-        /** Call it as a session starts. It lasts until that ends. */
+        /** Call this as a session starts. The copy is kept until the session ends. */
         keep<Data, Key extends QueryKey>(
             query: QueryObserverOptions<Data, Error, Data, Data, Key>,
             onChange: (result: QueryObserverResult<Data>) => void = noop,

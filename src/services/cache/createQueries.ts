@@ -17,11 +17,11 @@ export function createQueries(online: Signal, foreground: Signal): QueryClient {
     const queries = new QueryClient({
         defaultOptions: {
             queries: {
-                // Offline, a request fails at once. Paused, it would leave a skeleton up for good.
+                // Fail at once when offline. A paused request would show its skeleton for ever.
                 networkMode: 'always',
                 refetchOnReconnect: true,
                 staleTime: FRESH_MS,
-                // Old answers are what the app shows offline, so they go by count and not by age.
+                // The app shows old answers offline, so they are evicted by count instead of age.
                 gcTime: Infinity,
                 retry: false,
             },

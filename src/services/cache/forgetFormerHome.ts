@@ -5,14 +5,14 @@ import type {Session} from '../session/createSession';
 
 const isPoint = (data: unknown): data is Point => isPlainObject(data) && 'lat' in data && 'lng' in data;
 
-/** Goes by what an answer holds and not by its endpoint, so that a new screen is covered unasked. */
+/** Checks an answer's content instead of its endpoint, so new screens are covered automatically. */
 function tellsOf({queryKey, state: {data}}: Query, name: string, box: Box): boolean {
     const stored = JSON.stringify([queryKey, data]);
     const isMentioned = [name, snapBoxOutward(box)].some(trace => stored.includes(JSON.stringify(trace)));
     return isMentioned || (isPoint(data) && boxContains(box, data));
 }
 
-/** When the home area goes or changes, here or on another phone, the stored answers that tell of it go too. */
+/** When the home area is removed or changed, on any phone, drops the stored answers that mention it. */
 export function forgetFormerHome(queries: QueryClient, {store}: Pick<Session, 'store'>): void {
     store.subscribe(({user}, {user: before}) => {
         const {homeAreaName: name, homeAreaBBox: box} = before ?? {};

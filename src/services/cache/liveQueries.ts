@@ -44,7 +44,7 @@ export function reloadPeople(queries: QueryClient): Promise<void> {
     return reloadSubjects(queries, 'friends', 'conversations', 'crews', 'plans');
 }
 
-/** Reloads what the server says has changed, and on connecting, whatever may have changed unheard. */
+/** Reloads what the server says has changed and, on connecting, whatever may have changed while disconnected. */
 export function reloadOnChanges(queries: QueryClient, socket: Pick<SocketClient, 'on'>): void {
     socket.on('changed', ({subject}) => reloadSubjects(queries, subject));
     socket.on('connected', () => reloadPeople(queries));
@@ -55,7 +55,7 @@ export function reloadOnChanges(queries: QueryClient, socket: Pick<SocketClient,
     socket.on('connected', () => wasCutOff && reloadSubjects(queries, 'lists'));
 }
 
-/** Applies an event to a cached answer, without making one that was out of date pass for fresh. */
+/** Applies an event to a cached answer. A stale answer stays stale. */
 export function patch<T>(queries: QueryClient, queryKey: QueryKey, change: (data: T) => T): void {
     const state = queries.getQueryState<T>(queryKey);
     if (state?.data !== undefined) {

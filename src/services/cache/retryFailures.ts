@@ -6,7 +6,7 @@ const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 30_000;
 
 function retry(query: Query) {
-    // Otherwise the return to the screen, the app or the network reloads it.
+    // In other cases the query reloads when its screen, the app or the network comes back.
     if (query.isActive() && focusManager.isFocused() && onlineManager.isOnline()) {
         const {status, error, fetchMeta} = query.state;
         notifyManager.batch(() => {

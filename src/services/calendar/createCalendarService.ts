@@ -19,7 +19,7 @@ import type {StoredValue} from '../session/userStorage';
 
 export type Outcome = 'added' | 'present' | 'updated' | 'removed' | 'denied';
 
-/** Of a change that nobody asked for. Undefined when there is nothing to tell. */
+/** The outcome of an automatic change. Undefined when there is nothing to report. */
 export type Result = 'done' | 'failed' | undefined;
 
 /** Writes outings to the phone's calendar, and remembers what it wrote. */
@@ -58,7 +58,7 @@ export function createCalendarService({platform: {calendar}, session}: Core) {
         record(known => known.map(each => (each === addition ? {...each, ...changes} : each)));
     const adopt = (found: CalendarAddition[]) => record(known => unionBy(known, found, ({entryId}) => entryId));
 
-    /** False when the entry reads as it did. */
+    /** Returns false if nothing visible changed. */
     async function rewrite(addition: CalendarAddition, found: FoundEntry, latest: CalendarEntry): Promise<boolean> {
         const merged = mergeEntry(withoutMark(found), addition.entry, latest);
         const alert = !isMarked(found) && !found.hasAlert && {alertMinutes: alertMinutesFor(merged)};

@@ -35,7 +35,7 @@ export const LOOK_UP: Record<Outing['kind'], LookUp> = {
         const {schedule, event} = await api.call('getPostSchedule', {id});
         return addition => {
             const asItWas = addition.missed ?? addition.entry;
-            // A post that was moved only after the entry's evening is being used again.
+            // A post that moved after the entry's date has been reused for another event.
             if (!schedule || (event?.movedAt && event.movedAt > addition.entry.endsAt)) {
                 return asItWas;
             }

@@ -54,13 +54,13 @@ export function createConversationCache(
         update: (id: string, fields: Partial<Conversation>) =>
             change(id, conversation => ({...conversation, ...fields})),
 
-        /** Ahead of the server, which also counts what is left of a thread that was read only in part. */
+        /** Clears the count at once for a fully read thread. The server counts a partly read one. */
         markRead: (id: string, seq: number) =>
             change(id, each => (seq >= (each.lastMessage?.seq ?? 0) ? {...each, unreadCount: 0} : each)),
 
         addMessage(message: Message, {isUnread}: {isUnread: boolean}) {
             change(message.conversationId, conversation => afterMessage(conversation, message, isUnread));
-            // Lines alone don't put a group on the list.
+            // System lines alone don't put a group on the list.
             if (message.senderRole !== 'system' && !find(({id}) => id === message.conversationId)) {
                 void reload(queries, listKey);
             }

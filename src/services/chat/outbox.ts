@@ -2,7 +2,7 @@ import type {UnsentMessage} from '../../entities/thread';
 import {createUnsentList} from '../session/unsentList';
 import type {StoredValue} from '../session/userStorage';
 
-/** Holds each message that would overtake one that isn't sent, and lets go of those that no longer would. */
+/** Holds each message that would overtake a failed one in its thread, and releases the others. */
 function inTurn(messages: UnsentMessage[]): UnsentMessage[] {
     const stuckThreads = new Set<string>();
     return messages.map(message => {
@@ -35,7 +35,7 @@ export function createOutbox(onSaveFailure: () => void) {
         refuse: (clientId: string, reason: string) => mark(message => message.clientId === clientId, 'refused', reason),
         failWaiting: () => mark(({state}) => state === 'waiting', 'failed'),
 
-        /** The rest of its thread goes with it, in order. */
+        /** Retries every unsent message in the thread, in order. */
         retry: ({conversationId}: UnsentMessage) =>
             mark(message => message.conversationId === conversationId, 'waiting'),
 

@@ -3,7 +3,7 @@ import {isWithdrawn} from '../api/errors';
 import type {Core} from '../createCore';
 import type {StoredValue, UserStorage} from '../session/userStorage';
 
-/** How far each thread was read, kept until the server has heard of it. */
+/** How far each thread was read, kept until the server has it. */
 export function createReadMarks({api, socket}: Pick<Core, 'api' | 'socket'>) {
     let untold = new Map<string, number>();
     let stored: StoredValue<[string, number][]> | undefined;

@@ -32,7 +32,7 @@ export function createThreadCache(
             async queryFn() {
                 const knownSeq = tailOf(id)?.messages.at(-1)?.seq ?? 0;
                 const page = await api.call('listMessages', {id, limit: TAIL_LENGTH});
-                // Read only now, so as to keep what came live meanwhile.
+                // Read the cache after the request, to keep messages that arrived meanwhile.
                 const known = tailOf(id);
                 const tail = withNewestPage(known && withoutDeleted(known, page, knownSeq), page);
                 queries.setQueryData(queryKey, tail);
@@ -53,7 +53,7 @@ export function createThreadCache(
         }
     }
 
-    /** What the list previews must be readable when its thread is first opened offline. An open one loads itself. */
+    /** Loads the threads that the list previews, so that they open offline. An open thread loads itself. */
     function loadAhead(conversations: Conversation[]) {
         for (const {id, lastMessage} of conversations.slice(0, THREADS_LOADED_AHEAD)) {
             const isOpen = () =>
@@ -67,12 +67,12 @@ export function createThreadCache(
         }
     }
 
-    /** Whoever left a thread may have taken their messages along, and then this phone must not keep them. */
+    /** Someone who leaves may erase their messages, and this phone must then drop them too. */
     function recheckErased(conversations: Conversation[], userId: string) {
         for (const {id, partyLeft, erasures = 0} of conversations) {
             const tail = tailOf(id);
             if (partyLeft && tail?.messages.some(({senderId}) => senderId !== userId)) {
-                // So it is read once after each `catchUp`.
+                // The thread never goes stale by age, so it loads once after each `catchUp`.
                 void queries.prefetchQuery({...tailQuery(id), staleTime: Infinity});
             } else if (tail && (tail.erasures ?? 0) < erasures) {
                 queries.fetchQuery(tailQuery(id)).then(() => change(id, fresh => ({...fresh, erasures})), noop);
@@ -80,7 +80,7 @@ export function createThreadCache(
         }
     }
 
-    /** Nor must it keep what others wrote in a group that its owner is no longer in. */
+    /** Drops the messages of groups that the person has left. */
     function forgetUnlisted(conversations: Conversation[], userId: string) {
         const listedIds = new Set(conversations.map(({id}) => id));
         const isLost = (id: string) =>

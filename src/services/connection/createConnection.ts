@@ -9,7 +9,7 @@ import type {Send} from '../api/send';
 const FIRST_PROBE_MS = 1000;
 const SLOWEST_PROBE_MS = 15_000;
 
-/** The one notion of being offline: the phone has no network, or the server isn't answering. */
+/** Decides whether the app is offline: the phone has no network, or the server isn't answering. */
 export function createConnection(platform: Pick<Platform, 'online' | 'foreground'>, sendUnwatched: Send) {
     const store = createStore(() => ({online: true}));
     const facts = {hasNetwork: true, answering: true, inForeground: true};
@@ -77,7 +77,7 @@ export function createConnection(platform: Pick<Platform, 'online' | 'foreground
         send,
         isOnline: () => store.getState().online,
 
-        /** The listener hears the present value, then each change. */
+        /** Calls the listener with the current value, then with each change. */
         watch(listener: (online: boolean) => void): Unsubscribe {
             listener(store.getState().online);
             return store.subscribe(({online}, before) => online !== before.online && listener(online));

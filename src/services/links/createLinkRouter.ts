@@ -7,10 +7,10 @@ import {createHeldValue} from './heldValue';
 // The link that launches the app can be delivered twice.
 const REPEAT_WINDOW_MS = 1500;
 
-/** Takes links to their screens. One that comes before the tabs are showing is held, through sign-up if need be. */
+/** Opens each link's screen. A link that arrives before the tabs show is held, through sign-up if necessary. */
 export function createLinkRouter({navigator, links, settings}: Pick<Platform, 'navigator' | 'links' | 'settings'>) {
     const isRepeat = createRepeatFilter(REPEAT_WINDOW_MS);
-    // Held apart, so that a later link doesn't cost a newcomer their first friend.
+    // An invite is held separately, so that a later link doesn't replace it.
     const heldInviteCode = createHeldValue('invite');
     const heldLink = createHeldValue('link');
     let tabsShowing = false;
@@ -26,7 +26,7 @@ export function createLinkRouter({navigator, links, settings}: Pick<Platform, 'n
         const invite = targetOf(code ? inviteLink(code) : '', settings.serverUrl);
         const other = targetOf(heldLink.take() ?? '', settings.serverUrl);
         if (invite?.destination && other?.destination) {
-            // In one tab, the second would take the place of the first.
+            // Open the invite as a modal, since in a tab it would replace the other link's screen.
             await show(other);
             await navigator.openModal(invite.destination, 'Close');
         } else {

@@ -23,7 +23,7 @@ function request(api: Api, change: ListChange) {
 const isRetryOf = ({refusal, kind, listId, place}: ListChange, change: ListChange) =>
     Boolean(refusal) && kind === change.kind && listId === change.listId && place.id === change.place.id;
 
-/** Saves, notes and removals. They show at once, go in order, and stay on the phone until they have gone. */
+/** Saves, notes and removals. They show at once, are sent in order, and stay on the phone until sent. */
 export function createListService(core: Core, notifications: Notifications) {
     const {api, queries, connection, session, notices} = core;
     const queue = createUnsentList<ListChange>(() => notices.toast(NOT_STORED));
@@ -37,7 +37,7 @@ export function createListService(core: Core, notifications: Notifications) {
             return request(api, change);
         },
         onSent(change) {
-            // If it is gone, so is the session, and the cache may be someone else's.
+            // A change that has left the queue belongs to an ended session, and the cache may be someone else's.
             if (queue.all().includes(change)) {
                 cacheChange(queries, change);
                 queue.keep(without(queue.all(), change));
@@ -68,7 +68,7 @@ export function createListService(core: Core, notifications: Notifications) {
 
     return {
         changes: queue.store,
-        /** As the server last gave it, without the changes that wait. */
+        /** The server's last version, without the unsent changes. */
         listed: keepLists(core),
 
         change(listId: string, card: PlaceCard, edit: ListEdit) {

@@ -37,14 +37,14 @@ export function keepLists({api, queries, offlineCopies, session}: Core) {
         });
         const earlier = (await stored.read()) ?? NO_IDS;
         if (!known && observer.hasListeners()) {
-            // Known already, so that it isn't written back.
+            // Setting `known` first stops the observer from writing the value back.
             known = earlier;
             store.setState({listIdsOf: listIdsByPlace(earlier)});
             queries.setQueryData(IDS_KEY, earlier, {updatedAt: 0});
         }
     }
 
-    /** Word that some list has changed marks them all as stale, so this goes by the list's own summary and by age. */
+    /** A change to any list marks them all as stale, so this checks the list's own summary and age instead. */
     function loadSavedAhead(userId: string, lists: ListSummary[]) {
         const saved = lists.find(({id}) => id === userId);
         const query = pagedQuery(api, 'listListPlaces', plainList(userId));

@@ -47,7 +47,7 @@ export function createLocationService({platform, preferences, session}: Core) {
     session.join({wipe: forget});
     preferences.subscribe(({usesLocation}, before) => usesLocation !== before.usesLocation && forget());
     platform.foreground.watch(inForeground => {
-        // After a refusal, looking again unasked would bring Android's prompt back at every return.
+        // After a denial, locating automatically would show Android's prompt on every return to the app.
         if (inForeground && (visitingSettings || ['found', 'unavailable'].includes(store.getState().status))) {
             visitingSettings = false;
             void locate();

@@ -10,7 +10,7 @@ function opener(show: (destination: Destination) => Promise<void>): Open {
     return (route, ...[params]) => show({route, params} as Destination);
 }
 
-/** The ways out of one screen. */
+/** The navigation commands for one screen. */
 export function createNavigation(navigator: Navigator, componentId: string) {
     const pushDestination = (destination: Destination) => navigator.push(componentId, destination);
     return {

@@ -20,7 +20,7 @@ type Content =
     | ({kind: 'confirmation'} & Confirmation)
     | {kind: 'choice'; title: string; message?: string; options: readonly SheetAction[]};
 
-/** It is settled with the index of the answer, or with null when dismissed. */
+/** `settle` takes the index of the answer, or null when the dialog is dismissed. */
 export type Question = Content & {id: number; settle(answer: number | null): void};
 
 /** One screen's questions. An answer comes once its dialog has left the screen, so the next thing can open at once. */

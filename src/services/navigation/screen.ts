@@ -3,7 +3,7 @@ import type {Navigator} from '../../definitions/Navigator';
 import {createNavigation} from './createNavigation';
 import {createDialogs} from './dialogs';
 
-/** What lasts as long as one mounted screen. */
+/** The state and services of one mounted screen. */
 export function createScreen(navigator: Navigator, componentId: string) {
     const store = createStore(() => ({visible: false}));
     const dialogs = createDialogs();

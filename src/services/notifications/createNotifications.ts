@@ -32,7 +32,7 @@ export function createNotifications(core: Core) {
         needsRegistering = false;
     }
 
-    // Whatever the notifications setting: this is what takes the phone from whoever used it before.
+    // Register even with notifications off, since this takes the push token away from the phone's previous user.
     function register() {
         if (platform.push && needsRegistering) {
             sendToken(platform.push).catch(noop);
@@ -49,7 +49,7 @@ export function createNotifications(core: Core) {
         show,
         unseen,
 
-        /** Keeps the banners that lead to a link away, one that is showing included, and counts its notices as seen. */
+        /** Hides the banners that lead to a link, including any on screen, and counts its notices as seen. */
         mute(link: string): Unsubscribe {
             linksOnScreen.push(link);
             unseen.markThoseOnScreen();

@@ -4,7 +4,7 @@ import {apiQuery, COMING_PLANS, wholeList} from '../api/queries';
 import type {Core} from '../createCore';
 import type {SessionMember} from '../session/members';
 
-/** Counts unread messages, and requests and plans that await an answer, before the People tab was ever opened too. */
+/** Counts unread messages and unanswered requests and plans, even before the People tab is opened. */
 export function createPeopleBadge({platform: {navigator}, api, offlineCopies}: Core): SessionMember {
     return {
         start() {

@@ -7,7 +7,7 @@ import type {Core} from '../createCore';
 const UNSEEN = {unseen: true, limit: PAGE_SIZE.most};
 const NONE: RecentNotice[] = [];
 
-/** Knows which notices wait unseen, and tells the server of those whose subject is on screen, so that none is mailed. */
+/** Tracks unseen notices. Those whose subject is on screen are reported as seen, so that they aren't mailed. */
 export function createUnseenNotices(core: Core, linksOnScreen: readonly string[]) {
     const {platform, api, queries, socket, offlineCopies} = core;
     const store = createStore(() => ({items: NONE}));
@@ -20,7 +20,7 @@ export function createUnseenNotices(core: Core, linksOnScreen: readonly string[]
             ids.forEach(id => reported.add(id));
             api.call('markNoticesSeen', {ids}).then(
                 () => reload(queries, queryKey('listNotices', UNSEEN)),
-                // They stay unseen, and are reported the next time that they are shown.
+                // After a failure, the notices are reported again the next time that they show.
                 () => ids.forEach(id => reported.delete(id)),
             );
         }

@@ -9,7 +9,7 @@ import type {CallOptions} from '../api/send';
 import type {Core} from '../createCore';
 import type {StoredValue, UserStorage} from '../session/userStorage';
 
-// A link too weak for photos still looks like a reconnection each time, and must not use up someone's data.
+// A weak connection keeps reconnecting, and endless retries would use up someone's data.
 const AUTOMATIC_TRIES = 3;
 
 interface QueuedPhoto {
@@ -139,7 +139,7 @@ export function createPhotoService({platform, api, queries, connection, session,
         retry,
         discard,
 
-        /** Only the re-encoded, bare copy of the picked photo is ever kept or sent. */
+        /** Only a re-encoded copy of the photo, without metadata, is ever kept or sent. */
         async add(pickedUri: string, place: QueuedPhoto['place']) {
             const owner = stored;
             const jpeg = await platform.photos.compress(pickedUri, PHOTO_LIMITS.side).then(bareJpeg, noop);
@@ -150,7 +150,7 @@ export function createPhotoService({platform, api, queries, connection, session,
             await files.write(fileOf(photo), jpeg);
             const upload = await toUpload(photo);
             if (!owner || stored !== owner) {
-                // Its owner signed out meanwhile, and it must not go out as the next person's.
+                // The photo's owner signed out meanwhile, and it must not be sent from the next person's account.
                 return files.remove(fileOf(photo));
             }
             await Promise.all(

@@ -13,7 +13,7 @@ import {createUnsentList} from '../session/unsentList';
 const REFUSAL_KEPT_MS = 14 * 24 * 3_600_000;
 const NOT_SAVED = 'Your answer couldn’t be saved on this phone. Keep the app open until it is sent.';
 
-/** Each is safe to send twice, also across the close of the vote. */
+/** Each request is safe to send twice, even if the vote closes in between. */
 function request(api: Api, {planId: id, answer}: UnsentAnswer) {
     switch (answer.kind) {
         case 'vote':
@@ -30,7 +30,7 @@ function request(api: Api, {planId: id, answer}: UnsentAnswer) {
     }
 }
 
-/** Votes, ticked times and answers about coming. They go one at a time, and stay on the phone until they have. */
+/** Votes, ticked times and RSVPs. They are sent one at a time, and stay on the phone until sent. */
 export function createAnswerQueue(core: Core, notifications: Notifications) {
     const {api, queries, connection, session, notices} = core;
     const list = createUnsentList<UnsentAnswer>(() => notices.toast(NOT_SAVED));

@@ -88,7 +88,7 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
         }
     }
 
-    /** Nobody was asked, so what is unsent waits for this person's return. */
+    /** The person didn't choose to sign out, so their unsent work is kept for their return. */
     async function onEndedByServer() {
         const unsent = members.unsent();
         void vault.update({endedToken: vault.read().signedIn?.credentials.accessToken});
@@ -196,18 +196,18 @@ export function createSession(platform: Pick<Platform, 'secrets' | 'signIn'>, co
             }
         },
 
-        /** Works offline: the server hears of it as soon as it can be reached. */
+        /** Works offline: the server is told as soon as it can be reached. */
         async signOut() {
             const {signedIn, unrevoked} = vault.read();
             if (signedIn) {
                 void vault.update({signedIn: null, unrevoked: [...unrevoked, signedIn.credentials]});
             }
-            // Backing out of a sign-up, perhaps under the wrong address, takes nothing from whoever was here before.
+            // Cancelling a sign-up must not delete the previous user's unsent work.
             await forget(undefined, {keepUnsent: !signedIn});
             void revokeEnded();
         },
 
-        /** The session ends with the account, and the phone may hear of that first, or only of that. */
+        /** Deleting the account ends the session, which the phone may learn before the reply, or instead of it. */
         async deleteAccount() {
             const session = current;
             let deleted = false;

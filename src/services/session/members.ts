@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit';
 import {openUserStorage, storedUserIds, type UserStorage} from './userStorage';
 
-/** A service that holds something of the signed-in person. */
+/** A service that holds data about the signed-in person. */
 export interface SessionMember {
     /** Runs after signing in and after each launch. The first screen waits for it, so await no request here. */
     start?(person: {userId: string; storage: UserStorage}): void | Promise<void>;

@@ -12,7 +12,7 @@ interface Queue<T> {
     request(item: T): Promise<unknown>;
     onSent(item: T): void;
     onRefused(item: T, error: unknown): void;
-    /** The rest will have to wait. */
+    /** Called when the remaining items have to wait. */
     onStalled?(): void;
     onEmptied(): unknown;
 }

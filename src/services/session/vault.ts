@@ -20,7 +20,7 @@ export interface SignedIn {
 
 interface Contents {
     signedIn: SignedIn | null;
-    /** Sessions that have ended on this phone, which the server has yet to hear of. */
+    /** Sessions that have ended on this phone, but not yet on the server. */
     unrevoked: Credentials[];
     /** The access token of a session that the server ended, until it has said whether the account was deleted. */
     endedToken?: string;
@@ -45,7 +45,7 @@ export function createVault(secrets: Secrets) {
             if (await AsyncStorage.getItem(INSTALLED_KEY)) {
                 contents = decodeVersioned<Contents>(VERSION, await secrets.read()) ?? contents;
             } else {
-                // iOS keeps the keychain through an uninstall, and ordinary storage it does not.
+                // iOS keeps the keychain after an uninstall, but not ordinary storage.
                 await secrets.clear();
                 await AsyncStorage.setItem(INSTALLED_KEY, 'yes');
             }

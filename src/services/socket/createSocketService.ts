@@ -43,7 +43,7 @@ export function createSocketService(
         ...client,
         presence,
 
-        /** Having no socket is what tells the server to push, so ask for this only while there is something to send. */
+        /** The server sends pushes only when there is no socket, so use this only while there is something to send. */
         keepOpenInBackground(needed: boolean) {
             neededInBackground = needed;
             connectIfNeeded();

@@ -9,7 +9,7 @@ export const ANSWER_TIMEOUT_MS = 10_000;
 
 interface Options {
     openSocket: OpenSocket;
-    /** An address works once. */
+    /** Each address can be used only once. */
     fetchAddress(): Promise<string>;
 }
 
@@ -41,7 +41,7 @@ export function createSocketClient({openSocket, fetchAddress}: Options) {
     }
 
     function endAttempt() {
-        // A moment later, when the listeners have marked what is out of date.
+        // Deferred, so that the listeners can first mark what is out of date.
         awaitingAttempt?.forEach(run => setTimeout(run, 0));
         awaitingAttempt = undefined;
     }

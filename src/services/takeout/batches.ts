@@ -1,11 +1,11 @@
 import {chunk} from 'es-toolkit';
 
-// The server takes a body of 64 kB, and no unit of a string is more than three bytes.
+// The server accepts a body of 64 kB, and a UTF-16 code unit takes at most three bytes.
 const MOST_UNITS = 20_000;
 
 export interface Run {
     signal: AbortSignal;
-    /** Hears a number from 0 to 1. */
+    /** Called with a number from 0 to 1. */
     onProgress(share: number): void;
 }
 

@@ -4,13 +4,13 @@ import {ownListNamed, type Finding} from '../../entities/takeout';
 import type {Api} from '../api/createApi';
 import {inBatches, type Run} from './batches';
 
-/** The name and address go with a place too, since the server knows an entry again by them. */
+/** A place is sent with its name and address too, which the server uses to recognise an entry. */
 function itemsOf({entry: {name, address, note}, chosenIds}: Finding): ImportedEntry[] {
     const item = {name, address, note};
     return chosenIds.length > 0 ? chosenIds.map(restaurantId => ({...item, restaurantId})) : [item];
 }
 
-/** Namesakes go in one request. In a later one they would pass for imported already, and lose their notes. */
+/** Entries with the same name go in one request. Sent later, they would count as duplicates and lose their notes. */
 function byName(items: ImportedEntry[]): ImportedEntry[][] {
     return Object.values(groupBy(items, ({name, address}) => JSON.stringify([name, address]).toLowerCase()));
 }
