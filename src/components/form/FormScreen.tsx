@@ -12,7 +12,7 @@ interface Props {
     form: Submission;
     submitTitle: string;
     /** Disables the submit button. */
-    waiting?: boolean;
+    disabled?: boolean;
     /** For a form that works offline. */
     offlineMessage?: string;
     children: ReactNode;
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
 export default function FormScreen({
     form,
     submitTitle,
-    waiting,
+    disabled,
     offlineMessage = 'Reconnect to send this.',
     children,
 }: Props) {
@@ -56,7 +56,7 @@ export default function FormScreen({
                             <Notice rounded tone="danger" icon="alert-circle-outline" message={form.failure} />
                         </View>
                     ) : null}
-                    <Button title={submitTitle} busy={form.submitting} disabled={waiting} onPress={form.submit} />
+                    <Button title={submitTitle} busy={form.submitting} disabled={disabled} onPress={form.submit} />
                     {form.invalid && (
                         // The field itself may have scrolled out of view.
                         <Text variant="secondary" style={styles.reminder}>

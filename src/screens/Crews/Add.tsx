@@ -22,7 +22,7 @@ function AdditionForm({crew}: {crew: Crew}) {
         onSubmit: ({friendIds}) => add.mutateAsync({id: crew.id, friendIds}).then(navigation.close),
     });
     return (
-        <FormScreen form={form} submitTitle="Add to the crew">
+        <FormScreen form={form} disabled={!form.dirty} submitTitle="Add to the crew">
             <Text color="muted">They get the crew’s list, and its chat and plans from now on.</Text>
             <FriendsField
                 control={form.control}

@@ -27,7 +27,10 @@ export default function New(start: PlansRoutes['Plans/New']) {
     // The form is long, so it can also be sent from the top bar.
     useTopBar({right: [{id: 'send', label: 'Send', disabled, onPress: form.submit}]});
     return (
-        <FormScreen form={form} waiting={awaitsSuggestions} submitTitle={needsVote ? 'Start the vote' : 'Ask who’s in'}>
+        <FormScreen
+            form={form}
+            disabled={awaitsSuggestions}
+            submitTitle={needsVote ? 'Start the vote' : 'Ask who’s in'}>
             {start.friendIds && <LeftOutNotice personIds={start.friendIds} />}
             <CrewChoice control={control} />
             <WhenFields control={control} when={when} affects={['closesMinutesBefore', 'restaurantIds']} />
