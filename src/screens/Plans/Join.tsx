@@ -80,7 +80,7 @@ export default function Join({token}: PlansRoutes['Plans/Join']) {
                                 <Button
                                     kind="plain"
                                     icon="open-in-new"
-                                    title="Answer now as a guest"
+                                    title="Answer as a guest"
                                     onPress={() => openAddress(browserPathOf('guest', token))}
                                 />
                             )}
