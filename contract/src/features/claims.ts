@@ -3,7 +3,7 @@ import type {Endpoint} from '../endpoint';
 import {choice, emailAddress, id, line} from '../fields';
 import {reviewState} from './places';
 
-export const CLAIM_LIMITS = {name: 80, role: 60} as const;
+const CLAIM_LIMITS = {name: 80, role: 60} as const;
 
 export const claimFormSchema = object({
     name: line('Your name', CLAIM_LIMITS.name).required('Enter your name.'),

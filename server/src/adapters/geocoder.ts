@@ -5,7 +5,7 @@ import type {Settings} from '../platform/settings';
 
 const TIMEOUT_MS = 1_500;
 
-export interface FoundAddress extends Point {
+interface FoundAddress extends Point {
     address: string;
     /** The town or district, where known. */
     locality: string | null;

@@ -44,7 +44,7 @@ async function refuse(line: Line): Promise<never> {
     throw TOO_MANY;
 }
 
-export type InTurn = <T>(caller: string, work: () => Promise<T>) => Promise<T>;
+type InTurn = <T>(caller: string, work: () => Promise<T>) => Promise<T>;
 
 /** Gives each caller their own queue, so that a caller who sends too much delays nobody else. */
 export function createTurns({atOnce, waiting, slow}: Share): InTurn {

@@ -1,4 +1,4 @@
-const MS_PER_DAY = 86_400_000;
+import {MS_PER_DAY} from '../places/hours';
 
 // Days are YYYY-MM-DD text, which Date reads as UTC, so no zone or clock change can shift these sums.
 

@@ -18,7 +18,7 @@ export const DATA_CREDITS = [
     },
 ] as const;
 
-export type DataCredit = (typeof DATA_CREDITS)[number];
+type DataCredit = (typeof DATA_CREDITS)[number];
 export type Credited = Pick<PlaceCard, DataCredit['flag']>;
 
 export function creditsFor(places: readonly Credited[]): DataCredit[] {

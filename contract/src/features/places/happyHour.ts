@@ -13,7 +13,7 @@ export const happyHourSchema = object({
     /** On the place's clock: "7 PM". */
     until: string().required(),
 });
-export type HappyHour = InferType<typeof happyHourSchema>;
+type HappyHour = InferType<typeof happyHourSchema>;
 
 function stretchFrom(schedule: Schedule, minute: number): [start: number, end: number] {
     const start = isOpenIn(schedule, minute) ? minute : nextChange(schedule, minute);

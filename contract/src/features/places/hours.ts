@@ -3,6 +3,9 @@ import {clockTime, wholeNumber} from '../../fields';
 
 export const MINUTES_PER_DAY = 24 * 60;
 export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+export const MS_PER_DAY = 86_400_000;
+/** The hours before this one belong to the previous night. */
+export const MORNING_HOUR = 5;
 export const MAX_HOURS_ROWS = 42;
 
 /** Weekday 0 is Sunday. Closing before opening means after midnight, and closing at opening means 24 hours. */

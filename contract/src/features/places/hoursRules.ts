@@ -46,7 +46,7 @@ export interface Sitting {
     openEnded?: boolean;
 }
 
-export interface HoursOfDay {
+interface HoursOfDay {
     sittings: Sitting[];
     /** A rule closes the whole day. This can be known even when the weekly hours aren't. */
     shut: boolean;

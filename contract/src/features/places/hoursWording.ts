@@ -25,7 +25,7 @@ export function formatSpanBriefly(span: Span): string {
     return span.closes && span.opens < span.closes ? text.replace(/ ([AP]M)(?= – .* \1$)/, '') : text;
 }
 
-export interface DayHours {
+interface DayHours {
     weekday: number;
     name: string;
     /** Such as "6 PM – 2 AM". Empty on a closed day. */

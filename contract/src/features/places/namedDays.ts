@@ -1,5 +1,7 @@
+import {MS_PER_DAY} from './hours';
+
 // A day is a whole number here: days since 1 January 1970, on the place's own calendar.
-const MS_PER_DAY = 86_400_000;
+
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 /** A day as people name it. With no year it comes every year. */
@@ -16,7 +18,7 @@ export interface Dates {
     to?: NamedDay;
 }
 
-export type Period = [first: number, last: number];
+type Period = [first: number, last: number];
 
 export const dayOf = (year: number, month: number, day: number) => Date.UTC(year, month - 1, day) / MS_PER_DAY;
 export const yearOfDay = (day: number) => new Date(day * MS_PER_DAY).getUTCFullYear();

@@ -2,7 +2,7 @@ import {DateTime} from 'luxon';
 import {array, boolean, object, string, type InferType} from 'yup';
 import {formatMinuteOfDay} from '../../clockWording';
 import {choice, instant} from '../../fields';
-import {MINUTES_PER_DAY, MINUTES_PER_WEEK, type WeekSpan} from './hours';
+import {MINUTES_PER_DAY, MINUTES_PER_WEEK, MORNING_HOUR, type WeekSpan} from './hours';
 import {hoursOn} from './hoursRules';
 import {WEEKDAY_NAMES} from './hoursWording';
 import {dateOfDay, weekdayOfDay} from './namedDays';
@@ -14,8 +14,6 @@ export type {Schedule};
 const CHANGES_SENT = 2;
 // A place with no closing time is surely open for its first hours, and may be until the next morning.
 const OPEN_END = {sureMinutes: 4 * 60, latestMinute: 28 * 60};
-// Until this time, "tonight" is the night that is running.
-const NIGHT_ENDS = 5 * 60;
 
 export const CLOSURES = ['temporary', 'permanent'] as const;
 export type Closure = (typeof CLOSURES)[number];
@@ -105,7 +103,7 @@ export const isOpenAt = (schedule: Schedule, at: Date) => isOpenIn(schedule, min
 /** Open at midnight tonight. In the small hours, that means open now. */
 export function isOpenLate(schedule: Schedule, at: Date): boolean {
     const local = localMinuteAt(schedule.timeZone, minuteOf(at));
-    const midnight = (dayOfMinute(local - NIGHT_ENDS) + 1) * MINUTES_PER_DAY;
+    const midnight = (dayOfMinute(local - MORNING_HOUR * 60) + 1) * MINUTES_PER_DAY;
     return isOpenAtLocal(schedule, Math.max(local, midnight));
 }
 

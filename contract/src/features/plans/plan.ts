@@ -31,7 +31,7 @@ export const MEAL_MINUTES = 90;
 const USUAL_DEADLINE_MS = 30 * MS_PER_MINUTE;
 
 /** `undecided`: voting has closed with no winner, and the organiser is asked to pick. */
-export const PLAN_STATES = ['open', 'undecided', 'decided', 'cancelled'] as const;
+const PLAN_STATES = ['open', 'undecided', 'decided', 'cancelled'] as const;
 export type PlanState = (typeof PLAN_STATES)[number];
 
 export function mealHoursOf(schedule: Schedule, startsAt: string): MealHours {

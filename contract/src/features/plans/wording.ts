@@ -1,7 +1,7 @@
 import {DateTime} from 'luxon';
 import {formatMinuteOfDay} from '../../clockWording';
 import {DAY_LABELS} from '../../wording';
-import {MINUTES_PER_DAY} from '../places/hours';
+import {MINUTES_PER_DAY, MORNING_HOUR} from '../places/hours';
 import {dayOfMinute, minuteOf, MS_PER_MINUTE} from '../places/placeClock';
 import {
     localStartOf,
@@ -17,8 +17,6 @@ import {isClosedThroughout, VOTES, type MealHours, type Tally, type Vote} from '
 
 export type MealName = 'breakfast' | 'lunch' | 'dinner' | 'late dinner';
 
-/** The small hours belong to the evening before. */
-export const MORNING_HOUR = 5;
 const EVENING_HOUR = 17;
 const OTHER_MEALS: [name: MealName, fromHour: number, untilHour: number][] = [
     ['late dinner', 0, MORNING_HOUR],

@@ -3,7 +3,7 @@ import {copyKey} from '../../features/photos';
 import type {ReportGroup} from '../../features/reports';
 import {PLACES} from './PlaceScreen';
 
-export function isReworded({present, reports}: ReportGroup): boolean {
+function isReworded({present, reports}: ReportGroup): boolean {
     return present?.text !== undefined && reports.some(({copyText}) => copyText !== present.text);
 }
 

@@ -1,4 +1,4 @@
-import {PERK_TIERS, placePagePath, TIER_LABELS, TIERS} from '@sevenish/contract';
+import {browserPathOf, PERK_TIERS, TIER_LABELS, TIERS} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {CONSOLE_PATH} from '../../platform/http/addresses';
@@ -22,9 +22,10 @@ export async function overview(requestContext: OwnerRequestContext): Promise<Rea
         <Screen
             title={place.name}
             lead={lead}
-            // The final slash keeps a phone from opening the app.
             action={
-                place.status === 'live' ? {href: `${placePagePath(place.id)}/`, label: 'View public page'} : undefined
+                place.status === 'live'
+                    ? {href: browserPathOf('place', place.id), label: 'View public page'}
+                    : undefined
             }
             back={actor.placeCount > 1 ? {href: CONSOLE_PATH, label: 'Your places'} : undefined}>
             <ul className="rows">

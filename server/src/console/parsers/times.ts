@@ -19,7 +19,7 @@ const twinOf = (minute: number) => (minute + NOON) % MINUTES_PER_DAY;
 const asEnd = (minute: number) => (minute < ONE_AM ? minute + MINUTES_PER_DAY : minute);
 
 /** The minutes of the day that a typed time may mean, the literal reading first. */
-export interface TypedTime {
+interface TypedTime {
     text: string;
     readings: [number] | [number, number];
     /** Undefined for a time such as "7:30", which fits both. */

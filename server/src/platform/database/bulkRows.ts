@@ -1,7 +1,5 @@
-import {memoize, snakeCase} from 'es-toolkit';
 import type {Knex} from 'knex';
-
-const columnName = memoize((field: string) => snakeCase(field));
+import {columnName} from './connect';
 
 // One JSON parameter carries any number of rows, where a statement can take only 65,535 values.
 function rowsAsTable(trx: Knex, table: string, rows: object[]): Knex.Raw {

@@ -22,6 +22,8 @@ export interface PageOrder {
     columns: Record<string, Schema>;
 }
 
+const FOLLOWS = {asc: '>', desc: '<'};
+
 /** Keeps the rows that follow these values, in the order of these columns. */
 export function whereAfter(
     query: Knex.QueryBuilder,
@@ -30,7 +32,7 @@ export function whereAfter(
     values: Knex.Value[],
 ): Knex.QueryBuilder {
     const tuple = (placeholder: string) => `(${columns.map(() => placeholder).join(', ')})`;
-    return query.whereRaw(`${tuple('??')} ${direction === 'asc' ? '>' : '<'} ${tuple('?')}`, [...columns, ...values]);
+    return query.whereRaw(`${tuple('??')} ${FOLLOWS[direction]} ${tuple('?')}`, [...columns, ...values]);
 }
 
 interface Positions<Row, S extends Schema> {
@@ -92,7 +94,7 @@ export function readPageBySql<Row>(
     paging: Paging,
 ): Promise<Page<Row>> {
     const columns = Object.keys(order.columns).map(column => columnName(column));
-    const follows = `(${columns}) ${order.direction === 'asc' ? '>' : '<'} (${columns.map((_, n) => `:after${n}`)})`;
+    const follows = `(${columns}) ${FOLLOWS[order.direction]} (${columns.map((_, n) => `:after${n}`)})`;
     const ending = `order by ${columns.map(column => `${column} ${order.direction}`)} limit :pageSize`;
     return readPageInOrder(
         (after = [], pageSize) =>

@@ -3,7 +3,7 @@ import {remove} from 'es-toolkit';
 // While the database writes one batch, this process can prepare or acknowledge another.
 const WRITES_AT_ONCE = 2;
 
-export interface Batcher<T> {
+interface Batcher<T> {
     add(item: T): void;
     /** Returns items to the front of the queue. Call it only during a write. */
     putBack(items: T[]): void;

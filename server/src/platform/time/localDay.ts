@@ -1,6 +1,6 @@
 import {DateTime} from 'luxon';
 
-export interface LocalDay {
+interface LocalDay {
     date: string;
     startsAt: Date;
     endsAt: Date;
