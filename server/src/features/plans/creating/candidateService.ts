@@ -20,7 +20,7 @@ import {cardsByIds, requireLivePlace, schedulesByIds} from '../../places';
 
 export function momentOf({date, time}: MealTime, zone: string): string {
     const moment = DateTime.fromISO(`${date}T${time}`, {zone}).toJSDate().toISOString();
-    // A zone can carry the first or last date that the API takes into a year that it doesn't.
+    // A time zone's offset can push the first or last valid date out of the range that the API accepts.
     if (!instant().isValidSync(moment)) {
         throw Refusal.ofField('date', 'Choose a day within the next year.');
     }

@@ -5,7 +5,7 @@ import {changeComingPlans} from '../changeService';
 import {savePlan} from '../editing/savePlan';
 import {earliestComing} from '../rules';
 
-/** Every change to a plan ends by telling it of its places' troubles, so an empty one does that too. */
+/** Every change to a plan ends by checking for closed or unlisted places, so an empty change is enough. */
 export const reviewPlansAtPlaces: Job<{placeIds: string[]}> = {
     name: 'review_plans_at_places',
     async run(context, {placeIds}) {
