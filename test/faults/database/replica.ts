@@ -4,7 +4,7 @@ import {HANG_LIMIT_MS} from '../../../bench/harness/patience';
 import {formatNumber} from '../../../bench/harness/table';
 import {eventually} from '../../../server/test/eventually';
 import {addPerson} from '../../../server/test/people';
-import {addArea, TOWN} from '../../../server/test/places';
+import {addArea, addPlace, TOWN} from '../../../server/test/places';
 import {migrate} from '../../../server/src/platform/database/migrate';
 import {prepareSiteOn, startPostgres, startStandby} from '../harness/postgres';
 import {proxyTo} from '../harness/proxy';
@@ -28,6 +28,8 @@ export async function replica(bench: Bench) {
     const person = await addPerson(server);
     const addTown = (name: string) => addArea(server, {name: `Port ${name}`, bbox: TOWN.bbox});
     const first = await addTown('Royal');
+    // A search that matches no place would also read the areas from the primary.
+    await addPlace(server, {name: first.name});
 
     // Places come from memory. What a search reads from the replica is the areas that it offers to go to.
     async function finds({name}: {name: string}) {

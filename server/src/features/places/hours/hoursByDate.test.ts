@@ -4,7 +4,7 @@ import {boxAround, describeHappyHour, mealHoursOf, openStatusOf} from '@sevenish
 import {compact} from 'es-toolkit';
 import {DateTime} from 'luxon';
 import {addPerson} from '../../../../test/people';
-import {addPlace, addPlaces, changePlace, TOWN_CENTER} from '../../../../test/places';
+import {addPlace, changePlace, TOWN_CENTER} from '../../../../test/places';
 import {startTestServer} from '../../../../test/server';
 import {readHappyHours, readHours} from '../../imports/normalisers/hours';
 import {currentIndex} from '../../search';
