@@ -10,9 +10,9 @@ const MOST_CANDIDATES = 100;
 
 // There are few areas. Neighbourhoods are narrowed by their keys: those that sound the same, and then the nearest.
 const CANDIDATES = `
-    select 'area' as kind, name, null as area_name, bbox from areas
+    select 'area' as kind, name, null as area_name, to_json(bbox) as bbox from areas
     union all (
-        select 'neighbourhood', name, (select name from areas where id = area_id), bbox from neighbourhoods
+        select 'neighbourhood', name, (select name from areas where id = area_id), to_json(bbox) from neighbourhoods
         where keys && :keys
         order by :sound = any (keys) desc, abs(bbox[1] - :lng) + abs(bbox[2] - :lat) limit ${MOST_CANDIDATES})`;
 

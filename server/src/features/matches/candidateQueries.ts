@@ -4,7 +4,7 @@ import type {Context} from '../../platform/context';
 import {runOnReplica} from '../../platform/database/replica';
 import {wordsOf} from '../../platform/text/words';
 import type {PlaceRow} from '../places';
-import {allOf, inBox, passing, type Filter, type PlaceIndex} from '../search';
+import {passing, type Filter, type PlaceIndex} from '../search';
 
 // A name that more places in one city share is a word such as "pizza".
 const MOST_BRANCHES = 750;
@@ -32,7 +32,7 @@ export interface Inquiry extends SoughtPlace {
 async function likeliestIds(index: PlaceIndex, {name, address, box}: Inquiry, filter: Filter): Promise<string[]> {
     const written = new Set(wordsOf(`${name} ${address ?? ''}`));
     const candidates = index.lookUp(box, filter.among!).slice(0, MOST_TESTED);
-    const places = await passing(candidates, allOf([filter, inBox(box)]), MOST_BRANCHES);
+    const places = await passing(candidates, filter, MOST_BRANCHES);
     const weighed = places.map(({id, words, foldedNames}) => ({
         id,
         unlike: -sumBy(words, word => Number(written.has(word))),

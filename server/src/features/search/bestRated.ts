@@ -1,6 +1,6 @@
 import {boxCenter} from '@sevenish/contract';
 import {unionBy} from 'es-toolkit';
-import {allOf, filterBy, IN_BUSINESS, inBox, not, passing} from './filters';
+import {allOf, filterBy, IN_BUSINESS, not, passing} from './filters';
 import {findNearest, type Found, type PlaceQuery} from './nearest';
 import {firstHits, hitAt, type Hit} from './order';
 import type {IndexedPlace} from './placeIndex/IndexedPlace';
@@ -24,7 +24,7 @@ function* groupsFromTheTop(index: PlaceIndex, {box, filter, after}: PlaceQuery):
 
 async function findRated(index: PlaceIndex, query: PlaceQuery): Promise<Hit[]> {
     const {box, filter, after, count} = query;
-    const [wanted, center] = [allOf([RATED, inBox(box), filter, IN_BUSINESS]), boxCenter(box)];
+    const [wanted, center] = [allOf([RATED, filter, IN_BUSINESS]), boxCenter(box)];
     let hits: Hit[] = [];
     for (const places of groupsFromTheTop(index, query)) {
         const rated = (await passing(places, wanted)).map(place => hitAt(center, place, place.score));

@@ -1,11 +1,10 @@
 import {setImmediate} from 'node:timers/promises';
-import {boxContains, type Box} from '@sevenish/contract';
 import {compact} from 'es-toolkit';
 import {inAll, inAny, type Lookup} from './lookups';
 import type {IndexedPlace} from './placeIndex/IndexedPlace';
 
 /** A long search lets other requests run after testing this many places. */
-const TESTS_PER_TURN = 250;
+export const TESTS_PER_TURN = 250;
 
 export interface Filter {
     passes(place: IndexedPlace): boolean;
@@ -48,7 +47,6 @@ export function atLeast(count: number, filters: Filter[]): Filter {
 export const allOf = (filters: Filter[]) => atLeast(filters.length, filters);
 export const anyOf = (filters: Filter[]) => atLeast(1, filters);
 export const not = (filter: Filter) => filterBy(place => !filter.passes(place));
-export const inBox = (box: Box) => filterBy(place => boxContains(box, place));
 
 export const NO_PLACE = anyOf([]);
 /** A place that has closed for good stays in the index, for the lists that hold it. */

@@ -3,7 +3,7 @@ import type {Feature} from '../../platform/feature';
 import {loadIndex} from './placeIndex/indexService';
 import {handlers} from './routes';
 
-export {allOf, anyOf, atLeast, filterBy, IN_BUSINESS, inBox, NO_PLACE, not, passing, type Filter} from './filters';
+export {allOf, anyOf, atLeast, filterBy, IN_BUSINESS, NO_PLACE, not, passing, type Filter} from './filters';
 export {openAtFilter, unknownHoursFilter} from './hoursFilters';
 export {findNearest} from './nearest';
 export {firstHits, hitAt} from './order';

@@ -1,12 +1,15 @@
-import {boxCenter, type Box} from '@sevenish/contract';
-import {allOf, IN_BUSINESS, inBox, passing, reachOf, type Filter} from './filters';
-import {firstHits, hitAt, type Hit, type Position} from './order';
+import {setImmediate} from 'node:timers/promises';
+import type {Box} from '@sevenish/contract';
+import {IN_BUSINESS, TESTS_PER_TURN, type Filter} from './filters';
+import type {Hit, Position} from './order';
 import type {PlaceIndex} from './placeIndex/PlaceIndex';
 
-/** The most places that a search tests, nearest first, when the index can't narrow them down to MOST_LOOKED_UP. */
+/** The most places that one search tests. */
 export const LONGEST_WALK = 5_000;
-const MOST_LOOKED_UP = 10_000;
-const SHORT_WALK_PER_HIT = 8;
+/** Sorting more of the index's candidates would hold up other requests. */
+const MOST_LOOKED_UP = 20_000;
+const BROAD_SHARE = 0.25;
+const SHORT_WALK_PER_HIT = 6;
 
 export interface PlaceQuery {
     box: Box;
@@ -21,48 +24,34 @@ export interface Found {
     stoppedAt?: Position;
 }
 
-/** Tests the nearest places one by one. Each call goes on until the page is full or it has taken that many steps in all. */
-function walker(index: PlaceIndex, {box, filter, after, count}: PlaceQuery): (steps: number) => Promise<Found> {
-    const [nearest, center] = [index.nearestFirst(box, after), boxCenter(box)];
-    const hits: Hit[] = [];
-    let last: Hit | undefined;
-    let taken = 0;
-
-    function* placesUpTo(steps: number) {
-        for (; taken < steps && (last = nearest.next().value); taken++) {
-            yield last.place;
+/** Tests places in the given order, until `count` pass or that many steps are taken. */
+async function walk(nearest: Iterable<Hit>, filter: Filter, count: number, steps: number): Promise<Found> {
+    const hits = [];
+    let tested = 0;
+    for (const hit of nearest) {
+        if (filter.passes(hit.place) && IN_BUSINESS.passes(hit.place) && hits.push(hit) === count) {
+            break;
+        }
+        if (++tested >= steps) {
+            return {hits, stoppedAt: hit};
+        }
+        if (tested % TESTS_PER_TURN === 0) {
+            await setImmediate();
         }
     }
-
-    return async steps => {
-        for (const place of await passing(placesUpTo(steps), filter, count - hits.length)) {
-            hits.push(hitAt(center, place));
-        }
-        return {hits, stoppedAt: hits.length < count ? last : undefined};
-    };
+    return {hits};
 }
 
 /** The first `count` places in business that pass the filter, in order of distance and id. */
-export async function findNearest(index: PlaceIndex, {box, after, count, ...asked}: PlaceQuery): Promise<Found> {
-    const filter = allOf([asked.filter, IN_BUSINESS]);
-    const walk = walker(index, {box, filter, after, count});
-
-    // Where many places pass, a walk fills the page before the index's lists could be read, or their places tested.
-    let walked = reachOf(filter) * SHORT_WALK_PER_HIT > index.size && (await walk(count * SHORT_WALK_PER_HIT));
-    if (walked && !walked.stoppedAt) {
-        return walked;
+export async function findNearest(index: PlaceIndex, {box, filter, after, count}: PlaceQuery): Promise<Found> {
+    const {among} = filter;
+    // Where many places pass, a short walk fills the page sooner than the index's lists can be read.
+    if (among && among.reach > index.size * BROAD_SHARE) {
+        const trial = await walk(index.nearestFirst(box, after), filter, count, count * SHORT_WALK_PER_HIT);
+        if (!trial.stoppedAt) {
+            return trial;
+        }
     }
-    const candidates = filter.among && index.lookUp(box, filter.among);
-    if (!candidates || candidates.length > MOST_LOOKED_UP) {
-        return walk(LONGEST_WALK);
-    }
-    walked = candidates.length > count * SHORT_WALK_PER_HIT && (await walk(candidates.length / 2));
-    if (walked && !walked.stoppedAt) {
-        return walked;
-    }
-
-    const center = boxCenter(box);
-    const places = await passing(candidates, allOf([filter, inBox(box)]));
-    const hits = places.map(place => hitAt(center, place));
-    return {hits: firstHits(hits, count, after)};
+    const candidates = among && index.lookUpInOrder(box, among, MOST_LOOKED_UP, after);
+    return walk(candidates ?? index.nearestFirst(box, after), filter, count, LONGEST_WALK);
 }

@@ -11,12 +11,25 @@ export interface Position {
     id: string;
 }
 
-export interface Hit extends Position {
-    place: IndexedPlace;
+export class Hit implements Position {
+    readonly place: IndexedPlace;
+    readonly distance: number;
+    readonly score?: number;
+
+    constructor(place: IndexedPlace, distance: number, score?: number) {
+        this.place = place;
+        this.distance = distance;
+        this.score = score;
+    }
+
+    /** A getter, so that sorting reads a place only to break a tie. */
+    get id(): string {
+        return this.place.id;
+    }
 }
 
 export function hitAt(center: Point, place: IndexedPlace, score?: number): Hit {
-    return {score, distance: metersBetween(center, place), id: place.id, place};
+    return new Hit(place, metersBetween(center, place), score);
 }
 
 export function byPosition(a: Position, b: Position): number {
@@ -25,11 +38,13 @@ export function byPosition(a: Position, b: Position): number {
 
 export const follows = (position: Position, after?: Position) => !after || byPosition(position, after) > 0;
 
-/** The first `count` hits that follow the cursor, in order. */
-export function firstHits(hits: Hit[], count: number, after?: Position): Hit[] {
-    const queue = new TinyQueue<Hit>(
-        hits.filter(hit => follows(hit, after)),
-        byPosition,
-    );
-    return Array.from({length: Math.min(count, queue.length)}, () => queue.pop()!);
+/** The hits that follow the cursor. They are sorted only as far as they are read. */
+export function* inOrder(hits: Hit[], after?: Position, count = Infinity): Generator<Hit, undefined> {
+    const later = hits.filter(hit => follows(hit, after));
+    const queue = new TinyQueue<Hit>(later, byPosition);
+    for (let left = Math.min(count, queue.length); left > 0; left--) {
+        yield queue.pop()!;
+    }
 }
+
+export const firstHits = (hits: Hit[], count: number, after?: Position) => [...inOrder(hits, after, count)];

@@ -44,8 +44,9 @@ export function differsBySlip(typed: string, word: string): boolean {
     while (at < typed.length && typed[at] === word[at]) {
         at += 1;
     }
-    const restsAgree = (skipTyped: number, skip: number) => typed.slice(at + skipTyped) === word.slice(at + skip);
-    const isNear = restsAgree(1, 1) || restsAgree(1, 0) || restsAgree(0, 1) || swapped(typed, at) === word;
+    const [typedRest, rest] = [typed.slice(at + 1), word.slice(at + 1)];
+    const isNear =
+        typedRest === rest || typedRest === word.slice(at) || typed.slice(at) === rest || swapped(typed, at) === word;
     // Pier 38 is not a misspelling of Pier 39.
     return isNear && !/\d/.test(typed.charAt(at));
 }

@@ -85,7 +85,10 @@ test('the kept place gains all that the other had, and nothing else refers to th
     // Lists look at the place once more, a minute later.
     await server.advance({minutes: 1});
     const left = (await tracesOf(server, gone.id)).map(line => line.split(' ')[0]);
-    assert.deepEqual(difference(left, ['public.restaurants', 'public.place_locks', 'public.addition_rejections']), []);
+    const ownRows = ['restaurants', 'place_locks', 'addition_rejections', 'search_changes'].map(
+        name => `public.${name}`,
+    );
+    assert.deepEqual(difference(left, ownRows), []);
 });
 
 test('an old id leads to the kept place, after a second merge too, on running servers and new ones', async t => {

@@ -1,9 +1,9 @@
-import type {Box} from '@sevenish/contract';
+import {boxCenter, boxContains, metersBetween, type Box, type Point} from '@sevenish/contract';
 import {quadtree} from 'd3-quadtree';
 import {uniq} from 'es-toolkit';
 import {filterBy, type Filter} from '../filters';
 import {inAll, inLists, type Lookup} from '../lookups';
-import type {Hit, Position} from '../order';
+import {Hit, inOrder, type Position} from '../order';
 import {distinctSlots, entryOf} from './entries';
 import type {IndexedPlace} from './IndexedPlace';
 import {nearestFirst} from './nearestFirst';
@@ -31,6 +31,8 @@ export class PlaceIndex {
     readonly vocabulary = new Vocabulary();
     private readonly slotsById = new Map<string, number>();
     private readonly bySlot: (IndexedPlace | undefined)[] = [];
+    /** Two for each slot. Reading them here is much faster than from the places, which are spread over the heap. */
+    private readonly coordinates: number[] = [];
     private readonly byTag = new PlacesByKey();
     private readonly byWord = new PlacesByKey(word => this.vocabulary.add(word));
     private readonly byPiece = new PlacesByKey();
@@ -53,9 +55,18 @@ export class PlaceIndex {
         return this.bySlot[this.slotsById.get(id) ?? this.size];
     }
 
-    /** Some may lie just outside the box. */
     lookUp(box: Box, lookup: Lookup): IndexedPlace[] {
-        return distinctSlots(lookup.slotsIn(box)).map(slot => this.bySlot[slot]!);
+        return this.slotsIn(box, lookup).map(slot => this.bySlot[slot]!);
+    }
+
+    /** The same places from the box's centre outward, after the cursor. Undefined if there are more than `most`. */
+    lookUpInOrder(box: Box, lookup: Lookup, most: number, after?: Position): Generator<Hit, undefined> | undefined {
+        const [slots, center] = [this.slotsIn(box, lookup), boxCenter(box)];
+        if (slots.length > most) {
+            return undefined;
+        }
+        const hits = slots.map(slot => new Hit(this.bySlot[slot]!, metersBetween(center, this.pointAt(slot))));
+        return inOrder(hits, after);
     }
 
     put(latest: IndexedPlace): void {
@@ -71,6 +82,7 @@ export class PlaceIndex {
             Object.assign(known, latest);
         } else {
             this.bySlot[slot] = latest;
+            this.coordinates.splice(2 * slot, 2, latest.lat, latest.lng);
             this.tree.add(latest);
         }
     }
@@ -111,6 +123,14 @@ export class PlaceIndex {
     /** Undefined if the text is too short to look up. */
     mayHaveInName(text: string): Lookup | undefined {
         return inAll(piecesOf(text).map(piece => inLists(this.byPiece.listsOf([piece]))));
+    }
+
+    private pointAt(slot: number): Point {
+        return {lat: this.coordinates[2 * slot]!, lng: this.coordinates[2 * slot + 1]!};
+    }
+
+    private slotsIn(box: Box, lookup: Lookup): number[] {
+        return distinctSlots(lookup.slotsIn(box)).filter(slot => boxContains(box, this.pointAt(slot)));
     }
 
     private relist(slot: number, before?: IndexedPlace, after?: IndexedPlace): Pick<IndexedPlace, 'tags' | 'words'> {

@@ -20,9 +20,13 @@ function keysFor(word: string): string[] {
     return letters.length <= SHORT_RUN ? keysOf(letters) : [soundKey(letters)];
 }
 
-/** Every word that any place has, and which of them a typed word may stand for. */
+/** Some words, and which of them a typed word may stand for. */
 export class Vocabulary {
     private readonly wordsByKey = new Map<string, string[]>();
+
+    constructor(words: string[] = []) {
+        words.forEach(word => this.add(word));
+    }
 
     add(word: string): void {
         for (const key of keysFor(word)) {

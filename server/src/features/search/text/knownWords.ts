@@ -8,9 +8,9 @@ import {
     PLACE_KINDS,
 } from '@sevenish/contract';
 import {uniq} from 'es-toolkit';
-import {isOneSlipFrom, soundOf} from '../../../platform/text/spelling';
 import {SPELLINGS, STREET_WORDS, wordsOf} from '../../../platform/text/words';
 import {amenityTag, cuisineTag, kindTag} from '../placeIndex/tags';
+import {Vocabulary} from '../placeIndex/Vocabulary';
 
 const MIN_PREFIX_LENGTH = 4;
 
@@ -41,22 +41,18 @@ const TAG_NAMES_WITH = byWord([
 const VARIETIES_WITH = byWord(
     CUISINES.flatMap(cuisine => namesOf(cuisineTag(cuisine), CUISINE_VARIETIES[cuisine]?.split(' ') ?? [])),
 );
-const KNOWN_WORDS = uniq([...TAG_NAMES_WITH.keys(), ...SPELLINGS.keys(), ...USUAL_IN_NAMES]);
-const KNOWN_SOUNDS = KNOWN_WORDS.map(soundOf);
+const KNOWN_WORDS = new Vocabulary(uniq([...TAG_NAMES_WITH.keys(), ...SPELLINGS.keys(), ...USUAL_IN_NAMES]));
 
 const isKnown = (word: string) =>
     TAG_NAMES_WITH.has(word) || SPELLINGS.has(word) || USUAL_IN_NAMES.has(word) || PARTICLES.has(word);
 
 /** A known word begins no other: "deli" is not on its way to "delivery". */
 export function knownWordsBegunBy(typed: string): string[] {
-    return typed.length < MIN_PREFIX_LENGTH || isKnown(typed) ? [] : KNOWN_WORDS.filter(word => word.startsWith(typed));
+    return typed.length < MIN_PREFIX_LENGTH || isKnown(typed) ? [] : KNOWN_WORDS.begunBy(typed)!;
 }
 
 export function knownWordsMisspeltAs(typed: string): string[] {
-    const sound = soundOf(typed);
-    return isKnown(typed)
-        ? []
-        : KNOWN_WORDS.filter((word, at) => KNOWN_SOUNDS[at] === sound || isOneSlipFrom(typed, word));
+    return isKnown(typed) ? [] : [...KNOWN_WORDS.soundingLike([typed]), ...KNOWN_WORDS.oneSlipFrom(typed)];
 }
 
 /**
