@@ -1,6 +1,7 @@
 import {boxCenter} from '@sevenish/contract';
 import {unionBy} from 'es-toolkit';
 import {allOf, filterBy, IN_BUSINESS, not, passing} from './filters';
+import {isWorthReading} from './lookups';
 import {findNearest, type Found, type PlaceQuery} from './nearest';
 import {firstHits, hitAt, type Hit} from './order';
 import type {IndexedPlace} from './placeIndex/IndexedPlace';
@@ -12,7 +13,7 @@ const RATED = filterBy(place => place.score > 0);
 
 /** A few candidates come as one group. Many come grade by grade, so that only the best have to be tested. */
 function* groupsFromTheTop(index: PlaceIndex, {box, filter, after}: PlaceQuery): Generator<IndexedPlace[]> {
-    const candidates = filter.among && index.lookUp(box, filter.among);
+    const candidates = isWorthReading(filter.among, box) && index.lookUp(box, filter.among);
     if (candidates && candidates.length <= MOST_SORTED) {
         yield candidates;
     } else {

@@ -8,14 +8,14 @@ export const TESTS_PER_TURN = 250;
 
 export interface Filter {
     passes(place: IndexedPlace): boolean;
-    /** Without one, any place may pass. */
+    /** Where the index lists the places that may pass. Without it, every place has to be tested. */
     among?: Lookup;
 }
 
 export const filterBy = (passes: Filter['passes'], among?: Lookup): Filter => ({passes, among});
 
 /** How many places pass at most. */
-export const reachOf = ({among}: Filter) => among?.reach ?? Infinity;
+const reachOf = ({among}: Filter) => among?.reach ?? Infinity;
 
 function lookupFor(narrowestFirst: Filter[], mayFail: number): Lookup | undefined {
     const lookups = compact(narrowestFirst.map(filter => filter.among));

@@ -1,10 +1,12 @@
-import type {Box} from '@sevenish/contract';
+import {boxWidth, type Box} from '@sevenish/contract';
 import {sumBy} from 'es-toolkit';
 import {slotsIn, slotsInBoth} from './placeIndex/entries';
 
 /** Testing one place costs as much as reading this many entries of a list. */
 const ENTRIES_PER_TEST = 100;
 const MOST_INTERSECTED = 4;
+const CITY_DEGREES = 3;
+const MOST_READ_BEYOND_A_CITY = 100_000;
 
 /** How the index finds every place that may pass a filter. */
 export interface Lookup {
@@ -12,6 +14,13 @@ export interface Lookup {
     reach: number;
     /** A slot may come more than once, or lie just outside the box. */
     slotsIn(box: Box): number[];
+}
+
+export const isCitySized = (box: Box) => Math.max(box[3] - box[1], boxWidth(box)) <= CITY_DEGREES;
+
+/** A box wider than a city may keep all of a long list, and collecting that would hold up other requests. */
+export function isWorthReading(lookup: Lookup | undefined, box: Box): lookup is Lookup {
+    return lookup !== undefined && (lookup.reach <= MOST_READ_BEYOND_A_CITY || isCitySized(box));
 }
 
 const lookupOf = (reach: number, find: Lookup['slotsIn']): Lookup => ({reach, slotsIn: find});

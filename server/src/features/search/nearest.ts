@@ -1,6 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import type {Box} from '@sevenish/contract';
 import {IN_BUSINESS, TESTS_PER_TURN, type Filter} from './filters';
+import {isWorthReading} from './lookups';
 import type {Hit, Position} from './order';
 import type {PlaceIndex} from './placeIndex/PlaceIndex';
 
@@ -52,6 +53,6 @@ export async function findNearest(index: PlaceIndex, {box, filter, after, count}
             return trial;
         }
     }
-    const candidates = among && index.lookUpInOrder(box, among, MOST_LOOKED_UP, after);
-    return walk(candidates ?? index.nearestFirst(box, after), filter, count, LONGEST_WALK);
+    const candidates = isWorthReading(among, box) && index.lookUpInOrder(box, among, MOST_LOOKED_UP, after);
+    return walk(candidates || index.nearestFirst(box, after), filter, count, LONGEST_WALK);
 }

@@ -1,13 +1,4 @@
-import {
-    boxWidth,
-    id,
-    PAGE_SIZE,
-    promoteFeatured,
-    THIN_RESULT,
-    withTypedFilters,
-    type Box,
-    type PlaceSearch,
-} from '@sevenish/contract';
+import {id, PAGE_SIZE, promoteFeatured, THIN_RESULT, withTypedFilters, type PlaceSearch} from '@sevenish/contract';
 import {number, object, type InferType} from 'yup';
 import type {Context} from '../../platform/context';
 import {readCursor, writeCursor} from '../../platform/database/paging';
@@ -16,12 +7,11 @@ import {cardPage} from '../places';
 import {findBestRated} from './bestRated';
 import {findLeftOut} from './leftOut';
 import {findWhereToGo, findWhereToSearch} from './localityService';
+import {isCitySized} from './lookups';
 import {findNearest, type Found} from './nearest';
 import type {Position} from './order';
 import {currentIndex} from './placeIndex/indexService';
 import {filterOf, isFiltered, questionOf, TEXT_FILTERS, unfiltered, type Question} from './question';
-
-const CITY_DEGREES = 3;
 
 const cursorSchema = object({
     distance: number().min(0).required(),
@@ -33,7 +23,6 @@ const cursorSchema = object({
 /** `level` says which of TEXT_FILTERS found them. */
 type Matches = Found & {level: number};
 
-const isCitySized = (box: Box) => Math.max(box[3] - box[1], boxWidth(box)) <= CITY_DEGREES;
 const isByRating = ({search, chips}: Question) => withTypedFilters(search, chips).sort === 'rating';
 
 async function findAt(
@@ -48,11 +37,11 @@ async function findAt(
     const {hits, stoppedAt}: Found = filter
         ? await find(question.index, {box: question.search.bbox, filter, after, count})
         : {hits: []};
-    // A guess isn't worth going on with.
+    // An approximate search that stops short gets no cursor.
     return {hits, stoppedAt: level === 0 ? stoppedAt : undefined, level};
 }
 
-/** Forgives more only while nothing matches the words. What the filters hide is explained, and not guessed round. */
+/** Tries looser levels only while no place matches the words, even one that the filters hide. */
 async function findFirstPage(context: Context, question: Question, count: number): Promise<Matches> {
     for (const level of TEXT_FILTERS.keys()) {
         const found = await findAt(context, question, level, count);
@@ -81,7 +70,7 @@ async function explanationOf(context: Context, question: Question, {hits, level}
     };
 }
 
-/** Pages are cut in pure order and promoted afterwards, so paging loses and repeats nothing. */
+/** Featured places are promoted after the page is cut, so paging loses and repeats nothing. */
 export async function searchPlaces(context: Context, search: PlaceSearch): Promise<JsonText> {
     const {cursor, explain, limit = PAGE_SIZE.usual} = search;
     const after = cursor ? readCursor(cursorSchema, cursor) : undefined;

@@ -1,7 +1,7 @@
 import {boxCenter, boxContains, metersBetween, type Box, type Point} from '@sevenish/contract';
 import {quadtree} from 'd3-quadtree';
 import {uniq} from 'es-toolkit';
-import {filterBy, type Filter} from '../filters';
+import {filterBy, NO_PLACE, type Filter} from '../filters';
 import {inAll, inLists, type Lookup} from '../lookups';
 import {Hit, inOrder, type Position} from '../order';
 import {distinctSlots, entryOf} from './entries';
@@ -24,6 +24,14 @@ function listingsOf(slot: number, place?: IndexedPlace): Record<'tags' | 'words'
         // The name itself has the symbols that folding drops.
         pieces: {entry, keys: piecesOf(place.joinedNames + symbolsOf(place.name).join(''))},
     };
+}
+
+function withAny(keys: string[], lists: PlacesByKey, keysOf: (place: IndexedPlace) => string[]): Filter {
+    if (keys.length === 0) {
+        return NO_PLACE;
+    }
+    const wanted = new Set(keys);
+    return filterBy(place => keysOf(place).some(key => wanted.has(key)), inLists(lists.listsOf([...wanted])));
 }
 
 /** Every live place, by position, tag, word and piece of its name. */
@@ -59,7 +67,7 @@ export class PlaceIndex {
         return this.slotsIn(box, lookup).map(slot => this.bySlot[slot]!);
     }
 
-    /** The same places from the box's centre outward, after the cursor. Undefined if there are more than `most`. */
+    /** The places of `lookUp`, from the box's centre outward, after the cursor. Undefined if there are more than `most`. */
     lookUpInOrder(box: Box, lookup: Lookup, most: number, after?: Position): Generator<Hit, undefined> | undefined {
         const [slots, center] = [this.slotsIn(box, lookup), boxCenter(box)];
         if (slots.length > most) {
@@ -100,16 +108,14 @@ export class PlaceIndex {
         return nearestFirst(this.tree, box, after);
     }
 
-    /** Any of these. */
+    /** Places with any of these tags. */
     withTag(tags: string[]): Filter {
-        const wanted = new Set(tags);
-        return filterBy(place => place.tags.some(tag => wanted.has(tag)), inLists(this.byTag.listsOf(tags)));
+        return withAny(tags, this.byTag, place => place.tags);
     }
 
-    /** Any of these. */
+    /** Places with any of these words. */
     withWord(words: string[]): Filter {
-        const wanted = new Set(words);
-        return filterBy(place => place.words.some(word => wanted.has(word)), inLists(this.byWord.listsOf(words)));
+        return withAny(words, this.byWord, place => place.words);
     }
 
     withWordBegun(typed: string): Filter {
@@ -122,7 +128,7 @@ export class PlaceIndex {
 
     /** Undefined if the text is too short to look up. */
     mayHaveInName(text: string): Lookup | undefined {
-        return inAll(piecesOf(text).map(piece => inLists(this.byPiece.listsOf([piece]))));
+        return inAll(this.byPiece.listsOf(piecesOf(text)).map(entries => inLists([entries])));
     }
 
     private pointAt(slot: number): Point {

@@ -1,4 +1,4 @@
-import {intersection, uniq} from 'es-toolkit';
+import {intersection} from 'es-toolkit';
 
 /** A place's entry, and the keys that it is listed under, each once. */
 export interface Listing {
@@ -16,9 +16,7 @@ export class PlacesByKey {
     }
 
     listsOf(keys: string[]): number[][] {
-        return uniq(keys)
-            .map(key => this.lists.get(key)?.entries)
-            .filter(entries => entries !== undefined);
+        return keys.map(key => this.lists.get(key)?.entries ?? []);
     }
 
     /** Touches only the lists that differ. Gives the new keys as the strings that all places share. */

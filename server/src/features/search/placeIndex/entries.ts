@@ -1,7 +1,7 @@
 import type {Box, Point} from '@sevenish/contract';
 
 // Each place has a number, its slot. An entry in one of the index's lists is a single number that holds the slot and a
-// grid cell of about a kilometre. So a list is cut down to a box without touching a place, which is 100 times slower.
+// grid cell of about a kilometre. So a list is cut down to a box without touching a place, which is far slower.
 const SLOTS = 2 ** 23;
 const COLUMNS = 2 ** 15;
 

@@ -48,7 +48,8 @@ function nearlyMatching(index: PlaceIndex, terms: Term[]): Filter[] {
     return soundingLike(index, terms).map((alike, at) => {
         const term = terms[at]!;
         const slipped = term.maySlip ? index.vocabulary.oneSlipFrom(term.word) : [];
-        return anyOf([alike, beginsTerm(index, term), index.withWord(slipped), longPiece(index, term.word)]);
+        const inName = term.isPrefix ? longPiece(index, term.word) : NO_PLACE;
+        return anyOf([alike, beginsTerm(index, term), index.withWord(slipped), inName]);
     });
 }
 
