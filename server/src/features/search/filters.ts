@@ -52,17 +52,17 @@ export const NO_PLACE = anyOf([]);
 /** A place that has closed for good stays in the index, for the lists that hold it. */
 export const IN_BUSINESS = filterBy(place => !place.closedForGood);
 
-/** The first `count` places that pass, each once. */
-export async function passing(places: Iterable<IndexedPlace>, filter: Filter, count = Infinity) {
-    const found = new Set<IndexedPlace>();
+/** The first `count` places that pass. */
+export async function passing(places: IndexedPlace[], filter: Filter, count = Infinity): Promise<IndexedPlace[]> {
+    const found = [];
     let tested = 0;
     for (const place of places) {
-        if (filter.passes(place) && found.add(place).size >= count) {
+        if (filter.passes(place) && found.push(place) >= count) {
             break;
         }
         if (++tested % TESTS_PER_TURN === 0) {
             await setImmediate();
         }
     }
-    return [...found];
+    return found;
 }

@@ -52,7 +52,8 @@ export async function filterList(
         currentIndex(context),
     ]);
     const places = compact(list!.ids?.map(id => index.get(id)) ?? []);
-    const matching = await passing(places, allOf(typedWords(q).map(word => wordFilter(index, list!.notes, word))));
+    const byWords = typedWords(q).map(word => wordFilter(index, list!.notes, word));
+    const matching = q ? await passing(places, allOf(byWords)) : places;
     if (!openNow) {
         return {kept: matching};
     }

@@ -3,6 +3,7 @@ import {
     checksumOfLists,
     id,
     instant,
+    PAGE_SIZE,
     type InputOf,
     type ListedName,
     type OutputOf,
@@ -67,7 +68,8 @@ async function lastAddedPage(context: Context, userId: string, input: PlacesInpu
         }
         const filtered = await filterList(context, userId, input, after);
         unknownHours = filtered.unknownHours;
-        return rowsOf(context, userId, input.id, filtered.kept, count);
+        // The spare ids keep the page full if some entries have just been removed.
+        return rowsOf(context, userId, input.id, filtered.kept.slice(0, count + PAGE_SIZE.most), count);
     }
     const page = await readPageWith(read, {schema: LAST_ADDED.schema, of: row => pick(row, ['addedAt', 'id'])}, input);
     return {...page, unknownHours};
@@ -78,7 +80,7 @@ async function nearestPage(context: Context, userId: string, input: PlacesInput,
     const hits = kept.map(place => hitAt(center, place));
     const {items, nextCursor} = await readPageWith(
         async (after, count) => firstHits(hits, count, after),
-        {schema: nearestCursorSchema, of: hit => pick(hit, ['distance', 'id'])},
+        {schema: nearestCursorSchema, of: hit => ({distance: hit.distance, id: hit.id})},
         input,
     );
     return {items: await rowsOf(context, userId, input.id, items), nextCursor, unknownHours};
@@ -108,7 +110,7 @@ export async function getListPins(
 ): Promise<OutputOf<'getListPins'>> {
     await requireList(context.db, actor.id, input.id);
     const {kept} = await filterList(context, actor.id, input, LAST_ADDED.start);
-    return {pins: kept.map(place => pick(place, ['id', 'name', 'lat', 'lng']))};
+    return {pins: kept.map(place => ({id: place.id, name: place.name, lat: place.lat, lng: place.lng}))};
 }
 
 export async function listListNames(
