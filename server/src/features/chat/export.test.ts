@@ -7,7 +7,7 @@ import {addLongMessages} from '../../../test/longMessages';
 import {addPerson} from '../../../test/people';
 import {addPlace} from '../../../test/places';
 import {startTestServer} from '../../../test/server';
-import {BATCH_SIZE} from '../../platform/database/batches';
+import {MESSAGES_PER_BATCH} from './exportQueries';
 import {chatData} from './personalData';
 
 const server = await startTestServer();
@@ -18,7 +18,7 @@ const messagesOf = async person => (await sectionsOf(chatData, server.context, p
 test('threads of any length are exported whole and in order', async () => {
     const me = await addPerson(server);
     const threads = [];
-    for (const length of [0, 1, BATCH_SIZE - 1, BATCH_SIZE, 2 * BATCH_SIZE + 1]) {
+    for (const length of [0, 1, MESSAGES_PER_BATCH - 1, MESSAGES_PER_BATCH, 2 * MESSAGES_PER_BATCH + 1]) {
         const friend = await addPerson(server, `Friend ${length}`);
         await befriend(me, friend);
         const {id} = await me.call('startConversation', {userId: friend.id});
@@ -44,13 +44,13 @@ test('an owner’s replies to a guest who has since left are still theirs to exp
     const [owner, guest] = [await addPerson(server), await addPerson(server)];
     const place = await addPlace(server, {ownerUserId: owner.id, tier: 'premium'});
     const {id} = await guest.call('startConversation', {restaurantId: place.id});
-    await addLongMessages(server.db, id, BATCH_SIZE + 1);
+    await addLongMessages(server.db, id, MESSAGES_PER_BATCH + 1);
     await server.db('messages').where({conversationId: id}).update({senderRole: 'venue', senderId: owner.id});
     await guest.call('deleteAccount');
 
     const {venueReplies} = await sectionsOf(chatData, server.context, owner.id);
     assert.deepEqual(
         venueReplies.map(reply => [reply.place, reply.guest, parseInt(reply.body, 10)]),
-        range(BATCH_SIZE + 1).map(n => [place.name, 'Deleted account', n + 1]),
+        range(MESSAGES_PER_BATCH + 1).map(n => [place.name, 'Deleted account', n + 1]),
     );
 });

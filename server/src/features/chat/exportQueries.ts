@@ -1,12 +1,15 @@
 import {omit} from 'es-toolkit';
 import type {Knex} from 'knex';
-import {BATCH_SIZE, eachRow} from '../../platform/database/batches';
+import {eachRow} from '../../platform/database/batches';
 import type {RawResult} from '../../platform/database/types';
 import type {PersonalData} from '../../platform/feature';
 import {DELETED_NAME} from '../accounts';
 import {THREADS_WITH_TRACES} from './threads/leavingQueries';
 import {senderNameOf} from './threads/membershipQueries';
 import {IS_FROM_OTHERS, IS_SHOWN, messagesByReader} from './threads/messageQueries';
+
+/** Messages can be long, and other requests wait while a batch is read. */
+export const MESSAGES_PER_BATCH = 50;
 
 /** A thread's messages from one number to another. */
 interface Span {
@@ -23,7 +26,7 @@ async function* spansOf(db: Knex, threadIds: Knex.QueryBuilder): AsyncGenerator<
             'id',
             db.raw('(select coalesce(max(seq), 0) from messages where conversation_id = conversations.id) as length'),
         );
-    let [spans, room] = [[] as Span[], BATCH_SIZE];
+    let [spans, room] = [[] as Span[], MESSAGES_PER_BATCH];
     for await (const {id, length} of eachRow<{id: string; length: number}>(threads, ['id'])) {
         for (let done = 0; done < length;) {
             const count = Math.min(room, length - done);
@@ -32,7 +35,7 @@ async function* spansOf(db: Knex, threadIds: Knex.QueryBuilder): AsyncGenerator<
             room -= count;
             if (room === 0) {
                 yield spans;
-                [spans, room] = [[], BATCH_SIZE];
+                [spans, room] = [[], MESSAGES_PER_BATCH];
             }
         }
     }

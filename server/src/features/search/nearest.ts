@@ -11,6 +11,8 @@ export const LONGEST_WALK = 5_000;
 const MOST_LOOKED_UP = 20_000;
 const BROAD_SHARE = 0.25;
 const SHORT_WALK_PER_HIT = 6;
+/** A long walk pauses often, because each other request needs several turns. */
+const STEPS_PER_LATER_TURN = 20;
 
 export interface PlaceQuery {
     box: Box;
@@ -36,7 +38,7 @@ async function walk(nearest: Iterable<Hit>, filter: Filter, count: number, steps
         if (++tested >= steps) {
             return {hits, stoppedAt: hit};
         }
-        if (tested % TESTS_PER_TURN === 0) {
+        if (tested >= TESTS_PER_TURN && tested % STEPS_PER_LATER_TURN === 0) {
             await setImmediate();
         }
     }
