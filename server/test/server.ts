@@ -14,6 +14,7 @@ import {createDiskStore} from '../src/adapters/media/disk';
 import {createServer} from '../src/createServer';
 import type {ServerParts} from '../src/platform/context';
 import {defineTopic} from '../src/platform/realtime/events';
+import {hub} from '../src/platform/realtime/socket/hub';
 import {readSettings} from '../src/platform/settings';
 import {createClient} from './client';
 import {createTestDatabase, type TestDatabase} from './database';
@@ -124,6 +125,8 @@ export async function startTestServer({
             // A running job can't be rescheduled, and may be about to fail.
             await finishJobs();
             clock.set(new Date(clock.now().getTime() + ms));
+            // The heartbeat runs on a real timer, so without this an open app would count as closed.
+            await hub(server.context).renewPresence();
             await db.raw(
                 `select graphile_worker.reschedule_jobs(array[id], run_at => run_at - ? * interval '1 millisecond')
                  from graphile_worker.jobs`,

@@ -76,11 +76,7 @@ test('whatever makes a mail needless or unwelcome while it waits stops it', asyn
         seen: async ({ben}) =>
             ben.call('markNoticesSeen', {ids: (await ben.call('listNotices', {})).items.map(({id}) => id)}),
         answered: ({ben, vote}) => vote(ben, 'yes'),
-        async appKeptOpen({ben}) {
-            await connectAs(server, ben);
-            // No heartbeat comes while the clock jumps.
-            await server.db('sockets').where({sessionId: ben.actor.sessionId}).update({expiresAt: AT_EIGHT});
-        },
+        appKeptOpen: ({ben}) => connectAs(server, ben),
         notificationsOff: ({ben}) => ben.call('updateAccount', {notificationsOn: false}),
         invitationsOff: ({ben}) => ben.call('updateMailSettings', {invitations: false}),
         blocked: ({ana, ben}) => ben.call('blockPerson', {userId: ana.id}),

@@ -56,7 +56,8 @@ export const hub = perServer(context => {
     // Frames and sign-outs are missed during a gap. Reconnecting rechecks the session and fetches what was missed.
     onBusGap(context, () => all().forEach(connection => connection.close(CLOSE_CODES.restarting)));
 
-    const renewal = setInterval(() => presence(context).renew(all()), HEARTBEAT_MS);
+    const renewPresence = () => presence(context).renew(all());
+    const renewal = setInterval(renewPresence, HEARTBEAT_MS);
 
     context.onClose(async () => {
         stopping = true;
@@ -69,5 +70,5 @@ export const hub = perServer(context => {
         await presence(context).departures.drained();
     });
 
-    return {add, remove, isAccepting: () => !stopping && bus(context).isListening()};
+    return {add, remove, renewPresence, isAccepting: () => !stopping && bus(context).isListening()};
 });
