@@ -64,15 +64,15 @@ async function encodeThumb(image: Sharp): Promise<Buffer> {
 }
 
 async function encode(bytes: Buffer): Promise<EncodedPhoto> {
-    // Only bare pixels pass this point, so no metadata can reach a stored file.
-    const {data, info} = await within(sharp(bytes, {autoOrient: true, failOn: 'error'}), PHOTO_LIMITS.side)
+    // sharp writes no metadata. The other sizes come from this one, because holding raw pixels sets off full garbage
+    // collections, which delay every request.
+    const {data: full, info} = await within(sharp(bytes, {autoOrient: true, failOn: 'error'}), PHOTO_LIMITS.side)
         .flatten({background: 'white'})
         .toColourspace('srgb')
-        .raw()
+        .jpeg({quality: 82})
         .toBuffer({resolveWithObject: true})
         .catch(() => refuseFile('This photo is damaged or incomplete. Try another.'));
-    const {width, height, channels} = info;
-    const pixels = () => sharp(data, {raw: {width, height, channels}});
+    const {width, height} = info;
     const side = Math.min(width, height);
     const middle = {
         left: Math.floor((width - side) / 2),
@@ -80,15 +80,15 @@ async function encode(bytes: Buffer): Promise<EncodedPhoto> {
         width: side,
         height: side,
     };
-    const tiny = await within(pixels(), PLACEHOLDER_SIDE).ensureAlpha().raw().toBuffer({resolveWithObject: true});
+    const tiny = await within(sharp(full), PLACEHOLDER_SIDE).ensureAlpha().raw().toBuffer({resolveWithObject: true});
     return {
         width,
         height,
         placeholder: Buffer.from(rgbaToThumbHash(tiny.info.width, tiny.info.height, tiny.data)).toString('base64'),
         files: {
-            full: await pixels().jpeg({quality: 82}).toBuffer(),
-            medium: await within(pixels(), MEDIUM_SIDE).jpeg({quality: 78}).toBuffer(),
-            thumbnail: await encodeThumb(pixels().extract(middle)),
+            full,
+            medium: await within(sharp(full), MEDIUM_SIDE).jpeg({quality: 78}).toBuffer(),
+            thumbnail: await encodeThumb(sharp(full).extract(middle)),
         },
     };
 }
