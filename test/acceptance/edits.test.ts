@@ -2,6 +2,7 @@ import {addPerson} from '../../server/test/people';
 import {addPlace, everyDay} from '../../server/test/places';
 import {expect, test} from '../support/browser';
 import {follow, press, startModerating} from '../support/console';
+import {withClockHeld} from '../support/heldClock';
 
 test('a diner’s corrected hours are approved in one press, and reach another phone', async ({
     server,
@@ -22,8 +23,10 @@ test('a diner’s corrected hours are approved in one press, and reach another p
     await startModerating(page, server);
     await follow(page, /Suggested edits 1 waiting/);
     await expect(page.getByRole('cell')).toHaveText(['Every day: 11 AM – 9 PM', 'Every day: 11 AM – 11:30 PM']);
-    await press(page, 'Approve');
-    await expect(anas.getByText('Your edit was approved. Thank you!')).toBeVisible();
+    await withClockHeld(anas, async () => {
+        await press(page, 'Approve');
+        await expect(anas.getByText('Your edit was approved. Thank you!')).toBeVisible();
+    });
     await anas.jumpTo({route: 'You/Edits'});
     await expect(anas.screen.getByRole('button', {name: /^Night Owl Noodles, Approved/})).toBeVisible();
 
