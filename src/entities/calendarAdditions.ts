@@ -1,9 +1,9 @@
+import {MS_PER_DAY} from '@sevenish/contract';
 import {isEqual, minBy, pick} from 'es-toolkit';
 import type {CalendarEntry} from '../definitions/Calendar';
 
-const DAY_MS = 24 * 3_600_000;
-const HALF_A_WEEK_MS = 3.5 * DAY_MS;
-const LONGEST_ABSENCE_MS = 14 * DAY_MS;
+const HALF_A_WEEK_MS = 3.5 * MS_PER_DAY;
+const LONGEST_ABSENCE_MS = 14 * MS_PER_DAY;
 const ALERT_MINUTES = [60, 15];
 
 /** A plan, or a post on one of its dates, as it is now. */
@@ -37,7 +37,7 @@ export function isFollowed({entry, warned, settled}: CalendarAddition): boolean 
 
 /** Where in the calendar to look for entries that the app has no record of. */
 export function spanAround(moment: number, daysAfter = 0): [from: Date, to: Date] {
-    return [new Date(moment - LONGEST_ABSENCE_MS), new Date(moment + LONGEST_ABSENCE_MS + daysAfter * DAY_MS)];
+    return [new Date(moment - LONGEST_ABSENCE_MS), new Date(moment + LONGEST_ABSENCE_MS + daysAfter * MS_PER_DAY)];
 }
 
 /** An alert whose moment has passed would never ring. */

@@ -1,4 +1,12 @@
-import type {Conversation, Crew, Friend, FriendRequest, Person, PlanSummary} from '@sevenish/contract';
+import {
+    MS_PER_DAY,
+    type Conversation,
+    type Crew,
+    type Friend,
+    type FriendRequest,
+    type Person,
+    type PlanSummary,
+} from '@sevenish/contract';
 import {partition} from 'es-toolkit';
 import type {UnsentMessage} from '../entities/thread';
 
@@ -23,7 +31,7 @@ interface Sources {
     unsent: UnsentMessage[];
 }
 
-const WEEK_MS = 7 * 24 * 3_600_000;
+const WEEK_MS = 7 * MS_PER_DAY;
 
 /** A past plan's thread leaves the tab after a quiet week. It stays in Past plans. */
 function hasDiedDown({kind, unreadCount, muted, lastMessageAt}: Conversation, now: Date): boolean {

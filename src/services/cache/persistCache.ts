@@ -1,3 +1,4 @@
+import {MS_PER_DAY} from '@sevenish/contract';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import type {InfiniteData, QueryClient, QueryKey} from '@tanstack/react-query';
 import {persistQueryClient, type PersistedClient} from '@tanstack/react-query-persist-client';
@@ -9,7 +10,7 @@ import type {SessionMember} from '../session/members';
 export const MOST_STORED_CHARACTERS = 650_000;
 const ENDPOINT_SHARE = MOST_STORED_CHARACTERS / 4;
 export const MOST_STORED_PAGES = 4;
-const MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 14 * MS_PER_DAY;
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
     return isPlainObject(data) && 'pageParams' in data;

@@ -1,4 +1,4 @@
-import {countOf, planLink, type Plan} from '@sevenish/contract';
+import {countOf, MS_PER_DAY, planLink, type Plan} from '@sevenish/contract';
 import {without} from 'es-toolkit';
 import {refusalLine, replaces, withAnswer, type Answer, type UnsentAnswer} from '../../entities/planAnswers';
 import type {Api} from '../api/createApi';
@@ -10,7 +10,7 @@ import type {Notifications} from '../notifications/createNotifications';
 import {createQueueSender} from '../session/queueSender';
 import {createUnsentList} from '../session/unsentList';
 
-const REFUSAL_KEPT_MS = 14 * 24 * 3_600_000;
+const REFUSAL_KEPT_MS = 14 * MS_PER_DAY;
 const NOT_SAVED = 'Your answer couldn’t be saved on this phone. Keep the app open until it is sent.';
 
 /** Each request is safe to send twice, even if the vote closes in between. */

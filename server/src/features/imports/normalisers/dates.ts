@@ -1,4 +1,5 @@
-const DAY_MS = 86_400_000;
+import {MS_PER_DAY} from '@sevenish/contract';
+
 const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 
 const dayOf = (ms: number) => new Date(ms).toISOString().slice(0, 10);
@@ -20,7 +21,7 @@ function withYearLast([one = '', other = '', year = '']: string[]): string {
 const SPELLINGS: [RegExp, (parts: string[]) => string][] = [
     [/^((?:19|20)\d\d)(\d\d)(\d\d)$/, parts => parts.join('-')],
     [/^(\d{4})[-/.](\d\d?)(?:[-/.](\d\d?))?(?!\d)/, joined],
-    [/^(\d{5})(?:[.,]\d+)?$/, ([days]) => dayOf(SPREADSHEET_DAY_ZERO + Number(days) * DAY_MS)],
+    [/^(\d{5})(?:[.,]\d+)?$/, ([days]) => dayOf(SPREADSHEET_DAY_ZERO + Number(days) * MS_PER_DAY)],
     [/^(\d{10})(?:\d{3})?$/, ([seconds]) => dayOf(Number(seconds) * 1000)],
     [/^(\d\d?)[-/.](\d\d?)[-/.](\d{4})(?!\d)/, withYearLast],
     [new RegExp(String.raw`^(?:(\d\d?)\W*${MONTH}\W*|${MONTH}\W+(\d\d?)\W+)(\d{4})(?!\d)`, 'i'), withYearLast],

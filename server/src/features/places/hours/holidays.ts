@@ -1,12 +1,11 @@
 import {iso1A2Code} from '@rapideditor/country-coder';
-import {MINUTES_PER_DAY, weekdayOfDay, yearOfDay, type DatedHours, type Point} from '@sevenish/contract';
+import {MS_PER_DAY, weekdayOfDay, yearOfDay, type DatedHours, type Point} from '@sevenish/contract';
 // Imported, and not required on first use, because its CommonJS build fails on lunar calendars.
 import Holidays from 'date-holidays';
 import {memoize, once} from 'es-toolkit';
 import {LRUCache} from 'lru-cache';
 import {IANAZone} from 'luxon';
 
-const MS_PER_DAY = MINUTES_PER_DAY * 60_000;
 // A holiday that ends at sunset still takes up its day.
 const SUNSET = 18 / 24;
 const FRIDAY = 5;
