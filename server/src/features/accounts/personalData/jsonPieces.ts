@@ -1,6 +1,10 @@
+import {delay} from 'es-toolkit';
+
 const INDENT = '  ';
 // Each piece costs the zip a trip to a worker thread.
 const PIECE_LENGTH = 32_768;
+// Time for another request to be answered whole, before the next piece holds up one of its steps.
+const REST_AFTER_PIECE_MS = 3;
 
 function lineBreak(depth: number): string {
     return `\n${INDENT.repeat(depth)}`;
@@ -39,6 +43,7 @@ export async function* jsonPieces(sections: Record<string, unknown>): AsyncGener
         if (gathered.length >= PIECE_LENGTH) {
             yield gathered;
             gathered = '';
+            await delay(REST_AFTER_PIECE_MS);
         }
         gathered += piece;
     }
