@@ -33,6 +33,12 @@ function addressesWith(db: Knex, text: string): Query<Known> {
     return query;
 }
 
+function addressesAmong(db: Knex, text: string, nearIds: string[]): Query<Known> {
+    return addressesWith(db, text)
+        .joinRaw('join unnest(?::uuid[]) with ordinality as near (id, rank) on near.id = place.id', [`{${nearIds}}`])
+        .orderBy('rank');
+}
+
 async function nearestIds(context: Context, bbox: Box): Promise<string[]> {
     const center = boxCenter(bbox);
     // The widest box that keeps this centre.
@@ -45,9 +51,7 @@ async function findAddresses(db: Knex, text: string, nearIds: string[]): Promise
     if (!INDEXABLE.test(text)) {
         return [];
     }
-    const nearby = await addressesWith(db, text)
-        .joinRaw('join unnest(?::uuid[]) with ordinality as near (id, rank) on near.id = place.id', [`{${nearIds}}`])
-        .orderBy('rank');
+    const nearby = nearIds.length > 0 ? await addressesAmong(db, text, nearIds) : [];
     return nearby.length > 0 ? nearby : addressesWith(db, text);
 }
 
