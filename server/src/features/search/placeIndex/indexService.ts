@@ -2,7 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 import {chunk, keyBy, noop, union} from 'es-toolkit';
 import type {Knex} from 'knex';
 import {perServer, type Context} from '../../../platform/context';
-import {defineTopic, onBusGap} from '../../../platform/realtime/events';
+import {bus, defineTopic, onBusGap} from '../../../platform/realtime/events';
 import {shareRuns} from '../../../platform/shareRuns';
 import {toIndexedPlace} from './IndexedPlace';
 import {liveIds, readChanges, readSources} from './indexQueries';
@@ -80,7 +80,7 @@ export async function loadIndex(context: Context): Promise<void> {
     const {advance, readAll} = follower(context);
     manyChanges.subscribe(context, () => advance().catch(noop));
     // A database that comes back from a crash or a failover may have lost commits that the index has.
-    onBusGap(context, () => readAll().catch(noop));
+    onBusGap(context, () => bus(context).isListening() && readAll().catch(noop));
     await readAll();
 }
 
