@@ -18,7 +18,7 @@ export function nameFilters(index: PlaceIndex, name: string): Filter[] {
     const words = (telling.length > 0 ? telling : written).slice(0, MOST_WORDS);
     const own = words.filter(word => sharedPart(word));
     const joined = words.slice(0, 2).join('');
-    const withSound = (word: string) => index.withWord(index.vocabulary.soundingLike([word]));
+    const withSound = (word: string) => index.withWordSoundingLike([word]);
 
     const [key, sounds, withEveryWord] = [nameKey(name), words.map(soundOf), allOf(words.map(withSound))];
     const isTyped = (sound: string) => sounds.includes(sound);

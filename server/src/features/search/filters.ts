@@ -1,10 +1,7 @@
-import {setImmediate} from 'node:timers/promises';
 import {compact} from 'es-toolkit';
 import {inAll, inAny, type Lookup} from './lookups';
 import type {IndexedPlace} from './placeIndex/IndexedPlace';
-
-/** A long search lets other requests run after testing this many places. */
-export const TESTS_PER_TURN = 250;
+import {visitInTurns} from './visitInTurns';
 
 export interface Filter {
     passes(place: IndexedPlace): boolean;
@@ -54,15 +51,7 @@ export const IN_BUSINESS = filterBy(place => !place.closedForGood);
 
 /** The first `count` places that pass. */
 export async function passing(places: IndexedPlace[], filter: Filter, count = Infinity): Promise<IndexedPlace[]> {
-    const found = [];
-    let tested = 0;
-    for (const place of places) {
-        if (filter.passes(place) && found.push(place) >= count) {
-            break;
-        }
-        if (++tested % TESTS_PER_TURN === 0) {
-            await setImmediate();
-        }
-    }
+    const found: IndexedPlace[] = [];
+    await visitInTurns(places, place => filter.passes(place) && found.push(place) >= count);
     return found;
 }

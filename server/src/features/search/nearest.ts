@@ -1,18 +1,16 @@
-import {setImmediate} from 'node:timers/promises';
 import type {Box} from '@sevenish/contract';
-import {IN_BUSINESS, TESTS_PER_TURN, type Filter} from './filters';
+import {IN_BUSINESS, type Filter} from './filters';
 import {isWorthReading} from './lookups';
 import type {Hit, Position} from './order';
 import type {PlaceIndex} from './placeIndex/PlaceIndex';
+import {visitInTurns} from './visitInTurns';
 
 /** The most places that one search tests. */
 export const LONGEST_WALK = 5_000;
-/** Sorting more of the index's candidates would hold up other requests. */
+/** With more candidates than this, walking the tree is quicker than sorting them. */
 const MOST_LOOKED_UP = 20_000;
 const BROAD_SHARE = 0.25;
 const SHORT_WALK_PER_HIT = 6;
-/** A long walk pauses often, because each other request needs several turns. */
-const STEPS_PER_LATER_TURN = 20;
 
 export interface PlaceQuery {
     box: Box;
@@ -29,20 +27,16 @@ export interface Found {
 
 /** Tests places in the given order, until `count` pass or that many steps are taken. */
 async function walk(nearest: Iterable<Hit>, filter: Filter, count: number, steps: number): Promise<Found> {
-    const hits = [];
+    const found: Found = {hits: []};
     let tested = 0;
-    for (const hit of nearest) {
-        if (filter.passes(hit.place) && IN_BUSINESS.passes(hit.place) && hits.push(hit) === count) {
-            break;
+    await visitInTurns(nearest, hit => {
+        if (filter.passes(hit.place) && IN_BUSINESS.passes(hit.place) && found.hits.push(hit) === count) {
+            return true;
         }
-        if (++tested >= steps) {
-            return {hits, stoppedAt: hit};
-        }
-        if (tested >= TESTS_PER_TURN && tested % STEPS_PER_LATER_TURN === 0) {
-            await setImmediate();
-        }
-    }
-    return {hits};
+        found.stoppedAt = ++tested >= steps ? hit : undefined;
+        return tested >= steps;
+    });
+    return found;
 }
 
 /** The first `count` places in business that pass the filter, in order of distance and id. */
@@ -55,6 +49,6 @@ export async function findNearest(index: PlaceIndex, {box, filter, after, count}
             return trial;
         }
     }
-    const candidates = isWorthReading(among, box) && index.lookUpInOrder(box, among, MOST_LOOKED_UP, after);
+    const candidates = isWorthReading(among, box) && (await index.lookUpInOrder(box, among, MOST_LOOKED_UP, after));
     return walk(candidates || index.nearestFirst(box, after), filter, count, LONGEST_WALK);
 }

@@ -38,13 +38,30 @@ export function byPosition(a: Position, b: Position): number {
 
 export const follows = (position: Position, after?: Position) => !after || byPosition(position, after) > 0;
 
-/** The hits that follow the cursor. They are sorted only as far as they are read. */
-export function* inOrder(hits: Hit[], after?: Position, count = Infinity): Generator<Hit, undefined> {
-    const later = hits.filter(hit => follows(hit, after));
-    const queue = new TinyQueue<Hit>(later, byPosition);
-    for (let left = Math.min(count, queue.length); left > 0; left--) {
-        yield queue.pop()!;
+/** Gives back the hits that follow the cursor, in order. They are sorted only as far as they are read. */
+export class HitQueue {
+    private readonly queue = new TinyQueue<Hit>([], byPosition);
+    private readonly after?: Position;
+
+    constructor(after?: Position) {
+        this.after = after;
+    }
+
+    add(hit: Hit): void {
+        if (follows(hit, this.after)) {
+            this.queue.push(hit);
+        }
+    }
+
+    *take(count = Infinity): Generator<Hit, undefined> {
+        for (let left = Math.min(count, this.queue.length); left > 0; left--) {
+            yield this.queue.pop()!;
+        }
     }
 }
 
-export const firstHits = (hits: Hit[], count: number, after?: Position) => [...inOrder(hits, after, count)];
+export function firstHits(hits: Hit[], count: number, after?: Position): Hit[] {
+    const queue = new HitQueue(after);
+    hits.forEach(hit => queue.add(hit));
+    return [...queue.take(count)];
+}

@@ -1,5 +1,5 @@
 import {boxContains, mealEndsAt, PLACE_KINDS, type Box, type PlaceCard} from '@sevenish/contract';
-import {compact, uniq} from 'es-toolkit';
+import {uniq} from 'es-toolkit';
 import {readSchedule} from '../places';
 import {
     allOf,
@@ -65,10 +65,9 @@ export async function findCandidates(index: PlaceIndex, box: Box, occasion: Occa
     const noMeal = new Set(tagsOf(NO_MEAL[meal]));
     // A place's first tag is its main cuisine or its kind.
     const mayDo = allOf([filterBy(place => !noMeal.has(place.tags[0]!)), failsNone]);
-    const placesOf = (ids: string[]) => compact(ids.map(id => index.get(id)));
 
     const favourites = await passing(
-        placesOf(favouritesOf(tastes)).filter(place => boxContains(box, place)),
+        index.getAll(favouritesOf(tastes)).filter(place => boxContains(box, place)),
         allOf([IN_BUSINESS, mayDo, anyOf([open, likely, unlikely])]),
         MOST.favourites,
     );
@@ -82,5 +81,5 @@ export async function findCandidates(index: PlaceIndex, box: Box, occasion: Occa
             break;
         }
     }
-    return uniq([...placesOf(ballotIds), ...favourites, ...others]).map(toCandidate);
+    return uniq([...index.getAll(ballotIds), ...favourites, ...others]).map(toCandidate);
 }

@@ -1,5 +1,4 @@
 import {PAGE_SIZE, type Point} from '@sevenish/contract';
-import {compact} from 'es-toolkit';
 import type {Knex} from 'knex';
 import type {Context} from '../../../platform/context';
 import type {Query} from '../../../platform/database/types';
@@ -36,6 +35,6 @@ export async function listedPlaceIdsNear(
         currentIndex(context),
     ]);
     const center = index.get(placeId) ?? point;
-    const hits = compact(entries.map(entry => index.get(entry.restaurantId!))).map(place => hitAt(center, place));
+    const hits = index.getAll(entries.map(entry => entry.restaurantId!)).map(place => hitAt(center, place));
     return firstHits(hits, PAGE_SIZE.most).map(hit => hit.id);
 }

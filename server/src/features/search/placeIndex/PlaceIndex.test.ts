@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {boxCenter, boxContains, metersBetween} from '@sevenish/contract';
-import {sortBy} from 'es-toolkit';
+import {range, sortBy} from 'es-toolkit';
 import fc from 'fast-check';
 import {anyBox, anyPoint, SEEDED} from '../../../../test/arbitraries';
 import {indexedPlace, indexOf, lookedUp, WORLD} from '../../../../test/placeIndex';
@@ -85,4 +85,16 @@ test('a walk that has paused still finds the places that were rated meanwhile', 
     const first = walk.next().value;
     places.forEach(place => index.put(indexedPlace({...place, ratingCount: 9})));
     assert.deepEqual(idsOf([first, ...walk]), expected);
+});
+
+test('a long look-up pauses, and then leaves out the places that were removed or moved away meanwhile', async t => {
+    let now = 0;
+    t.mock.method(performance, 'now', () => (now += 10));
+    const places = range(100).map(at => ({id: `${at}`, name: 'Owl', lat: at / 10, lng: 0}));
+    const index = indexOf(places);
+
+    const lookingUp = index.lookUpInOrder([-1, -10, 1, 10], index.withWord(['owl']).among, Infinity);
+    index.remove('98');
+    index.put(indexedPlace({...places[99], lng: 50}));
+    assert.deepEqual(idsOf([...(await lookingUp)]), idsOf(places.slice(0, 98)));
 });

@@ -1,9 +1,10 @@
 import {boxCenter, boxContains, metersBetween, type Box, type Point} from '@sevenish/contract';
 import {quadtree} from 'd3-quadtree';
-import {uniq} from 'es-toolkit';
+import {compact, uniq} from 'es-toolkit';
 import {filterBy, NO_PLACE, type Filter} from '../filters';
 import {inAll, inLists, type Lookup} from '../lookups';
-import {Hit, inOrder, type Position} from '../order';
+import {Hit, HitQueue, type Position} from '../order';
+import {visitInTurns} from '../visitInTurns';
 import {distinctSlots, entryOf} from './entries';
 import type {IndexedPlace} from './IndexedPlace';
 import {nearestFirst} from './nearestFirst';
@@ -63,18 +64,31 @@ export class PlaceIndex {
         return this.bySlot[this.slotsById.get(id) ?? this.size];
     }
 
+    /** Those of these places that are live. */
+    getAll(ids: string[]): IndexedPlace[] {
+        return compact(ids.map(id => this.get(id)));
+    }
+
     lookUp(box: Box, lookup: Lookup): IndexedPlace[] {
-        return this.slotsIn(box, lookup).map(slot => this.bySlot[slot]!);
+        const slots = distinctSlots(lookup.slotsIn(box)).filter(slot => boxContains(box, this.pointAt(slot)));
+        return slots.map(slot => this.bySlot[slot]!);
     }
 
     /** The places of `lookUp`, from the box's centre outward, after the cursor. Undefined if there are more than `most`. */
-    lookUpInOrder(box: Box, lookup: Lookup, most: number, after?: Position): Generator<Hit, undefined> | undefined {
-        const [slots, center] = [this.slotsIn(box, lookup), boxCenter(box)];
+    async lookUpInOrder(box: Box, lookup: Lookup, most: number, after?: Position): Promise<Iterable<Hit> | undefined> {
+        const [slots, center] = [distinctSlots(lookup.slotsIn(box)), boxCenter(box)];
         if (slots.length > most) {
             return undefined;
         }
-        const hits = slots.map(slot => new Hit(this.bySlot[slot]!, metersBetween(center, this.pointAt(slot))));
-        return inOrder(hits, after);
+        const queue = new HitQueue(after);
+        await visitInTurns(slots, slot => {
+            // During a pause, a place may be removed or move away.
+            const [place, point] = [this.bySlot[slot], this.pointAt(slot)];
+            if (place && boxContains(box, point)) {
+                queue.add(new Hit(place, metersBetween(center, point)));
+            }
+        });
+        return queue.take();
     }
 
     put(latest: IndexedPlace): void {
@@ -118,6 +132,10 @@ export class PlaceIndex {
         return withAny(words, this.byWord, place => place.words);
     }
 
+    withWordSoundingLike(typed: string[]): Filter {
+        return this.withWord(this.vocabulary.soundingLike(typed));
+    }
+
     withWordBegun(typed: string): Filter {
         const begun = this.vocabulary.begunBy(typed);
         return filterBy(
@@ -133,10 +151,6 @@ export class PlaceIndex {
 
     private pointAt(slot: number): Point {
         return {lat: this.coordinates[2 * slot]!, lng: this.coordinates[2 * slot + 1]!};
-    }
-
-    private slotsIn(box: Box, lookup: Lookup): number[] {
-        return distinctSlots(lookup.slotsIn(box)).filter(slot => boxContains(box, this.pointAt(slot)));
     }
 
     private relist(slot: number, before?: IndexedPlace, after?: IndexedPlace): Pick<IndexedPlace, 'tags' | 'words'> {

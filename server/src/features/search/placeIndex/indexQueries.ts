@@ -1,5 +1,5 @@
 import type {Context} from '../../../platform/context';
-import {runPrepared} from '../../../platform/database/preparedReads';
+import {asFields, runPrepared} from '../../../platform/database/preparedReads';
 import type {PlaceRow, StoredCard} from '../../places';
 
 export type PlaceSource = StoredCard &
@@ -19,10 +19,10 @@ const CHANGES = `
 
 // The driver reads JSON several times faster than arrays.
 const SOURCES = `
-    select id, name, to_json(other_names) as "otherNames", lat, lng, address, neighbourhood, kind,
-        to_json(cuisines) as cuisines, to_json(amenities) as amenities, to_json(lacks) as lacks,
-        price_level as "priceLevel", diners_price as "dinersPrice", rating_avg as "ratingAvg",
-        rating_count as "ratingCount", featured, place.closed_for_good as "closedForGood", card, schedule
+    select ${asFields('place', ['id', 'name', 'lat', 'lng', 'address', 'neighbourhood', 'kind', 'featured'])},
+        ${asFields('place', ['priceLevel', 'dinersPrice', 'ratingAvg', 'ratingCount', 'closedForGood'])},
+        to_json(other_names) as "otherNames", to_json(cuisines) as cuisines, to_json(amenities) as amenities,
+        to_json(lacks) as lacks, card, schedule
     from restaurants as place, lateral (select card, schedule from search_rows where id = place.id offset 0) as listed
     where id = any(:ids)`;
 

@@ -19,9 +19,6 @@ export interface Typed {
 
 const written = ({spellings}: Term) => [...spellings, ...spellings.map(spelling => RUN_TOGETHER + spelling)];
 
-const hasTerm = (index: PlaceIndex, {tags}: Term, words: string[]) =>
-    anyOf([index.withWord(words), index.withTag(tags)]);
-
 const beginsTerm = (index: PlaceIndex, {word, isPrefix}: Term) => (isPrefix ? index.withWordBegun(word) : NO_PLACE);
 
 /** Every word matches, or the text names a cuisine or is a piece of a name. Undefined when any place will do. */
@@ -30,7 +27,9 @@ export function exactFilter({index, text, words, ofChips}: Typed): Filter | unde
     if (terms.length + ofChips.length === 0) {
         return text && !foldName(text) ? exactPiece(index, text) : undefined;
     }
-    const ofTerms = terms.map(term => anyOf([hasTerm(index, term, written(term)), beginsTerm(index, term)]));
+    const ofTerms = terms.map(term =>
+        anyOf([index.withWord(written(term)), index.withTag(term.tags), beginsTerm(index, term)]),
+    );
     const cuisines = ofChips.length > 0 ? [] : cuisinesNamed(text);
     return anyOf([allOf([...ofTerms, ...ofChips]), index.withTag(cuisines.map(cuisineTag)), exactPiece(index, text)]);
 }
@@ -39,7 +38,7 @@ export function exactFilter({index, text, words, ofChips}: Typed): Filter | unde
 function soundingLike(index: PlaceIndex, terms: Term[]): Filter[] {
     return terms.map((term, at) => {
         const runTogether = [(terms[at - 1]?.word ?? '') + term.word, term.word + (terms[at + 1]?.word ?? '')];
-        return hasTerm(index, term, index.vocabulary.soundingLike([...term.spellings, ...runTogether]));
+        return anyOf([index.withWordSoundingLike([...term.spellings, ...runTogether]), index.withTag(term.tags)]);
     });
 }
 
@@ -78,7 +77,7 @@ export function spareWordFilter({index, text, words, ofChips}: Typed): Filter | 
     const isMeant = (lead: string[], place: IndexedPlace) =>
         lead.some(sound => telling.has(sound)) &&
         (lead.every(sound => typed.has(sound)) || withEveryDistinctive.passes(place));
-    const {among} = index.withWord(index.vocabulary.soundingLike(distinctive.flatMap(term => term.spellings)));
+    const {among} = index.withWordSoundingLike(distinctive.flatMap(term => term.spellings));
     const byLead = filterBy(place => place.leads.some(lead => isMeant(lead, place)), among);
     return allOf([byLead, atLeast(terms.length - 1, nearlyMatching(index, terms)), ...ofChips]);
 }
