@@ -1,5 +1,4 @@
 import {CUISINES, type InputOf} from '@sevenish/contract';
-import {compact} from 'es-toolkit';
 import type {Context} from '../../../platform/context';
 import {runPrepared} from '../../../platform/database/preparedReads';
 import {wordsOf} from '../../../platform/text/words';
@@ -39,19 +38,25 @@ function wordFilter(index: PlaceIndex, notes: Notes, typed: string): Filter {
     return anyOf([index.withWordBegun(typed), longPiece(index, typed), index.withTag(cuisines), inNote]);
 }
 
-/** The list's places that a search and Open now keep, the last added first, and how many lack the hours for that. */
+export interface FilteredList {
+    kept: IndexedPlace[];
+    /** How many places Open now hides only because their hours are unknown. */
+    countUnknownHours?(): Promise<number>;
+}
+
+/** The list's places that a search and Open now keep, the last added first. */
 export async function filterList(
     context: Context,
     userId: string,
     {id: listId, q, openNow, withUnknownHours}: InputOf<'getListPins'>,
     addedBefore: {addedAt: string; id: string},
-): Promise<{kept: IndexedPlace[]; unknownHours?: number}> {
+): Promise<FilteredList> {
     const values = {listId, userId, withNotes: Boolean(q), ...addedBefore};
     const [[list], index] = await Promise.all([
         runPrepared<{ids: string[] | null; notes: Notes}>(context, WHOLE_LIST, values),
         currentIndex(context),
     ]);
-    const places = compact(list!.ids?.map(id => index.get(id)) ?? []);
+    const places = index.getAll(list!.ids ?? []);
     const byWords = typedWords(q).map(word => wordFilter(index, list!.notes, word));
     const matching = q ? await passing(places, allOf(byWords)) : places;
     if (!openNow) {
@@ -60,6 +65,6 @@ export async function filterList(
     const [open, unknown] = [openAtFilter(context.clock.now()), unknownHoursFilter(context.clock.now())];
     return {
         kept: await passing(matching, withUnknownHours ? anyOf([open, unknown]) : open),
-        unknownHours: withUnknownHours ? undefined : (await passing(matching, unknown)).length,
+        countUnknownHours: withUnknownHours ? undefined : async () => (await passing(matching, unknown)).length,
     };
 }

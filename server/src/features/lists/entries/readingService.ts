@@ -19,7 +19,7 @@ import {CARD_COLUMNS, toPlaceCard, type CardRow} from '../../places';
 import {firstHits, hitAt} from '../../search';
 import {requireList} from '../listQueries';
 import {entriesAddedBy} from './entryQueries';
-import {filterList} from './filtering';
+import {filterList, type FilteredList} from './filtering';
 import {
     ENTRY_COLUMNS,
     NAME_ENTRIES,
@@ -48,7 +48,7 @@ const CHOSEN_ROWS = `select chosen.* from unnest(:ids::uuid[]) as place_id,
 
 type PlaceEntryRow = ShownEntry & CardRow & {id: string};
 type PlacesInput = InputOf<'listListPlaces'>;
-type PlacesPage = Page<PlaceEntryRow> & {unknownHours?: number};
+type PlacesPage = Page<PlaceEntryRow> & Pick<FilteredList, 'countUnknownHours'>;
 
 function rowsOf(
     context: Context,
@@ -61,29 +61,28 @@ function rowsOf(
 }
 
 async function lastAddedPage(context: Context, userId: string, input: PlacesInput): Promise<PlacesPage> {
-    let unknownHours: number | undefined;
+    let filtered: FilteredList | undefined;
     async function read(after = LAST_ADDED.start, count: number): Promise<PlaceEntryRow[]> {
         if (!input.q && !input.openNow) {
             return runPrepared(context, LAST_ADDED_ROWS, {userId, listId: input.id, ...after, count});
         }
-        const filtered = await filterList(context, userId, input, after);
-        unknownHours = filtered.unknownHours;
+        filtered = await filterList(context, userId, input, after);
         // The spare ids keep the page full if some entries have just been removed.
         return rowsOf(context, userId, input.id, filtered.kept.slice(0, count + PAGE_SIZE.most), count);
     }
     const page = await readPageWith(read, {schema: LAST_ADDED.schema, of: row => pick(row, ['addedAt', 'id'])}, input);
-    return {...page, unknownHours};
+    return {...page, countUnknownHours: filtered?.countUnknownHours};
 }
 
 async function nearestPage(context: Context, userId: string, input: PlacesInput, center: Point): Promise<PlacesPage> {
-    const {kept, unknownHours} = await filterList(context, userId, input, LAST_ADDED.start);
+    const {kept, countUnknownHours} = await filterList(context, userId, input, LAST_ADDED.start);
     const hits = kept.map(place => hitAt(center, place));
     const {items, nextCursor} = await readPageWith(
         async (after, count) => firstHits(hits, count, after),
         {schema: nearestCursorSchema, of: hit => ({distance: hit.distance, id: hit.id})},
         input,
     );
-    return {items: await rowsOf(context, userId, input.id, items), nextCursor, unknownHours};
+    return {items: await rowsOf(context, userId, input.id, items), nextCursor, countUnknownHours};
 }
 
 export async function listListPlaces(
@@ -92,14 +91,14 @@ export async function listListPlaces(
     input: PlacesInput,
 ): Promise<OutputOf<'listListPlaces'>> {
     await requireList(context.db, actor.id, input.id);
-    const {items, nextCursor, unknownHours} = await (input.bbox
+    const {items, nextCursor, countUnknownHours} = await (input.bbox
         ? nearestPage(context, actor.id, input, boxCenter(input.bbox))
         : lastAddedPage(context, actor.id, input));
     const now = context.clock.now();
     return {
         items: items.map(row => ({...toPlaceCard(row, now), ...toEntry(row)})),
         nextCursor,
-        unknownHours: input.cursor ? undefined : unknownHours,
+        unknownHours: input.cursor ? undefined : await countUnknownHours?.(),
     };
 }
 
