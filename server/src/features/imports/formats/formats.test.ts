@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
+import {truncate} from 'node:fs/promises';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import {importWorkshop, osmNode, overpass} from '../../../../test/imports';
 import {readPosition} from './coordinates';
+import {openFile} from './openFile';
 
-const {db, load, places, empty} = await importWorkshop();
+const {db, load, save, places, empty} = await importWorkshop();
 
 const EXPECTED = [
     {
@@ -219,5 +221,9 @@ test('a broken file changes nothing, and the message names the cause', async () 
         await assert.rejects(load(content), cause);
     }
     await assert.rejects(load('', {name: 'my city.osm.pbf'}), /osmium tags-filter '.*my city\.osm\.pbf' nwr/);
+    const huge = await save('name,lat,lng\n');
+    // The file is sparse, so it takes no room.
+    await truncate(huge, 2_000_000_001);
+    await assert.rejects(openFile(huge, {}), /over 2 GB.*--encoding/);
     assert.deepEqual([await places(), await db('areas')], [[], []]);
 });

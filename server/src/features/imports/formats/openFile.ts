@@ -24,6 +24,7 @@ const CHUNK_BYTES = 32 * 1024;
 
 // The encoding is detected from the whole file, since its only accent may be in the last row.
 const DETECTION = {includeEncodings: ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'], maxBytes: Number.MAX_SAFE_INTEGER};
+const MOST_DETECTED_BYTES = 2_000_000_000;
 
 export interface ReadOptions {
     columns?: ColumnNames;
@@ -112,6 +113,9 @@ export async function openFile(path: string, {columns = {}, encoding, onRead}: R
         return {source: OVERTURE_SOURCE, records: readParquet(path, onRead)};
     }
 
+    if (!encoding && stats.size > MOST_DETECTED_BYTES) {
+        throw new UnreadableFile('This file is over 2 GB. Name its encoding, for example with --encoding utf-8.');
+    }
     const charset = encoding ?? (await detectEncoding(await readFile(path)));
     if (!charset) {
         throw new UnreadableFile('This file is not text. Unpack an archive first, or save a workbook as CSV.');
