@@ -82,9 +82,9 @@ export class PlaceIndex {
         }
         const queue = new HitQueue(after);
         await visitInTurns(slots, slot => {
-            // During a pause, a place may be removed or move away.
+            // During a pause, a place may be removed or move away. A test for truth would read it from memory.
             const [place, point] = [this.bySlot[slot], this.pointAt(slot)];
-            if (place && boxContains(box, point)) {
+            if (place !== undefined && boxContains(box, point)) {
                 queue.add(new Hit(place, metersBetween(center, point)));
             }
         });
