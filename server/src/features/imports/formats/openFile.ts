@@ -114,7 +114,9 @@ export async function openFile(path: string, {columns = {}, encoding, onRead}: R
     }
 
     if (!encoding && stats.size > MOST_DETECTED_BYTES) {
-        throw new UnreadableFile('This file is over 2 GB. Name its encoding, for example with --encoding utf-8.');
+        throw new UnreadableFile(
+            'This file is over 2 GB. Unpack it if it is an archive, and name its encoding, as in --encoding utf-8.',
+        );
     }
     const charset = encoding ?? (await detectEncoding(await readFile(path)));
     if (!charset) {
