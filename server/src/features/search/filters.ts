@@ -1,7 +1,10 @@
+import {setImmediate} from 'node:timers/promises';
 import {compact} from 'es-toolkit';
 import {inAll, inAny, type Lookup} from './lookups';
 import type {IndexedPlace} from './placeIndex/IndexedPlace';
 import {visitInTurns} from './visitInTurns';
+
+const LONG_LIST = 250;
 
 export interface Filter {
     passes(place: IndexedPlace): boolean;
@@ -53,5 +56,9 @@ export const IN_BUSINESS = filterBy(place => !place.closedForGood);
 export async function passing(places: IndexedPlace[], filter: Filter, count = Infinity): Promise<IndexedPlace[]> {
     const found: IndexedPlace[] = [];
     await visitInTurns(places, place => filter.passes(place) && found.push(place) >= count);
+    // Callers go through list after list, and each may end within its first turn.
+    if (places.length >= LONG_LIST) {
+        await setImmediate();
+    }
     return found;
 }

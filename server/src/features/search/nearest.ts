@@ -33,8 +33,10 @@ async function walk(nearest: Iterable<Hit>, filter: Filter, count: number, steps
         if (filter.passes(hit.place) && IN_BUSINESS.passes(hit.place) && found.hits.push(hit) === count) {
             return true;
         }
-        found.stoppedAt = ++tested >= steps ? hit : undefined;
-        return tested >= steps;
+        if (++tested >= steps) {
+            found.stoppedAt = hit;
+        }
+        return found.stoppedAt !== undefined;
     });
     return found;
 }

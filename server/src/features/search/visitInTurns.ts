@@ -17,9 +17,10 @@ export async function visitInTurns<T>(items: Iterable<T>, visit: (item: T) => bo
             return;
         }
         if (++visited % ITEMS_PER_CLOCK_READING === 0 && performance.now() > pauseAt) {
+            const pausedAt = performance.now();
             await setImmediate();
             const now = performance.now();
-            pauseAt = now + clamp((now - pauseAt) * TURN_PER_PAUSE, TURN_MS.shortest, TURN_MS.longest);
+            pauseAt = now + clamp((now - pausedAt) * TURN_PER_PAUSE, TURN_MS.shortest, TURN_MS.longest);
         }
     }
 }

@@ -98,3 +98,12 @@ test('a long look-up pauses, and then leaves out the places that were removed or
     index.put(indexedPlace({...places[99], lng: 50}));
     assert.deepEqual(idsOf([...(await lookingUp)]), idsOf(places.slice(0, 98)));
 });
+
+test('a search by rating lets other work run between long grades, however quick each is', async t => {
+    t.mock.method(performance, 'now', () => 0);
+    const index = indexOf(range(600).map(at => ({id: `${at}`, lat: at / 10, ratingAvg: 4 + (at % 2), ratingCount: 9})));
+    let otherWorkRan = false;
+    setImmediate(() => (otherWorkRan = true));
+    await findBestRated(index, {box: WORLD, filter: atLeast(0, []), count: 600});
+    assert.ok(otherWorkRan);
+});

@@ -74,7 +74,10 @@ export class PlaceIndex {
         return slots.map(slot => this.bySlot[slot]!);
     }
 
-    /** The places of `lookUp`, from the box's centre outward, after the cursor. Undefined if there are more than `most`. */
+    /**
+     * The places of `lookUp`, from the box's centre outward, after the cursor. Undefined if more than `most` are in or
+     * just outside the box.
+     */
     async lookUpInOrder(box: Box, lookup: Lookup, most: number, after?: Position): Promise<Iterable<Hit> | undefined> {
         const [slots, center] = [distinctSlots(lookup.slotsIn(box)), boxCenter(box)];
         if (slots.length > most) {
@@ -82,7 +85,8 @@ export class PlaceIndex {
         }
         const queue = new HitQueue(after);
         await visitInTurns(slots, slot => {
-            // During a pause, a place may be removed or move away. A test for truth would read it from memory.
+            // During a pause, a place may be removed or move away.
+            // Comparing with undefined doesn't load the place, as `if (place)` would.
             const [place, point] = [this.bySlot[slot], this.pointAt(slot)];
             if (place !== undefined && boxContains(box, point)) {
                 queue.add(new Hit(place, metersBetween(center, point)));
