@@ -7,7 +7,7 @@ import {visitInTurns} from './visitInTurns';
 
 /** The most places that one search tests. */
 export const LONGEST_WALK = 5_000;
-/** With more candidates than this, walking the tree is quicker than sorting them. */
+/** Bounds the work of sorting the index's candidates. With more, the search walks the tree. */
 const MOST_LOOKED_UP = 20_000;
 const BROAD_SHARE = 0.25;
 const SHORT_WALK_PER_HIT = 6;
